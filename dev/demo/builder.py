@@ -1,0 +1,141 @@
+"""Building blocks for the demo organisations. Dates are relative to today."""
+
+from collections.abc import Sequence
+from datetime import date, datetime, timedelta
+from functools import cache
+from typing import Any, TypeVar
+from uuid import uuid4
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from faunaday.access.permissions import get_default_permissions
+from faunaday.animals.models import Animal
+from faunaday.appointments.models import Appointment, AppointmentItem, AppointmentStatus
+from faunaday.appointments.rules import calculate_end
+from faunaday.auth.models import User
+from faunaday.auth.passwords import hash_password
+from faunaday.auth.service import create_user, find_user
+from faunaday.clients.models import Client
+from faunaday.core.enums import Permission, Role
+from faunaday.core.models import SyncedRecord
+from faunaday.core.time import get_current_time, to_instant, to_local_date
+from faunaday.locations.models import Location
+from faunaday.locations.rules import parse_clock_time
+from faunaday.locations.schemas import LocationCreate
+from faunaday.memberships.models import Membership
+from faunaday.onboarding.schemas import OrganisationCreate
+from faunaday.onboarding.service import create_organisation
+from faunaday.organisations.models import BusinessType
+from faunaday.treatment_types.models import TreatmentType
+
+DEMO_PASSWORD = "faunaday-demo"
+DEMO_TIMEZONE = "Europe/London"
+
+RecordT = TypeVar("RecordT", bound=SyncedRecord)
+
+
+@cache
+def _get_password_hash() -> str:
+    return hash_password(DEMO_PASSWORD, rounds=4)
+
+
+def get_or_create_user(db_session: Session, display_name: str, email: str) -> User:
+    return find_user(db_session, email=email) or create_user(
+        db_session, email=email, display_name=display_name, password_hash=_get_password_hash()
+    )
+
+
+class DemoOrganisation:
+    def __init__(
+        self,
+        db_session: Session,
+        *,
+        name: str,
+        business_type: BusinessType,
+        location_name: str,
+        address: str,
+        owner: User,
+    ) -> None:
+        self.db_session = db_session
+        location = LocationCreate(name=location_name, timezone=DEMO_TIMEZONE, address=address)
+        values = OrganisationCreate(name=name, business_types=[business_type], location=location)
+        self.organisation = create_organisation(db_session, owner=owner, values=values)
+        self.location = db_session.scalars(select(Location).filter_by(org_id=values.id)).one()
+        self.treatment_types = {
+            treatment_type.name: treatment_type
+            for treatment_type in db_session.scalars(
+                select(TreatmentType).filter_by(org_id=values.id)
+            )
+        }
+
+    def get_date(self, day_offset: int) -> date:
+        return to_local_date(get_current_time(), DEMO_TIMEZONE) + timedelta(days=day_offset)
+
+    def get_instant(self, day_offset: int, clock_time: str) -> datetime:
+        return to_instant(self.get_date(day_offset), parse_clock_time(clock_time), DEMO_TIMEZONE)
+
+    def add_record(self, record: RecordT) -> RecordT:
+        record.id = uuid4()
+        record.org_id = self.organisation.id
+        self.db_session.add(record)
+        return record
+
+    def add_member(
+        self,
+        display_name: str,
+        email: str,
+        role: Role,
+        extra_permissions: Sequence[Permission] = (),
+    ) -> User:
+        user = get_or_create_user(self.db_session, display_name, email)
+        permissions = [*get_default_permissions(role), *extra_permissions]
+        self.add_record(
+            Membership(
+                user_id=user.id,
+                display_name=display_name,
+                email=email,
+                role=role,
+                permissions=permissions,
+            )
+        )
+        return user
+
+    def add_client(self, full_name: str, phone: str, **fields: Any) -> Client:
+        first_name, last_name = full_name.split(" ", 1)
+        return self.add_record(
+            Client(first_name=first_name, last_name=last_name, phone=phone, **fields)
+        )
+
+    def add_appointment(
+        self,
+        animal: Animal,
+        staff_user: User,
+        start: datetime,
+        treatment_names: Sequence[str],
+        **fields: Any,
+    ) -> Appointment:
+        treatment_types = [self.treatment_types[name] for name in treatment_names]
+        items = [
+            AppointmentItem(
+                treatment_type_id=treatment_type.id,
+                minutes=treatment_type.default_minutes,
+                order=index,
+            )
+            for index, treatment_type in enumerate(treatment_types)
+        ]
+        is_before_today = start < self.get_instant(0, "00:00")
+        fields.setdefault(
+            "status", AppointmentStatus.DONE if is_before_today else AppointmentStatus.BOOKED
+        )
+        return self.add_record(
+            Appointment(
+                location_id=self.location.id,
+                animal_id=animal.id,
+                staff_user_id=staff_user.id,
+                start=start,
+                end=calculate_end(start, (item.minutes for item in items)),
+                items=items,
+                **fields,
+            )
+        )

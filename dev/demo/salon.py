@@ -1,0 +1,131 @@
+import random
+
+from sqlalchemy.orm import Session
+
+from dev.demo.builder import DemoOrganisation, get_or_create_user
+from faunaday.animals.models import Animal, Sex, Species
+from faunaday.auth.models import User
+from faunaday.core.enums import Role
+from faunaday.locations.models import HoursKind, StoredHoursRule
+from faunaday.organisations.models import BusinessType
+
+# Client name -> (name, species, breed, sex, weight_kg) of each animal.
+ANIMALS_BY_CLIENT = {
+    "Hannah Clarke": [
+        ("Biscuit", "dog", "Cockapoo", "m", 9.4),
+        ("Olive", "cat", "Ragdoll", "f", 4.6),
+    ],
+    "Lena Dvořák": [("Bruno", "dog", "Schnauzer", "m", 8.1)],
+    "Kenji Mori": [("Miso", "cat", "Maine Coon", "m", 6.8)],
+    "Owen Reid": [("Clover", "rabbit", "Rex", "f", 1.8), ("Mango", "bird", "Conure", "m", 0.11)],
+    "Priya Shah": [("Nala", "dog", "Golden Retriever", "f", 28.5)],
+    "Zoë Walsh": [("Otis", "dog", "Pug", "m", 8.9)],
+    "Sam Okafor": [("Juno", "dog", "Border Collie", "f", 17.2)],
+    "Marta Silva": [("Rocky", "dog", "Labrador", "m", 31.0), ("Luna", "dog", "Whippet", "f", 11.3)],
+    "Niccolò D'Avanzo": [("Nebbia", "dog", "Lagotto", "f", 13.5)],
+    "Łucja Sørby": [("Ziggy", "dog", "Toy Poodle", "m", 3.9)],
+    "Aisha Bello": [("Kiwi", "dog", "Shih Tzu", "f", 6.2)],
+    "George Finch": [("Pepper", "dog", "Westie", "f", 7.7)],
+}
+ALERTS = {"Biscuit": "Nervous of the dryer", "Miso": "Scratches when his belly is brushed"}
+VISIT_NOTES = [
+    "10 mm body, round face, ears left long.",
+    "Some matting behind the ears.",
+    "Oatmeal shampoo for dry skin.",
+    "",
+    "",
+]
+
+# (staff index, start, treatments, the animal that has this slot today)
+DAY_PLAN = [
+    (0, "09:00", ["Deshed"], "Nala"),
+    (1, "09:15", ["Nails"], "Clover"),
+    (0, "10:00", ["Bath", "Cut"], "Biscuit"),
+    (1, "10:30", ["Deshed", "Nails"], "Miso"),
+    (0, "13:00", ["Bath"], "Otis"),
+    (1, "13:30", ["Cut"], "Juno"),
+    (0, "14:30", ["Bath", "Cut"], "Ziggy"),
+    (1, "16:00", ["Bath", "Nails"], "Pepper"),
+]
+
+
+def create_salon(db_session: Session) -> None:
+    owner = get_or_create_user(db_session, "Maya Ortiz", "maya@example.com")
+    salon = DemoOrganisation(
+        db_session,
+        name="Suds & Snips",
+        business_type=BusinessType.GROOMING,
+        location_name="Harbour Street",
+        address="12 Harbour Street, Whitstable",
+        owner=owner,
+    )
+    salon.location.hours_rules = _build_hours()
+    operator = salon.add_member("Tom Baker", "tom@example.com", Role.OPERATOR)
+    _add_appointments(salon, staff_users=[owner, operator], animals=_add_animals(salon))
+
+
+def _build_hours() -> list[StoredHoursRule]:
+    intervals = [
+        (HoursKind.OPENING, "08:30", "18:00"),
+        (HoursKind.BOOKABLE, "09:00", "12:00"),
+        (HoursKind.BOOKABLE, "13:00", "17:30"),
+    ]
+    return [
+        {"kind": kind, "weekday": weekday, "from": from_time, "to": to_time}
+        for weekday in range(7)
+        for kind, from_time, to_time in intervals
+    ]
+
+
+def _add_animals(salon: DemoOrganisation) -> dict[str, Animal]:
+    animals: dict[str, Animal] = {}
+    for index, (full_name, animal_rows) in enumerate(ANIMALS_BY_CLIENT.items()):
+        mailbox = full_name.split()[0].lower()
+        client = salon.add_client(
+            full_name,
+            f"07700 900{142 + index * 67}",
+            email=f"{mailbox}@example.com" if mailbox.isascii() else None,
+            address=f"{4 + index * 3} Mill Lane, Whitstable",
+        )
+        for name, species, breed, sex, weight_kg in animal_rows:
+            animals[name] = salon.add_record(
+                Animal(
+                    client_id=client.id,
+                    name=name,
+                    species=Species(species),
+                    breed=breed,
+                    sex=Sex(sex),
+                    weight_kg=weight_kg,
+                    birth_date=salon.get_date(-1530 - len(animals) * 97),
+                    microchip=str(999000012345678 + len(animals)),
+                    alert_text=ALERTS.get(name),
+                )
+            )
+    return animals
+
+
+def _add_appointments(
+    salon: DemoOrganisation, *, staff_users: list[User], animals: dict[str, Animal]
+) -> None:
+    for staff_index, clock_time, treatment_names, animal_name in DAY_PLAN:
+        salon.add_appointment(
+            animals[animal_name],
+            staff_users[staff_index],
+            salon.get_instant(0, clock_time),
+            treatment_names,
+        )
+
+    generator = random.Random(1)
+    dogs_and_cats = [animal for animal in animals.values() if animal.species in ("dog", "cat")]
+    for day_offset in [*range(-28, 0), *range(1, 15)]:
+        slot_count = generator.randint(2, 6) if abs(day_offset) < 7 else generator.randint(0, 2)
+        slots = generator.sample(DAY_PLAN, slot_count)
+        for slot, animal in zip(slots, generator.sample(dogs_and_cats, slot_count), strict=True):
+            staff_index, clock_time, treatment_names, _animal_name = slot
+            salon.add_appointment(
+                animal,
+                staff_users[staff_index],
+                salon.get_instant(day_offset, clock_time),
+                treatment_names,
+                notes=generator.choice(VISIT_NOTES) if day_offset < 0 else "",
+            )

@@ -1,0 +1,43 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+from starlette.datastructures import MutableHeaders
+
+from faunaday.core.enums import Permission, Role
+from faunaday.core.tokens import AccessClaims
+from faunaday.memberships.models import Membership
+from faunaday.organisations.models import Organisation
+
+
+@dataclass(frozen=True)
+class Caller:
+    """What a request's headers state, before the database has confirmed it."""
+
+    claims: AccessClaims
+    org_id: UUID
+    idempotency_key: str | None
+    response_headers: MutableHeaders
+
+
+@dataclass(frozen=True)
+class RequestContext:
+    """An open transaction on behalf of an active member of one organisation."""
+
+    db_session: Session
+    caller: Caller
+    organisation: Organisation
+    membership: Membership
+    permissions: frozenset[Permission]
+
+    @property
+    def org_id(self) -> UUID:
+        return self.caller.org_id
+
+    @property
+    def user_id(self) -> UUID:
+        return self.caller.claims.user_id
+
+    @property
+    def is_operator(self) -> bool:
+        return self.membership.role == Role.OPERATOR

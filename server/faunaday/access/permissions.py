@@ -1,0 +1,23 @@
+from collections.abc import Collection
+
+from faunaday.core.enums import Module, Permission, Role
+
+
+def get_permission_module(permission: Permission) -> Module:
+    return Module.BOARDING if permission == Permission.REGISTER else Module(permission)
+
+
+def get_default_permissions(role: Role) -> list[Permission]:
+    return [Permission.CALENDAR] if role == Role.OPERATOR else list(Permission)
+
+
+def get_effective_permissions(
+    *, role: Role, permissions: Collection[Permission], modules: Collection[Module]
+) -> frozenset[Permission]:
+    """Return the granted permissions whose module is on. An owner is granted all of them."""
+    granted_permissions = Permission if role == Role.OWNER else permissions
+    return frozenset(
+        Permission(permission)
+        for permission in granted_permissions
+        if get_permission_module(permission) in modules
+    )

@@ -1,0 +1,54 @@
+from datetime import date
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+
+
+class Species(StrEnum):
+    DOG = auto()
+    CAT = auto()
+    RABBIT = auto()
+    BIRD = auto()
+    HORSE = auto()
+    OTHER = auto()
+
+
+class Sex(StrEnum):
+    MALE = "m"
+    FEMALE = "f"
+    UNKNOWN = auto()
+
+
+class Animal(SyncedRecord):
+    """client_id is null for a breeder's own animal."""
+
+    __tablename__ = "animals"
+    __table_args__ = (
+        create_scoped_index("sync_version"),
+        create_scoped_index("client_id"),
+        create_scoped_index("litter_id"),
+    )
+
+    client_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))
+    name: Mapped[str]
+    species: Mapped[Species]
+    breed: Mapped[str | None]
+    sex: Mapped[Sex] = mapped_column(default=Sex.UNKNOWN)
+    birth_date: Mapped[date | None]
+    microchip: Mapped[str | None]
+    weight_kg: Mapped[float | None]
+    notes: Mapped[str] = mapped_column(default="")
+    alert_text: Mapped[str | None]
+    is_neutered: Mapped[bool | None]
+    coat_color: Mapped[str | None]
+    vet_contact: Mapped[str | None]
+    deceased_on: Mapped[date | None]
+    registration_number: Mapped[str | None]
+    dam_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
+    sire_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
+    # These two have no foreign key, because their tables refer back to this one.
+    profile_media_id: Mapped[UUID | None]
+    litter_id: Mapped[UUID | None]

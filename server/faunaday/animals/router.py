@@ -1,0 +1,44 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
+from faunaday.access.idempotency import complete_write
+from faunaday.access.pagination import Page, PageQuery, fetch_page
+from faunaday.access.records import get_active_record, get_record, select_active_records
+from faunaday.animals import service
+from faunaday.animals.models import Animal
+from faunaday.animals.schemas import AnimalCreate, AnimalRead, AnimalUpdate
+
+router = APIRouter(prefix="/animals", tags=["animals"])
+
+
+@router.get("")
+def list_animals(
+    context: CalendarReadContext,
+    page: PageQuery,
+    client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
+) -> Page[AnimalRead]:
+    statement = select_active_records(context, Animal)
+    if client_id is not None:
+        statement = statement.where(Animal.client_id == client_id)
+    return fetch_page(context, statement, page, AnimalRead)
+
+
+@router.get("/{animal_id}")
+def get_animal(animal_id: UUID, context: CalendarReadContext) -> AnimalRead:
+    return AnimalRead.model_validate(get_record(context, Animal, animal_id))
+
+
+@router.post("", status_code=201)
+def create_animal(body: AnimalCreate, context: CalendarWriteContext) -> AnimalRead:
+    animal = service.create_animal(context, values=body)
+    return complete_write(context, animal, AnimalRead)
+
+
+@router.patch("/{animal_id}")
+def update_animal(animal_id: UUID, body: AnimalUpdate, context: CalendarWriteContext) -> AnimalRead:
+    animal = get_active_record(context, Animal, animal_id)
+    service.update_animal(context, animal=animal, update=body)
+    return complete_write(context, animal, AnimalRead)

@@ -1,0 +1,80 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from faunaday.access.idempotency import (
+    SYNC_VERSION_HEADER,
+    ReplayedWriteError,
+    handle_replayed_write,
+)
+from faunaday.config import Settings
+from faunaday.core.body_limit import MEGABYTE, BodyLimitMiddleware
+from faunaday.core.database import Database
+from faunaday.core.error_handlers import add_error_handlers
+from faunaday.core.schemas import ErrorResponse
+from faunaday.jobs import create_scheduler
+from faunaday.mail.sender import MailSender
+from faunaday.routers import ROUTERS
+from faunaday.sync.notifier import VersionNotifier
+from faunaday.web_app import create_web_app
+
+# Each is the route's file limit, plus one megabyte for the rest of the multipart body.
+MAX_UPLOAD_BYTES_BY_PATH = {
+    "/media": 201 * MEGABYTE,
+    "/imports": 21 * MEGABYTE,
+    "/imports/preview": 21 * MEGABYTE,
+}
+
+
+def create_api() -> FastAPI:
+    """Create the routes and error handlers, which is all that the OpenAPI document needs."""
+    app = FastAPI(
+        title="Faunaday API",
+        version="0.1.0",
+        # The interactive pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    add_error_handlers(app)
+    app.exception_handler(ReplayedWriteError)(handle_replayed_write)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, mail_sender: MailSender | None) -> FastAPI:
+    """With mail_sender=None, mail stays in the outbox."""
+    database = Database(settings.get_database_url())
+    notifier = VersionNotifier(database)
+
+    @asynccontextmanager
+    async def run_background_work(_app: FastAPI) -> AsyncIterator[None]:
+        scheduler = create_scheduler(database, settings, mail_sender)
+        scheduler.start(paused=not settings.run_jobs)
+        polling_task = asyncio.create_task(notifier.poll_versions())
+        yield
+        polling_task.cancel()
+        scheduler.shutdown()
+        database.engine.dispose()
+
+    app = create_api()
+    app.router.lifespan_context = run_background_work
+    app.state.settings = settings
+    app.state.database = database
+    app.state.notifier = notifier
+    if settings.web_app_directory is not None:
+        app.mount("/app", create_web_app(settings.web_app_directory))
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_UPLOAD_BYTES_BY_PATH)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=[SYNC_VERSION_HEADER, "Content-Disposition", "Retry-After"],
+    )
+    return app

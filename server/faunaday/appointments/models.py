@@ -1,0 +1,56 @@
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from faunaday.core.models import Base, SyncedRecord, create_reference, create_scoped_index
+
+# Range queries rely on this limit to bound their scan of the index on start.
+MAX_APPOINTMENT_DURATION = timedelta(hours=24)
+
+
+class AppointmentPlace(StrEnum):
+    ONSITE = auto()
+    HOME = auto()
+
+
+class AppointmentStatus(StrEnum):
+    BOOKED = auto()
+    DONE = auto()
+    CANCELLED = auto()
+    NOSHOW = auto()
+
+
+class AppointmentItem(Base):
+    __tablename__ = "appointment_items"
+
+    appointment_id: Mapped[UUID] = mapped_column(
+        create_reference("appointments", ondelete="CASCADE"), index=True
+    )
+    treatment_type_id: Mapped[UUID] = mapped_column(create_reference("treatment_types"), index=True)
+    minutes: Mapped[int]
+    order: Mapped[int]
+
+
+class Appointment(SyncedRecord):
+    __tablename__ = "appointments"
+    __table_args__ = (
+        create_scoped_index("sync_version"),
+        create_scoped_index("start"),
+        create_scoped_index("animal_id", "start"),
+    )
+
+    location_id: Mapped[UUID] = mapped_column(create_reference("locations"))
+    animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
+    # Refers to Membership.user_id, which outlives a deleted account.
+    staff_user_id: Mapped[UUID]
+    start: Mapped[datetime]
+    end: Mapped[datetime]
+    place: Mapped[AppointmentPlace] = mapped_column(default=AppointmentPlace.ONSITE)
+    address: Mapped[str | None]
+    status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.BOOKED)
+    notes: Mapped[str] = mapped_column(default="")
+    items: Mapped[list[AppointmentItem]] = relationship(
+        order_by=AppointmentItem.order, cascade="all, delete-orphan", lazy="selectin"
+    )

@@ -1,0 +1,63 @@
+from faunaday.access.context import RequestContext
+from faunaday.access.records import get_record, select_active_records
+from faunaday.appointments.models import Appointment, AppointmentStatus
+from faunaday.appointments.queries import build_appointment_overlap_condition
+from faunaday.appointments.rules import find_conflicts
+from faunaday.core.errors import ConflictError, ForbiddenError
+from faunaday.core.intervals import TimeInterval
+from faunaday.core.schemas import Conflict
+from faunaday.locations.models import HoursKind, Location
+from faunaday.locations.rules import is_within_hours
+from faunaday.time_off.models import TimeOff
+from faunaday.time_off.rules import is_time_off_applicable
+
+
+def check_schedule(
+    context: RequestContext, appointment: Appointment, *, allow_overlap: bool
+) -> None:
+    if allow_overlap and context.is_operator:
+        raise ForbiddenError("permission_denied", "allowOverlap requires role=manager|owner")
+    if appointment.status == AppointmentStatus.CANCELLED:
+        return
+    if not allow_overlap:
+        _check_overlap(context, appointment)
+    if context.is_operator:
+        _check_opening_hours(context, appointment)
+
+
+def _check_overlap(context: RequestContext, appointment: Appointment) -> None:
+    interval = TimeInterval(appointment.start, appointment.end)
+    candidates = context.db_session.scalars(
+        select_active_records(context, Appointment)
+        .where(build_appointment_overlap_condition(interval))
+        .order_by(Appointment.start)
+    )
+    conflicts = find_conflicts(appointment, candidates)
+    if conflicts:
+        raise ConflictError(
+            "appointment_overlap",
+            f"start={appointment.start.isoformat()} has conflict_count={len(conflicts)}",
+            conflicts=[Conflict.model_validate(conflict) for conflict in conflicts],
+        )
+
+
+def _check_opening_hours(context: RequestContext, appointment: Appointment) -> None:
+    interval = TimeInterval(appointment.start, appointment.end)
+    location = get_record(context, Location, appointment.location_id)
+    overlapping_time_off = context.db_session.scalars(
+        select_active_records(context, TimeOff).where(
+            TimeOff.start < interval.end, TimeOff.end > interval.start
+        )
+    )
+    has_time_off = any(
+        is_time_off_applicable(
+            time_off, location_id=location.id, staff_user_id=appointment.staff_user_id
+        )
+        for time_off in overlapping_time_off
+    )
+    if has_time_off or not is_within_hours(location, HoursKind.OPENING, interval):
+        raise ConflictError(
+            "outside_opening_hours",
+            f"start={interval.start.isoformat()} to end={interval.end.isoformat()} is outside "
+            f"the opening hours of location_id={location.id} or overlaps time off",
+        )

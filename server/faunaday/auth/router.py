@@ -1,0 +1,50 @@
+from fastapi import APIRouter
+
+from faunaday.auth import service
+from faunaday.auth.passwords import hash_password, verify_password
+from faunaday.auth.schemas import AuthResponse, LoginRequest, RefreshTokenRequest, SignupRequest
+from faunaday.core.dependencies import AppSettings, TaskDatabase
+from faunaday.core.errors import UnauthorisedError
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/signup", status_code=201)
+def sign_up_user(
+    body: SignupRequest, database: TaskDatabase, settings: AppSettings
+) -> AuthResponse:
+    password_hash = hash_password(body.password, rounds=settings.password_hash_rounds)
+    with database.begin_write() as db_session:
+        user = service.create_user(
+            db_session,
+            email=body.email,
+            display_name=body.display_name,
+            password_hash=password_hash,
+        )
+        return service.start_auth_session(db_session, settings, user=user)
+
+
+@router.post("/login")
+def log_in_user(body: LoginRequest, database: TaskDatabase, settings: AppSettings) -> AuthResponse:
+    with database.begin_read() as db_session:
+        user = service.find_user(db_session, email=body.email)
+    password_hash = user.password_hash if user else None
+    is_valid = verify_password(body.password, password_hash, rounds=settings.password_hash_rounds)
+    if user is None or not is_valid:
+        raise UnauthorisedError("invalid_credentials", "email and password do not match a user")
+    with database.begin_write() as db_session:
+        return service.start_auth_session(db_session, settings, user=user)
+
+
+@router.post("/refresh")
+def refresh_tokens(
+    body: RefreshTokenRequest, database: TaskDatabase, settings: AppSettings
+) -> AuthResponse:
+    with database.begin_write() as db_session:
+        return service.rotate_refresh_token(db_session, settings, refresh_token=body.refresh_token)
+
+
+@router.post("/logout", status_code=204)
+def log_out_user(body: RefreshTokenRequest, database: TaskDatabase) -> None:
+    with database.begin_write() as db_session:
+        service.end_auth_session(db_session, refresh_token=body.refresh_token)

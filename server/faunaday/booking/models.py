@@ -1,0 +1,40 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import JSON
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.animals.models import Species
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+
+
+class BookingRequestStatus(StrEnum):
+    PENDING = auto()
+    ACCEPTED = auto()
+    DECLINED = auto()
+    EXPIRED = auto()
+    CANCELLED = auto()
+
+
+class BookingRequest(SyncedRecord):
+    """A time that a visitor asked for on the booking page."""
+
+    __tablename__ = "booking_requests"
+    __table_args__ = (create_scoped_index("sync_version"), create_scoped_index("start"))
+
+    location_id: Mapped[UUID] = mapped_column(create_reference("locations"))
+    staff_user_id: Mapped[UUID]
+    start: Mapped[datetime]
+    end: Mapped[datetime]
+    treatment_type_ids: Mapped[list[str]] = mapped_column(JSON)
+    first_name: Mapped[str]
+    last_name: Mapped[str]
+    email: Mapped[str]
+    phone: Mapped[str | None]
+    animal_name: Mapped[str]
+    species: Mapped[Species]
+    breed: Mapped[str | None]
+    notes: Mapped[str] = mapped_column(default="")
+    status: Mapped[BookingRequestStatus] = mapped_column(default=BookingRequestStatus.PENDING)
+    appointment_id: Mapped[UUID | None] = mapped_column(create_reference("appointments"))

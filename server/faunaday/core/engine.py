@@ -1,0 +1,45 @@
+import sqlite3
+
+from sqlalchemy import URL, Connection, Engine, StaticPool, create_engine, event
+
+LOCK_TIMEOUT_SECONDS = 10
+_POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12}
+
+
+def is_in_memory(url: URL) -> bool:
+    return url.get_backend_name() == "sqlite" and url.database in (None, "", ":memory:")
+
+
+def create_database_engine(url: URL) -> Engine:
+    if url.get_backend_name() != "sqlite":
+        return create_engine(
+            url,
+            hide_parameters=True,
+            pool_pre_ping=True,
+            connect_args={"options": f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s"},
+            **_POOL_OPTIONS,
+        )
+
+    engine = create_engine(
+        url,
+        hide_parameters=True,
+        connect_args={"check_same_thread": False, "timeout": LOCK_TIMEOUT_SECONDS},
+        **({"poolclass": StaticPool} if is_in_memory(url) else _POOL_OPTIONS),
+    )
+    event.listen(engine, "connect", _configure_sqlite_connection)
+    event.listen(engine, "begin", _begin_sqlite_transaction)
+    return engine
+
+
+def _configure_sqlite_connection(connection: sqlite3.Connection, _record: object) -> None:
+    # pysqlite would otherwise delay BEGIN until the first write, after the rule checks.
+    connection.isolation_level = None
+    connection.execute("PRAGMA journal_mode = WAL")
+    # A device never resends an acknowledged write, so a commit has to survive power loss.
+    connection.execute("PRAGMA synchronous = FULL")
+    connection.execute("PRAGMA foreign_keys = ON")
+
+
+def _begin_sqlite_transaction(connection: Connection) -> None:
+    is_write = connection.get_execution_options().get("is_write", False)
+    connection.exec_driver_sql("BEGIN IMMEDIATE" if is_write else "BEGIN")

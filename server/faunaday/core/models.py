@@ -1,0 +1,84 @@
+from datetime import UTC, datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import (
+    JSON,
+    BigInteger,
+    DateTime,
+    Dialect,
+    Double,
+    Enum,
+    ForeignKey,
+    Index,
+    MetaData,
+    Text,
+    TypeDecorator,
+)
+from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+from faunaday.core.time import get_current_time
+
+
+class UtcDateTime(TypeDecorator[datetime]):
+    """Stores instants as naive UTC, because SQLite drops time zones."""
+
+    impl = DateTime
+    cache_ok = True
+
+    def process_bind_param(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return None if value is None else value.astimezone(UTC).replace(tzinfo=None)
+
+    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return None if value is None else value.replace(tzinfo=UTC)
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012 (declared as a ClassVar by DeclarativeBase)
+        datetime: UtcDateTime,
+        float: Double,
+        str: Text,
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-2)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time, sort_order=1)
+
+
+class SyncedRecord(Base):
+    """A row that belongs to one organisation and reaches devices through the change feed."""
+
+    __abstract__ = True
+
+    org_id: Mapped[UUID] = mapped_column(
+        ForeignKey("organisations.id", ondelete="CASCADE", deferrable=True, initially="DEFERRED"),
+        sort_order=-1,
+    )
+    sync_version: Mapped[int] = mapped_column(BigInteger)
+    # Maps a field name to the ISO instant of its last edit. Empty until the first edit.
+    field_timestamps: Mapped[dict[str, str]] = mapped_column(JSON, default=dict)
+    deleted_at: Mapped[datetime | None]
+
+
+def create_reference(table_name: str, **options: Any) -> ForeignKey:
+    """Create a foreign key that is checked at commit, so rows can be written in any order."""
+    return ForeignKey(f"{table_name}.id", deferrable=True, initially="DEFERRED", **options)
+
+
+def create_scoped_index(*column_names: str) -> Index:
+    """Create an index for queries that are limited to one organisation."""
+    return Index(None, "org_id", *column_names)

@@ -1,0 +1,60 @@
+from datetime import date as date_type
+from datetime import datetime
+from typing import Any
+from uuid import UUID, uuid4
+
+from pydantic import BaseModel, ConfigDict, Field
+from pydantic.alias_generators import to_camel
+
+from faunaday.core.fields import Instant, LongText
+
+# The default of a PATCH field that may be omitted but may not be null.
+UNCHANGED: Any = None
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+
+class RecordCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4)
+
+
+class RecordUpdate(ApiModel):
+    field_timestamps: dict[str, Instant] = Field(
+        default_factory=dict,
+        max_length=50,
+        description="When each field was edited. A missing or future time means now.",
+    )
+    base_values: dict[str, LongText | None] = Field(
+        default_factory=dict,
+        max_length=10,
+        description="The text that each free-text field held when the edit began.",
+    )
+
+
+class RecordRead(ApiModel):
+    id: UUID
+    org_id: UUID
+    sync_version: int
+    created_at: datetime
+    deleted_at: datetime | None
+
+
+class Conflict(ApiModel):
+    """An existing record that a refused write collides with."""
+
+    id: UUID
+    start: datetime
+    end: datetime
+    animal_id: UUID | None = None
+    staff_user_id: UUID | None = None
+    box_id: UUID | None = None
+    date: date_type | None = None
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+    field_errors: dict[str, str] | None = None
+    conflicts: list[Conflict] | None = None

@@ -1,0 +1,57 @@
+from collections import defaultdict
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Uuid, bindparam, column, event, select, table, update
+from sqlalchemy.orm import Session
+
+from faunaday.core.models import SyncedRecord
+
+_organisations = table(
+    "organisations", column("id", Uuid), column("latest_sync_version", BigInteger)
+)
+
+_ADVANCE_VERSION = (
+    update(_organisations)
+    .where(_organisations.c.id == bindparam("org_id"))
+    .values(latest_sync_version=_organisations.c.latest_sync_version + bindparam("row_count"))
+    .returning(_organisations.c.latest_sync_version)
+)
+
+
+def lock_organisation(db_session: Session, org_id: UUID) -> None:
+    """Serialise the organisation's writers. Call it before reading anything a rule will check.
+
+    On SQLite, the BEGIN IMMEDIATE of a write transaction has already locked the database.
+    """
+    if db_session.get_bind().dialect.name != "sqlite":
+        statement = select(_organisations.c.id).where(_organisations.c.id == org_id)
+        db_session.execute(statement.with_for_update(key_share=True))
+
+
+def allocate_sync_versions(db_session: Session, *, org_id: UUID, row_count: int) -> range:
+    """Reserve one version per row. Only bulk inserts, which skip the flush, call this directly."""
+    parameters = {"org_id": org_id, "row_count": row_count}
+    latest_version: int = db_session.connection().execute(_ADVANCE_VERSION, parameters).scalar_one()
+    db_session.info["allocated_sync_version"] = latest_version
+    return range(latest_version - row_count + 1, latest_version + 1)
+
+
+def get_allocated_sync_version(db_session: Session) -> int | None:
+    """Return the last version that db_session allocated, or None if it changed no synced row."""
+    version: int | None = db_session.info.get("allocated_sync_version")
+    return version
+
+
+@event.listens_for(Session, "before_flush")
+def _assign_sync_versions(db_session: Session, *_flush_arguments: object) -> None:
+    modified_rows = [row for row in db_session.dirty if db_session.is_modified(row)]
+    records_by_org_id: dict[UUID, list[SyncedRecord]] = defaultdict(list)
+    for row in [*db_session.new, *modified_rows]:
+        if isinstance(row, SyncedRecord):
+            records_by_org_id[row.org_id].append(row)
+
+    # A fixed order keeps transactions that span organisations from deadlocking.
+    for org_id, records in sorted(records_by_org_id.items()):
+        versions = allocate_sync_versions(db_session, org_id=org_id, row_count=len(records))
+        for record, version in zip(records, versions, strict=True):
+            record.sync_version = version

@@ -1,0 +1,28 @@
+"""The clock, and every conversion between UTC instants and a location's dates."""
+
+from datetime import UTC, date, datetime, time, timedelta
+from zoneinfo import ZoneInfo
+
+
+def get_current_time() -> datetime:
+    return datetime.now(UTC)
+
+
+def clamp_to_now(instant: datetime | None) -> datetime:
+    """Return a device-reported instant, or the current time if it is missing or in the future."""
+    now = get_current_time()
+    return now if instant is None else min(instant, now)
+
+
+def to_local_datetime(instant: datetime, timezone: str) -> datetime:
+    return instant.astimezone(ZoneInfo(timezone))
+
+
+def to_local_date(instant: datetime, timezone: str) -> date:
+    return to_local_datetime(instant, timezone).date()
+
+
+def to_instant(local_date: date, minute_of_day: int, timezone: str) -> datetime:
+    """Convert a wall-clock time to UTC. minute_of_day=1440 is the next date's midnight."""
+    wall_clock = datetime.combine(local_date, time.min) + timedelta(minutes=minute_of_day)
+    return wall_clock.replace(tzinfo=ZoneInfo(timezone)).astimezone(UTC)

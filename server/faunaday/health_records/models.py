@@ -1,0 +1,29 @@
+from datetime import date
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+
+
+class HealthRecordKind(StrEnum):
+    VACCINATION = auto()
+    PARASITE_TREATMENT = auto()
+
+
+class HealthRecord(SyncedRecord):
+    __tablename__ = "health_records"
+    __table_args__ = (
+        create_scoped_index("sync_version"),
+        create_scoped_index("animal_id"),
+        create_scoped_index("next_due_on"),
+    )
+
+    animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
+    kind: Mapped[HealthRecordKind]
+    name: Mapped[str]
+    given_on: Mapped[date]
+    batch_number: Mapped[str | None]
+    next_due_on: Mapped[date | None]
+    notes: Mapped[str] = mapped_column(default="")

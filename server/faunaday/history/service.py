@@ -1,0 +1,81 @@
+"""Reads the old records that the first sync omits."""
+
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
+
+from faunaday.access.collections import COLLECTIONS_BY_MODEL, COLLECTIONS_BY_NAME
+from faunaday.access.context import RequestContext
+from faunaday.access.pagination import PageRequest
+from faunaday.access.records import select_records
+from faunaday.appointments.models import Appointment
+from faunaday.appointments.queries import build_appointment_overlap_condition
+from faunaday.core.intervals import TimeInterval
+from faunaday.core.models import SyncedRecord
+from faunaday.diary.models import DiaryEntry
+from faunaday.health_records.models import HealthRecord
+from faunaday.history.schemas import HistoryPage
+from faunaday.media.models import Media
+from faunaday.stays.models import Stay
+from faunaday.sync.schemas import Changes
+from faunaday.treatment_plans.models import PlanSession, TreatmentPlan
+from faunaday.visit_reports.models import VisitReport
+from faunaday.weight_entries.models import WeightEntry
+
+ConditionsByModel = Mapping[type[SyncedRecord], ColumnElement[bool]]
+
+
+def fetch_animal_history(
+    context: RequestContext, *, animal_id: UUID, page: PageRequest
+) -> HistoryPage:
+    stay_ids = select(Stay.id).filter_by(org_id=context.org_id, animal_id=animal_id)
+    plan_ids = select(TreatmentPlan.id).filter_by(org_id=context.org_id, animal_id=animal_id)
+    conditions: ConditionsByModel = {
+        Appointment: Appointment.animal_id == animal_id,
+        Media: Media.animal_id == animal_id,
+        HealthRecord: HealthRecord.animal_id == animal_id,
+        WeightEntry: WeightEntry.animal_id == animal_id,
+        Stay: Stay.animal_id == animal_id,
+        DiaryEntry: DiaryEntry.stay_id.in_(stay_ids),
+        VisitReport: VisitReport.animal_id == animal_id,
+        TreatmentPlan: TreatmentPlan.animal_id == animal_id,
+        PlanSession: PlanSession.plan_id.in_(plan_ids),
+    }
+    return _fetch_history_page(context, conditions, page)
+
+
+def fetch_interval_history(
+    context: RequestContext, *, interval: TimeInterval, page: PageRequest
+) -> HistoryPage:
+    conditions: ConditionsByModel = {
+        Appointment: build_appointment_overlap_condition(interval),
+        Stay: and_(
+            func.coalesce(Stay.checked_in_at, Stay.planned_in) < interval.end,
+            func.coalesce(Stay.checked_out_at, Stay.planned_out) > interval.start,
+        ),
+    }
+    return _fetch_history_page(context, conditions, page)
+
+
+def _fetch_history_page(
+    context: RequestContext, conditions: ConditionsByModel, page: PageRequest
+) -> HistoryPage:
+    records: list[SyncedRecord] = []
+    for model, condition in conditions.items():
+        statement = select_records(context, model).where(
+            condition, model.sync_version > page.after_version
+        )
+        records += context.db_session.scalars(
+            statement.order_by(model.sync_version).limit(page.limit + 1)
+        )
+    records.sort(key=lambda record: record.sync_version)
+
+    page_records = records[: page.limit]
+    records_by_name: dict[str, list[SyncedRecord]] = {name: [] for name in COLLECTIONS_BY_NAME}
+    for record in page_records:
+        records_by_name[COLLECTIONS_BY_MODEL[type(record)].name].append(record)
+    return HistoryPage(
+        changes=Changes.model_validate(records_by_name),
+        next_cursor=str(page_records[-1].sync_version) if len(records) > page.limit else None,
+    )

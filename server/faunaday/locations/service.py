@@ -1,0 +1,60 @@
+from collections.abc import Sequence
+
+from sqlalchemy import select
+
+from faunaday.access.context import RequestContext
+from faunaday.access.records import mark_deleted, select_active_records
+from faunaday.appointments.models import Appointment, AppointmentStatus
+from faunaday.boxes.models import Box
+from faunaday.core.errors import ConflictError, InvalidFieldError
+from faunaday.core.time import get_current_time
+from faunaday.locations.models import Location, StoredHoursRule
+from faunaday.locations.rules import find_hours_error
+from faunaday.locations.schemas import HoursRule
+from faunaday.stays.models import Stay, StayStatus
+
+
+def replace_hours_rules(*, location: Location, rules: Sequence[HoursRule]) -> None:
+    stored_rules: list[StoredHoursRule] = [
+        {"kind": rule.kind, "weekday": rule.weekday, "from": rule.from_time, "to": rule.to_time}
+        for rule in rules
+    ]
+    for index, rule in enumerate(stored_rules):
+        error_code = find_hours_error(stored_rules, rule)
+        if error_code is not None:
+            message = f"weekday={rule['weekday']} from={rule['from']} to={rule['to']}: {error_code}"
+            raise InvalidFieldError(f"rules.{index}", message, code=error_code)
+    location.hours_rules = stored_rules
+
+
+def delete_location(context: RequestContext, *, location: Location) -> None:
+    other_locations = select_active_records(context, Location).where(Location.id != location.id)
+    if context.db_session.scalar(other_locations.limit(1)) is None:
+        raise ConflictError("last_location", f"location_id={location.id} is the only location")
+    if _has_open_bookings(context, location):
+        raise ConflictError(
+            "location_in_use", f"location_id={location.id} has future appointments or open stays"
+        )
+    mark_deleted(location)
+
+
+def _has_open_bookings(context: RequestContext, location: Location) -> bool:
+    """Bookings that the caller has no permission to see count too."""
+    appointments = select(Appointment.id).where(
+        Appointment.org_id == context.org_id,
+        Appointment.location_id == location.id,
+        Appointment.start > get_current_time(),
+        Appointment.status == AppointmentStatus.BOOKED,
+        Appointment.deleted_at.is_(None),
+    )
+    stays = (
+        select(Stay.id)
+        .join(Box)
+        .where(
+            Stay.org_id == context.org_id,
+            Box.location_id == location.id,
+            Stay.status.in_([StayStatus.RESERVED, StayStatus.IN]),
+            Stay.deleted_at.is_(None),
+        )
+    )
+    return bool(context.db_session.scalar(select(appointments.exists() | stays.exists())))

@@ -1,0 +1,22 @@
+from datetime import datetime
+
+from sqlalchemy import JSON
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.models import Base
+from faunaday.core.time import get_current_time
+
+
+class OutboxMessage(Base):
+    """Mail waiting for delivery. The row is deleted once the SMTP server accepts it."""
+
+    __tablename__ = "outbox_messages"
+
+    recipient: Mapped[str]
+    subject: Mapped[str]
+    text_body: Mapped[str]
+    html_body: Mapped[str]
+    calendar_body: Mapped[str | None]
+    headers: Mapped[dict[str, str]] = mapped_column(JSON, default=dict)
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

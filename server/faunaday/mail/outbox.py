@@ -1,0 +1,49 @@
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from sqlalchemy.orm import Session
+
+from faunaday.mail.models import OutboxMessage
+
+_templates = Environment(
+    loader=PackageLoader("faunaday.mail"),
+    autoescape=select_autoescape(),
+    undefined=StrictUndefined,
+    trim_blocks=True,
+)
+
+
+@dataclass(frozen=True)
+class MailLink:
+    label: str
+    url: str
+
+
+@dataclass(frozen=True)
+class Mail:
+    """Every string is plain text. The templates lay it out as text and as HTML."""
+
+    recipient: str
+    subject: str
+    paragraphs: Sequence[str]
+    code: str | None = None
+    action: MailLink | None = None
+    footer_link: MailLink | None = None
+    calendar_body: str | None = None
+    headers: dict[str, str] = field(default_factory=dict)
+
+
+def enqueue_mail(db_session: Session, mail: Mail) -> None:
+    """Add mail to the outbox. It is sent only if db_session commits."""
+    db_session.add(
+        OutboxMessage(
+            recipient=mail.recipient,
+            # A header cannot hold the line breaks that a name inside the subject may contain.
+            subject=" ".join(mail.subject.split()),
+            text_body=_templates.get_template("message.txt").render(mail=mail),
+            html_body=_templates.get_template("message.html").render(mail=mail),
+            calendar_body=mail.calendar_body,
+            headers=mail.headers,
+        )
+    )

@@ -1,0 +1,42 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+
+
+class MediaKind(StrEnum):
+    PHOTO = auto()
+    VIDEO = auto()
+    DOCUMENT = auto()
+
+
+class MediaTag(StrEnum):
+    NONE = auto()
+    BEFORE = auto()
+    AFTER = auto()
+
+
+class UploadState(StrEnum):
+    PENDING = auto()
+    UPLOADED = auto()
+    FAILED = auto()
+
+
+class Media(SyncedRecord):
+    __tablename__ = "media"
+    __table_args__ = (create_scoped_index("sync_version"), create_scoped_index("animal_id"))
+
+    animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
+    kind: Mapped[MediaKind]
+    path: Mapped[str]
+    file_name: Mapped[str | None]
+    mime_type: Mapped[str]
+    size_bytes: Mapped[int]
+    tag: Mapped[MediaTag] = mapped_column(default=MediaTag.NONE)
+    pair_id: Mapped[UUID | None]
+    upload_state: Mapped[UploadState] = mapped_column(default=UploadState.PENDING)
+    appointment_id: Mapped[UUID | None] = mapped_column(create_reference("appointments"))
+    visit_report_id: Mapped[UUID | None] = mapped_column(create_reference("visit_reports"))
+    stay_id: Mapped[UUID | None] = mapped_column(create_reference("stays"))

@@ -1,0 +1,29 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import JSON, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.enums import Permission, Role
+from faunaday.core.models import SyncedRecord, create_scoped_index
+
+
+class MembershipStatus(StrEnum):
+    INVITED = auto()
+    ACTIVE = auto()
+    REVOKED = auto()
+
+
+class Membership(SyncedRecord):
+    """A user's role in one organisation. Its copy of the name outlives a deleted account."""
+
+    __tablename__ = "memberships"
+    __table_args__ = (create_scoped_index("sync_version"), UniqueConstraint("org_id", "user_id"))
+
+    user_id: Mapped[UUID] = mapped_column(index=True)
+    display_name: Mapped[str]
+    email: Mapped[str]
+    role: Mapped[Role]
+    permissions: Mapped[list[Permission]] = mapped_column(JSON)
+    status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.ACTIVE)
+    is_bookable_online: Mapped[bool] = mapped_column(default=True)

@@ -1,0 +1,36 @@
+from enum import StrEnum, auto
+from uuid import UUID, uuid4
+
+from sqlalchemy import JSON, BigInteger
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.enums import Module
+from faunaday.core.models import SyncedRecord, create_scoped_index
+
+
+class BusinessType(StrEnum):
+    GROOMING = auto()
+    BOARDING = auto()
+    BREEDER = auto()
+    CLINIC = auto()
+    PHYSIO = auto()
+    FREELANCE_VET = auto()
+
+
+class Organisation(SyncedRecord):
+    """A business. It syncs like any other record, with org_id equal to its own id."""
+
+    __tablename__ = "organisations"
+    __table_args__ = (create_scoped_index("sync_version"),)
+
+    name: Mapped[str]
+    business_types: Mapped[list[BusinessType]] = mapped_column(JSON)
+    modules: Mapped[list[Module]] = mapped_column(JSON)
+    booking_slug: Mapped[str] = mapped_column(unique=True)
+    is_online_booking_enabled: Mapped[bool] = mapped_column(default=False)
+    are_reminders_enabled: Mapped[bool] = mapped_column(default=False)
+    created_by: Mapped[UUID]
+    # The highest sync_version of any of the organisation's rows.
+    latest_sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Replacing it makes every device rebuild its cache.
+    sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)

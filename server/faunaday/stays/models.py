@@ -1,0 +1,41 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+
+
+class StayKind(StrEnum):
+    BOARDING = auto()
+    DAYCARE = auto()
+
+
+class StayStatus(StrEnum):
+    RESERVED = auto()
+    IN = auto()
+    OUT = auto()
+    CANCELLED = auto()
+
+
+class Stay(SyncedRecord):
+    __tablename__ = "stays"
+    __table_args__ = (
+        create_scoped_index("sync_version"),
+        create_scoped_index("animal_id"),
+        create_scoped_index("box_id", "planned_out"),
+        create_scoped_index("planned_out"),
+        create_scoped_index("checked_in_at"),
+        create_scoped_index("checked_out_at"),
+    )
+
+    animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
+    box_id: Mapped[UUID] = mapped_column(create_reference("boxes"))
+    kind: Mapped[StayKind]
+    planned_in: Mapped[datetime]
+    planned_out: Mapped[datetime]
+    checked_in_at: Mapped[datetime | None]
+    checked_out_at: Mapped[datetime | None]
+    status: Mapped[StayStatus] = mapped_column(default=StayStatus.RESERVED)
+    care_notes: Mapped[str] = mapped_column(default="")

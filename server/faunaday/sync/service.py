@@ -1,0 +1,83 @@
+from collections import Counter
+from datetime import timedelta
+
+from faunaday.access.collections import COLLECTIONS_BY_NAME
+from faunaday.access.context import RequestContext
+from faunaday.core.models import SyncedRecord
+from faunaday.core.time import get_current_time, to_instant
+from faunaday.sync.cursor import FeedCursor, calculate_fingerprint, decode_cursor, encode_cursor
+from faunaday.sync.feed_queries import select_changed_records, select_changed_versions
+from faunaday.sync.history_cutoff import calculate_history_cutoff_date
+from faunaday.sync.schemas import ChangeFeedPage, Changes
+
+
+def fetch_changes(
+    context: RequestContext, *, encoded_cursor: str | None, limit: int, public_url: str
+) -> ChangeFeedPage:
+    latest_version = context.organisation.latest_sync_version
+    resumed_cursor = _resume_cursor(context, encoded_cursor) if encoded_cursor else None
+    cursor = resumed_cursor or FeedCursor(
+        fingerprint=calculate_fingerprint(context),
+        after_version=0,
+        starting_version=latest_version,
+        history_cutoff_date=calculate_history_cutoff_date(context),
+    )
+    changes, reached_version = _read_changes(context, cursor, limit)
+    return ChangeFeedPage(
+        changes=changes,
+        cursor=encode_cursor(cursor.model_copy(update={"after_version": reached_version})),
+        has_more=reached_version < latest_version,
+        sync_version=reached_version,
+        latest_sync_version=latest_version,
+        reset_required=bool(encoded_cursor) and resumed_cursor is None,
+        history_cutoff_date=cursor.history_cutoff_date,
+        server_time=get_current_time(),
+        public_url=public_url,
+    )
+
+
+def _resume_cursor(context: RequestContext, encoded_cursor: str) -> FeedCursor | None:
+    cursor = decode_cursor(encoded_cursor)
+    is_current = (
+        cursor is not None
+        and cursor.fingerprint == calculate_fingerprint(context)
+        and cursor.after_version <= context.organisation.latest_sync_version
+    )
+    return cursor if is_current else None
+
+
+def _read_changes(context: RequestContext, cursor: FeedCursor, limit: int) -> tuple[Changes, int]:
+    """Return up to limit changed rows, and the version up to which they are complete."""
+    parameters: dict[str, object] = {
+        "org_id": context.org_id,
+        "after_version": cursor.after_version,
+    }
+    omits_history = False
+    if cursor.history_cutoff_date and cursor.after_version < cursor.starting_version:
+        omits_history = True
+        parameters["starting_version"] = cursor.starting_version
+        # One day earlier in UTC, so that the cutoff date is complete in every time zone.
+        parameters["history_cutoff"] = to_instant(
+            cursor.history_cutoff_date - timedelta(days=1), 0, "UTC"
+        )
+
+    versions = context.db_session.execute(
+        select_changed_versions(context.permissions, omits_history=omits_history),
+        {**parameters, "limit": limit + 1},
+    ).all()
+    row_counts = Counter(collection_name for collection_name, _version in versions[:limit])
+
+    records_by_name: dict[str, list[SyncedRecord]] = {name: [] for name in COLLECTIONS_BY_NAME}
+    for name, row_count in row_counts.items():
+        statement = select_changed_records(
+            COLLECTIONS_BY_NAME[name].model, context.permissions, omits_history=omits_history
+        )
+        records_by_name[name] = list(
+            context.db_session.scalars(statement, {**parameters, "limit": row_count})
+        )
+
+    has_more = len(versions) > limit
+    reached_version = (
+        versions[limit - 1].sync_version if has_more else context.organisation.latest_sync_version
+    )
+    return Changes.model_validate(records_by_name), reached_version

@@ -1,0 +1,54 @@
+from tests.requests import get_error
+
+
+def is_deleted(http_client, path, record):
+    return http_client.get(f"{path}/{record['id']}").json()["deletedAt"] is not None
+
+
+def test_deleting_a_client_deletes_their_animals(owner_client, create_animal):
+    animal = create_animal()
+
+    owner_client.delete(f"/clients/{animal['clientId']}")
+
+    assert is_deleted(owner_client, "/animals", animal)
+
+
+def test_deleting_an_animal_deletes_only_future_appointments(
+    owner_client, create_animal, create_appointment
+):
+    animal = create_animal()
+    past_appointment = create_appointment(animalId=animal["id"], start="2020-05-04T08:00:00Z")
+    create_appointment(animalId=animal["id"], start="2099-05-04T08:00:00Z")
+
+    owner_client.delete(f"/animals/{animal['id']}")
+
+    assert owner_client.get("/appointments").json()["items"] == [past_appointment]
+
+
+def test_edit_does_not_restore_a_deleted_client(owner_client, operator_client, create_client):
+    client = create_client()
+    owner_client.delete(f"/clients/{client['id']}")
+
+    response = operator_client.patch(f"/clients/{client['id']}", json={"phone": "07700 900123"})
+
+    assert get_error(response) == (409, "record_deleted")
+
+
+def test_restoring_a_client_restores_only_animals_deleted_with_them(owner_client, create_animal):
+    animal = create_animal()
+    earlier_deleted_animal = create_animal(clientId=animal["clientId"])
+    owner_client.delete(f"/animals/{earlier_deleted_animal['id']}")
+    owner_client.delete(f"/clients/{animal['clientId']}")
+
+    owner_client.post(f"/clients/{animal['clientId']}/restore")
+
+    assert [row["id"] for row in owner_client.get("/animals").json()["items"]] == [animal["id"]]
+
+
+def test_restoring_an_animal_leaves_its_bookings_deleted(owner_client, create_appointment):
+    appointment = create_appointment(start="2099-05-04T08:00:00Z")
+    owner_client.delete(f"/animals/{appointment['animalId']}")
+
+    owner_client.post(f"/animals/{appointment['animalId']}/restore")
+
+    assert is_deleted(owner_client, "/appointments", appointment)
