@@ -1,4 +1,5 @@
 from faunaday.accounts.router import router as accounts_router
+from faunaday.animal_documents.router import router as animal_documents_router
 from faunaday.animals.router import router as animals_router
 from faunaday.appointments.router import router as appointments_router
 from faunaday.auth.router import router as auth_router
@@ -7,7 +8,6 @@ from faunaday.boxes.router import router as boxes_router
 from faunaday.clients.router import router as clients_router
 from faunaday.deletion.router import router as deletion_router
 from faunaday.diary.router import router as diary_router
-from faunaday.documents.router import router as documents_router
 from faunaday.exports.router import router as exports_router
 from faunaday.health_records.router import router as health_records_router
 from faunaday.history.router import router as history_router
@@ -44,6 +44,7 @@ ROUTERS = (
     invites_router,
     clients_router,
     animals_router,
+    animal_documents_router,
     history_router,
     deletion_router,
     treatment_types_router,
@@ -59,7 +60,6 @@ ROUTERS = (
     visit_reports_router,
     treatment_plans_router,
     litters_router,
-    documents_router,
     booking_router,
     reminders_router,
     support_router,

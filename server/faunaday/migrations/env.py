@@ -2,7 +2,7 @@ from typing import Literal
 
 from alembic import context
 
-import faunaday.routers  # noqa: F401 (imports every model)
+import faunaday.app  # noqa: F401 (imports every model)
 from faunaday.config import Settings
 from faunaday.core.engine import create_database_engine
 from faunaday.core.models import Base, UtcDateTime

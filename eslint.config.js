@@ -1,0 +1,116 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig, globalIgnores } = require("eslint/config");
+
+const APP_SOURCE = "apps/mobile/src";
+
+/** A feature may import features of earlier layers only. A link upward is a navigation. */
+const FEATURE_LAYERS = [
+  ["auth", "sync-status"],
+  ["clients", "organisations"],
+  ["animals"],
+  ["health", "media"],
+  ["appointments"],
+  [
+    "account",
+    "boarding",
+    "breeding",
+    "calendar",
+    "clinical",
+    "data-transfer",
+    "online-booking",
+    "staff",
+    "support",
+  ],
+  [
+    "animal-record",
+    "appointment-detail",
+    "client-detail",
+    "client-list",
+    "home",
+    "pending-changes",
+    "settings",
+    "shell",
+  ],
+];
+
+const featureZones = FEATURE_LAYERS.flatMap((layer, layerIndex) =>
+  layer.map((feature) => ({
+    target: `${APP_SOURCE}/features/${feature}`,
+    from: `${APP_SOURCE}/features`,
+    except: [feature, ...FEATURE_LAYERS.slice(0, layerIndex).flat()],
+  })),
+);
+
+const importZones = [
+  ...featureZones,
+  {
+    target: ["components", "platform", "stores", "theme"].map(
+      (directory) => `${APP_SOURCE}/${directory}`,
+    ),
+    from: `${APP_SOURCE}/features`,
+  },
+  {
+    target: [
+      "apps/mobile/app",
+      ...["components", "features", "stores"].map((directory) => `${APP_SOURCE}/${directory}`),
+    ],
+    from: [`${APP_SOURCE}/platform/browser`, `${APP_SOURCE}/platform/native`],
+    message: "Only an entry point may import a platform implementation.",
+  },
+  { target: "packages", from: "apps" },
+  { target: ["apps", "packages"], from: ["benchmarks", "dev", "e2e"] },
+];
+
+module.exports = defineConfig([
+  globalIgnores([
+    "**/.expo",
+    "**/.venv",
+    "**/build",
+    "**/dist",
+    "**/expo-env.d.ts",
+    "packages/shared/src/types/api.ts",
+    "playwright-report",
+    "test-results",
+  ]),
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: { project: "apps/mobile/tsconfig.json" } } },
+    rules: {
+      "import/no-restricted-paths": ["error", { zones: importZones }],
+      // tsc reports these, and they parse every imported package.
+      "import/default": "off",
+      "import/named": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+    },
+  },
+  {
+    files: ["**/*.ts", "**/*.tsx"],
+    ignores: ["**/tests/**", "e2e/**"],
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["packages/shared/src/**"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        "document",
+        "localStorage",
+        "navigator",
+        "process",
+        "window",
+      ],
+      "no-restricted-imports": [
+        "error",
+        { patterns: ["expo", "expo-*", "node:*", "react", "react-*"] },
+      ],
+    },
+  },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly", jest: "readonly" } } },
+]);

@@ -1,0 +1,8 @@
+// Tests use locations in Europe, so this zone exposes any dependence on the device's zone.
+process.env.TZ = "America/New_York";
+
+module.exports = {
+  roots: ["<rootDir>/tests"],
+  transform: { "\\.[jt]s$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+  transformIgnorePatterns: ["/node_modules/(?!uuid/)"],
+};

@@ -1,0 +1,21 @@
+import type { HttpClient } from "../http/httpClient";
+import type { AuthResponse, LoginRequest, RefreshTokenRequest, SignupRequest } from "../types/api";
+
+export async function signUpUser(http: HttpClient, body: SignupRequest): Promise<AuthResponse> {
+  return (await http.post<AuthResponse>("/auth/signup", body)).data;
+}
+
+export async function logInUser(http: HttpClient, body: LoginRequest): Promise<AuthResponse> {
+  return (await http.post<AuthResponse>("/auth/login", body)).data;
+}
+
+export async function refreshTokens(
+  http: HttpClient,
+  body: RefreshTokenRequest,
+): Promise<AuthResponse> {
+  return (await http.post<AuthResponse>("/auth/refresh", body)).data;
+}
+
+export async function logOutUser(http: HttpClient, body: RefreshTokenRequest): Promise<void> {
+  await http.post("/auth/logout", body);
+}

@@ -1,0 +1,80 @@
+import { refreshTokens } from "../api/auth";
+import type { AuthResponse } from "../types/api";
+import { ApiError, NetworkError } from "./errors";
+import type { AccessTokenSource, HttpClient } from "./httpClient";
+
+const FRESH_TOKEN_MAX_AGE_MS = 5 * 60_000;
+
+export interface CredentialStore {
+  /** Resolves null when nobody is signed in. A rejection (a locked phone) means "retry later". */
+  readCredentials(): Promise<AuthResponse | null>;
+  writeCredentials(credentials: AuthResponse | null): Promise<void>;
+}
+
+interface TokenManagerOptions {
+  userId: string;
+  credentialStore: CredentialStore;
+  anonymousHttp: HttpClient;
+  onSessionEnded: () => void;
+}
+
+/** Supplies one user's access token. Concurrent callers share one refresh. */
+export class TokenManager implements AccessTokenSource {
+  private pendingRefresh?: Promise<string>;
+  private refreshedAtMs = 0;
+
+  constructor(private readonly options: TokenManagerOptions) {}
+
+  async getAccessToken(): Promise<string> {
+    return (await this.readOwnCredentials()).accessToken;
+  }
+
+  async getFreshAccessToken(): Promise<string> {
+    const accessToken = await this.getAccessToken();
+    const isFresh = Math.abs(Date.now() - this.refreshedAtMs) < FRESH_TOKEN_MAX_AGE_MS;
+    return isFresh ? accessToken : this.refreshAccessToken(accessToken);
+  }
+
+  refreshAccessToken(refusedToken: string): Promise<string> {
+    this.pendingRefresh ??= this.requestNewToken(refusedToken).finally(() => {
+      this.pendingRefresh = undefined;
+    });
+    return this.pendingRefresh;
+  }
+
+  private async requestNewToken(refusedToken: string): Promise<string> {
+    const { accessToken, refreshToken } = await this.readOwnCredentials();
+    if (accessToken !== refusedToken) return accessToken;
+
+    const credentials = await refreshTokens(this.options.anonymousHttp, { refreshToken }).catch(
+      (error: unknown) => {
+        if (error instanceof ApiError && error.status === 401) return null;
+        // The caller must not mistake this failure for a refusal of its own request.
+        throw new NetworkError("Token refresh failed", { cause: error });
+      },
+    );
+    // A sign-out, or another browser tab's refresh, may have happened during the request.
+    const storedCredentials = await this.readOwnCredentials();
+    if (storedCredentials.refreshToken !== refreshToken) return storedCredentials.accessToken;
+
+    await this.options.credentialStore.writeCredentials(credentials);
+    if (!credentials) throw this.endSession();
+    this.refreshedAtMs = Date.now();
+    return credentials.accessToken;
+  }
+
+  /** Browser tabs share the store, so it may hold another user's credentials. */
+  private async readOwnCredentials(): Promise<AuthResponse> {
+    const credentials = await this.options.credentialStore.readCredentials();
+    if (credentials?.user.id !== this.options.userId) throw this.endSession();
+    return credentials;
+  }
+
+  private endSession(): ApiError {
+    this.options.onSessionEnded();
+    return new ApiError(401, {
+      code: "invalid_token",
+      message: `userId=${this.options.userId} is signed out`,
+    });
+  }
+}

@@ -1,0 +1,31 @@
+export const auth = {
+  tagline: "Your day, your clients, their animals.",
+  email: "Email",
+  password: "Password",
+  passwordHint: "At least 8 characters.",
+  yourName: "Your name",
+  signIn: "Sign in",
+  forgotPassword: "Forgot password?",
+  haveInviteCode: "I have an invite code",
+  newHere: "New here?",
+  createAnAccount: "Create an account",
+  signUpTitle: "Welcome",
+  signUpSubtitle: "You’ll be taking bookings in a minute.",
+  createAccount: "Create account",
+  haveAccount: "Already have an account?",
+  expired: {
+    title: "Please sign in again",
+    message: "Your unsent changes are safe, and will sync once you do.",
+  },
+  signOut: "Sign out",
+  signOutTitle: "Sign out?",
+  signOutMessage_zero: "Everything is synced. Your data will be removed from this device.",
+  signOutMessage_one: "1 change hasn’t synced yet. If you sign out now, it will be lost.",
+  signOutMessage_other:
+    "{{count}} changes haven’t synced yet. If you sign out now, they will be lost.",
+  signOutAndLoseChanges: "Sign out and lose changes",
+  errors: {
+    email_taken: "There is already an account with this email. Try signing in.",
+    invalid_credentials: "That email and password don’t match.",
+  },
+};

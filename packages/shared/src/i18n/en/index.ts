@@ -1,0 +1,55 @@
+import { account } from "./account";
+import { animals } from "./animals";
+import { appointments } from "./appointments";
+import { auth } from "./auth";
+import { boarding } from "./boarding";
+import { breeding } from "./breeding";
+import { calendar } from "./calendar";
+import { clients } from "./clients";
+import { common } from "./common";
+import { dataTransfer } from "./dataTransfer";
+import { health } from "./health";
+import { home } from "./home";
+import { media } from "./media";
+import { onboarding } from "./onboarding";
+import { onlineBooking } from "./onlineBooking";
+import { organisations } from "./organisations";
+import { register } from "./register";
+import { settings } from "./settings";
+import { staff } from "./staff";
+import { support } from "./support";
+import { sync } from "./sync";
+import { timeOff } from "./timeOff";
+import { treatmentPlans } from "./treatmentPlans";
+import { units } from "./units";
+import { validation } from "./validation";
+import { visitReports } from "./visitReports";
+
+export const englishCatalogue = {
+  account,
+  animals,
+  appointments,
+  auth,
+  boarding,
+  breeding,
+  calendar,
+  clients,
+  common,
+  dataTransfer,
+  health,
+  home,
+  media,
+  onboarding,
+  onlineBooking,
+  organisations,
+  register,
+  settings,
+  staff,
+  support,
+  sync,
+  timeOff,
+  treatmentPlans,
+  units,
+  validation,
+  visitReports,
+};

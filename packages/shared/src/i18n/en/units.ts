@@ -1,0 +1,15 @@
+export const units = {
+  minutes: "{{minutes}} min",
+  hours: "{{hours}} h",
+  days_one: "{{count}} day",
+  days_other: "{{count}} days",
+  weeks_one: "{{count}} week",
+  weeks_other: "{{count}} weeks",
+  months_one: "{{count}} month",
+  months_other: "{{count}} months",
+  years_one: "{{count}} year",
+  years_other: "{{count}} years",
+  yearsAndMonths: "{{years}} y {{months}} m",
+  grams: "{{grams}} g",
+  kilograms: "{{kilograms}} kg",
+};

@@ -1,0 +1,35 @@
+import { createInstance } from "i18next";
+
+import { englishCatalogue } from "./en";
+
+type WithoutPluralSuffix<Key> = Key extends `${infer Stem}_${"zero" | "one" | "other"}`
+  ? Stem
+  : Key;
+
+type KeyPath<Catalogue> = {
+  [Key in keyof Catalogue & string]: Catalogue[Key] extends string
+    ? WithoutPluralSuffix<Key>
+    : `${Key}.${KeyPath<Catalogue[Key]>}`;
+}[keyof Catalogue & string];
+
+export type TranslationKey = KeyPath<typeof englishCatalogue>;
+
+const i18next = createInstance();
+void i18next.init({
+  lng: "en",
+  resources: { en: { translation: englishCatalogue } },
+  initAsync: false,
+  // React Native renders text, never markup.
+  interpolation: { escapeValue: false },
+});
+
+export const t: (key: TranslationKey, values?: Record<string, string | number>) => string = (
+  key,
+  values,
+) => i18next.t(key, values ?? {});
+
+/** Each catalogue section lists its feature's API error codes under "errors". */
+export function findErrorText(code: string): string | undefined {
+  const keys = Object.keys(englishCatalogue).map((section) => `${section}.errors.${code}`);
+  return i18next.exists(keys) ? i18next.t(keys) : undefined;
+}

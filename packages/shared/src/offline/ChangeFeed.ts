@@ -1,0 +1,146 @@
+import { clamp } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import { fetchChanges, fetchHistoryPage } from "../api/sync";
+import type { HttpClient } from "../http/httpClient";
+import type { ChangeFeedPage, Changes } from "../types/api";
+import type { AnyRecord, CollectionName } from "../types/records";
+import {
+  readStoredCache,
+  writeStoredCache,
+  type FeedPosition,
+  type StoredCache,
+} from "./cacheStorage";
+import type { KeyValueStore } from "./platform";
+import type { CacheEntry, RecordCache } from "./RecordCache";
+
+interface FeedState {
+  position?: FeedPosition;
+  /** Grows with every reset. History that was fetched before a reset has to be fetched again. */
+  resetCount: number;
+}
+
+export function listCacheEntries(changes: Partial<Changes>): CacheEntry[] {
+  return (Object.entries(changes) as [CollectionName, AnyRecord[]][]).flatMap(
+    ([collection, records]) => records.map((record) => ({ collection, record })),
+  );
+}
+
+function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): FeedPosition {
+  const { cursor, syncVersion, latestSyncVersion, historyCutoffDate, publicUrl } = page;
+  return {
+    cursor,
+    syncVersion,
+    latestSyncVersion,
+    historyCutoffDate,
+    publicUrl,
+    isFirstSyncComplete,
+  };
+}
+
+/** Brings the server's records into the cache and its storage. */
+export class ChangeFeed {
+  readonly state = createStore<FeedState>(() => ({ resetCount: 0 }));
+  /** What to add to the device's clock to get the server's. */
+  clockOffsetMs = 0;
+  private historyRequests = new Map<string, Promise<void>>();
+  private isStorageWritable = true;
+
+  constructor(
+    private readonly cache: RecordCache,
+    private readonly store: KeyValueStore,
+    private readonly http: HttpClient,
+  ) {}
+
+  async loadFromStorage(): Promise<void> {
+    const { entries, position } = await readStoredCache(this.store);
+    this.cache.replaceServerRecords(entries);
+    this.state.setState({ position });
+  }
+
+  async pullChanges(): Promise<void> {
+    let page: ChangeFeedPage;
+    do {
+      const { position } = this.state.getState();
+      page = await this.fetchPage(position?.cursor);
+      if (page.resetRequired) return this.rebuildCache(page);
+      await this.mergeChanges(
+        page.changes,
+        createPosition(page, position?.isFirstSyncComplete || !page.hasMore),
+      );
+    } while (page.hasMore);
+  }
+
+  /** Fetches a history route into the cache. The feed keeps the result current, so once is enough. */
+  loadHistory(path: string): Promise<void> {
+    let request = this.historyRequests.get(path);
+    if (!request) {
+      request = this.fetchHistory(path);
+      request.catch(() => this.historyRequests.delete(path));
+      this.historyRequests.set(path, request);
+    }
+    return request;
+  }
+
+  private async fetchHistory(path: string): Promise<void> {
+    const { resetCount } = this.state.getState();
+    let cursor: string | null = null;
+    do {
+      const page = await fetchHistoryPage(this.http, path, cursor);
+      // The response may hold records that the member can no longer see.
+      if (this.state.getState().resetCount !== resetCount) return;
+      await this.mergeChanges(page.changes);
+      cursor = page.nextCursor;
+    } while (cursor);
+  }
+
+  private async fetchPage(cursor: string | undefined): Promise<ChangeFeedPage> {
+    const sentAtMs = Date.now();
+    const page = await fetchChanges(this.http, cursor);
+    const serverTimeMs = Date.parse(page.serverTime);
+    // The smallest correction that puts serverTime between sending and receiving.
+    this.clockOffsetMs = clamp(0, serverTimeMs - Date.now(), serverTimeMs - sentAtMs);
+    return page;
+  }
+
+  private async mergeChanges(changes: Changes, position?: FeedPosition): Promise<void> {
+    const entries = listCacheEntries(changes).filter(({ record }) =>
+      this.cache.isNewerThanCached(record),
+    );
+    this.cache.mergeServerRecords(entries);
+    const hasMoved = position && position.cursor !== this.state.getState().position?.cursor;
+    if (hasMoved) this.state.setState({ position });
+    if (hasMoved || entries.length > 0) await this.persistCache({ entries, position });
+  }
+
+  private async rebuildCache(firstPage: ChangeFeedPage): Promise<void> {
+    let page = firstPage;
+    const entries = listCacheEntries(page.changes);
+    while (page.hasMore) {
+      page = await this.fetchPage(page.cursor);
+      if (page.resetRequired) return this.rebuildCache(page);
+      entries.push(...listCacheEntries(page.changes));
+    }
+
+    await this.store.clearEntries();
+    this.isStorageWritable = true;
+    const position = createPosition(page, true);
+    this.historyRequests = new Map();
+    this.cache.replaceServerRecords(entries);
+    this.state.setState(({ resetCount }) => ({ position, resetCount: resetCount + 1 }));
+    await this.persistCache({ entries, position });
+  }
+
+  /**
+   * After a failed write, sync continues in memory only. The stored position stays behind the gap,
+   * so the next launch fetches the missing records again.
+   */
+  private async persistCache(storedCache: StoredCache): Promise<void> {
+    if (!this.isStorageWritable) return;
+    try {
+      await writeStoredCache(this.store, storedCache);
+    } catch {
+      this.isStorageWritable = false;
+    }
+  }
+}

@@ -1,0 +1,32 @@
+import type { KeyValueStore } from "./platform";
+
+/** A small store of JSON values that is read synchronously once it is loaded. */
+export class JsonStore {
+  private values = new Map<string, string>();
+
+  constructor(private readonly store: KeyValueStore) {}
+
+  async loadFromStorage(): Promise<void> {
+    this.values = await this.store.readEntries();
+  }
+
+  getValue<Value>(key: string): Value | undefined {
+    const json = this.values.get(key);
+    return json === undefined ? undefined : (JSON.parse(json) as Value);
+  }
+
+  listKeys(): string[] {
+    return [...this.values.keys()];
+  }
+
+  setValue(key: string, value: unknown): Promise<void> {
+    const json = JSON.stringify(value);
+    this.values.set(key, json);
+    return this.store.writeEntries([[key, json]]);
+  }
+
+  removeValue(key: string): Promise<void> {
+    this.values.delete(key);
+    return this.store.writeEntries([[key, null]]);
+  }
+}

@@ -1,0 +1,89 @@
+/** Returns the keys under which a record is listed. Its identity names the index. */
+export type IndexKeyFunction<R> = (record: R) => readonly unknown[];
+
+interface TableRecord {
+  id: string;
+  deletedAt: string | null;
+}
+
+interface Bucket<R> {
+  records: Set<R>;
+  snapshot?: readonly R[];
+}
+
+type Index<R> = Map<unknown, Bucket<R>>;
+
+const NO_RECORDS: readonly never[] = [];
+
+/**
+ * One collection's records. An index is built on first use and then kept current. A returned array
+ * keeps its identity until one of its records changes.
+ */
+export class RecordTable<R extends TableRecord> {
+  private readonly recordsById = new Map<string, R>();
+  private readonly indexes = new Map<IndexKeyFunction<R>, Index<R>>();
+  private readonly fieldKeyFunctions = new Map<keyof R, IndexKeyFunction<R>>();
+  private activeSnapshot?: readonly R[];
+
+  getRecord(id: string): R | undefined {
+    return this.recordsById.get(id);
+  }
+
+  setRecord(id: string, record: R | undefined): void {
+    const previousRecord = this.recordsById.get(id);
+    if (record) this.recordsById.set(id, record);
+    else this.recordsById.delete(id);
+
+    this.activeSnapshot = undefined;
+    this.indexes.forEach((index, getKeys) => {
+      if (previousRecord) removeFromIndex(index, getKeys, previousRecord);
+      if (record && !record.deletedAt) addToIndex(index, getKeys, record);
+    });
+  }
+
+  listActive(): readonly R[] {
+    this.activeSnapshot ??= [...this.recordsById.values()].filter((record) => !record.deletedAt);
+    return this.activeSnapshot;
+  }
+
+  listDeleted(): readonly R[] {
+    return [...this.recordsById.values()].filter((record) => record.deletedAt);
+  }
+
+  listByKey(getKeys: IndexKeyFunction<R>, key: unknown): readonly R[] {
+    const bucket = this.getIndex(getKeys).get(key);
+    if (!bucket) return NO_RECORDS;
+    bucket.snapshot ??= [...bucket.records];
+    return bucket.snapshot;
+  }
+
+  listByField(field: keyof R, value: unknown): readonly R[] {
+    const getKeys = this.fieldKeyFunctions.get(field) ?? ((record: R) => [record[field]]);
+    this.fieldKeyFunctions.set(field, getKeys);
+    return this.listByKey(getKeys, value);
+  }
+
+  private getIndex(getKeys: IndexKeyFunction<R>): Index<R> {
+    let index = this.indexes.get(getKeys);
+    if (!index) {
+      index = new Map();
+      for (const record of this.listActive()) addToIndex(index, getKeys, record);
+      this.indexes.set(getKeys, index);
+    }
+    return index;
+  }
+}
+
+function addToIndex<R>(index: Index<R>, getKeys: IndexKeyFunction<R>, record: R): void {
+  for (const key of getKeys(record)) {
+    const records = index.get(key)?.records ?? new Set<R>();
+    index.set(key, { records: records.add(record) });
+  }
+}
+
+function removeFromIndex<R>(index: Index<R>, getKeys: IndexKeyFunction<R>, record: R): void {
+  for (const key of getKeys(record)) {
+    const bucket = index.get(key);
+    if (bucket?.records.delete(record)) bucket.snapshot = undefined;
+  }
+}

@@ -1,0 +1,126 @@
+import type { ApiError } from "../http/errors";
+import { createHttpClient, type AccessTokenSource, type HttpClient } from "../http/httpClient";
+import { ChangeFeed } from "./ChangeFeed";
+import { JsonStore } from "./JsonStore";
+import { isUnsent, type Mutation } from "./mutation";
+import { MutationQueue } from "./MutationQueue";
+import { MutationSender } from "./MutationSender";
+import { subscribeToNotifications } from "./notifications";
+import type { SyncPlatform } from "./platform";
+import { RecordCache } from "./RecordCache";
+import { SyncCoordinator } from "./SyncCoordinator";
+import { WorkspaceStorage } from "./WorkspaceStorage";
+
+interface WorkspaceOptions {
+  platform: SyncPlatform;
+  tokens: AccessTokenSource;
+  userId: string;
+  orgId: string;
+  onAccessDenied: (error: ApiError) => Promise<void>;
+}
+
+export interface AuthorisedRequest {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** Everything that one user holds on this device for one organisation. */
+export class Workspace {
+  readonly userId: string;
+  readonly orgId: string;
+  readonly http: HttpClient;
+  readonly cache: RecordCache;
+  readonly feed: ChangeFeed;
+  readonly queue: MutationQueue;
+  readonly coordinator: SyncCoordinator;
+  /** Input that has been typed but not saved yet. */
+  readonly drafts: JsonStore;
+  /** Choices that stay on this device, such as a dismissed hint. */
+  readonly preferences: JsonStore;
+  private readonly storage: WorkspaceStorage;
+  private loading?: Promise<unknown>;
+
+  constructor(private readonly options: WorkspaceOptions) {
+    const { platform, tokens, userId, orgId, onAccessDenied } = options;
+    this.userId = userId;
+    this.orgId = orgId;
+    this.http = createHttpClient(platform, { tokens, orgId });
+    this.storage = new WorkspaceStorage(platform, `${userId}.${orgId}`);
+    this.cache = new RecordCache(orgId);
+    this.feed = new ChangeFeed(this.cache, this.storage.openStore("cache"), this.http);
+    this.queue = new MutationQueue(this.storage.openStore("queue"));
+    this.drafts = new JsonStore(this.storage.openStore("drafts"));
+    this.preferences = new JsonStore(this.storage.openStore("preferences"));
+    this.coordinator = new SyncCoordinator({
+      feed: this.feed,
+      queue: this.queue,
+      sender: new MutationSender(this.queue, this.http),
+      runExclusive: (task) => platform.runExclusive(this.storage.namespace, task),
+      onAccessDenied,
+    });
+    this.queue.state.subscribe(({ mutations }) => {
+      this.cache.setPatches(
+        mutations.flatMap((mutation) => (mutation.rejection ? [] : mutation.recordPatches)),
+      );
+    });
+  }
+
+  async loadFromStorage(): Promise<void> {
+    this.loading ??= Promise.all(
+      [this.feed, this.queue, this.drafts, this.preferences].map((part) => part.loadFromStorage()),
+    );
+    try {
+      await this.loading;
+    } catch (error) {
+      this.loading = undefined;
+      throw error;
+    }
+  }
+
+  /** The one write path for records. Resolves once they are stored, without waiting for the network. */
+  async saveMutations(...mutations: (Mutation | undefined)[]): Promise<void> {
+    await this.queue.enqueueMutations(mutations);
+    void this.coordinator.requestSync();
+  }
+
+  /** Sends and fetches everything that is due. */
+  async syncWorkspace(): Promise<void> {
+    await this.loadFromStorage();
+    await this.coordinator.requestSync();
+  }
+
+  countUnsentChanges(): number {
+    return this.queue.mutations.filter(isUnsent).length;
+  }
+
+  /** Syncs as soon as another device writes, until the returned function is called. */
+  startLiveUpdates(): () => void {
+    return subscribeToNotifications({
+      ...this.options,
+      onVersion: (syncVersion) => {
+        if (syncVersion !== this.feed.state.getState().position?.syncVersion)
+          void this.coordinator.requestSync();
+      },
+      // The sync finds the cause: no connection, an expired token or a revoked membership.
+      onDisconnect: () => void this.coordinator.requestSync(),
+    });
+  }
+
+  /** For file transfers, which bypass the HTTP client and so cannot react to a 401. */
+  async authoriseRequest(path: string): Promise<AuthorisedRequest> {
+    const accessToken = await this.options.tokens.getFreshAccessToken();
+    return {
+      url: `${this.options.platform.apiUrl}${path}`,
+      headers: { Authorization: `Bearer ${accessToken}`, "X-Organisation-Id": this.orgId },
+    };
+  }
+
+  stopSync(): void {
+    this.coordinator.stopSync();
+  }
+
+  async eraseData(): Promise<void> {
+    this.stopSync();
+    await this.storage.eraseStores();
+  }
+}

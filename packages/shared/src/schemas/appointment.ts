@@ -1,0 +1,42 @@
+import { sumBy } from "es-toolkit";
+import { z } from "zod";
+
+import { t } from "../i18n/translate";
+import { MINUTES_PER_DAY } from "../rules/dayLayout";
+import { clockTimeField, dateField, longTextField, optionalLineField } from "./fields";
+
+export const MIN_TREATMENT_MINUTES = 5;
+export const MAX_TREATMENT_MINUTES = 600;
+export const MAX_REPEAT_COUNT = 52;
+const MAX_ITEM_COUNT = 20;
+
+export const appointmentItemsField = z
+  .array(z.object({ treatmentTypeId: z.string(), minutes: z.number() }))
+  .min(1, t("appointments.editor.treatmentRequired"))
+  .max(MAX_ITEM_COUNT, t("appointments.editor.tooManyTreatments", { maximum: MAX_ITEM_COUNT }))
+  .refine(
+    (items) => sumBy(items, (item) => item.minutes) <= MINUTES_PER_DAY,
+    t("appointments.editor.tooLong"),
+  );
+
+export const appointmentSchema = z
+  .object({
+    animalId: z.string().min(1, t("appointments.editor.animalRequired")),
+    items: appointmentItemsField,
+    date: dateField,
+    clockTime: clockTimeField,
+    staffUserId: z.string(),
+    place: z.enum(["onsite", "home"]),
+    address: optionalLineField,
+    notes: longTextField,
+    isRepeating: z.boolean(),
+    repeatIntervalWeeks: z.number(),
+    repeatCount: z.number(),
+  })
+  .refine(({ place, address }) => place === "onsite" || address !== null, {
+    path: ["address"],
+    message: t("appointments.editor.addressRequired"),
+  });
+
+export type AppointmentFormInput = z.input<typeof appointmentSchema>;
+export type AppointmentFormValues = z.output<typeof appointmentSchema>;

@@ -1,0 +1,64 @@
+/** Form fields. Inputs are the strings that controls hold; outputs are the API's values. */
+import { z } from "zod";
+
+import { t } from "../i18n/translate";
+
+const NAME_MAX_LENGTH = 120;
+const LINE_MAX_LENGTH = 500;
+const LONG_TEXT_MAX_LENGTH = 20_000;
+const PASSWORD_MIN_LENGTH = 8;
+const PASSWORD_MAX_BYTES = 72;
+const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
+
+function createTextField(maxLength: number): z.ZodString {
+  return z.string().trim().max(maxLength, t("validation.tooLong", { maxLength }));
+}
+
+function convertBlankToNull(text: string): string | null {
+  return text === "" ? null : text;
+}
+
+export const shortTextField = createTextField(NAME_MAX_LENGTH);
+export const nameField = shortTextField.min(1, t("validation.required"));
+export const longTextField = createTextField(LONG_TEXT_MAX_LENGTH);
+export const optionalShortTextField = shortTextField.transform(convertBlankToNull);
+export const optionalLineField = createTextField(LINE_MAX_LENGTH).transform(convertBlankToNull);
+
+export const emailField = createTextField(254)
+  .toLowerCase()
+  .regex(EMAIL_PATTERN, t("validation.email"));
+export const optionalEmailField = z
+  .string()
+  .trim()
+  .transform(convertBlankToNull)
+  .pipe(emailField.nullable());
+
+export const newPasswordField = z
+  .string()
+  .min(PASSWORD_MIN_LENGTH, t("validation.passwordTooShort", { minLength: PASSWORD_MIN_LENGTH }))
+  .refine(
+    (password) => new TextEncoder().encode(password).length <= PASSWORD_MAX_BYTES,
+    t("validation.passwordTooLong"),
+  );
+
+export const dateField = z.iso
+  .date(t("validation.date"))
+  .regex(/^(19|20|21)/, t("validation.date"));
+export const optionalDateField = z
+  .string()
+  .transform(convertBlankToNull)
+  .pipe(dateField.nullable());
+export const clockTimeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, t("validation.time"));
+
+/** Accepts a decimal comma, which is the only separator on some keypads. */
+export function createOptionalDecimalField(maximum: number): z.ZodType<number | null, string> {
+  const message = t("validation.positiveNumber", { maximum });
+  return z
+    .string()
+    .trim()
+    .regex(/^(\d+[.,]?\d*|[.,]\d+)?$/, message)
+    .transform((text) => (text === "" ? null : Number(text.replace(",", "."))))
+    .pipe(z.number().positive(message).max(maximum, message).nullable());
+}
+
+export const optionalWeightField = createOptionalDecimalField(5000);

@@ -1,0 +1,24 @@
+import { z } from "zod";
+
+import { t } from "../i18n/translate";
+import type { OrganisationCreate } from "../types/api";
+import { nameField } from "./fields";
+
+export const BUSINESS_TYPES = [
+  "grooming",
+  "boarding",
+  "clinic",
+  "freelance_vet",
+  "physio",
+  "breeder",
+] as const;
+
+export const businessTypesField = z
+  .array(z.enum(BUSINESS_TYPES))
+  .min(1, t("onboarding.businessTypeRequired"));
+
+export const onboardingSchema = z.object({
+  name: nameField,
+  businessTypes: businessTypesField,
+  location: z.object({ name: nameField, timezone: nameField }),
+}) satisfies z.ZodType<OrganisationCreate>;

@@ -1,0 +1,41 @@
+import { compact, sortBy, uniq } from "es-toolkit";
+
+import { RecordCache } from "../offline/RecordCache";
+import { listDayNumbers } from "../rules/intervals";
+import { DAY_MS } from "../rules/time";
+import type { AnimalRead } from "../types/api";
+import { listAppointmentsInInterval } from "./appointments";
+
+const RECENT_DAY_COUNT = 7;
+
+export function listClientAnimals(cache: RecordCache, clientId: string): AnimalRead[] {
+  return sortBy(cache.listByField("animals", "clientId", clientId), ["name"]);
+}
+
+function getCreationDayKeys(animal: AnimalRead): number[] {
+  return [Math.floor(Date.parse(animal.createdAt) / DAY_MS)];
+}
+
+/** The living animals that were seen or added in the last week, latest first. */
+export function listRecentAnimals(cache: RecordCache, nowMs: number, count: number): AnimalRead[] {
+  const interval = { startMs: nowMs - RECENT_DAY_COUNT * DAY_MS, endMs: nowMs };
+  const visits = listAppointmentsInInterval(cache, interval);
+  const newestAnimals = listDayNumbers(interval).flatMap((dayNumber) =>
+    cache.listByKey("animals", getCreationDayKeys, dayNumber).slice(-count),
+  );
+  const events = [
+    ...visits.map(({ animalId, start }) => ({
+      animal: cache.getRecord("animals", animalId),
+      occurredAt: start,
+    })),
+    ...newestAnimals.map((animal) => ({ animal, occurredAt: animal.createdAt })),
+  ];
+  const animals = uniq(
+    compact(
+      sortBy(events, ["occurredAt"])
+        .reverse()
+        .map(({ animal }) => animal),
+    ),
+  );
+  return animals.filter((animal) => !animal.deletedAt && !animal.deceasedOn).slice(0, count);
+}

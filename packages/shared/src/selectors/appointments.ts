@@ -1,0 +1,76 @@
+import { sortBy, uniq } from "es-toolkit";
+
+import type { RecordCache } from "../offline/RecordCache";
+import {
+  getDateInterval,
+  hasOverlap,
+  listDayNumbers,
+  parseInterval,
+  type TimeInterval,
+} from "../rules/intervals";
+import type { AppointmentRead, LocationRead } from "../types/api";
+
+function getDayKeys(appointment: AppointmentRead): number[] {
+  return listDayNumbers(parseInterval(appointment));
+}
+
+function sortByStart(appointments: readonly AppointmentRead[]): AppointmentRead[] {
+  return sortBy(appointments, ["start", "id"]);
+}
+
+/** At every location, cancelled ones included, in order of start. */
+export function listAppointmentsInInterval(
+  cache: RecordCache,
+  interval: TimeInterval,
+): AppointmentRead[] {
+  const candidates = uniq(
+    listDayNumbers(interval).flatMap((dayNumber) =>
+      cache.listByKey("appointments", getDayKeys, dayNumber),
+    ),
+  );
+  return sortByStart(
+    candidates.filter((appointment) => hasOverlap(interval, parseInterval(appointment))),
+  );
+}
+
+/** A location's appointments from firstDate through lastDate, without the cancelled ones. */
+export function listScheduledAppointments(
+  cache: RecordCache,
+  location: LocationRead,
+  firstDate: string,
+  lastDate = firstDate,
+): AppointmentRead[] {
+  return listAppointmentsInInterval(
+    cache,
+    getDateInterval(firstDate, location.timezone, lastDate),
+  ).filter(
+    (appointment) => appointment.locationId === location.id && appointment.status !== "cancelled",
+  );
+}
+
+export function listAnimalAppointments(
+  cache: RecordCache,
+  animalIds: readonly string[],
+): AppointmentRead[] {
+  return sortByStart(
+    animalIds.flatMap((animalId) => cache.listByField("appointments", "animalId", animalId)),
+  );
+}
+
+export function isUpcoming(appointment: AppointmentRead, nowMs: number): boolean {
+  return appointment.status === "booked" && Date.parse(appointment.end) > nowMs;
+}
+
+/** The animal's last visit before beforeMs that was neither cancelled nor missed. */
+export function findPreviousVisit(
+  cache: RecordCache,
+  animalId: string,
+  beforeMs: number,
+): AppointmentRead | undefined {
+  return listAnimalAppointments(cache, [animalId])
+    .filter(
+      ({ start, status }) =>
+        Date.parse(start) < beforeMs && (status === "done" || status === "booked"),
+    )
+    .at(-1);
+}

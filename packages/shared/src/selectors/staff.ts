@@ -1,0 +1,28 @@
+import { sortBy } from "es-toolkit";
+
+import type { RecordCache } from "../offline/RecordCache";
+import type { MembershipRead } from "../types/api";
+
+/** Active members, in the order they joined. */
+export function listActiveStaff(cache: RecordCache): MembershipRead[] {
+  return sortBy(cache.listByField("memberships", "status", "active"), ["createdAt"]);
+}
+
+/** Also resolves people who have left, whose names stay in history. */
+export function getStaffName(cache: RecordCache, userId: string | null): string {
+  return cache.listByField("memberships", "userId", userId ?? undefined)[0]?.displayName ?? "";
+}
+
+function getFirstName(displayName: string): string {
+  return /^((dr|prof|mr|mrs|ms)\.?\s+)?\S+/i.exec(displayName)?.[0] ?? displayName;
+}
+
+/** The first name, unless a colleague shares it. */
+export function getStaffShortName(cache: RecordCache, userId: string | null): string {
+  const displayName = getStaffName(cache, userId);
+  const firstName = getFirstName(displayName);
+  const isAmbiguous = cache
+    .listRecords("memberships")
+    .some((member) => member.userId !== userId && getFirstName(member.displayName) === firstName);
+  return isAmbiguous ? displayName : firstName;
+}

@@ -1,0 +1,53 @@
+import { buildPatch } from "../src/offline/mutationBuilders";
+import { searchAnimals, searchClients } from "../src/selectors/search";
+import { buildAnimal, buildCache, buildClient } from "./support/records";
+
+const createCache = () =>
+  buildCache({
+    clients: [
+      buildClient({
+        id: "niccolo",
+        firstName: "Niccolò",
+        lastName: "D'Avanzo",
+        phone: "+44 7700 900123",
+      }),
+      buildClient({
+        id: "lucja",
+        firstName: "Łucja",
+        lastName: "Sørby",
+        phone: "07700 900456",
+        email: "ls@example.com",
+      }),
+    ],
+    animals: [buildAnimal({ clientId: "lucja", name: "Мурка", microchip: "999000012345678" })],
+  });
+
+test.each([
+  ["niccolo", ["niccolo"]],
+  ["d’avanzo", ["niccolo"]],
+  ["sorby lucja", ["lucja"]],
+  ["07700900123", ["niccolo"]],
+  ["(07700) 900-123", ["niccolo"]],
+  ["900123", ["niccolo"]],
+  ["+44 7700 900456", ["lucja"]],
+  ["LS@example.com", ["lucja"]],
+  ["мурка", ["lucja"]],
+  ["999 000 012 345 678", ["lucja"]],
+  ["zzz", []],
+  ["", ["lucja", "niccolo"]],
+])("searching %j finds %j", (query, expectedIds) => {
+  expect(searchClients(createCache(), query).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test("an animal is found by its client's name", () => {
+  expect(searchAnimals(createCache(), "sorby")).toMatchObject([{ name: "Мурка" }]);
+});
+
+test("a queued rename is searchable", () => {
+  const cache = createCache();
+  searchClients(cache, "");
+
+  cache.setPatches([buildPatch("clients", "lucja", { lastName: "Żmuda" })]);
+
+  expect(searchClients(cache, "zmuda")).toMatchObject([{ id: "lucja" }]);
+});

@@ -1,0 +1,105 @@
+/** Factories for records as the server would send them. Defaults refer to each other. */
+import { ANIMAL_DEFAULTS } from "../../src/actions/animals";
+import { CLIENT_DEFAULTS } from "../../src/actions/clients";
+import { listCacheEntries } from "../../src/offline/ChangeFeed";
+import { RecordCache } from "../../src/offline/RecordCache";
+
+export function buildRecord(fields) {
+  return {
+    orgId: "org-1",
+    syncVersion: 1,
+    createdAt: "2027-01-01T00:00:00Z",
+    deletedAt: null,
+    ...fields,
+  };
+}
+
+export const buildOrganisation = (fields = {}) =>
+  buildRecord({
+    id: "org-1",
+    name: "Suds & Snips",
+    businessTypes: ["grooming"],
+    modules: ["calendar", "grooming", "boarding", "clinic", "physio", "breeding"],
+    bookingSlug: "suds-and-snips",
+    isOnlineBookingEnabled: true,
+    areRemindersEnabled: false,
+    createdBy: "user-1",
+    ...fields,
+  });
+
+export const buildLocation = (fields = {}) =>
+  buildRecord({
+    id: "location-1",
+    name: "Harbour Street",
+    timezone: "Europe/Rome",
+    address: null,
+    allowSameDayChangeover: false,
+    hoursRules: [],
+    ...fields,
+  });
+
+export const buildMembership = (fields = {}) =>
+  buildRecord({
+    id: "membership-1",
+    userId: "user-1",
+    displayName: "Maya Ortiz",
+    email: "owner@example.org",
+    role: "owner",
+    permissions: ["calendar"],
+    status: "active",
+    isBookableOnline: true,
+    ...fields,
+  });
+
+export const buildTreatmentType = (fields = {}) =>
+  buildRecord({
+    id: "treatment-1",
+    name: "Bath",
+    colorHex: "#1A8FA1",
+    defaultMinutes: 30,
+    active: true,
+    isBookableOnline: true,
+    ...fields,
+  });
+
+export const buildClient = (fields = {}) =>
+  buildRecord({
+    ...CLIENT_DEFAULTS,
+    id: "client-1",
+    firstName: "Hannah",
+    lastName: "Clarke",
+    ...fields,
+  });
+
+export const buildAnimal = (fields = {}) =>
+  buildRecord({
+    ...ANIMAL_DEFAULTS,
+    id: "animal-1",
+    clientId: "client-1",
+    name: "Biscuit",
+    species: "dog",
+    ...fields,
+  });
+
+export const buildAppointment = (fields = {}) =>
+  buildRecord({
+    id: "appointment-1",
+    locationId: "location-1",
+    animalId: "animal-1",
+    staffUserId: "user-1",
+    start: "2027-05-04T08:00:00Z",
+    end: "2027-05-04T09:00:00Z",
+    place: "onsite",
+    address: null,
+    status: "booked",
+    notes: "",
+    items: [{ treatmentTypeId: "treatment-1", minutes: 60, order: 0 }],
+    ...fields,
+  });
+
+/** changes maps collection names to records, like a page of the change feed. */
+export function buildCache(changes = {}) {
+  const cache = new RecordCache("org-1");
+  cache.mergeServerRecords(listCacheEntries(changes));
+  return cache;
+}
