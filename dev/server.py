@@ -30,12 +30,12 @@ def create_dev_app(settings: Settings) -> FastAPI:
 
     settings.data_directory.mkdir(exist_ok=True)
     upgrade_database(app.state.database.engine)
-    seed_demo_data(app.state.database)
+    seed_demo_data(app.state.database, settings)
     return app
 
 
 def run_dev_server(
-    host: str = "127.0.0.1",
+    host: str = "localhost",
     port: int = 8000,
     in_memory: bool = False,
     web_app_directory: Path | None = None,
@@ -45,7 +45,7 @@ def run_dev_server(
             secret_key=SECRET_KEY,
             data_directory=Path(temporary_directory) if in_memory else DATA_DIRECTORY,
             database_url="sqlite://" if in_memory else None,
-            public_url=f"http://localhost:{port}",
+            public_url=f"http://{host}:{port}",
             web_app_directory=web_app_directory,
             cors_origins=["*"],
             password_hash_rounds=4,

@@ -1,17 +1,32 @@
 from sqlalchemy import select
 
+from dev.demo.booking_requests import add_booking_requests
+from dev.demo.breeder import create_breeder
+from dev.demo.health import add_health_records
+from dev.demo.kennel import create_kennel
+from dev.demo.media import add_media
 from dev.demo.salon import create_salon
+from dev.demo.support import add_support_agent
+from dev.demo.veterinary import create_veterinary_practices
 from faunaday.auth.models import User
+from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.memberships.models import Membership
 from faunaday.organisations.models import Organisation
 
 
-def seed_demo_data(database: Database) -> None:
+def seed_demo_data(database: Database, settings: Settings) -> None:
     """Fill an empty database. One that already has users is left alone."""
     with database.begin_write() as db_session:
         if db_session.scalar(select(User.id).limit(1)) is None:
             create_salon(db_session)
+            create_kennel(db_session)
+            create_veterinary_practices(db_session)
+            create_breeder(db_session)
+            add_health_records(db_session)
+            add_media(db_session, settings)
+            add_booking_requests(db_session)
+            add_support_agent(db_session)
 
 
 def list_demo_logins(database: Database) -> list[str]:

@@ -1,0 +1,62 @@
+import type { ExpoConfig } from "expo/config";
+
+const LIGHT_BACKGROUND = "#F4F6FA";
+const DARK_BACKGROUND = "#0C1624";
+const ICON_BACKGROUND = "#223D69";
+
+const config: ExpoConfig = {
+  name: "Faunaday",
+  slug: "faunaday",
+  scheme: "faunaday",
+  version: "0.1.0",
+  icon: "./assets/icon.png",
+  userInterfaceStyle: "automatic",
+  ios: {
+    bundleIdentifier: "app.faunaday",
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: "app.faunaday",
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: ICON_BACKGROUND,
+    },
+  },
+  web: { output: "single", favicon: "./assets/favicon.png" },
+  // expo-router strips baseUrl ("/app") from any path that starts with it, so no top-level route
+  // may start with "app". That is why appointments are under /calendar.
+  experiments: { typedRoutes: true, baseUrl: process.env.FAUNADAY_WEB_BASE_PATH },
+  plugins: [
+    "expo-router",
+    "expo-background-task",
+    "expo-font",
+    "expo-localization",
+    "expo-video",
+    "expo-web-browser",
+    "@react-native-community/datetimepicker",
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-image-picker",
+      {
+        cameraPermission:
+          "Faunaday uses the camera to add photos and videos to an animal’s record.",
+        microphonePermission:
+          "Faunaday records sound when you film a video for an animal’s record.",
+        photosPermission: "Faunaday adds the photos and videos you choose to an animal’s record.",
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 140,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+  ],
+};
+
+export default config;

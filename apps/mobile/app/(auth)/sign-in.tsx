@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { SignInScreen } from "@/features/auth/SignInScreen";
+
+export default function SignInRoute(): ReactNode {
+  return <SignInScreen />;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { AppTabs } from "@/features/shell/AppTabs";
+
+export default function TabsLayout(): ReactNode {
+  return <AppTabs />;
+}

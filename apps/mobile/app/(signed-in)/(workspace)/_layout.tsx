@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+
+import { PendingChangesSheet } from "@/features/pending-changes/PendingChangesSheet";
+import { AppStack } from "@/features/shell/AppStack";
+import { SideRailLayout } from "@/features/shell/SideRailLayout";
+import { WorkspaceGate } from "@/features/shell/WorkspaceGate";
+
+// Puts the tabs behind a screen that is opened by a link, so that Back leads somewhere.
+export const unstable_settings = { anchor: "(tabs)" };
+
+export default function WorkspaceLayout(): ReactNode {
+  return (
+    <WorkspaceGate>
+      <SideRailLayout>
+        <AppStack />
+      </SideRailLayout>
+      <PendingChangesSheet />
+    </WorkspaceGate>
+  );
+}

@@ -1,0 +1,29 @@
+const path = require("node:path");
+
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+// Tests use a location in Europe, so this zone exposes any dependence on the device's zone.
+process.env.TZ = "America/Los_Angeles";
+
+const lucideDirectory = path.dirname(require.resolve("lucide-react-native"));
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/setup/nativeModules.js"],
+  setupFilesAfterEnv: ["<rootDir>/tests/setup/injectStyles.js"],
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace("(.pnpm|", "(.pnpm|uuid|"),
+  ),
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^lucide-react-native/icons/(.*)$": `${lucideDirectory}/icons/$1.js`,
+  },
+});
+
+module.exports = {
+  globalSetup: "<rootDir>/tests/setup/compileStyles.js",
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map(createProject),
+};

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+
+import { ChipGroup, type ChoiceOption } from "../ui/Chip";
+import { Field } from "./Field";
+import type { ControlledFieldProps } from "./useSchemaForm";
+
+interface ChipFieldProps<Input extends FieldValues> extends ControlledFieldProps<Input> {
+  label: string;
+  options: readonly ChoiceOption<unknown>[];
+}
+
+export function ChipField<Input extends FieldValues>({
+  control,
+  name,
+  label,
+  options,
+}: ChipFieldProps<Input>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+    </Field>
+  );
+}

@@ -1,0 +1,22 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import { contentWidth } from "@/theme/tokens";
+
+import { SCREEN_CONTENT_STYLE } from "../layout/Screen";
+
+// Keeps the focused input, and its error, above the action bar that rides on the keyboard.
+const KEYBOARD_CLEARANCE = 120;
+
+export function FormScrollView({ children }: PropsWithChildren): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View style={[SCREEN_CONTENT_STYLE, { maxWidth: contentWidth.form }]}>{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}

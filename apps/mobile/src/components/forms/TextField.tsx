@@ -1,0 +1,87 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import Lock from "lucide-react-native/icons/lock";
+import Mail from "lucide-react-native/icons/mail";
+import Phone from "lucide-react-native/icons/phone";
+import { useState, type ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { KeyboardController } from "react-native-keyboard-controller";
+
+import { IconButton } from "../ui/IconButton";
+import { TextInput, type TextInputProps } from "../ui/TextInput";
+import { Field } from "./Field";
+import type { ControlledFieldProps } from "./useSchemaForm";
+
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
+
+const INPUT_KINDS = {
+  text: {},
+  name: { autoCapitalize: "words", autoCorrect: false },
+  paragraph: {
+    multiline: true,
+    returnKeyType: "default",
+    submitBehavior: "newline",
+    onSubmitEditing: undefined,
+  },
+  email: { ...VERBATIM, icon: Mail, inputMode: "email" },
+  phone: { icon: Phone, inputMode: "tel" },
+  decimal: { inputMode: "decimal" },
+  integer: { inputMode: "numeric" },
+  code: { autoCapitalize: "characters", autoCorrect: false },
+  password: { ...VERBATIM, icon: Lock },
+} satisfies Record<string, Partial<TextInputProps>>;
+
+interface TextFieldProps<Input extends FieldValues>
+  extends ControlledFieldProps<Input>, TextInputProps {
+  /** Sets the keyboard, capitalisation and icon. */
+  kind?: keyof typeof INPUT_KINDS;
+  hint?: string;
+}
+
+export function TextField<Input extends FieldValues>({
+  control,
+  name,
+  kind = "text",
+  hint,
+  className,
+  ...inputProps
+}: TextFieldProps<Input>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const [isRevealed, setIsRevealed] = useState(false);
+  const revealButton = (
+    <IconButton
+      icon={isRevealed ? EyeOff : Eye}
+      label={t(isRevealed ? "common.hidePassword" : "common.showPassword")}
+      onPress={() => setIsRevealed(!isRevealed)}
+    />
+  );
+
+  return (
+    <Field
+      label={inputProps.label}
+      error={fieldState.error?.message}
+      hint={hint}
+      className={className}
+    >
+      <TextInput
+        ref={ref}
+        value={value}
+        error={fieldState.invalid}
+        autoComplete="off"
+        secureTextEntry={kind === "password" && !isRevealed}
+        action={kind === "password" && revealButton}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => KeyboardController.setFocusTo("next")}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...INPUT_KINDS[kind]}
+        {...inputProps}
+      />
+    </Field>
+  );
+}

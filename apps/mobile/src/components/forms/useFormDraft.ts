@@ -1,0 +1,53 @@
+import { pickChangedFields } from "@faunaday/shared/offline/mutationBuilders";
+import { noop } from "es-toolkit";
+import { use, useEffect, useState } from "react";
+import type { FieldValues } from "react-hook-form";
+
+import { ActiveOrganisationContext } from "@/stores/workspace";
+
+import type { SchemaForm } from "./useSchemaForm";
+
+interface FormDraft {
+  isRestored: boolean;
+  clearDraft: () => void;
+}
+
+/** Stores a form's changed fields as they are typed, and restores them after the app was killed. */
+export function useFormDraft<Input extends FieldValues, Output>(
+  form: SchemaForm<Input, Output>,
+  draftKey: string | undefined,
+): FormDraft {
+  const drafts = use(ActiveOrganisationContext)?.workspace.drafts;
+  const [initialValues] = useState(() => form.getValues());
+  const [restoredValues, setRestoredValues] = useState(() =>
+    draftKey ? drafts?.getValue<Partial<Input>>(draftKey) : undefined,
+  );
+  const { reset, subscribe } = form;
+
+  useEffect(() => {
+    if (restoredValues) reset({ ...initialValues, ...restoredValues }, { keepDefaultValues: true });
+  }, [reset, initialValues, restoredValues]);
+
+  useEffect(() => {
+    if (!drafts || !draftKey) return;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        const changes = pickChangedFields(initialValues, values);
+        const write =
+          Object.keys(changes).length > 0
+            ? drafts.setValue(draftKey, changes)
+            : drafts.removeValue(draftKey);
+        // The form still holds the input, and saving it reports a full disk.
+        write.catch(noop);
+      },
+    });
+  }, [subscribe, drafts, draftKey, initialValues]);
+
+  function clearDraft(): void {
+    setRestoredValues(undefined);
+    if (draftKey) drafts?.removeValue(draftKey).catch(noop);
+  }
+
+  return { isRestored: restoredValues !== undefined, clearDraft };
+}

@@ -1,0 +1,20 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { ReactNode } from "react";
+
+import { EmptyState } from "../ui/EmptyState";
+import { Screen } from "./Screen";
+import { useCloseScreen } from "./SplitView";
+
+export function NotFoundScreen(): ReactNode {
+  const closeScreen = useCloseScreen();
+  return (
+    <Screen header={null}>
+      <EmptyState
+        artwork="rabbit"
+        title={t("common.notFound.title")}
+        message={t("common.notFound.message")}
+        action={{ label: t("common.goBack"), onPress: closeScreen }}
+      />
+    </Screen>
+  );
+}

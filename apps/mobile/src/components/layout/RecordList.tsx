@@ -1,0 +1,64 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View, type ViewStyle } from "react-native";
+
+import { contentWidth, spacing } from "@/theme/tokens";
+
+import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
+import { SCREEN_CONTENT_STYLE } from "./Screen";
+
+const ROW_STYLE: ViewStyle = {
+  width: "100%",
+  maxWidth: contentWidth.page,
+  alignSelf: "center",
+  paddingHorizontal: spacing.screenHorizontal,
+  paddingBottom: spacing.cardGap,
+};
+
+interface RecordListProps<Row> {
+  records: readonly Row[];
+  renderRecord: (record: Row) => ReactElement;
+  emptyState: ReactNode;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+}
+
+/** A virtualised list that fills a Screen with isScrollable={false}. */
+export function RecordList<Row extends { id: string }>({
+  records,
+  renderRecord,
+  emptyState,
+  header,
+}: RecordListProps<Row>): ReactNode {
+  if (records.length === 0 && !header) {
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCREEN_CONTENT_STYLE}>
+        {emptyState}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      data={records}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item }) => <View style={ROW_STYLE}>{renderRecord(item)}</View>}
+      ListHeaderComponent={
+        header ? (
+          <View className="gap-cardGap" style={ROW_STYLE}>
+            {header}
+          </View>
+        ) : undefined
+      }
+      ListEmptyComponent={<View style={ROW_STYLE}>{emptyState}</View>}
+      contentContainerStyle={{
+        paddingTop: spacing.cardGap,
+        paddingBottom: FLOATING_BUTTON_CLEARANCE,
+      }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // It would keep the old scroll position when a search changes the rows.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

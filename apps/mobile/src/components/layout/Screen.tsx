@@ -1,0 +1,77 @@
+import { use, type PropsWithChildren, type ReactNode } from "react";
+import { ScrollView, View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ActiveOrganisationContext } from "@/stores/workspace";
+import { contentWidth, spacing } from "@/theme/tokens";
+
+import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
+import { ConnectivityBanner } from "./ConnectivityBanner";
+import { useIsInDetailPane } from "./SplitView";
+
+export const SCREEN_CONTENT_STYLE: ViewStyle = {
+  flexGrow: 1,
+  width: "100%",
+  maxWidth: contentWidth.page,
+  alignSelf: "center",
+  gap: spacing.cardGap,
+  paddingHorizontal: spacing.screenHorizontal,
+  paddingTop: spacing.screenTop,
+  paddingBottom: 24,
+};
+
+interface ScreenProps extends PropsWithChildren {
+  header: ReactNode;
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+  /** Pass false when children do their own scrolling and padding, as a RecordList does. */
+  isScrollable?: boolean;
+}
+
+export function Screen({
+  header,
+  footer,
+  floatingButton,
+  isScrollable = true,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const hasOrganisation = use(ActiveOrganisationContext) !== undefined;
+  const isInDetailPane = useIsInDetailPane();
+  const bottomInset = footer ? 0 : insets.bottom;
+  const paddingBottom = bottomInset + (floatingButton ? FLOATING_BUTTON_CLEARANCE : 24);
+
+  return (
+    <View className="flex-1 bg-background">
+      <View
+        className={header ? "border-b border-border bg-surface" : ""}
+        style={{ paddingTop: insets.top }}
+      >
+        {header}
+      </View>
+      {hasOrganisation && !isInDetailPane && <ConnectivityBanner />}
+      <View className="flex-1">
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {floatingButton ? (
+          <View
+            pointerEvents="box-none"
+            className="absolute inset-x-0 top-0"
+            style={{ bottom: bottomInset }}
+          >
+            {floatingButton}
+          </View>
+        ) : null}
+      </View>
+      {footer}
+    </View>
+  );
+}

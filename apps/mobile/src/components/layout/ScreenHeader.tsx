@@ -1,0 +1,54 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import X from "lucide-react-native/icons/x";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "../ui/IconButton";
+import { Text } from "../ui/Text";
+import { useCloseScreen, useIsInDetailPane } from "./SplitView";
+
+interface ScreenHeaderProps extends PropsWithChildren {
+  title: string;
+  /** Forms close with a cross; other screens go back with an arrow. */
+  isForm?: boolean;
+}
+
+/** children are the buttons at the end of the header. */
+export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): ReactNode {
+  const closeScreen = useCloseScreen();
+  const hasCloseIcon = useIsInDetailPane() || isForm;
+  return (
+    <View className="min-h-[60px] flex-row items-center gap-2 px-2.5">
+      <View className="min-w-11 flex-1 flex-row">
+        <IconButton
+          icon={hasCloseIcon ? X : ChevronLeft}
+          label={t(hasCloseIcon ? "common.close" : "common.back")}
+          onPress={closeScreen}
+        />
+      </View>
+      <Text
+        variant="header"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="max-w-[58%] text-center"
+      >
+        {title}
+      </Text>
+      <View className="min-w-11 flex-1 flex-row items-center justify-end">{children}</View>
+    </View>
+  );
+}
+
+/** The header of a tab's first screen. children are its controls. */
+export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  return (
+    <View className="min-h-[68px] flex-row flex-wrap content-center items-center justify-end gap-2.5 px-5 py-2">
+      <Text variant="tabHeader" role="heading" className="grow">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import { TONES, type Tone } from "@/theme/tones";
+import { useColors } from "@/theme/useColors";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+}
+
+export function Badge({ label, tone = "neutral", icon, leading }: BadgeProps): ReactNode {
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      className="max-w-full flex-row items-center gap-1.5 rounded-badge px-2.5 py-1"
+      style={{ backgroundColor: useColors()[background] }}
+    >
+      {icon ? <Icon icon={icon} color={foreground} size={13} /> : leading}
+      <Text variant="badge" color={foreground} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function BadgeRow({ children }: PropsWithChildren): ReactNode {
+  return <View className="mt-1.5 flex-row flex-wrap items-center gap-1.5">{children}</View>;
+}

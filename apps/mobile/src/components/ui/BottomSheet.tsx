@@ -1,0 +1,118 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import X from "lucide-react-native/icons/x";
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { contentWidth, fixedColors } from "@/theme/tokens";
+
+import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+// Reanimated skips the motion when the system asks for reduced motion.
+const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+const DISMISS_DRAG_DISTANCE = 80;
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface BottomSheetProps extends PropsWithChildren<SheetProps> {
+  title: string;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+}
+
+/** children are mounted only while the sheet is open or closing. */
+export function BottomSheet(props: BottomSheetProps): ReactNode {
+  const [isMounted, setIsMounted] = useState(props.isOpen);
+  if (props.isOpen && !isMounted) setIsMounted(true);
+
+  useEffect(() => {
+    if (props.isOpen || !isMounted) return;
+    const timer = setTimeout(() => setIsMounted(false), SLIDE_TIMING.duration);
+    return () => clearTimeout(timer);
+  }, [props.isOpen, isMounted]);
+
+  return (
+    isMounted && (
+      <Overlay label={props.title} onDismiss={props.onClose}>
+        <SheetPanel {...props} />
+      </Overlay>
+    )
+  );
+}
+
+function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetProps): ReactNode {
+  const { height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const offsetY = useSharedValue(windowHeight);
+
+  useEffect(() => {
+    offsetY.set(withTiming(isOpen ? 0 : windowHeight, SLIDE_TIMING));
+  }, [isOpen, offsetY, windowHeight]);
+
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / windowHeight }));
+  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      // onClose may ask a question first, so the panel returns until isOpen changes.
+      offsetY.set(withTiming(0, SLIDE_TIMING));
+      if (translationY > DISMISS_DRAG_DISTANCE) onClose();
+    });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, { paddingTop: insets.top + 24 }]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable aria-hidden tabIndex={-1} style={styles.container} onPress={() => onClose()} />
+      </Animated.View>
+      <Animated.View style={[styles.panel, panelStyle]}>
+        <View
+          className="shrink rounded-t-[28px] bg-background"
+          style={{ paddingBottom: insets.bottom }}
+        >
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} className="pl-5 pr-2.5 pt-2">
+              <View className="h-1 w-10 self-center rounded-badge bg-outline opacity-50" />
+              <View className="flex-row items-center gap-2">
+                <Text variant="header" role="heading" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon={X} label={t("common.close")} onPress={onClose} />
+              </View>
+            </View>
+          </GestureDetector>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="gap-cardGap px-5 pb-5 pt-2"
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View className="gap-2.5 px-5 pb-5">{footer}</View> : null}
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end" },
+  scrim: { backgroundColor: fixedColors.scrim },
+  panel: { flexShrink: 1, width: "100%", maxWidth: contentWidth.form, alignSelf: "center" },
+});

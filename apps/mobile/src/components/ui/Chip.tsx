@@ -1,0 +1,77 @@
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  role?: "button" | "radio" | "checkbox";
+  isSelected?: boolean;
+  leading?: ReactNode;
+}
+
+export function Chip({
+  label,
+  onPress,
+  role = "button",
+  isSelected = false,
+  leading,
+}: ChipProps): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === "button" ? undefined : isSelected}
+      className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-badge border px-3.5 ${isSelected ? "border-primary bg-primary" : "border-border bg-surface"}`}
+      onPress={() => onPress()}
+    >
+      {isSelected && role === "checkbox" ? (
+        <Icon icon={Check} color="onPrimary" size={15} />
+      ) : (
+        leading
+      )}
+      <Text variant="smallTitle" color={isSelected ? "onPrimary" : "heading"} className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+  leading?: ReactNode;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-2">
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          leading={option.leading}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}

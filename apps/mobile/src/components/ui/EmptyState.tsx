@@ -1,0 +1,38 @@
+import type { Species } from "@faunaday/shared/types/api";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import { SpeciesTile } from "../icons/SpeciesArtwork";
+import { Button, type ButtonProps } from "./Button";
+import { Text } from "./Text";
+
+interface EmptyStateProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  artwork?: Species;
+  action?: ButtonProps;
+}
+
+export function EmptyState({
+  title,
+  message,
+  artwork = "cat",
+  action,
+  children,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-4 px-4 py-8">
+      <SpeciesTile species={artwork} size={120} />
+      <View className="max-w-80 gap-1.5">
+        <Text variant="tabHeader" role="heading" className="text-center">
+          {title}
+        </Text>
+        <Text color="textMuted" className="text-center">
+          {message}
+        </Text>
+      </View>
+      {action && <Button {...action} />}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { useEffect, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Snackbar } from "react-native-paper";
+
+import { useFeedback } from "@/stores/feedback";
+import { useRuntime } from "@/stores/runtime";
+import { contentWidth, fixedColors, radius } from "@/theme/tokens";
+
+import { Button } from "./Button";
+import { Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+const SNACKBAR_DURATION_MS = 2500;
+const SNACKBAR_WITH_ACTION_DURATION_MS = 5000;
+const BOTTOM_BAR_CLEARANCE = 80;
+
+function ActiveDialog(): ReactNode {
+  const dialog = useFeedback((state) => state.dialogs[0]);
+  if (!dialog) return null;
+
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = t("common.cancel"),
+    isDestructive,
+    resolveChoice,
+  } = dialog;
+  return (
+    <Overlay label={title} onDismiss={() => resolveChoice(false)}>
+      <View
+        className="flex-1 items-center justify-center px-7 py-16"
+        style={{ backgroundColor: fixedColors.scrim }}
+      >
+        <View className="w-full max-w-sm shrink gap-2.5 rounded-card bg-surface p-5">
+          <Text variant="header" role="heading">
+            {title}
+          </Text>
+          {message ? (
+            <ScrollView className="mb-2 grow-0">
+              <Text>{message}</Text>
+            </ScrollView>
+          ) : null}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "destructive" : "primary"}
+            onPress={() => resolveChoice(true)}
+          />
+          {cancelLabel !== null && (
+            <Button label={cancelLabel} variant="secondary" onPress={() => resolveChoice(false)} />
+          )}
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+function ActiveSnackbar(): ReactNode {
+  const snackbar = useFeedback((state) => state.snackbar);
+  const { services } = useRuntime();
+
+  useEffect(() => {
+    if (snackbar) services.playSuccessHaptic();
+  }, [snackbar, services]);
+
+  if (!snackbar) return null;
+  return (
+    <View pointerEvents={snackbar.action ? "box-none" : "none"} className="absolute inset-0">
+      <Snackbar
+        key={snackbar.message}
+        visible
+        action={snackbar.action}
+        duration={snackbar.action ? SNACKBAR_WITH_ACTION_DURATION_MS : SNACKBAR_DURATION_MS}
+        style={{ borderRadius: radius.input }}
+        wrapperStyle={{
+          bottom: BOTTOM_BAR_CLEARANCE,
+          maxWidth: contentWidth.form,
+          alignSelf: "center",
+          paddingLeft: 12,
+          paddingRight: 80,
+        }}
+        onDismiss={() => useFeedback.setState({ snackbar: undefined })}
+      >
+        {snackbar.message}
+      </Snackbar>
+    </View>
+  );
+}
+
+export function FeedbackPresenter(): ReactNode {
+  return (
+    <>
+      <ActiveSnackbar />
+      <ActiveDialog />
+    </>
+  );
+}

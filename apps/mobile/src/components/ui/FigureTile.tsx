@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "./Text";
+
+interface FigureTileProps {
+  figure: string;
+  caption: string;
+  isHighlighted?: boolean;
+}
+
+/** The leading tile of a row: a start over an end time, or a day over its month. */
+export function FigureTile({ figure, caption, isHighlighted }: FigureTileProps): ReactNode {
+  return (
+    <View
+      className={`min-w-[58px] items-center rounded-tile px-2 py-2 ${isHighlighted ? "bg-accentSoft" : "bg-background"}`}
+    >
+      <Text variant="title" color={isHighlighted ? "accentText" : "heading"}>
+        {figure}
+      </Text>
+      <Text variant="secondary" color={isHighlighted ? "accentText" : "text"}>
+        {caption}
+      </Text>
+    </View>
+  );
+}

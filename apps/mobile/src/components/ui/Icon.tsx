@@ -1,0 +1,21 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { ColorName } from "@/theme/tokens";
+import { useColors } from "@/theme/useColors";
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}
+
+export function Icon({ icon: Glyph, color = "heading", size = 20 }: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { formatInitials } from "@faunaday/shared/formatters/names";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "./Text";
+
+const SIZES = {
+  small: { className: "h-7 w-7", textVariant: "tab" },
+  regular: { className: "h-11 w-11", textVariant: "title" },
+  large: { className: "h-[68px] w-[68px]", textVariant: "metric" },
+} as const;
+
+export function InitialsAvatar({
+  name,
+  size = "regular",
+}: {
+  name: string;
+  size?: keyof typeof SIZES;
+}): ReactNode {
+  return (
+    <View
+      aria-hidden
+      className={`items-center justify-center rounded-badge bg-accentSoft ${SIZES[size].className}`}
+    >
+      <Text variant={SIZES[size].textVariant} color="accentText" allowFontScaling={false}>
+        {formatInitials(name)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "./Text";
+
+interface LabelledValueProps {
+  label: string;
+  value: string | null | undefined;
+  /** For sentences, where the default suits a short figure. */
+  isParagraph?: boolean;
+}
+
+/** Renders nothing without a value, so optional fields stay out of the way. */
+export function LabelledValue({ label, value, isParagraph }: LabelledValueProps): ReactNode {
+  if (!value) return null;
+  return (
+    <View className={isParagraph ? "gap-1" : "max-w-full"}>
+      <Text variant={isParagraph ? "label" : "meta"}>{label}</Text>
+      <Text variant={isParagraph ? "body" : "title"} selectable>
+        {value}
+      </Text>
+    </View>
+  );
+}

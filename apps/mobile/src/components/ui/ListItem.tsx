@@ -1,0 +1,66 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import type { ColorName } from "@/theme/tokens";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface ListItemProps extends PropsWithChildren {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string | null;
+  leading?: ReactNode;
+  /** Decoration at the end of the row. A row that can be pressed defaults to a chevron. */
+  trailing?: ReactNode;
+  /** A control of its own, drawn beside the row so that one button never contains another. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+/** children appear under the subtitle. */
+export function ListItem({
+  title,
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  onPress,
+  children,
+}: ListItemProps): ReactNode {
+  const hasChevron = onPress && trailing === undefined && !action;
+  const className = "min-h-14 flex-1 flex-row items-center gap-3 p-cardPadding";
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="title" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {hasChevron ? <Icon icon={ChevronRight} color="textMuted" size={18} /> : trailing}
+    </>
+  );
+
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Touchable className={className} onPress={() => onPress()}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={className}>{content}</View>
+      )}
+      {action ? <View className="flex-row items-center gap-2 pr-cardPadding">{action}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { LucideIcon } from "lucide-react-native";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import { TONES, type Tone } from "@/theme/tones";
+import { useColors } from "@/theme/useColors";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+interface NoticeProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+}
+
+export function Notice({
+  title,
+  message,
+  tone = "warning",
+  icon = TriangleAlert,
+  children,
+}: NoticeProps): ReactNode {
+  const { background, foreground } = TONES[tone];
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      className="gap-2 rounded-input px-3.5 py-2.5"
+      style={{ backgroundColor: useColors()[background] }}
+    >
+      <View className="flex-row gap-2">
+        <Icon icon={icon} color={foreground} size={17} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="smallTitle" color={foreground}>
+            {title}
+          </Text>
+          {message ? (
+            <Text variant="secondary" color={foreground}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export interface NumberStepperProps {
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  minimum: number;
+  maximum: number;
+  step?: number;
+  leading?: ReactNode;
+  formatValue?: (value: number) => string;
+}
+
+/** A row with its label at the start and the value between minus and plus at the end. */
+export function NumberStepper({
+  label,
+  value,
+  onChange,
+  minimum,
+  maximum,
+  step = 1,
+  leading,
+  formatValue = String,
+}: NumberStepperProps): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-2.5">
+      {leading}
+      <Text variant="title" className="min-w-20 flex-1">
+        {label}
+      </Text>
+      <View className="flex-row items-center gap-1">
+        <IconButton
+          icon={Minus}
+          tone="neutral"
+          label={t("common.decrease", { label })}
+          isDisabled={value <= minimum}
+          onPress={() => onChange(Math.max(minimum, value - step))}
+        />
+        <Text variant="title" aria-live="polite" className="min-w-16 text-center">
+          {formatValue(value)}
+        </Text>
+        <IconButton
+          icon={Plus}
+          tone="neutral"
+          label={t("common.increase", { label })}
+          isDisabled={value >= maximum}
+          onPress={() => onChange(Math.min(maximum, value + step))}
+        />
+      </View>
+    </View>
+  );
+}

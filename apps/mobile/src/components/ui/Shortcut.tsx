@@ -1,0 +1,42 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { useCardEdge } from "./Card";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const MIN_SHORTCUT_WIDTH = 70;
+
+interface ShortcutProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  isPrimary?: boolean;
+}
+
+export function Shortcut({ icon, label, onPress, isPrimary }: ShortcutProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Touchable
+      aria-label={label}
+      className={`flex-1 items-center gap-1 rounded-card px-1 py-3 ${isPrimary ? "bg-primary" : "bg-surface"}`}
+      style={[useCardEdge(), { minWidth: MIN_SHORTCUT_WIDTH * fontScale }]}
+      onPress={() => onPress()}
+    >
+      <Icon icon={icon} color={isPrimary ? "onPrimary" : "accent"} size={22} />
+      <Text
+        variant="smallTitle"
+        color={isPrimary ? "onPrimary" : "heading"}
+        className="text-center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ShortcutRow({ children }: PropsWithChildren): ReactNode {
+  return <View className="flex-row flex-wrap gap-2.5">{children}</View>;
+}

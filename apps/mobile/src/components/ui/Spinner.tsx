@@ -1,0 +1,18 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { ReactNode } from "react";
+import { ActivityIndicator } from "react-native-paper";
+
+import type { ColorName } from "@/theme/tokens";
+import { useColors } from "@/theme/useColors";
+
+export function Spinner({
+  color = "accent",
+  size = 20,
+}: {
+  color?: ColorName;
+  size?: number;
+}): ReactNode {
+  return (
+    <ActivityIndicator aria-label={t("common.loading")} color={useColors()[color]} size={size} />
+  );
+}

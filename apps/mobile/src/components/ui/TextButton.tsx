@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface TextButtonProps {
+  label: string;
+  onPress: () => void;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+/** Looks like a link. Negative margins give it a 44-point target without taking up that space. */
+export function TextButton({
+  label,
+  onPress,
+  accessibilityLabel = label,
+  className = "",
+}: TextButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      className={`-mx-2 -my-3 min-h-11 min-w-11 items-center justify-center rounded-tile px-2 ${className}`}
+      onPress={() => onPress()}
+    >
+      <Text variant="label" color="accentText">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

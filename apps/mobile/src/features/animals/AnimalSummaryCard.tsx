@@ -1,0 +1,57 @@
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { router } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { BadgeRow } from "@/components/ui/Badge";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { CallButton } from "@/features/clients/CallButton";
+import { useRecord } from "@/stores/records";
+
+import { AnimalAlert } from "./AnimalAlert";
+import { formatBreed } from "./animalOptions";
+
+interface AnimalSummaryCardProps extends PropsWithChildren {
+  animalId: string;
+  /** Follows the client's name. Defaults to the breed. */
+  detail?: string;
+  badges?: ReactNode;
+}
+
+/** Heads a detail screen: who the animal is, how to reach the client, and any alert. */
+export function AnimalSummaryCard({
+  animalId,
+  detail,
+  badges,
+  children,
+}: AnimalSummaryCardProps): ReactNode {
+  const animal = useRecord("animals", animalId);
+  const client = useRecord("clients", animal?.clientId);
+  if (!animal) return null;
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-2">
+        <Touchable
+          className="flex-1 flex-row items-center gap-3 rounded-tile"
+          onPress={() => router.push(`/animals/${animal.id}`)}
+        >
+          <AnimalAvatar animal={animal} size={60} />
+          <View className="flex-1">
+            <Text variant="section">{animal.name}</Text>
+            <Text variant="secondary">
+              {joinDetails(formatClientName(client), detail ?? formatBreed(animal))}
+            </Text>
+            {badges ? <BadgeRow>{badges}</BadgeRow> : null}
+          </View>
+        </Touchable>
+        <CallButton client={client} />
+      </View>
+      <AnimalAlert animal={animal} />
+      {children}
+    </Card>
+  );
+}

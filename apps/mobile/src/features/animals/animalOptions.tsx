@@ -1,0 +1,17 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { SEXES, SPECIES } from "@faunaday/shared/schemas/animal";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+
+import { SpeciesArtwork } from "@/components/icons/SpeciesArtwork";
+
+export const SPECIES_OPTIONS = SPECIES.map((species) => ({
+  value: species,
+  label: t(`animals.species.${species}`),
+  leading: <SpeciesArtwork species={species} size={22} />,
+}));
+
+export const SEX_OPTIONS = SEXES.map((sex) => ({ value: sex, label: t(`animals.sexes.${sex}`) }));
+
+export function formatBreed(animal: AnimalRead): string {
+  return animal.breed ?? t(`animals.species.${animal.species}`);
+}

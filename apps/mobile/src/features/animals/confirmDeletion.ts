@@ -1,0 +1,37 @@
+import { getDeletionImpact } from "@faunaday/shared/actions/deletion";
+import { t } from "@faunaday/shared/i18n/translate";
+import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { compact } from "es-toolkit";
+
+import { confirmAction, showMessage } from "@/stores/feedback";
+
+/** Asks before deleting a client or an animal, and counts the bookings that go with them. */
+export async function confirmDeletion(
+  cache: RecordCache,
+  name: string,
+  animalIds: readonly string[],
+  { isClient }: { isClient: boolean },
+): Promise<boolean> {
+  const { futureAppointments, reservedStays, checkedInStay } = getDeletionImpact(cache, animalIds);
+  if (checkedInStay) {
+    await showMessage(
+      t("animals.deletion.blockedTitle", { name }),
+      t("animals.errors.animal_checked_in"),
+    );
+    return false;
+  }
+
+  const consequences = compact([
+    isClient && animalIds.length > 0 && t("animals.deletion.animals", { count: animalIds.length }),
+    futureAppointments.length > 0 &&
+      t("animals.deletion.appointments", { count: futureAppointments.length }),
+    reservedStays.length > 0 && t("animals.deletion.stays", { count: reservedStays.length }),
+    t("animals.deletion.history"),
+  ]);
+  return confirmAction({
+    title: t("animals.deletion.title", { name }),
+    message: consequences.join(" "),
+    confirmLabel: t("common.delete"),
+    isDestructive: true,
+  });
+}

@@ -1,0 +1,109 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { listRecentAnimals } from "@faunaday/shared/selectors/animals";
+import { searchAnimals } from "@faunaday/shared/selectors/search";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { FieldError } from "@/components/forms/Field";
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { SearchInput } from "@/components/ui/SearchInput";
+import { Text } from "@/components/ui/Text";
+import { TextButton } from "@/components/ui/TextButton";
+import { useNowMs } from "@/stores/clock";
+import { useCacheSelector, useRecord } from "@/stores/records";
+
+import { AnimalListItem } from "../AnimalListItem";
+import { NewAnimalSheet } from "./NewAnimalSheet";
+
+const RECENT_COUNT = 3;
+const MAX_RESULT_COUNT = 8;
+
+function AnimalSearch({ onSelect }: { onSelect: (animalId: string) => void }): ReactNode {
+  const [query, setQuery] = useState("");
+  const [isAdding, setIsAdding] = useState(false);
+  const nowMs = useNowMs();
+  const isSearching = query.trim() !== "";
+  const animals = useCacheSelector((cache) =>
+    isSearching
+      ? searchAnimals(cache, query)
+          .filter((animal) => !animal.deceasedOn)
+          .slice(0, MAX_RESULT_COUNT + 1)
+      : listRecentAnimals(cache, nowMs, RECENT_COUNT),
+  );
+
+  return (
+    <>
+      <SearchInput
+        placeholder={t("clients.searchPlaceholder")}
+        value={query}
+        onChangeText={setQuery}
+        autoFocus
+      />
+      <ListCard>
+        {animals.slice(0, MAX_RESULT_COUNT).map((animal) => (
+          <AnimalListItem
+            key={animal.id}
+            animal={animal}
+            trailing={null}
+            onPress={() => onSelect(animal.id)}
+          />
+        ))}
+        {animals.length > MAX_RESULT_COUNT && (
+          <Text variant="secondary" className="p-cardPadding text-center">
+            {t("animals.picker.moreResults")}
+          </Text>
+        )}
+        <ListItem
+          title={t("animals.picker.add")}
+          titleColor="accentText"
+          subtitle={
+            isSearching && animals.length === 0
+              ? t("animals.picker.noResults", { query: query.trim() })
+              : undefined
+          }
+          leading={<IconBadge icon={Plus} size={44} />}
+          trailing={null}
+          onPress={() => setIsAdding(true)}
+        />
+      </ListCard>
+      <NewAnimalSheet
+        isOpen={isAdding}
+        query={query}
+        onClose={() => setIsAdding(false)}
+        onCreate={onSelect}
+      />
+    </>
+  );
+}
+
+interface AnimalPickerProps {
+  /** Empty while nothing is chosen. */
+  animalId: string;
+  onChange: (animalId: string) => void;
+  error?: string;
+}
+
+/** One search that picks client and animal together. It collapses to a row once one is chosen. */
+export function AnimalPicker({ animalId, onChange, error }: AnimalPickerProps): ReactNode {
+  const animal = useRecord("animals", animalId);
+
+  if (animal) {
+    return (
+      <ListCard>
+        <AnimalListItem
+          animal={animal}
+          action={<TextButton label={t("common.change")} onPress={() => onChange("")} />}
+        />
+      </ListCard>
+    );
+  }
+  return (
+    <View className="gap-2.5">
+      <AnimalSearch onSelect={onChange} />
+      <FieldError message={error} />
+    </View>
+  );
+}

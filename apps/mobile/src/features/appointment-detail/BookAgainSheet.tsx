@@ -1,0 +1,40 @@
+import { formatDate, formatTime } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { addDays, countDaysBetween, toLocalDate } from "@faunaday/shared/rules/time";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import type { ReactNode } from "react";
+
+import type { SheetProps } from "@/components/ui/BottomSheet";
+import { MenuSheet } from "@/components/ui/MenuSheet";
+import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
+import { useToday } from "@/stores/clock";
+
+const WEEK_COUNTS = [2, 4, 6, 8];
+
+export function BookAgainSheet({
+  appointment,
+  ...sheetProps
+}: SheetProps & { appointment: AppointmentRead }): ReactNode {
+  const { timezone } = useAppointmentSummary(appointment);
+  const appointmentDate = toLocalDate(appointment.start, timezone);
+  // An old appointment counts from its weekday in the past seven days, so every choice is ahead.
+  const elapsedWeeks = Math.max(0, Math.floor(countDaysBetween(appointmentDate, useToday()) / 7));
+
+  const actions = WEEK_COUNTS.map((weekCount) => {
+    const date = addDays(appointmentDate, (elapsedWeeks + weekCount) * 7);
+    return {
+      icon: CalendarPlus,
+      label: t("appointments.detail.inWeeks", { weekCount }),
+      description: `${formatDate(date, "long")}, ${formatTime(appointment.start, timezone)}`,
+      onPress: () =>
+        router.push({
+          pathname: "/calendar/appointments/new",
+          params: { copyOfId: appointment.id, date },
+        }),
+    };
+  });
+
+  return <MenuSheet title={t("appointments.detail.bookAgain")} actions={actions} {...sheetProps} />;
+}

@@ -1,0 +1,61 @@
+import { formatDate, formatTime } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import Bell from "lucide-react-native/icons/bell";
+import Car from "lucide-react-native/icons/car";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import type { ReactNode } from "react";
+
+import { Section } from "@/components/ui/Section";
+import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
+import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
+import { composeText } from "@/features/clients/contactLinks";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+/** Opens the phone's messaging app with a prefilled text, which the user reviews and sends. */
+export function TextClientSection({ appointment }: { appointment: AppointmentRead }): ReactNode {
+  const { animal, client, timezone } = useAppointmentSummary(appointment);
+  const { organisation } = useActiveOrganisation();
+  const phone = client?.phone;
+  if (!animal || !phone) return null;
+
+  const values = {
+    clientName: client.firstName,
+    animalName: animal.name,
+    businessName: organisation.name,
+    date: formatDate(toLocalDate(appointment.start, timezone), "long"),
+    time: formatTime(appointment.start, timezone),
+  };
+
+  return (
+    <Section title={t("appointments.texts.title", values)}>
+      <ShortcutRow>
+        <Shortcut
+          icon={Bell}
+          label={t("appointments.texts.reminder")}
+          onPress={() => composeText(phone, t("appointments.texts.reminderBody", values))}
+        />
+        {appointment.place === "home" ? (
+          <Shortcut
+            icon={Car}
+            label={t("appointments.texts.onMyWay")}
+            onPress={() => composeText(phone, t("appointments.texts.onMyWayBody", values))}
+          />
+        ) : (
+          <Shortcut
+            icon={CircleCheck}
+            label={t("appointments.texts.ready")}
+            onPress={() => composeText(phone, t("appointments.texts.readyBody", values))}
+          />
+        )}
+        <Shortcut
+          icon={MessageSquare}
+          label={t("appointments.texts.blank")}
+          onPress={() => composeText(phone)}
+        />
+      </ShortcutRow>
+    </Section>
+  );
+}

@@ -1,0 +1,126 @@
+import { formatDate, formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
+import { router } from "expo-router";
+import House from "lucide-react-native/icons/house";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { memo, type ReactNode } from "react";
+
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { ListCard } from "@/components/ui/Card";
+import { ColorDot } from "@/components/ui/ColorDot";
+import { FigureTile } from "@/components/ui/FigureTile";
+import { ListItem } from "@/components/ui/ListItem";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useToday } from "@/stores/clock";
+
+import { AppointmentStatusBadge } from "./AppointmentStatusBadge";
+import { useAppointmentSummary, type TreatmentSummary } from "./useAppointmentSummary";
+
+function AppointmentBadges({
+  appointment,
+  treatments,
+  alertText,
+}: {
+  appointment: AppointmentRead;
+  treatments: TreatmentSummary[];
+  alertText?: string | null;
+}): ReactNode {
+  return (
+    <BadgeRow>
+      {treatments.map(({ name, colorHex }, index) => (
+        <Badge key={index} label={name} leading={<ColorDot color={colorHex} />} />
+      ))}
+      {appointment.place === "home" && (
+        <Badge tone="accent" icon={House} label={t("appointments.places.home")} />
+      )}
+      {appointment.status !== "booked" && <AppointmentStatusBadge status={appointment.status} />}
+      {alertText ? <Badge tone="danger" icon={TriangleAlert} label={alertText} /> : null}
+      <UnsentMarker recordId={appointment.id} />
+    </BadgeRow>
+  );
+}
+
+export function openAppointment(appointmentId: string): void {
+  router.push(`/calendar/appointments/${appointmentId}`);
+}
+
+interface AppointmentCardProps {
+  appointment: AppointmentRead;
+  isHighlighted?: boolean;
+  onPress?: (appointmentId: string) => void;
+}
+
+/** A row in one day's list: it leads with the time and the animal. */
+export const AppointmentCard = memo(function AppointmentCard({
+  appointment,
+  isHighlighted,
+  onPress = openAppointment,
+}: AppointmentCardProps): ReactNode {
+  const { animal, client, staffName, treatments, timezone } = useAppointmentSummary(appointment);
+  return (
+    <ListCard>
+      <ListItem
+        title={animal?.name ?? ""}
+        subtitle={joinDetails(
+          formatClientName(client),
+          staffName && t("appointments.withStaff", { staffName }),
+        )}
+        leading={
+          <FigureTile
+            figure={formatTime(appointment.start, timezone)}
+            caption={formatTime(appointment.end, timezone)}
+            isHighlighted={isHighlighted}
+          />
+        }
+        trailing={<AnimalAvatar animal={animal} />}
+        onPress={() => onPress(appointment.id)}
+      >
+        <AppointmentBadges
+          appointment={appointment}
+          treatments={treatments}
+          alertText={animal?.alertText}
+        />
+      </ListItem>
+    </ListCard>
+  );
+});
+
+/** A row in an animal's or a client's list: it leads with the date. */
+export function DatedAppointmentItem({
+  appointment,
+  showsAnimal,
+}: {
+  appointment: AppointmentRead;
+  showsAnimal?: boolean;
+}): ReactNode {
+  const { animal, staffName, treatments, timezone } = useAppointmentSummary(appointment);
+  const today = useToday();
+  const date = toLocalDate(appointment.start, timezone);
+  const year = date.slice(0, 4);
+  const timeAndStaff = compact([
+    formatTimeRange(appointment, timezone),
+    staffName && t("appointments.withStaff", { staffName }),
+  ]).join(" ");
+
+  return (
+    <ListItem
+      title={showsAnimal && animal ? animal.name : timeAndStaff}
+      subtitle={joinDetails(!today.startsWith(year) && year, showsAnimal && timeAndStaff)}
+      leading={
+        <FigureTile
+          figure={formatDate(date, "day")}
+          caption={formatDate(date, "month")}
+          isHighlighted={date >= today}
+        />
+      }
+      onPress={() => openAppointment(appointment.id)}
+    >
+      <AppointmentBadges appointment={appointment} treatments={treatments} />
+    </ListItem>
+  );
+}

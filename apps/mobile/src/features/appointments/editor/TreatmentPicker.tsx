@@ -1,0 +1,88 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { MAX_TREATMENT_MINUTES, MIN_TREATMENT_MINUTES } from "@faunaday/shared/schemas/appointment";
+import { listActiveTreatmentTypes } from "@faunaday/shared/selectors/organisation";
+import type { AppointmentItemInput, TreatmentTypeRead } from "@faunaday/shared/types/api";
+import { compact, uniq } from "es-toolkit";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { FieldError } from "@/components/forms/Field";
+import { ListCard } from "@/components/ui/Card";
+import { Chip } from "@/components/ui/Chip";
+import { ColorDot } from "@/components/ui/ColorDot";
+import { Notice } from "@/components/ui/Notice";
+import { NumberStepper } from "@/components/ui/NumberStepper";
+import { useCacheSelector } from "@/stores/records";
+
+import { listTreatments } from "../useAppointmentSummary";
+
+const DURATION_STEP_MINUTES = 5;
+
+interface TreatmentPickerProps {
+  items: readonly AppointmentItemInput[];
+  onChange: (items: AppointmentItemInput[]) => void;
+  error?: string;
+}
+
+export function TreatmentPicker({ items, onChange, error }: TreatmentPickerProps): ReactNode {
+  const selectedIds = items.map((item) => item.treatmentTypeId);
+  const treatments = useCacheSelector((cache) => listTreatments(cache, items));
+  // A deactivated type stays on offer while it is selected, so that it can be removed.
+  const treatmentTypes = useCacheSelector((cache) =>
+    uniq([
+      ...listActiveTreatmentTypes(cache),
+      ...compact(selectedIds.map((id) => cache.getRecord("treatmentTypes", id))),
+    ]),
+  );
+
+  function toggleTreatment({ id, defaultMinutes }: TreatmentTypeRead): void {
+    onChange(
+      selectedIds.includes(id)
+        ? items.filter((item) => item.treatmentTypeId !== id)
+        : [...items, { treatmentTypeId: id, minutes: defaultMinutes }],
+    );
+  }
+
+  function setMinutes(changedIndex: number, minutes: number): void {
+    onChange(items.map((item, index) => (index === changedIndex ? { ...item, minutes } : item)));
+  }
+
+  return (
+    <>
+      {treatmentTypes.length === 0 && (
+        <Notice tone="neutral" title={t("appointments.editor.noTreatmentTypes")} />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        {treatmentTypes.map((treatmentType) => (
+          <Chip
+            key={treatmentType.id}
+            role="checkbox"
+            label={treatmentType.name}
+            leading={<ColorDot color={treatmentType.colorHex} />}
+            isSelected={selectedIds.includes(treatmentType.id)}
+            onPress={() => toggleTreatment(treatmentType)}
+          />
+        ))}
+      </View>
+      {treatments.length > 0 && (
+        <ListCard>
+          {treatments.map(({ name, colorHex, minutes }, index) => (
+            <View key={index} className="px-cardPadding py-2.5">
+              <NumberStepper
+                label={name}
+                leading={<ColorDot color={colorHex} size={12} />}
+                value={minutes}
+                minimum={MIN_TREATMENT_MINUTES}
+                maximum={MAX_TREATMENT_MINUTES}
+                step={DURATION_STEP_MINUTES}
+                formatValue={(value) => t("units.minutes", { minutes: value })}
+                onChange={(value) => setMinutes(index, value)}
+              />
+            </View>
+          ))}
+        </ListCard>
+      )}
+      <FieldError message={error} />
+    </>
+  );
+}

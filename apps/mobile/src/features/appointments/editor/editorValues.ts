@@ -1,0 +1,151 @@
+import {
+  buildAppointmentFields,
+  buildAppointmentSeries,
+  getDefaultPlace,
+  type AppointmentFields,
+} from "@faunaday/shared/actions/appointments";
+import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { calculateEnd, SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
+import { getWorkingRange } from "@faunaday/shared/rules/dayLayout";
+import {
+  buildClockTime,
+  formatInstant,
+  MINUTE_MS,
+  toClockTime,
+  toInstantMs,
+  toLocalDate,
+} from "@faunaday/shared/rules/time";
+import type {
+  AppointmentFormInput,
+  AppointmentFormValues,
+} from "@faunaday/shared/schemas/appointment";
+import { clockTimeField, dateField } from "@faunaday/shared/schemas/fields";
+import { findNextFreeStarts } from "@faunaday/shared/selectors/schedule";
+import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import type {
+  AppointmentItemInput,
+  AppointmentRead,
+  LocationRead,
+} from "@faunaday/shared/types/api";
+
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import type { RecordEditor } from "@/stores/useRecordEditor";
+import type { ActiveOrganisation } from "@/stores/workspace";
+
+/** What a link into the editor may preselect. */
+export type AppointmentPrefill = Partial<
+  Record<"animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId", string>
+>;
+
+export type AppointmentForm = SchemaForm<AppointmentFormInput, AppointmentFormValues>;
+
+const SUGGESTED_SLOT_MINUTES = 30;
+
+export function getItemInputs(
+  appointment: Pick<AppointmentRead, "items"> | undefined,
+): AppointmentItemInput[] {
+  return (
+    appointment?.items.map(({ treatmentTypeId, minutes }) => ({ treatmentTypeId, minutes })) ?? []
+  );
+}
+
+export function getClientAddress(cache: RecordCache, animalId: string | undefined): string {
+  return cache.getRecord("clients", cache.getRecord("animals", animalId)?.clientId)?.address ?? "";
+}
+
+/** The staff member's first free time on date or, without a date, from now on. */
+function suggestStartMs(
+  cache: RecordCache,
+  location: LocationRead,
+  staffUserId: string,
+  date: string | undefined,
+): number {
+  const { timezone } = location;
+  const today = toLocalDate(Date.now(), timezone);
+  const earliestMs = date && date !== today ? toInstantMs(date, "00:00", timezone) : Date.now();
+  const workStart = buildClockTime(getWorkingRange(location, date ?? today).startMinute);
+  const stepMs = SLOT_STEP_MINUTES * MINUTE_MS;
+  const fallbackMs = Math.max(
+    Math.ceil(earliestMs / stepMs) * stepMs,
+    toInstantMs(date ?? today, workStart, timezone),
+  );
+
+  const start = formatInstant(fallbackMs);
+  const slot = {
+    id: "",
+    animalId: "",
+    locationId: location.id,
+    staffUserId,
+    start,
+    end: calculateEnd(start, [SUGGESTED_SLOT_MINUTES]),
+  };
+  const [freeStartMs] = findNextFreeStarts(cache, slot, fallbackMs, 1);
+  return freeStartMs !== undefined && (!date || toLocalDate(freeStartMs, timezone) === date)
+    ? freeStartMs
+    : fallbackMs;
+}
+
+export function buildInitialInput(
+  { workspace, organisation, location }: ActiveOrganisation,
+  record: AppointmentRead | undefined,
+  prefill: AppointmentPrefill,
+): AppointmentFormInput {
+  const { cache, userId } = workspace;
+  const source = record ?? cache.getRecord("appointments", prefill.copyOfId);
+  const animalId = cache.getRecord("animals", source?.animalId ?? prefill.animalId)?.id ?? "";
+  const activeUserIds = listActiveStaff(cache).map((member) => member.userId);
+  const staffUserId =
+    [prefill.staffUserId, source?.staffUserId].find((id) => id && activeUserIds.includes(id)) ??
+    record?.staffUserId ??
+    userId;
+  const date = dateField.safeParse(prefill.date).data;
+  const start = source?.start ?? suggestStartMs(cache, location, staffUserId, date);
+
+  return {
+    animalId,
+    items: getItemInputs(source),
+    date: date ?? toLocalDate(start, location.timezone),
+    clockTime:
+      clockTimeField.safeParse(prefill.clockTime).data ?? toClockTime(start, location.timezone),
+    staffUserId,
+    place: source?.place ?? getDefaultPlace(organisation),
+    address: source?.address ?? getClientAddress(cache, animalId),
+    notes: record?.notes ?? "",
+    isRepeating: false,
+    repeatIntervalWeeks: 4,
+    repeatCount: 3,
+  };
+}
+
+/** The appointments that saving would write: one, or the whole series. */
+export function buildAppointments(
+  values: AppointmentFormValues,
+  { recordId, initialRecord }: RecordEditor<"appointments">,
+  location: LocationRead,
+): AppointmentFields[] {
+  const { date, clockTime } = values;
+  const { timezone } = location;
+  // An untouched start keeps its exact instant, even in the hour that a clock change repeats.
+  const isStartUnchanged =
+    initialRecord &&
+    toLocalDate(initialRecord.start, timezone) === date &&
+    toClockTime(initialRecord.start, timezone) === clockTime;
+  const first = buildAppointmentFields({
+    ...values,
+    id: recordId,
+    locationId: location.id,
+    start: isStartUnchanged
+      ? initialRecord.start
+      : formatInstant(toInstantMs(date, clockTime, timezone)),
+    address: values.place === "home" ? values.address : null,
+    status: initialRecord?.status ?? "booked",
+  });
+  return buildAppointmentSeries(
+    first,
+    {
+      intervalWeeks: values.repeatIntervalWeeks,
+      count: values.isRepeating ? values.repeatCount : 1,
+    },
+    timezone,
+  );
+}

@@ -1,0 +1,37 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { AppointmentSlot } from "@faunaday/shared/rules/appointments";
+import {
+  checkSchedule,
+  hasScheduleWarning,
+  requiresManager,
+  type ScheduleCheck,
+} from "@faunaday/shared/selectors/schedule";
+
+import { useAccess } from "@/stores/access";
+import { useCacheSelector } from "@/stores/records";
+
+export interface ScheduleVerdict {
+  checks: ScheduleCheck[];
+  /** "Save anyway" when a manager is overriding a warning. */
+  submitLabel: string;
+  /** Set when an operator may not save these slots. */
+  disabledReason?: string;
+  /** Whether the user has seen, and so accepts, an overlap of the slot at start. */
+  allowsOverlap(start: string): boolean;
+}
+
+export function useScheduleChecks(slots: readonly AppointmentSlot[]): ScheduleVerdict {
+  const checks = useCacheSelector((cache) => slots.map((slot) => checkSchedule(cache, slot)));
+  const isBlocked = !useAccess().manager && checks.some(requiresManager);
+  return {
+    checks,
+    submitLabel: t(
+      checks.some(hasScheduleWarning) && !isBlocked
+        ? "appointments.editor.saveAnyway"
+        : "common.save",
+    ),
+    disabledReason: isBlocked ? t("appointments.editor.managerOnly") : undefined,
+    allowsOverlap: (start) =>
+      checks.some(({ slot, conflicts }) => slot.start === start && conflicts.length > 0),
+  };
+}

@@ -1,0 +1,63 @@
+import { signUpUser } from "@faunaday/shared/api/auth";
+import { t } from "@faunaday/shared/i18n/translate";
+import { signUpSchema } from "@faunaday/shared/schemas/auth";
+import { router } from "expo-router";
+import User from "lucide-react-native/icons/user";
+import type { ReactNode } from "react";
+
+import { TextField } from "@/components/forms/TextField";
+import { useFormSubmit } from "@/components/forms/useFormSubmit";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { useRuntime } from "@/stores/runtime";
+
+import { AuthScreen } from "./AuthScreen";
+
+export function SignUpScreen(): ReactNode {
+  const { sessions } = useRuntime();
+  const form = useSchemaForm(signUpSchema, { displayName: "", email: "", password: "" });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) =>
+    sessions.signIn(await signUpUser(sessions.anonymousHttp, values)),
+  );
+
+  return (
+    <AuthScreen
+      title={t("auth.signUpTitle")}
+      subtitle={t("auth.signUpSubtitle")}
+      alternative={{
+        question: t("auth.haveAccount"),
+        label: t("auth.signIn"),
+        onPress: () => router.dismissTo("/sign-in"),
+      }}
+    >
+      <TextField
+        control={form.control}
+        name="displayName"
+        kind="name"
+        icon={User}
+        label={t("auth.yourName")}
+        autoComplete="name"
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t("auth.email")}
+        autoComplete="email"
+      />
+      <TextField
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t("auth.password")}
+        hint={t("auth.passwordHint")}
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+      />
+      {errorMessage !== undefined && <Notice tone="danger" title={errorMessage} />}
+      <Button label={t("auth.createAccount")} isLoading={isSubmitting} onPress={submitForm} />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,123 @@
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { addDays } from "@faunaday/shared/rules/time";
+import { router } from "expo-router";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/ScreenHeader";
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { IconButton } from "@/components/ui/IconButton";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { TextButton } from "@/components/ui/TextButton";
+import { WeekPager } from "@/components/ui/WeekPager";
+import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
+import { useToday } from "@/stores/clock";
+import { useMonthHistory } from "@/stores/history";
+
+import { DayView } from "./day/DayView";
+import { MonthView } from "./month/MonthView";
+
+export type CalendarView = "month" | "day";
+
+const VIEW_OPTIONS = (["month", "day"] as const).map((view) => ({
+  value: view,
+  label: t(`calendar.views.${view}`),
+}));
+
+interface CalendarScreenProps {
+  /** Defaults to today. */
+  date?: string;
+  view: CalendarView;
+  onNavigate: (target: { date?: string; view?: CalendarView }) => void;
+  onOpenAppointment: (appointmentId: string) => void;
+}
+
+export function CalendarScreen({
+  date: requestedDate,
+  view,
+  onNavigate,
+  onOpenAppointment,
+}: CalendarScreenProps): ReactNode {
+  const today = useToday();
+  const date = requestedDate ?? today;
+  const historyStatus = useMonthHistory(date);
+  const { hasSideRail } = useBreakpoints();
+
+  function selectDate(selectedDate: string): void {
+    onNavigate({ date: selectedDate });
+  }
+
+  const header = (
+    <>
+      <TabHeader title={formatDate(date, hasSideRail ? "monthYear" : "shortMonthYear")}>
+        <TextButton
+          label={t("common.today")}
+          className="mr-0"
+          onPress={() => onNavigate({ date: undefined })}
+        />
+        <SegmentedControl
+          label={t("calendar.view")}
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={(selectedView) => onNavigate({ view: selectedView })}
+        />
+      </TabHeader>
+      {view === "day" && (
+        <View className="flex-row items-center px-3 pb-2">
+          {hasSideRail && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t("calendar.previousWeek")}
+              onPress={() => selectDate(addDays(date, -7))}
+            />
+          )}
+          <View className="flex-1">
+            <WeekPager selectedDate={date} today={today} onSelect={selectDate} />
+          </View>
+          {hasSideRail && (
+            <IconButton
+              icon={ChevronRight}
+              label={t("calendar.nextWeek")}
+              onPress={() => selectDate(addDays(date, 7))}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+  const addButton = (
+    <FloatingButton
+      label={t("appointments.add")}
+      onPress={() => router.push({ pathname: "/calendar/appointments/new", params: { date } })}
+    />
+  );
+
+  if (view === "month") {
+    return (
+      <Screen header={header} floatingButton={addButton} isScrollable={false}>
+        <MonthView
+          date={date}
+          historyStatus={historyStatus}
+          onSelectDate={selectDate}
+          onOpenDay={() => onNavigate({ view: "day" })}
+          onOpenAppointment={onOpenAppointment}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} floatingButton={addButton} isScrollable={false}>
+      {historyStatus !== "complete" && (
+        <View className="p-3">
+          <HistoryNotice status={historyStatus} />
+        </View>
+      )}
+      <DayView date={date} onOpenAppointment={onOpenAppointment} />
+    </Screen>
+  );
+}

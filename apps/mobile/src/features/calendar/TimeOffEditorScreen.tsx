@@ -1,0 +1,197 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildCreateMutation,
+  buildDeleteMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/mutationBuilders";
+import { getDateInterval } from "@faunaday/shared/rules/intervals";
+import { formatInstant } from "@faunaday/shared/rules/time";
+import {
+  getTimeOffInput,
+  getTimeOffInterval,
+  timeOffSchema,
+  WHOLE_LOCATION,
+  type TimeOffValues,
+} from "@faunaday/shared/schemas/timeOff";
+import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { ChipField } from "@/components/forms/ChipField";
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { SwitchField } from "@/components/forms/SwitchField";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { useAccess } from "@/stores/access";
+import { useToday } from "@/stores/clock";
+import { confirmAction, reportOutcome, showSnackbar } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+function TimeOffPeriodFields({
+  form,
+}: {
+  form: SchemaForm<TimeOffValues, TimeOffValues>;
+}): ReactNode {
+  const { control } = form;
+  const isAllDay = useWatch({ control, name: "isAllDay" });
+
+  function extendEndDate(startDate: string): void {
+    if (form.getValues("endDate") < startDate)
+      form.setValue("endDate", startDate, { shouldDirty: true });
+  }
+
+  return (
+    <Card>
+      <SwitchField control={control} name="isAllDay" label={t("timeOff.allDay")} />
+      <View className="flex-row gap-2.5">
+        <DateTimeField
+          control={control}
+          name="startDate"
+          mode="date"
+          label={t("timeOff.firstDay")}
+          className="flex-1"
+          onValueChange={extendEndDate}
+        />
+        {!isAllDay && (
+          <DateTimeField
+            control={control}
+            name="startTime"
+            mode="time"
+            label={t("timeOff.from")}
+            className="flex-1"
+          />
+        )}
+      </View>
+      <View className="flex-row gap-2.5">
+        <DateTimeField
+          control={control}
+          name="endDate"
+          mode="date"
+          label={t("timeOff.lastDay")}
+          className="flex-1"
+        />
+        {!isAllDay && (
+          <DateTimeField
+            control={control}
+            name="endTime"
+            mode="time"
+            label={t("timeOff.until")}
+            className="flex-1"
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+export function TimeOffEditorScreen({
+  timeOffId,
+  date,
+}: {
+  timeOffId?: string;
+  date?: string;
+}): ReactNode {
+  const { workspace, location } = useActiveOrganisation();
+  const { timezone } = location;
+  const access = useAccess();
+  const editor = useRecordEditor("timeOff", timeOffId);
+  const { recordId, savedRecord, initialRecord } = editor;
+  const staffOptions = useCacheSelector((cache) =>
+    listActiveStaff(cache).map(({ userId }) => ({
+      value: userId,
+      label: getStaffShortName(cache, userId),
+    })),
+  );
+
+  const today = useToday();
+  const { startMs, endMs } = getDateInterval(date ?? today, timezone);
+  const initialTimeOff = initialRecord ?? {
+    staffUserId: workspace.userId,
+    start: formatInstant(startMs),
+    end: formatInstant(endMs),
+    reason: "",
+  };
+  const form = useSchemaForm(timeOffSchema, getTimeOffInput(initialTimeOff, timezone));
+  const canEdit = access.manager || initialTimeOff.staffUserId === workspace.userId;
+
+  async function saveTimeOff(values: TimeOffValues): Promise<void> {
+    const interval = getTimeOffInterval(values, timezone);
+    const isClosure = values.staffUserId === WHOLE_LOCATION;
+    const fields = {
+      staffUserId: isClosure ? null : values.staffUserId,
+      locationId: isClosure ? (initialRecord?.locationId ?? location.id) : null,
+      start: formatInstant(interval.startMs),
+      end: formatInstant(interval.endMs),
+      reason: values.reason,
+    };
+    await editor.saveMutation(
+      savedRecord
+        ? buildUpdateMutation("timeOff", savedRecord, fields)
+        : buildCreateMutation("timeOff", { id: recordId, ...fields }, {}),
+    );
+    showSnackbar(t("timeOff.saved"));
+    goBack();
+  }
+
+  async function deleteTimeOff(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t("timeOff.deleteTitle"),
+      message: t("timeOff.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (
+      isConfirmed &&
+      (await reportOutcome(workspace.saveMutations(buildDeleteMutation("timeOff", recordId))))
+    ) {
+      form.reset();
+      goBack();
+    }
+  }
+
+  if (editor.isNotFound) return <NotFoundScreen />;
+  return (
+    <FormScreen
+      title={t("timeOff.title")}
+      form={form}
+      draftKey={`time-off:${timeOffId ?? date}`}
+      disabledReason={canEdit ? undefined : t("timeOff.managerOnly")}
+      headerAction={
+        savedRecord &&
+        canEdit && <IconButton icon={Trash} label={t("common.delete")} onPress={deleteTimeOff} />
+      }
+      onSubmit={saveTimeOff}
+    >
+      {access.manager && (
+        <ChipField
+          control={form.control}
+          name="staffUserId"
+          label={t("timeOff.person")}
+          options={[
+            ...staffOptions,
+            { value: WHOLE_LOCATION, label: t("timeOff.closeLocation", { name: location.name }) },
+          ]}
+        />
+      )}
+      <TimeOffPeriodFields form={form} />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t("timeOff.reason")}
+        placeholder={t("timeOff.reasonPlaceholder")}
+        hint={t("timeOff.bookingsHint")}
+      />
+      <TextConflictNotice recordId={recordId} field="reason" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,102 @@
+import { formatHour } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  getMinuteOnDate,
+  listUnavailableRanges,
+  type MinuteRange,
+} from "@faunaday/shared/rules/dayLayout";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import { range } from "es-toolkit";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { useNowMs } from "@/stores/clock";
+import { useActiveLocation } from "@/stores/workspace";
+
+import { GUTTER_WIDTH, HOUR_HEIGHT, MINUTE_HEIGHT } from "./geometry";
+
+const HOURS = range(24);
+/** A long shaded range repeats its label, so that one is always in view. */
+const LABEL_INTERVAL_MINUTES = 180;
+
+export function getRangeStyle({ startMinute, endMinute }: MinuteRange): {
+  top: number;
+  height: number;
+} {
+  return { top: startMinute * MINUTE_HEIGHT, height: (endMinute - startMinute) * MINUTE_HEIGHT };
+}
+
+export const HourLabels = memo(function HourLabels(): ReactNode {
+  return (
+    <View aria-hidden className="-mt-2 pr-2" style={{ width: GUTTER_WIDTH }}>
+      {HOURS.map((hour) => (
+        <Text
+          key={hour}
+          variant="meta"
+          allowFontScaling={false}
+          className="text-right"
+          style={{ height: HOUR_HEIGHT }}
+        >
+          {formatHour(hour)}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+/** The hour lines, over shading for the hours that are closed or not bookable. */
+export const DayBackground = memo(function DayBackground({ date }: { date: string }): ReactNode {
+  const { closed, notBookable } = listUnavailableRanges(useActiveLocation(), date);
+  const shadedRanges = [
+    ...closed.map((minutes) => ({
+      minutes,
+      label: t("calendar.closed"),
+      className: "bg-surfaceMuted",
+    })),
+    ...notBookable.map((minutes) => ({
+      minutes,
+      label: t("calendar.notBookable"),
+      className: "bg-background",
+    })),
+  ];
+
+  return (
+    <View pointerEvents="none" className="absolute inset-0">
+      {shadedRanges.map(({ minutes, label, className }) => (
+        <View
+          key={minutes.startMinute}
+          className={`absolute inset-x-0 overflow-hidden px-2.5 pt-1.5 ${className}`}
+          style={getRangeStyle(minutes)}
+        >
+          {range(minutes.startMinute, minutes.endMinute, LABEL_INTERVAL_MINUTES).map((minute) => (
+            <Text
+              key={minute}
+              aria-hidden
+              variant="meta"
+              style={{ height: LABEL_INTERVAL_MINUTES * MINUTE_HEIGHT }}
+            >
+              {label}
+            </Text>
+          ))}
+        </View>
+      ))}
+      {HOURS.map((hour) => (
+        <View key={hour} className="border-t border-border" style={{ height: HOUR_HEIGHT }} />
+      ))}
+    </View>
+  );
+});
+
+export function CurrentTimeLine({ date }: { date: string }): ReactNode {
+  const { timezone } = useActiveLocation();
+  const nowMs = useNowMs();
+  if (toLocalDate(nowMs, timezone) !== date) return null;
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute inset-x-0 z-20 h-0.5 bg-dangerText"
+      style={{ top: getMinuteOnDate(nowMs, date, timezone) * MINUTE_HEIGHT - 1 }}
+    />
+  );
+}

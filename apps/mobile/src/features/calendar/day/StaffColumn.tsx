@@ -1,0 +1,127 @@
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
+import { assignLanes, clipToDate, getWorkingRange } from "@faunaday/shared/rules/dayLayout";
+import { parseInterval } from "@faunaday/shared/rules/intervals";
+import { buildClockTime } from "@faunaday/shared/rules/time";
+import type { AppointmentRead, TimeOffRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import type { ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { useActiveLocation } from "@/stores/workspace";
+
+import { CalendarEvent, type CalendarEventHandlers } from "./CalendarEvent";
+import { getRangeStyle } from "./DayBackground";
+import { GRID_FONT_SCALE, MIN_EVENT_MINUTES, MINUTE_HEIGHT } from "./geometry";
+
+export interface StaffColumnData {
+  staffUserId: string;
+  fullName: string;
+  shortName: string;
+  appointments: AppointmentRead[];
+  timeOff: TimeOffRead[];
+}
+
+function TimeOffBlock({ timeOff, date }: { timeOff: TimeOffRead; date: string }): ReactNode {
+  const location = useActiveLocation();
+  const minutes = clipToDate(parseInterval(timeOff), date, location.timezone);
+  // A block that covers the start of the working day shows its label there, not at midnight.
+  const workStartMinute = getWorkingRange(location, date).startMinute;
+  const labelOffsetMinutes =
+    workStartMinute < minutes.endMinute ? Math.max(0, workStartMinute - minutes.startMinute) : 0;
+
+  return (
+    <Pressable
+      role="button"
+      className="absolute inset-x-1 overflow-hidden rounded-[10px] border border-dashed border-outline bg-surfaceMuted active:opacity-70"
+      style={getRangeStyle(minutes)}
+      onPress={() => router.push(`/time-off/${timeOff.id}/edit`)}
+    >
+      <View
+        className="flex-row gap-1.5 p-2"
+        style={{ marginTop: labelOffsetMinutes * MINUTE_HEIGHT }}
+      >
+        <Icon icon={CalendarOff} color="text" size={15} />
+        <Text variant="badge" maxFontSizeMultiplier={GRID_FONT_SCALE} className="flex-1">
+          {joinDetails(
+            t(timeOff.staffUserId ? "timeOff.title" : "calendar.closed"),
+            timeOff.reason,
+          )}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+interface StaffColumnProps extends CalendarEventHandlers {
+  column: StaffColumnData;
+  date: string;
+  width: number;
+  /** Draws the column above its neighbours while one of its events is dragged over them. */
+  isRaised: boolean;
+}
+
+export function StaffColumn({
+  column,
+  date,
+  width,
+  isRaised,
+  ...handlers
+}: StaffColumnProps): ReactNode {
+  const { timezone } = useActiveLocation();
+  const { staffUserId } = column;
+  const events = assignLanes(
+    column.appointments.map((appointment) => {
+      const { startMinute, endMinute } = clipToDate(parseInterval(appointment), date, timezone);
+      return {
+        appointment,
+        startMinute,
+        endMinute: Math.max(endMinute, startMinute + MIN_EVENT_MINUTES),
+      };
+    }),
+  );
+
+  const emptySlotTap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(10)
+    .onStart(({ y }) => {
+      const clockTime = buildClockTime(
+        Math.floor(y / MINUTE_HEIGHT / SLOT_STEP_MINUTES) * SLOT_STEP_MINUTES,
+      );
+      router.push({
+        pathname: "/calendar/appointments/new",
+        params: { date, clockTime, staffUserId },
+      });
+    });
+
+  return (
+    <View
+      role="group"
+      aria-label={column.fullName}
+      className="border-l border-border"
+      style={{ width, zIndex: isRaised ? 10 : 0 }}
+    >
+      <GestureDetector gesture={emptySlotTap} touchAction="manipulation">
+        <View collapsable={false} className="flex-1" />
+      </GestureDetector>
+      {column.timeOff.map((timeOff) => (
+        <TimeOffBlock key={timeOff.id} timeOff={timeOff} date={date} />
+      ))}
+      {events.map(({ appointment, ...position }) => (
+        <CalendarEvent
+          key={appointment.id}
+          appointment={appointment}
+          position={position}
+          date={date}
+          columnWidth={width}
+          {...handlers}
+        />
+      ))}
+    </View>
+  );
+}

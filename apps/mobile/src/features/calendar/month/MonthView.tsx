@@ -1,0 +1,70 @@
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import type { ReactNode } from "react";
+
+import { RecordList } from "@/components/layout/RecordList";
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { SectionHeader } from "@/components/ui/Section";
+import { AppointmentCard } from "@/features/appointments/AppointmentCard";
+import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
+import type { HistoryStatus } from "@/stores/history";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+import { MonthCalendar } from "./MonthCalendar";
+
+interface MonthViewProps {
+  date: string;
+  historyStatus: HistoryStatus;
+  onSelectDate: (date: string) => void;
+  onOpenDay: () => void;
+  onOpenAppointment: (appointmentId: string) => void;
+}
+
+export function MonthView({
+  date,
+  historyStatus,
+  onSelectDate,
+  onOpenDay,
+  onOpenAppointment,
+}: MonthViewProps): ReactNode {
+  const location = useActiveLocation();
+  const appointments = useCacheSelector((cache) =>
+    listScheduledAppointments(cache, location, date),
+  );
+
+  const header = (
+    <>
+      <MonthCalendar date={date} onSelectDate={onSelectDate} />
+      <SectionHeader
+        title={formatDate(date, "long")}
+        action={{ label: t("calendar.openDay"), onPress: onOpenDay }}
+      />
+      <HistoryNotice status={historyStatus} />
+    </>
+  );
+  const emptyState = historyStatus === "complete" && (
+    <ListCard>
+      <ListItem
+        title={t("calendar.emptyDay.title")}
+        subtitle={t("calendar.emptyDay.message")}
+        leading={<IconBadge icon={CalendarDays} tone="neutral" />}
+      />
+    </ListCard>
+  );
+
+  return (
+    <RecordList
+      records={appointments}
+      header={header}
+      emptyState={emptyState}
+      renderRecord={(appointment) => (
+        <AppointmentCard appointment={appointment} onPress={onOpenAppointment} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { buildClientCreation } from "@faunaday/shared/actions/clients";
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
+import {
+  clientSchema,
+  getClientInput,
+  parseClientQuery,
+  type ClientValues,
+} from "@faunaday/shared/schemas/client";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { SwitchField } from "@/components/forms/SwitchField";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card } from "@/components/ui/Card";
+import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { showSnackbar } from "@/stores/feedback";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+interface ClientEditorScreenProps {
+  clientId?: string;
+  /** A search that found nobody. It prefills a new client. */
+  query?: string;
+}
+
+export function ClientEditorScreen({ clientId, query = "" }: ClientEditorScreenProps): ReactNode {
+  const editor = useRecordEditor("clients", clientId);
+  const { recordId, savedRecord, initialRecord } = editor;
+  const { organisation } = useActiveOrganisation();
+  const form = useSchemaForm(
+    clientSchema,
+    getClientInput(initialRecord ?? parseClientQuery(query)),
+  );
+  const { control } = form;
+
+  async function saveClient(values: ClientValues): Promise<void> {
+    await editor.saveMutation(
+      savedRecord
+        ? buildUpdateMutation("clients", savedRecord, values)
+        : buildClientCreation({ id: recordId, ...values }),
+    );
+    showSnackbar(t("clients.saved"));
+    if (savedRecord) goBack();
+    else router.replace(`/clients/${recordId}`);
+  }
+
+  if (editor.isNotFound) return <NotFoundScreen />;
+  return (
+    <FormScreen
+      title={t(savedRecord ? "clients.edit" : "clients.new")}
+      form={form}
+      draftKey={`client:${clientId ?? "new"}`}
+      onSubmit={saveClient}
+    >
+      <Card>
+        <TextField
+          control={control}
+          name="firstName"
+          kind="name"
+          label={t("clients.fields.firstName")}
+          autoFocus={!initialRecord}
+        />
+        <TextField
+          control={control}
+          name="lastName"
+          kind="name"
+          label={t("clients.fields.lastName")}
+        />
+        <TextField control={control} name="phone" kind="phone" label={t("clients.fields.phone")} />
+        <TextField control={control} name="email" kind="email" label={t("clients.fields.email")} />
+      </Card>
+      <Card>
+        <TextField
+          control={control}
+          name="address"
+          kind="name"
+          label={t("clients.fields.address")}
+        />
+        <TextField
+          control={control}
+          name="emergencyContact"
+          label={t("clients.fields.emergencyContact")}
+          placeholder={t("clients.emergencyContactPlaceholder")}
+        />
+        <TextField control={control} name="notes" kind="paragraph" label={t("common.notes")} />
+        <TextConflictNotice recordId={recordId} field="notes" />
+        {organisation.areRemindersEnabled && (
+          <SwitchField
+            control={control}
+            name="acceptsReminders"
+            label={t("clients.fields.acceptsReminders")}
+          />
+        )}
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { Linking, Platform } from "react-native";
+
+import { showMessage } from "@/stores/feedback";
+
+/** Hands over to the phone's own apps. */
+
+function openLink(url: string): void {
+  Linking.openURL(url).catch(() =>
+    showMessage(t("clients.contact.noAppTitle"), t("clients.contact.noAppMessage")),
+  );
+}
+
+/** Takes the first number of text such as "07700 900123 / 01227 496000 (work)". */
+function extractPhoneNumber(text: string): string {
+  return (
+    /\+?[\d(][\d\s().-]*(\/[\d\s().-]*)?/
+      .exec(text.split(" / ")[0] ?? "")?.[0]
+      .replace("(0)", "")
+      .replace(/[^\d+]/g, "") ?? ""
+  );
+}
+
+export function callPhone(phone: string): void {
+  openLink(`tel:${extractPhoneNumber(phone)}`);
+}
+
+export function composeText(phone: string, body?: string): void {
+  const separator = Platform.OS === "ios" ? "&" : "?";
+  openLink(
+    `sms:${extractPhoneNumber(phone)}${body ? `${separator}body=${encodeURIComponent(body)}` : ""}`,
+  );
+}
+
+export function composeEmail(email: string): void {
+  openLink(`mailto:${encodeURIComponent(email).replace("%40", "@")}`);
+}
+
+export function openDirections(address: string): void {
+  const query = encodeURIComponent(address);
+  openLink(
+    Platform.select({
+      ios: `maps://?daddr=${query}`,
+      android: `geo:0,0?q=${query}`,
+      default: `https://www.openstreetmap.org/search?query=${query}`,
+    }),
+  );
+}

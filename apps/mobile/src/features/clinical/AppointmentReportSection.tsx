@@ -1,0 +1,6 @@
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import type { ReactNode } from "react";
+
+export function AppointmentReportSection(_props: { appointment: AppointmentRead }): ReactNode {
+  return null;
+}

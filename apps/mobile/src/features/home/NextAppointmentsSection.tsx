@@ -1,0 +1,122 @@
+import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { addDays, toLocalDate } from "@faunaday/shared/rules/time";
+import { isUpcoming, listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
+import type { AppointmentRead, LocationRead } from "@faunaday/shared/types/api";
+import { groupBy, uniq } from "es-toolkit";
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import { Fragment, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { SpeciesTile } from "@/components/icons/SpeciesArtwork";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { AppointmentCard } from "@/features/appointments/AppointmentCard";
+import { useAccess } from "@/stores/access";
+import { useNowMs, useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+const MAX_APPOINTMENT_COUNT = 5;
+const SEARCH_DAY_COUNT = 62;
+
+function listNextAppointments(
+  cache: RecordCache,
+  location: LocationRead,
+  nowMs: number,
+): AppointmentRead[] {
+  const today = toLocalDate(nowMs, location.timezone);
+  let appointments: AppointmentRead[] = [];
+  for (
+    let dayIndex = 0;
+    dayIndex < SEARCH_DAY_COUNT && appointments.length < MAX_APPOINTMENT_COUNT;
+    dayIndex += 1
+  ) {
+    const dayAppointments = listScheduledAppointments(cache, location, addDays(today, dayIndex));
+    appointments = uniq([
+      ...appointments,
+      ...dayAppointments.filter((appointment) => isUpcoming(appointment, nowMs)),
+    ]);
+  }
+  return appointments.slice(0, MAX_APPOINTMENT_COUNT);
+}
+
+function NothingScheduled({ title, isCompact }: { title: string; isCompact: boolean }): ReactNode {
+  const action = {
+    label: t("appointments.add"),
+    icon: Plus,
+    onPress: () => router.push("/calendar/appointments/new"),
+  };
+  if (!isCompact)
+    return <EmptyState title={title} message={t("home.empty.message")} action={action} />;
+
+  return (
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <SpeciesTile species="cat" size={52} />
+        <View className="flex-1">
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text variant="secondary">{t("home.empty.message")}</Text>
+        </View>
+      </View>
+      <Button {...action} variant="secondary" size="small" />
+    </Card>
+  );
+}
+
+export function NextAppointmentsSection(): ReactNode {
+  const location = useActiveLocation();
+  const access = useAccess();
+  const today = useToday();
+  const nowMs = useNowMs();
+  const appointments = useCacheSelector((cache) => listNextAppointments(cache, location, nowMs));
+  const isTodayEmpty = useCacheSelector(
+    (cache) => listScheduledAppointments(cache, location, today).length === 0,
+  );
+  const appointmentsByDate = groupBy(appointments, ({ start }) =>
+    toLocalDate(start, location.timezone),
+  );
+  const hasOtherContent =
+    appointments.length > 0 || access.grooming || access.boarding || access.breeding;
+
+  return (
+    <>
+      {(isTodayEmpty || appointments.length === 0) && (
+        <NothingScheduled
+          title={t(isTodayEmpty ? "home.empty.title" : "home.empty.finishedTitle")}
+          isCompact={hasOtherContent}
+        />
+      )}
+      {appointments.length > 0 && (
+        <Section
+          title={t("home.nextAppointments")}
+          action={{
+            label: t("common.seeAll"),
+            onPress: () =>
+              router.navigate({ pathname: "/calendar", params: { date: today, view: "month" } }),
+          }}
+        >
+          {Object.entries(appointmentsByDate).map(([date, dayAppointments]) => (
+            <Fragment key={date}>
+              {date > today && <Text variant="label">{formatRelativeDate(date, today)}</Text>}
+              {dayAppointments.map((appointment) => (
+                <AppointmentCard
+                  key={appointment.id}
+                  appointment={appointment}
+                  isHighlighted={appointment === appointments[0]}
+                />
+              ))}
+            </Fragment>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

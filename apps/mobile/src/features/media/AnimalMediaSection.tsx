@@ -1,0 +1,6 @@
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import type { ReactNode } from "react";
+
+export function AnimalMediaSection(_props: { animal: AnimalRead }): ReactNode {
+  return null;
+}

@@ -1,0 +1,44 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { useMutation } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { TabHeader } from "@/components/layout/ScreenHeader";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { TextButton } from "@/components/ui/TextButton";
+import { useSignOut } from "@/features/auth/useSignOut";
+import { useSession, useSessionState } from "@/stores/session";
+
+import { OrganisationList } from "./OrganisationList";
+
+export function OrganisationPickerScreen(): ReactNode {
+  const session = useSession();
+  const isListKnown = useSessionState((state) => state.organisations !== undefined);
+  const signOut = useSignOut();
+  const refresh = useMutation({ mutationFn: () => session.refreshOrganisations() });
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t("organisations.choose")}>
+          <TextButton label={t("auth.signOut")} onPress={signOut} />
+        </TabHeader>
+      }
+    >
+      {isListKnown ? (
+        <OrganisationList />
+      ) : (
+        <EmptyState
+          artwork="bird"
+          title={t("organisations.loadFailed")}
+          message={t("common.failures.network")}
+          action={{
+            label: t("common.retry"),
+            isLoading: refresh.isPending,
+            onPress: refresh.mutate,
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { createTextMatcher, foldText } from "@faunaday/shared/rules/textSearch";
+import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
+import { compact, sortBy } from "es-toolkit";
+import Check from "lucide-react-native/icons/check";
+import Globe from "lucide-react-native/icons/globe";
+import { useState, type ReactNode } from "react";
+import { useController, type FieldValues } from "react-hook-form";
+import { View } from "react-native";
+
+import { Field } from "@/components/forms/Field";
+import { PickerFace } from "@/components/forms/PickerFace";
+import type { ControlledFieldProps } from "@/components/forms/useSchemaForm";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { ListCard } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { ListItem } from "@/components/ui/ListItem";
+import { SearchInput } from "@/components/ui/SearchInput";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+
+const MAX_RESULT_COUNT = 30;
+
+function findTimezone(timezone: string): RawTimeZone | undefined {
+  return (
+    rawTimeZones.find(({ name }) => name === timezone) ??
+    rawTimeZones.find(({ group }) => group.includes(timezone))
+  );
+}
+
+export function formatTimezone(timezone: string): string {
+  const city = timezone.split("/").at(-1)?.replaceAll("_", " ");
+  return compact([city, findTimezone(timezone)?.countryName]).join(", ");
+}
+
+/** Without a query, the zones whose offset is nearest to the current one come first. */
+function searchTimezones(query: string, currentZone: RawTimeZone | undefined): RawTimeZone[] {
+  const matchesText = createTextMatcher(query);
+  const matches = rawTimeZones.filter((zone) =>
+    matchesText(
+      foldText(
+        [zone.countryName, zone.alternativeName, ...zone.mainCities, ...zone.group].join(" "),
+      ),
+    ),
+  );
+  return sortBy(matches, [
+    (zone) => Number(zone !== currentZone),
+    (zone) => Number(zone.continentCode !== currentZone?.continentCode),
+    (zone) => Math.abs(zone.rawOffsetInMinutes - (currentZone?.rawOffsetInMinutes ?? 0)),
+  ]).slice(0, MAX_RESULT_COUNT);
+}
+
+function TimezoneSearch({
+  timezone,
+  onSelect,
+}: {
+  timezone: string;
+  onSelect: (timezone: string) => void;
+}): ReactNode {
+  const [query, setQuery] = useState("");
+  const currentZone = findTimezone(timezone);
+  const zones = searchTimezones(query, currentZone);
+
+  return (
+    <View className="min-h-96 gap-cardGap">
+      <SearchInput
+        placeholder={t("onboarding.timezoneSearch")}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {zones.length === 0 && (
+        <Text color="textMuted" className="text-center">
+          {t("onboarding.noTimezone")}
+        </Text>
+      )}
+      <ListCard>
+        {zones.map((zone) => (
+          <ListItem
+            key={zone.name}
+            title={formatTimezone(zone.name)}
+            subtitle={zone.alternativeName}
+            trailing={zone === currentZone && <Icon icon={Check} color="accentText" />}
+            onPress={() => onSelect(zone.name)}
+          />
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+export function TimezoneField<Input extends FieldValues>({
+  control,
+  name,
+}: ControlledFieldProps<Input>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t("onboarding.timezone");
+
+  function selectTimezone(timezone: string): void {
+    field.onChange(timezone);
+    setIsOpen(false);
+  }
+
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <Touchable
+        aria-label={`${label}: ${formatTimezone(field.value)}`}
+        className="rounded-input"
+        onPress={() => setIsOpen(true)}
+      >
+        <PickerFace icon={Globe} text={formatTimezone(field.value)} />
+      </Touchable>
+      <BottomSheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        <TimezoneSearch timezone={field.value} onSelect={selectTimezone} />
+      </BottomSheet>
+    </Field>
+  );
+}

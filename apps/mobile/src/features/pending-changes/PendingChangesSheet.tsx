@@ -1,0 +1,110 @@
+import { formatDateTime } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { isUnsent, isWaiting } from "@faunaday/shared/offline/mutation";
+import { useMutation } from "@tanstack/react-query";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { useEffect, type ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { Section } from "@/components/ui/Section";
+import { useIsPendingChangesOpen } from "@/features/sync-status/SyncBadge";
+import { showSnackbar } from "@/stores/feedback";
+import { useActiveLocation, useIsOffline, useWorkspace } from "@/stores/workspace";
+
+import { describeChange } from "./describeChange";
+import { RejectedChangeCard } from "./RejectedChangeCard";
+
+function PendingChanges(): ReactNode {
+  const workspace = useWorkspace();
+  const { timezone } = useActiveLocation();
+  const mutations = useStore(workspace.queue.state, (state) => state.mutations);
+  const waitingMutations = mutations.filter(isWaiting);
+  const isOffline = useIsOffline();
+  const sync = useMutation({ mutationFn: () => workspace.syncWorkspace() });
+
+  return (
+    <>
+      {mutations.some((mutation) => mutation.rejection) && (
+        <Section title={t("sync.needsAttention")}>
+          {mutations.map(
+            (mutation) =>
+              mutation.rejection && (
+                <RejectedChangeCard
+                  key={mutation.id}
+                  mutation={mutation}
+                  rejection={mutation.rejection}
+                />
+              ),
+          )}
+        </Section>
+      )}
+      {waitingMutations.length > 0 && (
+        <Section title={t("sync.waiting")}>
+          <ListCard>
+            {waitingMutations.map((mutation) => (
+              <ListItem
+                key={mutation.id}
+                title={describeChange(workspace.cache, mutation)}
+                subtitle={formatDateTime(mutation.editedAtMs, timezone)}
+                leading={<IconBadge icon={CloudUpload} tone="warning" />}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      {!mutations.some(isUnsent) && (
+        <EmptyState
+          artwork="bird"
+          title={t("sync.empty.title")}
+          message={t(isOffline ? "sync.empty.offlineMessage" : "sync.empty.message")}
+        />
+      )}
+      {isOffline && (
+        <Button
+          label={t("sync.syncNow")}
+          icon={RefreshCw}
+          variant="secondary"
+          isLoading={sync.isPending}
+          onPress={sync.mutate}
+        />
+      )}
+    </>
+  );
+}
+
+/** A refusal can arrive on any screen, so it is announced wherever the user is. */
+function useRejectionAnnouncement(): void {
+  const { queue } = useWorkspace();
+  useEffect(() => {
+    let rejectedCount = queue.rejectedMutations.length;
+    return queue.state.subscribe(() => {
+      if (queue.rejectedMutations.length > rejectedCount && !useIsPendingChangesOpen.getState()) {
+        showSnackbar(t("sync.changeRefused"), {
+          label: t("sync.review"),
+          onPress: () => useIsPendingChangesOpen.setState(true),
+        });
+      }
+      rejectedCount = queue.rejectedMutations.length;
+    });
+  }, [queue]);
+}
+
+export function PendingChangesSheet(): ReactNode {
+  useRejectionAnnouncement();
+  return (
+    <BottomSheet
+      isOpen={useIsPendingChangesOpen()}
+      title={t("sync.title")}
+      onClose={() => useIsPendingChangesOpen.setState(false)}
+    >
+      <PendingChanges />
+    </BottomSheet>
+  );
+}

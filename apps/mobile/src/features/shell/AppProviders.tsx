@@ -1,0 +1,52 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { FeedbackPresenter } from "@/components/ui/FeedbackPresenter";
+import { useRuntime } from "@/stores/runtime";
+import { useAuthentication, useThemePreference } from "@/stores/session";
+import { AppThemeProvider } from "@/theme/AppThemeProvider";
+import { useBrandFonts } from "@/theme/useBrandFonts";
+
+import { RecoveryScreen } from "./RecoveryScreen";
+
+function createQueryClient(): QueryClient {
+  // Real requests decide whether the device is online, and screens offer their own Retry.
+  const options = { networkMode: "always", retry: false } as const;
+  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+}
+
+export function AppProviders({ children }: PropsWithChildren): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  const { sessions } = useRuntime();
+  const { status, session } = useAuthentication();
+  const theme = useThemePreference();
+  const isReady = useBrandFonts() && status !== "loading";
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  // One user's responses must not be shown to the next.
+  useEffect(() => () => queryClient.getQueryCache().clear(), [queryClient, session]);
+
+  if (!isReady) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <AppThemeProvider theme={theme}>
+            {status === "unavailable" ? (
+              <RecoveryScreen onRetry={() => void sessions.resumeSync()} />
+            ) : (
+              children
+            )}
+            <FeedbackPresenter />
+          </AppThemeProvider>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

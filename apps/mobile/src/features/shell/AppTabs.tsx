@@ -1,0 +1,69 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
+import { useMemo, type PropsWithChildren, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+
+import { useDestinations } from "./destinations";
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-surface px-2"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      {useDestinations().map(({ routeName, labelKey, icon }) => {
+        const isSelected = state.routes[state.index]?.name === routeName;
+        return (
+          <Pressable
+            key={routeName}
+            role="tab"
+            aria-selected={isSelected}
+            className="flex-1 items-center gap-0.5 pb-2.5 pt-2 active:opacity-60"
+            onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
+          >
+            <View
+              className={`h-[30px] w-14 items-center justify-center overflow-hidden rounded-badge ${isSelected ? "bg-accentSoft" : "bg-surface"}`}
+            >
+              <Icon icon={icon} color={isSelected ? "accentText" : "textMuted"} size={22} />
+            </View>
+            <Text
+              variant="tab"
+              color={isSelected ? "heading" : "textMuted"}
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(labelKey)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** The tab bar already clears the home indicator, so the screens above it must not. */
+function TabScreenInsets({ children }: PropsWithChildren): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { hasSideRail } = useBreakpoints();
+  const screenInsets = useMemo(
+    () => (hasSideRail ? insets : { ...insets, bottom: 0 }),
+    [hasSideRail, insets],
+  );
+  return <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>;
+}
+
+export function AppTabs(): ReactNode {
+  const { hasSideRail } = useBreakpoints();
+  return (
+    <Tabs
+      tabBar={(props) => !hasSideRail && <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScreenInsets>{children}</TabScreenInsets>}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+    />
+  );
+}

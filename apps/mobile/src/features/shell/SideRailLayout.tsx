@@ -1,0 +1,79 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { router, usePathname } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SpeciesArtwork } from "@/components/icons/SpeciesArtwork";
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { OrganisationButton } from "@/features/organisations/OrganisationButton";
+import { SyncBadge } from "@/features/sync-status/SyncBadge";
+
+import { useDestinations, type Destination } from "./destinations";
+
+function SideRail(): ReactNode {
+  const pathname = usePathname();
+  const insets = useSafeAreaInsets();
+
+  function openDestination({ path }: Destination): void {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(path);
+  }
+
+  return (
+    <View
+      role="navigation"
+      className="w-[220px] gap-3 border-r border-border bg-surface px-3.5"
+      style={{ paddingTop: insets.top + 22, paddingBottom: insets.bottom + 8 }}
+    >
+      <View className="flex-row items-center gap-2 px-2">
+        <SpeciesArtwork species="other" size={30} />
+        <Text variant="tabHeader" maxFontSizeMultiplier={1.3}>
+          {t("common.appName")}
+        </Text>
+      </View>
+      <OrganisationButton className="border border-border px-3 py-2" />
+      <View role="tablist" className="flex-1 gap-0.5">
+        {useDestinations().map((destination) => {
+          const isSelected =
+            pathname === destination.path || pathname.startsWith(`${destination.path}/`);
+          const color = isSelected ? "accentText" : "text";
+          return (
+            <Touchable
+              key={destination.path}
+              role="tab"
+              aria-selected={isSelected}
+              className={`min-h-[46px] flex-row items-center gap-3 rounded-input px-3 ${isSelected ? "bg-accentSoft" : "bg-surface"}`}
+              onPress={() => openDestination(destination)}
+            >
+              <Icon icon={destination.icon} color={color} />
+              <Text variant="title" color={color}>
+                {t(destination.labelKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <View className="items-start">
+        <SyncBadge />
+      </View>
+    </View>
+  );
+}
+
+export function SideRailLayout({ children }: PropsWithChildren): ReactNode {
+  const { hasSideRail } = useBreakpoints();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 flex-row bg-surface"
+      style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      {hasSideRail && <SideRail />}
+      <View className="flex-1">{children}</View>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { isWaiting, type QueuedMutation } from "@faunaday/shared/offline/mutation";
+import Check from "lucide-react-native/icons/check";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+import { create, useStore } from "zustand";
+
+import { Badge, type BadgeProps } from "@/components/ui/Badge";
+import { Touchable } from "@/components/ui/Touchable";
+import { useIsOffline, useWorkspace } from "@/stores/workspace";
+
+export const useIsPendingChangesOpen = create<boolean>(() => false);
+
+function describeSyncState(mutations: readonly QueuedMutation[], isOffline: boolean): BadgeProps {
+  const waitingCount = mutations.filter(isWaiting).length;
+  if (mutations.some((mutation) => mutation.rejection))
+    return { tone: "danger", icon: TriangleAlert, label: t("sync.needsAttention") };
+  if (isOffline)
+    return {
+      tone: "warning",
+      icon: CloudOff,
+      label: waitingCount > 0 ? t("sync.waitingCount", { count: waitingCount }) : t("sync.offline"),
+    };
+  if (waitingCount > 0) return { tone: "accent", icon: RefreshCw, label: t("sync.syncing") };
+  return { tone: "success", icon: Check, label: t("sync.synced") };
+}
+
+export function SyncBadge(): ReactNode {
+  const mutations = useStore(useWorkspace().queue.state, (state) => state.mutations);
+  const badge = describeSyncState(mutations, useIsOffline());
+  return (
+    <Touchable
+      aria-label={t("sync.status", { status: badge.label })}
+      className="min-h-11 shrink justify-center rounded-badge"
+      onPress={() => useIsPendingChangesOpen.setState(true)}
+    >
+      <Badge {...badge} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,20 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { useHasUnsentChanges } from "@/stores/records";
+import { useIsOffline } from "@/stores/workspace";
+
+/** Marks a record whose changes are waiting for a connection. */
+export function UnsentMarker({ recordId }: { recordId: string }): ReactNode {
+  const hasUnsentChanges = useHasUnsentChanges(recordId);
+  const isOffline = useIsOffline();
+  if (!hasUnsentChanges || !isOffline) return null;
+  return (
+    <View accessible role="img" aria-label={t("sync.notSentYet")}>
+      <Icon icon={CloudUpload} color="warningText" size={16} />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { ApiError, createResponseError, NetworkError } from "@faunaday/shared/http/errors";
+import { createStallTimeout } from "@faunaday/shared/http/stallTimeout";
+import type { AuthorisedRequest } from "@faunaday/shared/offline/Workspace";
+
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+export async function fetchBlob({ url, headers }: AuthorisedRequest): Promise<Blob> {
+  const timeout = createStallTimeout();
+  const progressStream = new TransformStream({
+    transform(chunk, controller) {
+      timeout.reportProgress();
+      controller.enqueue(chunk);
+    },
+  });
+  try {
+    const response = await fetch(url, { headers, signal: timeout.signal });
+    if (!response.ok) throw createResponseError(response.status, await response.json());
+    return await new Response(response.body?.pipeThrough(progressStream), response).blob();
+  } catch (error) {
+    throw error instanceof ApiError ? error : new NetworkError("Download failed", { cause: error });
+  } finally {
+    timeout.clearTimer();
+  }
+}
+
+export function saveBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+}

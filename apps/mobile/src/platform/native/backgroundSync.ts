@@ -1,0 +1,14 @@
+import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
+import { defineTask } from "expo-task-manager";
+
+const TASK_NAME = "faunaday-sync";
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+export function defineBackgroundSync(syncQueues: () => Promise<void>): void {
+  defineTask(TASK_NAME, async () => {
+    await syncQueues();
+    return BackgroundTaskResult.Success;
+  });
+  // Where the system refuses background work, queues are still sent on the next foreground.
+  registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(console.warn);
+}

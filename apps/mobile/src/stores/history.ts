@@ -1,0 +1,51 @@
+/** Fetches records from before the cache's history cutoff into the cache. */
+import { getDateInterval } from "@faunaday/shared/rules/intervals";
+import { addDays, formatInstant, getMonthStart } from "@faunaday/shared/rules/time";
+import { useQuery } from "@tanstack/react-query";
+import { useStore } from "zustand";
+
+import { useActiveLocation, useIsOffline, useWorkspace } from "./workspace";
+
+export type HistoryStatus = "complete" | "loading" | "unavailable";
+
+function useHistoryCutoffDate(): string | null | undefined {
+  return useStore(useWorkspace().feed.state, (state) => state.position?.historyCutoffDate);
+}
+
+function useHistoryPaths(paths: readonly string[]): HistoryStatus {
+  const { feed, orgId } = useWorkspace();
+  const resetCount = useStore(feed.state, (state) => state.resetCount);
+  const isOffline = useIsOffline();
+  const { isSuccess, isError } = useQuery({
+    queryKey: ["history", orgId, resetCount, paths],
+    queryFn: async () => {
+      for (const path of paths) await feed.loadHistory(path);
+      return true;
+    },
+    enabled: paths.length > 0 && !isOffline,
+  });
+
+  if (paths.length === 0 || isSuccess) return "complete";
+  return isOffline || isError ? "unavailable" : "loading";
+}
+
+export function useAnimalHistory(animalIds: readonly string[]): HistoryStatus {
+  const { cache } = useWorkspace();
+  const syncedIds = animalIds.filter((id) => cache.getRecord("animals", id)?.syncVersion);
+  return useHistoryPaths(
+    useHistoryCutoffDate() ? syncedIds.map((id) => `/animals/${id}/history`) : [],
+  );
+}
+
+/** Covers the month of date, and the weeks that overlap it. */
+export function useMonthHistory(date: string): HistoryStatus {
+  const cutoffDate = useHistoryCutoffDate();
+  const firstDate = addDays(getMonthStart(date), -7);
+  const { startMs, endMs } = getDateInterval(
+    firstDate,
+    useActiveLocation().timezone,
+    addDays(getMonthStart(date, 1), 7),
+  );
+  const path = `/history?from=${formatInstant(startMs)}&to=${formatInstant(endMs)}`;
+  return useHistoryPaths(cutoffDate && firstDate < cutoffDate ? [path] : []);
+}

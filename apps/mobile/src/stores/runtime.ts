@@ -1,0 +1,26 @@
+import { setDeviceLocale } from "@faunaday/shared/formatters/locale";
+import { SessionManager } from "@faunaday/shared/offline/SessionManager";
+import { createContext, use } from "react";
+
+import type { PlatformServices } from "@/platform/PlatformServices";
+
+export interface Runtime {
+  services: PlatformServices;
+  sessions: SessionManager;
+}
+
+export const RuntimeContext = createContext<Runtime | undefined>(undefined);
+
+export function createRuntime(services: PlatformServices): Runtime {
+  setDeviceLocale(services.locale);
+  const sessions = new SessionManager(services);
+  services.addResumeListener(() => void sessions.resumeSync());
+  void sessions.resumeSync();
+  return { services, sessions };
+}
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error("useRuntime requires a RuntimeContext provider");
+  return runtime;
+}

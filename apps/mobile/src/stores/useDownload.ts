@@ -1,0 +1,40 @@
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+
+import { showError } from "./feedback";
+import { useRuntime } from "./runtime";
+import { useWorkspace } from "./workspace";
+
+const MIME_TYPES = {
+  pdf: "application/pdf",
+  xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  zip: "application/zip",
+};
+const MAX_TITLE_LENGTH = 60;
+
+export interface Download {
+  path: string;
+  /** The file's name, without its extension. It may contain anything that a user typed. */
+  title: string;
+  format: keyof typeof MIME_TYPES;
+}
+
+/** Downloads a file that the server builds, then offers to share it. Failures show a dialog. */
+export function useDownload(): UseMutationResult<void, Error, Download> {
+  const { services } = useRuntime();
+  const workspace = useWorkspace();
+  return useMutation({
+    mutationFn: async ({ path, title, format }) => {
+      const baseName = Array.from(title.replace(/[\s\\/:*?"<>|#%[\]{}^`]+/g, " "))
+        .slice(0, MAX_TITLE_LENGTH)
+        .join("")
+        .trim();
+      const request = await workspace.authoriseRequest(path);
+      await services.shareDownload({
+        ...request,
+        fileName: `${baseName}.${format}`,
+        mimeType: MIME_TYPES[format],
+      });
+    },
+    onError: (error) => void showError(error),
+  });
+}

@@ -1,0 +1,64 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+
+import { fixedColors, fonts, palettes, type Palette } from "./tokens";
+
+function createPaperTheme(
+  baseTheme: MD3Theme,
+  palette: Palette,
+  inversePalette: Palette,
+): MD3Theme {
+  const { surface } = palette;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({
+      config: { fontFamily: fonts.regular, fontWeight: "normal", letterSpacing: 0 },
+    }),
+    colors: {
+      primary: palette.primary,
+      onPrimary: palette.onPrimary,
+      primaryContainer: palette.accentSoft,
+      onPrimaryContainer: palette.accentText,
+      secondary: palette.accentText,
+      onSecondary: palette.onPrimary,
+      secondaryContainer: palette.surfaceMuted,
+      onSecondaryContainer: palette.heading,
+      tertiary: palette.accentText,
+      onTertiary: palette.onPrimary,
+      tertiaryContainer: palette.accentSoft,
+      onTertiaryContainer: palette.accentText,
+      error: palette.dangerText,
+      onError: palette.onPrimary,
+      errorContainer: palette.dangerSoft,
+      onErrorContainer: palette.dangerText,
+      background: palette.background,
+      onBackground: palette.text,
+      surface,
+      onSurface: palette.text,
+      surfaceVariant: palette.surfaceMuted,
+      onSurfaceVariant: palette.textMuted,
+      surfaceDisabled: palette.surfaceMuted,
+      onSurfaceDisabled: palette.textMuted,
+      outline: palette.outline,
+      outlineVariant: palette.border,
+      inverseSurface: inversePalette.surface,
+      inverseOnSurface: inversePalette.heading,
+      inversePrimary: inversePalette.accentText,
+      shadow: palettes.dark.background,
+      scrim: palettes.dark.background,
+      backdrop: fixedColors.scrim,
+      elevation: {
+        level0: "transparent",
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  };
+}
+
+export const paperThemes = {
+  light: createPaperTheme(MD3LightTheme, palettes.light, palettes.dark),
+  dark: createPaperTheme(MD3DarkTheme, palettes.dark, palettes.light),
+};

@@ -1,0 +1,76 @@
+import {
+  buildAnimal,
+  buildAppointment,
+  buildClient,
+  buildMembership,
+} from "@faunaday/shared/testing/records";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
+
+import { pressControl, renderApp } from "./support/renderApp";
+
+const records = {
+  clients: [buildClient()],
+  animals: [buildAnimal({ alertText: "Bites" })],
+  appointments: [buildAppointment()],
+};
+
+async function pickDateTime(label, date) {
+  if (Platform.OS === "android") {
+    jest
+      .spyOn(DateTimePickerAndroid, "open")
+      .mockImplementation(({ onValueChange }) => onValueChange({}, date));
+    return pressControl(label);
+  }
+  await pressControl(label);
+  act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
+  await pressControl("Done");
+}
+
+test("an empty Home offers to add an appointment", async () => {
+  await renderApp("/");
+
+  expect(await screen.findByText("Nothing scheduled today")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Add appointment" })).toBeVisible();
+});
+
+test("a screen reader hears a calendar block's time, treatments and alert", async () => {
+  await renderApp("/calendar", { records });
+
+  expect(
+    await screen.findByRole("button", { name: "Biscuit, 10:00–11:00, Bath, Bites" }),
+  ).toBeVisible();
+});
+
+test("the system's picker sets the start in the location's time zone", async () => {
+  const { listQueuedRequests } = await renderApp("/calendar/appointments/appointment-1/edit", {
+    records,
+  });
+
+  await pickDateTime("Start time", new Date("2001-01-01T14:30:00Z"));
+  await pressControl("Save");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { method: "PATCH", body: { start: "2027-05-04T12:30:00Z" } },
+  ]);
+});
+
+test("an operator cannot save an overlap", async () => {
+  await renderApp("/calendar/appointments/new?animalId=animal-1&date=2027-05-04&clockTime=10:30", {
+    records: { ...records, memberships: [buildMembership({ role: "operator" })] },
+  });
+
+  await pressControl("Bath", "checkbox");
+
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("marking an appointment done works offline", async () => {
+  await renderApp("/calendar/appointments/appointment-1", { records });
+
+  await pressControl("Mark done");
+
+  expect(screen.getByRole("button", { name: "Undo done" })).toBeVisible();
+  expect(screen.getByLabelText("Not synced yet")).toBeVisible();
+});

@@ -1,0 +1,109 @@
+import { writeStoredCache } from "@faunaday/shared/offline/cacheStorage";
+import { listCacheEntries } from "@faunaday/shared/offline/ChangeFeed";
+import { createMemoryPlatform } from "@faunaday/shared/testing/memoryPlatform";
+import {
+  buildLocation,
+  buildMembership,
+  buildOrganisation,
+  buildTreatmentType,
+} from "@faunaday/shared/testing/records";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+
+import { NativeDateTimeTrigger } from "@/platform/native/NativeDateTimeTrigger";
+import { useFeedback } from "@/stores/feedback";
+import { createRuntime, RuntimeContext } from "@/stores/runtime";
+
+/** Tuesday, 09:00 at the test location. */
+export const NOW = "2027-05-04T07:00:00Z";
+
+function createFakeServices() {
+  return {
+    ...createMemoryPlatform(),
+    locale: {
+      languageTag: "en-GB",
+      uses24HourClock: true,
+      firstWeekday: 0,
+      timezone: "America/Los_Angeles",
+    },
+    DateTimeTrigger: NativeDateTimeTrigger,
+    addResumeListener: jest.fn(),
+    shareDownload: jest.fn(),
+    shareText: jest.fn(),
+    pickDocument: jest.fn(),
+    playSuccessHaptic: jest.fn(),
+  };
+}
+
+async function storeSignedInState(services, records) {
+  const changes = {
+    organisations: [buildOrganisation()],
+    locations: [buildLocation()],
+    memberships: [buildMembership()],
+    treatmentTypes: [buildTreatmentType()],
+    ...records,
+  };
+  const user = {
+    id: "user-1",
+    email: "owner@example.org",
+    displayName: "Maya Ortiz",
+    theme: "system",
+  };
+  const state = {
+    organisations: changes.organisations,
+    storedOrgIds: ["org-1"],
+    activeOrgId: "org-1",
+  };
+
+  await services.credentialStore.writeCredentials({
+    accessToken: "access",
+    refreshToken: "refresh",
+    user,
+  });
+  await services.openStore("user-1.account").writeEntries([["state", JSON.stringify(state)]]);
+  await writeStoredCache(services.openStore("user-1.org-1.cache"), {
+    entries: listCacheEntries(changes),
+    position: {
+      cursor: "cursor",
+      syncVersion: 1,
+      latestSyncVersion: 1,
+      historyCutoffDate: null,
+      publicUrl: "https://faunaday.example.com",
+      isFirstSyncComplete: true,
+    },
+  });
+}
+
+/** Renders the whole app at url, offline, on a device whose cache holds records. */
+export async function renderApp(
+  url,
+  { records = {}, isSignedIn = true, serviceOverrides = {} } = {},
+) {
+  const services = { ...createFakeServices(), ...serviceOverrides };
+  if (isSignedIn) await storeSignedInState(services, records);
+  useFeedback.setState({ dialogs: [], snackbar: undefined });
+
+  const runtime = createRuntime(services);
+  renderRouter("app", {
+    initialUrl: url,
+    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
+  });
+  jest.setSystemTime(new Date(NOW));
+  await act(() => runtime.sessions.resumeSync());
+
+  const workspace = runtime.sessions.session?.getWorkspace("org-1");
+  return {
+    services,
+    workspace,
+    listQueuedRequests: () => workspace.queue.mutations.map(({ request }) => request),
+  };
+}
+
+export async function pressControl(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
+
+export async function fillField(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(input, text));
+}

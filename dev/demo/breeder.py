@@ -1,0 +1,5 @@
+from sqlalchemy.orm import Session
+
+
+def create_breeder(db_session: Session) -> None:
+    pass

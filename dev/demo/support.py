@@ -1,0 +1,5 @@
+from sqlalchemy.orm import Session
+
+
+def add_support_agent(db_session: Session) -> None:
+    pass
