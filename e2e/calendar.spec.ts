@@ -1,0 +1,107 @@
+import { addDays } from "@faunaday/shared/rules/time";
+
+import { buildInstant, getToday, WORKDAY } from "./support/api";
+import { getButton, getField, getText, openApp } from "./support/app";
+import { fillBooking, selectAnimal } from "./support/booking";
+import { expect, test } from "./support/fixtures";
+
+async function dragDownOneHour(page, hourLongEvent) {
+  await hourLongEvent.hover();
+  const { x, y, height } = await hourLongEvent.boundingBox();
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  // The event lifts once the long press is recognised.
+  await expect(hourLongEvent.locator("..")).not.toHaveCSS("box-shadow", "none");
+  await page.mouse.move(x + 20, y + 20 + height, { steps: 20 });
+  await page.mouse.up();
+}
+
+test("a known animal is booked from an empty slot in four taps", async ({ page, owner }) => {
+  await owner.createAppointment({
+    start: buildInstant(addDays(WORKDAY, -28), "10:00"),
+    minutes: 50,
+  });
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+  const column = page.getByRole("group", { name: "Maya Ortiz" });
+  const hourHeight = (await column.boundingBox()).height / 24;
+
+  await column.click({ position: { x: 50, y: hourHeight * 11.1 } });
+  await selectAnimal(page, "Biscuit");
+  await getButton(page, "Same as last time").click();
+  await getButton(page, "Save").click();
+
+  await expect(getButton(page, "Biscuit, 11:00–11:50, Bath")).toBeVisible();
+});
+
+test("dragging a block to a free time moves it", async ({ page, owner }) => {
+  await owner.createAppointment();
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+
+  await dragDownOneHour(page, getButton(page, /^Biscuit/));
+
+  await expect(getButton(page, "Biscuit, 11:00–12:00, Bath")).toBeVisible();
+});
+
+test("dragging a block onto another opens the editor's warning", async ({ page, owner }) => {
+  await owner.createAppointment();
+  await owner.createAppointment({
+    animalId: (await owner.createAnimal({ name: "Miso" })).id,
+    start: buildInstant(WORKDAY, "11:00"),
+  });
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+
+  await dragDownOneHour(page, getButton(page, /^Biscuit/));
+
+  await expect(getText(page, "Miso, 11:00–12:00")).toBeVisible();
+});
+
+test("a day tapped in the month view opens on a device west of the location", async ({
+  page,
+  owner,
+}) => {
+  await owner.createAppointment({ start: buildInstant("2027-05-05", "00:30") });
+  await openApp(page, owner, "/calendar?view=month&date=2027-04-20");
+
+  await getButton(page, "Next month").click();
+  await page.getByRole("radio", { name: /^Wednesday,? 5 May, 1 appointment/ }).click();
+  await getButton(page, "Open day").click();
+
+  await expect(page.getByRole("radio", { name: /^Wednesday,? 5 May/ })).toBeChecked();
+  await expect(getButton(page, "Biscuit, 0:30–1:30, Bath")).toBeInViewport();
+});
+
+test("an appointment that passes midnight shows on both days", async ({ page, owner }) => {
+  await owner.createAppointment({ start: buildInstant("2027-05-07", "23:30"), minutes: 75 });
+  await openApp(page, owner, "/calendar?date=2027-05-07");
+  await expect(getButton(page, /^Biscuit, 23:30–0:45/)).toBeVisible();
+
+  await page.getByRole("radio", { name: /8 May/ }).click();
+
+  await expect(getButton(page, /^Biscuit, 23:30–0:45/)).toBeInViewport();
+});
+
+test("time off shows in the day view and warns in the editor", async ({ page, owner }) => {
+  await owner.createAnimal();
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+  await getButton(page, "Add time off").click();
+  await getField(page, "Reason").fill("Dentist");
+  await getButton(page, "Save").click();
+  await expect(getText(page, "Time off · Dentist")).toBeInViewport();
+
+  await getButton(page, "Add appointment").click();
+  await fillBooking(page);
+
+  await expect(getText(page, "Maya has time off")).toBeVisible();
+});
+
+test("Home rolls over at the location's midnight", async ({ page, owner }) => {
+  const tomorrow = addDays(getToday(), 1);
+  await owner.createAppointment({ start: buildInstant(tomorrow, "10:00") });
+  await page.clock.setFixedTime(buildInstant(addDays(tomorrow, -1), "23:59"));
+  await openApp(page, owner);
+  await expect(getText(page, "Nothing scheduled today")).toBeVisible();
+
+  await page.clock.setFixedTime(buildInstant(tomorrow, "00:00"));
+
+  await expect(getText(page, /^1 booked/)).toBeVisible();
+});

@@ -1,0 +1,52 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+import { PASSWORD, type ApiUser } from "./api";
+
+// Screens lower in the stack stay in the document, so these helpers match visible elements only.
+export const getText = (scope: Page | Locator, text) =>
+  scope.getByText(text, { exact: true }).filter({ visible: true });
+export const getField = (scope: Page | Locator, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+export const getButton = (scope: Page | Locator, name) =>
+  scope.getByRole("button", { name, exact: true });
+
+export async function submitSignIn(page: Page, email, password = PASSWORD) {
+  await getField(page, "Email").fill(email);
+  await getField(page, "Password").fill(password);
+  await getButton(page, "Sign in").click();
+}
+
+/** Signs in, waits for the first sync, then opens path. */
+export async function openApp(page: Page, user: ApiUser, path = "/") {
+  await page.goto("/app/sign-in");
+  await submitSignIn(page, user.email);
+  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+  if (path !== "/") await page.goto(`/app${path}`);
+}
+
+export function openTab(page: Page, name) {
+  return page.getByRole("tab", { name }).click();
+}
+
+export async function goOffline(page: Page) {
+  await expect(page.getByRole("heading").first()).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(getText(page, "Offline – changes will sync")).toBeVisible();
+}
+
+/** Relaunches the app while the API stays unreachable. */
+export async function restartOffline(page: Page) {
+  await page.context().route(
+    (url) => !url.pathname.startsWith("/app"),
+    (route) => route.abort(),
+  );
+  await page.context().setOffline(false);
+  await page.reload();
+  await goOffline(page);
+}
+
+export async function goOnline(page: Page) {
+  await page.context().unrouteAll();
+  await page.context().setOffline(false);
+  await expect(getText(page, "Offline – changes will sync")).toBeHidden();
+}

@@ -1,0 +1,124 @@
+import {
+  buildAppointmentCreation,
+  buildAppointmentFields,
+} from "@faunaday/shared/actions/appointments";
+import { buildClientCreation } from "@faunaday/shared/actions/clients";
+import { generateId } from "@faunaday/shared/offline/ids";
+import { DAY_MS } from "@faunaday/shared/rules/time";
+import { expect } from "@playwright/test";
+
+import { buildInstant, WORKDAY } from "../support/api";
+import { FAULTS, test } from "./device";
+
+const queueClient = (device) =>
+  device.queueMutations(buildClientCreation({ id: generateId(), firstName: "Ana" }));
+
+test("the last edit wins although the devices' clocks are a day apart", async ({
+  createDevice,
+  owner,
+}) => {
+  const animal = await owner.createAnimal();
+  const devices = [];
+  for (const [clockSkewMs, weightKg] of [
+    [DAY_MS, 8.0],
+    [0, 8.4],
+    [-DAY_MS, 8.6],
+  ]) {
+    const device = Object.assign(await createDevice(owner), { clockSkewMs });
+    await device.syncChanges();
+    await device.queueEdit("animals", animal.id, { weightKg });
+    devices.push(device);
+  }
+
+  for (const device of [...devices.toReversed(), ...devices]) await device.syncChanges();
+
+  expect(
+    devices.map(({ workspace }) => workspace.cache.getRecord("animals", animal.id).weightKg),
+  ).toEqual([8.6, 8.6, 8.6]);
+});
+
+test("an operator's booking whose response is lost is saved once, without a conflict", async ({
+  createDevice,
+  owner,
+}) => {
+  const earlierAppointment = await owner.createAppointment();
+  const device = await createDevice(await owner.addMember());
+  const fields = buildAppointmentFields({
+    ...earlierAppointment,
+    id: generateId(),
+    start: buildInstant(WORKDAY, "14:00"),
+  });
+  await device.queueMutations(buildAppointmentCreation(fields, { allowOverlap: false }));
+  device.faults = { "/appointments": FAULTS.loseResponse };
+  await device.syncChanges();
+
+  device.faults = {};
+  await device.syncChanges();
+
+  expect(await owner.listRecords("/appointments")).toMatchObject([
+    { id: earlierAppointment.id },
+    { id: fields.id },
+  ]);
+  expect(device.workspace.queue.mutations).toEqual([]);
+});
+
+test("an offline edit of a deleted client is refused with its reason", async ({
+  createDevice,
+  owner,
+}) => {
+  const client = await owner.createClient();
+  const device = await createDevice(owner);
+  await owner.sendRequest("DELETE", `/clients/${client.id}`);
+  await device.queueEdit("clients", client.id, { phone: "111" });
+
+  await device.syncChanges();
+
+  expect(device.workspace.cache.listRecords("clients")).toEqual([]);
+  expect(device.workspace.queue.rejectedMutations).toMatchObject([
+    { rejection: { code: "record_deleted" } },
+  ]);
+});
+
+// The connectivity listener calls resumeSync whatever state it reports.
+test("the offline state clears as soon as the server answers", async ({ createDevice, owner }) => {
+  const device = await createDevice(owner);
+  await queueClient(device);
+  device.faults = { "/clients": FAULTS.dropRequest };
+  await device.syncChanges();
+  expect(device.workspace.coordinator.state.getState().isOffline).toBe(true);
+
+  device.faults = {};
+  await device.syncChanges();
+
+  expect(device.workspace.coordinator.state.getState().isOffline).toBe(false);
+  expect(await owner.listRecords("/clients")).toHaveLength(1);
+});
+
+for (const [description, status, body] of [
+  ["a captive portal's page", 200, "<html>Sign in to Wi-Fi</html>"],
+  ["a proxy's refusal", 403, "Forbidden"],
+  ["a rate limit", 429, { code: "rate_limited", message: "" }],
+  ["a busy database", 503, { code: "database_unavailable", message: "" }],
+]) {
+  test(`a mutation is sent again after ${description}`, async ({ createDevice, owner }) => {
+    const device = await createDevice(owner);
+    await queueClient(device);
+    device.faults = { "/clients": FAULTS.answerWith(status, body) };
+    await device.syncChanges();
+
+    device.faults = {};
+    await device.syncChanges();
+
+    expect(await owner.listRecords("/clients")).toHaveLength(1);
+  });
+}
+
+test("a mutation needs attention after five server errors", async ({ createDevice, owner }) => {
+  const device = await createDevice(owner);
+  await queueClient(device);
+  device.faults = { "/clients": FAULTS.answerWith(500, { code: "internal_error", message: "" }) };
+
+  for (let attempt = 0; attempt < 6; attempt += 1) await device.syncChanges();
+
+  expect(device.workspace.queue.rejectedMutations).toMatchObject([{ serverErrorCount: 5 }]);
+});

@@ -1,0 +1,37 @@
+import { defineConfig } from "@playwright/test";
+import which from "which";
+
+const port = Number(process.env.FAUNADAY_E2E_PORT ?? 8100);
+
+function findChromium(): string {
+  const commands = ["chromium", "chromium-browser", "google-chrome"];
+  const executablePath = commands
+    .map((command) => which.sync(command, { nothrow: true }))
+    .find(Boolean);
+  if (!executablePath) throw new Error(`PATH must contain one of: ${commands.join(", ")}`);
+  return executablePath;
+}
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 390, height: 844 },
+    locale: "en-GB",
+    // The device, the server (below) and the test location (Europe/Rome) are in three time zones.
+    timezoneId: "America/Los_Angeles",
+    actionTimeout: 20_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `server/.venv/bin/python -m dev.server --in-memory --port ${port} --web-app-directory apps/mobile/dist/web`,
+    env: { PYTHONPATH: "server", TZ: "Pacific/Auckland" },
+    url: `http://localhost:${port}/health`,
+  },
+});
