@@ -1,0 +1,14 @@
+"""Dates in documents spell the month, so that no reader mistakes the day for it."""
+
+from datetime import date, datetime
+
+from faunaday.core.time import to_local_datetime
+
+
+def format_date(local_date: date) -> str:
+    return f"{local_date.day} {local_date:%b %Y}"
+
+
+def format_date_time(instant: datetime, timezone: str) -> str:
+    local_datetime = to_local_datetime(instant, timezone)
+    return f"{format_date(local_datetime)}, {local_datetime:%H:%M}"

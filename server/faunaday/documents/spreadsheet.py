@@ -1,0 +1,76 @@
+import re
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime, time
+from io import BytesIO
+from typing import IO, Any
+
+from openpyxl import Workbook
+from openpyxl.cell import Cell, WriteOnlyCell
+from openpyxl.styles import Font, PatternFill
+from openpyxl.utils import get_column_letter
+
+# A datetime is written as its wall-clock time, because a spreadsheet has no time zones.
+CellValue = str | int | float | bool | date | time | datetime | None
+
+_INVALID_XML_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
+_HEADER_FONT = Font(name="Calibri", size=11, bold=True, color="FFFFFF")
+_HEADER_FILL = PatternFill("solid", start_color="223D69")
+
+
+@dataclass(frozen=True)
+class SheetColumn:
+    title: str
+    # In characters.
+    width: int = 18
+
+
+@dataclass(frozen=True)
+class Sheet:
+    title: str
+    columns: Sequence[SheetColumn]
+    rows: Iterable[Sequence[CellValue]]
+
+
+def write_spreadsheet(sheets: Iterable[Sheet], output: IO[bytes]) -> None:
+    """Write an XLSX file. Rows are streamed, so a generator keeps memory use constant."""
+    workbook = Workbook(write_only=True)
+    for sheet in sheets:
+        worksheet = workbook.create_sheet(sheet.title)
+        worksheet.freeze_panes = "A2"
+        worksheet.print_title_rows = "1:1"
+        for column_number, column in enumerate(sheet.columns, start=1):
+            worksheet.column_dimensions[get_column_letter(column_number)].width = column.width
+        worksheet.append([_create_header_cell(worksheet, column) for column in sheet.columns])
+        for row in sheet.rows:
+            worksheet.append([_create_cell(worksheet, value) for value in row])
+    workbook.save(output)
+
+
+def render_spreadsheet(sheets: Iterable[Sheet]) -> bytes:
+    output = BytesIO()
+    write_spreadsheet(sheets, output)
+    return output.getvalue()
+
+
+def _create_header_cell(worksheet: Any, column: SheetColumn) -> Cell:
+    cell = _create_cell(worksheet, column.title)
+    cell.font = _HEADER_FONT
+    cell.fill = _HEADER_FILL
+    return cell
+
+
+def _create_cell(worksheet: Any, value: CellValue) -> Cell:
+    if isinstance(value, str):
+        cell = WriteOnlyCell(worksheet, _INVALID_XML_CHARACTERS.sub("", value))
+        # openpyxl would store "=1+1" as a formula and "#N/A" as an error.
+        cell.data_type = "s"
+    elif isinstance(value, datetime):
+        cell = WriteOnlyCell(worksheet, value.replace(tzinfo=None))
+        cell.number_format = "yyyy-mm-dd hh:mm"
+    elif isinstance(value, time):
+        cell = WriteOnlyCell(worksheet, value)
+        cell.number_format = "hh:mm"
+    else:
+        cell = WriteOnlyCell(worksheet, value)
+    return cell

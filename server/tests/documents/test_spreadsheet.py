@@ -1,0 +1,37 @@
+from datetime import date, datetime, time
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from faunaday.documents.spreadsheet import Sheet, SheetColumn, render_spreadsheet
+from tests.documents.readers import read_first_sheet
+
+
+def render_single_value(value):
+    return read_first_sheet(render_spreadsheet([Sheet("Data", [SheetColumn("Value")], [[value]])]))
+
+
+@pytest.mark.parametrize("text", ["=1+1", "#N/A", "007", "Мурка"])
+def test_text_stays_text(text):
+    cell = render_single_value(text)["A2"]
+
+    assert (cell.value, cell.data_type) == (text, "s")
+
+
+def test_characters_that_xml_forbids_are_removed():
+    assert render_single_value("a\x07b\uffffc")["A2"].value == "abc"
+
+
+@pytest.mark.parametrize("value", [date(2027, 5, 5), time(8, 4)])
+def test_dates_and_times_are_typed_cells(value):
+    assert render_single_value(value)["A2"].is_date
+
+
+def test_aware_datetime_is_written_as_its_wall_clock_time():
+    value = datetime(2027, 5, 5, 8, 4, tzinfo=ZoneInfo("Europe/Rome"))
+
+    assert render_single_value(value)["A2"].value.isoformat() == "2027-05-05T08:04:00"
+
+
+def test_header_row_is_frozen():
+    assert render_single_value(1).freeze_panes == "A2"
