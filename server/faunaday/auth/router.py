@@ -1,10 +1,10 @@
 from fastapi import APIRouter
 
 from faunaday.auth import service
-from faunaday.auth.passwords import hash_password, verify_password
+from faunaday.auth.credentials import authenticate_user, lock_authenticated_user
+from faunaday.auth.passwords import hash_password
 from faunaday.auth.schemas import AuthResponse, LoginRequest, RefreshTokenRequest, SignupRequest
-from faunaday.core.dependencies import AppSettings, TaskDatabase
-from faunaday.core.errors import UnauthorisedError
+from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -25,14 +25,14 @@ def sign_up_user(
 
 
 @router.post("/login")
-def log_in_user(body: LoginRequest, database: TaskDatabase, settings: AppSettings) -> AuthResponse:
-    with database.begin_read() as db_session:
-        user = service.find_user(db_session, email=body.email)
-    password_hash = user.password_hash if user else None
-    is_valid = verify_password(body.password, password_hash, rounds=settings.password_hash_rounds)
-    if user is None or not is_valid:
-        raise UnauthorisedError("invalid_credentials", "email and password do not match a user")
+def log_in_user(
+    body: LoginRequest, client_address: ClientAddress, database: TaskDatabase, settings: AppSettings
+) -> AuthResponse:
+    authenticated_user = authenticate_user(
+        database, settings, email=body.email, password=body.password, client_address=client_address
+    )
     with database.begin_write() as db_session:
+        user = lock_authenticated_user(db_session, authenticated_user)
         return service.start_auth_session(db_session, settings, user=user)
 
 

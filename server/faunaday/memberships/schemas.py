@@ -1,8 +1,17 @@
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import AfterValidator, Field
+
 from faunaday.core.enums import Permission, Role
-from faunaday.core.schemas import RecordRead
+from faunaday.core.schemas import UNCHANGED, ApiModel, RecordRead, RecordUpdate
 from faunaday.memberships.models import MembershipStatus
+
+Permissions = Annotated[
+    list[Permission],
+    Field(max_length=20),
+    AfterValidator(lambda permissions: list(dict.fromkeys(permissions))),
+]
 
 
 class MembershipRead(RecordRead):
@@ -13,3 +22,15 @@ class MembershipRead(RecordRead):
     permissions: list[Permission]
     status: MembershipStatus
     is_bookable_online: bool
+
+
+class MembershipUpdate(RecordUpdate):
+    role: Role = UNCHANGED
+    permissions: Permissions = UNCHANGED
+    is_bookable_online: bool = UNCHANGED
+
+
+class MembershipRevocation(ApiModel):
+    reassign_to_user_id: UUID | None = Field(
+        default=None, description="The member who takes over the future appointments."
+    )

@@ -1,0 +1,35 @@
+from sqlalchemy.orm import Session
+
+from faunaday.auth.limits import limit_password_failures
+from faunaday.auth.models import User
+from faunaday.auth.passwords import verify_password
+from faunaday.auth.service import find_user
+from faunaday.config import Settings
+from faunaday.core.database import Database
+from faunaday.core.errors import UnauthorisedError
+
+
+def authenticate_user(
+    database: Database, settings: Settings, *, email: str, password: str, client_address: str
+) -> User:
+    """Check the password outside any transaction. An unknown email fails like a wrong password."""
+    with limit_password_failures(database, email=email, client_address=client_address):
+        with database.begin_read() as db_session:
+            user = find_user(db_session, email=email)
+        password_hash = user.password_hash if user else None
+        is_valid = verify_password(password, password_hash, rounds=settings.password_hash_rounds)
+        if user is None or not is_valid:
+            raise _create_credentials_error()
+    return user
+
+
+def lock_authenticated_user(db_session: Session, authenticated_user: User) -> User:
+    """Lock the user's row. Raises if its password has changed since it was verified."""
+    user = db_session.get(User, authenticated_user.id, with_for_update=True)
+    if user is None or user.password_hash != authenticated_user.password_hash:
+        raise _create_credentials_error()
+    return user
+
+
+def _create_credentials_error() -> UnauthorisedError:
+    return UnauthorisedError("invalid_credentials", "email and password do not match a user")

@@ -1,0 +1,108 @@
+"""The invitee's routes. They need no organisation, and work signed in or out."""
+
+from fastapi import APIRouter
+
+from faunaday.access.authorisation import get_current_user
+from faunaday.access.dependencies import BearerCredentials
+from faunaday.auth.credentials import authenticate_user, lock_authenticated_user
+from faunaday.auth.limits import limit_code_failures
+from faunaday.auth.models import User
+from faunaday.auth.passwords import hash_password
+from faunaday.auth.schemas import AuthResponse
+from faunaday.auth.service import create_user, find_user, start_auth_session
+from faunaday.config import Settings
+from faunaday.core.database import Database
+from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase
+from faunaday.core.errors import InvalidFieldError, UnauthorisedError
+from faunaday.core.tokens import decode_access_token
+from faunaday.invites import acceptance
+from faunaday.invites.schemas import InviteAcceptance, InviteLookup, InvitePreview
+from faunaday.organisations.models import Organisation
+
+router = APIRouter(prefix="/auth/invite")
+
+
+@router.post("/preview")
+def preview_invite(
+    body: InviteLookup,
+    bearer: BearerCredentials,
+    client_address: ClientAddress,
+    database: TaskDatabase,
+    settings: AppSettings,
+) -> InvitePreview:
+    email = body.email or _get_signed_in_user(database, settings, bearer).email
+    return _look_up_invite(database, code=body.code, email=email, client_address=client_address)
+
+
+@router.post("/accept")
+def accept_invite(
+    body: InviteAcceptance,
+    bearer: BearerCredentials,
+    client_address: ClientAddress,
+    database: TaskDatabase,
+    settings: AppSettings,
+) -> AuthResponse:
+    if body.email is None or body.password is None:
+        user = _get_signed_in_user(database, settings, bearer)
+        _look_up_invite(database, code=body.code, email=user.email, client_address=client_address)
+        return _accept_as_existing_user(database, settings, code=body.code, user=user)
+
+    preview = _look_up_invite(
+        database, code=body.code, email=body.email, client_address=client_address
+    )
+    if preview.has_account:
+        user = authenticate_user(
+            database,
+            settings,
+            email=body.email,
+            password=body.password,
+            client_address=client_address,
+        )
+        return _accept_as_existing_user(database, settings, code=body.code, user=user)
+
+    if body.display_name is None:
+        raise InvalidFieldError("displayName", "displayName is required for a new account")
+    password_hash = hash_password(body.password, rounds=settings.password_hash_rounds)
+    with database.begin_write() as db_session:
+        user = create_user(
+            db_session,
+            email=body.email,
+            display_name=body.display_name,
+            password_hash=password_hash,
+        )
+        acceptance.accept_invite(db_session, code=body.code, user=user)
+        return start_auth_session(db_session, settings, user=user)
+
+
+def _get_signed_in_user(database: Database, settings: Settings, bearer: BearerCredentials) -> User:
+    if bearer is None:
+        raise UnauthorisedError(
+            "invalid_token", "A bearer token is required when the body identifies no user"
+        )
+    with database.begin_read() as db_session:
+        return get_current_user(db_session, decode_access_token(bearer.credentials, settings))
+
+
+def _look_up_invite(
+    database: Database, *, code: str, email: str, client_address: str
+) -> InvitePreview:
+    with (
+        limit_code_failures(database, client_address=client_address),
+        database.begin_read() as db_session,
+    ):
+        invite = acceptance.get_valid_invite(db_session, code=code, email=email)
+        return InvitePreview(
+            org_id=invite.org_id,
+            organisation_name=db_session.get_one(Organisation, invite.org_id).name,
+            role=invite.role,
+            has_account=find_user(db_session, email=email) is not None,
+        )
+
+
+def _accept_as_existing_user(
+    database: Database, settings: Settings, *, code: str, user: User
+) -> AuthResponse:
+    with database.begin_write() as db_session:
+        locked_user = lock_authenticated_user(db_session, user)
+        acceptance.accept_invite(db_session, code=code, user=locked_user)
+        return start_auth_session(db_session, settings, user=locked_user)
