@@ -30,7 +30,10 @@ class Media(SyncedRecord):
 
     animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
     kind: Mapped[MediaKind]
-    path: Mapped[str]
+    # Relative to Settings.media_directory. Empty until the file is uploaded.
+    path: Mapped[str] = mapped_column(default="")
+    # Tells a repeated upload from an attempt to replace the file.
+    sha256: Mapped[str | None]
     file_name: Mapped[str | None]
     mime_type: Mapped[str]
     size_bytes: Mapped[int]

@@ -1,6 +1,10 @@
+from typing import Annotated
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from pydantic import Field
+
+from faunaday.core.fields import Instant, OptionalShortText, ShortText
+from faunaday.core.schemas import UNCHANGED, RecordCreate, RecordRead, RecordUpdate
 from faunaday.media.models import MediaKind, MediaTag, UploadState
 
 
@@ -17,3 +21,28 @@ class MediaRead(RecordRead):
     appointment_id: UUID | None
     visit_report_id: UUID | None
     stay_id: UUID | None
+
+
+class MediaCreate(RecordCreate):
+    animal_id: UUID
+    file_name: OptionalShortText = None
+    tag: MediaTag = MediaTag.NONE
+    pair_id: UUID | None = None
+    appointment_id: UUID | None = None
+    visit_report_id: UUID | None = None
+    stay_id: UUID | None = None
+    occurred_at: Instant | None = Field(
+        default=None, description="When the file was added. A missing or future time means now."
+    )
+
+
+class PendingMediaCreate(MediaCreate):
+    mime_type: ShortText
+    size_bytes: Annotated[int, Field(ge=0)]
+
+
+class MediaUpdate(RecordUpdate):
+    file_name: OptionalShortText = None
+    tag: MediaTag = UNCHANGED
+    pair_id: UUID | None = None
+    appointment_id: UUID | None = None
