@@ -36,5 +36,7 @@ export interface PlatformServices extends SyncPlatform {
   shareText(text: string): Promise<"shared" | "copied">;
   /** Accepts any file type. Resolves undefined if the user cancels. */
   pickDocument(): Promise<PickedDocument | undefined>;
+  /** Opens a web page whose URL is still being requested. Call it while handling a press. */
+  openPage(pendingUrl: Promise<string>): Promise<void>;
   playSuccessHaptic(): void;
 }

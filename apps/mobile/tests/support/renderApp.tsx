@@ -30,6 +30,7 @@ function createFakeServices() {
     shareDownload: jest.fn(),
     shareText: jest.fn(),
     pickDocument: jest.fn(),
+    openPage: jest.fn(),
     playSuccessHaptic: jest.fn(),
   };
 }

@@ -4,6 +4,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
+import { openBrowserAsync } from "expo-web-browser";
 import { AppState, Share } from "react-native";
 
 import type { PickedDocument, PlatformServices } from "../PlatformServices";
@@ -65,6 +66,10 @@ export function createNativeServices(): PlatformServices {
     async shareText(message) {
       await Share.share({ message });
       return "shared";
+    },
+
+    async openPage(pendingUrl) {
+      await openBrowserAsync(await pendingUrl);
     },
 
     playSuccessHaptic() {
