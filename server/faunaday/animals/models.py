@@ -23,7 +23,7 @@ class Sex(StrEnum):
 
 
 class Animal(SyncedRecord):
-    """client_id is null for a breeder's own animal."""
+    """client_id is null for a breeder's own animal and for an external ancestor."""
 
     __tablename__ = "animals"
     __table_args__ = (
@@ -47,6 +47,9 @@ class Animal(SyncedRecord):
     vet_contact: Mapped[str | None]
     deceased_on: Mapped[date | None]
     registration_number: Mapped[str | None]
+    # True for someone else's animal that is recorded only as an ancestor, without a client.
+    is_external: Mapped[bool] = mapped_column(default=False)
+    handed_over_on: Mapped[date | None]
     dam_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
     sire_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
     # These two have no foreign key, because their tables refer back to this one.

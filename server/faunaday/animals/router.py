@@ -19,10 +19,13 @@ def list_animals(
     context: CalendarReadContext,
     page: PageQuery,
     client_id: Annotated[UUID | None, Query(alias="clientId")] = None,
+    litter_id: Annotated[UUID | None, Query(alias="litterId")] = None,
 ) -> Page[AnimalRead]:
     statement = select_active_records(context, Animal)
     if client_id is not None:
         statement = statement.where(Animal.client_id == client_id)
+    if litter_id is not None:
+        statement = statement.where(Animal.litter_id == litter_id)
     return fetch_page(context, statement, page, AnimalRead)
 
 

@@ -29,6 +29,8 @@ class AnimalRead(RecordRead):
     vet_contact: str | None
     deceased_on: date | None
     registration_number: str | None
+    is_external: bool = False
+    handed_over_on: date | None = None
     dam_id: UUID | None
     sire_id: UUID | None
     profile_media_id: UUID | None
@@ -49,6 +51,8 @@ class OptionalAnimalFields(ApiModel):
     vet_contact: OptionalLineText = None
     deceased_on: LocalDate | None = None
     registration_number: OptionalShortText = None
+    is_external: bool = False
+    handed_over_on: LocalDate | None = None
     dam_id: UUID | None = None
     sire_id: UUID | None = None
     profile_media_id: UUID | None = None

@@ -1,9 +1,13 @@
 from collections.abc import Collection
 
+from faunaday.access.authorisation import check_access
 from faunaday.access.context import RequestContext
 from faunaday.access.merge import merge_update
-from faunaday.access.records import add_record, get_active_record
+from faunaday.access.records import add_record, get_active_record, get_record
+from faunaday.access.rules import BREEDING_ACCESS
 from faunaday.animals.models import Animal
+from faunaday.animals.parent_checks import check_ancestry, check_distinct_parents, check_parent_sex
+from faunaday.animals.rules import ParentRole
 from faunaday.animals.schemas import AnimalCreate, AnimalUpdate
 from faunaday.clients.models import Client
 from faunaday.core.enums import Module
@@ -11,27 +15,27 @@ from faunaday.core.errors import InvalidFieldError
 from faunaday.litters.models import Litter
 from faunaday.media.models import Media, MediaKind
 
+_BREEDING_FIELDS = frozenset({"dam_id", "sire_id", "litter_id", "is_external", "handed_over_on"})
+
 
 def create_animal(context: RequestContext, *, values: AnimalCreate) -> Animal:
     animal = Animal(**values.model_dump())
-    _check_references(context, animal, changed_fields=AnimalCreate.model_fields)
+    changed_fields = {"client_id", *values.model_dump(exclude_defaults=True)}
+    _check_values(context, animal, changed_fields=changed_fields)
     return add_record(context, animal)
 
 
 def update_animal(context: RequestContext, *, animal: Animal, update: AnimalUpdate) -> None:
     previous_values = merge_update(context, animal, update)
-    _check_references(context, animal, changed_fields=previous_values)
+    _check_values(context, animal, changed_fields=previous_values)
 
 
-def _check_references(
+def _check_values(
     context: RequestContext, animal: Animal, *, changed_fields: Collection[str]
 ) -> None:
     if "client_id" in changed_fields:
         _check_client(context, animal)
-    if "dam_id" in changed_fields and animal.dam_id:
-        get_active_record(context, Animal, animal.dam_id)
-    if "sire_id" in changed_fields and animal.sire_id:
-        get_active_record(context, Animal, animal.sire_id)
+    _check_parents(context, animal, changed_fields=changed_fields)
     if "litter_id" in changed_fields and animal.litter_id:
         get_active_record(context, Litter, animal.litter_id)
     if "profile_media_id" in changed_fields and animal.profile_media_id:
@@ -40,6 +44,8 @@ def _check_references(
             raise InvalidFieldError(
                 "profileMediaId", f"media_id={media.id} is not a photo of animal_id={animal.id}"
             )
+    if not _BREEDING_FIELDS.isdisjoint(changed_fields):
+        check_access(context, BREEDING_ACCESS)
 
 
 def _check_client(context: RequestContext, animal: Animal) -> None:
@@ -47,3 +53,21 @@ def _check_client(context: RequestContext, animal: Animal) -> None:
         get_active_record(context, Client, animal.client_id)
     elif Module.BREEDING not in context.organisation.modules:
         raise InvalidFieldError("clientId", "clientId is required without module=breeding")
+
+
+def _check_parents(
+    context: RequestContext, animal: Animal, *, changed_fields: Collection[str]
+) -> None:
+    # Not get_active_record: a deleted animal remains the parent of its young.
+    new_parents = {}
+    if "dam_id" in changed_fields and animal.dam_id:
+        new_parents[ParentRole.DAM] = get_record(context, Animal, animal.dam_id)
+    if "sire_id" in changed_fields and animal.sire_id:
+        new_parents[ParentRole.SIRE] = get_record(context, Animal, animal.sire_id)
+    if not new_parents:
+        return
+
+    check_ancestry(context, animal)
+    check_distinct_parents(animal)
+    for role, parent in new_parents.items():
+        check_parent_sex(role, parent)

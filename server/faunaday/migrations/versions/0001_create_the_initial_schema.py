@@ -367,6 +367,8 @@ def upgrade() -> None:
         sa.Column("vet_contact", sa.Text(), nullable=True),
         sa.Column("deceased_on", sa.Date(), nullable=True),
         sa.Column("registration_number", sa.Text(), nullable=True),
+        sa.Column("is_external", sa.Boolean(), nullable=False),
+        sa.Column("handed_over_on", sa.Date(), nullable=True),
         sa.Column("dam_id", sa.Uuid(), nullable=True),
         sa.Column("sire_id", sa.Uuid(), nullable=True),
         sa.Column("profile_media_id", sa.Uuid(), nullable=True),

@@ -1,0 +1,29 @@
+from tests.requests import get_error
+
+
+def test_animal_without_a_client_needs_the_breeding_module(create_owner_client):
+    groomer_client = create_owner_client(business_types=["grooming"])
+
+    response = groomer_client.post("/animals", json={"name": "Willow", "species": "dog"})
+
+    assert list(response.json()["fieldErrors"]) == ["clientId"]
+
+
+def test_hand_over_lists_the_animal_under_its_buyer(owner_client, create_own_animal, create_client):
+    animal, buyer = create_own_animal(), create_client()
+
+    owner_client.patch(
+        f"/animals/{animal['id']}", json={"clientId": buyer["id"], "handedOverOn": "2027-05-04"}
+    )
+
+    animals = owner_client.get("/animals", params={"clientId": buyer["id"]}).json()["items"]
+    assert [(row["id"], row["handedOverOn"]) for row in animals] == [(animal["id"], "2027-05-04")]
+
+
+def test_hand_over_to_a_deleted_client_is_refused(owner_client, create_own_animal, create_client):
+    animal, buyer = create_own_animal(), create_client()
+    owner_client.delete(f"/clients/{buyer['id']}")
+
+    response = owner_client.patch(f"/animals/{animal['id']}", json={"clientId": buyer["id"]})
+
+    assert get_error(response) == (409, "record_deleted")
