@@ -1,8 +1,23 @@
 import datetime as dt
+from typing import Annotated
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from pydantic import Field, StringConstraints
+
+from faunaday.core.fields import LONG_TEXT_MAX_LENGTH, LocalDate, LongText, WithoutNul
+from faunaday.core.schemas import UNCHANGED, RecordCreate, RecordRead, RecordUpdate
 from faunaday.treatment_plans.models import PlanStatus
+
+Goal = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=LONG_TEXT_MAX_LENGTH),
+    WithoutNul,
+]
+PlannedSessionCount = Annotated[int, Field(ge=1, le=100)]
+RequestedStatus = Annotated[
+    PlanStatus,
+    Field(description="Only `stopped` is stored as sent. Otherwise the done sessions decide."),
+]
 
 
 class TreatmentPlanRead(RecordRead):
@@ -12,9 +27,39 @@ class TreatmentPlanRead(RecordRead):
     status: PlanStatus
 
 
+class TreatmentPlanCreate(RecordCreate):
+    animal_id: UUID
+    goal: Goal
+    planned_sessions: PlannedSessionCount
+    status: RequestedStatus = PlanStatus.ACTIVE
+
+
+class TreatmentPlanUpdate(RecordUpdate):
+    goal: Goal = UNCHANGED
+    planned_sessions: PlannedSessionCount = UNCHANGED
+    status: RequestedStatus = UNCHANGED
+
+
 class PlanSessionRead(RecordRead):
     plan_id: UUID
     appointment_id: UUID | None
     date: dt.date
     notes: str
     done: bool
+
+
+class PlanSessionCreate(RecordCreate):
+    """A session with an appointment takes that appointment's date."""
+
+    plan_id: UUID
+    appointment_id: UUID | None = None
+    date: LocalDate
+    notes: LongText = ""
+    done: bool = False
+
+
+class PlanSessionUpdate(RecordUpdate):
+    appointment_id: UUID | None = None
+    date: LocalDate = UNCHANGED
+    notes: LongText = UNCHANGED
+    done: bool = UNCHANGED

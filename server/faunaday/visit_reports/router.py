@@ -1,3 +1,65 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-router = APIRouter()
+from faunaday.access.dependencies import ClinicalReadContext, ClinicalWriteContext
+from faunaday.access.idempotency import complete_write
+from faunaday.access.pagination import Page, PageQuery, fetch_page
+from faunaday.access.records import get_active_record, get_record, select_active_records
+from faunaday.core.query_filters import AnimalIdFilter
+from faunaday.visit_reports import service
+from faunaday.visit_reports.models import VisitReport
+from faunaday.visit_reports.schemas import (
+    VisitReportCreate,
+    VisitReportRead,
+    VisitReportSignature,
+    VisitReportUpdate,
+)
+
+router = APIRouter(prefix="/visit-reports", tags=["visit reports"])
+
+
+@router.get("")
+def list_visit_reports(
+    context: ClinicalReadContext, page: PageQuery, animal_id: AnimalIdFilter = None
+) -> Page[VisitReportRead]:
+    statement = select_active_records(context, VisitReport)
+    if animal_id is not None:
+        statement = statement.where(VisitReport.animal_id == animal_id)
+    return fetch_page(context, statement, page, VisitReportRead)
+
+
+@router.get("/{report_id}")
+def get_visit_report(report_id: UUID, context: ClinicalReadContext) -> VisitReportRead:
+    return VisitReportRead.model_validate(get_record(context, VisitReport, report_id))
+
+
+@router.post("", status_code=201)
+def create_visit_report(body: VisitReportCreate, context: ClinicalWriteContext) -> VisitReportRead:
+    report = service.create_report(context, values=body)
+    return complete_write(context, report, VisitReportRead)
+
+
+@router.patch("/{report_id}")
+def update_visit_report(
+    report_id: UUID, body: VisitReportUpdate, context: ClinicalWriteContext
+) -> VisitReportRead:
+    report = get_active_record(context, VisitReport, report_id)
+    service.update_report(context, report=report, update=body)
+    return complete_write(context, report, VisitReportRead)
+
+
+@router.post("/{report_id}/sign")
+def sign_visit_report(
+    report_id: UUID, body: VisitReportSignature, context: ClinicalWriteContext
+) -> VisitReportRead:
+    report = get_active_record(context, VisitReport, report_id)
+    service.sign_report(context, report=report, signature=body)
+    return complete_write(context, report, VisitReportRead)
+
+
+@router.delete("/{report_id}")
+def delete_visit_report(report_id: UUID, context: ClinicalWriteContext) -> VisitReportRead:
+    report = get_record(context, VisitReport, report_id)
+    service.delete_report(context, report=report)
+    return complete_write(context, report, VisitReportRead)

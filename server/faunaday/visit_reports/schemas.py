@@ -1,7 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from pydantic import Field
+
+from faunaday.core.fields import Instant, LongText
+from faunaday.core.schemas import ApiModel, RecordCreate, RecordRead, RecordUpdate
 
 
 class VisitReportRead(RecordRead):
@@ -15,3 +18,31 @@ class VisitReportRead(RecordRead):
     therapy: str
     signed_at: datetime | None
     signed_by_id: UUID | None
+
+
+class ReportText(ApiModel):
+    reason: LongText = ""
+    findings: LongText = ""
+    diagnosis: LongText = ""
+    therapy: LongText = ""
+
+
+class VisitReportCreate(ReportText, RecordCreate):
+    animal_id: UUID
+    appointment_id: UUID | None = None
+    follow_up_of_id: UUID | None = None
+
+
+class VisitReportUpdate(ReportText, RecordUpdate):
+    pass
+
+
+class VisitReportSignature(ReportText):
+    """The text that the signer saw. An omitted field keeps its stored text."""
+
+    occurred_at: Instant | None = None
+    base_values: dict[str, LongText | None] = Field(
+        default_factory=dict,
+        max_length=len(ReportText.model_fields),
+        description="The text that each field held before the signer's own edits.",
+    )
