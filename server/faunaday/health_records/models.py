@@ -2,7 +2,7 @@ from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
 
@@ -16,14 +16,21 @@ class HealthRecord(SyncedRecord):
     __tablename__ = "health_records"
     __table_args__ = (
         create_scoped_index("sync_version"),
-        create_scoped_index("animal_id"),
+        create_scoped_index("animal_id", "normalised_name"),
         create_scoped_index("next_due_on"),
     )
 
     animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
     kind: Mapped[HealthRecordKind]
     name: Mapped[str]
+    # Stored, because SQLite's lower() converts only ASCII letters.
+    normalised_name: Mapped[str]
     given_on: Mapped[date]
     batch_number: Mapped[str | None]
     next_due_on: Mapped[date | None]
     notes: Mapped[str] = mapped_column(default="")
+
+    @validates("name")
+    def _store_normalised_name(self, _attribute_name: str, name: str) -> str:
+        self.normalised_name = " ".join(name.lower().split())
+        return name

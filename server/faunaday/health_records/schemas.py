@@ -1,7 +1,8 @@
 from datetime import date
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from faunaday.core.fields import LocalDate, LongText, Name, OptionalShortText
+from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordRead, RecordUpdate
 from faunaday.health_records.models import HealthRecordKind
 
 
@@ -13,3 +14,21 @@ class HealthRecordRead(RecordRead):
     batch_number: str | None
     next_due_on: date | None
     notes: str
+
+
+class OptionalHealthRecordFields(ApiModel):
+    kind: HealthRecordKind = HealthRecordKind.VACCINATION
+    batch_number: OptionalShortText = None
+    next_due_on: LocalDate | None = None
+    notes: LongText = ""
+
+
+class HealthRecordCreate(OptionalHealthRecordFields, RecordCreate):
+    animal_id: UUID
+    name: Name
+    given_on: LocalDate
+
+
+class HealthRecordUpdate(OptionalHealthRecordFields, RecordUpdate):
+    name: Name = UNCHANGED
+    given_on: LocalDate = UNCHANGED

@@ -602,6 +602,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("normalised_name", sa.Text(), nullable=False),
         sa.Column("given_on", sa.Date(), nullable=False),
         sa.Column("batch_number", sa.Text(), nullable=True),
         sa.Column("next_due_on", sa.Date(), nullable=True),
@@ -629,7 +630,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("health_records", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_health_records_org_id_animal_id"), ["org_id", "animal_id"], unique=False
+            batch_op.f("ix_health_records_org_id_animal_id_normalised_name"),
+            ["org_id", "animal_id", "normalised_name"],
+            unique=False,
         )
         batch_op.create_index(
             batch_op.f("ix_health_records_org_id_next_due_on"),

@@ -48,5 +48,6 @@ export const animals = {
     stays_other: "{{count}} reserved stays will be cancelled.",
     history: "Past history is kept.",
   },
+  validation: { futureDate: "Choose today or an earlier date." },
   errors: { animal_checked_in: "The animal is checked in. Check it out first." },
 };

@@ -1,0 +1,175 @@
+import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { formatWeight } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  calculateWeightChartLayout,
+  type WeightChartLayout,
+  type WeightMeasurement,
+} from "@faunaday/shared/rules/weightChartLayout";
+import { uniq } from "es-toolkit";
+import { Fragment, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import Svg, { Circle, Line, Polyline } from "react-native-svg";
+
+import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/stores/clock";
+import { treatmentColors } from "@/theme/tokens";
+import { useColors } from "@/theme/useColors";
+
+const PLOT_INSET = 8;
+/** Beyond this many points, markers would merge into a thick line. */
+const MAX_MARKER_COUNT = 24;
+
+export interface WeightSeries {
+  id: string;
+  label: string;
+  /** Oldest first. */
+  entries: readonly WeightMeasurement[];
+}
+
+interface WeightChartProps {
+  series: readonly WeightSeries[];
+  height?: number;
+}
+
+function getSeriesColor(index: number): string {
+  return treatmentColors[index % treatmentColors.length] ?? treatmentColors[0];
+}
+
+/** Dashes tell a series from an earlier one of the same colour. */
+function getSeriesDashes(index: number): string | undefined {
+  return index < treatmentColors.length ? undefined : "3 5";
+}
+
+function describeSeries({ label, entries }: WeightSeries): string | undefined {
+  const [firstEntry, lastEntry] = [entries[0], entries.at(-1)];
+  if (!firstEntry || !lastEntry) return undefined;
+  return t("health.weight.seriesSummary", {
+    name: label,
+    firstWeight: formatWeight(firstEntry.weightKg),
+    lastWeight: formatWeight(lastEntry.weightKg),
+  });
+}
+
+function SeriesLine({ index, points }: { index: number; points: string }): ReactNode {
+  return (
+    <Polyline
+      points={points}
+      fill="none"
+      stroke={getSeriesColor(index)}
+      strokeDasharray={getSeriesDashes(index)}
+      strokeWidth={2.5}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  );
+}
+
+function WeightPlot({
+  series,
+  height,
+  layout,
+}: Required<WeightChartProps> & { layout: WeightChartLayout }): ReactNode {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const gridLineCount = layout.gridWeightsKg.length;
+
+  function scalePosition(share: number, length: number): number {
+    return PLOT_INSET + share * (length - 2 * PLOT_INSET);
+  }
+
+  function renderSeries({ id, entries }: WeightSeries, index: number): ReactNode {
+    const points = entries
+      .map(layout.getPosition)
+      .map(({ x, y }) => ({ x: scalePosition(x, width), y: scalePosition(y, height) }));
+    const markers = points.length * series.length > MAX_MARKER_COUNT ? points.slice(-1) : points;
+    return (
+      <Fragment key={id}>
+        <SeriesLine index={index} points={points.map(({ x, y }) => `${x},${y}`).join(" ")} />
+        {markers.map(({ x, y }, markerIndex) => (
+          <Circle
+            key={markerIndex}
+            cx={x}
+            cy={y}
+            r={4.5}
+            fill={getSeriesColor(index)}
+            stroke={colors.surface}
+            strokeWidth={2}
+          />
+        ))}
+      </Fragment>
+    );
+  }
+
+  return (
+    <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <Svg width="100%" height={height}>
+        {layout.gridWeightsKg.map((weightKg, index) => {
+          const y = scalePosition(index / (gridLineCount - 1), height);
+          return <Line key={weightKg} x1={0} x2={width} y1={y} y2={y} stroke={colors.border} />;
+        })}
+        {width > 0 && series.map(renderSeries)}
+      </Svg>
+    </View>
+  );
+}
+
+function WeightLegend({ series }: WeightChartProps): ReactNode {
+  return (
+    <BadgeRow>
+      {series.map(({ id, label, entries }, index) => {
+        const lastEntry = entries.at(-1);
+        return (
+          <Badge
+            key={id}
+            label={joinDetails(label, lastEntry && formatWeight(lastEntry.weightKg))}
+            leading={
+              <Svg width={16} height={4}>
+                <SeriesLine index={index} points="2,2 14,2" />
+              </Svg>
+            }
+          />
+        );
+      })}
+    </BadgeRow>
+  );
+}
+
+/** Weight over time, with a legend when there are several series. Renders nothing without entries. */
+export function WeightChart({ series, height = 120 }: WeightChartProps): ReactNode {
+  const today = useToday();
+  const drawnSeries = series.filter(({ entries }) => entries.length > 0);
+  const layout = calculateWeightChartLayout(drawnSeries.flatMap(({ entries }) => entries));
+  if (!layout) return null;
+  const axisDates = uniq([layout.firstDate, layout.lastDate]);
+  const summary = drawnSeries.map(describeSeries).join(" ");
+
+  return (
+    <View accessible role="img" aria-label={t("health.weight.chartLabel", { summary })}>
+      <View className="flex-row gap-2">
+        <View className="items-end justify-between" style={{ height }}>
+          {layout.gridWeightsKg.map((weightKg) => (
+            <Text key={weightKg} variant="meta" maxFontSizeMultiplier={1.2}>
+              {formatWeight(weightKg)}
+            </Text>
+          ))}
+        </View>
+        <View className="flex-1">
+          <WeightPlot series={drawnSeries} height={height} layout={layout} />
+          <View
+            className={`flex-row ${axisDates.length > 1 ? "justify-between" : "justify-center"}`}
+          >
+            {axisDates.map((date) => (
+              <Text key={date} variant="meta" maxFontSizeMultiplier={1.2}>
+                {formatNearbyDate(date, today, "dayMonth")}
+              </Text>
+            ))}
+          </View>
+        </View>
+      </View>
+      {series.length > 1 && <WeightLegend series={drawnSeries} />}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { DoseInterval } from "@faunaday/shared/rules/health";
+import { HEALTH_RECORD_KINDS } from "@faunaday/shared/schemas/health";
+import type { HealthRecordKind, Species } from "@faunaday/shared/types/api";
+import type { LucideIcon } from "lucide-react-native";
+import Bug from "lucide-react-native/icons/bug";
+import Syringe from "lucide-react-native/icons/syringe";
+
+export const HEALTH_KIND_ICONS: Record<HealthRecordKind, LucideIcon> = {
+  vaccination: Syringe,
+  parasite_treatment: Bug,
+};
+
+export const HEALTH_KIND_OPTIONS = HEALTH_RECORD_KINDS.map((kind) => ({
+  value: kind,
+  label: t(`health.kinds.${kind}`),
+}));
+
+export const DOSE_INTERVALS: Record<HealthRecordKind, readonly DoseInterval[]> = {
+  vaccination: [
+    { count: 4, unit: "weeks" },
+    { count: 1, unit: "years" },
+    { count: 3, unit: "years" },
+  ],
+  parasite_treatment: [
+    { count: 2, unit: "weeks" },
+    { count: 1, unit: "months" },
+    { count: 3, unit: "months" },
+  ],
+};
+
+const COMMON_VACCINATIONS = {
+  dog: ["dhpp", "leptospirosis", "rabies", "kennelCough"],
+  cat: ["fvrcp", "felv", "rabies"],
+  rabbit: ["myxomatosis", "rhd"],
+  horse: ["equineInfluenza", "tetanus"],
+  bird: [],
+  other: [],
+} as const satisfies Record<Species, readonly string[]>;
+
+const COMMON_PARASITE_TREATMENTS = ["fleasAndTicks", "worming"] as const;
+
+export function listCommonNames(kind: HealthRecordKind, species: Species): string[] {
+  const keys = kind === "vaccination" ? COMMON_VACCINATIONS[species] : COMMON_PARASITE_TREATMENTS;
+  return keys.map((key) => t(`health.commonNames.${key}`));
+}
