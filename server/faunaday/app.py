@@ -14,12 +14,15 @@ from faunaday.config import Settings
 from faunaday.core.body_limit import MEGABYTE, BodyLimitMiddleware
 from faunaday.core.database import Database
 from faunaday.core.error_handlers import add_error_handlers
+from fastapi.middleware.gzip import GZipMiddleware
+from faunaday.core.request_log import RequestLogMiddleware
+from faunaday.core.security_headers import SecurityHeadersMiddleware
 from faunaday.core.schemas import ErrorResponse
 from faunaday.jobs import create_scheduler
 from faunaday.mail.sender import MailSender
 from faunaday.routers import ROUTERS
 from faunaday.sync.notifier import VersionNotifier
-from faunaday.web_app import create_web_app
+from faunaday.web_app import SinglePageApp
 
 # Each is the route's file limit, plus one megabyte for the rest of the multipart body.
 MAX_UPLOAD_BYTES_BY_PATH = {
@@ -68,7 +71,7 @@ def create_app(settings: Settings, mail_sender: MailSender | None) -> FastAPI:
     app.state.database = database
     app.state.notifier = notifier
     if settings.web_app_directory is not None:
-        app.mount("/app", create_web_app(settings.web_app_directory))
+        app.mount("/app", SinglePageApp(directory=settings.web_app_directory))
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_UPLOAD_BYTES_BY_PATH)
     app.add_middleware(
         CORSMiddleware,
@@ -77,4 +80,7 @@ def create_app(settings: Settings, mail_sender: MailSender | None) -> FastAPI:
         allow_headers=["*"],
         expose_headers=[SYNC_VERSION_HEADER, "Content-Disposition", "Retry-After"],
     )
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(SecurityHeadersMiddleware, is_https=settings.public_url.startswith("https:"))
+    app.add_middleware(RequestLogMiddleware)
     return app

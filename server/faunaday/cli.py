@@ -1,12 +1,20 @@
 import json
+from pathlib import Path
+from typing import Annotated, NoReturn
 
 import typer
 import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
-from faunaday.app import create_api, create_app
+from faunaday import backup
+from faunaday.app import create_api
 from faunaday.config import Settings
-from faunaday.core.engine import create_database_engine
-from faunaday.migrations.runner import upgrade_database
+from faunaday.core.database import Database
+from faunaday.mail.smtp import create_smtp_sender
+from faunaday.migrations.runner import get_database_revision, get_latest_revision, upgrade_database
+
+MAX_WEBSOCKET_MESSAGE_BYTES = 128 * 1024
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -14,18 +22,96 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 @cli.command("migrate")
 def migrate_database() -> None:
     """Create the database, or bring it up to this version's schema."""
-    settings = Settings()
-    settings.data_directory.mkdir(parents=True, exist_ok=True)
-    upgrade_database(create_database_engine(settings.get_database_url()))
+    upgrade_database(_connect_database(_load_settings()).engine)
 
 
 @cli.command("serve")
-def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: Annotated[int, typer.Option(min=1)] = 1) -> None:
     """Run the server."""
-    uvicorn.run(create_app(Settings(), mail_sender=None), host=host, port=port)
+    settings = _load_settings()
+    _open_migrated_database(settings).engine.dispose()
+    _check_mail_settings(settings)
+    typer.echo(f"Starting on http://{host}:{port}")
+    uvicorn.run(
+        "faunaday.production:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        forwarded_allow_ips=settings.trusted_proxies,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        server_header=False,
+        # At the info level uvicorn logs client addresses and full URLs.
+        log_level="warning",
+    )
+
+
+@cli.command("backup")
+def create_backup(output_directory: Path) -> None:
+    """Copy the SQLite database and the media to a new directory. The server may be running."""
+    try:
+        backup.create_backup(_load_settings(), output_directory=output_directory)
+    except (backup.BackupError, OSError) as error:
+        _exit_with_error(str(error))
+
+
+@cli.command("restore")
+def restore_backup(backup_directory: Path) -> None:
+    """Restore a backup into a data directory that has no database."""
+    try:
+        backup.restore_backup(_load_settings(), backup_directory=backup_directory)
+    except (backup.BackupError, OSError) as error:
+        _exit_with_error(str(error))
+
+
+@cli.command("reset-sync-epoch")
+def reset_sync_epoch() -> None:
+    """Make every device rebuild its cache. Run it after restoring PostgreSQL."""
+    backup.reset_sync_epoch(_open_migrated_database(_load_settings()).engine)
 
 
 @cli.command("print-openapi")
 def print_openapi() -> None:
     """Write the OpenAPI document to standard output."""
     typer.echo(json.dumps(create_api().openapi(), indent=2))
+
+
+def _exit_with_error(message: str) -> NoReturn:
+    typer.echo(f"Error: {message}", err=True)
+    raise typer.Exit(1)
+
+
+def _load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        reasons = (f"FAUNADAY_{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors())
+        _exit_with_error("; ".join(reasons))
+
+
+def _check_mail_settings(settings: Settings) -> None:
+    try:
+        create_smtp_sender(settings)
+    except ValueError as error:
+        _exit_with_error(str(error))
+
+
+def _connect_database(settings: Settings) -> Database:
+    settings.data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    database = Database(settings.get_database_url())
+    try:
+        database.engine.connect().close()
+    except OperationalError as error:
+        _exit_with_error(f"Cannot connect to the database: {error.orig}")
+    return database
+
+
+def _open_migrated_database(settings: Settings) -> Database:
+    database = _connect_database(settings)
+    revision, latest_revision = get_database_revision(database.engine), get_latest_revision()
+    if revision != latest_revision:
+        _exit_with_error(
+            f"The database has migration revision={revision}, and this version needs "
+            f"revision={latest_revision}. Run `faunaday migrate`."
+        )
+    return database

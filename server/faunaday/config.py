@@ -1,8 +1,16 @@
 from pathlib import Path
 
-from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from typing import Annotated
+from pydantic import BeforeValidator, DirectoryPath, Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
+
+
+def _split_commas(value: str | list[str]) -> list[str]:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+CommaSeparatedList = Annotated[list[str], NoDecode, BeforeValidator(_split_commas)]
 
 
 class Settings(BaseSettings):
@@ -14,12 +22,14 @@ class Settings(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     data_directory: Path = Path("data")
-    database_url: str | None = None
-    public_url: str = "http://localhost:8000"
+    database_url: str | None = Field(default=None, pattern=r"^(postgres|postgresql|postgresql\+psycopg|sqlite)://")
+    public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://")
     smtp_url: SecretStr | None = None
     mail_from: str | None = None
-    web_app_directory: Path | None = None
-    cors_origins: list[str] = []
+    web_app_directory: DirectoryPath | None = None
+    cors_origins: CommaSeparatedList = []
+    # Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are believed.
+    trusted_proxies: CommaSeparatedList = ["127.0.0.1", "::1"]
     password_hash_rounds: int = Field(default=12, ge=4, le=20)
     run_jobs: bool = True
 
@@ -29,12 +39,16 @@ class Settings(BaseSettings):
         return public_url.rstrip("/")
 
     @property
+    def sqlite_path(self) -> Path:
+        return self.data_directory / "faunaday.sqlite3"
+
+    @property
     def media_directory(self) -> Path:
         return self.data_directory / "media"
 
     def get_database_url(self) -> URL:
         if self.database_url is None:
-            return URL.create("sqlite", database=str(self.data_directory / "faunaday.sqlite3"))
+            return URL.create("sqlite", database=str(self.sqlite_path))
         url = make_url(self.database_url)
         if url.drivername in ("postgres", "postgresql"):
             return url.set(drivername="postgresql+psycopg")

@@ -5,7 +5,14 @@ from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
 from starlette.types import ASGIApp, Scope
 
+from faunaday.core.security_headers import PAGE_CONTENT_POLICY
+
 HASHED_DIRECTORIES = ("_expo", "assets")
+# React Native for Web writes inline styles, and media is shown from the device's own copy.
+APP_CONTENT_POLICY = (
+    f"{PAGE_CONTENT_POLICY}; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; "
+    "media-src blob:; object-src blob:; frame-src blob:; connect-src 'self' blob:"
+)
 
 
 class SinglePageApp(StaticFiles):
@@ -18,8 +25,7 @@ class SinglePageApp(StaticFiles):
         response.headers["Cache-Control"] = (
             "max-age=31536000, immutable" if is_hashed else "no-cache"
         )
+        response.headers["Content-Security-Policy"] = APP_CONTENT_POLICY
         return response
 
 
-def create_web_app(build_directory: Path) -> ASGIApp:
-    return GZipMiddleware(SinglePageApp(directory=build_directory), compresslevel=1)

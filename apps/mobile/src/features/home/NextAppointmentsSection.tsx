@@ -28,9 +28,9 @@ const SEARCH_DAY_COUNT = 62;
 function listNextAppointments(
   cache: RecordCache,
   location: LocationRead,
-  nowMs: number,
+  today: string,
+  isIncluded: (appointment: AppointmentRead) => boolean,
 ): AppointmentRead[] {
-  const today = toLocalDate(nowMs, location.timezone);
   let appointments: AppointmentRead[] = [];
   for (
     let dayIndex = 0;
@@ -40,7 +40,7 @@ function listNextAppointments(
     const dayAppointments = listScheduledAppointments(cache, location, addDays(today, dayIndex));
     appointments = uniq([
       ...appointments,
-      ...dayAppointments.filter((appointment) => isUpcoming(appointment, nowMs)),
+      ...dayAppointments.filter(isIncluded),
     ]);
   }
   return appointments.slice(0, MAX_APPOINTMENT_COUNT);
@@ -76,7 +76,10 @@ export function NextAppointmentsSection(): ReactNode {
   const access = useAccess();
   const today = useToday();
   const nowMs = useNowMs();
-  const appointments = useCacheSelector((cache) => listNextAppointments(cache, location, nowMs));
+  // HomeVisitsSection already lists these.
+  const isListedAbove = ({ place, start }: AppointmentRead): boolean => access.clinical && place === "home" && toLocalDate(start, location.timezone) <= today;
+  const appointments = useCacheSelector((cache) => listNextAppointments(cache, location, today, (appointment) => isUpcoming(appointment, nowMs) && !isListedAbove(appointment)));
+  const hasHomeVisits = useCacheSelector((cache) => listScheduledAppointments(cache, location, today).some(isListedAbove));
   const isTodayEmpty = useCacheSelector(
     (cache) => listScheduledAppointments(cache, location, today).length === 0,
   );
@@ -88,7 +91,7 @@ export function NextAppointmentsSection(): ReactNode {
 
   return (
     <>
-      {(isTodayEmpty || appointments.length === 0) && (
+      {!hasHomeVisits && (isTodayEmpty || appointments.length === 0) && (
         <NothingScheduled
           title={t(isTodayEmpty ? "home.empty.title" : "home.empty.finishedTitle")}
           isCompact={hasOtherContent}
