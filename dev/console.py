@@ -27,7 +27,12 @@ def create_console_router(mail_sender: CapturingMailSender) -> APIRouter:
             "password": DEMO_PASSWORD,
             "messages": mail_sender.messages,
         }
-        return templates.TemplateResponse(request, "console.html", context, headers={"Content-Security-Policy": "script-src 'none'"})
+        return templates.TemplateResponse(
+            request,
+            "console.html",
+            context,
+            headers={"Content-Security-Policy": "script-src 'none'"},
+        )
 
     @router.post("/switches")
     def set_switches(request: Request, switches: Annotated[FaultSwitches, Form()]) -> Response:

@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 
 from faunaday.access.idempotency import (
     SYNC_VERSION_HEADER,
@@ -14,10 +15,9 @@ from faunaday.config import Settings
 from faunaday.core.body_limit import MEGABYTE, BodyLimitMiddleware
 from faunaday.core.database import Database
 from faunaday.core.error_handlers import add_error_handlers
-from fastapi.middleware.gzip import GZipMiddleware
 from faunaday.core.request_log import RequestLogMiddleware
-from faunaday.core.security_headers import SecurityHeadersMiddleware
 from faunaday.core.schemas import ErrorResponse
+from faunaday.core.security_headers import SecurityHeadersMiddleware
 from faunaday.jobs import create_scheduler
 from faunaday.mail.sender import MailSender
 from faunaday.routers import ROUTERS

@@ -71,14 +71,19 @@ def _relocate_settings(settings: Settings, data_directory: Path) -> Settings:
 
 def _check_sqlite_file(settings: Settings) -> None:
     if settings.database_url is not None:
-        raise BackupError("FAUNADAY_DATABASE_URL is set. Use pg_dump and pg_restore for PostgreSQL.")
+        raise BackupError(
+            "FAUNADAY_DATABASE_URL is set. Use pg_dump and pg_restore for PostgreSQL."
+        )
     if not settings.sqlite_path.is_file():
         raise BackupError(f"path={settings.sqlite_path} does not exist")
 
 
 def _copy_database(source_path: Path, target_path: Path) -> None:
     try:
-        with closing(sqlite3.connect(source_path)) as source, closing(sqlite3.connect(target_path)) as target:
+        with (
+            closing(sqlite3.connect(source_path)) as source,
+            closing(sqlite3.connect(target_path)) as target,
+        ):
             source.backup(target)
     except sqlite3.DatabaseError as error:
         raise BackupError(f"Copying source_path={source_path} failed: {error}") from error
@@ -87,7 +92,8 @@ def _copy_database(source_path: Path, target_path: Path) -> None:
 def _copy_missing_files(source_directory: Path, target_directory: Path) -> None:
     for source_path in source_directory.rglob("*"):
         target_path = target_directory / source_path.relative_to(source_directory)
-        if source_path.is_file() and not target_path.exists():
+        is_complete_file = source_path.is_file() and source_path.suffix != ".partial"
+        if is_complete_file and not target_path.exists():
             target_path.parent.mkdir(parents=True, exist_ok=True)
             # The running server may delete a file after it has been listed.
             with suppress(FileNotFoundError):

@@ -26,7 +26,9 @@ def migrate_database() -> None:
 
 
 @cli.command("serve")
-def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: Annotated[int, typer.Option(min=1)] = 1) -> None:
+def serve_api(
+    host: str = "127.0.0.1", port: int = 8000, workers: Annotated[int, typer.Option(min=1)] = 1
+) -> None:
     """Run the server."""
     settings = _load_settings()
     _open_migrated_database(settings).engine.dispose()
@@ -85,15 +87,23 @@ def _load_settings() -> Settings:
     try:
         return Settings()
     except ValidationError as error:
-        reasons = (f"FAUNADAY_{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors())
+        reasons = (
+            f"FAUNADAY_{str(detail['loc'][0]).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        )
         _exit_with_error("; ".join(reasons))
 
 
 def _check_mail_settings(settings: Settings) -> None:
     try:
-        create_smtp_sender(settings)
+        mail_sender = create_smtp_sender(settings)
     except ValueError as error:
         _exit_with_error(str(error))
+    if mail_sender is None:
+        typer.echo(
+            "Warning: FAUNADAY_SMTP_URL or FAUNADAY_MAIL_FROM is unset. Mail waits in the outbox.",
+            err=True,
+        )
 
 
 def _connect_database(settings: Settings) -> Database:

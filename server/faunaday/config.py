@@ -1,6 +1,6 @@
 from pathlib import Path
-
 from typing import Annotated
+
 from pydantic import BeforeValidator, DirectoryPath, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
@@ -22,7 +22,9 @@ class Settings(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     data_directory: Path = Path("data")
-    database_url: str | None = Field(default=None, pattern=r"^(postgres|postgresql|postgresql\+psycopg|sqlite)://")
+    database_url: str | None = Field(
+        default=None, pattern=r"^(postgres|postgresql|postgresql\+psycopg|sqlite)://"
+    )
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://")
     smtp_url: SecretStr | None = None
     mail_from: str | None = None

@@ -10,7 +10,9 @@ from faunaday.mail.smtp import create_smtp_sender
 
 
 def configure_logging() -> None:
-    logging.basicConfig(level=logging.WARNING, format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    logging.basicConfig(
+        level=logging.WARNING, format="%(asctime)s %(levelname)s %(name)s: %(message)s"
+    )
     logging.getLogger("faunaday").setLevel(logging.INFO)
 
 

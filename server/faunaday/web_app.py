@@ -1,9 +1,8 @@
 from pathlib import Path
 
-from starlette.middleware.gzip import GZipMiddleware
 from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
-from starlette.types import ASGIApp, Scope
+from starlette.types import Scope
 
 from faunaday.core.security_headers import PAGE_CONTENT_POLICY
 
@@ -27,5 +26,3 @@ class SinglePageApp(StaticFiles):
         )
         response.headers["Content-Security-Policy"] = APP_CONTENT_POLICY
         return response
-
-

@@ -16,6 +16,7 @@ from faunaday.appointments.schedule_checks import check_schedule
 from faunaday.appointments.schemas import AppointmentCreate, AppointmentItemInput, AppointmentUpdate
 from faunaday.core.errors import InvalidFieldError
 from faunaday.locations.models import Location
+from faunaday.treatment_plans.linked_sessions import update_linked_sessions
 from faunaday.treatment_types.models import TreatmentType
 
 SCHEDULE_FIELDS = frozenset({"start", "items", "staff_user_id", "animal_id", "location_id"})
@@ -47,6 +48,9 @@ def update_appointment(
     is_reinstated = previous_values.get("status") == AppointmentStatus.CANCELLED
     if is_reinstated or not SCHEDULE_FIELDS.isdisjoint(previous_values):
         check_schedule(context, appointment, allow_overlap=update.allow_overlap)
+    update_linked_sessions(
+        context.db_session, appointment=appointment, previous_values=previous_values
+    )
 
 
 def _build_items(

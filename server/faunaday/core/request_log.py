@@ -19,7 +19,13 @@ class RequestLogMiddleware:
             if message["type"] == "http.response.start":
                 route_template = getattr(scope.get("route"), "path", "(no route)")
                 duration_ms = (time.perf_counter() - started_at) * 1000
-                logger.info("%s %s %d %.0f ms", scope["method"], route_template, message["status"], duration_ms)
+                logger.info(
+                    "%s %s %d %.0f ms",
+                    scope["method"],
+                    route_template,
+                    message["status"],
+                    duration_ms,
+                )
             await send(message)
 
         await self._app(scope, receive, send_and_log)

@@ -9,17 +9,22 @@ from faunaday.core.database import Database
 from faunaday.core.time import get_current_time
 from faunaday.mail.models import OutboxMessage
 from faunaday.mail.sender import MailSender
+from faunaday.mail.smtp import PermanentDeliveryError
 
 logger = logging.getLogger(__name__)
 
 FIRST_RETRY_DELAY = timedelta(minutes=2)
 MAX_BACKOFF_EXPONENT = 7
+# By then every code in a message has expired, and a reminder is of no use.
+MAX_MESSAGE_AGE = timedelta(days=7)
 
 
 def deliver_pending_mail(database: Database, mail_sender: MailSender) -> None:
     while (outbox_message := _claim_next_message(database)) is not None:
         try:
             mail_sender.send_message(_build_email_message(outbox_message))
+        except PermanentDeliveryError:
+            logger.warning("message_id=%s was refused permanently", outbox_message.id)
         except OSError as error:
             logger.warning(
                 "Delivery of message_id=%s failed: %s", outbox_message.id, type(error).__name__
@@ -27,6 +32,14 @@ def deliver_pending_mail(database: Database, mail_sender: MailSender) -> None:
             continue
         with database.begin_write() as db_session:
             db_session.execute(delete(OutboxMessage).where(OutboxMessage.id == outbox_message.id))
+
+
+def delete_expired_mail(database: Database) -> None:
+    oldest_creation_time = get_current_time() - MAX_MESSAGE_AGE
+    with database.begin_write() as db_session:
+        db_session.execute(
+            delete(OutboxMessage).where(OutboxMessage.created_at < oldest_creation_time)
+        )
 
 
 def _claim_next_message(database: Database) -> OutboxMessage | None:

@@ -2,7 +2,12 @@ import pytest
 from typer.testing import CliRunner
 
 from faunaday.cli import cli
-from tests.deployment.processes import CHECKOUT_COMMAND, ServerProcess, build_environment, wait_until
+from tests.deployment.processes import (
+    CHECKOUT_COMMAND,
+    ServerProcess,
+    build_environment,
+    wait_until,
+)
 
 
 @pytest.fixture
@@ -10,7 +15,9 @@ def start_server(app_settings, tmp_path):
     servers = []
 
     def start_process(command=CHECKOUT_COMMAND, **variables):
-        server = ServerProcess(build_environment(app_settings, **variables), tmp_path / "server.log", command)
+        server = ServerProcess(
+            build_environment(app_settings, **variables), tmp_path / "server.log", command
+        )
         servers.append(server)
         wait_until(server.is_healthy)
         return server
@@ -24,6 +31,11 @@ def start_server(app_settings, tmp_path):
 @pytest.fixture
 def run_command(app_settings):
     def invoke_cli(*arguments, **variables):
-        return CliRunner().invoke(cli, list(map(str, arguments)), env=build_environment(app_settings, **variables), catch_exceptions=False)
+        return CliRunner().invoke(
+            cli,
+            list(map(str, arguments)),
+            env=build_environment(app_settings, **variables),
+            catch_exceptions=False,
+        )
 
     return invoke_cli

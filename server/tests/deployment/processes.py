@@ -43,9 +43,16 @@ class ServerProcess:
     def __init__(self, environment, log_path, command=CHECKOUT_COMMAND):
         self.port = find_free_port()
         self.log_path = log_path
-        self.http_client = httpx2.Client(base_url=f"http://127.0.0.1:{self.port}", timeout=TIMEOUT_SECONDS, trust_env=False)
+        self.http_client = httpx2.Client(
+            base_url=f"http://127.0.0.1:{self.port}", timeout=TIMEOUT_SECONDS, trust_env=False
+        )
         with log_path.open("a") as log_file:
-            self.process = subprocess.Popen([*command, "serve", "--port", str(self.port)], env=environment, stdout=log_file, stderr=log_file)
+            self.process = subprocess.Popen(
+                [*command, "serve", "--port", str(self.port)],
+                env=environment,
+                stdout=log_file,
+                stderr=log_file,
+            )
 
     def is_healthy(self):
         assert self.process.poll() is None, self.log_path.read_text()
@@ -61,21 +68,42 @@ class ServerProcess:
 
 def create_salon(http_client):
     """Sign http_client in as the owner of a new salon, and return a body that books its animal."""
-    tokens = post_record(http_client, "/auth/signup", email="owner@example.com", password=PASSWORD, displayName="Maya Ortiz")
+    tokens = post_record(
+        http_client,
+        "/auth/signup",
+        email="owner@example.com",
+        password=PASSWORD,
+        displayName="Maya Ortiz",
+    )
     http_client.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
     location = {"name": "Harbour Street", "timezone": "Europe/Rome"}
-    organisation = post_record(http_client, "/organisations", name="Suds & Snips", businessTypes=["grooming"], location=location)
+    organisation = post_record(
+        http_client,
+        "/organisations",
+        name="Suds & Snips",
+        businessTypes=["grooming"],
+        location=location,
+    )
     http_client.headers["X-Organisation-Id"] = organisation["id"]
     client = post_record(http_client, "/clients", firstName="Hannah")
     return {
-        "animalId": post_record(http_client, "/animals", clientId=client["id"], name="Biscuit", species="dog")["id"],
+        "animalId": post_record(
+            http_client, "/animals", clientId=client["id"], name="Biscuit", species="dog"
+        )["id"],
         "locationId": http_client.get("/locations").json()["items"][0]["id"],
         "staffUserId": tokens["user"]["id"],
         "start": "2027-05-04T08:00:00Z",
-        "items": [{"treatmentTypeId": http_client.get("/treatment-types").json()["items"][0]["id"], "minutes": 30}],
+        "items": [
+            {
+                "treatmentTypeId": http_client.get("/treatment-types").json()["items"][0]["id"],
+                "minutes": 30,
+            }
+        ],
     }
 
 
 def upload_document(http_client, animal_id, content):
-    response = http_client.post("/media", data={"animalId": animal_id}, files={"file": ("scan.pdf", content)})
+    response = http_client.post(
+        "/media", data={"animalId": animal_id}, files={"file": ("scan.pdf", content)}
+    )
     return response.raise_for_status().json()

@@ -13,9 +13,17 @@ def restore_as_new_server(run_command, owner_client, tmp_path):
 
     def restore_server():
         run_command("backup", tmp_path / "backup")
-        run_command("restore", tmp_path / "backup", FAUNADAY_DATA_DIRECTORY=str(tmp_path / "restored"))
-        headers = {"Authorization": f"Bearer {owner_client.create_token()}", "X-Organisation-Id": owner_client.org_id}
-        return TestClient(create_app(build_settings(tmp_path / "restored", None), mail_sender=None), headers=headers)
+        run_command(
+            "restore", tmp_path / "backup", FAUNADAY_DATA_DIRECTORY=str(tmp_path / "restored")
+        )
+        headers = {
+            "Authorization": f"Bearer {owner_client.create_token()}",
+            "X-Organisation-Id": owner_client.org_id,
+        }
+        return TestClient(
+            create_app(build_settings(tmp_path / "restored", None), mail_sender=None),
+            headers=headers,
+        )
 
     return restore_server
 
@@ -25,7 +33,9 @@ def test_restore_brings_back_records_and_files(owner_client, create_animal, rest
     media = upload_document(owner_client, create_animal()["id"], b"%PDF-1.4 scan")
 
     with restore_as_new_server() as restored_client:
-        assert fetch_feed_page(restored_client)["changes"] == fetch_feed_page(owner_client)["changes"]
+        assert (
+            fetch_feed_page(restored_client)["changes"] == fetch_feed_page(owner_client)["changes"]
+        )
         assert restored_client.get(f"/media/{media['id']}").content == b"%PDF-1.4 scan"
 
 

@@ -6,7 +6,6 @@ from contextlib import suppress
 import httpx2
 
 from tests.deployment.processes import create_salon, upload_document, wait_until
-from tests.requests import post_record
 
 KILL_COUNT = int(os.environ.get("FAUNADAY_TEST_KILL_COUNT", "5"))
 
@@ -57,4 +56,8 @@ def test_every_acknowledged_write_and_file_survives_sigkill(start_server):
         server = start_server()
         server.http_client.headers = headers
 
-    assert [path for path, content in content_by_path.items() if server.http_client.get(path).content != content] == []
+    assert [
+        path
+        for path, content in content_by_path.items()
+        if server.http_client.get(path).content != content
+    ] == []

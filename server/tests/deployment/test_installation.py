@@ -23,13 +23,36 @@ def find_wheel():
 
 
 @pytest.mark.parametrize("source", ["wheel", "git"])
-def test_installed_server_books_an_appointment_and_serves_its_files(source, start_server, app_settings, tmp_path, monkeypatch):
+def test_installed_server_books_an_appointment_and_serves_its_files(
+    source, start_server, app_settings, tmp_path, monkeypatch
+):
     monkeypatch.chdir(tmp_path)
-    requirement = find_wheel() if source == "wheel" else f"git+{REPOSITORY_DIRECTORY.as_uri()}#subdirectory=server"
+    requirement = (
+        find_wheel()
+        if source == "wheel"
+        else f"git+{REPOSITORY_DIRECTORY.as_uri()}#subdirectory=server"
+    )
     subprocess.run([sys.executable, "-m", "venv", "venv"], check=True)
-    subprocess.run(["venv/bin/pip", "install", "--quiet", "-r", REPOSITORY_DIRECTORY / "server/requirements.txt", requirement], check=True)
-    variables = {"FAUNADAY_DATA_DIRECTORY": "installed", "FAUNADAY_WEB_APP_DIRECTORY": str(WEB_BUILD_DIRECTORY)}
-    subprocess.run(["venv/bin/faunaday", "migrate"], env=build_environment(app_settings, **variables), check=True)
+    subprocess.run(
+        [
+            "venv/bin/pip",
+            "install",
+            "--quiet",
+            "-r",
+            REPOSITORY_DIRECTORY / "server/requirements.txt",
+            requirement,
+        ],
+        check=True,
+    )
+    variables = {
+        "FAUNADAY_DATA_DIRECTORY": "installed",
+        "FAUNADAY_WEB_APP_DIRECTORY": str(WEB_BUILD_DIRECTORY),
+    }
+    subprocess.run(
+        ["venv/bin/faunaday", "migrate"],
+        env=build_environment(app_settings, **variables),
+        check=True,
+    )
     http_client = start_server(["venv/bin/faunaday"], **variables).http_client
 
     appointment = post_record(http_client, "/appointments", **create_salon(http_client))
@@ -44,4 +67,8 @@ def test_builds_contain_nothing_from_the_dev_directory():
         contents = {name: wheel.read(name) for name in wheel.namelist()}
     contents |= {str(path): path.read_bytes() for path in WEB_BUILD_DIRECTORY.rglob("*.js")}
 
-    assert [name for name, content in contents.items() if any(marker in content for marker in DEMO_MARKERS)] == []
+    assert [
+        name
+        for name, content in contents.items()
+        if any(marker in content for marker in DEMO_MARKERS)
+    ] == []

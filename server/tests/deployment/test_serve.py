@@ -12,7 +12,9 @@ def test_serve_refuses_a_missing_or_short_secret_key(run_command, secret_key):
 
 
 def test_serve_refuses_pending_migrations(run_command, tmp_path):
-    result = run_command("serve", FAUNADAY_DATA_DIRECTORY=str(tmp_path / "new"), FAUNADAY_DATABASE_URL="")
+    result = run_command(
+        "serve", FAUNADAY_DATA_DIRECTORY=str(tmp_path / "new"), FAUNADAY_DATABASE_URL=""
+    )
 
     assert result.exit_code == 1
     assert "faunaday migrate" in result.output

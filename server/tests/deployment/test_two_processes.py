@@ -41,7 +41,10 @@ def smtp_server():
 def start_two_servers(smtp_server, start_server):
     def start_processes():
         smtp_url = f"smtp://127.0.0.1:{smtp_server.server_address[1]}"
-        first, second = (start_server(FAUNADAY_SMTP_URL=smtp_url, FAUNADAY_MAIL_FROM="mail@example.com") for _ in range(2))
+        first, second = (
+            start_server(FAUNADAY_SMTP_URL=smtp_url, FAUNADAY_MAIL_FROM="mail@example.com")
+            for _ in range(2)
+        )
         booking_body = create_salon(first.http_client)
         second.http_client.headers = first.http_client.headers
         return first, second, booking_body
@@ -53,7 +56,14 @@ def test_write_to_one_process_reaches_a_websocket_on_the_other(start_two_servers
     first, second, _booking_body = start_two_servers()
     headers = first.http_client.headers
     with connect(f"ws://127.0.0.1:{second.port}/sync/notifications", proxy=None) as websocket:
-        websocket.send(json.dumps({"accessToken": headers["Authorization"].removeprefix("Bearer "), "organisationId": headers["X-Organisation-Id"]}))
+        websocket.send(
+            json.dumps(
+                {
+                    "accessToken": headers["Authorization"].removeprefix("Bearer "),
+                    "organisationId": headers["X-Organisation-Id"],
+                }
+            )
+        )
         websocket.recv(TIMEOUT_SECONDS)
 
         client = post_record(first.http_client, "/clients", firstName="Kenji")
@@ -64,7 +74,10 @@ def test_write_to_one_process_reaches_a_websocket_on_the_other(start_two_servers
 def test_race_across_processes_has_one_winner(start_two_servers):
     first, second, booking_body = start_two_servers()
 
-    responses = post_concurrently("/appointments", [(first.http_client, booking_body), (second.http_client, booking_body)] * 10)
+    responses = post_concurrently(
+        "/appointments",
+        [(first.http_client, booking_body), (second.http_client, booking_body)] * 10,
+    )
 
     assert Counter(response.status_code for response in responses) == {201: 1, 409: 19}
 
@@ -78,7 +91,9 @@ def test_each_mail_is_sent_once(start_two_servers, smtp_server, app_database):
 
     with app_database.begin_write() as db_session:
         for index in range(200):
-            enqueue_mail(db_session, Mail(f"client-{index}@example.com", "Reminder", ["See you tomorrow."]))
+            enqueue_mail(
+                db_session, Mail(f"client-{index}@example.com", "Reminder", ["See you tomorrow."])
+            )
     wait_until(is_outbox_empty)
 
     assert len(smtp_server.recipient_lines) == len(set(smtp_server.recipient_lines)) == 200

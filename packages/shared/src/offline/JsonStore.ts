@@ -1,7 +1,10 @@
+import { createStore } from "zustand/vanilla";
+
 import type { KeyValueStore } from "./platform";
 
 /** A small store of JSON values that is read synchronously once it is loaded. */
 export class JsonStore {
+  readonly state = createStore(() => ({ revision: 0 }));
   private values = new Map<string, string>();
 
   constructor(private readonly store: KeyValueStore) {}
@@ -22,11 +25,13 @@ export class JsonStore {
   setValue(key: string, value: unknown): Promise<void> {
     const json = JSON.stringify(value);
     this.values.set(key, json);
+    this.state.setState(({ revision }) => ({ revision: revision + 1 }));
     return this.store.writeEntries([[key, json]]);
   }
 
   removeValue(key: string): Promise<void> {
     this.values.delete(key);
+    this.state.setState(({ revision }) => ({ revision: revision + 1 }));
     return this.store.writeEntries([[key, null]]);
   }
 }

@@ -1,5 +1,5 @@
 import { pickChangedFields } from "@faunaday/shared/offline/mutationBuilders";
-import { noop } from "es-toolkit";
+import { cloneDeep, noop } from "es-toolkit";
 import { use, useEffect, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 
@@ -18,7 +18,8 @@ export function useFormDraft<Input extends FieldValues, Output>(
   draftKey: string | undefined,
 ): FormDraft {
   const drafts = use(ActiveOrganisationContext)?.workspace.drafts;
-  const [initialValues] = useState(() => form.getValues());
+  // react-hook-form mutates nested values in place.
+  const [initialValues] = useState(() => cloneDeep(form.getValues()));
   const [restoredValues, setRestoredValues] = useState(() =>
     draftKey ? drafts?.getValue<Partial<Input>>(draftKey) : undefined,
   );

@@ -38,10 +38,7 @@ function listNextAppointments(
     dayIndex += 1
   ) {
     const dayAppointments = listScheduledAppointments(cache, location, addDays(today, dayIndex));
-    appointments = uniq([
-      ...appointments,
-      ...dayAppointments.filter(isIncluded),
-    ]);
+    appointments = uniq([...appointments, ...dayAppointments.filter(isIncluded)]);
   }
   return appointments.slice(0, MAX_APPOINTMENT_COUNT);
 }
@@ -77,9 +74,19 @@ export function NextAppointmentsSection(): ReactNode {
   const today = useToday();
   const nowMs = useNowMs();
   // HomeVisitsSection already lists these.
-  const isListedAbove = ({ place, start }: AppointmentRead): boolean => access.clinical && place === "home" && toLocalDate(start, location.timezone) <= today;
-  const appointments = useCacheSelector((cache) => listNextAppointments(cache, location, today, (appointment) => isUpcoming(appointment, nowMs) && !isListedAbove(appointment)));
-  const hasHomeVisits = useCacheSelector((cache) => listScheduledAppointments(cache, location, today).some(isListedAbove));
+  const isListedAbove = ({ place, start }: AppointmentRead): boolean =>
+    access.clinical && place === "home" && toLocalDate(start, location.timezone) <= today;
+  const appointments = useCacheSelector((cache) =>
+    listNextAppointments(
+      cache,
+      location,
+      today,
+      (appointment) => isUpcoming(appointment, nowMs) && !isListedAbove(appointment),
+    ),
+  );
+  const hasHomeVisits = useCacheSelector((cache) =>
+    listScheduledAppointments(cache, location, today).some(isListedAbove),
+  );
   const isTodayEmpty = useCacheSelector(
     (cache) => listScheduledAppointments(cache, location, today).length === 0,
   );
