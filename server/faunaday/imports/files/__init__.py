@@ -1,0 +1,1 @@
+"""Turns an uploaded file into rows of text."""

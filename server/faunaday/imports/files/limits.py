@@ -1,0 +1,45 @@
+from faunaday.core.body_limit import MEGABYTE
+from faunaday.core.errors import ContentTooLargeError, InvalidInputError
+
+MAX_FILE_BYTES = 20 * MEGABYTE
+MAX_UNPACKED_BYTES = 100 * MEGABYTE
+MAX_ROW_COUNT = 50_000
+MAX_COLUMN_COUNT = 100
+# A row can list several animals in one cell.
+MAX_ANIMAL_COUNT = 2 * MAX_ROW_COUNT
+# The header is one of this many non-empty rows at the top of the file.
+MAX_LEADING_ROW_COUNT = 30
+
+
+def check_file_size(byte_count: int) -> None:
+    if byte_count > MAX_FILE_BYTES:
+        raise ContentTooLargeError(
+            "content_too_large", f"The file exceeds max_bytes={MAX_FILE_BYTES} (20 MB)"
+        )
+
+
+def check_unpacked_size(byte_count: int) -> None:
+    if byte_count > MAX_UNPACKED_BYTES:
+        raise ContentTooLargeError(
+            "workbook_too_large",
+            f"The workbook exceeds max_unpacked_bytes={MAX_UNPACKED_BYTES} (100 MB)",
+        )
+
+
+def check_row_count(row_count: int) -> None:
+    if row_count > MAX_ROW_COUNT:
+        raise InvalidInputError("too_many_rows", f"The file exceeds max_row_count={MAX_ROW_COUNT}")
+
+
+def check_column_count(column_count: int) -> None:
+    if column_count > MAX_COLUMN_COUNT:
+        raise InvalidInputError(
+            "too_many_columns", f"The file exceeds max_column_count={MAX_COLUMN_COUNT}"
+        )
+
+
+def check_animal_count(animal_count: int) -> None:
+    if animal_count > MAX_ANIMAL_COUNT:
+        raise InvalidInputError(
+            "too_many_animals", f"The file exceeds max_animal_count={MAX_ANIMAL_COUNT}"
+        )

@@ -1,0 +1,119 @@
+import re
+from dataclasses import dataclass
+from itertools import islice
+
+from faunaday.core.errors import InvalidInputError
+from faunaday.imports.files.delimited import read_delimited_rows
+from faunaday.imports.files.limits import MAX_LEADING_ROW_COUNT, MAX_ROW_COUNT, check_row_count
+from faunaday.imports.files.rows import Row
+from faunaday.imports.files.workbook import read_workbook_rows
+from faunaday.imports.folding import fold_text
+from faunaday.imports.headers import count_known_headers
+from faunaday.imports.report import ImportReport
+from faunaday.imports.schemas import ImportProblemCause
+from faunaday.imports.values.weights import is_weight_unit
+
+_ZIP_SIGNATURE = b"PK\x03\x04"
+_MAX_HEADER_LENGTH = 80
+_EMAIL_OR_NUMBER = re.compile(r"\S@\S|^[\d\s()+./-]{6,}$")
+_TOTAL_LABEL = re.compile(r"(grand )?(totals?|totale|totali|totaux|summe|gesamt|suma)( \d+)?")
+
+
+@dataclass(frozen=True)
+class Table:
+    """Every row has one cell per header. A column without a header has an empty one."""
+
+    headers: list[str]
+    rows: list[Row]
+
+
+def read_table(content: bytes, report: ImportReport) -> Table:
+    rows = _read_rows(content)
+    headers: list[str] = []
+    header_index = _find_header_index(rows[:MAX_LEADING_ROW_COUNT])
+    if header_index is not None:
+        for row in rows[:header_index]:
+            if not _is_title(row):
+                _report_skipped_row(row, report)
+        headers = rows[header_index].cells
+        # A printed report repeats its header on every page.
+        rows = [row for row in rows[header_index:] if row.cells != headers]
+
+    if rows and _is_unit_row(rows[0]):
+        units = dict(enumerate(rows.pop(0).cells))
+        headers = [f"{text} {units.get(index, '')}".strip() for index, text in enumerate(headers)]
+    if rows and _is_footer(rows[-1]):
+        _report_skipped_row(rows.pop(), report)
+    if not rows:
+        raise InvalidInputError("empty_spreadsheet", "The file has row_count=0")
+    check_row_count(len(rows))
+    return _pad_table(headers, rows, report)
+
+
+def _read_rows(content: bytes) -> list[Row]:
+    if content.startswith(_ZIP_SIGNATURE):
+        return read_workbook_rows(content)
+    rows = list(islice(read_delimited_rows(content), MAX_LEADING_ROW_COUNT + MAX_ROW_COUNT + 1))
+    check_row_count(len(rows) - MAX_LEADING_ROW_COUNT)
+    return rows
+
+
+def _find_header_index(rows: list[Row]) -> int | None:
+    """Return the row with the most known headers, or else the first wide row if it has no data."""
+    if not rows:
+        return None
+    header_row = max(rows, key=_score_header_row)
+    if _score_header_row(header_row) > 0:
+        return rows.index(header_row)
+    max_cell_count = max(map(_count_filled_cells, rows))
+    first_wide_row = next(row for row in rows if _count_filled_cells(row) * 2 > max_cell_count)
+    return None if _has_data(first_wide_row) else rows.index(first_wide_row)
+
+
+def _score_header_row(row: Row) -> int:
+    header_count = count_known_headers(row.cells)
+    # A data row can hold one header word by chance, such as the species "Dog".
+    if header_count == 1 and (_has_data(row) or _count_filled_cells(row) > 2):
+        return 0
+    return header_count
+
+
+def _count_filled_cells(row: Row) -> int:
+    return sum(map(bool, row.cells))
+
+
+def _has_data(row: Row) -> bool:
+    return any(map(_EMAIL_OR_NUMBER.search, row.cells))
+
+
+def _is_title(row: Row) -> bool:
+    """A title is one text, or a label and its value."""
+    return _count_filled_cells(row) <= 2
+
+
+def _is_unit_row(row: Row) -> bool:
+    return all(is_weight_unit(cell) for cell in row.cells if fold_text(cell)) and any(
+        map(is_weight_unit, row.cells)
+    )
+
+
+def _is_footer(row: Row) -> bool:
+    """A footer is a totals label with numbers, or a line of punctuation."""
+    texts = [fold_text(cell) for cell in row.cells]
+    labels = [text for text in texts if text.strip("0123456789 ")]
+    return not any(texts) or (len(labels) == 1 and bool(_TOTAL_LABEL.fullmatch(labels[0])))
+
+
+def _report_skipped_row(row: Row, report: ImportReport) -> None:
+    text = ", ".join(filter(None, row.cells))
+    report.add_problem(row.number, ImportProblemCause.SKIPPED_ROW, text)
+
+
+def _pad_table(headers: list[str], rows: list[Row], report: ImportReport) -> Table:
+    column_count = max(len(headers), max(len(row.cells) for row in rows))
+    for row in rows:
+        if headers and any(extra_cells := row.cells[len(headers) :]):
+            report.add_problem(row.number, ImportProblemCause.EXTRA_CELLS, ", ".join(extra_cells))
+        row.cells.extend([""] * (column_count - len(row.cells)))
+    labels = [" ".join(header.split())[:_MAX_HEADER_LENGTH] for header in headers]
+    return Table(labels + [""] * (column_count - len(labels)), rows)
