@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session
 
+from faunaday.access.authorisation import get_current_user
 from faunaday.auth.limits import limit_password_failures
 from faunaday.auth.models import User
 from faunaday.auth.passwords import verify_password
@@ -7,6 +8,7 @@ from faunaday.auth.service import find_user
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.errors import UnauthorisedError
+from faunaday.core.tokens import AccessClaims
 
 
 def authenticate_user(
@@ -29,6 +31,12 @@ def lock_authenticated_user(db_session: Session, authenticated_user: User) -> Us
     if user is None or user.password_hash != authenticated_user.password_hash:
         raise _create_credentials_error()
     return user
+
+
+def lock_current_user(db_session: Session, claims: AccessClaims) -> User:
+    """Lock the user's row, then check that the sign-in has not ended in the meantime."""
+    db_session.get(User, claims.user_id, with_for_update=True)
+    return get_current_user(db_session, claims)
 
 
 def _create_credentials_error() -> UnauthorisedError:

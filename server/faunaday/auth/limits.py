@@ -15,6 +15,8 @@ PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS = RateLimit("password_email_address", 10
 PASSWORD_FAILURES_PER_EMAIL = RateLimit("password_email", 30, _WINDOW)
 PASSWORD_FAILURES_PER_ADDRESS = RateLimit("password_address", 100, _WINDOW)
 CODE_FAILURES_PER_ADDRESS = RateLimit("code_address", 20, _WINDOW)
+RESET_REQUESTS_PER_EMAIL = RateLimit("reset_email", 3, _WINDOW)
+RESET_REQUESTS_PER_ADDRESS = RateLimit("reset_address", 20, _WINDOW)
 
 
 def limit_password_failures(

@@ -39,3 +39,11 @@ class RefreshToken(Base):
     token_hash: Mapped[str] = mapped_column(unique=True)
     predecessor_id: Mapped[UUID | None]
     expires_at: Mapped[datetime]
+
+
+class PasswordResetCode(Base):
+    __tablename__ = "password_reset_codes"
+
+    user_id: Mapped[UUID] = mapped_column(create_reference("users", ondelete="CASCADE"), index=True)
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]

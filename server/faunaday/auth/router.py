@@ -1,9 +1,17 @@
 from fastapi import APIRouter
 
-from faunaday.auth import service
+from faunaday.auth import password_reset, service
 from faunaday.auth.credentials import authenticate_user, lock_authenticated_user
+from faunaday.auth.limits import limit_code_failures
 from faunaday.auth.passwords import hash_password
-from faunaday.auth.schemas import AuthResponse, LoginRequest, RefreshTokenRequest, SignupRequest
+from faunaday.auth.schemas import (
+    AuthResponse,
+    LoginRequest,
+    PasswordResetConfirmation,
+    PasswordResetRequest,
+    RefreshTokenRequest,
+    SignupRequest,
+)
 from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -48,3 +56,33 @@ def refresh_tokens(
 def log_out_user(body: RefreshTokenRequest, database: TaskDatabase) -> None:
     with database.begin_write() as db_session:
         service.end_auth_session(db_session, refresh_token=body.refresh_token)
+
+
+@router.post("/password-reset", status_code=204)
+def request_password_reset(
+    body: PasswordResetRequest,
+    client_address: ClientAddress,
+    database: TaskDatabase,
+    settings: AppSettings,
+) -> None:
+    """The response is the same whether or not the email belongs to a user."""
+    with database.begin_write() as db_session:
+        password_reset.send_reset_code(
+            db_session, settings, email=body.email, client_address=client_address
+        )
+
+
+@router.post("/password-reset/confirm")
+def confirm_password_reset(
+    body: PasswordResetConfirmation,
+    client_address: ClientAddress,
+    database: TaskDatabase,
+    settings: AppSettings,
+) -> AuthResponse:
+    with limit_code_failures(database, client_address=client_address):
+        password_hash = hash_password(body.password, rounds=settings.password_hash_rounds)
+        with database.begin_write() as db_session:
+            user = password_reset.reset_password(
+                db_session, code=body.code, password_hash=password_hash
+            )
+            return service.start_auth_session(db_session, settings, user=user)

@@ -29,6 +29,15 @@ class RefreshTokenRequest(ApiModel):
     refresh_token: Secret
 
 
+class PasswordResetRequest(ApiModel):
+    email: Email
+
+
+class PasswordResetConfirmation(ApiModel):
+    code: Secret
+    password: NewPassword
+
+
 class UserRead(ApiModel):
     id: UUID
     email: str

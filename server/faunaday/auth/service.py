@@ -5,7 +5,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from faunaday.auth.models import AuthSession, RefreshToken, User
+from faunaday.auth.models import AuthSession, PasswordResetCode, RefreshToken, User
 from faunaday.auth.schemas import AuthResponse, UserRead
 from faunaday.config import Settings
 from faunaday.core.errors import ConflictError, UnauthorisedError
@@ -41,6 +41,14 @@ def start_auth_session(db_session: Session, settings: Settings, *, user: User) -
     return _issue_tokens(db_session, settings, auth_session=auth_session, predecessor_id=None)
 
 
+def reissue_tokens(
+    db_session: Session, settings: Settings, *, claims: AccessClaims
+) -> AuthResponse:
+    """Issue tokens that belong to the caller's sign-in, and so end with it."""
+    auth_session = db_session.get_one(AuthSession, claims.auth_session_id)
+    return _issue_tokens(db_session, settings, auth_session=auth_session, predecessor_id=None)
+
+
 def rotate_refresh_token(
     db_session: Session, settings: Settings, *, refresh_token: str
 ) -> AuthResponse:
@@ -70,6 +78,19 @@ def end_auth_session(db_session: Session, *, refresh_token: str) -> None:
     token = _find_refresh_token(db_session, refresh_token)
     if token is not None:
         db_session.execute(delete(AuthSession).where(AuthSession.id == token.auth_session_id))
+
+
+def replace_password(
+    db_session: Session, *, user: User, password_hash: str, current_auth_session_id: UUID | None
+) -> None:
+    """Also invalidates the user's reset codes, and every sign-in but current_auth_session_id."""
+    user.password_hash = password_hash
+    db_session.execute(delete(PasswordResetCode).where(PasswordResetCode.user_id == user.id))
+    db_session.execute(
+        delete(AuthSession).where(
+            AuthSession.user_id == user.id, AuthSession.id.is_distinct_from(current_auth_session_id)
+        )
+    )
 
 
 def _find_refresh_token(db_session: Session, refresh_token: str) -> RefreshToken | None:

@@ -4,17 +4,16 @@ from fastapi import APIRouter
 
 from faunaday.access.authorisation import get_current_user
 from faunaday.access.dependencies import BearerCredentials
-from faunaday.auth.credentials import authenticate_user, lock_authenticated_user
+from faunaday.auth.credentials import authenticate_user, lock_authenticated_user, lock_current_user
 from faunaday.auth.limits import limit_code_failures
-from faunaday.auth.models import User
 from faunaday.auth.passwords import hash_password
 from faunaday.auth.schemas import AuthResponse
-from faunaday.auth.service import create_user, find_user, start_auth_session
+from faunaday.auth.service import create_user, find_user, reissue_tokens, start_auth_session
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase
 from faunaday.core.errors import InvalidFieldError, UnauthorisedError
-from faunaday.core.tokens import decode_access_token
+from faunaday.core.tokens import AccessClaims, decode_access_token
 from faunaday.invites import acceptance
 from faunaday.invites.schemas import InviteAcceptance, InviteLookup, InvitePreview
 from faunaday.organisations.models import Organisation
@@ -30,7 +29,10 @@ def preview_invite(
     database: TaskDatabase,
     settings: AppSettings,
 ) -> InvitePreview:
-    email = body.email or _get_signed_in_user(database, settings, bearer).email
+    email = body.email
+    if email is None:
+        with database.begin_read() as db_session:
+            email = get_current_user(db_session, _decode_bearer(bearer, settings)).email
     return _look_up_invite(database, code=body.code, email=email, client_address=client_address)
 
 
@@ -42,45 +44,45 @@ def accept_invite(
     database: TaskDatabase,
     settings: AppSettings,
 ) -> AuthResponse:
-    if body.email is None or body.password is None:
-        user = _get_signed_in_user(database, settings, bearer)
-        _look_up_invite(database, code=body.code, email=user.email, client_address=client_address)
-        return _accept_as_existing_user(database, settings, code=body.code, user=user)
+    """Joins as the signed-in user, as the existing user with this email, or as a new user."""
+    code, email, password = body.code, body.email, body.password
+    if email is None or password is None:
+        claims = _decode_bearer(bearer, settings)
+        with (
+            limit_code_failures(database, client_address=client_address),
+            database.begin_write() as db_session,
+        ):
+            user = lock_current_user(db_session, claims)
+            acceptance.accept_invite(db_session, code=code, user=user)
+            return reissue_tokens(db_session, settings, claims=claims)
 
-    preview = _look_up_invite(
-        database, code=body.code, email=body.email, client_address=client_address
-    )
+    preview = _look_up_invite(database, code=code, email=email, client_address=client_address)
     if preview.has_account:
-        user = authenticate_user(
-            database,
-            settings,
-            email=body.email,
-            password=body.password,
-            client_address=client_address,
+        authenticated_user = authenticate_user(
+            database, settings, email=email, password=password, client_address=client_address
         )
-        return _accept_as_existing_user(database, settings, code=body.code, user=user)
+        with database.begin_write() as db_session:
+            user = lock_authenticated_user(db_session, authenticated_user)
+            acceptance.accept_invite(db_session, code=code, user=user)
+            return start_auth_session(db_session, settings, user=user)
 
     if body.display_name is None:
         raise InvalidFieldError("displayName", "displayName is required for a new account")
-    password_hash = hash_password(body.password, rounds=settings.password_hash_rounds)
+    password_hash = hash_password(password, rounds=settings.password_hash_rounds)
     with database.begin_write() as db_session:
         user = create_user(
-            db_session,
-            email=body.email,
-            display_name=body.display_name,
-            password_hash=password_hash,
+            db_session, email=email, display_name=body.display_name, password_hash=password_hash
         )
-        acceptance.accept_invite(db_session, code=body.code, user=user)
+        acceptance.accept_invite(db_session, code=code, user=user)
         return start_auth_session(db_session, settings, user=user)
 
 
-def _get_signed_in_user(database: Database, settings: Settings, bearer: BearerCredentials) -> User:
+def _decode_bearer(bearer: BearerCredentials, settings: Settings) -> AccessClaims:
     if bearer is None:
         raise UnauthorisedError(
             "invalid_token", "A bearer token is required when the body identifies no user"
         )
-    with database.begin_read() as db_session:
-        return get_current_user(db_session, decode_access_token(bearer.credentials, settings))
+    return decode_access_token(bearer.credentials, settings)
 
 
 def _look_up_invite(
@@ -97,12 +99,3 @@ def _look_up_invite(
             role=invite.role,
             has_account=find_user(db_session, email=email) is not None,
         )
-
-
-def _accept_as_existing_user(
-    database: Database, settings: Settings, *, code: str, user: User
-) -> AuthResponse:
-    with database.begin_write() as db_session:
-        locked_user = lock_authenticated_user(db_session, user)
-        acceptance.accept_invite(db_session, code=code, user=locked_user)
-        return start_auth_session(db_session, settings, user=locked_user)

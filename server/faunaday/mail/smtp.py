@@ -13,11 +13,9 @@ from contextlib import closing, suppress
 from dataclasses import dataclass, field
 from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import make_msgid
+from email.utils import getaddresses, make_msgid
 from enum import StrEnum, auto
 from urllib.parse import SplitResult, unquote, urlsplit
-
-from email_validator import EmailNotValidError, validate_email
 
 from faunaday.config import Settings
 from faunaday.mail.sender import MailSender
@@ -133,13 +131,13 @@ def _is_loopback_host(host: str) -> bool:
 
 
 def _parse_mail_from(mail_from: str) -> Address:
-    try:
-        address = validate_email(
-            mail_from, allow_display_name=True, allow_smtputf8=False, check_deliverability=False
+    (display_name, email), *other_addresses = getaddresses([mail_from])
+    username, _, domain = email.rpartition("@")
+    if other_addresses or not username or not domain or not email.isascii():
+        raise ValueError(
+            f"FAUNADAY_MAIL_FROM={mail_from!r} must match user@domain or Name <user@domain>"
         )
-    except EmailNotValidError as error:
-        raise ValueError(f"FAUNADAY_MAIL_FROM={mail_from!r} is invalid: {error}") from error
-    return Address(address.display_name or "Faunaday", addr_spec=address.ascii_email)
+    return Address(display_name or "Faunaday", username, domain)
 
 
 def _transmit_message(connection: smtplib.SMTP, message: EmailMessage) -> None:
@@ -148,8 +146,9 @@ def _transmit_message(connection: smtplib.SMTP, message: EmailMessage) -> None:
     except smtplib.SMTPNotSupportedError as error:
         raise PermanentDeliveryError("The recipient requires SMTPUTF8") from error
     except smtplib.SMTPRecipientsRefused as error:
-        if all(_is_permanent_reply(reply_code) for reply_code, _ in error.recipients.values()):
-            raise PermanentDeliveryError("RCPT TO was refused with a 5xx reply") from error
+        reply_code = min(reply_code for reply_code, _text in error.recipients.values())
+        if _is_permanent_reply(reply_code):
+            raise PermanentDeliveryError(f"RCPT TO got reply_code={reply_code}") from error
         raise
     except smtplib.SMTPDataError as error:
         if _is_permanent_reply(error.smtp_code):

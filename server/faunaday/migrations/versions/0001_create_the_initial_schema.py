@@ -269,6 +269,29 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_memberships_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "password_reset_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_password_reset_codes_user_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_reset_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_password_reset_codes_code_hash")),
+    )
+    with op.batch_alter_table("password_reset_codes", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_password_reset_codes_user_id"), ["user_id"], unique=False
+        )
+
+    op.create_table(
         "text_conflicts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
