@@ -3,6 +3,8 @@ import type { SyncPlatform } from "@faunaday/shared/offline/platform";
 import type { AuthorisedRequest } from "@faunaday/shared/offline/Workspace";
 import type { ComponentType, ReactNode } from "react";
 
+import type { MediaPickRequest, PickedFile } from "./mediaPicking";
+
 export interface DateTimeTriggerProps {
   mode: "date" | "time";
   /** "YYYY-MM-DD" or "HH:mm"; empty when nothing is chosen. */
@@ -13,6 +15,13 @@ export interface DateTimeTriggerProps {
 }
 
 export interface DownloadRequest extends AuthorisedRequest {
+  fileName: string;
+  mimeType: string;
+}
+
+export interface DeviceFile {
+  /** From a FileStore. */
+  uri: string;
   fileName: string;
   mimeType: string;
 }
@@ -36,6 +45,13 @@ export interface PlatformServices extends SyncPlatform {
   shareText(text: string): Promise<"shared" | "copied">;
   /** Accepts any file type. Resolves undefined if the user cancels. */
   pickDocument(): Promise<PickedDocument | undefined>;
+  /** Resolves to no files if the user cancels. Rejects with PermissionDeniedError without access. */
+  pickMedia(request: MediaPickRequest): Promise<PickedFile[]>;
+  /** Returns the result of a picker that was open when the system killed the app. */
+  recoverPickedMedia(): Promise<PickedFile[]>;
+  shareFile(file: DeviceFile): Promise<void>;
+  /** Shows the file outside the app. */
+  openFile(file: DeviceFile): Promise<void>;
   /** Opens a web page whose URL is still being requested. Call it while handling a press. */
   openPage(pendingUrl: Promise<string>): Promise<void>;
   playSuccessHaptic(): void;

@@ -16,3 +16,9 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: () => null,
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// It extends a native class on import.
+jest.mock("expo-video", () => {
+  const player = { status: "readyToPlay", play: jest.fn(), addListener: () => ({ remove() {} }) };
+  return { useVideoPlayer: jest.fn(() => player), VideoView: "VideoView" };
+});

@@ -30,6 +30,10 @@ function createFakeServices() {
     shareDownload: jest.fn(),
     shareText: jest.fn(),
     pickDocument: jest.fn(),
+    pickMedia: jest.fn().mockResolvedValue([]),
+    recoverPickedMedia: jest.fn().mockResolvedValue([]),
+    shareFile: jest.fn(),
+    openFile: jest.fn(),
     openPage: jest.fn(),
     playSuccessHaptic: jest.fn(),
   };

@@ -1,7 +1,9 @@
+import { buildMediaCreation, type LocalFile, type MediaTarget } from "../actions/media";
 import type { ApiError } from "../http/errors";
 import { createHttpClient, type AccessTokenSource, type HttpClient } from "../http/httpClient";
 import { ChangeFeed } from "./ChangeFeed";
 import { JsonStore } from "./JsonStore";
+import { MediaFiles } from "./MediaFiles";
 import { isUnsent, type Mutation } from "./mutation";
 import { MutationQueue } from "./MutationQueue";
 import { MutationSender } from "./MutationSender";
@@ -9,6 +11,14 @@ import { subscribeToNotifications } from "./notifications";
 import type { SyncPlatform } from "./platform";
 import { RecordCache } from "./RecordCache";
 import { SyncCoordinator } from "./SyncCoordinator";
+import {
+  cancelDeletedUploads,
+  isMediaObsolete,
+  listUnsentUploads,
+  reconcileUploads,
+} from "./uploadLifecycle";
+import { UploadQueue } from "./UploadQueue";
+import { UploadSender } from "./UploadSender";
 import { WorkspaceStorage } from "./WorkspaceStorage";
 
 interface WorkspaceOptions {
@@ -33,12 +43,16 @@ export class Workspace {
   readonly feed: ChangeFeed;
   readonly queue: MutationQueue;
   readonly coordinator: SyncCoordinator;
+  readonly uploadQueue: UploadQueue;
+  readonly uploadSender: UploadSender;
+  readonly mediaFiles: MediaFiles;
   /** Input that has been typed but not saved yet. */
   readonly drafts: JsonStore;
   /** Choices that stay on this device, such as a dismissed hint. */
   readonly preferences: JsonStore;
   private readonly storage: WorkspaceStorage;
   private loading?: Promise<unknown>;
+  private fileCleanup?: Promise<void>;
 
   constructor(private readonly options: WorkspaceOptions) {
     const { platform, tokens, userId, orgId, onAccessDenied } = options;
@@ -58,6 +72,27 @@ export class Workspace {
       runExclusive: (task) => platform.runExclusive(this.storage.namespace, task),
       onAccessDenied,
     });
+
+    const addedFiles = this.storage.openFileStore("durable");
+    this.uploadQueue = new UploadQueue(this.storage.openStore("uploads"), addedFiles);
+    this.uploadSender = new UploadSender({
+      uploadQueue: this.uploadQueue,
+      files: addedFiles,
+      cache: this.cache,
+      coordinator: this.coordinator,
+      authoriseRequest: (path) => this.authoriseRequest(path),
+      runExclusive: (task) => platform.runExclusive(`${this.storage.namespace}.uploads`, task),
+    });
+    this.mediaFiles = new MediaFiles({
+      addedFiles,
+      downloadedFiles: this.storage.openFileStore("purgeable"),
+      authoriseRequest: (path) => this.authoriseRequest(path),
+    });
+
+    // The coordinator publishes its state at the end of every cycle.
+    this.coordinator.state.subscribe(({ isOffline }) => {
+      if (!isOffline) this.processFiles().catch(console.error);
+    });
     this.queue.state.subscribe(({ mutations }) => {
       this.cache.setPatches(
         mutations.flatMap((mutation) => (mutation.rejection ? [] : mutation.recordPatches)),
@@ -67,7 +102,9 @@ export class Workspace {
 
   async loadFromStorage(): Promise<void> {
     this.loading ??= Promise.all(
-      [this.feed, this.queue, this.drafts, this.preferences].map((part) => part.loadFromStorage()),
+      [this.feed, this.queue, this.uploadQueue, this.drafts, this.preferences].map((part) =>
+        part.loadFromStorage(),
+      ),
     );
     try {
       await this.loading;
@@ -81,16 +118,37 @@ export class Workspace {
   async saveMutations(...mutations: (Mutation | undefined)[]): Promise<void> {
     await this.queue.enqueueMutations(mutations);
     void this.coordinator.requestSync();
+    // The mutations are stored, so this failure must not be reported as a failed save.
+    await cancelDeletedUploads(this).catch(console.error);
   }
 
-  /** Sends and fetches everything that is due. */
+  /** Queues a pending record for each file that has not expired, and returns the records' ids. */
+  async addMedia(files: readonly LocalFile[], target: MediaTarget): Promise<string[]> {
+    const storedFiles = files.filter((file) => this.uploadQueue.findUpload(file.id));
+    await this.saveMutations(...storedFiles.map((file) => buildMediaCreation(file, target)));
+    return storedFiles.map((file) => file.id);
+  }
+
+  async retryUpload(mediaId: string): Promise<void> {
+    await this.uploadQueue.recordOutcome(mediaId, { failureCount: 0, rejectionCode: undefined });
+    await this.syncWorkspace();
+  }
+
+  /** Sends and fetches everything that is due: first records, then files. */
   async syncWorkspace(): Promise<void> {
+    await this.syncRecords();
+    this.uploadSender.clearRetryDelays();
+    await this.uploadSender.requestUploads();
+  }
+
+  /** Like syncWorkspace, but does not wait for uploads. */
+  async syncRecords(): Promise<void> {
     await this.loadFromStorage();
     await this.coordinator.requestSync();
   }
 
   countUnsentChanges(): number {
-    return this.queue.mutations.filter(isUnsent).length;
+    return this.queue.mutations.filter(isUnsent).length + listUnsentUploads(this).length;
   }
 
   /** Syncs as soon as another device writes, until the returned function is called. */
@@ -117,10 +175,19 @@ export class Workspace {
 
   stopSync(): void {
     this.coordinator.stopSync();
+    this.uploadSender.stopUploads();
   }
 
   async eraseData(): Promise<void> {
     this.stopSync();
     await this.storage.eraseStores();
+  }
+
+  private async processFiles(): Promise<void> {
+    void this.uploadSender.requestUploads();
+    await reconcileUploads(this);
+    // It lists every stored file, so it runs once per launch.
+    this.fileCleanup ??= this.mediaFiles.removeUnusedFiles((id) => isMediaObsolete(this, id));
+    await this.fileCleanup;
   }
 }

@@ -1,5 +1,6 @@
 import type { ServerConnection } from "../http/httpClient";
 import type { CredentialStore } from "../http/TokenManager";
+import type { FileRetention, FileStore } from "./FileStore";
 
 /** A null value deletes the key. */
 export type StorageEntry = readonly [key: string, value: string | null];
@@ -22,6 +23,9 @@ export interface Socket {
 export interface SyncPlatform extends ServerConnection {
   credentialStore: CredentialStore;
   openStore(name: string): KeyValueStore;
+  openFileStore(namespace: string, retention: FileRetention): FileStore;
+  /** Removes the copies that were made for other apps, on a platform that makes any. */
+  eraseSharedFiles?(): Promise<void>;
   openSocket(url: string): Socket;
   /** Runs task while no other instance of the app, such as a browser tab, holds lockName. */
   runExclusive(lockName: string, task: () => Promise<void>): Promise<void>;

@@ -1,6 +1,7 @@
 import { AxiosError } from "axios";
 
 import type { KeyValueStore, SyncPlatform } from "../../src/offline/platform";
+import { MemoryFileSystem } from "./memoryFileSystem";
 
 export class MemoryStore implements KeyValueStore {
   values = new Map<string, string>();
@@ -26,6 +27,7 @@ export class MemoryStore implements KeyValueStore {
 /** A device's storage, in memory. Unless httpAdapter is overridden, it has no connection. */
 export function createMemoryPlatform(overrides: Partial<SyncPlatform> = {}) {
   const stores = new Map<string, MemoryStore>();
+  const fileSystem = new MemoryFileSystem();
   let storedCredentials: Awaited<ReturnType<SyncPlatform["credentialStore"]["readCredentials"]>> =
     null;
 
@@ -41,9 +43,10 @@ export function createMemoryPlatform(overrides: Partial<SyncPlatform> = {}) {
       stores.set(name, store);
       return store;
     },
+    openFileStore: fileSystem.openFileStore,
     openSocket: () => ({ addEventListener() {}, send() {}, close() {} }),
     runExclusive: (_lockName, task) => task(),
     ...overrides,
   };
-  return { ...platform, stores };
+  return { ...platform, stores, fileSystem, addPickedFile: fileSystem.addPickedFile };
 }

@@ -1,7 +1,9 @@
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { isUnsent, isWaiting } from "@faunaday/shared/offline/mutation";
+import { hasUploadFailed } from "@faunaday/shared/offline/UploadQueue";
 import { useMutation } from "@tanstack/react-query";
+import { partition } from "es-toolkit";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useEffect, type ReactNode } from "react";
@@ -14,8 +16,10 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
+import { UploadCard } from "@/features/media/UploadCard";
 import { useIsPendingChangesOpen } from "@/features/sync-status/SyncBadge";
 import { showSnackbar } from "@/stores/feedback";
+import { useUnsentUploads } from "@/stores/media";
 import { useActiveLocation, useIsOffline, useWorkspace } from "@/stores/workspace";
 
 import { describeChange } from "./describeChange";
@@ -26,12 +30,16 @@ function PendingChanges(): ReactNode {
   const { timezone } = useActiveLocation();
   const mutations = useStore(workspace.queue.state, (state) => state.mutations);
   const waitingMutations = mutations.filter(isWaiting);
+  const uploads = useUnsentUploads();
+  const [failedUploads, waitingUploads] = partition(uploads, ({ upload }) =>
+    hasUploadFailed(upload),
+  );
   const isOffline = useIsOffline();
   const sync = useMutation({ mutationFn: () => workspace.syncWorkspace() });
 
   return (
     <>
-      {mutations.some((mutation) => mutation.rejection) && (
+      {(mutations.some((mutation) => mutation.rejection) || failedUploads.length > 0) && (
         <Section title={t("sync.needsAttention")}>
           {mutations.map(
             (mutation) =>
@@ -43,6 +51,9 @@ function PendingChanges(): ReactNode {
                 />
               ),
           )}
+          {failedUploads.map((entry) => (
+            <UploadCard key={entry.media.id} {...entry} />
+          ))}
         </Section>
       )}
       {waitingMutations.length > 0 && (
@@ -59,7 +70,14 @@ function PendingChanges(): ReactNode {
           </ListCard>
         </Section>
       )}
-      {!mutations.some(isUnsent) && (
+      {waitingUploads.length > 0 && (
+        <Section title={t("media.waitingUploads")}>
+          {waitingUploads.map((entry) => (
+            <UploadCard key={entry.media.id} {...entry} />
+          ))}
+        </Section>
+      )}
+      {!mutations.some(isUnsent) && uploads.length === 0 && (
         <EmptyState
           artwork="bird"
           title={t("sync.empty.title")}

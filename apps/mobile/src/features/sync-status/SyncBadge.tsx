@@ -1,5 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { isWaiting, type QueuedMutation } from "@faunaday/shared/offline/mutation";
+import { hasUploadFailed } from "@faunaday/shared/offline/UploadQueue";
+import type { MediaUpload } from "@faunaday/shared/offline/UploadSender";
 import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -9,13 +11,21 @@ import { create, useStore } from "zustand";
 
 import { Badge, type BadgeProps } from "@/components/ui/Badge";
 import { Touchable } from "@/components/ui/Touchable";
+import { useUnsentUploads } from "@/stores/media";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
 export const useIsPendingChangesOpen = create<boolean>(() => false);
 
-function describeSyncState(mutations: readonly QueuedMutation[], isOffline: boolean): BadgeProps {
-  const waitingCount = mutations.filter(isWaiting).length;
-  if (mutations.some((mutation) => mutation.rejection))
+function describeSyncState(
+  mutations: readonly QueuedMutation[],
+  uploads: readonly MediaUpload[],
+  isOffline: boolean,
+): BadgeProps {
+  const waitingCount = mutations.filter(isWaiting).length + uploads.length;
+  if (
+    mutations.some((mutation) => mutation.rejection) ||
+    uploads.some(({ upload }) => hasUploadFailed(upload))
+  )
     return { tone: "danger", icon: TriangleAlert, label: t("sync.needsAttention") };
   if (isOffline)
     return {
@@ -29,7 +39,7 @@ function describeSyncState(mutations: readonly QueuedMutation[], isOffline: bool
 
 export function SyncBadge(): ReactNode {
   const mutations = useStore(useWorkspace().queue.state, (state) => state.mutations);
-  const badge = describeSyncState(mutations, useIsOffline());
+  const badge = describeSyncState(mutations, useUnsentUploads(), useIsOffline());
   return (
     <Touchable
       aria-label={t("sync.status", { status: badge.label })}

@@ -1,20 +1,28 @@
 import { ApiError, createResponseError, NetworkError } from "@faunaday/shared/http/errors";
 import { createStallTimeout } from "@faunaday/shared/http/stallTimeout";
+import type { ProgressListener } from "@faunaday/shared/offline/FileStore";
 import type { AuthorisedRequest } from "@faunaday/shared/offline/Workspace";
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
-export async function fetchBlob({ url, headers }: AuthorisedRequest): Promise<Blob> {
+export async function fetchBlob(
+  { url, headers }: AuthorisedRequest,
+  onProgress?: ProgressListener,
+): Promise<Blob> {
   const timeout = createStallTimeout();
-  const progressStream = new TransformStream({
-    transform(chunk, controller) {
-      timeout.reportProgress();
-      controller.enqueue(chunk);
-    },
-  });
   try {
     const response = await fetch(url, { headers, signal: timeout.signal });
     if (!response.ok) throw createResponseError(response.status, await response.json());
+    const totalBytes = Number(response.headers.get("Content-Length"));
+    let receivedBytes = 0;
+    const progressStream = new TransformStream<Uint8Array, Uint8Array>({
+      transform(chunk, controller) {
+        receivedBytes += chunk.length;
+        timeout.reportProgress();
+        if (totalBytes > 0) onProgress?.(receivedBytes / totalBytes);
+        controller.enqueue(chunk);
+      },
+    });
     return await new Response(response.body?.pipeThrough(progressStream), response).blob();
   } catch (error) {
     throw error instanceof ApiError ? error : new NetworkError("Download failed", { cause: error });

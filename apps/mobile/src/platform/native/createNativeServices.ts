@@ -9,9 +9,11 @@ import { AppState, Share } from "react-native";
 
 import type { PickedDocument, PlatformServices } from "../PlatformServices";
 import { createSecureCredentialStore } from "./credentialStore";
-import { shareDownload } from "./downloads";
+import { openNativeFileStore } from "./fileStore";
+import { pickMedia, recoverPickedMedia } from "./mediaPicker";
 import { openMmkvStore } from "./mmkvStore";
 import { NativeDateTimeTrigger } from "./NativeDateTimeTrigger";
+import { eraseSharedFiles, shareDownload, shareFile } from "./sharing";
 
 function readDeviceLocale(): DeviceLocale {
   const [calendar] = getCalendars();
@@ -49,12 +51,18 @@ export function createNativeServices(): PlatformServices {
     locale: readDeviceLocale(),
     credentialStore: createSecureCredentialStore(),
     openStore: openMmkvStore,
+    openFileStore: openNativeFileStore,
     openSocket: (url) => new WebSocket(url),
     // The screens and the background task share one JavaScript runtime.
     runExclusive: (_lockName, task) => task(),
     DateTimeTrigger: NativeDateTimeTrigger,
     shareDownload,
+    shareFile,
+    openFile: shareFile,
+    eraseSharedFiles,
     pickDocument,
+    pickMedia,
+    recoverPickedMedia,
 
     addResumeListener(listener) {
       addNetworkStateListener(listener);

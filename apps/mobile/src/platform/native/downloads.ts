@@ -1,15 +1,14 @@
 import { NetworkError } from "@faunaday/shared/http/errors";
 import { createStallTimeout } from "@faunaday/shared/http/stallTimeout";
+import type { ProgressListener } from "@faunaday/shared/offline/FileStore";
 import type { AuthorisedRequest } from "@faunaday/shared/offline/Workspace";
-import { File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
-
-import type { DownloadRequest } from "../PlatformServices";
+import { File } from "expo-file-system";
 
 /** Streams to disk, so that a large file is never held in memory. */
 export async function downloadFile(
   { url, headers }: AuthorisedRequest,
   destination: File,
+  onProgress?: ProgressListener,
 ): Promise<void> {
   const timeout = createStallTimeout();
   try {
@@ -17,7 +16,10 @@ export async function downloadFile(
       headers,
       idempotent: true,
       signal: timeout.signal,
-      onProgress: timeout.reportProgress,
+      onProgress: ({ bytesWritten, totalBytes }) => {
+        timeout.reportProgress();
+        if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
+      },
     });
   } catch (error) {
     // Android writes straight to the destination, so a failure can leave part of the file.
@@ -26,10 +28,4 @@ export async function downloadFile(
   } finally {
     timeout.clearTimer();
   }
-}
-
-export async function shareDownload(request: DownloadRequest): Promise<void> {
-  const file = new File(Paths.cache, request.fileName);
-  await downloadFile(request, file);
-  await shareAsync(file.uri, { mimeType: request.mimeType });
 }

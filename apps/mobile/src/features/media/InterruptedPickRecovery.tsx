@@ -1,0 +1,36 @@
+import type { MediaTarget } from "@faunaday/shared/actions/media";
+import { Workspace } from "@faunaday/shared/offline/Workspace";
+import { useEffect, type ReactNode } from "react";
+
+import type { PlatformServices } from "@/platform/PlatformServices";
+import { showError } from "@/stores/feedback";
+import { useRuntime } from "@/stores/runtime";
+import { useWorkspace } from "@/stores/workspace";
+
+import { importPickedFiles } from "./importPickedFiles";
+import { addFilesToRecord } from "./mediaActions";
+import { PICK_TARGET_KEY } from "./usePickFiles";
+
+async function recoverInterruptedPick(
+  workspace: Workspace,
+  services: PlatformServices,
+): Promise<void> {
+  const target = workspace.preferences.getValue<MediaTarget>(PICK_TARGET_KEY);
+  if (!target) return;
+  await workspace.preferences.removeValue(PICK_TARGET_KEY);
+
+  const files = await importPickedFiles(workspace, await services.recoverPickedMedia());
+  // The report may never have been saved. The file then goes on the animal's record alone.
+  const visitReportId = workspace.cache.getRecord("visitReports", target.visitReportId)?.id;
+  await addFilesToRecord(workspace, files, { ...target, visitReportId });
+}
+
+/** Android may kill the app behind the camera. This adds the photo when the app starts again. */
+export function InterruptedPickRecovery(): ReactNode {
+  const { services } = useRuntime();
+  const workspace = useWorkspace();
+  useEffect(() => {
+    recoverInterruptedPick(workspace, services).catch(showError);
+  }, [workspace, services]);
+  return null;
+}

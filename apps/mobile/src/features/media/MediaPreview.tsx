@@ -1,0 +1,39 @@
+import type { MediaRead } from "@faunaday/shared/types/api";
+import FileText from "lucide-react-native/icons/file-text";
+import ImageIcon from "lucide-react-native/icons/image";
+import Play from "lucide-react-native/icons/play";
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Photo } from "@/components/ui/Photo";
+import { useMediaFile } from "@/stores/media";
+
+export const MEDIA_KIND_ICONS = { photo: ImageIcon, video: Play, document: FileText };
+
+function PhotoPreview({ media }: { media: MediaRead }): ReactNode {
+  const { uri } = useMediaFile(media, "thumbnail");
+  return (
+    <View className="flex-1 items-center justify-center bg-surfaceMuted">
+      {uri ? (
+        <Photo uri={uri} />
+      ) : (
+        <Icon icon={MEDIA_KIND_ICONS.photo} color="textMuted" size={22} />
+      )}
+    </View>
+  );
+}
+
+/** Fills its parent with a photo's thumbnail, or else with the kind's icon above children. */
+export function MediaPreview({
+  media,
+  children,
+}: PropsWithChildren<{ media: MediaRead }>): ReactNode {
+  if (media.kind === "photo") return <PhotoPreview media={media} />;
+  return (
+    <View className="flex-1 items-center justify-center gap-1 bg-accentSoft px-2">
+      <Icon icon={MEDIA_KIND_ICONS[media.kind]} color="accentText" size={22} />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { formatMediaName } from "@faunaday/shared/formatters/media";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { MediaRead } from "@faunaday/shared/types/api";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconBadge } from "@/components/ui/IconBadge";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+
+import { MediaPreview } from "./MediaPreview";
+import { openMediaViewer } from "./navigation";
+import { UploadBadge } from "./UploadBadge";
+import { useUploadStatus } from "./useUploadStatus";
+
+interface MediaTileProps {
+  media: MediaRead;
+  /** For a tile that is too small for text. Its upload is retried from the viewer. */
+  isCompact?: boolean;
+}
+
+/** Fills its parent, shows the upload's state, and opens the viewer. */
+export function MediaTile({ media, isCompact }: MediaTileProps): ReactNode {
+  const status = useUploadStatus(media);
+  const name = formatMediaName(media);
+  return (
+    <View className="flex-1">
+      <Touchable
+        aria-label={joinDetails(name, status?.label)}
+        className="flex-1"
+        onPress={() => openMediaViewer(media.id)}
+      >
+        <MediaPreview media={media}>
+          {!isCompact && (
+            <Text
+              variant="badge"
+              color="accentText"
+              numberOfLines={status ? 1 : 2}
+              maxFontSizeMultiplier={1.3}
+              className="max-w-full text-center"
+            >
+              {name}
+            </Text>
+          )}
+        </MediaPreview>
+        {status && (
+          <View className="absolute inset-x-1.5 bottom-1.5 items-start">
+            {isCompact ? (
+              <IconBadge icon={status.icon} tone={status.tone} size={22} />
+            ) : (
+              <UploadBadge status={status} />
+            )}
+          </View>
+        )}
+      </Touchable>
+      {!isCompact && status?.retryUpload && (
+        <View className="absolute right-1.5 top-1.5">
+          <IconButton
+            icon={RefreshCw}
+            tone="danger"
+            label={t("media.retryUpload", { name })}
+            onPress={status.retryUpload}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

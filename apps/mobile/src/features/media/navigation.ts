@@ -1,0 +1,6 @@
+import { router } from "expo-router";
+
+/** Swiping in the viewer moves through the other media of the same animal. */
+export function openMediaViewer(mediaId: string): void {
+  router.push(`/media/${mediaId}`);
+}

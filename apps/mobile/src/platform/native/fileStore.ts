@@ -1,0 +1,67 @@
+import type { FileRetention, FileStore } from "@faunaday/shared/offline/FileStore";
+import { Directory, File, Paths, UploadType } from "expo-file-system";
+
+import { downloadFile } from "./downloads";
+
+export function openNativeFileStore(namespace: string, retention: FileRetention): FileStore {
+  const directory = new Directory(
+    retention === "durable" ? Paths.document : Paths.cache,
+    "media",
+    namespace,
+  );
+
+  return {
+    async findUri(name) {
+      const file = new File(directory, name);
+      return file.exists ? file.uri : undefined;
+    },
+
+    async importFile(name, { uri }) {
+      directory.create({ intermediates: true, idempotent: true });
+      const source = new File(uri);
+      await source.copy(new File(directory, name));
+      // The picker's own copy would outlive a sign-out.
+      if (source.uri.startsWith(Paths.cache.uri)) source.delete();
+    },
+
+    async downloadFile(name, request, onProgress) {
+      directory.create({ intermediates: true, idempotent: true });
+      // The system can kill the app in the middle of the download.
+      const partialFile = new File(directory, `${name}.partial`);
+      await downloadFile(request, partialFile, onProgress);
+      await partialFile.move(new File(directory, name), { overwrite: true });
+    },
+
+    uploadFile(name, { url, headers, fields, signal, onProgress }) {
+      return new File(directory, name).upload(url, {
+        uploadType: UploadType.MULTIPART,
+        fieldName: "file",
+        parameters: fields,
+        headers,
+        signal,
+        onProgress: ({ bytesSent, totalBytes }) =>
+          onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
+      });
+    },
+
+    async listFiles() {
+      const entries = directory.exists ? directory.list() : [];
+      return entries
+        .filter((entry) => entry instanceof File)
+        .map((file) => ({
+          name: file.name,
+          sizeBytes: file.size,
+          modifiedAtMs: file.lastModified ?? 0,
+        }));
+    },
+
+    async removeFile(name) {
+      const file = new File(directory, name);
+      if (file.exists) file.delete();
+    },
+
+    async clearFiles() {
+      if (directory.exists) directory.delete();
+    },
+  };
+}

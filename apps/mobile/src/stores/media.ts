@@ -1,0 +1,62 @@
+import type { MediaVariant } from "@faunaday/shared/offline/MediaFiles";
+import { listUnsentUploads } from "@faunaday/shared/offline/uploadLifecycle";
+import type { MediaUpload } from "@faunaday/shared/offline/UploadSender";
+import type { MediaRead } from "@faunaday/shared/types/api";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useStore } from "zustand";
+
+import { useCacheSelector } from "./records";
+import { useIsOffline, useWorkspace } from "./workspace";
+
+export interface MediaFile {
+  uri?: string;
+  /** "deferred": it could be downloaded, but the caller has not asked for that yet. */
+  status: "ready" | "loading" | "deferred" | "notUploaded" | "offline" | "failed";
+  /** How much of an original has been downloaded, from 0 to 1. */
+  progress: number;
+  retryDownload: () => void;
+}
+
+/** Finds the file on the device, or downloads it. Android drops the headers of image requests. */
+export function useMediaFile(
+  media: Pick<MediaRead, "id" | "mimeType" | "uploadState">,
+  variant: MediaVariant,
+  { isDeferred = false } = {},
+): MediaFile {
+  const { mediaFiles } = useWorkspace();
+  const isOffline = useIsOffline();
+  const [progress, setProgress] = useState(0);
+  const isUploaded = media.uploadState === "uploaded";
+
+  const lookup = useQuery({
+    queryKey: ["mediaLookup", media.id, variant],
+    queryFn: async () => (await mediaFiles.findUri(media, variant)) ?? null,
+  });
+  const download = useQuery({
+    queryKey: ["mediaDownload", media.id, variant],
+    queryFn: () =>
+      mediaFiles.fetchUri(media, variant, variant === "original" ? setProgress : undefined),
+    enabled: !lookup.isPending && !lookup.data && isUploaded && !isOffline && !isDeferred,
+  });
+  const uri = lookup.data ?? download.data;
+
+  function getStatus(): MediaFile["status"] {
+    if (uri) return "ready";
+    if (lookup.isPending || download.isFetching) return "loading";
+    if (!isUploaded) return "notUploaded";
+    if (isOffline) return "offline";
+    if (isDeferred) return "deferred";
+    return download.isError ? "failed" : "loading";
+  }
+
+  return { uri, status: getStatus(), progress, retryDownload: () => void download.refetch() };
+}
+
+export function useUnsentUploads(): MediaUpload[] {
+  const workspace = useWorkspace();
+  // The selector reads both queues, so a change in either has to run it again.
+  useStore(workspace.uploadQueue.state);
+  useStore(workspace.queue.state);
+  return useCacheSelector(() => listUnsentUploads(workspace));
+}

@@ -1,0 +1,26 @@
+import { t } from "../i18n/translate";
+import { getFileExtension, MEGABYTE } from "../rules/mediaFiles";
+import type { MediaRead } from "../types/api";
+import { formatDecimal } from "./quantities";
+
+// At four bytes a character, the name stays within a file system's limit of 255 bytes.
+const MAX_BASE_NAME_LENGTH = 60;
+
+export function formatFileSize(sizeBytes: number): string {
+  return sizeBytes < MEGABYTE
+    ? t("media.kilobytes", { size: Math.ceil(sizeBytes / 1024) })
+    : t("media.megabytes", { size: formatDecimal(Math.ceil((sizeBytes / MEGABYTE) * 10) / 10) });
+}
+
+export function formatMediaName({ tag, fileName, kind }: MediaRead): string {
+  return tag === "none" ? (fileName ?? t(`media.kinds.${kind}`)) : t(`media.pair.${tag}.name`);
+}
+
+/** Makes name safe for a file system, and gives it the extension of mimeType. */
+export function formatFileName(name: string, mimeType: string): string {
+  const baseName = name
+    .replace(/\.[a-z][a-z0-9]{2,3}$/i, "")
+    .replace(/[\x00-\x20\\/:*?"<>|#%[\]{}^`]+/g, " ");
+  const shortName = Array.from(baseName).slice(0, MAX_BASE_NAME_LENGTH).join("").trim();
+  return `${shortName}.${getFileExtension(mimeType)}`;
+}

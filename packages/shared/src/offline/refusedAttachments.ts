@@ -1,0 +1,39 @@
+/** Attachments that arrived after their report was signed or deleted. */
+import type { MediaRead } from "../types/api";
+import { getTargetPatch } from "./mutation";
+import { listUnsentUploads } from "./uploadLifecycle";
+import type { Workspace } from "./Workspace";
+
+export function listRefusedAttachments(workspace: Workspace, visitReportId: string): MediaRead[] {
+  const refusedMedia = workspace.queue.rejectedMutations
+    .map(getTargetPatch)
+    .filter((patch) => patch.collection === "media" && patch.isCreation)
+    .map((patch) => workspace.cache.applyPatches(patch.id, [patch]) as MediaRead);
+  const deletedMedia = listUnsentUploads(workspace)
+    .map(({ media }) => media)
+    .filter((media) => media.deletedAt);
+  return [...refusedMedia, ...deletedMedia].filter(
+    (media) => media.visitReportId === visitReportId,
+  );
+}
+
+/** Queue the creation of toReportId first. Each file gets a new id, as the old one may be in use. */
+export async function moveRefusedAttachments(
+  workspace: Workspace,
+  fromReportId: string,
+  toReportId: string,
+): Promise<void> {
+  const { queue, uploadQueue, mediaFiles } = workspace;
+  for (const media of listRefusedAttachments(workspace, fromReportId)) {
+    const uri = await mediaFiles.findUri(media, "original");
+    if (!uri) continue;
+    const file = await uploadQueue.importFile(uri, media);
+    await workspace.addMedia([file], { animalId: media.animalId, visitReportId: toReportId });
+
+    const creation = queue.rejectedMutations.find(
+      (mutation) => getTargetPatch(mutation).id === media.id,
+    );
+    if (creation) await queue.discardRejected(creation);
+    await uploadQueue.discardUpload(media);
+  }
+}
