@@ -16,11 +16,14 @@ export function formatMediaName({ tag, fileName, kind }: MediaRead): string {
   return tag === "none" ? (fileName ?? t(`media.kinds.${kind}`)) : t(`media.pair.${tag}.name`);
 }
 
-/** Makes name safe for a file system, and gives it the extension of mimeType. */
+/** Makes any text safe as the part of a file name before its extension. */
+export function formatBaseName(text: string): string {
+  const safeText = text.replace(/[\x00-\x1f\s\\/:*?"<>|#%[\]{}^`]+/g, " ");
+  return Array.from(safeText).slice(0, MAX_BASE_NAME_LENGTH).join("").trim();
+}
+
+/** Replaces the extension of name, if it has one, with that of mimeType. */
 export function formatFileName(name: string, mimeType: string): string {
-  const baseName = name
-    .replace(/\.[a-z][a-z0-9]{2,3}$/i, "")
-    .replace(/[\x00-\x20\\/:*?"<>|#%[\]{}^`]+/g, " ");
-  const shortName = Array.from(baseName).slice(0, MAX_BASE_NAME_LENGTH).join("").trim();
-  return `${shortName}.${getFileExtension(mimeType)}`;
+  const baseName = formatBaseName(name.replace(/\.[a-z][a-z0-9]{2,3}$/i, ""));
+  return `${baseName}.${getFileExtension(mimeType)}`;
 }

@@ -137,14 +137,18 @@ export class Workspace {
   /** Sends and fetches everything that is due: first records, then files. */
   async syncWorkspace(): Promise<void> {
     await this.syncRecords();
-    this.uploadSender.clearRetryDelays();
-    await this.uploadSender.requestUploads();
+    await this.sendUploads();
   }
 
-  /** Like syncWorkspace, but does not wait for uploads. */
   async syncRecords(): Promise<void> {
     await this.loadFromStorage();
     await this.coordinator.requestSync();
+  }
+
+  /** Includes the uploads that are waiting to be retried. A video can take minutes. */
+  async sendUploads(): Promise<void> {
+    this.uploadSender.clearRetryDelays();
+    await this.uploadSender.requestUploads();
   }
 
   countUnsentChanges(): number {
