@@ -1,15 +1,18 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from faunaday.access.dependencies import ClinicalReadContext, ClinicalWriteContext
 from faunaday.access.idempotency import complete_write
 from faunaday.access.pagination import Page, PageQuery, fetch_page
 from faunaday.access.records import get_active_record, get_record, select_active_records
+from faunaday.animals.models import Animal
 from faunaday.core.query_filters import AnimalIdFilter
+from faunaday.documents.responses import FileFormat, create_download_response, describe_download
 from faunaday.treatment_plans import service
 from faunaday.treatment_plans.models import PlanSession, TreatmentPlan
+from faunaday.treatment_plans.pdf import render_plan_pdf
 from faunaday.treatment_plans.schemas import (
     PlanSessionCreate,
     PlanSessionRead,
@@ -35,6 +38,20 @@ def list_treatment_plans(
 @router.get("/treatment-plans/{plan_id}")
 def get_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> TreatmentPlanRead:
     return TreatmentPlanRead.model_validate(get_record(context, TreatmentPlan, plan_id))
+
+
+@router.get(
+    "/treatment-plans/{plan_id}/pdf",
+    response_class=Response,
+    responses=describe_download(FileFormat.PDF),
+)
+def download_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> Response:
+    plan = get_active_record(context, TreatmentPlan, plan_id)
+    animal = get_record(context, Animal, plan.animal_id)
+    content = render_plan_pdf(context, plan=plan, animal=animal)
+    return create_download_response(
+        content, file_stem=f"{animal.name} treatment plan", file_format=FileFormat.PDF
+    )
 
 
 @router.post("/treatment-plans", status_code=201)

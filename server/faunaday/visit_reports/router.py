@@ -1,14 +1,18 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from faunaday.access.dependencies import ClinicalReadContext, ClinicalWriteContext
 from faunaday.access.idempotency import complete_write
 from faunaday.access.pagination import Page, PageQuery, fetch_page
 from faunaday.access.records import get_active_record, get_record, select_active_records
+from faunaday.animals.models import Animal
+from faunaday.core.dependencies import AppSettings
 from faunaday.core.query_filters import AnimalIdFilter
+from faunaday.documents.responses import FileFormat, create_download_response, describe_download
 from faunaday.visit_reports import service
 from faunaday.visit_reports.models import VisitReport
+from faunaday.visit_reports.pdf import render_report_pdf
 from faunaday.visit_reports.schemas import (
     VisitReportCreate,
     VisitReportRead,
@@ -32,6 +36,20 @@ def list_visit_reports(
 @router.get("/{report_id}")
 def get_visit_report(report_id: UUID, context: ClinicalReadContext) -> VisitReportRead:
     return VisitReportRead.model_validate(get_record(context, VisitReport, report_id))
+
+
+@router.get(
+    "/{report_id}/pdf", response_class=Response, responses=describe_download(FileFormat.PDF)
+)
+def download_visit_report(
+    report_id: UUID, context: ClinicalReadContext, settings: AppSettings
+) -> Response:
+    report = get_active_record(context, VisitReport, report_id)
+    animal = get_record(context, Animal, report.animal_id)
+    content = render_report_pdf(context, settings, report=report, animal=animal)
+    return create_download_response(
+        content, file_stem=f"{animal.name} visit report", file_format=FileFormat.PDF
+    )
 
 
 @router.post("", status_code=201)

@@ -1,0 +1,116 @@
+from typing import NamedTuple
+
+from sqlalchemy.orm import Session
+
+from dev.demo.builder import DemoOrganisation, get_or_create_user
+from dev.demo.patients import Patient, add_patients
+from faunaday.animals.models import Animal
+from faunaday.auth.models import User
+from faunaday.core.enums import Role
+from faunaday.organisations.models import BusinessType
+from faunaday.treatment_plans.models import PlanSession, PlanStatus, TreatmentPlan
+from faunaday.treatment_plans.progress import update_plan_status
+
+
+class DemoPlan(NamedTuple):
+    goal: str
+    planned_sessions: int
+    treatment_name: str
+    clock_time: str
+    # One entry for each session. Those before today are done.
+    notes_by_day_offset: dict[int, str]
+
+
+PATIENTS = [
+    Patient("Rocky", "dog", "Labrador", "m", 31, "Marta Silva", "19 Cromwell Road, Herne Bay"),
+    Patient(
+        "Frida",
+        "dog",
+        "Dachshund",
+        "f",
+        7.8,
+        "Zoë Walsh",
+        "2 Sea View Terrace, Herne Bay",
+        alert_text="Lift with her back supported",
+    ),
+    Patient("Skye", "dog", "Border Collie", "f", 16.4, "Sam Okafor", "Hill House, Reculver"),
+]
+
+PLANS_BY_ANIMAL = {
+    "Rocky": DemoPlan(
+        goal="Walk 30 minutes without limping after cruciate surgery",
+        planned_sessions=8,
+        treatment_name="Physio session",
+        clock_time="15:00",
+        notes_by_day_offset={
+            -21: "Treadmill 8 min, gentle stretches",
+            -14: "Treadmill 12 min, less swelling",
+            -7: "Balance board, stood for 40 s",
+            0: "",
+            7: "",
+        },
+    ),
+    "Frida": DemoPlan(
+        goal="Regain hind leg strength after a slipped disc",
+        planned_sessions=10,
+        treatment_name="Hydrotherapy",
+        clock_time="10:00",
+        notes_by_day_offset={
+            -7: "First swim, 4 min with a float",
+            -3: "6 min, kicking with both hind legs",
+        },
+    ),
+    "Skye": DemoPlan(
+        goal="Return to agility after a shoulder strain",
+        planned_sessions=3,
+        treatment_name="Physio session",
+        clock_time="11:30",
+        notes_by_day_offset={
+            -35: "Laser and massage, lead walks only",
+            -21: "Full range of motion, started pole work",
+            -7: "Sound over low jumps. Discharged",
+        },
+    ),
+}
+
+
+def create_physiotherapy_centre(db_session: Session) -> None:
+    physio = get_or_create_user(db_session, "Ines Carvalho", "ines@example.com")
+    centre = DemoOrganisation(
+        db_session,
+        name="Stride Physio",
+        business_type=BusinessType.PHYSIO,
+        location_name="Beacon Road",
+        address="30 Beacon Road, Herne Bay",
+        owner=physio,
+    )
+    centre.add_member("Callum Price", "callum@example.com", Role.OPERATOR)
+    animals = add_patients(centre, PATIENTS)
+    for animal_name, demo_plan in PLANS_BY_ANIMAL.items():
+        _add_plan(centre, demo_plan, animal=animals[animal_name], physio=physio)
+
+
+def _add_plan(
+    centre: DemoOrganisation, demo_plan: DemoPlan, *, animal: Animal, physio: User
+) -> None:
+    plan = centre.add_record(
+        TreatmentPlan(
+            animal_id=animal.id,
+            goal=demo_plan.goal,
+            planned_sessions=demo_plan.planned_sessions,
+            status=PlanStatus.ACTIVE,
+        )
+    )
+    for day_offset, notes in demo_plan.notes_by_day_offset.items():
+        start = centre.get_instant(day_offset, demo_plan.clock_time)
+        appointment = centre.add_appointment(animal, physio, start, [demo_plan.treatment_name])
+        centre.add_record(
+            PlanSession(
+                plan_id=plan.id,
+                appointment_id=appointment.id,
+                date=centre.get_date(day_offset),
+                notes=notes,
+                done=day_offset < 0,
+            )
+        )
+    update_plan_status(centre.db_session, plan)

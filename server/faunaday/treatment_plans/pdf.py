@@ -1,0 +1,62 @@
+from faunaday.access.context import RequestContext
+from faunaday.access.records import get_record
+from faunaday.animals.models import Animal
+from faunaday.appointments.models import Appointment, AppointmentStatus
+from faunaday.core.time import get_current_time, to_local_date
+from faunaday.documents.formatting import format_date
+from faunaday.documents.letterhead import get_letterhead
+from faunaday.documents.pdf import PdfDocument
+from faunaday.documents.pdf_table import Column
+from faunaday.treatment_plans.models import PlanSession, PlanStatus, TreatmentPlan
+from faunaday.treatment_plans.progress import list_plan_sessions
+from faunaday.visit_reports.patient_facts import list_patient_facts
+
+_SESSION_COLUMNS = (
+    Column("Session", weight=2),
+    Column("Date", weight=3),
+    Column("Status", weight=2),
+    Column("Notes", weight=11),
+)
+
+
+def render_plan_pdf(context: RequestContext, *, plan: TreatmentPlan, animal: Animal) -> bytes:
+    letterhead = get_letterhead(context)
+    today = to_local_date(get_current_time(), letterhead.timezone)
+    sessions = [
+        session
+        for session in list_plan_sessions(context.db_session, plan)
+        if not _is_missed(context, session)
+    ]
+    done_count = sum(session.done for session in sessions)
+
+    document = PdfDocument(
+        letterhead, title="Treatment plan", subtitle=f"{animal.name} · As of {format_date(today)}"
+    )
+    document.add_facts(list_patient_facts(context, animal))
+    document.add_heading("Goal")
+    document.add_text(plan.goal)
+    document.add_facts(
+        [
+            ("Status", plan.status.capitalize()),
+            ("Sessions done", f"{done_count} of {plan.planned_sessions}"),
+        ]
+    )
+    if sessions:
+        open_label = "Planned" if plan.status == PlanStatus.ACTIVE else "Not done"
+        rows = [
+            (str(number), format_date(row.date), "Done" if row.done else open_label, row.notes)
+            for number, row in enumerate(sessions, start=1)
+        ]
+        document.add_heading("Sessions")
+        document.add_table(_SESSION_COLUMNS, rows)
+    return document.render_pdf()
+
+
+def _is_missed(context: RequestContext, session: PlanSession) -> bool:
+    if session.done or session.appointment_id is None:
+        return False
+    appointment = get_record(context, Appointment, session.appointment_id)
+    return appointment.deleted_at is not None or appointment.status in (
+        AppointmentStatus.CANCELLED,
+        AppointmentStatus.NOSHOW,
+    )

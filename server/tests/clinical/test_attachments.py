@@ -1,0 +1,85 @@
+import pytest
+
+from tests.media_files import create_photo, post_file
+from tests.requests import get_error
+
+
+@pytest.fixture
+def report(create_report):
+    return create_report()
+
+
+@pytest.fixture
+def media_target(report):
+    return {"animalId": report["animalId"], "visitReportId": report["id"]}
+
+
+@pytest.mark.parametrize(
+    ("method", "body"),
+    [
+        ("DELETE", None),
+        ("PATCH", {"tag": "before"}),
+        ("PATCH", {"tag": "before", "fieldTimestamps": {"tag": "2020-01-01T00:00:00Z"}}),
+    ],
+)
+def test_signed_attachment_is_immutable(
+    owner_client, report, media_target, upload_media, sign_report, method, body
+):
+    media = upload_media(**media_target)
+    sign_report(report)
+
+    response = owner_client.request(method, f"/media/{media['id']}", json=body)
+
+    assert get_error(response) == (409, "report_signed")
+
+
+def test_signed_attachment_keeps_its_file(
+    owner_client, report, media_target, upload_media, sign_report
+):
+    media = upload_media(**media_target)
+    sign_report(report)
+
+    response = post_file(owner_client, create_photo() + b"\0", id=media["id"], **media_target)
+
+    assert get_error(response) == (409, "report_signed")
+
+
+def test_signed_report_accepts_no_upload(owner_client, report, media_target, sign_report):
+    sign_report(report)
+
+    response = post_file(owner_client, create_photo(), **media_target)
+
+    assert get_error(response) == (409, "report_signed")
+
+
+def test_signed_report_accepts_no_pending_record(owner_client, report, media_target, sign_report):
+    sign_report(report)
+    body = {"mimeType": "image/jpeg", "sizeBytes": 1000, **media_target}
+
+    assert get_error(owner_client.post("/media/pending", json=body)) == (409, "report_signed")
+
+
+def test_file_attached_before_signing_may_arrive_later(
+    report, media_target, create_pending_media, upload_media, sign_report
+):
+    media = create_pending_media(**media_target)
+    sign_report(report)
+
+    assert upload_media(id=media["id"], **media_target)["uploadState"] == "uploaded"
+
+
+def test_attachment_needs_a_clinical_permission(operator_client, media_target, upload_media):
+    media = upload_media(**media_target)
+
+    assert get_error(operator_client.get(f"/media/{media['id']}")) == (404, "not_found")
+
+
+def test_deleting_a_draft_deletes_only_its_attachments(
+    owner_client, report, media_target, upload_media
+):
+    upload_media(**media_target)
+    other_media = upload_media(animalId=report["animalId"])
+
+    owner_client.delete(f"/visit-reports/{report['id']}")
+
+    assert owner_client.get("/media").json()["items"] == [other_media]
