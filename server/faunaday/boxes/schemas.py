@@ -1,6 +1,12 @@
+from typing import Annotated
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from pydantic import Field
+
+from faunaday.core.fields import Name
+from faunaday.core.schemas import UNCHANGED, RecordCreate, RecordRead, RecordUpdate
+
+Capacity = Annotated[int, Field(ge=1, le=1000)]
 
 
 class BoxRead(RecordRead):
@@ -8,3 +14,16 @@ class BoxRead(RecordRead):
     name: str
     capacity: int
     active: bool
+
+
+class BoxCreate(RecordCreate):
+    location_id: UUID
+    name: Name
+    capacity: Capacity = 1
+    active: bool = True
+
+
+class BoxUpdate(RecordUpdate):
+    name: Name = UNCHANGED
+    capacity: Capacity = UNCHANGED
+    active: bool = UNCHANGED

@@ -24,7 +24,7 @@ class Stay(SyncedRecord):
     __table_args__ = (
         create_scoped_index("sync_version"),
         create_scoped_index("animal_id"),
-        create_scoped_index("box_id", "planned_out"),
+        create_scoped_index("box_id", "status"),
         create_scoped_index("planned_out"),
         create_scoped_index("checked_in_at"),
         create_scoped_index("checked_out_at"),

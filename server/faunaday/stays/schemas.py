@@ -1,7 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from faunaday.core.fields import Instant, LongText
+from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordRead, RecordUpdate
 from faunaday.stays.models import StayKind, StayStatus
 
 
@@ -15,3 +16,28 @@ class StayRead(RecordRead):
     checked_out_at: datetime | None
     status: StayStatus
     care_notes: str
+
+
+class StayCreate(RecordCreate):
+    animal_id: UUID
+    box_id: UUID
+    kind: StayKind = StayKind.BOARDING
+    planned_in: Instant
+    planned_out: Instant
+    status: StayStatus = StayStatus.RESERVED
+    care_notes: LongText = ""
+
+
+class StayUpdate(RecordUpdate):
+    box_id: UUID = UNCHANGED
+    kind: StayKind = UNCHANGED
+    planned_in: Instant = UNCHANGED
+    planned_out: Instant = UNCHANGED
+    status: StayStatus = UNCHANGED
+    care_notes: LongText = UNCHANGED
+
+
+class StayTransition(ApiModel):
+    """occurredAt is when the button was pressed. A missing or future time means now."""
+
+    occurred_at: Instant | None = None

@@ -774,8 +774,8 @@ def upgrade() -> None:
             batch_op.f("ix_stays_org_id_animal_id"), ["org_id", "animal_id"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_stays_org_id_box_id_planned_out"),
-            ["org_id", "box_id", "planned_out"],
+            batch_op.f("ix_stays_org_id_box_id_status"),
+            ["org_id", "box_id", "status"],
             unique=False,
         )
         batch_op.create_index(
