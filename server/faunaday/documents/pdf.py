@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from functools import partial
 from io import BytesIO
 
@@ -117,6 +117,10 @@ class PdfDocument:
             for photo in photos
         ]
         self._add_grid(cells, column_count)
+
+    def add_figure(self, create_figure: Callable[[float], platypus.Flowable]) -> None:
+        """Add a custom drawing. create_figure receives the available width in points."""
+        self._add_block([create_figure(self._content_width)])
 
     def render_pdf(self) -> bytes:
         frame_height = self._page_height - PAGE_MARGIN - _BOTTOM_MARGIN
