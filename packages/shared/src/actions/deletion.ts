@@ -1,8 +1,15 @@
 import type { Mutation, RecordPatch } from "../offline/mutation";
-import { buildDeleteMutation, buildDeletionPatch, buildPatch } from "../offline/mutationBuilders";
+import {
+  buildCommandMutation,
+  buildDeleteMutation,
+  buildDeletionPatch,
+  buildPatch,
+} from "../offline/mutationBuilders";
 import type { RecordCache } from "../offline/RecordCache";
+import { getCurrentInstant } from "../rules/time";
 import { listAnimalAppointments } from "../selectors/appointments";
-import type { AppointmentRead, StayRead } from "../types/api";
+import { listAnimalsDeletedWithClient } from "../selectors/deletedRecords";
+import type { AnimalRead, AppointmentRead, ClientRead, StayRead } from "../types/api";
 
 /** What the server removes together with some animals. */
 export interface DeletionImpact {
@@ -40,8 +47,32 @@ export function buildAnimalDeletion(cache: RecordCache, animalId: string): Mutat
 
 export function buildClientDeletion(cache: RecordCache, clientId: string): Mutation {
   const animalIds = cache.listByField("animals", "clientId", clientId).map(({ id }) => id);
-  return buildDeleteMutation("clients", clientId, [
-    ...animalIds.map((animalId) => buildDeletionPatch("animals", animalId)),
-    ...buildBookingPatches(cache, animalIds),
+  // The same instant is what marks an animal as deleted together with its client.
+  const deletedAt = getCurrentInstant();
+  return {
+    request: { method: "DELETE", path: `/clients/${clientId}` },
+    recordPatches: [
+      buildPatch("clients", clientId, { deletedAt }),
+      ...animalIds.map((animalId) => buildPatch("animals", animalId, { deletedAt })),
+      ...buildBookingPatches(cache, animalIds),
+    ],
+  };
+}
+
+/** Also restores the animals that were deleted with the client. */
+export function buildClientRestoration(cache: RecordCache, client: ClientRead): Mutation {
+  return buildCommandMutation("restore", {}, [
+    buildPatch("clients", client.id, { deletedAt: null }),
+    ...listAnimalsDeletedWithClient(cache, client).map(({ id }) =>
+      buildPatch("animals", id, { deletedAt: null }),
+    ),
+  ]);
+}
+
+/** Also restores the animal's client, because an active animal needs an active client. */
+export function buildAnimalRestoration({ id, clientId }: AnimalRead): Mutation {
+  return buildCommandMutation("restore", {}, [
+    buildPatch("animals", id, { deletedAt: null }),
+    ...(clientId ? [buildPatch("clients", clientId, { deletedAt: null })] : []),
   ]);
 }

@@ -1,3 +1,4 @@
+import { generateId } from "../offline/ids";
 import type { Mutation, RecordPatch } from "../offline/mutation";
 import {
   buildCreateMutation,
@@ -61,6 +62,19 @@ export function buildWeightEntryUpdate(
       ? [buildAnimalWeightPatch(entry.animalId, newestEntry?.weightKg)]
       : [],
   });
+}
+
+/** Corrects the animal's entry of that date if there is one, and adds an entry otherwise. */
+export function buildDailyWeightRecording(
+  cache: RecordCache,
+  fields: Omit<RecordFields<"weightEntries">, "id">,
+): Mutation | undefined {
+  const entry = listWeightEntries(cache, fields.animalId)
+    .filter(({ measuredOn }) => measuredOn === fields.measuredOn)
+    .at(-1);
+  return entry
+    ? buildWeightEntryUpdate(cache, entry, { weightKg: fields.weightKg })
+    : buildWeightRecording(cache, { id: generateId(), ...fields });
 }
 
 export function buildWeightEntryDeletion(cache: RecordCache, entry: WeightEntryRead): Mutation {

@@ -1,6 +1,7 @@
 import type { HealthRecordRead } from "../types/api";
 import { addDays, countDaysBetween, getMonthStart } from "./time";
 
+const AVERAGE_MONTH_DAYS = 365.25 / 12;
 const MAX_DUE_NOTICE_DAYS = 30;
 
 /** A monthly treatment would always be due with the notice that suits a yearly vaccination. */
@@ -16,11 +17,6 @@ export interface DoseInterval {
 /** Records with the same normalised name are doses of the same vaccination or treatment. */
 export function normaliseHealthRecordName(name: string): string {
   return name.trim().toLowerCase().replace(/\s+/g, " ");
-}
-
-/** The last next-due date that can have the status "dueSoon". */
-export function getLastDueSoonDate(today: string): string {
-  return addDays(today, MAX_DUE_NOTICE_DAYS);
 }
 
 /** A record without a next due date stays up to date. */
@@ -44,4 +40,20 @@ export function addDoseInterval(date: string, { count, unit }: DoseInterval): st
   const sameDay = addDays(getMonthStart(date, monthCount), Number(date.slice(8)) - 1);
   const lastDay = addDays(getMonthStart(date, monthCount + 1), -1);
   return sameDay < lastDay ? sameDay : lastDay;
+}
+
+/** The next due date of a dose that repeats an earlier dose's interval. */
+export function calculateRenewalDueDate(
+  { givenOn, nextDueOn }: Pick<HealthRecordRead, "givenOn" | "nextDueOn">,
+  renewedOn: string,
+): string | null {
+  if (nextDueOn === null) return null;
+  const dayCount = countDaysBetween(givenOn, nextDueOn);
+  const monthInterval: DoseInterval = {
+    count: Math.round(dayCount / AVERAGE_MONTH_DAYS),
+    unit: "months",
+  };
+  return addDoseInterval(givenOn, monthInterval) === nextDueOn
+    ? addDoseInterval(renewedOn, monthInterval)
+    : addDays(renewedOn, dayCount);
 }

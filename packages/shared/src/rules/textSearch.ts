@@ -19,6 +19,10 @@ export function extractDigits(text: string): string {
   return text.replace(/\D/g, "");
 }
 
+export function normaliseMicrochip(microchip: string): string {
+  return foldText(microchip).replace(/[^a-z0-9]/g, "");
+}
+
 /** A phone number matches with or without its country code, its trunk zero and any punctuation. */
 function listNumberVariants(query: string): string[] {
   const digits = extractDigits(query.replace("(0)", ""));

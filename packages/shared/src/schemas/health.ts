@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { formatDecimal } from "../formatters/quantities";
 import { t } from "../i18n/translate";
+import { calculateRenewalDueDate } from "../rules/health";
 import type { HealthRecordRead, WeightEntryRead } from "../types/api";
 import {
   dateField,
@@ -50,6 +51,14 @@ export function getHealthRecordInput(
     batchNumber: record?.batchNumber ?? "",
     notes: record?.notes ?? "",
   };
+}
+
+export function getRenewalInput(today: string, previousDose: HealthRecordRead): HealthRecordInput {
+  return getHealthRecordInput(today, {
+    kind: previousDose.kind,
+    name: previousDose.name,
+    nextDueOn: calculateRenewalDueDate(previousDose, today),
+  });
 }
 
 const weightEntryFields = z.object({

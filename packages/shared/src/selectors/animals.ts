@@ -8,8 +8,17 @@ import { listAppointmentsInInterval } from "./appointments";
 
 const RECENT_DAY_COUNT = 7;
 
+/** An external animal is only an ancestor in a pedigree. */
+export function isBookable(animal: AnimalRead): boolean {
+  return !animal.deletedAt && !animal.deceasedOn && !animal.isExternal;
+}
+
+/** By name, with the deceased ones last. */
 export function listClientAnimals(cache: RecordCache, clientId: string): AnimalRead[] {
-  return sortBy(cache.listByField("animals", "clientId", clientId), ["name"]);
+  return sortBy(cache.listByField("animals", "clientId", clientId), [
+    (animal) => Number(animal.deceasedOn !== null),
+    "name",
+  ]);
 }
 
 function getCreationDayKeys(animal: AnimalRead): number[] {
@@ -37,5 +46,5 @@ export function listRecentAnimals(cache: RecordCache, nowMs: number, count: numb
         .map(({ animal }) => animal),
     ),
   );
-  return animals.filter((animal) => !animal.deletedAt && !animal.deceasedOn).slice(0, count);
+  return animals.filter(isBookable).slice(0, count);
 }

@@ -1,7 +1,12 @@
 /** One search over clients and their animals, by name, phone, email or microchip. */
 import { formatClientName } from "../formatters/names";
 import type { RecordCache } from "../offline/RecordCache";
-import { createTextMatcher, extractDigits, foldText } from "../rules/textSearch";
+import {
+  createTextMatcher,
+  extractDigits,
+  foldText,
+  normaliseMicrochip,
+} from "../rules/textSearch";
 import type { AnimalRead, ClientRead } from "../types/api";
 
 interface SearchEntry<R> {
@@ -19,7 +24,7 @@ function getRecordText(record: ClientRead | AnimalRead | undefined): string {
   if (text === undefined) {
     text =
       "species" in record
-        ? `${foldText(record.name)}\n${foldText(record.microchip ?? "").replace(/[^a-z0-9]/g, "")}\n`
+        ? `${foldText(record.name)}\n${normaliseMicrochip(record.microchip ?? "")}\n`
         : `${foldText(formatClientName(record))}\n${foldText(record.email ?? "")}\n${extractDigits(record.phone ?? "")}\n`;
     recordTexts.set(record, text);
   }
@@ -77,3 +82,13 @@ export const searchAnimals = createSearch((cache) =>
     text: getRecordText(animal) + getRecordText(cache.getRecord("clients", animal.clientId)),
   })),
 );
+
+/** Leaves out the external animals, which are only ancestors in a pedigree. */
+export function searchNonExternalAnimals(cache: RecordCache, query: string): AnimalRead[] {
+  return searchAnimals(cache, query).filter((animal) => !animal.isExternal);
+}
+
+/** Whether query matches the animal's own name or microchip, as opposed to its client. */
+export function matchesAnimalItself(animal: AnimalRead, query: string): boolean {
+  return createTextMatcher(query)(getRecordText(animal));
+}

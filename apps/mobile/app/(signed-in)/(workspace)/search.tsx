@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { SearchScreen } from "@/features/client-list/SearchScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function SearchRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["calendar"]}>
+      <SearchScreen />
+    </RequireAccess>
+  );
 }

@@ -1,7 +1,15 @@
 import { buildAnimalCreation } from "@faunaday/shared/actions/animals";
+import { buildDailyWeightRecording } from "@faunaday/shared/actions/health";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { Mutation } from "@faunaday/shared/offline/mutation";
 import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { animalSchema, getAnimalInput, type AnimalValues } from "@faunaday/shared/schemas/animal";
+import {
+  createAnimalSchema,
+  getAnimalInput,
+  type AnimalValues,
+} from "@faunaday/shared/schemas/animal";
+import { pick } from "es-toolkit";
+import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 
@@ -14,10 +22,17 @@ import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useWorkspace } from "@/stores/workspace";
 
+import { AnimalDetailFields } from "./AnimalDetailFields";
 import { SEX_OPTIONS, SPECIES_OPTIONS } from "./animalOptions";
+import { DuplicateMicrochipNotice } from "./DuplicateMicrochipNotice";
+
+/** The form has no controls for these, but a refused creation that is reopened must keep them. */
+const RELATIONSHIP_FIELDS = ["clientId", "damId", "sireId", "litterId", "isExternal"] as const;
 
 interface AnimalEditorScreenProps {
   animalId?: string;
@@ -28,20 +43,34 @@ interface AnimalEditorScreenProps {
 export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenProps): ReactNode {
   const editor = useRecordEditor("animals", animalId);
   const { recordId, savedRecord, initialRecord } = editor;
-  const form = useSchemaForm(animalSchema, getAnimalInput(initialRecord));
+  const { cache } = useWorkspace();
+  const today = useToday();
+  const form = useSchemaForm(createAnimalSchema(today), getAnimalInput(initialRecord));
   const { control } = form;
 
+  function buildAnimalSave(values: AnimalValues): Mutation | undefined {
+    if (savedRecord) return buildUpdateMutation("animals", savedRecord, values);
+    return buildAnimalCreation({
+      id: recordId,
+      clientId: clientId ?? null,
+      ...(initialRecord && pick(initialRecord, RELATIONSHIP_FIELDS)),
+      ...values,
+    });
+  }
+
+  /** A weight typed here joins the weight log, so that the record and its chart agree. */
+  function buildWeightLogging({ weightKg }: AnimalValues): Mutation | undefined {
+    if (weightKg === null || weightKg === initialRecord?.weightKg) return undefined;
+    return buildDailyWeightRecording(cache, { animalId: recordId, measuredOn: today, weightKg });
+  }
+
   async function saveAnimal(values: AnimalValues): Promise<void> {
-    await editor.saveMutation(
-      savedRecord
-        ? buildUpdateMutation("animals", savedRecord, values)
-        : buildAnimalCreation({
-            id: recordId,
-            clientId: initialRecord?.clientId ?? clientId ?? null,
-            ...values,
-          }),
-    );
-    showSnackbar(t("animals.saved", { name: values.name }));
+    await editor.saveMutation(buildAnimalSave(values), buildWeightLogging(values));
+    const openAction = {
+      label: t("animals.open"),
+      onPress: () => router.push(`/animals/${recordId}`),
+    };
+    showSnackbar(t("animals.saved", { name: values.name }), savedRecord ? undefined : openAction);
     goBack();
   }
 
@@ -95,6 +124,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
           kind="code"
           label={t("animals.fields.microchip")}
         />
+        <DuplicateMicrochipNotice form={form} animalId={recordId} />
       </Card>
       <Card>
         <TextField
@@ -108,6 +138,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
         <TextField control={control} name="notes" kind="paragraph" label={t("common.notes")} />
         <TextConflictNotice recordId={recordId} field="notes" />
       </Card>
+      <AnimalDetailFields form={form} isDeceased={Boolean(initialRecord?.deceasedOn)} />
     </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -6,7 +7,8 @@ import type { ReactNode } from "react";
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { ListItem, type ListItemProps } from "@/components/ui/ListItem";
-import { useRecord } from "@/stores/records";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useHasUnsentChanges, useRecord } from "@/stores/records";
 
 import { formatBreed } from "./animalOptions";
 
@@ -15,6 +17,9 @@ export function AnimalListItem({
   ...itemProps
 }: { animal: AnimalRead } & Partial<ListItemProps>): ReactNode {
   const client = useRecord("clients", animal.clientId);
+  const hasUnsentChanges = useHasUnsentChanges(animal.id);
+  const alertText = animal.deceasedOn ? null : animal.alertText;
+
   return (
     <ListItem
       title={animal.name}
@@ -22,9 +27,11 @@ export function AnimalListItem({
       leading={<AnimalAvatar animal={animal} />}
       {...itemProps}
     >
-      {animal.alertText ? (
+      {alertText || animal.deceasedOn || hasUnsentChanges ? (
         <BadgeRow>
-          <Badge tone="danger" icon={TriangleAlert} label={animal.alertText} />
+          {alertText ? <Badge tone="danger" icon={TriangleAlert} label={alertText} /> : null}
+          {animal.deceasedOn ? <Badge label={t("animals.deceased.badge")} /> : null}
+          <UnsentMarker recordId={animal.id} />
         </BadgeRow>
       ) : null}
     </ListItem>

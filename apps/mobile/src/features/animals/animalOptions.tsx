@@ -12,6 +12,12 @@ export const SPECIES_OPTIONS = SPECIES.map((species) => ({
 
 export const SEX_OPTIONS = SEXES.map((sex) => ({ value: sex, label: t(`animals.sexes.${sex}`) }));
 
+export const NEUTERED_OPTIONS = [
+  { value: true, label: t("animals.neutered.yes") },
+  { value: false, label: t("animals.neutered.no") },
+  { value: null, label: t("animals.neutered.unknown") },
+];
+
 export function formatBreed(animal: AnimalRead): string {
   return animal.breed ?? t(`animals.species.${animal.species}`);
 }

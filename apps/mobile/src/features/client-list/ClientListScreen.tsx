@@ -1,67 +1,108 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { searchClients } from "@faunaday/shared/selectors/search";
+import { searchClients, searchNonExternalAnimals } from "@faunaday/shared/selectors/search";
+import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
+import FileUp from "lucide-react-native/icons/file-up";
 import Plus from "lucide-react-native/icons/plus";
-import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useDeferredValue, useState, type ReactNode } from "react";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
+import { Button } from "@/components/ui/Button";
+import type { ChoiceOption } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
-import { SearchInput } from "@/components/ui/SearchInput";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { NoResultsState } from "@/features/clients/NoResultsState";
+import { PinnedSearchInput } from "@/features/clients/PinnedSearchInput";
+import type { RecordSelection } from "@/features/clients/recordNavigation";
+import { useAccess } from "@/stores/access";
 import { useCacheSelector } from "@/stores/records";
-import { contentWidth } from "@/theme/tokens";
 
-import { ClientCard } from "./ClientCard";
+import { RecordCard } from "./RecordCard";
 
-export function ClientListScreen({
-  onOpenClient,
-}: {
-  onOpenClient: (clientId: string) => void;
-}): ReactNode {
+type ListKind = "clients" | "animals";
+
+const LIST_OPTIONS: readonly ChoiceOption<ListKind>[] = [
+  { value: "clients", label: t("common.tabs.clients") },
+  { value: "animals", label: t("animals.title") },
+];
+
+function EmptyListState({ listKind, onAdd }: { listKind: ListKind; onAdd: () => void }): ReactNode {
+  return (
+    <EmptyState
+      artwork={listKind === "clients" ? "dog" : "cat"}
+      title={t(`${listKind}.empty.title`)}
+      message={t(`${listKind}.empty.message`)}
+      action={{ label: t(`${listKind}.add`), icon: Plus, onPress: onAdd }}
+    >
+      {useAccess().manager && (
+        <Button
+          label={t("clients.import")}
+          icon={FileUp}
+          variant="secondary"
+          onPress={() => router.push("/settings/import")}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+interface ClientListScreenProps {
+  /** The record in the detail pane. */
+  selection: RecordSelection;
+  onOpenRecord: (selection: RecordSelection) => void;
+}
+
+export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenProps): ReactNode {
+  const [listKind, setListKind] = useState<ListKind>("clients");
   const [query, setQuery] = useState("");
-  const clients = useCacheSelector((cache) => searchClients(cache, query));
-  const isSearching = query.trim() !== "";
+  const listedQuery = useDeferredValue(query).trim();
+  const records = useCacheSelector<readonly (ClientRead | AnimalRead)[]>((cache) =>
+    listKind === "clients"
+      ? searchClients(cache, listedQuery)
+      : searchNonExternalAnimals(cache, listedQuery),
+  );
+  const addLabel = t(`${listKind}.add`);
+  const selectedId = selection.animalId ?? selection.clientId;
 
-  function addClient(): void {
-    router.push({
-      pathname: "/clients/new",
-      params: clients.length === 0 && isSearching ? { query } : {},
-    });
+  function addRecord(): void {
+    if (listKind === "animals") router.push("/animals/choose-client");
+    else router.push({ pathname: "/clients/new", params: records.length === 0 ? { query } : {} });
   }
 
-  const emptyState = (
-    <EmptyState
-      artwork={isSearching ? "rabbit" : "dog"}
-      title={t(isSearching ? "clients.noResults.title" : "clients.empty.title")}
-      message={t(isSearching ? "clients.noResults.message" : "clients.empty.message", {
-        query: query.trim(),
-      })}
-      action={{ label: t("clients.add"), icon: Plus, onPress: addClient }}
-    />
+  const header = (
+    <TabHeader title={t("common.tabs.clients")}>
+      <SegmentedControl
+        label={t("clients.listSwitch")}
+        options={LIST_OPTIONS}
+        value={listKind}
+        onChange={setListKind}
+      />
+    </TabHeader>
   );
 
   return (
     <Screen
-      header={<TabHeader title={t("common.tabs.clients")} />}
-      floatingButton={
-        clients.length > 0 && <FloatingButton label={t("clients.add")} onPress={addClient} />
-      }
+      header={header}
+      floatingButton={records.length > 0 && <FloatingButton label={addLabel} onPress={addRecord} />}
       isScrollable={false}
     >
-      <View className="w-full self-center px-5 pt-4" style={{ maxWidth: contentWidth.page }}>
-        <SearchInput
-          placeholder={t("clients.searchPlaceholder")}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <PinnedSearchInput value={query} onChangeText={setQuery} />
       <RecordList
-        records={clients}
-        emptyState={emptyState}
-        renderRecord={(client) => <ClientCard client={client} onPress={onOpenClient} />}
+        key={listKind}
+        records={records}
+        emptyState={
+          listedQuery === "" ? (
+            <EmptyListState listKind={listKind} onAdd={addRecord} />
+          ) : (
+            <NoResultsState query={listedQuery} addLabel={addLabel} onAdd={addRecord} />
+          )
+        }
+        renderRecord={(record) => (
+          <RecordCard record={record} isSelected={record.id === selectedId} onOpen={onOpenRecord} />
+        )}
       />
     </Screen>
   );

@@ -7,8 +7,10 @@ import {
   parseClientQuery,
   type ClientValues,
 } from "@faunaday/shared/schemas/client";
+import { listDuplicateClients } from "@faunaday/shared/selectors/duplicates";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
@@ -17,18 +19,28 @@ import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { showSnackbar } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useActiveOrganisation } from "@/stores/workspace";
 
-interface ClientEditorScreenProps {
+import { DuplicateClientNotice } from "./DuplicateClientNotice";
+
+export interface ClientEditorScreenProps {
   clientId?: string;
   /** A search that found nobody. It prefills a new client. */
   query?: string;
+  /** What follows a new client's save. The default is the client's own screen. */
+  next?: "newAnimal" | "back";
 }
 
-export function ClientEditorScreen({ clientId, query = "" }: ClientEditorScreenProps): ReactNode {
+export function ClientEditorScreen({
+  clientId,
+  query = "",
+  next,
+}: ClientEditorScreenProps): ReactNode {
   const editor = useRecordEditor("clients", clientId);
   const { recordId, savedRecord, initialRecord } = editor;
   const { organisation } = useActiveOrganisation();
@@ -37,6 +49,16 @@ export function ClientEditorScreen({ clientId, query = "" }: ClientEditorScreenP
     getClientInput(initialRecord ?? parseClientQuery(query)),
   );
   const { control } = form;
+  const [firstName, lastName, phone, email] = useWatch({
+    control,
+    name: ["firstName", "lastName", "phone", "email"],
+  });
+  const duplicates = useCacheSelector((cache) =>
+    savedRecord
+      ? []
+      : listDuplicateClients(cache, { id: recordId, firstName, lastName, phone, email }),
+  );
+  const hasDuplicates = duplicates.length > 0;
 
   async function saveClient(values: ClientValues): Promise<void> {
     await editor.saveMutation(
@@ -45,7 +67,9 @@ export function ClientEditorScreen({ clientId, query = "" }: ClientEditorScreenP
         : buildClientCreation({ id: recordId, ...values }),
     );
     showSnackbar(t("clients.saved"));
-    if (savedRecord) goBack();
+    if (savedRecord || next === "back") goBack();
+    else if (next === "newAnimal")
+      router.replace({ pathname: "/animals/new", params: { clientId: recordId } });
     else router.replace(`/clients/${recordId}`);
   }
 
@@ -55,6 +79,14 @@ export function ClientEditorScreen({ clientId, query = "" }: ClientEditorScreenP
       title={t(savedRecord ? "clients.edit" : "clients.new")}
       form={form}
       draftKey={`client:${clientId ?? "new"}`}
+      submitLabel={t(hasDuplicates ? "clients.duplicates.saveAnyway" : "common.save")}
+      summary={
+        hasDuplicates && (
+          <Text variant="label" color="warningText">
+            {t("clients.duplicates.summary")}
+          </Text>
+        )
+      }
       onSubmit={saveClient}
     >
       <Card>
@@ -74,6 +106,7 @@ export function ClientEditorScreen({ clientId, query = "" }: ClientEditorScreenP
         <TextField control={control} name="phone" kind="phone" label={t("clients.fields.phone")} />
         <TextField control={control} name="email" kind="email" label={t("clients.fields.email")} />
       </Card>
+      {hasDuplicates && <DuplicateClientNotice duplicates={duplicates} />}
       <Card>
         <TextField
           control={control}

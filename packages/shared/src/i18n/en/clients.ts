@@ -5,7 +5,11 @@ export const clients = {
   edit: "Edit client",
   delete: "Delete client",
   saved: "Client saved",
-  appointments: "Appointments",
+  import: "Import clients",
+  listSwitch: "Show",
+  book: "Book appointment",
+  bookFor: "Who is it for?",
+  pastAppointments: "Past appointments",
   searchPlaceholder: "Name, animal, phone or microchip",
   emergencyContactPlaceholder: "Name and phone",
   fields: {
@@ -19,7 +23,19 @@ export const clients = {
   },
   empty: { title: "No clients yet", message: "Add your first client and their animals." },
   noResults: { title: "No results", message: "Nobody matches “{{query}}”." },
+  search: {
+    recent: "Seen or added lately",
+    emptyTitle: "Find anyone",
+    emptyMessage: "Search by client, animal, phone, email or microchip.",
+  },
+  duplicates: {
+    title: "This may already be a client",
+    summary: "Possible duplicate",
+    saveAnyway: "Save anyway",
+    reasons: { phone: "Same phone", email: "Same email", name: "Same name" },
+  },
   contact: {
+    directions: "Directions",
     call: "Call",
     callName: "Call {{name}}",
     text: "Text",

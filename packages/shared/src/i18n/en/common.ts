@@ -30,6 +30,7 @@ export const common = {
   save: "Save",
   search: "Search",
   seeAll: "See all",
+  seeAllCount: "See all {{count}}",
   share: "Share",
   showPassword: "Show password",
   startAgain: "Start again",

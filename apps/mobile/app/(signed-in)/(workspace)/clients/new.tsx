@@ -2,13 +2,16 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RequireAccess } from "@/components/layout/RequireAccess";
-import { ClientEditorScreen } from "@/features/clients/ClientEditorScreen";
+import {
+  ClientEditorScreen,
+  type ClientEditorScreenProps,
+} from "@/features/clients/ClientEditorScreen";
 
 export default function NewClientRoute(): ReactNode {
-  const { query } = useLocalSearchParams<{ query?: string }>();
+  const { query, next } = useLocalSearchParams<Pick<ClientEditorScreenProps, "query" | "next">>();
   return (
     <RequireAccess requirements={["calendar"]}>
-      <ClientEditorScreen query={query} />
+      <ClientEditorScreen query={query} next={next} />
     </RequireAccess>
   );
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { RecentlyDeletedScreen } from "@/features/client-list/RecentlyDeletedScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function RecentlyDeletedRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["calendar", "manager"]}>
+      <RecentlyDeletedScreen />
+    </RequireAccess>
+  );
 }

@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { listRecentAnimals } from "@faunaday/shared/selectors/animals";
+import { isBookable, listRecentAnimals } from "@faunaday/shared/selectors/animals";
 import { searchAnimals } from "@faunaday/shared/selectors/search";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
@@ -29,7 +29,7 @@ function AnimalSearch({ onSelect }: { onSelect: (animalId: string) => void }): R
   const animals = useCacheSelector((cache) =>
     isSearching
       ? searchAnimals(cache, query)
-          .filter((animal) => !animal.deceasedOn)
+          .filter(isBookable)
           .slice(0, MAX_RESULT_COUNT + 1)
       : listRecentAnimals(cache, nowMs, RECENT_COUNT),
   );

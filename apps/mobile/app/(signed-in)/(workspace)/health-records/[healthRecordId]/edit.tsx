@@ -1,7 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { HealthRecordEditorScreen } from "@/features/health/HealthRecordEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function EditHealthRecordRoute(): ReactNode {
+  const { healthRecordId } = useLocalSearchParams<{ healthRecordId: string }>();
+  return (
+    <RequireAccess requirements={["calendar"]}>
+      <HealthRecordEditorScreen healthRecordId={healthRecordId} />
+    </RequireAccess>
+  );
 }

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ListCard } from "../ui/Card";
+import { SectionHeader } from "../ui/Section";
+import { RecordList } from "./RecordList";
+import { Screen } from "./Screen";
+import { ScreenHeader } from "./ScreenHeader";
+
+interface CardListScreenProps<Row> {
+  title: string;
+  rows: readonly Row[];
+  /** Returns a ListItem. Each one gets its own card. */
+  renderRow: (row: Row) => ReactNode;
+  /** Consecutive rows with the same title form a group under that heading. */
+  getGroupTitle?: (row: Row) => string;
+  emptyState: ReactNode;
+  /** Scrolls away with the rows. */
+  listHeader?: ReactNode;
+  floatingButton?: ReactNode;
+}
+
+/** A screen that is one virtualised list, such as the target of "See all". */
+export function CardListScreen<Row extends { id: string }>({
+  title,
+  rows,
+  renderRow,
+  getGroupTitle,
+  emptyState,
+  listHeader,
+  floatingButton,
+}: CardListScreenProps<Row>): ReactNode {
+  const groupTitles = getGroupTitle ? rows.map(getGroupTitle) : [];
+  const items = rows.map((row, index) => ({
+    id: row.id,
+    row,
+    heading: groupTitles[index] === groupTitles[index - 1] ? undefined : groupTitles[index],
+  }));
+
+  return (
+    <Screen
+      header={<ScreenHeader title={title} />}
+      floatingButton={floatingButton}
+      isScrollable={false}
+    >
+      <RecordList
+        records={items}
+        header={listHeader}
+        emptyState={emptyState}
+        renderRecord={({ row, heading }) => (
+          <View className="gap-2.5">
+            {heading !== undefined && <SectionHeader title={heading} />}
+            <ListCard>{renderRow(row)}</ListCard>
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}

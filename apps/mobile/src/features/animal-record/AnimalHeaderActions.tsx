@@ -1,0 +1,85 @@
+import { buildAnimalDeletion } from "@faunaday/shared/actions/deletion";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
+import FileText from "lucide-react-native/icons/file-text";
+import Flower2 from "lucide-react-native/icons/flower-2";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useCloseScreen } from "@/components/layout/SplitView";
+import { IconButton } from "@/components/ui/IconButton";
+import { MenuButton } from "@/components/ui/MenuSheet";
+import { Spinner } from "@/components/ui/Spinner";
+import { confirmDeletion } from "@/features/animals/confirmDeletion";
+import { useAccess } from "@/stores/access";
+import { reportOutcome, showMessage } from "@/stores/feedback";
+import { useDownload } from "@/stores/useDownload";
+import { useIsOffline, useWorkspace } from "@/stores/workspace";
+
+export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNode {
+  const workspace = useWorkspace();
+  const access = useAccess();
+  const isOffline = useIsOffline();
+  const closeScreen = useCloseScreen();
+  const download = useDownload();
+  const { id, name } = animal;
+  // A breeder's own animal goes to a client by hand-over, in the breeding section.
+  const canMove = animal.clientId !== null || !access.breeding;
+
+  async function shareRecord(): Promise<void> {
+    if (isOffline) return showMessage(t("animals.share"), t("common.needsConnection"));
+    // The server builds the PDF, so it has to receive this device's latest edits first.
+    await workspace.coordinator.requestSync();
+    download.mutate({ path: `/animals/${id}/pdf`, title: name, format: "pdf" });
+  }
+
+  async function deleteAnimal(): Promise<void> {
+    if (!(await confirmDeletion(workspace.cache, name, [id], { isClient: false }))) return;
+    closeScreen();
+    await reportOutcome(
+      workspace.saveMutations(buildAnimalDeletion(workspace.cache, id)),
+      t("animals.deletion.done", { name }),
+    );
+  }
+
+  const actions = [
+    {
+      icon: FileText,
+      label: t("animals.share"),
+      description: isOffline ? t("common.needsConnection") : undefined,
+      onPress: shareRecord,
+    },
+    canMove && {
+      icon: ArrowRightLeft,
+      label: t("animals.move.action"),
+      onPress: () => router.push(`/animals/${id}/move`),
+    },
+    !animal.deceasedOn && {
+      icon: Flower2,
+      label: t("animals.deceased.mark"),
+      onPress: () => router.push(`/animals/${id}/deceased`),
+    },
+    { icon: Trash, label: t("animals.delete"), isDestructive: true, onPress: deleteAnimal },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon={Pencil}
+        label={t("animals.edit")}
+        onPress={() => router.push(`/animals/${id}/edit`)}
+      />
+      {download.isPending ? (
+        <View className="h-11 w-11 items-center justify-center">
+          <Spinner size={20} />
+        </View>
+      ) : (
+        <MenuButton title={name} actions={actions} />
+      )}
+    </>
+  );
+}

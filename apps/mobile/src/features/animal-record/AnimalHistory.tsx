@@ -1,0 +1,92 @@
+import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { CardListScreen } from "@/components/layout/CardListScreen";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { PreviewSection } from "@/components/ui/PreviewSection";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import type { HistoryEntry } from "@/features/animals/HistoryEntry";
+import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
+import { useToday } from "@/stores/clock";
+import { useAnimalHistory } from "@/stores/history";
+import { useRecord } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+import { useHistoryEntries } from "./useHistoryEntries";
+
+const PREVIEW_ROW_COUNT = 3;
+
+function HistoryItem({ entry }: { entry: HistoryEntry }): ReactNode {
+  const date = toLocalDate(entry.occurredAt, useActiveLocation().timezone);
+  return (
+    <ListItem
+      title={entry.title}
+      subtitle={joinDetails(formatNearbyDate(date, useToday(), "dayMonth"), entry.detail)}
+      leading={<IconBadge icon={entry.icon} tone={entry.tone} />}
+      onPress={() => router.push(entry.href)}
+    />
+  );
+}
+
+export function AnimalHistorySection({ animalId }: { animalId: string }): ReactNode {
+  const entries = useHistoryEntries(animalId);
+  const status = useAnimalHistory([animalId]);
+
+  if (entries.length === 0 && status === "complete") {
+    return (
+      <Section title={t("animals.history")}>
+        <Card>
+          <Text variant="secondary">{t("animals.noAppointments.past.message")}</Text>
+        </Card>
+      </Section>
+    );
+  }
+  return (
+    <>
+      <PreviewSection
+        title={t("animals.history")}
+        rows={entries}
+        maxRowCount={PREVIEW_ROW_COUNT}
+        renderRow={(entry) => <HistoryItem entry={entry} />}
+        onSeeAll={() => router.push(`/animals/${animalId}/history`)}
+      />
+      <HistoryNotice status={status} />
+    </>
+  );
+}
+
+export function AnimalHistoryScreen({ animalId }: { animalId: string }): ReactNode {
+  const animal = useRecord("animals", animalId);
+  const { timezone } = useActiveLocation();
+  const entries = useHistoryEntries(animalId);
+  const status = useAnimalHistory([animalId]);
+  if (!animal) return <NotFoundScreen />;
+
+  return (
+    <CardListScreen
+      title={joinDetails(t("animals.history"), animal.name)}
+      rows={entries}
+      renderRow={(entry) => <HistoryItem entry={entry} />}
+      getGroupTitle={({ occurredAt }) => toLocalDate(occurredAt, timezone).slice(0, 4)}
+      listHeader={status !== "complete" && <HistoryNotice status={status} />}
+      emptyState={
+        status === "complete" && (
+          <EmptyState
+            artwork={animal.species}
+            title={t("animals.noAppointments.past.title")}
+            message={t("animals.noAppointments.past.message")}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { AnimalInput, AnimalValues } from "@faunaday/shared/schemas/animal";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { ChipField } from "@/components/forms/ChipField";
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { OptionalFields } from "@/components/forms/OptionalFields";
+import { TextField } from "@/components/forms/TextField";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+
+import { NEUTERED_OPTIONS } from "./animalOptions";
+
+interface AnimalDetailFieldsProps {
+  form: SchemaForm<AnimalInput, AnimalValues>;
+  /** The date of death can be corrected here, but is first set by "Mark as deceased". */
+  isDeceased: boolean;
+}
+
+/** The animal editor's rarely used fields. */
+export function AnimalDetailFields({ form, isDeceased }: AnimalDetailFieldsProps): ReactNode {
+  const { control } = form;
+  const values = useWatch({
+    control,
+    name: ["isNeutered", "coatColor", "vetContact", "registrationNumber", "deceasedOn"],
+  });
+
+  return (
+    <OptionalFields hasValues={values.some((value) => value !== null && value !== "")}>
+      <Card>
+        <ChipField
+          control={control}
+          name="isNeutered"
+          label={t("animals.fields.isNeutered")}
+          options={NEUTERED_OPTIONS}
+        />
+        <TextField control={control} name="coatColor" label={t("animals.fields.coatColor")} />
+        <TextField
+          control={control}
+          name="vetContact"
+          kind="name"
+          label={t("animals.fields.vetContact")}
+          placeholder={t("animals.vetContactPlaceholder")}
+        />
+        <TextField
+          control={control}
+          name="registrationNumber"
+          kind="code"
+          label={t("animals.fields.registrationNumber")}
+        />
+        {isDeceased && (
+          <View className="gap-1.5">
+            <DateTimeField
+              control={control}
+              name="deceasedOn"
+              mode="date"
+              label={t("animals.fields.deceasedOn")}
+              isClearable
+            />
+            <Text variant="meta">{t("animals.deceased.undoHint")}</Text>
+          </View>
+        )}
+      </Card>
+    </OptionalFields>
+  );
+}

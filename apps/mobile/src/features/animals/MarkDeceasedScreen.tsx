@@ -1,0 +1,75 @@
+import { buildDeathRecording } from "@faunaday/shared/actions/animalDeath";
+import { getDeletionImpact } from "@faunaday/shared/actions/deletion";
+import { t } from "@faunaday/shared/i18n/translate";
+import { createDeathSchema } from "@faunaday/shared/schemas/animal";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import type { ReactNode } from "react";
+
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card, ListCard } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { useToday } from "@/stores/clock";
+import { showSnackbar } from "@/stores/feedback";
+import { useCacheSelector, useRecord } from "@/stores/records";
+import { useWorkspace } from "@/stores/workspace";
+
+import { AnimalListItem } from "./AnimalListItem";
+
+function MarkDeceasedForm({ animal }: { animal: AnimalRead }): ReactNode {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const { name } = animal;
+  const form = useSchemaForm(createDeathSchema(animal.birthDate, today), {
+    deceasedOn: animal.deceasedOn ?? today,
+  });
+  const { futureAppointments, reservedStays } = useCacheSelector((cache) =>
+    getDeletionImpact(cache, [animal.id]),
+  );
+  const consequences = compact([
+    futureAppointments.length > 0 &&
+      t("animals.deceased.appointments", { count: futureAppointments.length }),
+    reservedStays.length > 0 && t("animals.deletion.stays", { count: reservedStays.length }),
+  ]);
+
+  async function saveDeath({ deceasedOn }: { deceasedOn: string }): Promise<void> {
+    await workspace.saveMutations(...buildDeathRecording(workspace.cache, animal, deceasedOn));
+    showSnackbar(t("animals.deceased.done", { name }));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={name}
+      form={form}
+      draftKey={`animalDeath:${animal.id}`}
+      submitLabel={t("animals.deceased.mark")}
+      onSubmit={saveDeath}
+    >
+      <ListCard>
+        <AnimalListItem animal={animal} />
+      </ListCard>
+      <Card>
+        <DateTimeField
+          control={form.control}
+          name="deceasedOn"
+          mode="date"
+          label={t("animals.fields.deceasedOn")}
+        />
+        <Text variant="secondary">{t("animals.deceased.explanation", { name })}</Text>
+      </Card>
+      {consequences.length > 0 && <Notice icon={CalendarX} title={consequences.join(" ")} />}
+    </FormScreen>
+  );
+}
+
+export function MarkDeceasedScreen({ animalId }: { animalId: string }): ReactNode {
+  const animal = useRecord("animals", animalId);
+  return animal && !animal.deletedAt ? <MarkDeceasedForm animal={animal} /> : <NotFoundScreen />;
+}

@@ -1,0 +1,67 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  listAnimalsDeletedWithClient,
+  listRestorableRecords,
+} from "@faunaday/shared/selectors/deletedRecords";
+import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
+import type { ReactNode } from "react";
+
+import { CardListScreen } from "@/components/layout/CardListScreen";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Text } from "@/components/ui/Text";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { formatDeletionDate } from "@/features/animals/DeletedRecordNotice";
+import { RestoreButton } from "@/features/animals/RestoreButton";
+import { ClientListItem } from "@/features/clients/ClientListItem";
+import { pushRecordScreen } from "@/features/clients/recordNavigation";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+function DeletedClientItem({ client }: { client: ClientRead }): ReactNode {
+  const names = useCacheSelector((cache) =>
+    listAnimalsDeletedWithClient(cache, client)
+      .map(({ name }) => name)
+      .join(", "),
+  );
+  return (
+    <ClientListItem
+      client={client}
+      subtitle={names ? t("animals.deleted.withAnimals", { names }) : client.phone}
+      action={<RestoreButton record={client} variant="secondary" />}
+      onPress={() => pushRecordScreen({ clientId: client.id })}
+    />
+  );
+}
+
+function renderDeletedRecord(record: ClientRead | AnimalRead): ReactNode {
+  if (!("species" in record)) return <DeletedClientItem client={record} />;
+  return (
+    <AnimalListItem
+      animal={record}
+      action={<RestoreButton record={record} variant="secondary" />}
+      onPress={() => pushRecordScreen({ animalId: record.id })}
+    />
+  );
+}
+
+export function RecentlyDeletedScreen(): ReactNode {
+  const { timezone } = useActiveLocation();
+  const records = useCacheSelector(listRestorableRecords);
+  return (
+    <CardListScreen
+      title={t("animals.deleted.title")}
+      rows={records}
+      renderRow={renderDeletedRecord}
+      getGroupTitle={({ deletedAt }) => (deletedAt ? formatDeletionDate(deletedAt, timezone) : "")}
+      listHeader={
+        records.length > 0 && <Text variant="secondary">{t("animals.deleted.explanation")}</Text>
+      }
+      emptyState={
+        <EmptyState
+          title={t("animals.deleted.emptyTitle")}
+          message={t("animals.deleted.emptyMessage")}
+        />
+      }
+    />
+  );
+}

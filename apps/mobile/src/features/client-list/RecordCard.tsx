@@ -1,0 +1,39 @@
+import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { ListCard } from "@/components/ui/Card";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { ClientListItem } from "@/features/clients/ClientListItem";
+import type { RecordSelection } from "@/features/clients/recordNavigation";
+
+interface RecordCardProps {
+  record: ClientRead | AnimalRead;
+  /** Whether the detail pane shows this record. */
+  isSelected?: boolean;
+  onOpen: (selection: RecordSelection) => void;
+}
+
+export const RecordCard = memo(function RecordCard({
+  record,
+  isSelected = false,
+  onOpen,
+}: RecordCardProps): ReactNode {
+  return (
+    <View>
+      <ListCard>
+        {"species" in record ? (
+          <AnimalListItem animal={record} onPress={() => onOpen({ animalId: record.id })} />
+        ) : (
+          <ClientListItem client={record} onPress={() => onOpen({ clientId: record.id })} />
+        )}
+      </ListCard>
+      {isSelected && (
+        <View
+          pointerEvents="none"
+          className="absolute inset-0 rounded-card border-2 border-accent"
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,69 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { searchClients } from "@faunaday/shared/selectors/search";
+import type { ClientRead } from "@faunaday/shared/types/api";
+import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } from "react";
+
+import { RecordList } from "@/components/layout/RecordList";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { AddListItem } from "@/components/ui/AddListItem";
+import { ListCard } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { useCacheSelector } from "@/stores/records";
+
+import { ClientListItem } from "./ClientListItem";
+import { PinnedSearchInput } from "./PinnedSearchInput";
+
+interface ClientPickerScreenProps extends PropsWithChildren {
+  title: string;
+  excludedClientId?: string | null;
+  onSelect: (client: ClientRead) => void;
+  /** Receives the search text, to prefill the new client with. */
+  onAddClient: (query: string) => void;
+}
+
+/** children are further choices, shown as rows under "New client". */
+export function ClientPickerScreen({
+  title,
+  excludedClientId,
+  onSelect,
+  onAddClient,
+  children,
+}: ClientPickerScreenProps): ReactNode {
+  const [query, setQuery] = useState("");
+  const listedQuery = useDeferredValue(query).trim();
+  const clients = useCacheSelector((cache) =>
+    searchClients(cache, listedQuery).filter(({ id }) => id !== excludedClientId),
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={title} isForm />} isScrollable={false}>
+      <PinnedSearchInput value={query} onChangeText={setQuery} />
+      <RecordList
+        records={clients}
+        header={
+          <ListCard>
+            <AddListItem
+              title={t("clients.new")}
+              iconSize={44}
+              onPress={() => onAddClient(query)}
+            />
+            {children}
+          </ListCard>
+        }
+        emptyState={
+          listedQuery !== "" && (
+            <Text color="textMuted" className="py-4 text-center">
+              {t("clients.noResults.message", { query: listedQuery })}
+            </Text>
+          )
+        }
+        renderRecord={(client) => (
+          <ListCard>
+            <ClientListItem client={client} trailing={null} onPress={() => onSelect(client)} />
+          </ListCard>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { DuplicateClient } from "@faunaday/shared/selectors/duplicates";
+import type { ReactNode } from "react";
+
+import { ListCard } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
+
+import { ClientListItem } from "./ClientListItem";
+import { pushRecordScreen } from "./recordNavigation";
+
+const MAX_DUPLICATE_COUNT = 3;
+
+export function DuplicateClientNotice({
+  duplicates,
+}: {
+  duplicates: readonly DuplicateClient[];
+}): ReactNode {
+  return (
+    <Notice title={t("clients.duplicates.title")}>
+      <ListCard>
+        {duplicates.slice(0, MAX_DUPLICATE_COUNT).map(({ client, reason }) => (
+          <ClientListItem
+            key={client.id}
+            client={client}
+            subtitle={joinDetails(t(`clients.duplicates.reasons.${reason}`), client.phone)}
+            onPress={() => pushRecordScreen({ clientId: client.id })}
+          />
+        ))}
+      </ListCard>
+    </Notice>
+  );
+}

@@ -1,0 +1,21 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { SearchInput } from "@/components/ui/SearchInput";
+import { contentWidth } from "@/theme/tokens";
+
+interface PinnedSearchInputProps {
+  value: string;
+  onChangeText: (query: string) => void;
+  autoFocus?: boolean;
+}
+
+/** Stays above a RecordList of clients or animals while its rows scroll. */
+export function PinnedSearchInput(props: PinnedSearchInputProps): ReactNode {
+  return (
+    <View className="w-full self-center px-5 pt-4" style={{ maxWidth: contentWidth.page }}>
+      <SearchInput placeholder={t("clients.searchPlaceholder")} {...props} />
+    </View>
+  );
+}

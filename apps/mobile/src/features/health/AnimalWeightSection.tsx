@@ -1,0 +1,54 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { listWeightEntries } from "@faunaday/shared/selectors/health";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AddListItem } from "@/components/ui/AddListItem";
+import { ListCard } from "@/components/ui/Card";
+import { createSeeAllAction } from "@/components/ui/PreviewSection";
+import { Section } from "@/components/ui/Section";
+import { useCacheSelector } from "@/stores/records";
+
+import { openNewWeightEntry } from "./healthNavigation";
+import { WeightChart } from "./WeightChart";
+import { WeightEntryItem } from "./WeightEntryItem";
+
+export function AnimalWeightSection({ animal }: { animal: AnimalRead }): ReactNode {
+  const entries = useCacheSelector((cache) => listWeightEntries(cache, animal.id));
+  const newestEntry = entries.at(-1);
+  const isEditable = !animal.deletedAt;
+  if (!isEditable && !newestEntry) return null;
+
+  const title = t("health.weight.title");
+  const hasTrend = entries.length > 1;
+  const seeAllAction = createSeeAllAction(title, entries.length, () =>
+    router.push(`/animals/${animal.id}/weights`),
+  );
+  return (
+    <Section title={title} action={hasTrend ? seeAllAction : undefined}>
+      <ListCard>
+        {newestEntry && (
+          <WeightEntryItem
+            entry={newestEntry}
+            previousEntry={entries.at(-2)}
+            isEditable={isEditable}
+          />
+        )}
+        {hasTrend && (
+          <View className="p-cardPadding">
+            <WeightChart series={[{ id: animal.id, label: animal.name, entries }]} />
+          </View>
+        )}
+        {isEditable && (
+          <AddListItem
+            title={t("health.weight.record")}
+            subtitle={hasTrend ? undefined : t("health.weight.recordHint")}
+            onPress={() => openNewWeightEntry(animal.id)}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}

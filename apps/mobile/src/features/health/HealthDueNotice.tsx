@@ -1,0 +1,39 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { getDueStatus } from "@faunaday/shared/rules/health";
+import { isBookable } from "@faunaday/shared/selectors/animals";
+import { listAnimalDueRecords } from "@faunaday/shared/selectors/healthDue";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
+import { router } from "expo-router";
+import Syringe from "lucide-react-native/icons/syringe";
+import type { ReactNode } from "react";
+
+import { Notice } from "@/components/ui/Notice";
+import { Touchable } from "@/components/ui/Touchable";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+
+const DUE_STATUSES = ["overdue", "dueSoon"] as const;
+
+/** Names what is overdue or due soon, and leads to the animal's health records. */
+export function HealthDueNotice({ animal }: { animal: AnimalRead }): ReactNode {
+  const today = useToday();
+  const records = useCacheSelector((cache) => listAnimalDueRecords(cache, animal.id, today));
+  if (records.length === 0 || !isBookable(animal)) return null;
+
+  const lines = DUE_STATUSES.map((status) => {
+    const names = records
+      .filter((record) => getDueStatus(record, today) === status)
+      .map(({ name }) => name)
+      .join(", ");
+    return names && t(`health.due.names.${status}`, { names });
+  });
+  return (
+    <Touchable
+      className="rounded-input"
+      onPress={() => router.push(`/animals/${animal.id}/health`)}
+    >
+      <Notice icon={Syringe} title={compact(lines).join("\n")} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,46 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { getDueStatus } from "@faunaday/shared/rules/health";
+import { listDueHealthRecords } from "@faunaday/shared/selectors/healthDue";
+import { useState, type ReactNode } from "react";
+
+import { CardListScreen } from "@/components/layout/CardListScreen";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+
+import { HealthDueItem } from "./HealthDueItem";
+
+const DUE_FILTERS = ["all", "overdue", "dueSoon"] as const;
+
+const FILTER_OPTIONS = DUE_FILTERS.map((filter) => ({
+  value: filter,
+  label: t(`health.due.filters.${filter}`),
+}));
+
+export function HealthDueScreen(): ReactNode {
+  const today = useToday();
+  const [filter, setFilter] = useState<(typeof DUE_FILTERS)[number]>("all");
+  const records = useCacheSelector((cache) => listDueHealthRecords(cache, today));
+
+  return (
+    <CardListScreen
+      title={t("health.due.title")}
+      rows={records.filter((record) => filter === "all" || getDueStatus(record, today) === filter)}
+      renderRow={(record) => <HealthDueItem record={record} />}
+      listHeader={
+        records.length > 0 && (
+          <SegmentedControl
+            label={t("clients.listSwitch")}
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+          />
+        )
+      }
+      emptyState={
+        <EmptyState title={t("health.due.emptyTitle")} message={t("health.due.emptyMessage")} />
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { buildHealthRecordCreation } from "@faunaday/shared/actions/health";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildDeleteMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/mutationBuilders";
+import {
+  createHealthRecordSchema,
+  getHealthRecordInput,
+  getRenewalInput,
+  type HealthRecordValues,
+} from "@faunaday/shared/schemas/health";
+import type { ReactNode } from "react";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { ListCard } from "@/components/ui/Card";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { useToday } from "@/stores/clock";
+import { showSnackbar } from "@/stores/feedback";
+import { useRecord } from "@/stores/records";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+
+import { DeleteEntryButton } from "./DeleteEntryButton";
+import { HealthRecordFields } from "./HealthRecordFields";
+
+interface HealthRecordEditorScreenProps {
+  healthRecordId?: string;
+  /** The animal of a new record. */
+  animalId?: string;
+  /** The dose that a new record renews. It prefills the kind, the name and the interval. */
+  previousDoseId?: string;
+}
+
+export function HealthRecordEditorScreen({
+  healthRecordId,
+  animalId,
+  previousDoseId,
+}: HealthRecordEditorScreenProps): ReactNode {
+  const editor = useRecordEditor("healthRecords", healthRecordId);
+  const { recordId, savedRecord, initialRecord } = editor;
+  const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
+  const previousDose = useRecord("healthRecords", previousDoseId);
+  const today = useToday();
+  const form = useSchemaForm(
+    createHealthRecordSchema(today),
+    previousDose
+      ? getRenewalInput(today, previousDose)
+      : getHealthRecordInput(today, initialRecord),
+  );
+  if (!animal) return <NotFoundScreen />;
+
+  const saveRecord = async (values: HealthRecordValues): Promise<void> => {
+    await editor.saveMutation(
+      savedRecord
+        ? buildUpdateMutation("healthRecords", savedRecord, values)
+        : buildHealthRecordCreation({ id: recordId, animalId: animal.id, ...values }),
+    );
+    showSnackbar(t("health.saved", { name: values.name }));
+    goBack();
+  };
+
+  function deleteRecord(): Promise<void> {
+    form.reset();
+    return editor.saveMutation(buildDeleteMutation("healthRecords", recordId));
+  }
+
+  return (
+    <FormScreen
+      title={t(savedRecord ? "health.edit" : "health.new")}
+      form={form}
+      draftKey={`healthRecord:${healthRecordId ?? `${animal.id}:${previousDoseId ?? "new"}`}`}
+      headerAction={
+        savedRecord && <DeleteEntryButton collection="healthRecords" onDelete={deleteRecord} />
+      }
+      onSubmit={saveRecord}
+    >
+      <ListCard>
+        <AnimalListItem animal={animal} />
+      </ListCard>
+      <HealthRecordFields form={form} animal={animal} />
+      <TextConflictNotice recordId={recordId} field="notes" />
+    </FormScreen>
+  );
+}

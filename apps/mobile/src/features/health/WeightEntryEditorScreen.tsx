@@ -1,0 +1,105 @@
+import {
+  buildWeightEntryDeletion,
+  buildWeightEntryUpdate,
+  buildWeightRecording,
+} from "@faunaday/shared/actions/health";
+import { formatWeight } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  createWeightEntrySchema,
+  getWeightEntryInput,
+  type WeightEntryValues,
+} from "@faunaday/shared/schemas/health";
+import type { WeightEntryRead } from "@faunaday/shared/types/api";
+import type { ReactNode } from "react";
+
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card, ListCard } from "@/components/ui/Card";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { useToday } from "@/stores/clock";
+import { showSnackbar } from "@/stores/feedback";
+import { useRecord } from "@/stores/records";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useWorkspace } from "@/stores/workspace";
+
+import { DeleteEntryButton } from "./DeleteEntryButton";
+
+interface WeightEntryEditorScreenProps {
+  weightEntryId?: string;
+  /** The animal of a new entry. */
+  animalId?: string;
+}
+
+export function WeightEntryEditorScreen({
+  weightEntryId,
+  animalId,
+}: WeightEntryEditorScreenProps): ReactNode {
+  const editor = useRecordEditor("weightEntries", weightEntryId);
+  const { recordId, savedRecord, initialRecord } = editor;
+  const { cache } = useWorkspace();
+  const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
+  const today = useToday();
+  const form = useSchemaForm(
+    createWeightEntrySchema(today),
+    getWeightEntryInput(today, initialRecord),
+  );
+  if (!animal) return <NotFoundScreen />;
+
+  const saveEntry = async (values: WeightEntryValues): Promise<void> => {
+    await editor.saveMutation(
+      savedRecord
+        ? buildWeightEntryUpdate(cache, savedRecord, values)
+        : buildWeightRecording(cache, { id: recordId, animalId: animal.id, ...values }),
+    );
+    showSnackbar(t("health.weight.saved"));
+    goBack();
+  };
+
+  function deleteEntry(entry: WeightEntryRead): Promise<void> {
+    form.reset();
+    return editor.saveMutation(buildWeightEntryDeletion(cache, entry));
+  }
+
+  return (
+    <FormScreen
+      title={t(savedRecord ? "health.weight.edit" : "health.weight.record")}
+      form={form}
+      draftKey={`weightEntry:${weightEntryId ?? animal.id}`}
+      headerAction={
+        savedRecord && (
+          <DeleteEntryButton collection="weightEntries" onDelete={() => deleteEntry(savedRecord)} />
+        )
+      }
+      onSubmit={saveEntry}
+    >
+      <ListCard>
+        <AnimalListItem animal={animal} />
+      </ListCard>
+      <Card>
+        <TextField
+          control={form.control}
+          name="weightKg"
+          kind="decimal"
+          label={t("animals.fields.weightKg")}
+          hint={
+            !savedRecord && animal.weightKg !== null
+              ? t("health.weight.lastWeight", { weight: formatWeight(animal.weightKg) })
+              : undefined
+          }
+          autoFocus={!initialRecord}
+        />
+        <DateTimeField
+          control={form.control}
+          name="measuredOn"
+          mode="date"
+          label={t("health.weight.measuredOn")}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,53 @@
+import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
+import { formatWeight } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { WeightEntryRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import TrendingDown from "lucide-react-native/icons/trending-down";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import Weight from "lucide-react-native/icons/weight";
+import type { ReactNode } from "react";
+
+import { Badge, type BadgeProps } from "@/components/ui/Badge";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useToday } from "@/stores/clock";
+
+interface WeightEntryItemProps {
+  entry: WeightEntryRead;
+  previousEntry: WeightEntryRead | undefined;
+  isEditable: boolean;
+}
+
+function getChangeBadgeProps(changeKg: number): BadgeProps {
+  const changeGrams = Math.round(changeKg * 1000);
+  if (changeGrams === 0) return { label: t("health.weight.noChange") };
+  const weight = formatWeight(Math.abs(changeGrams) / 1000);
+  return changeGrams > 0
+    ? { icon: TrendingUp, label: t("health.weight.gain", { weight }) }
+    : { icon: TrendingDown, label: t("health.weight.loss", { weight }) };
+}
+
+export function WeightEntryItem({
+  entry,
+  previousEntry,
+  isEditable,
+}: WeightEntryItemProps): ReactNode {
+  return (
+    <ListItem
+      title={formatWeight(entry.weightKg)}
+      subtitle={formatRelativeDate(entry.measuredOn, useToday())}
+      leading={<IconBadge icon={Weight} />}
+      trailing={
+        <>
+          <UnsentMarker recordId={entry.id} />
+          {previousEntry && (
+            <Badge {...getChangeBadgeProps(entry.weightKg - previousEntry.weightKg)} />
+          )}
+        </>
+      }
+      onPress={isEditable ? () => router.push(`/weight-entries/${entry.id}/edit`) : undefined}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { router } from "expo-router";
+
+export function openNewHealthRecord(params: { animalId: string; previousDoseId?: string }): void {
+  router.push({ pathname: "/health-records/new", params });
+}
+
+export function openNewWeightEntry(animalId: string): void {
+  router.push({ pathname: "/weight-entries/new", params: { animalId } });
+}

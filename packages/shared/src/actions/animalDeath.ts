@@ -1,0 +1,24 @@
+import type { Mutation } from "../offline/mutation";
+import { buildCommandMutation, buildPatch, buildUpdateMutation } from "../offline/mutationBuilders";
+import { RecordCache } from "../offline/RecordCache";
+import type { AnimalRead } from "../types/api";
+import { buildStatusChange } from "./appointmentStatus";
+import { getDeletionImpact } from "./deletion";
+
+/** Also cancels the future bookings, so that the client is not reminded of them. */
+export function buildDeathRecording(
+  cache: RecordCache,
+  animal: AnimalRead,
+  deceasedOn: string,
+): (Mutation | undefined)[] {
+  const { futureAppointments, reservedStays } = getDeletionImpact(cache, [animal.id]);
+  return [
+    buildUpdateMutation("animals", animal, { deceasedOn }),
+    ...futureAppointments.flatMap((appointment) =>
+      buildStatusChange(cache, appointment, "cancelled"),
+    ),
+    ...reservedStays.map(({ id }) =>
+      buildCommandMutation("cancel", {}, [buildPatch("stays", id, { status: "cancelled" })]),
+    ),
+  ];
+}
