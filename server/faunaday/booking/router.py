@@ -1,3 +1,81 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, Query
+
+from faunaday.access.dependencies import (
+    CalendarReadContext,
+    CalendarWriteContext,
+    ManagerWriteContext,
+)
+from faunaday.access.idempotency import complete_write
+from faunaday.access.merge import merge_update
+from faunaday.access.pagination import Page, PageQuery, fetch_page
+from faunaday.access.records import get_active_record, select_active_records
+from faunaday.booking import request_pages, service, status_pages
+from faunaday.booking.availability import list_free_slots
+from faunaday.booking.models import BookingRequest
+from faunaday.booking.parameters import SelectionQuery, load_selection
+from faunaday.booking.schemas import (
+    BookableStaffUpdate,
+    BookingAcceptance,
+    BookingRequestRead,
+    FreeSlots,
+)
+from faunaday.core.dependencies import AppSettings, ReadDatabase
+from faunaday.core.fields import LocalDate
+from faunaday.memberships.models import Membership
+from faunaday.memberships.schemas import MembershipRead
+from faunaday.pages import static_files
+
+router = APIRouter(tags=["online booking"])
+router.include_router(request_pages.router)
+router.include_router(status_pages.router)
+router.include_router(static_files.router)
+
+
+@router.get("/book/{slug}/slots")
+def list_booking_slots(
+    parameters: SelectionQuery,
+    local_date: Annotated[LocalDate, Query(alias="date")],
+    database: ReadDatabase,
+) -> FreeSlots:
+    with database.begin_read() as db_session:
+        selection = load_selection(db_session, parameters)
+        slots = list_free_slots(db_session, selection, first_date=local_date, last_date=local_date)
+    return FreeSlots(slots=[slot.start for slot in slots])
+
+
+@router.get("/booking-requests")
+def list_booking_requests(
+    context: CalendarReadContext, page: PageQuery
+) -> Page[BookingRequestRead]:
+    statement = select_active_records(context, BookingRequest)
+    return fetch_page(context, statement, page, BookingRequestRead)
+
+
+@router.post("/booking-requests/{request_id}/accept")
+def accept_booking_request(
+    request_id: UUID, body: BookingAcceptance, context: CalendarWriteContext, settings: AppSettings
+) -> BookingRequestRead:
+    request = get_active_record(context, BookingRequest, request_id)
+    service.accept_request(context, settings, request=request, acceptance=body)
+    return complete_write(context, request, BookingRequestRead)
+
+
+@router.post("/booking-requests/{request_id}/decline")
+def decline_booking_request(
+    request_id: UUID, context: CalendarWriteContext, settings: AppSettings
+) -> BookingRequestRead:
+    request = get_active_record(context, BookingRequest, request_id)
+    service.decline_request(context.db_session, settings, request=request)
+    return complete_write(context, request, BookingRequestRead)
+
+
+@router.patch("/memberships/{membership_id}/online-booking")
+def update_bookable_staff(
+    membership_id: UUID, body: BookableStaffUpdate, context: ManagerWriteContext
+) -> MembershipRead:
+    membership = get_active_record(context, Membership, membership_id)
+    merge_update(context, membership, body)
+    return complete_write(context, membership, MembershipRead)

@@ -1,0 +1,77 @@
+"""A booking as its visitor sees it. It holds nothing from a client's or an animal's record."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from faunaday.appointments.models import Appointment, AppointmentStatus
+from faunaday.booking.models import BookingRequest
+from faunaday.core.time import get_current_time
+from faunaday.locations.models import Location
+from faunaday.organisations.models import Organisation
+from faunaday.treatment_types.models import TreatmentType
+
+
+class BookingState(StrEnum):
+    PENDING = auto()
+    CONFIRMED = auto()
+    PAST = auto()
+    DECLINED = auto()
+    EXPIRED = auto()
+    CANCELLED = auto()
+
+
+@dataclass(frozen=True)
+class BookingSummary:
+    request: BookingRequest
+    appointment: Appointment | None
+    organisation: Organisation
+    location: Location
+    start: datetime
+    end: datetime
+    treatment_names: Sequence[str]
+
+    @property
+    def state(self) -> BookingState:
+        if self.appointment is None:
+            return BookingState(self.request.status)
+        if self.appointment.deleted_at or self.appointment.status == AppointmentStatus.CANCELLED:
+            return BookingState.CANCELLED
+        if self.appointment.status == AppointmentStatus.BOOKED and self.start > get_current_time():
+            return BookingState.CONFIRMED
+        return BookingState.PAST
+
+    @property
+    def is_cancellable(self) -> bool:
+        return self.state in (BookingState.PENDING, BookingState.CONFIRMED)
+
+    @property
+    def address(self) -> str:
+        return self.request.address or self.location.address or self.location.name
+
+
+def load_summary(db_session: Session, request: BookingRequest) -> BookingSummary:
+    """After acceptance the summary follows the appointment, which staff may have changed."""
+    appointment = None
+    treatment_type_ids = [UUID(item["treatment_type_id"]) for item in request.items]
+    if request.appointment_id is not None:
+        appointment = db_session.get_one(Appointment, request.appointment_id)
+        treatment_type_ids = [item.treatment_type_id for item in appointment.items]
+
+    booking = appointment or request
+    return BookingSummary(
+        request=request,
+        appointment=appointment,
+        organisation=db_session.get_one(Organisation, request.org_id),
+        location=db_session.get_one(Location, booking.location_id),
+        start=booking.start,
+        end=booking.end,
+        treatment_names=[
+            db_session.get_one(TreatmentType, treatment_type_id).name
+            for treatment_type_id in treatment_type_ids
+        ],
+    )

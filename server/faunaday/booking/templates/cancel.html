@@ -1,0 +1,24 @@
+{% extends "booking/layout.html" %}
+{% from "pages/components.html" import render_action_bar %}
+{% from "booking/components.html" import render_summary_card %}
+{% set organisation = summary.organisation %}
+{% set location = summary.location %}
+{% set back_url = status_path %}
+
+{% block title %}Cancel your booking with {{ organisation.name }}{% endblock %}
+
+{% block content %}
+<div>
+  <h1>Cancel this booking?</h1>
+  <p class="muted">We’ll tell {{ organisation.name }}, and the time becomes free for others.</p>
+</div>
+{{ render_summary_card(summary) }}
+{% endblock %}
+
+{% block action_bar %}
+<form id="cancellation" method="post"></form>
+{% call render_action_bar() %}
+<a class="button grow tone-neutral" href="{{ status_path }}">Keep it</a>
+<button class="button grow tone-danger" form="cancellation">Yes, cancel it</button>
+{% endcall %}
+{% endblock %}

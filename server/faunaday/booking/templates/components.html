@@ -1,0 +1,45 @@
+{% from "pages/components.html" import render_artwork, render_icon %}
+
+{% macro render_summary_item(leading, title, subtitle, change_url=none) %}
+<div class="list-item">
+  {{ leading }}
+  <div class="grow">
+    <p class="title">{{ title }}</p>
+    {% if subtitle %}
+    <p class="secondary">{{ subtitle }}</p>
+    {% endif %}
+  </div>
+  {% if change_url %}
+  <a class="text-button" href="{{ change_url }}">Change</a>
+  {% endif %}
+</div>
+{% endmacro %}
+
+{% macro render_icon_badge(icon_name) %}
+<span class="icon-badge">{{ render_icon(icon_name) }}</span>
+{% endmacro %}
+
+{% macro format_time_range(start, end, timezone) -%}
+{{ start | format_time(timezone) }}–{{ end | format_time(timezone) }}
+{%- endmacro %}
+
+{% macro render_summary_card(summary) %}
+{% set timezone = summary.location.timezone %}
+<div class="card">
+  {{ render_summary_item(
+    render_artwork(summary.request.species),
+    summary.request.animal_name,
+    summary.treatment_names | join(", "),
+  ) }}
+  {{ render_summary_item(
+    render_icon_badge("calendar"),
+    summary.start | to_local_date(timezone) | format_date(timezone),
+    format_time_range(summary.start, summary.end, timezone),
+  ) }}
+  {{ render_summary_item(
+    render_icon_badge("map-pin"),
+    "Home visit" if summary.request.address else summary.location.name,
+    summary.request.address or summary.location.address,
+  ) }}
+</div>
+{% endmacro %}

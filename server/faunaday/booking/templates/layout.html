@@ -1,0 +1,20 @@
+{# A page sets organisation, and may set location, back_url and step_number. #}
+{% extends "pages/layout.html" %}
+{% from "pages/components.html" import render_artwork, render_back_link %}
+
+{% block title %}Book with {{ organisation.name }}{% endblock %}
+
+{% block head %}
+<link rel="stylesheet" href="{{ build_static_url('booking.css') }}">
+{% endblock %}
+
+{% block header %}
+{{ render_back_link(back_url) if back_url | default(none) else render_artwork("other") }}
+<div class="grow">
+  <p class="header-title truncated">{{ organisation.name }}</p>
+  <p class="secondary truncated">{{ location.name if location else "Online booking" }}</p>
+</div>
+{% if step_number is defined %}
+<span class="badge tone-accent">Step {{ step_number }} of 3</span>
+{% endif %}
+{% endblock %}

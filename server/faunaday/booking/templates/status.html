@@ -1,0 +1,34 @@
+{% extends "booking/layout.html" %}
+{% from "pages/components.html" import render_action_bar, render_empty_state, render_icon %}
+{% from "booking/components.html" import render_summary_card %}
+{% set organisation = summary.organisation %}
+{% set location = summary.location %}
+{% set title, message = {
+  "pending": ("Request sent", "It isn’t booked until " ~ organisation.name ~ " confirms. We’ll email their answer to " ~ summary.request.email ~ "."),
+  "confirmed": ("You’re booked in", organisation.name ~ " is expecting you."),
+  "past": ("This appointment has passed", "Thank you for booking with " ~ organisation.name ~ "."),
+  "declined": ("This time wasn’t possible", organisation.name ~ " has declined your request. Nothing has been booked."),
+  "expired": ("This request has expired", organisation.name ~ " wasn’t able to answer in time. Nothing has been booked."),
+  "cancelled": ("Booking cancelled", "You’re welcome to book another time."),
+}[summary.state] %}
+
+{% block title %}{{ title }} · {{ organisation.name }}{% endblock %}
+
+{% block content %}
+{{ render_empty_state(summary.request.species, title, message) }}
+{{ render_summary_card(summary) }}
+{% endblock %}
+
+{% block action_bar %}
+{% call render_action_bar() %}
+{% if summary.state == "confirmed" %}
+<a class="button grow tone-danger" href="{{ status_path }}/cancel">Cancel booking</a>
+<a class="button grow" href="{{ status_path }}/appointment.ics">Add to calendar</a>
+{% elif summary.state == "pending" %}
+<a class="button grow tone-danger" href="{{ status_path }}/cancel">Cancel request</a>
+<a class="button grow tone-neutral" href="{{ booking_path }}">Book another</a>
+{% else %}
+<a class="button grow" href="{{ booking_path }}">{{ render_icon("calendar-plus") }}Book another time</a>
+{% endif %}
+{% endcall %}
+{% endblock %}

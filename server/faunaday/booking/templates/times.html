@@ -1,0 +1,72 @@
+{% extends "booking/layout.html" %}
+{% from "pages/components.html" import render_artwork, render_icon %}
+{% set organisation = selection.catalogue.organisation %}
+{% set location = selection.location %}
+{% set timezone = location.timezone %}
+{% set back_url = selection.build_url() %}
+{% set step_number = 2 %}
+
+{% macro render_month_link(month, label, icon_name) %}
+{% if month %}
+<a class="icon-button" href="{{ selection.build_url('/times', month=month.isoformat()) }}" aria-label="{{ label }}" rel="nofollow">{{ render_icon(icon_name) }}</a>
+{% else %}
+<span class="icon-button"></span>
+{% endif %}
+{% endmacro %}
+
+{% macro build_date_url(date) -%}
+{{ selection.build_url("/times", date=date.isoformat()) }}#calendar
+{%- endmacro %}
+
+{% block content %}
+<div>
+  <h1>Choose a day and time</h1>
+  <p class="muted">{{ selection.treatment_types | join(", ", "name") }} · {{ selection.total_minutes | format_duration }}</p>
+</div>
+
+<nav id="calendar" class="card calendar" aria-label="Days">
+  <div class="row">
+    {{ render_month_link(view.previous_month, "Previous month", "chevron-left") }}
+    <h2 class="grow">{{ view.selected_date.strftime("%B %Y") }}</h2>
+    {{ render_month_link(view.next_month, "Next month", "chevron-right") }}
+  </div>
+  <div class="calendar-grid">
+    {% for date in view.grid_dates[:7] %}
+    <span class="secondary" aria-hidden="true">{{ date.strftime("%a") }}</span>
+    {% endfor %}
+    {% for date in view.grid_dates %}
+    {% if date in view.bookable_dates %}
+    <a class="calendar-day {{ 'is-free' if date in view.free_dates }}" href="{{ build_date_url(date) }}" rel="nofollow"
+      aria-label="{{ date | format_date(timezone) }}{{ ', no free times' if date not in view.free_dates }}"
+      {%- if date == view.selected_date %} aria-current="date"{% endif %}>{{ date.day }}</a>
+    {% else %}
+    <span class="calendar-day" aria-hidden="true">{{ date.day if date.month == view.selected_date.month }}</span>
+    {% endif %}
+    {% endfor %}
+  </div>
+</nav>
+
+<h2 class="section-title">{{ view.selected_date | format_date(timezone) }}</h2>
+{% if view.free_starts %}
+<nav class="option-grid" aria-label="Free times">
+  {% for start in view.free_starts %}
+  <a class="option" href="{{ selection.build_url('/details', start=start.isoformat()) }}" rel="nofollow">{{ start | format_time(timezone) }}</a>
+  {% endfor %}
+</nav>
+{% else %}
+<div class="card padded stack">
+  <div class="row">
+    {{ render_artwork("cat") }}
+    <div class="grow">
+      <p class="title">No free times on this day</p>
+      <p class="secondary">
+        {{ "The highlighted days still have room." if view.free_dates else "Try another month or fewer treatments, or contact us directly." }}
+      </p>
+    </div>
+  </div>
+  {% if view.next_free_date %}
+  <a class="button" href="{{ build_date_url(view.next_free_date) }}">Next free day: {{ view.next_free_date | format_short_date(timezone) }}</a>
+  {% endif %}
+</div>
+{% endif %}
+{% endblock %}

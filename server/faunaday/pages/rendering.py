@@ -1,0 +1,34 @@
+from typing import Any
+
+from fastapi.responses import HTMLResponse
+from jinja2 import Environment, PackageLoader, PrefixLoader, StrictUndefined
+
+from faunaday.core.time import to_local_date
+from faunaday.pages import formatting
+from faunaday.pages.static_files import build_static_url
+
+TEMPLATE_PACKAGES = ("pages", "booking", "reminders", "support")
+# Pages show personal data, and some have a token in their URL.
+PAGE_HEADERS = {"Cache-Control": "no-store", "Referrer-Policy": "same-origin"}
+
+_templates = Environment(
+    loader=PrefixLoader({name: PackageLoader(f"faunaday.{name}") for name in TEMPLATE_PACKAGES}),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+_templates.globals["build_static_url"] = build_static_url
+_templates.filters.update(
+    format_date=formatting.format_date,
+    format_duration=formatting.format_duration,
+    format_short_date=formatting.format_short_date,
+    format_time=formatting.format_time,
+    to_local_date=to_local_date,
+)
+
+
+def render_page(template_name: str, *, status_code: int = 200, **variables: Any) -> HTMLResponse:
+    """template_name starts with one of TEMPLATE_PACKAGES: "booking/times.html"."""
+    content = _templates.get_template(template_name).render(variables)
+    return HTMLResponse(content, status_code, PAGE_HEADERS)

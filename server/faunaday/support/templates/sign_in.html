@@ -1,0 +1,23 @@
+{% extends "pages/layout.html" %}
+{% from "pages/components.html" import render_notice, render_text_field %}
+
+{% block title %}Sign in · Support inbox{% endblock %}
+
+{% block content %}
+<div>
+  <h1>Support inbox</h1>
+  <p class="muted">Sign in with the Faunaday account that was made a support agent.</p>
+</div>
+{% if error_code == "rate_limited" %}
+{{ render_notice("Too many attempts", "Wait a few minutes and try again.", "danger") }}
+{% elif error_code == "permission_denied" %}
+{{ render_notice("This account isn’t a support agent", "Ask whoever runs this server to make it one.", "danger") }}
+{% elif error_code %}
+{{ render_notice("That email and password don’t match", "Check them and try again.", "danger") }}
+{% endif %}
+<form class="card padded stack" method="post">
+  {{ render_text_field("email", "Email", email, type="email", autocomplete="username", required="") }}
+  {{ render_text_field("password", "Password", type="password", autocomplete="current-password", required="") }}
+  <button class="button">Sign in</button>
+</form>
+{% endblock %}
