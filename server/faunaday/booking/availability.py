@@ -36,7 +36,9 @@ class FreeSlot:
 def get_bookable_dates(timezone: str) -> tuple[date, date]:
     """Return the first and the last local date that can have a free slot."""
     now = get_current_time()
-    return to_local_date(now + MIN_LEAD_TIME, timezone), to_local_date(now + MAX_LEAD_TIME, timezone)
+    return to_local_date(now + MIN_LEAD_TIME, timezone), to_local_date(
+        now + MAX_LEAD_TIME, timezone
+    )
 
 
 def list_free_slots(
@@ -102,7 +104,9 @@ def list_nearest_starts(
     slots = list_free_slots(
         db_session,
         selection,
-        first_date=max(local_date - SEARCH_SPAN, get_bookable_dates(selection.location.timezone)[0]),
+        first_date=max(
+            local_date - SEARCH_SPAN, get_bookable_dates(selection.location.timezone)[0]
+        ),
         last_date=next_free_date + SEARCH_SPAN,
     )
     slots.sort(key=lambda slot: abs(slot.start - start))

@@ -87,7 +87,9 @@ def load_catalogue(db_session: Session, *, slug: str) -> Catalogue:
         .filter_by(**scope, status=MembershipStatus.ACTIVE, is_bookable_online=True)
         .order_by(Membership.created_at)
     ).all()
-    if not all([organisation.is_online_booking_enabled, locations, treatment_types, staff_user_ids]):
+    if not all(
+        [organisation.is_online_booking_enabled, locations, treatment_types, staff_user_ids]
+    ):
         raise NotFoundError(
             "online_booking_closed", f"slug={slug} has online booking off, or nothing to book"
         )

@@ -6,10 +6,8 @@ from fastapi import APIRouter, Query
 from faunaday.access.dependencies import (
     CalendarReadContext,
     CalendarWriteContext,
-    ManagerWriteContext,
 )
 from faunaday.access.idempotency import complete_write
-from faunaday.access.merge import merge_update
 from faunaday.access.pagination import Page, PageQuery, fetch_page
 from faunaday.access.records import get_active_record, select_active_records
 from faunaday.booking import request_pages, service, status_pages
@@ -17,15 +15,12 @@ from faunaday.booking.availability import list_free_slots
 from faunaday.booking.models import BookingRequest
 from faunaday.booking.parameters import SelectionQuery, load_selection
 from faunaday.booking.schemas import (
-    BookableStaffUpdate,
     BookingAcceptance,
     BookingRequestRead,
     FreeSlots,
 )
 from faunaday.core.dependencies import AppSettings, ReadDatabase
 from faunaday.core.fields import LocalDate
-from faunaday.memberships.models import Membership
-from faunaday.memberships.schemas import MembershipRead
 from faunaday.pages import static_files
 
 router = APIRouter(tags=["online booking"])
@@ -70,12 +65,3 @@ def decline_booking_request(
     request = get_active_record(context, BookingRequest, request_id)
     service.decline_request(context.db_session, settings, request=request)
     return complete_write(context, request, BookingRequestRead)
-
-
-@router.patch("/memberships/{membership_id}/online-booking")
-def update_bookable_staff(
-    membership_id: UUID, body: BookableStaffUpdate, context: ManagerWriteContext
-) -> MembershipRead:
-    membership = get_active_record(context, Membership, membership_id)
-    merge_update(context, membership, body)
-    return complete_write(context, membership, MembershipRead)

@@ -6,7 +6,7 @@ from faunaday.animals.schemas import AnimalCreate
 from faunaday.appointments.schemas import AppointmentCreate, AppointmentItemInput
 from faunaday.booking.models import BookingRequestStatus
 from faunaday.clients.schemas import ClientCreate
-from faunaday.core.schemas import UNCHANGED, ApiModel, RecordRead, RecordUpdate
+from faunaday.core.schemas import ApiModel, RecordRead
 
 
 class BookingRequestRead(RecordRead):
@@ -35,10 +35,6 @@ class BookingAcceptance(ApiModel):
     client: ClientCreate | None = None
     animal: AnimalCreate | None = None
     appointment: AppointmentCreate
-
-
-class BookableStaffUpdate(RecordUpdate):
-    is_bookable_online: bool = UNCHANGED
 
 
 class FreeSlots(ApiModel):

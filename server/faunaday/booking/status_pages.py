@@ -10,7 +10,7 @@ from faunaday.booking.links import build_status_path, get_linked_request
 from faunaday.booking.service import cancel_booking
 from faunaday.booking.summary import BookingState, BookingSummary, load_summary
 from faunaday.core.dependencies import AppSettings, ReadDatabase, WriteDatabase
-from faunaday.pages.rendering import PAGE_HEADERS, render_page
+from faunaday.pages.rendering import render_page
 from faunaday.pages.routing import create_page_router, redirect_to_page
 
 router = create_page_router("/bookings/{token}")
@@ -38,7 +38,7 @@ def show_booking_status(summary: LinkedSummary, settings: AppSettings) -> Respon
 def download_calendar_file(summary: LinkedSummary, settings: AppSettings) -> Response:
     if summary.state != BookingState.CONFIRMED:
         return redirect_to_page(build_status_path(summary.request, settings))
-    return Response(build_calendar_file(summary), headers=PAGE_HEADERS, media_type="text/calendar")
+    return Response(build_calendar_file(summary), media_type="text/calendar")
 
 
 @router.get("/cancel")

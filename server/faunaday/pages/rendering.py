@@ -8,8 +8,6 @@ from faunaday.pages import formatting
 from faunaday.pages.static_files import build_static_url
 
 TEMPLATE_PACKAGES = ("pages", "booking", "reminders", "support")
-# Pages show personal data, and some have a token in their URL.
-PAGE_HEADERS = {"Cache-Control": "no-store", "Referrer-Policy": "same-origin"}
 
 _templates = Environment(
     loader=PrefixLoader({name: PackageLoader(f"faunaday.{name}") for name in TEMPLATE_PACKAGES}),
@@ -31,4 +29,4 @@ _templates.filters.update(
 def render_page(template_name: str, *, status_code: int = 200, **variables: Any) -> HTMLResponse:
     """template_name starts with one of TEMPLATE_PACKAGES: "booking/times.html"."""
     content = _templates.get_template(template_name).render(variables)
-    return HTMLResponse(content, status_code, PAGE_HEADERS)
+    return HTMLResponse(content, status_code)

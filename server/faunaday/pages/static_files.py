@@ -26,7 +26,7 @@ async def get_static_file(version: str, file_path: str, request: Request) -> Res
 
 @cache
 def _calculate_static_version() -> str:
-    """One version covers every file, so that their relative references to each other have it too."""
+    """One version covers every file, so that their relative references carry it too."""
     digest = hashlib.sha256()
     for file_path in sorted(STATIC_DIRECTORY.rglob("*.*")):
         digest.update(file_path.read_bytes())

@@ -1,13 +1,12 @@
 from dataclasses import dataclass
 
+from babel.dates import format_timedelta
 from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
 from faunaday.auth.models import User
 from faunaday.core.time import get_current_time
 from faunaday.support.models import MessageStatus, SupportConversation, SupportMessage, SupportRole
-
-from babel.dates import format_timedelta
 
 INBOX_PATH = "/support/inbox"
 INBOX_PAGE_SIZE = 50

@@ -6,7 +6,6 @@ from sqlalchemy import Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import Base, create_reference
-from faunaday.core.time import get_current_time
 
 
 class SupportRole(StrEnum):

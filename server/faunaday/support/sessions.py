@@ -26,7 +26,9 @@ class Participant:
 
 
 def issue_ticket(db_session: Session, *, auth_session_id: UUID) -> str:
-    return _add_credential(db_session, SupportTicket(auth_session_id=auth_session_id), TICKET_LIFETIME)
+    return _add_credential(
+        db_session, SupportTicket(auth_session_id=auth_session_id), TICKET_LIFETIME
+    )
 
 
 def redeem_ticket(db_session: Session, *, ticket: str) -> str:

@@ -58,7 +58,9 @@ class ChatConnection:
             )
         if messages:
             self.last_sequence = messages[-1].sequence
-        return MessageListFrame(messages=[SupportMessageRead.model_validate(row) for row in messages])
+        return MessageListFrame(
+            messages=[SupportMessageRead.model_validate(row) for row in messages]
+        )
 
     def apply_frame(self, frame: MessageFrame | ReadFrame) -> None:
         with self.database.begin_write() as db_session:

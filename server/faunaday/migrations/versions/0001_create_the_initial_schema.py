@@ -292,6 +292,59 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "sent_reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organisations.id"],
+            name=op.f("fk_sent_reminders_org_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sent_reminders")),
+        sa.UniqueConstraint(
+            "org_id", "due_on", "record_id", name=op.f("uq_sent_reminders_org_id_due_on_record_id")
+        ),
+    )
+    op.create_table(
+        "support_agents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_support_agents_user_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_agents")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_support_agents_user_id")),
+    )
+    op.create_table(
+        "support_conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_support_conversations_user_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_conversations")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_support_conversations_user_id")),
+    )
+    op.create_table(
         "text_conflicts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -498,6 +551,97 @@ def upgrade() -> None:
     with op.batch_alter_table("refresh_tokens", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_refresh_tokens_auth_session_id"), ["auth_session_id"], unique=False
+        )
+
+    op.create_table(
+        "support_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "author_role",
+            sa.Enum("user", "agent", name="supportrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("author_name", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "unread", "notified", "read", name="messagestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["support_conversations.id"],
+            name=op.f("fk_support_messages_conversation_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_support_messages_conversation_id_sequence")
+        ),
+    )
+    with op.batch_alter_table("support_messages", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_support_messages_status_conversation_id"),
+            ["status", "conversation_id"],
+            unique=False,
+        )
+
+    op.create_table(
+        "support_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "agent", name="supportrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_support_sessions_auth_session_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_support_sessions_token_hash")),
+    )
+    with op.batch_alter_table("support_sessions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_support_sessions_auth_session_id"), ["auth_session_id"], unique=False
+        )
+
+    op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_support_tickets_auth_session_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_support_tickets_token_hash")),
+    )
+    with op.batch_alter_table("support_tickets", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_support_tickets_auth_session_id"), ["auth_session_id"], unique=False
         )
 
     op.create_table(
@@ -917,11 +1061,12 @@ def upgrade() -> None:
         sa.Column("staff_user_id", sa.Uuid(), nullable=False),
         sa.Column("start", sa.DateTime(), nullable=False),
         sa.Column("end", sa.DateTime(), nullable=False),
-        sa.Column("treatment_type_ids", sa.JSON(), nullable=False),
+        sa.Column("items", sa.JSON(), nullable=False),
         sa.Column("first_name", sa.Text(), nullable=False),
         sa.Column("last_name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
         sa.Column("animal_name", sa.Text(), nullable=False),
         sa.Column(
             "species",
@@ -954,6 +1099,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
         sa.Column("appointment_id", sa.Uuid(), nullable=True),
         sa.Column("sync_version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", sa.JSON(), nullable=False),
@@ -985,11 +1131,16 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("booking_requests", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_booking_requests_org_id_start"), ["org_id", "start"], unique=False
+            batch_op.f("ix_booking_requests_org_id_status"), ["org_id", "status"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_booking_requests_org_id_sync_version"),
             ["org_id", "sync_version"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_booking_requests_status_expires_at"),
+            ["status", "expires_at"],
             unique=False,
         )
 
