@@ -29,6 +29,6 @@ export function useThemePreference(): Theme {
   const { session } = useAuthentication();
   return useSyncExternalStore(
     session?.state.subscribe ?? (() => noop),
-    () => session?.state.getState().user.theme ?? "system",
+    () => session?.profile.theme ?? "system",
   );
 }

@@ -1,5 +1,12 @@
 import type { HttpClient } from "../http/httpClient";
-import type { AuthResponse, LoginRequest, RefreshTokenRequest, SignupRequest } from "../types/api";
+import type {
+  AuthResponse,
+  LoginRequest,
+  PasswordResetConfirmation,
+  PasswordResetRequest,
+  RefreshTokenRequest,
+  SignupRequest,
+} from "../types/api";
 
 export async function signUpUser(http: HttpClient, body: SignupRequest): Promise<AuthResponse> {
   return (await http.post<AuthResponse>("/auth/signup", body)).data;
@@ -18,4 +25,18 @@ export async function refreshTokens(
 
 export async function logOutUser(http: HttpClient, body: RefreshTokenRequest): Promise<void> {
   await http.post("/auth/logout", body);
+}
+
+export async function requestPasswordReset(
+  http: HttpClient,
+  body: PasswordResetRequest,
+): Promise<void> {
+  await http.post("/auth/password-reset", body);
+}
+
+export async function confirmPasswordReset(
+  http: HttpClient,
+  body: PasswordResetConfirmation,
+): Promise<AuthResponse> {
+  return (await http.post<AuthResponse>("/auth/password-reset/confirm", body)).data;
 }

@@ -43,21 +43,26 @@ export class SessionManager {
     await this.pendingRestore;
   }
 
-  async signIn(credentials: AuthResponse): Promise<UserSession> {
+  /** joinedOrgId opens that organisation instead of the picker. */
+  async signIn(credentials: AuthResponse, joinedOrgId?: string): Promise<UserSession> {
     this.session?.stopSync();
     await this.platform.credentialStore.writeCredentials(credentials);
     const session = await this.createSession(credentials.user);
     // On failure the organisation picker offers a retry.
     await session.refreshOrganisations().catch(noop);
+    if (joinedOrgId) await session.selectOrganisation(joinedOrgId);
     this.state.setState({ status: "signedIn", session });
     void session.syncAllOrganisations();
     return session;
   }
 
-  /** Erases the user's data from this device, unsent changes included. */
-  async signOut(): Promise<void> {
+  /**
+   * Erases the user's data from this device, unsent changes included. Pass session if the server
+   * may already have ended it, as after deleting the account.
+   */
+  async signOut(session = this.session): Promise<void> {
     const credentials = await this.platform.credentialStore.readCredentials();
-    await this.session?.eraseData();
+    await session?.eraseData();
     await this.platform.credentialStore.writeCredentials(null);
     this.state.setState({ status: "signedOut", session: undefined });
     // Offline, the token stays valid on the server until it expires, but no copy of it remains.

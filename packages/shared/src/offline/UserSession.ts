@@ -1,4 +1,4 @@
-import { noop, sum, union } from "es-toolkit";
+import { noop, omit, sum, union } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { fetchOrganisations } from "../api/organisations";
@@ -7,11 +7,13 @@ import { createHttpClient, type AccessTokenSource, type HttpClient } from "../ht
 import type { OrganisationRead, UserRead } from "../types/api";
 import { JsonStore } from "./JsonStore";
 import type { KeyValueStore, SyncPlatform } from "./platform";
+import { ProfileSync, type ProfileState } from "./ProfileSync";
 import { Workspace } from "./Workspace";
 
 const STATE_KEY = "state";
+const LAST_LOCATION_KEY = "lastLocationId";
 
-interface StoredState {
+interface StoredState extends ProfileState {
   /** Undefined until the server has been asked once. */
   organisations?: readonly OrganisationRead[];
   /** Every organisation with data on this device, including those the server no longer lists. */
@@ -26,7 +28,6 @@ export interface RevocationNotice {
 }
 
 export interface UserSessionState extends StoredState {
-  user: UserRead;
   revocationNotice?: RevocationNotice;
 }
 
@@ -35,6 +36,7 @@ export class UserSession {
   readonly state: StoreApi<UserSessionState>;
   /** For routes that need no organisation. */
   readonly http: HttpClient;
+  readonly profile: ProfileSync;
   private readonly store: KeyValueStore;
   private readonly jsonStore: JsonStore;
   private readonly workspaces = new Map<string, Workspace>();
@@ -47,6 +49,11 @@ export class UserSession {
   ) {
     this.state = createStore<UserSessionState>(() => ({ user, storedOrgIds: [] }));
     this.http = createHttpClient(platform, { tokens });
+    this.profile = new ProfileSync({
+      http: this.http,
+      getState: this.state.getState,
+      saveState: (changes) => this.saveState(changes),
+    });
     this.store = platform.openStore(`${user.id}.account`);
     this.jsonStore = new JsonStore(this.store);
   }
@@ -60,24 +67,29 @@ export class UserSession {
   }
 
   getWorkspace(orgId: string): Workspace {
-    const workspace =
-      this.workspaces.get(orgId) ??
-      new Workspace({
-        platform: this.platform,
-        tokens: this.tokens,
-        userId: this.state.getState().user.id,
-        orgId,
-        onAccessDenied: (error) => this.handleAccessDenied(orgId, error),
-      });
+    const workspace = this.workspaces.get(orgId) ?? this.createWorkspace(orgId);
     this.workspaces.set(orgId, workspace);
     return workspace;
   }
 
+  /** Without locationId, the organisation opens at the location that was last used in it. */
   async selectOrganisation(orgId: string, locationId?: string): Promise<void> {
     const workspace = this.getWorkspace(orgId);
     await workspace.loadFromStorage();
-    await this.saveState({ activeOrgId: orgId, activeLocationId: locationId });
+    if (locationId) await workspace.preferences.setValue(LAST_LOCATION_KEY, locationId);
+    await this.saveState({
+      activeOrgId: orgId,
+      activeLocationId: workspace.preferences.getValue<string>(LAST_LOCATION_KEY),
+      storedOrgIds: union(this.state.getState().storedOrgIds, [orgId]),
+    });
     void workspace.syncWorkspace();
+  }
+
+  /** Selects an organisation that the user has just created or joined. */
+  async openNewOrganisation(orgId: string): Promise<void> {
+    // The membership exists even if this request fails, and the next sync repeats the request.
+    await this.refreshOrganisations().catch(noop);
+    await this.selectOrganisation(orgId);
   }
 
   /** Fetches the user's organisations. If there is exactly one, it becomes the active one. */
@@ -101,6 +113,7 @@ export class UserSession {
     await Promise.allSettled([
       activeOrgId && this.getWorkspace(activeOrgId).syncWorkspace(),
       this.refreshOrganisations(),
+      this.profile.syncProfile(),
     ]);
     if (this.isStopped) return;
     const otherWorkspaces = this.listStoredWorkspaces().filter(
@@ -124,6 +137,20 @@ export class UserSession {
     this.stopSync();
     await Promise.all(this.listStoredWorkspaces().map((workspace) => workspace.eraseData()));
     await this.store.clearEntries();
+  }
+
+  private createWorkspace(orgId: string): Workspace {
+    const workspace = new Workspace({
+      platform: this.platform,
+      tokens: this.tokens,
+      userId: this.state.getState().user.id,
+      orgId,
+      onAccessDenied: (error) => this.handleAccessDenied(orgId, error),
+    });
+    workspace.coordinator.state.subscribe(({ isOffline }, previousState) => {
+      if (previousState.isOffline && !isOffline) this.profile.syncProfile().catch(noop);
+    });
+    return workspace;
   }
 
   private listStoredWorkspaces(): Workspace[] {
@@ -156,12 +183,6 @@ export class UserSession {
   private async saveState(changes: Partial<StoredState>): Promise<void> {
     if (this.isStopped) return;
     this.state.setState(changes);
-    const { organisations, storedOrgIds, activeOrgId, activeLocationId } = this.state.getState();
-    await this.jsonStore.setValue(STATE_KEY, {
-      organisations,
-      storedOrgIds,
-      activeOrgId,
-      activeLocationId,
-    });
+    await this.jsonStore.setValue(STATE_KEY, omit(this.state.getState(), ["revocationNotice"]));
   }
 }

@@ -1,4 +1,4 @@
-import type { MembershipRead, Module, Permission } from "../types/api";
+import type { MembershipRead, Module, Permission, Role } from "../types/api";
 
 export const ALL_PERMISSIONS: readonly Permission[] = [
   "calendar",
@@ -12,6 +12,10 @@ export const ALL_PERMISSIONS: readonly Permission[] = [
 
 export function getPermissionModule(permission: Permission): Module {
   return permission === "register" ? "boarding" : permission;
+}
+
+export function getDefaultPermissions(role: Role): Permission[] {
+  return role === "operator" ? ["calendar"] : [...ALL_PERMISSIONS];
 }
 
 /** Returns the granted permissions whose module is on. An owner is granted all of them. */

@@ -1,7 +1,13 @@
 import { z } from "zod";
 
 import { t } from "../i18n/translate";
-import type { LoginRequest, SignupRequest } from "../types/api";
+import type {
+  InviteLookup,
+  LoginRequest,
+  PasswordResetConfirmation,
+  PasswordResetRequest,
+  SignupRequest,
+} from "../types/api";
 import { emailField, nameField, newPasswordField } from "./fields";
 
 export const signInSchema = z.object({
@@ -14,3 +20,23 @@ export const signUpSchema = z.object({
   email: emailField,
   password: newPasswordField,
 }) satisfies z.ZodType<SignupRequest>;
+
+export const resetRequestSchema = z.object({
+  email: emailField,
+}) satisfies z.ZodType<PasswordResetRequest>;
+
+export const resetConfirmationSchema = z.object({
+  code: nameField,
+  password: newPasswordField,
+}) satisfies z.ZodType<PasswordResetConfirmation>;
+
+export const inviteCodeSchema = z.object({
+  code: nameField,
+  email: emailField,
+}) satisfies z.ZodType<InviteLookup>;
+
+export type InviteCodeValues = z.output<typeof inviteCodeSchema>;
+
+export const newInviteeSchema = signUpSchema.omit({ email: true });
+
+export const existingInviteeSchema = z.object({ password: newPasswordField });

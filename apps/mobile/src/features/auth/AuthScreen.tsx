@@ -1,8 +1,10 @@
+import { t } from "@faunaday/shared/i18n/translate";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
 import { FormScrollView } from "@/components/forms/FormScrollView";
 import { SpeciesTile } from "@/components/icons/SpeciesArtwork";
+import { goBack } from "@/components/layout/navigation";
 import { Screen } from "@/components/layout/Screen";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -11,17 +13,18 @@ import { TextButton, type TextButtonProps } from "@/components/ui/TextButton";
 interface AuthScreenProps extends PropsWithChildren {
   title: string;
   subtitle: string;
-  /** A question under the card, and the link that answers it. */
-  alternative: TextButtonProps & { question: string };
+  /** A question under the card, and the link that answers it. By default it goes back. */
+  alternative?: TextButtonProps & { question: string };
 }
 
 /** The frame of the screens that come before sign-in. children go inside its card. */
 export function AuthScreen({
   title,
   subtitle,
-  alternative: { question, ...linkProps },
+  alternative = { question: t("auth.notNow"), label: t("common.goBack"), onPress: goBack },
   children,
 }: AuthScreenProps): ReactNode {
+  const { question, ...linkProps } = alternative;
   return (
     <Screen header={null} isScrollable={false}>
       <FormScrollView>

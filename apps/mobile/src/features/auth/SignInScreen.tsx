@@ -3,23 +3,27 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { signInSchema } from "@faunaday/shared/schemas/auth";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 
 import { TextField } from "@/components/forms/TextField";
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { TextButton } from "@/components/ui/TextButton";
 import { useRuntime } from "@/stores/runtime";
 import { useAuthentication } from "@/stores/session";
 
 import { AuthScreen } from "./AuthScreen";
+import { ForgotPasswordButton } from "./ForgotPasswordButton";
+import { PasswordField } from "./PasswordField";
+import { SubmitButton } from "./SubmitButton";
 
 export function SignInScreen(): ReactNode {
   const { sessions } = useRuntime();
   const { status } = useAuthentication();
   const form = useSchemaForm(signInSchema, { email: "", password: "" });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) =>
+  const email = useWatch({ control: form.control, name: "email" });
+  const submission = useFormSubmit(form, async (values) =>
     sessions.signIn(await logInUser(sessions.anonymousHttp, values)),
   );
 
@@ -43,22 +47,9 @@ export function SignInScreen(): ReactNode {
         label={t("auth.email")}
         autoComplete="email"
       />
-      <TextField
-        control={form.control}
-        name="password"
-        kind="password"
-        label={t("auth.password")}
-        autoComplete="current-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
-      />
-      <TextButton
-        label={t("auth.forgotPassword")}
-        className="self-end"
-        onPress={() => router.push("/reset-password")}
-      />
-      {errorMessage !== undefined && <Notice tone="danger" title={errorMessage} />}
-      <Button label={t("auth.signIn")} isLoading={isSubmitting} onPress={submitForm} />
+      <PasswordField control={form.control} name="password" onSubmit={submission.submitForm} />
+      <ForgotPasswordButton email={email} />
+      <SubmitButton label={t("auth.signIn")} submission={submission} />
       <Button
         label={t("auth.haveInviteCode")}
         variant="secondary"

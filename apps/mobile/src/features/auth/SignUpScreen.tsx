@@ -8,16 +8,16 @@ import type { ReactNode } from "react";
 import { TextField } from "@/components/forms/TextField";
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
-import { Button } from "@/components/ui/Button";
-import { Notice } from "@/components/ui/Notice";
 import { useRuntime } from "@/stores/runtime";
 
 import { AuthScreen } from "./AuthScreen";
+import { PasswordField } from "./PasswordField";
+import { SubmitButton } from "./SubmitButton";
 
 export function SignUpScreen(): ReactNode {
   const { sessions } = useRuntime();
   const form = useSchemaForm(signUpSchema, { displayName: "", email: "", password: "" });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) =>
+  const submission = useFormSubmit(form, async (values) =>
     sessions.signIn(await signUpUser(sessions.anonymousHttp, values)),
   );
 
@@ -46,18 +46,13 @@ export function SignUpScreen(): ReactNode {
         label={t("auth.email")}
         autoComplete="email"
       />
-      <TextField
+      <PasswordField
         control={form.control}
         name="password"
-        kind="password"
-        label={t("auth.password")}
-        hint={t("auth.passwordHint")}
-        autoComplete="new-password"
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
+        isNew
+        onSubmit={submission.submitForm}
       />
-      {errorMessage !== undefined && <Notice tone="danger" title={errorMessage} />}
-      <Button label={t("auth.createAccount")} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton label={t("auth.createAccount")} submission={submission} />
     </AuthScreen>
   );
 }

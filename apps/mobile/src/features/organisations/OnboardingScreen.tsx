@@ -38,8 +38,7 @@ export function OnboardingScreen(): ReactNode {
 
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
     await createOrganisation(session.http, { id: orgId, ...values });
-    await session.refreshOrganisations();
-    await session.selectOrganisation(orgId);
+    await session.openNewOrganisation(orgId);
     goHome();
   });
 
@@ -83,10 +82,14 @@ export function OnboardingScreen(): ReactNode {
         <TimezoneField control={form.control} name="location.timezone" />
         {errorMessage !== undefined && <Notice tone="danger" title={errorMessage} />}
         {isFirstOrganisation && (
-          <View className="items-center pt-3">
+          <View className="items-center gap-7 pt-3">
             <TextButton
               label={t("onboarding.joinInstead")}
               onPress={() => router.push("/invite")}
+            />
+            <TextButton
+              label={t("account.deletion.title")}
+              onPress={() => router.push("/delete-account")}
             />
           </View>
         )}

@@ -1,30 +1,64 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
-import { ListCard } from "@/components/ui/Card";
+import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { Card, ListCard } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { ListItem } from "@/components/ui/ListItem";
+import { PersonSummary } from "@/components/ui/PersonSummary";
+import { Section, SectionHeader } from "@/components/ui/Section";
+import { ThemeCard } from "@/features/account/ThemeCard";
 import { useSignOut } from "@/features/auth/useSignOut";
+import { RoleBadge } from "@/features/staff/RoleBadge";
 import { SupportListItem } from "@/features/support/SupportListItem";
+import { useAccess } from "@/stores/access";
 import { useSessionState } from "@/stores/session";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+import { listVisibleSettings } from "./menu";
 
 export function SettingsScreen(): ReactNode {
   const user = useSessionState((state) => state.user);
+  const { organisation, membership } = useActiveOrganisation();
+  const sections = listVisibleSettings(useAccess());
   const signOut = useSignOut();
 
   return (
     <Screen header={<TabHeader title={t("common.tabs.settings")} />}>
-      <ListCard>
-        <ListItem
-          title={user.displayName}
-          subtitle={user.email}
-          leading={<InitialsAvatar name={user.displayName} />}
-        />
-      </ListCard>
+      <Card onPress={() => router.push("/settings/account")}>
+        <PersonSummary
+          person={user}
+          trailing={<Icon icon={ChevronRight} color="textMuted" size={18} />}
+        >
+          <BadgeRow>
+            <RoleBadge memberRole={membership.role} />
+            <Badge label={organisation.name} />
+          </BadgeRow>
+        </PersonSummary>
+      </Card>
+      {sections.map((section) => (
+        <Section key={section.name} title={t(`settings.sections.${section.name}`)}>
+          <ListCard>
+            {section.links.map(({ name, icon, href }) => (
+              <ListItem
+                key={name}
+                title={t(`settings.menu.${name}.title`)}
+                subtitle={t(`settings.menu.${name}.description`)}
+                leading={<IconBadge icon={icon} />}
+                onPress={() => router.push(href)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      ))}
+      <SectionHeader title={t("settings.sections.app")} />
+      <ThemeCard />
       <ListCard>
         <SupportListItem />
         <ListItem

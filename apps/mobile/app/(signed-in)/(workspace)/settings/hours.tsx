@@ -1,7 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { HoursEditorScreen } from "@/features/settings/hours/HoursEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function HoursRoute(): ReactNode {
+  const { locationId } = useLocalSearchParams<{ locationId?: string }>();
+  return (
+    <RequireAccess requirements={["manager"]}>
+      <HoursEditorScreen locationId={locationId} />
+    </RequireAccess>
+  );
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { TreatmentTypesScreen } from "@/features/settings/treatments/TreatmentTypesScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function TreatmentTypesRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["manager"]}>
+      <TreatmentTypesScreen />
+    </RequireAccess>
+  );
 }

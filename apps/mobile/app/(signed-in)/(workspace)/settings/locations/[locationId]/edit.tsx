@@ -1,7 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { LocationEditorScreen } from "@/features/settings/locations/LocationEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function EditLocationRoute(): ReactNode {
+  const { locationId } = useLocalSearchParams<{ locationId: string }>();
+  return (
+    <RequireAccess requirements={["manager"]}>
+      <LocationEditorScreen locationId={locationId} />
+    </RequireAccess>
+  );
 }

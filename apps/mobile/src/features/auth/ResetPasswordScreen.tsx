@@ -1,0 +1,134 @@
+import { confirmPasswordReset, requestPasswordReset } from "@faunaday/shared/api/auth";
+import { t } from "@faunaday/shared/i18n/translate";
+import { resetConfirmationSchema, resetRequestSchema } from "@faunaday/shared/schemas/auth";
+import KeyRound from "lucide-react-native/icons/key-round";
+import { useState, type ReactNode } from "react";
+
+import { TextField } from "@/components/forms/TextField";
+import { useFormSubmit } from "@/components/forms/useFormSubmit";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goHome } from "@/components/layout/navigation";
+import { Button } from "@/components/ui/Button";
+import { showSnackbar } from "@/stores/feedback";
+import { useRuntime } from "@/stores/runtime";
+
+import { AuthScreen } from "./AuthScreen";
+import { PasswordField } from "./PasswordField";
+import { SubmitButton } from "./SubmitButton";
+
+interface RequestStepProps {
+  initialEmail: string;
+  onSent: (email: string) => void;
+  onSkip: () => void;
+}
+
+function RequestStep({ initialEmail, onSent, onSkip }: RequestStepProps): ReactNode {
+  const { sessions } = useRuntime();
+  const form = useSchemaForm(resetRequestSchema, { email: initialEmail });
+  const submission = useFormSubmit(form, async (values) => {
+    await requestPasswordReset(sessions.anonymousHttp, values);
+    onSent(values.email);
+  });
+
+  return (
+    <AuthScreen title={t("auth.reset.title")} subtitle={t("auth.reset.subtitle")}>
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t("auth.email")}
+        autoComplete="email"
+        returnKeyType="send"
+        onSubmitEditing={submission.submitForm}
+      />
+      <SubmitButton label={t("auth.reset.sendCode")} submission={submission} />
+      <Button label={t("auth.reset.haveCode")} variant="secondary" onPress={onSkip} />
+    </AuthScreen>
+  );
+}
+
+interface ConfirmationStepProps {
+  initialCode: string;
+  requestedEmail?: string;
+  onRestart: () => void;
+}
+
+function ConfirmationStep({
+  initialCode,
+  requestedEmail,
+  onRestart,
+}: ConfirmationStepProps): ReactNode {
+  const { sessions } = useRuntime();
+  const form = useSchemaForm(resetConfirmationSchema, { code: initialCode, password: "" });
+  const submission = useFormSubmit(form, async (values) => {
+    await sessions.signIn(await confirmPasswordReset(sessions.anonymousHttp, values));
+    showSnackbar(t("auth.reset.done"));
+    goHome();
+  });
+
+  return (
+    <AuthScreen
+      title={t("auth.reset.confirmTitle")}
+      subtitle={
+        requestedEmail
+          ? t("auth.reset.codeSent", { email: requestedEmail })
+          : t("auth.reset.confirmSubtitle")
+      }
+      alternative={{
+        question: t("auth.reset.noCode"),
+        label: t("auth.reset.sendAnother"),
+        onPress: onRestart,
+      }}
+    >
+      <TextField
+        control={form.control}
+        name="code"
+        kind="code"
+        icon={KeyRound}
+        label={t("auth.reset.code")}
+        autoComplete="one-time-code"
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t("auth.newPassword")}
+        isNew
+        onSubmit={submission.submitForm}
+      />
+      <SubmitButton label={t("auth.reset.submit")} submission={submission} />
+    </AuthScreen>
+  );
+}
+
+interface ResetPasswordScreenProps {
+  /** From the link in the mail. */
+  code?: string;
+  email?: string;
+}
+
+export function ResetPasswordScreen({
+  code = "",
+  email = "",
+}: ResetPasswordScreenProps): ReactNode {
+  const [hasCode, setHasCode] = useState(code !== "");
+  const [requestedEmail, setRequestedEmail] = useState<string>();
+
+  function handleCodeSent(recipient: string): void {
+    setRequestedEmail(recipient);
+    setHasCode(true);
+  }
+
+  return hasCode ? (
+    <ConfirmationStep
+      initialCode={requestedEmail ? "" : code}
+      requestedEmail={requestedEmail}
+      onRestart={() => setHasCode(false)}
+    />
+  ) : (
+    <RequestStep
+      initialEmail={requestedEmail ?? email}
+      onSent={handleCodeSent}
+      onSkip={() => setHasCode(true)}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { formatError } from "@faunaday/shared/formatters/errors";
+import { t } from "@faunaday/shared/i18n/translate";
+import { inviteCodeSchema, type InviteCodeValues } from "@faunaday/shared/schemas/auth";
+import Ticket from "lucide-react-native/icons/ticket";
+import type { ReactNode } from "react";
+import { useFormState } from "react-hook-form";
+
+import { TextField } from "@/components/forms/TextField";
+import { useFormSubmit } from "@/components/forms/useFormSubmit";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { Notice } from "@/components/ui/Notice";
+import { useAuthentication } from "@/stores/session";
+
+import { AuthScreen } from "../AuthScreen";
+import { SubmitButton } from "../SubmitButton";
+
+interface InviteCodeStepProps {
+  initialValues: InviteCodeValues;
+  /** Why the link that opened the screen did not work. */
+  linkError: Error | null;
+  onSubmit: (values: InviteCodeValues) => Promise<void>;
+}
+
+export function InviteCodeStep({
+  initialValues,
+  linkError,
+  onSubmit,
+}: InviteCodeStepProps): ReactNode {
+  const accountEmail = useAuthentication().session?.state.getState().user.email ?? "";
+  const form = useSchemaForm(inviteCodeSchema, {
+    code: initialValues.code,
+    email: initialValues.email || accountEmail,
+  });
+  const { isSubmitted } = useFormState({ control: form.control });
+  const submission = useFormSubmit(form, onSubmit);
+
+  return (
+    <AuthScreen title={t("auth.invite.title")} subtitle={t("auth.invite.subtitle")}>
+      {linkError !== null && !isSubmitted && (
+        <Notice tone="danger" title={formatError(linkError)} />
+      )}
+      <TextField
+        control={form.control}
+        name="code"
+        kind="code"
+        icon={Ticket}
+        label={t("auth.invite.code")}
+        placeholder={t("auth.invite.codePlaceholder")}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t("auth.email")}
+        hint={t("auth.invite.emailHint")}
+        autoComplete="email"
+        returnKeyType="go"
+        onSubmitEditing={submission.submitForm}
+      />
+      <SubmitButton label={t("auth.continue")} submission={submission} />
+    </AuthScreen>
+  );
+}

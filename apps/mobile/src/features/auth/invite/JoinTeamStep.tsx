@@ -1,0 +1,123 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { existingInviteeSchema, newInviteeSchema } from "@faunaday/shared/schemas/auth";
+import { useMutation } from "@tanstack/react-query";
+import Mail from "lucide-react-native/icons/mail";
+import User from "lucide-react-native/icons/user";
+import type { ReactNode } from "react";
+
+import { TextField } from "@/components/forms/TextField";
+import { useFormSubmit } from "@/components/forms/useFormSubmit";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { PersonSummary } from "@/components/ui/PersonSummary";
+import { reportOutcome } from "@/stores/feedback";
+import { SessionContext, useAuthentication, useSessionState } from "@/stores/session";
+
+import { AuthScreen } from "../AuthScreen";
+import { ForgotPasswordButton } from "../ForgotPasswordButton";
+import { PasswordField } from "../PasswordField";
+import { SubmitButton } from "../SubmitButton";
+import { useSignOut } from "../useSignOut";
+import { useJoinTeam, type VerifiedInvite } from "./useJoinTeam";
+
+interface InviteProps {
+  invite: VerifiedInvite;
+}
+
+function NewAccountForm({ invite }: InviteProps): ReactNode {
+  const form = useSchemaForm(newInviteeSchema, { displayName: "", password: "" });
+  const submission = useFormSubmit(form, useJoinTeam(invite));
+  return (
+    <>
+      <Notice
+        tone="accent"
+        icon={Mail}
+        title={t("auth.invite.newAccount")}
+        message={invite.email}
+      />
+      <TextField
+        control={form.control}
+        name="displayName"
+        kind="name"
+        icon={User}
+        label={t("auth.yourName")}
+        autoComplete="name"
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        isNew
+        onSubmit={submission.submitForm}
+      />
+      <SubmitButton label={t("auth.invite.join")} submission={submission} />
+    </>
+  );
+}
+
+function ExistingAccountForm({ invite }: InviteProps): ReactNode {
+  const form = useSchemaForm(existingInviteeSchema, { password: "" });
+  const submission = useFormSubmit(form, useJoinTeam(invite));
+  return (
+    <>
+      <Notice
+        tone="accent"
+        icon={Mail}
+        title={t("auth.invite.existingAccount")}
+        message={invite.email}
+      />
+      <PasswordField control={form.control} name="password" onSubmit={submission.submitForm} />
+      <ForgotPasswordButton email={invite.email} />
+      <SubmitButton label={t("auth.invite.join")} submission={submission} />
+    </>
+  );
+}
+
+function SignedInConfirmation({ invite }: InviteProps): ReactNode {
+  const user = useSessionState((state) => state.user);
+  const signOut = useSignOut();
+  const joinTeam = useJoinTeam(invite);
+  const acceptance = useMutation({ mutationFn: () => reportOutcome(joinTeam()) });
+
+  if (user.email !== invite.email) {
+    return (
+      <>
+        <Notice
+          title={t("auth.invite.otherAccount", { email: invite.email })}
+          message={t("auth.invite.otherAccountMessage", { email: user.email })}
+        />
+        <Button label={t("auth.signOut")} onPress={signOut} />
+      </>
+    );
+  }
+  return (
+    <>
+      <PersonSummary person={user} />
+      <Button
+        label={t("auth.invite.join")}
+        isLoading={acceptance.isPending}
+        onPress={acceptance.mutate}
+      />
+    </>
+  );
+}
+
+export function JoinTeamStep({ invite }: InviteProps): ReactNode {
+  const { session } = useAuthentication();
+  const SignedOutForm = invite.hasAccount ? ExistingAccountForm : NewAccountForm;
+
+  return (
+    <AuthScreen
+      title={t("auth.invite.joinTitle", { name: invite.organisationName })}
+      subtitle={t(`auth.invite.invitedAs.${invite.role}`)}
+    >
+      {session ? (
+        <SessionContext value={session}>
+          <SignedInConfirmation invite={invite} />
+        </SessionContext>
+      ) : (
+        <SignedOutForm invite={invite} />
+      )}
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { buildBusinessUpdate } from "@faunaday/shared/actions/settings";
+import { t } from "@faunaday/shared/i18n/translate";
+import { businessSchema, type BusinessValues } from "@faunaday/shared/schemas/settings";
+import { useState, type ReactNode } from "react";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { Text } from "@/components/ui/Text";
+import { BusinessTypeField } from "@/features/organisations/BusinessTypeField";
+import { showSnackbar } from "@/stores/feedback";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+export function BusinessEditorScreen(): ReactNode {
+  const { workspace, organisation } = useActiveOrganisation();
+  const [initialOrganisation] = useState(organisation);
+  const form = useSchemaForm(businessSchema, {
+    name: organisation.name,
+    businessTypes: organisation.businessTypes,
+  });
+
+  async function saveBusiness(values: BusinessValues): Promise<void> {
+    await workspace.saveMutations(buildBusinessUpdate(initialOrganisation, values));
+    showSnackbar(t("settings.saved"));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t("settings.menu.business.title")}
+      form={form}
+      draftKey="business"
+      onSubmit={saveBusiness}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        kind="name"
+        label={t("onboarding.businessName")}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+      />
+      <BusinessTypeField control={form.control} name="businessTypes" />
+      <Text variant="secondary">{t("settings.business.typesHint")}</Text>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { buildModuleUpdate } from "@faunaday/shared/actions/settings";
+import { t } from "@faunaday/shared/i18n/translate";
+import { OPTIONAL_MODULES } from "@faunaday/shared/rules/modules";
+import type { Module } from "@faunaday/shared/types/api";
+import { noop } from "es-toolkit";
+import type { ReactNode } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ListCard } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { PermissionSwitch } from "@/features/staff/PermissionSwitch";
+import { confirmAction, reportOutcome } from "@/stores/feedback";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+function confirmModuleDisabling(module: Module): Promise<boolean> {
+  return confirmAction({
+    title: t("settings.modules.turnOffTitle", { name: t(`staff.permissions.${module}.name`) }),
+    message: t("settings.modules.turnOffMessage"),
+    confirmLabel: t("settings.modules.turnOff"),
+  });
+}
+
+export function ModulesScreen(): ReactNode {
+  const { workspace, organisation } = useActiveOrganisation();
+
+  async function setModuleEnabled(module: Module, isEnabled: boolean): Promise<void> {
+    if (!isEnabled && !(await confirmModuleDisabling(module))) return;
+    await reportOutcome(
+      workspace.saveMutations(buildModuleUpdate(organisation, module, isEnabled)),
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t("settings.menu.modules.title")} />}>
+      <Text variant="secondary">{t("settings.modules.hint")}</Text>
+      <ListCard>
+        {OPTIONAL_MODULES.map((module) => (
+          <PermissionSwitch
+            key={module}
+            permission={module}
+            value={organisation.modules.includes(module)}
+            onChange={(isEnabled) => setModuleEnabled(module, isEnabled)}
+          />
+        ))}
+      </ListCard>
+      <Section title={t("settings.modules.alwaysOn")}>
+        <ListCard>
+          <PermissionSwitch permission="calendar" value isDisabled onChange={noop} />
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { buildHoursReplacement } from "@faunaday/shared/actions/settings";
+import { listDisplayWeekdays } from "@faunaday/shared/formatters/hours";
+import { t } from "@faunaday/shared/i18n/translate";
+import { getHoursInput, hoursSchema, type HoursValues } from "@faunaday/shared/schemas/hours";
+import type { LocationRead } from "@faunaday/shared/types/api";
+import { useState, type ReactNode } from "react";
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { ListCard } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { showSnackbar } from "@/stores/feedback";
+import { useRecord } from "@/stores/records";
+import { useActiveLocation, useWorkspace } from "@/stores/workspace";
+
+import { WeekdayHours } from "./WeekdayHours";
+
+function HoursForm({ location }: { location: LocationRead }): ReactNode {
+  const workspace = useWorkspace();
+  const form = useSchemaForm(hoursSchema, getHoursInput(location.hoursRules));
+  const { field, fieldState } = useController({ control: form.control, name: "days" });
+  const { isDirty } = fieldState;
+  const [expandedWeekday, setExpandedWeekday] = useState<number>();
+
+  async function saveHours({ days }: HoursValues): Promise<void> {
+    // The hours are replaced as a whole, so an untouched form must not undo a colleague's edit.
+    if (isDirty) await workspace.saveMutations(buildHoursReplacement(location.id, days.flat()));
+    showSnackbar(t("settings.saved"));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t("settings.menu.hours.title")}
+      form={form}
+      draftKey={`hours:${location.id}`}
+      onSubmit={saveHours}
+    >
+      <View className="gap-1">
+        <Text variant="section" role="heading">
+          {location.name}
+        </Text>
+        <Text variant="secondary">{t("settings.hours.hint")}</Text>
+      </View>
+      {field.value.flat().length === 0 && (
+        <Notice
+          title={t("settings.hours.unrestrictedTitle")}
+          message={t("settings.hours.unrestrictedMessage")}
+        />
+      )}
+      <ListCard>
+        {listDisplayWeekdays().map((weekday) => (
+          <WeekdayHours
+            key={weekday}
+            weekday={weekday}
+            days={field.value}
+            isExpanded={weekday === expandedWeekday}
+            onToggle={() => setExpandedWeekday(weekday === expandedWeekday ? undefined : weekday)}
+            onChange={field.onChange}
+          />
+        ))}
+      </ListCard>
+    </FormScreen>
+  );
+}
+
+/** Without locationId, it edits the active location. */
+export function HoursEditorScreen({ locationId }: { locationId?: string }): ReactNode {
+  const activeLocation = useActiveLocation();
+  const location = useRecord("locations", locationId ?? activeLocation.id);
+  if (!location || location.deletedAt) return <NotFoundScreen />;
+  return <HoursForm key={location.id} location={location} />;
+}

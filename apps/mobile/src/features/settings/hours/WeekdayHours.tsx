@@ -1,0 +1,109 @@
+import { formatWeekday } from "@faunaday/shared/formatters/dates";
+import { formatHoursRanges } from "@faunaday/shared/formatters/hours";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildOpenDay,
+  copyToWeekday,
+  filterByKind,
+  HOURS_KINDS,
+} from "@faunaday/shared/rules/hoursEditing";
+import { hasHoursError } from "@faunaday/shared/schemas/hours";
+import type { HoursRule } from "@faunaday/shared/types/api";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/Badge";
+import { Icon } from "@/components/ui/Icon";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+
+import { CopyHoursButton } from "./CopyHoursButton";
+import { HoursRanges } from "./HoursRanges";
+
+function HoursSummary({ dayRules }: { dayRules: readonly HoursRule[] }): ReactNode {
+  if (dayRules.length === 0) return <Badge label={t("settings.hours.closed")} />;
+  if (hasHoursError(dayRules))
+    return <Badge label={t("settings.hours.needsFixing")} tone="danger" />;
+
+  const ranges = formatHoursRanges(filterByKind(dayRules, "bookable"));
+  return (
+    <>
+      <Text variant="smallTitle" className="text-right">
+        {formatHoursRanges(filterByKind(dayRules, "opening"))}
+      </Text>
+      <Text variant="meta" className="text-right">
+        {ranges ? t("settings.hours.bookableSummary", { ranges }) : t("settings.hours.notBookable")}
+      </Text>
+    </>
+  );
+}
+
+interface WeekdayHoursProps {
+  weekday: number;
+  /** The rules of the whole week, indexed by weekday. */
+  days: HoursRule[][];
+  isExpanded: boolean;
+  onToggle: () => void;
+  onChange: (days: HoursRule[][]) => void;
+}
+
+export function WeekdayHours({
+  weekday,
+  days,
+  isExpanded,
+  onToggle,
+  onChange,
+}: WeekdayHoursProps): ReactNode {
+  const dayName = formatWeekday(weekday, "weekdayLong");
+  const dayRules = days[weekday] ?? [];
+  const isOpen = dayRules.length > 0;
+
+  function applyRules(rules: readonly HoursRule[], targetWeekdays = [weekday]): void {
+    onChange(
+      days.map((otherRules, index) =>
+        targetWeekdays.includes(index) ? copyToWeekday(rules, index) : otherRules,
+      ),
+    );
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-expanded={isExpanded}
+        className="min-h-16 flex-row items-center gap-3 p-cardPadding"
+        onPress={onToggle}
+      >
+        <Text variant="title">{dayName}</Text>
+        <View className="flex-1 items-end">
+          <HoursSummary dayRules={dayRules} />
+        </View>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={18} />
+      </Touchable>
+      {isExpanded && (
+        <View className="gap-3.5 px-cardPadding pb-cardPadding">
+          <View className="rounded-input bg-background px-3.5 py-1">
+            <SwitchRow
+              label={t("settings.hours.openOn", { day: dayName })}
+              value={isOpen}
+              onChange={() => applyRules(isOpen ? [] : buildOpenDay(days, weekday))}
+            />
+          </View>
+          {isOpen && (
+            <>
+              {HOURS_KINDS.map((kind) => (
+                <HoursRanges key={kind} kind={kind} dayRules={dayRules} onChange={applyRules} />
+              ))}
+              <CopyHoursButton
+                weekday={weekday}
+                onCopy={(targetWeekdays) => applyRules(dayRules, targetWeekdays)}
+              />
+            </>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

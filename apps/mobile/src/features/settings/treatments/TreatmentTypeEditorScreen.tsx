@@ -1,0 +1,157 @@
+import { formatDuration } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildCreateMutation,
+  buildDeleteMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/mutationBuilders";
+import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import {
+  TREATMENT_MINUTES_LIMITS,
+  treatmentTypeSchema,
+  type TreatmentTypeValues,
+} from "@faunaday/shared/schemas/settings";
+import { isTreatmentTypeInUse } from "@faunaday/shared/selectors/usage";
+import type { TreatmentTypeRead } from "@faunaday/shared/types/api";
+import { minBy } from "es-toolkit";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+
+import { ChipField } from "@/components/forms/ChipField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { StepperField } from "@/components/forms/StepperField";
+import { SwitchField } from "@/components/forms/SwitchField";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { showSnackbar } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useActiveOrganisation } from "@/stores/workspace";
+import { treatmentColors } from "@/theme/tokens";
+
+import { useRecordRemoval } from "../useRecordRemoval";
+import { TreatmentColorField } from "./TreatmentColorField";
+
+const COMMON_MINUTES = [15, 30, 45, 60, 90, 120];
+
+function getNewTreatmentTypeInput(cache: RecordCache): TreatmentTypeValues {
+  const leastUsedColor = minBy(
+    treatmentColors,
+    (colorHex) => cache.listByField("treatmentTypes", "colorHex", colorHex).length,
+  );
+  return {
+    name: "",
+    colorHex: leastUsedColor,
+    defaultMinutes: 30,
+    active: true,
+    isBookableOnline: true,
+  };
+}
+
+export function TreatmentTypeEditorScreen({
+  treatmentTypeId,
+}: {
+  treatmentTypeId?: string;
+}): ReactNode {
+  const { workspace, organisation } = useActiveOrganisation();
+  const editor = useRecordEditor("treatmentTypes", treatmentTypeId);
+  const { recordId, savedRecord, initialRecord } = editor;
+  const isInUse = useCacheSelector((cache) => isTreatmentTypeInUse(cache, recordId));
+  const form = useSchemaForm(
+    treatmentTypeSchema,
+    initialRecord ?? getNewTreatmentTypeInput(workspace.cache),
+  );
+  const { control } = form;
+  const removeRecord = useRecordRemoval(form);
+
+  async function saveTreatmentType(values: TreatmentTypeValues): Promise<void> {
+    await editor.saveMutation(
+      savedRecord
+        ? buildUpdateMutation("treatmentTypes", savedRecord, values)
+        : buildCreateMutation("treatmentTypes", { id: recordId, ...values }, {}),
+    );
+    showSnackbar(t("settings.saved"));
+    goBack();
+  }
+
+  function removeTreatmentType(treatmentType: TreatmentTypeRead): Promise<void> {
+    const removalKind = isInUse ? "deactivation" : "deletion";
+    return removeRecord({
+      title: t(`settings.treatments.${removalKind}.title`, { name: treatmentType.name }),
+      message: t(`settings.treatments.${removalKind}.message`),
+      confirmLabel: t(`settings.treatments.${removalKind}.confirm`),
+      successMessage: t(`settings.treatments.${removalKind}.done`),
+      mutation: isInUse
+        ? buildUpdateMutation("treatmentTypes", treatmentType, { active: false })
+        : buildDeleteMutation("treatmentTypes", recordId),
+    });
+  }
+
+  if (editor.isNotFound) return <NotFoundScreen />;
+  return (
+    <FormScreen
+      title={t(savedRecord ? "settings.treatments.edit" : "settings.treatments.new")}
+      form={form}
+      draftKey={`treatmentType:${treatmentTypeId ?? "new"}`}
+      headerAction={
+        savedRecord &&
+        (savedRecord.active || !isInUse) && (
+          <IconButton
+            icon={Trash}
+            label={t("common.delete")}
+            onPress={() => removeTreatmentType(savedRecord)}
+          />
+        )
+      }
+      onSubmit={saveTreatmentType}
+    >
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          label={t("settings.treatments.name")}
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+          autoFocus={!initialRecord}
+        />
+        <TreatmentColorField control={control} name="colorHex" />
+      </Card>
+      <Card>
+        <StepperField
+          {...TREATMENT_MINUTES_LIMITS}
+          control={control}
+          name="defaultMinutes"
+          label={t("settings.treatments.duration")}
+          step={5}
+          formatValue={formatDuration}
+        />
+        <ChipField
+          control={control}
+          name="defaultMinutes"
+          label={t("settings.treatments.commonDurations")}
+          options={COMMON_MINUTES.map((value) => ({ value, label: formatDuration(value) }))}
+        />
+      </Card>
+      <Card>
+        <SwitchField
+          control={control}
+          name="active"
+          label={t("settings.treatments.active")}
+          description={t("settings.treatments.activeHint")}
+        />
+        {organisation.isOnlineBookingEnabled && (
+          <SwitchField
+            control={control}
+            name="isBookableOnline"
+            label={t("settings.treatments.bookableOnline")}
+            description={t("settings.treatments.bookableOnlineHint")}
+          />
+        )}
+      </Card>
+    </FormScreen>
+  );
+}

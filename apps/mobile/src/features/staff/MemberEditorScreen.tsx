@@ -1,0 +1,105 @@
+import { updateMembership } from "@faunaday/shared/api/memberships";
+import { t } from "@faunaday/shared/i18n/translate";
+import { pickChangedFields } from "@faunaday/shared/offline/mutationBuilders";
+import { memberSchema, ROLES, type MemberValues } from "@faunaday/shared/schemas/staff";
+import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import type { MembershipRead, Role } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
+import { useEffect, useState, type ReactNode } from "react";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { Card } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
+import { PersonSummary } from "@/components/ui/PersonSummary";
+import { confirmAction, showSnackbar } from "@/stores/feedback";
+import { useCacheSelector, useRecord } from "@/stores/records";
+import { useIsOffline, useWorkspace } from "@/stores/workspace";
+
+import { MemberAccessField } from "./MemberAccessField";
+import { RevokeAccessButton } from "./RevokeAccessButton";
+
+/** Asks before ownership is given to someone, and before the user gives up their own. */
+async function confirmRoleChange(
+  member: MembershipRead,
+  role: Role,
+  isSelf: boolean,
+): Promise<boolean> {
+  if (role === member.role || (role !== "owner" && !isSelf)) return true;
+  const change = isSelf ? "stepDown" : "promote";
+  return confirmAction({
+    title: t(`staff.member.${change}Title`, { name: member.displayName }),
+    message: t(`staff.member.${change}Message`),
+    confirmLabel: t(`staff.member.${change}`),
+  });
+}
+
+function MemberForm({ member }: { member: MembershipRead }): ReactNode {
+  const workspace = useWorkspace();
+  const isOffline = useIsOffline();
+  const [initialAccess] = useState({ role: member.role, permissions: member.permissions });
+  const form = useSchemaForm(memberSchema, { access: initialAccess });
+  const isSelf = member.userId === workspace.userId;
+
+  async function saveAccess({ access }: MemberValues): Promise<false | void> {
+    const changes = pickChangedFields(initialAccess, access);
+    if (changes.role && !(await confirmRoleChange(member, changes.role, isSelf))) return false;
+    // A role sent alone would bring its default permissions instead of those on the screen.
+    await updateMembership(workspace.http, member.id, changes.role ? access : changes);
+    void workspace.syncWorkspace();
+    showSnackbar(t("staff.member.saved"));
+    if (isSelf && changes.role) router.dismissTo("/settings");
+    else goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t("staff.member.title")}
+      form={form}
+      disabledReason={isOffline ? t("common.needsConnection") : undefined}
+      onSubmit={saveAccess}
+    >
+      <Card>
+        <PersonSummary person={member} />
+      </Card>
+      <MemberAccessField control={form.control} name="access" roles={ROLES} />
+      <RevokeAccessButton member={member} />
+    </FormScreen>
+  );
+}
+
+export function MemberEditorScreen({ membershipId }: { membershipId: string }): ReactNode {
+  const member = useRecord("memberships", membershipId);
+  const hasOtherOwner = useCacheSelector((cache) =>
+    listActiveStaff(cache).some(({ id, role }) => role === "owner" && id !== membershipId),
+  );
+  const isRevoked = member?.status === "revoked";
+
+  // A revocation closes the editor, whether it was made here or by another owner.
+  useEffect(() => {
+    if (isRevoked) router.dismissTo("/settings/staff");
+  }, [isRevoked]);
+
+  if (!member) return <NotFoundScreen />;
+  if (hasOtherOwner && !isRevoked) return <MemberForm member={member} />;
+  return (
+    <Screen header={<ScreenHeader title={t("staff.member.title")} />}>
+      <Card>
+        <PersonSummary person={member} />
+      </Card>
+      {!hasOtherOwner && (
+        <Notice
+          tone="accent"
+          icon={ShieldCheck}
+          title={t("staff.member.onlyOwnerTitle")}
+          message={t("staff.member.onlyOwnerMessage")}
+        />
+      )}
+    </Screen>
+  );
+}

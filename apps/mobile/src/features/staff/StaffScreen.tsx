@@ -1,0 +1,152 @@
+import { formatError } from "@faunaday/shared/formatters/errors";
+import { t } from "@faunaday/shared/i18n/translate";
+import { getEffectivePermissions } from "@faunaday/shared/rules/permissions";
+import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import type { MembershipRead } from "@faunaday/shared/types/api";
+import { sortBy } from "es-toolkit";
+import { router } from "expo-router";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactNode } from "react";
+
+import { ActionBar } from "@/components/layout/ActionBar";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
+import { ListItem } from "@/components/ui/ListItem";
+import { Notice } from "@/components/ui/Notice";
+import { Section } from "@/components/ui/Section";
+import { SkeletonRows } from "@/components/ui/SkeletonRows";
+import { TextButton } from "@/components/ui/TextButton";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveOrganisation, useIsOffline } from "@/stores/workspace";
+
+import { InviteListItem } from "./InviteListItem";
+import { RoleBadge } from "./RoleBadge";
+import { usePendingInvites } from "./useInvites";
+
+function MemberListItem({ member }: { member: MembershipRead }): ReactNode {
+  const { organisation, membership } = useActiveOrganisation();
+  const shownPermissions =
+    member.role === "operator" ? getEffectivePermissions(member, organisation.modules) : [];
+  return (
+    <ListItem
+      title={member.displayName}
+      subtitle={member.email}
+      leading={<InitialsAvatar name={member.displayName} />}
+      onPress={() => router.push(`/settings/staff/${member.id}`)}
+    >
+      <BadgeRow>
+        <RoleBadge memberRole={member.role} />
+        {member.id === membership.id && <Badge label={t("staff.you")} />}
+        {shownPermissions.map((permission) => (
+          <Badge key={permission} label={t(`staff.permissions.${permission}.name`)} />
+        ))}
+      </BadgeRow>
+    </ListItem>
+  );
+}
+
+/** The email is empty once the person has deleted their account. */
+function FormerMemberListItem({
+  member: { displayName, email },
+}: {
+  member: MembershipRead;
+}): ReactNode {
+  return (
+    <ListItem
+      title={displayName}
+      titleColor="textMuted"
+      subtitle={email || t("staff.accountDeleted")}
+      action={
+        email !== "" && (
+          <TextButton
+            label={t("staff.inviteAgain")}
+            accessibilityLabel={t("staff.inviteAgainNamed", { name: displayName })}
+            onPress={() => router.push({ pathname: "/settings/staff/invite", params: { email } })}
+          />
+        )
+      }
+    />
+  );
+}
+
+function PendingInvitesSection({ hasColleagues }: { hasColleagues: boolean }): ReactNode {
+  const { data: invites, error, refetch } = usePendingInvites();
+  const isOffline = useIsOffline();
+
+  if (isOffline) return <Notice tone="neutral" icon={WifiOff} title={t("staff.invite.offline")} />;
+  if (error && !invites) {
+    return (
+      <Notice tone="danger" title={t("staff.invite.loadFailed")} message={formatError(error)}>
+        <TextButton label={t("common.retry")} className="self-end" onPress={refetch} />
+      </Notice>
+    );
+  }
+  if (!invites) return <SkeletonRows rowCount={1} />;
+  if (invites.length === 0) {
+    return (
+      !hasColleagues && (
+        <EmptyState
+          artwork="dog"
+          title={t("staff.empty.title")}
+          message={t("staff.empty.message")}
+        />
+      )
+    );
+  }
+  return (
+    <Section title={t("staff.invite.pending")}>
+      <ListCard>
+        {invites.map((invite) => (
+          <InviteListItem key={invite.id} invite={invite} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function StaffScreen(): ReactNode {
+  const isOffline = useIsOffline();
+  const members = useCacheSelector(listActiveStaff);
+  const formerMembers = useCacheSelector((cache) =>
+    sortBy(cache.listByField("memberships", "status", "revoked"), ["displayName"]),
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t("staff.title")} />}
+      footer={
+        <ActionBar>
+          <Button
+            label={t("staff.invite.action")}
+            icon={UserPlus}
+            className="flex-1"
+            isDisabled={isOffline}
+            onPress={() => router.push("/settings/staff/invite")}
+          />
+        </ActionBar>
+      }
+    >
+      <ListCard>
+        {members.map((member) => (
+          <MemberListItem key={member.id} member={member} />
+        ))}
+      </ListCard>
+      <PendingInvitesSection hasColleagues={members.length > 1} />
+      {formerMembers.length > 0 && (
+        <Section title={t("staff.formerStaff")}>
+          <ListCard>
+            {formerMembers.map((member) => (
+              <FormerMemberListItem key={member.id} member={member} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { range, sortBy } from "es-toolkit";
+
+import { t } from "../i18n/translate";
+import type { HoursRule } from "../types/api";
+import { formatClockTime, formatWeekday } from "./dates";
+import { getDeviceLocale } from "./locale";
+
+/** The seven weekday numbers, starting with the device's first day of the week. */
+export function listDisplayWeekdays(): number[] {
+  return range(7).map((offset) => (getDeviceLocale().firstWeekday + offset) % 7);
+}
+
+/** "9:00–13:00, 14:00–18:00" */
+export function formatHoursRanges(rules: readonly HoursRule[]): string {
+  return sortBy(rules, ["from"])
+    .map(({ from, to }) => `${formatClockTime(from)}–${formatClockTime(to)}`)
+    .join(", ");
+}
+
+/** "Open Mon, Tue, Thu" */
+export function formatOpenDays(rules: readonly HoursRule[]): string {
+  const days = listDisplayWeekdays()
+    .filter((weekday) => rules.some((rule) => rule.weekday === weekday))
+    .map((weekday) => formatWeekday(weekday, "weekday"))
+    .join(", ");
+  return days ? t("settings.hours.openDays", { days }) : t("settings.hours.unrestrictedTitle");
+}
