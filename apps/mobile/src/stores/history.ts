@@ -15,17 +15,20 @@ function useHistoryCutoffDate(): string | null | undefined {
 function useHistoryPaths(paths: readonly string[]): HistoryStatus {
   const { feed, orgId } = useWorkspace();
   const resetCount = useStore(feed.state, (state) => state.resetCount);
+  const isComplete = useStore(feed.state, ({ historyPaths }) =>
+    paths.every((path) => historyPaths.includes(path)),
+  );
   const isOffline = useIsOffline();
-  const { isSuccess, isError } = useQuery({
+  const { isError } = useQuery({
     queryKey: ["history", orgId, resetCount, paths],
     queryFn: async () => {
       for (const path of paths) await feed.loadHistory(path);
       return true;
     },
-    enabled: paths.length > 0 && !isOffline,
+    enabled: !isComplete && !isOffline,
   });
 
-  if (paths.length === 0 || isSuccess) return "complete";
+  if (isComplete) return "complete";
   return isOffline || isError ? "unavailable" : "loading";
 }
 

@@ -16,7 +16,8 @@ import type { CacheEntry, RecordCache } from "./RecordCache";
 
 interface FeedState {
   position?: FeedPosition;
-  /** Grows with every reset. History that was fetched before a reset has to be fetched again. */
+  /** The history routes whose records are all in the cache. */
+  historyPaths: readonly string[];
   resetCount: number;
 }
 
@@ -40,10 +41,9 @@ function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): Fee
 
 /** Brings the server's records into the cache and its storage. */
 export class ChangeFeed {
-  readonly state = createStore<FeedState>(() => ({ resetCount: 0 }));
+  readonly state = createStore<FeedState>(() => ({ historyPaths: [], resetCount: 0 }));
   /** What to add to the device's clock to get the server's. */
   clockOffsetMs = 0;
-  private historyRequests = new Map<string, Promise<void>>();
   private isStorageWritable = true;
 
   constructor(
@@ -53,9 +53,9 @@ export class ChangeFeed {
   ) {}
 
   async loadFromStorage(): Promise<void> {
-    const { entries, position } = await readStoredCache(this.store);
+    const { entries, position, historyPaths = [] } = await readStoredCache(this.store);
     this.cache.replaceServerRecords(entries);
-    this.state.setState({ position });
+    this.state.setState({ position, historyPaths });
   }
 
   async pullChanges(): Promise<void> {
@@ -72,17 +72,8 @@ export class ChangeFeed {
   }
 
   /** Fetches a history route into the cache. The feed keeps the result current, so once is enough. */
-  loadHistory(path: string): Promise<void> {
-    let request = this.historyRequests.get(path);
-    if (!request) {
-      request = this.fetchHistory(path);
-      request.catch(() => this.historyRequests.delete(path));
-      this.historyRequests.set(path, request);
-    }
-    return request;
-  }
-
-  private async fetchHistory(path: string): Promise<void> {
+  async loadHistory(path: string): Promise<void> {
+    if (this.state.getState().historyPaths.includes(path)) return;
     const { resetCount } = this.state.getState();
     let cursor: string | null = null;
     do {
@@ -92,6 +83,8 @@ export class ChangeFeed {
       await this.mergeChanges(page.changes);
       cursor = page.nextCursor;
     } while (cursor);
+    this.state.setState(({ historyPaths }) => ({ historyPaths: [...historyPaths, path] }));
+    await this.persistCache({ entries: [], historyPaths: [path] });
   }
 
   private async fetchPage(cursor: string | undefined): Promise<ChangeFeedPage> {
@@ -125,9 +118,12 @@ export class ChangeFeed {
     await this.store.clearEntries();
     this.isStorageWritable = true;
     const position = createPosition(page, true);
-    this.historyRequests = new Map();
     this.cache.replaceServerRecords(entries);
-    this.state.setState(({ resetCount }) => ({ position, resetCount: resetCount + 1 }));
+    this.state.setState(({ resetCount }) => ({
+      position,
+      historyPaths: [],
+      resetCount: resetCount + 1,
+    }));
     await this.persistCache({ entries, position });
   }
 

@@ -24,6 +24,7 @@ export class RecordTable<R extends TableRecord> {
   private readonly indexes = new Map<IndexKeyFunction<R>, Index<R>>();
   private readonly fieldKeyFunctions = new Map<keyof R, IndexKeyFunction<R>>();
   private activeSnapshot?: readonly R[];
+  private deletedSnapshot?: readonly R[];
 
   getRecord(id: string): R | undefined {
     return this.recordsById.get(id);
@@ -35,6 +36,7 @@ export class RecordTable<R extends TableRecord> {
     else this.recordsById.delete(id);
 
     this.activeSnapshot = undefined;
+    if (previousRecord?.deletedAt || record?.deletedAt) this.deletedSnapshot = undefined;
     this.indexes.forEach((index, getKeys) => {
       if (previousRecord) removeFromIndex(index, getKeys, previousRecord);
       if (record && !record.deletedAt) addToIndex(index, getKeys, record);
@@ -47,7 +49,8 @@ export class RecordTable<R extends TableRecord> {
   }
 
   listDeleted(): readonly R[] {
-    return [...this.recordsById.values()].filter((record) => record.deletedAt);
+    this.deletedSnapshot ??= [...this.recordsById.values()].filter((record) => record.deletedAt);
+    return this.deletedSnapshot;
   }
 
   listByKey(getKeys: IndexKeyFunction<R>, key: unknown): readonly R[] {

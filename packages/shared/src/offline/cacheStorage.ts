@@ -16,6 +16,8 @@ export interface FeedPosition extends Pick<
 export interface StoredCache {
   entries: readonly CacheEntry[];
   position?: FeedPosition;
+  /** History routes that have been fetched whole. Each is stored as a key. */
+  historyPaths?: readonly string[];
 }
 
 function parseCacheEntry(key: string, value: string): CacheEntry {
@@ -29,8 +31,13 @@ export async function readStoredCache(store: KeyValueStore): Promise<StoredCache
   try {
     const values = await store.readEntries();
     const position = JSON.parse(values.get(POSITION_KEY) ?? "") as FeedPosition;
-    values.delete(POSITION_KEY);
-    return { position, entries: Array.from(values, ([key, value]) => parseCacheEntry(key, value)) };
+    const historyPaths = [...values.keys()].filter((key) => key.startsWith("/"));
+    for (const key of [POSITION_KEY, ...historyPaths]) values.delete(key);
+    return {
+      position,
+      historyPaths,
+      entries: Array.from(values, ([key, value]) => parseCacheEntry(key, value)),
+    };
   } catch {
     await store.clearEntries();
     return { entries: [] };
@@ -40,12 +47,13 @@ export async function readStoredCache(store: KeyValueStore): Promise<StoredCache
 /** The position is written last, so it never claims records that were not stored. */
 export function writeStoredCache(
   store: KeyValueStore,
-  { entries, position }: StoredCache,
+  { entries, position, historyPaths = [] }: StoredCache,
 ): Promise<void> {
   const storageEntries = entries.map((entry): StorageEntry => [
     entry.record.id,
     JSON.stringify(entry),
   ]);
+  for (const path of historyPaths) storageEntries.push([path, "true"]);
   if (position) storageEntries.push([POSITION_KEY, JSON.stringify(position)]);
   return store.writeEntries(storageEntries);
 }

@@ -7,7 +7,7 @@ import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import House from "lucide-react-native/icons/house";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { memo, type ReactNode } from "react";
+import { memo, type PropsWithChildren, type ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
@@ -49,7 +49,7 @@ export function openAppointment(appointmentId: string): void {
   router.push(`/calendar/appointments/${appointmentId}`);
 }
 
-interface AppointmentCardProps {
+interface AppointmentCardProps extends PropsWithChildren {
   appointment: AppointmentRead;
   isHighlighted?: boolean;
   onPress?: (appointmentId: string) => void;
@@ -60,6 +60,7 @@ export const AppointmentCard = memo(function AppointmentCard({
   appointment,
   isHighlighted,
   onPress = openAppointment,
+  children,
 }: AppointmentCardProps): ReactNode {
   const { animal, client, staffName, treatments, timezone } = useAppointmentSummary(appointment);
   return (
@@ -86,6 +87,7 @@ export const AppointmentCard = memo(function AppointmentCard({
           alertText={animal?.alertText}
         />
       </ListItem>
+      {children}
     </ListCard>
   );
 });

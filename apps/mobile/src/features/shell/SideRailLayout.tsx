@@ -66,13 +66,14 @@ function SideRail(): ReactNode {
 
 export function SideRailLayout({ children }: PropsWithChildren): ReactNode {
   const { hasSideRail } = useBreakpoints();
+  const isViewerOpen = usePathname().startsWith("/media/");
   const insets = useSafeAreaInsets();
   return (
     <View
       className="flex-1 flex-row bg-surface"
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      {hasSideRail && <SideRail />}
+      {hasSideRail && !isViewerOpen && <SideRail />}
       <View className="flex-1">{children}</View>
     </View>
   );

@@ -41,6 +41,7 @@ import {
   buildInitialInput,
   getClientAddress,
   getItemInputs,
+  PLACE_OPTIONS,
   type AppointmentPrefill,
 } from "./editorValues";
 import { RepeatFields } from "./RepeatFields";
@@ -49,10 +50,6 @@ import { StaffPicker } from "./StaffPicker";
 import { TreatmentPicker } from "./TreatmentPicker";
 import { useScheduleChecks } from "./useScheduleChecks";
 
-const PLACE_OPTIONS = (["onsite", "home"] as const).map((place) => ({
-  value: place,
-  label: t(`appointments.places.${place}`),
-}));
 const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
 
 interface AppointmentEditorScreenProps {

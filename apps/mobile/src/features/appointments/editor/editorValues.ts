@@ -39,6 +39,11 @@ export type AppointmentPrefill = Partial<
 
 export type AppointmentForm = SchemaForm<AppointmentFormInput, AppointmentFormValues>;
 
+export const PLACE_OPTIONS = (["onsite", "home"] as const).map((place) => ({
+  value: place,
+  label: t(`appointments.places.${place}`),
+}));
+
 const SUGGESTED_SLOT_MINUTES = 30;
 
 export function getItemInputs(
