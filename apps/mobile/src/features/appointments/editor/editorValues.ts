@@ -5,6 +5,7 @@ import {
   type AppointmentFields,
 } from "@faunaday/shared/actions/appointments";
 import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { t } from "@faunaday/shared/i18n/translate";
 import { calculateEnd, SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
 import { getWorkingRange } from "@faunaday/shared/rules/dayLayout";
 import {
