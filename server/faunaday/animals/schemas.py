@@ -29,8 +29,8 @@ class AnimalRead(RecordRead):
     vet_contact: str | None
     deceased_on: date | None
     registration_number: str | None
-    is_external: bool = False
-    handed_over_on: date | None = None
+    is_external: bool
+    handed_over_on: date | None
     dam_id: UUID | None
     sire_id: UUID | None
     profile_media_id: UUID | None

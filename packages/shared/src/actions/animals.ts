@@ -18,6 +18,8 @@ export const ANIMAL_DEFAULTS: Omit<AnimalFields, RequiredField> = {
   vetContact: null,
   deceasedOn: null,
   registrationNumber: null,
+  isExternal: false,
+  handedOverOn: null,
   damId: null,
   sireId: null,
   profileMediaId: null,

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { BreedingScreen } from "@/features/breeding/BreedingScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function BreedingRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["calendar", "breeding"]}>
+      <BreedingScreen />
+    </RequireAccess>
+  );
 }

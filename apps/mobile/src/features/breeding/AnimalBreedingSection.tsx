@@ -1,6 +1,54 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import { listParentLitters } from "@faunaday/shared/selectors/litters";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
-export function AnimalBreedingSection(_props: { animal: AnimalRead }): ReactNode {
-  return null;
+import { ListCard } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+
+import { OwnershipSection } from "./hand-over/OwnershipSection";
+import { AddLitterItem, openNewLitter } from "./litters/AddLitterItem";
+import { LitterListItem } from "./litters/LitterListItem";
+import { useLitterSummary } from "./litters/useLitterSummary";
+import { PedigreeSection } from "./pedigree/PedigreeSection";
+
+function ParentLittersSection({ animal }: { animal: AnimalRead }): ReactNode {
+  const today = useToday();
+  const litters = useCacheSelector((cache) => listParentLitters(cache, animal.id, today));
+  const isInCurrentLitter = useLitterSummary(animal.litterId)?.status === "current";
+  const canBreed = isLivingOwnAnimal(animal) && !animal.isNeutered && !isInCurrentLitter;
+  if (litters.length === 0 && !canBreed) return null;
+
+  return (
+    <Section
+      title={t("breeding.litters")}
+      action={
+        canBreed && litters.length > 0
+          ? { label: t("breeding.litter.add"), onPress: () => openNewLitter(animal.id) }
+          : undefined
+      }
+    >
+      <ListCard>
+        {litters.map((summary) => (
+          <LitterListItem key={summary.id} summary={summary} />
+        ))}
+        {litters.length === 0 && (
+          <AddLitterItem subtitle={t("breeding.litter.emptyTitle")} parentId={animal.id} />
+        )}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function AnimalBreedingSection({ animal }: { animal: AnimalRead }): ReactNode {
+  return (
+    <>
+      <PedigreeSection animal={animal} />
+      <ParentLittersSection animal={animal} />
+      <OwnershipSection animal={animal} />
+    </>
+  );
 }

@@ -1,7 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { LitterEditorScreen } from "@/features/breeding/litters/LitterEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function EditLitterRoute(): ReactNode {
+  const { litterId } = useLocalSearchParams<{ litterId: string }>();
+  return (
+    <RequireAccess requirements={["calendar", "breeding"]}>
+      <LitterEditorScreen litterId={litterId} />
+    </RequireAccess>
+  );
 }

@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { LitterHealthScreen } from "@/features/breeding/young/LitterHealthScreen";
+
+export default function LitterHealthRoute(): ReactNode {
+  const { litterId, kind } = useLocalSearchParams<{ litterId: string; kind?: string }>();
+  return (
+    <RequireAccess requirements={["calendar", "breeding"]}>
+      <LitterHealthScreen litterId={litterId} kind={kind} />
+    </RequireAccess>
+  );
+}

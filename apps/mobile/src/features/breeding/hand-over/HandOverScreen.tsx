@@ -1,0 +1,86 @@
+import { buildHandOver } from "@faunaday/shared/actions/handOver";
+import { t } from "@faunaday/shared/i18n/translate";
+import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import {
+  createHandOverSchema,
+  getHandOverInput,
+  type HandOverValues,
+} from "@faunaday/shared/schemas/handOver";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card, ListCard } from "@/components/ui/Card";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { useToday } from "@/stores/clock";
+import { useRecordEditor, type RecordEditor } from "@/stores/useRecordEditor";
+import { useWorkspace } from "@/stores/workspace";
+
+import { BuyerFields } from "./BuyerFields";
+import { HandOverSummaryScreen } from "./HandOverSummaryScreen";
+
+function HandOverForm({
+  editor,
+  animal,
+}: {
+  editor: RecordEditor<"animals">;
+  animal: AnimalRead;
+}): ReactNode {
+  const { cache } = useWorkspace();
+  const today = useToday();
+  const form = useSchemaForm(
+    createHandOverSchema(animal, today),
+    getHandOverInput(cache, editor.initialRecord ?? animal, today),
+  );
+
+  async function saveHandOver(values: HandOverValues): Promise<void> {
+    // Nothing takes a refused hand-over's queue position, because a new buyer must be sent first.
+    await editor.saveMutation(undefined, ...buildHandOver(animal, values));
+    router.replace(`/animals/${animal.id}/buyer`);
+  }
+
+  return (
+    <FormScreen
+      title={t("breeding.handOver.title")}
+      form={form}
+      draftKey={`hand-over:${animal.id}`}
+      submitLabel={t("breeding.handOver.title")}
+      onSubmit={saveHandOver}
+    >
+      <ListCard>
+        <AnimalListItem animal={animal} />
+      </ListCard>
+      <BuyerFields form={form} />
+      <Card>
+        <DateTimeField
+          control={form.control}
+          name="handedOverOn"
+          mode="date"
+          label={t("breeding.handOver.date")}
+        />
+        <TextField
+          control={form.control}
+          name="microchip"
+          kind="code"
+          label={t("animals.fields.microchip")}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function HandOverScreen({ animalId }: { animalId: string }): ReactNode {
+  const editor = useRecordEditor("animals", animalId);
+  const animal = editor.savedRecord;
+  if (animal?.clientId && animal.handedOverOn) return <HandOverSummaryScreen animalId={animalId} />;
+  return animal && isLivingOwnAnimal(animal) ? (
+    <HandOverForm editor={editor} animal={animal} />
+  ) : (
+    <NotFoundScreen />
+  );
+}

@@ -1,0 +1,124 @@
+import { buildHandOverReversal } from "@faunaday/shared/actions/handOver";
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { formatClientName } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import FileText from "lucide-react-native/icons/file-text";
+import Share from "lucide-react-native/icons/share";
+import Undo2 from "lucide-react-native/icons/undo-2";
+import WifiOff from "lucide-react-native/icons/wifi-off";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { ActionBar } from "@/components/layout/ActionBar";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { MenuButton } from "@/components/ui/MenuSheet";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { CallButton } from "@/features/clients/CallButton";
+import { confirmAction, reportOutcome } from "@/stores/feedback";
+import { useHasUnsentChanges, useRecord } from "@/stores/records";
+import { useDownload } from "@/stores/useDownload";
+import { useIsOffline, useWorkspace } from "@/stores/workspace";
+
+import { BuyerListItem } from "./BuyerListItem";
+
+interface HandOverSummaryProps {
+  animal: AnimalRead;
+  buyer: ClientRead;
+  handedOverOn: string;
+}
+
+function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps): ReactNode {
+  const workspace = useWorkspace();
+  const download = useDownload();
+  const isOffline = useIsOffline();
+  // The server builds the PDF, so it names the buyer only after the hand-over has been sent.
+  const hasUnsentChanges = useHasUnsentChanges(animal.id);
+  const names = { name: animal.name, buyer: formatClientName(buyer) };
+
+  async function reverseHandOver(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t("breeding.handOver.reverseTitle", names),
+      message: t("breeding.handOver.reverseMessage", names),
+      confirmLabel: t("breeding.handOver.reverse"),
+    });
+    if (!isConfirmed) return;
+    goBack();
+    await reportOutcome(
+      workspace.saveMutations(buildHandOverReversal(animal)),
+      t("breeding.handOver.reversed", names),
+    );
+  }
+
+  const header = (
+    <ScreenHeader title={t("breeding.handOver.summaryTitle")}>
+      <MenuButton
+        title={animal.name}
+        actions={[
+          {
+            icon: Undo2,
+            label: t("breeding.handOver.reverse"),
+            description: t("breeding.handOver.reverseHint"),
+            onPress: reverseHandOver,
+          },
+        ]}
+      />
+    </ScreenHeader>
+  );
+  const footer = (
+    <ActionBar>
+      <Button
+        label={t("breeding.handOver.share")}
+        icon={Share}
+        className="flex-1"
+        isDisabled={isOffline}
+        isLoading={download.isPending || (hasUnsentChanges && !isOffline)}
+        onPress={() =>
+          download.mutate({ path: `/animals/${animal.id}/pdf`, title: animal.name, format: "pdf" })
+        }
+      />
+    </ActionBar>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <View className="items-center gap-1.5 px-4 py-4">
+        <AnimalAvatar animal={animal} size={120} />
+        <Text variant="tabHeader" role="heading" className="mt-2.5 text-center">
+          {t("breeding.handOver.summary", names)}
+        </Text>
+        <Text color="textMuted">{formatDate(handedOverOn, "dayMonthYear")}</Text>
+      </View>
+      <ListCard>
+        <BuyerListItem
+          buyer={buyer}
+          action={<CallButton client={buyer} />}
+          onPress={() => router.push(`/clients/${buyer.id}`)}
+        />
+        <ListItem
+          title={t("breeding.handOver.record")}
+          subtitle={t("breeding.handOver.recordHint")}
+          leading={<IconBadge icon={FileText} size={44} />}
+        />
+      </ListCard>
+      {isOffline && <Notice icon={WifiOff} title={t("breeding.handOver.needsConnection")} />}
+    </Screen>
+  );
+}
+
+export function HandOverSummaryScreen({ animalId }: { animalId: string }): ReactNode {
+  const animal = useRecord("animals", animalId);
+  const buyer = useRecord("clients", animal?.clientId);
+  if (!animal?.handedOverOn || !buyer) return <NotFoundScreen />;
+  return <HandOverSummary animal={animal} buyer={buyer} handedOverOn={animal.handedOverOn} />;
+}

@@ -1,0 +1,25 @@
+import { formatLitterTiming, formatYoungCount } from "@faunaday/shared/formatters/litters";
+import type { LitterSummary } from "@faunaday/shared/selectors/litters";
+import type { ReactNode } from "react";
+
+import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useToday } from "@/stores/clock";
+import type { Tone } from "@/theme/tones";
+
+function getTimingTone({ litter, status }: LitterSummary, today: string): Tone {
+  if (status === "expected") return litter.dueOn && litter.dueOn < today ? "danger" : "warning";
+  return status === "current" ? "accent" : "neutral";
+}
+
+export function LitterBadges({ summary }: { summary: LitterSummary }): ReactNode {
+  const today = useToday();
+  const { id, species, young } = summary;
+  return (
+    <BadgeRow>
+      <Badge label={formatLitterTiming(summary, today)} tone={getTimingTone(summary, today)} />
+      {young.length > 0 && <Badge label={formatYoungCount(species, young.length)} />}
+      <UnsentMarker recordId={id} />
+    </BadgeRow>
+  );
+}

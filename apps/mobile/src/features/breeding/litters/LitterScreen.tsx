@@ -1,0 +1,152 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
+import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import { listWeightEntries } from "@faunaday/shared/selectors/health";
+import type { LitterSummary } from "@faunaday/shared/selectors/litters";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import Trash from "lucide-react-native/icons/trash";
+import Weight from "lucide-react-native/icons/weight";
+import type { ReactNode } from "react";
+
+import { ActionBar } from "@/components/layout/ActionBar";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { Button, type ButtonProps } from "@/components/ui/Button";
+import { Card, ListCard } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { MenuButton } from "@/components/ui/MenuSheet";
+import { Section } from "@/components/ui/Section";
+import { WeightChart } from "@/features/health/WeightChart";
+import { NotesCard } from "@/features/sync-status/NotesCard";
+import { confirmAction, reportOutcome } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
+import { useWorkspace } from "@/stores/workspace";
+
+import { ParentListItem } from "../parents/ParentListItem";
+import { YoungListItem } from "../young/YoungListItem";
+import { LitterOverviewCard } from "./LitterOverviewCard";
+import { LitterShortcuts } from "./LitterShortcuts";
+import { useLitterSummary } from "./useLitterSummary";
+
+const CHART_HEIGHT = 180;
+
+function GrowthSection({ young }: { young: readonly AnimalRead[] }): ReactNode {
+  const series = useCacheSelector((cache) =>
+    young.map(({ id, name }) => ({ id, label: name, entries: listWeightEntries(cache, id) })),
+  );
+  if (series.every(({ entries }) => entries.length < 2)) return null;
+  return (
+    <Section title={t("breeding.weights.growth")}>
+      <Card>
+        <WeightChart series={series} height={CHART_HEIGHT} />
+      </Card>
+    </Section>
+  );
+}
+
+function LitterHeader({ summary: { id, young } }: { summary: LitterSummary }): ReactNode {
+  const workspace = useWorkspace();
+
+  async function deleteLitter(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t("breeding.litter.deleteTitle"),
+      message: t("breeding.litter.deleteMessage", { count: young.length }),
+      confirmLabel: t("common.delete"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    goBack();
+    await reportOutcome(
+      workspace.saveMutations(buildDeleteMutation("litters", id)),
+      t("breeding.litter.deleted"),
+    );
+  }
+
+  return (
+    <ScreenHeader title={t("breeding.litter.title")}>
+      <IconButton
+        icon={Pencil}
+        label={t("breeding.litter.edit")}
+        onPress={() => router.push(`/litters/${id}/edit`)}
+      />
+      <MenuButton
+        title={t("breeding.litter.title")}
+        actions={[
+          {
+            icon: Trash,
+            label: t("breeding.litter.delete"),
+            isDestructive: true,
+            onPress: deleteLitter,
+          },
+        ]}
+      />
+    </ScreenHeader>
+  );
+}
+
+function LitterDetail({ summary }: { summary: LitterSummary }): ReactNode {
+  const { id, litter, species, young } = summary;
+  const remainingYoung = young.filter(isLivingOwnAnimal);
+  const addYoung = (): void => router.push(`/litters/${id}/young`);
+
+  function getMainAction(): ButtonProps | undefined {
+    if (young.length === 0)
+      return {
+        label: t(litter.bornOn ? "breeding.young.add" : "breeding.young.recordBirth"),
+        icon: Plus,
+        onPress: addYoung,
+      };
+    if (remainingYoung.length === 0) return undefined;
+    return {
+      label: t("breeding.weights.title"),
+      icon: Weight,
+      onPress: () => router.push(`/litters/${id}/weights`),
+    };
+  }
+
+  const mainAction = getMainAction();
+  const footer = mainAction && (
+    <ActionBar>
+      <Button {...mainAction} className="flex-1" />
+    </ActionBar>
+  );
+
+  return (
+    <Screen header={<LitterHeader summary={summary} />} footer={footer}>
+      <LitterOverviewCard summary={summary} />
+      {remainingYoung.length > 0 && (
+        <LitterShortcuts litterId={id} remainingYoung={remainingYoung} />
+      )}
+      <NotesCard record={litter} />
+      <GrowthSection young={young} />
+      {young.length > 0 && (
+        <Section
+          title={t(`breeding.young.titles.${species}`)}
+          action={{ label: t("breeding.young.add"), onPress: addYoung }}
+        >
+          <ListCard>
+            {young.map((animal) => (
+              <YoungListItem key={animal.id} animal={animal} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      <Section title={t("breeding.parents.title")}>
+        <ListCard>
+          {summary.dam && <ParentListItem role="dam" parent={summary.dam} />}
+          {summary.sire && <ParentListItem role="sire" parent={summary.sire} />}
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}
+
+export function LitterScreen({ litterId }: { litterId: string }): ReactNode {
+  const summary = useLitterSummary(litterId);
+  return summary ? <LitterDetail summary={summary} /> : <NotFoundScreen />;
+}

@@ -1,0 +1,74 @@
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { listParentCandidates, type ParentCriteria } from "@faunaday/shared/selectors/pedigree";
+import Plus from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
+
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { SearchInput } from "@/components/ui/SearchInput";
+import { Text } from "@/components/ui/Text";
+import { formatBreed } from "@/features/animals/animalOptions";
+import { useCacheSelector } from "@/stores/records";
+
+const MAX_RESULT_COUNT = 6;
+
+interface ParentSearchProps {
+  criteria: ParentCriteria;
+  onSelect: (animalId: string) => void;
+  onAdd: (name: string) => void;
+}
+
+export function ParentSearch({ criteria, onSelect, onAdd }: ParentSearchProps): ReactNode {
+  const [query, setQuery] = useState("");
+  const name = query.trim();
+  const candidates = useCacheSelector((cache) =>
+    listParentCandidates(cache, criteria, query, MAX_RESULT_COUNT + 1),
+  );
+
+  return (
+    <>
+      <SearchInput
+        placeholder={t("breeding.parents.searchPlaceholder")}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <ListCard>
+        <ListItem
+          title={
+            name
+              ? t("breeding.parents.newNamed", { name })
+              : t(`breeding.parents.new.${criteria.role}`)
+          }
+          titleColor="accentText"
+          subtitle={t("breeding.parents.newHint")}
+          leading={<IconBadge icon={Plus} size={44} />}
+          trailing={null}
+          onPress={() => onAdd(name)}
+        />
+        {candidates.slice(0, MAX_RESULT_COUNT).map(({ animal, isDescendant }) => (
+          <ListItem
+            key={animal.id}
+            title={animal.name}
+            titleColor={isDescendant ? "textMuted" : undefined}
+            subtitle={
+              isDescendant
+                ? t("breeding.parents.descendant")
+                : joinDetails(formatBreed(animal), animal.coatColor, animal.registrationNumber)
+            }
+            leading={<AnimalAvatar animal={animal} />}
+            trailing={null}
+            onPress={isDescendant ? undefined : () => onSelect(animal.id)}
+          />
+        ))}
+        {candidates.length > MAX_RESULT_COUNT && (
+          <Text variant="secondary" className="p-cardPadding text-center">
+            {t("breeding.moreResults")}
+          </Text>
+        )}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
+import { PARENT_FIELDS, PARENT_ROLES } from "@faunaday/shared/rules/ancestry";
+import { createParentsSchema, type ParentsValues } from "@faunaday/shared/schemas/parents";
+import type { ReactNode } from "react";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card, ListCard } from "@/components/ui/Card";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { showSnackbar } from "@/stores/feedback";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useWorkspace } from "@/stores/workspace";
+
+import { ParentField } from "./ParentField";
+
+export function ParentsEditorScreen({ animalId }: { animalId: string }): ReactNode {
+  const { cache } = useWorkspace();
+  const editor = useRecordEditor("animals", animalId);
+  const { savedRecord: animal, initialRecord } = editor;
+  const form = useSchemaForm(createParentsSchema(cache, animalId), {
+    damId: initialRecord?.damId ?? "",
+    sireId: initialRecord?.sireId ?? "",
+  });
+
+  async function saveParents(values: ParentsValues): Promise<void> {
+    await editor.saveMutation(animal && buildUpdateMutation("animals", animal, values));
+    showSnackbar(t("breeding.parents.saved"));
+    goBack();
+  }
+
+  if (!animal) return <NotFoundScreen />;
+  return (
+    <FormScreen
+      title={t("breeding.parents.edit")}
+      form={form}
+      draftKey={`parents:${animalId}`}
+      onSubmit={saveParents}
+    >
+      <ListCard>
+        <AnimalListItem animal={animal} />
+      </ListCard>
+      <Card>
+        {PARENT_ROLES.map((role) => (
+          <ParentField
+            key={role}
+            control={form.control}
+            name={PARENT_FIELDS[role]}
+            criteria={{ role, species: animal.species, childIds: [animalId] }}
+            newParentDefaults={{ breed: animal.breed, isExternal: true }}
+          />
+        ))}
+      </Card>
+    </FormScreen>
+  );
+}

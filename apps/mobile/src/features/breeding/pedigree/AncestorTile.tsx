@@ -1,0 +1,84 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { ParentRole } from "@faunaday/shared/rules/ancestry";
+import type { PedigreeNode } from "@faunaday/shared/selectors/pedigree";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import { TONES, type Tone } from "@/theme/tones";
+import { useColors } from "@/theme/useColors";
+
+const TILE_CLASS_NAME = "min-h-[52px] justify-center rounded-tile px-2.5 py-1.5";
+
+export const ROLE_TONES = { sire: "accent", dam: "warning" } as const satisfies Record<
+  ParentRole,
+  Tone
+>;
+
+export function openPedigree(animalId: string): void {
+  router.push(`/animals/${animalId}/pedigree`);
+}
+
+export interface AncestorProps {
+  /** The animal whose parent is shown. Undefined when that animal is unknown too. */
+  child: PedigreeNode | undefined;
+  role: ParentRole;
+  onAdd: (child: AnimalRead, role: ParentRole) => void;
+}
+
+export function AncestorTile({
+  child,
+  role,
+  generation,
+  onAdd,
+}: AncestorProps & { generation: "parent" | "grandparent" | "greatGrandparent" }): ReactNode {
+  const colors = useColors();
+  const { background, foreground } = TONES[ROLE_TONES[role]];
+  const roleLabel = t(`breeding.roles.${generation}.${role}`);
+  const ancestor = child?.[role]?.animal;
+
+  if (ancestor) {
+    return (
+      <Touchable
+        aria-label={`${roleLabel}: ${ancestor.name}`}
+        className={TILE_CLASS_NAME}
+        style={{ backgroundColor: colors[background] }}
+        onPress={() => openPedigree(ancestor.id)}
+      >
+        <Text variant="meta" color={foreground}>
+          {roleLabel}
+        </Text>
+        <Text variant="smallTitle">{ancestor.name}</Text>
+      </Touchable>
+    );
+  }
+
+  if (!child || child.animal.deletedAt) {
+    return (
+      <View className={`${TILE_CLASS_NAME} bg-background`}>
+        <Text variant="meta">{roleLabel}</Text>
+        <Text variant="secondary">{t("breeding.pedigree.unknown")}</Text>
+      </View>
+    );
+  }
+
+  return (
+    <Touchable
+      aria-label={t(`breeding.parents.addFor.${role}`, { name: child.animal.name })}
+      className={`${TILE_CLASS_NAME} border border-dashed border-outline`}
+      onPress={() => onAdd(child.animal, role)}
+    >
+      <View className="flex-row items-center justify-center gap-1">
+        <Icon icon={Plus} color="accentText" size={15} />
+        <Text variant="smallTitle" color="accentText" className="shrink">
+          {t(`breeding.parents.add.${role}`)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,97 @@
+import { buildHealthRecordCreation } from "@faunaday/shared/actions/health";
+import { t } from "@faunaday/shared/i18n/translate";
+import { generateId } from "@faunaday/shared/offline/ids";
+import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import {
+  createHealthRecordSchema,
+  getHealthRecordInput,
+  type HealthRecordValues,
+} from "@faunaday/shared/schemas/health";
+import type { HealthRecordKind } from "@faunaday/shared/types/api";
+import { xor } from "es-toolkit";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { Field } from "@/components/forms/Field";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { Chip } from "@/components/ui/Chip";
+import { HealthRecordFields } from "@/features/health/HealthRecordFields";
+import { useToday } from "@/stores/clock";
+import { showSnackbar } from "@/stores/feedback";
+import { useWorkspace } from "@/stores/workspace";
+
+import { WithRemainingYoung, type RemainingYoungProps } from "./WithRemainingYoung";
+
+function LitterHealthForm({
+  summary,
+  young,
+  kind,
+}: RemainingYoungProps & { kind: HealthRecordKind }): ReactNode {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const form = useSchemaForm(
+    createHealthRecordSchema(today),
+    getHealthRecordInput(today, { kind }),
+  );
+  const [recipientIds, setRecipientIds] = useState(() => young.map(({ id }) => id));
+  const { dam } = summary;
+  const candidates = dam && isLivingOwnAnimal(dam) ? [...young, dam] : young;
+
+  async function saveHealthRecords(values: HealthRecordValues): Promise<void> {
+    await workspace.saveMutations(
+      ...recipientIds.map((animalId) =>
+        buildHealthRecordCreation({ id: generateId(), animalId, ...values }),
+      ),
+    );
+    showSnackbar(t("breeding.health.saved", { count: recipientIds.length }));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t("breeding.health.title")}
+      form={form}
+      draftKey={`litter-health:${summary.id}:${kind}`}
+      submitLabel={t("breeding.health.submit", { count: recipientIds.length })}
+      disabledReason={
+        recipientIds.length === 0 ? t("breeding.health.recipientRequired") : undefined
+      }
+      onSubmit={saveHealthRecords}
+    >
+      <Field label={t("breeding.health.recipients")}>
+        <View className="flex-row flex-wrap gap-2">
+          {candidates.map(({ id, name }) => (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={id === dam?.id ? t("breeding.health.damRecipient", { name }) : name}
+              isSelected={recipientIds.includes(id)}
+              onPress={() => setRecipientIds((ids) => xor(ids, [id]))}
+            />
+          ))}
+        </View>
+      </Field>
+      <HealthRecordFields form={form} animal={young[0]} />
+    </FormScreen>
+  );
+}
+
+export function LitterHealthScreen({
+  litterId,
+  kind,
+}: {
+  litterId: string;
+  kind?: string;
+}): ReactNode {
+  return (
+    <WithRemainingYoung
+      litterId={litterId}
+      title={t("breeding.health.title")}
+      renderForm={(props) => (
+        <LitterHealthForm {...props} kind={kind === "parasite_treatment" ? kind : "vaccination"} />
+      )}
+    />
+  );
+}

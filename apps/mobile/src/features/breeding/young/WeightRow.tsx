@@ -1,0 +1,96 @@
+import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  optionalGramsField,
+  type LitterWeightsInput,
+  type LitterWeightsValues,
+} from "@faunaday/shared/schemas/litterWeights";
+import { convertToGrams, findWeightEntries } from "@faunaday/shared/selectors/growth";
+import type { AnimalRead, WeightEntryRead } from "@faunaday/shared/types/api";
+import type { ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { useWindowDimensions, View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
+
+import { FieldError } from "@/components/forms/Field";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { Text } from "@/components/ui/Text";
+import { TextInput } from "@/components/ui/TextInput";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+
+import { WeightGainBadge } from "./WeightGainBadge";
+
+const INPUT_WIDTH = 116;
+
+function formatGrams(entry: WeightEntryRead): string {
+  return t("units.grams", { grams: convertToGrams(entry.weightKg) });
+}
+
+interface WeightRowProps {
+  form: SchemaForm<LitterWeightsInput, LitterWeightsValues>;
+  animal: AnimalRead;
+}
+
+export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactNode {
+  const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const measuredOn = useWatch({ control, name: "measuredOn" });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name: `gramsByAnimalId.${animal.id}` });
+  const { sameDayEntry, previousEntry } = useCacheSelector((cache) =>
+    findWeightEntries(cache, animal.id, measuredOn),
+  );
+  const grams = optionalGramsField.safeParse(value).data;
+
+  function describeEntries(): string {
+    if (sameDayEntry) return t("breeding.weights.replaces", { weight: formatGrams(sameDayEntry) });
+    if (!previousEntry) return t("breeding.weights.notWeighed");
+    return joinDetails(
+      formatGrams(previousEntry),
+      formatRelativeDate(previousEntry.measuredOn, today),
+    );
+  }
+
+  return (
+    <View className="gap-1.5 px-cardPadding py-2.5">
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+            <Text variant="title" className="shrink">
+              {animal.name}
+            </Text>
+            {grams && previousEntry ? (
+              <WeightGainBadge gainGrams={grams - convertToGrams(previousEntry.weightKg)} />
+            ) : null}
+          </View>
+          <Text variant="secondary">{describeEntries()}</Text>
+        </View>
+        <View className="max-w-[55%]" style={{ width: INPUT_WIDTH * fontScale }}>
+          <TextInput
+            ref={ref}
+            label={t("breeding.weights.inputLabel", { name: animal.name })}
+            value={value}
+            error={fieldState.invalid}
+            inputMode="numeric"
+            autoComplete="off"
+            action={
+              <Text color="textMuted" className="px-3">
+                {t("breeding.weights.gramsUnit")}
+              </Text>
+            }
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => KeyboardController.setFocusTo("next")}
+            onChangeText={onChange}
+            onBlur={onBlur}
+          />
+        </View>
+      </View>
+      <FieldError message={fieldState.error?.message} />
+    </View>
+  );
+}

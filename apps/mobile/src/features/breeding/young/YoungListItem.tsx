@@ -1,0 +1,42 @@
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { formatWeight } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
+import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import { getLatestGainGrams } from "@faunaday/shared/selectors/growth";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { useCacheSelector, useRecord } from "@/stores/records";
+
+import { WeightGainBadge } from "./WeightGainBadge";
+
+export function YoungListItem({ animal }: { animal: AnimalRead }): ReactNode {
+  const buyer = useRecord("clients", animal.clientId);
+  const gainGrams = useCacheSelector((cache) => getLatestGainGrams(cache, animal.id));
+  const weight =
+    animal.weightKg !== null && isLivingOwnAnimal(animal) ? (
+      <View className="items-end gap-0.5">
+        <Text variant="title">{formatWeight(animal.weightKg)}</Text>
+        {gainGrams !== undefined && <WeightGainBadge gainGrams={gainGrams} />}
+      </View>
+    ) : undefined;
+
+  return (
+    <AnimalListItem
+      animal={animal}
+      subtitle={joinDetails(
+        animal.sex !== "unknown" && t(`animals.sexes.${animal.sex}`),
+        buyer
+          ? t("breeding.handOver.withBuyer", { buyer: formatClientName(buyer) })
+          : animal.coatColor,
+        animal.deceasedOn && t("breeding.animals.deceased"),
+      )}
+      trailing={weight}
+      onPress={() => router.push(`/animals/${animal.id}`)}
+    />
+  );
+}

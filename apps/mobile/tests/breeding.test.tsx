@@ -1,0 +1,138 @@
+import { buildLitter, buildOwnAnimal, buildPuppy } from "@faunaday/shared/testing/breeding";
+import { buildClient, buildMembership, buildRecord } from "@faunaday/shared/testing/records";
+import { act, screen } from "expo-router/testing-library";
+
+import { fillField, pressControl, renderApp } from "./support/renderApp";
+
+const willow = buildOwnAnimal("Willow", { sex: "f" });
+const records = {
+  clients: [buildClient()],
+  animals: [willow, buildPuppy("Clove"), buildPuppy("Sumac")],
+  litters: [buildLitter()],
+  weightEntries: [
+    buildRecord({ id: "entry-1", animalId: "clove", measuredOn: "2027-05-03", weightKg: 0.3 }),
+  ],
+};
+
+test("Home lists current litters but not past ones", async () => {
+  const litters = [
+    buildLitter(),
+    buildLitter({ id: "litter-2", name: "Orchard", bornOn: "2026-01-01" }),
+  ];
+
+  await renderApp("/", { records: { ...records, litters } });
+
+  expect(await screen.findByText("Willow’s litter")).toBeVisible();
+  expect(screen.queryByText("Orchard")).toBeNull();
+});
+
+test("a litter is not shown without the breeding permission", async () => {
+  await renderApp("/litters/litter-1", {
+    records: { ...records, memberships: [buildMembership({ role: "operator" })] },
+  });
+
+  expect(await screen.findByText("You don’t have access")).toBeVisible();
+});
+
+test("a sire added in the pedigree is someone else's animal", async () => {
+  const { listQueuedRequests } = await renderApp("/animals/clove/pedigree", { records });
+  await pressControl("Add the sire of Willow");
+  await fillField("Search", "Admiral");
+  await pressControl(/Add “Admiral”/);
+
+  await pressControl("Add and choose");
+
+  const [creation, update] = listQueuedRequests();
+  expect(creation.body).toMatchObject({ name: "Admiral", sex: "m", isExternal: true });
+  expect(update).toMatchObject({ path: "/animals/willow", body: { sireId: creation.body.id } });
+});
+
+test("a parent that became a descendant on another device is not saved", async () => {
+  const hazel = buildOwnAnimal("Hazel", { sex: "f" });
+  const { workspace, listQueuedRequests } = await renderApp("/animals/willow/parents", {
+    records: { animals: [willow, hazel] },
+  });
+  await pressControl("Dam: Choose");
+  await pressControl(/Hazel/);
+  act(() =>
+    workspace.cache.mergeServerRecords([
+      { collection: "animals", record: { ...hazel, syncVersion: 2, damId: "willow" } },
+    ]),
+  );
+
+  await pressControl("Save");
+
+  expect(screen.getByText(/can’t be its own ancestor/)).toBeVisible();
+  expect(listQueuedRequests()).toEqual([]);
+});
+
+test("one form adds several young, numbered after their siblings", async () => {
+  const { listQueuedRequests } = await renderApp("/litters/litter-1/young", { records });
+  await pressControl("Add another");
+
+  await pressControl("Save 2 puppies");
+
+  expect(listQueuedRequests().map(({ body }) => body.name)).toEqual(["Puppy 3", "Puppy 4"]);
+});
+
+test("a weight loss is shown as it is typed", async () => {
+  await renderApp("/litters/litter-1/weights", { records });
+
+  await fillField("Clove, weight in grams", "288");
+
+  expect(screen.getByText("−12 g")).toBeVisible();
+});
+
+test("typed weights are kept in a draft", async () => {
+  const { workspace } = await renderApp("/litters/litter-1/weights", { records });
+
+  await fillField("Clove, weight in grams", "288");
+
+  expect(workspace.drafts.getValue("litter-weights:litter-1")).toMatchObject({
+    gramsByAnimalId: { clove: "288" },
+  });
+});
+
+test("weighing needs at least one weight", async () => {
+  await renderApp("/litters/litter-1/weights", { records });
+
+  await pressControl("Save");
+
+  expect(screen.getByText("Enter at least one weight.")).toBeVisible();
+});
+
+test("a treatment is recorded for the selected animals only", async () => {
+  const { listQueuedRequests } = await renderApp(
+    "/litters/litter-1/health?kind=parasite_treatment",
+    { records },
+  );
+  await pressControl("Sumac", "checkbox");
+  await pressControl("Willow (dam)", "checkbox");
+  await fillField("Vaccine or product", "Fenbendazole");
+
+  await pressControl("Save for 2 animals");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { body: { animalId: "clove", kind: "parasite_treatment" } },
+    { body: { animalId: "willow", kind: "parasite_treatment" } },
+  ]);
+});
+
+test("a hand-over needs a buyer", async () => {
+  const { listQueuedRequests } = await renderApp("/animals/clove/hand-over", { records });
+
+  await pressControl("Hand over");
+
+  expect(screen.getByText("Choose the buyer, or add a new one.")).toBeVisible();
+  expect(listQueuedRequests()).toEqual([]);
+});
+
+test("a hand-over is saved offline, while its PDF waits for a connection", async () => {
+  await renderApp("/animals/clove/hand-over", { records });
+  await pressControl(/Hannah Clarke/);
+
+  await pressControl("Hand over");
+
+  expect(await screen.findByText("Clove is now with Hannah Clarke")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Share record (PDF)" })).toBeDisabled();
+});

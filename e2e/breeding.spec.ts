@@ -1,0 +1,155 @@
+import { readFile } from "node:fs/promises";
+
+import { addDays } from "@faunaday/shared/rules/time";
+
+import { getToday } from "./support/api";
+import {
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  goOnline,
+  openApp,
+  restartOffline,
+} from "./support/app";
+import { expect, test } from "./support/fixtures";
+
+test.use({ businessTypes: ["breeder"] });
+
+function createOwnAnimal(owner, name, fields = {}) {
+  return owner.sendRequest("POST", "/animals", { name, species: "dog", sex: "f", ...fields });
+}
+
+async function createLitter(owner, youngNames) {
+  const { id: damId } = await createOwnAnimal(owner, "Willow");
+  const litter = await owner.sendRequest("POST", "/litters", {
+    damId,
+    bornOn: addDays(getToday(), -10),
+  });
+  for (const name of youngNames) await createOwnAnimal(owner, name, { damId, litterId: litter.id });
+  return litter;
+}
+
+async function chooseDam(page, childName, damName) {
+  await getButton(page, `Add the dam of ${childName}`).click();
+  await page.getByRole("dialog").getByRole("button", { name: damName }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+}
+
+test("a mating with someone else's sire shows on Home with its due date", async ({
+  page,
+  owner,
+}) => {
+  await createOwnAnimal(owner, "Willow");
+  await openApp(page, owner);
+
+  await getButton(page, /^Add litter/).click();
+  await getButton(page, "Dam: Choose").click();
+  await getButton(page, /^Willow/).click();
+  await getButton(page, "Sire: Choose").click();
+  await page.getByRole("searchbox").fill("Jasper");
+  await getButton(page, /^Add “Jasper”/).click();
+  await getButton(page, "Add and choose").click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await getField(page, "Mated").fill(addDays(getToday(), -20));
+  await getButton(page, "Save").click();
+  await getButton(page, "Back").click();
+
+  await expect(getButton(page, /Willow × Jasper Due in 43 days/)).toBeVisible();
+});
+
+test("young that are added and weighed offline reach a second device's growth chart", async ({
+  page,
+  secondPage,
+  owner,
+}) => {
+  const litter = await createLitter(owner, []);
+  await openApp(secondPage, owner, `/litters/${litter.id}`);
+  await openApp(page, owner, `/litters/${litter.id}`);
+  await goOffline(page);
+
+  await getButton(page, "Add young").click();
+  await getButton(page, "Add another").click();
+  await getField(page, "Birth weight (g)").nth(0).fill("265");
+  await getField(page, "Birth weight (g)").nth(1).fill("240");
+  await getButton(page, "Save 2 puppies").click();
+  await getButton(page, "Weigh the litter").click();
+  await getField(page, "Puppy 1, weight in grams").fill("540");
+  await getField(page, "Puppy 2, weight in grams").fill("495");
+  await getButton(page, "Save").click();
+  await expect(getText(page, "2 weights saved")).toBeVisible();
+  await goOnline(page);
+
+  await expect(
+    secondPage.getByRole("img", {
+      name: "Puppy 1: from 265 g to 540 g. Puppy 2: from 240 g to 495 g.",
+    }),
+  ).toBeVisible();
+});
+
+test("young that were typed but not saved survive a restart", async ({ page, owner }) => {
+  const litter = await createLitter(owner, []);
+  await openApp(page, owner, `/litters/${litter.id}/young`);
+  await getButton(page, "Add another").click();
+  await getField(page, "Name or collar").nth(1).fill("Green");
+  await goOffline(page);
+
+  await restartOffline(page);
+
+  await expect(getField(page, "Name or collar").nth(1)).toHaveValue("Green");
+});
+
+test("a worming is recorded for the whole litter", async ({ page, owner }) => {
+  const litter = await createLitter(owner, ["Clove", "Sumac"]);
+  await openApp(page, owner, `/litters/${litter.id}`);
+
+  await getButton(page, "Worming").click();
+  await getField(page, "Vaccine or product").fill("Fenbendazole");
+  await getButton(page, "Save for 2 animals").click();
+
+  const expectedRecord = { kind: "parasite_treatment", name: "Fenbendazole" };
+  await expect
+    .poll(() => owner.listRecords("/health-records"))
+    .toMatchObject([expectedRecord, expectedRecord]);
+});
+
+test("a new buyer becomes the client and gets the record as a PDF", async ({ page, owner }) => {
+  const litter = await createLitter(owner, ["Clove"]);
+  await openApp(page, owner, `/litters/${litter.id}`);
+
+  await getButton(page, "Hand over").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Clove" }).click();
+  await getField(page, "Buyer’s name").fill("Imogen Hart");
+  await getButton(page, "Hand over").click();
+  const download = page.waitForEvent("download");
+  await getButton(page, "Share record (PDF)").click();
+
+  expect(await readFile(await (await download).path(), "latin1")).toMatch(/^%PDF/);
+  const [buyer] = await owner.listRecords("/clients");
+  expect(await owner.listRecords("/animals")).toContainEqual(
+    expect.objectContaining({ name: "Clove", clientId: buyer.id, handedOverOn: getToday() }),
+  );
+});
+
+test("when two devices each add half of a cycle, the second to sync is refused", async ({
+  page,
+  secondPage,
+  owner,
+}) => {
+  const willow = await createOwnAnimal(owner, "Willow");
+  const fern = await createOwnAnimal(owner, "Fern");
+  await openApp(page, owner, `/animals/${willow.id}/pedigree`);
+  await openApp(secondPage, owner, `/animals/${fern.id}/pedigree`);
+  await goOffline(secondPage);
+  await chooseDam(secondPage, "Fern", "Willow");
+  await chooseDam(page, "Willow", "Fern");
+  await expect
+    .poll(() => owner.sendRequest("GET", `/animals/${willow.id}`))
+    .toMatchObject({ damId: fern.id });
+
+  await goOnline(secondPage);
+
+  await expect(getButton(secondPage, "Add the dam of Fern")).toBeVisible();
+  await getButton(secondPage, "Review").click();
+  await expect(secondPage.getByText("An animal can’t be its own ancestor.")).toBeVisible();
+});

@@ -1,0 +1,91 @@
+import { compact, pickBy } from "es-toolkit";
+
+import { generateId } from "../offline/ids";
+import type { Mutation } from "../offline/mutation";
+import { buildUpdateMutation } from "../offline/mutationBuilders";
+import { RecordCache } from "../offline/RecordCache";
+import type { LitterWeightsValues } from "../schemas/litterWeights";
+import type { YoungValues } from "../schemas/young";
+import { findWeightEntries } from "../selectors/growth";
+import type { LitterSummary } from "../selectors/litters";
+import type { AnimalRead, LitterRead } from "../types/api";
+import { buildAnimalCreation } from "./animals";
+import { buildWeightEntryUpdate, buildWeightRecording } from "./health";
+
+type InheritedFields = Pick<AnimalRead, "damId" | "sireId" | "birthDate">;
+
+function getInheritedFields({ damId, sireId, bornOn }: LitterRead): InheritedFields {
+  return { damId, sireId, birthDate: bornOn };
+}
+
+/** Passes a litter's new dam, sire or birth date on to the young that still have the old value. */
+export function buildYoungUpdates(
+  cache: RecordCache,
+  litter: LitterRead,
+  fields: Partial<LitterRead>,
+): Mutation[] {
+  const previousFields = getInheritedFields(litter);
+  const newFields = getInheritedFields({ ...litter, ...fields });
+  return compact(
+    cache.listByField("animals", "litterId", litter.id).map((animal) =>
+      buildUpdateMutation(
+        "animals",
+        animal,
+        pickBy(newFields, (_value, name) => animal[name] === previousFields[name]),
+      ),
+    ),
+  );
+}
+
+/** Replaces the animal's entry of the same date, so that weighing again corrects a typing error. */
+function buildGramsRecording(
+  cache: RecordCache,
+  animalId: string,
+  measuredOn: string,
+  grams: number | null,
+): Mutation | undefined {
+  if (grams === null) return undefined;
+  const weightKg = grams / 1000;
+  const { sameDayEntry } = findWeightEntries(cache, animalId, measuredOn);
+  return sameDayEntry
+    ? buildWeightEntryUpdate(cache, sameDayEntry, { weightKg })
+    : buildWeightRecording(cache, { id: generateId(), animalId, measuredOn, weightKg });
+}
+
+/** Sets the litter's birth date, and creates each of the young with its birth weight. */
+export function buildBirthRecording(
+  cache: RecordCache,
+  { litter, species }: LitterSummary,
+  { bornOn, breed, young }: YoungValues,
+): Mutation[] {
+  const sharedFields = {
+    ...getInheritedFields({ ...litter, bornOn }),
+    clientId: null,
+    litterId: litter.id,
+    species,
+    breed,
+  };
+  const creations = young.flatMap(({ grams, ...fields }) => {
+    const id = generateId();
+    return [
+      buildAnimalCreation({ id, ...sharedFields, ...fields }),
+      buildGramsRecording(cache, id, bornOn, grams),
+    ];
+  });
+  return compact([
+    buildUpdateMutation("litters", litter, { bornOn }),
+    ...buildYoungUpdates(cache, litter, { bornOn }),
+    ...creations,
+  ]);
+}
+
+export function buildLitterWeighing(
+  cache: RecordCache,
+  { measuredOn, gramsByAnimalId }: LitterWeightsValues,
+): Mutation[] {
+  return compact(
+    Object.entries(gramsByAnimalId).map(([animalId, grams]) =>
+      buildGramsRecording(cache, animalId, measuredOn, grams),
+    ),
+  );
+}

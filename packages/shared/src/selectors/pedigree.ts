@@ -1,0 +1,100 @@
+import { compact, intersection, sortBy, uniq } from "es-toolkit";
+
+import { RecordCache } from "../offline/RecordCache";
+import { isOwnAncestor, isSexEligible, type ParentRole } from "../rules/ancestry";
+import { isLivingOwnAnimal } from "../rules/litters";
+import type { AnimalRead, Species } from "../types/api";
+import { searchAnimals } from "./search";
+
+export const PEDIGREE_GENERATION_COUNT = 3;
+export const PEDIGREE_ANCESTOR_COUNT = 2 + 4 + 8;
+
+export interface PedigreeNode {
+  animal: AnimalRead;
+  sire?: PedigreeNode;
+  dam?: PedigreeNode;
+}
+
+/** Includes deleted ancestors, whose names remain part of a pedigree. */
+export function getPedigree(
+  cache: RecordCache,
+  animal: AnimalRead,
+  generationCount = PEDIGREE_GENERATION_COUNT,
+): PedigreeNode {
+  function getParentNode(parentId: string | null): PedigreeNode | undefined {
+    const parent = cache.getRecord("animals", parentId);
+    return parent && generationCount > 0
+      ? getPedigree(cache, parent, generationCount - 1)
+      : undefined;
+  }
+  return { animal, sire: getParentNode(animal.sireId), dam: getParentNode(animal.damId) };
+}
+
+/** An ancestor is listed once for each line in which it occurs. */
+export function listAncestors({ sire, dam }: PedigreeNode): AnimalRead[] {
+  return compact([sire, dam]).flatMap((parent) => [parent.animal, ...listAncestors(parent)]);
+}
+
+export function listCommonAncestors({ sire, dam }: PedigreeNode): AnimalRead[] {
+  if (!sire || !dam) return [];
+  return uniq(
+    intersection([sire.animal, ...listAncestors(sire)], [dam.animal, ...listAncestors(dam)]),
+  );
+}
+
+export function createsAncestryCycle(
+  cache: RecordCache,
+  childId: string,
+  parentId: string,
+): boolean {
+  return isOwnAncestor(childId, (animalId) => {
+    if (animalId === childId) return [parentId];
+    const animal = cache.getRecord("animals", animalId);
+    return compact([animal?.damId, animal?.sireId]);
+  });
+}
+
+export interface ParentCriteria {
+  role: ParentRole;
+  /** Undefined accepts every species. */
+  species?: Species;
+  /** The animals that will have this parent. */
+  childIds: readonly string[];
+  otherParentId?: string | null;
+}
+
+export interface ParentCandidate {
+  animal: AnimalRead;
+  /** Choosing it would make one of childIds its own ancestor. */
+  isDescendant: boolean;
+}
+
+function getCandidateRank(animal: AnimalRead): number {
+  if (isLivingOwnAnimal(animal)) return animal.litterId ? 1 : 0;
+  return 2;
+}
+
+/** An empty query lists the animals without a client, and leaves descendants out. */
+export function listParentCandidates(
+  cache: RecordCache,
+  { role, species, childIds, otherParentId }: ParentCriteria,
+  query: string,
+  maxCount: number,
+): ParentCandidate[] {
+  const isSearching = query.trim() !== "";
+  const animals = isSearching
+    ? searchAnimals(cache, query)
+    : sortBy(cache.listByField("animals", "clientId", null), [getCandidateRank, "name"]);
+
+  const candidates: ParentCandidate[] = [];
+  for (const animal of animals) {
+    if (candidates.length === maxCount) break;
+    if (!isSexEligible(role, animal.sex) || (species && animal.species !== species)) continue;
+    if (animal.id === otherParentId || childIds.includes(animal.id)) continue;
+    const isDescendant = childIds.some((childId) =>
+      createsAncestryCycle(cache, childId, animal.id),
+    );
+    if (isSearching || !isDescendant) candidates.push({ animal, isDescendant });
+  }
+  return candidates;
+}

@@ -1,0 +1,96 @@
+import { isOwnAncestor, isSexEligible } from "../src/rules/ancestry";
+import { createParentsSchema } from "../src/schemas/parents";
+import {
+  getPedigree,
+  listAncestors,
+  listCommonAncestors,
+  listParentCandidates,
+} from "../src/selectors/pedigree";
+import { buildOwnAnimal } from "./support/breeding";
+import { loadVectors } from "./support/contracts";
+import { buildCache } from "./support/records";
+
+const listNames = (animals) => animals.map(({ name }) => name);
+
+test.each(loadVectors("ancestry.json"))(
+  "ancestry contract: $name",
+  ({ animalId, parentIds, expected }) => {
+    expect(isOwnAncestor(animalId, (id) => parentIds[id] ?? [])).toBe(expected);
+  },
+);
+
+test.each(loadVectors("parent-roles.json"))(
+  "parent role contract: $name",
+  ({ role, sex, expected }) => {
+    expect(isSexEligible(role, sex)).toBe(expected);
+  },
+);
+
+test("a pedigree ends after three generations", () => {
+  const animals = [
+    buildOwnAnimal("Willow", { damId: "fern" }),
+    buildOwnAnimal("Fern", { sireId: "oak" }),
+    buildOwnAnimal("Oak", { damId: "ivy" }),
+    buildOwnAnimal("Ivy", { damId: "hazel" }),
+    buildOwnAnimal("Hazel"),
+  ];
+
+  const pedigree = getPedigree(buildCache({ animals }), animals[0]);
+
+  expect(listNames(listAncestors(pedigree))).toEqual(["Fern", "Oak", "Ivy"]);
+});
+
+test("a pedigree keeps a deleted ancestor", () => {
+  const animals = [
+    buildOwnAnimal("Willow", { damId: "fern" }),
+    buildOwnAnimal("Fern", { deletedAt: "2027-01-02T00:00:00Z" }),
+  ];
+
+  expect(getPedigree(buildCache({ animals }), animals[0]).dam.animal.name).toBe("Fern");
+});
+
+test("a sire that is also the dam's sire is a common ancestor", () => {
+  const animals = [
+    buildOwnAnimal("Willow", { damId: "fern", sireId: "oak" }),
+    buildOwnAnimal("Fern", { sireId: "oak" }),
+    buildOwnAnimal("Oak"),
+  ];
+
+  const pedigree = getPedigree(buildCache({ animals }), animals[0]);
+
+  expect(listNames(listCommonAncestors(pedigree))).toEqual(["Oak"]);
+});
+
+describe("choosing Willow's dam", () => {
+  const criteria = { role: "dam", species: "dog", childIds: ["willow"] };
+  const cache = buildCache({
+    animals: [
+      buildOwnAnimal("Willow", { sex: "f" }),
+      buildOwnAnimal("Hazel", { sex: "f" }),
+      buildOwnAnimal("Ginger", { sex: "f", damId: "willow" }),
+      buildOwnAnimal("Oak", { sex: "m" }),
+      buildOwnAnimal("Miso", { sex: "f", species: "cat" }),
+    ],
+  });
+
+  test("suggestions omit Willow, descendants, males and other species", () => {
+    const candidates = listParentCandidates(cache, criteria, "", 10);
+
+    expect(candidates.map(({ animal }) => animal.name)).toEqual(["Hazel"]);
+  });
+
+  test("a search marks a descendant", () => {
+    expect(listParentCandidates(cache, criteria, "ginger", 10)).toMatchObject([
+      { isDescendant: true },
+    ]);
+  });
+
+  test("the form refuses a descendant", () => {
+    const { error } = createParentsSchema(cache, "willow").safeParse({
+      damId: "ginger",
+      sireId: "oak",
+    });
+
+    expect(error.issues).toMatchObject([{ path: ["damId"] }]);
+  });
+});

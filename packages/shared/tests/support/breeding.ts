@@ -1,0 +1,25 @@
+import { buildAnimal, buildRecord } from "./records";
+
+export const buildOwnAnimal = (name, fields = {}) =>
+  buildAnimal({ id: name.toLowerCase(), name, clientId: null, ...fields });
+
+export const buildLitter = (fields = {}) =>
+  buildRecord({
+    id: "litter-1",
+    name: "",
+    damId: "willow",
+    sireId: null,
+    matedOn: null,
+    dueOn: null,
+    bornOn: "2027-05-01",
+    notes: "",
+    ...fields,
+  });
+
+export const buildPuppy = (name, fields = {}) =>
+  buildOwnAnimal(name, {
+    litterId: "litter-1",
+    damId: "willow",
+    birthDate: "2027-05-01",
+    ...fields,
+  });
