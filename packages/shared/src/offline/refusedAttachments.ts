@@ -23,17 +23,31 @@ export async function moveRefusedAttachments(
   fromReportId: string,
   toReportId: string,
 ): Promise<void> {
-  const { queue, uploadQueue, mediaFiles } = workspace;
+  const { uploadQueue, mediaFiles } = workspace;
   for (const media of listRefusedAttachments(workspace, fromReportId)) {
     const uri = await mediaFiles.findUri(media, "original");
     if (!uri) continue;
     const file = await uploadQueue.importFile(uri, media);
     await workspace.addMedia([file], { animalId: media.animalId, visitReportId: toReportId });
-
-    const creation = queue.rejectedMutations.find(
-      (mutation) => getTargetPatch(mutation).id === media.id,
-    );
-    if (creation) await queue.discardRejected(creation);
-    await uploadQueue.discardUpload(media);
+    await discardRefusedMedia(workspace, media);
   }
+}
+
+export async function discardRefusedAttachments(
+  workspace: Workspace,
+  visitReportId: string,
+): Promise<void> {
+  for (const media of listRefusedAttachments(workspace, visitReportId))
+    await discardRefusedMedia(workspace, media);
+}
+
+async function discardRefusedMedia(
+  { queue, uploadQueue }: Workspace,
+  media: MediaRead,
+): Promise<void> {
+  const creation = queue.rejectedMutations.find(
+    (mutation) => getTargetPatch(mutation).id === media.id,
+  );
+  if (creation) await queue.discardRejected(creation);
+  await uploadQueue.discardUpload(media);
 }

@@ -1,6 +1,67 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { listAnimalMedia, listPhotoPairs } from "@faunaday/shared/selectors/media";
 import type { AnimalRead } from "@faunaday/shared/types/api";
-import type { ReactNode } from "react";
+import { chunk } from "es-toolkit";
+import { router } from "expo-router";
+import Camera from "lucide-react-native/icons/camera";
+import { useState, type ReactNode } from "react";
 
-export function AnimalMediaSection(_props: { animal: AnimalRead }): ReactNode {
-  return null;
+import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { Section } from "@/components/ui/Section";
+import { useCacheSelector } from "@/stores/records";
+
+import { MediaGridRow, useGridColumnCount } from "./MediaGridRow";
+import { MediaSourceSheet } from "./MediaSourceSheet";
+import { PhotoPairCard } from "./pairs/PhotoPairCard";
+
+const PREVIEW_ROW_COUNT = 2;
+
+/** The latest before/after pair, then the newest of the other files. */
+export function AnimalMediaSection({ animal }: { animal: AnimalRead }): ReactNode {
+  const [isAdding, setIsAdding] = useState(false);
+  const mediaList = useCacheSelector((cache) => listAnimalMedia(cache, animal.id));
+  const latestPair = useCacheSelector((cache) => listPhotoPairs(cache, animal.id)[0]);
+  const gridMedia = mediaList.filter(
+    ({ id }) => id !== latestPair?.before?.id && id !== latestPair?.after?.id,
+  );
+  const rows = chunk(gridMedia, useGridColumnCount());
+  const addAction = animal.deletedAt
+    ? undefined
+    : { label: t("media.add"), onPress: () => setIsAdding(true) };
+  if (!addAction && mediaList.length === 0) return null;
+
+  return (
+    <Section title={t("media.title")} action={addAction}>
+      {mediaList.length === 0 && (
+        <ListCard>
+          <ListItem
+            title={t("media.empty.all")}
+            subtitle={t("media.empty.message", { name: animal.name })}
+            leading={<IconBadge icon={Camera} />}
+            onPress={addAction?.onPress}
+          />
+        </ListCard>
+      )}
+      {latestPair && <PhotoPairCard pair={latestPair} />}
+      {rows.slice(0, PREVIEW_ROW_COUNT).map((row, rowIndex) => (
+        <MediaGridRow key={rowIndex} mediaList={row} />
+      ))}
+      {rows.length > PREVIEW_ROW_COUNT && (
+        <Button
+          label={t("media.seeAll", { count: mediaList.length })}
+          size="small"
+          variant="secondary"
+          onPress={() => router.push(`/animals/${animal.id}/media`)}
+        />
+      )}
+      <MediaSourceSheet
+        isOpen={isAdding}
+        target={{ animalId: animal.id }}
+        onClose={() => setIsAdding(false)}
+      />
+    </Section>
+  );
 }

@@ -1,6 +1,23 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { getAppointmentPair } from "@faunaday/shared/selectors/media";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
-export function BeforeAfterSection(_props: { appointment: AppointmentRead }): ReactNode {
-  return null;
+import { Section } from "@/components/ui/Section";
+import { useCacheSelector, useRecord } from "@/stores/records";
+
+import { PhotoPairCard } from "./pairs/PhotoPairCard";
+
+export function BeforeAfterSection({ appointment }: { appointment: AppointmentRead }): ReactNode {
+  const pair = useCacheSelector((cache) => getAppointmentPair(cache, appointment));
+  const animal = useRecord("animals", appointment.animalId);
+  const canTakePhotos =
+    !animal?.deletedAt && (appointment.status === "booked" || appointment.status === "done");
+  if (!canTakePhotos && !pair.before && !pair.after) return null;
+
+  return (
+    <Section title={t("media.pair.title")}>
+      <PhotoPairCard pair={pair} />
+    </Section>
+  );
 }

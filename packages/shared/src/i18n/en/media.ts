@@ -84,6 +84,7 @@ export const media = {
   pair: {
     title: "Before and after",
     shortcut: "Before/after",
+    otherVisits: "Other visits",
     showSlider: "Compare",
     showSideBySide: "Side by side",
     slider: "Before and after slider",
