@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { RegisterScreen } from "@/features/boarding/RegisterScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function RegisterRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["register"]}>
+      <RegisterScreen />
+    </RequireAccess>
+  );
 }

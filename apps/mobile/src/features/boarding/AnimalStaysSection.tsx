@@ -1,6 +1,68 @@
-import type { AnimalRead } from "@faunaday/shared/types/api";
-import type { ReactNode } from "react";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { formatStayDates } from "@faunaday/shared/formatters/stays";
+import { t } from "@faunaday/shared/i18n/translate";
+import { isOpenStay } from "@faunaday/shared/rules/stays";
+import { listAnimalStays } from "@faunaday/shared/selectors/stays";
+import type { AnimalRead, StayRead } from "@faunaday/shared/types/api";
+import { useState, type ReactNode } from "react";
 
-export function AnimalStaysSection(_props: { animal: AnimalRead }): ReactNode {
-  return null;
+import { AddListItem } from "@/components/ui/AddListItem";
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { createSeeAllAction } from "@/components/ui/PreviewSection";
+import { Section } from "@/components/ui/Section";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector, useRecord } from "@/stores/records";
+
+import { openNewStay, openStay } from "./navigation";
+import { STAY_KIND_ICONS, StayStatusBadge } from "./StayBadges";
+import { useBoxLocation } from "./stayHooks";
+
+const PREVIEW_COUNT = 3;
+
+function StayListItem({ stay }: { stay: StayRead }): ReactNode {
+  const { timezone } = useBoxLocation(stay.boxId);
+  const box = useRecord("boxes", stay.boxId);
+  const today = useToday();
+  return (
+    <ListItem
+      title={formatStayDates(stay, timezone, today)}
+      subtitle={joinDetails(t(`boarding.kinds.${stay.kind}`), box?.name)}
+      leading={<IconBadge icon={STAY_KIND_ICONS[stay.kind]} tone={stay.kind} />}
+      trailing={<StayStatusBadge stay={stay} />}
+      onPress={() => openStay(stay.id)}
+    />
+  );
+}
+
+/** Open stays, soonest first, then finished ones, latest first. */
+export function AnimalStaysSection({ animal }: { animal: AnimalRead }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const allStays = useCacheSelector((cache) => listAnimalStays(cache, animal.id));
+  const stays = [
+    ...allStays.filter(isOpenStay),
+    ...allStays.filter(({ status }) => status === "out").reverse(),
+  ];
+  const canReserve = !animal.deletedAt && !animal.deceasedOn;
+  if (stays.length === 0 && !canReserve) return null;
+
+  const title = t("boarding.stays");
+  const visibleStays = isExpanded ? stays : stays.slice(0, PREVIEW_COUNT);
+  const expandAction = createSeeAllAction(title, stays.length, () => setIsExpanded(true));
+  return (
+    <Section title={title} action={visibleStays.length < stays.length ? expandAction : undefined}>
+      <ListCard>
+        {visibleStays.map((stay) => (
+          <StayListItem key={stay.id} stay={stay} />
+        ))}
+        {canReserve && (
+          <AddListItem
+            title={t("boarding.newStay")}
+            onPress={() => openNewStay({ animalId: animal.id })}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
 }

@@ -1,5 +1,119 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  isOverCapacity,
+  listBoxOccupancy,
+  type BoxOccupancy,
+} from "@faunaday/shared/selectors/boxes";
+import { getTodayMovements } from "@faunaday/shared/selectors/stays";
+import { sumBy } from "es-toolkit";
+import { router } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import LogIn from "lucide-react-native/icons/log-in";
+import LogOut from "lucide-react-native/icons/log-out";
+import Moon from "lucide-react-native/icons/moon";
 import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { Notice } from "@/components/ui/Notice";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { TextButton } from "@/components/ui/TextButton";
+import { useNowMs, useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+import type { Tone } from "@/theme/tones";
+
+import { MovementList } from "./MovementList";
+import { NoBoxesCard } from "./NoBoxes";
+
+interface HomeFigureProps {
+  icon: LucideIcon;
+  tone: Tone;
+  figure: string | number;
+  label: string;
+}
+
+function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${figure}`} className="min-w-[30%] grow">
+      <Card>
+        <IconBadge icon={icon} tone={tone} size={36} />
+        <View className="-mt-1.5">
+          <Text variant="metric">{figure}</Text>
+          <Text variant="meta">{label}</Text>
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+function OverCapacityNotice({
+  occupancy: { box, occupiedCount },
+}: {
+  occupancy: BoxOccupancy;
+}): ReactNode {
+  return (
+    <Notice
+      tone="danger"
+      title={t("boarding.home.overCapacity", { box: box.name })}
+      message={t("boarding.home.overCapacityMessage", {
+        count: occupiedCount,
+        capacity: box.capacity,
+      })}
+    >
+      <TextButton
+        label={t("boarding.home.openBoxes")}
+        className="self-end"
+        onPress={() => router.navigate("/boxes")}
+      />
+    </Notice>
+  );
+}
 
 export function BoardingHomeSection(): ReactNode {
-  return null;
+  const location = useActiveLocation();
+  const today = useToday();
+  const nowMs = useNowMs();
+  const boxes = useCacheSelector((cache) => listBoxOccupancy(cache, location, today, nowMs));
+  const { arrivals, departures, overnightCount } = useCacheSelector((cache) =>
+    getTodayMovements(cache, location, nowMs),
+  );
+  if (boxes.length === 0) return <NoBoxesCard />;
+
+  const totalCapacity = sumBy(boxes, ({ box }) => box.capacity);
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2.5">
+        <HomeFigure
+          icon={LogIn}
+          tone="success"
+          figure={arrivals.length}
+          label={t("boarding.home.arrivals")}
+        />
+        <HomeFigure
+          icon={LogOut}
+          tone="accent"
+          figure={departures.length}
+          label={t("boarding.home.departures")}
+        />
+        <HomeFigure
+          icon={Moon}
+          tone="boarding"
+          figure={`${overnightCount}/${totalCapacity}`}
+          label={t("boarding.home.tonight")}
+        />
+      </View>
+      {boxes.filter(isOverCapacity).map((occupancy) => (
+        <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
+      ))}
+      <Section title={t("boarding.home.arrivals")}>
+        <MovementList stays={arrivals} direction="in" />
+      </Section>
+      <Section title={t("boarding.home.departures")}>
+        <MovementList stays={departures} direction="out" />
+      </Section>
+    </>
+  );
 }

@@ -1,7 +1,36 @@
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { formatStayLength } from "@faunaday/shared/formatters/stays";
+import { t } from "@faunaday/shared/i18n/translate";
 import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { getArrivalTime, listAnimalStays } from "@faunaday/shared/selectors/stays";
 
 import type { HistoryEntry, HistoryQuery } from "@/features/animals/HistoryEntry";
 
-export function listStayHistory(_cache: RecordCache, _query: HistoryQuery): HistoryEntry[] {
-  return [];
+import { STAY_KIND_ICONS } from "./StayBadges";
+
+/** Stays that have begun or were cancelled. Reservations are in the record's Stays section. */
+export function listStayHistory(
+  cache: RecordCache,
+  { animalId, timezone, nowMs }: HistoryQuery,
+): HistoryEntry[] {
+  return listAnimalStays(cache, animalId)
+    .filter(
+      ({ status, checkedInAt, plannedIn }) =>
+        checkedInAt || (status === "cancelled" && Date.parse(plannedIn) < nowMs),
+    )
+    .map((stay) => ({
+      id: stay.id,
+      occurredAt: getArrivalTime(stay),
+      title: t(`boarding.kinds.${stay.kind}`),
+      detail:
+        stay.status === "cancelled"
+          ? t("boarding.statuses.cancelled")
+          : joinDetails(
+              formatStayLength(stay, timezone, nowMs),
+              cache.getRecord("boxes", stay.boxId)?.name,
+            ),
+      icon: STAY_KIND_ICONS[stay.kind],
+      tone: stay.kind,
+      href: `/stays/${stay.id}`,
+    }));
 }

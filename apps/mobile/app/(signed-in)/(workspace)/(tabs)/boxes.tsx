@@ -1,7 +1,33 @@
+import { dateField } from "@faunaday/shared/schemas/fields";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { SplitView } from "@/components/layout/SplitView";
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { BoxBoardScreen } from "@/features/boarding/board/BoxBoardScreen";
+import { StayDetailScreen } from "@/features/boarding/detail/StayDetailScreen";
+import { openStay } from "@/features/boarding/navigation";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+function showInPane(stayId: string | undefined): void {
+  router.setParams({ stayId });
+}
+
+export default function BoxesRoute(): ReactNode {
+  const { date, stayId } = useLocalSearchParams<{ date?: string; stayId?: string }>();
+  const { hasDetailPane } = useBreakpoints();
+  return (
+    <RequireAccess requirements={["boarding"]}>
+      <SplitView
+        detail={stayId ? <StayDetailScreen stayId={stayId} /> : null}
+        onCloseDetail={() => showInPane(undefined)}
+      >
+        <BoxBoardScreen
+          date={dateField.safeParse(date).data}
+          onSelectDate={(selectedDate) => router.setParams({ date: selectedDate })}
+          onOpenStay={hasDetailPane ? showInPane : openStay}
+        />
+      </SplitView>
+    </RequireAccess>
+  );
 }

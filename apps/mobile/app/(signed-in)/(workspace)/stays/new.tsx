@@ -1,7 +1,19 @@
+import { dateField } from "@faunaday/shared/schemas/fields";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { StayEditorScreen } from "@/features/boarding/editor/StayEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function NewStayRoute(): ReactNode {
+  const { animalId, boxId, date } = useLocalSearchParams<{
+    animalId?: string;
+    boxId?: string;
+    date?: string;
+  }>();
+  return (
+    <RequireAccess requirements={["boarding"]}>
+      <StayEditorScreen prefill={{ animalId, boxId, date: dateField.safeParse(date).data }} />
+    </RequireAccess>
+  );
 }

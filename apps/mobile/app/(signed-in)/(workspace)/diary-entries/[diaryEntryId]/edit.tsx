@@ -1,7 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { DiaryEntryEditorScreen } from "@/features/boarding/diary/DiaryEntryEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function EditDiaryEntryRoute(): ReactNode {
+  const { diaryEntryId } = useLocalSearchParams<{ diaryEntryId: string }>();
+  return (
+    <RequireAccess requirements={["boarding"]}>
+      <DiaryEntryEditorScreen entryId={diaryEntryId} />
+    </RequireAccess>
+  );
 }

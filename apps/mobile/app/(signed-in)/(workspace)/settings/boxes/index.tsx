@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { BoxSettingsScreen } from "@/features/boarding/boxes/BoxSettingsScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function BoxSettingsRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["boarding", "manager"]}>
+      <BoxSettingsScreen />
+    </RequireAccess>
+  );
 }

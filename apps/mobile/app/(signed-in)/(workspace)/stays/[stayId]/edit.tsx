@@ -1,7 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { StayEditorScreen } from "@/features/boarding/editor/StayEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function EditStayRoute(): ReactNode {
+  const { stayId } = useLocalSearchParams<{ stayId: string }>();
+  return (
+    <RequireAccess requirements={["boarding"]}>
+      <StayEditorScreen stayId={stayId} />
+    </RequireAccess>
+  );
 }

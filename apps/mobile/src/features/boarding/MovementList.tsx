@@ -1,0 +1,111 @@
+import { formatTime } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { formatDueTime } from "@faunaday/shared/formatters/stays";
+import { t } from "@faunaday/shared/i18n/translate";
+import { isStayOverdue, isTransitionAllowed } from "@faunaday/shared/rules/stays";
+import type { StayRead } from "@faunaday/shared/types/api";
+import Check from "lucide-react-native/icons/check";
+import { memo, type ReactNode } from "react";
+
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { Card, ListCard } from "@/components/ui/Card";
+import { ListItem } from "@/components/ui/ListItem";
+import { Text } from "@/components/ui/Text";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useNowMs, useToday } from "@/stores/clock";
+import { useRecord } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+import { openStay } from "./navigation";
+import { StayKindBadge, StayStatusBadge } from "./StayBadges";
+import { useGuestName } from "./stayHooks";
+import { useStayTransition } from "./useStayTransition";
+
+type Direction = "in" | "out";
+
+interface MovementProps {
+  stay: StayRead;
+  direction: Direction;
+}
+
+/** The recorded time, or the button that records it. */
+function MovementAction({ stay, direction }: MovementProps): ReactNode {
+  const { timezone } = useActiveLocation();
+  const name = useGuestName(stay.animalId);
+  const changeStatus = useStayTransition(stay);
+  const isOverdue = isStayOverdue(stay, useNowMs());
+  const recordedAt = direction === "in" ? stay.checkedInAt : stay.checkedOutAt;
+
+  if (recordedAt) {
+    const label = t(`boarding.${direction}At`, { time: formatTime(recordedAt, timezone) });
+    return <Badge tone="success" icon={Check} label={label} />;
+  }
+  if (!isTransitionAllowed(stay.status, direction))
+    return <Badge label={t("boarding.home.notArrived")} />;
+  return (
+    <Button
+      label={t(`boarding.transitions.${direction}.action`)}
+      accessibilityLabel={t(`boarding.transitions.${direction}.namedAction`, { name })}
+      size="small"
+      variant={direction === "in" || isOverdue ? "primary" : "secondary"}
+      onPress={() => changeStatus(direction)}
+    />
+  );
+}
+
+// Home lists every movement, so one check-in must not render the other rows again.
+const MovementRow = memo(function MovementRow({ stay, direction }: MovementProps): ReactNode {
+  const { timezone } = useActiveLocation();
+  const today = useToday();
+  const animal = useRecord("animals", stay.animalId);
+  const name = useGuestName(stay.animalId);
+  const box = useRecord("boxes", stay.boxId);
+  const isOverdue = isStayOverdue(stay, useNowMs());
+  const plannedTime = direction === "in" ? stay.plannedIn : stay.plannedOut;
+  return (
+    <ListItem
+      title={name}
+      subtitle={joinDetails(formatDueTime(plannedTime, timezone, today), box?.name)}
+      leading={<AnimalAvatar animal={animal} />}
+      action={<MovementAction stay={stay} direction={direction} />}
+      onPress={() => openStay(stay.id)}
+    >
+      <BadgeRow>
+        {direction === "out" && isOverdue ? (
+          <StayStatusBadge stay={stay} />
+        ) : (
+          <StayKindBadge kind={stay.kind} />
+        )}
+        {animal?.alertText ? <Badge tone="danger" label={animal.alertText} /> : null}
+        <UnsentMarker recordId={stay.id} />
+      </BadgeRow>
+    </ListItem>
+  );
+});
+
+export function MovementList({
+  stays,
+  direction,
+}: {
+  stays: readonly StayRead[];
+  direction: Direction;
+}): ReactNode {
+  if (stays.length === 0) {
+    return (
+      <Card>
+        <Text color="textMuted">
+          {t(direction === "in" ? "boarding.home.noArrivals" : "boarding.home.noDepartures")}
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <ListCard>
+      {stays.map((stay) => (
+        <MovementRow key={stay.id} stay={stay} direction={direction} />
+      ))}
+    </ListCard>
+  );
+}

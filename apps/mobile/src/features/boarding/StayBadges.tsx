@@ -1,0 +1,36 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { isStayOverdue } from "@faunaday/shared/rules/stays";
+import type { StayKind, StayRead, StayStatus } from "@faunaday/shared/types/api";
+import type { LucideIcon } from "lucide-react-native";
+import Moon from "lucide-react-native/icons/moon";
+import Sun from "lucide-react-native/icons/sun";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactNode } from "react";
+
+import { Badge } from "@/components/ui/Badge";
+import { useNowMs } from "@/stores/clock";
+import type { Tone } from "@/theme/tones";
+
+export const STAY_KINDS: readonly StayKind[] = ["boarding", "daycare"];
+export const STAY_KIND_ICONS: Record<StayKind, LucideIcon> = { boarding: Moon, daycare: Sun };
+
+const STATUS_TONES: Record<StayStatus, Tone> = {
+  reserved: "accent",
+  in: "success",
+  out: "neutral",
+  cancelled: "neutral",
+};
+
+export function StayKindBadge({ kind, count }: { kind: StayKind; count?: number }): ReactNode {
+  const name = t(`boarding.kinds.${kind}`);
+  const label = count === undefined ? name : t("boarding.board.kindCount", { kind: name, count });
+  return <Badge tone={kind} icon={STAY_KIND_ICONS[kind]} label={label} />;
+}
+
+export function StayStatusBadge({ stay }: { stay: StayRead }): ReactNode {
+  return isStayOverdue(stay, useNowMs()) ? (
+    <Badge tone="danger" icon={TriangleAlert} label={t("boarding.overdue")} />
+  ) : (
+    <Badge tone={STATUS_TONES[stay.status]} label={t(`boarding.statuses.${stay.status}`)} />
+  );
+}

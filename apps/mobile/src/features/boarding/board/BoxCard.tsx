@@ -1,0 +1,94 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  countFreePlaces,
+  isOverCapacity,
+  type BoxOccupancy,
+} from "@faunaday/shared/selectors/boxes";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useCardEdge } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+
+import { openNewStay } from "../navigation";
+import { OccupantTile } from "./OccupantTile";
+
+interface BoxCardProps {
+  occupancy: BoxOccupancy;
+  date: string;
+  onOpenStay: (stayId: string) => void;
+}
+
+function BoxHeading({ occupancy }: { occupancy: BoxOccupancy }): ReactNode {
+  const { box, occupiedCount } = occupancy;
+  const isFlagged = isOverCapacity(occupancy);
+  return (
+    <View className="flex-row items-baseline gap-2">
+      <Text variant="title" numberOfLines={2} className="flex-1">
+        {box.name}
+      </Text>
+      <Text
+        variant={isFlagged ? "smallTitle" : "secondary"}
+        color={isFlagged ? "dangerText" : undefined}
+        role="img"
+        aria-label={t("boarding.board.occupancy", { count: occupiedCount, capacity: box.capacity })}
+      >
+        {`${occupiedCount}/${box.capacity}`}
+      </Text>
+    </View>
+  );
+}
+
+function FreePlaceLabel({ label }: { label: string }): ReactNode {
+  return (
+    <View className="min-h-11 grow flex-row items-center justify-center gap-1">
+      <Icon icon={Plus} color="accentText" size={16} />
+      <Text variant="label" color="accentText">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function BoxCard({ occupancy, date, onOpenStay }: BoxCardProps): ReactNode {
+  const { box, stays } = occupancy;
+  const cardEdge = useCardEdge();
+  const freeCount = countFreePlaces(occupancy);
+  const newStayProps = {
+    "aria-label": t("boarding.board.newStayIn", { box: box.name }),
+    onPress: () => openNewStay({ boxId: box.id, date }),
+  };
+
+  if (stays.length === 0) {
+    return (
+      <Touchable
+        {...newStayProps}
+        className="min-h-[100px] grow rounded-card border border-dashed border-outline p-3"
+      >
+        <BoxHeading occupancy={occupancy} />
+        <FreePlaceLabel label={t("boarding.board.free")} />
+      </Touchable>
+    );
+  }
+  return (
+    <View
+      role="group"
+      aria-label={box.name}
+      className="grow gap-1.5 rounded-card bg-surface p-3"
+      style={cardEdge}
+    >
+      <BoxHeading occupancy={occupancy} />
+      {stays.map((stay) => (
+        <OccupantTile key={stay.id} stay={stay} date={date} onPress={() => onOpenStay(stay.id)} />
+      ))}
+      {freeCount > 0 && (
+        <Touchable {...newStayProps} className="rounded-input border border-dashed border-outline">
+          <FreePlaceLabel label={t("boarding.board.freeCount", { count: freeCount })} />
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { generateId } from "@faunaday/shared/offline/ids";
+import { buildCreateMutation } from "@faunaday/shared/offline/mutationBuilders";
+import {
+  boxSeriesSchema,
+  listNewBoxNames,
+  type BoxSeriesValues,
+} from "@faunaday/shared/schemas/box";
+import { listLocationBoxes } from "@faunaday/shared/selectors/boxes";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import { useState, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { Notice } from "@/components/ui/Notice";
+import { showSnackbar } from "@/stores/feedback";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+const DEFAULT_SERIES_LENGTH = 10;
+
+export function BoxSeriesScreen(): ReactNode {
+  const { workspace, location } = useActiveOrganisation();
+  // Read once, or the saved names would be reported as taken while the screen closes.
+  const [boxes] = useState(() => listLocationBoxes(workspace.cache, location.id));
+  const highestNumber = Math.max(
+    0,
+    ...boxes.map(({ name }) => Number(/\d{1,3}$/.exec(name)?.[0] ?? 0)),
+  );
+  const form = useSchemaForm(boxSeriesSchema, {
+    prefix: t("boarding.editor.box"),
+    firstNumber: String(highestNumber + 1),
+    lastNumber: String(highestNumber + DEFAULT_SERIES_LENGTH),
+    capacity: "1",
+  });
+  const { control } = form;
+  const series = boxSeriesSchema.safeParse(useWatch({ control })).data;
+  const names = series ? listNewBoxNames(series, boxes) : [];
+
+  async function saveBoxes({ capacity }: BoxSeriesValues): Promise<void> {
+    await workspace.saveMutations(
+      ...names.map((name) =>
+        buildCreateMutation(
+          "boxes",
+          { id: generateId(), locationId: location.id, name, capacity, active: true },
+          {},
+        ),
+      ),
+    );
+    showSnackbar(t("boarding.series.added", { count: names.length }));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t("boarding.series.title")}
+      form={form}
+      draftKey="box-series"
+      submitLabel={t("boarding.series.submit", { count: names.length })}
+      disabledReason={series && names.length === 0 ? t("boarding.series.allTaken") : undefined}
+      onSubmit={saveBoxes}
+    >
+      <TextField control={control} name="prefix" kind="name" label={t("boarding.boxes.name")} />
+      <View className="flex-row gap-2.5">
+        <TextField
+          control={control}
+          name="firstNumber"
+          kind="integer"
+          label={t("boarding.series.firstNumber")}
+          className="flex-1"
+        />
+        <TextField
+          control={control}
+          name="lastNumber"
+          kind="integer"
+          label={t("boarding.series.lastNumber")}
+          className="flex-1"
+        />
+      </View>
+      <TextField
+        control={control}
+        name="capacity"
+        kind="integer"
+        label={t("boarding.boxes.capacity")}
+        hint={t("boarding.series.capacityHint")}
+      />
+      {names.length > 0 && (
+        <Notice
+          tone="accent"
+          icon={LayoutGrid}
+          title={t("boarding.series.preview", {
+            count: names.length,
+            first: names[0] ?? "",
+            last: names.at(-1) ?? "",
+          })}
+          message={t("boarding.series.previewHint")}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,110 @@
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
+import { listLocationBoxes } from "@faunaday/shared/selectors/boxes";
+import type { BoxRead } from "@faunaday/shared/types/api";
+import { sumBy } from "es-toolkit";
+import { router } from "expo-router";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import type { ReactNode } from "react";
+
+import { ActionBar } from "@/components/layout/ActionBar";
+import { RecordList } from "@/components/layout/RecordList";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { Button } from "@/components/ui/Button";
+import { Card, ListCard } from "@/components/ui/Card";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { Text } from "@/components/ui/Text";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { reportOutcome } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+function BoxListItem({ box }: { box: BoxRead }): ReactNode {
+  return (
+    <ListCard>
+      <ListItem
+        title={box.name}
+        subtitle={joinDetails(
+          t("boarding.boxes.places", { count: box.capacity }),
+          !box.active && t("boarding.boxes.inactive"),
+        )}
+        leading={<IconBadge icon={LayoutGrid} tone={box.active ? "accent" : "neutral"} />}
+        onPress={() => router.push(`/settings/boxes/${box.id}/edit`)}
+      >
+        <UnsentMarker recordId={box.id} />
+      </ListItem>
+    </ListCard>
+  );
+}
+
+export function BoxSettingsScreen(): ReactNode {
+  const { workspace, location } = useActiveOrganisation();
+  const boxes = useCacheSelector((cache) => listLocationBoxes(cache, location.id));
+  const placeCount = sumBy(boxes, (box) => (box.active ? box.capacity : 0));
+
+  function saveChangeover(allowSameDayChangeover: boolean): void {
+    const mutation = buildUpdateMutation("locations", location, { allowSameDayChangeover });
+    void reportOutcome(workspace.saveMutations(mutation));
+  }
+
+  const listHeader = (
+    <>
+      <Card>
+        <SwitchRow
+          label={t("boarding.boxes.changeover")}
+          description={t("boarding.boxes.changeoverHint")}
+          value={location.allowSameDayChangeover}
+          onChange={saveChangeover}
+        />
+      </Card>
+      <Text variant="label">
+        {joinDetails(
+          location.name,
+          t("boarding.boxes.count", { count: boxes.length }),
+          t("boarding.boxes.places", { count: placeCount }),
+        )}
+      </Text>
+    </>
+  );
+  const footer = (
+    <ActionBar>
+      <Button
+        label={t("boarding.boxes.addSeveral")}
+        variant="secondary"
+        className="flex-1"
+        onPress={() => router.push("/settings/boxes/series")}
+      />
+      <Button
+        label={t("boarding.boxes.add")}
+        className="flex-1"
+        onPress={() => router.push("/settings/boxes/new")}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t("boarding.boxes.title")} />}
+      footer={footer}
+      isScrollable={false}
+    >
+      <RecordList
+        records={boxes}
+        renderRecord={(box) => <BoxListItem box={box} />}
+        header={boxes.length > 0 && listHeader}
+        emptyState={
+          <EmptyState
+            artwork="dog"
+            title={t("boarding.boxes.emptyTitle")}
+            message={t("boarding.boxes.emptyMessage")}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,163 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildCreateMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/mutationBuilders";
+import { getCurrentInstant, toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
+import {
+  diaryCategoryField,
+  diaryEntrySchema,
+  type DiaryEntryValues,
+} from "@faunaday/shared/schemas/diaryEntry";
+import { resolveInstant } from "@faunaday/shared/schemas/resolveInstant";
+import type { DiaryCategory, StayRead } from "@faunaday/shared/types/api";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { ChipField } from "@/components/forms/ChipField";
+import { DateTimeField } from "@/components/forms/DateTimeField";
+import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { showSnackbar } from "@/stores/feedback";
+import { useRecord } from "@/stores/records";
+import { useRecordEditor, type RecordEditor } from "@/stores/useRecordEditor";
+import { useWorkspace } from "@/stores/workspace";
+
+import { useBoxLocation } from "../stayHooks";
+import { DiaryPhotoField } from "./DiaryPhotoField";
+import { useCanEditEntry } from "./useCanEditEntry";
+
+const CATEGORY_OPTIONS = diaryCategoryField.options.map((category) => ({
+  value: category,
+  label: t(`boarding.diary.categories.${category}`),
+}));
+
+interface DiaryEntryFormProps {
+  editor: RecordEditor<"diaryEntries">;
+  stay: StayRead;
+  category: DiaryCategory;
+}
+
+function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactNode {
+  const workspace = useWorkspace();
+  const { timezone } = useBoxLocation(stay.boxId);
+  const { recordId, savedRecord, initialRecord } = editor;
+  const canEdit = useCanEditEntry(savedRecord);
+  const [initialTime] = useState(() => initialRecord?.at ?? getCurrentInstant());
+  const form = useSchemaForm(diaryEntrySchema, {
+    category: initialRecord?.category ?? category,
+    text: initialRecord?.text ?? "",
+    date: toLocalDate(initialTime, timezone),
+    clockTime: toClockTime(initialTime, timezone),
+    mediaId: initialRecord?.mediaId ?? null,
+    pickedPhoto: null,
+  });
+  const { control } = form;
+  const mediaTarget = { animalId: stay.animalId, stayId: stay.id };
+
+  async function saveEntry({
+    date,
+    clockTime,
+    pickedPhoto,
+    ...values
+  }: DiaryEntryValues): Promise<false | void> {
+    const at = resolveInstant(date, clockTime, timezone, initialTime);
+    if (at !== initialTime && at > getCurrentInstant()) {
+      form.setError("clockTime", { message: t("boarding.diary.futureTime") });
+      return false;
+    }
+    if (pickedPhoto) await workspace.addMedia([pickedPhoto], mediaTarget);
+    const fields = { ...values, at, mediaId: pickedPhoto?.id ?? values.mediaId };
+    await editor.saveMutation(
+      savedRecord
+        ? buildUpdateMutation("diaryEntries", savedRecord, fields)
+        : buildCreateMutation(
+            "diaryEntries",
+            { ...fields, id: recordId, stayId: stay.id },
+            { authorId: workspace.userId },
+          ),
+    );
+    showSnackbar(t("boarding.diary.saved"));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(savedRecord ? "boarding.diary.editEntry" : "boarding.diary.newEntry")}
+      form={form}
+      draftKey={`diary-entry:${initialRecord?.id ?? stay.id}`}
+      disabledReason={canEdit ? undefined : t("boarding.diary.authorOnly")}
+      headerAction={
+        savedRecord &&
+        canEdit && (
+          <DeleteRecordButton
+            collection="diaryEntries"
+            recordId={recordId}
+            form={form}
+            title={t("boarding.diary.deleteTitle")}
+            message={t("boarding.diary.deleteMessage")}
+          />
+        )
+      }
+      onSubmit={saveEntry}
+    >
+      <ChipField
+        control={control}
+        name="category"
+        label={t("boarding.diary.category")}
+        options={CATEGORY_OPTIONS}
+      />
+      <TextField
+        control={control}
+        name="text"
+        kind="paragraph"
+        label={t("boarding.diary.text")}
+        autoFocus={!initialRecord}
+      />
+      <TextConflictNotice recordId={recordId} field="text" />
+      <DiaryPhotoField form={form} target={mediaTarget} />
+      <View className="flex-row gap-2.5">
+        <DateTimeField
+          control={control}
+          name="date"
+          mode="date"
+          label={t("common.date")}
+          className="flex-1"
+        />
+        <DateTimeField
+          control={control}
+          name="clockTime"
+          mode="time"
+          label={t("boarding.diary.time")}
+          className="flex-1"
+        />
+      </View>
+    </FormScreen>
+  );
+}
+
+interface DiaryEntryEditorScreenProps {
+  entryId?: string;
+  /** The stay and category of a new entry. */
+  stayId?: string;
+  category?: DiaryCategory;
+}
+
+export function DiaryEntryEditorScreen({
+  entryId,
+  stayId,
+  category = "note",
+}: DiaryEntryEditorScreenProps): ReactNode {
+  const editor = useRecordEditor("diaryEntries", entryId);
+  const stay = useRecord("stays", editor.initialRecord?.stayId ?? stayId);
+  return stay ? (
+    <DiaryEntryForm editor={editor} stay={stay} category={category} />
+  ) : (
+    <NotFoundScreen />
+  );
+}

@@ -1,0 +1,76 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  isBoxFree,
+  type BoxAvailability,
+  type StayAvailability,
+} from "@faunaday/shared/selectors/stayAvailability";
+import { partition } from "es-toolkit";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { Field } from "@/components/forms/Field";
+import { ChipGroup, type ChoiceOption } from "@/components/ui/Chip";
+import { Text } from "@/components/ui/Text";
+import { TextButton } from "@/components/ui/TextButton";
+
+import { NoBoxesCard } from "../NoBoxes";
+
+interface BoxPickerProps {
+  availability: StayAvailability;
+  onChange: (boxId: string) => void;
+}
+
+function buildOptions(boxes: readonly BoxAvailability[]): ChoiceOption<string>[] {
+  return boxes.map(({ box }) => ({ value: box.id, label: box.name }));
+}
+
+/** Offers the free boxes. A full one can be chosen too, which shows the dates that it is full on. */
+export function BoxPicker({
+  availability: { boxes, selectedBox },
+  onChange,
+}: BoxPickerProps): ReactNode {
+  const [areFullBoxesShown, setAreFullBoxesShown] = useState(false);
+  if (!selectedBox) return <NoBoxesCard />;
+
+  const [freeBoxes, fullBoxes] = partition(boxes, isBoxFree);
+  const visibleFullBoxes = fullBoxes.filter(
+    (option) => areFullBoxesShown || option === selectedBox,
+  );
+  const freeLabel = t(
+    freeBoxes.length > 0 ? "boarding.availability.freeBoxes" : "boarding.availability.noFreeBoxes",
+  );
+  const fullLabel = t("boarding.availability.fullBoxes");
+  return (
+    <>
+      <View className="z-10 flex-row items-center justify-between gap-3">
+        <Text variant="label" className="shrink">
+          {freeLabel}
+        </Text>
+        {visibleFullBoxes.length < fullBoxes.length && (
+          <TextButton
+            label={t("boarding.availability.showFullBoxes")}
+            onPress={() => setAreFullBoxesShown(true)}
+          />
+        )}
+      </View>
+      {freeBoxes.length > 0 && (
+        <ChipGroup
+          label={freeLabel}
+          options={buildOptions(freeBoxes)}
+          value={selectedBox.box.id}
+          onChange={onChange}
+        />
+      )}
+      {visibleFullBoxes.length > 0 && (
+        <Field label={fullLabel}>
+          <ChipGroup
+            label={fullLabel}
+            options={buildOptions(visibleFullBoxes)}
+            value={selectedBox.box.id}
+            onChange={onChange}
+          />
+        </Field>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { listClientAnimals } from "@faunaday/shared/selectors/animals";
+import { xor } from "es-toolkit";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Field } from "@/components/forms/Field";
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { Chip } from "@/components/ui/Chip";
+import { AnimalPicker } from "@/features/animals/picker/AnimalPicker";
+import { useCacheSelector } from "@/stores/records";
+
+interface GuestPickerProps {
+  animalIds: readonly string[];
+  onChange: (animalIds: string[]) => void;
+  error?: string;
+}
+
+/** Picks one animal, then offers the same client's other animals. */
+export function GuestPicker({ animalIds, onChange, error }: GuestPickerProps): ReactNode {
+  const [firstAnimalId = ""] = animalIds;
+  const companions = useCacheSelector((cache) => {
+    const clientId = cache.getRecord("animals", firstAnimalId)?.clientId;
+    const animals = clientId ? listClientAnimals(cache, clientId) : [];
+    return animals.filter((animal) => animal.id !== firstAnimalId && !animal.deceasedOn);
+  });
+  return (
+    <>
+      <AnimalPicker
+        animalId={firstAnimalId}
+        error={error}
+        onChange={(animalId) => onChange(animalId === "" ? [] : [animalId])}
+      />
+      {companions.length > 0 && (
+        <Field label={t("boarding.editor.companions")}>
+          <View className="flex-row flex-wrap gap-2">
+            {companions.map((animal) => (
+              <Chip
+                key={animal.id}
+                role="checkbox"
+                label={animal.name}
+                leading={<AnimalAvatar animal={animal} size={24} />}
+                isSelected={animalIds.includes(animal.id)}
+                onPress={() => onChange(xor(animalIds, [animal.id]))}
+              />
+            ))}
+          </View>
+        </Field>
+      )}
+    </>
+  );
+}

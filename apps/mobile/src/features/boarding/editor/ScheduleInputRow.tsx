@@ -1,0 +1,46 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { findStayDateError, type StaySchedule } from "@faunaday/shared/schemas/stay";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { DateTimeInput } from "@/components/forms/DateTimeField";
+import { Field, FieldError } from "@/components/forms/Field";
+
+export interface ScheduleProps {
+  schedule: StaySchedule;
+  onChange: (changes: Partial<StaySchedule>) => void;
+}
+
+const INPUT_MODES = {
+  arrivalDate: "date",
+  arrivalTime: "time",
+  departureDate: "date",
+  departureTime: "time",
+  repeatUntil: "date",
+} as const;
+
+/** A row of a stay's date and time inputs. An impossible value is flagged as soon as it is picked. */
+export function ScheduleInputRow({
+  names,
+  schedule,
+  onChange,
+}: ScheduleProps & { names: readonly (keyof typeof INPUT_MODES)[] }): ReactNode {
+  const error = findStayDateError(schedule);
+  return (
+    <>
+      <View className="flex-row gap-2.5">
+        {names.map((name) => (
+          <Field key={name} label={t(`boarding.editor.${name}`)} className="flex-1">
+            <DateTimeInput
+              mode={INPUT_MODES[name]}
+              label={t(`boarding.editor.${name}`)}
+              value={schedule[name]}
+              onChange={(value) => onChange({ [name]: value })}
+            />
+          </Field>
+        ))}
+      </View>
+      {names.some((name) => name === error?.field) && <FieldError message={error?.message} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { formatWeekday } from "@faunaday/shared/formatters/dates";
+import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
+import { t } from "@faunaday/shared/i18n/translate";
+import { addDays, countDaysBetween, getWeekday, listWeekDates } from "@faunaday/shared/rules/time";
+import { findStayDateError, type StaySchedule } from "@faunaday/shared/schemas/stay";
+import { xor } from "es-toolkit";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Field } from "@/components/forms/Field";
+import { Card } from "@/components/ui/Card";
+import { Chip } from "@/components/ui/Chip";
+import { Section } from "@/components/ui/Section";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+
+import { ScheduleInputRow, type ScheduleProps } from "./ScheduleInputRow";
+import { StayKindPicker } from "./StayKindPicker";
+
+/** The other dates follow the arrival, so the stay keeps its length. */
+function moveArrival(schedule: StaySchedule, arrivalDate: string): Partial<StaySchedule> {
+  const dayCount = countDaysBetween(schedule.arrivalDate, arrivalDate);
+  return {
+    arrivalDate,
+    departureDate: addDays(schedule.departureDate, dayCount),
+    repeatUntil: addDays(schedule.repeatUntil, dayCount),
+    repeatWeekdays: schedule.isRepeating ? schedule.repeatWeekdays : [getWeekday(arrivalDate)],
+  };
+}
+
+function DaycareRepeatFields({ schedule, onChange }: ScheduleProps): ReactNode {
+  const { isRepeating, repeatWeekdays, arrivalDate } = schedule;
+  const weekdays = listWeekDates(arrivalDate, getDeviceLocale().firstWeekday).map(getWeekday);
+  const error = findStayDateError(schedule);
+  return (
+    <Card>
+      <SwitchRow
+        label={t("boarding.editor.repeat")}
+        value={isRepeating}
+        onChange={(value) => onChange({ isRepeating: value })}
+      />
+      {isRepeating && (
+        <>
+          <Field
+            label={t("boarding.editor.repeatWeekdays")}
+            error={error?.field === "repeatWeekdays" ? error.message : undefined}
+          >
+            <View className="flex-row flex-wrap gap-2">
+              {weekdays.map((weekday) => (
+                <Chip
+                  key={weekday}
+                  role="checkbox"
+                  label={formatWeekday(weekday, "weekday")}
+                  isSelected={repeatWeekdays.includes(weekday)}
+                  onPress={() => onChange({ repeatWeekdays: xor(repeatWeekdays, [weekday]) })}
+                />
+              ))}
+            </View>
+          </Field>
+          <ScheduleInputRow names={["repeatUntil"]} schedule={schedule} onChange={onChange} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function StayDateFields({
+  schedule,
+  onChange,
+  isNewStay,
+}: ScheduleProps & { isNewStay: boolean }): ReactNode {
+  const rowProps: ScheduleProps = {
+    schedule,
+    onChange: (changes) =>
+      onChange(
+        isNewStay && changes.arrivalDate ? moveArrival(schedule, changes.arrivalDate) : changes,
+      ),
+  };
+  return (
+    <Section title={t("boarding.editor.when")}>
+      <StayKindPicker value={schedule.kind} onChange={(kind) => onChange({ kind })} />
+      {schedule.kind === "boarding" ? (
+        <>
+          <ScheduleInputRow names={["arrivalDate", "arrivalTime"]} {...rowProps} />
+          <ScheduleInputRow names={["departureDate", "departureTime"]} {...rowProps} />
+        </>
+      ) : (
+        <>
+          <ScheduleInputRow names={["arrivalDate"]} {...rowProps} />
+          <ScheduleInputRow names={["arrivalTime", "departureTime"]} {...rowProps} />
+          {isNewStay && <DaycareRepeatFields {...rowProps} />}
+        </>
+      )}
+    </Section>
+  );
+}

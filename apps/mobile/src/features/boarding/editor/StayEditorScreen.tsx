@@ -1,0 +1,146 @@
+import { buildStayCreation, buildStayUpdate } from "@faunaday/shared/actions/stays";
+import { formatAvailabilityRefusal, formatNightCount } from "@faunaday/shared/formatters/stays";
+import { t } from "@faunaday/shared/i18n/translate";
+import { generateId } from "@faunaday/shared/offline/ids";
+import { isOpenStay } from "@faunaday/shared/rules/stays";
+import type { StayFormValues } from "@faunaday/shared/schemas/stay";
+import { planGuestStays, type GuestPlan } from "@faunaday/shared/selectors/stayPlan";
+import { compact } from "es-toolkit";
+import Lock from "lucide-react-native/icons/lock";
+import { Fragment, type ReactNode } from "react";
+import { useFormState } from "react-hook-form";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { ListCard } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { useNowMs } from "@/stores/clock";
+import { showSnackbar } from "@/stores/feedback";
+import { useCacheSelector, useRecord } from "@/stores/records";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+
+import type { StayPrefill } from "../navigation";
+import { useBoxLocation } from "../stayHooks";
+import { CareNotesField, GuestBoxSection } from "./GuestFields";
+import { GuestPicker } from "./GuestPicker";
+import { StayDateFields } from "./StayDateFields";
+import { useStayForm } from "./useStayForm";
+
+interface StayEditorScreenProps {
+  stayId?: string;
+  prefill?: StayPrefill;
+}
+
+function PlanSummary({
+  plans,
+  timezone,
+}: {
+  plans: readonly GuestPlan[];
+  timezone: string;
+}): ReactNode {
+  const [plan] = plans;
+  const firstStay = plan?.stays[0];
+  if (!plan || !firstStay) return null;
+  return (
+    <>
+      <Text variant="title">
+        {firstStay.kind === "daycare"
+          ? t("units.days", { count: plan.stays.length })
+          : formatNightCount(firstStay, timezone)}
+      </Text>
+      <Text variant="secondary" numberOfLines={1}>
+        {plans.length > 1
+          ? t("boarding.editor.guestCount", { count: plans.length })
+          : plan.availability.selectedBox?.box.name}
+      </Text>
+    </>
+  );
+}
+
+export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps): ReactNode {
+  const editor = useRecordEditor("stays", stayId);
+  const { savedRecord: savedStay, initialRecord: initialStay } = editor;
+  const location = useBoxLocation(initialStay?.boxId ?? prefill.boxId);
+  const { timezone } = location;
+  const { form, schedule, changeValues, selectGuests } = useStayForm({
+    initialStay,
+    prefill,
+    timezone,
+  });
+  const { errors } = useFormState({ control: form.control });
+  const savedAnimal = useRecord("animals", savedStay?.animalId);
+  const nowMs = useNowMs();
+  const plans = useCacheSelector((cache) =>
+    planGuestStays(cache, schedule, { savedStay, location, nowMs }),
+  );
+  const isOpen = !savedStay || isOpenStay(savedStay);
+  const hasCompanions = plans.length > 1;
+  const [refusal] = compact(plans.map((plan) => formatAvailabilityRefusal(plan.availability)));
+
+  async function saveStays({ careNotes }: StayFormValues): Promise<void> {
+    const mutations = plans
+      .flatMap((plan) => plan.stays)
+      .map((stay) => ({ ...stay, careNotes: careNotes[stay.animalId] ?? "" }))
+      .map((stay, index) =>
+        savedStay
+          ? buildStayUpdate(savedStay, stay)
+          : buildStayCreation({ ...stay, id: index === 0 ? editor.recordId : generateId() }),
+      );
+    await editor.saveMutation(mutations[0], ...mutations.slice(1));
+    showSnackbar(
+      savedStay ? t("boarding.saved") : t("boarding.reserved", { count: mutations.length }),
+    );
+    goBack();
+  }
+
+  if (editor.isNotFound) return <NotFoundScreen />;
+
+  return (
+    <FormScreen
+      title={t(savedStay ? "boarding.editStay" : "boarding.newStay")}
+      form={form}
+      draftKey={`stay:${stayId ?? "new"}:${Object.values(prefill).join()}`}
+      summary={plans[0]?.stays[0] && <PlanSummary plans={plans} timezone={timezone} />}
+      disabledReason={refusal}
+      onSubmit={saveStays}
+    >
+      {savedAnimal && (
+        <ListCard>
+          <AnimalListItem animal={savedAnimal} />
+        </ListCard>
+      )}
+      {!savedStay && (
+        <GuestPicker
+          animalIds={schedule.animalIds}
+          error={errors.animalIds?.message}
+          onChange={selectGuests}
+        />
+      )}
+      {isOpen ? (
+        <StayDateFields schedule={schedule} isNewStay={!initialStay} onChange={changeValues} />
+      ) : (
+        <Notice tone="neutral" icon={Lock} title={t("boarding.editor.closed")} />
+      )}
+      {plans.map((plan) => (
+        <Fragment key={plan.animalId}>
+          {isOpen && (
+            <GuestBoxSection
+              plan={plan}
+              hasCompanions={hasCompanions}
+              timezone={timezone}
+              onChange={(boxId) =>
+                changeValues({ boxIds: { ...schedule.boxIds, [plan.animalId]: boxId } })
+              }
+            />
+          )}
+          <CareNotesField plan={plan} hasCompanions={hasCompanions} form={form} />
+        </Fragment>
+      ))}
+      <TextConflictNotice recordId={editor.recordId} field="careNotes" />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import {
+  getNewStayInput,
+  getStayInput,
+  staySchema,
+  type StayFormValues,
+  type StaySchedule,
+} from "@faunaday/shared/schemas/stay";
+import { getLastCareNotes } from "@faunaday/shared/selectors/stays";
+import type { StayRead } from "@faunaday/shared/types/api";
+import { omit } from "es-toolkit";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useWatch } from "react-hook-form";
+
+import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
+import { useAnimalHistory } from "@/stores/history";
+import { useWorkspace } from "@/stores/workspace";
+
+import type { StayPrefill } from "../navigation";
+
+export type StayForm = SchemaForm<StayFormValues, StayFormValues>;
+
+interface StayFormOptions {
+  initialStay?: StayRead;
+  prefill: StayPrefill;
+  timezone: string;
+}
+
+interface StayFormState {
+  form: StayForm;
+  schedule: StaySchedule;
+  changeValues: (changes: Partial<StayFormValues>) => void;
+  selectGuests: (animalIds: string[]) => void;
+}
+
+/** An added animal starts with its last care notes and, if it is the first, with firstBoxId. */
+function buildGuestValues(
+  cache: RecordCache,
+  values: StayFormValues,
+  animalIds: string[],
+  firstBoxId: string | undefined,
+): Partial<StayFormValues> {
+  const [firstAnimalId] = animalIds;
+  const defaultBoxIds = firstAnimalId && firstBoxId ? { [firstAnimalId]: firstBoxId } : {};
+  const careNotes = { ...values.careNotes };
+  for (const animalId of animalIds) careNotes[animalId] ||= getLastCareNotes(cache, animalId);
+  return { animalIds, careNotes, boxIds: { ...defaultBoxIds, ...values.boxIds } };
+}
+
+function buildInitialValues(
+  cache: RecordCache,
+  { initialStay, prefill, timezone }: StayFormOptions,
+): StayFormValues {
+  if (initialStay) return getStayInput(initialStay, timezone);
+  const values = getNewStayInput(prefill.date ?? toLocalDate(Date.now(), timezone));
+  const animal = cache.getRecord("animals", prefill.animalId);
+  const animalIds = animal && !animal.deletedAt ? [animal.id] : [];
+  return { ...values, ...buildGuestValues(cache, values, animalIds, prefill.boxId) };
+}
+
+export function useStayForm(options: StayFormOptions): StayFormState {
+  const { cache } = useWorkspace();
+  const [initialValues] = useState(() => buildInitialValues(cache, options));
+  const form = useSchemaForm(staySchema, initialValues);
+  // Without the care notes, so that typing them does not check the boxes again.
+  const schedule = useWatch({
+    control: form.control,
+    compute: (values) => omit(values, ["careNotes"]),
+  });
+
+  function changeValues(changes: Partial<StayFormValues>): void {
+    const shouldValidate = form.formState.isSubmitted;
+    for (const [name, value] of Object.entries(changes))
+      form.setValue(name as keyof StayFormValues, value, { shouldDirty: true, shouldValidate });
+  }
+
+  function selectGuests(animalIds: string[]): void {
+    changeValues(buildGuestValues(cache, form.getValues(), animalIds, options.prefill.boxId));
+  }
+
+  // The last stay may be older than the history on the device, and arrive after the animal is picked.
+  const isHistoryLoading =
+    useAnimalHistory(options.initialStay ? [] : schedule.animalIds) === "loading";
+  const wasHistoryLoadingRef = useRef(false);
+  const fillCareNotes = useEffectEvent(() => selectGuests(schedule.animalIds));
+  useEffect(() => {
+    if (wasHistoryLoadingRef.current && !isHistoryLoading) fillCareNotes();
+    wasHistoryLoadingRef.current = isHistoryLoading;
+  }, [isHistoryLoading]);
+
+  return { form, schedule, changeValues, selectGuests };
+}

@@ -1,0 +1,17 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { LocationRead } from "@faunaday/shared/types/api";
+
+import { useRecord } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+/** A stay is shown in the time zone of its box's location, which may not be the active one. */
+export function useBoxLocation(boxId: string | undefined): LocationRead {
+  const activeLocation = useActiveLocation();
+  const box = useRecord("boxes", boxId);
+  return useRecord("locations", box?.locationId) ?? activeLocation;
+}
+
+/** A member without the calendar permission receives stays but no animals. */
+export function useGuestName(animalId: string): string {
+  return useRecord("animals", animalId)?.name ?? t("boarding.unknownGuest");
+}
