@@ -18,6 +18,10 @@ export function useBookingUrl(): string {
   return `${publicUrl}/book/${organisation.bookingSlug}`;
 }
 
+export function copyBookingUrl(bookingUrl: string): void {
+  void reportOutcome(setStringAsync(bookingUrl), t("onlineBooking.linkCopied"));
+}
+
 export function BookingLinkCard(): ReactNode {
   const { organisation } = useActiveOrganisation();
   const bookingUrl = useBookingUrl();
@@ -38,7 +42,7 @@ export function BookingLinkCard(): ReactNode {
             icon={Copy}
             size="small"
             variant="secondary"
-            onPress={() => reportOutcome(setStringAsync(bookingUrl), t("onlineBooking.linkCopied"))}
+            onPress={() => copyBookingUrl(bookingUrl)}
           />
         }
       />

@@ -1,1 +1,4 @@
-export const support = {};
+export const support = {
+  title: "Support",
+  description: "Chat with a person",
+};

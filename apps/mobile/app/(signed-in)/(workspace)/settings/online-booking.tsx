@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { OnlineBookingSettingsScreen } from "@/features/online-booking/settings/OnlineBookingSettingsScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function OnlineBookingSettingsRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["manager"]}>
+      <OnlineBookingSettingsScreen />
+    </RequireAccess>
+  );
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { ReminderSettingsScreen } from "@/features/online-booking/settings/ReminderSettingsScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function ReminderSettingsRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["manager"]}>
+      <ReminderSettingsScreen />
+    </RequireAccess>
+  );
 }

@@ -1,0 +1,95 @@
+import { buildRequestedAppointment } from "@faunaday/shared/actions/bookingRequests";
+import { formatDateTime } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { formatInstant } from "@faunaday/shared/rules/time";
+import { hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
+import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import type { BookingRequestRead } from "@faunaday/shared/types/api";
+import Clock from "lucide-react-native/icons/clock";
+import type { ReactNode } from "react";
+
+import { ActionBar } from "@/components/layout/ActionBar";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { Section } from "@/components/ui/Section";
+import { TextButton } from "@/components/ui/TextButton";
+import { ScheduleWarning } from "@/features/appointments/editor/ScheduleWarning";
+import { StaffPicker } from "@/features/appointments/editor/StaffPicker";
+import { useScheduleChecks } from "@/features/appointments/editor/useScheduleChecks";
+import { useCacheSelector } from "@/stores/records";
+
+import { RecordChoices } from "./RecordChoices";
+import { RequestDetails } from "./RequestDetails";
+import { useAcceptanceChoices } from "./useAcceptanceChoices";
+import { useRequestAnswer } from "./useRequestAnswer";
+import { useRequestLocation } from "./useRequestLocation";
+
+export function PendingRequestScreen({ request }: { request: BookingRequestRead }): ReactNode {
+  const { timezone } = useRequestLocation(request);
+  const acceptance = useAcceptanceChoices(request);
+  const { choices, updateChoices } = acceptance;
+  const { isSaving, acceptRequest, declineRequest } = useRequestAnswer(request);
+  const hasColleagues = useCacheSelector((cache) => listActiveStaff(cache).length > 1);
+  const appointment = buildRequestedAppointment(request, choices);
+  const { checks, disabledReason, allowsOverlap } = useScheduleChecks([appointment]);
+  const isOverriding = checks.some(hasScheduleWarning) && disabledReason === undefined;
+
+  const footer = (
+    <ActionBar>
+      <Button
+        label={t("onlineBooking.request.decline")}
+        variant="destructive"
+        className="flex-[2]"
+        isDisabled={isSaving}
+        onPress={declineRequest}
+      />
+      <Button
+        label={t(
+          isOverriding ? "onlineBooking.request.acceptAnyway" : "onlineBooking.request.accept",
+        )}
+        className="flex-[3]"
+        isDisabled={isSaving || disabledReason !== undefined}
+        onPress={() => acceptRequest(choices, { allowOverlap: allowsOverlap(choices.start) })}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t("onlineBooking.request.title")} />} footer={footer}>
+      <ScheduleWarning
+        checks={checks}
+        timezone={timezone}
+        onSelectStart={(startMs) => updateChoices({ start: formatInstant(startMs) })}
+      />
+      {disabledReason !== undefined && <Notice tone="danger" title={disabledReason} />}
+      {choices.start !== request.start && (
+        <Notice
+          tone="accent"
+          icon={Clock}
+          title={t("onlineBooking.request.movedTitle")}
+          message={t("onlineBooking.request.movedMessage", {
+            requestedTime: formatDateTime(request.start, timezone),
+          })}
+        >
+          <TextButton
+            label={t("onlineBooking.request.useRequestedTime")}
+            className="self-end"
+            onPress={() => updateChoices({ start: request.start })}
+          />
+        </Notice>
+      )}
+      <RequestDetails request={request} slot={appointment} />
+      <RecordChoices request={request} acceptance={acceptance} />
+      {hasColleagues && (
+        <Section title={t("appointments.editor.staff")}>
+          <StaffPicker
+            staffUserId={choices.staffUserId}
+            onChange={(staffUserId) => updateChoices({ staffUserId })}
+          />
+        </Section>
+      )}
+    </Screen>
+  );
+}

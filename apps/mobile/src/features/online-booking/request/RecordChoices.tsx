@@ -1,0 +1,67 @@
+import { formatClientName } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { listDuplicateClients } from "@faunaday/shared/selectors/duplicates";
+import { listBookableAnimals } from "@faunaday/shared/selectors/onlineBooking";
+import type { BookingRequestRead } from "@faunaday/shared/types/api";
+import type { ReactNode } from "react";
+
+import { ChipGroup } from "@/components/ui/Chip";
+import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
+import { AnimalAlert } from "@/features/animals/AnimalAlert";
+import { useCacheSelector } from "@/stores/records";
+
+import type { AcceptanceState } from "./useAcceptanceChoices";
+
+interface RecordChoicesProps {
+  request: BookingRequestRead;
+  acceptance: AcceptanceState;
+}
+
+/** Chooses between an existing and a new client, and then between that client's animals. */
+export function RecordChoices({ request, acceptance }: RecordChoicesProps): ReactNode {
+  const { choices, newClientId, newAnimalId, selectClient, updateChoices } = acceptance;
+  const matches = useCacheSelector((cache) => listDuplicateClients(cache, request));
+  const animals = useCacheSelector((cache) => listBookableAnimals(cache, choices.clientId));
+  const selectedMatch = matches.find(({ client }) => client.id === choices.clientId);
+  const selectedAnimal = animals.find(({ id }) => id === choices.animalId);
+  const hint = selectedMatch
+    ? t("onlineBooking.request.existingClientHint", {
+        reason: t(`clients.duplicates.reasons.${selectedMatch.reason}`),
+      })
+    : t("onlineBooking.request.newClientHint", { name: formatClientName(request) });
+
+  return (
+    <>
+      <Section title={t("onlineBooking.request.client")}>
+        <ChipGroup
+          label={t("onlineBooking.request.client")}
+          options={[
+            ...matches.map(({ client }) => ({ value: client.id, label: formatClientName(client) })),
+            { value: newClientId, label: t("onlineBooking.request.newClient") },
+          ]}
+          value={choices.clientId}
+          onChange={selectClient}
+        />
+        <Text variant="secondary">{hint}</Text>
+      </Section>
+      {selectedMatch && (
+        <Section title={t("onlineBooking.request.animal")}>
+          <ChipGroup
+            label={t("onlineBooking.request.animal")}
+            options={[
+              ...animals.map(({ id, name }) => ({ value: id, label: name })),
+              {
+                value: newAnimalId,
+                label: t("onlineBooking.request.newAnimal", { name: request.animalName }),
+              },
+            ]}
+            value={choices.animalId}
+            onChange={(animalId) => updateChoices({ animalId })}
+          />
+          {selectedAnimal && <AnimalAlert animal={selectedAnimal} />}
+        </Section>
+      )}
+    </>
+  );
+}

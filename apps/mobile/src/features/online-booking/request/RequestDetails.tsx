@@ -1,0 +1,101 @@
+import { formatNearbyDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { AppointmentSlot } from "@faunaday/shared/rules/appointments";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import type { BookingRequestRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
+import Clock from "lucide-react-native/icons/clock";
+import House from "lucide-react-native/icons/house";
+import Mail from "lucide-react-native/icons/mail";
+import Phone from "lucide-react-native/icons/phone";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { SpeciesTile } from "@/components/icons/SpeciesArtwork";
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { IconButton } from "@/components/ui/IconButton";
+import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
+import { LabelledValue } from "@/components/ui/LabelledValue";
+import { ListItem } from "@/components/ui/ListItem";
+import { callPhone, composeEmail } from "@/features/clients/contactLinks";
+import { useToday } from "@/stores/clock";
+
+import { RequestedTreatments } from "./RequestedTreatments";
+import { useRequestLocation } from "./useRequestLocation";
+
+function VisitorItem({ request }: { request: BookingRequestRead }): ReactNode {
+  const { email, phone } = request;
+  const name = formatClientName(request);
+  return (
+    <ListItem
+      title={name}
+      subtitle={compact([email, phone]).join("\n")}
+      leading={<InitialsAvatar name={name} />}
+      action={
+        phone ? (
+          <IconButton
+            icon={Phone}
+            tone="accent"
+            label={t("clients.contact.callName", { name })}
+            onPress={() => callPhone(phone)}
+          />
+        ) : (
+          <IconButton
+            icon={Mail}
+            tone="accent"
+            label={t("onlineBooking.request.emailName", { name })}
+            onPress={() => composeEmail(email)}
+          />
+        )
+      }
+    />
+  );
+}
+
+interface RequestDetailsProps {
+  request: BookingRequestRead;
+  /** The time that will be booked, when staff may have changed it. */
+  slot?: Pick<AppointmentSlot, "start" | "end">;
+}
+
+export function RequestDetails({ request, slot = request }: RequestDetailsProps): ReactNode {
+  const location = useRequestLocation(request);
+  const today = useToday();
+  const date = toLocalDate(slot.start, location.timezone);
+
+  return (
+    <ListCard>
+      <ListItem
+        title={request.animalName}
+        subtitle={joinDetails(t(`animals.species.${request.species}`), request.breed)}
+        leading={<SpeciesTile species={request.species} size={44} />}
+      >
+        <RequestedTreatments request={request} />
+      </ListItem>
+      <ListItem
+        title={formatNearbyDate(date, today, "long")}
+        subtitle={joinDetails(formatTimeRange(slot, location.timezone), location.name)}
+        leading={<IconBadge icon={Clock} size={44} />}
+      />
+      {request.address ? (
+        <ListItem
+          title={t("appointments.places.home")}
+          subtitle={request.address}
+          leading={<IconBadge icon={House} size={44} />}
+        />
+      ) : null}
+      <VisitorItem request={request} />
+      {request.notes ? (
+        <View className="p-cardPadding">
+          <LabelledValue
+            label={t("onlineBooking.request.message")}
+            value={request.notes}
+            isParagraph
+          />
+        </View>
+      ) : null}
+    </ListCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { getNewRecordId, type AcceptanceChoices } from "@faunaday/shared/actions/bookingRequests";
+import { findSuggestedAnimal, findSuggestedClient } from "@faunaday/shared/selectors/onlineBooking";
+import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import type { BookingRequestRead } from "@faunaday/shared/types/api";
+import { useState } from "react";
+
+import { useWorkspace } from "@/stores/workspace";
+
+export interface AcceptanceState {
+  choices: AcceptanceChoices;
+  newClientId: string;
+  newAnimalId: string;
+  /** Also selects the client's animal of the requested name, or else a new animal. */
+  selectClient: (clientId: string) => void;
+  updateChoices: (changes: Partial<AcceptanceChoices>) => void;
+}
+
+export function useAcceptanceChoices(request: BookingRequestRead): AcceptanceState {
+  const { cache, queue, userId } = useWorkspace();
+  const [newClientId] = useState(() => getNewRecordId(queue, request.id, "clients"));
+  const [newAnimalId] = useState(() => getNewRecordId(queue, request.id, "animals"));
+
+  function suggestAnimalId(clientId: string): string {
+    return findSuggestedAnimal(cache, request, clientId)?.id ?? newAnimalId;
+  }
+
+  const [choices, setChoices] = useState((): AcceptanceChoices => {
+    const clientId = findSuggestedClient(cache, request)?.id ?? newClientId;
+    const isStaffActive = listActiveStaff(cache).some(
+      (member) => member.userId === request.staffUserId,
+    );
+    return {
+      appointmentId: getNewRecordId(queue, request.id, "appointments"),
+      clientId,
+      animalId: suggestAnimalId(clientId),
+      staffUserId: isStaffActive ? request.staffUserId : userId,
+      start: request.start,
+    };
+  });
+
+  return {
+    choices,
+    newClientId,
+    newAnimalId,
+    selectClient: (clientId) =>
+      setChoices({ ...choices, clientId, animalId: suggestAnimalId(clientId) }),
+    updateChoices: (changes) => setChoices({ ...choices, ...changes }),
+  };
+}

@@ -1,0 +1,70 @@
+import {
+  buildRequestAcceptance,
+  buildRequestDecline,
+  saveRequestAnswer,
+  type AcceptanceChoices,
+} from "@faunaday/shared/actions/bookingRequests";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { Mutation } from "@faunaday/shared/offline/mutation";
+import type { BookingRequestRead } from "@faunaday/shared/types/api";
+import { useState } from "react";
+
+import { useCloseScreen } from "@/components/layout/SplitView";
+import { openAppointment } from "@/features/appointments/AppointmentCard";
+import { confirmAction, reportOutcome, showSnackbar, type SnackbarAction } from "@/stores/feedback";
+import { useWorkspace } from "@/stores/workspace";
+
+interface RequestAnswer {
+  isSaving: boolean;
+  acceptRequest: (choices: AcceptanceChoices, options: { allowOverlap: boolean }) => Promise<void>;
+  declineRequest: () => Promise<void>;
+}
+
+/** Each answer is queued, and then the screen closes. */
+export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
+  const workspace = useWorkspace();
+  const closeScreen = useCloseScreen();
+  const [isSaving, setIsSaving] = useState(false);
+  const name = request.firstName;
+
+  async function saveAnswer(
+    answer: Mutation,
+    message: string,
+    action?: SnackbarAction,
+  ): Promise<void> {
+    setIsSaving(true);
+    const isSaved = await reportOutcome(saveRequestAnswer(workspace, answer));
+    setIsSaving(false);
+    if (!isSaved) return;
+    showSnackbar(message, action);
+    closeScreen();
+  }
+
+  return {
+    isSaving,
+
+    acceptRequest: (choices, options) =>
+      saveAnswer(
+        buildRequestAcceptance(workspace.cache, request, choices, options),
+        t("onlineBooking.request.accepted", { name }),
+        {
+          label: t("onlineBooking.request.open"),
+          onPress: () => openAppointment(choices.appointmentId),
+        },
+      ),
+
+    async declineRequest() {
+      const isConfirmed = await confirmAction({
+        title: t("onlineBooking.request.declineTitle"),
+        message: t("onlineBooking.request.declineMessage", { name }),
+        confirmLabel: t("onlineBooking.request.decline"),
+        isDestructive: true,
+      });
+      if (isConfirmed)
+        await saveAnswer(
+          buildRequestDecline(request.id),
+          t("onlineBooking.request.declined", { name }),
+        );
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { buildBookingRequest } from "@faunaday/shared/testing/bookingRequests";
+import {
+  buildAnimal,
+  buildAppointment,
+  buildClient,
+  buildMembership,
+} from "@faunaday/shared/testing/records";
+import { screen } from "expo-router/testing-library";
+
+import { pressControl, renderApp } from "./support/renderApp";
+
+const REQUEST_URL = "/booking-requests/request-1";
+const bookingRequests = [buildBookingRequest()];
+const recordsWithOverlap = {
+  bookingRequests,
+  animals: [buildAnimal()],
+  appointments: [buildAppointment()],
+};
+
+test("a request accepted offline becomes an appointment on Home", async () => {
+  await renderApp("/", { records: { bookingRequests } });
+  await pressControl(/Tofu · Freya Lind/);
+
+  await pressControl("Accept");
+
+  expect(await screen.findByText("Tofu")).toBeVisible();
+  expect(screen.queryByText("Booking requests")).toBeNull();
+});
+
+test("a returning client's animal is booked without new records", async () => {
+  const { listQueuedRequests } = await renderApp(REQUEST_URL, {
+    records: {
+      bookingRequests,
+      clients: [buildClient({ email: "freya@example.com" })],
+      animals: [buildAnimal({ name: "tofu" })],
+    },
+  });
+
+  await pressControl("Accept");
+
+  expect(listQueuedRequests()[0].body).toEqual({
+    appointment: expect.objectContaining({ animalId: "animal-1" }),
+  });
+});
+
+test("an operator cannot accept a request that overlaps an appointment", async () => {
+  await renderApp(REQUEST_URL, {
+    records: { ...recordsWithOverlap, memberships: [buildMembership({ role: "operator" })] },
+  });
+
+  expect(await screen.findByRole("button", { name: "Accept" })).toBeDisabled();
+});
+
+test("an owner can accept a request despite an overlap", async () => {
+  const { listQueuedRequests } = await renderApp(REQUEST_URL, { records: recordsWithOverlap });
+
+  await pressControl("Accept anyway");
+
+  expect(listQueuedRequests()).toMatchObject([{ body: { appointment: { allowOverlap: true } } }]);
+});
+
+test("an expired request cannot be answered", async () => {
+  await renderApp(REQUEST_URL, {
+    records: { bookingRequests: [buildBookingRequest({ status: "expired" })] },
+  });
+
+  expect(await screen.findByText("This request expired without an answer")).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+});
+
+test("Share hands the booking link to the share sheet", async () => {
+  const { services } = await renderApp("/settings/online-booking");
+
+  await pressControl("Share");
+
+  expect(services.shareText).toHaveBeenCalledWith(
+    "https://faunaday.example.com/book/suds-and-snips",
+  );
+});
+
+test("settings warn when no staff member is bookable", async () => {
+  await renderApp("/settings/online-booking");
+
+  await pressControl("Maya Ortiz", "switch");
+
+  expect(screen.getByText("Turn on at least one staff member.")).toBeVisible();
+});
+
+test("turning reminders on updates the organisation", async () => {
+  const { listQueuedRequests } = await renderApp("/settings/reminders");
+
+  await pressControl("Email reminders to clients", "switch");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { path: "/organisations/org-1", body: { areRemindersEnabled: true } },
+  ]);
+});

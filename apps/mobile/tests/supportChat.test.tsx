@@ -1,0 +1,10 @@
+import { screen } from "expo-router/testing-library";
+
+import { renderApp } from "./support/renderApp";
+
+test("Support says that it needs a connection while offline", async () => {
+  await renderApp("/settings");
+
+  expect(await screen.findByText("This needs a connection.")).toBeVisible();
+  expect(screen.queryByRole("button", { name: /Support/ })).toBeNull();
+});

@@ -1,0 +1,24 @@
+import { buildRecord } from "./records";
+
+export const buildBookingRequest = (fields = {}) =>
+  buildRecord({
+    id: "request-1",
+    locationId: "location-1",
+    staffUserId: "user-1",
+    start: "2027-05-04T08:00:00Z",
+    end: "2027-05-04T08:30:00Z",
+    items: [{ treatmentTypeId: "treatment-1", minutes: 30 }],
+    firstName: "Freya",
+    lastName: "Lind",
+    email: "freya@example.com",
+    phone: null,
+    address: null,
+    animalName: "Tofu",
+    species: "cat",
+    breed: null,
+    notes: "",
+    status: "pending",
+    expiresAt: "2027-05-04T08:00:00Z",
+    appointmentId: null,
+    ...fields,
+  });
