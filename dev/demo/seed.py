@@ -6,7 +6,7 @@ from dev.demo.health import add_health_records
 from dev.demo.kennel import create_kennel
 from dev.demo.media import add_media
 from dev.demo.salon import create_salon
-from dev.demo.support import add_support_agent
+from dev.demo.support import SUPPORT_AGENT_EMAIL, add_support_agent
 from dev.demo.veterinary import create_veterinary_practices
 from faunaday.auth.models import User
 from faunaday.config import Settings
@@ -37,6 +37,7 @@ def list_demo_logins(database: Database) -> list[str]:
         .order_by(Membership.created_at)
     )
     with database.begin_read() as db_session:
-        return [
+        logins = [
             f"{email:<22} {role:<9} {name}" for email, role, name in db_session.execute(statement)
         ]
+    return [*logins, f"{SUPPORT_AGENT_EMAIL:<22} {'agent':<9} Support inbox, at /support/inbox"]

@@ -1,4 +1,6 @@
 import json
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated, NoReturn
 
@@ -6,13 +8,16 @@ import typer
 import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.orm import Session
 
 from faunaday import backup
 from faunaday.app import create_api
 from faunaday.config import Settings
 from faunaday.core.database import Database
+from faunaday.core.errors import ApiError
 from faunaday.mail.smtp import create_smtp_sender
 from faunaday.migrations.runner import get_database_revision, get_latest_revision, upgrade_database
+from faunaday.support import agents
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 128 * 1024
 
@@ -72,6 +77,20 @@ def reset_sync_epoch() -> None:
     backup.reset_sync_epoch(_open_migrated_database(_load_settings()).engine)
 
 
+@cli.command("grant-support-agent")
+def grant_support_agent(email: str) -> None:
+    """Let an existing user answer the support chat."""
+    with _begin_transaction() as db_session:
+        agents.grant_support_agent(db_session, email=email)
+
+
+@cli.command("revoke-support-agent")
+def revoke_support_agent(email: str) -> None:
+    """Stop a user from answering the support chat."""
+    with _begin_transaction() as db_session:
+        agents.revoke_support_agent(db_session, email=email)
+
+
 @cli.command("print-openapi")
 def print_openapi() -> None:
     """Write the OpenAPI document to standard output."""
@@ -125,3 +144,12 @@ def _open_migrated_database(settings: Settings) -> Database:
             f"revision={latest_revision}. Run `faunaday migrate`."
         )
     return database
+
+
+@contextmanager
+def _begin_transaction() -> Iterator[Session]:
+    try:
+        with _open_migrated_database(_load_settings()).begin_write() as db_session:
+            yield db_session
+    except ApiError as error:
+        _exit_with_error(str(error))

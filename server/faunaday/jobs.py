@@ -1,16 +1,26 @@
 """Scheduled jobs. Every worker process runs all of them, so each job claims the rows it handles."""
 
-from datetime import UTC
+from collections.abc import Callable
+from datetime import UTC, timedelta
 
 from apscheduler.schedulers.background import BackgroundScheduler
 
+from faunaday.auth.jobs import delete_expired_credentials
+from faunaday.booking.jobs import expire_booking_requests
 from faunaday.config import Settings
 from faunaday.core.database import Database
+from faunaday.core.time import get_current_time
 from faunaday.invites.jobs import delete_expired_invites
 from faunaday.mail.delivery import delete_expired_mail, deliver_pending_mail
 from faunaday.mail.sender import MailSender
 from faunaday.media.jobs import clean_up_media
 from faunaday.rate_limits.limiter import delete_expired_attempts
+from faunaday.reminders.jobs import delete_old_sent_reminders, send_due_reminders
+from faunaday.support.jobs import delete_expired_support_sessions, send_unread_message_mail
+
+HOUR = timedelta(hours=1)
+# A server that restarts often still runs every job.
+MAX_FIRST_RUN_DELAY = timedelta(minutes=1)
 
 
 def create_scheduler(
@@ -21,10 +31,23 @@ def create_scheduler(
         executors={"default": {"type": "threadpool", "max_workers": 2}},
         job_defaults={"misfire_grace_time": None},
     )
+
+    def add_job(interval: timedelta, job: Callable[..., None], *arguments: object) -> None:
+        first_run_time = get_current_time() + min(interval, MAX_FIRST_RUN_DELAY)
+        scheduler.add_job(
+            job, "interval", arguments, seconds=interval.total_seconds(), start_date=first_run_time
+        )
+
     if mail_sender is not None:
-        scheduler.add_job(deliver_pending_mail, "interval", [database, mail_sender], seconds=2)
-    scheduler.add_job(delete_expired_attempts, "interval", [database], hours=1)
-    scheduler.add_job(delete_expired_invites, "interval", [database], hours=1)
-    scheduler.add_job(delete_expired_mail, "interval", [database], hours=1)
-    scheduler.add_job(clean_up_media, "interval", [database, settings], hours=1)
+        add_job(timedelta(seconds=2), deliver_pending_mail, database, mail_sender)
+    add_job(timedelta(seconds=30), send_unread_message_mail, database, settings)
+    add_job(timedelta(minutes=1), expire_booking_requests, database, settings)
+    add_job(timedelta(minutes=5), send_due_reminders, database, settings)
+    add_job(HOUR, clean_up_media, database, settings)
+    add_job(HOUR, delete_expired_attempts, database)
+    add_job(HOUR, delete_expired_credentials, database)
+    add_job(HOUR, delete_expired_invites, database)
+    add_job(HOUR, delete_expired_mail, database)
+    add_job(HOUR, delete_expired_support_sessions, database)
+    add_job(HOUR, delete_old_sent_reminders, database)
     return scheduler

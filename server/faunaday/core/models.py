@@ -15,6 +15,7 @@ from sqlalchemy import (
     MetaData,
     Text,
     TypeDecorator,
+    event,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -82,3 +83,13 @@ def create_reference(table_name: str, **options: Any) -> ForeignKey:
 def create_scoped_index(*column_names: str) -> Index:
     """Create an index for queries that are limited to one organisation."""
     return Index(None, "org_id", *column_names)
+
+
+@event.listens_for(Base, "instrument_class", propagate=True)
+def _index_references(_mapper: object, model: type[Base]) -> None:
+    """Index every foreign key. Otherwise deleting a row scans each table that can refer to it."""
+    for column in model.__table__.columns:
+        # org_id already leads the scoped indexes.
+        if column.foreign_keys and not (column.index or column.unique or column.name == "org_id"):
+            is_set = column.is_not(None)
+            Index(None, column, sqlite_where=is_set, postgresql_where=is_set)

@@ -1,5 +1,6 @@
 import logging
 from datetime import timedelta
+from email import policy
 from email.message import EmailMessage
 from email.utils import format_datetime
 
@@ -62,12 +63,16 @@ def _claim_next_message(database: Database) -> OutboxMessage | None:
 
 
 def _build_email_message(outbox_message: OutboxMessage) -> EmailMessage:
-    message = EmailMessage()
+    message = EmailMessage(policy.default.clone(refold_source="none"))
     message["To"] = outbox_message.recipient
     message["Subject"] = outbox_message.subject
     message["Date"] = format_datetime(outbox_message.created_at)
     for header_name, header_value in outbox_message.headers.items():
-        message[header_name] = header_value
+        if header_value.isascii() and header_value.isprintable():
+            # Folding would encode a long URL, and mail apps would then ignore it.
+            message.set_raw(header_name, header_value)
+        else:
+            message[header_name] = header_value
     message.set_content(outbox_message.text_body)
     message.add_alternative(outbox_message.html_body, subtype="html")
     if outbox_message.calendar_body is not None:

@@ -39,11 +39,15 @@ def enqueue_mail(db_session: Session, mail: Mail) -> None:
     db_session.add(
         OutboxMessage(
             recipient=mail.recipient,
-            # A header cannot hold the line breaks that a name inside the subject may contain.
-            subject=" ".join(mail.subject.split()),
+            subject=_sanitise_subject(mail.subject),
             text_body=_templates.get_template("message.txt").render(mail=mail),
             html_body=_templates.get_template("message.html").render(mail=mail),
             calendar_body=mail.calendar_body,
             headers=mail.headers,
         )
     )
+
+
+def _sanitise_subject(subject: str) -> str:
+    """Remove what a name could use to add a header: line breaks, and RFC 2047 encoded words."""
+    return " ".join(subject.split()).replace("=?", "= ?")

@@ -48,3 +48,7 @@ def test_no_other_origin_is_allowed_by_default(anonymous_client):
     response = anonymous_client.get("/health", headers={"Origin": "https://other.example.com"})
 
     assert "Access-Control-Allow-Origin" not in response.headers
+
+
+def test_granting_support_access_to_an_unknown_email_fails(run_command):
+    assert run_command("grant-support-agent", "unknown@example.com").exit_code == 1

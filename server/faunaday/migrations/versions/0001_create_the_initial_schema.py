@@ -486,6 +486,20 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("animals", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_animals_client_id"),
+            ["client_id"],
+            unique=False,
+            sqlite_where=sa.text("client_id IS NOT NULL"),
+            postgresql_where=sa.text("client_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_animals_dam_id"),
+            ["dam_id"],
+            unique=False,
+            sqlite_where=sa.text("dam_id IS NOT NULL"),
+            postgresql_where=sa.text("dam_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_animals_org_id_client_id"), ["org_id", "client_id"], unique=False
         )
         batch_op.create_index(
@@ -493,6 +507,13 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_animals_org_id_sync_version"), ["org_id", "sync_version"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_animals_sire_id"),
+            ["sire_id"],
+            unique=False,
+            sqlite_where=sa.text("sire_id IS NOT NULL"),
+            postgresql_where=sa.text("sire_id IS NOT NULL"),
         )
 
     op.create_table(
@@ -525,6 +546,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_boxes")),
     )
     with op.batch_alter_table("boxes", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_boxes_location_id"),
+            ["location_id"],
+            unique=False,
+            sqlite_where=sa.text("location_id IS NOT NULL"),
+            postgresql_where=sa.text("location_id IS NOT NULL"),
+        )
         batch_op.create_index(
             batch_op.f("ix_boxes_org_id_sync_version"), ["org_id", "sync_version"], unique=False
         )
@@ -587,6 +615,13 @@ def upgrade() -> None:
         ),
     )
     with op.batch_alter_table("support_messages", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_support_messages_conversation_id"),
+            ["conversation_id"],
+            unique=False,
+            sqlite_where=sa.text("conversation_id IS NOT NULL"),
+            postgresql_where=sa.text("conversation_id IS NOT NULL"),
+        )
         batch_op.create_index(
             batch_op.f("ix_support_messages_status_conversation_id"),
             ["status", "conversation_id"],
@@ -675,6 +710,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_time_off")),
     )
     with op.batch_alter_table("time_off", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_time_off_location_id"),
+            ["location_id"],
+            unique=False,
+            sqlite_where=sa.text("location_id IS NOT NULL"),
+            postgresql_where=sa.text("location_id IS NOT NULL"),
+        )
         batch_op.create_index(batch_op.f("ix_time_off_org_id_end"), ["org_id", "end"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_time_off_org_id_sync_version"), ["org_id", "sync_version"], unique=False
@@ -739,6 +781,20 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("appointments", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_appointments_animal_id"),
+            ["animal_id"],
+            unique=False,
+            sqlite_where=sa.text("animal_id IS NOT NULL"),
+            postgresql_where=sa.text("animal_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_appointments_location_id"),
+            ["location_id"],
+            unique=False,
+            sqlite_where=sa.text("location_id IS NOT NULL"),
+            postgresql_where=sa.text("location_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_appointments_org_id_animal_id_start"),
             ["org_id", "animal_id", "start"],
             unique=False,
@@ -797,6 +853,13 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("health_records", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_health_records_animal_id"),
+            ["animal_id"],
+            unique=False,
+            sqlite_where=sa.text("animal_id IS NOT NULL"),
+            postgresql_where=sa.text("animal_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_health_records_org_id_animal_id_normalised_name"),
             ["org_id", "animal_id", "normalised_name"],
             unique=False,
@@ -853,7 +916,21 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("litters", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_litters_dam_id"),
+            ["dam_id"],
+            unique=False,
+            sqlite_where=sa.text("dam_id IS NOT NULL"),
+            postgresql_where=sa.text("dam_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_litters_org_id_sync_version"), ["org_id", "sync_version"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_litters_sire_id"),
+            ["sire_id"],
+            unique=False,
+            sqlite_where=sa.text("sire_id IS NOT NULL"),
+            postgresql_where=sa.text("sire_id IS NOT NULL"),
         )
 
     op.create_table(
@@ -915,6 +992,20 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("stays", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_stays_animal_id"),
+            ["animal_id"],
+            unique=False,
+            sqlite_where=sa.text("animal_id IS NOT NULL"),
+            postgresql_where=sa.text("animal_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_stays_box_id"),
+            ["box_id"],
+            unique=False,
+            sqlite_where=sa.text("box_id IS NOT NULL"),
+            postgresql_where=sa.text("box_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_stays_org_id_animal_id"), ["org_id", "animal_id"], unique=False
         )
         batch_op.create_index(
@@ -972,6 +1063,13 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("treatment_plans", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_treatment_plans_animal_id"),
+            ["animal_id"],
+            unique=False,
+            sqlite_where=sa.text("animal_id IS NOT NULL"),
+            postgresql_where=sa.text("animal_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_treatment_plans_org_id_animal_id"), ["org_id", "animal_id"], unique=False
         )
         batch_op.create_index(
@@ -1009,6 +1107,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_weight_entries")),
     )
     with op.batch_alter_table("weight_entries", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_weight_entries_animal_id"),
+            ["animal_id"],
+            unique=False,
+            sqlite_where=sa.text("animal_id IS NOT NULL"),
+            postgresql_where=sa.text("animal_id IS NOT NULL"),
+        )
         batch_op.create_index(
             batch_op.f("ix_weight_entries_org_id_animal_id"), ["org_id", "animal_id"], unique=False
         )
@@ -1131,6 +1236,20 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("booking_requests", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_booking_requests_appointment_id"),
+            ["appointment_id"],
+            unique=False,
+            sqlite_where=sa.text("appointment_id IS NOT NULL"),
+            postgresql_where=sa.text("appointment_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_booking_requests_location_id"),
+            ["location_id"],
+            unique=False,
+            sqlite_where=sa.text("location_id IS NOT NULL"),
+            postgresql_where=sa.text("location_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_booking_requests_org_id_status"), ["org_id", "status"], unique=False
         )
         batch_op.create_index(
@@ -1183,6 +1302,13 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("plan_sessions", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_plan_sessions_appointment_id"),
+            ["appointment_id"],
+            unique=False,
+            sqlite_where=sa.text("appointment_id IS NOT NULL"),
+            postgresql_where=sa.text("appointment_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_plan_sessions_org_id_appointment_id"),
             ["org_id", "appointment_id"],
             unique=False,
@@ -1194,6 +1320,13 @@ def upgrade() -> None:
             batch_op.f("ix_plan_sessions_org_id_sync_version"),
             ["org_id", "sync_version"],
             unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_plan_sessions_plan_id"),
+            ["plan_id"],
+            unique=False,
+            sqlite_where=sa.text("plan_id IS NOT NULL"),
+            postgresql_where=sa.text("plan_id IS NOT NULL"),
         )
 
     op.create_table(
@@ -1246,6 +1379,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_visit_reports")),
     )
     with op.batch_alter_table("visit_reports", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_visit_reports_animal_id"),
+            ["animal_id"],
+            unique=False,
+            sqlite_where=sa.text("animal_id IS NOT NULL"),
+            postgresql_where=sa.text("animal_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_visit_reports_appointment_id"),
+            ["appointment_id"],
+            unique=False,
+            sqlite_where=sa.text("appointment_id IS NOT NULL"),
+            postgresql_where=sa.text("appointment_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_visit_reports_follow_up_of_id"),
+            ["follow_up_of_id"],
+            unique=False,
+            sqlite_where=sa.text("follow_up_of_id IS NOT NULL"),
+            postgresql_where=sa.text("follow_up_of_id IS NOT NULL"),
+        )
         batch_op.create_index(
             batch_op.f("ix_visit_reports_org_id_animal_id"), ["org_id", "animal_id"], unique=False
         )
@@ -1330,10 +1484,38 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("media", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_media_animal_id"),
+            ["animal_id"],
+            unique=False,
+            sqlite_where=sa.text("animal_id IS NOT NULL"),
+            postgresql_where=sa.text("animal_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_media_appointment_id"),
+            ["appointment_id"],
+            unique=False,
+            sqlite_where=sa.text("appointment_id IS NOT NULL"),
+            postgresql_where=sa.text("appointment_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_media_org_id_animal_id"), ["org_id", "animal_id"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_media_org_id_sync_version"), ["org_id", "sync_version"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_media_stay_id"),
+            ["stay_id"],
+            unique=False,
+            sqlite_where=sa.text("stay_id IS NOT NULL"),
+            postgresql_where=sa.text("stay_id IS NOT NULL"),
+        )
+        batch_op.create_index(
+            batch_op.f("ix_media_visit_report_id"),
+            ["visit_report_id"],
+            unique=False,
+            sqlite_where=sa.text("visit_report_id IS NOT NULL"),
+            postgresql_where=sa.text("visit_report_id IS NOT NULL"),
         )
 
     op.create_table(
@@ -1382,10 +1564,24 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("diary_entries", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_diary_entries_media_id"),
+            ["media_id"],
+            unique=False,
+            sqlite_where=sa.text("media_id IS NOT NULL"),
+            postgresql_where=sa.text("media_id IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_diary_entries_org_id_stay_id"), ["org_id", "stay_id"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_diary_entries_org_id_sync_version"),
             ["org_id", "sync_version"],
             unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_diary_entries_stay_id"),
+            ["stay_id"],
+            unique=False,
+            sqlite_where=sa.text("stay_id IS NOT NULL"),
+            postgresql_where=sa.text("stay_id IS NOT NULL"),
         )

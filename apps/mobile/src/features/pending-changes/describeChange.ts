@@ -28,7 +28,10 @@ const EDITOR_ROUTES: Partial<Record<CollectionName, (id: string) => Href>> = {
 };
 
 export function getEditorRoute(mutation: QueuedMutation): Href | undefined {
-  const { collection, id } = getTargetPatch(mutation);
+  const { collection, id, fields } = getTargetPatch(mutation);
+  // The report's editor offers to move a refused attachment to a follow-up.
+  if ("visitReportId" in fields && fields.visitReportId)
+    return EDITOR_ROUTES.visitReports?.(fields.visitReportId);
   // A signature is a command, but it carries the report's text.
   const hasTypedInput = isFormEdit(mutation) || mutation.request.path.endsWith("/sign");
   return hasTypedInput ? EDITOR_ROUTES[collection]?.(id) : undefined;
