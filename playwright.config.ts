@@ -31,7 +31,7 @@ export default defineConfig({
   },
   webServer: {
     command: `server/.venv/bin/python -m dev.server --in-memory --port ${port} --web-app-directory apps/mobile/dist/web`,
-    env: { PYTHONPATH: "server", TZ: "Pacific/Auckland" },
+    env: { PYTHONPATH: "server", TZ: "Pacific/Auckland", FAUNADAY_FIRST_SYNC_HISTORY_COUNT: "20" },
     url: `http://localhost:${port}/health`,
   },
 });

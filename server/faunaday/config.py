@@ -33,6 +33,8 @@ class Settings(BaseSettings):
     # Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are believed.
     trusted_proxies: CommaSeparatedList = ["127.0.0.1", "::1"]
     password_hash_rounds: int = Field(default=12, ge=4, le=20)
+    # How many past appointments and stays a device receives in its first sync.
+    first_sync_history_count: int = Field(default=5000, ge=1)
     run_jobs: bool = True
 
     @field_validator("public_url")

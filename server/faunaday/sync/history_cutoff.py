@@ -15,7 +15,6 @@ from faunaday.media.models import Media
 from faunaday.stays.models import Stay, StayStatus
 from faunaday.visit_reports.models import VisitReport
 
-RECENT_RECORD_COUNT = 5000
 MIN_HISTORY_DURATION = timedelta(days=30)
 
 _cutoff = bindparam("history_cutoff", type_=UtcDateTime)
@@ -51,7 +50,7 @@ OLD_HISTORY_CONDITIONS: dict[type[SyncedRecord], ColumnElement[bool]] = {
 }
 
 
-def calculate_history_cutoff_date(context: RequestContext) -> date | None:
+def calculate_history_cutoff_date(context: RequestContext, *, record_count: int) -> date | None:
     """Return None when the organisation is small enough for a device to hold everything."""
     now = get_current_time()
     past_times = union_all(
@@ -62,7 +61,7 @@ def calculate_history_cutoff_date(context: RequestContext) -> date | None:
     )
     oldest_recent_time = context.db_session.scalar(
         past_times.order_by(past_times.selected_columns.time.desc())
-        .offset(RECENT_RECORD_COUNT - 1)
+        .offset(record_count - 1)
         .limit(1)
     )
     if oldest_recent_time is None:

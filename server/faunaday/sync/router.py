@@ -20,6 +20,4 @@ def list_changes(
     cursor: Annotated[str | None, Query(max_length=500)] = None,
     limit: Annotated[int, Query(ge=1, le=MAX_FEED_PAGE_SIZE)] = 1000,
 ) -> ChangeFeedPage:
-    return service.fetch_changes(
-        context, encoded_cursor=cursor, limit=limit, public_url=settings.public_url
-    )
+    return service.fetch_changes(context, settings, encoded_cursor=cursor, limit=limit)

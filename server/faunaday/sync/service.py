@@ -3,6 +3,7 @@ from datetime import timedelta
 
 from faunaday.access.collections import COLLECTIONS_BY_NAME
 from faunaday.access.context import RequestContext
+from faunaday.config import Settings
 from faunaday.core.models import SyncedRecord
 from faunaday.core.time import get_current_time, to_instant
 from faunaday.sync.cursor import FeedCursor, calculate_fingerprint, decode_cursor, encode_cursor
@@ -12,7 +13,7 @@ from faunaday.sync.schemas import ChangeFeedPage, Changes
 
 
 def fetch_changes(
-    context: RequestContext, *, encoded_cursor: str | None, limit: int, public_url: str
+    context: RequestContext, settings: Settings, *, encoded_cursor: str | None, limit: int
 ) -> ChangeFeedPage:
     latest_version = context.organisation.latest_sync_version
     resumed_cursor = _resume_cursor(context, encoded_cursor) if encoded_cursor else None
@@ -20,7 +21,9 @@ def fetch_changes(
         fingerprint=calculate_fingerprint(context),
         after_version=0,
         starting_version=latest_version,
-        history_cutoff_date=calculate_history_cutoff_date(context),
+        history_cutoff_date=calculate_history_cutoff_date(
+            context, record_count=settings.first_sync_history_count
+        ),
     )
     changes, reached_version = _read_changes(context, cursor, limit)
     return ChangeFeedPage(
@@ -32,7 +35,7 @@ def fetch_changes(
         reset_required=bool(encoded_cursor) and resumed_cursor is None,
         history_cutoff_date=cursor.history_cutoff_date,
         server_time=get_current_time(),
-        public_url=public_url,
+        public_url=settings.public_url,
     )
 
 

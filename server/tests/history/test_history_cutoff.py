@@ -4,9 +4,9 @@ from tests.requests import fetch_changes, fetch_feed_page
 
 
 @pytest.fixture
-def yearly_appointments(create_animal, create_appointment, monkeypatch):
+def yearly_appointments(create_animal, create_appointment, app_settings):
     """One animal's appointments of 2020 to 2023, of which the last two count as recent."""
-    monkeypatch.setattr("faunaday.sync.history_cutoff.RECENT_RECORD_COUNT", 2)
+    app_settings.first_sync_history_count = 2
     animal_id = create_animal()["id"]
     return [
         create_appointment(animalId=animal_id, start=f"{year}-05-04T08:00:00Z")

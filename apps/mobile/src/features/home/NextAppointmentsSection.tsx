@@ -90,6 +90,9 @@ export function NextAppointmentsSection(): ReactNode {
   const isTodayEmpty = useCacheSelector(
     (cache) => listScheduledAppointments(cache, location, today).length === 0,
   );
+  // "Nothing scheduled" would contradict the arrivals and departures above it.
+  const hasStays = useCacheSelector((cache) => cache.listRecords("stays").length > 0);
+  const emptyTitleKey = hasStays ? "home.empty.noAppointmentsTitle" : "home.empty.title";
   const appointmentsByDate = groupBy(appointments, ({ start }) =>
     toLocalDate(start, location.timezone),
   );
@@ -100,7 +103,7 @@ export function NextAppointmentsSection(): ReactNode {
     <>
       {!hasHomeVisits && (isTodayEmpty || appointments.length === 0) && (
         <NothingScheduled
-          title={t(isTodayEmpty ? "home.empty.title" : "home.empty.finishedTitle")}
+          title={t(isTodayEmpty ? emptyTitleKey : "home.empty.finishedTitle")}
           isCompact={hasOtherContent}
         />
       )}

@@ -32,6 +32,10 @@ export function getEditorRoute(mutation: QueuedMutation): Href | undefined {
   // The report's editor offers to move a refused attachment to a follow-up.
   if ("visitReportId" in fields && fields.visitReportId)
     return EDITOR_ROUTES.visitReports?.(fields.visitReportId);
+  if (collection === "animals" && mutation.request.method === "PATCH") {
+    if ("damId" in fields || "sireId" in fields) return `/animals/${id}/parents`;
+    if ("handedOverOn" in fields && fields.handedOverOn) return `/animals/${id}/hand-over`;
+  }
   // A signature is a command, but it carries the report's text.
   const hasTypedInput = isFormEdit(mutation) || mutation.request.path.endsWith("/sign");
   return hasTypedInput ? EDITOR_ROUTES[collection]?.(id) : undefined;

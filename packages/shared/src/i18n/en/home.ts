@@ -4,6 +4,7 @@ export const home = {
   shortcuts: { book: "Book", newStay: "New stay", newReport: "New report", breeding: "Breeding" },
   empty: {
     title: "Nothing scheduled today",
+    noAppointmentsTitle: "No appointments today",
     finishedTitle: "No more appointments today",
     message: "Visits you book will show up here.",
   },
