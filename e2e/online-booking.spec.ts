@@ -1,7 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 
-import { buildInstant, createEmail, waitForMail, WORKDAY } from "./support/api";
-import { getButton, getField, getText, goOffline, goOnline, openApp } from "./support/app";
+import { createEmail, waitForMail, WORKDAY } from "./support/api";
+import { getButton, getField, goOffline, goOnline, openApp } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 const MAX_PAGE_BYTES = 150_000;
