@@ -25,6 +25,8 @@ export default defineConfig({
     locale: "en-GB",
     // The device, the server (below) and the test location (Europe/Rome) are in three time zones.
     timezoneId: "America/Los_Angeles",
+    // Every test starts with an empty profile, and would download the whole build twice.
+    serviceWorkers: "block",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium() },

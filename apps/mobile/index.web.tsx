@@ -10,3 +10,7 @@ import { App } from "./App";
 const runtime = createRuntime(createBrowserServices());
 
 registerRootComponent(() => <App runtime={runtime} />);
+
+// The worker caches the build for offline starts. Browsers offer it in secure contexts only.
+if (!__DEV__ && isSecureContext)
+  void navigator.serviceWorker?.register(`${process.env.EXPO_BASE_URL}/service-worker.js`);

@@ -61,6 +61,8 @@ class DemoOrganisation:
         location = LocationCreate(name=location_name, timezone=DEMO_TIMEZONE, address=address)
         values = OrganisationCreate(name=name, business_types=[business_type], location=location)
         self.organisation = create_organisation(db_session, owner=owner, values=values)
+        # An established business, which no longer sees the set-up list.
+        self.organisation.created_at = self.get_instant(-400, "09:00")
         self.location = db_session.scalars(select(Location).filter_by(org_id=values.id)).one()
         self.treatment_types = {
             treatment_type.name: treatment_type

@@ -1,4 +1,5 @@
 import random
+from itertools import cycle
 
 from sqlalchemy.orm import Session
 
@@ -26,14 +27,24 @@ ANIMALS_BY_CLIENT = {
     "Łucja Sørby": [("Ziggy", "dog", "Toy Poodle", "m", 3.9)],
     "Aisha Bello": [("Kiwi", "dog", "Shih Tzu", "f", 6.2)],
     "George Finch": [("Pepper", "dog", "Westie", "f", 7.7)],
+    "Beth Kendall": [("Alfie", "dog", "Cavapoo", "m", 7.4), ("Dot", "dog", "Cavapoo", "f", 6.1)],
+    "Callum Frost": [("Bear", "dog", "Newfoundland", "m", 61.0)],
+    "Dina Farouk": [("Sesame", "cat", "Persian", "f", 4.1)],
+    "Elliot Ward": [("Hugo", "dog", "Cocker Spaniel", "m", 13.8)],
+    "Freya Lund": [("Saga", "dog", "Samoyed", "f", 21.5), ("Loki", "dog", "Husky", "m", 24.0)],
+    "Ines Duarte": [("Pipoca", "dog", "Maltese", "f", 3.2)],
+    "Jack Mercer": [("Scout", "dog", "Border Terrier", "m", 6.9)],
+    "Mei Tanaka": [("Yuzu", "dog", "Shiba Inu", "f", 8.6)],
+    "Rosa Quinn": [("Maple", "dog", "Labradoodle", "f", 22.3), ("Fig", "cat", "Birman", "m", 5.0)],
+    "Theo Marsh": [("Winston", "dog", "Airedale", "m", 26.4)],
+    "Una Byrne": [("Tilly", "dog", "Bichon Frise", "f", 5.3)],
+    "Victor Amadi": [("Coco", "dog", "Pomeranian", "f", 2.8)],
 }
 ALERTS = {"Biscuit": "Nervous of the dryer", "Miso": "Scratches when his belly is brushed"}
 VISIT_NOTES = [
     "10 mm body, round face, ears left long.",
     "Some matting behind the ears.",
     "Oatmeal shampoo for dry skin.",
-    "",
-    "",
 ]
 
 # (staff index, start, treatments, the animal that has this slot today)
@@ -117,10 +128,11 @@ def _add_appointments(
 
     generator = random.Random(1)
     dogs_and_cats = [animal for animal in animals.values() if animal.species in ("dog", "cat")]
+    animal_rotation = cycle(generator.sample(dogs_and_cats, len(dogs_and_cats)))
     for day_offset in [*range(-28, 0), *range(1, 15)]:
         slot_count = generator.randint(2, 6) if abs(day_offset) < 7 else generator.randint(0, 2)
         slots = generator.sample(DAY_PLAN, slot_count)
-        for slot, animal in zip(slots, generator.sample(dogs_and_cats, slot_count), strict=True):
+        for slot, animal in zip(slots, animal_rotation, strict=False):
             staff_index, clock_time, treatment_names, _animal_name = slot
             salon.add_appointment(
                 animal,

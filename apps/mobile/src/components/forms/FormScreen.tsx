@@ -17,6 +17,7 @@ import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
 import { confirmDiscard } from "./confirmDiscard";
 import { FormScrollView } from "./FormScrollView";
+import { SubmitFormContext } from "./SubmitFormContext";
 import { useFormDraft } from "./useFormDraft";
 import { useFormSubmit } from "./useFormSubmit";
 import type { SchemaForm } from "./useSchemaForm";
@@ -126,7 +127,9 @@ export function FormScreen<Input extends FieldValues, Output>({
             />
           </Notice>
         )}
-        {children}
+        <SubmitFormContext value={disabledReason === undefined ? submitForm : undefined}>
+          {children}
+        </SubmitFormContext>
       </FormScrollView>
     </Screen>
   );

@@ -4,13 +4,15 @@ import EyeOff from "lucide-react-native/icons/eye-off";
 import Lock from "lucide-react-native/icons/lock";
 import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
-import { useState, type ReactNode } from "react";
+import { use, useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
+import { Platform } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
 import { IconButton } from "../ui/IconButton";
 import { TextInput, type TextInputProps } from "../ui/TextInput";
 import { Field } from "./Field";
+import { SubmitFormContext } from "./SubmitFormContext";
 import type { ControlledFieldProps } from "./useSchemaForm";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
@@ -51,6 +53,7 @@ export function TextField<Input extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const submitForm = use(SubmitFormContext);
   const [isRevealed, setIsRevealed] = useState(false);
   const revealButton = (
     <IconButton
@@ -76,7 +79,9 @@ export function TextField<Input extends FieldValues>({
         action={kind === "password" && revealButton}
         returnKeyType="next"
         submitBehavior="submit"
-        onSubmitEditing={() => KeyboardController.setFocusTo("next")}
+        onSubmitEditing={
+          Platform.OS === "web" ? submitForm : () => KeyboardController.setFocusTo("next")
+        }
         onChangeText={onChange}
         onBlur={onBlur}
         {...INPUT_KINDS[kind]}

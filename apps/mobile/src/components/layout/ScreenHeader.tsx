@@ -1,12 +1,14 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
-import type { PropsWithChildren, ReactNode } from "react";
+import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 import { useCloseScreen, useIsInDetailPane } from "./SplitView";
+
+const BUTTON_WIDTH = 44;
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
@@ -32,11 +34,16 @@ export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): Re
         role="heading"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        className="max-w-[58%] text-center"
+        className="shrink text-center"
       >
         {title}
       </Text>
-      <View className="min-w-11 flex-1 flex-row items-center justify-end">{children}</View>
+      <View
+        className="flex-1 flex-row items-center justify-end"
+        style={{ minWidth: BUTTON_WIDTH * Math.max(1, Children.toArray(children).length) }}
+      >
+        {children}
+      </View>
     </View>
   );
 }

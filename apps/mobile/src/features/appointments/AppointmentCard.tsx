@@ -25,17 +25,19 @@ function AppointmentBadges({
   appointment,
   treatments,
   alertText,
+  hidesPlace,
 }: {
   appointment: AppointmentRead;
   treatments: TreatmentSummary[];
   alertText?: string | null;
+  hidesPlace?: boolean;
 }): ReactNode {
   return (
     <BadgeRow>
       {treatments.map(({ name, colorHex }, index) => (
         <Badge key={index} label={name} leading={<ColorDot color={colorHex} />} />
       ))}
-      {appointment.place === "home" && (
+      {appointment.place === "home" && !hidesPlace && (
         <Badge tone="accent" icon={House} label={t("appointments.places.home")} />
       )}
       {appointment.status !== "booked" && <AppointmentStatusBadge status={appointment.status} />}
@@ -55,7 +57,7 @@ interface AppointmentCardProps extends PropsWithChildren {
   onPress?: (appointmentId: string) => void;
 }
 
-/** A row in one day's list: it leads with the time and the animal. */
+/** A row in one day's list: it leads with the time and the animal. children describe the place. */
 export const AppointmentCard = memo(function AppointmentCard({
   appointment,
   isHighlighted,
@@ -85,6 +87,7 @@ export const AppointmentCard = memo(function AppointmentCard({
           appointment={appointment}
           treatments={treatments}
           alertText={animal?.alertText}
+          hidesPlace={children !== undefined}
         />
       </ListItem>
       {children}

@@ -1,7 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import {
   buildCreateMutation,
-  buildDeleteMutation,
   buildUpdateMutation,
 } from "@faunaday/shared/offline/mutationBuilders";
 import { getDateInterval } from "@faunaday/shared/rules/intervals";
@@ -14,13 +13,13 @@ import {
   type TimeOffValues,
 } from "@faunaday/shared/schemas/timeOff";
 import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { ChipField } from "@/components/forms/ChipField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
+import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
@@ -28,11 +27,10 @@ import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
-import { confirmAction, reportOutcome, showSnackbar } from "@/stores/feedback";
+import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useActiveOrganisation } from "@/stores/workspace";
@@ -143,22 +141,6 @@ export function TimeOffEditorScreen({
     goBack();
   }
 
-  async function deleteTimeOff(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t("timeOff.deleteTitle"),
-      message: t("timeOff.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (
-      isConfirmed &&
-      (await reportOutcome(workspace.saveMutations(buildDeleteMutation("timeOff", recordId))))
-    ) {
-      form.reset();
-      goBack();
-    }
-  }
-
   if (editor.isNotFound) return <NotFoundScreen />;
   return (
     <FormScreen
@@ -168,7 +150,15 @@ export function TimeOffEditorScreen({
       disabledReason={canEdit ? undefined : t("timeOff.managerOnly")}
       headerAction={
         savedRecord &&
-        canEdit && <IconButton icon={Trash} label={t("common.delete")} onPress={deleteTimeOff} />
+        canEdit && (
+          <DeleteRecordButton
+            collection="timeOff"
+            recordId={recordId}
+            title={t("timeOff.deleteTitle")}
+            message={t("timeOff.deleteMessage")}
+            form={form}
+          />
+        )
       }
       onSubmit={saveTimeOff}
     >
