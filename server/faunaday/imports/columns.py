@@ -2,7 +2,7 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from functools import cache, partial
+from functools import cache, lru_cache, partial
 
 from faunaday.core.errors import InvalidFieldError
 from faunaday.core.fields import LINE_MAX_LENGTH
@@ -96,4 +96,5 @@ def _create_cell_parser(
         if parser.needs_fallback(row.cells[index]):
             report.add_question(row.number, question_code, row.cells[index])
             break
-    return parser.parse_cell
+    # typed=True keeps a NumericText apart from the equal str.
+    return lru_cache(maxsize=None, typed=True)(parser.parse_cell)

@@ -4,7 +4,7 @@ import re
 from collections.abc import Collection, Sequence
 
 from faunaday.imports.fields import ANIMAL_FIELDS, ANIMAL_NAME_FIELDS, CLIENT_FIELDS, NAME_FIELDS
-from faunaday.imports.files.limits import MAX_COLUMN_COUNT
+from faunaday.imports.files.limits import MAX_COLUMN_COUNT, MAX_HEADER_LENGTH
 from faunaday.imports.folding import fold_text, split_terms
 from faunaday.imports.header_terms import (
     ANIMAL_WORDS,
@@ -36,6 +36,7 @@ def count_known_headers(cells: Sequence[str]) -> int:
     return sum(
         _is_generic_name(cell) or recognise_header(cell) is not None
         for cell in set(cells[:MAX_COLUMN_COUNT])
+        if len(cell) <= MAX_HEADER_LENGTH
     )
 
 

@@ -49,15 +49,23 @@ async def receive_upload(
             return context.organisation.modules
 
     modules = await database.run_task(fetch_modules)
-    async with request.form(max_files=1, max_fields=_MAX_FORM_FIELD_COUNT) as form:
-        file = form.get("file")
-        if not isinstance(file, UploadFile):
-            raise InvalidFieldError("file", "The multipart body has no file part with name=file")
-        check_file_size(file.size or 0)
-        return ImportUpload(await file.read(), _parse_options(form), Module.BREEDING in modules)
+    try:
+        async with request.form(max_files=1, max_fields=_MAX_FORM_FIELD_COUNT) as form:
+            content = await _read_file(form)
+            return ImportUpload(content, _parse_options(form), Module.BREEDING in modules)
+    except ClientDisconnect as error:
+        raise InvalidFieldError("file", "The connection closed before the body ended") from error
 
 
 ReceivedUpload = Annotated[ImportUpload, Depends(receive_upload)]
+
+
+async def _read_file(form: FormData) -> bytes:
+    file = form.get("file")
+    if not isinstance(file, UploadFile):
+        raise InvalidFieldError("file", "The multipart body has no file part with name=file")
+    check_file_size(file.size or 0)
+    return await file.read()
 
 
 def _parse_options(form: FormData) -> ImportOptions:

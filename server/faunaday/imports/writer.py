@@ -5,7 +5,7 @@ from typing import TypeVar
 from sqlalchemy import insert
 
 from faunaday.access.authorisation import open_write_context
-from faunaday.access.context import Caller
+from faunaday.access.context import Caller, RequestContext
 from faunaday.access.rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.database import Database
 from faunaday.core.models import SyncedRecord
@@ -13,7 +13,7 @@ from faunaday.core.sync_versions import allocate_sync_versions
 from faunaday.imports.drafts import AnimalDraft, ClientDraft
 from faunaday.imports.matching import RecordMatcher
 
-BATCH_SIZE = 500
+BATCH_SIZE = 1000
 # A writer in another process polls for SQLite's lock, so the lock has to stay free for a moment.
 _BATCH_INTERVAL_SECONDS = 0.01
 
@@ -37,16 +37,26 @@ def insert_new_records(
             matcher.load_changes(context)
             new_drafts = match_drafts(drafts[start_index : start_index + BATCH_SIZE])
             if new_drafts:
-                versions = allocate_sync_versions(
-                    context.db_session, org_id=context.org_id, row_count=len(new_drafts)
-                )
-                rows = [
-                    {**draft.build_attributes(), "org_id": caller.org_id, "sync_version": version}
-                    for draft, version in zip(new_drafts, versions, strict=True)
-                ]
-                context.db_session.connection().execute(insert(model), rows)
-                # The file's drafts are already distinct, so they must not match each other.
-                matcher.sync_version = versions[-1]
+                # The file's drafts are already distinct, so the matcher skips their versions.
+                matcher.sync_version = _insert_drafts(context, model, new_drafts)
         inserted_count += len(new_drafts)
         time.sleep(_BATCH_INTERVAL_SECONDS)
     return inserted_count
+
+
+def _insert_drafts(
+    context: RequestContext, model: type[SyncedRecord], drafts: Sequence[DraftT]
+) -> int:
+    """Return the last sync version that the rows received."""
+    versions = allocate_sync_versions(
+        context.db_session, org_id=context.org_id, row_count=len(drafts)
+    )
+    rows = [draft.build_attributes() for draft in drafts]
+    # Binding a parameter is most of the cost of an insert, and most files leave many fields empty.
+    null_columns = [name for name in rows[0] if all(row[name] is None for row in rows)]
+    for row, version in zip(rows, versions, strict=True):
+        row.update(org_id=context.org_id, sync_version=version)
+        for name in null_columns:
+            del row[name]
+    context.db_session.connection().execute(insert(model), rows)
+    return versions[-1]

@@ -5,6 +5,7 @@ MAX_FILE_BYTES = 20 * MEGABYTE
 MAX_UNPACKED_BYTES = 100 * MEGABYTE
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 100
+MAX_HEADER_LENGTH = 80
 # A row can list several animals in one cell.
 MAX_ANIMAL_COUNT = 2 * MAX_ROW_COUNT
 # The header is one of this many non-empty rows at the top of the file.

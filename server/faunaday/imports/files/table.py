@@ -4,7 +4,7 @@ from itertools import islice
 
 from faunaday.core.errors import InvalidInputError
 from faunaday.imports.files.delimited import read_delimited_rows
-from faunaday.imports.files.limits import MAX_LEADING_ROW_COUNT, MAX_ROW_COUNT, check_row_count
+from faunaday.imports.files.limits import MAX_HEADER_LENGTH, MAX_LEADING_ROW_COUNT, MAX_ROW_COUNT, check_row_count
 from faunaday.imports.files.rows import Row
 from faunaday.imports.files.workbook import read_workbook_rows
 from faunaday.imports.folding import fold_text
@@ -14,7 +14,6 @@ from faunaday.imports.schemas import ImportProblemCause
 from faunaday.imports.values.weights import is_weight_unit
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
-_MAX_HEADER_LENGTH = 80
 _EMAIL_OR_NUMBER = re.compile(r"\S@\S|^[\d\s()+./-]{6,}$")
 _TOTAL_LABEL = re.compile(r"(grand )?(totals?|totale|totali|totaux|summe|gesamt|suma)( \d+)?")
 
@@ -28,7 +27,8 @@ class Table:
 
 
 def read_table(content: bytes, report: ImportReport) -> Table:
-    rows = _read_rows(content)
+    # A row of dashes is as empty as a blank one.
+    rows = [row for row in _read_rows(content) if any(map(fold_text, row.cells))]
     headers: list[str] = []
     header_index = _find_header_index(rows[:MAX_LEADING_ROW_COUNT])
     if header_index is not None:
@@ -42,7 +42,7 @@ def read_table(content: bytes, report: ImportReport) -> Table:
     if rows and _is_unit_row(rows[0]):
         units = dict(enumerate(rows.pop(0).cells))
         headers = [f"{text} {units.get(index, '')}".strip() for index, text in enumerate(headers)]
-    if rows and _is_footer(rows[-1]):
+    if rows and _is_totals_row(rows[-1]):
         _report_skipped_row(rows.pop(), report)
     if not rows:
         raise InvalidInputError("empty_spreadsheet", "The file has row_count=0")
@@ -92,16 +92,12 @@ def _is_title(row: Row) -> bool:
 
 
 def _is_unit_row(row: Row) -> bool:
-    return all(is_weight_unit(cell) for cell in row.cells if fold_text(cell)) and any(
-        map(is_weight_unit, row.cells)
-    )
+    return all(is_weight_unit(cell) for cell in row.cells if fold_text(cell))
 
 
-def _is_footer(row: Row) -> bool:
-    """A footer is a totals label with numbers, or a line of punctuation."""
-    texts = [fold_text(cell) for cell in row.cells]
-    labels = [text for text in texts if text.strip("0123456789 ")]
-    return not any(texts) or (len(labels) == 1 and bool(_TOTAL_LABEL.fullmatch(labels[0])))
+def _is_totals_row(row: Row) -> bool:
+    labels = [text for text in map(fold_text, row.cells) if text.strip("0123456789 ")]
+    return len(labels) == 1 and _TOTAL_LABEL.fullmatch(labels[0]) is not None
 
 
 def _report_skipped_row(row: Row, report: ImportReport) -> None:
@@ -115,5 +111,5 @@ def _pad_table(headers: list[str], rows: list[Row], report: ImportReport) -> Tab
         if headers and any(extra_cells := row.cells[len(headers) :]):
             report.add_problem(row.number, ImportProblemCause.EXTRA_CELLS, ", ".join(extra_cells))
         row.cells.extend([""] * (column_count - len(row.cells)))
-    labels = [" ".join(header.split())[:_MAX_HEADER_LENGTH] for header in headers]
+    labels = [" ".join(header.split())[:MAX_HEADER_LENGTH] for header in headers]
     return Table(labels + [""] * (column_count - len(labels)), rows)

@@ -1,4 +1,4 @@
-"""Reads the values of an XLSX file's first visible sheet.
+"""Reads the values of one sheet of an XLSX file.
 
 openpyxl's reader is not used: on MAX_ROW_COUNT rows, it alone takes most of the request timeout.
 """
@@ -23,7 +23,9 @@ from faunaday.imports.files.limits import (
 from faunaday.imports.files.rows import Row
 from faunaday.imports.files.workbook_archive import WorkbookArchive
 from faunaday.imports.files.workbook_cells import CellDecoder, read_number_formats, read_string
+from faunaday.imports.headers import count_known_headers
 
+_MAX_SHEET_COUNT = 10
 _WORKBOOK_PATH = "xl/workbook.xml"
 _RELATIONSHIPS_PATH = "xl/_rels/workbook.xml.rels"
 _CORRUPTION_ERRORS = (
@@ -47,7 +49,7 @@ def read_workbook_rows(content: bytes) -> list[Row]:
                 raise UnsupportedMediaTypeError(
                     "unsupported_spreadsheet", f"The ZIP file has no entry path={_WORKBOOK_PATH}"
                 )
-            rows = _read_sheet(*_open_first_sheet(WorkbookArchive(zip_file)))
+            rows = _select_sheet(_read_visible_sheets(WorkbookArchive(zip_file)))
     except _CORRUPTION_ERRORS as error:
         raise InvalidInputError(
             "damaged_workbook", f"The XLSX file is corrupt: {type(error).__name__}"
@@ -57,7 +59,17 @@ def read_workbook_rows(content: bytes) -> list[Row]:
     return rows
 
 
-def _open_first_sheet(archive: WorkbookArchive) -> tuple[Iterator[Element], CellDecoder]:
+def _select_sheet(sheets: Iterable[list[Row]]) -> list[Row]:
+    """Return the first sheet that has known headers, or else the longest. A cover has neither."""
+    longest_sheet: list[Row] = []
+    for rows in sheets:
+        if any(count_known_headers(row.cells) > 1 for row in rows[:MAX_LEADING_ROW_COUNT]):
+            return rows
+        longest_sheet = max(longest_sheet, rows, key=len)
+    return longest_sheet
+
+
+def _read_visible_sheets(archive: WorkbookArchive) -> Iterator[list[Row]]:
     paths_by_id, paths_by_type = {}, {}
     for relationship in archive.open_part(_RELATIONSHIPS_PATH, "Relationship"):
         path = posixpath.join("xl", relationship.attrib["Target"]).lstrip("/")
@@ -72,13 +84,14 @@ def _open_first_sheet(archive: WorkbookArchive) -> tuple[Iterator[Element], Cell
         if element.get("state", "visible") == "visible":
             sheet_ids += [value for name, value in element.items() if name.endswith("}id")]
 
-    sheet_elements = archive.open_part(paths_by_id[sheet_ids[0]], "row", "mergeCell")
     shared_strings, number_formats = [], {}
     if strings_path := paths_by_type.get("sharedStrings"):
         shared_strings = [read_string(item) for item in archive.open_part(strings_path, "si")]
     if styles_path := paths_by_type.get("styles"):
         number_formats = read_number_formats(archive.open_part(styles_path, "numFmts", "cellXfs"))
-    return sheet_elements, CellDecoder(shared_strings, number_formats, epoch)
+    decoder = CellDecoder(shared_strings, number_formats, epoch)
+    for sheet_id in sheet_ids[:_MAX_SHEET_COUNT]:
+        yield _read_sheet(archive.open_part(paths_by_id[sheet_id], "row", "mergeCell"), decoder)
 
 
 def _read_sheet(elements: Iterable[Element], decoder: CellDecoder) -> list[Row]:
@@ -110,8 +123,9 @@ def _read_cells(row_element: Element, decoder: CellDecoder) -> list[str]:
             column_index_from_string(column_letters) if column_letters else column_number + 1
         )
         if text := decoder.decode_cell(cell):
-            cells.extend([""] * (column_number - len(cells)))
-            cells[column_number - 1] = text
+            if column_number > len(cells) + 1:
+                cells += [""] * (column_number - len(cells) - 1)
+            cells.append(text)
     check_column_count(len(cells))
     return cells
 
