@@ -3,7 +3,7 @@
 from collections.abc import Hashable, Sequence
 
 from faunaday.imports.columns import Column
-from faunaday.imports.drafts import AnimalDraft, ClientDraft, Draft
+from faunaday.imports.drafts import UNKNOWN_CLIENT_NAME, AnimalDraft, ClientDraft, Draft
 from faunaday.imports.fields import NAME_FIELDS
 from faunaday.imports.folding import fold_text
 from faunaday.imports.identity import get_address_key, get_phone_key
@@ -67,7 +67,7 @@ def _list_merge_keys(client: ClientDraft, has_row_per_animal: bool) -> Sequence[
 
 
 def _has_only_name(client: ClientDraft) -> bool:
-    return not (
+    return client.values[ImportField.FIRST_NAME] != UNKNOWN_CLIENT_NAME and not (
         client.contact_keys
         or ImportField.ADDRESS in client.values
         or ImportField.CLIENT_REFERENCE in client.values

@@ -9,6 +9,9 @@ from faunaday.core.fields import LONG_TEXT_MAX_LENGTH
 from faunaday.imports.schemas import ImportField
 from faunaday.imports.values.choices import SexDescription
 
+UNKNOWN_CLIENT_NAME = "Unknown owner"
+UNKNOWN_ANIMAL_NAME = "Unnamed"
+
 _CLIENT_ATTRIBUTES = ("phone", "email", "address", "emergency_contact")
 _ANIMAL_ATTRIBUTES = (
     "breed",

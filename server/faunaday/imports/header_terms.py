@@ -16,7 +16,7 @@ ANIMAL_WORDS = split_terms(
 )
 FILLER_WORDS = split_terms(
     "of, the, s, number, no, nr, n, num, numero, nummer, primary, main, secondary, other, "
-    "alternative, alternate, home, work, line, di, del, della, de, du, d, l, la, des, der, 1, 2, 3"
+    "alternative, alternate, home, work, line, di, del, della, de, du, d, l, la, des, der"
 )
 
 # A first name, a last name, a full name or an animal's name, depending on the other columns.

@@ -74,10 +74,12 @@ def _recognise_words(words: list[str]) -> ImportField | None:
         for word in words
         if word not in _SUBJECT_WORDS
         and word not in FILLER_WORDS
+        and not word.isdigit()
         and not (has_unit and (is_weight_unit(word) or word in ("in", "en")))
     )
     field = _FIELDS_BY_TERM.get(term)
-    is_name = term in GENERIC_NAME_TERMS or _SUBJECT_WORDS.issuperset(words)
+    has_only_subject = all(word in _SUBJECT_WORDS or word.isdigit() for word in words)
+    is_name = has_only_subject or term in GENERIC_NAME_TERMS
     if not CLIENT_WORDS.isdisjoint(words):
         return ImportField.FULL_NAME if is_name else _restrict_to_client(field)
     if not ANIMAL_WORDS.isdisjoint(words):

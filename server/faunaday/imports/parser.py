@@ -5,7 +5,12 @@ from dataclasses import dataclass
 from faunaday.core.fields import LONG_TEXT_MAX_LENGTH
 from faunaday.imports.columns import Column, build_columns
 from faunaday.imports.deduplication import merge_animals, merge_clients
-from faunaday.imports.drafts import AnimalDraft, ClientDraft
+from faunaday.imports.drafts import (
+    UNKNOWN_ANIMAL_NAME,
+    UNKNOWN_CLIENT_NAME,
+    AnimalDraft,
+    ClientDraft,
+)
 from faunaday.imports.fields import NAME_FIELDS
 from faunaday.imports.files.limits import check_animal_count
 from faunaday.imports.files.rows import Row
@@ -21,9 +26,6 @@ from faunaday.imports.schemas import (
     ImportQuestionCode,
 )
 from faunaday.imports.values.text import split_full_name
-
-UNKNOWN_CLIENT_NAME = "Unknown owner"
-UNKNOWN_ANIMAL_NAME = "Unnamed"
 
 
 @dataclass(frozen=True)

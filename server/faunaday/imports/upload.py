@@ -5,6 +5,7 @@ from fastapi import Depends, Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
+from starlette.requests import ClientDisconnect
 
 from faunaday.access.authorisation import open_read_context
 from faunaday.access.dependencies import CurrentCaller

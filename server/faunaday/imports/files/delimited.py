@@ -59,7 +59,8 @@ def _score_delimiter(text: str, delimiter: str) -> tuple[int, int, int]:
     reader = csv.reader(sample, delimiter=delimiter, skipinitialspace=True)
     rows = list(islice(filter(any, reader), MAX_LEADING_ROW_COUNT))
     header_cells = max(rows, key=count_known_headers, default=[])
-    header_count = count_known_headers(header_cells)
+    # Header matching ignores punctuation, but ";Phone" shows that another delimiter is in use.
+    header_count = count_known_headers([cell for cell in header_cells if cell[:1] not in ",;|"])
     split_row_count = sum(len(cells) > 1 for cells in rows)
     if header_count == len(header_cells) == 1:
         # In a single column, a comma is part of a value such as "Clarke, Hannah".

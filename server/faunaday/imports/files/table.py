@@ -4,7 +4,12 @@ from itertools import islice
 
 from faunaday.core.errors import InvalidInputError
 from faunaday.imports.files.delimited import read_delimited_rows
-from faunaday.imports.files.limits import MAX_HEADER_LENGTH, MAX_LEADING_ROW_COUNT, MAX_ROW_COUNT, check_row_count
+from faunaday.imports.files.limits import (
+    MAX_HEADER_LENGTH,
+    MAX_LEADING_ROW_COUNT,
+    MAX_ROW_COUNT,
+    check_row_count,
+)
 from faunaday.imports.files.rows import Row
 from faunaday.imports.files.workbook import read_workbook_rows
 from faunaday.imports.folding import fold_text

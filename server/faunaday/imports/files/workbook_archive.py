@@ -2,7 +2,7 @@ from collections.abc import Iterator
 from xml.etree.ElementTree import Element, XMLPullParser
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from defusedxml.ElementTree import iterparse  # type: ignore[import-untyped]
+from defusedxml.ElementTree import iterparse
 
 from faunaday.core.body_limit import MEGABYTE
 from faunaday.imports.files.limits import check_unpacked_size
