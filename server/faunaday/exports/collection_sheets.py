@@ -1,0 +1,112 @@
+"""A sheet per collection. Columns come from its Read schema, so a new field is exported too."""
+
+import calendar
+from collections.abc import Iterator, Mapping, Sequence
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from faunaday.access.collections import COLLECTIONS, Collection
+from faunaday.appointments.schemas import AppointmentItemRead
+from faunaday.core.schemas import RecordRead
+from faunaday.core.time import to_local_datetime
+from faunaday.documents.spreadsheet import CellValue, Sheet, SheetColumn
+from faunaday.exports.lookups import Lookups
+from faunaday.exports.source import ExportSource
+from faunaday.locations.schemas import HoursRule
+from faunaday.media.models import Media
+
+# A worksheet ends at row 1,048,576.
+MAX_SHEET_ROW_COUNT = 1_000_000
+
+_SHEET_TITLES = {"memberships": "Staff", "text_conflicts": "Conflicting edits"}
+# The id fields that get a column with the name of what they refer to.
+_NAME_COLUMN_TITLES = {
+    "animal_id": "Animal",
+    "author_id": "Author",
+    "box_id": "Box",
+    "client_id": "Client",
+    "dam_id": "Dam",
+    "litter_id": "Litter",
+    "location_id": "Location",
+    "signed_by_id": "Signed by",
+    "sire_id": "Sire",
+    "staff_user_id": "Staff member",
+}
+
+
+def build_collection_sheets(
+    source: ExportSource, lookups: Lookups, media_paths: Mapping[UUID, str]
+) -> Iterator[Sheet]:
+    """Deleted records are included, with their "Deleted at", because history refers to them."""
+    for collection in COLLECTIONS:
+        title = _SHEET_TITLES.get(collection.name, _format_title(collection.name))
+        field_names = _list_field_names(collection)
+        column_titles = [
+            *(_NAME_COLUMN_TITLES[name] for name in field_names if name in _NAME_COLUMN_TITLES),
+            *map(_format_title, field_names),
+            "Times shown in",
+        ]
+        record_ids = source.list_record_ids(collection.model)
+        start_indexes = range(0, max(len(record_ids), 1), MAX_SHEET_ROW_COUNT)
+        for sheet_number, start_index in enumerate(start_indexes, start=1):
+            sheet_ids = record_ids[start_index : start_index + MAX_SHEET_ROW_COUNT]
+            yield Sheet(
+                title if sheet_number == 1 else f"{title} {sheet_number}",
+                [SheetColumn(column_title) for column_title in column_titles],
+                _iterate_rows(source, collection, sheet_ids, lookups, media_paths),
+            )
+
+
+def _list_field_names(collection: Collection) -> list[str]:
+    """Order the fields for reading: the record's own, then its timestamps, then the ids."""
+    own_names = [
+        name for name in collection.read_schema.model_fields if name not in RecordRead.model_fields
+    ]
+    field_names = [*own_names, "created_at", "deleted_at", "id"]
+    return sorted(field_names, key=lambda name: name.endswith("_id"))
+
+
+def _format_title(name: str) -> str:
+    words = name.capitalize().split("_")
+    return " ".join("ID" if word.lower() == "id" else word for word in words)
+
+
+def _iterate_rows(
+    source: ExportSource,
+    collection: Collection,
+    record_ids: Sequence[UUID],
+    lookups: Lookups,
+    media_paths: Mapping[UUID, str],
+) -> Iterator[list[CellValue]]:
+    field_names = _list_field_names(collection)
+    reference_names = [name for name in field_names if name in _NAME_COLUMN_TITLES]
+    for record in source.iterate_records(collection.model, record_ids):
+        values = dict(collection.read_schema.model_validate(record))
+        if isinstance(record, Media):
+            values["path"] = media_paths.get(record.id)
+        timezone = lookups.get_timezone(record)
+        yield [
+            *(lookups.names_by_id.get(values[name]) for name in reference_names),
+            *(_convert_value(values[name], timezone, lookups) for name in field_names),
+            timezone,
+        ]
+
+
+def _convert_value(value: Any, timezone: str, lookups: Lookups) -> CellValue:
+    if isinstance(value, datetime):
+        return to_local_datetime(value, timezone)
+    if value is None or isinstance(value, int | float | date):
+        return value
+    if isinstance(value, list):
+        return ", ".join(_format_list_item(item, lookups) for item in value)
+    return str(value)
+
+
+def _format_list_item(item: object, lookups: Lookups) -> str:
+    if isinstance(item, AppointmentItemRead):
+        name = lookups.names_by_id.get(item.treatment_type_id, item.treatment_type_id)
+        return f"{name} ({item.minutes} min)"
+    if isinstance(item, HoursRule):
+        return f"{calendar.day_name[item.weekday]} {item.from_time}–{item.to_time} ({item.kind})"
+    return str(item)
