@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { ExportScreen } from "@/features/data-transfer/ExportScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function ExportRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["owner"]}>
+      <ExportScreen />
+    </RequireAccess>
+  );
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { ImportScreen } from "@/features/data-transfer/import/ImportScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function ImportRoute(): ReactNode {
+  return (
+    <RequireAccess requirements={["manager", "calendar"]}>
+      <ImportScreen />
+    </RequireAccess>
+  );
 }

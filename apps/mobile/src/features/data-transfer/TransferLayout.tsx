@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { View } from "react-native";
+
+import { ActionBar } from "@/components/layout/ActionBar";
+import { Screen } from "@/components/layout/Screen";
+import { contentWidth } from "@/theme/tokens";
+
+interface TransferLayoutProps extends PropsWithChildren {
+  header: ReactNode;
+  /** Pinned above the buttons, where the outcome of pressing one cannot scroll out of view. */
+  notice?: ReactNode;
+  buttons?: ReactNode;
+}
+
+const COLUMN_STYLE = { maxWidth: contentWidth.form };
+
+export function TransferLayout({
+  header,
+  notice,
+  buttons,
+  children,
+}: TransferLayoutProps): ReactNode {
+  const footer = buttons ? (
+    <>
+      {notice ? (
+        <View className="w-full self-center px-5 py-2" style={COLUMN_STYLE}>
+          {notice}
+        </View>
+      ) : null}
+      <ActionBar>{buttons}</ActionBar>
+    </>
+  ) : undefined;
+
+  return (
+    <Screen header={header} footer={footer}>
+      <View className="w-full grow gap-cardGap self-center" style={COLUMN_STYLE}>
+        {children}
+      </View>
+    </Screen>
+  );
+}
