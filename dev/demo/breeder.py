@@ -27,11 +27,14 @@ ADULTS = [
     ("Hazel", "f", "Golden", 9, "Oakhanger Tempest", "Larkfield Primrose"),
     ("Highbrook Drummer", "m", "Red", 9, "Kestrel of Highbrook", "Highbrook Morning Mist"),
     ("Tidewell Marigold", "f", "Orange roan", 8, "Oakhanger Tempest", "Tidewell Sea Holly"),
+    ("Ashdown Teasel", "f", "Liver", 8, "Saltmarsh Pilot", None),
+    ("Marlpit Rambler", "m", "Blue roan", 7, "Oakhanger Tempest", "Saltmarsh Samphire"),
+    ("Marlpit Bluebell", "f", "Blue roan", 7, None, None),
     ("Highbrook Jasper", "m", "Red", 5, "Highbrook Drummer", "Tidewell Marigold"),
-    ("Bracken", "m", "Liver roan", 5, "Highbrook Drummer", None),
+    ("Bracken", "m", "Liver roan", 5, "Highbrook Drummer", "Ashdown Teasel"),
     ("Willow", "f", "Golden", 4, "Saltmarsh Admiral", "Hazel"),
     ("Fern", "f", "Black", 3, "Saltmarsh Admiral", "Hazel"),
-    ("Tansy", "f", "Blue roan", 3, None, None),
+    ("Tansy", "f", "Blue roan", 3, "Marlpit Rambler", "Marlpit Bluebell"),
 ]
 OWN_ADULT_WEIGHTS_KG = {"Hazel": 13.4, "Bracken": 14.6, "Willow": 12.8, "Fern": 14.9, "Tansy": 12.2}
 

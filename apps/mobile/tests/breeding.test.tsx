@@ -118,6 +118,29 @@ test("a treatment is recorded for the selected animals only", async () => {
   ]);
 });
 
+test("Undo removes a treatment from every animal", async () => {
+  const { workspace } = await renderApp("/litters/litter-1/health", { records });
+  await fillField("Vaccine or product", "DHP");
+  await pressControl("Save for 2 animals");
+
+  await pressControl("Undo");
+
+  expect(workspace.cache.listRecords("healthRecords")).toEqual([]);
+});
+
+test("taking an animal back makes it the breeder's own again", async () => {
+  const animals = [buildPuppy("Clove", { clientId: "client-1", handedOverOn: "2027-05-03" })];
+  const { listQueuedRequests } = await renderApp("/animals/clove/buyer", {
+    records: { ...records, animals },
+  });
+  await pressControl("More actions");
+  await pressControl(/Undo the hand-over/);
+
+  await pressControl("Take back");
+
+  expect(listQueuedRequests()).toMatchObject([{ body: { clientId: null, handedOverOn: null } }]);
+});
+
 test("a hand-over needs a buyer", async () => {
   const { listQueuedRequests } = await renderApp("/animals/clove/hand-over", { records });
 

@@ -8,6 +8,7 @@ import { estimateDueDate, getLitterStatus } from "../src/rules/litters";
 import { createLitterSchema, getLitterInput } from "../src/schemas/litter";
 import { optionalGramsField } from "../src/schemas/litterWeights";
 import { getYoungRowInput } from "../src/schemas/young";
+import { listLitterDoses } from "../src/selectors/litterHealth";
 import { getLitterSummary, listLitters, listOwnAnimals } from "../src/selectors/litters";
 import { buildLitter, buildOwnAnimal, buildPuppy } from "./support/breeding";
 import { buildAnimal, buildCache, buildRecord } from "./support/records";
@@ -71,7 +72,7 @@ test("own animals exclude clients' animals and external ancestors", () => {
     buildAnimal(),
   ];
 
-  expect(listOwnAnimals(buildCache({ animals }), "")).toMatchObject([{ name: "Willow" }]);
+  expect(listOwnAnimals(buildCache({ animals }), "", TODAY)).toMatchObject([{ name: "Willow" }]);
 });
 
 test.each([
@@ -145,5 +146,38 @@ test("weighing again on the same date replaces that date's entry", () => {
 
   expect(listRequests(mutations)).toMatchObject([
     { method: "PATCH", path: "/weight-entries/entry-1", body: { weightKg: 0.31 } },
+  ]);
+});
+
+test("own animals list adults before the young of a current litter", () => {
+  const cache = buildCache({
+    animals: [buildPuppy("Clove"), buildOwnAnimal("Willow")],
+    litters: [buildLitter()],
+  });
+
+  expect(listOwnAnimals(cache, "", TODAY)).toMatchObject([{ name: "Willow" }, { name: "Clove" }]);
+});
+
+test("a litter with young keeps its birth date", () => {
+  const { error } = createLitterSchema(buildCache(), ["clove"], TODAY).safeParse(
+    getLitterInput(buildLitter({ bornOn: null })),
+  );
+
+  expect(error.issues).toMatchObject([{ path: ["bornOn"] }]);
+});
+
+test("a litter's doses show that one of the young missed the latest", () => {
+  const young = ["Clove", "Sumac", "Ginger"].map((name) => buildPuppy(name));
+  const healthRecords = [
+    ["clove", TODAY],
+    ["sumac", TODAY],
+    ["ginger", "2027-05-02"],
+  ].map(([animalId, givenOn]) =>
+    buildRecord({ id: `dose-${animalId}`, animalId, givenOn, name: "Worming" }),
+  );
+
+  expect(listLitterDoses(buildCache({ healthRecords }), young)).toMatchObject([
+    { record: { givenOn: TODAY }, recipientCount: 2 },
+    { record: { givenOn: "2027-05-02" }, recipientCount: 1 },
   ]);
 });

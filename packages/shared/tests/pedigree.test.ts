@@ -63,9 +63,11 @@ test("a sire that is also the dam's sire is a common ancestor", () => {
 
 describe("choosing Willow's dam", () => {
   const criteria = { role: "dam", species: "dog", childIds: ["willow"] };
+  const options = { today: "2027-05-04", maxCount: 10 };
   const cache = buildCache({
     animals: [
-      buildOwnAnimal("Willow", { sex: "f" }),
+      buildOwnAnimal("Willow", { sex: "f", birthDate: "2023-01-01" }),
+      buildOwnAnimal("Tansy", { sex: "f", birthDate: "2024-01-01" }),
       buildOwnAnimal("Hazel", { sex: "f" }),
       buildOwnAnimal("Ginger", { sex: "f", damId: "willow" }),
       buildOwnAnimal("Oak", { sex: "m" }),
@@ -73,14 +75,14 @@ describe("choosing Willow's dam", () => {
     ],
   });
 
-  test("suggestions omit Willow, descendants, males and other species", () => {
-    const candidates = listParentCandidates(cache, criteria, "", 10);
+  test("suggestions omit Willow, descendants, younger animals, males and other species", () => {
+    const candidates = listParentCandidates(cache, criteria, { ...options, query: "" });
 
     expect(candidates.map(({ animal }) => animal.name)).toEqual(["Hazel"]);
   });
 
   test("a search marks a descendant", () => {
-    expect(listParentCandidates(cache, criteria, "ginger", 10)).toMatchObject([
+    expect(listParentCandidates(cache, criteria, { ...options, query: "ginger" })).toMatchObject([
       { isDescendant: true },
     ]);
   });

@@ -13,6 +13,7 @@ Generation = list[Animal | None]
 
 _ROLE_LABELS = [("Sire", "Dam"), ("Grandsire", "Granddam"), ("Great-grandsire", "Great-granddam")]
 _ROW_COUNT = 2 ** len(_ROLE_LABELS)
+_COLUMN_WIDTH_RATIOS = (0.29, 0.32, 0.39)
 _MAX_HEIGHT = 400
 
 _DETAIL_STYLE = typography.NOTE_STYLE.clone("ancestor_detail", fontSize=7.5, leading=10)
@@ -54,7 +55,8 @@ def create_pedigree_chart(generations: list[Generation], width: float) -> platyp
             if is_sire:
                 style.add("BACKGROUND", *cell_range, typography.SHADE_COLOR)
 
-    table = platypus.Table(rows, width / len(generations), style=style)
+    column_widths = [width * ratio for ratio in _COLUMN_WIDTH_RATIOS]
+    table = platypus.Table(rows, column_widths, style=style, spaceAfter=10)
     # Spanned rows cannot continue on the next page, so very long names scale the chart down.
     return platypus.KeepInFrame(width, _MAX_HEIGHT, [table], mode="shrink")
 

@@ -35,6 +35,10 @@ export function createLitterSchema(
       path: ["bornOn"],
       message: beforeMatingMessage,
     })
+    .refine(({ bornOn }) => bornOn !== null || youngIds.length === 0, {
+      path: ["bornOn"],
+      message: t("validation.date"),
+    })
     .refine(({ bornOn }) => !bornOn || bornOn <= today, {
       path: ["bornOn"],
       message: t("animals.validation.futureDate"),

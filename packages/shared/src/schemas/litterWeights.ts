@@ -22,7 +22,8 @@ export const optionalGramsField = z
 
 const litterWeightsFields = z.object({
   measuredOn: dateField,
-  gramsByAnimalId: z.record(z.string(), optionalGramsField),
+  // A restored draft has no value for an animal that was added after it was stored.
+  gramsByAnimalId: z.record(z.string(), optionalGramsField.prefault("")),
 });
 
 export type LitterWeightsInput = z.input<typeof litterWeightsFields>;

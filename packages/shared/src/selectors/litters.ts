@@ -71,8 +71,12 @@ export function listParentLitters(
   return summariseLitters(cache, cache.listByKey("litters", getParentKeys, parentId), today);
 }
 
-/** Matches query against name, microchip and registration number. Deceased animals come last. */
-export function listOwnAnimals(cache: RecordCache, query: string): AnimalRead[] {
+/**
+ * Matches query against name, microchip and registration number. Adults come first, then the young
+ * of each current litter, then deceased animals.
+ */
+export function listOwnAnimals(cache: RecordCache, query: string, today: string): AnimalRead[] {
+  const currentLitters = listLitters(cache, today).filter(({ status }) => status === "current");
   const matchesText = createTextMatcher(query);
   const animals = cache
     .listByField("animals", "clientId", null)
@@ -80,5 +84,9 @@ export function listOwnAnimals(cache: RecordCache, query: string): AnimalRead[] 
     .filter(({ name, microchip, registrationNumber }) =>
       matchesText(foldText([name, microchip, registrationNumber].join("\n"))),
     );
-  return sortBy(animals, [({ deceasedOn }) => deceasedOn !== null, ({ name }) => foldText(name)]);
+  return sortBy(animals, [
+    ({ deceasedOn }) => deceasedOn !== null,
+    ({ litterId }) => currentLitters.findIndex(({ id }) => id === litterId),
+    ({ name }) => foldText(name),
+  ]);
 }

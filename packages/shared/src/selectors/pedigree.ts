@@ -3,10 +3,12 @@ import { compact, intersection, sortBy, uniq } from "es-toolkit";
 import { RecordCache } from "../offline/RecordCache";
 import { isOwnAncestor, isSexEligible, type ParentRole } from "../rules/ancestry";
 import { isLivingOwnAnimal } from "../rules/litters";
+import { addDays } from "../rules/time";
 import type { AnimalRead, Species } from "../types/api";
 import { searchAnimals } from "./search";
 
-export const PEDIGREE_GENERATION_COUNT = 3;
+const MIN_SUGGESTED_PARENT_AGE_DAYS = 120;
+const PEDIGREE_GENERATION_COUNT = 3;
 export const PEDIGREE_ANCESTOR_COUNT = 2 + 4 + 8;
 
 export interface PedigreeNode {
@@ -69,28 +71,54 @@ export interface ParentCandidate {
   isDescendant: boolean;
 }
 
-function getCandidateRank(animal: AnimalRead): number {
-  if (isLivingOwnAnimal(animal)) return animal.litterId ? 1 : 0;
-  return 2;
+function matchesCriteria(
+  animal: AnimalRead,
+  { role, species, childIds, otherParentId }: ParentCriteria,
+): boolean {
+  return (
+    isSexEligible(role, animal.sex) &&
+    (species === undefined || animal.species === species) &&
+    animal.id !== otherParentId &&
+    !childIds.includes(animal.id)
+  );
 }
 
-/** An empty query lists the animals without a client, and leaves descendants out. */
+/** Animals without a client that were old enough at the children's birth: own first, then youngest. */
+function listLikelyParents(
+  cache: RecordCache,
+  childIds: readonly string[],
+  today: string,
+): AnimalRead[] {
+  const childBirthDate = cache.getRecord("animals", childIds[0])?.birthDate ?? today;
+  const latestBirthDate = addDays(childBirthDate, -MIN_SUGGESTED_PARENT_AGE_DAYS);
+  return sortBy(
+    cache
+      .listByField("animals", "clientId", null)
+      .filter(({ birthDate }) => birthDate === null || birthDate <= latestBirthDate),
+    [
+      (animal) => !isLivingOwnAnimal(animal),
+      ({ birthDate }) => -Date.parse(birthDate ?? today),
+      "name",
+    ],
+  );
+}
+
+/** An empty query suggests likely parents. A search also lists descendants, to say why they are refused. */
 export function listParentCandidates(
   cache: RecordCache,
-  { role, species, childIds, otherParentId }: ParentCriteria,
-  query: string,
-  maxCount: number,
+  criteria: ParentCriteria,
+  { query, today, maxCount }: { query: string; today: string; maxCount: number },
 ): ParentCandidate[] {
+  const { childIds } = criteria;
   const isSearching = query.trim() !== "";
   const animals = isSearching
     ? searchAnimals(cache, query)
-    : sortBy(cache.listByField("animals", "clientId", null), [getCandidateRank, "name"]);
+    : listLikelyParents(cache, childIds, today);
 
   const candidates: ParentCandidate[] = [];
   for (const animal of animals) {
     if (candidates.length === maxCount) break;
-    if (!isSexEligible(role, animal.sex) || (species && animal.species !== species)) continue;
-    if (animal.id === otherParentId || childIds.includes(animal.id)) continue;
+    if (!matchesCriteria(animal, criteria)) continue;
     const isDescendant = childIds.some((childId) =>
       createsAncestryCycle(cache, childId, animal.id),
     );

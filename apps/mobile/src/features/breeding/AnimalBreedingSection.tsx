@@ -4,13 +4,14 @@ import { listParentLitters } from "@faunaday/shared/selectors/litters";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
+import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
+import { openNewLitter } from "./breedingNavigation";
 import { OwnershipSection } from "./hand-over/OwnershipSection";
-import { AddLitterItem, openNewLitter } from "./litters/AddLitterItem";
 import { LitterListItem } from "./litters/LitterListItem";
 import { useLitterSummary } from "./litters/useLitterSummary";
 import { PedigreeSection } from "./pedigree/PedigreeSection";
@@ -36,7 +37,11 @@ function ParentLittersSection({ animal }: { animal: AnimalRead }): ReactNode {
           <LitterListItem key={summary.id} summary={summary} />
         ))}
         {litters.length === 0 && (
-          <AddLitterItem subtitle={t("breeding.litter.emptyTitle")} parentId={animal.id} />
+          <AddListItem
+            title={t("breeding.litter.add")}
+            iconSize={44}
+            onPress={() => openNewLitter(animal.id)}
+          />
         )}
       </ListCard>
     </Section>

@@ -5,9 +5,10 @@ import { findWeightEntries } from "@faunaday/shared/selectors/growth";
 import { listLitters, type LitterSummary } from "@faunaday/shared/selectors/litters";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
-import Weight from "lucide-react-native/icons/weight";
 import type { ReactNode } from "react";
 
+import { AddListItem } from "@/components/ui/AddListItem";
+import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
@@ -15,7 +16,7 @@ import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
-import { AddLitterItem } from "./litters/AddLitterItem";
+import { openNewLitter } from "./breedingNavigation";
 import { LitterListItem } from "./litters/LitterListItem";
 
 function WeighButton({ summary }: { summary: LitterSummary }): ReactNode {
@@ -25,14 +26,22 @@ function WeighButton({ summary }: { summary: LitterSummary }): ReactNode {
       .filter(isLivingOwnAnimal)
       .every(({ id }) => findWeightEntries(cache, id, today).sameDayEntry),
   );
-  return (
+  const name = formatLitterName(summary);
+  const openWeightsForm = (): void => router.push(`/litters/${summary.id}/weights`);
+
+  return isWeighedToday ? (
     <IconButton
-      icon={isWeighedToday ? Check : Weight}
-      tone={isWeighedToday ? "success" : "accent"}
-      label={t(isWeighedToday ? "breeding.weights.weighedToday" : "breeding.weights.weighNamed", {
-        name: formatLitterName(summary),
-      })}
-      onPress={() => router.push(`/litters/${summary.id}/weights`)}
+      icon={Check}
+      tone="success"
+      label={t("breeding.weights.weighedToday", { name })}
+      onPress={openWeightsForm}
+    />
+  ) : (
+    <Button
+      label={t("breeding.weights.weigh")}
+      accessibilityLabel={t("breeding.weights.weighNamed", { name })}
+      size="small"
+      onPress={openWeightsForm}
     />
   );
 }
@@ -62,7 +71,14 @@ export function BreedingHomeSection(): ReactNode {
             action={summary.young.some(isLivingOwnAnimal) && <WeighButton summary={summary} />}
           />
         ))}
-        {litters.length === 0 && <AddLitterItem subtitle={t("breeding.litter.noneActive")} />}
+        {litters.length === 0 && (
+          <AddListItem
+            title={t("breeding.litter.add")}
+            subtitle={t("breeding.litter.noneActive")}
+            iconSize={44}
+            onPress={openNewLitter}
+          />
+        )}
       </ListCard>
     </Section>
   );

@@ -16,9 +16,9 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { contentWidth } from "@/theme/tokens";
 
-import { openNewLitter } from "./litters/AddLitterItem";
+import { openNewLitter, openNewOwnAnimal } from "./breedingNavigation";
 import { LitterListItem } from "./litters/LitterListItem";
-import { openNewOwnAnimal, OwnAnimalList } from "./OwnAnimalList";
+import { OwnAnimalList } from "./OwnAnimalList";
 
 const LIST_OPTIONS = [
   { value: "litters", label: t("breeding.litters") },

@@ -19,11 +19,8 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { contentWidth } from "@/theme/tokens";
 
+import { openNewOwnAnimal } from "./breedingNavigation";
 import { useLitterSummary } from "./litters/useLitterSummary";
-
-export function openNewOwnAnimal(): void {
-  router.push("/animals/new");
-}
 
 function OwnAnimalCard({ animal }: { animal: AnimalRead }): ReactNode {
   const today = useToday();
@@ -36,7 +33,7 @@ function OwnAnimalCard({ animal }: { animal: AnimalRead }): ReactNode {
         animal={animal}
         subtitle={joinDetails(
           animal.sex !== "unknown" && t(`animals.sexes.${animal.sex}`),
-          animal.deceasedOn ? t("breeding.animals.deceased") : age,
+          !animal.deceasedOn && age,
           birthLitter?.status === "current" ? formatLitterName(birthLitter) : formatBreed(animal),
         )}
         onPress={() => router.push(`/animals/${animal.id}`)}
@@ -47,7 +44,8 @@ function OwnAnimalCard({ animal }: { animal: AnimalRead }): ReactNode {
 
 export function OwnAnimalList(): ReactNode {
   const [query, setQuery] = useState("");
-  const animals = useCacheSelector((cache) => listOwnAnimals(cache, query));
+  const today = useToday();
+  const animals = useCacheSelector((cache) => listOwnAnimals(cache, query, today));
   const isSearching = query.trim() !== "";
 
   const emptyState = (

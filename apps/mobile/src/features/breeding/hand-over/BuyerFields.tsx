@@ -3,24 +3,21 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { getClientInput, parseClientQuery } from "@faunaday/shared/schemas/client";
 import type { HandOverInput, HandOverValues } from "@faunaday/shared/schemas/handOver";
 import { searchClients } from "@faunaday/shared/selectors/search";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 
 import { FieldError } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { AddListItem } from "@/components/ui/AddListItem";
 import { Card, ListCard } from "@/components/ui/Card";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { ListItem } from "@/components/ui/ListItem";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
+import { ClientListItem } from "@/features/clients/ClientListItem";
 import { useCacheSelector, useRecord } from "@/stores/records";
-
-import { BuyerListItem } from "./BuyerListItem";
 
 const MAX_RESULT_COUNT = 4;
 const BUYER_KIND_OPTIONS = [
@@ -53,9 +50,9 @@ function ClientSearch({
       />
       <ListCard>
         {clients.slice(0, MAX_RESULT_COUNT).map((client) => (
-          <BuyerListItem
+          <ClientListItem
             key={client.id}
-            buyer={client}
+            client={client}
             trailing={null}
             onPress={() => onSelect(client.id)}
           />
@@ -66,12 +63,10 @@ function ClientSearch({
           </Text>
         )}
         {clients.length === 0 && (
-          <ListItem
+          <AddListItem
             title={t("breeding.handOver.addBuyer")}
-            titleColor="accentText"
             subtitle={query.trim() && t("clients.noResults.message", { query: query.trim() })}
-            leading={<IconBadge icon={Plus} size={44} />}
-            trailing={null}
+            iconSize={44}
             onPress={() => onAdd(query)}
           />
         )}
@@ -100,8 +95,8 @@ function ExistingBuyerField({ form }: BuyerFieldsProps): ReactNode {
       <FieldError message={fieldState.error?.message} />
       {buyer ? (
         <ListCard>
-          <BuyerListItem
-            buyer={buyer}
+          <ClientListItem
+            client={buyer}
             action={<TextButton label={t("common.change")} onPress={() => field.onChange("")} />}
           />
         </ListCard>

@@ -25,12 +25,11 @@ import { MenuButton } from "@/components/ui/MenuSheet";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { CallButton } from "@/features/clients/CallButton";
+import { ClientListItem } from "@/features/clients/ClientListItem";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useHasUnsentChanges, useRecord } from "@/stores/records";
 import { useDownload } from "@/stores/useDownload";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
-
-import { BuyerListItem } from "./BuyerListItem";
 
 interface HandOverSummaryProps {
   animal: AnimalRead;
@@ -50,7 +49,7 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
     const isConfirmed = await confirmAction({
       title: t("breeding.handOver.reverseTitle", names),
       message: t("breeding.handOver.reverseMessage", names),
-      confirmLabel: t("breeding.handOver.reverse"),
+      confirmLabel: t("breeding.handOver.reverseConfirm"),
     });
     if (!isConfirmed) return;
     goBack();
@@ -100,8 +99,8 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
         <Text color="textMuted">{formatDate(handedOverOn, "dayMonthYear")}</Text>
       </View>
       <ListCard>
-        <BuyerListItem
-          buyer={buyer}
+        <ClientListItem
+          client={buyer}
           action={<CallButton client={buyer} />}
           onPress={() => router.push(`/clients/${buyer.id}`)}
         />

@@ -29,6 +29,7 @@ import { useWorkspace } from "@/stores/workspace";
 
 import { ParentListItem } from "../parents/ParentListItem";
 import { YoungListItem } from "../young/YoungListItem";
+import { LitterHealthSection } from "./LitterHealthSection";
 import { LitterOverviewCard } from "./LitterOverviewCard";
 import { LitterShortcuts } from "./LitterShortcuts";
 import { useLitterSummary } from "./useLitterSummary";
@@ -136,6 +137,7 @@ function LitterDetail({ summary }: { summary: LitterSummary }): ReactNode {
           </ListCard>
         </Section>
       )}
+      <LitterHealthSection litterId={id} remainingYoung={remainingYoung} />
       <Section title={t("breeding.parents.title")}>
         <ListCard>
           {summary.dam && <ParentListItem role="dam" parent={summary.dam} />}

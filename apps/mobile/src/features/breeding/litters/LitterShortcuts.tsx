@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AnimalRead, HealthRecordKind } from "@faunaday/shared/types/api";
+import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import { useState, type ReactNode } from "react";
@@ -10,6 +10,8 @@ import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { HEALTH_KIND_ICONS } from "@/features/health/healthOptions";
 
+import { openLitterHealthForm } from "../breedingNavigation";
+
 interface LitterShortcutsProps {
   litterId: string;
   remainingYoung: readonly AnimalRead[];
@@ -17,10 +19,6 @@ interface LitterShortcutsProps {
 
 export function LitterShortcuts({ litterId, remainingYoung }: LitterShortcutsProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openHealthForm(kind: HealthRecordKind): void {
-    router.push({ pathname: "/litters/[litterId]/health", params: { litterId, kind } });
-  }
 
   function openHandOver(animalId: string): void {
     setIsSheetOpen(false);
@@ -32,12 +30,12 @@ export function LitterShortcuts({ litterId, remainingYoung }: LitterShortcutsPro
       <Shortcut
         icon={HEALTH_KIND_ICONS.parasite_treatment}
         label={t("breeding.health.worming")}
-        onPress={() => openHealthForm("parasite_treatment")}
+        onPress={() => openLitterHealthForm({ litterId, kind: "parasite_treatment" })}
       />
       <Shortcut
         icon={HEALTH_KIND_ICONS.vaccination}
         label={t("health.kinds.vaccination")}
-        onPress={() => openHealthForm("vaccination")}
+        onPress={() => openLitterHealthForm({ litterId, kind: "vaccination" })}
       />
       <Shortcut
         icon={HeartHandshake}

@@ -1,16 +1,16 @@
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { listParentCandidates, type ParentCriteria } from "@faunaday/shared/selectors/pedigree";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
-import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { Text } from "@/components/ui/Text";
 import { formatBreed } from "@/features/animals/animalOptions";
+import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
 const MAX_RESULT_COUNT = 6;
@@ -23,9 +23,10 @@ interface ParentSearchProps {
 
 export function ParentSearch({ criteria, onSelect, onAdd }: ParentSearchProps): ReactNode {
   const [query, setQuery] = useState("");
+  const today = useToday();
   const name = query.trim();
   const candidates = useCacheSelector((cache) =>
-    listParentCandidates(cache, criteria, query, MAX_RESULT_COUNT + 1),
+    listParentCandidates(cache, criteria, { query, today, maxCount: MAX_RESULT_COUNT + 1 }),
   );
 
   return (
@@ -36,16 +37,14 @@ export function ParentSearch({ criteria, onSelect, onAdd }: ParentSearchProps): 
         onChangeText={setQuery}
       />
       <ListCard>
-        <ListItem
+        <AddListItem
           title={
             name
               ? t("breeding.parents.newNamed", { name })
               : t(`breeding.parents.new.${criteria.role}`)
           }
-          titleColor="accentText"
           subtitle={t("breeding.parents.newHint")}
-          leading={<IconBadge icon={Plus} size={44} />}
-          trailing={null}
+          iconSize={44}
           onPress={() => onAdd(name)}
         />
         {candidates.slice(0, MAX_RESULT_COUNT).map(({ animal, isDescendant }) => (

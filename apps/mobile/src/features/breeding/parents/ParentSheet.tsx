@@ -48,7 +48,7 @@ function NewParentFields({ form: { control }, hasSpeciesField }: NewParentFields
         control={control}
         name="registrationNumber"
         kind="code"
-        label={t("breeding.parents.registrationNumber")}
+        label={t("animals.fields.registrationNumber")}
       />
       <View className="flex-row gap-2.5">
         <TextField

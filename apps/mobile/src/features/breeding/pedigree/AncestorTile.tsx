@@ -2,7 +2,6 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { ParentRole } from "@faunaday/shared/rules/ancestry";
 import type { PedigreeNode } from "@faunaday/shared/selectors/pedigree";
 import type { AnimalRead } from "@faunaday/shared/types/api";
-import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -13,16 +12,14 @@ import { Touchable } from "@/components/ui/Touchable";
 import { TONES, type Tone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 
+import { openPedigree } from "../breedingNavigation";
+
 const TILE_CLASS_NAME = "min-h-[52px] justify-center rounded-tile px-2.5 py-1.5";
 
 export const ROLE_TONES = { sire: "accent", dam: "warning" } as const satisfies Record<
   ParentRole,
   Tone
 >;
-
-export function openPedigree(animalId: string): void {
-  router.push(`/animals/${animalId}/pedigree`);
-}
 
 export interface AncestorProps {
   /** The animal whose parent is shown. Undefined when that animal is unknown too. */

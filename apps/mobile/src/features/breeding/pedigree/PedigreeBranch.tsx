@@ -9,7 +9,8 @@ import { Badge } from "@/components/ui/Badge";
 import { Card, ListCard } from "@/components/ui/Card";
 import { ListItem } from "@/components/ui/ListItem";
 
-import { AncestorTile, openPedigree, ROLE_TONES, type AncestorProps } from "./AncestorTile";
+import { openPedigree } from "../breedingNavigation";
+import { AncestorTile, ROLE_TONES, type AncestorProps } from "./AncestorTile";
 
 /** Half of the bracket that joins two parents: from the sire down, or from the dam up. */
 function BracketHalf({ role }: { role: ParentRole }): ReactNode {

@@ -18,14 +18,16 @@ import { Section } from "@/components/ui/Section";
 import type { TextButtonProps } from "@/components/ui/TextButton";
 import { useCacheSelector } from "@/stores/records";
 
+import { openPedigree } from "../breedingNavigation";
 import { useLitterSummary } from "../litters/useLitterSummary";
 import { ParentListItem } from "../parents/ParentListItem";
-import { openPedigree } from "./AncestorTile";
 
 export function PedigreeSection({ animal }: { animal: AnimalRead }): ReactNode {
   const pedigree = useCacheSelector((cache) => getPedigree(cache, animal));
   const birthLitter = useLitterSummary(animal.litterId);
   const ancestorCount = listAncestors(pedigree).length;
+  if (animal.deletedAt && ancestorCount === 0) return null;
+
   const editAction = {
     label: t("breeding.parents.edit"),
     onPress: () => router.push(`/animals/${animal.id}/parents`),

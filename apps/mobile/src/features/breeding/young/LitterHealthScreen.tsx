@@ -1,10 +1,12 @@
 import { buildHealthRecordCreation } from "@faunaday/shared/actions/health";
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/ids";
+import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
 import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
 import {
   createHealthRecordSchema,
   getHealthRecordInput,
+  getRenewalInput,
   type HealthRecordValues,
 } from "@faunaday/shared/schemas/health";
 import type { HealthRecordKind } from "@faunaday/shared/types/api";
@@ -19,33 +21,42 @@ import { goBack } from "@/components/layout/navigation";
 import { Chip } from "@/components/ui/Chip";
 import { HealthRecordFields } from "@/features/health/HealthRecordFields";
 import { useToday } from "@/stores/clock";
-import { showSnackbar } from "@/stores/feedback";
+import { reportOutcome, showSnackbar } from "@/stores/feedback";
+import { useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
 import { WithRemainingYoung, type RemainingYoungProps } from "./WithRemainingYoung";
+
+interface LitterHealthFormProps extends RemainingYoungProps {
+  kind: HealthRecordKind;
+  previousDoseId?: string;
+}
 
 function LitterHealthForm({
   summary,
   young,
   kind,
-}: RemainingYoungProps & { kind: HealthRecordKind }): ReactNode {
+  previousDoseId,
+}: LitterHealthFormProps): ReactNode {
   const workspace = useWorkspace();
   const today = useToday();
+  const previousDose = useRecord("healthRecords", previousDoseId);
   const form = useSchemaForm(
     createHealthRecordSchema(today),
-    getHealthRecordInput(today, { kind }),
+    previousDose ? getRenewalInput(today, previousDose) : getHealthRecordInput(today, { kind }),
   );
   const [recipientIds, setRecipientIds] = useState(() => young.map(({ id }) => id));
   const { dam } = summary;
   const candidates = dam && isLivingOwnAnimal(dam) ? [...young, dam] : young;
 
   async function saveHealthRecords(values: HealthRecordValues): Promise<void> {
-    await workspace.saveMutations(
-      ...recipientIds.map((animalId) =>
-        buildHealthRecordCreation({ id: generateId(), animalId, ...values }),
-      ),
-    );
-    showSnackbar(t("breeding.health.saved", { count: recipientIds.length }));
+    const records = recipientIds.map((animalId) => ({ id: generateId(), animalId, ...values }));
+    const deletions = records.map(({ id }) => buildDeleteMutation("healthRecords", id));
+    await workspace.saveMutations(...records.map(buildHealthRecordCreation));
+    showSnackbar(t("breeding.health.saved", { count: records.length }), {
+      label: t("breeding.health.undo"),
+      onPress: () => reportOutcome(workspace.saveMutations(...deletions)),
+    });
     goBack();
   }
 
@@ -53,7 +64,7 @@ function LitterHealthForm({
     <FormScreen
       title={t("breeding.health.title")}
       form={form}
-      draftKey={`litter-health:${summary.id}:${kind}`}
+      draftKey={`litter-health:${summary.id}:${previousDoseId ?? kind}`}
       submitLabel={t("breeding.health.submit", { count: recipientIds.length })}
       disabledReason={
         recipientIds.length === 0 ? t("breeding.health.recipientRequired") : undefined
@@ -78,19 +89,27 @@ function LitterHealthForm({
   );
 }
 
+interface LitterHealthScreenProps {
+  litterId: string;
+  kind?: string;
+  previousDoseId?: string;
+}
+
 export function LitterHealthScreen({
   litterId,
   kind,
-}: {
-  litterId: string;
-  kind?: string;
-}): ReactNode {
+  previousDoseId,
+}: LitterHealthScreenProps): ReactNode {
   return (
     <WithRemainingYoung
       litterId={litterId}
       title={t("breeding.health.title")}
       renderForm={(props) => (
-        <LitterHealthForm {...props} kind={kind === "parasite_treatment" ? kind : "vaccination"} />
+        <LitterHealthForm
+          {...props}
+          previousDoseId={previousDoseId}
+          kind={kind === "parasite_treatment" ? kind : "vaccination"}
+        />
       )}
     />
   );

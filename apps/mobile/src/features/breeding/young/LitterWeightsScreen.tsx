@@ -33,7 +33,7 @@ function WeighingProgress({
   return (
     <>
       <Text variant="section">
-        {t("breeding.weights.progress", { count: compact(inputs).length, total: inputs.length })}
+        {t("breeding.countOfTotal", { count: compact(inputs).length, total: inputs.length })}
       </Text>
       <Text variant="secondary">{t("breeding.weights.progressCaption")}</Text>
     </>

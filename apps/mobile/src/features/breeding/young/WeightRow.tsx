@@ -38,7 +38,7 @@ export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactN
   const { fontScale } = useWindowDimensions();
   const measuredOn = useWatch({ control, name: "measuredOn" });
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, value = "", onChange, onBlur },
     fieldState,
   } = useController({ control, name: `gramsByAnimalId.${animal.id}` });
   const { sameDayEntry, previousEntry } = useCacheSelector((cache) =>

@@ -33,7 +33,6 @@ export function YoungListItem({ animal }: { animal: AnimalRead }): ReactNode {
         buyer
           ? t("breeding.handOver.withBuyer", { buyer: formatClientName(buyer) })
           : animal.coatColor,
-        animal.deceasedOn && t("breeding.animals.deceased"),
       )}
       trailing={weight}
       onPress={() => router.push(`/animals/${animal.id}`)}

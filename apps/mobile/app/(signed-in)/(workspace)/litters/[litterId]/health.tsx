@@ -5,10 +5,14 @@ import { RequireAccess } from "@/components/layout/RequireAccess";
 import { LitterHealthScreen } from "@/features/breeding/young/LitterHealthScreen";
 
 export default function LitterHealthRoute(): ReactNode {
-  const { litterId, kind } = useLocalSearchParams<{ litterId: string; kind?: string }>();
+  const { litterId, kind, previousDoseId } = useLocalSearchParams<{
+    litterId: string;
+    kind?: string;
+    previousDoseId?: string;
+  }>();
   return (
     <RequireAccess requirements={["calendar", "breeding"]}>
-      <LitterHealthScreen litterId={litterId} kind={kind} />
+      <LitterHealthScreen litterId={litterId} kind={kind} previousDoseId={previousDoseId} />
     </RequireAccess>
   );
 }
