@@ -19,9 +19,10 @@ export function formatHoursRanges(rules: readonly HoursRule[]): string {
 
 /** "Open Mon, Tue, Thu" */
 export function formatOpenDays(rules: readonly HoursRule[]): string {
-  const days = listDisplayWeekdays()
+  const dayNames = listDisplayWeekdays()
     .filter((weekday) => rules.some((rule) => rule.weekday === weekday))
-    .map((weekday) => formatWeekday(weekday, "weekday"))
-    .join(", ");
-  return days ? t("settings.hours.openDays", { days }) : t("settings.hours.unrestrictedTitle");
+    .map((weekday) => formatWeekday(weekday, "weekday"));
+  if (dayNames.length === 0) return t("settings.hours.unrestrictedTitle");
+  if (dayNames.length === 7) return t("settings.hours.openDaily");
+  return t("settings.hours.openDays", { days: dayNames.join(", ") });
 }

@@ -111,7 +111,7 @@ export class UserSession {
   async syncAllOrganisations(): Promise<void> {
     const { activeOrgId } = this.state.getState();
     await Promise.allSettled([
-      activeOrgId && this.getWorkspace(activeOrgId).syncWorkspace(),
+      activeOrgId && this.getWorkspace(activeOrgId).syncRecords(),
       this.refreshOrganisations(),
       this.profile.syncProfile(),
     ]);
@@ -119,7 +119,11 @@ export class UserSession {
     const otherWorkspaces = this.listStoredWorkspaces().filter(
       ({ orgId }) => orgId !== activeOrgId,
     );
-    await Promise.allSettled(otherWorkspaces.map((workspace) => workspace.syncWorkspace()));
+    await Promise.allSettled(otherWorkspaces.map((workspace) => workspace.syncRecords()));
+    // Files go last, so that a video delays no organisation's records.
+    await Promise.allSettled(
+      this.listStoredWorkspaces().map((workspace) => workspace.sendUploads()),
+    );
   }
 
   async countUnsentChanges(): Promise<number> {

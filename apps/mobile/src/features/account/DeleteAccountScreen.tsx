@@ -47,7 +47,9 @@ function DeleteAccountForm({ effects }: { effects: readonly DeletionEffect[] }):
   async function submitDeletion(values: AccountDeletion): Promise<false | void> {
     if (!(await confirmAccountDeletion(effects))) return false;
     // The teams that remain must still receive this device's queued changes.
-    await session.syncAllOrganisations();
+    for (const { orgId, outcome } of effects) {
+      if (outcome === "leave") await session.getWorkspace(orgId).syncWorkspace();
+    }
     await deleteAccount(session.http, values);
     await sessions.signOut(session);
     showSnackbar(t("account.deletion.done"));

@@ -51,7 +51,7 @@ function MemberForm({ member }: { member: MembershipRead }): ReactNode {
     if (changes.role && !(await confirmRoleChange(member, changes.role, isSelf))) return false;
     // A role sent alone would bring its default permissions instead of those on the screen.
     await updateMembership(workspace.http, member.id, changes.role ? access : changes);
-    void workspace.syncWorkspace();
+    void workspace.syncRecords();
     showSnackbar(t("staff.member.saved"));
     if (isSelf && changes.role) router.dismissTo("/settings");
     else goBack();

@@ -80,9 +80,9 @@ export function RevokeAccessButton({ member }: { member: MembershipRead }): Reac
 
   async function revokeAccess(): Promise<void> {
     // Queued bookings must reach the server first, to be reassigned with the others.
-    await workspace.coordinator.requestSync();
+    await workspace.syncRecords();
     await revokeMembership(workspace.http, member.id, { reassignToUserId: assigneeUserId });
-    await workspace.coordinator.requestSync();
+    await workspace.syncRecords();
     if (!isSelf) showSnackbar(t("staff.revoke.done", { name: member.displayName }));
   }
   const revocation = useMutation({ mutationFn: revokeAccess });

@@ -11,24 +11,24 @@ export const staff = {
   },
   role: "Role",
   roles: {
-    owner: { name: "Owner", description: "Everything, including staff and exporting all data." },
+    owner: { name: "Owner", description: "Everything, including staff and export." },
     manager: {
       name: "Manager",
       description: "Also changes settings, and can book overlaps or outside opening hours.",
     },
     operator: {
       name: "Operator",
-      description: "Books and does the daily work. No business settings.",
+      description: "The daily work, without settings.",
     },
   },
   permissionsTitle: "Can use",
   permissions: {
-    calendar: { name: "Calendar", description: "Appointments, clients, animals and media" },
-    grooming: { name: "Grooming", description: "The team’s day, before and after photos" },
-    boarding: { name: "Boarding", description: "Boxes, check-in and the guest diary" },
+    calendar: { name: "Calendar", description: "Bookings, clients and animals" },
+    grooming: { name: "Grooming", description: "Team day and before/after" },
+    boarding: { name: "Boarding", description: "Boxes, check-in and diary" },
     register: { name: "Register", description: "Export arrivals and departures" },
-    clinic: { name: "Clinic", description: "Visit reports and treatment plans" },
-    physio: { name: "Physio", description: "Treatment plans, sessions and reports" },
+    clinic: { name: "Clinic", description: "Visit reports and plans" },
+    physio: { name: "Physio", description: "Plans, sessions and reports" },
     breeding: { name: "Breeding", description: "Litters and pedigrees" },
   },
   invite: {

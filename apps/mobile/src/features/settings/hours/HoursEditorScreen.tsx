@@ -3,6 +3,7 @@ import { listDisplayWeekdays } from "@faunaday/shared/formatters/hours";
 import { t } from "@faunaday/shared/i18n/translate";
 import { getHoursInput, hoursSchema, type HoursValues } from "@faunaday/shared/schemas/hours";
 import type { LocationRead } from "@faunaday/shared/types/api";
+import { isEqual } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
@@ -22,14 +23,15 @@ import { WeekdayHours } from "./WeekdayHours";
 
 function HoursForm({ location }: { location: LocationRead }): ReactNode {
   const workspace = useWorkspace();
-  const form = useSchemaForm(hoursSchema, getHoursInput(location.hoursRules));
-  const { field, fieldState } = useController({ control: form.control, name: "days" });
-  const { isDirty } = fieldState;
+  const [initialValues] = useState(() => getHoursInput(location.hoursRules));
+  const form = useSchemaForm(hoursSchema, initialValues);
+  const { field } = useController({ control: form.control, name: "days" });
   const [expandedWeekday, setExpandedWeekday] = useState<number>();
 
   async function saveHours({ days }: HoursValues): Promise<void> {
     // The hours are replaced as a whole, so an untouched form must not undo a colleague's edit.
-    if (isDirty) await workspace.saveMutations(buildHoursReplacement(location.id, days.flat()));
+    if (!isEqual(days, initialValues.days))
+      await workspace.saveMutations(buildHoursReplacement(location.id, days.flat()));
     showSnackbar(t("settings.saved"));
     goBack();
   }

@@ -14,6 +14,7 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { FieldError } from "@/components/forms/Field";
 import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { SwitchRow } from "@/components/ui/SwitchRow";
@@ -22,22 +23,41 @@ import { Touchable } from "@/components/ui/Touchable";
 
 import { CopyHoursButton } from "./CopyHoursButton";
 import { HoursRanges } from "./HoursRanges";
+import { HoursTimeline } from "./HoursTimeline";
 
-function HoursSummary({ dayRules }: { dayRules: readonly HoursRule[] }): ReactNode {
-  if (dayRules.length === 0) return <Badge label={t("settings.hours.closed")} />;
-  if (hasHoursError(dayRules))
-    return <Badge label={t("settings.hours.needsFixing")} tone="danger" />;
-
+function HoursSummary({
+  dayName,
+  dayRules,
+}: {
+  dayName: string;
+  dayRules: readonly HoursRule[];
+}): ReactNode {
+  const openingRanges = formatHoursRanges(filterByKind(dayRules, "opening"));
   const ranges = formatHoursRanges(filterByKind(dayRules, "bookable"));
+  const isOpen = dayRules.length > 0;
+
   return (
-    <>
-      <Text variant="smallTitle" className="text-right">
-        {formatHoursRanges(filterByKind(dayRules, "opening"))}
-      </Text>
-      <Text variant="meta" className="text-right">
-        {ranges ? t("settings.hours.bookableSummary", { ranges }) : t("settings.hours.notBookable")}
-      </Text>
-    </>
+    <View className="flex-1 gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="title">{dayName}</Text>
+        {isOpen ? (
+          <Text variant="smallTitle">{openingRanges}</Text>
+        ) : (
+          <Badge label={t("settings.hours.closed")} />
+        )}
+      </View>
+      {isOpen && (
+        <>
+          <HoursTimeline dayRules={dayRules} />
+          <Text variant="meta">
+            {ranges
+              ? t("settings.hours.bookableSummary", { ranges })
+              : t("settings.hours.notBookable")}
+          </Text>
+        </>
+      )}
+      {hasHoursError(dayRules) && <FieldError message={t("settings.hours.needsFixing")} />}
+    </View>
   );
 }
 
@@ -73,13 +93,10 @@ export function WeekdayHours({
     <View>
       <Touchable
         aria-expanded={isExpanded}
-        className="min-h-16 flex-row items-center gap-3 p-cardPadding"
+        className="min-h-14 flex-row items-center gap-3 p-cardPadding"
         onPress={onToggle}
       >
-        <Text variant="title">{dayName}</Text>
-        <View className="flex-1 items-end">
-          <HoursSummary dayRules={dayRules} />
-        </View>
+        <HoursSummary dayName={dayName} dayRules={dayRules} />
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={18} />
       </Touchable>
       {isExpanded && (

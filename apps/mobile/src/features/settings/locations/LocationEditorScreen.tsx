@@ -81,7 +81,7 @@ export function LocationEditorScreen({ locationId }: { locationId?: string }): R
         hasOtherLocation && (
           <IconButton
             icon={Trash}
-            label={t("common.delete")}
+            label={t("settings.locations.delete")}
             onPress={() => deleteLocation(savedRecord)}
           />
         )

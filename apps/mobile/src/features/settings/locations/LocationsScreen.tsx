@@ -1,5 +1,4 @@
 import { formatOpenDays } from "@faunaday/shared/formatters/hours";
-import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { listLocations } from "@faunaday/shared/selectors/organisation";
 import type { LocationRead } from "@faunaday/shared/types/api";
@@ -17,6 +16,7 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
+import { Text } from "@/components/ui/Text";
 import { formatTimezone } from "@/features/organisations/TimezoneField";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
@@ -34,11 +34,14 @@ function LocationCard({
     <ListCard>
       <ListItem
         title={location.name}
-        subtitle={joinDetails(location.address, formatTimezone(location.timezone))}
+        subtitle={location.address}
         leading={<IconBadge icon={MapPin} />}
         trailing={<RecordChevron recordId={location.id} />}
         onPress={() => router.push(`/settings/locations/${location.id}/edit`)}
       >
+        <Text variant="secondary">
+          {t("settings.locations.timezone", { name: formatTimezone(location.timezone) })}
+        </Text>
         {isCurrent && (
           <BadgeRow>
             <Badge label={t("settings.locations.current")} tone="success" />

@@ -102,7 +102,7 @@ export function TreatmentTypeEditorScreen({
         (savedRecord.active || !isInUse) && (
           <IconButton
             icon={Trash}
-            label={t("common.delete")}
+            label={t("settings.treatments.delete")}
             onPress={() => removeTreatmentType(savedRecord)}
           />
         )

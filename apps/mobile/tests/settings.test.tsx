@@ -1,0 +1,119 @@
+import {
+  buildAppointment,
+  buildLocation,
+  buildMembership,
+  buildOrganisation,
+} from "@faunaday/shared/testing/records";
+import { screen } from "expo-router/testing-library";
+import { Appearance } from "react-native";
+
+import { fillField, pressControl, renderApp } from "./support/renderApp";
+
+const MENU_TITLES = ["Treatments", "Hours", "Register", "Modules", "Staff", "Export"];
+const TWO_LOCATIONS = [buildLocation(), buildLocation({ id: "location-2", name: "Mill Lane" })];
+
+test.each([
+  { role: "owner", permissions: [], expectedTitles: MENU_TITLES },
+  {
+    role: "manager",
+    permissions: ["calendar", "boarding"],
+    expectedTitles: ["Treatments", "Hours", "Modules"],
+  },
+  { role: "operator", permissions: ["calendar", "boarding"], expectedTitles: [] },
+])("the menu is filtered for role=$role", async ({ role, permissions, expectedTitles }) => {
+  await renderApp("/settings", {
+    records: { memberships: [buildMembership({ role, permissions })] },
+  });
+  await screen.findByRole("button", { name: "Sign out" });
+
+  const titles = MENU_TITLES.filter((name) => screen.queryByRole("button", { name }));
+
+  expect(titles).toEqual(expectedTitles);
+});
+
+test.each(["business", "hours", "locations", "modules", "treatments/new"])(
+  "a link does not open /settings/%s for an operator",
+  async (path) => {
+    await renderApp(`/settings/${path}`, {
+      records: { memberships: [buildMembership({ role: "operator" })] },
+    });
+
+    expect(await screen.findByText("You don’t have access")).toBeVisible();
+  },
+);
+
+test("the theme switches without a connection", async () => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+  await renderApp("/settings");
+
+  await pressControl("Dark", "radio");
+
+  expect(setColorScheme).toHaveBeenLastCalledWith("dark");
+});
+
+test("an added business type turns its module on without a connection", async () => {
+  const { workspace } = await renderApp("/settings/business", {
+    records: { organisations: [buildOrganisation({ modules: ["calendar", "grooming"] })] },
+  });
+
+  await pressControl("Breeder", "checkbox");
+  await pressControl("Save");
+
+  expect(workspace.cache.getRecord("organisations", "org-1").modules).toContain("breeding");
+});
+
+test("deleting a treatment that is in use deactivates it", async () => {
+  const { listQueuedRequests } = await renderApp("/settings/treatments/treatment-1/edit", {
+    records: { appointments: [buildAppointment()] },
+  });
+
+  await pressControl("Delete treatment");
+  await pressControl("Deactivate");
+
+  expect(listQueuedRequests()).toMatchObject([{ method: "PATCH", body: { active: false } }]);
+});
+
+test("deleting an edited treatment closes the form without a second question", async () => {
+  await renderApp("/settings/treatments");
+  await pressControl("Bath");
+  await fillField("Name", "Long bath");
+
+  await pressControl("Delete treatment");
+  await pressControl("Delete");
+
+  expect(await screen.findByText("No treatments yet")).toBeVisible();
+});
+
+test("a location with a future appointment is not deleted", async () => {
+  await renderApp("/settings/locations/location-1/edit", {
+    records: { locations: TWO_LOCATIONS, appointments: [buildAppointment()] },
+  });
+
+  await pressControl("Delete location");
+
+  expect(screen.getByText("Harbour Street is in use")).toBeOnTheScreen();
+});
+
+test("an unused location is deleted through the queue", async () => {
+  const { listQueuedRequests } = await renderApp("/settings/locations/location-1/edit", {
+    records: { locations: TWO_LOCATIONS },
+  });
+
+  await pressControl("Delete location");
+  await pressControl("Delete");
+
+  expect(listQueuedRequests()).toEqual([{ method: "DELETE", path: "/locations/location-1" }]);
+});
+
+test("bookable hours outside the opening hours are not saved", async () => {
+  const { listQueuedRequests } = await renderApp("/settings/hours");
+  await pressControl("Monday");
+  await pressControl("Open on Monday", "switch");
+  await pressControl("Add a break to the opening hours");
+  await pressControl("Remove opening hours 14:00–18:00");
+
+  await pressControl("Save");
+
+  expect(screen.getByText("Bookable hours must be inside the opening hours.")).toBeVisible();
+  expect(listQueuedRequests()).toEqual([]);
+});

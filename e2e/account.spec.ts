@@ -1,0 +1,126 @@
+import { ApiUser, PASSWORD, waitForMail } from "./support/api";
+import {
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  goOnline,
+  openApp,
+  restartOffline,
+  submitSignIn,
+} from "./support/app";
+import { expect, test } from "./support/fixtures";
+
+const NEW_PASSWORD = "a brand new password";
+
+async function submitDeletion(page) {
+  await getField(page, "Password").fill(PASSWORD);
+  await getButton(page, "Delete account").click();
+  await getButton(page, "Delete for good").click();
+  await expect(getText(page, "Your account has been deleted")).toBeVisible();
+}
+
+test("a theme chosen offline survives a restart and then reaches the account", async ({
+  page,
+  owner,
+}) => {
+  await openApp(page, owner, "/settings");
+  await goOffline(page);
+
+  await page.getByRole("radio", { name: "Dark" }).click();
+  await expect(page.getByRole("radio", { name: "Dark" })).toBeChecked();
+  await restartOffline(page);
+  await expect(page.getByRole("radio", { name: "Dark" })).toBeChecked();
+  await goOnline(page);
+
+  await expect.poll(() => owner.sendRequest("GET", "/me")).toMatchObject({ theme: "dark" });
+});
+
+test("a new name appears in the staff list", async ({ page, owner }) => {
+  await openApp(page, owner, "/settings/account");
+
+  await getButton(page, /^Name/).click();
+  await getField(page, "Your name").fill("Maya Reid");
+  await getButton(page, "Save").click();
+  await expect(getButton(page, "Name Maya Reid")).toBeVisible();
+
+  await page.goto("/app/settings/staff");
+  await expect(getText(page, "Maya Reid")).toBeVisible();
+});
+
+test("changing the password signs out the other device", async ({ page, secondPage, owner }) => {
+  await openApp(secondPage, owner);
+  await openApp(page, owner, "/settings/account/password");
+
+  await getField(page, "Current password").fill(PASSWORD);
+  await getField(page, "New password").fill(NEW_PASSWORD);
+  await getButton(page, "Save").click();
+
+  await expect(getText(secondPage, "Please sign in again")).toBeVisible();
+  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+});
+
+test("a forgotten password is reset with the mailed code", async ({ page, owner, request }) => {
+  await page.goto("/app/sign-in");
+  await getField(page, "Email").fill(owner.email);
+  await getButton(page, "Forgot password?").click();
+  await getButton(page, "Email me a code").click();
+  const [, code] = /Your code: (\S+)/.exec((await waitForMail(request, owner.email)).text);
+
+  await getField(page, "Code").fill(code);
+  await getField(page, "New password").fill(NEW_PASSWORD);
+  await getButton(page, "Save and sign in").click();
+
+  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+});
+
+test("a signed-in user can reset a forgotten password", async ({ page, owner, request }) => {
+  await openApp(page, owner, "/settings/account/password");
+  await getField(page, "Current password").fill("a wrong guess");
+  await getButton(page, "Forgot password?").click();
+  await getButton(page, "Email me a code").click();
+  const [, code] = /Your code: (\S+)/.exec((await waitForMail(request, owner.email)).text);
+
+  await getField(page, "Code").fill(code);
+  await getField(page, "New password").fill(NEW_PASSWORD);
+  await getButton(page, "Save and sign in").click();
+
+  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+});
+
+test("a sole owner is told that the business is deleted with the account", async ({
+  page,
+  owner,
+}) => {
+  await openApp(page, owner, "/settings/account");
+  await getButton(page, "Delete account").click();
+  await expect(getText(page, /^Deleted with your account/)).toBeVisible();
+
+  await submitDeletion(page);
+
+  await submitSignIn(page, owner.email);
+  await expect(getText(page, "That email and password don’t match.")).toBeVisible();
+});
+
+test("the only owner of a team is sent to Staff instead of deleting", async ({ page, owner }) => {
+  await owner.addMember();
+  await openApp(page, owner, "/settings/account");
+  await getButton(page, "Delete account").click();
+
+  await expect(getText(page, "Your team needs another owner first.")).toBeVisible();
+  await getButton(page, "Open Staff").click();
+
+  await expect(getButton(page, /^Tom Baker/)).toBeVisible();
+});
+
+test("a user without a business can delete their account", async ({ page, request }) => {
+  const user = new ApiUser(request);
+  await user.signUp("Ana Rossi");
+  await page.goto("/app/sign-in");
+  await submitSignIn(page, user.email);
+
+  await getButton(page, "Delete account").click();
+  await submitDeletion(page);
+
+  await expect(getButton(page, "Sign in")).toBeVisible();
+});

@@ -1,0 +1,53 @@
+import { getButton, getText, goOffline, openTab, submitSignIn } from "./support/app";
+import { expect, test } from "./support/fixtures";
+
+async function switchTo(page, name) {
+  await openTab(page, "Home");
+  await getButton(page, /Switch business$/).click();
+  await getButton(page.getByRole("dialog"), new RegExp(`^${name}`)).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+}
+
+test.beforeEach(async ({ page, owner }) => {
+  await owner.createClient({ firstName: "Hannah" });
+  await owner.sendRequest("POST", "/locations", { name: "Mill Lane", timezone: "Europe/Rome" });
+  await owner.createOrganisation({ name: "Meadow Kennels" });
+  await owner.createClient({ firstName: "Kenji" });
+
+  await page.goto("/app/sign-in");
+  await submitSignIn(page, owner.email);
+  // A location is listed once its organisation has reached the device.
+  await expect(getButton(page, "Meadow Kennels Harbour Street")).toBeVisible();
+  await getButton(page, "Suds & Snips").click();
+  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+});
+
+test("switching organisation replaces the client list", async ({ page }) => {
+  await openTab(page, "Clients");
+  await expect(getText(page, "Hannah Clarke")).toBeVisible();
+
+  await switchTo(page, "Meadow Kennels");
+  await openTab(page, "Clients");
+
+  await expect(getText(page, "Kenji Clarke")).toBeVisible();
+  await expect(page.getByText("Hannah")).toHaveCount(0);
+});
+
+test("switching works offline", async ({ page }) => {
+  await goOffline(page);
+
+  await switchTo(page, "Meadow Kennels");
+  await openTab(page, "Clients");
+
+  await expect(getText(page, "Kenji Clarke")).toBeVisible();
+});
+
+test("the switcher ticks the location that was last used in the organisation", async ({ page }) => {
+  await switchTo(page, "Mill Lane");
+  await switchTo(page, "Meadow Kennels");
+  await switchTo(page, "Suds & Snips");
+
+  await getButton(page, /Switch business$/).click();
+
+  await expect(getButton(page, "Mill Lane Active")).toBeVisible();
+});

@@ -1,0 +1,106 @@
+import { execFileSync, spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdirSync, readFileSync } from "node:fs";
+import { createServer, type AddressInfo } from "node:net";
+import path from "node:path";
+import { text as readText } from "node:stream/consumers";
+
+import { test as baseTest, expect, request as requestFactory } from "@playwright/test";
+import { SMTPServer } from "smtp-server";
+
+import { ApiUser } from "../support/api";
+
+const HOST = "127.0.0.1";
+const PYTHON_PATH = path.resolve("server/.venv/bin/python");
+
+async function findFreePort() {
+  const listener = createServer().listen(0, HOST);
+  await once(listener, "listening");
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), "close");
+  return port;
+}
+
+/** `faunaday serve` and a real SMTP server with a self-signed certificate, both on loopback. */
+class MailSystem {
+  logins = [];
+  messages = [];
+  apiLog = "";
+  smtpServer;
+  apiProcess;
+
+  constructor(readonly directory) {}
+
+  /** Returns the server's host and port. */
+  async startSmtpServer({ isImplicitTls = false } = {}) {
+    mkdirSync(this.directory, { recursive: true });
+    const certificateArguments =
+      `req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=${HOST} ` +
+      `-addext subjectAltName=IP:${HOST} -keyout key.pem -out certificate.pem`;
+    execFileSync("openssl", certificateArguments.split(" "), {
+      cwd: this.directory,
+      stdio: "pipe",
+    });
+
+    this.smtpServer = new SMTPServer({
+      secure: isImplicitTls,
+      key: readFileSync(path.join(this.directory, "key.pem")),
+      cert: readFileSync(path.join(this.directory, "certificate.pem")),
+      disableReverseLookup: true,
+      onAuth: ({ username, password }, _session, callback) => {
+        this.logins.push({ username, password });
+        callback(null, { user: username });
+      },
+      onData: async (stream, session, callback) => {
+        const [{ address: recipient }] = session.envelope.rcptTo;
+        this.messages.push({
+          recipient,
+          isEncrypted: session.secure,
+          source: await readText(stream),
+        });
+        callback();
+      },
+    });
+    // A client that refuses the certificate causes an error event, which must have a listener.
+    this.smtpServer.on("error", () => {});
+    const listener = this.smtpServer.listen(0, HOST);
+    await once(listener, "listening");
+    return `${HOST}:${listener.address().port}`;
+  }
+
+  /** Returns the owner of a new organisation. */
+  async startApi({ smtpUrl, isCertificateTrusted = true }) {
+    const env = {
+      FAUNADAY_SECRET_KEY: "test-secret-key-with-32-characters",
+      FAUNADAY_DATA_DIRECTORY: this.directory,
+      FAUNADAY_SMTP_URL: smtpUrl,
+      FAUNADAY_MAIL_FROM: "hello@example.com",
+      ...(isCertificateTrusted && { SSL_CERT_FILE: path.join(this.directory, "certificate.pem") }),
+    };
+    const options = { cwd: "server", env };
+    execFileSync(PYTHON_PATH, ["-m", "faunaday", "migrate"], options);
+    const port = await findFreePort();
+    this.apiProcess = spawn(PYTHON_PATH, ["-m", "faunaday", "serve", `--port=${port}`], options);
+    this.apiProcess.stderr.on("data", (chunk) => (this.apiLog += chunk));
+
+    const request = await requestFactory.newContext({ baseURL: `http://${HOST}:${port}` });
+    await expect(() => request.get("/health")).toPass({ intervals: [200] });
+    const owner = new ApiUser(request);
+    await owner.signUp("Maya Ortiz");
+    await owner.createOrganisation();
+    return owner;
+  }
+
+  stopServers() {
+    this.apiProcess?.kill();
+    this.smtpServer?.close();
+  }
+}
+
+export const test = baseTest.extend<{ mailSystem: MailSystem }>({
+  mailSystem: async ({}, provideFixture, testInfo) => {
+    const mailSystem = new MailSystem(testInfo.outputPath("data"));
+    await provideFixture(mailSystem);
+    mailSystem.stopServers();
+  },
+});

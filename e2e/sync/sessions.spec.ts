@@ -1,0 +1,96 @@
+import { expect } from "../support/fixtures";
+import { FAULTS, test } from "./device";
+
+async function revokeMember(owner, member) {
+  const membership = (await owner.listRecords("/memberships")).find(
+    ({ userId }) => userId === member.userId,
+  );
+  await owner.sendRequest("POST", `/memberships/${membership.id}/revoke`);
+}
+
+const readStoredText = (device) =>
+  [...device.platform.stores.values()].flatMap((store) => [...store.values.values()]).join();
+
+test("a queued change goes to the organisation that it was made in", async ({
+  owner,
+  createDevice,
+}) => {
+  const client = await owner.createClient();
+  const device = await createDevice(owner);
+  await device.queueEdit("clients", client.id, { phone: "111" });
+
+  const secondOrganisation = await owner.createOrganisation({ name: "Meadow Kennels" });
+  await device.sessions.session.openNewOrganisation(secondOrganisation.id);
+  await device.syncChanges();
+
+  owner.orgId = client.orgId;
+  expect(await owner.listRecords("/clients")).toMatchObject([{ phone: "111" }]);
+});
+
+test("revocation erases the organisation from the device's storage", async ({
+  owner,
+  createDevice,
+}) => {
+  await owner.createClient();
+  const member = await owner.addMember();
+  const device = await createDevice(member);
+  expect(readStoredText(device)).toContain("Hannah");
+
+  await revokeMember(owner, member);
+  await device.syncChanges();
+
+  expect(readStoredText(device)).not.toMatch(/Hannah|Suds/);
+});
+
+test("a revoked member is told how many changes were unsent", async ({ owner, createDevice }) => {
+  const client = await owner.createClient();
+  const member = await owner.addMember();
+  const device = await createDevice(member);
+  await revokeMember(owner, member);
+
+  await device.queueEdit("clients", client.id, { phone: "111" });
+  await device.syncChanges();
+
+  expect(device.sessions.session.state.getState().revocationNotice).toEqual({
+    organisationName: "Suds & Snips",
+    unsentChangeCount: 1,
+  });
+});
+
+test("a theme reaches another device at its next sync", async ({ owner, createDevice }) => {
+  const [firstDevice, secondDevice] = [await createDevice(owner), await createDevice(owner)];
+
+  await firstDevice.sessions.session.profile.setTheme("dark");
+  await firstDevice.syncChanges();
+  await secondDevice.syncChanges();
+
+  expect(secondDevice.sessions.session.profile.theme).toBe("dark");
+});
+
+test("an unsent theme is not replaced by the account's older one", async ({
+  owner,
+  createDevice,
+}) => {
+  const device = await createDevice(owner);
+  device.faults = { "/me": FAULTS.dropRequest };
+  await device.sessions.session.profile.setTheme("dark");
+  await device.syncChanges();
+
+  device.faults = {};
+  await device.syncChanges();
+
+  expect(device.sessions.session.profile.theme).toBe("dark");
+});
+
+test("a theme chosen while the previous one is being sent wins", async ({
+  owner,
+  createDevice,
+}) => {
+  const device = await createDevice(owner);
+
+  await device.sessions.session.profile.setTheme("dark");
+  await device.sessions.session.profile.setTheme("light");
+  await device.syncChanges();
+
+  expect(await owner.sendRequest("GET", "/me")).toMatchObject({ theme: "light" });
+});
