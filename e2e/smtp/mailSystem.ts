@@ -5,7 +5,7 @@ import { createServer, type AddressInfo } from "node:net";
 import path from "node:path";
 import { text as readText } from "node:stream/consumers";
 
-import { test as baseTest, expect, request as requestFactory } from "@playwright/test";
+import { test as baseTest, expect, type APIRequest } from "@playwright/test";
 import { SMTPServer } from "smtp-server";
 
 import { ApiUser } from "../support/api";
@@ -29,7 +29,10 @@ class MailSystem {
   smtpServer;
   apiProcess;
 
-  constructor(readonly directory) {}
+  constructor(
+    readonly directory,
+    readonly apiRequest: APIRequest,
+  ) {}
 
   /** Returns the server's host and port. */
   async startSmtpServer({ isImplicitTls = false } = {}) {
@@ -83,7 +86,7 @@ class MailSystem {
     this.apiProcess = spawn(PYTHON_PATH, ["-m", "faunaday", "serve", `--port=${port}`], options);
     this.apiProcess.stderr.on("data", (chunk) => (this.apiLog += chunk));
 
-    const request = await requestFactory.newContext({ baseURL: `http://${HOST}:${port}` });
+    const request = await this.apiRequest.newContext({ baseURL: `http://${HOST}:${port}` });
     await expect(() => request.get("/health")).toPass({ intervals: [200] });
     const owner = new ApiUser(request);
     await owner.signUp("Maya Ortiz");
@@ -98,8 +101,8 @@ class MailSystem {
 }
 
 export const test = baseTest.extend<{ mailSystem: MailSystem }>({
-  mailSystem: async ({}, provideFixture, testInfo) => {
-    const mailSystem = new MailSystem(testInfo.outputPath("data"));
+  mailSystem: async ({ playwright }, provideFixture, testInfo) => {
+    const mailSystem = new MailSystem(testInfo.outputPath("data"), playwright.request);
     await provideFixture(mailSystem);
     mailSystem.stopServers();
   },
