@@ -1,4 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { isBookable } from "@faunaday/shared/selectors/animals";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import CalendarX from "lucide-react-native/icons/calendar-x";
@@ -31,6 +32,8 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
   const access = useAccess();
   const changeStatus = useStatusChange(appointment);
   const [isRebooking, setIsRebooking] = useState(false);
+  const animal = useRecord("animals", appointment.animalId);
+  const canBookAgain = animal !== undefined && isBookable(animal);
   const { id, status } = appointment;
 
   const header = (
@@ -71,12 +74,14 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
           onPress={() => changeStatus("booked")}
         />
       )}
-      <Button
-        label={t("appointments.detail.bookAgain")}
-        variant={status === "booked" ? "secondary" : "primary"}
-        className="flex-1"
-        onPress={() => setIsRebooking(true)}
-      />
+      {canBookAgain && (
+        <Button
+          label={t("appointments.detail.bookAgain")}
+          variant={status === "booked" ? "secondary" : "primary"}
+          className="flex-1"
+          onPress={() => setIsRebooking(true)}
+        />
+      )}
       {status === "booked" && (
         <Button
           label={t("appointments.detail.markDone")}
