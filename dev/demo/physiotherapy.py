@@ -34,6 +34,7 @@ PATIENTS = [
         alert_text="Lift with her back supported",
     ),
     Patient("Skye", "dog", "Border Collie", "f", 16.4, "Sam Okafor", "Hill House, Reculver"),
+    Patient("Hugo", "dog", "Bernese", "m", 44.5, "Ruth Adeyemi", "7 Mill Lane, Herne"),
 ]
 
 PLANS_BY_ANIMAL = {
@@ -59,6 +60,13 @@ PLANS_BY_ANIMAL = {
             -7: "First swim, 4 min with a float",
             -3: "6 min, kicking with both hind legs",
         },
+    ),
+    "Hugo": DemoPlan(
+        goal="Manage the stairs at home despite arthritic hips",
+        planned_sessions=6,
+        treatment_name="Hydrotherapy",
+        clock_time="09:15",
+        notes_by_day_offset={-4: "Nervous at first, 5 min in the water", 0: "", 3: "", 7: ""},
     ),
     "Skye": DemoPlan(
         goal="Return to agility after a shoulder strain",

@@ -48,8 +48,12 @@ def delete_report(context: RequestContext, *, report: VisitReport) -> None:
     attachments = select(Media).filter_by(
         org_id=context.org_id, animal_id=report.animal_id, visit_report_id=report.id
     )
-    for record in [*context.db_session.scalars(attachments), report]:
-        mark_deleted(record)
+    animal = context.db_session.get_one(Animal, report.animal_id)
+    for media in context.db_session.scalars(attachments):
+        mark_deleted(media)
+        if animal.profile_media_id == media.id:
+            animal.profile_media_id = None
+    mark_deleted(report)
 
 
 def sign_report(

@@ -83,3 +83,14 @@ def test_deleting_a_draft_deletes_only_its_attachments(
     owner_client.delete(f"/visit-reports/{report['id']}")
 
     assert owner_client.get("/media").json()["items"] == [other_media]
+
+
+def test_deleting_a_draft_clears_a_profile_photo_taken_from_it(
+    owner_client, animal, report, media_target, upload_media, fetch_record
+):
+    body = {"profileMediaId": upload_media(**media_target)["id"]}
+    owner_client.patch(f"/animals/{animal['id']}", json=body).raise_for_status()
+
+    owner_client.delete(f"/visit-reports/{report['id']}")
+
+    assert fetch_record("/animals", animal)["profileMediaId"] is None

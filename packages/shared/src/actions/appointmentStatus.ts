@@ -1,24 +1,37 @@
-import type { Mutation } from "../offline/mutation";
-import { buildUpdateMutation } from "../offline/mutationBuilders";
+import { compact } from "es-toolkit";
+
+import type { Mutation, RecordPatch } from "../offline/mutation";
+import { buildPatch, buildUpdateMutation } from "../offline/mutationBuilders";
 import { RecordCache } from "../offline/RecordCache";
 import type { AppointmentRead, AppointmentStatus } from "../types/api";
-import { buildAppointmentUpdate } from "./appointments";
+import { buildPlanStatusPatches } from "./treatmentPlans";
 
-/** Marking an appointment done, or undoing that, also marks the plan sessions linked to it. */
+/** Shows what the server does to an appointment's plan sessions, and their plans, on a new status. */
+export function buildLinkedSessionPatches(
+  cache: RecordCache,
+  appointment: AppointmentRead,
+  status: AppointmentStatus,
+): RecordPatch[] {
+  const isDone = status === "done";
+  const wasDone = appointment.status === "done";
+  if (isDone === wasDone) return [];
+  return cache
+    .listByField("sessions", "appointmentId", appointment.id)
+    .filter((session) => session.done !== isDone)
+    .flatMap((session) => [
+      buildPatch("sessions", session.id, { done: isDone }),
+      ...buildPlanStatusPatches(cache, session.planId, isDone ? 1 : -1),
+    ]);
+}
+
 export function buildStatusChange(
   cache: RecordCache,
   appointment: AppointmentRead,
   status: AppointmentStatus,
-  options = { allowOverlap: false },
-): (Mutation | undefined)[] {
-  const changesDoneState = status === "done" || appointment.status === "done";
-  const linkedSessions = changesDoneState
-    ? cache.listByField("sessions", "appointmentId", appointment.id)
-    : [];
-  return [
-    buildAppointmentUpdate(appointment, { ...appointment, status }, options),
-    ...linkedSessions.map((session) =>
-      buildUpdateMutation("sessions", session, { done: status === "done" }),
-    ),
-  ];
+  requestOptions = { allowOverlap: false },
+): Mutation[] {
+  const otherPatches = buildLinkedSessionPatches(cache, appointment, status);
+  return compact([
+    buildUpdateMutation("appointments", appointment, { status }, { requestOptions, otherPatches }),
+  ]);
 }

@@ -1,6 +1,49 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { listAnimalPlans } from "@faunaday/shared/selectors/treatmentPlans";
 import type { AnimalRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import ClipboardPlus from "lucide-react-native/icons/clipboard-plus";
 import type { ReactNode } from "react";
 
-export function AnimalPlansSection(_props: { animal: AnimalRead }): ReactNode {
-  return null;
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { Section } from "@/components/ui/Section";
+import { useCacheSelector } from "@/stores/records";
+
+import { ExpandableList } from "./ExpandableList";
+import { PlanListItem } from "./plans/PlanListItem";
+
+export function AnimalPlansSection({ animal }: { animal: AnimalRead }): ReactNode {
+  const plans = useCacheSelector((cache) => listAnimalPlans(cache, animal.id));
+  const canAdd = !animal.deletedAt && !animal.deceasedOn;
+
+  function openNewPlan(): void {
+    router.push({ pathname: "/treatment-plans/new", params: { animalId: animal.id } });
+  }
+
+  if (plans.length > 0) {
+    return (
+      <Section
+        title={t("treatmentPlans.sectionTitle")}
+        action={canAdd ? { label: t("treatmentPlans.new"), onPress: openNewPlan } : undefined}
+      >
+        <ExpandableList records={plans} renderRecord={(plan) => <PlanListItem plan={plan} />} />
+      </Section>
+    );
+  }
+  return (
+    canAdd && (
+      <Section title={t("treatmentPlans.sectionTitle")}>
+        <ListCard>
+          <ListItem
+            title={t("treatmentPlans.start")}
+            subtitle={t("treatmentPlans.startHint")}
+            leading={<IconBadge icon={ClipboardPlus} />}
+            onPress={openNewPlan}
+          />
+        </ListCard>
+      </Section>
+    )
+  );
 }

@@ -1,6 +1,19 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { listReports } from "@faunaday/shared/selectors/visitReports";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
-export function AnimalReportsSection(_props: { animal: AnimalRead }): ReactNode {
-  return null;
+import { useCacheSelector } from "@/stores/records";
+
+import { ReportsSection } from "./reports/ReportsSection";
+
+export function AnimalReportsSection({ animal }: { animal: AnimalRead }): ReactNode {
+  const reports = useCacheSelector((cache) => listReports(cache, "animalId", animal.id));
+  return (
+    <ReportsSection
+      title={t("visitReports.sectionTitle")}
+      reports={reports}
+      parameters={{ animalId: animal.id }}
+    />
+  );
 }

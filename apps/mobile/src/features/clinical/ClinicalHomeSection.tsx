@@ -1,5 +1,113 @@
+import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  getReportEditState,
+  listUnfinishedReports,
+} from "@faunaday/shared/offline/unsavedReportInput";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import {
+  countDoneSessions,
+  listPlansWithoutNextSession,
+} from "@faunaday/shared/selectors/treatmentPlans";
+import { getVisitTime } from "@faunaday/shared/selectors/visitReports";
+import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { Badge } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { ListItem } from "@/components/ui/ListItem";
+import { Section } from "@/components/ui/Section";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector, useRecord } from "@/stores/records";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+import { ExpandableList } from "./ExpandableList";
+import { formatHeadline } from "./formatHeadline";
+import { useDraftSelector } from "./reports/useDraftSelector";
+
+function UnfinishedReportItem({ reportId }: { reportId: string }): ReactNode {
+  const { editedReport, needsNewReport } = useDraftSelector((workspace) =>
+    getReportEditState(workspace, reportId),
+  );
+  const animal = useRecord("animals", editedReport?.animalId);
+  const { workspace, location } = useActiveOrganisation();
+  const today = useToday();
+  if (!editedReport) return null;
+
+  const visitDate = toLocalDate(getVisitTime(workspace.cache, editedReport), location.timezone);
+  return (
+    <ListItem
+      title={animal?.name ?? t("visitReports.title")}
+      subtitle={joinDetails(
+        formatRelativeDate(visitDate, today),
+        formatHeadline(editedReport.reason),
+      )}
+      leading={<AnimalAvatar animal={animal} />}
+      trailing={
+        needsNewReport ? (
+          <Badge tone="danger" label={t("visitReports.unsaved.badge")} />
+        ) : (
+          <Badge tone="warning" label={t("visitReports.draft")} />
+        )
+      }
+      onPress={() => router.push(`/visit-reports/${reportId}/edit`)}
+    />
+  );
+}
+
+function UnscheduledPlanItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
+  const animal = useRecord("animals", plan.animalId);
+  const client = useRecord("clients", animal?.clientId);
+  const doneCount = useCacheSelector((cache) => countDoneSessions(cache, plan.id));
+  const name = animal?.name ?? "";
+  return (
+    <ListItem
+      title={name}
+      subtitle={joinDetails(
+        formatClientName(client),
+        t("treatmentPlans.progressSummary", { doneCount, plannedCount: plan.plannedSessions }),
+      )}
+      leading={<AnimalAvatar animal={animal} />}
+      action={
+        <Button
+          label={t("treatmentPlans.series.shortAction")}
+          accessibilityLabel={t("treatmentPlans.series.actionFor", { name })}
+          variant="secondary"
+          size="small"
+          onPress={() => router.push(`/treatment-plans/${plan.id}/schedule`)}
+        />
+      }
+      onPress={() => router.push(`/treatment-plans/${plan.id}`)}
+    />
+  );
+}
+
 export function ClinicalHomeSection(): ReactNode {
-  return null;
+  const today = useToday();
+  const reports = useDraftSelector(listUnfinishedReports);
+  const plans = useCacheSelector((cache) => listPlansWithoutNextSession(cache, today));
+
+  return (
+    <>
+      {reports.length > 0 && (
+        <Section title={t("visitReports.unsignedDrafts")}>
+          <ExpandableList
+            records={reports}
+            renderRecord={({ id }) => <UnfinishedReportItem reportId={id} />}
+          />
+        </Section>
+      )}
+      {plans.length > 0 && (
+        <Section title={t("treatmentPlans.withoutNextSession")}>
+          <ExpandableList
+            records={plans}
+            renderRecord={(plan) => <UnscheduledPlanItem plan={plan} />}
+          />
+        </Section>
+      )}
+    </>
+  );
 }

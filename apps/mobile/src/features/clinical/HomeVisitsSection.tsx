@@ -1,5 +1,28 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
 import type { ReactNode } from "react";
 
+import { Section } from "@/components/ui/Section";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+import { HomeVisitCard } from "./HomeVisitCard";
+
 export function HomeVisitsSection(): ReactNode {
-  return null;
+  const location = useActiveLocation();
+  const today = useToday();
+  const visits = useCacheSelector((cache) =>
+    listScheduledAppointments(cache, location, today).filter(({ place }) => place === "home"),
+  );
+  if (visits.length === 0) return null;
+
+  const nextVisit = visits.find(({ status }) => status === "booked");
+  return (
+    <Section title={t("visitReports.homeVisits.title")}>
+      {visits.map((visit) => (
+        <HomeVisitCard key={visit.id} appointment={visit} isNext={visit === nextVisit} />
+      ))}
+    </Section>
+  );
 }

@@ -1,7 +1,15 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import type { NewReportParameters } from "@/features/clinical/reports/navigation";
+import { NewReportScreen } from "@/features/clinical/reports/NewReportScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function NewReportRoute(): ReactNode {
+  const parameters = useLocalSearchParams<NewReportParameters>();
+  return (
+    <RequireAccess requirements={["clinical"]}>
+      <NewReportScreen parameters={parameters} />
+    </RequireAccess>
+  );
 }

@@ -1,7 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { SessionEditorScreen } from "@/features/clinical/plans/SessionEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function EditSessionRoute(): ReactNode {
+  const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
+  return (
+    <RequireAccess requirements={["clinical"]}>
+      <SessionEditorScreen sessionId={sessionId} />
+    </RequireAccess>
+  );
 }

@@ -1,7 +1,14 @@
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RequireAccess } from "@/components/layout/RequireAccess";
+import { PlanEditorScreen } from "@/features/clinical/plans/PlanEditorScreen";
 
-export default function UnavailableRoute(): ReactNode {
-  return <NotFoundScreen />;
+export default function EditPlanRoute(): ReactNode {
+  const { planId } = useLocalSearchParams<{ planId: string }>();
+  return (
+    <RequireAccess requirements={["clinical"]}>
+      <PlanEditorScreen planId={planId} />
+    </RequireAccess>
+  );
 }

@@ -1,0 +1,87 @@
+import { buildPlanCreation, buildPlanUpdate } from "@faunaday/shared/actions/treatmentPlans";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  MAX_PLANNED_SESSIONS,
+  treatmentPlanSchema,
+  type TreatmentPlanValues,
+} from "@faunaday/shared/schemas/treatmentPlan";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { FormScreen } from "@/components/forms/FormScreen";
+import { StepperField } from "@/components/forms/StepperField";
+import { TextField } from "@/components/forms/TextField";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card, ListCard } from "@/components/ui/Card";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { showSnackbar } from "@/stores/feedback";
+import { useRecord } from "@/stores/records";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useWorkspace } from "@/stores/workspace";
+
+const DEFAULT_PLANNED_SESSIONS = 6;
+
+interface PlanEditorScreenProps {
+  planId?: string;
+  /** The animal of a new plan. */
+  animalId?: string;
+}
+
+export function PlanEditorScreen({ planId, animalId }: PlanEditorScreenProps): ReactNode {
+  const { cache } = useWorkspace();
+  const editor = useRecordEditor("treatmentPlans", planId);
+  const { recordId, savedRecord, initialRecord } = editor;
+  const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
+  const form = useSchemaForm(treatmentPlanSchema, {
+    goal: initialRecord?.goal ?? "",
+    plannedSessions: initialRecord?.plannedSessions ?? DEFAULT_PLANNED_SESSIONS,
+  });
+  if (!animal) return <NotFoundScreen />;
+
+  const savePlan = async (values: TreatmentPlanValues): Promise<void> => {
+    await editor.saveMutation(
+      savedRecord
+        ? buildPlanUpdate(cache, savedRecord, values)
+        : buildPlanCreation({ id: recordId, animalId: animal.id, ...values }),
+    );
+    showSnackbar(t("treatmentPlans.saved"));
+    if (planId) goBack();
+    else router.replace(`/treatment-plans/${recordId}`);
+  };
+
+  return (
+    <FormScreen
+      title={t(savedRecord ? "treatmentPlans.edit" : "treatmentPlans.new")}
+      form={form}
+      draftKey={`treatmentPlan:${planId ?? animal.id}`}
+      onSubmit={savePlan}
+    >
+      <ListCard>
+        <AnimalListItem animal={animal} />
+      </ListCard>
+      <Card>
+        <TextField
+          control={form.control}
+          name="goal"
+          kind="paragraph"
+          label={t("treatmentPlans.goal")}
+          hint={t("treatmentPlans.goalHint", { name: animal.name })}
+          autoFocus={!initialRecord}
+        />
+        <TextConflictNotice recordId={recordId} field="goal" />
+      </Card>
+      <Card>
+        <StepperField
+          control={form.control}
+          name="plannedSessions"
+          label={t("treatmentPlans.plannedSessions")}
+          minimum={1}
+          maximum={MAX_PLANNED_SESSIONS}
+        />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { countDoneSessions } from "@faunaday/shared/selectors/treatmentPlans";
+import type { PlanStatus, TreatmentPlanRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import type { ReactNode } from "react";
+
+import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useCacheSelector } from "@/stores/records";
+import type { Tone } from "@/theme/tones";
+
+import { formatHeadline } from "../formatHeadline";
+
+const STATUS_TONES: Record<PlanStatus, Tone> = {
+  active: "accent",
+  completed: "success",
+  stopped: "neutral",
+};
+
+export function PlanStatusBadge({ status }: { status: PlanStatus }): ReactNode {
+  return <Badge tone={STATUS_TONES[status]} label={t(`treatmentPlans.statuses.${status}`)} />;
+}
+
+export function PlanListItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
+  const doneCount = useCacheSelector((cache) => countDoneSessions(cache, plan.id));
+  return (
+    <ListItem
+      title={formatHeadline(plan.goal)}
+      leading={<IconBadge icon={ClipboardList} tone={STATUS_TONES[plan.status]} />}
+      onPress={() => router.push(`/treatment-plans/${plan.id}`)}
+    >
+      <BadgeRow>
+        <PlanStatusBadge status={plan.status} />
+        <Badge
+          label={t("treatmentPlans.progressSummary", {
+            doneCount,
+            plannedCount: plan.plannedSessions,
+          })}
+        />
+        <UnsentMarker recordId={plan.id} />
+      </BadgeRow>
+    </ListItem>
+  );
+}

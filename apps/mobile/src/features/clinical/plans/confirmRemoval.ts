@@ -1,0 +1,43 @@
+import { buildStatusChange } from "@faunaday/shared/actions/appointmentStatus";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { Mutation } from "@faunaday/shared/offline/mutation";
+import { Workspace } from "@faunaday/shared/offline/Workspace";
+import { listUpcomingBookings, type SessionEntry } from "@faunaday/shared/selectors/treatmentPlans";
+import { compact } from "es-toolkit";
+
+import { confirmAction, reportOutcome } from "@/stores/feedback";
+
+interface Removal {
+  /** Selects the dialog's text. */
+  kind: "stop" | "deletion" | "sessionDeletion";
+  /** The sessions whose upcoming appointments are cancelled along with mutation. */
+  entries: readonly SessionEntry[];
+  mutation: Mutation | undefined;
+}
+
+/** Asks, then stops or deletes. Resolves to whether the change was saved. */
+export async function confirmRemoval(
+  workspace: Workspace,
+  { kind, entries, mutation }: Removal,
+): Promise<boolean> {
+  const bookings = listUpcomingBookings(entries, Date.now());
+  const isConfirmed = await confirmAction({
+    title: t(`treatmentPlans.${kind}.title`),
+    message: compact([
+      t(`treatmentPlans.${kind}.message`),
+      bookings.length > 0 && t("treatmentPlans.cancelsBookings", { count: bookings.length }),
+    ]).join(" "),
+    confirmLabel: t(`treatmentPlans.${kind}.confirm`),
+    cancelLabel: t("treatmentPlans.keep"),
+    isDestructive: true,
+  });
+  if (!isConfirmed) return false;
+
+  const cancellations = bookings.flatMap((booking) =>
+    buildStatusChange(workspace.cache, booking, "cancelled"),
+  );
+  return reportOutcome(
+    workspace.saveMutations(mutation, ...cancellations),
+    t(`treatmentPlans.${kind}.success`),
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  buildAppointmentFields,
+  type AppointmentFields,
+} from "@faunaday/shared/actions/appointments";
+import { generateId } from "@faunaday/shared/offline/ids";
+import {
+  addDays,
+  countDaysBetween,
+  formatInstant,
+  getWeekday,
+  toInstantMs,
+} from "@faunaday/shared/rules/time";
+import { listSessionDates } from "@faunaday/shared/rules/treatmentPlans";
+import type {
+  SessionSeriesInput,
+  SessionSeriesValues,
+} from "@faunaday/shared/schemas/treatmentPlan";
+import { getPlanProgress } from "@faunaday/shared/selectors/treatmentPlans";
+import type { LocationRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
+
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { buildInitialInput } from "@/features/appointments/editor/editorValues";
+import type { ActiveOrganisation } from "@/stores/workspace";
+
+export type SessionSeriesForm = SchemaForm<SessionSeriesInput, SessionSeriesValues>;
+
+/** Continues the plan's latest booking, on the same weekday, or else starts at the next free time. */
+export function buildInitialSeries(
+  activeOrganisation: ActiveOrganisation,
+  plan: TreatmentPlanRead,
+  today: string,
+): SessionSeriesInput {
+  const { entries, unscheduledCount } = getPlanProgress(activeOrganisation.workspace.cache, plan);
+  const latestEntry = entries
+    .filter((entry) => entry.appointment && entry.state !== "missed")
+    .at(-1);
+  const { items, date, clockTime, staffUserId, place, address } = buildInitialInput(
+    activeOrganisation,
+    undefined,
+    {
+      animalId: plan.animalId,
+      copyOfId: latestEntry?.appointment?.id,
+      date: latestEntry && getNextWeeklyDate(latestEntry.date, today),
+    },
+  );
+  return {
+    items,
+    firstDate: date,
+    clockTime,
+    weekdays: [getWeekday(date)],
+    intervalWeeks: 1,
+    sessionCount: Math.max(1, unscheduledCount),
+    staffUserId,
+    place,
+    address,
+  };
+}
+
+/** The first date after both date and today that has the weekday of date. */
+function getNextWeeklyDate(date: string, today: string): string {
+  const elapsedWeekCount = Math.max(0, Math.floor(countDaysBetween(date, today) / 7));
+  return addDays(date, (elapsedWeekCount + 1) * 7);
+}
+
+export function buildSeriesAppointments(
+  values: SessionSeriesValues,
+  animalId: string,
+  location: LocationRead,
+): AppointmentFields[] {
+  return listSessionDates(values).map((date) =>
+    buildAppointmentFields({
+      ...values,
+      id: generateId(),
+      animalId,
+      locationId: location.id,
+      start: formatInstant(toInstantMs(date, values.clockTime, location.timezone)),
+      address: values.place === "home" ? values.address : null,
+      status: "booked",
+      notes: "",
+    }),
+  );
+}

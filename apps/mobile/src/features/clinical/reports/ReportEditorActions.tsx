@@ -1,0 +1,98 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
+import { hasReportText, type ReportText } from "@faunaday/shared/schemas/visitReport";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Keyboard } from "react-native";
+
+import { confirmDiscard } from "@/components/forms/confirmDiscard";
+import { useFormSubmit } from "@/components/forms/useFormSubmit";
+import { ActionBar } from "@/components/layout/ActionBar";
+import { goBack } from "@/components/layout/navigation";
+import { Button } from "@/components/ui/Button";
+import { confirmAction, reportOutcome, showMessage, showSnackbar } from "@/stores/feedback";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+import type { ReportForm } from "./useReportAutosave";
+
+interface ActionsProps {
+  draft: ReportDraft;
+  form: ReportForm;
+}
+
+export function DraftActions({ draft, form }: ActionsProps): ReactNode {
+  const { membership } = useActiveOrganisation();
+
+  async function saveAndClose(text: ReportText): Promise<void> {
+    await draft.saveText();
+    if (hasReportText(text)) showSnackbar(t("visitReports.draftSaved"));
+    goBack();
+  }
+
+  async function confirmAndSign(text: ReportText): Promise<void> {
+    Keyboard.dismiss();
+    if (!hasReportText(text))
+      return showMessage(t("visitReports.sign.emptyTitle"), t("visitReports.errors.report_empty"));
+    const isConfirmed = await confirmAction({
+      title: t("visitReports.sign.title"),
+      message: t("visitReports.sign.message", { name: membership.displayName }),
+      confirmLabel: t("visitReports.sign.confirm"),
+    });
+    if (isConfirmed && (await draft.signReport())) showSnackbar(t("visitReports.sign.success"));
+  }
+
+  const saving = useFormSubmit(form, (text) => reportOutcome(saveAndClose(text)));
+  const signing = useFormSubmit(form, (text) => reportOutcome(confirmAndSign(text)));
+  return (
+    <ActionBar>
+      <Button
+        label={t("visitReports.saveDraft")}
+        variant="secondary"
+        className="flex-1"
+        onPress={saving.submitForm}
+      />
+      <Button
+        label={t("visitReports.sign.action")}
+        className="flex-1"
+        onPress={signing.submitForm}
+      />
+    </ActionBar>
+  );
+}
+
+/** Replaces DraftActions once a colleague has signed or deleted the report. */
+export function RecoveryActions({
+  draft,
+  form,
+  isSigned,
+}: ActionsProps & { isSigned: boolean }): ReactNode {
+  async function saveAsNewReport(): Promise<void> {
+    const newReportId = await draft.moveToNewReport();
+    showSnackbar(t("visitReports.draftSaved"));
+    router.replace(`/visit-reports/${newReportId}/edit`);
+  }
+
+  async function discardInput(): Promise<void> {
+    if ((await confirmDiscard()) && (await reportOutcome(draft.discardInput()))) goBack();
+  }
+
+  const { submitForm, isSubmitting } = useFormSubmit(form, () => reportOutcome(saveAsNewReport()));
+  return (
+    <ActionBar>
+      <Button
+        label={t("common.discard.confirm")}
+        variant="secondary"
+        className="flex-1"
+        onPress={discardInput}
+      />
+      <Button
+        label={t(
+          isSigned ? "visitReports.unsaved.saveAsFollowUp" : "visitReports.unsaved.saveAsNew",
+        )}
+        className="flex-[2]"
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import { getStaffName } from "@faunaday/shared/selectors/staff";
+import { getVisitTime } from "@faunaday/shared/selectors/visitReports";
+import type { VisitReportRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
+import type { LucideIcon } from "lucide-react-native";
+import FileCheck from "lucide-react-native/icons/file-check";
+import FilePen from "lucide-react-native/icons/file-pen";
+import type { ReactNode } from "react";
+
+import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import type { Tone } from "@/theme/tones";
+
+import { formatHeadline } from "../formatHeadline";
+import { getReportHref } from "./navigation";
+import { useVisitTimezone } from "./useVisitTimezone";
+
+export function getReportIcon(report: VisitReportRead): { icon: LucideIcon; tone: Tone } {
+  return report.signedAt
+    ? { icon: FileCheck, tone: "success" }
+    : { icon: FilePen, tone: "warning" };
+}
+
+export function ReportListItem({ report }: { report: VisitReportRead }): ReactNode {
+  const timezone = useVisitTimezone(report);
+  const today = useToday();
+  const visitDate = useCacheSelector((cache) => toLocalDate(getVisitTime(cache, report), timezone));
+  const name = useCacheSelector((cache) =>
+    getStaffName(cache, report.signedById ?? report.authorId),
+  );
+
+  return (
+    <ListItem
+      title={formatHeadline(report.diagnosis || report.reason) || t("visitReports.title")}
+      subtitle={joinDetails(formatNearbyDate(visitDate, today, "dayMonth"), name)}
+      leading={<IconBadge {...getReportIcon(report)} />}
+      onPress={() => router.push(getReportHref(report))}
+    >
+      <BadgeRow>
+        <Badge
+          tone={getReportIcon(report).tone}
+          label={t(report.signedAt ? "visitReports.signed" : "visitReports.draft")}
+        />
+        {report.followUpOfId !== null && <Badge label={t("visitReports.followUp")} />}
+        <UnsentMarker recordId={report.id} />
+      </BadgeRow>
+    </ListItem>
+  );
+}

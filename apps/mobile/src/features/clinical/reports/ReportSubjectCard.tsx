@@ -1,0 +1,51 @@
+import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { toLocalDate } from "@faunaday/shared/rules/time";
+import { getVisitTime, type ReportLinks } from "@faunaday/shared/selectors/visitReports";
+import type { VisitReportRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { ListCard } from "@/components/ui/Card";
+import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { useNowMs, useToday } from "@/stores/clock";
+import { useCacheSelector, useRecord } from "@/stores/records";
+
+import { useVisitTimezone } from "./useVisitTimezone";
+
+interface ReportSubjectCardProps {
+  links: ReportLinks;
+  /** Undefined for a report that has not been created yet. */
+  report?: VisitReportRead;
+}
+
+/** The animal that a report is about, and the visit that it describes. */
+export function ReportSubjectCard({ links, report }: ReportSubjectCardProps): ReactNode {
+  const animal = useRecord("animals", links.animalId);
+  const client = useRecord("clients", animal?.clientId);
+  const appointment = useRecord("appointments", links.appointmentId);
+  const nowMs = useNowMs();
+  const visitTime = useCacheSelector((cache) =>
+    report ? getVisitTime(cache, report) : appointment?.start,
+  );
+  const timezone = useVisitTimezone(links);
+  const today = useToday();
+  if (!animal) return null;
+
+  const date = formatNearbyDate(toLocalDate(visitTime ?? nowMs, timezone), today, "dayMonth");
+  const visit = compact([
+    appointment?.place === "home" && t("appointments.places.home"),
+    date,
+  ]).join(", ");
+  return (
+    <ListCard>
+      <AnimalListItem
+        animal={animal}
+        subtitle={joinDetails(formatClientName(client), visit)}
+        onPress={() => router.push(`/animals/${animal.id}`)}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,51 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { VisitReportRead } from "@faunaday/shared/types/api";
+import FilePlus from "lucide-react-native/icons/file-plus";
+import type { ReactNode } from "react";
+
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { Section } from "@/components/ui/Section";
+import { useRecord } from "@/stores/records";
+
+import { ExpandableList } from "../ExpandableList";
+import { openNewReport, type NewReportParameters } from "./navigation";
+import { ReportListItem } from "./ReportListItem";
+
+interface ReportsSectionProps {
+  title: string;
+  reports: readonly VisitReportRead[];
+  /** What a report that is started here is linked to. */
+  parameters: NewReportParameters;
+}
+
+export function ReportsSection({ title, reports, parameters }: ReportsSectionProps): ReactNode {
+  const canAdd = !useRecord("animals", parameters.animalId)?.deletedAt;
+  const addAction = { label: t("visitReports.new"), onPress: () => openNewReport(parameters) };
+
+  if (reports.length > 0) {
+    return (
+      <Section title={title} action={canAdd ? addAction : undefined}>
+        <ExpandableList
+          records={reports}
+          renderRecord={(report) => <ReportListItem report={report} />}
+        />
+      </Section>
+    );
+  }
+  return (
+    canAdd && (
+      <Section title={title}>
+        <ListCard>
+          <ListItem
+            title={t("visitReports.write")}
+            subtitle={t("visitReports.writeHint")}
+            leading={<IconBadge icon={FilePlus} />}
+            onPress={addAction.onPress}
+          />
+        </ListCard>
+      </Section>
+    )
+  );
+}

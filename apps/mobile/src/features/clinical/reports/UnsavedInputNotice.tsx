@@ -1,0 +1,56 @@
+import { formatErrorCode } from "@faunaday/shared/formatters/errors";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { ReportEditState } from "@faunaday/shared/offline/unsavedReportInput";
+import { getStaffName } from "@faunaday/shared/selectors/staff";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { Notice } from "@/components/ui/Notice";
+import { TextButton } from "@/components/ui/TextButton";
+import { useCacheSelector } from "@/stores/records";
+
+import { getReportHref } from "./navigation";
+
+/** Says why the editor's input is not part of the report, and what can be done with it. */
+export function UnsavedInputNotice({
+  editState: { savedReport, refusedMutations },
+}: {
+  editState: ReportEditState;
+}): ReactNode {
+  const signerName = useCacheSelector((cache) =>
+    getStaffName(cache, savedReport?.signedById ?? null),
+  );
+  const rejection = refusedMutations[0]?.rejection;
+
+  if (savedReport?.signedAt) {
+    return (
+      <Notice
+        title={t("visitReports.unsaved.signedTitle", { name: signerName })}
+        message={t("visitReports.unsaved.signedMessage")}
+      >
+        <TextButton
+          label={t("visitReports.unsaved.readSigned")}
+          className="self-end"
+          onPress={() => router.push(getReportHref(savedReport))}
+        />
+      </Notice>
+    );
+  }
+  if (savedReport?.deletedAt) {
+    return (
+      <Notice
+        title={t("visitReports.unsaved.deletedTitle")}
+        message={t("visitReports.unsaved.deletedMessage")}
+      />
+    );
+  }
+  return (
+    rejection && (
+      <Notice
+        tone="danger"
+        title={t("visitReports.unsaved.refusedTitle")}
+        message={formatErrorCode(rejection.code)}
+      />
+    )
+  );
+}

@@ -1,0 +1,22 @@
+import { generateId } from "@faunaday/shared/offline/ids";
+import type { ReportLinks } from "@faunaday/shared/selectors/visitReports";
+import type { VisitReportRead } from "@faunaday/shared/types/api";
+import { router, type Href } from "expo-router";
+
+export type NewReportParameters = Partial<Record<keyof ReportLinks, string>>;
+
+/** The id is in the address from the start, so that reloading a browser reopens the same draft. */
+export function buildNewReportHref(parameters: NewReportParameters): Href {
+  return {
+    pathname: "/visit-reports/[reportId]/edit",
+    params: { ...parameters, reportId: generateId() },
+  };
+}
+
+export function openNewReport(parameters: NewReportParameters): void {
+  router.push(buildNewReportHref(parameters));
+}
+
+export function getReportHref({ id, signedAt }: VisitReportRead): Href {
+  return signedAt ? `/visit-reports/${id}` : `/visit-reports/${id}/edit`;
+}

@@ -1,0 +1,17 @@
+import { listTypedReportIds } from "@faunaday/shared/offline/unsavedReportInput";
+import { Workspace } from "@faunaday/shared/offline/Workspace";
+import { useStore } from "zustand";
+
+import { useCacheSelector } from "@/stores/records";
+import { useWorkspace } from "@/stores/workspace";
+
+/** Like useCacheSelector, for selections that also depend on typed or refused report input. */
+export function useDraftSelector<Selection>(
+  selector: (workspace: Workspace) => Selection,
+): Selection {
+  const workspace = useWorkspace();
+  useStore(workspace.queue.state);
+  useStore(workspace.uploadQueue.state);
+  useStore(workspace.drafts.state, () => listTypedReportIds(workspace).join());
+  return useCacheSelector(() => selector(workspace));
+}

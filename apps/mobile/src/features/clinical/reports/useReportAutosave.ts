@@ -1,0 +1,67 @@
+import { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
+import type { ReportText } from "@faunaday/shared/schemas/visitReport";
+import { isEqual } from "es-toolkit";
+import { useFocusEffect, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useCallback, useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+import { confirmDiscard } from "@/components/forms/confirmDiscard";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { showError } from "@/stores/feedback";
+
+export type ReportForm = SchemaForm<ReportText, ReportText>;
+
+/**
+ * Stores the form's text on every change, and queues it when the screen or the app is left.
+ * Returns whether the device failed to store the text. Leaving then asks first.
+ */
+export function useReportAutosave(
+  draft: ReportDraft,
+  { subscribe, getValues, reset }: ReportForm,
+  isNewReport: boolean,
+): boolean {
+  const navigation = useNavigation();
+  const [hasStorageFailed, setHasStorageFailed] = useState(false);
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => {
+          draft.setText(values).then(
+            () => setHasStorageFailed(false),
+            () => setHasStorageFailed(true),
+          );
+        },
+      }),
+    [subscribe, draft],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      // A screen above this one may have edited the same report.
+      const text = draft.loadText();
+      if (!isEqual(text, getValues())) reset(text);
+
+      const saveTypedText = (): void => void draft.saveTypedText().catch(showError);
+      const subscription = AppState.addEventListener("change", (appState) => {
+        if (appState === "background") saveTypedText();
+      });
+      return () => {
+        subscription.remove();
+        saveTypedText();
+      };
+    }, [draft, getValues, reset]),
+  );
+
+  useEffect(() => {
+    if (isNewReport) return () => void draft.deleteIfEmpty().catch(showError);
+  }, [draft, isNewReport]);
+
+  usePreventRemove(hasStorageFailed, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+
+  return hasStorageFailed;
+}

@@ -1,0 +1,71 @@
+import { generateId } from "../offline/ids";
+import type { Mutation } from "../offline/mutation";
+import {
+  buildCreateMutation,
+  buildDeleteMutation,
+  buildUpdateMutation,
+} from "../offline/mutationBuilders";
+import { RecordCache } from "../offline/RecordCache";
+import { toLocalDate } from "../rules/time";
+import type { PlanSessionValues } from "../schemas/treatmentPlan";
+import type { PlanSessionRead } from "../types/api";
+import type { RecordFields } from "../types/records";
+import { buildAppointmentCreation, type AppointmentFields } from "./appointments";
+import { buildPlanStatusPatches } from "./treatmentPlans";
+
+type SessionFields = RecordFields<"sessions">;
+
+export function buildSessionCreation(cache: RecordCache, fields: SessionFields): Mutation {
+  const { request, recordPatches } = buildCreateMutation("sessions", fields, {});
+  const planPatches = buildPlanStatusPatches(cache, fields.planId, Number(fields.done));
+  return { request, recordPatches: [...recordPatches, ...planPatches] };
+}
+
+/** Marking a session done, or undoing that, does the same to its appointment. */
+export function buildSessionUpdate(
+  cache: RecordCache,
+  session: PlanSessionRead,
+  fields: Partial<PlanSessionValues>,
+): [Mutation | undefined, Mutation | undefined] {
+  const isDone = fields.done ?? session.done;
+  const otherPatches = buildPlanStatusPatches(
+    cache,
+    session.planId,
+    Number(isDone) - Number(session.done),
+  );
+  const appointment = cache.getRecord("appointments", session.appointmentId);
+  const changesAppointment =
+    isDone !== session.done &&
+    appointment?.status === (isDone ? "booked" : "done") &&
+    !appointment.deletedAt;
+  return [
+    buildUpdateMutation("sessions", session, fields, { otherPatches }),
+    changesAppointment
+      ? buildUpdateMutation("appointments", appointment, { status: isDone ? "done" : "booked" })
+      : undefined,
+  ];
+}
+
+export function buildSessionDeletion(cache: RecordCache, session: PlanSessionRead): Mutation {
+  const planPatches = buildPlanStatusPatches(cache, session.planId, -Number(session.done));
+  return buildDeleteMutation("sessions", session.id, planPatches);
+}
+
+/** Books appointment, and adds the session that it is for. */
+export function buildSessionBooking(
+  cache: RecordCache,
+  appointment: AppointmentFields,
+  { planId, timezone, allowOverlap }: { planId: string; timezone: string; allowOverlap: boolean },
+): Mutation[] {
+  return [
+    buildAppointmentCreation(appointment, { allowOverlap }),
+    buildSessionCreation(cache, {
+      id: generateId(),
+      planId,
+      appointmentId: appointment.id,
+      date: toLocalDate(appointment.start, timezone),
+      notes: "",
+      done: false,
+    }),
+  ];
+}
