@@ -37,6 +37,8 @@ export interface PlatformServices extends SyncPlatform {
   locale: DeviceLocale;
   /** Wraps a field's face, and opens the platform's own picker when it is pressed. */
   DateTimeTrigger: ComponentType<DateTimeTriggerProps>;
+  /** Present where a PDF can be shown inside the app. Elsewhere it goes to openFile. */
+  PdfView?: ComponentType<{ uri: string }>;
   /** Calls listener when the app returns to the foreground or connectivity changes. */
   addResumeListener(listener: () => void): void;
   /** Downloads a file from the server, then offers to share or save it. */

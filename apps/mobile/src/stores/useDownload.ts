@@ -1,3 +1,4 @@
+import { formatBaseName } from "@faunaday/shared/formatters/media";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { showError } from "./feedback";
@@ -9,7 +10,6 @@ const MIME_TYPES = {
   xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
   zip: "application/zip",
 };
-const MAX_TITLE_LENGTH = 60;
 
 export interface Download {
   path: string;
@@ -24,14 +24,10 @@ export function useDownload(): UseMutationResult<void, Error, Download> {
   const workspace = useWorkspace();
   return useMutation({
     mutationFn: async ({ path, title, format }) => {
-      const baseName = Array.from(title.replace(/[\s\\/:*?"<>|#%[\]{}^`]+/g, " "))
-        .slice(0, MAX_TITLE_LENGTH)
-        .join("")
-        .trim();
       const request = await workspace.authoriseRequest(path);
       await services.shareDownload({
         ...request,
-        fileName: `${baseName}.${format}`,
+        fileName: `${formatBaseName(title)}.${format}`,
         mimeType: MIME_TYPES[format],
       });
     },

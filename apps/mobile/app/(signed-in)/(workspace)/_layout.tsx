@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { InterruptedPickRecovery } from "@/features/media/InterruptedPickRecovery";
 import { PendingChangesSheet } from "@/features/pending-changes/PendingChangesSheet";
 import { AppStack } from "@/features/shell/AppStack";
 import { SideRailLayout } from "@/features/shell/SideRailLayout";
@@ -15,6 +16,7 @@ export default function WorkspaceLayout(): ReactNode {
         <AppStack />
       </SideRailLayout>
       <PendingChangesSheet />
+      <InterruptedPickRecovery />
     </WorkspaceGate>
   );
 }

@@ -29,7 +29,7 @@ export async function confirmMediaDeletion(workspace: Workspace, media: MediaRea
   const isConfirmed = await confirmAction({
     title: t("media.deletion.title"),
     message: t("media.deletion.message", { name: formatMediaName(media) }),
-    confirmLabel: t("common.delete"),
+    confirmLabel: t("media.deletion.confirm"),
     isDestructive: true,
   });
   if (!isConfirmed) return;

@@ -5,15 +5,16 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { openBrowserAsync } from "expo-web-browser";
-import { AppState, Share } from "react-native";
+import { AppState, Platform, Share } from "react-native";
 
 import type { PickedDocument, PlatformServices } from "../PlatformServices";
 import { createSecureCredentialStore } from "./credentialStore";
 import { openNativeFileStore } from "./fileStore";
+import { IosPdfView } from "./IosPdfView";
 import { pickMedia, recoverPickedMedia } from "./mediaPicker";
 import { openMmkvStore } from "./mmkvStore";
 import { NativeDateTimeTrigger } from "./NativeDateTimeTrigger";
-import { eraseSharedFiles, shareDownload, shareFile } from "./sharing";
+import { eraseSharedFiles, openFile, shareDownload, shareFile } from "./sharing";
 
 function readDeviceLocale(): DeviceLocale {
   const [calendar] = getCalendars();
@@ -56,9 +57,10 @@ export function createNativeServices(): PlatformServices {
     // The screens and the background task share one JavaScript runtime.
     runExclusive: (_lockName, task) => task(),
     DateTimeTrigger: NativeDateTimeTrigger,
+    PdfView: Platform.OS === "ios" ? IosPdfView : undefined,
     shareDownload,
     shareFile,
-    openFile: shareFile,
+    openFile,
     eraseSharedFiles,
     pickDocument,
     pickMedia,

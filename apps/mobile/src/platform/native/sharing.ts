@@ -1,8 +1,12 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import type { DeviceFile, DownloadRequest } from "../PlatformServices";
 import { downloadFile } from "./downloads";
+
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 /** Another app may read a shared file after the share sheet has closed, so the file stays here. */
 function getSharedDirectory(): Directory {
@@ -21,11 +25,32 @@ export async function shareDownload(request: DownloadRequest): Promise<void> {
   await shareAsync(file.uri, { mimeType: request.mimeType });
 }
 
-/** Shares a copy, because the recipient sees the file's name. */
-export async function shareFile({ uri, fileName, mimeType }: DeviceFile): Promise<void> {
-  const file = prepareSharedFile(fileName);
-  await new File(uri).copy(file, { overwrite: true });
-  await shareAsync(file.uri, { mimeType });
+/** The other app shows the file's name, so it gets a copy that is named fileName. */
+async function copyForSharing({ uri, fileName }: DeviceFile): Promise<File> {
+  const copy = prepareSharedFile(fileName);
+  await new File(uri).copy(copy, { overwrite: true });
+  return copy;
+}
+
+export async function shareFile(file: DeviceFile): Promise<void> {
+  const copy = await copyForSharing(file);
+  await shareAsync(copy.uri, { mimeType: file.mimeType });
+}
+
+/** Android's share sheet lists no viewers, so the file goes to a VIEW intent there. */
+export async function openFile(file: DeviceFile): Promise<void> {
+  if (Platform.OS !== "android") return shareFile(file);
+  const copy = await copyForSharing(file);
+  try {
+    await startActivityAsync("android.intent.action.VIEW", {
+      data: copy.contentUri,
+      type: file.mimeType,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  } catch {
+    // No installed app can view this type.
+    await shareAsync(copy.uri, { mimeType: file.mimeType });
+  }
 }
 
 export async function eraseSharedFiles(): Promise<void> {

@@ -63,6 +63,7 @@ export const media = {
     label: "Delete {{name}}",
     title: "Delete this file?",
     message: "{{name}} will be removed from the record for everyone. This can’t be undone.",
+    confirm: "Delete file",
     done: "File deleted",
   },
   viewer: {

@@ -1,7 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { MediaRead } from "@faunaday/shared/types/api";
-import ExternalLink from "lucide-react-native/icons/external-link";
-import type { ReactNode } from "react";
+import BookOpen from "lucide-react-native/icons/book-open";
+import { useState, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { reportOutcome } from "@/stores/feedback";
@@ -11,21 +10,29 @@ import { useWorkspace } from "@/stores/workspace";
 
 import { buildDeviceFile } from "../mediaActions";
 import { DownloadStatus, FileSummary } from "./FileSummary";
+import type { ViewerPageProps } from "./ViewerPage";
 
-export function DocumentPage({ media }: { media: MediaRead }): ReactNode {
-  const { services } = useRuntime();
+export function DocumentPage({ media, onSwipeLockChange }: ViewerPageProps): ReactNode {
+  const { PdfView, openFile } = useRuntime().services;
   const { cache } = useWorkspace();
+  const [isOpen, setIsOpen] = useState(false);
   const file = useMediaFile(media, "original");
   const { uri } = file;
 
+  function openDocument(fileUri: string): void {
+    if (PdfView) {
+      setIsOpen(true);
+      onSwipeLockChange(true);
+    } else {
+      void reportOutcome(openFile(buildDeviceFile(cache, media, fileUri)));
+    }
+  }
+
+  if (isOpen && PdfView && uri) return <PdfView uri={uri} />;
   return (
     <FileSummary media={media}>
       {uri ? (
-        <Button
-          label={t("media.viewer.open")}
-          icon={ExternalLink}
-          onPress={() => reportOutcome(services.openFile(buildDeviceFile(cache, media, uri)))}
-        />
+        <Button label={t("media.viewer.open")} icon={BookOpen} onPress={() => openDocument(uri)} />
       ) : (
         <DownloadStatus file={file} />
       )}

@@ -18,9 +18,5 @@ export interface ViewerPageProps {
 export function ViewerPage(props: ViewerPageProps): ReactNode {
   if (props.media.kind === "photo") return <PhotoPage {...props} />;
   if (!props.isActive) return <FileSummary media={props.media} />;
-  return props.media.kind === "video" ? (
-    <VideoPage {...props} />
-  ) : (
-    <DocumentPage media={props.media} />
-  );
+  return props.media.kind === "video" ? <VideoPage {...props} /> : <DocumentPage {...props} />;
 }

@@ -1,0 +1,116 @@
+/** The phone's adapters, on expo-file-system's own in-memory mock. */
+import { JPEG_BYTES } from "@faunaday/shared/testing/mediaFiles";
+import { File, Paths, UploadType } from "expo-file-system";
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { shareAsync } from "expo-sharing";
+
+import { PermissionDeniedError } from "@/platform/mediaPicking";
+import { openNativeFileStore } from "@/platform/native/fileStore";
+import { pickMedia, recoverPickedMedia } from "@/platform/native/mediaPicker";
+import { eraseSharedFiles, shareFile } from "@/platform/native/sharing";
+
+jest.mock("expo-image-picker");
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const REQUEST = { url: "http://localhost/media", headers: { Authorization: "Bearer token" } };
+
+const store = openNativeFileStore("user-1.org-1", "durable");
+const pickedFile = new File(Paths.cache, "picked.jpg");
+const source = { uri: pickedFile.uri, mimeType: "image/jpeg" };
+
+beforeEach(async () => {
+  await store.clearFiles();
+  pickedFile.write(JPEG_BYTES);
+});
+
+test("an imported file leaves the picker's cache for the documents directory", async () => {
+  await store.importFile("media-1.jpg", source);
+
+  const storedFile = new File(await store.findUri("media-1.jpg"));
+  expect(storedFile.uri).toContain(Paths.document.uri);
+  expect([await storedFile.bytes(), pickedFile.exists]).toEqual([JPEG_BYTES, false]);
+});
+
+test("the store lists names and sizes", async () => {
+  await store.importFile("media-1.jpg", source);
+
+  expect(await store.listFiles()).toMatchObject([
+    { name: "media-1.jpg", sizeBytes: JPEG_BYTES.length },
+  ]);
+});
+
+test("a finished download has its final name", async () => {
+  await store.downloadFile("media-1.jpg", REQUEST);
+
+  expect(await store.listFiles()).toMatchObject([{ name: "media-1.jpg" }]);
+});
+
+test("an interrupted download leaves no file", async () => {
+  jest.spyOn(File, "downloadFileAsync").mockImplementationOnce(async (_url, destination) => {
+    destination.write("partial");
+    throw new Error("Connection reset");
+  });
+
+  await expect(store.downloadFile("media-1.jpg", REQUEST)).rejects.toThrow("Download failed");
+  expect(await store.listFiles()).toEqual([]);
+});
+
+test("an upload is multipart, with the token and the record's fields", async () => {
+  const upload = jest
+    .spyOn(File.prototype, "upload")
+    .mockResolvedValueOnce({ status: 201, body: "{}" });
+
+  await store.uploadFile("media-1.jpg", { ...REQUEST, fields: { id: "media-1" } });
+
+  expect(upload.mock.lastCall).toMatchObject([
+    REQUEST.url,
+    {
+      uploadType: UploadType.MULTIPART,
+      fieldName: "file",
+      headers: REQUEST.headers,
+      parameters: { id: "media-1" },
+    },
+  ]);
+});
+
+test("the copy made for the share sheet can be erased", async () => {
+  await shareFile({ ...source, fileName: "Biscuit.jpg" });
+
+  await eraseSharedFiles();
+
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
+test("the camera stays closed without permission", async () => {
+  requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false, status: "denied" });
+
+  await expect(pickMedia({ source: "camera" })).rejects.toBeInstanceOf(PermissionDeniedError);
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+});
+
+test("the library is asked for a representation other than HEIC", async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+
+  await pickMedia({ source: "library" });
+
+  expect(launchImageLibraryAsync.mock.lastCall).toMatchObject([
+    { preferredAssetRepresentationMode: "compatible" },
+  ]);
+});
+
+test("a picked file's size is read from the file, not from the picker", async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: pickedFile.uri, fileSize: 1 }] });
+
+  expect(await pickMedia({ source: "library" })).toMatchObject([{ sizeBytes: JPEG_BYTES.length }]);
+});
+
+test("a pending camera result is recovered", async () => {
+  getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: pickedFile.uri }] });
+
+  expect(await recoverPickedMedia()).toMatchObject([{ uri: pickedFile.uri, header: JPEG_BYTES }]);
+});
