@@ -26,6 +26,13 @@ def _reject_nul(text: str) -> str:
     return text
 
 
+def _reject_encoded_word(email: str) -> str:
+    # A mail header would decode an RFC 2047 encoded word into other recipients.
+    if "=?" in email:
+        raise ValueError('email must not contain "=?"')
+    return email
+
+
 def _convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
@@ -57,7 +64,7 @@ LineText = Annotated[
 LongText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=LONG_TEXT_MAX_LENGTH), WithoutNul
 ]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(_reject_encoded_word), AfterValidator(str.lower)]
 
 OptionalShortText = Annotated[ShortText | None, BlankAsNone]
 OptionalLineText = Annotated[LineText | None, BlankAsNone]

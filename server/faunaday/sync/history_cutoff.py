@@ -8,6 +8,7 @@ from sqlalchemy.orm import aliased
 from faunaday.access.context import RequestContext
 from faunaday.animals.models import Animal
 from faunaday.appointments.models import Appointment, AppointmentStatus
+from faunaday.booking.models import BookingRequest, BookingRequestStatus
 from faunaday.core.models import SyncedRecord, UtcDateTime
 from faunaday.core.time import get_current_time
 from faunaday.diary.models import DiaryEntry
@@ -39,6 +40,9 @@ OLD_HISTORY_CONDITIONS: dict[type[SyncedRecord], ColumnElement[bool]] = {
             _later_appointment.status.in_([AppointmentStatus.BOOKED, AppointmentStatus.DONE]),
             _later_appointment.deleted_at.is_(None),
         ),
+    ),
+    BookingRequest: and_(
+        BookingRequest.status != BookingRequestStatus.PENDING, BookingRequest.end < _cutoff
     ),
     Stay: _IS_OLD_STAY,
     DiaryEntry: exists().where(Stay.id == DiaryEntry.stay_id, _IS_OLD_STAY),

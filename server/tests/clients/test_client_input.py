@@ -14,9 +14,19 @@ from tests.requests import get_error
         ("firstName", "\ud800"),
         ("notes", "a\x00b"),
         ("email", "not an email"),
+        ("email", "=?utf-8?q?other=40example.org=2c?=@example.com"),
         ("phone", 7),
     ],
-    ids=["blank", "null", "too long", "lone surrogate", "NUL", "bad email", "wrong type"],
+    ids=[
+        "blank",
+        "null",
+        "too long",
+        "lone surrogate",
+        "NUL",
+        "bad email",
+        "encoded word",
+        "wrong type",
+    ],
 )
 def test_invalid_value_is_reported_for_its_field(owner_client, create_client, field, value):
     response = owner_client.patch(
