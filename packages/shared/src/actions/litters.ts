@@ -6,11 +6,10 @@ import { buildUpdateMutation } from "../offline/mutationBuilders";
 import { RecordCache } from "../offline/RecordCache";
 import type { LitterWeightsValues } from "../schemas/litterWeights";
 import type { YoungValues } from "../schemas/young";
-import { findWeightEntries } from "../selectors/growth";
 import type { LitterSummary } from "../selectors/litters";
 import type { AnimalRead, LitterRead } from "../types/api";
 import { buildAnimalCreation } from "./animals";
-import { buildWeightEntryUpdate, buildWeightRecording } from "./health";
+import { buildDailyWeightRecording } from "./health";
 
 type InheritedFields = Pick<AnimalRead, "damId" | "sireId" | "birthDate">;
 
@@ -37,7 +36,6 @@ export function buildYoungUpdates(
   );
 }
 
-/** Replaces the animal's entry of the same date, so that weighing again corrects a typing error. */
 function buildGramsRecording(
   cache: RecordCache,
   animalId: string,
@@ -45,11 +43,7 @@ function buildGramsRecording(
   grams: number | null,
 ): Mutation | undefined {
   if (grams === null) return undefined;
-  const weightKg = grams / 1000;
-  const { sameDayEntry } = findWeightEntries(cache, animalId, measuredOn);
-  return sameDayEntry
-    ? buildWeightEntryUpdate(cache, sameDayEntry, { weightKg })
-    : buildWeightRecording(cache, { id: generateId(), animalId, measuredOn, weightKg });
+  return buildDailyWeightRecording(cache, { animalId, measuredOn, weightKg: grams / 1000 });
 }
 
 /** Sets the litter's birth date, and creates each of the young with its birth weight. */

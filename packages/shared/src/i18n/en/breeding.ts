@@ -43,7 +43,7 @@ export const breeding = {
     unknown: "Unknown",
     commonAncestors: "On both sides: {{names}}",
     hint: "Tap an ancestor to see their own pedigree.",
-    emptyHint: "Start with the parents. They can be yours or someone else’s.",
+    emptyHint: "Parents can be yours or someone else’s.",
     birthLitter: "Born in this litter",
   },
   litter: {

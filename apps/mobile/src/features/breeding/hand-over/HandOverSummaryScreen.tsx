@@ -91,6 +91,7 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
 
   return (
     <Screen header={header} footer={footer}>
+      {isOffline && <Notice icon={WifiOff} title={t("breeding.handOver.needsConnection")} />}
       <View className="items-center gap-1.5 px-4 py-4">
         <AnimalAvatar animal={animal} size={120} />
         <Text variant="tabHeader" role="heading" className="mt-2.5 text-center">
@@ -110,7 +111,6 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
           leading={<IconBadge icon={FileText} size={44} />}
         />
       </ListCard>
-      {isOffline && <Notice icon={WifiOff} title={t("breeding.handOver.needsConnection")} />}
     </Screen>
   );
 }

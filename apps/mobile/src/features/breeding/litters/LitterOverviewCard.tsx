@@ -52,7 +52,7 @@ export function LitterOverviewCard({ summary }: { summary: LitterSummary }): Rea
       {DATE_FIELDS.some((field) => litter[field]) && (
         <>
           <Divider />
-          <View className="flex-row flex-wrap gap-x-6 gap-y-3">
+          <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3">
             {DATE_FIELDS.map((field) => (
               <LabelledValue
                 key={field}
