@@ -91,5 +91,5 @@ def _index_references(_mapper: object, model: type[Base]) -> None:
     for column in model.__table__.columns:
         # org_id already leads the scoped indexes.
         if column.foreign_keys and not (column.index or column.unique or column.name == "org_id"):
-            is_set = column.is_not(None)
+            is_set = column.is_not(None) if column.nullable else None
             Index(None, column, sqlite_where=is_set, postgresql_where=is_set)

@@ -550,8 +550,8 @@ def upgrade() -> None:
             batch_op.f("ix_boxes_location_id"),
             ["location_id"],
             unique=False,
-            sqlite_where=sa.text("location_id IS NOT NULL"),
-            postgresql_where=sa.text("location_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_boxes_org_id_sync_version"), ["org_id", "sync_version"], unique=False
@@ -619,8 +619,8 @@ def upgrade() -> None:
             batch_op.f("ix_support_messages_conversation_id"),
             ["conversation_id"],
             unique=False,
-            sqlite_where=sa.text("conversation_id IS NOT NULL"),
-            postgresql_where=sa.text("conversation_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_support_messages_status_conversation_id"),
@@ -784,15 +784,15 @@ def upgrade() -> None:
             batch_op.f("ix_appointments_animal_id"),
             ["animal_id"],
             unique=False,
-            sqlite_where=sa.text("animal_id IS NOT NULL"),
-            postgresql_where=sa.text("animal_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_appointments_location_id"),
             ["location_id"],
             unique=False,
-            sqlite_where=sa.text("location_id IS NOT NULL"),
-            postgresql_where=sa.text("location_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_appointments_org_id_animal_id_start"),
@@ -856,8 +856,8 @@ def upgrade() -> None:
             batch_op.f("ix_health_records_animal_id"),
             ["animal_id"],
             unique=False,
-            sqlite_where=sa.text("animal_id IS NOT NULL"),
-            postgresql_where=sa.text("animal_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_health_records_org_id_animal_id_normalised_name"),
@@ -919,8 +919,8 @@ def upgrade() -> None:
             batch_op.f("ix_litters_dam_id"),
             ["dam_id"],
             unique=False,
-            sqlite_where=sa.text("dam_id IS NOT NULL"),
-            postgresql_where=sa.text("dam_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_litters_org_id_sync_version"), ["org_id", "sync_version"], unique=False
@@ -995,15 +995,15 @@ def upgrade() -> None:
             batch_op.f("ix_stays_animal_id"),
             ["animal_id"],
             unique=False,
-            sqlite_where=sa.text("animal_id IS NOT NULL"),
-            postgresql_where=sa.text("animal_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_stays_box_id"),
             ["box_id"],
             unique=False,
-            sqlite_where=sa.text("box_id IS NOT NULL"),
-            postgresql_where=sa.text("box_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_stays_org_id_animal_id"), ["org_id", "animal_id"], unique=False
@@ -1066,8 +1066,8 @@ def upgrade() -> None:
             batch_op.f("ix_treatment_plans_animal_id"),
             ["animal_id"],
             unique=False,
-            sqlite_where=sa.text("animal_id IS NOT NULL"),
-            postgresql_where=sa.text("animal_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_treatment_plans_org_id_animal_id"), ["org_id", "animal_id"], unique=False
@@ -1111,8 +1111,8 @@ def upgrade() -> None:
             batch_op.f("ix_weight_entries_animal_id"),
             ["animal_id"],
             unique=False,
-            sqlite_where=sa.text("animal_id IS NOT NULL"),
-            postgresql_where=sa.text("animal_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_weight_entries_org_id_animal_id"), ["org_id", "animal_id"], unique=False
@@ -1246,8 +1246,8 @@ def upgrade() -> None:
             batch_op.f("ix_booking_requests_location_id"),
             ["location_id"],
             unique=False,
-            sqlite_where=sa.text("location_id IS NOT NULL"),
-            postgresql_where=sa.text("location_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_booking_requests_org_id_status"), ["org_id", "status"], unique=False
@@ -1325,8 +1325,8 @@ def upgrade() -> None:
             batch_op.f("ix_plan_sessions_plan_id"),
             ["plan_id"],
             unique=False,
-            sqlite_where=sa.text("plan_id IS NOT NULL"),
-            postgresql_where=sa.text("plan_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
 
     op.create_table(
@@ -1383,8 +1383,8 @@ def upgrade() -> None:
             batch_op.f("ix_visit_reports_animal_id"),
             ["animal_id"],
             unique=False,
-            sqlite_where=sa.text("animal_id IS NOT NULL"),
-            postgresql_where=sa.text("animal_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_visit_reports_appointment_id"),
@@ -1487,8 +1487,8 @@ def upgrade() -> None:
             batch_op.f("ix_media_animal_id"),
             ["animal_id"],
             unique=False,
-            sqlite_where=sa.text("animal_id IS NOT NULL"),
-            postgresql_where=sa.text("animal_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
         batch_op.create_index(
             batch_op.f("ix_media_appointment_id"),
@@ -1582,6 +1582,6 @@ def upgrade() -> None:
             batch_op.f("ix_diary_entries_stay_id"),
             ["stay_id"],
             unique=False,
-            sqlite_where=sa.text("stay_id IS NOT NULL"),
-            postgresql_where=sa.text("stay_id IS NOT NULL"),
+            sqlite_where=None,
+            postgresql_where=None,
         )
