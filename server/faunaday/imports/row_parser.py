@@ -65,7 +65,7 @@ class RowParser:
         for columns in self._column_groups:
             animal = AnimalDraft(row.number)
             self._read_cells(animal, columns, row)
-            if animal.values or animal.notes:
+            if not _is_placeholder(animal):
                 animals.append(animal)
         return animals
 
@@ -134,6 +134,16 @@ class RowParser:
     ) -> None:
         draft.notes.append(column.note_prefix + text)
         self._report.add_problem(draft.row_number, cause, text, column.header)
+
+
+def _is_placeholder(animal: AnimalDraft) -> bool:
+    """A client without animals may still have a name such as "none" and an unticked Neutered."""
+    return (
+        not animal.notes
+        and animal.values.keys() <= {ImportField.ANIMAL_NAME, ImportField.IS_NEUTERED}
+        and not animal.values.get(ImportField.IS_NEUTERED)
+        and fold_text(animal.values.get(ImportField.ANIMAL_NAME, "")) in _BLANK_TERMS
+    )
 
 
 def _group_animal_columns(columns: list[Column]) -> list[list[Column]]:

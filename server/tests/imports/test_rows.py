@@ -118,6 +118,18 @@ def test_animal_without_a_name_is_imported():
     assert list_causes(parsed_file) == ["missing_animal_name"]
 
 
+def test_placeholder_name_creates_no_animal():
+    parsed_file = parse_rows(["Owner", "Pet", "Neutered"], ["Ana", "none", "No"])
+
+    assert parsed_file.animals == []
+
+
+def test_title_that_is_a_known_word_is_not_the_header():
+    parsed_file = parse_rows(["Clients"], ["Klant", "Telefoon"], ["Ana", "0612345678"])
+
+    assert [column.header for column in parsed_file.columns] == ["Klant", "Telefoon"]
+
+
 def test_totals_row_is_skipped_and_reported():
     parsed_file = parse_rows(["Name", "Visits"], ["Ana", "4"], ["Total", "4"])
 
@@ -134,7 +146,7 @@ def test_row_longer_than_the_header_is_reported():
 def test_file_without_a_header_keeps_its_first_row():
     parsed_file = parse_rows(
         ["Ana Rossi", "07700900456", "Dog"],
-        ["Tom Baker", "07700900457", "Cat"],
+        ["Tom Baker", "07700900457", "Cat", "Owner"],
         column_mapping={0: "full_name"},
     )
 

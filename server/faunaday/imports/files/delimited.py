@@ -11,7 +11,7 @@ from faunaday.imports.files.limits import (
     MAX_LEADING_ROW_COUNT,
     check_column_count,
 )
-from faunaday.imports.files.rows import Row, clean_cell
+from faunaday.imports.files.rows import Row, clean_cell, has_data_value
 from faunaday.imports.headers import count_known_headers
 
 _DELIMITERS = ",;\t|"
@@ -62,7 +62,8 @@ def _score_delimiter(text: str, delimiter: str) -> tuple[int, int, int]:
     # Header matching ignores punctuation, but ";Phone" shows that another delimiter is in use.
     header_count = count_known_headers([cell for cell in header_cells if cell[:1] not in ",;|"])
     split_row_count = sum(len(cells) > 1 for cells in rows)
-    if header_count == len(header_cells) == 1:
+    has_only_names = all(len(cells) <= 2 and not has_data_value(cells) for cells in rows)
+    if header_count == len(header_cells) == 1 and has_only_names:
         # In a single column, a comma is part of a value such as "Clarke, Hannah".
         return header_count, -split_row_count, 0
     return header_count, split_row_count, sum(map(len, rows))

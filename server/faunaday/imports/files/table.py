@@ -10,7 +10,7 @@ from faunaday.imports.files.limits import (
     MAX_ROW_COUNT,
     check_row_count,
 )
-from faunaday.imports.files.rows import Row
+from faunaday.imports.files.rows import Row, has_data_value
 from faunaday.imports.files.workbook import read_workbook_rows
 from faunaday.imports.folding import fold_text
 from faunaday.imports.headers import count_known_headers
@@ -19,7 +19,6 @@ from faunaday.imports.schemas import ImportProblemCause
 from faunaday.imports.values.weights import is_weight_unit
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
-_EMAIL_OR_NUMBER = re.compile(r"\S@\S|^[\d\s()+./-]{6,}$")
 _TOTAL_LABEL = re.compile(r"(grand )?(totals?|totale|totali|totaux|summe|gesamt|suma)( \d+)?")
 
 
@@ -67,28 +66,25 @@ def _find_header_index(rows: list[Row]) -> int | None:
     """Return the row with the most known headers, or else the first wide row if it has no data."""
     if not rows:
         return None
-    header_row = max(rows, key=_score_header_row)
-    if _score_header_row(header_row) > 0:
-        return rows.index(header_row)
     max_cell_count = max(map(_count_filled_cells, rows))
+    header_row = max(rows, key=_score_header_row)
+    # Above several columns, a single known word is a title such as "Clients".
+    if _score_header_row(header_row) >= min(2, max_cell_count):
+        return rows.index(header_row)
     first_wide_row = next(row for row in rows if _count_filled_cells(row) * 2 > max_cell_count)
-    return None if _has_data(first_wide_row) else rows.index(first_wide_row)
+    return None if has_data_value(first_wide_row.cells) else rows.index(first_wide_row)
 
 
 def _score_header_row(row: Row) -> int:
     header_count = count_known_headers(row.cells)
-    # A data row can hold one header word by chance, such as the species "Dog".
-    if header_count == 1 and (_has_data(row) or _count_filled_cells(row) > 2):
+    # A data row can hold header words by chance, such as the species "Dog".
+    if has_data_value(row.cells) and header_count * 2 <= _count_filled_cells(row):
         return 0
     return header_count
 
 
 def _count_filled_cells(row: Row) -> int:
     return sum(map(bool, row.cells))
-
-
-def _has_data(row: Row) -> bool:
-    return any(map(_EMAIL_OR_NUMBER.search, row.cells))
 
 
 def _is_title(row: Row) -> bool:
