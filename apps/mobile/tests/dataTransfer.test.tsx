@@ -1,6 +1,6 @@
 import { buildMembership } from "@faunaday/shared/testing/records";
 import { ApiError, NetworkError } from "@faunaday/shared/http/errors";
-import { act, screen } from "expo-router/testing-library";
+import { act, screen, waitFor } from "expo-router/testing-library";
 
 import { pressControl, renderApp } from "./support/renderApp";
 
@@ -48,8 +48,10 @@ async function renderWizard({ preview = {}, sizeBytes = 100 } = {}) {
 }
 
 async function acceptColumns() {
-  await pressControl("Choose a file");
-  await pressControl("Continue");
+  for (const buttonName of ["Choose a file", "Continue"]) {
+    await pressControl(buttonName);
+    await waitFor(() => expect(screen.getByRole("button", { name: "Back" })).toBeEnabled());
+  }
 }
 
 test("the review shows a problem with its row and cause", async () => {
