@@ -4,10 +4,9 @@ import {
   buildClient,
   buildMembership,
 } from "@faunaday/shared/testing/records";
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, screen } from "expo-router/testing-library";
-import { Platform } from "react-native";
+import { screen } from "expo-router/testing-library";
 
+import { pickDateTime } from "./support/pickDateTime";
 import { pressControl, renderApp } from "./support/renderApp";
 
 const records = {
@@ -15,18 +14,6 @@ const records = {
   animals: [buildAnimal({ alertText: "Bites" })],
   appointments: [buildAppointment()],
 };
-
-async function pickDateTime(label, date) {
-  if (Platform.OS === "android") {
-    jest
-      .spyOn(DateTimePickerAndroid, "open")
-      .mockImplementation(({ onValueChange }) => onValueChange({}, date));
-    return pressControl(label);
-  }
-  await pressControl(label);
-  act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, date));
-  await pressControl("Done");
-}
 
 test("an empty Home offers to add an appointment", async () => {
   await renderApp("/");

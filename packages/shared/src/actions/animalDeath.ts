@@ -1,9 +1,10 @@
 import type { Mutation } from "../offline/mutation";
-import { buildCommandMutation, buildPatch, buildUpdateMutation } from "../offline/mutationBuilders";
+import { buildUpdateMutation } from "../offline/mutationBuilders";
 import { RecordCache } from "../offline/RecordCache";
 import type { AnimalRead } from "../types/api";
 import { buildStatusChange } from "./appointmentStatus";
 import { getDeletionImpact } from "./deletion";
+import { buildStayTransition } from "./stays";
 
 /** Also cancels the future bookings, so that the client is not reminded of them. */
 export function buildDeathRecording(
@@ -17,8 +18,6 @@ export function buildDeathRecording(
     ...futureAppointments.flatMap((appointment) =>
       buildStatusChange(cache, appointment, "cancelled"),
     ),
-    ...reservedStays.map(({ id }) =>
-      buildCommandMutation("cancel", {}, [buildPatch("stays", id, { status: "cancelled" })]),
-    ),
+    ...reservedStays.map(({ id }) => buildStayTransition(id, "cancelled")),
   ];
 }

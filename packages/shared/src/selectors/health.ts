@@ -4,7 +4,7 @@ import type { RecordCache } from "../offline/RecordCache";
 import { normaliseHealthRecordName } from "../rules/health";
 import type { HealthRecordRead, WeightEntryRead } from "../types/api";
 
-/** The server stamps an unsent record when it arrives, which is after every record it has sent. */
+/** An unsent record sorts last, because the server sets its createdAt only when it arrives. */
 function getCreationTimeMs(record: HealthRecordRead | WeightEntryRead): number {
   return record.syncVersion === 0 ? Number.MAX_SAFE_INTEGER : Date.parse(record.createdAt);
 }

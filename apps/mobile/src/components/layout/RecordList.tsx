@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View, type ViewStyle } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
@@ -21,6 +21,8 @@ interface RecordListProps<Row> {
   emptyState: ReactNode;
   /** Scrolls away with the rows. */
   header?: ReactNode;
+  /** The list returns to its top when this changes, as a search query does. */
+  scrollResetKey?: string;
 }
 
 /** A virtualised list that fills a Screen with isScrollable={false}. */
@@ -29,7 +31,13 @@ export function RecordList<Row extends { id: string }>({
   renderRecord,
   emptyState,
   header,
+  scrollResetKey,
 }: RecordListProps<Row>): ReactNode {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   if (records.length === 0 && !header) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCREEN_CONTENT_STYLE}>
@@ -40,6 +48,7 @@ export function RecordList<Row extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={records}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => <View style={ROW_STYLE}>{renderRecord(item)}</View>}

@@ -2,6 +2,7 @@ import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/rules/time";
+import { sortBy } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -54,7 +55,7 @@ export function AnimalHistorySection({ animalId }: { animalId: string }): ReactN
     <>
       <PreviewSection
         title={t("animals.history")}
-        rows={entries}
+        rows={sortBy(entries, [({ isCancelled }) => (isCancelled ? 1 : 0)])}
         maxRowCount={PREVIEW_ROW_COUNT}
         renderRow={(entry) => <HistoryItem entry={entry} />}
         onSeeAll={() => router.push(`/animals/${animalId}/history`)}

@@ -43,6 +43,7 @@ function listAppointmentHistory(
         notes,
       ),
       href: `/calendar/appointments/${id}`,
+      isCancelled: status === "cancelled",
       ...(MISSED_VISIT_STYLES[status] ?? { icon: visitIcon, tone: "accent" }),
     }));
 }

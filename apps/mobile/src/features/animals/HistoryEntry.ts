@@ -13,6 +13,8 @@ export interface HistoryEntry {
   icon: LucideIcon;
   tone: Tone;
   href: Href;
+  /** The record's short list shows what did happen before what was cancelled. */
+  isCancelled?: boolean;
 }
 
 export interface HistoryQuery {

@@ -12,6 +12,7 @@ import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { LabelledValue } from "@/components/ui/LabelledValue";
 import { Text } from "@/components/ui/Text";
 import { openDirections } from "@/features/clients/contactLinks";
+import { RecordName } from "@/features/clients/RecordName";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 
 export function ClientIdentityCard({ client }: { client: ClientRead }): ReactNode {
@@ -23,9 +24,7 @@ export function ClientIdentityCard({ client }: { client: ClientRead }): ReactNod
       <View className="flex-row items-center gap-3.5">
         <InitialsAvatar name={name} size="large" />
         <View className="flex-1">
-          <Text variant="tabHeader" role="heading">
-            {name}
-          </Text>
+          <RecordName name={name} role="heading" />
           {compact([phone, email]).map((detail, index) => (
             <Text key={index} variant="secondary" selectable>
               {detail}

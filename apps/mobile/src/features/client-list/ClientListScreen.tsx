@@ -100,6 +100,7 @@ export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenPr
             <NoResultsState query={listedQuery} addLabel={addLabel} onAdd={addRecord} />
           )
         }
+        scrollResetKey={listedQuery}
         renderRecord={(record) => (
           <RecordCard record={record} isSelected={record.id === selectedId} onOpen={onOpenRecord} />
         )}

@@ -98,6 +98,7 @@ export function SearchScreen(): ReactNode {
       <RecordList
         records={rows}
         emptyState={emptyState}
+        scrollResetKey={listedQuery}
         renderRecord={(row) =>
           "title" in row ? (
             <SectionHeader title={row.title} action={getGroupAction(row)} />

@@ -58,6 +58,7 @@ export function ClientPickerScreen({
             </Text>
           )
         }
+        scrollResetKey={listedQuery}
         renderRecord={(client) => (
           <ListCard>
             <ClientListItem client={client} trailing={null} onPress={() => onSelect(client)} />

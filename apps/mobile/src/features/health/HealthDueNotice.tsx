@@ -28,12 +28,13 @@ export function HealthDueNotice({ animal }: { animal: AnimalRead }): ReactNode {
       .join(", ");
     return names && t(`health.due.names.${status}`, { names });
   });
+  const summary = compact(lines).join("\n");
   return (
     <Touchable
-      className="rounded-input"
+      aria-label={summary} className="-my-1 rounded-input py-1"
       onPress={() => router.push(`/animals/${animal.id}/health`)}
     >
-      <Notice icon={Syringe} title={compact(lines).join("\n")} />
+      <Notice icon={Syringe} title={summary} />
     </Touchable>
   );
 }

@@ -1,0 +1,67 @@
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { formatMicrochip } from "@faunaday/shared/formatters/names";
+import { formatAge, formatWeight } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { LabelledValue } from "@/components/ui/LabelledValue";
+import { TextButton } from "@/components/ui/TextButton";
+import { useToday } from "@/stores/clock";
+
+interface Fact {
+  label: string;
+  value: string | null;
+}
+
+function listKeyFacts(animal: AnimalRead, today: string): Fact[] {
+  const { birthDate, deceasedOn, weightKg, microchip } = animal;
+  return [
+    { label: t("animals.age"), value: birthDate && formatAge(birthDate, deceasedOn ?? today) },
+    { label: t("animals.weight"), value: weightKg === null ? null : formatWeight(weightKg) },
+    { label: t("animals.fields.microchip"), value: microchip && formatMicrochip(microchip) },
+  ];
+}
+
+function listOtherFacts(animal: AnimalRead): Fact[] {
+  const { species, sex, birthDate, isNeutered } = animal;
+  const neuteredLabel = t(isNeutered ? "animals.neutered.yes" : "animals.neutered.no");
+  return [
+    { label: t("animals.fields.species"), value: t(`animals.species.${species}`) },
+    { label: t("animals.fields.sex"), value: t(`animals.sexes.${sex}`) },
+    { label: t("animals.fields.birthDate"), value: birthDate && formatDate(birthDate, "dayMonthYear") },
+    { label: t("animals.fields.isNeutered"), value: isNeutered === null ? null : neuteredLabel },
+    { label: t("animals.fields.coatColor"), value: animal.coatColor },
+    { label: t("animals.fields.registrationNumber"), value: animal.registrationNumber },
+    { label: t("animals.fields.vetContact"), value: animal.vetContact },
+  ];
+}
+
+function FactGrid({ facts }: { facts: readonly Fact[] }): ReactNode {
+  const knownFacts = facts.filter(({ value }) => value);
+  if (knownFacts.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {knownFacts.map((fact) => (
+        <View key={fact.label} className="min-w-[21%] max-w-full">
+          <LabelledValue {...fact} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function AnimalFacts({ animal }: { animal: AnimalRead }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <FactGrid facts={listKeyFacts(animal, useToday())} />
+      {isExpanded && <FactGrid facts={listOtherFacts(animal)} />}
+      <TextButton
+        label={t(isExpanded ? "animals.fewerDetails" : "common.moreDetails")}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    </>
+  );
+}

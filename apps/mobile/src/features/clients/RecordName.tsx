@@ -1,0 +1,15 @@
+import type { ReactNode } from "react";
+
+import { Text, type TextProps } from "@/components/ui/Text";
+
+/** A longer name in the large type would wrap after every word beside its avatar. */
+const MAX_LARGE_NAME_LENGTH = 20;
+
+/** The name on a client's or an animal's identity card. */
+export function RecordName({ name, ...textProps }: { name: string } & TextProps): ReactNode {
+  return (
+    <Text variant={name.length > MAX_LARGE_NAME_LENGTH ? "section" : "metric"} {...textProps}>
+      {name}
+    </Text>
+  );
+}

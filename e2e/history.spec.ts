@@ -1,0 +1,42 @@
+import { addDays } from "@faunaday/shared/rules/time";
+
+import { buildInstant } from "./support/api";
+import { getButton, getText, goOffline, openApp, restartOffline } from "./support/app";
+import { expect, test } from "./support/fixtures";
+
+/** More past appointments than the first sync carries under playwright.config.ts. */
+const VISIT_COUNT = 30;
+
+async function openAnimalRecord(page) {
+  await getButton(page, "Search").click();
+  await getButton(page, /^Biscuit/).click();
+}
+
+test.beforeEach(async ({ page, owner }) => {
+  const animal = await owner.createAnimal();
+  for (let index = 0; index < VISIT_COUNT; index += 1) {
+    const start = buildInstant(addDays("2020-01-07", index * 7), "10:00");
+    await owner.createAppointment({ animalId: animal.id, start });
+  }
+  const { changes } = await owner.sendRequest("GET", "/sync/changes");
+  expect(changes.appointments.length).toBeLessThan(VISIT_COUNT);
+  await openApp(page, owner);
+});
+
+test("history older than the cache shows online, and still does offline after a restart", async ({ page }) => {
+  await openAnimalRecord(page);
+  await expect(getButton(page, `History: See all ${VISIT_COUNT}`)).toBeVisible();
+
+  await restartOffline(page);
+
+  await expect(getButton(page, `History: See all ${VISIT_COUNT}`)).toBeVisible();
+  await expect(getText(page, "Older history needs a connection.")).toBeHidden();
+});
+
+test("a record first opened offline says that older history needs a connection", async ({ page }) => {
+  await goOffline(page);
+
+  await openAnimalRecord(page);
+
+  await expect(getText(page, "Older history needs a connection.")).toBeVisible();
+});
