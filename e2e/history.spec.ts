@@ -23,7 +23,9 @@ test.beforeEach(async ({ page, owner }) => {
   await openApp(page, owner);
 });
 
-test("history older than the cache shows online, and still does offline after a restart", async ({ page }) => {
+test("history older than the cache shows online, and still does offline after a restart", async ({
+  page,
+}) => {
   await openAnimalRecord(page);
   await expect(getButton(page, `History: See all ${VISIT_COUNT}`)).toBeVisible();
 
@@ -33,7 +35,9 @@ test("history older than the cache shows online, and still does offline after a 
   await expect(getText(page, "Older history needs a connection.")).toBeHidden();
 });
 
-test("a record first opened offline says that older history needs a connection", async ({ page }) => {
+test("a record first opened offline says that older history needs a connection", async ({
+  page,
+}) => {
   await goOffline(page);
 
   await openAnimalRecord(page);

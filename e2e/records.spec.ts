@@ -77,7 +77,11 @@ test("a weight typed with a decimal comma becomes the animal's weight", async ({
 
 test("a weight is deleted from its editor, even with unsaved input", async ({ page, owner }) => {
   const animal = await owner.createAnimal();
-  await owner.sendRequest("POST", "/weight-entries", { animalId: animal.id, measuredOn: "2020-03-01", weightKg: 94 });
+  await owner.sendRequest("POST", "/weight-entries", {
+    animalId: animal.id,
+    measuredOn: "2020-03-01",
+    weightKg: 94,
+  });
   await openApp(page, owner, `/animals/${animal.id}`);
   await getButton(page, /^94 kg/).click();
   await getField(page, "Weight (kg)").fill("9");
@@ -101,10 +105,16 @@ test("an animal moves to another client", async ({ page, owner }) => {
   await pollAnimal(owner, animal).toMatchObject({ clientId: client.id });
 });
 
-test("deleting an animal counts its future appointments and keeps its past ones", async ({ page, owner }) => {
+test("deleting an animal counts its future appointments and keeps its past ones", async ({
+  page,
+  owner,
+}) => {
   const animal = await owner.createAnimal();
   await owner.createAppointment({ animalId: animal.id });
-  await owner.createAppointment({ animalId: animal.id, start: buildInstant("2020-05-05", "10:00") });
+  await owner.createAppointment({
+    animalId: animal.id,
+    start: buildInstant("2020-05-05", "10:00"),
+  });
   await openApp(page, owner, `/clients/${animal.clientId}`);
   await getButton(page, "Biscuit Dog").click();
 
@@ -115,7 +125,10 @@ test("deleting an animal counts its future appointments and keeps its past ones"
   await expect(getButton(page, /Biscuit/)).toHaveText([/2020/]);
 });
 
-test("restoring a client from Recently deleted brings back their animal", async ({ page, owner }) => {
+test("restoring a client from Recently deleted brings back their animal", async ({
+  page,
+  owner,
+}) => {
   const animal = await owner.createAnimal();
   await owner.sendRequest("DELETE", `/clients/${animal.clientId}`);
   await openApp(page, owner, "/settings/recently-deleted");
@@ -136,7 +149,10 @@ test("the record downloads as a PDF", async ({ page, owner }) => {
   expect((await download).suggestedFilename()).toBe("Biscuit.pdf");
 });
 
-test("a wide window opens a client, then their animal, beside the list", async ({ page, owner }) => {
+test("a wide window opens a client, then their animal, beside the list", async ({
+  page,
+  owner,
+}) => {
   await owner.createAnimal();
   await openApp(page, owner, "/clients");
   await page.setViewportSize({ width: 1200, height: 800 });

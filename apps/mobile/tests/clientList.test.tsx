@@ -11,7 +11,9 @@ test("the empty list offers a manager the import", async () => {
 });
 
 test("the empty list does not offer an operator the import", async () => {
-  await renderApp("/clients", { records: { memberships: [buildMembership({ role: "operator" })] } });
+  await renderApp("/clients", {
+    records: { memberships: [buildMembership({ role: "operator" })] },
+  });
 
   expect(await screen.findByText("No clients yet")).toBeVisible();
   expect(screen.queryByRole("button", { name: "Import clients" })).toBeNull();
@@ -19,7 +21,9 @@ test("the empty list does not offer an operator the import", async () => {
 
 test("the Animals list leaves out external ancestors", async () => {
   const ancestor = buildAnimal({ id: "animal-2", name: "Rex", clientId: null, isExternal: true });
-  await renderApp("/clients", { records: { clients: [buildClient()], animals: [buildAnimal(), ancestor] } });
+  await renderApp("/clients", {
+    records: { clients: [buildClient()], animals: [buildAnimal(), ancestor] },
+  });
 
   await pressControl("Animals", "radio");
 

@@ -3,7 +3,12 @@ import { buildAnimal, buildCache, buildClient } from "./support/records";
 
 const cache = buildCache({
   clients: [
-    buildClient({ firstName: "Łucja", lastName: "Sørby", phone: "+44 7700 900123", email: "ls@example.com" }),
+    buildClient({
+      firstName: "Łucja",
+      lastName: "Sørby",
+      phone: "+44 7700 900123",
+      email: "ls@example.com",
+    }),
     buildClient({ id: "client-2", phone: "0000000000" }),
   ],
   animals: [buildAnimal({ microchip: "999000012345678" })],

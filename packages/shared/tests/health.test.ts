@@ -16,7 +16,9 @@ test.each(loadVectors("current-health-records.json"))("$name", ({ records, expec
 
   const currentRecords = listCurrentHealthRecords(buildCache({ healthRecords }), "animal-1");
 
-  expect(currentRecords.map((record) => healthRecords.indexOf(record)).sort()).toEqual(expectedIndexes);
+  expect(currentRecords.map((record) => healthRecords.indexOf(record)).sort()).toEqual(
+    expectedIndexes,
+  );
 });
 
 test.each([
@@ -79,7 +81,10 @@ describe("the due list", () => {
 
   test.each([
     ["the animal dies", buildPatch("animals", "animal-1", { deceasedOn: TODAY })],
-    ["the animal is deleted", buildPatch("animals", "animal-1", { deletedAt: `${TODAY}T08:00:00Z` })],
+    [
+      "the animal is deleted",
+      buildPatch("animals", "animal-1", { deletedAt: `${TODAY}T08:00:00Z` }),
+    ],
     ["its date is cleared", buildPatch("healthRecords", "health-record-1", { nextDueOn: null })],
   ])("drops a record when %s", (_description, patch) => {
     const cache = createCache();

@@ -11,7 +11,8 @@ import { buildWeightEntry } from "./support/healthRecords";
 import { buildAnimal, buildCache } from "./support/records";
 
 function buildVectorMutation(cache, entries, { creation, update, deletion }) {
-  if (creation) return buildWeightRecording(cache, { id: "new", animalId: "animal-1", ...creation });
+  if (creation)
+    return buildWeightRecording(cache, { id: "new", animalId: "animal-1", ...creation });
   if (update) return buildWeightEntryUpdate(cache, entries[update.index], update.fields);
   return buildWeightEntryDeletion(cache, entries[deletion.index]);
 }
@@ -23,7 +24,10 @@ test.each(loadVectors("animal-weight.json"))("$name", (vector) => {
   const weightEntries = vector.entries.map((fields, index) =>
     buildWeightEntry({ ...fields, id: `entry-${index}` }),
   );
-  const cache = buildCache({ animals: [buildAnimal({ weightKg: vector.weightKg })], weightEntries });
+  const cache = buildCache({
+    animals: [buildAnimal({ weightKg: vector.weightKg })],
+    weightEntries,
+  });
 
   cache.setPatches(buildVectorMutation(cache, weightEntries, vector).recordPatches);
 
@@ -55,9 +59,18 @@ test.each(["", "0", "-1", "4,5,6", "1e3", "5001"])("the input %j is refused", (t
 });
 
 test.each([
-  [[8.6, 9.8], [10, 9.5, 9, 8.5]],
-  [[0.21, 0.74], [0.8, 0.6, 0.4, 0.2]],
-  [[30, 30], [32, 31, 30, 29, 28]],
+  [
+    [8.6, 9.8],
+    [10, 9.5, 9, 8.5],
+  ],
+  [
+    [0.21, 0.74],
+    [0.8, 0.6, 0.4, 0.2],
+  ],
+  [
+    [30, 30],
+    [32, 31, 30, 29, 28],
+  ],
 ])("a chart of the weights %j has the grid lines %j", (weightsKg, expected) => {
   const entries = weightsKg.map((weightKg) => buildWeightEntry({ weightKg }));
 

@@ -52,3 +52,22 @@ def test_restoring_an_animal_leaves_its_bookings_deleted(owner_client, create_ap
     owner_client.post(f"/animals/{appointment['animalId']}/restore")
 
     assert is_deleted(owner_client, "/appointments", appointment)
+
+
+def test_restoring_an_animal_restores_its_client(owner_client, create_client, create_animal):
+    client = create_client()
+    animal = create_animal(clientId=client["id"])
+    owner_client.delete(f"/clients/{client['id']}")
+
+    owner_client.post(f"/animals/{animal['id']}/restore")
+
+    assert not is_deleted(owner_client, "/clients", client)
+
+
+def test_operator_cannot_restore(operator_client, create_client):
+    client = create_client()
+    operator_client.delete(f"/clients/{client['id']}")
+
+    response = operator_client.post(f"/clients/{client['id']}/restore")
+
+    assert get_error(response) == (403, "permission_denied")

@@ -30,7 +30,10 @@ function listOtherFacts(animal: AnimalRead): Fact[] {
   return [
     { label: t("animals.fields.species"), value: t(`animals.species.${species}`) },
     { label: t("animals.fields.sex"), value: t(`animals.sexes.${sex}`) },
-    { label: t("animals.fields.birthDate"), value: birthDate && formatDate(birthDate, "dayMonthYear") },
+    {
+      label: t("animals.fields.birthDate"),
+      value: birthDate && formatDate(birthDate, "dayMonthYear"),
+    },
     { label: t("animals.fields.isNeutered"), value: isNeutered === null ? null : neuteredLabel },
     { label: t("animals.fields.coatColor"), value: animal.coatColor },
     { label: t("animals.fields.registrationNumber"), value: animal.registrationNumber },

@@ -1,10 +1,11 @@
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
-import { BadgeRow } from "@/components/ui/Badge";
+import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -45,7 +46,15 @@ export function AnimalSummaryCard({
             <Text variant="secondary">
               {joinDetails(formatClientName(client), detail ?? formatBreed(animal))}
             </Text>
-            {badges ? <BadgeRow>{badges}</BadgeRow> : null}
+            {badges || animal.deceasedOn || animal.deletedAt ? (
+              <BadgeRow>
+                {badges}
+                {animal.deceasedOn ? <Badge label={t("animals.deceased.badge")} /> : null}
+                {animal.deletedAt ? (
+                  <Badge tone="warning" label={t("animals.deleted.badge")} />
+                ) : null}
+              </BadgeRow>
+            ) : null}
           </View>
         </Touchable>
         <CallButton client={client} />

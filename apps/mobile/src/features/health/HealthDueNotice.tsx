@@ -31,7 +31,8 @@ export function HealthDueNotice({ animal }: { animal: AnimalRead }): ReactNode {
   const summary = compact(lines).join("\n");
   return (
     <Touchable
-      aria-label={summary} className="-my-1 rounded-input py-1"
+      aria-label={summary}
+      className="-my-1 rounded-input py-1"
       onPress={() => router.push(`/animals/${animal.id}/health`)}
     >
       <Notice icon={Syringe} title={summary} />

@@ -88,6 +88,7 @@ export const animals = {
   },
   deleted: {
     title: "Recently deleted",
+    badge: "Deleted animal",
     notice: "Deleted on {{date}}",
     readOnly: "This record is kept for its history and can’t be changed.",
     askManager: "This record is kept for its history. A manager can restore it.",
