@@ -69,6 +69,17 @@ test("messages sent over a failing connection are stored once each", async ({ pa
   ]);
 });
 
+test("signing out of the app hides the open conversation", async ({ page, owner }) => {
+  await openChat(page, owner);
+  await sendMessage(page, "Hello");
+  await expect(getStoredMessage(page, "Hello")).toBeVisible();
+
+  await owner.sendRequest("POST", "/auth/logout", { refreshToken: owner.credentials.refreshToken });
+
+  await expect(page.getByRole("status")).toContainText("You’re signed out");
+  await expect(page.getByText("Hello")).toBeHidden();
+});
+
 test("the chat has no accessibility violations", async ({ page, owner }) => {
   await openChat(page, owner);
   await sendMessage(page, "Hello");

@@ -58,7 +58,7 @@ def test_calendar_stays_within_the_bookable_dates(fetch_step, date, expected_mon
     assert f">{expected_month}</h2>" in fetch_step("/times", date=date).text
 
 
-def test_times_use_the_clock_of_the_location_s_country(owner_client, fetch_step):
+def test_times_use_the_clock_of_the_local_country(owner_client, fetch_step):
     owner_client.patch(
         f"/locations/{owner_client.location_id}", json={"timezone": "America/Chicago"}
     )

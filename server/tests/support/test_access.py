@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from fastapi import WebSocketDisconnect
 
+from faunaday.auth.jobs import delete_expired_credentials
 from faunaday.auth.limits import PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS
 from faunaday.support.agents import revoke_support_agent
 from faunaday.support.jobs import delete_expired_support_sessions
@@ -47,6 +48,12 @@ def test_cleanup_keeps_the_app_signed_in(user_client, user_browser, app_database
     delete_expired_support_sessions(app_database)
 
     assert user_client.get("/organisations").status_code == 200
+
+
+def test_credential_cleanup_keeps_an_agent_signed_in(agent_browser, app_database):
+    delete_expired_credentials(app_database)
+
+    assert agent_browser.get("/support/inbox").url.path == "/support/inbox"
 
 
 def test_signing_out_of_the_app_closes_the_chat(user_client, user_socket):

@@ -1,5 +1,5 @@
 {% extends "booking/layout.html" %}
-{% from "pages/components.html" import render_action_bar, render_notice %}
+{% from "pages/components.html" import render_action_bar, render_icon, render_notice %}
 {% from "booking/components.html" import render_icon_badge, render_summary_item %}
 {% set organisation = catalogue.organisation %}
 {% set back_url = catalogue.path if catalogue.locations | length > 1 else none %}
@@ -24,7 +24,10 @@
       <span class="title">{{ treatment_type.name }}</span>
       <span class="secondary">{{ treatment_type.default_minutes | format_duration }}</span>
     </span>
-    <input class="checkbox" type="checkbox" name="treatmentTypeId" value="{{ treatment_type.id }}" {{ "checked" if treatment_type.id in selected_ids }}>
+    <span class="choice">
+      <input type="checkbox" name="treatmentTypeId" value="{{ treatment_type.id }}" {{ "checked" if treatment_type.id in selected_ids }}>
+      <span class="checkbox">{{ render_icon("check") }}</span>
+    </span>
   </label>
   {% endfor %}
 </form>

@@ -5,9 +5,18 @@
 }
 
 .checkbox {
-  width: 24px;
-  height: 24px;
-  accent-color: var(--color-primary);
+  display: grid;
+  place-items: center;
+  width: 26px;
+  height: 26px;
+  border: 2px solid var(--color-outline);
+  border-radius: 30%;
+  color: transparent;
+}
+
+.checkbox > .icon {
+  width: 16px;
+  stroke-width: 3;
 }
 
 label.list-item,
@@ -23,6 +32,10 @@ label.list-item,
 .calendar-grid {
   display: grid;
   grid-template-columns: repeat(7, 1fr);
+}
+
+.calendar-grid > .secondary {
+  margin-bottom: 4px;
 }
 
 .calendar-day {
@@ -80,6 +93,7 @@ label.list-item,
 
 .choice {
   position: relative;
+  flex: none;
 }
 
 .choice > input {
@@ -91,7 +105,7 @@ label.list-item,
   cursor: inherit;
 }
 
-.choice > :checked + .option {
+.choice > :checked + * {
   border-color: var(--color-primary);
   background: var(--color-primary);
   color: var(--color-on-primary);

@@ -5,9 +5,14 @@ const TEXTS = {
   rateLimited: "That’s a lot of messages. Wait a few minutes, then send this one again.",
   rejected: "That message couldn’t be sent. Check it and try again.",
   sending: "Sending…",
+  sessionEnded: {
+    user: "You’re signed out. To carry on, open Support again from Settings in the app.",
+    agent: "You’re signed out. Reload this page to sign in again.",
+  },
 };
 
 const transcript = document.getElementById("transcript");
+const messageList = document.getElementById("messages");
 const composer = document.getElementById("composer");
 const statusBanner = document.getElementById("chat-status");
 const input = composer.elements.text;
@@ -33,11 +38,10 @@ function appendMessages(messages) {
   for (const { text, authorRole, authorName, createdAt } of messages) {
     const author = role === "user" && authorRole === "user" ? "You" : authorName;
     const caption = `${author} · ${timeFormat.format(new Date(createdAt))}`;
-    document
-      .getElementById("messages")
-      .append(createMessageElement({ text, caption, isOwn: authorRole === role }));
+    messageList.append(createMessageElement({ text, caption, isOwn: authorRole === role }));
     if (authorRole === "agent") document.getElementById("introduction").hidden = true;
   }
+  messageList.hidden = false;
   statusBanner.textContent = "";
   if (!document.hidden) client.markMessagesRead();
 }
@@ -60,6 +64,12 @@ function restoreRejectedMessage(code, text) {
   setDraft(`${text}\n${input.value}`.trim());
 }
 
+/** Hides the conversation, but keeps unsent text, which is sent after the next sign-in. */
+function showSessionEnd() {
+  messageList.hidden = true;
+  statusBanner.textContent = TEXTS.sessionEnded[role];
+}
+
 const client = new ChatClient(
   `${location.origin.replace("http", "ws")}/support/conversations/${conversationId}?role=${role}`,
   JSON.parse(sessionStorage.getItem(unsentStorageKey)) ?? [],
@@ -68,8 +78,7 @@ const client = new ChatClient(
     onUnsentChange: showUnsentMessages,
     onRejection: restoreRejectedMessage,
     onDisconnect: () => (statusBanner.textContent = TEXTS.disconnected),
-    // The server then shows how to sign in again.
-    onSessionEnd: () => location.reload(),
+    onSessionEnd: showSessionEnd,
   },
 );
 

@@ -135,6 +135,7 @@
   gap: 6px;
   padding: 24px 16px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .empty-state > .artwork,

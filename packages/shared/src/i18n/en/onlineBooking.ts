@@ -22,7 +22,7 @@ export const onlineBooking = {
     newClientHint: "{{name}} will be added to your clients.",
     existingClientHint: "{{reason}} as the request. Their record won’t change.",
     animal: "Animal",
-    newAnimal: "Add {{name}}",
+    newAnimal: "New animal",
     movedTitle: "You’re booking a different time",
     movedMessage: "They asked for {{requestedTime}}. The confirmation email gives the new time.",
     useRequestedTime: "Use their time",

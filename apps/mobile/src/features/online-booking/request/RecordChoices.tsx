@@ -51,10 +51,7 @@ export function RecordChoices({ request, acceptance }: RecordChoicesProps): Reac
             label={t("onlineBooking.request.animal")}
             options={[
               ...animals.map(({ id, name }) => ({ value: id, label: name })),
-              {
-                value: newAnimalId,
-                label: t("onlineBooking.request.newAnimal", { name: request.animalName }),
-              },
+              { value: newAnimalId, label: t("onlineBooking.request.newAnimal") },
             ]}
             value={choices.animalId}
             onChange={(animalId) => updateChoices({ animalId })}
