@@ -33,6 +33,13 @@ test("a deceased animal of the requested name is not suggested", () => {
   expect(findSuggestedAnimal(cache, buildBookingRequest(), "client-1")).toBeUndefined();
 });
 
+test("the newest request is listed first", () => {
+  const newestRequest = buildBookingRequest({ id: "request-2", createdAt: "2027-05-01T00:00:00Z" });
+  const cache = buildCache({ bookingRequests: [buildBookingRequest(), newestRequest] });
+
+  expect(listPendingRequests(cache, 0)[0]).toEqual(newestRequest);
+});
+
 test("a request past its expiry is no longer pending", () => {
   const request = buildBookingRequest();
   const cache = buildCache({ bookingRequests: [request] });

@@ -17,7 +17,7 @@ import { useActiveLocation } from "@/stores/workspace";
 import { RequestedTreatments } from "./request/RequestedTreatments";
 import { useRequestLocation } from "./request/useRequestLocation";
 
-const PREVIEW_COUNT = 2;
+const PREVIEW_COUNT = 3;
 
 function BookingRequestItem({ request }: { request: BookingRequestRead }): ReactNode {
   const activeLocation = useActiveLocation();
