@@ -10,7 +10,7 @@ from tests.requests import post_record
 
 
 @pytest.fixture
-def stay(owner_client, animal):
+def reserved_stay(owner_client, animal):
     box = post_record(owner_client, "/boxes", locationId=owner_client.location_id, name="Box 1")
     return post_record(
         owner_client,
@@ -105,7 +105,7 @@ def test_cancelled_appointment_gets_no_reminder(owner_client, appointment, deliv
 
 
 def test_deceased_animal_gets_no_reminder(
-    owner_client, animal, appointment, stay, create_vaccination, deliver_reminders
+    owner_client, animal, appointment, reserved_stay, create_vaccination, deliver_reminders
 ):
     create_vaccination(nextDueOn="2027-05-10")
 
@@ -115,7 +115,7 @@ def test_deceased_animal_gets_no_reminder(
 
 
 def test_deleted_animal_gets_no_reminder(
-    owner_client, animal, appointment, stay, create_vaccination, deliver_reminders
+    owner_client, animal, appointment, reserved_stay, create_vaccination, deliver_reminders
 ):
     create_vaccination(nextDueOn="2027-05-10")
 
@@ -130,14 +130,14 @@ def test_client_without_an_email_gets_no_reminder(create_appointment, deliver_re
     assert deliver_reminders() == []
 
 
-def test_arrival_is_reminded(stay, deliver_reminders):
+def test_arrival_is_reminded(reserved_stay, deliver_reminders):
     [message] = deliver_reminders()
 
     assert "Biscuit for boarding on Tuesday, 4 May 2027 at 09:00" in get_mail_text(message)
 
 
-def test_cancelled_stay_gets_no_reminder(owner_client, stay, deliver_reminders):
-    owner_client.post(f"/stays/{stay['id']}/cancel", json={})
+def test_cancelled_stay_gets_no_reminder(owner_client, reserved_stay, deliver_reminders):
+    owner_client.post(f"/stays/{reserved_stay['id']}/cancel", json={})
 
     assert deliver_reminders() == []
 
