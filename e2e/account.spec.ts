@@ -13,6 +13,16 @@ import { expect, test } from "./support/fixtures";
 
 const NEW_PASSWORD = "a brand new password";
 
+async function resetPassword(page, { request, email }) {
+  await getButton(page, "Forgot password?").click();
+  await getButton(page, "Email me a code").click();
+  const [, code] = /Your code: (\S+)/.exec((await waitForMail(request, email)).text);
+
+  await getField(page, "Code").fill(code);
+  await getField(page, "New password").fill(NEW_PASSWORD);
+  await getButton(page, "Save and sign in").click();
+}
+
 async function submitDeletion(page) {
   await getField(page, "Password").fill(PASSWORD);
   await getButton(page, "Delete account").click();
@@ -60,30 +70,20 @@ test("changing the password signs out the other device", async ({ page, secondPa
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
 });
 
-test("a forgotten password is reset with the mailed code", async ({ page, owner, request }) => {
+test("a forgotten password is reset with the mailed code", async ({ page, owner }) => {
   await page.goto("/app/sign-in");
   await getField(page, "Email").fill(owner.email);
-  await getButton(page, "Forgot password?").click();
-  await getButton(page, "Email me a code").click();
-  const [, code] = /Your code: (\S+)/.exec((await waitForMail(request, owner.email)).text);
 
-  await getField(page, "Code").fill(code);
-  await getField(page, "New password").fill(NEW_PASSWORD);
-  await getButton(page, "Save and sign in").click();
+  await resetPassword(page, owner);
 
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
 });
 
-test("a signed-in user can reset a forgotten password", async ({ page, owner, request }) => {
+test("a signed-in user can reset a forgotten password", async ({ page, owner }) => {
   await openApp(page, owner, "/settings/account/password");
   await getField(page, "Current password").fill("a wrong guess");
-  await getButton(page, "Forgot password?").click();
-  await getButton(page, "Email me a code").click();
-  const [, code] = /Your code: (\S+)/.exec((await waitForMail(request, owner.email)).text);
 
-  await getField(page, "Code").fill(code);
-  await getField(page, "New password").fill(NEW_PASSWORD);
-  await getButton(page, "Save and sign in").click();
+  await resetPassword(page, owner);
 
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
 });

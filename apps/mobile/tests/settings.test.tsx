@@ -4,13 +4,18 @@ import {
   buildMembership,
   buildOrganisation,
 } from "@faunaday/shared/testing/records";
-import { screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Appearance } from "react-native";
 
 import { fillField, pressControl, renderApp } from "./support/renderApp";
 
 const MENU_TITLES = ["Treatments", "Hours", "Register", "Modules", "Staff", "Export"];
 const TWO_LOCATIONS = [buildLocation(), buildLocation({ id: "location-2", name: "Mill Lane" })];
+
+async function deleteOpenRecord() {
+  await pressControl("Delete");
+  await act(async () => void fireEvent.press(screen.getByText("Delete")));
+}
 
 test.each([
   { role: "owner", permissions: [], expectedTitles: MENU_TITLES },
@@ -62,13 +67,14 @@ test("an added business type turns its module on without a connection", async ()
   expect(workspace.cache.getRecord("organisations", "org-1").modules).toContain("breeding");
 });
 
-test("deleting a treatment that is in use deactivates it", async () => {
+test("a treatment that is in use can be deactivated but not deleted", async () => {
   const { listQueuedRequests } = await renderApp("/settings/treatments/treatment-1/edit", {
     records: { appointments: [buildAppointment()] },
   });
 
-  await pressControl("Delete treatment");
-  await pressControl("Deactivate");
+  await pressControl("Active", "switch");
+  expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
+  await pressControl("Save");
 
   expect(listQueuedRequests()).toMatchObject([{ method: "PATCH", body: { active: false } }]);
 });
@@ -78,20 +84,18 @@ test("deleting an edited treatment closes the form without a second question", a
   await pressControl("Bath");
   await fillField("Name", "Long bath");
 
-  await pressControl("Delete treatment");
-  await pressControl("Delete");
+  await deleteOpenRecord();
 
   expect(await screen.findByText("No treatments yet")).toBeVisible();
 });
 
-test("a location with a future appointment is not deleted", async () => {
+test("a location with a future appointment cannot be deleted", async () => {
   await renderApp("/settings/locations/location-1/edit", {
     records: { locations: TWO_LOCATIONS, appointments: [buildAppointment()] },
   });
 
-  await pressControl("Delete location");
-
-  expect(screen.getByText("Harbour Street is in use")).toBeOnTheScreen();
+  expect(await screen.findByText(/To delete this location/)).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
 });
 
 test("an unused location is deleted through the queue", async () => {
@@ -99,8 +103,7 @@ test("an unused location is deleted through the queue", async () => {
     records: { locations: TWO_LOCATIONS },
   });
 
-  await pressControl("Delete location");
-  await pressControl("Delete");
+  await deleteOpenRecord();
 
   expect(listQueuedRequests()).toEqual([{ method: "DELETE", path: "/locations/location-1" }]);
 });

@@ -15,7 +15,7 @@ MAX_FAILURE_COUNT = PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS.max_attempts
 
 
 @pytest.fixture
-def email(create_user_client):
+def registered_email(create_user_client):
     return create_user_client().email
 
 
@@ -34,10 +34,10 @@ def exhaust_attempts(post_login, email):
         post_login(email, "wrong")
 
 
-def test_failures_block_even_the_correct_password(post_login, email):
-    exhaust_attempts(post_login, email)
+def test_failures_block_even_the_correct_password(post_login, registered_email):
+    exhaust_attempts(post_login, registered_email)
 
-    assert get_error(post_login(email)) == (429, "rate_limited")
+    assert get_error(post_login(registered_email)) == (429, "rate_limited")
 
 
 def test_unknown_email_is_limited_like_a_registered_one(post_login):
@@ -46,29 +46,29 @@ def test_unknown_email_is_limited_like_a_registered_one(post_login):
     assert get_error(post_login("unknown@example.com")) == (429, "rate_limited")
 
 
-def test_block_ends_after_retry_after_seconds(post_login, email, time_machine):
-    exhaust_attempts(post_login, email)
-    retry_seconds = int(post_login(email).headers["Retry-After"])
+def test_block_ends_after_retry_after_seconds(post_login, registered_email, time_machine):
+    exhaust_attempts(post_login, registered_email)
+    retry_seconds = int(post_login(registered_email).headers["Retry-After"])
 
     time_machine.move_to(get_current_time() + timedelta(seconds=retry_seconds))
 
-    assert post_login(email).status_code == 200
+    assert post_login(registered_email).status_code == 200
 
 
-def test_failures_from_one_address_do_not_block_another(post_login, email):
-    exhaust_attempts(post_login, email)
+def test_failures_from_one_address_do_not_block_another(post_login, registered_email):
+    exhaust_attempts(post_login, registered_email)
 
-    assert post_login(email, client_address="second-device").status_code == 200
+    assert post_login(registered_email, client_address="second-device").status_code == 200
 
 
-def test_failures_from_many_addresses_are_limited_together(post_login, email):
+def test_failures_from_many_addresses_are_limited_together(post_login, registered_email):
     for index in range(PASSWORD_FAILURES_PER_EMAIL.max_attempts):
-        post_login(email, "wrong", client_address=f"device-{index}")
+        post_login(registered_email, "wrong", client_address=f"device-{index}")
 
-    assert get_error(post_login(email)) == (429, "rate_limited")
+    assert get_error(post_login(registered_email)) == (429, "rate_limited")
 
 
-def test_successful_logins_are_not_counted(post_login, email):
-    status_codes = {post_login(email).status_code for _ in range(MAX_FAILURE_COUNT + 1)}
+def test_successful_logins_are_not_counted(post_login, registered_email):
+    status_codes = {post_login(registered_email).status_code for _ in range(MAX_FAILURE_COUNT + 1)}
 
     assert status_codes == {200}

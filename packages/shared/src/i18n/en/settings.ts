@@ -37,7 +37,6 @@ export const settings = {
     add: "Add treatment",
     new: "New treatment",
     edit: "Edit treatment",
-    delete: "Delete treatment",
     name: "Name",
     color: "Colour",
     colors: {
@@ -61,34 +60,23 @@ export const settings = {
       title: "No treatments yet",
       message: "Add what you offer, and each booking fills in its own duration.",
     },
-    deletion: {
-      title: "Delete {{name}}?",
-      message: "It will no longer be offered for appointments.",
-      confirm: "Delete",
-      done: "Treatment deleted",
-    },
-    deactivation: {
-      title: "Deactivate {{name}}?",
-      message: "It’s in use, so existing appointments keep it. It won’t be offered for new ones.",
-      confirm: "Deactivate",
-      done: "Treatment deactivated",
-    },
+    deleteTitle: "Delete {{name}}?",
+    deleteMessage: "It will no longer be offered for appointments.",
+    inUse:
+      "Appointments use this treatment, so it can’t be deleted. Turn off Active to stop offering it.",
   },
   locations: {
     add: "Add location",
     new: "New location",
     edit: "Edit location",
-    delete: "Delete location",
     address: "Address",
     timezone: "Time zone: {{name}}",
     current: "Current",
     hoursCopied: "It starts with the same hours as {{name}}.",
     timezoneTitle: "Existing bookings will show at different times",
     timezoneMessage: "If the new zone is an hour ahead, a 9:00 booking shows at 10:00.",
-    inUseTitle: "{{name}} is in use",
     deleteTitle: "Delete {{name}}?",
     deleteMessage: "Its hours and boxes go with it. Past visits stay in each animal’s history.",
-    deleted: "Location deleted",
   },
   hours: {
     hint: "Bookable hours are the times you offer clients. Operators can’t book while you’re closed.",
@@ -124,7 +112,8 @@ export const settings = {
   errors: {
     bookable_outside_opening: "Bookable hours must be inside the opening hours.",
     last_location: "A business needs at least one location.",
-    location_in_use: "Move or cancel its upcoming appointments and stays first.",
+    location_in_use:
+      "To delete this location, move or cancel its upcoming appointments and stays first.",
     reversed_hours: "The end must be after the start.",
   },
 };

@@ -1,35 +1,29 @@
 import { buildHoursReplacement, buildLocationCreation } from "@faunaday/shared/actions/settings";
 import { t } from "@faunaday/shared/i18n/translate";
-import {
-  buildDeleteMutation,
-  buildUpdateMutation,
-} from "@faunaday/shared/offline/mutationBuilders";
+import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
 import { locationSchema, type LocationValues } from "@faunaday/shared/schemas/settings";
 import { isLocationInUse } from "@faunaday/shared/selectors/usage";
-import type { LocationRead } from "@faunaday/shared/types/api";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
+import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { TimezoneField } from "@/features/organisations/TimezoneField";
-import { showMessage, showSnackbar } from "@/stores/feedback";
-import { useRecords } from "@/stores/records";
+import { useNowMs } from "@/stores/clock";
+import { showSnackbar } from "@/stores/feedback";
+import { useCacheSelector, useRecords } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
-import { useActiveOrganisation } from "@/stores/workspace";
-
-import { useRecordRemoval } from "../useRecordRemoval";
+import { useActiveLocation } from "@/stores/workspace";
 
 export function LocationEditorScreen({ locationId }: { locationId?: string }): ReactNode {
-  const { workspace, location: activeLocation } = useActiveOrganisation();
+  const activeLocation = useActiveLocation();
   const editor = useRecordEditor("locations", locationId);
   const { recordId, savedRecord, initialRecord } = editor;
   const hasOtherLocation = useRecords("locations").some(({ id }) => id !== recordId);
@@ -40,7 +34,10 @@ export function LocationEditorScreen({ locationId }: { locationId?: string }): R
   });
   const { control } = form;
   const timezone = useWatch({ control, name: "timezone" });
-  const removeRecord = useRecordRemoval(form);
+  const nowMs = useNowMs();
+  const isInUse = useCacheSelector(
+    (cache) => hasOtherLocation && isLocationInUse(cache, recordId, nowMs),
+  );
 
   async function saveLocation(values: LocationValues): Promise<void> {
     await editor.saveMutation(
@@ -54,22 +51,6 @@ export function LocationEditorScreen({ locationId }: { locationId?: string }): R
     goBack();
   }
 
-  function deleteLocation({ id, name }: LocationRead): Promise<void> {
-    if (isLocationInUse(workspace.cache, id, Date.now())) {
-      return showMessage(
-        t("settings.locations.inUseTitle", { name }),
-        t("settings.errors.location_in_use"),
-      );
-    }
-    return removeRecord({
-      title: t("settings.locations.deleteTitle", { name }),
-      message: t("settings.locations.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      successMessage: t("settings.locations.deleted"),
-      mutation: buildDeleteMutation("locations", id),
-    });
-  }
-
   if (editor.isNotFound) return <NotFoundScreen />;
   return (
     <FormScreen
@@ -78,11 +59,14 @@ export function LocationEditorScreen({ locationId }: { locationId?: string }): R
       draftKey={`location:${locationId ?? "new"}`}
       headerAction={
         savedRecord &&
-        hasOtherLocation && (
-          <IconButton
-            icon={Trash}
-            label={t("settings.locations.delete")}
-            onPress={() => deleteLocation(savedRecord)}
+        hasOtherLocation &&
+        !isInUse && (
+          <DeleteRecordButton
+            collection="locations"
+            recordId={recordId}
+            title={t("settings.locations.deleteTitle", { name: savedRecord.name })}
+            message={t("settings.locations.deleteMessage")}
+            form={form}
           />
         )
       }
@@ -117,6 +101,7 @@ export function LocationEditorScreen({ locationId }: { locationId?: string }): R
           {t("settings.locations.hoursCopied", { name: activeLocation.name })}
         </Text>
       )}
+      {isInUse && <Text variant="secondary">{t("settings.errors.location_in_use")}</Text>}
     </FormScreen>
   );
 }

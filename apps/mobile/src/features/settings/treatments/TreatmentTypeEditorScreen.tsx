@@ -2,7 +2,6 @@ import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
   buildCreateMutation,
-  buildDeleteMutation,
   buildUpdateMutation,
 } from "@faunaday/shared/offline/mutationBuilders";
 import { RecordCache } from "@faunaday/shared/offline/RecordCache";
@@ -12,12 +11,11 @@ import {
   type TreatmentTypeValues,
 } from "@faunaday/shared/schemas/settings";
 import { isTreatmentTypeInUse } from "@faunaday/shared/selectors/usage";
-import type { TreatmentTypeRead } from "@faunaday/shared/types/api";
 import { minBy } from "es-toolkit";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 
 import { ChipField } from "@/components/forms/ChipField";
+import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { StepperField } from "@/components/forms/StepperField";
 import { SwitchField } from "@/components/forms/SwitchField";
@@ -26,14 +24,13 @@ import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
 import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useActiveOrganisation } from "@/stores/workspace";
 import { treatmentColors } from "@/theme/tokens";
 
-import { useRecordRemoval } from "../useRecordRemoval";
 import { TreatmentColorField } from "./TreatmentColorField";
 
 const COMMON_MINUTES = [15, 30, 45, 60, 90, 120];
@@ -66,7 +63,6 @@ export function TreatmentTypeEditorScreen({
     initialRecord ?? getNewTreatmentTypeInput(workspace.cache),
   );
   const { control } = form;
-  const removeRecord = useRecordRemoval(form);
 
   async function saveTreatmentType(values: TreatmentTypeValues): Promise<void> {
     await editor.saveMutation(
@@ -78,19 +74,6 @@ export function TreatmentTypeEditorScreen({
     goBack();
   }
 
-  function removeTreatmentType(treatmentType: TreatmentTypeRead): Promise<void> {
-    const removalKind = isInUse ? "deactivation" : "deletion";
-    return removeRecord({
-      title: t(`settings.treatments.${removalKind}.title`, { name: treatmentType.name }),
-      message: t(`settings.treatments.${removalKind}.message`),
-      confirmLabel: t(`settings.treatments.${removalKind}.confirm`),
-      successMessage: t(`settings.treatments.${removalKind}.done`),
-      mutation: isInUse
-        ? buildUpdateMutation("treatmentTypes", treatmentType, { active: false })
-        : buildDeleteMutation("treatmentTypes", recordId),
-    });
-  }
-
   if (editor.isNotFound) return <NotFoundScreen />;
   return (
     <FormScreen
@@ -99,11 +82,13 @@ export function TreatmentTypeEditorScreen({
       draftKey={`treatmentType:${treatmentTypeId ?? "new"}`}
       headerAction={
         savedRecord &&
-        (savedRecord.active || !isInUse) && (
-          <IconButton
-            icon={Trash}
-            label={t("settings.treatments.delete")}
-            onPress={() => removeTreatmentType(savedRecord)}
+        !isInUse && (
+          <DeleteRecordButton
+            collection="treatmentTypes"
+            recordId={recordId}
+            title={t("settings.treatments.deleteTitle", { name: savedRecord.name })}
+            message={t("settings.treatments.deleteMessage")}
+            form={form}
           />
         )
       }
@@ -152,6 +137,7 @@ export function TreatmentTypeEditorScreen({
           />
         )}
       </Card>
+      {isInUse && <Text variant="secondary">{t("settings.treatments.inUse")}</Text>}
     </FormScreen>
   );
 }
