@@ -99,6 +99,14 @@ describe("before a sync", () => {
     expect(cache.getRecord("treatmentPlans", "plan-1").status).toBe("active");
   });
 
+  test("a session that was marked done while its form was open counts once", () => {
+    const cache = buildPlanCache({ treatmentPlans: [buildPlan()], sessions: [doneSession] });
+
+    applyMutations(cache, buildSessionUpdate(cache, linkedSession, { done: true }));
+
+    expect(cache.getRecord("treatmentPlans", "plan-1").status).toBe("active");
+  });
+
   test("a session shows the local date of its moved appointment", () => {
     const cache = buildPlanCache({
       appointments: [buildAppointment({ start: "2027-05-06T22:30:00Z" })],

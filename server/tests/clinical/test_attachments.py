@@ -5,13 +5,13 @@ from tests.requests import get_error
 
 
 @pytest.fixture
-def report(create_report):
+def draft_report(create_report):
     return create_report()
 
 
 @pytest.fixture
-def media_target(report):
-    return {"animalId": report["animalId"], "visitReportId": report["id"]}
+def media_target(draft_report):
+    return {"animalId": draft_report["animalId"], "visitReportId": draft_report["id"]}
 
 
 @pytest.mark.parametrize(
@@ -23,10 +23,10 @@ def media_target(report):
     ],
 )
 def test_signed_attachment_is_immutable(
-    owner_client, report, media_target, upload_media, sign_report, method, body
+    owner_client, draft_report, media_target, upload_media, sign_report, method, body
 ):
     media = upload_media(**media_target)
-    sign_report(report)
+    sign_report(draft_report)
 
     response = owner_client.request(method, f"/media/{media['id']}", json=body)
 
@@ -34,36 +34,38 @@ def test_signed_attachment_is_immutable(
 
 
 def test_signed_attachment_keeps_its_file(
-    owner_client, report, media_target, upload_media, sign_report
+    owner_client, draft_report, media_target, upload_media, sign_report
 ):
     media = upload_media(**media_target)
-    sign_report(report)
+    sign_report(draft_report)
 
     response = post_file(owner_client, create_photo() + b"\0", id=media["id"], **media_target)
 
     assert get_error(response) == (409, "report_signed")
 
 
-def test_signed_report_accepts_no_upload(owner_client, report, media_target, sign_report):
-    sign_report(report)
+def test_signed_report_accepts_no_upload(owner_client, draft_report, media_target, sign_report):
+    sign_report(draft_report)
 
     response = post_file(owner_client, create_photo(), **media_target)
 
     assert get_error(response) == (409, "report_signed")
 
 
-def test_signed_report_accepts_no_pending_record(owner_client, report, media_target, sign_report):
-    sign_report(report)
+def test_signed_report_accepts_no_pending_record(
+    owner_client, draft_report, media_target, sign_report
+):
+    sign_report(draft_report)
     body = {"mimeType": "image/jpeg", "sizeBytes": 1000, **media_target}
 
     assert get_error(owner_client.post("/media/pending", json=body)) == (409, "report_signed")
 
 
 def test_file_attached_before_signing_may_arrive_later(
-    report, media_target, create_pending_media, upload_media, sign_report
+    draft_report, media_target, create_pending_media, upload_media, sign_report
 ):
     media = create_pending_media(**media_target)
-    sign_report(report)
+    sign_report(draft_report)
 
     assert upload_media(id=media["id"], **media_target)["uploadState"] == "uploaded"
 
@@ -75,22 +77,22 @@ def test_attachment_needs_a_clinical_permission(operator_client, media_target, u
 
 
 def test_deleting_a_draft_deletes_only_its_attachments(
-    owner_client, report, media_target, upload_media
+    owner_client, draft_report, media_target, upload_media
 ):
     upload_media(**media_target)
-    other_media = upload_media(animalId=report["animalId"])
+    other_media = upload_media(animalId=draft_report["animalId"])
 
-    owner_client.delete(f"/visit-reports/{report['id']}")
+    owner_client.delete(f"/visit-reports/{draft_report['id']}")
 
     assert owner_client.get("/media").json()["items"] == [other_media]
 
 
 def test_deleting_a_draft_clears_a_profile_photo_taken_from_it(
-    owner_client, animal, report, media_target, upload_media, fetch_record
+    owner_client, animal, draft_report, media_target, upload_media, fetch_record
 ):
     body = {"profileMediaId": upload_media(**media_target)["id"]}
     owner_client.patch(f"/animals/{animal['id']}", json=body).raise_for_status()
 
-    owner_client.delete(f"/visit-reports/{report['id']}")
+    owner_client.delete(f"/visit-reports/{draft_report['id']}")
 
     assert fetch_record("/animals", animal)["profileMediaId"] is None

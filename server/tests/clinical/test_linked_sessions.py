@@ -4,13 +4,13 @@ from tests.requests import get_error
 
 
 @pytest.fixture
-def plan(create_plan):
+def active_plan(create_plan):
     return create_plan()
 
 
 @pytest.fixture
-def session(plan, create_session, appointment):
-    return create_session(plan, appointmentId=appointment["id"])
+def linked_session(active_plan, create_session, appointment):
+    return create_session(active_plan, appointmentId=appointment["id"])
 
 
 @pytest.fixture
@@ -21,72 +21,76 @@ def patch_appointment(operator_client, appointment):
     ).raise_for_status()
 
 
-def test_done_appointment_marks_its_session_done(session, patch_appointment, fetch_record):
+def test_done_appointment_marks_its_session_done(linked_session, patch_appointment, fetch_record):
     patch_appointment(status="done")
 
-    assert fetch_record("/sessions", session)["done"] is True
+    assert fetch_record("/sessions", linked_session)["done"] is True
 
 
-@pytest.mark.usefixtures("session")
-def test_last_done_appointment_completes_the_plan(plan, patch_appointment, fetch_record):
+@pytest.mark.usefixtures("linked_session")
+def test_last_done_appointment_completes_the_plan(active_plan, patch_appointment, fetch_record):
     patch_appointment(status="done")
 
-    assert fetch_record("/treatment-plans", plan)["status"] == "completed"
+    assert fetch_record("/treatment-plans", active_plan)["status"] == "completed"
 
 
-def test_undoing_done_unmarks_the_session(session, patch_appointment, fetch_record):
+def test_undoing_done_unmarks_the_session(linked_session, patch_appointment, fetch_record):
     patch_appointment(status="done")
 
     patch_appointment(status="booked")
 
-    assert fetch_record("/sessions", session)["done"] is False
+    assert fetch_record("/sessions", linked_session)["done"] is False
 
 
 def test_older_status_change_loses_to_a_session_edit(
-    owner_client, session, patch_appointment, fetch_record
+    owner_client, linked_session, patch_appointment, fetch_record
 ):
-    owner_client.patch(f"/sessions/{session['id']}", json={"done": False})
+    owner_client.patch(f"/sessions/{linked_session['id']}", json={"done": False})
 
     patch_appointment(status="done", fieldTimestamps={"status": "2020-01-01T00:00:00Z"})
 
-    assert fetch_record("/sessions", session)["done"] is False
+    assert fetch_record("/sessions", linked_session)["done"] is False
 
 
 def test_cancellation_leaves_a_done_session_done(
-    owner_client, session, patch_appointment, fetch_record
+    owner_client, linked_session, patch_appointment, fetch_record
 ):
-    owner_client.patch(f"/sessions/{session['id']}", json={"done": True})
+    owner_client.patch(f"/sessions/{linked_session['id']}", json={"done": True})
 
     patch_appointment(status="cancelled")
 
-    assert fetch_record("/sessions", session)["done"] is True
+    assert fetch_record("/sessions", linked_session)["done"] is True
 
 
 def test_session_moves_to_the_local_date_of_its_appointment(
-    owner_client, session, appointment, fetch_record
+    owner_client, linked_session, appointment, fetch_record
 ):
     owner_client.patch(f"/appointments/{appointment['id']}", json={"start": "2027-05-06T22:30:00Z"})
 
-    assert fetch_record("/sessions", session)["date"] == "2027-05-07"
+    assert fetch_record("/sessions", linked_session)["date"] == "2027-05-07"
 
 
 def test_changing_the_animal_unlinks_the_session(
-    session, patch_appointment, create_animal, fetch_record
+    linked_session, patch_appointment, create_animal, fetch_record
 ):
     patch_appointment(animalId=create_animal()["id"])
 
-    assert fetch_record("/sessions", session)["appointmentId"] is None
+    assert fetch_record("/sessions", linked_session)["appointmentId"] is None
 
 
 def test_signature_marks_the_session_done(
-    session, appointment, create_report, sign_report, fetch_record
+    linked_session, appointment, create_report, sign_report, fetch_record
 ):
     sign_report(create_report(appointmentId=appointment["id"]))
 
-    assert fetch_record("/sessions", session)["done"] is True
+    assert fetch_record("/sessions", linked_session)["done"] is True
 
 
-def test_appointment_of_another_animal_is_rejected(owner_client, plan, create_appointment):
-    body = {"planId": plan["id"], "date": "2027-05-04", "appointmentId": create_appointment()["id"]}
+def test_appointment_of_another_animal_is_rejected(owner_client, active_plan, create_appointment):
+    body = {
+        "planId": active_plan["id"],
+        "date": "2027-05-04",
+        "appointmentId": create_appointment()["id"],
+    }
 
     assert get_error(owner_client.post("/sessions", json=body)) == (422, "linked_animal_mismatch")

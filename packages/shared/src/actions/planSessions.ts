@@ -4,6 +4,7 @@ import {
   buildCreateMutation,
   buildDeleteMutation,
   buildUpdateMutation,
+  pickChangedFields,
 } from "../offline/mutationBuilders";
 import { RecordCache } from "../offline/RecordCache";
 import { toLocalDate } from "../rules/time";
@@ -27,15 +28,17 @@ export function buildSessionUpdate(
   session: PlanSessionRead,
   fields: Partial<PlanSessionValues>,
 ): [Mutation | undefined, Mutation | undefined] {
-  const isDone = fields.done ?? session.done;
+  // session is what the user saw when the form opened, and may have been marked since.
+  const wasDone = (cache.getRecord("sessions", session.id) ?? session).done;
+  const isDone = pickChangedFields(session, fields).done ?? wasDone;
   const otherPatches = buildPlanStatusPatches(
     cache,
     session.planId,
-    Number(isDone) - Number(session.done),
+    Number(isDone) - Number(wasDone),
   );
   const appointment = cache.getRecord("appointments", session.appointmentId);
   const changesAppointment =
-    isDone !== session.done &&
+    isDone !== wasDone &&
     appointment?.status === (isDone ? "booked" : "done") &&
     !appointment.deletedAt;
   return [

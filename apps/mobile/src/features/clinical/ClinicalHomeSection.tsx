@@ -67,8 +67,8 @@ function UnscheduledPlanItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
     <ListItem
       title={name}
       subtitle={joinDetails(
-        formatClientName(client),
         t("treatmentPlans.progressSummary", { doneCount, plannedCount: plan.plannedSessions }),
+        formatClientName(client),
       )}
       leading={<AnimalAvatar animal={animal} />}
       action={

@@ -66,15 +66,14 @@ export function SessionEditorScreen({ sessionId, planId }: SessionEditorScreenPr
   };
 
   async function deleteSession(deletedEntry: SessionEntry): Promise<void> {
-    const mutation = buildSessionDeletion(cache, deletedEntry.session);
-    if (
-      await confirmRemoval(workspace, {
-        kind: "sessionDeletion",
-        entries: [deletedEntry],
-        mutation,
-      })
-    )
-      goBack();
+    const isDeleted = await confirmRemoval(workspace, {
+      kind: "sessionDeletion",
+      entries: [deletedEntry],
+      mutation: buildSessionDeletion(cache, deletedEntry.session),
+      // Otherwise leaving would ask about the deleted session's unsaved input.
+      onConfirm: () => form.reset(),
+    });
+    if (isDeleted) goBack();
   }
 
   function unmarkFutureSession(date: string): void {

@@ -13,12 +13,13 @@ interface Removal {
   /** The sessions whose upcoming appointments are cancelled along with mutation. */
   entries: readonly SessionEntry[];
   mutation: Mutation | undefined;
+  onConfirm?: () => void;
 }
 
 /** Asks, then stops or deletes. Resolves to whether the change was saved. */
 export async function confirmRemoval(
   workspace: Workspace,
-  { kind, entries, mutation }: Removal,
+  { kind, entries, mutation, onConfirm }: Removal,
 ): Promise<boolean> {
   const bookings = listUpcomingBookings(entries, Date.now());
   const isConfirmed = await confirmAction({
@@ -33,6 +34,7 @@ export async function confirmRemoval(
   });
   if (!isConfirmed) return false;
 
+  onConfirm?.();
   const cancellations = bookings.flatMap((booking) =>
     buildStatusChange(workspace.cache, booking, "cancelled"),
   );

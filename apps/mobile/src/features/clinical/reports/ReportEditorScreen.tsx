@@ -23,8 +23,9 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { AnimalAlert } from "@/features/animals/AnimalAlert";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
-import { useCacheSelector } from "@/stores/records";
+import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
 import type { NewReportParameters } from "./navigation";
@@ -49,6 +50,7 @@ interface ReportEditorProps {
 function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorProps): ReactNode {
   const workspace = useWorkspace();
   const insets = useSafeAreaInsets();
+  const animal = useRecord("animals", links.animalId);
   const [draft] = useState(() => new ReportDraft(workspace, reportId, links));
   const [initialText] = useState(() => draft.loadText());
   const form = useSchemaForm(reportTextSchema, initialText);
@@ -93,6 +95,7 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
     <Screen header={header} footer={footer} isScrollable={false}>
       <FormScrollView>
         <ReportSubjectCard links={links} report={savedReport} />
+        {animal && <AnimalAlert animal={animal} />}
         <UnsavedInputNotice editState={editState} />
         <OriginalReportSection links={links} />
         <Text variant="meta" className="text-center">

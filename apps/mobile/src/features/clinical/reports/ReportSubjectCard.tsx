@@ -8,8 +8,9 @@ import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { ListCard } from "@/components/ui/Card";
-import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { ListItem } from "@/components/ui/ListItem";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
@@ -41,8 +42,9 @@ export function ReportSubjectCard({ links, report }: ReportSubjectCardProps): Re
   ]).join(", ");
   return (
     <ListCard>
-      <AnimalListItem
-        animal={animal}
+      <ListItem
+        title={animal.name}
+        leading={<AnimalAvatar animal={animal} size={52} />}
         subtitle={joinDetails(formatClientName(client), visit)}
         onPress={() => router.push(`/animals/${animal.id}`)}
       />

@@ -1,0 +1,90 @@
+import { buildPlan, buildSession } from "@faunaday/shared/testing/clinicalRecords";
+import {
+  buildAnimal,
+  buildAppointment,
+  buildClient,
+  buildMembership,
+} from "@faunaday/shared/testing/records";
+import { screen } from "expo-router/testing-library";
+
+import { pressControl, renderApp } from "./support/renderApp";
+
+const records = {
+  clients: [buildClient()],
+  animals: [buildAnimal()],
+  appointments: [buildAppointment()],
+  treatmentPlans: [buildPlan({ plannedSessions: 4 })],
+  sessions: [buildSession({ appointmentId: "appointment-1" })],
+};
+
+test("marking the last session done completes the plan offline", async () => {
+  await renderApp("/treatment-plans/plan-1", {
+    records: { ...records, treatmentPlans: [buildPlan({ plannedSessions: 1 })] },
+  });
+
+  await pressControl("Mark 1 done");
+
+  expect(screen.getByText("Completed")).toBeVisible();
+});
+
+test("marking a future session done asks first", async () => {
+  await renderApp("/treatment-plans/plan-1", {
+    records: { ...records, sessions: [buildSession({ date: "2027-05-11" })] },
+  });
+
+  await pressControl("Mark 1 done");
+
+  expect(await screen.findByText("Mark session 1 done?")).toBeOnTheScreen();
+});
+
+test("a series continues the last booking for the sessions without a date", async () => {
+  const { listQueuedRequests } = await renderApp("/treatment-plans/plan-1/schedule", { records });
+  await pressControl("Fri", "checkbox");
+
+  await pressControl("Book 3 sessions");
+
+  const bookings = listQueuedRequests().filter(({ path }) => path === "/appointments");
+  expect(bookings.map(({ body }) => body.start)).toEqual([
+    "2027-05-11T08:00:00Z",
+    "2027-05-14T08:00:00Z",
+    "2027-05-18T08:00:00Z",
+  ]);
+});
+
+test("a person who works alone sees no staff picker", async () => {
+  await renderApp("/treatment-plans/plan-1/schedule", { records });
+
+  expect(await screen.findByLabelText("Place")).toBeVisible();
+  expect(screen.queryByLabelText("Staff member")).toBeNull();
+});
+
+test("an operator cannot book a series with an overlap", async () => {
+  const otherAppointment = buildAppointment({
+    id: "appointment-2",
+    start: "2027-05-18T08:00:00Z",
+    end: "2027-05-18T09:00:00Z",
+  });
+  await renderApp("/treatment-plans/plan-1/schedule", {
+    records: {
+      ...records,
+      appointments: [buildAppointment(), otherAppointment],
+      memberships: [buildMembership({ role: "operator", permissions: ["calendar", "physio"] })],
+    },
+  });
+
+  expect(await screen.findByText("1 of 3 dates needs a look")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("stopping a plan cancels its upcoming appointments", async () => {
+  const { listQueuedRequests } = await renderApp("/treatment-plans/plan-1", { records });
+  await pressControl("More actions");
+  await pressControl("Stop plan");
+
+  await pressControl("Stop");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { path: "/treatment-plans/plan-1", body: { status: "stopped" } },
+    { path: "/appointments/appointment-1", body: { status: "cancelled" } },
+  ]);
+});

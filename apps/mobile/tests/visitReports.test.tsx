@@ -1,0 +1,115 @@
+import { listCacheEntries } from "@faunaday/shared/offline/ChangeFeed";
+import { buildReport, buildSignedReport } from "@faunaday/shared/testing/clinicalRecords";
+import {
+  buildAnimal,
+  buildAppointment,
+  buildClient,
+  buildMembership,
+} from "@faunaday/shared/testing/records";
+import { act, screen } from "expo-router/testing-library";
+import { AppState, Linking, Platform } from "react-native";
+
+import { fillField, pressControl, renderApp } from "./support/renderApp";
+
+const records = {
+  clients: [buildClient({ phone: "07700 900142" })],
+  animals: [buildAnimal()],
+  appointments: [buildAppointment({ place: "home", address: "Oak Farm" })],
+};
+const recordsWithDraft = { ...records, visitReports: [buildReport()] };
+
+test("the edit route of a signed report is read-only and offers a follow-up", async () => {
+  await renderApp("/visit-reports/report-1/edit", {
+    records: { ...records, visitReports: [buildSignedReport()] },
+  });
+
+  expect(await screen.findByText("3 May, 14:52. This report can’t be changed.")).toBeVisible();
+  expect(screen.queryByLabelText("Findings")).toBeNull();
+  expect(screen.getByRole("button", { name: "Add follow-up" })).toBeVisible();
+});
+
+test("closing an untouched new report queues nothing", async () => {
+  const { listQueuedRequests } = await renderApp("/", { records });
+  await pressControl("Write report for Biscuit");
+
+  await pressControl("Back");
+
+  expect(listQueuedRequests()).toEqual([]);
+});
+
+test("closing the editor saves the draft, and Home lists it", async () => {
+  const { workspace } = await renderApp("/", { records });
+  await pressControl("Write report for Biscuit");
+  await fillField("Reason", "Coughing");
+
+  await pressControl("Back");
+
+  expect(await screen.findByText("Today · Coughing")).toBeVisible();
+  expect(workspace.cache.listRecords("visitReports")).toMatchObject([{ reason: "Coughing" }]);
+});
+
+test("leaving the app queues the typed text", async () => {
+  const addListener = jest.spyOn(AppState, "addEventListener").mockClear();
+  const { listQueuedRequests } = await renderApp("/visit-reports/report-1/edit", {
+    records: recordsWithDraft,
+  });
+  await fillField("Findings", "Warm hoof");
+
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener("background")));
+
+  expect(listQueuedRequests()).toMatchObject([{ body: { findings: "Warm hoof" } }]);
+});
+
+test("an empty report cannot be signed", async () => {
+  await renderApp("/visit-reports/new?animalId=animal-1", { records });
+
+  await pressControl("Sign report");
+
+  expect(await screen.findByText("There’s nothing to sign yet")).toBeOnTheScreen();
+});
+
+test("typed text stays on screen when a colleague's signature arrives", async () => {
+  const { workspace } = await renderApp("/visit-reports/report-1/edit", {
+    records: recordsWithDraft,
+  });
+  await fillField("Therapy", "Insulin at 18:00");
+
+  act(() =>
+    workspace.cache.mergeServerRecords(listCacheEntries({ visitReports: [buildSignedReport()] })),
+  );
+
+  expect(screen.getByLabelText("Therapy")).toHaveDisplayValue("Insulin at 18:00");
+  expect(screen.getByRole("button", { name: "Save as follow-up" })).toBeVisible();
+});
+
+test("a full disk is shown while typing, and closing asks first", async () => {
+  const { workspace } = await renderApp("/visit-reports/report-1/edit", {
+    records: recordsWithDraft,
+  });
+  jest.spyOn(workspace.drafts, "setValue").mockRejectedValue(new Error("ENOSPC"));
+  await fillField("Findings", "Warm hoof");
+  expect(screen.getByText(/Free up some storage space/)).toBeVisible();
+
+  await pressControl("Back");
+
+  expect(await screen.findByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+test("a home visit opens directions in the phone's maps app", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(undefined);
+  await renderApp("/", { records });
+
+  await pressControl("Directions to Biscuit");
+
+  expect(openUrl).toHaveBeenCalledWith(
+    Platform.select({ ios: "maps://?daddr=Oak%20Farm", android: "geo:0,0?q=Oak%20Farm" }),
+  );
+});
+
+test("a member without a clinical permission cannot open the editor", async () => {
+  await renderApp("/visit-reports/new", {
+    records: { ...records, memberships: [buildMembership({ role: "operator" })] },
+  });
+
+  expect(await screen.findByText("You don’t have access")).toBeVisible();
+});

@@ -1,0 +1,177 @@
+import { getToday } from "./support/api";
+import {
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  goOnline,
+  openApp,
+  restartOffline,
+} from "./support/app";
+import { fillBooking, selectAnimal } from "./support/booking";
+import { expect, test } from "./support/fixtures";
+
+test.use({ businessTypes: ["freelance_vet"] });
+
+async function createDraft(owner) {
+  const animal = await owner.createAnimal();
+  return owner.sendRequest("POST", "/visit-reports", { animalId: animal.id, reason: "Coughing" });
+}
+
+async function attachPhoto(page) {
+  const photo = {
+    name: "paw.jpg",
+    mimeType: "image/jpeg",
+    buffer: await page.screenshot({ type: "jpeg" }),
+  };
+  await getButton(page, "Add photo or file").click();
+  const fileChooser = page.waitForEvent("filechooser");
+  await getButton(page, "Choose from library").click();
+  await (await fileChooser).setFiles(photo);
+  await expect(getButton(page, /^Delete (?!draft)/)).toBeVisible();
+}
+
+async function signReport(page) {
+  await getButton(page, "Sign report").click();
+  await getButton(page, "Sign").click();
+  await expect(getText(page, "Signed by Maya Ortiz")).toBeVisible();
+}
+
+test("a signed report is read-only and offers a follow-up", async ({ page, owner }) => {
+  const report = await createDraft(owner);
+  await owner.sendRequest("POST", `/visit-reports/${report.id}/sign`, {});
+
+  await openApp(page, owner, `/visit-reports/${report.id}/edit`);
+
+  await expect(getButton(page, "Add follow-up")).toBeVisible();
+  await expect(getText(page, "Coughing")).toBeVisible();
+  await expect(page.getByRole("textbox")).toHaveCount(0);
+});
+
+test("a follow-up and its report link to each other", async ({ page, owner }) => {
+  const report = await createDraft(owner);
+  await owner.sendRequest("POST", `/visit-reports/${report.id}/sign`, {});
+  await openApp(page, owner, `/visit-reports/${report.id}`);
+
+  await getButton(page, "Add follow-up").click();
+  await getField(page, "Diagnosis").fill("Kennel cough");
+  await signReport(page);
+  await getButton(page, /^Coughing/).click();
+
+  await expect(getButton(page, /^Kennel cough.*Signed Follow-up/)).toBeVisible();
+});
+
+test("a home visit made offline reaches a second device signed, with its photo", async ({
+  page,
+  secondPage,
+  owner,
+}) => {
+  await openApp(secondPage, owner);
+  await openApp(page, owner);
+  await goOffline(page);
+
+  await getButton(page, "New client").click();
+  await getField(page, "First name").fill("Hannah");
+  await getButton(page, "Save").click();
+  await getButton(page, "Add animal").click();
+  await getField(page, "Name").fill("Biscuit");
+  await getButton(page, "Save").click();
+  await getButton(page, "Back").click();
+  await getButton(page, "Book").click();
+  await fillBooking(page, { treatments: ["Consultation"], date: getToday() });
+  await getField(page, "Address").fill("Oak Farm");
+  await getButton(page, /^Save/).click();
+  await getButton(page, "Write report for Biscuit").click();
+  await getField(page, "Findings").fill("Cut on the left paw");
+  await attachPhoto(page);
+  await signReport(page);
+  await goOnline(page);
+
+  await expect(getButton(secondPage, /Biscuit Hannah Consultation.* Done/)).toBeVisible();
+  await getButton(secondPage, "Open report for Biscuit").click();
+  await expect(getText(secondPage, "Cut on the left paw")).toBeVisible();
+  await expect(getButton(secondPage, /paw\.jpg/).locator("img")).toHaveAttribute("src", /^blob:/);
+});
+
+test("a draft started from Home survives a restart without a connection", async ({
+  page,
+  owner,
+}) => {
+  await owner.createAnimal();
+  await openApp(page, owner);
+  await goOffline(page);
+  await getButton(page, "New report").click();
+  await selectAnimal(page, "Biscuit");
+  await getField(page, "Findings").fill("Warm hoof");
+  await expect(getButton(page, "Delete draft")).toBeVisible();
+
+  await restartOffline(page);
+
+  await expect(getField(page, "Findings")).toHaveValue("Warm hoof");
+});
+
+test("a new report that is emptied again leaves no draft", async ({ page, owner }) => {
+  const animal = await owner.createAnimal();
+  await openApp(page, owner, `/visit-reports/new?animalId=${animal.id}`);
+  await getField(page, "Reason").fill("Wrong animal");
+  await expect.poll(() => owner.listRecords("/visit-reports")).toHaveLength(1);
+
+  await getField(page, "Reason").clear();
+  await getButton(page, "Back").click();
+
+  await expect.poll(() => owner.listRecords("/visit-reports")).toEqual([]);
+});
+
+test("text and a photo refused because a colleague signed first become a follow-up", async ({
+  page,
+  owner,
+}) => {
+  const report = await createDraft(owner);
+  const colleague = await owner.addMember({ role: "manager" });
+  await openApp(page, owner, `/visit-reports/${report.id}/edit`);
+  await goOffline(page);
+  await getField(page, "Therapy").fill("Insulin at 18:00");
+  await attachPhoto(page);
+  await signReport(page);
+  await getButton(page, "Back").click();
+  await colleague.sendRequest("POST", `/visit-reports/${report.id}/sign`, {});
+  await goOnline(page);
+
+  await getButton(page, "Sync: Needs attention").click();
+  await getButton(page, "Edit").last().click();
+  await expect(getText(page, "Tom Baker has already signed this report")).toBeVisible();
+  await getButton(page, "Save as follow-up").click();
+  await getButton(page, "Save draft").click();
+
+  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+  const followUp = (await owner.listRecords("/visit-reports")).at(-1);
+  expect(followUp).toMatchObject({ followUpOfId: report.id, therapy: "Insulin at 18:00" });
+  await expect
+    .poll(() => owner.listRecords("/media"))
+    .toMatchObject([{ visitReportId: followUp.id, uploadState: "uploaded" }]);
+});
+
+test("a colleague's text that a signature overwrote is shown on the signed report", async ({
+  page,
+  owner,
+}) => {
+  const report = await createDraft(owner);
+  await openApp(page, owner, `/visit-reports/${report.id}/edit`);
+  await getField(page, "Findings").fill("Clear lungs");
+  await owner.sendRequest("PATCH", `/visit-reports/${report.id}`, { therapy: "Insulin at 18:00" });
+
+  await signReport(page);
+
+  await expect(getText(page, /Two people edited this at once/)).toBeVisible();
+  await expect(getText(page, "Insulin at 18:00")).toBeVisible();
+});
+
+test("a report can be shared as a PDF as soon as it is signed", async ({ page, owner }) => {
+  await openApp(page, owner, `/visit-reports/${(await createDraft(owner)).id}`);
+  await signReport(page);
+
+  const download = page.waitForEvent("download");
+  await getButton(page, "Share PDF").click();
+
+  expect((await download).suggestedFilename()).toBe(`Biscuit visit report ${getToday()}.pdf`);
+});
