@@ -1,7 +1,7 @@
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from faunaday.core.errors import ContentTooLargeError, UnsupportedMediaTypeError
 
@@ -15,10 +15,13 @@ def create_thumbnail(source: BinaryIO) -> bytes:
     try:
         with Image.open(source, formats=_DECODERS) as image:
             scaled_image = _scale_image(image)
+            orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except ContentTooLargeError:
+        raise
     except Image.DecompressionBombError as error:
         raise ContentTooLargeError("image_too_large", str(error)) from error
     # Pillow's decoders and its EXIF parser report damaged input with many exception types.
-    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError, TypeError) as error:
+    except Exception as error:
         raise UnsupportedMediaTypeError(
             "unsupported_media_type", "The image cannot be decoded"
         ) from error
@@ -26,8 +29,10 @@ def create_thumbnail(source: BinaryIO) -> bytes:
     # A new image has no EXIF or XMP data, and so no location.
     thumbnail = Image.new("RGB", scaled_image.size, "white")
     thumbnail.paste(scaled_image, mask=scaled_image)
+    # Transposing the source would rewrite all its EXIF tags, which fails if one is malformed.
+    thumbnail.getexif()[ExifTags.Base.Orientation] = orientation
     output = BytesIO()
-    thumbnail.save(output, "JPEG", quality=82)
+    ImageOps.exif_transpose(thumbnail).save(output, "JPEG", quality=82)
     return output.getvalue()
 
 
@@ -39,7 +44,6 @@ def _scale_image(image: Image.Image) -> Image.Image:
             "image_too_large",
             f"size={image.width}x{image.height} exceeds max_pixels={MAX_DECODED_PIXELS}",
         )
-    ImageOps.exif_transpose(image, in_place=True)
     if image.mode == "I;16":
         # Converting would clip a 16-bit image, such as a radiograph, to white.
         image = image.point(lambda level: level / 256)
