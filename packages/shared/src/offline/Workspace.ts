@@ -11,6 +11,7 @@ import { subscribeToNotifications } from "./notifications";
 import type { SyncPlatform } from "./platform";
 import { RecordCache } from "./RecordCache";
 import { SyncCoordinator } from "./SyncCoordinator";
+import { listTypedReportIds } from "./unsavedReportInput";
 import {
   cancelDeletedUploads,
   isMediaObsolete,
@@ -152,7 +153,11 @@ export class Workspace {
   }
 
   countUnsentChanges(): number {
-    return this.queue.mutations.filter(isUnsent).length + listUnsentUploads(this).length;
+    return (
+      this.queue.mutations.filter(isUnsent).length +
+      listUnsentUploads(this).length +
+      listTypedReportIds(this).length
+    );
   }
 
   /** Syncs as soon as another device writes, until the returned function is called. */
