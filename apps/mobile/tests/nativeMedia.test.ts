@@ -7,14 +7,16 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 
 import { PermissionDeniedError } from "@/platform/mediaPicking";
 import { openNativeFileStore } from "@/platform/native/fileStore";
 import { pickMedia, recoverPickedMedia } from "@/platform/native/mediaPicker";
-import { eraseSharedFiles, shareFile } from "@/platform/native/sharing";
+import { eraseSharedFiles, openFile, shareFile } from "@/platform/native/sharing";
 
 jest.mock("expo-image-picker");
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const REQUEST = { url: "http://localhost/media", headers: { Authorization: "Bearer token" } };
@@ -84,6 +86,14 @@ test("the copy made for the share sheet can be erased", async () => {
   await eraseSharedFiles();
 
   expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
+test("a file that no app can view goes to the share sheet", async () => {
+  startActivityAsync.mockRejectedValueOnce(new Error("No Activity found to handle Intent"));
+
+  await openFile({ ...source, fileName: "scan.pdf" });
+
+  expect(shareAsync.mock.lastCall[0]).toMatch(/scan\.pdf$/);
 });
 
 test("the camera stays closed without permission", async () => {

@@ -7,7 +7,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { IconBadge } from "@/components/ui/IconBadge";
-import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 
@@ -40,7 +39,7 @@ export function MediaTile({ media, isCompact }: MediaTileProps): ReactNode {
               color="accentText"
               numberOfLines={status ? 1 : 2}
               maxFontSizeMultiplier={1.3}
-              className="max-w-full text-center"
+              className={`max-w-full text-center ${status ? "mb-6" : "mb-0"}`}
             >
               {name}
             </Text>
@@ -57,14 +56,13 @@ export function MediaTile({ media, isCompact }: MediaTileProps): ReactNode {
         )}
       </Touchable>
       {!isCompact && status?.retryUpload && (
-        <View className="absolute right-1.5 top-1.5">
-          <IconButton
-            icon={RefreshCw}
-            tone="danger"
-            label={t("media.retryUpload", { name })}
-            onPress={status.retryUpload}
-          />
-        </View>
+        <Touchable
+          aria-label={t("media.retryUpload", { name })}
+          className="absolute right-0 top-0 h-11 w-11 items-center justify-center"
+          onPress={status.retryUpload}
+        >
+          <IconBadge icon={RefreshCw} tone="danger" size={32} />
+        </Touchable>
       )}
     </View>
   );

@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
+import { IconBadge } from "@/components/ui/IconBadge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -47,10 +48,10 @@ function CaptureControls({ pair, tag }: PairSlotProps): ReactNode {
     <>
       <Touchable
         aria-label={t(`media.pair.${tag}.take`)}
-        className="flex-1 items-center justify-center gap-1.5 bg-accentSoft px-2 pt-4"
+        className="flex-1 items-center justify-center gap-1.5 px-2 pt-4"
         onPress={() => addPhoto("camera")}
       >
-        <Icon icon={Camera} color="accentText" size={28} />
+        <IconBadge icon={Camera} size={56} />
         <Text variant="smallTitle" color="accentText" className="text-center">
           {t("media.sources.camera")}
         </Text>
@@ -58,7 +59,6 @@ function CaptureControls({ pair, tag }: PairSlotProps): ReactNode {
       <View className="absolute right-0.5 top-0.5">
         <IconButton
           icon={Images}
-          tone="accent"
           label={t(`media.pair.${tag}.choose`)}
           onPress={() => addPhoto("library")}
         />
@@ -74,7 +74,7 @@ export function PairSlot({ pair, tag }: PairSlotProps): ReactNode {
   const canTakePhoto = useAccess().grooming && !animal?.deletedAt;
 
   return (
-    <View className="flex-1">
+    <View className="flex-1 bg-surface">
       {media && <MediaTile media={media} />}
       {!media && canTakePhoto && <CaptureControls pair={pair} tag={tag} />}
       {!media && !canTakePhoto && (

@@ -35,7 +35,7 @@ export function PhotoPairCard({ pair }: { pair: PhotoPair }): ReactNode {
             <ComparisonSlider before={before} after={after} />
           </View>
         ) : (
-          <View className="flex-row gap-0.5" style={SIDE_BY_SIDE_STYLE}>
+          <View className="flex-row gap-0.5 bg-border" style={SIDE_BY_SIDE_STYLE}>
             <PairSlot pair={pair} tag="before" />
             <PairSlot pair={pair} tag="after" />
           </View>
