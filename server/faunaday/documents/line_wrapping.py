@@ -6,7 +6,7 @@ _MAX_LINE_LENGTH = 500
 
 
 def wrap_text(text: str, *, max_width: float, measure: Callable[[str], float]) -> list[str]:
-    """Break text at line breaks, then at spaces, then inside a word wider than max_width."""
+    """Break text at line breaks, then at spaces and hyphens, then inside an overlong word."""
     lines = []
     for source_line in text.splitlines():
         if measure(source_line) <= max_width:
@@ -19,9 +19,9 @@ def wrap_text(text: str, *, max_width: float, measure: Callable[[str], float]) -
 def _wrap_line(line: str, max_width: float, measure: Callable[[str], float]) -> Iterator[str]:
     while line:
         break_index = _count_fitting_characters(line, max_width, measure)
-        space_index = line.rfind(" ", 0, break_index + 1)
-        if break_index < len(line) and space_index > 0:
-            break_index = space_index
+        word_end = max(line.rfind(" ", 0, break_index + 1), line.rfind("-", 0, break_index) + 1)
+        if break_index < len(line) and word_end > 0:
+            break_index = word_end
         yield line[:break_index]
         line = line[break_index:].lstrip()
 

@@ -1,6 +1,7 @@
 import threading
 from typing import Any
 
+from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
 
 from faunaday.documents import typography
@@ -12,6 +13,9 @@ _FOOTER_FONT_SIZE = 8
 _PAGE_NUMBER_WIDTH = 100
 # Embedding a font moves a read position that all documents share.
 _FONT_LOCK = threading.Lock()
+
+# ASCII85 makes every page and photo a quarter larger, and reportlab encodes it in pure Python.
+rl_config.useA85 = False
 
 
 class FooterCanvas(Canvas):  # type: ignore[misc]  # reportlab has no type annotations
@@ -50,9 +54,8 @@ class FooterCanvas(Canvas):  # type: ignore[misc]  # reportlab has no type annot
         self.setFillColor(typography.MUTED_COLOR)
         line = self._footer_lines[0] + ("…" if len(self._footer_lines) > 1 else "")
         text_object = self.beginText(PAGE_MARGIN, _FOOTER_BASELINE)
-        for run in typography.split_into_runs(line, typography.REGULAR_FONT):
-            text_object.setFont(run.font_name, _FOOTER_FONT_SIZE)
-            text_object.textOut(run.text)
+        text_object.setFont(typography.REGULAR_FONT, _FOOTER_FONT_SIZE)
+        typography.write_line(text_object, line, typography.REGULAR_FONT, _FOOTER_FONT_SIZE)
         self.drawText(text_object)
         self.setFont(typography.REGULAR_FONT, _FOOTER_FONT_SIZE)
         self.drawRightString(self._footer_right, _FOOTER_BASELINE, page_label)

@@ -15,7 +15,6 @@ from faunaday.documents import typography
 from faunaday.documents.line_wrapping import wrap_text
 
 _CELL_PADDING = 5
-_LINE_SPACING = 1.35
 # A row with more lines than this may continue on the next page.
 _MAX_UNBROKEN_LINE_COUNT = 12
 
@@ -45,7 +44,7 @@ class _Layout:
     rows: list[_Row]
 
     def get_height(self, row: _Row) -> float:
-        text_height = row.line_count * self.font_size * _LINE_SPACING
+        text_height = row.line_count * self.font_size * typography.LINE_SPACING
         return row.top_padding + text_height + row.bottom_padding
 
 
@@ -117,13 +116,15 @@ class _TableFlowable(Flowable):  # type: ignore[misc]  # reportlab has no type a
         top = self.height - layout.get_height(layout.header)
         self.canv.setFillColor(typography.SHADE_COLOR)
         self.canv.roundRect(0, top, width, self.height - top, radius=4, stroke=0, fill=1)
-        self._draw_row(layout.header, self.height, typography.BOLD_FONT, typography.HEADING_COLOR)
+        self._draw_rows(
+            [layout.header], self.height, typography.BOLD_FONT, typography.HEADING_COLOR
+        )
 
+        rows = [layout.rows[index] for index in self._row_indexes]
+        self._draw_rows(rows, top, typography.REGULAR_FONT, typography.TEXT_COLOR)
         self.canv.setStrokeColor(typography.BORDER_COLOR)
         self.canv.setLineWidth(0.6)
-        for index in self._row_indexes:
-            row = layout.rows[index]
-            self._draw_row(row, top, typography.REGULAR_FONT, typography.TEXT_COLOR)
+        for row in rows:
             top -= layout.get_height(row)
             if row.bottom_padding:
                 self.canv.line(0, top, width, top)
@@ -137,19 +138,16 @@ class _TableFlowable(Flowable):  # type: ignore[misc]  # reportlab has no type a
                 return row_count, height
         return len(self._row_indexes), height
 
-    def _draw_row(self, row: _Row, top: float, font_name: str, color: Color) -> None:
+    def _draw_rows(self, rows: Sequence[_Row], top: float, font_name: str, color: Color) -> None:
         font_size = self._layout.font_size
-        first_baseline = top - row.top_padding - font_size
         text_object = self.canv.beginText()
         text_object.setFillColor(color)
-        current_font_name = None
-        left_edges = accumulate(self._layout.column_widths[:-1], initial=float(_CELL_PADDING))
-        for left, lines in zip(left_edges, row.cells, strict=True):
-            for index, line in enumerate(lines):
-                text_object.setTextOrigin(left, first_baseline - index * font_size * _LINE_SPACING)
-                for run in typography.split_into_runs(line, font_name):
-                    if run.font_name != current_font_name:
-                        current_font_name = run.font_name
-                        text_object.setFont(run.font_name, font_size)
-                    text_object.textOut(run.text)
+        text_object.setFont(font_name, font_size, font_size * typography.LINE_SPACING)
+        left_edges = list(accumulate(self._layout.column_widths[:-1], initial=float(_CELL_PADDING)))
+        for row in rows:
+            for left, lines in zip(left_edges, row.cells, strict=True):
+                text_object.setTextOrigin(left, top - row.top_padding - font_size)
+                for line in lines:
+                    typography.write_line(text_object, line, font_name, font_size)
+            top -= self._layout.get_height(row)
         self.canv.drawText(text_object)

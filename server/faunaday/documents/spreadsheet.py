@@ -35,22 +35,29 @@ class Sheet:
 def write_spreadsheet(sheets: Iterable[Sheet], output: IO[bytes]) -> None:
     """Write an XLSX file. Rows are streamed, so a generator keeps memory use constant."""
     workbook = Workbook(write_only=True)
-    for sheet in sheets:
-        worksheet = workbook.create_sheet(sheet.title)
-        worksheet.freeze_panes = "A2"
-        worksheet.print_title_rows = "1:1"
-        for column_number, column in enumerate(sheet.columns, start=1):
-            worksheet.column_dimensions[get_column_letter(column_number)].width = column.width
-        worksheet.append([_create_header_cell(worksheet, column) for column in sheet.columns])
-        for row in sheet.rows:
-            worksheet.append([_create_cell(worksheet, value) for value in row])
-    workbook.save(output)
+    try:
+        for sheet in sheets:
+            _add_sheet(workbook, sheet)
+    finally:
+        # Only saving removes openpyxl's temporary files, so it also runs when a row source fails.
+        workbook.save(output)
 
 
 def render_spreadsheet(sheets: Iterable[Sheet]) -> bytes:
     output = BytesIO()
     write_spreadsheet(sheets, output)
     return output.getvalue()
+
+
+def _add_sheet(workbook: Workbook, sheet: Sheet) -> None:
+    worksheet = workbook.create_sheet(sheet.title)
+    worksheet.freeze_panes = "A2"
+    worksheet.print_title_rows = "1:1"
+    for column_number, column in enumerate(sheet.columns, start=1):
+        worksheet.column_dimensions[get_column_letter(column_number)].width = column.width
+    worksheet.append([_create_header_cell(worksheet, column) for column in sheet.columns])
+    for row in sheet.rows:
+        worksheet.append([_create_cell(worksheet, value) for value in row])
 
 
 def _create_header_cell(worksheet: Any, column: SheetColumn) -> Cell:

@@ -25,10 +25,10 @@ class RegisterColumn:
 
 
 STANDARD_COLUMNS = (
-    RegisterColumn("Date", 12, lambda row: row.local_time.date()),
+    RegisterColumn("Date", 13, lambda row: row.local_time.date()),
     RegisterColumn("Time", 7, lambda row: row.local_time.time().replace(second=0, microsecond=0)),
     RegisterColumn("In/Out", 8, lambda row: row.direction.capitalize()),
-    RegisterColumn("Animal", 14, lambda row: row.animal_name),
+    RegisterColumn("Animal", 13, lambda row: row.animal_name),
     RegisterColumn("Client", 17, lambda row: row.client_name),
     RegisterColumn("Box", 12, lambda row: row.box_name),
     RegisterColumn("Kind", 10, lambda row: row.kind.capitalize()),
@@ -36,9 +36,9 @@ STANDARD_COLUMNS = (
 DETAILED_COLUMNS = (
     *STANDARD_COLUMNS,
     RegisterColumn("Species", 9, lambda row: row.species.capitalize()),
-    RegisterColumn("Breed", 15, lambda row: row.breed),
+    RegisterColumn("Breed", 14, lambda row: row.breed),
     RegisterColumn("Sex", 8, lambda row: _SEX_LABELS.get(row.sex)),
-    RegisterColumn("Birth date", 12, lambda row: row.birth_date),
+    RegisterColumn("Birth date", 13, lambda row: row.birth_date),
     RegisterColumn("Microchip", 18, lambda row: row.microchip),
     RegisterColumn("Address", 19, lambda row: row.client_address),
     RegisterColumn("Phone", 16, lambda row: row.client_phone),

@@ -1,3 +1,4 @@
+import tempfile
 from datetime import date, datetime, time
 from zoneinfo import ZoneInfo
 
@@ -35,3 +36,16 @@ def test_aware_datetime_is_written_as_its_wall_clock_time():
 
 def test_header_row_is_frozen():
     assert render_single_value(1).freeze_panes == "A2"
+
+
+def test_failing_row_source_leaves_no_temporary_file(tmp_path, monkeypatch):
+    monkeypatch.setattr(tempfile, "tempdir", str(tmp_path))
+
+    def generate_rows():
+        yield ["Biscuit"]
+        raise InterruptedError
+
+    with pytest.raises(InterruptedError):
+        render_spreadsheet([Sheet("Data", [SheetColumn("Name")], generate_rows())])
+
+    assert list(tmp_path.iterdir()) == []
