@@ -91,7 +91,7 @@ def create_kennel(db_session: Session) -> None:
         kennel.add_record(stay)
         if stay.planned_in < min(get_current_time(), kennel.get_instant(0, PENDING_ARRIVALS_FROM)):
             stay.status, stay.checked_in_at = StayStatus.IN, stay.planned_in
-        if out_day < 0 and name != OVERDUE_GUEST:
+        if stay.checked_in_at and stay.planned_out < get_current_time() and name != OVERDUE_GUEST:
             stay.status, stay.checked_out_at = StayStatus.OUT, stay.planned_out
         if stay.checked_in_at and guests[name].species == Species.DOG:
             _add_diary(kennel, stay, range(in_day, out_day + 1), authors=[owner, operator])

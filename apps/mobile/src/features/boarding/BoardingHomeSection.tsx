@@ -37,12 +37,16 @@ interface HomeFigureProps {
 
 function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
   return (
-    <View accessible role="group" aria-label={`${label}: ${figure}`} className="min-w-[30%] grow">
+    <View accessible role="group" aria-label={`${label}: ${figure}`} className="grow basis-[30%]">
       <Card>
         <IconBadge icon={icon} tone={tone} size={36} />
         <View className="-mt-1.5">
-          <Text variant="metric">{figure}</Text>
-          <Text variant="meta">{label}</Text>
+          <Text variant="metric" numberOfLines={1} adjustsFontSizeToFit>
+            {figure}
+          </Text>
+          <Text variant="meta" numberOfLines={1} adjustsFontSizeToFit>
+            {label}
+          </Text>
         </View>
       </Card>
     </View>

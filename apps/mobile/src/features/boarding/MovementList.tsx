@@ -3,6 +3,7 @@ import { joinDetails } from "@faunaday/shared/formatters/names";
 import { formatDueTime } from "@faunaday/shared/formatters/stays";
 import { t } from "@faunaday/shared/i18n/translate";
 import { isStayOverdue, isTransitionAllowed } from "@faunaday/shared/rules/stays";
+import { toLocalDate } from "@faunaday/shared/rules/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import Check from "lucide-react-native/icons/check";
 import { memo, type ReactNode } from "react";
@@ -64,20 +65,21 @@ const MovementRow = memo(function MovementRow({ stay, direction }: MovementProps
   const box = useRecord("boxes", stay.boxId);
   const isOverdue = isStayOverdue(stay, useNowMs());
   const plannedTime = direction === "in" ? stay.plannedIn : stay.plannedOut;
+  const isPlannedToday = toLocalDate(plannedTime, timezone) === today;
   return (
     <ListItem
       title={name}
-      subtitle={joinDetails(formatDueTime(plannedTime, timezone, today), box?.name)}
+      subtitle={joinDetails(
+        formatDueTime(plannedTime, timezone, today),
+        isPlannedToday && box?.name,
+      )}
       leading={<AnimalAvatar animal={animal} />}
       action={<MovementAction stay={stay} direction={direction} />}
       onPress={() => openStay(stay.id)}
     >
       <BadgeRow>
-        {direction === "out" && isOverdue ? (
-          <StayStatusBadge stay={stay} />
-        ) : (
-          <StayKindBadge kind={stay.kind} />
-        )}
+        <StayKindBadge kind={stay.kind} />
+        {direction === "out" && isOverdue && <StayStatusBadge stay={stay} />}
         {animal?.alertText ? <Badge tone="danger" label={animal.alertText} /> : null}
         <UnsentMarker recordId={stay.id} />
       </BadgeRow>

@@ -21,7 +21,7 @@ import { GuestNotices } from "../editor/GuestNotices";
 import { ScheduleInputRow, type ScheduleProps } from "../editor/ScheduleInputRow";
 import { useBoxLocation } from "../stayHooks";
 
-const EXTRA_NIGHT_COUNTS = [1, 2, 3, 7];
+const EXTRA_NIGHT_COUNTS = [1, 2, 7];
 
 interface StaySheetProps extends SheetProps {
   stay: StayRead;

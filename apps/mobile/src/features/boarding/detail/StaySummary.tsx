@@ -8,6 +8,7 @@ import Phone from "lucide-react-native/icons/phone";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { BadgeRow } from "@/components/ui/Badge";
 import { Card, Divider } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { LabelledValue } from "@/components/ui/LabelledValue";
@@ -16,6 +17,7 @@ import { AnimalSummaryCard } from "@/features/animals/AnimalSummaryCard";
 import { callPhone } from "@/features/clients/contactLinks";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useAccess } from "@/stores/access";
 import { useNowMs } from "@/stores/clock";
 import { useRecord } from "@/stores/records";
 
@@ -76,10 +78,33 @@ function CareCard({ stay }: { stay: StayRead }): ReactNode {
   );
 }
 
+function StayTimes({ stay, timezone }: { stay: StayRead; timezone: string }): ReactNode {
+  const nowMs = useNowMs();
+  return (
+    <View className="flex-row gap-3">
+      <View className="flex-1">
+        <LabelledValue
+          label={t(`boarding.detail.arrivalLabels.${stay.status}`)}
+          value={formatDateTime(getArrivalTime(stay), timezone)}
+        />
+        {stay.kind === "boarding" && (
+          <Text variant="secondary">{formatStayLength(stay, timezone, nowMs)}</Text>
+        )}
+      </View>
+      <View className="flex-1">
+        <LabelledValue
+          label={t(`boarding.detail.departureLabels.${stay.status}`)}
+          value={formatDateTime(getDepartureTime(stay), timezone)}
+        />
+      </View>
+    </View>
+  );
+}
+
 export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
   const box = useRecord("boxes", stay.boxId);
   const { timezone } = useBoxLocation(stay.boxId);
-  const nowMs = useNowMs();
+  const canSeeAnimals = useAccess().calendar;
   const badges = (
     <>
       <StayKindBadge kind={stay.kind} />
@@ -89,26 +114,18 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
   );
   return (
     <>
-      <AnimalSummaryCard animalId={stay.animalId} detail={box?.name} badges={badges}>
-        <Divider />
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <LabelledValue
-              label={t(`boarding.detail.arrivalLabels.${stay.status}`)}
-              value={formatDateTime(getArrivalTime(stay), timezone)}
-            />
-            {stay.kind === "boarding" && (
-              <Text variant="secondary">{formatStayLength(stay, timezone, nowMs)}</Text>
-            )}
-          </View>
-          <View className="flex-1">
-            <LabelledValue
-              label={t(`boarding.detail.departureLabels.${stay.status}`)}
-              value={formatDateTime(getDepartureTime(stay), timezone)}
-            />
-          </View>
-        </View>
-      </AnimalSummaryCard>
+      {canSeeAnimals ? (
+        <AnimalSummaryCard animalId={stay.animalId} detail={box?.name} badges={badges}>
+          <Divider />
+          <StayTimes stay={stay} timezone={timezone} />
+        </AnimalSummaryCard>
+      ) : (
+        <Card>
+          <Text variant="section">{box?.name}</Text>
+          <BadgeRow>{badges}</BadgeRow>
+          <StayTimes stay={stay} timezone={timezone} />
+        </Card>
+      )}
       {isOpenStay(stay) && <VaccinationNotice stay={stay} timezone={timezone} />}
       <CareCard stay={stay} />
     </>

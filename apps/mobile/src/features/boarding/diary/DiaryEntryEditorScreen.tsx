@@ -73,15 +73,15 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
     }
     if (pickedPhoto) await workspace.addMedia([pickedPhoto], mediaTarget);
     const fields = { ...values, at, mediaId: pickedPhoto?.id ?? values.mediaId };
-    await editor.saveMutation(
-      savedRecord
-        ? buildUpdateMutation("diaryEntries", savedRecord, fields)
-        : buildCreateMutation(
-            "diaryEntries",
-            { ...fields, id: recordId, stayId: stay.id },
-            { authorId: workspace.userId },
-          ),
-    );
+    const mutation = savedRecord
+      ? buildUpdateMutation("diaryEntries", savedRecord, fields)
+      : buildCreateMutation(
+          "diaryEntries",
+          { ...fields, id: recordId, stayId: stay.id },
+          { authorId: workspace.userId },
+        );
+    // A corrected entry keeps its position in the queue, unless it has to follow a new photo.
+    await (pickedPhoto ? editor.saveMutation(undefined, mutation) : editor.saveMutation(mutation));
     showSnackbar(t("boarding.diary.saved"));
     goBack();
   }

@@ -7,7 +7,7 @@ import type { StayFormValues } from "@faunaday/shared/schemas/stay";
 import { planGuestStays, type GuestPlan } from "@faunaday/shared/selectors/stayPlan";
 import { compact } from "es-toolkit";
 import Lock from "lucide-react-native/icons/lock";
-import { Fragment, type ReactNode } from "react";
+import { Fragment, useState, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -71,18 +71,23 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
     prefill,
     timezone,
   });
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const savedAnimal = useRecord("animals", savedStay?.animalId);
   const nowMs = useNowMs();
-  const plans = useCacheSelector((cache) =>
+  const currentPlans = useCacheSelector((cache) =>
     planGuestStays(cache, schedule, { savedStay, location, nowMs }),
   );
+  // While the screen closes, the cache has the new stays, and the plans would conflict with them.
+  const [submittedPlans, setSubmittedPlans] = useState<GuestPlan[]>();
+  const plans =
+    submittedPlans && (isSubmitting || isSubmitSuccessful) ? submittedPlans : currentPlans;
   const isOpen = !savedStay || isOpenStay(savedStay);
   const hasCompanions = plans.length > 1;
   const [refusal] = compact(plans.map((plan) => formatAvailabilityRefusal(plan.availability)));
 
   async function saveStays({ careNotes }: StayFormValues): Promise<void> {
-    const mutations = plans
+    setSubmittedPlans(currentPlans);
+    const mutations = currentPlans
       .flatMap((plan) => plan.stays)
       .map((stay) => ({ ...stay, careNotes: careNotes[stay.animalId] ?? "" }))
       .map((stay, index) =>

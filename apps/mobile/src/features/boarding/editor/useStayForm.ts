@@ -11,7 +11,7 @@ import { getLastCareNotes } from "@faunaday/shared/selectors/stays";
 import type { StayRead } from "@faunaday/shared/types/api";
 import { omit } from "es-toolkit";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 
 import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
 import { useAnimalHistory } from "@/stores/history";
@@ -63,6 +63,7 @@ export function useStayForm(options: StayFormOptions): StayFormState {
   const { cache } = useWorkspace();
   const [initialValues] = useState(() => buildInitialValues(cache, options));
   const form = useSchemaForm(staySchema, initialValues);
+  const { isSubmitted } = useFormState({ control: form.control });
   // Without the care notes, so that typing them does not check the boxes again.
   const schedule = useWatch({
     control: form.control,
@@ -70,9 +71,11 @@ export function useStayForm(options: StayFormOptions): StayFormState {
   });
 
   function changeValues(changes: Partial<StayFormValues>): void {
-    const shouldValidate = form.formState.isSubmitted;
     for (const [name, value] of Object.entries(changes))
-      form.setValue(name as keyof StayFormValues, value, { shouldDirty: true, shouldValidate });
+      form.setValue(name as keyof StayFormValues, value, {
+        shouldDirty: true,
+        shouldValidate: isSubmitted,
+      });
   }
 
   function selectGuests(animalIds: string[]): void {

@@ -1,0 +1,39 @@
+import { buildRecord } from "./records";
+
+/** A wall-clock time at the test location, in May 2027. */
+export const buildMayInstant = (day, clockTime) =>
+  new Date(`2027-05-${String(day).padStart(2, "0")}T${clockTime}:00+02:00`)
+    .toISOString()
+    .replace(".000Z", "Z");
+
+export const buildBox = (fields = {}) =>
+  buildRecord({
+    id: "box-1",
+    locationId: "location-1",
+    name: "Box 1",
+    capacity: 1,
+    active: true,
+    ...fields,
+  });
+
+/** Defaults to 4 May at 09:00 until 8 May at 10:00. Recorded times default to the planned ones. */
+export function buildStay({
+  status = "reserved",
+  plannedIn = buildMayInstant(4, "09:00"),
+  plannedOut = buildMayInstant(8, "10:00"),
+  ...fields
+} = {}) {
+  return buildRecord({
+    id: "stay-1",
+    animalId: "animal-1",
+    boxId: "box-1",
+    kind: "boarding",
+    status,
+    plannedIn,
+    plannedOut,
+    checkedInAt: ["in", "out"].includes(status) ? plannedIn : null,
+    checkedOutAt: status === "out" ? plannedOut : null,
+    careNotes: "",
+    ...fields,
+  });
+}
