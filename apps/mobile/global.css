@@ -2,6 +2,11 @@
 @tailwind components;
 @tailwind utilities;
 
+/* Spacing is in rem. As on a phone, the user's text size changes the text and not the spacing. */
+html {
+  font-size: 16px;
+}
+
 /* A multi-line input grows with its text, as it does on a phone. */
 textarea {
   field-sizing: content;

@@ -1,6 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+
+import { useFontScale } from "@/theme/fontScale";
 
 import { useCardEdge } from "./Card";
 import { Icon } from "./Icon";
@@ -17,7 +19,7 @@ interface ShortcutProps {
 }
 
 export function Shortcut({ icon, label, onPress, isPrimary }: ShortcutProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Touchable
       aria-label={label}

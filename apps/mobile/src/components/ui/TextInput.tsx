@@ -6,6 +6,7 @@ import {
   type TextInputProps as PaperTextInputProps,
 } from "react-native-paper";
 
+import { MAX_FONT_SCALE, scaleBrowserText } from "@/theme/fontScale";
 import { fontSize, radius } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
@@ -30,11 +31,13 @@ export function TextInput({ label, icon, action, multiline, ...props }: TextInpu
         mode="outlined"
         aria-label={label}
         multiline={multiline}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         activeOutlineColor={colors.accent}
         outlineStyle={{ borderRadius: radius.input }}
         style={{
           backgroundColor: colors.surface,
           fontSize: fontSize.body,
+          ...scaleBrowserText({ fontSize: fontSize.body }),
           height: multiline ? undefined : INPUT_HEIGHT,
         }}
         contentStyle={[

@@ -1,12 +1,42 @@
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
+import { t } from "@faunaday/shared/i18n/translate";
 import { addDays, listWeekDates } from "@faunaday/shared/rules/time";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
+
+import { IconButton } from "./IconButton";
 import { WeekStrip, type WeekStripDay } from "./WeekStrip";
 
 const SWIPE_DISTANCE = 24;
+const DIRECTIONS = ["previousWeek", "nextWeek"] as const;
+
+interface WeekButtonProps {
+  direction: (typeof DIRECTIONS)[number];
+  onPress: (direction: string) => void;
+}
+
+/** A narrow browser window has no room for it, and shows it only while it has keyboard focus. */
+function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
+  const { hasSideRail } = useBreakpoints();
+  if (!hasSideRail && Platform.OS !== "web") return null;
+  const isNext = direction === "nextWeek";
+  const overlayClassName = `absolute z-10 max-w-px overflow-hidden rounded-tile bg-surface focus-within:max-w-none ${isNext ? "right-0" : "left-0"}`;
+
+  return (
+    <View className={hasSideRail ? "" : overlayClassName}>
+      <IconButton
+        icon={isNext ? ChevronRight : ChevronLeft}
+        label={t(`calendar.${direction}`)}
+        onPress={() => onPress(direction)}
+      />
+    </View>
+  );
+}
 
 interface WeekPagerProps {
   selectedDate: string;
@@ -15,25 +45,42 @@ interface WeekPagerProps {
   describeDay?: (date: string) => WeekStripDay;
 }
 
-/** The week of selectedDate. Swiping moves to the same weekday of the next or previous week. */
+/**
+ * The week of selectedDate. A swipe, an arrow button or a screen reader's action moves to the same
+ * weekday of the next or previous week.
+ */
 export function WeekPager({
   describeDay = (date) => ({ date }),
   ...stripProps
 }: WeekPagerProps): ReactNode {
   const { selectedDate, onSelect } = stripProps;
+
+  function changeWeek(direction: string): void {
+    onSelect(addDays(selectedDate, direction === "nextWeek" ? 7 : -7));
+  }
+
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => onSelect(addDays(selectedDate, translationX < 0 ? 7 : -7)));
+    .onEnd(({ translationX }) => changeWeek(translationX < 0 ? "nextWeek" : "previousWeek"));
 
   return (
-    <GestureDetector gesture={swipe}>
-      <View collapsable={false}>
-        <WeekStrip
-          days={listWeekDates(selectedDate, getDeviceLocale().firstWeekday).map(describeDay)}
-          {...stripProps}
-        />
-      </View>
-    </GestureDetector>
+    <View className="flex-row items-center">
+      <WeekButton direction="previousWeek" onPress={changeWeek} />
+      <GestureDetector gesture={swipe}>
+        <View collapsable={false} className="flex-1">
+          <WeekStrip
+            days={listWeekDates(selectedDate, getDeviceLocale().firstWeekday).map(describeDay)}
+            accessibilityActions={DIRECTIONS.map((name) => ({
+              name,
+              label: t(`calendar.${name}`),
+            }))}
+            onAccessibilityAction={({ nativeEvent }) => changeWeek(nativeEvent.actionName)}
+            {...stripProps}
+          />
+        </View>
+      </GestureDetector>
+      <WeekButton direction="nextWeek" onPress={changeWeek} />
+    </View>
   );
 }

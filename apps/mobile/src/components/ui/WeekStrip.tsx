@@ -1,7 +1,8 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, type AccessibilityProps } from "react-native";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -16,17 +17,27 @@ export interface WeekStripDay {
   description?: string;
 }
 
-interface WeekStripProps {
+/** Every day offers the accessibility actions. */
+interface WeekStripProps extends Pick<
+  AccessibilityProps,
+  "accessibilityActions" | "onAccessibilityAction"
+> {
   days: readonly WeekStripDay[];
   selectedDate: string;
   today: string;
   onSelect: (date: string) => void;
 }
 
-export function WeekStrip({ days, selectedDate, today, onSelect }: WeekStripProps): ReactNode {
+export function WeekStrip({
+  days,
+  selectedDate,
+  today,
+  onSelect,
+  ...actionProps
+}: WeekStripProps): ReactNode {
   return (
-    <View className="flex-row gap-0.5">
-      {days.map(({ date, caption, description = caption }) => {
+    <View role="radiogroup" aria-label={t("common.date")} className="flex-row gap-0.5">
+      {days.map(({ date, caption, description = caption }, index) => {
         const isSelected = date === selectedDate;
         const textProps = {
           color: isSelected ? "onPrimary" : undefined,
@@ -36,12 +47,14 @@ export function WeekStrip({ days, selectedDate, today, onSelect }: WeekStripProp
         const restingClassName = date === today ? "bg-accentSoft" : "";
         return (
           <Touchable
-            key={date}
+            // Keyed by position, so that a screen reader keeps its focus when the week changes.
+            key={index}
             role="radio"
             aria-checked={isSelected}
             aria-label={compact([formatDate(date, "long"), description]).join(", ")}
             className={`flex-1 items-center rounded-input py-1.5 ${isSelected ? "bg-primary" : restingClassName}`}
             onPress={() => onSelect(date)}
+            {...actionProps}
           >
             <Text variant="tab" {...textProps}>
               {formatDate(date, "weekday")}

@@ -86,7 +86,7 @@ function PendingChanges(): ReactNode {
       )}
       {isOffline && (
         <Button
-          label={t("sync.syncNow")}
+          label={t("sync.sendChanges")}
           icon={RefreshCw}
           variant="secondary"
           isLoading={sync.isPending}

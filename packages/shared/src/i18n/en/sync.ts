@@ -9,7 +9,7 @@ export const sync = {
   waitingCount: "{{count}} waiting",
   needsAttention: "Needs attention",
   notSentYet: "Not synced yet",
-  syncNow: "Sync now",
+  sendChanges: "Sync now",
   changeRefused: "A change wasn’t saved.",
   review: "Review",
   historyNeedsConnection: "Older history needs a connection.",
