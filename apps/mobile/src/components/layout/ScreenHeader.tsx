@@ -19,9 +19,12 @@ interface ScreenHeaderProps extends PropsWithChildren {
 /** children are the buttons at the end of the header. */
 export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): ReactNode {
   const closeScreen = useCloseScreen();
-  const hasCloseIcon = useIsInDetailPane() || isForm;
+  const isInDetailPane = useIsInDetailPane();
+  const hasCloseIcon = isInDetailPane || isForm;
+  // A pane's header lines up with the TabHeader beside it.
+  const heightClassName = isInDetailPane ? "min-h-[68px]" : "min-h-[60px]";
   return (
-    <View className="min-h-[60px] flex-row items-center gap-2 px-2.5">
+    <View className={`flex-row items-center gap-2 px-2.5 ${heightClassName}`}>
       <View className="min-w-11 flex-1 flex-row">
         <IconButton
           icon={hasCloseIcon ? X : ChevronLeft}

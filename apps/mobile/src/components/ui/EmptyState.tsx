@@ -31,7 +31,7 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {action && <Button {...action} />}
+      {action && <Button className="min-w-40 max-w-full" {...action} />}
       {children}
     </View>
   );

@@ -8,6 +8,13 @@ import type { ReactNode } from "react";
 
 import { Badge, BadgeRow, type BadgeProps } from "@/components/ui/Badge";
 import { useToday } from "@/stores/clock";
+import type { Tone } from "@/theme/tones";
+
+export const DUE_TONES: Record<DueStatus, Tone> = {
+  overdue: "danger",
+  dueSoon: "warning",
+  upToDate: "accent",
+};
 
 function getBadgeProps(status: DueStatus, nextDueOn: string, today: string): BadgeProps {
   const date = formatNearbyDate(nextDueOn, today, "dayMonth");

@@ -1,7 +1,7 @@
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getDueStatus, type DueStatus } from "@faunaday/shared/rules/health";
+import { getDueStatus } from "@faunaday/shared/rules/health";
 import { isBookable } from "@faunaday/shared/selectors/animals";
 import type { AnimalRead, HealthRecordRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -12,17 +12,10 @@ import { ListItem } from "@/components/ui/ListItem";
 import { TextButton } from "@/components/ui/TextButton";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
-import type { Tone } from "@/theme/tones";
 
-import { DueBadge } from "./DueBadge";
+import { DUE_TONES, DueBadge } from "./DueBadge";
 import { openNewHealthRecord } from "./healthNavigation";
 import { HEALTH_KIND_ICONS } from "./healthOptions";
-
-const DUE_TONES: Record<DueStatus, Tone> = {
-  overdue: "danger",
-  dueSoon: "warning",
-  upToDate: "accent",
-};
 
 interface HealthRecordItemProps {
   record: HealthRecordRead;
