@@ -43,7 +43,7 @@ def create_organisation(
     db_session.add(
         Location(
             org_id=organisation.id,
-            hours_rules=build_starter_hours(),
+            hours_rules=build_starter_hours(values.business_types),
             **values.location.model_dump(exclude={"id"}),
         )
     )

@@ -29,6 +29,8 @@ _TREATMENT_MINUTES = {
 }
 
 _MONDAY_TO_SATURDAY = range(6)
+_MONDAY_TO_SUNDAY = range(7)
+_TYPES_OPEN_ON_SUNDAY = frozenset({BusinessType.BOARDING, BusinessType.BREEDER})
 
 
 def build_starter_treatment_types(
@@ -43,9 +45,12 @@ def build_starter_treatment_types(
     ]
 
 
-def build_starter_hours() -> list[StoredHoursRule]:
+def build_starter_hours(business_types: Iterable[BusinessType]) -> list[StoredHoursRule]:
+    """Include Sunday only if all of business_types work then, as it becomes bookable online."""
+    is_open_on_sunday = _TYPES_OPEN_ON_SUNDAY.issuperset(business_types)
+    weekdays = _MONDAY_TO_SUNDAY if is_open_on_sunday else _MONDAY_TO_SATURDAY
     rules: list[StoredHoursRule] = []
-    for weekday in _MONDAY_TO_SATURDAY:
+    for weekday in weekdays:
         rules.append(
             {"kind": HoursKind.OPENING, "weekday": weekday, "from": "08:00", "to": "19:00"}
         )

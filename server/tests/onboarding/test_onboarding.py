@@ -34,6 +34,18 @@ def test_new_organisation_has_starter_treatment_types(create_owner_client):
     }
 
 
+@pytest.mark.parametrize(
+    ("business_types", "expected_day_count"),
+    [(["grooming"], 6), (["boarding"], 7), (["breeder"], 7), (["boarding", "grooming"], 6)],
+)
+def test_starter_hours_cover_the_working_days_of_the_business_types(
+    create_owner_client, business_types, expected_day_count
+):
+    [location] = fetch_changes(create_owner_client(business_types))["locations"]
+
+    assert {rule["weekday"] for rule in location["hoursRules"]} == set(range(expected_day_count))
+
+
 def test_organisations_with_one_name_get_different_slugs(create_owner_client):
     first_slug, second_slug = (
         get_organisation(create_owner_client())["bookingSlug"] for _ in range(2)
