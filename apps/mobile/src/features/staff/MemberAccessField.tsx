@@ -3,10 +3,10 @@ import {
   ALL_PERMISSIONS,
   getDefaultPermissions,
   getPermissionModule,
+  togglePermission,
 } from "@faunaday/shared/rules/permissions";
 import type { MemberAccess } from "@faunaday/shared/schemas/staff";
-import type { Permission, Role } from "@faunaday/shared/types/api";
-import { xor } from "es-toolkit";
+import type { Role } from "@faunaday/shared/types/api";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import { useState, type ReactNode } from "react";
@@ -81,10 +81,6 @@ export function MemberAccessField<Input extends FieldValues>({
     );
   }
 
-  function togglePermission(permission: Permission): void {
-    field.onChange({ ...access, permissions: xor(access.permissions, [permission]) });
-  }
-
   return (
     <>
       <Section title={t("staff.role")}>
@@ -109,7 +105,12 @@ export function MemberAccessField<Input extends FieldValues>({
                 key={permission}
                 permission={permission}
                 value={access.permissions.includes(permission)}
-                onChange={() => togglePermission(permission)}
+                onChange={() =>
+                  field.onChange({
+                    ...access,
+                    permissions: togglePermission(access.permissions, permission),
+                  })
+                }
               />
             ))}
           </ListCard>

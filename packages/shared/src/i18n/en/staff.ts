@@ -23,7 +23,10 @@ export const staff = {
   },
   permissionsTitle: "Can use",
   permissions: {
-    calendar: { name: "Calendar", description: "Bookings, clients and animals" },
+    calendar: {
+      name: "Calendar",
+      description: "Bookings, clients and animals. The modules need it.",
+    },
     grooming: { name: "Grooming", description: "Team day and before/after" },
     boarding: { name: "Boarding", description: "Boxes, check-in and diary" },
     register: { name: "Register", description: "Export arrivals and departures" },
