@@ -32,9 +32,8 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useToday } from "@/stores/clock";
 import { useRecords } from "@/stores/records";
+import { useSyncedDownload } from "@/stores/useSyncedDownload";
 import { useActiveLocation, useIsOffline } from "@/stores/workspace";
-
-import { useSyncedDownload } from "./useSyncedDownload";
 
 const FORMAT_OPTIONS = (["pdf", "xlsx"] as const).map((format) => ({
   value: format,

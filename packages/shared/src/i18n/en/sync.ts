@@ -14,6 +14,10 @@ export const sync = {
   review: "Review",
   historyNeedsConnection: "Older history needs a connection.",
   textConflict: "Two people edited this at once. The other version said:",
+  staleFile: {
+    title: "Some changes haven’t synced",
+    message: "The file would be out of date. Check Sync on Home, then try again.",
+  },
   empty: {
     title: "Everything is synced",
     message: "Your changes are on every device.",

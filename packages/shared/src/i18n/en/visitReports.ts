@@ -62,10 +62,6 @@ export const visitReports = {
   },
   pdf: {
     share: "Share PDF",
-    offlineTitle: "This needs a connection",
-    offlineMessage: "The PDF can be shared once you’re back online.",
-    unsyncedTitle: "Some changes haven’t synced",
-    unsyncedMessage: "The PDF would be out of date. Check Sync on Home, then try again.",
     fileTitle: "{{name}} visit report {{date}}",
   },
   homeVisits: {

@@ -17,13 +17,13 @@ import { Text } from "@/components/ui/Text";
 import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
 import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector, useRecord } from "@/stores/records";
+import { useSyncedDownload } from "@/stores/useSyncedDownload";
 
 import { DiaryDayCard } from "../diary/DiaryDayCard";
 import { DiaryShortcuts } from "../diary/DiaryShortcuts";
 import { openNewDiaryEntry, openNewStay } from "../navigation";
 import { useBoxLocation, useGuestName } from "../stayHooks";
 import { useStayTransition } from "../useStayTransition";
-import { useSyncedDownload } from "../useSyncedDownload";
 import { StayMenu } from "./StayMenu";
 import { StaySummary } from "./StaySummary";
 

@@ -26,9 +26,9 @@ import { useAccess } from "@/stores/access";
 import { reportOutcome } from "@/stores/feedback";
 import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector, useRecord } from "@/stores/records";
+import { useSyncedDownload } from "@/stores/useSyncedDownload";
 import { useWorkspace } from "@/stores/workspace";
 
-import { usePdfShare } from "../usePdfShare";
 import { confirmRemoval } from "./confirmRemoval";
 import { PlanActionBar } from "./PlanActionBar";
 import { PlanSummaryCard } from "./PlanSummaryCard";
@@ -42,9 +42,7 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
   const { entries, doneCount, unscheduledCount } = progress;
   // An old appointment may show that its session was missed.
   useAnimalHistory([plan.animalId]);
-  const { sharePdf, isSharing } = usePdfShare({
-    path: `/treatment-plans/${plan.id}/pdf`,
-    title: t("treatmentPlans.fileTitle", { name: animal?.name ?? "" }),
+  const { startDownload, isDownloading } = useSyncedDownload({
     recordIds: [plan.id, ...entries.map(({ session }) => session.id)],
   });
   const isActive = plan.status === "active";
@@ -78,8 +76,14 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
       <IconButton
         icon={Share}
         label={t("visitReports.pdf.share")}
-        isDisabled={isSharing}
-        onPress={sharePdf}
+        isDisabled={isDownloading}
+        onPress={() =>
+          startDownload({
+            path: `/treatment-plans/${plan.id}/pdf`,
+            title: t("treatmentPlans.fileTitle", { name: animal?.name ?? "" }),
+            format: "pdf",
+          })
+        }
       />
       <MenuButton
         title={t("treatmentPlans.title")}

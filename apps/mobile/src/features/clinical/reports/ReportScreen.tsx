@@ -27,8 +27,8 @@ import { AttachmentList } from "@/features/media/AttachmentList";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
+import { useSyncedDownload } from "@/stores/useSyncedDownload";
 
-import { usePdfShare } from "../usePdfShare";
 import { openNewReport } from "./navigation";
 import { OriginalReportSection } from "./OriginalReportSection";
 import { ReportListItem } from "./ReportListItem";
@@ -73,19 +73,24 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
   const signedAt = report.signedAt ?? report.createdAt;
   const signatureDate = toLocalDate(signedAt, timezone);
   const today = useToday();
-  const { sharePdf, isSharing } = usePdfShare({
-    path: `/visit-reports/${report.id}/pdf`,
-    title: t("visitReports.pdf.fileTitle", { name: animal?.name ?? "", date: signatureDate }),
-    recordIds: [report.id],
-  });
+  const { startDownload, isDownloading } = useSyncedDownload({ recordIds: [report.id] });
 
   const header = (
     <ScreenHeader title={t(report.followUpOfId ? "visitReports.followUp" : "visitReports.title")}>
       <IconButton
         icon={Share}
         label={t("visitReports.pdf.share")}
-        isDisabled={isSharing}
-        onPress={sharePdf}
+        isDisabled={isDownloading}
+        onPress={() =>
+          startDownload({
+            path: `/visit-reports/${report.id}/pdf`,
+            title: t("visitReports.pdf.fileTitle", {
+              name: animal?.name ?? "",
+              date: signatureDate,
+            }),
+            format: "pdf",
+          })
+        }
       />
     </ScreenHeader>
   );
