@@ -5,14 +5,14 @@ import { getButton, getField, getText, openApp } from "./support/app";
 import { fillBooking, selectAnimal } from "./support/booking";
 import { expect, test } from "./support/fixtures";
 
-async function dragDownOneHour(page, hourLongEvent) {
+async function dragDownOneHour(page, hourLongEvent, { columnCount = 0 } = {}) {
   await hourLongEvent.hover();
-  const { x, y, height } = await hourLongEvent.boundingBox();
+  const { x, y, width, height } = await hourLongEvent.boundingBox();
   await page.mouse.move(x + 20, y + 20);
   await page.mouse.down();
   // The event lifts once the long press is recognised.
   await expect(hourLongEvent.locator("..")).not.toHaveCSS("box-shadow", "none");
-  await page.mouse.move(x + 20, y + 20 + height, { steps: 20 });
+  await page.mouse.move(x + 20 + columnCount * width, y + 20 + height, { steps: 20 });
   await page.mouse.up();
 }
 
@@ -40,6 +40,27 @@ test("dragging a block to a free time moves it", async ({ page, owner }) => {
   await dragDownOneHour(page, getButton(page, /^Biscuit/));
 
   await expect(getButton(page, "Biscuit, 11:00–12:00, Bath")).toBeVisible();
+});
+
+test("dragging a block to another column gives it to that person", async ({ page, owner }) => {
+  await owner.addMember();
+  await owner.createAppointment();
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+
+  await dragDownOneHour(page, getButton(page, /^Biscuit/), { columnCount: 1 });
+
+  await expect(getText(page, "Moved to Tom, 11:00–12:00")).toBeVisible();
+  await expect(getButton(page, "Biscuit, 11:00–12:00, Bath, with Tom")).toBeVisible();
+});
+
+test("a drag can be undone", async ({ page, owner }) => {
+  await owner.createAppointment();
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+  await dragDownOneHour(page, getButton(page, /^Biscuit/));
+
+  await getButton(page, "Undo").click();
+
+  await expect(getButton(page, "Biscuit, 10:00–11:00, Bath")).toBeVisible();
 });
 
 test("dragging a block onto another opens the editor's warning", async ({ page, owner }) => {

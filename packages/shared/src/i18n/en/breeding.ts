@@ -148,7 +148,6 @@ export const breeding = {
     worming: "Worming",
     repeat: "Next dose",
     repeatNamed: "Next dose of {{name}}",
-    undo: "Undo",
     recipients: "Given to",
     damRecipient: "{{name}} (dam)",
     submit_zero: "Save",

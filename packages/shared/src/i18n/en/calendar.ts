@@ -9,5 +9,6 @@ export const calendar = {
   closed: "Closed",
   notBookable: "Not bookable",
   moved: "Moved to {{time}}",
+  reassigned: "Moved to {{staffName}}, {{time}}",
   emptyDay: { title: "Nothing booked", message: "Tap + to add an appointment." },
 };

@@ -33,6 +33,7 @@ export const common = {
   seeAllCount: "See all {{count}}",
   share: "Share",
   showPassword: "Show password",
+  undo: "Undo",
   startAgain: "Start again",
   today: "Today",
   tomorrow: "Tomorrow",

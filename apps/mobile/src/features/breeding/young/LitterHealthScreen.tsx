@@ -54,7 +54,7 @@ function LitterHealthForm({
     const deletions = records.map(({ id }) => buildDeleteMutation("healthRecords", id));
     await workspace.saveMutations(...records.map(buildHealthRecordCreation));
     showSnackbar(t("breeding.health.saved", { count: records.length }), {
-      label: t("breeding.health.undo"),
+      label: t("common.undo"),
       onPress: () => reportOutcome(workspace.saveMutations(...deletions)),
     });
     goBack();

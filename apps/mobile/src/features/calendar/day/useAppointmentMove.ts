@@ -6,10 +6,11 @@ import { formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { formatInstant, MINUTE_MS, toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
 import { checkSchedule, hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
+import { getStaffShortName } from "@faunaday/shared/selectors/staff";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 
-import { reportOutcome } from "@/stores/feedback";
+import { reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useActiveLocation, useWorkspace } from "@/stores/workspace";
 
 /** A move without warnings is saved at once. Any other opens the editor, which explains them. */
@@ -21,7 +22,7 @@ export function useAppointmentMove(): (
   const workspace = useWorkspace();
   const { timezone } = useActiveLocation();
 
-  return async (appointment, staffUserId, offsetMinutes) => {
+  return async function moveAppointment(appointment, staffUserId, offsetMinutes): Promise<void> {
     const start = formatInstant(Date.parse(appointment.start) + offsetMinutes * MINUTE_MS);
     const fields = buildAppointmentFields({ ...appointment, start, staffUserId });
     const mutation = buildAppointmentUpdate(appointment, fields, { allowOverlap: false });
@@ -35,11 +36,24 @@ export function useAppointmentMove(): (
         clockTime: toClockTime(start, timezone),
       };
       router.push({ pathname: "/calendar/appointments/[appointmentId]/edit", params });
-    } else {
-      await reportOutcome(
-        workspace.saveMutations(mutation),
-        t("calendar.moved", { time: formatTimeRange(fields, timezone) }),
-      );
+      return;
     }
+
+    if (!(await reportOutcome(workspace.saveMutations(mutation)))) return;
+    showSnackbar(
+      t(staffUserId === appointment.staffUserId ? "calendar.moved" : "calendar.reassigned", {
+        time: formatTimeRange(fields, timezone),
+        staffName: getStaffShortName(workspace.cache, staffUserId),
+      }),
+      {
+        label: t("common.undo"),
+        onPress: () =>
+          void moveAppointment(
+            { ...appointment, ...fields },
+            appointment.staffUserId,
+            -offsetMinutes,
+          ),
+      },
+    );
   };
 }
