@@ -61,3 +61,31 @@ test("marking an appointment done works offline", async () => {
   expect(screen.getByRole("button", { name: "Undo done" })).toBeVisible();
   expect(screen.getByLabelText("Not synced yet")).toBeVisible();
 });
+
+test.each([
+  { fields: {}, expectedLabels: ["Reminder", "Ready for\npick-up", "Write a text"] },
+  { fields: { status: "done" }, expectedLabels: ["Ready for\npick-up", "Write a text"] },
+  { fields: { status: "cancelled" }, expectedLabels: ["Write a text"] },
+  { fields: { place: "home" }, expectedLabels: ["Reminder", "On my way", "Write a text"] },
+  {
+    fields: { start: "2027-05-05T08:00:00Z", end: "2027-05-05T09:00:00Z" },
+    expectedLabels: ["Reminder", "Write a text"],
+  },
+])(
+  "an appointment with $fields offers only the texts that apply",
+  async ({ fields, expectedLabels }) => {
+    await renderApp("/calendar/appointments/appointment-1", {
+      records: {
+        ...records,
+        clients: [buildClient({ phone: "07700 900142" })],
+        appointments: [buildAppointment(fields)],
+      },
+    });
+
+    const shortcuts = await screen.findAllByLabelText(
+      /^(Reminder|Ready for|On my way|Write a text)/,
+    );
+
+    expect(shortcuts.map(({ props }) => props.accessibilityLabel)).toEqual(expectedLabels);
+  },
+);

@@ -55,7 +55,7 @@ export function buildAppointmentFields(input: AppointmentInput): AppointmentFiel
 }
 
 /** A new booking like appointment, dayCount days later at the same wall-clock time. */
-export function copyAppointment(
+function copyAppointment(
   appointment: AppointmentFields,
   dayCount: number,
   timezone: string,
@@ -107,6 +107,7 @@ export function buildAppointmentUpdate(
   });
 }
 
+/** Any business type other than a freelance vet implies premises. */
 export function getDefaultPlace({ businessTypes }: OrganisationRead): AppointmentPlace {
-  return businessTypes.includes("freelance_vet") ? "home" : "onsite";
+  return businessTypes.every((type) => type === "freelance_vet") ? "home" : "onsite";
 }

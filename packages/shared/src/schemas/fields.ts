@@ -51,7 +51,7 @@ export const optionalDateField = z
 export const clockTimeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, t("validation.time"));
 
 /** Accepts a decimal comma, which is the only separator on some keypads. */
-export function createOptionalDecimalField(maximum: number): z.ZodType<number | null, string> {
+function createOptionalDecimalField(maximum: number): z.ZodType<number | null, string> {
   const message = t("validation.positiveNumber", { maximum });
   return z
     .string()

@@ -23,7 +23,6 @@ import { useAppointmentSummary } from "@/features/appointments/useAppointmentSum
 import { openDirections } from "@/features/clients/contactLinks";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
-import { useActiveLocation } from "@/stores/workspace";
 
 export function AppointmentFacts({ appointment }: { appointment: AppointmentRead }): ReactNode {
   const { treatments, timezone } = useAppointmentSummary(appointment);
@@ -76,7 +75,7 @@ export function PreviousVisitNotes({ appointment }: { appointment: AppointmentRe
   const previousVisit = useCacheSelector((cache) =>
     findPreviousVisit(cache, appointment.animalId, Date.parse(appointment.start)),
   );
-  const { timezone } = useActiveLocation();
+  const { timezone } = useAppointmentSummary(previousVisit ?? appointment);
   const today = useToday();
   if (!previousVisit?.notes) return null;
 

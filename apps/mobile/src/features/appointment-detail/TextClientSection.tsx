@@ -1,6 +1,7 @@
 import { formatDate, formatTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/rules/time";
+import { isUpcoming } from "@faunaday/shared/selectors/appointments";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import Bell from "lucide-react-native/icons/bell";
 import Car from "lucide-react-native/icons/car";
@@ -12,38 +13,47 @@ import { Section } from "@/components/ui/Section";
 import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
 import { composeText } from "@/features/clients/contactLinks";
+import { useNowMs } from "@/stores/clock";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 /** Opens the phone's messaging app with a prefilled text, which the user reviews and sends. */
 export function TextClientSection({ appointment }: { appointment: AppointmentRead }): ReactNode {
   const { animal, client, timezone } = useAppointmentSummary(appointment);
   const { organisation } = useActiveOrganisation();
+  const nowMs = useNowMs();
   const phone = client?.phone;
   if (!animal || !phone) return null;
 
+  const { status, place } = appointment;
+  const date = toLocalDate(appointment.start, timezone);
+  const isAttendedToday =
+    date === toLocalDate(nowMs, timezone) && (status === "booked" || status === "done");
   const values = {
     clientName: client.firstName,
     animalName: animal.name,
     businessName: organisation.name,
-    date: formatDate(toLocalDate(appointment.start, timezone), "long"),
+    date: formatDate(date, "long"),
     time: formatTime(appointment.start, timezone),
   };
 
   return (
     <Section title={t("appointments.texts.title", values)}>
       <ShortcutRow>
-        <Shortcut
-          icon={Bell}
-          label={t("appointments.texts.reminder")}
-          onPress={() => composeText(phone, t("appointments.texts.reminderBody", values))}
-        />
-        {appointment.place === "home" ? (
+        {isUpcoming(appointment, nowMs) && (
+          <Shortcut
+            icon={Bell}
+            label={t("appointments.texts.reminder")}
+            onPress={() => composeText(phone, t("appointments.texts.reminderBody", values))}
+          />
+        )}
+        {isAttendedToday && place === "home" && status === "booked" && (
           <Shortcut
             icon={Car}
             label={t("appointments.texts.onMyWay")}
             onPress={() => composeText(phone, t("appointments.texts.onMyWayBody", values))}
           />
-        ) : (
+        )}
+        {isAttendedToday && place === "onsite" && (
           <Shortcut
             icon={CircleCheck}
             label={t("appointments.texts.ready")}

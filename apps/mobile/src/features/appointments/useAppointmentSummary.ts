@@ -40,7 +40,7 @@ export function listTreatments(
   });
 }
 
-export function summariseAppointment(
+function summariseAppointment(
   cache: RecordCache,
   appointment: AppointmentRead,
 ): AppointmentSummary {

@@ -25,6 +25,7 @@ export const appointments = {
     staff: "Staff member",
     place: "Place",
     ends: "Ends {{time}}",
+    changedElsewhere: "This was just changed on another device",
     saveAnyway: "Save anyway",
     managerOnly: "Choose a free time, or ask a manager to book this one.",
     repeat: "Repeat",

@@ -40,11 +40,17 @@ function listProblems(
   return compact([
     ...conflicts.map((conflict) => {
       const animalName = cache.getRecord("animals", conflict.animalId)?.name ?? "";
+      const otherLocationName =
+        conflict.locationId !== slot.locationId &&
+        cache.getRecord("locations", conflict.locationId)?.name;
       return {
         title: t("appointments.warnings.alreadyBooked", {
           name: conflict.staffUserId === slot.staffUserId ? staffName : animalName,
         }),
-        detail: `${animalName}, ${formatTimeRange(conflict, timezone)}`,
+        detail: joinDetails(
+          `${animalName}, ${formatTimeRange(conflict, timezone)}`,
+          otherLocationName,
+        ),
       };
     }),
     ...timeOff.map(({ staffUserId, reason }) => ({

@@ -21,6 +21,8 @@ import type {
   AppointmentFormValues,
 } from "@faunaday/shared/schemas/appointment";
 import { clockTimeField, dateField } from "@faunaday/shared/schemas/fields";
+import { listClientAnimals } from "@faunaday/shared/selectors/animals";
+import { listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
 import { findNextFreeStarts } from "@faunaday/shared/selectors/schedule";
 import { listActiveStaff } from "@faunaday/shared/selectors/staff";
 import type {
@@ -55,8 +57,25 @@ export function getItemInputs(
   );
 }
 
-export function getClientAddress(cache: RecordCache, animalId: string | undefined): string {
-  return cache.getRecord("clients", cache.getRecord("animals", animalId)?.clientId)?.address ?? "";
+/** The items of appointment for a new booking, without treatments that were since deactivated. */
+export function copyActiveItems(
+  cache: RecordCache,
+  appointment: AppointmentRead | undefined,
+): AppointmentItemInput[] {
+  return getItemInputs(appointment).filter(
+    ({ treatmentTypeId }) => cache.getRecord("treatmentTypes", treatmentTypeId)?.active,
+  );
+}
+
+/** The address of the animal's client or, if they have none, of their latest home visit. */
+export function suggestAddress(cache: RecordCache, animalId: string): string {
+  const client = cache.getRecord("clients", cache.getRecord("animals", animalId)?.clientId);
+  if (!client) return "";
+  if (client.address) return client.address;
+
+  const animalIds = listClientAnimals(cache, client.id).map(({ id }) => id);
+  const homeVisits = listAnimalAppointments(cache, animalIds).filter(({ address }) => address);
+  return homeVisits.at(-1)?.address ?? "";
 }
 
 /** The staff member's first free time on date or, without a date, from now on. */
@@ -109,13 +128,13 @@ export function buildInitialInput(
 
   return {
     animalId,
-    items: getItemInputs(source),
+    items: record ? getItemInputs(record) : copyActiveItems(cache, source),
     date: date ?? toLocalDate(start, location.timezone),
     clockTime:
       clockTimeField.safeParse(prefill.clockTime).data ?? toClockTime(start, location.timezone),
     staffUserId,
     place: source?.place ?? getDefaultPlace(organisation),
-    address: source?.address ?? getClientAddress(cache, animalId),
+    address: source?.address ?? suggestAddress(cache, animalId),
     notes: record?.notes ?? "",
     isRepeating: false,
     repeatIntervalWeeks: 4,

@@ -10,7 +10,7 @@ import {
 import { useAccess } from "@/stores/access";
 import { useCacheSelector } from "@/stores/records";
 
-export interface ScheduleVerdict {
+export interface ScheduleCheckResult {
   checks: ScheduleCheck[];
   /** "Save anyway" when a manager is overriding a warning. */
   submitLabel: string;
@@ -20,7 +20,7 @@ export interface ScheduleVerdict {
   allowsOverlap(start: string): boolean;
 }
 
-export function useScheduleChecks(slots: readonly AppointmentSlot[]): ScheduleVerdict {
+export function useScheduleChecks(slots: readonly AppointmentSlot[]): ScheduleCheckResult {
   const checks = useCacheSelector((cache) => slots.map((slot) => checkSchedule(cache, slot)));
   const isBlocked = !useAccess().manager && checks.some(requiresManager);
   return {

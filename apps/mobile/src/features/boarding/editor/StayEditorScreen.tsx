@@ -108,7 +108,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
     <FormScreen
       title={t(savedStay ? "boarding.editStay" : "boarding.newStay")}
       form={form}
-      draftKey={`stay:${stayId ?? "new"}:${Object.values(prefill).join()}`}
+      draftKey={`stay:${stayId ?? location.id}:${Object.values(prefill).join()}`}
       summary={plans[0]?.stays[0] && <PlanSummary plans={plans} timezone={timezone} />}
       disabledReason={refusal}
       onSubmit={saveStays}

@@ -85,7 +85,7 @@ function SessionScheduler({
     <FormScreen
       title={t("treatmentPlans.series.title")}
       form={form}
-      draftKey={`sessionSeries:${plan.id}`}
+      draftKey={`sessionSeries:${plan.id}:${location.id}`}
       submitLabel={
         hasWarning
           ? schedule.submitLabel

@@ -1,0 +1,38 @@
+import { formatDateTime } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactNode } from "react";
+
+import { Notice } from "@/components/ui/Notice";
+import { useRecord } from "@/stores/records";
+
+import { useAppointmentSummary } from "../useAppointmentSummary";
+
+const COMPARED_FIELDS = ["start", "end", "staffUserId", "status"] as const;
+
+interface RemoteChangeNoticeProps {
+  /** The appointment as it was when the form opened. */
+  savedRecord: AppointmentRead;
+  timezone: string;
+}
+
+export function RemoteChangeNotice({ savedRecord, timezone }: RemoteChangeNoticeProps): ReactNode {
+  const currentRecord = useRecord("appointments", savedRecord.id) ?? savedRecord;
+  const { staffName } = useAppointmentSummary(currentRecord);
+  if (COMPARED_FIELDS.every((name) => currentRecord[name] === savedRecord[name])) return null;
+
+  return (
+    <Notice
+      tone="accent"
+      icon={RefreshCw}
+      title={t("appointments.editor.changedElsewhere")}
+      message={joinDetails(
+        t(`appointments.statuses.${currentRecord.status}`),
+        formatDateTime(currentRecord.start, timezone),
+        staffName && t("appointments.withStaff", { staffName }),
+      )}
+    />
+  );
+}

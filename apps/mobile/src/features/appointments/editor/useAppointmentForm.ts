@@ -1,0 +1,95 @@
+import {
+  buildAppointmentCreation,
+  buildAppointmentUpdate,
+  needsScheduleCheck,
+  type AppointmentFields,
+} from "@faunaday/shared/actions/appointments";
+import type { Mutation } from "@faunaday/shared/offline/mutation";
+import {
+  appointmentSchema,
+  type AppointmentFormInput,
+  type AppointmentFormValues,
+} from "@faunaday/shared/schemas/appointment";
+import type { LocationRead } from "@faunaday/shared/types/api";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecord } from "@/stores/records";
+import type { RecordEditor } from "@/stores/useRecordEditor";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+import {
+  buildAppointments,
+  buildInitialInput,
+  type AppointmentForm,
+  type AppointmentPrefill,
+} from "./editorValues";
+import { useRemoteSchedule } from "./useRemoteSchedule";
+import { useScheduleChecks, type ScheduleCheckResult } from "./useScheduleChecks";
+
+export interface AppointmentFormState {
+  form: AppointmentForm;
+  /** That of the edited or copied appointment, or else the active one. */
+  location: LocationRead;
+  values: AppointmentFormInput;
+  /** Undefined until a treatment gives the appointment a duration. */
+  firstAppointment?: AppointmentFields;
+  schedule: ScheduleCheckResult;
+  changeValues: (changes: Partial<AppointmentFormInput>) => void;
+  buildMutations: (values: AppointmentFormValues) => (Mutation | undefined)[];
+}
+
+export function useAppointmentForm(
+  editor: RecordEditor<"appointments">,
+  prefill: AppointmentPrefill,
+): AppointmentFormState {
+  const activeOrganisation = useActiveOrganisation();
+  const copiedRecord = useRecord("appointments", prefill.copyOfId);
+  const sourceRecord = editor.initialRecord ?? copiedRecord;
+  const sourceLocation = useRecord("locations", sourceRecord?.locationId);
+  const location =
+    sourceLocation && (editor.savedRecord || !sourceLocation.deletedAt)
+      ? sourceLocation
+      : activeOrganisation.location;
+
+  const [initialInput] = useState(() =>
+    buildInitialInput({ ...activeOrganisation, location }, editor.initialRecord, prefill),
+  );
+  const form = useSchemaForm(appointmentSchema, initialInput);
+  const input = useWatch({ control: form.control, compute: (formInput) => formInput });
+  const { baseRecord, remoteInput } = useRemoteSchedule(
+    form,
+    editor.savedRecord,
+    location.timezone,
+  );
+  const values = { ...input, ...remoteInput };
+
+  const appointments = buildAppointments(values, editor, location);
+  const firstAppointment = values.items.length > 0 ? appointments[0] : undefined;
+  const schedule = useScheduleChecks(
+    firstAppointment && needsScheduleCheck(baseRecord, firstAppointment) ? appointments : [],
+  );
+
+  function changeValues(changes: Partial<AppointmentFormInput>): void {
+    for (const [name, value] of Object.entries(changes))
+      form.setValue(name as keyof AppointmentFormInput, value, {
+        shouldDirty: true,
+        shouldTouch: true,
+        shouldValidate: value !== "",
+      });
+  }
+
+  function buildMutations(submittedValues: AppointmentFormValues): (Mutation | undefined)[] {
+    return buildAppointments({ ...submittedValues, ...remoteInput }, editor, location).map(
+      (fields) => {
+        const options = { allowOverlap: schedule.allowsOverlap(fields.start) };
+        return baseRecord
+          ? buildAppointmentUpdate(baseRecord, fields, options)
+          : buildAppointmentCreation(fields, options);
+      },
+    );
+  }
+
+  return { form, location, values, firstAppointment, schedule, changeValues, buildMutations };
+}

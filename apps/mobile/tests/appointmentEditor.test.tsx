@@ -1,0 +1,107 @@
+import { listCacheEntries } from "@faunaday/shared/offline/ChangeFeed";
+import {
+  buildAnimal,
+  buildAppointment,
+  buildClient,
+  buildTreatmentType,
+} from "@faunaday/shared/testing/records";
+import { act, screen } from "expo-router/testing-library";
+
+import { pickDateTime } from "./support/pickDateTime";
+import { fillField, pressControl, renderApp } from "./support/renderApp";
+
+const records = {
+  clients: [buildClient()],
+  animals: [buildAnimal()],
+  appointments: [buildAppointment()],
+};
+
+describe("when a colleague moves the open appointment from 10:00 to 14:00", () => {
+  async function renderMovedAppointment() {
+    const laterAppointment = buildAppointment({
+      id: "appointment-2",
+      start: "2027-05-04T13:00:00Z",
+      end: "2027-05-04T14:00:00Z",
+    });
+    const app = await renderApp("/calendar/appointments/appointment-1/edit", {
+      records: {
+        ...records,
+        appointments: [buildAppointment(), laterAppointment],
+        treatmentTypes: [
+          buildTreatmentType(),
+          buildTreatmentType({ id: "treatment-2", name: "Cut" }),
+        ],
+      },
+    });
+    const movedAppointment = buildAppointment({
+      syncVersion: 2,
+      start: "2027-05-04T12:00:00Z",
+      end: "2027-05-04T13:00:00Z",
+    });
+    await screen.findByText("10:00–11:00");
+    act(() =>
+      app.workspace.cache.mergeServerRecords(
+        listCacheEntries({ appointments: [movedAppointment] }),
+      ),
+    );
+    return app;
+  }
+
+  test("the form says so and shows the new time", async () => {
+    await renderMovedAppointment();
+
+    expect(screen.getByText("This was just changed on another device")).toBeVisible();
+    expect(screen.getByText("14:00–15:00")).toBeVisible();
+  });
+
+  test("an added treatment is checked for overlaps at the new time", async () => {
+    await renderMovedAppointment();
+
+    await pressControl("Cut", "checkbox");
+
+    expect(screen.getByText("Biscuit, 15:00–16:00")).toBeVisible();
+  });
+
+  test("saving a note keeps the new time", async () => {
+    const { workspace } = await renderMovedAppointment();
+
+    await fillField("Notes", "Short on the ears");
+    await pressControl("Save");
+
+    expect(workspace.cache.getRecord("appointments", "appointment-1")).toMatchObject({
+      start: "2027-05-04T12:00:00Z",
+      notes: "Short on the ears",
+    });
+  });
+
+  test("the user can move it back", async () => {
+    const { listQueuedRequests } = await renderMovedAppointment();
+
+    await pickDateTime("Start time", new Date("2001-01-01T10:00:00Z"));
+    await pressControl("Save");
+
+    expect(listQueuedRequests()).toMatchObject([{ body: { start: "2027-05-04T08:00:00Z" } }]);
+  });
+});
+
+test("a client without an address gets that of their latest home visit", async () => {
+  await renderApp("/calendar/appointments/new?animalId=animal-1", {
+    records: {
+      ...records,
+      appointments: [buildAppointment({ place: "home", address: "Oak Farm" })],
+    },
+  });
+
+  await pressControl("Home visit", "radio");
+
+  expect(screen.getByLabelText("Address")).toHaveDisplayValue("Oak Farm");
+});
+
+test("booking again leaves out a deactivated treatment", async () => {
+  await renderApp("/calendar/appointments/new?copyOfId=appointment-1&date=2027-05-18", {
+    records: { ...records, treatmentTypes: [buildTreatmentType({ active: false })] },
+  });
+
+  expect(await screen.findByText("Treatments")).toBeVisible();
+  expect(screen.queryByText("Bath")).toBeNull();
+});
