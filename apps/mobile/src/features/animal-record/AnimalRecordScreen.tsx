@@ -1,8 +1,5 @@
-import { t } from "@faunaday/shared/i18n/translate";
 import { isBookable } from "@faunaday/shared/selectors/animals";
 import type { AnimalRead } from "@faunaday/shared/types/api";
-import { router } from "expo-router";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import type { ReactNode } from "react";
 
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -11,6 +8,7 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { DeletedRecordNotice } from "@/features/animals/DeletedRecordNotice";
 import { AnimalStaysSection } from "@/features/boarding/AnimalStaysSection";
+import { useBookingAction } from "@/features/boarding/useBookingAction";
 import { AnimalBreedingSection } from "@/features/breeding/AnimalBreedingSection";
 import { AnimalPlansSection } from "@/features/clinical/AnimalPlansSection";
 import { AnimalReportsSection } from "@/features/clinical/AnimalReportsSection";
@@ -29,6 +27,7 @@ import { AnimalUpcomingSection } from "./AnimalUpcoming";
 
 function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
   const access = useAccess();
+  const bookingAction = useBookingAction();
   const isEditable = !animal.deletedAt;
 
   return (
@@ -45,15 +44,10 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
         <ShortcutRow>
           {isBookable(animal) && (
             <Shortcut
-              icon={CalendarPlus}
-              label={t("home.shortcuts.book")}
+              icon={bookingAction.icon}
+              label={bookingAction.shortLabel}
               isPrimary
-              onPress={() =>
-                router.push({
-                  pathname: "/calendar/appointments/new",
-                  params: { animalId: animal.id },
-                })
-              }
+              onPress={() => bookingAction.openEditor(animal.id)}
             />
           )}
           <AnimalMediaShortcuts animal={animal} />

@@ -9,6 +9,7 @@ import Check from "lucide-react-native/icons/check";
 import { memo, type ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { useDeferredItems } from "@/components/layout/DeferredChildren";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
@@ -23,6 +24,8 @@ import { openStay } from "./navigation";
 import { StayKindBadge, StayStatusBadge } from "./StayBadges";
 import { useGuestName } from "./stayHooks";
 import { useStayTransition } from "./useStayTransition";
+
+const INITIAL_ROW_COUNT = 5;
 
 type Direction = "in" | "out";
 
@@ -94,6 +97,7 @@ export function MovementList({
   stays: readonly StayRead[];
   direction: Direction;
 }): ReactNode {
+  const renderedStays = useDeferredItems(stays, INITIAL_ROW_COUNT);
   if (stays.length === 0) {
     return (
       <Card>
@@ -105,7 +109,7 @@ export function MovementList({
   }
   return (
     <ListCard>
-      {stays.map((stay) => (
+      {renderedStays.map((stay) => (
         <MovementRow key={stay.id} stay={stay} direction={direction} />
       ))}
     </ListCard>

@@ -28,7 +28,7 @@ import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
-import { BookAppointmentBar } from "./BookAppointmentBar";
+import { BookingBar } from "./BookingBar";
 import { ClientAppointmentSections } from "./ClientAppointments";
 import { ClientIdentityCard } from "./ClientIdentityCard";
 import { ContactShortcuts } from "./ContactShortcuts";
@@ -81,7 +81,7 @@ function ClientDetail({ client }: { client: ClientRead }): ReactNode {
           {isEditable && <ClientHeaderActions client={client} />}
         </ScreenHeader>
       }
-      footer={bookableAnimals.length > 0 && <BookAppointmentBar animals={bookableAnimals} />}
+      footer={bookableAnimals.length > 0 && <BookingBar animals={bookableAnimals} />}
     >
       <DeletedRecordNotice record={client} />
       <ClientIdentityCard client={client} />

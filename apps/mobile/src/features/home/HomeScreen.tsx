@@ -8,6 +8,7 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { DeferredChildren } from "@/components/layout/DeferredChildren";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
@@ -26,6 +27,7 @@ import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector } from "@/stores/records";
+import { useMainActivity } from "@/stores/useMainActivity";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 import { HomeShortcuts } from "./HomeShortcuts";
@@ -71,22 +73,26 @@ function useHistoryPrefetch(): void {
 export function HomeScreen(): ReactNode {
   const access = useAccess();
   const { organisation } = useActiveOrganisation();
+  const isBreeder = useMainActivity() === "breeding";
   useHistoryPrefetch();
 
   return (
     <Screen header={<OrganisationHeader />}>
-      <HomeShortcuts />
-      {access.calendar && <BookingRequestsSection />}
-      {access.boarding && <BoardingHomeSection />}
-      {access.grooming && <WeekOverview />}
-      {access.grooming && <TeamDaySection />}
-      {access.clinical && <HomeVisitsSection />}
-      {access.calendar && <NextAppointmentsSection />}
-      {access.clinical && <ClinicalHomeSection />}
-      {access.breeding && <BreedingHomeSection />}
-      {(access.boarding || access.clinic || access.breeding) && <HealthDueSection />}
-      {(access.grooming || organisation.isOnlineBookingEnabled) && <BookingLinkCard />}
-      {access.manager && <SetupChecklist />}
+      <DeferredChildren initialCount={4}>
+        <HomeShortcuts />
+        {access.calendar && <BookingRequestsSection />}
+        {access.boarding && <BoardingHomeSection />}
+        {isBreeder && <BreedingHomeSection />}
+        {access.grooming && <WeekOverview />}
+        {access.grooming && <TeamDaySection />}
+        {access.clinical && <HomeVisitsSection />}
+        {access.calendar && <NextAppointmentsSection />}
+        {access.clinical && <ClinicalHomeSection />}
+        {access.breeding && !isBreeder && <BreedingHomeSection />}
+        {(access.boarding || access.clinic || access.breeding) && <HealthDueSection />}
+        {(access.grooming || organisation.isOnlineBookingEnabled) && <BookingLinkCard />}
+        {access.manager && <SetupChecklist />}
+      </DeferredChildren>
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { compact, uniq } from "es-toolkit";
 import { router } from "expo-router";
+import Activity from "lucide-react-native/icons/activity";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import FileText from "lucide-react-native/icons/file-text";
@@ -9,45 +11,51 @@ import type { ReactNode } from "react";
 
 import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { useAccess } from "@/stores/access";
+import { useMainActivity } from "@/stores/useMainActivity";
+
+const SHORTCUTS = {
+  appointments: {
+    icon: CalendarPlus,
+    label: t("home.shortcuts.book"),
+    href: "/calendar/appointments/new",
+  },
+  visits: {
+    icon: CalendarPlus,
+    label: t("home.shortcuts.bookVisit"),
+    href: "/calendar/appointments/new",
+  },
+  clients: { icon: UserPlus, label: t("clients.new"), href: "/clients/new" },
+  stays: { icon: BedDouble, label: t("boarding.newStay"), href: "/stays/new" },
+  plans: { icon: Activity, label: t("treatmentPlans.new"), href: "/treatment-plans/new" },
+  reports: { icon: FileText, label: t("visitReports.new"), href: "/visit-reports/new" },
+  breeding: { icon: PawPrint, label: t("breeding.title"), href: "/breeding" },
+} as const;
 
 export function HomeShortcuts(): ReactNode {
   const access = useAccess();
+  const mainActivity = useMainActivity();
   if (!access.calendar) return null;
 
+  const names = compact<keyof typeof SHORTCUTS | false>([
+    mainActivity,
+    "clients",
+    access.boarding && "stays",
+    access.physio && "plans",
+    access.clinical && "reports",
+    access.breeding && "breeding",
+    mainActivity !== "appointments" && "visits",
+  ]);
   return (
     <ShortcutRow>
-      <Shortcut
-        icon={CalendarPlus}
-        label={t("home.shortcuts.book")}
-        isPrimary
-        onPress={() => router.push("/calendar/appointments/new")}
-      />
-      <Shortcut
-        icon={UserPlus}
-        label={t("clients.new")}
-        onPress={() => router.push("/clients/new")}
-      />
-      {access.boarding && (
+      {uniq(names).map((name) => (
         <Shortcut
-          icon={BedDouble}
-          label={t("home.shortcuts.newStay")}
-          onPress={() => router.push("/stays/new")}
+          key={name}
+          icon={SHORTCUTS[name].icon}
+          label={SHORTCUTS[name].label}
+          isPrimary={name === mainActivity}
+          onPress={() => router.push(SHORTCUTS[name].href)}
         />
-      )}
-      {access.clinical && (
-        <Shortcut
-          icon={FileText}
-          label={t("home.shortcuts.newReport")}
-          onPress={() => router.push("/visit-reports/new")}
-        />
-      )}
-      {access.breeding && (
-        <Shortcut
-          icon={PawPrint}
-          label={t("home.shortcuts.breeding")}
-          onPress={() => router.push("/breeding")}
-        />
-      )}
+      ))}
     </ShortcutRow>
   );
 }

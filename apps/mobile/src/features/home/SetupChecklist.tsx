@@ -1,12 +1,9 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { DAY_MS } from "@faunaday/shared/rules/time";
 import { noop, uniq } from "es-toolkit";
 import { router } from "expo-router";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Check from "lucide-react-native/icons/check";
-import Clock from "lucide-react-native/icons/clock";
-import Palette from "lucide-react-native/icons/palette";
-import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState, type ReactNode } from "react";
 
 import { ListCard } from "@/components/ui/Card";
@@ -16,23 +13,23 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
+import { useMainActivity } from "@/stores/useMainActivity";
 import { useActiveOrganisation } from "@/stores/workspace";
+
+import { SETUP_STEPS, type SetupStep } from "./setupSteps";
 
 const PREFERENCE_KEY = "setupChecklist";
 const VISIBLE_DAY_COUNT = 30;
 
-const STEPS = [
-  { name: "client", icon: UserPlus, href: "/clients/new" },
-  { name: "appointment", icon: CalendarPlus, href: "/calendar/appointments/new" },
-  { name: "treatments", icon: Palette, href: "/settings/treatments" },
-  { name: "hours", icon: Clock, href: "/settings/hours" },
-] as const;
-
-type StepName = (typeof STEPS)[number]["name"];
-
 interface ChecklistProgress {
   isDismissed: boolean;
-  openedSteps: StepName[];
+  openedSteps: SetupStep["name"][];
+}
+
+function isStepDone(cache: RecordCache, step: SetupStep, progress: ChecklistProgress): boolean {
+  return step.collection
+    ? cache.listRecords(step.collection).length > 0
+    : progress.openedSteps.includes(step.name);
 }
 
 export function SetupChecklist(): ReactNode {
@@ -46,13 +43,12 @@ export function SetupChecklist(): ReactNode {
   );
   const isNewOrganisation =
     useNowMs() - Date.parse(organisation.createdAt) < VISIBLE_DAY_COUNT * DAY_MS;
-  const isDoneByStep = useCacheSelector<Record<StepName, boolean>>((cache) => ({
-    client: cache.listRecords("clients").length > 0,
-    appointment: isNewOrganisation && cache.listRecords("appointments").length > 0,
-    // The defaults may already be right, so looking at them counts.
-    treatments: progress.openedSteps.includes("treatments"),
-    hours: progress.openedSteps.includes("hours"),
-  }));
+  const steps = SETUP_STEPS[useMainActivity()];
+  const remainingNames = useCacheSelector((cache) =>
+    isNewOrganisation && !progress.isDismissed
+      ? steps.filter((step) => !isStepDone(cache, step, progress)).map(({ name }) => name)
+      : [],
+  );
 
   function saveProgress(changes: Partial<ChecklistProgress>): void {
     const nextProgress = { ...progress, ...changes };
@@ -60,27 +56,28 @@ export function SetupChecklist(): ReactNode {
     workspace.preferences.setValue(PREFERENCE_KEY, nextProgress).catch(noop);
   }
 
-  if (!isNewOrganisation || progress.isDismissed || STEPS.every(({ name }) => isDoneByStep[name]))
-    return null;
+  if (remainingNames.length === 0) return null;
   return (
     <Section
       title={t("home.setup.title")}
       action={{ label: t("common.dismiss"), onPress: () => saveProgress({ isDismissed: true }) }}
     >
       <ListCard>
-        {STEPS.map(({ name, icon, href }) => (
+        {steps.map(({ name, icon, href }) => (
           <ListItem
             key={name}
-            title={t(`home.setup.${name}`)}
+            title={t(`home.setup.steps.${name}`)}
             leading={
-              isDoneByStep[name] ? (
-                <IconBadge icon={Check} tone="success" />
-              ) : (
+              remainingNames.includes(name) ? (
                 <IconBadge icon={icon} />
+              ) : (
+                <IconBadge icon={Check} tone="success" />
               )
             }
             trailing={
-              isDoneByStep[name] ? <Text variant="secondary">{t("common.done")}</Text> : undefined
+              remainingNames.includes(name) ? undefined : (
+                <Text variant="secondary">{t("common.done")}</Text>
+              )
             }
             onPress={() => {
               saveProgress({ openedSteps: uniq([...progress.openedSteps, name]) });

@@ -5,8 +5,11 @@ import { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { clipToDate, getWorkingRange, type MinuteRange } from "@faunaday/shared/rules/dayLayout";
 import { isWithinHours } from "@faunaday/shared/rules/hours";
 import { hasOverlap, mergeIntervals, parseInterval } from "@faunaday/shared/rules/intervals";
-import { MINUTE_MS } from "@faunaday/shared/rules/time";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
+import { DAY_MS, MINUTE_MS } from "@faunaday/shared/rules/time";
+import {
+  listAppointmentsInInterval,
+  listScheduledAppointments,
+} from "@faunaday/shared/selectors/appointments";
 import { listTimeOff } from "@faunaday/shared/selectors/schedule";
 import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
 import type { AppointmentRead, LocationRead, MembershipRead } from "@faunaday/shared/types/api";
@@ -14,6 +17,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useDeferredItems } from "@/components/layout/DeferredChildren";
 import { ListCard } from "@/components/ui/Card";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { Section } from "@/components/ui/Section";
@@ -23,19 +27,26 @@ import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
+const INITIAL_ROW_COUNT = 5;
+
 function describeAvailability(
   cache: RecordCache,
   location: LocationRead,
   staffUserId: string,
-  appointments: readonly AppointmentRead[],
   nowMs: number,
 ): string | undefined {
   const currentMinute = { startMs: nowMs, endMs: nowMs + MINUTE_MS };
   if (listTimeOff(cache, { locationId: location.id, staffUserId }, currentMinute).length > 0)
     return t("home.team.timeOff");
 
+  // A person who is booked at another location is not free at this one.
+  const appointments = listAppointmentsInInterval(cache, { startMs: nowMs, endMs: nowMs + DAY_MS });
   const busyIntervals = mergeIntervals(
-    appointments.filter(({ status }) => status === "booked").map(parseInterval),
+    appointments
+      .filter(
+        (appointment) => appointment.staffUserId === staffUserId && appointment.status === "booked",
+      )
+      .map(parseInterval),
   );
   const currentInterval = busyIntervals.find((interval) => hasOverlap(interval, currentMinute));
   if (currentInterval)
@@ -69,7 +80,7 @@ function StaffDayRow({ member, appointments, workingRange }: StaffDayRowProps): 
   const nowMs = useNowMs();
   const { name, availability, treatmentRanges } = useCacheSelector((cache) => ({
     name: getStaffShortName(cache, member.userId),
-    availability: describeAvailability(cache, location, member.userId, appointments, nowMs),
+    availability: describeAvailability(cache, location, member.userId, nowMs),
     treatmentRanges: appointments.flatMap((appointment) =>
       listTreatmentRanges(cache, appointment, today, location.timezone),
     ),
@@ -107,7 +118,7 @@ function StaffDayRow({ member, appointments, workingRange }: StaffDayRowProps): 
 export function TeamDaySection(): ReactNode {
   const location = useActiveLocation();
   const today = useToday();
-  const staff = useCacheSelector(listActiveStaff);
+  const staff = useDeferredItems(useCacheSelector(listActiveStaff), INITIAL_ROW_COUNT);
   const appointments = useCacheSelector((cache) =>
     listScheduledAppointments(cache, location, today),
   );

@@ -1,7 +1,7 @@
 export const home = {
   week: "The week",
   nextAppointments: "Next appointments",
-  shortcuts: { book: "Book", newStay: "New stay", newReport: "New report", breeding: "Breeding" },
+  shortcuts: { book: "Book", bookVisit: "Book a visit" },
   empty: {
     title: "Nothing scheduled today",
     noAppointmentsTitle: "No appointments today",
@@ -18,9 +18,15 @@ export const home = {
   },
   setup: {
     title: "Get set up",
-    client: "Add your first client",
-    appointment: "Book an appointment",
-    treatments: "Check your treatments",
-    hours: "Check your opening hours",
+    steps: {
+      client: "Add your first client",
+      appointment: "Book an appointment",
+      treatments: "Check your treatments",
+      hours: "Check your opening hours",
+      boxes: "Set up your boxes",
+      stay: "Reserve a stay",
+      animal: "Add one of your animals",
+      litter: "Record a mating or a litter",
+    },
   },
 };

@@ -2,6 +2,7 @@ export const treatmentPlans = {
   title: "Treatment plan",
   sectionTitle: "Treatment plans",
   new: "New plan",
+  chooseAnimal: "Who is this plan for?",
   start: "Start a plan",
   startHint: "A goal and a course of sessions",
   edit: "Edit plan",

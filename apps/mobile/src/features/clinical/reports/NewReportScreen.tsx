@@ -2,13 +2,9 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { Redirect, router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { FormScrollView } from "@/components/forms/FormScrollView";
-import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { Section } from "@/components/ui/Section";
-import { AnimalPicker } from "@/features/animals/picker/AnimalPicker";
 import { useRecord } from "@/stores/records";
 
+import { AnimalChoiceScreen } from "../AnimalChoiceScreen";
 import { buildNewReportHref, type NewReportParameters } from "./navigation";
 
 /** Asks for the animal, unless parameters name one, and then opens the editor. */
@@ -19,15 +15,10 @@ export function NewReportScreen({ parameters }: { parameters: NewReportParameter
   if (animalId) return <Redirect href={editorHref} />;
 
   return (
-    <Screen header={<ScreenHeader title={t("visitReports.new")} isForm />} isScrollable={false}>
-      <FormScrollView>
-        <Section title={t("visitReports.chooseAnimal")}>
-          <AnimalPicker
-            animalId=""
-            onChange={(selectedId) => router.replace(buildNewReportHref({ animalId: selectedId }))}
-          />
-        </Section>
-      </FormScrollView>
-    </Screen>
+    <AnimalChoiceScreen
+      title={t("visitReports.new")}
+      question={t("visitReports.chooseAnimal")}
+      onSelect={(selectedId) => router.replace(buildNewReportHref({ animalId: selectedId }))}
+    />
   );
 }

@@ -1,7 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
-import { router } from "expo-router";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { useState, type ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
@@ -10,22 +8,24 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { formatBreed } from "@/features/animals/animalOptions";
+import { useBookingAction } from "@/features/boarding/useBookingAction";
 
-/** Asks which animal the appointment is for only when there are several. */
-export function BookAppointmentBar({ animals }: { animals: readonly AnimalRead[] }): ReactNode {
+/** Asks which animal the booking is for only when there are several. */
+export function BookingBar({ animals }: { animals: readonly AnimalRead[] }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { icon, label, openEditor } = useBookingAction();
   const onlyAnimal = animals.length === 1 ? animals[0] : undefined;
 
   function bookAnimal({ id }: AnimalRead): void {
     setIsSheetOpen(false);
-    router.push({ pathname: "/calendar/appointments/new", params: { animalId: id } });
+    openEditor(id);
   }
 
   return (
     <ActionBar>
       <Button
-        label={t("clients.book")}
-        icon={CalendarPlus}
+        label={label}
+        icon={icon}
         className="flex-1"
         onPress={() => (onlyAnimal ? bookAnimal(onlyAnimal) : setIsSheetOpen(true))}
       />

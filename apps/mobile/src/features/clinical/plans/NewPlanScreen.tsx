@@ -1,0 +1,18 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { AnimalChoiceScreen } from "../AnimalChoiceScreen";
+import { PlanEditorScreen } from "./PlanEditorScreen";
+
+/** Asks for the animal, unless animalId is given, and then shows the editor. */
+export function NewPlanScreen({ animalId }: { animalId?: string }): ReactNode {
+  if (animalId) return <PlanEditorScreen animalId={animalId} />;
+  return (
+    <AnimalChoiceScreen
+      title={t("treatmentPlans.new")}
+      question={t("treatmentPlans.chooseAnimal")}
+      onSelect={(selectedId) => router.setParams({ animalId: selectedId })}
+    />
+  );
+}
