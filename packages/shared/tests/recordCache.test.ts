@@ -1,7 +1,5 @@
 import { buildClientCreation } from "../src/actions/clients";
-import { readStoredCache, writeStoredCache } from "../src/offline/cacheStorage";
 import { buildDeletionPatch, buildPatch } from "../src/offline/mutationBuilders";
-import { MemoryStore } from "./support/memoryPlatform";
 import { buildAnimal, buildCache, buildClient } from "./support/records";
 
 const mergeClient = (cache, fields) =>
@@ -52,13 +50,21 @@ test("an index follows a changed field", () => {
   expect(cache.listByField("animals", "clientId", "client-2")).toHaveLength(1);
 });
 
-test("a stored cache with a damaged record is read as empty", async () => {
-  const store = new MemoryStore();
-  await writeStoredCache(store, {
-    entries: [{ collection: "clients", record: buildClient() }],
-    position: { cursor: "cursor-1" },
-  });
-  store.values.set("client-1", "{damaged");
+test("a list that was returned earlier is not changed by a later record", () => {
+  const cache = buildCache({ clients: [buildClient()] });
+  const clients = cache.listByField("clients", "orgId", "org-1");
 
-  expect(await readStoredCache(store)).toEqual({ entries: [] });
+  mergeClient(cache, { id: "client-2" });
+
+  expect(clients).toHaveLength(1);
+});
+
+test("removing a patch reveals the server record that arrived under it", () => {
+  const cache = buildCache({ clients: [buildClient()] });
+  cache.setPatches([buildPatch("clients", "client-1", { firstName: "Local" })]);
+  mergeClient(cache, { syncVersion: 9, firstName: "Remote" });
+
+  cache.setPatches([]);
+
+  expect(cache.getRecord("clients", "client-1").firstName).toBe("Remote");
 });

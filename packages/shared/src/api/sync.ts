@@ -5,7 +5,8 @@ export async function fetchChanges(
   http: HttpClient,
   cursor: string | undefined,
 ): Promise<ChangeFeedPage> {
-  return (await http.get<ChangeFeedPage>("/sync/changes", { params: { cursor } })).data;
+  return (await http.get<ChangeFeedPage>("/sync/changes", { params: { cursor, limit: 2000 } }))
+    .data;
 }
 
 export async function fetchHistoryPage(

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp, noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { fetchChanges, fetchHistoryPage } from "../api/sync";
@@ -6,6 +6,7 @@ import type { HttpClient } from "../http/httpClient";
 import type { ChangeFeedPage, Changes } from "../types/api";
 import type { AnyRecord, CollectionName } from "../types/records";
 import {
+  compactStoredCache,
   readStoredCache,
   writeStoredCache,
   type FeedPosition,
@@ -45,6 +46,7 @@ export class ChangeFeed {
   /** What to add to the device's clock to get the server's. */
   clockOffsetMs = 0;
   private isStorageWritable = true;
+  private needsCompaction = false;
 
   constructor(
     private readonly cache: RecordCache,
@@ -53,7 +55,13 @@ export class ChangeFeed {
   ) {}
 
   async loadFromStorage(): Promise<void> {
-    const { entries, position, historyPaths = [] } = await readStoredCache(this.store);
+    const {
+      entries,
+      position,
+      historyPaths = [],
+      needsCompaction = false,
+    } = await readStoredCache(this.store);
+    this.needsCompaction = needsCompaction;
     this.cache.replaceServerRecords(entries);
     this.state.setState({ position, historyPaths });
   }
@@ -69,6 +77,12 @@ export class ChangeFeed {
         createPosition(page, position?.isFirstSyncComplete || !page.hasMore),
       );
     } while (page.hasMore);
+
+    if (this.needsCompaction) {
+      this.needsCompaction = false;
+      // A failed compaction loses no record, and the next launch repeats it.
+      await compactStoredCache(this.store).catch(noop);
+    }
   }
 
   /** Fetches a history route into the cache. The feed keeps the result current, so once is enough. */
@@ -97,8 +111,8 @@ export class ChangeFeed {
   }
 
   private async mergeChanges(changes: Changes, position?: FeedPosition): Promise<void> {
-    const entries = listCacheEntries(changes).filter(({ record }) =>
-      this.cache.isNewerThanCached(record),
+    const entries = listCacheEntries(changes).filter((entry) =>
+      this.cache.isNewerThanCached(entry),
     );
     this.cache.mergeServerRecords(entries);
     const hasMoved = position && position.cursor !== this.state.getState().position?.cursor;

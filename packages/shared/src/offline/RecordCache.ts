@@ -14,8 +14,9 @@ export interface CacheEntry {
  * deleted records; getRecord returns them, because history shows their names.
  */
 export class RecordCache {
-  private serverRecordsById = new Map<string, AnyRecord>();
-  private patchesById: Record<string, RecordPatch[]> = {};
+  private patchesById = new Map<string, RecordPatch[]>();
+  /** The server's version of each patched record. A table holds it for every other record. */
+  private unpatchedRecordsById = new Map<string, AnyRecord | undefined>();
   private tables = new Map<CollectionName, unknown>();
   private readonly listeners = new Set<() => void>();
   private revision = 0;
@@ -61,8 +62,8 @@ export class RecordCache {
     return () => this.listeners.delete(listener);
   };
 
-  isNewerThanCached(record: AnyRecord): boolean {
-    return record.syncVersion > (this.serverRecordsById.get(record.id)?.syncVersion ?? 0);
+  isNewerThanCached({ collection, record }: CacheEntry): boolean {
+    return record.syncVersion > (this.getServerRecord(collection, record.id)?.syncVersion ?? 0);
   }
 
   mergeServerRecords(entries: readonly CacheEntry[]): void {
@@ -72,46 +73,75 @@ export class RecordCache {
   }
 
   replaceServerRecords(entries: readonly CacheEntry[]): void {
-    this.serverRecordsById = new Map();
+    this.unpatchedRecordsById = new Map();
     this.tables = new Map();
     this.storeServerRecords(entries);
-    for (const { collection, id } of Object.values(this.patchesById).flat())
-      this.rebuildRecord(collection, id);
+    for (const { collection, id } of this.listPatches()) this.rebuildRecord(collection, id);
     this.notifyListeners();
   }
 
   setPatches(patches: readonly RecordPatch[]): void {
-    const affectedPatches = [...Object.values(this.patchesById).flat(), ...patches];
-    this.patchesById = groupBy(patches, (patch) => patch.id);
+    const affectedPatches = [...this.listPatches(), ...patches];
+    this.patchesById = new Map(Object.entries(groupBy(patches, (patch) => patch.id)));
     const changedPatches = affectedPatches.filter(({ collection, id }) =>
       this.rebuildRecord(collection, id),
     );
     if (changedPatches.length > 0) this.notifyListeners();
   }
 
+  /** Returns the server's record with recordPatches on top, without changing the cache. */
+  applyPatches(id: string, recordPatches: readonly RecordPatch[]): AnyRecord | undefined {
+    const serverRecord = Array.from(this.tables.keys(), (collection) =>
+      this.getServerRecord(collection, id),
+    ).find(Boolean);
+    return this.patchRecord(serverRecord, recordPatches);
+  }
+
+  private listPatches(): RecordPatch[] {
+    return [...this.patchesById.values()].flat();
+  }
+
+  private getServerRecord(collection: CollectionName, id: string): AnyRecord | undefined {
+    return this.unpatchedRecordsById.has(id)
+      ? this.unpatchedRecordsById.get(id)
+      : this.getTable(collection).getRecord(id);
+  }
+
   private storeServerRecords(entries: readonly CacheEntry[]): void {
-    for (const { collection, record } of entries) {
-      if (!this.isNewerThanCached(record)) continue;
-      this.serverRecordsById.set(record.id, record);
-      this.rebuildRecord(collection, record.id);
+    for (const entry of entries) {
+      if (!this.isNewerThanCached(entry)) continue;
+      const { collection, record } = entry;
+      if (this.patchesById.has(record.id)) {
+        this.unpatchedRecordsById.set(record.id, record);
+        this.rebuildRecord(collection, record.id);
+      } else {
+        this.getTable(collection).setRecord(record.id, record);
+      }
     }
   }
 
   /** Returns whether the visible record changed. */
   private rebuildRecord(collection: CollectionName, id: string): boolean {
+    const serverRecord = this.getServerRecord(collection, id);
+    const recordPatches = this.patchesById.get(id) ?? [];
+    if (recordPatches.length > 0) this.unpatchedRecordsById.set(id, serverRecord);
+    else this.unpatchedRecordsById.delete(id);
+
     const table = this.getTable(collection);
     const previousRecord = table.getRecord(id);
-    const record = this.applyPatches(id, this.patchesById[id] ?? []);
+    const record = this.patchRecord(serverRecord, recordPatches);
     if (previousRecord === record || (previousRecord && isEqual(previousRecord, record)))
       return false;
     table.setRecord(id, record);
     return true;
   }
 
-  /** Returns the server's record with recordPatches on top, without changing the cache. */
-  applyPatches(id: string, recordPatches: readonly RecordPatch[]): AnyRecord | undefined {
-    let record = this.serverRecordsById.get(id);
-    for (const { fields, isCreation } of recordPatches) {
+  private patchRecord(
+    serverRecord: AnyRecord | undefined,
+    recordPatches: readonly RecordPatch[],
+  ): AnyRecord | undefined {
+    let record = serverRecord;
+    for (const { id, fields, isCreation } of recordPatches) {
       if (isCreation)
         record ??= {
           id,
@@ -126,8 +156,12 @@ export class RecordCache {
   }
 
   private getTable<C extends CollectionName>(collection: C): RecordTable<RecordOf<C>> {
-    if (!this.tables.has(collection)) this.tables.set(collection, new RecordTable());
-    return this.tables.get(collection) as RecordTable<RecordOf<C>>;
+    let table = this.tables.get(collection);
+    if (!table) {
+      table = new RecordTable();
+      this.tables.set(collection, table);
+    }
+    return table as RecordTable<RecordOf<C>>;
   }
 
   private notifyListeners(): void {

@@ -7,8 +7,9 @@ interface TableRecord {
 }
 
 interface Bucket<R> {
-  records: Set<R>;
-  snapshot?: readonly R[];
+  records: R[];
+  /** Set once records has been returned to a caller. The next change then copies the array. */
+  isShared: boolean;
 }
 
 type Index<R> = Map<unknown, Bucket<R>>;
@@ -38,7 +39,8 @@ export class RecordTable<R extends TableRecord> {
     this.activeSnapshot = undefined;
     if (previousRecord?.deletedAt || record?.deletedAt) this.deletedSnapshot = undefined;
     this.indexes.forEach((index, getKeys) => {
-      if (previousRecord) removeFromIndex(index, getKeys, previousRecord);
+      if (previousRecord && !previousRecord.deletedAt)
+        removeFromIndex(index, getKeys, previousRecord);
       if (record && !record.deletedAt) addToIndex(index, getKeys, record);
     });
   }
@@ -56,8 +58,8 @@ export class RecordTable<R extends TableRecord> {
   listByKey(getKeys: IndexKeyFunction<R>, key: unknown): readonly R[] {
     const bucket = this.getIndex(getKeys).get(key);
     if (!bucket) return NO_RECORDS;
-    bucket.snapshot ??= [...bucket.records];
-    return bucket.snapshot;
+    bucket.isShared = true;
+    return bucket.records;
   }
 
   listByField(field: keyof R, value: unknown): readonly R[] {
@@ -77,16 +79,25 @@ export class RecordTable<R extends TableRecord> {
   }
 }
 
+function getWritableRecords<R>(bucket: Bucket<R>): R[] {
+  if (bucket.isShared) bucket.records = [...bucket.records];
+  bucket.isShared = false;
+  return bucket.records;
+}
+
 function addToIndex<R>(index: Index<R>, getKeys: IndexKeyFunction<R>, record: R): void {
   for (const key of getKeys(record)) {
-    const records = index.get(key)?.records ?? new Set<R>();
-    index.set(key, { records: records.add(record) });
+    const bucket = index.get(key);
+    if (!bucket) index.set(key, { records: [record], isShared: false });
+    // getKeys may return the same key twice.
+    else if (bucket.records.at(-1) !== record) getWritableRecords(bucket).push(record);
   }
 }
 
 function removeFromIndex<R>(index: Index<R>, getKeys: IndexKeyFunction<R>, record: R): void {
   for (const key of getKeys(record)) {
     const bucket = index.get(key);
-    if (bucket?.records.delete(record)) bucket.snapshot = undefined;
+    const recordIndex = bucket?.records.indexOf(record) ?? -1;
+    if (bucket && recordIndex >= 0) getWritableRecords(bucket).splice(recordIndex, 1);
   }
 }
