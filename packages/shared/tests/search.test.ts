@@ -51,3 +51,12 @@ test("a queued rename is searchable", () => {
 
   expect(searchClients(cache, "zmuda")).toMatchObject([{ id: "lucja" }]);
 });
+
+test("a client is found by the new name of a renamed animal", () => {
+  const cache = createCache();
+  searchClients(cache, "pepper");
+
+  cache.setPatches([buildPatch("animals", "animal-1", { name: "Pepper" })]);
+
+  expect(searchClients(cache, "pepper")).toMatchObject([{ id: "lucja" }]);
+});

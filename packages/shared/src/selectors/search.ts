@@ -9,16 +9,33 @@ import {
 } from "../rules/textSearch";
 import type { AnimalRead, ClientRead } from "../types/api";
 
-interface SearchEntry<R> {
+type SearchableRecord = ClientRead | AnimalRead;
+
+interface SearchEntry<R, Related> {
   record: R;
+  related: Related;
   /** Starts with the record's folded name, so it is also the sort key. */
   text: string;
 }
 
-/** Cached records are immutable, so a record's text is computed once. */
-const recordTexts = new WeakMap<ClientRead | AnimalRead, string>();
+interface SearchSource<R, Related> {
+  listRecords: (cache: RecordCache) => readonly R[];
+  /** The other records that record is found by. The result keeps its identity until they change. */
+  getRelated: (cache: RecordCache, record: R) => Related;
+  buildRelatedText: (related: Related) => string;
+}
 
-function getRecordText(record: ClientRead | AnimalRead | undefined): string {
+interface SearchIndex<R, Related> {
+  clients: readonly ClientRead[];
+  animals: readonly AnimalRead[];
+  entries: SearchEntry<R, Related>[];
+  lastSearch?: { query: string; matches: readonly R[] };
+}
+
+/** Cached records are immutable, so a record's text is computed once. */
+const recordTexts = new WeakMap<SearchableRecord, string>();
+
+function getRecordText(record: SearchableRecord | undefined): string {
   if (!record) return "";
   let text = recordTexts.get(record);
   if (text === undefined) {
@@ -31,57 +48,77 @@ function getRecordText(record: ClientRead | AnimalRead | undefined): string {
   return text;
 }
 
-type SearchFunction<R> = (cache: RecordCache, query: string) => R[];
+/** Reuses each of previousEntries whose records are unchanged. */
+function updateEntries<R extends SearchableRecord, Related>(
+  cache: RecordCache,
+  source: SearchSource<R, Related>,
+  previousEntries: readonly SearchEntry<R, Related>[],
+): SearchEntry<R, Related>[] {
+  const unindexedRecords = new Set(source.listRecords(cache));
+  const entries: SearchEntry<R, Related>[] = [];
+  for (const entry of previousEntries) {
+    const { record, related } = entry;
+    if (!unindexedRecords.has(record) || related !== source.getRelated(cache, record)) continue;
+    entries.push(entry);
+    unindexedRecords.delete(record);
+  }
+  for (const record of unindexedRecords) {
+    const related = source.getRelated(cache, record);
+    entries.push({
+      record,
+      related,
+      text: getRecordText(record) + source.buildRelatedText(related),
+    });
+  }
+  return entries.sort((entry, other) =>
+    entry.text < other.text ? -1 : Number(entry.text > other.text),
+  );
+}
 
-/** The entries are rebuilt only when a client or an animal has changed. */
-function createSearch<R>(
-  buildEntries: (cache: RecordCache) => SearchEntry<R>[],
-): SearchFunction<R> {
-  const indexes = new WeakMap<
-    RecordCache,
-    { clients: unknown; animals: unknown; entries: SearchEntry<R>[] }
-  >();
+function findMatches<R>(entries: readonly SearchEntry<R, unknown>[], query: string): R[] {
+  const matchesText = createTextMatcher(query);
+  const prefix = foldText(query.trim());
+  const prefixMatches: R[] = [];
+  const otherMatches: R[] = [];
+  for (const { record, text } of entries) {
+    if (text.startsWith(prefix)) prefixMatches.push(record);
+    else if (matchesText(text)) otherMatches.push(record);
+  }
+  return prefixMatches.concat(otherMatches);
+}
+
+/** Selectors run on every render, so the index also keeps the result of the last query. */
+function createSearch<R extends SearchableRecord, Related>(
+  source: SearchSource<R, Related>,
+): (cache: RecordCache, query: string) => readonly R[] {
+  const indexes = new WeakMap<RecordCache, SearchIndex<R, Related>>();
 
   return (cache, query) => {
     const clients = cache.listRecords("clients");
     const animals = cache.listRecords("animals");
     let index = indexes.get(cache);
     if (!index || index.clients !== clients || index.animals !== animals) {
-      const entries = buildEntries(cache).sort((entry, other) =>
-        entry.text < other.text ? -1 : Number(entry.text > other.text),
-      );
-      index = { clients, animals, entries };
+      index = { clients, animals, entries: updateEntries(cache, source, index?.entries ?? []) };
       indexes.set(cache, index);
     }
-
-    const matchesText = createTextMatcher(query);
-    const prefix = foldText(query.trim());
-    const prefixMatches: R[] = [];
-    const otherMatches: R[] = [];
-    for (const { record, text } of index.entries) {
-      if (text.startsWith(prefix)) prefixMatches.push(record);
-      else if (matchesText(text)) otherMatches.push(record);
-    }
-    return prefixMatches.concat(otherMatches);
+    if (index.lastSearch?.query !== query)
+      index.lastSearch = { query, matches: findMatches(index.entries, query) };
+    return index.lastSearch.matches;
   };
 }
 
 /** Sorted by name, with names that start with the query first. An empty query lists everyone. */
-export const searchClients = createSearch((cache) =>
-  cache.listRecords("clients").map((client) => ({
-    record: client,
-    text:
-      getRecordText(client) +
-      cache.listByField("animals", "clientId", client.id).map(getRecordText).join(""),
-  })),
-);
+export const searchClients = createSearch({
+  listRecords: (cache) => cache.listRecords("clients"),
+  getRelated: (cache, client) => cache.listByField("animals", "clientId", client.id),
+  buildRelatedText: (animals) => animals.map(getRecordText).join(""),
+});
 
-export const searchAnimals = createSearch((cache) =>
-  cache.listRecords("animals").map((animal) => ({
-    record: animal,
-    text: getRecordText(animal) + getRecordText(cache.getRecord("clients", animal.clientId)),
-  })),
-);
+export const searchAnimals = createSearch({
+  listRecords: (cache) => cache.listRecords("animals"),
+  getRelated: (cache, animal) => cache.getRecord("clients", animal.clientId),
+  buildRelatedText: getRecordText,
+});
 
 /** Leaves out the external animals, which are only ancestors in a pedigree. */
 export function searchNonExternalAnimals(cache: RecordCache, query: string): AnimalRead[] {

@@ -1,11 +1,17 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View, type ViewStyle } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 import { SCREEN_CONTENT_STYLE } from "./Screen";
+
+/** FlashList computes a layout for every row of its data, so it gets a long list in pages. */
+const PAGE_ROW_COUNT = 200;
+
+/** FlashList's default on phones. On the web it is twice that. */
+const DRAW_DISTANCE = 250;
 
 const ROW_STYLE: ViewStyle = {
   width: "100%",
@@ -23,6 +29,9 @@ interface RecordListProps<Row> {
   header?: ReactNode;
   /** The list returns to its top when this changes, as a search query does. */
   scrollResetKey?: string;
+  /** For a list of mixed rows. A row is recycled only as another of its type. */
+  getRowType?: (record: Row) => string;
+  testID?: string;
 }
 
 /** A virtualised list that fills a Screen with isScrollable={false}. */
@@ -32,8 +41,12 @@ export function RecordList<Row extends { id: string }>({
   emptyState,
   header,
   scrollResetKey,
+  getRowType,
+  testID,
 }: RecordListProps<Row>): ReactNode {
   const listRef = useRef<FlashListRef<Row>>(null);
+  const [pageCount, setPageCount] = useState(1);
+  const rowLimit = pageCount * PAGE_ROW_COUNT;
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
@@ -49,7 +62,14 @@ export function RecordList<Row extends { id: string }>({
   return (
     <FlashList
       ref={listRef}
-      data={records}
+      data={records.slice(0, rowLimit)}
+      testID={testID}
+      drawDistance={DRAW_DISTANCE}
+      getItemType={getRowType}
+      onEndReached={() => {
+        if (records.length > rowLimit) setPageCount(pageCount + 1);
+      }}
+      onEndReachedThreshold={3}
       keyExtractor={(record) => record.id}
       renderItem={({ item }) => <View style={ROW_STYLE}>{renderRecord(item)}</View>}
       ListHeaderComponent={

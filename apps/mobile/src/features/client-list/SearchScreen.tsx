@@ -3,12 +3,13 @@ import { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { listRecentAnimals } from "@faunaday/shared/selectors/animals";
 import {
   matchesAnimalItself,
+  searchAnimals,
   searchClients,
   searchNonExternalAnimals,
 } from "@faunaday/shared/selectors/search";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
@@ -22,6 +23,7 @@ import { PinnedSearchInput } from "@/features/clients/PinnedSearchInput";
 import { pushRecordScreen } from "@/features/clients/recordNavigation";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
+import { useWorkspace } from "@/stores/workspace";
 
 import { RecordCard } from "./RecordCard";
 
@@ -36,6 +38,11 @@ interface GroupHeading {
 }
 
 type SearchRow = GroupHeading | ClientRead | AnimalRead;
+
+function getRowType(row: SearchRow): string {
+  if ("title" in row) return "heading";
+  return "species" in row ? "animal" : "client";
+}
 
 function buildGroupRows(
   title: string,
@@ -61,24 +68,23 @@ function listSearchRows(cache: RecordCache, query: string, isExpanded: boolean):
       ];
 }
 
-export function SearchScreen(): ReactNode {
-  const [query, setQuery] = useState("");
+/** Memoised, so that a keystroke renders the list once, with the deferred query. */
+const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactNode {
   const [expandedQuery, setExpandedQuery] = useState<string>();
-  const listedQuery = useDeferredValue(query).trim();
   const nowMs = useNowMs();
   const rows = useCacheSelector((cache) =>
-    listedQuery === ""
+    query === ""
       ? buildGroupRows(t("clients.search.recent"), listRecentAnimals(cache, nowMs, RECENT_COUNT))
-      : listSearchRows(cache, listedQuery, expandedQuery === listedQuery),
+      : listSearchRows(cache, query, expandedQuery === query),
   );
 
   function getGroupAction({ title, totalCount }: GroupHeading): TextButtonProps | undefined {
     if (totalCount === undefined) return undefined;
-    return createSeeAllAction(title, totalCount, () => setExpandedQuery(listedQuery));
+    return createSeeAllAction(title, totalCount, () => setExpandedQuery(query));
   }
 
   const emptyState =
-    listedQuery === "" ? (
+    query === "" ? (
       <EmptyState
         artwork="dog"
         title={t("clients.search.emptyTitle")}
@@ -86,27 +92,50 @@ export function SearchScreen(): ReactNode {
       />
     ) : (
       <NoResultsState
-        query={listedQuery}
+        query={query}
         addLabel={t("clients.add")}
         onAdd={() => router.push({ pathname: "/clients/new", params: { query } })}
       />
     );
 
   return (
+    <RecordList
+      testID={`search-results:${query}`}
+      records={rows}
+      getRowType={getRowType}
+      emptyState={emptyState}
+      scrollResetKey={query}
+      renderRecord={(row) =>
+        "title" in row ? (
+          <SectionHeader title={row.title} action={getGroupAction(row)} />
+        ) : (
+          <RecordCard record={row} onOpen={pushRecordScreen} />
+        )
+      }
+    />
+  );
+});
+
+/** Builds the search indexes while the keyboard opens, instead of on the first keystroke. */
+function useSearchIndexPreload(): void {
+  const { cache } = useWorkspace();
+  useEffect(() => {
+    const timers = [searchAnimals, searchClients].map((search) =>
+      setTimeout(() => search(cache, "")),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, [cache]);
+}
+
+export function SearchScreen(): ReactNode {
+  const [query, setQuery] = useState("");
+  const listedQuery = useDeferredValue(query).trim();
+  useSearchIndexPreload();
+
+  return (
     <Screen header={<ScreenHeader title={t("common.search")} />} isScrollable={false}>
       <PinnedSearchInput value={query} onChangeText={setQuery} autoFocus />
-      <RecordList
-        records={rows}
-        emptyState={emptyState}
-        scrollResetKey={listedQuery}
-        renderRecord={(row) =>
-          "title" in row ? (
-            <SectionHeader title={row.title} action={getGroupAction(row)} />
-          ) : (
-            <RecordCard record={row} onOpen={pushRecordScreen} />
-          )
-        }
-      />
+      <SearchResults query={listedQuery} />
     </Screen>
   );
 }
