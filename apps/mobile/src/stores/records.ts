@@ -2,18 +2,38 @@ import { getTargetPatch, isWaiting } from "@faunaday/shared/offline/mutation";
 import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import type { CollectionName, RecordOf } from "@faunaday/shared/types/records";
 import { isEqual } from "es-toolkit";
-import { useSyncExternalStore } from "react";
+import { NavigationContext } from "expo-router/react-navigation";
+import { use, useCallback, useSyncExternalStore } from "react";
 import { useSyncExternalStoreWithSelector } from "use-sync-external-store/with-selector";
 import { useStore } from "zustand";
 
 import { useWorkspace } from "./workspace";
+
+/** Like cache.subscribe, except that a screen out of view is notified only when it regains focus. */
+function useFocusedSubscription(cache: RecordCache): RecordCache["subscribe"] {
+  const navigation = use(NavigationContext);
+  return useCallback(
+    (listener) => {
+      if (!navigation) return cache.subscribe(listener);
+      const removeFocusListener = navigation.addListener("focus", listener);
+      const removeCacheListener = cache.subscribe(() => {
+        if (navigation.isFocused()) listener();
+      });
+      return () => {
+        removeFocusListener();
+        removeCacheListener();
+      };
+    },
+    [cache, navigation],
+  );
+}
 
 export function useSelectionFromCache<Selection>(
   cache: RecordCache,
   selector: (cache: RecordCache) => Selection,
 ): Selection {
   return useSyncExternalStoreWithSelector(
-    cache.subscribe,
+    useFocusedSubscription(cache),
     cache.getRevision,
     null,
     () => selector(cache),

@@ -1,6 +1,6 @@
 import type { Species } from "@faunaday/shared/types/api";
 import { memoize } from "es-toolkit";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { parse, SvgAst } from "react-native-svg";
 
@@ -14,13 +14,16 @@ interface ArtworkProps {
 }
 
 /** The artwork of "other" is the paw, which is also the app's mark. */
-export function SpeciesArtwork({ species, size }: ArtworkProps): ReactNode {
+export const SpeciesArtwork = memo(function SpeciesArtwork({
+  species,
+  size,
+}: ArtworkProps): ReactNode {
   return (
     <View aria-hidden>
       <SvgAst ast={parseArtwork(species)} override={{ width: size, height: size }} />
     </View>
   );
-}
+});
 
 export function SpeciesTile({ species, size }: ArtworkProps): ReactNode {
   return (

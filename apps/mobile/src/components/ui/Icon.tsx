@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ColorName } from "@/theme/tokens";
@@ -11,11 +11,15 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = "heading", size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = "heading",
+  size = 20,
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} />
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ import { isBookable } from "@faunaday/shared/selectors/animals";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
+import { DeferredChildren } from "@/components/layout/DeferredChildren";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -53,16 +54,18 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
           <AnimalMediaShortcuts animal={animal} />
         </ShortcutRow>
       )}
-      <NotesCard record={animal} />
-      <AnimalUpcomingSection animalId={animal.id} />
-      <AnimalHistorySection animalId={animal.id} />
-      <AnimalMediaSection animal={animal} />
-      {access.boarding && <AnimalStaysSection animal={animal} />}
-      {access.clinical && <AnimalReportsSection animal={animal} />}
-      {access.clinical && <AnimalPlansSection animal={animal} />}
-      {access.breeding && <AnimalBreedingSection animal={animal} />}
-      <AnimalHealthSection animal={animal} />
-      <AnimalWeightSection animal={animal} />
+      <DeferredChildren initialCount={1}>
+        <NotesCard record={animal} />
+        <AnimalUpcomingSection animalId={animal.id} />
+        <AnimalHistorySection animalId={animal.id} />
+        <AnimalMediaSection animal={animal} />
+        {access.boarding && <AnimalStaysSection animal={animal} />}
+        {access.clinical && <AnimalReportsSection animal={animal} />}
+        {access.clinical && <AnimalPlansSection animal={animal} />}
+        {access.breeding && <AnimalBreedingSection animal={animal} />}
+        <AnimalHealthSection animal={animal} />
+        <AnimalWeightSection animal={animal} />
+      </DeferredChildren>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { useIsFocused } from "expo-router";
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import { useMemo, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -57,12 +58,25 @@ function TabScreenInsets({ children }: PropsWithChildren): ReactNode {
   return <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>;
 }
 
+/** freezeOnBlur has no effect on the web, where an inactive tab would still be laid out and painted. */
+function TabScreenVisibility({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View className={`flex-1 ${useIsFocused() ? "" : "web:[content-visibility:hidden]"}`}>
+      {children}
+    </View>
+  );
+}
+
 export function AppTabs(): ReactNode {
   const { hasSideRail } = useBreakpoints();
   return (
     <Tabs
       tabBar={(props) => !hasSideRail && <TabBar {...props} />}
-      screenLayout={({ children }) => <TabScreenInsets>{children}</TabScreenInsets>}
+      screenLayout={({ children }) => (
+        <TabScreenVisibility>
+          <TabScreenInsets>{children}</TabScreenInsets>
+        </TabScreenVisibility>
+      )}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     />
   );

@@ -7,7 +7,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import House from "lucide-react-native/icons/house";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserX from "lucide-react-native/icons/user-x";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
@@ -62,7 +62,7 @@ interface CalendarEventBodyProps {
 }
 
 /** One segment per treatment, in its colour, under a title row. */
-export function CalendarEventBody({
+export const CalendarEventBody = memo(function CalendarEventBody({
   appointment,
   summary,
   timeRange,
@@ -133,4 +133,4 @@ export function CalendarEventBody({
       </View>
     </>
   );
-}
+});

@@ -1,23 +1,21 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { clipToDate, getWorkingRange } from "@faunaday/shared/rules/dayLayout";
-import { getDateInterval, parseInterval } from "@faunaday/shared/rules/intervals";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
-import { listTimeOff } from "@faunaday/shared/selectors/schedule";
-import { getStaffName, getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
-import type { AppointmentRead, LocationRead } from "@faunaday/shared/types/api";
-import { clamp, uniq } from "es-toolkit";
+import { parseInterval } from "@faunaday/shared/rules/intervals";
+import { getStaffName, getStaffShortName } from "@faunaday/shared/selectors/staff";
+import { listStaffColumns } from "@faunaday/shared/selectors/staffColumns";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { clamp } from "es-toolkit";
 import { router } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { Text } from "@/components/ui/Text";
 import { useCacheSelector } from "@/stores/records";
-import { useActiveLocation } from "@/stores/workspace";
+import { useActiveOrganisation } from "@/stores/workspace";
 
 import { CurrentTimeLine, DayBackground, HourLabels } from "./DayBackground";
 import {
@@ -27,29 +25,36 @@ import {
   MIN_COLUMN_WIDTH,
   MINUTE_HEIGHT,
 } from "./geometry";
-import { StaffColumn, type StaffColumnData } from "./StaffColumn";
+import { StaffColumn } from "./StaffColumn";
 import { useAppointmentMove } from "./useAppointmentMove";
+import { useColumnWindow } from "./useColumnWindow";
 import type { DragOffset } from "./useEventDrag";
 
-/** Active staff, then anyone who has left but still has an appointment on this date. */
-function listColumns(cache: RecordCache, location: LocationRead, date: string): StaffColumnData[] {
-  const appointments = listScheduledAppointments(cache, location, date);
-  const userIds = uniq([
-    ...listActiveStaff(cache).map((member) => member.userId),
-    ...appointments.map((appointment) => appointment.staffUserId),
-  ]);
-  return userIds.map((staffUserId) => ({
-    staffUserId,
+const StaffHeading = memo(function StaffHeading({
+  staffUserId,
+  width,
+}: {
+  staffUserId: string;
+  width: number;
+}): ReactNode {
+  const { fullName, shortName } = useCacheSelector((cache) => ({
     fullName: getStaffName(cache, staffUserId),
     shortName: getStaffShortName(cache, staffUserId),
-    appointments: appointments.filter((appointment) => appointment.staffUserId === staffUserId),
-    timeOff: listTimeOff(
-      cache,
-      { locationId: location.id, staffUserId },
-      getDateInterval(date, location.timezone),
-    ),
   }));
-}
+  return (
+    <View className="flex-row items-center justify-center gap-2 px-2" style={{ width }}>
+      <InitialsAvatar name={fullName} size="small" />
+      <Text
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={GRID_FONT_SCALE}
+        className="shrink"
+      >
+        {shortName}
+      </Text>
+    </View>
+  );
+});
 
 export function DayView({
   date,
@@ -58,15 +63,26 @@ export function DayView({
   date: string;
   onOpenAppointment: (appointmentId: string) => void;
 }): ReactNode {
-  const location = useActiveLocation();
-  const columns = useCacheSelector((cache) => listColumns(cache, location, date));
+  const { location, workspace } = useActiveOrganisation();
+  const columns = useCacheSelector((cache) =>
+    listStaffColumns(cache, location, date, workspace.userId),
+  );
   const moveAppointment = useAppointmentMove();
   const [viewWidth, setViewWidth] = useState(useWindowDimensions().width);
   const [draggedUserId, setDraggedUserId] = useState<string>();
   const [isLaidOut, setIsLaidOut] = useState(false);
   const gridRef = useRef<ScrollView>(null);
   const namesRef = useRef<ScrollView>(null);
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, (viewWidth - GUTTER_WIDTH) / columns.length);
+  const viewportWidth = viewWidth - GUTTER_WIDTH;
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / Math.max(1, columns.length));
+  const { startIndex, endIndex, setScrollOffset } = useColumnWindow({
+    date,
+    columnWidth,
+    viewportWidth,
+  });
+  const renderedColumns = columns.slice(startIndex, endIndex);
+  const contentWidth = columns.length * columnWidth;
+  const leadingSpacer = <View style={{ width: startIndex * columnWidth }} />;
 
   function scrollToWorkingHours(): void {
     const bookedRanges = columns
@@ -104,23 +120,11 @@ export function DayView({
           horizontal
           scrollEnabled={false}
           showsHorizontalScrollIndicator={false}
+          contentContainerStyle={{ width: contentWidth }}
         >
-          {columns.map(({ staffUserId, fullName, shortName }) => (
-            <View
-              key={staffUserId}
-              className="flex-row items-center justify-center gap-2 px-2"
-              style={{ width: columnWidth }}
-            >
-              <InitialsAvatar name={fullName} size="small" />
-              <Text
-                variant="title"
-                numberOfLines={1}
-                maxFontSizeMultiplier={GRID_FONT_SCALE}
-                className="shrink"
-              >
-                {shortName}
-              </Text>
-            </View>
+          {leadingSpacer}
+          {renderedColumns.map(({ staffUserId }) => (
+            <StaffHeading key={staffUserId} staffUserId={staffUserId} width={columnWidth} />
           ))}
         </ScrollView>
       </View>
@@ -138,13 +142,15 @@ export function DayView({
           bounces={false}
           scrollEventThrottle={16}
           showsHorizontalScrollIndicator={false}
-          onScroll={({ nativeEvent }) =>
-            namesRef.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
-          }
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
+            setScrollOffset(contentOffset.x);
+          }}
         >
-          <View className="flex-row" style={{ height: 24 * HOUR_HEIGHT }}>
+          <View className="flex-row" style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
             <DayBackground date={date} />
-            {columns.map((column, columnIndex) => (
+            {leadingSpacer}
+            {renderedColumns.map((column, index) => (
               <StaffColumn
                 key={column.staffUserId}
                 column={column}
@@ -155,7 +161,9 @@ export function DayView({
                 onDragChange={(isDragging) =>
                   setDraggedUserId(isDragging ? column.staffUserId : undefined)
                 }
-                onDrop={(appointment, offset) => handleDrop(appointment, columnIndex, offset)}
+                onDrop={(appointment, offset) =>
+                  handleDrop(appointment, startIndex + index, offset)
+                }
               />
             ))}
             <CurrentTimeLine date={date} />

@@ -1,10 +1,16 @@
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
-import { assignLanes, clipToDate, getWorkingRange } from "@faunaday/shared/rules/dayLayout";
-import { parseInterval } from "@faunaday/shared/rules/intervals";
+import { clipToDate, getWorkingRange } from "@faunaday/shared/rules/dayLayout";
+import { getDateInterval, parseInterval } from "@faunaday/shared/rules/intervals";
 import { buildClockTime } from "@faunaday/shared/rules/time";
-import type { AppointmentRead, TimeOffRead } from "@faunaday/shared/types/api";
+import { listTimeOff } from "@faunaday/shared/selectors/schedule";
+import { getStaffName } from "@faunaday/shared/selectors/staff";
+import {
+  positionAppointments,
+  type StaffColumnData,
+} from "@faunaday/shared/selectors/staffColumns";
+import type { TimeOffRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import type { ReactNode } from "react";
@@ -13,19 +19,12 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 import { CalendarEvent, type CalendarEventHandlers } from "./CalendarEvent";
 import { getRangeStyle } from "./DayBackground";
-import { GRID_FONT_SCALE, MIN_EVENT_MINUTES, MINUTE_HEIGHT } from "./geometry";
-
-export interface StaffColumnData {
-  staffUserId: string;
-  fullName: string;
-  shortName: string;
-  appointments: AppointmentRead[];
-  timeOff: TimeOffRead[];
-}
+import { GRID_FONT_SCALE, MINUTE_HEIGHT } from "./geometry";
 
 function TimeOffBlock({ timeOff, date }: { timeOff: TimeOffRead; date: string }): ReactNode {
   const location = useActiveLocation();
@@ -73,18 +72,17 @@ export function StaffColumn({
   isRaised,
   ...handlers
 }: StaffColumnProps): ReactNode {
-  const { timezone } = useActiveLocation();
-  const { staffUserId } = column;
-  const events = assignLanes(
-    column.appointments.map((appointment) => {
-      const { startMinute, endMinute } = clipToDate(parseInterval(appointment), date, timezone);
-      return {
-        appointment,
-        startMinute,
-        endMinute: Math.max(endMinute, startMinute + MIN_EVENT_MINUTES),
-      };
-    }),
-  );
+  const { id: locationId, timezone } = useActiveLocation();
+  const { staffUserId, appointments } = column;
+  const { fullName, timeOffPeriods } = useCacheSelector((cache) => ({
+    fullName: getStaffName(cache, staffUserId),
+    timeOffPeriods: listTimeOff(
+      cache,
+      { locationId, staffUserId },
+      getDateInterval(date, timezone),
+    ),
+  }));
+  const events = positionAppointments(appointments, date, timezone);
 
   const emptySlotTap = Gesture.Tap()
     .runOnJS(true)
@@ -102,14 +100,14 @@ export function StaffColumn({
   return (
     <View
       role="group"
-      aria-label={column.fullName}
+      aria-label={fullName}
       className="border-l border-border"
       style={{ width, zIndex: isRaised ? 10 : 0 }}
     >
       <GestureDetector gesture={emptySlotTap} touchAction="manipulation">
         <View collapsable={false} className="flex-1" />
       </GestureDetector>
-      {column.timeOff.map((timeOff) => (
+      {timeOffPeriods.map((timeOff) => (
         <TimeOffBlock key={timeOff.id} timeOff={timeOff} date={date} />
       ))}
       {events.map(({ appointment, ...position }) => (

@@ -4,6 +4,7 @@ import { listScheduledAppointments } from "@faunaday/shared/selectors/appointmen
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactNode } from "react";
 
+import { useDeferredItems } from "@/components/layout/DeferredChildren";
 import { RecordList } from "@/components/layout/RecordList";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
@@ -16,6 +17,9 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 import { MonthCalendar } from "./MonthCalendar";
+
+/** The number of cards that fit under the month grid on a phone. */
+const INITIAL_CARD_COUNT = 3;
 
 interface MonthViewProps {
   date: string;
@@ -59,7 +63,7 @@ export function MonthView({
 
   return (
     <RecordList
-      records={appointments}
+      records={useDeferredItems(appointments, INITIAL_CARD_COUNT)}
       header={header}
       emptyState={emptyState}
       renderRecord={(appointment) => (
