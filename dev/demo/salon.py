@@ -94,7 +94,7 @@ def _add_animals(salon: DemoOrganisation) -> dict[str, Animal]:
         mailbox = full_name.split()[0].lower()
         client = salon.add_client(
             full_name,
-            f"07700 900{142 + index * 67}",
+            f"07700 900{142 + index * 35}",
             email=f"{mailbox}@example.com" if mailbox.isascii() else None,
             address=f"{4 + index * 3} Mill Lane, Whitstable",
         )

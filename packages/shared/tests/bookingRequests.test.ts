@@ -33,11 +33,11 @@ test("a deceased animal of the requested name is not suggested", () => {
   expect(findSuggestedAnimal(cache, buildBookingRequest(), "client-1")).toBeUndefined();
 });
 
-test("the newest request is listed first", () => {
-  const newestRequest = buildBookingRequest({ id: "request-2", createdAt: "2027-05-01T00:00:00Z" });
-  const cache = buildCache({ bookingRequests: [buildBookingRequest(), newestRequest] });
+test("the request that starts soonest is listed first", () => {
+  const soonestRequest = buildBookingRequest({ id: "request-2", start: "2027-05-01T08:00:00Z" });
+  const cache = buildCache({ bookingRequests: [buildBookingRequest(), soonestRequest] });
 
-  expect(listPendingRequests(cache, 0)[0]).toEqual(newestRequest);
+  expect(listPendingRequests(cache, 0)[0]).toEqual(soonestRequest);
 });
 
 test("a request past its expiry is no longer pending", () => {

@@ -19,11 +19,11 @@ export function getRequestStatus(request: BookingRequestRead, nowMs: number): Bo
   return isOverdue ? "expired" : request.status;
 }
 
-/** At every location, newest first. */
+/** At every location, soonest first. */
 export function listPendingRequests(cache: RecordCache, nowMs: number): BookingRequestRead[] {
-  return sortBy(cache.listByField("bookingRequests", "status", "pending"), ["createdAt"])
-    .reverse()
-    .filter((request) => getRequestStatus(request, nowMs) === "pending");
+  return sortBy(cache.listByField("bookingRequests", "status", "pending"), ["start"]).filter(
+    (request) => getRequestStatus(request, nowMs) === "pending",
+  );
 }
 
 /** A name alone is too weak a match to select a client without the user. */

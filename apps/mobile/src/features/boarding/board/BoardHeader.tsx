@@ -1,7 +1,7 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays, listWeekDates } from "@faunaday/shared/rules/time";
+import { listWeekDates } from "@faunaday/shared/rules/time";
 import {
   countFreePlaces,
   listBoxOccupancy,
@@ -10,17 +10,13 @@ import {
 import { sumBy } from "es-toolkit";
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import FileDown from "lucide-react-native/icons/file-down";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { TabHeader } from "@/components/layout/ScreenHeader";
-import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { WeekPager } from "@/components/ui/WeekPager";
 import { useAccess } from "@/stores/access";
@@ -44,7 +40,6 @@ export function BoardHeader({ date, onSelectDate }: BoardHeaderProps): ReactNode
   const { DateTimeTrigger } = useRuntime().services;
   const access = useAccess();
   const location = useActiveLocation();
-  const { hasSideRail } = useBreakpoints();
   const today = useToday();
   const nowMs = useNowMs();
   const captionsByDate = useCacheSelector((cache) =>
@@ -80,29 +75,13 @@ export function BoardHeader({ date, onSelectDate }: BoardHeaderProps): ReactNode
           />
         )}
       </TabHeader>
-      <View className="flex-row items-center px-3 pb-2">
-        {hasSideRail && (
-          <IconButton
-            icon={ChevronLeft}
-            label={t("calendar.previousWeek")}
-            onPress={() => onSelectDate(addDays(date, -7))}
-          />
-        )}
-        <View className="flex-1">
-          <WeekPager
-            selectedDate={date}
-            today={today}
-            onSelect={onSelectDate}
-            describeDay={(weekDate) => ({ date: weekDate, caption: captionsByDate[weekDate] })}
-          />
-        </View>
-        {hasSideRail && (
-          <IconButton
-            icon={ChevronRight}
-            label={t("calendar.nextWeek")}
-            onPress={() => onSelectDate(addDays(date, 7))}
-          />
-        )}
+      <View className="px-3 pb-2">
+        <WeekPager
+          selectedDate={date}
+          today={today}
+          onSelect={onSelectDate}
+          describeDay={(weekDate) => ({ date: weekDate, caption: captionsByDate[weekDate] })}
+        />
       </View>
     </>
   );

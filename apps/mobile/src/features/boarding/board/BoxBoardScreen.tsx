@@ -1,6 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { listBoxOccupancy } from "@faunaday/shared/selectors/boxes";
-import { chunk, clamp, range } from "es-toolkit";
+import { clamp } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
@@ -13,6 +13,7 @@ import { useNowMs, useToday } from "@/stores/clock";
 import { useMonthHistory } from "@/stores/history";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
+import { useFontScale } from "@/theme/fontScale";
 import { contentWidth } from "@/theme/tokens";
 
 import { openNewStay } from "../navigation";
@@ -44,7 +45,8 @@ export function BoxBoardScreen({
   const boxes = useCacheSelector((cache) => listBoxOccupancy(cache, location, date, nowMs));
   const stays = boxes.flatMap((occupancy) => occupancy.stays);
 
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [measuredWidth, setMeasuredWidth] = useState(0);
   // A hidden tab measures zero.
   const gridWidth = Math.min(measuredWidth || windowWidth, contentWidth.page);

@@ -10,8 +10,7 @@ import { convertToGrams, findWeightEntries } from "@faunaday/shared/selectors/gr
 import type { AnimalRead, WeightEntryRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { useWindowDimensions, View } from "react-native";
-import { KeyboardController } from "react-native-keyboard-controller";
+import { View } from "react-native";
 
 import { FieldError } from "@/components/forms/Field";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
@@ -19,6 +18,7 @@ import { Text } from "@/components/ui/Text";
 import { TextInput } from "@/components/ui/TextInput";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
+import { useFontScale } from "@/theme/fontScale";
 
 import { WeightGainBadge } from "./WeightGainBadge";
 
@@ -35,7 +35,7 @@ interface WeightRowProps {
 
 export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactNode {
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const measuredOn = useWatch({ control, name: "measuredOn" });
   const {
     field: { ref, value = "", onChange, onBlur },
