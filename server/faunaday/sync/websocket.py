@@ -11,6 +11,8 @@ from faunaday.sync.notifier import Subscription, VersionNotifier
 from faunaday.sync.schemas import SubscriptionRequest
 
 FIRST_MESSAGE_TIMEOUT_SECONDS = 10
+# A device replaces a connection that is silent for 60 seconds.
+HEARTBEAT_INTERVAL_SECONDS = 25
 UNAUTHORISED_CLOSE_CODE = 4401
 FORBIDDEN_CLOSE_CODE = 4403
 
@@ -19,7 +21,7 @@ router = APIRouter()
 
 @router.websocket("/sync/notifications")
 async def stream_notifications(websocket: WebSocket, settings: AppSettings) -> None:
-    """Receive a SubscriptionRequest, then send {"syncVersion": n} now and on every change."""
+    """Receive a SubscriptionRequest, then send {"syncVersion": n} on every change and heartbeat."""
     await websocket.accept()
     try:
         message = await asyncio.wait_for(websocket.receive(), FIRST_MESSAGE_TIMEOUT_SECONDS)
@@ -45,9 +47,11 @@ async def stream_notifications(websocket: WebSocket, settings: AppSettings) -> N
 
 async def _send_versions(websocket: WebSocket, subscription: Subscription) -> None:
     with suppress(WebSocketDisconnect):
-        while await subscription.changed.wait():
+        await subscription.changed.wait()
+        while subscription.sync_version is not None:
             subscription.changed.clear()
-            if subscription.sync_version is None:
-                await websocket.close(FORBIDDEN_CLOSE_CODE)
-                return
             await websocket.send_json({"syncVersion": subscription.sync_version})
+            with suppress(TimeoutError):
+                async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+                    await subscription.changed.wait()
+        await websocket.close(FORBIDDEN_CLOSE_CODE)

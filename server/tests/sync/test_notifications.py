@@ -14,6 +14,17 @@ def test_write_notifies_subscriber(owner_client, create_client):
         assert websocket.receive_json() == {"syncVersion": client["syncVersion"]}
 
 
+def test_heartbeat_repeats_the_version_without_a_change(owner_client, monkeypatch):
+    monkeypatch.setattr("faunaday.sync.websocket.HEARTBEAT_INTERVAL_SECONDS", 0.01)
+    with owner_client.websocket_connect("/sync/notifications") as websocket:
+        websocket.send_json(
+            {"accessToken": owner_client.create_token(), "organisationId": owner_client.org_id}
+        )
+        first_message = websocket.receive_json()
+
+        assert websocket.receive_json() == first_message
+
+
 def get_close_code(http_client, access_token, org_id):
     with http_client.websocket_connect("/sync/notifications") as websocket:
         websocket.send_json({"accessToken": access_token, "organisationId": org_id})
