@@ -30,6 +30,10 @@ def _check_overlap(context: RequestContext, appointment: Appointment) -> None:
     candidates = context.db_session.scalars(
         select_active_records(context, Appointment)
         .where(build_appointment_overlap_condition(interval))
+        .where(
+            (Appointment.staff_user_id == appointment.staff_user_id)
+            | (Appointment.animal_id == appointment.animal_id)
+        )
         .order_by(Appointment.start)
     )
     conflicts = find_conflicts(appointment, candidates)

@@ -47,14 +47,11 @@ def _has_open_bookings(context: RequestContext, location: Location) -> bool:
         Appointment.status == AppointmentStatus.BOOKED,
         Appointment.deleted_at.is_(None),
     )
-    stays = (
-        select(Stay.id)
-        .join(Box)
-        .where(
-            Stay.org_id == context.org_id,
-            Box.location_id == location.id,
-            Stay.status.in_([StayStatus.RESERVED, StayStatus.IN]),
-            Stay.deleted_at.is_(None),
-        )
+    box_ids = select(Box.id).filter_by(location_id=location.id)
+    stays = select(Stay.id).where(
+        Stay.org_id == context.org_id,
+        Stay.box_id.in_(box_ids),
+        Stay.status.in_([StayStatus.RESERVED, StayStatus.IN]),
+        Stay.deleted_at.is_(None),
     )
     return bool(context.db_session.scalar(select(appointments.exists() | stays.exists())))

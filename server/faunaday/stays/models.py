@@ -25,9 +25,9 @@ class Stay(SyncedRecord):
         create_scoped_index("sync_version"),
         create_scoped_index("animal_id"),
         create_scoped_index("box_id", "status"),
-        create_scoped_index("planned_out"),
+        create_scoped_index("planned_out", "planned_in"),
         create_scoped_index("checked_in_at"),
-        create_scoped_index("checked_out_at"),
+        create_scoped_index("checked_out_at", "checked_in_at"),
     )
 
     animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))

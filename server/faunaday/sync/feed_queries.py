@@ -1,7 +1,7 @@
 """The change feed's statements. They are cached, because building one costs more than running it.
 
-Bind parameters: org_id, after_version, limit, and with omits_history also starting_version and
-history_cutoff.
+Bind parameters: org_id, after_version, max_version, limit, and with omits_history also
+starting_version and history_cutoff.
 """
 
 from functools import cache
@@ -31,10 +31,11 @@ _limit = bindparam("limit", type_=Integer)
 def select_changed_versions(
     permissions: frozenset[Permission], *, omits_history: bool
 ) -> CompoundSelect[str, int]:
-    """Select (collection name, sync_version) of the next changed rows in all collections."""
+    """Select (collection name, sync_version) of the next changed rows, up to max_version."""
     subqueries = [
         select(literal(collection.name).label("collection_name"), collection.model.sync_version)
         .where(_build_feed_condition(collection.model, permissions, omits_history))
+        .where(collection.model.sync_version <= bindparam("max_version"))
         .order_by(collection.model.sync_version)
         .limit(_limit)
         .subquery()

@@ -1,5 +1,9 @@
 from collections import Counter
+from collections.abc import Iterator
 from datetime import timedelta
+from itertools import islice
+
+from sqlalchemy import CompoundSelect, Row
 
 from faunaday.access.collections import COLLECTIONS_BY_NAME
 from faunaday.access.context import RequestContext
@@ -10,6 +14,8 @@ from faunaday.sync.cursor import FeedCursor, calculate_fingerprint, decode_curso
 from faunaday.sync.feed_queries import select_changed_records, select_changed_versions
 from faunaday.sync.history_cutoff import calculate_history_cutoff_date
 from faunaday.sync.schemas import ChangeFeedPage, Changes
+
+VERSION_WINDOW_SIZE = 2500
 
 
 def fetch_changes(
@@ -64,10 +70,13 @@ def _read_changes(context: RequestContext, cursor: FeedCursor, limit: int) -> tu
             cursor.history_cutoff_date - timedelta(days=1), 0, "UTC"
         )
 
-    versions = context.db_session.execute(
+    changed_versions = _iterate_changed_versions(
+        context,
         select_changed_versions(context.permissions, omits_history=omits_history),
         {**parameters, "limit": limit + 1},
-    ).all()
+        after_version=cursor.after_version,
+    )
+    versions = list(islice(changed_versions, limit + 1))
     row_counts = Counter(collection_name for collection_name, _version in versions[:limit])
 
     records_by_name: dict[str, list[SyncedRecord]] = {name: [] for name in COLLECTIONS_BY_NAME}
@@ -84,3 +93,20 @@ def _read_changes(context: RequestContext, cursor: FeedCursor, limit: int) -> tu
         versions[limit - 1].sync_version if has_more else context.organisation.latest_sync_version
     )
     return Changes.model_validate(records_by_name), reached_version
+
+
+def _iterate_changed_versions(
+    context: RequestContext,
+    statement: CompoundSelect[str, int],
+    parameters: dict[str, object],
+    *,
+    after_version: int,
+) -> Iterator[Row[str, int]]:
+    """Run statement on one window of versions at a time.
+
+    Without an upper bound, each page of a first sync would scan all the omitted history after it.
+    """
+    latest_version = context.organisation.latest_sync_version
+    for window_start in range(after_version, latest_version, VERSION_WINDOW_SIZE):
+        window = {"after_version": window_start, "max_version": window_start + VERSION_WINDOW_SIZE}
+        yield from context.db_session.execute(statement, {**parameters, **window}).all()

@@ -2,6 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
+from sqlalchemy import select
 
 from faunaday.access.dependencies import ClinicalReadContext, ClinicalWriteContext
 from faunaday.access.idempotency import complete_write
@@ -89,7 +90,8 @@ def list_plan_sessions(
     if plan_id is not None:
         statement = statement.where(PlanSession.plan_id == plan_id)
     if animal_id is not None:
-        statement = statement.join(TreatmentPlan).where(TreatmentPlan.animal_id == animal_id)
+        plan_ids = select(TreatmentPlan.id).filter_by(org_id=context.org_id, animal_id=animal_id)
+        statement = statement.where(PlanSession.plan_id.in_(plan_ids))
     return fetch_page(context, statement, page, PlanSessionRead)
 
 

@@ -45,3 +45,10 @@ def test_module_change_restarts_the_feed(owner_client, create_client):
 
 def test_damaged_cursor_restarts_the_feed(owner_client):
     assert fetch_feed_page(owner_client, cursor="damaged")["resetRequired"] is True
+
+
+def test_page_is_filled_across_version_windows(owner_client, monkeypatch):
+    expected_changes = fetch_changes(owner_client, limit=10)
+    monkeypatch.setattr("faunaday.sync.service.VERSION_WINDOW_SIZE", 3)
+
+    assert fetch_changes(owner_client, limit=10) == expected_changes

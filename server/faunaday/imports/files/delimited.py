@@ -1,6 +1,7 @@
 import csv
 import io
 from collections.abc import Iterator
+from functools import lru_cache
 from itertools import islice
 
 from charset_normalizer import from_bytes
@@ -16,16 +17,19 @@ from faunaday.imports.headers import count_known_headers
 
 _DELIMITERS = ",;\t|"
 _SAMPLE_LENGTH = 32_000
+_CELL_CACHE_SIZE = 50_000
 
 
 def read_delimited_rows(content: bytes) -> Iterator[Row]:
     """Yield the non-empty rows of a CSV or TSV file."""
     text = _decode_text(content)
     delimiter = max(_DELIMITERS, key=lambda candidate: _score_delimiter(text, candidate))
+    # StringIO would copy the text at four bytes a character.
+    lines = io.TextIOWrapper(io.BytesIO(text.encode()), encoding="utf-8")
     # Without strict, an unclosed quote would silently absorb every following row.
-    reader = csv.reader(
-        io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
+    # Equal cells share one string, which saves most of the memory of a wide file.
+    clean_repeated_cell = lru_cache(_CELL_CACHE_SIZE)(clean_cell)
     row_number = 0
     try:
         for row_number, raw_cells in enumerate(reader, start=1):
@@ -33,7 +37,7 @@ def read_delimited_rows(content: bytes) -> Iterator[Row]:
                 continue
             if any(raw_cells[MAX_COLUMN_COUNT:]):
                 check_column_count(len(raw_cells))
-            cells = [clean_cell(cell) for cell in raw_cells[:MAX_COLUMN_COUNT]]
+            cells = list(map(clean_repeated_cell, raw_cells[:MAX_COLUMN_COUNT]))
             if any(cells):
                 yield Row(row_number, cells)
     except csv.Error as error:

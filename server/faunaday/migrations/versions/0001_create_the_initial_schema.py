@@ -1017,10 +1017,14 @@ def upgrade() -> None:
             batch_op.f("ix_stays_org_id_checked_in_at"), ["org_id", "checked_in_at"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_stays_org_id_checked_out_at"), ["org_id", "checked_out_at"], unique=False
+            batch_op.f("ix_stays_org_id_checked_out_at_checked_in_at"),
+            ["org_id", "checked_out_at", "checked_in_at"],
+            unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_stays_org_id_planned_out"), ["org_id", "planned_out"], unique=False
+            batch_op.f("ix_stays_org_id_planned_out_planned_in"),
+            ["org_id", "planned_out", "planned_in"],
+            unique=False,
         )
         batch_op.create_index(
             batch_op.f("ix_stays_org_id_sync_version"), ["org_id", "sync_version"], unique=False
