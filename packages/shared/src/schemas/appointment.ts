@@ -5,8 +5,6 @@ import { t } from "../i18n/translate";
 import { MINUTES_PER_DAY } from "../rules/dayLayout";
 import { clockTimeField, dateField, longTextField, optionalLineField } from "./fields";
 
-export const MIN_TREATMENT_MINUTES = 5;
-export const MAX_TREATMENT_MINUTES = 600;
 export const MAX_REPEAT_COUNT = 52;
 const MAX_ITEM_COUNT = 20;
 

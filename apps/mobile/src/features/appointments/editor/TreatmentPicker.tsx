@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { MAX_TREATMENT_MINUTES, MIN_TREATMENT_MINUTES } from "@faunaday/shared/schemas/appointment";
+import { TREATMENT_MINUTES_LIMITS } from "@faunaday/shared/schemas/settings";
 import { listActiveTreatmentTypes } from "@faunaday/shared/selectors/organisation";
 import type { AppointmentItemInput, TreatmentTypeRead } from "@faunaday/shared/types/api";
 import { compact, uniq } from "es-toolkit";
@@ -72,8 +72,7 @@ export function TreatmentPicker({ items, onChange, error }: TreatmentPickerProps
                 label={name}
                 leading={<ColorDot color={colorHex} size={12} />}
                 value={minutes}
-                minimum={MIN_TREATMENT_MINUTES}
-                maximum={MAX_TREATMENT_MINUTES}
+                {...TREATMENT_MINUTES_LIMITS}
                 step={DURATION_STEP_MINUTES}
                 formatValue={(value) => t("units.minutes", { minutes: value })}
                 onChange={(value) => setMinutes(index, value)}

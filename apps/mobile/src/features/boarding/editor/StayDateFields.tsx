@@ -1,17 +1,13 @@
-import { formatWeekday } from "@faunaday/shared/formatters/dates";
-import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays, countDaysBetween, getWeekday, listWeekDates } from "@faunaday/shared/rules/time";
+import { addDays, countDaysBetween, getWeekday } from "@faunaday/shared/rules/time";
 import { findStayDateError, type StaySchedule } from "@faunaday/shared/schemas/stay";
-import { xor } from "es-toolkit";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { Field } from "@/components/forms/Field";
 import { Card } from "@/components/ui/Card";
-import { Chip } from "@/components/ui/Chip";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { WeekdayPicker } from "@/components/ui/WeekdayPicker";
 
 import { ScheduleInputRow, type ScheduleProps } from "./ScheduleInputRow";
 import { StayKindPicker } from "./StayKindPicker";
@@ -28,8 +24,7 @@ function moveArrival(schedule: StaySchedule, arrivalDate: string): Partial<StayS
 }
 
 function DaycareRepeatFields({ schedule, onChange }: ScheduleProps): ReactNode {
-  const { isRepeating, repeatWeekdays, arrivalDate } = schedule;
-  const weekdays = listWeekDates(arrivalDate, getDeviceLocale().firstWeekday).map(getWeekday);
+  const { isRepeating, repeatWeekdays } = schedule;
   const error = findStayDateError(schedule);
   return (
     <Card>
@@ -44,17 +39,10 @@ function DaycareRepeatFields({ schedule, onChange }: ScheduleProps): ReactNode {
             label={t("boarding.editor.repeatWeekdays")}
             error={error?.field === "repeatWeekdays" ? error.message : undefined}
           >
-            <View className="flex-row flex-wrap gap-2">
-              {weekdays.map((weekday) => (
-                <Chip
-                  key={weekday}
-                  role="checkbox"
-                  label={formatWeekday(weekday, "weekday")}
-                  isSelected={repeatWeekdays.includes(weekday)}
-                  onPress={() => onChange({ repeatWeekdays: xor(repeatWeekdays, [weekday]) })}
-                />
-              ))}
-            </View>
+            <WeekdayPicker
+              value={repeatWeekdays}
+              onChange={(weekdays) => onChange({ repeatWeekdays: weekdays })}
+            />
           </Field>
           <ScheduleInputRow names={["repeatUntil"]} schedule={schedule} onChange={onChange} />
         </>

@@ -1,9 +1,6 @@
-import { formatWeekday } from "@faunaday/shared/formatters/dates";
-import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
 import { getWeekday } from "@faunaday/shared/rules/time";
 import { MAX_PLANNED_SESSIONS } from "@faunaday/shared/schemas/treatmentPlan";
-import { range, xor } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
@@ -12,7 +9,7 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { Field } from "@/components/forms/Field";
 import { StepperField } from "@/components/forms/StepperField";
 import { Card } from "@/components/ui/Card";
-import { Chip } from "@/components/ui/Chip";
+import { WeekdayPicker } from "@/components/ui/WeekdayPicker";
 
 import type { SessionSeriesForm } from "./seriesValues";
 
@@ -23,7 +20,6 @@ export function RecurrenceFields({ form: { control } }: { form: SessionSeriesFor
     field: { value: weekdays, onChange: setWeekdays },
     fieldState,
   } = useController({ control, name: "weekdays" });
-  const orderedWeekdays = range(7).map((index) => (getDeviceLocale().firstWeekday + index) % 7);
 
   function followFirstDate(date: string): void {
     if (weekdays.length <= 1) setWeekdays([getWeekday(date)]);
@@ -49,17 +45,7 @@ export function RecurrenceFields({ form: { control } }: { form: SessionSeriesFor
         />
       </View>
       <Field label={t("treatmentPlans.series.weekdays")} error={fieldState.error?.message}>
-        <View className="flex-row flex-wrap gap-2">
-          {orderedWeekdays.map((weekday) => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={formatWeekday(weekday, "weekday")}
-              isSelected={weekdays.includes(weekday)}
-              onPress={() => setWeekdays(xor(weekdays, [weekday]))}
-            />
-          ))}
-        </View>
+        <WeekdayPicker value={weekdays} onChange={setWeekdays} />
       </Field>
       <StepperField
         control={control}

@@ -1,0 +1,29 @@
+import { formatWeekday } from "@faunaday/shared/formatters/dates";
+import { listDisplayWeekdays } from "@faunaday/shared/formatters/hours";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Chip } from "./Chip";
+
+interface WeekdayPickerProps {
+  /** The selected weekdays, where 0 is Monday. */
+  value: readonly number[];
+  onChange: (weekdays: number[]) => void;
+}
+
+/** A checkbox for each weekday, in the order of the device's locale. */
+export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNode {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {listDisplayWeekdays().map((weekday) => (
+        <Chip
+          key={weekday}
+          role="checkbox"
+          label={formatWeekday(weekday, "weekday")}
+          isSelected={value.includes(weekday)}
+          onPress={() => onChange(xor(value, [weekday]))}
+        />
+      ))}
+    </View>
+  );
+}
