@@ -11,6 +11,7 @@ from faunaday.core.sync_versions import lock_organisation
 from faunaday.core.time import get_current_time
 from faunaday.media.models import Media, UploadState
 from faunaday.media.storage import get_storage_key
+from faunaday.organisations.models import Organisation
 
 PENDING_TIMEOUT = timedelta(hours=24)
 # Protects an upload that has not committed yet, and files that a running backup or export reads.
@@ -19,9 +20,12 @@ ORPHAN_GRACE_PERIOD = timedelta(hours=24)
 
 def clean_up_media(database: Database, settings: Settings) -> None:
     _fail_stale_media(database)
-    for directory in settings.media_directory.glob("*/"):
-        org_id = _parse_org_id(directory)
-        if org_id is not None:
+    with database.begin_read() as db_session:
+        org_ids = db_session.scalars(select(Organisation.id)).all()
+    # Any other directory is left alone: the server may be connected to the wrong database.
+    for org_id in org_ids:
+        directory = settings.media_directory / str(org_id)
+        if directory.is_dir():
             _remove_orphan_files(database, directory, org_id=org_id)
 
 
@@ -39,13 +43,6 @@ def _fail_stale_media(database: Database) -> None:
             lock_organisation(db_session, org_id)
             for media in db_session.scalars(select(Media).where(Media.org_id == org_id, is_stale)):
                 media.upload_state = UploadState.FAILED
-
-
-def _parse_org_id(directory: Path) -> UUID | None:
-    try:
-        return UUID(directory.name)
-    except ValueError:
-        return None
 
 
 def _remove_orphan_files(database: Database, directory: Path, *, org_id: UUID) -> None:

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 import time_machine
@@ -80,3 +81,13 @@ def test_files_of_deleted_media_are_removed(
     run_cleanup(hours_later=25)
 
     assert list_stored_files() == []
+
+
+def test_files_of_an_unknown_organisation_are_kept(app_settings, run_cleanup):
+    path = app_settings.media_directory / str(uuid4()) / "photo.jpg"
+    path.parent.mkdir(parents=True)
+    path.touch()
+
+    run_cleanup(hours_later=25)
+
+    assert path.exists()
