@@ -10,6 +10,9 @@ from sqlalchemy.orm import Session
 from faunaday.booking.catalogue import Selection, load_catalogue, resolve_selection
 from faunaday.core.fields import Name
 
+# Above MAX_TREATMENT_COUNT, so that a visitor who selects too many sees the form again.
+MAX_QUERY_ID_COUNT = 200
+
 
 @dataclass(frozen=True)
 class SelectionParameters:
@@ -21,7 +24,9 @@ class SelectionParameters:
 async def get_selection_parameters(
     slug: Name,
     location_id: Annotated[UUID | None, Query(alias="locationId")] = None,
-    treatment_type_ids: Annotated[list[UUID] | None, Query(alias="treatmentTypeId")] = None,
+    treatment_type_ids: Annotated[
+        list[UUID] | None, Query(alias="treatmentTypeId", max_length=MAX_QUERY_ID_COUNT)
+    ] = None,
 ) -> SelectionParameters:
     return SelectionParameters(slug.lower(), location_id, treatment_type_ids or [])
 

@@ -15,6 +15,7 @@ from pydantic import (
 MIN_YEAR = 1900
 MAX_YEAR = 2199
 NAME_MAX_LENGTH = 120
+EMAIL_MAX_LENGTH = 254
 LINE_MAX_LENGTH = 500
 LONG_TEXT_MAX_LENGTH = 20_000
 
@@ -48,6 +49,7 @@ def _convert_to_utc(instant: datetime) -> datetime:
 
 
 WithoutNul = AfterValidator(_reject_nul)
+WithinYearRange = AfterValidator(_check_year)
 BlankAsNone = BeforeValidator(_convert_blank_to_none)
 
 Name = Annotated[
@@ -64,12 +66,20 @@ LineText = Annotated[
 LongText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=LONG_TEXT_MAX_LENGTH), WithoutNul
 ]
-Email = Annotated[EmailStr, AfterValidator(_reject_encoded_word), AfterValidator(str.lower)]
+Email = Annotated[
+    EmailStr,
+    Field(max_length=EMAIL_MAX_LENGTH),
+    AfterValidator(_reject_encoded_word),
+    AfterValidator(str.lower),
+]
 
 OptionalShortText = Annotated[ShortText | None, BlankAsNone]
 OptionalLineText = Annotated[LineText | None, BlankAsNone]
 OptionalEmail = Annotated[Email | None, BlankAsNone]
 
-Instant = Annotated[AwareDatetime, AfterValidator(_check_year), AfterValidator(_convert_to_utc)]
-LocalDate = Annotated[date, AfterValidator(_check_year)]
+# The first check keeps the conversion from overflowing, and the second bounds the stored value.
+Instant = Annotated[
+    AwareDatetime, WithinYearRange, AfterValidator(_convert_to_utc), WithinYearRange
+]
+LocalDate = Annotated[date, WithinYearRange]
 WeightKg = Annotated[float, Field(gt=0, le=5000, allow_inf_nan=False)]

@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from pydantic import BaseModel, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
-from faunaday.core.fields import Instant, LongText
+from faunaday.core.fields import Instant, LongText, ShortText
 
 # The default of a PATCH field that may be omitted but may not be null.
 UNCHANGED: Any = None
@@ -21,12 +21,12 @@ class RecordCreate(ApiModel):
 
 
 class RecordUpdate(ApiModel):
-    field_timestamps: dict[str, Instant] = Field(
+    field_timestamps: dict[ShortText, Instant] = Field(
         default_factory=dict,
         max_length=50,
         description="When each field was edited. A missing or future time means now.",
     )
-    base_values: dict[str, LongText | None] = Field(
+    base_values: dict[ShortText, LongText | None] = Field(
         default_factory=dict,
         max_length=10,
         description="The text that each free-text field held when the edit began.",

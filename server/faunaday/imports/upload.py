@@ -2,8 +2,6 @@ from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends, Request
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
 from starlette.requests import ClientDisconnect
 
@@ -13,6 +11,7 @@ from faunaday.access.rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.dependencies import AppDatabase
 from faunaday.core.enums import Module
 from faunaday.core.errors import InvalidFieldError
+from faunaday.core.forms import check_form_charset, validate_form_fields
 from faunaday.imports.files.limits import check_file_size
 from faunaday.imports.schemas import ImportOptions
 
@@ -50,6 +49,7 @@ async def receive_upload(
             return context.organisation.modules
 
     modules = await database.run_task(fetch_modules)
+    check_form_charset(request)
     try:
         async with request.form(max_files=1, max_fields=_MAX_FORM_FIELD_COUNT) as form:
             content = await _read_file(form)
@@ -70,9 +70,6 @@ async def _read_file(form: FormData) -> bytes:
 
 
 def _parse_options(form: FormData) -> ImportOptions:
-    try:
-        return ImportOptions.model_validate({name: value for name, value in form.items() if value})
-    except ValidationError as error:
-        raise RequestValidationError(
-            [{**detail, "loc": ("body", *detail["loc"])} for detail in error.errors()]
-        ) from error
+    return validate_form_fields(
+        ImportOptions, {name: value for name, value in form.items() if value}
+    )

@@ -8,7 +8,11 @@ from faunaday.core.fields import Name, OptionalLineText
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordRead, RecordUpdate
 from faunaday.locations.models import HoursKind
 
-_get_timezone_names = cache(available_timezones)
+
+@cache
+def _get_timezone_names() -> set[str]:
+    # These two name no region, and a device's Intl API throws on them.
+    return available_timezones() - {"Factory", "localtime"}
 
 
 def _check_timezone(timezone: str) -> str:

@@ -6,14 +6,13 @@ from pathlib import PureWindowsPath
 from typing import Any, BinaryIO, NamedTuple
 
 from fastapi import Request
-from fastapi.exceptions import RequestValidationError
-from pydantic import ValidationError
 from starlette.datastructures import FormData, UploadFile
 from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect
 
 from faunaday.core.errors import InvalidFieldError
 from faunaday.core.fields import NAME_MAX_LENGTH
+from faunaday.core.forms import check_form_charset, validate_form_fields
 from faunaday.media.rules import HEADER_BYTES, check_file_size, detect_file_type
 from faunaday.media.schemas import MediaCreate
 
@@ -76,6 +75,7 @@ def build_request_body_schema() -> dict[str, Any]:
 async def _parse_form(request: Request) -> FormData:
     if not request.headers.get("Content-Type", "").lower().startswith("multipart/form-data"):
         raise InvalidFieldError("file", "Content-Type must be multipart/form-data")
+    check_form_charset(request)
     try:
         return await MediaFormParser(request).parse()
     except MultiPartException as error:
@@ -90,11 +90,9 @@ def _validate_form(form: FormData) -> Upload:
     if not isinstance(file, UploadFile) or file.file.tell() != 0:
         raise InvalidFieldError("file", "file must be a complete multipart file part")
     fields = {name: value for name, value in form.items() if value and name != "file"}
-    try:
-        values = MediaCreate.model_validate({"fileName": _clean_file_name(file.filename), **fields})
-    except ValidationError as error:
-        details = [{**detail, "loc": ("body", *detail["loc"])} for detail in error.errors()]
-        raise RequestValidationError(details) from error
+    values = validate_form_fields(
+        MediaCreate, {"fileName": _clean_file_name(file.filename), **fields}
+    )
     return Upload(values, file.file)
 
 

@@ -15,6 +15,7 @@ from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.media import service
 from faunaday.media.models import Media
 from faunaday.media.multipart import build_request_body_schema, receive_upload
+from faunaday.media.responses import MediaFileResponse
 from faunaday.media.schemas import MediaRead, MediaUpdate, PendingMediaCreate
 from faunaday.media.storage import get_media_path, get_thumbnail_path, has_file
 from faunaday.media.uploads import authorise_upload, save_upload
@@ -67,7 +68,7 @@ def download_media(
 ) -> FileResponse:
     media = get_record(context, Media, media_id)
     path = _require_file(media, get_media_path(settings, media))
-    return FileResponse(
+    return MediaFileResponse(
         path, headers=DOWNLOAD_HEADERS, media_type=media.mime_type, filename=media.file_name
     )
 
@@ -78,7 +79,7 @@ def download_thumbnail(
 ) -> FileResponse:
     media = get_record(context, Media, media_id)
     path = _require_file(media, get_thumbnail_path(settings, media))
-    return FileResponse(path, headers=DOWNLOAD_HEADERS, media_type="image/jpeg")
+    return MediaFileResponse(path, headers=DOWNLOAD_HEADERS, media_type="image/jpeg")
 
 
 @router.patch("/{media_id}")

@@ -38,7 +38,8 @@ class MediaCreate(RecordCreate):
 
 class PendingMediaCreate(MediaCreate):
     mime_type: ShortText
-    size_bytes: Annotated[int, Field(ge=0)]
+    # A size within this bound that exceeds the limit of its kind gives a 413.
+    size_bytes: Annotated[int, Field(ge=0, le=2**53)]
 
 
 class MediaUpdate(RecordUpdate):

@@ -7,6 +7,7 @@ from fastapi.responses import RedirectResponse
 from fastapi.routing import APIRoute
 
 from faunaday.core.errors import ApiError
+from faunaday.core.forms import check_form_charset
 from faunaday.pages.rendering import render_page
 
 
@@ -38,6 +39,7 @@ def redirect_to_page(path: str) -> RedirectResponse:
 
 
 async def read_form_values(request: Request) -> dict[str, str]:
+    check_form_charset(request)
     async with request.form(max_files=0) as form:
         return {name: value for name, value in form.items() if isinstance(value, str)}
 

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from faunaday.core.fields import Instant, LongText
+from faunaday.core.fields import Instant, LongText, ShortText
 from faunaday.core.schemas import ApiModel, RecordCreate, RecordRead, RecordUpdate
 
 
@@ -41,7 +41,7 @@ class VisitReportSignature(ReportText):
     """The text that the signer saw. An omitted field keeps its stored text."""
 
     occurred_at: Instant | None = None
-    base_values: dict[str, LongText | None] = Field(
+    base_values: dict[ShortText, LongText | None] = Field(
         default_factory=dict,
         max_length=len(ReportText.model_fields),
         description="The text that each field held before the signer's own edits.",

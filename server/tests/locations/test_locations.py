@@ -1,3 +1,5 @@
+import pytest
+
 from tests.requests import get_error, post_record
 
 OPENING_RULE = {"kind": "opening", "weekday": 0, "from": "09:00", "to": "24:00"}
@@ -21,8 +23,9 @@ def test_bookable_hours_outside_opening_hours_are_refused(owner_client):
     assert get_error(response) == (422, "bookable_outside_opening")
 
 
-def test_unknown_time_zone_is_refused(owner_client):
-    response = owner_client.post("/locations", json={"name": "Yard", "timezone": "Europe/Atlantis"})
+@pytest.mark.parametrize("timezone", ["Europe/Atlantis", "Factory", "localtime"])
+def test_unknown_time_zone_is_refused(owner_client, timezone):
+    response = owner_client.post("/locations", json={"name": "Yard", "timezone": timezone})
 
     assert list(response.json()["fieldErrors"]) == ["timezone"]
 
