@@ -28,6 +28,8 @@ def create_organisation(
         if existing_organisation not in list_organisations(db_session, user_id=owner.id):
             raise ConflictError("duplicate_id", f"Organisation id={values.id} is already in use")
         return existing_organisation
+    if db_session.get(Location, values.location.id) is not None:
+        raise ConflictError("duplicate_id", f"Location id={values.location.id} is already in use")
 
     organisation = _insert_organisation(db_session, owner=owner, values=values)
     db_session.add(
@@ -44,7 +46,7 @@ def create_organisation(
         Location(
             org_id=organisation.id,
             hours_rules=build_starter_hours(values.business_types),
-            **values.location.model_dump(exclude={"id"}),
+            **values.location.model_dump(),
         )
     )
     db_session.add_all(build_starter_treatment_types(organisation.id, values.business_types))
