@@ -57,6 +57,12 @@ def claim_field(record: SyncedRecord, update: RecordUpdate, field_name: str) -> 
     return True
 
 
+def overwrite_field(record: SyncedRecord, field_name: str, value: object) -> None:
+    """Set a field as of now, so that an older edit that is still queued on a device loses."""
+    claim_field(record, RecordUpdate(), field_name)
+    setattr(record, field_name, value)
+
+
 def save_losing_text(
     context: RequestContext, record: SyncedRecord, *, field_name: str, text: object
 ) -> None:

@@ -4,10 +4,10 @@ from datetime import date
 from functools import partial
 
 from faunaday.access.context import RequestContext
-from faunaday.access.records import get_record, select_active_records
+from faunaday.access.records import select_active_records
 from faunaday.animal_documents.pedigree import create_pedigree_chart, list_generations
-from faunaday.animals.models import Animal, Sex, Species
-from faunaday.clients.models import Client
+from faunaday.animals.labels import fetch_client_name, get_sex_label, get_species_label
+from faunaday.animals.models import Animal
 from faunaday.core.enums import Permission
 from faunaday.core.time import get_current_time, to_local_date
 from faunaday.documents.formatting import format_date
@@ -17,7 +17,6 @@ from faunaday.documents.pdf_table import Column
 from faunaday.health_records.models import HealthRecord, HealthRecordKind
 from faunaday.weight_entries.models import WeightEntry
 
-_SEX_LABELS = {Sex.MALE: "Male", Sex.FEMALE: "Female"}
 _HEALTH_KIND_LABELS = {
     HealthRecordKind.VACCINATION: "Vaccination",
     HealthRecordKind.PARASITE_TREATMENT: "Parasite treatment",
@@ -48,13 +47,12 @@ def render_animal_pdf(context: RequestContext, *, animal: Animal) -> bytes:
 
 
 def _add_details(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
-    client = get_record(context, Client, animal.client_id) if animal.client_id else None
     handed_over_on = animal.handed_over_on if Permission.BREEDING in context.permissions else None
     document.add_facts(
         [
-            ("Species", None if animal.species == Species.OTHER else animal.species.capitalize()),
+            ("Species", get_species_label(animal.species)),
             ("Breed", animal.breed),
-            ("Sex", _SEX_LABELS.get(animal.sex)),
+            ("Sex", get_sex_label(animal.sex)),
             ("Neutered", "Yes" if animal.is_neutered else None),
             ("Colour", animal.coat_color),
             ("Born", _format_optional_date(animal.birth_date)),
@@ -62,7 +60,7 @@ def _add_details(document: PdfDocument, context: RequestContext, animal: Animal)
             ("Weight", _format_weight(animal.weight_kg) if animal.weight_kg else None),
             ("Microchip", animal.microchip),
             ("Registration number", animal.registration_number),
-            ("Owner", f"{client.first_name} {client.last_name}" if client else None),
+            ("Owner", fetch_client_name(context, animal)),
             ("Handed over", _format_optional_date(handed_over_on)),
         ],
         column_count=4,

@@ -14,8 +14,8 @@ from faunaday.booking.links import build_status_path
 from faunaday.booking.summary import BookingSummary
 from faunaday.config import Settings
 from faunaday.mail.outbox import Mail, MailLink, enqueue_mail
+from faunaday.memberships.owner_emails import build_reply_headers, list_owner_emails
 from faunaday.pages.formatting import format_date_time
-from faunaday.reminders.owner_emails import build_reply_headers, list_owner_emails
 
 
 def enqueue_request_mail(db_session: Session, settings: Settings, summary: BookingSummary) -> None:

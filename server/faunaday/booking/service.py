@@ -3,7 +3,7 @@
 from sqlalchemy.orm import Session
 
 from faunaday.access.context import RequestContext
-from faunaday.access.merge import claim_field
+from faunaday.access.merge import overwrite_field
 from faunaday.access.records import add_record
 from faunaday.animals.service import create_animal
 from faunaday.appointments.models import AppointmentStatus
@@ -15,7 +15,6 @@ from faunaday.booking.summary import load_summary
 from faunaday.clients.models import Client
 from faunaday.config import Settings
 from faunaday.core.errors import ConflictError, InvalidFieldError
-from faunaday.core.schemas import RecordUpdate
 from faunaday.core.sync_versions import lock_organisation
 
 
@@ -65,8 +64,7 @@ def cancel_booking(db_session: Session, settings: Settings, *, request: BookingR
     if summary.appointment is None:
         request.status = BookingRequestStatus.CANCELLED
     else:
-        claim_field(summary.appointment, RecordUpdate(), "status")
-        summary.appointment.status = AppointmentStatus.CANCELLED
+        overwrite_field(summary.appointment, "status", AppointmentStatus.CANCELLED)
     notifications.enqueue_cancellation_mail(db_session, settings, summary)
 
 

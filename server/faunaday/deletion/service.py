@@ -13,6 +13,7 @@ from faunaday.clients.models import Client
 from faunaday.core.errors import ConflictError
 from faunaday.core.time import get_current_time
 from faunaday.stays.models import Stay, StayStatus
+from faunaday.stays.rules import OPEN_STATUSES
 
 
 def delete_client(context: RequestContext, *, client: Client) -> None:
@@ -64,7 +65,7 @@ def _cancel_open_stays(context: RequestContext, animals: Sequence[Animal]) -> No
     open_stays = select(Stay).where(
         Stay.org_id == context.org_id,
         Stay.animal_id.in_([animal.id for animal in animals]),
-        Stay.status.in_([StayStatus.RESERVED, StayStatus.IN]),
+        Stay.status.in_(OPEN_STATUSES),
         Stay.deleted_at.is_(None),
     )
     for stay in context.db_session.scalars(open_stays):

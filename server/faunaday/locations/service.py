@@ -11,7 +11,8 @@ from faunaday.core.time import get_current_time
 from faunaday.locations.models import Location, StoredHoursRule
 from faunaday.locations.rules import find_hours_error
 from faunaday.locations.schemas import HoursRule
-from faunaday.stays.models import Stay, StayStatus
+from faunaday.stays.models import Stay
+from faunaday.stays.rules import OPEN_STATUSES
 
 
 def replace_hours_rules(*, location: Location, rules: Sequence[HoursRule]) -> None:
@@ -51,7 +52,7 @@ def _has_open_bookings(context: RequestContext, location: Location) -> bool:
     stays = select(Stay.id).where(
         Stay.org_id == context.org_id,
         Stay.box_id.in_(box_ids),
-        Stay.status.in_([StayStatus.RESERVED, StayStatus.IN]),
+        Stay.status.in_(OPEN_STATUSES),
         Stay.deleted_at.is_(None),
     )
     return bool(context.db_session.scalar(select(appointments.exists() | stays.exists())))

@@ -9,6 +9,7 @@ from faunaday.access.records import (
     select_records,
 )
 from faunaday.access.rules import BOARDING_ACCESS, CLINICAL_ACCESS
+from faunaday.animals.link_checks import check_same_animal
 from faunaday.animals.models import Animal
 from faunaday.appointments.models import Appointment
 from faunaday.core.errors import ConflictError, InvalidFieldError, UnsupportedMediaTypeError
@@ -19,6 +20,7 @@ from faunaday.media.schemas import MediaCreate, MediaUpdate
 from faunaday.media.storage import StoredFile
 from faunaday.stays.models import Stay
 from faunaday.visit_reports.models import VisitReport
+from faunaday.visit_reports.rules import check_unsigned
 
 
 def create_pending_media(
@@ -74,7 +76,8 @@ def assign_file(media: Media, stored_file: StoredFile) -> None:
 
 def update_media(context: RequestContext, *, media: Media, update: MediaUpdate) -> None:
     _check_report_is_unsigned(context, media)
-    previous_values = merge_update(context, media, update)
+    # A text conflict would show an attachment's name to members who may not see the attachment.
+    previous_values = merge_update(context, media, update.model_copy(update={"base_values": {}}))
     _check_tag(media)
     if "appointment_id" in previous_values:
         _check_appointment(context, media)
@@ -118,35 +121,24 @@ def _check_appointment(context: RequestContext, media: Media) -> None:
     if media.appointment_id is not None:
         # A photo that was taken offline outlives an appointment that was deleted meanwhile.
         appointment = get_record(context, Appointment, media.appointment_id)
-        _check_same_animal(media, appointment, field_name="appointmentId")
+        check_same_animal(appointment, animal_id=media.animal_id, field_name="appointmentId")
 
 
 def _check_stay(context: RequestContext, media: Media) -> None:
     if media.stay_id is not None:
         check_access(context, BOARDING_ACCESS)
         stay = get_active_record(context, Stay, media.stay_id)
-        _check_same_animal(media, stay, field_name="stayId")
+        check_same_animal(stay, animal_id=media.animal_id, field_name="stayId")
 
 
 def _check_report(context: RequestContext, media: Media) -> None:
     if media.visit_report_id is not None:
         check_access(context, CLINICAL_ACCESS)
         report = get_active_record(context, VisitReport, media.visit_report_id)
-        _check_same_animal(media, report, field_name="visitReportId")
+        check_same_animal(report, animal_id=media.animal_id, field_name="visitReportId")
         _check_report_is_unsigned(context, media)
 
 
-def _check_same_animal(
-    media: Media, record: Appointment | Stay | VisitReport, *, field_name: str
-) -> None:
-    if record.animal_id != media.animal_id:
-        raise InvalidFieldError(
-            field_name, f"{field_name}={record.id} does not belong to animal_id={media.animal_id}"
-        )
-
-
 def _check_report_is_unsigned(context: RequestContext, media: Media) -> None:
-    if media.visit_report_id is None:
-        return
-    if get_record(context, VisitReport, media.visit_report_id).signed_at is not None:
-        raise ConflictError("report_signed", f"visit_report_id={media.visit_report_id} is signed")
+    if media.visit_report_id is not None:
+        check_unsigned(get_record(context, VisitReport, media.visit_report_id))

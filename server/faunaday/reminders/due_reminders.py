@@ -14,8 +14,7 @@ from faunaday.appointments.models import Appointment, AppointmentPlace, Appointm
 from faunaday.boxes.models import Box
 from faunaday.clients.models import Client
 from faunaday.core.enums import Module
-from faunaday.core.intervals import TimeInterval
-from faunaday.core.time import get_current_time, to_instant, to_local_datetime
+from faunaday.core.time import get_current_time, to_local_datetime
 from faunaday.health_records.models import HealthRecord, HealthRecordKind
 from faunaday.health_records.queries import select_current_health_records
 from faunaday.locations.models import Location
@@ -23,6 +22,7 @@ from faunaday.organisations.models import Organisation
 from faunaday.pages.formatting import format_date, format_date_time
 from faunaday.reminders.models import SentReminder
 from faunaday.stays.models import Stay, StayStatus
+from faunaday.stays.rules import get_date_interval
 
 FIRST_SENDING_HOUR = 8
 VACCINATION_LEAD_TIME = timedelta(days=14)
@@ -85,7 +85,7 @@ def list_due_reminders(db_session: Session, organisation: Organisation) -> list[
 def _find_appointments(
     db_session: Session, location: Location, due_on: date
 ) -> Iterator[DueReminder]:
-    day = _get_date_interval(due_on, location.timezone)
+    day = get_date_interval(due_on, location.timezone)
     statement = (
         select(Appointment, Animal.name, Client)
         .join(Animal, Animal.id == Appointment.animal_id)
@@ -109,7 +109,7 @@ def _find_appointments(
 
 
 def _find_arrivals(db_session: Session, location: Location, due_on: date) -> Iterator[DueReminder]:
-    day = _get_date_interval(due_on, location.timezone)
+    day = get_date_interval(due_on, location.timezone)
     statement = (
         select(Stay, Animal.name, Client)
         .join(Box, Box.id == Stay.box_id)
@@ -152,9 +152,3 @@ def _find_vaccinations(
         due_date = format_date(record.next_due_on, location.timezone)
         text = f"{animal_name} is due for a vaccination on {due_date}: {record.name}."
         yield DueReminder(ReminderKind.VACCINATION, record.id, record.next_due_on, client, text)
-
-
-def _get_date_interval(local_date: date, timezone: str) -> TimeInterval:
-    return TimeInterval(
-        to_instant(local_date, 0, timezone), to_instant(local_date + _ONE_DAY, 0, timezone)
-    )

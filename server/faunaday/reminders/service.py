@@ -3,18 +3,17 @@ from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
-from faunaday.access.merge import claim_field
+from faunaday.access.merge import overwrite_field
 from faunaday.clients.models import Client
 from faunaday.config import Settings
 from faunaday.core.errors import NotFoundError
-from faunaday.core.schemas import RecordUpdate
 from faunaday.core.sync_versions import lock_organisation
 from faunaday.mail.outbox import Mail, MailLink, enqueue_mail
+from faunaday.memberships.owner_emails import build_reply_headers
 from faunaday.organisations.models import Organisation
 from faunaday.pages.link_tokens import create_link_token, decode_link_token
 from faunaday.reminders.due_reminders import ReminderKind, list_due_reminders
 from faunaday.reminders.models import SentReminder
-from faunaday.reminders.owner_emails import build_reply_headers
 
 _AUDIENCE = "unsubscribe"
 _SUBJECTS = {
@@ -52,8 +51,7 @@ def unsubscribe_client(db_session: Session, *, client: Client) -> None:
     lock_organisation(db_session, client.org_id)
     db_session.refresh(client)
     if client.accepts_reminders:
-        claim_field(client, RecordUpdate(), "accepts_reminders")
-        client.accepts_reminders = False
+        overwrite_field(client, "accepts_reminders", False)
 
 
 def _enqueue_reminder_mail(

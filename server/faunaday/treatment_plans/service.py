@@ -1,6 +1,7 @@
 from faunaday.access.context import RequestContext
 from faunaday.access.merge import merge_update
 from faunaday.access.records import add_record, get_active_record, get_record, mark_deleted
+from faunaday.animals.link_checks import check_same_animal
 from faunaday.animals.models import Animal
 from faunaday.appointments.models import Appointment
 from faunaday.core.errors import ConflictError
@@ -13,7 +14,6 @@ from faunaday.treatment_plans.schemas import (
     TreatmentPlanCreate,
     TreatmentPlanUpdate,
 )
-from faunaday.visit_reports.rules import check_same_animal
 
 # Twice the maximum of planned_sessions, because cancelled sessions stay in the plan.
 MAX_SESSION_COUNT = 200

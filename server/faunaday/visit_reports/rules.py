@@ -1,7 +1,4 @@
-from uuid import UUID
-
-from faunaday.appointments.models import Appointment
-from faunaday.core.errors import ConflictError, InvalidFieldError
+from faunaday.core.errors import ConflictError
 from faunaday.visit_reports.models import VisitReport
 
 
@@ -10,15 +7,4 @@ def check_unsigned(report: VisitReport) -> None:
         raise ConflictError(
             "report_signed",
             f"VisitReport id={report.id} has signed_at={report.signed_at.isoformat()}",
-        )
-
-
-def check_same_animal(
-    linked_record: Appointment | VisitReport, *, animal_id: UUID, field_name: str
-) -> None:
-    if linked_record.animal_id != animal_id:
-        raise InvalidFieldError(
-            field_name,
-            f"{field_name}={linked_record.id} does not belong to animal_id={animal_id}",
-            code="linked_animal_mismatch",
         )

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from faunaday.access.context import RequestContext
 from faunaday.access.merge import merge_update, save_losing_text
 from faunaday.access.records import add_record, get_active_record, get_record, mark_deleted
+from faunaday.animals.link_checks import check_same_animal
 from faunaday.animals.models import Animal
 from faunaday.appointments.models import Appointment, AppointmentStatus
 from faunaday.appointments.schemas import AppointmentUpdate
@@ -13,7 +14,7 @@ from faunaday.core.time import clamp_to_now
 from faunaday.media.models import Media
 from faunaday.treatment_plans.linked_sessions import update_linked_sessions
 from faunaday.visit_reports.models import VisitReport
-from faunaday.visit_reports.rules import check_same_animal, check_unsigned
+from faunaday.visit_reports.rules import check_unsigned
 from faunaday.visit_reports.schemas import (
     ReportText,
     VisitReportCreate,

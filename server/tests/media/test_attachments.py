@@ -52,7 +52,10 @@ def signed_attachment_id(upload_media, report_links, sign_linked_report):
 def test_linked_record_must_have_same_animal(request, owner_client, create_animal, fixture_name):
     links = {**request.getfixturevalue(fixture_name), "animalId": create_animal()["id"]}
 
-    assert get_error(post_file(owner_client, create_photo(), **links)) == (422, "invalid_input")
+    assert get_error(post_file(owner_client, create_photo(), **links)) == (
+        422,
+        "linked_animal_mismatch",
+    )
 
 
 @pytest.mark.parametrize("fixture_name", ["report_links", "stay_links"])
