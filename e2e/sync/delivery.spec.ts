@@ -4,6 +4,7 @@ import {
 } from "@faunaday/shared/actions/appointments";
 import { buildClientCreation } from "@faunaday/shared/actions/clients";
 import { generateId } from "@faunaday/shared/offline/ids";
+import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
 import { DAY_MS } from "@faunaday/shared/rules/time";
 import { expect } from "@playwright/test";
 
@@ -79,6 +80,20 @@ test("an offline edit of a deleted client is refused with its reason", async ({
   ]);
 });
 
+test("deleting a record that a colleague has deleted needs no attention", async ({
+  createDevice,
+  owner,
+}) => {
+  const { id } = await owner.createAppointment();
+  const device = await createDevice(owner);
+  await owner.sendRequest("DELETE", `/appointments/${id}`);
+  await device.queueMutations(buildDeleteMutation("appointments", id));
+
+  await device.syncChanges();
+
+  expect(device.workspace.queue.mutations).toEqual([]);
+});
+
 // The connectivity listener calls resumeSync whatever state it reports.
 test("the offline state clears as soon as the server answers", async ({ createDevice, owner }) => {
   const device = await createDevice(owner);
@@ -97,6 +112,8 @@ test("the offline state clears as soon as the server answers", async ({ createDe
 for (const [description, status, body] of [
   ["a captive portal's page", 200, "<html>Sign in to Wi-Fi</html>"],
   ["a proxy's refusal", 403, "Forbidden"],
+  ["a redirect that turned it into a GET", 200, { items: [], nextCursor: null }],
+  ["a period without a membership", 403, { code: "not_a_member", message: "" }],
   ["a rate limit", 429, { code: "rate_limited", message: "" }],
   ["a busy database", 503, { code: "database_unavailable", message: "" }],
 ]) {

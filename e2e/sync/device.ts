@@ -7,7 +7,7 @@ import { AxiosError, getAdapter } from "axios";
 import { PASSWORD } from "../support/api";
 import { test as baseTest } from "../support/fixtures";
 
-const sendOverHttp = (request) => getAdapter("http")({ ...request, proxy: false });
+export const sendOverHttp = (request) => getAdapter("http")({ ...request, proxy: false });
 
 /** Each fault takes a request and stands between the device and the server. */
 export const FAULTS = {
@@ -55,6 +55,18 @@ export class Device {
       await logInUser(this.sessions.anonymousHttp, { email, password: PASSWORD }),
     );
     await this.syncChanges();
+  }
+
+  /** Drops everything that is not in storage, as when the system kills the app. */
+  async restartApp() {
+    this.sessions.session?.stopSync();
+    this.sessions = new SessionManager(this.platform);
+    await this.sessions.restoreSession();
+  }
+
+  getStore(name) {
+    const { userId, orgId } = this.workspace;
+    return this.platform.stores.get(`${userId}.${orgId}.${name}`);
   }
 
   async expireAccessToken() {

@@ -2,25 +2,16 @@ import { buildAnimalCreation } from "../src/actions/animals";
 import { buildAppointmentCreation } from "../src/actions/appointments";
 import { buildClientCreation } from "../src/actions/clients";
 import { calculateRetryDelayMs } from "../src/offline/backoff";
-import { buildCreateMutation, buildUpdateMutation } from "../src/offline/mutationBuilders";
+import { buildCreateMutation, buildDeleteMutation, buildUpdateMutation } from "../src/offline/mutationBuilders";
 import { findNextSendable } from "../src/offline/mutationDependencies";
-import { MutationQueue } from "../src/offline/MutationQueue";
 import { StorageError } from "../src/offline/platform";
 import { MemoryStore } from "./support/memoryPlatform";
+import { createQueue, createQueueWithRejection } from "./support/mutationQueues";
 import { buildAnimal, buildAppointment, buildClient } from "./support/records";
 
 const clientCreation = buildClientCreation(buildClient());
 const animalCreation = buildAnimalCreation(buildAnimal());
 const appointmentCreation = buildAppointmentCreation(buildAppointment(), { allowOverlap: false });
-
-async function createQueueWithRejection(...mutations) {
-  const queue = new MutationQueue(new MemoryStore());
-  await queue.enqueueMutations(mutations);
-  await queue.recordOutcome(queue.mutations[0], {
-    rejection: { code: "invalid_input", message: "" },
-  });
-  return queue;
-}
 
 test("an update sends only changed fields, with the base of free text", () => {
   const mutation = buildUpdateMutation("clients", buildClient({ notes: "Old" }), {
@@ -32,7 +23,7 @@ test("an update sends only changed fields, with the base of free text", () => {
 });
 
 test("a mutation that cannot be stored fails and is not queued", async () => {
-  const queue = new MutationQueue(Object.assign(new MemoryStore(), { isFull: true }));
+  const queue = createQueue(Object.assign(new MemoryStore(), { isFull: true }));
 
   await expect(queue.enqueueMutations([clientCreation])).rejects.toThrow(StorageError);
   expect(queue.mutations).toEqual([]);
@@ -82,6 +73,17 @@ test("a waiting edit does not overwrite the correction that followed it", async 
   expect(queue.mutations[1].request.body).toEqual({ address: "4 Mill Lane", baseValues: {} });
 });
 
+test("a waiting deletion does not erase the correction that followed it", async () => {
+  const queue = await createQueueWithRejection(
+    appointmentCreation,
+    buildDeleteMutation("appointments", "appointment-1"),
+  );
+
+  await queue.replaceRejected(queue.mutations[0], appointmentCreation);
+
+  expect(queue.mutations).toMatchObject([appointmentCreation]);
+});
+
 test("discarding a creation discards what cannot exist without it", async () => {
   const queue = await createQueueWithRejection(clientCreation, animalCreation, appointmentCreation);
 
@@ -105,6 +107,31 @@ test("a report outlives its discarded appointment", async () => {
     appointmentId: null,
     findings: "Warm hoof",
   });
+});
+
+test("discarding a new photo leaves the animal's current profile photo alone", async () => {
+  const queue = await createQueueWithRejection(
+    buildCreateMutation("media", { id: "media-2" }, {}),
+    buildUpdateMutation("animals", buildAnimal({ profileMediaId: "media-1" }), {
+      profileMediaId: "media-2",
+      name: "Pepper",
+    }),
+  );
+
+  await queue.discardRejected(queue.mutations[0]);
+
+  expect(queue.mutations[0].request.body).toEqual({ name: "Pepper", baseValues: {} });
+});
+
+test("a response does not bring back a mutation that was discarded in flight", async () => {
+  const queue = createQueue();
+  await queue.enqueueMutations([clientCreation]);
+  const [sentMutation] = queue.mutations;
+  await queue.discardRejected(sentMutation);
+
+  await queue.recordOutcome(sentMutation, { serverErrorCount: 1 });
+
+  expect(queue.mutations).toEqual([]);
 });
 
 test.each([1, 3, 50])(

@@ -29,13 +29,14 @@ export function listCacheEntries(changes: Partial<Changes>): CacheEntry[] {
 }
 
 function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): FeedPosition {
-  const { cursor, syncVersion, latestSyncVersion, historyCutoffDate, publicUrl } = page;
+  const { cursor, syncVersion, latestSyncVersion, historyCutoffDate, publicUrl, serverTime } = page;
   return {
     cursor,
     syncVersion,
     latestSyncVersion,
     historyCutoffDate,
     publicUrl,
+    serverTime,
     isFirstSyncComplete,
   };
 }

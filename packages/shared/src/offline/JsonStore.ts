@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import type { KeyValueStore } from "./platform";
+import { parseStoredJson } from "./storedEntries";
 
 /** A small store of JSON values that is read synchronously once it is loaded. */
 export class JsonStore {
@@ -13,9 +14,10 @@ export class JsonStore {
     this.values = await this.store.readEntries();
   }
 
+  /** A damaged value counts as missing. */
   getValue<Value>(key: string): Value | undefined {
     const json = this.values.get(key);
-    return json === undefined ? undefined : (JSON.parse(json) as Value);
+    return json === undefined ? undefined : (parseStoredJson(json) as Value | undefined);
   }
 
   listKeys(): string[] {

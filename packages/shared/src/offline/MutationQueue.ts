@@ -1,21 +1,30 @@
 import { compact, isEqual, Mutex, sortBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { assignCorrectedTimes } from "./editTimes";
 import { generateId } from "./ids";
 import { isUnsent, QUEUE_FORMAT_VERSION, type Mutation, type QueuedMutation } from "./mutation";
-import { planDiscard, removeCorrectedFields, type DiscardPlan } from "./mutationDependencies";
+import { listDeletions, planDiscard, removeCorrectedFields, type DiscardPlan } from "./mutationDependencies";
 import { StorageError, type KeyValueStore, type StorageEntry } from "./platform";
+import { readVersionedEntries } from "./storedEntries";
 
 type SendOutcome = Partial<
   Pick<QueuedMutation, "isAcknowledged" | "rejection" | "serverErrorCount">
 >;
+
+interface MutationQueueOptions {
+  store: KeyValueStore;
+  getLastPullTimeMs: () => number;
+  /** Excludes the other browser tabs, which share store. */
+  runExclusive: (task: () => Promise<void>) => Promise<void>;
+}
 
 /** One user's changes in one organisation, in order. A change shows only after it is stored. */
 export class MutationQueue {
   readonly state = createStore<{ mutations: readonly QueuedMutation[] }>(() => ({ mutations: [] }));
   private readonly mutex = new Mutex();
 
-  constructor(private readonly store: KeyValueStore) {}
+  constructor(private readonly options: MutationQueueOptions) {}
 
   get mutations(): readonly QueuedMutation[] {
     return this.state.getState().mutations;
@@ -27,39 +36,32 @@ export class MutationQueue {
 
   /** Also picks up what another browser tab has queued or sent. */
   loadFromStorage(): Promise<void> {
-    return this.runSerially(async () => {
-      const values = await this.store.readEntries();
-      this.publishMutations(
-        Array.from(values.values(), (value) => JSON.parse(value) as QueuedMutation),
-      );
-    });
+    return this.runOnStoredQueue(() => Promise.resolve());
   }
 
   /** Undefined entries, which are edits that changed nothing, are skipped. */
   enqueueMutations(mutations: readonly (Mutation | undefined)[]): Promise<void> {
-    return this.runSerially(() => {
-      const firstSequence = (this.mutations.at(-1)?.sequence ?? 0) + 1;
-      return this.commitChanges(
-        compact(mutations).map((mutation, index) =>
-          this.createEntry(mutation, firstSequence + index),
-        ),
-      );
-    });
+    return this.runOnStoredQueue(() => this.appendMutations(mutations));
   }
 
-  /** Puts correction in the rejected mutation's position, which releases those that waited for it. */
-  replaceRejected(
-    rejectedMutation: QueuedMutation,
-    correction: Mutation | undefined,
-  ): Promise<void> {
-    return this.runSerially(() => {
-      const storedMutations = correction
-        ? [
-            this.createEntry(correction, rejectedMutation.sequence),
-            ...removeCorrectedFields(correction, this.listUnsentAfter(rejectedMutation)),
-          ]
-        : [];
-      return this.commitChanges(storedMutations, [rejectedMutation]);
+  /**
+   * Puts correction in the rejected mutation's position, which releases those that waited for it.
+   * If the rejection has been resolved meanwhile, correction is queued like any other edit.
+   */
+  replaceRejected({ id }: QueuedMutation, correction: Mutation | undefined): Promise<void> {
+    return this.runOnStoredQueue(() => {
+      const mutation = this.findMutation(id);
+      if (!mutation?.rejection) return this.appendMutations([correction]);
+      if (!correction) return this.commitChanges([], [mutation]);
+
+      const laterMutations = this.listUnsentAfter(mutation);
+      return this.commitChanges(
+        [
+          this.createEntry(correction, mutation.sequence),
+          ...removeCorrectedFields(correction, laterMutations),
+        ],
+        [...listDeletions(correction, laterMutations), mutation],
+      );
     });
   }
 
@@ -67,19 +69,35 @@ export class MutationQueue {
     return planDiscard(rejectedMutation, this.listUnsentAfter(rejectedMutation));
   }
 
-  discardRejected(rejectedMutation: QueuedMutation): Promise<void> {
-    return this.runSerially(() => {
-      const { dependentMutations, updatedMutations } = this.previewDiscard(rejectedMutation);
-      return this.commitChanges(updatedMutations, [...dependentMutations, rejectedMutation]);
+  discardRejected({ id }: QueuedMutation): Promise<void> {
+    return this.runOnStoredQueue(async () => {
+      const mutation = this.findMutation(id);
+      if (!mutation || !isUnsent(mutation)) return;
+      const { dependentMutations, updatedMutations } = this.previewDiscard(mutation);
+      await this.commitChanges(updatedMutations, [...dependentMutations, mutation]);
     });
   }
 
-  retryRejected(rejectedMutation: QueuedMutation): Promise<void> {
-    return this.recordOutcome(rejectedMutation, { rejection: undefined, serverErrorCount: 0 });
+  retryRejected({ id }: QueuedMutation): Promise<void> {
+    return this.runOnStoredQueue(async () => {
+      const mutation = this.findMutation(id);
+      if (mutation)
+        await this.commitChanges([{ ...mutation, rejection: undefined, serverErrorCount: 0 }]);
+    });
   }
 
-  recordOutcome(mutation: QueuedMutation, outcome: SendOutcome): Promise<void> {
-    return this.runSerially(() => this.commitChanges([{ ...mutation, ...outcome }]));
+  correctEditTimes(clockOffsetMs: number): Promise<void> {
+    return this.runOnStoredQueue(() =>
+      this.saveSendState(assignCorrectedTimes(this.mutations, clockOffsetMs)),
+    );
+  }
+
+  /** Does nothing if the mutation was discarded while its request was in flight. */
+  recordOutcome({ id }: QueuedMutation, outcome: SendOutcome): Promise<void> {
+    return this.runSerially(async () => {
+      const mutation = this.findMutation(id);
+      if (mutation) await this.saveSendState([{ ...mutation, ...outcome }]);
+    });
   }
 
   /** Call it after a pull that began after the last acknowledgement, so the cache has their results. */
@@ -92,22 +110,40 @@ export class MutationQueue {
     );
   }
 
+  private findMutation(id: string): QueuedMutation | undefined {
+    return this.mutations.find((mutation) => mutation.id === id);
+  }
+
   private listUnsentAfter({ sequence }: QueuedMutation): QueuedMutation[] {
     return this.mutations.filter((mutation) => mutation.sequence > sequence && isUnsent(mutation));
   }
 
   private createEntry({ request, recordPatches }: Mutation, sequence: number): QueuedMutation {
-    // Edit times never decrease, even if the device's clock is set back.
-    const editedAtMs = Math.max(Date.now(), this.mutations.at(-1)?.editedAtMs ?? 0);
     return {
       formatVersion: QUEUE_FORMAT_VERSION,
       id: generateId(),
       sequence,
-      editedAtMs,
+      editedAtMs: Date.now(),
+      lastPullTimeMs: this.options.getLastPullTimeMs(),
       serverErrorCount: 0,
       request,
       recordPatches,
     };
+  }
+
+  private appendMutations(mutations: readonly (Mutation | undefined)[]): Promise<void> {
+    const firstSequence = (this.mutations.at(-1)?.sequence ?? 0) + 1;
+    return this.commitChanges(
+      compact(mutations).map((mutation, index) => this.createEntry(mutation, firstSequence + index)),
+    );
+  }
+
+  /**
+   * Falls back to memory, so that a full disk does not stop the queue from being sent. If that state
+   * is lost, the requests are repeated under the same Idempotency-Key.
+   */
+  private saveSendState(mutations: readonly QueuedMutation[]): Promise<void> {
+    return this.commitChanges(mutations).catch(() => this.publishChanges(mutations, []));
   }
 
   private async commitChanges(
@@ -120,13 +156,20 @@ export class MutationQueue {
     ];
     if (entries.length === 0) return;
     try {
-      await this.store.writeEntries(entries);
+      await this.options.store.writeEntries(entries);
     } catch (error) {
       throw new StorageError(`Writing entryCount=${entries.length} to the queue failed`, {
         cause: error,
       });
     }
-    const changedIds = new Set(entries.map(([id]) => id));
+    this.publishChanges(storedMutations, removedMutations);
+  }
+
+  private publishChanges(
+    storedMutations: readonly QueuedMutation[],
+    removedMutations: readonly QueuedMutation[],
+  ): void {
+    const changedIds = new Set([...storedMutations, ...removedMutations].map(({ id }) => id));
     this.publishMutations([
       ...this.mutations.filter(({ id }) => !changedIds.has(id)),
       ...storedMutations,
@@ -136,6 +179,17 @@ export class MutationQueue {
   private publishMutations(unsortedMutations: QueuedMutation[]): void {
     const mutations = sortBy(unsortedMutations, ["sequence", "id"]);
     if (!isEqual(mutations, this.mutations)) this.state.setState({ mutations });
+  }
+
+  /** Reloads the queue before task, because another browser tab may have changed it. */
+  private runOnStoredQueue(task: () => Promise<void>): Promise<void> {
+    const { store, runExclusive } = this.options;
+    return this.runSerially(() =>
+      runExclusive(async () => {
+        this.publishMutations(await readVersionedEntries(store, QUEUE_FORMAT_VERSION));
+        await task();
+      }),
+    );
   }
 
   private async runSerially(task: () => Promise<void>): Promise<void> {

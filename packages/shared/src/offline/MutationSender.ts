@@ -1,6 +1,6 @@
 import { mapValues } from "es-toolkit";
 
-import { ApiError } from "../http/errors";
+import { ApiError, NetworkError } from "../http/errors";
 import type { HttpClient } from "../http/httpClient";
 import { formatInstant } from "../rules/time";
 import { getTargetPatch, type QueuedMutation } from "./mutation";
@@ -9,19 +9,34 @@ import type { MutationQueue } from "./MutationQueue";
 
 const MAX_SERVER_ERROR_COUNT = 5;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+/** These concern every request to the organisation, so the queue waits as a whole. */
+const MEMBERSHIP_ERROR_CODES = ["membership_revoked", "not_a_member"];
 
 /** Whether the server has refused this request itself, so that repeating it is pointless. */
 export function isRefusal({ status, body }: ApiError): boolean {
   return (
     status < 500 &&
     !RETRYABLE_CLIENT_STATUSES.includes(status) &&
-    body.code !== "membership_revoked"
+    !MEMBERSHIP_ERROR_CODES.includes(body.code)
   );
 }
 
-export class MutationSender {
-  private lastEditTimeMs = 0;
+function buildRequestBody(
+  mutation: QueuedMutation,
+  correctedTimeMs: number,
+): Record<string, unknown> | undefined {
+  const { method, body } = mutation.request;
+  if (typeof body?.occurredAt === "string") {
+    const correctionMs = correctedTimeMs - mutation.editedAtMs;
+    return { ...body, occurredAt: formatInstant(Date.parse(body.occurredAt) + correctionMs) };
+  }
+  if (method !== "PATCH") return body;
 
+  const editedAt = formatInstant(correctedTimeMs);
+  return { ...body, fieldTimestamps: mapValues(getTargetPatch(mutation).fields, () => editedAt) };
+}
+
+export class MutationSender {
   constructor(
     private readonly queue: MutationQueue,
     private readonly http: HttpClient,
@@ -31,19 +46,23 @@ export class MutationSender {
   async sendMutations(clockOffsetMs: number): Promise<void> {
     let mutation = findNextSendable(this.queue.mutations);
     while (mutation) {
-      await this.sendMutation(mutation, clockOffsetMs);
+      if (mutation.correctedTimeMs === undefined) await this.queue.correctEditTimes(clockOffsetMs);
+      else await this.sendMutation(mutation, mutation.correctedTimeMs);
       mutation = findNextSendable(this.queue.mutations);
     }
   }
 
-  private async sendMutation(mutation: QueuedMutation, clockOffsetMs: number): Promise<void> {
+  private async sendMutation(mutation: QueuedMutation, correctedTimeMs: number): Promise<void> {
     try {
-      await this.http.request({
+      const response = await this.http.request({
         method: mutation.request.method,
         url: mutation.request.path,
-        data: this.addCorrectedTimes(mutation, clockOffsetMs),
+        data: buildRequestBody(mutation, correctedTimeMs),
         headers: { "Idempotency-Key": mutation.id },
       });
+      // A proxy's redirect turns a write into a GET, which also succeeds with a JSON body.
+      if (!response.headers["x-sync-version"])
+        throw new NetworkError(`Response with status=${response.status} has no X-Sync-Version`);
       await this.queue.recordOutcome(mutation, { isAcknowledged: true });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -55,22 +74,5 @@ export class MutationSender {
       });
       if (!isRejected) throw error;
     }
-  }
-
-  private addCorrectedTimes(
-    mutation: QueuedMutation,
-    clockOffsetMs: number,
-  ): Record<string, unknown> | undefined {
-    const { method, body } = mutation.request;
-    if (typeof body?.occurredAt === "string") {
-      return { ...body, occurredAt: formatInstant(Date.parse(body.occurredAt) + clockOffsetMs) };
-    }
-    if (method !== "PATCH") return body;
-
-    // The offset is an estimate that varies, and must not reorder this device's own edits.
-    const correctedTimeMs = Math.min(mutation.editedAtMs, Date.now()) + clockOffsetMs;
-    this.lastEditTimeMs = Math.max(this.lastEditTimeMs, correctedTimeMs);
-    const editedAt = formatInstant(this.lastEditTimeMs);
-    return { ...body, fieldTimestamps: mapValues(getTargetPatch(mutation).fields, () => editedAt) };
   }
 }

@@ -7,6 +7,8 @@ import { isWaiting } from "./mutation";
 import type { MutationQueue } from "./MutationQueue";
 import type { MutationSender } from "./MutationSender";
 
+const CLOCK_CHANGE_TOLERANCE_MS = 1_000;
+
 interface SyncCoordinatorOptions {
   feed: ChangeFeed;
   queue: MutationQueue;
@@ -15,13 +17,19 @@ interface SyncCoordinatorOptions {
   onAccessDenied: (error: ApiError) => Promise<void>;
 }
 
+/** The wall-clock time of the monotonic clock's zero. It moves when the device's clock is set. */
+function getClockOriginMs(): number {
+  return Date.now() - performance.now();
+}
+
 /** Runs one organisation's sync cycles, one at a time, and retries failed ones with backoff. */
 export class SyncCoordinator {
   /** Real requests decide isOffline; the operating system's connectivity only triggers them. */
   readonly state = createStore(() => ({ isOffline: false }));
   private runningCycles?: Promise<void>;
   private isCycleRequested = false;
-  private isClockOffsetCurrent = false;
+  /** As of the last cycle. Undefined if that cycle failed. */
+  private clockOriginMs?: number;
   private isStopped = false;
   private failureCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -60,17 +68,24 @@ export class SyncCoordinator {
     const { feed, queue, sender } = this.options;
     await queue.loadFromStorage();
     if (queue.mutations.some(isWaiting)) {
-      if (!this.isClockOffsetCurrent) await feed.pullChanges();
+      if (!this.isClockOffsetCurrent()) await feed.pullChanges();
       await sender.sendMutations(feed.clockOffsetMs);
     }
     await feed.pullChanges();
-    this.isClockOffsetCurrent = true;
+    this.clockOriginMs = getClockOriginMs();
     await queue.removeAcknowledged();
+  }
+
+  private isClockOffsetCurrent(): boolean {
+    return (
+      this.clockOriginMs !== undefined &&
+      Math.abs(getClockOriginMs() - this.clockOriginMs) < CLOCK_CHANGE_TOLERANCE_MS
+    );
   }
 
   private async handleFailure(error: unknown): Promise<void> {
     if (this.isStopped) return;
-    this.isClockOffsetCurrent = false;
+    this.clockOriginMs = undefined;
     this.failureCount += 1;
     this.state.setState({ isOffline: true });
     this.retryTimer = setTimeout(

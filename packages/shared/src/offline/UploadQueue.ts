@@ -6,6 +6,7 @@ import type { FileStore } from "./FileStore";
 import { generateId } from "./ids";
 import { getStoredFileName } from "./MediaFiles";
 import { StorageError, type KeyValueStore } from "./platform";
+import { readVersionedEntries } from "./storedEntries";
 
 export const UPLOAD_FORMAT_VERSION = 1;
 export const MAX_FAILURE_COUNT = 5;
@@ -104,8 +105,7 @@ export class UploadQueue {
     await this.mutex.acquire();
     try {
       await writeChanges();
-      const values = (await this.store.readEntries()).values();
-      const uploads = Array.from(values, (value) => JSON.parse(value) as QueuedUpload);
+      const uploads = await readVersionedEntries<QueuedUpload>(this.store, UPLOAD_FORMAT_VERSION);
       if (!isEqual(uploads, this.uploads)) this.state.setState({ uploads });
     } finally {
       this.mutex.release();

@@ -128,7 +128,7 @@ export class UserSession {
 
   async countUnsentChanges(): Promise<number> {
     const workspaces = this.listStoredWorkspaces();
-    await Promise.all(workspaces.map((workspace) => workspace.loadFromStorage()));
+    await Promise.all(workspaces.map((workspace) => workspace.reloadQueues()));
     return sum(workspaces.map((workspace) => workspace.countUnsentChanges()));
   }
 

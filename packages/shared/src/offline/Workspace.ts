@@ -63,7 +63,14 @@ export class Workspace {
     this.storage = new WorkspaceStorage(platform, `${userId}.${orgId}`);
     this.cache = new RecordCache(orgId);
     this.feed = new ChangeFeed(this.cache, this.storage.openStore("cache"), this.http);
-    this.queue = new MutationQueue(this.storage.openStore("queue"));
+    this.queue = new MutationQueue({
+      store: this.storage.openStore("queue"),
+      getLastPullTimeMs: () => {
+        const serverTime = this.feed.state.getState().position?.serverTime;
+        return serverTime ? Date.parse(serverTime) : 0;
+      },
+      runExclusive: (task) => platform.runExclusive(`${this.storage.namespace}.queue`, task),
+    });
     this.drafts = new JsonStore(this.storage.openStore("drafts"));
     this.preferences = new JsonStore(this.storage.openStore("preferences"));
     this.coordinator = new SyncCoordinator({
@@ -113,6 +120,12 @@ export class Workspace {
       this.loading = undefined;
       throw error;
     }
+  }
+
+  /** Picks up what another browser tab has queued or sent. */
+  async reloadQueues(): Promise<void> {
+    await this.loadFromStorage();
+    await Promise.all([this.queue.loadFromStorage(), this.uploadQueue.loadFromStorage()]);
   }
 
   /** The one write path for records. Resolves once they are stored, without waiting for the network. */

@@ -21,7 +21,7 @@ export const COMPACTION_THRESHOLD = 500;
 
 export interface FeedPosition extends Pick<
   ChangeFeedPage,
-  "cursor" | "syncVersion" | "latestSyncVersion" | "historyCutoffDate" | "publicUrl"
+  "cursor" | "syncVersion" | "latestSyncVersion" | "historyCutoffDate" | "publicUrl" | "serverTime"
 > {
   isFirstSyncComplete: boolean;
 }

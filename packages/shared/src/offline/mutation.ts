@@ -29,6 +29,10 @@ export interface QueuedMutation extends Mutation {
   sequence: number;
   /** By the device's clock. */
   editedAtMs: number;
+  /** By the server's clock: when the records that the user saw were pulled. 0 before any pull. */
+  lastPullTimeMs: number;
+  /** The edit time by the server's clock. It is set before the first attempt, and never changes. */
+  correctedTimeMs?: number;
   serverErrorCount: number;
   /** Set once the server has committed it. It stays applied until the feed brings its result. */
   isAcknowledged?: boolean;

@@ -1,4 +1,4 @@
-import { mapValues, omit } from "es-toolkit";
+import { mapValues, omit, omitBy } from "es-toolkit";
 
 import type { CollectionName } from "../types/records";
 import { getTargetPatch, isUnsent, type Mutation, type QueuedMutation } from "./mutation";
@@ -61,10 +61,13 @@ function clearOptionalReferences(
   recordIds: readonly unknown[],
 ): QueuedMutation {
   const optionalFields = OPTIONAL_REFERENCES[getTargetPatch(mutation).collection] ?? [];
+  const isDiscardedReference = (value: unknown, name: string): boolean =>
+    optionalFields.includes(name) && recordIds.includes(value);
   return transformFields(mutation, (fields) =>
-    mapValues(fields, (value, name) =>
-      optionalFields.includes(name) && recordIds.includes(value) ? null : value,
-    ),
+    // In a PATCH, null would erase the reference that the record already has.
+    mutation.request.method === "PATCH"
+      ? omitBy(fields, isDiscardedReference)
+      : mapValues(fields, (value, name) => (isDiscardedReference(value, name) ? null : value)),
   );
 }
 
@@ -108,4 +111,15 @@ export function removeCorrectedFields(
     .map((mutation) =>
       transformFields(mutation, (fields) => omit(fields, Object.keys(correctedFields))),
     );
+}
+
+/** Returns the waiting deletions of the correction's record, which would erase the newer input. */
+export function listDeletions(
+  correction: Mutation,
+  laterMutations: readonly QueuedMutation[],
+): QueuedMutation[] {
+  const { id } = getTargetPatch(correction);
+  return laterMutations.filter(
+    (mutation) => mutation.request.method === "DELETE" && getTargetPatch(mutation).id === id,
+  );
 }

@@ -78,7 +78,8 @@ export class MediaDevice {
     }
     if (config.url === "/media/pending")
       this.saveServerMedia({ ...JSON.parse(config.data), uploadState: "pending" });
-    return { status: 200, data: {}, config };
+    const headers = { "x-sync-version": String(this.syncVersion) };
+    return { status: 200, data: {}, headers, config };
   }
 
   buildFeedPage() {

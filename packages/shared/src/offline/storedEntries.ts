@@ -1,0 +1,23 @@
+import { attempt, isPlainObject } from "es-toolkit";
+
+import type { KeyValueStore } from "./platform";
+
+/** Returns undefined if json is damaged. */
+export function parseStoredJson(json: string): unknown {
+  const [error, value] = attempt((): unknown => JSON.parse(json));
+  return error ? undefined : value;
+}
+
+/**
+ * Skips an entry that is damaged or has another formatVersion, so that it cannot block the others.
+ * It stays in the store, because a newer version of the app may have written it.
+ */
+export async function readVersionedEntries<Entry extends { formatVersion: number }>(
+  store: KeyValueStore,
+  formatVersion: Entry["formatVersion"],
+): Promise<Entry[]> {
+  const values = await store.readEntries();
+  return Array.from(values.values(), parseStoredJson).filter(
+    (value): value is Entry => isPlainObject(value) && value.formatVersion === formatVersion,
+  );
+}
