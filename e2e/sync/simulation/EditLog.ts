@@ -1,0 +1,70 @@
+/** What the users did and what the server committed, recorded outside the code under test. */
+export class EditLog {
+  /** Every mutation that was ever queued, by its Idempotency-Key. */
+  editsById = new Map();
+  /** The mutations that a user discarded or corrected. */
+  withdrawnIds = new Set();
+  typedTexts = [];
+  /** The texts that a user saw and then overwrote, dismissed or discarded. */
+  removedTexts = new Set();
+  /** Bounds the error of a device's estimate of the server's clock. */
+  maxRoundTripMs = 0;
+
+  get committedEdits() {
+    return [...this.editsById.values()].filter((edit) => edit.commit);
+  }
+
+  /** Returns a unique text, which the user types over visibleText. */
+  typeText(visibleText = "") {
+    const text = `<text ${this.typedTexts.length}>`;
+    this.typedTexts.push(text);
+    this.removedTexts.add(visibleText);
+    return text;
+  }
+
+  listTextsIn(value) {
+    return JSON.stringify(value).match(/<text \d+>/g) ?? [];
+  }
+
+  recordQueued(device, mutation) {
+    if (this.editsById.has(mutation.id)) return;
+    const [{ collection, id: recordId }] = mutation.recordPatches;
+    this.editsById.set(mutation.id, {
+      id: mutation.id,
+      deviceName: device.name,
+      collection,
+      recordId,
+      method: mutation.request.method,
+      path: mutation.request.path,
+      trueTimeMs: performance.now(),
+      seenVersion: device.workspace.feed.state.getState().position?.syncVersion ?? 0,
+      isTimeReliable: true,
+    });
+  }
+
+  /** No device can tell the true time of an edit that was queued before its clock was set. */
+  recordClockChange(queuedMutations) {
+    for (const { id } of queuedMutations) this.editsById.get(id).isTimeReliable = false;
+  }
+
+  recordResponse(device, request, response) {
+    const edit = this.editsById.get(request.headers["Idempotency-Key"]);
+    if (!edit) return;
+    edit.commit ??= {
+      request,
+      body: JSON.parse(request.data ?? "{}"),
+      syncVersion: Number(response.headers["x-sync-version"]),
+      permissions: device.permissions,
+    };
+  }
+
+  recordWithdrawal(mutations) {
+    for (const { id } of mutations) this.withdrawnIds.add(id);
+  }
+
+  recordDiscard(mutations) {
+    this.recordWithdrawal(mutations);
+    const patches = mutations.map((mutation) => mutation.recordPatches);
+    for (const text of this.listTextsIn(patches)) this.removedTexts.add(text);
+  }
+}

@@ -1,0 +1,99 @@
+import { addDays } from "@faunaday/shared/rules/time";
+
+import { buildInstant, WORKDAY } from "../../support/api";
+import * as deviceActions from "./deviceActions";
+import { EditLog } from "./EditLog";
+import { listViolations } from "./invariants";
+import * as recordActions from "./recordActions";
+import * as reportActions from "./reportActions";
+import { SeededRandom } from "./SeededRandom";
+import { ALL_PERMISSIONS, SimulatedDevice } from "./SimulatedDevice";
+
+const STEP_COUNT = 50;
+const FAULT_NAMES = ["dropRequest", "loseResponse", "repeatRequest", "failServer", "crashApp"];
+const WEIGHTED_ACTIONS = [
+  [26, recordActions.editRecord],
+  [10, recordActions.createRecord],
+  [4, recordActions.deleteRecord],
+  [2, recordActions.restoreAnimal],
+  [3, recordActions.changeAppointmentStatus],
+  [7, recordActions.changeStayStatus],
+  [1, recordActions.dismissConflict],
+  [2, reportActions.createReport],
+  [9, reportActions.editReport],
+  [3, deviceActions.syncDevice],
+  [12, deviceActions.toggleConnection],
+  [4, deviceActions.restartApp],
+  [7, deviceActions.setClock],
+  [3, deviceActions.expireAccessToken],
+  [2, deviceActions.replayRequest],
+  [5, deviceActions.changePermissions],
+];
+
+/** One record of each kind, so that the devices often edit the same field. */
+async function createSharedRecords(owner) {
+  const { animalId } = await owner.createAppointment();
+  const box = await owner.sendRequest("POST", "/boxes", {
+    locationId: owner.locationId,
+    name: "Box 1",
+    capacity: 1,
+  });
+  await owner.sendRequest("POST", "/stays", {
+    animalId,
+    boxId: box.id,
+    plannedIn: buildInstant(WORKDAY, "10:00"),
+    plannedOut: buildInstant(addDays(WORKDAY, 2), "09:00"),
+  });
+  await owner.sendRequest("POST", "/visit-reports", { animalId });
+}
+
+async function runRandomStep(context) {
+  const { device, random, stepDescriptions } = context;
+  const isResolving = device.workspace.queue.rejectedMutations.length > 0 && random.drawBoolean(30);
+  const action = isResolving
+    ? deviceActions.resolveRejection
+    : random.pickWeighted(WEIGHTED_ACTIONS);
+  const networkFault = random.drawBoolean(30)
+    ? { name: random.pickItem(FAULT_NAMES), requestIndex: random.drawInteger(3) }
+    : undefined;
+  stepDescriptions.push(
+    `${device.name} isOnline=${device.isOnline} ${action.name} ${JSON.stringify(networkFault) ?? ""}`,
+  );
+  await device.runStep(() => action(context), networkFault);
+}
+
+/** Returns the broken invariants, and the steps that led to them. */
+export async function runSimulation({ seed, apiUrl, owner }) {
+  await createSharedRecords(owner);
+  const usersByRole = {
+    owner,
+    manager: await owner.addMember({ role: "manager", permissions: ALL_PERMISSIONS }),
+    operator: await owner.addMember({ role: "operator", permissions: ALL_PERMISSIONS }),
+  };
+  const editLog = new EditLog();
+  const stepDescriptions = [];
+  const devices = Object.entries(usersByRole).map(
+    ([role, user]) => new SimulatedDevice(apiUrl, role, user, editLog),
+  );
+
+  try {
+    for (const device of devices)
+      await device.runStep(() => device.sessions.signIn(device.user.credentials));
+
+    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+      const random = new SeededRandom(`${seed}:${stepIndex}`);
+      const device = random.pickItem(devices);
+      if (stepIndex < devices.length) device.isOnline = random.drawBoolean();
+      await runRandomStep({ device, random, editLog, owner, stepDescriptions });
+    }
+
+    // The first round sends every queue, and the second fetches what the first wrote.
+    for (const device of [...devices, ...devices]) {
+      device.isOnline = true;
+      await device.runStep(() => device.workspace.syncRecords());
+    }
+    return { violations: await listViolations({ devices, editLog, owner }), stepDescriptions };
+  } finally {
+    for (const device of devices) device.sessions.session?.stopSync();
+  }
+}
