@@ -27,11 +27,19 @@ export function listBrokenRules({ clients, animals, appointments, stays }) {
 
   const recordsByRule = {
     "Staff overlap": listOverlaps(listWithStatus(appointments, ["booked", "done"]), "start", "end"),
-    "Box over capacity": listOverlaps(listWithStatus(stays, ["reserved"]), "plannedIn", "plannedOut"),
+    "Box over capacity": listOverlaps(
+      listWithStatus(stays, ["reserved"]),
+      "plannedIn",
+      "plannedOut",
+    ),
     "Stay times contradict its status": stays.filter((stay) => !hasConsistentTimes(stay)),
     "Checked-in stay is deleted": stays.filter((stay) => stay.checkedInAt && stay.deletedAt),
-    "Animal of a deleted client": listActive(animals).filter(({ clientId }) => !activeIds.has(clientId)),
-    "Open booking of a deleted animal": openBookings.filter(({ animalId }) => !activeIds.has(animalId)),
+    "Animal of a deleted client": listActive(animals).filter(
+      ({ clientId }) => !activeIds.has(clientId),
+    ),
+    "Open booking of a deleted animal": openBookings.filter(
+      ({ animalId }) => !activeIds.has(animalId),
+    ),
   };
   return Object.entries(recordsByRule).flatMap(([rule, records]) =>
     records.map((record) => `${rule}: ${JSON.stringify(record)}`),

@@ -2,7 +2,18 @@
 import { groupBy, isEqual, pick } from "es-toolkit";
 
 /** The fields that only an explicit edit changes. */
-const EDITED_FIELDS = ["address", "name", "start", "plannedIn", "plannedOut", "notes", "alertText", "careNotes", "findings", "therapy"];
+const EDITED_FIELDS = [
+  "address",
+  "name",
+  "start",
+  "plannedIn",
+  "plannedOut",
+  "notes",
+  "alertText",
+  "careNotes",
+  "findings",
+  "therapy",
+];
 const REQUIRED_PERMISSIONS = {
   clients: "calendar",
   animals: "calendar",

@@ -23,10 +23,15 @@ function listDivergences({ name, workspace: { cache, queue } }, serverRecords) {
       patchedIds.includes(id) ? cache.applyPatches(id, []) : cache.getRecord(collection, id);
     const listUnpatchedIds = (list) =>
       list.map(({ id }) => id).filter((id) => !patchedIds.includes(id));
-    const listedRecords = [...cache.listRecords(collection), ...cache.listDeletedRecords(collection)];
+    const listedRecords = [
+      ...cache.listRecords(collection),
+      ...cache.listDeletedRecords(collection),
+    ];
     const differingIds = [
       ...xor(listUnpatchedIds(listedRecords), listUnpatchedIds(records)),
-      ...records.filter((record) => !isEqual(getCachedRecord(record.id), record)).map(({ id }) => id),
+      ...records
+        .filter((record) => !isEqual(getCachedRecord(record.id), record))
+        .map(({ id }) => id),
     ];
     return differingIds.map((id) => `${name} differs from the server in ${collection} id=${id}`);
   });
@@ -39,7 +44,10 @@ function listStuckMutations({ name, workspace: { queue } }) {
       .slice(0, index)
       .some(({ recordPatches }) => JSON.stringify(request).includes(recordPatches[0].id));
   return queue.mutations
-    .filter((mutation, index) => mutation.isAcknowledged || !(mutation.rejection || isHeldBack(mutation, index)))
+    .filter(
+      (mutation, index) =>
+        mutation.isAcknowledged || !(mutation.rejection || isHeldBack(mutation, index)),
+    )
     .map(({ request }) => `${name} still queues ${JSON.stringify(request)}`);
 }
 
@@ -74,7 +82,8 @@ export async function listViolations({ devices, editLog, owner }) {
   ];
 
   for (const device of devices) {
-    const visibleRecords = device.user === owner ? serverRecords : await fetchServerRecords(device.user);
+    const visibleRecords =
+      device.user === owner ? serverRecords : await fetchServerRecords(device.user);
     violations.push(...listDivergences(device, visibleRecords));
     // The stored cache must agree as well as the one in memory.
     await device.restartApp();

@@ -2,7 +2,11 @@ import { buildAnimalCreation } from "../src/actions/animals";
 import { buildAppointmentCreation } from "../src/actions/appointments";
 import { buildClientCreation } from "../src/actions/clients";
 import { calculateRetryDelayMs } from "../src/offline/backoff";
-import { buildCreateMutation, buildDeleteMutation, buildUpdateMutation } from "../src/offline/mutationBuilders";
+import {
+  buildCreateMutation,
+  buildDeleteMutation,
+  buildUpdateMutation,
+} from "../src/offline/mutationBuilders";
 import { findNextSendable } from "../src/offline/mutationDependencies";
 import { StorageError } from "../src/offline/platform";
 import { MemoryStore } from "./support/memoryPlatform";

@@ -4,7 +4,12 @@ import { createStore } from "zustand/vanilla";
 import { assignCorrectedTimes } from "./editTimes";
 import { generateId } from "./ids";
 import { isUnsent, QUEUE_FORMAT_VERSION, type Mutation, type QueuedMutation } from "./mutation";
-import { listDeletions, planDiscard, removeCorrectedFields, type DiscardPlan } from "./mutationDependencies";
+import {
+  listDeletions,
+  planDiscard,
+  removeCorrectedFields,
+  type DiscardPlan,
+} from "./mutationDependencies";
 import { StorageError, type KeyValueStore, type StorageEntry } from "./platform";
 import { readVersionedEntries } from "./storedEntries";
 
@@ -134,7 +139,9 @@ export class MutationQueue {
   private appendMutations(mutations: readonly (Mutation | undefined)[]): Promise<void> {
     const firstSequence = (this.mutations.at(-1)?.sequence ?? 0) + 1;
     return this.commitChanges(
-      compact(mutations).map((mutation, index) => this.createEntry(mutation, firstSequence + index)),
+      compact(mutations).map((mutation, index) =>
+        this.createEntry(mutation, firstSequence + index),
+      ),
     );
   }
 

@@ -8,7 +8,7 @@ import { getStoredFileName } from "./MediaFiles";
 import { StorageError, type KeyValueStore } from "./platform";
 import { readVersionedEntries } from "./storedEntries";
 
-export const UPLOAD_FORMAT_VERSION = 1;
+const UPLOAD_FORMAT_VERSION = 1;
 export const MAX_FAILURE_COUNT = 5;
 
 export interface QueuedUpload extends LocalFile {

@@ -14,7 +14,7 @@ export type CreateBody<C extends CollectionName> = RequestBody<`/${KebabCase<C>}
 export type UpdateBody<C extends CollectionName> = Partial<RecordOf<C>>;
 
 /** When two people edit one of these at once, the server keeps the text that loses. */
-const FREE_TEXT_FIELDS = new Set([
+export const FREE_TEXT_FIELDS = new Set([
   "notes",
   "careNotes",
   "alertText",

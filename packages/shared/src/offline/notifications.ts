@@ -57,7 +57,10 @@ export function subscribeToNotifications({
     );
     activeSocket = socket;
     restartTimer(scheduleReconnect, SOCKET_IDLE_TIMEOUT_MS);
-    socket.addEventListener("open", () => void sendSubscription(socket).catch(() => socket.close()));
+    socket.addEventListener(
+      "open",
+      () => void sendSubscription(socket).catch(() => socket.close()),
+    );
     socket.addEventListener("message", ({ data }) => {
       if (socket !== activeSocket) return;
       failureCount = 0;
