@@ -1,0 +1,109 @@
+/** The fixture is storage as the first release wrote it. Never edit it: add a migration instead. */
+import { restoreFormDraft } from "../../src/offline/formDraft";
+import { SessionManager } from "../../src/offline/SessionManager";
+import { listUnfinishedReports } from "../../src/offline/unsavedReportInput";
+import { createMemoryPlatform } from "../support/memoryPlatform";
+import storage from "./deviceStorage.v1.json";
+
+let session;
+let workspace;
+let sentRequests;
+
+async function answerRequest(config) {
+  if (config.method !== "get") sentRequests.push(config);
+  const data = { changes: {}, cursor: "1", hasMore: false, serverTime: new Date().toISOString() };
+  return { status: 200, data, headers: { "x-sync-version": "1" }, config };
+}
+
+async function createStoredPlatform() {
+  const platform = createMemoryPlatform({ httpAdapter: answerRequest });
+  await platform.credentialStore.writeCredentials(storage.credentials);
+  for (const [storeName, values] of Object.entries(storage.stores)) {
+    const entries = Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]);
+    await platform.openStore(storeName).writeEntries(entries);
+  }
+  for (const [namespace, fileNames] of Object.entries(storage.durableFileNames)) {
+    const files = platform.openFileStore(namespace, "durable");
+    for (const name of fileNames) await files.importFile(name, platform.addPickedFile(name));
+  }
+  return platform;
+}
+
+beforeEach(async () => {
+  sentRequests = [];
+  const sessions = new SessionManager(await createStoredPlatform());
+  await sessions.restoreSession();
+  session = sessions.session;
+  workspace = session.getWorkspace("org-1");
+});
+
+afterEach(() => session.stopSync());
+
+test("the account opens where it was left", () => {
+  expect(session.state.getState()).toMatchObject({
+    user: { displayName: "Inès Moreau" },
+    organisations: [{ name: "Orchard Animal Care" }],
+    storedOrgIds: ["org-1"],
+    activeOrgId: "org-1",
+    activeLocationId: "location-1",
+    unsentTheme: "dark",
+  });
+});
+
+test("acknowledged and waiting mutations show in their record", () => {
+  expect(workspace.cache.getRecord("clients", "client-1")).toMatchObject({
+    firstName: "Zoë",
+    notes: "Call first 📞",
+  });
+});
+
+test("a rejected mutation keeps its input and its reason", () => {
+  expect(workspace.queue.rejectedMutations).toMatchObject([
+    {
+      rejection: { code: "record_deleted" },
+      recordPatches: [{ fields: { notes: "Bring the muzzle" } }],
+    },
+  ]);
+});
+
+test("waiting mutations are sent whole, in order and under their original keys", async () => {
+  const waitingMutations = Object.values(storage.stores["user-1.org-1.queue"]).filter(
+    (mutation) => !mutation.isAcknowledged && !mutation.rejection,
+  );
+
+  await workspace.syncRecords();
+
+  expect(
+    sentRequests.map(({ method, url, data, headers }) => ({
+      id: headers["Idempotency-Key"],
+      request: { method: method.toUpperCase(), path: url, body: data && JSON.parse(data) },
+    })),
+  ).toMatchObject(waitingMutations.map(({ id, request }) => ({ id, request })));
+});
+
+test("uploads keep their state", () => {
+  expect(workspace.uploadQueue.uploads).toMatchObject([
+    { fileName: "walk.jpg", failureCount: 0 },
+    { fileName: "paw.jpg", rejectionCode: "record_deleted" },
+  ]);
+});
+
+test("an unsent photo's file is found", async () => {
+  const [media] = workspace.cache.listRecords("media");
+
+  expect(await workspace.mediaFiles.findUri(media, "original")).toBeDefined();
+});
+
+test("a report keeps its typed text", () => {
+  expect(listUnfinishedReports(workspace)).toMatchObject([{ findings: "Warm left carpus" }]);
+});
+
+test("a form keeps its draft", () => {
+  const draft = workspace.drafts.getValue("client:client-2");
+
+  expect(restoreFormDraft(draft, { notes: "" })).toEqual({ notes: "Pays by card" });
+});
+
+test("six unsent mutations and the typed report count as unsent changes", async () => {
+  expect(await session.countUnsentChanges()).toBe(7);
+});
