@@ -15,8 +15,8 @@ test.use({ businessTypes: [["grooming", "boarding", "clinic"], { scope: "test" }
 
 for (const seed of parseSeeds(process.env.FAUNADAY_SIMULATION_SEEDS ?? "1-10")) {
   test(`three devices converge and lose nothing with seed=${seed}`, async ({ baseURL, owner }) => {
-    const { violations, stepDescriptions } = await runSimulation({ seed, apiUrl: baseURL, owner });
+    const { violations, trace } = await runSimulation({ seed, apiUrl: baseURL, owner });
 
-    expect(violations, stepDescriptions.join("\n")).toEqual([]);
+    expect(violations, trace).toEqual([]);
   });
 }

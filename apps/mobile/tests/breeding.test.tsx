@@ -89,7 +89,7 @@ test("typed weights are kept in a draft", async () => {
   await fillField("Clove, weight in grams", "288");
 
   expect(workspace.drafts.getValue("litter-weights:litter-1")).toMatchObject({
-    gramsByAnimalId: { clove: "288" },
+    changes: { gramsByAnimalId: { clove: "288" } },
   });
 });
 

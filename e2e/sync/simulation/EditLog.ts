@@ -4,6 +4,8 @@ export class EditLog {
   editsById = new Map();
   /** The mutations that a user discarded or corrected. */
   withdrawnIds = new Set();
+  /** Steps, queued mutations and commits in order, for the report of a failing seed. */
+  traceLines = [];
   typedTexts = [];
   /** The texts that a user saw and then overwrote, dismissed or discarded. */
   removedTexts = new Set();
@@ -29,6 +31,11 @@ export class EditLog {
   recordQueued(device, mutation) {
     if (this.editsById.has(mutation.id)) return;
     const [{ collection, id: recordId }] = mutation.recordPatches;
+    this.traceLines.push(`  queued ${mutation.id} ${JSON.stringify(mutation.request)}`);
+    // An edit is never dated before an earlier edit of its record, so it inherits that error.
+    const isTimeReliable = device.workspace.queue.mutations
+      .map(({ id }) => this.editsById.get(id))
+      .every((edit) => edit?.recordId !== recordId || edit.isTimeReliable);
     this.editsById.set(mutation.id, {
       id: mutation.id,
       deviceName: device.name,
@@ -38,7 +45,7 @@ export class EditLog {
       path: mutation.request.path,
       trueTimeMs: performance.now(),
       seenVersion: device.workspace.feed.state.getState().position?.syncVersion ?? 0,
-      isTimeReliable: true,
+      isTimeReliable,
     });
   }
 
@@ -50,6 +57,7 @@ export class EditLog {
   recordResponse(device, request, response) {
     const edit = this.editsById.get(request.headers["Idempotency-Key"]);
     if (!edit) return;
+    this.traceLines.push(`  committed ${edit.id}`);
     edit.commit ??= {
       request,
       body: JSON.parse(request.data ?? "{}"),

@@ -48,7 +48,7 @@ async function createSharedRecords(owner) {
 }
 
 async function runRandomStep(context) {
-  const { device, random, stepDescriptions } = context;
+  const { device, random, editLog } = context;
   const isResolving = device.workspace.queue.rejectedMutations.length > 0 && random.drawBoolean(30);
   const action = isResolving
     ? deviceActions.resolveRejection
@@ -56,7 +56,7 @@ async function runRandomStep(context) {
   const networkFault = random.drawBoolean(30)
     ? { name: random.pickItem(FAULT_NAMES), requestIndex: random.drawInteger(3) }
     : undefined;
-  stepDescriptions.push(
+  editLog.traceLines.push(
     `${device.name} isOnline=${device.isOnline} ${action.name} ${JSON.stringify(networkFault) ?? ""}`,
   );
   await device.runStep(() => action(context), networkFault);
@@ -71,7 +71,6 @@ export async function runSimulation({ seed, apiUrl, owner }) {
     operator: await owner.addMember({ role: "operator", permissions: ALL_PERMISSIONS }),
   };
   const editLog = new EditLog();
-  const stepDescriptions = [];
   const devices = Object.entries(usersByRole).map(
     ([role, user]) => new SimulatedDevice(apiUrl, role, user, editLog),
   );
@@ -84,7 +83,7 @@ export async function runSimulation({ seed, apiUrl, owner }) {
       const random = new SeededRandom(`${seed}:${stepIndex}`);
       const device = random.pickItem(devices);
       if (stepIndex < devices.length) device.isOnline = random.drawBoolean();
-      await runRandomStep({ device, random, editLog, owner, stepDescriptions });
+      await runRandomStep({ device, random, editLog, owner });
     }
 
     // The first round sends every queue, and the second fetches what the first wrote.
@@ -92,7 +91,7 @@ export async function runSimulation({ seed, apiUrl, owner }) {
       device.isOnline = true;
       await device.runStep(() => device.workspace.syncRecords());
     }
-    return { violations: await listViolations({ devices, editLog, owner }), stepDescriptions };
+    return { violations: await listViolations({ devices, editLog, owner }), trace: editLog.traceLines.join("\n") };
   } finally {
     for (const device of devices) device.sessions.session?.stopSync();
   }

@@ -77,6 +77,16 @@ test("a waiting edit does not overwrite the correction that followed it", async 
   expect(queue.mutations[1].request.body).toEqual({ address: "4 Mill Lane", baseValues: {} });
 });
 
+test("a correction does not claim to have seen a colleague's newer text", async () => {
+  const buildEdit = (savedNotes) =>
+    buildUpdateMutation("clients", buildClient({ notes: savedNotes }), { notes: "Likes treats" });
+  const queue = await createQueueWithRejection(buildEdit("Shy"));
+
+  await queue.replaceRejected(queue.mutations[0], buildEdit("Insulin at 18:00"));
+
+  expect(queue.mutations[0].request.body.baseValues).toEqual({ notes: "Shy" });
+});
+
 test("a waiting deletion does not erase the correction that followed it", async () => {
   const queue = await createQueueWithRejection(
     appointmentCreation,

@@ -7,7 +7,7 @@ import { isUnsent, QUEUE_FORMAT_VERSION, type Mutation, type QueuedMutation } fr
 import {
   listDeletions,
   planDiscard,
-  removeCorrectedFields,
+  removeCorrectedFields, restoreBaseValues,
   type DiscardPlan,
 } from "./mutationDependencies";
 import { StorageError, type KeyValueStore, type StorageEntry } from "./platform";
@@ -62,7 +62,7 @@ export class MutationQueue {
       const laterMutations = this.listUnsentAfter(mutation);
       return this.commitChanges(
         [
-          this.createEntry(correction, mutation.sequence),
+          this.createEntry(restoreBaseValues(correction, [mutation, ...laterMutations]), mutation.sequence),
           ...removeCorrectedFields(correction, laterMutations),
         ],
         [...listDeletions(correction, laterMutations), mutation],

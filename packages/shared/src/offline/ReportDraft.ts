@@ -16,6 +16,7 @@ import { isReportLocked, type ReportLinks } from "../selectors/visitReports";
 import { generateId } from "./ids";
 import type { Mutation } from "./mutation";
 import { buildUpdateMutation } from "./mutationBuilders";
+import { getOriginalBaseValues } from "./mutationDependencies";
 import { discardRefusedAttachments, moveRefusedAttachments } from "./refusedAttachments";
 import {
   getReportDraftKey,
@@ -164,10 +165,10 @@ export class ReportDraft {
   /** Queues text as one mutation, which replaces any refused ones. */
   private async queueText(text: ReportText): Promise<void> {
     const { queue, coordinator } = this.workspace;
-    const {
-      savedReport,
-      refusedMutations: [rejectedMutation, ...blockedMutations],
-    } = this.editState;
+    const { savedReport, refusedMutations } = this.editState;
+    const [rejectedMutation, ...blockedMutations] = refusedMutations;
+    // Refused text never reached the server, so the replacement starts from where that text did.
+    this.baseText = { ...this.baseText, ...getOriginalBaseValues(refusedMutations) };
     const mutation = savedReport
       ? buildUpdateMutation("visitReports", { ...savedReport, ...this.baseText }, text)
       : this.buildCreation(this.reportId, text);

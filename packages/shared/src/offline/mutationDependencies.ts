@@ -1,4 +1,4 @@
-import { mapValues, omit, omitBy } from "es-toolkit";
+import { mapValues, omit, omitBy, pick } from "es-toolkit";
 
 import type { CollectionName } from "../types/records";
 import { getTargetPatch, isUnsent, type Mutation, type QueuedMutation } from "./mutation";
@@ -111,6 +111,32 @@ export function removeCorrectedFields(
     .map((mutation) =>
       transformFields(mutation, (fields) => omit(fields, Object.keys(correctedFields))),
     );
+}
+
+function getBaseValues({ request }: Mutation): Fields | undefined {
+  return request.body?.baseValues as Fields | undefined;
+}
+
+/** Returns what each free-text field held before the first of mutations that changed it. */
+export function getOriginalBaseValues(mutations: readonly Mutation[]): Fields {
+  return mutations.reduce<Fields>((values, mutation) => ({ ...getBaseValues(mutation), ...values }), {});
+}
+
+/**
+ * The correction's form showed the refused text in place of the record's, so its author has not seen
+ * what a colleague wrote since. The original baseValues make the server keep that text.
+ */
+export function restoreBaseValues(correction: Mutation, unsentMutations: readonly Mutation[]): Mutation {
+  const { request } = correction;
+  const formBaseValues = getBaseValues(correction);
+  if (!formBaseValues) return correction;
+
+  const { id } = getTargetPatch(correction);
+  const originalValues = getOriginalBaseValues(
+    unsentMutations.filter((mutation) => getTargetPatch(mutation).id === id),
+  );
+  const baseValues = { ...formBaseValues, ...pick(originalValues, Object.keys(formBaseValues)) };
+  return { ...correction, request: { ...request, body: { ...request.body, baseValues } } };
 }
 
 /** Returns the waiting deletions of the correction's record, which would erase the newer input. */

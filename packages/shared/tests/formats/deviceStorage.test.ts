@@ -1,7 +1,7 @@
 /** The fixture is storage as the first release wrote it. Never edit it: add a migration instead. */
 import { restoreFormDraft } from "../../src/offline/formDraft";
 import { SessionManager } from "../../src/offline/SessionManager";
-import { listUnfinishedReports } from "../../src/offline/unsavedReportInput";
+import { getReportEditState } from "../../src/offline/unsavedReportInput";
 import { createMemoryPlatform } from "../support/memoryPlatform";
 import storage from "./deviceStorage.v1.json";
 
@@ -95,7 +95,7 @@ test("an unsent photo's file is found", async () => {
 });
 
 test("a report keeps its typed text", () => {
-  expect(listUnfinishedReports(workspace)).toMatchObject([{ findings: "Warm left carpus" }]);
+  expect(getReportEditState(workspace, "report-1").editedReport.findings).toBe("Warm left carpus");
 });
 
 test("a form keeps its draft", () => {

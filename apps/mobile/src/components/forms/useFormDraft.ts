@@ -1,4 +1,4 @@
-import { pickChangedFields } from "@faunaday/shared/offline/mutationBuilders";
+import { buildFormDraft, restoreFormDraft, type StoredFormDraft } from "@faunaday/shared/offline/formDraft";
 import { cloneDeep, noop } from "es-toolkit";
 import { use, useEffect, useState } from "react";
 import type { FieldValues } from "react-hook-form";
@@ -20,9 +20,10 @@ export function useFormDraft<Input extends FieldValues, Output>(
   const drafts = use(ActiveOrganisationContext)?.workspace.drafts;
   // react-hook-form mutates nested values in place.
   const [initialValues] = useState(() => cloneDeep(form.getValues()));
-  const [restoredValues, setRestoredValues] = useState(() =>
-    draftKey ? drafts?.getValue<Partial<Input>>(draftKey) : undefined,
-  );
+  const [restoredValues, setRestoredValues] = useState(() => {
+    const storedDraft = draftKey ? drafts?.getValue<StoredFormDraft>(draftKey) : undefined;
+    return storedDraft && restoreFormDraft(storedDraft, initialValues);
+  });
   const { reset, subscribe } = form;
 
   useEffect(() => {
@@ -34,11 +35,8 @@ export function useFormDraft<Input extends FieldValues, Output>(
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => {
-        const changes = pickChangedFields(initialValues, values);
-        const write =
-          Object.keys(changes).length > 0
-            ? drafts.setValue(draftKey, changes)
-            : drafts.removeValue(draftKey);
+        const draft = buildFormDraft(initialValues, values);
+        const write = draft ? drafts.setValue(draftKey, draft) : drafts.removeValue(draftKey);
         // The form still holds the input, and saving it reports a full disk.
         write.catch(noop);
       },
