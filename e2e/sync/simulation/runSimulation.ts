@@ -91,7 +91,10 @@ export async function runSimulation({ seed, apiUrl, owner }) {
       device.isOnline = true;
       await device.runStep(() => device.workspace.syncRecords());
     }
-    return { violations: await listViolations({ devices, editLog, owner }), trace: editLog.traceLines.join("\n") };
+    return {
+      violations: await listViolations({ devices, editLog, owner }),
+      trace: editLog.traceLines.join("\n"),
+    };
   } finally {
     for (const device of devices) device.sessions.session?.stopSync();
   }

@@ -214,3 +214,32 @@ describe("a synced draft", () => {
     expect(listUnfinishedReports(workspace)).toEqual([]);
   });
 });
+
+describe("a refused edit of an unsigned report", () => {
+  let draft;
+
+  beforeEach(async () => {
+    receiveReport(buildReport({ findings: "", therapy: "" }));
+    draft = await typeText({ findings: "Warm hoof" });
+    await draft.saveText();
+  });
+
+  test("is part of the next save of the editor that stayed open", async () => {
+    await typeText({ therapy: "Rest" }, draft);
+    await rejectFirstMutation("internal_error");
+
+    await draft.saveText();
+
+    expect(listRequests()).toMatchObject([{ body: { findings: "Warm hoof", therapy: "Rest" } }]);
+  });
+
+  test("is not based on a colleague's text that it hides", async () => {
+    await (await typeText({ therapy: "Rest" })).saveText();
+    await rejectFirstMutation("permission_denied");
+    receiveReport(buildReport({ therapy: "Insulin at 18:00", syncVersion: 99 }));
+
+    await (await typeText({})).saveText();
+
+    expect(listRequests()).toMatchObject([{ body: { baseValues: { findings: "", therapy: "" } } }]);
+  });
+});

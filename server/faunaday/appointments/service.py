@@ -44,10 +44,10 @@ def update_appointment(
             appointment.items = _build_items(context, update.items)
     _set_end(appointment)
     _check_references(context, appointment, changed_fields=previous_values)
+    if "status" in previous_values and appointment.status == AppointmentStatus.BOOKED:
+        get_active_record(context, Animal, appointment.animal_id)
 
     is_reinstated = previous_values.get("status") == AppointmentStatus.CANCELLED
-    if is_reinstated:
-        get_active_record(context, Animal, appointment.animal_id)
     if is_reinstated or not SCHEDULE_FIELDS.isdisjoint(previous_values):
         check_schedule(context, appointment, allow_overlap=update.allow_overlap)
     update_linked_sessions(

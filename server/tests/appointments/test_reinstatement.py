@@ -1,10 +1,11 @@
+import pytest
+
 from tests.requests import get_error
 
 
-def test_cancelled_appointment_of_deleted_animal_is_not_reinstated(
-    owner_client, create_appointment
-):
-    appointment = create_appointment(status="cancelled")
+@pytest.mark.parametrize("status", ["cancelled", "done"])
+def test_deleted_animal_is_not_booked_again(owner_client, create_appointment, status):
+    appointment = create_appointment(status=status)
     owner_client.delete(f"/animals/{appointment['animalId']}")
 
     response = owner_client.patch(f"/appointments/{appointment['id']}", json={"status": "booked"})

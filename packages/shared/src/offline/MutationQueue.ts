@@ -7,7 +7,8 @@ import { isUnsent, QUEUE_FORMAT_VERSION, type Mutation, type QueuedMutation } fr
 import {
   listDeletions,
   planDiscard,
-  removeCorrectedFields, restoreBaseValues,
+  removeCorrectedFields,
+  restoreBaseValues,
   type DiscardPlan,
 } from "./mutationDependencies";
 import { StorageError, type KeyValueStore, type StorageEntry } from "./platform";
@@ -62,7 +63,10 @@ export class MutationQueue {
       const laterMutations = this.listUnsentAfter(mutation);
       return this.commitChanges(
         [
-          this.createEntry(restoreBaseValues(correction, [mutation, ...laterMutations]), mutation.sequence),
+          this.createEntry(
+            restoreBaseValues(correction, [mutation, ...laterMutations]),
+            mutation.sequence,
+          ),
           ...removeCorrectedFields(correction, laterMutations),
         ],
         [...listDeletions(correction, laterMutations), mutation],

@@ -119,14 +119,20 @@ function getBaseValues({ request }: Mutation): Fields | undefined {
 
 /** Returns what each free-text field held before the first of mutations that changed it. */
 export function getOriginalBaseValues(mutations: readonly Mutation[]): Fields {
-  return mutations.reduce<Fields>((values, mutation) => ({ ...getBaseValues(mutation), ...values }), {});
+  return mutations.reduce<Fields>(
+    (values, mutation) => ({ ...getBaseValues(mutation), ...values }),
+    {},
+  );
 }
 
 /**
  * The correction's form showed the refused text in place of the record's, so its author has not seen
  * what a colleague wrote since. The original baseValues make the server keep that text.
  */
-export function restoreBaseValues(correction: Mutation, unsentMutations: readonly Mutation[]): Mutation {
+export function restoreBaseValues(
+  correction: Mutation,
+  unsentMutations: readonly Mutation[],
+): Mutation {
   const { request } = correction;
   const formBaseValues = getBaseValues(correction);
   if (!formBaseValues) return correction;

@@ -1,4 +1,8 @@
-import { buildFormDraft, restoreFormDraft, type StoredFormDraft } from "@faunaday/shared/offline/formDraft";
+import {
+  buildFormDraft,
+  restoreFormDraft,
+  type StoredFormDraft,
+} from "@faunaday/shared/offline/formDraft";
 import { cloneDeep, noop } from "es-toolkit";
 import { use, useEffect, useState } from "react";
 import type { FieldValues } from "react-hook-form";
