@@ -3,8 +3,9 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { addDays, toLocalDate } from "@faunaday/shared/rules/time";
 import { isUpcoming, listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
+import { getTodayMovements } from "@faunaday/shared/selectors/stays";
 import type { AppointmentRead, LocationRead } from "@faunaday/shared/types/api";
-import { groupBy, uniq } from "es-toolkit";
+import { compact, groupBy, uniq, uniqBy } from "es-toolkit";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { Fragment, type ReactNode } from "react";
@@ -20,7 +21,8 @@ import { AppointmentCard } from "@/features/appointments/AppointmentCard";
 import { useAccess } from "@/stores/access";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
-import { useActiveLocation } from "@/stores/workspace";
+import { useMainActivity } from "@/stores/useMainActivity";
+import { useActiveOrganisation } from "@/stores/workspace";
 
 const MAX_APPOINTMENT_COUNT = 5;
 const SEARCH_DAY_COUNT = 62;
@@ -69,30 +71,36 @@ function NothingScheduled({ title, isCompact }: { title: string; isCompact: bool
 }
 
 export function NextAppointmentsSection(): ReactNode {
-  const location = useActiveLocation();
+  const { workspace, location } = useActiveOrganisation();
+  const mainActivity = useMainActivity();
   const access = useAccess();
   const today = useToday();
   const nowMs = useNowMs();
   // HomeVisitsSection already lists these.
   const isListedAbove = ({ place, start }: AppointmentRead): boolean =>
     access.clinical && place === "home" && toLocalDate(start, location.timezone) <= today;
-  const appointments = useCacheSelector((cache) =>
-    listNextAppointments(
-      cache,
-      location,
-      today,
-      (appointment) => isUpcoming(appointment, nowMs) && !isListedAbove(appointment),
-    ),
+  const isIncluded = (appointment: AppointmentRead): boolean =>
+    isUpcoming(appointment, nowMs) && !isListedAbove(appointment);
+  const todayAppointments = useCacheSelector((cache) =>
+    listScheduledAppointments(cache, location, today),
   );
-  const hasHomeVisits = useCacheSelector((cache) =>
-    listScheduledAppointments(cache, location, today).some(isListedAbove),
+  const teamAppointments = useCacheSelector((cache) =>
+    listNextAppointments(cache, location, today, isIncluded),
   );
-  const isTodayEmpty = useCacheSelector(
-    (cache) => listScheduledAppointments(cache, location, today).length === 0,
-  );
+  // In a large team, colleagues' appointments alone can fill the list.
+  const ownNextAppointment = todayAppointments
+    .filter(({ staffUserId }) => staffUserId === workspace.userId)
+    .find(isIncluded);
+  const appointments = uniqBy(compact([...teamAppointments, ownNextAppointment]), ({ id }) => id);
+  const hasMovements = useCacheSelector((cache) => {
+    const { arrivals, departures } = getTodayMovements(cache, location, nowMs);
+    return arrivals.length + departures.length > 0;
+  });
+  const isDayListedAbove =
+    todayAppointments.some(isListedAbove) || (mainActivity === "stays" && hasMovements);
+  const isTodayEmpty = todayAppointments.length === 0;
   // "Nothing scheduled" would contradict the arrivals and departures above it.
-  const hasStays = useCacheSelector((cache) => cache.listRecords("stays").length > 0);
-  const emptyTitleKey = hasStays ? "home.empty.noAppointmentsTitle" : "home.empty.title";
+  const emptyTitleKey = hasMovements ? "home.empty.noAppointmentsTitle" : "home.empty.title";
   const appointmentsByDate = groupBy(appointments, ({ start }) =>
     toLocalDate(start, location.timezone),
   );
@@ -101,7 +109,7 @@ export function NextAppointmentsSection(): ReactNode {
 
   return (
     <>
-      {!hasHomeVisits && (isTodayEmpty || appointments.length === 0) && (
+      {!isDayListedAbove && (isTodayEmpty || appointments.length === 0) && (
         <NothingScheduled
           title={t(isTodayEmpty ? emptyTitleKey : "home.empty.finishedTitle")}
           isCompact={hasOtherContent}

@@ -13,6 +13,7 @@ import {
 import { listTimeOff } from "@faunaday/shared/selectors/schedule";
 import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
 import type { AppointmentRead, LocationRead, MembershipRead } from "@faunaday/shared/types/api";
+import { sortBy } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -25,7 +26,7 @@ import { Text } from "@/components/ui/Text";
 import { listTreatments } from "@/features/appointments/useAppointmentSummary";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
-import { useActiveLocation } from "@/stores/workspace";
+import { useActiveLocation, useActiveOrganisation } from "@/stores/workspace";
 
 const INITIAL_ROW_COUNT = 5;
 
@@ -116,9 +117,12 @@ function StaffDayRow({ member, appointments, workingRange }: StaffDayRowProps): 
 }
 
 export function TeamDaySection(): ReactNode {
-  const location = useActiveLocation();
+  const { workspace, location } = useActiveOrganisation();
   const today = useToday();
-  const staff = useDeferredItems(useCacheSelector(listActiveStaff), INITIAL_ROW_COUNT);
+  const staffWithUserFirst = useCacheSelector((cache) =>
+    sortBy(listActiveStaff(cache), [({ userId }) => userId !== workspace.userId]),
+  );
+  const staff = useDeferredItems(staffWithUserFirst, INITIAL_ROW_COUNT);
   const appointments = useCacheSelector((cache) =>
     listScheduledAppointments(cache, location, today),
   );

@@ -6,7 +6,6 @@ import BedDouble from "lucide-react-native/icons/bed-double";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Clock from "lucide-react-native/icons/clock";
 import Heart from "lucide-react-native/icons/heart";
-import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Palette from "lucide-react-native/icons/palette";
 import PawPrint from "lucide-react-native/icons/paw-print";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -40,11 +39,7 @@ export const SETUP_STEPS: Record<MainActivity, readonly SetupStep[]> = {
     { name: "treatments", icon: Palette, href: "/settings/treatments" },
     { name: "hours", icon: Clock, href: "/settings/hours" },
   ],
-  stays: [
-    { name: "boxes", icon: LayoutGrid, href: "/settings/boxes/series", collection: "boxes" },
-    CLIENT_STEP,
-    { name: "stay", icon: BedDouble, href: "/stays/new", collection: "stays" },
-  ],
+  stays: [CLIENT_STEP, { name: "stay", icon: BedDouble, href: "/stays/new", collection: "stays" }],
   breeding: [
     { name: "animal", icon: PawPrint, href: "/animals/new", collection: "animals" },
     { name: "litter", icon: Heart, href: "/litters/new", collection: "litters" },

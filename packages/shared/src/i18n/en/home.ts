@@ -23,7 +23,6 @@ export const home = {
       appointment: "Book an appointment",
       treatments: "Check your treatments",
       hours: "Check your opening hours",
-      boxes: "Set up your boxes",
       stay: "Reserve a stay",
       animal: "Add one of your animals",
       litter: "Record a mating or a litter",
