@@ -1,5 +1,6 @@
 import { formatWeekday } from "@faunaday/shared/formatters/dates";
 import { listDisplayWeekdays } from "@faunaday/shared/formatters/hours";
+import { xor } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 

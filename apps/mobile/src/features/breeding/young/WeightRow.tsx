@@ -11,6 +11,7 @@ import type { AnimalRead, WeightEntryRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { FieldError } from "@/components/forms/Field";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
