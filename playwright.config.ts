@@ -15,6 +15,7 @@ function findChromium(): string {
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 20_000 },
