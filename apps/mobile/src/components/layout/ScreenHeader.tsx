@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
-import { Children, type PropsWithChildren, type ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { IconButton } from "../ui/IconButton";
@@ -19,6 +19,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
 /** children are the buttons at the end of the header. */
 export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): ReactNode {
   const closeScreen = useCloseScreen();
+  const [buttonsWidth, setButtonsWidth] = useState(BUTTON_WIDTH);
   const isInDetailPane = useIsInDetailPane();
   const hasCloseIcon = isInDetailPane || isForm;
   // A pane's header lines up with the TabHeader beside it.
@@ -41,11 +42,13 @@ export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): Re
       >
         {title}
       </Text>
-      <View
-        className="flex-1 flex-row items-center justify-end"
-        style={{ minWidth: BUTTON_WIDTH * Math.max(1, Children.toArray(children).length) }}
-      >
-        {children}
+      <View className="flex-1 flex-row justify-end" style={{ minWidth: buttonsWidth }}>
+        <View
+          className="min-w-11 flex-row items-center"
+          onLayout={({ nativeEvent }) => setButtonsWidth(nativeEvent.layout.width)}
+        >
+          {children}
+        </View>
       </View>
     </View>
   );

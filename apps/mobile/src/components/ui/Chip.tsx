@@ -26,7 +26,7 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === "button" ? undefined : isSelected}
-      className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-badge border px-3.5 ${isSelected ? "border-primary bg-primary" : "border-border bg-surface"}`}
+      className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-badge border px-3.5 ${isSelected ? "border-primary bg-primary" : "border-outline/40 bg-surface"}`}
       onPress={() => onPress()}
     >
       {isSelected && role === "checkbox" ? (

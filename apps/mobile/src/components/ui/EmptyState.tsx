@@ -31,8 +31,10 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      {action && <Button className="min-w-40 max-w-full" {...action} />}
-      {children}
+      <View className="min-w-44 max-w-full gap-3">
+        {action && <Button {...action} />}
+        {children}
+      </View>
     </View>
   );
 }

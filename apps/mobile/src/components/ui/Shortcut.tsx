@@ -1,5 +1,6 @@
+import { chunk } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
-import type { PropsWithChildren, ReactNode } from "react";
+import { Children, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useFontScale } from "@/theme/fontScale";
@@ -10,6 +11,8 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const MIN_SHORTCUT_WIDTH = 70;
+const MAX_SINGLE_ROW_COUNT = 4;
+const GRID_COLUMN_COUNT = 3;
 
 interface ShortcutProps {
   icon: LucideIcon;
@@ -39,6 +42,18 @@ export function Shortcut({ icon, label, onPress, isPrimary }: ShortcutProps): Re
   );
 }
 
+/** More than four shortcuts form rows of three, so that the fifth is not alone on its row. */
 export function ShortcutRow({ children }: PropsWithChildren): ReactNode {
-  return <View className="flex-row flex-wrap gap-2.5">{children}</View>;
+  const shortcuts = Children.toArray(children);
+  const rows =
+    shortcuts.length > MAX_SINGLE_ROW_COUNT ? chunk(shortcuts, GRID_COLUMN_COUNT) : [shortcuts];
+  return (
+    <View className="gap-2.5">
+      {rows.map((row, index) => (
+        <View key={index} className="flex-row flex-wrap gap-2.5">
+          {row}
+        </View>
+      ))}
+    </View>
+  );
 }

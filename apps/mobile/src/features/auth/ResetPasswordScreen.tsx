@@ -12,6 +12,7 @@ import { Button } from "@/components/ui/Button";
 import { showSnackbar } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 
+import { EmailField } from "./AccountFields";
 import { AuthScreen } from "./AuthScreen";
 import { PasswordField } from "./PasswordField";
 import { SubmitButton } from "./SubmitButton";
@@ -32,12 +33,7 @@ function RequestStep({ initialEmail, onSent, onSkip }: RequestStepProps): ReactN
 
   return (
     <AuthScreen title={t("auth.reset.title")} subtitle={t("auth.reset.subtitle")}>
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t("auth.email")}
-        autoComplete="email"
+      <EmailField control={form.control} name="email"
         returnKeyType="send"
         onSubmitEditing={submission.submitForm}
       />

@@ -5,7 +5,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
-import { TextField } from "@/components/forms/TextField";
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { Button } from "@/components/ui/Button";
@@ -13,6 +12,7 @@ import { Notice } from "@/components/ui/Notice";
 import { useRuntime } from "@/stores/runtime";
 import { useAuthentication } from "@/stores/session";
 
+import { EmailField } from "./AccountFields";
 import { AuthScreen } from "./AuthScreen";
 import { ForgotPasswordButton } from "./ForgotPasswordButton";
 import { PasswordField } from "./PasswordField";
@@ -40,12 +40,7 @@ export function SignInScreen(): ReactNode {
       {status === "expired" && (
         <Notice title={t("auth.expired.title")} message={t("auth.expired.message")} />
       )}
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t("auth.email")}
-        autoComplete="email"
+      <EmailField control={form.control} name="email"
       />
       <PasswordField control={form.control} name="password" onSubmit={submission.submitForm} />
       <ForgotPasswordButton email={email} />

@@ -2,14 +2,13 @@ import { signUpUser } from "@faunaday/shared/api/auth";
 import { t } from "@faunaday/shared/i18n/translate";
 import { signUpSchema } from "@faunaday/shared/schemas/auth";
 import { router } from "expo-router";
-import User from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
 
-import { TextField } from "@/components/forms/TextField";
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { useRuntime } from "@/stores/runtime";
 
+import { DisplayNameField, EmailField } from "./AccountFields";
 import { AuthScreen } from "./AuthScreen";
 import { PasswordField } from "./PasswordField";
 import { SubmitButton } from "./SubmitButton";
@@ -31,20 +30,9 @@ export function SignUpScreen(): ReactNode {
         onPress: () => router.dismissTo("/sign-in"),
       }}
     >
-      <TextField
-        control={form.control}
-        name="displayName"
-        kind="name"
-        icon={User}
-        label={t("auth.yourName")}
-        autoComplete="name"
+      <DisplayNameField control={form.control} name="displayName"
       />
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t("auth.email")}
-        autoComplete="email"
+      <EmailField control={form.control} name="email"
       />
       <PasswordField
         control={form.control}

@@ -1,9 +1,6 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays } from "@faunaday/shared/rules/time";
 import { router } from "expo-router";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -11,7 +8,6 @@ import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { FloatingButton } from "@/components/ui/FloatingButton";
-import { IconButton } from "@/components/ui/IconButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TextButton } from "@/components/ui/TextButton";
 import { WeekPager } from "@/components/ui/WeekPager";
@@ -68,24 +64,8 @@ export function CalendarScreen({
         />
       </TabHeader>
       {view === "day" && (
-        <View className="flex-row items-center px-3 pb-2">
-          {hasSideRail && (
-            <IconButton
-              icon={ChevronLeft}
-              label={t("calendar.previousWeek")}
-              onPress={() => selectDate(addDays(date, -7))}
-            />
-          )}
-          <View className="flex-1">
-            <WeekPager selectedDate={date} today={today} onSelect={selectDate} />
-          </View>
-          {hasSideRail && (
-            <IconButton
-              icon={ChevronRight}
-              label={t("calendar.nextWeek")}
-              onPress={() => selectDate(addDays(date, 7))}
-            />
-          )}
+        <View className="px-3 pb-2">
+          <WeekPager selectedDate={date} today={today} onSelect={selectDate} />
         </View>
       )}
     </>

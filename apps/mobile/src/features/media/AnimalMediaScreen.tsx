@@ -1,3 +1,4 @@
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { listAnimalMedia } from "@faunaday/shared/selectors/media";
 import type { AnimalRead } from "@faunaday/shared/types/api";
@@ -57,7 +58,7 @@ function AnimalMedia({ animal }: { animal: AnimalRead }): ReactNode {
   );
 
   return (
-    <Screen header={<ScreenHeader title={t("media.title")} />} footer={footer} isScrollable={false}>
+    <Screen header={<ScreenHeader title={joinDetails(t("media.title"), animal.name)} />} footer={footer} isScrollable={false}>
       <RecordList
         records={rows}
         header={listHeader}

@@ -4,7 +4,7 @@ import type { BusinessType } from "@faunaday/shared/types/api";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Field } from "@/components/forms/Field";
 import type { ControlledFieldProps } from "@/components/forms/useSchemaForm";
@@ -12,6 +12,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useFontScale } from "@/theme/fontScale";
 
 import { BUSINESS_TYPE_ICONS } from "./businessTypeIcons";
 
@@ -20,7 +21,7 @@ export function BusinessTypeField<Input extends FieldValues>({
   name,
 }: ControlledFieldProps<Input>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const selectedTypes: BusinessType[] = field.value;
 
   return (

@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { createTextMatcher, foldText } from "@faunaday/shared/rules/textSearch";
 import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
-import { compact, sortBy } from "es-toolkit";
+import { compact, sortBy, uniq } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
 import Globe from "lucide-react-native/icons/globe";
 import { useState, type ReactNode } from "react";
@@ -30,7 +30,7 @@ function findTimezone(timezone: string): RawTimeZone | undefined {
 
 export function formatTimezone(timezone: string): string {
   const city = timezone.split("/").at(-1)?.replaceAll("_", " ");
-  return compact([city, findTimezone(timezone)?.countryName]).join(", ");
+  return uniq(compact([city, findTimezone(timezone)?.countryName])).join(", ");
 }
 
 /** Without a query, the zones whose offset is nearest to the current one come first. */

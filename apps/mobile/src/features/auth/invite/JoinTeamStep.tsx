@@ -2,10 +2,8 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { existingInviteeSchema, newInviteeSchema } from "@faunaday/shared/schemas/auth";
 import { useMutation } from "@tanstack/react-query";
 import Mail from "lucide-react-native/icons/mail";
-import User from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
 
-import { TextField } from "@/components/forms/TextField";
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { Button } from "@/components/ui/Button";
@@ -14,6 +12,7 @@ import { PersonSummary } from "@/components/ui/PersonSummary";
 import { reportOutcome } from "@/stores/feedback";
 import { SessionContext, useAuthentication, useSessionState } from "@/stores/session";
 
+import { DisplayNameField } from "../AccountFields";
 import { AuthScreen } from "../AuthScreen";
 import { ForgotPasswordButton } from "../ForgotPasswordButton";
 import { PasswordField } from "../PasswordField";
@@ -36,13 +35,7 @@ function NewAccountForm({ invite }: InviteProps): ReactNode {
         title={t("auth.invite.newAccount")}
         message={invite.email}
       />
-      <TextField
-        control={form.control}
-        name="displayName"
-        kind="name"
-        icon={User}
-        label={t("auth.yourName")}
-        autoComplete="name"
+      <DisplayNameField control={form.control} name="displayName"
       />
       <PasswordField
         control={form.control}
