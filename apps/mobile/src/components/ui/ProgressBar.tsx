@@ -7,6 +7,7 @@ export function ProgressBar({ label, progress }: { label: string; progress: numb
   const percentage = Math.round(clamp(progress, 0, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

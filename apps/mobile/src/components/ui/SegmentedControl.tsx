@@ -5,12 +5,18 @@ import type { ChoiceProps } from "./Chip";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+  /** Sizes the control to its labels. On a phone, growing segments fill the parent's whole row. */
+  isCompact?: boolean;
+}
+
 export function SegmentedControl<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  isCompact,
+}: SegmentedControlProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-input bg-surfaceMuted">
       {options.map((option) => {
@@ -20,7 +26,7 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            className="min-h-11 min-w-[72px] grow rounded-input p-[3px]"
+            className={`min-h-11 min-w-[72px] rounded-input p-[3px] ${isCompact ? "" : "grow"}`}
             onPress={() => onChange(option.value)}
           >
             <View

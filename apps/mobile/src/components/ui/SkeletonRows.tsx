@@ -7,7 +7,7 @@ import { Card } from "./Card";
 
 export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactNode {
   return (
-    <View role="progressbar" aria-label={t("common.loading")} className="gap-cardGap">
+    <View accessible role="progressbar" aria-label={t("common.loading")} className="gap-cardGap">
       {range(rowCount).map((index) => (
         <Card key={index} className="flex-row items-center">
           <View className="h-11 w-11 rounded-tile bg-surfaceMuted" />

@@ -16,8 +16,8 @@ import { MenuButton } from "@/components/ui/MenuSheet";
 import { Spinner } from "@/components/ui/Spinner";
 import { confirmDeletion } from "@/features/animals/confirmDeletion";
 import { useAccess } from "@/stores/access";
-import { reportOutcome, showMessage } from "@/stores/feedback";
-import { useDownload } from "@/stores/useDownload";
+import { reportOutcome } from "@/stores/feedback";
+import { useSyncedDownload } from "@/stores/useSyncedDownload";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
 export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNode {
@@ -25,17 +25,10 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
   const access = useAccess();
   const isOffline = useIsOffline();
   const closeScreen = useCloseScreen();
-  const download = useDownload();
+  const { startDownload, isDownloading } = useSyncedDownload();
   const { id, name } = animal;
   // A breeder's own animal goes to a client by hand-over, in the breeding section.
   const canMove = animal.clientId !== null || !access.breeding;
-
-  async function shareRecord(): Promise<void> {
-    if (isOffline) return showMessage(t("animals.share"), t("common.needsConnection"));
-    // The server builds the PDF, so it has to receive this device's latest edits first.
-    await workspace.coordinator.requestSync();
-    download.mutate({ path: `/animals/${id}/pdf`, title: name, format: "pdf" });
-  }
 
   async function deleteAnimal(): Promise<void> {
     if (!(await confirmDeletion(workspace.cache, name, [id], { isClient: false }))) return;
@@ -51,7 +44,7 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
       icon: FileText,
       label: t("animals.share"),
       description: isOffline ? t("common.needsConnection") : undefined,
-      onPress: shareRecord,
+      onPress: () => startDownload({ path: `/animals/${id}/pdf`, title: name, format: "pdf" }),
     },
     canMove && {
       icon: ArrowRightLeft,
@@ -73,7 +66,7 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
         label={t("animals.edit")}
         onPress={() => router.push(`/animals/${id}/edit`)}
       />
-      {download.isPending ? (
+      {isDownloading ? (
         <View className="h-11 w-11 items-center justify-center">
           <Spinner size={20} />
         </View>

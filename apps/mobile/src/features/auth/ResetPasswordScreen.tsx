@@ -33,7 +33,9 @@ function RequestStep({ initialEmail, onSent, onSkip }: RequestStepProps): ReactN
 
   return (
     <AuthScreen title={t("auth.reset.title")} subtitle={t("auth.reset.subtitle")}>
-      <EmailField control={form.control} name="email"
+      <EmailField
+        control={form.control}
+        name="email"
         returnKeyType="send"
         onSubmitEditing={submission.submitForm}
       />

@@ -40,8 +40,7 @@ export function SignInScreen(): ReactNode {
       {status === "expired" && (
         <Notice title={t("auth.expired.title")} message={t("auth.expired.message")} />
       )}
-      <EmailField control={form.control} name="email"
-      />
+      <EmailField control={form.control} name="email" />
       <PasswordField control={form.control} name="password" onSubmit={submission.submitForm} />
       <ForgotPasswordButton email={email} />
       <SubmitButton label={t("auth.signIn")} submission={submission} />

@@ -30,10 +30,8 @@ export function SignUpScreen(): ReactNode {
         onPress: () => router.dismissTo("/sign-in"),
       }}
     >
-      <DisplayNameField control={form.control} name="displayName"
-      />
-      <EmailField control={form.control} name="email"
-      />
+      <DisplayNameField control={form.control} name="displayName" />
+      <EmailField control={form.control} name="email" />
       <PasswordField
         control={form.control}
         name="password"

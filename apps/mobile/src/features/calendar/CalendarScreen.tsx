@@ -57,6 +57,7 @@ export function CalendarScreen({
           onPress={() => onNavigate({ date: undefined })}
         />
         <SegmentedControl
+          isCompact
           label={t("calendar.view")}
           options={VIEW_OPTIONS}
           value={view}

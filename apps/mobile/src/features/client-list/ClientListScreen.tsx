@@ -75,6 +75,7 @@ export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenPr
   const header = (
     <TabHeader title={t("common.tabs.clients")}>
       <SegmentedControl
+        isCompact
         label={t("clients.listSwitch")}
         options={LIST_OPTIONS}
         value={listKind}

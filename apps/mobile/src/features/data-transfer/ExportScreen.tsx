@@ -46,7 +46,8 @@ export function ExportScreen(): ReactNode {
         />
       );
     }
-    if (isOffline) return <Notice tone="neutral" icon={WifiOff} title={t("common.needsConnection")} />;
+    if (isOffline)
+      return <Notice tone="neutral" icon={WifiOff} title={t("common.needsConnection")} />;
     if (unsentCount > 0)
       return <Notice title={t("dataTransfer.export.unsent", { count: unsentCount })} />;
     return (

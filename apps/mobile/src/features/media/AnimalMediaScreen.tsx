@@ -58,7 +58,11 @@ function AnimalMedia({ animal }: { animal: AnimalRead }): ReactNode {
   );
 
   return (
-    <Screen header={<ScreenHeader title={joinDetails(t("media.title"), animal.name)} />} footer={footer} isScrollable={false}>
+    <Screen
+      header={<ScreenHeader title={joinDetails(t("media.title"), animal.name)} />}
+      footer={footer}
+      isScrollable={false}
+    >
       <RecordList
         records={rows}
         header={listHeader}

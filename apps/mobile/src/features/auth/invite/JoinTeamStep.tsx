@@ -35,8 +35,7 @@ function NewAccountForm({ invite }: InviteProps): ReactNode {
         title={t("auth.invite.newAccount")}
         message={invite.email}
       />
-      <DisplayNameField control={form.control} name="displayName"
-      />
+      <DisplayNameField control={form.control} name="displayName" />
       <PasswordField
         control={form.control}
         name="password"

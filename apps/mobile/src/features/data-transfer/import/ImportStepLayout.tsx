@@ -36,7 +36,8 @@ export function ImportStepLayout({
 
   function renderNotice(): ReactNode {
     if (notice) return notice;
-    if (isOffline) return <Notice tone="neutral" icon={WifiOff} title={t("common.needsConnection")} />;
+    if (isOffline)
+      return <Notice tone="neutral" icon={WifiOff} title={t("common.needsConnection")} />;
     return wizard.readError && <Notice tone="danger" title={formatImportError(wizard.readError)} />;
   }
 
