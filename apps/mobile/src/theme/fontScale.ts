@@ -1,6 +1,10 @@
 import { Platform, useWindowDimensions, type TextStyle } from "react-native";
 
 export const MAX_FONT_SCALE = 2;
+/** For buttons, which share a row and would otherwise break inside a word. */
+export const MAX_BUTTON_FONT_SCALE = 1.5;
+/** For pinned headers, which must leave room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 const DEFAULT_BROWSER_FONT_SIZE = 16;
 

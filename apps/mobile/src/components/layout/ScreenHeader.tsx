@@ -4,6 +4,8 @@ import X from "lucide-react-native/icons/x";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
+
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 import { useCloseScreen, useIsInDetailPane } from "./SplitView";
@@ -37,7 +39,7 @@ export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): Re
         variant="header"
         role="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         className="shrink text-center"
       >
         {title}
@@ -58,7 +60,12 @@ export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): Re
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   return (
     <View className="min-h-[68px] flex-row flex-wrap content-center items-center justify-end gap-2.5 px-5 py-2">
-      <Text variant="tabHeader" role="heading" className="grow">
+      <Text
+        variant="tabHeader"
+        role="heading"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        className="grow"
+      >
         {title}
       </Text>
       {children}

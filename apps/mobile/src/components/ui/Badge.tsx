@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
+import { MAX_FONT_SCALE } from "@/theme/fontScale";
 import { TONES, type Tone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 
@@ -13,17 +14,30 @@ export interface BadgeProps {
   tone?: Tone;
   icon?: LucideIcon;
   leading?: ReactNode;
+  maxFontScale?: number;
 }
 
-export function Badge({ label, tone = "neutral", icon, leading }: BadgeProps): ReactNode {
+export function Badge({
+  label,
+  tone = "neutral",
+  icon,
+  leading,
+  maxFontScale = MAX_FONT_SCALE,
+}: BadgeProps): ReactNode {
   const { background, foreground } = TONES[tone];
   return (
     <View
-      className="max-w-full flex-row items-center gap-1.5 rounded-badge px-2.5 py-1"
+      className="max-w-full flex-row items-center gap-1.5 rounded-input px-2.5 py-1"
       style={{ backgroundColor: useColors()[background] }}
     >
       {icon ? <Icon icon={icon} color={foreground} size={13} /> : leading}
-      <Text variant="badge" color={foreground} numberOfLines={1} className="shrink">
+      <Text
+        variant="badge"
+        color={foreground}
+        numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScale}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
+import { MAX_BUTTON_FONT_SCALE } from "@/theme/fontScale";
 import { radius } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
@@ -66,7 +67,12 @@ export function Button({
           ) : (
             icon && <Icon icon={icon} color={color} size={18} />
           )}
-          <Text variant={textVariant} color={color} className="shrink text-center">
+          <Text
+            variant={textVariant}
+            color={color}
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+            className="shrink text-center"
+          >
             {label}
           </Text>
         </View>

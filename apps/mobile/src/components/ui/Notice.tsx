@@ -3,6 +3,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useFontScale } from "@/theme/fontScale";
 import { TONES, type Tone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 
@@ -24,6 +25,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const { background, foreground } = TONES[tone];
+  const fontScale = useFontScale();
   return (
     <View
       role="status"
@@ -32,7 +34,7 @@ export function Notice({
       style={{ backgroundColor: useColors()[background] }}
     >
       <View className="flex-row gap-2">
-        <Icon icon={icon} color={foreground} size={17} />
+        <Icon icon={icon} color={foreground} size={17 * fontScale} />
         <View className="flex-1 gap-0.5">
           <Text variant="smallTitle" color={foreground}>
             {title}

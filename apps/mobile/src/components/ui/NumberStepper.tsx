@@ -43,7 +43,7 @@ export function NumberStepper({
           isDisabled={value <= minimum}
           onPress={() => onChange(Math.max(minimum, value - step))}
         />
-        <Text variant="title" aria-live="polite" className="min-w-16 text-center">
+        <Text variant="title" aria-live="polite" className="min-w-16 px-1 text-center">
           {formatValue(value)}
         </Text>
         <IconButton

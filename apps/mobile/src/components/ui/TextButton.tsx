@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { MAX_BUTTON_FONT_SCALE } from "@/theme/fontScale";
+
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -23,7 +25,7 @@ export function TextButton({
       className={`-mx-2 -my-3 min-h-11 min-w-11 items-center justify-center rounded-tile px-2 ${className}`}
       onPress={() => onPress()}
     >
-      <Text variant="label" color="accentText">
+      <Text variant="label" color="accentText" maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}>
         {label}
       </Text>
     </Touchable>

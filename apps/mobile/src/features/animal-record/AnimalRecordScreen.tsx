@@ -58,11 +58,11 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
         <NotesCard record={animal} />
         <AnimalUpcomingSection animalId={animal.id} />
         <AnimalHistorySection animalId={animal.id} />
-        <AnimalMediaSection animal={animal} />
         {access.boarding && <AnimalStaysSection animal={animal} />}
         {access.clinical && <AnimalReportsSection animal={animal} />}
         {access.clinical && <AnimalPlansSection animal={animal} />}
         {access.breeding && <AnimalBreedingSection animal={animal} />}
+        <AnimalMediaSection animal={animal} />
         <AnimalHealthSection animal={animal} />
         <AnimalWeightSection animal={animal} />
       </DeferredChildren>

@@ -13,6 +13,7 @@ import { Badge, type BadgeProps } from "@/components/ui/Badge";
 import { Touchable } from "@/components/ui/Touchable";
 import { useUnsentUploads } from "@/stores/media";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 export const useIsPendingChangesOpen = create<boolean>(() => false);
 
@@ -46,7 +47,7 @@ export function SyncBadge(): ReactNode {
       className="min-h-11 shrink justify-center rounded-badge"
       onPress={() => useIsPendingChangesOpen.setState(true)}
     >
-      <Badge {...badge} />
+      <Badge {...badge} maxFontScale={MAX_HEADER_FONT_SCALE} />
     </Touchable>
   );
 }
