@@ -1,4 +1,4 @@
-from sqlalchemy import event
+from sqlalchemy import Delete, Insert, Update, event
 
 from faunaday.core.models import Base
 
@@ -8,25 +8,42 @@ class DatabaseSnapshot:
 
     def __init__(self, database):
         self._database = database
-        self._is_modified = False
+        self._modified_table_names = set()
         with database.begin_read() as db_session:
-            self._rows_by_table = {
-                table: [dict(row) for row in db_session.execute(table.select()).mappings()]
-                for table in Base.metadata.tables.values()
+            self._rows_by_table_name = {
+                name: _fetch_rows_by_id(db_session, table)
+                for name, table in Base.metadata.tables.items()
             }
-        event.listen(database.engine, "commit", self._mark_modified)
+        event.listen(database.engine, "before_execute", self._track_statement)
 
     def restore_rows(self):
-        if not self._is_modified:
+        if not self._modified_table_names:
             return
         with self._database.begin_write() as db_session:
-            connection = db_session.connection()
-            for table in self._rows_by_table:
-                connection.execute(table.delete())
-            for table, rows in self._rows_by_table.items():
-                if rows:
-                    connection.execute(table.insert(), rows)
-        self._is_modified = False
+            for name in sorted(self._modified_table_names):
+                _restore_table(
+                    db_session, Base.metadata.tables[name], self._rows_by_table_name[name]
+                )
+        self._modified_table_names.clear()
 
-    def _mark_modified(self, _connection):
-        self._is_modified = True
+    def _track_statement(self, _connection, statement, *_arguments):
+        if isinstance(statement, Insert | Update):
+            self._modified_table_names.add(statement.table.name)
+        elif isinstance(statement, Delete):
+            # The database may cascade it to other tables.
+            self._modified_table_names.update(Base.metadata.tables)
+
+
+def _fetch_rows_by_id(db_session, table):
+    return {row.id: row for row in db_session.execute(table.select())}
+
+
+def _restore_table(db_session, table, saved_rows):
+    current_rows = _fetch_rows_by_id(db_session, table)
+    if added_ids := current_rows.keys() - saved_rows.keys():
+        db_session.execute(table.delete().where(table.c.id.in_(added_ids)))
+    for row_id, row in saved_rows.items():
+        if row_id not in current_rows:
+            db_session.execute(table.insert(), row._asdict())
+        elif row != current_rows[row_id]:
+            db_session.execute(table.update().where(table.c.id == row_id), row._asdict())
