@@ -1,0 +1,142 @@
+import { toInstantMs, toLocalDate } from "@faunaday/shared/rules/time";
+import { expect, type Browser, type Page, type Request } from "@playwright/test";
+
+import { getButton, getText, goOffline, submitSignIn } from "../support/app";
+import type { Scene, SceneAccount, SceneGroup } from "./scene";
+
+export const DEMO_TIMEZONE = "Europe/London";
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const CLOCK_TIME = "09:50";
+const DEFAULT_FONT_SIZE = 16;
+const STABLE_FRAME_COUNT = 6;
+
+export const getDemoDate = () => toLocalDate(Date.now(), DEMO_TIMEZONE);
+export const getDemoInstantMs = (clockTime) => toInstantMs(getDemoDate(), clockTime, DEMO_TIMEZONE);
+
+/** Resolves once the document has not changed for STABLE_FRAME_COUNT frames. */
+export function waitForStableDocument(page: Page) {
+  return page.evaluate(async (requiredFrameCount) => {
+    let frameCount = 0;
+    const observer = new MutationObserver((mutations) => {
+      // A spinner changes on every frame.
+      if (mutations.some(({ target }) => !target.closest("[role=progressbar]"))) frameCount = 0;
+    });
+    observer.observe(document.body, { attributes: true, childList: true, subtree: true });
+    await document.fonts.ready;
+    for (; frameCount < requiredFrameCount; frameCount += 1)
+      await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  }, STABLE_FRAME_COUNT);
+}
+
+function resolvePath(path: string, { parameters = {} }: SceneAccount) {
+  return path.replace(/\{(\w+)\}/g, (_placeholder, name) => {
+    if (!parameters[name]) throw new Error(`path=${path} uses the undefined parameter ${name}`);
+    return parameters[name];
+  });
+}
+
+async function signIn(page: Page, { email, password, organisationName }) {
+  await page.goto("/app/sign-in");
+  await submitSignIn(page, email, password);
+  if (organisationName) await page.getByText(organisationName).click();
+  await expect(getButton(page, /^(Sync: Synced|Get started)$/)).toBeVisible();
+}
+
+async function interceptRequests(page: Page, { stalledPath, failingPath }: Scene) {
+  await page.unrouteAll();
+  if (stalledPath)
+    await page.route(
+      (url) => url.pathname === stalledPath,
+      () => {},
+    );
+  if (failingPath)
+    await page.route(
+      (url) => url.pathname === failingPath,
+      (route) => route.fulfill({ status: 500, json: { code: "internal_error", message: "" } }),
+    );
+}
+
+/** Changes the route without reloading the app, as the browser's Back and Forward do. */
+async function navigateInApp(page: Page, url: string) {
+  if (await page.getByRole("dialog").count()) await page.keyboard.press("Escape");
+  await page.evaluate((targetUrl) => {
+    history.replaceState(null, "", targetUrl);
+    dispatchEvent(new PopStateEvent("popstate"));
+  }, url);
+  await waitForStableDocument(page);
+}
+
+/** Opens scenes. Consecutive scenes of a group reuse one signed-in page. */
+export class SceneLoader {
+  private readonly accounts = new Map<SceneGroup, SceneAccount>();
+  private readonly pendingRequests = new Set<Request>();
+  private page?: Page;
+  private reusableGroup?: SceneGroup;
+  private needsReload = true;
+
+  constructor(private readonly browser: Browser) {}
+
+  async openScene(group: SceneGroup, scene: Scene) {
+    if (this.reusableGroup !== group) await this.createPage(group);
+    this.reusableGroup = scene.interact ? undefined : group;
+    const { page } = this;
+    const path = resolvePath(scene.path, this.accounts.get(group));
+
+    await page.context().setOffline(false);
+    await page.emulateMedia({ colorScheme: "light" });
+    await page.setViewportSize(PHONE_VIEWPORT);
+    await interceptRequests(page, scene);
+    const hasNetworkFault = Boolean(scene.stalledPath ?? scene.failingPath ?? scene.isOffline);
+    this.pendingRequests.clear();
+    if (group.isServerRendered) await page.goto(path);
+    else if (this.needsReload || hasNetworkFault) await page.goto(`/app${path}`);
+    else await navigateInApp(page, `/app${path}`);
+    this.needsReload = hasNetworkFault;
+
+    await expect(page.getByRole("heading").first()).toBeVisible();
+    if (!scene.stalledPath) await expect.poll(() => this.pendingRequests.size).toBe(0);
+    if (scene.isOffline) await goOffline(page);
+    await scene.interact?.(page);
+    for (const name of scene.buttons ?? []) await getButton(page, name).last().click();
+    if (scene.expectedText) await getText(page, scene.expectedText).first().waitFor();
+    // A menu that opened another sheet stays mounted while it closes.
+    await page.locator("[aria-modal]").nth(1).waitFor({ state: "detached" });
+    // Clears the hover colour of the last button.
+    await page.mouse.move(0, 0);
+    await waitForStableDocument(page);
+    return page;
+  }
+
+  async closePage() {
+    await this.page?.context().close();
+  }
+
+  private async createPage(group: SceneGroup) {
+    await this.closePage();
+    const context = await this.browser.newContext({
+      locale: group.locale ?? "en-GB",
+      timezoneId: DEMO_TIMEZONE,
+      reducedMotion: "reduce",
+    });
+    // Not setFixedTime: React Native's animations end only when Date.now() advances.
+    await context.clock.setSystemTime(getDemoInstantMs(CLOCK_TIME));
+    this.page = await context.newPage();
+    this.page.on("request", (request) => this.pendingRequests.add(request));
+    this.page.on("response", (response) => this.pendingRequests.delete(response.request()));
+    this.page.on("requestfailed", (request) => this.pendingRequests.delete(request));
+    if (group.fontScale) {
+      const session = await context.newCDPSession(this.page);
+      await session.send("Page.setFontSizes", {
+        fontSizes: { standard: DEFAULT_FONT_SIZE * group.fontScale },
+      });
+    }
+
+    if (!this.accounts.has(group))
+      this.accounts.set(group, await group.prepareAccount(context.request));
+    const { login } = this.accounts.get(group);
+    if (login) await signIn(this.page, login);
+    this.needsReload = !login;
+  }
+}

@@ -1,0 +1,30 @@
+import { test as baseTest, type Page } from "@playwright/test";
+
+import type { SceneGroup } from "./scene";
+import { SceneLoader } from "./SceneLoader";
+
+const test = baseTest.extend<object, { sceneLoader: SceneLoader }>({
+  sceneLoader: [
+    async ({ browser }, provideFixture) => {
+      const sceneLoader = new SceneLoader(browser);
+      await provideFixture(sceneLoader);
+      await sceneLoader.closePage();
+    },
+    { scope: "worker" },
+  ],
+});
+
+/** Defines one test for each scene. Its title is sceneId, which has the form "group/scene". */
+export function defineSceneTests(
+  groups: SceneGroup[],
+  inspectScene: (page: Page, sceneId: string) => Promise<void>,
+) {
+  for (const group of groups) {
+    for (const scene of group.scenes) {
+      const sceneId = `${group.name}/${scene.name}`;
+      test(sceneId, async ({ sceneLoader }) => {
+        await inspectScene(await sceneLoader.openScene(group, scene), sceneId);
+      });
+    }
+  }
+}
