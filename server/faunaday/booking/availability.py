@@ -3,6 +3,7 @@
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -60,15 +61,8 @@ def list_free_slots(
         db_session, selection, TimeInterval(windows[0].start, windows[-1].end)
     )
     user_id_by_start: dict[datetime, UUID] = {}
-    for user_id in selection.catalogue.staff_user_ids:
-        for window in windows:
-            busy_intervals = [
-                busy for busy in busy_intervals_by_user_id[user_id] if has_overlap(busy, window)
-            ]
-            for start in list_free_starts(
-                windows=[window], busy_intervals=busy_intervals, duration=selection.duration
-            ):
-                user_id_by_start.setdefault(start, user_id)
+    for window in windows:
+        user_id_by_start |= _assign_free_starts(selection, window, busy_intervals_by_user_id)
     return [
         FreeSlot(start, user_id)
         for start, user_id in sorted(user_id_by_start.items())
@@ -111,6 +105,26 @@ def list_nearest_starts(
     )
     slots.sort(key=lambda slot: abs(slot.start - start))
     return sorted(slot.start for slot in slots[:NEAREST_SLOT_COUNT])
+
+
+def _assign_free_starts(
+    selection: Selection,
+    window: TimeInterval,
+    busy_intervals_by_user_id: defaultdict[UUID, list[TimeInterval]],
+) -> dict[datetime, UUID]:
+    """Map each free start in window to the first member who is free then."""
+    list_starts = partial(list_free_starts, windows=[window], duration=selection.duration)
+    start_count = len(list_starts(busy_intervals=[]))
+    user_id_by_start: dict[datetime, UUID] = {}
+    for user_id in selection.catalogue.staff_user_ids:
+        busy_intervals = [
+            busy for busy in busy_intervals_by_user_id[user_id] if has_overlap(busy, window)
+        ]
+        for start in list_starts(busy_intervals=busy_intervals):
+            user_id_by_start.setdefault(start, user_id)
+        if len(user_id_by_start) == start_count:
+            break
+    return user_id_by_start
 
 
 def _load_busy_intervals(

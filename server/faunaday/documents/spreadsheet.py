@@ -57,27 +57,36 @@ def _add_sheet(workbook: Workbook, sheet: Sheet) -> None:
         worksheet.column_dimensions[get_column_letter(column_number)].width = column.width
     worksheet.append([_create_header_cell(worksheet, column) for column in sheet.columns])
     for row in sheet.rows:
-        worksheet.append([_create_cell(worksheet, value) for value in row])
+        worksheet.append([_prepare_cell(worksheet, value) for value in row])
 
 
 def _create_header_cell(worksheet: Any, column: SheetColumn) -> Cell:
-    cell = _create_cell(worksheet, column.title)
+    cell = _create_text_cell(worksheet, column.title)
     cell.font = _HEADER_FONT
     cell.fill = _HEADER_FILL
     return cell
 
 
-def _create_cell(worksheet: Any, value: CellValue) -> Cell:
+def _prepare_cell(worksheet: Any, value: CellValue) -> Cell | CellValue:
+    """Return a plain value wherever its default format is right: a Cell is slower to append."""
     if isinstance(value, str):
-        cell = WriteOnlyCell(worksheet, _INVALID_XML_CHARACTERS.sub("", value))
+        text = _INVALID_XML_CHARACTERS.sub("", value)
         # openpyxl would store "=1+1" as a formula and "#N/A" as an error.
-        cell.data_type = "s"
-    elif isinstance(value, datetime):
-        cell = WriteOnlyCell(worksheet, value.replace(tzinfo=None))
-        cell.number_format = "yyyy-mm-dd hh:mm"
-    elif isinstance(value, time):
-        cell = WriteOnlyCell(worksheet, value)
-        cell.number_format = "hh:mm"
-    else:
-        cell = WriteOnlyCell(worksheet, value)
+        return _create_text_cell(worksheet, text) if text.startswith(("=", "#")) else text
+    if isinstance(value, datetime):
+        return _create_formatted_cell(worksheet, value.replace(tzinfo=None), "yyyy-mm-dd hh:mm")
+    if isinstance(value, time):
+        return _create_formatted_cell(worksheet, value, "hh:mm")
+    return value
+
+
+def _create_text_cell(worksheet: Any, text: str) -> Cell:
+    cell = WriteOnlyCell(worksheet, text)
+    cell.data_type = "s"
+    return cell
+
+
+def _create_formatted_cell(worksheet: Any, value: datetime | time, number_format: str) -> Cell:
+    cell = WriteOnlyCell(worksheet, value)
+    cell.number_format = number_format
     return cell

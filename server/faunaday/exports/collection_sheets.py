@@ -82,7 +82,7 @@ def _iterate_rows(
     field_names = _list_field_names(collection)
     reference_names = [name for name in field_names if name in _NAME_COLUMN_TITLES]
     for record in source.iterate_records(collection.model, record_ids):
-        values = dict(collection.read_schema.model_validate(record))
+        values = vars(collection.read_schema.model_validate(record))
         if isinstance(record, Media):
             values["path"] = media_paths.get(record.id)
         timezone = lookups.get_timezone(record)
@@ -96,7 +96,7 @@ def _iterate_rows(
 def _convert_value(value: Any, timezone: str, lookups: Lookups) -> CellValue:
     if isinstance(value, datetime):
         return to_local_datetime(value, timezone)
-    if value is None or isinstance(value, int | float | date):
+    if value is None or isinstance(value, (int, float, date)):
         return value
     if isinstance(value, list):
         return ", ".join(_format_list_item(item, lookups) for item in value)
