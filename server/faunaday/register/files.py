@@ -2,7 +2,7 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import date, time
 
-from faunaday.animals.models import Sex
+from faunaday.animals.labels import get_sex_label
 from faunaday.documents.formatting import format_date
 from faunaday.documents.pdf import PdfDocument
 from faunaday.documents.pdf_table import Column
@@ -12,7 +12,6 @@ from faunaday.stays.models import StayStatus
 
 RegisterValue = str | date | time | None
 
-_SEX_LABELS = {Sex.MALE: "Male", Sex.FEMALE: "Female"}
 _SHEET_COLUMN_PADDING = 4
 
 
@@ -37,7 +36,7 @@ DETAILED_COLUMNS = (
     *STANDARD_COLUMNS,
     RegisterColumn("Species", 9, lambda row: row.species.capitalize()),
     RegisterColumn("Breed", 14, lambda row: row.breed),
-    RegisterColumn("Sex", 8, lambda row: _SEX_LABELS.get(row.sex)),
+    RegisterColumn("Sex", 8, lambda row: get_sex_label(row.sex)),
     RegisterColumn("Birth date", 13, lambda row: row.birth_date),
     RegisterColumn("Microchip", 18, lambda row: row.microchip),
     RegisterColumn("Address", 19, lambda row: row.client_address),
