@@ -38,8 +38,8 @@ CREATE TABLE animals (
 	CONSTRAINT fk_animals_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_animals_sire_id FOREIGN KEY(sire_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "animals" VALUES('e752d40a889b4e0dba7daaa97f212a92','25c52dac757d4112a892328c55361002','b01c0c9043084316b6abef47a6fda3d7','Willow','dog','Beagle','f','2021-04-02','380260000000001',11.4,'Shy','Insulin at 18:00',NULL,NULL,NULL,NULL,NULL,0,NULL,NULL,NULL,'b26822dc38274b10aabd9f63edb53070',NULL,31,'{"weight_kg": "2027-01-08T23:24:09.337855+00:00", "profile_media_id": "2027-01-08T23:24:09.444041+00:00"}',NULL,'2027-01-08 23:24:08.939534');
-INSERT INTO "animals" VALUES('64a5c43f7c294636b4199f516329ee48','25c52dac757d4112a892328c55361002',NULL,'Acorn','dog',NULL,'unknown',NULL,NULL,NULL,'',NULL,NULL,NULL,NULL,NULL,NULL,0,NULL,'e752d40a889b4e0dba7daaa97f212a92',NULL,NULL,'c46cdf71f6274b198fea2321ec53df9b',24,'{}',NULL,'2027-01-08 23:24:09.255120');
+INSERT INTO "animals" VALUES('7945aa3414854ce1aafaf8e1a946496c','0882e6802d1945189980d7b0ff1ff1e8','ab521301b68b483a94d459fb77793f6a','Willow','dog','Beagle','f','2021-04-02','380260000000001',11.4,'Shy','Insulin at 18:00',NULL,NULL,NULL,NULL,NULL,0,NULL,NULL,NULL,'c5faf90f0029461e8e95e30111b608ec',NULL,31,'{"weight_kg": "2027-01-08T23:42:55.929696+00:00", "profile_media_id": "2027-01-08T23:42:56.123647+00:00"}',NULL,'2027-01-08 23:42:55.078831');
+INSERT INTO "animals" VALUES('1d63f75d15a746ba9e61cab54626d1bf','0882e6802d1945189980d7b0ff1ff1e8',NULL,'Acorn','dog',NULL,'unknown',NULL,NULL,NULL,'',NULL,NULL,NULL,NULL,NULL,NULL,0,NULL,'7945aa3414854ce1aafaf8e1a946496c',NULL,NULL,'4628f71c2e0c4ec3851375e10ed1fea5',24,'{}',NULL,'2027-01-08 23:42:55.737355');
 CREATE TABLE appointment_items (
 	id CHAR(32) NOT NULL,
 	appointment_id CHAR(32) NOT NULL,
@@ -51,7 +51,7 @@ CREATE TABLE appointment_items (
 	CONSTRAINT fk_appointment_items_appointment_id FOREIGN KEY(appointment_id) REFERENCES appointments (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_appointment_items_treatment_type_id FOREIGN KEY(treatment_type_id) REFERENCES treatment_types (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "appointment_items" VALUES('5027d9e250b34456be79af147703244c','c557e4712ca74d7a9e176234b5a1b374','34d72b2f70c14d0ca4bf45abf942816b',45,0,'2027-01-08 23:24:09.285748');
+INSERT INTO "appointment_items" VALUES('5ddd81730dd642f3b40f597ec5c5b63f','de426b1fef79430e864408f8fe3a3d50','e70a503694ed4fdd8497be1b56ba3f59',45,0,'2027-01-08 23:42:55.820389');
 CREATE TABLE appointments (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -73,7 +73,7 @@ CREATE TABLE appointments (
 	CONSTRAINT fk_appointments_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_appointments_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "appointments" VALUES('c557e4712ca74d7a9e176234b5a1b374','25c52dac757d4112a892328c55361002','fffda914cd714ae58b83f0d3d53bdb0b','e752d40a889b4e0dba7daaa97f212a92','9a4a020b8b4148f5b20abfdf308b6c63','2027-05-04 08:00:00.000000','2027-05-04 08:45:00.000000','onsite',NULL,'booked','Bring the muzzle',25,'{}',NULL,'2027-01-08 23:24:09.283909');
+INSERT INTO "appointments" VALUES('de426b1fef79430e864408f8fe3a3d50','0882e6802d1945189980d7b0ff1ff1e8','53499779a400445fa1b6ee3ee755a3e7','7945aa3414854ce1aafaf8e1a946496c','0303da2c685643b5b3d3dcd1ba2d4b26','2027-05-04 08:00:00.000000','2027-05-04 08:45:00.000000','onsite',NULL,'booked','Bring the muzzle',25,'{}',NULL,'2027-01-08 23:42:55.818105');
 CREATE TABLE auth_sessions (
 	id CHAR(32) NOT NULL,
 	user_id CHAR(32) NOT NULL,
@@ -81,7 +81,7 @@ CREATE TABLE auth_sessions (
 	CONSTRAINT pk_auth_sessions PRIMARY KEY (id),
 	CONSTRAINT fk_auth_sessions_user_id FOREIGN KEY(user_id) REFERENCES users (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "auth_sessions" VALUES('8ad1859f91a642de9e994d786894c328','9a4a020b8b4148f5b20abfdf308b6c63','2027-01-08 23:24:08.619149');
+INSERT INTO "auth_sessions" VALUES('83d6ce2ace784ebc9166af2d23812a28','0303da2c685643b5b3d3dcd1ba2d4b26','2027-01-08 23:42:54.573433');
 CREATE TABLE booking_requests (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -111,7 +111,7 @@ CREATE TABLE booking_requests (
 	CONSTRAINT fk_booking_requests_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_booking_requests_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "booking_requests" VALUES('ef9c5d908e7e483eb996a046e99139a2','25c52dac757d4112a892328c55361002','fffda914cd714ae58b83f0d3d53bdb0b','9a4a020b8b4148f5b20abfdf308b6c63','2027-05-05 08:00:00.000000','2027-05-05 08:30:00.000000','[{"treatment_type_id": "34d72b2f-70c1-4d0c-a4bf-45abf942816b", "minutes": 30}]','Omar','Haddad','omar@example.org',NULL,NULL,'Miso','cat',NULL,'','pending','2027-05-05 08:00:00.000000',NULL,40,'{}',NULL,'2027-01-08 23:24:09.574084');
+INSERT INTO "booking_requests" VALUES('3d3f6c681b02466cae9a771263e59a57','0882e6802d1945189980d7b0ff1ff1e8','53499779a400445fa1b6ee3ee755a3e7','0303da2c685643b5b3d3dcd1ba2d4b26','2027-05-05 08:00:00.000000','2027-05-05 08:30:00.000000','[{"treatment_type_id": "e70a5036-94ed-4fdd-8497-be1b56ba3f59", "minutes": 30}]','Omar','Haddad','omar@example.org',NULL,NULL,'Miso','cat',NULL,'','pending','2027-05-05 08:00:00.000000',NULL,40,'{}',NULL,'2027-01-08 23:42:56.452393');
 CREATE TABLE boxes (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -127,7 +127,7 @@ CREATE TABLE boxes (
 	CONSTRAINT fk_boxes_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_boxes_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "boxes" VALUES('dfc2633b21344977891e89a4b3c52edc','25c52dac757d4112a892328c55361002','fffda914cd714ae58b83f0d3d53bdb0b','Box 1',2,1,32,'{}',NULL,'2027-01-08 23:24:09.455749');
+INSERT INTO "boxes" VALUES('6841cbfbb8b7477688b8672209d89578','0882e6802d1945189980d7b0ff1ff1e8','53499779a400445fa1b6ee3ee755a3e7','Box 1',2,1,32,'{}',NULL,'2027-01-08 23:42:56.173228');
 CREATE TABLE clients (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -146,8 +146,8 @@ CREATE TABLE clients (
 	CONSTRAINT pk_clients PRIMARY KEY (id),
 	CONSTRAINT fk_clients_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "clients" VALUES('b01c0c9043084316b6abef47a6fda3d7','25c52dac757d4112a892328c55361002','Zoë','O''Brien','07700 900142','zoe@example.org','4 Mill Lane','Sam, 07700 900143','Call first 📞
-Side gate',1,21,'{"notes": "2027-01-08T23:24:08.903327+00:00"}',NULL,'2027-01-08 23:24:08.882528');
+INSERT INTO "clients" VALUES('ab521301b68b483a94d459fb77793f6a','0882e6802d1945189980d7b0ff1ff1e8','Zoë','O''Brien','07700 900142','zoe@example.org','4 Mill Lane','Sam, 07700 900143','Call first 📞
+Side gate',1,21,'{"notes": "2027-01-08T23:42:54.996699+00:00"}',NULL,'2027-01-08 23:42:54.971361');
 CREATE TABLE diary_entries (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -166,7 +166,7 @@ CREATE TABLE diary_entries (
 	CONSTRAINT fk_diary_entries_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_diary_entries_stay_id FOREIGN KEY(stay_id) REFERENCES stays (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "diary_entries" VALUES('58963b32b06542418ed89119cc3d8c62','25c52dac757d4112a892328c55361002','8a96602d512242b598b1de09567d2c69','9a4a020b8b4148f5b20abfdf308b6c63','2027-01-08 23:24:09.496277','note','Ate well',NULL,35,'{}',NULL,'2027-01-08 23:24:09.499578');
+INSERT INTO "diary_entries" VALUES('1fc10fc02cf5476a89213e3bcc8fe7bd','0882e6802d1945189980d7b0ff1ff1e8','160a8c41dbc74ed9ae19fa575afd2f8a','0303da2c685643b5b3d3dcd1ba2d4b26','2027-01-08 23:42:56.275998','note','Ate well',NULL,35,'{}',NULL,'2027-01-08 23:42:56.280335');
 CREATE TABLE health_records (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -186,7 +186,7 @@ CREATE TABLE health_records (
 	CONSTRAINT fk_health_records_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_health_records_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "health_records" VALUES('1438c36a2ab74e5785499a766e1339a3','25c52dac757d4112a892328c55361002','e752d40a889b4e0dba7daaa97f212a92','vaccination','Rabies','rabies','2026-06-01','R-204','2027-06-01','',27,'{}',NULL,'2027-01-08 23:24:09.320157');
+INSERT INTO "health_records" VALUES('bb2c3ffec28c4bd99eab65d3a89672f6','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','vaccination','Rabies','rabies','2026-06-01','R-204','2027-06-01','',27,'{}',NULL,'2027-01-08 23:42:55.887565');
 CREATE TABLE idempotency_records (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -199,7 +199,7 @@ CREATE TABLE idempotency_records (
 	CONSTRAINT fk_idempotency_records_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_idempotency_records_org_id_user_id_key UNIQUE (org_id, user_id, "key")
 );
-INSERT INTO "idempotency_records" VALUES('a9c4556d3f354640b6594d8346679833','25c52dac757d4112a892328c55361002','9a4a020b8b4148f5b20abfdf308b6c63','client-creation','clients','b01c0c9043084316b6abef47a6fda3d7','2027-01-08 23:24:08.880407');
+INSERT INTO "idempotency_records" VALUES('6c34cd9f17f04a8787e78b66313d2306','0882e6802d1945189980d7b0ff1ff1e8','0303da2c685643b5b3d3dcd1ba2d4b26','client-creation','clients','ab521301b68b483a94d459fb77793f6a','2027-01-08 23:42:54.969475');
 CREATE TABLE invites (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -235,7 +235,7 @@ CREATE TABLE litters (
 	CONSTRAINT fk_litters_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_litters_sire_id FOREIGN KEY(sire_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "litters" VALUES('c46cdf71f6274b198fea2321ec53df9b','25c52dac757d4112a892328c55361002','','e752d40a889b4e0dba7daaa97f212a92',NULL,NULL,NULL,'2026-11-20','Easy birth',23,'{}',NULL,'2027-01-08 23:24:09.226526');
+INSERT INTO "litters" VALUES('4628f71c2e0c4ec3851375e10ed1fea5','0882e6802d1945189980d7b0ff1ff1e8','','7945aa3414854ce1aafaf8e1a946496c',NULL,NULL,NULL,'2026-11-20','Easy birth',23,'{}',NULL,'2027-01-08 23:42:55.662534');
 CREATE TABLE locations (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -251,7 +251,7 @@ CREATE TABLE locations (
 	CONSTRAINT pk_locations PRIMARY KEY (id),
 	CONSTRAINT fk_locations_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "locations" VALUES('fffda914cd714ae58b83f0d3d53bdb0b','25c52dac757d4112a892328c55361002','Orchard Road','Europe/Rome',NULL,0,'[{"kind": "opening", "weekday": 0, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 0, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 1, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 1, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 2, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 2, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 3, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 3, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 4, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 4, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 5, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 5, "from": "09:00", "to": "18:00"}]',3,'{}',NULL,'2027-01-08 23:24:08.684316');
+INSERT INTO "locations" VALUES('53499779a400445fa1b6ee3ee755a3e7','0882e6802d1945189980d7b0ff1ff1e8','Orchard Road','Europe/Rome',NULL,0,'[{"kind": "opening", "weekday": 0, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 0, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 1, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 1, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 2, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 2, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 3, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 3, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 4, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 4, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 5, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 5, "from": "09:00", "to": "18:00"}]',3,'{}',NULL,'2027-01-08 23:42:54.684931');
 CREATE TABLE media (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -279,7 +279,7 @@ CREATE TABLE media (
 	CONSTRAINT fk_media_stay_id FOREIGN KEY(stay_id) REFERENCES stays (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_media_visit_report_id FOREIGN KEY(visit_report_id) REFERENCES visit_reports (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "media" VALUES('b26822dc38274b10aabd9f63edb53070','25c52dac757d4112a892328c55361002','e752d40a889b4e0dba7daaa97f212a92','photo','25c52dac-757d-4112-a892-328c55361002/8845c118733f4d9695072ae2b024ff01.jpg','574d7b989f694393964afee90ff4a49150ae88f8f02251c955cc54588c38b905','willow.jpg','image/jpeg',645,'none',NULL,'uploaded',NULL,NULL,NULL,30,'{}',NULL,'2027-01-08 23:24:09.428306');
+INSERT INTO "media" VALUES('c5faf90f0029461e8e95e30111b608ec','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','photo','0882e680-2d19-4518-9980-d7b0ff1ff1e8/3125dca774964b54b59f221f1b97c182.jpg','574d7b989f694393964afee90ff4a49150ae88f8f02251c955cc54588c38b905','willow.jpg','image/jpeg',645,'none',NULL,'uploaded',NULL,NULL,NULL,30,'{}',NULL,'2027-01-08 23:42:56.091326');
 CREATE TABLE memberships (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -298,7 +298,7 @@ CREATE TABLE memberships (
 	CONSTRAINT fk_memberships_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_memberships_org_id_user_id UNIQUE (org_id, user_id)
 );
-INSERT INTO "memberships" VALUES('c7715eecaa2447d585e6c32a4074f037','25c52dac757d4112a892328c55361002','9a4a020b8b4148f5b20abfdf308b6c63','Inès Moreau','ines.moreau@example.org','owner','["calendar", "grooming", "boarding", "register", "clinic", "physio", "breeding"]','active',1,2,'{}',NULL,'2027-01-08 23:24:08.686426');
+INSERT INTO "memberships" VALUES('57ebd5ba5bb54450b2d3769e94a74664','0882e6802d1945189980d7b0ff1ff1e8','0303da2c685643b5b3d3dcd1ba2d4b26','Inès Moreau','ines.moreau@example.org','owner','["calendar", "grooming", "boarding", "register", "clinic", "physio", "breeding"]','active',1,2,'{}',NULL,'2027-01-08 23:42:54.686895');
 CREATE TABLE organisations (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -319,7 +319,7 @@ CREATE TABLE organisations (
 	CONSTRAINT fk_organisations_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_organisations_booking_slug UNIQUE (booking_slug)
 );
-INSERT INTO "organisations" VALUES('25c52dac757d4112a892328c55361002','25c52dac757d4112a892328c55361002','Orchard Animal Care','["grooming", "boarding", "breeder", "clinic", "physio"]','["calendar", "grooming", "boarding", "clinic", "physio", "breeding"]','orchard-animal-care',1,0,'9a4a020b8b4148f5b20abfdf308b6c63',40,'afbaf7a89ae543e3ae5ddc878e5bcbed',1,'{}',NULL,'2027-01-08 23:24:08.676928');
+INSERT INTO "organisations" VALUES('0882e6802d1945189980d7b0ff1ff1e8','0882e6802d1945189980d7b0ff1ff1e8','Orchard Animal Care','["grooming", "boarding", "breeder", "clinic", "physio"]','["calendar", "grooming", "boarding", "clinic", "physio", "breeding"]','orchard-animal-care',1,0,'0303da2c685643b5b3d3dcd1ba2d4b26',40,'29ec3c2c4b44495b82ccdd46d7232d4f',1,'{}',NULL,'2027-01-08 23:42:54.673584');
 CREATE TABLE outbox_messages (
 	id CHAR(32) NOT NULL,
 	recipient TEXT NOT NULL,
@@ -360,7 +360,7 @@ CREATE TABLE plan_sessions (
 	CONSTRAINT fk_plan_sessions_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_plan_sessions_plan_id FOREIGN KEY(plan_id) REFERENCES treatment_plans (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "plan_sessions" VALUES('b75d28cf67ac4b8f80a53c40a7926733','25c52dac757d4112a892328c55361002','9421d9cd37f8435e834a5dc98a30dad4','c557e4712ca74d7a9e176234b5a1b374','2027-05-04','Water treadmill',0,39,'{}',NULL,'2027-01-08 23:24:09.561751');
+INSERT INTO "plan_sessions" VALUES('4347de4d26cd41d09ef55b8f9faecded','0882e6802d1945189980d7b0ff1ff1e8','756d302e8ce24bf1a3b80cad6c5d2dc0','de426b1fef79430e864408f8fe3a3d50','2027-05-04','Water treadmill',0,39,'{}',NULL,'2027-01-08 23:42:56.423114');
 CREATE TABLE rate_limit_attempts (
 	id CHAR(32) NOT NULL,
 	key_hash TEXT NOT NULL,
@@ -379,7 +379,7 @@ CREATE TABLE refresh_tokens (
 	CONSTRAINT fk_refresh_tokens_auth_session_id FOREIGN KEY(auth_session_id) REFERENCES auth_sessions (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_refresh_tokens_token_hash UNIQUE (token_hash)
 );
-INSERT INTO "refresh_tokens" VALUES('f44a95d06338484f831445aec76a1f1b','8ad1859f91a642de9e994d786894c328','b00e59469a2ddfc47dc7465fa8c788f17ae698ab1ca6c246c97d6c01c32be774',NULL,'2027-03-09 23:24:08.615605','2027-01-08 23:24:08.621826');
+INSERT INTO "refresh_tokens" VALUES('efbe5405d3d4482d89f84adf43122976','83d6ce2ace784ebc9166af2d23812a28','dff2020f9fa677544ea57490309a5879c15aaf9bb884fadfb7841be43ce241b2',NULL,'2027-03-09 23:42:54.570019','2027-01-08 23:42:54.574768');
 CREATE TABLE sent_reminders (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -411,7 +411,7 @@ CREATE TABLE stays (
 	CONSTRAINT fk_stays_box_id FOREIGN KEY(box_id) REFERENCES boxes (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_stays_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "stays" VALUES('8a96602d512242b598b1de09567d2c69','25c52dac757d4112a892328c55361002','e752d40a889b4e0dba7daaa97f212a92','dfc2633b21344977891e89a4b3c52edc','boarding','2027-01-08 09:00:00.000000','2027-01-12 09:00:00.000000','2027-01-08 09:05:00.000000',NULL,'in','Two walks a day',34,'{}',NULL,'2027-01-08 23:24:09.472626');
+INSERT INTO "stays" VALUES('160a8c41dbc74ed9ae19fa575afd2f8a','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','6841cbfbb8b7477688b8672209d89578','boarding','2027-01-08 09:00:00.000000','2027-01-12 09:00:00.000000','2027-01-08 09:05:00.000000',NULL,'in','Two walks a day',34,'{}',NULL,'2027-01-08 23:42:56.231014');
 CREATE TABLE support_agents (
 	id CHAR(32) NOT NULL,
 	user_id CHAR(32) NOT NULL,
@@ -477,7 +477,7 @@ CREATE TABLE text_conflicts (
 	CONSTRAINT pk_text_conflicts PRIMARY KEY (id),
 	CONSTRAINT fk_text_conflicts_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "text_conflicts" VALUES('9bba722598744ff193c3016cc873b741','25c52dac757d4112a892328c55361002','clients','b01c0c9043084316b6abef47a6fda3d7','notes','Pays by card',20,'{}',NULL,'2027-01-08 23:24:08.907669');
+INSERT INTO "text_conflicts" VALUES('3bb9b73cc26a4fa7847eb8d4cf00beb6','0882e6802d1945189980d7b0ff1ff1e8','clients','ab521301b68b483a94d459fb77793f6a','notes','Pays by card',20,'{}',NULL,'2027-01-08 23:42:54.999347');
 CREATE TABLE time_off (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -494,7 +494,7 @@ CREATE TABLE time_off (
 	CONSTRAINT fk_time_off_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_time_off_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "time_off" VALUES('7a67d6eb657b422abc7cb5c1619f53db','25c52dac757d4112a892328c55361002',NULL,'9a4a020b8b4148f5b20abfdf308b6c63','2027-08-02 07:00:00.000000','2027-08-06 16:00:00.000000','Holiday',26,'{}',NULL,'2027-01-08 23:24:09.304525');
+INSERT INTO "time_off" VALUES('ac4bd544a99b47cb87d5be2f184a81a5','0882e6802d1945189980d7b0ff1ff1e8',NULL,'0303da2c685643b5b3d3dcd1ba2d4b26','2027-08-02 07:00:00.000000','2027-08-06 16:00:00.000000','Holiday',26,'{}',NULL,'2027-01-08 23:42:55.858226');
 CREATE TABLE treatment_plans (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -510,7 +510,7 @@ CREATE TABLE treatment_plans (
 	CONSTRAINT fk_treatment_plans_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_treatment_plans_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "treatment_plans" VALUES('9421d9cd37f8435e834a5dc98a30dad4','25c52dac757d4112a892328c55361002','e752d40a889b4e0dba7daaa97f212a92','Walk without a limp',4,'active',38,'{}',NULL,'2027-01-08 23:24:09.541526');
+INSERT INTO "treatment_plans" VALUES('756d302e8ce24bf1a3b80cad6c5d2dc0','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','Walk without a limp',4,'active',38,'{}',NULL,'2027-01-08 23:42:56.373037');
 CREATE TABLE treatment_types (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -526,21 +526,21 @@ CREATE TABLE treatment_types (
 	CONSTRAINT pk_treatment_types PRIMARY KEY (id),
 	CONSTRAINT fk_treatment_types_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "treatment_types" VALUES('34d72b2f70c14d0ca4bf45abf942816b','25c52dac757d4112a892328c55361002','Bath','#1A8FA1',30,1,1,4,'{}',NULL,'2027-01-08 23:24:08.689896');
-INSERT INTO "treatment_types" VALUES('ce761cb14f7f41b08fa96c4fc707696e','25c52dac757d4112a892328c55361002','Cut','#7C6BD6',45,1,1,5,'{}',NULL,'2027-01-08 23:24:08.689913');
-INSERT INTO "treatment_types" VALUES('4aa98a54f69f44f0b4a1bcfa63b4b929','25c52dac757d4112a892328c55361002','Nails','#D9803B',15,1,1,6,'{}',NULL,'2027-01-08 23:24:08.689921');
-INSERT INTO "treatment_types" VALUES('bf6a6f4b40e14e4cb95fdcf87078c498','25c52dac757d4112a892328c55361002','Deshed','#3E9F6B',45,1,1,7,'{}',NULL,'2027-01-08 23:24:08.689929');
-INSERT INTO "treatment_types" VALUES('3532b86bca2e402e96b05a14fe0999f8','25c52dac757d4112a892328c55361002','Meet and greet','#D1608A',30,1,1,8,'{}',NULL,'2027-01-08 23:24:08.689938');
-INSERT INTO "treatment_types" VALUES('6b6c3c8220ca41ce8c9d4fed01ea52ce','25c52dac757d4112a892328c55361002','Trial visit','#4A7FD6',60,1,1,9,'{}',NULL,'2027-01-08 23:24:08.689947');
-INSERT INTO "treatment_types" VALUES('9f86204e1f9b4e98900e9a0e3be702ee','25c52dac757d4112a892328c55361002','Buyer visit','#A98A2B',60,1,1,10,'{}',NULL,'2027-01-08 23:24:08.689954');
-INSERT INTO "treatment_types" VALUES('8379b51a36164598ad9a0f470d9c7d7f','25c52dac757d4112a892328c55361002','Health check','#7A8799',30,1,1,11,'{}',NULL,'2027-01-08 23:24:08.689990');
-INSERT INTO "treatment_types" VALUES('82ce218029004b928b25ab99fcf51b18','25c52dac757d4112a892328c55361002','Consultation','#1A8FA1',20,1,1,12,'{}',NULL,'2027-01-08 23:24:08.690001');
-INSERT INTO "treatment_types" VALUES('a51f82a797ad45f19f3e64abe8a4f24c','25c52dac757d4112a892328c55361002','Vaccination','#7C6BD6',15,1,1,13,'{}',NULL,'2027-01-08 23:24:08.690010');
-INSERT INTO "treatment_types" VALUES('742ec19f51da49009e1b1ea5cf326914','25c52dac757d4112a892328c55361002','Check-up','#D9803B',15,1,1,14,'{}',NULL,'2027-01-08 23:24:08.690016');
-INSERT INTO "treatment_types" VALUES('75daa482551a416aade1561b489a3ac3','25c52dac757d4112a892328c55361002','Surgery','#3E9F6B',90,1,1,15,'{}',NULL,'2027-01-08 23:24:08.690021');
-INSERT INTO "treatment_types" VALUES('ab6122becb9c4dbea9b0bf3426cea7b0','25c52dac757d4112a892328c55361002','Assessment','#D1608A',60,1,1,16,'{}',NULL,'2027-01-08 23:24:08.690027');
-INSERT INTO "treatment_types" VALUES('ee3bb68bf3c2458c82f39db74bae5d47','25c52dac757d4112a892328c55361002','Physio session','#4A7FD6',45,1,1,17,'{}',NULL,'2027-01-08 23:24:08.690032');
-INSERT INTO "treatment_types" VALUES('3582fb3fbd054ab5802f88636b1a9c93','25c52dac757d4112a892328c55361002','Hydrotherapy','#A98A2B',30,1,1,18,'{}',NULL,'2027-01-08 23:24:08.690038');
+INSERT INTO "treatment_types" VALUES('e70a503694ed4fdd8497be1b56ba3f59','0882e6802d1945189980d7b0ff1ff1e8','Bath','#1A8FA1',30,1,1,4,'{}',NULL,'2027-01-08 23:42:54.697509');
+INSERT INTO "treatment_types" VALUES('175c7f4e4a8c4f33a1e03376f85a51c9','0882e6802d1945189980d7b0ff1ff1e8','Cut','#7C6BD6',45,1,1,5,'{}',NULL,'2027-01-08 23:42:54.697524');
+INSERT INTO "treatment_types" VALUES('f7b671eb4a5848859ead82152dba73fc','0882e6802d1945189980d7b0ff1ff1e8','Nails','#D9803B',15,1,1,6,'{}',NULL,'2027-01-08 23:42:54.697529');
+INSERT INTO "treatment_types" VALUES('84a44fd27f9f49499f4c4144d1c32c73','0882e6802d1945189980d7b0ff1ff1e8','Deshed','#3E9F6B',45,1,1,7,'{}',NULL,'2027-01-08 23:42:54.697533');
+INSERT INTO "treatment_types" VALUES('9b99cdfeab134b56b9f0748e223b12fd','0882e6802d1945189980d7b0ff1ff1e8','Meet and greet','#D1608A',30,1,1,8,'{}',NULL,'2027-01-08 23:42:54.697538');
+INSERT INTO "treatment_types" VALUES('19fd7e5f5a9f420ea05be9180d550fdd','0882e6802d1945189980d7b0ff1ff1e8','Trial visit','#4A7FD6',60,1,1,9,'{}',NULL,'2027-01-08 23:42:54.697542');
+INSERT INTO "treatment_types" VALUES('38b68dce1c5140d29fcbccb623a3e42a','0882e6802d1945189980d7b0ff1ff1e8','Buyer visit','#A98A2B',60,1,1,10,'{}',NULL,'2027-01-08 23:42:54.697547');
+INSERT INTO "treatment_types" VALUES('757b006a515d4dea9bd6efb656014161','0882e6802d1945189980d7b0ff1ff1e8','Health check','#7A8799',30,1,1,11,'{}',NULL,'2027-01-08 23:42:54.697551');
+INSERT INTO "treatment_types" VALUES('e8b55fd9f21d4fcc8ee2b998f194417e','0882e6802d1945189980d7b0ff1ff1e8','Consultation','#1A8FA1',20,1,1,12,'{}',NULL,'2027-01-08 23:42:54.697556');
+INSERT INTO "treatment_types" VALUES('529625d9e2794b6594cf6c3dc2c0d5c2','0882e6802d1945189980d7b0ff1ff1e8','Vaccination','#7C6BD6',15,1,1,13,'{}',NULL,'2027-01-08 23:42:54.697560');
+INSERT INTO "treatment_types" VALUES('ee66f6d6ec4f42e6a7f5ff3bbb31a1f3','0882e6802d1945189980d7b0ff1ff1e8','Check-up','#D9803B',15,1,1,14,'{}',NULL,'2027-01-08 23:42:54.697564');
+INSERT INTO "treatment_types" VALUES('d72f6ebfc385493aa39420aa5f799d2c','0882e6802d1945189980d7b0ff1ff1e8','Surgery','#3E9F6B',90,1,1,15,'{}',NULL,'2027-01-08 23:42:54.697569');
+INSERT INTO "treatment_types" VALUES('303be8297c7b4c0c8cb9abee3fe5a03a','0882e6802d1945189980d7b0ff1ff1e8','Assessment','#D1608A',60,1,1,16,'{}',NULL,'2027-01-08 23:42:54.697574');
+INSERT INTO "treatment_types" VALUES('fda4d883c1a440689c7db5b279341917','0882e6802d1945189980d7b0ff1ff1e8','Physio session','#4A7FD6',45,1,1,17,'{}',NULL,'2027-01-08 23:42:54.697579');
+INSERT INTO "treatment_types" VALUES('b33a8cf1ef894a699e887d3e9026ac98','0882e6802d1945189980d7b0ff1ff1e8','Hydrotherapy','#A98A2B',30,1,1,18,'{}',NULL,'2027-01-08 23:42:54.697584');
 CREATE TABLE users (
 	id CHAR(32) NOT NULL,
 	email TEXT NOT NULL,
@@ -551,7 +551,7 @@ CREATE TABLE users (
 	CONSTRAINT pk_users PRIMARY KEY (id),
 	CONSTRAINT uq_users_email UNIQUE (email)
 );
-INSERT INTO "users" VALUES('9a4a020b8b4148f5b20abfdf308b6c63','ines.moreau@example.org','Inès Moreau','$2b$04$LC/Qk4vsHuuCJGmmnkf9/ey5h9vAFuCYN1NQywsIagxYNB9oQWgdK','system','2027-01-08 23:24:08.613844');
+INSERT INTO "users" VALUES('0303da2c685643b5b3d3dcd1ba2d4b26','ines.moreau@example.org','Inès Moreau','$2b$04$ybUUfu7.DNLyRid/JAHlAu.KDN12GlmogsdPvAVmJd3TzmYT.PiaS','system','2027-01-08 23:42:54.568868');
 CREATE TABLE visit_reports (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -575,7 +575,7 @@ CREATE TABLE visit_reports (
 	CONSTRAINT fk_visit_reports_follow_up_of_id FOREIGN KEY(follow_up_of_id) REFERENCES visit_reports (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_visit_reports_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "visit_reports" VALUES('55c3de55136a47d18a569c86362d6722','25c52dac757d4112a892328c55361002','e752d40a889b4e0dba7daaa97f212a92',NULL,NULL,'9a4a020b8b4148f5b20abfdf308b6c63','Limping','Warm left carpus','Sprain','Rest for 10 days','2027-01-08 23:24:09.525164','9a4a020b8b4148f5b20abfdf308b6c63',37,'{}',NULL,'2027-01-08 23:24:09.512324');
+INSERT INTO "visit_reports" VALUES('693adaa8e5884dafaf589d6f9e69585d','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c',NULL,NULL,'0303da2c685643b5b3d3dcd1ba2d4b26','Limping','Warm left carpus','Sprain','Rest for 10 days','2027-01-08 23:42:56.339073','0303da2c685643b5b3d3dcd1ba2d4b26',37,'{}',NULL,'2027-01-08 23:42:56.309678');
 CREATE TABLE weight_entries (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -590,7 +590,7 @@ CREATE TABLE weight_entries (
 	CONSTRAINT fk_weight_entries_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_weight_entries_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "weight_entries" VALUES('e9cf79f5aa8d43a38d22d5b537b83496','25c52dac757d4112a892328c55361002','e752d40a889b4e0dba7daaa97f212a92','2026-12-01',11.4,28,'{}',NULL,'2027-01-08 23:24:09.334199');
+INSERT INTO "weight_entries" VALUES('c578c7721f204ffcb24a5470f1e8410c','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','2026-12-01',11.4,28,'{}',NULL,'2027-01-08 23:42:55.921878');
 CREATE INDEX ix_organisations_org_id_sync_version ON organisations (org_id, sync_version);
 CREATE INDEX ix_outbox_messages_next_attempt_at ON outbox_messages (next_attempt_at);
 CREATE INDEX ix_rate_limit_attempts_key_hash_expires_at ON rate_limit_attempts (key_hash, expires_at);
@@ -636,8 +636,8 @@ CREATE INDEX ix_stays_box_id ON stays (box_id);
 CREATE INDEX ix_stays_org_id_animal_id ON stays (org_id, animal_id);
 CREATE INDEX ix_stays_org_id_box_id_status ON stays (org_id, box_id, status);
 CREATE INDEX ix_stays_org_id_checked_in_at ON stays (org_id, checked_in_at);
-CREATE INDEX ix_stays_org_id_checked_out_at ON stays (org_id, checked_out_at);
-CREATE INDEX ix_stays_org_id_planned_out ON stays (org_id, planned_out);
+CREATE INDEX ix_stays_org_id_checked_out_at_checked_in_at ON stays (org_id, checked_out_at, checked_in_at);
+CREATE INDEX ix_stays_org_id_planned_out_planned_in ON stays (org_id, planned_out, planned_in);
 CREATE INDEX ix_stays_org_id_sync_version ON stays (org_id, sync_version);
 CREATE INDEX ix_treatment_plans_animal_id ON treatment_plans (animal_id);
 CREATE INDEX ix_treatment_plans_org_id_animal_id ON treatment_plans (org_id, animal_id);
