@@ -73,7 +73,7 @@ def test_future_signature_time_is_clamped(create_report, sign_report):
 def test_signature_time_at_the_lower_bound_is_accepted(create_report, sign_report, appointment):
     report = create_report(appointmentId=appointment["id"])
 
-    response = sign_report(report, occurredAt="1900-01-01T00:00:00+05:00")
+    response = sign_report(report, occurredAt="1900-01-01T05:00:00+05:00")
 
     assert response.status_code == 200
 
