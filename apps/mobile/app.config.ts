@@ -15,9 +15,19 @@ const config: ExpoConfig = {
     bundleIdentifier: "app.faunaday",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // HTTP is allowed only on the local network, where a development server runs.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: "app.faunaday",
+    allowBackup: false,
+    blockedPermissions: [
+      // The system's camera app records the videos, with its own permission.
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
@@ -29,7 +39,7 @@ const config: ExpoConfig = {
   // may start with "app". That is why appointments are under /calendar.
   experiments: { typedRoutes: true, baseUrl: process.env.FAUNADAY_WEB_BASE_PATH },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-background-task",
     "expo-font",
     "expo-localization",

@@ -22,8 +22,14 @@ const createProject = (platform) => ({
   },
 });
 
+const configProject = {
+  displayName: "config",
+  testMatch: ["<rootDir>/tests/nativeConfig.test.js"],
+  transform: {},
+};
+
 module.exports = {
   globalSetup: "<rootDir>/tests/setup/compileStyles.js",
   testTimeout: 120_000,
-  projects: ["ios", "android"].map(createProject),
+  projects: [createProject("ios"), createProject("android"), configProject],
 };

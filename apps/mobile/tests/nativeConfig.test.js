@@ -1,0 +1,53 @@
+/** Checks what the config plugins would write to Info.plist and AndroidManifest.xml. */
+const { execFileSync } = require("node:child_process");
+const path = require("node:path");
+
+const { ios, android } = JSON.parse(
+  execFileSync(
+    process.execPath,
+    [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"],
+    { cwd: path.join(__dirname, ".."), env: { ...process.env, EXPO_OFFLINE: "1" } },
+  ),
+)._internal.modResults;
+const { manifest } = android.manifest;
+const applicationAttributes = manifest.application[0].$;
+
+test("iOS declares only the expected usage descriptions", () => {
+  const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
+
+  expect(keys.sort()).toEqual([
+    "NSCameraUsageDescription",
+    // expo-dev-launcher removes this one from release builds.
+    "NSLocalNetworkUsageDescription",
+    "NSMicrophoneUsageDescription",
+    "NSPhotoLibraryUsageDescription",
+  ]);
+});
+
+test("iOS declares only the background modes of the sync task", () => {
+  expect(ios.infoPlist.UIBackgroundModes.toSorted()).toEqual(["fetch", "processing"]);
+});
+
+test("iOS keeps App Transport Security on", () => {
+  expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+});
+
+test("the Android app's own manifest declares only the expected permissions", () => {
+  const permissionNames = manifest["uses-permission"]
+    .filter(({ $: attributes }) => attributes["tools:node"] !== "remove")
+    .map(({ $: attributes }) => attributes["android:name"].replace("android.permission.", ""));
+
+  expect(permissionNames.sort()).toEqual([
+    "INTERNET",
+    "READ_EXTERNAL_STORAGE",
+    "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
+});
+
+test("Android backups exclude the app's data", () => {
+  expect(applicationAttributes["android:allowBackup"]).toBe("false");
+});
