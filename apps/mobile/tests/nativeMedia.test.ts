@@ -9,6 +9,7 @@ import {
 } from "expo-image-picker";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
+import { AppState } from "react-native";
 
 import { PermissionDeniedError } from "@/platform/mediaPicking";
 import { openNativeFileStore } from "@/platform/native/fileStore";
@@ -78,6 +79,18 @@ test("an upload is multipart, with the token and the record's fields", async () 
       parameters: { id: "media-1" },
     },
   ]);
+});
+
+test.each([
+  ["active", "background"],
+  ["background", "foreground"],
+])("an upload in the %s app state uses a %s session", async (appState, expectedSessionType) => {
+  const upload = jest.spyOn(File.prototype, "upload").mockResolvedValueOnce({ status: 201 });
+  AppState.currentState = appState;
+
+  await store.uploadFile("media-1.jpg", REQUEST);
+
+  expect(upload.mock.lastCall[1].sessionType).toBe(expectedSessionType);
 });
 
 test("the copy made for the share sheet can be erased", async () => {

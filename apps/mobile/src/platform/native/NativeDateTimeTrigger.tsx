@@ -1,9 +1,10 @@
+import { formatClockTime, formatDate } from "@faunaday/shared/formatters/dates";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/rules/time";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Keyboard, Platform, View } from "react-native";
 
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
@@ -24,6 +25,10 @@ function formatPickerValue(mode: DateTimeTriggerProps["mode"], date: Date): stri
   return mode === "time" ? date.toISOString().slice(11, 16) : date.toISOString().slice(0, 10);
 }
 
+function formatAccessibleValue(mode: DateTimeTriggerProps["mode"], value: string): string {
+  return mode === "time" ? formatClockTime(value) : formatDate(value, "dayMonthYear");
+}
+
 export function NativeDateTimeTrigger({
   mode,
   value,
@@ -38,6 +43,7 @@ export function NativeDateTimeTrigger({
 
   function openPicker(): void {
     if (Platform.OS === "android") {
+      Keyboard.dismiss();
       // The component form would reopen the dialog on every render.
       DateTimePickerAndroid.open({
         mode,
@@ -61,7 +67,7 @@ export function NativeDateTimeTrigger({
     <>
       <Touchable
         aria-label={label}
-        aria-valuetext={value}
+        aria-valuetext={value && formatAccessibleValue(mode, value)}
         className="rounded-input"
         onPress={openPicker}
       >

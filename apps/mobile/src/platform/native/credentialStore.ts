@@ -1,10 +1,15 @@
 import type { CredentialStore } from "@faunaday/shared/http/TokenManager";
 import type { AuthResponse } from "@faunaday/shared/types/api";
-import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from "expo-secure-store";
 
 const STORAGE_KEY = "credentials";
-// The background task runs while the phone is locked.
-const STORAGE_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK };
+// The background task runs while the phone is locked, and a backup must not sign another phone in.
+const STORAGE_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createSecureCredentialStore(): CredentialStore {
   let cachedCredentials: AuthResponse | null | undefined;

@@ -1,5 +1,6 @@
 import type { FileRetention, FileStore } from "@faunaday/shared/offline/FileStore";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
+import { AppState } from "react-native";
 
 import { downloadFile } from "./downloads";
 
@@ -35,6 +36,8 @@ export function openNativeFileStore(namespace: string, retention: FileRetention)
     uploadFile(name, { url, headers, fields, signal, onProgress }) {
       return new File(directory, name).upload(url, {
         uploadType: UploadType.MULTIPART,
+        // iOS can postpone a background session's transfer that starts while the app is not active.
+        sessionType: AppState.currentState === "active" ? "background" : "foreground",
         fieldName: "file",
         parameters: fields,
         headers,
