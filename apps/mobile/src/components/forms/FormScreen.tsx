@@ -15,6 +15,7 @@ import { Button } from "../ui/Button";
 import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
+import { useAnnouncement } from "../ui/useAnnouncement";
 import { confirmDiscard } from "./confirmDiscard";
 import { FormScrollView } from "./FormScrollView";
 import { SubmitFormContext } from "./SubmitFormContext";
@@ -85,6 +86,8 @@ export function FormScreen<Input extends FieldValues, Output>({
     disabledReason ??
     errorMessage ??
     (Object.keys(errors).length > 0 ? t("validation.checkFields") : undefined);
+  useAnnouncement(statusMessage);
+
   const footer = (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       {statusMessage !== undefined && (

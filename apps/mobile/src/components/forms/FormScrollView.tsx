@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentWidth } from "@/theme/tokens";
 
@@ -10,11 +11,13 @@ import { SCREEN_CONTENT_STYLE } from "../layout/Screen";
 const KEYBOARD_CLEARANCE = 120;
 
 export function FormScrollView({ children }: PropsWithChildren): ReactNode {
+  const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1 }}
+      contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
     >
       <View style={[SCREEN_CONTENT_STYLE, { maxWidth: contentWidth.form }]}>{children}</View>
     </KeyboardAwareScrollView>

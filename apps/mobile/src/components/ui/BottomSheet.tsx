@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
@@ -16,6 +16,7 @@ import { contentWidth, fixedColors } from "@/theme/tokens";
 
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
+import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
 
 // Reanimated skips the motion when the system asks for reduced motion.
@@ -46,7 +47,7 @@ export function BottomSheet(props: BottomSheetProps): ReactNode {
 
   return (
     isMounted && (
-      <Overlay label={props.title} onDismiss={props.onClose}>
+      <Overlay label={props.title} isOpen={props.isOpen} onDismiss={props.onClose}>
         <SheetPanel {...props} />
       </Overlay>
     )
@@ -77,6 +78,8 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which the panel already has as padding.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + 24 }]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
@@ -84,7 +87,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
       </Animated.View>
       <Animated.View style={[styles.panel, panelStyle]}>
         <View
-          className="shrink rounded-t-[28px] bg-background"
+          className="shrink rounded-t-[28px] border border-b-0 border-border bg-background"
           style={{ paddingBottom: insets.bottom }}
         >
           <GestureDetector gesture={drag}>
@@ -98,12 +101,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
               </View>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-cardGap px-5 pb-5 pt-2"
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer ? <View className="gap-2.5 px-5 pb-5">{footer}</View> : null}
         </View>
       </Animated.View>

@@ -10,6 +10,7 @@ import { contentWidth, fixedColors, radius } from "@/theme/tokens";
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 const SNACKBAR_DURATION_MS = 2500;
 const SNACKBAR_WITH_ACTION_DURATION_MS = 5000;
@@ -59,6 +60,7 @@ function ActiveDialog(): ReactNode {
 function ActiveSnackbar(): ReactNode {
   const snackbar = useFeedback((state) => state.snackbar);
   const { services } = useRuntime();
+  useAnnouncement(snackbar?.message);
 
   useEffect(() => {
     if (snackbar) services.playSuccessHaptic();

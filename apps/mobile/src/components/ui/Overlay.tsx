@@ -1,30 +1,49 @@
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from "react";
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { BackHandler, Keyboard, Modal, Platform, View } from "react-native";
 import { Portal } from "react-native-paper";
 
 import { ThemeVariables } from "@/theme/ThemeVariables";
 
+import { useOverlayRegistration } from "./OverlayHost";
+
 interface OverlayProps extends PropsWithChildren {
   label: string;
+  /** False while the content animates out. */
+  isOpen?: boolean;
   onDismiss: () => void;
 }
 
 /** A portal, not a native modal: iOS cannot open a picker or a second modal while one is closing. */
-function PhoneOverlay({ onDismiss, children }: OverlayProps): ReactNode {
+function PhoneOverlay({ isOpen = true, onDismiss, children }: OverlayProps): ReactNode {
+  useOverlayRegistration(isOpen);
+  useEffect(() => Keyboard.dismiss(), []);
+
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
     return true;
   });
 
-  useEffect(() => {
-    Keyboard.dismiss();
+  // Freezing a blurred screen removes its portal and cleans up its layout effects, but no others.
+  useLayoutEffect(() => {
+    if (!isOpen) return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
     return () => subscription.remove();
-  }, []);
+  }, [isOpen]);
 
   return (
     <Portal>
-      <View aria-modal className="flex-1" onAccessibilityEscape={onDismiss}>
+      <View
+        aria-modal
+        pointerEvents={isOpen ? "auto" : "box-only"}
+        className="flex-1"
+        onAccessibilityEscape={onDismiss}
+      >
         {children}
       </View>
     </Portal>

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { FeedbackPresenter } from "@/components/ui/FeedbackPresenter";
+import { OverlayHost } from "@/components/ui/OverlayHost";
 import { useRuntime } from "@/stores/runtime";
 import { useAuthentication, useThemePreference } from "@/stores/session";
 import { AppThemeProvider } from "@/theme/AppThemeProvider";
@@ -38,12 +39,14 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <AppThemeProvider theme={theme}>
-            {status === "unavailable" ? (
-              <RecoveryScreen onRetry={() => void sessions.resumeSync()} />
-            ) : (
-              children
-            )}
-            <FeedbackPresenter />
+            <OverlayHost>
+              {status === "unavailable" ? (
+                <RecoveryScreen onRetry={() => void sessions.resumeSync()} />
+              ) : (
+                children
+              )}
+              <FeedbackPresenter />
+            </OverlayHost>
           </AppThemeProvider>
         </QueryClientProvider>
       </KeyboardProvider>

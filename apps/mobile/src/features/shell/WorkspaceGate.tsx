@@ -2,9 +2,9 @@ import { Workspace } from "@faunaday/shared/offline/Workspace";
 import { listLocations } from "@faunaday/shared/selectors/organisation";
 import { Redirect } from "expo-router";
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from "react";
-import { Portal } from "react-native-paper";
 import { useStore } from "zustand";
 
+import { OverlayHost } from "@/components/ui/OverlayHost";
 import { useSelectionFromCache } from "@/stores/records";
 import { useSession, useSessionState } from "@/stores/session";
 import { ActiveOrganisationContext } from "@/stores/workspace";
@@ -38,7 +38,7 @@ function ActiveOrganisationProvider({
   return (
     <ActiveOrganisationContext value={activeOrganisation}>
       {/* Sheets render in the nearest host, so this one gives them the context above. */}
-      <Portal.Host>{children}</Portal.Host>
+      <OverlayHost>{children}</OverlayHost>
     </ActiveOrganisationContext>
   );
 }

@@ -1,0 +1,114 @@
+/** Behaviour that a browser cannot show: Android Back, screen readers and the system's pickers. */
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildAnimal, buildClient } from "@faunaday/shared/testing/records";
+import { noop } from "es-toolkit";
+import { act, render, screen } from "expo-router/testing-library";
+import { Suspense, use } from "react";
+import { AccessibilityInfo, Appearance, BackHandler } from "react-native";
+
+import { Overlay } from "@/components/ui/Overlay";
+import { OverlayHost } from "@/components/ui/OverlayHost";
+
+import { pickDateTime } from "./support/pickDateTime";
+import { fillField, pressControl, renderApp } from "./support/renderApp";
+
+const records = { clients: [buildClient()], animals: [buildAnimal()] };
+const backListeners = new Set();
+
+jest.spyOn(BackHandler, "addEventListener").mockImplementation((_eventName, listener) => {
+  backListeners.add(listener);
+  return { remove: () => void backListeners.delete(listener) };
+});
+
+/** Android calls the newest listener first, and stops at one that returns true. */
+function pressHardwareBack() {
+  return act(async () => void [...backListeners].reverse().some((listener) => listener()));
+}
+
+const unsettledPromise = new Promise(noop);
+
+/** react-native-screens freezes a blurred screen by suspending it. */
+function SuspendingChild() {
+  return use(unsettledPromise);
+}
+
+async function openSheetOverEditedForm() {
+  await renderApp("/settings/locations/location-1/edit");
+  await fillField(t("onboarding.locationName"), "Mill Lane");
+  await pressControl(/^Time zone/);
+}
+
+describe("Android Back", () => {
+  test("closes a sheet and leaves the form under it open", async () => {
+    await openSheetOverEditedForm();
+
+    await pressHardwareBack();
+
+    expect(screen.getByLabelText(t("onboarding.locationName"))).toHaveDisplayValue("Mill Lane");
+  });
+
+  test("asks before discarding the form once its sheet is closed", async () => {
+    await openSheetOverEditedForm();
+
+    await pressHardwareBack();
+    await pressHardwareBack();
+
+    expect(screen.getByText(t("common.discard.title"))).toBeVisible();
+  });
+
+  test("is not consumed by the overlay of a frozen screen", async () => {
+    const onDismiss = jest.fn();
+    const overlay = <Overlay label="Menu" onDismiss={onDismiss} />;
+    render(<Suspense>{overlay}</Suspense>, { wrapper: OverlayHost });
+    await act(async () =>
+      screen.rerender(
+        <Suspense>
+          {overlay}
+          <SuspendingChild />
+        </Suspense>,
+      ),
+    );
+
+    await pressHardwareBack();
+
+    expect(onDismiss).not.toHaveBeenCalled();
+  });
+});
+
+describe("a screen reader", () => {
+  test("cannot reach the form under a sheet", async () => {
+    await openSheetOverEditedForm();
+
+    expect(screen.queryByLabelText(t("onboarding.locationName"))).toBeNull();
+  });
+
+  test("is told when a form has invalid fields", async () => {
+    await renderApp("/clients/new");
+
+    await pressControl("Save");
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      t("validation.checkFields"),
+    );
+  });
+});
+
+test("a picked date does not shift with the device's time zone", async () => {
+  const { listQueuedRequests } = await renderApp("/weight-entries/new?animalId=animal-1", {
+    records,
+  });
+  await fillField(t("animals.fields.weightKg"), "4,5");
+
+  await pickDateTime("Weighed on", new Date("2027-05-02T00:30:00Z"));
+  await pressControl("Save");
+
+  expect(listQueuedRequests()[0].body).toMatchObject({ measuredOn: "2027-05-02" });
+});
+
+test("the system theme is restored without null, which crashes Android", async () => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+
+  await renderApp("/sign-in", { isSignedIn: false });
+
+  expect(setColorScheme).toHaveBeenLastCalledWith("unspecified");
+});
