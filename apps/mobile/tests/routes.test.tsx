@@ -12,16 +12,9 @@ const FALLBACK_TITLES = [
 ];
 
 /** A browser renders these strings. React Native reports each one as an error. */
-function listStringsOutsideText() {
-  return screen.UNSAFE_root.findAll(
-    ({ type }) => typeof type === "string" && type !== "Text",
-  ).flatMap(({ children }) => children.flatMap(listRenderedStrings));
-}
-
-/** The strings that node contributes to its nearest host ancestor. */
-function listRenderedStrings(node) {
+function listStringsOutsideText(node) {
   if (typeof node === "string") return [node];
-  return typeof node.type === "string" ? [] : node.children.flatMap(listRenderedStrings);
+  return node.type === "Text" ? [] : (node.children ?? []).flatMap(listStringsOutsideText);
 }
 
 const consoleError = jest.spyOn(console, "error");
@@ -34,7 +27,7 @@ test.each(listRouteUrls())("$url renders its own screen", async ({ url, isSigned
   expect(screen).toHavePathname(url.split("?")[0]);
   expect(FALLBACK_TITLES.filter((title) => screen.queryByText(title))).toEqual([]);
   expect(screen.getAllByRole("button")).not.toHaveLength(0);
-  expect(listStringsOutsideText()).toEqual([]);
+  expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
   expect(consoleError).not.toHaveBeenCalled();
 });
 

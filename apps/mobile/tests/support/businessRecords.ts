@@ -46,15 +46,15 @@ export const BUSINESS_RECORDS = {
   animals: [
     buildAnimal({
       breed: "Cockapoo",
-      sex: "male",
+      sex: "m",
       birthDate: "2023-02-11",
       microchip: "985112003456789",
       weightKg: 9.4,
       alertText: "Nervous of dryers",
     }),
     buildAnimal({ id: "animal-2", clientId: "client-2", name: "Olive", species: "cat" }),
-    buildOwnAnimal("Willow", { sex: "female", breed: "Labrador" }),
-    buildOwnAnimal("Rex", { sex: "male", isExternal: true }),
+    buildOwnAnimal("Willow", { sex: "f", breed: "Labrador" }),
+    buildOwnAnimal("Rex", { sex: "m", isExternal: true }),
     buildPuppy("Pip", { sireId: "rex" }),
     buildPuppy("Fern", { sireId: "rex", clientId: "client-2", handedOverOn: "2027-05-03" }),
   ],

@@ -13,6 +13,8 @@ import { NativeDateTimeTrigger } from "@/platform/native/NativeDateTimeTrigger";
 import { useFeedback } from "@/stores/feedback";
 import { createRuntime, RuntimeContext } from "@/stores/runtime";
 
+import { TEST_ROUTES } from "./testRoutes";
+
 /** Tuesday, 09:00 at the test location. */
 export const NOW = "2027-05-04T07:00:00Z";
 
@@ -88,7 +90,7 @@ export async function renderApp(
   useFeedback.setState({ dialogs: [], snackbar: undefined });
 
   const runtime = createRuntime(services);
-  renderRouter("app", {
+  renderRouter(TEST_ROUTES, {
     initialUrl: url,
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
