@@ -1,4 +1,5 @@
 /** Checks what the config plugins would write to Info.plist and AndroidManifest.xml. */
+/* global expect, test */
 const { execFileSync } = require("node:child_process");
 const path = require("node:path");
 
