@@ -78,7 +78,8 @@ async function answerRequest(config) {
     },
     "/me": CREDENTIALS.user,
   };
-  return { status: 200, data: bodiesByPath[config.url] ?? {}, config };
+  const headers = { "x-sync-version": "1" };
+  return { status: 200, headers, data: bodiesByPath[config.url] ?? {}, config };
 }
 
 function launchApp() {
