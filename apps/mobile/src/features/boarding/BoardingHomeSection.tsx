@@ -23,6 +23,7 @@ import { TextButton } from "@/components/ui/TextButton";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 import type { Tone } from "@/theme/tones";
 
 import { MovementList } from "./MovementList";
@@ -41,10 +42,20 @@ function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
       <Card>
         <IconBadge icon={icon} tone={tone} size={36} />
         <View className="-mt-1.5">
-          <Text variant="metric" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="metric"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {figure}
           </Text>
-          <Text variant="meta" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="meta"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {label}
           </Text>
         </View>

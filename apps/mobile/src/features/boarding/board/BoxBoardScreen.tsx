@@ -1,7 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { listBoxOccupancy } from "@faunaday/shared/selectors/boxes";
-import { clamp } from "es-toolkit";
-import { chunk, range } from "es-toolkit";
+import { chunk, clamp, range } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
