@@ -18,18 +18,37 @@ function sortByStart(appointments: readonly AppointmentRead[]): AppointmentRead[
   return sortBy(appointments, ["start", "id"]);
 }
 
+interface DayEntry extends TimeInterval {
+  appointment: AppointmentRead;
+}
+
+/** The key is a day's appointment list, which keeps its identity until one of them changes. */
+const entriesByAppointments = new WeakMap<object, DayEntry[]>();
+
+/** In order of start. */
+function listDayEntries(cache: RecordCache, dayNumber: number): DayEntry[] {
+  const appointments = cache.listByKey("appointments", getDayKeys, dayNumber);
+  const entries =
+    entriesByAppointments.get(appointments) ??
+    sortByStart(appointments).map((appointment) => ({
+      appointment,
+      ...parseInterval(appointment),
+    }));
+  entriesByAppointments.set(appointments, entries);
+  return entries;
+}
+
 /** At every location, cancelled ones included, in order of start. */
 export function listAppointmentsInInterval(
   cache: RecordCache,
   interval: TimeInterval,
 ): AppointmentRead[] {
-  const candidates = uniq(
-    listDayNumbers(interval).flatMap((dayNumber) =>
-      cache.listByKey("appointments", getDayKeys, dayNumber),
-    ),
-  );
-  return sortByStart(
-    candidates.filter((appointment) => hasOverlap(interval, parseInterval(appointment))),
+  return uniq(
+    listDayNumbers(interval)
+      .flatMap((dayNumber) =>
+        listDayEntries(cache, dayNumber).filter((entry) => hasOverlap(interval, entry)),
+      )
+      .map((entry) => entry.appointment),
   );
 }
 

@@ -27,8 +27,8 @@ export function listTimeOff(
   target: Pick<AppointmentSlot, "locationId" | "staffUserId">,
   interval: TimeInterval,
 ): TimeOffRead[] {
-  return cache
-    .listRecords("timeOff")
+  return [null, target.staffUserId]
+    .flatMap((staffUserId) => cache.listByField("timeOff", "staffUserId", staffUserId))
     .filter(
       (timeOff) =>
         isTimeOffApplicable(timeOff, target) && hasOverlap(interval, parseInterval(timeOff)),
