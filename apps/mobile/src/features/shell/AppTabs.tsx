@@ -1,5 +1,4 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { useIsFocused } from "expo-router";
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
 import { useMemo, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -10,6 +9,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 
 import { useDestinations } from "./destinations";
+import { ScreenVisibility } from "./ScreenVisibility";
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
@@ -58,24 +58,15 @@ function TabScreenInsets({ children }: PropsWithChildren): ReactNode {
   return <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>;
 }
 
-/** freezeOnBlur has no effect on the web, where an inactive tab would still be laid out and painted. */
-function TabScreenVisibility({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View className={`flex-1 ${useIsFocused() ? "" : "web:[content-visibility:hidden]"}`}>
-      {children}
-    </View>
-  );
-}
-
 export function AppTabs(): ReactNode {
   const { hasSideRail } = useBreakpoints();
   return (
     <Tabs
       tabBar={(props) => !hasSideRail && <TabBar {...props} />}
       screenLayout={({ children }) => (
-        <TabScreenVisibility>
+        <ScreenVisibility>
           <TabScreenInsets>{children}</TabScreenInsets>
-        </TabScreenVisibility>
+        </ScreenVisibility>
       )}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}
     />
