@@ -1,6 +1,7 @@
-import { debounce } from "es-toolkit";
-
 import { REQUEST_TIMEOUT_MS } from "./httpClient";
+
+/** The server renders a whole document before it sends the first byte. */
+const FIRST_PROGRESS_TIMEOUT_MS = 120_000;
 
 export interface StallTimeout {
   signal: AbortSignal;
@@ -8,14 +9,16 @@ export interface StallTimeout {
   clearTimer: () => void;
 }
 
-/** For file transfers of any length: aborts only after REQUEST_TIMEOUT_MS without progress. */
-export function createStallTimeout(): StallTimeout {
+/** For file transfers of any length: once started, aborts after REQUEST_TIMEOUT_MS without progress. */
+export function createStallTimeout(firstTimeoutMs = FIRST_PROGRESS_TIMEOUT_MS): StallTimeout {
   const controller = new AbortController();
-  const scheduleAbort = debounce(() => controller.abort(), REQUEST_TIMEOUT_MS);
-  scheduleAbort();
+  let timer = setTimeout(() => controller.abort(), firstTimeoutMs);
   return {
     signal: controller.signal,
-    reportProgress: scheduleAbort,
-    clearTimer: scheduleAbort.cancel,
+    reportProgress: () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    },
+    clearTimer: () => clearTimeout(timer),
   };
 }

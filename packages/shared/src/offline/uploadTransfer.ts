@@ -1,6 +1,7 @@
 import { attempt, isPlainObject } from "es-toolkit";
 
 import { ApiError, createResponseError } from "../http/errors";
+import { REQUEST_TIMEOUT_MS } from "../http/httpClient";
 import { createStallTimeout } from "../http/stallTimeout";
 import type { FileStore, UploadRequest } from "./FileStore";
 import { getStoredFileName } from "./MediaFiles";
@@ -22,7 +23,7 @@ export async function transferUpload(
   if (!(await files.findUri(name)))
     throw new ApiError(410, { code: "local_file_missing", message: `name=${name} does not exist` });
 
-  const timeout = createStallTimeout();
+  const timeout = createStallTimeout(REQUEST_TIMEOUT_MS);
   timeout.signal.addEventListener("abort", () => controller.abort());
   try {
     const response = await files.uploadFile(name, {

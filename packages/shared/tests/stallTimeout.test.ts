@@ -1,0 +1,21 @@
+import { REQUEST_TIMEOUT_MS } from "../src/http/httpClient";
+import { createStallTimeout } from "../src/http/stallTimeout";
+
+beforeEach(() => jest.useFakeTimers());
+
+test("a document may take a minute to start", () => {
+  const { signal } = createStallTimeout();
+
+  jest.advanceTimersByTime(60_000);
+
+  expect(signal.aborted).toBe(false);
+});
+
+test("a transfer that stalls after its start is aborted", () => {
+  const { signal, reportProgress } = createStallTimeout();
+  reportProgress();
+
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+
+  expect(signal.aborted).toBe(true);
+});
