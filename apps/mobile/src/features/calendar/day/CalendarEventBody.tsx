@@ -112,7 +112,7 @@ export const CalendarEventBody = memo(function CalendarEventBody({
           variant="smallTitle"
           numberOfLines={1}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
-          className="shrink"
+          className="max-w-[75%] shrink-0"
         >
           {animal?.name}
         </Text>
