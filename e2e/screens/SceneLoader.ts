@@ -93,7 +93,6 @@ export class SceneLoader {
     if (group.isServerRendered) await page.goto(path);
     else if (this.needsReload || hasNetworkFault) await page.goto(`/app${path}`);
     else await navigateInApp(page, `/app${path}`);
-    this.needsReload = hasNetworkFault;
 
     await expect(page.getByRole("heading").first()).toBeVisible();
     if (!scene.stalledPath) await expect.poll(() => this.pendingRequests.size).toBe(0);
@@ -106,6 +105,10 @@ export class SceneLoader {
     // Clears the hover colour of the last button.
     await page.mouse.move(0, 0);
     await waitForStableDocument(page);
+
+    // Escape undoes a button that opened a dialog. Any other button's effect needs a reload.
+    const hasChangedScreen = Boolean(scene.buttons) && !(await page.getByRole("dialog").count());
+    this.needsReload = hasNetworkFault || hasChangedScreen;
     return page;
   }
 

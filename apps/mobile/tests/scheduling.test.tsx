@@ -4,7 +4,7 @@ import {
   buildClient,
   buildMembership,
 } from "@faunaday/shared/testing/records";
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 
 import { pickDateTime } from "./support/pickDateTime";
 import { pressControl, renderApp } from "./support/renderApp";
@@ -28,6 +28,16 @@ test("a screen reader hears a calendar block's time, treatments and alert", asyn
   expect(
     await screen.findByRole("button", { name: "Biscuit, 10:00–11:00, Bath, Bites" }),
   ).toBeVisible();
+});
+
+test("a screen reader's action moves the calendar to the next week", async () => {
+  await renderApp("/calendar?date=2027-05-04");
+
+  await fireEvent(await screen.findByRole("radio", { name: /4 May/ }), "accessibilityAction", {
+    nativeEvent: { actionName: "nextWeek" },
+  });
+
+  expect(await screen.findByRole("radio", { name: /11 May/ })).toBeChecked();
 });
 
 test("the system's picker sets the start in the location's time zone", async () => {

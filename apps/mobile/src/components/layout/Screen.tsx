@@ -26,6 +26,8 @@ interface ScreenProps extends PropsWithChildren {
   floatingButton?: ReactNode;
   /** Pass false when children do their own scrolling and padding, as a RecordList does. */
   isScrollable?: boolean;
+  /** Lets a keyboard scroll content that holds no control. */
+  isContentFocusable?: boolean;
 }
 
 export function Screen({
@@ -33,6 +35,7 @@ export function Screen({
   footer,
   floatingButton,
   isScrollable = true,
+  isContentFocusable,
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -53,6 +56,7 @@ export function Screen({
       <View className="flex-1">
         {isScrollable ? (
           <ScrollView
+            tabIndex={isContentFocusable ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom }]}
           >

@@ -32,7 +32,7 @@ export function TransferLayout({
   ) : undefined;
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen isContentFocusable header={header} footer={footer}>
       <View className="w-full grow gap-cardGap self-center" style={COLUMN_STYLE}>
         {children}
       </View>

@@ -14,6 +14,9 @@ import { useColors } from "@/theme/useColors";
 
 import { openPedigree } from "../breedingNavigation";
 
+// Larger text would break inside words in the tree's narrow columns.
+const MAX_TILE_FONT_SCALE = 1.3;
+
 const TILE_CLASS_NAME = "min-h-[52px] justify-center rounded-tile px-2.5 py-1.5";
 
 export const ROLE_TONES = { sire: "accent", dam: "warning" } as const satisfies Record<
@@ -47,10 +50,12 @@ export function AncestorTile({
         style={{ backgroundColor: colors[background] }}
         onPress={() => openPedigree(ancestor.id)}
       >
-        <Text variant="meta" color={foreground}>
+        <Text maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} variant="meta" color={foreground}>
           {roleLabel}
         </Text>
-        <Text variant="smallTitle">{ancestor.name}</Text>
+        <Text maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} variant="smallTitle">
+          {ancestor.name}
+        </Text>
       </Touchable>
     );
   }
@@ -58,8 +63,12 @@ export function AncestorTile({
   if (!child || child.animal.deletedAt) {
     return (
       <View className={`${TILE_CLASS_NAME} bg-background`}>
-        <Text variant="meta">{roleLabel}</Text>
-        <Text variant="secondary">{t("breeding.pedigree.unknown")}</Text>
+        <Text maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} variant="meta">
+          {roleLabel}
+        </Text>
+        <Text maxFontSizeMultiplier={MAX_TILE_FONT_SCALE} variant="secondary">
+          {t("breeding.pedigree.unknown")}
+        </Text>
       </View>
     );
   }
@@ -72,7 +81,12 @@ export function AncestorTile({
     >
       <View className="flex-row items-center justify-center gap-1">
         <Icon icon={Plus} color="accentText" size={15} />
-        <Text variant="smallTitle" color="accentText" className="shrink">
+        <Text
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          variant="smallTitle"
+          color="accentText"
+          className="shrink"
+        >
           {t(`breeding.parents.add.${role}`)}
         </Text>
       </View>
