@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 const APP_SOURCE = "apps/mobile/src";
 
@@ -77,6 +77,19 @@ module.exports = defineConfig([
     settings: { "import/resolver": { typescript: { project: "apps/mobile/tsconfig.json" } } },
     rules: {
       "import/no-restricted-paths": ["error", { zones: importZones }],
+      "import/order": [
+        "error",
+        {
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+          pathGroups: [
+            { pattern: "@/**", group: "internal" },
+            { pattern: "@faunaday/**", group: "external" },
+          ],
+          pathGroupsExcludedImportTypes: [],
+        },
+      ],
       // tsc reports these, and they parse every imported package.
       "import/default": "off",
       "import/named": "off",
@@ -91,6 +104,10 @@ module.exports = defineConfig([
     ignores: ["**/tests/**", "e2e/**"],
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/consistent-type-imports": [
+        "error",
+        { fixStyle: "separate-type-imports" },
+      ],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
     },

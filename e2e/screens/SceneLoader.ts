@@ -1,8 +1,8 @@
 import { toInstantMs, toLocalDate } from "@faunaday/shared/rules/time";
 import { expect, type Browser, type Page, type Request } from "@playwright/test";
 
-import { getButton, getText, goOffline, submitSignIn } from "../support/app";
 import type { Scene, SceneAccount, SceneGroup } from "./scene";
+import { getButton, getText, goOffline, submitSignIn } from "../support/app";
 
 export const DEMO_TIMEZONE = "Europe/London";
 export const PHONE_VIEWPORT = { width: 390, height: 844 };

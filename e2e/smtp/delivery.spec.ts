@@ -1,5 +1,5 @@
-import { expect } from "../support/fixtures";
 import { test } from "./mailSystem";
+import { expect } from "../support/fixtures";
 
 const inviteOperator = (owner) =>
   owner.sendRequest("POST", "/invites", { email: "tom@example.com", role: "operator" });

@@ -8,8 +8,8 @@ import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
 import { DAY_MS } from "@faunaday/shared/rules/time";
 import { expect } from "@playwright/test";
 
-import { buildInstant, WORKDAY } from "../support/api";
 import { FAULTS, test } from "./device";
+import { buildInstant, WORKDAY } from "../support/api";
 
 const queueClient = (device) =>
   device.queueMutations(buildClientCreation({ id: generateId(), firstName: "Ana" }));

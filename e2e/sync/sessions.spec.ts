@@ -1,5 +1,5 @@
-import { expect } from "../support/fixtures";
 import { FAULTS, test } from "./device";
+import { expect } from "../support/fixtures";
 
 async function revokeMember(owner, member) {
   const membership = (await owner.listRecords("/memberships")).find(

@@ -1,8 +1,8 @@
 import { buildSessionUpdate } from "@faunaday/shared/actions/planSessions";
 
+import { test } from "./device";
 import { WORKDAY } from "../support/api";
 import { expect } from "../support/fixtures";
-import { test } from "./device";
 
 test.use({ businessTypes: ["physio"] });
 

@@ -1,5 +1,5 @@
-import { buildMembership } from "@faunaday/shared/testing/records";
 import { ApiError, NetworkError } from "@faunaday/shared/http/errors";
+import { buildMembership } from "@faunaday/shared/testing/records";
 import { act, screen, waitFor } from "expo-router/testing-library";
 
 import { pressControl, renderApp } from "./support/renderApp";

@@ -1,6 +1,5 @@
 import { addDays } from "@faunaday/shared/rules/time";
 
-import { buildInstant, WORKDAY } from "../../support/api";
 import * as deviceActions from "./deviceActions";
 import { EditLog } from "./EditLog";
 import { listViolations } from "./invariants";
@@ -8,6 +7,7 @@ import * as recordActions from "./recordActions";
 import * as reportActions from "./reportActions";
 import { SeededRandom } from "./SeededRandom";
 import { ALL_PERMISSIONS, SimulatedDevice } from "./SimulatedDevice";
+import { buildInstant, WORKDAY } from "../../support/api";
 
 const STEP_COUNT = 50;
 const FAULT_NAMES = ["dropRequest", "loseResponse", "repeatRequest", "failServer", "crashApp"];

@@ -1,10 +1,10 @@
+import { loadVectors } from "./support/contracts";
 import {
   calculateRequiredCapacity,
   findOverlappingStays,
   isTransitionAllowed,
   listFullDates,
 } from "../src/rules/stays";
-import { loadVectors } from "./support/contracts";
 
 const getOptions = ({ now, allowSameDayChangeover = false }) => ({
   timezone: "Europe/Rome",

@@ -1,11 +1,11 @@
+import { buildBookingRequest } from "./support/bookingRequests";
+import { buildAnimal, buildCache, buildClient } from "./support/records";
 import { buildRequestAcceptance, buildRequestedAppointment } from "../src/actions/bookingRequests";
 import {
   findSuggestedAnimal,
   findSuggestedClient,
   listPendingRequests,
 } from "../src/selectors/onlineBooking";
-import { buildBookingRequest } from "./support/bookingRequests";
-import { buildAnimal, buildCache, buildClient } from "./support/records";
 
 const CHOICES = {
   appointmentId: "appointment-1",

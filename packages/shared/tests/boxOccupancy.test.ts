@@ -1,8 +1,8 @@
+import { buildBox, buildMayInstant, buildStay } from "./support/boardingRecords";
+import { buildCache, buildLocation } from "./support/records";
 import { boxSeriesSchema, listNewBoxNames } from "../src/schemas/box";
 import { listBoxOccupancy, listLocationBoxes } from "../src/selectors/boxes";
 import { getTodayMovements } from "../src/selectors/stays";
-import { buildBox, buildMayInstant, buildStay } from "./support/boardingRecords";
-import { buildCache, buildLocation } from "./support/records";
 
 const getNoonMs = (day) => Date.parse(buildMayInstant(day, "12:00"));
 

@@ -1,7 +1,7 @@
-import { buildUpdateMutation } from "../src/offline/mutationBuilders";
 import { MemoryStore } from "./support/memoryPlatform";
 import { createQueue, rejectFirstMutation } from "./support/mutationQueues";
 import { buildClient } from "./support/records";
+import { buildUpdateMutation } from "../src/offline/mutationBuilders";
 
 const buildPhoneEdit = (phone) => buildUpdateMutation("clients", buildClient(), { phone });
 const listPhones = (queue) => queue.mutations.map(({ request }) => request.body.phone);

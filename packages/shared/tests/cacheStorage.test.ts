@@ -1,13 +1,13 @@
 import { range } from "es-toolkit";
 
+import { MemoryStore } from "./support/memoryPlatform";
+import { buildCache, buildClient } from "./support/records";
 import {
   COMPACTION_THRESHOLD,
   compactStoredCache,
   readStoredCache,
   writeStoredCache,
 } from "../src/offline/cacheStorage";
-import { MemoryStore } from "./support/memoryPlatform";
-import { buildCache, buildClient } from "./support/records";
 
 async function createStore(syncVersions) {
   const store = new MemoryStore();

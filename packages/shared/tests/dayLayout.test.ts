@@ -1,6 +1,6 @@
+import { buildLocation } from "./support/records";
 import { assignLanes, clipToDate, listUnavailableRanges } from "../src/rules/dayLayout";
 import { parseInterval } from "../src/rules/intervals";
-import { buildLocation } from "./support/records";
 
 function describeLanes(...ranges) {
   return assignLanes(ranges.map(([startMinute, endMinute]) => ({ startMinute, endMinute }))).map(

@@ -1,6 +1,6 @@
+import { loadVectors } from "./support/contracts";
 import { getDefaultModules } from "../src/rules/modules";
 import { getDefaultPermissions } from "../src/rules/permissions";
-import { loadVectors } from "./support/contracts";
 
 test.each(loadVectors("default-modules.json"))("modules: $name", ({ businessTypes, expected }) => {
   expect(getDefaultModules(businessTypes)).toEqual(expected);

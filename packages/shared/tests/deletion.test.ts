@@ -1,10 +1,10 @@
+import { buildAnimal, buildCache, buildClient } from "./support/records";
 import {
   buildAnimalRestoration,
   buildClientDeletion,
   buildClientRestoration,
 } from "../src/actions/deletion";
 import { listAllClientAnimalIds, listRestorableRecords } from "../src/selectors/deletedRecords";
-import { buildAnimal, buildCache, buildClient } from "./support/records";
 
 const deletedAt = "2020-05-04T08:00:00Z";
 const deletedClient = buildClient({ deletedAt });

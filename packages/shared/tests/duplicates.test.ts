@@ -1,5 +1,5 @@
-import { findDuplicateAnimal, listDuplicateClients } from "../src/selectors/duplicates";
 import { buildAnimal, buildCache, buildClient } from "./support/records";
+import { findDuplicateAnimal, listDuplicateClients } from "../src/selectors/duplicates";
 
 const cache = buildCache({
   clients: [

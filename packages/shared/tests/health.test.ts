@@ -1,11 +1,11 @@
+import { loadVectors } from "./support/contracts";
+import { buildHealthRecord } from "./support/healthRecords";
+import { buildAnimal, buildCache } from "./support/records";
 import { buildPatch } from "../src/offline/mutationBuilders";
 import { addDoseInterval, calculateRenewalDueDate, getDueStatus } from "../src/rules/health";
 import { createHealthRecordSchema, getHealthRecordInput } from "../src/schemas/health";
 import { listCurrentHealthRecords } from "../src/selectors/health";
 import { listDueHealthRecords } from "../src/selectors/healthDue";
-import { loadVectors } from "./support/contracts";
-import { buildHealthRecord } from "./support/healthRecords";
-import { buildAnimal, buildCache } from "./support/records";
 
 const TODAY = "2027-05-04";
 

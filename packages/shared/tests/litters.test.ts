@@ -1,3 +1,5 @@
+import { buildLitter, buildOwnAnimal, buildPuppy } from "./support/breeding";
+import { buildAnimal, buildCache, buildRecord } from "./support/records";
 import {
   buildBirthRecording,
   buildLitterWeighing,
@@ -10,8 +12,6 @@ import { optionalGramsField } from "../src/schemas/litterWeights";
 import { getYoungRowInput } from "../src/schemas/young";
 import { listLitterDoses } from "../src/selectors/litterHealth";
 import { getLitterSummary, listLitters, listOwnAnimals } from "../src/selectors/litters";
-import { buildLitter, buildOwnAnimal, buildPuppy } from "./support/breeding";
-import { buildAnimal, buildCache, buildRecord } from "./support/records";
 
 const TODAY = "2027-05-04";
 

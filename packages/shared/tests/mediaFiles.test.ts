@@ -1,11 +1,11 @@
+import { flushTasks, launchMediaDevice } from "./support/mediaDevice";
+import { buildMedia, JPEG_BYTES } from "./support/mediaFiles";
 import { MAX_DOWNLOADED_BYTES } from "../src/offline/MediaFiles";
 import {
   discardRefusedAttachments,
   moveRefusedAttachments,
 } from "../src/offline/refusedAttachments";
 import { UNUSED_FILE_LIFETIME_MS } from "../src/offline/uploadLifecycle";
-import { flushTasks, launchMediaDevice } from "./support/mediaDevice";
-import { buildMedia, JPEG_BYTES } from "./support/mediaFiles";
 
 let device;
 

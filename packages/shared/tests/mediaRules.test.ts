@@ -1,9 +1,9 @@
-import { formatFileName } from "../src/formatters/media";
-import { detectMimeType, MAX_BYTES_BY_KIND } from "../src/rules/mediaFiles";
-import { getAppointmentPair, getPairForDate, listPhotoPairs } from "../src/selectors/media";
 import { loadVectors } from "./support/contracts";
 import { buildMedia } from "./support/mediaFiles";
 import { buildAppointment, buildCache } from "./support/records";
+import { formatFileName } from "../src/formatters/media";
+import { detectMimeType, MAX_BYTES_BY_KIND } from "../src/rules/mediaFiles";
+import { getAppointmentPair, getPairForDate, listPhotoPairs } from "../src/selectors/media";
 
 test.each(loadVectors("media-types.json"))("file type: $name", ({ headerHex, expected }) => {
   expect(detectMimeType(Buffer.from(headerHex, "hex")) ?? null).toBe(expected);

@@ -1,3 +1,6 @@
+import { MemoryStore } from "./support/memoryPlatform";
+import { createQueue, createQueueWithRejection } from "./support/mutationQueues";
+import { buildAnimal, buildAppointment, buildClient } from "./support/records";
 import { buildAnimalCreation } from "../src/actions/animals";
 import { buildAppointmentCreation } from "../src/actions/appointments";
 import { buildClientCreation } from "../src/actions/clients";
@@ -9,9 +12,6 @@ import {
 } from "../src/offline/mutationBuilders";
 import { findNextSendable } from "../src/offline/mutationDependencies";
 import { StorageError } from "../src/offline/platform";
-import { MemoryStore } from "./support/memoryPlatform";
-import { createQueue, createQueueWithRejection } from "./support/mutationQueues";
-import { buildAnimal, buildAppointment, buildClient } from "./support/records";
 
 const clientCreation = buildClientCreation(buildClient());
 const animalCreation = buildAnimalCreation(buildAnimal());

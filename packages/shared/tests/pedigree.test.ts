@@ -1,3 +1,6 @@
+import { buildOwnAnimal } from "./support/breeding";
+import { loadVectors } from "./support/contracts";
+import { buildCache } from "./support/records";
 import { isOwnAncestor, isSexEligible } from "../src/rules/ancestry";
 import { createParentsSchema } from "../src/schemas/parents";
 import {
@@ -6,9 +9,6 @@ import {
   listCommonAncestors,
   listParentCandidates,
 } from "../src/selectors/pedigree";
-import { buildOwnAnimal } from "./support/breeding";
-import { loadVectors } from "./support/contracts";
-import { buildCache } from "./support/records";
 
 const listNames = (animals) => animals.map(({ name }) => name);
 

@@ -1,6 +1,6 @@
+import { buildAnimal, buildCache, buildClient } from "./support/records";
 import { buildClientCreation } from "../src/actions/clients";
 import { buildDeletionPatch, buildPatch } from "../src/offline/mutationBuilders";
-import { buildAnimal, buildCache, buildClient } from "./support/records";
 
 const mergeClient = (cache, fields) =>
   cache.mergeServerRecords([{ collection: "clients", record: buildClient(fields) }]);

@@ -1,11 +1,11 @@
+import { buildReport, buildSignedReport } from "./support/clinicalRecords";
+import { createMemoryPlatform } from "./support/memoryPlatform";
+import { buildAppointment } from "./support/records";
 import { listCacheEntries } from "../src/offline/ChangeFeed";
 import { ReportDraft } from "../src/offline/ReportDraft";
 import { getReportEditState, listUnfinishedReports } from "../src/offline/unsavedReportInput";
 import { Workspace } from "../src/offline/Workspace";
 import { getReport } from "../src/selectors/visitReports";
-import { buildReport, buildSignedReport } from "./support/clinicalRecords";
-import { createMemoryPlatform } from "./support/memoryPlatform";
-import { buildAppointment } from "./support/records";
 
 const LINKS = { animalId: "animal-1", appointmentId: "appointment-1", followUpOfId: null };
 

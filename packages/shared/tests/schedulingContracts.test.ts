@@ -1,3 +1,4 @@
+import { loadVectors } from "./support/contracts";
 import {
   calculateEnd,
   findConflicts,
@@ -8,7 +9,6 @@ import { findHoursError, isWithinHours, listHoursIntervals } from "../src/rules/
 import { parseInterval } from "../src/rules/intervals";
 import { getEffectivePermissions } from "../src/rules/permissions";
 import { formatInstant, MINUTE_MS } from "../src/rules/time";
-import { loadVectors } from "./support/contracts";
 
 const getLocationHours = ({ timezone, rules }) => ({ timezone, hoursRules: rules });
 

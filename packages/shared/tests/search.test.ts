@@ -1,6 +1,6 @@
+import { buildAnimal, buildCache, buildClient } from "./support/records";
 import { buildPatch } from "../src/offline/mutationBuilders";
 import { searchAnimals, searchClients } from "../src/selectors/search";
-import { buildAnimal, buildCache, buildClient } from "./support/records";
 
 const createCache = () =>
   buildCache({

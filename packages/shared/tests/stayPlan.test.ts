@@ -1,3 +1,5 @@
+import { buildBox, buildStay } from "./support/boardingRecords";
+import { buildCache, buildLocation, buildRecord } from "./support/records";
 import { formatDateRuns } from "../src/formatters/stays";
 import {
   findStayDateError,
@@ -7,8 +9,6 @@ import {
 } from "../src/schemas/stay";
 import { planGuestStays } from "../src/selectors/stayPlan";
 import { listLapsingVaccinations } from "../src/selectors/stays";
-import { buildBox, buildStay } from "./support/boardingRecords";
-import { buildCache, buildLocation, buildRecord } from "./support/records";
 
 const TIMEZONE = "Europe/Rome";
 const SECOND_BOX = buildBox({ id: "box-2", name: "Box 2" });

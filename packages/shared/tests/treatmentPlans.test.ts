@@ -1,13 +1,13 @@
 import { compact } from "es-toolkit";
 
+import { buildPlan, buildSession } from "./support/clinicalRecords";
+import { loadVectors } from "./support/contracts";
+import { buildAnimal, buildAppointment, buildCache, buildLocation } from "./support/records";
 import { buildStatusChange } from "../src/actions/appointmentStatus";
 import { buildSessionDeletion, buildSessionUpdate } from "../src/actions/planSessions";
 import { buildPlanUpdate } from "../src/actions/treatmentPlans";
 import { calculatePlanStatus, listSessionDates } from "../src/rules/treatmentPlans";
 import { getPlanProgress, listPlansWithoutNextSession } from "../src/selectors/treatmentPlans";
-import { buildPlan, buildSession } from "./support/clinicalRecords";
-import { loadVectors } from "./support/contracts";
-import { buildAnimal, buildAppointment, buildCache, buildLocation } from "./support/records";
 
 const linkedSession = buildSession({ appointmentId: "appointment-1" });
 

@@ -1,10 +1,10 @@
+import { flushTasks, launchMediaDevice } from "./support/mediaDevice";
+import { JPEG_BYTES, MP4_BYTES } from "./support/mediaFiles";
+import { buildAppointment } from "./support/records";
 import { buildMediaDeletion } from "../src/actions/media";
 import { buildUpdateMutation } from "../src/offline/mutationBuilders";
 import { StorageError } from "../src/offline/platform";
 import { hasUploadFailed, MAX_FAILURE_COUNT } from "../src/offline/UploadQueue";
-import { flushTasks, launchMediaDevice } from "./support/mediaDevice";
-import { JPEG_BYTES, MP4_BYTES } from "./support/mediaFiles";
-import { buildAppointment } from "./support/records";
 
 const HOUR_MS = 3_600_000;
 const REFUSAL = {

@@ -1,3 +1,6 @@
+import { loadVectors } from "./support/contracts";
+import { buildWeightEntry } from "./support/healthRecords";
+import { buildAnimal, buildCache } from "./support/records";
 import {
   buildDailyWeightRecording,
   buildWeightEntryDeletion,
@@ -6,9 +9,6 @@ import {
 } from "../src/actions/health";
 import { calculateWeightChartLayout } from "../src/rules/weightChartLayout";
 import { createWeightEntrySchema } from "../src/schemas/health";
-import { loadVectors } from "./support/contracts";
-import { buildWeightEntry } from "./support/healthRecords";
-import { buildAnimal, buildCache } from "./support/records";
 
 function buildVectorMutation(cache, entries, { creation, update, deletion }) {
   if (creation)

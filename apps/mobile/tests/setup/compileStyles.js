@@ -1,6 +1,7 @@
 // Compiles Tailwind once to the style data that NativeWind uses on iOS and Android.
 const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
+
 const { cssToReactNativeRuntimeOptions } = require("nativewind/dist/metro/common");
 const { cssToReactNativeRuntime } = require("react-native-css-interop/dist/css-to-rn");
 

@@ -1,10 +1,10 @@
-import type { Mutation } from "../offline/mutation";
-import { buildUpdateMutation } from "../offline/mutationBuilders";
-import { RecordCache } from "../offline/RecordCache";
-import type { AnimalRead } from "../types/api";
 import { buildStatusChange } from "./appointmentStatus";
 import { getDeletionImpact } from "./deletion";
 import { buildStayTransition } from "./stays";
+import type { Mutation } from "../offline/mutation";
+import { buildUpdateMutation } from "../offline/mutationBuilders";
+import type { RecordCache } from "../offline/RecordCache";
+import type { AnimalRead } from "../types/api";
 
 /** Also cancels the future bookings, so that the client is not reminded of them. */
 export function buildDeathRecording(

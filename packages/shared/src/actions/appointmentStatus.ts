@@ -1,10 +1,10 @@
 import { compact } from "es-toolkit";
 
+import { buildPlanStatusPatches } from "./treatmentPlans";
 import type { Mutation, RecordPatch } from "../offline/mutation";
 import { buildPatch, buildUpdateMutation } from "../offline/mutationBuilders";
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import type { AppointmentRead, AppointmentStatus } from "../types/api";
-import { buildPlanStatusPatches } from "./treatmentPlans";
 
 /** Shows what the server does to an appointment's plan sessions, and their plans, on a new status. */
 export function buildLinkedSessionPatches(

@@ -1,16 +1,16 @@
 import { omit, pick } from "es-toolkit";
 
-import { generateId } from "../offline/ids";
-import { getTargetPatch, type Mutation, type QueuedMutation } from "../offline/mutation";
-import { buildCommandMutation, buildCreationPatch, buildPatch } from "../offline/mutationBuilders";
-import { MutationQueue } from "../offline/MutationQueue";
-import { RecordCache } from "../offline/RecordCache";
-import { Workspace } from "../offline/Workspace";
-import type { BookingAcceptance, BookingRequestRead } from "../types/api";
-import type { CollectionName } from "../types/records";
 import { ANIMAL_DEFAULTS } from "./animals";
 import { buildAppointmentFields, type AppointmentFields } from "./appointments";
 import { CLIENT_DEFAULTS } from "./clients";
+import { generateId } from "../offline/ids";
+import { getTargetPatch, type Mutation, type QueuedMutation } from "../offline/mutation";
+import { buildCommandMutation, buildCreationPatch, buildPatch } from "../offline/mutationBuilders";
+import type { MutationQueue } from "../offline/MutationQueue";
+import type { RecordCache } from "../offline/RecordCache";
+import type { Workspace } from "../offline/Workspace";
+import type { BookingAcceptance, BookingRequestRead } from "../types/api";
+import type { CollectionName } from "../types/records";
 
 /** A clientId or an animalId that is not in the cache is created from the request. */
 export interface AcceptanceChoices {

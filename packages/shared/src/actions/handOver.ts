@@ -1,12 +1,12 @@
 import { compact } from "es-toolkit";
 
+import { buildClientCreation } from "./clients";
 import { generateId } from "../offline/ids";
 import type { Mutation } from "../offline/mutation";
 import { buildUpdateMutation } from "../offline/mutationBuilders";
 import { splitFullName } from "../schemas/client";
 import type { HandOverValues } from "../schemas/handOver";
 import type { AnimalRead } from "../types/api";
-import { buildClientCreation } from "./clients";
 
 /** Creates the buyer if they are new, then makes them the animal's client. */
 export function buildHandOver(animal: AnimalRead, values: HandOverValues): Mutation[] {

@@ -1,15 +1,15 @@
 import { compact, pickBy } from "es-toolkit";
 
+import { buildAnimalCreation } from "./animals";
+import { buildDailyWeightRecording } from "./health";
 import { generateId } from "../offline/ids";
 import type { Mutation } from "../offline/mutation";
 import { buildUpdateMutation } from "../offline/mutationBuilders";
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import type { LitterWeightsValues } from "../schemas/litterWeights";
 import type { YoungValues } from "../schemas/young";
 import type { LitterSummary } from "../selectors/litters";
 import type { AnimalRead, LitterRead } from "../types/api";
-import { buildAnimalCreation } from "./animals";
-import { buildDailyWeightRecording } from "./health";
 
 type InheritedFields = Pick<AnimalRead, "damId" | "sireId" | "birthDate">;
 

@@ -1,3 +1,5 @@
+import { buildAppointmentCreation, type AppointmentFields } from "./appointments";
+import { buildPlanStatusPatches } from "./treatmentPlans";
 import { generateId } from "../offline/ids";
 import type { Mutation } from "../offline/mutation";
 import {
@@ -6,13 +8,11 @@ import {
   buildUpdateMutation,
   pickChangedFields,
 } from "../offline/mutationBuilders";
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import { toLocalDate } from "../rules/time";
 import type { PlanSessionValues } from "../schemas/treatmentPlan";
 import type { PlanSessionRead } from "../types/api";
 import type { RecordFields } from "../types/records";
-import { buildAppointmentCreation, type AppointmentFields } from "./appointments";
-import { buildPlanStatusPatches } from "./treatmentPlans";
 
 type SessionFields = RecordFields<"sessions">;
 

@@ -8,7 +8,7 @@ import {
   pickChangedFields,
   type UpdateBody,
 } from "../offline/mutationBuilders";
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import { calculatePlanStatus } from "../rules/treatmentPlans";
 import type { TreatmentPlanValues } from "../schemas/treatmentPlan";
 import { countDoneSessions } from "../selectors/treatmentPlans";

@@ -1,5 +1,6 @@
 import { pick } from "es-toolkit";
 
+import { buildLinkedSessionPatches } from "./appointmentStatus";
 import type { Mutation, RecordPatch } from "../offline/mutation";
 import {
   buildCommandMutation,
@@ -8,11 +9,10 @@ import {
   buildDeletionPatch,
   buildPatch,
 } from "../offline/mutationBuilders";
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import { getCurrentInstant } from "../rules/time";
 import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
 import type { ReportLinks } from "../selectors/visitReports";
-import { buildLinkedSessionPatches } from "./appointmentStatus";
 
 type ReportInput = ReportLinks & ReportText & { id: string };
 

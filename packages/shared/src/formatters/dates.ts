@@ -1,5 +1,6 @@
 import { memoize, once } from "es-toolkit";
 
+import { getDeviceLocale } from "./locale";
 import { t } from "../i18n/translate";
 import {
   addDays,
@@ -10,7 +11,6 @@ import {
   toLocalDate,
   type InstantInput,
 } from "../rules/time";
-import { getDeviceLocale } from "./locale";
 
 const DATE_STYLES = {
   day: { day: "numeric" },

@@ -1,9 +1,9 @@
 import { range, sortBy } from "es-toolkit";
 
-import { t } from "../i18n/translate";
-import type { HoursRule } from "../types/api";
 import { formatClockTime, formatWeekday } from "./dates";
 import { getDeviceLocale } from "./locale";
+import { t } from "../i18n/translate";
+import type { HoursRule } from "../types/api";
 
 /** The seven weekday numbers, starting with the device's first day of the week. */
 export function listDisplayWeekdays(): number[] {

@@ -1,11 +1,11 @@
 import { compact } from "es-toolkit";
 
+import { formatDate } from "./dates";
+import { formatAge } from "./quantities";
 import { t } from "../i18n/translate";
 import { countDaysBetween } from "../rules/time";
 import type { LitterSummary } from "../selectors/litters";
 import type { Species } from "../types/api";
-import { formatDate } from "./dates";
-import { formatAge } from "./quantities";
 
 /** "Willow × Bracken" */
 export function formatParentNames({ dam, sire }: Pick<LitterSummary, "dam" | "sire">): string {

@@ -1,7 +1,7 @@
+import { formatDecimal } from "./quantities";
 import { t } from "../i18n/translate";
 import { getFileExtension, MEGABYTE } from "../rules/mediaFiles";
 import type { MediaRead } from "../types/api";
-import { formatDecimal } from "./quantities";
 
 // At four bytes a character, the name stays within a file system's limit of 255 bytes.
 const MAX_BASE_NAME_LENGTH = 60;

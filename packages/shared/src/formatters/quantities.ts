@@ -1,8 +1,8 @@
 import { compact, once } from "es-toolkit";
 
+import { getDeviceLocale } from "./locale";
 import { t } from "../i18n/translate";
 import { countDaysBetween } from "../rules/time";
-import { getDeviceLocale } from "./locale";
 
 const getNumberFormat = once(
   () =>

@@ -1,11 +1,11 @@
 import { uniq } from "es-toolkit";
 
+import { formatNearbyDate, formatTime, formatTimeRange } from "./dates";
 import { t } from "../i18n/translate";
 import type { StayFields } from "../rules/stays";
 import { addDays, countDaysBetween, toLocalDate, type InstantInput } from "../rules/time";
 import { isBoxFree, type StayAvailability } from "../selectors/stayAvailability";
 import { getArrivalTime, getDepartureTime } from "../selectors/stays";
-import { formatNearbyDate, formatTime, formatTimeRange } from "./dates";
 
 const MAX_LISTED_RUN_COUNT = 3;
 

@@ -1,7 +1,7 @@
-import { refreshTokens } from "../api/auth";
-import type { AuthResponse } from "../types/api";
 import { ApiError, NetworkError } from "./errors";
 import type { AccessTokenSource, HttpClient } from "./httpClient";
+import { refreshTokens } from "../api/auth";
+import type { AuthResponse } from "../types/api";
 
 const FRESH_TOKEN_MAX_AGE_MS = 5 * 60_000;
 

@@ -1,10 +1,6 @@
 import { clamp, noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import { fetchChanges, fetchHistoryPage } from "../api/sync";
-import type { HttpClient } from "../http/httpClient";
-import type { ChangeFeedPage, Changes } from "../types/api";
-import type { AnyRecord, CollectionName } from "../types/records";
 import {
   compactStoredCache,
   readStoredCache,
@@ -14,6 +10,10 @@ import {
 } from "./cacheStorage";
 import type { KeyValueStore } from "./platform";
 import type { CacheEntry, RecordCache } from "./RecordCache";
+import { fetchChanges, fetchHistoryPage } from "../api/sync";
+import type { HttpClient } from "../http/httpClient";
+import type { ChangeFeedPage, Changes } from "../types/api";
+import type { AnyRecord, CollectionName } from "../types/records";
 
 interface FeedState {
   position?: FeedPosition;

@@ -1,9 +1,9 @@
 import { orderBy, Semaphore } from "es-toolkit";
 
-import { getFileExtension, MEGABYTE } from "../rules/mediaFiles";
-import type { MediaRead } from "../types/api";
 import type { FileStore, ProgressListener } from "./FileStore";
 import type { AuthorisedRequest } from "./Workspace";
+import { getFileExtension, MEGABYTE } from "../rules/mediaFiles";
+import type { MediaRead } from "../types/api";
 
 export const MAX_DOWNLOADED_BYTES = 500 * MEGABYTE;
 // A browser has six connections to a server, and sync needs some of them.

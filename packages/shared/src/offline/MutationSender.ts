@@ -1,11 +1,11 @@
 import { mapValues } from "es-toolkit";
 
-import { ApiError, NetworkError } from "../http/errors";
-import type { HttpClient } from "../http/httpClient";
-import { formatInstant } from "../rules/time";
 import { getTargetPatch, type QueuedMutation } from "./mutation";
 import { findNextSendable } from "./mutationDependencies";
 import type { MutationQueue } from "./MutationQueue";
+import { ApiError, NetworkError } from "../http/errors";
+import type { HttpClient } from "../http/httpClient";
+import { formatInstant } from "../rules/time";
 
 const MAX_SERVER_ERROR_COUNT = 5;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];

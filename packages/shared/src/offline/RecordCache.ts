@@ -1,8 +1,8 @@
 import { groupBy, isEqual } from "es-toolkit";
 
-import type { AnyRecord, CollectionName, RecordOf } from "../types/records";
 import type { RecordPatch } from "./mutation";
 import { RecordTable, type IndexKeyFunction } from "./RecordTable";
+import type { AnyRecord, CollectionName, RecordOf } from "../types/records";
 
 export interface CacheEntry {
   collection: CollectionName;

@@ -1,5 +1,17 @@
 import { Mutex, pick, pickBy } from "es-toolkit";
 
+import { generateId } from "./ids";
+import type { Mutation } from "./mutation";
+import { buildUpdateMutation } from "./mutationBuilders";
+import { getOriginalBaseValues } from "./mutationDependencies";
+import { discardRefusedAttachments, moveRefusedAttachments } from "./refusedAttachments";
+import {
+  getReportDraftKey,
+  getReportEditState,
+  type ReportEditState,
+  type TypedReportText,
+} from "./unsavedReportInput";
+import type { Workspace } from "./Workspace";
 import {
   buildReportCreation,
   buildReportDeletion,
@@ -13,18 +25,6 @@ import {
   type ReportText,
 } from "../schemas/visitReport";
 import { isReportLocked, type ReportLinks } from "../selectors/visitReports";
-import { generateId } from "./ids";
-import type { Mutation } from "./mutation";
-import { buildUpdateMutation } from "./mutationBuilders";
-import { getOriginalBaseValues } from "./mutationDependencies";
-import { discardRefusedAttachments, moveRefusedAttachments } from "./refusedAttachments";
-import {
-  getReportDraftKey,
-  getReportEditState,
-  type ReportEditState,
-  type TypedReportText,
-} from "./unsavedReportInput";
-import { Workspace } from "./Workspace";
 
 /**
  * An open report editor's text. Each keystroke is stored on the device; saveText and signReport

@@ -1,12 +1,12 @@
 import { noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import type { SyncPlatform } from "./platform";
+import { UserSession } from "./UserSession";
 import { logOutUser } from "../api/auth";
 import { createHttpClient, type HttpClient } from "../http/httpClient";
 import { TokenManager } from "../http/TokenManager";
 import type { AuthResponse, UserRead } from "../types/api";
-import type { SyncPlatform } from "./platform";
-import { UserSession } from "./UserSession";
 
 export interface SessionManagerState {
   /** "unavailable": the credentials or the storage could not be read, as on a locked phone. */

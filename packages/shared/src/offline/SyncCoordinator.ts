@@ -1,11 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
-import { ApiError } from "../http/errors";
 import { calculateRetryDelayMs } from "./backoff";
 import type { ChangeFeed } from "./ChangeFeed";
 import { isWaiting } from "./mutation";
 import type { MutationQueue } from "./MutationQueue";
 import type { MutationSender } from "./MutationSender";
+import { ApiError } from "../http/errors";
 
 const CLOCK_CHANGE_TOLERANCE_MS = 1_000;
 

@@ -1,12 +1,12 @@
 import { isEqual, Mutex } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import type { LocalFile } from "../actions/media";
 import type { FileStore } from "./FileStore";
 import { generateId } from "./ids";
 import { getStoredFileName } from "./MediaFiles";
 import { StorageError, type KeyValueStore } from "./platform";
 import { readVersionedEntries } from "./storedEntries";
+import type { LocalFile } from "../actions/media";
 
 const UPLOAD_FORMAT_VERSION = 1;
 export const MAX_FAILURE_COUNT = 5;

@@ -1,8 +1,6 @@
 import { minBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import { ApiError } from "../http/errors";
-import type { MediaRead } from "../types/api";
 import { calculateRetryDelayMs } from "./backoff";
 import type { FileStore } from "./FileStore";
 import { isRefusal } from "./MutationSender";
@@ -11,6 +9,8 @@ import type { SyncCoordinator } from "./SyncCoordinator";
 import { MAX_FAILURE_COUNT, type QueuedUpload, type UploadQueue } from "./UploadQueue";
 import { transferUpload } from "./uploadTransfer";
 import type { AuthorisedRequest } from "./Workspace";
+import { ApiError } from "../http/errors";
+import type { MediaRead } from "../types/api";
 
 interface UploadSenderOptions {
   uploadQueue: UploadQueue;

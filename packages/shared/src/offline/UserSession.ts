@@ -1,14 +1,14 @@
 import { noop, omit, sum, union } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { fetchOrganisations } from "../api/organisations";
-import { hasErrorCode, type ApiError } from "../http/errors";
-import { createHttpClient, type AccessTokenSource, type HttpClient } from "../http/httpClient";
-import type { OrganisationRead, UserRead } from "../types/api";
 import { JsonStore } from "./JsonStore";
 import type { KeyValueStore, SyncPlatform } from "./platform";
 import { ProfileSync, type ProfileState } from "./ProfileSync";
 import { Workspace } from "./Workspace";
+import { fetchOrganisations } from "../api/organisations";
+import { hasErrorCode, type ApiError } from "../http/errors";
+import { createHttpClient, type AccessTokenSource, type HttpClient } from "../http/httpClient";
+import type { OrganisationRead, UserRead } from "../types/api";
 
 const STATE_KEY = "state";
 const LAST_LOCATION_KEY = "lastLocationId";

@@ -1,6 +1,3 @@
-import { buildMediaCreation, type LocalFile, type MediaTarget } from "../actions/media";
-import type { ApiError } from "../http/errors";
-import { createHttpClient, type AccessTokenSource, type HttpClient } from "../http/httpClient";
 import { ChangeFeed } from "./ChangeFeed";
 import { JsonStore } from "./JsonStore";
 import { MediaFiles } from "./MediaFiles";
@@ -21,6 +18,9 @@ import {
 import { UploadQueue } from "./UploadQueue";
 import { UploadSender } from "./UploadSender";
 import { WorkspaceStorage } from "./WorkspaceStorage";
+import { buildMediaCreation, type LocalFile, type MediaTarget } from "../actions/media";
+import type { ApiError } from "../http/errors";
+import { createHttpClient, type AccessTokenSource, type HttpClient } from "../http/httpClient";
 
 interface WorkspaceOptions {
   platform: SyncPlatform;

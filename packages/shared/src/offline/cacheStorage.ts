@@ -5,11 +5,11 @@
  */
 import { chunk, groupBy } from "es-toolkit";
 
-import type { ChangeFeedPage } from "../types/api";
-import type { AnyRecord, CollectionName } from "../types/records";
 import { generateId } from "./ids";
 import type { KeyValueStore, StorageEntry } from "./platform";
 import type { CacheEntry } from "./RecordCache";
+import type { ChangeFeedPage } from "../types/api";
+import type { AnyRecord, CollectionName } from "../types/records";
 
 /** Raise it when a record gains a field: devices then rebuild their cache from the server. */
 const CACHE_FORMAT_VERSION = 2;

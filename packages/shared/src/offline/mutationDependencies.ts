@@ -1,7 +1,7 @@
 import { mapValues, omit, omitBy, pick } from "es-toolkit";
 
-import type { CollectionName } from "../types/records";
 import { getTargetPatch, isUnsent, type Mutation, type QueuedMutation } from "./mutation";
+import type { CollectionName } from "../types/records";
 
 /** References that a record can do without, when the record they point to is discarded. */
 const OPTIONAL_REFERENCES: Partial<Record<CollectionName, readonly string[]>> = {

@@ -1,6 +1,6 @@
-import type { AccessTokenSource } from "../http/httpClient";
 import { calculateRetryDelayMs } from "./backoff";
 import type { Socket, SyncPlatform } from "./platform";
+import type { AccessTokenSource } from "../http/httpClient";
 
 /** A half-open socket emits no event, so one that is silent for this long is replaced. */
 export const SOCKET_IDLE_TIMEOUT_MS = 60_000;

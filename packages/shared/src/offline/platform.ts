@@ -1,6 +1,6 @@
+import type { FileRetention, FileStore } from "./FileStore";
 import type { ServerConnection } from "../http/httpClient";
 import type { CredentialStore } from "../http/TokenManager";
-import type { FileRetention, FileStore } from "./FileStore";
 
 /** A null value deletes the key. */
 export type StorageEntry = readonly [key: string, value: string | null];

@@ -1,8 +1,8 @@
 /** Attachments that arrived after their report was signed or deleted. */
-import type { MediaRead } from "../types/api";
 import { getTargetPatch } from "./mutation";
 import { listUnsentUploads } from "./uploadLifecycle";
 import type { Workspace } from "./Workspace";
+import type { MediaRead } from "../types/api";
 
 export function listRefusedAttachments(workspace: Workspace, visitReportId: string): MediaRead[] {
   const refusedMedia = workspace.queue.rejectedMutations

@@ -1,5 +1,9 @@
 import { compact, dropWhile, sortBy, uniqBy } from "es-toolkit";
 
+import { getTargetPatch, isUnsent, type QueuedMutation } from "./mutation";
+import type { RecordCache } from "./RecordCache";
+import { listRefusedAttachments } from "./refusedAttachments";
+import type { Workspace } from "./Workspace";
 import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
 import {
   getServerReport,
@@ -8,10 +12,6 @@ import {
   listAuthoredDrafts,
 } from "../selectors/visitReports";
 import type { VisitReportRead } from "../types/api";
-import { getTargetPatch, isUnsent, type QueuedMutation } from "./mutation";
-import { RecordCache } from "./RecordCache";
-import { listRefusedAttachments } from "./refusedAttachments";
-import { Workspace } from "./Workspace";
 
 const DRAFT_KEY_PREFIX = "visitReport:";
 

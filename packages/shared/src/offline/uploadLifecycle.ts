@@ -1,9 +1,9 @@
 /** Keeps the UploadQueue and the stored files in step with the media records. */
-import { DAY_MS } from "../rules/time";
 import { isUnsent, type QueuedMutation, type RecordPatch } from "./mutation";
 import type { QueuedUpload } from "./UploadQueue";
 import type { MediaUpload } from "./UploadSender";
 import type { Workspace } from "./Workspace";
+import { DAY_MS } from "../rules/time";
 
 /** How long a picked file may wait in a draft for its record. */
 export const UNUSED_FILE_LIFETIME_MS = 30 * DAY_MS;

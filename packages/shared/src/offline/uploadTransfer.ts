@@ -1,11 +1,11 @@
 import { attempt, isPlainObject } from "es-toolkit";
 
-import { ApiError, createResponseError } from "../http/errors";
-import { REQUEST_TIMEOUT_MS } from "../http/httpClient";
-import { createStallTimeout } from "../http/stallTimeout";
 import type { FileStore, UploadRequest } from "./FileStore";
 import { getStoredFileName } from "./MediaFiles";
 import type { QueuedUpload } from "./UploadQueue";
+import { ApiError, createResponseError } from "../http/errors";
+import { REQUEST_TIMEOUT_MS } from "../http/httpClient";
+import { createStallTimeout } from "../http/stallTimeout";
 
 interface Transfer extends Omit<UploadRequest, "fields" | "signal"> {
   upload: QueuedUpload;

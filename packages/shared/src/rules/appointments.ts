@@ -1,8 +1,8 @@
 import { sum } from "es-toolkit";
 
-import type { AppointmentRead, TimeOffRead } from "../types/api";
 import { hasOverlap, parseInterval, type TimeInterval } from "./intervals";
 import { formatInstant, MINUTE_MS } from "./time";
+import type { AppointmentRead, TimeOffRead } from "../types/api";
 
 export const SLOT_STEP_MINUTES = 15;
 

@@ -1,5 +1,5 @@
-import type { HealthRecordRead } from "../types/api";
 import { addDays, countDaysBetween, getMonthStart } from "./time";
+import type { HealthRecordRead } from "../types/api";
 
 const AVERAGE_MONTH_DAYS = 365.25 / 12;
 const MAX_DUE_NOTICE_DAYS = 30;

@@ -1,6 +1,6 @@
-import type { HoursKind, HoursRule, LocationRead } from "../types/api";
 import { getDateInterval, mergeIntervals, subtractIntervals, type TimeInterval } from "./intervals";
 import { addDays, getWeekday, MINUTE_MS, parseClockTime, toInstantMs, toLocalDate } from "./time";
+import type { HoursKind, HoursRule, LocationRead } from "../types/api";
 
 export type LocationHours = Pick<LocationRead, "timezone" | "hoursRules">;
 

@@ -1,8 +1,8 @@
 /** The edits that the hours form offers. dayRules always holds the rules of one weekday. */
 import { maxBy, sortBy } from "es-toolkit";
 
-import type { HoursKind, HoursRule } from "../types/api";
 import { buildClockTime, parseClockTime } from "./time";
+import type { HoursKind, HoursRule } from "../types/api";
 
 type ClockRange = Pick<HoursRule, "from" | "to">;
 

@@ -1,5 +1,5 @@
-import type { AnimalRead, LitterRead, Species } from "../types/api";
 import { addDays, countDaysBetween } from "./time";
+import type { AnimalRead, LitterRead, Species } from "../types/api";
 
 const GESTATION_DAYS: Partial<Record<Species, number>> = {
   dog: 63,

@@ -1,10 +1,10 @@
 /** Stay transitions, box capacity and animal overlap. The server enforces the same rules. */
 import { sortBy, uniq } from "es-toolkit";
 
-import type { StayStatus } from "../types/api";
-import type { RecordFields } from "../types/records";
 import { getDateInterval, hasOverlap, subtractIntervals, type TimeInterval } from "./intervals";
 import { addDays, countDaysBetween, toLocalDate } from "./time";
+import type { StayStatus } from "../types/api";
+import type { RecordFields } from "../types/records";
 
 export type StayFields = RecordFields<"stays">;
 export type StayPeriod = Pick<StayFields, "plannedIn" | "plannedOut">;

@@ -1,7 +1,7 @@
 import { range } from "es-toolkit";
 
-import type { PlanStatus, TreatmentPlanRead } from "../types/api";
 import { addDays, getWeekday } from "./time";
+import type { PlanStatus, TreatmentPlanRead } from "../types/api";
 
 export interface SessionRecurrence {
   firstDate: string;

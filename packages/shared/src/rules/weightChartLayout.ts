@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 
-import type { WeightEntryRead } from "../types/api";
 import { countDaysBetween } from "./time";
+import type { WeightEntryRead } from "../types/api";
 
 /** The axis spans at least this share of the highest weight, so a tiny change looks tiny. */
 const MIN_AXIS_SHARE = 0.1;

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import type { AccountDeletion, PasswordChange, ProfileUpdate } from "../types/api";
 import { signInSchema } from "./auth";
 import { nameField, newPasswordField } from "./fields";
+import type { AccountDeletion, PasswordChange, ProfileUpdate } from "../types/api";
 
 const currentPasswordField = signInSchema.shape.password;
 

@@ -1,7 +1,5 @@
 import { z } from "zod";
 
-import { t } from "../i18n/translate";
-import type { AnimalCreate, AnimalRead } from "../types/api";
 import {
   dateField,
   longTextField,
@@ -11,6 +9,8 @@ import {
   optionalShortTextField,
   optionalWeightField,
 } from "./fields";
+import { t } from "../i18n/translate";
+import type { AnimalCreate, AnimalRead } from "../types/api";
 
 export const SPECIES = ["dog", "cat", "rabbit", "bird", "horse", "other"] as const;
 export const SEXES = ["m", "f", "unknown"] as const;

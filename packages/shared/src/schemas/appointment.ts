@@ -1,9 +1,9 @@
 import { sumBy } from "es-toolkit";
 import { z } from "zod";
 
+import { clockTimeField, dateField, longTextField, optionalLineField } from "./fields";
 import { t } from "../i18n/translate";
 import { MINUTES_PER_DAY } from "../rules/dayLayout";
-import { clockTimeField, dateField, longTextField, optionalLineField } from "./fields";
 
 export const MAX_REPEAT_COUNT = 52;
 const MAX_ITEM_COUNT = 20;

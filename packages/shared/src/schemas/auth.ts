@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { emailField, nameField, newPasswordField } from "./fields";
 import { t } from "../i18n/translate";
 import type {
   InviteLookup,
@@ -8,7 +9,6 @@ import type {
   PasswordResetRequest,
   SignupRequest,
 } from "../types/api";
-import { emailField, nameField, newPasswordField } from "./fields";
 
 export const signInSchema = z.object({
   email: emailField,

@@ -1,9 +1,9 @@
 import { range } from "es-toolkit";
 import { z } from "zod";
 
+import { nameField } from "./fields";
 import { t } from "../i18n/translate";
 import type { BoxRead } from "../types/api";
-import { nameField } from "./fields";
 
 const MAX_CAPACITY = 1000;
 const MAX_BOX_NUMBER = 9999;

@@ -1,7 +1,5 @@
 import { z } from "zod";
 
-import { isNumberQuery } from "../rules/textSearch";
-import type { ClientCreate, ClientRead } from "../types/api";
 import {
   longTextField,
   nameField,
@@ -10,6 +8,8 @@ import {
   optionalShortTextField,
   shortTextField,
 } from "./fields";
+import { isNumberQuery } from "../rules/textSearch";
+import type { ClientCreate, ClientRead } from "../types/api";
 
 export const clientSchema = z.object({
   firstName: nameField,

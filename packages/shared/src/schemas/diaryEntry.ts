@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { t } from "../i18n/translate";
 import { clockTimeField, dateField, longTextField } from "./fields";
 import { localFileSchema } from "./media";
+import { t } from "../i18n/translate";
 
 export const diaryCategoryField = z.enum(["meal", "walk", "health", "note"]);
 

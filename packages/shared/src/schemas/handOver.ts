@@ -1,8 +1,5 @@
 import { z } from "zod";
 
-import { t } from "../i18n/translate";
-import { RecordCache } from "../offline/RecordCache";
-import type { AnimalRead } from "../types/api";
 import {
   dateField,
   nameField,
@@ -10,6 +7,9 @@ import {
   optionalLineField,
   optionalShortTextField,
 } from "./fields";
+import { t } from "../i18n/translate";
+import type { RecordCache } from "../offline/RecordCache";
+import type { AnimalRead } from "../types/api";
 
 const sharedFields = z.object({ handedOverOn: dateField, microchip: optionalShortTextField });
 

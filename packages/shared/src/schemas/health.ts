@@ -1,9 +1,5 @@
 import { z } from "zod";
 
-import { formatDecimal } from "../formatters/quantities";
-import { t } from "../i18n/translate";
-import { calculateRenewalDueDate } from "../rules/health";
-import type { HealthRecordRead, WeightEntryRead } from "../types/api";
 import {
   dateField,
   longTextField,
@@ -12,6 +8,10 @@ import {
   optionalShortTextField,
   optionalWeightField,
 } from "./fields";
+import { formatDecimal } from "../formatters/quantities";
+import { t } from "../i18n/translate";
+import { calculateRenewalDueDate } from "../rules/health";
+import type { HealthRecordRead, WeightEntryRead } from "../types/api";
 
 export const HEALTH_RECORD_KINDS = ["vaccination", "parasite_treatment"] as const;
 

@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-import { t } from "../i18n/translate";
-import { RecordCache } from "../offline/RecordCache";
-import type { LitterCreate, LitterRead } from "../types/api";
 import { longTextField, optionalDateField, shortTextField } from "./fields";
 import { createParentsCheck, optionalParentField } from "./parents";
+import { t } from "../i18n/translate";
+import type { RecordCache } from "../offline/RecordCache";
+import type { LitterCreate, LitterRead } from "../types/api";
 
 const litterFields = z.object({
   name: shortTextField,

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { dateField } from "./fields";
 import { t } from "../i18n/translate";
 import type { LitterRead } from "../types/api";
-import { dateField } from "./fields";
 
 const MAX_GRAMS = 999_999;
 

@@ -1,11 +1,11 @@
 import { z } from "zod";
 
-import { t } from "../i18n/translate";
-import { RecordCache } from "../offline/RecordCache";
-import { searchClients } from "../selectors/search";
 import { SPECIES } from "./animal";
 import { parseClientQuery } from "./client";
 import { nameField, optionalShortTextField, shortTextField } from "./fields";
+import { t } from "../i18n/translate";
+import type { RecordCache } from "../offline/RecordCache";
+import { searchClients } from "../selectors/search";
 
 /** The short form that adds an animal, and if need be its client, in the middle of a booking. */
 export const newAnimalSchema = z

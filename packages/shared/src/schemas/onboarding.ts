@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { nameField } from "./fields";
 import { t } from "../i18n/translate";
 import type { OrganisationCreate } from "../types/api";
-import { nameField } from "./fields";
 
 export const BUSINESS_TYPES = [
   "grooming",

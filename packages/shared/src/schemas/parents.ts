@@ -1,12 +1,12 @@
 import { z } from "zod";
 
+import { SPECIES } from "./animal";
+import { nameField, optionalShortTextField } from "./fields";
 import { t } from "../i18n/translate";
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import { PARENT_FIELDS } from "../rules/ancestry";
 import { createsAncestryCycle } from "../selectors/pedigree";
 import type { AnimalRead } from "../types/api";
-import { SPECIES } from "./animal";
-import { nameField, optionalShortTextField } from "./fields";
 
 export const optionalParentField = z.string().transform((animalId) => animalId || null);
 

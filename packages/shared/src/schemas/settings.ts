@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import type { LocationCreate, OrganisationUpdate, TreatmentTypeCreate } from "../types/api";
 import { nameField, optionalLineField } from "./fields";
 import { businessTypesField } from "./onboarding";
+import type { LocationCreate, OrganisationUpdate, TreatmentTypeCreate } from "../types/api";
 
 export const TREATMENT_MINUTES_LIMITS = { minimum: 5, maximum: 600 };
 

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { emailField } from "./fields";
 import { ALL_PERMISSIONS } from "../rules/permissions";
 import type { MembershipUpdate } from "../types/api";
-import { emailField } from "./fields";
 
 export const ROLES = ["operator", "manager", "owner"] as const;
 

@@ -1,10 +1,10 @@
 import { z } from "zod";
 
+import { clockTimeField, dateField, longTextField } from "./fields";
+import { resolveInstant } from "./resolveInstant";
 import { t } from "../i18n/translate";
 import { listDatesThrough, type StayFields, type StayPeriod } from "../rules/stays";
 import { addDays, countDaysBetween, getWeekday, toClockTime, toLocalDate } from "../rules/time";
-import { clockTimeField, dateField, longTextField } from "./fields";
-import { resolveInstant } from "./resolveInstant";
 
 const MAX_NIGHT_COUNT = 366;
 const MAX_REPEAT_WEEK_COUNT = 26;

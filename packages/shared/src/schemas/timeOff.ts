@@ -1,10 +1,10 @@
 import { z } from "zod";
 
+import { clockTimeField, dateField, shortTextField } from "./fields";
 import { t } from "../i18n/translate";
 import type { TimeInterval } from "../rules/intervals";
 import { addDays, toClockTime, toInstantMs, toLocalDate } from "../rules/time";
 import type { TimeOffRead } from "../types/api";
-import { clockTimeField, dateField, shortTextField } from "./fields";
 
 /** The staffUserId input of a closure, which applies to everyone. */
 export const WHOLE_LOCATION = "";

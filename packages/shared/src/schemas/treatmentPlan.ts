@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { t } from "../i18n/translate";
 import { appointmentItemsField } from "./appointment";
 import { clockTimeField, dateField, longTextField, optionalLineField } from "./fields";
+import { t } from "../i18n/translate";
 
 export const MAX_PLANNED_SESSIONS = 100;
 

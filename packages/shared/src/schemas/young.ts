@@ -1,13 +1,13 @@
 import { compact, uniq } from "es-toolkit";
 import { z } from "zod";
 
+import { SEXES } from "./animal";
+import { dateField, nameField, optionalShortTextField } from "./fields";
+import { optionalGramsField } from "./litterWeights";
 import { formatYoungName } from "../formatters/litters";
 import { t } from "../i18n/translate";
 import type { LitterSummary } from "../selectors/litters";
 import type { LitterRead, Species } from "../types/api";
-import { SEXES } from "./animal";
-import { dateField, nameField, optionalShortTextField } from "./fields";
-import { optionalGramsField } from "./litterWeights";
 
 export const MAX_NEW_YOUNG_COUNT = 24;
 

@@ -1,10 +1,10 @@
 import { compact, sortBy, uniq } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import { listAppointmentsInInterval } from "./appointments";
+import type { RecordCache } from "../offline/RecordCache";
 import { listDayNumbers } from "../rules/intervals";
 import { DAY_MS } from "../rules/time";
 import type { AnimalRead } from "../types/api";
-import { listAppointmentsInInterval } from "./appointments";
 
 const RECENT_DAY_COUNT = 7;
 

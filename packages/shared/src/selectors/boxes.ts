@@ -1,11 +1,11 @@
 import { groupBy, sortBy } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import { getArrivalTime, getDepartureTime, listStaysOnDate } from "./stays";
+import type { RecordCache } from "../offline/RecordCache";
 import { getDateInterval, type TimeInterval } from "../rules/intervals";
 import { countSimultaneous, getOccupiedInterval, isOpenStay } from "../rules/stays";
 import { foldText } from "../rules/textSearch";
 import type { BoxRead, LocationRead, StayRead } from "../types/api";
-import { getArrivalTime, getDepartureTime, listStaysOnDate } from "./stays";
 
 const SORT_KEY_DIGIT_COUNT = 12;
 

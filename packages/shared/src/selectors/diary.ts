@@ -1,6 +1,6 @@
 import { groupBy, sortBy } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import { toLocalDate } from "../rules/time";
 import type { DiaryEntryRead } from "../types/api";
 

@@ -1,6 +1,6 @@
-import { RecordCache } from "../offline/RecordCache";
-import type { WeightEntryRead } from "../types/api";
 import { listWeightEntries } from "./health";
+import type { RecordCache } from "../offline/RecordCache";
+import type { WeightEntryRead } from "../types/api";
 
 export function convertToGrams(weightKg: number): number {
   return Math.round(weightKg * 1000);

@@ -1,11 +1,11 @@
 import { sortBy } from "es-toolkit";
 
+import { isBookable } from "./animals";
+import { listCurrentHealthRecords } from "./health";
 import type { RecordCache } from "../offline/RecordCache";
 import { getDueStatus } from "../rules/health";
 import { countDaysBetween } from "../rules/time";
 import type { HealthRecordRead } from "../types/api";
-import { isBookable } from "./animals";
-import { listCurrentHealthRecords } from "./health";
 
 interface DueEntry {
   record: HealthRecordRead;

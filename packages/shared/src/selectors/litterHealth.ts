@@ -1,9 +1,9 @@
 import { groupBy, sortBy } from "es-toolkit";
 
+import { listCurrentHealthRecords } from "./health";
 import type { RecordCache } from "../offline/RecordCache";
 import { normaliseHealthRecordName } from "../rules/health";
 import type { AnimalRead, HealthRecordRead } from "../types/api";
-import { listCurrentHealthRecords } from "./health";
 
 export interface LitterDose {
   /** The first recipient's record. */

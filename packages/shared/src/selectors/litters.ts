@@ -1,6 +1,6 @@
 import { compact, sortBy } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import { getLitterStatus, isOwnAnimal, type LitterStatus } from "../rules/litters";
 import { createTextMatcher, foldText } from "../rules/textSearch";
 import { countDaysBetween } from "../rules/time";

@@ -1,6 +1,10 @@
 import { sortBy } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import { isBookable, listClientAnimals } from "./animals";
+import { listDuplicateClients } from "./duplicates";
+import { listActiveTreatmentTypes } from "./organisation";
+import { listActiveStaff } from "./staff";
+import type { RecordCache } from "../offline/RecordCache";
 import { foldText } from "../rules/textSearch";
 import type {
   AnimalRead,
@@ -8,10 +12,6 @@ import type {
   BookingRequestStatus,
   ClientRead,
 } from "../types/api";
-import { isBookable, listClientAnimals } from "./animals";
-import { listDuplicateClients } from "./duplicates";
-import { listActiveTreatmentTypes } from "./organisation";
-import { listActiveStaff } from "./staff";
 
 /** A request that is past its expiry counts as expired before the server has said so. */
 export function getRequestStatus(request: BookingRequestRead, nowMs: number): BookingRequestStatus {

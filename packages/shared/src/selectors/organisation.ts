@@ -1,6 +1,6 @@
 import { sortBy } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import type { LocationRead, TreatmentTypeRead } from "../types/api";
 
 /** In the order they were added. */

@@ -1,11 +1,11 @@
 import { compact, intersection, sortBy, uniq } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import { searchAnimals } from "./search";
+import type { RecordCache } from "../offline/RecordCache";
 import { isOwnAncestor, isSexEligible, type ParentRole } from "../rules/ancestry";
 import { isLivingOwnAnimal } from "../rules/litters";
 import { addDays } from "../rules/time";
 import type { AnimalRead, Species } from "../types/api";
-import { searchAnimals } from "./search";
 
 const MIN_SUGGESTED_PARENT_AGE_DAYS = 120;
 const PEDIGREE_GENERATION_COUNT = 3;

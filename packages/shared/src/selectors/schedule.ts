@@ -1,3 +1,4 @@
+import { listAppointmentsInInterval } from "./appointments";
 import type { RecordCache } from "../offline/RecordCache";
 import {
   competesWithSlot,
@@ -10,7 +11,6 @@ import { isWithinHours, listHoursIntervals } from "../rules/hours";
 import { getDateInterval, hasOverlap, parseInterval, type TimeInterval } from "../rules/intervals";
 import { addDays, toLocalDate } from "../rules/time";
 import type { AppointmentRead, TimeOffRead } from "../types/api";
-import { listAppointmentsInInterval } from "./appointments";
 
 const FREE_TIME_SEARCH_DAYS = 14;
 

@@ -1,11 +1,11 @@
 import { groupBy, uniq } from "es-toolkit";
 
+import { listScheduledAppointments } from "./appointments";
+import { listActiveStaff } from "./staff";
 import type { RecordCache } from "../offline/RecordCache";
 import { assignLanes, clipToDate, type LanePosition, type MinuteRange } from "../rules/dayLayout";
 import { parseInterval } from "../rules/intervals";
 import type { AppointmentRead, LocationRead } from "../types/api";
-import { listScheduledAppointments } from "./appointments";
-import { listActiveStaff } from "./staff";
 
 /** A shorter appointment is drawn this long, so that its name fits. */
 const MIN_EVENT_MINUTES = 15;

@@ -1,6 +1,8 @@
 import { groupBy, sortBy, uniq } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import { listLocationBoxes } from "./boxes";
+import { listAnimalStays, listCandidateStays } from "./stays";
+import type { RecordCache } from "../offline/RecordCache";
 import {
   findOverlappingStays,
   getOccupiedInterval,
@@ -8,8 +10,6 @@ import {
   type StayFields,
 } from "../rules/stays";
 import type { BoxRead, LocationRead } from "../types/api";
-import { listLocationBoxes } from "./boxes";
-import { listAnimalStays, listCandidateStays } from "./stays";
 
 export interface BoxAvailability {
   box: BoxRead;

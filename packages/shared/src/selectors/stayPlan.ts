@@ -1,8 +1,8 @@
-import { RecordCache } from "../offline/RecordCache";
+import { checkStayAvailability, type StayAvailability } from "./stayAvailability";
+import type { RecordCache } from "../offline/RecordCache";
 import type { StayFields } from "../rules/stays";
 import { listStayPeriods, type StaySchedule } from "../schemas/stay";
 import type { LocationRead } from "../types/api";
-import { checkStayAvailability, type StayAvailability } from "./stayAvailability";
 
 export interface GuestPlan {
   animalId: string;

@@ -1,6 +1,7 @@
 import { sortBy, uniq } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import { listCurrentHealthRecords } from "./health";
+import type { RecordCache } from "../offline/RecordCache";
 import {
   getDateInterval,
   listDayNumbers,
@@ -10,7 +11,6 @@ import {
 import { isOpenStay, isStayOverdue, type StayFields } from "../rules/stays";
 import { toLocalDate, type InstantInput } from "../rules/time";
 import type { LocationRead, StayRead } from "../types/api";
-import { listCurrentHealthRecords } from "./health";
 
 export interface DayMovements {
   arrivals: StayRead[];

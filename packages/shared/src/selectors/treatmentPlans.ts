@@ -1,9 +1,9 @@
 import { compact, sortBy } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import { isUpcoming } from "./appointments";
+import type { RecordCache } from "../offline/RecordCache";
 import { toClockTime, toLocalDate } from "../rules/time";
 import type { AppointmentRead, PlanSessionRead, TreatmentPlanRead } from "../types/api";
-import { isUpcoming } from "./appointments";
 
 /** A session is missed when its appointment was cancelled, deleted or a no-show. */
 export type SessionState = "done" | "open" | "missed";

@@ -1,10 +1,10 @@
 import { uniq } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import { listAppointmentsInInterval } from "./appointments";
+import type { RecordCache } from "../offline/RecordCache";
 import { findConflicts } from "../rules/appointments";
 import { parseInterval } from "../rules/intervals";
 import type { AppointmentRead } from "../types/api";
-import { listAppointmentsInInterval } from "./appointments";
 
 function getTreatmentTypeIds(appointment: AppointmentRead): string[] {
   return uniq(appointment.items.map((item) => item.treatmentTypeId));

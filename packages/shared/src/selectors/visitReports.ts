@@ -1,6 +1,6 @@
 import { compact, sortBy } from "es-toolkit";
 
-import { RecordCache } from "../offline/RecordCache";
+import type { RecordCache } from "../offline/RecordCache";
 import type { VisitReportRead } from "../types/api";
 
 export type ReportLinks = Pick<VisitReportRead, "animalId" | "appointmentId" | "followUpOfId">;

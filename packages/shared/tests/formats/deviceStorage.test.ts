@@ -1,9 +1,9 @@
 /** The fixture is storage as the first release wrote it. Never edit it: add a migration instead. */
+import storage from "./deviceStorage.v1.json";
 import { restoreFormDraft } from "../../src/offline/formDraft";
 import { SessionManager } from "../../src/offline/SessionManager";
 import { getReportEditState } from "../../src/offline/unsavedReportInput";
 import { createMemoryPlatform } from "../support/memoryPlatform";
-import storage from "./deviceStorage.v1.json";
 
 let session;
 let workspace;

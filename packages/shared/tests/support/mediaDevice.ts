@@ -1,9 +1,9 @@
 import { AxiosError } from "axios";
 
-import { Workspace } from "../../src/offline/Workspace";
-import { detectMimeType } from "../../src/rules/mediaFiles";
 import { buildMedia, JPEG_BYTES } from "./mediaFiles";
 import { createMemoryPlatform } from "./memoryPlatform";
+import { Workspace } from "../../src/offline/Workspace";
+import { detectMimeType } from "../../src/rules/mediaFiles";
 
 const getToken = async () => "token";
 

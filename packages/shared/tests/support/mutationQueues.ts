@@ -1,5 +1,5 @@
-import { MutationQueue } from "../../src/offline/MutationQueue";
 import { MemoryStore } from "./memoryPlatform";
+import { MutationQueue } from "../../src/offline/MutationQueue";
 
 export function createQueue(store = new MemoryStore()) {
   return new MutationQueue({ store, getLastPullTimeMs: () => 0, runExclusive: (task) => task() });

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 
-import { ChipGroup, type ChoiceOption } from "../ui/Chip";
 import { Field } from "./Field";
 import type { ControlledFieldProps } from "./useSchemaForm";
+import { ChipGroup, type ChoiceOption } from "../ui/Chip";
 
 interface ChipFieldProps<Input extends FieldValues> extends ControlledFieldProps<Input> {
   label: string;

@@ -11,10 +11,10 @@ import type { DateTimeTriggerProps } from "@/platform/PlatformServices";
 import { useToday } from "@/stores/clock";
 import { useRuntime } from "@/stores/runtime";
 
-import { IconButton } from "../ui/IconButton";
 import { Field } from "./Field";
 import { PickerFace } from "./PickerFace";
 import type { ControlledFieldProps } from "./useSchemaForm";
+import { IconButton } from "../ui/IconButton";
 
 interface DateTimeInputProps extends Omit<DateTimeTriggerProps, "children"> {
   /** Replaces the formatted value. */

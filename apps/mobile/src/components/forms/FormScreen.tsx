@@ -8,6 +8,12 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { confirmDiscard } from "./confirmDiscard";
+import { FormScrollView } from "./FormScrollView";
+import { SubmitFormContext } from "./SubmitFormContext";
+import { useFormDraft } from "./useFormDraft";
+import { useFormSubmit } from "./useFormSubmit";
+import type { SchemaForm } from "./useSchemaForm";
 import { ActionBar } from "../layout/ActionBar";
 import { Screen } from "../layout/Screen";
 import { ScreenHeader } from "../layout/ScreenHeader";
@@ -16,12 +22,6 @@ import { Notice } from "../ui/Notice";
 import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
 import { useAnnouncement } from "../ui/useAnnouncement";
-import { confirmDiscard } from "./confirmDiscard";
-import { FormScrollView } from "./FormScrollView";
-import { SubmitFormContext } from "./SubmitFormContext";
-import { useFormDraft } from "./useFormDraft";
-import { useFormSubmit } from "./useFormSubmit";
-import type { SchemaForm } from "./useSchemaForm";
 
 interface FormScreenProps<Input extends FieldValues, Output> extends PropsWithChildren {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 
-import { NumberStepper, type NumberStepperProps } from "../ui/NumberStepper";
 import { FieldError } from "./Field";
 import type { ControlledFieldProps } from "./useSchemaForm";
+import { NumberStepper, type NumberStepperProps } from "../ui/NumberStepper";
 
 type StepperFieldProps<Input extends FieldValues> = ControlledFieldProps<Input> &
   Omit<NumberStepperProps, "value" | "onChange">;

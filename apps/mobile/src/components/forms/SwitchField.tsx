@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 
-import { SwitchRow, type SwitchRowProps } from "../ui/SwitchRow";
 import type { ControlledFieldProps } from "./useSchemaForm";
+import { SwitchRow, type SwitchRowProps } from "../ui/SwitchRow";
 
 type SwitchFieldProps<Input extends FieldValues> = ControlledFieldProps<Input> &
   Omit<SwitchRowProps, "value" | "onChange">;

@@ -9,11 +9,11 @@ import { useController, type FieldValues } from "react-hook-form";
 import { Platform } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
-import { IconButton } from "../ui/IconButton";
-import { TextInput, type TextInputProps } from "../ui/TextInput";
 import { Field } from "./Field";
 import { SubmitFormContext } from "./SubmitFormContext";
 import type { ControlledFieldProps } from "./useSchemaForm";
+import { IconButton } from "../ui/IconButton";
+import { TextInput, type TextInputProps } from "../ui/TextInput";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
 

@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { useMediaFile } from "@/stores/media";
 import { useRecord } from "@/stores/records";
 
-import { Photo } from "../ui/Photo";
 import { SpeciesTile } from "./SpeciesArtwork";
+import { Photo } from "../ui/Photo";
 
 interface AnimalAvatarProps {
   animal: Pick<AnimalRead, "species" | "profileMediaId"> | undefined;

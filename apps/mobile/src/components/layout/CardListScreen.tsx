@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ListCard } from "../ui/Card";
-import { SectionHeader } from "../ui/Section";
 import { RecordList } from "./RecordList";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
+import { ListCard } from "../ui/Card";
+import { SectionHeader } from "../ui/Section";
 
 interface CardListScreenProps<Row> {
   title: string;

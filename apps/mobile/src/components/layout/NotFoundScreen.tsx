@@ -1,9 +1,9 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 
-import { EmptyState } from "../ui/EmptyState";
 import { Screen } from "./Screen";
 import { useCloseScreen } from "./SplitView";
+import { EmptyState } from "../ui/EmptyState";
 
 export function NotFoundScreen(): ReactNode {
   const closeScreen = useCloseScreen();

@@ -4,8 +4,8 @@ import { ScrollView, View, type ViewStyle } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
-import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 import { SCREEN_CONTENT_STYLE } from "./Screen";
+import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 
 /** FlashList computes a layout for every row of its data, so it gets a long list in pages. */
 const PAGE_ROW_COUNT = 200;

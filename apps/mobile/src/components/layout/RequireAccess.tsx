@@ -3,9 +3,9 @@ import type { PropsWithChildren, ReactNode } from "react";
 
 import { useAccess, type AccessRequirement } from "@/stores/access";
 
-import { EmptyState } from "../ui/EmptyState";
 import { goHome } from "./navigation";
 import { Screen } from "./Screen";
+import { EmptyState } from "../ui/EmptyState";
 
 /** Guards a route, also when it is reached by a link. The member must meet every requirement. */
 export function RequireAccess({

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActiveOrganisationContext } from "@/stores/workspace";
 import { contentWidth, spacing } from "@/theme/tokens";
 
-import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 import { ConnectivityBanner } from "./ConnectivityBanner";
 import { useIsInDetailPane } from "./SplitView";
+import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 
 export const SCREEN_CONTENT_STYLE: ViewStyle = {
   flexGrow: 1,

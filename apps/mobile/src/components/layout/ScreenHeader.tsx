@@ -6,9 +6,9 @@ import { View } from "react-native";
 
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
+import { useCloseScreen, useIsInDetailPane } from "./SplitView";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
-import { useCloseScreen, useIsInDetailPane } from "./SplitView";
 
 const BUTTON_WIDTH = 44;
 

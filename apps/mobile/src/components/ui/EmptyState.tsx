@@ -2,9 +2,9 @@ import type { Species } from "@faunaday/shared/types/api";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
-import { SpeciesTile } from "../icons/SpeciesArtwork";
 import { Button, type ButtonProps } from "./Button";
 import { Text } from "./Text";
+import { SpeciesTile } from "../icons/SpeciesArtwork";
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;

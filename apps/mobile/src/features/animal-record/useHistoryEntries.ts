@@ -1,6 +1,6 @@
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { isUpcoming, listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
 import type { AppointmentStatus } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";

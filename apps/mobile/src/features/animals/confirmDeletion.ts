@@ -1,6 +1,6 @@
 import { getDeletionImpact } from "@faunaday/shared/actions/deletion";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { compact } from "es-toolkit";
 
 import { confirmAction, showMessage } from "@/stores/feedback";

@@ -1,4 +1,4 @@
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { getStaffShortName } from "@faunaday/shared/selectors/staff";
 import type {
   AnimalRead,

@@ -1,7 +1,7 @@
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { formatStayLength } from "@faunaday/shared/formatters/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { getArrivalTime, listAnimalStays } from "@faunaday/shared/selectors/stays";
 
 import type { HistoryEntry, HistoryQuery } from "@/features/animals/HistoryEntry";

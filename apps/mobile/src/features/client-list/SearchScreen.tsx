@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { listRecentAnimals } from "@faunaday/shared/selectors/animals";
 import {
   matchesAnimalItself,

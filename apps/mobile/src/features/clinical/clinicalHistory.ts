@@ -1,6 +1,6 @@
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { formatInstant, toInstantMs } from "@faunaday/shared/rules/time";
 import { getPlanProgress, listAnimalPlans } from "@faunaday/shared/selectors/treatmentPlans";
 import { getVisitTime, listReports } from "@faunaday/shared/selectors/visitReports";

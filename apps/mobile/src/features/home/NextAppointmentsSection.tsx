@@ -1,6 +1,6 @@
 import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { addDays, toLocalDate } from "@faunaday/shared/rules/time";
 import { isUpcoming, listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
 import { getTodayMovements } from "@faunaday/shared/selectors/stays";

@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { DAY_MS } from "@faunaday/shared/rules/time";
 import { noop, uniq } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,7 +1,7 @@
 import { formatTime } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { clipToDate, getWorkingRange, type MinuteRange } from "@faunaday/shared/rules/dayLayout";
 import { isWithinHours } from "@faunaday/shared/rules/hours";
 import { hasOverlap, mergeIntervals, parseInterval } from "@faunaday/shared/rules/intervals";

@@ -1,7 +1,7 @@
 import type { LocalFile } from "@faunaday/shared/actions/media";
 import { formatFileName, formatFileSize } from "@faunaday/shared/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { Workspace } from "@faunaday/shared/offline/Workspace";
 import { detectMimeType, getMediaKind, MAX_BYTES_BY_KIND } from "@faunaday/shared/rules/mediaFiles";
 import { compact } from "es-toolkit";
 

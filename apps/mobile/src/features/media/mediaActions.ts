@@ -5,8 +5,8 @@ import {
 } from "@faunaday/shared/actions/media";
 import { formatFileName, formatMediaName } from "@faunaday/shared/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { Workspace } from "@faunaday/shared/offline/Workspace";
 import type { MediaRead } from "@faunaday/shared/types/api";
 
 import type { DeviceFile } from "@/platform/PlatformServices";

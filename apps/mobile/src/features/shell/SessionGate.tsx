@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { UserSession } from "@faunaday/shared/offline/UserSession";
+import type { UserSession } from "@faunaday/shared/offline/UserSession";
 import { Redirect } from "expo-router";
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
 import { useStore } from "zustand";

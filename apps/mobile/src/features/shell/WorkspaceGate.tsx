@@ -1,4 +1,4 @@
-import { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { Workspace } from "@faunaday/shared/offline/Workspace";
 import { listLocations } from "@faunaday/shared/selectors/organisation";
 import { Redirect } from "expo-router";
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from "react";

@@ -1,7 +1,7 @@
 import { formatDate, formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import type { AppointmentSlot } from "@faunaday/shared/rules/appointments";
 import { countDaysBetween, toLocalDate } from "@faunaday/shared/rules/time";
 import {

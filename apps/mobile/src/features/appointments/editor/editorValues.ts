@@ -4,8 +4,8 @@ import {
   getDefaultPlace,
   type AppointmentFields,
 } from "@faunaday/shared/actions/appointments";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { calculateEnd, SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
 import { getWorkingRange } from "@faunaday/shared/rules/dayLayout";
 import {

@@ -1,4 +1,4 @@
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { toLocalDate } from "@faunaday/shared/rules/time";
 import {
   getNewStayInput,

@@ -27,12 +27,12 @@ import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
-import { ParentListItem } from "../parents/ParentListItem";
-import { YoungListItem } from "../young/YoungListItem";
 import { LitterHealthSection } from "./LitterHealthSection";
 import { LitterOverviewCard } from "./LitterOverviewCard";
 import { LitterShortcuts } from "./LitterShortcuts";
 import { useLitterSummary } from "./useLitterSummary";
+import { ParentListItem } from "../parents/ParentListItem";
+import { YoungListItem } from "../young/YoungListItem";
 
 const CHART_HEIGHT = 180;
 

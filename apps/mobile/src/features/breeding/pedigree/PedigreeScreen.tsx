@@ -24,8 +24,8 @@ import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
-import { ParentSheet } from "../parents/ParentSheet";
 import { PedigreeBranch } from "./PedigreeBranch";
+import { ParentSheet } from "../parents/ParentSheet";
 
 interface MissingParent {
   child: AnimalRead;

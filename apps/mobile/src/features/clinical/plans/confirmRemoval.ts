@@ -1,7 +1,7 @@
 import { buildStatusChange } from "@faunaday/shared/actions/appointmentStatus";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Mutation } from "@faunaday/shared/offline/mutation";
-import { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { Workspace } from "@faunaday/shared/offline/Workspace";
 import { listUpcomingBookings, type SessionEntry } from "@faunaday/shared/selectors/treatmentPlans";
 import { compact } from "es-toolkit";
 

@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
+import type { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
 import { hasReportText, type ReportText } from "@faunaday/shared/schemas/visitReport";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

@@ -1,5 +1,5 @@
 import { listTypedReportIds } from "@faunaday/shared/offline/unsavedReportInput";
-import { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { Workspace } from "@faunaday/shared/offline/Workspace";
 import { useStore } from "zustand";
 
 import { useCacheSelector } from "@/stores/records";

@@ -1,4 +1,4 @@
-import { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
+import type { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
 import type { ReportText } from "@faunaday/shared/schemas/visitReport";
 import { isEqual } from "es-toolkit";
 import { useFocusEffect, useNavigation } from "expo-router";

@@ -4,7 +4,7 @@ import {
   buildCreateMutation,
   buildUpdateMutation,
 } from "@faunaday/shared/offline/mutationBuilders";
-import { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import {
   TREATMENT_MINUTES_LIMITS,
   treatmentTypeSchema,
