@@ -12,7 +12,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { OrganisationButton } from "@/features/organisations/OrganisationButton";
 import { SyncBadge } from "@/features/sync-status/SyncBadge";
 
-import { useDestinations, type Destination } from "./destinations";
+import { isWithinDestination, useDestinations, type Destination } from "./destinations";
 
 function SideRail(): ReactNode {
   const pathname = usePathname();
@@ -38,8 +38,7 @@ function SideRail(): ReactNode {
       <OrganisationButton className="border border-border px-3 py-2" />
       <View role="tablist" className="flex-1 gap-0.5">
         {useDestinations().map((destination) => {
-          const isSelected =
-            pathname === destination.path || pathname.startsWith(`${destination.path}/`);
+          const isSelected = isWithinDestination(pathname, destination);
           const color = isSelected ? "accentText" : "text";
           return (
             <Touchable

@@ -13,6 +13,8 @@ export interface Destination {
   /** The route's file name in the (tabs) group. */
   routeName: string;
   path: Extract<Href, string>;
+  /** Other top-level paths whose screens belong to this destination. */
+  relatedPaths?: readonly string[];
   labelKey: TranslationKey;
   icon: LucideIcon;
   requirement?: AccessRequirement;
@@ -23,6 +25,7 @@ const DESTINATIONS: readonly Destination[] = [
   {
     routeName: "calendar",
     path: "/calendar",
+    relatedPaths: ["/time-off"],
     labelKey: "common.tabs.calendar",
     icon: CalendarDays,
     requirement: "calendar",
@@ -30,6 +33,7 @@ const DESTINATIONS: readonly Destination[] = [
   {
     routeName: "boxes",
     path: "/boxes",
+    relatedPaths: ["/stays", "/diary-entries", "/register"],
     labelKey: "common.tabs.boxes",
     icon: LayoutGrid,
     requirement: "boarding",
@@ -37,6 +41,7 @@ const DESTINATIONS: readonly Destination[] = [
   {
     routeName: "clients",
     path: "/clients",
+    relatedPaths: ["/animals", "/health-records", "/weight-entries"],
     labelKey: "common.tabs.clients",
     icon: Users,
     requirement: "calendar",
@@ -47,4 +52,11 @@ const DESTINATIONS: readonly Destination[] = [
 export function useDestinations(): Destination[] {
   const access = useAccess();
   return DESTINATIONS.filter(({ requirement }) => !requirement || access[requirement]);
+}
+
+export function isWithinDestination(
+  pathname: string,
+  { path, relatedPaths = [] }: Destination,
+): boolean {
+  return [path, ...relatedPaths].includes(`/${pathname.split("/")[1]}`);
 }
