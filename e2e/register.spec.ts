@@ -7,6 +7,15 @@ import { expect, test } from "./support/fixtures";
 
 test.use({ businessTypes: ["boarding"] });
 
+/** The server's clock cannot be set, so the time that its change feed reports is replaced. */
+async function setClocksUntilReconnect(page, instant) {
+  await page.clock.install({ time: instant });
+  await page.context().route("**/sync/changes*", async (route) => {
+    const feedPage = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...feedPage, serverTime: instant } });
+  });
+}
+
 test("three stays in May export as six rows", async ({ page, owner }) => {
   const box = await createBox(owner);
   for (const [name, date] of [
@@ -44,8 +53,9 @@ test("a check-in made offline at 08:04 and synced later is registered at 08:04",
 }) => {
   const yesterday = addDays(getToday(), -1);
   await createStay(owner, await createBox(owner), { plannedIn: buildInstant(yesterday, "08:00") });
-  await page.clock.install();
+  await setClocksUntilReconnect(page, buildInstant(yesterday, "08:00"));
   await openApp(page, owner);
+  await page.context().route("**/sync/changes*", (route) => route.abort());
   await goOffline(page);
   // Mid-minute, because the device's estimate of the server's clock includes network latency.
   await page.clock.setSystemTime(Date.parse(buildInstant(yesterday, "08:04")) + 20_000);
