@@ -31,5 +31,6 @@ const configProject = {
 module.exports = {
   globalSetup: "<rootDir>/tests/setup/compileStyles.js",
   testTimeout: 120_000,
+  maxWorkers: "100%",
   projects: [createProject("ios"), createProject("android"), configProject],
 };
