@@ -3,7 +3,7 @@ from typing import Any
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, PrefixLoader, StrictUndefined
 
-from faunaday.core.time import to_local_date
+from faunaday.core.time import to_local_date, to_local_datetime
 from faunaday.pages import formatting
 from faunaday.pages.static_files import build_static_url
 
@@ -23,6 +23,7 @@ _templates.filters.update(
     format_short_date=formatting.format_short_date,
     format_time=formatting.format_time,
     to_local_date=to_local_date,
+    to_local_datetime=to_local_datetime,
 )
 
 
