@@ -2,13 +2,20 @@
 
 import gc
 import logging
+import os
 import sys
 
 from fastapi import FastAPI
+from fastapi.routing import iter_route_contexts
+from sqlalchemy.orm import configure_mappers
 
 from faunaday.app import create_app
 from faunaday.config import Settings
 from faunaday.mail.smtp import create_smtp_sender
+
+logger = logging.getLogger(__name__)
+
+WORKER_READY_MESSAGE = "Worker is ready"
 
 
 def configure_logging() -> None:
@@ -24,9 +31,21 @@ def tune_interpreter() -> None:
     sys.setswitchinterval(0.001)
 
 
+def warm_up_app(app: FastAPI) -> None:
+    """Do the analysis that FastAPI and SQLAlchemy would otherwise leave to the first requests."""
+    list(iter_route_contexts(app.routes))
+    configure_mappers()
+    # The garbage collector then skips these objects, which live as long as the process.
+    gc.collect()
+    gc.freeze()
+
+
 def create_production_app() -> FastAPI:
     """Each worker process calls this."""
     configure_logging()
     tune_interpreter()
     settings = Settings()
-    return create_app(settings, create_smtp_sender(settings))
+    app = create_app(settings, create_smtp_sender(settings))
+    warm_up_app(app)
+    logger.info("%s: process_id=%d", WORKER_READY_MESSAGE, os.getpid())
+    return app
