@@ -1,10 +1,11 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 from starlette.datastructures import MutableHeaders
 
 from faunaday.core.enums import Permission, Role
+from faunaday.core.models import SyncedRecord
 from faunaday.core.tokens import AccessClaims
 from faunaday.memberships.models import Membership
 from faunaday.organisations.models import Organisation
@@ -29,6 +30,8 @@ class RequestContext:
     organisation: Organisation
     membership: Membership
     permissions: frozenset[Permission]
+    # The session refers to records weakly. These references save Session.get a second query.
+    loaded_records: list[SyncedRecord] = field(default_factory=list)
 
     @property
     def org_id(self) -> UUID:

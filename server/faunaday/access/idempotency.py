@@ -1,20 +1,19 @@
-from typing import TypeVar
-
 from fastapi import Request, Response
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
 
 from faunaday.access.collections import COLLECTIONS_BY_MODEL, COLLECTIONS_BY_NAME
 from faunaday.access.context import RequestContext
 from faunaday.access.models import IdempotencyRecord
 from faunaday.access.records import get_record
+from faunaday.access.serialisation import ReadT, serialise_record
 from faunaday.core.models import SyncedRecord
 from faunaday.core.schemas import RecordRead
 from faunaday.core.sync_versions import get_allocated_sync_version
 
 SYNC_VERSION_HEADER = "X-Sync-Version"
 
-ReadT = TypeVar("ReadT", bound=RecordRead)
 
+_INSERT_KEY = insert(IdempotencyRecord)
 _SELECT_BY_KEY = select(IdempotencyRecord).where(
     IdempotencyRecord.org_id == bindparam("org_id"),
     IdempotencyRecord.user_id == bindparam("user_id"),
@@ -36,21 +35,20 @@ def complete_write(
 ) -> ReadT:
     """End a write endpoint: store its Idempotency-Key, set X-Sync-Version, build the body."""
     if context.caller.idempotency_key is not None:
-        context.db_session.add(
-            IdempotencyRecord(
-                org_id=context.org_id,
-                user_id=context.user_id,
-                key=context.caller.idempotency_key,
-                collection_name=COLLECTIONS_BY_MODEL[type(record)].name,
-                record_id=record.id,
-            )
-        )
+        values = {
+            "org_id": context.org_id,
+            "user_id": context.user_id,
+            "key": context.caller.idempotency_key,
+            "collection_name": COLLECTIONS_BY_MODEL[type(record)].name,
+            "record_id": record.id,
+        }
+        context.db_session.connection().execute(_INSERT_KEY, values)
     context.db_session.flush()
     sync_version = (
         get_allocated_sync_version(context.db_session) or context.organisation.latest_sync_version
     )
     context.caller.response_headers[SYNC_VERSION_HEADER] = str(sync_version)
-    return read_schema.model_validate(record)
+    return serialise_record(context, record, read_schema)
 
 
 def raise_if_replayed(context: RequestContext) -> None:
@@ -64,7 +62,8 @@ def raise_if_replayed(context: RequestContext) -> None:
         collection = COLLECTIONS_BY_NAME[earlier_write.collection_name]
         record = get_record(context, collection.model, earlier_write.record_id)
         raise ReplayedWriteError(
-            collection.read_schema.model_validate(record), context.organisation.latest_sync_version
+            serialise_record(context, record, collection.read_schema),
+            context.organisation.latest_sync_version,
         )
 
 

@@ -3,11 +3,17 @@ from dataclasses import dataclass
 from typing import Annotated, Generic, TypeVar
 
 from fastapi import Depends, Query, Request
-from sqlalchemy import Select
+from sqlalchemy import Integer, Select, bindparam
 
 from faunaday.access.context import RequestContext
 from faunaday.access.records import RecordT
-from faunaday.core.schemas import ApiModel
+from faunaday.access.serialisation import (
+    ReadT,
+    RowSelect,
+    fetch_serialised_records,
+    list_schema_columns,
+)
+from faunaday.core.schemas import ApiModel, RecordRead
 
 MAX_PAGE_SIZE = 500
 
@@ -26,6 +32,11 @@ class PageRequest:
     # Decides the query plan, never the result.
     has_filters: bool
 
+    @property
+    def bind_parameters(self) -> dict[str, int]:
+        # The extra row shows that another page follows.
+        return {"after_version": self.after_version, "limit": self.limit + 1}
+
 
 async def get_page_request(
     request: Request,
@@ -40,27 +51,34 @@ PageQuery = Annotated[PageRequest, Depends(get_page_request)]
 
 
 def fetch_page(
-    context: RequestContext, statement: Select[RecordT], page: PageRequest, read_schema: type[ItemT]
-) -> Page[ItemT]:
-    records = fetch_next_records(context, statement, page)
-    page_records = records[: page.limit]
-    return Page(
-        items=[read_schema.model_validate(record) for record in page_records],
-        next_cursor=str(page_records[-1].sync_version) if len(records) > page.limit else None,
-    )
+    context: RequestContext, statement: Select[RecordT], page: PageRequest, read_schema: type[ReadT]
+) -> Page[ReadT]:
+    page_statement = select_page_rows(statement, read_schema, has_filters=page.has_filters)
+    records = fetch_serialised_records(context, read_schema, page_statement, page.bind_parameters)
+    return Page(items=records[: page.limit], next_cursor=get_next_cursor(page, records))
 
 
-def fetch_next_records(
-    context: RequestContext, statement: Select[RecordT], page: PageRequest
-) -> Sequence[RecordT]:
-    """Return up to page.limit + 1 records; the extra one shows that another page follows.
+def select_page_rows(
+    statement: Select[RecordT],
+    read_schema: type[RecordRead],
+    *,
+    has_filters: bool,
+) -> RowSelect:
+    """Order by sync_version, so that a row edited between pages repeats and is never skipped.
 
-    They are in sync_version order: a row edited between pages repeats, and is never skipped.
+    The result takes PageRequest.bind_parameters.
     """
     model: type[RecordT] = statement.column_descriptions[0]["entity"]
     # To avoid a sort, SQLite would scan the whole sync_version index and ignore a filter's index.
     # No index matches the expression sync_version + 0.
-    version = model.sync_version + 0 if page.has_filters else model.sync_version
-    return context.db_session.scalars(
-        statement.where(version > page.after_version).order_by(version).limit(page.limit + 1)
-    ).all()
+    version = model.sync_version + 0 if has_filters else model.sync_version
+    return (
+        statement.with_only_columns(*list_schema_columns(model, read_schema))
+        .where(version > bindparam("after_version"))
+        .order_by(version)
+        .limit(bindparam("limit", type_=Integer))
+    )
+
+
+def get_next_cursor(page: PageRequest, records: Sequence[RecordRead]) -> str | None:
+    return str(records[page.limit - 1].sync_version) if len(records) > page.limit else None

@@ -3,9 +3,12 @@ from functools import cache
 from sqlalchemy import ColumnElement, and_, false, true
 
 from faunaday.access.collections import COLLECTIONS, COLLECTIONS_BY_MODEL
-from faunaday.access.rules import BOARDING_ACCESS, CLINICAL_ACCESS
+from faunaday.access.rules import BOARDING_ACCESS, BREEDING_ACCESS, CLINICAL_ACCESS
+from faunaday.animals.models import BREEDING_FIELDS
+from faunaday.animals.schemas import AnimalRead
 from faunaday.core.enums import Permission
 from faunaday.core.models import SyncedRecord
+from faunaday.core.schemas import RecordRead
 from faunaday.media.models import Media
 from faunaday.text_conflicts.models import TextConflict
 
@@ -33,3 +36,12 @@ def build_visibility_condition(
             ]
         )
     return true()
+
+
+def list_hidden_fields(
+    read_schema: type[RecordRead], permissions: frozenset[Permission]
+) -> frozenset[str]:
+    """Return the fields that a member receives as null, in a record that is otherwise visible."""
+    if read_schema is AnimalRead and not BREEDING_ACCESS.accepts_permissions(permissions):
+        return BREEDING_FIELDS
+    return frozenset()

@@ -6,6 +6,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
 
+BREEDING_FIELDS = frozenset({"dam_id", "sire_id", "litter_id", "handed_over_on"})
+
 
 class Species(StrEnum):
     DOG = auto()

@@ -3,10 +3,13 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
+from faunaday.access.authorisation import check_access
 from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.access.idempotency import complete_write
 from faunaday.access.pagination import Page, PageQuery, fetch_page
 from faunaday.access.records import get_active_record, get_record, select_active_records
+from faunaday.access.rules import BREEDING_ACCESS
+from faunaday.access.serialisation import serialise_record
 from faunaday.animals import service
 from faunaday.animals.models import Animal
 from faunaday.animals.schemas import AnimalCreate, AnimalRead, AnimalUpdate
@@ -25,13 +28,14 @@ def list_animals(
     if client_id is not None:
         statement = statement.where(Animal.client_id == client_id)
     if litter_id is not None:
+        check_access(context, BREEDING_ACCESS)
         statement = statement.where(Animal.litter_id == litter_id)
     return fetch_page(context, statement, page, AnimalRead)
 
 
 @router.get("/{animal_id}")
 def get_animal(animal_id: UUID, context: CalendarReadContext) -> AnimalRead:
-    return AnimalRead.model_validate(get_record(context, Animal, animal_id))
+    return serialise_record(context, get_record(context, Animal, animal_id), AnimalRead)
 
 
 @router.post("", status_code=201)

@@ -5,7 +5,7 @@ from faunaday.access.context import RequestContext
 from faunaday.access.merge import merge_update
 from faunaday.access.records import add_record, get_active_record, get_record
 from faunaday.access.rules import BREEDING_ACCESS
-from faunaday.animals.models import Animal
+from faunaday.animals.models import BREEDING_FIELDS, Animal
 from faunaday.animals.parent_checks import check_ancestry, check_distinct_parents, check_parent_sex
 from faunaday.animals.rules import ParentRole
 from faunaday.animals.schemas import AnimalCreate, AnimalUpdate
@@ -15,7 +15,8 @@ from faunaday.core.errors import InvalidFieldError
 from faunaday.litters.models import Litter
 from faunaday.media.models import Media, MediaKind
 
-_BREEDING_FIELDS = frozenset({"dam_id", "sire_id", "litter_id", "is_external", "handed_over_on"})
+# Every member reads is_external, which keeps ancestors out of the lists of animals.
+_RESTRICTED_FIELDS = BREEDING_FIELDS | {"is_external"}
 
 
 def create_animal(context: RequestContext, *, values: AnimalCreate) -> Animal:
@@ -44,7 +45,7 @@ def _check_values(
             raise InvalidFieldError(
                 "profileMediaId", f"media_id={media.id} is not a photo of animal_id={animal.id}"
             )
-    if not _BREEDING_FIELDS.isdisjoint(changed_fields):
+    if not _RESTRICTED_FIELDS.isdisjoint(changed_fields):
         check_access(context, BREEDING_ACCESS)
 
 

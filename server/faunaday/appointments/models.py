@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from faunaday.core.models import Base, SyncedRecord, create_reference, create_scoped_index
@@ -37,8 +38,18 @@ class Appointment(SyncedRecord):
     __tablename__ = "appointments"
     __table_args__ = (
         create_scoped_index("sync_version"),
-        create_scoped_index("start"),
-        create_scoped_index("animal_id", "start"),
+        # Lists and free times filter a range of starts without reading the table's rows.
+        create_scoped_index(
+            "start",
+            "end",
+            "staff_user_id",
+            "status",
+            "deleted_at",
+            "sync_version",
+            name="ix_appointments_schedule",
+        ),
+        Index(None, "location_id", "start"),
+        create_scoped_index("animal_id", "start", "status", "deleted_at"),
     )
 
     location_id: Mapped[UUID] = mapped_column(create_reference("locations"))

@@ -1,12 +1,21 @@
-from sqlalchemy import ColumnElement, and_
+from datetime import datetime
+
+from sqlalchemy import and_, bindparam
 
 from faunaday.appointments.models import MAX_APPOINTMENT_DURATION, Appointment
 from faunaday.core.intervals import TimeInterval
 
+IS_OVERLAPPING_APPOINTMENT = and_(
+    Appointment.start > bindparam("earliest_start"),
+    Appointment.start < bindparam("end"),
+    Appointment.end > bindparam("start"),
+)
 
-def build_appointment_overlap_condition(interval: TimeInterval) -> ColumnElement[bool]:
-    return and_(
-        Appointment.start > interval.start - MAX_APPOINTMENT_DURATION,
-        Appointment.start < interval.end,
-        Appointment.end > interval.start,
-    )
+
+def build_interval_parameters(interval: TimeInterval) -> dict[str, datetime]:
+    """Return the bind parameters of IS_OVERLAPPING_APPOINTMENT."""
+    return {
+        "earliest_start": interval.start - MAX_APPOINTMENT_DURATION,
+        "start": interval.start,
+        "end": interval.end,
+    }

@@ -1,15 +1,28 @@
+from sqlalchemy import bindparam, select
+
 from faunaday.access.context import RequestContext
-from faunaday.access.records import get_record, select_active_records
+from faunaday.access.records import get_record
 from faunaday.appointments.models import Appointment, AppointmentStatus
-from faunaday.appointments.queries import build_appointment_overlap_condition
+from faunaday.appointments.queries import IS_OVERLAPPING_APPOINTMENT, build_interval_parameters
 from faunaday.appointments.rules import find_conflicts
 from faunaday.core.errors import ConflictError, ForbiddenError
 from faunaday.core.intervals import TimeInterval
 from faunaday.core.schemas import Conflict
 from faunaday.locations.models import HoursKind, Location
 from faunaday.locations.rules import is_within_hours
-from faunaday.time_off.models import TimeOff
+from faunaday.time_off.queries import list_overlapping_time_off
 from faunaday.time_off.rules import is_time_off_applicable
+
+_SELECT_CONFLICT_CANDIDATES = (
+    select(Appointment)
+    .filter_by(org_id=bindparam("org_id"), deleted_at=None)
+    .where(
+        IS_OVERLAPPING_APPOINTMENT,
+        (Appointment.staff_user_id == bindparam("staff_user_id"))
+        | (Appointment.animal_id == bindparam("animal_id")),
+    )
+    .order_by(Appointment.start)
+)
 
 
 def check_schedule(
@@ -26,16 +39,13 @@ def check_schedule(
 
 
 def _check_overlap(context: RequestContext, appointment: Appointment) -> None:
-    interval = TimeInterval(appointment.start, appointment.end)
-    candidates = context.db_session.scalars(
-        select_active_records(context, Appointment)
-        .where(build_appointment_overlap_condition(interval))
-        .where(
-            (Appointment.staff_user_id == appointment.staff_user_id)
-            | (Appointment.animal_id == appointment.animal_id)
-        )
-        .order_by(Appointment.start)
-    )
+    parameters = {
+        "org_id": context.org_id,
+        "staff_user_id": appointment.staff_user_id,
+        "animal_id": appointment.animal_id,
+        **build_interval_parameters(TimeInterval(appointment.start, appointment.end)),
+    }
+    candidates = context.db_session.scalars(_SELECT_CONFLICT_CANDIDATES, parameters)
     conflicts = find_conflicts(appointment, candidates)
     if conflicts:
         raise ConflictError(
@@ -48,10 +58,8 @@ def _check_overlap(context: RequestContext, appointment: Appointment) -> None:
 def _check_opening_hours(context: RequestContext, appointment: Appointment) -> None:
     interval = TimeInterval(appointment.start, appointment.end)
     location = get_record(context, Location, appointment.location_id)
-    overlapping_time_off = context.db_session.scalars(
-        select_active_records(context, TimeOff).where(
-            TimeOff.start < interval.end, TimeOff.end > interval.start
-        )
+    overlapping_time_off = list_overlapping_time_off(
+        context.db_session, org_id=context.org_id, interval=interval
     )
     has_time_off = any(
         is_time_off_applicable(

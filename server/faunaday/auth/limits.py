@@ -45,11 +45,10 @@ def _limit_failures(
     The attempts are committed first, so that concurrent guesses cannot exceed a limit.
     """
     with database.begin_write() as db_session:
-        attempts = [
+        attempt_ids = [
             consume_attempt(db_session, limit, subject)
             for limit, subject in subjects_by_limit.items()
         ]
     yield
-    attempt_ids = [attempt.id for attempt in attempts]
     with database.begin_write() as db_session:
         db_session.execute(delete(RateLimitAttempt).where(RateLimitAttempt.id.in_(attempt_ids)))

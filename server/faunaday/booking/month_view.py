@@ -4,9 +4,13 @@ from datetime import date, datetime, timedelta
 
 from sqlalchemy.orm import Session
 
-from faunaday.booking.availability import find_next_free_date, get_bookable_dates, list_free_slots
+from faunaday.booking.availability import (
+    find_free_dates,
+    find_next_free_date,
+    get_bookable_dates,
+    list_free_slots,
+)
 from faunaday.booking.catalogue import Selection
-from faunaday.core.time import to_local_date
 from faunaday.pages.formatting import get_locale
 
 
@@ -44,21 +48,21 @@ def build_month_view(
     ]
     month_start, month_end = bookable_dates[0], bookable_dates[-1]
 
-    starts_by_date: dict[date, list[datetime]] = {}
-    for slot in list_free_slots(db_session, selection, first_date=month_start, last_date=month_end):
-        starts_by_date.setdefault(to_local_date(slot.start, timezone), []).append(slot.start)
+    free_dates = find_free_dates(db_session, selection, bookable_dates)
+    selected_date = anchor_date if requested_date else min(free_dates, default=anchor_date)
+    slots = list_free_slots(
+        db_session, selection, first_date=selected_date, last_date=selected_date
+    )
 
-    selected_date = anchor_date if requested_date else min(starts_by_date, default=anchor_date)
-    free_starts = starts_by_date.get(selected_date, [])
     return MonthView(
         selected_date=selected_date,
-        free_starts=free_starts,
+        free_starts=[slot.start for slot in slots],
         grid_dates=grid_dates,
         bookable_dates=bookable_dates,
-        free_dates=set(starts_by_date),
+        free_dates=free_dates,
         previous_month=month_start - timedelta(days=1) if month_start > first_date else None,
         next_month=month_end + timedelta(days=1) if month_end < last_date else None,
         next_free_date=(
-            None if free_starts else find_next_free_date(db_session, selection, selected_date)
+            None if slots else find_next_free_date(db_session, selection, selected_date)
         ),
     )

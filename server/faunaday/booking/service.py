@@ -11,7 +11,7 @@ from faunaday.appointments.service import create_appointment
 from faunaday.booking import notifications
 from faunaday.booking.models import BookingRequest, BookingRequestStatus
 from faunaday.booking.schemas import BookingAcceptance
-from faunaday.booking.summary import load_summary
+from faunaday.booking.summary import build_summary, load_summary
 from faunaday.clients.models import Client
 from faunaday.config import Settings
 from faunaday.core.errors import ConflictError, InvalidFieldError
@@ -33,9 +33,10 @@ def accept_request(
         add_record(context, Client(**acceptance.client.model_dump()))
     if acceptance.animal is not None:
         create_animal(context, values=acceptance.animal)
-    request.appointment_id = create_appointment(context, values=acceptance.appointment).id
+    appointment = create_appointment(context, values=acceptance.appointment)
+    request.appointment_id = appointment.id
     request.status = BookingRequestStatus.ACCEPTED
-    summary = load_summary(context.db_session, request)
+    summary = build_summary(context.db_session, request, appointment)
     notifications.enqueue_acceptance_mail(context.db_session, settings, summary)
 
 

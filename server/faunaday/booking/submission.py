@@ -3,14 +3,14 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid5
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from faunaday.booking.availability import find_free_slot
 from faunaday.booking.catalogue import Selection
 from faunaday.booking.models import BookingRequest, BookingRequestStatus
 from faunaday.booking.notifications import enqueue_request_mail
-from faunaday.booking.summary import load_summary
+from faunaday.booking.summary import BookingSummary
 from faunaday.booking.visitor_form import VisitorDetails
 from faunaday.config import Settings
 from faunaday.core.errors import ConflictError, RateLimitError
@@ -21,6 +21,15 @@ from faunaday.rate_limits.limiter import RateLimit, consume_attempt
 REQUEST_LIFETIME = timedelta(days=3)
 MAX_PENDING_REQUESTS_PER_EMAIL = 4
 SUBMISSION_LIMIT = RateLimit("booking_submission", max_attempts=10, window=timedelta(hours=1))
+
+_SELECT_REQUEST = select(BookingRequest).filter_by(id=bindparam("id"))
+_COUNT_PENDING_REQUESTS = (
+    select(func.count())
+    .select_from(BookingRequest)
+    .filter_by(
+        org_id=bindparam("org_id"), status=BookingRequestStatus.PENDING, email=bindparam("email")
+    )
+)
 
 
 def submit_request(
@@ -41,7 +50,7 @@ def submit_request(
     org_id = selection.location.org_id
     lock_organisation(db_session, org_id)
     request_id = uuid5(org_id, f"{form_key} {start.isoformat()} {details.model_dump_json()}")
-    if (existing_request := db_session.get(BookingRequest, request_id)) is not None:
+    if (existing_request := db_session.scalar(_SELECT_REQUEST, {"id": request_id})) is not None:
         return existing_request
 
     consume_attempt(db_session, SUBMISSION_LIMIT, f"{org_id}:{client_address}")
@@ -49,7 +58,14 @@ def submit_request(
     request = create_request(
         db_session, request_id=request_id, selection=selection, start=start, details=details
     )
-    enqueue_request_mail(db_session, settings, load_summary(db_session, request))
+    summary = BookingSummary(
+        request=request,
+        appointment=None,
+        organisation=selection.catalogue.organisation,
+        location=selection.location,
+        treatment_names=[treatment_type.name for treatment_type in selection.treatment_types],
+    )
+    enqueue_request_mail(db_session, settings, summary)
     return request
 
 
@@ -83,11 +99,8 @@ def create_request(
 
 
 def _check_pending_request_count(db_session: Session, *, org_id: UUID, email: str) -> None:
-    pending_count = db_session.scalars(
-        select(func.count())
-        .select_from(BookingRequest)
-        .filter_by(org_id=org_id, status=BookingRequestStatus.PENDING, email=email)
-    ).one()
+    parameters = {"org_id": org_id, "email": email}
+    pending_count = db_session.scalars(_COUNT_PENDING_REQUESTS, parameters).one()
     if pending_count >= MAX_PENDING_REQUESTS_PER_EMAIL:
         raise RateLimitError(
             "rate_limited",

@@ -31,9 +31,15 @@ class BookingSummary:
     appointment: Appointment | None
     organisation: Organisation
     location: Location
-    start: datetime
-    end: datetime
     treatment_names: Sequence[str]
+
+    @property
+    def start(self) -> datetime:
+        return (self.appointment or self.request).start
+
+    @property
+    def end(self) -> datetime:
+        return (self.appointment or self.request).end
 
     @property
     def state(self) -> BookingState:
@@ -55,21 +61,24 @@ class BookingSummary:
 
 
 def load_summary(db_session: Session, request: BookingRequest) -> BookingSummary:
-    """After acceptance the summary follows the appointment, which staff may have changed."""
-    appointment = None
-    treatment_type_ids = [UUID(item["treatment_type_id"]) for item in request.items]
-    if request.appointment_id is not None:
-        appointment = db_session.get_one(Appointment, request.appointment_id)
-        treatment_type_ids = [item.treatment_type_id for item in appointment.items]
+    appointment_id = request.appointment_id
+    appointment = db_session.get_one(Appointment, appointment_id) if appointment_id else None
+    return build_summary(db_session, request, appointment)
 
-    booking = appointment or request
+
+def build_summary(
+    db_session: Session, request: BookingRequest, appointment: Appointment | None
+) -> BookingSummary:
+    """After acceptance the summary follows the appointment, which staff may have changed."""
+    if appointment is None:
+        treatment_type_ids = [UUID(item["treatment_type_id"]) for item in request.items]
+    else:
+        treatment_type_ids = [item.treatment_type_id for item in appointment.items]
     return BookingSummary(
         request=request,
         appointment=appointment,
         organisation=db_session.get_one(Organisation, request.org_id),
-        location=db_session.get_one(Location, booking.location_id),
-        start=booking.start,
-        end=booking.end,
+        location=db_session.get_one(Location, (appointment or request).location_id),
         treatment_names=[
             db_session.get_one(TreatmentType, treatment_type_id).name
             for treatment_type_id in treatment_type_ids

@@ -3,7 +3,8 @@ import sqlite3
 from sqlalchemy import URL, Connection, Engine, StaticPool, create_engine, event
 
 LOCK_TIMEOUT_SECONDS = 10
-_POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12}
+# The most recently used connection has the warmest page and statement caches.
+_POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12, "pool_use_lifo": True}
 
 
 def is_in_memory(url: URL) -> bool:
@@ -38,6 +39,8 @@ def _configure_sqlite_connection(connection: sqlite3.Connection, _record: object
     # A device never resends an acknowledged write, so a commit has to survive power loss.
     connection.execute("PRAGMA synchronous = FULL")
     connection.execute("PRAGMA foreign_keys = ON")
+    # A negative size is in KiB. The default, 2 MiB, is smaller than one index of a large business.
+    connection.execute("PRAGMA cache_size = -8192")
 
 
 def _begin_sqlite_transaction(connection: Connection) -> None:

@@ -32,7 +32,8 @@ class UtcDateTime(TypeDecorator[datetime]):
         return None if value is None else value.astimezone(UTC).replace(tzinfo=None)
 
     def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
-        return None if value is None else value.replace(tzinfo=UTC)
+        # datetime.replace is slower, which shows in a sync or an export.
+        return None if value is None else datetime.combine(value, value.time(), UTC)
 
 
 class Base(DeclarativeBase):
@@ -80,16 +81,18 @@ def create_reference(table_name: str, **options: Any) -> ForeignKey:
     return ForeignKey(f"{table_name}.id", deferrable=True, initially="DEFERRED", **options)
 
 
-def create_scoped_index(*column_names: str) -> Index:
+def create_scoped_index(*column_names: str, name: str | None = None) -> Index:
     """Create an index for queries that are limited to one organisation."""
-    return Index(None, "org_id", *column_names)
+    return Index(name, "org_id", *column_names)
 
 
 @event.listens_for(Base, "instrument_class", propagate=True)
 def _index_references(_mapper: object, model: type[Base]) -> None:
     """Index every foreign key. Otherwise deleting a row scans each table that can refer to it."""
-    for column in model.__table__.columns:
-        # org_id already leads the scoped indexes.
-        if column.foreign_keys and not (column.index or column.unique or column.name == "org_id"):
+    table = Base.metadata.tables[model.__tablename__]
+    # org_id also leads the unique constraints of the tables that have no scoped index.
+    indexed_names = {"org_id", *(index.columns[0].name for index in table.indexes)}
+    for column in table.columns:
+        if column.foreign_keys and not column.unique and column.name not in indexed_names:
             is_set = column.is_not(None) if column.nullable else None
             Index(None, column, sqlite_where=is_set, postgresql_where=is_set)

@@ -1,21 +1,27 @@
-import re
+"""Writes XLSX files.
+
+openpyxl builds the workbook with its headers and styles. The data rows are then inserted as XML,
+because openpyxl's object for each cell makes a large sheet several times slower.
+"""
+
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime, time
-from io import BytesIO
+from io import BytesIO, TextIOWrapper
 from typing import IO, Any
+from zipfile import ZIP_DEFLATED, ZipFile
 
 from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
+from openpyxl.cell import WriteOnlyCell
 from openpyxl.styles import Font, PatternFill
 from openpyxl.utils import get_column_letter
 
-# A datetime is written as its wall-clock time, because a spreadsheet has no time zones.
-CellValue = str | int | float | bool | date | time | datetime | None
+from faunaday.documents.sheet_rows import CellValue, format_rows
 
-_INVALID_XML_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
 _HEADER_FONT = Font(name="Calibri", size=11, bold=True, color="FFFFFF")
 _HEADER_FILL = PatternFill("solid", start_color="223D69")
+_NUMBER_FORMATS: dict[type, str] = {date: "yyyy-mm-dd", time: "hh:mm", datetime: "yyyy-mm-dd hh:mm"}
+_END_OF_ROWS = "</sheetData>"
 
 
 @dataclass(frozen=True)
@@ -32,61 +38,59 @@ class Sheet:
     rows: Iterable[Sequence[CellValue]]
 
 
-def write_spreadsheet(sheets: Iterable[Sheet], output: IO[bytes]) -> None:
-    """Write an XLSX file. Rows are streamed, so a generator keeps memory use constant."""
+def write_spreadsheet(sheets: Sequence[Sheet], output: IO[bytes]) -> None:
+    """Rows are streamed sheet by sheet, so a generator keeps memory use constant."""
+    # In this mode a sheet states no size, which would exclude the inserted rows.
     workbook = Workbook(write_only=True)
-    try:
-        for sheet in sheets:
-            _add_sheet(workbook, sheet)
-    finally:
-        # Only saving removes openpyxl's temporary files, so it also runs when a row source fails.
-        workbook.save(output)
+    worksheets = [_add_worksheet(workbook, sheet) for sheet in sheets]
+    style_ids = {
+        value_type: _register_number_format(worksheets[0], number_format)
+        for value_type, number_format in _NUMBER_FORMATS.items()
+    }
+    parts = _render_parts(workbook)
+
+    with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive:
+        for sheet, worksheet in zip(sheets, worksheets, strict=True):
+            path = worksheet.path.removeprefix("/")
+            xml_before, xml_after = parts.pop(path).decode().split(_END_OF_ROWS)
+            with TextIOWrapper(archive.open(path, "w"), encoding="utf-8") as part:
+                part.write(xml_before)
+                part.writelines(format_rows(sheet.rows, first_row_number=2, style_ids=style_ids))
+                part.write(_END_OF_ROWS + xml_after)
+        for path, content in parts.items():
+            archive.writestr(path, content)
 
 
-def render_spreadsheet(sheets: Iterable[Sheet]) -> bytes:
+def render_spreadsheet(sheets: Sequence[Sheet]) -> bytes:
     output = BytesIO()
     write_spreadsheet(sheets, output)
     return output.getvalue()
 
 
-def _add_sheet(workbook: Workbook, sheet: Sheet) -> None:
+def _add_worksheet(workbook: Workbook, sheet: Sheet) -> Any:
     worksheet = workbook.create_sheet(sheet.title)
     worksheet.freeze_panes = "A2"
     worksheet.print_title_rows = "1:1"
+    header_cells = []
     for column_number, column in enumerate(sheet.columns, start=1):
         worksheet.column_dimensions[get_column_letter(column_number)].width = column.width
-    worksheet.append([_create_header_cell(worksheet, column) for column in sheet.columns])
-    for row in sheet.rows:
-        worksheet.append([_prepare_cell(worksheet, value) for value in row])
+        cell = WriteOnlyCell(worksheet, column.title)
+        cell.font = _HEADER_FONT
+        cell.fill = _HEADER_FILL
+        header_cells.append(cell)
+    worksheet.append(header_cells)
+    return worksheet
 
 
-def _create_header_cell(worksheet: Any, column: SheetColumn) -> Cell:
-    cell = _create_text_cell(worksheet, column.title)
-    cell.font = _HEADER_FONT
-    cell.fill = _HEADER_FILL
-    return cell
-
-
-def _prepare_cell(worksheet: Any, value: CellValue) -> Cell | CellValue:
-    """Return a plain value wherever its default format is right: a Cell is slower to append."""
-    if isinstance(value, str):
-        text = _INVALID_XML_CHARACTERS.sub("", value)
-        # openpyxl would store "=1+1" as a formula and "#N/A" as an error.
-        return _create_text_cell(worksheet, text) if text.startswith(("=", "#")) else text
-    if isinstance(value, datetime):
-        return _create_formatted_cell(worksheet, value.replace(tzinfo=None), "yyyy-mm-dd hh:mm")
-    if isinstance(value, time):
-        return _create_formatted_cell(worksheet, value, "hh:mm")
-    return value
-
-
-def _create_text_cell(worksheet: Any, text: str) -> Cell:
-    cell = WriteOnlyCell(worksheet, text)
-    cell.data_type = "s"
-    return cell
-
-
-def _create_formatted_cell(worksheet: Any, value: datetime | time, number_format: str) -> Cell:
-    cell = WriteOnlyCell(worksheet, value)
+def _register_number_format(worksheet: Any, number_format: str) -> int:
+    """Return the id of a style that every sheet of the workbook can use."""
+    cell = WriteOnlyCell(worksheet)
     cell.number_format = number_format
-    return cell
+    return int(cell.style_id)
+
+
+def _render_parts(workbook: Workbook) -> dict[str, bytes]:
+    output = BytesIO()
+    workbook.save(output)
+    with ZipFile(output) as archive:
+        return {path: archive.read(path) for path in archive.namelist()}

@@ -2,7 +2,6 @@ import shutil
 from collections.abc import Iterator, Sequence
 from contextlib import suppress
 from dataclasses import replace
-from itertools import chain
 from tempfile import TemporaryFile
 from typing import IO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
@@ -11,7 +10,8 @@ from pydantic_core import to_json
 
 from faunaday.config import Settings
 from faunaday.core.time import get_current_time
-from faunaday.documents.spreadsheet import CellValue, Sheet, write_spreadsheet
+from faunaday.documents.sheet_rows import CellValue
+from faunaday.documents.spreadsheet import Sheet, write_spreadsheet
 from faunaday.exports.client_sheet import build_client_sheet
 from faunaday.exports.collection_sheets import build_collection_sheets
 from faunaday.exports.lookups import load_lookups
@@ -26,13 +26,11 @@ def write_archive(source: ExportSource, settings: Settings, output: IO[bytes]) -
     lookups = load_lookups(source)
     media_files = list_media_files(source, settings, lookups)
     media_paths = {media_file.media_id: media_file.archive_path for media_file in media_files}
-    sheets = chain(
-        [build_client_sheet(source)], build_collection_sheets(source, lookups, media_paths)
-    )
+    sheets = [build_client_sheet(source), *build_collection_sheets(source, lookups, media_paths)]
 
     with ZipFile(output, "w", strict_timestamps=False) as archive, TemporaryFile() as workbook:
         write_spreadsheet(
-            (replace(sheet, rows=_copy_rows_as_json(sheet, archive)) for sheet in sheets), workbook
+            [replace(sheet, rows=_copy_rows_as_json(sheet, archive)) for sheet in sheets], workbook
         )
         workbook.seek(0)
         with _open_entry(archive, WORKBOOK_PATH, ZIP_STORED) as entry:

@@ -6,8 +6,11 @@ from uuid import UUID
 from sqlalchemy import and_, null, select
 
 from faunaday.animals.models import Animal
+from faunaday.animals.schemas import AnimalRead
 from faunaday.clients.models import Client
-from faunaday.documents.spreadsheet import CellValue, Sheet, SheetColumn
+from faunaday.clients.schemas import ClientRead
+from faunaday.documents.sheet_rows import CellValue
+from faunaday.documents.spreadsheet import Sheet, SheetColumn
 from faunaday.exports.source import PAGE_SIZE, ExportSource
 
 _CLIENT_COLUMNS = {
@@ -49,8 +52,10 @@ def _iterate_rows(source: ExportSource) -> Iterator[list[CellValue]]:
     exported_ids = {record_id for id_pair in id_pairs for record_id in id_pair if record_id}
     for start_index in range(0, len(id_pairs), PAGE_SIZE):
         page = id_pairs[start_index : start_index + PAGE_SIZE]
-        clients = source.fetch_records(Client, [client_id for client_id, _ in page if client_id])
-        animals = source.fetch_records(Animal, [animal_id for _, animal_id in page if animal_id])
+        client_ids = [client_id for client_id, _ in page if client_id]
+        animal_ids = [animal_id for _, animal_id in page if animal_id]
+        clients = source.fetch_records(Client, ClientRead, client_ids)
+        animals = source.fetch_records(Animal, AnimalRead, animal_ids)
         for client_id, animal_id in page:
             client = clients[client_id] if client_id else None
             animal = animals[animal_id] if animal_id else None

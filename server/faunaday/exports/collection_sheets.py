@@ -1,8 +1,10 @@
 """A sheet per collection. Columns come from its Read schema, so a new field is exported too."""
 
 import calendar
-from collections.abc import Iterator, Mapping, Sequence
+import math
+from collections.abc import Iterator, Mapping
 from datetime import date, datetime
+from itertools import islice
 from typing import Any
 from uuid import UUID
 
@@ -10,7 +12,8 @@ from faunaday.access.collections import COLLECTIONS, Collection
 from faunaday.appointments.schemas import AppointmentItemRead
 from faunaday.core.schemas import RecordRead
 from faunaday.core.time import to_local_datetime
-from faunaday.documents.spreadsheet import CellValue, Sheet, SheetColumn
+from faunaday.documents.sheet_rows import CellValue
+from faunaday.documents.spreadsheet import Sheet, SheetColumn
 from faunaday.exports.lookups import Lookups
 from faunaday.exports.source import ExportSource
 from faunaday.locations.schemas import HoursRule
@@ -47,14 +50,17 @@ def build_collection_sheets(
             *map(_format_title, field_names),
             "Times shown in",
         ]
-        record_ids = source.list_record_ids(collection.model)
-        start_indexes = range(0, max(len(record_ids), 1), MAX_SHEET_ROW_COUNT)
-        for sheet_number, start_index in enumerate(start_indexes, start=1):
-            sheet_ids = record_ids[start_index : start_index + MAX_SHEET_ROW_COUNT]
+        columns = [SheetColumn(column_title) for column_title in column_titles]
+        rows = _iterate_rows(source, collection, lookups, media_paths)
+        sheet_count = max(
+            1, math.ceil(source.count_records(collection.model) / MAX_SHEET_ROW_COUNT)
+        )
+        for sheet_number in range(1, sheet_count + 1):
             yield Sheet(
                 title if sheet_number == 1 else f"{title} {sheet_number}",
-                [SheetColumn(column_title) for column_title in column_titles],
-                _iterate_rows(source, collection, sheet_ids, lookups, media_paths),
+                columns,
+                # The last sheet also takes the records that were added after the count.
+                rows if sheet_number == sheet_count else islice(rows, MAX_SHEET_ROW_COUNT),
             )
 
 
@@ -75,22 +81,19 @@ def _format_title(name: str) -> str:
 def _iterate_rows(
     source: ExportSource,
     collection: Collection,
-    record_ids: Sequence[UUID],
     lookups: Lookups,
     media_paths: Mapping[UUID, str],
 ) -> Iterator[list[CellValue]]:
     field_names = _list_field_names(collection)
     reference_names = [name for name in field_names if name in _NAME_COLUMN_TITLES]
-    for record in source.iterate_records(collection.model, record_ids):
-        values = vars(collection.read_schema.model_validate(record))
-        if isinstance(record, Media):
+    for record in source.iterate_records(collection.model, collection.read_schema):
+        values = vars(record)
+        if collection.model is Media:
             values["path"] = media_paths.get(record.id)
         timezone = lookups.get_timezone(record)
-        yield [
-            *(lookups.names_by_id.get(values[name]) for name in reference_names),
-            *(_convert_value(values[name], timezone, lookups) for name in field_names),
-            timezone,
-        ]
+        names = [lookups.names_by_id.get(values[name]) for name in reference_names]
+        cells = [_convert_value(values[name], timezone, lookups) for name in field_names]
+        yield [*names, *cells, timezone]
 
 
 def _convert_value(value: Any, timezone: str, lookups: Lookups) -> CellValue:

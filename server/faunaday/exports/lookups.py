@@ -6,7 +6,7 @@ from sqlalchemy import select
 from faunaday.animals.models import Animal
 from faunaday.boxes.models import Box
 from faunaday.clients.models import Client
-from faunaday.core.models import SyncedRecord
+from faunaday.core.schemas import RecordRead
 from faunaday.exports.source import ExportSource
 from faunaday.litters.models import Litter
 from faunaday.locations.models import Location
@@ -22,8 +22,9 @@ class Lookups:
     # Keyed by location and by box. The first entry is the organisation's first location.
     timezones_by_id: dict[UUID, str]
 
-    def get_timezone(self, record: SyncedRecord) -> str:
-        key = getattr(record, "location_id", None) or getattr(record, "box_id", None) or record.id
+    def get_timezone(self, record: RecordRead) -> str:
+        values = vars(record)
+        key = values.get("location_id") or values.get("box_id") or record.id
         return self.timezones_by_id.get(key) or next(iter(self.timezones_by_id.values()))
 
 

@@ -10,6 +10,7 @@ from faunaday.core.time import to_local_date
 from faunaday.exports.lookups import Lookups
 from faunaday.exports.source import ExportSource
 from faunaday.media.models import Media
+from faunaday.media.schemas import MediaRead
 from faunaday.media.storage import get_media_path, has_file
 
 _MAX_NAME_LENGTH = 40
@@ -26,7 +27,7 @@ def list_media_files(source: ExportSource, settings: Settings, lookups: Lookups)
     """Give each stored file a unique path: "Media/Biscuit 1a2b3c4d/001 2027-05-04 x ray.jpg"."""
     media_files = []
     file_counts: Counter[str] = Counter()
-    for media in source.iterate_records(Media, source.list_record_ids(Media)):
+    for media in source.iterate_records(Media, MediaRead):
         source_path = get_media_path(settings, media)
         if not has_file(media) or not source_path.is_file():
             continue

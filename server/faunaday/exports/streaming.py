@@ -4,7 +4,7 @@ from concurrent.futures import Future, ThreadPoolExecutor
 from contextlib import contextmanager
 from typing import IO
 
-_CHUNK_BYTES = 256 * 1024
+_CHUNK_BYTES = 64 * 1024
 
 
 @contextmanager
@@ -17,7 +17,7 @@ def stream_output(write_output: Callable[[IO[bytes]], None]) -> Iterator[Iterato
     read_descriptor, write_descriptor = os.pipe()
 
     def run_writer() -> None:
-        with os.fdopen(write_descriptor, "wb") as output:
+        with os.fdopen(write_descriptor, "wb", buffering=_CHUNK_BYTES) as output:
             write_output(output)
 
     with (

@@ -1,38 +1,62 @@
 """Reads the old records that the first sync omits."""
 
-from collections.abc import Sequence
-from dataclasses import replace
+from collections.abc import Mapping, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, Uuid, and_, bindparam, func, select
 
-from faunaday.access.collections import COLLECTIONS_BY_MODEL, COLLECTIONS_BY_NAME
+from faunaday.access.collections import COLLECTIONS_BY_MODEL, Collection
 from faunaday.access.context import RequestContext
-from faunaday.access.pagination import PageRequest, fetch_next_records
-from faunaday.access.records import select_records
+from faunaday.access.pagination import PageRequest, get_next_cursor, select_page_rows
+from faunaday.access.serialisation import RowSelect, fetch_serialised_records
+from faunaday.access.visibility import build_visibility_condition
 from faunaday.appointments.models import Appointment
-from faunaday.appointments.queries import build_appointment_overlap_condition
+from faunaday.appointments.queries import IS_OVERLAPPING_APPOINTMENT, build_interval_parameters
+from faunaday.core.enums import Permission
 from faunaday.core.intervals import TimeInterval
-from faunaday.core.models import SyncedRecord
+from faunaday.core.models import SyncedRecord, UtcDateTime
+from faunaday.core.schemas import RecordRead
 from faunaday.diary.models import DiaryEntry
 from faunaday.health_records.models import HealthRecord
 from faunaday.history.schemas import HistoryPage
 from faunaday.media.models import Media
 from faunaday.stays.models import Stay
-from faunaday.sync.schemas import Changes
+from faunaday.stays.queries import fetch_max_stay_duration
+from faunaday.sync.changes import group_changes
 from faunaday.treatment_plans.models import PlanSession, TreatmentPlan
 from faunaday.visit_reports.models import VisitReport
 from faunaday.weight_entries.models import WeightEntry
 
 # Conditions on one model must not select the same row.
 ModelConditions = Sequence[tuple[type[SyncedRecord], ColumnElement[bool]]]
+# They are cached, because building them costs more than running them.
+PageStatements = Sequence[tuple[Collection, RowSelect]]
 
 
 def fetch_animal_history(
     context: RequestContext, *, animal_id: UUID, page: PageRequest
 ) -> HistoryPage:
-    stay_ids = select(Stay.id).filter_by(org_id=context.org_id, animal_id=animal_id)
-    plan_ids = select(TreatmentPlan.id).filter_by(org_id=context.org_id, animal_id=animal_id)
+    statements = _build_animal_statements(context.permissions)
+    return _fetch_history_page(context, statements, {"animal_id": animal_id}, page)
+
+
+def fetch_interval_history(
+    context: RequestContext, *, interval: TimeInterval, page: PageRequest
+) -> HistoryPage:
+    statements = _build_interval_statements(context.permissions)
+    parameters = {
+        **build_interval_parameters(interval),
+        "latest_departure": interval.end + fetch_max_stay_duration(context),
+    }
+    return _fetch_history_page(context, statements, parameters, page)
+
+
+@cache
+def _build_animal_statements(permissions: frozenset[Permission]) -> PageStatements:
+    org_id, animal_id = bindparam("org_id", type_=Uuid), bindparam("animal_id", type_=Uuid)
+    stay_ids = select(Stay.id).filter_by(org_id=org_id, animal_id=animal_id)
+    plan_ids = select(TreatmentPlan.id).filter_by(org_id=org_id, animal_id=animal_id)
     conditions: ModelConditions = [
         (Appointment, Appointment.animal_id == animal_id),
         (Media, Media.animal_id == animal_id),
@@ -44,39 +68,58 @@ def fetch_animal_history(
         (TreatmentPlan, TreatmentPlan.animal_id == animal_id),
         (PlanSession, PlanSession.plan_id.in_(plan_ids)),
     ]
-    return _fetch_history_page(context, conditions, page)
+    return _build_statements(conditions, permissions)
 
 
-def fetch_interval_history(
-    context: RequestContext, *, interval: TimeInterval, page: PageRequest
-) -> HistoryPage:
-    is_overlapping_stay = and_(
-        func.coalesce(Stay.checked_in_at, Stay.planned_in) < interval.end,
-        func.coalesce(Stay.checked_out_at, Stay.planned_out) > interval.start,
+@cache
+def _build_interval_statements(permissions: frozenset[Permission]) -> PageStatements:
+    start, end = bindparam("start", type_=UtcDateTime), bindparam("end", type_=UtcDateTime)
+    is_overlapping_past_stay = and_(
+        Stay.checked_out_at > start,
+        Stay.checked_out_at < bindparam("latest_departure"),
+        Stay.checked_in_at < end,
+    )
+    is_overlapping_open_stay = and_(
+        Stay.checked_out_at.is_(None),
+        func.coalesce(Stay.checked_in_at, Stay.planned_in) < end,
+        Stay.planned_out > start,
     )
     conditions: ModelConditions = [
-        (Appointment, build_appointment_overlap_condition(interval)),
+        (Appointment, IS_OVERLAPPING_APPOINTMENT),
         # Each of these two is one range of the index on checked_out_at.
-        (Stay, and_(Stay.checked_out_at > interval.start, Stay.checked_in_at < interval.end)),
-        (Stay, and_(Stay.checked_out_at.is_(None), is_overlapping_stay)),
+        (Stay, is_overlapping_past_stay),
+        (Stay, is_overlapping_open_stay),
     ]
-    return _fetch_history_page(context, conditions, page)
+    return _build_statements(conditions, permissions)
+
+
+def _build_statements(
+    conditions: ModelConditions, permissions: frozenset[Permission]
+) -> PageStatements:
+    statements = []
+    for model, condition in conditions:
+        collection = COLLECTIONS_BY_MODEL[model]
+        statement = select(model).where(
+            model.org_id == bindparam("org_id"),
+            build_visibility_condition(model, permissions),
+            condition,
+        )
+        page_statement = select_page_rows(statement, collection.read_schema, has_filters=True)
+        statements.append((collection, page_statement))
+    return statements
 
 
 def _fetch_history_page(
-    context: RequestContext, conditions: ModelConditions, page: PageRequest
+    context: RequestContext,
+    statements: PageStatements,
+    filter_parameters: Mapping[str, object],
+    page: PageRequest,
 ) -> HistoryPage:
-    records: list[SyncedRecord] = []
-    for model, condition in conditions:
-        statement = select_records(context, model).where(condition)
-        records += fetch_next_records(context, statement, replace(page, has_filters=True))
+    parameters = {"org_id": context.org_id, **page.bind_parameters, **filter_parameters}
+    records: list[RecordRead] = []
+    for collection, statement in statements:
+        records += fetch_serialised_records(context, collection.read_schema, statement, parameters)
     records.sort(key=lambda record: record.sync_version)
-
-    page_records = records[: page.limit]
-    records_by_name: dict[str, list[SyncedRecord]] = {name: [] for name in COLLECTIONS_BY_NAME}
-    for record in page_records:
-        records_by_name[COLLECTIONS_BY_MODEL[type(record)].name].append(record)
     return HistoryPage(
-        changes=Changes.model_validate(records_by_name),
-        next_cursor=str(page_records[-1].sync_version) if len(records) > page.limit else None,
+        changes=group_changes(records[: page.limit]), next_cursor=get_next_cursor(page, records)
     )

@@ -41,8 +41,8 @@ def delete_location(context: RequestContext, *, location: Location) -> None:
 
 def _has_open_bookings(context: RequestContext, location: Location) -> bool:
     """Bookings that the caller has no permission to see count too."""
+    # With a condition on org_id, SQLite could scan the appointments of every location.
     appointments = select(Appointment.id).where(
-        Appointment.org_id == context.org_id,
         Appointment.location_id == location.id,
         Appointment.start > get_current_time(),
         Appointment.status == AppointmentStatus.BOOKED,

@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from faunaday.mail.models import OutboxMessage
@@ -11,7 +12,10 @@ _templates = Environment(
     autoescape=select_autoescape(),
     undefined=StrictUndefined,
     trim_blocks=True,
+    auto_reload=False,
 )
+
+_INSERT_MESSAGE = insert(OutboxMessage)
 
 
 @dataclass(frozen=True)
@@ -36,16 +40,15 @@ class Mail:
 
 def enqueue_mail(db_session: Session, mail: Mail) -> None:
     """Add mail to the outbox. It is sent only if db_session commits."""
-    db_session.add(
-        OutboxMessage(
-            recipient=mail.recipient,
-            subject=_sanitise_subject(mail.subject),
-            text_body=_templates.get_template("message.txt").render(mail=mail),
-            html_body=_templates.get_template("message.html").render(mail=mail),
-            calendar_body=mail.calendar_body,
-            headers=mail.headers,
-        )
-    )
+    values = {
+        "recipient": mail.recipient,
+        "subject": _sanitise_subject(mail.subject),
+        "text_body": _templates.get_template("message.txt").render(mail=mail),
+        "html_body": _templates.get_template("message.html").render(mail=mail),
+        "calendar_body": mail.calendar_body,
+        "headers": mail.headers,
+    }
+    db_session.connection().execute(_INSERT_MESSAGE, values)
 
 
 def _sanitise_subject(subject: str) -> str:

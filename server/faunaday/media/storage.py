@@ -13,6 +13,7 @@ from faunaday.config import Settings
 from faunaday.core.body_limit import MEGABYTE
 from faunaday.media.models import Media, MediaKind, UploadState
 from faunaday.media.rules import HEADER_BYTES, FileType, detect_file_type
+from faunaday.media.schemas import MediaRead
 from faunaday.media.thumbnails import create_thumbnail
 
 _THUMBNAIL_SUFFIX = ".thumbnail.jpg"
@@ -26,12 +27,12 @@ class StoredFile:
     sha256: str
 
 
-def has_file(media: Media) -> bool:
+def has_file(media: Media | MediaRead) -> bool:
     """Whether the paths of media may be read. Pending, failed and deleted media have no file."""
     return media.upload_state == UploadState.UPLOADED and media.deleted_at is None
 
 
-def get_media_path(settings: Settings, media: Media | StoredFile) -> Path:
+def get_media_path(settings: Settings, media: Media | MediaRead | StoredFile) -> Path:
     """Return the file as it was uploaded. A photo keeps its EXIF orientation and location."""
     return settings.media_directory / media.path
 
@@ -58,8 +59,12 @@ def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredF
     )
     if file_type.kind == MediaKind.PHOTO:
         source.seek(0)
-        _write_durably(get_thumbnail_path(settings, stored_file), BytesIO(create_thumbnail(source)))
-    _write_durably(get_media_path(settings, stored_file), source)
+        _write_atomically(
+            get_thumbnail_path(settings, stored_file), BytesIO(create_thumbnail(source))
+        )
+    path = get_media_path(settings, stored_file)
+    _write_atomically(path, source)
+    _sync_directory(path.parent)
     return stored_file
 
 
@@ -76,7 +81,7 @@ def _calculate_sha256(source: BinaryIO) -> str:
     return digest.hexdigest()
 
 
-def _write_durably(path: Path, source: BinaryIO) -> None:
+def _write_atomically(path: Path, source: BinaryIO) -> None:
     _create_directory(path.parent)
     partial_path = path.with_name(f"{path.name}.partial")
     source.seek(0)
@@ -88,7 +93,6 @@ def _write_durably(path: Path, source: BinaryIO) -> None:
         partial_path.replace(path)
     finally:
         partial_path.unlink(missing_ok=True)
-    _sync_directory(path.parent)
 
 
 def _create_directory(directory: Path) -> None:

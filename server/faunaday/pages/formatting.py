@@ -1,6 +1,7 @@
 """Dates, times and durations for pages and mail: in English, by the conventions of a time zone."""
 
 from datetime import date, datetime
+from functools import cache
 
 from babel import Locale, dates, localedata
 from babel.core import get_global
@@ -10,6 +11,7 @@ from faunaday.core.time import to_local_date, to_local_datetime
 DEFAULT_LOCALE_NAME = "en_GB"
 
 
+@cache
 def get_locale(timezone: str) -> Locale:
     """Return the English locale of the zone's country, which decides on 12 or 24 hours."""
     zone_name = get_global("zone_aliases").get(timezone, timezone)

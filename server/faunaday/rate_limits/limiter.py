@@ -3,8 +3,9 @@
 import math
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from faunaday.core.database import Database
@@ -12,6 +13,12 @@ from faunaday.core.errors import RateLimitError
 from faunaday.core.time import get_current_time
 from faunaday.core.tokens import hash_token
 from faunaday.rate_limits.models import RateLimitAttempt
+
+_SELECT_EXPIRY_TIMES = select(RateLimitAttempt.expires_at).where(
+    RateLimitAttempt.key_hash == bindparam("key_hash"),
+    RateLimitAttempt.expires_at > bindparam("now"),
+)
+_INSERT_ATTEMPT = insert(RateLimitAttempt)
 
 
 @dataclass(frozen=True)
@@ -21,11 +28,11 @@ class RateLimit:
     window: timedelta
 
 
-def consume_attempt(db_session: Session, limit: RateLimit, subject: str) -> RateLimitAttempt:
+def consume_attempt(db_session: Session, limit: RateLimit, subject: str) -> UUID:
     """Count one attempt by subject, or raise RateLimitError.
 
     The attempt counts only if db_session commits. To count failures alone, commit it before the
-    guarded operation, and delete the returned row on success.
+    guarded operation, and delete the row with the returned id on success.
     """
     key_hash = hash_token(f"{limit.name}:{subject}")
     if db_session.get_bind().dialect.name == "postgresql":
@@ -33,9 +40,7 @@ def consume_attempt(db_session: Session, limit: RateLimit, subject: str) -> Rate
 
     now = get_current_time()
     expiry_times = db_session.scalars(
-        select(RateLimitAttempt.expires_at).where(
-            RateLimitAttempt.key_hash == key_hash, RateLimitAttempt.expires_at > now
-        )
+        _SELECT_EXPIRY_TIMES, {"key_hash": key_hash, "now": now}
     ).all()
     if len(expiry_times) >= limit.max_attempts:
         retry_seconds = math.ceil((min(expiry_times) - now).total_seconds())
@@ -45,9 +50,10 @@ def consume_attempt(db_session: Session, limit: RateLimit, subject: str) -> Rate
             headers={"Retry-After": str(retry_seconds)},
         )
 
-    attempt = RateLimitAttempt(key_hash=key_hash, expires_at=now + limit.window)
-    db_session.add(attempt)
-    return attempt
+    attempt_id = uuid4()
+    values = {"id": attempt_id, "key_hash": key_hash, "expires_at": now + limit.window}
+    db_session.connection().execute(_INSERT_ATTEMPT, values)
+    return attempt_id
 
 
 def delete_expired_attempts(database: Database) -> None:

@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
+from sqlalchemy import event
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -27,6 +28,7 @@ class Stay(SyncedRecord):
         create_scoped_index("box_id", "status"),
         create_scoped_index("planned_out", "planned_in"),
         create_scoped_index("checked_in_at"),
+        create_scoped_index("duration_days"),
         create_scoped_index("checked_out_at", "checked_in_at"),
     )
 
@@ -39,3 +41,14 @@ class Stay(SyncedRecord):
     checked_out_at: Mapped[datetime | None]
     status: Mapped[StayStatus] = mapped_column(default=StayStatus.RESERVED)
     care_notes: Mapped[str] = mapped_column(default="")
+    # Exceeds both the planned and the actual duration. Range queries bound their scan with it.
+    duration_days: Mapped[int]
+
+
+@event.listens_for(Stay, "before_insert")
+@event.listens_for(Stay, "before_update")
+def _store_duration(_mapper: object, _connection: object, stay: Stay) -> None:
+    duration = stay.planned_out - stay.planned_in
+    if stay.checked_in_at and stay.checked_out_at:
+        duration = max(duration, stay.checked_out_at - stay.checked_in_at)
+    stay.duration_days = duration.days + 1

@@ -1,4 +1,6 @@
-from sqlalchemy import Select
+from datetime import timedelta
+
+from sqlalchemy import Select, bindparam, func, select
 
 from faunaday.access.context import RequestContext
 from faunaday.access.records import get_active_record, select_active_records
@@ -7,6 +9,10 @@ from faunaday.core.time import get_current_time
 from faunaday.locations.models import Location
 from faunaday.stays.models import Stay
 from faunaday.stays.rules import OPEN_STATUSES, OccupancyOptions
+
+_SELECT_MAX_DURATION = select(func.max(Stay.duration_days)).where(
+    Stay.org_id == bindparam("org_id")
+)
 
 
 def select_open_stays(context: RequestContext) -> Select[Stay]:
@@ -18,3 +24,9 @@ def get_occupancy_options(context: RequestContext, box: Box) -> OccupancyOptions
     return OccupancyOptions(
         location.timezone, location.allow_same_day_changeover, get_current_time()
     )
+
+
+def fetch_max_stay_duration(context: RequestContext) -> timedelta:
+    """A stay that begins before an instant ends before that instant plus this duration."""
+    day_count = context.db_session.scalar(_SELECT_MAX_DURATION, {"org_id": context.org_id})
+    return timedelta(days=day_count or 0)

@@ -10,6 +10,7 @@ from faunaday.access.records import get_active_record, get_record, select_active
 from faunaday.core.query_filters import AnimalIdFilter, RangeEndFilter, RangeStartFilter
 from faunaday.stays import service
 from faunaday.stays.models import Stay
+from faunaday.stays.queries import fetch_max_stay_duration
 from faunaday.stays.schemas import StayCreate, StayRead, StayTransition, StayUpdate
 
 router = APIRouter(prefix="/stays", tags=["stays"])
@@ -34,7 +35,10 @@ def list_stays(
     if range_start is not None:
         statement = statement.where(Stay.planned_out > range_start)
     if range_end is not None:
-        statement = statement.where(Stay.planned_in < range_end)
+        latest_departure = range_end + fetch_max_stay_duration(context)
+        statement = statement.where(
+            Stay.planned_in < range_end, Stay.planned_out < latest_departure
+        )
     return fetch_page(context, statement, page, StayRead)
 
 

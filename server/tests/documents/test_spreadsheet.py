@@ -1,8 +1,10 @@
 import tempfile
 from datetime import date, datetime, time
+from io import BytesIO
 from zoneinfo import ZoneInfo
 
 import pytest
+from openpyxl import load_workbook
 
 from faunaday.documents.spreadsheet import Sheet, SheetColumn, render_spreadsheet
 from tests.documents.readers import read_first_sheet
@@ -12,7 +14,9 @@ def render_single_value(value):
     return read_first_sheet(render_spreadsheet([Sheet("Data", [SheetColumn("Value")], [[value]])]))
 
 
-@pytest.mark.parametrize("text", ["=1+1", "#N/A", "007", "Мурка"])
+@pytest.mark.parametrize(
+    "text", ["=1+1", "#N/A", "007", "Мурка", "Sun & Moon <2>", "Morning\nEvening"]
+)
 def test_text_stays_text(text):
     cell = render_single_value(text)["A2"]
 
@@ -32,6 +36,25 @@ def test_aware_datetime_is_written_as_its_wall_clock_time():
     value = datetime(2027, 5, 5, 8, 4, tzinfo=ZoneInfo("Europe/Rome"))
 
     assert render_single_value(value)["A2"].value.isoformat() == "2027-05-05T08:04:00"
+
+
+@pytest.mark.parametrize("value", [0, 12.5, True, False])
+def test_numbers_and_booleans_keep_their_type(value):
+    assert repr(render_single_value(value)["A2"].value) == repr(value)
+
+
+def test_empty_value_does_not_shift_later_columns():
+    sheet = Sheet("Data", [SheetColumn("Breed"), SheetColumn("Name")], [[None, "Biscuit"]])
+
+    assert read_first_sheet(render_spreadsheet([sheet]))["B2"].value == "Biscuit"
+
+
+def test_streaming_reader_finds_every_row():
+    content = render_spreadsheet([Sheet("Data", [SheetColumn("Name")], [["Biscuit"], ["Miso"]])])
+
+    worksheet = load_workbook(BytesIO(content), read_only=True).active
+
+    assert list(worksheet.values) == [("Name",), ("Biscuit",), ("Miso",)]
 
 
 def test_header_row_is_frozen():

@@ -788,23 +788,21 @@ def upgrade() -> None:
             postgresql_where=None,
         )
         batch_op.create_index(
-            batch_op.f("ix_appointments_location_id"),
-            ["location_id"],
-            unique=False,
-            sqlite_where=None,
-            postgresql_where=None,
+            batch_op.f("ix_appointments_location_id_start"), ["location_id", "start"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_appointments_org_id_animal_id_start"),
-            ["org_id", "animal_id", "start"],
+            batch_op.f("ix_appointments_org_id_animal_id_start_status_deleted_at"),
+            ["org_id", "animal_id", "start", "status", "deleted_at"],
             unique=False,
-        )
-        batch_op.create_index(
-            batch_op.f("ix_appointments_org_id_start"), ["org_id", "start"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_appointments_org_id_sync_version"),
             ["org_id", "sync_version"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_appointments_schedule",
+            ["org_id", "start", "end", "staff_user_id", "status", "deleted_at", "sync_version"],
             unique=False,
         )
 
@@ -962,6 +960,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("care_notes", sa.Text(), nullable=False),
+        sa.Column("duration_days", sa.Integer(), nullable=False),
         sa.Column("sync_version", sa.BigInteger(), nullable=False),
         sa.Column("field_timestamps", sa.JSON(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(), nullable=True),
@@ -1020,6 +1019,9 @@ def upgrade() -> None:
             batch_op.f("ix_stays_org_id_checked_out_at_checked_in_at"),
             ["org_id", "checked_out_at", "checked_in_at"],
             unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_stays_org_id_duration_days"), ["org_id", "duration_days"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_stays_org_id_planned_out_planned_in"),

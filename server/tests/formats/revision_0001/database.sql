@@ -38,8 +38,8 @@ CREATE TABLE animals (
 	CONSTRAINT fk_animals_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_animals_sire_id FOREIGN KEY(sire_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "animals" VALUES('7945aa3414854ce1aafaf8e1a946496c','0882e6802d1945189980d7b0ff1ff1e8','ab521301b68b483a94d459fb77793f6a','Willow','dog','Beagle','f','2021-04-02','380260000000001',11.4,'Shy','Insulin at 18:00',NULL,NULL,NULL,NULL,NULL,0,NULL,NULL,NULL,'c5faf90f0029461e8e95e30111b608ec',NULL,31,'{"weight_kg": "2027-01-08T23:42:55.929696+00:00", "profile_media_id": "2027-01-08T23:42:56.123647+00:00"}',NULL,'2027-01-08 23:42:55.078831');
-INSERT INTO "animals" VALUES('1d63f75d15a746ba9e61cab54626d1bf','0882e6802d1945189980d7b0ff1ff1e8',NULL,'Acorn','dog',NULL,'unknown',NULL,NULL,NULL,'',NULL,NULL,NULL,NULL,NULL,NULL,0,NULL,'7945aa3414854ce1aafaf8e1a946496c',NULL,NULL,'4628f71c2e0c4ec3851375e10ed1fea5',24,'{}',NULL,'2027-01-08 23:42:55.737355');
+INSERT INTO "animals" VALUES('21ae310642e24cf183c8fc40263f5b00','b560798aa1754195a7ca60d7e36d0fc3','26531df8afcb413bb53090c94e0df771','Willow','dog','Beagle','f','2021-04-02','380260000000001',11.4,'Shy','Insulin at 18:00',NULL,NULL,NULL,NULL,NULL,0,NULL,NULL,NULL,'c899ec675cc449d5a1490bef0ff85841',NULL,31,'{"weight_kg": "2027-01-09T01:21:47.810554+00:00", "profile_media_id": "2027-01-09T01:21:47.963844+00:00"}',NULL,'2027-01-09 01:21:47.697141');
+INSERT INTO "animals" VALUES('476d94966ad34fba93ea75be8a5a867f','b560798aa1754195a7ca60d7e36d0fc3',NULL,'Acorn','dog',NULL,'unknown',NULL,NULL,NULL,'',NULL,NULL,NULL,NULL,NULL,NULL,0,NULL,'21ae310642e24cf183c8fc40263f5b00',NULL,NULL,'3ba55c7352a94fae82fa03c573087564',24,'{}',NULL,'2027-01-09 01:21:47.734807');
 CREATE TABLE appointment_items (
 	id CHAR(32) NOT NULL,
 	appointment_id CHAR(32) NOT NULL,
@@ -51,7 +51,7 @@ CREATE TABLE appointment_items (
 	CONSTRAINT fk_appointment_items_appointment_id FOREIGN KEY(appointment_id) REFERENCES appointments (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_appointment_items_treatment_type_id FOREIGN KEY(treatment_type_id) REFERENCES treatment_types (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "appointment_items" VALUES('5ddd81730dd642f3b40f597ec5c5b63f','de426b1fef79430e864408f8fe3a3d50','e70a503694ed4fdd8497be1b56ba3f59',45,0,'2027-01-08 23:42:55.820389');
+INSERT INTO "appointment_items" VALUES('92a1148815994f1eba4d779944df6c1a','878181a800cb4c6ebd5a2b636835fee0','9d11d99a98794c26a751185790ef34e6',45,0,'2027-01-09 01:21:47.764935');
 CREATE TABLE appointments (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -73,7 +73,7 @@ CREATE TABLE appointments (
 	CONSTRAINT fk_appointments_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_appointments_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "appointments" VALUES('de426b1fef79430e864408f8fe3a3d50','0882e6802d1945189980d7b0ff1ff1e8','53499779a400445fa1b6ee3ee755a3e7','7945aa3414854ce1aafaf8e1a946496c','0303da2c685643b5b3d3dcd1ba2d4b26','2027-05-04 08:00:00.000000','2027-05-04 08:45:00.000000','onsite',NULL,'booked','Bring the muzzle',25,'{}',NULL,'2027-01-08 23:42:55.818105');
+INSERT INTO "appointments" VALUES('878181a800cb4c6ebd5a2b636835fee0','b560798aa1754195a7ca60d7e36d0fc3','d879be68d4664a359d5022a327c4654e','21ae310642e24cf183c8fc40263f5b00','32e3bde66b574cabae0bf931532eaa4f','2027-05-04 08:00:00.000000','2027-05-04 08:45:00.000000','onsite',NULL,'booked','Bring the muzzle',25,'{}',NULL,'2027-01-09 01:21:47.763652');
 CREATE TABLE auth_sessions (
 	id CHAR(32) NOT NULL,
 	user_id CHAR(32) NOT NULL,
@@ -81,7 +81,7 @@ CREATE TABLE auth_sessions (
 	CONSTRAINT pk_auth_sessions PRIMARY KEY (id),
 	CONSTRAINT fk_auth_sessions_user_id FOREIGN KEY(user_id) REFERENCES users (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "auth_sessions" VALUES('83d6ce2ace784ebc9166af2d23812a28','0303da2c685643b5b3d3dcd1ba2d4b26','2027-01-08 23:42:54.573433');
+INSERT INTO "auth_sessions" VALUES('0595d7860b284b3e91a14a1d2c9d36c0','32e3bde66b574cabae0bf931532eaa4f','2027-01-09 01:21:47.208758');
 CREATE TABLE booking_requests (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -111,7 +111,7 @@ CREATE TABLE booking_requests (
 	CONSTRAINT fk_booking_requests_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_booking_requests_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "booking_requests" VALUES('3d3f6c681b02466cae9a771263e59a57','0882e6802d1945189980d7b0ff1ff1e8','53499779a400445fa1b6ee3ee755a3e7','0303da2c685643b5b3d3dcd1ba2d4b26','2027-05-05 08:00:00.000000','2027-05-05 08:30:00.000000','[{"treatment_type_id": "e70a5036-94ed-4fdd-8497-be1b56ba3f59", "minutes": 30}]','Omar','Haddad','omar@example.org',NULL,NULL,'Miso','cat',NULL,'','pending','2027-05-05 08:00:00.000000',NULL,40,'{}',NULL,'2027-01-08 23:42:56.452393');
+INSERT INTO "booking_requests" VALUES('88865637ac0847b9952aaac66b61b925','b560798aa1754195a7ca60d7e36d0fc3','d879be68d4664a359d5022a327c4654e','32e3bde66b574cabae0bf931532eaa4f','2027-05-05 08:00:00.000000','2027-05-05 08:30:00.000000','[{"treatment_type_id": "9d11d99a-9879-4c26-a751-185790ef34e6", "minutes": 30}]','Omar','Haddad','omar@example.org',NULL,NULL,'Miso','cat',NULL,'','pending','2027-05-05 08:00:00.000000',NULL,40,'{}',NULL,'2027-01-09 01:21:48.199157');
 CREATE TABLE boxes (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -127,7 +127,7 @@ CREATE TABLE boxes (
 	CONSTRAINT fk_boxes_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_boxes_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "boxes" VALUES('6841cbfbb8b7477688b8672209d89578','0882e6802d1945189980d7b0ff1ff1e8','53499779a400445fa1b6ee3ee755a3e7','Box 1',2,1,32,'{}',NULL,'2027-01-08 23:42:56.173228');
+INSERT INTO "boxes" VALUES('ea699b7982b34499b72506250c267968','b560798aa1754195a7ca60d7e36d0fc3','d879be68d4664a359d5022a327c4654e','Box 1',2,1,32,'{}',NULL,'2027-01-09 01:21:47.987158');
 CREATE TABLE clients (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -146,8 +146,8 @@ CREATE TABLE clients (
 	CONSTRAINT pk_clients PRIMARY KEY (id),
 	CONSTRAINT fk_clients_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "clients" VALUES('ab521301b68b483a94d459fb77793f6a','0882e6802d1945189980d7b0ff1ff1e8','Zoë','O''Brien','07700 900142','zoe@example.org','4 Mill Lane','Sam, 07700 900143','Call first 📞
-Side gate',1,21,'{"notes": "2027-01-08T23:42:54.996699+00:00"}',NULL,'2027-01-08 23:42:54.971361');
+INSERT INTO "clients" VALUES('26531df8afcb413bb53090c94e0df771','b560798aa1754195a7ca60d7e36d0fc3','Zoë','O''Brien','07700 900142','zoe@example.org','4 Mill Lane','Sam, 07700 900143','Call first 📞
+Side gate',1,21,'{"notes": "2027-01-09T01:21:47.671822+00:00"}',NULL,'2027-01-09 01:21:47.651357');
 CREATE TABLE diary_entries (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -166,7 +166,7 @@ CREATE TABLE diary_entries (
 	CONSTRAINT fk_diary_entries_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_diary_entries_stay_id FOREIGN KEY(stay_id) REFERENCES stays (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "diary_entries" VALUES('1fc10fc02cf5476a89213e3bcc8fe7bd','0882e6802d1945189980d7b0ff1ff1e8','160a8c41dbc74ed9ae19fa575afd2f8a','0303da2c685643b5b3d3dcd1ba2d4b26','2027-01-08 23:42:56.275998','note','Ate well',NULL,35,'{}',NULL,'2027-01-08 23:42:56.280335');
+INSERT INTO "diary_entries" VALUES('e71a96b245c94455abe3662f923eeac6','b560798aa1754195a7ca60d7e36d0fc3','5adcb014bad64d9c92b876cacc41b537','32e3bde66b574cabae0bf931532eaa4f','2027-01-09 01:21:48.065073','note','Ate well',NULL,35,'{}',NULL,'2027-01-09 01:21:48.073420');
 CREATE TABLE health_records (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -186,7 +186,7 @@ CREATE TABLE health_records (
 	CONSTRAINT fk_health_records_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_health_records_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "health_records" VALUES('bb2c3ffec28c4bd99eab65d3a89672f6','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','vaccination','Rabies','rabies','2026-06-01','R-204','2027-06-01','',27,'{}',NULL,'2027-01-08 23:42:55.887565');
+INSERT INTO "health_records" VALUES('eabc7cb117c64b1dbc7af5faa2f5158f','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','vaccination','Rabies','rabies','2026-06-01','R-204','2027-06-01','',27,'{}',NULL,'2027-01-09 01:21:47.789521');
 CREATE TABLE idempotency_records (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -199,7 +199,7 @@ CREATE TABLE idempotency_records (
 	CONSTRAINT fk_idempotency_records_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_idempotency_records_org_id_user_id_key UNIQUE (org_id, user_id, "key")
 );
-INSERT INTO "idempotency_records" VALUES('6c34cd9f17f04a8787e78b66313d2306','0882e6802d1945189980d7b0ff1ff1e8','0303da2c685643b5b3d3dcd1ba2d4b26','client-creation','clients','ab521301b68b483a94d459fb77793f6a','2027-01-08 23:42:54.969475');
+INSERT INTO "idempotency_records" VALUES('8327d33e2e5b4b1dbf62c75f2dda6785','b560798aa1754195a7ca60d7e36d0fc3','32e3bde66b574cabae0bf931532eaa4f','client-creation','clients','26531df8afcb413bb53090c94e0df771','2027-01-09 01:21:47.649549');
 CREATE TABLE invites (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -235,7 +235,7 @@ CREATE TABLE litters (
 	CONSTRAINT fk_litters_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_litters_sire_id FOREIGN KEY(sire_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "litters" VALUES('4628f71c2e0c4ec3851375e10ed1fea5','0882e6802d1945189980d7b0ff1ff1e8','','7945aa3414854ce1aafaf8e1a946496c',NULL,NULL,NULL,'2026-11-20','Easy birth',23,'{}',NULL,'2027-01-08 23:42:55.662534');
+INSERT INTO "litters" VALUES('3ba55c7352a94fae82fa03c573087564','b560798aa1754195a7ca60d7e36d0fc3','','21ae310642e24cf183c8fc40263f5b00',NULL,NULL,NULL,'2026-11-20','Easy birth',23,'{}',NULL,'2027-01-09 01:21:47.714830');
 CREATE TABLE locations (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -251,7 +251,7 @@ CREATE TABLE locations (
 	CONSTRAINT pk_locations PRIMARY KEY (id),
 	CONSTRAINT fk_locations_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "locations" VALUES('53499779a400445fa1b6ee3ee755a3e7','0882e6802d1945189980d7b0ff1ff1e8','Orchard Road','Europe/Rome',NULL,0,'[{"kind": "opening", "weekday": 0, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 0, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 1, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 1, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 2, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 2, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 3, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 3, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 4, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 4, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 5, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 5, "from": "09:00", "to": "18:00"}]',3,'{}',NULL,'2027-01-08 23:42:54.684931');
+INSERT INTO "locations" VALUES('d879be68d4664a359d5022a327c4654e','b560798aa1754195a7ca60d7e36d0fc3','Orchard Road','Europe/Rome',NULL,0,'[{"kind": "opening", "weekday": 0, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 0, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 1, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 1, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 2, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 2, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 3, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 3, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 4, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 4, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 5, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 5, "from": "09:00", "to": "18:00"}]',3,'{}',NULL,'2027-01-09 01:21:47.561746');
 CREATE TABLE media (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -279,7 +279,7 @@ CREATE TABLE media (
 	CONSTRAINT fk_media_stay_id FOREIGN KEY(stay_id) REFERENCES stays (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_media_visit_report_id FOREIGN KEY(visit_report_id) REFERENCES visit_reports (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "media" VALUES('c5faf90f0029461e8e95e30111b608ec','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','photo','0882e680-2d19-4518-9980-d7b0ff1ff1e8/3125dca774964b54b59f221f1b97c182.jpg','574d7b989f694393964afee90ff4a49150ae88f8f02251c955cc54588c38b905','willow.jpg','image/jpeg',645,'none',NULL,'uploaded',NULL,NULL,NULL,30,'{}',NULL,'2027-01-08 23:42:56.091326');
+INSERT INTO "media" VALUES('c899ec675cc449d5a1490bef0ff85841','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','photo','b560798a-a175-4195-a7ca-60d7e36d0fc3/7eac71f7f08c4dc9ae73956c6146f1f8.jpg','574d7b989f694393964afee90ff4a49150ae88f8f02251c955cc54588c38b905','willow.jpg','image/jpeg',645,'none',NULL,'uploaded',NULL,NULL,NULL,30,'{}',NULL,'2027-01-09 01:21:47.943927');
 CREATE TABLE memberships (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -298,7 +298,7 @@ CREATE TABLE memberships (
 	CONSTRAINT fk_memberships_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_memberships_org_id_user_id UNIQUE (org_id, user_id)
 );
-INSERT INTO "memberships" VALUES('57ebd5ba5bb54450b2d3769e94a74664','0882e6802d1945189980d7b0ff1ff1e8','0303da2c685643b5b3d3dcd1ba2d4b26','Inès Moreau','ines.moreau@example.org','owner','["calendar", "grooming", "boarding", "register", "clinic", "physio", "breeding"]','active',1,2,'{}',NULL,'2027-01-08 23:42:54.686895');
+INSERT INTO "memberships" VALUES('d2df0cb37bb04590a34812c553458049','b560798aa1754195a7ca60d7e36d0fc3','32e3bde66b574cabae0bf931532eaa4f','Inès Moreau','ines.moreau@example.org','owner','["calendar", "grooming", "boarding", "register", "clinic", "physio", "breeding"]','active',1,2,'{}',NULL,'2027-01-09 01:21:47.563483');
 CREATE TABLE organisations (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -319,7 +319,7 @@ CREATE TABLE organisations (
 	CONSTRAINT fk_organisations_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_organisations_booking_slug UNIQUE (booking_slug)
 );
-INSERT INTO "organisations" VALUES('0882e6802d1945189980d7b0ff1ff1e8','0882e6802d1945189980d7b0ff1ff1e8','Orchard Animal Care','["grooming", "boarding", "breeder", "clinic", "physio"]','["calendar", "grooming", "boarding", "clinic", "physio", "breeding"]','orchard-animal-care',1,0,'0303da2c685643b5b3d3dcd1ba2d4b26',40,'29ec3c2c4b44495b82ccdd46d7232d4f',1,'{}',NULL,'2027-01-08 23:42:54.673584');
+INSERT INTO "organisations" VALUES('b560798aa1754195a7ca60d7e36d0fc3','b560798aa1754195a7ca60d7e36d0fc3','Orchard Animal Care','["grooming", "boarding", "breeder", "clinic", "physio"]','["calendar", "grooming", "boarding", "clinic", "physio", "breeding"]','orchard-animal-care',1,0,'32e3bde66b574cabae0bf931532eaa4f',40,'ace4c352ef5342549732f0e65a283204',1,'{}',NULL,'2027-01-09 01:21:47.553169');
 CREATE TABLE outbox_messages (
 	id CHAR(32) NOT NULL,
 	recipient TEXT NOT NULL,
@@ -360,7 +360,7 @@ CREATE TABLE plan_sessions (
 	CONSTRAINT fk_plan_sessions_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_plan_sessions_plan_id FOREIGN KEY(plan_id) REFERENCES treatment_plans (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "plan_sessions" VALUES('4347de4d26cd41d09ef55b8f9faecded','0882e6802d1945189980d7b0ff1ff1e8','756d302e8ce24bf1a3b80cad6c5d2dc0','de426b1fef79430e864408f8fe3a3d50','2027-05-04','Water treadmill',0,39,'{}',NULL,'2027-01-08 23:42:56.423114');
+INSERT INTO "plan_sessions" VALUES('3042e569ce5748b2922dfc7e2a1c801e','b560798aa1754195a7ca60d7e36d0fc3','fc1c3d877b3744da8b058d84b8bba9ae','878181a800cb4c6ebd5a2b636835fee0','2027-05-04','Water treadmill',0,39,'{}',NULL,'2027-01-09 01:21:48.185731');
 CREATE TABLE rate_limit_attempts (
 	id CHAR(32) NOT NULL,
 	key_hash TEXT NOT NULL,
@@ -379,7 +379,7 @@ CREATE TABLE refresh_tokens (
 	CONSTRAINT fk_refresh_tokens_auth_session_id FOREIGN KEY(auth_session_id) REFERENCES auth_sessions (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_refresh_tokens_token_hash UNIQUE (token_hash)
 );
-INSERT INTO "refresh_tokens" VALUES('efbe5405d3d4482d89f84adf43122976','83d6ce2ace784ebc9166af2d23812a28','dff2020f9fa677544ea57490309a5879c15aaf9bb884fadfb7841be43ce241b2',NULL,'2027-03-09 23:42:54.570019','2027-01-08 23:42:54.574768');
+INSERT INTO "refresh_tokens" VALUES('001e1111d56c4758ac8fd92ac2b11474','0595d7860b284b3e91a14a1d2c9d36c0','ec7293f4509cd5cabb51bb007829fb8cca99e220ec96eb79ec47a6f4c6ebc158',NULL,'2027-03-10 01:21:47.207258','2027-01-09 01:21:47.209648');
 CREATE TABLE sent_reminders (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -402,6 +402,7 @@ CREATE TABLE stays (
 	checked_out_at DATETIME,
 	status VARCHAR(32) NOT NULL,
 	care_notes TEXT NOT NULL,
+	duration_days INTEGER NOT NULL,
 	sync_version BIGINT NOT NULL,
 	field_timestamps JSON NOT NULL,
 	deleted_at DATETIME,
@@ -411,7 +412,7 @@ CREATE TABLE stays (
 	CONSTRAINT fk_stays_box_id FOREIGN KEY(box_id) REFERENCES boxes (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_stays_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "stays" VALUES('160a8c41dbc74ed9ae19fa575afd2f8a','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','6841cbfbb8b7477688b8672209d89578','boarding','2027-01-08 09:00:00.000000','2027-01-12 09:00:00.000000','2027-01-08 09:05:00.000000',NULL,'in','Two walks a day',34,'{}',NULL,'2027-01-08 23:42:56.231014');
+INSERT INTO "stays" VALUES('5adcb014bad64d9c92b876cacc41b537','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','ea699b7982b34499b72506250c267968','boarding','2027-01-08 09:00:00.000000','2027-01-12 09:00:00.000000','2027-01-08 09:05:00.000000',NULL,'in','Two walks a day',5,34,'{}',NULL,'2027-01-09 01:21:48.022991');
 CREATE TABLE support_agents (
 	id CHAR(32) NOT NULL,
 	user_id CHAR(32) NOT NULL,
@@ -477,7 +478,7 @@ CREATE TABLE text_conflicts (
 	CONSTRAINT pk_text_conflicts PRIMARY KEY (id),
 	CONSTRAINT fk_text_conflicts_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "text_conflicts" VALUES('3bb9b73cc26a4fa7847eb8d4cf00beb6','0882e6802d1945189980d7b0ff1ff1e8','clients','ab521301b68b483a94d459fb77793f6a','notes','Pays by card',20,'{}',NULL,'2027-01-08 23:42:54.999347');
+INSERT INTO "text_conflicts" VALUES('07e937764ee34ec2b1066b1b36ad6d0b','b560798aa1754195a7ca60d7e36d0fc3','clients','26531df8afcb413bb53090c94e0df771','notes','Pays by card',20,'{}',NULL,'2027-01-09 01:21:47.674093');
 CREATE TABLE time_off (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -494,7 +495,7 @@ CREATE TABLE time_off (
 	CONSTRAINT fk_time_off_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_time_off_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "time_off" VALUES('ac4bd544a99b47cb87d5be2f184a81a5','0882e6802d1945189980d7b0ff1ff1e8',NULL,'0303da2c685643b5b3d3dcd1ba2d4b26','2027-08-02 07:00:00.000000','2027-08-06 16:00:00.000000','Holiday',26,'{}',NULL,'2027-01-08 23:42:55.858226');
+INSERT INTO "time_off" VALUES('596d6b560c634349acb02d73710f0591','b560798aa1754195a7ca60d7e36d0fc3',NULL,'32e3bde66b574cabae0bf931532eaa4f','2027-08-02 07:00:00.000000','2027-08-06 16:00:00.000000','Holiday',26,'{}',NULL,'2027-01-09 01:21:47.779421');
 CREATE TABLE treatment_plans (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -510,7 +511,7 @@ CREATE TABLE treatment_plans (
 	CONSTRAINT fk_treatment_plans_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_treatment_plans_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "treatment_plans" VALUES('756d302e8ce24bf1a3b80cad6c5d2dc0','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','Walk without a limp',4,'active',38,'{}',NULL,'2027-01-08 23:42:56.373037');
+INSERT INTO "treatment_plans" VALUES('fc1c3d877b3744da8b058d84b8bba9ae','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','Walk without a limp',4,'active',38,'{}',NULL,'2027-01-09 01:21:48.141085');
 CREATE TABLE treatment_types (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -526,21 +527,21 @@ CREATE TABLE treatment_types (
 	CONSTRAINT pk_treatment_types PRIMARY KEY (id),
 	CONSTRAINT fk_treatment_types_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "treatment_types" VALUES('e70a503694ed4fdd8497be1b56ba3f59','0882e6802d1945189980d7b0ff1ff1e8','Bath','#1A8FA1',30,1,1,4,'{}',NULL,'2027-01-08 23:42:54.697509');
-INSERT INTO "treatment_types" VALUES('175c7f4e4a8c4f33a1e03376f85a51c9','0882e6802d1945189980d7b0ff1ff1e8','Cut','#7C6BD6',45,1,1,5,'{}',NULL,'2027-01-08 23:42:54.697524');
-INSERT INTO "treatment_types" VALUES('f7b671eb4a5848859ead82152dba73fc','0882e6802d1945189980d7b0ff1ff1e8','Nails','#D9803B',15,1,1,6,'{}',NULL,'2027-01-08 23:42:54.697529');
-INSERT INTO "treatment_types" VALUES('84a44fd27f9f49499f4c4144d1c32c73','0882e6802d1945189980d7b0ff1ff1e8','Deshed','#3E9F6B',45,1,1,7,'{}',NULL,'2027-01-08 23:42:54.697533');
-INSERT INTO "treatment_types" VALUES('9b99cdfeab134b56b9f0748e223b12fd','0882e6802d1945189980d7b0ff1ff1e8','Meet and greet','#D1608A',30,1,1,8,'{}',NULL,'2027-01-08 23:42:54.697538');
-INSERT INTO "treatment_types" VALUES('19fd7e5f5a9f420ea05be9180d550fdd','0882e6802d1945189980d7b0ff1ff1e8','Trial visit','#4A7FD6',60,1,1,9,'{}',NULL,'2027-01-08 23:42:54.697542');
-INSERT INTO "treatment_types" VALUES('38b68dce1c5140d29fcbccb623a3e42a','0882e6802d1945189980d7b0ff1ff1e8','Buyer visit','#A98A2B',60,1,1,10,'{}',NULL,'2027-01-08 23:42:54.697547');
-INSERT INTO "treatment_types" VALUES('757b006a515d4dea9bd6efb656014161','0882e6802d1945189980d7b0ff1ff1e8','Health check','#7A8799',30,1,1,11,'{}',NULL,'2027-01-08 23:42:54.697551');
-INSERT INTO "treatment_types" VALUES('e8b55fd9f21d4fcc8ee2b998f194417e','0882e6802d1945189980d7b0ff1ff1e8','Consultation','#1A8FA1',20,1,1,12,'{}',NULL,'2027-01-08 23:42:54.697556');
-INSERT INTO "treatment_types" VALUES('529625d9e2794b6594cf6c3dc2c0d5c2','0882e6802d1945189980d7b0ff1ff1e8','Vaccination','#7C6BD6',15,1,1,13,'{}',NULL,'2027-01-08 23:42:54.697560');
-INSERT INTO "treatment_types" VALUES('ee66f6d6ec4f42e6a7f5ff3bbb31a1f3','0882e6802d1945189980d7b0ff1ff1e8','Check-up','#D9803B',15,1,1,14,'{}',NULL,'2027-01-08 23:42:54.697564');
-INSERT INTO "treatment_types" VALUES('d72f6ebfc385493aa39420aa5f799d2c','0882e6802d1945189980d7b0ff1ff1e8','Surgery','#3E9F6B',90,1,1,15,'{}',NULL,'2027-01-08 23:42:54.697569');
-INSERT INTO "treatment_types" VALUES('303be8297c7b4c0c8cb9abee3fe5a03a','0882e6802d1945189980d7b0ff1ff1e8','Assessment','#D1608A',60,1,1,16,'{}',NULL,'2027-01-08 23:42:54.697574');
-INSERT INTO "treatment_types" VALUES('fda4d883c1a440689c7db5b279341917','0882e6802d1945189980d7b0ff1ff1e8','Physio session','#4A7FD6',45,1,1,17,'{}',NULL,'2027-01-08 23:42:54.697579');
-INSERT INTO "treatment_types" VALUES('b33a8cf1ef894a699e887d3e9026ac98','0882e6802d1945189980d7b0ff1ff1e8','Hydrotherapy','#A98A2B',30,1,1,18,'{}',NULL,'2027-01-08 23:42:54.697584');
+INSERT INTO "treatment_types" VALUES('9d11d99a98794c26a751185790ef34e6','b560798aa1754195a7ca60d7e36d0fc3','Bath','#1A8FA1',30,1,1,4,'{}',NULL,'2027-01-09 01:21:47.565163');
+INSERT INTO "treatment_types" VALUES('229259ec05574a3597f41171bbd488c7','b560798aa1754195a7ca60d7e36d0fc3','Cut','#7C6BD6',45,1,1,5,'{}',NULL,'2027-01-09 01:21:47.565172');
+INSERT INTO "treatment_types" VALUES('7b628af110e34fcc9650bb27b80054e5','b560798aa1754195a7ca60d7e36d0fc3','Nails','#D9803B',15,1,1,6,'{}',NULL,'2027-01-09 01:21:47.565177');
+INSERT INTO "treatment_types" VALUES('70b8f25d374f4c50a701fe693288606f','b560798aa1754195a7ca60d7e36d0fc3','Deshed','#3E9F6B',45,1,1,7,'{}',NULL,'2027-01-09 01:21:47.565181');
+INSERT INTO "treatment_types" VALUES('4c864b2a50724d1ab7a527ed55270145','b560798aa1754195a7ca60d7e36d0fc3','Meet and greet','#D1608A',30,1,1,8,'{}',NULL,'2027-01-09 01:21:47.565186');
+INSERT INTO "treatment_types" VALUES('a771ea2b03434c63885bbc6b54c2c4e7','b560798aa1754195a7ca60d7e36d0fc3','Trial visit','#4A7FD6',60,1,1,9,'{}',NULL,'2027-01-09 01:21:47.565191');
+INSERT INTO "treatment_types" VALUES('04760dc2a30f4fbb9f304b35e4c258f3','b560798aa1754195a7ca60d7e36d0fc3','Buyer visit','#A98A2B',60,1,1,10,'{}',NULL,'2027-01-09 01:21:47.565196');
+INSERT INTO "treatment_types" VALUES('4bae1353f69d4dcb8ee5f54ec27aa5e3','b560798aa1754195a7ca60d7e36d0fc3','Health check','#7A8799',30,1,1,11,'{}',NULL,'2027-01-09 01:21:47.565201');
+INSERT INTO "treatment_types" VALUES('acaa28633b884bf1b2e2500b7d5688fa','b560798aa1754195a7ca60d7e36d0fc3','Consultation','#1A8FA1',20,1,1,12,'{}',NULL,'2027-01-09 01:21:47.565205');
+INSERT INTO "treatment_types" VALUES('3d6426b46a54445891c1109a45cdc95b','b560798aa1754195a7ca60d7e36d0fc3','Vaccination','#7C6BD6',15,1,1,13,'{}',NULL,'2027-01-09 01:21:47.565210');
+INSERT INTO "treatment_types" VALUES('324e76c30d9f4e8e9155f03949d1b785','b560798aa1754195a7ca60d7e36d0fc3','Check-up','#D9803B',15,1,1,14,'{}',NULL,'2027-01-09 01:21:47.565231');
+INSERT INTO "treatment_types" VALUES('cc718f4f3c87434889e0798c28f4d203','b560798aa1754195a7ca60d7e36d0fc3','Surgery','#3E9F6B',90,1,1,15,'{}',NULL,'2027-01-09 01:21:47.565241');
+INSERT INTO "treatment_types" VALUES('1ab7b723e0664944bc730b5098b6010f','b560798aa1754195a7ca60d7e36d0fc3','Assessment','#D1608A',60,1,1,16,'{}',NULL,'2027-01-09 01:21:47.565246');
+INSERT INTO "treatment_types" VALUES('66cdafa21b4e42f7ad4494b06a751c59','b560798aa1754195a7ca60d7e36d0fc3','Physio session','#4A7FD6',45,1,1,17,'{}',NULL,'2027-01-09 01:21:47.565250');
+INSERT INTO "treatment_types" VALUES('16ede020158b4096b75901189cef2e60','b560798aa1754195a7ca60d7e36d0fc3','Hydrotherapy','#A98A2B',30,1,1,18,'{}',NULL,'2027-01-09 01:21:47.565254');
 CREATE TABLE users (
 	id CHAR(32) NOT NULL,
 	email TEXT NOT NULL,
@@ -551,7 +552,7 @@ CREATE TABLE users (
 	CONSTRAINT pk_users PRIMARY KEY (id),
 	CONSTRAINT uq_users_email UNIQUE (email)
 );
-INSERT INTO "users" VALUES('0303da2c685643b5b3d3dcd1ba2d4b26','ines.moreau@example.org','Inès Moreau','$2b$04$ybUUfu7.DNLyRid/JAHlAu.KDN12GlmogsdPvAVmJd3TzmYT.PiaS','system','2027-01-08 23:42:54.568868');
+INSERT INTO "users" VALUES('32e3bde66b574cabae0bf931532eaa4f','ines.moreau@example.org','Inès Moreau','$2b$04$4APWcbb7o6rUiaVxArHQ.OSmPDa77V8vFggmDrzsmq1Ik3eD6RIT6','system','2027-01-09 01:21:47.206348');
 CREATE TABLE visit_reports (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -575,7 +576,7 @@ CREATE TABLE visit_reports (
 	CONSTRAINT fk_visit_reports_follow_up_of_id FOREIGN KEY(follow_up_of_id) REFERENCES visit_reports (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_visit_reports_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "visit_reports" VALUES('693adaa8e5884dafaf589d6f9e69585d','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c',NULL,NULL,'0303da2c685643b5b3d3dcd1ba2d4b26','Limping','Warm left carpus','Sprain','Rest for 10 days','2027-01-08 23:42:56.339073','0303da2c685643b5b3d3dcd1ba2d4b26',37,'{}',NULL,'2027-01-08 23:42:56.309678');
+INSERT INTO "visit_reports" VALUES('15027f8538e8481fa14b57392946c5b1','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00',NULL,NULL,'32e3bde66b574cabae0bf931532eaa4f','Limping','Warm left carpus','Sprain','Rest for 10 days','2027-01-09 01:21:48.114415','32e3bde66b574cabae0bf931532eaa4f',37,'{}',NULL,'2027-01-09 01:21:48.091696');
 CREATE TABLE weight_entries (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -590,7 +591,7 @@ CREATE TABLE weight_entries (
 	CONSTRAINT fk_weight_entries_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_weight_entries_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "weight_entries" VALUES('c578c7721f204ffcb24a5470f1e8410c','0882e6802d1945189980d7b0ff1ff1e8','7945aa3414854ce1aafaf8e1a946496c','2026-12-01',11.4,28,'{}',NULL,'2027-01-08 23:42:55.921878');
+INSERT INTO "weight_entries" VALUES('c55fb9992c174a16bd023d744e0d07cc','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','2026-12-01',11.4,28,'{}',NULL,'2027-01-09 01:21:47.808194');
 CREATE INDEX ix_organisations_org_id_sync_version ON organisations (org_id, sync_version);
 CREATE INDEX ix_outbox_messages_next_attempt_at ON outbox_messages (next_attempt_at);
 CREATE INDEX ix_rate_limit_attempts_key_hash_expires_at ON rate_limit_attempts (key_hash, expires_at);
@@ -620,10 +621,10 @@ CREATE INDEX ix_time_off_location_id ON time_off (location_id) WHERE location_id
 CREATE INDEX ix_time_off_org_id_end ON time_off (org_id, "end");
 CREATE INDEX ix_time_off_org_id_sync_version ON time_off (org_id, sync_version);
 CREATE INDEX ix_appointments_animal_id ON appointments (animal_id);
-CREATE INDEX ix_appointments_location_id ON appointments (location_id);
-CREATE INDEX ix_appointments_org_id_animal_id_start ON appointments (org_id, animal_id, start);
-CREATE INDEX ix_appointments_org_id_start ON appointments (org_id, start);
+CREATE INDEX ix_appointments_location_id_start ON appointments (location_id, start);
+CREATE INDEX ix_appointments_org_id_animal_id_start_status_deleted_at ON appointments (org_id, animal_id, start, status, deleted_at);
 CREATE INDEX ix_appointments_org_id_sync_version ON appointments (org_id, sync_version);
+CREATE INDEX ix_appointments_schedule ON appointments (org_id, start, "end", staff_user_id, status, deleted_at, sync_version);
 CREATE INDEX ix_health_records_animal_id ON health_records (animal_id);
 CREATE INDEX ix_health_records_org_id_animal_id_normalised_name ON health_records (org_id, animal_id, normalised_name);
 CREATE INDEX ix_health_records_org_id_next_due_on ON health_records (org_id, next_due_on);
@@ -637,6 +638,7 @@ CREATE INDEX ix_stays_org_id_animal_id ON stays (org_id, animal_id);
 CREATE INDEX ix_stays_org_id_box_id_status ON stays (org_id, box_id, status);
 CREATE INDEX ix_stays_org_id_checked_in_at ON stays (org_id, checked_in_at);
 CREATE INDEX ix_stays_org_id_checked_out_at_checked_in_at ON stays (org_id, checked_out_at, checked_in_at);
+CREATE INDEX ix_stays_org_id_duration_days ON stays (org_id, duration_days);
 CREATE INDEX ix_stays_org_id_planned_out_planned_in ON stays (org_id, planned_out, planned_in);
 CREATE INDEX ix_stays_org_id_sync_version ON stays (org_id, sync_version);
 CREATE INDEX ix_treatment_plans_animal_id ON treatment_plans (animal_id);

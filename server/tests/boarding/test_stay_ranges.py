@@ -1,0 +1,42 @@
+"""A range finds every stay that overlaps it, however long the stay goes on afterwards."""
+
+import pytest
+
+from tests.requests import post_record
+
+FIRST_WEEK = {"from": "2025-03-01T00:00:00Z", "to": "2025-03-08T00:00:00Z"}
+
+
+@pytest.fixture
+def stay(owner_client, create_animal):
+    box = post_record(owner_client, "/boxes", locationId=owner_client.location_id, name="Box 1")
+    return post_record(
+        owner_client,
+        "/stays",
+        animalId=create_animal()["id"],
+        boxId=box["id"],
+        plannedIn="2025-03-07T23:00:00Z",
+        plannedOut="2025-03-09T22:00:00Z",
+    )
+
+
+def test_list_has_a_stay_that_begins_at_the_end_of_the_range(owner_client, stay):
+    assert owner_client.get("/stays", params=FIRST_WEEK).json()["items"] == [stay]
+
+
+def test_list_has_a_stay_that_was_extended(owner_client, stay):
+    response = owner_client.patch(
+        f"/stays/{stay['id']}", json={"plannedOut": "2025-09-01T08:00:00Z"}
+    )
+
+    assert owner_client.get("/stays", params=FIRST_WEEK).json()["items"] == [response.json()]
+
+
+def test_history_has_a_guest_who_left_long_after_the_planned_time(owner_client, stay):
+    path = f"/stays/{stay['id']}"
+    owner_client.post(f"{path}/check-in", json={"occurredAt": stay["plannedIn"]})
+    response = owner_client.post(f"{path}/check-out", json={"occurredAt": "2025-09-01T08:00:00Z"})
+
+    changes = owner_client.get("/history", params=FIRST_WEEK).json()["changes"]
+
+    assert changes["stays"] == [response.json()]
