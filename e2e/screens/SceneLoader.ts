@@ -27,6 +27,9 @@ export function waitForStableDocument(page: Page) {
     for (; frameCount < requiredFrameCount; frameCount += 1)
       await new Promise(requestAnimationFrame);
     observer.disconnect();
+    // A button fades to its new colour after a change of theme.
+    for (const animation of document.getAnimations())
+      if (animation instanceof CSSTransition) animation.finish();
   }, STABLE_FRAME_COUNT);
 }
 
@@ -100,7 +103,7 @@ export class SceneLoader {
     await scene.interact?.(page);
     for (const name of scene.buttons ?? []) await getButton(page, name).last().click();
     if (scene.expectedText) await getText(page, scene.expectedText).first().waitFor();
-    // A menu that opened another sheet stays mounted while it closes.
+    // A sheet that opened another overlay stays mounted while it closes.
     await page.locator("[aria-modal]").nth(1).waitFor({ state: "detached" });
     // Clears the hover colour of the last button.
     await page.mouse.move(0, 0);

@@ -8,7 +8,6 @@ import { defineSceneTests } from "./defineSceneTests";
 import { PHONE_VIEWPORT, waitForStableDocument } from "./SceneLoader";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../../screenshots");
-// The tablet is last: its layout replaces some controls, which closes their sheets.
 const VIEWPORTS = [PHONE_VIEWPORT, { width: 360, height: 640 }, { width: 1194, height: 844 }];
 const MAX_FULL_HEIGHT = 2400;
 
@@ -17,7 +16,8 @@ function measureFullHeight(page: Page) {
   return page.evaluate(() => {
     const scrollContainers = [...document.querySelectorAll("*")].filter(
       (element) =>
-        element === document.documentElement || getComputedStyle(element).overflowY === "auto",
+        element === document.documentElement ||
+        (element.checkVisibility() && getComputedStyle(element).overflowY === "auto"),
     );
     const overflows = scrollContainers.map(
       (element) => element.scrollHeight - element.clientHeight,
