@@ -7,6 +7,7 @@ import {
   goOnline,
   openApp,
   restartOffline,
+  selectMenuAction,
   submitSignIn,
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
@@ -119,7 +120,7 @@ test("a user without a business can delete their account", async ({ page, reques
   await page.goto("/app/sign-in");
   await submitSignIn(page, user.email);
 
-  await getButton(page, "Delete account").click();
+  await selectMenuAction(page, "Delete account");
   await submitDeletion(page);
 
   await expect(getButton(page, "Sign in")).toBeVisible();

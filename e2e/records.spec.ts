@@ -1,11 +1,6 @@
 import { buildInstant } from "./support/api";
-import { getButton, getField, getText, goOffline, openApp } from "./support/app";
+import { getButton, getField, getText, goOffline, openApp, selectMenuAction } from "./support/app";
 import { expect, test } from "./support/fixtures";
-
-async function selectMenuAction(page, name) {
-  await getButton(page, "More actions").click();
-  await getButton(page, name).click();
-}
 
 const pollAnimal = (owner, { id }) => expect.poll(() => owner.sendRequest("GET", `/animals/${id}`));
 
@@ -86,8 +81,8 @@ test("a weight is deleted from its editor, even with unsaved input", async ({ pa
   await getButton(page, /^94 kg/).click();
   await getField(page, "Weight (kg)").fill("9");
 
-  await getButton(page, "Delete weight").click();
   await getButton(page, "Delete").click();
+  await getButton(page.getByRole("dialog"), "Delete").click();
 
   await expect(getButton(page, "Edit animal")).toBeVisible();
   await pollAnimal(owner, animal).toMatchObject({ weightKg: null });

@@ -24,6 +24,11 @@ export async function openApp(page: Page, user: ApiUser, path = "/") {
   if (path !== "/") await page.goto(`/app${path}`);
 }
 
+export async function selectMenuAction(page: Page, name) {
+  await getButton(page, "More actions").click();
+  await getButton(page, name).click();
+}
+
 export function openTab(page: Page, name) {
   return page.getByRole("tab", { name }).click();
 }

@@ -1,3 +1,4 @@
+import { formatEmail } from "@faunaday/shared/formatters/names";
 import { buildAppointment, buildMembership } from "@faunaday/shared/testing/records";
 import { AxiosError } from "axios";
 import { screen } from "expo-router/testing-library";
@@ -106,5 +107,5 @@ test("an invite link keeps a plus sign in the email", async () => {
     serviceOverrides: { httpAdapter: createHttpAdapter({ "post /auth/invite/preview": preview }) },
   });
 
-  expect(await screen.findByText("tom+work@example.com")).toBeVisible();
+  expect(await screen.findByText(formatEmail("tom+work@example.com"))).toBeVisible();
 });

@@ -12,7 +12,7 @@ import { listAnimalsDeletedWithClient } from "../selectors/deletedRecords";
 import type { AnimalRead, AppointmentRead, ClientRead, StayRead } from "../types/api";
 
 /** What the server removes together with some animals. */
-export interface DeletionImpact {
+interface DeletionImpact {
   futureAppointments: AppointmentRead[];
   reservedStays: StayRead[];
   /** The server refuses the deletion while one of the animals is checked in. */

@@ -17,6 +17,14 @@ export function formatInitials(name: string): string {
     .toUpperCase();
 }
 
+/**
+ * Lets a line break before "@" or a dot instead of inside a word. The result holds zero-width
+ * spaces, so it is for display and never for copying.
+ */
+export function formatEmail(email: string): string {
+  return email.replace(/[@.]/g, "\u200B$&");
+}
+
 /** Groups an ISO microchip's 15 digits in threes. Other formats are shown as typed. */
 export function formatMicrochip(microchip: string): string {
   return /^\d{15}$/.test(microchip) ? microchip.replace(/(\d{3})(?=\d)/g, "$1 ") : microchip;

@@ -22,7 +22,7 @@ export const clientSchema = z.object({
   acceptsReminders: z.boolean(),
 }) satisfies z.ZodType<ClientCreate>;
 
-export type ClientInput = z.input<typeof clientSchema>;
+type ClientInput = z.input<typeof clientSchema>;
 export type ClientValues = z.output<typeof clientSchema>;
 
 export function getClientInput(client?: Partial<ClientRead>): ClientInput {

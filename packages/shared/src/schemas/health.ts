@@ -66,7 +66,7 @@ const weightEntryFields = z.object({
   measuredOn: dateField,
 });
 
-export type WeightEntryInput = z.input<typeof weightEntryFields>;
+type WeightEntryInput = z.input<typeof weightEntryFields>;
 export type WeightEntryValues = z.output<typeof weightEntryFields>;
 
 export function createWeightEntrySchema(today: string): typeof weightEntryFields {

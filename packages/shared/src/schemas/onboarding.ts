@@ -22,3 +22,5 @@ export const onboardingSchema = z.object({
   businessTypes: businessTypesField,
   location: z.object({ name: nameField, timezone: nameField }),
 }) satisfies z.ZodType<OrganisationCreate>;
+
+export type OnboardingValues = z.output<typeof onboardingSchema>;

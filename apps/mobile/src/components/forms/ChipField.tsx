@@ -8,18 +8,19 @@ import { ChipGroup, type ChoiceOption } from "../ui/Chip";
 interface ChipFieldProps<Input extends FieldValues> extends ControlledFieldProps<Input> {
   label: string;
   options: readonly ChoiceOption<unknown>[];
+  isGrid?: boolean;
 }
 
 export function ChipField<Input extends FieldValues>({
   control,
   name,
   label,
-  options,
+  ...groupProps
 }: ChipFieldProps<Input>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <ChipGroup label={label} options={options} value={field.value} onChange={field.onChange} />
+      <ChipGroup {...groupProps} label={label} value={field.value} onChange={field.onChange} />
     </Field>
   );
 }

@@ -30,6 +30,7 @@ export function DateTimeInput({
   const { DateTimeTrigger } = useRuntime().services;
   const today = useToday();
   const { mode, value, label, onChange } = triggerProps;
+  const canClear = isClearable && value !== "";
   const formattedValue =
     value && (mode === "date" ? formatNearbyDate(value, today) : formatClockTime(value));
 
@@ -40,9 +41,10 @@ export function DateTimeInput({
           icon={mode === "date" ? CalendarDays : Clock}
           text={text ?? (formattedValue || t("common.choose"))}
           isPlaceholder={!value}
+          hasAction={canClear}
         />
       </DateTimeTrigger>
-      {isClearable && value !== "" && (
+      {canClear && (
         <View className="absolute right-1">
           <IconButton icon={X} label={t("common.clear", { label })} onPress={() => onChange("")} />
         </View>
@@ -53,6 +55,7 @@ export function DateTimeInput({
 
 interface DateTimeFieldProps<Input extends FieldValues>
   extends ControlledFieldProps<Input>, Omit<DateTimeInputProps, "value" | "onChange"> {
+  hint?: string;
   className?: string;
   onValueChange?: (value: string) => void;
 }
@@ -60,6 +63,7 @@ interface DateTimeFieldProps<Input extends FieldValues>
 export function DateTimeField<Input extends FieldValues>({
   control,
   name,
+  hint,
   className,
   onValueChange,
   ...inputProps
@@ -72,7 +76,12 @@ export function DateTimeField<Input extends FieldValues>({
   }
 
   return (
-    <Field label={inputProps.label} error={fieldState.error?.message} className={className}>
+    <Field
+      label={inputProps.label}
+      error={fieldState.error?.message}
+      hint={hint}
+      className={className}
+    >
       <DateTimeInput {...inputProps} value={field.value} onChange={handleChange} />
     </Field>
   );

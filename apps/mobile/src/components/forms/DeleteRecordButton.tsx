@@ -10,9 +10,7 @@ import { useWorkspace } from "@/stores/workspace";
 import { goBack } from "../layout/navigation";
 import { IconButton } from "../ui/IconButton";
 
-interface DeleteRecordButtonProps {
-  collection: CollectionName;
-  recordId: string;
+interface DeletionProps {
   /** The question, and its consequences. */
   title: string;
   message: string;
@@ -20,25 +18,38 @@ interface DeleteRecordButtonProps {
   form: { reset: () => void };
 }
 
-/** A form's header button that deletes its record after a confirmation, then closes the form. */
-export function DeleteRecordButton({
-  collection,
-  recordId,
+/** A form's header button that runs onDelete after a confirmation, then closes the form. */
+export function DeleteButton({
   title,
   message,
   form,
-}: DeleteRecordButtonProps): ReactNode {
-  const workspace = useWorkspace();
+  onDelete,
+}: DeletionProps & { onDelete: () => Promise<void> }): ReactNode {
   const label = t("common.delete");
 
-  async function deleteRecord(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     if (!(await confirmAction({ title, message, confirmLabel: label, isDestructive: true })))
       return;
-    if (await reportOutcome(workspace.saveMutations(buildDeleteMutation(collection, recordId)))) {
+    if (await reportOutcome(onDelete(), t("common.deleted"))) {
       form.reset();
       goBack();
     }
   }
 
-  return <IconButton icon={Trash} label={label} onPress={deleteRecord} />;
+  return <IconButton icon={Trash} label={label} onPress={confirmDeletion} />;
+}
+
+/** A DeleteButton for a record whose deletion changes no other record. */
+export function DeleteRecordButton({
+  collection,
+  recordId,
+  ...deletionProps
+}: DeletionProps & { collection: CollectionName; recordId: string }): ReactNode {
+  const workspace = useWorkspace();
+  return (
+    <DeleteButton
+      {...deletionProps}
+      onDelete={() => workspace.saveMutations(buildDeleteMutation(collection, recordId))}
+    />
+  );
 }

@@ -7,7 +7,7 @@ import { contentWidth } from "@/theme/tokens";
 
 import { SCREEN_CONTENT_STYLE } from "../layout/Screen";
 
-// Keeps the focused input, and its error, above the action bar that rides on the keyboard.
+// Keeps the focused input, and its error, above the FormFooter on top of the keyboard.
 const KEYBOARD_CLEARANCE = 120;
 
 export function FormScrollView({ children }: PropsWithChildren): ReactNode {

@@ -9,12 +9,16 @@ interface PickerFaceProps {
   icon: LucideIcon;
   text: string;
   isPlaceholder?: boolean;
+  /** Leaves room for a button that is drawn over its end. */
+  hasAction?: boolean;
 }
 
 /** Looks like a text input, for a value that is chosen in a picker. */
-export function PickerFace({ icon, text, isPlaceholder }: PickerFaceProps): ReactNode {
+export function PickerFace({ icon, text, isPlaceholder, hasAction }: PickerFaceProps): ReactNode {
   return (
-    <View className="min-h-[52px] flex-row items-center gap-2.5 rounded-input border border-outline bg-surface py-2 pl-3.5 pr-2">
+    <View
+      className={`min-h-[52px] flex-row items-center gap-2.5 rounded-input border border-outline bg-surface py-2 pl-3.5 ${hasAction ? "pr-12" : "pr-2"}`}
+    >
       <Icon icon={icon} color="textMuted" size={18} />
       <Text color={isPlaceholder ? "textMuted" : "text"} className="flex-1">
         {text}

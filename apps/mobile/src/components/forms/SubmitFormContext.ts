@@ -1,4 +1,4 @@
 import { createContext } from "react";
 
-/** Submits the surrounding form. In a browser, Enter in a text field calls it. */
+/** Submits the surrounding form. In a browser, Enter in any of its text fields calls it. */
 export const SubmitFormContext = createContext<(() => void) | undefined>(undefined);

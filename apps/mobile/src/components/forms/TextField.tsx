@@ -6,7 +6,7 @@ import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
 import { use, useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 
 import { Field } from "./Field";
@@ -34,11 +34,15 @@ const INPUT_KINDS = {
   password: { ...VERBATIM, icon: Lock },
 } satisfies Record<string, Partial<TextInputProps>>;
 
-interface TextFieldProps<Input extends FieldValues>
+export interface TextFieldProps<Input extends FieldValues>
   extends ControlledFieldProps<Input>, TextInputProps {
   /** Sets the keyboard, capitalisation and icon. */
   kind?: keyof typeof INPUT_KINDS;
   hint?: string;
+  /** On a phone, the return key closes the keyboard instead of moving to the next field. */
+  isLast?: boolean;
+  /** On a phone, the return key submits the form. In a browser it always does. */
+  submitsForm?: boolean;
 }
 
 export function TextField<Input extends FieldValues>({
@@ -46,6 +50,8 @@ export function TextField<Input extends FieldValues>({
   name,
   kind = "text",
   hint,
+  isLast,
+  submitsForm,
   className,
   ...inputProps
 }: TextFieldProps<Input>): ReactNode {
@@ -55,6 +61,7 @@ export function TextField<Input extends FieldValues>({
   } = useController({ control, name });
   const submitForm = use(SubmitFormContext);
   const [isRevealed, setIsRevealed] = useState(false);
+  const hasNextField = !isLast && !submitsForm;
   const revealButton = (
     <IconButton
       icon={isRevealed ? EyeOff : Eye}
@@ -62,6 +69,12 @@ export function TextField<Input extends FieldValues>({
       onPress={() => setIsRevealed(!isRevealed)}
     />
   );
+
+  function handleReturnKey(): void {
+    if (submitsForm || Platform.OS === "web") submitForm?.();
+    else if (isLast) Keyboard.dismiss();
+    else KeyboardController.setFocusTo("next");
+  }
 
   return (
     <Field
@@ -77,11 +90,9 @@ export function TextField<Input extends FieldValues>({
         autoComplete="off"
         secureTextEntry={kind === "password" && !isRevealed}
         action={kind === "password" && revealButton}
-        returnKeyType="next"
+        returnKeyType={hasNextField ? "next" : "done"}
         submitBehavior="submit"
-        onSubmitEditing={
-          Platform.OS === "web" ? submitForm : () => KeyboardController.setFocusTo("next")
-        }
+        onSubmitEditing={handleReturnKey}
         onChangeText={onChange}
         onBlur={onBlur}
         {...INPUT_KINDS[kind]}

@@ -8,6 +8,7 @@ import type { SchemaForm } from "./useSchemaForm";
 export interface FormSubmission {
   submitForm: () => void;
   isSubmitting: boolean;
+  hasInvalidFields: boolean;
   /** A failure that belongs to no single field. */
   errorMessage?: string;
 }
@@ -17,7 +18,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   form: SchemaForm<Input, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmission {
-  const { isSubmitting } = useFormState({ control: form.control });
+  const { isSubmitting, errors } = useFormState({ control: form.control });
   const [errorMessage, setErrorMessage] = useState<string>();
   // Two taps can arrive before the button renders as disabled.
   const isRunningRef = useRef(false);
@@ -41,5 +42,10 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       .finally(() => (isRunningRef.current = false));
   }
 
-  return { submitForm, isSubmitting, errorMessage };
+  return {
+    submitForm,
+    isSubmitting,
+    hasInvalidFields: Object.keys(errors).length > 0,
+    errorMessage,
+  };
 }

@@ -9,6 +9,7 @@ import { SectionHeader } from "../ui/Section";
 
 interface CardListScreenProps<Row> {
   title: string;
+  subtitle?: string;
   rows: readonly Row[];
   /** Returns a ListItem. Each one gets its own card. */
   renderRow: (row: Row) => ReactNode;
@@ -23,6 +24,7 @@ interface CardListScreenProps<Row> {
 /** A screen that is one virtualised list, such as the target of "See all". */
 export function CardListScreen<Row extends { id: string }>({
   title,
+  subtitle,
   rows,
   renderRow,
   getGroupTitle,
@@ -39,7 +41,7 @@ export function CardListScreen<Row extends { id: string }>({
 
   return (
     <Screen
-      header={<ScreenHeader title={title} />}
+      header={<ScreenHeader title={title} subtitle={subtitle} />}
       floatingButton={floatingButton}
       isScrollable={false}
     >

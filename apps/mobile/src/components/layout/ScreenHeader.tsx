@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { useCloseScreen, useIsInDetailPane } from "./SplitView";
+import { useEscapeKey } from "./useEscapeKey";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 
@@ -14,16 +15,19 @@ const BUTTON_WIDTH = 44;
 
 interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
-  /** Forms close with a cross; other screens go back with an arrow. */
+  /** Names the record that the screen belongs to. */
+  subtitle?: string;
+  /** Forms close with a cross or Escape; other screens go back with an arrow. */
   isForm?: boolean;
 }
 
 /** children are the buttons at the end of the header. */
-export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, isForm, children }: ScreenHeaderProps): ReactNode {
   const closeScreen = useCloseScreen();
   const [buttonsWidth, setButtonsWidth] = useState(BUTTON_WIDTH);
   const isInDetailPane = useIsInDetailPane();
   const hasCloseIcon = isInDetailPane || isForm;
+  useEscapeKey(hasCloseIcon ? closeScreen : undefined);
   // A pane's header lines up with the TabHeader beside it.
   const heightClassName = isInDetailPane ? "min-h-[68px]" : "min-h-[60px]";
   return (
@@ -35,15 +39,27 @@ export function ScreenHeader({ title, isForm, children }: ScreenHeaderProps): Re
           onPress={closeScreen}
         />
       </View>
-      <Text
-        variant="header"
-        role="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        className="shrink text-center"
-      >
-        {title}
-      </Text>
+      <View className="shrink">
+        <Text
+          variant="header"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          className="text-center"
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="meta"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="text-center"
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       <View className="flex-1 flex-row justify-end" style={{ minWidth: buttonsWidth }}>
         <View
           className="min-w-11 flex-row items-center"

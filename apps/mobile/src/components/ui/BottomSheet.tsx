@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
@@ -18,10 +18,12 @@ import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
+import { useBreakpoints } from "../layout/useBreakpoints";
 
 // Reanimated skips the motion when the system asks for reduced motion.
 const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 const DISMISS_DRAG_DISTANCE = 80;
+const WINDOW_MARGIN = 24;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -34,7 +36,7 @@ interface BottomSheetProps extends PropsWithChildren<SheetProps> {
   footer?: ReactNode;
 }
 
-/** children are mounted only while the sheet is open or closing. */
+/** On a wide window it is centred. children are mounted only while it is open or closing. */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
   const [isMounted, setIsMounted] = useState(props.isOpen);
   if (props.isOpen && !isMounted) setIsMounted(true);
@@ -57,6 +59,7 @@ export function BottomSheet(props: BottomSheetProps): ReactNode {
 function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetProps): ReactNode {
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isCentered = useBreakpoints().hasSideRail;
   const offsetY = useSharedValue(windowHeight);
 
   useEffect(() => {
@@ -78,23 +81,38 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the bottom inset, which the panel already has as padding.
+      // The keyboard covers the bottom inset, which the panel already clears.
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.container, { paddingTop: insets.top + 24 }]}
+      style={[
+        styles.container,
+        isCentered && styles.centeredContainer,
+        { paddingTop: insets.top + WINDOW_MARGIN },
+      ]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-        <Pressable aria-hidden tabIndex={-1} style={styles.container} onPress={() => onClose()} />
+        {/* Not a Pressable, which a browser would focus as the sheet's first control. */}
+        <View
+          style={styles.container}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
       </Animated.View>
       <Animated.View style={[styles.panel, panelStyle]}>
         <View
-          className="shrink rounded-t-[28px] border border-b-0 border-border bg-background"
-          style={{ paddingBottom: insets.bottom }}
+          className={`shrink overflow-hidden border border-border bg-background ${isCentered ? "rounded-[28px]" : "rounded-t-[28px] border-b-0"}`}
+          style={
+            isCentered
+              ? { marginBottom: insets.bottom + WINDOW_MARGIN }
+              : { paddingBottom: insets.bottom }
+          }
         >
           <GestureDetector gesture={drag}>
-            <View collapsable={false} className="pl-5 pr-2.5 pt-2">
-              <View className="h-1 w-10 self-center rounded-badge bg-outline opacity-50" />
+            <View collapsable={false} className="px-2.5 pt-2">
+              {!isCentered && (
+                <View className="h-1 w-10 self-center rounded-badge bg-outline opacity-50" />
+              )}
               <View className="flex-row items-center gap-2">
-                <Text variant="header" role="heading" className="flex-1">
+                <Text variant="header" role="heading" className="flex-1 py-2 pl-2.5">
                   {title}
                 </Text>
                 <IconButton icon={X} label={t("common.close")} onPress={onClose} />
@@ -111,6 +129,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: "flex-end" },
+  centeredContainer: { justifyContent: "center" },
   scrim: { backgroundColor: fixedColors.scrim },
   panel: { flexShrink: 1, width: "100%", maxWidth: contentWidth.form, alignSelf: "center" },
 });

@@ -6,12 +6,21 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const LAYOUT_CLASS_NAMES = {
+  content: "px-3.5",
+  /** A third of the row, so that three or six chips line up. */
+  third: "min-w-[31%] grow justify-center px-2",
+  /** An equal share of the row, with no room for a tick. */
+  compact: "min-w-10 grow justify-center px-1",
+};
+
 interface ChipProps {
   label: string;
   onPress: () => void;
   role?: "button" | "radio" | "checkbox";
   isSelected?: boolean;
   leading?: ReactNode;
+  layout?: keyof typeof LAYOUT_CLASS_NAMES;
 }
 
 export function Chip({
@@ -20,16 +29,17 @@ export function Chip({
   role = "button",
   isSelected = false,
   leading,
+  layout = "content",
 }: ChipProps): ReactNode {
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === "button" ? undefined : isSelected}
-      className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-badge border px-3.5 ${isSelected ? "border-primary bg-primary" : "border-outline/40 bg-surface"}`}
+      className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-badge border ${LAYOUT_CLASS_NAMES[layout]} ${isSelected ? "border-primary bg-primary" : "border-outline/40 bg-surface"}`}
       onPress={() => onPress()}
     >
-      {isSelected && role === "checkbox" ? (
+      {isSelected && role === "checkbox" && layout !== "compact" ? (
         <Icon icon={Check} color="onPrimary" size={15} />
       ) : (
         leading
@@ -59,7 +69,8 @@ export function ChipGroup<Value>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+  isGrid,
+}: ChoiceProps<Value> & { isGrid?: boolean }): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-2">
       {options.map((option) => (
@@ -68,6 +79,7 @@ export function ChipGroup<Value>({
           role="radio"
           label={option.label}
           leading={option.leading}
+          layout={isGrid ? "third" : "content"}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -24,10 +24,15 @@ export function EmptyState({
     <View className="grow items-center justify-center gap-4 px-4 py-8">
       <SpeciesTile species={artwork} size={120} />
       <View className="max-w-80 gap-1.5">
-        <Text variant="tabHeader" role="heading" className="text-center">
+        <Text variant="tabHeader" role="heading" className="text-center web:text-balance">
           {title}
         </Text>
-        <Text color="textMuted" className="text-center">
+        <Text
+          color="textMuted"
+          textBreakStrategy="balanced"
+          lineBreakStrategyIOS="push-out"
+          className="text-center web:text-balance"
+        >
           {message}
         </Text>
       </View>

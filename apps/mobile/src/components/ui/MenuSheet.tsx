@@ -3,6 +3,7 @@ import { compact } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState, type ReactNode } from "react";
+import { Platform } from "react-native";
 
 import { BottomSheet, type SheetProps } from "./BottomSheet";
 import { ListCard } from "./Card";
@@ -10,7 +11,7 @@ import { IconBadge } from "./IconBadge";
 import { IconButton } from "./IconButton";
 import { ListItem } from "./ListItem";
 
-export interface MenuAction {
+interface MenuAction {
   icon: LucideIcon;
   label: string;
   description?: string;
@@ -25,8 +26,16 @@ interface MenuProps {
 }
 
 export function MenuSheet({ actions, ...sheetProps }: MenuProps & SheetProps): ReactNode {
+  const [sheetKey, setSheetKey] = useState(0);
+
+  function closeMenu(): void {
+    // Remounting skips the exit. A browser then restores focus before the next overlay takes it.
+    if (Platform.OS === "web") setSheetKey(sheetKey + 1);
+    sheetProps.onClose();
+  }
+
   return (
-    <BottomSheet {...sheetProps}>
+    <BottomSheet key={sheetKey} {...sheetProps}>
       <ListCard>
         {compact(actions).map(({ icon, label, description, isDestructive, onPress }) => (
           <ListItem
@@ -37,7 +46,7 @@ export function MenuSheet({ actions, ...sheetProps }: MenuProps & SheetProps): R
             leading={<IconBadge icon={icon} tone={isDestructive ? "danger" : "accent"} />}
             trailing={null}
             onPress={() => {
-              sheetProps.onClose();
+              closeMenu();
               onPress();
             }}
           />

@@ -11,6 +11,7 @@ import { Portal } from "react-native-paper";
 import { ThemeVariables } from "@/theme/ThemeVariables";
 
 import { useOverlayRegistration } from "./OverlayHost";
+import { useBrowserBack } from "../layout/useBrowserBack";
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -51,7 +52,12 @@ function PhoneOverlay({ isOpen = true, onDismiss, children }: OverlayProps): Rea
 }
 
 /** In a browser, Modal traps focus and closes on Escape. It renders outside the theme's root. */
-function BrowserOverlay({ label, onDismiss, children }: OverlayProps): ReactNode {
+function BrowserOverlay({ label, isOpen = true, onDismiss, children }: OverlayProps): ReactNode {
+  useBrowserBack(isOpen, (event) => {
+    event.preventDefault();
+    onDismiss();
+  });
+
   return (
     <Modal transparent aria-label={label} onRequestClose={onDismiss}>
       <ThemeVariables>{children}</ThemeVariables>

@@ -1,3 +1,4 @@
+import { formatEmail } from "@faunaday/shared/formatters/names";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -16,7 +17,9 @@ export function PersonSummary({ person, trailing, children }: PersonSummaryProps
       <InitialsAvatar name={person.displayName} size="large" />
       <View className="flex-1">
         <Text variant="header">{person.displayName}</Text>
-        <Text variant="secondary">{person.email}</Text>
+        <Text variant="secondary" selectable={false}>
+          {formatEmail(person.email)}
+        </Text>
         {children}
       </View>
       {trailing}

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
+
 import type { ChoiceProps } from "./Chip";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
-  /** Sizes the control to its labels. On a phone, growing segments fill the parent's whole row. */
+  /** Sizes the control to its labels. Otherwise segments of equal width fill the parent's row. */
   isCompact?: boolean;
 }
 
@@ -26,16 +28,17 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            className={`min-h-11 min-w-[72px] rounded-input p-[3px] ${isCompact ? "" : "grow"}`}
+            className={`min-h-11 min-w-[72px] rounded-input p-[3px] ${isCompact ? "" : "flex-1"}`}
             onPress={() => onChange(option.value)}
           >
             <View
-              className={`grow items-center justify-center rounded-[11px] px-3.5 ${isSelected ? "bg-primary" : ""}`}
+              className={`grow items-center justify-center rounded-[11px] ${isCompact ? "px-3.5" : "px-1"} ${isSelected ? "bg-primary" : ""}`}
             >
               <Text
                 variant="label"
                 color={isSelected ? "onPrimary" : "text"}
-                maxFontSizeMultiplier={1.4}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
                 {option.label}
               </Text>

@@ -15,11 +15,12 @@ interface WeekdayPickerProps {
 /** A checkbox for each weekday, in the order of the device's locale. */
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-0.5">
       {listDisplayWeekdays().map((weekday) => (
         <Chip
           key={weekday}
           role="checkbox"
+          layout="compact"
           label={formatWeekday(weekday, "weekday")}
           isSelected={value.includes(weekday)}
           onPress={() => onChange(xor(value, [weekday]))}

@@ -8,8 +8,9 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { PasswordField } from "@/features/auth/AccountFields";
 import { ForgotPasswordButton } from "@/features/auth/ForgotPasswordButton";
-import { PasswordField } from "@/features/auth/PasswordField";
 import { showSnackbar } from "@/stores/feedback";
 import { useSession, useSessionState } from "@/stores/session";
 import { useIsOffline } from "@/stores/workspace";
@@ -45,8 +46,10 @@ export function ChangePasswordScreen(): ReactNode {
           name="newPassword"
           label={t("auth.newPassword")}
           isNew
+          submitsForm
         />
       </Card>
+      <Text variant="secondary">{t("account.changePasswordEffect")}</Text>
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { deleteAccount, fetchDeletionEffects } from "@faunaday/shared/api/account";
 import { formatError } from "@faunaday/shared/formatters/errors";
+import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { accountDeletionSchema } from "@faunaday/shared/schemas/account";
 import type { AccountDeletion, DeletionEffect } from "@faunaday/shared/types/api";
@@ -7,6 +8,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
+import { FormScrollView } from "@/components/forms/FormScrollView";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -15,7 +17,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { SkeletonRows } from "@/components/ui/SkeletonRows";
-import { PasswordField } from "@/features/auth/PasswordField";
+import { PasswordField } from "@/features/auth/AccountFields";
 import { confirmAction, showSnackbar } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 import { useSession, useSessionState } from "@/stores/session";
@@ -60,13 +62,14 @@ function DeleteAccountForm({ effects }: { effects: readonly DeletionEffect[] }):
       title={t("account.deletion.title")}
       form={form}
       submitLabel={t("account.deletion.title")}
+      isDestructive
       disabledReason={isBlocked ? t("account.deletion.blockedReason") : undefined}
       onSubmit={submitDeletion}
     >
       <Notice
         tone="danger"
         title={t("account.deletion.warningTitle")}
-        message={t("account.deletion.warningMessage", { email })}
+        message={t("account.deletion.warningMessage", { email: formatEmail(email) })}
       />
       {effects.length > 0 && (
         <Section title={t("account.deletion.businesses")}>
@@ -97,17 +100,22 @@ export function DeleteAccountScreen(): ReactNode {
 
   if (effectsQuery.data) return <DeleteAccountForm effects={effectsQuery.data} />;
   return (
-    <Screen header={<ScreenHeader title={t("account.deletion.title")} isForm />}>
-      {effectsQuery.isError ? (
-        <EmptyState
-          artwork="bird"
-          title={t("account.deletion.loadFailed")}
-          message={formatError(effectsQuery.error)}
-          action={{ label: t("common.retry"), onPress: effectsQuery.refetch }}
-        />
-      ) : (
-        <SkeletonRows />
-      )}
+    <Screen
+      header={<ScreenHeader title={t("account.deletion.title")} isForm />}
+      isScrollable={false}
+    >
+      <FormScrollView>
+        {effectsQuery.isError ? (
+          <EmptyState
+            artwork="bird"
+            title={t("account.deletion.loadFailed")}
+            message={formatError(effectsQuery.error)}
+            action={{ label: t("common.retry"), onPress: effectsQuery.refetch }}
+          />
+        ) : (
+          <SkeletonRows />
+        )}
+      </FormScrollView>
     </Screen>
   );
 }

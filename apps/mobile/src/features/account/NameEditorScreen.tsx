@@ -26,7 +26,7 @@ export function NameEditorScreen(): ReactNode {
 
   return (
     <FormScreen
-      title={t("account.name")}
+      title={t("account.editName")}
       form={form}
       draftKey="displayName"
       disabledReason={isOffline ? t("common.needsConnection") : undefined}
@@ -40,8 +40,7 @@ export function NameEditorScreen(): ReactNode {
           label={t("auth.yourName")}
           hint={t("account.nameHint")}
           autoComplete="name"
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
+          isLast
           autoFocus
         />
       </Card>

@@ -41,13 +41,19 @@ function listOtherFacts(animal: AnimalRead): Fact[] {
   ];
 }
 
-function FactGrid({ facts }: { facts: readonly Fact[] }): ReactNode {
+function FactGrid({
+  facts,
+  cellClassName = "",
+}: {
+  facts: readonly Fact[];
+  cellClassName?: string;
+}): ReactNode {
   const knownFacts = facts.filter(({ value }) => value);
   if (knownFacts.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <View className="flex-row flex-wrap gap-x-4 gap-y-3">
       {knownFacts.map((fact) => (
-        <View key={fact.label} className="min-w-[21%] max-w-full">
+        <View key={fact.label} className={`max-w-full grow ${cellClassName}`}>
           <LabelledValue {...fact} />
         </View>
       ))}
@@ -60,7 +66,7 @@ export function AnimalFacts({ animal }: { animal: AnimalRead }): ReactNode {
   return (
     <>
       <FactGrid facts={listKeyFacts(animal, useToday())} />
-      {isExpanded && <FactGrid facts={listOtherFacts(animal)} />}
+      {isExpanded && <FactGrid facts={listOtherFacts(animal)} cellClassName="basis-[45%]" />}
       <TextButton
         label={t(isExpanded ? "animals.fewerDetails" : "common.moreDetails")}
         onPress={() => setIsExpanded(!isExpanded)}

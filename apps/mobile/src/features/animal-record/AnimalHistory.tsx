@@ -74,7 +74,8 @@ export function AnimalHistoryScreen({ animalId }: { animalId: string }): ReactNo
 
   return (
     <CardListScreen
-      title={joinDetails(t("animals.history"), animal.name)}
+      title={t("animals.history")}
+      subtitle={animal.name}
       rows={entries}
       renderRow={(entry) => <HistoryItem entry={entry} />}
       getGroupTitle={({ occurredAt }) => toLocalDate(occurredAt, timezone).slice(0, 4)}

@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 
 import { DeferredChildren } from "@/components/layout/DeferredChildren";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { DeletedRecordNotice } from "@/features/animals/DeletedRecordNotice";
 import { AnimalStaysSection } from "@/features/boarding/AnimalStaysSection";
@@ -31,14 +31,8 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
   const bookingAction = useBookingAction();
   const isEditable = !animal.deletedAt;
 
-  return (
-    <Screen
-      header={
-        <ScreenHeader title={animal.name}>
-          {isEditable && <AnimalHeaderActions animal={animal} />}
-        </ScreenHeader>
-      }
-    >
+  const firstColumn = (
+    <>
       <DeletedRecordNotice record={animal} />
       <AnimalIdentityCard animal={animal} />
       {isEditable && (
@@ -56,17 +50,31 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
       )}
       <DeferredChildren initialCount={1}>
         <NotesCard record={animal} />
+        {access.boarding && <AnimalStaysSection animal={animal} />}
+        {access.clinical && <AnimalPlansSection animal={animal} />}
         <AnimalUpcomingSection animalId={animal.id} />
         <AnimalHistorySection animalId={animal.id} />
-        {access.boarding && <AnimalStaysSection animal={animal} />}
+      </DeferredChildren>
+    </>
+  );
+
+  return (
+    <TwoColumnScreen
+      header={
+        <ScreenHeader title={animal.name}>
+          {isEditable && <AnimalHeaderActions animal={animal} />}
+        </ScreenHeader>
+      }
+      firstColumn={firstColumn}
+    >
+      <DeferredChildren initialCount={0}>
         {access.clinical && <AnimalReportsSection animal={animal} />}
-        {access.clinical && <AnimalPlansSection animal={animal} />}
         {access.breeding && <AnimalBreedingSection animal={animal} />}
         <AnimalMediaSection animal={animal} />
         <AnimalHealthSection animal={animal} />
         <AnimalWeightSection animal={animal} />
       </DeferredChildren>
-    </Screen>
+    </TwoColumnScreen>
   );
 }
 

@@ -1,4 +1,3 @@
-import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { isUpcoming, listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
@@ -47,7 +46,8 @@ export function AnimalUpcomingScreen({ animalId }: { animalId: string }): ReactN
 
   return (
     <CardListScreen
-      title={joinDetails(t("animals.upcoming"), animal.name)}
+      title={t("animals.upcoming")}
+      subtitle={animal.name}
       rows={appointments}
       renderRow={renderAppointment}
       emptyState={

@@ -2,7 +2,6 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalInput, AnimalValues } from "@faunaday/shared/schemas/animal";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
 
 import { ChipField } from "@/components/forms/ChipField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
@@ -10,7 +9,6 @@ import { OptionalFields } from "@/components/forms/OptionalFields";
 import { TextField } from "@/components/forms/TextField";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
 
 import { NEUTERED_OPTIONS } from "./animalOptions";
 
@@ -36,6 +34,7 @@ export function AnimalDetailFields({ form, isDeceased }: AnimalDetailFieldsProps
           name="isNeutered"
           label={t("animals.fields.isNeutered")}
           options={NEUTERED_OPTIONS}
+          isGrid
         />
         <TextField control={control} name="coatColor" label={t("animals.fields.coatColor")} />
         <TextField
@@ -52,16 +51,14 @@ export function AnimalDetailFields({ form, isDeceased }: AnimalDetailFieldsProps
           label={t("animals.fields.registrationNumber")}
         />
         {isDeceased && (
-          <View className="gap-1.5">
-            <DateTimeField
-              control={control}
-              name="deceasedOn"
-              mode="date"
-              label={t("animals.fields.deceasedOn")}
-              isClearable
-            />
-            <Text variant="meta">{t("animals.deceased.undoHint")}</Text>
-          </View>
+          <DateTimeField
+            control={control}
+            name="deceasedOn"
+            mode="date"
+            label={t("animals.fields.deceasedOn")}
+            hint={t("animals.deceased.undoHint")}
+            isClearable
+          />
         )}
       </Card>
     </OptionalFields>

@@ -1,5 +1,6 @@
 import { buildAnimalCreation } from "@faunaday/shared/actions/animals";
 import { buildDailyWeightRecording } from "@faunaday/shared/actions/health";
+import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Mutation } from "@faunaday/shared/offline/mutation";
 import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
@@ -24,6 +25,7 @@ import { Card } from "@/components/ui/Card";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
+import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
 
@@ -44,6 +46,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
   const editor = useRecordEditor("animals", animalId);
   const { recordId, savedRecord, initialRecord } = editor;
   const { cache } = useWorkspace();
+  const client = useRecord("clients", initialRecord?.clientId ?? clientId);
   const today = useToday();
   const form = useSchemaForm(createAnimalSchema(today), getAnimalInput(initialRecord));
   const { control } = form;
@@ -78,6 +81,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
   return (
     <FormScreen
       title={t(savedRecord ? "animals.edit" : "animals.new")}
+      subtitle={formatClientName(client)}
       form={form}
       draftKey={`animal:${animalId ?? clientId ?? "new"}`}
       onSubmit={saveAnimal}
@@ -95,6 +99,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
           name="species"
           label={t("animals.fields.species")}
           options={SPECIES_OPTIONS}
+          isGrid
         />
         <TextField control={control} name="breed" kind="name" label={t("animals.fields.breed")} />
         <ChipField
@@ -102,6 +107,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
           name="sex"
           label={t("animals.fields.sex")}
           options={SEX_OPTIONS}
+          isGrid
         />
       </Card>
       <Card>

@@ -40,7 +40,7 @@ export function AnimalSummaryCard({
           className="flex-1 flex-row items-center gap-3 rounded-tile"
           onPress={() => router.push(`/animals/${animal.id}`)}
         >
-          <AnimalAvatar animal={animal} size={60} />
+          <AnimalAvatar animal={animal} size={52} />
           <View className="flex-1">
             <Text variant="section">{animal.name}</Text>
             <Text variant="secondary">

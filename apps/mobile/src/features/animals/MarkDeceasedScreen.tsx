@@ -6,21 +6,21 @@ import type { AnimalRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-import { Card, ListCard } from "@/components/ui/Card";
+import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
-
-import { AnimalListItem } from "./AnimalListItem";
 
 function MarkDeceasedForm({ animal }: { animal: AnimalRead }): ReactNode {
   const workspace = useWorkspace();
@@ -52,9 +52,12 @@ function MarkDeceasedForm({ animal }: { animal: AnimalRead }): ReactNode {
       submitLabel={t("animals.deceased.mark")}
       onSubmit={saveDeath}
     >
-      <ListCard>
-        <AnimalListItem animal={animal} />
-      </ListCard>
+      <View className="items-center gap-3 px-4 py-4">
+        <AnimalAvatar animal={animal} size={96} />
+        <Text color="textMuted" className="max-w-80 text-center">
+          {t("animals.deceased.explanation", { name })}
+        </Text>
+      </View>
       <Card>
         <DateTimeField
           control={form.control}
@@ -62,7 +65,6 @@ function MarkDeceasedForm({ animal }: { animal: AnimalRead }): ReactNode {
           mode="date"
           label={t("animals.fields.deceasedOn")}
         />
-        <Text variant="secondary">{t("animals.deceased.explanation", { name })}</Text>
       </Card>
       {consequences.length > 0 && <Notice icon={CalendarX} title={consequences.join(" ")} />}
     </FormScreen>

@@ -9,8 +9,8 @@ import { useState, type ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuSheet";
@@ -23,7 +23,7 @@ import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useAccess } from "@/stores/access";
 import { useRecord } from "@/stores/records";
 
-import { AppointmentFacts, PreviousVisitNotes } from "./AppointmentFacts";
+import { AppointmentFacts, AppointmentTreatments, PreviousVisitNotes } from "./AppointmentFacts";
 import { BookAgainSheet } from "./BookAgainSheet";
 import { TextClientSection } from "./TextClientSection";
 import { useStatusChange } from "./useStatusChange";
@@ -92,8 +92,8 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
     </ActionBar>
   );
 
-  return (
-    <Screen header={header} footer={footer}>
+  const firstColumn = (
+    <>
       <AnimalSummaryCard
         animalId={appointment.animalId}
         badges={
@@ -104,6 +104,12 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
         }
       />
       <AppointmentFacts appointment={appointment} />
+    </>
+  );
+
+  return (
+    <TwoColumnScreen header={header} footer={footer} firstColumn={firstColumn}>
+      <AppointmentTreatments appointment={appointment} />
       <NotesCard record={appointment} />
       <PreviousVisitNotes appointment={appointment} />
       {access.clinical && <AppointmentReportSection appointment={appointment} />}
@@ -114,7 +120,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
         isOpen={isRebooking}
         onClose={() => setIsRebooking(false)}
       />
-    </Screen>
+    </TwoColumnScreen>
   );
 }
 

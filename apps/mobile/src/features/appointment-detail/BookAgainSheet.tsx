@@ -4,6 +4,7 @@ import { addDays, countDaysBetween, toLocalDate } from "@faunaday/shared/rules/t
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import type { ReactNode } from "react";
 
 import type { SheetProps } from "@/components/ui/BottomSheet";
@@ -18,23 +19,39 @@ export function BookAgainSheet({
   ...sheetProps
 }: SheetProps & { appointment: AppointmentRead }): ReactNode {
   const { timezone } = useAppointmentSummary(appointment);
+  const today = useToday();
   const appointmentDate = toLocalDate(appointment.start, timezone);
   // An old appointment counts from its weekday in the past seven days, so every choice is ahead.
-  const elapsedWeeks = Math.max(0, Math.floor(countDaysBetween(appointmentDate, useToday()) / 7));
+  const elapsedWeeks = Math.max(0, Math.floor(countDaysBetween(appointmentDate, today) / 7));
 
-  const actions = WEEK_COUNTS.map((weekCount) => {
+  function openEditor(date: string): void {
+    router.push({
+      pathname: "/calendar/appointments/new",
+      params: { copyOfId: appointment.id, date },
+    });
+  }
+
+  const weekActions = WEEK_COUNTS.map((weekCount) => {
     const date = addDays(appointmentDate, (elapsedWeeks + weekCount) * 7);
     return {
       icon: CalendarPlus,
       label: t("appointments.detail.inWeeks", { weekCount }),
       description: `${formatDate(date, "long")}, ${formatTime(appointment.start, timezone)}`,
-      onPress: () =>
-        router.push({
-          pathname: "/calendar/appointments/new",
-          params: { copyOfId: appointment.id, date },
-        }),
+      onPress: () => openEditor(date),
     };
   });
 
-  return <MenuSheet title={t("appointments.detail.bookAgain")} actions={actions} {...sheetProps} />;
+  const otherDateAction = {
+    icon: CalendarSearch,
+    label: t("appointments.detail.otherDate"),
+    onPress: () => openEditor(addDays(today, 1)),
+  };
+
+  return (
+    <MenuSheet
+      title={t("appointments.detail.bookAgain")}
+      actions={[...weekActions, otherDateAction]}
+      {...sheetProps}
+    />
+  );
 }

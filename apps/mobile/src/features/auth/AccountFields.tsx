@@ -3,20 +3,36 @@ import User from "lucide-react-native/icons/user";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 
-import { TextField } from "@/components/forms/TextField";
+import { TextField, type TextFieldProps } from "@/components/forms/TextField";
 import type { ControlledFieldProps } from "@/components/forms/useSchemaForm";
-import type { TextInputProps } from "@/components/ui/TextInput";
+
+type AccountFieldProps<Input extends FieldValues> = ControlledFieldProps<Input> &
+  Partial<Pick<TextFieldProps<Input>, "label" | "hint" | "submitsForm">>;
 
 export function DisplayNameField<Input extends FieldValues>(
-  props: ControlledFieldProps<Input>,
+  props: AccountFieldProps<Input>,
 ): ReactNode {
   return (
-    <TextField {...props} kind="name" icon={User} label={t("auth.yourName")} autoComplete="name" />
+    <TextField kind="name" icon={User} label={t("auth.yourName")} autoComplete="name" {...props} />
   );
 }
 
-export function EmailField<Input extends FieldValues>(
-  props: ControlledFieldProps<Input> & Pick<TextInputProps, "returnKeyType" | "onSubmitEditing">,
-): ReactNode {
-  return <TextField {...props} kind="email" label={t("auth.email")} autoComplete="email" />;
+export function EmailField<Input extends FieldValues>(props: AccountFieldProps<Input>): ReactNode {
+  return <TextField kind="email" label={t("auth.email")} autoComplete="email" {...props} />;
+}
+
+/** isNew says that the user is choosing the password, as opposed to recalling it. */
+export function PasswordField<Input extends FieldValues>({
+  isNew,
+  ...props
+}: AccountFieldProps<Input> & { isNew?: boolean }): ReactNode {
+  return (
+    <TextField
+      kind="password"
+      label={t("auth.password")}
+      hint={isNew ? t("auth.passwordHint") : undefined}
+      autoComplete={isNew ? "new-password" : "current-password"}
+      {...props}
+    />
+  );
 }

@@ -1,4 +1,5 @@
 import { confirmPasswordReset, requestPasswordReset } from "@faunaday/shared/api/auth";
+import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { resetConfirmationSchema, resetRequestSchema } from "@faunaday/shared/schemas/auth";
 import KeyRound from "lucide-react-native/icons/key-round";
@@ -12,10 +13,9 @@ import { Button } from "@/components/ui/Button";
 import { showSnackbar } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 
-import { EmailField } from "./AccountFields";
+import { EmailField, PasswordField } from "./AccountFields";
+import { AuthForm } from "./AuthForm";
 import { AuthScreen } from "./AuthScreen";
-import { PasswordField } from "./PasswordField";
-import { SubmitButton } from "./SubmitButton";
 
 interface RequestStepProps {
   initialEmail: string;
@@ -33,13 +33,9 @@ function RequestStep({ initialEmail, onSent, onSkip }: RequestStepProps): ReactN
 
   return (
     <AuthScreen title={t("auth.reset.title")} subtitle={t("auth.reset.subtitle")}>
-      <EmailField
-        control={form.control}
-        name="email"
-        returnKeyType="send"
-        onSubmitEditing={submission.submitForm}
-      />
-      <SubmitButton label={t("auth.reset.sendCode")} submission={submission} />
+      <AuthForm submission={submission} submitLabel={t("auth.reset.sendCode")}>
+        <EmailField control={form.control} name="email" submitsForm />
+      </AuthForm>
       <Button label={t("auth.reset.haveCode")} variant="secondary" onPress={onSkip} />
     </AuthScreen>
   );
@@ -69,7 +65,7 @@ function ConfirmationStep({
       title={t("auth.reset.confirmTitle")}
       subtitle={
         requestedEmail
-          ? t("auth.reset.codeSent", { email: requestedEmail })
+          ? t("auth.reset.codeSent", { email: formatEmail(requestedEmail) })
           : t("auth.reset.confirmSubtitle")
       }
       alternative={{
@@ -78,22 +74,23 @@ function ConfirmationStep({
         onPress: onRestart,
       }}
     >
-      <TextField
-        control={form.control}
-        name="code"
-        kind="code"
-        icon={KeyRound}
-        label={t("auth.reset.code")}
-        autoComplete="one-time-code"
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label={t("auth.newPassword")}
-        isNew
-        onSubmit={submission.submitForm}
-      />
-      <SubmitButton label={t("auth.reset.submit")} submission={submission} />
+      <AuthForm submission={submission} submitLabel={t("auth.reset.submit")}>
+        <TextField
+          control={form.control}
+          name="code"
+          kind="code"
+          icon={KeyRound}
+          label={t("auth.reset.code")}
+          autoComplete="one-time-code"
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t("auth.newPassword")}
+          isNew
+          submitsForm
+        />
+      </AuthForm>
     </AuthScreen>
   );
 }

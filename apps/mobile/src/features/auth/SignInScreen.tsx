@@ -12,11 +12,10 @@ import { Notice } from "@/components/ui/Notice";
 import { useRuntime } from "@/stores/runtime";
 import { useAuthentication } from "@/stores/session";
 
-import { EmailField } from "./AccountFields";
+import { EmailField, PasswordField } from "./AccountFields";
+import { AuthForm } from "./AuthForm";
 import { AuthScreen } from "./AuthScreen";
 import { ForgotPasswordButton } from "./ForgotPasswordButton";
-import { PasswordField } from "./PasswordField";
-import { SubmitButton } from "./SubmitButton";
 
 export function SignInScreen(): ReactNode {
   const { sessions } = useRuntime();
@@ -31,6 +30,7 @@ export function SignInScreen(): ReactNode {
     <AuthScreen
       title={t("common.appName")}
       subtitle={t("auth.tagline")}
+      hasBackButton={false}
       alternative={{
         question: t("auth.newHere"),
         label: t("auth.createAnAccount"),
@@ -40,10 +40,11 @@ export function SignInScreen(): ReactNode {
       {status === "expired" && (
         <Notice title={t("auth.expired.title")} message={t("auth.expired.message")} />
       )}
-      <EmailField control={form.control} name="email" />
-      <PasswordField control={form.control} name="password" onSubmit={submission.submitForm} />
-      <ForgotPasswordButton email={email} />
-      <SubmitButton label={t("auth.signIn")} submission={submission} />
+      <AuthForm submission={submission} submitLabel={t("auth.signIn")}>
+        <EmailField control={form.control} name="email" />
+        <PasswordField control={form.control} name="password" submitsForm />
+        <ForgotPasswordButton email={email} />
+      </AuthForm>
       <Button
         label={t("auth.haveInviteCode")}
         variant="secondary"

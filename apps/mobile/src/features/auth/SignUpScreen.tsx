@@ -8,10 +8,9 @@ import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { useRuntime } from "@/stores/runtime";
 
-import { DisplayNameField, EmailField } from "./AccountFields";
+import { DisplayNameField, EmailField, PasswordField } from "./AccountFields";
+import { AuthForm } from "./AuthForm";
 import { AuthScreen } from "./AuthScreen";
-import { PasswordField } from "./PasswordField";
-import { SubmitButton } from "./SubmitButton";
 
 export function SignUpScreen(): ReactNode {
   const { sessions } = useRuntime();
@@ -30,15 +29,11 @@ export function SignUpScreen(): ReactNode {
         onPress: () => router.dismissTo("/sign-in"),
       }}
     >
-      <DisplayNameField control={form.control} name="displayName" />
-      <EmailField control={form.control} name="email" />
-      <PasswordField
-        control={form.control}
-        name="password"
-        isNew
-        onSubmit={submission.submitForm}
-      />
-      <SubmitButton label={t("auth.createAccount")} submission={submission} />
+      <AuthForm submission={submission} submitLabel={t("auth.createAccount")}>
+        <DisplayNameField control={form.control} name="displayName" />
+        <EmailField control={form.control} name="email" />
+        <PasswordField control={form.control} name="password" isNew submitsForm />
+      </AuthForm>
     </AuthScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { isUpcoming, listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
 import { listAllClientAnimalIds } from "@faunaday/shared/selectors/deletedRecords";
@@ -75,6 +76,7 @@ export function ClientAppointmentsScreen({
   return (
     <CardListScreen
       title={PERIOD_TITLES[period]}
+      subtitle={formatClientName(client)}
       rows={appointments[period]}
       renderRow={renderAppointment}
       listHeader={!isComplete && <HistoryNotice status={appointments.historyStatus} />}

@@ -1,7 +1,6 @@
-import { formatClientName } from "@faunaday/shared/formatters/names";
+import { formatClientName, formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ClientRead } from "@faunaday/shared/types/api";
-import { compact } from "es-toolkit";
 import Navigation from "lucide-react-native/icons/navigation";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -25,11 +24,16 @@ export function ClientIdentityCard({ client }: { client: ClientRead }): ReactNod
         <InitialsAvatar name={name} size="large" />
         <View className="flex-1">
           <RecordName name={name} role="heading" />
-          {compact([phone, email]).map((detail, index) => (
-            <Text key={index} variant="secondary" selectable>
-              {detail}
+          {phone ? (
+            <Text variant="secondary" selectable>
+              {phone}
             </Text>
-          ))}
+          ) : null}
+          {email ? (
+            <Text variant="secondary" selectable={false}>
+              {formatEmail(email)}
+            </Text>
+          ) : null}
         </View>
         <UnsentMarker recordId={client.id} />
       </View>

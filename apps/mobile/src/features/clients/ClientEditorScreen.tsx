@@ -9,9 +9,11 @@ import {
 } from "@faunaday/shared/schemas/client";
 import { listDuplicateClients } from "@faunaday/shared/selectors/duplicates";
 import { router } from "expo-router";
+import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
+import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
@@ -90,19 +92,21 @@ export function ClientEditorScreen({
       onSubmit={saveClient}
     >
       <Card>
-        <TextField
-          control={control}
-          name="firstName"
-          kind="name"
-          label={t("clients.fields.firstName")}
-          autoFocus={!initialRecord}
-        />
-        <TextField
-          control={control}
-          name="lastName"
-          kind="name"
-          label={t("clients.fields.lastName")}
-        />
+        <FieldRow>
+          <TextField
+            control={control}
+            name="firstName"
+            kind="name"
+            label={t("clients.fields.firstName")}
+            autoFocus={!initialRecord}
+          />
+          <TextField
+            control={control}
+            name="lastName"
+            kind="name"
+            label={t("clients.fields.lastName")}
+          />
+        </FieldRow>
         <TextField control={control} name="phone" kind="phone" label={t("clients.fields.phone")} />
         <TextField control={control} name="email" kind="email" label={t("clients.fields.email")} />
       </Card>
@@ -112,6 +116,7 @@ export function ClientEditorScreen({
           control={control}
           name="address"
           kind="name"
+          icon={MapPin}
           label={t("clients.fields.address")}
         />
         <TextField

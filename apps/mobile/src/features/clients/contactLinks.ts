@@ -1,9 +1,8 @@
+/** Opens the device's own apps for calls, texts, email and maps. */
 import { t } from "@faunaday/shared/i18n/translate";
 import { Linking, Platform } from "react-native";
 
 import { showMessage } from "@/stores/feedback";
-
-/** Hands over to the phone's own apps. */
 
 function openLink(url: string): void {
   Linking.openURL(url).catch(() =>

@@ -39,7 +39,10 @@ export function HealthDueScreen(): ReactNode {
         )
       }
       emptyState={
-        <EmptyState title={t("health.due.emptyTitle")} message={t("health.due.emptyMessage")} />
+        <EmptyState
+          title={t(`health.due.emptyTitles.${filter}`)}
+          message={t("health.due.emptyMessage")}
+        />
       }
     />
   );

@@ -12,6 +12,7 @@ import {
 } from "@faunaday/shared/schemas/health";
 import type { ReactNode } from "react";
 
+import { DeleteButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
@@ -24,7 +25,6 @@ import { showSnackbar } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 
-import { DeleteEntryButton } from "./DeleteEntryButton";
 import { HealthRecordFields } from "./HealthRecordFields";
 
 interface HealthRecordEditorScreenProps {
@@ -63,18 +63,20 @@ export function HealthRecordEditorScreen({
     goBack();
   };
 
-  function deleteRecord(): Promise<void> {
-    form.reset();
-    return editor.saveMutation(buildDeleteMutation("healthRecords", recordId));
-  }
-
   return (
     <FormScreen
       title={t(savedRecord ? "health.edit" : "health.new")}
       form={form}
       draftKey={`healthRecord:${healthRecordId ?? `${animal.id}:${previousDoseId ?? "new"}`}`}
       headerAction={
-        savedRecord && <DeleteEntryButton collection="healthRecords" onDelete={deleteRecord} />
+        savedRecord && (
+          <DeleteButton
+            title={t("health.deleteTitle")}
+            message={t("health.deleteMessage")}
+            form={form}
+            onDelete={() => editor.saveMutation(buildDeleteMutation("healthRecords", recordId))}
+          />
+        )
       }
       onSubmit={saveRecord}
     >

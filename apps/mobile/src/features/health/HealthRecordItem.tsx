@@ -10,6 +10,7 @@ import type { ReactNode } from "react";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { TextButton } from "@/components/ui/TextButton";
+import { RecordChevron } from "@/features/sync-status/RecordChevron";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 
@@ -33,6 +34,7 @@ export function HealthRecordItem({
   const { id, name, batchNumber } = record;
   const canBeDue = !isSuperseded && isBookable(animal);
   const status = canBeDue ? getDueStatus(record, today) : "upToDate";
+  const isDue = status !== "upToDate";
   const renewButton = (
     <TextButton
       label={t("health.renew")}
@@ -55,11 +57,13 @@ export function HealthRecordItem({
           tone={canBeDue ? DUE_TONES[status] : "neutral"}
         />
       }
-      action={status !== "upToDate" && renewButton}
+      trailing={
+        isDue || animal.deletedAt ? <UnsentMarker recordId={id} /> : <RecordChevron recordId={id} />
+      }
+      action={isDue && renewButton}
       onPress={animal.deletedAt ? undefined : () => router.push(`/health-records/${id}/edit`)}
     >
       {canBeDue && <DueBadge record={record} />}
-      <UnsentMarker recordId={id} />
     </ListItem>
   );
 }

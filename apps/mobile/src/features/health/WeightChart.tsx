@@ -22,7 +22,7 @@ const PLOT_INSET = 8;
 /** Beyond this many points, markers would merge into a thick line. */
 const MAX_MARKER_COUNT = 24;
 
-export interface WeightSeries {
+interface WeightSeries {
   id: string;
   label: string;
   /** Oldest first. */

@@ -10,10 +10,10 @@ import {
   getWeightEntryInput,
   type WeightEntryValues,
 } from "@faunaday/shared/schemas/health";
-import type { WeightEntryRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
+import { DeleteButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
@@ -26,8 +26,6 @@ import { showSnackbar } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
-
-import { DeleteEntryButton } from "./DeleteEntryButton";
 
 interface WeightEntryEditorScreenProps {
   weightEntryId?: string;
@@ -60,11 +58,6 @@ export function WeightEntryEditorScreen({
     goBack();
   };
 
-  function deleteEntry(entry: WeightEntryRead): Promise<void> {
-    form.reset();
-    return editor.saveMutation(buildWeightEntryDeletion(cache, entry));
-  }
-
   return (
     <FormScreen
       title={t(savedRecord ? "health.weight.edit" : "health.weight.record")}
@@ -72,7 +65,12 @@ export function WeightEntryEditorScreen({
       draftKey={`weightEntry:${weightEntryId ?? animal.id}`}
       headerAction={
         savedRecord && (
-          <DeleteEntryButton collection="weightEntries" onDelete={() => deleteEntry(savedRecord)} />
+          <DeleteButton
+            title={t("health.weight.deleteTitle")}
+            message={t("health.weight.deleteMessage")}
+            form={form}
+            onDelete={() => editor.saveMutation(buildWeightEntryDeletion(cache, savedRecord))}
+          />
         )
       }
       onSubmit={saveEntry}

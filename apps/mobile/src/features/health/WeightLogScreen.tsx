@@ -1,4 +1,3 @@
-import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { listWeightEntries } from "@faunaday/shared/selectors/health";
 import Plus from "lucide-react-native/icons/plus";
@@ -30,7 +29,8 @@ export function WeightLogScreen({ animalId }: { animalId: string }): ReactNode {
     .reverse();
   return (
     <CardListScreen
-      title={joinDetails(t("health.weight.title"), animal.name)}
+      title={t("health.weight.title")}
+      subtitle={animal.name}
       rows={rows}
       renderRow={({ entry, previousEntry }) => (
         <WeightEntryItem entry={entry} previousEntry={previousEntry} isEditable={isEditable} />

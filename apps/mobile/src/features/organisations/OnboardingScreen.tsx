@@ -2,32 +2,83 @@ import { createOrganisation } from "@faunaday/shared/api/organisations";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/ids";
-import { onboardingSchema } from "@faunaday/shared/schemas/onboarding";
+import { onboardingSchema, type OnboardingValues } from "@faunaday/shared/schemas/onboarding";
 import { router } from "expo-router";
+import LogOut from "lucide-react-native/icons/log-out";
+import Ticket from "lucide-react-native/icons/ticket";
+import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
+import { FormFooter } from "@/components/forms/FormFooter";
+import { FormScreen } from "@/components/forms/FormScreen";
 import { FormScrollView } from "@/components/forms/FormScrollView";
-import { TextField } from "@/components/forms/TextField";
+import { SubmitFormContext } from "@/components/forms/SubmitFormContext";
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
-import { ActionBar } from "@/components/layout/ActionBar";
 import { goHome } from "@/components/layout/navigation";
 import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader, TabHeader } from "@/components/layout/ScreenHeader";
-import { Button } from "@/components/ui/Button";
-import { Notice } from "@/components/ui/Notice";
-import { TextButton } from "@/components/ui/TextButton";
+import { TabHeader } from "@/components/layout/ScreenHeader";
+import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { ListItem } from "@/components/ui/ListItem";
+import { MenuButton } from "@/components/ui/MenuSheet";
 import { useSignOut } from "@/features/auth/useSignOut";
-import { useSession, useSessionState } from "@/stores/session";
+import { useSession } from "@/stores/session";
 
-import { BusinessTypeField } from "./BusinessTypeField";
-import { TimezoneField } from "./TimezoneField";
+import { OnboardingFields, type OnboardingForm } from "./OnboardingFields";
+
+/** A user without an organisation cannot reach Settings, which has these actions otherwise. */
+function AccountMenuButton(): ReactNode {
+  const actions = [
+    { icon: LogOut, label: t("auth.signOut"), onPress: useSignOut() },
+    {
+      icon: Trash,
+      label: t("account.deletion.title"),
+      isDestructive: true,
+      onPress: () => router.push("/delete-account"),
+    },
+  ];
+  return <MenuButton title={t("account.title")} actions={actions} />;
+}
+
+interface FirstOrganisationScreenProps {
+  form: OnboardingForm;
+  onSubmit: (values: OnboardingValues) => Promise<void>;
+}
+
+/** Unlike a FormScreen it cannot be closed, because no screen is behind it. */
+function FirstOrganisationScreen({ form, onSubmit }: FirstOrganisationScreenProps): ReactNode {
+  const submission = useFormSubmit(form, onSubmit);
+  return (
+    <Screen
+      header={
+        <TabHeader title={t("onboarding.title")}>
+          <AccountMenuButton />
+        </TabHeader>
+      }
+      footer={<FormFooter submission={submission} submitLabel={t("onboarding.submit")} />}
+      isScrollable={false}
+    >
+      <FormScrollView>
+        <SubmitFormContext value={submission.submitForm}>
+          <OnboardingFields form={form} />
+        </SubmitFormContext>
+        <ListCard>
+          <ListItem
+            title={t("onboarding.joinTitle")}
+            subtitle={t("onboarding.joinMessage")}
+            leading={<IconBadge icon={Ticket} />}
+            onPress={() => router.push("/invite")}
+          />
+        </ListCard>
+      </FormScrollView>
+    </Screen>
+  );
+}
 
 export function OnboardingScreen(): ReactNode {
   const session = useSession();
-  const isFirstOrganisation = useSessionState((state) => !state.organisations?.length);
-  const signOut = useSignOut();
+  const [isFirstOrganisation] = useState(() => !session.state.getState().organisations?.length);
   // Fixed for the life of the form, so that a retry after a lost response creates no duplicate.
   const [orgId] = useState(generateId);
   const form = useSchemaForm(onboardingSchema, {
@@ -36,64 +87,22 @@ export function OnboardingScreen(): ReactNode {
     location: { name: t("onboarding.defaultLocationName"), timezone: getDeviceLocale().timezone },
   });
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async (values) => {
+  async function saveOrganisation(values: OnboardingValues): Promise<void> {
     await createOrganisation(session.http, { id: orgId, ...values });
     await session.openNewOrganisation(orgId);
     goHome();
-  });
+  }
 
-  const header = isFirstOrganisation ? (
-    <TabHeader title={t("onboarding.title")}>
-      <TextButton label={t("auth.signOut")} onPress={signOut} />
-    </TabHeader>
-  ) : (
-    <ScreenHeader title={t("organisations.create")} isForm />
-  );
-  const footer = (
-    <ActionBar>
-      <Button
-        label={t("onboarding.submit")}
-        className="flex-1"
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
-    </ActionBar>
-  );
-
+  if (isFirstOrganisation)
+    return <FirstOrganisationScreen form={form} onSubmit={saveOrganisation} />;
   return (
-    <Screen header={header} footer={footer} isScrollable={false}>
-      <FormScrollView>
-        <TextField
-          control={form.control}
-          name="name"
-          kind="name"
-          label={t("onboarding.businessName")}
-          autoComplete="organization"
-        />
-        <BusinessTypeField control={form.control} name="businessTypes" />
-        <TextField
-          control={form.control}
-          name="location.name"
-          kind="name"
-          label={t("onboarding.locationName")}
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
-        />
-        <TimezoneField control={form.control} name="location.timezone" />
-        {errorMessage !== undefined && <Notice tone="danger" title={errorMessage} />}
-        {isFirstOrganisation && (
-          <View className="items-center gap-7 pt-3">
-            <TextButton
-              label={t("onboarding.joinInstead")}
-              onPress={() => router.push("/invite")}
-            />
-            <TextButton
-              label={t("account.deletion.title")}
-              onPress={() => router.push("/delete-account")}
-            />
-          </View>
-        )}
-      </FormScrollView>
-    </Screen>
+    <FormScreen
+      title={t("organisations.create")}
+      form={form}
+      submitLabel={t("onboarding.submit")}
+      onSubmit={saveOrganisation}
+    >
+      <OnboardingFields form={form} />
+    </FormScreen>
   );
 }

@@ -1,20 +1,23 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { useActiveOrganisation } from "@/stores/workspace";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
-import { OrganisationList } from "./OrganisationList";
+import { openOrganisationSwitcher, OrganisationSwitcher } from "./OrganisationSwitcher";
+
+/** A longer name gets smaller type and a second line. */
+const MAX_SHORT_NAME_LENGTH = 13;
 
 /** Shows the active organisation and location, and opens the switcher. */
 export function OrganisationButton({ className }: { className: string }): ReactNode {
   const { organisation, location } = useActiveOrganisation();
-  const [isOpen, setIsOpen] = useState(false);
+  const isNameShort = organisation.name.length <= MAX_SHORT_NAME_LENGTH;
 
   return (
     <>
@@ -23,26 +26,24 @@ export function OrganisationButton({ className }: { className: string }): ReactN
           organisation: organisation.name,
           location: location.name,
         })}
-        className={`min-h-11 justify-center rounded-input ${className}`}
-        onPress={() => setIsOpen(true)}
+        className={`min-h-11 flex-row items-center gap-1 rounded-input md:justify-between ${className}`}
+        onPress={openOrganisationSwitcher}
       >
-        <View className="flex-row items-center gap-1">
-          <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+        <View className="shrink">
+          <Text
+            variant={isNameShort ? "section" : "title"}
+            numberOfLines={isNameShort ? 1 : 2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {organisation.name}
           </Text>
-          <Icon icon={ChevronDown} size={16} />
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {location.name}
+          </Text>
         </View>
-        <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {location.name}
-        </Text>
+        <Icon icon={ChevronDown} size={16} />
       </Touchable>
-      <BottomSheet
-        isOpen={isOpen}
-        title={t("organisations.switch")}
-        onClose={() => setIsOpen(false)}
-      >
-        <OrganisationList activeLocationId={location.id} onChoose={() => setIsOpen(false)} />
-      </BottomSheet>
+      <OrganisationSwitcher />
     </>
   );
 }

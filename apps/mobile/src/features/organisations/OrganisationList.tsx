@@ -45,6 +45,9 @@ function OrganisationCard({
     </View>
   );
 
+  // Without an active location this is the picker, whose rows keep their default chevron.
+  const inactiveMark = activeLocationId ? null : undefined;
+
   useEffect(() => {
     workspace.loadFromStorage().catch(noop);
   }, [workspace]);
@@ -55,7 +58,7 @@ function OrganisationCard({
         title={organisation.name}
         subtitle={onlyLocation?.name}
         leading={<BusinessIcon organisation={organisation} />}
-        trailing={onlyLocation && onlyLocation.id === activeLocationId ? activeMark : null}
+        trailing={onlyLocation && onlyLocation.id === activeLocationId ? activeMark : inactiveMark}
         onPress={() => onSelect(undefined)}
       />
       {!onlyLocation &&
@@ -69,7 +72,7 @@ function OrganisationCard({
                 <Icon icon={MapPin} color="textMuted" />
               </View>
             }
-            trailing={id === activeLocationId && activeMark}
+            trailing={id === activeLocationId ? activeMark : inactiveMark}
             onPress={() => onSelect(id)}
           />
         ))}

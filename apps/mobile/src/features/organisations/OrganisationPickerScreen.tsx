@@ -1,3 +1,4 @@
+import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
@@ -5,6 +6,7 @@ import type { ReactNode } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 import { useSignOut } from "@/features/auth/useSignOut";
 import { useSession, useSessionState } from "@/stores/session";
@@ -14,6 +16,7 @@ import { OrganisationList } from "./OrganisationList";
 export function OrganisationPickerScreen(): ReactNode {
   const session = useSession();
   const isListKnown = useSessionState((state) => state.organisations !== undefined);
+  const email = useSessionState((state) => state.user.email);
   const signOut = useSignOut();
   const refresh = useMutation({ mutationFn: () => session.refreshOrganisations() });
 
@@ -39,6 +42,9 @@ export function OrganisationPickerScreen(): ReactNode {
           }}
         />
       )}
+      <Text variant="secondary" className="text-center">
+        {t("organisations.signedInAs", { email: formatEmail(email) })}
+      </Text>
     </Screen>
   );
 }

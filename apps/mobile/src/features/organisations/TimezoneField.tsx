@@ -1,7 +1,4 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { createTextMatcher, foldText } from "@faunaday/shared/rules/textSearch";
-import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
-import { compact, sortBy, uniq } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
 import Globe from "lucide-react-native/icons/globe";
 import { useState, type ReactNode } from "react";
@@ -19,36 +16,7 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 
-const MAX_RESULT_COUNT = 30;
-
-function findTimezone(timezone: string): RawTimeZone | undefined {
-  return (
-    rawTimeZones.find(({ name }) => name === timezone) ??
-    rawTimeZones.find(({ group }) => group.includes(timezone))
-  );
-}
-
-export function formatTimezone(timezone: string): string {
-  const city = timezone.split("/").at(-1)?.replaceAll("_", " ");
-  return uniq(compact([city, findTimezone(timezone)?.countryName])).join(", ");
-}
-
-/** Without a query, the zones whose offset is nearest to the current one come first. */
-function searchTimezones(query: string, currentZone: RawTimeZone | undefined): RawTimeZone[] {
-  const matchesText = createTextMatcher(query);
-  const matches = rawTimeZones.filter((zone) =>
-    matchesText(
-      foldText(
-        [zone.countryName, zone.alternativeName, ...zone.mainCities, ...zone.group].join(" "),
-      ),
-    ),
-  );
-  return sortBy(matches, [
-    (zone) => Number(zone !== currentZone),
-    (zone) => Number(zone.continentCode !== currentZone?.continentCode),
-    (zone) => Math.abs(zone.rawOffsetInMinutes - (currentZone?.rawOffsetInMinutes ?? 0)),
-  ]).slice(0, MAX_RESULT_COUNT);
-}
+import { findTimezone, formatTimezone, searchTimezones } from "./timezones";
 
 function TimezoneSearch({
   timezone,
@@ -68,22 +36,23 @@ function TimezoneSearch({
         value={query}
         onChangeText={setQuery}
       />
-      {zones.length === 0 && (
+      {zones.length === 0 ? (
         <Text color="textMuted" className="text-center">
           {t("onboarding.noTimezone")}
         </Text>
+      ) : (
+        <ListCard>
+          {zones.map((zone) => (
+            <ListItem
+              key={zone.name}
+              title={formatTimezone(zone.name)}
+              subtitle={zone.alternativeName}
+              trailing={zone === currentZone && <Icon icon={Check} color="accentText" />}
+              onPress={() => onSelect(zone.name)}
+            />
+          ))}
+        </ListCard>
       )}
-      <ListCard>
-        {zones.map((zone) => (
-          <ListItem
-            key={zone.name}
-            title={formatTimezone(zone.name)}
-            subtitle={zone.alternativeName}
-            trailing={zone === currentZone && <Icon icon={Check} color="accentText" />}
-            onPress={() => onSelect(zone.name)}
-          />
-        ))}
-      </ListCard>
     </View>
   );
 }

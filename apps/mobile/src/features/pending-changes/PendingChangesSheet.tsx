@@ -17,7 +17,11 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { UploadCard } from "@/features/media/UploadCard";
-import { useIsPendingChangesOpen } from "@/features/sync-status/SyncBadge";
+import {
+  closePendingChanges,
+  openPendingChanges,
+  useIsPendingChangesOpen,
+} from "@/features/sync-status/pendingChangesVisibility";
 import { showSnackbar } from "@/stores/feedback";
 import { useUnsentUploads } from "@/stores/media";
 import { useActiveLocation, useIsOffline, useWorkspace } from "@/stores/workspace";
@@ -106,7 +110,7 @@ function useRejectionAnnouncement(): void {
       if (queue.rejectedMutations.length > rejectedCount && !useIsPendingChangesOpen.getState()) {
         showSnackbar(t("sync.changeRefused"), {
           label: t("sync.review"),
-          onPress: () => useIsPendingChangesOpen.setState(true),
+          onPress: openPendingChanges,
         });
       }
       rejectedCount = queue.rejectedMutations.length;
@@ -116,11 +120,13 @@ function useRejectionAnnouncement(): void {
 
 export function PendingChangesSheet(): ReactNode {
   useRejectionAnnouncement();
+  // A sign-out or a revocation must not leave the sheet open for the next workspace.
+  useEffect(() => closePendingChanges, []);
   return (
     <BottomSheet
       isOpen={useIsPendingChangesOpen()}
       title={t("sync.title")}
-      onClose={() => useIsPendingChangesOpen.setState(false)}
+      onClose={closePendingChanges}
     >
       <PendingChanges />
     </BottomSheet>

@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { useIsPendingChangesOpen } from "@/features/sync-status/SyncBadge";
+import { closePendingChanges } from "@/features/sync-status/pendingChangesVisibility";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation, useWorkspace } from "@/stores/workspace";
@@ -50,7 +50,7 @@ export function RejectedChangeCard({
   }
 
   function openEditor(href: Href): void {
-    useIsPendingChangesOpen.setState(false);
+    closePendingChanges();
     router.push(href);
   }
 

@@ -7,7 +7,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
-import { Text } from "@/components/ui/Text";
+import { Card } from "@/components/ui/Card";
 import { BusinessTypeField } from "@/features/organisations/BusinessTypeField";
 import { showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation } from "@/stores/workspace";
@@ -33,16 +33,20 @@ export function BusinessEditorScreen(): ReactNode {
       draftKey="business"
       onSubmit={saveBusiness}
     >
-      <TextField
+      <Card>
+        <TextField
+          control={form.control}
+          name="name"
+          kind="name"
+          label={t("onboarding.businessName")}
+          isLast
+        />
+      </Card>
+      <BusinessTypeField
         control={form.control}
-        name="name"
-        kind="name"
-        label={t("onboarding.businessName")}
-        returnKeyType="done"
-        submitBehavior="blurAndSubmit"
+        name="businessTypes"
+        hint={t("settings.business.typesHint")}
       />
-      <BusinessTypeField control={form.control} name="businessTypes" />
-      <Text variant="secondary">{t("settings.business.typesHint")}</Text>
     </FormScreen>
   );
 }

@@ -4,8 +4,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import LogOut from "lucide-react-native/icons/log-out";
 import type { ReactNode } from "react";
 
-import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
+import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { Card, ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
@@ -21,42 +21,60 @@ import { useAccess } from "@/stores/access";
 import { useSessionState } from "@/stores/session";
 import { useActiveOrganisation } from "@/stores/workspace";
 
-import { listVisibleSettings } from "./menu";
+import { listVisibleSettings, type SettingsSection } from "./menu";
 
-export function SettingsScreen(): ReactNode {
+function AccountCard(): ReactNode {
   const user = useSessionState((state) => state.user);
   const { organisation, membership } = useActiveOrganisation();
+  return (
+    <Card onPress={() => router.push("/settings/account")}>
+      <PersonSummary
+        person={user}
+        trailing={<Icon icon={ChevronRight} color="textMuted" size={18} />}
+      >
+        <BadgeRow>
+          <RoleBadge memberRole={membership.role} />
+          <Badge label={organisation.name} />
+        </BadgeRow>
+      </PersonSummary>
+    </Card>
+  );
+}
+
+function renderSection(section: SettingsSection): ReactNode {
+  return (
+    <Section key={section.name} title={t(`settings.sections.${section.name}`)}>
+      <ListCard>
+        {section.links.map(({ name, icon, href }) => (
+          <ListItem
+            key={name}
+            title={t(`settings.menu.${name}.title`)}
+            subtitle={t(`settings.menu.${name}.description`)}
+            leading={<IconBadge icon={icon} />}
+            onPress={() => router.push(href)}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
   const sections = listVisibleSettings(useAccess());
+  const firstColumnCount = Math.ceil(sections.length / 2);
   const signOut = useSignOut();
 
   return (
-    <Screen header={<TabHeader title={t("common.tabs.settings")} />}>
-      <Card onPress={() => router.push("/settings/account")}>
-        <PersonSummary
-          person={user}
-          trailing={<Icon icon={ChevronRight} color="textMuted" size={18} />}
-        >
-          <BadgeRow>
-            <RoleBadge memberRole={membership.role} />
-            <Badge label={organisation.name} />
-          </BadgeRow>
-        </PersonSummary>
-      </Card>
-      {sections.map((section) => (
-        <Section key={section.name} title={t(`settings.sections.${section.name}`)}>
-          <ListCard>
-            {section.links.map(({ name, icon, href }) => (
-              <ListItem
-                key={name}
-                title={t(`settings.menu.${name}.title`)}
-                subtitle={t(`settings.menu.${name}.description`)}
-                leading={<IconBadge icon={icon} />}
-                onPress={() => router.push(href)}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      ))}
+    <TwoColumnScreen
+      header={<TabHeader title={t("common.tabs.settings")} />}
+      firstColumn={
+        <>
+          <AccountCard />
+          {sections.slice(0, firstColumnCount).map(renderSection)}
+        </>
+      }
+    >
+      {sections.slice(firstColumnCount).map(renderSection)}
       <SectionHeader title={t("settings.sections.app")} />
       <ThemeCard />
       <ListCard>
@@ -69,6 +87,6 @@ export function SettingsScreen(): ReactNode {
           onPress={signOut}
         />
       </ListCard>
-    </Screen>
+    </TwoColumnScreen>
   );
 }

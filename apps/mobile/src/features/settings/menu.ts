@@ -25,7 +25,7 @@ interface SettingsLink {
   requirements: readonly AccessRequirement[];
 }
 
-interface SettingsSection {
+export interface SettingsSection {
   name: keyof typeof settings.sections;
   links: readonly SettingsLink[];
 }

@@ -1,8 +1,8 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
+import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/rules/time";
 import type { InviteRead, IssuedInvite } from "@faunaday/shared/types/api";
-import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import Share2 from "lucide-react-native/icons/share-2";
@@ -11,6 +11,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { copyText } from "@/components/ui/copyText";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
 import { reportOutcome, showSnackbar } from "@/stores/feedback";
@@ -35,7 +36,9 @@ export function InviteCodeCard({ invite }: { invite: IssuedInvite }): ReactNode 
     <Card>
       <View className="items-center gap-3 px-2 pt-2">
         <IconBadge icon={MailCheck} tone="success" size={64} />
-        <Text className="max-w-full text-center">{t("staff.invite.sentMessage", { email })}</Text>
+        <Text className="max-w-full text-center">
+          {t("staff.invite.sentMessage", { email: formatEmail(email) })}
+        </Text>
       </View>
       <View className="rounded-input bg-accentSoft px-3 py-4">
         <Text variant="metric" color="accentText" selectable className="text-center">
@@ -51,7 +54,7 @@ export function InviteCodeCard({ invite }: { invite: IssuedInvite }): ReactNode 
           icon={Copy}
           variant="secondary"
           className="flex-1"
-          onPress={() => reportOutcome(setStringAsync(code), t("common.copied"))}
+          onPress={() => copyText(code)}
         />
         <Button
           label={t("common.share")}

@@ -6,6 +6,7 @@ import type { IssuedInvite } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
+import { FormScrollView } from "@/components/forms/FormScrollView";
 import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { ActionBar } from "@/components/layout/ActionBar";
@@ -47,8 +48,11 @@ export function InviteEditorScreen({ email = "" }: { email?: string }): ReactNod
             <Button label={t("common.done")} className="flex-1" onPress={goBack} />
           </ActionBar>
         }
+        isScrollable={false}
       >
-        <InviteCodeCard invite={issuedInvite} />
+        <FormScrollView>
+          <InviteCodeCard invite={issuedInvite} />
+        </FormScrollView>
       </Screen>
     );
   }
@@ -68,8 +72,7 @@ export function InviteEditorScreen({ email = "" }: { email?: string }): ReactNod
           kind="email"
           label={t("auth.email")}
           hint={t("staff.invite.emailHint")}
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
+          isLast
           autoFocus={email === ""}
         />
       </Card>

@@ -1,5 +1,5 @@
 import { cancelInvite, resendInvite } from "@faunaday/shared/api/invites";
-import { joinDetails } from "@faunaday/shared/formatters/names";
+import { formatEmail, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { InviteRead } from "@faunaday/shared/types/api";
 import { useMutation } from "@tanstack/react-query";
@@ -35,12 +35,13 @@ export function InviteListItem({ invite }: { invite: InviteRead }): ReactNode {
     mutationFn: () => cancelInvite(workspace.http, invite.id),
     onSuccess: () => showSnackbar(t("staff.invite.cancelled")),
   });
+  const email = formatEmail(invite.email);
   const isPending = resending.isPending || cancellation.isPending;
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t("staff.invite.cancelTitle"),
-      message: t("staff.invite.cancelMessage", { email: invite.email }),
+      message: t("staff.invite.cancelMessage", { email }),
       confirmLabel: t("staff.invite.cancel"),
       cancelLabel: t("staff.invite.keep"),
       isDestructive: true,
@@ -51,7 +52,7 @@ export function InviteListItem({ invite }: { invite: InviteRead }): ReactNode {
   return (
     <>
       <ListItem
-        title={invite.email}
+        title={email}
         subtitle={joinDetails(
           t(`staff.roles.${invite.role}.name`),
           t("staff.invite.expires", { date: formatInviteExpiry(invite, location.timezone) }),
@@ -61,7 +62,7 @@ export function InviteListItem({ invite }: { invite: InviteRead }): ReactNode {
         onPress={isPending ? undefined : () => setOpenSheet("menu")}
       />
       <MenuSheet
-        title={invite.email}
+        title={email}
         isOpen={openSheet === "menu"}
         onClose={() => setOpenSheet(undefined)}
         actions={[

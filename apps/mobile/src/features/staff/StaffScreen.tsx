@@ -1,4 +1,4 @@
-import { formatError } from "@faunaday/shared/formatters/errors";
+import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { getEffectivePermissions } from "@faunaday/shared/rules/permissions";
 import { listActiveStaff } from "@faunaday/shared/selectors/staff";
@@ -6,7 +6,6 @@ import type { MembershipRead } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
 import { router } from "expo-router";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
@@ -15,19 +14,15 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { ListItem } from "@/components/ui/ListItem";
-import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
-import { SkeletonRows } from "@/components/ui/SkeletonRows";
 import { TextButton } from "@/components/ui/TextButton";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation, useIsOffline } from "@/stores/workspace";
 
-import { InviteListItem } from "./InviteListItem";
+import { PendingInvitesSection } from "./PendingInvitesSection";
 import { RoleBadge } from "./RoleBadge";
-import { usePendingInvites } from "./useInvites";
 
 function MemberListItem({ member }: { member: MembershipRead }): ReactNode {
   const { organisation, membership } = useActiveOrganisation();
@@ -36,7 +31,7 @@ function MemberListItem({ member }: { member: MembershipRead }): ReactNode {
   return (
     <ListItem
       title={member.displayName}
-      subtitle={member.email}
+      subtitle={formatEmail(member.email)}
       leading={<InitialsAvatar name={member.displayName} />}
       onPress={() => router.push(`/settings/staff/${member.id}`)}
     >
@@ -61,7 +56,7 @@ function FormerMemberListItem({
     <ListItem
       title={displayName}
       titleColor="textMuted"
-      subtitle={email || t("staff.accountDeleted")}
+      subtitle={formatEmail(email) || t("staff.accountDeleted")}
       action={
         email !== "" && (
           <TextButton
@@ -72,41 +67,6 @@ function FormerMemberListItem({
         )
       }
     />
-  );
-}
-
-function PendingInvitesSection({ hasColleagues }: { hasColleagues: boolean }): ReactNode {
-  const { data: invites, error, refetch } = usePendingInvites();
-  const isOffline = useIsOffline();
-
-  if (isOffline) return <Notice tone="neutral" icon={WifiOff} title={t("staff.invite.offline")} />;
-  if (error && !invites) {
-    return (
-      <Notice tone="danger" title={t("staff.invite.loadFailed")} message={formatError(error)}>
-        <TextButton label={t("common.retry")} className="self-end" onPress={refetch} />
-      </Notice>
-    );
-  }
-  if (!invites) return <SkeletonRows rowCount={1} />;
-  if (invites.length === 0) {
-    return (
-      !hasColleagues && (
-        <EmptyState
-          artwork="dog"
-          title={t("staff.empty.title")}
-          message={t("staff.empty.message")}
-        />
-      )
-    );
-  }
-  return (
-    <Section title={t("staff.invite.pending")}>
-      <ListCard>
-        {invites.map((invite) => (
-          <InviteListItem key={invite.id} invite={invite} />
-        ))}
-      </ListCard>
-    </Section>
   );
 }
 

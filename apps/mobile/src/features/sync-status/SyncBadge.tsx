@@ -7,7 +7,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
-import { create, useStore } from "zustand";
+import { useStore } from "zustand";
 
 import { Badge, type BadgeProps } from "@/components/ui/Badge";
 import { Touchable } from "@/components/ui/Touchable";
@@ -15,7 +15,7 @@ import { useUnsentUploads } from "@/stores/media";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
-export const useIsPendingChangesOpen = create<boolean>(() => false);
+import { openPendingChanges } from "./pendingChangesVisibility";
 
 function describeSyncState(
   mutations: readonly QueuedMutation[],
@@ -45,7 +45,7 @@ export function SyncBadge(): ReactNode {
     <Touchable
       aria-label={t("sync.status", { status: badge.label })}
       className="min-h-11 shrink justify-center rounded-badge"
-      onPress={() => useIsPendingChangesOpen.setState(true)}
+      onPress={openPendingChanges}
     >
       <Badge {...badge} maxFontScale={MAX_HEADER_FONT_SCALE} />
     </Touchable>

@@ -1,9 +1,9 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { copyText } from "@/components/ui/copyText";
 import { Notice } from "@/components/ui/Notice";
 import { TextButton } from "@/components/ui/TextButton";
 import { reportOutcome } from "@/stores/feedback";
@@ -28,10 +28,7 @@ export function TextConflictNotice({
   return conflicts.map(({ id, text }) => (
     <Notice key={id} title={t("sync.textConflict")} message={text}>
       <View className="flex-row justify-end gap-6 py-1">
-        <TextButton
-          label={t("common.copy")}
-          onPress={() => reportOutcome(setStringAsync(text), t("common.copied"))}
-        />
+        <TextButton label={t("common.copy")} onPress={() => copyText(text)} />
         <TextButton
           label={t("common.dismiss")}
           onPress={() =>

@@ -1,10 +1,12 @@
 export const account = {
   title: "Your account",
   name: "Name",
+  editName: "Edit name",
   nameHint: "Your team sees it on the calendar and in records.",
   nameSaved: "Name saved",
   changePassword: "Change password",
   changePasswordHint: "Signs out your other devices",
+  changePasswordEffect: "You’ll stay signed in here. Your other devices will be signed out.",
   currentPassword: "Current password",
   theme: {
     title: "Theme",
@@ -15,7 +17,7 @@ export const account = {
   deletion: {
     title: "Delete account",
     warningTitle: "This can’t be undone",
-    warningMessage: "{{email}} will be signed out everywhere and deleted.",
+    warningMessage: "Your account, {{email}}, will be deleted and signed out on every device.",
     businesses: "Your businesses",
     loadFailed: "We couldn’t check your businesses",
     outcomes: {

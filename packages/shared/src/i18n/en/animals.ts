@@ -50,7 +50,7 @@ export const animals = {
     badge: "Deceased",
     mark: "Mark as deceased",
     notice: "Died on {{date}}",
-    explanation: "{{name}}’s record is kept. Reminders stop, and nothing more shows as due.",
+    explanation: "We’re sorry. {{name}}’s record will be kept, and all reminders will stop.",
     undoHint: "Clear this date if it was set by mistake.",
     appointments_one: "1 future appointment will be cancelled.",
     appointments_other: "{{count}} future appointments will be cancelled.",
@@ -71,8 +71,7 @@ export const animals = {
     clientName: "Client’s name",
     useClient: "Use this client",
     submit: "Add and continue",
-    noResults: "Nobody matches “{{query}}”.",
-    moreResults: "More match. Add the client’s name to narrow it down.",
+    moreResults: "There are more matches. Add the client’s name to narrow it down.",
   },
   deletion: {
     title: "Delete {{name}}?",
@@ -84,7 +83,7 @@ export const animals = {
     appointments_other: "{{count}} future appointments will be removed.",
     stays_one: "1 reserved stay will be cancelled.",
     stays_other: "{{count}} reserved stays will be cancelled.",
-    history: "Past history is kept.",
+    history: "Past visits are kept.",
   },
   deleted: {
     title: "Recently deleted",

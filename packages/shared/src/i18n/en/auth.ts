@@ -26,7 +26,6 @@ export const auth = {
   signOutAndLoseChanges: "Sign out and lose changes",
   continue: "Continue",
   newPassword: "New password",
-  notNow: "Changed your mind?",
   reset: {
     title: "Forgot password?",
     subtitle: "We’ll email you a code to choose a new one.",
@@ -37,7 +36,7 @@ export const auth = {
     codeSent: "If {{email}} has an account, a code is on its way. It works for one hour.",
     code: "Code",
     submit: "Save and sign in",
-    noCode: "No code, or too late?",
+    noCode: "Code missing or expired?",
     sendAnother: "Get a new one",
     done: "Password changed. Your other devices are signed out.",
   },

@@ -24,7 +24,7 @@ export const clients = {
   empty: { title: "No clients yet", message: "Add your first client and their animals." },
   noResults: { title: "No results", message: "Nobody matches “{{query}}”." },
   search: {
-    recent: "Seen or added lately",
+    recent: "Recent animals",
     emptyTitle: "Find anyone",
     emptyMessage: "Search by client, animal, phone, email or microchip.",
   },
@@ -40,6 +40,8 @@ export const clients = {
     callName: "Call {{name}}",
     text: "Text",
     email: "Email",
+    copyPhone: "Copy phone number",
+    copyEmail: "Copy email address",
     noAppTitle: "No app for that",
     noAppMessage: "This device has no app that can open it.",
   },

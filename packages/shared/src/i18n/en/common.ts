@@ -12,6 +12,7 @@ export const common = {
   date: "Date",
   decrease: "Decrease {{label}}",
   delete: "Delete",
+  deleted: "Deleted",
   dismiss: "Dismiss",
   done: "Done",
   draftRestored: "We kept what you were typing.",

@@ -1,5 +1,6 @@
 export const organisations = {
   choose: "Choose a business",
+  signedInAs: "Signed in as {{email}}",
   switch: "Switch business",
   switchFrom: "{{organisation}}, {{location}}. Switch business",
   active: "Active",

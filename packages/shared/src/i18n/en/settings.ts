@@ -23,7 +23,7 @@ export const settings = {
     recentlyDeleted: { title: "Recently deleted", description: "Restore clients and animals" },
   },
   business: {
-    typesHint: "Adding a type turns on its tools. To hide tools, go to Modules.",
+    typesHint: "Each one turns on its tools. Hide them in Modules.",
   },
   modules: {
     alwaysOn: "Always on",
@@ -105,7 +105,7 @@ export const settings = {
     addBookable: "Add bookable hours",
     fitBookable: "Fit to opening hours",
     copy: "Copy to other days",
-    copyTitle: "Copy {{day}} to",
+    copyTitle: "Copy {{day}}’s hours to…",
     unrestrictedTitle: "No hours set",
     unrestrictedMessage: "Until you open at least one day, any time can be booked.",
   },

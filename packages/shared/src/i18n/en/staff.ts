@@ -23,10 +23,7 @@ export const staff = {
   },
   permissionsTitle: "Can use",
   permissions: {
-    calendar: {
-      name: "Calendar",
-      description: "Bookings, clients and animals. The modules need it.",
-    },
+    calendar: { name: "Calendar", description: "Bookings, clients and animals" },
     grooming: { name: "Grooming", description: "Team day and before/after" },
     boarding: { name: "Boarding", description: "Boxes, check-in and diary" },
     register: { name: "Register", description: "Export arrivals and departures" },
@@ -81,7 +78,7 @@ export const staff = {
     confirmLeave: "Leave",
     reassignTo: "Reassign to",
     nobody: "Nobody yet",
-    notReassigned: "They stay on the calendar under this name until you move them.",
+    notReassigned: "They stay on the calendar until you move them.",
     overlaps_one: "1 will overlap an existing booking",
     overlaps_other: "{{count}} will overlap existing bookings",
     done: "{{name}} no longer has access",

@@ -1,14 +1,12 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { isBookable, listRecentAnimals } from "@faunaday/shared/selectors/animals";
 import { searchAnimals } from "@faunaday/shared/selectors/search";
-import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { FieldError } from "@/components/forms/Field";
+import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { ListItem } from "@/components/ui/ListItem";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
@@ -56,16 +54,14 @@ function AnimalSearch({ onSelect }: { onSelect: (animalId: string) => void }): R
             {t("animals.picker.moreResults")}
           </Text>
         )}
-        <ListItem
+        <AddListItem
           title={t("animals.picker.add")}
-          titleColor="accentText"
           subtitle={
             isSearching && animals.length === 0
-              ? t("animals.picker.noResults", { query: query.trim() })
+              ? t("clients.noResults.message", { query: query.trim() })
               : undefined
           }
-          leading={<IconBadge icon={Plus} size={44} />}
-          trailing={null}
+          iconSize={44}
           onPress={() => setIsAdding(true)}
         />
       </ListCard>

@@ -11,8 +11,9 @@ import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { Notice } from "@/components/ui/Notice";
 import { useAuthentication } from "@/stores/session";
 
+import { EmailField } from "../AccountFields";
+import { AuthForm } from "../AuthForm";
 import { AuthScreen } from "../AuthScreen";
-import { SubmitButton } from "../SubmitButton";
 
 interface InviteCodeStepProps {
   initialValues: InviteCodeValues;
@@ -39,25 +40,22 @@ export function InviteCodeStep({
       {linkError !== null && !isSubmitted && (
         <Notice tone="danger" title={formatError(linkError)} />
       )}
-      <TextField
-        control={form.control}
-        name="code"
-        kind="code"
-        icon={Ticket}
-        label={t("auth.invite.code")}
-        placeholder={t("auth.invite.codePlaceholder")}
-      />
-      <TextField
-        control={form.control}
-        name="email"
-        kind="email"
-        label={t("auth.email")}
-        hint={t("auth.invite.emailHint")}
-        autoComplete="email"
-        returnKeyType="go"
-        onSubmitEditing={submission.submitForm}
-      />
-      <SubmitButton label={t("auth.continue")} submission={submission} />
+      <AuthForm submission={submission} submitLabel={t("auth.continue")}>
+        <TextField
+          control={form.control}
+          name="code"
+          kind="code"
+          icon={Ticket}
+          label={t("auth.invite.code")}
+          placeholder={t("auth.invite.codePlaceholder")}
+        />
+        <EmailField
+          control={form.control}
+          name="email"
+          hint={t("auth.invite.emailHint")}
+          submitsForm
+        />
+      </AuthForm>
     </AuthScreen>
   );
 }

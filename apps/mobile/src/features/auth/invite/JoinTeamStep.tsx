@@ -1,3 +1,4 @@
+import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { existingInviteeSchema, newInviteeSchema } from "@faunaday/shared/schemas/auth";
 import { useMutation } from "@tanstack/react-query";
@@ -12,11 +13,10 @@ import { PersonSummary } from "@/components/ui/PersonSummary";
 import { reportOutcome } from "@/stores/feedback";
 import { SessionContext, useAuthentication, useSessionState } from "@/stores/session";
 
-import { DisplayNameField } from "../AccountFields";
+import { DisplayNameField, PasswordField } from "../AccountFields";
+import { AuthForm } from "../AuthForm";
 import { AuthScreen } from "../AuthScreen";
 import { ForgotPasswordButton } from "../ForgotPasswordButton";
-import { PasswordField } from "../PasswordField";
-import { SubmitButton } from "../SubmitButton";
 import { useSignOut } from "../useSignOut";
 import { useJoinTeam, type VerifiedInvite } from "./useJoinTeam";
 
@@ -28,22 +28,16 @@ function NewAccountForm({ invite }: InviteProps): ReactNode {
   const form = useSchemaForm(newInviteeSchema, { displayName: "", password: "" });
   const submission = useFormSubmit(form, useJoinTeam(invite));
   return (
-    <>
+    <AuthForm submission={submission} submitLabel={t("auth.invite.join")}>
       <Notice
         tone="accent"
         icon={Mail}
         title={t("auth.invite.newAccount")}
-        message={invite.email}
+        message={formatEmail(invite.email)}
       />
       <DisplayNameField control={form.control} name="displayName" />
-      <PasswordField
-        control={form.control}
-        name="password"
-        isNew
-        onSubmit={submission.submitForm}
-      />
-      <SubmitButton label={t("auth.invite.join")} submission={submission} />
-    </>
+      <PasswordField control={form.control} name="password" isNew submitsForm />
+    </AuthForm>
   );
 }
 
@@ -51,17 +45,16 @@ function ExistingAccountForm({ invite }: InviteProps): ReactNode {
   const form = useSchemaForm(existingInviteeSchema, { password: "" });
   const submission = useFormSubmit(form, useJoinTeam(invite));
   return (
-    <>
+    <AuthForm submission={submission} submitLabel={t("auth.invite.join")}>
       <Notice
         tone="accent"
         icon={Mail}
         title={t("auth.invite.existingAccount")}
-        message={invite.email}
+        message={formatEmail(invite.email)}
       />
-      <PasswordField control={form.control} name="password" onSubmit={submission.submitForm} />
+      <PasswordField control={form.control} name="password" submitsForm />
       <ForgotPasswordButton email={invite.email} />
-      <SubmitButton label={t("auth.invite.join")} submission={submission} />
-    </>
+    </AuthForm>
   );
 }
 
@@ -75,8 +68,8 @@ function SignedInConfirmation({ invite }: InviteProps): ReactNode {
     return (
       <>
         <Notice
-          title={t("auth.invite.otherAccount", { email: invite.email })}
-          message={t("auth.invite.otherAccountMessage", { email: user.email })}
+          title={t("auth.invite.otherAccount", { email: formatEmail(invite.email) })}
+          message={t("auth.invite.otherAccountMessage", { email: formatEmail(user.email) })}
         />
         <Button label={t("auth.signOut")} onPress={signOut} />
       </>

@@ -11,7 +11,10 @@ export type VerifiedInvite = InviteCodeValues & InvitePreview;
 
 type AccountValues = Pick<InviteAcceptance, "displayName" | "password">;
 
-/** Returns the action that accepts invite and opens its organisation. A signed-in user passes no accountValues. */
+/**
+ * Returns the action that accepts invite and opens its organisation. A signed-in user passes no
+ * accountValues.
+ */
 export function useJoinTeam(
   invite: VerifiedInvite,
 ): (accountValues?: AccountValues) => Promise<void> {

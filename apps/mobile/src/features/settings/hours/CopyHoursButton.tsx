@@ -51,6 +51,7 @@ export function CopyHoursButton({ weekday, onCopy }: CopyHoursButtonProps): Reac
             <Chip
               key={other}
               role="checkbox"
+              layout="third"
               label={formatWeekday(other, "weekdayLong")}
               isSelected={targetWeekdays.includes(other)}
               onPress={() => setTargetWeekdays(xor(targetWeekdays, [other]))}

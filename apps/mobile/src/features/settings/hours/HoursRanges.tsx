@@ -24,7 +24,7 @@ import { TextButton } from "@/components/ui/TextButton";
 interface RangeInputsProps {
   rule: HoursRule;
   onChange: (rule: HoursRule) => void;
-  onRemove?: () => void;
+  onRemove: () => void;
 }
 
 function RangeInputs({ rule, onChange, onRemove }: RangeInputsProps): ReactNode {
@@ -48,15 +48,13 @@ function RangeInputs({ rule, onChange, onRemove }: RangeInputsProps): ReactNode 
           onChange={(to) => onChange({ ...rule, to: to === "00:00" ? "24:00" : to })}
         />
       </View>
-      {onRemove && (
-        <View className="-mx-2">
-          <IconButton
-            icon={X}
-            label={t(`settings.hours.${rule.kind}.remove`, { range: formatHoursRanges([rule]) })}
-            onPress={onRemove}
-          />
-        </View>
-      )}
+      <View className="-mx-2">
+        <IconButton
+          icon={X}
+          label={t(`settings.hours.${rule.kind}.remove`, { range: formatHoursRanges([rule]) })}
+          onPress={onRemove}
+        />
+      </View>
     </View>
   );
 }
@@ -72,8 +70,11 @@ export function HoursRanges({ kind, dayRules, onChange }: HoursRangesProps): Rea
   const rules = filterByKind(dayRules, kind);
   const errorCodes = rules.map((rule) => findHoursError(dayRules, rule));
   const breakRange = suggestBreak(rules);
-  // The day's switch removes the last opening range.
-  const canRemove = kind === "bookable" || rules.length > 1;
+
+  function removeRule(rule: HoursRule): void {
+    const closesDay = kind === "opening" && rules.length === 1;
+    onChange(closesDay ? [] : dayRules.filter((other) => other !== rule));
+  }
 
   return (
     <View className="gap-2">
@@ -96,9 +97,7 @@ export function HoursRanges({ kind, dayRules, onChange }: HoursRangesProps): Rea
             onChange={(editedRule) =>
               onChange(dayRules.map((other) => (other === rule ? editedRule : other)))
             }
-            onRemove={
-              canRemove ? () => onChange(dayRules.filter((other) => other !== rule)) : undefined
-            }
+            onRemove={() => removeRule(rule)}
           />
           {errorCodes[index] ? <FieldError message={formatErrorCode(errorCodes[index])} /> : null}
         </Fragment>

@@ -33,7 +33,7 @@ function HoursSummary({
   dayRules: readonly HoursRule[];
 }): ReactNode {
   const openingRanges = formatHoursRanges(filterByKind(dayRules, "opening"));
-  const ranges = formatHoursRanges(filterByKind(dayRules, "bookable"));
+  const bookableRanges = formatHoursRanges(filterByKind(dayRules, "bookable"));
   const isOpen = dayRules.length > 0;
 
   return (
@@ -50,8 +50,8 @@ function HoursSummary({
         <>
           <HoursTimeline dayRules={dayRules} />
           <Text variant="meta">
-            {ranges
-              ? t("settings.hours.bookableSummary", { ranges })
+            {bookableRanges
+              ? t("settings.hours.bookableSummary", { ranges: bookableRanges })
               : t("settings.hours.notBookable")}
           </Text>
         </>

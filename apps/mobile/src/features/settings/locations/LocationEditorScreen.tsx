@@ -85,8 +85,7 @@ export function LocationEditorScreen({ locationId }: { locationId?: string }): R
           name="address"
           kind="name"
           label={t("settings.locations.address")}
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
+          isLast
         />
         <TimezoneField control={control} name="timezone" />
       </Card>

@@ -17,11 +17,10 @@ import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Text } from "@/components/ui/Text";
-import { formatTimezone } from "@/features/organisations/TimezoneField";
+import { formatTimezone } from "@/features/organisations/timezones";
+import { RecordChevron } from "@/features/sync-status/RecordChevron";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
-
-import { RecordChevron } from "../RecordChevron";
 
 function LocationCard({
   location,

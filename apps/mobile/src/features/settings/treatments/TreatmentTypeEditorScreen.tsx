@@ -99,8 +99,7 @@ export function TreatmentTypeEditorScreen({
           control={control}
           name="name"
           label={t("settings.treatments.name")}
-          returnKeyType="done"
-          submitBehavior="blurAndSubmit"
+          isLast
           autoFocus={!initialRecord}
         />
         <TreatmentColorField control={control} name="colorHex" />
@@ -118,6 +117,7 @@ export function TreatmentTypeEditorScreen({
           control={control}
           name="defaultMinutes"
           label={t("settings.treatments.commonDurations")}
+          isGrid
           options={COMMON_MINUTES.map((value) => ({ value, label: formatDuration(value) }))}
         />
       </Card>

@@ -17,10 +17,9 @@ import { ColorDot } from "@/components/ui/ColorDot";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
+import { RecordChevron } from "@/features/sync-status/RecordChevron";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
-
-import { RecordChevron } from "../RecordChevron";
 
 function TreatmentTypeList({
   treatmentTypes,

@@ -1,0 +1,48 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, View, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { contentWidth, spacing } from "@/theme/tokens";
+
+import { Screen, SCREEN_CONTENT_STYLE } from "./Screen";
+import { useIsInDetailPane } from "./SplitView";
+import { useBreakpoints } from "./useBreakpoints";
+
+const SIDE_BY_SIDE_STYLE: ViewStyle = {
+  flexDirection: "row",
+  alignItems: "flex-start",
+  gap: spacing.screenHorizontal,
+  maxWidth: 2 * contentWidth.form,
+};
+
+interface TwoColumnScreenProps extends PropsWithChildren {
+  header: ReactNode;
+  footer?: ReactNode;
+  firstColumn: ReactNode;
+}
+
+/** children stand beside firstColumn on a wide window, and under it on a narrow one or in a pane. */
+export function TwoColumnScreen({
+  firstColumn,
+  children,
+  ...screenProps
+}: TwoColumnScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isInDetailPane = useIsInDetailPane();
+  const isSideBySide = useBreakpoints().hasDetailPane && !isInDetailPane;
+  const columnClassName = isSideBySide ? "flex-1 gap-cardGap" : "gap-cardGap";
+
+  return (
+    <Screen {...screenProps} isScrollable={false}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: screenProps.footer ? 0 : insets.bottom }}
+      >
+        <View style={[SCREEN_CONTENT_STYLE, isSideBySide && SIDE_BY_SIDE_STYLE]}>
+          <View className={columnClassName}>{firstColumn}</View>
+          <View className={columnClassName}>{children}</View>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}

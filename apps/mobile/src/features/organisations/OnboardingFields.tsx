@@ -1,0 +1,47 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { OnboardingValues } from "@faunaday/shared/schemas/onboarding";
+import type { ReactNode } from "react";
+
+import { TextField } from "@/components/forms/TextField";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { Card } from "@/components/ui/Card";
+import { Section } from "@/components/ui/Section";
+
+import { BusinessTypeField } from "./BusinessTypeField";
+import { TimezoneField } from "./TimezoneField";
+
+export type OnboardingForm = SchemaForm<OnboardingValues, OnboardingValues>;
+
+export function OnboardingFields({ form: { control } }: { form: OnboardingForm }): ReactNode {
+  return (
+    <>
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          kind="name"
+          label={t("onboarding.businessName")}
+          placeholder={t("onboarding.businessNamePlaceholder")}
+          autoComplete="organization"
+        />
+      </Card>
+      <BusinessTypeField
+        control={control}
+        name="businessTypes"
+        hint={t("onboarding.businessTypesHint")}
+      />
+      <Section title={t("onboarding.location")}>
+        <Card>
+          <TextField
+            control={control}
+            name="location.name"
+            kind="name"
+            label={t("onboarding.locationName")}
+            isLast
+          />
+          <TimezoneField control={control} name="location.timezone" />
+        </Card>
+      </Section>
+    </>
+  );
+}
