@@ -1,4 +1,4 @@
-import { listCacheEntries } from "@faunaday/shared/offline/ChangeFeed";
+import { listCacheEntries } from "@faunaday/shared/offline/RecordCache";
 import {
   buildAnimal,
   buildAppointment,

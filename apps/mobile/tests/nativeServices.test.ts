@@ -34,6 +34,7 @@ jest.mock("react-native-mmkv", () => ({ createMMKV: jest.fn() }));
 jest.mock("@/platform/native/IosPdfView", () => ({}));
 jest.mock("@/platform/native/NativeDateTimeTrigger", () => ({}));
 jest.useFakeTimers();
+global.requestIdleCallback = (callback) => callback();
 
 const CREDENTIALS = { accessToken: "access", refreshToken: "refresh", user: { id: "user-1" } };
 const ORG_IDS = ["org-1", "org-2"];
@@ -135,6 +136,17 @@ test("a launch before the first unlock does not sign the user out", async () => 
   await sessions.resumeSync();
 
   expect(sessions.state.getState().status).toBe("signedIn");
+});
+
+test("a launch without a connection reads the stored records", async () => {
+  await signInAndTerminate();
+  const sessions = launchApp();
+
+  await sessions.restoreSession();
+
+  const workspace = sessions.session.getWorkspace("org-2");
+  await workspace.loadFromStorage();
+  expect(workspace.cache.getRecord("organisations", "org-2")).toBeDefined();
 });
 
 test("tokens that survive a reinstall download the records again", async () => {

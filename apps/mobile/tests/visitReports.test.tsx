@@ -1,4 +1,4 @@
-import { listCacheEntries } from "@faunaday/shared/offline/ChangeFeed";
+import { listCacheEntries } from "@faunaday/shared/offline/RecordCache";
 import { buildReport, buildSignedReport } from "@faunaday/shared/testing/clinicalRecords";
 import {
   buildAnimal,

@@ -1,7 +1,7 @@
 import { buildReport, buildSignedReport } from "./support/clinicalRecords";
 import { createMemoryPlatform } from "./support/memoryPlatform";
 import { buildAppointment } from "./support/records";
-import { listCacheEntries } from "../src/offline/ChangeFeed";
+import { listCacheEntries } from "../src/offline/RecordCache";
 import { ReportDraft } from "../src/offline/ReportDraft";
 import { getReportEditState, listUnfinishedReports } from "../src/offline/unsavedReportInput";
 import { Workspace } from "../src/offline/Workspace";

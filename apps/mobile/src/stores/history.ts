@@ -4,7 +4,7 @@ import { addDays, formatInstant, getMonthStart } from "@faunaday/shared/rules/ti
 import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import { useActiveLocation, useIsOffline, useWorkspace } from "./workspace";
+import { useActiveLocation, useIsCacheLoaded, useIsOffline, useWorkspace } from "./workspace";
 
 export type HistoryStatus = "complete" | "loading" | "unavailable";
 
@@ -19,13 +19,14 @@ function useHistoryPaths(paths: readonly string[]): HistoryStatus {
     paths.every((path) => historyPaths.includes(path)),
   );
   const isOffline = useIsOffline();
+  const isCacheLoaded = useIsCacheLoaded();
   const { isError } = useQuery({
     queryKey: ["history", orgId, resetCount, paths],
     queryFn: async () => {
       for (const path of paths) await feed.loadHistory(path);
       return true;
     },
-    enabled: !isComplete && !isOffline,
+    enabled: isCacheLoaded && !isComplete && !isOffline,
   });
 
   if (isComplete) return "complete";

@@ -1,5 +1,5 @@
-import { writeStoredCache } from "@faunaday/shared/offline/cacheStorage";
-import { listCacheEntries } from "@faunaday/shared/offline/ChangeFeed";
+import { writeCacheUpdate } from "@faunaday/shared/offline/cacheStorage";
+import { listCacheEntries } from "@faunaday/shared/offline/RecordCache";
 import { createMemoryPlatform } from "@faunaday/shared/testing/memoryPlatform";
 import {
   buildLocation,
@@ -67,7 +67,7 @@ async function storeSignedInState(services, records) {
     user,
   });
   await services.openStore("user-1.account").writeEntries([["state", JSON.stringify(state)]]);
-  await writeStoredCache(services.openStore("user-1.org-1.cache"), {
+  await writeCacheUpdate(services.openStore("user-1.org-1.cache"), {
     entries: listCacheEntries(changes),
     position: {
       cursor: "cursor",

@@ -1,31 +1,22 @@
-import { clamp, noop } from "es-toolkit";
+import { clamp } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import {
-  compactStoredCache,
-  readStoredCache,
-  writeStoredCache,
-  type FeedPosition,
-  type StoredCache,
-} from "./cacheStorage";
+import { CachePersister } from "./CachePersister";
+import type { FeedPosition } from "./cacheStorage";
+import { addReferencedEntries } from "./homeSnapshot";
 import type { KeyValueStore } from "./platform";
-import type { CacheEntry, RecordCache } from "./RecordCache";
+import { listCacheEntries, type RecordCache } from "./RecordCache";
 import { fetchChanges, fetchHistoryPage } from "../api/sync";
 import type { HttpClient } from "../http/httpClient";
 import type { ChangeFeedPage, Changes } from "../types/api";
-import type { AnyRecord, CollectionName } from "../types/records";
 
 interface FeedState {
   position?: FeedPosition;
+  /** Until this is true, the cache may hold only the records at the top of Home. */
+  isCacheLoaded: boolean;
   /** The history routes whose records are all in the cache. */
   historyPaths: readonly string[];
   resetCount: number;
-}
-
-export function listCacheEntries(changes: Partial<Changes>): CacheEntry[] {
-  return (Object.entries(changes) as [CollectionName, AnyRecord[]][]).flatMap(
-    ([collection, records]) => records.map((record) => ({ collection, record })),
-  );
 }
 
 function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): FeedPosition {
@@ -43,28 +34,34 @@ function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): Fee
 
 /** Brings the server's records into the cache and its storage. */
 export class ChangeFeed {
-  readonly state = createStore<FeedState>(() => ({ historyPaths: [], resetCount: 0 }));
+  readonly state = createStore<FeedState>(() => ({
+    isCacheLoaded: false,
+    historyPaths: [],
+    resetCount: 0,
+  }));
   /** What to add to the device's clock to get the server's. */
   clockOffsetMs = 0;
-  private isStorageWritable = true;
-  private needsCompaction = false;
+  private readonly persister: CachePersister;
 
   constructor(
     private readonly cache: RecordCache,
-    private readonly store: KeyValueStore,
+    store: KeyValueStore,
     private readonly http: HttpClient,
-  ) {}
+  ) {
+    this.persister = new CachePersister(cache, store);
+  }
 
+  /** Resolves to whether they could be loaded without the other records. */
+  async loadHomeRecords(): Promise<boolean> {
+    const manifest = await this.persister.loadHomeRecords();
+    if (manifest) this.state.setState({ position: manifest.position });
+    return manifest !== undefined;
+  }
+
+  /** It must have finished before anything is fetched. */
   async loadFromStorage(): Promise<void> {
-    const {
-      entries,
-      position,
-      historyPaths = [],
-      needsCompaction = false,
-    } = await readStoredCache(this.store);
-    this.needsCompaction = needsCompaction;
-    this.cache.replaceServerRecords(entries);
-    this.state.setState({ position, historyPaths });
+    const { position, historyPaths = [] } = (await this.persister.loadAllRecords()) ?? {};
+    this.state.setState({ position, historyPaths, isCacheLoaded: true });
   }
 
   async pullChanges(): Promise<void> {
@@ -78,12 +75,7 @@ export class ChangeFeed {
         createPosition(page, position?.isFirstSyncComplete || !page.hasMore),
       );
     } while (page.hasMore);
-
-    if (this.needsCompaction) {
-      this.needsCompaction = false;
-      // A failed compaction loses no record, and the next launch repeats it.
-      await compactStoredCache(this.store).catch(noop);
-    }
+    await this.persister.optimiseStore(page.syncVersion);
   }
 
   /** Fetches a history route into the cache. The feed keeps the result current, so once is enough. */
@@ -99,7 +91,7 @@ export class ChangeFeed {
       cursor = page.nextCursor;
     } while (cursor);
     this.state.setState(({ historyPaths }) => ({ historyPaths: [...historyPaths, path] }));
-    await this.persistCache({ entries: [], historyPaths: [path] });
+    await this.persister.saveUpdate({ entries: [], historyPaths: [path] });
   }
 
   private async fetchPage(cursor: string | undefined): Promise<ChangeFeedPage> {
@@ -116,9 +108,16 @@ export class ChangeFeed {
       this.cache.isNewerThanCached(entry),
     );
     this.cache.mergeServerRecords(entries);
-    const hasMoved = position && position.cursor !== this.state.getState().position?.cursor;
+    const previousPosition = this.state.getState().position;
+    const hasMoved = position && position.cursor !== previousPosition?.cursor;
     if (hasMoved) this.state.setState({ position });
-    if (hasMoved || entries.length > 0) await this.persistCache({ entries, position });
+    if (!hasMoved && entries.length === 0) return;
+
+    const canFollowSnapshot = position && previousPosition?.isFirstSyncComplete;
+    await this.persister.saveUpdate({
+      entries: canFollowSnapshot ? addReferencedEntries(this.cache, entries) : entries,
+      position,
+    });
   }
 
   private async rebuildCache(firstPage: ChangeFeedPage): Promise<void> {
@@ -130,8 +129,7 @@ export class ChangeFeed {
       entries.push(...listCacheEntries(page.changes));
     }
 
-    await this.store.clearEntries();
-    this.isStorageWritable = true;
+    await this.persister.clearStore();
     const position = createPosition(page, true);
     this.cache.replaceServerRecords(entries);
     this.state.setState(({ resetCount }) => ({
@@ -139,19 +137,6 @@ export class ChangeFeed {
       historyPaths: [],
       resetCount: resetCount + 1,
     }));
-    await this.persistCache({ entries, position });
-  }
-
-  /**
-   * After a failed write, sync continues in memory only. The stored position stays behind the gap,
-   * so the next launch fetches the missing records again.
-   */
-  private async persistCache(storedCache: StoredCache): Promise<void> {
-    if (!this.isStorageWritable) return;
-    try {
-      await writeStoredCache(this.store, storedCache);
-    } catch {
-      this.isStorageWritable = false;
-    }
+    await this.persister.saveUpdate({ entries, position });
   }
 }

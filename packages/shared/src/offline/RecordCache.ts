@@ -9,6 +9,14 @@ export interface CacheEntry {
   record: AnyRecord;
 }
 
+export function listCacheEntries(recordsByCollection: {
+  [C in CollectionName]?: readonly RecordOf<C>[];
+}): CacheEntry[] {
+  return (Object.entries(recordsByCollection) as [CollectionName, AnyRecord[]][]).flatMap(
+    ([collection, records]) => records.map((record) => ({ collection, record })),
+  );
+}
+
 /**
  * What screens read: the server's records with the queued patches applied on top. Lists exclude
  * deleted records; getRecord returns them, because history shows their names.
@@ -55,6 +63,17 @@ export class RecordCache {
     return this.getTable(collection).listByKey(getKeys, key);
   }
 
+  /** The record as the server last sent it. */
+  getServerRecord<C extends CollectionName>(collection: C, id: string): RecordOf<C> | undefined {
+    return this.unpatchedRecordsById.has(id)
+      ? (this.unpatchedRecordsById.get(id) as RecordOf<C> | undefined)
+      : this.getTable(collection).getRecord(id);
+  }
+
+  get hasPatches(): boolean {
+    return this.patchesById.size > 0;
+  }
+
   readonly getRevision = (): number => this.revision;
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -64,6 +83,25 @@ export class RecordCache {
 
   isNewerThanCached({ collection, record }: CacheEntry): boolean {
     return record.syncVersion > (this.getServerRecord(collection, record.id)?.syncVersion ?? 0);
+  }
+
+  notifyListeners(): void {
+    this.revision += 1;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  /** Merges without telling the screens, for a load in several steps that ends in notifyListeners. */
+  storeServerRecords(entries: readonly CacheEntry[]): void {
+    for (const entry of entries) {
+      if (!this.isNewerThanCached(entry)) continue;
+      const { collection, record } = entry;
+      if (this.patchesById.has(record.id)) {
+        this.unpatchedRecordsById.set(record.id, record);
+        this.rebuildRecord(collection, record.id);
+      } else {
+        this.getTable(collection).setRecord(record.id, record);
+      }
+    }
   }
 
   mergeServerRecords(entries: readonly CacheEntry[]): void {
@@ -99,25 +137,6 @@ export class RecordCache {
 
   private listPatches(): RecordPatch[] {
     return [...this.patchesById.values()].flat();
-  }
-
-  private getServerRecord(collection: CollectionName, id: string): AnyRecord | undefined {
-    return this.unpatchedRecordsById.has(id)
-      ? this.unpatchedRecordsById.get(id)
-      : this.getTable(collection).getRecord(id);
-  }
-
-  private storeServerRecords(entries: readonly CacheEntry[]): void {
-    for (const entry of entries) {
-      if (!this.isNewerThanCached(entry)) continue;
-      const { collection, record } = entry;
-      if (this.patchesById.has(record.id)) {
-        this.unpatchedRecordsById.set(record.id, record);
-        this.rebuildRecord(collection, record.id);
-      } else {
-        this.getTable(collection).setRecord(record.id, record);
-      }
-    }
   }
 
   /** Returns whether the visible record changed. */
@@ -162,10 +181,5 @@ export class RecordCache {
       this.tables.set(collection, table);
     }
     return table as RecordTable<RecordOf<C>>;
-  }
-
-  private notifyListeners(): void {
-    this.revision += 1;
-    this.listeners.forEach((listener) => listener());
   }
 }

@@ -62,7 +62,7 @@ export class UserSession {
     await this.jsonStore.loadFromStorage();
     const storedState = this.jsonStore.getValue<StoredState>(STATE_KEY);
     if (storedState?.activeOrgId)
-      await this.getWorkspace(storedState.activeOrgId).loadFromStorage();
+      await this.getWorkspace(storedState.activeOrgId).loadHomeRecords();
     this.state.setState({ ...storedState });
   }
 
@@ -75,7 +75,7 @@ export class UserSession {
   /** Without locationId, the organisation opens at the location that was last used in it. */
   async selectOrganisation(orgId: string, locationId?: string): Promise<void> {
     const workspace = this.getWorkspace(orgId);
-    await workspace.loadFromStorage();
+    await workspace.loadHomeRecords();
     if (locationId) await workspace.preferences.setValue(LAST_LOCATION_KEY, locationId);
     await this.saveState({
       activeOrgId: orgId,
@@ -97,7 +97,7 @@ export class UserSession {
     const organisations = await fetchOrganisations(this.http);
     const orgIds = organisations.map(({ id }) => id);
     const onlyOrgId = orgIds.length === 1 ? orgIds[0] : undefined;
-    if (onlyOrgId) await this.getWorkspace(onlyOrgId).loadFromStorage();
+    if (onlyOrgId) await this.getWorkspace(onlyOrgId).loadHomeRecords();
 
     const { activeOrgId, storedOrgIds } = this.state.getState();
     await this.saveState({

@@ -35,6 +35,18 @@ export interface AuthorisedRequest {
   headers: Record<string, string>;
 }
 
+/** Every caller shares one run of task. After a failure, the next call runs it again. */
+function memoiseSuccess(task: () => Promise<void>): () => Promise<void> {
+  let sharedRun: Promise<void> | undefined;
+  return () => {
+    sharedRun ??= task().catch((error: unknown) => {
+      sharedRun = undefined;
+      throw error;
+    });
+    return sharedRun;
+  };
+}
+
 /** Everything that one user holds on this device for one organisation. */
 export class Workspace {
   readonly userId: string;
@@ -52,7 +64,6 @@ export class Workspace {
   /** Choices that stay on this device, such as a dismissed hint. */
   readonly preferences: JsonStore;
   private readonly storage: WorkspaceStorage;
-  private loading?: Promise<unknown>;
   private fileCleanup?: Promise<void>;
 
   constructor(private readonly options: WorkspaceOptions) {
@@ -77,7 +88,10 @@ export class Workspace {
       feed: this.feed,
       queue: this.queue,
       sender: new MutationSender(this.queue, this.http),
-      runExclusive: (task) => platform.runExclusive(this.storage.namespace, task),
+      runExclusive: async (task) => {
+        await this.loadFromStorage();
+        await platform.runExclusive(this.storage.namespace, task);
+      },
       onAccessDenied,
     });
 
@@ -108,19 +122,22 @@ export class Workspace {
     });
   }
 
-  async loadFromStorage(): Promise<void> {
-    this.loading ??= Promise.all(
-      [this.feed, this.queue, this.uploadQueue, this.drafts, this.preferences].map((part) =>
-        part.loadFromStorage(),
-      ),
-    );
-    try {
-      await this.loading;
-    } catch (error) {
-      this.loading = undefined;
-      throw error;
-    }
-  }
+  /** Resolves once Home can be shown, which may be before the whole cache has been read. */
+  readonly loadHomeRecords = memoiseSuccess(async () => {
+    const parts = [this.queue, this.uploadQueue, this.drafts, this.preferences];
+    const [hasHomeRecords] = await Promise.all([
+      this.feed.loadHomeRecords(),
+      ...parts.map((part) => part.loadFromStorage()),
+    ]);
+    // A queued change may refer to any record.
+    const hasQueuedChanges = this.queue.mutations.length + this.uploadQueue.uploads.length > 0;
+    if (!hasHomeRecords || hasQueuedChanges) await this.feed.loadFromStorage();
+  });
+
+  readonly loadFromStorage = memoiseSuccess(async () => {
+    await this.loadHomeRecords();
+    if (!this.feed.state.getState().isCacheLoaded) await this.feed.loadFromStorage();
+  });
 
   /** Picks up what another browser tab has queued or sent. */
   async reloadQueues(): Promise<void> {
@@ -154,9 +171,8 @@ export class Workspace {
     await this.sendUploads();
   }
 
-  async syncRecords(): Promise<void> {
-    await this.loadFromStorage();
-    await this.coordinator.requestSync();
+  syncRecords(): Promise<void> {
+    return this.coordinator.requestSync();
   }
 
   /** Includes the uploads that are waiting to be retried. A video can take minutes. */

@@ -20,6 +20,8 @@ export class WorkspaceStorage {
     const store = this.platform.openStore(`${this.namespace}.${name}`);
     return {
       readEntries: () => store.readEntries(),
+      listKeys: () => store.listKeys(),
+      readValues: (keys) => store.readValues(keys),
       clearEntries: () => store.clearEntries(),
       writeEntries: (entries) =>
         this.isErased ? Promise.reject(this.createErasedError()) : store.writeEntries(entries),

@@ -1,23 +1,21 @@
 /**
- * The stored cache is a log of batches: JSON arrays of one collection's records, each under a unique
- * key. The highest syncVersion of a record wins, so their order is irrelevant and two browser tabs
- * cannot overwrite each other's records.
+ * The stored cache is a log of batches: JSON objects that list records by collection, each under a
+ * unique key. The highest syncVersion of a record wins, so their order is irrelevant and two browser
+ * tabs cannot overwrite each other's records.
  */
-import { chunk, groupBy } from "es-toolkit";
+import { chunk, groupBy, mapValues, sortBy } from "es-toolkit";
 
 import { generateId } from "./ids";
 import type { KeyValueStore, StorageEntry } from "./platform";
-import type { CacheEntry } from "./RecordCache";
-import type { ChangeFeedPage } from "../types/api";
-import type { AnyRecord, CollectionName } from "../types/records";
+import { listCacheEntries, type CacheEntry } from "./RecordCache";
+import type { ChangeFeedPage, Changes } from "../types/api";
 
 /** Raise it when a record gains a field: devices then rebuild their cache from the server. */
-const CACHE_FORMAT_VERSION = 2;
+const CACHE_FORMAT_VERSION = 3;
 const POSITION_KEY = `position.v${CACHE_FORMAT_VERSION}`;
 const BATCH_KEY_PREFIX = "batch:";
-const MAX_BATCH_RECORD_COUNT = 1000;
-/** The batch count at which a collection is rewritten. */
-export const COMPACTION_THRESHOLD = 500;
+/** Limits how long the parsing of one batch blocks the screen. */
+const MAX_BATCH_RECORD_COUNT = 2000;
 
 export interface FeedPosition extends Pick<
   ChangeFeedPage,
@@ -26,96 +24,95 @@ export interface FeedPosition extends Pick<
   isFirstSyncComplete: boolean;
 }
 
-export interface StoredCache {
-  entries: readonly CacheEntry[];
-  position?: FeedPosition;
+export interface Batch {
+  key: string;
+  /** The highest one among the records that were written together with the batch. */
+  syncVersion: number;
+  recordCount: number;
+}
+
+/** What a store holds, without its records. */
+export interface CacheManifest {
+  position: FeedPosition;
   /** History routes that have been fetched whole. Each is stored as a key. */
-  historyPaths?: readonly string[];
+  historyPaths: readonly string[];
+  batches: readonly Batch[];
 }
 
-type Batch = [key: string, json: string];
-
-function parseBatchCollection(key: string): CollectionName {
-  return key.split(":")[1] as CollectionName;
+export interface CacheUpdate extends Partial<Pick<CacheManifest, "position" | "historyPaths">> {
+  entries: readonly CacheEntry[];
 }
 
-function buildBatches(entries: readonly CacheEntry[]): StorageEntry[] {
-  return Object.entries(groupBy(entries, (entry) => entry.collection)).flatMap(
-    ([collection, collectionEntries]) =>
-      chunk(collectionEntries, MAX_BATCH_RECORD_COUNT).map((batch): StorageEntry => [
-        `${BATCH_KEY_PREFIX}${collection}:${generateId()}`,
-        JSON.stringify(batch.map((entry) => entry.record)),
-      ]),
-  );
+export function groupByCollection(entries: readonly CacheEntry[]): Partial<Changes> {
+  return mapValues(
+    groupBy(entries, ({ collection }) => collection),
+    (collectionEntries) => collectionEntries.map(({ record }) => record),
+  ) as Partial<Changes>;
 }
 
-function listBatches(values: Map<string, string>): Batch[] {
-  return [...values].filter(([key]) => key.startsWith(BATCH_KEY_PREFIX));
+export function buildBatchWrites(entries: readonly CacheEntry[]): StorageEntry[] {
+  const syncVersion = entries.reduce((max, { record }) => Math.max(max, record.syncVersion), 0);
+  return chunk(entries, MAX_BATCH_RECORD_COUNT).map((batchEntries) => [
+    `${BATCH_KEY_PREFIX}${syncVersion}:${batchEntries.length}:${generateId()}`,
+    JSON.stringify(groupByCollection(batchEntries)),
+  ]);
 }
 
-function parseBatches(batches: readonly Batch[]): CacheEntry[] {
-  const entries: CacheEntry[] = [];
-  for (const [key, value] of batches) {
-    const collection = parseBatchCollection(key);
-    (JSON.parse(value) as AnyRecord[]).forEach((record) => entries.push({ collection, record }));
-  }
-  return entries;
+function parseBatchKey(key: string): Batch {
+  const [, syncVersion, recordCount] = key.split(":");
+  return { key, syncVersion: Number(syncVersion), recordCount: Number(recordCount) };
 }
 
-/** Returns the writes that replace batches with the latest version of each of their records. */
-function buildCompaction(batches: readonly Batch[]): StorageEntry[] {
-  const latestEntriesById = new Map<string, CacheEntry>();
-  for (const entry of parseBatches(batches)) {
-    const { id, syncVersion } = entry.record;
-    if (syncVersion > (latestEntriesById.get(id)?.record.syncVersion ?? 0))
-      latestEntriesById.set(id, entry);
-  }
-  // The deletions come last, so an interrupted write leaves duplicates and never a gap.
-  return [
-    ...buildBatches([...latestEntriesById.values()]),
-    ...batches.map(([key]): StorageEntry => [key, null]),
-  ];
-}
-
-/** The batches of each collection that has reached COMPACTION_THRESHOLD. */
-function listFragmentedCollections(batches: readonly Batch[]): Batch[][] {
-  return Object.values(groupBy(batches, ([key]) => parseBatchCollection(key))).filter(
-    (collectionBatches) => collectionBatches.length >= COMPACTION_THRESHOLD,
-  );
-}
-
-/** The cache is disposable: one that is damaged, half written or of another format is cleared. */
-export async function readStoredCache(
+/** Rejects if a value is missing or damaged. */
+export async function readJsonValues<Value>(
   store: KeyValueStore,
-): Promise<StoredCache & { needsCompaction?: boolean }> {
-  try {
-    const values = await store.readEntries();
-    const batches = listBatches(values);
-    return {
-      position: JSON.parse(values.get(POSITION_KEY) ?? "") as FeedPosition,
-      historyPaths: [...values.keys()].filter((key) => key.startsWith("/")),
-      entries: parseBatches(batches),
-      needsCompaction: listFragmentedCollections(batches).length > 0,
-    };
-  } catch {
-    await store.clearEntries();
-    return { entries: [] };
+  keys: readonly string[],
+): Promise<Value[]> {
+  return (await store.readValues(keys)).map((json) => JSON.parse(json ?? "") as Value);
+}
+
+/** Rejects if the cache is empty, half written or of another format. */
+export async function readManifest(store: KeyValueStore): Promise<CacheManifest> {
+  // The position is read first, so the batches cover it even while another tab writes.
+  const [position] = (await readJsonValues(store, [POSITION_KEY])) as [FeedPosition];
+  const keys = await store.listKeys();
+  return {
+    position,
+    historyPaths: keys.filter((key) => key.startsWith("/")),
+    batches: keys.filter((key) => key.startsWith(BATCH_KEY_PREFIX)).map(parseBatchKey),
+  };
+}
+
+/** Packs batches, oldest first, into groups that hold no more records than one batch may. */
+export function groupBatches(batches: readonly Batch[]): Batch[][] {
+  const groups: Batch[][] = [];
+  let groupRecordCount = Infinity;
+  for (const batch of sortBy(batches, ["syncVersion"])) {
+    if (groupRecordCount + batch.recordCount > MAX_BATCH_RECORD_COUNT) {
+      groups.push([]);
+      groupRecordCount = 0;
+    }
+    groups.at(-1)?.push(batch);
+    groupRecordCount += batch.recordCount;
   }
+  return groups;
+}
+
+export async function readBatches(
+  store: KeyValueStore,
+  batches: readonly Batch[],
+): Promise<CacheEntry[]> {
+  const keys = batches.map(({ key }) => key);
+  return (await readJsonValues<Partial<Changes>>(store, keys)).flatMap(listCacheEntries);
 }
 
 /** The position is written last, so it never claims records that were not stored. */
-export function writeStoredCache(
+export function writeCacheUpdate(
   store: KeyValueStore,
-  { entries, position, historyPaths = [] }: StoredCache,
+  { entries, position, historyPaths = [] }: CacheUpdate,
 ): Promise<void> {
-  const storageEntries = buildBatches(entries);
+  const storageEntries = buildBatchWrites(entries);
   for (const path of historyPaths) storageEntries.push([path, "true"]);
   if (position) storageEntries.push([POSITION_KEY, JSON.stringify(position)]);
   return store.writeEntries(storageEntries);
-}
-
-/** The caller must hold the sync lock, or this could restore records that another tab cleared. */
-export async function compactStoredCache(store: KeyValueStore): Promise<void> {
-  for (const batches of listFragmentedCollections(listBatches(await store.readEntries())))
-    await store.writeEntries(buildCompaction(batches));
 }

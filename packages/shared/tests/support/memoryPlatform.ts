@@ -11,6 +11,14 @@ export class MemoryStore implements KeyValueStore {
     return new Map(this.values);
   }
 
+  async listKeys() {
+    return [...this.values.keys()];
+  }
+
+  async readValues(keys: readonly string[]) {
+    return keys.map((key) => this.values.get(key));
+  }
+
   async writeEntries(entries: Parameters<KeyValueStore["writeEntries"]>[0]) {
     if (this.isFull) throw new Error("No space left on device");
     for (const [key, value] of entries) {

@@ -1,8 +1,7 @@
 /** Factories for records as the server would send them. Defaults refer to each other. */
 import { ANIMAL_DEFAULTS } from "../../src/actions/animals";
 import { CLIENT_DEFAULTS } from "../../src/actions/clients";
-import { listCacheEntries } from "../../src/offline/ChangeFeed";
-import { RecordCache } from "../../src/offline/RecordCache";
+import { listCacheEntries, RecordCache } from "../../src/offline/RecordCache";
 
 export function buildRecord(fields) {
   return {

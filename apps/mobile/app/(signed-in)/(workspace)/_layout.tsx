@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { InterruptedPickRecovery } from "@/features/media/InterruptedPickRecovery";
 import { PendingChangesSheet } from "@/features/pending-changes/PendingChangesSheet";
 import { AppStack } from "@/features/shell/AppStack";
+import { CacheGate } from "@/features/shell/CacheGate";
 import { SideRailLayout } from "@/features/shell/SideRailLayout";
 import { WorkspaceGate } from "@/features/shell/WorkspaceGate";
 
@@ -13,7 +14,7 @@ export default function WorkspaceLayout(): ReactNode {
   return (
     <WorkspaceGate>
       <SideRailLayout>
-        <AppStack />
+        <AppStack ScreenGate={CacheGate} />
       </SideRailLayout>
       <PendingChangesSheet />
       <InterruptedPickRecovery />

@@ -1,18 +1,10 @@
-import { formatDate } from "@faunaday/shared/formatters/dates";
-import { t } from "@faunaday/shared/i18n/translate";
 import { addDays } from "@faunaday/shared/rules/time";
 import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
 import { uniq } from "es-toolkit";
-import { router } from "expo-router";
-import Search from "lucide-react-native/icons/search";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useDeferredValue, type ReactNode } from "react";
 
 import { DeferredChildren } from "@/components/layout/DeferredChildren";
-import { Screen } from "@/components/layout/Screen";
-import { TabHeader } from "@/components/layout/ScreenHeader";
-import { useBreakpoints } from "@/components/layout/useBreakpoints";
-import { IconButton } from "@/components/ui/IconButton";
+import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { BoardingHomeSection } from "@/features/boarding/BoardingHomeSection";
 import { BreedingHomeSection } from "@/features/breeding/BreedingHomeSection";
 import { ClinicalHomeSection } from "@/features/clinical/ClinicalHomeSection";
@@ -20,40 +12,19 @@ import { HomeVisitsSection } from "@/features/clinical/HomeVisitsSection";
 import { HealthDueSection } from "@/features/health/HealthDueSection";
 import { BookingLinkCard } from "@/features/online-booking/BookingLinkCard";
 import { BookingRequestsSection } from "@/features/online-booking/BookingRequestsSection";
-import { BusinessIcon } from "@/features/organisations/BusinessIcon";
-import { OrganisationButton } from "@/features/organisations/OrganisationButton";
-import { SyncBadge } from "@/features/sync-status/SyncBadge";
 import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector } from "@/stores/records";
 import { useMainActivity } from "@/stores/useMainActivity";
-import { useActiveOrganisation } from "@/stores/workspace";
+import { useActiveOrganisation, useIsCacheLoaded } from "@/stores/workspace";
 
+import { HomeHeader } from "./HomeHeader";
 import { HomeShortcuts } from "./HomeShortcuts";
 import { NextAppointmentsSection } from "./NextAppointmentsSection";
 import { SetupChecklist } from "./SetupChecklist";
 import { TeamDaySection } from "./TeamDaySection";
 import { WeekOverview } from "./WeekOverview";
-
-function OrganisationHeader(): ReactNode {
-  const { organisation } = useActiveOrganisation();
-  const { hasSideRail } = useBreakpoints();
-  const today = useToday();
-  const searchButton = useAccess().calendar && (
-    <IconButton icon={Search} label={t("common.search")} onPress={() => router.push("/search")} />
-  );
-
-  if (hasSideRail) return <TabHeader title={formatDate(today, "long")}>{searchButton}</TabHeader>;
-  return (
-    <View className="min-h-[72px] flex-row items-center gap-1 pl-5 pr-2.5">
-      <BusinessIcon organisation={organisation} />
-      <OrganisationButton className="min-w-24 flex-1 px-2" />
-      <SyncBadge />
-      {searchButton}
-    </View>
-  );
-}
 
 /** Fetches ahead the older history of the animals that the user will see today and tomorrow. */
 function useHistoryPrefetch(): void {
@@ -74,25 +45,35 @@ export function HomeScreen(): ReactNode {
   const access = useAccess();
   const { organisation } = useActiveOrganisation();
   const isBreeder = useMainActivity() === "breeding";
+  // The sections that test this read more than Home's snapshot holds.
+  const isCacheLoaded = useDeferredValue(useIsCacheLoaded());
+  const hasModuleOverview = access.boarding || access.grooming || isBreeder;
+  const showsHealth = access.boarding || access.clinic || access.breeding;
   useHistoryPrefetch();
 
+  const todaySections = (
+    <DeferredChildren initialCount={4}>
+      <HomeShortcuts />
+      {access.manager && <SetupChecklist />}
+      {access.calendar && <BookingRequestsSection />}
+      {access.boarding && <BoardingHomeSection />}
+      {isCacheLoaded && isBreeder && <BreedingHomeSection />}
+      {access.grooming && <WeekOverview />}
+      {access.grooming && <TeamDaySection />}
+      {access.clinical && <HomeVisitsSection />}
+      {access.calendar && !hasModuleOverview && <NextAppointmentsSection />}
+    </DeferredChildren>
+  );
+
   return (
-    <Screen header={<OrganisationHeader />}>
-      <DeferredChildren initialCount={4}>
-        <HomeShortcuts />
-        {access.calendar && <BookingRequestsSection />}
-        {access.boarding && <BoardingHomeSection />}
-        {isBreeder && <BreedingHomeSection />}
-        {access.grooming && <WeekOverview />}
-        {access.grooming && <TeamDaySection />}
-        {access.clinical && <HomeVisitsSection />}
-        {access.calendar && <NextAppointmentsSection />}
-        {access.clinical && <ClinicalHomeSection />}
-        {access.breeding && !isBreeder && <BreedingHomeSection />}
-        {(access.boarding || access.clinic || access.breeding) && <HealthDueSection />}
+    <TwoColumnScreen header={<HomeHeader />} firstColumn={todaySections}>
+      <DeferredChildren initialCount={0}>
+        {access.calendar && hasModuleOverview && <NextAppointmentsSection />}
+        {isCacheLoaded && access.clinical && <ClinicalHomeSection />}
+        {isCacheLoaded && access.breeding && !isBreeder && <BreedingHomeSection />}
+        {isCacheLoaded && showsHealth && <HealthDueSection />}
         {(access.grooming || organisation.isOnlineBookingEnabled) && <BookingLinkCard />}
-        {access.manager && <SetupChecklist />}
       </DeferredChildren>
-    </Screen>
+    </TwoColumnScreen>
   );
 }

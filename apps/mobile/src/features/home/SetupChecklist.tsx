@@ -14,7 +14,7 @@ import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useMainActivity } from "@/stores/useMainActivity";
-import { useActiveOrganisation } from "@/stores/workspace";
+import { useActiveOrganisation, useIsCacheLoaded } from "@/stores/workspace";
 
 import { SETUP_STEPS, type SetupStep } from "./setupSteps";
 
@@ -43,9 +43,10 @@ export function SetupChecklist(): ReactNode {
   );
   const isNewOrganisation =
     useNowMs() - Date.parse(organisation.createdAt) < VISIBLE_DAY_COUNT * DAY_MS;
+  const isCacheLoaded = useIsCacheLoaded();
   const steps = SETUP_STEPS[useMainActivity()];
   const remainingNames = useCacheSelector((cache) =>
-    isNewOrganisation && !progress.isDismissed
+    isCacheLoaded && isNewOrganisation && !progress.isDismissed
       ? steps.filter((step) => !isStepDone(cache, step, progress)).map(({ name }) => name)
       : [],
   );

@@ -17,6 +17,7 @@ async function recoverInterruptedPick(
 ): Promise<void> {
   const target = workspace.preferences.getValue<MediaTarget>(PICK_TARGET_KEY);
   if (!target) return;
+  await workspace.loadFromStorage();
   await workspace.preferences.removeValue(PICK_TARGET_KEY);
 
   const files = await importPickedFiles(workspace, await services.recoverPickedMedia());

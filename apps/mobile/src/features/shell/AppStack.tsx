@@ -1,7 +1,8 @@
 import { Stack } from "expo-router";
-import type { ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
 import { Dimensions, Platform } from "react-native";
 
+import type { ScreenGateProps } from "./CacheGate";
 import { ScreenVisibility } from "./ScreenVisibility";
 
 const TABLET_MIN_SIDE_LENGTH = 600;
@@ -13,11 +14,19 @@ const TABLET_MIN_SIDE_LENGTH = 600;
 const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
 
 /** Screens draw their own headers, and stop rendering while they are out of view. */
-export function AppStack(): ReactNode {
+export function AppStack({
+  ScreenGate,
+}: {
+  ScreenGate?: ComponentType<ScreenGateProps>;
+}): ReactNode {
   const { width, height } = Dimensions.get("screen");
   return (
     <Stack
-      screenLayout={({ children }) => <ScreenVisibility>{children}</ScreenVisibility>}
+      screenLayout={({ route, children }) => (
+        <ScreenVisibility>
+          {ScreenGate ? <ScreenGate routeName={route.name}>{children}</ScreenGate> : children}
+        </ScreenVisibility>
+      )}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

@@ -8,6 +8,7 @@ import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 
+import { CacheGate } from "./CacheGate";
 import { useDestinations } from "./destinations";
 import { ScreenVisibility } from "./ScreenVisibility";
 
@@ -63,9 +64,11 @@ export function AppTabs(): ReactNode {
   return (
     <Tabs
       tabBar={(props) => !hasSideRail && <TabBar {...props} />}
-      screenLayout={({ children }) => (
+      screenLayout={({ route, children }) => (
         <ScreenVisibility>
-          <TabScreenInsets>{children}</TabScreenInsets>
+          <TabScreenInsets>
+            <CacheGate routeName={route.name}>{children}</CacheGate>
+          </TabScreenInsets>
         </ScreenVisibility>
       )}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}

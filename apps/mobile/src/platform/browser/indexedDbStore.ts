@@ -16,6 +16,12 @@ export function openIndexedDbStore(name: string): KeyValueStore {
       return new Map((await table.toArray()).map(({ key, value }) => [key, value]));
     },
 
+    listKeys: () => table.toCollection().primaryKeys(),
+
+    async readValues(keys) {
+      return (await table.bulkGet([...keys])).map((entry) => entry?.value);
+    },
+
     async writeEntries(entries) {
       await database.transaction("rw", table, () =>
         Promise.all([

@@ -10,6 +10,16 @@ export function openMmkvStore(name: string): KeyValueStore {
       return new Map(storage.getAllKeys().map((key) => [key, storage.getString(key) ?? ""]));
     },
 
+    async listKeys() {
+      return storage.getAllKeys();
+    },
+
+    async readValues(keys) {
+      // MMKV is synchronous. Unlike a timer, this also fires while Android has the app in the background.
+      await new Promise((resolve) => requestIdleCallback(resolve));
+      return keys.map((key) => storage.getString(key));
+    },
+
     async writeEntries(entries) {
       for (const [key, value] of entries) {
         if (value === null) storage.remove(key);

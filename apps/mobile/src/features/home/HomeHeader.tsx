@@ -1,0 +1,42 @@
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { router } from "expo-router";
+import Search from "lucide-react-native/icons/search";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { TabHeader } from "@/components/layout/ScreenHeader";
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { IconButton } from "@/components/ui/IconButton";
+import { BusinessIcon } from "@/features/organisations/BusinessIcon";
+import { OrganisationButton } from "@/features/organisations/OrganisationButton";
+import { SyncBadge } from "@/features/sync-status/SyncBadge";
+import { useAccess } from "@/stores/access";
+import { useToday } from "@/stores/clock";
+import { useActiveOrganisation } from "@/stores/workspace";
+import { useFontScale } from "@/theme/fontScale";
+
+/** In a narrower window, the business's name needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 380;
+
+export function HomeHeader(): ReactNode {
+  const { organisation } = useActiveOrganisation();
+  const { hasSideRail } = useBreakpoints();
+  const today = useToday();
+  const hasRoomForIcon = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICON;
+  const searchButton = useAccess().calendar && (
+    <IconButton icon={Search} label={t("common.search")} onPress={() => router.push("/search")} />
+  );
+
+  if (hasSideRail) return <TabHeader title={formatDate(today, "long")}>{searchButton}</TabHeader>;
+  return (
+    <View
+      className={`min-h-[72px] flex-row items-center gap-1 pr-2.5 ${hasRoomForIcon ? "pl-5" : "pl-3"}`}
+    >
+      {hasRoomForIcon && <BusinessIcon organisation={organisation} />}
+      <OrganisationButton className="min-w-24 flex-1 px-2" />
+      <SyncBadge />
+      {searchButton}
+    </View>
+  );
+}

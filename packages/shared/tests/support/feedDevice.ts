@@ -1,0 +1,59 @@
+import { AxiosError } from "axios";
+
+import { createMemoryPlatform } from "./memoryPlatform";
+import { groupByCollection } from "../../src/offline/cacheStorage";
+import { listCacheEntries } from "../../src/offline/RecordCache";
+import { Workspace } from "../../src/offline/Workspace";
+
+const getToken = async () => "token";
+
+/** A device on memory storage, with a fake server that offers only the change feed. */
+export class FeedDevice {
+  serverEntries = [];
+  needsReset = false;
+  platform = createMemoryPlatform({ httpAdapter: (request) => this.answerRequest(request) });
+  cacheStore = this.platform.openStore("user-1.org-1.cache");
+  workspace = this.createWorkspace();
+
+  /** Saves changes on the server, and pulls them. */
+  async receiveChanges(changes) {
+    for (const { collection, record } of listCacheEntries(changes)) {
+      const syncVersion = this.serverEntries.length + 1;
+      this.serverEntries.push({ collection, record: { ...record, syncVersion } });
+    }
+    await this.workspace.syncRecords();
+  }
+
+  /** Returns the new workspace, at the moment when Home can be shown. */
+  async restartApp() {
+    this.workspace.stopSync();
+    this.workspace = this.createWorkspace();
+    await this.workspace.loadHomeRecords();
+    return this.workspace;
+  }
+
+  createWorkspace() {
+    return new Workspace({
+      platform: this.platform,
+      tokens: { getAccessToken: getToken, getFreshAccessToken: getToken },
+      userId: "user-1",
+      orgId: "org-1",
+    });
+  }
+
+  async answerRequest(config) {
+    if (config.url !== "/sync/changes") throw new AxiosError("Network Error");
+    const resetRequired = this.needsReset;
+    this.needsReset = false;
+    const firstIndex = resetRequired ? 0 : Number(config.params.cursor ?? 0);
+    const data = {
+      changes: groupByCollection(this.serverEntries.slice(firstIndex)),
+      cursor: String(this.serverEntries.length),
+      syncVersion: this.serverEntries.length,
+      hasMore: false,
+      resetRequired,
+      serverTime: new Date().toISOString(),
+    };
+    return { status: 200, data, config };
+  }
+}
