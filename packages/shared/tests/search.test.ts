@@ -60,3 +60,28 @@ test("a client is found by the new name of a renamed animal", () => {
 
   expect(searchClients(cache, "pepper")).toMatchObject([{ id: "lucja" }]);
 });
+
+test("a search stops at its limit", () => {
+  expect(searchClients(createCache(), "", { limit: 1 })).toMatchObject([{ id: "lucja" }]);
+});
+
+test("a higher limit continues the same search", () => {
+  const cache = createCache();
+  searchClients(cache, "", { limit: 1 });
+
+  expect(searchClients(cache, "", { limit: 5 })).toHaveLength(2);
+});
+
+test("an excluded match does not count toward the limit", () => {
+  const options = { limit: 1, isIncluded: ({ id }) => id !== "lucja" };
+
+  expect(searchClients(createCache(), "", options)).toMatchObject([{ id: "niccolo" }]);
+});
+
+test("a name that starts with the query comes before one that only contains it", () => {
+  const cache = buildCache({
+    animals: [buildAnimal({ id: "1", name: "Annabel" }), buildAnimal({ id: "2", name: "Bella" })],
+  });
+
+  expect(searchAnimals(cache, "bel").map(({ name }) => name)).toEqual(["Bella", "Annabel"]);
+});

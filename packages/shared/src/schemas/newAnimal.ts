@@ -27,7 +27,8 @@ export type NewAnimalValues = z.output<typeof newAnimalSchema>;
 /** Puts the search text where it most likely belongs: one unknown word is the animal's name. */
 export function getNewAnimalInput(cache: RecordCache, query: string): NewAnimalInput {
   const { phone, firstName, lastName } = parseClientQuery(query);
-  const isAnimalName = firstName && !lastName && searchClients(cache, query).length === 0;
+  const isAnimalName =
+    firstName && !lastName && searchClients(cache, query, { limit: 1 }).length === 0;
   return {
     name: isAnimalName ? firstName : "",
     species: "dog",

@@ -1,4 +1,6 @@
 /** One search over clients and their animals, by name, phone, email or microchip. */
+import sortedIndexBy from "es-toolkit/compat/sortedIndexBy";
+
 import { formatClientName } from "../formatters/names";
 import type { RecordCache } from "../offline/RecordCache";
 import {
@@ -29,7 +31,14 @@ interface SearchIndex<R, Related> {
   clients: readonly ClientRead[];
   animals: readonly AnimalRead[];
   entries: SearchEntry<R, Related>[];
-  lastSearch?: { query: string; matches: readonly R[] };
+  /** matches holds what iterator has produced so far. */
+  lastSearch?: { query: string; matches: (R | undefined)[]; iterator: Iterator<R, undefined> };
+}
+
+interface SearchOptions<R> {
+  /** The search stops at this many results, so a short query does not scan every record. */
+  limit?: number;
+  isIncluded?: (record: R) => boolean;
 }
 
 /** Cached records are immutable, so a record's text is computed once. */
@@ -75,25 +84,28 @@ function updateEntries<R extends SearchableRecord, Related>(
   );
 }
 
-function findMatches<R>(entries: readonly SearchEntry<R, unknown>[], query: string): R[] {
-  const matchesText = createTextMatcher(query);
+function* iterateMatches<R>(
+  entries: readonly SearchEntry<R, unknown>[],
+  query: string,
+): Generator<R, undefined> {
   const prefix = foldText(query.trim());
-  const prefixMatches: R[] = [];
-  const otherMatches: R[] = [];
-  for (const { record, text } of entries) {
-    if (text.startsWith(prefix)) prefixMatches.push(record);
-    else if (matchesText(text)) otherMatches.push(record);
+  const firstIndex = sortedIndexBy<{ text: string }>(entries, { text: prefix }, ({ text }) => text);
+  for (const { record, text } of entries.slice(firstIndex)) {
+    if (!text.startsWith(prefix)) break;
+    yield record;
   }
-  return prefixMatches.concat(otherMatches);
+  const matchesText = createTextMatcher(query);
+  for (const { record, text } of entries)
+    if (matchesText(text) && !text.startsWith(prefix)) yield record;
 }
 
-/** Selectors run on every render, so the index also keeps the result of the last query. */
+/** Selectors run on every render, so the index also keeps the matches of the last query. */
 function createSearch<R extends SearchableRecord, Related>(
   source: SearchSource<R, Related>,
-): (cache: RecordCache, query: string) => readonly R[] {
+): (cache: RecordCache, query: string, options?: SearchOptions<R>) => R[] {
   const indexes = new WeakMap<RecordCache, SearchIndex<R, Related>>();
 
-  return (cache, query) => {
+  return (cache, query, { limit = Infinity, isIncluded = () => true } = {}) => {
     const clients = cache.listRecords("clients");
     const animals = cache.listRecords("animals");
     let index = indexes.get(cache);
@@ -102,8 +114,16 @@ function createSearch<R extends SearchableRecord, Related>(
       indexes.set(cache, index);
     }
     if (index.lastSearch?.query !== query)
-      index.lastSearch = { query, matches: findMatches(index.entries, query) };
-    return index.lastSearch.matches;
+      index.lastSearch = { query, matches: [], iterator: iterateMatches(index.entries, query) };
+
+    const { matches, iterator } = index.lastSearch;
+    const results: R[] = [];
+    for (let matchIndex = 0; results.length < limit; matchIndex += 1) {
+      const record = (matches[matchIndex] ??= iterator.next().value);
+      if (!record) break;
+      if (isIncluded(record)) results.push(record);
+    }
+    return results;
   };
 }
 
@@ -121,8 +141,12 @@ export const searchAnimals = createSearch({
 });
 
 /** Leaves out the external animals, which are only ancestors in a pedigree. */
-export function searchNonExternalAnimals(cache: RecordCache, query: string): AnimalRead[] {
-  return searchAnimals(cache, query).filter((animal) => !animal.isExternal);
+export function searchNonExternalAnimals(
+  cache: RecordCache,
+  query: string,
+  { limit }: { limit: number },
+): AnimalRead[] {
+  return searchAnimals(cache, query, { limit, isIncluded: (animal) => !animal.isExternal });
 }
 
 /** Whether query matches the animal's own name or microchip, as opposed to its client. */

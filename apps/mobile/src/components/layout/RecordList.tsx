@@ -1,25 +1,27 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, View, type ViewStyle } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
 import { SCREEN_CONTENT_STYLE } from "./Screen";
+import { usePaging, type Paging } from "./usePaging";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
-
-/** FlashList computes a layout for every row of its data, so it gets a long list in pages. */
-const PAGE_ROW_COUNT = 200;
 
 /** FlashList's default on phones. On the web it is twice that. */
 const DRAW_DISTANCE = 250;
+/** Until the first scroll. Each row beyond the viewport slows the opening and every keystroke. */
+const INITIAL_DRAW_DISTANCE = 40;
 
-const ROW_STYLE: ViewStyle = {
-  width: "100%",
-  maxWidth: contentWidth.page,
-  alignSelf: "center",
-  paddingHorizontal: spacing.screenHorizontal,
-  paddingBottom: spacing.cardGap,
-};
+const styles = StyleSheet.create({
+  row: {
+    width: "100%",
+    maxWidth: contentWidth.page,
+    alignSelf: "center",
+    paddingHorizontal: spacing.screenHorizontal,
+    paddingBottom: spacing.cardGap,
+  },
+});
 
 interface RecordListProps<Row> {
   records: readonly Row[];
@@ -31,6 +33,8 @@ interface RecordListProps<Row> {
   scrollResetKey?: string;
   /** For a list of mixed rows. A row is recycled only as another of its type. */
   getRowType?: (record: Row) => string;
+  /** For a caller that selects its records page by page. It passes at least rowLimit + 1 of them. */
+  paging?: Paging;
   testID?: string;
 }
 
@@ -42,13 +46,18 @@ export function RecordList<Row extends { id: string }>({
   header,
   scrollResetKey,
   getRowType,
+  paging,
   testID,
 }: RecordListProps<Row>): ReactNode {
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [pageCount, setPageCount] = useState(1);
-  const rowLimit = pageCount * PAGE_ROW_COUNT;
+  const [hasScrolled, setHasScrolled] = useState(false);
+  // FlashList computes a layout for every row of its data, so it gets a long list in pages.
+  const ownPaging = usePaging(scrollResetKey);
+  const { rowLimit, showNextPage } = paging ?? ownPaging;
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    // Scrolling forces a layout in a browser, even when the offset is unchanged.
+    if (listRef.current?.getAbsoluteLastScrollOffset())
+      listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   if (records.length === 0 && !header) {
@@ -64,24 +73,25 @@ export function RecordList<Row extends { id: string }>({
       ref={listRef}
       data={records.slice(0, rowLimit)}
       testID={testID}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={() => setHasScrolled(true)}
       getItemType={getRowType}
       onEndReached={() => {
-        if (records.length > rowLimit) setPageCount(pageCount + 1);
+        if (records.length > rowLimit) showNextPage();
       }}
       onEndReachedThreshold={3}
       keyExtractor={(record) => record.id}
-      renderItem={({ item }) => <View style={ROW_STYLE}>{renderRecord(item)}</View>}
+      renderItem={({ item }) => <View style={styles.row}>{renderRecord(item)}</View>}
       ListHeaderComponent={
         header ? (
-          <View className="gap-cardGap" style={ROW_STYLE}>
+          <View className="gap-cardGap" style={styles.row}>
             {header}
           </View>
         ) : undefined
       }
-      ListEmptyComponent={<View style={ROW_STYLE}>{emptyState}</View>}
+      ListEmptyComponent={<View style={styles.row}>{emptyState}</View>}
       contentContainerStyle={{
-        paddingTop: spacing.cardGap,
+        paddingTop: spacing.screenTop,
         paddingBottom: FLOATING_BUTTON_CLEARANCE,
       }}
       keyboardDismissMode="on-drag"

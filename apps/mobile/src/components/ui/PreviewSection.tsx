@@ -16,10 +16,10 @@ interface PreviewSectionProps<Row> {
 /** The action of a section that shows only some of its count rows. */
 export function createSeeAllAction(
   title: string,
-  count: number,
+  count: number | undefined,
   onPress: () => void,
 ): TextButtonProps {
-  const label = t("common.seeAllCount", { count });
+  const label = count === undefined ? t("common.seeAll") : t("common.seeAllCount", { count });
   return { label, accessibilityLabel: `${title}: ${label}`, onPress };
 }
 

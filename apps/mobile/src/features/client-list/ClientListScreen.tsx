@@ -9,6 +9,7 @@ import { useDeferredValue, useState, type ReactNode } from "react";
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
+import { usePaging } from "@/components/layout/usePaging";
 import { Button } from "@/components/ui/Button";
 import type { ChoiceOption } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -59,10 +60,12 @@ export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenPr
   const [listKind, setListKind] = useState<ListKind>("clients");
   const [query, setQuery] = useState("");
   const listedQuery = useDeferredValue(query).trim();
+  const paging = usePaging(listedQuery);
+  const limit = paging.rowLimit + 1;
   const records = useCacheSelector<readonly (ClientRead | AnimalRead)[]>((cache) =>
     listKind === "clients"
-      ? searchClients(cache, listedQuery)
-      : searchNonExternalAnimals(cache, listedQuery),
+      ? searchClients(cache, listedQuery, { limit })
+      : searchNonExternalAnimals(cache, listedQuery, { limit }),
   );
   const addLabel = t(`${listKind}.add`);
   const selectedId = selection.animalId ?? selection.clientId;
@@ -90,10 +93,13 @@ export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenPr
       floatingButton={records.length > 0 && <FloatingButton label={addLabel} onPress={addRecord} />}
       isScrollable={false}
     >
-      <PinnedSearchInput value={query} onChangeText={setQuery} />
+      {(records.length > 0 || query !== "" || listedQuery !== "") && (
+        <PinnedSearchInput value={query} onChangeText={setQuery} />
+      )}
       <RecordList
         key={listKind}
         records={records}
+        paging={paging}
         emptyState={
           listedQuery === "" ? (
             <EmptyListState listKind={listKind} onAdd={addRecord} />

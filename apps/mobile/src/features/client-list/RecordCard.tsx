@@ -2,7 +2,7 @@ import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { ListCard } from "@/components/ui/Card";
+import { useCardEdge } from "@/components/ui/Card";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { ClientListItem } from "@/features/clients/ClientListItem";
 import type { RecordSelection } from "@/features/clients/recordNavigation";
@@ -20,14 +20,12 @@ export const RecordCard = memo(function RecordCard({
   onOpen,
 }: RecordCardProps): ReactNode {
   return (
-    <View>
-      <ListCard>
-        {"species" in record ? (
-          <AnimalListItem animal={record} onPress={() => onOpen({ animalId: record.id })} />
-        ) : (
-          <ClientListItem client={record} onPress={() => onOpen({ clientId: record.id })} />
-        )}
-      </ListCard>
+    <View className="overflow-hidden rounded-card bg-surface" style={useCardEdge()}>
+      {"species" in record ? (
+        <AnimalListItem animal={record} onPress={() => onOpen({ animalId: record.id })} />
+      ) : (
+        <ClientListItem client={record} onPress={() => onOpen({ clientId: record.id })} />
+      )}
       {isSelected && (
         <View
           pointerEvents="none"

@@ -1,19 +1,12 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { listRecentAnimals } from "@faunaday/shared/selectors/animals";
-import {
-  matchesAnimalItself,
-  searchAnimals,
-  searchClients,
-  searchNonExternalAnimals,
-} from "@faunaday/shared/selectors/search";
-import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
+import { searchAnimals, searchClients } from "@faunaday/shared/selectors/search";
 import { router } from "expo-router";
 import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { usePaging } from "@/components/layout/usePaging";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { SectionHeader } from "@/components/ui/Section";
@@ -26,60 +19,25 @@ import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
 import { RecordCard } from "./RecordCard";
-
-const RECENT_COUNT = 8;
-const COLLAPSED_GROUP_SIZE = 4;
-
-interface GroupHeading {
-  id: string;
-  title: string;
-  /** Set when the group shows only its first matches. */
-  totalCount?: number;
-}
-
-type SearchRow = GroupHeading | ClientRead | AnimalRead;
-
-function getRowType(row: SearchRow): string {
-  if ("title" in row) return "heading";
-  return "species" in row ? "animal" : "client";
-}
-
-function buildGroupRows(
-  title: string,
-  records: readonly SearchRow[],
-  maxCount = records.length,
-): SearchRow[] {
-  if (records.length === 0) return [];
-  const totalCount = records.length > maxCount ? records.length : undefined;
-  return [{ id: title, title, totalCount }, ...records.slice(0, maxCount)];
-}
-
-/** The first group is collapsed, so that the second one is in reach without long scrolling. */
-function listSearchRows(cache: RecordCache, query: string, isExpanded: boolean): SearchRow[] {
-  const animals = searchNonExternalAnimals(cache, query);
-  const clients = searchClients(cache, query);
-  const [animalsTitle, clientsTitle] = [t("animals.title"), t("common.tabs.clients")];
-  const maxCount = isExpanded ? undefined : COLLAPSED_GROUP_SIZE;
-  return animals[0] && matchesAnimalItself(animals[0], query)
-    ? [...buildGroupRows(animalsTitle, animals, maxCount), ...buildGroupRows(clientsTitle, clients)]
-    : [
-        ...buildGroupRows(clientsTitle, clients, maxCount),
-        ...buildGroupRows(animalsTitle, animals),
-      ];
-}
+import { getRowType, listRecentRows, listSearchRows, type GroupHeading } from "./searchRows";
 
 /** Memoised, so that a keystroke renders the list once, with the deferred query. */
 const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactNode {
   const [expandedQuery, setExpandedQuery] = useState<string>();
+  const paging = usePaging(query);
   const nowMs = useNowMs();
   const rows = useCacheSelector((cache) =>
     query === ""
-      ? buildGroupRows(t("clients.search.recent"), listRecentAnimals(cache, nowMs, RECENT_COUNT))
-      : listSearchRows(cache, query, expandedQuery === query),
+      ? listRecentRows(cache, nowMs)
+      : listSearchRows(cache, query, {
+          limit: paging.rowLimit + 1,
+          isExpanded: expandedQuery === query,
+        }),
   );
 
-  function getGroupAction({ title, totalCount }: GroupHeading): TextButtonProps | undefined {
-    if (totalCount === undefined) return undefined;
+  function getGroupAction({ title, matchCount }: GroupHeading): TextButtonProps | undefined {
+    if (matchCount === undefined) return undefined;
+    const totalCount = matchCount > paging.rowLimit ? undefined : matchCount;
     return createSeeAllAction(title, totalCount, () => setExpandedQuery(query));
   }
 
@@ -102,6 +60,7 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }):
     <RecordList
       testID={`search-results:${query}`}
       records={rows}
+      paging={paging}
       getRowType={getRowType}
       emptyState={emptyState}
       scrollResetKey={query}
@@ -116,26 +75,36 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }):
   );
 });
 
+function DeferredSearchResults({ query }: { query: string }): ReactNode {
+  return <SearchResults query={useDeferredValue(query)} />;
+}
+
 /** Builds the search indexes while the keyboard opens, instead of on the first keystroke. */
 function useSearchIndexPreload(): void {
   const { cache } = useWorkspace();
   useEffect(() => {
     const timers = [searchAnimals, searchClients].map((search) =>
-      setTimeout(() => search(cache, "")),
+      setTimeout(() => search(cache, "", { limit: 1 })),
     );
     return () => timers.forEach(clearTimeout);
   }, [cache]);
 }
 
-export function SearchScreen(): ReactNode {
+function SearchPanel(): ReactNode {
   const [query, setQuery] = useState("");
-  const listedQuery = useDeferredValue(query).trim();
-  useSearchIndexPreload();
+  return (
+    <>
+      <PinnedSearchInput value={query} onChangeText={setQuery} autoFocus />
+      <DeferredSearchResults query={query.trim()} />
+    </>
+  );
+}
 
+export function SearchScreen(): ReactNode {
+  useSearchIndexPreload();
   return (
     <Screen header={<ScreenHeader title={t("common.search")} />} isScrollable={false}>
-      <PinnedSearchInput value={query} onChangeText={setQuery} autoFocus />
-      <SearchResults query={listedQuery} />
+      <SearchPanel />
     </Screen>
   );
 }

@@ -32,15 +32,16 @@ export function ClientListItem({
     >
       {(animals.length > 0 || hasUnsentChanges) && (
         <BadgeRow>
-          {animals.slice(0, MAX_ANIMAL_BADGE_COUNT).map((animal) => (
+          {animals.slice(0, MAX_ANIMAL_BADGE_COUNT).map((animal, index) => (
             <Badge
-              key={animal.id}
+              // Keyed by position, so that a recycled row reuses its badges.
+              key={index}
               label={animal.name}
               leading={<SpeciesArtwork species={animal.species} size={16} />}
             />
           ))}
           {hiddenAnimalCount > 0 && <Badge label={`+${hiddenAnimalCount}`} />}
-          <UnsentMarker recordId={client.id} />
+          {hasUnsentChanges && <UnsentMarker recordId={client.id} />}
         </BadgeRow>
       )}
     </ListItem>

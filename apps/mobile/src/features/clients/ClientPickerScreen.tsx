@@ -6,6 +6,7 @@ import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } fr
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { usePaging } from "@/components/layout/usePaging";
 import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -32,8 +33,12 @@ export function ClientPickerScreen({
 }: ClientPickerScreenProps): ReactNode {
   const [query, setQuery] = useState("");
   const listedQuery = useDeferredValue(query).trim();
+  const paging = usePaging(listedQuery);
   const clients = useCacheSelector((cache) =>
-    searchClients(cache, listedQuery).filter(({ id }) => id !== excludedClientId),
+    searchClients(cache, listedQuery, {
+      limit: paging.rowLimit + 1,
+      isIncluded: ({ id }) => id !== excludedClientId,
+    }),
   );
 
   return (
@@ -41,6 +46,7 @@ export function ClientPickerScreen({
       <PinnedSearchInput value={query} onChangeText={setQuery} />
       <RecordList
         records={clients}
+        paging={paging}
         header={
           <ListCard>
             <AddListItem
