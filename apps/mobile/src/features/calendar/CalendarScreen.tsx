@@ -43,6 +43,7 @@ export function CalendarScreen({
   const date = requestedDate ?? today;
   const historyStatus = useMonthHistory(date);
   const { hasSideRail } = useBreakpoints();
+  const monthName = formatDate(date, hasSideRail ? "monthYear" : "shortMonthYear");
 
   function selectDate(selectedDate: string): void {
     onNavigate({ date: selectedDate });
@@ -50,7 +51,7 @@ export function CalendarScreen({
 
   const header = (
     <>
-      <TabHeader title={formatDate(date, hasSideRail ? "monthYear" : "shortMonthYear")}>
+      <TabHeader title={view === "month" ? t("common.tabs.calendar") : monthName}>
         <TextButton
           label={t("common.today")}
           className="mr-0"

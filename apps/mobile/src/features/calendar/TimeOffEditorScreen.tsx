@@ -163,25 +163,29 @@ export function TimeOffEditorScreen({
       onSubmit={saveTimeOff}
     >
       {access.manager && (
-        <ChipField
-          control={form.control}
-          name="staffUserId"
-          label={t("timeOff.person")}
-          options={[
-            ...staffOptions,
-            { value: WHOLE_LOCATION, label: t("timeOff.closeLocation", { name: location.name }) },
-          ]}
-        />
+        <Card>
+          <ChipField
+            control={form.control}
+            name="staffUserId"
+            label={t("timeOff.person")}
+            options={[
+              ...staffOptions,
+              { value: WHOLE_LOCATION, label: t("timeOff.closeLocation", { name: location.name }) },
+            ]}
+          />
+        </Card>
       )}
       <TimeOffPeriodFields form={form} />
-      <TextField
-        control={form.control}
-        name="reason"
-        label={t("timeOff.reason")}
-        placeholder={t("timeOff.reasonPlaceholder")}
-        hint={t("timeOff.bookingsHint")}
-      />
-      <TextConflictNotice recordId={recordId} field="reason" />
+      <Card>
+        <TextField
+          control={form.control}
+          name="reason"
+          label={t("timeOff.reason")}
+          placeholder={t("timeOff.reasonPlaceholder")}
+          hint={t("timeOff.bookingsHint")}
+        />
+        <TextConflictNotice recordId={recordId} field="reason" />
+      </Card>
     </FormScreen>
   );
 }

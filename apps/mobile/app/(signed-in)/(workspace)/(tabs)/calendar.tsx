@@ -1,10 +1,11 @@
 import { dateField } from "@faunaday/shared/schemas/fields";
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RequireAccess } from "@/components/layout/RequireAccess";
 import { SplitView } from "@/components/layout/SplitView";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { useOptimisticParams } from "@/components/layout/useOptimisticParams";
 import { AppointmentDetailScreen } from "@/features/appointment-detail/AppointmentDetailScreen";
 import { openAppointment } from "@/features/appointments/AppointmentCard";
 import { CalendarScreen } from "@/features/calendar/CalendarScreen";
@@ -14,11 +15,7 @@ function showInPane(appointmentId: string | undefined): void {
 }
 
 export default function CalendarRoute(): ReactNode {
-  const { date, view, appointmentId } = useLocalSearchParams<{
-    date?: string;
-    view?: string;
-    appointmentId?: string;
-  }>();
+  const [{ date, view, appointmentId }, setParams] = useOptimisticParams();
   const { hasDetailPane } = useBreakpoints();
   return (
     <RequireAccess requirements={["calendar"]}>
@@ -29,7 +26,7 @@ export default function CalendarRoute(): ReactNode {
         <CalendarScreen
           date={dateField.safeParse(date).data}
           view={view === "month" ? "month" : "day"}
-          onNavigate={(target) => router.setParams(target)}
+          onNavigate={setParams}
           onOpenAppointment={hasDetailPane ? showInPane : openAppointment}
         />
       </SplitView>

@@ -4,8 +4,8 @@ import type { LanePosition, MinuteRange } from "@faunaday/shared/rules/dayLayout
 import { parseInterval } from "@faunaday/shared/rules/intervals";
 import { MINUTE_MS, toInstantMs } from "@faunaday/shared/rules/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
-import { compact, noop } from "es-toolkit";
-import type { ReactNode } from "react";
+import { compact, isEqual, noop } from "es-toolkit";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
@@ -15,14 +15,18 @@ import { shadow } from "@/theme/tokens";
 import { CalendarEventBody, listEventMarks } from "./CalendarEventBody";
 import { getRangeStyle } from "./DayBackground";
 import { MINUTE_HEIGHT } from "./geometry";
-import { LONG_PRESS_MS, useEventDrag, type DragOffset } from "./useEventDrag";
+import type { DropHandler } from "./useAppointmentDrop";
+import { LONG_PRESS_MS, useEventDrag } from "./useEventDrag";
+import type { GridScroll } from "./useGridScroll";
 
 const EVENT_MARGIN = 3;
 
 export interface CalendarEventHandlers {
+  gridScroll: GridScroll;
   onOpenAppointment: (appointmentId: string) => void;
-  onDragChange: (isDragging: boolean) => void;
-  onDrop: (appointment: AppointmentRead, offset: DragOffset) => void;
+  /** Receives the dragged appointment's staffUserId, and undefined when the drag ends. */
+  onDragChange: (staffUserId: string | undefined) => void;
+  onDrop: DropHandler;
 }
 
 interface CalendarEventProps extends CalendarEventHandlers {
@@ -32,19 +36,22 @@ interface CalendarEventProps extends CalendarEventHandlers {
   columnWidth: number;
 }
 
-export function CalendarEvent({
+export const CalendarEvent = memo(function CalendarEvent({
   appointment,
   position,
   date,
   columnWidth,
+  gridScroll,
   onOpenAppointment,
   onDragChange,
   onDrop,
 }: CalendarEventProps): ReactNode {
   const summary = useAppointmentSummary(appointment);
   const { gesture, dragOffset } = useEventDrag({
+    appointmentId: appointment.id,
     columnWidth,
-    onDragChange,
+    gridScroll,
+    onDragChange: (isDragging) => onDragChange(isDragging ? appointment.staffUserId : undefined),
     onDrop: (offset) => onDrop(appointment, offset),
   });
   const { top, height } = getRangeStyle(position);
@@ -109,4 +116,4 @@ export function CalendarEvent({
       </View>
     </GestureDetector>
   );
-}
+}, isEqual);

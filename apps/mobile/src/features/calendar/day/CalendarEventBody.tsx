@@ -20,7 +20,10 @@ import { GRID_FONT_SCALE, MINUTE_HEIGHT } from "./geometry";
 
 const TITLE_HEIGHT = 23;
 const LABEL_HEIGHT = 18;
-const MIN_WIDTH_FOR_TIME = 140;
+/** Estimates for deciding whether the time fits in the title row. */
+const MIN_NAME_WIDTH = 66;
+const MARK_WIDTH = 17;
+const TIME_CHARACTER_WIDTH = 6.5;
 /** Appended to a treatment's colour as its alpha channel. */
 const TINT_ALPHA = { light: "2B", dark: "4D" };
 
@@ -71,6 +74,9 @@ export const CalendarEventBody = memo(function CalendarEventBody({
 }: CalendarEventBodyProps): ReactNode {
   const tintAlpha = TINT_ALPHA[useActiveColorScheme()];
   const { treatments, animal } = summary;
+  const marks = listEventMarks(appointment, summary);
+  const hasRoomForTime =
+    width >= MIN_NAME_WIDTH + marks.length * MARK_WIDTH + timeRange.length * TIME_CHARACTER_WIDTH;
 
   return (
     <>
@@ -112,20 +118,20 @@ export const CalendarEventBody = memo(function CalendarEventBody({
           variant="smallTitle"
           numberOfLines={1}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
-          className="max-w-[75%] shrink-0"
+          className="shrink"
         >
           {animal?.name}
         </Text>
-        {listEventMarks(appointment, summary).map(({ icon, color, label }) => (
+        {marks.map(({ icon, color, label }) => (
           <Icon key={label} icon={icon} color={color} size={13} />
         ))}
-        {width >= MIN_WIDTH_FOR_TIME && (
+        {hasRoomForTime && (
           <Text
             variant="tab"
             color="text"
             numberOfLines={1}
             allowFontScaling={false}
-            className="shrink-[9] grow text-right"
+            className="shrink-0 grow text-right"
           >
             {timeRange}
           </Text>

@@ -2,59 +2,23 @@ import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { clipToDate, getWorkingRange } from "@faunaday/shared/rules/dayLayout";
 import { parseInterval } from "@faunaday/shared/rules/intervals";
-import { getStaffName, getStaffShortName } from "@faunaday/shared/selectors/staff";
 import { listStaffColumns } from "@faunaday/shared/selectors/staffColumns";
-import type { AppointmentRead } from "@faunaday/shared/types/api";
-import { clamp } from "es-toolkit";
 import { router } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
-import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
-import { Text } from "@/components/ui/Text";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 import { CurrentTimeLine, DayBackground, HourLabels } from "./DayBackground";
-import {
-  GRID_FONT_SCALE,
-  GUTTER_WIDTH,
-  HOUR_HEIGHT,
-  MIN_COLUMN_WIDTH,
-  MINUTE_HEIGHT,
-} from "./geometry";
+import { GUTTER_WIDTH, HOUR_HEIGHT, MIN_COLUMN_WIDTH, MINUTE_HEIGHT } from "./geometry";
 import { StaffColumn } from "./StaffColumn";
-import { useAppointmentMove } from "./useAppointmentMove";
+import { StaffHeading } from "./StaffHeading";
+import { useAppointmentDrop } from "./useAppointmentDrop";
 import { useColumnWindow } from "./useColumnWindow";
-import type { DragOffset } from "./useEventDrag";
-
-const StaffHeading = memo(function StaffHeading({
-  staffUserId,
-  width,
-}: {
-  staffUserId: string;
-  width: number;
-}): ReactNode {
-  const { fullName, shortName } = useCacheSelector((cache) => ({
-    fullName: getStaffName(cache, staffUserId),
-    shortName: getStaffShortName(cache, staffUserId),
-  }));
-  return (
-    <View className="flex-row items-center justify-center gap-2 px-2" style={{ width }}>
-      <InitialsAvatar name={fullName} size="small" />
-      <Text
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={GRID_FONT_SCALE}
-        className="shrink"
-      >
-        {shortName}
-      </Text>
-    </View>
-  );
-});
+import { useGridScroll } from "./useGridScroll";
 
 export function DayView({
   date,
@@ -67,11 +31,13 @@ export function DayView({
   const columns = useCacheSelector((cache) =>
     listStaffColumns(cache, location, date, workspace.userId),
   );
-  const moveAppointment = useAppointmentMove();
+  const dropAppointment = useAppointmentDrop(date);
   const [viewWidth, setViewWidth] = useState(useWindowDimensions().width);
   const [draggedUserId, setDraggedUserId] = useState<string>();
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const gridRef = useRef<ScrollView>(null);
+  const viewportRef = useRef<View>(null);
+  const hoursRef = useRef<ScrollView>(null);
+  const columnsRef = useRef<ScrollView>(null);
   const namesRef = useRef<ScrollView>(null);
   const viewportWidth = viewWidth - GUTTER_WIDTH;
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / Math.max(1, columns.length));
@@ -79,16 +45,18 @@ export function DayView({
     date,
     columnWidth,
     viewportWidth,
+    pinnedIndex: columns.findIndex(({ staffUserId }) => staffUserId === draggedUserId),
   });
   const renderedColumns = columns.slice(startIndex, endIndex);
   const contentWidth = columns.length * columnWidth;
+  const gridScroll = useGridScroll({ viewportRef, hoursRef, columnsRef, contentWidth });
   const leadingSpacer = <View style={{ width: startIndex * columnWidth }} />;
 
   function scrollToWorkingHours(): void {
     const bookedRanges = columns
       .flatMap((column) => column.appointments)
       .map((appointment) => clipToDate(parseInterval(appointment), date, location.timezone));
-    gridRef.current?.scrollTo({
+    hoursRef.current?.scrollTo({
       y: getWorkingRange(location, date, bookedRanges).startMinute * MINUTE_HEIGHT,
       animated: false,
     });
@@ -96,11 +64,6 @@ export function DayView({
 
   const handleDateChange = useEffectEvent(scrollToWorkingHours);
   useEffect(() => handleDateChange(), [date, isLaidOut]);
-
-  function handleDrop(appointment: AppointmentRead, columnIndex: number, offset: DragOffset): void {
-    const targetColumn = columns[clamp(columnIndex + offset.columnCount, 0, columns.length - 1)];
-    if (targetColumn) void moveAppointment(appointment, targetColumn.staffUserId, offset.minutes);
-  }
 
   return (
     <View
@@ -129,47 +92,52 @@ export function DayView({
         </ScrollView>
       </View>
 
-      <ScrollView
-        ref={gridRef}
-        tabIndex={0}
-        aria-label={formatDate(date, "long")}
-        contentContainerClassName="flex-row pb-24 pt-3.5"
-        onContentSizeChange={() => setIsLaidOut(true)}
-      >
-        <HourLabels />
+      <View ref={viewportRef} collapsable={false} className="flex-1">
         <ScrollView
-          horizontal
-          bounces={false}
+          ref={hoursRef}
+          tabIndex={0}
+          aria-label={formatDate(date, "long")}
+          contentContainerClassName="flex-row pb-24 pt-3.5"
           scrollEventThrottle={16}
-          showsHorizontalScrollIndicator={false}
-          onScroll={({ nativeEvent: { contentOffset } }) => {
-            namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
-            setScrollOffset(contentOffset.x);
-          }}
+          onScroll={({ nativeEvent }) =>
+            gridScroll.recordOffset({ y: nativeEvent.contentOffset.y })
+          }
+          onContentSizeChange={() => setIsLaidOut(true)}
         >
-          <View className="flex-row" style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
-            <DayBackground date={date} />
-            {leadingSpacer}
-            {renderedColumns.map((column, index) => (
-              <StaffColumn
-                key={column.staffUserId}
-                column={column}
-                date={date}
-                width={columnWidth}
-                isRaised={column.staffUserId === draggedUserId}
-                onOpenAppointment={onOpenAppointment}
-                onDragChange={(isDragging) =>
-                  setDraggedUserId(isDragging ? column.staffUserId : undefined)
-                }
-                onDrop={(appointment, offset) =>
-                  handleDrop(appointment, startIndex + index, offset)
-                }
-              />
-            ))}
-            <CurrentTimeLine date={date} />
-          </View>
+          <HourLabels />
+          <ScrollView
+            ref={columnsRef}
+            horizontal
+            bounces={false}
+            scrollEventThrottle={16}
+            showsHorizontalScrollIndicator={false}
+            onScroll={({ nativeEvent: { contentOffset } }) => {
+              namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
+              gridScroll.recordOffset({ x: contentOffset.x });
+              setScrollOffset(contentOffset.x);
+            }}
+          >
+            <View className="flex-row" style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
+              <DayBackground date={date} />
+              {leadingSpacer}
+              {renderedColumns.map((column, index) => (
+                <StaffColumn
+                  key={column.staffUserId}
+                  column={column}
+                  date={date}
+                  width={columnWidth}
+                  isRaised={column.staffUserId === draggedUserId}
+                  onOpenAppointment={onOpenAppointment}
+                  gridScroll={gridScroll}
+                  onDragChange={setDraggedUserId}
+                  onDrop={dropAppointment}
+                />
+              ))}
+              <CurrentTimeLine date={date} />
+            </View>
+          </ScrollView>
         </ScrollView>
-      </ScrollView>
+      </View>
     </View>
   );
 }

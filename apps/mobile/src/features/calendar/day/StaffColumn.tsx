@@ -11,9 +11,10 @@ import {
   type StaffColumnData,
 } from "@faunaday/shared/selectors/staffColumns";
 import type { TimeOffRead } from "@faunaday/shared/types/api";
+import { isEqual } from "es-toolkit";
 import { router } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -65,7 +66,7 @@ interface StaffColumnProps extends CalendarEventHandlers {
   isRaised: boolean;
 }
 
-export function StaffColumn({
+export const StaffColumn = memo(function StaffColumn({
   column,
   date,
   width,
@@ -110,9 +111,10 @@ export function StaffColumn({
       {timeOffPeriods.map((timeOff) => (
         <TimeOffBlock key={timeOff.id} timeOff={timeOff} date={date} />
       ))}
-      {events.map(({ appointment, ...position }) => (
+      {events.map(({ appointment, ...position }, index) => (
         <CalendarEvent
-          key={appointment.id}
+          // Keyed by position, so that another day reuses the blocks instead of mounting its own.
+          key={index}
           appointment={appointment}
           position={position}
           date={date}
@@ -122,4 +124,4 @@ export function StaffColumn({
       ))}
     </View>
   );
-}
+}, isEqual);

@@ -1,19 +1,35 @@
 import { SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Platform } from "react-native";
-import { Gesture, type PanGesture } from "react-native-gesture-handler";
+import {
+  Gesture,
+  type PanGesture,
+  type PanGestureHandlerEventPayload,
+} from "react-native-gesture-handler";
 
 import { MINUTE_HEIGHT } from "./geometry";
+import type { GridScroll, ScrollOffset } from "./useGridScroll";
 
 export const LONG_PRESS_MS = 350;
+const SCROLL_INTERVAL_MS = 32;
 
 export interface DragOffset {
   minutes: number;
   columnCount: number;
 }
 
+interface Drag {
+  appointmentId: string;
+  pointer: PanGestureHandlerEventPayload;
+  startScrollOffset: ScrollOffset;
+  scrollOffset: ScrollOffset;
+}
+
 interface EventDragOptions {
+  /** Blocks are recycled. A drag is abandoned if its block comes to show another appointment. */
+  appointmentId: string;
   columnWidth: number;
+  gridScroll: GridScroll;
   onDragChange: (isDragging: boolean) => void;
   onDrop: (offset: DragOffset) => void;
 }
@@ -28,40 +44,61 @@ function usePreventBrowserScroll(isDragging: boolean): void {
   }, [isDragging]);
 }
 
-/** A long press and drag, snapped to columns and slots. dragOffset is undefined between drags. */
-export function useEventDrag({ columnWidth, onDragChange, onDrop }: EventDragOptions): {
-  gesture: PanGesture;
-  dragOffset?: DragOffset;
-} {
-  const [dragOffset, setDragOffset] = useState<DragOffset>();
-  usePreventBrowserScroll(dragOffset !== undefined);
+function snapDrag(
+  { pointer, startScrollOffset, scrollOffset }: Drag,
+  columnWidth: number,
+): DragOffset {
+  const distanceX = pointer.translationX + scrollOffset.x - startScrollOffset.x;
+  const distanceY = pointer.translationY + scrollOffset.y - startScrollOffset.y;
+  return {
+    minutes: Math.round(distanceY / MINUTE_HEIGHT / SLOT_STEP_MINUTES) * SLOT_STEP_MINUTES,
+    columnCount: Math.round(distanceX / columnWidth),
+  };
+}
 
-  function snapTranslation({
-    translationX,
-    translationY,
-  }: {
-    translationX: number;
-    translationY: number;
-  }): DragOffset {
-    return {
-      minutes: Math.round(translationY / MINUTE_HEIGHT / SLOT_STEP_MINUTES) * SLOT_STEP_MINUTES,
-      columnCount: Math.round(translationX / columnWidth),
-    };
+/** A long press and drag, snapped to columns and slots. dragOffset is undefined between drags. */
+export function useEventDrag({
+  appointmentId,
+  columnWidth,
+  gridScroll,
+  onDragChange,
+  onDrop,
+}: EventDragOptions): { gesture: PanGesture; dragOffset?: DragOffset } {
+  const [startedDrag, setDrag] = useState<Drag>();
+  const drag = startedDrag?.appointmentId === appointmentId ? startedDrag : undefined;
+  const isDragging = drag !== undefined;
+  usePreventBrowserScroll(isDragging);
+
+  function updateDrag(changes: Partial<Drag>): void {
+    setDrag((currentDrag) => currentDrag && { ...currentDrag, ...changes });
   }
+
+  const scrollGrid = useEffectEvent(() => {
+    if (!drag) return;
+    gridScroll.scrollTowardPointer(drag.pointer);
+    const scrollOffset = gridScroll.getOffset();
+    if (scrollOffset !== drag.scrollOffset) updateDrag({ scrollOffset });
+  });
+  useEffect(() => {
+    if (!isDragging) return;
+    const timer = setInterval(() => scrollGrid(), SCROLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isDragging]);
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(LONG_PRESS_MS)
-    .onStart((event) => {
-      setDragOffset(snapTranslation(event));
+    .onStart((pointer) => {
+      const scrollOffset = gridScroll.getOffset();
+      setDrag({ appointmentId, pointer, startScrollOffset: scrollOffset, scrollOffset });
       onDragChange(true);
     })
-    .onUpdate((event) => setDragOffset(snapTranslation(event)))
-    .onEnd((event, isCompleted) => {
-      setDragOffset(undefined);
+    .onUpdate((pointer) => updateDrag({ pointer }))
+    .onEnd((pointer, isCompleted) => {
+      setDrag(undefined);
       onDragChange(false);
-      if (isCompleted) onDrop(snapTranslation(event));
+      if (drag && isCompleted) onDrop(snapDrag({ ...drag, pointer }, columnWidth));
     });
 
-  return { gesture, dragOffset };
+  return { gesture, dragOffset: drag && snapDrag(drag, columnWidth) };
 }

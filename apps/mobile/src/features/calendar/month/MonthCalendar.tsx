@@ -1,9 +1,10 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { getMonthStart, listWeekDates } from "@faunaday/shared/rules/time";
 import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
-import { uniq } from "es-toolkit";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
@@ -56,6 +57,15 @@ function MonthHeader({
   );
 }
 
+function listDotColors(cache: RecordCache, appointments: readonly AppointmentRead[]): string[] {
+  const colors = new Set<string>();
+  for (const { items } of appointments) {
+    for (const { colorHex } of listTreatments(cache, items)) colors.add(colorHex);
+    if (colors.size >= MAX_DOT_COUNT) break;
+  }
+  return [...colors].slice(0, MAX_DOT_COUNT);
+}
+
 interface DayCellProps {
   date: string;
   isSelected: boolean;
@@ -67,13 +77,7 @@ function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode {
   const restingClassName = useToday() === date ? "bg-accentSoft" : "bg-surface";
   const { count, dotColors } = useCacheSelector((cache) => {
     const appointments = listScheduledAppointments(cache, location, date);
-    const treatments = appointments.flatMap((appointment) =>
-      listTreatments(cache, appointment.items),
-    );
-    return {
-      count: appointments.length,
-      dotColors: uniq(treatments.map((treatment) => treatment.colorHex)).slice(0, MAX_DOT_COUNT),
-    };
+    return { count: appointments.length, dotColors: listDotColors(cache, appointments) };
   });
 
   return (

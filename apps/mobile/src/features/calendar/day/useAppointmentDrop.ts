@@ -1,0 +1,81 @@
+import {
+  buildAppointmentFields,
+  buildAppointmentUpdate,
+} from "@faunaday/shared/actions/appointments";
+import { formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { formatInstant, MINUTE_MS, toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
+import { checkSchedule, hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
+import { getStaffShortName } from "@faunaday/shared/selectors/staff";
+import { listStaffColumns } from "@faunaday/shared/selectors/staffColumns";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { clamp } from "es-toolkit";
+import { router } from "expo-router";
+import { useCallback } from "react";
+
+import { reportOutcome, showSnackbar } from "@/stores/feedback";
+import { useActiveOrganisation, type ActiveOrganisation } from "@/stores/workspace";
+
+import type { DragOffset } from "./useEventDrag";
+
+export type DropHandler = (appointment: AppointmentRead, offset: DragOffset) => void;
+
+/** A move without warnings is saved at once. Any other opens the editor, which explains them. */
+async function moveAppointment(
+  activeOrganisation: ActiveOrganisation,
+  appointment: AppointmentRead,
+  staffUserId: string,
+  offsetMinutes: number,
+): Promise<void> {
+  const { workspace, location } = activeOrganisation;
+  const { timezone } = location;
+  const start = formatInstant(Date.parse(appointment.start) + offsetMinutes * MINUTE_MS);
+  const fields = buildAppointmentFields({ ...appointment, start, staffUserId });
+  const mutation = buildAppointmentUpdate(appointment, fields, { allowOverlap: false });
+  if (!mutation) return;
+
+  if (hasScheduleWarning(checkSchedule(workspace.cache, fields))) {
+    const params = {
+      appointmentId: appointment.id,
+      staffUserId,
+      date: toLocalDate(start, timezone),
+      clockTime: toClockTime(start, timezone),
+    };
+    router.push({ pathname: "/calendar/appointments/[appointmentId]/edit", params });
+    return;
+  }
+
+  if (!(await reportOutcome(workspace.saveMutations(mutation)))) return;
+  const movedAppointment = { ...appointment, ...fields };
+  showSnackbar(
+    t(staffUserId === appointment.staffUserId ? "calendar.moved" : "calendar.reassigned", {
+      time: formatTimeRange(fields, timezone),
+      staffName: getStaffShortName(workspace.cache, staffUserId),
+    }),
+    {
+      label: t("common.undo"),
+      onPress: () =>
+        void moveAppointment(
+          activeOrganisation,
+          movedAppointment,
+          appointment.staffUserId,
+          -offsetMinutes,
+        ),
+    },
+  );
+}
+
+export function useAppointmentDrop(date: string): DropHandler {
+  const activeOrganisation = useActiveOrganisation();
+  return useCallback(
+    (appointment, { columnCount, minutes }) => {
+      const { workspace, location } = activeOrganisation;
+      const columns = listStaffColumns(workspace.cache, location, date, workspace.userId);
+      const index = columns.findIndex(({ staffUserId }) => staffUserId === appointment.staffUserId);
+      const target = columns[clamp(index + columnCount, 0, columns.length - 1)];
+      if (target)
+        void moveAppointment(activeOrganisation, appointment, target.staffUserId, minutes);
+    },
+    [activeOrganisation, date],
+  );
+}

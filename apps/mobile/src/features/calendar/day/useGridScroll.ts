@@ -1,0 +1,69 @@
+import { clamp } from "es-toolkit";
+import { useMemo, useRef, type RefObject } from "react";
+import type { ScrollView, View } from "react-native";
+import type { PanGestureHandlerEventPayload } from "react-native-gesture-handler";
+
+import { GUTTER_WIDTH, HOUR_HEIGHT } from "./geometry";
+
+/** A drag that comes this close to an edge of the grid scrolls it. */
+const EDGE_ZONE_SIZE = 28;
+const SCROLL_STEP = 12;
+
+export interface ScrollOffset {
+  x: number;
+  y: number;
+}
+
+export interface GridScroll {
+  getOffset: () => ScrollOffset;
+  recordOffset: (offset: Partial<ScrollOffset>) => void;
+  /** Scrolls one step if the pointer has been dragged to an edge. */
+  scrollTowardPointer: (pointer: PanGestureHandlerEventPayload) => void;
+}
+
+interface GridScrollOptions {
+  viewportRef: RefObject<View | null>;
+  hoursRef: RefObject<ScrollView | null>;
+  columnsRef: RefObject<ScrollView | null>;
+  contentWidth: number;
+}
+
+/** A block that is picked up beside an edge scrolls nothing until it moves toward that edge. */
+function getScrollStep(position: number, translation: number, min: number, max: number): number {
+  if (position < min + EDGE_ZONE_SIZE && translation < -SCROLL_STEP) return -SCROLL_STEP;
+  return position > max - EDGE_ZONE_SIZE && translation > SCROLL_STEP ? SCROLL_STEP : 0;
+}
+
+/** Lets a drag reach the hours and columns that are out of view. */
+export function useGridScroll({
+  viewportRef,
+  hoursRef,
+  columnsRef,
+  contentWidth,
+}: GridScrollOptions): GridScroll {
+  const offsetRef = useRef<ScrollOffset>({ x: 0, y: 0 });
+
+  return useMemo(
+    () => ({
+      getOffset: () => offsetRef.current,
+
+      recordOffset(offset) {
+        offsetRef.current = { ...offsetRef.current, ...offset };
+      },
+
+      scrollTowardPointer({ absoluteX, absoluteY, translationX, translationY }) {
+        viewportRef.current?.measure((_x, _y, width, height, left, top) => {
+          const { x, y } = offsetRef.current;
+          const stepX = getScrollStep(absoluteX, translationX, left + GUTTER_WIDTH, left + width);
+          const stepY = getScrollStep(absoluteY, translationY, top, top + height);
+          const maxX = Math.max(0, GUTTER_WIDTH + contentWidth - width);
+          const maxY = Math.max(y, 24 * HOUR_HEIGHT - height);
+          if (stepX)
+            columnsRef.current?.scrollTo({ x: clamp(x + stepX, 0, maxX), animated: false });
+          if (stepY) hoursRef.current?.scrollTo({ y: clamp(y + stepY, 0, maxY), animated: false });
+        });
+      },
+    }),
+    [viewportRef, hoursRef, columnsRef, contentWidth],
+  );
+}
