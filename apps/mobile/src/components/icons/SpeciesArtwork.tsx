@@ -1,31 +1,52 @@
 import type { Species } from "@faunaday/shared/types/api";
 import { memoize } from "es-toolkit";
+import { Image } from "expo-image";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
-import { parse, SvgAst } from "react-native-svg";
+import { Platform, View, type ImageRequireSource } from "react-native";
 
 import { SPECIES_SVG } from "./speciesSvg";
 
-const parseArtwork = memoize((species: Species) => parse(SPECIES_SVG[species]));
+/** `npm run generate:artwork` renders these from SPECIES_SVG. */
+const SPECIES_BITMAPS: Record<Species, ImageRequireSource> = {
+  dog: require("../../../assets/species/dog.png"),
+  cat: require("../../../assets/species/cat.png"),
+  rabbit: require("../../../assets/species/rabbit.png"),
+  bird: require("../../../assets/species/bird.png"),
+  horse: require("../../../assets/species/horse.png"),
+  other: require("../../../assets/species/other.png"),
+};
+
+const getSvgUri = memoize(
+  (species: Species) => `data:image/svg+xml,${encodeURIComponent(SPECIES_SVG[species])}`,
+);
 
 interface ArtworkProps {
   species: Species;
   size: number;
 }
 
-/** The artwork of "other" is the paw, which is also the app's mark. */
+/**
+ * One image, because a drawing would add a dozen views to every list row. The artwork of "other" is
+ * the paw, which is also the app's mark.
+ */
 export const SpeciesArtwork = memo(function SpeciesArtwork({
   species,
   size,
 }: ArtworkProps): ReactNode {
-  return (
-    <View aria-hidden>
-      <SvgAst ast={parseArtwork(species)} override={{ width: size, height: size }} />
-    </View>
+  const style = { width: size, height: size };
+  return Platform.OS === "web" ? (
+    <img alt="" draggable={false} src={getSvgUri(species)} style={style} />
+  ) : (
+    <Image
+      accessible={false}
+      cachePolicy="memory"
+      source={SPECIES_BITMAPS[species]}
+      style={style}
+    />
   );
 });
 
-export function SpeciesTile({ species, size }: ArtworkProps): ReactNode {
+export const SpeciesTile = memo(function SpeciesTile({ species, size }: ArtworkProps): ReactNode {
   return (
     <View
       className="items-center justify-center bg-accentSoft"
@@ -34,4 +55,4 @@ export function SpeciesTile({ species, size }: ArtworkProps): ReactNode {
       <SpeciesArtwork species={species} size={size * 0.84} />
     </View>
   );
-}
+});
