@@ -17,9 +17,12 @@ import { FigureTile } from "@/components/ui/FigureTile";
 import { ListItem } from "@/components/ui/ListItem";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
+import { useFontScale } from "@/theme/fontScale";
 
 import { AppointmentStatusBadge } from "./AppointmentStatusBadge";
 import { useAppointmentSummary, type TreatmentSummary } from "./useAppointmentSummary";
+
+const MAX_FONT_SCALE_WITH_AVATAR = 1.3;
 
 function AppointmentBadges({
   appointment,
@@ -65,12 +68,14 @@ export const AppointmentCard = memo(function AppointmentCard({
   children,
 }: AppointmentCardProps): ReactNode {
   const { animal, client, staffName, treatments, timezone } = useAppointmentSummary(appointment);
+  const hasRoomForAvatar = useFontScale() <= MAX_FONT_SCALE_WITH_AVATAR;
   return (
     <ListCard>
       <ListItem
         title={animal?.name ?? ""}
         subtitle={joinDetails(
-          formatClientName(client),
+          // The visitor of an animal without a client is named in the first line of the notes.
+          client ? formatClientName(client) : appointment.notes.split("\n", 1)[0],
           staffName && t("appointments.withStaff", { staffName }),
         )}
         leading={
@@ -80,7 +85,7 @@ export const AppointmentCard = memo(function AppointmentCard({
             isHighlighted={isHighlighted}
           />
         }
-        trailing={<AnimalAvatar animal={animal} />}
+        trailing={hasRoomForAvatar && <AnimalAvatar animal={animal} />}
         onPress={() => onPress(appointment.id)}
       >
         <AppointmentBadges
@@ -106,7 +111,7 @@ export function DatedAppointmentItem({
   const { animal, staffName, treatments, timezone } = useAppointmentSummary(appointment);
   const today = useToday();
   const date = toLocalDate(appointment.start, timezone);
-  const year = date.slice(0, 4);
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
   const timeAndStaff = compact([
     formatTimeRange(appointment, timezone),
     staffName && t("appointments.withStaff", { staffName }),
@@ -115,7 +120,10 @@ export function DatedAppointmentItem({
   return (
     <ListItem
       title={showsAnimal && animal ? animal.name : timeAndStaff}
-      subtitle={joinDetails(!today.startsWith(year) && year, showsAnimal && timeAndStaff)}
+      subtitle={joinDetails(
+        !isThisYear && formatDate(date, "dayMonthYear"),
+        showsAnimal && timeAndStaff,
+      )}
       leading={
         <FigureTile
           figure={formatDate(date, "day")}

@@ -5,10 +5,10 @@ import type { AppointmentFormValues } from "@faunaday/shared/schemas/appointment
 import { findPreviousVisit } from "@faunaday/shared/selectors/appointments";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useFieldError } from "@/components/forms/useFieldError";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Section } from "@/components/ui/Section";
@@ -20,6 +20,7 @@ import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { copyActiveItems, suggestAddress, type AppointmentPrefill } from "./editorValues";
 import { RemoteChangeNotice } from "./RemoteChangeNotice";
@@ -43,12 +44,12 @@ export function AppointmentEditorScreen({
   const formState = useAppointmentForm(editor, prefill);
   const { form, location, values, firstAppointment, schedule, changeValues } = formState;
   const { timezone } = location;
-  const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
-  // While the screen closes, the cache already holds this form's own change.
-  const isClosing = isSubmitting || isSubmitSuccessful;
+  const animalError = useFieldError(form, "animalId");
+  const itemsError = useFieldError(form, "items");
   const nowMs = useNowMs();
+  const startMs = firstAppointment ? Date.parse(firstAppointment.start) : nowMs;
   const previousVisit = useCacheSelector((cache) =>
-    savedRecord ? undefined : findPreviousVisit(cache, values.animalId, nowMs),
+    savedRecord ? undefined : findPreviousVisit(cache, values.animalId, Math.min(nowMs, startMs)),
   );
 
   function selectAnimal(animalId: string): void {
@@ -70,8 +71,10 @@ export function AppointmentEditorScreen({
 
   const summary = firstAppointment && (
     <>
-      <Text variant="title">{formatDuration(sumBy(values.items, (item) => item.minutes))}</Text>
-      <Text variant="secondary">
+      <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        {formatDuration(sumBy(values.items, (item) => item.minutes))}
+      </Text>
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {t("appointments.editor.ends", { time: formatTime(firstAppointment.end, timezone) })}
       </Text>
     </>
@@ -87,14 +90,10 @@ export function AppointmentEditorScreen({
       disabledReason={schedule.disabledReason}
       onSubmit={saveAppointments}
     >
-      {savedRecord && !isClosing && (
-        <RemoteChangeNotice savedRecord={savedRecord} timezone={timezone} />
+      {savedRecord && (
+        <RemoteChangeNotice form={form} savedRecord={savedRecord} timezone={timezone} />
       )}
-      <AnimalPicker
-        animalId={values.animalId}
-        error={errors.animalId?.message}
-        onChange={selectAnimal}
-      />
+      <AnimalPicker animalId={values.animalId} error={animalError} onChange={selectAnimal} />
       <Section
         title={t("appointments.treatments")}
         action={
@@ -106,7 +105,7 @@ export function AppointmentEditorScreen({
       >
         <TreatmentPicker
           items={values.items}
-          error={errors.items?.message}
+          error={itemsError}
           onChange={(items) => changeValues({ items })}
         />
       </Section>

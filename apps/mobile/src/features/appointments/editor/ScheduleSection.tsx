@@ -3,12 +3,12 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 
 import { DateTimeInput } from "@/components/forms/DateTimeField";
 import { FieldError } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
+import { useFieldError } from "@/components/forms/useFieldError";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
@@ -21,7 +21,7 @@ import type { AppointmentFormState } from "./useAppointmentForm";
 
 export function ScheduleSection({ formState }: { formState: AppointmentFormState }): ReactNode {
   const { form, location, values, firstAppointment, schedule, changeValues } = formState;
-  const { errors } = useFormState({ control: form.control });
+  const dateError = useFieldError(form, "date");
   const hasSeveralLocations = useRecords("locations").length > 1;
   const { timezone } = location;
 
@@ -36,7 +36,7 @@ export function ScheduleSection({ formState }: { formState: AppointmentFormState
     <Section title={t("appointments.editor.whenAndWhere")}>
       {hasSeveralLocations && <Text variant="secondary">{location.name}</Text>}
       <View className="flex-row gap-2.5">
-        <View className="flex-1">
+        <View className="shrink grow">
           <DateTimeInput
             mode="date"
             label={t("common.date")}
@@ -44,7 +44,7 @@ export function ScheduleSection({ formState }: { formState: AppointmentFormState
             onChange={(date) => changeValues({ date })}
           />
         </View>
-        <View className="flex-1">
+        <View className="shrink grow">
           <DateTimeInput
             mode="time"
             label={t("appointments.editor.startTime")}
@@ -54,7 +54,7 @@ export function ScheduleSection({ formState }: { formState: AppointmentFormState
           />
         </View>
       </View>
-      <FieldError message={errors.date?.message} />
+      <FieldError message={dateError} />
       <View className="flex-row flex-wrap gap-x-6 gap-y-2.5">
         <StaffPicker
           staffUserId={values.staffUserId}

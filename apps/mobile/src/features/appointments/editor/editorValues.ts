@@ -4,6 +4,7 @@ import {
   getDefaultPlace,
   type AppointmentFields,
 } from "@faunaday/shared/actions/appointments";
+import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { calculateEnd, SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
@@ -30,6 +31,7 @@ import type {
   AppointmentRead,
   LocationRead,
 } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
 
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import type { RecordEditor } from "@/stores/useRecordEditor";
@@ -37,7 +39,7 @@ import type { ActiveOrganisation } from "@/stores/workspace";
 
 /** What a link into the editor may preselect. */
 export type AppointmentPrefill = Partial<
-  Record<"animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId", string>
+  Record<"animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId" | "visitorId", string>
 >;
 
 export type AppointmentForm = SchemaForm<AppointmentFormInput, AppointmentFormValues>;
@@ -125,6 +127,8 @@ export function buildInitialInput(
     userId;
   const date = dateField.safeParse(prefill.date).data;
   const start = source?.start ?? suggestStartMs(cache, location, staffUserId, date);
+  // A buyer does not own the animal that they visit, so only the notes can name them.
+  const visitor = cache.getRecord("clients", prefill.visitorId);
 
   return {
     animalId,
@@ -135,7 +139,7 @@ export function buildInitialInput(
     staffUserId,
     place: source?.place ?? getDefaultPlace(organisation),
     address: source?.address ?? suggestAddress(cache, animalId),
-    notes: record?.notes ?? "",
+    notes: record?.notes ?? compact([formatClientName(visitor), visitor?.phone]).join("\n"),
     isRepeating: false,
     repeatIntervalWeeks: 4,
     repeatCount: 3,
