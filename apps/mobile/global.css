@@ -11,3 +11,9 @@ html {
 textarea {
   field-sizing: content;
 }
+
+/* An icon lays out like any other view, as it does on a phone. */
+svg {
+  position: relative;
+  flex-shrink: 0;
+}

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import { createInstance } from "i18next";
 
 import { englishCatalogue } from "./en";
@@ -23,10 +24,11 @@ void i18next.init({
   interpolation: { escapeValue: false },
 });
 
-export const t: (key: TranslationKey, values?: Record<string, string | number>) => string = (
-  key,
-  values,
-) => i18next.t(key, values ?? {});
+const getPlainText = memoize((key: TranslationKey): string => i18next.t(key));
+
+export function t(key: TranslationKey, values?: Record<string, string | number>): string {
+  return values ? i18next.t(key, values) : getPlainText(key);
+}
 
 /** Each catalogue section lists its feature's API error codes under "errors". */
 export function findErrorText(code: string): string | undefined {

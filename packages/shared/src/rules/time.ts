@@ -5,6 +5,7 @@
 import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
+import { memoize } from "es-toolkit";
 
 import { getSupportedTimezoneName } from "./timezoneAliases";
 
@@ -14,31 +15,32 @@ export const DAY_MS = millisecondsInDay;
 /** An ISO string or epoch milliseconds. */
 export type InstantInput = string | number;
 
-const midnightOffsets = new Map<string, number>();
-
 function lookUpOffsetMs(instantMs: number, timezone: string): number {
   return getTimezoneOffset(formatInTimeZone(instantMs, getSupportedTimezoneName(timezone), "xxx"));
 }
 
-function getMidnightOffsetMs(dayNumber: number, timezone: string): number {
-  const key = `${timezone}:${dayNumber}`;
-  const offsetMs = midnightOffsets.get(key) ?? lookUpOffsetMs(dayNumber * DAY_MS, timezone);
-  midnightOffsets.set(key, offsetMs);
-  return offsetMs;
-}
+const getMidnightOffsetLookup = memoize((timezone: string) =>
+  memoize((dayNumber: number) => lookUpOffsetMs(dayNumber * DAY_MS, timezone)),
+);
+
+const formatDayNumber = memoize((dayNumber: number) =>
+  new Date(dayNumber * DAY_MS).toISOString().slice(0, 10),
+);
 
 /** A look-up goes through Intl, which is slow on Hermes, so it repeats only on days of a clock change. */
 function getOffsetMs(instantMs: number, timezone: string): number {
   const dayNumber = Math.floor(instantMs / DAY_MS);
-  const offsetMs = getMidnightOffsetMs(dayNumber, timezone);
-  return offsetMs === getMidnightOffsetMs(dayNumber + 1, timezone)
+  const getMidnightOffsetMs = getMidnightOffsetLookup(timezone);
+  const offsetMs = getMidnightOffsetMs(dayNumber);
+  return offsetMs === getMidnightOffsetMs(dayNumber + 1)
     ? offsetMs
     : lookUpOffsetMs(instantMs, timezone);
 }
 
-function toWallClockString(instant: InstantInput, timezone: string): string {
-  const instantMs = new Date(instant).getTime();
-  return new Date(instantMs + getOffsetMs(instantMs, timezone)).toISOString();
+/** The epoch time at which UTC shows what the location's clock shows at instant. */
+function toWallClockMs(instant: InstantInput, timezone: string): number {
+  const instantMs = typeof instant === "string" ? Date.parse(instant) : instant;
+  return instantMs + getOffsetMs(instantMs, timezone);
 }
 
 /** Formats as the server does, so that equal instants are equal strings. */
@@ -51,11 +53,12 @@ export function getCurrentInstant(): string {
 }
 
 export function toLocalDate(instant: InstantInput, timezone: string): string {
-  return toWallClockString(instant, timezone).slice(0, 10);
+  return formatDayNumber(Math.floor(toWallClockMs(instant, timezone) / DAY_MS));
 }
 
 export function toClockTime(instant: InstantInput, timezone: string): string {
-  return toWallClockString(instant, timezone).slice(11, 16);
+  const wallClock = new Date(toWallClockMs(instant, timezone));
+  return buildClockTime(wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes());
 }
 
 /** A clock time that is skipped or repeated by a clock change takes the offset from before the change. */
@@ -81,7 +84,7 @@ export function buildClockTime(minuteOfDay: number): string {
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatDayNumber(Date.parse(date) / DAY_MS + dayCount);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {

@@ -1,5 +1,6 @@
 import { sortBy, uniq } from "es-toolkit";
 
+import { memoiseByList } from "./memoiseByList";
 import type { RecordCache } from "../offline/RecordCache";
 import {
   getDateInterval,
@@ -22,20 +23,13 @@ interface DayEntry extends TimeInterval {
   appointment: AppointmentRead;
 }
 
-/** The key is a day's appointment list, which keeps its identity until one of them changes. */
-const entriesByAppointments = new WeakMap<object, DayEntry[]>();
+const buildDayEntries = memoiseByList((appointments: readonly AppointmentRead[]): DayEntry[] =>
+  sortByStart(appointments).map((appointment) => ({ appointment, ...parseInterval(appointment) })),
+);
 
 /** In order of start. */
 function listDayEntries(cache: RecordCache, dayNumber: number): DayEntry[] {
-  const appointments = cache.listByKey("appointments", getDayKeys, dayNumber);
-  const entries =
-    entriesByAppointments.get(appointments) ??
-    sortByStart(appointments).map((appointment) => ({
-      appointment,
-      ...parseInterval(appointment),
-    }));
-  entriesByAppointments.set(appointments, entries);
-  return entries;
+  return buildDayEntries(cache.listByKey("appointments", getDayKeys, dayNumber));
 }
 
 /** At every location, cancelled ones included, in order of start. */

@@ -1,5 +1,6 @@
 import { groupBy, sortBy } from "es-toolkit";
 
+import { memoiseByList } from "./memoiseByList";
 import { getArrivalTime, getDepartureTime, listStaysOnDate } from "./stays";
 import type { RecordCache } from "../offline/RecordCache";
 import { getDateInterval, type TimeInterval } from "../rules/intervals";
@@ -20,12 +21,14 @@ function getNaturalSortKey(name: string): string {
   return foldText(name).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, "0"));
 }
 
-/** Active or not, in natural order. */
-export function listLocationBoxes(cache: RecordCache, locationId: string): BoxRead[] {
-  const entries = cache
-    .listByField("boxes", "locationId", locationId)
-    .map((box) => ({ box, sortKey: getNaturalSortKey(box.name) }));
+const sortBoxes = memoiseByList((boxes: readonly BoxRead[]): readonly BoxRead[] => {
+  const entries = boxes.map((box) => ({ box, sortKey: getNaturalSortKey(box.name) }));
   return sortBy(entries, ["sortKey"]).map(({ box }) => box);
+});
+
+/** Active or not, in natural order. */
+export function listLocationBoxes(cache: RecordCache, locationId: string): readonly BoxRead[] {
+  return sortBoxes(cache.listByField("boxes", "locationId", locationId));
 }
 
 function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { palettes, shadow } from "@/theme/tokens";
 import { useActiveColorScheme } from "@/theme/useColors";
@@ -7,10 +7,10 @@ import { useActiveColorScheme } from "@/theme/useColors";
 import { Touchable } from "./Touchable";
 
 // Style objects, because toggling NativeWind's shadow classes can crash on a phone.
-const CARD_EDGES = {
+const CARD_EDGES = StyleSheet.create({
   light: { boxShadow: shadow.card },
   dark: { borderWidth: 1, borderColor: palettes.dark.border },
-};
+});
 
 export function useCardEdge(): ViewStyle {
   return CARD_EDGES[useActiveColorScheme()];
@@ -34,20 +34,38 @@ export function Divider({ className = "" }: { className?: string }): ReactNode {
   return <View className={`h-px bg-border ${className}`} />;
 }
 
+const ROW_DIVIDER = <Divider className="mx-cardPadding" />;
+
+/** A browser then skips the layout and paint of the row while it is out of view. */
+const SKIPPABLE_ROW_CLASS_NAME =
+  "web:[contain-intrinsic-height:auto_90px] web:[content-visibility:auto]";
+
+interface ListCardProps extends PropsWithChildren {
+  /** For a list that has no limit, and is not virtualised. */
+  isLong?: boolean;
+}
+
 /** A card of ListItem rows, with a divider between them. */
-export function ListCard({ children }: PropsWithChildren): ReactNode {
+export function ListCard({ isLong, children }: ListCardProps): ReactNode {
   return (
-    <View className="rounded-card bg-surface" style={useCardEdge()}>
-      <View className="overflow-hidden rounded-card">
-        {Children.toArray(children)
-          .filter(isValidElement)
-          .map((row, index) => (
-            <Fragment key={row.key}>
-              {index > 0 && <Divider className="mx-cardPadding" />}
-              {row}
-            </Fragment>
-          ))}
-      </View>
+    <View
+      className={`overflow-hidden rounded-card bg-surface ${isLong ? "web:block" : ""}`}
+      style={useCardEdge()}
+    >
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && ROW_DIVIDER}
+            {isLong ? (
+              <View testID="list-row" className={SKIPPABLE_ROW_CLASS_NAME}>
+                {row}
+              </View>
+            ) : (
+              row
+            )}
+          </Fragment>
+        ))}
     </View>
   );
 }

@@ -34,7 +34,7 @@ function ActiveDialog(): ReactNode {
         className="flex-1 items-center justify-center px-7 py-16"
         style={{ backgroundColor: fixedColors.scrim }}
       >
-        <View className="w-full max-w-sm shrink gap-2.5 rounded-card bg-surface p-5">
+        <View className="w-full max-w-sm shrink gap-2.5 rounded-card border border-border bg-surface p-5">
           <Text variant="header" role="heading">
             {title}
           </Text>

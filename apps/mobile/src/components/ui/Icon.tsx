@@ -1,6 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
 
 import type { ColorName } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
@@ -16,10 +15,5 @@ export const Icon = memo(function Icon({
   color = "heading",
   size = 20,
 }: IconProps): ReactNode {
-  const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={size} />
-    </View>
-  );
+  return <Glyph aria-hidden color={useColors()[color]} size={size} />;
 });

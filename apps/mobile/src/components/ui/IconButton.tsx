@@ -22,7 +22,7 @@ export function IconButton({ icon, label, onPress, tone, isDisabled }: IconButto
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      className={`h-11 w-11 items-center justify-center rounded-tile ${isDisabled ? "opacity-40" : ""}`}
+      className={`h-11 w-11 items-center justify-center rounded-tile web:hover:bg-tint ${isDisabled ? "opacity-40" : ""}`}
       style={tone && { backgroundColor: colors[TONES[tone].background] }}
       onPress={() => onPress()}
     >

@@ -32,7 +32,7 @@ export function ListItem({
   children,
 }: ListItemProps): ReactNode {
   const hasChevron = onPress && trailing === undefined && !action;
-  const className = "min-h-14 flex-1 flex-row items-center gap-3 p-cardPadding";
+  const className = `min-h-14 flex-row items-center gap-3 p-cardPadding ${action ? "flex-1" : ""}`;
   const content = (
     <>
       {leading}
@@ -51,16 +51,19 @@ export function ListItem({
     </>
   );
 
+  const row = onPress ? (
+    <Touchable className={`web:hover:bg-tint ${className}`} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={className}>{content}</View>
+  );
+
+  if (!action) return row;
   return (
     <View className="flex-row items-center">
-      {onPress ? (
-        <Touchable className={className} onPress={() => onPress()}>
-          {content}
-        </Touchable>
-      ) : (
-        <View className={className}>{content}</View>
-      )}
-      {action ? <View className="flex-row items-center gap-2 pr-cardPadding">{action}</View> : null}
+      {row}
+      <View className="flex-row items-center gap-2 pr-cardPadding">{action}</View>
     </View>
   );
 }

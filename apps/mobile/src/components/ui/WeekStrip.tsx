@@ -52,7 +52,7 @@ export function WeekStrip({
             role="radio"
             aria-checked={isSelected}
             aria-label={compact([formatDate(date, "long"), description]).join(", ")}
-            className={`flex-1 items-center rounded-input py-1.5 ${isSelected ? "bg-primary" : restingClassName}`}
+            className={`flex-1 items-center rounded-input py-1.5 web:hover:bg-tint ${isSelected ? "bg-primary" : restingClassName}`}
             onPress={() => onSelect(date)}
             {...actionProps}
           >

@@ -11,7 +11,7 @@ import type { LucideIcon } from "lucide-react-native";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
 import Moon from "lucide-react-native/icons/moon";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -23,11 +23,15 @@ import { TextButton } from "@/components/ui/TextButton";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
-import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 import type { Tone } from "@/theme/tones";
 
 import { MovementList } from "./MovementList";
 import { NoBoxesCard } from "./NoBoxes";
+
+/** The rows that fit under the figures on a phone. */
+const VISIBLE_ROW_COUNT = 4;
+/** Three figures share a row. */
+const MAX_FIGURE_FONT_SCALE = 1.15;
 
 interface HomeFigureProps {
   icon: LucideIcon;
@@ -36,7 +40,12 @@ interface HomeFigureProps {
   label: string;
 }
 
-function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
+const HomeFigure = memo(function HomeFigure({
+  icon,
+  tone,
+  figure,
+  label,
+}: HomeFigureProps): ReactNode {
   return (
     <View accessible role="group" aria-label={`${label}: ${figure}`} className="grow basis-[30%]">
       <Card>
@@ -46,7 +55,7 @@ function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
             variant="metric"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
           >
             {figure}
           </Text>
@@ -54,7 +63,7 @@ function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
             variant="meta"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
           >
             {label}
           </Text>
@@ -62,7 +71,7 @@ function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
       </Card>
     </View>
   );
-}
+});
 
 function OverCapacityNotice({
   occupancy: { box, occupiedCount },
@@ -124,10 +133,14 @@ export function BoardingHomeSection(): ReactNode {
         <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
       ))}
       <Section title={t("boarding.home.arrivals")}>
-        <MovementList stays={arrivals} direction="in" />
+        <MovementList stays={arrivals} direction="in" initialRowCount={VISIBLE_ROW_COUNT} />
       </Section>
       <Section title={t("boarding.home.departures")}>
-        <MovementList stays={departures} direction="out" />
+        <MovementList
+          stays={departures}
+          direction="out"
+          initialRowCount={Math.max(1, VISIBLE_ROW_COUNT - arrivals.length)}
+        />
       </Section>
     </>
   );

@@ -6,6 +6,7 @@ import { isStayOverdue, isTransitionAllowed } from "@faunaday/shared/rules/stays
 import { toLocalDate } from "@faunaday/shared/rules/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import Check from "lucide-react-native/icons/check";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { memo, type ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
@@ -24,8 +25,6 @@ import { openStay } from "./navigation";
 import { StayKindBadge, StayStatusBadge } from "./StayBadges";
 import { useGuestName } from "./stayHooks";
 import { useStayTransition } from "./useStayTransition";
-
-const INITIAL_ROW_COUNT = 5;
 
 type Direction = "in" | "out";
 
@@ -81,9 +80,14 @@ const MovementRow = memo(function MovementRow({ stay, direction }: MovementProps
       onPress={() => openStay(stay.id)}
     >
       <BadgeRow>
-        <StayKindBadge kind={stay.kind} />
-        {direction === "out" && isOverdue && <StayStatusBadge stay={stay} />}
-        {animal?.alertText ? <Badge tone="danger" label={animal.alertText} /> : null}
+        {direction === "out" && isOverdue ? (
+          <StayStatusBadge stay={stay} />
+        ) : (
+          <StayKindBadge kind={stay.kind} />
+        )}
+        {animal?.alertText ? (
+          <Badge tone="danger" icon={TriangleAlert} label={animal.alertText} />
+        ) : null}
         <UnsentMarker recordId={stay.id} />
       </BadgeRow>
     </ListItem>
@@ -93,11 +97,14 @@ const MovementRow = memo(function MovementRow({ stay, direction }: MovementProps
 export function MovementList({
   stays,
   direction,
+  initialRowCount,
 }: {
   stays: readonly StayRead[];
   direction: Direction;
+  /** The other rows render after the first frame. */
+  initialRowCount: number;
 }): ReactNode {
-  const renderedStays = useDeferredItems(stays, INITIAL_ROW_COUNT);
+  const renderedStays = useDeferredItems(stays, initialRowCount);
   if (stays.length === 0) {
     return (
       <Card>
@@ -108,7 +115,7 @@ export function MovementList({
     );
   }
   return (
-    <ListCard>
+    <ListCard isLong>
       {renderedStays.map((stay) => (
         <MovementRow key={stay.id} stay={stay} direction={direction} />
       ))}

@@ -1,21 +1,13 @@
-import { formatTime } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { clipToDate, getWorkingRange, type MinuteRange } from "@faunaday/shared/rules/dayLayout";
-import { isWithinHours } from "@faunaday/shared/rules/hours";
-import { hasOverlap, mergeIntervals, parseInterval } from "@faunaday/shared/rules/intervals";
-import { DAY_MS, MINUTE_MS } from "@faunaday/shared/rules/time";
-import {
-  listAppointmentsInInterval,
-  listScheduledAppointments,
-} from "@faunaday/shared/selectors/appointments";
-import { listTimeOff } from "@faunaday/shared/selectors/schedule";
+import { parseInterval } from "@faunaday/shared/rules/intervals";
+import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
 import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
-import type { AppointmentRead, LocationRead, MembershipRead } from "@faunaday/shared/types/api";
-import { sortBy } from "es-toolkit";
+import type { AppointmentRead, MembershipRead } from "@faunaday/shared/types/api";
+import { isEqual, sortBy } from "es-toolkit";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useDeferredItems } from "@/components/layout/DeferredChildren";
@@ -23,51 +15,13 @@ import { ListCard } from "@/components/ui/Card";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { listTreatments } from "@/features/appointments/useAppointmentSummary";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation, useActiveOrganisation } from "@/stores/workspace";
 
+import { describeAvailability, listTreatmentRanges } from "./teamDay";
+
 const INITIAL_ROW_COUNT = 5;
-
-function describeAvailability(
-  cache: RecordCache,
-  location: LocationRead,
-  staffUserId: string,
-  nowMs: number,
-): string | undefined {
-  const currentMinute = { startMs: nowMs, endMs: nowMs + MINUTE_MS };
-  if (listTimeOff(cache, { locationId: location.id, staffUserId }, currentMinute).length > 0)
-    return t("home.team.timeOff");
-
-  // A person who is booked at another location is not free at this one.
-  const appointments = listAppointmentsInInterval(cache, { startMs: nowMs, endMs: nowMs + DAY_MS });
-  const busyIntervals = mergeIntervals(
-    appointments
-      .filter(
-        (appointment) => appointment.staffUserId === staffUserId && appointment.status === "booked",
-      )
-      .map(parseInterval),
-  );
-  const currentInterval = busyIntervals.find((interval) => hasOverlap(interval, currentMinute));
-  if (currentInterval)
-    return t("home.team.freeAt", { time: formatTime(currentInterval.endMs, location.timezone) });
-  return isWithinHours(location, "opening", currentMinute) ? t("home.team.freeNow") : undefined;
-}
-
-function listTreatmentRanges(
-  cache: RecordCache,
-  appointment: AppointmentRead,
-  date: string,
-  timezone: string,
-): (MinuteRange & { colorHex: string })[] {
-  let endMs = Date.parse(appointment.start);
-  return listTreatments(cache, appointment.items).map(({ colorHex, minutes }) => {
-    const startMs = endMs;
-    endMs += minutes * MINUTE_MS;
-    return { colorHex, ...clipToDate({ startMs, endMs }, date, timezone) };
-  });
-}
 
 interface StaffDayRowProps {
   member: MembershipRead;
@@ -75,7 +29,11 @@ interface StaffDayRowProps {
   workingRange: MinuteRange;
 }
 
-function StaffDayRow({ member, appointments, workingRange }: StaffDayRowProps): ReactNode {
+const StaffDayRow = memo(function StaffDayRow({
+  member,
+  appointments,
+  workingRange,
+}: StaffDayRowProps): ReactNode {
   const location = useActiveLocation();
   const today = useToday();
   const nowMs = useNowMs();
@@ -114,7 +72,7 @@ function StaffDayRow({ member, appointments, workingRange }: StaffDayRowProps): 
       </View>
     </View>
   );
-}
+}, isEqual);
 
 export function TeamDaySection(): ReactNode {
   const { workspace, location } = useActiveOrganisation();
@@ -143,7 +101,7 @@ export function TeamDaySection(): ReactNode {
           router.navigate({ pathname: "/calendar", params: { date: today, view: "day" } }),
       }}
     >
-      <ListCard>
+      <ListCard isLong>
         {staff.map((member) => (
           <StaffDayRow
             key={member.id}

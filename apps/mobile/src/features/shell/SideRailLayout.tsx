@@ -45,7 +45,7 @@ function SideRail(): ReactNode {
               key={destination.path}
               role="tab"
               aria-selected={isSelected}
-              className={`min-h-[46px] flex-row items-center gap-3 rounded-input px-3 ${isSelected ? "bg-accentSoft" : "bg-surface"}`}
+              className={`min-h-[46px] flex-row items-center gap-3 rounded-input px-3 web:hover:bg-tint ${isSelected ? "bg-accentSoft" : "bg-surface"}`}
               onPress={() => openDestination(destination)}
             >
               <Icon icon={destination.icon} color={color} />

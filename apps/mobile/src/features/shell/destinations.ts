@@ -21,11 +21,17 @@ export interface Destination {
 }
 
 const DESTINATIONS: readonly Destination[] = [
-  { routeName: "index", path: "/", labelKey: "common.tabs.home", icon: House },
+  {
+    routeName: "index",
+    path: "/",
+    relatedPaths: ["/booking-requests", "/breeding", "/litters", "/search"],
+    labelKey: "common.tabs.home",
+    icon: House,
+  },
   {
     routeName: "calendar",
     path: "/calendar",
-    relatedPaths: ["/time-off"],
+    relatedPaths: ["/buyer-visits", "/time-off"],
     labelKey: "common.tabs.calendar",
     icon: CalendarDays,
     requirement: "calendar",
@@ -41,7 +47,14 @@ const DESTINATIONS: readonly Destination[] = [
   {
     routeName: "clients",
     path: "/clients",
-    relatedPaths: ["/animals", "/health-records", "/weight-entries"],
+    relatedPaths: [
+      "/animals",
+      "/health-records",
+      "/sessions",
+      "/treatment-plans",
+      "/visit-reports",
+      "/weight-entries",
+    ],
     labelKey: "common.tabs.clients",
     icon: Users,
     requirement: "calendar",

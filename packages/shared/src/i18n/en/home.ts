@@ -11,7 +11,9 @@ export const home = {
   team: {
     title: "Team today",
     openCalendar: "Open calendar",
-    booked: "{{count}} booked",
+    booked_zero: "Nothing booked",
+    booked_one: "1 booked",
+    booked_other: "{{count}} booked",
     freeNow: "free now",
     freeAt: "free at {{time}}",
     timeOff: "time off",
