@@ -5,13 +5,19 @@ import { getButton, getField, getText, openApp } from "./support/app";
 import { fillBooking, selectAnimal } from "./support/booking";
 import { expect, test } from "./support/fixtures";
 
-async function dragDownOneHour(page, hourLongEvent, { columnCount = 0 } = {}) {
-  await hourLongEvent.hover();
-  const { x, y, width, height } = await hourLongEvent.boundingBox();
-  await page.mouse.move(x + 20, y + 20);
+/** Returns the bounding box of event, which is held 20 points inside its top left corner. */
+async function liftEvent(page, event) {
+  await event.hover();
+  const box = await event.boundingBox();
+  await page.mouse.move(box.x + 20, box.y + 20);
   await page.mouse.down();
   // The event lifts once the long press is recognised.
-  await expect(hourLongEvent.locator("..")).not.toHaveCSS("box-shadow", "none");
+  await expect(event.locator("..")).not.toHaveCSS("box-shadow", "none");
+  return box;
+}
+
+async function dragDownOneHour(page, hourLongEvent, { columnCount = 0 } = {}) {
+  const { x, y, width, height } = await liftEvent(page, hourLongEvent);
   await page.mouse.move(x + 20 + columnCount * width, y + 20 + height, { steps: 20 });
   await page.mouse.up();
 }
@@ -51,6 +57,33 @@ test("dragging a block to another column gives it to that person", async ({ page
 
   await expect(getText(page, "Moved to Tom, 11:00–12:00")).toBeVisible();
   await expect(getButton(page, "Biscuit, 11:00–12:00, Bath, with Tom")).toBeVisible();
+});
+
+test("a block held at the bottom edge scrolls the day to later hours", async ({ page, owner }) => {
+  await owner.createAppointment();
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+  const { x } = await liftEvent(page, getButton(page, /^Biscuit/));
+
+  await page.mouse.move(x + 20, 775, { steps: 20 });
+
+  await expect(getButton(page, /^Biscuit, 23:/)).toBeInViewport();
+});
+
+test("a block held at the right edge reaches a column that was out of view", async ({
+  page,
+  owner,
+}) => {
+  for (const displayName of ["Ada Reid", "Ben Shah", "Cleo Mori"])
+    await owner.addMember({ displayName });
+  await owner.createAppointment();
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+  const { y } = await liftEvent(page, getButton(page, /^Biscuit/));
+
+  await page.mouse.move(385, y + 20, { steps: 20 });
+  await expect(getText(page, "Cleo")).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+
+  await expect(getText(page, "Moved to Cleo, 10:00–11:00")).toBeVisible();
 });
 
 test("a drag can be undone", async ({ page, owner }) => {

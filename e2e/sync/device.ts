@@ -62,6 +62,7 @@ export class Device {
     this.sessions.session?.stopSync();
     this.sessions = new SessionManager(this.platform);
     await this.sessions.restoreSession();
+    if (this.sessions.session?.state.getState().activeOrgId) await this.workspace.loadFromStorage();
   }
 
   getStore(name) {

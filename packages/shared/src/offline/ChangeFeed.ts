@@ -110,7 +110,6 @@ export class ChangeFeed {
     this.cache.mergeServerRecords(entries);
     const previousPosition = this.state.getState().position;
     const hasMoved = position && position.cursor !== previousPosition?.cursor;
-    if (hasMoved) this.state.setState({ position });
     if (!hasMoved && entries.length === 0) return;
 
     const canFollowSnapshot = position && previousPosition?.isFirstSyncComplete;
@@ -118,6 +117,8 @@ export class ChangeFeed {
       entries: canFollowSnapshot ? addReferencedEntries(this.cache, entries) : entries,
       position,
     });
+    // After the write, so that a first sync ends on screen only once it would survive a restart.
+    if (hasMoved) this.state.setState({ position });
   }
 
   private async rebuildCache(firstPage: ChangeFeedPage): Promise<void> {

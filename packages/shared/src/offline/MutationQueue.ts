@@ -18,6 +18,12 @@ type SendOutcome = Partial<
   Pick<QueuedMutation, "isAcknowledged" | "rejection" | "serverErrorCount">
 >;
 
+interface QueueState {
+  mutations: readonly QueuedMutation[];
+  /** Stored entries that are damaged, or that a newer version of the app wrote. */
+  unreadableCount: number;
+}
+
 interface MutationQueueOptions {
   store: KeyValueStore;
   getLastPullTimeMs: () => number;
@@ -27,7 +33,7 @@ interface MutationQueueOptions {
 
 /** One user's changes in one organisation, in order. A change shows only after it is stored. */
 export class MutationQueue {
-  readonly state = createStore<{ mutations: readonly QueuedMutation[] }>(() => ({ mutations: [] }));
+  readonly state = createStore<QueueState>(() => ({ mutations: [], unreadableCount: 0 }));
   private readonly mutex = new Mutex();
 
   constructor(private readonly options: MutationQueueOptions) {}
@@ -197,7 +203,13 @@ export class MutationQueue {
     const { store, runExclusive } = this.options;
     return this.runSerially(() =>
       runExclusive(async () => {
-        this.publishMutations(await readVersionedEntries(store, QUEUE_FORMAT_VERSION));
+        const { entries, unreadableCount } = await readVersionedEntries<QueuedMutation>(
+          store,
+          QUEUE_FORMAT_VERSION,
+        );
+        if (unreadableCount !== this.state.getState().unreadableCount)
+          this.state.setState({ unreadableCount });
+        this.publishMutations(entries);
         await task();
       }),
     );

@@ -105,7 +105,10 @@ export class UploadQueue {
     await this.mutex.acquire();
     try {
       await writeChanges();
-      const uploads = await readVersionedEntries<QueuedUpload>(this.store, UPLOAD_FORMAT_VERSION);
+      const { entries: uploads } = await readVersionedEntries<QueuedUpload>(
+        this.store,
+        UPLOAD_FORMAT_VERSION,
+      );
       if (!isEqual(uploads, this.uploads)) this.state.setState({ uploads });
     } finally {
       this.mutex.release();

@@ -15,9 +15,10 @@ export function parseStoredJson(json: string): unknown {
 export async function readVersionedEntries<Entry extends { formatVersion: number }>(
   store: KeyValueStore,
   formatVersion: Entry["formatVersion"],
-): Promise<Entry[]> {
+): Promise<{ entries: Entry[]; unreadableCount: number }> {
   const values = await store.readEntries();
-  return Array.from(values.values(), parseStoredJson).filter(
+  const entries = Array.from(values.values(), parseStoredJson).filter(
     (value): value is Entry => isPlainObject(value) && value.formatVersion === formatVersion,
   );
+  return { entries, unreadableCount: values.size - entries.length };
 }

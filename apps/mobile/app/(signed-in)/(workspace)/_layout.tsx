@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { InterruptedPickRecovery } from "@/features/media/InterruptedPickRecovery";
+import { OrganisationSwitcher } from "@/features/organisations/OrganisationSwitcher";
 import { PendingChangesSheet } from "@/features/pending-changes/PendingChangesSheet";
 import { AppStack } from "@/features/shell/AppStack";
 import { CacheGate } from "@/features/shell/CacheGate";
@@ -16,6 +17,7 @@ export default function WorkspaceLayout(): ReactNode {
       <SideRailLayout>
         <AppStack ScreenGate={CacheGate} />
       </SideRailLayout>
+      <OrganisationSwitcher />
       <PendingChangesSheet />
       <InterruptedPickRecovery />
     </WorkspaceGate>

@@ -1,4 +1,4 @@
-import { formatClientName } from "@faunaday/shared/formatters/names";
+import { formatClientName, formatEmail } from "@faunaday/shared/formatters/names";
 import { listClientAnimals } from "@faunaday/shared/selectors/animals";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
@@ -26,7 +26,7 @@ export function ClientListItem({
   return (
     <ListItem
       title={name}
-      subtitle={client.phone ?? client.email}
+      subtitle={client.phone ?? formatEmail(client.email ?? "")}
       leading={<InitialsAvatar name={name} />}
       {...itemProps}
     >

@@ -9,7 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useActiveOrganisation } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
-import { openOrganisationSwitcher, OrganisationSwitcher } from "./OrganisationSwitcher";
+import { openOrganisationSwitcher } from "./OrganisationSwitcher";
 
 /** A longer name gets smaller type and a second line. */
 const MAX_SHORT_NAME_LENGTH = 13;
@@ -20,30 +20,27 @@ export function OrganisationButton({ className }: { className: string }): ReactN
   const isNameShort = organisation.name.length <= MAX_SHORT_NAME_LENGTH;
 
   return (
-    <>
-      <Touchable
-        aria-label={t("organisations.switchFrom", {
-          organisation: organisation.name,
-          location: location.name,
-        })}
-        className={`min-h-11 flex-row items-center gap-1 rounded-input md:justify-between ${className}`}
-        onPress={openOrganisationSwitcher}
-      >
-        <View className="shrink">
-          <Text
-            variant={isNameShort ? "section" : "title"}
-            numberOfLines={isNameShort ? 1 : 2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
-            {organisation.name}
-          </Text>
-          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {location.name}
-          </Text>
-        </View>
-        <Icon icon={ChevronDown} size={16} />
-      </Touchable>
-      <OrganisationSwitcher />
-    </>
+    <Touchable
+      aria-label={t("organisations.switchFrom", {
+        organisation: organisation.name,
+        location: location.name,
+      })}
+      className={`min-h-11 flex-row items-center gap-1 rounded-input md:justify-between ${className}`}
+      onPress={openOrganisationSwitcher}
+    >
+      <View className="shrink">
+        <Text
+          variant={isNameShort ? "section" : "title"}
+          numberOfLines={isNameShort ? 1 : 2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {organisation.name}
+        </Text>
+        <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {location.name}
+        </Text>
+      </View>
+      <Icon icon={ChevronDown} size={16} />
+    </Touchable>
   );
 }

@@ -1,10 +1,11 @@
 import { dateField } from "@faunaday/shared/schemas/fields";
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RequireAccess } from "@/components/layout/RequireAccess";
 import { SplitView } from "@/components/layout/SplitView";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { useOptimisticParams } from "@/components/layout/useOptimisticParams";
 import { BoxBoardScreen } from "@/features/boarding/board/BoxBoardScreen";
 import { StayDetailScreen } from "@/features/boarding/detail/StayDetailScreen";
 import { openStay } from "@/features/boarding/navigation";
@@ -14,7 +15,7 @@ function showInPane(stayId: string | undefined): void {
 }
 
 export default function BoxesRoute(): ReactNode {
-  const { date, stayId } = useLocalSearchParams<{ date?: string; stayId?: string }>();
+  const [{ date, stayId }, setParams] = useOptimisticParams();
   const { hasDetailPane } = useBreakpoints();
   return (
     <RequireAccess requirements={["boarding"]}>
@@ -24,7 +25,7 @@ export default function BoxesRoute(): ReactNode {
       >
         <BoxBoardScreen
           date={dateField.safeParse(date).data}
-          onSelectDate={(selectedDate) => router.setParams({ date: selectedDate })}
+          onSelectDate={(selectedDate) => setParams({ date: selectedDate })}
           onOpenStay={hasDetailPane ? showInPane : openStay}
         />
       </SplitView>
