@@ -7,6 +7,7 @@ from reportlab.lib.pagesizes import A4, landscape
 from reportlab.lib.styles import ParagraphStyle
 
 from faunaday.documents import typography
+from faunaday.documents.font_selection import REGULAR_FONT
 from faunaday.documents.letterhead import Letterhead
 from faunaday.documents.pdf_canvas import PAGE_MARGIN, FooterCanvas
 from faunaday.documents.pdf_photos import Photo, load_photo
@@ -133,7 +134,7 @@ class PdfDocument:
             output,
             pagesize=(self._page_width, self._page_height),
             pageTemplates=[platypus.PageTemplate(frames=[frame])],
-            initialFontName=typography.REGULAR_FONT,
+            initialFontName=REGULAR_FONT,
             title=self._title,
             author=self._letterhead.organisation_name,
             creator="Faunaday",

@@ -5,6 +5,7 @@ from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
 
 from faunaday.documents import typography
+from faunaday.documents.font_selection import REGULAR_FONT
 from faunaday.documents.line_wrapping import wrap_text
 
 PAGE_MARGIN = 42
@@ -32,9 +33,7 @@ class FooterCanvas(Canvas):  # type: ignore[misc]  # reportlab has no type annot
         self._footer_lines = wrap_text(
             footer_text,
             max_width=self._footer_right - PAGE_MARGIN - _PAGE_NUMBER_WIDTH,
-            measure=lambda line: typography.measure_text(
-                line, typography.REGULAR_FONT, _FOOTER_FONT_SIZE
-            ),
+            measure=lambda line: typography.measure_text(line, REGULAR_FONT, _FOOTER_FONT_SIZE),
         )
 
     def showPage(self) -> None:  # noqa: N802 (overrides reportlab's method)
@@ -54,8 +53,8 @@ class FooterCanvas(Canvas):  # type: ignore[misc]  # reportlab has no type annot
         self.setFillColor(typography.MUTED_COLOR)
         line = self._footer_lines[0] + ("…" if len(self._footer_lines) > 1 else "")
         text_object = self.beginText(PAGE_MARGIN, _FOOTER_BASELINE)
-        text_object.setFont(typography.REGULAR_FONT, _FOOTER_FONT_SIZE)
-        typography.write_line(text_object, line, typography.REGULAR_FONT, _FOOTER_FONT_SIZE)
+        text_object.setFont(REGULAR_FONT, _FOOTER_FONT_SIZE)
+        typography.write_line(text_object, line, REGULAR_FONT, _FOOTER_FONT_SIZE)
         self.drawText(text_object)
-        self.setFont(typography.REGULAR_FONT, _FOOTER_FONT_SIZE)
+        self.setFont(REGULAR_FONT, _FOOTER_FONT_SIZE)
         self.drawRightString(self._footer_right, _FOOTER_BASELINE, page_label)

@@ -12,6 +12,7 @@ from reportlab.lib.colors import Color
 from reportlab.platypus import Flowable
 
 from faunaday.documents import typography
+from faunaday.documents.font_selection import BOLD_FONT, REGULAR_FONT
 from faunaday.documents.line_wrapping import wrap_text
 
 _CELL_PADDING = 5
@@ -70,8 +71,8 @@ def create_table(
         ]
         return _Row(cells, line_count=max(1, *map(len, cells)))
 
-    header = wrap_row([column.title for column in columns], typography.BOLD_FONT)
-    body = [part for row in rows for part in _divide_row(wrap_row(row, typography.REGULAR_FONT))]
+    header = wrap_row([column.title for column in columns], BOLD_FONT)
+    body = [part for row in rows for part in _divide_row(wrap_row(row, REGULAR_FONT))]
     return _TableFlowable(_Layout(column_widths, font_size, header, body), range(len(body)))
 
 
@@ -116,12 +117,10 @@ class _TableFlowable(Flowable):  # type: ignore[misc]  # reportlab has no type a
         top = self.height - layout.get_height(layout.header)
         self.canv.setFillColor(typography.SHADE_COLOR)
         self.canv.roundRect(0, top, width, self.height - top, radius=4, stroke=0, fill=1)
-        self._draw_rows(
-            [layout.header], self.height, typography.BOLD_FONT, typography.HEADING_COLOR
-        )
+        self._draw_rows([layout.header], self.height, BOLD_FONT, typography.HEADING_COLOR)
 
         rows = [layout.rows[index] for index in self._row_indexes]
-        self._draw_rows(rows, top, typography.REGULAR_FONT, typography.TEXT_COLOR)
+        self._draw_rows(rows, top, REGULAR_FONT, typography.TEXT_COLOR)
         self.canv.setStrokeColor(typography.BORDER_COLOR)
         self.canv.setLineWidth(0.6)
         for row in rows:

@@ -1,22 +1,20 @@
-"""The fonts, colours and paragraph styles of every PDF."""
+"""The colours and paragraph styles of every PDF, and the functions that set text in them."""
 
-import unicodedata
-from itertools import groupby
-from pathlib import Path
-from typing import NamedTuple
 from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfbase import pdfmetrics
-from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.pdfgen.textobject import PDFTextObject
 from reportlab.platypus import Paragraph
 
-REGULAR_FONT = "NunitoSans-Regular"
-BOLD_FONT = "NunitoSans-Bold"
-# Nunito Sans covers Latin and Cyrillic. The fallback adds Greek, arrows and other symbols.
-FALLBACK_FONT = "DejaVuSans"
+from faunaday.documents.font_selection import (
+    BOLD_FONT,
+    REGULAR_FONT,
+    needs_fallback_font,
+    split_into_runs,
+)
+
 # The distance between baselines in a table, as a multiple of the font size.
 LINE_SPACING = 1.35
 
@@ -26,17 +24,6 @@ MUTED_COLOR = HexColor("#5A6981")
 ACCENT_COLOR = HexColor("#1A8FA1")
 BORDER_COLOR = HexColor("#E1E7EF")
 SHADE_COLOR = HexColor("#EBEFF5")
-
-
-def _register_font(font_name: str) -> frozenset[str]:
-    """Return the characters that the font draws. reportlab maps only 16-bit code points to text."""
-    font = TTFont(font_name, Path(__file__).parent / "fonts" / f"{font_name}.ttf")
-    pdfmetrics.registerFont(font)
-    return frozenset(chr(code) for code in font.face.charToGlyph if 0x20 <= code < 0xFFFE)
-
-
-_PRIMARY_CHARACTERS = _register_font(REGULAR_FONT) & _register_font(BOLD_FONT)
-_SUPPORTED_CHARACTERS = _PRIMARY_CHARACTERS | _register_font(FALLBACK_FONT)
 
 BODY_STYLE = ParagraphStyle(
     "body", fontName=REGULAR_FONT, fontSize=10.5, leading=15, textColor=TEXT_COLOR
@@ -50,22 +37,6 @@ HEADING_STYLE = BODY_STYLE.clone(
 TITLE_STYLE = HEADING_STYLE.clone("title", fontSize=22, leading=29)
 
 
-class TextRun(NamedTuple):
-    font_name: str
-    text: str
-
-
-def split_into_runs(line: str, font_name: str) -> list[TextRun]:
-    """Split one line of text wherever it needs the fallback font."""
-    if _PRIMARY_CHARACTERS.issuperset(line):
-        return [TextRun(font_name, line)]
-    characters = "".join(map(_replace_unsupported, unicodedata.normalize("NFC", line)))
-    return [
-        TextRun(font_name if is_primary else FALLBACK_FONT, "".join(group))
-        for is_primary, group in groupby(characters, _PRIMARY_CHARACTERS.__contains__)
-    ]
-
-
 def measure_text(line: str, font_name: str, font_size: float) -> float:
     runs = split_into_runs(line, font_name)
     return sum(float(pdfmetrics.stringWidth(run.text, run.font_name, font_size)) for run in runs)
@@ -73,7 +44,7 @@ def measure_text(line: str, font_name: str, font_size: float) -> float:
 
 def write_line(text_object: PDFTextObject, line: str, font_name: str, font_size: float) -> None:
     """Write line and move to the next one. text_object must already have font_name set."""
-    if _PRIMARY_CHARACTERS.issuperset(line):
+    if not needs_fallback_font(line):
         text_object.textLine(line)
         return
     for run in split_into_runs(line, font_name):
@@ -94,12 +65,3 @@ def _build_markup(line: str, style: ParagraphStyle) -> str:
         f'<font name="{run.font_name}">{escape(run.text)}</font>'
         for run in split_into_runs(line, style.fontName)
     )
-
-
-def _replace_unsupported(character: str) -> str:
-    """Mark a letter or digit that no font has, and drop such an emoji or control character."""
-    if character.isspace():
-        return " "
-    if character.isalnum() and character not in _SUPPORTED_CHARACTERS:
-        return "\N{REPLACEMENT CHARACTER}"
-    return character if character in _SUPPORTED_CHARACTERS else ""

@@ -11,7 +11,16 @@ from faunaday.documents.pdf_table import Column
 from tests.documents.readers import read_pdf_images, read_pdf_pages, read_pdf_text
 
 LETTERHEAD = Letterhead("Meadow Kennels", "4 Mill Lane", "Europe/Rome")
-LITERAL_TEXTS = ["Łucja Żmuda", "Мурка", "Sun & Moon <2>", "<b>bold</b> &amp;", "Ζήνων → 5 µg"]
+LITERAL_TEXTS = [
+    "Łucja Żmuda",
+    "Мурка",
+    "Sun & Moon <2>",
+    "<b>bold</b> &amp;",
+    "Ζήνων → 5 µg",
+    "张伟 and 陳美麗",
+    "山田さくら（柴犬）",
+    "김민준",
+]
 
 
 @pytest.fixture
@@ -44,7 +53,7 @@ def test_line_breaks_are_kept(document):
 
 
 def test_unsupported_letter_is_marked(document):
-    document.add_text("a猫b")
+    document.add_text("aकb")
 
     assert "a\N{REPLACEMENT CHARACTER}b" in read_pdf_text(document.render_pdf())
 
