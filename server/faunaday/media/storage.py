@@ -3,14 +3,20 @@
 import hashlib
 import os
 import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
+from PIL import Image
+
 from faunaday.config import Settings
 from faunaday.core.body_limit import MEGABYTE
+from faunaday.core.errors import ContentTooLargeError, UnsupportedMediaTypeError
+from faunaday.media.geotags import remove_geotag
 from faunaday.media.models import Media, MediaKind, UploadState
 from faunaday.media.rules import HEADER_BYTES, FileType, detect_file_type
 from faunaday.media.schemas import MediaRead
@@ -33,7 +39,7 @@ def has_file(media: Media | MediaRead) -> bool:
 
 
 def get_media_path(settings: Settings, media: Media | MediaRead | StoredFile) -> Path:
-    """Return the file as it was uploaded. A photo keeps its EXIF orientation and location."""
+    """Return the file as it was uploaded, except that a photo has lost its GPS position."""
     return settings.media_directory / media.path
 
 
@@ -51,17 +57,22 @@ def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredF
     """Write source, and its thumbnail, durably and under a name that no other upload uses."""
     source.seek(0)
     file_type = detect_file_type(source.read(HEADER_BYTES))
+    thumbnail = None
+    if file_type.kind == MediaKind.PHOTO:
+        source.seek(0)
+        content = source.read()
+        with _refuse_undecodable_image():
+            thumbnail = create_thumbnail(content)
+            source = BytesIO(remove_geotag(content))
+
     stored_file = StoredFile(
         path=f"{org_id}/{uuid4().hex}.{file_type.extension}",
         file_type=file_type,
         size_bytes=source.seek(0, os.SEEK_END),
         sha256=_calculate_sha256(source),
     )
-    if file_type.kind == MediaKind.PHOTO:
-        source.seek(0)
-        _write_atomically(
-            get_thumbnail_path(settings, stored_file), BytesIO(create_thumbnail(source))
-        )
+    if thumbnail is not None:
+        _write_atomically(get_thumbnail_path(settings, stored_file), BytesIO(thumbnail))
     path = get_media_path(settings, stored_file)
     _write_atomically(path, source)
     _sync_directory(path.parent)
@@ -71,6 +82,21 @@ def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredF
 def remove_file(settings: Settings, stored_file: StoredFile) -> None:
     get_media_path(settings, stored_file).unlink(missing_ok=True)
     get_thumbnail_path(settings, stored_file).unlink(missing_ok=True)
+
+
+@contextmanager
+def _refuse_undecodable_image() -> Iterator[None]:
+    try:
+        yield
+    except ContentTooLargeError:
+        raise
+    except Image.DecompressionBombError as error:
+        raise ContentTooLargeError("image_too_large", str(error)) from error
+    # Pillow's decoders and its EXIF parser report damaged input with many exception types.
+    except Exception as error:
+        raise UnsupportedMediaTypeError(
+            "unsupported_media_type", "The image cannot be decoded"
+        ) from error
 
 
 def _calculate_sha256(source: BinaryIO) -> str:

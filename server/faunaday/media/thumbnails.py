@@ -1,30 +1,19 @@
 from io import BytesIO
-from typing import BinaryIO
 
 from PIL import ExifTags, Image, ImageOps
 
-from faunaday.core.errors import ContentTooLargeError, UnsupportedMediaTypeError
+from faunaday.core.errors import ContentTooLargeError
 
 THUMBNAIL_SIZE = (640, 640)
 MAX_DECODED_PIXELS = 50_000_000
 _DECODERS = ("JPEG", "PNG", "GIF", "WEBP", "AVIF", "BMP")
 
 
-def create_thumbnail(source: BinaryIO) -> bytes:
+def create_thumbnail(content: bytes) -> bytes:
     """Return an upright JPEG that has none of the source's metadata."""
-    try:
-        with Image.open(source, formats=_DECODERS) as image:
-            scaled_image = _scale_image(image)
-            orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
-    except ContentTooLargeError:
-        raise
-    except Image.DecompressionBombError as error:
-        raise ContentTooLargeError("image_too_large", str(error)) from error
-    # Pillow's decoders and its EXIF parser report damaged input with many exception types.
-    except Exception as error:
-        raise UnsupportedMediaTypeError(
-            "unsupported_media_type", "The image cannot be decoded"
-        ) from error
+    with Image.open(BytesIO(content), formats=_DECODERS) as image:
+        scaled_image = _scale_image(image)
+        orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
 
     # A new image has no EXIF or XMP data, and so no location.
     thumbnail = Image.new("RGB", scaled_image.size, "white")
