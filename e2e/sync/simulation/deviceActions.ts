@@ -42,7 +42,9 @@ export async function changePermissions({ device, random, owner }) {
   if (device.user === owner) return;
   const memberships = await owner.listRecords("/memberships");
   const { id } = memberships.find(({ userId }) => userId === device.user.userId);
-  device.permissions = ALL_PERMISSIONS.filter(() => random.drawBoolean(70));
+  const permissions = ALL_PERMISSIONS.filter(() => random.drawBoolean(70));
+  // The server refuses a module without "calendar".
+  device.permissions = permissions.includes("calendar") ? permissions : [];
   await owner.sendRequest("PATCH", `/memberships/${id}`, { permissions: device.permissions });
 }
 

@@ -7,10 +7,16 @@ from faunaday.core.enums import Permission, Role
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordRead, RecordUpdate
 from faunaday.memberships.models import MembershipStatus
 
+
+def _validate_permissions(permissions: list[Permission]) -> list[Permission]:
+    # A module's records refer to clients and animals, which only calendar grants.
+    if Permission.CALENDAR not in permissions and set(permissions) - {Permission.REGISTER}:
+        raise ValueError("every permission except register requires permission=calendar")
+    return list(dict.fromkeys(permissions))
+
+
 Permissions = Annotated[
-    list[Permission],
-    Field(max_length=20),
-    AfterValidator(lambda permissions: list(dict.fromkeys(permissions))),
+    list[Permission], Field(max_length=20), AfterValidator(_validate_permissions)
 ]
 
 

@@ -26,6 +26,18 @@ def test_removed_permission_applies_to_the_next_request(owner_client, operator_c
     assert get_error(operator_client.get("/clients")) == (403, "permission_denied")
 
 
+def test_module_permission_without_calendar_is_refused(owner_client, operator_client):
+    response = patch_membership(owner_client, operator_client, permissions=["boarding"])
+
+    assert get_error(response) == (422, "invalid_input")
+
+
+def test_register_permission_needs_no_calendar(owner_client, operator_client):
+    response = patch_membership(owner_client, operator_client, permissions=["register"])
+
+    assert response.json()["permissions"] == ["register"]
+
+
 def test_changed_permissions_restart_the_feed(owner_client, operator_client):
     cursor = fetch_feed_page(operator_client)["cursor"]
 
