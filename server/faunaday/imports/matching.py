@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date
+from itertools import count
 from typing import Any, NamedTuple
 from uuid import UUID, uuid4
 
@@ -44,6 +45,8 @@ class RecordMatcher:
 
     def __init__(self) -> None:
         self.sync_version = 0
+        # Consecutive ids share index pages, so a batch writes far fewer than with random ones.
+        self._new_ids = (UUID(int=number) for number in count(uuid4().int))
         self._indexed_ids: set[UUID] = set()
         self._deleted_ids: set[UUID] = set()
         self._claimed_ids: set[UUID] = set()
@@ -70,7 +73,7 @@ class RecordMatcher:
         for client in clients:
             client.id = self._find_client_id(client)
             if client.id is None:
-                client.id = uuid4()
+                client.id = next(self._new_ids)
                 new_clients.append(client)
         return new_clients
 
@@ -82,7 +85,7 @@ class RecordMatcher:
                 continue
             animal.id = self._find_animal_id(animal)
             if animal.id is None:
-                animal.id = uuid4()
+                animal.id = next(self._new_ids)
                 new_animals.append(animal)
         return new_animals
 

@@ -1,5 +1,6 @@
 """Reads a whole file into validated drafts. It does not use the database."""
 
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 
 from faunaday.core.fields import LONG_TEXT_MAX_LENGTH
@@ -46,7 +47,8 @@ def parse_file(content: bytes, options: ImportOptions, *, allows_own_animals: bo
     report = ImportReport()
     table = read_table(content, report)
     columns = build_columns(table, options, report)
-    rows = table.rows if has_name_column(columns) else []
+    row_count = len(table.rows)
+    rows = _pop_rows(table.rows) if has_name_column(columns) else []
     row_clients, animals = _parse_rows(rows, columns, report, allows_own_animals)
 
     merged_clients = merge_clients(row_clients, columns, report)
@@ -59,11 +61,18 @@ def parse_file(content: bytes, options: ImportOptions, *, allows_own_animals: bo
     for draft in (*clients, *animals):
         if excess_text := draft.join_notes()[LONG_TEXT_MAX_LENGTH:]:
             report.add_problem(draft.row_number, ImportProblemCause.NOTES_TOO_LONG, excess_text)
-    return ParsedFile(len(table.rows), columns, clients, animals, report)
+    return ParsedFile(row_count, columns, clients, animals, report)
+
+
+def _pop_rows(rows: list[Row]) -> Iterator[Row]:
+    """Release each row once it is read, so that the drafts reuse the memory of its cells."""
+    rows.reverse()
+    while rows:
+        yield rows.pop()
 
 
 def _parse_rows(
-    rows: list[Row], columns: list[Column], report: ImportReport, allows_own_animals: bool
+    rows: Iterable[Row], columns: list[Column], report: ImportReport, allows_own_animals: bool
 ) -> tuple[list[ClientDraft], list[AnimalDraft]]:
     row_parser = RowParser(columns, report)
     clients: list[ClientDraft] = []

@@ -13,7 +13,7 @@ from faunaday.core.sync_versions import allocate_sync_versions
 from faunaday.imports.drafts import AnimalDraft, ClientDraft
 from faunaday.imports.matching import RecordMatcher
 
-BATCH_SIZE = 1000
+BATCH_SIZE = 2000
 # A writer in another process polls for SQLite's lock, so the lock has to stay free for a moment.
 _BATCH_INTERVAL_SECONDS = 0.01
 
