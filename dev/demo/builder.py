@@ -15,7 +15,7 @@ from faunaday.appointments.models import Appointment, AppointmentItem, Appointme
 from faunaday.appointments.rules import calculate_end
 from faunaday.auth.models import User
 from faunaday.auth.passwords import hash_password
-from faunaday.auth.service import create_user, find_user
+from faunaday.auth.users import create_user, find_user
 from faunaday.clients.models import Client
 from faunaday.core.enums import Permission, Role
 from faunaday.core.models import SyncedRecord

@@ -9,7 +9,7 @@ from faunaday.accounts.schemas import AccountDeletion, DeletionEffect, PasswordC
 from faunaday.auth.credentials import lock_current_user
 from faunaday.auth.passwords import hash_password
 from faunaday.auth.schemas import UserRead
-from faunaday.auth.service import replace_password
+from faunaday.auth.users import replace_password
 from faunaday.core.dependencies import (
     AppSettings,
     ClientAddress,

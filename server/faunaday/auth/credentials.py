@@ -4,7 +4,7 @@ from faunaday.access.authorisation import get_current_user
 from faunaday.auth.limits import limit_password_failures
 from faunaday.auth.models import User
 from faunaday.auth.passwords import verify_password
-from faunaday.auth.service import find_user
+from faunaday.auth.users import find_user
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.errors import UnauthorisedError

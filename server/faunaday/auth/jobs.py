@@ -1,7 +1,7 @@
 from sqlalchemy import delete, exists
 
 from faunaday.auth.models import AuthSession, PasswordResetCode, RefreshToken
-from faunaday.auth.service import REFRESH_TOKEN_LIFETIME
+from faunaday.auth.sessions import REFRESH_TOKEN_LIFETIME
 from faunaday.core.database import Database
 from faunaday.core.time import get_current_time
 

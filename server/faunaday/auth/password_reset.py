@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from faunaday.auth.codes import generate_code, hash_code
 from faunaday.auth.limits import RESET_REQUESTS_PER_ADDRESS, RESET_REQUESTS_PER_EMAIL
 from faunaday.auth.models import PasswordResetCode, User
-from faunaday.auth.service import find_user, replace_password
+from faunaday.auth.users import find_user, replace_password
 from faunaday.config import Settings
 from faunaday.core.errors import InvalidFieldError
 from faunaday.core.time import get_current_time

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from faunaday.auth import password_reset, service
+from faunaday.auth import password_reset, sessions, users
 from faunaday.auth.credentials import authenticate_user, lock_authenticated_user
 from faunaday.auth.limits import limit_code_failures
 from faunaday.auth.passwords import hash_password
@@ -23,13 +23,13 @@ def sign_up_user(
 ) -> AuthResponse:
     password_hash = hash_password(body.password, rounds=settings.password_hash_rounds)
     with database.begin_write() as db_session:
-        user = service.create_user(
+        user = users.create_user(
             db_session,
             email=body.email,
             display_name=body.display_name,
             password_hash=password_hash,
         )
-        return service.start_auth_session(db_session, settings, user=user)
+        return sessions.start_auth_session(db_session, settings, user=user)
 
 
 @router.post("/login")
@@ -41,7 +41,7 @@ def log_in_user(
     )
     with database.begin_write() as db_session:
         user = lock_authenticated_user(db_session, authenticated_user)
-        return service.start_auth_session(db_session, settings, user=user)
+        return sessions.start_auth_session(db_session, settings, user=user)
 
 
 @router.post("/refresh")
@@ -49,13 +49,13 @@ def refresh_tokens(
     body: RefreshTokenRequest, database: TaskDatabase, settings: AppSettings
 ) -> AuthResponse:
     with database.begin_write() as db_session:
-        return service.rotate_refresh_token(db_session, settings, refresh_token=body.refresh_token)
+        return sessions.rotate_refresh_token(db_session, settings, refresh_token=body.refresh_token)
 
 
 @router.post("/logout", status_code=204)
 def log_out_user(body: RefreshTokenRequest, database: TaskDatabase) -> None:
     with database.begin_write() as db_session:
-        service.end_auth_session(db_session, refresh_token=body.refresh_token)
+        sessions.end_auth_session(db_session, refresh_token=body.refresh_token)
 
 
 @router.post("/password-reset", status_code=204)
@@ -85,4 +85,4 @@ def confirm_password_reset(
             user = password_reset.reset_password(
                 db_session, code=body.code, password_hash=password_hash
             )
-            return service.start_auth_session(db_session, settings, user=user)
+            return sessions.start_auth_session(db_session, settings, user=user)

@@ -8,7 +8,8 @@ from faunaday.auth.credentials import authenticate_user, lock_authenticated_user
 from faunaday.auth.limits import limit_code_failures
 from faunaday.auth.passwords import hash_password
 from faunaday.auth.schemas import AuthResponse
-from faunaday.auth.service import create_user, find_user, reissue_tokens, start_auth_session
+from faunaday.auth.sessions import reissue_tokens, start_auth_session
+from faunaday.auth.users import create_user, find_user
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase

@@ -13,7 +13,7 @@ from faunaday.onboarding.schemas import OrganisationCreate
 from faunaday.onboarding.starter_data import build_starter_hours, build_starter_treatment_types
 from faunaday.organisations.models import BusinessType, Organisation
 from faunaday.organisations.modules import get_default_modules
-from faunaday.organisations.service import list_organisations
+from faunaday.organisations.queries import list_organisations
 
 
 def create_organisation(

@@ -8,7 +8,7 @@ from faunaday.access.idempotency import complete_write
 from faunaday.access.pagination import Page
 from faunaday.access.records import get_active_record
 from faunaday.core.dependencies import ReadDatabase
-from faunaday.organisations import service
+from faunaday.organisations import queries, service
 from faunaday.organisations.models import Organisation
 from faunaday.organisations.schemas import OrganisationRead, OrganisationUpdate
 
@@ -19,7 +19,7 @@ router = APIRouter(prefix="/organisations", tags=["organisations"])
 def list_organisations(claims: CurrentClaims, database: ReadDatabase) -> Page[OrganisationRead]:
     with database.begin_read() as db_session:
         user = get_current_user(db_session, claims)
-        organisations = service.list_organisations(db_session, user_id=user.id)
+        organisations = queries.list_organisations(db_session, user_id=user.id)
     return Page(
         items=[OrganisationRead.model_validate(organisation) for organisation in organisations],
         next_cursor=None,

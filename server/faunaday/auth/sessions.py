@@ -1,14 +1,15 @@
+"""Sign-ins, and the tokens that belong to them."""
+
 from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete, select
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from faunaday.auth.models import AuthSession, PasswordResetCode, RefreshToken, User
+from faunaday.auth.models import AuthSession, RefreshToken, User
 from faunaday.auth.schemas import AuthResponse, UserRead
 from faunaday.config import Settings
-from faunaday.core.errors import ConflictError, UnauthorisedError
+from faunaday.core.errors import UnauthorisedError
 from faunaday.core.time import get_current_time
 from faunaday.core.tokens import (
     AccessClaims,
@@ -18,21 +19,6 @@ from faunaday.core.tokens import (
 )
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=60)
-
-
-def find_user(db_session: Session, *, email: str) -> User | None:
-    return db_session.scalar(select(User).where(User.email == email))
-
-
-def create_user(db_session: Session, *, email: str, display_name: str, password_hash: str) -> User:
-    user = User(email=email, display_name=display_name, password_hash=password_hash)
-    db_session.add(user)
-    try:
-        db_session.flush()
-    except IntegrityError as error:
-        message = "A user with this email already exists"
-        raise ConflictError("email_taken", message, field_errors={"email": message}) from error
-    return user
 
 
 def start_auth_session(db_session: Session, settings: Settings, *, user: User) -> AuthResponse:
@@ -78,19 +64,6 @@ def end_auth_session(db_session: Session, *, refresh_token: str) -> None:
     token = _find_refresh_token(db_session, refresh_token)
     if token is not None:
         db_session.execute(delete(AuthSession).where(AuthSession.id == token.auth_session_id))
-
-
-def replace_password(
-    db_session: Session, *, user: User, password_hash: str, current_auth_session_id: UUID | None
-) -> None:
-    """Also invalidates the user's reset codes, and every sign-in but current_auth_session_id."""
-    user.password_hash = password_hash
-    db_session.execute(delete(PasswordResetCode).where(PasswordResetCode.user_id == user.id))
-    db_session.execute(
-        delete(AuthSession).where(
-            AuthSession.user_id == user.id, AuthSession.id.is_distinct_from(current_auth_session_id)
-        )
-    )
 
 
 def _find_refresh_token(db_session: Session, refresh_token: str) -> RefreshToken | None:
