@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from typing import Any
 
 from faunaday.access.context import RequestContext
 from faunaday.access.merge import claim_field, merge_update
@@ -36,23 +37,35 @@ def create_appointment(context: RequestContext, *, values: AppointmentCreate) ->
 def update_appointment(
     context: RequestContext, *, appointment: Appointment, update: AppointmentUpdate
 ) -> None:
-    previous_values = merge_update(context, appointment, update, exclude={"items", "allow_overlap"})
-    if "items" in update.model_fields_set and claim_field(appointment, update, "items"):
-        stored_items = [AppointmentItemInput.model_validate(item) for item in appointment.items]
-        if update.items != stored_items:
-            previous_values["items"] = stored_items
-            appointment.items = _build_items(context, update.items)
-    _set_end(appointment)
-    _check_references(context, appointment, changed_fields=previous_values)
-    if "status" in previous_values and appointment.status == AppointmentStatus.BOOKED:
-        get_active_record(context, Animal, appointment.animal_id)
+    # No check needs the edit to be stored, and each would otherwise flush a part of it.
+    with context.db_session.no_autoflush:
+        previous_values = _merge_appointment(context, appointment, update)
+        _check_references(context, appointment, changed_fields=previous_values)
+        if "status" in previous_values and appointment.status == AppointmentStatus.BOOKED:
+            get_active_record(context, Animal, appointment.animal_id)
 
-    is_reinstated = previous_values.get("status") == AppointmentStatus.CANCELLED
-    if is_reinstated or not SCHEDULE_FIELDS.isdisjoint(previous_values):
-        check_schedule(context, appointment, allow_overlap=update.allow_overlap)
+        is_reinstated = previous_values.get("status") == AppointmentStatus.CANCELLED
+        if is_reinstated or not SCHEDULE_FIELDS.isdisjoint(previous_values):
+            check_schedule(context, appointment, allow_overlap=update.allow_overlap)
     update_linked_sessions(
         context.db_session, appointment=appointment, previous_values=previous_values
     )
+
+
+def _merge_appointment(
+    context: RequestContext, appointment: Appointment, update: AppointmentUpdate
+) -> dict[str, Any]:
+    """As merge_update, with items as one field."""
+    stored_items = [AppointmentItemInput.model_validate(item) for item in appointment.items]
+    previous_values = merge_update(context, appointment, update, exclude={"items", "allow_overlap"})
+    has_latest_items = "items" in update.model_fields_set and claim_field(
+        appointment, update, "items"
+    )
+    if has_latest_items and update.items != stored_items:
+        previous_values["items"] = stored_items
+        appointment.items = _build_items(context, update.items)
+    _set_end(appointment)
+    return previous_values
 
 
 def _build_items(

@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from datetime import date, datetime
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from faunaday.access.merge import claim_field
@@ -14,18 +14,20 @@ from faunaday.locations.models import Location
 from faunaday.treatment_plans.models import PlanSession, TreatmentPlan
 from faunaday.treatment_plans.progress import update_plan_status
 
+_SELECT_LINKED_SESSIONS = select(PlanSession).filter_by(
+    org_id=bindparam("org_id"), appointment_id=bindparam("appointment_id"), deleted_at=None
+)
+
 
 def update_linked_sessions(
     db_session: Session, *, appointment: Appointment, previous_values: Mapping[str, object]
 ) -> None:
     """previous_values is the result of merge_update. The caller needs no clinical permission."""
-    sessions = select(PlanSession).filter_by(
-        org_id=appointment.org_id, appointment_id=appointment.id, deleted_at=None
-    )
+    parameters = {"org_id": appointment.org_id, "appointment_id": appointment.id}
     is_done = appointment.status == AppointmentStatus.DONE
     was_done = previous_values.get("status", appointment.status) == AppointmentStatus.DONE
 
-    for session in db_session.scalars(sessions).all():
+    for session in db_session.scalars(_SELECT_LINKED_SESSIONS, parameters).all():
         if "animal_id" in previous_values:
             session.appointment_id = None
             continue
