@@ -20,6 +20,7 @@ from faunaday.memberships.router import router as memberships_router
 from faunaday.monitoring.router import router as monitoring_router
 from faunaday.onboarding.router import router as onboarding_router
 from faunaday.organisations.router import router as organisations_router
+from faunaday.pages.static_files import router as static_files_router
 from faunaday.register.router import router as register_router
 from faunaday.reminders.router import router as reminders_router
 from faunaday.stays.router import router as stays_router
@@ -43,6 +44,7 @@ ROUTERS = (
     clients_router,
     history_router,
     booking_router,
+    static_files_router,
     auth_router,
     diary_router,
     visit_reports_router,

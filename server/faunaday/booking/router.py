@@ -3,10 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from faunaday.access.dependencies import (
-    CalendarReadContext,
-    CalendarWriteContext,
-)
+from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.access.idempotency import complete_write
 from faunaday.access.pagination import Page, PageQuery, fetch_page
 from faunaday.access.records import get_active_record, select_active_records
@@ -14,19 +11,13 @@ from faunaday.booking import request_pages, service, status_pages
 from faunaday.booking.availability import list_free_slots
 from faunaday.booking.models import BookingRequest
 from faunaday.booking.parameters import SelectionQuery, load_selection
-from faunaday.booking.schemas import (
-    BookingAcceptance,
-    BookingRequestRead,
-    FreeSlots,
-)
+from faunaday.booking.schemas import BookingAcceptance, BookingRequestRead, FreeSlots
 from faunaday.core.dependencies import AppSettings, ReadDatabase
 from faunaday.core.fields import LocalDate
-from faunaday.pages import static_files
 
 router = APIRouter(tags=["online booking"])
 router.include_router(request_pages.router)
 router.include_router(status_pages.router)
-router.include_router(static_files.router)
 
 
 @router.get("/book/{slug}/slots")

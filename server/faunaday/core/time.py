@@ -3,6 +3,8 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from faunaday.core.intervals import TimeInterval
+
 
 def get_current_time() -> datetime:
     return datetime.now(UTC)
@@ -26,3 +28,8 @@ def to_instant(local_date: date, minute_of_day: int, timezone: str) -> datetime:
     """Convert a wall-clock time to UTC. minute_of_day=1440 is the next date's midnight."""
     wall_clock = datetime.combine(local_date, time.min) + timedelta(minutes=minute_of_day)
     return wall_clock.replace(tzinfo=ZoneInfo(timezone)).astimezone(UTC)
+
+
+def get_date_interval(local_date: date, timezone: str) -> TimeInterval:
+    next_date = local_date + timedelta(days=1)
+    return TimeInterval(to_instant(local_date, 0, timezone), to_instant(next_date, 0, timezone))

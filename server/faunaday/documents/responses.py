@@ -40,9 +40,5 @@ def build_content_disposition(file_stem: str, extension: str) -> str:
 def create_download_response(
     content: bytes, *, file_stem: str, file_format: FileFormat
 ) -> Response:
-    headers = {
-        "Content-Disposition": build_content_disposition(file_stem, file_format),
-        "Cache-Control": "no-store",
-        "X-Content-Type-Options": "nosniff",
-    }
+    headers = {"Content-Disposition": build_content_disposition(file_stem, file_format)}
     return Response(content, media_type=_MEDIA_TYPES[file_format], headers=headers)

@@ -42,7 +42,6 @@ def open_export_response(
     """A dependency's exit code runs when the response ends, also after a disconnection."""
     headers = {
         "Content-Disposition": build_content_disposition(f"{organisation_name} export", "zip"),
-        "Cache-Control": "no-store",
         # nginx would otherwise hold back the stream.
         "X-Accel-Buffering": "no",
     }

@@ -25,7 +25,7 @@ logger = logging.getLogger(__name__)
 router = APIRouter(prefix="/media", tags=["media"])
 
 # Devices keep their own copy, which they erase on sign-out. An HTTP cache would outlive it.
-DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
+DOWNLOAD_HEADERS = {"Cache-Control": "private, no-store"}
 
 
 @router.get("")

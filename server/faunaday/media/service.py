@@ -5,7 +5,6 @@ from faunaday.access.records import (
     add_record,
     get_active_record,
     get_record,
-    mark_deleted,
     select_records,
 )
 from faunaday.access.rules import BOARDING_ACCESS, CLINICAL_ACCESS
@@ -14,6 +13,7 @@ from faunaday.animals.models import Animal
 from faunaday.appointments.models import Appointment
 from faunaday.core.errors import ConflictError, InvalidFieldError, UnsupportedMediaTypeError
 from faunaday.core.time import clamp_to_now
+from faunaday.media.deletion import mark_media_deleted
 from faunaday.media.models import Media, MediaKind, MediaTag, UploadState
 from faunaday.media.rules import check_file_size, get_file_type
 from faunaday.media.schemas import MediaCreate, MediaUpdate
@@ -87,10 +87,7 @@ def delete_media(context: RequestContext, *, media: Media) -> None:
     if media.deleted_at is not None:
         return
     _check_report_is_unsigned(context, media)
-    mark_deleted(media)
-    animal = get_record(context, Animal, media.animal_id)
-    if animal.profile_media_id == media.id:
-        animal.profile_media_id = None
+    mark_media_deleted(media, animal=get_record(context, Animal, media.animal_id))
 
 
 def _get_or_create_media(

@@ -12,11 +12,10 @@ from faunaday.animals.models import Animal, Sex, Species
 from faunaday.boxes.models import Box
 from faunaday.clients.models import Client
 from faunaday.core.errors import InvalidFieldError
-from faunaday.core.time import to_local_datetime
+from faunaday.core.time import get_date_interval, to_local_datetime
 from faunaday.documents.letterhead import Letterhead, get_letterhead
 from faunaday.locations.models import Location
 from faunaday.stays.models import Stay, StayKind, StayStatus
-from faunaday.stays.rules import get_date_interval
 
 MAX_DAY_COUNT = 366
 

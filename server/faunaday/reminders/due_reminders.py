@@ -14,7 +14,7 @@ from faunaday.appointments.models import Appointment, AppointmentPlace, Appointm
 from faunaday.boxes.models import Box
 from faunaday.clients.models import Client
 from faunaday.core.enums import Module
-from faunaday.core.time import get_current_time, to_local_datetime
+from faunaday.core.time import get_current_time, get_date_interval, to_local_datetime
 from faunaday.health_records.models import HealthRecord, HealthRecordKind
 from faunaday.health_records.queries import select_current_health_records
 from faunaday.locations.models import Location
@@ -22,7 +22,6 @@ from faunaday.organisations.models import Organisation
 from faunaday.pages.formatting import format_date, format_date_time
 from faunaday.reminders.models import SentReminder
 from faunaday.stays.models import Stay, StayStatus
-from faunaday.stays.rules import get_date_interval
 
 FIRST_SENDING_HOUR = 8
 VACCINATION_LEAD_TIME = timedelta(days=14)

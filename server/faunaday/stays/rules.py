@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta
 from itertools import accumulate
 
 from faunaday.core.intervals import TimeInterval, has_overlap
-from faunaday.core.time import to_instant, to_local_date
+from faunaday.core.time import get_date_interval, to_local_date
 from faunaday.stays.models import Stay, StayStatus
 
 OPEN_STATUSES = (StayStatus.RESERVED, StayStatus.IN)
@@ -27,11 +27,6 @@ class OccupancyOptions:
 
 def is_transition_allowed(status: StayStatus, next_status: StayStatus) -> bool:
     return (status, next_status) in _TRANSITIONS
-
-
-def get_date_interval(local_date: date, timezone: str) -> TimeInterval:
-    next_date = local_date + timedelta(days=1)
-    return TimeInterval(to_instant(local_date, 0, timezone), to_instant(next_date, 0, timezone))
 
 
 def get_occupied_interval(stay: Stay, options: OccupancyOptions) -> TimeInterval:

@@ -8,7 +8,7 @@ from faunaday.boxes.models import Box
 from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.core.intervals import has_overlap
 from faunaday.core.schemas import Conflict
-from faunaday.core.time import to_local_date
+from faunaday.core.time import get_date_interval, to_local_date
 from faunaday.stays import rules
 from faunaday.stays.models import Stay, StayKind
 from faunaday.stays.queries import get_occupancy_options, select_open_stays
@@ -79,7 +79,7 @@ def _list_capacity_conflicts(
     intervals = {other: rules.get_occupied_interval(other, options) for other in other_stays}
     first_full_dates: dict[Stay, date] = {}
     for full_date in full_dates:
-        day = rules.get_date_interval(full_date, options.timezone)
+        day = get_date_interval(full_date, options.timezone)
         for other, interval in intervals.items():
             if has_overlap(interval, day):
                 first_full_dates.setdefault(other, full_date)

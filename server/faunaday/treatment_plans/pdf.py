@@ -1,5 +1,8 @@
+from collections.abc import Sequence
+
+from sqlalchemy import select
+
 from faunaday.access.context import RequestContext
-from faunaday.access.records import get_record
 from faunaday.animals.models import Animal
 from faunaday.appointments.models import Appointment, AppointmentStatus
 from faunaday.core.time import get_current_time, to_local_date
@@ -22,11 +25,7 @@ _SESSION_COLUMNS = (
 def render_plan_pdf(context: RequestContext, *, plan: TreatmentPlan, animal: Animal) -> bytes:
     letterhead = get_letterhead(context)
     today = to_local_date(get_current_time(), letterhead.timezone)
-    sessions = [
-        session
-        for session in list_plan_sessions(context.db_session, plan)
-        if not _is_missed(context, session)
-    ]
+    sessions = _omit_missed_sessions(context, list_plan_sessions(context.db_session, plan))
     done_count = sum(session.done for session in sessions)
 
     document = PdfDocument(
@@ -52,11 +51,14 @@ def render_plan_pdf(context: RequestContext, *, plan: TreatmentPlan, animal: Ani
     return document.render_pdf()
 
 
-def _is_missed(context: RequestContext, session: PlanSession) -> bool:
-    if session.done or session.appointment_id is None:
-        return False
-    appointment = get_record(context, Appointment, session.appointment_id)
-    return appointment.deleted_at is not None or appointment.status in (
-        AppointmentStatus.CANCELLED,
-        AppointmentStatus.NOSHOW,
-    )
+def _omit_missed_sessions(
+    context: RequestContext, sessions: Sequence[PlanSession]
+) -> list[PlanSession]:
+    missed_appointment_ids = context.db_session.scalars(
+        select(Appointment.id).where(
+            Appointment.id.in_([row.appointment_id for row in sessions if row.appointment_id]),
+            Appointment.deleted_at.is_not(None)
+            | Appointment.status.in_([AppointmentStatus.CANCELLED, AppointmentStatus.NOSHOW]),
+        )
+    ).all()
+    return [row for row in sessions if row.done or row.appointment_id not in missed_appointment_ids]

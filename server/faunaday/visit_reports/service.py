@@ -11,6 +11,7 @@ from faunaday.appointments.models import Appointment, AppointmentStatus
 from faunaday.appointments.schemas import AppointmentUpdate
 from faunaday.core.errors import ConflictError
 from faunaday.core.time import clamp_to_now
+from faunaday.media.deletion import mark_media_deleted
 from faunaday.media.models import Media
 from faunaday.treatment_plans.linked_sessions import update_linked_sessions
 from faunaday.visit_reports.models import VisitReport
@@ -51,9 +52,7 @@ def delete_report(context: RequestContext, *, report: VisitReport) -> None:
     )
     animal = context.db_session.get_one(Animal, report.animal_id)
     for media in context.db_session.scalars(attachments):
-        mark_deleted(media)
-        if animal.profile_media_id == media.id:
-            animal.profile_media_id = None
+        mark_media_deleted(media, animal=animal)
     mark_deleted(report)
 
 

@@ -1,7 +1,8 @@
 import pytest
 from pydantic import SecretStr
 
-from faunaday.mail.smtp import create_smtp_sender, parse_smtp_url
+from faunaday.mail.smtp import create_smtp_sender
+from faunaday.mail.smtp_url import parse_smtp_url
 
 
 @pytest.fixture

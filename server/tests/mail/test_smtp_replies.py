@@ -8,7 +8,8 @@ from socketserver import StreamRequestHandler, TCPServer
 import pytest
 
 from faunaday.mail import smtp
-from faunaday.mail.smtp import PermanentDeliveryError, SmtpSender, parse_smtp_url
+from faunaday.mail.smtp import PermanentDeliveryError, SmtpSender
+from faunaday.mail.smtp_url import parse_smtp_url
 
 END_OF_DATA = "."
 
