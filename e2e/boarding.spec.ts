@@ -9,14 +9,10 @@ import {
   createStay,
   downloadFile,
 } from "./support/boarding";
+import { selectAnimal } from "./support/booking";
 import { expect, test } from "./support/fixtures";
 
 test.use({ businessTypes: ["boarding"] });
-
-async function pickAnimal(page, name) {
-  await getField(page, "Search").fill(name);
-  await getButton(page, new RegExp(`^${name} Hannah`)).click();
-}
 
 test("a second stay in a full box is refused", async ({ page, owner }) => {
   const fifthOfMay = `${Number(getToday().slice(0, 4)) + 1}-05-05`;
@@ -27,7 +23,7 @@ test("a second stay in a full box is refused", async ({ page, owner }) => {
   await owner.createAnimal({ name: "Olive" });
   await openApp(page, owner, "/stays/new");
 
-  await pickAnimal(page, "Olive");
+  await selectAnimal(page, "Olive");
   await getField(page, "Arrival date").fill(fifthOfMay);
 
   await expect(
@@ -69,10 +65,7 @@ test("Home lists all of 60 arrivals", async ({ page, owner }) => {
   await expect(getButton(page, /^Check in Guest/)).toHaveCount(60);
 });
 
-test("a guest checks in while an overdue one holds the box, and Home flags it", async ({
-  page,
-  owner,
-}) => {
+async function createStayInOverdueBox(owner) {
   const box = await createBox(owner);
   const overdueStay = await createStay(owner, box, {
     name: "Bruno",
@@ -81,6 +74,11 @@ test("a guest checks in while an overdue one holds the box, and Home flags it", 
   });
   const stay = await createStay(owner, box);
   await checkInAsPlanned(owner, overdueStay);
+  return stay;
+}
+
+test("a guest checks in while an overdue one holds the box", async ({ page, owner }) => {
+  const stay = await createStayInOverdueBox(owner);
   await openApp(page, owner);
 
   await getButton(page, "Check in Biscuit").click();
@@ -88,6 +86,13 @@ test("a guest checks in while an overdue one holds the box, and Home flags it", 
   await expect
     .poll(() => owner.sendRequest("GET", `/stays/${stay.id}`))
     .toMatchObject({ status: "in" });
+});
+
+test("Home flags a box that an overdue guest puts over capacity", async ({ page, owner }) => {
+  await checkInAsPlanned(owner, await createStayInOverdueBox(owner));
+
+  await openApp(page, owner);
+
   await expect(getButton(page, /^Bruno.*Overdue/)).toBeVisible();
   await expect(getText(page, "Box 1 is over capacity")).toBeVisible();
 });
@@ -101,7 +106,7 @@ test("an offline reservation that lost its box can be moved to another", async (
   await openApp(page, owner, "/boxes");
   await goOffline(page);
   await getButton(page, "New stay in Box 1").click();
-  await pickAnimal(page, "Olive");
+  await selectAnimal(page, "Olive");
   await getField(page, "Care notes").fill("Wet food only");
   await getButton(page, "Save").click();
   await createStay(owner, box);

@@ -1,5 +1,3 @@
-import { uniq } from "es-toolkit";
-
 import { formatNearbyDate, formatTime, formatTimeRange } from "./dates";
 import { t } from "../i18n/translate";
 import type { StayFields } from "../rules/stays";
@@ -10,9 +8,10 @@ import { getArrivalTime, getDepartureTime } from "../selectors/stays";
 const MAX_LISTED_RUN_COUNT = 3;
 
 function formatDateRange(firstDate: string, lastDate: string, today: string): string {
-  return uniq([firstDate, lastDate])
-    .map((date) => formatNearbyDate(date, today, "dayMonth"))
-    .join(" – ");
+  const lastText = formatNearbyDate(lastDate, today, "dayMonth");
+  if (firstDate === lastDate) return lastText;
+  // The first date omits a year that it shares with the last.
+  return `${formatNearbyDate(firstDate, lastDate, "dayMonth")} – ${lastText}`;
 }
 
 export function formatStayDates(stay: StayFields, timezone: string, today: string): string {

@@ -28,6 +28,14 @@ export function getDepartureTime(stay: StayFields): string {
   return stay.checkedOutAt ?? stay.plannedOut;
 }
 
+/** The elapsed fraction of the stay, from 0 until the check-in to 1 once the departure is due. */
+export function calculateStayProgress(stay: StayFields, nowMs: number): number {
+  if (!stay.checkedInAt) return 0;
+  const { startMs, endMs } = parseInterval({ start: stay.checkedInAt, end: stay.plannedOut });
+  if (stay.checkedOutAt || nowMs >= endMs) return 1;
+  return Math.max(0, (nowMs - startMs) / (endMs - startMs));
+}
+
 /** A checked-in stay has no known end, so it is found by its status instead. */
 function getDayKeys(stay: StayRead): number[] {
   if (stay.status === "in" || stay.status === "cancelled") return [];

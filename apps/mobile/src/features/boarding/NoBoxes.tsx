@@ -1,6 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 
 import { ListCard } from "@/components/ui/Card";
@@ -24,7 +25,11 @@ export function NoBoxesState(): ReactNode {
       artwork="dog"
       title={t("boarding.boxes.emptyTitle")}
       message={getMessage(isManager)}
-      action={isManager ? { label: t("boarding.series.title"), onPress: openBoxSeries } : undefined}
+      action={
+        isManager
+          ? { label: t("boarding.series.title"), icon: Plus, onPress: openBoxSeries }
+          : undefined
+      }
     />
   );
 }

@@ -13,10 +13,10 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import FileDown from "lucide-react-native/icons/file-down";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
 import { DateTimeInput } from "@/components/forms/DateTimeField";
 import { Field, FieldError } from "@/components/forms/Field";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScrollView } from "@/components/forms/FormScrollView";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Screen } from "@/components/layout/Screen";
@@ -60,9 +60,9 @@ function RangeFields({
         value={REGISTER_PRESETS.find((preset) => isEqual(presetRanges[preset], range))}
         onChange={(preset) => preset && onChange(presetRanges[preset])}
       />
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         {(["from", "to"] as const).map((name) => (
-          <Field key={name} label={t(`register.${name}`)} className="flex-1">
+          <Field key={name} label={t(`register.${name}`)}>
             <DateTimeInput
               mode="date"
               label={t(`register.${name}`)}
@@ -72,7 +72,7 @@ function RangeFields({
             />
           </Field>
         ))}
-      </View>
+      </FieldRow>
       <FieldError message={errorCode && formatErrorCode(errorCode)} />
     </Section>
   );

@@ -32,5 +32,6 @@ export function listStayHistory(
       icon: STAY_KIND_ICONS[stay.kind],
       tone: stay.kind,
       href: `/stays/${stay.id}`,
+      isCancelled: stay.status === "cancelled",
     }));
 }

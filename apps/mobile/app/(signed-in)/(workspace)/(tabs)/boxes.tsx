@@ -26,6 +26,7 @@ export default function BoxesRoute(): ReactNode {
         <BoxBoardScreen
           date={dateField.safeParse(date).data}
           onSelectDate={(selectedDate) => setParams({ date: selectedDate })}
+          selectedStayId={hasDetailPane ? stayId : undefined}
           onOpenStay={hasDetailPane ? showInPane : openStay}
         />
       </SplitView>

@@ -17,23 +17,35 @@ import { View } from "react-native";
 import { TabHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { WeekPager } from "@/components/ui/WeekPager";
+import type { WeekStripDay } from "@/components/ui/WeekStrip";
 import { useAccess } from "@/stores/access";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useRuntime } from "@/stores/runtime";
 import { useActiveLocation } from "@/stores/workspace";
+import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
+
+const MAX_FULL_LABEL_FONT_SCALE = 1.1;
 
 interface BoardHeaderProps {
   date: string;
   onSelectDate: (date: string) => void;
 }
 
-function formatFreePlaces(boxes: readonly BoxOccupancy[]): string | undefined {
-  if (boxes.length === 0) return undefined;
+/** isCompact shows only the count, since seven columns have no room for large words. */
+function describeFreePlaces(
+  date: string,
+  boxes: readonly BoxOccupancy[],
+  isCompact: boolean,
+): WeekStripDay {
+  if (boxes.length === 0) return { date };
   const count = sumBy(boxes, countFreePlaces);
-  return count > 0 ? t("boarding.board.freeCount", { count }) : t("boarding.board.full");
+  if (count === 0) return { date, caption: t("boarding.board.full") };
+  const description = t("boarding.board.freeCount", { count });
+  return { date, caption: isCompact ? String(count) : description, description };
 }
 
 export function BoardHeader({ date, onSelectDate }: BoardHeaderProps): ReactNode {
@@ -42,14 +54,17 @@ export function BoardHeader({ date, onSelectDate }: BoardHeaderProps): ReactNode
   const location = useActiveLocation();
   const today = useToday();
   const nowMs = useNowMs();
-  const captionsByDate = useCacheSelector((cache) =>
-    Object.fromEntries(
-      listWeekDates(date, getDeviceLocale().firstWeekday).map((weekDate) => [
-        weekDate,
-        formatFreePlaces(listBoxOccupancy(cache, location, weekDate, nowMs)),
-      ]),
+  const isCompact = useFontScale() > MAX_FULL_LABEL_FONT_SCALE;
+  const days = useCacheSelector((cache) =>
+    listWeekDates(date, getDeviceLocale().firstWeekday).map((weekDate) =>
+      describeFreePlaces(weekDate, listBoxOccupancy(cache, location, weekDate, nowMs), isCompact),
     ),
   );
+  const registerProps = {
+    label: t("register.title"),
+    icon: FileDown,
+    onPress: () => router.push("/register"),
+  };
 
   return (
     <>
@@ -62,25 +77,26 @@ export function BoardHeader({ date, onSelectDate }: BoardHeaderProps): ReactNode
         >
           <View className="min-h-11 flex-row items-center gap-2 rounded-tile bg-surfaceMuted px-3.5">
             <Icon icon={CalendarDays} size={18} />
-            <Text variant="smallTitle">{formatDate(date, "shortMonthYear")}</Text>
+            <Text variant="smallTitle" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {formatDate(date, "shortMonthYear")}
+            </Text>
           </View>
         </DateTimeTrigger>
-        {access.register && (
-          <Button
-            label={t("register.title")}
-            icon={FileDown}
-            size="small"
-            variant="secondary"
-            onPress={() => router.push("/register")}
-          />
-        )}
+        {access.register &&
+          (isCompact ? (
+            <IconButton {...registerProps} tone="neutral" />
+          ) : (
+            <Button {...registerProps} size="small" variant="secondary" />
+          ))}
       </TabHeader>
       <View className="px-3 pb-2">
         <WeekPager
           selectedDate={date}
           today={today}
           onSelect={onSelectDate}
-          describeDay={(weekDate) => ({ date: weekDate, caption: captionsByDate[weekDate] })}
+          describeDay={(weekDate) =>
+            days.find((day) => day.date === weekDate) ?? { date: weekDate }
+          }
         />
       </View>
     </>

@@ -16,11 +16,11 @@ import { useActiveLocation } from "@/stores/workspace";
 import { useFontScale } from "@/theme/fontScale";
 import { contentWidth } from "@/theme/tokens";
 
+import { BoardHeader } from "./BoardHeader";
+import { BoxCard } from "./BoxCard";
 import { openNewStay } from "../navigation";
 import { NoBoxesState } from "../NoBoxes";
 import { STAY_KINDS, StayKindBadge } from "../StayBadges";
-import { BoardHeader } from "./BoardHeader";
-import { BoxCard } from "./BoxCard";
 
 const MIN_COLUMN_WIDTH = 175;
 const MAX_COLUMN_COUNT = 4;
@@ -28,12 +28,15 @@ const MAX_COLUMN_COUNT = 4;
 interface BoxBoardScreenProps {
   /** Defaults to today. */
   date?: string;
+  /** The stay in the detail pane. */
+  selectedStayId?: string;
   onSelectDate: (date: string | undefined) => void;
   onOpenStay: (stayId: string) => void;
 }
 
 export function BoxBoardScreen({
   date: requestedDate,
+  selectedStayId,
   onSelectDate,
   onOpenStay,
 }: BoxBoardScreenProps): ReactNode {
@@ -51,7 +54,7 @@ export function BoxBoardScreen({
   // A hidden tab measures zero.
   const gridWidth = Math.min(measuredWidth || windowWidth, contentWidth.page);
   const columnCount = clamp(
-    Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale)),
+    Math.min(boxes.length, Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale))),
     1,
     MAX_COLUMN_COUNT,
   );
@@ -100,7 +103,12 @@ export function BoxBoardScreen({
               {range(columnCount).map((index) => (
                 <View key={index} className="flex-1">
                   {cells[index] && (
-                    <BoxCard occupancy={cells[index]} date={date} onOpenStay={onOpenStay} />
+                    <BoxCard
+                      occupancy={cells[index]}
+                      date={date}
+                      selectedStayId={selectedStayId}
+                      onOpenStay={onOpenStay}
+                    />
                   )}
                 </View>
               ))}

@@ -13,12 +13,13 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 
-import { openNewStay } from "../navigation";
 import { OccupantTile } from "./OccupantTile";
+import { openNewStay } from "../navigation";
 
 interface BoxCardProps {
   occupancy: BoxOccupancy;
   date: string;
+  selectedStayId?: string;
   onOpenStay: (stayId: string) => void;
 }
 
@@ -53,7 +54,7 @@ function FreePlaceLabel({ label }: { label: string }): ReactNode {
   );
 }
 
-export function BoxCard({ occupancy, date, onOpenStay }: BoxCardProps): ReactNode {
+export function BoxCard({ occupancy, date, selectedStayId, onOpenStay }: BoxCardProps): ReactNode {
   const { box, stays } = occupancy;
   const cardEdge = useCardEdge();
   const freeCount = countFreePlaces(occupancy);
@@ -82,10 +83,19 @@ export function BoxCard({ occupancy, date, onOpenStay }: BoxCardProps): ReactNod
     >
       <BoxHeading occupancy={occupancy} />
       {stays.map((stay) => (
-        <OccupantTile key={stay.id} stay={stay} date={date} onPress={() => onOpenStay(stay.id)} />
+        <OccupantTile
+          key={stay.id}
+          stay={stay}
+          date={date}
+          isSelected={stay.id === selectedStayId}
+          onPress={() => onOpenStay(stay.id)}
+        />
       ))}
       {freeCount > 0 && (
-        <Touchable {...newStayProps} className="rounded-input border border-dashed border-outline">
+        <Touchable
+          {...newStayProps}
+          className="grow rounded-input border border-dashed border-outline"
+        >
           <FreePlaceLabel label={t("boarding.board.freeCount", { count: freeCount })} />
         </Touchable>
       )}

@@ -20,6 +20,7 @@ import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useNowMs } from "@/stores/clock";
 import { useRecord } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
+import { useFontScale } from "@/theme/fontScale";
 import { TONES, type Tone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 
@@ -27,10 +28,12 @@ import { STAY_KIND_ICONS } from "../StayBadges";
 import { useGuestName } from "../stayHooks";
 
 const WEEKDAY_NAME_DAY_COUNT = 6;
+const ICON_SIZE = 12;
 
 interface OccupantTileProps {
   stay: StayRead;
   date: string;
+  isSelected: boolean;
   onPress: () => void;
 }
 
@@ -74,17 +77,22 @@ function describeOccupant(
   return { icon: STAY_KIND_ICONS[stay.kind], label, tone };
 }
 
-export function OccupantTile({ stay, date, onPress }: OccupantTileProps): ReactNode {
+export function OccupantTile({ stay, date, isSelected, onPress }: OccupantTileProps): ReactNode {
   const { timezone } = useActiveLocation();
   const animal = useRecord("animals", stay.animalId);
   const name = useGuestName(stay.animalId);
   const { icon, label, tone } = describeOccupant(stay, date, timezone, useNowMs());
   const { background, foreground } = TONES[tone];
+  const colors = useColors();
+  const iconSize = ICON_SIZE * useFontScale();
   return (
     <Touchable
       aria-label={[name, t(`boarding.kinds.${stay.kind}`), label].join(", ")}
-      className="min-h-12 flex-row items-center gap-1.5 rounded-input px-1.5 py-1.5"
-      style={{ backgroundColor: useColors()[background] }}
+      className="min-h-12 flex-row items-center gap-1.5 rounded-input border-2 p-1"
+      style={{
+        backgroundColor: colors[background],
+        borderColor: colors[isSelected ? foreground : background],
+      }}
       onPress={() => onPress()}
     >
       <AnimalAvatar animal={animal} size={32} />
@@ -94,12 +102,12 @@ export function OccupantTile({ stay, date, onPress }: OccupantTileProps): ReactN
             {name}
           </Text>
           {icon !== STAY_KIND_ICONS[stay.kind] && (
-            <Icon icon={STAY_KIND_ICONS[stay.kind]} color={foreground} size={12} />
+            <Icon icon={STAY_KIND_ICONS[stay.kind]} color={foreground} size={iconSize} />
           )}
           <UnsentMarker recordId={stay.id} />
         </View>
         <View className="flex-row items-center gap-1">
-          <Icon icon={icon} color={foreground} size={12} />
+          <Icon icon={icon} color={foreground} size={iconSize} />
           <Text variant="meta" color={foreground} className="shrink">
             {label}
           </Text>

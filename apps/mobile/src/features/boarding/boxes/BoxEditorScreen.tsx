@@ -109,14 +109,16 @@ export function BoxEditorScreen({ boxId }: { boxId?: string }): ReactNode {
         label={t("boarding.boxes.capacity")}
         hint={t("boarding.boxes.capacityHint")}
       />
-      <Card>
-        <SwitchField
-          control={control}
-          name="active"
-          label={t("boarding.boxes.active")}
-          description={t("boarding.boxes.activeHint")}
-        />
-      </Card>
+      {initialRecord && (
+        <Card>
+          <SwitchField
+            control={control}
+            name="active"
+            label={t("boarding.boxes.active")}
+            description={t("boarding.boxes.activeHint")}
+          />
+        </Card>
+      )}
     </FormScreen>
   );
 }

@@ -10,8 +10,8 @@ import { listLocationBoxes } from "@faunaday/shared/selectors/boxes";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
 
+import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
@@ -64,22 +64,20 @@ export function BoxSeriesScreen(): ReactNode {
       onSubmit={saveBoxes}
     >
       <TextField control={control} name="prefix" kind="name" label={t("boarding.boxes.name")} />
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         <TextField
           control={control}
           name="firstNumber"
           kind="integer"
           label={t("boarding.series.firstNumber")}
-          className="flex-1"
         />
         <TextField
           control={control}
           name="lastNumber"
           kind="integer"
           label={t("boarding.series.lastNumber")}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <TextField
         control={control}
         name="capacity"

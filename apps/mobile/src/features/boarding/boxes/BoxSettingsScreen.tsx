@@ -1,6 +1,5 @@
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
 import { listLocationBoxes } from "@faunaday/shared/selectors/boxes";
 import type { BoxRead } from "@faunaday/shared/types/api";
 import { sumBy } from "es-toolkit";
@@ -20,9 +19,10 @@ import { ListItem } from "@/components/ui/ListItem";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
-import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
+
+import { saveChangeover } from "../saveChangeover";
 
 function BoxListItem({ box }: { box: BoxRead }): ReactNode {
   return (
@@ -47,11 +47,6 @@ export function BoxSettingsScreen(): ReactNode {
   const boxes = useCacheSelector((cache) => listLocationBoxes(cache, location.id));
   const placeCount = sumBy(boxes, (box) => (box.active ? box.capacity : 0));
 
-  function saveChangeover(allowSameDayChangeover: boolean): void {
-    const mutation = buildUpdateMutation("locations", location, { allowSameDayChangeover });
-    void reportOutcome(workspace.saveMutations(mutation));
-  }
-
   const listHeader = (
     <>
       <Card>
@@ -59,7 +54,7 @@ export function BoxSettingsScreen(): ReactNode {
           label={t("boarding.boxes.changeover")}
           description={t("boarding.boxes.changeoverHint")}
           value={location.allowSameDayChangeover}
-          onChange={saveChangeover}
+          onChange={(isAllowed) => saveChangeover(workspace, location, isAllowed)}
         />
       </Card>
       <Text variant="label">

@@ -1,44 +1,38 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { isOpenStay } from "@faunaday/shared/rules/stays";
-import { listDiaryDays } from "@faunaday/shared/selectors/diary";
 import type { StayRead, StayStatus } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 
 import { ActionBar } from "@/components/layout/ActionBar";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-import { RecordList } from "@/components/layout/RecordList";
-import { Screen } from "@/components/layout/Screen";
+import { Screen, SCREEN_CONTENT_STYLE } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { useIsInDetailPane } from "@/components/layout/SplitView";
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
-import { SectionHeader } from "@/components/ui/Section";
 import { Spinner } from "@/components/ui/Spinner";
-import { Text } from "@/components/ui/Text";
-import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
-import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useSyncedDownload } from "@/stores/useSyncedDownload";
+import { contentWidth } from "@/theme/tokens";
 
-import { DiaryDayCard } from "../diary/DiaryDayCard";
-import { DiaryShortcuts } from "../diary/DiaryShortcuts";
-import { openNewDiaryEntry, openNewStay } from "../navigation";
-import { useBoxLocation, useGuestName } from "../stayHooks";
-import { useStayTransition } from "../useStayTransition";
 import { StayMenu } from "./StayMenu";
 import { StaySummary } from "./StaySummary";
+import { StayDiary } from "../diary/StayDiary";
+import { openNewDiaryEntry, openNewStay } from "../navigation";
+import { useGuestName } from "../stayHooks";
+import { useStayTransition } from "../useStayTransition";
 
 function StayDetail({ stay }: { stay: StayRead }): ReactNode {
-  const { timezone } = useBoxLocation(stay.boxId);
+  const isInDetailPane = useIsInDetailPane();
+  const hasDiaryColumn =
+    useBreakpoints().hasDetailPane && !isInDetailPane && stay.checkedInAt !== null;
   const name = useGuestName(stay.animalId);
   const changeStatus = useStayTransition(stay);
   const needsUploads = useCacheSelector((cache) =>
     cache.listByField("media", "stayId", stay.id).some((media) => media.uploadState === "pending"),
   );
   const { startDownload, isDownloading } = useSyncedDownload({ needsUploads });
-  const days = useCacheSelector((cache) => listDiaryDays(cache, stay.id, timezone));
-  // The first sync always includes the diary of an open stay.
-  const historyStatus = useAnimalHistory(isOpenStay(stay) ? [] : [stay.animalId]);
-  const hasDiary = stay.checkedInAt !== null || days.length > 0;
 
   function shareDiary(): void {
     startDownload({
@@ -91,27 +85,29 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
       ))}
     </ActionBar>
   );
-  const emptyDiary = (
-    <Text color="textMuted" className="px-6 py-3 text-center">
-      {t("boarding.diary.empty")}
-    </Text>
-  );
 
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
-      <RecordList
-        records={days}
-        renderRecord={(day) => <DiaryDayCard day={day} timezone={timezone} />}
-        emptyState={hasDiary && historyStatus === "complete" && emptyDiary}
-        header={
-          <>
+      {hasDiaryColumn ? (
+        <View
+          className="w-full flex-1 flex-row self-center"
+          style={{ maxWidth: 2 * contentWidth.form }}
+        >
+          <ScrollView
+            className="flex-1"
+            contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingRight: 8 }]}
+          >
             <StaySummary stay={stay} />
-            {hasDiary && <SectionHeader title={t("boarding.diary.title")} />}
-            {stay.status === "in" && <DiaryShortcuts stay={stay} />}
-            <HistoryNotice status={historyStatus} />
-          </>
-        }
-      />
+          </ScrollView>
+          <View className="flex-1">
+            <StayDiary stay={stay} />
+          </View>
+        </View>
+      ) : (
+        <StayDiary stay={stay}>
+          <StaySummary stay={stay} />
+        </StayDiary>
+      )}
     </Screen>
   );
 }

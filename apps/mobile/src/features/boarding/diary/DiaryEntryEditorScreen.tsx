@@ -12,11 +12,11 @@ import {
 import { resolveInstant } from "@faunaday/shared/schemas/resolveInstant";
 import type { DiaryCategory, StayRead } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
 import { ChipField } from "@/components/forms/ChipField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
@@ -28,9 +28,9 @@ import { useRecord } from "@/stores/records";
 import { useRecordEditor, type RecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
 
-import { useBoxLocation } from "../stayHooks";
 import { DiaryPhotoField } from "./DiaryPhotoField";
 import { useCanEditEntry } from "./useCanEditEntry";
+import { useBoxLocation } from "../stayHooks";
 
 const CATEGORY_OPTIONS = diaryCategoryField.options.map((category) => ({
   value: category,
@@ -47,6 +47,7 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
   const workspace = useWorkspace();
   const { timezone } = useBoxLocation(stay.boxId);
   const { recordId, savedRecord, initialRecord } = editor;
+  const animal = useRecord("animals", stay.animalId);
   const canEdit = useCanEditEntry(savedRecord);
   const [initialTime] = useState(() => initialRecord?.at ?? getCurrentInstant());
   const form = useSchemaForm(diaryEntrySchema, {
@@ -89,6 +90,7 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
   return (
     <FormScreen
       title={t(savedRecord ? "boarding.diary.editEntry" : "boarding.diary.newEntry")}
+      subtitle={animal?.name}
       form={form}
       draftKey={`diary-entry:${initialRecord?.id ?? stay.id}`}
       disabledReason={canEdit ? undefined : t("boarding.diary.authorOnly")}
@@ -117,26 +119,20 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
         name="text"
         kind="paragraph"
         label={t("boarding.diary.text")}
+        placeholder={t("boarding.diary.textPlaceholder")}
         autoFocus={!initialRecord}
       />
       <TextConflictNotice recordId={recordId} field="text" />
       <DiaryPhotoField form={form} target={mediaTarget} />
-      <View className="flex-row gap-2.5">
-        <DateTimeField
-          control={control}
-          name="date"
-          mode="date"
-          label={t("common.date")}
-          className="flex-1"
-        />
+      <FieldRow>
+        <DateTimeField control={control} name="date" mode="date" label={t("common.date")} />
         <DateTimeField
           control={control}
           name="clockTime"
           mode="time"
           label={t("boarding.diary.time")}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
     </FormScreen>
   );
 }

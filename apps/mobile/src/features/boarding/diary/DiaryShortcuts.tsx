@@ -17,15 +17,11 @@ import { MediaSourceSheet } from "@/features/media/MediaSourceSheet";
 import { reportOutcome } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
 
-import { openNewDiaryEntry } from "../navigation";
+import { COMMON_ENTRIES } from "./commonEntries";
 import { DIARY_CATEGORY_STYLES } from "./diaryCategories";
+import { openNewDiaryEntry } from "../navigation";
 
 const QUICK_CATEGORIES = ["meal", "walk", "health"] as const;
-const COMMON_ENTRIES = {
-  meal: ["ateAll", "ateHalf", "ateNothing", "freshWater"],
-  walk: ["shortWalk", "longWalk", "playtime", "toiletBreak"],
-  health: ["medication", "well", "quiet", "upsetStomach"],
-} as const;
 
 type QuickCategory = (typeof QUICK_CATEGORIES)[number];
 
@@ -87,17 +83,18 @@ export function DiaryShortcuts({ stay }: { stay: StayRead }): ReactNode {
         onClose={closeSheet}
       >
         <ListCard>
-          {COMMON_ENTRIES[category]
-            .map((key) => t(`boarding.diary.commonEntries.${key}`))
-            .map((text) => (
+          {COMMON_ENTRIES[category].map(({ textKey, icon }) => {
+            const text = t(`boarding.diary.commonEntries.${textKey}`);
+            return (
               <ListItem
-                key={text}
+                key={textKey}
                 title={text}
-                leading={<IconBadge {...DIARY_CATEGORY_STYLES[category]} />}
+                leading={<IconBadge icon={icon} tone={DIARY_CATEGORY_STYLES[category].tone} />}
                 trailing={null}
                 onPress={() => addText(text)}
               />
-            ))}
+            );
+          })}
           <ListItem
             title={t("boarding.diary.writeOwn")}
             leading={<IconBadge icon={Pencil} />}

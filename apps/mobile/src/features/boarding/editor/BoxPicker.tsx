@@ -13,8 +13,6 @@ import { ChipGroup, type ChoiceOption } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 
-import { NoBoxesCard } from "../NoBoxes";
-
 interface BoxPickerProps {
   availability: StayAvailability;
   onChange: (boxId: string) => void;
@@ -30,7 +28,7 @@ export function BoxPicker({
   onChange,
 }: BoxPickerProps): ReactNode {
   const [areFullBoxesShown, setAreFullBoxesShown] = useState(false);
-  if (!selectedBox) return <NoBoxesCard />;
+  if (!selectedBox) return null;
 
   const [freeBoxes, fullBoxes] = partition(boxes, isBoxFree);
   const visibleFullBoxes = fullBoxes.filter(

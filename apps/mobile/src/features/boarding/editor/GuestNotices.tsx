@@ -1,55 +1,32 @@
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { formatDateRuns, formatStayDates } from "@faunaday/shared/formatters/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { StayFields } from "@faunaday/shared/rules/stays";
-import { toLocalDate } from "@faunaday/shared/rules/time";
 import { isBoxFree } from "@faunaday/shared/selectors/stayAvailability";
 import type { GuestPlan } from "@faunaday/shared/selectors/stayPlan";
-import { listLapsingVaccinations } from "@faunaday/shared/selectors/stays";
-import Syringe from "lucide-react-native/icons/syringe";
 import type { ReactNode } from "react";
 
 import { Notice } from "@/components/ui/Notice";
+import { TextButton } from "@/components/ui/TextButton";
+import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
-import { useCacheSelector } from "@/stores/records";
+import { useWorkspace } from "@/stores/workspace";
 
-import { useGuestName } from "../stayHooks";
+import { saveChangeover } from "../saveChangeover";
+import { useBoxLocation, useGuestName } from "../stayHooks";
+import { VaccinationNotice } from "../VaccinationNotice";
 
 interface GuestNoticesProps {
   plan: GuestPlan;
   timezone: string;
 }
 
-export function VaccinationNotice({
-  stay,
-  timezone,
-}: {
-  stay: StayFields;
-  timezone: string;
-}): ReactNode {
-  const today = useToday();
-  const guestName = useGuestName(stay.animalId);
-  const vaccinations = useCacheSelector((cache) =>
-    listLapsingVaccinations(cache, stay.animalId, toLocalDate(stay.plannedOut, timezone)),
-  );
-  if (vaccinations.length === 0) return null;
-
-  const lines = vaccinations.map(({ name, nextDueOn }) =>
-    t(
-      nextDueOn < today
-        ? "boarding.availability.vaccinationLapsed"
-        : "boarding.availability.vaccinationLapses",
-      {
-        name,
-        date: formatNearbyDate(nextDueOn, today, "dayMonth"),
-      },
-    ),
-  );
+function ChangeoverButton({ boxId }: { boxId: string }): ReactNode {
+  const workspace = useWorkspace();
+  const location = useBoxLocation(boxId);
   return (
-    <Notice
-      icon={Syringe}
-      title={t("boarding.availability.vaccination", { name: guestName })}
-      message={lines.join("\n")}
+    <TextButton
+      label={t("boarding.availability.allowChangeover")}
+      className="self-end"
+      onPress={() => saveChangeover(workspace, location, true)}
     />
   );
 }
@@ -58,6 +35,7 @@ function RefusalNotice({ plan, timezone }: GuestNoticesProps): ReactNode {
   const { selectedBox, needsChangeover, overlappingStays } = plan.availability;
   const today = useToday();
   const name = useGuestName(plan.animalId);
+  const isManager = useAccess().manager;
 
   if (overlappingStays.length > 0) {
     const dates = overlappingStays.map((stay) => formatStayDates(stay, timezone, today));
@@ -80,7 +58,9 @@ function RefusalNotice({ plan, timezone }: GuestNoticesProps): ReactNode {
         dates: formatDateRuns(fullDates, today),
       })}
       message={t(`boarding.availability.${hintKey}`, { capacity: box.capacity })}
-    />
+    >
+      {needsChangeover && isManager && <ChangeoverButton boxId={box.id} />}
+    </Notice>
   );
 }
 

@@ -1,10 +1,10 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { findStayDateError, type StaySchedule } from "@faunaday/shared/schemas/stay";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { DateTimeInput } from "@/components/forms/DateTimeField";
 import { Field, FieldError } from "@/components/forms/Field";
+import { FieldRow } from "@/components/forms/FieldRow";
 
 export interface ScheduleProps {
   schedule: StaySchedule;
@@ -28,9 +28,9 @@ export function ScheduleInputRow({
   const error = findStayDateError(schedule);
   return (
     <>
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         {names.map((name) => (
-          <Field key={name} label={t(`boarding.editor.${name}`)} className="flex-1">
+          <Field key={name} label={t(`boarding.editor.${name}`)}>
             <DateTimeInput
               mode={INPUT_MODES[name]}
               label={t(`boarding.editor.${name}`)}
@@ -39,7 +39,7 @@ export function ScheduleInputRow({
             />
           </Field>
         ))}
-      </View>
+      </FieldRow>
       {names.some((name) => name === error?.field) && <FieldError message={error?.message} />}
     </>
   );

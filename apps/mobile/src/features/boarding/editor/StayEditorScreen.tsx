@@ -22,13 +22,15 @@ import { useNowMs } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
-import type { StayPrefill } from "../navigation";
-import { useBoxLocation } from "../stayHooks";
 import { CareNotesField, GuestBoxSection } from "./GuestFields";
 import { GuestPicker } from "./GuestPicker";
 import { StayDateFields } from "./StayDateFields";
 import { useStayForm } from "./useStayForm";
+import type { StayPrefill } from "../navigation";
+import { NoBoxesCard } from "../NoBoxes";
+import { useBoxLocation } from "../stayHooks";
 
 interface StayEditorScreenProps {
   stayId?: string;
@@ -47,12 +49,12 @@ function PlanSummary({
   if (!plan || !firstStay) return null;
   return (
     <>
-      <Text variant="title">
+      <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {firstStay.kind === "daycare"
           ? t("units.days", { count: plan.stays.length })
           : formatNightCount(firstStay, timezone)}
       </Text>
-      <Text variant="secondary" numberOfLines={1}>
+      <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {plans.length > 1
           ? t("boarding.editor.guestCount", { count: plans.length })
           : plan.availability.selectedBox?.box.name}
@@ -82,6 +84,11 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
   const plans =
     submittedPlans && (isSubmitting || isSubmitSuccessful) ? submittedPlans : currentPlans;
   const isOpen = !savedStay || isOpenStay(savedStay);
+  const hasBox = useCacheSelector(
+    (cache) =>
+      savedStay !== undefined ||
+      cache.listByField("boxes", "locationId", location.id).some(({ active }) => active),
+  );
   const hasCompanions = plans.length > 1;
   const [refusal] = compact(plans.map((plan) => formatAvailabilityRefusal(plan.availability)));
 
@@ -113,6 +120,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       disabledReason={refusal}
       onSubmit={saveStays}
     >
+      {!hasBox && <NoBoxesCard />}
       {savedAnimal && (
         <ListCard>
           <AnimalListItem animal={savedAnimal} />
@@ -132,7 +140,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       )}
       {plans.map((plan) => (
         <Fragment key={plan.animalId}>
-          {isOpen && (
+          {isOpen && hasBox && (
             <GuestBoxSection
               plan={plan}
               hasCompanions={hasCompanions}

@@ -7,6 +7,7 @@ import type { ChoiceProps } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { MAX_BUTTON_FONT_SCALE } from "@/theme/fontScale";
 import { TONES } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 
@@ -27,7 +28,7 @@ export function StayKindPicker({
             key={kind}
             role="radio"
             aria-checked={isSelected}
-            className="min-h-[52px] flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-2 rounded-input border-2 p-1"
+            className="min-h-[52px] flex-1 flex-row items-center justify-center gap-2 rounded-input border-2 p-1"
             style={{
               backgroundColor: colors[isSelected ? TONES[kind].background : "surface"],
               borderColor: colors[isSelected ? color : "border"],
@@ -35,7 +36,7 @@ export function StayKindPicker({
             onPress={() => onChange(kind)}
           >
             <Icon icon={STAY_KIND_ICONS[kind]} color={color} size={18} />
-            <Text variant="title" color={color}>
+            <Text variant="title" color={color} maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}>
               {t(`boarding.kinds.${kind}`)}
             </Text>
           </Touchable>

@@ -1,0 +1,14 @@
+import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
+import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { LocationRead } from "@faunaday/shared/types/api";
+
+import { reportOutcome } from "@/stores/feedback";
+
+export function saveChangeover(
+  workspace: Workspace,
+  location: LocationRead,
+  allowSameDayChangeover: boolean,
+): void {
+  const mutation = buildUpdateMutation("locations", location, { allowSameDayChangeover });
+  void reportOutcome(workspace.saveMutations(mutation));
+}
