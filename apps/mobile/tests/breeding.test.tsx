@@ -14,6 +14,11 @@ const records = {
   ],
 };
 
+const recordsAfterHandOver = {
+  ...records,
+  animals: [buildPuppy("Clove", { clientId: "client-1", handedOverOn: "2027-05-03" })],
+};
+
 test("Home lists current litters but not past ones", async () => {
   const litters = [
     buildLitter(),
@@ -129,9 +134,8 @@ test("Undo removes a treatment from every animal", async () => {
 });
 
 test("taking an animal back makes it the breeder's own again", async () => {
-  const animals = [buildPuppy("Clove", { clientId: "client-1", handedOverOn: "2027-05-03" })];
   const { listQueuedRequests } = await renderApp("/animals/clove/buyer", {
-    records: { ...records, animals },
+    records: recordsAfterHandOver,
   });
   await pressControl("More actions");
   await pressControl(/Undo the hand-over/);
@@ -150,12 +154,17 @@ test("a hand-over needs a buyer", async () => {
   expect(listQueuedRequests()).toEqual([]);
 });
 
-test("a hand-over is saved offline, while its PDF waits for a connection", async () => {
+test("a hand-over is saved offline", async () => {
   await renderApp("/animals/clove/hand-over", { records });
   await pressControl(/Hannah Clarke/);
 
   await pressControl("Hand over");
 
-  expect(await screen.findByText("Clove is now with Hannah Clarke")).toBeVisible();
-  expect(screen.getByRole("button", { name: "Share record (PDF)" })).toBeDisabled();
+  expect(await screen.findByText("With Hannah Clarke since 4 May 2027")).toBeVisible();
+});
+
+test("the buyer's PDF needs a connection", async () => {
+  await renderApp("/animals/clove/buyer", { records: recordsAfterHandOver });
+
+  expect(await screen.findByRole("button", { name: "Share record (PDF)" })).toBeDisabled();
 });

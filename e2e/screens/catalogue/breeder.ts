@@ -7,6 +7,7 @@ async function prepareAccount(request) {
     litterId: await findRecordId("/litters", ({ name }) => name === "Orchard litter"),
     expectedLitterId: await findRecordId("/litters", ({ bornOn }) => !bornOn),
     animalId: await findRecordId("/animals", ({ name }) => name === "Gala"),
+    buyerId: await findRecordId("/clients", ({ lastName }) => lastName === "Osei"),
     soldAnimalId: await findRecordId("/animals", ({ handedOverOn }) => handedOverOn),
   };
   return { login, parameters };
@@ -17,7 +18,7 @@ export const breeder: SceneGroup = {
   prepareAccount,
   scenes: [
     { name: "home", path: "/" },
-    { name: "litters", path: "/breeding" },
+    { name: "litters", path: "/breeding?litterId={litterId}" },
     { name: "litter", path: "/litters/{litterId}" },
     { name: "litter-expected", path: "/litters/{expectedLitterId}" },
     { name: "litter-birth", path: "/litters/{expectedLitterId}/young" },
@@ -25,12 +26,43 @@ export const breeder: SceneGroup = {
     { name: "litter-health", path: "/litters/{litterId}/health" },
     { name: "litter-weights", path: "/litters/{litterId}/weights" },
     { name: "litter-hand-over", path: "/litters/{litterId}", buttons: ["Hand over"] },
+    { name: "litter-menu", path: "/litters/{litterId}", buttons: ["More actions"] },
+    {
+      name: "litter-delete",
+      path: "/litters/{litterId}",
+      buttons: ["More actions", "Delete litter"],
+    },
     { name: "litter-new", path: "/litters/new" },
     { name: "litter-dam", path: "/litters/new", buttons: [/dam/i] },
     { name: "animal", path: "/animals/{animalId}" },
     { name: "pedigree", path: "/animals/{animalId}/pedigree" },
+    {
+      name: "pedigree-new-sire",
+      path: "/animals/{animalId}/pedigree",
+      buttons: [/^Add the sire/, /^New sire/],
+    },
     { name: "parents", path: "/animals/{animalId}/parents" },
     { name: "hand-over", path: "/animals/{animalId}/hand-over" },
     { name: "buyer", path: "/animals/{soldAnimalId}/buyer" },
+    { name: "buyer-menu", path: "/animals/{soldAnimalId}/buyer", buttons: ["More actions"] },
+    {
+      name: "buyer-take-back",
+      path: "/animals/{soldAnimalId}/buyer",
+      buttons: ["More actions", /^Undo the hand-over/],
+    },
+    { name: "waiting-buyer", path: "/clients/{buyerId}" },
+    { name: "visit", path: "/buyer-visits/new?clientId={buyerId}" },
+    { name: "buyer-offline", path: "/animals/{soldAnimalId}/buyer", isOffline: true },
+    {
+      name: "visit-new-buyer-invalid",
+      path: "/buyer-visits/new",
+      interact: (page) => page.getByRole("radio", { name: "New buyer" }).click(),
+      buttons: ["Choose a time"],
+    },
+    {
+      name: "own-animals",
+      path: "/breeding",
+      interact: (page) => page.getByRole("radio", { name: "Our animals" }).click(),
+    },
   ],
 };

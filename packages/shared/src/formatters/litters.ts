@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 
 import { formatDate } from "./dates";
+import { joinDetails } from "./names";
 import { formatAge } from "./quantities";
 import { t } from "../i18n/translate";
 import { countDaysBetween } from "../rules/time";
@@ -8,7 +9,7 @@ import type { LitterSummary } from "../selectors/litters";
 import type { Species } from "../types/api";
 
 /** "Willow × Bracken" */
-export function formatParentNames({ dam, sire }: Pick<LitterSummary, "dam" | "sire">): string {
+function formatParentNames({ dam, sire }: Pick<LitterSummary, "dam" | "sire">): string {
   return compact([dam?.name, sire?.name]).join(" × ");
 }
 
@@ -22,6 +23,15 @@ export function formatLitterName({ litter, dam, sire }: LitterSummary): string {
 /** "5 puppies" */
 export function formatYoungCount(species: Species, count: number): string {
   return t(`breeding.young.counts.${species}`, { count });
+}
+
+/** "5 puppies · Willow × Bracken". It omits the parents of a litter that is named after them. */
+export function formatLitterDetails(summary: LitterSummary): string {
+  const { litter, species, young } = summary;
+  return joinDetails(
+    young.length > 0 && formatYoungCount(species, young.length),
+    litter.name && formatParentNames(summary),
+  );
 }
 
 /** "Puppy 3" */

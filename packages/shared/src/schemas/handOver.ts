@@ -1,41 +1,14 @@
 import { z } from "zod";
 
-import {
-  dateField,
-  nameField,
-  optionalEmailField,
-  optionalLineField,
-  optionalShortTextField,
-} from "./fields";
+import { buyerFields, getBuyerInput } from "./buyer";
+import { dateField, optionalShortTextField } from "./fields";
 import { t } from "../i18n/translate";
 import type { RecordCache } from "../offline/RecordCache";
 import type { AnimalRead } from "../types/api";
 
-const sharedFields = z.object({ handedOverOn: dateField, microchip: optionalShortTextField });
-
-// The form keeps the input of both variants, and only the selected one is validated.
-const handOverFields = z.discriminatedUnion("buyerKind", [
-  sharedFields.extend({
-    buyerKind: z.literal("existing"),
-    clientId: z.string().min(1, t("breeding.handOver.buyerRequired")),
-    newBuyer: z.object({
-      fullName: z.string(),
-      phone: z.string(),
-      email: z.string(),
-      address: z.string(),
-    }),
-  }),
-  sharedFields.extend({
-    buyerKind: z.literal("new"),
-    clientId: z.string(),
-    newBuyer: z.object({
-      fullName: nameField,
-      phone: optionalShortTextField,
-      email: optionalEmailField,
-      address: optionalLineField,
-    }),
-  }),
-]);
+const handOverFields = buyerFields.and(
+  z.object({ handedOverOn: dateField, microchip: optionalShortTextField }),
+);
 
 export type HandOverInput = z.input<typeof handOverFields>;
 export type HandOverValues = z.output<typeof handOverFields>;
@@ -60,11 +33,8 @@ export function getHandOverInput(
   animal: AnimalRead,
   today: string,
 ): HandOverInput {
-  const buyer = cache.getRecord("clients", animal.clientId);
   return {
-    buyerKind: cache.listRecords("clients").length > 0 ? "existing" : "new",
-    clientId: buyer && !buyer.deletedAt ? buyer.id : "",
-    newBuyer: { fullName: "", phone: "", email: "", address: "" },
+    ...getBuyerInput(cache, animal.clientId),
     handedOverOn: animal.handedOverOn ?? today,
     microchip: animal.microchip ?? "",
   };

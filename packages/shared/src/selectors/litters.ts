@@ -59,6 +59,11 @@ export function listLitters(cache: RecordCache, today: string): LitterSummary[] 
   return summariseLitters(cache, cache.listRecords("litters"), today);
 }
 
+/** The current and the expected litters. */
+export function listActiveLitters(cache: RecordCache, today: string): LitterSummary[] {
+  return listLitters(cache, today).filter(({ status }) => status !== "past");
+}
+
 function getParentKeys(litter: LitterRead): string[] {
   return compact([litter.damId, litter.sireId]);
 }

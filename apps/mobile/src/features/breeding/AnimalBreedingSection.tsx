@@ -10,10 +10,10 @@ import { Section } from "@/components/ui/Section";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
-import { openNewLitter } from "./breedingNavigation";
 import { OwnershipSection } from "./hand-over/OwnershipSection";
 import { LitterListItem } from "./litters/LitterListItem";
 import { useLitterSummary } from "./litters/useLitterSummary";
+import { openNewLitter } from "./navigation";
 import { PedigreeSection } from "./pedigree/PedigreeSection";
 
 function ParentLittersSection({ animal }: { animal: AnimalRead }): ReactNode {

@@ -1,8 +1,8 @@
-import { formatLitterName } from "@faunaday/shared/formatters/litters";
+import { formatLitterName, formatYoungCount } from "@faunaday/shared/formatters/litters";
 import { t } from "@faunaday/shared/i18n/translate";
 import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
 import { findWeightEntries } from "@faunaday/shared/selectors/growth";
-import { listLitters, type LitterSummary } from "@faunaday/shared/selectors/litters";
+import { listActiveLitters, type LitterSummary } from "@faunaday/shared/selectors/litters";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
@@ -16,8 +16,8 @@ import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
-import { openNewLitter } from "./breedingNavigation";
 import { LitterListItem } from "./litters/LitterListItem";
+import { openNewLitter } from "./navigation";
 
 function WeighButton({ summary }: { summary: LitterSummary }): ReactNode {
   const today = useToday();
@@ -48,9 +48,7 @@ function WeighButton({ summary }: { summary: LitterSummary }): ReactNode {
 
 export function BreedingHomeSection(): ReactNode {
   const today = useToday();
-  const litters = useCacheSelector((cache) =>
-    listLitters(cache, today).filter(({ status }) => status !== "past"),
-  );
+  const litters = useCacheSelector((cache) => listActiveLitters(cache, today));
   // A litter's parents and young reach only members who have the calendar permission.
   if (!useAccess().calendar) return null;
 
@@ -68,6 +66,11 @@ export function BreedingHomeSection(): ReactNode {
           <LitterListItem
             key={summary.id}
             summary={summary}
+            subtitle={
+              summary.young.length > 0
+                ? formatYoungCount(summary.species, summary.young.length)
+                : null
+            }
             action={summary.young.some(isLivingOwnAnimal) && <WeighButton summary={summary} />}
           />
         ))}

@@ -19,8 +19,8 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { contentWidth } from "@/theme/tokens";
 
-import { openNewOwnAnimal } from "./breedingNavigation";
 import { useLitterSummary } from "./litters/useLitterSummary";
+import { openNewOwnAnimal } from "./navigation";
 
 function OwnAnimalCard({ animal }: { animal: AnimalRead }): ReactNode {
   const today = useToday();

@@ -24,6 +24,7 @@ const SHORTCUTS = {
     label: t("home.shortcuts.bookVisit"),
     href: "/calendar/appointments/new",
   },
+  buyerVisits: { icon: CalendarPlus, label: t("breeding.visit.title"), href: "/buyer-visits/new" },
   clients: { icon: UserPlus, label: t("clients.new"), href: "/clients/new" },
   stays: { icon: BedDouble, label: t("boarding.newStay"), href: "/stays/new" },
   plans: { icon: Activity, label: t("treatmentPlans.new"), href: "/treatment-plans/new" },
@@ -41,9 +42,10 @@ export function HomeShortcuts(): ReactNode {
     "clients",
     access.boarding && "stays",
     access.physio && "plans",
-    access.clinical && "reports",
+    access.clinic && "reports",
     access.breeding && "breeding",
-    mainActivity !== "appointments" && "visits",
+    mainActivity === "stays" && "visits",
+    mainActivity === "breeding" && "buyerVisits",
   ]);
   return (
     <ShortcutRow>

@@ -9,6 +9,7 @@ import {
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { FormProvider } from "react-hook-form";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -21,8 +22,8 @@ import { useToday } from "@/stores/clock";
 import { useRecordEditor, type RecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
 
-import { BuyerFields } from "./BuyerFields";
 import { HandOverSummaryScreen } from "./HandOverSummaryScreen";
+import { BuyerFields } from "../buyers/BuyerFields";
 
 function HandOverForm({
   editor,
@@ -55,7 +56,9 @@ function HandOverForm({
       <ListCard>
         <AnimalListItem animal={animal} />
       </ListCard>
-      <BuyerFields form={form} />
+      <FormProvider {...form}>
+        <BuyerFields />
+      </FormProvider>
       <Card>
         <DateTimeField
           control={form.control}

@@ -91,13 +91,20 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
 
   return (
     <Screen header={header} footer={footer}>
-      {isOffline && <Notice icon={WifiOff} title={t("breeding.handOver.needsConnection")} />}
+      {isOffline && (
+        <Notice tone="neutral" icon={WifiOff} title={t("breeding.handOver.needsConnection")} />
+      )}
       <View className="items-center gap-1.5 px-4 py-4">
         <AnimalAvatar animal={animal} size={120} />
         <Text variant="tabHeader" role="heading" className="mt-2.5 text-center">
           {t("breeding.handOver.summary", names)}
         </Text>
-        <Text color="textMuted">{formatDate(handedOverOn, "dayMonthYear")}</Text>
+        <Text color="textMuted" className="text-center">
+          {t("breeding.handOver.withBuyerSince", {
+            buyer: names.buyer,
+            date: formatDate(handedOverOn, "dayMonthYear"),
+          })}
+        </Text>
       </View>
       <ListCard>
         <ClientListItem

@@ -1,4 +1,4 @@
-import { formatLitterTiming, formatYoungCount } from "@faunaday/shared/formatters/litters";
+import { formatLitterTiming } from "@faunaday/shared/formatters/litters";
 import type { LitterSummary } from "@faunaday/shared/selectors/litters";
 import type { ReactNode } from "react";
 
@@ -14,12 +14,12 @@ function getTimingTone({ litter, status }: LitterSummary, today: string): Tone {
 
 export function LitterBadges({ summary }: { summary: LitterSummary }): ReactNode {
   const today = useToday();
-  const { id, species, young } = summary;
+
   return (
     <BadgeRow>
       <Badge label={formatLitterTiming(summary, today)} tone={getTimingTone(summary, today)} />
-      {young.length > 0 && <Badge label={formatYoungCount(species, young.length)} />}
-      <UnsentMarker recordId={id} />
+
+      <UnsentMarker recordId={summary.id} />
     </BadgeRow>
   );
 }

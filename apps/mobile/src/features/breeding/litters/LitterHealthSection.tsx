@@ -4,19 +4,20 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { getDueStatus } from "@faunaday/shared/rules/health";
 import { listLitterDoses } from "@faunaday/shared/selectors/litterHealth";
 import type { AnimalRead } from "@faunaday/shared/types/api";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
+import { IconButton } from "@/components/ui/IconButton";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
-import { TextButton } from "@/components/ui/TextButton";
 import { DUE_TONES, DueBadge } from "@/features/health/DueBadge";
 import { HEALTH_KIND_ICONS } from "@/features/health/healthOptions";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
-import { openLitterHealthForm } from "../breedingNavigation";
+import { openLitterHealthForm } from "../navigation";
 
 interface LitterHealthSectionProps {
   litterId: string;
@@ -51,9 +52,10 @@ export function LitterHealthSection({
               />
             }
             action={
-              <TextButton
-                label={t("breeding.health.repeat")}
-                accessibilityLabel={t("breeding.health.repeatNamed", { name: record.name })}
+              <IconButton
+                icon={Plus}
+                tone="accent"
+                label={t("breeding.health.addNextDose", { name: record.name })}
                 onPress={() =>
                   openLitterHealthForm({ litterId, kind: record.kind, previousDoseId: record.id })
                 }

@@ -1,27 +1,24 @@
-import { formatLitterName, formatParentNames } from "@faunaday/shared/formatters/litters";
+import { formatLitterDetails, formatLitterName } from "@faunaday/shared/formatters/litters";
 import type { LitterSummary } from "@faunaday/shared/selectors/litters";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
-import { ListItem } from "@/components/ui/ListItem";
+import { ListItem, type ListItemProps } from "@/components/ui/ListItem";
 
 import { LitterBadges } from "./LitterBadges";
+import { openLitter } from "../navigation";
 
 export function LitterListItem({
   summary,
-  action,
-}: {
-  summary: LitterSummary;
-  action?: ReactNode;
-}): ReactNode {
+  ...itemProps
+}: { summary: LitterSummary } & Pick<ListItemProps, "subtitle" | "action" | "onPress">): ReactNode {
   return (
     <ListItem
       title={formatLitterName(summary)}
-      subtitle={summary.litter.name ? formatParentNames(summary) : undefined}
+      subtitle={formatLitterDetails(summary)}
       leading={<AnimalAvatar animal={summary.dam} />}
-      action={action}
-      onPress={() => router.push(`/litters/${summary.id}`)}
+      onPress={() => openLitter(summary.id)}
+      {...itemProps}
     >
       <LitterBadges summary={summary} />
     </ListItem>

@@ -1,5 +1,5 @@
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
-import { formatLitterName } from "@faunaday/shared/formatters/litters";
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { formatLitterDetails, formatLitterName } from "@faunaday/shared/formatters/litters";
 import { t } from "@faunaday/shared/i18n/translate";
 import { countDaysBetween } from "@faunaday/shared/rules/time";
 import type { LitterSummary } from "@faunaday/shared/selectors/litters";
@@ -15,8 +15,6 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/stores/clock";
 
 import { LitterBadges } from "./LitterBadges";
-
-const DATE_FIELDS = ["matedOn", "dueOn", "bornOn"] as const;
 
 function GestationProgress({ matedOn, dueOn }: Pick<LitterRead, "matedOn" | "dueOn">): ReactNode {
   const today = useToday();
@@ -34,8 +32,11 @@ function GestationProgress({ matedOn, dueOn }: Pick<LitterRead, "matedOn" | "due
 }
 
 export function LitterOverviewCard({ summary }: { summary: LitterSummary }): ReactNode {
-  const today = useToday();
   const { litter, dam, status } = summary;
+  const subtitle = formatLitterDetails(summary);
+  const dates = (["matedOn", litter.bornOn ? "bornOn" : "dueOn"] as const).flatMap((field) =>
+    litter[field] ? [{ field, date: litter[field] }] : [],
+  );
 
   return (
     <Card>
@@ -45,20 +46,22 @@ export function LitterOverviewCard({ summary }: { summary: LitterSummary }): Rea
           <Text variant="header" role="heading">
             {formatLitterName(summary)}
           </Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           <LitterBadges summary={summary} />
         </View>
       </View>
       {status === "expected" && <GestationProgress matedOn={litter.matedOn} dueOn={litter.dueOn} />}
-      {DATE_FIELDS.some((field) => litter[field]) && (
+      {dates.length > 0 && (
         <>
           <Divider />
-          <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-3">
-            {DATE_FIELDS.map((field) => (
-              <LabelledValue
-                key={field}
-                label={t(`breeding.litter.${field}`)}
-                value={litter[field] && formatNearbyDate(litter[field], today)}
-              />
+          <View className="flex-row flex-wrap gap-3">
+            {dates.map(({ field, date }) => (
+              <View key={field} className="min-w-[45%] grow">
+                <LabelledValue
+                  label={t(`breeding.litter.${field}`)}
+                  value={formatDate(date, "dayMonthYear")}
+                />
+              </View>
             ))}
           </View>
         </>

@@ -1,32 +1,24 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
 import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
 import { listWeightEntries } from "@faunaday/shared/selectors/health";
 import type { LitterSummary } from "@faunaday/shared/selectors/litters";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
-import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
 import Weight from "lucide-react-native/icons/weight";
 import type { ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
-import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
-import { MenuButton } from "@/components/ui/MenuSheet";
 import { Section } from "@/components/ui/Section";
 import { WeightChart } from "@/features/health/WeightChart";
 import { NotesCard } from "@/features/sync-status/NotesCard";
-import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
-import { useWorkspace } from "@/stores/workspace";
 
+import { LitterHeader } from "./LitterHeader";
 import { LitterHealthSection } from "./LitterHealthSection";
 import { LitterOverviewCard } from "./LitterOverviewCard";
 import { LitterShortcuts } from "./LitterShortcuts";
@@ -47,46 +39,6 @@ function GrowthSection({ young }: { young: readonly AnimalRead[] }): ReactNode {
         <WeightChart series={series} height={CHART_HEIGHT} />
       </Card>
     </Section>
-  );
-}
-
-function LitterHeader({ summary: { id, young } }: { summary: LitterSummary }): ReactNode {
-  const workspace = useWorkspace();
-
-  async function deleteLitter(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t("breeding.litter.deleteTitle"),
-      message: t("breeding.litter.deleteMessage", { count: young.length }),
-      confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    goBack();
-    await reportOutcome(
-      workspace.saveMutations(buildDeleteMutation("litters", id)),
-      t("breeding.litter.deleted"),
-    );
-  }
-
-  return (
-    <ScreenHeader title={t("breeding.litter.title")}>
-      <IconButton
-        icon={Pencil}
-        label={t("breeding.litter.edit")}
-        onPress={() => router.push(`/litters/${id}/edit`)}
-      />
-      <MenuButton
-        title={t("breeding.litter.title")}
-        actions={[
-          {
-            icon: Trash,
-            label: t("breeding.litter.delete"),
-            isDestructive: true,
-            onPress: deleteLitter,
-          },
-        ]}
-      />
-    </ScreenHeader>
   );
 }
 
@@ -118,13 +70,20 @@ function LitterDetail({ summary }: { summary: LitterSummary }): ReactNode {
   );
 
   return (
-    <Screen header={<LitterHeader summary={summary} />} footer={footer}>
-      <LitterOverviewCard summary={summary} />
-      {remainingYoung.length > 0 && (
-        <LitterShortcuts litterId={id} remainingYoung={remainingYoung} />
-      )}
-      <NotesCard record={litter} />
-      <GrowthSection young={young} />
+    <TwoColumnScreen
+      header={<LitterHeader summary={summary} />}
+      footer={footer}
+      firstColumn={
+        <>
+          <LitterOverviewCard summary={summary} />
+          {remainingYoung.length > 0 && (
+            <LitterShortcuts litterId={id} remainingYoung={remainingYoung} />
+          )}
+          <NotesCard record={litter} />
+          <GrowthSection young={young} />
+        </>
+      }
+    >
       {young.length > 0 && (
         <Section
           title={t(`breeding.young.titles.${species}`)}
@@ -144,7 +103,7 @@ function LitterDetail({ summary }: { summary: LitterSummary }): ReactNode {
           {summary.sire && <ParentListItem role="sire" parent={summary.sire} />}
         </ListCard>
       </Section>
-    </Screen>
+    </TwoColumnScreen>
   );
 }
 

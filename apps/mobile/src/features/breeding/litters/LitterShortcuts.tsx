@@ -10,7 +10,7 @@ import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { HEALTH_KIND_ICONS } from "@/features/health/healthOptions";
 
-import { openLitterHealthForm } from "../breedingNavigation";
+import { openLitterHealthForm } from "../navigation";
 
 interface LitterShortcutsProps {
   litterId: string;

@@ -41,21 +41,28 @@ export function ParentField<Input extends FieldValues>({
 
   return (
     <Field label={label} error={fieldState.error?.message}>
-      <View className="flex-row items-center gap-2">
+      <View className="justify-center">
         <Touchable
           aria-label={`${label}: ${text}`}
-          className="flex-1 rounded-input"
+          className="rounded-input"
           onPress={() => setIsOpen(true)}
         >
-          <PickerFace icon={role === "dam" ? Venus : Mars} text={text} isPlaceholder={!parent} />
+          <PickerFace
+            icon={role === "dam" ? Venus : Mars}
+            text={text}
+            isPlaceholder={!parent}
+            hasAction={parent !== undefined}
+          />
         </Touchable>
         {parent && (
-          <IconButton
-            icon={X}
-            tone="neutral"
-            label={t("common.clear", { label })}
-            onPress={() => changeParent("")}
-          />
+          <View className="absolute right-1">
+            <IconButton
+              icon={X}
+
+              label={t("common.clear", { label })}
+              onPress={() => changeParent("")}
+            />
+          </View>
         )}
       </View>
       <ParentSheet

@@ -11,9 +11,11 @@ import { ListItem } from "@/components/ui/ListItem";
 export function ParentListItem({
   role,
   parent,
+  onPress = () => router.push(`/animals/${parent.id}`),
 }: {
   role: ParentRole;
   parent: AnimalRead;
+  onPress?: () => void;
 }): ReactNode {
   return (
     <ListItem
@@ -24,7 +26,7 @@ export function ParentListItem({
         parent.registrationNumber,
       )}
       leading={<AnimalAvatar animal={parent} />}
-      onPress={() => router.push(`/animals/${parent.id}`)}
+      onPress={onPress}
     />
   );
 }

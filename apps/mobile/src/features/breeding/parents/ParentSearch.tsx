@@ -55,7 +55,7 @@ export function ParentSearch({ criteria, onSelect, onAdd }: ParentSearchProps): 
             subtitle={
               isDescendant
                 ? t("breeding.parents.descendant")
-                : joinDetails(formatBreed(animal), animal.coatColor, animal.registrationNumber)
+                : joinDetails(animal.coatColor ?? formatBreed(animal), animal.registrationNumber)
             }
             leading={<AnimalAvatar animal={animal} />}
             trailing={null}

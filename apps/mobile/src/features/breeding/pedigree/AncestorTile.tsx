@@ -12,17 +12,14 @@ import { Touchable } from "@/components/ui/Touchable";
 import { TONES, type Tone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 
-import { openPedigree } from "../breedingNavigation";
+import { openPedigree } from "../navigation";
 
 // Larger text would break inside words in the tree's narrow columns.
 const MAX_TILE_FONT_SCALE = 1.3;
 
 const TILE_CLASS_NAME = "min-h-[52px] justify-center rounded-tile px-2.5 py-1.5";
 
-export const ROLE_TONES = { sire: "accent", dam: "warning" } as const satisfies Record<
-  ParentRole,
-  Tone
->;
+const ROLE_TONES: Record<ParentRole, Tone> = { sire: "accent", dam: "warning" };
 
 export interface AncestorProps {
   /** The animal whose parent is shown. Undefined when that animal is unknown too. */

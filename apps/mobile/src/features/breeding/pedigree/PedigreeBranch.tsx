@@ -1,16 +1,12 @@
-import { joinDetails } from "@faunaday/shared/formatters/names";
-import { t } from "@faunaday/shared/i18n/translate";
 import { PARENT_ROLES, type ParentRole } from "@faunaday/shared/rules/ancestry";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
-import { Badge } from "@/components/ui/Badge";
 import { Card, ListCard } from "@/components/ui/Card";
-import { ListItem } from "@/components/ui/ListItem";
 
-import { openPedigree } from "../breedingNavigation";
-import { AncestorTile, ROLE_TONES, type AncestorProps } from "./AncestorTile";
+import { AncestorTile, type AncestorProps } from "./AncestorTile";
+import { openPedigree } from "../navigation";
+import { ParentListItem } from "../parents/ParentListItem";
 
 /** Half of the bracket that joins two parents: from the sire down, or from the dam up. */
 function BracketHalf({ role }: { role: ParentRole }): ReactNode {
@@ -63,13 +59,7 @@ export function PedigreeBranch({ child, role, onAdd }: AncestorProps): ReactNode
   const { animal } = parent;
   return (
     <ListCard>
-      <ListItem
-        title={animal.name}
-        subtitle={joinDetails(animal.coatColor, animal.registrationNumber)}
-        leading={<AnimalAvatar animal={animal} />}
-        trailing={<Badge label={t(`breeding.roles.parent.${role}`)} tone={ROLE_TONES[role]} />}
-        onPress={() => openPedigree(animal.id)}
-      />
+      <ParentListItem role={role} parent={animal} onPress={() => openPedigree(animal.id)} />
       <View className="gap-2 p-cardPadding">
         {PARENT_ROLES.map((grandparentRole) => (
           <GrandparentRow

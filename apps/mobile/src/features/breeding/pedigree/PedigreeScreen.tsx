@@ -8,6 +8,7 @@ import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import Repeat from "lucide-react-native/icons/repeat";
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -18,6 +19,7 @@ import { ListCard } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListItem } from "@/components/ui/ListItem";
 import { Notice } from "@/components/ui/Notice";
+import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { formatBreed } from "@/features/animals/animalOptions";
 import { reportOutcome } from "@/stores/feedback";
@@ -96,9 +98,15 @@ function Pedigree({ animal }: { animal: AnimalRead }): ReactNode {
           title={t("breeding.pedigree.commonAncestors", { names: commonAncestorNames.join(", ") })}
         />
       )}
-      {PARENT_ROLES.map((role) => (
-        <PedigreeBranch key={role} child={pedigree} role={role} onAdd={addParent} />
-      ))}
+      <View className="flex-row flex-wrap gap-x-4 gap-y-cardGap">
+        {PARENT_ROLES.map((role) => (
+          <View key={role} className="shrink grow basis-80">
+            <Section title={t(`breeding.pedigree.sides.${role}`)}>
+              <PedigreeBranch child={pedigree} role={role} onAdd={addParent} />
+            </Section>
+          </View>
+        ))}
+      </View>
       <Text variant="secondary" className="text-center">
         {t(
           pedigree.sire || pedigree.dam ? "breeding.pedigree.hint" : "breeding.pedigree.emptyHint",

@@ -18,8 +18,8 @@ import { Section } from "@/components/ui/Section";
 import type { TextButtonProps } from "@/components/ui/TextButton";
 import { useCacheSelector } from "@/stores/records";
 
-import { openPedigree } from "../breedingNavigation";
 import { useLitterSummary } from "../litters/useLitterSummary";
+import { openLitter, openPedigree } from "../navigation";
 import { ParentListItem } from "../parents/ParentListItem";
 
 export function PedigreeSection({ animal }: { animal: AnimalRead }): ReactNode {
@@ -59,7 +59,7 @@ export function PedigreeSection({ animal }: { animal: AnimalRead }): ReactNode {
             title={formatLitterName(birthLitter)}
             subtitle={t("breeding.pedigree.birthLitter")}
             leading={<IconBadge icon={PawPrint} size={44} />}
-            onPress={() => router.push(`/litters/${birthLitter.id}`)}
+            onPress={() => openLitter(birthLitter.id)}
           />
         )}
       </ListCard>

@@ -1,4 +1,5 @@
 import { buildHealthRecordCreation } from "@faunaday/shared/actions/health";
+import { formatLitterName } from "@faunaday/shared/formatters/litters";
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/ids";
 import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
@@ -18,6 +19,7 @@ import { Field } from "@/components/forms/Field";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
+import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { HealthRecordFields } from "@/features/health/HealthRecordFields";
 import { useToday } from "@/stores/clock";
@@ -63,6 +65,7 @@ function LitterHealthForm({
   return (
     <FormScreen
       title={t("breeding.health.title")}
+      subtitle={formatLitterName(summary)}
       form={form}
       draftKey={`litter-health:${summary.id}:${previousDoseId ?? kind}`}
       submitLabel={t("breeding.health.submit", { count: recipientIds.length })}
@@ -71,19 +74,21 @@ function LitterHealthForm({
       }
       onSubmit={saveHealthRecords}
     >
-      <Field label={t("breeding.health.recipients")}>
-        <View className="flex-row flex-wrap gap-2">
-          {candidates.map(({ id, name }) => (
-            <Chip
-              key={id}
-              role="checkbox"
-              label={id === dam?.id ? t("breeding.health.damRecipient", { name }) : name}
-              isSelected={recipientIds.includes(id)}
-              onPress={() => setRecipientIds((ids) => xor(ids, [id]))}
-            />
-          ))}
-        </View>
-      </Field>
+      <Card>
+        <Field label={t("breeding.health.recipients")}>
+          <View className="flex-row flex-wrap gap-2">
+            {candidates.map(({ id, name }) => (
+              <Chip
+                key={id}
+                role="checkbox"
+                label={id === dam?.id ? t("breeding.namedDam", { name }) : name}
+                isSelected={recipientIds.includes(id)}
+                onPress={() => setRecipientIds((ids) => xor(ids, [id]))}
+              />
+            ))}
+          </View>
+        </Field>
+      </Card>
       <HealthRecordFields form={form} animal={young[0]} />
     </FormScreen>
   );

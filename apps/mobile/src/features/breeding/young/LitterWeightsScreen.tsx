@@ -20,6 +20,7 @@ import { Text } from "@/components/ui/Text";
 import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { WeightRow } from "./WeightRow";
 import { WithRemainingYoung, type RemainingYoungProps } from "./WithRemainingYoung";
@@ -32,10 +33,12 @@ function WeighingProgress({
   const inputs = Object.values(useWatch({ control: form.control, name: "gramsByAnimalId" }));
   return (
     <>
-      <Text variant="section">
+      <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {t("breeding.countOfTotal", { count: compact(inputs).length, total: inputs.length })}
       </Text>
-      <Text variant="secondary">{t("breeding.weights.progressCaption")}</Text>
+      <Text variant="secondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        {t("breeding.weights.progressCaption")}
+      </Text>
     </>
   );
 }

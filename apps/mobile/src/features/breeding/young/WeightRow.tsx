@@ -24,6 +24,7 @@ import { useFontScale } from "@/theme/fontScale";
 import { WeightGainBadge } from "./WeightGainBadge";
 
 const INPUT_WIDTH = 116;
+const MIN_LABEL_WIDTH = 100;
 
 function formatGrams(entry: WeightEntryRead): string {
   return t("units.grams", { grams: convertToGrams(entry.weightKg) });
@@ -58,8 +59,8 @@ export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactN
 
   return (
     <View className="gap-1.5 px-cardPadding py-2.5">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow" style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}>
           <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
             <Text variant="title" className="shrink">
               {animal.name}
@@ -70,7 +71,7 @@ export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactN
           </View>
           <Text variant="secondary">{describeEntries()}</Text>
         </View>
-        <View className="max-w-[55%]" style={{ width: INPUT_WIDTH * fontScale }}>
+        <View style={{ width: INPUT_WIDTH * fontScale }}>
           <TextInput
             ref={ref}
             label={t("breeding.weights.inputLabel", { name: animal.name })}

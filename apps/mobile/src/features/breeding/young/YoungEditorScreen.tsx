@@ -1,94 +1,34 @@
 import { buildBirthRecording } from "@faunaday/shared/actions/litters";
-import { formatYoungCount } from "@faunaday/shared/formatters/litters";
+import { formatLitterName, formatYoungCount } from "@faunaday/shared/formatters/litters";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
   createYoungSchema,
   getYoungInput,
   getYoungRowInput,
   MAX_NEW_YOUNG_COUNT,
-  type YoungInput,
   type YoungValues,
 } from "@faunaday/shared/schemas/young";
 import type { LitterSummary } from "@faunaday/shared/selectors/litters";
 import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
-import { useFieldArray, useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { useFieldArray } from "react-hook-form";
 
-import { ChipField } from "@/components/forms/ChipField";
 import { confirmDiscard } from "@/components/forms/confirmDiscard";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
 import { NumberStepper } from "@/components/ui/NumberStepper";
-import { SEX_OPTIONS } from "@/features/animals/animalOptions";
 import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
 
+import { YoungCard } from "./YoungCard";
 import { useLitterSummary } from "../litters/useLitterSummary";
-
-interface YoungCardProps {
-  form: SchemaForm<YoungInput, YoungValues>;
-  index: number;
-  onRemove?: () => void;
-}
-
-function YoungCard({ form: { control }, index, onRemove }: YoungCardProps): ReactNode {
-  const name = useWatch({ control, name: `young.${index}.name` });
-  return (
-    <Card>
-      <View className="flex-row items-end gap-2">
-        <TextField
-          control={control}
-          name={`young.${index}.name`}
-          kind="name"
-          label={t("breeding.young.name")}
-          className="flex-1"
-          selectTextOnFocus
-        />
-        {onRemove && (
-          <View className="pb-1">
-            <IconButton
-              icon={Trash}
-              tone="neutral"
-              label={t("breeding.young.remove", { name })}
-              onPress={onRemove}
-            />
-          </View>
-        )}
-      </View>
-      <ChipField
-        control={control}
-        name={`young.${index}.sex`}
-        label={t("animals.fields.sex")}
-        options={SEX_OPTIONS}
-      />
-      <View className="flex-row gap-2.5">
-        <TextField
-          control={control}
-          name={`young.${index}.coatColor`}
-          label={t("breeding.colour")}
-          className="flex-1"
-        />
-        <TextField
-          control={control}
-          name={`young.${index}.grams`}
-          kind="integer"
-          label={t("breeding.young.birthWeight")}
-          className="flex-1"
-        />
-      </View>
-    </Card>
-  );
-}
 
 function YoungForm({ summary }: { summary: LitterSummary }): ReactNode {
   const workspace = useWorkspace();
@@ -121,6 +61,7 @@ function YoungForm({ summary }: { summary: LitterSummary }): ReactNode {
   return (
     <FormScreen
       title={t(summary.litter.bornOn ? "breeding.young.add" : "breeding.young.recordBirth")}
+      subtitle={formatLitterName(summary)}
       form={form}
       draftKey={`litter-young:${summary.id}`}
       submitLabel={t("breeding.young.submit", { young: youngCountText })}

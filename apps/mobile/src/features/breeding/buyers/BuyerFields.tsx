@@ -1,81 +1,28 @@
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { BuyerInput } from "@faunaday/shared/schemas/buyer";
 import { getClientInput, parseClientQuery } from "@faunaday/shared/schemas/client";
-import type { HandOverInput, HandOverValues } from "@faunaday/shared/schemas/handOver";
-import { searchClients } from "@faunaday/shared/selectors/search";
-import { useState, type ReactNode } from "react";
-import { useController } from "react-hook-form";
+import type { ReactNode } from "react";
+import { useController, useFormContext } from "react-hook-form";
 
 import { FieldError } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
-import type { SchemaForm } from "@/components/forms/useSchemaForm";
-import { AddListItem } from "@/components/ui/AddListItem";
 import { Card, ListCard } from "@/components/ui/Card";
-import { SearchInput } from "@/components/ui/SearchInput";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 import { ClientListItem } from "@/features/clients/ClientListItem";
-import { useCacheSelector, useRecord } from "@/stores/records";
+import { useRecord } from "@/stores/records";
 
-const MAX_RESULT_COUNT = 4;
+import { BuyerSearch } from "./BuyerSearch";
+
 const BUYER_KIND_OPTIONS = [
-  { value: "existing", label: t("breeding.handOver.existingBuyer") },
-  { value: "new", label: t("breeding.handOver.newBuyer") },
+  { value: "existing", label: t("breeding.buyer.existing") },
+  { value: "new", label: t("breeding.buyer.new") },
 ] as const;
 
-interface BuyerFieldsProps {
-  form: SchemaForm<HandOverInput, HandOverValues>;
-}
-
-function ClientSearch({
-  onSelect,
-  onAdd,
-}: {
-  onSelect: (clientId: string) => void;
-  onAdd: (query: string) => void;
-}): ReactNode {
-  const [query, setQuery] = useState("");
-  const clients = useCacheSelector((cache) =>
-    searchClients(cache, query).slice(0, MAX_RESULT_COUNT + 1),
-  );
-
-  return (
-    <>
-      <SearchInput
-        placeholder={t("breeding.handOver.searchPlaceholder")}
-        value={query}
-        onChangeText={setQuery}
-      />
-      <ListCard>
-        {clients.slice(0, MAX_RESULT_COUNT).map((client) => (
-          <ClientListItem
-            key={client.id}
-            client={client}
-            trailing={null}
-            onPress={() => onSelect(client.id)}
-          />
-        ))}
-        {clients.length > MAX_RESULT_COUNT && (
-          <Text variant="secondary" className="p-cardPadding text-center">
-            {t("breeding.moreResults")}
-          </Text>
-        )}
-        {clients.length === 0 && (
-          <AddListItem
-            title={t("breeding.handOver.addBuyer")}
-            subtitle={query.trim() && t("clients.noResults.message", { query: query.trim() })}
-            iconSize={44}
-            onPress={() => onAdd(query)}
-          />
-        )}
-      </ListCard>
-    </>
-  );
-}
-
-function ExistingBuyerField({ form }: BuyerFieldsProps): ReactNode {
+function ExistingBuyerField(): ReactNode {
+  const form = useFormContext<BuyerInput>();
   const { field, fieldState } = useController({ control: form.control, name: "clientId" });
   const buyer = useRecord("clients", field.value);
 
@@ -101,38 +48,40 @@ function ExistingBuyerField({ form }: BuyerFieldsProps): ReactNode {
           />
         </ListCard>
       ) : (
-        <ClientSearch onSelect={field.onChange} onAdd={startNewBuyer} />
+        <BuyerSearch onSelect={field.onChange} onAdd={startNewBuyer} />
       )}
     </>
   );
 }
 
-export function BuyerFields({ form }: BuyerFieldsProps): ReactNode {
+/** Needs a FormProvider whose form includes buyerFields. */
+export function BuyerFields(): ReactNode {
+  const form = useFormContext<BuyerInput>();
   const { control } = form;
   const { field: buyerKind } = useController({ control, name: "buyerKind" });
 
-  function changeBuyerKind(value: HandOverInput["buyerKind"]): void {
+  function changeBuyerKind(value: BuyerInput["buyerKind"]): void {
     buyerKind.onChange(value);
     form.clearErrors(["clientId", "newBuyer"]);
   }
 
   return (
-    <Section title={t("breeding.handOver.buyer")}>
+    <Section title={t("breeding.buyer.title")}>
       <SegmentedControl
-        label={t("breeding.handOver.buyer")}
+        label={t("breeding.buyer.title")}
         options={BUYER_KIND_OPTIONS}
         value={buyerKind.value}
         onChange={changeBuyerKind}
       />
       {buyerKind.value === "existing" ? (
-        <ExistingBuyerField form={form} />
+        <ExistingBuyerField />
       ) : (
         <Card>
           <TextField
             control={control}
             name="newBuyer.fullName"
             kind="name"
-            label={t("breeding.handOver.buyerName")}
+            label={t("breeding.buyer.name")}
           />
           <TextField
             control={control}

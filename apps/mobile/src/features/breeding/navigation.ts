@@ -1,6 +1,10 @@
 import type { HealthRecordKind } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 
+export function openLitter(litterId: string): void {
+  router.push(`/litters/${litterId}`);
+}
+
 export function openNewLitter(parentId?: string): void {
   router.push({ pathname: "/litters/new", params: parentId ? { parentId } : {} });
 }

@@ -1,0 +1,58 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { searchClients } from "@faunaday/shared/selectors/search";
+import { useState, type ReactNode } from "react";
+
+import { AddListItem } from "@/components/ui/AddListItem";
+import { ListCard } from "@/components/ui/Card";
+import { SearchInput } from "@/components/ui/SearchInput";
+import { Text } from "@/components/ui/Text";
+import { ClientListItem } from "@/features/clients/ClientListItem";
+import { useCacheSelector } from "@/stores/records";
+
+const MAX_RESULT_COUNT = 4;
+
+export function BuyerSearch({
+  onSelect,
+  onAdd,
+}: {
+  onSelect: (clientId: string) => void;
+  onAdd: (query: string) => void;
+}): ReactNode {
+  const [query, setQuery] = useState("");
+  const clients = useCacheSelector((cache) =>
+    searchClients(cache, query).slice(0, MAX_RESULT_COUNT + 1),
+  );
+
+  return (
+    <>
+      <SearchInput
+        placeholder={t("breeding.buyer.searchPlaceholder")}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <ListCard>
+        {clients.slice(0, MAX_RESULT_COUNT).map((client) => (
+          <ClientListItem
+            key={client.id}
+            client={client}
+            trailing={null}
+            onPress={() => onSelect(client.id)}
+          />
+        ))}
+        {clients.length > MAX_RESULT_COUNT && (
+          <Text variant="secondary" className="p-cardPadding text-center">
+            {t("breeding.moreResults")}
+          </Text>
+        )}
+        {clients.length === 0 && (
+          <AddListItem
+            title={t("breeding.buyer.add")}
+            subtitle={query.trim() && t("clients.noResults.message", { query: query.trim() })}
+            iconSize={44}
+            onPress={() => onAdd(query)}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}

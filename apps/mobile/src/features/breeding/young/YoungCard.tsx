@@ -1,0 +1,63 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { YoungInput, YoungValues } from "@faunaday/shared/schemas/young";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+
+import { ChipField } from "@/components/forms/ChipField";
+import { FieldRow } from "@/components/forms/FieldRow";
+import { TextField } from "@/components/forms/TextField";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { SEX_OPTIONS } from "@/features/animals/animalOptions";
+
+interface YoungCardProps {
+  form: SchemaForm<YoungInput, YoungValues>;
+  index: number;
+  onRemove?: () => void;
+}
+
+export function YoungCard({ form: { control }, index, onRemove }: YoungCardProps): ReactNode {
+  const name = useWatch({ control, name: `young.${index}.name` });
+  return (
+    <Card>
+      <TextField
+        control={control}
+        name={`young.${index}.name`}
+        kind="name"
+        label={t("breeding.young.name")}
+        selectTextOnFocus
+        action={
+          onRemove && (
+            <IconButton
+              icon={Trash}
+              label={t("breeding.young.remove", { name })}
+              onPress={onRemove}
+            />
+          )
+        }
+      />
+      <ChipField
+        control={control}
+        name={`young.${index}.sex`}
+        label={t("animals.fields.sex")}
+        options={SEX_OPTIONS}
+        isGrid
+      />
+      <FieldRow>
+        <TextField
+          control={control}
+          name={`young.${index}.coatColor`}
+          label={t("breeding.colour")}
+        />
+        <TextField
+          control={control}
+          name={`young.${index}.grams`}
+          kind="integer"
+          label={t("breeding.young.birthWeight")}
+        />
+      </FieldRow>
+    </Card>
+  );
+}
