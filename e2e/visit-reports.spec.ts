@@ -10,6 +10,7 @@ import {
 } from "./support/app";
 import { fillBooking, selectAnimal } from "./support/booking";
 import { expect, test } from "./support/fixtures";
+import { chooseFiles, PHOTO } from "./support/media";
 
 test.use({ businessTypes: ["freelance_vet"] });
 
@@ -19,15 +20,8 @@ async function createDraft(owner) {
 }
 
 async function attachPhoto(page) {
-  const photo = {
-    name: "paw.jpg",
-    mimeType: "image/jpeg",
-    buffer: await page.screenshot({ type: "jpeg" }),
-  };
   await getButton(page, "Add photo or file").click();
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose from library").click();
-  await (await fileChooser).setFiles(photo);
+  await chooseFiles(getButton(page, "Choose from library"), PHOTO);
   await expect(getButton(page, /^Delete (?!draft)/)).toBeVisible();
 }
 
@@ -90,7 +84,7 @@ test("a home visit made offline reaches a second device signed, with its photo",
   await expect(getButton(secondPage, /Biscuit Hannah Consultation.* Done/)).toBeVisible();
   await getButton(secondPage, "Open report for Biscuit").click();
   await expect(getText(secondPage, "Cut on the left paw")).toBeVisible();
-  await expect(getButton(secondPage, /paw\.jpg/).locator("img")).toHaveAttribute("src", /^blob:/);
+  await expect(getButton(secondPage, /walk\.jpg/).locator("img")).toHaveAttribute("src", /^blob:/);
 });
 
 test("a draft started from Home survives a restart without a connection", async ({

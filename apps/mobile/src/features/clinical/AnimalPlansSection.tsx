@@ -2,12 +2,10 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { listAnimalPlans } from "@faunaday/shared/selectors/treatmentPlans";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
-import ClipboardPlus from "lucide-react-native/icons/clipboard-plus";
 import type { ReactNode } from "react";
 
+import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { useCacheSelector } from "@/stores/records";
 
@@ -36,10 +34,9 @@ export function AnimalPlansSection({ animal }: { animal: AnimalRead }): ReactNod
     canAdd && (
       <Section title={t("treatmentPlans.sectionTitle")}>
         <ListCard>
-          <ListItem
+          <AddListItem
             title={t("treatmentPlans.start")}
             subtitle={t("treatmentPlans.startHint")}
-            leading={<IconBadge icon={ClipboardPlus} />}
             onPress={openNewPlan}
           />
         </ListCard>

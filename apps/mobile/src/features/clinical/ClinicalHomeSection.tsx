@@ -1,4 +1,5 @@
 import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
+import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
@@ -25,7 +26,7 @@ import { useCacheSelector, useRecord } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 import { ExpandableList } from "./ExpandableList";
-import { formatHeadline } from "./formatHeadline";
+import { openSessionScheduler } from "./plans/navigation";
 import { useDraftSelector } from "./reports/useDraftSelector";
 
 function UnfinishedReportItem({ reportId }: { reportId: string }): ReactNode {
@@ -47,11 +48,7 @@ function UnfinishedReportItem({ reportId }: { reportId: string }): ReactNode {
       )}
       leading={<AnimalAvatar animal={animal} />}
       trailing={
-        needsNewReport ? (
-          <Badge tone="danger" label={t("visitReports.unsaved.badge")} />
-        ) : (
-          <Badge tone="warning" label={t("visitReports.draft")} />
-        )
+        needsNewReport ? <Badge tone="danger" label={t("visitReports.unsaved.badge")} /> : undefined
       }
       onPress={() => router.push(`/visit-reports/${reportId}/edit`)}
     />
@@ -77,7 +74,7 @@ function UnscheduledPlanItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
           accessibilityLabel={t("treatmentPlans.series.actionFor", { name })}
           variant="secondary"
           size="small"
-          onPress={() => router.push(`/treatment-plans/${plan.id}/schedule`)}
+          onPress={() => openSessionScheduler(plan.id)}
         />
       }
       onPress={() => router.push(`/treatment-plans/${plan.id}`)}

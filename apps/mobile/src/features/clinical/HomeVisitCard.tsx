@@ -45,14 +45,14 @@ export function HomeVisitCard({ appointment, isNext }: HomeVisitCardProps): Reac
 
   return (
     <AppointmentCard appointment={appointment} isHighlighted={isNext}>
-      <View className="gap-3 p-cardPadding">
-        <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap gap-3 p-cardPadding">
+        <View className="shrink grow basis-64 flex-row items-center gap-2">
           <Icon icon={MapPin} color="textMuted" size={17} />
           <Text className="flex-1" selectable>
             {address || t("visitReports.homeVisits.noAddress")}
           </Text>
         </View>
-        <View className="flex-row items-center gap-2">
+        <View className="shrink grow basis-64 flex-row items-center gap-2">
           {address ? (
             <IconButton
               icon={Navigation}

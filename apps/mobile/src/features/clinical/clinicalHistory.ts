@@ -1,3 +1,4 @@
+import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
@@ -9,7 +10,6 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 
 import type { HistoryEntry, HistoryQuery } from "@/features/animals/HistoryEntry";
 
-import { formatHeadline } from "./formatHeadline";
 import { formatSessionTitle } from "./plans/SessionListItem";
 import { getReportHref } from "./reports/navigation";
 import { getReportIcon } from "./reports/ReportListItem";

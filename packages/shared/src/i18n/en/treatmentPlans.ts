@@ -45,6 +45,7 @@ export const treatmentPlans = {
   },
   sessions: {
     title: "Sessions",
+    empty: "No sessions were recorded.",
     unnumbered: "Session",
     numbered: "Session {{ordinal}}",
     new: "New session",

@@ -16,7 +16,7 @@ export const visitReports = {
   signed: "Signed",
   signedBy: "Signed by {{name}}",
   locked: "{{date}}, {{time}}. This report can’t be changed.",
-  autosave: "Your draft saves on this device as you type.",
+  autosave: "Draft · saves as you type",
   saveDraft: "Save draft",
   draftSaved: "Draft saved",
   unsignedDrafts: "Reports to finish",

@@ -1,3 +1,4 @@
+import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { t } from "@faunaday/shared/i18n/translate";
 import { countDoneSessions } from "@faunaday/shared/selectors/treatmentPlans";
 import type { PlanStatus, TreatmentPlanRead } from "@faunaday/shared/types/api";
@@ -11,8 +12,6 @@ import { ListItem } from "@/components/ui/ListItem";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useCacheSelector } from "@/stores/records";
 import type { Tone } from "@/theme/tones";
-
-import { formatHeadline } from "../formatHeadline";
 
 const STATUS_TONES: Record<PlanStatus, Tone> = {
   active: "accent",

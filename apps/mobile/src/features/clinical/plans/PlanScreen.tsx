@@ -1,36 +1,28 @@
-import { buildPlanDeletion, buildPlanUpdate } from "@faunaday/shared/actions/treatmentPlans";
+import { buildPlanUpdate } from "@faunaday/shared/actions/treatmentPlans";
 import { t } from "@faunaday/shared/i18n/translate";
 import { getPlanProgress } from "@faunaday/shared/selectors/treatmentPlans";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
-import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import CircleStop from "lucide-react-native/icons/circle-stop";
-import Pencil from "lucide-react-native/icons/pencil";
-import Share from "lucide-react-native/icons/share";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
-import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { IconButton } from "@/components/ui/IconButton";
 import { ListItem } from "@/components/ui/ListItem";
-import { MenuButton } from "@/components/ui/MenuSheet";
 import { Section } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
 import { useAccess } from "@/stores/access";
 import { reportOutcome } from "@/stores/feedback";
 import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector, useRecord } from "@/stores/records";
-import { useSyncedDownload } from "@/stores/useSyncedDownload";
 import { useWorkspace } from "@/stores/workspace";
 
-import { confirmRemoval } from "./confirmRemoval";
+import { openPlanEditor, openSessionScheduler } from "./navigation";
 import { PlanActionBar } from "./PlanActionBar";
+import { PlanHeader } from "./PlanHeader";
 import { PlanSummaryCard } from "./PlanSummaryCard";
 import { SessionListItem } from "./SessionListItem";
 
@@ -42,22 +34,8 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
   const { entries, doneCount, unscheduledCount } = progress;
   // An old appointment may show that its session was missed.
   useAnimalHistory([plan.animalId]);
-  const { startDownload, isDownloading } = useSyncedDownload({
-    recordIds: [plan.id, ...entries.map(({ session }) => session.id)],
-  });
   const isActive = plan.status === "active";
   const canSchedule = useAccess().calendar && isActive && !animal?.deletedAt;
-
-  const openEditor = (): void => router.push(`/treatment-plans/${plan.id}/edit`);
-  const openScheduler = (): void => router.push(`/treatment-plans/${plan.id}/schedule`);
-
-  async function stopPlan(): Promise<void> {
-    await confirmRemoval(workspace, {
-      kind: "stop",
-      entries,
-      mutation: buildPlanUpdate(cache, plan, { status: "stopped" }),
-    });
-  }
 
   async function resumePlan(): Promise<void> {
     await reportOutcome(
@@ -66,49 +44,6 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
     );
   }
 
-  async function deletePlan(): Promise<void> {
-    const mutation = buildPlanDeletion(cache, plan.id);
-    if (await confirmRemoval(workspace, { kind: "deletion", entries, mutation })) goBack();
-  }
-
-  const header = (
-    <ScreenHeader title={t("treatmentPlans.title")}>
-      <IconButton
-        icon={Share}
-        label={t("visitReports.pdf.share")}
-        isDisabled={isDownloading}
-        onPress={() =>
-          startDownload({
-            path: `/treatment-plans/${plan.id}/pdf`,
-            title: t("treatmentPlans.fileTitle", { name: animal?.name ?? "" }),
-            format: "pdf",
-          })
-        }
-      />
-      <MenuButton
-        title={t("treatmentPlans.title")}
-        actions={[
-          { icon: Pencil, label: t("treatmentPlans.edit"), onPress: openEditor },
-          canSchedule && {
-            icon: CalendarPlus,
-            label: t("treatmentPlans.series.title"),
-            onPress: openScheduler,
-          },
-          isActive && {
-            icon: CircleStop,
-            label: t("treatmentPlans.stop.action"),
-            onPress: stopPlan,
-          },
-          {
-            icon: Trash,
-            label: t("treatmentPlans.deletion.action"),
-            isDestructive: true,
-            onPress: deletePlan,
-          },
-        ]}
-      />
-    </ScreenHeader>
-  );
   const footer = isActive ? (
     <PlanActionBar plan={plan} progress={progress} />
   ) : (
@@ -120,34 +55,40 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
           label={t("treatmentPlans.extend")}
           variant="secondary"
           className="flex-1"
-          onPress={openEditor}
+          onPress={() => openPlanEditor(plan.id)}
         />
       )}
     </ActionBar>
   );
 
   return (
-    <Screen header={header} footer={footer}>
-      <PlanSummaryCard plan={plan} doneCount={doneCount} />
-      {(entries.length > 0 || canSchedule) && (
-        <Section title={t("treatmentPlans.sessions.title")}>
-          <ListCard>
-            {entries.map((entry) => (
-              <SessionListItem key={entry.session.id} entry={entry} />
-            ))}
-            {canSchedule && unscheduledCount > 0 && (
-              <ListItem
-                title={t("treatmentPlans.series.title")}
-                titleColor="accentText"
-                subtitle={t("treatmentPlans.sessions.unscheduled", { count: unscheduledCount })}
-                leading={<IconBadge icon={CalendarPlus} />}
-                onPress={openScheduler}
-              />
-            )}
-          </ListCard>
-        </Section>
-      )}
-    </Screen>
+    <TwoColumnScreen
+      header={<PlanHeader plan={plan} entries={entries} canSchedule={canSchedule} />}
+      footer={footer}
+      firstColumn={<PlanSummaryCard plan={plan} doneCount={doneCount} />}
+    >
+      <Section title={t("treatmentPlans.sessions.title")}>
+        <ListCard>
+          {entries.map((entry) => (
+            <SessionListItem key={entry.session.id} entry={entry} />
+          ))}
+          {entries.length === 0 && !canSchedule && (
+            <Text color="textMuted" className="p-cardPadding">
+              {t("treatmentPlans.sessions.empty")}
+            </Text>
+          )}
+          {canSchedule && unscheduledCount > 0 && (
+            <ListItem
+              title={t("treatmentPlans.series.title")}
+              titleColor="accentText"
+              subtitle={t("treatmentPlans.sessions.unscheduled", { count: unscheduledCount })}
+              leading={<IconBadge icon={CalendarPlus} />}
+              onPress={() => openSessionScheduler(plan.id)}
+            />
+          )}
+        </ListCard>
+      </Section>
+    </TwoColumnScreen>
   );
 }
 

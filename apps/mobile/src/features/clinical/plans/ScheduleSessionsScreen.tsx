@@ -8,6 +8,7 @@ import {
   type SessionSeriesValues,
 } from "@faunaday/shared/schemas/treatmentPlan";
 import { hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
+import { listActiveStaff } from "@faunaday/shared/selectors/staff";
 import type { AnimalRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactNode } from "react";
@@ -30,7 +31,7 @@ import { TreatmentPicker } from "@/features/appointments/editor/TreatmentPicker"
 import { useScheduleChecks } from "@/features/appointments/editor/useScheduleChecks";
 import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
-import { useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 import { RecurrenceFields } from "./RecurrenceFields";
@@ -57,6 +58,7 @@ function SessionScheduler({
   const schedule = useScheduleChecks(
     values.items.length > 0 ? buildSeriesAppointments(values, animal.id, location) : [],
   );
+  const hasColleagues = useCacheSelector((cache) => listActiveStaff(cache).length > 1);
   const hasWarning = schedule.checks.some(hasScheduleWarning);
 
   function selectStart(startMs: number): void {
@@ -104,9 +106,22 @@ function SessionScheduler({
           onChange={items.field.onChange}
         />
       </Section>
-      <Section title={t("appointments.editor.whenAndWhere")}>
-        <RecurrenceFields form={form} />
-        <StaffPicker staffUserId={values.staffUserId} onChange={staff.field.onChange} />
+      {hasColleagues && (
+        <Section title={t("appointments.editor.staff")}>
+          <StaffPicker staffUserId={values.staffUserId} onChange={staff.field.onChange} />
+        </Section>
+      )}
+      <Section title={t("treatmentPlans.series.dates")}>
+        <RecurrenceFields form={form}>
+          <BadgeRow>
+            {listSessionDates(values).map((date) => (
+              <Badge key={date} tone="accent" label={formatNearbyDate(date, today)} />
+            ))}
+          </BadgeRow>
+        </RecurrenceFields>
+        <ScheduleWarning checks={schedule.checks} timezone={timezone} onSelectStart={selectStart} />
+      </Section>
+      <Section title={t("appointments.editor.place")}>
         <SegmentedControl
           label={t("appointments.editor.place")}
           options={PLACE_OPTIONS}
@@ -122,14 +137,6 @@ function SessionScheduler({
             label={t("clients.fields.address")}
           />
         )}
-      </Section>
-      <Section title={t("treatmentPlans.series.dates")}>
-        <ScheduleWarning checks={schedule.checks} timezone={timezone} onSelectStart={selectStart} />
-        <BadgeRow>
-          {listSessionDates(values).map((date) => (
-            <Badge key={date} tone="accent" label={formatNearbyDate(date, today)} />
-          ))}
-        </BadgeRow>
       </Section>
     </FormScreen>
   );

@@ -114,6 +114,8 @@ export function SessionEditorScreen({ sessionId, planId }: SessionEditorScreenPr
         )}
         <TextField control={control} name="notes" kind="paragraph" label={t("common.notes")} />
         <TextConflictNotice recordId={recordId} field="notes" />
+      </Card>
+      <Card>
         <SwitchField
           control={control}
           name="done"

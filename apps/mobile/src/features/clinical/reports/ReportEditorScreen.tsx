@@ -20,9 +20,9 @@ import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
-import { Text } from "@/components/ui/Text";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
@@ -94,13 +94,17 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
       <FormScrollView>
-        <ReportSubjectCard links={links} report={savedReport} />
+        <ReportSubjectCard links={links} report={savedReport}>
+          {!needsNewReport && (
+            <BadgeRow>
+              <Badge tone="warning" label={t("visitReports.autosave")} />
+            </BadgeRow>
+          )}
+        </ReportSubjectCard>
         {animal && <AnimalAlert animal={animal} />}
         <UnsavedInputNotice editState={editState} />
         <OriginalReportSection links={links} />
-        <Text variant="meta" className="text-center">
-          {t("visitReports.autosave")}
-        </Text>
+
         <ReportFields form={form} reportId={reportId} />
         {needsNewReport ? (
           <RefusedAttachments reportId={reportId} />

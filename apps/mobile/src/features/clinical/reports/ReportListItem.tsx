@@ -1,4 +1,5 @@
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/rules/time";
@@ -19,7 +20,6 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import type { Tone } from "@/theme/tones";
 
-import { formatHeadline } from "../formatHeadline";
 import { getReportHref } from "./navigation";
 import { useVisitTimezone } from "./useVisitTimezone";
 

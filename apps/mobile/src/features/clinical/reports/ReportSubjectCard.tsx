@@ -6,7 +6,7 @@ import { getVisitTime, type ReportLinks } from "@faunaday/shared/selectors/visit
 import type { VisitReportRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { ListCard } from "@/components/ui/Card";
@@ -16,14 +16,14 @@ import { useCacheSelector, useRecord } from "@/stores/records";
 
 import { useVisitTimezone } from "./useVisitTimezone";
 
-interface ReportSubjectCardProps {
+interface ReportSubjectCardProps extends PropsWithChildren {
   links: ReportLinks;
   /** Undefined for a report that has not been created yet. */
   report?: VisitReportRead;
 }
 
 /** The animal that a report is about, and the visit that it describes. */
-export function ReportSubjectCard({ links, report }: ReportSubjectCardProps): ReactNode {
+export function ReportSubjectCard({ links, report, children }: ReportSubjectCardProps): ReactNode {
   const animal = useRecord("animals", links.animalId);
   const client = useRecord("clients", animal?.clientId);
   const appointment = useRecord("appointments", links.appointmentId);
@@ -47,7 +47,9 @@ export function ReportSubjectCard({ links, report }: ReportSubjectCardProps): Re
         leading={<AnimalAvatar animal={animal} size={52} />}
         subtitle={joinDetails(formatClientName(client), visit)}
         onPress={() => router.push(`/animals/${animal.id}`)}
-      />
+      >
+        {children}
+      </ListItem>
     </ListCard>
   );
 }

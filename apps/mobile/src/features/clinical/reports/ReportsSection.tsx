@@ -1,17 +1,15 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import type { VisitReportRead } from "@faunaday/shared/types/api";
-import FilePlus from "lucide-react-native/icons/file-plus";
 import type { ReactNode } from "react";
 
+import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { useRecord } from "@/stores/records";
 
-import { ExpandableList } from "../ExpandableList";
 import { openNewReport, type NewReportParameters } from "./navigation";
 import { ReportListItem } from "./ReportListItem";
+import { ExpandableList } from "../ExpandableList";
 
 interface ReportsSectionProps {
   title: string;
@@ -38,10 +36,9 @@ export function ReportsSection({ title, reports, parameters }: ReportsSectionPro
     canAdd && (
       <Section title={title}>
         <ListCard>
-          <ListItem
+          <AddListItem
             title={t("visitReports.write")}
             subtitle={t("visitReports.writeHint")}
-            leading={<IconBadge icon={FilePlus} />}
             onPress={addAction.onPress}
           />
         </ListCard>

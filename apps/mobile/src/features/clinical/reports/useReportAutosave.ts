@@ -1,13 +1,13 @@
 import type { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
 import type { ReportText } from "@faunaday/shared/schemas/visitReport";
 import { isEqual } from "es-toolkit";
-import { useFocusEffect, useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
 import { AppState } from "react-native";
 
 import { confirmDiscard } from "@/components/forms/confirmDiscard";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { useLeaveConfirmation } from "@/components/layout/useLeaveConfirmation";
 import { showError } from "@/stores/feedback";
 
 export type ReportForm = SchemaForm<ReportText, ReportText>;
@@ -21,7 +21,6 @@ export function useReportAutosave(
   { subscribe, getValues, reset }: ReportForm,
   isNewReport: boolean,
 ): boolean {
-  const navigation = useNavigation();
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
 
   useEffect(
@@ -59,9 +58,7 @@ export function useReportAutosave(
     if (isNewReport) return () => void draft.deleteIfEmpty().catch(showError);
   }, [draft, isNewReport]);
 
-  usePreventRemove(hasStorageFailed, async ({ data }) => {
-    if (await confirmDiscard()) navigation.dispatch(data.action);
-  });
+  useLeaveConfirmation(hasStorageFailed, confirmDiscard);
 
   return hasStorageFailed;
 }

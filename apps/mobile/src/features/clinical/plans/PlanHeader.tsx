@@ -1,0 +1,88 @@
+import { buildPlanDeletion, buildPlanUpdate } from "@faunaday/shared/actions/treatmentPlans";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { SessionEntry } from "@faunaday/shared/selectors/treatmentPlans";
+import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import CircleStop from "lucide-react-native/icons/circle-stop";
+import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactNode } from "react";
+
+import { goBack } from "@/components/layout/navigation";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { IconButton } from "@/components/ui/IconButton";
+import { MenuButton } from "@/components/ui/MenuSheet";
+import { useRecord } from "@/stores/records";
+import { useSyncedDownload } from "@/stores/useSyncedDownload";
+import { useWorkspace } from "@/stores/workspace";
+
+import { confirmRemoval } from "./confirmRemoval";
+import { openPlanEditor, openSessionScheduler } from "./navigation";
+
+interface PlanHeaderProps {
+  plan: TreatmentPlanRead;
+  entries: readonly SessionEntry[];
+  canSchedule: boolean;
+}
+
+export function PlanHeader({ plan, entries, canSchedule }: PlanHeaderProps): ReactNode {
+  const workspace = useWorkspace();
+  const { cache } = workspace;
+  const animal = useRecord("animals", plan.animalId);
+  const { startDownload, isDownloading } = useSyncedDownload({
+    recordIds: [plan.id, ...entries.map(({ session }) => session.id)],
+  });
+
+  async function stopPlan(): Promise<void> {
+    await confirmRemoval(workspace, {
+      kind: "stop",
+      entries,
+      mutation: buildPlanUpdate(cache, plan, { status: "stopped" }),
+    });
+  }
+
+  async function deletePlan(): Promise<void> {
+    const mutation = buildPlanDeletion(cache, plan.id);
+    if (await confirmRemoval(workspace, { kind: "deletion", entries, mutation })) goBack();
+  }
+
+  return (
+    <ScreenHeader title={t("treatmentPlans.title")}>
+      <IconButton
+        icon={Share}
+        label={t("visitReports.pdf.share")}
+        isDisabled={isDownloading}
+        onPress={() =>
+          startDownload({
+            path: `/treatment-plans/${plan.id}/pdf`,
+            title: t("treatmentPlans.fileTitle", { name: animal?.name ?? "" }),
+            format: "pdf",
+          })
+        }
+      />
+      <MenuButton
+        title={t("treatmentPlans.title")}
+        actions={[
+          { icon: Pencil, label: t("treatmentPlans.edit"), onPress: () => openPlanEditor(plan.id) },
+          canSchedule && {
+            icon: CalendarPlus,
+            label: t("treatmentPlans.series.title"),
+            onPress: () => openSessionScheduler(plan.id),
+          },
+          plan.status === "active" && {
+            icon: CircleStop,
+            label: t("treatmentPlans.stop.action"),
+            onPress: stopPlan,
+          },
+          {
+            icon: Trash,
+            label: t("treatmentPlans.deletion.action"),
+            isDestructive: true,
+            onPress: deletePlan,
+          },
+        ]}
+      />
+    </ScreenHeader>
+  );
+}
