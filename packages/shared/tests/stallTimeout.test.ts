@@ -19,3 +19,13 @@ test("a transfer that stalls after its start is aborted", () => {
 
   expect(signal.aborted).toBe(true);
 });
+
+test("the server may take a minute to answer a completed upload", () => {
+  const { signal, reportProgress, waitForResponse } = createStallTimeout();
+  reportProgress();
+  waitForResponse();
+
+  jest.advanceTimersByTime(60_000);
+
+  expect(signal.aborted).toBe(false);
+});

@@ -21,7 +21,6 @@ async function postImportForm<Result>(
   if (columnMapping) formData.append("columnMapping", JSON.stringify(columnMapping));
   file.appendTo(formData, "file");
 
-  // The server's time to answer starts when the upload ends.
   const timeout = createStallTimeout();
   try {
     const response = await http.post<Result>(path, formData, {
@@ -29,7 +28,8 @@ async function postImportForm<Result>(
       headers: { "Content-Type": "multipart/form-data" },
       timeout: 0,
       signal: timeout.signal,
-      onUploadProgress: () => timeout.reportProgress(),
+      onUploadProgress: ({ loaded, total }) =>
+        loaded === total ? timeout.waitForResponse() : timeout.reportProgress(),
     });
     return response.data;
   } finally {

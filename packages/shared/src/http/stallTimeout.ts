@@ -6,6 +6,8 @@ const FIRST_PROGRESS_TIMEOUT_MS = 120_000;
 export interface StallTimeout {
   signal: AbortSignal;
   reportProgress: () => void;
+  /** For a completed upload: restarts the first timeout, while the server processes the file. */
+  waitForResponse: () => void;
   clearTimer: () => void;
 }
 
@@ -13,12 +15,16 @@ export interface StallTimeout {
 export function createStallTimeout(firstTimeoutMs = FIRST_PROGRESS_TIMEOUT_MS): StallTimeout {
   const controller = new AbortController();
   let timer = setTimeout(() => controller.abort(), firstTimeoutMs);
+
+  function restartTimer(timeoutMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), timeoutMs);
+  }
+
   return {
     signal: controller.signal,
-    reportProgress: () => {
-      clearTimeout(timer);
-      timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    },
+    reportProgress: () => restartTimer(REQUEST_TIMEOUT_MS),
+    waitForResponse: () => restartTimer(firstTimeoutMs),
     clearTimer: () => clearTimeout(timer),
   };
 }
