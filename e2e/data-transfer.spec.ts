@@ -1,15 +1,13 @@
 import { readFile } from "node:fs/promises";
 
 import { getButton, getText, openApp } from "./support/app";
+import { downloadFile } from "./support/boarding";
 import { expect, test } from "./support/fixtures";
+import { chooseFiles } from "./support/media";
 
 const SAMPLE_DIRECTORY = "server/tests/imports/samples";
 
-async function chooseFile(page, file) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose a file").click();
-  await (await fileChooser).setFiles(file);
-}
+const chooseFile = (page, file) => chooseFiles(getButton(page, "Choose a file"), file);
 
 async function finishImport(page) {
   await getButton(page, "Continue").click();
@@ -66,11 +64,9 @@ test("a file that was already imported has nothing new", async ({ page, owner })
 test("the owner downloads everything as a ZIP file", async ({ page, owner }) => {
   await owner.createAppointment();
   await openApp(page, owner, "/settings/export");
-  const downloadEvent = page.waitForEvent("download");
 
-  await getButton(page, "Download everything").click();
+  const download = await downloadFile(page, "Download everything");
 
-  const download = await downloadEvent;
   expect(download.suggestedFilename()).toMatch(/Suds & Snips export\.zip$/);
   expect(await readFile(await download.path(), "latin1")).toContain("Records.xlsx");
 });

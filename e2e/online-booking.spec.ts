@@ -72,7 +72,7 @@ for (const colorScheme of ["light", "dark"] as const) {
   });
 }
 
-test("a request is accepted into the calendar, and cancelled by its link", async ({
+test("the link in a confirmation mail removes the appointment from the calendar", async ({
   page,
   secondPage: visitorPage,
   owner,

@@ -4,6 +4,7 @@ import {
   buildAppointment,
   buildClient,
   buildMembership,
+  buildOrganisation,
 } from "@faunaday/shared/testing/records";
 import { screen } from "expo-router/testing-library";
 
@@ -76,6 +77,15 @@ test("Share hands the booking link to the share sheet", async () => {
   expect(services.shareText).toHaveBeenCalledWith(
     "https://faunaday.example.com/book/suds-and-snips",
   );
+});
+
+test("Home does not offer to copy the link while online booking is off", async () => {
+  await renderApp("/", {
+    records: { organisations: [buildOrganisation({ isOnlineBookingEnabled: false })] },
+  });
+
+  expect(await screen.findByText("Online booking is off")).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Copy" })).toBeNull();
 });
 
 test("settings warn when no staff member is bookable", async () => {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Screen } from "@/components/layout/Screen";
-import { contentWidth } from "@/theme/tokens";
+import { contentWidth, spacing } from "@/theme/tokens";
 
 interface TransferLayoutProps extends PropsWithChildren {
   header: ReactNode;
@@ -12,7 +12,9 @@ interface TransferLayoutProps extends PropsWithChildren {
   buttons?: ReactNode;
 }
 
-const COLUMN_STYLE = { maxWidth: contentWidth.form };
+const NOTICE_STYLE = { maxWidth: contentWidth.form };
+// Screen supplies the horizontal padding that contentWidth.form includes.
+const COLUMN_STYLE = { maxWidth: contentWidth.form - 2 * spacing.screenHorizontal };
 
 export function TransferLayout({
   header,
@@ -23,7 +25,7 @@ export function TransferLayout({
   const footer = buttons ? (
     <>
       {notice ? (
-        <View className="w-full self-center px-5 py-2" style={COLUMN_STYLE}>
+        <View className="w-full self-center px-5 py-2" style={NOTICE_STYLE}>
           {notice}
         </View>
       ) : null}

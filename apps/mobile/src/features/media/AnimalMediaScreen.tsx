@@ -1,4 +1,3 @@
-import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { listAnimalMedia } from "@faunaday/shared/selectors/media";
 import type { AnimalRead } from "@faunaday/shared/types/api";
@@ -59,7 +58,7 @@ function AnimalMedia({ animal }: { animal: AnimalRead }): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={joinDetails(t("media.title"), animal.name)} />}
+      header={<ScreenHeader title={t("media.title")} subtitle={animal.name} />}
       footer={footer}
       isScrollable={false}
     >

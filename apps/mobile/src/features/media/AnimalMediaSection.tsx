@@ -3,13 +3,11 @@ import { listAnimalMedia, listPhotoPairs } from "@faunaday/shared/selectors/medi
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { chunk } from "es-toolkit";
 import { router } from "expo-router";
-import Camera from "lucide-react-native/icons/camera";
 import { useState, type ReactNode } from "react";
 
+import { AddListItem } from "@/components/ui/AddListItem";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { useCacheSelector } from "@/stores/records";
 
@@ -34,14 +32,13 @@ export function AnimalMediaSection({ animal }: { animal: AnimalRead }): ReactNod
   if (!addAction && mediaList.length === 0) return null;
 
   return (
-    <Section title={t("media.title")} action={addAction}>
+    <Section title={t("media.title")} action={mediaList.length > 0 ? addAction : undefined}>
       {mediaList.length === 0 && (
         <ListCard>
-          <ListItem
-            title={t("media.empty.all")}
-            subtitle={t("media.empty.message", { name: animal.name })}
-            leading={<IconBadge icon={Camera} />}
-            onPress={addAction?.onPress}
+          <AddListItem
+            title={t("media.addFirst")}
+            subtitle={t("media.addFirstHint")}
+            onPress={() => setIsAdding(true)}
           />
         </ListCard>
       )}

@@ -1,6 +1,8 @@
 export const media = {
   title: "Media",
   add: "Add media",
+  addFirst: "Add a photo, video or PDF",
+  addFirstHint: "From the camera or your files",
   seeAll: "See all {{count}} files",
   kilobytes: "{{size}} KB",
   megabytes: "{{size}} MB",
@@ -62,7 +64,7 @@ export const media = {
   deletion: {
     label: "Delete {{name}}",
     title: "Delete this file?",
-    message: "{{name}} will be removed from the record for everyone. This can’t be undone.",
+    message: "“{{name}}” will be removed from the record for everyone. This can’t be undone.",
     confirm: "Delete file",
     done: "File deleted",
   },

@@ -3,6 +3,7 @@ import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ImportSample, ImportSampleAnimal } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { SpeciesTile } from "@/components/icons/SpeciesArtwork";
@@ -11,14 +12,16 @@ import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { ListItem } from "@/components/ui/ListItem";
 
 function formatAnimalDetails(animal: ImportSampleAnimal): string {
-  return joinDetails(
+  const description = joinDetails(
     t(`animals.species.${animal.species}`),
     animal.breed,
     animal.sex !== "unknown" && t(`animals.sexes.${animal.sex}`),
+  );
+  const measurements = joinDetails(
     animal.birthDate && formatDate(animal.birthDate, "dayMonthYear"),
     animal.weightKg !== null && formatWeight(animal.weightKg),
-    animal.microchip,
   );
+  return compact([description, measurements, animal.microchip]).join("\n");
 }
 
 export function ImportSampleCard({ sample }: { sample: ImportSample }): ReactNode {

@@ -1,8 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
 import type { ReactNode } from "react";
 
+import { useLeaveConfirmation } from "@/components/layout/useLeaveConfirmation";
 import { confirmAction } from "@/stores/feedback";
 
 import { ImportColumnsStep } from "./ImportColumnsStep";
@@ -14,19 +13,17 @@ import { ImportRunningStep } from "./ImportRunningStep";
 import { useImportWizard } from "./useImportWizard";
 
 export function ImportScreen(): ReactNode {
-  const navigation = useNavigation();
   const wizard = useImportWizard();
   const { previewedFile, summary, isImporting } = wizard;
 
-  usePreventRemove(previewedFile !== undefined && summary === undefined, async ({ data }) => {
-    const isConfirmed = await confirmAction({
+  useLeaveConfirmation(previewedFile !== undefined && summary === undefined, () =>
+    confirmAction({
       title: t("dataTransfer.import.leave.title"),
       message: t(`dataTransfer.import.leave.${isImporting ? "runningMessage" : "message"}`),
       confirmLabel: t("dataTransfer.import.leave.confirm"),
       cancelLabel: t("dataTransfer.import.leave.cancel"),
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+    }),
+  );
 
   if (!previewedFile) return <ImportFileStep wizard={wizard} />;
   if (summary) return <ImportDoneStep summary={summary} />;

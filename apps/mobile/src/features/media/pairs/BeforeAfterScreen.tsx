@@ -40,7 +40,10 @@ function AnimalPairs({ animal }: { animal: AnimalRead }): ReactNode {
   );
 
   return (
-    <Screen header={<ScreenHeader title={t("media.pair.title")} />} isScrollable={false}>
+    <Screen
+      header={<ScreenHeader title={t("media.pair.title")} subtitle={animal.name} />}
+      isScrollable={false}
+    >
       <RecordList
         records={otherPairs}
         header={listHeader}

@@ -48,7 +48,7 @@ function CaptureControls({ pair, tag }: PairSlotProps): ReactNode {
     <>
       <Touchable
         aria-label={t(`media.pair.${tag}.take`)}
-        className="flex-1 items-center justify-center gap-1.5 px-2 pt-4"
+        className="flex-1 items-center justify-center gap-1.5 px-2 pb-4 pt-12"
         onPress={() => addPhoto("camera")}
       >
         <IconBadge icon={Camera} size={56} />

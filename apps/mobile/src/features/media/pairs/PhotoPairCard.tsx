@@ -5,6 +5,7 @@ import type { PhotoPair } from "@faunaday/shared/selectors/media";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { useCardEdge } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
@@ -15,12 +16,13 @@ import { ComparisonSlider } from "./ComparisonSlider";
 import { PairSlot } from "./PairSlot";
 
 const SIDE_BY_SIDE_STYLE = { aspectRatio: 7 / 4 };
-const SLIDER_STYLE = { aspectRatio: 1 };
+const EMPTY_PAIR_STYLE = { minHeight: 168 };
 
 /** Shows the photos side by side. A complete pair can be switched to a slider. */
 export function PhotoPairCard({ pair }: { pair: PhotoPair }): ReactNode {
   const { before, after } = pair;
   const today = useToday();
+  const sliderAspectRatio = useBreakpoints().hasSideRail ? 4 / 3 : 1;
   const { timezone } = useActiveLocation();
   // An id, not a flag, because a list reuses this component for other pairs.
   const [comparedPairId, setComparedPairId] = useState<string>();
@@ -31,11 +33,14 @@ export function PhotoPairCard({ pair }: { pair: PhotoPair }): ReactNode {
     <View className="rounded-card bg-surface" style={useCardEdge()}>
       <View className="overflow-hidden rounded-card">
         {isComparing && before && after ? (
-          <View style={SLIDER_STYLE}>
+          <View style={{ aspectRatio: sliderAspectRatio }}>
             <ComparisonSlider before={before} after={after} />
           </View>
         ) : (
-          <View className="flex-row gap-0.5 bg-border" style={SIDE_BY_SIDE_STYLE}>
+          <View
+            className="flex-row gap-0.5 bg-border"
+            style={takenAt ? SIDE_BY_SIDE_STYLE : EMPTY_PAIR_STYLE}
+          >
             <PairSlot pair={pair} tag="before" />
             <PairSlot pair={pair} tag="after" />
           </View>

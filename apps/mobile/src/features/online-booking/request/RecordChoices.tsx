@@ -3,9 +3,11 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { listDuplicateClients } from "@faunaday/shared/selectors/duplicates";
 import { listBookableAnimals } from "@faunaday/shared/selectors/onlineBooking";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 
 import { ChipGroup } from "@/components/ui/Chip";
+import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
@@ -30,6 +32,16 @@ export function RecordChoices({ request, acceptance }: RecordChoicesProps): Reac
         reason: t(`clients.duplicates.reasons.${selectedMatch.reason}`),
       })
     : t("onlineBooking.request.newClientHint", { name: formatClientName(request) });
+
+  if (matches.length === 0)
+    return (
+      <Notice
+        tone="accent"
+        icon={UserPlus}
+        title={t("onlineBooking.request.newClient")}
+        message={hint}
+      />
+    );
 
   return (
     <>

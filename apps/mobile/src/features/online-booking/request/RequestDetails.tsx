@@ -1,5 +1,5 @@
 import { formatNearbyDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
-import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { formatClientName, formatEmail, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentSlot } from "@faunaday/shared/rules/appointments";
 import { toLocalDate } from "@faunaday/shared/rules/time";
@@ -31,7 +31,7 @@ function VisitorItem({ request }: { request: BookingRequestRead }): ReactNode {
   return (
     <ListItem
       title={name}
-      subtitle={compact([email, phone]).join("\n")}
+      subtitle={compact([formatEmail(email), phone]).join("\n")}
       leading={<InitialsAvatar name={name} />}
       action={
         phone ? (

@@ -57,13 +57,13 @@ export function ReminderSettingsScreen(): ReactNode {
             <ListItem
               title={t("onlineBooking.reminders.arrival")}
               subtitle={t("onlineBooking.reminders.dayBefore")}
-              leading={<IconBadge icon={LogIn} tone="boarding" />}
+              leading={<IconBadge icon={LogIn} />}
             />
           )}
           <ListItem
             title={t("onlineBooking.reminders.vaccination")}
             subtitle={t("onlineBooking.reminders.twoWeeksBefore")}
-            leading={<IconBadge icon={Syringe} tone="success" />}
+            leading={<IconBadge icon={Syringe} />}
           />
         </ListCard>
       </Section>
