@@ -8,8 +8,8 @@
 {% block title %}Cancel your booking with {{ organisation.name }}{% endblock %}
 
 {% block content %}
-<div>
-  <h1>Cancel this booking?</h1>
+<div class="page-title">
+  <h1>Cancel this {{ "request" if summary.state == "pending" else "booking" }}?</h1>
   <p class="muted">We’ll tell {{ organisation.name }}, and the time becomes free for others.</p>
 </div>
 {{ render_summary_card(summary) }}

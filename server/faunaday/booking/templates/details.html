@@ -13,7 +13,7 @@
 {% endmacro %}
 
 {% block content %}
-<h1>Your details</h1>
+<h1 class="page-title">Your details</h1>
 <form id="details" class="stack" method="post" action="{{ selection.build_url('/details', start=start.isoformat()) }}">
   <input type="hidden" name="formKey" value="{{ form_key }}">
   {% if is_rate_limited %}
@@ -25,8 +25,8 @@
   <div class="card">
     {{ render_summary_item(
       render_icon_badge("calendar"),
-      local_date | format_date(timezone),
-      format_time_range(start, start + selection.duration, timezone) ~ " · " ~ selection.treatment_types | join(", ", "name"),
+      local_date | format_short_date(timezone) ~ ", " ~ format_time_range(start, start + selection.duration, timezone),
+      selection.treatment_types | join(", ", "name"),
       back_url,
     ) }}
   </div>

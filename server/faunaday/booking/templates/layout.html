@@ -8,6 +8,8 @@
 <link rel="stylesheet" href="{{ build_static_url('booking.css') }}">
 {% endblock %}
 
+{% block body_class %}booking{% endblock %}
+
 {% block header %}
 {{ render_back_link(back_url) if back_url | default(none) else render_artwork("other") }}
 <div class="grow">
@@ -15,6 +17,11 @@
   <p class="secondary truncated">{{ location.name if location else "Online booking" }}</p>
 </div>
 {% if step_number is defined %}
-<span class="badge tone-accent">Step {{ step_number }} of 3</span>
+<div class="step-progress">
+  <span>Step {{ step_number }} of 3</span>
+  {% for segment_number in range(1, 4) %}
+  <span class="step-segment {{ 'is-reached' if segment_number <= step_number }}"></span>
+  {% endfor %}
+</div>
 {% endif %}
 {% endblock %}

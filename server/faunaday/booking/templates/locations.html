@@ -4,7 +4,7 @@
 {% set organisation = catalogue.organisation %}
 
 {% block content %}
-<div>
+<div class="page-title">
   <h1>Book an appointment</h1>
   <p class="muted">Where would you like to come?</p>
 </div>

@@ -1,5 +1,5 @@
 {% extends "booking/layout.html" %}
-{% from "pages/components.html" import render_action_bar, render_empty_state, render_icon %}
+{% from "pages/components.html" import render_action_bar, render_icon %}
 {% from "booking/components.html" import render_summary_card %}
 {% set organisation = summary.organisation %}
 {% set location = summary.location %}
@@ -11,11 +11,20 @@
   "expired": ("This request has expired", organisation.name ~ " wasn’t able to answer in time. Nothing has been booked."),
   "cancelled": ("Booking cancelled", "You’re welcome to book another time."),
 }[summary.state] %}
+{% set icon_name, tone = {
+  "pending": ("clock", "accent"),
+  "confirmed": ("check", "success"),
+  "past": ("check", "neutral"),
+}.get(summary.state, ("x", "neutral")) %}
 
 {% block title %}{{ title }} · {{ organisation.name }}{% endblock %}
 
 {% block content %}
-{{ render_empty_state(summary.request.species, title, message) }}
+<section class="empty-state">
+  <span class="icon-badge status-icon tone-{{ tone }}">{{ render_icon(icon_name) }}</span>
+  <h1>{{ title }}</h1>
+  <p class="muted">{{ message }}</p>
+</section>
 {{ render_summary_card(summary) }}
 {% endblock %}
 

@@ -14,12 +14,23 @@
 {% endif %}
 {% endmacro %}
 
+{% macro render_time_group(label, hours) %}
+{% for start in view.free_starts if (start | to_local_datetime(timezone)).hour in hours %}
+{% if loop.first %}
+<h3 class="field-label">{{ label }}</h3>
+{% endif %}
+<a class="option" href="{{ selection.build_url('/details', start=start.isoformat()) }}" rel="nofollow">{{ start | format_time(timezone) }}</a>
+{% endfor %}
+{% endmacro %}
+
 {% macro build_date_url(date) -%}
 {{ selection.build_url("/times", date=date.isoformat()) }}#calendar
 {%- endmacro %}
 
+{% block body_class %}booking is-wide{% endblock %}
+
 {% block content %}
-<div>
+<div class="page-title">
   <h1>Choose a day and time</h1>
   <p class="muted">{{ selection.treatment_types | join(", ", "name") }} · {{ selection.total_minutes | format_duration }}</p>
 </div>
@@ -46,27 +57,29 @@
   </div>
 </nav>
 
-<h2 class="section-title">{{ view.selected_date | format_date(timezone) }}</h2>
-{% if view.free_starts %}
-<nav class="option-grid" aria-label="Free times">
-  {% for start in view.free_starts %}
-  <a class="option" href="{{ selection.build_url('/details', start=start.isoformat()) }}" rel="nofollow">{{ start | format_time(timezone) }}</a>
-  {% endfor %}
-</nav>
-{% else %}
-<div class="card padded stack">
-  <div class="row">
-    {{ render_artwork("cat") }}
-    <div class="grow">
-      <p class="title">No free times on this day</p>
-      <p class="secondary">
-        {{ "The highlighted days still have room." if view.free_dates else "Try another month or fewer treatments, or contact us directly." }}
-      </p>
+<div class="stack">
+  <h2 class="section-title">{{ view.selected_date | format_date(timezone) }}</h2>
+  {% if view.free_starts %}
+  <nav class="option-grid" aria-label="Free times">
+    {{ render_time_group("Morning", range(12)) }}
+    {{ render_time_group("Afternoon", range(12, 18)) }}
+    {{ render_time_group("Evening", range(18, 24)) }}
+  </nav>
+  {% else %}
+  <div class="card padded stack">
+    <div class="row">
+      {{ render_artwork("cat") }}
+      <div class="grow">
+        <p class="title">No free times on this day</p>
+        <p class="secondary">
+          {{ "The highlighted days still have room." if view.free_dates else "Try another month or fewer treatments, or contact us directly." }}
+        </p>
+      </div>
     </div>
+    {% if view.next_free_date %}
+    <a class="button" href="{{ build_date_url(view.next_free_date) }}">Next free day: {{ view.next_free_date | format_short_date(timezone) }}</a>
+    {% endif %}
   </div>
-  {% if view.next_free_date %}
-  <a class="button" href="{{ build_date_url(view.next_free_date) }}">Next free day: {{ view.next_free_date | format_short_date(timezone) }}</a>
   {% endif %}
 </div>
-{% endif %}
 {% endblock %}

@@ -6,7 +6,7 @@
 {% set step_number = 1 %}
 
 {% block content %}
-<div>
+<div class="page-title">
   <h1>What would you like to book?</h1>
   <p class="muted">Choose one or more treatments for one animal.</p>
 </div>

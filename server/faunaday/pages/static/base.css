@@ -70,6 +70,13 @@ textarea {
   text-decoration: none;
 }
 
+@media (hover: hover) {
+  a:hover,
+  button:hover {
+    opacity: 0.88;
+  }
+}
+
 a:active,
 button:active {
   opacity: 0.7;

@@ -1,3 +1,43 @@
+.step-progress {
+  display: grid;
+  grid-template-columns: repeat(3, 1fr);
+  gap: 5px 3px;
+  color: var(--color-text-muted);
+  font-size: var(--font-size-meta);
+  font-weight: 700;
+}
+
+.step-progress > :first-child,
+.option-grid > h3 {
+  grid-column: 1 / -1;
+}
+
+.step-segment {
+  height: 5px;
+  border-radius: var(--radius-badge);
+  background: var(--color-surface-muted);
+}
+
+.step-segment.is-reached {
+  background: var(--color-accent);
+}
+
+.page-title {
+  margin-block: 4px;
+}
+
+.status-icon {
+  width: 72px;
+  height: 72px;
+  margin-bottom: 10px;
+  border-radius: var(--radius-badge);
+}
+
+.status-icon > .icon {
+  width: 34px;
+  height: 34px;
+}
+
 .color-dot {
   flex: none;
   width: 12px;
@@ -65,6 +105,10 @@ label.list-item,
   gap: 8px;
 }
 
+.option-grid > h3:not(:first-child) {
+  margin-top: 8px;
+}
+
 .option {
   display: grid;
   place-content: center;
@@ -119,4 +163,32 @@ label.list-item,
 
 .section-title {
   margin-top: 4px;
+}
+
+@media (min-width: 768px) {
+  .booking .content {
+    flex: none;
+    padding-block: 32px 4px;
+  }
+
+  /* The buttons follow the content, since the bottom of a large window is far from it. */
+  .booking .action-bar {
+    border-top-width: 0;
+    background: var(--color-background);
+  }
+
+  .is-wide .container {
+    max-width: var(--content-width-page);
+  }
+
+  .is-wide .content {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    align-items: start;
+    column-gap: 28px;
+  }
+
+  .is-wide .page-title {
+    grid-column: 1 / -1;
+  }
 }

@@ -10,14 +10,18 @@
 }
 
 .list-item {
+  position: relative;
   display: flex;
   align-items: center;
   gap: var(--spacing-card-gap);
   min-height: 56px;
 }
 
-.list-item + .list-item {
-  border-top-width: 1px;
+.list-item + .list-item::before {
+  content: "";
+  position: absolute;
+  inset: 0 var(--spacing-card-padding) auto;
+  border-top: 1px solid var(--color-border);
 }
 
 .icon {
@@ -116,6 +120,11 @@
   color: var(--color-accent-text);
 }
 
+.tone-success {
+  background: var(--color-success-soft);
+  color: var(--color-success-text);
+}
+
 .tone-warning {
   background: var(--color-warning-soft);
   color: var(--color-warning-text);
@@ -128,7 +137,6 @@
 
 .empty-state {
   display: flex;
-  flex: 1;
   flex-direction: column;
   align-items: center;
   justify-content: center;
@@ -138,9 +146,17 @@
   text-wrap: balance;
 }
 
+.empty-state:not(:has(~ .card)) {
+  flex: 1;
+}
+
 .empty-state > .artwork,
 .empty-state > .button {
   margin-block: 10px;
+}
+
+.empty-state > .button {
+  min-width: 176px;
 }
 
 .field {

@@ -84,6 +84,11 @@
   align-self: flex-end;
 }
 
+.inbox-entry {
+  display: grid;
+  gap: 2px;
+}
+
 .avatar {
   border-radius: var(--radius-badge);
   font-weight: 800;

@@ -26,7 +26,7 @@
   {% set message = entry.last_message %}
   <a class="list-item" href="/support/inbox/{{ message.conversation_id }}">
     <span class="icon-badge avatar" aria-hidden="true">{{ entry.user.display_name[:1] | upper }}</span>
-    <span class="grow">
+    <span class="grow inbox-entry">
       <span class="row">
         <span class="title truncated grow">{{ entry.user.display_name }}</span>
         <span class="secondary">{{ entry.age_text }}</span>

@@ -1,13 +1,10 @@
 {% extends "pages/layout.html" %}
-{% from "pages/components.html" import render_notice, render_text_field %}
+{% from "pages/components.html" import render_empty_state, render_notice, render_text_field %}
 
 {% block title %}Sign in · Support inbox{% endblock %}
 
 {% block content %}
-<div>
-  <h1>Support inbox</h1>
-  <p class="muted">Sign in with the Faunaday account that was made a support agent.</p>
-</div>
+{{ render_empty_state("dog", "Support inbox", "Sign in with your support agent account.") }}
 {% if error_code == "rate_limited" %}
 {{ render_notice("Too many attempts", "Wait a few minutes and try again.", "danger") }}
 {% elif error_code == "permission_denied" %}
