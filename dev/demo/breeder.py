@@ -128,7 +128,13 @@ def _add_weaned_litter(breeder: DemoOrganisation, adults: dict[str, Animal], own
     young[0].microchip = "999000045678201"
     breeder.add_client("Daniel Osei", "07700 900518", notes="Has reserved Gala.")
     breeder.add_client("Freya Lindqvist", "07700 900627", notes="Waiting for a golden girl.")
-    breeder.add_appointment(young[1], owner, breeder.get_instant(0, "15:00"), ["Buyer visit"])
+    breeder.add_appointment(
+        young[1],
+        owner,
+        breeder.get_instant(0, "15:00"),
+        ["Buyer visit"],
+        notes="Daniel Osei\n07700 900518",
+    )
 
 
 def _add_born_litter(

@@ -53,11 +53,20 @@ STAY_PLAN = [
 OVERDUE_GUEST = "Bramble"
 # Arrivals from this time today are left for the user to check in.
 PENDING_ARRIVALS_FROM = "08:30"
+# (time, category, the texts that alternate from day to day)
 DIARY_PLAN = [
-    ("07:45", DiaryCategory.MEAL, "Ate all of breakfast"),
-    ("10:20", DiaryCategory.WALK, "Long walk by the river"),
-    ("18:00", DiaryCategory.MEAL, "Left about half of dinner"),
-    ("18:05", DiaryCategory.HEALTH, "Bright and well"),
+    ("07:45", DiaryCategory.MEAL, ["Ate all of breakfast", "Cleared the bowl"]),
+    (
+        "10:20",
+        DiaryCategory.WALK,
+        ["Ball games in the paddock", "Orchard walk", "Long walk by the river"],
+    ),
+    ("18:00", DiaryCategory.MEAL, ["Ate all of dinner", "Left about half of dinner"]),
+    (
+        "18:05",
+        DiaryCategory.HEALTH,
+        ["Brushed, paws checked", "Settled quickly", "Bright and well"],
+    ),
 ]
 
 
@@ -126,10 +135,11 @@ def _add_diary(
     kennel: DemoOrganisation, stay: Stay, day_offsets: range, *, authors: list[User]
 ) -> None:
     for day_offset in day_offsets:
-        for index, (clock_time, category, text) in enumerate(DIARY_PLAN):
+        for index, (clock_time, category, texts) in enumerate(DIARY_PLAN):
             at = kennel.get_instant(day_offset, clock_time)
             if stay.planned_in < at < min(stay.planned_out, get_current_time()):
                 author_id = authors[index % len(authors)].id
+                text = texts[day_offset % len(texts)]
                 kennel.add_record(
                     DiaryEntry(
                         stay_id=stay.id, author_id=author_id, at=at, category=category, text=text

@@ -8,7 +8,7 @@ from reportlab.platypus import Paragraph, SimpleDocTemplate
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from dev.demo.pictures import Backdrop, Coat, draw_dog
+from dev.demo.pictures import ARRIVAL, BEACH, PARK, SALON, Coat, draw_dog
 from faunaday.animals.models import Animal
 from faunaday.appointments.models import Appointment, AppointmentStatus
 from faunaday.config import Settings
@@ -23,10 +23,6 @@ COATS_BY_ANIMAL_NAME = {
     "Bruno": Coat("#8D949E", "#666D78", "#E3E6EA"),
     "Ziggy": Coat("#A9714B", "#855235", "#D9B08C"),
 }
-ARRIVAL = Backdrop("#DDE1E6", "#E6E9ED", "#B9C1CB")
-SALON = Backdrop("#BFE5EA", "#D9F1F4", "#6DBBC7")
-PARK = Backdrop("#CDE6F7", "#EAF5FC", "#8CC68A")
-BEACH = Backdrop("#FBDDBB", "#FDEBD5", "#EDC98B")
 
 
 def add_media(db_session: Session, settings: Settings) -> None:
@@ -60,9 +56,9 @@ def _create_record_files(settings: Settings, animal: Animal, coat: Coat) -> list
         "At the beach.jpg": draw_dog(coat, BEACH, is_groomed=False),
         "Grooming consent.pdf": _write_consent_form(animal),
     }
-    added_at = get_current_time() - timedelta(days=29)
+    added_at = get_current_time().replace(hour=11, minute=20) - timedelta(days=100)
     return [
-        _create_media(settings, animal, content, added_at, file_name=file_name)
+        create_media(settings, animal, content, added_at, file_name=file_name)
         for file_name, content in contents_by_name.items()
     ]
 
@@ -74,12 +70,12 @@ def _create_pair(
     before = draw_dog(coat, ARRIVAL, is_groomed=False)
     after = draw_dog(coat, SALON)
     return [
-        _create_media(settings, animal, before, appointment.start, tag=MediaTag.BEFORE, **links),
-        _create_media(settings, animal, after, appointment.end, tag=MediaTag.AFTER, **links),
+        create_media(settings, animal, before, appointment.start, tag=MediaTag.BEFORE, **links),
+        create_media(settings, animal, after, appointment.end, tag=MediaTag.AFTER, **links),
     ]
 
 
-def _create_media(
+def create_media(
     settings: Settings, animal: Animal, content: BytesIO, created_at: datetime, **fields: Any
 ) -> Media:
     stored_file = store_file(settings, org_id=animal.org_id, source=content)

@@ -23,6 +23,13 @@ class Backdrop(NamedTuple):
     wall: str
     circles: str
     floor: str
+    bandana: str
+
+
+ARRIVAL = Backdrop("#DDE1E6", "#E6E9ED", "#B9C1CB", "#7C6BD6")
+SALON = Backdrop("#BFE5EA", "#D9F1F4", "#6DBBC7", "#D1608A")
+PARK = Backdrop("#CDE6F7", "#EAF5FC", "#8CC68A", "#D9584B")
+BEACH = Backdrop("#FBDDBB", "#FDEBD5", "#EDC98B", "#1A8FA1")
 
 
 class Oval(NamedTuple):
@@ -33,18 +40,19 @@ class Oval(NamedTuple):
 
 
 class Canvas:
-    def __init__(self, color: str, *, tuft_length: int) -> None:
-        self._image = Image.new("RGB", (CANVAS_SIZE * SUPERSAMPLING,) * 2, color)
+    def __init__(self, color: str, *, tuft_length: int, pixel_size: int) -> None:
+        self._scale = pixel_size * SUPERSAMPLING / CANVAS_SIZE
+        self._image = Image.new("RGB", (pixel_size * SUPERSAMPLING,) * 2, color)
         self._draw = ImageDraw.Draw(self._image)
         self._tuft_length = tuft_length
         self.generator = random.Random(color)
 
     def draw_oval(self, oval: Oval, color: str) -> None:
-        x, y, radius_x, radius_y = (value * SUPERSAMPLING for value in oval)
+        x, y, radius_x, radius_y = (value * self._scale for value in oval)
         self._draw.ellipse((x - radius_x, y - radius_y, x + radius_x, y + radius_y), color)
 
     def draw_polygon(self, points: list[tuple[float, float]], color: str) -> None:
-        self._draw.polygon([(x * SUPERSAMPLING, y * SUPERSAMPLING) for x, y in points], color)
+        self._draw.polygon([(x * self._scale, y * self._scale) for x, y in points], color)
 
     def draw_fur(self, oval: Oval, color: str) -> None:
         """Draw oval with an edge of tufts."""
@@ -63,13 +71,17 @@ class Canvas:
         return output
 
 
-def draw_dog(coat: Coat, backdrop: Backdrop, *, is_groomed: bool = True) -> BytesIO:
-    canvas = Canvas(backdrop.wall, tuft_length=0 if is_groomed else 70)
+def draw_dog(
+    coat: Coat, backdrop: Backdrop, *, is_groomed: bool = True, pixel_size: int = CANVAS_SIZE
+) -> BytesIO:
+    canvas = Canvas(backdrop.wall, tuft_length=0 if is_groomed else 70, pixel_size=pixel_size)
     _draw_backdrop(canvas, backdrop)
     canvas.draw_fur(Oval(500, 900, 235, 300), coat.ears)
     canvas.draw_fur(Oval(500, 930, 125, 210), coat.muzzle)
     if is_groomed:
-        canvas.draw_polygon([(325, 640), (675, 640), (690, 700), (500, 860), (310, 700)], "#D1608A")
+        canvas.draw_polygon(
+            [(325, 640), (675, 640), (690, 700), (500, 860), (310, 700)], backdrop.bandana
+        )
     canvas.draw_fur(Oval(500, 455, 225, 225), coat.base)
     for ear_x in (275, 725):
         canvas.draw_fur(Oval(ear_x, 485, 72, 170), coat.ears)

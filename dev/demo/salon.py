@@ -41,6 +41,9 @@ ANIMALS_BY_CLIENT = {
     "Victor Amadi": [("Coco", "dog", "Pomeranian", "f", 2.8)],
 }
 ALERTS = {"Biscuit": "Nervous of the dryer", "Miso": "Scratches when his belly is brushed"}
+REGULAR_ANIMAL_NAME = "Biscuit"
+# Every six weeks. Today's visit is in DAY_PLAN.
+REGULAR_DAY_OFFSETS = [-42, -84, -126, -168, -210, 42]
 VISIT_NOTES = [
     "10 mm body, round face, ears left long.",
     "Some matting behind the ears.",
@@ -126,8 +129,22 @@ def _add_appointments(
             treatment_names,
         )
 
+    regular_animal = animals[REGULAR_ANIMAL_NAME]
+    for day_offset, notes in zip(REGULAR_DAY_OFFSETS, cycle(VISIT_NOTES)):
+        salon.add_appointment(
+            regular_animal,
+            staff_users[0],
+            salon.get_instant(day_offset, "10:00"),
+            ["Bath", "Cut"],
+            notes=notes if day_offset < 0 else "",
+        )
+
     generator = random.Random(1)
-    dogs_and_cats = [animal for animal in animals.values() if animal.species in ("dog", "cat")]
+    dogs_and_cats = [
+        animal
+        for animal in animals.values()
+        if animal.species in ("dog", "cat") and animal is not regular_animal
+    ]
     animal_rotation = cycle(generator.sample(dogs_and_cats, len(dogs_and_cats)))
     for day_offset in [*range(-28, 0), *range(1, 15)]:
         slot_count = generator.randint(2, 6) if abs(day_offset) < 7 else generator.randint(0, 2)

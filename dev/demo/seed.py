@@ -5,9 +5,11 @@ from dev.demo.breeder import create_breeder
 from dev.demo.health import add_health_records
 from dev.demo.kennel import create_kennel
 from dev.demo.media import add_media
+from dev.demo.mobile_vet import create_mobile_vet
+from dev.demo.physiotherapy import create_physiotherapy_centre
+from dev.demo.portraits import add_portraits
 from dev.demo.salon import create_salon
 from dev.demo.support import SUPPORT_AGENT_EMAIL, add_support_agent
-from dev.demo.veterinary import create_veterinary_practices
 from faunaday.auth.models import User
 from faunaday.config import Settings
 from faunaday.core.database import Database
@@ -21,10 +23,12 @@ def seed_demo_data(database: Database, settings: Settings) -> None:
         if db_session.scalar(select(User.id).limit(1)) is None:
             create_salon(db_session)
             create_kennel(db_session)
-            create_veterinary_practices(db_session)
+            create_mobile_vet(db_session)
+            create_physiotherapy_centre(db_session)
             create_breeder(db_session)
             add_health_records(db_session)
             add_media(db_session, settings)
+            add_portraits(db_session, settings)
             add_booking_requests(db_session)
             add_support_agent(db_session)
 
