@@ -17,7 +17,15 @@ async function preparePhysioAccount(request) {
   const animalId = await findRecordId("/animals", ({ name }) => name === "Rocky");
   const planId = await findRecordId("/treatment-plans", (plan) => plan.animalId === animalId);
   const sessionId = await findRecordId("/sessions", (session) => session.planId === planId);
-  return { login, parameters: { animalId, planId, sessionId } };
+  const completedPlanId = await findRecordId(
+    "/treatment-plans",
+    ({ status }) => status === "completed",
+  );
+  const appointmentId = await findRecordId(
+    "/appointments",
+    (appointment) => appointment.animalId === animalId && appointment.status === "booked",
+  );
+  return { login, parameters: { animalId, planId, sessionId, completedPlanId, appointmentId } };
 }
 
 export const vet: SceneGroup = {
@@ -30,7 +38,20 @@ export const vet: SceneGroup = {
     { name: "report", path: "/visit-reports/{reportId}" },
     { name: "report-edit", path: "/visit-reports/{draftId}/edit" },
     { name: "report-sign", path: "/visit-reports/{draftId}/edit", buttons: ["Sign report"] },
+    { name: "report-delete", path: "/visit-reports/{draftId}/edit", buttons: ["Delete draft"] },
     { name: "report-new", path: "/visit-reports/new" },
+    {
+      name: "report-share-offline",
+      path: "/visit-reports/{reportId}",
+      isOffline: true,
+      buttons: ["Share PDF"],
+    },
+    { name: "follow-up-new", path: "/visit-reports/{reportId}", buttons: ["Add follow-up"] },
+    {
+      name: "report-sign-empty",
+      path: "/visit-reports/new?animalId={animalId}",
+      buttons: ["Sign report"],
+    },
   ],
 };
 
@@ -42,10 +63,24 @@ export const physio: SceneGroup = {
     { name: "animal", path: "/animals/{animalId}" },
     { name: "plan", path: "/treatment-plans/{planId}" },
     { name: "plan-menu", path: "/treatment-plans/{planId}", buttons: ["More actions"] },
+    {
+      name: "plan-stop",
+      path: "/treatment-plans/{planId}",
+      buttons: ["More actions", "Stop plan"],
+    },
+    {
+      name: "plan-delete",
+      path: "/treatment-plans/{planId}",
+      buttons: ["More actions", "Delete plan"],
+    },
+    { name: "plan-completed", path: "/treatment-plans/{completedPlanId}" },
+    { name: "plan-choose-animal", path: "/treatment-plans/new" },
     { name: "plan-edit", path: "/treatment-plans/{planId}/edit" },
     { name: "plan-schedule", path: "/treatment-plans/{planId}/schedule" },
     { name: "plan-new", path: "/treatment-plans/new?animalId={animalId}" },
     { name: "session-edit", path: "/sessions/{sessionId}/edit" },
+    { name: "session-delete", path: "/sessions/{sessionId}/edit", buttons: ["Delete session"] },
+    { name: "session-appointment", path: "/calendar/appointments/{appointmentId}" },
     { name: "session-new", path: "/sessions/new?planId={planId}" },
   ],
 };

@@ -1,11 +1,15 @@
+import { bookingRequests } from "./bookingRequests";
 import { breeder } from "./breeder";
 import { physio, vet } from "./clinical";
+import { files } from "./files";
 import { kennel } from "./kennel";
 import { longContent } from "./longContent";
+import { moduleStates } from "./moduleStates";
 import { newBusiness, newUser, signedOut } from "./newAccount";
 import { publicPages } from "./publicPages";
 import { salon } from "./salon";
 import { operator, settings } from "./settings";
+import { supportChat } from "./supportChat";
 
 export const SCENE_GROUPS = [
   signedOut,
@@ -18,6 +22,10 @@ export const SCENE_GROUPS = [
   breeder,
   vet,
   physio,
+  moduleStates,
+  files,
+  bookingRequests,
   longContent,
   publicPages,
+  supportChat,
 ];

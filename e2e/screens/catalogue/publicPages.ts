@@ -1,16 +1,57 @@
-import { ApiUser, createEmail } from "../../support/api";
-import { getButton, getField, submitSignIn } from "../../support/app";
-import { DEMO_PASSWORD } from "../accounts";
+import { execFileSync } from "node:child_process";
+
+import { acceptBookingRequest, submitBookingRequest } from "./bookingRequests";
+import { ApiUser, buildInstant, createEmail, WORKDAY } from "../../support/api";
+import { getButton, getField } from "../../support/app";
 import type { SceneGroup } from "../scene";
 
-const SUPPORT_QUESTION = "How do I add a second location?";
+// Reminders are sent only by a scheduled job, so the link is built with the server's own code.
+const PRINT_UNSUBSCRIBE_TOKEN = `
+import sys, uuid
+from dev.server import SECRET_KEY
+from faunaday.config import Settings
+from faunaday.pages.link_tokens import create_link_token
+settings = Settings(secret_key=SECRET_KEY)
+print(create_link_token(uuid.UUID(sys.argv[1]), settings, audience="unsubscribe"), end="")
+`;
 
-async function prepareAccount(request) {
+async function createBusiness(request) {
   const owner = new ApiUser(request);
   await owner.signUp("Maya Ortiz");
-  const { bookingSlug } = await owner.createOrganisation();
-  const { url: chatUrl } = await owner.sendRequest("POST", "/support/tickets");
-  return { parameters: { bookingSlug, chatUrl } };
+  return { owner, ...(await owner.createOrganisation()) };
+}
+
+async function prepareAccount(request) {
+  const { owner, bookingSlug } = await createBusiness(request);
+  const { id: clientId } = await owner.createClient();
+  const acceptedRequest = await submitBookingRequest(owner, "10:00");
+  await acceptBookingRequest(owner, acceptedRequest);
+  const chain = await createBusiness(request);
+  const [{ timezone, hoursRules }] = await chain.owner.listRecords("/locations");
+  const location = await chain.owner.sendRequest("POST", "/locations", {
+    name: "Beacon Road",
+    address: "30 Beacon Road, Herne Bay",
+    timezone,
+  });
+  await chain.owner.sendRequest("PUT", `/locations/${location.id}/hours-rules`, {
+    rules: hoursRules,
+  });
+  const closedBusiness = await createBusiness(request);
+  await closedBusiness.owner.sendRequest("PATCH", `/organisations/${closedBusiness.id}`, {
+    isOnlineBookingEnabled: false,
+  });
+  const parameters = {
+    bookingSlug,
+    confirmationUrl: acceptedRequest.statusUrl,
+    chainSlug: chain.bookingSlug,
+    closedSlug: closedBusiness.bookingSlug,
+    unsubscribeToken: execFileSync(
+      "server/.venv/bin/python",
+      ["-c", PRINT_UNSUBSCRIBE_TOKEN, clientId],
+      { encoding: "utf8", env: { PYTHONPATH: "server" } },
+    ),
+  };
+  return { parameters };
 }
 
 async function openTimes(page) {
@@ -19,10 +60,27 @@ async function openTimes(page) {
   await page.waitForURL(/times/);
 }
 
+async function openFullDay(page) {
+  await openTimes(page);
+  await page.getByRole("link", { name: "Next month" }).click();
+  await page.waitForURL(/month=/);
+  await page
+    .getByRole("link", { name: /no free times/ })
+    .first()
+    .click();
+}
+
 async function openDetails(page) {
   await openTimes(page);
   await page.getByRole("navigation", { name: "Free times" }).getByRole("link").last().click();
   await page.waitForURL(/details/);
+}
+
+async function openTakenTime(page) {
+  await openDetails(page);
+  const url = new URL(page.url());
+  url.searchParams.set("start", buildInstant(WORKDAY, "07:00"));
+  await page.goto(url.href);
 }
 
 async function sendRequest(page) {
@@ -41,17 +99,6 @@ async function openCancellation(page) {
   await page.waitForURL(/cancel/);
 }
 
-async function sendQuestion(page) {
-  await getField(page, "Message").fill(SUPPORT_QUESTION);
-  await getButton(page, "Send").click();
-  await page.getByRole("log").getByText(SUPPORT_QUESTION).waitFor();
-}
-
-async function openInbox(page) {
-  await submitSignIn(page, "support@example.com", DEMO_PASSWORD);
-  await getButton(page, "Sign out").waitFor();
-}
-
 export const publicPages: SceneGroup = {
   name: "public",
   prepareAccount,
@@ -60,12 +107,39 @@ export const publicPages: SceneGroup = {
     { name: "booking-treatments", path: "/book/{bookingSlug}" },
     { name: "booking-not-found", path: "/book/no-such-business" },
     { name: "unsubscribe-invalid", path: "/unsubscribe/expired" },
-    { name: "support-sign-in", path: "/support/inbox" },
+    { name: "unsubscribe", path: "/unsubscribe/{unsubscribeToken}" },
+    {
+      name: "unsubscribed",
+      path: "/unsubscribe/{unsubscribeToken}",
+      buttons: ["Unsubscribe"],
+      expectedText: "You’re unsubscribed",
+    },
+    { name: "booking-confirmed", path: "{confirmationUrl}" },
+    { name: "booking-locations", path: "/book/{chainSlug}", expectedText: "Beacon Road" },
+    { name: "booking-closed", path: "/book/{closedSlug}" },
+    {
+      name: "booking-no-treatment",
+      path: "/book/{bookingSlug}",
+      buttons: ["See free times"],
+      expectedText: "Choose a treatment",
+    },
+    {
+      name: "booking-no-times",
+      path: "/book/{bookingSlug}",
+      interact: openFullDay,
+      expectedText: "No free times on this day",
+    },
+    { name: "booking-time-taken", path: "/book/{bookingSlug}", interact: openTakenTime },
     { name: "booking-times", path: "/book/{bookingSlug}", interact: openTimes },
     { name: "booking-details", path: "/book/{bookingSlug}", interact: openDetails },
     { name: "booking-sent", path: "/book/{bookingSlug}", interact: sendRequest },
     { name: "booking-cancel", path: "/book/{bookingSlug}", interact: openCancellation },
-    { name: "support-chat", path: "{chatUrl}", interact: sendQuestion },
-    { name: "support-inbox", path: "/support/inbox", interact: openInbox },
+    {
+      name: "booking-cancelled",
+      path: "/book/{bookingSlug}",
+      interact: openCancellation,
+      buttons: ["Yes, cancel it"],
+      expectedText: "Booking cancelled",
+    },
   ],
 };
