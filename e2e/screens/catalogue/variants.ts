@@ -1,10 +1,10 @@
-import type { SceneGroup } from "../scene";
 import { breeder } from "./breeder";
 import { physio, vet } from "./clinical";
 import { kennel } from "./kennel";
 import { newUser, signedOut } from "./newAccount";
 import { salon } from "./salon";
 import { settings } from "./settings";
+import type { SceneGroup } from "../scene";
 
 const LARGE_TEXT = { name: "large-text", fontScale: 2 };
 const US_LOCALE = { name: "en-us", locale: "en-US" };
@@ -36,7 +36,7 @@ export const VARIANT_GROUPS = [
   ]),
   createVariant(LARGE_TEXT, settings, ["menu", "hours", "staff"]),
   createVariant(LARGE_TEXT, kennel, ["home", "boxes", "stay", "stay-edit"]),
-  createVariant(LARGE_TEXT, breeder, ["litter", "litter-weights", "pedigree"]),
+  createVariant(LARGE_TEXT, breeder, ["litter", "litter-weights", "pedigree", "visit"]),
   createVariant(LARGE_TEXT, vet, ["home", "report-edit"]),
   createVariant(LARGE_TEXT, physio, ["plan"]),
   createVariant(US_LOCALE, salon, ["home", "day", "month", "appointment-edit"]),

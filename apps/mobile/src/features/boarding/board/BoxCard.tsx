@@ -4,12 +4,10 @@ import {
   isOverCapacity,
   type BoxOccupancy,
 } from "@faunaday/shared/selectors/boxes";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useCardEdge } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 
@@ -45,12 +43,11 @@ function BoxHeading({ occupancy }: { occupancy: BoxOccupancy }): ReactNode {
 
 function FreePlaceLabel({ label }: { label: string }): ReactNode {
   return (
-    <View className="min-h-11 grow flex-row items-center justify-center gap-1">
-      <Icon icon={Plus} color="accentText" size={16} />
-      <Text variant="label" color="accentText">
-        {label}
-      </Text>
-    </View>
+    <Text
+      variant="label"
+      color="accentText"
+      className="my-auto py-3 text-center"
+    >{`+ ${label}`}</Text>
   );
 }
 

@@ -20,7 +20,7 @@ export function BuyerSearch({
 }): ReactNode {
   const [query, setQuery] = useState("");
   const clients = useCacheSelector((cache) =>
-    searchClients(cache, query).slice(0, MAX_RESULT_COUNT + 1),
+    searchClients(cache, query, { limit: MAX_RESULT_COUNT + 1 }),
   );
 
   return (
