@@ -33,7 +33,7 @@ jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("react-native-mmkv", () => ({ createMMKV: jest.fn() }));
 jest.mock("@/platform/native/IosPdfView", () => ({}));
 jest.mock("@/platform/native/NativeDateTimeTrigger", () => ({}));
-jest.useFakeTimers();
+jest.useFakeTimers({ advanceTimers: true });
 global.requestIdleCallback = (callback) => callback();
 
 const CREDENTIALS = { accessToken: "access", refreshToken: "refresh", user: { id: "user-1" } };

@@ -1,9 +1,13 @@
 import { FeedDevice } from "./support/feedDevice";
 import { buildAnimal, buildAppointment, buildClient } from "./support/records";
+import { COMPACTION_THRESHOLD } from "../src/offline/cacheCompaction";
+import { readManifest, writeCacheUpdate } from "../src/offline/cacheStorage";
 import { SNAPSHOT_LIFETIME_MS } from "../src/offline/homeSnapshot";
 import { buildUpdateMutation } from "../src/offline/mutationBuilders";
+import { listCacheEntries } from "../src/offline/RecordCache";
 
 const NOW_MS = Date.parse("2027-05-04T07:00:00Z");
+const LATE_BOOKING = buildAppointment({ id: "appointment-2", animalId: "unbooked-animal" });
 
 let device;
 
@@ -49,11 +53,24 @@ test("a start shows a change that arrived after the snapshot", async () => {
 
 test("a start has the client of a booking that arrived after the snapshot", async () => {
   await device.receiveChanges({
-    appointments: [buildAppointment({ id: "appointment-2", animalId: "unbooked-animal" })],
+    appointments: [LATE_BOOKING],
   });
 
   const { cache } = await device.restartApp();
 
+  expect(cache.getRecord("clients", "unbooked-client")).toBeDefined();
+});
+
+test("a start after a compaction has the client of a late booking", async () => {
+  const entries = listCacheEntries({ clients: [buildClient()] });
+  for (let index = 0; index < COMPACTION_THRESHOLD; index += 1)
+    await writeCacheUpdate(device.cacheStore, { entries });
+  await device.receiveChanges({ appointments: [LATE_BOOKING] });
+  await (await device.restartApp()).syncRecords();
+
+  const { cache } = await device.restartApp();
+
+  expect((await readManifest(device.cacheStore)).batches).toHaveLength(1);
   expect(cache.getRecord("clients", "unbooked-client")).toBeDefined();
 });
 

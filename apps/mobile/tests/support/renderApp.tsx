@@ -69,6 +69,7 @@ async function storeSignedInState(services, records) {
   await services.openStore("user-1.account").writeEntries([["state", JSON.stringify(state)]]);
   await writeCacheUpdate(services.openStore("user-1.org-1.cache"), {
     entries: listCacheEntries(changes),
+    cacheId: "cache-1",
     position: {
       cursor: "cursor",
       syncVersion: 1,

@@ -1,9 +1,8 @@
-import { noop } from "es-toolkit";
-
-import { compactStoredCache } from "./cacheCompaction";
+import { compactStoredCache, needsCompaction } from "./cacheCompaction";
 import {
   groupBatches,
   readBatches,
+  readCacheId,
   readManifest,
   writeCacheUpdate,
   type Batch,
@@ -14,18 +13,20 @@ import {
   needsNewSnapshot,
   readHomeSnapshot,
   writeHomeSnapshot,
-  type SnapshotOrigin,
+  type SnapshotMetadata,
 } from "./homeSnapshot";
+import { generateId } from "./ids";
 import type { KeyValueStore } from "./platform";
 import { listCacheEntries, type RecordCache } from "./RecordCache";
 
 /** Moves the server's records between a RecordCache and its store. */
 export class CachePersister {
-  /** As it was when Home's records were read. Both loads use it, so they see the same cache. */
-  private homeManifest?: CacheManifest;
-  private snapshotOrigin?: SnapshotOrigin;
+  /** The manifest from which the cache was filled. */
+  private manifest?: CacheManifest;
+  private cacheId?: string;
+  private snapshotMetadata?: SnapshotMetadata;
   private isWritable = true;
-  private hasTriedCompaction = false;
+  private isCompactionDue = false;
 
   constructor(
     private readonly cache: RecordCache,
@@ -35,15 +36,15 @@ export class CachePersister {
   /** Resolves to undefined if the store has no usable snapshot. */
   async loadHomeRecords(): Promise<CacheManifest | undefined> {
     try {
-      const [manifest, { records, ...origin }] = await Promise.all([
+      const [manifest, { records, ...metadata }] = await Promise.all([
         readManifest(this.store),
         readHomeSnapshot(this.store),
       ]);
-      this.homeManifest = manifest;
-      this.snapshotOrigin = origin;
+      this.manifest = manifest;
+      this.snapshotMetadata = metadata;
       this.cache.storeServerRecords(listCacheEntries(records));
       await this.loadBatches(
-        manifest.batches.filter(({ syncVersion }) => syncVersion > origin.syncVersion),
+        manifest.batches.filter(({ syncVersion }) => syncVersion > metadata.syncVersion),
       );
       return manifest;
     } catch {
@@ -52,23 +53,30 @@ export class CachePersister {
   }
 
   /** The cache is disposable: one that is damaged, half written or of another format is cleared. */
-  loadAllRecords(): Promise<CacheManifest | undefined> {
-    return (
-      this.loadManifest(this.homeManifest)
-        // Another browser tab may have compacted the batches while they were being read.
-        .catch(() => this.loadManifest())
-        .catch(() => this.store.clearEntries().then(() => undefined))
-    );
+  async loadAllRecords(): Promise<CacheManifest | undefined> {
+    try {
+      // The first attempt also fails if another browser tab compacts the batches meanwhile.
+      return await this.loadCurrentBatches().catch(() => this.loadCurrentBatches());
+    } catch {
+      this.cache.replaceServerRecords([]);
+      await this.clearStore();
+      return undefined;
+    }
   }
 
   /**
-   * After a failed write, sync continues in memory only. The stored position stays behind the gap,
-   * so the next launch fetches the missing records again.
+   * After a failed write, sync continues in memory only. The stored position does not advance, so
+   * the next launch fetches the missing records again.
    */
   async saveUpdate(update: CacheUpdate): Promise<void> {
     if (!this.isWritable) return;
     try {
-      await writeCacheUpdate(this.store, update);
+      const storedCacheId = await this.verifyCacheId();
+      this.cacheId = storedCacheId ?? generateId();
+      await writeCacheUpdate(
+        this.store,
+        storedCacheId ? update : { ...update, cacheId: this.cacheId },
+      );
     } catch {
       this.isWritable = false;
     }
@@ -76,32 +84,44 @@ export class CachePersister {
 
   async clearStore(): Promise<void> {
     await this.store.clearEntries();
+    this.cacheId = undefined;
+    this.snapshotMetadata = undefined;
     this.isWritable = true;
-    this.snapshotOrigin = undefined;
+    this.isCompactionDue = false;
   }
 
-  /** Speeds up the next launch. Call it under the sync lock. A failure here loses no record. */
+  /** Speeds up the next launch. Call it under the sync lock. A rejection loses no record. */
   async optimiseStore(syncVersion: number): Promise<void> {
+    const { isCompactionDue } = this;
     if (!this.isWritable) return;
-    if (!this.cache.hasPatches && needsNewSnapshot(this.snapshotOrigin, syncVersion)) {
-      this.snapshotOrigin = { syncVersion, takenAtMs: Date.now() };
-      await writeHomeSnapshot(this.store, this.cache, this.snapshotOrigin).catch(noop);
-    }
-    if (!this.hasTriedCompaction) {
-      this.hasTriedCompaction = true;
-      await compactStoredCache(this.store, this.cache).catch(noop);
-    }
+    // A compaction removes the duplicates on which the previous snapshot relies.
+    if (!isCompactionDue && !needsNewSnapshot(this.snapshotMetadata, syncVersion)) return;
+
+    await this.verifyCacheId();
+    if (this.cache.hasPatches) return;
+    this.isCompactionDue = false;
+    this.snapshotMetadata = { syncVersion, createdAtMs: Date.now() };
+    await writeHomeSnapshot(this.store, this.cache, this.snapshotMetadata);
+    if (isCompactionDue) await compactStoredCache(this.store, this.cache);
   }
 
-  private async loadManifest(knownManifest?: CacheManifest): Promise<CacheManifest> {
-    try {
-      const manifest = knownManifest ?? (await readManifest(this.store));
-      await this.loadBatches(manifest.batches);
-      return manifest;
-    } catch (error) {
+  /** Returns the stored id. Rejects if another browser tab has cleared the store. */
+  private async verifyCacheId(): Promise<string | undefined> {
+    const storedCacheId = await readCacheId(this.store);
+    if (this.cacheId && this.cacheId !== storedCacheId)
+      throw new Error(`storedCacheId=${storedCacheId} has replaced cacheId=${this.cacheId}`);
+    return storedCacheId;
+  }
+
+  private async loadCurrentBatches(): Promise<CacheManifest> {
+    const manifest = await readManifest(this.store);
+    if (this.manifest && this.manifest.cacheId !== manifest.cacheId)
       this.cache.replaceServerRecords([]);
-      throw error;
-    }
+    this.manifest = manifest;
+    await this.loadBatches(manifest.batches);
+    this.cacheId = manifest.cacheId;
+    this.isCompactionDue = needsCompaction(manifest.batches);
+    return manifest;
   }
 
   /** Reads one group at a time, so the screen stays responsive. */

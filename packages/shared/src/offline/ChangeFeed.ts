@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp, noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { CachePersister } from "./CachePersister";
@@ -51,7 +51,7 @@ export class ChangeFeed {
     this.persister = new CachePersister(cache, store);
   }
 
-  /** Resolves to whether they could be loaded without the other records. */
+  /** Resolves to whether Home's records could be loaded without the others. */
   async loadHomeRecords(): Promise<boolean> {
     const manifest = await this.persister.loadHomeRecords();
     if (manifest) this.state.setState({ position: manifest.position });
@@ -75,7 +75,7 @@ export class ChangeFeed {
         createPosition(page, position?.isFirstSyncComplete || !page.hasMore),
       );
     } while (page.hasMore);
-    await this.persister.optimiseStore(page.syncVersion);
+    await this.persister.optimiseStore(page.syncVersion).catch(noop);
   }
 
   /** Fetches a history route into the cache. The feed keeps the result current, so once is enough. */
@@ -109,16 +109,16 @@ export class ChangeFeed {
     );
     this.cache.mergeServerRecords(entries);
     const previousPosition = this.state.getState().position;
-    const hasMoved = position && position.cursor !== previousPosition?.cursor;
-    if (!hasMoved && entries.length === 0) return;
+    const hasCursorChanged = position && position.cursor !== previousPosition?.cursor;
+    if (!hasCursorChanged && entries.length === 0) return;
 
-    const canFollowSnapshot = position && previousPosition?.isFirstSyncComplete;
+    const isIncrementalUpdate = position && previousPosition?.isFirstSyncComplete;
     await this.persister.saveUpdate({
-      entries: canFollowSnapshot ? addReferencedEntries(this.cache, entries) : entries,
+      entries: isIncrementalUpdate ? addReferencedEntries(this.cache, entries) : entries,
       position,
     });
     // After the write, so that a first sync ends on screen only once it would survive a restart.
-    if (hasMoved) this.state.setState({ position });
+    if (hasCursorChanged) this.state.setState({ position });
   }
 
   private async rebuildCache(firstPage: ChangeFeedPage): Promise<void> {

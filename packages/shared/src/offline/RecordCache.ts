@@ -90,7 +90,7 @@ export class RecordCache {
     this.listeners.forEach((listener) => listener());
   }
 
-  /** Merges without telling the screens, for a load in several steps that ends in notifyListeners. */
+  /** Merges without notifying, for a load in several steps that ends in notifyListeners. */
   storeServerRecords(entries: readonly CacheEntry[]): void {
     for (const entry of entries) {
       if (!this.isNewerThanCached(entry)) continue;

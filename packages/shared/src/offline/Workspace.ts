@@ -89,6 +89,7 @@ export class Workspace {
       queue: this.queue,
       sender: new MutationSender(this.queue, this.http),
       runExclusive: async (task) => {
+        // A pull compares its records with the whole cache.
         await this.loadFromStorage();
         await platform.runExclusive(this.storage.namespace, task);
       },
@@ -124,10 +125,10 @@ export class Workspace {
 
   /** Resolves once Home can be shown, which may be before the whole cache has been read. */
   readonly loadHomeRecords = memoiseSuccess(async () => {
-    const parts = [this.queue, this.uploadQueue, this.drafts, this.preferences];
+    const stores = [this.queue, this.uploadQueue, this.drafts, this.preferences];
     const [hasHomeRecords] = await Promise.all([
       this.feed.loadHomeRecords(),
-      ...parts.map((part) => part.loadFromStorage()),
+      ...stores.map((store) => store.loadFromStorage()),
     ]);
     // A queued change may refer to any record.
     const hasQueuedChanges = this.queue.mutations.length + this.uploadQueue.uploads.length > 0;

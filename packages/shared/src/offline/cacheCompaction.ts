@@ -1,4 +1,10 @@
-import { buildBatchWrites, groupBatches, readBatches, readManifest } from "./cacheStorage";
+import {
+  buildBatchWrites,
+  groupBatches,
+  readBatches,
+  readManifest,
+  type Batch,
+} from "./cacheStorage";
 import type { KeyValueStore, StorageEntry } from "./platform";
 import type { CacheEntry, RecordCache } from "./RecordCache";
 
@@ -7,17 +13,18 @@ export const COMPACTION_THRESHOLD = 500;
 /** A single batch is rewritten only when a smaller share of its records is current. */
 const MIN_CURRENT_RECORD_SHARE = 0.8;
 
+export function needsCompaction(batches: readonly Batch[]): boolean {
+  return batches.length - groupBatches(batches).length >= COMPACTION_THRESHOLD;
+}
+
 /**
  * Merges small batches, and drops duplicates and superseded versions. Every record of cache must be
  * in store, and the caller must hold the sync lock, or this could restore what another tab cleared.
  */
 export async function compactStoredCache(store: KeyValueStore, cache: RecordCache): Promise<void> {
   const { batches } = await readManifest(store);
-  const groups = groupBatches(batches);
-  if (batches.length - groups.length < COMPACTION_THRESHOLD) return;
-
   const keptVersionsById = new Map<string, number>();
-  for (const group of groups) {
+  for (const group of groupBatches(batches)) {
     const entries = await readBatches(store, group);
     const keptEntries: CacheEntry[] = [];
     for (const entry of entries) {

@@ -13,6 +13,7 @@ import type { ChangeFeedPage, Changes } from "../types/api";
 /** Raise it when a record gains a field: devices then rebuild their cache from the server. */
 const CACHE_FORMAT_VERSION = 3;
 const POSITION_KEY = `position.v${CACHE_FORMAT_VERSION}`;
+const CACHE_ID_KEY = "cacheId";
 const BATCH_KEY_PREFIX = "batch:";
 /** Limits how long the parsing of one batch blocks the screen. */
 const MAX_BATCH_RECORD_COUNT = 2000;
@@ -33,13 +34,15 @@ export interface Batch {
 
 /** What a store holds, without its records. */
 export interface CacheManifest {
+  /** Written once, with the first batch, so it changes whenever the store is cleared. */
+  cacheId: string;
   position: FeedPosition;
   /** History routes that have been fetched whole. Each is stored as a key. */
   historyPaths: readonly string[];
   batches: readonly Batch[];
 }
 
-export interface CacheUpdate extends Partial<Pick<CacheManifest, "position" | "historyPaths">> {
+export interface CacheUpdate extends Partial<Omit<CacheManifest, "batches">> {
   entries: readonly CacheEntry[];
 }
 
@@ -71,12 +74,21 @@ export async function readJsonValues<Value>(
   return (await store.readValues(keys)).map((json) => JSON.parse(json ?? "") as Value);
 }
 
+export async function readCacheId(store: KeyValueStore): Promise<string | undefined> {
+  const [json] = await store.readValues([CACHE_ID_KEY]);
+  return json && (JSON.parse(json) as string);
+}
+
 /** Rejects if the cache is empty, half written or of another format. */
 export async function readManifest(store: KeyValueStore): Promise<CacheManifest> {
   // The position is read first, so the batches cover it even while another tab writes.
-  const [position] = (await readJsonValues(store, [POSITION_KEY])) as [FeedPosition];
+  const [cacheId, position] = (await readJsonValues(store, [CACHE_ID_KEY, POSITION_KEY])) as [
+    string,
+    FeedPosition,
+  ];
   const keys = await store.listKeys();
   return {
+    cacheId,
     position,
     historyPaths: keys.filter((key) => key.startsWith("/")),
     batches: keys.filter((key) => key.startsWith(BATCH_KEY_PREFIX)).map(parseBatchKey),
@@ -109,10 +121,11 @@ export async function readBatches(
 /** The position is written last, so it never claims records that were not stored. */
 export function writeCacheUpdate(
   store: KeyValueStore,
-  { entries, position, historyPaths = [] }: CacheUpdate,
+  { entries, cacheId, position, historyPaths = [] }: CacheUpdate,
 ): Promise<void> {
   const storageEntries = buildBatchWrites(entries);
   for (const path of historyPaths) storageEntries.push([path, "true"]);
+  if (cacheId) storageEntries.push([CACHE_ID_KEY, JSON.stringify(cacheId)]);
   if (position) storageEntries.push([POSITION_KEY, JSON.stringify(position)]);
   return store.writeEntries(storageEntries);
 }

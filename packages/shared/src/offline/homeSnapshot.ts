@@ -14,20 +14,21 @@ import type { Changes } from "../types/api";
 import type { CollectionName } from "../types/records";
 
 const SNAPSHOT_KEY = "homeSnapshot";
-/** Outlasts a long weekend. */
+/** Covers a business that is closed for three days. */
 export const SNAPSHOT_LIFETIME_MS = 4 * DAY_MS;
-/** Home counts the appointments of today and the six days after it. */
-const HOME_RANGE_MS = 8 * DAY_MS;
+/** Home shows today and six more dates. Each side has an extra day for clock changes. */
+const HOME_PAST_RANGE_MS = 2 * DAY_MS;
+const HOME_FUTURE_RANGE_MS = 8 * DAY_MS;
 const REFRESH_AGE_MS = DAY_MS / 2;
 const REFRESH_VERSION_COUNT = 100;
 
-export interface SnapshotOrigin {
-  /** The feed's version when the snapshot was taken. */
+export interface SnapshotMetadata {
+  /** The feed's version when the snapshot was created. */
   syncVersion: number;
-  takenAtMs: number;
+  createdAtMs: number;
 }
 
-interface HomeSnapshot extends SnapshotOrigin {
+interface HomeSnapshot extends SnapshotMetadata {
   records: Partial<Changes>;
 }
 
@@ -68,15 +69,18 @@ export function addReferencedEntries(
 
 function listHomeEntries(cache: RecordCache, nowMs: number): CacheEntry[] {
   const interval = {
-    startMs: nowMs - 2 * DAY_MS,
-    endMs: nowMs + SNAPSHOT_LIFETIME_MS + HOME_RANGE_MS,
+    startMs: nowMs - HOME_PAST_RANGE_MS,
+    endMs: nowMs + SNAPSHOT_LIFETIME_MS + HOME_FUTURE_RANGE_MS,
   };
   const appointments = listAppointmentsInInterval(cache, interval);
   return listCacheEntries({
     organisations: cache.listRecords("organisations"),
     memberships: cache.listRecords("memberships"),
     locations: cache.listRecords("locations"),
-    treatmentTypes: cache.listRecords("treatmentTypes"),
+    treatmentTypes: [
+      ...cache.listRecords("treatmentTypes"),
+      ...cache.listDeletedRecords("treatmentTypes"),
+    ],
     boxes: cache.listRecords("boxes"),
     timeOff: cache.listRecords("timeOff").filter(({ end }) => Date.parse(end) > nowMs),
     bookingRequests: cache.listByField("bookingRequests", "status", "pending"),
@@ -92,16 +96,16 @@ function listHomeEntries(cache: RecordCache, nowMs: number): CacheEntry[] {
 export function writeHomeSnapshot(
   store: KeyValueStore,
   cache: RecordCache,
-  origin: SnapshotOrigin,
+  metadata: SnapshotMetadata,
 ): Promise<void> {
-  const entries = addReferencedEntries(cache, listHomeEntries(cache, origin.takenAtMs));
-  const snapshot: HomeSnapshot = { ...origin, records: groupByCollection(entries) };
+  const entries = addReferencedEntries(cache, listHomeEntries(cache, metadata.createdAtMs));
+  const snapshot: HomeSnapshot = { ...metadata, records: groupByCollection(entries) };
   return store.writeEntries([[SNAPSHOT_KEY, JSON.stringify(snapshot)]]);
 }
 
-/** A snapshot from the future was taken before the device's clock was set back. */
-function isOlderThan({ takenAtMs }: SnapshotOrigin, maxAgeMs: number): boolean {
-  const ageMs = Date.now() - takenAtMs;
+/** A snapshot from the future was created before the device's clock was set back. */
+function isOlderThan({ createdAtMs }: SnapshotMetadata, maxAgeMs: number): boolean {
+  const ageMs = Date.now() - createdAtMs;
   return ageMs < 0 || ageMs > maxAgeMs;
 }
 
@@ -109,14 +113,17 @@ function isOlderThan({ takenAtMs }: SnapshotOrigin, maxAgeMs: number): boolean {
 export async function readHomeSnapshot(store: KeyValueStore): Promise<HomeSnapshot> {
   const [snapshot] = (await readJsonValues(store, [SNAPSHOT_KEY])) as [HomeSnapshot];
   if (isOlderThan(snapshot, SNAPSHOT_LIFETIME_MS))
-    throw new Error(`The snapshot with takenAtMs=${snapshot.takenAtMs} has expired`);
+    throw new Error(`The snapshot with createdAtMs=${snapshot.createdAtMs} has expired`);
   return snapshot;
 }
 
-export function needsNewSnapshot(origin: SnapshotOrigin | undefined, syncVersion: number): boolean {
+export function needsNewSnapshot(
+  metadata: SnapshotMetadata | undefined,
+  syncVersion: number,
+): boolean {
   return (
-    !origin ||
-    isOlderThan(origin, REFRESH_AGE_MS) ||
-    syncVersion - origin.syncVersion >= REFRESH_VERSION_COUNT
+    !metadata ||
+    isOlderThan(metadata, REFRESH_AGE_MS) ||
+    syncVersion - metadata.syncVersion >= REFRESH_VERSION_COUNT
   );
 }

@@ -119,7 +119,8 @@ function createSearch<R extends SearchableRecord, Related>(
     const { matches, iterator } = index.lastSearch;
     const results: R[] = [];
     for (let matchIndex = 0; results.length < limit; matchIndex += 1) {
-      const record = (matches[matchIndex] ??= iterator.next().value);
+      if (matchIndex === matches.length) matches.push(iterator.next().value);
+      const record = matches[matchIndex];
       if (!record) break;
       if (isIncluded(record)) results.push(record);
     }

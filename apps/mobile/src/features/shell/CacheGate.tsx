@@ -12,7 +12,7 @@ export interface ScreenGateProps extends PropsWithChildren {
   routeName: string;
 }
 
-/** Holds back every screen but Home until the whole cache has been read. */
+/** Replaces every screen but Home with a skeleton until the whole cache has been read. */
 export function CacheGate({ routeName, children }: ScreenGateProps): ReactNode {
   if (useIsCacheLoaded() || HOME_ROUTE_NAMES.includes(routeName)) return children;
   return (

@@ -1,5 +1,6 @@
 import type { Workspace } from "@faunaday/shared/offline/Workspace";
 import { listLocations } from "@faunaday/shared/selectors/organisation";
+import { noop } from "es-toolkit";
 import { Redirect } from "expo-router";
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from "react";
 import { useStore } from "zustand";
@@ -32,6 +33,8 @@ function ActiveOrganisationProvider({
     [workspace, records],
   );
 
+  // After a failure, every sync attempt repeats the load.
+  useEffect(() => void workspace.loadFromStorage().catch(noop), [workspace]);
   useEffect(() => workspace.startLiveUpdates(), [workspace]);
 
   if (!isFirstSyncComplete || !activeOrganisation) return <FirstSyncScreen workspace={workspace} />;

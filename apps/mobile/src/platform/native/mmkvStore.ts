@@ -1,5 +1,13 @@
 import type { KeyValueStore } from "@faunaday/shared/offline/platform";
+import { Platform } from "react-native";
 import { createMMKV } from "react-native-mmkv";
+
+/** Android pauses timers in the background. On iOS, a series of idle callbacks starves the timers. */
+function waitForNextTask(): Promise<unknown> {
+  return new Promise((resolve) =>
+    Platform.OS === "ios" ? setTimeout(resolve) : requestIdleCallback(resolve),
+  );
+}
 
 export function openMmkvStore(name: string): KeyValueStore {
   // By default MMKV discards a whole file whose checksum fails, which would lose a queue.
@@ -15,8 +23,7 @@ export function openMmkvStore(name: string): KeyValueStore {
     },
 
     async readValues(keys) {
-      // MMKV is synchronous. Unlike a timer, this also fires while Android has the app in the background.
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      await waitForNextTask();
       return keys.map((key) => storage.getString(key));
     },
 
