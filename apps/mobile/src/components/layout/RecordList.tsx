@@ -53,7 +53,7 @@ export function RecordList<Row extends { id: string }>({
   const [hasScrolled, setHasScrolled] = useState(false);
   // FlashList computes a layout for every row of its data, so it gets a long list in pages.
   const ownPaging = usePaging(scrollResetKey);
-  const { rowLimit, showNextPage } = paging ?? ownPaging;
+  const { rowLimit, raiseRowLimit } = paging ?? ownPaging;
   useEffect(() => {
     // Scrolling forces a layout in a browser, even when the offset is unchanged.
     if (listRef.current?.getAbsoluteLastScrollOffset())
@@ -77,7 +77,7 @@ export function RecordList<Row extends { id: string }>({
       onScroll={() => setHasScrolled(true)}
       getItemType={getRowType}
       onEndReached={() => {
-        if (records.length > rowLimit) showNextPage();
+        if (records.length > rowLimit) raiseRowLimit();
       }}
       onEndReachedThreshold={3}
       keyExtractor={(record) => record.id}

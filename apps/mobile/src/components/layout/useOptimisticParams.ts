@@ -11,16 +11,17 @@ export function useOptimisticParams(): [Params, (changes: Params) => void] {
   const navigation = useNavigation<{ setParams: (params: Params) => void }>();
   const urlParams = useLocalSearchParams<Record<string, string>>();
   const [pendingParams, setPendingParams] = useState<Params>();
-  const shownParams = useDeferredValue(pendingParams);
+  const deferredParams = useDeferredValue(pendingParams);
 
   useEffect(() => {
-    if (shownParams) navigation.setParams(shownParams);
-  }, [navigation, shownParams]);
+    if (deferredParams) navigation.setParams(deferredParams);
+  }, [navigation, deferredParams]);
 
   const isUrlCurrent = Object.entries(pendingParams ?? {}).every(
     ([name, value]) => urlParams[name] === value,
   );
-  if (pendingParams && pendingParams === shownParams && isUrlCurrent) setPendingParams(undefined);
+  if (pendingParams && pendingParams === deferredParams && isUrlCurrent)
+    setPendingParams(undefined);
 
   return [
     { ...urlParams, ...pendingParams },

@@ -1,18 +1,17 @@
 import { useState } from "react";
 
-const PAGE_ROW_COUNT = 60;
+const INITIAL_ROW_LIMIT = 60;
 
 export interface Paging {
   rowLimit: number;
-  showNextPage: () => void;
+  /** Doubles the limit, so that a scroll through thousands of rows takes few steps. */
+  raiseRowLimit: () => void;
 }
 
-/** How many rows of a long list to load. It returns to one page when resetKey changes. */
+/** How many rows of a long list to load. The limit starts again when resetKey changes. */
 export function usePaging(resetKey?: string): Paging {
-  const [state, setState] = useState({ resetKey, pageCount: 1 });
-  const pageCount = state.resetKey === resetKey ? state.pageCount : 1;
-  return {
-    rowLimit: pageCount * PAGE_ROW_COUNT,
-    showNextPage: () => setState({ resetKey, pageCount: pageCount * 2 }),
-  };
+  const [state, setState] = useState({ resetKey, rowLimit: INITIAL_ROW_LIMIT });
+  const rowLimit = state.resetKey === resetKey ? state.rowLimit : INITIAL_ROW_LIMIT;
+  if (rowLimit !== state.rowLimit) setState({ resetKey, rowLimit });
+  return { rowLimit, raiseRowLimit: () => setState({ resetKey, rowLimit: rowLimit * 2 }) };
 }

@@ -34,36 +34,18 @@ export function Divider({ className = "" }: { className?: string }): ReactNode {
   return <View className={`h-px bg-border ${className}`} />;
 }
 
-const ROW_DIVIDER = <Divider className="mx-cardPadding" />;
-
-/** A browser then skips the layout and paint of the row while it is out of view. */
-const SKIPPABLE_ROW_CLASS_NAME =
-  "web:[contain-intrinsic-height:auto_90px] web:[content-visibility:auto]";
-
-interface ListCardProps extends PropsWithChildren {
-  /** For a list that has no limit, and is not virtualised. */
-  isLong?: boolean;
-}
+export const ROW_DIVIDER = <Divider className="mx-cardPadding" />;
 
 /** A card of ListItem rows, with a divider between them. */
-export function ListCard({ isLong, children }: ListCardProps): ReactNode {
+export function ListCard({ children }: PropsWithChildren): ReactNode {
   return (
-    <View
-      className={`overflow-hidden rounded-card bg-surface ${isLong ? "web:block" : ""}`}
-      style={useCardEdge()}
-    >
+    <View className="overflow-hidden rounded-card bg-surface" style={useCardEdge()}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && ROW_DIVIDER}
-            {isLong ? (
-              <View testID="list-row" className={SKIPPABLE_ROW_CLASS_NAME}>
-                {row}
-              </View>
-            ) : (
-              row
-            )}
+            {row}
           </Fragment>
         ))}
     </View>

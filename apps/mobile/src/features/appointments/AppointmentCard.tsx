@@ -68,14 +68,16 @@ export const AppointmentCard = memo(function AppointmentCard({
   children,
 }: AppointmentCardProps): ReactNode {
   const { animal, client, staffName, treatments, timezone } = useAppointmentSummary(appointment);
-  const hasRoomForAvatar = useFontScale() <= MAX_FONT_SCALE_WITH_AVATAR;
+  const hasWidthForAvatar = useFontScale() <= MAX_FONT_SCALE_WITH_AVATAR;
   return (
     <ListCard>
       <ListItem
         title={animal?.name ?? ""}
         subtitle={joinDetails(
           // The visitor of an animal without a client is named in the first line of the notes.
-          client ? formatClientName(client) : appointment.notes.split("\n", 1)[0],
+          animal?.clientId === null
+            ? appointment.notes.split("\n", 1)[0]
+            : formatClientName(client),
           staffName && t("appointments.withStaff", { staffName }),
         )}
         leading={
@@ -85,7 +87,7 @@ export const AppointmentCard = memo(function AppointmentCard({
             isHighlighted={isHighlighted}
           />
         }
-        trailing={hasRoomForAvatar && <AnimalAvatar animal={animal} />}
+        trailing={hasWidthForAvatar && <AnimalAvatar animal={animal} />}
         onPress={() => onPress(appointment.id)}
       >
         <AppointmentBadges

@@ -7,13 +7,13 @@ import { toLocalDate } from "@faunaday/shared/rules/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import Check from "lucide-react-native/icons/check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { memo, type ReactNode } from "react";
+import { memo, useCallback, type ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
-import { useDeferredItems } from "@/components/layout/DeferredChildren";
+import { LongListCard } from "@/components/layout/LongListCard";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
-import { Card, ListCard } from "@/components/ui/Card";
+import { Card } from "@/components/ui/Card";
 import { ListItem } from "@/components/ui/ListItem";
 import { Text } from "@/components/ui/Text";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
@@ -104,7 +104,10 @@ export function MovementList({
   /** The other rows render after the first frame. */
   initialRowCount: number;
 }): ReactNode {
-  const renderedStays = useDeferredItems(stays, initialRowCount);
+  const renderRow = useCallback(
+    (stay: StayRead) => <MovementRow stay={stay} direction={direction} />,
+    [direction],
+  );
   if (stays.length === 0) {
     return (
       <Card>
@@ -114,11 +117,5 @@ export function MovementList({
       </Card>
     );
   }
-  return (
-    <ListCard isLong>
-      {renderedStays.map((stay) => (
-        <MovementRow key={stay.id} stay={stay} direction={direction} />
-      ))}
-    </ListCard>
-  );
+  return <LongListCard rows={stays} renderRow={renderRow} initialRowCount={initialRowCount} />;
 }

@@ -4,7 +4,7 @@ import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import FileUp from "lucide-react-native/icons/file-up";
 import Plus from "lucide-react-native/icons/plus";
-import { useDeferredValue, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
@@ -59,13 +59,13 @@ interface ClientListScreenProps {
 export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenProps): ReactNode {
   const [listKind, setListKind] = useState<ListKind>("clients");
   const [query, setQuery] = useState("");
-  const listedQuery = useDeferredValue(query).trim();
-  const paging = usePaging(listedQuery);
+  const trimmedQuery = query.trim();
+  const paging = usePaging(trimmedQuery);
   const limit = paging.rowLimit + 1;
   const records = useCacheSelector<readonly (ClientRead | AnimalRead)[]>((cache) =>
     listKind === "clients"
-      ? searchClients(cache, listedQuery, { limit })
-      : searchNonExternalAnimals(cache, listedQuery, { limit }),
+      ? searchClients(cache, trimmedQuery, { limit })
+      : searchNonExternalAnimals(cache, trimmedQuery, { limit }),
   );
   const addLabel = t(`${listKind}.add`);
   const selectedId = selection.animalId ?? selection.clientId;
@@ -93,7 +93,7 @@ export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenPr
       floatingButton={records.length > 0 && <FloatingButton label={addLabel} onPress={addRecord} />}
       isScrollable={false}
     >
-      {(records.length > 0 || query !== "" || listedQuery !== "") && (
+      {(records.length > 0 || query !== "") && (
         <PinnedSearchInput value={query} onChangeText={setQuery} />
       )}
       <RecordList
@@ -101,13 +101,13 @@ export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenPr
         records={records}
         paging={paging}
         emptyState={
-          listedQuery === "" ? (
+          trimmedQuery === "" ? (
             <EmptyListState listKind={listKind} onAdd={addRecord} />
           ) : (
-            <NoResultsState query={listedQuery} addLabel={addLabel} onAdd={addRecord} />
+            <NoResultsState query={trimmedQuery} addLabel={addLabel} onAdd={addRecord} />
           )
         }
-        scrollResetKey={listedQuery}
+        scrollResetKey={trimmedQuery}
         renderRecord={(record) => (
           <RecordCard record={record} isSelected={record.id === selectedId} onOpen={onOpenRecord} />
         )}

@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { searchAnimals, searchClients } from "@faunaday/shared/selectors/search";
 import { router } from "expo-router";
-import { memo, useDeferredValue, useEffect, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
@@ -21,8 +21,7 @@ import { useWorkspace } from "@/stores/workspace";
 import { RecordCard } from "./RecordCard";
 import { getRowType, listRecentRows, listSearchRows, type GroupHeading } from "./searchRows";
 
-/** Memoised, so that a keystroke renders the list once, with the deferred query. */
-const SearchResults = memo(function SearchResults({ query }: { query: string }): ReactNode {
+function SearchResults({ query }: { query: string }): ReactNode {
   const [expandedQuery, setExpandedQuery] = useState<string>();
   const paging = usePaging(query);
   const nowMs = useNowMs();
@@ -73,10 +72,6 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }):
       }
     />
   );
-});
-
-function DeferredSearchResults({ query }: { query: string }): ReactNode {
-  return <SearchResults query={useDeferredValue(query)} />;
 }
 
 /** Builds the search indexes while the keyboard opens, instead of on the first keystroke. */
@@ -95,7 +90,7 @@ function SearchPanel(): ReactNode {
   return (
     <>
       <PinnedSearchInput value={query} onChangeText={setQuery} autoFocus />
-      <DeferredSearchResults query={query.trim()} />
+      <SearchResults query={query.trim()} />
     </>
   );
 }

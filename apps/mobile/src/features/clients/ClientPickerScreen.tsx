@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { searchClients } from "@faunaday/shared/selectors/search";
 import type { ClientRead } from "@faunaday/shared/types/api";
-import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } from "react";
+import { useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
@@ -32,10 +32,10 @@ export function ClientPickerScreen({
   children,
 }: ClientPickerScreenProps): ReactNode {
   const [query, setQuery] = useState("");
-  const listedQuery = useDeferredValue(query).trim();
-  const paging = usePaging(listedQuery);
+  const trimmedQuery = query.trim();
+  const paging = usePaging(trimmedQuery);
   const clients = useCacheSelector((cache) =>
-    searchClients(cache, listedQuery, {
+    searchClients(cache, trimmedQuery, {
       limit: paging.rowLimit + 1,
       isIncluded: ({ id }) => id !== excludedClientId,
     }),
@@ -58,13 +58,13 @@ export function ClientPickerScreen({
           </ListCard>
         }
         emptyState={
-          listedQuery !== "" && (
+          trimmedQuery !== "" && (
             <Text color="textMuted" className="py-4 text-center">
-              {t("clients.noResults.message", { query: listedQuery })}
+              {t("clients.noResults.message", { query: trimmedQuery })}
             </Text>
           )
         }
-        scrollResetKey={listedQuery}
+        scrollResetKey={trimmedQuery}
         renderRecord={(client) => (
           <ListCard>
             <ClientListItem client={client} trailing={null} onPress={() => onSelect(client)} />

@@ -23,7 +23,7 @@ export function HomeHeader(): ReactNode {
   const { organisation } = useActiveOrganisation();
   const { hasSideRail } = useBreakpoints();
   const today = useToday();
-  const hasRoomForIcon = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICON;
+  const hasWidthForIcon = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICON;
   const searchButton = useAccess().calendar && (
     <IconButton icon={Search} label={t("common.search")} onPress={() => router.push("/search")} />
   );
@@ -31,9 +31,9 @@ export function HomeHeader(): ReactNode {
   if (hasSideRail) return <TabHeader title={formatDate(today, "long")}>{searchButton}</TabHeader>;
   return (
     <View
-      className={`min-h-[72px] flex-row items-center gap-1 pr-2.5 ${hasRoomForIcon ? "pl-5" : "pl-3"}`}
+      className={`min-h-[72px] flex-row items-center gap-1 pr-2.5 ${hasWidthForIcon ? "pl-5" : "pl-3"}`}
     >
-      {hasRoomForIcon && <BusinessIcon organisation={organisation} />}
+      {hasWidthForIcon && <BusinessIcon organisation={organisation} />}
       <OrganisationButton className="min-w-24 flex-1 px-2" />
       <SyncBadge />
       {searchButton}

@@ -22,7 +22,7 @@ import { useAccess } from "@/stores/access";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useMainActivity } from "@/stores/useMainActivity";
-import { useActiveOrganisation } from "@/stores/workspace";
+import { useActiveOrganisation, useIsCacheLoaded } from "@/stores/workspace";
 
 const MAX_APPOINTMENT_COUNT = 5;
 const SEARCH_DAY_COUNT = 62;
@@ -106,6 +106,8 @@ export function NextAppointmentsSection(): ReactNode {
   );
   const hasOtherContent =
     appointments.length > 0 || access.grooming || access.boarding || access.breeding;
+  // The next appointment may be later than the last day of Home's snapshot.
+  if (!useIsCacheLoaded() && appointments.length === 0) return null;
 
   return (
     <>

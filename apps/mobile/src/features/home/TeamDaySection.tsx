@@ -7,12 +7,12 @@ import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/s
 import type { AppointmentRead, MembershipRead } from "@faunaday/shared/types/api";
 import { isEqual, sortBy } from "es-toolkit";
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { useDeferredItems } from "@/components/layout/DeferredChildren";
 import { ListCard } from "@/components/ui/Card";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
+import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useNowMs, useToday } from "@/stores/clock";
@@ -21,7 +21,7 @@ import { useActiveLocation, useActiveOrganisation } from "@/stores/workspace";
 
 import { describeAvailability, listTreatmentRanges } from "./teamDay";
 
-const INITIAL_ROW_COUNT = 5;
+const PREVIEW_ROW_COUNT = 8;
 
 interface StaffDayRowProps {
   member: MembershipRead;
@@ -80,7 +80,8 @@ export function TeamDaySection(): ReactNode {
   const staffWithUserFirst = useCacheSelector((cache) =>
     sortBy(listActiveStaff(cache), [({ userId }) => userId !== workspace.userId]),
   );
-  const staff = useDeferredItems(staffWithUserFirst, INITIAL_ROW_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const staff = isExpanded ? staffWithUserFirst : staffWithUserFirst.slice(0, PREVIEW_ROW_COUNT);
   const appointments = useCacheSelector((cache) =>
     listScheduledAppointments(cache, location, today),
   );
@@ -101,7 +102,7 @@ export function TeamDaySection(): ReactNode {
           router.navigate({ pathname: "/calendar", params: { date: today, view: "day" } }),
       }}
     >
-      <ListCard isLong>
+      <ListCard>
         {staff.map((member) => (
           <StaffDayRow
             key={member.id}
@@ -110,6 +111,14 @@ export function TeamDaySection(): ReactNode {
             workingRange={workingRange}
           />
         ))}
+        {staff.length < staffWithUserFirst.length && (
+          <ListItem
+            title={t("common.seeAllCount", { count: staffWithUserFirst.length })}
+            titleColor="accentText"
+            trailing={null}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </ListCard>
     </Section>
   );

@@ -48,7 +48,6 @@ export const CalendarEvent = memo(function CalendarEvent({
 }: CalendarEventProps): ReactNode {
   const summary = useAppointmentSummary(appointment);
   const { gesture, dragOffset } = useEventDrag({
-    appointmentId: appointment.id,
     columnWidth,
     gridScroll,
     onDragChange: (isDragging) => onDragChange(isDragging ? appointment.staffUserId : undefined),

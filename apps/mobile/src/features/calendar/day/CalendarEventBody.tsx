@@ -75,7 +75,7 @@ export const CalendarEventBody = memo(function CalendarEventBody({
   const tintAlpha = TINT_ALPHA[useActiveColorScheme()];
   const { treatments, animal } = summary;
   const marks = listEventMarks(appointment, summary);
-  const hasRoomForTime =
+  const hasWidthForTime =
     width >= MIN_NAME_WIDTH + marks.length * MARK_WIDTH + timeRange.length * TIME_CHARACTER_WIDTH;
 
   return (
@@ -125,7 +125,7 @@ export const CalendarEventBody = memo(function CalendarEventBody({
         {marks.map(({ icon, color, label }) => (
           <Icon key={label} icon={icon} color={color} size={13} />
         ))}
-        {hasRoomForTime && (
+        {hasWidthForTime && (
           <Text
             variant="tab"
             color="text"

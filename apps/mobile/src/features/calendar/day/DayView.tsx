@@ -120,7 +120,7 @@ export function DayView({
             <View className="flex-row" style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
               <DayBackground date={date} />
               {leadingSpacer}
-              {renderedColumns.map((column, index) => (
+              {renderedColumns.map((column) => (
                 <StaffColumn
                   key={column.staffUserId}
                   column={column}

@@ -10,11 +10,11 @@ import {
   positionAppointments,
   type StaffColumnData,
 } from "@faunaday/shared/selectors/staffColumns";
-import type { TimeOffRead } from "@faunaday/shared/types/api";
+import type { AppointmentRead, TimeOffRead } from "@faunaday/shared/types/api";
 import { isEqual } from "es-toolkit";
 import { router } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import { memo, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -83,7 +83,11 @@ export const StaffColumn = memo(function StaffColumn({
       getDateInterval(date, timezone),
     ),
   }));
-  const events = positionAppointments(appointments, date, timezone);
+  // Blocks are keyed by position, so a colleague's change must not reorder them during a drag.
+  const [appointmentsAtDragStart, setAppointmentsAtDragStart] = useState<AppointmentRead[]>();
+  if (isRaised !== (appointmentsAtDragStart !== undefined))
+    setAppointmentsAtDragStart(isRaised ? appointments : undefined);
+  const events = positionAppointments(appointmentsAtDragStart ?? appointments, date, timezone);
 
   const emptySlotTap = Gesture.Tap()
     .runOnJS(true)

@@ -19,15 +19,12 @@ export interface DragOffset {
 }
 
 interface Drag {
-  appointmentId: string;
   pointer: PanGestureHandlerEventPayload;
   startScrollOffset: ScrollOffset;
   scrollOffset: ScrollOffset;
 }
 
 interface EventDragOptions {
-  /** Blocks are recycled. A drag is abandoned if its block comes to show another appointment. */
-  appointmentId: string;
   columnWidth: number;
   gridScroll: GridScroll;
   onDragChange: (isDragging: boolean) => void;
@@ -57,15 +54,11 @@ function snapDrag(
 }
 
 /** A long press and drag, snapped to columns and slots. dragOffset is undefined between drags. */
-export function useEventDrag({
-  appointmentId,
-  columnWidth,
-  gridScroll,
-  onDragChange,
-  onDrop,
-}: EventDragOptions): { gesture: PanGesture; dragOffset?: DragOffset } {
-  const [startedDrag, setDrag] = useState<Drag>();
-  const drag = startedDrag?.appointmentId === appointmentId ? startedDrag : undefined;
+export function useEventDrag({ columnWidth, gridScroll, onDragChange, onDrop }: EventDragOptions): {
+  gesture: PanGesture;
+  dragOffset?: DragOffset;
+} {
+  const [drag, setDrag] = useState<Drag>();
   const isDragging = drag !== undefined;
   usePreventBrowserScroll(isDragging);
 
@@ -90,7 +83,7 @@ export function useEventDrag({
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart((pointer) => {
       const scrollOffset = gridScroll.getOffset();
-      setDrag({ appointmentId, pointer, startScrollOffset: scrollOffset, scrollOffset });
+      setDrag({ pointer, startScrollOffset: scrollOffset, scrollOffset });
       onDragChange(true);
     })
     .onUpdate((pointer) => updateDrag({ pointer }))
