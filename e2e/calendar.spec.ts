@@ -1,7 +1,7 @@
 import { addDays } from "@faunaday/shared/rules/time";
 
 import { buildInstant, getToday, WORKDAY } from "./support/api";
-import { getButton, getField, getText, openApp } from "./support/app";
+import { getButton, getField, getText, openApp, openTab } from "./support/app";
 import { fillBooking, selectAnimal } from "./support/booking";
 import { expect, test } from "./support/fixtures";
 
@@ -158,4 +158,18 @@ test("Home rolls over at the location's midnight", async ({ page, owner }) => {
   await page.clock.setFixedTime(buildInstant(tomorrow, "00:00"));
 
   await expect(getText(page, /^1 booked/)).toBeVisible();
+});
+
+test("a link from Home replaces the day that was chosen in the calendar", async ({
+  page,
+  owner,
+}) => {
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+  await page.getByRole("radio", { name: /^Friday/ }).click();
+  await openTab(page, "Home");
+
+  await getButton(page, "Open calendar").click();
+
+  const dayOfMonth = Number(getToday().slice(8));
+  await expect(page.getByRole("radio", { name: new RegExp(`day,? ${dayOfMonth} `) })).toBeChecked();
 });

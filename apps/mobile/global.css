@@ -17,3 +17,7 @@ svg {
   position: relative;
   flex-shrink: 0;
 }
+
+[role]:not(input, [role="dialog"]):focus-visible {
+  outline: 2px solid rgb(var(--color-accent));
+}

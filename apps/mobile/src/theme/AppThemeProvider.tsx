@@ -11,6 +11,9 @@ import { ThemeVariables } from "./ThemeVariables";
 import { palettes } from "./tokens";
 import { ColorSchemeContext } from "./useColors";
 
+/** In a browser, a ripple forces a layout on every press. Buttons dim there instead. */
+const PAPER_SETTINGS = { rippleEffectEnabled: Platform.OS !== "web" };
+
 const navigationThemes = {
   light: {
     ...DefaultTheme,
@@ -41,7 +44,9 @@ export function AppThemeProvider({
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <ThemeVariables>
         <ThemeProvider value={navigationThemes[scheme]}>
-          <PaperProvider theme={paperThemes[scheme]}>{children}</PaperProvider>
+          <PaperProvider theme={paperThemes[scheme]} settings={PAPER_SETTINGS}>
+            {children}
+          </PaperProvider>
         </ThemeProvider>
       </ThemeVariables>
     </ColorSchemeContext>

@@ -185,6 +185,7 @@ export class Workspace {
   countUnsentChanges(): number {
     return (
       this.queue.mutations.filter(isUnsent).length +
+      this.queue.state.getState().unreadableCount +
       listUnsentUploads(this).length +
       listTypedReportIds(this).length
     );

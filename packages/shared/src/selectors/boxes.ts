@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from "es-toolkit";
 
 import { memoiseByList } from "./memoiseByList";
+import { memoiseSelector } from "./memoiseSelector";
 import { getArrivalTime, getDepartureTime, listStaysOnDate } from "./stays";
 import type { RecordCache } from "../offline/RecordCache";
 import { getDateInterval, type TimeInterval } from "../rules/intervals";
@@ -40,26 +41,26 @@ function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {
  * The active boxes, and the inactive ones that have a guest on date. A check-out frees its place,
  * except on a past date, which counts the guests who were there.
  */
-export function listBoxOccupancy(
-  cache: RecordCache,
-  location: LocationRead,
-  date: string,
-  nowMs: number,
-): BoxOccupancy[] {
-  const day = getDateInterval(date, location.timezone);
-  const options = { ...location, nowMs };
-  const staysByBoxId = groupBy(listStaysOnDate(cache, location, date, nowMs), (stay) => stay.boxId);
-  return listLocationBoxes(cache, location.id)
-    .filter((box) => box.active || box.id in staysByBoxId)
-    .map((box) => {
-      const stays = staysByBoxId[box.id] ?? [];
-      const intervals =
-        day.endMs <= nowMs
-          ? stays.map((stay) => getActualInterval(stay, nowMs))
-          : stays.filter(isOpenStay).map((stay) => getOccupiedInterval(stay, options));
-      return { box, stays, occupiedCount: countSimultaneous(intervals, day) };
-    });
-}
+export const listBoxOccupancy = memoiseSelector(
+  (cache: RecordCache, location: LocationRead, date: string, nowMs: number): BoxOccupancy[] => {
+    const day = getDateInterval(date, location.timezone);
+    const options = { ...location, nowMs };
+    const staysByBoxId = groupBy(
+      listStaysOnDate(cache, location, date, nowMs),
+      (stay) => stay.boxId,
+    );
+    return listLocationBoxes(cache, location.id)
+      .filter((box) => box.active || box.id in staysByBoxId)
+      .map((box) => {
+        const stays = staysByBoxId[box.id] ?? [];
+        const intervals =
+          day.endMs <= nowMs
+            ? stays.map((stay) => getActualInterval(stay, nowMs))
+            : stays.filter(isOpenStay).map((stay) => getOccupiedInterval(stay, options));
+        return { box, stays, occupiedCount: countSimultaneous(intervals, day) };
+      });
+  },
+);
 
 export function countFreePlaces({ box, occupiedCount }: BoxOccupancy): number {
   return box.active ? Math.max(0, box.capacity - occupiedCount) : 0;

@@ -1,6 +1,7 @@
 import { sortBy, uniq } from "es-toolkit";
 
 import { listCurrentHealthRecords } from "./health";
+import { memoiseSelector } from "./memoiseSelector";
 import type { RecordCache } from "../offline/RecordCache";
 import {
   getDateInterval,
@@ -72,22 +73,20 @@ export function listStaysOnDate(
 }
 
 /** Today's arrivals and departures, with the completed ones and those still due from earlier days. */
-export function getTodayMovements(
-  cache: RecordCache,
-  location: LocationRead,
-  nowMs: number,
-): DayMovements {
-  const getDate = (instant: InstantInput): string => toLocalDate(instant, location.timezone);
-  const today = getDate(nowMs);
-  const stays = listStaysOnDate(cache, location, today, nowMs);
-  const departures = stays.filter((stay) => getDate(getDepartureTime(stay)) <= today);
-  return {
-    arrivals: stays.filter(({ checkedInAt }) => !checkedInAt || getDate(checkedInAt) === today),
-    departures: sortBy(departures, ["plannedOut"]),
-    overnightCount: stays.filter((stay) => isOpenStay(stay) && getDate(stay.plannedOut) !== today)
-      .length,
-  };
-}
+export const getTodayMovements = memoiseSelector(
+  (cache: RecordCache, location: LocationRead, nowMs: number): DayMovements => {
+    const getDate = (instant: InstantInput): string => toLocalDate(instant, location.timezone);
+    const today = getDate(nowMs);
+    const stays = listStaysOnDate(cache, location, today, nowMs);
+    const departures = stays.filter((stay) => getDate(getDepartureTime(stay)) <= today);
+    return {
+      arrivals: stays.filter(({ checkedInAt }) => !checkedInAt || getDate(checkedInAt) === today),
+      departures: sortBy(departures, ["plannedOut"]),
+      overnightCount: stays.filter((stay) => isOpenStay(stay) && getDate(stay.plannedOut) !== today)
+        .length,
+    };
+  },
+);
 
 /** In order of planned arrival. */
 export function listAnimalStays(cache: RecordCache, animalId: string): StayRead[] {

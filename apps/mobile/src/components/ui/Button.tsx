@@ -51,7 +51,7 @@ export function Button({
   const backgroundColor = useColors()[background];
 
   return (
-    <View className={className}>
+    <View className={`web:active:opacity-60 ${className}`}>
       <TouchableRipple
         borderless
         role="button"

@@ -33,6 +33,7 @@ export function ListItem({
 }: ListItemProps): ReactNode {
   const hasChevron = onPress && trailing === undefined && !action;
   const className = `min-h-14 flex-row items-center gap-3 p-cardPadding ${action ? "flex-1" : ""}`;
+  const hoverClassName = onPress ? "web:hover:bg-tint" : "";
   const content = (
     <>
       {leading}
@@ -52,7 +53,10 @@ export function ListItem({
   );
 
   const row = onPress ? (
-    <Touchable className={`web:hover:bg-tint ${className}`} onPress={() => onPress()}>
+    <Touchable
+      className={action ? className : `${className} ${hoverClassName}`}
+      onPress={() => onPress()}
+    >
       {content}
     </Touchable>
   ) : (
@@ -61,7 +65,7 @@ export function ListItem({
 
   if (!action) return row;
   return (
-    <View className="flex-row items-center">
+    <View className={`flex-row items-center ${hoverClassName}`}>
       {row}
       <View className="flex-row items-center gap-2 pr-cardPadding">{action}</View>
     </View>

@@ -2,9 +2,9 @@ import { t } from "@faunaday/shared/i18n/translate";
 import {
   isOverCapacity,
   listBoxOccupancy,
+  listLocationBoxes,
   type BoxOccupancy,
 } from "@faunaday/shared/selectors/boxes";
-import { getTodayMovements } from "@faunaday/shared/selectors/stays";
 import { sumBy } from "es-toolkit";
 import { router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";
@@ -27,6 +27,7 @@ import type { Tone } from "@/theme/tones";
 
 import { MovementList } from "./MovementList";
 import { NoBoxesCard } from "./NoBoxes";
+import { useTodayMovements } from "./stayHooks";
 
 /** The rows that fit under the figures on a phone. */
 const VISIBLE_ROW_COUNT = 4;
@@ -101,9 +102,7 @@ export function BoardingHomeSection(): ReactNode {
   const today = useToday();
   const nowMs = useNowMs();
   const boxes = useCacheSelector((cache) => listBoxOccupancy(cache, location, today, nowMs));
-  const { arrivals, departures, overnightCount } = useCacheSelector((cache) =>
-    getTodayMovements(cache, location, nowMs),
-  );
+  const { arrivals, departures, overnightCount } = useTodayMovements();
   if (boxes.length === 0) return <NoBoxesCard />;
 
   const totalCapacity = sumBy(boxes, ({ box }) => box.capacity);
@@ -135,13 +134,25 @@ export function BoardingHomeSection(): ReactNode {
       <Section title={t("boarding.home.arrivals")}>
         <MovementList stays={arrivals} direction="in" initialRowCount={VISIBLE_ROW_COUNT} />
       </Section>
-      <Section title={t("boarding.home.departures")}>
-        <MovementList
-          stays={departures}
-          direction="out"
-          initialRowCount={Math.max(1, VISIBLE_ROW_COUNT - arrivals.length)}
-        />
-      </Section>
     </>
+  );
+}
+
+/** Apart from BoardingHomeSection, so that a wide window can show it beside the arrivals. */
+export function DeparturesSection(): ReactNode {
+  const location = useActiveLocation();
+  const { arrivals, departures } = useTodayMovements();
+  const hasBoxes = useCacheSelector((cache) =>
+    listLocationBoxes(cache, location.id).some((box) => box.active),
+  );
+  if (!hasBoxes && departures.length === 0) return null;
+  return (
+    <Section title={t("boarding.home.departures")}>
+      <MovementList
+        stays={departures}
+        direction="out"
+        initialRowCount={Math.max(1, VISIBLE_ROW_COUNT - arrivals.length)}
+      />
+    </Section>
   );
 }

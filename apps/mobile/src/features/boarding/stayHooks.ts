@@ -1,7 +1,9 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { getTodayMovements, type DayMovements } from "@faunaday/shared/selectors/stays";
 import type { LocationRead } from "@faunaday/shared/types/api";
 
-import { useRecord } from "@/stores/records";
+import { useNowMs } from "@/stores/clock";
+import { useCacheSelector, useRecord } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 /** A stay is shown in the time zone of its box's location, which may not be the active one. */
@@ -14,4 +16,10 @@ export function useBoxLocation(boxId: string | undefined): LocationRead {
 /** A member without the calendar permission receives stays but no animals. */
 export function useGuestName(animalId: string): string {
   return useRecord("animals", animalId)?.name ?? t("boarding.unknownGuest");
+}
+
+export function useTodayMovements(): DayMovements {
+  const location = useActiveLocation();
+  const nowMs = useNowMs();
+  return useCacheSelector((cache) => getTodayMovements(cache, location, nowMs));
 }

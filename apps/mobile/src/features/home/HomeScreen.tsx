@@ -1,11 +1,11 @@
 import { addDays } from "@faunaday/shared/rules/time";
 import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
-import { uniq } from "es-toolkit";
-import { useDeferredValue, type ReactNode } from "react";
+import { compact, uniq } from "es-toolkit";
+import { Fragment, useDeferredValue, type ReactNode } from "react";
 
 import { DeferredChildren } from "@/components/layout/DeferredChildren";
 import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
-import { BoardingHomeSection } from "@/features/boarding/BoardingHomeSection";
+import { BoardingHomeSection, DeparturesSection } from "@/features/boarding/BoardingHomeSection";
 import { BreedingHomeSection } from "@/features/breeding/BreedingHomeSection";
 import { ClinicalHomeSection } from "@/features/clinical/ClinicalHomeSection";
 import { HomeVisitsSection } from "@/features/clinical/HomeVisitsSection";
@@ -25,6 +25,9 @@ import { NextAppointmentsSection } from "./NextAppointmentsSection";
 import { SetupChecklist } from "./SetupChecklist";
 import { TeamDaySection } from "./TeamDaySection";
 import { WeekOverview } from "./WeekOverview";
+
+/** In a wide window, the first column ends with the first of these sections. */
+const MAIN_SECTION_KEYS = ["arrivals", "litters", "team", "appointments"];
 
 /** Fetches ahead the older history of the animals that the user will see today and tomorrow. */
 function useHistoryPrefetch(): void {
@@ -47,33 +50,31 @@ export function HomeScreen(): ReactNode {
   const isBreeder = useMainActivity() === "breeding";
   // The sections that test this read more than Home's snapshot holds.
   const isCacheLoaded = useDeferredValue(useIsCacheLoaded());
-  const hasModuleOverview = access.boarding || access.grooming || isBreeder;
   const showsHealth = access.boarding || access.clinic || access.breeding;
   useHistoryPrefetch();
 
-  const todaySections = (
-    <DeferredChildren initialCount={4}>
-      <HomeShortcuts />
-      {access.manager && <SetupChecklist />}
-      {access.calendar && <BookingRequestsSection />}
-      {access.boarding && <BoardingHomeSection />}
-      {isCacheLoaded && isBreeder && <BreedingHomeSection />}
-      {access.grooming && <WeekOverview />}
-      {access.grooming && <TeamDaySection />}
-      {access.clinical && <HomeVisitsSection />}
-      {access.calendar && !hasModuleOverview && <NextAppointmentsSection />}
-    </DeferredChildren>
-  );
+  const sections = compact([
+    <HomeShortcuts key="shortcuts" />,
+    access.manager && <SetupChecklist key="setup" />,
+    access.calendar && <BookingRequestsSection key="requests" />,
+    access.boarding && <BoardingHomeSection key="arrivals" />,
+    access.boarding && <DeparturesSection key="departures" />,
+    isBreeder && <Fragment key="litters">{isCacheLoaded && <BreedingHomeSection />}</Fragment>,
+    access.grooming && <WeekOverview key="week" />,
+    access.grooming && <TeamDaySection key="team" />,
+    access.clinical && <HomeVisitsSection key="homeVisits" />,
+    access.calendar && <NextAppointmentsSection key="appointments" />,
+    isCacheLoaded && access.clinical && <ClinicalHomeSection key="clinical" />,
+    isCacheLoaded && access.breeding && !isBreeder && <BreedingHomeSection key="breeding" />,
+    isCacheLoaded && showsHealth && <HealthDueSection key="health" />,
+    (access.grooming || organisation.isOnlineBookingEnabled) && <BookingLinkCard key="link" />,
+  ]);
+  const firstColumnLength =
+    sections.findIndex(({ key }) => key && MAIN_SECTION_KEYS.includes(key)) + 1;
 
   return (
-    <TwoColumnScreen header={<HomeHeader />} firstColumn={todaySections}>
-      <DeferredChildren initialCount={0}>
-        {access.calendar && hasModuleOverview && <NextAppointmentsSection />}
-        {isCacheLoaded && access.clinical && <ClinicalHomeSection />}
-        {isCacheLoaded && access.breeding && !isBreeder && <BreedingHomeSection />}
-        {isCacheLoaded && showsHealth && <HealthDueSection />}
-        {(access.grooming || organisation.isOnlineBookingEnabled) && <BookingLinkCard />}
-      </DeferredChildren>
+    <TwoColumnScreen header={<HomeHeader />} firstColumn={sections.slice(0, firstColumnLength)}>
+      <DeferredChildren initialCount={1}>{sections.slice(firstColumnLength)}</DeferredChildren>
     </TwoColumnScreen>
   );
 }

@@ -3,6 +3,7 @@ import { TREATMENT_MINUTES_LIMITS } from "@faunaday/shared/schemas/settings";
 import { listActiveTreatmentTypes } from "@faunaday/shared/selectors/organisation";
 import type { AppointmentItemInput, TreatmentTypeRead } from "@faunaday/shared/types/api";
 import { compact, uniq } from "es-toolkit";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -12,11 +13,32 @@ import { Chip } from "@/components/ui/Chip";
 import { ColorDot } from "@/components/ui/ColorDot";
 import { Notice } from "@/components/ui/Notice";
 import { NumberStepper } from "@/components/ui/NumberStepper";
+import { TextButton } from "@/components/ui/TextButton";
+import { useAccess } from "@/stores/access";
 import { useCacheSelector } from "@/stores/records";
 
 import { listTreatments } from "../useAppointmentSummary";
 
 const DURATION_STEP_MINUTES = 5;
+
+function NoTreatmentsNotice(): ReactNode {
+  const canAdd = useAccess().manager;
+  return (
+    <Notice
+      tone="neutral"
+      title={t("appointments.editor.noTreatmentTypes")}
+      message={canAdd ? undefined : t("appointments.editor.askForTreatmentTypes")}
+    >
+      {canAdd && (
+        <TextButton
+          label={t("settings.treatments.add")}
+          className="self-end"
+          onPress={() => router.push("/settings/treatments/new")}
+        />
+      )}
+    </Notice>
+  );
+}
 
 interface TreatmentPickerProps {
   items: readonly AppointmentItemInput[];
@@ -49,9 +71,7 @@ export function TreatmentPicker({ items, onChange, error }: TreatmentPickerProps
 
   return (
     <>
-      {treatmentTypes.length === 0 && (
-        <Notice tone="neutral" title={t("appointments.editor.noTreatmentTypes")} />
-      )}
+      {treatmentTypes.length === 0 && <NoTreatmentsNotice />}
       <View className="flex-row flex-wrap gap-2">
         {treatmentTypes.map((treatmentType) => (
           <Chip

@@ -14,7 +14,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import type { AppointmentSummary } from "@/features/appointments/useAppointmentSummary";
 import type { ColorName } from "@/theme/tokens";
-import { useActiveColorScheme } from "@/theme/useColors";
+import { useActiveColorScheme, useColors } from "@/theme/useColors";
 
 import { GRID_FONT_SCALE, MINUTE_HEIGHT } from "./geometry";
 
@@ -73,6 +73,7 @@ export const CalendarEventBody = memo(function CalendarEventBody({
   hiddenMinutes,
 }: CalendarEventBodyProps): ReactNode {
   const tintAlpha = TINT_ALPHA[useActiveColorScheme()];
+  const colors = useColors();
   const { treatments, animal } = summary;
   const marks = listEventMarks(appointment, summary);
   const hasWidthForTime =
@@ -96,7 +97,8 @@ export const CalendarEventBody = memo(function CalendarEventBody({
               top,
               ...extent,
               borderLeftColor: colorHex,
-              backgroundColor: colorHex + tintAlpha,
+              backgroundColor:
+                appointment.status === "noshow" ? colors.surfaceMuted : colorHex + tintAlpha,
             }}
           >
             {paddingTop + LABEL_HEIGHT <= height && (
