@@ -6,7 +6,7 @@ from tests.requests import get_error
 
 
 @pytest.fixture
-def young(create_own_animal, create_litter):
+def young_animal(create_own_animal, create_litter):
     litter = create_litter(sireId=create_own_animal(sex="m")["id"])
     return create_own_animal(
         damId=litter["damId"],
@@ -49,22 +49,24 @@ READERS = [fetch_by_id, fetch_from_list, fetch_from_feed, rename_animal, replay_
 
 
 @pytest.mark.parametrize("read_animal", READERS)
-def test_fields_are_returned_with_the_permission(owner_client, young, read_animal):
-    assert None not in get_breeding_values(read_animal(owner_client, young))
+def test_fields_are_returned_with_the_permission(owner_client, young_animal, read_animal):
+    assert None not in get_breeding_values(read_animal(owner_client, young_animal))
 
 
 @pytest.mark.parametrize("read_animal", READERS)
-def test_fields_are_null_without_the_permission(operator_client, young, read_animal):
-    assert get_breeding_values(read_animal(operator_client, young)) == {None}
+def test_fields_are_null_without_the_permission(operator_client, young_animal, read_animal):
+    assert get_breeding_values(read_animal(operator_client, young_animal)) == {None}
 
 
-def test_edit_without_the_permission_keeps_the_fields(owner_client, operator_client, young):
-    rename_animal(operator_client, young)
+def test_edit_without_the_permission_keeps_the_fields(owner_client, operator_client, young_animal):
+    rename_animal(operator_client, young_animal)
 
-    assert get_breeding_values(fetch_by_id(owner_client, young)) == get_breeding_values(young)
+    assert get_breeding_values(fetch_by_id(owner_client, young_animal)) == get_breeding_values(
+        young_animal
+    )
 
 
-def test_litter_filter_needs_the_permission(operator_client, young):
-    response = operator_client.get("/animals", params={"litterId": young["litterId"]})
+def test_litter_filter_needs_the_permission(operator_client, young_animal):
+    response = operator_client.get("/animals", params={"litterId": young_animal["litterId"]})
 
     assert get_error(response) == (403, "permission_denied")
