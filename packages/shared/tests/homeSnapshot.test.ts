@@ -1,5 +1,6 @@
 import { FeedDevice } from "./support/feedDevice";
 import { buildAnimal, buildAppointment, buildClient } from "./support/records";
+import { buildAppointmentCreation } from "../src/actions/appointments";
 import { COMPACTION_THRESHOLD } from "../src/offline/cacheCompaction";
 import { readManifest, writeCacheUpdate } from "../src/offline/cacheStorage";
 import { SNAPSHOT_LIFETIME_MS } from "../src/offline/homeSnapshot";
@@ -83,7 +84,25 @@ test.each([
   expect(isCacheLoaded(await device.restartApp())).toBe(true);
 });
 
-test("a start loads the whole cache when a change is queued", async () => {
+test("a queued change to today's appointment does not delay the start", async () => {
+  await device.workspace.saveMutations(
+    buildUpdateMutation("appointments", buildAppointment(), { status: "done" }),
+  );
+
+  expect(isCacheLoaded(await device.restartApp())).toBe(false);
+});
+
+test("a start has the client of a queued booking", async () => {
+  await device.workspace.saveMutations(
+    buildAppointmentCreation(LATE_BOOKING, { allowOverlap: true }),
+  );
+
+  const { cache } = await device.restartApp();
+
+  expect(cache.getRecord("clients", "unbooked-client")).toBeDefined();
+});
+
+test("a start loads the whole cache for a queued change outside the snapshot", async () => {
   await device.workspace.saveMutations(
     buildUpdateMutation("clients", buildClient({ id: "unbooked-client" }), { notes: "Call" }),
   );

@@ -1,4 +1,5 @@
 import { ChangeFeed } from "./ChangeFeed";
+import { coversQueues } from "./homeSnapshot";
 import { JsonStore } from "./JsonStore";
 import { MediaFiles } from "./MediaFiles";
 import { isUnsent, type Mutation } from "./mutation";
@@ -130,9 +131,7 @@ export class Workspace {
       this.feed.loadHomeRecords(),
       ...stores.map((store) => store.loadFromStorage()),
     ]);
-    // A queued change may refer to any record.
-    const hasQueuedChanges = this.queue.mutations.length + this.uploadQueue.uploads.length > 0;
-    if (!hasHomeRecords || hasQueuedChanges) await this.feed.loadFromStorage();
+    if (!hasHomeRecords || !coversQueues(this)) await this.feed.loadFromStorage();
   });
 
   readonly loadFromStorage = memoiseSuccess(async () => {

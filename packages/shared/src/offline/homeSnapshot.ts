@@ -7,6 +7,7 @@ import { compact, uniqBy } from "es-toolkit";
 import { groupByCollection, readJsonValues } from "./cacheStorage";
 import type { KeyValueStore } from "./platform";
 import { listCacheEntries, type CacheEntry, type RecordCache } from "./RecordCache";
+import type { Workspace } from "./Workspace";
 import { DAY_MS } from "../rules/time";
 import { listAppointmentsInInterval } from "../selectors/appointments";
 import { listCandidateStays } from "../selectors/stays";
@@ -125,5 +126,31 @@ export function needsNewSnapshot(
     !metadata ||
     isOlderThan(metadata, REFRESH_AGE_MS) ||
     syncVersion - metadata.syncVersion >= REFRESH_VERSION_COUNT
+  );
+}
+
+/** Whether the cache holds the record, with its animal and its client. */
+function hasRecordWithReferences(
+  cache: RecordCache,
+  collection: CollectionName,
+  id: string,
+): boolean {
+  const record = cache.getRecord(collection, id);
+  if (!record) return false;
+  if ("animalId" in record && record.animalId)
+    return hasRecordWithReferences(cache, "animals", record.animalId);
+  if ("clientId" in record && record.clientId)
+    return hasRecordWithReferences(cache, "clients", record.clientId);
+  return true;
+}
+
+/** Whether the loaded records are enough to show what is queued. A refusal may name any record. */
+export function coversQueues({ cache, queue, uploadQueue }: Workspace): boolean {
+  return (
+    queue.rejectedMutations.length === 0 &&
+    queue.mutations
+      .flatMap(({ recordPatches }) => recordPatches)
+      .every(({ collection, id }) => hasRecordWithReferences(cache, collection, id)) &&
+    uploadQueue.uploads.every(({ id }) => hasRecordWithReferences(cache, "media", id))
   );
 }
