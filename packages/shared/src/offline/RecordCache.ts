@@ -63,6 +63,14 @@ export class RecordCache {
     return this.getTable(collection).listByKey(getKeys, key);
   }
 
+  /** The keys of getKeys's index. It can include some that no longer have a record. */
+  listKeys<C extends CollectionName, Key>(
+    collection: C,
+    getKeys: (record: RecordOf<C>) => readonly Key[],
+  ): Key[] {
+    return this.getTable(collection).listKeys(getKeys) as Key[];
+  }
+
   /** The record as the server last sent it. */
   getServerRecord<C extends CollectionName>(collection: C, id: string): RecordOf<C> | undefined {
     return this.unpatchedRecordsById.has(id)

@@ -62,6 +62,10 @@ export class RecordTable<R extends TableRecord> {
     return bucket.records;
   }
 
+  listKeys(getKeys: IndexKeyFunction<R>): unknown[] {
+    return [...this.getIndex(getKeys).keys()];
+  }
+
   listByField(field: keyof R, value: unknown): readonly R[] {
     const getKeys = this.fieldKeyFunctions.get(field) ?? ((record: R) => [record[field]]);
     this.fieldKeyFunctions.set(field, getKeys);

@@ -3,15 +3,8 @@ import { sortBy } from "es-toolkit";
 import { isBookable } from "./animals";
 import { listCurrentHealthRecords } from "./health";
 import type { RecordCache } from "../offline/RecordCache";
-import { getDueStatus } from "../rules/health";
-import { countDaysBetween } from "../rules/time";
+import { getDueStatus, type DueStatus } from "../rules/health";
 import type { HealthRecordRead } from "../types/api";
-
-interface DueEntry {
-  record: HealthRecordRead;
-  /** Days between today and the next due date, in either direction. */
-  dayDistance: number;
-}
 
 /** The animal's current records that are overdue or due soon, earliest due date first. */
 export function listAnimalDueRecords(
@@ -25,42 +18,49 @@ export function listAnimalDueRecords(
   return sortBy(records, ["nextDueOn"]);
 }
 
-/** The key is an animal's record list, which keeps its identity until one of them changes. */
-const entriesByRecords = new WeakMap<object, { today: string; entries: DueEntry[] }>();
-
-function listDueEntries(cache: RecordCache, animalId: string, today: string): DueEntry[] {
-  const records = cache.listByField("healthRecords", "animalId", animalId);
-  const memoised = entriesByRecords.get(records);
-  if (memoised?.today === today) return memoised.entries;
-
-  const entries = listAnimalDueRecords(cache, animalId, today).map((record) => ({
-    record,
-    dayDistance: Math.abs(countDaysBetween(today, record.nextDueOn ?? today)),
-  }));
-  entriesByRecords.set(records, { today, entries });
-  return entries;
+function getDueDateKeys({ nextDueOn }: HealthRecordRead): number[] {
+  return nextDueOn ? [Date.parse(nextDueOn)] : [];
 }
 
-const resultsByCache = new WeakMap<
-  RecordCache,
-  { inputs: unknown[]; records: HealthRecordRead[] }
->();
+function isDue(cache: RecordCache, record: HealthRecordRead, today: string): boolean {
+  if (getDueStatus(record, today) === "upToDate") return false;
+  const animal = cache.getRecord("animals", record.animalId);
+  return (
+    animal !== undefined &&
+    isBookable(animal) &&
+    listCurrentHealthRecords(cache, animal.id).includes(record)
+  );
+}
 
 /**
  * Every living animal's overdue and soon due records, nearest to today first, so that clients who
- * left years ago do not hide this week's. Recomputed only when an input has changed.
+ * left years ago do not hide this week's.
  */
-export function listDueHealthRecords(cache: RecordCache, today: string): HealthRecordRead[] {
-  const animals = cache.listRecords("animals");
-  const inputs = [animals, cache.listRecords("healthRecords"), today];
-  const memoised = resultsByCache.get(cache);
-  if (memoised?.inputs.every((input, index) => input === inputs[index])) return memoised.records;
-
-  const records = animals
-    .filter(isBookable)
-    .flatMap(({ id }) => listDueEntries(cache, id, today))
-    .sort((entry, other) => entry.dayDistance - other.dayDistance)
-    .map(({ record }) => record);
-  resultsByCache.set(cache, { inputs, records });
-  return records;
+export function listDueHealthRecords(
+  cache: RecordCache,
+  today: string,
+  { limit = Infinity, status }: { limit?: number; status?: DueStatus } = {},
+): HealthRecordRead[] {
+  const todayMs = Date.parse(today);
+  const dueTimesMs = cache
+    .listKeys("healthRecords", getDueDateKeys)
+    .sort(
+      (timeMs, otherMs) =>
+        Math.abs(timeMs - todayMs) - Math.abs(otherMs - todayMs) || timeMs - otherMs,
+    );
+  const records: HealthRecordRead[] = [];
+  for (const dueTimeMs of dueTimesMs) {
+    if (records.length >= limit) break;
+    const dateRecords = cache.listByKey("healthRecords", getDueDateKeys, dueTimeMs);
+    records.push(
+      ...sortBy(
+        dateRecords.filter(
+          (record) =>
+            (!status || getDueStatus(record, today) === status) && isDue(cache, record, today),
+        ),
+        ["id"],
+      ),
+    );
+  }
+  return records.slice(0, limit);
 }

@@ -112,7 +112,10 @@ export function listParentCandidates(
   const { childIds } = criteria;
   const isSearching = query.trim() !== "";
   const animals = isSearching
-    ? searchAnimals(cache, query)
+    ? searchAnimals(cache, query, {
+        limit: maxCount,
+        isIncluded: (animal) => matchesCriteria(animal, criteria),
+      })
     : listLikelyParents(cache, childIds, today);
 
   const candidates: ParentCandidate[] = [];

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { RecordList } from "./RecordList";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
+import type { Paging } from "./usePaging";
 import { ListCard } from "../ui/Card";
 import { SectionHeader } from "../ui/Section";
 
@@ -16,6 +17,7 @@ interface CardListScreenProps<Row> {
   /** Consecutive rows with the same title form a group under that heading. */
   getGroupTitle?: (row: Row) => string;
   emptyState: ReactNode;
+  paging?: Paging;
   /** Scrolls away with the rows. */
   listHeader?: ReactNode;
   floatingButton?: ReactNode;
@@ -29,6 +31,7 @@ export function CardListScreen<Row extends { id: string }>({
   renderRow,
   getGroupTitle,
   emptyState,
+  paging,
   listHeader,
   floatingButton,
 }: CardListScreenProps<Row>): ReactNode {
@@ -46,6 +49,7 @@ export function CardListScreen<Row extends { id: string }>({
       isScrollable={false}
     >
       <RecordList
+        paging={paging}
         records={items}
         header={listHeader}
         emptyState={emptyState}

@@ -8,6 +8,8 @@ import type { TextButtonProps } from "./TextButton";
 interface PreviewSectionProps<Row> {
   title: string;
   rows: readonly Row[];
+  /** Whether rows is only the start of the list, whose length is then not shown. */
+  hasMoreRows?: boolean;
   maxRowCount: number;
   renderRow: (row: Row) => ReactNode;
   onSeeAll: () => void;
@@ -27,6 +29,7 @@ export function createSeeAllAction(
 export function PreviewSection<Row extends { id: string }>({
   title,
   rows,
+  hasMoreRows,
   maxRowCount,
   renderRow,
   onSeeAll,
@@ -36,7 +39,11 @@ export function PreviewSection<Row extends { id: string }>({
   return (
     <Section
       title={title}
-      action={isTruncated ? createSeeAllAction(title, rows.length, onSeeAll) : undefined}
+      action={
+        isTruncated
+          ? createSeeAllAction(title, hasMoreRows ? undefined : rows.length, onSeeAll)
+          : undefined
+      }
     >
       <ListCard>
         {rows.slice(0, maxRowCount).map((row) => (

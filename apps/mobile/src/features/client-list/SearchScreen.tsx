@@ -1,7 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { searchAnimals, searchClients } from "@faunaday/shared/selectors/search";
 import { router } from "expo-router";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
@@ -16,7 +15,6 @@ import { PinnedSearchInput } from "@/features/clients/PinnedSearchInput";
 import { pushRecordScreen } from "@/features/clients/recordNavigation";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
-import { useWorkspace } from "@/stores/workspace";
 
 import { RecordCard } from "./RecordCard";
 import { getRowType, listRecentRows, listSearchRows, type GroupHeading } from "./searchRows";
@@ -74,17 +72,6 @@ function SearchResults({ query }: { query: string }): ReactNode {
   );
 }
 
-/** Builds the search indexes while the keyboard opens, instead of on the first keystroke. */
-function useSearchIndexPreload(): void {
-  const { cache } = useWorkspace();
-  useEffect(() => {
-    const timers = [searchAnimals, searchClients].map((search) =>
-      setTimeout(() => search(cache, "", { limit: 1 })),
-    );
-    return () => timers.forEach(clearTimeout);
-  }, [cache]);
-}
-
 function SearchPanel(): ReactNode {
   const [query, setQuery] = useState("");
   return (
@@ -96,7 +83,6 @@ function SearchPanel(): ReactNode {
 }
 
 export function SearchScreen(): ReactNode {
-  useSearchIndexPreload();
   return (
     <Screen header={<ScreenHeader title={t("common.search")} />} isScrollable={false}>
       <SearchPanel />

@@ -1,9 +1,9 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { getDueStatus } from "@faunaday/shared/rules/health";
 import { listDueHealthRecords } from "@faunaday/shared/selectors/healthDue";
 import { useState, type ReactNode } from "react";
 
 import { CardListScreen } from "@/components/layout/CardListScreen";
+import { usePaging } from "@/components/layout/usePaging";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useToday } from "@/stores/clock";
@@ -21,15 +21,22 @@ const FILTER_OPTIONS = DUE_FILTERS.map((filter) => ({
 export function HealthDueScreen(): ReactNode {
   const today = useToday();
   const [filter, setFilter] = useState<(typeof DUE_FILTERS)[number]>("all");
-  const records = useCacheSelector((cache) => listDueHealthRecords(cache, today));
+  const paging = usePaging(filter);
+  const records = useCacheSelector((cache) =>
+    listDueHealthRecords(cache, today, {
+      limit: paging.rowLimit + 1,
+      status: filter === "all" ? undefined : filter,
+    }),
+  );
 
   return (
     <CardListScreen
       title={t("health.due.title")}
-      rows={records.filter((record) => filter === "all" || getDueStatus(record, today) === filter)}
+      rows={records}
+      paging={paging}
       renderRow={(record) => <HealthDueItem record={record} />}
       listHeader={
-        records.length > 0 && (
+        (records.length > 0 || filter !== "all") && (
           <SegmentedControl
             label={t("clients.listSwitch")}
             options={FILTER_OPTIONS}

@@ -10,14 +10,18 @@ import { useCacheSelector } from "@/stores/records";
 import { HealthDueItem } from "./HealthDueItem";
 
 const PREVIEW_ROW_COUNT = 3;
+const COUNTED_ROW_LIMIT = 30;
 
 export function HealthDueSection(): ReactNode {
   const today = useToday();
-  const records = useCacheSelector((cache) => listDueHealthRecords(cache, today));
+  const records = useCacheSelector((cache) =>
+    listDueHealthRecords(cache, today, { limit: COUNTED_ROW_LIMIT }),
+  );
   return (
     <PreviewSection
       title={t("health.due.title")}
       rows={records}
+      hasMoreRows={records.length === COUNTED_ROW_LIMIT}
       maxRowCount={PREVIEW_ROW_COUNT}
       renderRow={(record) => <HealthDueItem record={record} />}
       onSeeAll={() => router.push("/health-records/due")}
