@@ -140,3 +140,17 @@ test.each([
     expectedCount,
   );
 });
+
+test("two sessions on one date are numbered by their start times", () => {
+  const cache = buildPlanCache({
+    appointments: [
+      buildAppointment(),
+      buildAppointment({ id: "appointment-2", start: "2027-05-04T06:00:00Z" }),
+    ],
+    sessions: [linkedSession, buildSession({ id: "session-2", appointmentId: "appointment-2" })],
+  });
+
+  const { entries } = getPlanProgress(cache, buildPlan());
+
+  expect(entries.map(({ session }) => session.id)).toEqual(["session-2", "session-1"]);
+});

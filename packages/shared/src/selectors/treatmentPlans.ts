@@ -20,7 +20,7 @@ export interface SessionEntry {
 }
 
 export interface PlanProgress {
-  /** In order of date. */
+  /** In order of date and time. */
   entries: SessionEntry[];
   openEntries: SessionEntry[];
   doneCount: number;
@@ -61,7 +61,7 @@ export function getPlanProgress(cache: RecordCache, plan: TreatmentPlanRead): Pl
     cache
       .listByField("sessions", "planId", plan.id)
       .map((session) => getSessionEntry(cache, session)),
-    ["date", (entry) => entry.session.id],
+    ["date", (entry) => entry.clockTime ?? "", (entry) => entry.session.id],
   );
   const countedEntries = entries.filter((entry) => entry.state !== "missed");
   countedEntries.forEach((entry, index) => (entry.ordinal = index + 1));
