@@ -132,6 +132,20 @@ test("a new buyer becomes the animal's client", async ({ page, owner }) => {
     );
 });
 
+test("a new buyer's visit shows on Home with their name", async ({ page, owner }) => {
+  await createLitter(owner, ["Clove"]);
+  await openApp(page, owner);
+
+  await getButton(page, "Book a visit").click();
+  await getField(page, "Buyer’s name").fill("Daniel Osei");
+  await page.getByRole("radio", { name: "Clove" }).click();
+  await getButton(page, "Choose a time").click();
+  await page.getByRole("checkbox", { name: "Buyer visit" }).click();
+  await getButton(page, /^Save/).click();
+
+  await expect(getButton(page, /Clove Daniel Osei Buyer visit/)).toBeVisible();
+});
+
 test("the buyer's record downloads as a PDF", async ({ page, owner }) => {
   const animal = await owner.createAnimal({ handedOverOn: getToday() });
   await openApp(page, owner, `/animals/${animal.id}/buyer`);

@@ -36,7 +36,7 @@ def add_health_records(db_session: Session) -> None:
         ~exists().where(HealthRecord.animal_id == Animal.id),
         ~exists().where(WeightEntry.animal_id == Animal.id),
     )
-    animals = db_session.scalars(adult_animals.order_by(Animal.name)).all()
+    animals = db_session.scalars(adult_animals.order_by(Animal.name, Animal.microchip)).all()
     for index, animal in enumerate(animals):
         booster_due_on = today + timedelta(days=DAYS_UNTIL_BOOSTER[index % len(DAYS_UNTIL_BOOSTER)])
         records: list[HealthRecord | WeightEntry] = [

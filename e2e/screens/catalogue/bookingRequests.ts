@@ -1,6 +1,7 @@
 import { pick } from "es-toolkit";
 
-import { ApiUser, buildInstant, createEmail, WORKDAY } from "../../support/api";
+import { createBusiness } from "./createBusiness";
+import { buildInstant, createEmail, WORKDAY, type ApiUser } from "../../support/api";
 import { getLogin } from "../accounts";
 import type { SceneGroup } from "../scene";
 
@@ -32,9 +33,7 @@ export async function acceptBookingRequest(owner: ApiUser, request) {
 }
 
 async function prepareAccount(request) {
-  const owner = new ApiUser(request);
-  await owner.signUp("Maya Ortiz");
-  await owner.createOrganisation();
+  const { owner } = await createBusiness(request);
   const acceptedRequest = await submitBookingRequest(owner, "14:00");
   await acceptBookingRequest(owner, acceptedRequest);
   const overlappingRequest = await submitBookingRequest(owner, "10:00");

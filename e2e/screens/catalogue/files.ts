@@ -1,4 +1,4 @@
-import { ApiUser } from "../../support/api";
+import { createBusiness } from "./createBusiness";
 import { getButton } from "../../support/app";
 import {
   addMedia,
@@ -15,9 +15,7 @@ const MEDIA_PATH = "/animals/{emptyAnimalId}/media";
 const IMPORT_PATH = "/settings/import";
 
 async function prepareAccount(request) {
-  const owner = new ApiUser(request);
-  await owner.signUp("Maya Ortiz");
-  await owner.createOrganisation();
+  const { owner } = await createBusiness(request);
   const { id: animalId, clientId } = await owner.createAnimal();
   const pairId = crypto.randomUUID();
   for (const tag of ["before", "after"]) await uploadMedia(owner, PHOTO, { animalId, tag, pairId });

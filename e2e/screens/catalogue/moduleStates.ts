@@ -1,13 +1,12 @@
-import { ApiUser, WORKDAY } from "../../support/api";
+import { createBusiness } from "./createBusiness";
+import { WORKDAY } from "../../support/api";
 import { getField } from "../../support/app";
 import { createBox, createStay } from "../../support/boarding";
 import { ALL_BUSINESS_TYPES, getLogin } from "../accounts";
 import type { SceneGroup } from "../scene";
 
 async function prepareAccount(request) {
-  const owner = new ApiUser(request);
-  await owner.signUp("Maya Ortiz");
-  await owner.createOrganisation({ businessTypes: ALL_BUSINESS_TYPES });
+  const { owner } = await createBusiness(request, { businessTypes: ALL_BUSINESS_TYPES });
   const createRecord = async (path, fields) => (await owner.sendRequest("POST", path, fields)).id;
 
   const stay = await createStay(owner, await createBox(owner));

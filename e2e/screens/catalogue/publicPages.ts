@@ -1,7 +1,8 @@
 import { execFileSync } from "node:child_process";
 
 import { acceptBookingRequest, submitBookingRequest } from "./bookingRequests";
-import { ApiUser, buildInstant, createEmail, WORKDAY } from "../../support/api";
+import { createBusiness } from "./createBusiness";
+import { buildInstant, createEmail, WORKDAY } from "../../support/api";
 import { getButton, getField } from "../../support/app";
 import type { SceneGroup } from "../scene";
 
@@ -14,12 +15,6 @@ from faunaday.pages.link_tokens import create_link_token
 settings = Settings(secret_key=SECRET_KEY)
 print(create_link_token(uuid.UUID(sys.argv[1]), settings, audience="unsubscribe"), end="")
 `;
-
-async function createBusiness(request) {
-  const owner = new ApiUser(request);
-  await owner.signUp("Maya Ortiz");
-  return { owner, ...(await owner.createOrganisation()) };
-}
 
 async function prepareAccount(request) {
   const { owner, bookingSlug } = await createBusiness(request);
@@ -37,7 +32,7 @@ async function prepareAccount(request) {
     rules: hoursRules,
   });
   const closedBusiness = await createBusiness(request);
-  await closedBusiness.owner.sendRequest("PATCH", `/organisations/${closedBusiness.id}`, {
+  await closedBusiness.owner.sendRequest("PATCH", `/organisations/${closedBusiness.owner.orgId}`, {
     isOnlineBookingEnabled: false,
   });
   const parameters = {

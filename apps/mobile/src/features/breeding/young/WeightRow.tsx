@@ -60,7 +60,7 @@ export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactN
   return (
     <View className="gap-1.5 px-cardPadding py-2.5">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-        <View className="shrink grow" style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}>
+        <View className="shrink grow-[100]" style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}>
           <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
             <Text variant="title" className="shrink">
               {animal.name}
@@ -71,7 +71,7 @@ export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactN
           </View>
           <Text variant="secondary">{describeEntries()}</Text>
         </View>
-        <View style={{ width: INPUT_WIDTH * fontScale }}>
+        <View className="grow" style={{ width: INPUT_WIDTH * fontScale }}>
           <TextInput
             ref={ref}
             label={t("breeding.weights.inputLabel", { name: animal.name })}
