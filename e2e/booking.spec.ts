@@ -128,7 +128,7 @@ test("a cancellation can be undone", async ({ page, owner }) => {
     "Cancel appointment",
   ).click();
 
-  await getButton(page, "Undo cancel").click();
+  await getButton(page, "Restore").click();
 
   await expect(getText(page, "Booked")).toBeVisible();
 });

@@ -24,6 +24,18 @@ test("a new grooming business sees only its own module", async ({ page }) => {
   await expect(getText(page, /Register/)).toBeHidden();
 });
 
+test("an owner adds a second business from the switcher", async ({ page, owner }) => {
+  await openApp(page, owner);
+  await getButton(page, /Switch business$/).click();
+  await getButton(page, "New business").click();
+
+  await getField(page, "Business name").fill("Meadow Kennels");
+  await page.getByRole("checkbox", { name: "Boarding" }).click();
+  await getButton(page, "Get started").click();
+
+  await expect(getButton(page, /^Meadow Kennels/)).toBeVisible();
+});
+
 test("a new user books a first appointment without visiting Settings", async ({ page }) => {
   await createSalon(page);
 

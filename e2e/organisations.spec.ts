@@ -1,7 +1,7 @@
 import { getButton, getText, goOffline, openTab, submitSignIn } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
-async function switchTo(page, name) {
+async function selectInSwitcher(page, name) {
   await openTab(page, "Home");
   await getButton(page, /Switch business$/).click();
   await getButton(page.getByRole("dialog"), new RegExp(`^${name}`)).click();
@@ -26,7 +26,7 @@ test("switching organisation replaces the client list", async ({ page }) => {
   await openTab(page, "Clients");
   await expect(getText(page, "Hannah Clarke")).toBeVisible();
 
-  await switchTo(page, "Meadow Kennels");
+  await selectInSwitcher(page, "Meadow Kennels");
   await openTab(page, "Clients");
 
   await expect(getText(page, "Kenji Clarke")).toBeVisible();
@@ -36,18 +36,27 @@ test("switching organisation replaces the client list", async ({ page }) => {
 test("switching works offline", async ({ page }) => {
   await goOffline(page);
 
-  await switchTo(page, "Meadow Kennels");
+  await selectInSwitcher(page, "Meadow Kennels");
   await openTab(page, "Clients");
 
   await expect(getText(page, "Kenji Clarke")).toBeVisible();
 });
 
 test("the switcher ticks the location that was last used in the organisation", async ({ page }) => {
-  await switchTo(page, "Mill Lane");
-  await switchTo(page, "Meadow Kennels");
-  await switchTo(page, "Suds & Snips");
+  await selectInSwitcher(page, "Mill Lane");
+  await selectInSwitcher(page, "Meadow Kennels");
+  await selectInSwitcher(page, "Suds & Snips");
 
   await getButton(page, /Switch business$/).click();
 
   await expect(getButton(page, "Mill Lane Active")).toBeVisible();
+});
+
+test("the switcher stays open when the side rail appears", async ({ page }) => {
+  await getButton(page, /Switch business$/).click();
+
+  await page.setViewportSize({ width: 1194, height: 844 });
+
+  await expect(page.getByRole("navigation")).toBeVisible();
+  await expect(page.getByRole("dialog", { name: "Switch business" })).toBeVisible();
 });

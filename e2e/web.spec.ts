@@ -16,6 +16,16 @@ test.describe("with the service worker", () => {
   });
 });
 
+test("a click outside a sheet closes it", async ({ page, owner }) => {
+  await openApp(page, owner);
+  await getButton(page, "Sync: Synced").click();
+  await expect(getText(page, "Everything is synced")).toBeInViewport();
+
+  await page.mouse.click(100, 100);
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
 test.describe("on a wide window", () => {
   test.use({ viewport: { width: 1194, height: 844 } });
 
@@ -32,6 +42,15 @@ test.describe("on a wide window", () => {
 
     await expect(getButton(page, "Mark done")).toBeInViewport();
     await expect(getButton(page, /^Biscuit, 10:00/)).toBeInViewport();
+  });
+
+  test("Escape closes the detail pane", async ({ page, owner }) => {
+    await openApp(page, owner, `/clients?clientId=${(await owner.createClient()).id}`);
+    await expect(getButton(page, "Edit client")).toBeVisible();
+
+    await page.keyboard.press("Escape");
+
+    await expect(getButton(page, "Edit client")).toBeHidden();
   });
 
   test("the side rail leads from a detail screen to another tab", async ({ page, owner }) => {

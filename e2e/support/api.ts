@@ -13,7 +13,7 @@ export const PASSWORD = "correct horse battery";
 export const TIMEZONE = "Europe/Rome";
 
 export const getToday = () => toLocalDate(Date.now(), TIMEZONE);
-export const createEmail = () => `user-${randomUUID()}@example.org`;
+export const createEmail = () => `user-${randomUUID().slice(-12)}@example.org`;
 export const buildInstant = (date, clockTime) =>
   formatInstant(toInstantMs(date, clockTime, TIMEZONE));
 
@@ -70,14 +70,14 @@ export class ApiUser {
     return organisation;
   }
 
+  createInvite(email = createEmail(), fields = {}) {
+    return this.sendRequest("POST", "/invites", { email, role: "operator", ...fields });
+  }
+
   /** Invites a new user into this user's organisation. */
   async addMember({ role = "operator", permissions = undefined, displayName = "Tom Baker" } = {}) {
     const member = new ApiUser(this.request);
-    const { code } = await this.sendRequest("POST", "/invites", {
-      email: member.email,
-      role,
-      permissions,
-    });
+    const { code } = await this.createInvite(member.email, { role, permissions });
     member.credentials = await member.sendRequest("POST", "/auth/invite/accept", {
       code,
       email: member.email,

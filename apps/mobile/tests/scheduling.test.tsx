@@ -68,7 +68,7 @@ test("marking an appointment done works offline", async () => {
 
   await pressControl("Mark done");
 
-  expect(screen.getByRole("button", { name: "Undo done" })).toBeVisible();
+  expect(screen.getByRole("button", { name: "Reopen" })).toBeVisible();
   expect(screen.getByLabelText("Not synced yet")).toBeVisible();
 });
 

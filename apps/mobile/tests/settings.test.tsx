@@ -67,16 +67,27 @@ test("an added business type turns its module on without a connection", async ()
   expect(workspace.cache.getRecord("organisations", "org-1").modules).toContain("breeding");
 });
 
-test("a treatment that is in use can be deactivated but not deleted", async () => {
-  const { listQueuedRequests } = await renderApp("/settings/treatments/treatment-1/edit", {
-    records: { appointments: [buildAppointment()] },
+describe("a treatment that is in use", () => {
+  const renderEditor = () =>
+    renderApp("/settings/treatments/treatment-1/edit", {
+      records: { appointments: [buildAppointment()] },
+    });
+
+  test("cannot be deleted", async () => {
+    await renderEditor();
+
+    expect(await screen.findByText(/^Appointments use this treatment/)).toBeVisible();
+    expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
   });
 
-  await pressControl("Active", "switch");
-  expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
-  await pressControl("Save");
+  test("can be deactivated", async () => {
+    const { listQueuedRequests } = await renderEditor();
 
-  expect(listQueuedRequests()).toMatchObject([{ method: "PATCH", body: { active: false } }]);
+    await pressControl("Active", "switch");
+    await pressControl("Save");
+
+    expect(listQueuedRequests()).toMatchObject([{ method: "PATCH", body: { active: false } }]);
+  });
 });
 
 test("deleting an edited treatment closes the form without a second question", async () => {
@@ -106,6 +117,16 @@ test("an unused location is deleted through the queue", async () => {
   await deleteOpenRecord();
 
   expect(listQueuedRequests()).toEqual([{ method: "DELETE", path: "/locations/location-1" }]);
+});
+
+test("removing a day's only opening range closes the day", async () => {
+  await renderApp("/settings/hours");
+  await pressControl("Monday");
+  await pressControl("Open on Monday", "switch");
+
+  await pressControl(/^Remove opening hours/);
+
+  expect(screen.getByRole("switch", { name: "Open on Monday" })).not.toBeChecked();
 });
 
 test("bookable hours outside the opening hours are not saved", async () => {

@@ -80,13 +80,12 @@ export function FormScreen<Input extends FieldValues, Output>({
     >
       <FormScrollView>
         {isRestored && (
-          <Notice tone="accent" icon={Undo2} title={t("common.draftRestored")}>
-            <TextButton
-              label={t("common.startAgain")}
-              className="self-end"
-              onPress={discardDraft}
-            />
-          </Notice>
+          <Notice
+            tone="accent"
+            icon={Undo2}
+            title={t("common.draftRestored")}
+            trailing={<TextButton label={t("common.startAgain")} onPress={discardDraft} />}
+          />
         )}
         <SubmitFormContext value={footerProps.disabledReason ? undefined : submission.submitForm}>
           {children}

@@ -1,6 +1,6 @@
 import { formatError } from "@faunaday/shared/formatters/errors";
 import { ApiError } from "@faunaday/shared/http/errors";
-import { useRef, useState } from "react";
+import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import { useFormState, type FieldPath, type FieldValues } from "react-hook-form";
 
 import type { SchemaForm } from "./useSchemaForm";
@@ -32,7 +32,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     if (fieldNames.length === 0) setErrorMessage(formatError(error));
   }
 
-  function submitForm(): void {
+  function runSubmission(): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setErrorMessage(undefined);
@@ -41,6 +41,13 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       .catch(showFailure)
       .finally(() => (isRunningRef.current = false));
   }
+
+  // Every text field reads submitForm from a context, so a new identity would re-render them all.
+  const runSubmissionRef = useRef(runSubmission);
+  useLayoutEffect(() => {
+    runSubmissionRef.current = runSubmission;
+  });
+  const submitForm = useCallback(() => runSubmissionRef.current(), []);
 
   return {
     submitForm,

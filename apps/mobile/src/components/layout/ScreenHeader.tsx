@@ -28,10 +28,10 @@ export function ScreenHeader({ title, subtitle, isForm, children }: ScreenHeader
   const isInDetailPane = useIsInDetailPane();
   const hasCloseIcon = isInDetailPane || isForm;
   useEscapeKey(hasCloseIcon ? closeScreen : undefined);
-  // A pane's header lines up with the TabHeader beside it.
-  const heightClassName = isInDetailPane ? "min-h-[68px]" : "min-h-[60px]";
+
   return (
-    <View className={`flex-row items-center gap-2 px-2.5 ${heightClassName}`}>
+    // On a wide window it is as high as a TabHeader, which may be beside it.
+    <View className="min-h-[60px] flex-row items-center gap-2 px-2.5 md:min-h-[68px]">
       <View className="min-w-11 flex-1 flex-row">
         <IconButton
           icon={hasCloseIcon ? X : ChevronLeft}

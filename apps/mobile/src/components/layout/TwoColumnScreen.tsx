@@ -40,7 +40,7 @@ export function TwoColumnScreen({
       >
         <View style={[SCREEN_CONTENT_STYLE, isSideBySide && SIDE_BY_SIDE_STYLE]}>
           <View className={columnClassName}>{firstColumn}</View>
-          <View className={columnClassName}>{children}</View>
+          <View className={`web:empty:hidden ${columnClassName}`}>{children}</View>
         </View>
       </ScrollView>
     </Screen>

@@ -9,9 +9,9 @@ import { Touchable } from "./Touchable";
 const LAYOUT_CLASS_NAMES = {
   content: "px-3.5",
   /** A third of the row, so that three or six chips line up. */
-  third: "min-w-[31%] grow justify-center px-2",
-  /** An equal share of the row, with no room for a tick. */
-  compact: "min-w-10 grow justify-center px-1",
+  third: "min-w-[31.4%] md:min-w-[32.1%] justify-center px-1.5",
+  /** A seventh of the row, with no room for a tick. */
+  compact: "min-w-[13.6%] justify-center px-1",
 };
 
 interface ChipProps {

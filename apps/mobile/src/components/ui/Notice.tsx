@@ -10,11 +10,15 @@ import { useColors } from "@/theme/useColors";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
+const MIN_TEXT_WIDTH = 125;
+
 interface NoticeProps extends PropsWithChildren {
   title: string;
   message?: string;
   tone?: Tone;
   icon?: LucideIcon;
+  /** Beside the text, or under it when large text leaves no room. */
+  trailing?: ReactNode;
 }
 
 export function Notice({
@@ -22,6 +26,7 @@ export function Notice({
   message,
   tone = "warning",
   icon = TriangleAlert,
+  trailing,
   children,
 }: NoticeProps): ReactNode {
   const { background, foreground } = TONES[tone];
@@ -33,18 +38,24 @@ export function Notice({
       className="gap-2 rounded-input px-3.5 py-2.5"
       style={{ backgroundColor: useColors()[background] }}
     >
-      <View className="flex-row gap-2">
-        <Icon icon={icon} color={foreground} size={17 * fontScale} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="smallTitle" color={foreground}>
-            {title}
-          </Text>
-          {message ? (
-            <Text variant="secondary" color={foreground}>
-              {message}
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View
+          className="shrink grow flex-row gap-2"
+          style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+        >
+          <Icon icon={icon} color={foreground} size={17 * fontScale} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="smallTitle" color={foreground}>
+              {title}
             </Text>
-          ) : null}
+            {message ? (
+              <Text variant="secondary" color={foreground}>
+                {message}
+              </Text>
+            ) : null}
+          </View>
         </View>
+        {trailing}
       </View>
       {children}
     </View>

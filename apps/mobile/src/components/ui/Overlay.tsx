@@ -5,15 +5,13 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from "react";
-import { BackHandler, Keyboard, Modal, Platform, View } from "react-native";
+import { BackHandler, Keyboard, Platform, View } from "react-native";
 import { Portal } from "react-native-paper";
 
-import { ThemeVariables } from "@/theme/ThemeVariables";
-
+import { BrowserOverlay } from "./BrowserOverlay";
 import { useOverlayRegistration } from "./OverlayHost";
-import { useBrowserBack } from "../layout/useBrowserBack";
 
-interface OverlayProps extends PropsWithChildren {
+export interface OverlayProps extends PropsWithChildren {
   label: string;
   /** False while the content animates out. */
   isOpen?: boolean;
@@ -48,20 +46,6 @@ function PhoneOverlay({ isOpen = true, onDismiss, children }: OverlayProps): Rea
         {children}
       </View>
     </Portal>
-  );
-}
-
-/** In a browser, Modal traps focus and closes on Escape. It renders outside the theme's root. */
-function BrowserOverlay({ label, isOpen = true, onDismiss, children }: OverlayProps): ReactNode {
-  useBrowserBack(isOpen, (event) => {
-    event.preventDefault();
-    onDismiss();
-  });
-
-  return (
-    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
-      <ThemeVariables>{children}</ThemeVariables>
-    </Modal>
   );
 }
 

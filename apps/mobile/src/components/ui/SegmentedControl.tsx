@@ -28,11 +28,11 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            className={`min-h-11 min-w-[72px] rounded-input p-[3px] ${isCompact ? "" : "flex-1"}`}
+            className={`min-h-11 min-w-[72px] rounded-input p-[3px] ${isCompact ? "" : "flex-1 web:min-w-fit"}`}
             onPress={() => onChange(option.value)}
           >
             <View
-              className={`grow items-center justify-center rounded-[11px] ${isCompact ? "px-3.5" : "px-1"} ${isSelected ? "bg-primary" : ""}`}
+              className={`grow items-center justify-center rounded-[11px] ${isCompact ? "px-3.5" : "px-2"} ${isSelected ? "bg-primary" : ""}`}
             >
               <Text
                 variant="label"

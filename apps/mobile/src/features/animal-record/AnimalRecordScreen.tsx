@@ -53,7 +53,7 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
         {access.boarding && <AnimalStaysSection animal={animal} />}
         {access.clinical && <AnimalPlansSection animal={animal} />}
         <AnimalUpcomingSection animalId={animal.id} />
-        <AnimalHistorySection animalId={animal.id} />
+        <AnimalHistorySection animal={animal} />
       </DeferredChildren>
     </>
   );

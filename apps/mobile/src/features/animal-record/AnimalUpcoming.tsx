@@ -1,7 +1,9 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { isBookable } from "@faunaday/shared/selectors/animals";
 import { isUpcoming, listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 
 import { CardListScreen } from "@/components/layout/CardListScreen";
@@ -44,6 +46,11 @@ export function AnimalUpcomingScreen({ animalId }: { animalId: string }): ReactN
   const appointments = useUpcomingAppointments(animalId);
   if (!animal) return <NotFoundScreen />;
 
+  const bookAction = {
+    label: t("clients.book"),
+    icon: Plus,
+    onPress: () => router.push({ pathname: "/calendar/appointments/new", params: { animalId } }),
+  };
   return (
     <CardListScreen
       title={t("animals.upcoming")}
@@ -55,6 +62,7 @@ export function AnimalUpcomingScreen({ animalId }: { animalId: string }): ReactN
           artwork={animal.species}
           title={t("animals.noAppointments.upcoming.title")}
           message={t("animals.noAppointments.upcoming.message")}
+          action={isBookable(animal) ? bookAction : undefined}
         />
       }
     />

@@ -35,12 +35,12 @@ export function AnimalSummaryCard({
 
   return (
     <Card>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-1">
         <Touchable
           className="flex-1 flex-row items-center gap-3 rounded-tile"
           onPress={() => router.push(`/animals/${animal.id}`)}
         >
-          <AnimalAvatar animal={animal} size={52} />
+          <AnimalAvatar animal={animal} size={48} />
           <View className="flex-1">
             <Text variant="section">{animal.name}</Text>
             <Text variant="secondary">

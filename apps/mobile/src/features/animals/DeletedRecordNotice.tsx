@@ -27,8 +27,7 @@ export function DeletedRecordNotice({ record }: { record: ClientRead | AnimalRea
       icon={Trash}
       title={formatDeletionDate(record.deletedAt, timezone)}
       message={t(canRestore ? "animals.deleted.readOnly" : "animals.deleted.askManager")}
-    >
-      {canRestore && <RestoreButton record={record} />}
-    </Notice>
+      trailing={canRestore && <RestoreButton record={record} />}
+    />
   );
 }

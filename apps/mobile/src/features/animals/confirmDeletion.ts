@@ -30,7 +30,7 @@ export async function confirmDeletion(
   ]);
   return confirmAction({
     title: t("animals.deletion.title", { name }),
-    message: consequences.join(" "),
+    message: consequences.join("\n"),
     confirmLabel: t("common.delete"),
     isDestructive: true,
   });

@@ -23,7 +23,7 @@ import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useAccess } from "@/stores/access";
 import { useRecord } from "@/stores/records";
 
-import { AppointmentFacts, AppointmentTreatments, PreviousVisitNotes } from "./AppointmentFacts";
+import { AppointmentFacts, PreviousVisitNotes } from "./AppointmentFacts";
 import { BookAgainSheet } from "./BookAgainSheet";
 import { TextClientSection } from "./TextClientSection";
 import { useStatusChange } from "./useStatusChange";
@@ -104,14 +104,13 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
         }
       />
       <AppointmentFacts appointment={appointment} />
+      <NotesCard record={appointment} />
+      <PreviousVisitNotes appointment={appointment} />
     </>
   );
 
   return (
     <TwoColumnScreen header={header} footer={footer} firstColumn={firstColumn}>
-      <AppointmentTreatments appointment={appointment} />
-      <NotesCard record={appointment} />
-      <PreviousVisitNotes appointment={appointment} />
       {access.clinical && <AppointmentReportSection appointment={appointment} />}
       {access.grooming && <BeforeAfterSection appointment={appointment} />}
       <TextClientSection appointment={appointment} />

@@ -25,57 +25,49 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
 export function AppointmentFacts({ appointment }: { appointment: AppointmentRead }): ReactNode {
-  const { timezone } = useAppointmentSummary(appointment);
+  const { treatments, timezone } = useAppointmentSummary(appointment);
   const staffName = useCacheSelector((cache) => getStaffName(cache, appointment.staffUserId));
   const location = useRecord("locations", appointment.locationId);
   const today = useToday();
   const { address } = appointment;
 
   return (
-    <ListCard>
-      <ListItem
-        title={formatTimeRange(appointment, timezone)}
-        subtitle={formatNearbyDate(toLocalDate(appointment.start, timezone), today, "long")}
-        leading={<IconBadge icon={Clock} />}
-      />
-      <ListItem
-        title={staffName}
-        subtitle={joinDetails(
-          t(`appointments.places.${appointment.place}`),
-          appointment.place === "onsite" && location?.name,
-        )}
-        leading={<IconBadge icon={User} />}
-      />
-      {appointment.place === "home" && address ? (
+    <>
+      <ListCard>
         <ListItem
-          title={address}
-          subtitle={t("appointments.detail.directions")}
-          leading={<IconBadge icon={MapPin} />}
-          trailing={<Icon icon={Navigation} color="accentText" />}
-          onPress={() => openDirections(address)}
+          title={formatTimeRange(appointment, timezone)}
+          subtitle={formatNearbyDate(toLocalDate(appointment.start, timezone), today, "long")}
+          leading={<IconBadge icon={Clock} />}
         />
-      ) : null}
-    </ListCard>
-  );
-}
-
-export function AppointmentTreatments({
-  appointment,
-}: {
-  appointment: AppointmentRead;
-}): ReactNode {
-  const { treatments } = useAppointmentSummary(appointment);
-  return (
-    <ListCard>
-      {treatments.map(({ name, colorHex, minutes }, index) => (
         <ListItem
-          key={index}
-          title={name}
-          leading={<ColorDot color={colorHex} size={12} />}
-          trailing={<Text variant="secondary">{formatDuration(minutes)}</Text>}
+          title={staffName}
+          subtitle={joinDetails(
+            t(`appointments.places.${appointment.place}`),
+            appointment.place === "onsite" && location?.name,
+          )}
+          leading={<IconBadge icon={User} />}
         />
-      ))}
-    </ListCard>
+        {appointment.place === "home" && address ? (
+          <ListItem
+            title={address}
+            subtitle={t("appointments.detail.directions")}
+            leading={<IconBadge icon={MapPin} />}
+            trailing={<Icon icon={Navigation} color="accentText" />}
+            onPress={() => openDirections(address)}
+          />
+        ) : null}
+      </ListCard>
+      <ListCard>
+        {treatments.map(({ name, colorHex, minutes }, index) => (
+          <ListItem
+            key={index}
+            title={name}
+            leading={<ColorDot color={colorHex} size={12} />}
+            trailing={<Text variant="secondary">{formatDuration(minutes)}</Text>}
+          />
+        ))}
+      </ListCard>
+    </>
   );
 }
 

@@ -16,6 +16,8 @@ import { composeText } from "@/features/clients/contactLinks";
 import { useNowMs } from "@/stores/clock";
 import { useActiveOrganisation } from "@/stores/workspace";
 
+const DROP_OFF_MODULES = ["grooming", "boarding", "clinic"] as const;
+
 /** Opens the phone's messaging app with a prefilled text, which the user reviews and sends. */
 export function TextClientSection({ appointment }: { appointment: AppointmentRead }): ReactNode {
   const { animal, client, timezone } = useAppointmentSummary(appointment);
@@ -28,6 +30,7 @@ export function TextClientSection({ appointment }: { appointment: AppointmentRea
   const date = toLocalDate(appointment.start, timezone);
   const isAttendedToday =
     date === toLocalDate(nowMs, timezone) && (status === "booked" || status === "done");
+  const hasDropOffs = DROP_OFF_MODULES.some((module) => organisation.modules.includes(module));
   const values = {
     clientName: client.firstName,
     animalName: animal.name,
@@ -53,7 +56,7 @@ export function TextClientSection({ appointment }: { appointment: AppointmentRea
             onPress={() => composeText(phone, t("appointments.texts.onMyWayBody", values))}
           />
         )}
-        {isAttendedToday && place === "onsite" && (
+        {isAttendedToday && place === "onsite" && hasDropOffs && (
           <Shortcut
             icon={CircleCheck}
             label={t("appointments.texts.ready")}

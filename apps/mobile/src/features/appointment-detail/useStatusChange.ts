@@ -30,7 +30,7 @@ export function useStatusChange(
       return confirmAction({
         title,
         message: t("appointments.detail.timeTakenMessage"),
-        confirmLabel: t("appointments.editor.saveAnyway"),
+        confirmLabel: t("appointments.detail.restoreAnyway"),
       });
     await showMessage(title, t("appointments.editor.managerOnly"));
     return false;

@@ -61,7 +61,7 @@ export function AuthScreen({
             <Text variant="display" role="heading" className="text-center">
               {title}
             </Text>
-            <Text color="textMuted" className="text-center web:text-balance">
+            <Text color="textMuted" className="text-center">
               {subtitle}
             </Text>
           </View>

@@ -14,8 +14,10 @@ import { Section } from "@/components/ui/Section";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { formatBreed } from "@/features/animals/animalOptions";
 import { DeletedRecordNotice } from "@/features/animals/DeletedRecordNotice";
+import { BuyerVisitBar } from "@/features/breeding/buyers/BuyerVisitBar";
 import { useOpenRecord } from "@/features/clients/recordNavigation";
 import { NotesCard } from "@/features/sync-status/NotesCard";
+import { useAccess } from "@/stores/access";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
 import { BookingBar } from "./BookingBar";
@@ -25,6 +27,7 @@ import { ClientIdentityCard } from "./ClientIdentityCard";
 import { ContactShortcuts } from "./ContactShortcuts";
 
 function ClientDetail({ client }: { client: ClientRead }): ReactNode {
+  const access = useAccess();
   const openRecord = useOpenRecord();
   const isEditable = !client.deletedAt;
   const animals = useCacheSelector((cache) =>
@@ -32,23 +35,12 @@ function ClientDetail({ client }: { client: ClientRead }): ReactNode {
   );
   const bookableAnimals = animals.filter(isBookable);
 
-  return (
-    <TwoColumnScreen
-      header={
-        <ScreenHeader title={t("clients.detailTitle")}>
-          {isEditable && <ClientHeaderActions client={client} />}
-        </ScreenHeader>
-      }
-      footer={bookableAnimals.length > 0 && <BookingBar animals={bookableAnimals} />}
-      firstColumn={
-        <>
-          <DeletedRecordNotice record={client} />
-          <ClientIdentityCard client={client} />
-          <ContactShortcuts client={client} />
-          <NotesCard record={client} />
-        </>
-      }
-    >
+  const firstColumn = (
+    <>
+      <DeletedRecordNotice record={client} />
+      <ClientIdentityCard client={client} />
+      <ContactShortcuts client={client} />
+      <NotesCard record={client} />
       {(isEditable || animals.length > 0) && (
         <Section title={t("animals.title")}>
           <ListCard>
@@ -72,6 +64,25 @@ function ClientDetail({ client }: { client: ClientRead }): ReactNode {
           </ListCard>
         </Section>
       )}
+    </>
+  );
+
+  return (
+    <TwoColumnScreen
+      header={
+        <ScreenHeader title={t("clients.detailTitle")}>
+          {isEditable && <ClientHeaderActions client={client} />}
+        </ScreenHeader>
+      }
+      footer={
+        bookableAnimals.length > 0 ? (
+          <BookingBar animals={bookableAnimals} />
+        ) : (
+          isEditable && access.breeding && <BuyerVisitBar clientId={client.id} />
+        )
+      }
+      firstColumn={firstColumn}
+    >
       <ClientAppointmentSections clientId={client.id} />
     </TwoColumnScreen>
   );

@@ -1,4 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { isBookable } from "@faunaday/shared/selectors/animals";
 import { listCurrentHealthRecords, listHealthRecords } from "@faunaday/shared/selectors/health";
 import { listAnimalDueRecords } from "@faunaday/shared/selectors/healthDue";
 import type { AnimalRead } from "@faunaday/shared/types/api";
@@ -28,7 +29,8 @@ export function AnimalHealthSection({ animal }: { animal: AnimalRead }): ReactNo
       ...listCurrentHealthRecords(cache, animal.id),
     ]).slice(0, PREVIEW_ROW_COUNT),
   );
-  if (animal.deletedAt && recordCount === 0) return null;
+  const canAdd = isBookable(animal);
+  if (!canAdd && recordCount === 0) return null;
 
   const title = t("health.title");
   const seeAllAction = createSeeAllAction(title, recordCount, () =>
@@ -40,7 +42,7 @@ export function AnimalHealthSection({ animal }: { animal: AnimalRead }): ReactNo
         {shownRecords.map((record) => (
           <HealthRecordItem key={record.id} record={record} animal={animal} />
         ))}
-        {!animal.deletedAt && (
+        {canAdd && (
           <AddListItem
             title={t("health.addRecord")}
             subtitle={recordCount === 0 ? t("health.addRecordHint") : undefined}

@@ -1,4 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { isBookable } from "@faunaday/shared/selectors/animals";
 import { listWeightEntries } from "@faunaday/shared/selectors/health";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -18,8 +19,8 @@ import { WeightEntryItem } from "./WeightEntryItem";
 export function AnimalWeightSection({ animal }: { animal: AnimalRead }): ReactNode {
   const entries = useCacheSelector((cache) => listWeightEntries(cache, animal.id));
   const newestEntry = entries.at(-1);
-  const isEditable = !animal.deletedAt;
-  if (!isEditable && !newestEntry) return null;
+  const canAdd = isBookable(animal);
+  if (!canAdd && !newestEntry) return null;
 
   const title = t("health.weight.title");
   const hasTrend = entries.length > 1;
@@ -33,7 +34,7 @@ export function AnimalWeightSection({ animal }: { animal: AnimalRead }): ReactNo
           <WeightEntryItem
             entry={newestEntry}
             previousEntry={entries.at(-2)}
-            isEditable={isEditable}
+            isEditable={!animal.deletedAt}
           />
         )}
         {hasTrend && (
@@ -41,7 +42,7 @@ export function AnimalWeightSection({ animal }: { animal: AnimalRead }): ReactNo
             <WeightChart series={[{ id: animal.id, label: animal.name, entries }]} />
           </View>
         )}
-        {isEditable && (
+        {canAdd && (
           <AddListItem
             title={t("health.weight.record")}
             subtitle={hasTrend ? undefined : t("health.weight.recordHint")}

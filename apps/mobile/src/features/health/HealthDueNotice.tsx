@@ -5,9 +5,11 @@ import { listAnimalDueRecords } from "@faunaday/shared/selectors/healthDue";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Syringe from "lucide-react-native/icons/syringe";
 import type { ReactNode } from "react";
 
+import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/stores/clock";
@@ -35,7 +37,11 @@ export function HealthDueNotice({ animal }: { animal: AnimalRead }): ReactNode {
       className="-my-1 rounded-input py-1"
       onPress={() => router.push(`/animals/${animal.id}/health`)}
     >
-      <Notice icon={Syringe} title={summary} />
+      <Notice
+        icon={Syringe}
+        title={summary}
+        trailing={<Icon icon={ChevronRight} color="warningText" size={18} />}
+      />
     </Touchable>
   );
 }

@@ -94,6 +94,7 @@ function DoseDateFields({ form }: Pick<HealthRecordFieldsProps, "form">): ReactN
           value: addDoseInterval(givenOn, interval),
           label: t(`units.${interval.unit}`, { count: interval.count }),
         }))}
+        isGrid
         value={nextDueOn}
         onChange={setNextDueOn}
       />

@@ -40,7 +40,9 @@ export function OrganisationButton({ className }: { className: string }): ReactN
           {location.name}
         </Text>
       </View>
-      <Icon icon={ChevronDown} size={16} />
+      <View className="mt-1.5 self-start md:mt-0 md:self-center">
+        <Icon icon={ChevronDown} size={16} />
+      </View>
     </Touchable>
   );
 }

@@ -15,6 +15,7 @@ import { ListCard } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
+import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { UploadCard } from "@/features/media/UploadCard";
 import {
@@ -32,7 +33,7 @@ import { RejectedChangeCard } from "./RejectedChangeCard";
 function PendingChanges(): ReactNode {
   const workspace = useWorkspace();
   const { timezone } = useActiveLocation();
-  const mutations = useStore(workspace.queue.state, (state) => state.mutations);
+  const { mutations, unreadableCount } = useStore(workspace.queue.state);
   const waitingMutations = mutations.filter(isWaiting);
   const uploads = useUnsentUploads();
   const [failedUploads, waitingUploads] = partition(uploads, ({ upload }) =>
@@ -43,6 +44,12 @@ function PendingChanges(): ReactNode {
 
   return (
     <>
+      {unreadableCount > 0 && (
+        <Notice
+          title={t("sync.unreadable.title", { count: unreadableCount })}
+          message={t("sync.unreadable.message")}
+        />
+      )}
       {(mutations.some((mutation) => mutation.rejection) || failedUploads.length > 0) && (
         <Section title={t("sync.needsAttention")}>
           {mutations.map(
@@ -81,7 +88,7 @@ function PendingChanges(): ReactNode {
           ))}
         </Section>
       )}
-      {!mutations.some(isUnsent) && uploads.length === 0 && (
+      {!mutations.some(isUnsent) && uploads.length === 0 && unreadableCount === 0 && (
         <EmptyState
           artwork="bird"
           title={t("sync.empty.title")}

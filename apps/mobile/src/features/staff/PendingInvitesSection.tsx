@@ -21,9 +21,12 @@ export function PendingInvitesSection({ hasColleagues }: { hasColleagues: boolea
   if (isOffline) return <Notice tone="neutral" icon={WifiOff} title={t("staff.invite.offline")} />;
   if (error && !invites) {
     return (
-      <Notice tone="danger" title={t("staff.invite.loadFailed")} message={formatError(error)}>
-        <TextButton label={t("common.retry")} className="self-end" onPress={refetch} />
-      </Notice>
+      <Notice
+        tone="danger"
+        title={t("staff.invite.loadFailed")}
+        message={formatError(error)}
+        trailing={<TextButton label={t("common.retry")} onPress={refetch} />}
+      />
     );
   }
   if (!invites) return <SkeletonRows rowCount={1} />;

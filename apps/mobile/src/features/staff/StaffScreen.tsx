@@ -6,6 +6,7 @@ import type { MembershipRead } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
 import { router } from "expo-router";
 import UserPlus from "lucide-react-native/icons/user-plus";
+import UserX from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
@@ -14,6 +15,7 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
@@ -56,6 +58,7 @@ function FormerMemberListItem({
     <ListItem
       title={displayName}
       titleColor="textMuted"
+      leading={<IconBadge icon={UserX} tone="neutral" size={44} />}
       subtitle={formatEmail(email) || t("staff.accountDeleted")}
       action={
         email !== "" && (

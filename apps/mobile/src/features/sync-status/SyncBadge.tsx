@@ -17,17 +17,34 @@ import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { openPendingChanges } from "./pendingChangesVisibility";
 
-function describeSyncState(
-  mutations: readonly QueuedMutation[],
-  uploads: readonly MediaUpload[],
-  isOffline: boolean,
-): BadgeProps {
+interface SyncState {
+  mutations: readonly QueuedMutation[];
+  unreadableCount: number;
+  uploads: readonly MediaUpload[];
+  isOffline: boolean;
+}
+
+/** A screen reader hears fullLabel, which would leave the header too little room. */
+type SyncDescription = BadgeProps & { fullLabel?: string };
+
+function describeSyncState({
+  mutations,
+  unreadableCount,
+  uploads,
+  isOffline,
+}: SyncState): SyncDescription {
   const waitingCount = mutations.filter(isWaiting).length + uploads.length;
   if (
+    unreadableCount > 0 ||
     mutations.some((mutation) => mutation.rejection) ||
     uploads.some(({ upload }) => hasUploadFailed(upload))
   )
-    return { tone: "danger", icon: TriangleAlert, label: t("sync.needsAttention") };
+    return {
+      tone: "danger",
+      icon: TriangleAlert,
+      label: t("sync.attention"),
+      fullLabel: t("sync.needsAttention"),
+    };
   if (isOffline)
     return {
       tone: "warning",
@@ -39,11 +56,14 @@ function describeSyncState(
 }
 
 export function SyncBadge(): ReactNode {
-  const mutations = useStore(useWorkspace().queue.state, (state) => state.mutations);
-  const badge = describeSyncState(mutations, useUnsentUploads(), useIsOffline());
+  const { fullLabel, ...badge } = describeSyncState({
+    ...useStore(useWorkspace().queue.state),
+    uploads: useUnsentUploads(),
+    isOffline: useIsOffline(),
+  });
   return (
     <Touchable
-      aria-label={t("sync.status", { status: badge.label })}
+      aria-label={t("sync.status", { status: fullLabel ?? badge.label })}
       className="min-h-11 shrink justify-center rounded-badge"
       onPress={openPendingChanges}
     >

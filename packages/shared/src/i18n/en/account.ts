@@ -6,7 +6,7 @@ export const account = {
   nameSaved: "Name saved",
   changePassword: "Change password",
   changePasswordHint: "Signs out your other devices",
-  changePasswordEffect: "You’ll stay signed in here. Your other devices will be signed out.",
+  changePasswordEffect: "Your other devices will be signed out.",
   currentPassword: "Current password",
   theme: {
     title: "Theme",
@@ -17,7 +17,8 @@ export const account = {
   deletion: {
     title: "Delete account",
     warningTitle: "This can’t be undone",
-    warningMessage: "Your account, {{email}}, will be deleted and signed out on every device.",
+    warningMessage:
+      "{{email}} will be signed out on every device, and the account will be deleted.",
     businesses: "Your businesses",
     loadFailed: "We couldn’t check your businesses",
     outcomes: {

@@ -61,7 +61,7 @@ export const animals = {
     action: "Move to another client",
     title: "Move {{name}} to…",
     confirmTitle: "Move {{name}} to {{clientName}}?",
-    confirmMessage: "The whole record goes along, with its history and future bookings.",
+    confirmMessage: "Their history and future bookings will move too.",
     confirm: "Move",
     done: "{{name}} moved to {{clientName}}",
   },
@@ -104,5 +104,5 @@ export const animals = {
     futureDate: "Choose today or an earlier date.",
     beforeBirth: "This is before the birth date.",
   },
-  errors: { animal_checked_in: "The animal is checked in. Check it out first." },
+  errors: { animal_checked_in: "An animal is still staying with you. Check them out first." },
 };

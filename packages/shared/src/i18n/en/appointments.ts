@@ -59,9 +59,10 @@ export const appointments = {
     cancelMessage:
       "The time will be free to book again. The appointment stays in the animal’s history.",
     keep: "Keep it",
-    undo: { done: "Undo done", noshow: "Undo no-show", cancelled: "Undo cancel" },
+    undo: { done: "Reopen", noshow: "Undo no-show", cancelled: "Restore" },
     timeTakenTitle: "This time is no longer free",
     timeTakenMessage: "It now overlaps another appointment or falls outside opening hours.",
+    restoreAnyway: "Restore anyway",
     bookAgain: "Book again",
     inWeeks: "In {{weekCount}} weeks",
     otherDate: "Another date",

@@ -57,8 +57,8 @@ export const auth = {
     existingAccount: "Sign in to your account",
     join: "Join the team",
     joined: "Welcome to {{name}}",
-    otherAccount: "This invite is for {{email}}",
-    otherAccountMessage: "You’re signed in as {{email}}. Sign out to accept it.",
+    otherAccount: "This invite is for\n{{email}}",
+    otherAccountMessage: "Sign out to accept it. You’re signed in as\n{{email}}",
   },
   errors: {
     invalid_invite_code: "That code isn’t valid. Check it, or ask for a new invite.",

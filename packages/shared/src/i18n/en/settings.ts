@@ -58,6 +58,7 @@ export const settings = {
     inactive: "Inactive",
     empty: {
       title: "No treatments yet",
+      inactiveTitle: "No active treatments",
       message: "Add what you offer, and each booking fills in its own duration.",
     },
     deleteTitle: "Delete {{name}}?",

@@ -40,8 +40,8 @@ export const staff = {
     loadFailed: "Invites didn’t load",
     offline: "Changing staff needs a connection.",
     sentTitle: "Invite sent",
-    sentMessage: "We’re emailing this code to {{email}}. You can also pass it on yourself.",
-    validity: "It works once, for that address, until {{date}}.",
+    sentMessage: "We’re emailing this code to\n{{email}}",
+    validity: "It works once, for that address, until {{date}}. You can also pass it on yourself.",
     shareMessage:
       "Join {{name}} on Faunaday: {{url}}\n\nOr enter the code {{code}} in the app, with {{email}}.",
     resend: "Send a new code",
@@ -49,7 +49,7 @@ export const staff = {
     cancel: "Cancel invite",
     keep: "Keep invite",
     cancelTitle: "Cancel this invite?",
-    cancelMessage: "The code sent to {{email}} will stop working.",
+    cancelMessage: "{{email}} will no longer be able to join with their code.",
     cancelled: "Invite cancelled",
   },
   member: {

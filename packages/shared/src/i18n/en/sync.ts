@@ -8,6 +8,7 @@ export const sync = {
   waiting: "Waiting to sync",
   waitingCount: "{{count}} waiting",
   needsAttention: "Needs attention",
+  attention: "Attention",
   notSentYet: "Not synced yet",
   sendChanges: "Sync now",
   changeRefused: "A change wasn’t saved.",
@@ -17,6 +18,12 @@ export const sync = {
   staleFile: {
     title: "Some changes haven’t synced",
     message: "The file would be out of date. Check Sync on Home, then try again.",
+  },
+  unreadable: {
+    title_one: "1 change on this device can’t be read",
+    title_other: "{{count}} changes on this device can’t be read",
+    message:
+      "Update the app. If this message stays, check your latest work and enter what is missing.",
   },
   empty: {
     title: "Everything is synced",

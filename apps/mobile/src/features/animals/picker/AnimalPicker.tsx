@@ -26,9 +26,7 @@ function AnimalSearch({ onSelect }: { onSelect: (animalId: string) => void }): R
   const isSearching = query.trim() !== "";
   const animals = useCacheSelector((cache) =>
     isSearching
-      ? searchAnimals(cache, query)
-          .filter(isBookable)
-          .slice(0, MAX_RESULT_COUNT + 1)
+      ? searchAnimals(cache, query, { limit: MAX_RESULT_COUNT + 1, isIncluded: isBookable })
       : listRecentAnimals(cache, nowMs, RECENT_COUNT),
   );
 

@@ -1,13 +1,13 @@
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { type NewAnimalInput, type NewAnimalValues } from "@faunaday/shared/schemas/newAnimal";
+import type { NewAnimalInput, NewAnimalValues } from "@faunaday/shared/schemas/newAnimal";
 import { searchClients } from "@faunaday/shared/selectors/search";
 import type { ClientRead } from "@faunaday/shared/types/api";
-import { type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
 import { TextField } from "@/components/forms/TextField";
-import { type SchemaForm } from "@/components/forms/useSchemaForm";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { ListCard } from "@/components/ui/Card";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { ListItem } from "@/components/ui/ListItem";
@@ -27,7 +27,7 @@ export function ClientFields({ form }: { form: NewAnimalForm }): ReactNode {
   const selectedClient = useRecord("clients", clientId);
   const suggestions = useCacheSelector((cache) =>
     clientName.trim().length > 1
-      ? searchClients(cache, clientName).slice(0, MAX_SUGGESTION_COUNT)
+      ? searchClients(cache, clientName, { limit: MAX_SUGGESTION_COUNT })
       : [],
   );
 

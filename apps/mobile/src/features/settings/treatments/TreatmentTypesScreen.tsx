@@ -74,7 +74,11 @@ export function TreatmentTypesScreen(): ReactNode {
         <TreatmentTypeList treatmentTypes={activeTypes} />
       ) : (
         <EmptyState
-          title={t("settings.treatments.empty.title")}
+          title={t(
+            inactiveTypes.length > 0
+              ? "settings.treatments.empty.inactiveTitle"
+              : "settings.treatments.empty.title",
+          )}
           message={t("settings.treatments.empty.message")}
         />
       )}

@@ -1,0 +1,41 @@
+import { useEffect, useId, type ReactNode } from "react";
+import { Modal } from "react-native";
+import { create } from "zustand";
+
+import { ThemeVariables } from "@/theme/ThemeVariables";
+
+import type { OverlayProps } from "./Overlay";
+import { useBrowserBack } from "../layout/useBrowserBack";
+
+/** The ids of the mounted overlays, from the lowest to the topmost. */
+const useOverlayStack = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useOverlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      useOverlayStack.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useOverlayStack(({ ids }) => ids.slice(0, -1).includes(id));
+}
+
+/** Modal traps focus and closes on Escape. It renders outside the theme's root. */
+export function BrowserOverlay({
+  label,
+  isOpen = true,
+  onDismiss,
+  children,
+}: OverlayProps): ReactNode {
+  const isCovered = useIsCovered();
+  useBrowserBack(isOpen, (event) => {
+    event.preventDefault();
+    onDismiss();
+  });
+
+  return (
+    <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onDismiss}>
+      <ThemeVariables>{children}</ThemeVariables>
+    </Modal>
+  );
+}
