@@ -6,6 +6,7 @@ import { getButton, getText, goOffline, submitSignIn } from "../support/app";
 
 export const DEMO_TIMEZONE = "Europe/London";
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const RECOVERY_TITLE = "Something went wrong";
 
 const CLOCK_TIME = "09:50";
 const DEFAULT_FONT_SIZE = 16;
@@ -61,6 +62,16 @@ async function interceptRequests(page: Page, { stalledPath, failingPath }: Scene
     );
 }
 
+/** A closed sheet leaves the viewport at once, but stays mounted for the length of its animation. */
+function waitForClosingSheets(page: Page) {
+  return page.waitForFunction(() =>
+    [...document.querySelectorAll("[aria-modal]")].every(
+      (overlay) =>
+        overlay.querySelector("[role=heading]").getBoundingClientRect().top < innerHeight,
+    ),
+  );
+}
+
 /** Changes the route without reloading the app, as the browser's Back and Forward do. */
 async function navigateInApp(page: Page, url: string) {
   if (await page.getByRole("dialog").count()) await page.keyboard.press("Escape");
@@ -83,9 +94,10 @@ export class SceneLoader {
 
   async openScene(group: SceneGroup, scene: Scene) {
     if (this.reusableGroup !== group) await this.createPage(group);
-    this.reusableGroup = scene.interact ? undefined : group;
+    this.reusableGroup = scene.interact && !scene.keepsProfile ? undefined : group;
     const { page } = this;
-    const path = resolvePath(scene.path, this.accounts.get(group));
+    const account = this.accounts.get(group);
+    const path = resolvePath(scene.path, account);
 
     await page.context().setOffline(false);
     await page.emulateMedia({ colorScheme: "light" });
@@ -97,21 +109,28 @@ export class SceneLoader {
     else if (this.needsReload || hasNetworkFault) await page.goto(`/app${path}`);
     else await navigateInApp(page, `/app${path}`);
 
-    await expect(page.getByRole("heading").first()).toBeVisible();
+    await expect(
+      page
+        .getByRole("heading")
+        .filter({ hasNotText: /^Loading$/ })
+        .first(),
+    ).toBeVisible();
     if (!scene.stalledPath) await expect.poll(() => this.pendingRequests.size).toBe(0);
     if (scene.isOffline) await goOffline(page);
-    await scene.interact?.(page);
+    await scene.interact?.(page, account);
     for (const name of scene.buttons ?? []) await getButton(page, name).last().click();
     if (scene.expectedText) await getText(page, scene.expectedText).first().waitFor();
-    // A sheet that opened another overlay stays mounted while it closes.
-    await page.locator("[aria-modal]").nth(1).waitFor({ state: "detached" });
+    await waitForClosingSheets(page);
     // Clears the hover colour of the last button.
     await page.mouse.move(0, 0);
     await waitForStableDocument(page);
 
+    if (scene.expectedText !== RECOVERY_TITLE)
+      await expect(getText(page, RECOVERY_TITLE)).toBeHidden();
+
     // Escape undoes a button that opened a dialog. Any other button's effect needs a reload.
     const hasChangedScreen = Boolean(scene.buttons) && !(await page.getByRole("dialog").count());
-    this.needsReload = hasNetworkFault || hasChangedScreen;
+    this.needsReload = hasNetworkFault || hasChangedScreen || Boolean(scene.interact);
     return page;
   }
 

@@ -1,5 +1,7 @@
 import type { APIRequestContext, Page } from "@playwright/test";
 
+import type { ApiUser } from "../support/api";
+
 /** One screen, sheet or dialog in one state. The fields are applied in this order. */
 export interface Scene {
   name: string;
@@ -11,7 +13,9 @@ export interface Scene {
   path: string;
   isOffline?: boolean;
   /** Any interaction besides buttons. The browser profile is discarded after such a scene. */
-  interact?: (page: Page) => Promise<unknown>;
+  interact?: (page: Page, account: SceneAccount) => Promise<unknown>;
+  /** interact stores nothing on the device, so a reload is enough to undo it. */
+  keepsProfile?: boolean;
   /** The names of the buttons to press. */
   buttons?: (string | RegExp)[];
   /** Text to wait for, when the state follows a response. */
@@ -21,6 +25,8 @@ export interface Scene {
 export interface SceneAccount {
   /** Without it, the scenes are opened signed out. */
   login?: { email: string; password: string; organisationName?: string };
+  /** Lets a scene act as another device. */
+  user?: ApiUser;
   parameters?: Record<string, string>;
 }
 

@@ -7,16 +7,20 @@ import { longContent } from "./longContent";
 import { moduleStates } from "./moduleStates";
 import { newBusiness, newUser, signedOut } from "./newAccount";
 import { publicPages } from "./publicPages";
+import { recordStates } from "./recordStates";
 import { salon } from "./salon";
 import { operator, settings } from "./settings";
 import { supportChat } from "./supportChat";
+import { team } from "./team";
 
 export const SCENE_GROUPS = [
   signedOut,
   newUser,
   newBusiness,
   salon,
+  recordStates,
   settings,
+  team,
   operator,
   kennel,
   breeder,

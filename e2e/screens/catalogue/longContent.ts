@@ -1,6 +1,6 @@
 import { addDays } from "@faunaday/shared/rules/time";
 
-import { ApiUser, buildInstant, createEmail } from "../../support/api";
+import { ApiUser, buildInstant } from "../../support/api";
 import { DOCUMENT, PHOTO, uploadMedia } from "../../support/media";
 import { ALL_BUSINESS_TYPES, getLogin } from "../accounts";
 import type { SceneGroup } from "../scene";
@@ -13,6 +13,7 @@ const PERSON = {
   firstName: "Maximiliana Wilhelmina",
   lastName: "Featherstonehaugh-Cholmondeley-Wright",
 };
+const EMAIL = "maximiliana.featherstonehaugh@whitstableanimals.example.org";
 const ANIMAL_NAME = "Champion Larkfield Midsummer Night’s Dream of Highbrook Hall";
 const BUSINESS_NAME = "The Whitstable and Herne Bay Animal Care and Wellness Centre";
 const TREATMENT_NAME = "Hand strip with a hypoallergenic oatmeal bath and a blow-dry";
@@ -27,7 +28,7 @@ async function createRecords(owner: ApiUser) {
   const clientId = await createRecord("/clients", {
     ...PERSON,
     phone: "07700 900142",
-    email: createEmail(),
+    email: EMAIL,
     address: `${BUSINESS_NAME}, Harbour Street`,
     notes: NOTES,
   });
@@ -94,7 +95,7 @@ async function prepareAccount(request) {
   const owner = new ApiUser(request);
   await owner.signUp(`${PERSON.firstName} ${PERSON.lastName}`);
   await owner.createOrganisation({ name: BUSINESS_NAME, businessTypes: ALL_BUSINESS_TYPES });
-  await owner.sendRequest("POST", "/invites", { email: createEmail(), role: "operator" });
+  await owner.createInvite(EMAIL);
   for (let rowNumber = 1; rowNumber <= ROW_COUNT; rowNumber += 1)
     await owner.createClient({ firstName: "Sam", lastName: `Walker ${rowNumber}` });
   await owner.sendRequest("DELETE", `/clients/${(await owner.createClient(PERSON)).id}`);

@@ -1,7 +1,8 @@
-import { ApiUser, createEmail } from "../../support/api";
+import { ApiUser } from "../../support/api";
 import { getField, submitSignIn } from "../../support/app";
 import { ALL_BUSINESS_TYPES, DEMO_PASSWORD, getLogin } from "../accounts";
 import type { SceneGroup } from "../scene";
+import { RECOVERY_TITLE } from "../SceneLoader";
 import { chooseImportFile } from "./settings";
 
 async function createUser(request) {
@@ -21,12 +22,28 @@ async function createOwner(request) {
 
 async function prepareInvite(request) {
   const owner = await createOwner(request);
-  const email = createEmail();
-  const { code } = await owner.sendRequest("POST", "/invites", { email, role: "operator" });
-  return { parameters: { code, email } };
+  const { code, email } = await owner.createInvite();
+  const userInvite = await owner.createInvite((await createUser(request)).email);
+  return { parameters: { code, email, userCode: userInvite.code, userEmail: userInvite.email } };
 }
 
 const signInToDemo = (page) => submitSignIn(page, "maya@example.com", DEMO_PASSWORD);
+
+async function expireSession(page) {
+  await page.route(/\/(sync\/changes|auth\/refresh)/, (route) =>
+    route.fulfill({ status: 401, json: { code: "invalid_token", message: "" } }),
+  );
+  await signInToDemo(page);
+}
+
+async function reloadWithBlockedStorage(page) {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new DOMException("Storage is blocked", "SecurityError");
+    };
+  });
+  await page.reload();
+}
 
 export const signedOut: SceneGroup = {
   name: "signed-out",
@@ -39,6 +56,42 @@ export const signedOut: SceneGroup = {
     { name: "reset-password-code", path: "/reset-password?code={code}&email={email}" },
     { name: "invite", path: "/invite" },
     { name: "invite-join", path: "/invite?code={code}&email={email}" },
+    { name: "invite-existing-account", path: "/invite?code={userCode}&email={userEmail}" },
+    {
+      name: "invite-loading",
+      stalledPath: "/auth/invite/preview",
+      path: "/invite?code={code}&email={email}",
+    },
+    {
+      name: "invite-error",
+      failingPath: "/auth/invite/preview",
+      path: "/invite?code={code}&email={email}",
+    },
+    {
+      name: "reset-password-sent",
+      path: "/reset-password?email={email}",
+      buttons: ["Email me a code"],
+      expectedText: /a code is on its way/,
+    },
+    {
+      name: "recovery",
+      path: "/sign-in",
+      interact: reloadWithBlockedStorage,
+      expectedText: RECOVERY_TITLE,
+    },
+    {
+      name: "session-expired",
+      path: "/sign-in",
+      interact: expireSession,
+      expectedText: "Please sign in again",
+    },
+    {
+      name: "businesses-error",
+      failingPath: "/organisations",
+      path: "/sign-in",
+      interact: signInToDemo,
+      expectedText: "Your businesses didn’t load",
+    },
     {
       name: "sign-in-error",
       failingPath: "/auth/login",
@@ -68,6 +121,7 @@ export const newUser: SceneGroup = {
   prepareAccount: async (request) => ({ login: getLogin(await createUser(request)) }),
   scenes: [
     { name: "onboarding", path: "/onboarding" },
+    { name: "onboarding-menu", path: "/onboarding", buttons: ["More actions"] },
     { name: "onboarding-invalid", path: "/onboarding", buttons: ["Get started"] },
   ],
 };
@@ -89,6 +143,7 @@ export const newBusiness: SceneGroup = {
     { name: "health-due", path: "/health-records/due" },
     { name: "recently-deleted", path: "/settings/recently-deleted" },
     { name: "staff", path: "/settings/staff" },
+    { name: "account-delete", path: "/delete-account" },
     // These two add records, so they follow the empty states.
     {
       name: "invite-sent",
@@ -100,7 +155,7 @@ export const newBusiness: SceneGroup = {
     {
       name: "import-done",
       path: "/settings/import",
-      interact: chooseImportFile,
+      interact: (page) => chooseImportFile(page),
       buttons: ["Continue", "Import"],
       expectedText: "You’ve moved in",
     },
