@@ -1,6 +1,5 @@
 import {
   getButton,
-  getField,
   getText,
   goOffline,
   goOnline,
@@ -10,6 +9,7 @@ import {
 } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { addMedia, chooseFiles, DOCUMENT, PHOTO, recordVideo, uploadMedia } from "./support/media";
+import { addClientWithAnimal } from "./support/newClient";
 
 async function expectUprightPhoto(image) {
   await expect(image).toHaveJSProperty("naturalWidth", 300);
@@ -44,12 +44,7 @@ test("a client and a photo added offline appear on a second device", async ({
   await openApp(page, owner);
   await goOffline(page);
 
-  await getButton(page, "New client").click();
-  await getField(page, "First name").fill("Hannah");
-  await getButton(page, "Save").click();
-  await getButton(page, "Add animal").click();
-  await getField(page, "Name").fill("Biscuit");
-  await getButton(page, "Save").click();
+  await addClientWithAnimal(page);
   await getButton(page, /^Biscuit/).click();
   await addMedia(page, PHOTO);
   await expect(getButton(page, "walk.jpg · Pending")).toBeVisible();

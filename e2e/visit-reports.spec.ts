@@ -11,6 +11,7 @@ import {
 import { fillBooking, selectAnimal } from "./support/booking";
 import { expect, test } from "./support/fixtures";
 import { chooseFiles, PHOTO } from "./support/media";
+import { addClientWithAnimal } from "./support/newClient";
 
 test.use({ businessTypes: ["freelance_vet"] });
 
@@ -64,12 +65,7 @@ test("a home visit made offline reaches a second device signed, with its photo",
   await openApp(page, owner);
   await goOffline(page);
 
-  await getButton(page, "New client").click();
-  await getField(page, "First name").fill("Hannah");
-  await getButton(page, "Save").click();
-  await getButton(page, "Add animal").click();
-  await getField(page, "Name").fill("Biscuit");
-  await getButton(page, "Save").click();
+  await addClientWithAnimal(page);
   await getButton(page, "Back").click();
   await getButton(page, "Book").click();
   await fillBooking(page, { treatments: ["Consultation"], date: getToday() });
