@@ -19,9 +19,9 @@ import { useCacheSelector } from "@/stores/records";
 import { useMainActivity } from "@/stores/useMainActivity";
 import { useActiveOrganisation, useIsCacheLoaded } from "@/stores/workspace";
 
-import { HomeHeader } from "./HomeHeader";
 import { HomeShortcuts } from "./HomeShortcuts";
 import { NextAppointmentsSection } from "./NextAppointmentsSection";
+import { OrganisationHeader } from "./OrganisationHeader";
 import { SetupChecklist } from "./SetupChecklist";
 import { TeamDaySection } from "./TeamDaySection";
 import { WeekOverview } from "./WeekOverview";
@@ -73,7 +73,10 @@ export function HomeScreen(): ReactNode {
     sections.findIndex(({ key }) => key && MAIN_SECTION_KEYS.includes(key)) + 1;
 
   return (
-    <TwoColumnScreen header={<HomeHeader />} firstColumn={sections.slice(0, firstColumnLength)}>
+    <TwoColumnScreen
+      header={<OrganisationHeader />}
+      firstColumn={sections.slice(0, firstColumnLength)}
+    >
       <DeferredChildren initialCount={1}>{sections.slice(firstColumnLength)}</DeferredChildren>
     </TwoColumnScreen>
   );

@@ -19,7 +19,7 @@ import { useFontScale } from "@/theme/fontScale";
 /** In a narrower window, the business's name needs the icon's room. */
 const MIN_WIDTH_FOR_ICON = 380;
 
-export function HomeHeader(): ReactNode {
+export function OrganisationHeader(): ReactNode {
   const { organisation } = useActiveOrganisation();
   const { hasSideRail } = useBreakpoints();
   const today = useToday();
