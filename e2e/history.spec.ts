@@ -44,3 +44,12 @@ test("a record first opened offline says that older history needs a connection",
 
   await expect(getText(page, "Older history needs a connection.")).toBeVisible();
 });
+
+test("history that failed to load can be fetched again", async ({ page }) => {
+  await page.route("**/history*", (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await openAnimalRecord(page);
+
+  await getButton(page, "Try again").first().click();
+
+  await expect(getButton(page, `History: See all ${VISIT_COUNT}`)).toBeVisible();
+});

@@ -6,7 +6,9 @@ import { useStore } from "zustand";
 
 import { useActiveLocation, useIsCacheLoaded, useIsOffline, useWorkspace } from "./workspace";
 
-export type HistoryStatus = "complete" | "loading" | "unavailable";
+export type HistoryStatus = "complete" | "loading" | "offline" | "failed";
+
+export const HISTORY_QUERY_KEY = ["history"];
 
 function useHistoryCutoffDate(): string | null | undefined {
   return useStore(useWorkspace().feed.state, (state) => state.position?.historyCutoffDate);
@@ -20,8 +22,8 @@ function useHistoryPaths(paths: readonly string[]): HistoryStatus {
   );
   const isOffline = useIsOffline();
   const isCacheLoaded = useIsCacheLoaded();
-  const { isError } = useQuery({
-    queryKey: ["history", orgId, resetCount, paths],
+  const { isError, isFetching } = useQuery({
+    queryKey: [...HISTORY_QUERY_KEY, orgId, resetCount, paths],
     queryFn: async () => {
       for (const path of paths) await feed.loadHistory(path);
       return true;
@@ -30,7 +32,8 @@ function useHistoryPaths(paths: readonly string[]): HistoryStatus {
   });
 
   if (isComplete) return "complete";
-  return isOffline || isError ? "unavailable" : "loading";
+  if (isOffline) return "offline";
+  return isError && !isFetching ? "failed" : "loading";
 }
 
 export function useAnimalHistory(animalIds: readonly string[]): HistoryStatus {

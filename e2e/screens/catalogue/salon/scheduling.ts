@@ -41,7 +41,7 @@ export const schedulingScenes: Scene[] = [
     name: "month-history-error",
     failingPath: "/history",
     path: "/calendar?date=2019-01-08&view=month",
-    expectedText: "Older history needs a connection.",
+    expectedText: "Older history didn’t load.",
   },
   {
     name: "appointment-repeat",

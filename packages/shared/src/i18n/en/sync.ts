@@ -13,6 +13,7 @@ export const sync = {
   sendChanges: "Sync now",
   changeRefused: "A change wasn’t saved.",
   review: "Review",
+  historyFailed: "Older history didn’t load.",
   historyNeedsConnection: "Older history needs a connection.",
   textConflict: "Two people edited this at once. The other version said:",
   staleFile: {
