@@ -37,6 +37,18 @@ export function checkInAsPlanned(user: ApiUser, stay) {
   return user.sendRequest("POST", `/stays/${stay.id}/check-in`, { occurredAt: stay.plannedIn });
 }
 
+export async function createStayInOverdueBox(user: ApiUser, boxFields = {}) {
+  const box = await createBox(user, boxFields);
+  const overdueStay = await createStay(user, box, {
+    name: "Bruno",
+    plannedIn: buildRelativeInstant(-4, "09:00"),
+    plannedOut: buildRelativeInstant(-1, "17:00"),
+  });
+  const stay = await createStay(user, box);
+  await checkInAsPlanned(user, overdueStay);
+  return stay;
+}
+
 export async function downloadFile(page, buttonName) {
   const download = page.waitForEvent("download");
   await getButton(page, buttonName).click();

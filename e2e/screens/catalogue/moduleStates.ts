@@ -1,7 +1,12 @@
 import { createBusiness } from "./createBusiness";
 import { WORKDAY } from "../../support/api";
 import { getField } from "../../support/app";
-import { createBox, createStay } from "../../support/boarding";
+import {
+  checkInAsPlanned,
+  createBox,
+  createStay,
+  createStayInOverdueBox,
+} from "../../support/boarding";
 import { ALL_BUSINESS_TYPES, getLogin } from "../accounts";
 import type { SceneGroup } from "../scene";
 
@@ -15,6 +20,7 @@ async function prepareAccount(request) {
     name: "Olive",
   });
   await owner.sendRequest("POST", `/stays/${cancelledStay.id}/cancel`, {});
+  await checkInAsPlanned(owner, await createStayInOverdueBox(owner, { name: "Box 3" }));
 
   const plan = { animalId: stay.animalId, goal: "Walk without limping", plannedSessions: 4 };
   const planId = await createRecord("/treatment-plans", plan);
@@ -45,11 +51,28 @@ async function signOnOtherDevice(page) {
   await page.request.post(`/visit-reports/${reportId}/sign`, { headers, data: {} });
 }
 
+async function fillFormOnFullDisk(page) {
+  await getField(page, "First name").fill("Freya");
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The quota has been exceeded", "QuotaExceededError");
+    };
+  });
+}
+
 /** The empty, ended and conflicting states that the demo businesses lack. */
 export const moduleStates: SceneGroup = {
   name: "module-states",
   prepareAccount,
   scenes: [
+    { name: "home-over-capacity", path: "/", expectedText: "Box 3 is over capacity" },
+    {
+      name: "storage-full",
+      path: "/clients/new",
+      interact: fillFormOnFullDisk,
+      buttons: ["Save"],
+      expectedText: /Free up some storage/,
+    },
     { name: "diary-empty", path: "/stays/{stayId}" },
     { name: "stay-cancelled", path: "/stays/{cancelledStayId}" },
     { name: "litter-no-young", path: "/litters/{litterId}/weights" },

@@ -21,6 +21,8 @@ async function prepareAccount(request) {
   const { id: clientId } = await owner.createClient();
   const acceptedRequest = await submitBookingRequest(owner, "10:00");
   await acceptBookingRequest(owner, acceptedRequest);
+  const declinedRequest = await submitBookingRequest(owner, "14:00");
+  await owner.sendRequest("POST", `/booking-requests/${declinedRequest.id}/decline`, {});
   const chain = await createBusiness(request);
   const [{ timezone, hoursRules }] = await chain.owner.listRecords("/locations");
   const location = await chain.owner.sendRequest("POST", "/locations", {
@@ -38,6 +40,7 @@ async function prepareAccount(request) {
   const parameters = {
     bookingSlug,
     confirmationUrl: acceptedRequest.statusUrl,
+    declinedUrl: declinedRequest.statusUrl,
     chainSlug: chain.bookingSlug,
     closedSlug: closedBusiness.bookingSlug,
     unsubscribeToken: execFileSync(
@@ -110,6 +113,7 @@ export const publicPages: SceneGroup = {
       expectedText: "You’re unsubscribed",
     },
     { name: "booking-confirmed", path: "{confirmationUrl}" },
+    { name: "booking-declined", path: "{declinedUrl}" },
     { name: "booking-locations", path: "/book/{chainSlug}", expectedText: "Beacon Road" },
     { name: "booking-closed", path: "/book/{closedSlug}" },
     {
