@@ -34,7 +34,7 @@ export function Badge({
       <Text
         variant="badge"
         color={foreground}
-        numberOfLines={2}
+        numberOfLines={4}
         maxFontSizeMultiplier={maxFontScale}
         className="shrink"
       >

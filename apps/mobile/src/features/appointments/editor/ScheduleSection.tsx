@@ -35,7 +35,7 @@ export function ScheduleSection({ formState }: { formState: AppointmentFormState
   return (
     <Section title={t("appointments.editor.whenAndWhere")}>
       {hasSeveralLocations && <Text variant="secondary">{location.name}</Text>}
-      <View className="flex-row gap-2.5">
+      <View className="flex-row flex-wrap gap-2.5">
         <View className="shrink grow">
           <DateTimeInput
             mode="date"

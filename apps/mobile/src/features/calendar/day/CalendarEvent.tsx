@@ -1,4 +1,4 @@
-import { formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { LanePosition, MinuteRange } from "@faunaday/shared/rules/dayLayout";
 import { parseInterval } from "@faunaday/shared/rules/intervals";
@@ -106,6 +106,7 @@ export const CalendarEvent = memo(function CalendarEvent({
             appointment={appointment}
             summary={summary}
             timeRange={timeRange}
+            startTime={formatTime(startMs + offsetMs, summary.timezone)}
             width={laneWidth}
             hiddenMinutes={
               Math.max(0, toInstantMs(date, "00:00", summary.timezone) - startMs) / MINUTE_MS

@@ -59,6 +59,7 @@ interface CalendarEventBodyProps {
   appointment: AppointmentRead;
   summary: AppointmentSummary;
   timeRange: string;
+  startTime: string;
   width: number;
   /** The part of the appointment that lies on the previous date. */
   hiddenMinutes: number;
@@ -69,6 +70,7 @@ export const CalendarEventBody = memo(function CalendarEventBody({
   appointment,
   summary,
   timeRange,
+  startTime,
   width,
   hiddenMinutes,
 }: CalendarEventBodyProps): ReactNode {
@@ -76,8 +78,10 @@ export const CalendarEventBody = memo(function CalendarEventBody({
   const colors = useColors();
   const { treatments, animal } = summary;
   const marks = listEventMarks(appointment, summary);
-  const hasWidthForTime =
-    width >= MIN_NAME_WIDTH + marks.length * MARK_WIDTH + timeRange.length * TIME_CHARACTER_WIDTH;
+  const timeWidth = width - MIN_NAME_WIDTH - marks.length * MARK_WIDTH;
+  const timeLabel = [timeRange, startTime].find(
+    (label) => label.length * TIME_CHARACTER_WIDTH <= timeWidth,
+  );
 
   return (
     <>
@@ -127,7 +131,7 @@ export const CalendarEventBody = memo(function CalendarEventBody({
         {marks.map(({ icon, color, label }) => (
           <Icon key={label} icon={icon} color={color} size={13} />
         ))}
-        {hasWidthForTime && (
+        {timeLabel !== undefined && (
           <Text
             variant="tab"
             color="text"
@@ -135,7 +139,7 @@ export const CalendarEventBody = memo(function CalendarEventBody({
             allowFontScaling={false}
             className="shrink-0 grow text-right"
           >
-            {timeRange}
+            {timeLabel}
           </Text>
         )}
       </View>
