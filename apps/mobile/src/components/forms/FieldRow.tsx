@@ -3,11 +3,14 @@ import { View } from "react-native";
 
 import { useFontScale } from "@/theme/fontScale";
 
-const MIN_FIELD_WIDTH = 130;
+interface FieldRowProps extends PropsWithChildren {
+  /** At the default text size. */
+  minFieldWidth?: number;
+}
 
 /** Fields of equal width, side by side. They stack when large text leaves too little room. */
-export function FieldRow({ children }: PropsWithChildren): ReactNode {
-  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
+export function FieldRow({ minFieldWidth = 130, children }: FieldRowProps): ReactNode {
+  const flexBasis = minFieldWidth * useFontScale();
   return (
     <View className="flex-row flex-wrap gap-x-2.5 gap-y-cardGap">
       {Children.map(children, (field) => (

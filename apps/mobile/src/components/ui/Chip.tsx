@@ -2,6 +2,8 @@ import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useFontScale } from "@/theme/fontScale";
+
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -71,6 +73,7 @@ export function ChipGroup<Value>({
   onChange,
   isGrid,
 }: ChoiceProps<Value> & { isGrid?: boolean }): ReactNode {
+  const hasLargeText = useFontScale() > 1;
   return (
     <View role="radiogroup" aria-label={label} className="max-w-full flex-row flex-wrap gap-2">
       {options.map((option) => (
@@ -79,7 +82,7 @@ export function ChipGroup<Value>({
           role="radio"
           label={option.label}
           leading={option.leading}
-          layout={isGrid ? "third" : "content"}
+          layout={isGrid && !hasLargeText ? "third" : "content"}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -4,8 +4,12 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useFontScale } from "@/theme/fontScale";
+
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+
+const MIN_LABEL_WIDTH = 80;
 
 export interface NumberStepperProps {
   label: string;
@@ -29,10 +33,11 @@ export function NumberStepper({
   leading,
   formatValue = String,
 }: NumberStepperProps): ReactNode {
+  const minWidth = MIN_LABEL_WIDTH * useFontScale();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2.5">
       {leading}
-      <Text variant="title" className="min-w-20 flex-1">
+      <Text variant="title" className="flex-1" style={{ minWidth }}>
         {label}
       </Text>
       <View className="flex-row items-center gap-1">

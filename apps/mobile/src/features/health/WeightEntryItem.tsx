@@ -14,6 +14,9 @@ import { ListItem } from "@/components/ui/ListItem";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 
+/** A larger badge would leave the weight beside it one word of width. */
+const MAX_BADGE_FONT_SCALE = 1.2;
+
 interface WeightEntryItemProps {
   entry: WeightEntryRead;
   previousEntry: WeightEntryRead | undefined;
@@ -43,7 +46,10 @@ export function WeightEntryItem({
         <>
           <UnsentMarker recordId={entry.id} />
           {previousEntry && (
-            <Badge {...getChangeBadgeProps(entry.weightKg - previousEntry.weightKg)} />
+            <Badge
+              {...getChangeBadgeProps(entry.weightKg - previousEntry.weightKg)}
+              maxFontScale={MAX_BADGE_FONT_SCALE}
+            />
           )}
         </>
       }

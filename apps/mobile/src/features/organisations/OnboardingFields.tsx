@@ -21,7 +21,7 @@ export function OnboardingFields({ form: { control } }: { form: OnboardingForm }
           name="name"
           kind="name"
           label={t("onboarding.businessName")}
-          placeholder={t("onboarding.businessNamePlaceholder")}
+
           autoComplete="organization"
         />
       </Card>

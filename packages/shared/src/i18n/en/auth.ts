@@ -58,7 +58,7 @@ export const auth = {
     join: "Join the team",
     joined: "Welcome to {{name}}",
     otherAccount: "This invite is for\n{{email}}",
-    otherAccountMessage: "Sign out to accept it. You’re signed in as\n{{email}}",
+    otherAccountMessage: "To accept it, sign out of\n{{email}}",
   },
   errors: {
     invalid_invite_code: "That code isn’t valid. Check it, or ask for a new invite.",

@@ -1,7 +1,6 @@
 export const onboarding = {
   title: "Set up your business",
   businessName: "Business name",
-  businessNamePlaceholder: "As your clients know it",
   businessTypes: "What do you do?",
   businessTypesHint: "Choose all that apply. You’ll see only their tools.",
   businessTypeRequired: "Choose at least one.",

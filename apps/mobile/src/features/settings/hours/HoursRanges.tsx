@@ -16,6 +16,7 @@ import { View } from "react-native";
 
 import { DateTimeInput } from "@/components/forms/DateTimeField";
 import { FieldError } from "@/components/forms/Field";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -31,22 +32,22 @@ function RangeInputs({ rule, onChange, onRemove }: RangeInputsProps): ReactNode 
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
-        <DateTimeInput
-          mode="time"
-          label={t(`settings.hours.${rule.kind}.from`)}
-          value={rule.from}
-          onChange={(from) => onChange({ ...rule, from })}
-        />
-      </View>
-      <View className="flex-1">
-        {/* Pickers have no 24:00, so an end at 00:00 stands for it. */}
-        <DateTimeInput
-          mode="time"
-          label={t(`settings.hours.${rule.kind}.to`)}
-          value={rule.to === "24:00" ? "00:00" : rule.to}
-          text={formatClockTime(rule.to)}
-          onChange={(to) => onChange({ ...rule, to: to === "00:00" ? "24:00" : to })}
-        />
+        <FieldRow minFieldWidth={110}>
+          <DateTimeInput
+            mode="time"
+            label={t(`settings.hours.${rule.kind}.from`)}
+            value={rule.from}
+            onChange={(from) => onChange({ ...rule, from })}
+          />
+          <DateTimeInput
+            mode="time"
+            label={t(`settings.hours.${rule.kind}.to`)}
+            // Pickers have no 24:00, so an end at 00:00 stands for it.
+            value={rule.to === "24:00" ? "00:00" : rule.to}
+            text={formatClockTime(rule.to)}
+            onChange={(to) => onChange({ ...rule, to: to === "00:00" ? "24:00" : to })}
+          />
+        </FieldRow>
       </View>
       <View className="-mx-2">
         <IconButton
