@@ -29,7 +29,9 @@ class Stay(SyncedRecord):
         create_scoped_index("planned_out", "planned_in"),
         create_scoped_index("checked_in_at"),
         create_scoped_index("duration_days"),
-        create_scoped_index("checked_out_at", "checked_in_at"),
+        create_scoped_index(
+            "checked_out_at", "checked_in_at", "planned_in", "planned_out", name="ix_stays_times"
+        ),
     )
 
     animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))

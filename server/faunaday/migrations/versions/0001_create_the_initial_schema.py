@@ -1016,11 +1016,6 @@ def upgrade() -> None:
             batch_op.f("ix_stays_org_id_checked_in_at"), ["org_id", "checked_in_at"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_stays_org_id_checked_out_at_checked_in_at"),
-            ["org_id", "checked_out_at", "checked_in_at"],
-            unique=False,
-        )
-        batch_op.create_index(
             batch_op.f("ix_stays_org_id_duration_days"), ["org_id", "duration_days"], unique=False
         )
         batch_op.create_index(
@@ -1030,6 +1025,11 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_stays_org_id_sync_version"), ["org_id", "sync_version"], unique=False
+        )
+        batch_op.create_index(
+            "ix_stays_times",
+            ["org_id", "checked_out_at", "checked_in_at", "planned_in", "planned_out"],
+            unique=False,
         )
 
     op.create_table(

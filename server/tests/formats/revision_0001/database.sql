@@ -38,8 +38,8 @@ CREATE TABLE animals (
 	CONSTRAINT fk_animals_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_animals_sire_id FOREIGN KEY(sire_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "animals" VALUES('21ae310642e24cf183c8fc40263f5b00','b560798aa1754195a7ca60d7e36d0fc3','26531df8afcb413bb53090c94e0df771','Willow','dog','Beagle','f','2021-04-02','380260000000001',11.4,'Shy','Insulin at 18:00',NULL,NULL,NULL,NULL,NULL,0,NULL,NULL,NULL,'c899ec675cc449d5a1490bef0ff85841',NULL,31,'{"weight_kg": "2027-01-09T01:21:47.810554+00:00", "profile_media_id": "2027-01-09T01:21:47.963844+00:00"}',NULL,'2027-01-09 01:21:47.697141');
-INSERT INTO "animals" VALUES('476d94966ad34fba93ea75be8a5a867f','b560798aa1754195a7ca60d7e36d0fc3',NULL,'Acorn','dog',NULL,'unknown',NULL,NULL,NULL,'',NULL,NULL,NULL,NULL,NULL,NULL,0,NULL,'21ae310642e24cf183c8fc40263f5b00',NULL,NULL,'3ba55c7352a94fae82fa03c573087564',24,'{}',NULL,'2027-01-09 01:21:47.734807');
+INSERT INTO "animals" VALUES('cb983951a96b4a8f95d5ef150bc5a82c','fb10d620cdf1422cbe0304a9287e33d2','d45cfe11190a421192bfe8d864e70f0a','Willow','dog','Beagle','f','2021-04-02','380260000000001',11.4,'Shy','Insulin at 18:00',NULL,NULL,NULL,NULL,NULL,0,NULL,NULL,NULL,'23a08932d8864bf88955701d4ab8c95d',NULL,31,'{"weight_kg": "2027-01-09T02:23:46.861168+00:00", "profile_media_id": "2027-01-09T02:23:46.941214+00:00"}',NULL,'2027-01-09 02:23:46.792248');
+INSERT INTO "animals" VALUES('5dc09d377c464bdc8a17294cf7f70494','fb10d620cdf1422cbe0304a9287e33d2',NULL,'Acorn','dog',NULL,'unknown',NULL,NULL,NULL,'',NULL,NULL,NULL,NULL,NULL,NULL,0,NULL,'cb983951a96b4a8f95d5ef150bc5a82c',NULL,NULL,'54b69f14958b4aae9f6841357e6f9c6e',24,'{}',NULL,'2027-01-09 02:23:46.812699');
 CREATE TABLE appointment_items (
 	id CHAR(32) NOT NULL,
 	appointment_id CHAR(32) NOT NULL,
@@ -51,7 +51,7 @@ CREATE TABLE appointment_items (
 	CONSTRAINT fk_appointment_items_appointment_id FOREIGN KEY(appointment_id) REFERENCES appointments (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_appointment_items_treatment_type_id FOREIGN KEY(treatment_type_id) REFERENCES treatment_types (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "appointment_items" VALUES('92a1148815994f1eba4d779944df6c1a','878181a800cb4c6ebd5a2b636835fee0','9d11d99a98794c26a751185790ef34e6',45,0,'2027-01-09 01:21:47.764935');
+INSERT INTO "appointment_items" VALUES('27665cd3bea942859aaa08fe3c56db58','688ebfdeed18420cbf58d0aa8ee95b5f','323769a2c5ed44deb9c9c981ca0f94e6',45,0,'2027-01-09 02:23:46.825760');
 CREATE TABLE appointments (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -73,7 +73,7 @@ CREATE TABLE appointments (
 	CONSTRAINT fk_appointments_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_appointments_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "appointments" VALUES('878181a800cb4c6ebd5a2b636835fee0','b560798aa1754195a7ca60d7e36d0fc3','d879be68d4664a359d5022a327c4654e','21ae310642e24cf183c8fc40263f5b00','32e3bde66b574cabae0bf931532eaa4f','2027-05-04 08:00:00.000000','2027-05-04 08:45:00.000000','onsite',NULL,'booked','Bring the muzzle',25,'{}',NULL,'2027-01-09 01:21:47.763652');
+INSERT INTO "appointments" VALUES('688ebfdeed18420cbf58d0aa8ee95b5f','fb10d620cdf1422cbe0304a9287e33d2','7f37b071fd9c49638260b14dfd30f9a1','cb983951a96b4a8f95d5ef150bc5a82c','955c7bb2ddfc402bbe1a27be8850324b','2027-05-04 08:00:00.000000','2027-05-04 08:45:00.000000','onsite',NULL,'booked','Bring the muzzle',25,'{}',NULL,'2027-01-09 02:23:46.824763');
 CREATE TABLE auth_sessions (
 	id CHAR(32) NOT NULL,
 	user_id CHAR(32) NOT NULL,
@@ -81,7 +81,7 @@ CREATE TABLE auth_sessions (
 	CONSTRAINT pk_auth_sessions PRIMARY KEY (id),
 	CONSTRAINT fk_auth_sessions_user_id FOREIGN KEY(user_id) REFERENCES users (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "auth_sessions" VALUES('0595d7860b284b3e91a14a1d2c9d36c0','32e3bde66b574cabae0bf931532eaa4f','2027-01-09 01:21:47.208758');
+INSERT INTO "auth_sessions" VALUES('827438c554ef4232997eb3d2b686ce05','955c7bb2ddfc402bbe1a27be8850324b','2027-01-09 02:23:46.520107');
 CREATE TABLE booking_requests (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -111,7 +111,7 @@ CREATE TABLE booking_requests (
 	CONSTRAINT fk_booking_requests_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_booking_requests_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "booking_requests" VALUES('88865637ac0847b9952aaac66b61b925','b560798aa1754195a7ca60d7e36d0fc3','d879be68d4664a359d5022a327c4654e','32e3bde66b574cabae0bf931532eaa4f','2027-05-05 08:00:00.000000','2027-05-05 08:30:00.000000','[{"treatment_type_id": "9d11d99a-9879-4c26-a751-185790ef34e6", "minutes": 30}]','Omar','Haddad','omar@example.org',NULL,NULL,'Miso','cat',NULL,'','pending','2027-05-05 08:00:00.000000',NULL,40,'{}',NULL,'2027-01-09 01:21:48.199157');
+INSERT INTO "booking_requests" VALUES('8bd738bda794482eac2cb46293def75c','fb10d620cdf1422cbe0304a9287e33d2','7f37b071fd9c49638260b14dfd30f9a1','955c7bb2ddfc402bbe1a27be8850324b','2027-05-05 08:00:00.000000','2027-05-05 08:30:00.000000','[{"treatment_type_id": "323769a2-c5ed-44de-b9c9-c981ca0f94e6", "minutes": 30}]','Omar','Haddad','omar@example.org',NULL,NULL,'Miso','cat',NULL,'','pending','2027-05-05 08:00:00.000000',NULL,40,'{}',NULL,'2027-01-09 02:23:47.247208');
 CREATE TABLE boxes (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -127,7 +127,7 @@ CREATE TABLE boxes (
 	CONSTRAINT fk_boxes_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_boxes_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "boxes" VALUES('ea699b7982b34499b72506250c267968','b560798aa1754195a7ca60d7e36d0fc3','d879be68d4664a359d5022a327c4654e','Box 1',2,1,32,'{}',NULL,'2027-01-09 01:21:47.987158');
+INSERT INTO "boxes" VALUES('95ab095d3bfa49b09a5294d0f37357cb','fb10d620cdf1422cbe0304a9287e33d2','7f37b071fd9c49638260b14dfd30f9a1','Box 1',2,1,32,'{}',NULL,'2027-01-09 02:23:46.951632');
 CREATE TABLE clients (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -146,8 +146,8 @@ CREATE TABLE clients (
 	CONSTRAINT pk_clients PRIMARY KEY (id),
 	CONSTRAINT fk_clients_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "clients" VALUES('26531df8afcb413bb53090c94e0df771','b560798aa1754195a7ca60d7e36d0fc3','Zoë','O''Brien','07700 900142','zoe@example.org','4 Mill Lane','Sam, 07700 900143','Call first 📞
-Side gate',1,21,'{"notes": "2027-01-09T01:21:47.671822+00:00"}',NULL,'2027-01-09 01:21:47.651357');
+INSERT INTO "clients" VALUES('d45cfe11190a421192bfe8d864e70f0a','fb10d620cdf1422cbe0304a9287e33d2','Zoë','O''Brien','07700 900142','zoe@example.org','4 Mill Lane','Sam, 07700 900143','Call first 📞
+Side gate',1,21,'{"notes": "2027-01-09T02:23:46.781268+00:00"}',NULL,'2027-01-09 02:23:46.768246');
 CREATE TABLE diary_entries (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -166,7 +166,7 @@ CREATE TABLE diary_entries (
 	CONSTRAINT fk_diary_entries_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_diary_entries_stay_id FOREIGN KEY(stay_id) REFERENCES stays (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "diary_entries" VALUES('e71a96b245c94455abe3662f923eeac6','b560798aa1754195a7ca60d7e36d0fc3','5adcb014bad64d9c92b876cacc41b537','32e3bde66b574cabae0bf931532eaa4f','2027-01-09 01:21:48.065073','note','Ate well',NULL,35,'{}',NULL,'2027-01-09 01:21:48.073420');
+INSERT INTO "diary_entries" VALUES('0b7bc88d9cfa4746ac2b8838e0ef022a','fb10d620cdf1422cbe0304a9287e33d2','67774db2f25e4790badbb17050606d2a','955c7bb2ddfc402bbe1a27be8850324b','2027-01-09 02:23:46.986599','note','Ate well',NULL,35,'{}',NULL,'2027-01-09 02:23:46.989808');
 CREATE TABLE health_records (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -186,7 +186,7 @@ CREATE TABLE health_records (
 	CONSTRAINT fk_health_records_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_health_records_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "health_records" VALUES('eabc7cb117c64b1dbc7af5faa2f5158f','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','vaccination','Rabies','rabies','2026-06-01','R-204','2027-06-01','',27,'{}',NULL,'2027-01-09 01:21:47.789521');
+INSERT INTO "health_records" VALUES('18296bc1ddfc45a7a304b91141c32722','fb10d620cdf1422cbe0304a9287e33d2','cb983951a96b4a8f95d5ef150bc5a82c','vaccination','Rabies','rabies','2026-06-01','R-204','2027-06-01','',27,'{}',NULL,'2027-01-09 02:23:46.848508');
 CREATE TABLE idempotency_records (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -199,7 +199,7 @@ CREATE TABLE idempotency_records (
 	CONSTRAINT fk_idempotency_records_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_idempotency_records_org_id_user_id_key UNIQUE (org_id, user_id, "key")
 );
-INSERT INTO "idempotency_records" VALUES('8327d33e2e5b4b1dbf62c75f2dda6785','b560798aa1754195a7ca60d7e36d0fc3','32e3bde66b574cabae0bf931532eaa4f','client-creation','clients','26531df8afcb413bb53090c94e0df771','2027-01-09 01:21:47.649549');
+INSERT INTO "idempotency_records" VALUES('7f605e66b7b940edb5d759cb390a9d1b','fb10d620cdf1422cbe0304a9287e33d2','955c7bb2ddfc402bbe1a27be8850324b','client-creation','clients','d45cfe11190a421192bfe8d864e70f0a','2027-01-09 02:23:46.766844');
 CREATE TABLE invites (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -235,7 +235,7 @@ CREATE TABLE litters (
 	CONSTRAINT fk_litters_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_litters_sire_id FOREIGN KEY(sire_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "litters" VALUES('3ba55c7352a94fae82fa03c573087564','b560798aa1754195a7ca60d7e36d0fc3','','21ae310642e24cf183c8fc40263f5b00',NULL,NULL,NULL,'2026-11-20','Easy birth',23,'{}',NULL,'2027-01-09 01:21:47.714830');
+INSERT INTO "litters" VALUES('54b69f14958b4aae9f6841357e6f9c6e','fb10d620cdf1422cbe0304a9287e33d2','','cb983951a96b4a8f95d5ef150bc5a82c',NULL,NULL,NULL,'2026-11-20','Easy birth',23,'{}',NULL,'2027-01-09 02:23:46.802737');
 CREATE TABLE locations (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -251,7 +251,7 @@ CREATE TABLE locations (
 	CONSTRAINT pk_locations PRIMARY KEY (id),
 	CONSTRAINT fk_locations_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "locations" VALUES('d879be68d4664a359d5022a327c4654e','b560798aa1754195a7ca60d7e36d0fc3','Orchard Road','Europe/Rome',NULL,0,'[{"kind": "opening", "weekday": 0, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 0, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 1, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 1, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 2, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 2, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 3, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 3, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 4, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 4, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 5, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 5, "from": "09:00", "to": "18:00"}]',3,'{}',NULL,'2027-01-09 01:21:47.561746');
+INSERT INTO "locations" VALUES('7f37b071fd9c49638260b14dfd30f9a1','fb10d620cdf1422cbe0304a9287e33d2','Orchard Road','Europe/Rome',NULL,0,'[{"kind": "opening", "weekday": 0, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 0, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 1, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 1, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 2, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 2, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 3, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 3, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 4, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 4, "from": "09:00", "to": "18:00"}, {"kind": "opening", "weekday": 5, "from": "08:00", "to": "19:00"}, {"kind": "bookable", "weekday": 5, "from": "09:00", "to": "18:00"}]',3,'{}',NULL,'2027-01-09 02:23:46.726917');
 CREATE TABLE media (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -279,7 +279,7 @@ CREATE TABLE media (
 	CONSTRAINT fk_media_stay_id FOREIGN KEY(stay_id) REFERENCES stays (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_media_visit_report_id FOREIGN KEY(visit_report_id) REFERENCES visit_reports (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "media" VALUES('c899ec675cc449d5a1490bef0ff85841','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','photo','b560798a-a175-4195-a7ca-60d7e36d0fc3/7eac71f7f08c4dc9ae73956c6146f1f8.jpg','574d7b989f694393964afee90ff4a49150ae88f8f02251c955cc54588c38b905','willow.jpg','image/jpeg',645,'none',NULL,'uploaded',NULL,NULL,NULL,30,'{}',NULL,'2027-01-09 01:21:47.943927');
+INSERT INTO "media" VALUES('23a08932d8864bf88955701d4ab8c95d','fb10d620cdf1422cbe0304a9287e33d2','cb983951a96b4a8f95d5ef150bc5a82c','photo','fb10d620-cdf1-422c-be03-04a9287e33d2/3b2def298c9c4a1a96901458ffd61aa4.jpg','574d7b989f694393964afee90ff4a49150ae88f8f02251c955cc54588c38b905','willow.jpg','image/jpeg',645,'none',NULL,'uploaded',NULL,NULL,NULL,30,'{}',NULL,'2027-01-09 02:23:46.932772');
 CREATE TABLE memberships (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -298,7 +298,7 @@ CREATE TABLE memberships (
 	CONSTRAINT fk_memberships_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_memberships_org_id_user_id UNIQUE (org_id, user_id)
 );
-INSERT INTO "memberships" VALUES('d2df0cb37bb04590a34812c553458049','b560798aa1754195a7ca60d7e36d0fc3','32e3bde66b574cabae0bf931532eaa4f','Inès Moreau','ines.moreau@example.org','owner','["calendar", "grooming", "boarding", "register", "clinic", "physio", "breeding"]','active',1,2,'{}',NULL,'2027-01-09 01:21:47.563483');
+INSERT INTO "memberships" VALUES('f7662c31b3b64a8db22cc452d5e5eaa8','fb10d620cdf1422cbe0304a9287e33d2','955c7bb2ddfc402bbe1a27be8850324b','Inès Moreau','ines.moreau@example.org','owner','["calendar", "grooming", "boarding", "register", "clinic", "physio", "breeding"]','active',1,2,'{}',NULL,'2027-01-09 02:23:46.728278');
 CREATE TABLE organisations (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -319,7 +319,7 @@ CREATE TABLE organisations (
 	CONSTRAINT fk_organisations_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_organisations_booking_slug UNIQUE (booking_slug)
 );
-INSERT INTO "organisations" VALUES('b560798aa1754195a7ca60d7e36d0fc3','b560798aa1754195a7ca60d7e36d0fc3','Orchard Animal Care','["grooming", "boarding", "breeder", "clinic", "physio"]','["calendar", "grooming", "boarding", "clinic", "physio", "breeding"]','orchard-animal-care',1,0,'32e3bde66b574cabae0bf931532eaa4f',40,'ace4c352ef5342549732f0e65a283204',1,'{}',NULL,'2027-01-09 01:21:47.553169');
+INSERT INTO "organisations" VALUES('fb10d620cdf1422cbe0304a9287e33d2','fb10d620cdf1422cbe0304a9287e33d2','Orchard Animal Care','["grooming", "boarding", "breeder", "clinic", "physio"]','["calendar", "grooming", "boarding", "clinic", "physio", "breeding"]','orchard-animal-care',1,0,'955c7bb2ddfc402bbe1a27be8850324b',40,'21771b6b1bcf47df971f7a5f2b85cf17',1,'{}',NULL,'2027-01-09 02:23:46.723692');
 CREATE TABLE outbox_messages (
 	id CHAR(32) NOT NULL,
 	recipient TEXT NOT NULL,
@@ -360,7 +360,7 @@ CREATE TABLE plan_sessions (
 	CONSTRAINT fk_plan_sessions_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_plan_sessions_plan_id FOREIGN KEY(plan_id) REFERENCES treatment_plans (id) DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "plan_sessions" VALUES('3042e569ce5748b2922dfc7e2a1c801e','b560798aa1754195a7ca60d7e36d0fc3','fc1c3d877b3744da8b058d84b8bba9ae','878181a800cb4c6ebd5a2b636835fee0','2027-05-04','Water treadmill',0,39,'{}',NULL,'2027-01-09 01:21:48.185731');
+INSERT INTO "plan_sessions" VALUES('68cb395a8b3449db9589e792cc172009','fb10d620cdf1422cbe0304a9287e33d2','7c41c8d27678415fa7e55634fc61f0ce','688ebfdeed18420cbf58d0aa8ee95b5f','2027-05-04','Water treadmill',0,39,'{}',NULL,'2027-01-09 02:23:47.047248');
 CREATE TABLE rate_limit_attempts (
 	id CHAR(32) NOT NULL,
 	key_hash TEXT NOT NULL,
@@ -379,7 +379,7 @@ CREATE TABLE refresh_tokens (
 	CONSTRAINT fk_refresh_tokens_auth_session_id FOREIGN KEY(auth_session_id) REFERENCES auth_sessions (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT uq_refresh_tokens_token_hash UNIQUE (token_hash)
 );
-INSERT INTO "refresh_tokens" VALUES('001e1111d56c4758ac8fd92ac2b11474','0595d7860b284b3e91a14a1d2c9d36c0','ec7293f4509cd5cabb51bb007829fb8cca99e220ec96eb79ec47a6f4c6ebc158',NULL,'2027-03-10 01:21:47.207258','2027-01-09 01:21:47.209648');
+INSERT INTO "refresh_tokens" VALUES('e65b40f597554376b1bd3d843d82d7e0','827438c554ef4232997eb3d2b686ce05','98adb4f878a35ef4256d068a4a0c487944dfcce752aa2e3390efdf37b48777ca',NULL,'2027-03-10 02:23:46.518602','2027-01-09 02:23:46.520952');
 CREATE TABLE sent_reminders (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -412,7 +412,7 @@ CREATE TABLE stays (
 	CONSTRAINT fk_stays_box_id FOREIGN KEY(box_id) REFERENCES boxes (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_stays_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "stays" VALUES('5adcb014bad64d9c92b876cacc41b537','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','ea699b7982b34499b72506250c267968','boarding','2027-01-08 09:00:00.000000','2027-01-12 09:00:00.000000','2027-01-08 09:05:00.000000',NULL,'in','Two walks a day',5,34,'{}',NULL,'2027-01-09 01:21:48.022991');
+INSERT INTO "stays" VALUES('67774db2f25e4790badbb17050606d2a','fb10d620cdf1422cbe0304a9287e33d2','cb983951a96b4a8f95d5ef150bc5a82c','95ab095d3bfa49b09a5294d0f37357cb','boarding','2027-01-08 09:00:00.000000','2027-01-12 09:00:00.000000','2027-01-08 09:05:00.000000',NULL,'in','Two walks a day',5,34,'{}',NULL,'2027-01-09 02:23:46.966305');
 CREATE TABLE support_agents (
 	id CHAR(32) NOT NULL,
 	user_id CHAR(32) NOT NULL,
@@ -478,7 +478,7 @@ CREATE TABLE text_conflicts (
 	CONSTRAINT pk_text_conflicts PRIMARY KEY (id),
 	CONSTRAINT fk_text_conflicts_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "text_conflicts" VALUES('07e937764ee34ec2b1066b1b36ad6d0b','b560798aa1754195a7ca60d7e36d0fc3','clients','26531df8afcb413bb53090c94e0df771','notes','Pays by card',20,'{}',NULL,'2027-01-09 01:21:47.674093');
+INSERT INTO "text_conflicts" VALUES('8af728263cda4548847944ceecbc6c58','fb10d620cdf1422cbe0304a9287e33d2','clients','d45cfe11190a421192bfe8d864e70f0a','notes','Pays by card',20,'{}',NULL,'2027-01-09 02:23:46.783139');
 CREATE TABLE time_off (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -495,7 +495,7 @@ CREATE TABLE time_off (
 	CONSTRAINT fk_time_off_location_id FOREIGN KEY(location_id) REFERENCES locations (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_time_off_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "time_off" VALUES('596d6b560c634349acb02d73710f0591','b560798aa1754195a7ca60d7e36d0fc3',NULL,'32e3bde66b574cabae0bf931532eaa4f','2027-08-02 07:00:00.000000','2027-08-06 16:00:00.000000','Holiday',26,'{}',NULL,'2027-01-09 01:21:47.779421');
+INSERT INTO "time_off" VALUES('29c1342698ad466bac64ea685588824a','fb10d620cdf1422cbe0304a9287e33d2',NULL,'955c7bb2ddfc402bbe1a27be8850324b','2027-08-02 07:00:00.000000','2027-08-06 16:00:00.000000','Holiday',26,'{}',NULL,'2027-01-09 02:23:46.838170');
 CREATE TABLE treatment_plans (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -511,7 +511,7 @@ CREATE TABLE treatment_plans (
 	CONSTRAINT fk_treatment_plans_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_treatment_plans_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "treatment_plans" VALUES('fc1c3d877b3744da8b058d84b8bba9ae','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','Walk without a limp',4,'active',38,'{}',NULL,'2027-01-09 01:21:48.141085');
+INSERT INTO "treatment_plans" VALUES('7c41c8d27678415fa7e55634fc61f0ce','fb10d620cdf1422cbe0304a9287e33d2','cb983951a96b4a8f95d5ef150bc5a82c','Walk without a limp',4,'active',38,'{}',NULL,'2027-01-09 02:23:47.025551');
 CREATE TABLE treatment_types (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -527,21 +527,21 @@ CREATE TABLE treatment_types (
 	CONSTRAINT pk_treatment_types PRIMARY KEY (id),
 	CONSTRAINT fk_treatment_types_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "treatment_types" VALUES('9d11d99a98794c26a751185790ef34e6','b560798aa1754195a7ca60d7e36d0fc3','Bath','#1A8FA1',30,1,1,4,'{}',NULL,'2027-01-09 01:21:47.565163');
-INSERT INTO "treatment_types" VALUES('229259ec05574a3597f41171bbd488c7','b560798aa1754195a7ca60d7e36d0fc3','Cut','#7C6BD6',45,1,1,5,'{}',NULL,'2027-01-09 01:21:47.565172');
-INSERT INTO "treatment_types" VALUES('7b628af110e34fcc9650bb27b80054e5','b560798aa1754195a7ca60d7e36d0fc3','Nails','#D9803B',15,1,1,6,'{}',NULL,'2027-01-09 01:21:47.565177');
-INSERT INTO "treatment_types" VALUES('70b8f25d374f4c50a701fe693288606f','b560798aa1754195a7ca60d7e36d0fc3','Deshed','#3E9F6B',45,1,1,7,'{}',NULL,'2027-01-09 01:21:47.565181');
-INSERT INTO "treatment_types" VALUES('4c864b2a50724d1ab7a527ed55270145','b560798aa1754195a7ca60d7e36d0fc3','Meet and greet','#D1608A',30,1,1,8,'{}',NULL,'2027-01-09 01:21:47.565186');
-INSERT INTO "treatment_types" VALUES('a771ea2b03434c63885bbc6b54c2c4e7','b560798aa1754195a7ca60d7e36d0fc3','Trial visit','#4A7FD6',60,1,1,9,'{}',NULL,'2027-01-09 01:21:47.565191');
-INSERT INTO "treatment_types" VALUES('04760dc2a30f4fbb9f304b35e4c258f3','b560798aa1754195a7ca60d7e36d0fc3','Buyer visit','#A98A2B',60,1,1,10,'{}',NULL,'2027-01-09 01:21:47.565196');
-INSERT INTO "treatment_types" VALUES('4bae1353f69d4dcb8ee5f54ec27aa5e3','b560798aa1754195a7ca60d7e36d0fc3','Health check','#7A8799',30,1,1,11,'{}',NULL,'2027-01-09 01:21:47.565201');
-INSERT INTO "treatment_types" VALUES('acaa28633b884bf1b2e2500b7d5688fa','b560798aa1754195a7ca60d7e36d0fc3','Consultation','#1A8FA1',20,1,1,12,'{}',NULL,'2027-01-09 01:21:47.565205');
-INSERT INTO "treatment_types" VALUES('3d6426b46a54445891c1109a45cdc95b','b560798aa1754195a7ca60d7e36d0fc3','Vaccination','#7C6BD6',15,1,1,13,'{}',NULL,'2027-01-09 01:21:47.565210');
-INSERT INTO "treatment_types" VALUES('324e76c30d9f4e8e9155f03949d1b785','b560798aa1754195a7ca60d7e36d0fc3','Check-up','#D9803B',15,1,1,14,'{}',NULL,'2027-01-09 01:21:47.565231');
-INSERT INTO "treatment_types" VALUES('cc718f4f3c87434889e0798c28f4d203','b560798aa1754195a7ca60d7e36d0fc3','Surgery','#3E9F6B',90,1,1,15,'{}',NULL,'2027-01-09 01:21:47.565241');
-INSERT INTO "treatment_types" VALUES('1ab7b723e0664944bc730b5098b6010f','b560798aa1754195a7ca60d7e36d0fc3','Assessment','#D1608A',60,1,1,16,'{}',NULL,'2027-01-09 01:21:47.565246');
-INSERT INTO "treatment_types" VALUES('66cdafa21b4e42f7ad4494b06a751c59','b560798aa1754195a7ca60d7e36d0fc3','Physio session','#4A7FD6',45,1,1,17,'{}',NULL,'2027-01-09 01:21:47.565250');
-INSERT INTO "treatment_types" VALUES('16ede020158b4096b75901189cef2e60','b560798aa1754195a7ca60d7e36d0fc3','Hydrotherapy','#A98A2B',30,1,1,18,'{}',NULL,'2027-01-09 01:21:47.565254');
+INSERT INTO "treatment_types" VALUES('323769a2c5ed44deb9c9c981ca0f94e6','fb10d620cdf1422cbe0304a9287e33d2','Bath','#1A8FA1',30,1,1,4,'{}',NULL,'2027-01-09 02:23:46.729557');
+INSERT INTO "treatment_types" VALUES('298a564985fc46d7bc4a7dfe530add03','fb10d620cdf1422cbe0304a9287e33d2','Cut','#7C6BD6',45,1,1,5,'{}',NULL,'2027-01-09 02:23:46.729565');
+INSERT INTO "treatment_types" VALUES('cc8e6a79ea58444ea9cb0ef15e418f59','fb10d620cdf1422cbe0304a9287e33d2','Nails','#D9803B',15,1,1,6,'{}',NULL,'2027-01-09 02:23:46.729570');
+INSERT INTO "treatment_types" VALUES('f2c17dfbcda845ce9c84ef9fe8c3e86a','fb10d620cdf1422cbe0304a9287e33d2','Deshed','#3E9F6B',45,1,1,7,'{}',NULL,'2027-01-09 02:23:46.729574');
+INSERT INTO "treatment_types" VALUES('d6646bf7ca2840638002a6ffb974be22','fb10d620cdf1422cbe0304a9287e33d2','Meet and greet','#D1608A',30,1,1,8,'{}',NULL,'2027-01-09 02:23:46.729579');
+INSERT INTO "treatment_types" VALUES('c7e67145598e4ad9b5cf222193d3ceac','fb10d620cdf1422cbe0304a9287e33d2','Trial visit','#4A7FD6',60,1,1,9,'{}',NULL,'2027-01-09 02:23:46.729583');
+INSERT INTO "treatment_types" VALUES('77dd19bf857947f1995355fce6562f7d','fb10d620cdf1422cbe0304a9287e33d2','Buyer visit','#A98A2B',60,1,1,10,'{}',NULL,'2027-01-09 02:23:46.729587');
+INSERT INTO "treatment_types" VALUES('c4604557902640fc8a6c446ff1bf37ee','fb10d620cdf1422cbe0304a9287e33d2','Health check','#7A8799',30,1,1,11,'{}',NULL,'2027-01-09 02:23:46.729591');
+INSERT INTO "treatment_types" VALUES('3b4f4e50bcea4252a8da03c381036a69','fb10d620cdf1422cbe0304a9287e33d2','Consultation','#1A8FA1',20,1,1,12,'{}',NULL,'2027-01-09 02:23:46.729596');
+INSERT INTO "treatment_types" VALUES('82da3a0f1c424585883ffe9c96763e8f','fb10d620cdf1422cbe0304a9287e33d2','Vaccination','#7C6BD6',15,1,1,13,'{}',NULL,'2027-01-09 02:23:46.729600');
+INSERT INTO "treatment_types" VALUES('4f2ae2fbfb73416dbf1bf4618c1dddea','fb10d620cdf1422cbe0304a9287e33d2','Check-up','#D9803B',15,1,1,14,'{}',NULL,'2027-01-09 02:23:46.729604');
+INSERT INTO "treatment_types" VALUES('ea550a4ff5004e51993e5712202928ed','fb10d620cdf1422cbe0304a9287e33d2','Surgery','#3E9F6B',90,1,1,15,'{}',NULL,'2027-01-09 02:23:46.729608');
+INSERT INTO "treatment_types" VALUES('5373153990f24dcca57ba390707db642','fb10d620cdf1422cbe0304a9287e33d2','Assessment','#D1608A',60,1,1,16,'{}',NULL,'2027-01-09 02:23:46.729612');
+INSERT INTO "treatment_types" VALUES('2a2147c4d2384a7da93c97b50d055c55','fb10d620cdf1422cbe0304a9287e33d2','Physio session','#4A7FD6',45,1,1,17,'{}',NULL,'2027-01-09 02:23:46.729616');
+INSERT INTO "treatment_types" VALUES('a8343a7d239c43a481b059066515d495','fb10d620cdf1422cbe0304a9287e33d2','Hydrotherapy','#A98A2B',30,1,1,18,'{}',NULL,'2027-01-09 02:23:46.729620');
 CREATE TABLE users (
 	id CHAR(32) NOT NULL,
 	email TEXT NOT NULL,
@@ -552,7 +552,7 @@ CREATE TABLE users (
 	CONSTRAINT pk_users PRIMARY KEY (id),
 	CONSTRAINT uq_users_email UNIQUE (email)
 );
-INSERT INTO "users" VALUES('32e3bde66b574cabae0bf931532eaa4f','ines.moreau@example.org','Inès Moreau','$2b$04$4APWcbb7o6rUiaVxArHQ.OSmPDa77V8vFggmDrzsmq1Ik3eD6RIT6','system','2027-01-09 01:21:47.206348');
+INSERT INTO "users" VALUES('955c7bb2ddfc402bbe1a27be8850324b','ines.moreau@example.org','Inès Moreau','$2b$04$fxF2Xtrynn4Se3Vyo76wDecCkVxAx4nG0zWS5NyGsl4TdQA/Rn5AO','system','2027-01-09 02:23:46.517927');
 CREATE TABLE visit_reports (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -576,7 +576,7 @@ CREATE TABLE visit_reports (
 	CONSTRAINT fk_visit_reports_follow_up_of_id FOREIGN KEY(follow_up_of_id) REFERENCES visit_reports (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_visit_reports_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "visit_reports" VALUES('15027f8538e8481fa14b57392946c5b1','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00',NULL,NULL,'32e3bde66b574cabae0bf931532eaa4f','Limping','Warm left carpus','Sprain','Rest for 10 days','2027-01-09 01:21:48.114415','32e3bde66b574cabae0bf931532eaa4f',37,'{}',NULL,'2027-01-09 01:21:48.091696');
+INSERT INTO "visit_reports" VALUES('2c2915cb042a4d0da703ce4b3ed8e166','fb10d620cdf1422cbe0304a9287e33d2','cb983951a96b4a8f95d5ef150bc5a82c',NULL,NULL,'955c7bb2ddfc402bbe1a27be8850324b','Limping','Warm left carpus','Sprain','Rest for 10 days','2027-01-09 02:23:47.007996','955c7bb2ddfc402bbe1a27be8850324b',37,'{}',NULL,'2027-01-09 02:23:46.999262');
 CREATE TABLE weight_entries (
 	id CHAR(32) NOT NULL,
 	org_id CHAR(32) NOT NULL,
@@ -591,7 +591,7 @@ CREATE TABLE weight_entries (
 	CONSTRAINT fk_weight_entries_animal_id FOREIGN KEY(animal_id) REFERENCES animals (id) DEFERRABLE INITIALLY DEFERRED,
 	CONSTRAINT fk_weight_entries_org_id FOREIGN KEY(org_id) REFERENCES organisations (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED
 );
-INSERT INTO "weight_entries" VALUES('c55fb9992c174a16bd023d744e0d07cc','b560798aa1754195a7ca60d7e36d0fc3','21ae310642e24cf183c8fc40263f5b00','2026-12-01',11.4,28,'{}',NULL,'2027-01-09 01:21:47.808194');
+INSERT INTO "weight_entries" VALUES('9046b7c84a754ed292605255fa2fec2d','fb10d620cdf1422cbe0304a9287e33d2','cb983951a96b4a8f95d5ef150bc5a82c','2026-12-01',11.4,28,'{}',NULL,'2027-01-09 02:23:46.858561');
 CREATE INDEX ix_organisations_org_id_sync_version ON organisations (org_id, sync_version);
 CREATE INDEX ix_outbox_messages_next_attempt_at ON outbox_messages (next_attempt_at);
 CREATE INDEX ix_rate_limit_attempts_key_hash_expires_at ON rate_limit_attempts (key_hash, expires_at);
@@ -637,10 +637,10 @@ CREATE INDEX ix_stays_box_id ON stays (box_id);
 CREATE INDEX ix_stays_org_id_animal_id ON stays (org_id, animal_id);
 CREATE INDEX ix_stays_org_id_box_id_status ON stays (org_id, box_id, status);
 CREATE INDEX ix_stays_org_id_checked_in_at ON stays (org_id, checked_in_at);
-CREATE INDEX ix_stays_org_id_checked_out_at_checked_in_at ON stays (org_id, checked_out_at, checked_in_at);
 CREATE INDEX ix_stays_org_id_duration_days ON stays (org_id, duration_days);
 CREATE INDEX ix_stays_org_id_planned_out_planned_in ON stays (org_id, planned_out, planned_in);
 CREATE INDEX ix_stays_org_id_sync_version ON stays (org_id, sync_version);
+CREATE INDEX ix_stays_times ON stays (org_id, checked_out_at, checked_in_at, planned_in, planned_out);
 CREATE INDEX ix_treatment_plans_animal_id ON treatment_plans (animal_id);
 CREATE INDEX ix_treatment_plans_org_id_animal_id ON treatment_plans (org_id, animal_id);
 CREATE INDEX ix_treatment_plans_org_id_sync_version ON treatment_plans (org_id, sync_version);
