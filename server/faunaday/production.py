@@ -11,6 +11,8 @@ from sqlalchemy.orm import configure_mappers
 
 from faunaday.app import create_app
 from faunaday.config import Settings
+from faunaday.core.connection_balancing import ConnectionBalancingMiddleware
+from faunaday.core.database import READ_SLOT_COUNT
 from faunaday.mail.smtp import create_smtp_sender
 
 logger = logging.getLogger(__name__)
@@ -46,6 +48,7 @@ def create_production_app() -> FastAPI:
     tune_interpreter()
     settings = Settings()
     app = create_app(settings, create_smtp_sender(settings))
+    app.add_middleware(ConnectionBalancingMiddleware, max_active_requests=READ_SLOT_COUNT)
     warm_up_app(app)
     logger.info("%s: process_id=%d", WORKER_READY_MESSAGE, os.getpid())
     return app

@@ -12,6 +12,8 @@ import faunaday.core.sync_versions  # noqa: F401 (registers the flush listener)
 from faunaday.core.engine import LOCK_TIMEOUT_SECONDS, create_database_engine, is_in_memory
 from faunaday.core.errors import ServiceUnavailableError
 
+READ_SLOT_COUNT = 6
+
 ResultT = TypeVar("ResultT")
 
 
@@ -25,7 +27,7 @@ class Database:
     def __init__(self, url: URL) -> None:
         self.engine = create_database_engine(url)
         self.is_sqlite = url.get_backend_name() == "sqlite"
-        self.read_slots = asyncio.Semaphore(6)
+        self.read_slots = asyncio.Semaphore(READ_SLOT_COUNT)
         self.write_slots = asyncio.Semaphore(1 if self.is_sqlite else 4)
         # For requests that do slow work (hashing, files) between short transactions of their own.
         self.task_slots = asyncio.Semaphore(8)
