@@ -1,12 +1,16 @@
 import { formatError } from "@faunaday/shared/formatters/errors";
 import { ApiError } from "@faunaday/shared/http/errors";
-import { useCallback, useLayoutEffect, useRef, useState } from "react";
-import { useFormState, type FieldPath, type FieldValues } from "react-hook-form";
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from "react";
+import type { FieldPath, FieldValues } from "react-hook-form";
 
 import type { SchemaForm } from "./useSchemaForm";
 
+/** A save to the device ends sooner, so it neither flashes a spinner nor renders the form again. */
+const SPINNER_DELAY_MS = 200;
+
 export interface FormSubmission {
   submitForm: () => void;
+  /** True once a submission has run for SPINNER_DELAY_MS. */
   isSubmitting: boolean;
   hasInvalidFields: boolean;
   /** A failure that belongs to no single field. */
@@ -18,10 +22,21 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   form: SchemaForm<Input, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmission {
-  const { isSubmitting, errors } = useFormState({ control: form.control });
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [hasInvalidFields, setHasInvalidFields] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
-  // Two taps can arrive before the button renders as disabled.
+  // A second tap can arrive before the button renders as disabled.
   const isRunningRef = useRef(false);
+
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { errors: true },
+        callback: ({ errors = {} }) => setHasInvalidFields(Object.keys(errors).length > 0),
+      }),
+    [subscribe],
+  );
 
   function showFailure(error: unknown): void {
     const invalidNames = Object.keys(
@@ -36,10 +51,15 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setErrorMessage(undefined);
+    const spinnerTimer = setTimeout(() => setIsSubmitting(true), SPINNER_DELAY_MS);
     void form
       .handleSubmit((values) => onSubmit(values))()
       .catch(showFailure)
-      .finally(() => (isRunningRef.current = false));
+      .finally(() => {
+        clearTimeout(spinnerTimer);
+        setIsSubmitting(false);
+        isRunningRef.current = false;
+      });
   }
 
   // Every text field reads submitForm from a context, so a new identity would re-render them all.
@@ -52,7 +72,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   return {
     submitForm,
     isSubmitting,
-    hasInvalidFields: Object.keys(errors).length > 0,
+    hasInvalidFields,
     errorMessage,
   };
 }
