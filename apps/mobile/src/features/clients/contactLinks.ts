@@ -4,20 +4,19 @@ import { Linking, Platform } from "react-native";
 
 import { showMessage } from "@/stores/feedback";
 
+import { findPhoneNumber } from "./phoneNumbers";
+
 function openLink(url: string): void {
   Linking.openURL(url).catch(() =>
     showMessage(t("clients.contact.noAppTitle"), t("clients.contact.noAppMessage")),
   );
 }
 
-/** Takes the first number of text such as "07700 900123 / 01227 496000 (work)". */
-function extractPhoneNumber(text: string): string {
-  return (
-    /\+?[\d(][\d\s().-]*(\/[\d\s().-]*)?/
-      .exec(text.split(" / ")[0] ?? "")?.[0]
-      .replace("(0)", "")
-      .replace(/[^\d+]/g, "") ?? ""
-  );
+/** A phone field may also hold a local or foreign number, which is dialled as far as its first letter. */
+function extractPhoneNumber(phone: string): string {
+  const number =
+    findPhoneNumber(phone) ?? /\+?\d[^a-z]*/i.exec(phone.split(" / ")[0] ?? "")?.[0] ?? "";
+  return number.replace("(0)", "").replace(/[^\d+]/g, "");
 }
 
 export function callPhone(phone: string): void {

@@ -12,10 +12,9 @@ import { LabelledValue } from "@/components/ui/LabelledValue";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 import { callPhone } from "@/features/clients/contactLinks";
+import { findPhoneNumber } from "@/features/clients/phoneNumbers";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useCacheSelector, useRecord } from "@/stores/records";
-
-const PHONE_NUMBER_PATTERN = /\+?\(?\d[\d\s().-]{5,}\d/;
 
 interface ContactRowProps {
   label: string;
@@ -33,7 +32,7 @@ function ContactRow({
   contact,
   editorHref,
 }: ContactRowProps): ReactNode {
-  const phoneNumber = contact?.match(PHONE_NUMBER_PATTERN)?.[0];
+  const phoneNumber = findPhoneNumber(contact ?? "");
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1">
