@@ -15,6 +15,7 @@ const CACHE_FORMAT_VERSION = 3;
 const POSITION_KEY = `position.v${CACHE_FORMAT_VERSION}`;
 const CACHE_ID_KEY = "cacheId";
 const BATCH_KEY_PREFIX = "batch:";
+const HISTORY_KEY_PREFIX = "history:";
 /** Limits how long the parsing of one batch blocks the screen. */
 const MAX_BATCH_RECORD_COUNT = 2000;
 
@@ -90,7 +91,9 @@ export async function readManifest(store: KeyValueStore): Promise<CacheManifest>
   return {
     cacheId,
     position,
-    historyPaths: keys.filter((key) => key.startsWith("/")),
+    historyPaths: keys
+      .filter((key) => key.startsWith(HISTORY_KEY_PREFIX))
+      .map((key) => key.slice(HISTORY_KEY_PREFIX.length)),
     batches: keys.filter((key) => key.startsWith(BATCH_KEY_PREFIX)).map(parseBatchKey),
   };
 }
@@ -124,7 +127,7 @@ export function writeCacheUpdate(
   { entries, cacheId, position, historyPaths = [] }: CacheUpdate,
 ): Promise<void> {
   const storageEntries = buildBatchWrites(entries);
-  for (const path of historyPaths) storageEntries.push([path, "true"]);
+  for (const path of historyPaths) storageEntries.push([HISTORY_KEY_PREFIX + path, "true"]);
   if (cacheId) storageEntries.push([CACHE_ID_KEY, JSON.stringify(cacheId)]);
   if (position) storageEntries.push([POSITION_KEY, JSON.stringify(position)]);
   return store.writeEntries(storageEntries);

@@ -21,7 +21,7 @@ interface TwoColumnScreenProps extends PropsWithChildren {
   firstColumn: ReactNode;
 }
 
-/** children stand beside firstColumn on a wide window, and under it on a narrow one or in a pane. */
+/** children render beside firstColumn on a wide window, and under it on a narrow one or in a pane. */
 export function TwoColumnScreen({
   firstColumn,
   children,

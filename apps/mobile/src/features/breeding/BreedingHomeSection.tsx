@@ -12,7 +12,6 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Section } from "@/components/ui/Section";
-import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
@@ -49,8 +48,6 @@ function WeighButton({ summary }: { summary: LitterSummary }): ReactNode {
 export function BreedingHomeSection(): ReactNode {
   const today = useToday();
   const litters = useCacheSelector((cache) => listActiveLitters(cache, today));
-  // A litter's parents and young reach only members who have the calendar permission.
-  if (!useAccess().calendar) return null;
 
   return (
     <Section

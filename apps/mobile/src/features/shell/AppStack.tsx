@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
 import { Dimensions, Platform } from "react-native";
 
-import type { ScreenGateProps } from "./CacheGate";
+import type { CacheGateProps } from "./CacheGate";
 import { ScreenVisibility } from "./ScreenVisibility";
 
 const TABLET_MIN_SIDE_LENGTH = 600;
@@ -17,7 +17,7 @@ const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
 export function AppStack({
   ScreenGate,
 }: {
-  ScreenGate?: ComponentType<ScreenGateProps>;
+  ScreenGate?: ComponentType<CacheGateProps>;
 }): ReactNode {
   const { width, height } = Dimensions.get("screen");
   return (

@@ -8,12 +8,12 @@ import { useIsCacheLoaded } from "@/stores/workspace";
 
 const HOME_ROUTE_NAMES = ["(tabs)", "index"];
 
-export interface ScreenGateProps extends PropsWithChildren {
+export interface CacheGateProps extends PropsWithChildren {
   routeName: string;
 }
 
 /** Replaces every screen but Home with a skeleton until the whole cache has been read. */
-export function CacheGate({ routeName, children }: ScreenGateProps): ReactNode {
+export function CacheGate({ routeName, children }: CacheGateProps): ReactNode {
   if (useIsCacheLoaded() || HOME_ROUTE_NAMES.includes(routeName)) return children;
   return (
     <Screen header={<TabHeader title={t("common.loading")} />}>
