@@ -61,7 +61,7 @@ def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredF
     if file_type.kind == MediaKind.PHOTO:
         source.seek(0)
         content = source.read()
-        with _refuse_undecodable_image():
+        with _translate_image_errors():
             thumbnail = create_thumbnail(content)
             source = BytesIO(remove_geotag(content))
 
@@ -85,7 +85,7 @@ def remove_file(settings: Settings, stored_file: StoredFile) -> None:
 
 
 @contextmanager
-def _refuse_undecodable_image() -> Iterator[None]:
+def _translate_image_errors() -> Iterator[None]:
     try:
         yield
     except ContentTooLargeError:

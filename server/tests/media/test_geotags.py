@@ -59,6 +59,27 @@ def test_position_in_a_png_text_chunk_is_removed(upload_and_download, is_compres
     assert "51,21N" not in str(Image.open(BytesIO(content)).info)
 
 
+def test_position_in_a_latin_1_png_text_chunk_is_removed(upload_and_download):
+    text_chunks = PngImagePlugin.PngInfo()
+    text_chunks.add_text("XML:com.adobe.xmp", GEOTAGGED_XMP)
+
+    content = upload_and_download(create_geotagged_photo("PNG", pnginfo=text_chunks))
+
+    assert b"51,21N" not in content
+
+
+def test_position_in_an_appended_jpeg_is_removed(upload_and_download):
+    content = upload_and_download(create_geotagged_photo(orientation=6) + create_geotagged_photo())
+
+    assert b"Mill Lane" not in content
+
+
+def test_bytes_after_the_end_of_a_png_are_kept(upload_and_download):
+    content = upload_and_download(create_geotagged_photo("PNG") + bytes(120))
+
+    assert content.endswith(bytes(120))
+
+
 def test_repeated_upload_changes_nothing(owner_client, upload_media):
     media = upload_media(create_geotagged_photo())
 
