@@ -22,11 +22,14 @@ _RESTRICTED_FIELDS = BREEDING_FIELDS | {"is_external"}
 def create_animal(context: RequestContext, *, values: AnimalCreate) -> Animal:
     animal = Animal(**values.model_dump())
     changed_fields = {"client_id", *values.model_dump(exclude_defaults=True)}
+    _check_field_access(context, changed_fields)
     _check_values(context, animal, changed_fields=changed_fields)
     return add_record(context, animal)
 
 
 def update_animal(context: RequestContext, *, animal: Animal, update: AnimalUpdate) -> None:
+    # A field that is sent unchanged still gets a timestamp, and its answer would confirm a guess.
+    _check_field_access(context, update.model_fields_set)
     previous_values = merge_update(context, animal, update)
     _check_values(context, animal, changed_fields=previous_values)
 
@@ -45,7 +48,10 @@ def _check_values(
             raise InvalidFieldError(
                 "profileMediaId", f"media_id={media.id} is not a photo of animal_id={animal.id}"
             )
-    if not _RESTRICTED_FIELDS.isdisjoint(changed_fields):
+
+
+def _check_field_access(context: RequestContext, field_names: Collection[str]) -> None:
+    if not _RESTRICTED_FIELDS.isdisjoint(field_names):
         check_access(context, BREEDING_ACCESS)
 
 
