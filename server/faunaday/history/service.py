@@ -74,19 +74,21 @@ def _build_animal_statements(permissions: frozenset[Permission]) -> PageStatemen
 @cache
 def _build_interval_statements(permissions: frozenset[Permission]) -> PageStatements:
     start, end = bindparam("start", type_=UtcDateTime), bindparam("end", type_=UtcDateTime)
+    latest_departure = bindparam("latest_departure", type_=UtcDateTime)
     is_overlapping_past_stay = and_(
         Stay.checked_out_at > start,
-        Stay.checked_out_at < bindparam("latest_departure"),
+        Stay.checked_out_at < latest_departure,
         Stay.checked_in_at < end,
     )
     is_overlapping_open_stay = and_(
         Stay.checked_out_at.is_(None),
         func.coalesce(Stay.checked_in_at, Stay.planned_in) < end,
         Stay.planned_out > start,
+        Stay.planned_out < latest_departure,
     )
     conditions: ModelConditions = [
         (Appointment, IS_OVERLAPPING_APPOINTMENT),
-        # Each of these two is one range of the index on checked_out_at.
+        # Each of these two is one range of an index.
         (Stay, is_overlapping_past_stay),
         (Stay, is_overlapping_open_stay),
     ]
