@@ -3,7 +3,7 @@ import sqlite3
 from sqlalchemy import URL, Connection, Engine, StaticPool, create_engine, event
 
 LOCK_TIMEOUT_SECONDS = 10
-# The most recently used connection has the warmest page and statement caches.
+# The most recently used connection has the highest page and statement cache hit rates.
 _POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12, "pool_use_lifo": True}
 
 

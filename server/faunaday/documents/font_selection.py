@@ -50,7 +50,7 @@ def split_into_runs(line: str, font_name: str) -> list[TextRun]:
     if not needs_fallback_font(line):
         return [TextRun(font_name, line)]
     text = "".join(map(_replace_unsupported, unicodedata.normalize("NFC", line)))
-    # The languages share characters, and a name looks even only if one font sets all of it.
+    # The languages share characters, so one CJK font per line keeps the glyph style consistent.
     cjk_font = _find_cjk_font("".join(set(text) - _EMBEDDED_CHARACTERS))
 
     def select_font(character: str) -> str:

@@ -12,6 +12,8 @@ from openpyxl.utils.datetime import to_excel
 CellValue = str | int | float | bool | date | time | datetime | None
 
 _INVALID_XML_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
+# Excel reads "_x0041_" as "A", unless its first underscore is itself escaped.
+_CHARACTER_ESCAPE_START = re.compile("_(?=x[0-9A-Fa-f]{4}_)")
 
 
 def format_rows(
@@ -31,7 +33,8 @@ def _format_cell(reference: str, value: CellValue, style_ids: Mapping[type, int]
     if isinstance(value, str):
         # An inline string is never read as a formula, such as "=1+1", or as an error.
         text = escape(value if value.isprintable() else _INVALID_XML_CHARACTERS.sub("", value))
-        return f'<c r="{reference}" t="inlineStr"><is><t>{text}</t></is></c>'
+        text = _CHARACTER_ESCAPE_START.sub("_x005F_", text)
+        return f'<c r="{reference}" t="inlineStr"><is><t xml:space="preserve">{text}</t></is></c>'
     if isinstance(value, bool):
         return f'<c r="{reference}" t="b"><v>{value:d}</v></c>'
     if isinstance(value, (int, float)):

@@ -51,6 +51,7 @@ def build_collection_sheets(
             "Times shown in",
         ]
         columns = [SheetColumn(column_title) for column_title in column_titles]
+        # The sheets of one collection share this iterator, so they must be written in order.
         rows = _iterate_rows(source, collection, lookups, media_paths)
         sheet_count = max(
             1, math.ceil(source.count_records(collection.model) / MAX_SHEET_ROW_COUNT)
@@ -89,7 +90,7 @@ def _iterate_rows(
     for record in source.iterate_records(collection.model, collection.read_schema):
         values = vars(record)
         if collection.model is Media:
-            values["path"] = media_paths.get(record.id)
+            values = {**values, "path": media_paths.get(record.id)}
         timezone = lookups.get_timezone(record)
         names = [lookups.names_by_id.get(values[name]) for name in reference_names]
         cells = [_convert_value(values[name], timezone, lookups) for name in field_names]

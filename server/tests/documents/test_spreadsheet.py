@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 from openpyxl import load_workbook
+from openpyxl.utils.escape import unescape
 
 from faunaday.documents.spreadsheet import Sheet, SheetColumn, render_spreadsheet
 from tests.documents.readers import read_first_sheet
@@ -21,6 +22,10 @@ def test_text_stays_text(text):
     cell = render_single_value(text)["A2"]
 
     assert (cell.value, cell.data_type) == (text, "s")
+
+
+def test_text_that_looks_like_a_character_escape_is_escaped():
+    assert unescape(render_single_value("photo_x0041_.jpg")["A2"].value) == "photo_x0041_.jpg"
 
 
 def test_characters_that_xml_forbids_are_removed():
