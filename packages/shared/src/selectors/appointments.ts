@@ -1,4 +1,4 @@
-import { sortBy, uniq } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 
 import { memoiseByList } from "./memoiseByList";
 import type { RecordCache } from "../offline/RecordCache";
@@ -37,13 +37,14 @@ export function listAppointmentsInInterval(
   cache: RecordCache,
   interval: TimeInterval,
 ): AppointmentRead[] {
-  return uniq(
-    listDayNumbers(interval)
-      .flatMap((dayNumber) =>
-        listDayEntries(cache, dayNumber).filter((entry) => hasOverlap(interval, entry)),
-      )
-      .map((entry) => entry.appointment),
-  );
+  const appointments = new Set<AppointmentRead>();
+  for (const dayNumber of listDayNumbers(interval)) {
+    for (const entry of listDayEntries(cache, dayNumber)) {
+      if (entry.startMs >= interval.endMs) break;
+      if (hasOverlap(interval, entry)) appointments.add(entry.appointment);
+    }
+  }
+  return [...appointments];
 }
 
 /** A location's appointments from firstDate through lastDate, without the cancelled ones. */

@@ -15,6 +15,10 @@ const SIDE_BY_SIDE_STYLE: ViewStyle = {
   maxWidth: 2 * contentWidth.form,
 };
 
+/** A browser skips the column while it is far below the viewport. The padding keeps shadows unclipped. */
+const SKIPPABLE_CLASS_NAME =
+  "web:-mx-5 web:-my-3 web:px-5 web:py-3 web:[contain-intrinsic-height:auto_800px] web:[content-visibility:auto]";
+
 interface TwoColumnScreenProps extends PropsWithChildren {
   header: ReactNode;
   footer?: ReactNode;
@@ -40,7 +44,11 @@ export function TwoColumnScreen({
       >
         <View style={[SCREEN_CONTENT_STYLE, isSideBySide && SIDE_BY_SIDE_STYLE]}>
           <View className={columnClassName}>{firstColumn}</View>
-          <View className={`web:empty:hidden ${columnClassName}`}>{children}</View>
+          <View
+            className={`web:empty:hidden ${columnClassName} ${isSideBySide ? "" : SKIPPABLE_CLASS_NAME}`}
+          >
+            {children}
+          </View>
         </View>
       </ScrollView>
     </Screen>

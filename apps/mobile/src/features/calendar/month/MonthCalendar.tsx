@@ -5,14 +5,14 @@ import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { getMonthStart, listWeekDates } from "@faunaday/shared/rules/time";
 import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { memoize } from "es-toolkit";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
 
 import { useCardEdge } from "@/components/ui/Card";
-import { ColorDot } from "@/components/ui/ColorDot";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { listTreatments } from "@/features/appointments/useAppointmentSummary";
@@ -21,6 +21,12 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 const MAX_DOT_COUNT = 3;
+
+/** A month has up to 93 dots, and react-native-web compiles an inline style on every render. */
+const getDotStyle = memoize(
+  (backgroundColor: string) =>
+    StyleSheet.create({ dot: { width: 5, height: 5, borderRadius: 3, backgroundColor } }).dot,
+);
 
 function MonthHeader({
   current,
@@ -101,7 +107,7 @@ function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode {
       </View>
       <View className="flex-row gap-[3px]">
         {dotColors.map((color) => (
-          <ColorDot key={color} color={color} size={5} />
+          <View key={color} style={getDotStyle(color)} />
         ))}
       </View>
     </Pressable>
