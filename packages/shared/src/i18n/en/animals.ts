@@ -75,6 +75,7 @@ export const animals = {
   },
   deletion: {
     title: "Delete {{name}}?",
+    blockedMessage: "{{name}} is still staying with you. Check them out first.",
     blockedTitle: "{{name}} can’t be deleted yet",
     done: "{{name}} deleted",
     animals_one: "Their animal will be deleted too.",

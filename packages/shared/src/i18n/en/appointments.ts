@@ -32,6 +32,7 @@ export const appointments = {
     repeatEvery: "Every",
     repeatCount: "Appointments",
     repeatUntil: "The last one is on {{lastDate}}.",
+    checkTime: "Check the time",
     noTreatmentTypes: "There are no treatments to book.",
     askForTreatmentTypes: "A manager can add them in Settings.",
     animalRequired: "Choose an animal.",

@@ -73,7 +73,7 @@ export const breeding = {
     gestation: "Day {{day}} of {{total}}",
     emptyTitle: "No litters yet",
     emptyMessage: "Record a mating and we’ll count down to the birth.",
-    noneActive: "No litter is expected or with you now.",
+    noneActive: "No current or expected litters.",
     groups: { current: "With you now", expected: "Expected", past: "Past litters" },
   },
   timing: {

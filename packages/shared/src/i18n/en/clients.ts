@@ -9,7 +9,7 @@ export const clients = {
   listSwitch: "Show",
   book: "Book appointment",
   bookFor: "Who is it for?",
-  pastAppointments: "Past appointments",
+  pastAppointments: "History",
   searchPlaceholder: "Name, animal, phone or microchip",
   emergencyContactPlaceholder: "Name and phone",
   fields: {

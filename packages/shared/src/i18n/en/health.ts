@@ -70,7 +70,7 @@ export const health = {
     noChange: "No change",
     chartLabel: "Weight chart. {{summary}}",
     seriesSummary: "{{name}}: from {{firstWeight}} to {{lastWeight}}.",
-    empty: { title: "No weights yet", message: "Record a weight now and then to see the trend." },
+    empty: { title: "No weights yet", message: "Record weights regularly to see the trend." },
   },
   errors: { invalid_next_due_date: "The next due date must be after the date it was given." },
 };

@@ -2,7 +2,7 @@ export const onboarding = {
   title: "Set up your business",
   businessName: "Business name",
   businessTypes: "What do you do?",
-  businessTypesHint: "Choose all that apply. You’ll see only their tools.",
+  businessTypesHint: "Choose all that apply. You’ll see only the tools you need.",
   businessTypeRequired: "Choose at least one.",
   location: "Where do you work?",
   locationName: "Location name",

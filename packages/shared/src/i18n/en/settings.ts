@@ -59,6 +59,7 @@ export const settings = {
     empty: {
       title: "No treatments yet",
       inactiveTitle: "No active treatments",
+      inactiveMessage: "Turn one back on below, or add a new one.",
       message: "Add what you offer, and each booking fills in its own duration.",
     },
     deleteTitle: "Delete {{name}}?",
@@ -74,14 +75,16 @@ export const settings = {
     timezone: "Time zone: {{name}}",
     current: "Current",
     hoursCopied: "It starts with the same hours as {{name}}.",
-    timezoneTitle: "Existing bookings will show at different times",
+    timezoneTitle: "Existing bookings may show at different times",
     timezoneMessage: "If the new zone is an hour ahead, a 9:00 booking shows at 10:00.",
     deleteTitle: "Delete {{name}}?",
-    deleteMessage: "Its hours and boxes go with it. Past visits stay in each animal’s history.",
+    deleteMessage:
+      "Its hours and any boarding boxes go with it. Past visits stay in each animal’s history.",
   },
   hours: {
     hint: "Bookable hours are the times you offer clients. Operators can’t book while you’re closed.",
     closed: "Closed",
+    notSet: "Not set",
     openOn: "Open on {{day}}",
     openDaily: "Open every day",
     openDays: "Open {{days}}",

@@ -14,7 +14,7 @@ export const staff = {
     owner: { name: "Owner", description: "Everything, including staff and export." },
     manager: {
       name: "Manager",
-      description: "Also changes settings, and can book overlaps or outside opening hours.",
+      description: "Also changes settings, and can double-book or book outside opening hours.",
     },
     operator: {
       name: "Operator",
@@ -24,7 +24,7 @@ export const staff = {
   permissionsTitle: "Can use",
   permissions: {
     calendar: { name: "Calendar", description: "Bookings, clients and animals" },
-    grooming: { name: "Grooming", description: "Team day and before/after" },
+    grooming: { name: "Grooming", description: "Team’s day, before/after photos" },
     boarding: { name: "Boarding", description: "Boxes, check-in and diary" },
     register: { name: "Register", description: "Export arrivals and departures" },
     clinic: { name: "Clinic", description: "Visit reports and plans" },

@@ -29,6 +29,7 @@ export const sync = {
   empty: {
     title: "Everything is synced",
     message: "Your changes are on every device.",
+    offlineTitle: "Nothing is waiting to sync",
     offlineMessage: "Keep working. New changes will sync when you’re back online.",
   },
   firstSync: {

@@ -3,7 +3,7 @@ export const timeOff = {
   add: "Add time off",
   saved: "Time off saved",
   person: "Who is away?",
-  closeLocation: "Close {{name}}",
+  closeLocation: "Everyone at {{name}}",
   allDay: "All day",
   firstDay: "First day",
   lastDay: "Last day",
