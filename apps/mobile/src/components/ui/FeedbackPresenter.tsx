@@ -8,9 +8,11 @@ import { useRuntime } from "@/stores/runtime";
 import { contentWidth, fixedColors, radius } from "@/theme/tokens";
 
 import { Button } from "./Button";
+import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
+import { useBreakpoints } from "../layout/useBreakpoints";
 
 const SNACKBAR_DURATION_MS = 2500;
 const SNACKBAR_WITH_ACTION_DURATION_MS = 5000;
@@ -60,6 +62,7 @@ function ActiveDialog(): ReactNode {
 function ActiveSnackbar(): ReactNode {
   const snackbar = useFeedback((state) => state.snackbar);
   const { services } = useRuntime();
+  const { hasSideRail } = useBreakpoints();
   useAnnouncement(snackbar?.message);
 
   useEffect(() => {
@@ -80,7 +83,7 @@ function ActiveSnackbar(): ReactNode {
           maxWidth: contentWidth.form,
           alignSelf: "center",
           paddingLeft: 12,
-          paddingRight: 80,
+          paddingRight: hasSideRail ? 12 : FLOATING_BUTTON_CLEARANCE,
         }}
         onDismiss={() => useFeedback.setState({ snackbar: undefined })}
       >

@@ -7,13 +7,15 @@ interface FigureTileProps {
   figure: string;
   caption: string;
   isHighlighted?: boolean;
+  /** Fits "10:00am", so that rows with shorter times line up with it. */
+  isWide?: boolean;
 }
 
 /** The leading tile of a row: a start over an end time, or a day over its month. */
-export function FigureTile({ figure, caption, isHighlighted }: FigureTileProps): ReactNode {
+export function FigureTile({ figure, caption, isHighlighted, isWide }: FigureTileProps): ReactNode {
   return (
     <View
-      className={`min-w-[58px] items-center rounded-tile px-2 py-2 ${isHighlighted ? "bg-accentSoft" : "bg-background"}`}
+      className={`${isWide ? "min-w-20" : "min-w-[58px]"} items-center rounded-tile px-2 py-2 ${isHighlighted ? "bg-accentSoft" : "bg-background"}`}
     >
       <Text variant="title" color={isHighlighted ? "accentText" : "heading"}>
         {figure}

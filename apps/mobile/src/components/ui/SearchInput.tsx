@@ -3,8 +3,13 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 
+import { useFontScale } from "@/theme/fontScale";
+
 import { IconButton } from "./IconButton";
 import { TextInput } from "./TextInput";
+
+/** In larger text, a descriptive placeholder would be cut. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.2;
 
 interface SearchInputProps {
   placeholder: string;
@@ -14,6 +19,7 @@ interface SearchInputProps {
 }
 
 export function SearchInput(props: SearchInputProps): ReactNode {
+  const fontScale = useFontScale();
   return (
     <TextInput
       label={t("common.search")}
@@ -33,6 +39,7 @@ export function SearchInput(props: SearchInputProps): ReactNode {
         )
       }
       {...props}
+      placeholder={fontScale > MAX_PLACEHOLDER_FONT_SCALE ? t("common.search") : props.placeholder}
     />
   );
 }

@@ -11,6 +11,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const MIN_SHORTCUT_WIDTH = 70;
+const LONGEST_LABEL_WIDTH = 84;
 const MAX_SINGLE_ROW_COUNT = 4;
 const GRID_COLUMN_COUNT = 3;
 
@@ -27,7 +28,10 @@ export function Shortcut({ icon, label, onPress, isPrimary }: ShortcutProps): Re
     <Touchable
       aria-label={label}
       className={`flex-1 items-center gap-1 rounded-card px-1 py-3 ${isPrimary ? "bg-primary" : "bg-surface"}`}
-      style={[useCardEdge(), { minWidth: MIN_SHORTCUT_WIDTH * fontScale }]}
+      style={[
+        useCardEdge(),
+        { minWidth: MIN_SHORTCUT_WIDTH + (fontScale - 1) * LONGEST_LABEL_WIDTH },
+      ]}
       onPress={() => onPress()}
     >
       <Icon icon={icon} color={isPrimary ? "onPrimary" : "accent"} size={22} />

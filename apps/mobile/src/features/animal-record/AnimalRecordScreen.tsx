@@ -35,7 +35,7 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
     <>
       <DeletedRecordNotice record={animal} />
       <AnimalIdentityCard animal={animal} />
-      {isEditable && (
+      {isEditable && !animal.deceasedOn && (
         <ShortcutRow>
           {isBookable(animal) && (
             <Shortcut

@@ -16,7 +16,9 @@ export async function confirmDeletion(
   if (checkedInStay) {
     await showMessage(
       t("animals.deletion.blockedTitle", { name }),
-      t("animals.errors.animal_checked_in"),
+      isClient
+        ? t("animals.errors.animal_checked_in")
+        : t("animals.deletion.blockedMessage", { name }),
     );
     return false;
   }

@@ -1,4 +1,5 @@
 import { formatDate, formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/rules/time";
@@ -84,6 +85,7 @@ export const AppointmentCard = memo(function AppointmentCard({
           <FigureTile
             figure={formatTime(appointment.start, timezone)}
             caption={formatTime(appointment.end, timezone)}
+            isWide={!getDeviceLocale().uses24HourClock}
             isHighlighted={isHighlighted}
           />
         }
@@ -122,15 +124,12 @@ export function DatedAppointmentItem({
   return (
     <ListItem
       title={showsAnimal && animal ? animal.name : timeAndStaff}
-      subtitle={joinDetails(
-        !isThisYear && formatDate(date, "dayMonthYear"),
-        showsAnimal && timeAndStaff,
-      )}
+      subtitle={joinDetails(!isThisYear && date.slice(0, 4), showsAnimal && timeAndStaff)}
       leading={
         <FigureTile
           figure={formatDate(date, "day")}
           caption={formatDate(date, "month")}
-          isHighlighted={date >= today}
+          isHighlighted={date >= today && appointment.status === "booked"}
         />
       }
       onPress={() => openAppointment(appointment.id)}

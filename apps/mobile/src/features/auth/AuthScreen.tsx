@@ -11,6 +11,7 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { TextButton, type TextButtonProps } from "@/components/ui/TextButton";
+import { MAX_BUTTON_FONT_SCALE } from "@/theme/fontScale";
 
 /** On a shorter window the artwork shrinks, so that the form fits without scrolling. */
 const FULL_ARTWORK_MIN_HEIGHT = 720;
@@ -70,7 +71,9 @@ export function AuthScreen({
           </Card>
           {alternative && (
             <View className="flex-row flex-wrap items-center justify-center gap-x-1.5 gap-y-2">
-              <Text variant="secondary">{alternative.question}</Text>
+              <Text variant="secondary" maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}>
+                {alternative.question}
+              </Text>
               <TextButton label={alternative.label} onPress={alternative.onPress} />
             </View>
           )}

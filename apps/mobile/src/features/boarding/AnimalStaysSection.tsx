@@ -36,14 +36,11 @@ function StayListItem({ stay }: { stay: StayRead }): ReactNode {
   );
 }
 
-/** Open stays, soonest first, then finished ones, latest first. */
+/** Open stays, soonest first. Finished ones are in the history. */
 export function AnimalStaysSection({ animal }: { animal: AnimalRead }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const allStays = useCacheSelector((cache) => listAnimalStays(cache, animal.id));
-  const stays = [
-    ...allStays.filter(isOpenStay),
-    ...allStays.filter(({ status }) => status === "out").reverse(),
-  ];
+  const stays = allStays.filter(isOpenStay);
   const canReserve = !animal.deletedAt && !animal.deceasedOn;
   if (stays.length === 0 && !canReserve) return null;
 

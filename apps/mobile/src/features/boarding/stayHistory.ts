@@ -15,8 +15,8 @@ export function listStayHistory(
 ): HistoryEntry[] {
   return listAnimalStays(cache, animalId)
     .filter(
-      ({ status, checkedInAt, plannedIn }) =>
-        checkedInAt || (status === "cancelled" && Date.parse(plannedIn) < nowMs),
+      ({ status, plannedIn }) =>
+        status === "out" || (status === "cancelled" && Date.parse(plannedIn) < nowMs),
     )
     .map((stay) => ({
       id: stay.id,

@@ -69,8 +69,11 @@ export function HomeScreen(): ReactNode {
     isCacheLoaded && showsHealth && <HealthDueSection key="health" />,
     (access.grooming || organisation.isOnlineBookingEnabled) && <BookingLinkCard key="link" />,
   ]);
-  const firstColumnLength =
-    sections.findIndex(({ key }) => key && MAIN_SECTION_KEYS.includes(key)) + 1;
+  const mainSectionIndex = sections.findIndex(({ key }) => key && MAIN_SECTION_KEYS.includes(key));
+  // Without a module, nothing but the appointments could fill the second column.
+  const hasModuleSections =
+    access.boarding || access.grooming || access.clinical || access.breeding;
+  const firstColumnLength = hasModuleSections ? mainSectionIndex + 1 : mainSectionIndex;
 
   return (
     <TwoColumnScreen

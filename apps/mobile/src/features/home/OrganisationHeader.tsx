@@ -16,14 +16,17 @@ import { useToday } from "@/stores/clock";
 import { useActiveOrganisation } from "@/stores/workspace";
 import { useFontScale } from "@/theme/fontScale";
 
-/** In a narrower window, the business's name needs the icon's room. */
+/** In a narrower window, or when it is longer, the business's name needs the icon's width. */
 const MIN_WIDTH_FOR_ICON = 380;
+const MAX_NAME_LENGTH_WITH_ICON = 16;
 
 export function OrganisationHeader(): ReactNode {
   const { organisation } = useActiveOrganisation();
   const { hasSideRail } = useBreakpoints();
   const today = useToday();
-  const hasWidthForIcon = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICON;
+  const hasWidthForIcon =
+    useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICON &&
+    organisation.name.length <= MAX_NAME_LENGTH_WITH_ICON;
   const searchButton = useAccess().calendar && (
     <IconButton icon={Search} label={t("common.search")} onPress={() => router.push("/search")} />
   );

@@ -91,7 +91,7 @@ function PendingChanges(): ReactNode {
       {!mutations.some(isUnsent) && uploads.length === 0 && unreadableCount === 0 && (
         <EmptyState
           artwork="bird"
-          title={t("sync.empty.title")}
+          title={t(isOffline ? "sync.empty.offlineTitle" : "sync.empty.title")}
           message={t(isOffline ? "sync.empty.offlineMessage" : "sync.empty.message")}
         />
       )}

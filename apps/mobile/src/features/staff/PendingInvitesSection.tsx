@@ -1,4 +1,3 @@
-import { formatError } from "@faunaday/shared/formatters/errors";
 import { t } from "@faunaday/shared/i18n/translate";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
@@ -24,7 +23,6 @@ export function PendingInvitesSection({ hasColleagues }: { hasColleagues: boolea
       <Notice
         tone="danger"
         title={t("staff.invite.loadFailed")}
-        message={formatError(error)}
         trailing={<TextButton label={t("common.retry")} onPress={refetch} />}
       />
     );

@@ -3,6 +3,7 @@ import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentFormValues } from "@faunaday/shared/schemas/appointment";
 import { findPreviousVisit } from "@faunaday/shared/selectors/appointments";
+import { hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 
@@ -69,13 +70,20 @@ export function AppointmentEditorScreen({
 
   if (editor.isNotFound) return <NotFoundScreen />;
 
+  const hasWarning = schedule.checks.some(hasScheduleWarning);
   const summary = firstAppointment && (
     <>
       <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {formatDuration(sumBy(values.items, (item) => item.minutes))}
       </Text>
-      <Text variant="secondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-        {t("appointments.editor.ends", { time: formatTime(firstAppointment.end, timezone) })}
+      <Text
+        variant="secondary"
+        color={hasWarning ? "warningText" : undefined}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
+        {hasWarning
+          ? t("appointments.editor.checkTime")
+          : t("appointments.editor.ends", { time: formatTime(firstAppointment.end, timezone) })}
       </Text>
     </>
   );

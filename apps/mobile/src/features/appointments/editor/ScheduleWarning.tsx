@@ -88,7 +88,7 @@ function FreeTimes({ slot, timezone, onSelectStart }: FreeTimesProps): ReactNode
   }
 
   return (
-    <>
+    <View className="gap-2 pl-[25px]">
       <Text variant="secondary" color="warningText">
         {t("appointments.warnings.freeTimes")}
       </Text>
@@ -97,7 +97,7 @@ function FreeTimes({ slot, timezone, onSelectStart }: FreeTimesProps): ReactNode
           <Chip key={startMs} label={formatStart(startMs)} onPress={() => onSelectStart(startMs)} />
         ))}
       </View>
-    </>
+    </View>
   );
 }
 

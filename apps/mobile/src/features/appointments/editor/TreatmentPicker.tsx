@@ -28,15 +28,16 @@ function NoTreatmentsNotice(): ReactNode {
       tone="neutral"
       title={t("appointments.editor.noTreatmentTypes")}
       message={canAdd ? undefined : t("appointments.editor.askForTreatmentTypes")}
-    >
-      {canAdd && (
-        <TextButton
-          label={t("settings.treatments.add")}
-          className="self-end"
-          onPress={() => router.push("/settings/treatments/new")}
-        />
-      )}
-    </Notice>
+      trailing={
+        canAdd && (
+          <TextButton
+            label={t("settings.treatments.add")}
+
+            onPress={() => router.push("/settings/treatments/new")}
+          />
+        )
+      }
+    />
   );
 }
 

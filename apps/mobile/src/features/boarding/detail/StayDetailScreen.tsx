@@ -88,26 +88,22 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
 
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
-      {hasDiaryColumn ? (
-        <View
-          className="w-full flex-1 flex-row self-center"
-          style={{ maxWidth: 2 * contentWidth.form }}
-        >
+      <View
+        className="w-full flex-1 flex-row self-center"
+        style={{ maxWidth: 2 * contentWidth.form }}
+      >
+        {hasDiaryColumn && (
           <ScrollView
             className="flex-1"
             contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingRight: 8 }]}
           >
             <StaySummary stay={stay} />
           </ScrollView>
-          <View className="flex-1">
-            <StayDiary stay={stay} />
-          </View>
+        )}
+        <View className="flex-1">
+          <StayDiary stay={stay}>{!hasDiaryColumn && <StaySummary stay={stay} />}</StayDiary>
         </View>
-      ) : (
-        <StayDiary stay={stay}>
-          <StaySummary stay={stay} />
-        </StayDiary>
-      )}
+      </View>
     </Screen>
   );
 }

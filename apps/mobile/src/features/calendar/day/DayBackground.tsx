@@ -14,7 +14,7 @@ import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/stores/clock";
 import { useActiveLocation } from "@/stores/workspace";
 
-import { GUTTER_WIDTH, HOUR_HEIGHT, MINUTE_HEIGHT } from "./geometry";
+import { GRID_FONT_SCALE, GUTTER_WIDTH, HOUR_HEIGHT, MINUTE_HEIGHT } from "./geometry";
 
 const HOURS = range(24);
 /** A long shaded range repeats its label, so that one is always in view. */
@@ -49,30 +49,23 @@ export const HourLabels = memo(function HourLabels(): ReactNode {
 export const DayBackground = memo(function DayBackground({ date }: { date: string }): ReactNode {
   const { closed, notBookable } = listUnavailableRanges(useActiveLocation(), date);
   const shadedRanges = [
-    ...closed.map((minutes) => ({
-      minutes,
-      label: t("calendar.closed"),
-      className: "bg-surfaceMuted",
-    })),
-    ...notBookable.map((minutes) => ({
-      minutes,
-      label: t("calendar.notBookable"),
-      className: "bg-background",
-    })),
+    ...closed.map((minutes) => ({ minutes, label: t("calendar.closed") })),
+    ...notBookable.map((minutes) => ({ minutes, label: t("calendar.notBookable") })),
   ];
 
   return (
     <View pointerEvents="none" className="absolute inset-0">
-      {shadedRanges.map(({ minutes, label, className }) => (
+      {shadedRanges.map(({ minutes, label }) => (
         <View
           key={minutes.startMinute}
-          className={`absolute inset-x-0 overflow-hidden px-2.5 pt-1.5 ${className}`}
+          className="absolute inset-x-0 overflow-hidden bg-background px-2.5 pt-1.5"
           style={getRangeStyle(minutes)}
         >
           {range(minutes.startMinute, minutes.endMinute, LABEL_INTERVAL_MINUTES).map((minute) => (
             <Text
               key={minute}
               aria-hidden
+              maxFontSizeMultiplier={GRID_FONT_SCALE}
               variant="meta"
               style={{ height: LABEL_INTERVAL_MINUTES * MINUTE_HEIGHT }}
             >

@@ -21,6 +21,7 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 const MAX_DOT_COUNT = 3;
+const MAX_GRID_FONT_SCALE = 1.3;
 
 /** A month has up to 93 dots, and react-native-web compiles an inline style on every render. */
 const getDotStyle = memoize(
@@ -54,7 +55,12 @@ function MonthHeader({
       </View>
       <View aria-hidden className="flex-row pb-1">
         {listWeekDates(current, getDeviceLocale().firstWeekday).map((date) => (
-          <Text key={date} variant="secondary" className="flex-1 text-center">
+          <Text
+            key={date}
+            variant="secondary"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            className="flex-1 text-center"
+          >
             {formatDate(date, "weekdayNarrow")}
           </Text>
         ))}
@@ -100,7 +106,7 @@ function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode {
         <Text
           variant="title"
           color={isSelected ? "onPrimary" : "heading"}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         >
           {Number(date.slice(8))}
         </Text>

@@ -1,5 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -16,7 +17,9 @@ export function ImportRunningStep({ rowCount }: { rowCount: number }): ReactNode
         title={t("dataTransfer.running.title", { rows: formatRowCount(rowCount) })}
         message={t("dataTransfer.running.message")}
       >
-        <Spinner size={32} />
+        <View className="items-center">
+          <Spinner size={32} />
+        </View>
       </EmptyState>
     </TransferLayout>
   );

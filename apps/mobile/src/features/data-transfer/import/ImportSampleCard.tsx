@@ -1,5 +1,5 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
-import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { formatClientName, formatMicrochip, joinDetails } from "@faunaday/shared/formatters/names";
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ImportSample, ImportSampleAnimal } from "@faunaday/shared/types/api";
@@ -21,7 +21,7 @@ function formatAnimalDetails(animal: ImportSampleAnimal): string {
     animal.birthDate && formatDate(animal.birthDate, "dayMonthYear"),
     animal.weightKg !== null && formatWeight(animal.weightKg),
   );
-  return compact([description, measurements, animal.microchip]).join("\n");
+  return compact([description, measurements, formatMicrochip(animal.microchip ?? "")]).join("\n");
 }
 
 export function ImportSampleCard({ sample }: { sample: ImportSample }): ReactNode {

@@ -28,7 +28,10 @@ import { HoursTimeline } from "./HoursTimeline";
 function HoursSummary({
   dayName,
   dayRules,
+  hasHours,
 }: {
+  /** Whether any day of the week has hours. */
+  hasHours: boolean;
   dayName: string;
   dayRules: readonly HoursRule[];
 }): ReactNode {
@@ -43,7 +46,7 @@ function HoursSummary({
         {isOpen ? (
           <Text variant="smallTitle">{openingRanges}</Text>
         ) : (
-          <Badge label={t("settings.hours.closed")} />
+          <Badge label={t(hasHours ? "settings.hours.closed" : "settings.hours.notSet")} />
         )}
       </View>
       {isOpen && (
@@ -96,7 +99,7 @@ export function WeekdayHours({
         className="min-h-14 flex-row items-center gap-3 p-cardPadding"
         onPress={onToggle}
       >
-        <HoursSummary dayName={dayName} dayRules={dayRules} />
+        <HoursSummary hasHours={days.flat().length > 0} dayName={dayName} dayRules={dayRules} />
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={18} />
       </Touchable>
       {isExpanded && (

@@ -79,7 +79,11 @@ export function TreatmentTypesScreen(): ReactNode {
               ? "settings.treatments.empty.inactiveTitle"
               : "settings.treatments.empty.title",
           )}
-          message={t("settings.treatments.empty.message")}
+          message={t(
+            inactiveTypes.length > 0
+              ? "settings.treatments.empty.inactiveMessage"
+              : "settings.treatments.empty.message",
+          )}
         />
       )}
       {inactiveTypes.length > 0 && (
