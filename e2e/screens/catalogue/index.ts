@@ -1,6 +1,7 @@
 import { bookingRequests } from "./bookingRequests";
 import { breeder } from "./breeder";
 import { physio, vet } from "./clinical";
+import { colleague } from "./colleague";
 import { files } from "./files";
 import { kennel } from "./kennel";
 import { longContent } from "./longContent";
@@ -22,6 +23,7 @@ export const SCENE_GROUPS = [
   settings,
   team,
   operator,
+  colleague,
   kennel,
   breeder,
   vet,

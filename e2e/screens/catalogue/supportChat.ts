@@ -36,6 +36,12 @@ async function openInbox(page) {
   await getButton(page, "Sign out").waitFor();
 }
 
+/** Every scene shares the one inbox, so only a page past its end is empty. */
+async function openEmptyInbox(page) {
+  await openInbox(page);
+  await page.goto(`${INBOX_PATH}?page=99`);
+}
+
 async function answerQuestion(page) {
   await openInbox(page);
   await page.getByRole("link", { name: QUESTION }).first().click();
@@ -65,6 +71,12 @@ export const supportChat: SceneGroup = {
       expectedText: /^Reconnecting/,
     },
     { name: "inbox", path: INBOX_PATH, interact: openInbox },
+    {
+      name: "inbox-empty",
+      path: INBOX_PATH,
+      interact: openEmptyInbox,
+      expectedText: "No messages",
+    },
     { name: "agent-chat", path: INBOX_PATH, interact: answerQuestion },
   ],
 };

@@ -12,7 +12,7 @@ import {
   WHOLE_LOCATION,
   type TimeOffValues,
 } from "@faunaday/shared/schemas/timeOff";
-import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
+import { getStaffName, getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -120,6 +120,7 @@ export function TimeOffEditorScreen({
     reason: "",
   };
   const form = useSchemaForm(timeOffSchema, getTimeOffInput(initialTimeOff, timezone));
+  const staffName = useCacheSelector((cache) => getStaffName(cache, initialTimeOff.staffUserId));
   const canEdit = access.manager || initialTimeOff.staffUserId === workspace.userId;
 
   async function saveTimeOff(values: TimeOffValues): Promise<void> {
@@ -145,6 +146,7 @@ export function TimeOffEditorScreen({
   return (
     <FormScreen
       title={t("timeOff.title")}
+      subtitle={canEdit ? undefined : staffName || location.name}
       form={form}
       draftKey={`time-off:${timeOffId ?? date}`}
       disabledReason={canEdit ? undefined : t("timeOff.managerOnly")}
