@@ -38,13 +38,15 @@ const getEnglishLanguageTag = once((): string => {
   return sample.indexOf("11") < sample.indexOf("22") ? "en-US" : "en-GB";
 });
 
-const getDateFormat = memoize(
-  (style: DateStyle) =>
-    new Intl.DateTimeFormat(getEnglishLanguageTag(), { ...DATE_STYLES[style], timeZone: "UTC" }),
-);
+/** Intl is slow on Hermes, so each date is formatted once per style. */
+const getDateFormatter = memoize((style: DateStyle) => {
+  const options = { ...DATE_STYLES[style], timeZone: "UTC" };
+  const dateFormat = new Intl.DateTimeFormat(getEnglishLanguageTag(), options);
+  return memoize((date: string) => dateFormat.format(Date.parse(date)));
+});
 
 export function formatDate(date: string, style: DateStyle): string {
-  return getDateFormat(style).format(Date.parse(date));
+  return getDateFormatter(style)(date);
 }
 
 /** weekday 0 is Monday. */

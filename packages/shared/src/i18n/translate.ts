@@ -1,4 +1,3 @@
-import { memoize } from "es-toolkit";
 import { createInstance } from "i18next";
 
 import { englishCatalogue } from "./en";
@@ -24,10 +23,19 @@ void i18next.init({
   interpolation: { escapeValue: false },
 });
 
-const getPlainText = memoize((key: TranslationKey): string => i18next.t(key));
+/** Lists repeat the same texts, and i18next takes longer over one than React takes to render it. */
+const textCache = new Map<string, string>();
+const MAX_CACHED_TEXT_COUNT = 5000;
 
 export function t(key: TranslationKey, values?: Record<string, string | number>): string {
-  return values ? i18next.t(key, values) : getPlainText(key);
+  const cacheKey = values ? key + JSON.stringify(values) : key;
+  const cachedText = textCache.get(cacheKey);
+  if (cachedText !== undefined) return cachedText;
+
+  if (textCache.size >= MAX_CACHED_TEXT_COUNT) textCache.clear();
+  const text = i18next.t(key, { ...values });
+  textCache.set(cacheKey, text);
+  return text;
 }
 
 /** Each catalogue section lists its feature's API error codes under "errors". */

@@ -9,6 +9,7 @@ import {
   parseInterval,
   type TimeInterval,
 } from "../rules/intervals";
+import { DAY_MS } from "../rules/time";
 import type { AppointmentRead, LocationRead } from "../types/api";
 
 function getDayKeys(appointment: AppointmentRead): number[] {
@@ -37,14 +38,18 @@ export function listAppointmentsInInterval(
   cache: RecordCache,
   interval: TimeInterval,
 ): AppointmentRead[] {
-  const appointments = new Set<AppointmentRead>();
+  const appointments: AppointmentRead[] = [];
+  // An appointment that spans midnight is indexed under both days, and is taken from the first.
+  let minStartMs = -Infinity;
   for (const dayNumber of listDayNumbers(interval)) {
     for (const entry of listDayEntries(cache, dayNumber)) {
       if (entry.startMs >= interval.endMs) break;
-      if (hasOverlap(interval, entry)) appointments.add(entry.appointment);
+      if (entry.startMs >= minStartMs && hasOverlap(interval, entry))
+        appointments.push(entry.appointment);
     }
+    minStartMs = (dayNumber + 1) * DAY_MS;
   }
-  return [...appointments];
+  return appointments;
 }
 
 /** A location's appointments from firstDate through lastDate, without the cancelled ones. */
