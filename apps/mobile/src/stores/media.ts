@@ -4,8 +4,8 @@ import type { MediaUpload } from "@faunaday/shared/offline/UploadSender";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { useStore } from "zustand";
 
+import { useFocusedStore } from "./focusedSubscriptions";
 import { useCacheSelector } from "./records";
 import { useIsOffline, useWorkspace } from "./workspace";
 
@@ -56,7 +56,7 @@ export function useMediaFile(
 export function useUnsentUploads(): MediaUpload[] {
   const workspace = useWorkspace();
   // The selector reads both queues, so a change in either has to run it again.
-  useStore(workspace.uploadQueue.state);
-  useStore(workspace.queue.state);
+  useFocusedStore(workspace.uploadQueue.state);
+  useFocusedStore(workspace.queue.state);
   return useCacheSelector(() => listUnsentUploads(workspace));
 }

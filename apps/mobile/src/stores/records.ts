@@ -1,47 +1,32 @@
 import { getTargetPatch, isWaiting } from "@faunaday/shared/offline/mutation";
 import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { memoiseRead } from "@faunaday/shared/selectors/memoiseSelector";
 import type { CollectionName, RecordOf } from "@faunaday/shared/types/records";
 import { isEqual } from "es-toolkit";
-import { NavigationContext } from "expo-router/react-navigation";
-import { use, useCallback, useSyncExternalStore } from "react";
+import { useSyncExternalStore } from "react";
 import { useSyncExternalStoreWithSelector } from "use-sync-external-store/with-selector";
 import { useStore } from "zustand";
 
+import { useFocusedSubscription } from "./focusedSubscriptions";
 import { useWorkspace } from "./workspace";
-
-/** Like cache.subscribe, except that a screen out of view is notified only when it regains focus. */
-function useFocusedSubscription(cache: RecordCache): RecordCache["subscribe"] {
-  const navigation = use(NavigationContext);
-  return useCallback(
-    (listener) => {
-      if (!navigation) return cache.subscribe(listener);
-      const removeFocusListener = navigation.addListener("focus", listener);
-      const removeCacheListener = cache.subscribe(() => {
-        if (navigation.isFocused()) listener();
-      });
-      return () => {
-        removeFocusListener();
-        removeCacheListener();
-      };
-    },
-    [cache, navigation],
-  );
-}
 
 export function useSelectionFromCache<Selection>(
   cache: RecordCache,
   selector: (cache: RecordCache) => Selection,
 ): Selection {
   return useSyncExternalStoreWithSelector(
-    useFocusedSubscription(cache),
+    useFocusedSubscription(cache.subscribe),
     cache.getRevision,
     null,
-    () => selector(cache),
+    memoiseRead(cache, () => selector(cache)),
     isEqual,
   );
 }
 
-/** Re-renders only when the selection changes. selector runs on every render, so it uses indexes. */
+/**
+ * Re-renders only when the selection changes. selector runs when a collection that it read changes,
+ * and on every render, so it uses indexes. Any other input needs its own subscription.
+ */
 export function useCacheSelector<Selection>(
   selector: (cache: RecordCache) => Selection,
 ): Selection {

@@ -9,6 +9,12 @@ export interface CacheEntry {
   record: AnyRecord;
 }
 
+export interface TrackedRead<Result> {
+  result: Result;
+  /** The collections that result was derived from. */
+  versionsByCollection: ReadonlyMap<CollectionName, symbol>;
+}
+
 export function listCacheEntries(recordsByCollection: {
   [C in CollectionName]?: readonly RecordOf<C>[];
 }): CacheEntry[] {
@@ -28,6 +34,8 @@ export class RecordCache {
   private tables = new Map<CollectionName, unknown>();
   private readonly listeners = new Set<() => void>();
   private revision = 0;
+  /** One map for each trackRead call that is running, since those can be nested. */
+  private readonly trackedVersions: Map<CollectionName, symbol>[] = [];
 
   constructor(readonly orgId: string) {}
 
@@ -71,7 +79,7 @@ export class RecordCache {
     return this.getTable(collection).listKeys(getKeys) as Key[];
   }
 
-  /** The record as the server last sent it. */
+  /** The record as the server last sent it. trackRead misses a change that a patch conceals. */
   getServerRecord<C extends CollectionName>(collection: C, id: string): RecordOf<C> | undefined {
     return this.unpatchedRecordsById.has(id)
       ? (this.unpatchedRecordsById.get(id) as RecordOf<C> | undefined)
@@ -88,6 +96,24 @@ export class RecordCache {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   };
+
+  /** Runs read, which must be synchronous, and records which collections it uses. */
+  trackRead<Result>(read: () => Result): TrackedRead<Result> {
+    const versionsByCollection = new Map<CollectionName, symbol>();
+    this.trackedVersions.push(versionsByCollection);
+    try {
+      return { result: read(), versionsByCollection };
+    } finally {
+      this.trackedVersions.pop();
+    }
+  }
+
+  /** For an enclosing trackRead, this counts as a use of the same collections. */
+  isReadCurrent({ versionsByCollection }: TrackedRead<unknown>): boolean {
+    return [...versionsByCollection].every(
+      ([collection, version]) => this.getTable(collection).getVersion() === version,
+    );
+  }
 
   isNewerThanCached({ collection, record }: CacheEntry): boolean {
     return record.syncVersion > (this.getServerRecord(collection, record.id)?.syncVersion ?? 0);
@@ -183,11 +209,12 @@ export class RecordCache {
   }
 
   private getTable<C extends CollectionName>(collection: C): RecordTable<RecordOf<C>> {
-    let table = this.tables.get(collection);
+    let table = this.tables.get(collection) as RecordTable<RecordOf<C>> | undefined;
     if (!table) {
       table = new RecordTable();
       this.tables.set(collection, table);
     }
-    return table as RecordTable<RecordOf<C>>;
+    for (const versions of this.trackedVersions) versions.set(collection, table.getVersion());
+    return table;
   }
 }

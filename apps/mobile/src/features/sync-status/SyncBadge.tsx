@@ -7,10 +7,10 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 
 import { Badge, type BadgeProps } from "@/components/ui/Badge";
 import { Touchable } from "@/components/ui/Touchable";
+import { useFocusedStore } from "@/stores/focusedSubscriptions";
 import { useUnsentUploads } from "@/stores/media";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
@@ -57,7 +57,7 @@ function describeSyncState({
 
 export function SyncBadge(): ReactNode {
   const { fullLabel, ...badge } = describeSyncState({
-    ...useStore(useWorkspace().queue.state),
+    ...useFocusedStore(useWorkspace().queue.state),
     uploads: useUnsentUploads(),
     isOffline: useIsOffline(),
   });

@@ -2,6 +2,7 @@ import { listTypedReportIds } from "@faunaday/shared/offline/unsavedReportInput"
 import type { Workspace } from "@faunaday/shared/offline/Workspace";
 import { useStore } from "zustand";
 
+import { useFocusedStore } from "@/stores/focusedSubscriptions";
 import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
@@ -10,8 +11,8 @@ export function useDraftSelector<Selection>(
   selector: (workspace: Workspace) => Selection,
 ): Selection {
   const workspace = useWorkspace();
-  useStore(workspace.queue.state);
-  useStore(workspace.uploadQueue.state);
+  useFocusedStore(workspace.queue.state);
+  useFocusedStore(workspace.uploadQueue.state);
   useStore(workspace.drafts.state, () => listTypedReportIds(workspace).join());
   return useCacheSelector(() => selector(workspace));
 }
