@@ -12,6 +12,12 @@ textarea {
   field-sizing: content;
 }
 
+/* Tailwind's default grey has too little contrast. */
+input::placeholder,
+textarea::placeholder {
+  color: rgb(var(--color-textMuted));
+}
+
 /* An icon lays out like any other view, as it does on a phone. */
 svg {
   position: relative;

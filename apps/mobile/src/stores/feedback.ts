@@ -17,7 +17,7 @@ export interface SnackbarAction {
   onPress: () => void;
 }
 
-interface FeedbackState {
+export interface FeedbackState {
   dialogs: (DialogOptions & { resolveChoice: (isConfirmed: boolean) => void })[];
   snackbar?: { message: string; action?: SnackbarAction };
 }

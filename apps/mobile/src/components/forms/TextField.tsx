@@ -8,6 +8,7 @@ import { use, useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { Keyboard, Platform } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
+import useLatestCallback from "use-latest-callback";
 
 import { Field } from "./Field";
 import { SubmitFormContext } from "./SubmitFormContext";
@@ -70,11 +71,11 @@ export function TextField<Input extends FieldValues>({
     />
   );
 
-  function handleReturnKey(): void {
+  const handleReturnKey = useLatestCallback(() => {
     if (submitsForm || Platform.OS === "web") submitForm?.();
     else if (isLast) Keyboard.dismiss();
     else KeyboardController.setFocusTo("next");
-  }
+  });
 
   return (
     <Field

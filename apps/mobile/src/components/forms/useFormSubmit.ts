@@ -1,7 +1,8 @@
 import { formatError } from "@faunaday/shared/formatters/errors";
 import { ApiError } from "@faunaday/shared/http/errors";
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
+import useLatestCallback from "use-latest-callback";
 
 import type { SchemaForm } from "./useSchemaForm";
 
@@ -63,11 +64,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   }
 
   // Every text field reads submitForm from a context, so a new identity would re-render them all.
-  const runSubmissionRef = useRef(runSubmission);
-  useLayoutEffect(() => {
-    runSubmissionRef.current = runSubmission;
-  });
-  const submitForm = useCallback(() => runSubmissionRef.current(), []);
+  const submitForm = useLatestCallback(runSubmission);
 
   return {
     submitForm,

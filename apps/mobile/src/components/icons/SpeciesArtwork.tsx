@@ -1,10 +1,9 @@
 import type { Species } from "@faunaday/shared/types/api";
 import { memoize } from "es-toolkit";
+import { Asset } from "expo-asset";
 import { Image } from "expo-image";
 import { memo, type ReactNode } from "react";
 import { Platform, View, type ImageRequireSource } from "react-native";
-
-import { SPECIES_SVG } from "./speciesSvg";
 
 /** `npm run generate:artwork` renders these from SPECIES_SVG. */
 const SPECIES_BITMAPS: Record<Species, ImageRequireSource> = {
@@ -16,9 +15,7 @@ const SPECIES_BITMAPS: Record<Species, ImageRequireSource> = {
   other: require("../../../assets/species/other.png"),
 };
 
-const getSvgUri = memoize(
-  (species: Species) => `data:image/svg+xml,${encodeURIComponent(SPECIES_SVG[species])}`,
-);
+const getBitmapUri = memoize((species: Species) => Asset.fromModule(SPECIES_BITMAPS[species]).uri);
 
 interface ArtworkProps {
   species: Species;
@@ -35,7 +32,7 @@ export const SpeciesArtwork = memo(function SpeciesArtwork({
 }: ArtworkProps): ReactNode {
   const style = { width: size, height: size };
   return Platform.OS === "web" ? (
-    <img alt="" draggable={false} src={getSvgUri(species)} style={style} />
+    <img alt="" draggable={false} src={getBitmapUri(species)} style={style} />
   ) : (
     <Image
       accessible={false}

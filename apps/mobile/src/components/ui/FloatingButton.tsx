@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { FAB } from "react-native-paper";
 
@@ -15,7 +15,7 @@ function PlusIcon(): ReactNode {
   return <Icon icon={Plus} color="onPrimary" size={24} />;
 }
 
-export function FloatingButton({
+export const FloatingButton = memo(function FloatingButton({
   label,
   onPress,
 }: {
@@ -37,4 +37,4 @@ export function FloatingButton({
       />
     </View>
   );
-}
+});

@@ -1,17 +1,20 @@
+/** @jsxImportSource react */
 import { mapValues } from "es-toolkit";
+import { cssInterop } from "nativewind";
 import type { ReactNode } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
+import { createThemedStyles } from "@/theme/createThemedStyles";
 import { MAX_FONT_SCALE, scaleBrowserText } from "@/theme/fontScale";
-import { palettes, type ColorName } from "@/theme/tokens";
+import type { ColorName } from "@/theme/tokens";
 import { TEXT_VARIANTS, type TextVariant } from "@/theme/typography";
-import { useActiveColorScheme } from "@/theme/useColors";
 
 // react-native-web compiles a style sheet once, and an inline style on every render.
 const VARIANT_STYLES = StyleSheet.create(mapValues(TEXT_VARIANTS, ({ style }) => style));
-const COLOR_STYLES = mapValues(palettes, (palette) =>
-  StyleSheet.create(mapValues(palette, (color) => ({ color }))),
-);
+const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
+
+/** Most text has no className, and is rendered without this wrapper. */
+const TextWithClasses = cssInterop(NativeText, { className: "style" });
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,11 +23,12 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", color, style, ...props }: TextProps): ReactNode {
   const definition = TEXT_VARIANTS[variant];
-  const colorStyle = COLOR_STYLES[useActiveColorScheme()][color ?? definition.color];
+  const colorStyle = useColorStyles()[color ?? definition.color];
   const maxScale =
     props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  const Component = props.className === undefined ? NativeText : TextWithClasses;
   return (
-    <NativeText
+    <Component
       maxFontSizeMultiplier={maxScale}
       style={[
         VARIANT_STYLES[variant],

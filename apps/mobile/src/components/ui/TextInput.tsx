@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode, RefCallback } from "react";
+import { memo, type ReactNode, type RefCallback } from "react";
 import { View, type TextInput as NativeTextInput } from "react-native";
 import {
   TextInput as PaperTextInput,
@@ -10,9 +10,7 @@ import { MAX_FONT_SCALE, scaleBrowserText } from "@/theme/fontScale";
 import { fontSize, radius } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
-import { Icon } from "./Icon";
-
-const INPUT_HEIGHT = 52;
+import { INPUT_HEIGHT, INPUT_PADDING, InputAction, InputIcon } from "./InputParts";
 
 export interface TextInputProps extends Omit<PaperTextInputProps, "label" | "ref"> {
   /** Read by screen readers. The visible label belongs to the surrounding Field. */
@@ -23,7 +21,14 @@ export interface TextInputProps extends Omit<PaperTextInputProps, "label" | "ref
   ref?: RefCallback<Pick<NativeTextInput, "focus">>;
 }
 
-export function TextInput({ label, icon, action, multiline, ...props }: TextInputProps): ReactNode {
+/** Memoised, because a form renders its fields again as it opens, changes and saves. */
+export const TextInput = memo(function TextInput({
+  label,
+  icon,
+  action,
+  multiline,
+  ...props
+}: TextInputProps): ReactNode {
   const colors = useColors();
   return (
     <View className="justify-center">
@@ -41,17 +46,16 @@ export function TextInput({ label, icon, action, multiline, ...props }: TextInpu
           height: multiline ? undefined : INPUT_HEIGHT,
         }}
         contentStyle={[
-          { paddingLeft: icon ? 42 : 14, paddingRight: action ? 50 : 14 },
+          {
+            paddingLeft: icon ? INPUT_PADDING.icon : INPUT_PADDING.empty,
+            paddingRight: action ? INPUT_PADDING.action : INPUT_PADDING.empty,
+          },
           multiline && { minHeight: 96, paddingTop: 14, paddingBottom: 14 },
         ]}
         {...props}
       />
-      {icon && (
-        <View className="pointer-events-none absolute left-3.5">
-          <Icon icon={icon} color="textMuted" size={18} />
-        </View>
-      )}
-      {action ? <View className="absolute right-1">{action}</View> : null}
+      {icon && <InputIcon icon={icon} />}
+      {action ? <InputAction>{action}</InputAction> : null}
     </View>
   );
-}
+});

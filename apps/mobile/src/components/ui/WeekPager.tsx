@@ -3,9 +3,10 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { addDays, listWeekDates } from "@faunaday/shared/rules/time";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { memo, useMemo, type ReactNode } from "react";
+import { Platform, View, type AccessibilityActionEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import useLatestCallback from "use-latest-callback";
 
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 
@@ -14,6 +15,7 @@ import { WeekStrip, type WeekStripDay } from "./WeekStrip";
 
 const SWIPE_DISTANCE = 24;
 const DIRECTIONS = ["previousWeek", "nextWeek"] as const;
+const WEEK_ACTIONS = DIRECTIONS.map((name) => ({ name, label: t(`calendar.${name}`) }));
 
 interface WeekButtonProps {
   direction: (typeof DIRECTIONS)[number];
@@ -21,7 +23,7 @@ interface WeekButtonProps {
 }
 
 /** A narrow browser window has no room for it, and shows it only while it has keyboard focus. */
-function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
+const WeekButton = memo(function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
   const { hasSideRail } = useBreakpoints();
   if (!hasSideRail && Platform.OS !== "web") return null;
   const isNext = direction === "nextWeek";
@@ -36,7 +38,7 @@ function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
       />
     </View>
   );
-}
+});
 
 interface WeekPagerProps {
   selectedDate: string;
@@ -55,14 +57,20 @@ export function WeekPager({
 }: WeekPagerProps): ReactNode {
   const { selectedDate, onSelect } = stripProps;
 
-  function changeWeek(direction: string): void {
-    onSelect(addDays(selectedDate, direction === "nextWeek" ? 7 : -7));
-  }
-
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd(({ translationX }) => changeWeek(translationX < 0 ? "nextWeek" : "previousWeek"));
+  const changeWeek = useLatestCallback((direction: string) =>
+    onSelect(addDays(selectedDate, direction === "nextWeek" ? 7 : -7)),
+  );
+  const runWeekAction = useLatestCallback(({ nativeEvent }: AccessibilityActionEvent) =>
+    changeWeek(nativeEvent.actionName),
+  );
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+        .onEnd(({ translationX }) => changeWeek(translationX < 0 ? "nextWeek" : "previousWeek")),
+    [changeWeek],
+  );
 
   return (
     <View className="flex-row items-center">
@@ -71,11 +79,8 @@ export function WeekPager({
         <View collapsable={false} className="flex-1">
           <WeekStrip
             days={listWeekDates(selectedDate, getDeviceLocale().firstWeekday).map(describeDay)}
-            accessibilityActions={DIRECTIONS.map((name) => ({
-              name,
-              label: t(`calendar.${name}`),
-            }))}
-            onAccessibilityAction={({ nativeEvent }) => changeWeek(nativeEvent.actionName)}
+            accessibilityActions={WEEK_ACTIONS}
+            onAccessibilityAction={runWeekAction}
             {...stripProps}
           />
         </View>

@@ -1,8 +1,9 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { compact } from "es-toolkit";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View, type AccessibilityProps } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -18,14 +19,61 @@ export interface WeekStripDay {
 }
 
 /** Every day offers the accessibility actions. */
-interface WeekStripProps extends Pick<
+interface DayActions extends Pick<
   AccessibilityProps,
   "accessibilityActions" | "onAccessibilityAction"
 > {
+  onSelect: (date: string) => void;
+}
+
+interface DayButtonProps extends WeekStripDay, DayActions {
+  isSelected: boolean;
+  isToday: boolean;
+}
+
+const DayButton = memo(function DayButton({
+  date,
+  caption,
+  description = caption,
+  isSelected,
+  isToday,
+  onSelect,
+  ...actionProps
+}: DayButtonProps): ReactNode {
+  const textProps = {
+    color: isSelected ? "onPrimary" : undefined,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    numberOfLines: 1,
+  } as const;
+  const restingClassName = isToday ? "bg-accentSoft" : "";
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={compact([formatDate(date, "long"), description]).join(", ")}
+      className={`flex-1 items-center rounded-input py-1.5 web:hover:bg-tint ${isSelected ? "bg-primary" : restingClassName}`}
+      onPress={() => onSelect(date)}
+      {...actionProps}
+    >
+      <Text variant="tab" {...textProps}>
+        {formatDate(date, "weekday")}
+      </Text>
+      <Text variant="header" {...textProps}>
+        {formatDate(date, "day")}
+      </Text>
+      {caption ? (
+        <Text variant="tab" {...textProps}>
+          {caption}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+});
+
+interface WeekStripProps extends DayActions {
   days: readonly WeekStripDay[];
   selectedDate: string;
   today: string;
-  onSelect: (date: string) => void;
 }
 
 export function WeekStrip({
@@ -35,41 +83,20 @@ export function WeekStrip({
   onSelect,
   ...actionProps
 }: WeekStripProps): ReactNode {
+  const selectDate = useLatestCallback(onSelect);
   return (
     <View role="radiogroup" aria-label={t("common.date")} className="flex-row gap-0.5">
-      {days.map(({ date, caption, description = caption }, index) => {
-        const isSelected = date === selectedDate;
-        const textProps = {
-          color: isSelected ? "onPrimary" : undefined,
-          maxFontSizeMultiplier: MAX_FONT_SCALE,
-          numberOfLines: 1,
-        } as const;
-        const restingClassName = date === today ? "bg-accentSoft" : "";
-        return (
-          <Touchable
-            // Keyed by position, so that a screen reader keeps its focus when the week changes.
-            key={index}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={compact([formatDate(date, "long"), description]).join(", ")}
-            className={`flex-1 items-center rounded-input py-1.5 web:hover:bg-tint ${isSelected ? "bg-primary" : restingClassName}`}
-            onPress={() => onSelect(date)}
-            {...actionProps}
-          >
-            <Text variant="tab" {...textProps}>
-              {formatDate(date, "weekday")}
-            </Text>
-            <Text variant="header" {...textProps}>
-              {formatDate(date, "day")}
-            </Text>
-            {caption ? (
-              <Text variant="tab" {...textProps}>
-                {caption}
-              </Text>
-            ) : null}
-          </Touchable>
-        );
-      })}
+      {days.map((day, index) => (
+        <DayButton
+          // Keyed by position, so that a screen reader keeps its focus when the week changes.
+          key={index}
+          {...day}
+          isSelected={day.date === selectedDate}
+          isToday={day.date === today}
+          onSelect={selectDate}
+          {...actionProps}
+        />
+      ))}
     </View>
   );
 }
