@@ -1,6 +1,8 @@
+import { range } from "es-toolkit";
+
 import { buildAnimal, buildCache, buildClient } from "./support/records";
 import { buildPatch } from "../src/offline/mutationBuilders";
-import { searchAnimals, searchClients } from "../src/selectors/search";
+import { searchAnimals, searchClients, updateSearchIndexes } from "../src/selectors/search";
 
 const createCache = () =>
   buildCache({
@@ -84,4 +86,18 @@ test("a name that starts with the query comes before one that only contains it",
   });
 
   expect(searchAnimals(cache, "bel").map(({ name }) => name)).toEqual(["Bella", "Annabel"]);
+});
+
+test.each(range(6))("a rename after step %i of a background index update is found", (stepCount) => {
+  const cache = buildCache({
+    clients: [buildClient()],
+    animals: range(700).map((index) => buildAnimal({ id: `animal-${index}` })),
+  });
+  const steps = updateSearchIndexes(cache);
+  range(stepCount).forEach(() => steps.next());
+
+  cache.setPatches([buildPatch("animals", "animal-1", { name: "Bella" })]);
+  Array.from(steps);
+
+  expect(searchAnimals(cache, "bella")).toMatchObject([{ id: "animal-1" }]);
 });

@@ -60,6 +60,15 @@ export const recordScenes: Scene[] = [
     buttons: ["More actions", /^Share record/],
   },
   createSearchScene("search-results", "/search", "ma"),
+  {
+    name: "search-expanded",
+    path: "/search",
+    interact: async (page) => {
+      await page.getByRole("searchbox").fill("a");
+      await page.getByRole("button", { name: /^Clients: See all/ }).click();
+    },
+    keepsProfile: true,
+  },
   createSearchScene("search-no-results", "/search", "Xylophone"),
   createSearchScene("clients-no-results", "/clients", "Xylophone"),
   {

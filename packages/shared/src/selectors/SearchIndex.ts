@@ -1,6 +1,10 @@
+import { chunk } from "es-toolkit";
+
 import type { RecordCache } from "../offline/RecordCache";
 import { createTextMatcher, foldText } from "../rules/textSearch";
 import type { RecordOf } from "../types/records";
+
+const STEP_RECORD_COUNT = 300;
 
 export type SearchableCollection = "clients" | "animals";
 
@@ -67,9 +71,42 @@ export class SearchIndex<C extends SearchableCollection, Related> {
     return results;
   }
 
+  /** Does the work of a search through every record. Searches and changes may occur at each yield. */
+  *updateInSteps(): Generator<void> {
+    for (const initial of this.listInitials()) {
+      yield;
+      if (!this.entriesByInitial.has(initial)) yield* this.createEntriesInSteps(initial);
+      this.invalidateAfterChange();
+      this.listEntries(initial);
+    }
+  }
+
   private readonly getInitialKeys = (record: RecordOf<C>): string[] => [
     foldText(this.source.getName(record)).charAt(0),
   ];
+
+  private listInitials(): string[] {
+    return this.cache.listKeys(this.source.collection, this.getInitialKeys).sort();
+  }
+
+  private listRecords(initial: string): readonly RecordOf<C>[] {
+    return this.cache.listByKey(this.source.collection, this.getInitialKeys, initial);
+  }
+
+  private createEntry(record: RecordOf<C>): SearchEntry<RecordOf<C>, Related> {
+    const related = this.source.getRelated(this.cache, record);
+    return { record, related, text: this.source.buildText(record, related) };
+  }
+
+  /** The entries are unsorted and may be stale. listEntries reuses those that are still current. */
+  private *createEntriesInSteps(initial: string): Generator<void> {
+    const entries: SearchEntry<RecordOf<C>, Related>[] = [];
+    for (const records of chunk(this.listRecords(initial), STEP_RECORD_COUNT)) {
+      entries.push(...records.map((record) => this.createEntry(record)));
+      if (records.length === STEP_RECORD_COUNT) yield;
+    }
+    if (!this.entriesByInitial.has(initial)) this.entriesByInitial.set(initial, entries);
+  }
 
   private invalidateAfterChange(): void {
     const lists = [this.cache.listRecords("clients"), this.cache.listRecords("animals")];
@@ -82,7 +119,7 @@ export class SearchIndex<C extends SearchableCollection, Related> {
   /** Names that start with query come first. */
   private *iterateMatches(query: string): Generator<RecordOf<C>> {
     const prefix = foldText(query.trim());
-    const initials = this.cache.listKeys(this.source.collection, this.getInitialKeys).sort();
+    const initials = this.listInitials();
     for (const initial of prefix === "" ? initials : [prefix.charAt(0)])
       for (const { record, text } of this.listEntries(initial))
         if (text.startsWith(prefix)) yield record;
@@ -100,16 +137,13 @@ export class SearchIndex<C extends SearchableCollection, Related> {
     const previousEntries = this.entriesByInitial.get(initial) ?? [];
     if (this.currentInitials.has(initial)) return previousEntries;
 
-    const { collection, getRelated, buildText } = this.source;
     const entriesByRecord = new Map(previousEntries.map((entry) => [entry.record, entry]));
-    const entries = this.cache
-      .listByKey(collection, this.getInitialKeys, initial)
+    const entries = this.listRecords(initial)
       .map((record) => {
-        const related = getRelated(this.cache, record);
         const entry = entriesByRecord.get(record);
-        return entry && entry.related === related
+        return entry && entry.related === this.source.getRelated(this.cache, record)
           ? entry
-          : { record, related, text: buildText(record, related) };
+          : this.createEntry(record);
       })
       .sort((entry, other) => (entry.text < other.text ? -1 : Number(entry.text > other.text)));
     this.entriesByInitial.set(initial, entries);

@@ -14,7 +14,6 @@ import {
   normaliseMicrochip,
 } from "../rules/textSearch";
 import type { AnimalRead, ClientRead } from "../types/api";
-import type { RecordOf } from "../types/records";
 
 function buildAnimalText({ name, microchip }: AnimalRead): string {
   return `${foldText(name)}\n${normaliseMicrochip(microchip ?? "")}\n`;
@@ -25,19 +24,18 @@ function buildClientText(client: ClientRead | undefined): string {
   return `${foldText(`${formatClientName(client)}\n${client.email ?? ""}`)}\n${extractDigits(client.phone ?? "")}\n`;
 }
 
-function createSearch<C extends SearchableCollection, Related>(
+function createIndexGetter<C extends SearchableCollection, Related>(
   source: SearchSource<C, Related>,
-): (cache: RecordCache, query: string, options?: SearchOptions<RecordOf<C>>) => RecordOf<C>[] {
+): (cache: RecordCache) => SearchIndex<C, Related> {
   const indexes = new WeakMap<RecordCache, SearchIndex<C, Related>>();
-  return (cache, query, options) => {
+  return (cache) => {
     const index = indexes.get(cache) ?? new SearchIndex(cache, source);
     indexes.set(cache, index);
-    return index.findRecords(query, options);
+    return index;
   };
 }
 
-/** Sorted by name, with names that start with the query first. An empty query lists everyone. */
-export const searchClients = createSearch({
+const getClientIndex = createIndexGetter({
   collection: "clients",
   getName: formatClientName,
   getRelated: (cache, client) => cache.listByField("animals", "clientId", client.id),
@@ -45,12 +43,35 @@ export const searchClients = createSearch({
     [buildClientText(client), ...animals.map(buildAnimalText)].join(""),
 });
 
-export const searchAnimals = createSearch({
+const getAnimalIndex = createIndexGetter({
   collection: "animals",
   getName: (animal) => animal.name,
   getRelated: (cache, animal) => cache.getRecord("clients", animal.clientId),
   buildText: (animal, client) => [buildAnimalText(animal), buildClientText(client)].join(""),
 });
+
+/** Each step is short, so that a caller can run them between frames. */
+export function* updateSearchIndexes(cache: RecordCache): Generator<void> {
+  yield* getAnimalIndex(cache).updateInSteps();
+  yield* getClientIndex(cache).updateInSteps();
+}
+
+/** Sorted by name, with names that start with the query first. An empty query lists everyone. */
+export function searchClients(
+  cache: RecordCache,
+  query: string,
+  options?: SearchOptions<ClientRead>,
+): ClientRead[] {
+  return getClientIndex(cache).findRecords(query, options);
+}
+
+export function searchAnimals(
+  cache: RecordCache,
+  query: string,
+  options?: SearchOptions<AnimalRead>,
+): AnimalRead[] {
+  return getAnimalIndex(cache).findRecords(query, options);
+}
 
 /** Leaves out the external animals, which are only ancestors in a pedigree. */
 export function searchNonExternalAnimals(

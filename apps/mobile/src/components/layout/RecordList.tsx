@@ -1,10 +1,11 @@
+/** @jsxImportSource react */
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
-import { SCREEN_CONTENT_STYLE } from "./Screen";
+import { KEYBOARD_DISMISS_MODE, SCREEN_CONTENT_STYLE } from "./Screen";
 import { usePaging, type Paging } from "./usePaging";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 
@@ -14,14 +15,21 @@ const DRAW_DISTANCE = 250;
 const INITIAL_DRAW_DISTANCE = 40;
 
 const styles = StyleSheet.create({
-  row: {
+  content: {
     width: "100%",
     maxWidth: contentWidth.page,
     alignSelf: "center",
-    paddingHorizontal: spacing.screenHorizontal,
-    paddingBottom: spacing.cardGap,
+    paddingTop: spacing.screenTop,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
+  row: { paddingHorizontal: spacing.screenHorizontal, paddingBottom: spacing.cardGap },
+  header: { gap: spacing.cardGap },
 });
+
+/** Replaces FlashList's own cell, so that a row needs no further view for its padding. */
+function RowCell({ style, ...props }: ViewProps): ReactNode {
+  return <View {...props} style={[styles.row, style]} />;
+}
 
 interface RecordListProps<Row> {
   records: readonly Row[];
@@ -31,8 +39,6 @@ interface RecordListProps<Row> {
   header?: ReactNode;
   /** The list returns to its top when this changes, as a search query does. */
   scrollResetKey?: string;
-  /** For a list of mixed rows. A row is recycled only as another of its type. */
-  getRowType?: (record: Row) => string;
   /** For a caller that selects its records page by page. It passes at least rowLimit + 1 of them. */
   paging?: Paging;
   testID?: string;
@@ -45,7 +51,6 @@ export function RecordList<Row extends { id: string }>({
   emptyState,
   header,
   scrollResetKey,
-  getRowType,
   paging,
   testID,
 }: RecordListProps<Row>): ReactNode {
@@ -75,26 +80,19 @@ export function RecordList<Row extends { id: string }>({
       testID={testID}
       drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScroll={() => setHasScrolled(true)}
-      getItemType={getRowType}
       onEndReached={() => {
         if (records.length > rowLimit) raiseRowLimit();
       }}
       onEndReachedThreshold={3}
       keyExtractor={(record) => record.id}
-      renderItem={({ item }) => <View style={styles.row}>{renderRecord(item)}</View>}
+      renderItem={({ item }) => renderRecord(item)}
+      CellRendererComponent={RowCell}
       ListHeaderComponent={
-        header ? (
-          <View className="gap-cardGap" style={styles.row}>
-            {header}
-          </View>
-        ) : undefined
+        header ? <View style={[styles.row, styles.header]}>{header}</View> : undefined
       }
       ListEmptyComponent={<View style={styles.row}>{emptyState}</View>}
-      contentContainerStyle={{
-        paddingTop: spacing.screenTop,
-        paddingBottom: FLOATING_BUTTON_CLEARANCE,
-      }}
-      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       // It would keep the old scroll position when a search changes the rows.
       maintainVisibleContentPosition={{ disabled: true }}

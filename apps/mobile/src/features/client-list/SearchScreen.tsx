@@ -1,15 +1,15 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import type { SearchableCollection } from "@faunaday/shared/selectors/SearchIndex";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { usePaging } from "@/components/layout/usePaging";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { SectionHeader } from "@/components/ui/Section";
-import type { TextButtonProps } from "@/components/ui/TextButton";
 import { NoResultsState } from "@/features/clients/NoResultsState";
 import { PinnedSearchInput } from "@/features/clients/PinnedSearchInput";
 import { pushRecordScreen } from "@/features/clients/recordNavigation";
@@ -17,57 +17,70 @@ import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
 import { RecordCard } from "./RecordCard";
-import { getRowType, listRecentRows, listSearchRows, type GroupHeading } from "./searchRows";
+import { listRecentGroups, listSearchGroups } from "./searchGroups";
+import { SearchOverview } from "./SearchOverview";
 
-function SearchResults({ query }: { query: string }): ReactNode {
-  const [expandedQuery, setExpandedQuery] = useState<string>();
-  const paging = usePaging(query);
-  const nowMs = useNowMs();
-  const rows = useCacheSelector((cache) =>
-    query === ""
-      ? listRecentRows(cache, nowMs)
-      : listSearchRows(cache, query, {
-          limit: paging.rowLimit + 1,
-          isExpanded: expandedQuery === query,
-        }),
-  );
-
-  function getGroupAction({ title, matchCount }: GroupHeading): TextButtonProps | undefined {
-    if (matchCount === undefined) return undefined;
-    const totalCount = matchCount > paging.rowLimit ? undefined : matchCount;
-    return createSeeAllAction(title, totalCount, () => setExpandedQuery(query));
-  }
-
-  const emptyState =
-    query === "" ? (
+function EmptySearchState({ query }: { query: string }): ReactNode {
+  if (query === "") {
+    return (
       <EmptyState
         artwork="dog"
         title={t("clients.search.emptyTitle")}
         message={t("clients.search.emptyMessage")}
       />
-    ) : (
-      <NoResultsState
+    );
+  }
+  return (
+    <NoResultsState
+      query={query}
+      addLabel={t("clients.add")}
+      onAdd={() => router.push({ pathname: "/clients/new", params: { query } })}
+    />
+  );
+}
+
+/** An overview of both groups, or all the records of the one that was expanded for this query. */
+function SearchResults({ query }: { query: string }): ReactNode {
+  const [expansion, setExpansion] = useState<{ query: string; collection: SearchableCollection }>();
+  if (expansion && expansion.query !== query) setExpansion(undefined);
+  const expandGroup = useLatestCallback((collection: SearchableCollection) =>
+    setExpansion({ query, collection }),
+  );
+  const paging = usePaging(query);
+  const nowMs = useNowMs();
+  const groups = useCacheSelector((cache) =>
+    query === ""
+      ? listRecentGroups(cache, nowMs)
+      : listSearchGroups(cache, query, paging.rowLimit + 1),
+  );
+  const expandedGroup = groups.find(({ collection }) => collection === expansion?.collection);
+  const testID = `search-results:${query}`;
+
+  if (groups.length > 0 && !expandedGroup) {
+    return (
+      <SearchOverview
+        testID={testID}
         query={query}
-        addLabel={t("clients.add")}
-        onAdd={() => router.push({ pathname: "/clients/new", params: { query } })}
+        groups={groups}
+        maxMatchCount={paging.rowLimit}
+        onSeeAll={expandGroup}
       />
     );
-
+  }
+  const collapseAction = {
+    label: t("clients.search.seeFewer"),
+    onPress: () => setExpansion(undefined),
+  };
   return (
     <RecordList
-      testID={`search-results:${query}`}
-      records={rows}
+      testID={testID}
+      records={expandedGroup?.records ?? []}
       paging={paging}
-      getRowType={getRowType}
-      emptyState={emptyState}
-      scrollResetKey={query}
-      renderRecord={(row) =>
-        "title" in row ? (
-          <SectionHeader title={row.title} action={getGroupAction(row)} />
-        ) : (
-          <RecordCard record={row} onOpen={pushRecordScreen} />
-        )
+      header={
+        expandedGroup && <SectionHeader title={expandedGroup.title} action={collapseAction} />
       }
+      emptyState={<EmptySearchState query={query} />}
+      renderRecord={(record) => <RecordCard record={record} onOpen={pushRecordScreen} />}
     />
   );
 }

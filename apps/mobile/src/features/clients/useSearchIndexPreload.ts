@@ -1,22 +1,19 @@
-import { searchAnimals, searchClients } from "@faunaday/shared/selectors/search";
+import { updateSearchIndexes } from "@faunaday/shared/selectors/search";
 import { useEffect } from "react";
 
-import { useWorkspace } from "@/stores/workspace";
+import { useIsCacheLoaded, useWorkspace } from "@/stores/workspace";
 
-const STEP_RECORD_COUNT = 1000;
-
-/** Builds the search indexes in short steps while the keyboard opens, instead of on a keystroke. */
-export function useSearchIndexPreload(): void {
+/** Brings the search indexes up to date in short background steps, instead of on a keystroke. */
+export function useSearchIndexPreload({ delayMs = 0 } = {}): void {
   const { cache } = useWorkspace();
+  const isCacheLoaded = useIsCacheLoaded();
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    function scheduleStep(limit: number): void {
-      timer = setTimeout(() => {
-        const results = [searchAnimals(cache, "", { limit }), searchClients(cache, "", { limit })];
-        if (results.some(({ length }) => length === limit)) scheduleStep(limit + STEP_RECORD_COUNT);
-      });
+    if (!isCacheLoaded) return;
+    const steps = updateSearchIndexes(cache);
+    function runStep(): void {
+      if (!steps.next().done) timer = setTimeout(runStep);
     }
-    scheduleStep(STEP_RECORD_COUNT);
+    let timer = setTimeout(runStep, delayMs);
     return () => clearTimeout(timer);
-  }, [cache]);
+  }, [cache, isCacheLoaded, delayMs]);
 }

@@ -7,6 +7,7 @@ import { DeferredChildren } from "@/components/layout/DeferredChildren";
 import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { BoardingHomeSection, DeparturesSection } from "@/features/boarding/BoardingHomeSection";
 import { BreedingHomeSection } from "@/features/breeding/BreedingHomeSection";
+import { useSearchIndexPreload } from "@/features/clients/useSearchIndexPreload";
 import { ClinicalHomeSection } from "@/features/clinical/ClinicalHomeSection";
 import { HomeVisitsSection } from "@/features/clinical/HomeVisitsSection";
 import { HealthDueSection } from "@/features/health/HealthDueSection";
@@ -28,6 +29,9 @@ import { WeekOverview } from "./WeekOverview";
 
 /** In a wide window, the first column ends with the first of these sections. */
 const MAIN_SECTION_KEYS = ["arrivals", "litters", "team", "appointments"];
+
+/** Lets Home finish rendering first. */
+const SEARCH_PRELOAD_DELAY_MS = 300;
 
 /** Fetches ahead the older history of the animals that the user will see today and tomorrow. */
 function useHistoryPrefetch(): void {
@@ -52,6 +56,7 @@ export function HomeScreen(): ReactNode {
   const isCacheLoaded = useDeferredValue(useIsCacheLoaded());
   const showsHealth = access.boarding || access.clinic || access.breeding;
   useHistoryPrefetch();
+  useSearchIndexPreload({ delayMs: SEARCH_PRELOAD_DELAY_MS });
 
   const sections = compact([
     <HomeShortcuts key="shortcuts" />,

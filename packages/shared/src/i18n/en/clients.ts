@@ -25,6 +25,7 @@ export const clients = {
   noResults: { title: "No results", message: "Nobody matches “{{query}}”." },
   search: {
     recent: "Recent animals",
+    seeFewer: "See fewer",
     emptyTitle: "Find anyone",
     emptyMessage: "Search by client, animal, phone, email or microchip.",
   },

@@ -41,9 +41,10 @@ function AnimalSearch({ onSelect }: { onSelect: (animalId: string) => void }): R
         autoFocus
       />
       <ListCard>
-        {animals.slice(0, MAX_RESULT_COUNT).map((animal) => (
+        {animals.slice(0, MAX_RESULT_COUNT).map((animal, index) => (
           <AnimalListItem
-            key={animal.id}
+            // Keyed by position, so that a keystroke reuses the rows instead of mounting its own.
+            key={index}
             animal={animal}
             trailing={null}
             onPress={() => onSelect(animal.id)}

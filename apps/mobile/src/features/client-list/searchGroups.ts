@@ -1,0 +1,37 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { listRecentAnimals } from "@faunaday/shared/selectors/animals";
+import {
+  matchesAnimalItself,
+  searchClients,
+  searchNonExternalAnimals,
+} from "@faunaday/shared/selectors/search";
+import type { SearchableCollection } from "@faunaday/shared/selectors/SearchIndex";
+import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
+
+/** The records that fill a phone's screen. The groups of the overview share them equally. */
+export const OVERVIEW_RECORD_COUNT = 8;
+
+export interface SearchGroup {
+  collection: SearchableCollection;
+  title: string;
+  records: readonly (ClientRead | AnimalRead)[];
+}
+
+export function listRecentGroups(cache: RecordCache, nowMs: number): SearchGroup[] {
+  const records = listRecentAnimals(cache, nowMs, OVERVIEW_RECORD_COUNT);
+  if (records.length === 0) return [];
+  return [{ collection: "animals", title: t("clients.search.recent"), records }];
+}
+
+/** The groups that have a match. Animals come first if query names one, and not only its client. */
+export function listSearchGroups(cache: RecordCache, query: string, limit: number): SearchGroup[] {
+  const animals = searchNonExternalAnimals(cache, query, { limit });
+  const clients = searchClients(cache, query, { limit });
+  const groups: SearchGroup[] = [
+    { collection: "clients", title: t("common.tabs.clients"), records: clients },
+    { collection: "animals", title: t("animals.title"), records: animals },
+  ];
+  if (animals[0] && matchesAnimalItself(animals[0], query)) groups.reverse();
+  return groups.filter(({ records }) => records.length > 0);
+}
