@@ -1,30 +1,13 @@
-import {
-  Children,
-  startTransition,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from "react";
+/** These keep content that is outside the viewport from delaying a frame, or the next input. */
+import { Children, useDeferredValue, type PropsWithChildren, type ReactNode } from "react";
 
-const STEP_ITEM_COUNT = 10;
-
-/**
- * Returns the first initialCount items on mount, and the others over a series of short background
- * renders, so that content outside the viewport delays neither the first frame nor the next input.
- */
+/** Returns the first initialCount items on mount, and all of them after a background render. */
 export function useDeferredItems<Item>(
   items: readonly Item[],
   initialCount: number,
 ): readonly Item[] {
-  const [count, setCount] = useState(items.length > initialCount ? initialCount : Infinity);
-  const itemCount = items.length;
-  useEffect(() => {
-    if (count === Infinity) return;
-    const nextCount = count + STEP_ITEM_COUNT;
-    startTransition(() => setCount(nextCount < itemCount ? nextCount : Infinity));
-  }, [count, itemCount]);
-  return count < itemCount ? items.slice(0, count) : items;
+  const isComplete = useDeferredValue(true, items.length <= initialCount);
+  return isComplete ? items : items.slice(0, initialCount);
 }
 
 /** Applies useDeferredItems to a screen's sections. */
@@ -33,4 +16,13 @@ export function DeferredChildren({
   children,
 }: PropsWithChildren<{ initialCount: number }>): ReactNode {
   return useDeferredItems(Children.toArray(children), initialCount);
+}
+
+/** While isDeferred, children mount and update in a background render. */
+export function DeferredUpdates({
+  isDeferred,
+  children,
+}: PropsWithChildren<{ isDeferred: boolean }>): ReactNode {
+  const deferredChildren = useDeferredValue(children, null);
+  return isDeferred ? deferredChildren : children;
 }

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentWidth, spacing } from "@/theme/tokens";
@@ -7,6 +7,7 @@ import { contentWidth, spacing } from "@/theme/tokens";
 import { Screen, SCREEN_CONTENT_STYLE } from "./Screen";
 import { useIsInDetailPane } from "./SplitView";
 import { useBreakpoints } from "./useBreakpoints";
+import { WindowingScrollView } from "./WindowedContent";
 
 const SIDE_BY_SIDE_STYLE: ViewStyle = {
   flexDirection: "row",
@@ -38,7 +39,7 @@ export function TwoColumnScreen({
 
   return (
     <Screen {...screenProps} isScrollable={false}>
-      <ScrollView
+      <WindowingScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: screenProps.footer ? 0 : insets.bottom }}
       >
@@ -50,7 +51,7 @@ export function TwoColumnScreen({
             {children}
           </View>
         </View>
-      </ScrollView>
+      </WindowingScrollView>
     </Screen>
   );
 }

@@ -101,11 +101,16 @@ export function BoardingHomeSection(): ReactNode {
   const location = useActiveLocation();
   const today = useToday();
   const nowMs = useNowMs();
-  const boxes = useCacheSelector((cache) => listBoxOccupancy(cache, location, today, nowMs));
+  const { totalCapacity, overCapacityBoxes } = useCacheSelector((cache) => {
+    const boxes = listBoxOccupancy(cache, location, today, nowMs);
+    return {
+      totalCapacity: sumBy(boxes, ({ box }) => box.capacity),
+      overCapacityBoxes: boxes.filter(isOverCapacity),
+    };
+  });
   const { arrivals, departures, overnightCount } = useTodayMovements();
-  if (boxes.length === 0) return <NoBoxesCard />;
+  if (totalCapacity === 0) return <NoBoxesCard />;
 
-  const totalCapacity = sumBy(boxes, ({ box }) => box.capacity);
   return (
     <>
       <View className="flex-row flex-wrap gap-2.5">
@@ -128,7 +133,7 @@ export function BoardingHomeSection(): ReactNode {
           label={t("boarding.home.tonight")}
         />
       </View>
-      {boxes.filter(isOverCapacity).map((occupancy) => (
+      {overCapacityBoxes.map((occupancy) => (
         <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
       ))}
       <Section title={t("boarding.home.arrivals")}>

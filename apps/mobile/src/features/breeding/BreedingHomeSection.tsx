@@ -7,6 +7,7 @@ import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 
+import { LongListCard } from "@/components/layout/LongListCard";
 import { AddListItem } from "@/components/ui/AddListItem";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
@@ -17,6 +18,9 @@ import { useCacheSelector } from "@/stores/records";
 
 import { LitterListItem } from "./litters/LitterListItem";
 import { openNewLitter } from "./navigation";
+
+/** The rows that fit on a phone. */
+const VISIBLE_ROW_COUNT = 6;
 
 function WeighButton({ summary }: { summary: LitterSummary }): ReactNode {
   const today = useToday();
@@ -45,6 +49,17 @@ function WeighButton({ summary }: { summary: LitterSummary }): ReactNode {
   );
 }
 
+function renderLitterRow(summary: LitterSummary): ReactNode {
+  const { species, young } = summary;
+  return (
+    <LitterListItem
+      summary={summary}
+      subtitle={young.length > 0 ? formatYoungCount(species, young.length) : null}
+      action={young.some(isLivingOwnAnimal) && <WeighButton summary={summary} />}
+    />
+  );
+}
+
 export function BreedingHomeSection(): ReactNode {
   const today = useToday();
   const litters = useCacheSelector((cache) => listActiveLitters(cache, today));
@@ -58,28 +73,22 @@ export function BreedingHomeSection(): ReactNode {
         onPress: () => router.push("/breeding"),
       }}
     >
-      <ListCard>
-        {litters.map((summary) => (
-          <LitterListItem
-            key={summary.id}
-            summary={summary}
-            subtitle={
-              summary.young.length > 0
-                ? formatYoungCount(summary.species, summary.young.length)
-                : null
-            }
-            action={summary.young.some(isLivingOwnAnimal) && <WeighButton summary={summary} />}
-          />
-        ))}
-        {litters.length === 0 && (
+      {litters.length > 0 ? (
+        <LongListCard
+          rows={litters}
+          renderRow={renderLitterRow}
+          initialRowCount={VISIBLE_ROW_COUNT}
+        />
+      ) : (
+        <ListCard>
           <AddListItem
             title={t("breeding.litter.add")}
             subtitle={t("breeding.litter.noneActive")}
             iconSize={44}
             onPress={openNewLitter}
           />
-        )}
-      </ListCard>
+        </ListCard>
+      )}
     </Section>
   );
 }
