@@ -69,12 +69,13 @@ export function countSimultaneous(
   intervals: readonly TimeInterval[],
   period: TimeInterval,
 ): number {
-  const changes = intervals
-    .filter((interval) => hasOverlap(interval, period))
-    .flatMap(({ startMs, endMs }) => [
-      { instantMs: startMs, delta: 1 },
-      { instantMs: endMs, delta: -1 },
-    ]);
+  const overlappingIntervals = intervals.filter((interval) => hasOverlap(interval, period));
+  if (overlappingIntervals.length <= 1) return overlappingIntervals.length;
+
+  const changes = overlappingIntervals.flatMap(({ startMs, endMs }) => [
+    { instantMs: startMs, delta: 1 },
+    { instantMs: endMs, delta: -1 },
+  ]);
   let count = 0;
   let peakCount = 0;
   for (const { delta } of sortBy(changes, ["instantMs", "delta"])) {

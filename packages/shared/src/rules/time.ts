@@ -102,7 +102,11 @@ export function getWeekday(date: string): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 
+export function getWeekStart(date: string, firstWeekday: number): string {
+  return addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+}
+
 export function listWeekDates(date: string, firstWeekday: number): string[] {
-  const weekStart = addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+  const weekStart = getWeekStart(date, firstWeekday);
   return Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
 }

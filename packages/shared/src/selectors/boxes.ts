@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from "es-toolkit";
+import { groupBy, range, sortBy, sumBy } from "es-toolkit";
 
 import { memoiseByList } from "./memoiseByList";
 import { memoiseSelector } from "./memoiseSelector";
@@ -7,6 +7,7 @@ import type { RecordCache } from "../offline/RecordCache";
 import { getDateInterval, type TimeInterval } from "../rules/intervals";
 import { countSimultaneous, getOccupiedInterval, isOpenStay } from "../rules/stays";
 import { foldText } from "../rules/textSearch";
+import { addDays } from "../rules/time";
 import type { BoxRead, LocationRead, StayRead } from "../types/api";
 
 const SORT_KEY_DIGIT_COUNT = 12;
@@ -65,6 +66,19 @@ export const listBoxOccupancy = memoiseSelector(
 export function countFreePlaces({ box, occupiedCount }: BoxOccupancy): number {
   return box.active ? Math.max(0, box.capacity - occupiedCount) : 0;
 }
+
+/** The free places on seven dates from weekStart. A date on which there is no box is left out. */
+export const countWeekFreePlaces = memoiseSelector(
+  (cache: RecordCache, location: LocationRead, weekStart: string, nowMs: number) => {
+    const countsByDate = new Map<string, number>();
+    for (const dayIndex of range(7)) {
+      const date = addDays(weekStart, dayIndex);
+      const boxes = listBoxOccupancy(cache, location, date, nowMs);
+      if (boxes.length > 0) countsByDate.set(date, sumBy(boxes, countFreePlaces));
+    }
+    return countsByDate;
+  },
+);
 
 export function isOverCapacity({ box, occupiedCount }: BoxOccupancy): boolean {
   return occupiedCount > box.capacity;

@@ -1,7 +1,17 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
-import { useDeferredValue, useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 
 type Params = Partial<Record<string, string>>;
+
+/** Returns the function that cancels task. */
+function runAfterNextFrame(task: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frameId = requestAnimationFrame(() => (timer = setTimeout(task)));
+  return () => {
+    cancelAnimationFrame(frameId);
+    clearTimeout(timer);
+  };
+}
 
 /**
  * The screen's search parameters, and their setter. Changing the URL renders every navigator, so
@@ -11,20 +21,18 @@ export function useOptimisticParams(): [Params, (changes: Params) => void] {
   const navigation = useNavigation<{ setParams: (params: Params) => void }>();
   const urlParams = useLocalSearchParams<Record<string, string>>();
   const [pendingParams, setPendingParams] = useState<Params>();
-  const deferredParams = useDeferredValue(pendingParams);
 
   useEffect(() => {
-    if (deferredParams) navigation.setParams(deferredParams);
-  }, [navigation, deferredParams]);
+    if (!pendingParams) return;
+    return runAfterNextFrame(() => {
+      navigation.setParams(pendingParams);
+      setPendingParams((params) => (params === pendingParams ? undefined : params));
+    });
+  }, [navigation, pendingParams]);
 
-  const isUrlCurrent = Object.entries(pendingParams ?? {}).every(
-    ([name, value]) => urlParams[name] === value,
+  const setParams = useCallback(
+    (changes: Params) => setPendingParams((params) => ({ ...params, ...changes })),
+    [],
   );
-  if (pendingParams && pendingParams === deferredParams && isUrlCurrent)
-    setPendingParams(undefined);
-
-  return [
-    { ...urlParams, ...pendingParams },
-    (changes) => setPendingParams((params) => ({ ...params, ...changes })),
-  ];
+  return [{ ...urlParams, ...pendingParams }, setParams];
 }

@@ -1,9 +1,11 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
+import { Prerendered } from "@/components/layout/Prerendered";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
@@ -33,7 +35,29 @@ interface CalendarScreenProps {
   onOpenAppointment: (appointmentId: string) => void;
 }
 
-export function CalendarScreen({
+const ViewControls = memo(function ViewControls({
+  view,
+  onNavigate,
+}: Pick<CalendarScreenProps, "view" | "onNavigate">): ReactNode {
+  return (
+    <>
+      <TextButton
+        label={t("common.today")}
+        className="mr-0"
+        onPress={() => onNavigate({ date: undefined })}
+      />
+      <SegmentedControl
+        isCompact
+        label={t("calendar.view")}
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={(selectedView) => onNavigate({ view: selectedView })}
+      />
+    </>
+  );
+});
+
+export const CalendarScreen = memo(function CalendarScreen({
   date: requestedDate,
   view,
   onNavigate,
@@ -45,25 +69,17 @@ export function CalendarScreen({
   const { hasSideRail } = useBreakpoints();
   const monthName = formatDate(date, hasSideRail ? "monthYear" : "shortMonthYear");
 
-  function selectDate(selectedDate: string): void {
-    onNavigate({ date: selectedDate });
-  }
+  const selectDate = useLatestCallback((selectedDate: string) =>
+    onNavigate({ date: selectedDate }),
+  );
+  const addAppointment = useLatestCallback(() =>
+    router.push({ pathname: "/calendar/appointments/new", params: { date } }),
+  );
 
   const header = (
     <>
       <TabHeader title={view === "month" ? t("common.tabs.calendar") : monthName}>
-        <TextButton
-          label={t("common.today")}
-          className="mr-0"
-          onPress={() => onNavigate({ date: undefined })}
-        />
-        <SegmentedControl
-          isCompact
-          label={t("calendar.view")}
-          options={VIEW_OPTIONS}
-          value={view}
-          onChange={(selectedView) => onNavigate({ view: selectedView })}
-        />
+        <ViewControls view={view} onNavigate={onNavigate} />
       </TabHeader>
       {view === "day" && (
         <View className="px-3 pb-2">
@@ -72,16 +88,17 @@ export function CalendarScreen({
       )}
     </>
   );
-  const addButton = (
-    <FloatingButton
-      label={t("appointments.add")}
-      onPress={() => router.push({ pathname: "/calendar/appointments/new", params: { date } })}
-    />
-  );
+  const addButton = <FloatingButton label={t("appointments.add")} onPress={addAppointment} />;
 
-  if (view === "month") {
-    return (
-      <Screen header={header} floatingButton={addButton} isScrollable={false}>
+  return (
+    <Screen header={header} floatingButton={addButton} isScrollable={false}>
+      {view === "day" && historyStatus !== "complete" && (
+        <View className="p-3">
+          <HistoryNotice status={historyStatus} />
+        </View>
+      )}
+      {view === "day" && <DayView date={date} onOpenAppointment={onOpenAppointment} />}
+      <Prerendered isVisible={view === "month"}>
         <MonthView
           date={date}
           historyStatus={historyStatus}
@@ -89,17 +106,7 @@ export function CalendarScreen({
           onOpenDay={() => onNavigate({ view: "day" })}
           onOpenAppointment={onOpenAppointment}
         />
-      </Screen>
-    );
-  }
-  return (
-    <Screen header={header} floatingButton={addButton} isScrollable={false}>
-      {historyStatus !== "complete" && (
-        <View className="p-3">
-          <HistoryNotice status={historyStatus} />
-        </View>
-      )}
-      <DayView date={date} onOpenAppointment={onOpenAppointment} />
+      </Prerendered>
     </Screen>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { dateField } from "@faunaday/shared/schemas/fields";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { RequireAccess } from "@/components/layout/RequireAccess";
 import { SplitView } from "@/components/layout/SplitView";
@@ -17,6 +18,9 @@ function showInPane(stayId: string | undefined): void {
 export default function BoxesRoute(): ReactNode {
   const [{ date, stayId }, setParams] = useOptimisticParams();
   const { hasDetailPane } = useBreakpoints();
+  const selectDate = useLatestCallback((selectedDate?: string) =>
+    setParams({ date: selectedDate }),
+  );
   return (
     <RequireAccess requirements={["boarding"]}>
       <SplitView
@@ -25,7 +29,7 @@ export default function BoxesRoute(): ReactNode {
       >
         <BoxBoardScreen
           date={dateField.safeParse(date).data}
-          onSelectDate={(selectedDate) => setParams({ date: selectedDate })}
+          onSelectDate={selectDate}
           selectedStayId={hasDetailPane ? stayId : undefined}
           onOpenStay={hasDetailPane ? showInPane : openStay}
         />

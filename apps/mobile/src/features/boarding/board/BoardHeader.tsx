@@ -1,13 +1,8 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listWeekDates } from "@faunaday/shared/rules/time";
-import {
-  countFreePlaces,
-  listBoxOccupancy,
-  type BoxOccupancy,
-} from "@faunaday/shared/selectors/boxes";
-import { sumBy } from "es-toolkit";
+import { getWeekStart } from "@faunaday/shared/rules/time";
+import { countWeekFreePlaces } from "@faunaday/shared/selectors/boxes";
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import FileDown from "lucide-react-native/icons/file-down";
@@ -38,11 +33,10 @@ interface BoardHeaderProps {
 /** isCompact shows only the count, since seven columns have no room for large words. */
 function describeFreePlaces(
   date: string,
-  boxes: readonly BoxOccupancy[],
+  count: number | undefined,
   isCompact: boolean,
 ): WeekStripDay {
-  if (boxes.length === 0) return { date };
-  const count = sumBy(boxes, countFreePlaces);
+  if (count === undefined) return { date };
   if (count === 0) return { date, caption: t("boarding.board.full") };
   const description = t("boarding.board.freeCount", { count });
   return { date, caption: isCompact ? String(count) : description, description };
@@ -55,10 +49,9 @@ export function BoardHeader({ date, onSelectDate }: BoardHeaderProps): ReactNode
   const today = useToday();
   const nowMs = useNowMs();
   const isCompact = useFontScale() > MAX_FULL_LABEL_FONT_SCALE;
-  const days = useCacheSelector((cache) =>
-    listWeekDates(date, getDeviceLocale().firstWeekday).map((weekDate) =>
-      describeFreePlaces(weekDate, listBoxOccupancy(cache, location, weekDate, nowMs), isCompact),
-    ),
+  const weekStart = getWeekStart(date, getDeviceLocale().firstWeekday);
+  const freeCounts = useCacheSelector((cache) =>
+    countWeekFreePlaces(cache, location, weekStart, nowMs),
   );
   const registerProps = {
     label: t("register.title"),
@@ -95,7 +88,7 @@ export function BoardHeader({ date, onSelectDate }: BoardHeaderProps): ReactNode
           today={today}
           onSelect={onSelectDate}
           describeDay={(weekDate) =>
-            days.find((day) => day.date === weekDate) ?? { date: weekDate }
+            describeFreePlaces(weekDate, freeCounts.get(weekDate), isCompact)
           }
         />
       </View>

@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { listBoxOccupancy } from "@faunaday/shared/selectors/boxes";
 import { chunk, clamp, range } from "es-toolkit";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { RecordList } from "@/components/layout/RecordList";
@@ -34,7 +34,7 @@ interface BoxBoardScreenProps {
   onOpenStay: (stayId: string) => void;
 }
 
-export function BoxBoardScreen({
+export const BoxBoardScreen = memo(function BoxBoardScreen({
   date: requestedDate,
   selectedStayId,
   onSelectDate,
@@ -118,4 +118,4 @@ export function BoxBoardScreen({
       </View>
     </Screen>
   );
-}
+});

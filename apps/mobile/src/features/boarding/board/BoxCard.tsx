@@ -79,9 +79,10 @@ export function BoxCard({ occupancy, date, selectedStayId, onOpenStay }: BoxCard
       style={cardEdge}
     >
       <BoxHeading occupancy={occupancy} />
-      {stays.map((stay) => (
+      {stays.map((stay, index) => (
         <OccupantTile
-          key={stay.id}
+          // Keyed by position, so that a recycled card reuses its tiles.
+          key={index}
           stay={stay}
           date={date}
           isSelected={stay.id === selectedStayId}

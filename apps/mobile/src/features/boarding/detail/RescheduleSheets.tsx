@@ -41,8 +41,11 @@ function useRescheduling({ stay, isOpen, onClose }: StaySheetProps): Reschedulin
   const nowMs = useNowMs();
   const [changes, setChanges] = useState<Partial<StaySchedule>>({});
   const schedule = { ...getStayInput(stay, location.timezone), ...changes };
+  // Planning checks every box, which would slow the opening of the stay's screen.
+  const [hasOpened, setHasOpened] = useState(isOpen);
+  if (isOpen && !hasOpened) setHasOpened(true);
   const [plan] = useCacheSelector((cache) =>
-    planGuestStays(cache, schedule, { savedStay: stay, location, nowMs }),
+    hasOpened ? planGuestStays(cache, schedule, { savedStay: stay, location, nowMs }) : [],
   );
   const acceptedStay =
     plan && !formatAvailabilityRefusal(plan.availability) ? plan.stays[0] : undefined;

@@ -1,3 +1,4 @@
+/** @jsxImportSource react */
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
@@ -7,8 +8,8 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import House from "lucide-react-native/icons/house";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserX from "lucide-react-native/icons/user-x";
-import { memo, type ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -21,11 +22,25 @@ import { GRID_FONT_SCALE, MINUTE_HEIGHT } from "./geometry";
 const TITLE_HEIGHT = 23;
 const LABEL_HEIGHT = 18;
 /** Estimates for deciding whether the time fits in the title row. */
-const MIN_NAME_WIDTH = 66;
+const MIN_NAME_WIDTH = 62;
 const MARK_WIDTH = 17;
 const TIME_CHARACTER_WIDTH = 6.5;
 /** Appended to a treatment's colour as its alpha channel. */
 const TINT_ALPHA = { light: "2B", dark: "4D" };
+
+const styles = StyleSheet.create({
+  segment: { position: "absolute", left: 0, right: 0, borderLeftWidth: 4, paddingHorizontal: 8 },
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    paddingLeft: 12,
+    paddingRight: 6,
+    paddingTop: 3,
+  },
+  name: { flexShrink: 1 },
+  time: { flexGrow: 1, flexShrink: 0, textAlign: "right" },
+});
 
 interface EventMark {
   icon: LucideIcon;
@@ -66,7 +81,7 @@ interface CalendarEventBodyProps {
 }
 
 /** One segment per treatment, in its colour, under a title row. */
-export const CalendarEventBody = memo(function CalendarEventBody({
+export function CalendarEventBody({
   appointment,
   summary,
   timeRange,
@@ -96,14 +111,16 @@ export const CalendarEventBody = memo(function CalendarEventBody({
           <View
             key={index}
             testID="treatment-segment"
-            className="absolute inset-x-0 border-l-4 px-2"
-            style={{
-              top,
-              ...extent,
-              borderLeftColor: colorHex,
-              backgroundColor:
-                appointment.status === "noshow" ? colors.surfaceMuted : colorHex + tintAlpha,
-            }}
+            style={[
+              styles.segment,
+              {
+                top,
+                ...extent,
+                borderLeftColor: colorHex,
+                backgroundColor:
+                  appointment.status === "noshow" ? colors.surfaceMuted : colorHex + tintAlpha,
+              },
+            ]}
           >
             {paddingTop + LABEL_HEIGHT <= height && (
               <Text
@@ -119,12 +136,12 @@ export const CalendarEventBody = memo(function CalendarEventBody({
           </View>
         );
       })}
-      <View className="flex-row items-center gap-1 pl-3 pr-1.5 pt-[3px]">
+      <View style={styles.titleRow}>
         <Text
           variant="smallTitle"
           numberOfLines={1}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
-          className="shrink"
+          style={styles.name}
         >
           {animal?.name}
         </Text>
@@ -137,7 +154,7 @@ export const CalendarEventBody = memo(function CalendarEventBody({
             color="text"
             numberOfLines={1}
             allowFontScaling={false}
-            className="shrink-0 grow text-right"
+            style={styles.time}
           >
             {timeLabel}
           </Text>
@@ -145,4 +162,4 @@ export const CalendarEventBody = memo(function CalendarEventBody({
       </View>
     </>
   );
-});
+}

@@ -14,18 +14,17 @@ import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/stores/clock";
 import { useActiveLocation } from "@/stores/workspace";
 
-import { GRID_FONT_SCALE, GUTTER_WIDTH, HOUR_HEIGHT, MINUTE_HEIGHT } from "./geometry";
+import {
+  getRangeStyle,
+  GRID_FONT_SCALE,
+  GUTTER_WIDTH,
+  HOUR_HEIGHT,
+  MINUTE_HEIGHT,
+} from "./geometry";
 
 const HOURS = range(24);
 /** A long shaded range repeats its label, so that one is always in view. */
 const LABEL_INTERVAL_MINUTES = 180;
-
-export function getRangeStyle({ startMinute, endMinute }: MinuteRange): {
-  top: number;
-  height: number;
-} {
-  return { top: startMinute * MINUTE_HEIGHT, height: (endMinute - startMinute) * MINUTE_HEIGHT };
-}
 
 export const HourLabels = memo(function HourLabels(): ReactNode {
   return (
@@ -45,38 +44,46 @@ export const HourLabels = memo(function HourLabels(): ReactNode {
   );
 });
 
+const HOUR_LINES = HOURS.map((hour) => (
+  <View key={hour} className="border-t border-border" style={{ height: HOUR_HEIGHT }} />
+));
+
+const ShadedRange = memo(function ShadedRange({
+  label,
+  ...minutes
+}: MinuteRange & { label: string }): ReactNode {
+  return (
+    <View
+      className="absolute inset-x-0 overflow-hidden bg-background px-2.5 pt-1.5"
+      style={getRangeStyle(minutes)}
+    >
+      {range(minutes.startMinute, minutes.endMinute, LABEL_INTERVAL_MINUTES).map((minute) => (
+        <Text
+          key={minute}
+          aria-hidden
+          maxFontSizeMultiplier={GRID_FONT_SCALE}
+          variant="meta"
+          style={{ height: LABEL_INTERVAL_MINUTES * MINUTE_HEIGHT }}
+        >
+          {label}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
 /** The hour lines, over shading for the hours that are closed or not bookable. */
 export const DayBackground = memo(function DayBackground({ date }: { date: string }): ReactNode {
   const { closed, notBookable } = listUnavailableRanges(useActiveLocation(), date);
-  const shadedRanges = [
-    ...closed.map((minutes) => ({ minutes, label: t("calendar.closed") })),
-    ...notBookable.map((minutes) => ({ minutes, label: t("calendar.notBookable") })),
-  ];
-
   return (
     <View pointerEvents="none" className="absolute inset-0">
-      {shadedRanges.map(({ minutes, label }) => (
-        <View
-          key={minutes.startMinute}
-          className="absolute inset-x-0 overflow-hidden bg-background px-2.5 pt-1.5"
-          style={getRangeStyle(minutes)}
-        >
-          {range(minutes.startMinute, minutes.endMinute, LABEL_INTERVAL_MINUTES).map((minute) => (
-            <Text
-              key={minute}
-              aria-hidden
-              maxFontSizeMultiplier={GRID_FONT_SCALE}
-              variant="meta"
-              style={{ height: LABEL_INTERVAL_MINUTES * MINUTE_HEIGHT }}
-            >
-              {label}
-            </Text>
-          ))}
-        </View>
+      {closed.map((minutes) => (
+        <ShadedRange key={minutes.startMinute} {...minutes} label={t("calendar.closed")} />
       ))}
-      {HOURS.map((hour) => (
-        <View key={hour} className="border-t border-border" style={{ height: HOUR_HEIGHT }} />
+      {notBookable.map((minutes) => (
+        <ShadedRange key={minutes.startMinute} {...minutes} label={t("calendar.notBookable")} />
       ))}
+      {HOUR_LINES}
     </View>
   );
 });

@@ -1,21 +1,20 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
-import { t } from "@faunaday/shared/i18n/translate";
 import { clipToDate, getWorkingRange } from "@faunaday/shared/rules/dayLayout";
 import { parseInterval } from "@faunaday/shared/rules/intervals";
 import { listStaffColumns } from "@faunaday/shared/selectors/staffColumns";
 import { router } from "expo-router";
-import CalendarOff from "lucide-react-native/icons/calendar-off";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
-import { IconButton } from "@/components/ui/IconButton";
+import { DeferredUpdates } from "@/components/layout/DeferredChildren";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 import { CurrentTimeLine, DayBackground, HourLabels } from "./DayBackground";
 import { GUTTER_WIDTH, HOUR_HEIGHT, MIN_COLUMN_WIDTH, MINUTE_HEIGHT } from "./geometry";
 import { StaffColumn } from "./StaffColumn";
-import { StaffHeading } from "./StaffHeading";
+import { StaffHeadingRow } from "./StaffHeadingRow";
 import { useAppointmentDrop } from "./useAppointmentDrop";
 import { useColumnWindow } from "./useColumnWindow";
 import { useGridScroll } from "./useGridScroll";
@@ -41,8 +40,7 @@ export function DayView({
   const namesRef = useRef<ScrollView>(null);
   const viewportWidth = viewWidth - GUTTER_WIDTH;
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / Math.max(1, columns.length));
-  const { startIndex, endIndex, setScrollOffset } = useColumnWindow({
-    date,
+  const { startIndex, endIndex, isOverscanColumn, setScrollOffset } = useColumnWindow({
     columnWidth,
     viewportWidth,
     pinnedIndex: columns.findIndex(({ staffUserId }) => staffUserId === draggedUserId),
@@ -50,7 +48,9 @@ export function DayView({
   const renderedColumns = columns.slice(startIndex, endIndex);
   const contentWidth = columns.length * columnWidth;
   const gridScroll = useGridScroll({ viewportRef, hoursRef, columnsRef, contentWidth });
-  const leadingSpacer = <View style={{ width: startIndex * columnWidth }} />;
+  const addTimeOff = useLatestCallback(() =>
+    router.push({ pathname: "/time-off/new", params: { date } }),
+  );
 
   function scrollToWorkingHours(): void {
     const bookedRanges = columns
@@ -70,27 +70,14 @@ export function DayView({
       className="flex-1 bg-surface"
       onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width || viewWidth)}
     >
-      <View className="flex-row border-b border-border">
-        <View className="items-center" style={{ width: GUTTER_WIDTH }}>
-          <IconButton
-            icon={CalendarOff}
-            label={t("timeOff.add")}
-            onPress={() => router.push({ pathname: "/time-off/new", params: { date } })}
-          />
-        </View>
-        <ScrollView
-          ref={namesRef}
-          horizontal
-          scrollEnabled={false}
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ width: contentWidth }}
-        >
-          {leadingSpacer}
-          {renderedColumns.map(({ staffUserId }) => (
-            <StaffHeading key={staffUserId} staffUserId={staffUserId} width={columnWidth} />
-          ))}
-        </ScrollView>
-      </View>
+      <StaffHeadingRow
+        scrollViewRef={namesRef}
+        staffUserIds={renderedColumns.map(({ staffUserId }) => staffUserId)}
+        startIndex={startIndex}
+        columnWidth={columnWidth}
+        contentWidth={contentWidth}
+        onAddTimeOff={addTimeOff}
+      />
 
       <View ref={viewportRef} collapsable={false} className="flex-1">
         <ScrollView
@@ -117,21 +104,25 @@ export function DayView({
               setScrollOffset(contentOffset.x);
             }}
           >
-            <View className="flex-row" style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
+            <View style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
               <DayBackground date={date} />
-              {leadingSpacer}
-              {renderedColumns.map((column) => (
-                <StaffColumn
+              {renderedColumns.map((column, index) => (
+                <DeferredUpdates
                   key={column.staffUserId}
-                  column={column}
-                  date={date}
-                  width={columnWidth}
-                  isRaised={column.staffUserId === draggedUserId}
-                  onOpenAppointment={onOpenAppointment}
-                  gridScroll={gridScroll}
-                  onDragChange={setDraggedUserId}
-                  onDrop={dropAppointment}
-                />
+                  isDeferred={isOverscanColumn(startIndex + index)}
+                >
+                  <StaffColumn
+                    column={column}
+                    date={date}
+                    left={(startIndex + index) * columnWidth}
+                    width={columnWidth}
+                    isRaised={column.staffUserId === draggedUserId}
+                    onOpenAppointment={onOpenAppointment}
+                    gridScroll={gridScroll}
+                    onDragChange={setDraggedUserId}
+                    onDrop={dropAppointment}
+                  />
+                </DeferredUpdates>
               ))}
               <CurrentTimeLine date={date} />
             </View>

@@ -6,15 +6,12 @@ import { getDateInterval, parseInterval } from "@faunaday/shared/rules/intervals
 import { buildClockTime } from "@faunaday/shared/rules/time";
 import { listTimeOff } from "@faunaday/shared/selectors/schedule";
 import { getStaffName } from "@faunaday/shared/selectors/staff";
-import {
-  positionAppointments,
-  type StaffColumnData,
-} from "@faunaday/shared/selectors/staffColumns";
-import type { AppointmentRead, TimeOffRead } from "@faunaday/shared/types/api";
+import type { StaffColumnData } from "@faunaday/shared/selectors/staffColumns";
+import type { TimeOffRead } from "@faunaday/shared/types/api";
 import { isEqual } from "es-toolkit";
 import { router } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import { memo, useState, type ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -23,9 +20,8 @@ import { Text } from "@/components/ui/Text";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
-import { CalendarEvent, type CalendarEventHandlers } from "./CalendarEvent";
-import { getRangeStyle } from "./DayBackground";
-import { GRID_FONT_SCALE, MINUTE_HEIGHT } from "./geometry";
+import { EventLayer, type EventHandlers } from "./EventLayer";
+import { getRangeStyle, GRID_FONT_SCALE, MINUTE_HEIGHT } from "./geometry";
 
 function TimeOffBlock({ timeOff, date }: { timeOff: TimeOffRead; date: string }): ReactNode {
   const location = useActiveLocation();
@@ -58,9 +54,10 @@ function TimeOffBlock({ timeOff, date }: { timeOff: TimeOffRead; date: string })
   );
 }
 
-interface StaffColumnProps extends CalendarEventHandlers {
+interface StaffColumnProps extends EventHandlers {
   column: StaffColumnData;
   date: string;
+  left: number;
   width: number;
   /** Draws the column above its neighbours while one of its events is dragged over them. */
   isRaised: boolean;
@@ -69,6 +66,7 @@ interface StaffColumnProps extends CalendarEventHandlers {
 export const StaffColumn = memo(function StaffColumn({
   column,
   date,
+  left,
   width,
   isRaised,
   ...handlers
@@ -83,11 +81,6 @@ export const StaffColumn = memo(function StaffColumn({
       getDateInterval(date, timezone),
     ),
   }));
-  // Blocks are keyed by position, so a colleague's change must not reorder them during a drag.
-  const [appointmentsAtDragStart, setAppointmentsAtDragStart] = useState<AppointmentRead[]>();
-  if (isRaised !== (appointmentsAtDragStart !== undefined))
-    setAppointmentsAtDragStart(isRaised ? appointments : undefined);
-  const events = positionAppointments(appointmentsAtDragStart ?? appointments, date, timezone);
 
   const emptySlotTap = Gesture.Tap()
     .runOnJS(true)
@@ -106,8 +99,8 @@ export const StaffColumn = memo(function StaffColumn({
     <View
       role="group"
       aria-label={fullName}
-      className="border-l border-border"
-      style={{ width, zIndex: isRaised ? 10 : 0 }}
+      className="absolute inset-y-0 border-l border-border"
+      style={{ left, width, zIndex: isRaised ? 10 : 0 }}
     >
       <GestureDetector gesture={emptySlotTap} touchAction="manipulation">
         <View collapsable={false} className="flex-1" />
@@ -115,17 +108,7 @@ export const StaffColumn = memo(function StaffColumn({
       {timeOffPeriods.map((timeOff) => (
         <TimeOffBlock key={timeOff.id} timeOff={timeOff} date={date} />
       ))}
-      {events.map(({ appointment, ...position }, index) => (
-        <CalendarEvent
-          // Keyed by position, so that another day reuses the blocks instead of mounting its own.
-          key={index}
-          appointment={appointment}
-          position={position}
-          date={date}
-          columnWidth={width}
-          {...handlers}
-        />
-      ))}
+      <EventLayer appointments={appointments} date={date} columnWidth={width} {...handlers} />
     </View>
   );
 }, isEqual);

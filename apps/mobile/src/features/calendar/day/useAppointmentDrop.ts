@@ -16,9 +16,7 @@ import { useCallback } from "react";
 import { reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation, type ActiveOrganisation } from "@/stores/workspace";
 
-import type { DragOffset } from "./useEventDrag";
-
-export type DropHandler = (appointment: AppointmentRead, offset: DragOffset) => void;
+import type { DragHandlers } from "./useEventDrag";
 
 /** A move without warnings is saved at once. Any other opens the editor, which explains them. */
 async function moveAppointment(
@@ -65,14 +63,14 @@ async function moveAppointment(
   );
 }
 
-export function useAppointmentDrop(date: string): DropHandler {
+export function useAppointmentDrop(date: string): DragHandlers["onDrop"] {
   const activeOrganisation = useActiveOrganisation();
   return useCallback(
-    (appointment, { columnCount, minutes }) => {
+    (appointment, { columnDelta, minutes }) => {
       const { workspace, location } = activeOrganisation;
       const columns = listStaffColumns(workspace.cache, location, date, workspace.userId);
       const index = columns.findIndex(({ staffUserId }) => staffUserId === appointment.staffUserId);
-      const target = columns[clamp(index + columnCount, 0, columns.length - 1)];
+      const target = columns[clamp(index + columnDelta, 0, columns.length - 1)];
       if (target)
         void moveAppointment(activeOrganisation, appointment, target.staffUserId, minutes);
     },

@@ -1,13 +1,15 @@
 import { SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
-import { useEffect, useEffectEvent, useState } from "react";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform } from "react-native";
 import {
   Gesture,
   type PanGesture,
   type PanGestureHandlerEventPayload,
 } from "react-native-gesture-handler";
+import useLatestCallback from "use-latest-callback";
 
-import { MINUTE_HEIGHT } from "./geometry";
+import { containsPoint, MINUTE_HEIGHT, type EventFrame } from "./geometry";
 import type { GridScroll, ScrollOffset } from "./useGridScroll";
 
 export const LONG_PRESS_MS = 350;
@@ -15,20 +17,33 @@ const SCROLL_INTERVAL_MS = 32;
 
 export interface DragOffset {
   minutes: number;
-  columnCount: number;
+  columnDelta: number;
+}
+
+export interface EventBlock {
+  appointment: AppointmentRead;
+  frame: EventFrame;
+}
+
+export interface DragHandlers {
+  gridScroll: GridScroll;
+  /** Receives the dragged appointment's staffUserId, and undefined when the drag ends. */
+  onDragChange: (staffUserId: string | undefined) => void;
+  onDrop: (appointment: AppointmentRead, offset: DragOffset) => void;
 }
 
 interface Drag {
+  /** As at the start of the drag, so that a colleague's change cannot reorder them under the finger. */
+  blocks: readonly EventBlock[];
+  draggedBlock: EventBlock;
   pointer: PanGestureHandlerEventPayload;
   startScrollOffset: ScrollOffset;
   scrollOffset: ScrollOffset;
 }
 
-interface EventDragOptions {
+interface EventDragOptions extends DragHandlers {
+  blocks: readonly EventBlock[];
   columnWidth: number;
-  gridScroll: GridScroll;
-  onDragChange: (isDragging: boolean) => void;
-  onDrop: (offset: DragOffset) => void;
 }
 
 /** A browser would otherwise turn the drag of a finger into a scroll, and cancel the gesture. */
@@ -49,15 +64,23 @@ function snapDrag(
   const distanceY = pointer.translationY + scrollOffset.y - startScrollOffset.y;
   return {
     minutes: Math.round(distanceY / MINUTE_HEIGHT / SLOT_STEP_MINUTES) * SLOT_STEP_MINUTES,
-    columnCount: Math.round(distanceX / columnWidth),
+    columnDelta: Math.round(distanceX / columnWidth),
   };
 }
 
-/** A long press and drag, snapped to columns and slots. dragOffset is undefined between drags. */
-export function useEventDrag({ columnWidth, gridScroll, onDragChange, onDrop }: EventDragOptions): {
+/** A long press and drag of one of blocks, snapped to columns and slots. */
+export function useEventDrag({
+  blocks,
+  columnWidth,
+  gridScroll,
+  onDragChange,
+  onDrop,
+}: EventDragOptions): {
   gesture: PanGesture;
-  dragOffset?: DragOffset;
+  drag?: Drag & { offset: DragOffset };
 } {
+  // After a stall of the JavaScript thread, onBegin and onStart arrive with no render between them.
+  const pressedAppointmentIdRef = useRef<string>(undefined);
   const [drag, setDrag] = useState<Drag>();
   const isDragging = drag !== undefined;
   usePreventBrowserScroll(isDragging);
@@ -78,20 +101,33 @@ export function useEventDrag({ columnWidth, gridScroll, onDragChange, onDrop }: 
     return () => clearInterval(timer);
   }, [isDragging]);
 
+  // The block is chosen on touch, because the finger may drift off it during the long press.
+  const recordPress = useLatestCallback((pointer: PanGestureHandlerEventPayload) => {
+    const pressedBlock = blocks.find(({ frame }) => containsPoint(frame, pointer));
+    pressedAppointmentIdRef.current = pressedBlock?.appointment.id;
+  });
+  const startDrag = useLatestCallback((pointer: PanGestureHandlerEventPayload) => {
+    const draggedBlock = blocks.find(
+      ({ appointment }) => appointment.id === pressedAppointmentIdRef.current,
+    );
+    if (!draggedBlock) return;
+    const scrollOffset = gridScroll.getOffset();
+    setDrag({ blocks, draggedBlock, pointer, startScrollOffset: scrollOffset, scrollOffset });
+    onDragChange(draggedBlock.appointment.staffUserId);
+  });
+
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(LONG_PRESS_MS)
-    .onStart((pointer) => {
-      const scrollOffset = gridScroll.getOffset();
-      setDrag({ pointer, startScrollOffset: scrollOffset, scrollOffset });
-      onDragChange(true);
-    })
+    .onBegin(recordPress)
+    .onStart(startDrag)
     .onUpdate((pointer) => updateDrag({ pointer }))
     .onEnd((pointer, isCompleted) => {
       setDrag(undefined);
-      onDragChange(false);
-      if (drag && isCompleted) onDrop(snapDrag({ ...drag, pointer }, columnWidth));
+      onDragChange(undefined);
+      if (drag && isCompleted)
+        onDrop(drag.draggedBlock.appointment, snapDrag({ ...drag, pointer }, columnWidth));
     });
 
-  return { gesture, dragOffset: drag && snapDrag(drag, columnWidth) };
+  return { gesture, drag: drag && { ...drag, offset: snapDrag(drag, columnWidth) } };
 }

@@ -1,33 +1,19 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import { getMonthStart, listWeekDates } from "@faunaday/shared/rules/time";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
-import type { AppointmentRead } from "@faunaday/shared/types/api";
-import { memoize } from "es-toolkit";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
+import useLatestCallback from "use-latest-callback";
 
 import { useCardEdge } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { listTreatments } from "@/features/appointments/useAppointmentSummary";
-import { useToday } from "@/stores/clock";
-import { useCacheSelector } from "@/stores/records";
-import { useActiveLocation } from "@/stores/workspace";
 
-const MAX_DOT_COUNT = 3;
-const MAX_GRID_FONT_SCALE = 1.3;
-
-/** A month has up to 93 dots, and react-native-web compiles an inline style on every render. */
-const getDotStyle = memoize(
-  (backgroundColor: string) =>
-    StyleSheet.create({ dot: { width: 5, height: 5, borderRadius: 3, backgroundColor } }).dot,
-);
+import { DayCell, MAX_GRID_FONT_SCALE } from "./DayCell";
 
 function MonthHeader({
   current,
@@ -69,57 +55,6 @@ function MonthHeader({
   );
 }
 
-function listDotColors(cache: RecordCache, appointments: readonly AppointmentRead[]): string[] {
-  const colors = new Set<string>();
-  for (const { items } of appointments) {
-    for (const { colorHex } of listTreatments(cache, items)) colors.add(colorHex);
-    if (colors.size >= MAX_DOT_COUNT) break;
-  }
-  return [...colors].slice(0, MAX_DOT_COUNT);
-}
-
-interface DayCellProps {
-  date: string;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode {
-  const location = useActiveLocation();
-  const restingClassName = useToday() === date ? "bg-accentSoft" : "bg-surface";
-  const { count, dotColors } = useCacheSelector((cache) => {
-    const appointments = listScheduledAppointments(cache, location, date);
-    return { count: appointments.length, dotColors: listDotColors(cache, appointments) };
-  });
-
-  return (
-    <Pressable
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={`${formatDate(date, "long")}, ${t("appointments.count", { count })}`}
-      className="h-[45px] w-full items-center gap-0.5 active:opacity-60"
-      onPress={onPress}
-    >
-      <View
-        className={`h-[34px] w-[34px] items-center justify-center rounded-tile ${isSelected ? "bg-primary" : restingClassName}`}
-      >
-        <Text
-          variant="title"
-          color={isSelected ? "onPrimary" : "heading"}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        >
-          {Number(date.slice(8))}
-        </Text>
-      </View>
-      <View className="flex-row gap-[3px]">
-        {dotColors.map((color) => (
-          <View key={color} style={getDotStyle(color)} />
-        ))}
-      </View>
-    </Pressable>
-  );
-}
-
 interface LibraryDayProps {
   date?: DateData;
   marking?: { selected?: boolean };
@@ -149,6 +84,8 @@ export function MonthCalendar({
   onSelectDate: (date: string) => void;
 }): ReactNode {
   const monthStart = getMonthStart(date);
+  // With a new identity, the library would render every day again.
+  const selectDay = useLatestCallback(({ dateString }: DateData) => onSelectDate(dateString));
   return (
     <View className="rounded-card bg-surface p-1.5" style={useCardEdge()}>
       <Calendar
@@ -160,8 +97,8 @@ export function MonthCalendar({
         theme={CALENDAR_THEME}
         customHeader={MonthHeader}
         dayComponent={LibraryDay}
-        onDayPress={({ dateString }) => onSelectDate(dateString)}
-        onMonthChange={({ dateString }) => onSelectDate(dateString)}
+        onDayPress={selectDay}
+        onMonthChange={selectDay}
       />
     </View>
   );

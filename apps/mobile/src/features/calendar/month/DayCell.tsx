@@ -1,0 +1,76 @@
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { memoize } from "es-toolkit";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import { listTreatments } from "@/features/appointments/useAppointmentSummary";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+export const MAX_GRID_FONT_SCALE = 1.3;
+
+const MAX_DOT_COUNT = 3;
+
+function listDotColors(cache: RecordCache, appointments: readonly AppointmentRead[]): string[] {
+  const colors = new Set<string>();
+  for (const { items } of appointments) {
+    for (const { colorHex } of listTreatments(cache, items)) colors.add(colorHex);
+    if (colors.size >= MAX_DOT_COUNT) break;
+  }
+  return [...colors].slice(0, MAX_DOT_COUNT);
+}
+
+/** A month has up to 93 dots, and react-native-web compiles an inline style on every render. */
+const getDotStyle = memoize(
+  (backgroundColor: string) =>
+    StyleSheet.create({ dot: { width: 5, height: 5, borderRadius: 3, backgroundColor } }).dot,
+);
+
+interface DayCellProps {
+  date: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode {
+  const location = useActiveLocation();
+  const isToday = useToday() === date;
+  const { count, dotColors } = useCacheSelector((cache) => {
+    const appointments = listScheduledAppointments(cache, location, date);
+    return { count: appointments.length, dotColors: listDotColors(cache, appointments) };
+  });
+
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatDate(date, "long")}, ${t("appointments.count", { count })}`}
+      className="h-[45px] w-full items-center justify-center pb-[11px] active:opacity-60"
+      onPress={onPress}
+    >
+      {(isSelected || isToday) && (
+        <View
+          className={`absolute top-0 h-[34px] w-[34px] rounded-tile ${isSelected ? "bg-primary" : "bg-accentSoft"}`}
+        />
+      )}
+      <Text
+        variant="title"
+        color={isSelected ? "onPrimary" : "heading"}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      >
+        {Number(date.slice(8))}
+      </Text>
+      <View className="absolute bottom-1 flex-row gap-[3px]">
+        {dotColors.map((color) => (
+          <View key={color} style={getDotStyle(color)} />
+        ))}
+      </View>
+    </Pressable>
+  );
+}
