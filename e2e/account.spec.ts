@@ -103,6 +103,16 @@ test("a sole owner is told that the business is deleted with the account", async
   await expect(getText(page, "That email and password don’t match.")).toBeVisible();
 });
 
+test("a deletion from a nested screen opens one sign-in form", async ({ page, owner }) => {
+  await openApp(page, owner, "/settings/account");
+  await getButton(page, "Delete account").click();
+
+  await submitDeletion(page);
+
+  await expect(page).toHaveURL(/\/sign-in$/);
+  await expect(page.getByLabel("Email", { exact: true })).toHaveCount(1);
+});
+
 test("the only owner of a team is sent to Staff instead of deleting", async ({ page, owner }) => {
   await owner.addMember();
   await openApp(page, owner, "/settings/account");

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
 import { DeleteAccountScreen } from "@/features/account/DeleteAccountScreen";
+import { SessionGate } from "@/features/shell/SessionGate";
 
 export default function DeleteAccountRoute(): ReactNode {
-  return <DeleteAccountScreen />;
+  return (
+    <SessionGate>
+      <DeleteAccountScreen />
+    </SessionGate>
+  );
 }

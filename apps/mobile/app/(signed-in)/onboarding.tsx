@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
 import { OnboardingScreen } from "@/features/organisations/OnboardingScreen";
+import { SessionGate } from "@/features/shell/SessionGate";
 
 export default function OnboardingRoute(): ReactNode {
-  return <OnboardingScreen />;
+  return (
+    <SessionGate>
+      <OnboardingScreen />
+    </SessionGate>
+  );
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 
 import { OrganisationPickerScreen } from "@/features/organisations/OrganisationPickerScreen";
+import { SessionGate } from "@/features/shell/SessionGate";
 
 export default function OrganisationsRoute(): ReactNode {
-  return <OrganisationPickerScreen />;
+  return (
+    <SessionGate>
+      <OrganisationPickerScreen />
+    </SessionGate>
+  );
 }

@@ -5,6 +5,7 @@ import { OrganisationSwitcher } from "@/features/organisations/OrganisationSwitc
 import { PendingChangesSheet } from "@/features/pending-changes/PendingChangesSheet";
 import { AppStack } from "@/features/shell/AppStack";
 import { CacheGate } from "@/features/shell/CacheGate";
+import { SessionGate } from "@/features/shell/SessionGate";
 import { SideRailLayout } from "@/features/shell/SideRailLayout";
 import { WorkspaceGate } from "@/features/shell/WorkspaceGate";
 
@@ -13,13 +14,15 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function WorkspaceLayout(): ReactNode {
   return (
-    <WorkspaceGate>
-      <SideRailLayout>
-        <AppStack ScreenGate={CacheGate} />
-      </SideRailLayout>
-      <OrganisationSwitcher />
-      <PendingChangesSheet />
-      <InterruptedPickRecovery />
-    </WorkspaceGate>
+    <SessionGate>
+      <WorkspaceGate>
+        <SideRailLayout>
+          <AppStack ScreenGate={CacheGate} />
+        </SideRailLayout>
+        <OrganisationSwitcher />
+        <PendingChangesSheet />
+        <InterruptedPickRecovery />
+      </WorkspaceGate>
+    </SessionGate>
   );
 }

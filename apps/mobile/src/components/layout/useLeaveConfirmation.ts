@@ -1,8 +1,13 @@
+import { noop } from "es-toolkit";
 import { useNavigation } from "expo-router";
-import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef } from "react";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { Platform } from "react-native";
 
 import { resumeTraversal, useBrowserBack } from "./useBrowserBack";
+
+/** A swipe closes a screen natively, before "beforeRemove". The hook renders every navigator. */
+const usePreventNativeRemoval = Platform.OS === "web" ? noop : usePreventRemove;
 
 /** While isEnabled, the screen closes only if confirmLeave resolves to true. */
 export function useLeaveConfirmation(
@@ -12,11 +17,19 @@ export function useLeaveConfirmation(
   const navigation = useNavigation();
   const isTraversalConfirmedRef = useRef(false);
 
-  usePreventRemove(isEnabled, async ({ data }) => {
-    if (isTraversalConfirmedRef.current || (await confirmLeave())) navigation.dispatch(data.action);
+  const confirmRemoval = useEffectEvent(async (action: NavigationAction) => {
+    if (isTraversalConfirmedRef.current || (await confirmLeave())) navigation.dispatch(action);
   });
+  useEffect(() => {
+    if (!isEnabled) return;
+    return navigation.addListener("beforeRemove", (event) => {
+      event.preventDefault();
+      void confirmRemoval(event.data.action);
+    });
+  }, [isEnabled, navigation]);
+  usePreventNativeRemoval(isEnabled, noop);
 
-  // The router answers the browser's Back by resetting its root, which skips usePreventRemove.
+  // The router answers the browser's Back by resetting its root, which skips "beforeRemove".
   useBrowserBack(isEnabled, async (event) => {
     if (!event.cancelable || !navigation.isFocused()) return;
     event.preventDefault();

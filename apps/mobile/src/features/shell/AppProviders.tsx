@@ -12,6 +12,7 @@ import { AppThemeProvider } from "@/theme/AppThemeProvider";
 import { useBrandFonts } from "@/theme/useBrandFonts";
 
 import { RecoveryScreen } from "./RecoveryScreen";
+import { RevocationNotice } from "./RevocationNotice";
 
 function createQueryClient(): QueryClient {
   // Real requests decide whether the device is online, and screens offer their own Retry.
@@ -45,6 +46,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
               ) : (
                 children
               )}
+              {session && <RevocationNotice session={session} />}
               <FeedbackPresenter />
             </OverlayHost>
           </AppThemeProvider>

@@ -1,37 +1,24 @@
-import { t } from "@faunaday/shared/i18n/translate";
-import type { UserSession } from "@faunaday/shared/offline/UserSession";
-import { Redirect } from "expo-router";
-import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import { useStore } from "zustand";
+import { router, useFocusEffect } from "expo-router";
+import type { PropsWithChildren, ReactNode } from "react";
 
-import { showMessage } from "@/stores/feedback";
 import { SessionContext, useAuthentication } from "@/stores/session";
 
-function useRevocationNotice(session: UserSession): void {
-  const notice = useStore(session.state, (state) => state.revocationNotice);
-  useEffect(() => {
-    if (!notice) return;
-    session.state.setState({ revocationNotice: undefined });
-    void showMessage(
-      t("organisations.revoked.title", { name: notice.organisationName }),
-      t("organisations.revoked.message", { count: notice.unsentChangeCount }),
-    );
-  }, [notice, session]);
+/** The screens underneath close too, or Back would lead from the sign-in form to one of them. */
+function returnToSignIn(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace("/sign-in");
 }
 
-function SessionProvider({
-  session,
-  children,
-}: PropsWithChildren<{ session: UserSession }>): ReactNode {
-  useRevocationNotice(session);
-  return <SessionContext value={session}>{children}</SessionContext>;
+function SignInRedirect(): ReactNode {
+  useFocusEffect(returnToSignIn);
+  return null;
 }
 
+/**
+ * Every route of the (signed-in) group renders inside this. The group has no layout of its own,
+ * because each nested navigator slows every navigation.
+ */
 export function SessionGate({ children }: PropsWithChildren): ReactNode {
   const { session } = useAuthentication();
-  return session ? (
-    <SessionProvider session={session}>{children}</SessionProvider>
-  ) : (
-    <Redirect href="/sign-in" />
-  );
+  return session ? <SessionContext value={session}>{children}</SessionContext> : <SignInRedirect />;
 }
