@@ -2,6 +2,7 @@ import shutil
 from collections.abc import Iterator, Sequence
 from contextlib import suppress
 from dataclasses import replace
+from itertools import islice
 from tempfile import TemporaryFile
 from typing import IO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
@@ -16,7 +17,7 @@ from faunaday.exports.client_sheet import build_client_sheet
 from faunaday.exports.collection_sheets import build_collection_sheets
 from faunaday.exports.lookups import load_lookups
 from faunaday.exports.media_files import list_media_files
-from faunaday.exports.source import ExportSource
+from faunaday.exports.source import PAGE_SIZE, ExportSource
 
 WORKBOOK_PATH = "Records.xlsx"
 
@@ -49,10 +50,13 @@ def _copy_rows_as_json(sheet: Sheet, archive: ZipFile) -> Iterator[Sequence[Cell
     so the app's stall timeout does not abort a large export.
     """
     titles = [column.title for column in sheet.columns]
+    rows = iter(sheet.rows)
     with _open_entry(archive, f"JSON/{sheet.title}.jsonl", ZIP_DEFLATED) as entry:
-        for row in sheet.rows:
-            entry.write(to_json(dict(zip(titles, row, strict=True))) + b"\n")
-            yield row
+        # Each write calls the compressor, so it gets a page of rows at a time.
+        while page := list(islice(rows, PAGE_SIZE)):
+            lines = [to_json(dict(zip(titles, row, strict=True))) + b"\n" for row in page]
+            entry.write(b"".join(lines))
+            yield from page
 
 
 def _open_entry(archive: ZipFile, path: str, compress_type: int) -> IO[bytes]:
