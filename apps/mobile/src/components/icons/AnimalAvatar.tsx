@@ -1,11 +1,12 @@
 import type { AnimalRead, MediaRead } from "@faunaday/shared/types/api";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useMediaFile } from "@/stores/media";
 import { useRecord } from "@/stores/records";
+import { useColors } from "@/theme/useColors";
 
-import { SpeciesTile } from "./SpeciesArtwork";
+import { SpeciesTile, TILE_RADIUS_RATIO } from "./SpeciesArtwork";
 import { Photo } from "../ui/Photo";
 
 interface AnimalAvatarProps {
@@ -13,22 +14,22 @@ interface AnimalAvatarProps {
   size?: number;
 }
 
-interface ProfilePhotoProps {
-  media: MediaRead;
-  size: number;
-  fallback: ReactNode;
-}
-
-function ProfilePhoto({ media, size, fallback }: ProfilePhotoProps): ReactNode {
+/** Covers the artwork once it has loaded, also where the photo is transparent. */
+function ProfilePhoto({ media, size }: { media: MediaRead; size: number }): ReactNode {
   const { uri } = useMediaFile(media, "thumbnail");
-  if (!uri) return fallback;
+  const [loadedUri, setLoadedUri] = useState<string>();
+  const colors = useColors();
+  if (!uri) return null;
   return (
     <View
       aria-hidden
-      className="overflow-hidden bg-accentSoft"
-      style={{ width: size, height: size, borderRadius: size * 0.28 }}
+      className="absolute inset-0 overflow-hidden"
+      style={{
+        borderRadius: size * TILE_RADIUS_RATIO,
+        backgroundColor: loadedUri === uri ? colors.accentSoft : undefined,
+      }}
     >
-      <Photo uri={uri} />
+      <Photo uri={uri} onLoad={() => setLoadedUri(uri)} />
     </View>
   );
 }
@@ -36,10 +37,9 @@ function ProfilePhoto({ media, size, fallback }: ProfilePhotoProps): ReactNode {
 /** Shows the species' artwork unless the device has the animal's profile photo. */
 export function AnimalAvatar({ animal, size = 44 }: AnimalAvatarProps): ReactNode {
   const media = useRecord("media", animal?.profileMediaId);
-  const artwork = <SpeciesTile species={animal?.species ?? "other"} size={size} />;
-  return media && !media.deletedAt ? (
-    <ProfilePhoto media={media} size={size} fallback={artwork} />
-  ) : (
-    artwork
+  return (
+    <SpeciesTile species={animal?.species ?? "other"} size={size}>
+      {media && !media.deletedAt && <ProfilePhoto media={media} size={size} />}
+    </SpeciesTile>
   );
 }

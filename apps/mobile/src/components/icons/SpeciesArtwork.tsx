@@ -2,7 +2,7 @@ import type { Species } from "@faunaday/shared/types/api";
 import { memoize } from "es-toolkit";
 import { Asset } from "expo-asset";
 import { Image } from "expo-image";
-import { memo, type ReactNode } from "react";
+import { memo, type PropsWithChildren, type ReactNode } from "react";
 import { Platform, View, type ImageRequireSource } from "react-native";
 
 /** `npm run generate:artwork` renders these from SPECIES_SVG. */
@@ -16,6 +16,8 @@ const SPECIES_BITMAPS: Record<Species, ImageRequireSource> = {
 };
 
 const getBitmapUri = memoize((species: Species) => Asset.fromModule(SPECIES_BITMAPS[species]).uri);
+
+export const TILE_RADIUS_RATIO = 0.28;
 
 interface ArtworkProps {
   species: Species;
@@ -43,13 +45,18 @@ export const SpeciesArtwork = memo(function SpeciesArtwork({
   );
 });
 
-export const SpeciesTile = memo(function SpeciesTile({ species, size }: ArtworkProps): ReactNode {
+export const SpeciesTile = memo(function SpeciesTile({
+  species,
+  size,
+  children,
+}: PropsWithChildren<ArtworkProps>): ReactNode {
   return (
     <View
       className="items-center justify-center bg-accentSoft"
-      style={{ width: size, height: size, borderRadius: size * 0.28 }}
+      style={{ width: size, height: size, borderRadius: size * TILE_RADIUS_RATIO }}
     >
       <SpeciesArtwork species={species} size={size * 0.84} />
+      {children}
     </View>
   );
 });

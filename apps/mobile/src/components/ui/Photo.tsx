@@ -20,6 +20,7 @@ interface PhotoProps {
   label?: string;
   contentFit?: ImageContentFit;
   isZoomable?: boolean;
+  onLoad?: () => void;
 }
 
 /** Fills its parent. */
@@ -28,6 +29,7 @@ export function Photo({
   label = "",
   contentFit = "cover",
   isZoomable,
+  onLoad,
 }: PhotoProps): ReactNode {
   return (
     <Image
@@ -39,6 +41,7 @@ export function Photo({
       // A copy in the library's disk cache would outlive a sign-out.
       cachePolicy="memory"
       draggable={false}
+      onLoad={onLoad}
       style={isZoomable ? OVERSAMPLED_STYLE : StyleSheet.absoluteFill}
     />
   );
