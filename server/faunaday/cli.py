@@ -21,6 +21,10 @@ from faunaday.support import agents
 
 MAX_WEBSOCKET_MESSAGE_BYTES = 128 * 1024
 
+# A request that is sent while the server closes its connection fails. This exceeds the 60 seconds
+# after which most proxies drop an idle connection, so they close first. uvicorn's default is 5.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
 
@@ -47,6 +51,7 @@ def serve_api(
         workers=workers,
         forwarded_allow_ips=settings.trusted_proxies,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         server_header=False,
         # At the info level uvicorn logs client addresses and full URLs.
         log_level="warning",
