@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from typing import Annotated, Generic, TypeVar
 
 from fastapi import Depends, Query, Request
-from sqlalchemy import Integer, Select, bindparam
+from sqlalchemy import Integer, Select, SQLColumnExpression, bindparam, select, tuple_
 
 from faunaday.access.context import RequestContext
 from faunaday.access.records import RecordT
@@ -69,12 +69,26 @@ def select_page_rows(
     The result takes PageRequest.bind_parameters.
     """
     model: type[RecordT] = statement.column_descriptions[0]["entity"]
+    columns = list_schema_columns(model, read_schema)
+    if not has_filters:
+        return _limit_to_page(statement.with_only_columns(*columns), model.sync_version)
+
+    # This pair identifies a row: an organisation allocates each sync_version once.
+    keys = (model.org_id, model.sync_version)
     # To avoid a sort, SQLite would scan the whole sync_version index and ignore a filter's index.
     # No index matches the expression sync_version + 0.
-    version = model.sync_version + 0 if has_filters else model.sync_version
+    page_keys = _limit_to_page(statement.with_only_columns(*keys), model.sync_version + 0)
+    # Only the keys of the matches are sorted, so a row outside the page is not read whole.
     return (
-        statement.with_only_columns(*list_schema_columns(model, read_schema))
-        .where(version > bindparam("after_version"))
+        select(*columns)
+        .where(tuple_(*keys).in_(page_keys.correlate(None)))
+        .order_by(model.sync_version)
+    )
+
+
+def _limit_to_page(statement: RowSelect, version: SQLColumnExpression[int]) -> RowSelect:
+    return (
+        statement.where(version > bindparam("after_version"))
         .order_by(version)
         .limit(bindparam("limit", type_=Integer))
     )
