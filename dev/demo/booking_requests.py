@@ -3,12 +3,12 @@ from uuid import uuid4
 
 from sqlalchemy.orm import Session
 
-from faunaday.animals.models import Species
-from faunaday.booking.availability import list_nearest_starts
-from faunaday.booking.catalogue import Selection, load_catalogue
-from faunaday.booking.submission import create_request
-from faunaday.booking.visitor_form import VisitorDetails
 from faunaday.core.time import get_current_time
+from faunaday.models.animal import Species
+from faunaday.online_booking.availability import list_nearest_starts
+from faunaday.online_booking.catalogue import Selection, load_catalogue
+from faunaday.online_booking.submission import create_request
+from faunaday.online_booking.visitor_form import VisitorDetails
 
 RETURNING_VISITOR = VisitorDetails(
     first_name="Marta",

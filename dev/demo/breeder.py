@@ -4,12 +4,12 @@ from datetime import date, timedelta
 from sqlalchemy.orm import Session
 
 from dev.demo.builder import DemoOrganisation, get_or_create_user
-from faunaday.animals.models import Animal, Sex, Species
-from faunaday.auth.models import User
-from faunaday.health_records.models import HealthRecord, HealthRecordKind
-from faunaday.litters.models import Litter
-from faunaday.organisations.models import BusinessType
-from faunaday.weight_entries.models import WeightEntry
+from faunaday.models.animal import Animal, Sex, Species
+from faunaday.models.health_record import HealthRecord, HealthRecordKind
+from faunaday.models.litter import Litter
+from faunaday.models.organisation import BusinessType
+from faunaday.models.user import User
+from faunaday.models.weight_entry import WeightEntry
 
 BREED = "Cocker Spaniel"
 GESTATION_DAYS = 63

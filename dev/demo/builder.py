@@ -10,24 +10,24 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from faunaday.access.permissions import get_default_permissions
-from faunaday.animals.models import Animal
-from faunaday.appointments.models import Appointment, AppointmentItem, AppointmentStatus
-from faunaday.appointments.rules import calculate_end
-from faunaday.auth.models import User
-from faunaday.auth.passwords import hash_password
-from faunaday.auth.users import create_user, find_user
-from faunaday.clients.models import Client
 from faunaday.core.enums import Permission, Role
 from faunaday.core.models import SyncedRecord
 from faunaday.core.time import get_current_time, to_instant, to_local_date
-from faunaday.locations.models import Location
-from faunaday.locations.rules import parse_clock_time
-from faunaday.locations.schemas import LocationCreate
-from faunaday.memberships.models import Membership
-from faunaday.onboarding.schemas import OrganisationCreate
-from faunaday.onboarding.service import create_organisation
-from faunaday.organisations.models import BusinessType
-from faunaday.treatment_types.models import TreatmentType
+from faunaday.identity.auth.passwords import hash_password
+from faunaday.identity.auth.users import create_user, find_user
+from faunaday.identity.locations.rules import parse_clock_time
+from faunaday.identity.locations.schemas import LocationCreate
+from faunaday.models.animal import Animal
+from faunaday.models.appointment import Appointment, AppointmentItem, AppointmentStatus
+from faunaday.models.client import Client
+from faunaday.models.location import Location
+from faunaday.models.membership import Membership
+from faunaday.models.organisation import BusinessType
+from faunaday.models.treatment_type import TreatmentType
+from faunaday.models.user import User
+from faunaday.scheduling.appointments.rules import calculate_end
+from faunaday.workflows.onboarding.schemas import OrganisationCreate
+from faunaday.workflows.onboarding.service import create_organisation
 
 DEMO_PASSWORD = "faunaday-demo"
 DEMO_TIMEZONE = "Europe/London"

@@ -6,10 +6,10 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from dev.demo.builder import DEMO_TIMEZONE
-from faunaday.animals.models import Animal, Species
 from faunaday.core.time import get_current_time, to_local_date
-from faunaday.health_records.models import HealthRecord, HealthRecordKind
-from faunaday.weight_entries.models import WeightEntry
+from faunaday.models.animal import Animal, Species
+from faunaday.models.health_record import HealthRecord, HealthRecordKind
+from faunaday.models.weight_entry import WeightEntry
 
 YEAR = timedelta(days=365)
 QUARTER = timedelta(days=91)

@@ -1,14 +1,14 @@
 from sqlalchemy.orm import Session
 
 from dev.demo.builder import DemoOrganisation, get_or_create_user
-from faunaday.animals.models import Animal, Sex, Species
-from faunaday.auth.models import User
-from faunaday.boxes.models import Box
 from faunaday.core.enums import Permission, Role
 from faunaday.core.time import get_current_time
-from faunaday.diary.models import DiaryCategory, DiaryEntry
-from faunaday.organisations.models import BusinessType
-from faunaday.stays.models import Stay, StayKind, StayStatus
+from faunaday.models.animal import Animal, Sex, Species
+from faunaday.models.box import Box
+from faunaday.models.diary_entry import DiaryCategory, DiaryEntry
+from faunaday.models.organisation import BusinessType
+from faunaday.models.stay import Stay, StayKind, StayStatus
+from faunaday.models.user import User
 
 BOX_CAPACITIES = {
     **{f"Box {number}": 1 for number in range(1, 9)},

@@ -9,14 +9,14 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.demo.pictures import ARRIVAL, BEACH, PARK, SALON, Coat, draw_dog
-from faunaday.animals.models import Animal
-from faunaday.appointments.models import Appointment, AppointmentStatus
 from faunaday.config import Settings
 from faunaday.core.time import get_current_time
-from faunaday.media.models import Media, MediaTag
-from faunaday.media.service import assign_file
-from faunaday.media.storage import store_file
-from faunaday.organisations.models import Organisation
+from faunaday.infrastructure.file_storage import store_file
+from faunaday.models.animal import Animal
+from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.models.media import Media, MediaTag
+from faunaday.models.organisation import Organisation
+from faunaday.records.media.service import assign_file
 
 COATS_BY_ANIMAL_NAME = {
     "Biscuit": Coat("#E2AE72", "#C58A4B", "#F8E6CB"),

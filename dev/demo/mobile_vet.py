@@ -2,10 +2,10 @@ from sqlalchemy.orm import Session
 
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from dev.demo.patients import Patient, add_patients
-from faunaday.appointments.models import Appointment, AppointmentPlace
-from faunaday.organisations.models import BusinessType
-from faunaday.visit_reports.models import VisitReport
-from faunaday.visit_reports.schemas import ReportText
+from faunaday.clinical.visit_reports.schemas import ReportText
+from faunaday.models.appointment import Appointment, AppointmentPlace
+from faunaday.models.organisation import BusinessType
+from faunaday.models.visit_report import VisitReport
 
 PATIENTS = [
     Patient("Comet", "horse", "Welsh Cob", "m", 480, "Lena Dvořák", "Oak Farm, Chilham"),

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from dev.demo.builder import DemoOrganisation
-from faunaday.animals.models import Animal, Sex, Species
+from faunaday.models.animal import Animal, Sex, Species
 
 
 class Patient(NamedTuple):

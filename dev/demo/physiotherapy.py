@@ -4,12 +4,13 @@ from sqlalchemy.orm import Session
 
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from dev.demo.patients import Patient, add_patients
-from faunaday.animals.models import Animal
-from faunaday.auth.models import User
+from faunaday.clinical.treatment_plans.progress import update_plan_status
 from faunaday.core.enums import Role
-from faunaday.organisations.models import BusinessType
-from faunaday.treatment_plans.models import PlanSession, PlanStatus, TreatmentPlan
-from faunaday.treatment_plans.progress import update_plan_status
+from faunaday.models.animal import Animal
+from faunaday.models.organisation import BusinessType
+from faunaday.models.plan_session import PlanSession
+from faunaday.models.treatment_plan import PlanStatus, TreatmentPlan
+from faunaday.models.user import User
 
 
 class DemoPlan(NamedTuple):

@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 
 from dev.demo.media import create_media
 from dev.demo.pictures import BEACH, PARK, SALON, Coat, draw_dog
-from faunaday.animals.models import Animal
 from faunaday.config import Settings
+from faunaday.models.animal import Animal
 
 PORTRAIT_PIXEL_SIZE = 400
 

@@ -4,11 +4,11 @@ from itertools import cycle
 from sqlalchemy.orm import Session
 
 from dev.demo.builder import DemoOrganisation, get_or_create_user
-from faunaday.animals.models import Animal, Sex, Species
-from faunaday.auth.models import User
 from faunaday.core.enums import Role
-from faunaday.locations.models import HoursKind, StoredHoursRule
-from faunaday.organisations.models import BusinessType
+from faunaday.models.animal import Animal, Sex, Species
+from faunaday.models.location import HoursKind, StoredHoursRule
+from faunaday.models.organisation import BusinessType
+from faunaday.models.user import User
 
 # Client name -> (name, species, breed, sex, weight_kg) of each animal.
 ANIMALS_BY_CLIENT = {

@@ -10,11 +10,11 @@ from dev.demo.physiotherapy import create_physiotherapy_centre
 from dev.demo.portraits import add_portraits
 from dev.demo.salon import create_salon
 from dev.demo.support import SUPPORT_AGENT_EMAIL, add_support_agent
-from faunaday.auth.models import User
 from faunaday.config import Settings
 from faunaday.core.database import Database
-from faunaday.memberships.models import Membership
-from faunaday.organisations.models import Organisation
+from faunaday.models.membership import Membership
+from faunaday.models.organisation import Organisation
+from faunaday.models.user import User
 
 
 def seed_demo_data(database: Database, settings: Settings) -> None:

@@ -6,11 +6,6 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
-from faunaday.access.idempotency import (
-    SYNC_VERSION_HEADER,
-    ReplayedWriteError,
-    handle_replayed_write,
-)
 from faunaday.config import Settings
 from faunaday.core.body_limit import MEGABYTE, BodyLimitMiddleware
 from faunaday.core.database import Database
@@ -18,11 +13,16 @@ from faunaday.core.error_handlers import add_error_handlers
 from faunaday.core.request_log import RequestLogMiddleware
 from faunaday.core.schemas import ErrorResponse
 from faunaday.core.security_headers import SecurityHeadersMiddleware
+from faunaday.infrastructure.mail.sender import MailSender
+from faunaday.infrastructure.web_app import SinglePageApp
 from faunaday.jobs import create_scheduler
-from faunaday.mail.sender import MailSender
+from faunaday.resources.idempotency import (
+    SYNC_VERSION_HEADER,
+    ReplayedWriteError,
+    handle_replayed_write,
+)
 from faunaday.routers import ROUTERS
 from faunaday.sync.notifier import VersionNotifier
-from faunaday.web_app import SinglePageApp
 
 # Each is the route's file limit, plus one megabyte for the rest of the multipart body.
 MAX_UPLOAD_BYTES_BY_PATH = {

@@ -12,7 +12,7 @@ from sqlalchemy import Engine, update
 from faunaday.config import Settings
 from faunaday.core.engine import create_database_engine
 from faunaday.migrations.runner import upgrade_database
-from faunaday.organisations.models import Organisation
+from faunaday.models.organisation import Organisation
 
 
 class BackupError(Exception):

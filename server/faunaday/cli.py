@@ -15,7 +15,7 @@ from faunaday.app import create_api
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.errors import ApiError
-from faunaday.mail.smtp import create_smtp_sender
+from faunaday.infrastructure.mail.smtp import create_smtp_sender
 from faunaday.migrations.runner import get_database_revision, get_latest_revision, upgrade_database
 from faunaday.support import agents
 

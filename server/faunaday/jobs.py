@@ -5,17 +5,17 @@ from datetime import UTC, timedelta
 
 from apscheduler.schedulers.background import BackgroundScheduler
 
-from faunaday.auth.jobs import delete_expired_credentials
-from faunaday.booking.jobs import expire_booking_requests
+from faunaday.client_mail.reminders.jobs import delete_old_sent_reminders, send_due_reminders
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.time import get_current_time
-from faunaday.invites.jobs import delete_expired_invites
-from faunaday.mail.delivery import delete_expired_mail, deliver_pending_mail
-from faunaday.mail.sender import MailSender
-from faunaday.media.jobs import clean_up_media
-from faunaday.rate_limits.limiter import delete_expired_attempts
-from faunaday.reminders.jobs import delete_old_sent_reminders, send_due_reminders
+from faunaday.identity.auth.jobs import delete_expired_credentials
+from faunaday.identity.invites.jobs import delete_expired_invites
+from faunaday.infrastructure.mail.delivery import delete_expired_mail, deliver_pending_mail
+from faunaday.infrastructure.mail.sender import MailSender
+from faunaday.infrastructure.rate_limits.limiter import delete_expired_attempts
+from faunaday.online_booking.jobs import expire_booking_requests
+from faunaday.records.media.jobs import clean_up_media
 from faunaday.support.jobs import delete_expired_support_sessions, send_unread_message_mail
 
 HOUR = timedelta(hours=1)

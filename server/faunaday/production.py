@@ -13,7 +13,7 @@ from faunaday.app import create_app
 from faunaday.config import Settings
 from faunaday.core.connection_balancing import ConnectionBalancingMiddleware
 from faunaday.core.database import READ_SLOT_COUNT
-from faunaday.mail.smtp import create_smtp_sender
+from faunaday.infrastructure.mail.smtp import create_smtp_sender
 
 logger = logging.getLogger(__name__)
 

@@ -7,16 +7,17 @@ from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import Session
 
 from faunaday.access.context import Caller, RequestContext
-from faunaday.access.idempotency import raise_if_replayed
 from faunaday.access.permissions import get_effective_permissions, get_permission_module
-from faunaday.access.rules import AccessRule
-from faunaday.auth.models import AuthSession, User
+from faunaday.core.access_rules import AccessRule
 from faunaday.core.database import Database
 from faunaday.core.errors import ForbiddenError, UnauthorisedError
 from faunaday.core.sync_versions import lock_organisation
 from faunaday.core.tokens import AccessClaims
-from faunaday.memberships.models import Membership, MembershipStatus
-from faunaday.organisations.models import Organisation
+from faunaday.models.auth_session import AuthSession
+from faunaday.models.membership import Membership, MembershipStatus
+from faunaday.models.organisation import Organisation
+from faunaday.models.user import User
+from faunaday.resources.idempotency import raise_if_replayed
 
 _SELECT_MEMBERSHIP = (
     select(Membership, Organisation)

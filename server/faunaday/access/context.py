@@ -7,8 +7,8 @@ from starlette.datastructures import MutableHeaders
 from faunaday.core.enums import Permission, Role
 from faunaday.core.models import SyncedRecord
 from faunaday.core.tokens import AccessClaims
-from faunaday.memberships.models import Membership
-from faunaday.organisations.models import Organisation
+from faunaday.models.membership import Membership
+from faunaday.models.organisation import Organisation
 
 
 @dataclass(frozen=True)

@@ -5,9 +5,9 @@ from uuid import UUID
 from fastapi import Depends, Header, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from faunaday.access import rules
 from faunaday.access.authorisation import open_read_context, open_write_context
 from faunaday.access.context import Caller, RequestContext
+from faunaday.core import access_rules
 from faunaday.core.dependencies import AppSettings, ReadDatabase, WriteDatabase
 from faunaday.core.errors import UnauthorisedError
 from faunaday.core.tokens import AccessClaims, decode_access_token
@@ -40,7 +40,7 @@ async def get_caller(
 CurrentCaller = Annotated[Caller, Depends(get_caller)]
 
 
-def require_read_access(rule: rules.AccessRule) -> Any:
+def require_read_access(rule: access_rules.AccessRule) -> Any:
     def provide_context(caller: CurrentCaller, database: ReadDatabase) -> Iterator[RequestContext]:
         with open_read_context(database, caller, rule) as context:
             yield context
@@ -48,7 +48,7 @@ def require_read_access(rule: rules.AccessRule) -> Any:
     return Depends(provide_context, scope="function")
 
 
-def require_write_access(rule: rules.AccessRule) -> Any:
+def require_write_access(rule: access_rules.AccessRule) -> Any:
     def provide_context(caller: CurrentCaller, database: WriteDatabase) -> Iterator[RequestContext]:
         with open_write_context(database, caller, rule) as context:
             yield context
@@ -57,22 +57,22 @@ def require_write_access(rule: rules.AccessRule) -> Any:
     return Depends(provide_context, scope="function")
 
 
-MemberReadContext = Annotated[RequestContext, require_read_access(rules.MEMBER_ACCESS)]
-MemberWriteContext = Annotated[RequestContext, require_write_access(rules.MEMBER_ACCESS)]
-ManagerWriteContext = Annotated[RequestContext, require_write_access(rules.MANAGER_ACCESS)]
-OwnerReadContext = Annotated[RequestContext, require_read_access(rules.OWNER_ACCESS)]
-OwnerWriteContext = Annotated[RequestContext, require_write_access(rules.OWNER_ACCESS)]
-CalendarReadContext = Annotated[RequestContext, require_read_access(rules.CALENDAR_ACCESS)]
-CalendarWriteContext = Annotated[RequestContext, require_write_access(rules.CALENDAR_ACCESS)]
+MemberReadContext = Annotated[RequestContext, require_read_access(access_rules.MEMBER_ACCESS)]
+MemberWriteContext = Annotated[RequestContext, require_write_access(access_rules.MEMBER_ACCESS)]
+ManagerWriteContext = Annotated[RequestContext, require_write_access(access_rules.MANAGER_ACCESS)]
+OwnerReadContext = Annotated[RequestContext, require_read_access(access_rules.OWNER_ACCESS)]
+OwnerWriteContext = Annotated[RequestContext, require_write_access(access_rules.OWNER_ACCESS)]
+CalendarReadContext = Annotated[RequestContext, require_read_access(access_rules.CALENDAR_ACCESS)]
+CalendarWriteContext = Annotated[RequestContext, require_write_access(access_rules.CALENDAR_ACCESS)]
 CalendarManagerWriteContext = Annotated[
-    RequestContext, require_write_access(rules.CALENDAR_MANAGER_ACCESS)
+    RequestContext, require_write_access(access_rules.CALENDAR_MANAGER_ACCESS)
 ]
-BoardingReadContext = Annotated[RequestContext, require_read_access(rules.BOARDING_ACCESS)]
-BoardingWriteContext = Annotated[RequestContext, require_write_access(rules.BOARDING_ACCESS)]
+BoardingReadContext = Annotated[RequestContext, require_read_access(access_rules.BOARDING_ACCESS)]
+BoardingWriteContext = Annotated[RequestContext, require_write_access(access_rules.BOARDING_ACCESS)]
 BoardingManagerWriteContext = Annotated[
-    RequestContext, require_write_access(rules.BOARDING_MANAGER_ACCESS)
+    RequestContext, require_write_access(access_rules.BOARDING_MANAGER_ACCESS)
 ]
-ClinicalReadContext = Annotated[RequestContext, require_read_access(rules.CLINICAL_ACCESS)]
-ClinicalWriteContext = Annotated[RequestContext, require_write_access(rules.CLINICAL_ACCESS)]
-BreedingReadContext = Annotated[RequestContext, require_read_access(rules.BREEDING_ACCESS)]
-BreedingWriteContext = Annotated[RequestContext, require_write_access(rules.BREEDING_ACCESS)]
+ClinicalReadContext = Annotated[RequestContext, require_read_access(access_rules.CLINICAL_ACCESS)]
+ClinicalWriteContext = Annotated[RequestContext, require_write_access(access_rules.CLINICAL_ACCESS)]
+BreedingReadContext = Annotated[RequestContext, require_read_access(access_rules.BREEDING_ACCESS)]
+BreedingWriteContext = Annotated[RequestContext, require_write_access(access_rules.BREEDING_ACCESS)]

@@ -2,15 +2,15 @@ from functools import cache
 
 from sqlalchemy import ColumnElement, and_, false, true
 
-from faunaday.access.collections import COLLECTIONS, COLLECTIONS_BY_MODEL
-from faunaday.access.rules import BOARDING_ACCESS, BREEDING_ACCESS, CLINICAL_ACCESS
-from faunaday.animals.models import BREEDING_FIELDS
-from faunaday.animals.schemas import AnimalRead
+from faunaday.core.access_rules import BOARDING_ACCESS, BREEDING_ACCESS, CLINICAL_ACCESS
 from faunaday.core.enums import Permission
 from faunaday.core.models import SyncedRecord
 from faunaday.core.schemas import RecordRead
-from faunaday.media.models import Media
-from faunaday.text_conflicts.models import TextConflict
+from faunaday.models.animal import BREEDING_FIELDS
+from faunaday.models.media import Media
+from faunaday.models.text_conflict import TextConflict
+from faunaday.read_schemas.animal import AnimalRead
+from faunaday.read_schemas.collections import COLLECTIONS, COLLECTIONS_BY_MODEL
 
 
 @cache

@@ -4,18 +4,18 @@ from uuid import UUID
 from fastapi import Depends, Query, Request, Response
 from pydantic import ValidationError
 
-from faunaday.auth.credentials import authenticate_user, lock_authenticated_user
-from faunaday.auth.models import User
-from faunaday.auth.schemas import LoginRequest
 from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase
 from faunaday.core.errors import ForbiddenError, RateLimitError, UnauthorisedError
-from faunaday.pages.rendering import render_page
-from faunaday.pages.routing import FormValues, create_page_router, redirect_to_page
+from faunaday.identity.auth.credentials import authenticate_user, lock_authenticated_user
+from faunaday.identity.auth.schemas import LoginRequest
+from faunaday.infrastructure.pages.rendering import render_page
+from faunaday.infrastructure.pages.routing import FormValues, create_page_router, redirect_to_page
+from faunaday.models.support_message import SupportRole
+from faunaday.models.user import User
 from faunaday.support import sessions
 from faunaday.support.conversations import get_conversation
 from faunaday.support.cookies import check_origin, get_session_token, set_session_cookie
 from faunaday.support.inbox import INBOX_PATH, load_inbox_page
-from faunaday.support.models import SupportRole
 from faunaday.support.schemas import MESSAGE_MAX_LENGTH
 
 SIGN_IN_PATH = f"{INBOX_PATH}/sign-in"

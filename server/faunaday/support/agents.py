@@ -4,9 +4,9 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from faunaday.auth.models import User
 from faunaday.core.errors import NotFoundError
-from faunaday.support.models import SupportAgent
+from faunaday.models.support_agent import SupportAgent
+from faunaday.models.user import User
 
 
 def grant_support_agent(db_session: Session, *, email: str) -> None:

@@ -1,11 +1,11 @@
 from fastapi import Request, Response
 
 from faunaday.core.dependencies import AppSettings, TaskDatabase
-from faunaday.pages.rendering import render_page
-from faunaday.pages.routing import create_page_router, redirect_to_page
+from faunaday.infrastructure.pages.rendering import render_page
+from faunaday.infrastructure.pages.routing import create_page_router, redirect_to_page
+from faunaday.models.support_message import SupportRole
 from faunaday.support.conversations import get_user_conversation
 from faunaday.support.cookies import get_session_token, set_session_cookie
-from faunaday.support.models import SupportRole
 from faunaday.support.schemas import MESSAGE_MAX_LENGTH
 from faunaday.support.sessions import get_participant, redeem_ticket
 

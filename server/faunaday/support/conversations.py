@@ -5,10 +5,11 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from faunaday.auth.models import User
 from faunaday.core.errors import ConflictError, NotFoundError
-from faunaday.rate_limits.limiter import RateLimit, consume_attempt
-from faunaday.support.models import MessageStatus, SupportConversation, SupportMessage, SupportRole
+from faunaday.infrastructure.rate_limits.limiter import RateLimit, consume_attempt
+from faunaday.models.support_conversation import SupportConversation
+from faunaday.models.support_message import MessageStatus, SupportMessage, SupportRole
+from faunaday.models.user import User
 from faunaday.support.sessions import Participant
 
 MESSAGE_LIMIT = RateLimit("support_message", max_attempts=60, window=timedelta(minutes=5))

@@ -8,7 +8,7 @@ from fastapi.requests import HTTPConnection
 from faunaday.config import Settings
 from faunaday.core.dependencies import AppSettings
 from faunaday.core.errors import ForbiddenError
-from faunaday.support.models import SupportRole
+from faunaday.models.support_message import SupportRole
 from faunaday.support.sessions import SESSION_LIFETIME
 
 _COOKIE_NAMES = {SupportRole.USER: "support_user", SupportRole.AGENT: "support_agent"}

@@ -4,9 +4,10 @@ from babel.dates import format_timedelta
 from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
-from faunaday.auth.models import User
 from faunaday.core.time import get_current_time
-from faunaday.support.models import MessageStatus, SupportConversation, SupportMessage, SupportRole
+from faunaday.models.support_conversation import SupportConversation
+from faunaday.models.support_message import MessageStatus, SupportMessage, SupportRole
+from faunaday.models.user import User
 
 INBOX_PATH = "/support/inbox"
 INBOX_PAGE_SIZE = 50

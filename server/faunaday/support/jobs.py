@@ -2,17 +2,12 @@ from datetime import timedelta
 
 from sqlalchemy import delete, select
 
-from faunaday.auth.models import AuthSession
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.time import get_current_time
-from faunaday.support.models import (
-    MessageStatus,
-    SupportMessage,
-    SupportRole,
-    SupportSession,
-    SupportTicket,
-)
+from faunaday.models.auth_session import AuthSession
+from faunaday.models.support_credential import SupportSession, SupportTicket
+from faunaday.models.support_message import MessageStatus, SupportMessage, SupportRole
 from faunaday.support.notifications import notify_of_unread_messages
 
 # A recipient who has the chat open reads a message within this time, and gets no mail.

@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from faunaday.auth.models import User
 from faunaday.config import Settings
-from faunaday.mail.outbox import Mail, MailLink, enqueue_mail
+from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
+from faunaday.models.support_conversation import SupportConversation
+from faunaday.models.support_message import MessageStatus, SupportMessage, SupportRole
+from faunaday.models.user import User
 from faunaday.support.agents import list_agent_emails
 from faunaday.support.inbox import INBOX_PATH
-from faunaday.support.models import MessageStatus, SupportConversation, SupportMessage, SupportRole
 
 MAX_QUOTED_MESSAGES = 5
 

@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints, TypeAdapter
 
 from faunaday.core.fields import WithoutNul
 from faunaday.core.schemas import ApiModel
-from faunaday.support.models import SupportRole
+from faunaday.models.support_message import SupportRole
 
 MESSAGE_MAX_LENGTH = 4000
 

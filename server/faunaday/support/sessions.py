@@ -7,12 +7,14 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from faunaday.auth.models import AuthSession, User
 from faunaday.core.errors import ForbiddenError, UnauthorisedError
 from faunaday.core.time import get_current_time
 from faunaday.core.tokens import generate_opaque_token, hash_token
+from faunaday.models.auth_session import AuthSession
+from faunaday.models.support_credential import SupportCredential, SupportSession, SupportTicket
+from faunaday.models.support_message import SupportRole
+from faunaday.models.user import User
 from faunaday.support.agents import is_support_agent
-from faunaday.support.models import SupportCredential, SupportRole, SupportSession, SupportTicket
 
 TICKET_LIFETIME = timedelta(minutes=2)
 SESSION_LIFETIME = timedelta(hours=12)

@@ -19,9 +19,9 @@ from faunaday.core.errors import (
     RateLimitError,
     UnauthorisedError,
 )
+from faunaday.models.support_message import SupportRole
 from faunaday.support import conversations
 from faunaday.support.cookies import check_origin, get_session_token
-from faunaday.support.models import SupportRole
 from faunaday.support.schemas import (
     PAGE_FRAME_ADAPTER,
     MessageFrame,

@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 
-from faunaday.access.collections import COLLECTIONS
 from faunaday.core.schemas import RecordRead
+from faunaday.read_schemas.collections import COLLECTIONS
 from faunaday.sync.schemas import Changes
 
 _NAMES_BY_SCHEMA = {collection.read_schema: collection.name for collection in COLLECTIONS}

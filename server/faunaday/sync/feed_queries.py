@@ -4,10 +4,10 @@ from functools import cache
 
 from sqlalchemy import CompoundSelect, Integer, bindparam, literal, select, union_all
 
-from faunaday.access.collections import COLLECTIONS, Collection
-from faunaday.access.serialisation import RowSelect, list_schema_columns
 from faunaday.access.visibility import build_visibility_condition
 from faunaday.core.enums import Permission
+from faunaday.read_schemas.collections import COLLECTIONS, Collection
+from faunaday.resources.serialisation import RowSelect, list_schema_columns
 from faunaday.sync.history_cutoff import OLD_HISTORY_CONDITIONS
 
 

@@ -6,15 +6,15 @@ from sqlalchemy import ColumnElement, and_, bindparam, exists, select, union_all
 from sqlalchemy.orm import aliased
 
 from faunaday.access.context import RequestContext
-from faunaday.animals.models import Animal
-from faunaday.appointments.models import Appointment, AppointmentStatus
-from faunaday.booking.models import BookingRequest, BookingRequestStatus
 from faunaday.core.models import SyncedRecord, UtcDateTime
 from faunaday.core.time import get_current_time
-from faunaday.diary.models import DiaryEntry
-from faunaday.media.models import Media
-from faunaday.stays.models import Stay, StayStatus
-from faunaday.visit_reports.models import VisitReport
+from faunaday.models.animal import Animal
+from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
+from faunaday.models.diary_entry import DiaryEntry
+from faunaday.models.media import Media
+from faunaday.models.stay import Stay, StayStatus
+from faunaday.models.visit_report import VisitReport
 
 MIN_HISTORY_DURATION = timedelta(days=30)
 

@@ -9,10 +9,10 @@ from uuid import UUID
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 
-from faunaday.auth.models import AuthSession
 from faunaday.core.database import Database
-from faunaday.memberships.models import Membership, MembershipStatus
-from faunaday.organisations.models import Organisation
+from faunaday.models.auth_session import AuthSession
+from faunaday.models.membership import Membership, MembershipStatus
+from faunaday.models.organisation import Organisation
 
 logger = logging.getLogger(__name__)
 

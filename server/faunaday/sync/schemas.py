@@ -1,26 +1,27 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from faunaday.animals.schemas import AnimalRead
-from faunaday.appointments.schemas import AppointmentRead
-from faunaday.booking.schemas import BookingRequestRead
-from faunaday.boxes.schemas import BoxRead
-from faunaday.clients.schemas import ClientRead
 from faunaday.core.schemas import ApiModel
-from faunaday.diary.schemas import DiaryEntryRead
-from faunaday.health_records.schemas import HealthRecordRead
-from faunaday.litters.schemas import LitterRead
-from faunaday.locations.schemas import LocationRead
-from faunaday.media.schemas import MediaRead
-from faunaday.memberships.schemas import MembershipRead
-from faunaday.organisations.schemas import OrganisationRead
-from faunaday.stays.schemas import StayRead
-from faunaday.text_conflicts.schemas import TextConflictRead
-from faunaday.time_off.schemas import TimeOffRead
-from faunaday.treatment_plans.schemas import PlanSessionRead, TreatmentPlanRead
-from faunaday.treatment_types.schemas import TreatmentTypeRead
-from faunaday.visit_reports.schemas import VisitReportRead
-from faunaday.weight_entries.schemas import WeightEntryRead
+from faunaday.read_schemas.animal import AnimalRead
+from faunaday.read_schemas.appointment import AppointmentRead
+from faunaday.read_schemas.booking_request import BookingRequestRead
+from faunaday.read_schemas.box import BoxRead
+from faunaday.read_schemas.client import ClientRead
+from faunaday.read_schemas.diary_entry import DiaryEntryRead
+from faunaday.read_schemas.health_record import HealthRecordRead
+from faunaday.read_schemas.litter import LitterRead
+from faunaday.read_schemas.location import LocationRead
+from faunaday.read_schemas.media import MediaRead
+from faunaday.read_schemas.membership import MembershipRead
+from faunaday.read_schemas.organisation import OrganisationRead
+from faunaday.read_schemas.plan_session import PlanSessionRead
+from faunaday.read_schemas.stay import StayRead
+from faunaday.read_schemas.text_conflict import TextConflictRead
+from faunaday.read_schemas.time_off import TimeOffRead
+from faunaday.read_schemas.treatment_plan import TreatmentPlanRead
+from faunaday.read_schemas.treatment_type import TreatmentTypeRead
+from faunaday.read_schemas.visit_report import VisitReportRead
+from faunaday.read_schemas.weight_entry import WeightEntryRead
 
 
 class Changes(ApiModel):

@@ -5,12 +5,12 @@ from itertools import islice
 
 from sqlalchemy import Row
 
-from faunaday.access.collections import COLLECTIONS_BY_NAME
 from faunaday.access.context import RequestContext
-from faunaday.access.serialisation import fetch_serialised_records
 from faunaday.config import Settings
 from faunaday.core.schemas import RecordRead
 from faunaday.core.time import get_current_time, to_instant
+from faunaday.read_schemas.collections import COLLECTIONS_BY_NAME
+from faunaday.resources.serialisation import fetch_serialised_records
 from faunaday.sync.changes import group_changes
 from faunaday.sync.cursor import FeedCursor, calculate_fingerprint, decode_cursor, encode_cursor
 from faunaday.sync.feed_queries import select_by_versions, select_changed_versions

@@ -2,8 +2,8 @@ from datetime import datetime
 
 import pytest
 
-from faunaday.stays import rules
-from faunaday.stays.models import Stay
+from faunaday.boarding.stays import rules
+from faunaday.models.stay import Stay
 from tests.contracts import load_vectors
 
 

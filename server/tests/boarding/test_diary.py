@@ -1,7 +1,7 @@
 import pytest
 
 from tests.boarding.support import build_instant
-from tests.documents.readers import read_pdf_images, read_pdf_text
+from tests.infrastructure.documents.readers import read_pdf_images, read_pdf_text
 from tests.requests import get_error, post_record
 
 

@@ -3,7 +3,7 @@ from datetime import date, time
 import pytest
 
 from tests.boarding.support import build_instant, send_command
-from tests.documents.readers import read_first_sheet, read_pdf_text
+from tests.infrastructure.documents.readers import read_first_sheet, read_pdf_text
 from tests.requests import get_error, post_record
 
 STANDARD_HEADER = ("Date", "Time", "In/Out", "Animal", "Client", "Box", "Kind")

@@ -1,4 +1,4 @@
-from tests.documents.readers import read_pdf_text
+from tests.infrastructure.documents.readers import read_pdf_text
 from tests.requests import get_error, post_record
 
 

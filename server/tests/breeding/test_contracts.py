@@ -1,6 +1,6 @@
 import pytest
 
-from faunaday.animals.rules import is_own_ancestor, is_sex_eligible
+from faunaday.records.animals.rules import is_own_ancestor, is_sex_eligible
 from tests.contracts import load_vectors
 
 

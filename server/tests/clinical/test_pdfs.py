@@ -1,6 +1,6 @@
 import pytest
 
-from tests.documents.readers import read_pdf_images, read_pdf_text
+from tests.infrastructure.documents.readers import read_pdf_images, read_pdf_text
 from tests.media_files import PDF_BYTES
 from tests.requests import get_error
 

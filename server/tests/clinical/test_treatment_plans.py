@@ -1,7 +1,7 @@
 import pytest
 
-from faunaday.treatment_plans import service
-from faunaday.treatment_plans.rules import calculate_plan_status
+from faunaday.clinical.treatment_plans import service
+from faunaday.clinical.treatment_plans.rules import calculate_plan_status
 from tests.contracts import load_vectors
 from tests.requests import get_error, post_concurrently
 

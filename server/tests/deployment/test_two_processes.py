@@ -7,8 +7,8 @@ import pytest
 from sqlalchemy import func, select
 from websockets.sync.client import connect
 
-from faunaday.mail.models import OutboxMessage
-from faunaday.mail.outbox import Mail, enqueue_mail
+from faunaday.infrastructure.mail.outbox import Mail, enqueue_mail
+from faunaday.models.outbox_message import OutboxMessage
 from tests.deployment.processes import TIMEOUT_SECONDS, create_salon, wait_until
 from tests.requests import post_concurrently, post_record
 

@@ -15,11 +15,11 @@ from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import select
 
-from faunaday.auth.models import AuthSession
 from faunaday.core.engine import create_database_engine
 from faunaday.core.models import Base
 from faunaday.core.tokens import AccessClaims, create_access_token
 from faunaday.migrations.runner import upgrade_database
+from faunaday.models.auth_session import AuthSession
 from tests.fixtures.databases import build_settings
 from tests.requests import fetch_changes
 

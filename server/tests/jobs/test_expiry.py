@@ -5,11 +5,15 @@ from sqlalchemy import func, select
 from time_machine import travel
 
 from faunaday.core.time import get_current_time
-from faunaday.mail.delivery import delete_expired_mail
-from faunaday.mail.models import OutboxMessage
-from faunaday.mail.outbox import Mail, enqueue_mail
-from faunaday.rate_limits.limiter import RateLimit, consume_attempt, delete_expired_attempts
-from faunaday.rate_limits.models import RateLimitAttempt
+from faunaday.infrastructure.mail.delivery import delete_expired_mail
+from faunaday.infrastructure.mail.outbox import Mail, enqueue_mail
+from faunaday.infrastructure.rate_limits.limiter import (
+    RateLimit,
+    consume_attempt,
+    delete_expired_attempts,
+)
+from faunaday.models.outbox_message import OutboxMessage
+from faunaday.models.rate_limit_attempt import RateLimitAttempt
 
 
 def count_rows(database, model):

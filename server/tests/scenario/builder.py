@@ -6,8 +6,8 @@ from uuid import UUID
 
 from fastapi.testclient import TestClient
 
-from faunaday.mail.delivery import deliver_pending_mail
-from faunaday.pages.link_tokens import create_link_token
+from faunaday.infrastructure.mail.delivery import deliver_pending_mail
+from faunaday.infrastructure.pages.link_tokens import create_link_token
 from faunaday.support.agents import grant_support_agent
 from tests.fixtures.application import RecordingMailSender
 from tests.fixtures.members import ALL_BUSINESS_TYPES, UserClient

@@ -3,8 +3,8 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from fastapi import WebSocketDisconnect
 
-from faunaday.auth.jobs import delete_expired_credentials
-from faunaday.auth.limits import PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS
+from faunaday.identity.auth.jobs import delete_expired_credentials
+from faunaday.identity.auth.limits import PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS
 from faunaday.support.agents import revoke_support_agent
 from faunaday.support.jobs import delete_expired_support_sessions
 from tests.requests import get_error, post_record

@@ -1,0 +1,22 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from faunaday.core.fields import Name
+from faunaday.core.schemas import UNCHANGED, RecordCreate, RecordUpdate
+
+Capacity = Annotated[int, Field(ge=1, le=1000)]
+
+
+class BoxCreate(RecordCreate):
+    location_id: UUID
+    name: Name
+    capacity: Capacity = 1
+    active: bool = True
+
+
+class BoxUpdate(RecordUpdate):
+    name: Name = UNCHANGED
+    capacity: Capacity = UNCHANGED
+    active: bool = UNCHANGED

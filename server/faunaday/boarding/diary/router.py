@@ -1,0 +1,76 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+
+from faunaday.access.authorisation import open_read_context
+from faunaday.access.dependencies import BoardingReadContext, BoardingWriteContext, CurrentCaller
+from faunaday.boarding.diary import service
+from faunaday.boarding.diary.pdf import fetch_stay_diary, render_diary_pdf
+from faunaday.boarding.diary.schemas import DiaryEntryCreate, DiaryEntryUpdate
+from faunaday.core.access_rules import BOARDING_ACCESS
+from faunaday.core.dependencies import AppSettings, TaskDatabase
+from faunaday.infrastructure.documents.responses import (
+    FileFormat,
+    create_download_response,
+    describe_download,
+)
+from faunaday.models.diary_entry import DiaryEntry
+from faunaday.read_schemas.diary_entry import DiaryEntryRead
+from faunaday.resources.idempotency import complete_write
+from faunaday.resources.pagination import Page, PageQuery, fetch_page
+from faunaday.resources.records import get_active_record, get_record, select_active_records
+
+router = APIRouter(tags=["diary"])
+
+
+@router.get("/diary-entries")
+def list_diary_entries(
+    context: BoardingReadContext,
+    page: PageQuery,
+    stay_id: Annotated[UUID | None, Query(alias="stayId")] = None,
+) -> Page[DiaryEntryRead]:
+    statement = select_active_records(context, DiaryEntry)
+    if stay_id is not None:
+        statement = statement.where(DiaryEntry.stay_id == stay_id)
+    return fetch_page(context, statement, page, DiaryEntryRead)
+
+
+@router.get("/diary-entries/{entry_id}")
+def get_diary_entry(entry_id: UUID, context: BoardingReadContext) -> DiaryEntryRead:
+    return DiaryEntryRead.model_validate(get_record(context, DiaryEntry, entry_id))
+
+
+@router.post("/diary-entries", status_code=201)
+def create_diary_entry(body: DiaryEntryCreate, context: BoardingWriteContext) -> DiaryEntryRead:
+    entry = service.create_diary_entry(context, values=body)
+    return complete_write(context, entry, DiaryEntryRead)
+
+
+@router.patch("/diary-entries/{entry_id}")
+def update_diary_entry(
+    entry_id: UUID, body: DiaryEntryUpdate, context: BoardingWriteContext
+) -> DiaryEntryRead:
+    entry = get_active_record(context, DiaryEntry, entry_id)
+    service.update_diary_entry(context, entry=entry, update=body)
+    return complete_write(context, entry, DiaryEntryRead)
+
+
+@router.delete("/diary-entries/{entry_id}")
+def delete_diary_entry(entry_id: UUID, context: BoardingWriteContext) -> DiaryEntryRead:
+    entry = get_record(context, DiaryEntry, entry_id)
+    service.delete_diary_entry(context, entry=entry)
+    return complete_write(context, entry, DiaryEntryRead)
+
+
+@router.get(
+    "/stays/{stay_id}/pdf", response_class=Response, responses=describe_download(FileFormat.PDF)
+)
+def download_stay_diary(
+    stay_id: UUID, caller: CurrentCaller, database: TaskDatabase, settings: AppSettings
+) -> Response:
+    with open_read_context(database, caller, BOARDING_ACCESS) as context:
+        diary = fetch_stay_diary(context, stay_id=stay_id, settings=settings)
+    return create_download_response(
+        render_diary_pdf(diary), file_stem=f"{diary.animal_name} diary", file_format=FileFormat.PDF
+    )

@@ -1,0 +1,92 @@
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import date, time
+
+from faunaday.boarding.register.service import Movement, Register
+from faunaday.infrastructure.documents.formatting import format_date
+from faunaday.infrastructure.documents.pdf import PdfDocument
+from faunaday.infrastructure.documents.pdf_table import Column
+from faunaday.infrastructure.documents.spreadsheet import Sheet, SheetColumn, render_spreadsheet
+from faunaday.models.stay import StayStatus
+from faunaday.records.animals.labels import get_sex_label
+
+RegisterValue = str | date | time | None
+
+_SHEET_COLUMN_PADDING = 4
+
+
+@dataclass(frozen=True)
+class RegisterColumn:
+    title: str
+    # In characters.
+    width: int
+    get_value: Callable[[Movement], RegisterValue]
+
+
+STANDARD_COLUMNS = (
+    RegisterColumn("Date", 13, lambda row: row.local_time.date()),
+    RegisterColumn("Time", 7, lambda row: row.local_time.time().replace(second=0, microsecond=0)),
+    RegisterColumn("In/Out", 8, lambda row: row.direction.capitalize()),
+    RegisterColumn("Animal", 13, lambda row: row.animal_name),
+    RegisterColumn("Client", 17, lambda row: row.client_name),
+    RegisterColumn("Box", 12, lambda row: row.box_name),
+    RegisterColumn("Kind", 10, lambda row: row.kind.capitalize()),
+)
+DETAILED_COLUMNS = (
+    *STANDARD_COLUMNS,
+    RegisterColumn("Species", 9, lambda row: row.species.capitalize()),
+    RegisterColumn("Breed", 14, lambda row: row.breed),
+    RegisterColumn("Sex", 8, lambda row: get_sex_label(row.sex)),
+    RegisterColumn("Birth date", 13, lambda row: row.birth_date),
+    RegisterColumn("Microchip", 18, lambda row: row.microchip),
+    RegisterColumn("Address", 19, lambda row: row.client_address),
+    RegisterColumn("Phone", 16, lambda row: row.client_phone),
+)
+
+
+def render_register_spreadsheet(register: Register, columns: Sequence[RegisterColumn]) -> bytes:
+    sheet = Sheet(
+        "Register",
+        [SheetColumn(column.title, column.width + _SHEET_COLUMN_PADDING) for column in columns],
+        ([column.get_value(row) for column in columns] for row in register.movements),
+    )
+    return render_spreadsheet([sheet])
+
+
+def render_register_pdf(register: Register, columns: Sequence[RegisterColumn]) -> bytes:
+    is_wide = len(columns) > len(STANDARD_COLUMNS)
+    document = PdfDocument(
+        register.letterhead,
+        title="Entry and exit register",
+        subtitle=_build_subtitle(register),
+        is_landscape=is_wide,
+    )
+    document.add_table(
+        [Column(column.title, column.width) for column in columns],
+        (
+            [_format_value(column.get_value(row)) for column in columns]
+            for row in register.movements
+        ),
+        font_size=7 if is_wide else 9,
+    )
+    if not register.movements:
+        document.add_note("No animal checked in or out in this period.")
+    return document.render_pdf()
+
+
+def _build_subtitle(register: Register) -> str:
+    check_in_count = sum(row.direction == StayStatus.IN for row in register.movements)
+    parts = [
+        f"{format_date(register.first_date)} – {format_date(register.last_date)}",
+        register.location_name or "All locations",
+        f"{check_in_count} in, {len(register.movements) - check_in_count} out",
+    ]
+    return " · ".join(parts)
+
+
+def _format_value(value: RegisterValue) -> str | None:
+    if isinstance(value, date):
+        return format_date(value)
+    if isinstance(value, time):
+        return value.isoformat("minutes")
+    return value

@@ -1,0 +1,44 @@
+from collections.abc import Collection
+
+from faunaday.access.context import RequestContext
+from faunaday.breeding.litters.schemas import LitterCreate, LitterUpdate
+from faunaday.core.errors import InvalidFieldError
+from faunaday.models.animal import Animal
+from faunaday.models.litter import Litter
+from faunaday.records.animals.parent_checks import check_distinct_parents, check_parent_sex
+from faunaday.records.animals.rules import ParentRole
+from faunaday.resources.merge import merge_update
+from faunaday.resources.records import add_record, get_active_record
+
+
+def create_litter(context: RequestContext, *, values: LitterCreate) -> Litter:
+    litter = Litter(**values.model_dump())
+    _check_parents(context, litter, changed_fields=LitterCreate.model_fields)
+    _check_dates(litter)
+    return add_record(context, litter)
+
+
+def update_litter(context: RequestContext, *, litter: Litter, update: LitterUpdate) -> None:
+    previous_values = merge_update(context, litter, update)
+    _check_parents(context, litter, changed_fields=previous_values)
+    _check_dates(litter)
+
+
+def _check_parents(
+    context: RequestContext, litter: Litter, *, changed_fields: Collection[str]
+) -> None:
+    if "dam_id" in changed_fields:
+        check_parent_sex(ParentRole.DAM, get_active_record(context, Animal, litter.dam_id))
+    if "sire_id" in changed_fields and litter.sire_id:
+        check_parent_sex(ParentRole.SIRE, get_active_record(context, Animal, litter.sire_id))
+    check_distinct_parents(litter)
+
+
+def _check_dates(litter: Litter) -> None:
+    for field_name, value in {"dueOn": litter.due_on, "bornOn": litter.born_on}.items():
+        if litter.mated_on and value and value < litter.mated_on:
+            raise InvalidFieldError(
+                field_name,
+                f"{field_name}={value} is before matedOn={litter.mated_on}",
+                code="date_before_mating",
+            )

@@ -1,0 +1,127 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+from sqlalchemy import select
+
+from faunaday.access.dependencies import ClinicalReadContext, ClinicalWriteContext
+from faunaday.clinical.treatment_plans import service
+from faunaday.clinical.treatment_plans.pdf import render_plan_pdf
+from faunaday.clinical.treatment_plans.schemas import (
+    PlanSessionCreate,
+    PlanSessionUpdate,
+    TreatmentPlanCreate,
+    TreatmentPlanUpdate,
+)
+from faunaday.core.query_filters import AnimalIdFilter
+from faunaday.infrastructure.documents.responses import (
+    FileFormat,
+    create_download_response,
+    describe_download,
+)
+from faunaday.models.animal import Animal
+from faunaday.models.plan_session import PlanSession
+from faunaday.models.treatment_plan import TreatmentPlan
+from faunaday.read_schemas.plan_session import PlanSessionRead
+from faunaday.read_schemas.treatment_plan import TreatmentPlanRead
+from faunaday.resources.idempotency import complete_write
+from faunaday.resources.pagination import Page, PageQuery, fetch_page
+from faunaday.resources.records import get_active_record, get_record, select_active_records
+
+router = APIRouter(tags=["treatment plans"])
+
+
+@router.get("/treatment-plans")
+def list_treatment_plans(
+    context: ClinicalReadContext, page: PageQuery, animal_id: AnimalIdFilter = None
+) -> Page[TreatmentPlanRead]:
+    statement = select_active_records(context, TreatmentPlan)
+    if animal_id is not None:
+        statement = statement.where(TreatmentPlan.animal_id == animal_id)
+    return fetch_page(context, statement, page, TreatmentPlanRead)
+
+
+@router.get("/treatment-plans/{plan_id}")
+def get_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> TreatmentPlanRead:
+    return TreatmentPlanRead.model_validate(get_record(context, TreatmentPlan, plan_id))
+
+
+@router.get(
+    "/treatment-plans/{plan_id}/pdf",
+    response_class=Response,
+    responses=describe_download(FileFormat.PDF),
+)
+def download_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> Response:
+    plan = get_active_record(context, TreatmentPlan, plan_id)
+    animal = get_record(context, Animal, plan.animal_id)
+    content = render_plan_pdf(context, plan=plan, animal=animal)
+    return create_download_response(
+        content, file_stem=f"{animal.name} treatment plan", file_format=FileFormat.PDF
+    )
+
+
+@router.post("/treatment-plans", status_code=201)
+def create_treatment_plan(
+    body: TreatmentPlanCreate, context: ClinicalWriteContext
+) -> TreatmentPlanRead:
+    plan = service.create_plan(context, values=body)
+    return complete_write(context, plan, TreatmentPlanRead)
+
+
+@router.patch("/treatment-plans/{plan_id}")
+def update_treatment_plan(
+    plan_id: UUID, body: TreatmentPlanUpdate, context: ClinicalWriteContext
+) -> TreatmentPlanRead:
+    plan = get_active_record(context, TreatmentPlan, plan_id)
+    service.update_plan(context, plan=plan, update=body)
+    return complete_write(context, plan, TreatmentPlanRead)
+
+
+@router.delete("/treatment-plans/{plan_id}")
+def delete_treatment_plan(plan_id: UUID, context: ClinicalWriteContext) -> TreatmentPlanRead:
+    plan = get_record(context, TreatmentPlan, plan_id)
+    service.delete_plan(context, plan=plan)
+    return complete_write(context, plan, TreatmentPlanRead)
+
+
+@router.get("/sessions")
+def list_plan_sessions(
+    context: ClinicalReadContext,
+    page: PageQuery,
+    plan_id: Annotated[UUID | None, Query(alias="planId")] = None,
+    animal_id: AnimalIdFilter = None,
+) -> Page[PlanSessionRead]:
+    statement = select_active_records(context, PlanSession)
+    if plan_id is not None:
+        statement = statement.where(PlanSession.plan_id == plan_id)
+    if animal_id is not None:
+        plan_ids = select(TreatmentPlan.id).filter_by(org_id=context.org_id, animal_id=animal_id)
+        statement = statement.where(PlanSession.plan_id.in_(plan_ids))
+    return fetch_page(context, statement, page, PlanSessionRead)
+
+
+@router.get("/sessions/{session_id}")
+def get_plan_session(session_id: UUID, context: ClinicalReadContext) -> PlanSessionRead:
+    return PlanSessionRead.model_validate(get_record(context, PlanSession, session_id))
+
+
+@router.post("/sessions", status_code=201)
+def create_plan_session(body: PlanSessionCreate, context: ClinicalWriteContext) -> PlanSessionRead:
+    session = service.create_session(context, values=body)
+    return complete_write(context, session, PlanSessionRead)
+
+
+@router.patch("/sessions/{session_id}")
+def update_plan_session(
+    session_id: UUID, body: PlanSessionUpdate, context: ClinicalWriteContext
+) -> PlanSessionRead:
+    session = get_active_record(context, PlanSession, session_id)
+    service.update_session(context, session=session, update=body)
+    return complete_write(context, session, PlanSessionRead)
+
+
+@router.delete("/sessions/{session_id}")
+def delete_plan_session(session_id: UUID, context: ClinicalWriteContext) -> PlanSessionRead:
+    session = get_record(context, PlanSession, session_id)
+    service.delete_session(context, session=session)
+    return complete_write(context, session, PlanSessionRead)

@@ -1,0 +1,87 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from faunaday.access.dependencies import ClinicalReadContext, ClinicalWriteContext
+from faunaday.clinical.visit_reports import service
+from faunaday.clinical.visit_reports.pdf import render_report_pdf
+from faunaday.clinical.visit_reports.schemas import (
+    VisitReportCreate,
+    VisitReportSignature,
+    VisitReportUpdate,
+)
+from faunaday.core.dependencies import AppSettings
+from faunaday.core.query_filters import AnimalIdFilter
+from faunaday.infrastructure.documents.responses import (
+    FileFormat,
+    create_download_response,
+    describe_download,
+)
+from faunaday.models.animal import Animal
+from faunaday.models.visit_report import VisitReport
+from faunaday.read_schemas.visit_report import VisitReportRead
+from faunaday.resources.idempotency import complete_write
+from faunaday.resources.pagination import Page, PageQuery, fetch_page
+from faunaday.resources.records import get_active_record, get_record, select_active_records
+
+router = APIRouter(prefix="/visit-reports", tags=["visit reports"])
+
+
+@router.get("")
+def list_visit_reports(
+    context: ClinicalReadContext, page: PageQuery, animal_id: AnimalIdFilter = None
+) -> Page[VisitReportRead]:
+    statement = select_active_records(context, VisitReport)
+    if animal_id is not None:
+        statement = statement.where(VisitReport.animal_id == animal_id)
+    return fetch_page(context, statement, page, VisitReportRead)
+
+
+@router.get("/{report_id}")
+def get_visit_report(report_id: UUID, context: ClinicalReadContext) -> VisitReportRead:
+    return VisitReportRead.model_validate(get_record(context, VisitReport, report_id))
+
+
+@router.get(
+    "/{report_id}/pdf", response_class=Response, responses=describe_download(FileFormat.PDF)
+)
+def download_visit_report(
+    report_id: UUID, context: ClinicalReadContext, settings: AppSettings
+) -> Response:
+    report = get_active_record(context, VisitReport, report_id)
+    animal = get_record(context, Animal, report.animal_id)
+    content = render_report_pdf(context, settings, report=report, animal=animal)
+    return create_download_response(
+        content, file_stem=f"{animal.name} visit report", file_format=FileFormat.PDF
+    )
+
+
+@router.post("", status_code=201)
+def create_visit_report(body: VisitReportCreate, context: ClinicalWriteContext) -> VisitReportRead:
+    report = service.create_report(context, values=body)
+    return complete_write(context, report, VisitReportRead)
+
+
+@router.patch("/{report_id}")
+def update_visit_report(
+    report_id: UUID, body: VisitReportUpdate, context: ClinicalWriteContext
+) -> VisitReportRead:
+    report = get_active_record(context, VisitReport, report_id)
+    service.update_report(context, report=report, update=body)
+    return complete_write(context, report, VisitReportRead)
+
+
+@router.post("/{report_id}/sign")
+def sign_visit_report(
+    report_id: UUID, body: VisitReportSignature, context: ClinicalWriteContext
+) -> VisitReportRead:
+    report = get_active_record(context, VisitReport, report_id)
+    service.sign_report(context, report=report, signature=body)
+    return complete_write(context, report, VisitReportRead)
+
+
+@router.delete("/{report_id}")
+def delete_visit_report(report_id: UUID, context: ClinicalWriteContext) -> VisitReportRead:
+    report = get_record(context, VisitReport, report_id)
+    service.delete_report(context, report=report)
+    return complete_write(context, report, VisitReportRead)

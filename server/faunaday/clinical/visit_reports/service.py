@@ -1,0 +1,102 @@
+from datetime import datetime
+
+from sqlalchemy import select
+
+from faunaday.access.context import RequestContext
+from faunaday.clinical.treatment_plans.linked_sessions import update_linked_sessions
+from faunaday.clinical.visit_reports.rules import check_unsigned
+from faunaday.clinical.visit_reports.schemas import (
+    ReportText,
+    VisitReportCreate,
+    VisitReportSignature,
+    VisitReportUpdate,
+)
+from faunaday.core.errors import ConflictError
+from faunaday.core.time import clamp_to_now
+from faunaday.models.animal import Animal
+from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.models.media import Media
+from faunaday.models.visit_report import VisitReport
+from faunaday.records.animals.link_checks import check_same_animal
+from faunaday.records.media.deletion import mark_media_deleted
+from faunaday.resources.merge import merge_update, save_losing_text
+from faunaday.resources.records import add_record, get_active_record, get_record, mark_deleted
+from faunaday.scheduling.appointments.schemas import AppointmentUpdate
+
+TEXT_FIELDS = frozenset(ReportText.model_fields)
+
+
+def create_report(context: RequestContext, *, values: VisitReportCreate) -> VisitReport:
+    animal = get_active_record(context, Animal, values.animal_id)
+    # Deleted links are accepted: a device may have written the report while offline.
+    if values.appointment_id is not None:
+        appointment = get_record(context, Appointment, values.appointment_id)
+        check_same_animal(appointment, animal_id=animal.id, field_name="appointmentId")
+    if values.follow_up_of_id is not None:
+        original_report = get_record(context, VisitReport, values.follow_up_of_id)
+        check_same_animal(original_report, animal_id=animal.id, field_name="followUpOfId")
+    return add_record(context, VisitReport(**values.model_dump(), author_id=context.user_id))
+
+
+def update_report(
+    context: RequestContext, *, report: VisitReport, update: VisitReportUpdate
+) -> None:
+    check_unsigned(report)
+    merge_update(context, report, update)
+
+
+def delete_report(context: RequestContext, *, report: VisitReport) -> None:
+    check_unsigned(report)
+    attachments = select(Media).filter_by(
+        org_id=context.org_id, animal_id=report.animal_id, visit_report_id=report.id
+    )
+    animal = context.db_session.get_one(Animal, report.animal_id)
+    for media in context.db_session.scalars(attachments):
+        mark_media_deleted(media, animal=animal)
+    mark_deleted(report)
+
+
+def sign_report(
+    context: RequestContext, *, report: VisitReport, signature: VisitReportSignature
+) -> None:
+    check_unsigned(report)
+    _apply_signed_text(context, report, signature)
+    if not any(getattr(report, field_name) for field_name in TEXT_FIELDS):
+        raise ConflictError("report_empty", f"VisitReport id={report.id} has no text to sign")
+    report.signed_at = clamp_to_now(signature.occurred_at)
+    report.signed_by_id = context.user_id
+    _mark_appointment_done(context, report, occurred_at=report.signed_at)
+
+
+def _apply_signed_text(
+    context: RequestContext, report: VisitReport, signature: VisitReportSignature
+) -> None:
+    """The signer's text wins whatever its age, so nobody signs text that they have not seen."""
+    for field_name in TEXT_FIELDS & signature.model_fields_set:
+        stored_text = getattr(report, field_name)
+        signed_text = getattr(signature, field_name)
+        base_text = signature.base_values.get(field_name, stored_text)
+        if stored_text not in (signed_text, base_text):
+            save_losing_text(context, report, field_name=field_name, text=stored_text)
+        setattr(report, field_name, signed_text)
+
+
+def _mark_appointment_done(
+    context: RequestContext, report: VisitReport, *, occurred_at: datetime
+) -> None:
+    """A cancellation or a no-show stands: the appointment's time may have been rebooked."""
+    if report.appointment_id is None:
+        return
+    appointment = context.db_session.get_one(Appointment, report.appointment_id)
+    if (
+        appointment.status == AppointmentStatus.BOOKED
+        and appointment.animal_id == report.animal_id
+        and appointment.deleted_at is None
+    ):
+        update = AppointmentUpdate.model_construct(
+            status=AppointmentStatus.DONE, field_timestamps={"status": occurred_at}
+        )
+        previous_values = merge_update(context, appointment, update)
+        update_linked_sessions(
+            context.db_session, appointment=appointment, previous_values=previous_values
+        )

@@ -1,0 +1,70 @@
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, bindparam, func, select
+
+from faunaday.access.authorisation import open_read_context
+from faunaday.access.context import Caller
+from faunaday.core.access_rules import OWNER_ACCESS
+from faunaday.core.database import Database
+from faunaday.core.models import SyncedRecord
+from faunaday.resources.serialisation import ReadT, fetch_unrestricted_records, list_schema_columns
+
+PAGE_SIZE = 500
+
+
+@dataclass(frozen=True)
+class ExportSource:
+    """Reads the caller's organisation, including the records of modules that are turned off.
+
+    Each read is its own short transaction, so a slow download holds no connection.
+    """
+
+    database: Database
+    caller: Caller
+
+    def fetch_rows(
+        self, model: type[SyncedRecord], statement: Select[*tuple[Any, ...]]
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
+        with open_read_context(self.database, self.caller, OWNER_ACCESS) as context:
+            return context.db_session.execute(statement.where(model.org_id == context.org_id)).all()
+
+    def count_records(self, model: type[SyncedRecord]) -> int:
+        [(record_count,)] = self.fetch_rows(model, select(func.count()).select_from(model))
+        return int(record_count)
+
+    def fetch_records(
+        self, model: type[SyncedRecord], read_schema: type[ReadT], record_ids: Sequence[UUID]
+    ) -> dict[UUID, ReadT]:
+        """record_ids come from this source, and number at most PAGE_SIZE."""
+        # With a condition on org_id, SQLite would scan that index instead of using the primary key.
+        statement = select(*list_schema_columns(model, read_schema)).where(
+            model.id.in_(bindparam("ids"))
+        )
+        with open_read_context(self.database, self.caller, OWNER_ACCESS) as context:
+            records = fetch_unrestricted_records(
+                context.db_session, read_schema, statement, {"ids": record_ids}
+            )
+        return {record.id: record for record in records if record.org_id == self.caller.org_id}
+
+    def iterate_records(
+        self, model: type[SyncedRecord], read_schema: type[ReadT]
+    ) -> Iterator[ReadT]:
+        """The ids are listed first, so that a record edited meanwhile appears exactly once."""
+        record_ids = self._list_record_ids(model)
+        for start_index in range(0, len(record_ids), PAGE_SIZE):
+            page_ids = record_ids[start_index : start_index + PAGE_SIZE]
+            records = self.fetch_records(model, read_schema, page_ids)
+            yield from (records[record_id] for record_id in page_ids if record_id in records)
+
+    def _list_record_ids(self, model: type[SyncedRecord]) -> list[UUID]:
+        statement = (
+            select(model.id)
+            .filter_by(org_id=self.caller.org_id)
+            .order_by(model.created_at, model.sync_version)
+            .execution_options(yield_per=PAGE_SIZE)
+        )
+        with open_read_context(self.database, self.caller, OWNER_ACCESS) as context:
+            return list(context.db_session.scalars(statement))

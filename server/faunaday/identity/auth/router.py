@@ -1,0 +1,88 @@
+from fastapi import APIRouter
+
+from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase
+from faunaday.identity.auth import password_reset, sessions, users
+from faunaday.identity.auth.credentials import authenticate_user, lock_authenticated_user
+from faunaday.identity.auth.limits import limit_code_failures
+from faunaday.identity.auth.passwords import hash_password
+from faunaday.identity.auth.schemas import (
+    AuthResponse,
+    LoginRequest,
+    PasswordResetConfirmation,
+    PasswordResetRequest,
+    RefreshTokenRequest,
+    SignupRequest,
+)
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/signup", status_code=201)
+def sign_up_user(
+    body: SignupRequest, database: TaskDatabase, settings: AppSettings
+) -> AuthResponse:
+    password_hash = hash_password(body.password, rounds=settings.password_hash_rounds)
+    with database.begin_write() as db_session:
+        user = users.create_user(
+            db_session,
+            email=body.email,
+            display_name=body.display_name,
+            password_hash=password_hash,
+        )
+        return sessions.start_auth_session(db_session, settings, user=user)
+
+
+@router.post("/login")
+def log_in_user(
+    body: LoginRequest, client_address: ClientAddress, database: TaskDatabase, settings: AppSettings
+) -> AuthResponse:
+    authenticated_user = authenticate_user(
+        database, settings, email=body.email, password=body.password, client_address=client_address
+    )
+    with database.begin_write() as db_session:
+        user = lock_authenticated_user(db_session, authenticated_user)
+        return sessions.start_auth_session(db_session, settings, user=user)
+
+
+@router.post("/refresh")
+def refresh_tokens(
+    body: RefreshTokenRequest, database: TaskDatabase, settings: AppSettings
+) -> AuthResponse:
+    with database.begin_write() as db_session:
+        return sessions.rotate_refresh_token(db_session, settings, refresh_token=body.refresh_token)
+
+
+@router.post("/logout", status_code=204)
+def log_out_user(body: RefreshTokenRequest, database: TaskDatabase) -> None:
+    with database.begin_write() as db_session:
+        sessions.end_auth_session(db_session, refresh_token=body.refresh_token)
+
+
+@router.post("/password-reset", status_code=204)
+def request_password_reset(
+    body: PasswordResetRequest,
+    client_address: ClientAddress,
+    database: TaskDatabase,
+    settings: AppSettings,
+) -> None:
+    """The response is the same whether or not the email belongs to a user."""
+    with database.begin_write() as db_session:
+        password_reset.send_reset_code(
+            db_session, settings, email=body.email, client_address=client_address
+        )
+
+
+@router.post("/password-reset/confirm")
+def confirm_password_reset(
+    body: PasswordResetConfirmation,
+    client_address: ClientAddress,
+    database: TaskDatabase,
+    settings: AppSettings,
+) -> AuthResponse:
+    with limit_code_failures(database, client_address=client_address):
+        password_hash = hash_password(body.password, rounds=settings.password_hash_rounds)
+        with database.begin_write() as db_session:
+            user = password_reset.reset_password(
+                db_session, code=body.code, password_hash=password_hash
+            )
+            return sessions.start_auth_session(db_session, settings, user=user)

@@ -1,0 +1,57 @@
+from collections.abc import Sequence
+
+from sqlalchemy import select
+
+from faunaday.access.context import RequestContext
+from faunaday.core.errors import ConflictError, InvalidFieldError
+from faunaday.core.time import get_current_time
+from faunaday.identity.locations.rules import find_hours_error
+from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.models.box import Box
+from faunaday.models.location import Location, StoredHoursRule
+from faunaday.models.stay import OPEN_STATUSES, Stay
+from faunaday.read_schemas.location import HoursRule
+from faunaday.resources.records import mark_deleted, select_active_records
+
+
+def replace_hours_rules(*, location: Location, rules: Sequence[HoursRule]) -> None:
+    stored_rules: list[StoredHoursRule] = [
+        {"kind": rule.kind, "weekday": rule.weekday, "from": rule.from_time, "to": rule.to_time}
+        for rule in rules
+    ]
+    for index, rule in enumerate(stored_rules):
+        error_code = find_hours_error(stored_rules, rule)
+        if error_code is not None:
+            message = f"weekday={rule['weekday']} from={rule['from']} to={rule['to']}: {error_code}"
+            raise InvalidFieldError(f"rules.{index}", message, code=error_code)
+    location.hours_rules = stored_rules
+
+
+def delete_location(context: RequestContext, *, location: Location) -> None:
+    other_locations = select_active_records(context, Location).where(Location.id != location.id)
+    if context.db_session.scalar(other_locations.limit(1)) is None:
+        raise ConflictError("last_location", f"location_id={location.id} is the only location")
+    if _has_open_bookings(context, location):
+        raise ConflictError(
+            "location_in_use", f"location_id={location.id} has future appointments or open stays"
+        )
+    mark_deleted(location)
+
+
+def _has_open_bookings(context: RequestContext, location: Location) -> bool:
+    """Bookings that the caller has no permission to see count too."""
+    # With a condition on org_id, SQLite could scan the appointments of every location.
+    appointments = select(Appointment.id).where(
+        Appointment.location_id == location.id,
+        Appointment.start > get_current_time(),
+        Appointment.status == AppointmentStatus.BOOKED,
+        Appointment.deleted_at.is_(None),
+    )
+    box_ids = select(Box.id).filter_by(location_id=location.id)
+    stays = select(Stay.id).where(
+        Stay.org_id == context.org_id,
+        Stay.box_id.in_(box_ids),
+        Stay.status.in_(OPEN_STATUSES),
+        Stay.deleted_at.is_(None),
+    )
+    return bool(context.db_session.scalar(select(appointments.exists() | stays.exists())))

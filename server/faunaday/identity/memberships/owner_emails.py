@@ -1,0 +1,25 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
+
+from faunaday.core.enums import Role
+from faunaday.models.membership import Membership, MembershipStatus
+
+_SELECT_OWNER_EMAILS = (
+    select(Membership.email)
+    .filter_by(org_id=bindparam("org_id"), role=Role.OWNER, status=MembershipStatus.ACTIVE)
+    .order_by(Membership.created_at)
+)
+
+
+def list_owner_emails(db_session: Session, *, org_id: UUID) -> Sequence[str]:
+    """List the active owners' addresses, in order of joining."""
+    return db_session.scalars(_SELECT_OWNER_EMAILS, {"org_id": org_id}).all()
+
+
+def build_reply_headers(db_session: Session, *, org_id: UUID) -> dict[str, str]:
+    """Build the headers that send a client's reply to the first owner instead of the server."""
+    owner_emails = list_owner_emails(db_session, org_id=org_id)
+    return {"Reply-To": owner_emails[0]} if owner_emails else {}

@@ -1,0 +1,31 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field
+
+from faunaday.core.enums import Permission, Role
+from faunaday.core.schemas import UNCHANGED, ApiModel, RecordUpdate
+
+
+def _validate_permissions(permissions: list[Permission]) -> list[Permission]:
+    # A module's records refer to clients and animals, which only calendar grants.
+    if Permission.CALENDAR not in permissions and set(permissions) - {Permission.REGISTER}:
+        raise ValueError("every permission except register requires permission=calendar")
+    return list(dict.fromkeys(permissions))
+
+
+Permissions = Annotated[
+    list[Permission], Field(max_length=20), AfterValidator(_validate_permissions)
+]
+
+
+class MembershipUpdate(RecordUpdate):
+    role: Role = UNCHANGED
+    permissions: Permissions = UNCHANGED
+    is_bookable_online: bool = UNCHANGED
+
+
+class MembershipRevocation(ApiModel):
+    reassign_to_user_id: UUID | None = Field(
+        default=None, description="The member who takes over the future appointments."
+    )

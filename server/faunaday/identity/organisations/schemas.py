@@ -1,0 +1,24 @@
+from typing import Annotated
+
+from pydantic import AfterValidator, Field
+
+from faunaday.core.enums import Module
+from faunaday.core.fields import Name
+from faunaday.core.schemas import UNCHANGED, RecordUpdate
+from faunaday.identity.organisations.modules import normalise_modules
+from faunaday.models.organisation import BusinessType
+
+BusinessTypes = Annotated[
+    list[BusinessType],
+    Field(min_length=1, max_length=20),
+    AfterValidator(lambda business_types: list(dict.fromkeys(business_types))),
+]
+Modules = Annotated[list[Module], Field(max_length=20), AfterValidator(normalise_modules)]
+
+
+class OrganisationUpdate(RecordUpdate):
+    name: Name = UNCHANGED
+    business_types: BusinessTypes = UNCHANGED
+    modules: Modules = UNCHANGED
+    is_online_booking_enabled: bool = UNCHANGED
+    are_reminders_enabled: bool = UNCHANGED

@@ -1,0 +1,17 @@
+from faunaday.access.context import RequestContext
+from faunaday.identity.organisations.modules import get_default_modules, normalise_modules
+from faunaday.identity.organisations.schemas import OrganisationUpdate
+from faunaday.models.organisation import Organisation
+from faunaday.resources.merge import merge_update
+
+
+def update_organisation(
+    context: RequestContext, *, organisation: Organisation, update: OrganisationUpdate
+) -> None:
+    """A newly added business type turns its module on, unless the update lists the modules."""
+    previous_values = merge_update(context, organisation, update)
+    if "business_types" in previous_values and "modules" not in update.model_fields_set:
+        added_types = set(organisation.business_types) - set(previous_values["business_types"])
+        organisation.modules = normalise_modules(
+            [*organisation.modules, *get_default_modules(added_types)]
+        )

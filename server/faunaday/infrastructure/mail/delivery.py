@@ -1,0 +1,82 @@
+import logging
+from datetime import timedelta
+from email import policy
+from email.message import EmailMessage
+from email.utils import format_datetime
+
+from sqlalchemy import delete, select
+
+from faunaday.core.database import Database
+from faunaday.core.time import get_current_time
+from faunaday.infrastructure.mail.sender import MailSender
+from faunaday.infrastructure.mail.smtp import PermanentDeliveryError
+from faunaday.models.outbox_message import OutboxMessage
+
+logger = logging.getLogger(__name__)
+
+FIRST_RETRY_DELAY = timedelta(minutes=2)
+MAX_BACKOFF_EXPONENT = 7
+# By then every code in a message has expired, and a reminder is of no use.
+MAX_MESSAGE_AGE = timedelta(days=7)
+
+
+def deliver_pending_mail(database: Database, mail_sender: MailSender) -> None:
+    while (outbox_message := _claim_next_message(database)) is not None:
+        try:
+            mail_sender.send_message(_build_email_message(outbox_message))
+        except PermanentDeliveryError:
+            logger.warning("message_id=%s was refused permanently", outbox_message.id)
+        except OSError as error:
+            logger.warning(
+                "Delivery of message_id=%s failed: %s", outbox_message.id, type(error).__name__
+            )
+            continue
+        with database.begin_write() as db_session:
+            db_session.execute(delete(OutboxMessage).where(OutboxMessage.id == outbox_message.id))
+
+
+def delete_expired_mail(database: Database) -> None:
+    oldest_creation_time = get_current_time() - MAX_MESSAGE_AGE
+    with database.begin_write() as db_session:
+        db_session.execute(
+            delete(OutboxMessage).where(OutboxMessage.created_at < oldest_creation_time)
+        )
+
+
+def _claim_next_message(database: Database) -> OutboxMessage | None:
+    """Move the message's next attempt into the future, so that no other worker sends it."""
+    statement = (
+        select(OutboxMessage)
+        .where(OutboxMessage.next_attempt_at <= get_current_time())
+        .order_by(OutboxMessage.next_attempt_at)
+        .limit(1)
+    )
+    with database.begin_write() as db_session:
+        outbox_message = db_session.scalar(statement.with_for_update(skip_locked=True))
+        if outbox_message is not None:
+            retry_delay = FIRST_RETRY_DELAY * 2 ** min(
+                outbox_message.attempt_count, MAX_BACKOFF_EXPONENT
+            )
+            outbox_message.next_attempt_at = get_current_time() + retry_delay
+            outbox_message.attempt_count += 1
+        return outbox_message
+
+
+def _build_email_message(outbox_message: OutboxMessage) -> EmailMessage:
+    message = EmailMessage(policy.default.clone(refold_source="none"))
+    message["To"] = outbox_message.recipient
+    message["Subject"] = outbox_message.subject
+    message["Date"] = format_datetime(outbox_message.created_at)
+    for header_name, header_value in outbox_message.headers.items():
+        if header_value.isascii() and header_value.isprintable():
+            # Folding would encode a long URL, and mail apps would then ignore it.
+            message.set_raw(header_name, header_value)
+        else:
+            message[header_name] = header_value
+    message.set_content(outbox_message.text_body)
+    message.add_alternative(outbox_message.html_body, subtype="html")
+    if outbox_message.calendar_body is not None:
+        message.add_attachment(
+            outbox_message.calendar_body, subtype="calendar", filename="appointment.ics"
+        )
+    return message

@@ -1,0 +1,56 @@
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+from sqlalchemy import insert
+from sqlalchemy.orm import Session
+
+from faunaday.models.outbox_message import OutboxMessage
+
+_templates = Environment(
+    loader=PackageLoader("faunaday.infrastructure.mail"),
+    autoescape=select_autoescape(),
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    auto_reload=False,
+)
+
+_INSERT_MESSAGE = insert(OutboxMessage)
+
+
+@dataclass(frozen=True)
+class MailLink:
+    label: str
+    url: str
+
+
+@dataclass(frozen=True)
+class Mail:
+    """Every string is plain text. The templates lay it out as text and as HTML."""
+
+    recipient: str
+    subject: str
+    paragraphs: Sequence[str]
+    code: str | None = None
+    action: MailLink | None = None
+    footer_link: MailLink | None = None
+    calendar_body: str | None = None
+    headers: dict[str, str] = field(default_factory=dict)
+
+
+def enqueue_mail(db_session: Session, mail: Mail) -> None:
+    """Add mail to the outbox. It is sent only if db_session commits."""
+    values = {
+        "recipient": mail.recipient,
+        "subject": _sanitise_subject(mail.subject),
+        "text_body": _templates.get_template("message.txt").render(mail=mail),
+        "html_body": _templates.get_template("message.html").render(mail=mail),
+        "calendar_body": mail.calendar_body,
+        "headers": mail.headers,
+    }
+    db_session.connection().execute(_INSERT_MESSAGE, values)
+
+
+def _sanitise_subject(subject: str) -> str:
+    """Remove what a name could use to add a header: line breaks, and RFC 2047 encoded words."""
+    return " ".join(subject.split()).replace("=?", "= ?")

@@ -1,0 +1,40 @@
+from typing import Any
+
+from fastapi.responses import HTMLResponse
+from jinja2 import Environment, PackageLoader, PrefixLoader, StrictUndefined
+
+from faunaday.core.time import to_local_date, to_local_datetime
+from faunaday.infrastructure.pages import formatting
+from faunaday.infrastructure.pages.static_files import build_static_url
+
+TEMPLATE_PACKAGES = {
+    "pages": "faunaday.infrastructure.pages",
+    "booking": "faunaday.online_booking",
+    "reminders": "faunaday.client_mail.reminders",
+    "support": "faunaday.support",
+}
+
+_templates = Environment(
+    loader=PrefixLoader(
+        {prefix: PackageLoader(package) for prefix, package in TEMPLATE_PACKAGES.items()}
+    ),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+_templates.globals["build_static_url"] = build_static_url
+_templates.filters.update(
+    format_date=formatting.format_date,
+    format_duration=formatting.format_duration,
+    format_short_date=formatting.format_short_date,
+    format_time=formatting.format_time,
+    to_local_date=to_local_date,
+    to_local_datetime=to_local_datetime,
+)
+
+
+def render_page(template_name: str, *, status_code: int = 200, **variables: Any) -> HTMLResponse:
+    """template_name starts with a key of TEMPLATE_PACKAGES: "booking/times.html"."""
+    content = _templates.get_template(template_name).render(variables)
+    return HTMLResponse(content, status_code)

@@ -1,0 +1,54 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import TypedDict
+from uuid import UUID
+
+from sqlalchemy import JSON, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+from faunaday.models.animal import Species
+
+
+class BookingRequestStatus(StrEnum):
+    PENDING = auto()
+    ACCEPTED = auto()
+    DECLINED = auto()
+    EXPIRED = auto()
+    # Withdrawn before an answer. After acceptance, the appointment holds the status.
+    CANCELLED = auto()
+
+
+class StoredRequestItem(TypedDict):
+    treatment_type_id: str
+    minutes: int
+
+
+class BookingRequest(SyncedRecord):
+    """A time that a visitor asked for on the booking page."""
+
+    __tablename__ = "booking_requests"
+    __table_args__ = (
+        create_scoped_index("sync_version"),
+        create_scoped_index("status"),
+        Index(None, "status", "expires_at"),
+    )
+
+    location_id: Mapped[UUID] = mapped_column(create_reference("locations"))
+    staff_user_id: Mapped[UUID]
+    start: Mapped[datetime]
+    end: Mapped[datetime]
+    items: Mapped[list[StoredRequestItem]] = mapped_column(JSON)
+    first_name: Mapped[str]
+    last_name: Mapped[str]
+    email: Mapped[str]
+    phone: Mapped[str | None]
+    # Set when the visitor asks for a home visit.
+    address: Mapped[str | None]
+    animal_name: Mapped[str]
+    species: Mapped[Species]
+    breed: Mapped[str | None]
+    notes: Mapped[str] = mapped_column(default="")
+    status: Mapped[BookingRequestStatus] = mapped_column(default=BookingRequestStatus.PENDING)
+    expires_at: Mapped[datetime]
+    appointment_id: Mapped[UUID | None] = mapped_column(create_reference("appointments"))

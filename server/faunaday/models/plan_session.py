@@ -1,0 +1,21 @@
+import datetime as dt
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+
+
+class PlanSession(SyncedRecord):
+    __tablename__ = "plan_sessions"
+    __table_args__ = (
+        create_scoped_index("sync_version"),
+        create_scoped_index("plan_id"),
+        create_scoped_index("appointment_id"),
+    )
+
+    plan_id: Mapped[UUID] = mapped_column(create_reference("treatment_plans"))
+    appointment_id: Mapped[UUID | None] = mapped_column(create_reference("appointments"))
+    date: Mapped[dt.date]
+    notes: Mapped[str] = mapped_column(default="")
+    done: Mapped[bool] = mapped_column(default=False)

@@ -1,0 +1,59 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import event
+from sqlalchemy.orm import Mapped, mapped_column
+
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+
+
+class StayKind(StrEnum):
+    BOARDING = auto()
+    DAYCARE = auto()
+
+
+class StayStatus(StrEnum):
+    RESERVED = auto()
+    IN = auto()
+    OUT = auto()
+    CANCELLED = auto()
+
+
+class Stay(SyncedRecord):
+    __tablename__ = "stays"
+    __table_args__ = (
+        create_scoped_index("sync_version"),
+        create_scoped_index("animal_id"),
+        create_scoped_index("box_id", "status"),
+        create_scoped_index("planned_out", "planned_in"),
+        create_scoped_index("checked_in_at"),
+        create_scoped_index("duration_days"),
+        create_scoped_index(
+            "checked_out_at", "checked_in_at", "planned_in", "planned_out", name="ix_stays_times"
+        ),
+    )
+
+    animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
+    box_id: Mapped[UUID] = mapped_column(create_reference("boxes"))
+    kind: Mapped[StayKind]
+    planned_in: Mapped[datetime]
+    planned_out: Mapped[datetime]
+    checked_in_at: Mapped[datetime | None]
+    checked_out_at: Mapped[datetime | None]
+    status: Mapped[StayStatus] = mapped_column(default=StayStatus.RESERVED)
+    care_notes: Mapped[str] = mapped_column(default="")
+    # Exceeds both the planned and the actual duration. Range queries bound their scan with it.
+    duration_days: Mapped[int]
+
+
+@event.listens_for(Stay, "before_insert")
+@event.listens_for(Stay, "before_update")
+def _store_duration(_mapper: object, _connection: object, stay: Stay) -> None:
+    duration = stay.planned_out - stay.planned_in
+    if stay.checked_in_at and stay.checked_out_at:
+        duration = max(duration, stay.checked_out_at - stay.checked_in_at)
+    stay.duration_days = duration.days + 1
+
+
+OPEN_STATUSES = (StayStatus.RESERVED, StayStatus.IN)

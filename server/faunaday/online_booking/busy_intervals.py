@@ -1,0 +1,54 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, union_all
+from sqlalchemy.orm import Session
+
+from faunaday.core.intervals import TimeInterval
+from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
+from faunaday.models.location import Location
+from faunaday.scheduling.appointments.queries import (
+    IS_OVERLAPPING_APPOINTMENT,
+    build_interval_parameters,
+)
+from faunaday.scheduling.time_off.queries import list_overlapping_time_off
+from faunaday.scheduling.time_off.rules import is_time_off_applicable
+
+_SELECT_BOOKED_TIMES = union_all(
+    select(Appointment.staff_user_id, Appointment.start, Appointment.end)
+    .filter_by(org_id=bindparam("org_id"), deleted_at=None)
+    .where(Appointment.staff_user_id.in_(bindparam("staff_user_ids")))
+    .where(Appointment.status != AppointmentStatus.CANCELLED, IS_OVERLAPPING_APPOINTMENT),
+    select(BookingRequest.staff_user_id, BookingRequest.start, BookingRequest.end)
+    .filter_by(org_id=bindparam("org_id"), deleted_at=None, status=BookingRequestStatus.PENDING)
+    .where(BookingRequest.staff_user_id.in_(bindparam("staff_user_ids"))),
+)
+
+
+def load_busy_intervals(
+    db_session: Session,
+    location: Location,
+    *,
+    staff_user_ids: Sequence[UUID],
+    interval: TimeInterval,
+) -> dict[UUID, list[TimeInterval]]:
+    """Return each member's appointments, pending requests and time off, at every location."""
+    intervals_by_user_id: dict[UUID, list[TimeInterval]] = {
+        user_id: [] for user_id in staff_user_ids
+    }
+    parameters = {
+        "org_id": location.org_id,
+        "staff_user_ids": staff_user_ids,
+        **build_interval_parameters(interval),
+    }
+    for user_id, start, end in db_session.execute(_SELECT_BOOKED_TIMES, parameters).all():
+        intervals_by_user_id[user_id].append(TimeInterval(start, end))
+
+    for time_off in list_overlapping_time_off(
+        db_session, org_id=location.org_id, interval=interval
+    ):
+        for user_id in staff_user_ids:
+            if is_time_off_applicable(time_off, location_id=location.id, staff_user_id=user_id):
+                intervals_by_user_id[user_id].append(TimeInterval(time_off.start, time_off.end))
+    return intervals_by_user_id

@@ -1,0 +1,126 @@
+"""Mail about booking requests.
+
+A visitor's email address is not verified, so mail to it repeats nothing that the visitor typed
+until staff have accepted the request.
+"""
+
+from collections.abc import Sequence
+
+from sqlalchemy.orm import Session
+
+from faunaday.config import Settings
+from faunaday.identity.memberships.owner_emails import build_reply_headers, list_owner_emails
+from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
+from faunaday.infrastructure.pages.formatting import format_date_time
+from faunaday.online_booking.calendar_file import build_calendar_file
+from faunaday.online_booking.catalogue import build_booking_path
+from faunaday.online_booking.links import build_status_path
+from faunaday.online_booking.summary import BookingSummary
+
+
+def enqueue_request_mail(db_session: Session, settings: Settings, summary: BookingSummary) -> None:
+    expiry_time = format_date_time(summary.request.expires_at, summary.location.timezone)
+    _enqueue_owner_mail(
+        db_session,
+        settings,
+        summary,
+        subject=f"New booking request for {summary.request.animal_name}",
+        paragraphs=[
+            f"{_format_visitor_name(summary)} has asked for a time at {summary.organisation.name}.",
+            _describe_booking(summary),
+            f"Accept or decline it on Home in Faunaday. It expires on {expiry_time}.",
+        ],
+    )
+
+
+def enqueue_cancellation_mail(
+    db_session: Session, settings: Settings, summary: BookingSummary
+) -> None:
+    _enqueue_owner_mail(
+        db_session,
+        settings,
+        summary,
+        subject=f"Booking cancelled for {summary.request.animal_name}",
+        paragraphs=[
+            f"{_format_visitor_name(summary)} has cancelled at {summary.organisation.name}.",
+            _describe_booking(summary),
+            "The time is free again.",
+        ],
+    )
+
+
+def enqueue_acceptance_mail(
+    db_session: Session, settings: Settings, summary: BookingSummary
+) -> None:
+    status_url = settings.public_url + build_status_path(summary.request, settings)
+    mail = Mail(
+        recipient=summary.request.email,
+        subject=f"Your booking with {summary.organisation.name} is confirmed",
+        paragraphs=[
+            f"Hi {summary.request.first_name}, {summary.request.animal_name} is booked in.",
+            _describe_booking(summary),
+            "Open the attached file to add it to your calendar.",
+        ],
+        action=MailLink("View or cancel your booking", status_url),
+        calendar_body=build_calendar_file(summary),
+        headers=build_reply_headers(db_session, org_id=summary.organisation.id),
+    )
+    enqueue_mail(db_session, mail)
+
+
+def enqueue_decline_mail(db_session: Session, settings: Settings, summary: BookingSummary) -> None:
+    _enqueue_not_booked_mail(
+        db_session,
+        settings,
+        summary,
+        subject=f"{summary.organisation.name} can’t take your booking",
+        reason=f"Sorry, {summary.organisation.name} has declined your request",
+    )
+
+
+def enqueue_expiry_mail(db_session: Session, settings: Settings, summary: BookingSummary) -> None:
+    _enqueue_not_booked_mail(
+        db_session,
+        settings,
+        summary,
+        subject=f"Your booking request to {summary.organisation.name} has expired",
+        reason=f"Sorry, {summary.organisation.name} wasn’t able to answer your request",
+    )
+
+
+def _enqueue_not_booked_mail(
+    db_session: Session, settings: Settings, summary: BookingSummary, *, subject: str, reason: str
+) -> None:
+    start_time = format_date_time(summary.start, summary.location.timezone)
+    booking_url = settings.public_url + build_booking_path(summary.organisation)
+    mail = Mail(
+        recipient=summary.request.email,
+        subject=subject,
+        paragraphs=[f"{reason} for {start_time}.", "Nothing has been booked."],
+        action=MailLink("Choose another time", booking_url),
+    )
+    enqueue_mail(db_session, mail)
+
+
+def _enqueue_owner_mail(
+    db_session: Session,
+    settings: Settings,
+    summary: BookingSummary,
+    *,
+    subject: str,
+    paragraphs: Sequence[str],
+) -> None:
+    has_web_app = settings.web_app_directory is not None
+    action = MailLink("Open Faunaday", f"{settings.public_url}/app/") if has_web_app else None
+    for email in list_owner_emails(db_session, org_id=summary.organisation.id):
+        enqueue_mail(db_session, Mail(email, subject, paragraphs, action=action))
+
+
+def _format_visitor_name(summary: BookingSummary) -> str:
+    return f"{summary.request.first_name} {summary.request.last_name}".strip()
+
+
+def _describe_booking(summary: BookingSummary) -> str:
+    start_time = format_date_time(summary.start, summary.location.timezone)
+    treatment_names = ", ".join(summary.treatment_names)
+    return f"{summary.request.animal_name}: {treatment_names}\n{start_time}\n{summary.address}"

@@ -1,0 +1,145 @@
+"""The steps of a booking request. Each keeps the earlier choices in its URL."""
+
+from collections.abc import Mapping
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Form, Query, Response
+from pydantic import ValidationError
+from sqlalchemy.orm import Session
+
+from faunaday.core.dependencies import AppSettings, ClientAddress, ReadDatabase, TaskDatabase
+from faunaday.core.errors import ConflictError, InvalidFieldError, RateLimitError
+from faunaday.core.fields import Instant, LocalDate, Name
+from faunaday.core.tokens import generate_opaque_token
+from faunaday.infrastructure.pages.rendering import render_page
+from faunaday.infrastructure.pages.routing import FormValues, create_page_router, redirect_to_page
+from faunaday.models.animal import Species
+from faunaday.online_booking.availability import find_free_slot, list_nearest_starts
+from faunaday.online_booking.catalogue import MAX_TREATMENT_COUNT, Selection, load_catalogue
+from faunaday.online_booking.links import build_status_path
+from faunaday.online_booking.month_view import build_month_view
+from faunaday.online_booking.parameters import SelectionParameters, SelectionQuery, load_selection
+from faunaday.online_booking.submission import submit_request
+from faunaday.online_booking.visitor_form import (
+    NOTES_MAX_LENGTH,
+    VisitorDetails,
+    describe_field_errors,
+)
+
+router = create_page_router("/book/{slug}")
+
+
+@router.get("")
+def show_first_step(parameters: SelectionQuery, database: ReadDatabase) -> Response:
+    with database.begin_read() as db_session:
+        return _render_first_step(db_session, parameters)
+
+
+@router.get("/times")
+def show_times(
+    parameters: SelectionQuery,
+    database: ReadDatabase,
+    requested_date: Annotated[LocalDate | None, Query(alias="date")] = None,
+    month: LocalDate | None = None,
+) -> Response:
+    with database.begin_read() as db_session:
+        try:
+            selection = load_selection(db_session, parameters)
+        except InvalidFieldError:
+            return _render_first_step(db_session, parameters, is_selection_invalid=True)
+        view = build_month_view(db_session, selection, requested_date=requested_date, month=month)
+    return render_page("booking/times.html", selection=selection, view=view)
+
+
+@router.get("/details")
+def show_details_form(
+    parameters: SelectionQuery, start: Instant, database: ReadDatabase
+) -> Response:
+    with database.begin_read() as db_session:
+        try:
+            selection = load_selection(db_session, parameters)
+        except InvalidFieldError:
+            return _render_first_step(db_session, parameters, is_selection_invalid=True)
+        return _render_details_form(db_session, selection, start, {"species": Species.DOG})
+
+
+@router.post("/details")
+def submit_details_form(
+    parameters: SelectionQuery,
+    start: Annotated[Instant, Form()],
+    form_key: Annotated[Name, Form(alias="formKey")],
+    values: FormValues,
+    client_address: ClientAddress,
+    database: TaskDatabase,
+    settings: AppSettings,
+) -> Response:
+    with database.begin_read() as db_session:
+        try:
+            selection = load_selection(db_session, parameters)
+            details = VisitorDetails.model_validate(values)
+        except InvalidFieldError:
+            return _render_first_step(db_session, parameters, is_selection_invalid=True)
+        except ValidationError as error:
+            field_errors = describe_field_errors(error)
+            return _render_details_form(db_session, selection, start, values, 422, field_errors)
+
+    try:
+        with database.begin_write() as db_session:
+            request = submit_request(
+                db_session,
+                settings,
+                selection=selection,
+                start=start,
+                details=details,
+                form_key=form_key,
+                client_address=client_address,
+            )
+    except (ConflictError, RateLimitError) as error:
+        with database.begin_read() as db_session:
+            response = _render_details_form(db_session, selection, start, values, error.status_code)
+        response.headers.update(error.headers or {})
+        return response
+    return redirect_to_page(build_status_path(request, settings))
+
+
+def _render_first_step(
+    db_session: Session, parameters: SelectionParameters, *, is_selection_invalid: bool = False
+) -> Response:
+    catalogue = load_catalogue(db_session, slug=parameters.slug)
+    location = catalogue.find_location(parameters.location_id)
+    return render_page(
+        "booking/locations.html" if location is None else "booking/treatments.html",
+        status_code=422 if is_selection_invalid else 200,
+        catalogue=catalogue,
+        location=location,
+        selected_ids=parameters.treatment_type_ids,
+        is_selection_invalid=is_selection_invalid,
+        max_treatment_count=MAX_TREATMENT_COUNT,
+    )
+
+
+def _render_details_form(
+    db_session: Session,
+    selection: Selection,
+    start: datetime,
+    values: Mapping[str, str],
+    status_code: int = 200,
+    field_errors: Mapping[str, str] | None = None,
+) -> Response:
+    """If start is no longer free, the form offers the nearest times instead."""
+    is_start_free = find_free_slot(db_session, selection, start) is not None
+    return render_page(
+        "booking/details.html",
+        status_code=status_code,
+        selection=selection,
+        start=start,
+        is_start_free=is_start_free,
+        nearest_starts=[] if is_start_free else list_nearest_starts(db_session, selection, start),
+        is_rate_limited=status_code == RateLimitError.status_code,
+        values=values,
+        field_errors=field_errors or {},
+        form_key=generate_opaque_token(),
+        all_species=list(Species),
+        notes_max_length=NOTES_MAX_LENGTH,
+    )

@@ -1,0 +1,59 @@
+"""The pages behind a visitor's private link. Only a POST cancels: mail scanners follow links."""
+
+from typing import Annotated
+
+from fastapi import Depends, Response
+
+from faunaday.core.dependencies import AppSettings, ReadDatabase, WriteDatabase
+from faunaday.infrastructure.pages.rendering import render_page
+from faunaday.infrastructure.pages.routing import create_page_router, redirect_to_page
+from faunaday.online_booking.calendar_file import build_calendar_file
+from faunaday.online_booking.catalogue import build_booking_path
+from faunaday.online_booking.links import build_status_path, get_linked_request
+from faunaday.online_booking.service import cancel_booking
+from faunaday.online_booking.summary import BookingState, BookingSummary, load_summary
+
+router = create_page_router("/bookings/{token}")
+
+
+def get_linked_summary(token: str, database: ReadDatabase, settings: AppSettings) -> BookingSummary:
+    with database.begin_read() as db_session:
+        return load_summary(db_session, get_linked_request(db_session, settings, token=token))
+
+
+LinkedSummary = Annotated[BookingSummary, Depends(get_linked_summary)]
+
+
+@router.get("")
+def show_booking_status(summary: LinkedSummary, settings: AppSettings) -> Response:
+    return render_page(
+        "booking/status.html",
+        summary=summary,
+        status_path=build_status_path(summary.request, settings),
+        booking_path=build_booking_path(summary.organisation),
+    )
+
+
+@router.get("/appointment.ics")
+def download_calendar_file(summary: LinkedSummary, settings: AppSettings) -> Response:
+    if summary.state != BookingState.CONFIRMED:
+        return redirect_to_page(build_status_path(summary.request, settings))
+    return Response(build_calendar_file(summary), media_type="text/calendar")
+
+
+@router.get("/cancel")
+def show_cancellation_form(summary: LinkedSummary, settings: AppSettings) -> Response:
+    status_path = build_status_path(summary.request, settings)
+    if not summary.is_cancellable:
+        return redirect_to_page(status_path)
+    return render_page("booking/cancel.html", summary=summary, status_path=status_path)
+
+
+@router.post("/cancel")
+def submit_cancellation_form(
+    token: str, database: WriteDatabase, settings: AppSettings
+) -> Response:
+    with database.begin_write() as db_session:
+        request = get_linked_request(db_session, settings, token=token)
+        cancel_booking(db_session, settings, request=request)
+    return redirect_to_page(build_status_path(request, settings))

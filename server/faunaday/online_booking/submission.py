@@ -1,0 +1,109 @@
+"""Turns a visitor's form into a booking request."""
+
+from datetime import datetime, timedelta
+from uuid import UUID, uuid5
+
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm import Session
+
+from faunaday.config import Settings
+from faunaday.core.errors import ConflictError, RateLimitError
+from faunaday.core.sync_versions import lock_organisation
+from faunaday.core.time import get_current_time
+from faunaday.infrastructure.rate_limits.limiter import RateLimit, consume_attempt
+from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
+from faunaday.online_booking.availability import find_free_slot
+from faunaday.online_booking.catalogue import Selection
+from faunaday.online_booking.notifications import enqueue_request_mail
+from faunaday.online_booking.summary import BookingSummary
+from faunaday.online_booking.visitor_form import VisitorDetails
+
+REQUEST_LIFETIME = timedelta(days=3)
+MAX_PENDING_REQUESTS_PER_EMAIL = 4
+SUBMISSION_LIMIT = RateLimit("booking_submission", max_attempts=10, window=timedelta(hours=1))
+
+_SELECT_REQUEST = select(BookingRequest).filter_by(id=bindparam("id"))
+_COUNT_PENDING_REQUESTS = (
+    select(func.count())
+    .select_from(BookingRequest)
+    .filter_by(
+        org_id=bindparam("org_id"), status=BookingRequestStatus.PENDING, email=bindparam("email")
+    )
+)
+
+
+def submit_request(
+    db_session: Session,
+    settings: Settings,
+    *,
+    selection: Selection,
+    start: datetime,
+    details: VisitorDetails,
+    form_key: str,
+    client_address: str,
+) -> BookingRequest:
+    """Create a request and tell the owners.
+
+    form_key identifies one rendering of the form. Submitting that form again with the same input,
+    as a double tap does, returns the request that it already created.
+    """
+    org_id = selection.location.org_id
+    lock_organisation(db_session, org_id)
+    request_id = uuid5(org_id, f"{form_key} {start.isoformat()} {details.model_dump_json()}")
+    if (existing_request := db_session.scalar(_SELECT_REQUEST, {"id": request_id})) is not None:
+        return existing_request
+
+    consume_attempt(db_session, SUBMISSION_LIMIT, f"{org_id}:{client_address}")
+    _check_pending_request_count(db_session, org_id=org_id, email=details.email)
+    request = create_request(
+        db_session, request_id=request_id, selection=selection, start=start, details=details
+    )
+    summary = BookingSummary(
+        request=request,
+        appointment=None,
+        organisation=selection.catalogue.organisation,
+        location=selection.location,
+        treatment_names=[treatment_type.name for treatment_type in selection.treatment_types],
+    )
+    enqueue_request_mail(db_session, settings, summary)
+    return request
+
+
+def create_request(
+    db_session: Session,
+    *,
+    request_id: UUID,
+    selection: Selection,
+    start: datetime,
+    details: VisitorDetails,
+) -> BookingRequest:
+    slot = find_free_slot(db_session, selection, start)
+    if slot is None:
+        raise ConflictError("slot_unavailable", f"start={start.isoformat()} is not a free slot")
+    request = BookingRequest(
+        id=request_id,
+        org_id=selection.location.org_id,
+        location_id=selection.location.id,
+        staff_user_id=slot.staff_user_id,
+        start=start,
+        end=start + selection.duration,
+        items=[
+            {"treatment_type_id": str(treatment_type.id), "minutes": treatment_type.default_minutes}
+            for treatment_type in selection.treatment_types
+        ],
+        expires_at=min(start, get_current_time() + REQUEST_LIFETIME),
+        **details.model_dump(),
+    )
+    db_session.add(request)
+    return request
+
+
+def _check_pending_request_count(db_session: Session, *, org_id: UUID, email: str) -> None:
+    parameters = {"org_id": org_id, "email": email}
+    pending_count = db_session.scalars(_COUNT_PENDING_REQUESTS, parameters).one()
+    if pending_count >= MAX_PENDING_REQUESTS_PER_EMAIL:
+        raise RateLimitError(
+            "rate_limited",
+            f"email has pending_count={pending_count} booking requests",
+            headers={"Retry-After": str(SUBMISSION_LIMIT.window.seconds)},
+        )

@@ -1,0 +1,29 @@
+from datetime import date
+from uuid import UUID
+
+from faunaday.core.schemas import RecordRead
+from faunaday.models.animal import Sex, Species
+
+
+class AnimalRead(RecordRead):
+    client_id: UUID | None
+    name: str
+    species: Species
+    breed: str | None
+    sex: Sex
+    birth_date: date | None
+    microchip: str | None
+    weight_kg: float | None
+    notes: str
+    alert_text: str | None
+    is_neutered: bool | None
+    coat_color: str | None
+    vet_contact: str | None
+    deceased_on: date | None
+    registration_number: str | None
+    is_external: bool
+    handed_over_on: date | None
+    dam_id: UUID | None
+    sire_id: UUID | None
+    profile_media_id: UUID | None
+    litter_id: UUID | None

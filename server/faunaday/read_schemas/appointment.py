@@ -1,0 +1,24 @@
+from datetime import datetime
+from uuid import UUID
+
+from faunaday.core.schemas import ApiModel, RecordRead
+from faunaday.models.appointment import AppointmentPlace, AppointmentStatus
+
+
+class AppointmentItemRead(ApiModel):
+    treatment_type_id: UUID
+    minutes: int
+    order: int
+
+
+class AppointmentRead(RecordRead):
+    location_id: UUID
+    animal_id: UUID
+    staff_user_id: UUID
+    start: datetime
+    end: datetime
+    place: AppointmentPlace
+    address: str | None
+    status: AppointmentStatus
+    notes: str
+    items: list[AppointmentItemRead]

@@ -1,0 +1,27 @@
+from datetime import datetime
+from uuid import UUID
+
+from faunaday.core.schemas import RecordRead
+from faunaday.models.animal import Species
+from faunaday.models.booking_request import BookingRequestStatus
+from faunaday.scheduling.appointments.schemas import AppointmentItemInput
+
+
+class BookingRequestRead(RecordRead):
+    location_id: UUID
+    staff_user_id: UUID
+    start: datetime
+    end: datetime
+    items: list[AppointmentItemInput]
+    first_name: str
+    last_name: str
+    email: str
+    phone: str | None
+    address: str | None
+    animal_name: str
+    species: Species
+    breed: str | None
+    notes: str
+    status: BookingRequestStatus
+    expires_at: datetime
+    appointment_id: UUID | None

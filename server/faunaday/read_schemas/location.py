@@ -1,0 +1,23 @@
+from typing import Annotated
+
+from pydantic import Field, StringConstraints
+
+from faunaday.core.schemas import ApiModel, RecordRead
+from faunaday.models.location import HoursKind
+
+ClockTime = Annotated[str, StringConstraints(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
+
+
+class HoursRule(ApiModel):
+    kind: HoursKind
+    weekday: int = Field(ge=0, le=6, description="0 is Monday.")
+    from_time: ClockTime = Field(alias="from")
+    to_time: ClockTime = Field(alias="to")
+
+
+class LocationRead(RecordRead):
+    name: str
+    timezone: str
+    address: str | None
+    allow_same_day_changeover: bool
+    hours_rules: list[HoursRule]

@@ -1,0 +1,15 @@
+from uuid import UUID
+
+from faunaday.core.enums import Permission, Role
+from faunaday.core.schemas import RecordRead
+from faunaday.models.membership import MembershipStatus
+
+
+class MembershipRead(RecordRead):
+    user_id: UUID
+    display_name: str
+    email: str
+    role: Role
+    permissions: list[Permission]
+    status: MembershipStatus
+    is_bookable_online: bool

@@ -1,0 +1,15 @@
+from uuid import UUID
+
+from faunaday.core.enums import Module
+from faunaday.core.schemas import RecordRead
+from faunaday.models.organisation import BusinessType
+
+
+class OrganisationRead(RecordRead):
+    name: str
+    business_types: list[BusinessType]
+    modules: list[Module]
+    booking_slug: str
+    is_online_booking_enabled: bool
+    are_reminders_enabled: bool
+    created_by: UUID

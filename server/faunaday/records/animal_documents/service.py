@@ -1,0 +1,120 @@
+"""The animal's record for its client. It omits notes and alerts, which are written for staff."""
+
+from datetime import date
+from functools import partial
+
+from faunaday.access.context import RequestContext
+from faunaday.core.enums import Permission
+from faunaday.core.time import get_current_time, to_local_date
+from faunaday.identity.organisations.letterhead import get_letterhead
+from faunaday.infrastructure.documents.formatting import format_date
+from faunaday.infrastructure.documents.pdf import PdfDocument
+from faunaday.infrastructure.documents.pdf_table import Column
+from faunaday.models.animal import Animal
+from faunaday.models.health_record import HealthRecord, HealthRecordKind
+from faunaday.models.weight_entry import WeightEntry
+from faunaday.records.animal_documents.pedigree import create_pedigree_chart, list_generations
+from faunaday.records.animals.labels import fetch_client_name, get_sex_label, get_species_label
+from faunaday.resources.records import select_active_records
+
+_HEALTH_KIND_LABELS = {
+    HealthRecordKind.VACCINATION: "Vaccination",
+    HealthRecordKind.PARASITE_TREATMENT: "Parasite treatment",
+}
+_HEALTH_COLUMNS = [
+    Column("Given", weight=3),
+    Column("Vaccine or product", weight=5),
+    Column("Type", weight=4),
+    Column("Batch", weight=3),
+    Column("Next due", weight=3),
+]
+_WEIGHT_COLUMN_COUNT = 6
+
+
+def render_animal_pdf(context: RequestContext, *, animal: Animal) -> bytes:
+    letterhead = get_letterhead(context)
+    today = to_local_date(get_current_time(), letterhead.timezone)
+    document = PdfDocument(
+        letterhead, title=animal.name, subtitle=f"Animal record, issued {format_date(today)}"
+    )
+    _add_details(document, context, animal)
+    if Permission.BREEDING in context.permissions and (animal.dam_id or animal.sire_id):
+        document.add_heading("Pedigree")
+        document.add_figure(partial(create_pedigree_chart, list_generations(context, animal)))
+    _add_health_records(document, context, animal)
+    _add_weights(document, context, animal)
+    return document.render_pdf()
+
+
+def _add_details(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
+    handed_over_on = animal.handed_over_on if Permission.BREEDING in context.permissions else None
+    document.add_facts(
+        [
+            ("Species", get_species_label(animal.species)),
+            ("Breed", animal.breed),
+            ("Sex", get_sex_label(animal.sex)),
+            ("Neutered", "Yes" if animal.is_neutered else None),
+            ("Colour", animal.coat_color),
+            ("Born", _format_optional_date(animal.birth_date)),
+            ("Died", _format_optional_date(animal.deceased_on)),
+            ("Weight", _format_weight(animal.weight_kg) if animal.weight_kg else None),
+            ("Microchip", animal.microchip),
+            ("Registration number", animal.registration_number),
+            ("Owner", fetch_client_name(context, animal)),
+            ("Handed over", _format_optional_date(handed_over_on)),
+        ],
+        column_count=4,
+    )
+
+
+def _add_health_records(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
+    records = context.db_session.scalars(
+        select_active_records(context, HealthRecord)
+        .where(HealthRecord.animal_id == animal.id)
+        .order_by(HealthRecord.given_on, HealthRecord.created_at, HealthRecord.id)
+    ).all()
+    document.add_heading("Vaccinations and parasite treatments")
+    if not records:
+        document.add_note("None recorded.")
+        return
+
+    # A later dose of the same name supersedes the due date of an earlier one.
+    latest_records = {record.normalised_name: record for record in records}
+    rows = [
+        (
+            format_date(record.given_on),
+            record.name,
+            _HEALTH_KIND_LABELS[record.kind],
+            record.batch_number,
+            _format_optional_date(record.next_due_on)
+            if record is latest_records[record.normalised_name]
+            else None,
+        )
+        for record in records
+    ]
+    document.add_table(_HEALTH_COLUMNS, rows)
+
+
+def _add_weights(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
+    entries = context.db_session.scalars(
+        select_active_records(context, WeightEntry)
+        .where(WeightEntry.animal_id == animal.id)
+        .order_by(WeightEntry.measured_on, WeightEntry.created_at, WeightEntry.id)
+    ).all()
+    if entries:
+        document.add_heading("Weights")
+        document.add_facts(
+            [
+                (format_date(entry.measured_on), _format_weight(entry.weight_kg))
+                for entry in entries
+            ],
+            column_count=_WEIGHT_COLUMN_COUNT,
+        )
+
+
+def _format_optional_date(local_date: date | None) -> str | None:
+    return format_date(local_date) if local_date else None
+
+
+def _format_weight(weight_kg: float) -> str:
+    return f"{round(weight_kg * 1000)} g" if weight_kg < 1 else f"{round(weight_kg, 3):g} kg"

@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from faunaday.core.fields import (
+    LocalDate,
+    LongText,
+    Name,
+    OptionalLineText,
+    OptionalShortText,
+    WeightKg,
+)
+from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdate
+from faunaday.models.animal import Sex, Species
+
+
+class OptionalAnimalFields(ApiModel):
+    client_id: UUID | None = None
+    breed: OptionalShortText = None
+    sex: Sex = Sex.UNKNOWN
+    birth_date: LocalDate | None = None
+    microchip: OptionalShortText = None
+    weight_kg: WeightKg | None = None
+    notes: LongText = ""
+    alert_text: OptionalLineText = None
+    is_neutered: bool | None = None
+    coat_color: OptionalShortText = None
+    vet_contact: OptionalLineText = None
+    deceased_on: LocalDate | None = None
+    registration_number: OptionalShortText = None
+    is_external: bool = False
+    handed_over_on: LocalDate | None = None
+    dam_id: UUID | None = None
+    sire_id: UUID | None = None
+    profile_media_id: UUID | None = None
+    litter_id: UUID | None = None
+
+
+class AnimalCreate(OptionalAnimalFields, RecordCreate):
+    name: Name
+    species: Species
+
+
+class AnimalUpdate(OptionalAnimalFields, RecordUpdate):
+    name: Name = UNCHANGED
+    species: Species = UNCHANGED

@@ -1,0 +1,84 @@
+from collections.abc import Collection
+
+from faunaday.access.authorisation import check_access
+from faunaday.access.context import RequestContext
+from faunaday.core.access_rules import BREEDING_ACCESS
+from faunaday.core.enums import Module
+from faunaday.core.errors import InvalidFieldError
+from faunaday.models.animal import BREEDING_FIELDS, Animal
+from faunaday.models.client import Client
+from faunaday.models.litter import Litter
+from faunaday.models.media import Media, MediaKind
+from faunaday.records.animals.parent_checks import (
+    check_ancestry,
+    check_distinct_parents,
+    check_parent_sex,
+)
+from faunaday.records.animals.rules import ParentRole
+from faunaday.records.animals.schemas import AnimalCreate, AnimalUpdate
+from faunaday.resources.merge import merge_update
+from faunaday.resources.records import add_record, get_active_record, get_record
+
+# Every member reads is_external, which keeps ancestors out of the lists of animals.
+_RESTRICTED_FIELDS = BREEDING_FIELDS | {"is_external"}
+
+
+def create_animal(context: RequestContext, *, values: AnimalCreate) -> Animal:
+    animal = Animal(**values.model_dump())
+    changed_fields = {"client_id", *values.model_dump(exclude_defaults=True)}
+    _check_field_access(context, changed_fields)
+    _check_values(context, animal, changed_fields=changed_fields)
+    return add_record(context, animal)
+
+
+def update_animal(context: RequestContext, *, animal: Animal, update: AnimalUpdate) -> None:
+    # A field that is sent unchanged still gets a timestamp, and its answer would confirm a guess.
+    _check_field_access(context, update.model_fields_set)
+    previous_values = merge_update(context, animal, update)
+    _check_values(context, animal, changed_fields=previous_values)
+
+
+def _check_values(
+    context: RequestContext, animal: Animal, *, changed_fields: Collection[str]
+) -> None:
+    if "client_id" in changed_fields:
+        _check_client(context, animal)
+    _check_parents(context, animal, changed_fields=changed_fields)
+    if "litter_id" in changed_fields and animal.litter_id:
+        get_active_record(context, Litter, animal.litter_id)
+    if "profile_media_id" in changed_fields and animal.profile_media_id:
+        media = get_active_record(context, Media, animal.profile_media_id)
+        if media.animal_id != animal.id or media.kind != MediaKind.PHOTO:
+            raise InvalidFieldError(
+                "profileMediaId", f"media_id={media.id} is not a photo of animal_id={animal.id}"
+            )
+
+
+def _check_field_access(context: RequestContext, field_names: Collection[str]) -> None:
+    if not _RESTRICTED_FIELDS.isdisjoint(field_names):
+        check_access(context, BREEDING_ACCESS)
+
+
+def _check_client(context: RequestContext, animal: Animal) -> None:
+    if animal.client_id is not None:
+        get_active_record(context, Client, animal.client_id)
+    elif Module.BREEDING not in context.organisation.modules:
+        raise InvalidFieldError("clientId", "clientId is required without module=breeding")
+
+
+def _check_parents(
+    context: RequestContext, animal: Animal, *, changed_fields: Collection[str]
+) -> None:
+    # Not get_active_record: a deleted animal remains the parent of its young.
+    new_parents = {}
+    if "dam_id" in changed_fields and animal.dam_id:
+        new_parents[ParentRole.DAM] = get_record(context, Animal, animal.dam_id)
+    if "sire_id" in changed_fields and animal.sire_id:
+        new_parents[ParentRole.SIRE] = get_record(context, Animal, animal.sire_id)
+    if not new_parents:
+        return
+
+    check_ancestry(context, animal)
+    check_distinct_parents(animal)
+    for role, parent in new_parents.items():
+        check_parent_sex(role, parent)

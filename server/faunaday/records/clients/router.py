@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
+from faunaday.models.client import Client
+from faunaday.read_schemas.client import ClientRead
+from faunaday.records.clients.schemas import ClientCreate, ClientUpdate
+from faunaday.resources.idempotency import complete_write
+from faunaday.resources.merge import merge_update
+from faunaday.resources.pagination import Page, PageQuery, fetch_page
+from faunaday.resources.records import (
+    add_record,
+    get_active_record,
+    get_record,
+    select_active_records,
+)
+
+router = APIRouter(prefix="/clients", tags=["clients"])
+
+
+@router.get("")
+def list_clients(context: CalendarReadContext, page: PageQuery) -> Page[ClientRead]:
+    return fetch_page(context, select_active_records(context, Client), page, ClientRead)
+
+
+@router.get("/{client_id}")
+def get_client(client_id: UUID, context: CalendarReadContext) -> ClientRead:
+    return ClientRead.model_validate(get_record(context, Client, client_id))
+
+
+@router.post("", status_code=201)
+def create_client(body: ClientCreate, context: CalendarWriteContext) -> ClientRead:
+    client = add_record(context, Client(**body.model_dump()))
+    return complete_write(context, client, ClientRead)
+
+
+@router.patch("/{client_id}")
+def update_client(client_id: UUID, body: ClientUpdate, context: CalendarWriteContext) -> ClientRead:
+    client = get_active_record(context, Client, client_id)
+    merge_update(context, client, body)
+    return complete_write(context, client, ClientRead)

@@ -1,0 +1,59 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
+from faunaday.core.query_filters import AnimalIdFilter
+from faunaday.models.health_record import HealthRecord
+from faunaday.read_schemas.health_record import HealthRecordRead
+from faunaday.records.health_records import service
+from faunaday.records.health_records.schemas import HealthRecordCreate, HealthRecordUpdate
+from faunaday.resources.idempotency import complete_write
+from faunaday.resources.pagination import Page, PageQuery, fetch_page
+from faunaday.resources.records import (
+    get_active_record,
+    get_record,
+    mark_deleted,
+    select_active_records,
+)
+
+router = APIRouter(prefix="/health-records", tags=["health records"])
+
+
+@router.get("")
+def list_health_records(
+    context: CalendarReadContext, page: PageQuery, animal_id: AnimalIdFilter = None
+) -> Page[HealthRecordRead]:
+    statement = select_active_records(context, HealthRecord)
+    if animal_id is not None:
+        statement = statement.where(HealthRecord.animal_id == animal_id)
+    return fetch_page(context, statement, page, HealthRecordRead)
+
+
+@router.get("/{health_record_id}")
+def get_health_record(health_record_id: UUID, context: CalendarReadContext) -> HealthRecordRead:
+    return HealthRecordRead.model_validate(get_record(context, HealthRecord, health_record_id))
+
+
+@router.post("", status_code=201)
+def create_health_record(
+    body: HealthRecordCreate, context: CalendarWriteContext
+) -> HealthRecordRead:
+    health_record = service.create_health_record(context, values=body)
+    return complete_write(context, health_record, HealthRecordRead)
+
+
+@router.patch("/{health_record_id}")
+def update_health_record(
+    health_record_id: UUID, body: HealthRecordUpdate, context: CalendarWriteContext
+) -> HealthRecordRead:
+    health_record = get_active_record(context, HealthRecord, health_record_id)
+    service.update_health_record(context, health_record=health_record, update=body)
+    return complete_write(context, health_record, HealthRecordRead)
+
+
+@router.delete("/{health_record_id}")
+def delete_health_record(health_record_id: UUID, context: CalendarWriteContext) -> HealthRecordRead:
+    health_record = get_record(context, HealthRecord, health_record_id)
+    mark_deleted(health_record)
+    return complete_write(context, health_record, HealthRecordRead)

@@ -1,0 +1,31 @@
+from faunaday.access.context import RequestContext
+from faunaday.core.errors import InvalidFieldError
+from faunaday.models.animal import Animal
+from faunaday.models.health_record import HealthRecord
+from faunaday.records.health_records.schemas import HealthRecordCreate, HealthRecordUpdate
+from faunaday.resources.merge import merge_update
+from faunaday.resources.records import add_record, get_active_record
+
+
+def create_health_record(context: RequestContext, *, values: HealthRecordCreate) -> HealthRecord:
+    health_record = HealthRecord(**values.model_dump())
+    _check_values(context, health_record)
+    return add_record(context, health_record)
+
+
+def update_health_record(
+    context: RequestContext, *, health_record: HealthRecord, update: HealthRecordUpdate
+) -> None:
+    merge_update(context, health_record, update)
+    _check_values(context, health_record)
+
+
+def _check_values(context: RequestContext, health_record: HealthRecord) -> None:
+    get_active_record(context, Animal, health_record.animal_id)
+    given_on, next_due_on = health_record.given_on, health_record.next_due_on
+    if next_due_on is not None and next_due_on <= given_on:
+        raise InvalidFieldError(
+            "nextDueOn",
+            f"nextDueOn={next_due_on} must be after givenOn={given_on}",
+            code="invalid_next_due_date",
+        )

@@ -1,0 +1,36 @@
+"""The blocking steps of POST /media. The file is written before the write lock is taken."""
+
+from faunaday.access.authorisation import open_read_context, open_write_context
+from faunaday.access.context import Caller
+from faunaday.config import Settings
+from faunaday.core.access_rules import CALENDAR_ACCESS
+from faunaday.core.database import Database
+from faunaday.core.errors import ApiError
+from faunaday.infrastructure.file_storage import remove_file, store_file
+from faunaday.read_schemas.media import MediaRead
+from faunaday.records.media.multipart import Upload
+from faunaday.records.media.service import complete_upload
+from faunaday.resources.idempotency import ReplayedWriteError, complete_write
+
+
+def authorise_upload(database: Database, caller: Caller) -> None:
+    """Refuse a caller without access before any of the body is read."""
+    with open_read_context(database, caller, CALENDAR_ACCESS):
+        pass
+
+
+def save_upload(
+    database: Database, settings: Settings, caller: Caller, upload: Upload
+) -> MediaRead:
+    stored_file = store_file(settings, org_id=caller.org_id, source=upload.file)
+    try:
+        with open_write_context(database, caller, CALENDAR_ACCESS) as context:
+            media = complete_upload(context, values=upload.values, stored_file=stored_file)
+            result = complete_write(context, media, MediaRead)
+    # After any other error the commit may have succeeded, so the cleanup job decides.
+    except (ApiError, ReplayedWriteError):
+        remove_file(settings, stored_file)
+        raise
+    if result.path != stored_file.path:
+        remove_file(settings, stored_file)
+    return result

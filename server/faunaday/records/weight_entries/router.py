@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
+from faunaday.core.query_filters import AnimalIdFilter
+from faunaday.models.weight_entry import WeightEntry
+from faunaday.read_schemas.weight_entry import WeightEntryRead
+from faunaday.records.weight_entries import service
+from faunaday.records.weight_entries.schemas import WeightEntryCreate, WeightEntryUpdate
+from faunaday.resources.idempotency import complete_write
+from faunaday.resources.pagination import Page, PageQuery, fetch_page
+from faunaday.resources.records import get_active_record, get_record, select_active_records
+
+router = APIRouter(prefix="/weight-entries", tags=["weight entries"])
+
+
+@router.get("")
+def list_weight_entries(
+    context: CalendarReadContext, page: PageQuery, animal_id: AnimalIdFilter = None
+) -> Page[WeightEntryRead]:
+    statement = select_active_records(context, WeightEntry)
+    if animal_id is not None:
+        statement = statement.where(WeightEntry.animal_id == animal_id)
+    return fetch_page(context, statement, page, WeightEntryRead)
+
+
+@router.get("/{weight_entry_id}")
+def get_weight_entry(weight_entry_id: UUID, context: CalendarReadContext) -> WeightEntryRead:
+    return WeightEntryRead.model_validate(get_record(context, WeightEntry, weight_entry_id))
+
+
+@router.post("", status_code=201)
+def create_weight_entry(body: WeightEntryCreate, context: CalendarWriteContext) -> WeightEntryRead:
+    entry = service.create_weight_entry(context, values=body)
+    return complete_write(context, entry, WeightEntryRead)
+
+
+@router.patch("/{weight_entry_id}")
+def update_weight_entry(
+    weight_entry_id: UUID, body: WeightEntryUpdate, context: CalendarWriteContext
+) -> WeightEntryRead:
+    entry = get_active_record(context, WeightEntry, weight_entry_id)
+    service.update_weight_entry(context, entry=entry, update=body)
+    return complete_write(context, entry, WeightEntryRead)
+
+
+@router.delete("/{weight_entry_id}")
+def delete_weight_entry(weight_entry_id: UUID, context: CalendarWriteContext) -> WeightEntryRead:
+    entry = get_record(context, WeightEntry, weight_entry_id)
+    service.delete_weight_entry(context, entry=entry)
+    return complete_write(context, entry, WeightEntryRead)

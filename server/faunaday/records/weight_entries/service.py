@@ -1,0 +1,73 @@
+"""The weight log. A write that changes the newest entry also sets the animal's weight_kg."""
+
+from datetime import datetime
+
+from faunaday.access.context import RequestContext
+from faunaday.core.time import clamp_to_now
+from faunaday.models.animal import Animal
+from faunaday.models.weight_entry import WeightEntry
+from faunaday.records.animals.schemas import AnimalUpdate
+from faunaday.records.weight_entries.schemas import WeightEntryCreate, WeightEntryUpdate
+from faunaday.resources.merge import merge_update
+from faunaday.resources.records import (
+    add_record,
+    get_active_record,
+    get_record,
+    mark_deleted,
+    select_active_records,
+)
+
+
+def create_weight_entry(context: RequestContext, *, values: WeightEntryCreate) -> WeightEntry:
+    animal = get_active_record(context, Animal, values.animal_id)
+    entry = add_record(context, WeightEntry(**values.model_dump(exclude={"occurred_at"})))
+    if _find_newest_entry(context, animal) is entry:
+        _set_animal_weight(context, animal, entry.weight_kg, edited_at=values.occurred_at)
+    return entry
+
+
+def update_weight_entry(
+    context: RequestContext, *, entry: WeightEntry, update: WeightEntryUpdate
+) -> None:
+    animal = get_active_record(context, Animal, entry.animal_id)
+    was_newest = _find_newest_entry(context, animal) is entry
+    previous_values = merge_update(context, entry, update)
+    newest_entry = _find_newest_entry(context, animal)
+    if previous_values and newest_entry is not None and (was_newest or newest_entry is entry):
+        edited_at = max(update.field_timestamps.values(), default=None)
+        _set_animal_weight(context, animal, newest_entry.weight_kg, edited_at=edited_at)
+
+
+def delete_weight_entry(context: RequestContext, *, entry: WeightEntry) -> None:
+    animal = get_record(context, Animal, entry.animal_id)
+    was_newest = _find_newest_entry(context, animal) is entry
+    mark_deleted(entry)
+    # A different weight_kg was set on the animal after this entry, so it stays.
+    if was_newest and animal.weight_kg == entry.weight_kg:
+        newest_entry = _find_newest_entry(context, animal)
+        _set_animal_weight(context, animal, newest_entry.weight_kg if newest_entry else None)
+
+
+def _find_newest_entry(context: RequestContext, animal: Animal) -> WeightEntry | None:
+    context.db_session.flush()
+    return context.db_session.scalar(
+        select_active_records(context, WeightEntry)
+        .where(WeightEntry.animal_id == animal.id)
+        .order_by(
+            WeightEntry.measured_on.desc(), WeightEntry.created_at.desc(), WeightEntry.id.desc()
+        )
+        .limit(1)
+    )
+
+
+def _set_animal_weight(
+    context: RequestContext,
+    animal: Animal,
+    weight_kg: float | None,
+    *,
+    edited_at: datetime | None = None,
+) -> None:
+    update = AnimalUpdate(
+        weight_kg=weight_kg, field_timestamps={"weightKg": clamp_to_now(edited_at)}
+    )
+    merge_update(context, animal, update)

@@ -1,0 +1,41 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from faunaday.core.fields import Instant, LongText, OptionalLineText
+from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdate
+from faunaday.models.appointment import AppointmentPlace, AppointmentStatus
+from faunaday.scheduling.treatment_types.schemas import TreatmentMinutes
+
+
+class AppointmentItemInput(ApiModel):
+    treatment_type_id: UUID
+    minutes: TreatmentMinutes
+
+
+AppointmentItems = Annotated[list[AppointmentItemInput], Field(min_length=1, max_length=20)]
+
+
+class OptionalAppointmentFields(ApiModel):
+    place: AppointmentPlace = AppointmentPlace.ONSITE
+    address: OptionalLineText = None
+    status: AppointmentStatus = AppointmentStatus.BOOKED
+    notes: LongText = ""
+    allow_overlap: bool = False
+
+
+class AppointmentCreate(OptionalAppointmentFields, RecordCreate):
+    location_id: UUID
+    animal_id: UUID
+    staff_user_id: UUID
+    start: Instant
+    items: AppointmentItems
+
+
+class AppointmentUpdate(OptionalAppointmentFields, RecordUpdate):
+    location_id: UUID = UNCHANGED
+    animal_id: UUID = UNCHANGED
+    staff_user_id: UUID = UNCHANGED
+    start: Instant = UNCHANGED
+    items: AppointmentItems = UNCHANGED

@@ -1,0 +1,99 @@
+from collections.abc import Collection
+from typing import Any
+
+from faunaday.access.context import RequestContext
+from faunaday.clinical.treatment_plans.linked_sessions import update_linked_sessions
+from faunaday.core.errors import InvalidFieldError
+from faunaday.identity.memberships.staff import get_active_membership
+from faunaday.models.animal import Animal
+from faunaday.models.appointment import (
+    MAX_APPOINTMENT_DURATION,
+    Appointment,
+    AppointmentItem,
+    AppointmentStatus,
+)
+from faunaday.models.location import Location
+from faunaday.models.treatment_type import TreatmentType
+from faunaday.resources.merge import claim_field, merge_update
+from faunaday.resources.records import add_record, get_active_record, get_record
+from faunaday.scheduling.appointments.rules import calculate_end
+from faunaday.scheduling.appointments.schedule_checks import check_schedule
+from faunaday.scheduling.appointments.schemas import (
+    AppointmentCreate,
+    AppointmentItemInput,
+    AppointmentUpdate,
+)
+
+SCHEDULE_FIELDS = frozenset({"start", "items", "staff_user_id", "animal_id", "location_id"})
+
+
+def create_appointment(context: RequestContext, *, values: AppointmentCreate) -> Appointment:
+    appointment = Appointment(
+        **values.model_dump(exclude={"items", "allow_overlap"}),
+        items=_build_items(context, values.items),
+    )
+    _set_end(appointment)
+    _check_references(context, appointment, changed_fields=SCHEDULE_FIELDS)
+    check_schedule(context, appointment, allow_overlap=values.allow_overlap)
+    return add_record(context, appointment)
+
+
+def update_appointment(
+    context: RequestContext, *, appointment: Appointment, update: AppointmentUpdate
+) -> None:
+    # No check needs the edit to be stored, and each would otherwise flush a part of it.
+    with context.db_session.no_autoflush:
+        previous_values = _merge_appointment(context, appointment, update)
+        _check_references(context, appointment, changed_fields=previous_values)
+        if "status" in previous_values and appointment.status == AppointmentStatus.BOOKED:
+            get_active_record(context, Animal, appointment.animal_id)
+
+        is_reinstated = previous_values.get("status") == AppointmentStatus.CANCELLED
+        if is_reinstated or not SCHEDULE_FIELDS.isdisjoint(previous_values):
+            check_schedule(context, appointment, allow_overlap=update.allow_overlap)
+    update_linked_sessions(
+        context.db_session, appointment=appointment, previous_values=previous_values
+    )
+
+
+def _merge_appointment(
+    context: RequestContext, appointment: Appointment, update: AppointmentUpdate
+) -> dict[str, Any]:
+    """As merge_update, with items as one field."""
+    stored_items = [AppointmentItemInput.model_validate(item) for item in appointment.items]
+    previous_values = merge_update(context, appointment, update, exclude={"items", "allow_overlap"})
+    has_latest_items = "items" in update.model_fields_set and claim_field(
+        appointment, update, "items"
+    )
+    if has_latest_items and update.items != stored_items:
+        previous_values["items"] = stored_items
+        appointment.items = _build_items(context, update.items)
+    _set_end(appointment)
+    return previous_values
+
+
+def _build_items(
+    context: RequestContext, items: list[AppointmentItemInput]
+) -> list[AppointmentItem]:
+    # A deactivated or deleted type is accepted: a device may have booked it while offline.
+    for treatment_type_id in {item.treatment_type_id for item in items}:
+        get_record(context, TreatmentType, treatment_type_id)
+    return [AppointmentItem(order=index, **item.model_dump()) for index, item in enumerate(items)]
+
+
+def _set_end(appointment: Appointment) -> None:
+    appointment.end = calculate_end(appointment.start, (item.minutes for item in appointment.items))
+    duration = appointment.end - appointment.start
+    if duration > MAX_APPOINTMENT_DURATION:
+        raise InvalidFieldError("items", f"duration={duration} exceeds {MAX_APPOINTMENT_DURATION}")
+
+
+def _check_references(
+    context: RequestContext, appointment: Appointment, *, changed_fields: Collection[str]
+) -> None:
+    if "location_id" in changed_fields:
+        get_active_record(context, Location, appointment.location_id)
+    if "animal_id" in changed_fields:
+        get_active_record(context, Animal, appointment.animal_id)
+    if "staff_user_id" in changed_fields:
+        get_active_membership(context, user_id=appointment.staff_user_id)

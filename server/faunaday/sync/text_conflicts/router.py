@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from faunaday.access.dependencies import MemberWriteContext
+from faunaday.models.text_conflict import TextConflict
+from faunaday.read_schemas.text_conflict import TextConflictRead
+from faunaday.resources.idempotency import complete_write
+from faunaday.resources.records import get_record, mark_deleted
+
+router = APIRouter(prefix="/text-conflicts", tags=["sync"])
+
+
+@router.delete("/{conflict_id}")
+def dismiss_text_conflict(conflict_id: UUID, context: MemberWriteContext) -> TextConflictRead:
+    conflict = get_record(context, TextConflict, conflict_id)
+    mark_deleted(conflict)
+    return complete_write(context, conflict, TextConflictRead)

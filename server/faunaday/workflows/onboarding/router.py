@@ -1,0 +1,20 @@
+from fastapi import APIRouter
+
+from faunaday.access.authorisation import get_current_user
+from faunaday.access.dependencies import CurrentClaims
+from faunaday.core.dependencies import WriteDatabase
+from faunaday.read_schemas.organisation import OrganisationRead
+from faunaday.workflows.onboarding import service
+from faunaday.workflows.onboarding.schemas import OrganisationCreate
+
+router = APIRouter(tags=["organisations"])
+
+
+@router.post("/organisations", status_code=201)
+def create_organisation(
+    body: OrganisationCreate, claims: CurrentClaims, database: WriteDatabase
+) -> OrganisationRead:
+    with database.begin_write() as db_session:
+        owner = get_current_user(db_session, claims)
+        organisation = service.create_organisation(db_session, owner=owner, values=body)
+    return OrganisationRead.model_validate(organisation)

@@ -1,0 +1,111 @@
+import io
+from datetime import date
+from zipfile import ZipFile
+
+import pytest
+from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH
+
+from faunaday.core.errors import ApiError
+from faunaday.data_transfer.imports.files.limits import MAX_UNPACKED_BYTES
+from tests.data_transfer.imports.support import (
+    SHEET_PATH,
+    build_workbook,
+    edit_zip_entry,
+    list_causes,
+    list_values,
+    parse_animal_column,
+    parse_content,
+    save_workbook,
+    write_xlsx,
+)
+
+ROWS = [["Name", "Phone"], ["Ana Rossi", 7700900456]]
+NAMESPACE = "http://schemas.openxmlformats.org/spreadsheetml/2006/main"
+
+
+@pytest.mark.parametrize("epoch", [WINDOWS_EPOCH, MAC_EPOCH])
+def test_date_cell_is_read_without_a_date_order(epoch):
+    workbook = build_workbook([["Animal", "Born"], ["Pip", date(2021, 4, 3)]])
+    workbook.epoch = epoch
+
+    animals = parse_content(save_workbook(workbook)).animals
+
+    assert list_values(animals, "birth_date") == [date(2021, 4, 3)]
+
+
+def test_number_cell_with_three_decimals_is_not_ambiguous():
+    animals = parse_animal_column("Weight (kg)", 1.234, write_file=write_xlsx).animals
+
+    assert list_values(animals, "weight_kg") == [1.234]
+
+
+def test_microchip_in_a_number_cell_keeps_every_digit():
+    animals = parse_animal_column("Chip", 999000012345678, write_file=write_xlsx).animals
+
+    assert list_values(animals, "microchip") == ["999000012345678"]
+
+
+def test_rounded_microchip_in_a_number_cell_is_reported():
+    parsed_file = parse_animal_column("Chip", 9.99e14, write_file=write_xlsx)
+
+    assert list_causes(parsed_file) == ["damaged_microchip"]
+
+
+def test_number_format_restores_a_leading_zero():
+    workbook = build_workbook(ROWS)
+    workbook.active["B2"].number_format = "00000000000"
+
+    assert list_values(parse_content(save_workbook(workbook)).clients, "phone") == ["07700900456"]
+
+
+def test_merged_owner_cell_applies_to_each_of_its_rows():
+    workbook = build_workbook([["Owner", "Pet"], ["Ana", "Pip"], [None, "Nell"], ["Tom", "Otis"]])
+    workbook.active.merge_cells("A2:A3")
+
+    animals = parse_content(save_workbook(workbook)).animals
+
+    assert list_values([animal.client for animal in animals], "first_name") == ["Ana", "Ana", "Tom"]
+
+
+def test_cover_sheet_is_skipped():
+    workbook = build_workbook(ROWS)
+    workbook.create_sheet("Cover", 0).append(["Exported on Monday"])
+
+    assert list_values(parse_content(save_workbook(workbook)).clients, "first_name") == ["Ana"]
+
+
+def test_shared_string_is_read_from_its_formatted_runs():
+    strings = (
+        "<si><t>Name</t></si><si><r><t>A</t></r><r><rPr/><t>na</t></r><rPh><t>x</t></rPh></si>"
+    )
+    rows = '<row><c t="s"><v>0</v></c></row><row><c t="s"><v>1</v></c></row>'
+    sheet = f'<worksheet xmlns="{NAMESPACE}"><sheetData>{rows}</sheetData></worksheet>'
+    relationship = b'<Relationship Id="s" Type="/sharedStrings" Target="strings.xml"/></Rel'
+    content = edit_zip_entry(write_xlsx([]), SHEET_PATH, lambda _: sheet)
+    content = edit_zip_entry(
+        content, "xl/_rels/workbook.xml.rels", lambda xml: xml.replace(b"</Rel", relationship)
+    )
+    output = io.BytesIO(content)
+    with ZipFile(output, "a") as archive:
+        archive.writestr("xl/strings.xml", f'<sst xmlns="{NAMESPACE}">{strings}</sst>')
+
+    assert list_values(parse_content(output.getvalue()).clients, "first_name") == ["Ana"]
+
+
+@pytest.mark.parametrize(
+    ("edit_sheet", "expected_code"),
+    [
+        (lambda xml: xml + b" " * MAX_UNPACKED_BYTES, "workbook_too_large"),
+        (lambda xml: b'<!DOCTYPE worksheet [<!ENTITY a "b">]>' + xml, "damaged_workbook"),
+        (lambda xml: xml[:-40], "damaged_workbook"),
+        (lambda xml: xml.replace(b'r="B2"', b'r="XFD2"'), "too_many_columns"),
+    ],
+    ids=["unpacked size", "DTD", "truncated", "distant column"],
+)
+def test_invalid_sheet_is_refused(edit_sheet, expected_code):
+    content = edit_zip_entry(write_xlsx(ROWS), SHEET_PATH, edit_sheet)
+
+    with pytest.raises(ApiError) as error:
+        parse_content(content)
+
+    assert error.value.body.code == expected_code
