@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { getToday } from "./support/api";
 import {

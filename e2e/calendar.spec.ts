@@ -1,4 +1,4 @@
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { buildInstant, getToday, WORKDAY } from "./support/api";
 import { getButton, getField, getText, openApp, openTab } from "./support/app";

@@ -1,4 +1,4 @@
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { buildInstant } from "./support/api";
 import { getButton, getText, goOffline, openApp, restartOffline } from "./support/app";

@@ -1,4 +1,4 @@
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { PASSWORD, WORKDAY } from "./support/api";
 import { getButton, getField, getText, openApp, selectMenuAction } from "./support/app";

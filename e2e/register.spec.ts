@@ -1,4 +1,4 @@
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { buildInstant, getToday } from "./support/api";
 import { getButton, getText, goOffline, goOnline, openApp, openTab } from "./support/app";

@@ -1,4 +1,4 @@
-import { toInstantMs, toLocalDate } from "@faunaday/shared/rules/time";
+import { toInstantMs, toLocalDate } from "@faunaday/shared/time/time";
 import { expect, type Browser, type Page, type Request } from "@playwright/test";
 
 import type { Scene, SceneAccount, SceneGroup } from "./scene";

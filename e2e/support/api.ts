@@ -6,7 +6,7 @@ import {
   getWeekday,
   toInstantMs,
   toLocalDate,
-} from "@faunaday/shared/rules/time";
+} from "@faunaday/shared/time/time";
 import { expect, type APIRequestContext } from "@playwright/test";
 
 export const PASSWORD = "correct horse battery";

@@ -1,6 +1,6 @@
 import { execFileSync } from "node:child_process";
 
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { buildInstant, getToday, type ApiUser } from "./api";
 import { getButton, getField } from "./app";

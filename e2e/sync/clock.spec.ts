@@ -1,4 +1,4 @@
-import { DAY_MS } from "@faunaday/shared/rules/time";
+import { DAY_MS } from "@faunaday/shared/time/time";
 import { expect } from "@playwright/test";
 
 import { FAULTS, test } from "./device";

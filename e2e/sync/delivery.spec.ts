@@ -1,11 +1,11 @@
+import { buildClientCreation } from "@faunaday/shared/domains/records/actions/clients";
 import {
   buildAppointmentCreation,
   buildAppointmentFields,
-} from "@faunaday/shared/actions/appointments";
-import { buildClientCreation } from "@faunaday/shared/actions/clients";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { DAY_MS } from "@faunaday/shared/rules/time";
+} from "@faunaday/shared/domains/scheduling/actions/appointments";
+import { buildDeleteMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
+import { DAY_MS } from "@faunaday/shared/time/time";
 import { expect } from "@playwright/test";
 
 import { FAULTS, test } from "./device";

@@ -1,6 +1,6 @@
 import { logInUser } from "@faunaday/shared/api/auth";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { SessionManager } from "@faunaday/shared/offline/SessionManager";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
+import { SessionManager } from "@faunaday/shared/offline/session/SessionManager";
 import { createMemoryPlatform } from "@faunaday/shared/testing/memoryPlatform";
 import { AxiosError, getAdapter } from "axios";
 

@@ -1,6 +1,6 @@
-import { buildClientCreation } from "@faunaday/shared/actions/clients";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { SessionManager } from "@faunaday/shared/offline/SessionManager";
+import { buildClientCreation } from "@faunaday/shared/domains/records/actions/clients";
+import { SessionManager } from "@faunaday/shared/offline/session/SessionManager";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import { expect } from "@playwright/test";
 
 import { FAULTS, test } from "./device";

@@ -1,4 +1,4 @@
-import { buildSessionUpdate } from "@faunaday/shared/actions/planSessions";
+import { buildSessionUpdate } from "@faunaday/shared/domains/clinical/actions/planSessions";
 
 import { test } from "./device";
 import { WORKDAY } from "../support/api";

@@ -1,4 +1,4 @@
-import { getDefaultModules } from "@faunaday/shared/rules/modules";
+import { getDefaultModules } from "@faunaday/shared/domains/identity/rules/modules";
 import { buildBox } from "@faunaday/shared/testing/boardingRecords";
 import {
   buildAnimal,

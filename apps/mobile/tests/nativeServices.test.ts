@@ -1,5 +1,5 @@
 /** The phone's services, on fakes of the native modules that fail as the real ones can. */
-import { buildClientCreation } from "@faunaday/shared/actions/clients";
+import { buildClientCreation } from "@faunaday/shared/domains/records/actions/clients";
 import { buildOrganisation } from "@faunaday/shared/testing/records";
 import { AxiosError } from "axios";
 import { getCalendars } from "expo-localization";

@@ -8,7 +8,10 @@ import { SPECIES_SVG } from "@/components/icons/speciesSvg";
 import { contentWidth, fontSize, palettes, radius, shadow, spacing } from "@/theme/tokens";
 
 const readStaticFile = (fileName) =>
-  readFileSync(path.join(__dirname, "../../../server/faunaday/infrastructure/pages/static", fileName), "utf8");
+  readFileSync(
+    path.join(__dirname, "../../../server/faunaday/infrastructure/pages/static", fileName),
+    "utf8",
+  );
 
 const formatColor = (color) => color.toLowerCase();
 const formatPixels = (size) => `${size}px`;

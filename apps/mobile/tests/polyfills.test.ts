@@ -8,7 +8,7 @@ beforeAll(() => {
 });
 
 test("ids take their random bytes from expo-crypto", () => {
-  const { generateId } = jest.requireActual("@faunaday/shared/offline/ids");
+  const { generateId } = jest.requireActual("@faunaday/shared/offline/storage/ids");
 
   expect(generateId()).toMatch(/abababab$/);
 });

@@ -1,4 +1,4 @@
-import { listCacheEntries } from "@faunaday/shared/offline/RecordCache";
+import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import { buildReport, buildSignedReport } from "@faunaday/shared/testing/clinicalRecords";
 import {
   buildAnimal,

@@ -1,4 +1,4 @@
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { getField } from "../../support/app";
 import { openDemoAccount } from "../accounts";

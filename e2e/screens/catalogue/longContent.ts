@@ -1,4 +1,4 @@
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { ApiUser, buildInstant } from "../../support/api";
 import { DOCUMENT, PHOTO, uploadMedia } from "../../support/media";

@@ -1,4 +1,4 @@
-import { addDays } from "@faunaday/shared/rules/time";
+import { addDays } from "@faunaday/shared/time/time";
 
 import { ApiUser, buildInstant, WORKDAY } from "../../support/api";
 import { createBox, createStay } from "../../support/boarding";

@@ -1,5 +1,5 @@
-import { getTargetPatch, isFormEdit } from "@faunaday/shared/offline/mutation";
-import { DAY_MS } from "@faunaday/shared/rules/time";
+import { getTargetPatch, isFormEdit } from "@faunaday/shared/offline/queue/mutation";
+import { DAY_MS } from "@faunaday/shared/time/time";
 import { noop } from "es-toolkit";
 
 import { sendOverHttp } from "../device";

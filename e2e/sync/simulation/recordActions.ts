@@ -1,29 +1,29 @@
 /** What a user does on a device. An action whose record does not exist there does nothing. */
-import { buildAnimalCreation } from "@faunaday/shared/actions/animals";
-import {
-  buildAppointmentCreation,
-  buildAppointmentFields,
-  buildAppointmentUpdate,
-} from "@faunaday/shared/actions/appointments";
-import { buildStatusChange } from "@faunaday/shared/actions/appointmentStatus";
-import { buildClientCreation } from "@faunaday/shared/actions/clients";
-import {
-  buildAnimalDeletion,
-  buildAnimalRestoration,
-  buildClientDeletion,
-} from "@faunaday/shared/actions/deletion";
 import {
   buildStayCreation,
   buildStayTransition,
   buildStayUpdate,
-} from "@faunaday/shared/actions/stays";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { getTargetPatch, isFormEdit } from "@faunaday/shared/offline/mutation";
+} from "@faunaday/shared/domains/boarding/actions/stays";
+import { buildAnimalCreation } from "@faunaday/shared/domains/records/actions/animals";
+import { buildClientCreation } from "@faunaday/shared/domains/records/actions/clients";
+import {
+  buildAppointmentCreation,
+  buildAppointmentFields,
+  buildAppointmentUpdate,
+} from "@faunaday/shared/domains/scheduling/actions/appointments";
+import { buildStatusChange } from "@faunaday/shared/domains/workflows/actions/appointmentStatus";
+import {
+  buildAnimalDeletion,
+  buildAnimalRestoration,
+  buildClientDeletion,
+} from "@faunaday/shared/domains/workflows/actions/deletion";
+import { getTargetPatch, isFormEdit } from "@faunaday/shared/offline/queue/mutation";
 import {
   buildDeleteMutation,
   buildUpdateMutation,
-} from "@faunaday/shared/offline/mutationBuilders";
-import { addDays } from "@faunaday/shared/rules/time";
+} from "@faunaday/shared/offline/queue/mutationBuilders";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
+import { addDays } from "@faunaday/shared/time/time";
 import { pick } from "es-toolkit";
 
 import { buildInstant, WORKDAY } from "../../support/api";

@@ -1,7 +1,7 @@
-import { generateId } from "@faunaday/shared/offline/ids";
-import { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
-import { getReportEditState } from "@faunaday/shared/offline/unsavedReportInput";
-import { isReportLocked } from "@faunaday/shared/selectors/visitReports";
+import { ReportDraft } from "@faunaday/shared/domains/clinical/drafts/ReportDraft";
+import { getReportEditState } from "@faunaday/shared/domains/clinical/drafts/unsavedReportInput";
+import { isReportLocked } from "@faunaday/shared/domains/clinical/selectors/visitReports";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import { pick } from "es-toolkit";
 
 import { pickRecord } from "./recordActions";

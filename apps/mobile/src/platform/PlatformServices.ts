@@ -1,6 +1,6 @@
 import type { DeviceLocale } from "@faunaday/shared/formatters/locale";
-import type { SyncPlatform } from "@faunaday/shared/offline/platform";
-import type { AuthorisedRequest } from "@faunaday/shared/offline/Workspace";
+import type { AuthorisedRequest } from "@faunaday/shared/offline/session/Workspace";
+import type { SyncPlatform } from "@faunaday/shared/offline/storage/platform";
 import type { ComponentType, ReactNode } from "react";
 
 import type { MediaPickRequest, PickedFile } from "./mediaPicking";

@@ -1,4 +1,4 @@
-import { getEffectivePermissions } from "@faunaday/shared/rules/permissions";
+import { getEffectivePermissions } from "@faunaday/shared/domains/identity/rules/permissions";
 import type { Permission } from "@faunaday/shared/types/api";
 
 import { useActiveOrganisation } from "./workspace";

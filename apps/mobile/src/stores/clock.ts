@@ -1,4 +1,4 @@
-import { MINUTE_MS, toLocalDate } from "@faunaday/shared/rules/time";
+import { MINUTE_MS, toLocalDate } from "@faunaday/shared/time/time";
 import { useSyncExternalStore } from "react";
 
 import { useActiveLocation } from "./workspace";

@@ -1,6 +1,6 @@
 /** Fetches records from before the cache's history cutoff into the cache. */
-import { getDateInterval } from "@faunaday/shared/rules/intervals";
-import { addDays, formatInstant, getMonthStart } from "@faunaday/shared/rules/time";
+import { getDateInterval } from "@faunaday/shared/time/intervals";
+import { addDays, formatInstant, getMonthStart } from "@faunaday/shared/time/time";
 import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 

@@ -1,6 +1,6 @@
-import type { MediaVariant } from "@faunaday/shared/offline/MediaFiles";
-import { listUnsentUploads } from "@faunaday/shared/offline/uploadLifecycle";
-import type { MediaUpload } from "@faunaday/shared/offline/UploadSender";
+import type { MediaVariant } from "@faunaday/shared/offline/uploads/MediaFiles";
+import { listUnsentUploads } from "@faunaday/shared/offline/uploads/uploadLifecycle";
+import type { MediaUpload } from "@faunaday/shared/offline/uploads/UploadSender";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";

@@ -1,6 +1,6 @@
-import { getTargetPatch, isWaiting } from "@faunaday/shared/offline/mutation";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { memoiseRead } from "@faunaday/shared/selectors/memoiseSelector";
+import { memoiseRead } from "@faunaday/shared/offline/cache/memoiseSelector";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { getTargetPatch, isWaiting } from "@faunaday/shared/offline/queue/mutation";
 import type { CollectionName, RecordOf } from "@faunaday/shared/types/records";
 import { isEqual } from "es-toolkit";
 import { useSyncExternalStore } from "react";

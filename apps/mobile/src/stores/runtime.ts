@@ -1,5 +1,5 @@
 import { setDeviceLocale } from "@faunaday/shared/formatters/locale";
-import { SessionManager } from "@faunaday/shared/offline/SessionManager";
+import { SessionManager } from "@faunaday/shared/offline/session/SessionManager";
 import { createContext, use } from "react";
 
 import type { PlatformServices } from "@/platform/PlatformServices";

@@ -1,5 +1,5 @@
-import type { SessionManagerState } from "@faunaday/shared/offline/SessionManager";
-import type { UserSession, UserSessionState } from "@faunaday/shared/offline/UserSession";
+import type { SessionManagerState } from "@faunaday/shared/offline/session/SessionManager";
+import type { UserSession, UserSessionState } from "@faunaday/shared/offline/session/UserSession";
 import type { Theme } from "@faunaday/shared/types/api";
 import { noop } from "es-toolkit";
 import { createContext, use, useSyncExternalStore } from "react";

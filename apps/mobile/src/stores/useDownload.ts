@@ -1,4 +1,4 @@
-import { formatBaseName } from "@faunaday/shared/formatters/media";
+import { formatBaseName } from "@faunaday/shared/domains/records/formatters/media";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 
 import { showError } from "./feedback";

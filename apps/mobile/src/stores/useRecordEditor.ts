@@ -1,6 +1,6 @@
-import { generateId } from "@faunaday/shared/offline/ids";
-import { getTargetPatch, isFormEdit, type Mutation } from "@faunaday/shared/offline/mutation";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import { getTargetPatch, isFormEdit, type Mutation } from "@faunaday/shared/offline/queue/mutation";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import type { CollectionName, RecordOf } from "@faunaday/shared/types/records";
 import { useState } from "react";
 

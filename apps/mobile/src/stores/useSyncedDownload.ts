@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { isUnsent } from "@faunaday/shared/offline/mutation";
+import { isUnsent } from "@faunaday/shared/offline/queue/mutation";
 import { useMutation } from "@tanstack/react-query";
 
 import { showMessage } from "./feedback";

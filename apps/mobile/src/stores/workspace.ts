@@ -1,4 +1,4 @@
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { LocationRead, MembershipRead, OrganisationRead } from "@faunaday/shared/types/api";
 import { createContext, use } from "react";
 import { useStore } from "zustand";

@@ -1,5 +1,5 @@
-import { writeCacheUpdate } from "@faunaday/shared/offline/cacheStorage";
-import { listCacheEntries } from "@faunaday/shared/offline/RecordCache";
+import { writeCacheUpdate } from "@faunaday/shared/offline/cache/cacheStorage";
+import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import { createMemoryPlatform } from "@faunaday/shared/testing/memoryPlatform";
 import {
   buildLocation,

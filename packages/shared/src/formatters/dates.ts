@@ -10,7 +10,7 @@ import {
   toClockTime,
   toLocalDate,
   type InstantInput,
-} from "../rules/time";
+} from "../time/time";
 
 const DATE_STYLES = {
   day: { day: "numeric" },

@@ -2,7 +2,7 @@ import { compact, once } from "es-toolkit";
 
 import { getDeviceLocale } from "./locale";
 import { t } from "../i18n/translate";
-import { countDaysBetween } from "../rules/time";
+import { countDaysBetween } from "../time/time";
 
 const getNumberFormat = once(
   () =>

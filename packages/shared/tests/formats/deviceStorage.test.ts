@@ -1,8 +1,8 @@
 /** The fixture is storage as the first release wrote it. Never edit it: add a migration instead. */
 import storage from "./deviceStorage.v1.json";
-import { restoreFormDraft } from "../../src/offline/formDraft";
-import { SessionManager } from "../../src/offline/SessionManager";
-import { getReportEditState } from "../../src/offline/unsavedReportInput";
+import { getReportEditState } from "../../src/domains/clinical/drafts/unsavedReportInput";
+import { restoreFormDraft } from "../../src/offline/session/formDraft";
+import { SessionManager } from "../../src/offline/session/SessionManager";
 import { createMemoryPlatform } from "../support/memoryPlatform";
 
 let session;

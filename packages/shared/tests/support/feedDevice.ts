@@ -1,9 +1,9 @@
 import { AxiosError } from "axios";
 
 import { createMemoryPlatform } from "./memoryPlatform";
-import { groupByCollection } from "../../src/offline/cacheStorage";
-import { listCacheEntries } from "../../src/offline/RecordCache";
-import { Workspace } from "../../src/offline/Workspace";
+import { groupByCollection } from "../../src/offline/cache/cacheStorage";
+import { listCacheEntries } from "../../src/offline/cache/RecordCache";
+import { Workspace } from "../../src/offline/session/Workspace";
 
 const getToken = async () => "token";
 

@@ -2,8 +2,8 @@ import { AxiosError } from "axios";
 
 import { buildMedia, JPEG_BYTES } from "./mediaFiles";
 import { createMemoryPlatform } from "./memoryPlatform";
-import { Workspace } from "../../src/offline/Workspace";
-import { detectMimeType } from "../../src/rules/mediaFiles";
+import { Workspace } from "../../src/offline/session/Workspace";
+import { detectMimeType } from "../../src/offline/uploads/mediaLimits";
 
 const getToken = async () => "token";
 

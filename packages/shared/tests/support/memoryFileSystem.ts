@@ -1,6 +1,6 @@
 import { JPEG_BYTES } from "./mediaFiles";
 import { NetworkError } from "../../src/http/errors";
-import type { FileStore } from "../../src/offline/FileStore";
+import type { FileStore } from "../../src/offline/storage/FileStore";
 
 const PICKER_DIRECTORY = "memory://picker/";
 

@@ -1,7 +1,7 @@
 import { AxiosError } from "axios";
 
 import { MemoryFileSystem } from "./memoryFileSystem";
-import type { KeyValueStore, SyncPlatform } from "../../src/offline/platform";
+import type { KeyValueStore, SyncPlatform } from "../../src/offline/storage/platform";
 
 export class MemoryStore implements KeyValueStore {
   values = new Map<string, string>();

@@ -1,5 +1,5 @@
 import { MemoryStore } from "./memoryPlatform";
-import { MutationQueue } from "../../src/offline/MutationQueue";
+import { MutationQueue } from "../../src/offline/queue/MutationQueue";
 
 export function createQueue(store = new MemoryStore()) {
   return new MutationQueue({ store, getLastPullTimeMs: () => 0, runExclusive: (task) => task() });

@@ -1,7 +1,7 @@
 /** Factories for records as the server would send them. Defaults refer to each other. */
-import { ANIMAL_DEFAULTS } from "../../src/actions/animals";
-import { CLIENT_DEFAULTS } from "../../src/actions/clients";
-import { listCacheEntries, RecordCache } from "../../src/offline/RecordCache";
+import { ANIMAL_DEFAULTS } from "../../src/domains/records/actions/animals";
+import { CLIENT_DEFAULTS } from "../../src/domains/records/actions/clients";
+import { listCacheEntries, RecordCache } from "../../src/offline/cache/RecordCache";
 
 export function buildRecord(fields) {
   return {

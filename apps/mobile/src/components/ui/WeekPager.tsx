@@ -1,6 +1,6 @@
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays, listWeekDates } from "@faunaday/shared/rules/time";
+import { addDays, listWeekDates } from "@faunaday/shared/time/time";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, useMemo, type ReactNode } from "react";

@@ -1,5 +1,5 @@
+import { listDisplayWeekdays } from "@faunaday/shared/domains/identity/formatters/hours";
 import { formatWeekday } from "@faunaday/shared/formatters/dates";
-import { listDisplayWeekdays } from "@faunaday/shared/formatters/hours";
 import { xor } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";

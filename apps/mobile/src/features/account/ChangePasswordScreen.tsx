@@ -1,6 +1,6 @@
 import { changePassword } from "@faunaday/shared/api/account";
+import { passwordChangeSchema } from "@faunaday/shared/domains/identity/schemas/account";
 import { t } from "@faunaday/shared/i18n/translate";
-import { passwordChangeSchema } from "@faunaday/shared/schemas/account";
 import type { PasswordChange } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

@@ -1,8 +1,8 @@
 import { deleteAccount, fetchDeletionEffects } from "@faunaday/shared/api/account";
+import { accountDeletionSchema } from "@faunaday/shared/domains/identity/schemas/account";
 import { formatError } from "@faunaday/shared/formatters/errors";
 import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { accountDeletionSchema } from "@faunaday/shared/schemas/account";
 import type { AccountDeletion, DeletionEffect } from "@faunaday/shared/types/api";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";

@@ -1,5 +1,5 @@
+import { profileSchema } from "@faunaday/shared/domains/identity/schemas/account";
 import { t } from "@faunaday/shared/i18n/translate";
-import { profileSchema } from "@faunaday/shared/schemas/account";
 import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";

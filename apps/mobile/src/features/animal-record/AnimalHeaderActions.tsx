@@ -1,4 +1,4 @@
-import { buildAnimalDeletion } from "@faunaday/shared/actions/deletion";
+import { buildAnimalDeletion } from "@faunaday/shared/domains/workflows/actions/deletion";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";

@@ -1,8 +1,8 @@
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import { isBookable } from "@faunaday/shared/selectors/animals";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
 import { router } from "expo-router";

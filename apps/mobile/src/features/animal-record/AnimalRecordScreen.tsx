@@ -1,4 +1,4 @@
-import { isBookable } from "@faunaday/shared/selectors/animals";
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

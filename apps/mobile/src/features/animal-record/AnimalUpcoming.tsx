@@ -1,6 +1,9 @@
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
+import {
+  isUpcoming,
+  listAnimalAppointments,
+} from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isBookable } from "@faunaday/shared/selectors/animals";
-import { isUpcoming, listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";

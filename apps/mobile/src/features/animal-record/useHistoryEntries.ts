@@ -1,7 +1,10 @@
+import {
+  isUpcoming,
+  listAnimalAppointments,
+} from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { isUpcoming, listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AppointmentStatus } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";

@@ -1,5 +1,5 @@
+import type { AnimalInput, AnimalValues } from "@faunaday/shared/domains/records/schemas/animal";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AnimalInput, AnimalValues } from "@faunaday/shared/schemas/animal";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 

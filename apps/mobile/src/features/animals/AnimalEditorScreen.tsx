@@ -1,14 +1,14 @@
-import { buildAnimalCreation } from "@faunaday/shared/actions/animals";
-import { buildDailyWeightRecording } from "@faunaday/shared/actions/health";
-import { formatClientName } from "@faunaday/shared/formatters/names";
-import { t } from "@faunaday/shared/i18n/translate";
-import type { Mutation } from "@faunaday/shared/offline/mutation";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
+import { buildAnimalCreation } from "@faunaday/shared/domains/records/actions/animals";
+import { buildDailyWeightRecording } from "@faunaday/shared/domains/records/actions/health";
 import {
   createAnimalSchema,
   getAnimalInput,
   type AnimalValues,
-} from "@faunaday/shared/schemas/animal";
+} from "@faunaday/shared/domains/records/schemas/animal";
+import { formatClientName } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import { pick } from "es-toolkit";
 import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";

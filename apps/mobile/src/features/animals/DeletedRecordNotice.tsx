@@ -1,6 +1,6 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";

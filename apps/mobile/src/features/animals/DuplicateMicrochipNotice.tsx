@@ -1,6 +1,6 @@
+import type { AnimalInput, AnimalValues } from "@faunaday/shared/domains/records/schemas/animal";
+import { findDuplicateAnimal } from "@faunaday/shared/domains/records/selectors/duplicates";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AnimalInput, AnimalValues } from "@faunaday/shared/schemas/animal";
-import { findDuplicateAnimal } from "@faunaday/shared/selectors/duplicates";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 

@@ -1,7 +1,7 @@
-import { buildDeathRecording } from "@faunaday/shared/actions/animalDeath";
-import { getDeletionImpact } from "@faunaday/shared/actions/deletion";
+import { createDeathSchema } from "@faunaday/shared/domains/records/schemas/animal";
+import { buildDeathRecording } from "@faunaday/shared/domains/workflows/actions/animalDeath";
+import { getDeletionImpact } from "@faunaday/shared/domains/workflows/actions/deletion";
 import { t } from "@faunaday/shared/i18n/translate";
-import { createDeathSchema } from "@faunaday/shared/schemas/animal";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import CalendarX from "lucide-react-native/icons/calendar-x";

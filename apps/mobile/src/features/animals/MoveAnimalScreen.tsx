@@ -1,6 +1,6 @@
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

@@ -1,7 +1,10 @@
-import { buildAnimalRestoration, buildClientRestoration } from "@faunaday/shared/actions/deletion";
+import {
+  buildAnimalRestoration,
+  buildClientRestoration,
+} from "@faunaday/shared/domains/workflows/actions/deletion";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

@@ -1,5 +1,5 @@
+import { SEXES, SPECIES } from "@faunaday/shared/domains/records/schemas/animal";
 import { t } from "@faunaday/shared/i18n/translate";
-import { SEXES, SPECIES } from "@faunaday/shared/schemas/animal";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 
 import { SpeciesArtwork } from "@/components/icons/SpeciesArtwork";

@@ -1,6 +1,6 @@
-import { getDeletionImpact } from "@faunaday/shared/actions/deletion";
+import { getDeletionImpact } from "@faunaday/shared/domains/workflows/actions/deletion";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { compact } from "es-toolkit";
 
 import { confirmAction, showMessage } from "@/stores/feedback";

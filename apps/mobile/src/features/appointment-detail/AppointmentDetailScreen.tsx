@@ -1,5 +1,5 @@
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isBookable } from "@faunaday/shared/selectors/animals";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import CalendarX from "lucide-react-native/icons/calendar-x";

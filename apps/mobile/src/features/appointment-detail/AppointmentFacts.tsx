@@ -1,10 +1,10 @@
+import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
+import { findPreviousVisit } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { formatNearbyDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import { findPreviousVisit } from "@faunaday/shared/selectors/appointments";
-import { getStaffName } from "@faunaday/shared/selectors/staff";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import Clock from "lucide-react-native/icons/clock";
 import MapPin from "lucide-react-native/icons/map-pin";

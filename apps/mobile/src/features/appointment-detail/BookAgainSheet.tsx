@@ -1,6 +1,6 @@
 import { formatDate, formatTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays, countDaysBetween, toLocalDate } from "@faunaday/shared/rules/time";
+import { addDays, countDaysBetween, toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";

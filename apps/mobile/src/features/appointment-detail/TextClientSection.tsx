@@ -1,7 +1,7 @@
+import { isUpcoming } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { formatDate, formatTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import { isUpcoming } from "@faunaday/shared/selectors/appointments";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import Bell from "lucide-react-native/icons/bell";
 import Car from "lucide-react-native/icons/car";

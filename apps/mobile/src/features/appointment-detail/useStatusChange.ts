@@ -1,6 +1,9 @@
-import { buildStatusChange } from "@faunaday/shared/actions/appointmentStatus";
+import {
+  checkSchedule,
+  requiresManager,
+} from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { buildStatusChange } from "@faunaday/shared/domains/workflows/actions/appointmentStatus";
 import { t } from "@faunaday/shared/i18n/translate";
-import { checkSchedule, requiresManager } from "@faunaday/shared/selectors/schedule";
 import type { AppointmentRead, AppointmentStatus } from "@faunaday/shared/types/api";
 
 import { useAccess } from "@/stores/access";

@@ -2,7 +2,7 @@ import { formatDate, formatTime, formatTimeRange } from "@faunaday/shared/format
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import { router } from "expo-router";

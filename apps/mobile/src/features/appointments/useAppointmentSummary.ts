@@ -1,5 +1,5 @@
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { getStaffShortName } from "@faunaday/shared/selectors/staff";
+import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type {
   AnimalRead,
   AppointmentItemInput,

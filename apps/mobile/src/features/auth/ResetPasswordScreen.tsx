@@ -1,7 +1,10 @@
 import { confirmPasswordReset, requestPasswordReset } from "@faunaday/shared/api/auth";
+import {
+  resetConfirmationSchema,
+  resetRequestSchema,
+} from "@faunaday/shared/domains/identity/schemas/auth";
 import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { resetConfirmationSchema, resetRequestSchema } from "@faunaday/shared/schemas/auth";
 import KeyRound from "lucide-react-native/icons/key-round";
 import { useState, type ReactNode } from "react";
 

@@ -1,6 +1,6 @@
 import { logInUser } from "@faunaday/shared/api/auth";
+import { signInSchema } from "@faunaday/shared/domains/identity/schemas/auth";
 import { t } from "@faunaday/shared/i18n/translate";
-import { signInSchema } from "@faunaday/shared/schemas/auth";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";

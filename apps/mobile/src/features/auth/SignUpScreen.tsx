@@ -1,6 +1,6 @@
 import { signUpUser } from "@faunaday/shared/api/auth";
+import { signUpSchema } from "@faunaday/shared/domains/identity/schemas/auth";
 import { t } from "@faunaday/shared/i18n/translate";
-import { signUpSchema } from "@faunaday/shared/schemas/auth";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 

@@ -1,8 +1,8 @@
+import { formatStayDates } from "@faunaday/shared/domains/boarding/formatters/stays";
+import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
+import { listAnimalStays } from "@faunaday/shared/domains/boarding/selectors/stays";
 import { joinDetails } from "@faunaday/shared/formatters/names";
-import { formatStayDates } from "@faunaday/shared/formatters/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isOpenStay } from "@faunaday/shared/rules/stays";
-import { listAnimalStays } from "@faunaday/shared/selectors/stays";
 import type { AnimalRead, StayRead } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 

@@ -1,10 +1,10 @@
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   isOverCapacity,
   listBoxOccupancy,
   listLocationBoxes,
   type BoxOccupancy,
-} from "@faunaday/shared/selectors/boxes";
+} from "@faunaday/shared/domains/boarding/selectors/boxes";
+import { t } from "@faunaday/shared/i18n/translate";
 import { sumBy } from "es-toolkit";
 import { router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";

@@ -1,9 +1,9 @@
+import { formatDueTime } from "@faunaday/shared/domains/boarding/formatters/stays";
+import { isStayOverdue, isTransitionAllowed } from "@faunaday/shared/domains/boarding/rules/stays";
 import { formatTime } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
-import { formatDueTime } from "@faunaday/shared/formatters/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isStayOverdue, isTransitionAllowed } from "@faunaday/shared/rules/stays";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import Check from "lucide-react-native/icons/check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";

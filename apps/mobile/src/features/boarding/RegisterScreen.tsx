@@ -1,12 +1,12 @@
-import { formatDate } from "@faunaday/shared/formatters/dates";
-import { formatErrorCode } from "@faunaday/shared/formatters/errors";
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   findRegisterRangeError,
   getPresetRanges,
   REGISTER_PRESETS,
   type RegisterRange,
-} from "@faunaday/shared/rules/registerRange";
+} from "@faunaday/shared/domains/boarding/rules/registerRange";
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { formatErrorCode } from "@faunaday/shared/formatters/errors";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { FileFormat } from "@faunaday/shared/types/api";
 import { isEqual } from "es-toolkit";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";

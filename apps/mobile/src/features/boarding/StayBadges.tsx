@@ -1,5 +1,5 @@
+import { isStayOverdue } from "@faunaday/shared/domains/boarding/rules/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isStayOverdue } from "@faunaday/shared/rules/stays";
 import type { StayKind, StayRead, StayStatus } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
 import Moon from "lucide-react-native/icons/moon";

@@ -1,8 +1,8 @@
+import type { StayFields } from "@faunaday/shared/domains/boarding/rules/stays";
+import { listLapsingVaccinations } from "@faunaday/shared/domains/boarding/selectors/stays";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { StayFields } from "@faunaday/shared/rules/stays";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import { listLapsingVaccinations } from "@faunaday/shared/selectors/stays";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import Syringe from "lucide-react-native/icons/syringe";
 import type { ReactNode } from "react";
 

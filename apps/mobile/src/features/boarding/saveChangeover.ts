@@ -1,5 +1,5 @@
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { LocationRead } from "@faunaday/shared/types/api";
 
 import { reportOutcome } from "@/stores/feedback";

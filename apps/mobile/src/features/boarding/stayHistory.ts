@@ -1,8 +1,8 @@
+import { formatStayLength } from "@faunaday/shared/domains/boarding/formatters/stays";
+import { getArrivalTime, listAnimalStays } from "@faunaday/shared/domains/boarding/selectors/stays";
 import { joinDetails } from "@faunaday/shared/formatters/names";
-import { formatStayLength } from "@faunaday/shared/formatters/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { getArrivalTime, listAnimalStays } from "@faunaday/shared/selectors/stays";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 
 import type { HistoryEntry, HistoryQuery } from "@/features/animals/HistoryEntry";
 

@@ -1,5 +1,8 @@
+import {
+  getTodayMovements,
+  type DayMovements,
+} from "@faunaday/shared/domains/boarding/selectors/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getTodayMovements, type DayMovements } from "@faunaday/shared/selectors/stays";
 import type { LocationRead } from "@faunaday/shared/types/api";
 
 import { useNowMs } from "@/stores/clock";

@@ -1,8 +1,11 @@
-import { buildStayTransition, type StayCommandStatus } from "@faunaday/shared/actions/stays";
-import { formatStayDates } from "@faunaday/shared/formatters/stays";
+import {
+  buildStayTransition,
+  type StayCommandStatus,
+} from "@faunaday/shared/domains/boarding/actions/stays";
+import { formatStayDates } from "@faunaday/shared/domains/boarding/formatters/stays";
+import { isTransitionAllowed } from "@faunaday/shared/domains/boarding/rules/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isTransitionAllowed } from "@faunaday/shared/rules/stays";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import { useRef } from "react";
 

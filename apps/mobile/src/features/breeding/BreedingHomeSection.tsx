@@ -1,8 +1,14 @@
-import { formatLitterName, formatYoungCount } from "@faunaday/shared/formatters/litters";
+import {
+  formatLitterName,
+  formatYoungCount,
+} from "@faunaday/shared/domains/breeding/formatters/litters";
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
+import { findWeightEntries } from "@faunaday/shared/domains/breeding/selectors/growth";
+import {
+  listActiveLitters,
+  type LitterSummary,
+} from "@faunaday/shared/domains/breeding/selectors/litters";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
-import { findWeightEntries } from "@faunaday/shared/selectors/growth";
-import { listActiveLitters, type LitterSummary } from "@faunaday/shared/selectors/litters";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";

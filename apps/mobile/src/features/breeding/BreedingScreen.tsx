@@ -1,5 +1,5 @@
+import { isOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isOwnAnimal } from "@faunaday/shared/rules/litters";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 

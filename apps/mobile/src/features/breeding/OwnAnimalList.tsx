@@ -1,8 +1,8 @@
-import { formatLitterName } from "@faunaday/shared/formatters/litters";
+import { formatLitterName } from "@faunaday/shared/domains/breeding/formatters/litters";
+import { listOwnAnimals } from "@faunaday/shared/domains/breeding/selectors/litters";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { formatAge } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listOwnAnimals } from "@faunaday/shared/selectors/litters";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";

@@ -1,18 +1,22 @@
-import { t } from "@faunaday/shared/i18n/translate";
 import {
-  buildCreateMutation,
-  buildUpdateMutation,
-} from "@faunaday/shared/offline/mutationBuilders";
-import { getDateInterval } from "@faunaday/shared/rules/intervals";
-import { formatInstant } from "@faunaday/shared/rules/time";
+  getStaffName,
+  getStaffShortName,
+  listActiveStaff,
+} from "@faunaday/shared/domains/identity/selectors/staff";
 import {
   getTimeOffInput,
   getTimeOffInterval,
   timeOffSchema,
   WHOLE_LOCATION,
   type TimeOffValues,
-} from "@faunaday/shared/schemas/timeOff";
-import { getStaffName, getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
+} from "@faunaday/shared/domains/scheduling/schemas/timeOff";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildCreateMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/queue/mutationBuilders";
+import { getDateInterval } from "@faunaday/shared/time/intervals";
+import { formatInstant } from "@faunaday/shared/time/time";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";

@@ -1,7 +1,10 @@
+import { listAllClientAnimalIds } from "@faunaday/shared/domains/records/selectors/deletedRecords";
+import {
+  isUpcoming,
+  listAnimalAppointments,
+} from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isUpcoming, listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
-import { listAllClientAnimalIds } from "@faunaday/shared/selectors/deletedRecords";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

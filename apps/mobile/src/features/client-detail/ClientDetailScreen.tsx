@@ -1,6 +1,6 @@
+import { isBookable, listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { listAnimalsDeletedWithClient } from "@faunaday/shared/domains/records/selectors/deletedRecords";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isBookable, listClientAnimals } from "@faunaday/shared/selectors/animals";
-import { listAnimalsDeletedWithClient } from "@faunaday/shared/selectors/deletedRecords";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

@@ -1,7 +1,7 @@
-import { buildClientDeletion } from "@faunaday/shared/actions/deletion";
+import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { buildClientDeletion } from "@faunaday/shared/domains/workflows/actions/deletion";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listClientAnimals } from "@faunaday/shared/selectors/animals";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Copy from "lucide-react-native/icons/copy";

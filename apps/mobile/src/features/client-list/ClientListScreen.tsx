@@ -1,5 +1,8 @@
+import {
+  searchClients,
+  searchNonExternalAnimals,
+} from "@faunaday/shared/domains/records/selectors/search";
 import { t } from "@faunaday/shared/i18n/translate";
-import { searchClients, searchNonExternalAnimals } from "@faunaday/shared/selectors/search";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import FileUp from "lucide-react-native/icons/file-up";

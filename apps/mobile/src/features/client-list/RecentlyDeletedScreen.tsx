@@ -1,8 +1,8 @@
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   listAnimalsDeletedWithClient,
   listRestorableRecords,
-} from "@faunaday/shared/selectors/deletedRecords";
+} from "@faunaday/shared/domains/records/selectors/deletedRecords";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

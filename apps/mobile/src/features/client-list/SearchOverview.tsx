@@ -1,4 +1,4 @@
-import type { SearchableCollection } from "@faunaday/shared/selectors/SearchIndex";
+import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/SearchIndex";
 import { Fragment, memo, useEffect, useRef, type ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

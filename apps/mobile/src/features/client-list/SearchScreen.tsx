@@ -1,5 +1,5 @@
+import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/SearchIndex";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { SearchableCollection } from "@faunaday/shared/selectors/SearchIndex";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import useLatestCallback from "use-latest-callback";

@@ -1,12 +1,12 @@
-import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { listRecentAnimals } from "@faunaday/shared/selectors/animals";
+import { listRecentAnimals } from "@faunaday/shared/domains/records/selectors/animals";
 import {
   matchesAnimalItself,
   searchClients,
   searchNonExternalAnimals,
-} from "@faunaday/shared/selectors/search";
-import type { SearchableCollection } from "@faunaday/shared/selectors/SearchIndex";
+} from "@faunaday/shared/domains/records/selectors/search";
+import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/SearchIndex";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 
 /** The records that fill a phone's screen. The groups of the overview share them equally. */

@@ -1,13 +1,13 @@
-import { buildClientCreation } from "@faunaday/shared/actions/clients";
-import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
+import { buildClientCreation } from "@faunaday/shared/domains/records/actions/clients";
 import {
   clientSchema,
   getClientInput,
   parseClientQuery,
   type ClientValues,
-} from "@faunaday/shared/schemas/client";
-import { listDuplicateClients } from "@faunaday/shared/selectors/duplicates";
+} from "@faunaday/shared/domains/records/schemas/client";
+import { listDuplicateClients } from "@faunaday/shared/domains/records/selectors/duplicates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";

@@ -1,5 +1,5 @@
+import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
 import { formatClientName, formatEmail } from "@faunaday/shared/formatters/names";
-import { listClientAnimals } from "@faunaday/shared/selectors/animals";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

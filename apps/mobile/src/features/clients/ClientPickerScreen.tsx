@@ -1,5 +1,5 @@
+import { searchClients } from "@faunaday/shared/domains/records/selectors/search";
 import { t } from "@faunaday/shared/i18n/translate";
-import { searchClients } from "@faunaday/shared/selectors/search";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 

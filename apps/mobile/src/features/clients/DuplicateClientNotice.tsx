@@ -1,6 +1,6 @@
+import type { DuplicateClient } from "@faunaday/shared/domains/records/selectors/duplicates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { DuplicateClient } from "@faunaday/shared/selectors/duplicates";
 import type { ReactNode } from "react";
 
 import { ListCard } from "@/components/ui/Card";

@@ -1,4 +1,4 @@
-import { updateSearchIndexes } from "@faunaday/shared/selectors/search";
+import { updateSearchIndexes } from "@faunaday/shared/domains/records/selectors/search";
 import { useEffect } from "react";
 
 import { useIsCacheLoaded, useWorkspace } from "@/stores/workspace";

@@ -1,5 +1,5 @@
+import { listAnimalPlans } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listAnimalPlans } from "@faunaday/shared/selectors/treatmentPlans";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

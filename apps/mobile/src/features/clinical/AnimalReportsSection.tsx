@@ -1,5 +1,5 @@
+import { listReports } from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listReports } from "@faunaday/shared/selectors/visitReports";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

@@ -1,6 +1,6 @@
+import { findSessionEntry } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
+import { listReports } from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { t } from "@faunaday/shared/i18n/translate";
-import { findSessionEntry } from "@faunaday/shared/selectors/treatmentPlans";
-import { listReports } from "@faunaday/shared/selectors/visitReports";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

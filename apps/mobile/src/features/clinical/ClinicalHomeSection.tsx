@@ -1,17 +1,17 @@
+import {
+  getReportEditState,
+  listUnfinishedReports,
+} from "@faunaday/shared/domains/clinical/drafts/unsavedReportInput";
+import {
+  countDoneSessions,
+  listPlansWithoutNextSession,
+} from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
+import { getVisitTime } from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
 import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import {
-  getReportEditState,
-  listUnfinishedReports,
-} from "@faunaday/shared/offline/unsavedReportInput";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import {
-  countDoneSessions,
-  listPlansWithoutNextSession,
-} from "@faunaday/shared/selectors/treatmentPlans";
-import { getVisitTime } from "@faunaday/shared/selectors/visitReports";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

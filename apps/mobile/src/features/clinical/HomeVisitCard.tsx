@@ -1,5 +1,5 @@
+import { listReports } from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listReports } from "@faunaday/shared/selectors/visitReports";
 import type { AppointmentRead, VisitReportRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import MapPin from "lucide-react-native/icons/map-pin";

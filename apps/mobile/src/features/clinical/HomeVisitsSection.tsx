@@ -1,5 +1,5 @@
+import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
 import type { ReactNode } from "react";
 
 import { Section } from "@/components/ui/Section";

@@ -1,10 +1,16 @@
+import {
+  getPlanProgress,
+  listAnimalPlans,
+} from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
+import {
+  getVisitTime,
+  listReports,
+} from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { formatInstant, toInstantMs } from "@faunaday/shared/rules/time";
-import { getPlanProgress, listAnimalPlans } from "@faunaday/shared/selectors/treatmentPlans";
-import { getVisitTime, listReports } from "@faunaday/shared/selectors/visitReports";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { formatInstant, toInstantMs } from "@faunaday/shared/time/time";
 import type { TreatmentPlanRead, VisitReportRead } from "@faunaday/shared/types/api";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 

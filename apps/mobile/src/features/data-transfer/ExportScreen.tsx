@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Download from "lucide-react-native/icons/download";

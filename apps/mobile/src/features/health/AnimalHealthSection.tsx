@@ -1,7 +1,10 @@
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
+import {
+  listCurrentHealthRecords,
+  listHealthRecords,
+} from "@faunaday/shared/domains/records/selectors/health";
+import { listAnimalDueRecords } from "@faunaday/shared/domains/records/selectors/healthDue";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isBookable } from "@faunaday/shared/selectors/animals";
-import { listCurrentHealthRecords, listHealthRecords } from "@faunaday/shared/selectors/health";
-import { listAnimalDueRecords } from "@faunaday/shared/selectors/healthDue";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { uniq } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,6 +1,6 @@
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
+import { listWeightEntries } from "@faunaday/shared/domains/records/selectors/health";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isBookable } from "@faunaday/shared/selectors/animals";
-import { listWeightEntries } from "@faunaday/shared/selectors/health";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

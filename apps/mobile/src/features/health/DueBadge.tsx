@@ -1,6 +1,6 @@
+import { getDueStatus, type DueStatus } from "@faunaday/shared/domains/records/rules/health";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getDueStatus, type DueStatus } from "@faunaday/shared/rules/health";
 import type { HealthRecordRead } from "@faunaday/shared/types/api";
 import Clock from "lucide-react-native/icons/clock";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";

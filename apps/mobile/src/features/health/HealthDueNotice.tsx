@@ -1,7 +1,7 @@
+import { getDueStatus } from "@faunaday/shared/domains/records/rules/health";
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
+import { listAnimalDueRecords } from "@faunaday/shared/domains/records/selectors/healthDue";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getDueStatus } from "@faunaday/shared/rules/health";
-import { isBookable } from "@faunaday/shared/selectors/animals";
-import { listAnimalDueRecords } from "@faunaday/shared/selectors/healthDue";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import { router } from "expo-router";

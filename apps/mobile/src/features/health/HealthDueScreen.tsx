@@ -1,5 +1,5 @@
+import { listDueHealthRecords } from "@faunaday/shared/domains/records/selectors/healthDue";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listDueHealthRecords } from "@faunaday/shared/selectors/healthDue";
 import { useState, type ReactNode } from "react";
 
 import { CardListScreen } from "@/components/layout/CardListScreen";

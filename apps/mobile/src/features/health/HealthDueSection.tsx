@@ -1,5 +1,5 @@
+import { listDueHealthRecords } from "@faunaday/shared/domains/records/selectors/healthDue";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listDueHealthRecords } from "@faunaday/shared/selectors/healthDue";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 

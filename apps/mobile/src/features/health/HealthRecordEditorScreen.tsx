@@ -1,15 +1,15 @@
-import { buildHealthRecordCreation } from "@faunaday/shared/actions/health";
-import { t } from "@faunaday/shared/i18n/translate";
-import {
-  buildDeleteMutation,
-  buildUpdateMutation,
-} from "@faunaday/shared/offline/mutationBuilders";
+import { buildHealthRecordCreation } from "@faunaday/shared/domains/records/actions/health";
 import {
   createHealthRecordSchema,
   getHealthRecordInput,
   getRenewalInput,
   type HealthRecordValues,
-} from "@faunaday/shared/schemas/health";
+} from "@faunaday/shared/domains/records/schemas/health";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildDeleteMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { ReactNode } from "react";
 
 import { DeleteButton } from "@/components/forms/DeleteRecordButton";

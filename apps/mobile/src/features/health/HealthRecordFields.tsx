@@ -1,8 +1,14 @@
+import {
+  addDoseInterval,
+  normaliseHealthRecordName,
+} from "@faunaday/shared/domains/records/rules/health";
+import { createTextMatcher, foldText } from "@faunaday/shared/domains/records/rules/textSearch";
+import type {
+  HealthRecordInput,
+  HealthRecordValues,
+} from "@faunaday/shared/domains/records/schemas/health";
+import { listCurrentHealthRecords } from "@faunaday/shared/domains/records/selectors/health";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDoseInterval, normaliseHealthRecordName } from "@faunaday/shared/rules/health";
-import { createTextMatcher, foldText } from "@faunaday/shared/rules/textSearch";
-import type { HealthRecordInput, HealthRecordValues } from "@faunaday/shared/schemas/health";
-import { listCurrentHealthRecords } from "@faunaday/shared/selectors/health";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { uniqBy } from "es-toolkit";
 import type { ReactNode } from "react";

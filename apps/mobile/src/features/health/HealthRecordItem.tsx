@@ -1,8 +1,8 @@
+import { getDueStatus } from "@faunaday/shared/domains/records/rules/health";
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getDueStatus } from "@faunaday/shared/rules/health";
-import { isBookable } from "@faunaday/shared/selectors/animals";
 import type { AnimalRead, HealthRecordRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

@@ -1,6 +1,9 @@
+import {
+  listCurrentHealthRecords,
+  listHealthRecords,
+} from "@faunaday/shared/domains/records/selectors/health";
+import { listAnimalDueRecords } from "@faunaday/shared/domains/records/selectors/healthDue";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listCurrentHealthRecords, listHealthRecords } from "@faunaday/shared/selectors/health";
-import { listAnimalDueRecords } from "@faunaday/shared/selectors/healthDue";
 import type { HealthRecordRead } from "@faunaday/shared/types/api";
 import { uniq } from "es-toolkit";
 import Plus from "lucide-react-native/icons/plus";

@@ -1,12 +1,12 @@
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
-import { joinDetails } from "@faunaday/shared/formatters/names";
-import { formatWeight } from "@faunaday/shared/formatters/quantities";
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   calculateWeightChartLayout,
   type WeightChartLayout,
   type WeightMeasurement,
-} from "@faunaday/shared/rules/weightChartLayout";
+} from "@faunaday/shared/domains/records/rules/weightChartLayout";
+import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { formatWeight } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
 import { uniq } from "es-toolkit";
 import { Fragment, useState, type ReactNode } from "react";
 import { View } from "react-native";

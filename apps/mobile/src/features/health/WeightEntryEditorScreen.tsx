@@ -2,14 +2,14 @@ import {
   buildWeightEntryDeletion,
   buildWeightEntryUpdate,
   buildWeightRecording,
-} from "@faunaday/shared/actions/health";
-import { formatWeight } from "@faunaday/shared/formatters/quantities";
-import { t } from "@faunaday/shared/i18n/translate";
+} from "@faunaday/shared/domains/records/actions/health";
 import {
   createWeightEntrySchema,
   getWeightEntryInput,
   type WeightEntryValues,
-} from "@faunaday/shared/schemas/health";
+} from "@faunaday/shared/domains/records/schemas/health";
+import { formatWeight } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";

@@ -1,5 +1,5 @@
+import { listWeightEntries } from "@faunaday/shared/domains/records/selectors/health";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listWeightEntries } from "@faunaday/shared/selectors/health";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 

@@ -1,6 +1,6 @@
+import type { DoseInterval } from "@faunaday/shared/domains/records/rules/health";
+import { HEALTH_RECORD_KINDS } from "@faunaday/shared/domains/records/schemas/health";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { DoseInterval } from "@faunaday/shared/rules/health";
-import { HEALTH_RECORD_KINDS } from "@faunaday/shared/schemas/health";
 import type { HealthRecordKind, Species } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
 import Bug from "lucide-react-native/icons/bug";

@@ -1,5 +1,5 @@
-import { addDays } from "@faunaday/shared/rules/time";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
+import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
+import { addDays } from "@faunaday/shared/time/time";
 import { compact, uniq } from "es-toolkit";
 import { Fragment, useDeferredValue, type ReactNode } from "react";
 

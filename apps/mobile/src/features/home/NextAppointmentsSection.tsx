@@ -1,9 +1,12 @@
+import { getTodayMovements } from "@faunaday/shared/domains/boarding/selectors/stays";
+import {
+  isUpcoming,
+  listScheduledAppointments,
+} from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { addDays, toLocalDate } from "@faunaday/shared/rules/time";
-import { isUpcoming, listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
-import { getTodayMovements } from "@faunaday/shared/selectors/stays";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { addDays, toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead, LocationRead } from "@faunaday/shared/types/api";
 import { compact, groupBy, uniq, uniqBy } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,6 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { DAY_MS } from "@faunaday/shared/rules/time";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { DAY_MS } from "@faunaday/shared/time/time";
 import { noop, uniq } from "es-toolkit";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";

@@ -1,9 +1,16 @@
+import {
+  getStaffShortName,
+  listActiveStaff,
+} from "@faunaday/shared/domains/identity/selectors/staff";
+import {
+  clipToDate,
+  getWorkingRange,
+  type MinuteRange,
+} from "@faunaday/shared/domains/scheduling/rules/dayLayout";
+import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { clipToDate, getWorkingRange, type MinuteRange } from "@faunaday/shared/rules/dayLayout";
-import { parseInterval } from "@faunaday/shared/rules/intervals";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
-import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
+import { parseInterval } from "@faunaday/shared/time/intervals";
 import type { AppointmentRead, MembershipRead } from "@faunaday/shared/types/api";
 import { isEqual, sortBy } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,6 +1,6 @@
+import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays } from "@faunaday/shared/rules/time";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
+import { addDays } from "@faunaday/shared/time/time";
 import { range } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

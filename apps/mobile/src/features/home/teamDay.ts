@@ -1,12 +1,12 @@
+import { isWithinHours } from "@faunaday/shared/domains/identity/rules/hours";
+import { clipToDate, type MinuteRange } from "@faunaday/shared/domains/scheduling/rules/dayLayout";
+import { listAppointmentsInInterval } from "@faunaday/shared/domains/scheduling/selectors/appointments";
+import { listTimeOff } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { formatTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { clipToDate, type MinuteRange } from "@faunaday/shared/rules/dayLayout";
-import { isWithinHours } from "@faunaday/shared/rules/hours";
-import { hasOverlap, mergeIntervals, parseInterval } from "@faunaday/shared/rules/intervals";
-import { DAY_MS, MINUTE_MS } from "@faunaday/shared/rules/time";
-import { listAppointmentsInInterval } from "@faunaday/shared/selectors/appointments";
-import { listTimeOff } from "@faunaday/shared/selectors/schedule";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { hasOverlap, mergeIntervals, parseInterval } from "@faunaday/shared/time/intervals";
+import { DAY_MS, MINUTE_MS } from "@faunaday/shared/time/time";
 import type { AppointmentRead, LocationRead } from "@faunaday/shared/types/api";
 
 import { listTreatments } from "@/features/appointments/useAppointmentSummary";

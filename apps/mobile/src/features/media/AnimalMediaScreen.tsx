@@ -1,5 +1,5 @@
+import { listAnimalMedia } from "@faunaday/shared/domains/records/selectors/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listAnimalMedia } from "@faunaday/shared/selectors/media";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { chunk } from "es-toolkit";
 import Plus from "lucide-react-native/icons/plus";

@@ -1,5 +1,5 @@
+import { listAnimalMedia, listPhotoPairs } from "@faunaday/shared/domains/records/selectors/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listAnimalMedia, listPhotoPairs } from "@faunaday/shared/selectors/media";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { chunk } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,5 +1,5 @@
+import { getAppointmentPair } from "@faunaday/shared/domains/records/selectors/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getAppointmentPair } from "@faunaday/shared/selectors/media";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

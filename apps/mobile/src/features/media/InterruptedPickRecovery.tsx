@@ -1,5 +1,5 @@
-import type { MediaTarget } from "@faunaday/shared/actions/media";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { MediaTarget } from "@faunaday/shared/domains/records/actions/media";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import { useEffect, type ReactNode } from "react";
 
 import type { PlatformServices } from "@/platform/PlatformServices";

@@ -1,4 +1,4 @@
-import type { LocalFile } from "@faunaday/shared/actions/media";
+import type { LocalFile } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { View } from "react-native";

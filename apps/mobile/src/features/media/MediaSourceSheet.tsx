@@ -1,7 +1,7 @@
-import type { LocalFile, MediaTarget } from "@faunaday/shared/actions/media";
-import { formatFileSize } from "@faunaday/shared/formatters/media";
+import type { LocalFile, MediaTarget } from "@faunaday/shared/domains/records/actions/media";
+import { formatFileSize } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { MAX_BYTES_BY_KIND } from "@faunaday/shared/rules/mediaFiles";
+import { MAX_BYTES_BY_KIND } from "@faunaday/shared/offline/uploads/mediaLimits";
 import Camera from "lucide-react-native/icons/camera";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import Images from "lucide-react-native/icons/images";

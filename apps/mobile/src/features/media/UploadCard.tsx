@@ -1,8 +1,8 @@
-import { formatFileSize, formatMediaName } from "@faunaday/shared/formatters/media";
+import { formatFileSize, formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { hasUploadFailed } from "@faunaday/shared/offline/UploadQueue";
-import type { MediaUpload } from "@faunaday/shared/offline/UploadSender";
+import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
+import type { MediaUpload } from "@faunaday/shared/offline/uploads/UploadSender";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 

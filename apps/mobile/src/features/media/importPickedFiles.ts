@@ -1,8 +1,12 @@
-import type { LocalFile } from "@faunaday/shared/actions/media";
-import { formatFileName, formatFileSize } from "@faunaday/shared/formatters/media";
+import type { LocalFile } from "@faunaday/shared/domains/records/actions/media";
+import { formatFileName, formatFileSize } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
-import { detectMimeType, getMediaKind, MAX_BYTES_BY_KIND } from "@faunaday/shared/rules/mediaFiles";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
+import {
+  detectMimeType,
+  getMediaKind,
+  MAX_BYTES_BY_KIND,
+} from "@faunaday/shared/offline/uploads/mediaLimits";
 import { compact } from "es-toolkit";
 
 import type { PickedFile } from "@/platform/mediaPicking";

@@ -2,11 +2,11 @@ import {
   buildMediaDeletion,
   type LocalFile,
   type MediaTarget,
-} from "@faunaday/shared/actions/media";
-import { formatFileName, formatMediaName } from "@faunaday/shared/formatters/media";
+} from "@faunaday/shared/domains/records/actions/media";
+import { formatFileName, formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { MediaRead } from "@faunaday/shared/types/api";
 
 import type { DeviceFile } from "@/platform/PlatformServices";

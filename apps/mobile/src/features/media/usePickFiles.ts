@@ -1,4 +1,4 @@
-import type { LocalFile, MediaTarget } from "@faunaday/shared/actions/media";
+import type { LocalFile, MediaTarget } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import { noop } from "es-toolkit";
 import { Linking } from "react-native";

@@ -1,6 +1,6 @@
 import { formatErrorCode } from "@faunaday/shared/formatters/errors";
 import { t } from "@faunaday/shared/i18n/translate";
-import { hasUploadFailed } from "@faunaday/shared/offline/UploadQueue";
+import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
 import Clock from "lucide-react-native/icons/clock";

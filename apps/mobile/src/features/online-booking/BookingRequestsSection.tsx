@@ -1,8 +1,8 @@
+import { listPendingRequests } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import { formatDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import { listPendingRequests } from "@faunaday/shared/selectors/onlineBooking";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";

@@ -1,5 +1,5 @@
+import { BUSINESS_TYPES } from "@faunaday/shared/domains/identity/schemas/onboarding";
 import { t } from "@faunaday/shared/i18n/translate";
-import { BUSINESS_TYPES } from "@faunaday/shared/schemas/onboarding";
 import type { BusinessType } from "@faunaday/shared/types/api";
 import { xor } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";

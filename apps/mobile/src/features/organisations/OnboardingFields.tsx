@@ -1,5 +1,5 @@
+import type { OnboardingValues } from "@faunaday/shared/domains/identity/schemas/onboarding";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { OnboardingValues } from "@faunaday/shared/schemas/onboarding";
 import type { ReactNode } from "react";
 
 import { TextField } from "@/components/forms/TextField";

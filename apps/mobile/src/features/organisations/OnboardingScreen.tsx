@@ -1,8 +1,11 @@
 import { createOrganisation } from "@faunaday/shared/api/organisations";
+import {
+  onboardingSchema,
+  type OnboardingValues,
+} from "@faunaday/shared/domains/identity/schemas/onboarding";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { onboardingSchema, type OnboardingValues } from "@faunaday/shared/schemas/onboarding";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import { router } from "expo-router";
 import LogOut from "lucide-react-native/icons/log-out";
 import Ticket from "lucide-react-native/icons/ticket";

@@ -1,5 +1,5 @@
+import { listLocations } from "@faunaday/shared/domains/identity/selectors/organisation";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listLocations } from "@faunaday/shared/selectors/organisation";
 import type { OrganisationRead } from "@faunaday/shared/types/api";
 import { noop } from "es-toolkit";
 import { router, type Href } from "expo-router";

@@ -1,4 +1,4 @@
-import { createTextMatcher, foldText } from "@faunaday/shared/rules/textSearch";
+import { createTextMatcher, foldText } from "@faunaday/shared/domains/records/rules/textSearch";
 import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 import { compact, sortBy, uniq } from "es-toolkit";
 

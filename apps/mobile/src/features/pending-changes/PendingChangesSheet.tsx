@@ -1,7 +1,7 @@
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isUnsent, isWaiting } from "@faunaday/shared/offline/mutation";
-import { hasUploadFailed } from "@faunaday/shared/offline/UploadQueue";
+import { isUnsent, isWaiting } from "@faunaday/shared/offline/queue/mutation";
+import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
 import { useMutation } from "@tanstack/react-query";
 import { partition } from "es-toolkit";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";

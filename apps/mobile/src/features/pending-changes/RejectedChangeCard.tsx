@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { QueuedMutation } from "@faunaday/shared/offline/mutation";
+import type { QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
 import type { ErrorResponse } from "@faunaday/shared/types/api";
 import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";

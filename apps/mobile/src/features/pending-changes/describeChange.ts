@@ -2,8 +2,12 @@ import { formatDate, formatDateTime } from "@faunaday/shared/formatters/dates";
 import { formatErrorCode } from "@faunaday/shared/formatters/errors";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getTargetPatch, isFormEdit, type QueuedMutation } from "@faunaday/shared/offline/mutation";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import {
+  getTargetPatch,
+  isFormEdit,
+  type QueuedMutation,
+} from "@faunaday/shared/offline/queue/mutation";
 import type { ErrorResponse } from "@faunaday/shared/types/api";
 import type { AnyRecord, CollectionName } from "@faunaday/shared/types/records";
 import type { Href } from "expo-router";

@@ -1,6 +1,9 @@
-import { buildBusinessUpdate } from "@faunaday/shared/actions/settings";
+import { buildBusinessUpdate } from "@faunaday/shared/domains/identity/actions/settings";
+import {
+  businessSchema,
+  type BusinessValues,
+} from "@faunaday/shared/domains/identity/schemas/settings";
 import { t } from "@faunaday/shared/i18n/translate";
-import { businessSchema, type BusinessValues } from "@faunaday/shared/schemas/settings";
 import { useState, type ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";

@@ -1,6 +1,6 @@
-import { buildModuleUpdate } from "@faunaday/shared/actions/settings";
+import { buildModuleUpdate } from "@faunaday/shared/domains/identity/actions/settings";
+import { OPTIONAL_MODULES } from "@faunaday/shared/domains/identity/rules/modules";
 import { t } from "@faunaday/shared/i18n/translate";
-import { OPTIONAL_MODULES } from "@faunaday/shared/rules/modules";
 import type { Module } from "@faunaday/shared/types/api";
 import { noop } from "es-toolkit";
 import type { ReactNode } from "react";

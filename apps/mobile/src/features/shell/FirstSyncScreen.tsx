@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { UserSession } from "@faunaday/shared/offline/UserSession";
+import type { UserSession } from "@faunaday/shared/offline/session/UserSession";
 import { useEffect, type ReactNode } from "react";
 import { useStore } from "zustand";
 

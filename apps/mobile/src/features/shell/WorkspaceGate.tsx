@@ -1,5 +1,5 @@
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
-import { listLocations } from "@faunaday/shared/selectors/organisation";
+import { listLocations } from "@faunaday/shared/domains/identity/selectors/organisation";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import { noop } from "es-toolkit";
 import { Redirect } from "expo-router";
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from "react";

@@ -1,7 +1,7 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { InviteRead, IssuedInvite } from "@faunaday/shared/types/api";
 import Copy from "lucide-react-native/icons/copy";
 import MailCheck from "lucide-react-native/icons/mail-check";

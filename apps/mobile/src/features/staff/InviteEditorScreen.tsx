@@ -1,7 +1,7 @@
 import { createInvite } from "@faunaday/shared/api/invites";
+import { getDefaultPermissions } from "@faunaday/shared/domains/identity/rules/permissions";
+import { inviteSchema, type InviteValues } from "@faunaday/shared/domains/identity/schemas/staff";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getDefaultPermissions } from "@faunaday/shared/rules/permissions";
-import { inviteSchema, type InviteValues } from "@faunaday/shared/schemas/staff";
 import type { IssuedInvite } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 

@@ -1,11 +1,11 @@
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   ALL_PERMISSIONS,
   getDefaultPermissions,
   getPermissionModule,
   togglePermission,
-} from "@faunaday/shared/rules/permissions";
-import type { MemberAccess } from "@faunaday/shared/schemas/staff";
+} from "@faunaday/shared/domains/identity/rules/permissions";
+import type { MemberAccess } from "@faunaday/shared/domains/identity/schemas/staff";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { Role } from "@faunaday/shared/types/api";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";

@@ -1,8 +1,12 @@
 import { updateMembership } from "@faunaday/shared/api/memberships";
+import {
+  memberSchema,
+  ROLES,
+  type MemberValues,
+} from "@faunaday/shared/domains/identity/schemas/staff";
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import { t } from "@faunaday/shared/i18n/translate";
-import { pickChangedFields } from "@faunaday/shared/offline/mutationBuilders";
-import { memberSchema, ROLES, type MemberValues } from "@faunaday/shared/schemas/staff";
-import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import { pickChangedFields } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { MembershipRead, Role } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import ShieldCheck from "lucide-react-native/icons/shield-check";

@@ -1,11 +1,14 @@
 import { revokeMembership } from "@faunaday/shared/api/memberships";
-import { formatError } from "@faunaday/shared/formatters/errors";
-import { t } from "@faunaday/shared/i18n/translate";
-import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
+import {
+  getStaffShortName,
+  listActiveStaff,
+} from "@faunaday/shared/domains/identity/selectors/staff";
 import {
   countReassignmentOverlaps,
   listFutureStaffAppointments,
-} from "@faunaday/shared/selectors/usage";
+} from "@faunaday/shared/domains/scheduling/selectors/usage";
+import { formatError } from "@faunaday/shared/formatters/errors";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { MembershipRead } from "@faunaday/shared/types/api";
 import { useMutation } from "@tanstack/react-query";
 import CalendarDays from "lucide-react-native/icons/calendar-days";

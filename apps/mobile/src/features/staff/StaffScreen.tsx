@@ -1,7 +1,7 @@
+import { getEffectivePermissions } from "@faunaday/shared/domains/identity/rules/permissions";
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getEffectivePermissions } from "@faunaday/shared/rules/permissions";
-import { listActiveStaff } from "@faunaday/shared/selectors/staff";
 import type { MembershipRead } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
 import { router } from "expo-router";

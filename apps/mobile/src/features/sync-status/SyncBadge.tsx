@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { isWaiting, type QueuedMutation } from "@faunaday/shared/offline/mutation";
-import { hasUploadFailed } from "@faunaday/shared/offline/UploadQueue";
-import type { MediaUpload } from "@faunaday/shared/offline/UploadSender";
+import { isWaiting, type QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
+import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
+import type { MediaUpload } from "@faunaday/shared/offline/uploads/UploadSender";
 import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";

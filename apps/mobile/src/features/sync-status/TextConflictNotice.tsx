@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
+import { buildDeleteMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 

@@ -4,7 +4,7 @@ import type {
   StoredFile,
   UploadRequest,
   UploadResponse,
-} from "@faunaday/shared/offline/FileStore";
+} from "@faunaday/shared/offline/storage/FileStore";
 import { Dexie } from "dexie";
 
 import { fetchBlob } from "./downloads";

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from "@faunaday/shared/offline/platform";
+import type { KeyValueStore } from "@faunaday/shared/offline/storage/platform";
 import { Dexie } from "dexie";
 
 interface StoredEntry {

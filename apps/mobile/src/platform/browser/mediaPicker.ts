@@ -1,4 +1,4 @@
-import { HEADER_BYTES, listMimeTypes } from "@faunaday/shared/rules/mediaFiles";
+import { HEADER_BYTES, listMimeTypes } from "@faunaday/shared/offline/uploads/mediaLimits";
 
 import {
   isCameraSource,

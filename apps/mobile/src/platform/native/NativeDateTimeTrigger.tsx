@@ -1,7 +1,7 @@
 import { formatClockTime, formatDate } from "@faunaday/shared/formatters/dates";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactNode } from "react";
 import { Keyboard, Platform, View } from "react-native";

@@ -1,4 +1,4 @@
-import type { FileRetention, FileStore } from "@faunaday/shared/offline/FileStore";
+import type { FileRetention, FileStore } from "@faunaday/shared/offline/storage/FileStore";
 import { Directory, File, Paths, UploadType } from "expo-file-system";
 import { AppState } from "react-native";
 

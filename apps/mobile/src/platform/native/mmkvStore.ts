@@ -1,4 +1,4 @@
-import type { KeyValueStore } from "@faunaday/shared/offline/platform";
+import type { KeyValueStore } from "@faunaday/shared/offline/storage/platform";
 import { Platform } from "react-native";
 import { createMMKV } from "react-native-mmkv";
 

@@ -1,4 +1,4 @@
-import { dateField } from "@faunaday/shared/schemas/fields";
+import { dateField } from "@faunaday/shared/forms/fields";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import useLatestCallback from "use-latest-callback";

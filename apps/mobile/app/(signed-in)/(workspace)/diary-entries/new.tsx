@@ -1,4 +1,4 @@
-import { diaryCategoryField } from "@faunaday/shared/schemas/diaryEntry";
+import { diaryCategoryField } from "@faunaday/shared/domains/boarding/schemas/diaryEntry";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 

@@ -1,4 +1,4 @@
-import { dateField } from "@faunaday/shared/schemas/fields";
+import { dateField } from "@faunaday/shared/forms/fields";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 

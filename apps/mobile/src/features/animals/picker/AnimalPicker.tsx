@@ -1,6 +1,6 @@
+import { isBookable, listRecentAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { searchAnimals } from "@faunaday/shared/domains/records/selectors/search";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isBookable, listRecentAnimals } from "@faunaday/shared/selectors/animals";
-import { searchAnimals } from "@faunaday/shared/selectors/search";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 

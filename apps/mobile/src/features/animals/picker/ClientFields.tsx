@@ -1,7 +1,10 @@
+import type {
+  NewAnimalInput,
+  NewAnimalValues,
+} from "@faunaday/shared/domains/records/schemas/newAnimal";
+import { searchClients } from "@faunaday/shared/domains/records/selectors/search";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { NewAnimalInput, NewAnimalValues } from "@faunaday/shared/schemas/newAnimal";
-import { searchClients } from "@faunaday/shared/selectors/search";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";

@@ -1,9 +1,12 @@
-import { buildAnimalCreation } from "@faunaday/shared/actions/animals";
-import { buildClientCreation } from "@faunaday/shared/actions/clients";
+import { buildAnimalCreation } from "@faunaday/shared/domains/records/actions/animals";
+import { buildClientCreation } from "@faunaday/shared/domains/records/actions/clients";
+import { splitFullName } from "@faunaday/shared/domains/records/schemas/client";
+import {
+  getNewAnimalInput,
+  newAnimalSchema,
+} from "@faunaday/shared/domains/records/schemas/newAnimal";
 import { t } from "@faunaday/shared/i18n/translate";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { splitFullName } from "@faunaday/shared/schemas/client";
-import { getNewAnimalInput, newAnimalSchema } from "@faunaday/shared/schemas/newAnimal";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import { useEffect, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 

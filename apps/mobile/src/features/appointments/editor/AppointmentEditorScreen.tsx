@@ -1,9 +1,9 @@
+import type { AppointmentFormValues } from "@faunaday/shared/domains/scheduling/schemas/appointment";
+import { findPreviousVisit } from "@faunaday/shared/domains/scheduling/selectors/appointments";
+import { hasScheduleWarning } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { formatTime } from "@faunaday/shared/formatters/dates";
 import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AppointmentFormValues } from "@faunaday/shared/schemas/appointment";
-import { findPreviousVisit } from "@faunaday/shared/selectors/appointments";
-import { hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 

@@ -1,7 +1,7 @@
+import { MAX_REPEAT_COUNT } from "@faunaday/shared/domains/scheduling/schemas/appointment";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays } from "@faunaday/shared/rules/time";
-import { MAX_REPEAT_COUNT } from "@faunaday/shared/schemas/appointment";
+import { addDays } from "@faunaday/shared/time/time";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 

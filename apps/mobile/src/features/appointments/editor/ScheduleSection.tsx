@@ -1,6 +1,6 @@
 import { formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
+import { toClockTime, toLocalDate } from "@faunaday/shared/time/time";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
 import { View } from "react-native";

@@ -1,15 +1,15 @@
-import { formatDate, formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
-import { joinDetails } from "@faunaday/shared/formatters/names";
-import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import type { AppointmentSlot } from "@faunaday/shared/rules/appointments";
-import { countDaysBetween, toLocalDate } from "@faunaday/shared/rules/time";
+import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
+import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import {
   findNextFreeStarts,
   hasScheduleWarning,
   type ScheduleCheck,
-} from "@faunaday/shared/selectors/schedule";
-import { getStaffShortName } from "@faunaday/shared/selectors/staff";
+} from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { formatDate, formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { countDaysBetween, toLocalDate } from "@faunaday/shared/time/time";
 import { compact, uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";

@@ -1,5 +1,8 @@
+import {
+  getStaffShortName,
+  listActiveStaff,
+} from "@faunaday/shared/domains/identity/selectors/staff";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getStaffShortName, listActiveStaff } from "@faunaday/shared/selectors/staff";
 import { uniq } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";

@@ -1,6 +1,6 @@
+import { TREATMENT_MINUTES_LIMITS } from "@faunaday/shared/domains/identity/schemas/settings";
+import { listActiveTreatmentTypes } from "@faunaday/shared/domains/identity/selectors/organisation";
 import { t } from "@faunaday/shared/i18n/translate";
-import { TREATMENT_MINUTES_LIMITS } from "@faunaday/shared/schemas/settings";
-import { listActiveTreatmentTypes } from "@faunaday/shared/selectors/organisation";
 import type { AppointmentItemInput, TreatmentTypeRead } from "@faunaday/shared/types/api";
 import { compact, uniq } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,14 +1,26 @@
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
 import {
   buildAppointmentFields,
   buildAppointmentSeries,
   getDefaultPlace,
   type AppointmentFields,
-} from "@faunaday/shared/actions/appointments";
+} from "@faunaday/shared/domains/scheduling/actions/appointments";
+import {
+  calculateEnd,
+  SLOT_STEP_MINUTES,
+} from "@faunaday/shared/domains/scheduling/rules/appointments";
+import { getWorkingRange } from "@faunaday/shared/domains/scheduling/rules/dayLayout";
+import type {
+  AppointmentFormInput,
+  AppointmentFormValues,
+} from "@faunaday/shared/domains/scheduling/schemas/appointment";
+import { listAnimalAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
+import { findNextFreeStarts } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { formatClientName } from "@faunaday/shared/formatters/names";
+import { clockTimeField, dateField } from "@faunaday/shared/forms/fields";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { calculateEnd, SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
-import { getWorkingRange } from "@faunaday/shared/rules/dayLayout";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import {
   buildClockTime,
   formatInstant,
@@ -16,16 +28,7 @@ import {
   toClockTime,
   toInstantMs,
   toLocalDate,
-} from "@faunaday/shared/rules/time";
-import type {
-  AppointmentFormInput,
-  AppointmentFormValues,
-} from "@faunaday/shared/schemas/appointment";
-import { clockTimeField, dateField } from "@faunaday/shared/schemas/fields";
-import { listClientAnimals } from "@faunaday/shared/selectors/animals";
-import { listAnimalAppointments } from "@faunaday/shared/selectors/appointments";
-import { findNextFreeStarts } from "@faunaday/shared/selectors/schedule";
-import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+} from "@faunaday/shared/time/time";
 import type {
   AppointmentItemInput,
   AppointmentRead,

@@ -3,13 +3,13 @@ import {
   buildAppointmentUpdate,
   needsScheduleCheck,
   type AppointmentFields,
-} from "@faunaday/shared/actions/appointments";
-import type { Mutation } from "@faunaday/shared/offline/mutation";
+} from "@faunaday/shared/domains/scheduling/actions/appointments";
 import {
   appointmentSchema,
   type AppointmentFormInput,
   type AppointmentFormValues,
-} from "@faunaday/shared/schemas/appointment";
+} from "@faunaday/shared/domains/scheduling/schemas/appointment";
+import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
 import type { LocationRead } from "@faunaday/shared/types/api";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";

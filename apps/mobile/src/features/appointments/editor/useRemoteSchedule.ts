@@ -1,5 +1,5 @@
-import { toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
-import type { AppointmentFormInput } from "@faunaday/shared/schemas/appointment";
+import type { AppointmentFormInput } from "@faunaday/shared/domains/scheduling/schemas/appointment";
+import { toClockTime, toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { isEqual, pick } from "es-toolkit";
 import { useFormState, useWatch } from "react-hook-form";

@@ -1,11 +1,11 @@
-import { t } from "@faunaday/shared/i18n/translate";
-import type { AppointmentSlot } from "@faunaday/shared/rules/appointments";
+import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import {
   checkSchedule,
   hasScheduleWarning,
   requiresManager,
   type ScheduleCheck,
-} from "@faunaday/shared/selectors/schedule";
+} from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { t } from "@faunaday/shared/i18n/translate";
 
 import { useAccess } from "@/stores/access";
 import { useCacheSelector } from "@/stores/records";

@@ -1,6 +1,6 @@
 import { previewInvite } from "@faunaday/shared/api/invites";
+import type { InviteCodeValues } from "@faunaday/shared/domains/identity/schemas/auth";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { InviteCodeValues } from "@faunaday/shared/schemas/auth";
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";

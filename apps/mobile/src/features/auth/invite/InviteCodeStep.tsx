@@ -1,6 +1,9 @@
+import {
+  inviteCodeSchema,
+  type InviteCodeValues,
+} from "@faunaday/shared/domains/identity/schemas/auth";
 import { formatError } from "@faunaday/shared/formatters/errors";
 import { t } from "@faunaday/shared/i18n/translate";
-import { inviteCodeSchema, type InviteCodeValues } from "@faunaday/shared/schemas/auth";
 import Ticket from "lucide-react-native/icons/ticket";
 import type { ReactNode } from "react";
 import { useFormState } from "react-hook-form";

@@ -1,6 +1,9 @@
+import {
+  existingInviteeSchema,
+  newInviteeSchema,
+} from "@faunaday/shared/domains/identity/schemas/auth";
 import { formatEmail } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { existingInviteeSchema, newInviteeSchema } from "@faunaday/shared/schemas/auth";
 import { useMutation } from "@tanstack/react-query";
 import Mail from "lucide-react-native/icons/mail";
 import type { ReactNode } from "react";

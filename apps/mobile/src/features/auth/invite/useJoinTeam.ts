@@ -1,6 +1,6 @@
 import { acceptInvite } from "@faunaday/shared/api/invites";
+import type { InviteCodeValues } from "@faunaday/shared/domains/identity/schemas/auth";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { InviteCodeValues } from "@faunaday/shared/schemas/auth";
 import type { InviteAcceptance, InvitePreview } from "@faunaday/shared/types/api";
 
 import { goHome } from "@/components/layout/navigation";

@@ -1,8 +1,8 @@
+import { countWeekFreePlaces } from "@faunaday/shared/domains/boarding/selectors/boxes";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getWeekStart } from "@faunaday/shared/rules/time";
-import { countWeekFreePlaces } from "@faunaday/shared/selectors/boxes";
+import { getWeekStart } from "@faunaday/shared/time/time";
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import FileDown from "lucide-react-native/icons/file-down";

@@ -1,5 +1,5 @@
+import { listBoxOccupancy } from "@faunaday/shared/domains/boarding/selectors/boxes";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listBoxOccupancy } from "@faunaday/shared/selectors/boxes";
 import { chunk, clamp, range } from "es-toolkit";
 import { memo, useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";

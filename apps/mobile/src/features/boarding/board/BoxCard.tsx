@@ -1,9 +1,9 @@
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   countFreePlaces,
   isOverCapacity,
   type BoxOccupancy,
-} from "@faunaday/shared/selectors/boxes";
+} from "@faunaday/shared/domains/boarding/selectors/boxes";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 

@@ -1,8 +1,11 @@
+import { isStayOverdue } from "@faunaday/shared/domains/boarding/rules/stays";
+import {
+  getArrivalTime,
+  getDepartureTime,
+} from "@faunaday/shared/domains/boarding/selectors/stays";
 import { formatDate, formatTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isStayOverdue } from "@faunaday/shared/rules/stays";
-import { countDaysBetween, toLocalDate } from "@faunaday/shared/rules/time";
-import { getArrivalTime, getDepartureTime } from "@faunaday/shared/selectors/stays";
+import { countDaysBetween, toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";

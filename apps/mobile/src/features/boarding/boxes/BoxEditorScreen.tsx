@@ -1,11 +1,18 @@
+import {
+  calculateRequiredCapacity,
+  isOpenStay,
+} from "@faunaday/shared/domains/boarding/rules/stays";
+import {
+  boxSchema,
+  isBoxNameTaken,
+  type BoxValues,
+} from "@faunaday/shared/domains/boarding/schemas/box";
+import { listLocationBoxes } from "@faunaday/shared/domains/boarding/selectors/boxes";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
   buildCreateMutation,
   buildUpdateMutation,
-} from "@faunaday/shared/offline/mutationBuilders";
-import { calculateRequiredCapacity, isOpenStay } from "@faunaday/shared/rules/stays";
-import { boxSchema, isBoxNameTaken, type BoxValues } from "@faunaday/shared/schemas/box";
-import { listLocationBoxes } from "@faunaday/shared/selectors/boxes";
+} from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { ReactNode } from "react";
 
 import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";

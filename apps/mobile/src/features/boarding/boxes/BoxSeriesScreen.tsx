@@ -1,12 +1,12 @@
-import { t } from "@faunaday/shared/i18n/translate";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { buildCreateMutation } from "@faunaday/shared/offline/mutationBuilders";
 import {
   boxSeriesSchema,
   listNewBoxNames,
   type BoxSeriesValues,
-} from "@faunaday/shared/schemas/box";
-import { listLocationBoxes } from "@faunaday/shared/selectors/boxes";
+} from "@faunaday/shared/domains/boarding/schemas/box";
+import { listLocationBoxes } from "@faunaday/shared/domains/boarding/selectors/boxes";
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildCreateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { useState, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";

@@ -1,6 +1,6 @@
+import { listLocationBoxes } from "@faunaday/shared/domains/boarding/selectors/boxes";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listLocationBoxes } from "@faunaday/shared/selectors/boxes";
 import type { BoxRead } from "@faunaday/shared/types/api";
 import { sumBy } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,9 +1,12 @@
-import { buildStayUpdate } from "@faunaday/shared/actions/stays";
-import { formatAvailabilityRefusal } from "@faunaday/shared/formatters/stays";
+import { buildStayUpdate } from "@faunaday/shared/domains/boarding/actions/stays";
+import { formatAvailabilityRefusal } from "@faunaday/shared/domains/boarding/formatters/stays";
+import { getStayInput, type StaySchedule } from "@faunaday/shared/domains/boarding/schemas/stay";
+import {
+  planGuestStays,
+  type GuestPlan,
+} from "@faunaday/shared/domains/boarding/selectors/stayPlan";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays, toLocalDate } from "@faunaday/shared/rules/time";
-import { getStayInput, type StaySchedule } from "@faunaday/shared/schemas/stay";
-import { planGuestStays, type GuestPlan } from "@faunaday/shared/selectors/stayPlan";
+import { addDays, toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import { noop } from "es-toolkit";
 import { useState, type PropsWithChildren, type ReactNode } from "react";

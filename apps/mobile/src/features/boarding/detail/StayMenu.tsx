@@ -1,5 +1,5 @@
+import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isOpenStay } from "@faunaday/shared/rules/stays";
 import type { StayRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";

@@ -1,4 +1,4 @@
-import { isOpenStay } from "@faunaday/shared/rules/stays";
+import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
 import type { StayRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

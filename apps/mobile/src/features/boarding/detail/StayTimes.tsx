@@ -1,12 +1,15 @@
-import { formatNearbyDate, formatTime } from "@faunaday/shared/formatters/dates";
-import { formatNightCount, formatStayLength } from "@faunaday/shared/formatters/stays";
-import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import {
+  formatNightCount,
+  formatStayLength,
+} from "@faunaday/shared/domains/boarding/formatters/stays";
 import {
   calculateStayProgress,
   getArrivalTime,
   getDepartureTime,
-} from "@faunaday/shared/selectors/stays";
+} from "@faunaday/shared/domains/boarding/selectors/stays";
+import { formatNearbyDate, formatTime } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { View } from "react-native";

@@ -1,8 +1,8 @@
+import type { DiaryDay } from "@faunaday/shared/domains/boarding/selectors/diary";
+import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatRelativeDate, formatTime } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { DiaryDay } from "@faunaday/shared/selectors/diary";
-import { getStaffShortName } from "@faunaday/shared/selectors/staff";
 import type { DiaryEntryRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

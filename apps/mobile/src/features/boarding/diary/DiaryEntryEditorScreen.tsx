@@ -1,15 +1,15 @@
-import { t } from "@faunaday/shared/i18n/translate";
-import {
-  buildCreateMutation,
-  buildUpdateMutation,
-} from "@faunaday/shared/offline/mutationBuilders";
-import { getCurrentInstant, toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
 import {
   diaryCategoryField,
   diaryEntrySchema,
   type DiaryEntryValues,
-} from "@faunaday/shared/schemas/diaryEntry";
-import { resolveInstant } from "@faunaday/shared/schemas/resolveInstant";
+} from "@faunaday/shared/domains/boarding/schemas/diaryEntry";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildCreateMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/queue/mutationBuilders";
+import { resolveInstant } from "@faunaday/shared/time/resolveInstant";
+import { getCurrentInstant, toClockTime, toLocalDate } from "@faunaday/shared/time/time";
 import type { DiaryCategory, StayRead } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 

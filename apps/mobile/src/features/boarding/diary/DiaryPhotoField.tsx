@@ -1,6 +1,6 @@
-import type { LocalFile, MediaTarget } from "@faunaday/shared/actions/media";
+import type { DiaryEntryValues } from "@faunaday/shared/domains/boarding/schemas/diaryEntry";
+import type { LocalFile, MediaTarget } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { DiaryEntryValues } from "@faunaday/shared/schemas/diaryEntry";
 import Camera from "lucide-react-native/icons/camera";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";

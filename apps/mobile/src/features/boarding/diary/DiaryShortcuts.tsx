@@ -1,8 +1,8 @@
-import type { LocalFile } from "@faunaday/shared/actions/media";
+import type { LocalFile } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { buildCreateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { getCurrentInstant } from "@faunaday/shared/rules/time";
+import { buildCreateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
+import { getCurrentInstant } from "@faunaday/shared/time/time";
 import type { DiaryEntryRead, StayRead } from "@faunaday/shared/types/api";
 import Camera from "lucide-react-native/icons/camera";
 import Pencil from "lucide-react-native/icons/pencil";

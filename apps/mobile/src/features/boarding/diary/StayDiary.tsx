@@ -1,6 +1,6 @@
+import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
+import { listDiaryDays } from "@faunaday/shared/domains/boarding/selectors/diary";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isOpenStay } from "@faunaday/shared/rules/stays";
-import { listDiaryDays } from "@faunaday/shared/selectors/diary";
 import type { StayRead } from "@faunaday/shared/types/api";
 import type { PropsWithChildren, ReactNode } from "react";
 

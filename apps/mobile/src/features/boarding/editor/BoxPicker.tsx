@@ -1,9 +1,9 @@
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   isBoxFree,
   type BoxAvailability,
   type StayAvailability,
-} from "@faunaday/shared/selectors/stayAvailability";
+} from "@faunaday/shared/domains/boarding/selectors/stayAvailability";
+import { t } from "@faunaday/shared/i18n/translate";
 import { partition } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";

@@ -1,5 +1,5 @@
+import type { GuestPlan } from "@faunaday/shared/domains/boarding/selectors/stayPlan";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { GuestPlan } from "@faunaday/shared/selectors/stayPlan";
 import type { ReactNode } from "react";
 
 import { TextField } from "@/components/forms/TextField";

@@ -1,7 +1,10 @@
-import { formatDateRuns, formatStayDates } from "@faunaday/shared/formatters/stays";
+import {
+  formatDateRuns,
+  formatStayDates,
+} from "@faunaday/shared/domains/boarding/formatters/stays";
+import { isBoxFree } from "@faunaday/shared/domains/boarding/selectors/stayAvailability";
+import type { GuestPlan } from "@faunaday/shared/domains/boarding/selectors/stayPlan";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isBoxFree } from "@faunaday/shared/selectors/stayAvailability";
-import type { GuestPlan } from "@faunaday/shared/selectors/stayPlan";
 import type { ReactNode } from "react";
 
 import { Notice } from "@/components/ui/Notice";

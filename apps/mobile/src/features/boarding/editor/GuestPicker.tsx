@@ -1,5 +1,5 @@
+import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listClientAnimals } from "@faunaday/shared/selectors/animals";
 import { xor } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";

@@ -1,5 +1,8 @@
+import {
+  findStayDateError,
+  type StaySchedule,
+} from "@faunaday/shared/domains/boarding/schemas/stay";
 import { t } from "@faunaday/shared/i18n/translate";
-import { findStayDateError, type StaySchedule } from "@faunaday/shared/schemas/stay";
 import type { ReactNode } from "react";
 
 import { DateTimeInput } from "@/components/forms/DateTimeField";

@@ -1,6 +1,9 @@
+import {
+  findStayDateError,
+  type StaySchedule,
+} from "@faunaday/shared/domains/boarding/schemas/stay";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays, countDaysBetween, getWeekday } from "@faunaday/shared/rules/time";
-import { findStayDateError, type StaySchedule } from "@faunaday/shared/schemas/stay";
+import { addDays, countDaysBetween, getWeekday } from "@faunaday/shared/time/time";
 import type { ReactNode } from "react";
 
 import { Field } from "@/components/forms/Field";

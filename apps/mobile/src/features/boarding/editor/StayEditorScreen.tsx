@@ -1,10 +1,19 @@
-import { buildStayCreation, buildStayUpdate } from "@faunaday/shared/actions/stays";
-import { formatAvailabilityRefusal, formatNightCount } from "@faunaday/shared/formatters/stays";
+import {
+  buildStayCreation,
+  buildStayUpdate,
+} from "@faunaday/shared/domains/boarding/actions/stays";
+import {
+  formatAvailabilityRefusal,
+  formatNightCount,
+} from "@faunaday/shared/domains/boarding/formatters/stays";
+import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
+import type { StayFormValues } from "@faunaday/shared/domains/boarding/schemas/stay";
+import {
+  planGuestStays,
+  type GuestPlan,
+} from "@faunaday/shared/domains/boarding/selectors/stayPlan";
 import { t } from "@faunaday/shared/i18n/translate";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { isOpenStay } from "@faunaday/shared/rules/stays";
-import type { StayFormValues } from "@faunaday/shared/schemas/stay";
-import { planGuestStays, type GuestPlan } from "@faunaday/shared/selectors/stayPlan";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import { compact } from "es-toolkit";
 import Lock from "lucide-react-native/icons/lock";
 import { Fragment, useState, type ReactNode } from "react";

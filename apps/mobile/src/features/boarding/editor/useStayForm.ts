@@ -1,13 +1,13 @@
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { toLocalDate } from "@faunaday/shared/rules/time";
 import {
   getNewStayInput,
   getStayInput,
   staySchema,
   type StayFormValues,
   type StaySchedule,
-} from "@faunaday/shared/schemas/stay";
-import { getLastCareNotes } from "@faunaday/shared/selectors/stays";
+} from "@faunaday/shared/domains/boarding/schemas/stay";
+import { getLastCareNotes } from "@faunaday/shared/domains/boarding/selectors/stays";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import { omit } from "es-toolkit";
 import { useEffect, useEffectEvent, useRef, useState } from "react";

@@ -1,7 +1,7 @@
+import type { BuyerInput } from "@faunaday/shared/domains/breeding/schemas/buyer";
+import { getClientInput, parseClientQuery } from "@faunaday/shared/domains/records/schemas/client";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { BuyerInput } from "@faunaday/shared/schemas/buyer";
-import { getClientInput, parseClientQuery } from "@faunaday/shared/schemas/client";
 import type { ReactNode } from "react";
 import { useController, useFormContext } from "react-hook-form";
 

@@ -1,5 +1,5 @@
+import { searchClients } from "@faunaday/shared/domains/records/selectors/search";
 import { t } from "@faunaday/shared/i18n/translate";
-import { searchClients } from "@faunaday/shared/selectors/search";
 import { useState, type ReactNode } from "react";
 
 import { AddListItem } from "@/components/ui/AddListItem";

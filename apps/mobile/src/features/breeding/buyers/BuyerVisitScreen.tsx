@@ -1,10 +1,10 @@
-import { resolveBuyer } from "@faunaday/shared/actions/buyers";
-import { t } from "@faunaday/shared/i18n/translate";
+import { resolveBuyer } from "@faunaday/shared/domains/breeding/actions/buyers";
 import {
   buyerVisitSchema,
   getBuyerInput,
   type BuyerVisitValues,
-} from "@faunaday/shared/schemas/buyer";
+} from "@faunaday/shared/domains/breeding/schemas/buyer";
+import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { FormProvider, useController } from "react-hook-form";

@@ -1,13 +1,16 @@
-import { formatLitterName, formatLitterTiming } from "@faunaday/shared/formatters/litters";
-import { joinDetails } from "@faunaday/shared/formatters/names";
-import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import {
+  formatLitterName,
+  formatLitterTiming,
+} from "@faunaday/shared/domains/breeding/formatters/litters";
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
 import {
   listActiveLitters,
   listOwnAnimals,
   type LitterSummary,
-} from "@faunaday/shared/selectors/litters";
+} from "@faunaday/shared/domains/breeding/selectors/litters";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 

@@ -1,11 +1,11 @@
-import { buildHandOver } from "@faunaday/shared/actions/handOver";
-import { t } from "@faunaday/shared/i18n/translate";
-import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import { buildHandOver } from "@faunaday/shared/domains/breeding/actions/handOver";
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
 import {
   createHandOverSchema,
   getHandOverInput,
   type HandOverValues,
-} from "@faunaday/shared/schemas/handOver";
+} from "@faunaday/shared/domains/breeding/schemas/handOver";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

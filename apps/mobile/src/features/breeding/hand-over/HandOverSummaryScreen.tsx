@@ -1,4 +1,4 @@
-import { buildHandOverReversal } from "@faunaday/shared/actions/handOver";
+import { buildHandOverReversal } from "@faunaday/shared/domains/breeding/actions/handOver";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";

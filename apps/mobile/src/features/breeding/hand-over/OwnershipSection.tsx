@@ -1,8 +1,8 @@
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import HeartHandshake from "lucide-react-native/icons/heart-handshake";

@@ -1,5 +1,5 @@
-import { formatLitterTiming } from "@faunaday/shared/formatters/litters";
-import type { LitterSummary } from "@faunaday/shared/selectors/litters";
+import { formatLitterTiming } from "@faunaday/shared/domains/breeding/formatters/litters";
+import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
 import type { ReactNode } from "react";
 
 import { Badge, BadgeRow } from "@/components/ui/Badge";

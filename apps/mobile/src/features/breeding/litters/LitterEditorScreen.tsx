@@ -1,17 +1,17 @@
-import { buildYoungUpdates } from "@faunaday/shared/actions/litters";
-import { t } from "@faunaday/shared/i18n/translate";
-import {
-  buildCreateMutation,
-  buildUpdateMutation,
-} from "@faunaday/shared/offline/mutationBuilders";
-import { estimateDueDate } from "@faunaday/shared/rules/litters";
-import { dateField } from "@faunaday/shared/schemas/fields";
+import { buildYoungUpdates } from "@faunaday/shared/domains/breeding/actions/litters";
+import { estimateDueDate } from "@faunaday/shared/domains/breeding/rules/litters";
 import {
   createLitterSchema,
   getLitterInput,
   type LitterInput,
   type LitterValues,
-} from "@faunaday/shared/schemas/litter";
+} from "@faunaday/shared/domains/breeding/schemas/litter";
+import { dateField } from "@faunaday/shared/forms/fields";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildCreateMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead, LitterRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Info from "lucide-react-native/icons/info";

@@ -1,6 +1,6 @@
+import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
-import type { LitterSummary } from "@faunaday/shared/selectors/litters";
+import { buildDeleteMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";

@@ -1,8 +1,8 @@
+import { listLitterDoses } from "@faunaday/shared/domains/breeding/selectors/litterHealth";
+import { getDueStatus } from "@faunaday/shared/domains/records/rules/health";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getDueStatus } from "@faunaday/shared/rules/health";
-import { listLitterDoses } from "@faunaday/shared/selectors/litterHealth";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";

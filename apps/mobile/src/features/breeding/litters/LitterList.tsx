@@ -1,5 +1,5 @@
+import { listLitters } from "@faunaday/shared/domains/breeding/selectors/litters";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listLitters } from "@faunaday/shared/selectors/litters";
 import { uniqBy } from "es-toolkit";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";

@@ -1,5 +1,8 @@
-import { formatLitterDetails, formatLitterName } from "@faunaday/shared/formatters/litters";
-import type { LitterSummary } from "@faunaday/shared/selectors/litters";
+import {
+  formatLitterDetails,
+  formatLitterName,
+} from "@faunaday/shared/domains/breeding/formatters/litters";
+import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
 import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";

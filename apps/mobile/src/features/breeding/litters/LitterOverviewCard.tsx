@@ -1,8 +1,11 @@
+import {
+  formatLitterDetails,
+  formatLitterName,
+} from "@faunaday/shared/domains/breeding/formatters/litters";
+import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
 import { formatDate } from "@faunaday/shared/formatters/dates";
-import { formatLitterDetails, formatLitterName } from "@faunaday/shared/formatters/litters";
 import { t } from "@faunaday/shared/i18n/translate";
-import { countDaysBetween } from "@faunaday/shared/rules/time";
-import type { LitterSummary } from "@faunaday/shared/selectors/litters";
+import { countDaysBetween } from "@faunaday/shared/time/time";
 import type { LitterRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { View } from "react-native";

@@ -1,7 +1,7 @@
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
+import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
+import { listWeightEntries } from "@faunaday/shared/domains/records/selectors/health";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
-import { listWeightEntries } from "@faunaday/shared/selectors/health";
-import type { LitterSummary } from "@faunaday/shared/selectors/litters";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";

@@ -1,4 +1,7 @@
-import { getLitterSummary, type LitterSummary } from "@faunaday/shared/selectors/litters";
+import {
+  getLitterSummary,
+  type LitterSummary,
+} from "@faunaday/shared/domains/breeding/selectors/litters";
 
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";

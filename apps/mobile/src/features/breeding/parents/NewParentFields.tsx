@@ -1,5 +1,8 @@
+import type {
+  NewParentInput,
+  NewParentValues,
+} from "@faunaday/shared/domains/breeding/schemas/parents";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { NewParentInput, NewParentValues } from "@faunaday/shared/schemas/parents";
 import type { ReactNode } from "react";
 
 import { ChipField } from "@/components/forms/ChipField";

@@ -1,6 +1,6 @@
+import type { ParentRole } from "@faunaday/shared/domains/records/rules/ancestry";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ParentRole } from "@faunaday/shared/rules/ancestry";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

@@ -1,6 +1,9 @@
+import {
+  listParentCandidates,
+  type ParentCriteria,
+} from "@faunaday/shared/domains/breeding/selectors/pedigree";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listParentCandidates, type ParentCriteria } from "@faunaday/shared/selectors/pedigree";
 import { useState, type ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";

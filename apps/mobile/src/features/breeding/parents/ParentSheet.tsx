@@ -1,9 +1,12 @@
-import { buildAnimalCreation } from "@faunaday/shared/actions/animals";
+import {
+  newParentSchema,
+  type NewParentInput,
+} from "@faunaday/shared/domains/breeding/schemas/parents";
+import type { ParentCriteria } from "@faunaday/shared/domains/breeding/selectors/pedigree";
+import { buildAnimalCreation } from "@faunaday/shared/domains/records/actions/animals";
+import { PARENT_SEXES } from "@faunaday/shared/domains/records/rules/ancestry";
 import { t } from "@faunaday/shared/i18n/translate";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { PARENT_SEXES } from "@faunaday/shared/rules/ancestry";
-import { newParentSchema, type NewParentInput } from "@faunaday/shared/schemas/parents";
-import type { ParentCriteria } from "@faunaday/shared/selectors/pedigree";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";

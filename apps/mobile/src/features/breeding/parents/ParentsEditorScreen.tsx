@@ -1,7 +1,10 @@
+import {
+  createParentsSchema,
+  type ParentsValues,
+} from "@faunaday/shared/domains/breeding/schemas/parents";
+import { PARENT_FIELDS, PARENT_ROLES } from "@faunaday/shared/domains/records/rules/ancestry";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { PARENT_FIELDS, PARENT_ROLES } from "@faunaday/shared/rules/ancestry";
-import { createParentsSchema, type ParentsValues } from "@faunaday/shared/schemas/parents";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";

@@ -1,6 +1,6 @@
+import type { PedigreeNode } from "@faunaday/shared/domains/breeding/selectors/pedigree";
+import type { ParentRole } from "@faunaday/shared/domains/records/rules/ancestry";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ParentRole } from "@faunaday/shared/rules/ancestry";
-import type { PedigreeNode } from "@faunaday/shared/selectors/pedigree";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";

@@ -1,4 +1,4 @@
-import { PARENT_ROLES, type ParentRole } from "@faunaday/shared/rules/ancestry";
+import { PARENT_ROLES, type ParentRole } from "@faunaday/shared/domains/records/rules/ancestry";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 

@@ -1,8 +1,15 @@
+import {
+  getPedigree,
+  listCommonAncestors,
+} from "@faunaday/shared/domains/breeding/selectors/pedigree";
+import {
+  PARENT_FIELDS,
+  PARENT_ROLES,
+  type ParentRole,
+} from "@faunaday/shared/domains/records/rules/ancestry";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { PARENT_FIELDS, PARENT_ROLES, type ParentRole } from "@faunaday/shared/rules/ancestry";
-import { getPedigree, listCommonAncestors } from "@faunaday/shared/selectors/pedigree";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";

@@ -1,10 +1,10 @@
-import { formatLitterName } from "@faunaday/shared/formatters/litters";
-import { t } from "@faunaday/shared/i18n/translate";
+import { formatLitterName } from "@faunaday/shared/domains/breeding/formatters/litters";
 import {
   getPedigree,
   listAncestors,
   PEDIGREE_ANCESTOR_COUNT,
-} from "@faunaday/shared/selectors/pedigree";
+} from "@faunaday/shared/domains/breeding/selectors/pedigree";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Network from "lucide-react-native/icons/network";

@@ -1,15 +1,15 @@
-import { buildHealthRecordCreation } from "@faunaday/shared/actions/health";
-import { formatLitterName } from "@faunaday/shared/formatters/litters";
-import { t } from "@faunaday/shared/i18n/translate";
-import { generateId } from "@faunaday/shared/offline/ids";
-import { buildDeleteMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
+import { formatLitterName } from "@faunaday/shared/domains/breeding/formatters/litters";
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
+import { buildHealthRecordCreation } from "@faunaday/shared/domains/records/actions/health";
 import {
   createHealthRecordSchema,
   getHealthRecordInput,
   getRenewalInput,
   type HealthRecordValues,
-} from "@faunaday/shared/schemas/health";
+} from "@faunaday/shared/domains/records/schemas/health";
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildDeleteMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import type { HealthRecordKind } from "@faunaday/shared/types/api";
 import { xor } from "es-toolkit";
 import { useState, type ReactNode } from "react";

@@ -1,11 +1,11 @@
-import { buildLitterWeighing } from "@faunaday/shared/actions/litters";
-import { formatLitterName } from "@faunaday/shared/formatters/litters";
-import { t } from "@faunaday/shared/i18n/translate";
+import { buildLitterWeighing } from "@faunaday/shared/domains/breeding/actions/litters";
+import { formatLitterName } from "@faunaday/shared/domains/breeding/formatters/litters";
 import {
   createLitterWeightsSchema,
   type LitterWeightsInput,
   type LitterWeightsValues,
-} from "@faunaday/shared/schemas/litterWeights";
+} from "@faunaday/shared/domains/breeding/schemas/litterWeights";
+import { t } from "@faunaday/shared/i18n/translate";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";

@@ -1,12 +1,15 @@
-import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
-import { joinDetails } from "@faunaday/shared/formatters/names";
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   optionalGramsField,
   type LitterWeightsInput,
   type LitterWeightsValues,
-} from "@faunaday/shared/schemas/litterWeights";
-import { convertToGrams, findWeightEntries } from "@faunaday/shared/selectors/growth";
+} from "@faunaday/shared/domains/breeding/schemas/litterWeights";
+import {
+  convertToGrams,
+  findWeightEntries,
+} from "@faunaday/shared/domains/breeding/selectors/growth";
+import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead, WeightEntryRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";

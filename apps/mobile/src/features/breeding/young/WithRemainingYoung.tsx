@@ -1,6 +1,6 @@
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
+import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
-import type { LitterSummary } from "@faunaday/shared/selectors/litters";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";

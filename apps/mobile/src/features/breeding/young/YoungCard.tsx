@@ -1,5 +1,5 @@
+import type { YoungInput, YoungValues } from "@faunaday/shared/domains/breeding/schemas/young";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { YoungInput, YoungValues } from "@faunaday/shared/schemas/young";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";

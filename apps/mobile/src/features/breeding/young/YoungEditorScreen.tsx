@@ -1,14 +1,17 @@
-import { buildBirthRecording } from "@faunaday/shared/actions/litters";
-import { formatLitterName, formatYoungCount } from "@faunaday/shared/formatters/litters";
-import { t } from "@faunaday/shared/i18n/translate";
+import { buildBirthRecording } from "@faunaday/shared/domains/breeding/actions/litters";
+import {
+  formatLitterName,
+  formatYoungCount,
+} from "@faunaday/shared/domains/breeding/formatters/litters";
 import {
   createYoungSchema,
   getYoungInput,
   getYoungRowInput,
   MAX_NEW_YOUNG_COUNT,
   type YoungValues,
-} from "@faunaday/shared/schemas/young";
-import type { LitterSummary } from "@faunaday/shared/selectors/litters";
+} from "@faunaday/shared/domains/breeding/schemas/young";
+import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
+import { t } from "@faunaday/shared/i18n/translate";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useFieldArray } from "react-hook-form";

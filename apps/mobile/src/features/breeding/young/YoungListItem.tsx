@@ -1,8 +1,8 @@
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
+import { getLatestGainGrams } from "@faunaday/shared/domains/breeding/selectors/growth";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isLivingOwnAnimal } from "@faunaday/shared/rules/litters";
-import { getLatestGainGrams } from "@faunaday/shared/selectors/growth";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

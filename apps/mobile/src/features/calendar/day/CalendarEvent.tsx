@@ -1,7 +1,7 @@
 import { formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { parseInterval } from "@faunaday/shared/rules/intervals";
-import { MINUTE_MS, toInstantMs } from "@faunaday/shared/rules/time";
+import { parseInterval } from "@faunaday/shared/time/intervals";
+import { MINUTE_MS, toInstantMs } from "@faunaday/shared/time/time";
 import { compact, isEqual, noop } from "es-toolkit";
 import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";

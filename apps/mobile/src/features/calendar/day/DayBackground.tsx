@@ -1,11 +1,11 @@
-import { formatHour } from "@faunaday/shared/formatters/dates";
-import { t } from "@faunaday/shared/i18n/translate";
 import {
   getMinuteOnDate,
   listUnavailableRanges,
   type MinuteRange,
-} from "@faunaday/shared/rules/dayLayout";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+} from "@faunaday/shared/domains/scheduling/rules/dayLayout";
+import { formatHour } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import { range } from "es-toolkit";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";

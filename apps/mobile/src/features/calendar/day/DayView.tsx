@@ -1,7 +1,7 @@
+import { clipToDate, getWorkingRange } from "@faunaday/shared/domains/scheduling/rules/dayLayout";
+import { listStaffColumns } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import { formatDate } from "@faunaday/shared/formatters/dates";
-import { clipToDate, getWorkingRange } from "@faunaday/shared/rules/dayLayout";
-import { parseInterval } from "@faunaday/shared/rules/intervals";
-import { listStaffColumns } from "@faunaday/shared/selectors/staffColumns";
+import { parseInterval } from "@faunaday/shared/time/intervals";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";

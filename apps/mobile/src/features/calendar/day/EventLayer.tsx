@@ -1,4 +1,4 @@
-import { positionAppointments } from "@faunaday/shared/selectors/staffColumns";
+import { positionAppointments } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { View } from "react-native";

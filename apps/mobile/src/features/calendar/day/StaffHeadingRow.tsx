@@ -1,5 +1,5 @@
+import { getStaffName, getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getStaffName, getStaffShortName } from "@faunaday/shared/selectors/staff";
 import { isEqual } from "es-toolkit";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
 import { memo, type ReactNode, type RefObject } from "react";

@@ -1,4 +1,7 @@
-import type { LanePosition, MinuteRange } from "@faunaday/shared/rules/dayLayout";
+import type {
+  LanePosition,
+  MinuteRange,
+} from "@faunaday/shared/domains/scheduling/rules/dayLayout";
 
 export const HOUR_HEIGHT = 104;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;

@@ -1,13 +1,16 @@
+import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
 import {
   buildAppointmentFields,
   buildAppointmentUpdate,
-} from "@faunaday/shared/actions/appointments";
+} from "@faunaday/shared/domains/scheduling/actions/appointments";
+import {
+  checkSchedule,
+  hasScheduleWarning,
+} from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { listStaffColumns } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import { formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { formatInstant, MINUTE_MS, toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
-import { checkSchedule, hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
-import { getStaffShortName } from "@faunaday/shared/selectors/staff";
-import { listStaffColumns } from "@faunaday/shared/selectors/staffColumns";
+import { formatInstant, MINUTE_MS, toClockTime, toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { clamp } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,4 +1,4 @@
-import { SLOT_STEP_MINUTES } from "@faunaday/shared/rules/appointments";
+import { SLOT_STEP_MINUTES } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Platform } from "react-native";

@@ -1,7 +1,7 @@
+import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { memoize } from "es-toolkit";
 import type { ReactNode } from "react";

@@ -1,7 +1,7 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getMonthStart, listWeekDates } from "@faunaday/shared/rules/time";
+import { getMonthStart, listWeekDates } from "@faunaday/shared/time/time";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";

@@ -1,6 +1,6 @@
+import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listScheduledAppointments } from "@faunaday/shared/selectors/appointments";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactNode } from "react";
 

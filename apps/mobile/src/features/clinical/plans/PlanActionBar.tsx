@@ -1,8 +1,11 @@
-import { buildSessionCreation, buildSessionUpdate } from "@faunaday/shared/actions/planSessions";
+import {
+  buildSessionCreation,
+  buildSessionUpdate,
+} from "@faunaday/shared/domains/clinical/actions/planSessions";
+import type { PlanProgress } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { generateId } from "@faunaday/shared/offline/ids";
-import type { PlanProgress } from "@faunaday/shared/selectors/treatmentPlans";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";

@@ -1,10 +1,13 @@
-import { buildPlanCreation, buildPlanUpdate } from "@faunaday/shared/actions/treatmentPlans";
-import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildPlanCreation,
+  buildPlanUpdate,
+} from "@faunaday/shared/domains/clinical/actions/treatmentPlans";
 import {
   MAX_PLANNED_SESSIONS,
   treatmentPlanSchema,
   type TreatmentPlanValues,
-} from "@faunaday/shared/schemas/treatmentPlan";
+} from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
+import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 

@@ -1,6 +1,9 @@
-import { buildPlanDeletion, buildPlanUpdate } from "@faunaday/shared/actions/treatmentPlans";
+import {
+  buildPlanDeletion,
+  buildPlanUpdate,
+} from "@faunaday/shared/domains/clinical/actions/treatmentPlans";
+import type { SessionEntry } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { SessionEntry } from "@faunaday/shared/selectors/treatmentPlans";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CircleStop from "lucide-react-native/icons/circle-stop";

@@ -1,6 +1,6 @@
+import { countDoneSessions } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { t } from "@faunaday/shared/i18n/translate";
-import { countDoneSessions } from "@faunaday/shared/selectors/treatmentPlans";
 import type { PlanStatus, TreatmentPlanRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";

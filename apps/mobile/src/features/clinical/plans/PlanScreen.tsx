@@ -1,6 +1,6 @@
-import { buildPlanUpdate } from "@faunaday/shared/actions/treatmentPlans";
+import { buildPlanUpdate } from "@faunaday/shared/domains/clinical/actions/treatmentPlans";
+import { getPlanProgress } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getPlanProgress } from "@faunaday/shared/selectors/treatmentPlans";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import type { ReactNode } from "react";

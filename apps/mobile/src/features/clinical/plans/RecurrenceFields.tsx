@@ -1,6 +1,6 @@
+import { MAX_PLANNED_SESSIONS } from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getWeekday } from "@faunaday/shared/rules/time";
-import { MAX_PLANNED_SESSIONS } from "@faunaday/shared/schemas/treatmentPlan";
+import { getWeekday } from "@faunaday/shared/time/time";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useController } from "react-hook-form";
 

@@ -1,14 +1,14 @@
-import { buildSessionBooking } from "@faunaday/shared/actions/planSessions";
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
-import { t } from "@faunaday/shared/i18n/translate";
-import { getWeekday, toClockTime, toLocalDate } from "@faunaday/shared/rules/time";
-import { listSessionDates } from "@faunaday/shared/rules/treatmentPlans";
+import { buildSessionBooking } from "@faunaday/shared/domains/clinical/actions/planSessions";
+import { listSessionDates } from "@faunaday/shared/domains/clinical/rules/treatmentPlans";
 import {
   sessionSeriesSchema,
   type SessionSeriesValues,
-} from "@faunaday/shared/schemas/treatmentPlan";
-import { hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
-import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+} from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { hasScheduleWarning } from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
+import { getWeekday, toClockTime, toLocalDate } from "@faunaday/shared/time/time";
 import type { AnimalRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
 import MapPin from "lucide-react-native/icons/map-pin";
 import { useState, type ReactNode } from "react";

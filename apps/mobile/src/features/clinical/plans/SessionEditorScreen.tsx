@@ -2,10 +2,16 @@ import {
   buildSessionCreation,
   buildSessionDeletion,
   buildSessionUpdate,
-} from "@faunaday/shared/actions/planSessions";
+} from "@faunaday/shared/domains/clinical/actions/planSessions";
+import {
+  planSessionSchema,
+  type PlanSessionValues,
+} from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
+import {
+  findSessionEntry,
+  type SessionEntry,
+} from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { t } from "@faunaday/shared/i18n/translate";
-import { planSessionSchema, type PlanSessionValues } from "@faunaday/shared/schemas/treatmentPlan";
-import { findSessionEntry, type SessionEntry } from "@faunaday/shared/selectors/treatmentPlans";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 

@@ -1,7 +1,7 @@
+import type { SessionEntry } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { formatClockTime, formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { SessionEntry } from "@faunaday/shared/selectors/treatmentPlans";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";

@@ -1,8 +1,11 @@
-import { buildStatusChange } from "@faunaday/shared/actions/appointmentStatus";
+import {
+  listUpcomingBookings,
+  type SessionEntry,
+} from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
+import { buildStatusChange } from "@faunaday/shared/domains/workflows/actions/appointmentStatus";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { Mutation } from "@faunaday/shared/offline/mutation";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
-import { listUpcomingBookings, type SessionEntry } from "@faunaday/shared/selectors/treatmentPlans";
+import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import { compact } from "es-toolkit";
 
 import { confirmAction, reportOutcome } from "@/stores/feedback";

@@ -1,21 +1,21 @@
+import { listSessionDates } from "@faunaday/shared/domains/clinical/rules/treatmentPlans";
+import type {
+  SessionSeriesInput,
+  SessionSeriesValues,
+} from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
+import { getPlanProgress } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import {
   buildAppointmentFields,
   type AppointmentFields,
-} from "@faunaday/shared/actions/appointments";
-import { generateId } from "@faunaday/shared/offline/ids";
+} from "@faunaday/shared/domains/scheduling/actions/appointments";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import {
   addDays,
   countDaysBetween,
   formatInstant,
   getWeekday,
   toInstantMs,
-} from "@faunaday/shared/rules/time";
-import { listSessionDates } from "@faunaday/shared/rules/treatmentPlans";
-import type {
-  SessionSeriesInput,
-  SessionSeriesValues,
-} from "@faunaday/shared/schemas/treatmentPlan";
-import { getPlanProgress } from "@faunaday/shared/selectors/treatmentPlans";
+} from "@faunaday/shared/time/time";
 import type { LocationRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
 
 import type { SchemaForm } from "@/components/forms/useSchemaForm";

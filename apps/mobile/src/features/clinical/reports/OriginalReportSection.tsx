@@ -1,5 +1,8 @@
+import {
+  getReport,
+  type ReportLinks,
+} from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getReport, type ReportLinks } from "@faunaday/shared/selectors/visitReports";
 import type { ReactNode } from "react";
 
 import { ListCard } from "@/components/ui/Card";

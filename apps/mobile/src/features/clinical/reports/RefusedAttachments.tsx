@@ -1,6 +1,6 @@
-import { formatFileSize, formatMediaName } from "@faunaday/shared/formatters/media";
+import { listRefusedAttachments } from "@faunaday/shared/domains/clinical/drafts/refusedAttachments";
+import { formatFileSize, formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listRefusedAttachments } from "@faunaday/shared/offline/refusedAttachments";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactNode } from "react";
 

@@ -1,5 +1,5 @@
+import type { ReportDraft } from "@faunaday/shared/domains/clinical/drafts/ReportDraft";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import { useState, type ReactNode } from "react";
 

@@ -1,6 +1,9 @@
+import type { ReportDraft } from "@faunaday/shared/domains/clinical/drafts/ReportDraft";
+import {
+  hasReportText,
+  type ReportText,
+} from "@faunaday/shared/domains/clinical/schemas/visitReport";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
-import { hasReportText, type ReportText } from "@faunaday/shared/schemas/visitReport";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Keyboard } from "react-native";

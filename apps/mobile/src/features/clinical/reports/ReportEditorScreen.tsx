@@ -1,12 +1,12 @@
-import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
-import { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
+import { ReportDraft } from "@faunaday/shared/domains/clinical/drafts/ReportDraft";
 import {
   getReportEditState,
   type ReportEditState,
-} from "@faunaday/shared/offline/unsavedReportInput";
-import { reportTextSchema } from "@faunaday/shared/schemas/visitReport";
-import type { ReportLinks } from "@faunaday/shared/selectors/visitReports";
+} from "@faunaday/shared/domains/clinical/drafts/unsavedReportInput";
+import { reportTextSchema } from "@faunaday/shared/domains/clinical/schemas/visitReport";
+import type { ReportLinks } from "@faunaday/shared/domains/clinical/selectors/visitReports";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { pick } from "es-toolkit";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";

@@ -1,10 +1,10 @@
+import { getVisitTime } from "@faunaday/shared/domains/clinical/selectors/visitReports";
+import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import { getStaffName } from "@faunaday/shared/selectors/staff";
-import { getVisitTime } from "@faunaday/shared/selectors/visitReports";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { VisitReportRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { LucideIcon } from "lucide-react-native";

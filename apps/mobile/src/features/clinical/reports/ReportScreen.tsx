@@ -1,10 +1,10 @@
+import { getReportEditState } from "@faunaday/shared/domains/clinical/drafts/unsavedReportInput";
+import { REPORT_TEXT_FIELDS } from "@faunaday/shared/domains/clinical/schemas/visitReport";
+import { getReport, listReports } from "@faunaday/shared/domains/clinical/selectors/visitReports";
+import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatNearbyDate, formatTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getReportEditState } from "@faunaday/shared/offline/unsavedReportInput";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import { REPORT_TEXT_FIELDS } from "@faunaday/shared/schemas/visitReport";
-import { getStaffName } from "@faunaday/shared/selectors/staff";
-import { getReport, listReports } from "@faunaday/shared/selectors/visitReports";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { VisitReportRead } from "@faunaday/shared/types/api";
 import { Redirect, router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";

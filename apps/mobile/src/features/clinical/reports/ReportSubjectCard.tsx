@@ -1,8 +1,11 @@
+import {
+  getVisitTime,
+  type ReportLinks,
+} from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import { getVisitTime, type ReportLinks } from "@faunaday/shared/selectors/visitReports";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { VisitReportRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import { router } from "expo-router";

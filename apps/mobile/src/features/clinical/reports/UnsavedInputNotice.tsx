@@ -1,7 +1,7 @@
+import type { ReportEditState } from "@faunaday/shared/domains/clinical/drafts/unsavedReportInput";
+import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatErrorCode } from "@faunaday/shared/formatters/errors";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ReportEditState } from "@faunaday/shared/offline/unsavedReportInput";
-import { getStaffName } from "@faunaday/shared/selectors/staff";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 

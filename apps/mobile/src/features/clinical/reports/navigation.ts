@@ -1,5 +1,5 @@
-import { generateId } from "@faunaday/shared/offline/ids";
-import type { ReportLinks } from "@faunaday/shared/selectors/visitReports";
+import type { ReportLinks } from "@faunaday/shared/domains/clinical/selectors/visitReports";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
 import type { VisitReportRead } from "@faunaday/shared/types/api";
 import { router, type Href } from "expo-router";
 

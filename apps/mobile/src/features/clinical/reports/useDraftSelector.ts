@@ -1,5 +1,5 @@
-import { listTypedReportIds } from "@faunaday/shared/offline/unsavedReportInput";
-import type { Workspace } from "@faunaday/shared/offline/Workspace";
+import { listTypedReportIds } from "@faunaday/shared/domains/clinical/drafts/unsavedReportInput";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import { useStore } from "zustand";
 
 import { useFocusedStore } from "@/stores/focusedSubscriptions";

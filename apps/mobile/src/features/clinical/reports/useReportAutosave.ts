@@ -1,5 +1,5 @@
-import type { ReportDraft } from "@faunaday/shared/offline/ReportDraft";
-import type { ReportText } from "@faunaday/shared/schemas/visitReport";
+import type { ReportDraft } from "@faunaday/shared/domains/clinical/drafts/ReportDraft";
+import type { ReportText } from "@faunaday/shared/domains/clinical/schemas/visitReport";
 import { isEqual } from "es-toolkit";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useState } from "react";

@@ -1,4 +1,4 @@
-import type { ReportLinks } from "@faunaday/shared/selectors/visitReports";
+import type { ReportLinks } from "@faunaday/shared/domains/clinical/selectors/visitReports";
 
 import { useRecord } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";

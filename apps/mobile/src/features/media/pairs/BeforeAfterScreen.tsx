@@ -1,5 +1,5 @@
+import { getPairForDate, listPhotoPairs } from "@faunaday/shared/domains/records/selectors/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getPairForDate, listPhotoPairs } from "@faunaday/shared/selectors/media";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 

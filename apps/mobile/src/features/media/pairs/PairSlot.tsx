@@ -1,5 +1,5 @@
+import type { PhotoPair } from "@faunaday/shared/domains/records/selectors/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { PhotoPair } from "@faunaday/shared/selectors/media";
 import Camera from "lucide-react-native/icons/camera";
 import ImageOff from "lucide-react-native/icons/image-off";
 import Images from "lucide-react-native/icons/images";

@@ -1,7 +1,7 @@
+import type { PhotoPair } from "@faunaday/shared/domains/records/selectors/media";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { toLocalDate } from "@faunaday/shared/rules/time";
-import type { PhotoPair } from "@faunaday/shared/selectors/media";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 

@@ -1,4 +1,4 @@
-import { formatFileSize, formatMediaName } from "@faunaday/shared/formatters/media";
+import { formatFileSize, formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import type { PropsWithChildren, ReactNode } from "react";

@@ -1,4 +1,4 @@
-import { listAnimalMedia } from "@faunaday/shared/selectors/media";
+import { listAnimalMedia } from "@faunaday/shared/domains/records/selectors/media";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState, type ReactNode } from "react";

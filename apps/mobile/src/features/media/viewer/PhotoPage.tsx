@@ -1,4 +1,4 @@
-import { formatMediaName } from "@faunaday/shared/formatters/media";
+import { formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";

@@ -1,6 +1,6 @@
+import { isAttachedToSignedReport } from "@faunaday/shared/domains/records/selectors/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { isAttachedToSignedReport } from "@faunaday/shared/selectors/media";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead, MediaRead } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
 import PawPrint from "lucide-react-native/icons/paw-print";

@@ -1,5 +1,5 @@
+import { formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
-import { formatMediaName } from "@faunaday/shared/formatters/media";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { MediaRead } from "@faunaday/shared/types/api";

@@ -1,5 +1,5 @@
+import { getRequestStatus } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getRequestStatus } from "@faunaday/shared/selectors/onlineBooking";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";

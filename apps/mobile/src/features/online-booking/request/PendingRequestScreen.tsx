@@ -1,9 +1,9 @@
-import { buildRequestedAppointment } from "@faunaday/shared/actions/bookingRequests";
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { buildRequestedAppointment } from "@faunaday/shared/domains/online-booking/actions/bookingRequests";
+import { hasScheduleWarning } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { formatInstant } from "@faunaday/shared/rules/time";
-import { hasScheduleWarning } from "@faunaday/shared/selectors/schedule";
-import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import { formatInstant } from "@faunaday/shared/time/time";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";

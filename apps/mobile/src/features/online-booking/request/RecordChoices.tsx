@@ -1,7 +1,7 @@
+import { listBookableAnimals } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
+import { listDuplicateClients } from "@faunaday/shared/domains/records/selectors/duplicates";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listDuplicateClients } from "@faunaday/shared/selectors/duplicates";
-import { listBookableAnimals } from "@faunaday/shared/selectors/onlineBooking";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";

@@ -1,8 +1,8 @@
+import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import { formatNearbyDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { formatClientName, formatEmail, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AppointmentSlot } from "@faunaday/shared/rules/appointments";
-import { toLocalDate } from "@faunaday/shared/rules/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import Clock from "lucide-react-native/icons/clock";

@@ -1,6 +1,12 @@
-import { getNewRecordId, type AcceptanceChoices } from "@faunaday/shared/actions/bookingRequests";
-import { findSuggestedAnimal, findSuggestedClient } from "@faunaday/shared/selectors/onlineBooking";
-import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import {
+  getNewRecordId,
+  type AcceptanceChoices,
+} from "@faunaday/shared/domains/online-booking/actions/bookingRequests";
+import {
+  findSuggestedAnimal,
+  findSuggestedClient,
+} from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import { useState } from "react";
 

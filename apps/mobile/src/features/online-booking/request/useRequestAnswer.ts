@@ -3,9 +3,9 @@ import {
   buildRequestDecline,
   saveRequestAnswer,
   type AcceptanceChoices,
-} from "@faunaday/shared/actions/bookingRequests";
+} from "@faunaday/shared/domains/online-booking/actions/bookingRequests";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { Mutation } from "@faunaday/shared/offline/mutation";
+import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import { useState } from "react";
 

@@ -1,9 +1,9 @@
+import { listActiveTreatmentTypes } from "@faunaday/shared/domains/identity/selectors/organisation";
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { findBookingSetupGap } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { findBookingSetupGap } from "@faunaday/shared/selectors/onlineBooking";
-import { listActiveTreatmentTypes } from "@faunaday/shared/selectors/organisation";
-import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { MembershipRead, TreatmentTypeRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";

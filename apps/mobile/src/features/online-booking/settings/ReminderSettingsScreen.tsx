@@ -1,7 +1,7 @@
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatHour } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { listActiveStaff } from "@faunaday/shared/selectors/staff";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import LogIn from "lucide-react-native/icons/log-in";
 import Syringe from "lucide-react-native/icons/syringe";

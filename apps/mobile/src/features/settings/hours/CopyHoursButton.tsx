@@ -1,5 +1,5 @@
+import { listDisplayWeekdays } from "@faunaday/shared/domains/identity/formatters/hours";
 import { formatWeekday } from "@faunaday/shared/formatters/dates";
-import { listDisplayWeekdays } from "@faunaday/shared/formatters/hours";
 import { t } from "@faunaday/shared/i18n/translate";
 import { xor } from "es-toolkit";
 import Copy from "lucide-react-native/icons/copy";

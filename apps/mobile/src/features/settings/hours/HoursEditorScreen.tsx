@@ -1,7 +1,11 @@
-import { buildHoursReplacement } from "@faunaday/shared/actions/settings";
-import { listDisplayWeekdays } from "@faunaday/shared/formatters/hours";
+import { buildHoursReplacement } from "@faunaday/shared/domains/identity/actions/settings";
+import { listDisplayWeekdays } from "@faunaday/shared/domains/identity/formatters/hours";
+import {
+  getHoursInput,
+  hoursSchema,
+  type HoursValues,
+} from "@faunaday/shared/domains/identity/schemas/hours";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getHoursInput, hoursSchema, type HoursValues } from "@faunaday/shared/schemas/hours";
 import type { LocationRead } from "@faunaday/shared/types/api";
 import { isEqual } from "es-toolkit";
 import { useState, type ReactNode } from "react";

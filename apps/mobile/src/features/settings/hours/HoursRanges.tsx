@@ -1,14 +1,14 @@
-import { formatClockTime } from "@faunaday/shared/formatters/dates";
-import { formatErrorCode } from "@faunaday/shared/formatters/errors";
-import { formatHoursRanges } from "@faunaday/shared/formatters/hours";
-import { t } from "@faunaday/shared/i18n/translate";
-import { findHoursError } from "@faunaday/shared/rules/hours";
+import { formatHoursRanges } from "@faunaday/shared/domains/identity/formatters/hours";
+import { findHoursError } from "@faunaday/shared/domains/identity/rules/hours";
 import {
   filterByKind,
   fitBookableHours,
   insertBreak,
   suggestBreak,
-} from "@faunaday/shared/rules/hoursEditing";
+} from "@faunaday/shared/domains/identity/rules/hoursEditing";
+import { formatClockTime } from "@faunaday/shared/formatters/dates";
+import { formatErrorCode } from "@faunaday/shared/formatters/errors";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { HoursKind, HoursRule } from "@faunaday/shared/types/api";
 import X from "lucide-react-native/icons/x";
 import { Fragment, type ReactNode } from "react";

@@ -1,4 +1,4 @@
-import { parseClockTime } from "@faunaday/shared/rules/time";
+import { parseClockTime } from "@faunaday/shared/time/time";
 import type { HoursRule } from "@faunaday/shared/types/api";
 import { minutesInDay } from "date-fns/constants";
 import type { ReactNode } from "react";

@@ -1,13 +1,13 @@
-import { formatWeekday } from "@faunaday/shared/formatters/dates";
-import { formatHoursRanges } from "@faunaday/shared/formatters/hours";
-import { t } from "@faunaday/shared/i18n/translate";
+import { formatHoursRanges } from "@faunaday/shared/domains/identity/formatters/hours";
 import {
   buildOpenDay,
   copyToWeekday,
   filterByKind,
   HOURS_KINDS,
-} from "@faunaday/shared/rules/hoursEditing";
-import { hasHoursError } from "@faunaday/shared/schemas/hours";
+} from "@faunaday/shared/domains/identity/rules/hoursEditing";
+import { hasHoursError } from "@faunaday/shared/domains/identity/schemas/hours";
+import { formatWeekday } from "@faunaday/shared/formatters/dates";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { HoursRule } from "@faunaday/shared/types/api";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";

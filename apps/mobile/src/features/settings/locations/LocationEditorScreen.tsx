@@ -1,8 +1,14 @@
-import { buildHoursReplacement, buildLocationCreation } from "@faunaday/shared/actions/settings";
+import {
+  buildHoursReplacement,
+  buildLocationCreation,
+} from "@faunaday/shared/domains/identity/actions/settings";
+import {
+  locationSchema,
+  type LocationValues,
+} from "@faunaday/shared/domains/identity/schemas/settings";
+import { isLocationInUse } from "@faunaday/shared/domains/scheduling/selectors/usage";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/mutationBuilders";
-import { locationSchema, type LocationValues } from "@faunaday/shared/schemas/settings";
-import { isLocationInUse } from "@faunaday/shared/selectors/usage";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 

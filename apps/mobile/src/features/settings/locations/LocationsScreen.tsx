@@ -1,6 +1,6 @@
-import { formatOpenDays } from "@faunaday/shared/formatters/hours";
+import { formatOpenDays } from "@faunaday/shared/domains/identity/formatters/hours";
+import { listLocations } from "@faunaday/shared/domains/identity/selectors/organisation";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listLocations } from "@faunaday/shared/selectors/organisation";
 import type { LocationRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";

@@ -1,16 +1,16 @@
-import { formatDuration } from "@faunaday/shared/formatters/quantities";
-import { t } from "@faunaday/shared/i18n/translate";
-import {
-  buildCreateMutation,
-  buildUpdateMutation,
-} from "@faunaday/shared/offline/mutationBuilders";
-import type { RecordCache } from "@faunaday/shared/offline/RecordCache";
 import {
   TREATMENT_MINUTES_LIMITS,
   treatmentTypeSchema,
   type TreatmentTypeValues,
-} from "@faunaday/shared/schemas/settings";
-import { isTreatmentTypeInUse } from "@faunaday/shared/selectors/usage";
+} from "@faunaday/shared/domains/identity/schemas/settings";
+import { isTreatmentTypeInUse } from "@faunaday/shared/domains/scheduling/selectors/usage";
+import { formatDuration } from "@faunaday/shared/formatters/quantities";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import {
+  buildCreateMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/queue/mutationBuilders";
 import { minBy } from "es-toolkit";
 import type { ReactNode } from "react";
 

@@ -1,7 +1,7 @@
+import { listActiveTreatmentTypes } from "@faunaday/shared/domains/identity/selectors/organisation";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listActiveTreatmentTypes } from "@faunaday/shared/selectors/organisation";
 import type { TreatmentTypeRead } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
 import { router } from "expo-router";

@@ -1,0 +1,156 @@
+/** Stay transitions, box capacity and animal overlap. The server enforces the same rules. */
+import { sortBy, uniq } from "es-toolkit";
+
+import {
+  getDateInterval,
+  hasOverlap,
+  subtractIntervals,
+  type TimeInterval,
+} from "../../../time/intervals";
+import { addDays, countDaysBetween, toLocalDate } from "../../../time/time";
+import type { StayStatus } from "../../../types/api";
+import type { RecordFields } from "../../../types/records";
+
+export type StayFields = RecordFields<"stays">;
+export type StayPeriod = Pick<StayFields, "plannedIn" | "plannedOut">;
+
+export interface OccupancyOptions {
+  timezone: string;
+  allowSameDayChangeover: boolean;
+  nowMs: number;
+}
+
+interface StayChange {
+  /** The stay before the edit. Undefined for a new stay. */
+  savedStay?: StayFields;
+  otherStays: readonly StayFields[];
+  options: OccupancyOptions;
+}
+
+const NEXT_STATUSES: Record<StayStatus, readonly StayStatus[]> = {
+  reserved: ["in", "cancelled"],
+  in: ["out"],
+  out: [],
+  cancelled: [],
+};
+
+export function isTransitionAllowed(status: StayStatus, nextStatus: StayStatus): boolean {
+  return NEXT_STATUSES[status].includes(nextStatus);
+}
+
+export function isOpenStay({ status }: StayFields): boolean {
+  return status === "reserved" || status === "in";
+}
+
+export function isStayOverdue({ status, plannedOut }: StayFields, nowMs: number): boolean {
+  return status === "in" && Date.parse(plannedOut) < nowMs;
+}
+
+export function listDatesThrough(firstDate: string, lastDate: string): string[] {
+  const length = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length }, (_, index) => addDays(firstDate, index));
+}
+
+/** When an open stay holds its box. An overdue guest holds it until today ends. */
+export function getOccupiedInterval(stay: StayFields, options: OccupancyOptions): TimeInterval {
+  const { timezone, allowSameDayChangeover, nowMs } = options;
+  const getDay = (instantMs: number): TimeInterval =>
+    getDateInterval(toLocalDate(instantMs, timezone), timezone);
+
+  let startMs = Math.min(
+    Date.parse(stay.plannedIn),
+    Date.parse(stay.checkedInAt ?? stay.plannedIn),
+  );
+  let endMs = Date.parse(stay.plannedOut);
+  if (!allowSameDayChangeover) {
+    startMs = getDay(startMs).startMs;
+    endMs = getDay(endMs).endMs;
+  }
+  return { startMs, endMs: isStayOverdue(stay, nowMs) ? getDay(nowMs).endMs : endMs };
+}
+
+/** The largest number of intervals that share one instant of period. */
+export function countSimultaneous(
+  intervals: readonly TimeInterval[],
+  period: TimeInterval,
+): number {
+  const overlappingIntervals = intervals.filter((interval) => hasOverlap(interval, period));
+  if (overlappingIntervals.length <= 1) return overlappingIntervals.length;
+
+  const changes = overlappingIntervals.flatMap(({ startMs, endMs }) => [
+    { instantMs: startMs, delta: 1 },
+    { instantMs: endMs, delta: -1 },
+  ]);
+  let count = 0;
+  let peakCount = 0;
+  for (const { delta } of sortBy(changes, ["instantMs", "delta"])) {
+    count += delta;
+    peakCount = Math.max(peakCount, count);
+  }
+  return peakCount;
+}
+
+function listOtherOpenStays(stay: StayFields, stays: readonly StayFields[]): StayFields[] {
+  return stays.filter((other) => other.id !== stay.id && isOpenStay(other));
+}
+
+function listAddedIntervals(
+  stay: StayFields,
+  savedStay: StayFields | undefined,
+  options: OccupancyOptions,
+): TimeInterval[] {
+  const savedIntervals = savedStay ? [getOccupiedInterval(savedStay, options)] : [];
+  return subtractIntervals(getOccupiedInterval(stay, options), savedIntervals);
+}
+
+function splitByDate({ startMs, endMs }: TimeInterval, timezone: string): TimeInterval[] {
+  return listDatesThrough(toLocalDate(startMs, timezone), toLocalDate(endMs - 1, timezone))
+    .map((date) => getDateInterval(date, timezone))
+    .map((day) => ({ startMs: Math.max(startMs, day.startMs), endMs: Math.min(endMs, day.endMs) }));
+}
+
+/** The dates that stay adds to savedStay and on which otherStays leave its box no room. */
+export function listFullDates(
+  stay: StayFields,
+  { savedStay, otherStays, capacity, options }: StayChange & { capacity: number },
+): string[] {
+  const otherOpenStays = listOtherOpenStays(stay, otherStays);
+  if (otherOpenStays.length < capacity) return [];
+
+  const otherIntervals = otherOpenStays.map((other) => getOccupiedInterval(other, options));
+  let addedIntervals = listAddedIntervals(stay, savedStay, options);
+  if (savedStay && savedStay.boxId !== stay.boxId) {
+    const { startMs, endMs } = getOccupiedInterval(stay, options);
+    // A guest who is already in needs the new box only from now on.
+    addedIntervals = [{ startMs: stay.status === "in" ? options.nowMs : startMs, endMs }];
+  }
+  return uniq(
+    addedIntervals
+      .flatMap((interval) => splitByDate(interval, options.timezone))
+      .filter((period) => countSimultaneous(otherIntervals, period) >= capacity)
+      .map((period) => toLocalDate(period.startMs, options.timezone)),
+  );
+}
+
+/** The animal's otherStays that overlap the exact times that stay adds to savedStay. */
+export function findOverlappingStays(
+  stay: StayFields,
+  { savedStay, otherStays, options }: StayChange,
+): StayFields[] {
+  const exactOptions = { ...options, allowSameDayChangeover: true };
+  const addedIntervals = listAddedIntervals(stay, savedStay, exactOptions);
+  return listOtherOpenStays(stay, otherStays).filter((other) =>
+    addedIntervals.some((interval) =>
+      hasOverlap(interval, getOccupiedInterval(other, exactOptions)),
+    ),
+  );
+}
+
+/** The lowest capacity that holds a box's stays from now on. */
+export function calculateRequiredCapacity(
+  openStays: readonly StayFields[],
+  options: OccupancyOptions,
+): number {
+  const intervals = openStays.map((stay) => getOccupiedInterval(stay, options));
+  return countSimultaneous(intervals, { startMs: options.nowMs, endMs: Infinity });
+}

@@ -1,0 +1,133 @@
+import { z } from "zod";
+
+import { clockTimeField, dateField, longTextField } from "../../../forms/fields";
+import { t } from "../../../i18n/translate";
+import { resolveInstant } from "../../../time/resolveInstant";
+import {
+  addDays,
+  countDaysBetween,
+  getWeekday,
+  toClockTime,
+  toLocalDate,
+} from "../../../time/time";
+import { listDatesThrough, type StayFields, type StayPeriod } from "../rules/stays";
+
+const MAX_NIGHT_COUNT = 366;
+const MAX_REPEAT_WEEK_COUNT = 26;
+const DEFAULT_REPEAT_DAY_COUNT = 27;
+
+const stayFields = z.object({
+  animalIds: z.array(z.string()).min(1, t("boarding.editor.animalRequired")),
+  kind: z.enum(["boarding", "daycare"]),
+  arrivalDate: dateField,
+  arrivalTime: clockTimeField,
+  /** Daycare ignores it and ends on arrivalDate. */
+  departureDate: dateField,
+  departureTime: clockTimeField,
+  isRepeating: z.boolean(),
+  repeatWeekdays: z.array(z.number()),
+  repeatUntil: dateField,
+  /** By animal id. An animal without an entry gets a suggested box. */
+  boxIds: z.record(z.string(), z.string()),
+  /** By animal id. */
+  careNotes: z.record(z.string(), longTextField),
+});
+
+export type StayFormValues = z.output<typeof stayFields>;
+export type StaySchedule = Omit<StayFormValues, "careNotes">;
+
+interface DateError {
+  field: keyof StaySchedule;
+  message: string;
+}
+
+function listArrivalDates(schedule: StaySchedule): string[] {
+  const { kind, isRepeating, arrivalDate, repeatUntil, repeatWeekdays } = schedule;
+  if (kind === "boarding" || !isRepeating) return [arrivalDate];
+  return listDatesThrough(arrivalDate, repeatUntil).filter((date) =>
+    repeatWeekdays.includes(getWeekday(date)),
+  );
+}
+
+function findRepeatError(schedule: StaySchedule): DateError | undefined {
+  const dayCount = countDaysBetween(schedule.arrivalDate, schedule.repeatUntil);
+  if (dayCount < 0 || dayCount > MAX_REPEAT_WEEK_COUNT * 7) {
+    const message = t("boarding.editor.repeatRange", { maximum: MAX_REPEAT_WEEK_COUNT });
+    return { field: "repeatUntil", message };
+  }
+  if (listArrivalDates(schedule).length === 0)
+    return { field: "repeatWeekdays", message: t("boarding.editor.weekdayRequired") };
+  return undefined;
+}
+
+export function findStayDateError(schedule: StaySchedule): DateError | undefined {
+  const { kind, arrivalDate, arrivalTime, departureDate, departureTime } = schedule;
+  const nightCount = kind === "daycare" ? 0 : countDaysBetween(arrivalDate, departureDate);
+  const orderMessage = t("boarding.errors.departure_before_arrival");
+  if (nightCount < 0) return { field: "departureDate", message: orderMessage };
+  if (nightCount === 0 && departureTime <= arrivalTime)
+    return { field: "departureTime", message: orderMessage };
+  if (nightCount > MAX_NIGHT_COUNT)
+    return { field: "departureDate", message: t("boarding.errors.stay_too_long") };
+  return kind === "daycare" && schedule.isRepeating ? findRepeatError(schedule) : undefined;
+}
+
+export const staySchema = stayFields.superRefine((values, context) => {
+  const error = findStayDateError(values);
+  if (error) context.addIssue({ code: "custom", path: [error.field], message: error.message });
+});
+
+/** Empty while the dates are invalid. An unchanged time keeps the seconds of savedPeriod. */
+export function listStayPeriods(
+  schedule: StaySchedule,
+  timezone: string,
+  savedPeriod?: StayPeriod,
+): StayPeriod[] {
+  if (findStayDateError(schedule)) return [];
+  return listArrivalDates(schedule).map((arrivalDate) => {
+    const departureDate = schedule.kind === "daycare" ? arrivalDate : schedule.departureDate;
+    return {
+      plannedIn: resolveInstant(
+        arrivalDate,
+        schedule.arrivalTime,
+        timezone,
+        savedPeriod?.plannedIn,
+      ),
+      plannedOut: resolveInstant(
+        departureDate,
+        schedule.departureTime,
+        timezone,
+        savedPeriod?.plannedOut,
+      ),
+    };
+  });
+}
+
+export function getNewStayInput(arrivalDate: string): StayFormValues {
+  return {
+    animalIds: [],
+    kind: "boarding",
+    arrivalDate,
+    arrivalTime: "09:00",
+    departureDate: addDays(arrivalDate, 1),
+    departureTime: "17:00",
+    isRepeating: false,
+    repeatWeekdays: [getWeekday(arrivalDate)],
+    repeatUntil: addDays(arrivalDate, DEFAULT_REPEAT_DAY_COUNT),
+    boxIds: {},
+    careNotes: {},
+  };
+}
+
+export function getStayInput(stay: StayFields, timezone: string): StayFormValues {
+  return {
+    ...getNewStayInput(toLocalDate(stay.plannedIn, timezone)),
+    animalIds: [stay.animalId],
+    kind: stay.kind,
+    arrivalTime: toClockTime(stay.plannedIn, timezone),
+    departureDate: toLocalDate(stay.plannedOut, timezone),
+    departureTime: toClockTime(stay.plannedOut, timezone),
+    boxIds: { [stay.animalId]: stay.boxId },
+    careNotes: { [stay.animalId]: stay.careNotes },
+  };
+}

@@ -1,0 +1,85 @@
+import { groupBy, range, sortBy, sumBy } from "es-toolkit";
+
+import { getArrivalTime, getDepartureTime, listStaysOnDate } from "./stays";
+import { memoiseByList } from "../../../offline/cache/memoiseByList";
+import { memoiseSelector } from "../../../offline/cache/memoiseSelector";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import { getDateInterval, type TimeInterval } from "../../../time/intervals";
+import { addDays } from "../../../time/time";
+import type { BoxRead, LocationRead, StayRead } from "../../../types/api";
+import { foldText } from "../../records/rules/textSearch";
+import { countSimultaneous, getOccupiedInterval, isOpenStay } from "../rules/stays";
+
+const SORT_KEY_DIGIT_COUNT = 12;
+
+export interface BoxOccupancy {
+  box: BoxRead;
+  stays: StayRead[];
+  occupiedCount: number;
+}
+
+/** Sorts "Box 2" before "Box 10" without localeCompare, which is slow on Hermes. */
+function getNaturalSortKey(name: string): string {
+  return foldText(name).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, "0"));
+}
+
+const sortBoxes = memoiseByList((boxes: readonly BoxRead[]): readonly BoxRead[] => {
+  const entries = boxes.map((box) => ({ box, sortKey: getNaturalSortKey(box.name) }));
+  return sortBy(entries, ["sortKey"]).map(({ box }) => box);
+});
+
+/** Active or not, in natural order. */
+export function listLocationBoxes(cache: RecordCache, locationId: string): readonly BoxRead[] {
+  return sortBoxes(cache.listByField("boxes", "locationId", locationId));
+}
+
+function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {
+  const endMs = stay.status === "in" ? nowMs : Date.parse(getDepartureTime(stay));
+  return { startMs: Date.parse(getArrivalTime(stay)), endMs };
+}
+
+/**
+ * The active boxes, and the inactive ones that have a guest on date. A check-out frees its place,
+ * except on a past date, which counts the guests who were there.
+ */
+export const listBoxOccupancy = memoiseSelector(
+  (cache: RecordCache, location: LocationRead, date: string, nowMs: number): BoxOccupancy[] => {
+    const day = getDateInterval(date, location.timezone);
+    const options = { ...location, nowMs };
+    const staysByBoxId = groupBy(
+      listStaysOnDate(cache, location, date, nowMs),
+      (stay) => stay.boxId,
+    );
+    return listLocationBoxes(cache, location.id)
+      .filter((box) => box.active || box.id in staysByBoxId)
+      .map((box) => {
+        const stays = staysByBoxId[box.id] ?? [];
+        const intervals =
+          day.endMs <= nowMs
+            ? stays.map((stay) => getActualInterval(stay, nowMs))
+            : stays.filter(isOpenStay).map((stay) => getOccupiedInterval(stay, options));
+        return { box, stays, occupiedCount: countSimultaneous(intervals, day) };
+      });
+  },
+);
+
+export function countFreePlaces({ box, occupiedCount }: BoxOccupancy): number {
+  return box.active ? Math.max(0, box.capacity - occupiedCount) : 0;
+}
+
+/** The free places on seven dates from weekStart. A date on which there is no box is left out. */
+export const countWeekFreePlaces = memoiseSelector(
+  (cache: RecordCache, location: LocationRead, weekStart: string, nowMs: number) => {
+    const countsByDate = new Map<string, number>();
+    for (const dayIndex of range(7)) {
+      const date = addDays(weekStart, dayIndex);
+      const boxes = listBoxOccupancy(cache, location, date, nowMs);
+      if (boxes.length > 0) countsByDate.set(date, sumBy(boxes, countFreePlaces));
+    }
+    return countsByDate;
+  },
+);
+
+export function isOverCapacity({ box, occupiedCount }: BoxOccupancy): boolean {
+  return occupiedCount > box.capacity;
+}

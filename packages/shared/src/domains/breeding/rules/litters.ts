@@ -1,0 +1,44 @@
+import { addDays, countDaysBetween } from "../../../time/time";
+import type { AnimalRead, LitterRead, Species } from "../../../types/api";
+
+const GESTATION_DAYS: Partial<Record<Species, number>> = {
+  dog: 63,
+  cat: 65,
+  rabbit: 31,
+  horse: 340,
+};
+const MAX_OVERDUE_DAYS = 45;
+const MAX_REARING_DAYS = 120;
+const MAX_FOAL_REARING_DAYS = 365;
+
+export type LitterStatus = "expected" | "current" | "past";
+
+/** Returns undefined for a species without one typical gestation period. */
+export function estimateDueDate(matedOn: string, species: Species): string | undefined {
+  const gestationDays = GESTATION_DAYS[species];
+  return gestationDays === undefined ? undefined : addDays(matedOn, gestationDays);
+}
+
+export function isOwnAnimal(animal: AnimalRead): boolean {
+  return animal.clientId === null && !animal.isExternal;
+}
+
+export function isLivingOwnAnimal(animal: AnimalRead): boolean {
+  return isOwnAnimal(animal) && !animal.deceasedOn && !animal.deletedAt;
+}
+
+/**
+ * A litter is past once all of its young have left. The day limits end a mating without a birth,
+ * and a litter from which the breeder keeps an animal.
+ */
+export function getLitterStatus(
+  { dueOn, bornOn }: Pick<LitterRead, "dueOn" | "bornOn">,
+  { species, young }: { species: Species; young: readonly AnimalRead[] },
+  today: string,
+): LitterStatus {
+  if (!bornOn)
+    return dueOn && countDaysBetween(dueOn, today) > MAX_OVERDUE_DAYS ? "past" : "expected";
+  const maxAgeDays = species === "horse" ? MAX_FOAL_REARING_DAYS : MAX_REARING_DAYS;
+  const haveAllLeft = young.length > 0 && !young.some(isLivingOwnAnimal);
+  return haveAllLeft || countDaysBetween(bornOn, today) > maxAgeDays ? "past" : "current";
+}

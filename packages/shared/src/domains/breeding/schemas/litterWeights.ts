@@ -1,0 +1,54 @@
+import { z } from "zod";
+
+import { dateField } from "../../../forms/fields";
+import { t } from "../../../i18n/translate";
+import type { LitterRead } from "../../../types/api";
+
+const MAX_GRAMS = 999_999;
+
+/** Whole grams only, so that "1,250" or a weight in kilograms is not read as about one gram. */
+export const optionalGramsField = z
+  .string()
+  .trim()
+  .regex(/^\d*$/, t("breeding.weights.invalidGrams"))
+  .transform((text) => (text === "" ? null : Number(text)))
+  .pipe(
+    z
+      .number(t("breeding.weights.invalidGrams"))
+      .min(1, t("breeding.weights.invalidGrams"))
+      .max(MAX_GRAMS, t("breeding.weights.invalidGrams"))
+      .nullable(),
+  );
+
+const litterWeightsFields = z.object({
+  measuredOn: dateField,
+  // A restored draft has no value for an animal that was added after it was stored.
+  gramsByAnimalId: z.record(z.string(), optionalGramsField.prefault("")),
+});
+
+export type LitterWeightsInput = z.input<typeof litterWeightsFields>;
+export type LitterWeightsValues = z.output<typeof litterWeightsFields>;
+
+export function createLitterWeightsSchema(
+  { bornOn }: LitterRead,
+  today: string,
+): typeof litterWeightsFields {
+  return litterWeightsFields
+    .refine(({ measuredOn }) => !bornOn || measuredOn >= bornOn, {
+      path: ["measuredOn"],
+      message: t("breeding.beforeBirth"),
+    })
+    .refine(({ measuredOn }) => measuredOn <= today, {
+      path: ["measuredOn"],
+      message: t("animals.validation.futureDate"),
+    })
+    .superRefine(({ gramsByAnimalId }, context) => {
+      if (Object.values(gramsByAnimalId).some((grams) => grams !== null)) return;
+      const [firstAnimalId = ""] = Object.keys(gramsByAnimalId);
+      context.addIssue({
+        code: "custom",
+        path: ["gramsByAnimalId", firstAnimalId],
+        message: t("breeding.weights.required"),
+      });
+    });
+}

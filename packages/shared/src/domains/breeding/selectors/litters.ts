@@ -1,0 +1,97 @@
+import { compact, sortBy } from "es-toolkit";
+
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import { countDaysBetween } from "../../../time/time";
+import type { AnimalRead, LitterRead, Species } from "../../../types/api";
+import { createTextMatcher, foldText } from "../../records/rules/textSearch";
+import { getLitterStatus, isOwnAnimal, type LitterStatus } from "../rules/litters";
+
+const STATUS_ORDER: readonly LitterStatus[] = ["current", "expected", "past"];
+
+export interface LitterSummary {
+  id: string;
+  litter: LitterRead;
+  dam?: AnimalRead;
+  sire?: AnimalRead;
+  species: Species;
+  /** In the order in which they were added. */
+  young: AnimalRead[];
+  status: LitterStatus;
+}
+
+export function getLitterSummary(
+  cache: RecordCache,
+  litter: LitterRead,
+  today: string,
+): LitterSummary {
+  const dam = cache.getRecord("animals", litter.damId);
+  const species = dam?.species ?? "other";
+  // A device generates ascending ids, and unlike createdAt they do not change on sync.
+  const young = sortBy(cache.listByField("animals", "litterId", litter.id), ["id"]);
+  return {
+    id: litter.id,
+    litter,
+    dam,
+    sire: cache.getRecord("animals", litter.sireId),
+    species,
+    young,
+    status: getLitterStatus(litter, { species, young }, today),
+  };
+}
+
+/** Current, expected, then past litters; within each, the birth nearest to today comes first. */
+function summariseLitters(
+  cache: RecordCache,
+  litters: readonly LitterRead[],
+  today: string,
+): LitterSummary[] {
+  function countDaysFromBirth({ litter }: LitterSummary): number {
+    const birthDate = litter.bornOn ?? litter.dueOn;
+    return birthDate ? Math.abs(countDaysBetween(birthDate, today)) : Infinity;
+  }
+  return sortBy(
+    litters.map((litter) => getLitterSummary(cache, litter, today)),
+    [({ status }) => STATUS_ORDER.indexOf(status), countDaysFromBirth, "id"],
+  );
+}
+
+export function listLitters(cache: RecordCache, today: string): LitterSummary[] {
+  return summariseLitters(cache, cache.listRecords("litters"), today);
+}
+
+/** The current and the expected litters. */
+export function listActiveLitters(cache: RecordCache, today: string): LitterSummary[] {
+  return listLitters(cache, today).filter(({ status }) => status !== "past");
+}
+
+function getParentKeys(litter: LitterRead): string[] {
+  return compact([litter.damId, litter.sireId]);
+}
+
+export function listParentLitters(
+  cache: RecordCache,
+  parentId: string,
+  today: string,
+): LitterSummary[] {
+  return summariseLitters(cache, cache.listByKey("litters", getParentKeys, parentId), today);
+}
+
+/**
+ * Matches query against name, microchip and registration number. Adults come first, then the young
+ * of each current litter, then deceased animals.
+ */
+export function listOwnAnimals(cache: RecordCache, query: string, today: string): AnimalRead[] {
+  const currentLitters = listLitters(cache, today).filter(({ status }) => status === "current");
+  const matchesText = createTextMatcher(query);
+  const animals = cache
+    .listByField("animals", "clientId", null)
+    .filter(isOwnAnimal)
+    .filter(({ name, microchip, registrationNumber }) =>
+      matchesText(foldText([name, microchip, registrationNumber].join("\n"))),
+    );
+  return sortBy(animals, [
+    ({ deceasedOn }) => deceasedOn !== null,
+    ({ litterId }) => currentLitters.findIndex(({ id }) => id === litterId),
+    ({ name }) => foldText(name),
+  ]);
+}

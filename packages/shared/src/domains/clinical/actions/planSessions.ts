@@ -1,0 +1,77 @@
+import { buildPlanStatusPatches } from "./treatmentPlans";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type { Mutation } from "../../../offline/queue/mutation";
+import {
+  buildCreateMutation,
+  buildDeleteMutation,
+  buildUpdateMutation,
+  pickChangedFields,
+} from "../../../offline/queue/mutationBuilders";
+import { generateId } from "../../../offline/storage/ids";
+import { toLocalDate } from "../../../time/time";
+import type { PlanSessionRead } from "../../../types/api";
+import type { RecordFields } from "../../../types/records";
+import {
+  buildAppointmentCreation,
+  type AppointmentFields,
+} from "../../scheduling/actions/appointments";
+import type { PlanSessionValues } from "../schemas/treatmentPlan";
+
+type SessionFields = RecordFields<"sessions">;
+
+export function buildSessionCreation(cache: RecordCache, fields: SessionFields): Mutation {
+  const { request, recordPatches } = buildCreateMutation("sessions", fields, {});
+  const planPatches = buildPlanStatusPatches(cache, fields.planId, Number(fields.done));
+  return { request, recordPatches: [...recordPatches, ...planPatches] };
+}
+
+/** Marking a session done, or undoing that, does the same to its appointment. */
+export function buildSessionUpdate(
+  cache: RecordCache,
+  session: PlanSessionRead,
+  fields: Partial<PlanSessionValues>,
+): [Mutation | undefined, Mutation | undefined] {
+  // session is what the user saw when the form opened, and may have been marked since.
+  const wasDone = (cache.getRecord("sessions", session.id) ?? session).done;
+  const isDone = pickChangedFields(session, fields).done ?? wasDone;
+  const otherPatches = buildPlanStatusPatches(
+    cache,
+    session.planId,
+    Number(isDone) - Number(wasDone),
+  );
+  const appointment = cache.getRecord("appointments", session.appointmentId);
+  const changesAppointment =
+    isDone !== wasDone &&
+    appointment?.status === (isDone ? "booked" : "done") &&
+    !appointment.deletedAt;
+  return [
+    buildUpdateMutation("sessions", session, fields, { otherPatches }),
+    changesAppointment
+      ? buildUpdateMutation("appointments", appointment, { status: isDone ? "done" : "booked" })
+      : undefined,
+  ];
+}
+
+export function buildSessionDeletion(cache: RecordCache, session: PlanSessionRead): Mutation {
+  const planPatches = buildPlanStatusPatches(cache, session.planId, -Number(session.done));
+  return buildDeleteMutation("sessions", session.id, planPatches);
+}
+
+/** Books appointment, and adds the session that it is for. */
+export function buildSessionBooking(
+  cache: RecordCache,
+  appointment: AppointmentFields,
+  { planId, timezone, allowOverlap }: { planId: string; timezone: string; allowOverlap: boolean },
+): Mutation[] {
+  return [
+    buildAppointmentCreation(appointment, { allowOverlap }),
+    buildSessionCreation(cache, {
+      id: generateId(),
+      planId,
+      appointmentId: appointment.id,
+      date: toLocalDate(appointment.start, timezone),
+      notes: "",
+      done: false,
+    }),
+  ];
+}

@@ -1,0 +1,208 @@
+import { Mutex, pick, pickBy } from "es-toolkit";
+
+import { discardRefusedAttachments, moveRefusedAttachments } from "./refusedAttachments";
+import {
+  getReportDraftKey,
+  getReportEditState,
+  type ReportEditState,
+  type TypedReportText,
+} from "./unsavedReportInput";
+import type { Mutation } from "../../../offline/queue/mutation";
+import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
+import { getOriginalBaseValues } from "../../../offline/queue/mutationDependencies";
+import type { Workspace } from "../../../offline/session/Workspace";
+import { generateId } from "../../../offline/storage/ids";
+import {
+  buildReportCreation,
+  buildReportDeletion,
+  buildReportSignature,
+} from "../actions/visitReports";
+import {
+  EMPTY_REPORT_TEXT,
+  hasReportText,
+  REPORT_TEXT_FIELDS,
+  reportTextSchema,
+  type ReportText,
+} from "../schemas/visitReport";
+import { isReportLocked, type ReportLinks } from "../selectors/visitReports";
+
+/**
+ * An open report editor's text. Each keystroke is stored on the device; saveText and signReport
+ * move the text to the mutation queue.
+ */
+export class ReportDraft {
+  private text = EMPTY_REPORT_TEXT;
+  /** The text that the user's unqueued edits started from. */
+  private baseText = EMPTY_REPORT_TEXT;
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly workspace: Workspace,
+    readonly reportId: string,
+    private readonly links: ReportLinks,
+  ) {}
+
+  private get editState(): ReportEditState {
+    return getReportEditState(this.workspace, this.reportId);
+  }
+
+  private get draftKey(): string {
+    return getReportDraftKey(this.reportId);
+  }
+
+  private get typedText(): TypedReportText | undefined {
+    return this.workspace.drafts.getValue(this.draftKey);
+  }
+
+  /** Returns what the form starts with, including input that was refused or never queued. */
+  loadText(): ReportText {
+    const { savedReport, editedReport } = this.editState;
+    this.baseText = {
+      ...pick(savedReport ?? EMPTY_REPORT_TEXT, REPORT_TEXT_FIELDS),
+      ...this.typedText?.baseValues,
+    };
+    this.text = {
+      ...pick(editedReport ?? EMPTY_REPORT_TEXT, REPORT_TEXT_FIELDS),
+      ...this.typedText?.changes,
+    };
+    return this.text;
+  }
+
+  /** The first text also creates the report, so that it can be found if the app is killed. */
+  async setText(text: ReportText): Promise<void> {
+    this.text = { ...text };
+    await this.storeTypedText();
+    if (hasReportText(text)) await this.ensureCreated();
+  }
+
+  ensureCreated(): Promise<void> {
+    return this.runSerially(async () => {
+      if (!this.editState.editedReport)
+        await this.workspace.saveMutations(this.buildCreation(this.reportId, EMPTY_REPORT_TEXT));
+    });
+  }
+
+  /** Text that is too long, or that the report can no longer take, stays stored on the device. */
+  saveText(): Promise<void> {
+    return this.runSerially(async () => {
+      const text = reportTextSchema.safeParse(this.text).data;
+      const { savedReport, editedReport } = this.editState;
+      if (!text || isReportLocked(savedReport)) return;
+      if (editedReport || hasReportText(text)) await this.queueText(text);
+      await this.markQueued(text);
+    });
+  }
+
+  /** Unlike saveText, leaves a refused change as it is when the user has only looked at it. */
+  async saveTypedText(): Promise<void> {
+    if (this.typedText) await this.saveText();
+  }
+
+  /** Resolves to false, and keeps the text, if the report was signed or deleted meanwhile. */
+  signReport(): Promise<boolean> {
+    return this.runSerially(async () => {
+      const text = reportTextSchema.parse(this.text);
+      if (isReportLocked(this.editState.savedReport)) return false;
+      if (!this.editState.savedReport || this.editState.refusedMutations.length > 0)
+        await this.queueText(text);
+
+      const { cache, userId } = this.workspace;
+      const baseReport = { id: this.reportId, ...this.links, ...this.baseText };
+      await this.workspace.saveMutations(buildReportSignature(cache, baseReport, text, userId));
+      await this.markQueued(text);
+      return true;
+    });
+  }
+
+  /**
+   * Moves the text and the refused attachments to a new draft, and returns its id. The draft is a
+   * follow-up of a signed report, or takes the links of a deleted one.
+   */
+  async moveToNewReport(): Promise<string> {
+    const newReportId = generateId();
+    const links = this.editState.savedReport?.signedAt
+      ? { ...this.links, appointmentId: null, followUpOfId: this.reportId }
+      : this.links;
+    await this.workspace.saveMutations(
+      this.buildCreation(newReportId, reportTextSchema.parse(this.text), links),
+    );
+    await moveRefusedAttachments(this.workspace, this.reportId, newReportId);
+    await this.discardText();
+    return newReportId;
+  }
+
+  /** Removes everything that moveToNewReport would keep. */
+  async discardInput(): Promise<void> {
+    await discardRefusedAttachments(this.workspace, this.reportId);
+    await this.discardText();
+  }
+
+  deleteReport(): Promise<void> {
+    return this.runSerially(async () => {
+      await this.discardText();
+      if (this.editState.savedReport)
+        await this.workspace.saveMutations(
+          buildReportDeletion(this.workspace.cache, this.reportId),
+        );
+    });
+  }
+
+  async deleteIfEmpty(): Promise<void> {
+    const { savedReport, editedReport } = this.editState;
+    const attachments = this.workspace.cache.listByField("media", "visitReportId", this.reportId);
+    const isEmpty = editedReport && !hasReportText(editedReport) && attachments.length === 0;
+    if (isEmpty && !isReportLocked(savedReport)) await this.deleteReport();
+  }
+
+  private buildCreation(id: string, text: ReportText, links = this.links): Mutation {
+    const { cache, userId } = this.workspace;
+    const appointment = cache.getRecord("appointments", links.appointmentId);
+    // A colleague may have given the appointment to another animal since the editor opened.
+    const appointmentId = appointment?.animalId === links.animalId ? appointment.id : null;
+    return buildReportCreation({ id, ...links, appointmentId, ...text }, userId);
+  }
+
+  /** Queues text as one mutation, which replaces any refused ones. */
+  private async queueText(text: ReportText): Promise<void> {
+    const { queue, coordinator } = this.workspace;
+    const { savedReport, refusedMutations } = this.editState;
+    const [rejectedMutation, ...blockedMutations] = refusedMutations;
+    // Refused text never reached the server, so the replacement starts from where that text did.
+    this.baseText = { ...this.baseText, ...getOriginalBaseValues(refusedMutations) };
+    const mutation = savedReport
+      ? buildUpdateMutation("visitReports", { ...savedReport, ...this.baseText }, text)
+      : this.buildCreation(this.reportId, text);
+    if (!rejectedMutation) return this.workspace.saveMutations(mutation);
+
+    // The blocked mutations may hold the only stored copy of the text.
+    await this.storeTypedText();
+    for (const blockedMutation of blockedMutations) await queue.discardRejected(blockedMutation);
+    await queue.replaceRejected(rejectedMutation, mutation);
+    void coordinator.requestSync();
+  }
+
+  private async discardText(): Promise<void> {
+    for (const mutation of this.editState.refusedMutations.reverse())
+      await this.workspace.queue.discardRejected(mutation);
+    await this.workspace.drafts.removeValue(this.draftKey);
+  }
+
+  private markQueued(text: ReportText): Promise<void> {
+    this.baseText = text;
+    return this.storeTypedText();
+  }
+
+  private storeTypedText(): Promise<void> {
+    const { drafts } = this.workspace;
+    const changes = pickBy(this.text, (value, name) => value.trim() !== this.baseText[name]);
+    const baseValues = pickBy(this.baseText, (_value, name) => name in changes);
+    return Object.keys(changes).length > 0
+      ? drafts.setValue(this.draftKey, { changes, baseValues } satisfies TypedReportText)
+      : drafts.removeValue(this.draftKey);
+  }
+
+  private async runSerially<Result>(task: () => Promise<Result>): Promise<Result> {
+    await this.mutex.acquire();
+    return task().finally(() => this.mutex.release());
+  }
+}

@@ -1,0 +1,105 @@
+import { compact, dropWhile, sortBy, uniqBy } from "es-toolkit";
+
+import { listRefusedAttachments } from "./refusedAttachments";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import { getTargetPatch, isUnsent, type QueuedMutation } from "../../../offline/queue/mutation";
+import type { Workspace } from "../../../offline/session/Workspace";
+import type { VisitReportRead } from "../../../types/api";
+import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
+import {
+  getServerReport,
+  getVisitTime,
+  isReportLocked,
+  listAuthoredDrafts,
+} from "../selectors/visitReports";
+
+const DRAFT_KEY_PREFIX = "visitReport:";
+
+/** Text that has been typed but not queued yet. It is stored in workspace.drafts. */
+export interface TypedReportText {
+  changes: Partial<ReportText>;
+  /** What each changed field held when the edit began. */
+  baseValues: Partial<ReportText>;
+}
+
+export interface ReportEditState {
+  /** The report without its refused changes. Undefined until it has been created. */
+  savedReport?: VisitReportRead;
+  /** savedReport, plus the text that was refused or has only been typed. */
+  editedReport?: VisitReportRead;
+  /** In queue order: those that the server refused, will refuse, or that wait behind a refusal. */
+  refusedMutations: QueuedMutation[];
+  /** Whether this device holds input that a signed or deleted report can no longer take. */
+  needsNewReport: boolean;
+}
+
+export function getReportDraftKey(reportId: string): string {
+  return `${DRAFT_KEY_PREFIX}${reportId}`;
+}
+
+export function listTypedReportIds({ drafts }: Workspace): string[] {
+  return drafts
+    .listKeys()
+    .filter((key) => key.startsWith(DRAFT_KEY_PREFIX))
+    .map((key) => key.slice(DRAFT_KEY_PREFIX.length));
+}
+
+function listRefusedMutations({ cache, queue }: Workspace, reportId: string): QueuedMutation[] {
+  const unsentEdits = queue.mutations.filter(
+    (mutation) =>
+      isUnsent(mutation) &&
+      getTargetPatch(mutation).id === reportId &&
+      mutation.request.method !== "DELETE",
+  );
+  return isReportLocked(getServerReport(cache, reportId))
+    ? unsentEdits
+    : dropWhile(unsentEdits, (mutation) => !mutation.rejection);
+}
+
+function applyMutations(
+  cache: RecordCache,
+  reportId: string,
+  mutations: readonly QueuedMutation[],
+): VisitReportRead | undefined {
+  const patches = mutations.map(getTargetPatch).filter((patch) => patch.id === reportId);
+  return cache.applyPatches(reportId, patches) as VisitReportRead | undefined;
+}
+
+export function getReportEditState(workspace: Workspace, reportId: string): ReportEditState {
+  const { cache, queue, drafts } = workspace;
+  const refusedMutations = listRefusedMutations(workspace, reportId);
+  const acceptedMutations = isReportLocked(getServerReport(cache, reportId))
+    ? []
+    : queue.mutations.filter(
+        (mutation) => !mutation.rejection && !refusedMutations.includes(mutation),
+      );
+  const savedReport = applyMutations(cache, reportId, acceptedMutations);
+  const queuedReport = applyMutations(cache, reportId, [...acceptedMutations, ...refusedMutations]);
+  const typedText = drafts.getValue<TypedReportText>(getReportDraftKey(reportId));
+  const editedReport = queuedReport && { ...queuedReport, ...typedText?.changes };
+
+  const hasUnsavedInput =
+    REPORT_TEXT_FIELDS.some((name) => editedReport?.[name].trim() !== savedReport?.[name]) ||
+    refusedMutations.some((mutation) => mutation.rejection) ||
+    listRefusedAttachments(workspace, reportId).length > 0;
+  return {
+    savedReport,
+    editedReport,
+    refusedMutations,
+    needsNewReport: isReportLocked(savedReport) && hasUnsavedInput,
+  };
+}
+
+/** The user's unsigned drafts, and any other report with text that was typed on this device. */
+export function listUnfinishedReports(workspace: Workspace): VisitReportRead[] {
+  const { cache, userId } = workspace;
+  const typedReports = listTypedReportIds(workspace)
+    .map((reportId) => getReportEditState(workspace, reportId))
+    .filter(({ savedReport, needsNewReport }) => needsNewReport || !isReportLocked(savedReport))
+    .map(({ editedReport }) => editedReport);
+  const reports = uniqBy(
+    [...listAuthoredDrafts(cache, userId), ...compact(typedReports)],
+    ({ id }) => id,
+  );
+  return sortBy(reports, [(report) => getVisitTime(cache, report)]).reverse();
+}

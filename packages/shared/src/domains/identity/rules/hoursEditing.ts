@@ -1,0 +1,88 @@
+/** The edits that the hours form offers. dayRules always holds the rules of one weekday. */
+import { maxBy, sortBy } from "es-toolkit";
+
+import { buildClockTime, parseClockTime } from "../../../time/time";
+import type { HoursKind, HoursRule } from "../../../types/api";
+
+type ClockRange = Pick<HoursRule, "from" | "to">;
+
+export const HOURS_KINDS = ["opening", "bookable"] as const;
+
+const DEFAULT_HOURS: ClockRange = { from: "09:00", to: "18:00" };
+const LUNCH_BREAK: ClockRange = { from: "13:00", to: "14:00" };
+const MIN_SPLITTABLE_MINUTES = 90;
+const SHORT_BREAK_MINUTES = 30;
+// The API accepts 140 rules: this many for each weekday and kind.
+const MAX_RANGE_COUNT = 10;
+
+export function filterByKind(rules: readonly HoursRule[], kind: HoursKind): HoursRule[] {
+  return rules.filter((rule) => rule.kind === kind);
+}
+
+export function copyToWeekday(dayRules: readonly HoursRule[], weekday: number): HoursRule[] {
+  return dayRules.map((rule) => ({ ...rule, weekday }));
+}
+
+/** A newly opened day copies the first day that is open already. */
+export function buildOpenDay(days: readonly HoursRule[][], weekday: number): HoursRule[] {
+  const openDayRules = days.find((dayRules) => dayRules.length > 0);
+  return openDayRules
+    ? copyToWeekday(openDayRules, weekday)
+    : HOURS_KINDS.map((kind) => ({ kind, weekday, ...DEFAULT_HOURS }));
+}
+
+function countMinutes({ from, to }: ClockRange): number {
+  return parseClockTime(to) - parseClockTime(from);
+}
+
+/** Lunchtime if it fits, else the middle of the longest range. Undefined if there is no room. */
+export function suggestBreak(ranges: readonly ClockRange[]): ClockRange | undefined {
+  const longestRange = maxBy(ranges, countMinutes);
+  if (!longestRange || ranges.length >= MAX_RANGE_COUNT) return undefined;
+  if (ranges.some(({ from, to }) => from < LUNCH_BREAK.from && LUNCH_BREAK.to < to))
+    return LUNCH_BREAK;
+  if (countMinutes(longestRange) < MIN_SPLITTABLE_MINUTES) return undefined;
+
+  const middleMinute = parseClockTime(longestRange.from) + countMinutes(longestRange) / 2;
+  const startMinute = middleMinute - (middleMinute % SHORT_BREAK_MINUTES);
+  return {
+    from: buildClockTime(startMinute),
+    to: buildClockTime(startMinute + SHORT_BREAK_MINUTES),
+  };
+}
+
+/** Returns the part of rule that lies inside range: one rule, or none. */
+function clipRule(rule: HoursRule, range: ClockRange): HoursRule[] {
+  const from = rule.from > range.from ? rule.from : range.from;
+  const to = rule.to < range.to ? rule.to : range.to;
+  return from < to ? [{ ...rule, from, to }] : [];
+}
+
+/** A break in the opening hours is also cut out of the bookable hours. */
+export function insertBreak(
+  dayRules: readonly HoursRule[],
+  kind: HoursKind,
+  breakRange: ClockRange,
+): HoursRule[] {
+  return dayRules.flatMap((rule) =>
+    kind === "opening" || rule.kind === kind
+      ? [
+          ...clipRule(rule, { from: "00:00", to: breakRange.from }),
+          ...clipRule(rule, { from: breakRange.to, to: "24:00" }),
+        ]
+      : [rule],
+  );
+}
+
+/** Trims the bookable hours to the opening hours. If nothing is left, they become equal to them. */
+export function fitBookableHours(dayRules: readonly HoursRule[]): HoursRule[] {
+  const openingRules = filterByKind(dayRules, "opening");
+  const trimmedRules = filterByKind(dayRules, "bookable").flatMap((rule) =>
+    openingRules.flatMap((openingRule) => clipRule(rule, openingRule)),
+  );
+  const bookableRules = sortBy(trimmedRules.length > 0 ? trimmedRules : openingRules, ["from"]);
+  return [
+    ...openingRules,
+    ...bookableRules.map((rule) => ({ ...rule, kind: "bookable" as const })),
+  ];
+}

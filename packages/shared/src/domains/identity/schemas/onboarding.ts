@@ -1,0 +1,26 @@
+import { z } from "zod";
+
+import { nameField } from "../../../forms/fields";
+import { t } from "../../../i18n/translate";
+import type { OrganisationCreate } from "../../../types/api";
+
+export const BUSINESS_TYPES = [
+  "grooming",
+  "boarding",
+  "clinic",
+  "freelance_vet",
+  "physio",
+  "breeder",
+] as const;
+
+export const businessTypesField = z
+  .array(z.enum(BUSINESS_TYPES))
+  .min(1, t("onboarding.businessTypeRequired"));
+
+export const onboardingSchema = z.object({
+  name: nameField,
+  businessTypes: businessTypesField,
+  location: z.object({ name: nameField, timezone: nameField }),
+}) satisfies z.ZodType<OrganisationCreate>;
+
+export type OnboardingValues = z.output<typeof onboardingSchema>;

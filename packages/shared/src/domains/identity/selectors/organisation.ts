@@ -1,0 +1,13 @@
+import { sortBy } from "es-toolkit";
+
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type { LocationRead, TreatmentTypeRead } from "../../../types/api";
+
+/** In the order they were added. */
+export function listLocations(cache: RecordCache): LocationRead[] {
+  return sortBy(cache.listRecords("locations"), ["createdAt"]);
+}
+
+export function listActiveTreatmentTypes(cache: RecordCache): TreatmentTypeRead[] {
+  return sortBy(cache.listByField("treatmentTypes", "active", true), ["createdAt", "name"]);
+}

@@ -1,0 +1,115 @@
+import { omit, pick } from "es-toolkit";
+
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import {
+  getTargetPatch,
+  type Mutation,
+  type QueuedMutation,
+} from "../../../offline/queue/mutation";
+import {
+  buildCommandMutation,
+  buildCreationPatch,
+  buildPatch,
+} from "../../../offline/queue/mutationBuilders";
+import type { MutationQueue } from "../../../offline/queue/MutationQueue";
+import type { Workspace } from "../../../offline/session/Workspace";
+import { generateId } from "../../../offline/storage/ids";
+import type { BookingAcceptance, BookingRequestRead } from "../../../types/api";
+import type { CollectionName } from "../../../types/records";
+import { ANIMAL_DEFAULTS } from "../../records/actions/animals";
+import { CLIENT_DEFAULTS } from "../../records/actions/clients";
+import {
+  buildAppointmentFields,
+  type AppointmentFields,
+} from "../../scheduling/actions/appointments";
+
+/** A clientId or an animalId that is not in the cache is created from the request. */
+export interface AcceptanceChoices {
+  appointmentId: string;
+  clientId: string;
+  animalId: string;
+  staffUserId: string;
+  start: string;
+}
+
+export function buildRequestedAppointment(
+  request: BookingRequestRead,
+  { appointmentId, animalId, staffUserId, start }: AcceptanceChoices,
+): AppointmentFields {
+  return buildAppointmentFields({
+    ...request,
+    id: appointmentId,
+    animalId,
+    staffUserId,
+    start,
+    place: request.address ? "home" : "onsite",
+    status: "booked",
+  });
+}
+
+/** One command creates every record, so a refused booking leaves no client behind. */
+export function buildRequestAcceptance(
+  cache: RecordCache,
+  request: BookingRequestRead,
+  choices: AcceptanceChoices,
+  { allowOverlap }: { allowOverlap: boolean },
+): Mutation {
+  const { clientId, animalId, appointmentId } = choices;
+  const client = cache.getRecord("clients", clientId)
+    ? undefined
+    : {
+        ...CLIENT_DEFAULTS,
+        ...pick(request, ["firstName", "lastName", "email", "phone", "address"]),
+        id: clientId,
+      };
+  const animal = cache.getRecord("animals", animalId)
+    ? undefined
+    : {
+        ...ANIMAL_DEFAULTS,
+        ...pick(request, ["species", "breed"]),
+        id: animalId,
+        clientId,
+        name: request.animalName,
+      };
+  const appointment = buildRequestedAppointment(request, choices);
+  const body: BookingAcceptance = {
+    client,
+    animal,
+    appointment: { ...omit(appointment, ["end"]), allowOverlap },
+  };
+
+  return buildCommandMutation("accept", body, [
+    buildPatch("bookingRequests", request.id, { status: "accepted", appointmentId }),
+    ...(client ? [buildCreationPatch("clients", client)] : []),
+    ...(animal ? [buildCreationPatch("animals", animal)] : []),
+    buildCreationPatch("appointments", appointment),
+  ]);
+}
+
+export function buildRequestDecline(requestId: string): Mutation {
+  return buildCommandMutation("decline", {}, [
+    buildPatch("bookingRequests", requestId, { status: "declined" }),
+  ]);
+}
+
+function findRejectedAnswer(queue: MutationQueue, requestId: string): QueuedMutation | undefined {
+  return queue.rejectedMutations.find((mutation) => getTargetPatch(mutation).id === requestId);
+}
+
+/** Reuses the id from a refused acceptance, because later queued changes may refer to it. */
+export function getNewRecordId(
+  queue: MutationQueue,
+  requestId: string,
+  collection: CollectionName,
+): string {
+  const patches = findRejectedAnswer(queue, requestId)?.recordPatches;
+  return patches?.find((patch) => patch.collection === collection)?.id ?? generateId();
+}
+
+/** Replaces a refused answer to the same request, which would otherwise hold this one back. */
+export async function saveRequestAnswer(workspace: Workspace, answer: Mutation): Promise<void> {
+  const rejectedAnswer = findRejectedAnswer(workspace.queue, getTargetPatch(answer).id);
+  if (!rejectedAnswer) return workspace.saveMutations(answer);
+  await workspace.queue.replaceRejected(rejectedAnswer, answer);
+  void workspace.coordinator.requestSync();
+}

@@ -1,0 +1,59 @@
+import { sortBy } from "es-toolkit";
+
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type {
+  AnimalRead,
+  BookingRequestRead,
+  BookingRequestStatus,
+  ClientRead,
+} from "../../../types/api";
+import { listActiveTreatmentTypes } from "../../identity/selectors/organisation";
+import { listActiveStaff } from "../../identity/selectors/staff";
+import { foldText } from "../../records/rules/textSearch";
+import { isBookable, listClientAnimals } from "../../records/selectors/animals";
+import { listDuplicateClients } from "../../records/selectors/duplicates";
+
+/** A request that is past its expiry counts as expired before the server has said so. */
+export function getRequestStatus(request: BookingRequestRead, nowMs: number): BookingRequestStatus {
+  const isOverdue = request.status === "pending" && Date.parse(request.expiresAt) <= nowMs;
+  return isOverdue ? "expired" : request.status;
+}
+
+/** At every location, soonest first. */
+export function listPendingRequests(cache: RecordCache, nowMs: number): BookingRequestRead[] {
+  return sortBy(cache.listByField("bookingRequests", "status", "pending"), ["start"]).filter(
+    (request) => getRequestStatus(request, nowMs) === "pending",
+  );
+}
+
+/** A name alone is too weak a match to select a client without the user. */
+export function findSuggestedClient(
+  cache: RecordCache,
+  request: BookingRequestRead,
+): ClientRead | undefined {
+  return listDuplicateClients(cache, request).find(({ reason }) => reason !== "name")?.client;
+}
+
+export function listBookableAnimals(cache: RecordCache, clientId: string): AnimalRead[] {
+  return listClientAnimals(cache, clientId).filter(isBookable);
+}
+
+export function findSuggestedAnimal(
+  cache: RecordCache,
+  request: BookingRequestRead,
+  clientId: string,
+): AnimalRead | undefined {
+  return listBookableAnimals(cache, clientId).find(
+    (animal) => foldText(animal.name) === foldText(request.animalName),
+  );
+}
+
+/** Names what the booking page lacks in order to offer any time. */
+export function findBookingSetupGap(
+  cache: RecordCache,
+): "treatments" | "staff" | "hours" | undefined {
+  if (!listActiveTreatmentTypes(cache).some((type) => type.isBookableOnline)) return "treatments";
+  if (!listActiveStaff(cache).some((member) => member.isBookableOnline)) return "staff";
+  const hoursRules = cache.listRecords("locations").flatMap((location) => location.hoursRules);
+  return hoursRules.some((rule) => rule.kind === "bookable") ? undefined : "hours";
+}

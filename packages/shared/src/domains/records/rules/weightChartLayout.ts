@@ -1,0 +1,56 @@
+import { sortBy } from "es-toolkit";
+
+import { countDaysBetween } from "../../../time/time";
+import type { WeightEntryRead } from "../../../types/api";
+
+/** The axis spans at least this share of the highest weight, so a tiny change looks tiny. */
+const MIN_AXIS_SHARE = 0.1;
+const ROUND_STEP_FACTORS = [1, 2, 5];
+const TARGET_STEP_COUNT = 3;
+
+export type WeightMeasurement = Pick<WeightEntryRead, "measuredOn" | "weightKg">;
+
+export interface WeightChartLayout {
+  firstDate: string;
+  lastDate: string;
+  /** Evenly spaced round weights, highest first. */
+  gridWeightsKg: number[];
+  /** Both coordinates run from 0 to 1, from the top left corner. */
+  getPosition(measurement: WeightMeasurement): { x: number; y: number };
+}
+
+function roundUpStep(grams: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(grams, 1)));
+  return (ROUND_STEP_FACTORS.find((factor) => factor * magnitude >= grams) ?? 10) * magnitude;
+}
+
+/** Returns undefined when there is nothing to draw. */
+export function calculateWeightChartLayout(
+  measurements: readonly WeightMeasurement[],
+): WeightChartLayout | undefined {
+  const dates = sortBy(measurements, ["measuredOn"]).map(({ measuredOn }) => measuredOn);
+  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  if (!firstDate || !lastDate) return undefined;
+  const dayCount = countDaysBetween(firstDate, lastDate);
+
+  const grams = measurements.map(({ weightKg }) => Math.round(weightKg * 1000));
+  const [minGrams, maxGrams] = [Math.min(...grams), Math.max(...grams)];
+  const spanGrams = Math.max(maxGrams - minGrams, maxGrams * MIN_AXIS_SHARE, 1);
+  const paddingGrams = (spanGrams - (maxGrams - minGrams)) / 2;
+  const stepGrams = roundUpStep(spanGrams / TARGET_STEP_COUNT);
+  const topStep = Math.ceil((maxGrams + paddingGrams) / stepGrams);
+  const stepCount = topStep - Math.max(0, Math.floor((minGrams - paddingGrams) / stepGrams));
+
+  return {
+    firstDate,
+    lastDate,
+    gridWeightsKg: Array.from(
+      { length: stepCount + 1 },
+      (_, index) => ((topStep - index) * stepGrams) / 1000,
+    ),
+    getPosition: ({ measuredOn, weightKg }) => ({
+      x: dayCount === 0 ? 0.5 : countDaysBetween(firstDate, measuredOn) / dayCount,
+      y: (topStep - (weightKg * 1000) / stepGrams) / stepCount,
+    }),
+  };
+}

@@ -1,0 +1,86 @@
+import { z } from "zod";
+
+import {
+  dateField,
+  longTextField,
+  nameField,
+  optionalDateField,
+  optionalLineField,
+  optionalShortTextField,
+  optionalWeightField,
+} from "../../../forms/fields";
+import { t } from "../../../i18n/translate";
+import type { AnimalCreate, AnimalRead } from "../../../types/api";
+
+export const SPECIES = ["dog", "cat", "rabbit", "bird", "horse", "other"] as const;
+export const SEXES = ["m", "f", "unknown"] as const;
+
+const animalFields = z.object({
+  name: nameField,
+  species: z.enum(SPECIES),
+  breed: optionalShortTextField,
+  sex: z.enum(SEXES),
+  birthDate: optionalDateField,
+  weightKg: optionalWeightField,
+  microchip: optionalShortTextField,
+  alertText: optionalLineField,
+  notes: longTextField,
+  isNeutered: z.boolean().nullable(),
+  coatColor: optionalShortTextField,
+  vetContact: optionalLineField,
+  registrationNumber: optionalShortTextField,
+  deceasedOn: optionalDateField,
+}) satisfies z.ZodType<AnimalCreate>;
+
+export type AnimalInput = z.input<typeof animalFields>;
+export type AnimalValues = z.output<typeof animalFields>;
+
+function areDatesOrdered(earlierDate: string | null, laterDate: string | null): boolean {
+  return earlierDate === null || laterDate === null || earlierDate <= laterDate;
+}
+
+export function createAnimalSchema(today: string): typeof animalFields {
+  return animalFields
+    .refine(({ birthDate }) => areDatesOrdered(birthDate, today), {
+      path: ["birthDate"],
+      message: t("animals.validation.futureDate"),
+    })
+    .refine(({ deceasedOn }) => areDatesOrdered(deceasedOn, today), {
+      path: ["deceasedOn"],
+      message: t("animals.validation.futureDate"),
+    })
+    .refine(({ birthDate, deceasedOn }) => areDatesOrdered(birthDate, deceasedOn), {
+      path: ["deceasedOn"],
+      message: t("animals.validation.beforeBirth"),
+    });
+}
+
+export function createDeathSchema(
+  birthDate: string | null,
+  today: string,
+): z.ZodObject<{ deceasedOn: typeof dateField }> {
+  return z.object({
+    deceasedOn: dateField
+      .refine((date) => areDatesOrdered(date, today), t("animals.validation.futureDate"))
+      .refine((date) => areDatesOrdered(birthDate, date), t("animals.validation.beforeBirth")),
+  });
+}
+
+export function getAnimalInput(animal?: Partial<AnimalRead>): AnimalInput {
+  return {
+    name: animal?.name ?? "",
+    species: animal?.species ?? "dog",
+    breed: animal?.breed ?? "",
+    sex: animal?.sex ?? "unknown",
+    birthDate: animal?.birthDate ?? "",
+    weightKg: String(animal?.weightKg ?? ""),
+    microchip: animal?.microchip ?? "",
+    alertText: animal?.alertText ?? "",
+    notes: animal?.notes ?? "",
+    isNeutered: animal?.isNeutered ?? null,
+    coatColor: animal?.coatColor ?? "",
+    vetContact: animal?.vetContact ?? "",
+    registrationNumber: animal?.registrationNumber ?? "",
+    deceasedOn: animal?.deceasedOn ?? "",
+  };
+}

@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+import { SPECIES } from "./animal";
+import { parseClientQuery } from "./client";
+import { nameField, optionalShortTextField, shortTextField } from "../../../forms/fields";
+import { t } from "../../../i18n/translate";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import { searchClients } from "../selectors/search";
+
+/** The short form that adds an animal, and if need be its client, in the middle of a booking. */
+export const newAnimalSchema = z
+  .object({
+    name: nameField,
+    species: z.enum(SPECIES),
+    clientId: z.string(),
+    clientName: shortTextField,
+    phone: optionalShortTextField,
+  })
+  .refine(({ clientId, clientName }) => clientId !== "" || clientName !== "", {
+    path: ["clientName"],
+    message: t("validation.required"),
+  });
+
+export type NewAnimalInput = z.input<typeof newAnimalSchema>;
+export type NewAnimalValues = z.output<typeof newAnimalSchema>;
+
+/** Puts the search text where it most likely belongs: one unknown word is the animal's name. */
+export function getNewAnimalInput(cache: RecordCache, query: string): NewAnimalInput {
+  const { phone, firstName, lastName } = parseClientQuery(query);
+  const isAnimalName =
+    firstName && !lastName && searchClients(cache, query, { limit: 1 }).length === 0;
+  return {
+    name: isAnimalName ? firstName : "",
+    species: "dog",
+    clientId: "",
+    clientName: firstName && !isAnimalName ? query.trim() : "",
+    phone: phone ?? "",
+  };
+}

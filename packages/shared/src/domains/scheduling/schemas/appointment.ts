@@ -1,0 +1,40 @@
+import { sumBy } from "es-toolkit";
+import { z } from "zod";
+
+import { clockTimeField, dateField, longTextField, optionalLineField } from "../../../forms/fields";
+import { t } from "../../../i18n/translate";
+import { MINUTES_PER_DAY } from "../rules/dayLayout";
+
+export const MAX_REPEAT_COUNT = 52;
+const MAX_ITEM_COUNT = 20;
+
+export const appointmentItemsField = z
+  .array(z.object({ treatmentTypeId: z.string(), minutes: z.number() }))
+  .min(1, t("appointments.editor.treatmentRequired"))
+  .max(MAX_ITEM_COUNT, t("appointments.editor.tooManyTreatments", { maximum: MAX_ITEM_COUNT }))
+  .refine(
+    (items) => sumBy(items, (item) => item.minutes) <= MINUTES_PER_DAY,
+    t("appointments.editor.tooLong"),
+  );
+
+export const appointmentSchema = z
+  .object({
+    animalId: z.string().min(1, t("appointments.editor.animalRequired")),
+    items: appointmentItemsField,
+    date: dateField,
+    clockTime: clockTimeField,
+    staffUserId: z.string(),
+    place: z.enum(["onsite", "home"]),
+    address: optionalLineField,
+    notes: longTextField,
+    isRepeating: z.boolean(),
+    repeatIntervalWeeks: z.number(),
+    repeatCount: z.number(),
+  })
+  .refine(({ place, address }) => place === "onsite" || address !== null, {
+    path: ["address"],
+    message: t("appointments.editor.addressRequired"),
+  });
+
+export type AppointmentFormInput = z.input<typeof appointmentSchema>;
+export type AppointmentFormValues = z.output<typeof appointmentSchema>;

@@ -1,0 +1,95 @@
+import { sortBy } from "es-toolkit";
+
+import { memoiseByList } from "../../../offline/cache/memoiseByList";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import {
+  getDateInterval,
+  hasOverlap,
+  listDayNumbers,
+  parseInterval,
+  type TimeInterval,
+} from "../../../time/intervals";
+import { DAY_MS } from "../../../time/time";
+import type { AppointmentRead, LocationRead } from "../../../types/api";
+
+function getDayKeys(appointment: AppointmentRead): number[] {
+  return listDayNumbers(parseInterval(appointment));
+}
+
+function sortByStart(appointments: readonly AppointmentRead[]): AppointmentRead[] {
+  return sortBy(appointments, ["start", "id"]);
+}
+
+interface DayEntry extends TimeInterval {
+  appointment: AppointmentRead;
+}
+
+const buildDayEntries = memoiseByList((appointments: readonly AppointmentRead[]): DayEntry[] =>
+  sortByStart(appointments).map((appointment) => ({ appointment, ...parseInterval(appointment) })),
+);
+
+/** In order of start. */
+function listDayEntries(cache: RecordCache, dayNumber: number): DayEntry[] {
+  return buildDayEntries(cache.listByKey("appointments", getDayKeys, dayNumber));
+}
+
+/** At every location, cancelled ones included, in order of start. */
+export function listAppointmentsInInterval(
+  cache: RecordCache,
+  interval: TimeInterval,
+): AppointmentRead[] {
+  const appointments: AppointmentRead[] = [];
+  // An appointment that spans midnight is indexed under both days, and is taken from the first.
+  let minStartMs = -Infinity;
+  for (const dayNumber of listDayNumbers(interval)) {
+    for (const entry of listDayEntries(cache, dayNumber)) {
+      if (entry.startMs >= interval.endMs) break;
+      if (entry.startMs >= minStartMs && hasOverlap(interval, entry))
+        appointments.push(entry.appointment);
+    }
+    minStartMs = (dayNumber + 1) * DAY_MS;
+  }
+  return appointments;
+}
+
+/** A location's appointments from firstDate through lastDate, without the cancelled ones. */
+export function listScheduledAppointments(
+  cache: RecordCache,
+  location: LocationRead,
+  firstDate: string,
+  lastDate = firstDate,
+): AppointmentRead[] {
+  return listAppointmentsInInterval(
+    cache,
+    getDateInterval(firstDate, location.timezone, lastDate),
+  ).filter(
+    (appointment) => appointment.locationId === location.id && appointment.status !== "cancelled",
+  );
+}
+
+export function listAnimalAppointments(
+  cache: RecordCache,
+  animalIds: readonly string[],
+): AppointmentRead[] {
+  return sortByStart(
+    animalIds.flatMap((animalId) => cache.listByField("appointments", "animalId", animalId)),
+  );
+}
+
+export function isUpcoming(appointment: AppointmentRead, nowMs: number): boolean {
+  return appointment.status === "booked" && Date.parse(appointment.end) > nowMs;
+}
+
+/** The animal's last visit before beforeMs that was neither cancelled nor missed. */
+export function findPreviousVisit(
+  cache: RecordCache,
+  animalId: string,
+  beforeMs: number,
+): AppointmentRead | undefined {
+  return listAnimalAppointments(cache, [animalId])
+    .filter(
+      ({ start, status }) =>
+        Date.parse(start) < beforeMs && (status === "done" || status === "booked"),
+    )
+    .at(-1);
+}

@@ -1,0 +1,143 @@
+import { clamp, noop } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import { CachePersister } from "./CachePersister";
+import type { FeedPosition } from "./cacheStorage";
+import { addReferencedEntries } from "./homeSnapshot";
+import { listCacheEntries, type RecordCache } from "./RecordCache";
+import { fetchChanges, fetchHistoryPage } from "../../api/sync";
+import type { HttpClient } from "../../http/httpClient";
+import type { ChangeFeedPage, Changes } from "../../types/api";
+import type { KeyValueStore } from "../storage/platform";
+
+interface FeedState {
+  position?: FeedPosition;
+  /** Until this is true, the cache may hold only the records at the top of Home. */
+  isCacheLoaded: boolean;
+  /** The history routes whose records are all in the cache. */
+  historyPaths: readonly string[];
+  resetCount: number;
+}
+
+function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): FeedPosition {
+  const { cursor, syncVersion, latestSyncVersion, historyCutoffDate, publicUrl, serverTime } = page;
+  return {
+    cursor,
+    syncVersion,
+    latestSyncVersion,
+    historyCutoffDate,
+    publicUrl,
+    serverTime,
+    isFirstSyncComplete,
+  };
+}
+
+/** Brings the server's records into the cache and its storage. */
+export class ChangeFeed {
+  readonly state = createStore<FeedState>(() => ({
+    isCacheLoaded: false,
+    historyPaths: [],
+    resetCount: 0,
+  }));
+  /** What to add to the device's clock to get the server's. */
+  clockOffsetMs = 0;
+  private readonly persister: CachePersister;
+
+  constructor(
+    private readonly cache: RecordCache,
+    store: KeyValueStore,
+    private readonly http: HttpClient,
+  ) {
+    this.persister = new CachePersister(cache, store);
+  }
+
+  /** Resolves to whether Home's records could be loaded without the others. */
+  async loadHomeRecords(): Promise<boolean> {
+    const manifest = await this.persister.loadHomeRecords();
+    if (manifest) this.state.setState({ position: manifest.position });
+    return manifest !== undefined;
+  }
+
+  /** It must have finished before anything is fetched. */
+  async loadFromStorage(): Promise<void> {
+    const { position, historyPaths = [] } = (await this.persister.loadAllRecords()) ?? {};
+    this.state.setState({ position, historyPaths, isCacheLoaded: true });
+  }
+
+  async pullChanges(): Promise<void> {
+    let page: ChangeFeedPage;
+    do {
+      const { position } = this.state.getState();
+      page = await this.fetchPage(position?.cursor);
+      if (page.resetRequired) return this.rebuildCache(page);
+      await this.mergeChanges(
+        page.changes,
+        createPosition(page, position?.isFirstSyncComplete || !page.hasMore),
+      );
+    } while (page.hasMore);
+    await this.persister.optimiseStore(page.syncVersion).catch(noop);
+  }
+
+  /** Fetches a history route into the cache. The feed keeps the result current, so once is enough. */
+  async loadHistory(path: string): Promise<void> {
+    if (this.state.getState().historyPaths.includes(path)) return;
+    const { resetCount } = this.state.getState();
+    let cursor: string | null = null;
+    do {
+      const page = await fetchHistoryPage(this.http, path, cursor);
+      // The response may hold records that the member can no longer see.
+      if (this.state.getState().resetCount !== resetCount) return;
+      await this.mergeChanges(page.changes);
+      cursor = page.nextCursor;
+    } while (cursor);
+    this.state.setState(({ historyPaths }) => ({ historyPaths: [...historyPaths, path] }));
+    await this.persister.saveUpdate({ entries: [], historyPaths: [path] });
+  }
+
+  private async fetchPage(cursor: string | undefined): Promise<ChangeFeedPage> {
+    const sentAtMs = Date.now();
+    const page = await fetchChanges(this.http, cursor);
+    const serverTimeMs = Date.parse(page.serverTime);
+    // The smallest correction that puts serverTime between sending and receiving.
+    this.clockOffsetMs = clamp(0, serverTimeMs - Date.now(), serverTimeMs - sentAtMs);
+    return page;
+  }
+
+  private async mergeChanges(changes: Changes, position?: FeedPosition): Promise<void> {
+    const entries = listCacheEntries(changes).filter((entry) =>
+      this.cache.isNewerThanCached(entry),
+    );
+    this.cache.mergeServerRecords(entries);
+    const previousPosition = this.state.getState().position;
+    const hasCursorChanged = position && position.cursor !== previousPosition?.cursor;
+    if (!hasCursorChanged && entries.length === 0) return;
+
+    const isIncrementalUpdate = position && previousPosition?.isFirstSyncComplete;
+    await this.persister.saveUpdate({
+      entries: isIncrementalUpdate ? addReferencedEntries(this.cache, entries) : entries,
+      position,
+    });
+    // After the write, so that a first sync ends on screen only once it would survive a restart.
+    if (hasCursorChanged) this.state.setState({ position });
+  }
+
+  private async rebuildCache(firstPage: ChangeFeedPage): Promise<void> {
+    let page = firstPage;
+    const entries = listCacheEntries(page.changes);
+    while (page.hasMore) {
+      page = await this.fetchPage(page.cursor);
+      if (page.resetRequired) return this.rebuildCache(page);
+      entries.push(...listCacheEntries(page.changes));
+    }
+
+    await this.persister.clearStore();
+    const position = createPosition(page, true);
+    this.cache.replaceServerRecords(entries);
+    this.state.setState(({ resetCount }) => ({
+      position,
+      historyPaths: [],
+      resetCount: resetCount + 1,
+    }));
+    await this.persister.saveUpdate({ entries, position });
+  }
+}

@@ -1,0 +1,220 @@
+import { groupBy, isEqual } from "es-toolkit";
+
+import { RecordTable, type IndexKeyFunction } from "./RecordTable";
+import type { AnyRecord, CollectionName, RecordOf } from "../../types/records";
+import type { RecordPatch } from "../queue/mutation";
+
+export interface CacheEntry {
+  collection: CollectionName;
+  record: AnyRecord;
+}
+
+export interface TrackedRead<Result> {
+  result: Result;
+  /** The collections that result was derived from. */
+  versionsByCollection: ReadonlyMap<CollectionName, symbol>;
+}
+
+export function listCacheEntries(recordsByCollection: {
+  [C in CollectionName]?: readonly RecordOf<C>[];
+}): CacheEntry[] {
+  return (Object.entries(recordsByCollection) as [CollectionName, AnyRecord[]][]).flatMap(
+    ([collection, records]) => records.map((record) => ({ collection, record })),
+  );
+}
+
+/**
+ * What screens read: the server's records with the queued patches applied on top. Lists exclude
+ * deleted records; getRecord returns them, because history shows their names.
+ */
+export class RecordCache {
+  private patchesById = new Map<string, RecordPatch[]>();
+  /** The server's version of each patched record. A table holds it for every other record. */
+  private unpatchedRecordsById = new Map<string, AnyRecord | undefined>();
+  private tables = new Map<CollectionName, unknown>();
+  private readonly listeners = new Set<() => void>();
+  private revision = 0;
+  /** One map for each trackRead call that is running, since those can be nested. */
+  private readonly trackedVersions: Map<CollectionName, symbol>[] = [];
+
+  constructor(readonly orgId: string) {}
+
+  getRecord<C extends CollectionName>(
+    collection: C,
+    id: string | null | undefined,
+  ): RecordOf<C> | undefined {
+    return id ? this.getTable(collection).getRecord(id) : undefined;
+  }
+
+  listRecords<C extends CollectionName>(collection: C): readonly RecordOf<C>[] {
+    return this.getTable(collection).listActive();
+  }
+
+  listDeletedRecords<C extends CollectionName>(collection: C): readonly RecordOf<C>[] {
+    return this.getTable(collection).listDeleted();
+  }
+
+  listByField<C extends CollectionName, F extends keyof RecordOf<C>>(
+    collection: C,
+    field: F,
+    value: RecordOf<C>[F] | undefined,
+  ): readonly RecordOf<C>[] {
+    return this.getTable(collection).listByField(field, value);
+  }
+
+  /** getKeys must be a module-level function: each distinct function builds its own index. */
+  listByKey<C extends CollectionName>(
+    collection: C,
+    getKeys: IndexKeyFunction<RecordOf<C>>,
+    key: unknown,
+  ): readonly RecordOf<C>[] {
+    return this.getTable(collection).listByKey(getKeys, key);
+  }
+
+  /** The keys of getKeys's index. It can include some that no longer have a record. */
+  listKeys<C extends CollectionName, Key>(
+    collection: C,
+    getKeys: (record: RecordOf<C>) => readonly Key[],
+  ): Key[] {
+    return this.getTable(collection).listKeys(getKeys) as Key[];
+  }
+
+  /** The record as the server last sent it. trackRead misses a change that a patch conceals. */
+  getServerRecord<C extends CollectionName>(collection: C, id: string): RecordOf<C> | undefined {
+    return this.unpatchedRecordsById.has(id)
+      ? (this.unpatchedRecordsById.get(id) as RecordOf<C> | undefined)
+      : this.getTable(collection).getRecord(id);
+  }
+
+  get hasPatches(): boolean {
+    return this.patchesById.size > 0;
+  }
+
+  readonly getRevision = (): number => this.revision;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Runs read, which must be synchronous, and records which collections it uses. */
+  trackRead<Result>(read: () => Result): TrackedRead<Result> {
+    const versionsByCollection = new Map<CollectionName, symbol>();
+    this.trackedVersions.push(versionsByCollection);
+    try {
+      return { result: read(), versionsByCollection };
+    } finally {
+      this.trackedVersions.pop();
+    }
+  }
+
+  /** For an enclosing trackRead, this counts as a use of the same collections. */
+  isReadCurrent({ versionsByCollection }: TrackedRead<unknown>): boolean {
+    return [...versionsByCollection].every(
+      ([collection, version]) => this.getTable(collection).getVersion() === version,
+    );
+  }
+
+  isNewerThanCached({ collection, record }: CacheEntry): boolean {
+    return record.syncVersion > (this.getServerRecord(collection, record.id)?.syncVersion ?? 0);
+  }
+
+  notifyListeners(): void {
+    this.revision += 1;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  /** Merges without notifying, for a load in several steps that ends in notifyListeners. */
+  storeServerRecords(entries: readonly CacheEntry[]): void {
+    for (const entry of entries) {
+      if (!this.isNewerThanCached(entry)) continue;
+      const { collection, record } = entry;
+      if (this.patchesById.has(record.id)) {
+        this.unpatchedRecordsById.set(record.id, record);
+        this.rebuildRecord(collection, record.id);
+      } else {
+        this.getTable(collection).setRecord(record.id, record);
+      }
+    }
+  }
+
+  mergeServerRecords(entries: readonly CacheEntry[]): void {
+    if (entries.length === 0) return;
+    this.storeServerRecords(entries);
+    this.notifyListeners();
+  }
+
+  replaceServerRecords(entries: readonly CacheEntry[]): void {
+    this.unpatchedRecordsById = new Map();
+    this.tables = new Map();
+    this.storeServerRecords(entries);
+    for (const { collection, id } of this.listPatches()) this.rebuildRecord(collection, id);
+    this.notifyListeners();
+  }
+
+  setPatches(patches: readonly RecordPatch[]): void {
+    const affectedPatches = [...this.listPatches(), ...patches];
+    this.patchesById = new Map(Object.entries(groupBy(patches, (patch) => patch.id)));
+    const changedPatches = affectedPatches.filter(({ collection, id }) =>
+      this.rebuildRecord(collection, id),
+    );
+    if (changedPatches.length > 0) this.notifyListeners();
+  }
+
+  /** Returns the server's record with recordPatches on top, without changing the cache. */
+  applyPatches(id: string, recordPatches: readonly RecordPatch[]): AnyRecord | undefined {
+    const serverRecord = Array.from(this.tables.keys(), (collection) =>
+      this.getServerRecord(collection, id),
+    ).find(Boolean);
+    return this.patchRecord(serverRecord, recordPatches);
+  }
+
+  private listPatches(): RecordPatch[] {
+    return [...this.patchesById.values()].flat();
+  }
+
+  /** Returns whether the visible record changed. */
+  private rebuildRecord(collection: CollectionName, id: string): boolean {
+    const serverRecord = this.getServerRecord(collection, id);
+    const recordPatches = this.patchesById.get(id) ?? [];
+    if (recordPatches.length > 0) this.unpatchedRecordsById.set(id, serverRecord);
+    else this.unpatchedRecordsById.delete(id);
+
+    const table = this.getTable(collection);
+    const previousRecord = table.getRecord(id);
+    const record = this.patchRecord(serverRecord, recordPatches);
+    if (previousRecord === record || (previousRecord && isEqual(previousRecord, record)))
+      return false;
+    table.setRecord(id, record);
+    return true;
+  }
+
+  private patchRecord(
+    serverRecord: AnyRecord | undefined,
+    recordPatches: readonly RecordPatch[],
+  ): AnyRecord | undefined {
+    let record = serverRecord;
+    for (const { id, fields, isCreation } of recordPatches) {
+      if (isCreation)
+        record ??= {
+          id,
+          orgId: this.orgId,
+          syncVersion: 0,
+          deletedAt: null,
+          ...fields,
+        } as AnyRecord;
+      else if (record) record = { ...record, ...fields } as AnyRecord;
+    }
+    return record;
+  }
+
+  private getTable<C extends CollectionName>(collection: C): RecordTable<RecordOf<C>> {
+    let table = this.tables.get(collection) as RecordTable<RecordOf<C>> | undefined;
+    if (!table) {
+      table = new RecordTable();
+      this.tables.set(collection, table);
+    }
+    for (const versions of this.trackedVersions) versions.set(collection, table.getVersion());
+    return table;
+  }
+}

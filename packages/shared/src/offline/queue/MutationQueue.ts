@@ -1,0 +1,226 @@
+import { compact, isEqual, Mutex, sortBy } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import { assignCorrectedTimes } from "./editTimes";
+import { isUnsent, QUEUE_FORMAT_VERSION, type Mutation, type QueuedMutation } from "./mutation";
+import {
+  listDeletions,
+  planDiscard,
+  removeCorrectedFields,
+  restoreBaseValues,
+  type DiscardPlan,
+} from "./mutationDependencies";
+import { generateId } from "../storage/ids";
+import { StorageError, type KeyValueStore, type StorageEntry } from "../storage/platform";
+import { readVersionedEntries } from "../storage/storedEntries";
+
+type SendOutcome = Partial<
+  Pick<QueuedMutation, "isAcknowledged" | "rejection" | "serverErrorCount">
+>;
+
+interface QueueState {
+  mutations: readonly QueuedMutation[];
+  /** Stored entries that are damaged, or that a newer version of the app wrote. */
+  unreadableCount: number;
+}
+
+interface MutationQueueOptions {
+  store: KeyValueStore;
+  getLastPullTimeMs: () => number;
+  /** Excludes the other browser tabs, which share store. */
+  runExclusive: (task: () => Promise<void>) => Promise<void>;
+}
+
+/** One user's changes in one organisation, in order. A change shows only after it is stored. */
+export class MutationQueue {
+  readonly state = createStore<QueueState>(() => ({ mutations: [], unreadableCount: 0 }));
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly options: MutationQueueOptions) {}
+
+  get mutations(): readonly QueuedMutation[] {
+    return this.state.getState().mutations;
+  }
+
+  get rejectedMutations(): QueuedMutation[] {
+    return this.mutations.filter((mutation) => mutation.rejection);
+  }
+
+  /** Also picks up what another browser tab has queued or sent. */
+  loadFromStorage(): Promise<void> {
+    return this.runOnStoredQueue(() => Promise.resolve());
+  }
+
+  /** Undefined entries, which are edits that changed nothing, are skipped. */
+  enqueueMutations(mutations: readonly (Mutation | undefined)[]): Promise<void> {
+    return this.runOnStoredQueue(() => this.appendMutations(mutations));
+  }
+
+  /**
+   * Puts correction in the rejected mutation's position, which releases those that waited for it.
+   * If the rejection has been resolved meanwhile, correction is queued like any other edit.
+   */
+  replaceRejected({ id }: QueuedMutation, correction: Mutation | undefined): Promise<void> {
+    return this.runOnStoredQueue(() => {
+      const mutation = this.findMutation(id);
+      if (!mutation?.rejection) return this.appendMutations([correction]);
+      if (!correction) return this.commitChanges([], [mutation]);
+
+      const laterMutations = this.listUnsentAfter(mutation);
+      return this.commitChanges(
+        [
+          this.createEntry(
+            restoreBaseValues(correction, [mutation, ...laterMutations]),
+            mutation.sequence,
+          ),
+          ...removeCorrectedFields(correction, laterMutations),
+        ],
+        [...listDeletions(correction, laterMutations), mutation],
+      );
+    });
+  }
+
+  previewDiscard(rejectedMutation: QueuedMutation): DiscardPlan {
+    return planDiscard(rejectedMutation, this.listUnsentAfter(rejectedMutation));
+  }
+
+  discardRejected({ id }: QueuedMutation): Promise<void> {
+    return this.runOnStoredQueue(async () => {
+      const mutation = this.findMutation(id);
+      if (!mutation || !isUnsent(mutation)) return;
+      const { dependentMutations, updatedMutations } = this.previewDiscard(mutation);
+      await this.commitChanges(updatedMutations, [...dependentMutations, mutation]);
+    });
+  }
+
+  retryRejected({ id }: QueuedMutation): Promise<void> {
+    return this.runOnStoredQueue(async () => {
+      const mutation = this.findMutation(id);
+      if (mutation)
+        await this.commitChanges([{ ...mutation, rejection: undefined, serverErrorCount: 0 }]);
+    });
+  }
+
+  correctEditTimes(clockOffsetMs: number): Promise<void> {
+    return this.runOnStoredQueue(() =>
+      this.saveSendState(assignCorrectedTimes(this.mutations, clockOffsetMs)),
+    );
+  }
+
+  /** Does nothing if the mutation was discarded while its request was in flight. */
+  recordOutcome({ id }: QueuedMutation, outcome: SendOutcome): Promise<void> {
+    return this.runSerially(async () => {
+      const mutation = this.findMutation(id);
+      if (mutation) await this.saveSendState([{ ...mutation, ...outcome }]);
+    });
+  }
+
+  /** Call it after a pull that began after the last acknowledgement, so the cache has their results. */
+  removeAcknowledged(): Promise<void> {
+    return this.runSerially(() =>
+      this.commitChanges(
+        [],
+        this.mutations.filter((mutation) => !isUnsent(mutation)),
+      ),
+    );
+  }
+
+  private findMutation(id: string): QueuedMutation | undefined {
+    return this.mutations.find((mutation) => mutation.id === id);
+  }
+
+  private listUnsentAfter({ sequence }: QueuedMutation): QueuedMutation[] {
+    return this.mutations.filter((mutation) => mutation.sequence > sequence && isUnsent(mutation));
+  }
+
+  private createEntry({ request, recordPatches }: Mutation, sequence: number): QueuedMutation {
+    return {
+      formatVersion: QUEUE_FORMAT_VERSION,
+      id: generateId(),
+      sequence,
+      editedAtMs: Date.now(),
+      lastPullTimeMs: this.options.getLastPullTimeMs(),
+      serverErrorCount: 0,
+      request,
+      recordPatches,
+    };
+  }
+
+  private appendMutations(mutations: readonly (Mutation | undefined)[]): Promise<void> {
+    const firstSequence = (this.mutations.at(-1)?.sequence ?? 0) + 1;
+    return this.commitChanges(
+      compact(mutations).map((mutation, index) =>
+        this.createEntry(mutation, firstSequence + index),
+      ),
+    );
+  }
+
+  /**
+   * Falls back to memory, so that a full disk does not stop the queue from being sent. If that state
+   * is lost, the requests are repeated under the same Idempotency-Key.
+   */
+  private saveSendState(mutations: readonly QueuedMutation[]): Promise<void> {
+    return this.commitChanges(mutations).catch(() => this.publishChanges(mutations, []));
+  }
+
+  private async commitChanges(
+    storedMutations: readonly QueuedMutation[],
+    removedMutations: readonly QueuedMutation[] = [],
+  ): Promise<void> {
+    const entries = [
+      ...storedMutations.map((mutation): StorageEntry => [mutation.id, JSON.stringify(mutation)]),
+      ...removedMutations.map((mutation): StorageEntry => [mutation.id, null]),
+    ];
+    if (entries.length === 0) return;
+    try {
+      await this.options.store.writeEntries(entries);
+    } catch (error) {
+      throw new StorageError(`Writing entryCount=${entries.length} to the queue failed`, {
+        cause: error,
+      });
+    }
+    this.publishChanges(storedMutations, removedMutations);
+  }
+
+  private publishChanges(
+    storedMutations: readonly QueuedMutation[],
+    removedMutations: readonly QueuedMutation[],
+  ): void {
+    const changedIds = new Set([...storedMutations, ...removedMutations].map(({ id }) => id));
+    this.publishMutations([
+      ...this.mutations.filter(({ id }) => !changedIds.has(id)),
+      ...storedMutations,
+    ]);
+  }
+
+  private publishMutations(unsortedMutations: QueuedMutation[]): void {
+    const mutations = sortBy(unsortedMutations, ["sequence", "id"]);
+    if (!isEqual(mutations, this.mutations)) this.state.setState({ mutations });
+  }
+
+  /** Reloads the queue before task, because another browser tab may have changed it. */
+  private runOnStoredQueue(task: () => Promise<void>): Promise<void> {
+    const { store, runExclusive } = this.options;
+    return this.runSerially(() =>
+      runExclusive(async () => {
+        const { entries, unreadableCount } = await readVersionedEntries<QueuedMutation>(
+          store,
+          QUEUE_FORMAT_VERSION,
+        );
+        if (unreadableCount !== this.state.getState().unreadableCount)
+          this.state.setState({ unreadableCount });
+        this.publishMutations(entries);
+        await task();
+      }),
+    );
+  }
+
+  private async runSerially(task: () => Promise<void>): Promise<void> {
+    await this.mutex.acquire();
+    try {
+      await task();
+    } finally {
+      this.mutex.release();
+    }
+  }
+}

@@ -1,0 +1,78 @@
+import { mapValues } from "es-toolkit";
+
+import { getTargetPatch, type QueuedMutation } from "./mutation";
+import { findNextSendable } from "./mutationDependencies";
+import type { MutationQueue } from "./MutationQueue";
+import { ApiError, NetworkError } from "../../http/errors";
+import type { HttpClient } from "../../http/httpClient";
+import { formatInstant } from "../../time/time";
+
+const MAX_SERVER_ERROR_COUNT = 5;
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+/** These concern every request to the organisation, so the queue waits as a whole. */
+const MEMBERSHIP_ERROR_CODES = ["membership_revoked", "not_a_member"];
+
+/** Whether the server has refused this request itself, so that repeating it is pointless. */
+export function isRefusal({ status, body }: ApiError): boolean {
+  return (
+    status < 500 &&
+    !RETRYABLE_CLIENT_STATUSES.includes(status) &&
+    !MEMBERSHIP_ERROR_CODES.includes(body.code)
+  );
+}
+
+function buildRequestBody(
+  mutation: QueuedMutation,
+  correctedTimeMs: number,
+): Record<string, unknown> | undefined {
+  const { method, body } = mutation.request;
+  if (typeof body?.occurredAt === "string") {
+    const correctionMs = correctedTimeMs - mutation.editedAtMs;
+    return { ...body, occurredAt: formatInstant(Date.parse(body.occurredAt) + correctionMs) };
+  }
+  if (method !== "PATCH") return body;
+
+  const editedAt = formatInstant(correctedTimeMs);
+  return { ...body, fieldTimestamps: mapValues(getTargetPatch(mutation).fields, () => editedAt) };
+}
+
+export class MutationSender {
+  constructor(
+    private readonly queue: MutationQueue,
+    private readonly http: HttpClient,
+  ) {}
+
+  /** Sends the queue in order. Rejects at the first failure that is worth retrying later. */
+  async sendMutations(clockOffsetMs: number): Promise<void> {
+    let mutation = findNextSendable(this.queue.mutations);
+    while (mutation) {
+      if (mutation.correctedTimeMs === undefined) await this.queue.correctEditTimes(clockOffsetMs);
+      else await this.sendMutation(mutation, mutation.correctedTimeMs);
+      mutation = findNextSendable(this.queue.mutations);
+    }
+  }
+
+  private async sendMutation(mutation: QueuedMutation, correctedTimeMs: number): Promise<void> {
+    try {
+      const response = await this.http.request({
+        method: mutation.request.method,
+        url: mutation.request.path,
+        data: buildRequestBody(mutation, correctedTimeMs),
+        headers: { "Idempotency-Key": mutation.id },
+      });
+      // A proxy's redirect turns a write into a GET, which also succeeds with a JSON body.
+      if (!response.headers["x-sync-version"])
+        throw new NetworkError(`Response with status=${response.status} has no X-Sync-Version`);
+      await this.queue.recordOutcome(mutation, { isAcknowledged: true });
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const serverErrorCount = mutation.serverErrorCount + (error.status === 500 ? 1 : 0);
+      const isRejected = isRefusal(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
+      await this.queue.recordOutcome(mutation, {
+        serverErrorCount,
+        rejection: isRejected ? error.body : undefined,
+      });
+      if (!isRejected) throw error;
+    }
+  }
+}

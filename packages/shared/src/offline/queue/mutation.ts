@@ -1,0 +1,58 @@
+import type { ErrorResponse } from "../../types/api";
+import type { CollectionName, RecordOf } from "../../types/records";
+
+export interface RecordPatch<C extends CollectionName = CollectionName> {
+  collection: C;
+  id: string;
+  fields: Partial<RecordOf<C>>;
+  isCreation?: boolean;
+}
+
+export interface MutationRequest {
+  method: "POST" | "PUT" | "PATCH" | "DELETE";
+  path: string;
+  body?: Record<string, unknown>;
+}
+
+export interface Mutation {
+  request: MutationRequest;
+  /** What the screen shows until the server's result arrives. The first is the request's own record. */
+  recordPatches: [RecordPatch, ...RecordPatch[]];
+}
+
+export const QUEUE_FORMAT_VERSION = 1;
+
+export interface QueuedMutation extends Mutation {
+  formatVersion: typeof QUEUE_FORMAT_VERSION;
+  /** Also the request's Idempotency-Key. */
+  id: string;
+  sequence: number;
+  /** By the device's clock. */
+  editedAtMs: number;
+  /** By the server's clock: when the records that the user saw were pulled. 0 before any pull. */
+  lastPullTimeMs: number;
+  /** The edit time by the server's clock. It is set before the first attempt, and never changes. */
+  correctedTimeMs?: number;
+  serverErrorCount: number;
+  /** Set once the server has committed it. It stays applied until the feed brings its result. */
+  isAcknowledged?: boolean;
+  /** Set once the server has refused it. It then shows under "Needs attention". */
+  rejection?: ErrorResponse;
+}
+
+export function getTargetPatch(mutation: Mutation): RecordPatch {
+  return mutation.recordPatches[0];
+}
+
+export function isUnsent(mutation: QueuedMutation): boolean {
+  return !mutation.isAcknowledged;
+}
+
+export function isWaiting(mutation: QueuedMutation): boolean {
+  return isUnsent(mutation) && !mutation.rejection;
+}
+
+/** Whether it carries a form's input, as opposed to a command or a deletion. */
+export function isFormEdit(mutation: Mutation): boolean {
+  return Boolean(getTargetPatch(mutation).isCreation) || mutation.request.method === "PATCH";
+}

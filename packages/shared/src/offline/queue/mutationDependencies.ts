@@ -1,0 +1,157 @@
+import { mapValues, omit, omitBy, pick } from "es-toolkit";
+
+import { getTargetPatch, isUnsent, type Mutation, type QueuedMutation } from "./mutation";
+import type { CollectionName } from "../../types/records";
+
+/** References that a record can do without, when the record they point to is discarded. */
+const OPTIONAL_REFERENCES: Partial<Record<CollectionName, readonly string[]>> = {
+  animals: ["profileMediaId", "damId", "sireId", "litterId"],
+  diaryEntries: ["mediaId"],
+  litters: ["sireId"],
+  media: ["appointmentId"],
+  sessions: ["appointmentId"],
+  visitReports: ["appointmentId", "followUpOfId"],
+};
+
+function refersToAny(mutation: Mutation, recordIds: readonly string[]): boolean {
+  return recordIds.some((recordId) => JSON.stringify(mutation.request).includes(recordId));
+}
+
+/**
+ * Returns the first mutation that can be sent. A rejected mutation holds back later ones for the
+ * same record and, if it creates that record, every later one that refers to it.
+ */
+export function findNextSendable(mutations: readonly QueuedMutation[]): QueuedMutation | undefined {
+  const blockedRecordIds = new Set<string>();
+  const uncreatedRecordIds: string[] = [];
+  for (const mutation of mutations.filter(isUnsent)) {
+    const { id } = getTargetPatch(mutation);
+    const isBlocked =
+      mutation.rejection || blockedRecordIds.has(id) || refersToAny(mutation, uncreatedRecordIds);
+    if (!isBlocked) return mutation;
+    blockedRecordIds.add(id);
+    uncreatedRecordIds.push(...listCreatedIds(mutation));
+  }
+  return undefined;
+}
+
+function listCreatedIds(mutation: Mutation): string[] {
+  return mutation.recordPatches.filter((patch) => patch.isCreation).map((patch) => patch.id);
+}
+
+type Fields = Record<string, unknown>;
+
+function transformFields(
+  mutation: QueuedMutation,
+  transform: (fields: Fields) => Fields,
+): QueuedMutation {
+  const [targetPatch, ...otherPatches] = mutation.recordPatches;
+  return {
+    ...mutation,
+    request: {
+      ...mutation.request,
+      body: mutation.request.body && transform(mutation.request.body),
+    },
+    recordPatches: [{ ...targetPatch, fields: transform(targetPatch.fields) }, ...otherPatches],
+  };
+}
+
+function clearOptionalReferences(
+  mutation: QueuedMutation,
+  recordIds: readonly unknown[],
+): QueuedMutation {
+  const optionalFields = OPTIONAL_REFERENCES[getTargetPatch(mutation).collection] ?? [];
+  const isDiscardedReference = (value: unknown, name: string): boolean =>
+    optionalFields.includes(name) && recordIds.includes(value);
+  return transformFields(mutation, (fields) =>
+    // In a PATCH, null would erase the reference that the record already has.
+    mutation.request.method === "PATCH"
+      ? omitBy(fields, isDiscardedReference)
+      : mapValues(fields, (value, name) => (isDiscardedReference(value, name) ? null : value)),
+  );
+}
+
+export interface DiscardPlan {
+  /** Later mutations that cannot exist without the discarded one. */
+  dependentMutations: QueuedMutation[];
+  /** Later mutations that survive, with their optional references cleared. */
+  updatedMutations: QueuedMutation[];
+}
+
+export function planDiscard(
+  discardedMutation: QueuedMutation,
+  laterMutations: readonly QueuedMutation[],
+): DiscardPlan {
+  const plan: DiscardPlan = { dependentMutations: [], updatedMutations: [] };
+  const uncreatedRecordIds = listCreatedIds(discardedMutation);
+  for (const mutation of laterMutations) {
+    if (!refersToAny(mutation, uncreatedRecordIds)) continue;
+    const updatedMutation = clearOptionalReferences(mutation, uncreatedRecordIds);
+    if (refersToAny(updatedMutation, uncreatedRecordIds)) {
+      plan.dependentMutations.push(mutation);
+      uncreatedRecordIds.push(...listCreatedIds(mutation));
+    } else {
+      plan.updatedMutations.push(updatedMutation);
+    }
+  }
+  return plan;
+}
+
+/**
+ * A correction takes the rejected mutation's position in the queue, but is the user's latest input.
+ * Returns the later edits of the same record, without the fields that the correction sets.
+ */
+export function removeCorrectedFields(
+  correction: Mutation,
+  laterMutations: readonly QueuedMutation[],
+): QueuedMutation[] {
+  const { id, fields: correctedFields } = getTargetPatch(correction);
+  return laterMutations
+    .filter((mutation) => mutation.request.method === "PATCH" && getTargetPatch(mutation).id === id)
+    .map((mutation) =>
+      transformFields(mutation, (fields) => omit(fields, Object.keys(correctedFields))),
+    );
+}
+
+function getBaseValues({ request }: Mutation): Fields | undefined {
+  return request.body?.baseValues as Fields | undefined;
+}
+
+/** Returns what each free-text field held before the first of mutations that changed it. */
+export function getOriginalBaseValues(mutations: readonly Mutation[]): Fields {
+  return mutations.reduce<Fields>(
+    (values, mutation) => ({ ...getBaseValues(mutation), ...values }),
+    {},
+  );
+}
+
+/**
+ * The correction's form showed the refused text in place of the record's, so its author has not seen
+ * what a colleague wrote since. The original baseValues make the server keep that text.
+ */
+export function restoreBaseValues(
+  correction: Mutation,
+  unsentMutations: readonly Mutation[],
+): Mutation {
+  const { request } = correction;
+  const formBaseValues = getBaseValues(correction);
+  if (!formBaseValues) return correction;
+
+  const { id } = getTargetPatch(correction);
+  const originalValues = getOriginalBaseValues(
+    unsentMutations.filter((mutation) => getTargetPatch(mutation).id === id),
+  );
+  const baseValues = { ...formBaseValues, ...pick(originalValues, Object.keys(formBaseValues)) };
+  return { ...correction, request: { ...request, body: { ...request.body, baseValues } } };
+}
+
+/** Returns the waiting deletions of the correction's record, which would erase the newer input. */
+export function listDeletions(
+  correction: Mutation,
+  laterMutations: readonly QueuedMutation[],
+): QueuedMutation[] {
+  const { id } = getTargetPatch(correction);
+  return laterMutations.filter(
+    (mutation) => mutation.request.method === "DELETE" && getTargetPatch(mutation).id === id,
+  );
+}

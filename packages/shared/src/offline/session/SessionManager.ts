@@ -1,0 +1,95 @@
+import { noop } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import { UserSession } from "./UserSession";
+import { logOutUser } from "../../api/auth";
+import { createHttpClient, type HttpClient } from "../../http/httpClient";
+import { TokenManager } from "../../http/TokenManager";
+import type { AuthResponse, UserRead } from "../../types/api";
+import type { SyncPlatform } from "../storage/platform";
+
+export interface SessionManagerState {
+  /** "unavailable": the credentials or the storage could not be read, as on a locked phone. */
+  status: "loading" | "unavailable" | "signedOut" | "expired" | "signedIn";
+  session?: UserSession;
+}
+
+/** Who is signed in on this device. It has no dependency on React, so a background launch can use it. */
+export class SessionManager {
+  readonly state = createStore<SessionManagerState>(() => ({ status: "loading" }));
+  readonly anonymousHttp: HttpClient;
+  private pendingRestore?: Promise<void>;
+
+  constructor(private readonly platform: SyncPlatform) {
+    this.anonymousHttp = createHttpClient(platform);
+  }
+
+  get session(): UserSession | undefined {
+    return this.state.getState().session;
+  }
+
+  /** Call it on launch, on foreground, on a connectivity change and from the background task. */
+  async resumeSync(): Promise<void> {
+    await this.restoreSession();
+    await this.session?.syncAllOrganisations();
+  }
+
+  async restoreSession(): Promise<void> {
+    const { status } = this.state.getState();
+    if (status !== "loading" && status !== "unavailable") return;
+    this.pendingRestore ??= this.openStoredSession()
+      .catch(() => this.state.setState({ status: "unavailable" }))
+      .finally(() => (this.pendingRestore = undefined));
+    await this.pendingRestore;
+  }
+
+  /** joinedOrgId opens that organisation instead of the picker. */
+  async signIn(credentials: AuthResponse, joinedOrgId?: string): Promise<UserSession> {
+    this.session?.stopSync();
+    await this.platform.credentialStore.writeCredentials(credentials);
+    const session = await this.createSession(credentials.user);
+    // On failure the organisation picker offers a retry.
+    await session.refreshOrganisations().catch(noop);
+    if (joinedOrgId) await session.selectOrganisation(joinedOrgId);
+    this.state.setState({ status: "signedIn", session });
+    void session.syncAllOrganisations();
+    return session;
+  }
+
+  /**
+   * Erases the user's data from this device, unsent changes included. Pass session if the server
+   * may already have ended it, as after deleting the account.
+   */
+  async signOut(session = this.session): Promise<void> {
+    const credentials = await this.platform.credentialStore.readCredentials();
+    await session?.eraseData();
+    await this.platform.credentialStore.writeCredentials(null);
+    this.state.setState({ status: "signedOut", session: undefined });
+    // Offline, the token stays valid on the server until it expires, but no copy of it remains.
+    if (credentials)
+      logOutUser(this.anonymousHttp, { refreshToken: credentials.refreshToken }).catch(noop);
+  }
+
+  private async openStoredSession(): Promise<void> {
+    const credentials = await this.platform.credentialStore.readCredentials();
+    const session = credentials ? await this.createSession(credentials.user) : undefined;
+    this.state.setState({ status: session ? "signedIn" : "signedOut", session });
+  }
+
+  private async createSession(user: UserRead): Promise<UserSession> {
+    const tokens = new TokenManager({
+      userId: user.id,
+      credentialStore: this.platform.credentialStore,
+      anonymousHttp: this.anonymousHttp,
+      // The queues stay on the device, and are sent when the same user signs in again.
+      onSessionEnded: () => {
+        session.stopSync();
+        if (this.session === session)
+          this.state.setState({ status: "expired", session: undefined });
+      },
+    });
+    const session: UserSession = new UserSession(this.platform, tokens, user);
+    await session.loadFromStorage();
+    return session;
+  }
+}

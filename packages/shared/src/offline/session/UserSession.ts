@@ -1,0 +1,192 @@
+import { noop, omit, sum, union } from "es-toolkit";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { ProfileSync, type ProfileState } from "./ProfileSync";
+import { Workspace } from "./Workspace";
+import { fetchOrganisations } from "../../api/organisations";
+import { hasErrorCode, type ApiError } from "../../http/errors";
+import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
+import type { OrganisationRead, UserRead } from "../../types/api";
+import { JsonStore } from "../storage/JsonStore";
+import type { KeyValueStore, SyncPlatform } from "../storage/platform";
+
+const STATE_KEY = "state";
+const LAST_LOCATION_KEY = "lastLocationId";
+
+interface StoredState extends ProfileState {
+  /** Undefined until the server has been asked once. */
+  organisations?: readonly OrganisationRead[];
+  /** Every organisation with data on this device, including those the server no longer lists. */
+  storedOrgIds: readonly string[];
+  activeOrgId?: string;
+  activeLocationId?: string;
+}
+
+export interface RevocationNotice {
+  organisationName: string;
+  unsentChangeCount: number;
+}
+
+export interface UserSessionState extends StoredState {
+  revocationNotice?: RevocationNotice;
+}
+
+/** A signed-in user, their organisations, and which of them is on screen. */
+export class UserSession {
+  readonly state: StoreApi<UserSessionState>;
+  /** For routes that need no organisation. */
+  readonly http: HttpClient;
+  readonly profile: ProfileSync;
+  private readonly store: KeyValueStore;
+  private readonly jsonStore: JsonStore;
+  private readonly workspaces = new Map<string, Workspace>();
+  private isStopped = false;
+
+  constructor(
+    private readonly platform: SyncPlatform,
+    private readonly tokens: AccessTokenSource,
+    user: UserRead,
+  ) {
+    this.state = createStore<UserSessionState>(() => ({ user, storedOrgIds: [] }));
+    this.http = createHttpClient(platform, { tokens });
+    this.profile = new ProfileSync({
+      http: this.http,
+      getState: this.state.getState,
+      saveState: (changes) => this.saveState(changes),
+    });
+    this.store = platform.openStore(`${user.id}.account`);
+    this.jsonStore = new JsonStore(this.store);
+  }
+
+  async loadFromStorage(): Promise<void> {
+    await this.jsonStore.loadFromStorage();
+    const storedState = this.jsonStore.getValue<StoredState>(STATE_KEY);
+    if (storedState?.activeOrgId)
+      await this.getWorkspace(storedState.activeOrgId).loadHomeRecords();
+    this.state.setState({ ...storedState });
+  }
+
+  getWorkspace(orgId: string): Workspace {
+    const workspace = this.workspaces.get(orgId) ?? this.createWorkspace(orgId);
+    this.workspaces.set(orgId, workspace);
+    return workspace;
+  }
+
+  /** Without locationId, the organisation opens at the location that was last used in it. */
+  async selectOrganisation(orgId: string, locationId?: string): Promise<void> {
+    const workspace = this.getWorkspace(orgId);
+    await workspace.loadHomeRecords();
+    if (locationId) await workspace.preferences.setValue(LAST_LOCATION_KEY, locationId);
+    await this.saveState({
+      activeOrgId: orgId,
+      activeLocationId: workspace.preferences.getValue<string>(LAST_LOCATION_KEY),
+      storedOrgIds: union(this.state.getState().storedOrgIds, [orgId]),
+    });
+    void workspace.syncWorkspace();
+  }
+
+  /** Selects an organisation that the user has just created or joined. */
+  async openNewOrganisation(orgId: string): Promise<void> {
+    // The membership exists even if this request fails, and the next sync repeats the request.
+    await this.refreshOrganisations().catch(noop);
+    await this.selectOrganisation(orgId);
+  }
+
+  /** Fetches the user's organisations. If there is exactly one, it becomes the active one. */
+  async refreshOrganisations(): Promise<void> {
+    const organisations = await fetchOrganisations(this.http);
+    const orgIds = organisations.map(({ id }) => id);
+    const onlyOrgId = orgIds.length === 1 ? orgIds[0] : undefined;
+    if (onlyOrgId) await this.getWorkspace(onlyOrgId).loadHomeRecords();
+
+    const { activeOrgId, storedOrgIds } = this.state.getState();
+    await this.saveState({
+      organisations,
+      storedOrgIds: union(storedOrgIds, orgIds),
+      activeOrgId: orgIds.find((orgId) => orgId === activeOrgId) ?? onlyOrgId,
+    });
+  }
+
+  /** Syncs every organisation, the active one first, so that switching also works offline. */
+  async syncAllOrganisations(): Promise<void> {
+    const { activeOrgId } = this.state.getState();
+    await Promise.allSettled([
+      activeOrgId && this.getWorkspace(activeOrgId).syncRecords(),
+      this.refreshOrganisations(),
+      this.profile.syncProfile(),
+    ]);
+    if (this.isStopped) return;
+    const otherWorkspaces = this.listStoredWorkspaces().filter(
+      ({ orgId }) => orgId !== activeOrgId,
+    );
+    await Promise.allSettled(otherWorkspaces.map((workspace) => workspace.syncRecords()));
+    // Files go last, so that a video delays no organisation's records.
+    await Promise.allSettled(
+      this.listStoredWorkspaces().map((workspace) => workspace.sendUploads()),
+    );
+  }
+
+  async countUnsentChanges(): Promise<number> {
+    const workspaces = this.listStoredWorkspaces();
+    await Promise.all(workspaces.map((workspace) => workspace.reloadQueues()));
+    return sum(workspaces.map((workspace) => workspace.countUnsentChanges()));
+  }
+
+  stopSync(): void {
+    this.isStopped = true;
+    this.workspaces.forEach((workspace) => workspace.stopSync());
+  }
+
+  async eraseData(): Promise<void> {
+    this.stopSync();
+    await Promise.all(this.listStoredWorkspaces().map((workspace) => workspace.eraseData()));
+    await this.store.clearEntries();
+  }
+
+  private createWorkspace(orgId: string): Workspace {
+    const workspace = new Workspace({
+      platform: this.platform,
+      tokens: this.tokens,
+      userId: this.state.getState().user.id,
+      orgId,
+      onAccessDenied: (error) => this.handleAccessDenied(orgId, error),
+    });
+    workspace.coordinator.state.subscribe(({ isOffline }, previousState) => {
+      if (previousState.isOffline && !isOffline) this.profile.syncProfile().catch(noop);
+    });
+    return workspace;
+  }
+
+  private listStoredWorkspaces(): Workspace[] {
+    return this.state.getState().storedOrgIds.map((orgId) => this.getWorkspace(orgId));
+  }
+
+  /** Only a revocation erases data. Any other refusal may be undone, as by a restore from backup. */
+  private async handleAccessDenied(orgId: string, error: ApiError): Promise<void> {
+    if (!hasErrorCode(error, "membership_revoked")) return this.refreshOrganisations().catch(noop);
+
+    const workspace = this.getWorkspace(orgId);
+    const { organisations, storedOrgIds, activeOrgId } = this.state.getState();
+    const organisation =
+      workspace.cache.getRecord("organisations", orgId) ??
+      organisations?.find(({ id }) => id === orgId);
+    const unsentChangeCount = workspace.countUnsentChanges();
+    await workspace.eraseData();
+    await this.saveState({
+      organisations: organisations?.filter(({ id }) => id !== orgId),
+      storedOrgIds: storedOrgIds.filter((id) => id !== orgId),
+      activeOrgId: activeOrgId === orgId ? undefined : activeOrgId,
+    });
+    this.workspaces.delete(orgId);
+    if (organisation)
+      this.state.setState({
+        revocationNotice: { organisationName: organisation.name, unsentChangeCount },
+      });
+  }
+
+  private async saveState(changes: Partial<StoredState>): Promise<void> {
+    if (this.isStopped) return;
+    this.state.setState(changes);
+    await this.jsonStore.setValue(STATE_KEY, omit(this.state.getState(), ["revocationNotice"]));
+  }
+}

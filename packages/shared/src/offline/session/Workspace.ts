@@ -1,0 +1,236 @@
+import { subscribeToNotifications } from "./notifications";
+import { WorkspaceStorage } from "./WorkspaceStorage";
+import { listTypedReportIds } from "../../domains/clinical/drafts/unsavedReportInput";
+import {
+  buildMediaCreation,
+  type LocalFile,
+  type MediaTarget,
+} from "../../domains/records/actions/media";
+import type { ApiError } from "../../http/errors";
+import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
+import { ChangeFeed } from "../cache/ChangeFeed";
+import { coversQueues } from "../cache/homeSnapshot";
+import { RecordCache } from "../cache/RecordCache";
+import { isUnsent, type Mutation } from "../queue/mutation";
+import { MutationQueue } from "../queue/MutationQueue";
+import { MutationSender } from "../queue/MutationSender";
+import { SyncCoordinator } from "../queue/SyncCoordinator";
+import { JsonStore } from "../storage/JsonStore";
+import type { SyncPlatform } from "../storage/platform";
+import { MediaFiles } from "../uploads/MediaFiles";
+import {
+  cancelDeletedUploads,
+  isMediaObsolete,
+  listUnsentUploads,
+  reconcileUploads,
+} from "../uploads/uploadLifecycle";
+import { UploadQueue } from "../uploads/UploadQueue";
+import { UploadSender } from "../uploads/UploadSender";
+
+interface WorkspaceOptions {
+  platform: SyncPlatform;
+  tokens: AccessTokenSource;
+  userId: string;
+  orgId: string;
+  onAccessDenied: (error: ApiError) => Promise<void>;
+}
+
+export interface AuthorisedRequest {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** Every caller shares one run of task. After a failure, the next call runs it again. */
+function memoiseSuccess(task: () => Promise<void>): () => Promise<void> {
+  let sharedRun: Promise<void> | undefined;
+  return () => {
+    sharedRun ??= task().catch((error: unknown) => {
+      sharedRun = undefined;
+      throw error;
+    });
+    return sharedRun;
+  };
+}
+
+/** Everything that one user holds on this device for one organisation. */
+export class Workspace {
+  readonly userId: string;
+  readonly orgId: string;
+  readonly http: HttpClient;
+  readonly cache: RecordCache;
+  readonly feed: ChangeFeed;
+  readonly queue: MutationQueue;
+  readonly coordinator: SyncCoordinator;
+  readonly uploadQueue: UploadQueue;
+  readonly uploadSender: UploadSender;
+  readonly mediaFiles: MediaFiles;
+  /** Input that has been typed but not saved yet. */
+  readonly drafts: JsonStore;
+  /** Choices that stay on this device, such as a dismissed hint. */
+  readonly preferences: JsonStore;
+  private readonly storage: WorkspaceStorage;
+  private fileCleanup?: Promise<void>;
+
+  constructor(private readonly options: WorkspaceOptions) {
+    const { platform, tokens, userId, orgId, onAccessDenied } = options;
+    this.userId = userId;
+    this.orgId = orgId;
+    this.http = createHttpClient(platform, { tokens, orgId });
+    this.storage = new WorkspaceStorage(platform, `${userId}.${orgId}`);
+    this.cache = new RecordCache(orgId);
+    this.feed = new ChangeFeed(this.cache, this.storage.openStore("cache"), this.http);
+    this.queue = new MutationQueue({
+      store: this.storage.openStore("queue"),
+      getLastPullTimeMs: () => {
+        const serverTime = this.feed.state.getState().position?.serverTime;
+        return serverTime ? Date.parse(serverTime) : 0;
+      },
+      runExclusive: (task) => platform.runExclusive(`${this.storage.namespace}.queue`, task),
+    });
+    this.drafts = new JsonStore(this.storage.openStore("drafts"));
+    this.preferences = new JsonStore(this.storage.openStore("preferences"));
+    this.coordinator = new SyncCoordinator({
+      feed: this.feed,
+      queue: this.queue,
+      sender: new MutationSender(this.queue, this.http),
+      runExclusive: async (task) => {
+        // A pull compares its records with the whole cache.
+        await this.loadFromStorage();
+        await platform.runExclusive(this.storage.namespace, task);
+      },
+      onAccessDenied,
+    });
+
+    const addedFiles = this.storage.openFileStore("durable");
+    this.uploadQueue = new UploadQueue(this.storage.openStore("uploads"), addedFiles);
+    this.uploadSender = new UploadSender({
+      uploadQueue: this.uploadQueue,
+      files: addedFiles,
+      cache: this.cache,
+      coordinator: this.coordinator,
+      authoriseRequest: (path) => this.authoriseRequest(path),
+      runExclusive: (task) => platform.runExclusive(`${this.storage.namespace}.uploads`, task),
+    });
+    this.mediaFiles = new MediaFiles({
+      addedFiles,
+      downloadedFiles: this.storage.openFileStore("purgeable"),
+      authoriseRequest: (path) => this.authoriseRequest(path),
+    });
+
+    // The coordinator publishes its state at the end of every cycle.
+    this.coordinator.state.subscribe(({ isOffline }) => {
+      if (!isOffline) this.processFiles().catch(console.error);
+    });
+    this.queue.state.subscribe(({ mutations }) => {
+      this.cache.setPatches(
+        mutations.flatMap((mutation) => (mutation.rejection ? [] : mutation.recordPatches)),
+      );
+    });
+  }
+
+  /** Resolves once Home can be shown, which may be before the whole cache has been read. */
+  readonly loadHomeRecords = memoiseSuccess(async () => {
+    const stores = [this.queue, this.uploadQueue, this.drafts, this.preferences];
+    const [hasHomeRecords] = await Promise.all([
+      this.feed.loadHomeRecords(),
+      ...stores.map((store) => store.loadFromStorage()),
+    ]);
+    if (!hasHomeRecords || !coversQueues(this)) await this.feed.loadFromStorage();
+  });
+
+  readonly loadFromStorage = memoiseSuccess(async () => {
+    await this.loadHomeRecords();
+    if (!this.feed.state.getState().isCacheLoaded) await this.feed.loadFromStorage();
+  });
+
+  /** Picks up what another browser tab has queued or sent. */
+  async reloadQueues(): Promise<void> {
+    await this.loadFromStorage();
+    await Promise.all([this.queue.loadFromStorage(), this.uploadQueue.loadFromStorage()]);
+  }
+
+  /** The one write path for records. Resolves once they are stored, without waiting for the network. */
+  async saveMutations(...mutations: (Mutation | undefined)[]): Promise<void> {
+    await this.queue.enqueueMutations(mutations);
+    void this.coordinator.requestSync();
+    // The mutations are stored, so this failure must not be reported as a failed save.
+    await cancelDeletedUploads(this).catch(console.error);
+  }
+
+  /** Queues a pending record for each file that has not expired, and returns the records' ids. */
+  async addMedia(files: readonly LocalFile[], target: MediaTarget): Promise<string[]> {
+    const storedFiles = files.filter((file) => this.uploadQueue.findUpload(file.id));
+    await this.saveMutations(...storedFiles.map((file) => buildMediaCreation(file, target)));
+    return storedFiles.map((file) => file.id);
+  }
+
+  async retryUpload(mediaId: string): Promise<void> {
+    await this.uploadQueue.recordOutcome(mediaId, { failureCount: 0, rejectionCode: undefined });
+    await this.syncWorkspace();
+  }
+
+  /** Sends and fetches everything that is due: first records, then files. */
+  async syncWorkspace(): Promise<void> {
+    await this.syncRecords();
+    await this.sendUploads();
+  }
+
+  syncRecords(): Promise<void> {
+    return this.coordinator.requestSync();
+  }
+
+  /** Includes the uploads that are waiting to be retried. A video can take minutes. */
+  async sendUploads(): Promise<void> {
+    this.uploadSender.clearRetryDelays();
+    await this.uploadSender.requestUploads();
+  }
+
+  countUnsentChanges(): number {
+    return (
+      this.queue.mutations.filter(isUnsent).length +
+      this.queue.state.getState().unreadableCount +
+      listUnsentUploads(this).length +
+      listTypedReportIds(this).length
+    );
+  }
+
+  /** Syncs as soon as another device writes, until the returned function is called. */
+  startLiveUpdates(): () => void {
+    return subscribeToNotifications({
+      ...this.options,
+      onVersion: (syncVersion) => {
+        if (syncVersion !== this.feed.state.getState().position?.syncVersion)
+          void this.coordinator.requestSync();
+      },
+      // The sync finds the cause: no connection, an expired token or a revoked membership.
+      onDisconnect: () => void this.coordinator.requestSync(),
+    });
+  }
+
+  /** For file transfers, which bypass the HTTP client and so cannot react to a 401. */
+  async authoriseRequest(path: string): Promise<AuthorisedRequest> {
+    const accessToken = await this.options.tokens.getFreshAccessToken();
+    return {
+      url: `${this.options.platform.apiUrl}${path}`,
+      headers: { Authorization: `Bearer ${accessToken}`, "X-Organisation-Id": this.orgId },
+    };
+  }
+
+  stopSync(): void {
+    this.coordinator.stopSync();
+    this.uploadSender.stopUploads();
+  }
+
+  async eraseData(): Promise<void> {
+    this.stopSync();
+    await this.storage.eraseStores();
+  }
+
+  private async processFiles(): Promise<void> {
+    void this.uploadSender.requestUploads();
+    await reconcileUploads(this);
+    // It lists every stored file, so it runs once per launch.
+    this.fileCleanup ??= this.mediaFiles.removeUnusedFiles((id) => isMediaObsolete(this, id));
+    await this.fileCleanup;
+  }
+}

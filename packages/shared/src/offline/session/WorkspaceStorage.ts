@@ -1,0 +1,58 @@
+import type { FileRetention, FileStore } from "../storage/FileStore";
+import { StorageError, type KeyValueStore, type SyncPlatform } from "../storage/platform";
+
+const STORE_NAMES = ["cache", "queue", "uploads", "drafts", "preferences"] as const;
+const FILE_RETENTIONS: readonly FileRetention[] = ["durable", "purgeable"];
+
+/**
+ * The stores of one user in one organisation. Writes fail after eraseStores, so a response that
+ * arrives late leaves no data behind.
+ */
+export class WorkspaceStorage {
+  private isErased = false;
+
+  constructor(
+    private readonly platform: SyncPlatform,
+    readonly namespace: string,
+  ) {}
+
+  openStore(name: (typeof STORE_NAMES)[number]): KeyValueStore {
+    const store = this.platform.openStore(`${this.namespace}.${name}`);
+    return {
+      readEntries: () => store.readEntries(),
+      listKeys: () => store.listKeys(),
+      readValues: (keys) => store.readValues(keys),
+      clearEntries: () => store.clearEntries(),
+      writeEntries: (entries) =>
+        this.isErased ? Promise.reject(this.createErasedError()) : store.writeEntries(entries),
+    };
+  }
+
+  openFileStore(retention: FileRetention): FileStore {
+    const store = this.platform.openFileStore(this.namespace, retention);
+    const finishWrite = async (write: Promise<void>): Promise<void> => {
+      await write;
+      if (!this.isErased) return;
+      await store.clearFiles();
+      throw this.createErasedError();
+    };
+    return {
+      ...store,
+      importFile: (...parameters) => finishWrite(store.importFile(...parameters)),
+      downloadFile: (...parameters) => finishWrite(store.downloadFile(...parameters)),
+    };
+  }
+
+  async eraseStores(): Promise<void> {
+    this.isErased = true;
+    await Promise.all([
+      ...STORE_NAMES.map((name) => this.openStore(name).clearEntries()),
+      ...FILE_RETENTIONS.map((retention) => this.openFileStore(retention).clearFiles()),
+      this.platform.eraseSharedFiles?.(),
+    ]);
+  }
+
+  private createErasedError(): StorageError {
+    return new StorageError(`namespace=${this.namespace} is erased`);
+  }
+}

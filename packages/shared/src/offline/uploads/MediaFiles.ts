@@ -1,0 +1,96 @@
+import { orderBy, Semaphore } from "es-toolkit";
+
+import { getFileExtension, MEGABYTE } from "./mediaLimits";
+import type { MediaRead } from "../../types/api";
+import type { AuthorisedRequest } from "../session/Workspace";
+import type { FileStore, ProgressListener } from "../storage/FileStore";
+
+export const MAX_DOWNLOADED_BYTES = 500 * MEGABYTE;
+// A browser has six connections to a server, and sync needs some of them.
+const MAX_CONCURRENT_DOWNLOADS = 4;
+
+export type MediaVariant = "original" | "thumbnail";
+
+type MediaReference = Pick<MediaRead, "id" | "mimeType">;
+
+interface MediaFilesOptions {
+  addedFiles: FileStore;
+  downloadedFiles: FileStore;
+  authoriseRequest: (path: string) => Promise<AuthorisedRequest>;
+}
+
+/** The extension matters: iOS chooses a video's decoder by it. */
+export function getStoredFileName(
+  { id, mimeType }: MediaReference,
+  variant: MediaVariant = "original",
+): string {
+  return variant === "thumbnail" ? `${id}.thumbnail.jpg` : `${id}.${getFileExtension(mimeType)}`;
+}
+
+/** The files that screens show: those added on this device, and a cache of downloaded ones. */
+export class MediaFiles {
+  private readonly downloadSlots = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
+  private readonly runningDownloads = new Map<string, Promise<void>>();
+
+  constructor(private readonly options: MediaFilesOptions) {}
+
+  /** Needs no connection. A photo that was added on this device is its own thumbnail. */
+  async findUri(media: MediaReference, variant: MediaVariant): Promise<string | undefined> {
+    const { addedFiles, downloadedFiles } = this.options;
+    return (
+      (await downloadedFiles.findUri(getStoredFileName(media, variant))) ??
+      (await addedFiles.findUri(getStoredFileName(media)))
+    );
+  }
+
+  /** Downloads the file unless the device already has it. */
+  async fetchUri(
+    media: MediaReference,
+    variant: MediaVariant,
+    onProgress?: ProgressListener,
+  ): Promise<string> {
+    const storedUri = await this.findUri(media, variant);
+    if (storedUri) return storedUri;
+
+    const name = getStoredFileName(media, variant);
+    const path = variant === "thumbnail" ? `/media/${media.id}/thumbnail` : `/media/${media.id}`;
+    const download = this.runningDownloads.get(name) ?? this.downloadFile(name, path, onProgress);
+    this.runningDownloads.set(name, download);
+    await download;
+
+    const uri = await this.findUri(media, variant);
+    if (!uri) throw new Error(`name=${name} is missing after its download`);
+    return uri;
+  }
+
+  /** Removes the files of obsolete media, and the oldest downloads beyond MAX_DOWNLOADED_BYTES. */
+  async removeUnusedFiles(isObsolete: (mediaId: string) => boolean): Promise<void> {
+    const { addedFiles, downloadedFiles } = this.options;
+    for (const store of [addedFiles, downloadedFiles]) {
+      for (const { name } of await store.listFiles()) {
+        if (isObsolete(name.slice(0, name.indexOf(".")))) await store.removeFile(name);
+      }
+    }
+
+    let totalBytes = 0;
+    for (const file of orderBy(await downloadedFiles.listFiles(), ["modifiedAtMs"], ["desc"])) {
+      totalBytes += file.sizeBytes;
+      if (totalBytes > MAX_DOWNLOADED_BYTES) await downloadedFiles.removeFile(file.name);
+    }
+  }
+
+  private async downloadFile(
+    name: string,
+    path: string,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    await this.downloadSlots.acquire();
+    try {
+      const request = await this.options.authoriseRequest(path);
+      await this.options.downloadedFiles.downloadFile(name, request, onProgress);
+    } finally {
+      this.runningDownloads.delete(name);
+      this.downloadSlots.release();
+    }
+  }
+}

@@ -1,0 +1,117 @@
+import { isEqual, Mutex } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
+
+import { getStoredFileName } from "./MediaFiles";
+import type { LocalFile } from "../../domains/records/actions/media";
+import type { FileStore } from "../storage/FileStore";
+import { generateId } from "../storage/ids";
+import { StorageError, type KeyValueStore } from "../storage/platform";
+import { readVersionedEntries } from "../storage/storedEntries";
+
+const UPLOAD_FORMAT_VERSION = 1;
+export const MAX_FAILURE_COUNT = 5;
+
+export interface QueuedUpload extends LocalFile {
+  formatVersion: typeof UPLOAD_FORMAT_VERSION;
+  importedAtMs: number;
+  failureCount: number;
+  /** Set once the server has the file. The entry stays until the feed says so too. */
+  isAcknowledged?: boolean;
+  /** The error code of a refusal. Only the user's retry sends the file again. */
+  rejectionCode?: string;
+}
+
+type UploadOutcome = Partial<
+  Pick<QueuedUpload, "failureCount" | "isAcknowledged" | "rejectionCode">
+>;
+
+export function hasUploadFailed(upload: QueuedUpload): boolean {
+  return upload.rejectionCode !== undefined || upload.failureCount >= MAX_FAILURE_COUNT;
+}
+
+/**
+ * Files that the server does not have yet. A file enters as soon as it is picked; UploadSender
+ * sends it once the media record with the same id has come back from the server.
+ */
+export class UploadQueue {
+  readonly state = createStore<{ uploads: readonly QueuedUpload[] }>(() => ({ uploads: [] }));
+  private readonly mutex = new Mutex();
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly files: FileStore,
+  ) {}
+
+  get uploads(): readonly QueuedUpload[] {
+    return this.state.getState().uploads;
+  }
+
+  findUpload(id: string): QueuedUpload | undefined {
+    return this.uploads.find((upload) => upload.id === id);
+  }
+
+  /** Also picks up what another browser tab has added or sent. */
+  loadFromStorage(): Promise<void> {
+    return this.updateStorage(() => Promise.resolve());
+  }
+
+  /** Copies the file at uri, which the system may purge, to durable storage. */
+  async importFile(
+    uri: string,
+    { fileName, mimeType, sizeBytes }: Omit<LocalFile, "id">,
+  ): Promise<LocalFile> {
+    const file = { id: generateId(), fileName, mimeType, sizeBytes };
+    try {
+      // The entry comes first, so that an interrupted copy expires with it.
+      await this.updateStorage(() =>
+        this.writeUpload({
+          ...file,
+          formatVersion: UPLOAD_FORMAT_VERSION,
+          importedAtMs: Date.now(),
+          failureCount: 0,
+        }),
+      );
+      await this.files.importFile(getStoredFileName(file), { uri, mimeType });
+    } catch (error) {
+      await this.files.removeFile(getStoredFileName(file));
+      throw new StorageError(`Storing a file of sizeBytes=${sizeBytes} failed`, { cause: error });
+    }
+    return file;
+  }
+
+  /** Does nothing if the upload was removed meanwhile. */
+  recordOutcome(id: string, outcome: UploadOutcome): Promise<void> {
+    return this.updateStorage(async () => {
+      const upload = this.findUpload(id);
+      if (upload) await this.writeUpload({ ...upload, ...outcome });
+    });
+  }
+
+  /** Keeps the file, so that it stays viewable offline. */
+  removeUpload(id: string): Promise<void> {
+    return this.updateStorage(() => this.store.writeEntries([[id, null]]));
+  }
+
+  async discardUpload(file: LocalFile): Promise<void> {
+    await this.files.removeFile(getStoredFileName(file));
+    await this.removeUpload(file.id);
+  }
+
+  private writeUpload(upload: QueuedUpload): Promise<void> {
+    return this.store.writeEntries([[upload.id, JSON.stringify(upload)]]);
+  }
+
+  private async updateStorage(writeChanges: () => Promise<void>): Promise<void> {
+    await this.mutex.acquire();
+    try {
+      await writeChanges();
+      const { entries: uploads } = await readVersionedEntries<QueuedUpload>(
+        this.store,
+        UPLOAD_FORMAT_VERSION,
+      );
+      if (!isEqual(uploads, this.uploads)) this.state.setState({ uploads });
+    } finally {
+      this.mutex.release();
+    }
+  }
+}

@@ -1,0 +1,75 @@
+/** Keeps the UploadQueue and the stored files in step with the media records. */
+import type { QueuedUpload } from "./UploadQueue";
+import type { MediaUpload } from "./UploadSender";
+import { DAY_MS } from "../../time/time";
+import { isUnsent, type QueuedMutation, type RecordPatch } from "../queue/mutation";
+import type { Workspace } from "../session/Workspace";
+
+/** How long a picked file may wait in a draft for its record. */
+export const UNUSED_FILE_LIFETIME_MS = 30 * DAY_MS;
+
+function listPatches(mutations: readonly QueuedMutation[], mediaId: string): RecordPatch[] {
+  return mutations.flatMap(({ recordPatches }) => recordPatches.filter(({ id }) => id === mediaId));
+}
+
+/** Omits a file whose record is unsent, because that mutation already stands for it. */
+export function listUnsentUploads({ uploadQueue, cache, queue }: Workspace): MediaUpload[] {
+  const unsentMutations = queue.mutations.filter(isUnsent);
+  return uploadQueue.uploads.flatMap((upload) => {
+    const media = cache.getRecord("media", upload.id);
+    if (!media || media.uploadState === "uploaded" || upload.isAcknowledged) return [];
+    const isRecordUnsent = listPatches(unsentMutations, upload.id).some(
+      (patch) => patch.isCreation,
+    );
+    return isRecordUnsent ? [] : { upload, media };
+  });
+}
+
+export async function cancelDeletedUploads({
+  uploadQueue,
+  uploadSender,
+  queue,
+}: Workspace): Promise<void> {
+  for (const upload of uploadQueue.uploads) {
+    if (listPatches(queue.mutations, upload.id).some((patch) => patch.fields.deletedAt)) {
+      uploadSender.abortUpload(upload.id);
+      await uploadQueue.discardUpload(upload);
+    }
+  }
+}
+
+/** Call it after a successful sync, when a record that the cache lacks really does not exist. */
+export async function reconcileUploads(workspace: Workspace): Promise<void> {
+  for (const upload of workspace.uploadQueue.uploads) {
+    if (listPatches(workspace.queue.mutations, upload.id).length === 0)
+      await reconcileUpload(workspace, upload);
+  }
+}
+
+async function reconcileUpload(
+  { uploadQueue, cache }: Workspace,
+  upload: QueuedUpload,
+): Promise<void> {
+  const media = cache.getRecord("media", upload.id);
+  if (!media) {
+    if (Date.now() - upload.importedAtMs > UNUSED_FILE_LIFETIME_MS)
+      await uploadQueue.discardUpload(upload);
+  } else if (media.uploadState === "uploaded") {
+    await uploadQueue.removeUpload(upload.id);
+  } else if (media.deletedAt && !upload.rejectionCode) {
+    // Someone else deleted the record. This device has the only copy, so its user decides.
+    await uploadQueue.recordOutcome(upload.id, { rejectionCode: "record_deleted" });
+  }
+}
+
+/** Whether the server has confirmed the media's deletion, and no upload holds on to its file. */
+export function isMediaObsolete(
+  { uploadQueue, cache, queue }: Workspace,
+  mediaId: string,
+): boolean {
+  return (
+    Boolean(cache.getRecord("media", mediaId)?.deletedAt) &&
+    listPatches(queue.mutations, mediaId).length === 0 &&
+    !uploadQueue.findUpload(mediaId)
+  );
+}

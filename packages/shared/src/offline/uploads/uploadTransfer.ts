@@ -1,0 +1,44 @@
+import { attempt, isPlainObject } from "es-toolkit";
+
+import { getStoredFileName } from "./MediaFiles";
+import type { QueuedUpload } from "./UploadQueue";
+import { ApiError, createResponseError } from "../../http/errors";
+import { REQUEST_TIMEOUT_MS } from "../../http/httpClient";
+import { createStallTimeout } from "../../http/stallTimeout";
+import type { FileStore, UploadRequest } from "../storage/FileStore";
+
+interface Transfer extends Omit<UploadRequest, "fields" | "signal"> {
+  upload: QueuedUpload;
+  animalId: string;
+  /** Aborted when the transfer stalls. */
+  controller: AbortController;
+}
+
+/** Resolves only when our own server confirms the file: a captive portal also answers 200. */
+export async function transferUpload(
+  files: FileStore,
+  { upload, animalId, controller, onProgress, ...request }: Transfer,
+): Promise<void> {
+  const name = getStoredFileName(upload);
+  if (!(await files.findUri(name)))
+    throw new ApiError(410, { code: "local_file_missing", message: `name=${name} does not exist` });
+
+  const timeout = createStallTimeout(REQUEST_TIMEOUT_MS);
+  timeout.signal.addEventListener("abort", () => controller.abort());
+  try {
+    const response = await files.uploadFile(name, {
+      ...request,
+      fields: { id: upload.id, animalId },
+      signal: controller.signal,
+      onProgress: (progress) => {
+        timeout.reportProgress();
+        onProgress(progress);
+      },
+    });
+    const [, body] = attempt((): unknown => JSON.parse(response.body));
+    if (!isPlainObject(body) || body.id !== upload.id)
+      throw createResponseError(response.status, body);
+  } finally {
+    timeout.clearTimer();
+  }
+}

@@ -1,0 +1,42 @@
+import {
+  calculateRequiredCapacity,
+  findOverlappingStays,
+  isTransitionAllowed,
+  listFullDates,
+} from "../../../src/domains/boarding/rules/stays";
+import { loadVectors } from "../../support/contracts";
+
+const getOptions = ({ now, allowSameDayChangeover = false }) => ({
+  timezone: "Europe/Rome",
+  allowSameDayChangeover,
+  nowMs: Date.parse(now),
+});
+
+const getChange = (vector) => ({
+  savedStay: vector.saved && { ...vector.stay, ...vector.saved },
+  otherStays: vector.others,
+  capacity: vector.capacity,
+  options: getOptions(vector),
+});
+
+test.each(loadVectors("stay-transitions.json"))("transitions: $name", ({ status, expected }) => {
+  const statuses = ["reserved", "in", "out", "cancelled"];
+
+  expect(statuses.filter((nextStatus) => isTransitionAllowed(status, nextStatus))).toEqual(
+    expected,
+  );
+});
+
+test.each(loadVectors("box-capacity.json"))("capacity: $name", (vector) => {
+  expect(listFullDates(vector.stay, getChange(vector))).toEqual(vector.expected);
+});
+
+test.each(loadVectors("stay-overlap.json"))("overlap: $name", (vector) => {
+  expect(findOverlappingStays(vector.stay, getChange(vector)).map(({ id }) => id)).toEqual(
+    vector.expected,
+  );
+});
+
+test.each(loadVectors("box-required-capacity.json"))("required capacity: $name", (vector) => {
+  expect(calculateRequiredCapacity(vector.stays, getOptions(vector))).toBe(vector.expected);
+});
