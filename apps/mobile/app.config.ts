@@ -37,7 +37,11 @@ const config: ExpoConfig = {
   web: { output: "single", favicon: "./assets/favicon.png" },
   // expo-router strips baseUrl ("/app") from any path that starts with it, so no top-level route
   // may start with "app". That is why appointments are under /calendar.
-  experiments: { typedRoutes: true, baseUrl: process.env.FAUNADAY_WEB_BASE_PATH },
+  experiments: {
+    reactCompiler: true,
+    typedRoutes: true,
+    baseUrl: process.env.FAUNADAY_WEB_BASE_PATH,
+  },
   plugins: [
     ["expo-router", { sitemap: false }],
     "expo-background-task",
