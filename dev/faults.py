@@ -1,4 +1,4 @@
-"""Switches that make the API slow, unreachable or refusing."""
+"""Switches that make the API slow, unreachable or rejecting."""
 
 import asyncio
 
@@ -15,7 +15,7 @@ CORS_HEADERS = {"Access-Control-Allow-Origin": "*"}
 class FaultSwitches(BaseModel):
     delay_seconds: float = Field(default=0, ge=0, le=60)
     is_offline: bool = False
-    is_refusing: bool = False
+    is_rejecting: bool = False
 
 
 class FaultMiddleware:
@@ -43,10 +43,10 @@ class FaultMiddleware:
                 else PlainTextResponse("Offline", 502)
             )
         if (
-            switches.is_refusing
+            switches.is_rejecting
             and scope.get("method") in WRITE_METHODS
             and not scope["path"].startswith("/auth/")
         ):
-            body = {"code": "permission_denied", "message": "Refused because is_refusing=true"}
+            body = {"code": "permission_denied", "message": "Rejected because is_rejecting=true"}
             return JSONResponse(body, 403, CORS_HEADERS)
         return self._app

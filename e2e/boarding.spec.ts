@@ -15,7 +15,7 @@ import { expect, test } from "./support/fixtures";
 
 test.use({ businessTypes: ["boarding"] });
 
-test("a second stay in a full box is refused", async ({ page, owner }) => {
+test("a second stay in a full box is rejected", async ({ page, owner }) => {
   const fifthOfMay = `${Number(getToday().slice(0, 4)) + 1}-05-05`;
   await createStay(owner, await createBox(owner), {
     plannedIn: buildInstant(fifthOfMay, "08:00"),

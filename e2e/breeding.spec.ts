@@ -155,7 +155,7 @@ test("the buyer's record downloads as a PDF", async ({ page, owner }) => {
   expect(await readFile(await download.path(), "latin1")).toMatch(/^%PDF/);
 });
 
-test("when two devices each add half of a cycle, the second to sync is refused", async ({
+test("when two devices each add half of a cycle, the second to sync is rejected", async ({
   page,
   secondPage,
   owner,

@@ -6,7 +6,7 @@ import { fillBooking, selectAnimal } from "./support/booking";
 import { expect, test } from "./support/fixtures";
 
 /** Returns the bounding box of event, which is held 20 points inside its top left corner. */
-async function liftEvent(page, event) {
+async function startEventDrag(page, event) {
   await event.hover();
   const box = await event.boundingBox();
   await page.mouse.move(box.x + 20, box.y + 20);
@@ -17,7 +17,7 @@ async function liftEvent(page, event) {
 }
 
 async function dragDownOneHour(page, hourLongEvent, { columnCount = 0 } = {}) {
-  const { x, y, width, height } = await liftEvent(page, hourLongEvent);
+  const { x, y, width, height } = await startEventDrag(page, hourLongEvent);
   await page.mouse.move(x + 20 + columnCount * width, y + 20 + height, { steps: 20 });
   await page.mouse.up();
 }
@@ -75,7 +75,7 @@ test("dragging a block to another column gives it to that person", async ({ page
 test("a block held at the bottom edge scrolls the day to later hours", async ({ page, owner }) => {
   await owner.createAppointment();
   await openApp(page, owner, `/calendar?date=${WORKDAY}`);
-  const { x } = await liftEvent(page, getButton(page, /^Biscuit/));
+  const { x } = await startEventDrag(page, getButton(page, /^Biscuit/));
 
   await page.mouse.move(x + 20, 775, { steps: 20 });
 
@@ -90,7 +90,7 @@ test("a block held at the right edge reaches a column that was out of view", asy
     await owner.addMember({ displayName });
   await owner.createAppointment();
   await openApp(page, owner, `/calendar?date=${WORKDAY}`);
-  const { y } = await liftEvent(page, getButton(page, /^Biscuit/));
+  const { y } = await startEventDrag(page, getButton(page, /^Biscuit/));
 
   await page.mouse.move(385, y + 20, { steps: 20 });
   await expect(getText(page, "Cleo")).toBeInViewport({ ratio: 1 });

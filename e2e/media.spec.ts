@@ -73,8 +73,8 @@ test("an uploaded photo stays viewable offline on the device that added it", asy
 
 test("a failed upload can be retried from its tile", async ({ page, owner }) => {
   await openApp(page, owner, `/animals/${(await owner.createAnimal()).id}`);
-  const refusal = { status: 403, json: { code: "permission_denied", message: "Refused" } };
-  await page.route("/media", (route) => route.fulfill(refusal), { times: 1 });
+  const rejection = { status: 403, json: { code: "permission_denied", message: "Rejected" } };
+  await page.route("/media", (route) => route.fulfill(rejection), { times: 1 });
   await addMedia(page, PHOTO);
 
   await getButton(page, "Retry walk.jpg").click();

@@ -48,7 +48,7 @@ test("offline work survives a restart and reaches a second device without a relo
   await expect(getButton(secondPage, /10:00 10:30 Biscuit Hannah Clarke Bath/)).toBeVisible();
 });
 
-test("a booking refused on sync needs attention, and Edit reopens what was typed", async ({
+test("a booking rejected on sync needs attention, and Edit reopens what was typed", async ({
   page,
   owner,
 }) => {

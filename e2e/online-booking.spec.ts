@@ -107,7 +107,7 @@ test("a visitor is emailed when staff decline", async ({ page, owner, request })
   expect((await waitForMail(request, visitorEmail)).text).toContain("has declined your request");
 });
 
-test("an offline acceptance that is refused can be repeated for another time", async ({
+test("an offline acceptance that is rejected can be repeated for another time", async ({
   page,
   owner,
 }) => {

@@ -112,7 +112,7 @@ test("a new report that is emptied again leaves no draft", async ({ page, owner 
   await expect.poll(() => owner.listRecords("/visit-reports")).toEqual([]);
 });
 
-test("text and a photo refused because a colleague signed first become a follow-up", async ({
+test("text and a photo rejected because a colleague signed first become a follow-up", async ({
   page,
   owner,
 }) => {

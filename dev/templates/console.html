@@ -18,7 +18,7 @@
     <form method="post" action="/dev/switches">
       <label>Delay each request by <input type="number" name="delay_seconds" min="0" max="60" step="0.1" value="{{ switches.delay_seconds }}"> seconds</label>
       <label><input type="checkbox" name="is_offline" {{ "checked" if switches.is_offline }}> Offline</label>
-      <label><input type="checkbox" name="is_refusing" {{ "checked" if switches.is_refusing }}> Refuse every write</label>
+      <label><input type="checkbox" name="is_rejecting" {{ "checked" if switches.is_rejecting }}> Reject every write</label>
       <button>Apply</button>
     </form>
 

@@ -64,7 +64,7 @@ class MailSystem {
         callback();
       },
     });
-    // A client that refuses the certificate causes an error event, which must have a listener.
+    // A client that rejects the certificate causes an error event, which must have a listener.
     this.smtpServer.on("error", () => {});
     const listener = this.smtpServer.listen(0, HOST);
     await once(listener, "listening");

@@ -63,7 +63,7 @@ test("an operator's booking whose response is lost is saved once, without a conf
   expect(device.workspace.queue.mutations).toEqual([]);
 });
 
-test("an offline edit of a deleted client is refused with its reason", async ({
+test("an offline edit of a deleted client is rejected with its reason", async ({
   createDevice,
   owner,
 }) => {
@@ -111,7 +111,7 @@ test("the offline state clears as soon as the server answers", async ({ createDe
 
 for (const [description, status, body] of [
   ["a captive portal's page", 200, "<html>Sign in to Wi-Fi</html>"],
-  ["a proxy's refusal", 403, "Forbidden"],
+  ["a proxy's rejection", 403, "Forbidden"],
   ["a redirect that turned it into a GET", 200, { items: [], nextCursor: null }],
   ["a period without a membership", 403, { code: "not_a_member", message: "" }],
   ["a rate limit", 429, { code: "rate_limited", message: "" }],

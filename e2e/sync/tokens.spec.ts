@@ -46,7 +46,7 @@ for (const faultName of ["dropRequest", "loseResponse"]) {
   });
 }
 
-test("after a refused refresh, the queue is sent when the same user signs in", async ({
+test("after a rejected refresh, the queue is sent when the same user signs in", async ({
   createDevice,
   owner,
 }) => {

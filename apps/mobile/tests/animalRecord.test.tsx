@@ -28,7 +28,7 @@ test("a birth date picked twice on a device in America/Los_Angeles does not shif
   expect(listQueuedRequests()).toMatchObject([{ body: { birthDate: "2021-03-01" } }]);
 });
 
-test("a birth date in the future is refused beside its field", async () => {
+test("a birth date in the future is rejected beside its field", async () => {
   await renderAnimal("/edit");
   await pickDateTime("Birth date", new Date("2031-03-01T12:00:00Z"));
 

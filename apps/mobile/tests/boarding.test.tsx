@@ -99,7 +99,7 @@ test("each of a client's animals gets its own stay", async () => {
   ]);
 });
 
-test("a refusal mentions same-day changeover when it would help", async () => {
+test("a rejection mentions same-day changeover when it would help", async () => {
   const leavingStay = buildStay({ plannedOut: buildMayInstant(8, "08:00") });
 
   await renderKennel("/stays/new?animalId=animal-2&boxId=box-1&date=2027-05-08", [leavingStay]);
@@ -107,7 +107,7 @@ test("a refusal mentions same-day changeover when it would help", async () => {
   expect(await screen.findByText(/Same-day changeover/)).toBeVisible();
 });
 
-test("turning on same-day changeover from the refusal lets the stay be saved", async () => {
+test("turning on same-day changeover from the rejection lets the stay be saved", async () => {
   const leavingStay = buildStay({ plannedOut: buildMayInstant(8, "08:00") });
   await renderKennel("/stays/new?animalId=animal-2&boxId=box-1&date=2027-05-08", [leavingStay]);
 

@@ -95,7 +95,7 @@ test("an interrupted import can be repeated", async () => {
   expect(await screen.findByText("You’ve moved in")).toBeVisible();
 });
 
-test("an oversized file is refused without an upload", async () => {
+test("an oversized file is rejected without an upload", async () => {
   const postMock = await renderWizard({ sizeBytes: 30_000_000 });
 
   await pressControl("Choose a file");
@@ -104,7 +104,7 @@ test("an oversized file is refused without an upload", async () => {
   expect(postMock).not.toHaveBeenCalled();
 });
 
-test("a malformed file is refused with its row number", async () => {
+test("a malformed file is rejected with its row number", async () => {
   const postMock = await renderWizard();
   const body = { code: "malformed_row", message: "", fieldErrors: { "rows.12": "" } };
   postMock.mockRejectedValue(new ApiError(422, body));

@@ -36,7 +36,7 @@ async function addMediaAndWait(page, ...pickedFiles) {
 
 const addVideo = async (page) => addMediaAndWait(page, await recordVideo(page));
 
-async function addRefusedPhoto(page) {
+async function addRejectedPhoto(page) {
   await page.route("/media", (route) =>
     route.fulfill({ status: 403, json: { code: "permission_denied", message: "" } }),
   );
@@ -92,13 +92,13 @@ export const files: SceneGroup = {
     {
       name: "upload-failed",
       path: MEDIA_PATH,
-      interact: addRefusedPhoto,
+      interact: addRejectedPhoto,
       buttons: ["walk.jpg · Failed"],
     },
     {
       name: "upload-failed-sync",
       path: MEDIA_PATH,
-      interact: addRefusedPhoto,
+      interact: addRejectedPhoto,
       buttons: ["Back", "Sync: Needs attention"],
     },
     {

@@ -57,7 +57,7 @@ export const supportChat: SceneGroup = {
     { name: "link-expired", path: "/support" },
     { name: "sign-in", path: INBOX_PATH },
     {
-      name: "sign-in-refused",
+      name: "sign-in-rejected",
       path: INBOX_PATH,
       interact: (page) => submitSignIn(page, "maya@example.com", DEMO_PASSWORD),
       expectedText: "This account isn’t a support agent",

@@ -37,7 +37,7 @@ export const VARIANT_GROUPS = [
     "animal-edit",
     "health-due",
     "weights",
-    "sync-refused",
+    "sync-rejected",
   ]),
   createVariant(LARGE_TEXT, settings, [
     "menu",

@@ -43,7 +43,7 @@ export async function changePermissions({ device, random, owner }) {
   const memberships = await owner.listRecords("/memberships");
   const { id } = memberships.find(({ userId }) => userId === device.user.userId);
   const permissions = ALL_PERMISSIONS.filter(() => random.drawBoolean(70));
-  // The server refuses a module without "calendar".
+  // The server rejects a module without "calendar".
   device.permissions = permissions.includes("calendar") ? permissions : [];
   await owner.sendRequest("PATCH", `/memberships/${id}`, { permissions: device.permissions });
 }

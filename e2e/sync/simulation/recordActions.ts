@@ -115,7 +115,7 @@ export async function createRecord(context) {
   await device.workspace.saveMutations(buildCreation({ id: generateId(), ...fields }));
 }
 
-/** As in the app, the form opens with the record's refused input, and saving replaces that input. */
+/** As in the app, the form opens with the record's rejected input, and saving replaces that input. */
 export async function submitForm({ device, random, editLog }, collection, recordId) {
   const { cache, queue, coordinator } = device.workspace;
   const { textField, drawFields, buildCreation, buildUpdate } = FORMS[collection];

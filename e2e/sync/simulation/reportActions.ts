@@ -26,7 +26,7 @@ export async function createReport(context) {
 
 export async function openReport(context, reportId) {
   const { workspace } = context.device;
-  const { savedReport, editedReport, refusedMutations, needsNewReport } = getReportEditState(
+  const { savedReport, editedReport, rejectedMutations, needsNewReport } = getReportEditState(
     workspace,
     reportId,
   );
@@ -34,7 +34,7 @@ export async function openReport(context, reportId) {
 
   const links = pick(editedReport, ["animalId", "appointmentId", "followUpOfId"]);
   const draft = new ReportDraft(workspace, reportId, links);
-  context.editLog.recordWithdrawal(refusedMutations);
+  context.editLog.recordWithdrawal(rejectedMutations);
   if (!needsNewReport) return typeReportText(context, draft);
   draft.loadText();
   await draft.moveToNewReport();

@@ -14,7 +14,7 @@ DEFAULT_MAX_BODY_BYTES = MEGABYTE
 class BodyLimitMiddleware:
     """Limits request bodies per path.
 
-    Starlette's middleware counts streamed bytes, but refuses an oversized Content-Length in plain
+    Starlette's middleware counts streamed bytes, but rejects an oversized Content-Length in plain
     text, which a device would retry forever. That case is answered here, in the error envelope.
     """
 

@@ -4,7 +4,7 @@ from faunaday.core.schemas import Conflict, ErrorResponse
 
 
 class ApiError(Exception):
-    """A refusal. `code` selects the app's user-facing text; `message` is for developers."""
+    """A rejection. `code` selects the app's user-facing text; `message` is for developers."""
 
     status_code: ClassVar[int]
 

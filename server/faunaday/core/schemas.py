@@ -42,7 +42,7 @@ class RecordRead(ApiModel):
 
 
 class Conflict(ApiModel):
-    """An existing record that a refused write collides with."""
+    """An existing record that a rejected write collides with."""
 
     id: UUID
     start: datetime

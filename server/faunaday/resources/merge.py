@@ -30,7 +30,7 @@ def merge_update(
     values = update.model_dump(exclude_unset=True, exclude={*RecordUpdate.model_fields, *exclude})
     for field_name, value in values.items():
         stored_value = getattr(record, field_name)
-        is_latest = claim_field(record, update, field_name)
+        is_latest = update_timestamp_if_newer(record, update, field_name)
         if value == stored_value:
             continue
         if is_latest:
@@ -41,13 +41,13 @@ def merge_update(
         if api_name not in update.base_values:
             continue
         if not is_latest:
-            save_losing_text(context, record, field_name=field_name, text=value)
+            create_text_conflict(context, record, field_name=field_name, text=value)
         elif (update.base_values[api_name] or "") != (stored_value or ""):
-            save_losing_text(context, record, field_name=field_name, text=stored_value)
+            create_text_conflict(context, record, field_name=field_name, text=stored_value)
     return previous_values
 
 
-def claim_field(record: SyncedRecord, update: RecordUpdate, field_name: str) -> bool:
+def update_timestamp_if_newer(record: SyncedRecord, update: RecordUpdate, field_name: str) -> bool:
     """Store the update's edit time for field_name, unless the record has a later one."""
     edited_at = clamp_to_now(update.field_timestamps.get(to_camel(field_name)))
     stored_timestamp = record.field_timestamps.get(field_name)
@@ -59,11 +59,11 @@ def claim_field(record: SyncedRecord, update: RecordUpdate, field_name: str) -> 
 
 def overwrite_field(record: SyncedRecord, field_name: str, value: object) -> None:
     """Set a field as of now, so that an older edit that is still queued on a device loses."""
-    claim_field(record, RecordUpdate(), field_name)
+    update_timestamp_if_newer(record, RecordUpdate(), field_name)
     setattr(record, field_name, value)
 
 
-def save_losing_text(
+def create_text_conflict(
     context: RequestContext, record: SyncedRecord, *, field_name: str, text: object
 ) -> None:
     """Keep text that lost to a concurrent edit, until a member dismisses it."""

@@ -34,7 +34,7 @@ def set_session_cookie(
 
 
 def check_origin(connection: HTTPConnection, settings: AppSettings) -> None:
-    """Refuse a form or a WebSocket from another site's page, which could carry our cookie."""
+    """Reject a form or a WebSocket from another site's page, which could carry our cookie."""
     public_url = urlsplit(settings.public_url)
     hosts = (public_url.netloc, connection.headers.get("host"))
     origin = connection.headers.get("origin")

@@ -56,7 +56,7 @@ class MessageListFrame(ApiModel):
 
 
 class RejectionFrame(ApiModel):
-    """Sent by the server when it refuses the page's last frame."""
+    """Sent by the server when it rejects the page's last frame."""
 
     type: Literal["rejection"] = "rejection"
     code: str

@@ -61,7 +61,7 @@ def test_foreign_id_in_a_body_is_not_found(scenario, reference):
 
 
 @pytest.mark.parametrize("reference", QUERY_LOOKUPS, ids=str)
-def test_foreign_id_in_a_query_is_refused(scenario, reference):
+def test_foreign_id_in_a_query_is_rejected(scenario, reference):
     response = send_id(scenario.team, reference, get_record_id(scenario.other_team, reference))
 
     assert get_error(response) == QUERY_ERRORS[reference.operation]

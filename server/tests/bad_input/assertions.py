@@ -2,7 +2,7 @@ from faunaday.core.schemas import ErrorResponse
 
 
 def assert_handled(response, *, is_page=False):
-    """The response is a success, or a refusal in the error envelope. A page may refuse in HTML."""
+    """The response is success, or a rejection in the error envelope. A page may reject in HTML."""
     assert response.status_code < 500, response.text
     is_html = response.headers.get("Content-Type", "").startswith("text/html")
     if response.is_error and not (is_page and is_html):

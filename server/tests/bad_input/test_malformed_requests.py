@@ -53,14 +53,14 @@ def test_bad_file_name_is_handled(send_modified_request, file_name):
 
 @pytest.mark.parametrize("operation", UPLOAD_OPERATIONS)
 @pytest.mark.parametrize("content", [b"", b"\x00", b"\xff\xd8\xff\xe0", b"PK\x03\x04"])
-def test_damaged_file_is_refused(send_modified_request, content):
+def test_damaged_file_is_rejected(send_modified_request, content):
     response = send_modified_request({("file", "content"): content})
 
     assert response.status_code in (415, 422)
 
 
 @pytest.mark.parametrize("operation", ["POST /clients", "POST /book/{slug}/details"])
-def test_body_over_one_megabyte_is_refused(send_modified_request):
+def test_body_over_one_megabyte_is_rejected(send_modified_request):
     response = send_modified_request({RAW_BODY: b" " * (1024 * 1024 + 1)})
 
     assert get_error(response) == (413, "content_too_large")
@@ -71,7 +71,7 @@ def test_body_over_one_megabyte_is_refused(send_modified_request):
     ("byte_range", "expected_status"),
     [("pages=1-2", 400), ("bytes=9-1", 400), ("bytes=a-b", 400), (f"bytes={2**64}-", 416)],
 )
-def test_bad_range_is_refused_in_the_envelope(send_modified_request, byte_range, expected_status):
+def test_bad_range_is_rejected_in_the_envelope(send_modified_request, byte_range, expected_status):
     response = send_modified_request({("header", "Range"): byte_range})
 
     assert response.status_code == expected_status

@@ -23,7 +23,7 @@ def build_extreme_value(schema, text, local_date):
 
 
 def store_extreme_values(team, text, local_date):
-    """A rule may refuse some of the values, such as an end before its start."""
+    """A rule may reject some of the values, such as an end before its start."""
     for field in EDITABLE_FIELDS:
         if (value := build_extreme_value(field.schema, text, local_date)) is not None:
             request = build_request(field.operation, team.values)

@@ -5,7 +5,7 @@ from tests.requests import get_error
 
 
 @pytest.mark.parametrize("capacity", [0, -1, 1001, 1.5, None])
-def test_invalid_capacity_is_refused(owner_client, box, capacity):
+def test_invalid_capacity_is_rejected(owner_client, box, capacity):
     assert owner_client.patch(f"/boxes/{box['id']}", json={"capacity": capacity}).status_code == 422
 
 

@@ -7,13 +7,13 @@ CHANGEOVER_DATES = {"plannedIn": build_instant(8, "15:00"), "plannedOut": build_
 LATER_DATES = {"plannedIn": build_instant(10, "09:00"), "plannedOut": build_instant(12, "10:00")}
 
 
-def test_second_stay_in_a_full_box_is_refused(create_stay, post_stay):
+def test_second_stay_in_a_full_box_is_rejected(create_stay, post_stay):
     create_stay()
 
     assert get_error(post_stay()) == (409, "box_capacity_exceeded")
 
 
-def test_refusal_names_the_stay_box_and_date(create_stay, post_stay):
+def test_rejection_names_the_stay_box_and_date(create_stay, post_stay):
     stay = create_stay()
 
     [conflict] = post_stay(**CHANGEOVER_DATES).json()["conflicts"]
@@ -48,7 +48,7 @@ def test_resent_reservation_does_not_conflict_with_itself(owner_client, build_st
     assert owner_client.post("/stays", **request).json() == stay
 
 
-def test_extension_into_another_reservation_is_refused(owner_client, create_stay):
+def test_extension_into_another_reservation_is_rejected(owner_client, create_stay):
     stay = create_stay()
     create_stay(**LATER_DATES)
 
@@ -57,7 +57,7 @@ def test_extension_into_another_reservation_is_refused(owner_client, create_stay
     assert get_error(response) == (409, "box_capacity_exceeded")
 
 
-def test_move_to_a_full_box_is_refused(owner_client, create_stay, create_box, box):
+def test_move_to_a_full_box_is_rejected(owner_client, create_stay, create_box, box):
     create_stay()
     stay = create_stay(boxId=create_box(name="Box 2")["id"])
 

@@ -15,7 +15,7 @@ def test_deletion_cancels_reserved_stays(owner_client, create_animal, create_sta
     assert owner_client.get(f"/stays/{stay['id']}").json()["status"] == "cancelled"
 
 
-def test_deletion_is_refused_while_checked_in(
+def test_deletion_is_rejected_while_checked_in(
     owner_client, create_animal, create_stay, path_template
 ):
     animal = create_animal()

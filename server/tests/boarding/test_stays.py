@@ -43,7 +43,7 @@ def test_check_out_is_never_before_check_in(owner_client, create_stay):
         (["cancel"], "check-in"),
     ],
 )
-def test_unspecified_transition_is_refused(owner_client, create_stay, earlier_commands, command):
+def test_unspecified_transition_is_rejected(owner_client, create_stay, earlier_commands, command):
     stay = create_stay()
     for earlier_command in earlier_commands:
         send_command(owner_client, stay, earlier_command)
@@ -95,7 +95,7 @@ def test_deleted_reservation_frees_its_box(owner_client, create_stay, post_stay)
         ({"plannedOut": "2028-05-06T08:00:00Z"}, "stay_too_long"),
     ],
 )
-def test_invalid_dates_are_refused(post_stay, fields, expected_code):
+def test_invalid_dates_are_rejected(post_stay, fields, expected_code):
     assert get_error(post_stay(**fields)) == (422, expected_code)
 
 

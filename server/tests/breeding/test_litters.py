@@ -16,7 +16,7 @@ def test_recording_the_birth_keeps_the_other_dates(owner_client, create_litter):
 
 
 @pytest.mark.parametrize("field_name", ["dueOn", "bornOn"])
-def test_date_before_the_mating_is_refused(owner_client, create_litter, field_name):
+def test_date_before_the_mating_is_rejected(owner_client, create_litter, field_name):
     litter = create_litter(matedOn="2027-03-01")
 
     response = owner_client.patch(f"/litters/{litter['id']}", json={field_name: "2027-02-28"})
@@ -31,7 +31,7 @@ def test_dam_cannot_be_removed(owner_client, create_litter):
     assert get_error(response) == (422, "invalid_input")
 
 
-def test_male_dam_is_refused(owner_client, create_own_animal):
+def test_male_dam_is_rejected(owner_client, create_own_animal):
     response = owner_client.post("/litters", json={"damId": create_own_animal(sex="m")["id"]})
 
     assert get_error(response) == (409, "parent_sex_mismatch")

@@ -20,7 +20,7 @@ def test_hand_over_lists_the_animal_under_its_buyer(owner_client, create_own_ani
     assert [(row["id"], row["handedOverOn"]) for row in animals] == [(animal["id"], "2027-05-04")]
 
 
-def test_hand_over_to_a_deleted_client_is_refused(owner_client, create_own_animal, create_client):
+def test_hand_over_to_a_deleted_client_is_rejected(owner_client, create_own_animal, create_client):
     animal, buyer = create_own_animal(), create_client()
     owner_client.delete(f"/clients/{buyer['id']}")
 

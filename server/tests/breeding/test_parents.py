@@ -28,7 +28,7 @@ def test_distant_descendant_cannot_be_a_sire(owner_client, create_own_animal):
     assert owner_client.get(f"/animals/{ancestor['id']}").json()["sireId"] is None
 
 
-def test_cycle_through_a_deleted_animal_is_refused(owner_client, create_own_animal):
+def test_cycle_through_a_deleted_animal_is_rejected(owner_client, create_own_animal):
     granddam = create_own_animal()
     dam = create_own_animal(damId=granddam["id"])
     animal = create_own_animal(damId=dam["id"])
@@ -63,7 +63,7 @@ def test_ancestor_may_occur_on_both_sides(owner_client, create_own_animal):
 
 
 @pytest.mark.parametrize(("parent_field", "sex"), [("damId", "m"), ("sireId", "f")])
-def test_parent_of_the_other_sex_is_refused(owner_client, create_own_animal, parent_field, sex):
+def test_parent_of_the_other_sex_is_rejected(owner_client, create_own_animal, parent_field, sex):
     parent = create_own_animal(sex=sex)
 
     response = patch_animal(owner_client, create_own_animal(), **{parent_field: parent["id"]})

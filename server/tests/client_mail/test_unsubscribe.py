@@ -32,5 +32,5 @@ def test_unsubscribe_header_holds_the_plain_link(reminder_message):
     assert f"List-Unsubscribe: <{url}>".encode() in reminder_message.as_bytes()
 
 
-def test_invalid_token_is_refused(anonymous_client):
+def test_invalid_token_is_rejected(anonymous_client):
     assert anonymous_client.post("/unsubscribe/invalid").status_code == 404

@@ -4,14 +4,14 @@ from tests.deployment.processes import create_salon
 
 
 @pytest.mark.parametrize("secret_key", ["", "too-short"])
-def test_serve_refuses_a_missing_or_short_secret_key(run_command, secret_key):
+def test_serve_rejects_a_missing_or_short_secret_key(run_command, secret_key):
     result = run_command("serve", FAUNADAY_SECRET_KEY=secret_key)
 
     assert result.exit_code == 1
     assert "FAUNADAY_SECRET_KEY" in result.output
 
 
-def test_serve_refuses_pending_migrations(run_command, tmp_path):
+def test_serve_rejects_pending_migrations(run_command, tmp_path):
     result = run_command(
         "serve", FAUNADAY_DATA_DIRECTORY=str(tmp_path / "new"), FAUNADAY_DATABASE_URL=""
     )

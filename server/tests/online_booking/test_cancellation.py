@@ -53,7 +53,7 @@ def test_earlier_offline_edit_does_not_undo_a_cancellation(
     assert get_appointment_status() == "cancelled"
 
 
-def test_link_with_a_wrong_signature_is_refused(anonymous_client, confirmed_booking):
+def test_link_with_a_wrong_signature_is_rejected(anonymous_client, confirmed_booking):
     unsigned_path = confirmed_booking["link_path"].rpartition(".")[0]
 
     assert anonymous_client.post(f"{unsigned_path}.{'A' * 43}/cancel").status_code == 404

@@ -104,7 +104,7 @@ def test_member_who_is_not_bookable_offers_no_slot(manager_client, create_appoin
     assert TEN_O_CLOCK not in list_slots()
 
 
-def test_treatment_that_is_not_bookable_is_refused(owner_client, treatment_type_ids, fetch_step):
+def test_treatment_that_is_not_bookable_is_rejected(owner_client, treatment_type_ids, fetch_step):
     owner_client.patch(
         f"/treatment-types/{treatment_type_ids['Bath']}", json={"isBookableOnline": False}
     )
@@ -112,7 +112,7 @@ def test_treatment_that_is_not_bookable_is_refused(owner_client, treatment_type_
     assert get_error(fetch_step("/slots", date="2027-05-04")) == (422, "invalid_input")
 
 
-def test_location_of_another_organisation_is_refused(fetch_step, other_owner_client):
+def test_location_of_another_organisation_is_rejected(fetch_step, other_owner_client):
     response = fetch_step("/slots", date="2027-05-04", locationId=other_owner_client.location_id)
 
     assert get_error(response) == (422, "invalid_input")
@@ -122,7 +122,7 @@ def test_location_of_another_organisation_is_refused(fetch_step, other_owner_cli
     "parameters",
     [{"date": "9999-12-31"}, {"treatmentTypeId": []}, {"treatmentTypeId": [str(uuid4())]}],
 )
-def test_invalid_slot_parameters_are_refused(fetch_step, parameters):
+def test_invalid_slot_parameters_are_rejected(fetch_step, parameters):
     response = fetch_step("/slots", **{"date": "2027-05-04", **parameters})
 
     assert get_error(response) == (422, "invalid_input")

@@ -32,7 +32,9 @@ def test_only_the_owner_is_emailed(owner_client, manager_client, submit_form, de
         pytest.param("1900-01-01T10:00:00+02:00", id="in the past"),
     ],
 )
-def test_start_that_is_not_listed_is_refused(set_bookable_hours, submit_form, list_requests, start):
+def test_start_that_is_not_listed_is_rejected(
+    set_bookable_hours, submit_form, list_requests, start
+):
     set_bookable_hours("09:00", "12:00")
 
     response = submit_form(treatment_names=["Bath", "Cut"], start=start)

@@ -23,7 +23,7 @@ def test_replay_answers_with_current_state(owner_client):
     assert response.headers["X-Sync-Version"] == update_response.headers["X-Sync-Version"]
 
 
-def test_refused_write_does_not_consume_its_key(owner_client):
+def test_rejected_write_does_not_consume_its_key(owner_client):
     owner_client.post("/clients", json={"firstName": ""}, headers=KEY_HEADER)
 
     response = owner_client.post("/clients", json={"firstName": "Ana"}, headers=KEY_HEADER)
@@ -31,7 +31,7 @@ def test_refused_write_does_not_consume_its_key(owner_client):
     assert response.json()["firstName"] == "Ana"
 
 
-def test_id_of_another_organisations_record_is_refused(other_owner_client, create_client):
+def test_id_of_another_organisations_record_is_rejected(other_owner_client, create_client):
     response = other_owner_client.post(
         "/clients", json={"id": create_client()["id"], "firstName": "Ana"}
     )

@@ -42,7 +42,7 @@ def replace_input(request, key_path, value):
 
 
 def send_request(http_client, request):
-    """Encodes the parts itself, because httpx refuses NaN and lone surrogates."""
+    """Encodes the parts itself, because httpx rejects NaN and lone surrogates."""
     method, path_template = request["operation"].split()
     path_parameters = {name: quote(value, "") for name, value in _encode_part(request, "path")}
     url = f"{path_template.format(**path_parameters)}?{urlencode(_encode_part(request, 'query'))}"

@@ -27,7 +27,7 @@ def test_replacing_items_moves_the_end(owner_client, create_appointment, treatme
     assert response.json()["end"] == "2027-05-04T09:30:00Z"
 
 
-def test_overlap_is_refused_with_the_conflicts(
+def test_overlap_is_rejected_with_the_conflicts(
     operator_client, create_appointment, build_appointment_body
 ):
     existing_appointment = create_appointment()
@@ -91,7 +91,7 @@ def test_undoing_a_cancellation_checks_overlap(owner_client, create_appointment)
     assert get_error(response) == (409, "appointment_overlap")
 
 
-def test_refused_move_leaves_the_appointment_unchanged(owner_client, create_appointment):
+def test_rejected_move_leaves_the_appointment_unchanged(owner_client, create_appointment):
     create_appointment()
     appointment = create_appointment(start="2027-05-04T12:00:00Z")
 

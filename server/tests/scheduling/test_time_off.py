@@ -38,7 +38,7 @@ def test_operator_cannot_close_a_location(operator_client):
     assert get_error(response) == (403, "permission_denied")
 
 
-def test_end_before_start_is_refused(owner_client):
+def test_end_before_start_is_rejected(owner_client):
     time_off = post_record(owner_client, "/time-off", staffUserId=owner_client.user_id, **WHOLE_DAY)
 
     response = owner_client.patch(

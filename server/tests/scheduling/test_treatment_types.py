@@ -17,7 +17,7 @@ def test_deleting_an_unused_type_deletes_it(owner_client, treatment_type_ids):
 
 
 @pytest.mark.parametrize("minutes", [4, 601])
-def test_default_minutes_outside_the_limits_are_refused(owner_client, minutes):
+def test_default_minutes_outside_the_limits_are_rejected(owner_client, minutes):
     response = owner_client.post(
         "/treatment-types", json={"name": "Trim", "colorHex": "#1A8FA1", "defaultMinutes": minutes}
     )

@@ -62,7 +62,7 @@ def test_signing_out_of_the_app_closes_the_chat(user_client, user_socket):
     assert receive_close_code(user_socket) == 4401
 
 
-def test_socket_from_another_origin_is_refused(user_browser, conversation_id):
+def test_socket_from_another_origin_is_rejected(user_browser, conversation_id):
     user_browser.headers["Origin"] = "https://other.example.com"
 
     with (
@@ -93,7 +93,7 @@ def test_user_who_is_no_agent_cannot_sign_in(create_browser, user_client):
     assert create_browser().submit_sign_in(user_client.email).status_code == 403
 
 
-def test_wrong_password_is_refused(create_browser, agent_client):
+def test_wrong_password_is_rejected(create_browser, agent_client):
     assert create_browser().submit_sign_in(agent_client.email, "wrong").status_code == 401
 
 
@@ -105,7 +105,7 @@ def test_sign_in_is_rate_limited(create_browser, agent_client):
     assert browser.submit_sign_in(agent_client.email).status_code == 429
 
 
-def test_sign_in_from_another_origin_is_refused(create_browser, agent_client):
+def test_sign_in_from_another_origin_is_rejected(create_browser, agent_client):
     browser = create_browser()
     browser.headers["Origin"] = "https://other.example.com"
 

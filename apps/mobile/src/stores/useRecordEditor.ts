@@ -10,10 +10,10 @@ export interface RecordEditor<C extends CollectionName> {
   recordId: string;
   /** The record as it was when the form opened. Undefined when saving has to create it. */
   savedRecord?: RecordOf<C>;
-  /** What the form starts with: savedRecord, plus any input that the server refused. */
+  /** What the form starts with: savedRecord, plus any input that the server rejected. */
   initialRecord?: RecordOf<C>;
   isNotFound: boolean;
-  /** Queues mutation, in place of the record's refused change if there is one, then the others. */
+  /** Queues mutation, in place of the record's rejected change if there is one, then the others. */
   saveMutation(
     mutation: Mutation | undefined,
     ...otherMutations: (Mutation | undefined)[]

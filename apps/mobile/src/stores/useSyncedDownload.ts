@@ -9,7 +9,7 @@ import { useIsOffline, useWorkspace } from "./workspace";
 interface SyncedDownloadOptions {
   /** Also waits for pending media, for a file that prints photos. */
   needsUploads?: boolean;
-  /** The download is refused while a change to one of these records stays in the queue. */
+  /** The download is rejected while a change to one of these records stays in the queue. */
   recordIds?: readonly string[];
 }
 

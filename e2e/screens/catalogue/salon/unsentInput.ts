@@ -9,7 +9,7 @@ async function saveClient(page) {
   await getButton(page, "Save").click();
 }
 
-async function saveRefusedClient(page) {
+async function saveRejectedClient(page) {
   await page.route("/clients", (route) =>
     route.fulfill({ status: 403, json: { code: "permission_denied", message: "" } }),
   );
@@ -68,15 +68,15 @@ export const unsentInputScenes: Scene[] = [
     expectedText: "Sign out?",
   },
   {
-    name: "sync-refused",
+    name: "sync-rejected",
     path: "/clients/new",
-    interact: saveRefusedClient,
+    interact: saveRejectedClient,
     buttons: ["Go back", "Sync: Needs attention"],
   },
   {
     name: "sync-discard",
     path: "/clients/new",
-    interact: saveRefusedClient,
+    interact: saveRejectedClient,
     buttons: ["Go back", "Sync: Needs attention", "Discard"],
   },
 ];

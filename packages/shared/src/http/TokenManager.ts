@@ -35,21 +35,21 @@ export class TokenManager implements AccessTokenSource {
     return isFresh ? accessToken : this.refreshAccessToken(accessToken);
   }
 
-  refreshAccessToken(refusedToken: string): Promise<string> {
-    this.pendingRefresh ??= this.requestNewToken(refusedToken).finally(() => {
+  refreshAccessToken(rejectedToken: string): Promise<string> {
+    this.pendingRefresh ??= this.requestNewToken(rejectedToken).finally(() => {
       this.pendingRefresh = undefined;
     });
     return this.pendingRefresh;
   }
 
-  private async requestNewToken(refusedToken: string): Promise<string> {
+  private async requestNewToken(rejectedToken: string): Promise<string> {
     const { accessToken, refreshToken } = await this.readOwnCredentials();
-    if (accessToken !== refusedToken) return accessToken;
+    if (accessToken !== rejectedToken) return accessToken;
 
     const credentials = await refreshTokens(this.options.anonymousHttp, { refreshToken }).catch(
       (error: unknown) => {
         if (error instanceof ApiError && error.status === 401) return null;
-        // The caller must not mistake this failure for a refusal of its own request.
+        // The caller must not mistake this failure for a rejection of its own request.
         throw new NetworkError("Token refresh failed", { cause: error });
       },
     );

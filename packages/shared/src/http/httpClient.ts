@@ -16,7 +16,7 @@ export interface AccessTokenSource {
   getAccessToken(): Promise<string>;
   /** Returns a token that has most of its lifetime left. */
   getFreshAccessToken(): Promise<string>;
-  refreshAccessToken(refusedToken: string): Promise<string>;
+  refreshAccessToken(rejectedToken: string): Promise<string>;
 }
 
 export interface ServerConnection {
@@ -64,8 +64,8 @@ function addTokenInterceptors(client: AxiosInstance, tokens: AccessTokenSource):
   const retryClient = createAxios();
   client.interceptors.response.use(undefined, async (error: unknown) => {
     if (!isAxiosError(error) || error.response?.status !== 401 || !error.config) throw error;
-    const refusedToken = String(error.config.headers.Authorization).replace("Bearer ", "");
-    error.config.headers.Authorization = `Bearer ${await tokens.refreshAccessToken(refusedToken)}`;
+    const rejectedToken = String(error.config.headers.Authorization).replace("Bearer ", "");
+    error.config.headers.Authorization = `Bearer ${await tokens.refreshAccessToken(rejectedToken)}`;
     return retryClient.request(error.config);
   });
 }

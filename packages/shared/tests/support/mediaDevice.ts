@@ -10,8 +10,8 @@ const getToken = async () => "token";
 /** A workspace on memory storage, with a fake server that keeps media records and nothing else. */
 export class MediaDevice {
   isOnline = true;
-  /** When set, the server refuses every mutation with this code. */
-  refusalCode;
+  /** When set, the server rejects every mutation with this code. */
+  rejectionCode;
   serverMediaById = new Map();
   syncVersion = 0;
   requestPaths = [];
@@ -72,8 +72,8 @@ export class MediaDevice {
     if (!this.isOnline) throw new AxiosError("Network Error");
     this.requestPaths.push(config.url);
     if (config.url === "/sync/changes") return { status: 200, data: this.buildFeedPage(), config };
-    if (this.refusalCode) {
-      const response = { status: 409, data: { code: this.refusalCode, message: "Refused" } };
+    if (this.rejectionCode) {
+      const response = { status: 409, data: { code: this.rejectionCode, message: "Rejected" } };
       throw new AxiosError("Request failed", undefined, config, undefined, response);
     }
     if (config.url === "/media/pending")

@@ -18,7 +18,7 @@ MAX_CONFLICT_COUNT = 20
 
 
 def check_schedule(context: RequestContext, stay: Stay, *, saved_stay: Stay | None) -> None:
-    """Refuse the kind, dates or box of stay. saved_stay holds its values before an edit."""
+    """Reject the kind, dates or box of stay. saved_stay holds its values before an edit."""
     box = get_active_record(context, Box, stay.box_id)
     if not box.active and (saved_stay is None or saved_stay.box_id != box.id):
         raise ConflictError("box_inactive", f"box_id={box.id} has active=false")

@@ -13,7 +13,7 @@ from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.location import Location
 from faunaday.models.plan_session import PlanSession
 from faunaday.models.treatment_plan import TreatmentPlan
-from faunaday.resources.merge import claim_field
+from faunaday.resources.merge import update_timestamp_if_newer
 
 _SELECT_LINKED_SESSIONS = select(PlanSession).filter_by(
     org_id=bindparam("org_id"), appointment_id=bindparam("appointment_id"), deleted_at=None
@@ -46,6 +46,6 @@ def get_appointment_date(db_session: Session, appointment: Appointment) -> date:
 def _claim_done_field(session: PlanSession, appointment: Appointment) -> bool:
     """A status change counts as an edit of session.done that was made at the same time."""
     edited_at = datetime.fromisoformat(appointment.field_timestamps["status"])
-    return claim_field(
+    return update_timestamp_if_newer(
         session, RecordUpdate.model_construct(field_timestamps={"done": edited_at}), "done"
     )

@@ -19,7 +19,7 @@ from faunaday.models.media import Media
 from faunaday.models.visit_report import VisitReport
 from faunaday.records.animals.link_checks import check_same_animal
 from faunaday.records.media.deletion import mark_media_deleted
-from faunaday.resources.merge import merge_update, save_losing_text
+from faunaday.resources.merge import create_text_conflict, merge_update
 from faunaday.resources.records import add_record, get_active_record, get_record, mark_deleted
 from faunaday.scheduling.appointments.schemas import AppointmentUpdate
 
@@ -77,7 +77,7 @@ def _apply_signed_text(
         signed_text = getattr(signature, field_name)
         base_text = signature.base_values.get(field_name, stored_text)
         if stored_text not in (signed_text, base_text):
-            save_losing_text(context, report, field_name=field_name, text=stored_text)
+            create_text_conflict(context, report, field_name=field_name, text=stored_text)
         setattr(report, field_name, signed_text)
 
 

@@ -23,7 +23,7 @@ _ZIP_MEDIA_TYPE = "application/zip"
 
 
 async def authorise_export(caller: CurrentCaller, database: AppDatabase) -> str:
-    """Return the organisation's name. A refusal has to precede the first byte of the response."""
+    """Return the organisation's name. A rejection has to precede the first byte of the response."""
 
     def record_attempt() -> str:
         with open_write_context(database, caller, OWNER_ACCESS) as context:

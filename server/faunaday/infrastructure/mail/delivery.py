@@ -25,7 +25,7 @@ def deliver_pending_mail(database: Database, mail_sender: MailSender) -> None:
         try:
             mail_sender.send_message(_build_email_message(outbox_message))
         except PermanentDeliveryError:
-            logger.warning("message_id=%s was refused permanently", outbox_message.id)
+            logger.warning("message_id=%s was rejected permanently", outbox_message.id)
         except OSError as error:
             logger.warning(
                 "Delivery of message_id=%s failed: %s", outbox_message.id, type(error).__name__

@@ -16,7 +16,7 @@ TIMEOUT_SECONDS = 20
 
 
 class PermanentDeliveryError(OSError):
-    """The server refused this message or its recipient, and would refuse a retry too."""
+    """The server rejected this message or its recipient, and would reject a retry too."""
 
 
 @dataclass(frozen=True)
@@ -27,7 +27,7 @@ class SmtpSender:
     def send_message(self, message: EmailMessage) -> None:
         """Raises PermanentDeliveryError if a retry cannot succeed, and otherwise any OSError.
 
-        A refused login or sender is a fault of the configuration, so it counts as temporary.
+        A rejected login or sender is a fault of the configuration, so it counts as temporary.
         """
         del message["From"]
         message["From"] = self.from_address

@@ -3,7 +3,7 @@
 smtps://user:password@host      TLS from the first byte; the default port is 465
 smtp://user:password@host       STARTTLS is required; the default port is 587
 smtp://localhost:25             a loopback host is not encrypted, unless ?starttls=true
-smtp://relay:25?starttls=false  a trusted relay without encryption; credentials are refused
+smtp://relay:25?starttls=false  a trusted relay without encryption; credentials are rejected
 """
 
 import ipaddress

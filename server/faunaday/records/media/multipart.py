@@ -25,7 +25,7 @@ class Upload(NamedTuple):
 
 
 class MediaFormParser(MultiPartParser):
-    """Stops reading as soon as the file's type is refused or its kind's limit is passed."""
+    """Stops reading as soon as the file's type is rejected or its kind's limit is passed."""
 
     def __init__(self, request: Request) -> None:
         super().__init__(

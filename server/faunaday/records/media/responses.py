@@ -5,10 +5,10 @@ from starlette.types import Message, Receive, Scope, Send
 
 
 class MediaFileResponse(FileResponse):
-    """Refuses a bad Range header in the error envelope, where FileResponse uses plain text."""
+    """Rejects a bad Range header in the error envelope, where FileResponse uses plain text."""
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_unless_refused(message: Message) -> None:
+        async def send_unless_rejected(message: Message) -> None:
             if message["type"] == "http.response.start" and message["status"] >= 400:
                 content_range = Headers(raw=message["headers"]).get("Content-Range")
                 raise HTTPException(
@@ -18,4 +18,4 @@ class MediaFileResponse(FileResponse):
                 )
             await send(message)
 
-        await super().__call__(scope, receive, send_unless_refused)
+        await super().__call__(scope, receive, send_unless_rejected)

@@ -14,7 +14,7 @@ from faunaday.resources.idempotency import ReplayedWriteError, complete_write
 
 
 def authorise_upload(database: Database, caller: Caller) -> None:
-    """Refuse a caller without access before any of the body is read."""
+    """Reject a caller without access before any of the body is read."""
     with open_read_context(database, caller, CALENDAR_ACCESS):
         pass
 

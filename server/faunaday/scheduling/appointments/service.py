@@ -14,7 +14,7 @@ from faunaday.models.appointment import (
 )
 from faunaday.models.location import Location
 from faunaday.models.treatment_type import TreatmentType
-from faunaday.resources.merge import claim_field, merge_update
+from faunaday.resources.merge import merge_update, update_timestamp_if_newer
 from faunaday.resources.records import add_record, get_active_record, get_record
 from faunaday.scheduling.appointments.rules import calculate_end
 from faunaday.scheduling.appointments.schedule_checks import check_schedule
@@ -62,7 +62,7 @@ def _merge_appointment(
     """As merge_update, with items as one field."""
     stored_items = [AppointmentItemInput.model_validate(item) for item in appointment.items]
     previous_values = merge_update(context, appointment, update, exclude={"items", "allow_overlap"})
-    has_latest_items = "items" in update.model_fields_set and claim_field(
+    has_latest_items = "items" in update.model_fields_set and update_timestamp_if_newer(
         appointment, update, "items"
     )
     if has_latest_items and update.items != stored_items:

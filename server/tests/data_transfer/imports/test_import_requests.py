@@ -26,7 +26,7 @@ def test_manager_imports_clients_and_animals(manager_client):
 
 
 @pytest.mark.parametrize("path", ["/imports", "/imports/preview"])
-def test_operator_is_refused_before_the_body_is_parsed(operator_client, path):
+def test_operator_is_rejected_before_the_body_is_parsed(operator_client, path):
     response = operator_client.post(
         path, content=b"malformed", headers={"Content-Type": "multipart/form-data"}
     )
@@ -34,7 +34,7 @@ def test_operator_is_refused_before_the_body_is_parsed(operator_client, path):
     assert get_error(response) == (403, "permission_denied")
 
 
-def test_malformed_multipart_body_is_refused(owner_client):
+def test_malformed_multipart_body_is_rejected(owner_client):
     headers = {"Content-Type": "multipart/form-data; boundary=a"}
 
     assert owner_client.post("/imports", content=b"malformed", headers=headers).status_code == 400
@@ -102,14 +102,14 @@ def test_preview_asks_with_an_example(owner_client):
         pytest.param(b"a" * (MAX_FILE_BYTES + 1), (413, "content_too_large"), id="bytes"),
     ],
 )
-def test_refused_file_stores_nothing(owner_client, content, expected_error):
+def test_rejected_file_stores_nothing(owner_client, content, expected_error):
     response = post_import(owner_client, content)
 
     assert get_error(response) == expected_error
     assert count_records(owner_client) == (0, 0)
 
 
-def test_unclosed_quote_is_refused_with_its_row(owner_client):
+def test_unclosed_quote_is_rejected_with_its_row(owner_client):
     response = post_import(owner_client, b'Name,Notes\nAna,fine\nTom,"late\nOwen,fine\n')
 
     assert get_error(response) == (422, "malformed_row")
@@ -147,5 +147,5 @@ def test_column_mapping_overrides_the_recognised_fields(owner_client):
         {"columnMapping": '{"99": "phone"}'},
     ],
 )
-def test_invalid_option_is_refused(owner_client, options):
+def test_invalid_option_is_rejected(owner_client, options):
     assert get_error(post_import(owner_client, CLEAN_SAMPLE, **options)) == (422, "invalid_input")

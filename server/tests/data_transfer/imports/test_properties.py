@@ -34,7 +34,7 @@ DATE_FORMATS = [
     ("%d.%m.%y", "dmy"),
     ("%m/%d/%Y", "mdy"),
 ]
-REFUSAL_CODES = {
+REJECTION_CODES = {
     "damaged_workbook",
     "empty_spreadsheet",
     "malformed_row",
@@ -112,11 +112,11 @@ def apply_edits(content, edits):
     return content
 
 
-def assert_refused_or_valid(content):
+def assert_rejected_or_valid(content):
     try:
         parsed_file = parse_content(content)
     except ApiError as error:
-        assert error.body.code in REFUSAL_CODES  # noqa: PT017 (either outcome is acceptable)
+        assert error.body.code in REJECTION_CODES  # noqa: PT017 (either outcome is acceptable)
         return
     for schema, drafts in (ClientCreate, parsed_file.clients), (AnimalCreate, parsed_file.animals):
         for draft in drafts:
@@ -146,8 +146,8 @@ def test_random_clients_in_a_random_style_are_read_back(expected_clients, style)
 
 @seeded
 @given(st.sampled_from([read_sample("clean.csv"), CLEAN_WORKBOOK]), byte_edits)
-def test_damaged_file_is_refused_or_gives_valid_records(content, edits):
-    assert_refused_or_valid(apply_edits(content, edits))
+def test_damaged_file_is_rejected_or_gives_valid_records(content, edits):
+    assert_rejected_or_valid(apply_edits(content, edits))
 
 
 @seeded
@@ -155,11 +155,13 @@ def test_damaged_file_is_refused_or_gives_valid_records(content, edits):
     st.sampled_from([SHEET_PATH, "xl/styles.xml", "xl/workbook.xml", "xl/_rels/workbook.xml.rels"]),
     byte_edits,
 )
-def test_damaged_workbook_part_is_refused_or_gives_valid_records(path, edits):
-    assert_refused_or_valid(edit_zip_entry(CLEAN_WORKBOOK, path, partial(apply_edits, edits=edits)))
+def test_damaged_workbook_part_is_rejected_or_gives_valid_records(path, edits):
+    assert_rejected_or_valid(
+        edit_zip_entry(CLEAN_WORKBOOK, path, partial(apply_edits, edits=edits))
+    )
 
 
 @seeded
 @given(st.lists(st.text() | st.text("0123456789.,/-e+ kg"), min_size=12, max_size=12))
 def test_arbitrary_cells_give_records_that_the_api_accepts(cells):
-    assert_refused_or_valid(write_csv([*CLEAN_ROWS, cells]))
+    assert_rejected_or_valid(write_csv([*CLEAN_ROWS, cells]))

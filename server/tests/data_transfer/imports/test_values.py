@@ -113,7 +113,7 @@ def test_placeholder_is_an_empty_value():
 
 
 @pytest.mark.parametrize("text", ["ana@", "ana@example", "ana@-example.com", "a..b@example.com"])
-def test_email_that_the_api_refuses_is_kept_in_the_notes(text):
+def test_email_that_the_api_rejects_is_kept_in_the_notes(text):
     clients = parse_rows(["Name", "Email"], ["Ana Rossi", text]).clients
 
     assert list_values(clients, "email") == [None]

@@ -102,7 +102,7 @@ def test_shared_string_is_read_from_its_formatted_runs():
     ],
     ids=["unpacked size", "DTD", "truncated", "distant column"],
 )
-def test_invalid_sheet_is_refused(edit_sheet, expected_code):
+def test_invalid_sheet_is_rejected(edit_sheet, expected_code):
     content = edit_zip_entry(write_xlsx(ROWS), SHEET_PATH, edit_sheet)
 
     with pytest.raises(ApiError) as error:

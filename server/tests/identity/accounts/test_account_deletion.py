@@ -42,7 +42,7 @@ def test_deletion_frees_the_email(anonymous_client, operator_client):
     assert anonymous_client.post("/auth/signup", json=body).status_code == 201
 
 
-def test_wrong_password_is_refused(owner_client):
+def test_wrong_password_is_rejected(owner_client):
     assert get_error(delete_account(owner_client, "wrong")) == (422, "wrong_password")
 
 
@@ -75,7 +75,7 @@ def test_deletion_outcome_in_a_team_depends_on_the_role(owner_client, operator_c
     assert fetch_deletion_outcomes(operator_client) == ["leave"]
 
 
-def test_only_owner_of_a_team_is_refused(owner_client, create_member_client):
+def test_only_owner_of_a_team_is_rejected(owner_client, create_member_client):
     create_member_client("manager")
 
     assert get_error(delete_account(owner_client)) == (409, "last_owner")

@@ -52,5 +52,5 @@ def test_revoked_member_cannot_change_their_name_in_history(owner_client, operat
 
 
 @pytest.mark.parametrize("body", [{"displayName": " "}, {"displayName": None}, {"theme": "blue"}])
-def test_invalid_profile_is_refused(owner_client, body):
+def test_invalid_profile_is_rejected(owner_client, body):
     assert get_error(owner_client.patch("/me", json=body)) == (422, "invalid_input")

@@ -65,7 +65,7 @@ def test_code_expires_after_an_hour(anonymous_client, reset_code, time_machine):
     assert get_error(post_confirmation(anonymous_client, reset_code)) == (422, "invalid_reset_code")
 
 
-def test_refused_password_does_not_use_the_code(anonymous_client, reset_code):
+def test_rejected_password_does_not_use_the_code(anonymous_client, reset_code):
     post_confirmation(anonymous_client, reset_code, password="short")
 
     assert post_confirmation(anonymous_client, reset_code).status_code == 200

@@ -24,14 +24,14 @@ def test_wrong_password_and_unknown_email_get_the_same_answer(anonymous_client, 
     assert wrong_password_response.json() == unknown_email_response.json()
 
 
-def test_signup_refuses_a_registered_email(anonymous_client, create_user_client):
+def test_signup_rejects_a_registered_email(anonymous_client, create_user_client):
     body = {"email": create_user_client().email.upper(), "password": PASSWORD, "displayName": "Ana"}
 
     assert get_error(anonymous_client.post("/auth/signup", json=body)) == (409, "email_taken")
 
 
 @pytest.mark.parametrize("password", ["short", "é" * 40])
-def test_signup_refuses_a_password_outside_the_length_limits(anonymous_client, password):
+def test_signup_rejects_a_password_outside_the_length_limits(anonymous_client, password):
     response = anonymous_client.post(
         "/auth/signup",
         json={"email": "ana@example.com", "password": password, "displayName": "Ana"},

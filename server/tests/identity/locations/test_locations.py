@@ -13,7 +13,7 @@ def test_hours_are_replaced_as_a_whole(owner_client):
     assert response.json()["rules"] == owner_client.get(path).json()["rules"] == [OPENING_RULE]
 
 
-def test_bookable_hours_outside_opening_hours_are_refused(owner_client):
+def test_bookable_hours_outside_opening_hours_are_rejected(owner_client):
     rules = [OPENING_RULE, {**OPENING_RULE, "kind": "bookable", "from": "08:00"}]
 
     response = owner_client.put(
@@ -24,7 +24,7 @@ def test_bookable_hours_outside_opening_hours_are_refused(owner_client):
 
 
 @pytest.mark.parametrize("timezone", ["Europe/Atlantis", "Factory", "localtime"])
-def test_unknown_time_zone_is_refused(owner_client, timezone):
+def test_unknown_time_zone_is_rejected(owner_client, timezone):
     response = owner_client.post("/locations", json={"name": "Yard", "timezone": timezone})
 
     assert list(response.json()["fieldErrors"]) == ["timezone"]

@@ -144,7 +144,7 @@ def test_job_deletes_only_expired_invites(app_database, create_invite, time_mach
         assert db_session.scalars(select(Invite.email)).all() == ["pending@example.com"]
 
 
-def test_module_permission_without_calendar_is_refused(owner_client):
+def test_module_permission_without_calendar_is_rejected(owner_client):
     body = {"email": "tom@example.com", "role": "operator", "permissions": ["clinic"]}
 
     assert get_error(owner_client.post("/invites", json=body)) == (422, "invalid_input")

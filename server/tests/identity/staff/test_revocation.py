@@ -19,7 +19,7 @@ def fetch_staff_user_id(http_client, appointment):
     return http_client.get(f"/appointments/{appointment['id']}").json()["staffUserId"]
 
 
-def test_revoked_member_is_refused_on_the_next_request(owner_client, operator_client):
+def test_revoked_member_is_rejected_on_the_next_request(owner_client, operator_client):
     post_revocation(owner_client, operator_client)
 
     assert get_error(operator_client.get("/sync/changes")) == (403, "membership_revoked")
@@ -88,7 +88,7 @@ def test_reassigning_is_optional(owner_client, operator_client, create_appointme
     assert fetch_staff_user_id(owner_client, appointment) == operator_client.user_id
 
 
-def test_reassigning_to_another_organisation_is_refused(
+def test_reassigning_to_another_organisation_is_rejected(
     owner_client, operator_client, other_owner_client
 ):
     response = post_revocation(
@@ -98,7 +98,7 @@ def test_reassigning_to_another_organisation_is_refused(
     assert get_error(response) == (404, "not_found")
 
 
-def test_reassigning_to_the_revoked_member_is_refused(owner_client, operator_client):
+def test_reassigning_to_the_revoked_member_is_rejected(owner_client, operator_client):
     response = post_revocation(
         owner_client, operator_client, reassignToUserId=operator_client.user_id
     )

@@ -26,7 +26,7 @@ def test_removed_permission_applies_to_the_next_request(owner_client, operator_c
     assert get_error(operator_client.get("/clients")) == (403, "permission_denied")
 
 
-def test_module_permission_without_calendar_is_refused(owner_client, operator_client):
+def test_module_permission_without_calendar_is_rejected(owner_client, operator_client):
     response = patch_membership(owner_client, operator_client, permissions=["boarding"])
 
     assert get_error(response) == (422, "invalid_input")

@@ -49,7 +49,7 @@ def test_credentials_are_percent_decoded():
         "smtp://maya:s3cret@mail.example.com?starttls=false",
     ],
 )
-def test_invalid_url_is_refused_without_quoting_the_password(smtp_url):
+def test_invalid_url_is_rejected_without_quoting_the_password(smtp_url):
     with pytest.raises(ValueError, match="FAUNADAY_SMTP_URL") as error:
         parse_smtp_url(smtp_url)
 
@@ -73,6 +73,6 @@ def test_sender_address_is_parsed(create_sender, mail_from, expected_header):
 
 
 @pytest.mark.parametrize("mail_from", ["Faunaday", "hello@", "a@example.com, b@example.com"])
-def test_invalid_sender_address_is_refused(create_sender, mail_from):
+def test_invalid_sender_address_is_rejected(create_sender, mail_from):
     with pytest.raises(ValueError, match="FAUNADAY_MAIL_FROM"):
         create_sender(mail_from)

@@ -71,8 +71,8 @@ def test_sender_adds_from_and_message_id(smtp_server):
         ("MAIL", 550, False),
     ],
 )
-def test_refusal_is_classified(smtp_server, command, reply_code, is_permanent):
-    smtp_server.replies[command] = f"{reply_code} Refused"
+def test_rejection_is_classified(smtp_server, command, reply_code, is_permanent):
+    smtp_server.replies[command] = f"{reply_code} Rejected"
 
     with pytest.raises(OSError, match=str(reply_code)) as error:
         send_message(f"smtp://127.0.0.1:{smtp_server.port}")
@@ -80,7 +80,7 @@ def test_refusal_is_classified(smtp_server, command, reply_code, is_permanent):
     assert isinstance(error.value, PermanentDeliveryError) == is_permanent
 
 
-def test_unicode_recipient_is_permanently_refused_without_smtputf8(smtp_server):
+def test_unicode_recipient_is_permanently_rejected_without_smtputf8(smtp_server):
     with pytest.raises(PermanentDeliveryError):
         send_message(f"smtp://127.0.0.1:{smtp_server.port}", recipient="łucja@example.com")
 

@@ -43,7 +43,7 @@ def test_blank_optional_field_is_stored_as_null(create_client):
     assert create_client(email=" ")["email"] is None
 
 
-def test_oversized_body_is_refused_in_the_error_envelope(owner_client):
+def test_oversized_body_is_rejected_in_the_error_envelope(owner_client):
     response = owner_client.post("/clients", json={"firstName": "a" * 2_000_000})
 
     assert get_error(response) == (413, "content_too_large")

@@ -52,7 +52,7 @@ def test_edit_made_offline_loses_to_a_later_entry(owner_client, animal, create_w
 
 
 @pytest.mark.parametrize("weight_kg", [0, -1, 5001, None, "heavy"])
-def test_invalid_weight_is_refused(weight_kg, owner_client, weight_entry_body):
+def test_invalid_weight_is_rejected(weight_kg, owner_client, weight_entry_body):
     response = owner_client.post(
         "/weight-entries", json={**weight_entry_body, "weightKg": weight_kg}
     )

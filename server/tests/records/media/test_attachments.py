@@ -82,13 +82,13 @@ def test_report_link_is_fixed_at_creation(owner_client, upload_media, report_lin
     assert response.json()["visitReportId"] == report_links["visitReportId"]
 
 
-def test_signed_report_refuses_new_upload(owner_client, report_links, sign_linked_report):
+def test_signed_report_rejects_new_upload(owner_client, report_links, sign_linked_report):
     sign_linked_report()
 
     assert get_error(post_file(owner_client, create_photo(), **report_links)) == REPORT_SIGNED
 
 
-def test_signed_report_refuses_pending_record(owner_client, report_links, sign_linked_report):
+def test_signed_report_rejects_pending_record(owner_client, report_links, sign_linked_report):
     sign_linked_report()
     body = {"mimeType": "image/jpeg", "sizeBytes": 1000, **report_links}
 

@@ -68,7 +68,7 @@ def test_reading_stops_at_unsupported_type(stream_upload, animal_id):
     assert stream_upload(chunks) == (415, 2)
 
 
-def test_non_member_is_refused_before_body_is_read(stream_upload, other_owner_client):
+def test_non_member_is_rejected_before_body_is_read(stream_upload, other_owner_client):
     assert stream_upload([PADDING_CHUNK], org_id=other_owner_client.org_id) == (403, 0)
 
 
@@ -84,7 +84,7 @@ def test_file_at_exact_limit_is_accepted(upload_media):
     assert upload_media(PDF_BYTES.ljust(25 * MEGABYTE))["sizeBytes"] == 25 * MEGABYTE
 
 
-def test_pending_record_over_limit_is_refused(owner_client, animal_id):
+def test_pending_record_over_limit_is_rejected(owner_client, animal_id):
     body = {"animalId": animal_id, "mimeType": "image/jpeg", "sizeBytes": 25 * MEGABYTE + 1}
 
     assert get_error(owner_client.post("/media/pending", json=body)) == (413, "content_too_large")

@@ -61,7 +61,7 @@ def test_sixteen_bit_image_keeps_its_brightness(upload_media, fetch_image):
     assert fetch_image(media).getpixel((5, 5)) == (128, 128, 128)
 
 
-def test_image_with_too_many_pixels_is_refused(owner_client, animal_id):
+def test_image_with_too_many_pixels_is_rejected(owner_client, animal_id):
     content = encode_image(Image.new("1", (8000, 8000)), "PNG")
 
     response = post_file(owner_client, content, animalId=animal_id)

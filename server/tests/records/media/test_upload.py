@@ -43,7 +43,7 @@ def test_type_comes_from_bytes(upload_media, content, expected):
     [b'<svg xmlns="http://www.w3.org/2000/svg"/>', b"<html></html>", b"", create_photo()[:700]],
     ids=["svg", "html", "empty", "truncated"],
 )
-def test_unsupported_file_is_refused(owner_client, animal_id, list_stored_files, content):
+def test_unsupported_file_is_rejected(owner_client, animal_id, list_stored_files, content):
     response = post_file(owner_client, content, animalId=animal_id)
 
     assert get_error(response) == (415, "unsupported_media_type")
@@ -91,7 +91,7 @@ def test_upload_does_not_restore_deleted_record(owner_client, create_pending_med
     assert get_error(response) == (409, "record_deleted")
 
 
-def test_refused_upload_leaves_no_file(owner_client, list_stored_files):
+def test_rejected_upload_leaves_no_file(owner_client, list_stored_files):
     response = post_file(owner_client, create_photo(), animalId=str(uuid4()))
 
     assert response.status_code == 404

@@ -12,7 +12,7 @@ import { useToday } from "@/stores/clock";
 import { useRuntime } from "@/stores/runtime";
 
 import { Field } from "./Field";
-import { PickerFace } from "./PickerFace";
+import { PickerValueDisplay } from "./PickerValueDisplay";
 import type { ControlledFieldProps } from "./useSchemaForm";
 import { IconButton } from "../ui/IconButton";
 
@@ -37,7 +37,7 @@ export function DateTimeInput({
   return (
     <View className="justify-center">
       <DateTimeTrigger {...triggerProps}>
-        <PickerFace
+        <PickerValueDisplay
           icon={mode === "date" ? CalendarDays : Clock}
           text={text ?? (formattedValue || t("common.choose"))}
           isPlaceholder={!value}

@@ -33,7 +33,7 @@ import { AnimalDetailFields } from "./AnimalDetailFields";
 import { SEX_OPTIONS, SPECIES_OPTIONS } from "./animalOptions";
 import { DuplicateMicrochipNotice } from "./DuplicateMicrochipNotice";
 
-/** The form has no controls for these, but a refused creation that is reopened must keep them. */
+/** The form has no controls for these, but a rejected creation that is reopened must keep them. */
 const RELATIONSHIP_FIELDS = ["clientId", "damId", "sireId", "litterId", "isExternal"] as const;
 
 interface AnimalEditorScreenProps {

@@ -14,8 +14,8 @@ import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { ListCard } from "@/components/ui/Card";
 import { ColorDot } from "@/components/ui/ColorDot";
-import { FigureTile } from "@/components/ui/FigureTile";
 import { ListItem } from "@/components/ui/ListItem";
+import { StatisticTile } from "@/components/ui/StatisticTile";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 import { useFontScale } from "@/theme/fontScale";
@@ -82,7 +82,7 @@ export const AppointmentCard = memo(function AppointmentCard({
           staffName && t("appointments.withStaff", { staffName }),
         )}
         leading={
-          <FigureTile
+          <StatisticTile
             figure={formatTime(appointment.start, timezone)}
             caption={formatTime(appointment.end, timezone)}
             isWide={!getDeviceLocale().uses24HourClock}
@@ -126,7 +126,7 @@ export function DatedAppointmentItem({
       title={showsAnimal && animal ? animal.name : timeAndStaff}
       subtitle={joinDetails(!isThisYear && date.slice(0, 4), showsAnimal && timeAndStaff)}
       leading={
-        <FigureTile
+        <StatisticTile
           figure={formatDate(date, "day")}
           caption={formatDate(date, "month")}
           isHighlighted={date >= today && appointment.status === "booked"}

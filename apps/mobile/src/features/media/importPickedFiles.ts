@@ -12,20 +12,20 @@ import { compact } from "es-toolkit";
 import type { PickedFile } from "@/platform/mediaPicking";
 import { showMessage } from "@/stores/feedback";
 
-type ImportResult = { file: LocalFile; refusal?: never } | { file?: never; refusal: string };
+type ImportResult = { file: LocalFile; rejection?: never } | { file?: never; rejection: string };
 
 async function importPickedFile(
   { uploadQueue }: Workspace,
   { uri, fileName, sizeBytes, header }: PickedFile,
 ): Promise<ImportResult> {
-  const name = fileName ?? t("media.refused.unnamedFile");
+  const name = fileName ?? t("media.rejected.unnamedFile");
   const mimeType = detectMimeType(header);
-  if (!mimeType) return { refusal: t("media.refused.unsupported", { name }) };
+  if (!mimeType) return { rejection: t("media.rejected.unsupported", { name }) };
 
   const maxBytes = MAX_BYTES_BY_KIND[getMediaKind(mimeType)];
   if (sizeBytes > maxBytes) {
     const sizes = { size: formatFileSize(sizeBytes), limit: formatFileSize(maxBytes) };
-    return { refusal: t("media.refused.tooLarge", { name, ...sizes }) };
+    return { rejection: t("media.rejected.tooLarge", { name, ...sizes }) };
   }
 
   try {
@@ -36,7 +36,7 @@ async function importPickedFile(
     };
     return { file: await uploadQueue.importFile(uri, details) };
   } catch {
-    return { refusal: t("media.refused.notStored", { name }) };
+    return { rejection: t("media.rejected.notStored", { name }) };
   }
 }
 
@@ -48,8 +48,11 @@ export async function importPickedFiles(
   const results: ImportResult[] = [];
   for (const pickedFile of pickedFiles) results.push(await importPickedFile(workspace, pickedFile));
 
-  const refusals = compact(results.map(({ refusal }) => refusal));
-  if (refusals.length > 0)
-    void showMessage(t("media.refused.title", { count: refusals.length }), refusals.join("\n\n"));
+  const rejections = compact(results.map(({ rejection }) => rejection));
+  if (rejections.length > 0)
+    void showMessage(
+      t("media.rejected.title", { count: rejections.length }),
+      rejections.join("\n\n"),
+    );
   return compact(results.map(({ file }) => file));
 }

@@ -7,9 +7,9 @@ import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 
-import { FigureTile } from "@/components/ui/FigureTile";
 import { ListItem } from "@/components/ui/ListItem";
 import { PreviewSection } from "@/components/ui/PreviewSection";
+import { StatisticTile } from "@/components/ui/StatisticTile";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
@@ -32,7 +32,7 @@ function BookingRequestItem({ request }: { request: BookingRequestRead }): React
         location.id !== activeLocation.id && location.name,
       )}
       leading={
-        <FigureTile
+        <StatisticTile
           figure={formatDate(date, "day")}
           caption={formatDate(date, "month")}
           isHighlighted

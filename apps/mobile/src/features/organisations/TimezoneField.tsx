@@ -6,7 +6,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { View } from "react-native";
 
 import { Field } from "@/components/forms/Field";
-import { PickerFace } from "@/components/forms/PickerFace";
+import { PickerValueDisplay } from "@/components/forms/PickerValueDisplay";
 import type { ControlledFieldProps } from "@/components/forms/useSchemaForm";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { ListCard } from "@/components/ui/Card";
@@ -77,7 +77,7 @@ export function TimezoneField<Input extends FieldValues>({
         className="rounded-input"
         onPress={() => setIsOpen(true)}
       >
-        <PickerFace icon={Globe} text={formatTimezone(field.value)} />
+        <PickerValueDisplay icon={Globe} text={formatTimezone(field.value)} />
       </Touchable>
       <BottomSheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
         <TimezoneSearch timezone={field.value} onSelect={selectTimezone} />

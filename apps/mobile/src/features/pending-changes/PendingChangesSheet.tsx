@@ -108,14 +108,14 @@ function PendingChanges(): ReactNode {
   );
 }
 
-/** A refusal can arrive on any screen, so it is announced wherever the user is. */
+/** A rejection can arrive on any screen, so it is announced wherever the user is. */
 function useRejectionAnnouncement(): void {
   const { queue } = useWorkspace();
   useEffect(() => {
     let rejectedCount = queue.rejectedMutations.length;
     return queue.state.subscribe(() => {
       if (queue.rejectedMutations.length > rejectedCount && !useIsPendingChangesOpen.getState()) {
-        showSnackbar(t("sync.changeRefused"), {
+        showSnackbar(t("sync.changeRejected"), {
           label: t("sync.review"),
           onPress: openPendingChanges,
         });

@@ -12,7 +12,7 @@ import type { ErrorResponse } from "@faunaday/shared/types/api";
 import type { AnyRecord, CollectionName } from "@faunaday/shared/types/records";
 import type { Href } from "expo-router";
 
-/** The form that reopens a refused change. It reads what was typed through useRecordEditor. */
+/** The form that reopens a rejected change. It reads what was typed through useRecordEditor. */
 const EDITOR_ROUTES: Partial<Record<CollectionName, (id: string) => Href>> = {
   clients: (id) => `/clients/${id}/edit`,
   animals: (id) => `/animals/${id}/edit`,
@@ -33,7 +33,7 @@ const EDITOR_ROUTES: Partial<Record<CollectionName, (id: string) => Href>> = {
 
 export function getEditorRoute(mutation: QueuedMutation): Href | undefined {
   const { collection, id, fields } = getTargetPatch(mutation);
-  // The report's editor offers to move a refused attachment to a follow-up.
+  // The report's editor offers to move a rejected attachment to a follow-up.
   if ("visitReportId" in fields && fields.visitReportId)
     return EDITOR_ROUTES.visitReports?.(fields.visitReportId);
   if (collection === "animals" && mutation.request.method === "PATCH") {

@@ -9,6 +9,6 @@ export function defineBackgroundSync(syncQueues: () => Promise<void>): void {
     await syncQueues();
     return BackgroundTaskResult.Success;
   });
-  // Where the system refuses background work, queues are still sent on the next foreground.
+  // Where the system rejects background work, queues are still sent on the next foreground.
   registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(console.warn);
 }

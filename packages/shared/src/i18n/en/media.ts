@@ -39,7 +39,7 @@ export const media = {
         "Faunaday needs to see the photos you choose, to add them to an animal’s record. You can allow it in your phone’s settings.",
     },
   },
-  refused: {
+  rejected: {
     title_one: "A file wasn’t added",
     title_other: "{{count}} files weren’t added",
     unnamedFile: "This file",

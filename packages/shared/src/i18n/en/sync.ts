@@ -11,7 +11,7 @@ export const sync = {
   attention: "Attention",
   notSentYet: "Not synced yet",
   sendChanges: "Sync now",
-  changeRefused: "A change wasn’t saved.",
+  changeRejected: "A change wasn’t saved.",
   review: "Review",
   historyFailed: "Older history didn’t load.",
   historyNeedsConnection: "Older history needs a connection.",

@@ -48,7 +48,7 @@ export const visitReports = {
   },
   unsaved: {
     badge: "Not saved",
-    refusedTitle: "This report wasn’t saved",
+    rejectedTitle: "This report wasn’t saved",
     signedTitle: "{{name}} has already signed this report",
     signedMessage:
       "Your changes aren’t in it. They’re kept below, and you can save them as a follow-up.",

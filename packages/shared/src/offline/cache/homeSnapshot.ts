@@ -144,7 +144,7 @@ function hasRecordWithReferences(
   return true;
 }
 
-/** Whether the loaded records are enough to show what is queued. A refusal may name any record. */
+/** Whether the loaded records are enough to show what is queued. A rejection may name any record. */
 export function coversQueues({ cache, queue, uploadQueue }: Workspace): boolean {
   return (
     queue.rejectedMutations.length === 0 &&

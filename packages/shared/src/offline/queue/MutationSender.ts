@@ -12,8 +12,8 @@ const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 /** These concern every request to the organisation, so the queue waits as a whole. */
 const MEMBERSHIP_ERROR_CODES = ["membership_revoked", "not_a_member"];
 
-/** Whether the server has refused this request itself, so that repeating it is pointless. */
-export function isRefusal({ status, body }: ApiError): boolean {
+/** Whether the server has rejected this request itself, so that repeating it is pointless. */
+export function isRejection({ status, body }: ApiError): boolean {
   return (
     status < 500 &&
     !RETRYABLE_CLIENT_STATUSES.includes(status) &&
@@ -67,7 +67,7 @@ export class MutationSender {
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const serverErrorCount = mutation.serverErrorCount + (error.status === 500 ? 1 : 0);
-      const isRejected = isRefusal(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
+      const isRejected = isRejection(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
       await this.queue.recordOutcome(mutation, {
         serverErrorCount,
         rejection: isRejected ? error.body : undefined,

@@ -36,7 +36,7 @@ export interface QueuedMutation extends Mutation {
   serverErrorCount: number;
   /** Set once the server has committed it. It stays applied until the feed brings its result. */
   isAcknowledged?: boolean;
-  /** Set once the server has refused it. It then shows under "Needs attention". */
+  /** Set once the server has rejected it. It then shows under "Needs attention". */
   rejection?: ErrorResponse;
 }
 

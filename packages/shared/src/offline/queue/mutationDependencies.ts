@@ -126,7 +126,7 @@ export function getOriginalBaseValues(mutations: readonly Mutation[]): Fields {
 }
 
 /**
- * The correction's form showed the refused text in place of the record's, so its author has not seen
+ * The correction's form showed the rejected text in place of the record's, so its author has not seen
  * what a colleague wrote since. The original baseValues make the server keep that text.
  */
 export function restoreBaseValues(

@@ -161,7 +161,7 @@ export class UserSession {
     return this.state.getState().storedOrgIds.map((orgId) => this.getWorkspace(orgId));
   }
 
-  /** Only a revocation erases data. Any other refusal may be undone, as by a restore from backup. */
+  /** Only a revocation erases data. Any other rejection may be undone, as by a restore from backup. */
   private async handleAccessDenied(orgId: string, error: ApiError): Promise<void> {
     if (!hasErrorCode(error, "membership_revoked")) return this.refreshOrganisations().catch(noop);
 

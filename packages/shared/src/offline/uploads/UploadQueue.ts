@@ -17,7 +17,7 @@ export interface QueuedUpload extends LocalFile {
   failureCount: number;
   /** Set once the server has the file. The entry stays until the feed says so too. */
   isAcknowledged?: boolean;
-  /** The error code of a refusal. Only the user's retry sends the file again. */
+  /** The error code of a rejection. Only the user's retry sends the file again. */
   rejectionCode?: string;
 }
 

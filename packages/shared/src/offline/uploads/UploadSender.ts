@@ -7,7 +7,7 @@ import { ApiError } from "../../http/errors";
 import type { MediaRead } from "../../types/api";
 import type { RecordCache } from "../cache/RecordCache";
 import { calculateRetryDelayMs } from "../queue/backoff";
-import { isRefusal } from "../queue/MutationSender";
+import { isRejection } from "../queue/MutationSender";
 import type { SyncCoordinator } from "../queue/SyncCoordinator";
 import type { AuthorisedRequest } from "../session/Workspace";
 import type { FileStore } from "../storage/FileStore";
@@ -46,7 +46,7 @@ export class UploadSender {
     return this.runningLoop;
   }
 
-  /** Makes every upload due that the server has not refused. */
+  /** Makes every upload due that the server has not rejected. */
   clearRetryDelays(): void {
     this.retryTimers.forEach((timer) => clearTimeout(timer));
     this.retryTimers.clear();
@@ -115,7 +115,7 @@ export class UploadSender {
 
   private async handleFailure({ id, failureCount }: QueuedUpload, error: unknown): Promise<void> {
     const rejectionCode =
-      error instanceof ApiError && isRefusal(error) ? error.body.code : undefined;
+      error instanceof ApiError && isRejection(error) ? error.body.code : undefined;
     const outcome = { failureCount: failureCount + 1, rejectionCode };
     const isRetried = !rejectionCode && outcome.failureCount < MAX_FAILURE_COUNT;
     this.retryTimers.set(id, isRetried ? this.scheduleRetry(id, outcome.failureCount) : undefined);

@@ -84,7 +84,7 @@ test.each([
   ["bornOn", { matedOn: "2027-03-01", bornOn: "2027-02-28" }],
   ["bornOn", { bornOn: "2027-05-05" }],
   ["sireId", { sireId: "willow" }],
-])("the litter form refuses %s in %j", (fieldName, fields) => {
+])("the litter form rejects %s in %j", (fieldName, fields) => {
   const { error } = createLitterSchema(buildCache(), [], TODAY).safeParse(
     getLitterInput(buildLitter(fields)),
   );

@@ -87,7 +87,7 @@ describe("choosing Willow's dam", () => {
     ]);
   });
 
-  test("the form refuses a descendant", () => {
+  test("the form rejects a descendant", () => {
     const { error } = createParentsSchema(cache, "willow").safeParse({
       damId: "ginger",
       sireId: "oak",

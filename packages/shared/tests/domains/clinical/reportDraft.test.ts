@@ -82,7 +82,7 @@ describe("a new report", () => {
     expect(openDraft().loadText().findings).toBe("Warm hoof");
   });
 
-  test("reopens unsigned, with its text, when its creation is refused", async () => {
+  test("reopens unsigned, with its text, when its creation is rejected", async () => {
     await (await typeText({ findings: "Warm hoof" })).signReport();
 
     await rejectFirstMutation("record_deleted");
@@ -91,7 +91,7 @@ describe("a new report", () => {
     expect(openDraft().loadText().findings).toBe("Warm hoof");
   });
 
-  test("replaces its refused mutations with one creation", async () => {
+  test("replaces its rejected mutations with one creation", async () => {
     await (await typeText({ findings: "Warm hoof" })).saveText();
     await rejectFirstMutation("linked_animal_mismatch");
     receiveRecords({ appointments: [buildAppointment({ animalId: "animal-2", syncVersion: 2 })] });
@@ -173,7 +173,7 @@ describe("a synced draft", () => {
     expect(listUnfinishedReports(workspace)).toMatchObject([{ id: "report-1" }]);
   });
 
-  test("turns a refused edit and the signature behind it into one follow-up", async () => {
+  test("turns a rejected edit and the signature behind it into one follow-up", async () => {
     const draft = await typeText({ findings: "Warm hoof" });
     await draft.saveText();
     await (await typeText({ therapy: "Rest" }, draft)).signReport();
@@ -218,7 +218,7 @@ describe("a synced draft", () => {
   });
 });
 
-describe("a refused edit of an unsigned report", () => {
+describe("a rejected edit of an unsigned report", () => {
   let draft;
 
   beforeEach(async () => {

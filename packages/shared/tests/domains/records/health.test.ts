@@ -62,7 +62,7 @@ test("renewing a fortnightly dose keeps its number of days", () => {
 test.each([
   ["givenOn", "2027-05-05"],
   ["nextDueOn", TODAY],
-])("the form refuses %s=%s", (fieldName, date) => {
+])("the form rejects %s=%s", (fieldName, date) => {
   const input = getHealthRecordInput(TODAY, { name: "Rabies", [fieldName]: date });
 
   const { error } = createHealthRecordSchema(TODAY).safeParse(input);

@@ -54,7 +54,7 @@ test.each([
   expect(parseWeight(text).data.weightKg).toBe(expected);
 });
 
-test.each(["", "0", "-1", "4,5,6", "1e3", "5001"])("the input %j is refused", (text) => {
+test.each(["", "0", "-1", "4,5,6", "1e3", "5001"])("the input %j is rejected", (text) => {
   expect(parseWeight(text).error.issues[0].path).toEqual(["weightKg"]);
 });
 

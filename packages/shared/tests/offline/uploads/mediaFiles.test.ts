@@ -1,7 +1,7 @@
 import {
-  discardRefusedAttachments,
-  moveRefusedAttachments,
-} from "../../../src/domains/clinical/drafts/refusedAttachments";
+  discardRejectedAttachments,
+  moveRejectedAttachments,
+} from "../../../src/domains/clinical/drafts/rejectedAttachments";
 import { MAX_DOWNLOADED_BYTES } from "../../../src/offline/uploads/MediaFiles";
 import { UNUSED_FILE_LIFETIME_MS } from "../../../src/offline/uploads/uploadLifecycle";
 import { flushTasks, launchMediaDevice } from "../../support/mediaDevice";
@@ -93,13 +93,13 @@ test("a download that ends after the workspace was erased leaves no file", async
   expect(device.fileSystem.listUris()).toEqual([]);
 });
 
-describe("an attachment that a signed report refused", () => {
+describe("an attachment that a signed report rejected", () => {
   let file;
 
   beforeEach(async () => {
-    device.refusalCode = "report_signed";
+    device.rejectionCode = "report_signed";
     file = await device.addFile(JPEG_BYTES, { visitReportId: "report-1" });
-    device.refusalCode = undefined;
+    device.rejectionCode = undefined;
   });
 
   test("does not expire", async () => {
@@ -111,7 +111,7 @@ describe("an attachment that a signed report refused", () => {
   });
 
   test("can be moved to a follow-up report", async () => {
-    await moveRefusedAttachments(device.workspace, "report-1", "report-2");
+    await moveRejectedAttachments(device.workspace, "report-1", "report-2");
     await flushTasks();
 
     expect([...device.serverMediaById.values()]).toMatchObject([
@@ -121,7 +121,7 @@ describe("an attachment that a signed report refused", () => {
   });
 
   test("can be discarded with its file", async () => {
-    await discardRefusedAttachments(device.workspace, "report-1");
+    await discardRejectedAttachments(device.workspace, "report-1");
 
     expect(await findOriginal(file)).toBeUndefined();
     expect(device.workspace.countUnsentChanges()).toBe(0);

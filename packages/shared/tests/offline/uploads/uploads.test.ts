@@ -7,9 +7,9 @@ import { JPEG_BYTES, MP4_BYTES } from "../../support/mediaFiles";
 import { buildAppointment } from "../../support/records";
 
 const HOUR_MS = 3_600_000;
-const REFUSAL = {
+const REJECTION = {
   status: 415,
-  body: JSON.stringify({ code: "unsupported_media_type", message: "Refused" }),
+  body: JSON.stringify({ code: "unsupported_media_type", message: "Rejected" }),
 };
 
 let device;
@@ -68,8 +68,8 @@ test("a video that takes 30 seconds is sent once, although syncs happen meanwhil
   expect([...device.serverMediaById.values()]).toMatchObject([{ uploadState: "uploaded" }]);
 });
 
-test("a file is not sent while its record is refused", async () => {
-  device.refusalCode = "report_signed";
+test("a file is not sent while its record is rejected", async () => {
+  device.rejectionCode = "report_signed";
 
   await device.addFile();
 
@@ -137,11 +137,11 @@ describe("after repeated failures", () => {
   });
 });
 
-describe("a refused file", () => {
+describe("a rejected file", () => {
   let file;
 
   beforeEach(async () => {
-    device.sendUpload.mockResolvedValueOnce(REFUSAL);
+    device.sendUpload.mockResolvedValueOnce(REJECTION);
     file = await device.addFile();
   });
 

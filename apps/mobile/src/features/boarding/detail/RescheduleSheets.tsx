@@ -1,5 +1,5 @@
 import { buildStayUpdate } from "@faunaday/shared/domains/boarding/actions/stays";
-import { formatAvailabilityRefusal } from "@faunaday/shared/domains/boarding/formatters/stays";
+import { formatAvailabilityRejection } from "@faunaday/shared/domains/boarding/formatters/stays";
 import { getStayInput, type StaySchedule } from "@faunaday/shared/domains/boarding/schemas/stay";
 import {
   planGuestStays,
@@ -33,7 +33,7 @@ interface StaySheetProps extends SheetProps {
 interface Rescheduling extends ScheduleProps {
   plan?: GuestPlan;
   timezone: string;
-  /** Undefined while nothing has changed, or the change is refused. */
+  /** Undefined while nothing has changed, or the change is rejected. */
   saveChange?: () => Promise<void>;
   closeSheet: () => void;
 }
@@ -51,7 +51,7 @@ function useRescheduling({ stay, isOpen, onClose }: StaySheetProps): Reschedulin
     hasOpened ? planGuestStays(cache, schedule, { savedStay: stay, location, nowMs }) : [],
   );
   const acceptedStay =
-    plan && !formatAvailabilityRefusal(plan.availability) ? plan.stays[0] : undefined;
+    plan && !formatAvailabilityRejection(plan.availability) ? plan.stays[0] : undefined;
   const mutation = isOpen && acceptedStay ? buildStayUpdate(stay, acceptedStay) : undefined;
 
   function closeSheet(): void {

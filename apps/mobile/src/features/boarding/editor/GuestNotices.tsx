@@ -34,7 +34,7 @@ function ChangeoverButton({ boxId }: { boxId: string }): ReactNode {
   );
 }
 
-function RefusalNotice({ plan, timezone }: GuestNoticesProps): ReactNode {
+function RejectionNotice({ plan, timezone }: GuestNoticesProps): ReactNode {
   const { selectedBox, needsChangeover, overlappingStays } = plan.availability;
   const today = useToday();
   const name = useGuestName(plan.animalId);
@@ -72,7 +72,7 @@ export function GuestNotices({ plan, timezone }: GuestNoticesProps): ReactNode {
   const lastStay = plan.stays.at(-1);
   return (
     <>
-      <RefusalNotice plan={plan} timezone={timezone} />
+      <RejectionNotice plan={plan} timezone={timezone} />
       {lastStay && <VaccinationNotice stay={lastStay} timezone={timezone} />}
     </>
   );

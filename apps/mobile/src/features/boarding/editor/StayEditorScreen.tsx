@@ -3,7 +3,7 @@ import {
   buildStayUpdate,
 } from "@faunaday/shared/domains/boarding/actions/stays";
 import {
-  formatAvailabilityRefusal,
+  formatAvailabilityRejection,
   formatNightCount,
 } from "@faunaday/shared/domains/boarding/formatters/stays";
 import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
@@ -99,7 +99,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       cache.listByField("boxes", "locationId", location.id).some(({ active }) => active),
   );
   const hasCompanions = plans.length > 1;
-  const [refusal] = compact(plans.map((plan) => formatAvailabilityRefusal(plan.availability)));
+  const [rejection] = compact(plans.map((plan) => formatAvailabilityRejection(plan.availability)));
 
   async function saveStays({ careNotes }: StayFormValues): Promise<void> {
     setSubmittedPlans(currentPlans);
@@ -126,7 +126,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       form={form}
       draftKey={`stay:${stayId ?? location.id}:${Object.values(prefill).join()}`}
       summary={plans[0]?.stays[0] && <PlanSummary plans={plans} timezone={timezone} />}
-      disabledReason={refusal}
+      disabledReason={rejection}
       onSubmit={saveStays}
     >
       {!hasBox && <NoBoxesCard />}

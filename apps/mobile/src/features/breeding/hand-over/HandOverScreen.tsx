@@ -40,7 +40,7 @@ function HandOverForm({
   );
 
   async function saveHandOver(values: HandOverValues): Promise<void> {
-    // Nothing takes a refused hand-over's queue position, because a new buyer must be sent first.
+    // Nothing takes a rejected hand-over's queue position, because a new buyer must be sent first.
     await editor.saveMutation(undefined, ...buildHandOver(animal, values));
     router.replace(`/animals/${animal.id}/buyer`);
   }

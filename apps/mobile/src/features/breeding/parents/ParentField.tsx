@@ -7,7 +7,7 @@ import { useController, type FieldValues } from "react-hook-form";
 import { View } from "react-native";
 
 import { Field } from "@/components/forms/Field";
-import { PickerFace } from "@/components/forms/PickerFace";
+import { PickerValueDisplay } from "@/components/forms/PickerValueDisplay";
 import type { ControlledFieldProps } from "@/components/forms/useSchemaForm";
 import { IconButton } from "@/components/ui/IconButton";
 import { Touchable } from "@/components/ui/Touchable";
@@ -47,7 +47,7 @@ export function ParentField<Input extends FieldValues>({
           className="rounded-input"
           onPress={() => setIsOpen(true)}
         >
-          <PickerFace
+          <PickerValueDisplay
             icon={role === "dam" ? Venus : Mars}
             text={text}
             isPlaceholder={!parent}

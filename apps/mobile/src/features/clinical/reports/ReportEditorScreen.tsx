@@ -30,7 +30,7 @@ import { useWorkspace } from "@/stores/workspace";
 
 import type { NewReportParameters } from "./navigation";
 import { OriginalReportSection } from "./OriginalReportSection";
-import { RefusedAttachments } from "./RefusedAttachments";
+import { RejectedAttachments } from "./RejectedAttachments";
 import { ReportAttachments } from "./ReportAttachments";
 import { DraftActions, RecoveryActions } from "./ReportEditorActions";
 import { ReportFields } from "./ReportFields";
@@ -107,7 +107,7 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
 
         <ReportFields form={form} reportId={reportId} />
         {needsNewReport ? (
-          <RefusedAttachments reportId={reportId} />
+          <RejectedAttachments reportId={reportId} />
         ) : (
           <ReportAttachments draft={draft} animalId={links.animalId} />
         )}

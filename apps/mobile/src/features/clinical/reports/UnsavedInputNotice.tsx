@@ -13,14 +13,14 @@ import { getReportHref } from "./navigation";
 
 /** Says why the editor's input is not part of the report, and what can be done with it. */
 export function UnsavedInputNotice({
-  editState: { savedReport, refusedMutations },
+  editState: { savedReport, rejectedMutations },
 }: {
   editState: ReportEditState;
 }): ReactNode {
   const signerName = useCacheSelector((cache) =>
     getStaffName(cache, savedReport?.signedById ?? null),
   );
-  const rejection = refusedMutations[0]?.rejection;
+  const rejection = rejectedMutations[0]?.rejection;
 
   if (savedReport?.signedAt) {
     return (
@@ -48,7 +48,7 @@ export function UnsavedInputNotice({
     rejection && (
       <Notice
         tone="danger"
-        title={t("visitReports.unsaved.refusedTitle")}
+        title={t("visitReports.unsaved.rejectedTitle")}
         message={formatErrorCode(rejection.code)}
       />
     )

@@ -6,7 +6,7 @@ import { useFocusedStore } from "@/stores/focusedSubscriptions";
 import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
-/** Like useCacheSelector, for selections that also depend on typed or refused report input. */
+/** Like useCacheSelector, for selections that also depend on typed or rejected report input. */
 export function useDraftSelector<Selection>(
   selector: (workspace: Workspace) => Selection,
 ): Selection {

@@ -67,7 +67,7 @@ export function formatDueTime(instant: string, timezone: string, today: string):
 }
 
 /** Why the stays cannot be saved, or undefined if they can. */
-export function formatAvailabilityRefusal({
+export function formatAvailabilityRejection({
   selectedBox,
   overlappingStays,
 }: StayAvailability): string | undefined {

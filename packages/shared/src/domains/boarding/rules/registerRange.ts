@@ -40,7 +40,7 @@ export function getPresetRanges(today: string): Record<RegisterPreset, RegisterR
   };
 }
 
-/** Returns the error code with which the server would refuse the range. */
+/** Returns the error code with which the server would reject the range. */
 export function findRegisterRangeError({ from, to }: RegisterRange): string | undefined {
   if (to < from) return "register_range_reversed";
   return countDaysBetween(from, to) + 1 > MAX_DAY_COUNT ? "register_range_too_long" : undefined;

@@ -1,6 +1,6 @@
 import { Mutex, pick, pickBy } from "es-toolkit";
 
-import { discardRefusedAttachments, moveRefusedAttachments } from "./refusedAttachments";
+import { discardRejectedAttachments, moveRejectedAttachments } from "./rejectedAttachments";
 import {
   getReportDraftKey,
   getReportEditState,
@@ -54,7 +54,7 @@ export class ReportDraft {
     return this.workspace.drafts.getValue(this.draftKey);
   }
 
-  /** Returns what the form starts with, including input that was refused or never queued. */
+  /** Returns what the form starts with, including input that was rejected or never queued. */
   loadText(): ReportText {
     const { savedReport, editedReport } = this.editState;
     this.baseText = {
@@ -93,7 +93,7 @@ export class ReportDraft {
     });
   }
 
-  /** Unlike saveText, leaves a refused change as it is when the user has only looked at it. */
+  /** Unlike saveText, leaves a rejected change as it is when the user has only looked at it. */
   async saveTypedText(): Promise<void> {
     if (this.typedText) await this.saveText();
   }
@@ -103,7 +103,7 @@ export class ReportDraft {
     return this.runSerially(async () => {
       const text = reportTextSchema.parse(this.text);
       if (isReportLocked(this.editState.savedReport)) return false;
-      if (!this.editState.savedReport || this.editState.refusedMutations.length > 0)
+      if (!this.editState.savedReport || this.editState.rejectedMutations.length > 0)
         await this.queueText(text);
 
       const { cache, userId } = this.workspace;
@@ -115,7 +115,7 @@ export class ReportDraft {
   }
 
   /**
-   * Moves the text and the refused attachments to a new draft, and returns its id. The draft is a
+   * Moves the text and the rejected attachments to a new draft, and returns its id. The draft is a
    * follow-up of a signed report, or takes the links of a deleted one.
    */
   async moveToNewReport(): Promise<string> {
@@ -126,14 +126,14 @@ export class ReportDraft {
     await this.workspace.saveMutations(
       this.buildCreation(newReportId, reportTextSchema.parse(this.text), links),
     );
-    await moveRefusedAttachments(this.workspace, this.reportId, newReportId);
+    await moveRejectedAttachments(this.workspace, this.reportId, newReportId);
     await this.discardText();
     return newReportId;
   }
 
   /** Removes everything that moveToNewReport would keep. */
   async discardInput(): Promise<void> {
-    await discardRefusedAttachments(this.workspace, this.reportId);
+    await discardRejectedAttachments(this.workspace, this.reportId);
     await this.discardText();
   }
 
@@ -162,13 +162,13 @@ export class ReportDraft {
     return buildReportCreation({ id, ...links, appointmentId, ...text }, userId);
   }
 
-  /** Queues text as one mutation, which replaces any refused ones. */
+  /** Queues text as one mutation, which replaces any rejected ones. */
   private async queueText(text: ReportText): Promise<void> {
     const { queue, coordinator } = this.workspace;
-    const { savedReport, refusedMutations } = this.editState;
-    const [rejectedMutation, ...blockedMutations] = refusedMutations;
-    // Refused text never reached the server, so the replacement starts from where that text did.
-    this.baseText = { ...this.baseText, ...getOriginalBaseValues(refusedMutations) };
+    const { savedReport, rejectedMutations } = this.editState;
+    const [rejectedMutation, ...blockedMutations] = rejectedMutations;
+    // Rejected text never reached the server, so the replacement starts from where that text did.
+    this.baseText = { ...this.baseText, ...getOriginalBaseValues(rejectedMutations) };
     const mutation = savedReport
       ? buildUpdateMutation("visitReports", { ...savedReport, ...this.baseText }, text)
       : this.buildCreation(this.reportId, text);
@@ -182,7 +182,7 @@ export class ReportDraft {
   }
 
   private async discardText(): Promise<void> {
-    for (const mutation of this.editState.refusedMutations.reverse())
+    for (const mutation of this.editState.rejectedMutations.reverse())
       await this.workspace.queue.discardRejected(mutation);
     await this.workspace.drafts.removeValue(this.draftKey);
   }

@@ -1,6 +1,6 @@
 import { compact, dropWhile, sortBy, uniqBy } from "es-toolkit";
 
-import { listRefusedAttachments } from "./refusedAttachments";
+import { listRejectedAttachments } from "./rejectedAttachments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { getTargetPatch, isUnsent, type QueuedMutation } from "../../../offline/queue/mutation";
 import type { Workspace } from "../../../offline/session/Workspace";
@@ -23,12 +23,12 @@ export interface TypedReportText {
 }
 
 export interface ReportEditState {
-  /** The report without its refused changes. Undefined until it has been created. */
+  /** The report without its rejected changes. Undefined until it has been created. */
   savedReport?: VisitReportRead;
-  /** savedReport, plus the text that was refused or has only been typed. */
+  /** savedReport, plus the text that was rejected or has only been typed. */
   editedReport?: VisitReportRead;
-  /** In queue order: those that the server refused, will refuse, or that wait behind a refusal. */
-  refusedMutations: QueuedMutation[];
+  /** In queue order: those that the server rejected, will reject, or that wait behind a rejection. */
+  rejectedMutations: QueuedMutation[];
   /** Whether this device holds input that a signed or deleted report can no longer take. */
   needsNewReport: boolean;
 }
@@ -44,7 +44,7 @@ export function listTypedReportIds({ drafts }: Workspace): string[] {
     .map((key) => key.slice(DRAFT_KEY_PREFIX.length));
 }
 
-function listRefusedMutations({ cache, queue }: Workspace, reportId: string): QueuedMutation[] {
+function listRejectedMutations({ cache, queue }: Workspace, reportId: string): QueuedMutation[] {
   const unsentEdits = queue.mutations.filter(
     (mutation) =>
       isUnsent(mutation) &&
@@ -67,25 +67,28 @@ function applyMutations(
 
 export function getReportEditState(workspace: Workspace, reportId: string): ReportEditState {
   const { cache, queue, drafts } = workspace;
-  const refusedMutations = listRefusedMutations(workspace, reportId);
+  const rejectedMutations = listRejectedMutations(workspace, reportId);
   const acceptedMutations = isReportLocked(getServerReport(cache, reportId))
     ? []
     : queue.mutations.filter(
-        (mutation) => !mutation.rejection && !refusedMutations.includes(mutation),
+        (mutation) => !mutation.rejection && !rejectedMutations.includes(mutation),
       );
   const savedReport = applyMutations(cache, reportId, acceptedMutations);
-  const queuedReport = applyMutations(cache, reportId, [...acceptedMutations, ...refusedMutations]);
+  const queuedReport = applyMutations(cache, reportId, [
+    ...acceptedMutations,
+    ...rejectedMutations,
+  ]);
   const typedText = drafts.getValue<TypedReportText>(getReportDraftKey(reportId));
   const editedReport = queuedReport && { ...queuedReport, ...typedText?.changes };
 
   const hasUnsavedInput =
     REPORT_TEXT_FIELDS.some((name) => editedReport?.[name].trim() !== savedReport?.[name]) ||
-    refusedMutations.some((mutation) => mutation.rejection) ||
-    listRefusedAttachments(workspace, reportId).length > 0;
+    rejectedMutations.some((mutation) => mutation.rejection) ||
+    listRejectedAttachments(workspace, reportId).length > 0;
   return {
     savedReport,
     editedReport,
-    refusedMutations,
+    rejectedMutations,
     needsNewReport: isReportLocked(savedReport) && hasUnsavedInput,
   };
 }

@@ -10,7 +10,7 @@ export function getServerReport(cache: RecordCache, reportId: string): VisitRepo
   return cache.applyPatches(reportId, []) as VisitReportRead | undefined;
 }
 
-/** Queued changes never show on a report that the server holds as signed: it will refuse them. */
+/** Queued changes never show on a report that the server holds as signed: it will reject them. */
 export function getReport(cache: RecordCache, reportId: string): VisitReportRead | undefined {
   const serverReport = getServerReport(cache, reportId);
   return serverReport?.signedAt ? serverReport : cache.getRecord("visitReports", reportId);

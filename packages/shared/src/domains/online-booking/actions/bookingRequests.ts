@@ -47,7 +47,7 @@ export function buildRequestedAppointment(
   });
 }
 
-/** One command creates every record, so a refused booking leaves no client behind. */
+/** One command creates every record, so a rejected booking leaves no client behind. */
 export function buildRequestAcceptance(
   cache: RecordCache,
   request: BookingRequestRead,
@@ -96,7 +96,7 @@ function findRejectedAnswer(queue: MutationQueue, requestId: string): QueuedMuta
   return queue.rejectedMutations.find((mutation) => getTargetPatch(mutation).id === requestId);
 }
 
-/** Reuses the id from a refused acceptance, because later queued changes may refer to it. */
+/** Reuses the id from a rejected acceptance, because later queued changes may refer to it. */
 export function getNewRecordId(
   queue: MutationQueue,
   requestId: string,
@@ -106,7 +106,7 @@ export function getNewRecordId(
   return patches?.find((patch) => patch.collection === collection)?.id ?? generateId();
 }
 
-/** Replaces a refused answer to the same request, which would otherwise hold this one back. */
+/** Replaces a rejected answer to the same request, which would otherwise hold this one back. */
 export async function saveRequestAnswer(workspace: Workspace, answer: Mutation): Promise<void> {
   const rejectedAnswer = findRejectedAnswer(workspace.queue, getTargetPatch(answer).id);
   if (!rejectedAnswer) return workspace.saveMutations(answer);

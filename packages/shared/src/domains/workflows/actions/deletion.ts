@@ -15,7 +15,7 @@ import { listAnimalAppointments } from "../../scheduling/selectors/appointments"
 interface DeletionImpact {
   futureAppointments: AppointmentRead[];
   reservedStays: StayRead[];
-  /** The server refuses the deletion while one of the animals is checked in. */
+  /** The server rejects the deletion while one of the animals is checked in. */
   checkedInStay?: StayRead;
 }
 

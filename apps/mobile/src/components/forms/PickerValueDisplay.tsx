@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
-interface PickerFaceProps {
+interface PickerValueDisplayProps {
   icon: LucideIcon;
   text: string;
   isPlaceholder?: boolean;
@@ -14,7 +14,12 @@ interface PickerFaceProps {
 }
 
 /** Looks like a text input, for a value that is chosen in a picker. */
-export function PickerFace({ icon, text, isPlaceholder, hasAction }: PickerFaceProps): ReactNode {
+export function PickerValueDisplay({
+  icon,
+  text,
+  isPlaceholder,
+  hasAction,
+}: PickerValueDisplayProps): ReactNode {
   return (
     <View
       className={`min-h-[52px] flex-row items-center gap-2.5 rounded-input border border-outline bg-surface py-2 pl-3.5 ${hasAction ? "pr-12" : "pr-2"}`}

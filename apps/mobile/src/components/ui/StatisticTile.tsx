@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Text } from "./Text";
 
-interface FigureTileProps {
+interface StatisticTileProps {
   figure: string;
   caption: string;
   isHighlighted?: boolean;
@@ -12,7 +12,12 @@ interface FigureTileProps {
 }
 
 /** The leading tile of a row: a start over an end time, or a day over its month. */
-export function FigureTile({ figure, caption, isHighlighted, isWide }: FigureTileProps): ReactNode {
+export function StatisticTile({
+  figure,
+  caption,
+  isHighlighted,
+  isWide,
+}: StatisticTileProps): ReactNode {
   return (
     <View
       className={`${isWide ? "min-w-20" : "min-w-[58px]"} items-center rounded-tile px-2 py-2 ${isHighlighted ? "bg-accentSoft" : "bg-background"}`}

@@ -4,44 +4,44 @@ import type { Workspace } from "../../../offline/session/Workspace";
 import { listUnsentUploads } from "../../../offline/uploads/uploadLifecycle";
 import type { MediaRead } from "../../../types/api";
 
-export function listRefusedAttachments(workspace: Workspace, visitReportId: string): MediaRead[] {
-  const refusedMedia = workspace.queue.rejectedMutations
+export function listRejectedAttachments(workspace: Workspace, visitReportId: string): MediaRead[] {
+  const rejectedMedia = workspace.queue.rejectedMutations
     .map(getTargetPatch)
     .filter((patch) => patch.collection === "media" && patch.isCreation)
     .map((patch) => workspace.cache.applyPatches(patch.id, [patch]) as MediaRead);
   const deletedMedia = listUnsentUploads(workspace)
     .map(({ media }) => media)
     .filter((media) => media.deletedAt);
-  return [...refusedMedia, ...deletedMedia].filter(
+  return [...rejectedMedia, ...deletedMedia].filter(
     (media) => media.visitReportId === visitReportId,
   );
 }
 
 /** Queue the creation of toReportId first. Each file gets a new id, as the old one may be in use. */
-export async function moveRefusedAttachments(
+export async function moveRejectedAttachments(
   workspace: Workspace,
   fromReportId: string,
   toReportId: string,
 ): Promise<void> {
   const { uploadQueue, mediaFiles } = workspace;
-  for (const media of listRefusedAttachments(workspace, fromReportId)) {
+  for (const media of listRejectedAttachments(workspace, fromReportId)) {
     const uri = await mediaFiles.findUri(media, "original");
     if (!uri) continue;
     const file = await uploadQueue.importFile(uri, media);
     await workspace.addMedia([file], { animalId: media.animalId, visitReportId: toReportId });
-    await discardRefusedMedia(workspace, media);
+    await discardRejectedMedia(workspace, media);
   }
 }
 
-export async function discardRefusedAttachments(
+export async function discardRejectedAttachments(
   workspace: Workspace,
   visitReportId: string,
 ): Promise<void> {
-  for (const media of listRefusedAttachments(workspace, visitReportId))
-    await discardRefusedMedia(workspace, media);
+  for (const media of listRejectedAttachments(workspace, visitReportId))
+    await discardRejectedMedia(workspace, media);
 }
 
-async function discardRefusedMedia(
+async function discardRejectedMedia(
   { queue, uploadQueue }: Workspace,
   media: MediaRead,
 ): Promise<void> {

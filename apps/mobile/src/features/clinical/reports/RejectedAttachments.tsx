@@ -1,4 +1,4 @@
-import { listRefusedAttachments } from "@faunaday/shared/domains/clinical/drafts/refusedAttachments";
+import { listRejectedAttachments } from "@faunaday/shared/domains/clinical/drafts/rejectedAttachments";
 import { formatFileSize, formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import Paperclip from "lucide-react-native/icons/paperclip";
@@ -12,8 +12,8 @@ import { LocalFileThumbnail } from "@/features/media/LocalFileThumbnail";
 
 import { useDraftSelector } from "./useDraftSelector";
 
-export function RefusedAttachments({ reportId }: { reportId: string }): ReactNode {
-  const attachments = useDraftSelector((workspace) => listRefusedAttachments(workspace, reportId));
+export function RejectedAttachments({ reportId }: { reportId: string }): ReactNode {
+  const attachments = useDraftSelector((workspace) => listRejectedAttachments(workspace, reportId));
   if (attachments.length === 0) return null;
   return (
     <Section title={t("visitReports.unsaved.attachments")}>
