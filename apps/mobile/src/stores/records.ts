@@ -1,6 +1,6 @@
 import { memoiseRead } from "@faunaday/shared/offline/cache/memoiseSelector";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
-import { getTargetPatch, isWaiting } from "@faunaday/shared/offline/queue/mutation";
+import { getTargetPatch, isPending } from "@faunaday/shared/offline/queue/mutation";
 import type { CollectionName, RecordOf } from "@faunaday/shared/types/records";
 import { isEqual } from "es-toolkit";
 import { useSyncExternalStore } from "react";
@@ -49,6 +49,6 @@ export function useRecords<C extends CollectionName>(collection: C): readonly Re
 
 export function useHasUnsentChanges(recordId: string): boolean {
   return useStore(useWorkspace().queue.state, ({ mutations }) =>
-    mutations.some((mutation) => isWaiting(mutation) && getTargetPatch(mutation).id === recordId),
+    mutations.some((mutation) => isPending(mutation) && getTargetPatch(mutation).id === recordId),
   );
 }

@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { isUnsent } from "@faunaday/shared/offline/queue/mutation";
+import { isUnacknowledged } from "@faunaday/shared/offline/queue/mutation";
 import { useMutation } from "@tanstack/react-query";
 
 import { showMessage } from "./feedback";
@@ -32,7 +32,7 @@ export function useSyncedDownload({
 
   function downloadIfSynced(download: Download): void {
     const hasUnsentChanges = workspace.queue.mutations
-      .filter(isUnsent)
+      .filter(isUnacknowledged)
       .some(({ recordPatches }) => recordPatches.some(({ id }) => recordIds.includes(id)));
     if (hasUnsentChanges) void showMessage(t("sync.staleFile.title"), t("sync.staleFile.message"));
     else fileDownload.mutate(download);

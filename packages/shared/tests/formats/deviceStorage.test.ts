@@ -5,6 +5,7 @@ import { restoreFormDraft } from "../../src/offline/session/formDraft";
 import { SessionManager } from "../../src/offline/session/SessionManager";
 import { createMemoryPlatform } from "../support/memoryPlatform";
 
+let platform;
 let session;
 let workspace;
 let sentRequests;
@@ -31,7 +32,8 @@ async function createStoredPlatform() {
 
 beforeEach(async () => {
   sentRequests = [];
-  const sessions = new SessionManager(await createStoredPlatform());
+  platform = await createStoredPlatform();
+  const sessions = new SessionManager(platform);
   await sessions.restoreSession();
   session = sessions.session;
   workspace = session.getWorkspace("org-1");
@@ -79,6 +81,38 @@ test("waiting mutations are sent whole, in order and under their original keys",
       request: { method: method.toUpperCase(), path: url, body: data && JSON.parse(data) },
     })),
   ).toMatchObject(waitingMutations.map(({ id, request }) => ({ id, request })));
+});
+
+describe("a format 1 entry that references the rejected creation", () => {
+  const fields = { id: "report-2", animalId: "animal-1", appointmentId: "appointment-1" };
+  const entry = {
+    formatVersion: 1,
+    id: "dependent-mutation",
+    sequence: 8,
+    editedAtMs: 1799450368140,
+    lastPullTimeMs: 1799395200000,
+    serverErrorCount: 0,
+    request: { method: "POST", path: "/visit-reports", body: fields },
+    recordPatches: [{ collection: "visitReports", id: "report-2", fields, isCreation: true }],
+  };
+
+  beforeEach(() =>
+    platform.openStore("user-1.org-1.queue").writeEntries([[entry.id, JSON.stringify(entry)]]),
+  );
+
+  test("stays queued behind the rejection", async () => {
+    await workspace.syncRecords();
+
+    expect(workspace.queue.mutations.map(({ sequence }) => sequence)).toEqual([2, 8]);
+  });
+
+  test("is sent without the reference after the creation is discarded", async () => {
+    await workspace.queue.discardRejected(workspace.queue.rejectedMutations[0]);
+
+    await workspace.syncRecords();
+
+    expect(JSON.parse(sentRequests.at(-1).data)).toEqual({ ...fields, appointmentId: null });
+  });
 });
 
 test("uploads keep their state", () => {

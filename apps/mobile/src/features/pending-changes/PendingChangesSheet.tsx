@@ -1,6 +1,6 @@
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isUnsent, isWaiting } from "@faunaday/shared/offline/queue/mutation";
+import { isUnacknowledged, isPending } from "@faunaday/shared/offline/queue/mutation";
 import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
 import { useMutation } from "@tanstack/react-query";
 import { partition } from "es-toolkit";
@@ -34,7 +34,7 @@ function PendingChanges(): ReactNode {
   const workspace = useWorkspace();
   const { timezone } = useActiveLocation();
   const { mutations, unreadableCount } = useStore(workspace.queue.state);
-  const waitingMutations = mutations.filter(isWaiting);
+  const waitingMutations = mutations.filter(isPending);
   const uploads = useUnsentUploads();
   const [failedUploads, waitingUploads] = partition(uploads, ({ upload }) =>
     hasUploadFailed(upload),
@@ -88,7 +88,7 @@ function PendingChanges(): ReactNode {
           ))}
         </Section>
       )}
-      {!mutations.some(isUnsent) && uploads.length === 0 && unreadableCount === 0 && (
+      {!mutations.some(isUnacknowledged) && uploads.length === 0 && unreadableCount === 0 && (
         <EmptyState
           artwork="bird"
           title={t(isOffline ? "sync.empty.offlineTitle" : "sync.empty.title")}

@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { isWaiting, type QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
+import { isPending, type QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
 import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
 import type { MediaUpload } from "@faunaday/shared/offline/uploads/UploadSender";
 import Check from "lucide-react-native/icons/check";
@@ -33,7 +33,7 @@ function describeSyncState({
   uploads,
   isOffline,
 }: SyncState): SyncDescription {
-  const waitingCount = mutations.filter(isWaiting).length + uploads.length;
+  const waitingCount = mutations.filter(isPending).length + uploads.length;
   if (
     unreadableCount > 0 ||
     mutations.some((mutation) => mutation.rejection) ||

@@ -2,7 +2,12 @@ import { compact, isEqual, Mutex, sortBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { assignCorrectedTimes } from "./editTimes";
-import { isUnsent, QUEUE_FORMAT_VERSION, type Mutation, type QueuedMutation } from "./mutation";
+import {
+  isUnacknowledged,
+  QUEUE_FORMAT_VERSION,
+  type Mutation,
+  type QueuedMutation,
+} from "./mutation";
 import {
   listDeletions,
   planDiscard,
@@ -66,7 +71,7 @@ export class MutationQueue {
       if (!mutation?.rejection) return this.appendMutations([correction]);
       if (!correction) return this.commitChanges([], [mutation]);
 
-      const laterMutations = this.listUnsentAfter(mutation);
+      const laterMutations = this.listUnacknowledgedAfter(mutation);
       return this.commitChanges(
         [
           this.createEntry(
@@ -81,13 +86,13 @@ export class MutationQueue {
   }
 
   previewDiscard(rejectedMutation: QueuedMutation): DiscardPlan {
-    return planDiscard(rejectedMutation, this.listUnsentAfter(rejectedMutation));
+    return planDiscard(rejectedMutation, this.listUnacknowledgedAfter(rejectedMutation));
   }
 
   discardRejected({ id }: QueuedMutation): Promise<void> {
     return this.runOnStoredQueue(async () => {
       const mutation = this.findMutation(id);
-      if (!mutation || !isUnsent(mutation)) return;
+      if (!mutation || !isUnacknowledged(mutation)) return;
       const { dependentMutations, updatedMutations } = this.previewDiscard(mutation);
       await this.commitChanges(updatedMutations, [...dependentMutations, mutation]);
     });
@@ -120,7 +125,7 @@ export class MutationQueue {
     return this.runSerially(() =>
       this.commitChanges(
         [],
-        this.mutations.filter((mutation) => !isUnsent(mutation)),
+        this.mutations.filter((mutation) => !isUnacknowledged(mutation)),
       ),
     );
   }
@@ -129,11 +134,16 @@ export class MutationQueue {
     return this.mutations.find((mutation) => mutation.id === id);
   }
 
-  private listUnsentAfter({ sequence }: QueuedMutation): QueuedMutation[] {
-    return this.mutations.filter((mutation) => mutation.sequence > sequence && isUnsent(mutation));
+  private listUnacknowledgedAfter({ sequence }: QueuedMutation): QueuedMutation[] {
+    return this.mutations.filter(
+      (mutation) => mutation.sequence > sequence && isUnacknowledged(mutation),
+    );
   }
 
-  private createEntry({ request, recordPatches }: Mutation, sequence: number): QueuedMutation {
+  private createEntry(
+    { request, recordPatches, otherReferencedIds }: Mutation,
+    sequence: number,
+  ): QueuedMutation {
     return {
       formatVersion: QUEUE_FORMAT_VERSION,
       id: generateId(),
@@ -143,6 +153,7 @@ export class MutationQueue {
       serverErrorCount: 0,
       request,
       recordPatches,
+      otherReferencedIds,
     };
   }
 

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { calculateRetryDelayMs } from "./backoff";
-import { isWaiting } from "./mutation";
+import { isPending } from "./mutation";
 import type { MutationQueue } from "./MutationQueue";
 import type { MutationSender } from "./MutationSender";
 import { ApiError } from "../../http/errors";
@@ -67,7 +67,7 @@ export class SyncCoordinator {
   private async runCycle(): Promise<void> {
     const { feed, queue, sender } = this.options;
     await queue.loadFromStorage();
-    if (queue.mutations.some(isWaiting)) {
+    if (queue.mutations.some(isPending)) {
       if (!this.isClockOffsetCurrent()) await feed.pullChanges();
       await sender.sendMutations(feed.clockOffsetMs);
     }

@@ -18,6 +18,8 @@ export interface Mutation {
   request: MutationRequest;
   /** What the screen shows until the server's result arrives. The first is the request's own record. */
   recordPatches: [RecordPatch, ...RecordPatch[]];
+  /** Ids in the request that are not reference fields of a patch, such as a command's arguments. */
+  otherReferencedIds?: readonly string[];
 }
 
 export const QUEUE_FORMAT_VERSION = 1;
@@ -44,12 +46,13 @@ export function getTargetPatch(mutation: Mutation): RecordPatch {
   return mutation.recordPatches[0];
 }
 
-export function isUnsent(mutation: QueuedMutation): boolean {
+export function isUnacknowledged(mutation: QueuedMutation): boolean {
   return !mutation.isAcknowledged;
 }
 
-export function isWaiting(mutation: QueuedMutation): boolean {
-  return isUnsent(mutation) && !mutation.rejection;
+/** Whether the sender will still send it, possibly after an earlier rejection is resolved. */
+export function isPending(mutation: QueuedMutation): boolean {
+  return isUnacknowledged(mutation) && !mutation.rejection;
 }
 
 /** Whether it carries a form's input, as opposed to a command or a deletion. */

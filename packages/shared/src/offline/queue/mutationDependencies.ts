@@ -1,20 +1,10 @@
 import { mapValues, omit, omitBy, pick } from "es-toolkit";
 
-import { getTargetPatch, isUnsent, type Mutation, type QueuedMutation } from "./mutation";
-import type { CollectionName } from "../../types/records";
-
-/** References that a record can do without, when the record they point to is discarded. */
-const OPTIONAL_REFERENCES: Partial<Record<CollectionName, readonly string[]>> = {
-  animals: ["profileMediaId", "damId", "sireId", "litterId"],
-  diaryEntries: ["mediaId"],
-  litters: ["sireId"],
-  media: ["appointmentId"],
-  sessions: ["appointmentId"],
-  visitReports: ["appointmentId", "followUpOfId"],
-};
+import { getTargetPatch, isUnacknowledged, type Mutation, type QueuedMutation } from "./mutation";
+import { isOptionalReference, listReferencedIds } from "./references";
 
 function refersToAny(mutation: Mutation, recordIds: readonly string[]): boolean {
-  return recordIds.some((recordId) => JSON.stringify(mutation.request).includes(recordId));
+  return listReferencedIds(mutation).some((referencedId) => recordIds.includes(referencedId));
 }
 
 /**
@@ -24,7 +14,7 @@ function refersToAny(mutation: Mutation, recordIds: readonly string[]): boolean 
 export function findNextSendable(mutations: readonly QueuedMutation[]): QueuedMutation | undefined {
   const blockedRecordIds = new Set<string>();
   const uncreatedRecordIds: string[] = [];
-  for (const mutation of mutations.filter(isUnsent)) {
+  for (const mutation of mutations.filter(isUnacknowledged)) {
     const { id } = getTargetPatch(mutation);
     const isBlocked =
       mutation.rejection || blockedRecordIds.has(id) || refersToAny(mutation, uncreatedRecordIds);
@@ -60,9 +50,9 @@ function clearOptionalReferences(
   mutation: QueuedMutation,
   recordIds: readonly unknown[],
 ): QueuedMutation {
-  const optionalFields = OPTIONAL_REFERENCES[getTargetPatch(mutation).collection] ?? [];
+  const { collection } = getTargetPatch(mutation);
   const isDiscardedReference = (value: unknown, name: string): boolean =>
-    optionalFields.includes(name) && recordIds.includes(value);
+    isOptionalReference(collection, name) && recordIds.includes(value);
   return transformFields(mutation, (fields) =>
     // In a PATCH, null would erase the reference that the record already has.
     mutation.request.method === "PATCH"
@@ -131,7 +121,7 @@ export function getOriginalBaseValues(mutations: readonly Mutation[]): Fields {
  */
 export function restoreBaseValues(
   correction: Mutation,
-  unsentMutations: readonly Mutation[],
+  unacknowledgedMutations: readonly Mutation[],
 ): Mutation {
   const { request } = correction;
   const formBaseValues = getBaseValues(correction);
@@ -139,7 +129,7 @@ export function restoreBaseValues(
 
   const { id } = getTargetPatch(correction);
   const originalValues = getOriginalBaseValues(
-    unsentMutations.filter((mutation) => getTargetPatch(mutation).id === id),
+    unacknowledgedMutations.filter((mutation) => getTargetPatch(mutation).id === id),
   );
   const baseValues = { ...formBaseValues, ...pick(originalValues, Object.keys(formBaseValues)) };
   return { ...correction, request: { ...request, body: { ...request.body, baseValues } } };

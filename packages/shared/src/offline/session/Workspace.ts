@@ -11,7 +11,7 @@ import { createHttpClient, type AccessTokenSource, type HttpClient } from "../..
 import { ChangeFeed } from "../cache/ChangeFeed";
 import { coversQueues } from "../cache/homeSnapshot";
 import { RecordCache } from "../cache/RecordCache";
-import { isUnsent, type Mutation } from "../queue/mutation";
+import { isUnacknowledged, type Mutation } from "../queue/mutation";
 import { MutationQueue } from "../queue/MutationQueue";
 import { MutationSender } from "../queue/MutationSender";
 import { SyncCoordinator } from "../queue/SyncCoordinator";
@@ -187,7 +187,7 @@ export class Workspace {
 
   countUnsentChanges(): number {
     return (
-      this.queue.mutations.filter(isUnsent).length +
+      this.queue.mutations.filter(isUnacknowledged).length +
       this.queue.state.getState().unreadableCount +
       listUnsentUploads(this).length +
       listTypedReportIds(this).length

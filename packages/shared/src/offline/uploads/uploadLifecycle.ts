@@ -2,7 +2,7 @@
 import type { QueuedUpload } from "./UploadQueue";
 import type { MediaUpload } from "./UploadSender";
 import { DAY_MS } from "../../time/time";
-import { isUnsent, type QueuedMutation, type RecordPatch } from "../queue/mutation";
+import { isUnacknowledged, type QueuedMutation, type RecordPatch } from "../queue/mutation";
 import type { Workspace } from "../session/Workspace";
 
 /** How long a picked file may wait in a draft for its record. */
@@ -14,14 +14,14 @@ function listPatches(mutations: readonly QueuedMutation[], mediaId: string): Rec
 
 /** Omits a file whose record is unsent, because that mutation already stands for it. */
 export function listUnsentUploads({ uploadQueue, cache, queue }: Workspace): MediaUpload[] {
-  const unsentMutations = queue.mutations.filter(isUnsent);
+  const unacknowledgedMutations = queue.mutations.filter(isUnacknowledged);
   return uploadQueue.uploads.flatMap((upload) => {
     const media = cache.getRecord("media", upload.id);
     if (!media || media.uploadState === "uploaded" || upload.isAcknowledged) return [];
-    const isRecordUnsent = listPatches(unsentMutations, upload.id).some(
+    const isCreationUnacknowledged = listPatches(unacknowledgedMutations, upload.id).some(
       (patch) => patch.isCreation,
     );
-    return isRecordUnsent ? [] : { upload, media };
+    return isCreationUnacknowledged ? [] : { upload, media };
   });
 }
 

@@ -2,7 +2,11 @@ import { compact, dropWhile, sortBy, uniqBy } from "es-toolkit";
 
 import { listRejectedAttachments } from "./rejectedAttachments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import { getTargetPatch, isUnsent, type QueuedMutation } from "../../../offline/queue/mutation";
+import {
+  getTargetPatch,
+  isUnacknowledged,
+  type QueuedMutation,
+} from "../../../offline/queue/mutation";
 import type { Workspace } from "../../../offline/session/Workspace";
 import type { VisitReportRead } from "../../../types/api";
 import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
@@ -45,15 +49,15 @@ export function listTypedReportIds({ drafts }: Workspace): string[] {
 }
 
 function listRejectedMutations({ cache, queue }: Workspace, reportId: string): QueuedMutation[] {
-  const unsentEdits = queue.mutations.filter(
+  const unacknowledgedEdits = queue.mutations.filter(
     (mutation) =>
-      isUnsent(mutation) &&
+      isUnacknowledged(mutation) &&
       getTargetPatch(mutation).id === reportId &&
       mutation.request.method !== "DELETE",
   );
   return isReportLocked(getServerReport(cache, reportId))
-    ? unsentEdits
-    : dropWhile(unsentEdits, (mutation) => !mutation.rejection);
+    ? unacknowledgedEdits
+    : dropWhile(unacknowledgedEdits, (mutation) => !mutation.rejection);
 }
 
 function applyMutations(
