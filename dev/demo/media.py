@@ -11,12 +11,12 @@ from sqlalchemy.orm import Session
 from dev.demo.pictures import ARRIVAL, BEACH, PARK, SALON, Coat, draw_dog
 from faunaday.config import Settings
 from faunaday.core.time import get_current_time
-from faunaday.infrastructure.file_storage import store_file
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.media import Media, MediaTag
 from faunaday.models.organisation import Organisation
 from faunaday.records.media.service import assign_file
+from faunaday.records.media.storage import store_file
 
 COATS_BY_ANIMAL_NAME = {
     "Biscuit": Coat("#E2AE72", "#C58A4B", "#F8E6CB"),

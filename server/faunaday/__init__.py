@@ -1,0 +1,1 @@
+"""The Faunaday server. tests/test_layering.py lists the permitted import direction."""

@@ -30,15 +30,19 @@ from faunaday.support.router import router as support_router
 from faunaday.sync.history.router import router as history_router
 from faunaday.sync.router import router as sync_router
 from faunaday.sync.text_conflicts.router import router as text_conflicts_router
+from faunaday.workflows.account_deletion.router import router as account_deletion_router
+from faunaday.workflows.appointments.router import router as appointment_update_router
 from faunaday.workflows.deletion.router import router as deletion_router
 from faunaday.workflows.onboarding.router import router as onboarding_router
+from faunaday.workflows.report_signing.router import router as report_signing_router
+from faunaday.workflows.revocation.router import router as revocation_router
 
-# A request tries the routes in this order, so those with the most traffic come first.
 ROUTERS = (
     monitoring_router,
     sync_router,
     media_router,
     appointments_router,
+    appointment_update_router,
     stays_router,
     animals_router,
     clients_router,
@@ -48,6 +52,7 @@ ROUTERS = (
     auth_router,
     diary_router,
     visit_reports_router,
+    report_signing_router,
     treatment_plans_router,
     health_records_router,
     weight_entries_router,
@@ -59,10 +64,12 @@ ROUTERS = (
     register_router,
     organisations_router,
     accounts_router,
+    account_deletion_router,
     locations_router,
     boxes_router,
     treatment_types_router,
     memberships_router,
+    revocation_router,
     invites_router,
     onboarding_router,
     reminders_router,

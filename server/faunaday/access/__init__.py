@@ -1,0 +1,1 @@
+"""The request context and the permission checks."""

@@ -1,34 +1,17 @@
-"""The one place that checks sign-in, membership, role, permission and module."""
+"""Checks the sign-in, membership, role, permission and module of a caller."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
-
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
 from faunaday.access.context import Caller, RequestContext
 from faunaday.access.permissions import get_effective_permissions, get_permission_module
 from faunaday.core.access_rules import AccessRule
-from faunaday.core.database import Database
 from faunaday.core.errors import ForbiddenError, UnauthorisedError
-from faunaday.core.sync_versions import lock_organisation
 from faunaday.core.tokens import AccessClaims
 from faunaday.models.auth_session import AuthSession
 from faunaday.models.membership import Membership, MembershipStatus
 from faunaday.models.organisation import Organisation
 from faunaday.models.user import User
-from faunaday.resources.idempotency import raise_if_replayed
-
-_SELECT_MEMBERSHIP = (
-    select(Membership, Organisation)
-    .select_from(AuthSession)
-    .outerjoin(
-        Membership,
-        and_(Membership.user_id == AuthSession.user_id, Membership.org_id == bindparam("org_id")),
-    )
-    .outerjoin(Organisation, Organisation.id == Membership.org_id)
-    .where(AuthSession.id == bindparam("auth_session_id"))
-)
 
 
 def get_current_user(db_session: Session, claims: AccessClaims) -> User:
@@ -41,29 +24,17 @@ def get_current_user(db_session: Session, claims: AccessClaims) -> User:
     return user
 
 
-@contextmanager
-def open_read_context(
-    database: Database, caller: Caller, rule: AccessRule
-) -> Iterator[RequestContext]:
-    with database.begin_read() as db_session:
-        yield _authorise_caller(db_session, caller, rule)
-
-
-@contextmanager
-def open_write_context(
-    database: Database, caller: Caller, rule: AccessRule
-) -> Iterator[RequestContext]:
-    """Lock the organisation, check access, then check the Idempotency-Key. Commits on exit."""
-    with database.begin_write() as db_session:
-        lock_organisation(db_session, caller.org_id)
-        context = _authorise_caller(db_session, caller, rule)
-        raise_if_replayed(context)
-        yield context
-
-
-def _authorise_caller(db_session: Session, caller: Caller, rule: AccessRule) -> RequestContext:
-    parameters = {"org_id": caller.org_id, "auth_session_id": caller.claims.auth_session_id}
-    row = db_session.execute(_SELECT_MEMBERSHIP, parameters).first()
+def authorise_caller(db_session: Session, caller: Caller, rule: AccessRule) -> RequestContext:
+    is_caller_membership = and_(
+        Membership.user_id == AuthSession.user_id, Membership.org_id == caller.org_id
+    )
+    row = db_session.execute(
+        select(Membership, Organisation)
+        .select_from(AuthSession)
+        .outerjoin(Membership, is_caller_membership)
+        .outerjoin(Organisation, Organisation.id == Membership.org_id)
+        .where(AuthSession.id == caller.claims.auth_session_id)
+    ).first()
     if row is None:
         raise _create_ended_session_error(caller.claims)
 

@@ -1,11 +1,10 @@
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy.orm import Session
 from starlette.datastructures import MutableHeaders
 
 from faunaday.core.enums import Permission, Role
-from faunaday.core.models import SyncedRecord
 from faunaday.core.tokens import AccessClaims
 from faunaday.models.membership import Membership
 from faunaday.models.organisation import Organisation
@@ -30,8 +29,6 @@ class RequestContext:
     organisation: Organisation
     membership: Membership
     permissions: frozenset[Permission]
-    # The session refers to records weakly. These references save Session.get a second query.
-    loaded_records: list[SyncedRecord] = field(default_factory=list)
 
     @property
     def org_id(self) -> UUID:

@@ -1,0 +1,1 @@
+"""Boxes, stays, the stay diary and the register."""

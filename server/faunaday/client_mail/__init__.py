@@ -1,0 +1,1 @@
+"""Scheduled mail to an organisation's clients."""

@@ -1,0 +1,1 @@
+"""Visit reports and treatment plans."""

@@ -1,0 +1,1 @@
+"""Database access, errors, middleware and base types. No domain logic."""

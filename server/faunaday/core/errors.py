@@ -2,6 +2,9 @@ from typing import ClassVar
 
 from faunaday.core.schemas import Conflict, ErrorResponse
 
+# The WebSocket equivalent of status 401.
+UNAUTHORISED_CLOSE_CODE = 4401
+
 
 class ApiError(Exception):
     """A rejection. `code` selects the app's user-facing text; `message` is for developers."""

@@ -1,0 +1,1 @@
+"""Accounts, sign-in, organisations, locations, memberships and invites."""

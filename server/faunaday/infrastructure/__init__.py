@@ -1,0 +1,1 @@
+"""Mail, PDF and spreadsheet output, HTML pages, rate limits and file storage."""

@@ -1,36 +1,22 @@
 """Files under media_directory/<org_id>/. A file never changes once it has its final name."""
 
-import hashlib
 import os
 import shutil
-from collections.abc import Iterator
-from contextlib import contextmanager
-from dataclasses import dataclass
-from io import BytesIO
 from pathlib import Path
-from typing import BinaryIO
-from uuid import UUID, uuid4
-
-from PIL import Image
+from typing import BinaryIO, Protocol
 
 from faunaday.config import Settings
 from faunaday.core.body_limit import MEGABYTE
-from faunaday.core.errors import ContentTooLargeError, UnsupportedMediaTypeError
-from faunaday.models.media import Media, MediaKind, UploadState
+from faunaday.models.media import Media, UploadState
 from faunaday.read_schemas.media import MediaRead
-from faunaday.records.media.geotags import remove_geotag
-from faunaday.records.media.rules import HEADER_BYTES, FileType, detect_file_type
-from faunaday.records.media.thumbnails import create_thumbnail
 
 _THUMBNAIL_SUFFIX = ".thumbnail.jpg"
 
 
-@dataclass(frozen=True)
-class StoredFile:
-    path: str
-    file_type: FileType
-    size_bytes: int
-    sha256: str
+class MediaFile(Protocol):
+    @property
+    def path(self) -> str:
+        """The path relative to media_directory."""
 
 
 def has_file(media: Media | MediaRead) -> bool:
@@ -38,12 +24,12 @@ def has_file(media: Media | MediaRead) -> bool:
     return media.upload_state == UploadState.UPLOADED and media.deleted_at is None
 
 
-def get_media_path(settings: Settings, media: Media | MediaRead | StoredFile) -> Path:
+def get_media_path(settings: Settings, media: MediaFile) -> Path:
     """Return the file as it was uploaded, except that a photo has lost its GPS position."""
     return settings.media_directory / media.path
 
 
-def get_thumbnail_path(settings: Settings, media: Media | StoredFile) -> Path:
+def get_thumbnail_path(settings: Settings, media: MediaFile) -> Path:
     """Return an upright JPEG of at most THUMBNAIL_SIZE. Only photos have one."""
     return get_media_path(settings, media).with_suffix(_THUMBNAIL_SUFFIX)
 
@@ -53,61 +39,8 @@ def get_storage_key(path: Path) -> str:
     return path.name.partition(".")[0]
 
 
-def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredFile:
-    """Write source, and its thumbnail, durably and under a name that no other upload uses."""
-    source.seek(0)
-    file_type = detect_file_type(source.read(HEADER_BYTES))
-    thumbnail = None
-    if file_type.kind == MediaKind.PHOTO:
-        source.seek(0)
-        content = source.read()
-        with _translate_image_errors():
-            thumbnail = create_thumbnail(content)
-            source = BytesIO(remove_geotag(content))
-
-    stored_file = StoredFile(
-        path=f"{org_id}/{uuid4().hex}.{file_type.extension}",
-        file_type=file_type,
-        size_bytes=source.seek(0, os.SEEK_END),
-        sha256=_calculate_sha256(source),
-    )
-    if thumbnail is not None:
-        _write_atomically(get_thumbnail_path(settings, stored_file), BytesIO(thumbnail))
-    path = get_media_path(settings, stored_file)
-    _write_atomically(path, source)
-    _sync_directory(path.parent)
-    return stored_file
-
-
-def remove_file(settings: Settings, stored_file: StoredFile) -> None:
-    get_media_path(settings, stored_file).unlink(missing_ok=True)
-    get_thumbnail_path(settings, stored_file).unlink(missing_ok=True)
-
-
-@contextmanager
-def _translate_image_errors() -> Iterator[None]:
-    try:
-        yield
-    except ContentTooLargeError:
-        raise
-    except Image.DecompressionBombError as error:
-        raise ContentTooLargeError("image_too_large", str(error)) from error
-    # Pillow's decoders and its EXIF parser report damaged input with many exception types.
-    except Exception as error:
-        raise UnsupportedMediaTypeError(
-            "unsupported_media_type", "The image cannot be decoded"
-        ) from error
-
-
-def _calculate_sha256(source: BinaryIO) -> str:
-    source.seek(0)
-    digest = hashlib.sha256()
-    while chunk := source.read(MEGABYTE):
-        digest.update(chunk)
-    return digest.hexdigest()
-
-
-def _write_atomically(path: Path, source: BinaryIO) -> None:
+def write_file(path: Path, source: BinaryIO) -> None:
+    """Write source to path atomically and durably."""
     _create_directory(path.parent)
     partial_path = path.with_name(f"{path.name}.partial")
     source.seek(0)
@@ -119,6 +52,7 @@ def _write_atomically(path: Path, source: BinaryIO) -> None:
         partial_path.replace(path)
     finally:
         partial_path.unlink(missing_ok=True)
+    _sync_directory(path.parent)
 
 
 def _create_directory(directory: Path) -> None:

@@ -1,8 +1,10 @@
+import pkgutil
+from importlib import import_module
 from typing import Literal
 
 from alembic import context
 
-import faunaday.app  # noqa: F401 (imports every model)
+from faunaday import models
 from faunaday.config import Settings
 from faunaday.core.engine import create_database_engine
 from faunaday.core.models import Base, UtcDateTime
@@ -12,6 +14,10 @@ def render_item(kind: str, item: object, _autogen_context: object) -> str | Lite
     """Render UtcDateTime as its storage type, so that revisions import no application code."""
     return "sa.DateTime()" if kind == "type" and isinstance(item, UtcDateTime) else False
 
+
+# Importing a model registers its table in Base.metadata.
+for module in pkgutil.iter_modules(models.__path__, prefix=f"{models.__name__}."):
+    import_module(module.name)
 
 engine = context.config.attributes.get("engine") or create_database_engine(
     Settings().get_database_url()

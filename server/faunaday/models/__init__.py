@@ -1,0 +1,1 @@
+"""Every table, one module per record. Any domain may query any model."""

@@ -1,0 +1,1 @@
+"""The public booking pages and booking requests."""

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.core.dependencies import AppSettings, ReadDatabase
 from faunaday.core.fields import LocalDate
 from faunaday.models.booking_request import BookingRequest
@@ -12,6 +11,7 @@ from faunaday.online_booking.availability import list_free_slots
 from faunaday.online_booking.parameters import SelectionQuery, load_selection
 from faunaday.online_booking.schemas import BookingAcceptance, FreeSlots
 from faunaday.read_schemas.booking_request import BookingRequestRead
+from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, select_active_records

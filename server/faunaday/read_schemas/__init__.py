@@ -1,0 +1,1 @@
+"""The response schema of every synced record, and the collection registry."""

@@ -1,10 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from faunaday.core.schemas import ApiModel, RecordRead
 from faunaday.models.animal import Species
 from faunaday.models.booking_request import BookingRequestStatus
-from faunaday.scheduling.appointments.schemas import AppointmentItemInput
+
+
+class BookingRequestItemRead(ApiModel):
+    treatment_type_id: UUID
+    minutes: int
 
 
 class BookingRequestRead(RecordRead):
@@ -12,7 +16,7 @@ class BookingRequestRead(RecordRead):
     staff_user_id: UUID
     start: datetime
     end: datetime
-    items: list[AppointmentItemInput]
+    items: list[BookingRequestItemRead]
     first_name: str
     last_name: str
     email: str

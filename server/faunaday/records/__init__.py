@@ -1,0 +1,1 @@
+"""Clients, animals, health records, weight entries and media."""

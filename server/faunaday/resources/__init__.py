@@ -1,0 +1,1 @@
+"""Shared by synced endpoints: contexts, lookup, paging, merging, idempotency, serialising."""

@@ -33,7 +33,6 @@ def get_record(context: RequestContext, model: type[RecordT], record_id: UUID) -
     record = context.db_session.scalar(_select_by_id(model, context.permissions), parameters)
     if not isinstance(record, model):
         raise NotFoundError("not_found", f"{model.__name__} id={record_id} does not exist")
-    context.loaded_records.append(record)
     return record
 
 

@@ -1,0 +1,1 @@
+"""Appointments, treatment types and time off."""

@@ -1,0 +1,1 @@
+"""The support chat and the agent inbox."""

@@ -13,6 +13,7 @@ from pydantic import ValidationError
 from faunaday.core.database import Database
 from faunaday.core.dependencies import AppDatabase, AppSettings
 from faunaday.core.errors import (
+    UNAUTHORISED_CLOSE_CODE,
     ConflictError,
     ForbiddenError,
     NotFoundError,
@@ -32,7 +33,6 @@ from faunaday.support.schemas import (
     SupportMessageRead,
 )
 from faunaday.support.sessions import get_participant
-from faunaday.sync.websocket import UNAUTHORISED_CLOSE_CODE
 
 POLL_INTERVAL_SECONDS = 0.5
 

@@ -1,0 +1,1 @@
+"""The change feed, its notifications, history and text conflicts."""

@@ -2,8 +2,8 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from faunaday.access.dependencies import MemberReadContext
 from faunaday.core.dependencies import AppSettings
+from faunaday.resources.contexts import MemberReadContext
 from faunaday.sync import service, websocket
 from faunaday.sync.schemas import ChangeFeedPage
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
 from faunaday.core.dependencies import AppSettings
-from faunaday.core.errors import UnauthorisedError
+from faunaday.core.errors import UNAUTHORISED_CLOSE_CODE, UnauthorisedError
 from faunaday.core.tokens import decode_access_token
 from faunaday.sync.notifier import Subscription, VersionNotifier
 from faunaday.sync.schemas import SubscriptionRequest
@@ -13,7 +13,6 @@ from faunaday.sync.schemas import SubscriptionRequest
 FIRST_MESSAGE_TIMEOUT_SECONDS = 10
 # A device replaces a connection that is silent for 60 seconds.
 HEARTBEAT_INTERVAL_SECONDS = 25
-UNAUTHORISED_CLOSE_CODE = 4401
 FORBIDDEN_CLOSE_CODE = 4403
 
 router = APIRouter()

@@ -1,0 +1,1 @@
+"""Operations that write to more than one domain, with the routes that trigger them."""

@@ -3,14 +3,15 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from faunaday.access.dependencies import BoardingManagerWriteContext, BoardingReadContext
 from faunaday.boarding.boxes import service
 from faunaday.boarding.boxes.schemas import BoxCreate, BoxUpdate
 from faunaday.models.box import Box
 from faunaday.read_schemas.box import BoxRead
+from faunaday.resources.contexts import BoardingManagerWriteContext, BoardingReadContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/boxes", tags=["boxes"])
 
@@ -29,7 +30,7 @@ def list_boxes(
 
 @router.get("/{box_id}")
 def get_box(box_id: UUID, context: BoardingReadContext) -> BoxRead:
-    return BoxRead.model_validate(get_record(context, Box, box_id))
+    return serialise_record(context, get_record(context, Box, box_id), BoxRead)
 
 
 @router.post("", status_code=201)

@@ -3,8 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from faunaday.access.authorisation import open_read_context
-from faunaday.access.dependencies import BoardingReadContext, BoardingWriteContext, CurrentCaller
+from faunaday.access.dependencies import CurrentCaller
 from faunaday.boarding.diary import service
 from faunaday.boarding.diary.pdf import fetch_stay_diary, render_diary_pdf
 from faunaday.boarding.diary.schemas import DiaryEntryCreate, DiaryEntryUpdate
@@ -17,9 +16,11 @@ from faunaday.infrastructure.documents.responses import (
 )
 from faunaday.models.diary_entry import DiaryEntry
 from faunaday.read_schemas.diary_entry import DiaryEntryRead
+from faunaday.resources.contexts import BoardingReadContext, BoardingWriteContext, open_read_context
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(tags=["diary"])
 
@@ -38,7 +39,7 @@ def list_diary_entries(
 
 @router.get("/diary-entries/{entry_id}")
 def get_diary_entry(entry_id: UUID, context: BoardingReadContext) -> DiaryEntryRead:
-    return DiaryEntryRead.model_validate(get_record(context, DiaryEntry, entry_id))
+    return serialise_record(context, get_record(context, DiaryEntry, entry_id), DiaryEntryRead)
 
 
 @router.post("/diary-entries", status_code=201)

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from faunaday.access.authorisation import open_read_context
 from faunaday.access.dependencies import CurrentCaller
 from faunaday.boarding.register import files, service
 from faunaday.core.access_rules import REGISTER_ACCESS
@@ -14,6 +13,7 @@ from faunaday.infrastructure.documents.responses import (
     create_download_response,
     describe_download,
 )
+from faunaday.resources.contexts import open_read_context
 
 router = APIRouter(tags=["register"])
 

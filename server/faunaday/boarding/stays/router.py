@@ -3,16 +3,17 @@ from uuid import UUID
 
 from fastapi import APIRouter, Body, Query
 
-from faunaday.access.dependencies import BoardingReadContext, BoardingWriteContext
 from faunaday.boarding.stays import service
 from faunaday.boarding.stays.queries import fetch_max_stay_duration
 from faunaday.boarding.stays.schemas import StayCreate, StayTransition, StayUpdate
 from faunaday.core.query_filters import AnimalIdFilter, RangeEndFilter, RangeStartFilter
 from faunaday.models.stay import Stay
 from faunaday.read_schemas.stay import StayRead
+from faunaday.resources.contexts import BoardingReadContext, BoardingWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/stays", tags=["stays"])
 
@@ -45,7 +46,7 @@ def list_stays(
 
 @router.get("/{stay_id}")
 def get_stay(stay_id: UUID, context: BoardingReadContext) -> StayRead:
-    return StayRead.model_validate(get_record(context, Stay, stay_id))
+    return serialise_record(context, get_record(context, Stay, stay_id), StayRead)
 
 
 @router.post("", status_code=201)

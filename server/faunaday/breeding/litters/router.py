@@ -3,12 +3,12 @@ from uuid import UUID
 from fastapi import APIRouter
 from sqlalchemy import or_
 
-from faunaday.access.dependencies import BreedingReadContext, BreedingWriteContext
 from faunaday.breeding.litters import service
 from faunaday.breeding.litters.schemas import LitterCreate, LitterUpdate
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.models.litter import Litter
 from faunaday.read_schemas.litter import LitterRead
+from faunaday.resources.contexts import BreedingReadContext, BreedingWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
@@ -17,6 +17,7 @@ from faunaday.resources.records import (
     mark_deleted,
     select_active_records,
 )
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/litters", tags=["litters"])
 
@@ -34,7 +35,7 @@ def list_litters(
 
 @router.get("/{litter_id}")
 def get_litter(litter_id: UUID, context: BreedingReadContext) -> LitterRead:
-    return LitterRead.model_validate(get_record(context, Litter, litter_id))
+    return serialise_record(context, get_record(context, Litter, litter_id), LitterRead)
 
 
 @router.post("", status_code=201)

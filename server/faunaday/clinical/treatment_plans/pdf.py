@@ -3,8 +3,8 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
+from faunaday.clinical.patient_facts import list_patient_facts
 from faunaday.clinical.treatment_plans.progress import list_plan_sessions
-from faunaday.clinical.visit_reports.patient_facts import list_patient_facts
 from faunaday.core.time import get_current_time, to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead
 from faunaday.infrastructure.documents.formatting import format_date

@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 from sqlalchemy import select
 
-from faunaday.access.dependencies import ClinicalReadContext, ClinicalWriteContext
 from faunaday.clinical.treatment_plans import service
 from faunaday.clinical.treatment_plans.pdf import render_plan_pdf
 from faunaday.clinical.treatment_plans.schemas import (
@@ -24,9 +23,11 @@ from faunaday.models.plan_session import PlanSession
 from faunaday.models.treatment_plan import TreatmentPlan
 from faunaday.read_schemas.plan_session import PlanSessionRead
 from faunaday.read_schemas.treatment_plan import TreatmentPlanRead
+from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(tags=["treatment plans"])
 
@@ -43,7 +44,7 @@ def list_treatment_plans(
 
 @router.get("/treatment-plans/{plan_id}")
 def get_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> TreatmentPlanRead:
-    return TreatmentPlanRead.model_validate(get_record(context, TreatmentPlan, plan_id))
+    return serialise_record(context, get_record(context, TreatmentPlan, plan_id), TreatmentPlanRead)
 
 
 @router.get(
@@ -102,7 +103,7 @@ def list_plan_sessions(
 
 @router.get("/sessions/{session_id}")
 def get_plan_session(session_id: UUID, context: ClinicalReadContext) -> PlanSessionRead:
-    return PlanSessionRead.model_validate(get_record(context, PlanSession, session_id))
+    return serialise_record(context, get_record(context, PlanSession, session_id), PlanSessionRead)
 
 
 @router.post("/sessions", status_code=201)

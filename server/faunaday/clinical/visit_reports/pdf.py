@@ -1,7 +1,7 @@
 from datetime import datetime
 
 from faunaday.access.context import RequestContext
-from faunaday.clinical.visit_reports.patient_facts import list_patient_facts
+from faunaday.clinical.patient_facts import list_patient_facts
 from faunaday.config import Settings
 from faunaday.core.time import to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead

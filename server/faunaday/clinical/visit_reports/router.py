@@ -2,12 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from faunaday.access.dependencies import ClinicalReadContext, ClinicalWriteContext
 from faunaday.clinical.visit_reports import service
 from faunaday.clinical.visit_reports.pdf import render_report_pdf
 from faunaday.clinical.visit_reports.schemas import (
     VisitReportCreate,
-    VisitReportSignature,
     VisitReportUpdate,
 )
 from faunaday.core.dependencies import AppSettings
@@ -20,9 +18,11 @@ from faunaday.infrastructure.documents.responses import (
 from faunaday.models.animal import Animal
 from faunaday.models.visit_report import VisitReport
 from faunaday.read_schemas.visit_report import VisitReportRead
+from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/visit-reports", tags=["visit reports"])
 
@@ -39,7 +39,7 @@ def list_visit_reports(
 
 @router.get("/{report_id}")
 def get_visit_report(report_id: UUID, context: ClinicalReadContext) -> VisitReportRead:
-    return VisitReportRead.model_validate(get_record(context, VisitReport, report_id))
+    return serialise_record(context, get_record(context, VisitReport, report_id), VisitReportRead)
 
 
 @router.get(
@@ -68,15 +68,6 @@ def update_visit_report(
 ) -> VisitReportRead:
     report = get_active_record(context, VisitReport, report_id)
     service.update_report(context, report=report, update=body)
-    return complete_write(context, report, VisitReportRead)
-
-
-@router.post("/{report_id}/sign")
-def sign_visit_report(
-    report_id: UUID, body: VisitReportSignature, context: ClinicalWriteContext
-) -> VisitReportRead:
-    report = get_active_record(context, VisitReport, report_id)
-    service.sign_report(context, report=report, signature=body)
     return complete_write(context, report, VisitReportRead)
 
 

@@ -1,10 +1,6 @@
-from datetime import datetime
-
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
-from faunaday.clinical.treatment_plans.linked_sessions import update_linked_sessions
-from faunaday.clinical.visit_reports.rules import check_unsigned
 from faunaday.clinical.visit_reports.schemas import (
     ReportText,
     VisitReportCreate,
@@ -14,14 +10,14 @@ from faunaday.clinical.visit_reports.schemas import (
 from faunaday.core.errors import ConflictError
 from faunaday.core.time import clamp_to_now
 from faunaday.models.animal import Animal
-from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.models.appointment import Appointment
 from faunaday.models.media import Media
 from faunaday.models.visit_report import VisitReport
 from faunaday.records.animals.link_checks import check_same_animal
 from faunaday.records.media.deletion import mark_media_deleted
+from faunaday.records.report_lock import check_unsigned
 from faunaday.resources.merge import create_text_conflict, merge_update
 from faunaday.resources.records import add_record, get_active_record, get_record, mark_deleted
-from faunaday.scheduling.appointments.schemas import AppointmentUpdate
 
 TEXT_FIELDS = frozenset(ReportText.model_fields)
 
@@ -65,7 +61,6 @@ def sign_report(
         raise ConflictError("report_empty", f"VisitReport id={report.id} has no text to sign")
     report.signed_at = clamp_to_now(signature.occurred_at)
     report.signed_by_id = context.user_id
-    _mark_appointment_done(context, report, occurred_at=report.signed_at)
 
 
 def _apply_signed_text(
@@ -79,24 +74,3 @@ def _apply_signed_text(
         if stored_text not in (signed_text, base_text):
             create_text_conflict(context, report, field_name=field_name, text=stored_text)
         setattr(report, field_name, signed_text)
-
-
-def _mark_appointment_done(
-    context: RequestContext, report: VisitReport, *, occurred_at: datetime
-) -> None:
-    """A cancellation or a no-show stands: the appointment's time may have been rebooked."""
-    if report.appointment_id is None:
-        return
-    appointment = context.db_session.get_one(Appointment, report.appointment_id)
-    if (
-        appointment.status == AppointmentStatus.BOOKED
-        and appointment.animal_id == report.animal_id
-        and appointment.deleted_at is None
-    ):
-        update = AppointmentUpdate.model_construct(
-            status=AppointmentStatus.DONE, field_timestamps={"status": occurred_at}
-        )
-        previous_values = merge_update(context, appointment, update)
-        update_linked_sessions(
-            context.db_session, appointment=appointment, previous_values=previous_values
-        )

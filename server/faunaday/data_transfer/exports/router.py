@@ -6,7 +6,6 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 from fastapi.responses import StreamingResponse
 
-from faunaday.access.authorisation import open_write_context
 from faunaday.access.dependencies import CurrentCaller
 from faunaday.core.access_rules import OWNER_ACCESS
 from faunaday.core.dependencies import AppDatabase, AppSettings
@@ -15,6 +14,7 @@ from faunaday.data_transfer.exports.source import ExportSource
 from faunaday.data_transfer.exports.streaming import stream_output
 from faunaday.infrastructure.documents.responses import build_content_disposition
 from faunaday.infrastructure.rate_limits.limiter import RateLimit, consume_attempt
+from faunaday.resources.contexts import open_write_context
 
 router = APIRouter(tags=["exports"])
 

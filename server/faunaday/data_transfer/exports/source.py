@@ -5,11 +5,11 @@ from uuid import UUID
 
 from sqlalchemy import Row, Select, bindparam, func, select
 
-from faunaday.access.authorisation import open_read_context
 from faunaday.access.context import Caller
 from faunaday.core.access_rules import OWNER_ACCESS
 from faunaday.core.database import Database
 from faunaday.core.models import SyncedRecord
+from faunaday.resources.contexts import open_read_context
 from faunaday.resources.serialisation import ReadT, fetch_unrestricted_records, list_schema_columns
 
 PAGE_SIZE = 500

@@ -1,4 +1,3 @@
-from faunaday.access.authorisation import open_read_context
 from faunaday.access.context import Caller
 from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.database import Database
@@ -20,6 +19,7 @@ from faunaday.data_transfer.imports.upload import ImportUpload
 from faunaday.data_transfer.imports.writer import insert_new_records
 from faunaday.models.animal import Animal
 from faunaday.models.client import Client
+from faunaday.resources.contexts import open_read_context
 from faunaday.resources.idempotency import SYNC_VERSION_HEADER
 
 _SAMPLE_COUNT = 5

@@ -5,7 +5,6 @@ from fastapi import Depends, Request
 from starlette.datastructures import FormData, UploadFile
 from starlette.requests import ClientDisconnect
 
-from faunaday.access.authorisation import open_read_context
 from faunaday.access.dependencies import CurrentCaller
 from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.dependencies import AppDatabase
@@ -14,6 +13,7 @@ from faunaday.core.errors import InvalidFieldError
 from faunaday.core.forms import check_form_charset, validate_form_fields
 from faunaday.data_transfer.imports.files.limits import check_file_size
 from faunaday.data_transfer.imports.schemas import ImportOptions
+from faunaday.resources.contexts import open_read_context
 
 _MAX_FORM_FIELD_COUNT = 10
 _FORM_SCHEMA = {

@@ -4,7 +4,6 @@ from typing import TypeVar
 
 from sqlalchemy import insert
 
-from faunaday.access.authorisation import open_write_context
 from faunaday.access.context import Caller, RequestContext
 from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.database import Database
@@ -12,6 +11,7 @@ from faunaday.core.models import SyncedRecord
 from faunaday.core.sync_versions import allocate_sync_versions
 from faunaday.data_transfer.imports.drafts import AnimalDraft, ClientDraft
 from faunaday.data_transfer.imports.matching import RecordMatcher
+from faunaday.resources.contexts import open_write_context
 
 BATCH_SIZE = 2000
 # A writer in another process polls for SQLite's lock, so the lock has to stay free for a moment.

@@ -9,11 +9,9 @@ from faunaday.core.dependencies import (
     TaskDatabase,
     WriteDatabase,
 )
-from faunaday.identity.accounts import deletion, service
-from faunaday.identity.accounts.reauthentication import check_current_password, check_recent_sign_in
+from faunaday.identity.accounts import service
+from faunaday.identity.accounts.reauthentication import check_current_password
 from faunaday.identity.accounts.schemas import (
-    AccountDeletion,
-    DeletionEffect,
     PasswordChange,
     ProfileUpdate,
 )
@@ -21,7 +19,6 @@ from faunaday.identity.auth.credentials import lock_current_user
 from faunaday.identity.auth.passwords import hash_password
 from faunaday.identity.auth.schemas import UserRead
 from faunaday.identity.auth.users import replace_password
-from faunaday.resources.pagination import Page
 
 router = APIRouter(prefix="/me", tags=["account"])
 
@@ -65,37 +62,3 @@ def change_password(
             password_hash=password_hash,
             current_auth_session_id=claims.auth_session_id,
         )
-
-
-@router.get("/deletion-effects")
-def list_deletion_effects(claims: CurrentClaims, database: ReadDatabase) -> Page[DeletionEffect]:
-    with database.begin_read() as db_session:
-        user = get_current_user(db_session, claims)
-        return Page(items=deletion.list_deletion_effects(db_session, user=user), next_cursor=None)
-
-
-@router.delete("", status_code=204)
-def delete_account(
-    claims: CurrentClaims,
-    client_address: ClientAddress,
-    database: TaskDatabase,
-    settings: AppSettings,
-    body: AccountDeletion | None = None,
-) -> None:
-    """Also deletes each organisation whose only member is the user."""
-    if body is None or body.password is None:
-        check_recent_sign_in(database, claims=claims)
-    else:
-        check_current_password(
-            database,
-            settings,
-            claims=claims,
-            password=body.password,
-            field_name="password",
-            client_address=client_address,
-        )
-    with database.begin_write() as db_session:
-        user = lock_current_user(db_session, claims)
-        deleted_org_ids = deletion.delete_account(db_session, user=user)
-    for org_id in deleted_org_ids:
-        deletion.delete_media_directory(settings, org_id=org_id)

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import OwnerReadContext, OwnerWriteContext
 from faunaday.core.dependencies import AppSettings
 from faunaday.identity.invites import acceptance_router, service
 from faunaday.identity.invites.schemas import InviteCreate, InviteRead, IssuedInvite
+from faunaday.resources.contexts import OwnerReadContext, OwnerWriteContext
 from faunaday.resources.pagination import Page
 
 router = APIRouter(tags=["invites"])

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import ManagerWriteContext, MemberReadContext
 from faunaday.identity.locations import service
 from faunaday.identity.locations.schemas import (
     HoursRules,
@@ -12,6 +11,7 @@ from faunaday.identity.locations.schemas import (
 )
 from faunaday.models.location import Location
 from faunaday.read_schemas.location import LocationRead
+from faunaday.resources.contexts import ManagerWriteContext, MemberReadContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.merge import merge_update
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
@@ -21,6 +21,7 @@ from faunaday.resources.records import (
     get_record,
     select_active_records,
 )
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/locations", tags=["locations"])
 
@@ -32,7 +33,7 @@ def list_locations(context: MemberReadContext, page: PageQuery) -> Page[Location
 
 @router.get("/{location_id}")
 def get_location(location_id: UUID, context: MemberReadContext) -> LocationRead:
-    return LocationRead.model_validate(get_record(context, Location, location_id))
+    return serialise_record(context, get_record(context, Location, location_id), LocationRead)
 
 
 @router.post("", status_code=201)

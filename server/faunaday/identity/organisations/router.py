@@ -3,12 +3,13 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from faunaday.access.authorisation import get_current_user
-from faunaday.access.dependencies import CurrentClaims, ManagerWriteContext
+from faunaday.access.dependencies import CurrentClaims
 from faunaday.core.dependencies import ReadDatabase
 from faunaday.identity.organisations import queries, service
 from faunaday.identity.organisations.schemas import OrganisationUpdate
 from faunaday.models.organisation import Organisation
 from faunaday.read_schemas.organisation import OrganisationRead
+from faunaday.resources.contexts import ManagerWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page
 from faunaday.resources.records import get_active_record

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from faunaday.access.dependencies import CalendarReadContext
 from faunaday.infrastructure.documents.responses import (
     FileFormat,
     create_download_response,
@@ -10,6 +9,7 @@ from faunaday.infrastructure.documents.responses import (
 )
 from faunaday.models.animal import Animal
 from faunaday.records.animal_documents import service
+from faunaday.resources.contexts import CalendarReadContext
 from faunaday.resources.records import get_record
 
 router = APIRouter(tags=["animals"])

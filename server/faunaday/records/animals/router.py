@@ -4,12 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from faunaday.access.authorisation import check_access
-from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.core.access_rules import BREEDING_ACCESS
 from faunaday.models.animal import Animal
 from faunaday.read_schemas.animal import AnimalRead
 from faunaday.records.animals import service
 from faunaday.records.animals.schemas import AnimalCreate, AnimalUpdate
+from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records

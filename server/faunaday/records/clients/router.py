@@ -2,10 +2,10 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.models.client import Client
 from faunaday.read_schemas.client import ClientRead
 from faunaday.records.clients.schemas import ClientCreate, ClientUpdate
+from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.merge import merge_update
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
@@ -15,6 +15,7 @@ from faunaday.resources.records import (
     get_record,
     select_active_records,
 )
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/clients", tags=["clients"])
 
@@ -26,7 +27,7 @@ def list_clients(context: CalendarReadContext, page: PageQuery) -> Page[ClientRe
 
 @router.get("/{client_id}")
 def get_client(client_id: UUID, context: CalendarReadContext) -> ClientRead:
-    return ClientRead.model_validate(get_record(context, Client, client_id))
+    return serialise_record(context, get_record(context, Client, client_id), ClientRead)
 
 
 @router.post("", status_code=201)

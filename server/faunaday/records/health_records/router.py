@@ -2,12 +2,12 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.models.health_record import HealthRecord
 from faunaday.read_schemas.health_record import HealthRecordRead
 from faunaday.records.health_records import service
 from faunaday.records.health_records.schemas import HealthRecordCreate, HealthRecordUpdate
+from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
@@ -16,6 +16,7 @@ from faunaday.resources.records import (
     mark_deleted,
     select_active_records,
 )
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/health-records", tags=["health records"])
 
@@ -32,7 +33,9 @@ def list_health_records(
 
 @router.get("/{health_record_id}")
 def get_health_record(health_record_id: UUID, context: CalendarReadContext) -> HealthRecordRead:
-    return HealthRecordRead.model_validate(get_record(context, HealthRecord, health_record_id))
+    return serialise_record(
+        context, get_record(context, HealthRecord, health_record_id), HealthRecordRead
+    )
 
 
 @router.post("", status_code=201)

@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 
-from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext, CurrentCaller
+from faunaday.access.dependencies import CurrentCaller
 from faunaday.core.dependencies import AppDatabase, AppSettings
 from faunaday.core.errors import NotFoundError, ServiceUnavailableError
 from faunaday.core.query_filters import AnimalIdFilter
@@ -17,6 +17,7 @@ from faunaday.records.media.multipart import build_request_body_schema, receive_
 from faunaday.records.media.responses import MediaFileResponse
 from faunaday.records.media.schemas import MediaUpdate, PendingMediaCreate
 from faunaday.records.media.uploads import authorise_upload, save_upload
+from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records

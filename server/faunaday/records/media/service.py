@@ -1,10 +1,8 @@
 from faunaday.access.authorisation import check_access
 from faunaday.access.context import RequestContext
-from faunaday.clinical.visit_reports.rules import check_unsigned
 from faunaday.core.access_rules import BOARDING_ACCESS, CLINICAL_ACCESS
 from faunaday.core.errors import ConflictError, InvalidFieldError, UnsupportedMediaTypeError
 from faunaday.core.time import clamp_to_now
-from faunaday.infrastructure.file_storage import StoredFile
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.media import Media, MediaKind, MediaTag, UploadState
@@ -14,6 +12,8 @@ from faunaday.records.animals.link_checks import check_same_animal
 from faunaday.records.media.deletion import mark_media_deleted
 from faunaday.records.media.rules import check_file_size, get_file_type
 from faunaday.records.media.schemas import MediaCreate, MediaUpdate
+from faunaday.records.media.storage import StoredFile
+from faunaday.records.report_lock import check_unsigned
 from faunaday.resources.merge import merge_update
 from faunaday.resources.records import (
     add_record,

@@ -1,15 +1,15 @@
 """The blocking steps of POST /media. The file is written before the write lock is taken."""
 
-from faunaday.access.authorisation import open_read_context, open_write_context
 from faunaday.access.context import Caller
 from faunaday.config import Settings
 from faunaday.core.access_rules import CALENDAR_ACCESS
 from faunaday.core.database import Database
 from faunaday.core.errors import ApiError
-from faunaday.infrastructure.file_storage import remove_file, store_file
 from faunaday.read_schemas.media import MediaRead
 from faunaday.records.media.multipart import Upload
 from faunaday.records.media.service import complete_upload
+from faunaday.records.media.storage import remove_file, store_file
+from faunaday.resources.contexts import open_read_context, open_write_context
 from faunaday.resources.idempotency import ReplayedWriteError, complete_write
 
 

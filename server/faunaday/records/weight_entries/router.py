@@ -2,15 +2,16 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.models.weight_entry import WeightEntry
 from faunaday.read_schemas.weight_entry import WeightEntryRead
 from faunaday.records.weight_entries import service
 from faunaday.records.weight_entries.schemas import WeightEntryCreate, WeightEntryUpdate
+from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/weight-entries", tags=["weight entries"])
 
@@ -27,7 +28,9 @@ def list_weight_entries(
 
 @router.get("/{weight_entry_id}")
 def get_weight_entry(weight_entry_id: UUID, context: CalendarReadContext) -> WeightEntryRead:
-    return WeightEntryRead.model_validate(get_record(context, WeightEntry, weight_entry_id))
+    return serialise_record(
+        context, get_record(context, WeightEntry, weight_entry_id), WeightEntryRead
+    )
 
 
 @router.post("", status_code=201)

@@ -2,20 +2,20 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.core.query_filters import AnimalIdFilter, RangeEndFilter, RangeStartFilter
 from faunaday.models.appointment import MAX_APPOINTMENT_DURATION, Appointment
 from faunaday.read_schemas.appointment import AppointmentRead
+from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
-    get_active_record,
     get_record,
     mark_deleted,
     select_active_records,
 )
+from faunaday.resources.serialisation import serialise_record
 from faunaday.scheduling.appointments import service
-from faunaday.scheduling.appointments.schemas import AppointmentCreate, AppointmentUpdate
+from faunaday.scheduling.appointments.schemas import AppointmentCreate
 
 router = APIRouter(prefix="/appointments", tags=["appointments"])
 
@@ -43,21 +43,14 @@ def list_appointments(
 
 @router.get("/{appointment_id}")
 def get_appointment(appointment_id: UUID, context: CalendarReadContext) -> AppointmentRead:
-    return AppointmentRead.model_validate(get_record(context, Appointment, appointment_id))
+    return serialise_record(
+        context, get_record(context, Appointment, appointment_id), AppointmentRead
+    )
 
 
 @router.post("", status_code=201)
 def create_appointment(body: AppointmentCreate, context: CalendarWriteContext) -> AppointmentRead:
     appointment = service.create_appointment(context, values=body)
-    return complete_write(context, appointment, AppointmentRead)
-
-
-@router.patch("/{appointment_id}")
-def update_appointment(
-    appointment_id: UUID, body: AppointmentUpdate, context: CalendarWriteContext
-) -> AppointmentRead:
-    appointment = get_active_record(context, Appointment, appointment_id)
-    service.update_appointment(context, appointment=appointment, update=body)
     return complete_write(context, appointment, AppointmentRead)
 
 

@@ -2,7 +2,6 @@ from collections.abc import Collection
 from typing import Any
 
 from faunaday.access.context import RequestContext
-from faunaday.clinical.treatment_plans.linked_sessions import update_linked_sessions
 from faunaday.core.errors import InvalidFieldError
 from faunaday.identity.memberships.staff import get_active_membership
 from faunaday.models.animal import Animal
@@ -40,8 +39,9 @@ def create_appointment(context: RequestContext, *, values: AppointmentCreate) ->
 
 def update_appointment(
     context: RequestContext, *, appointment: Appointment, update: AppointmentUpdate
-) -> None:
-    # No check needs the edit to be stored, and each would otherwise flush a part of it.
+) -> dict[str, Any]:
+    """Return the previous value of each field that changed."""
+    # A flush would write the edit, and allocate a sync version, before it has been validated.
     with context.db_session.no_autoflush:
         previous_values = _merge_appointment(context, appointment, update)
         _check_references(context, appointment, changed_fields=previous_values)
@@ -51,9 +51,7 @@ def update_appointment(
         is_reinstated = previous_values.get("status") == AppointmentStatus.CANCELLED
         if is_reinstated or not SCHEDULE_FIELDS.isdisjoint(previous_values):
             check_schedule(context, appointment, allow_overlap=update.allow_overlap)
-    update_linked_sessions(
-        context.db_session, appointment=appointment, previous_values=previous_values
-    )
+    return previous_values
 
 
 def _merge_appointment(

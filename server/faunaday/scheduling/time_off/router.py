@@ -2,13 +2,14 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import CalendarReadContext, CalendarWriteContext
 from faunaday.core.query_filters import RangeEndFilter, RangeStartFilter
 from faunaday.models.time_off import TimeOff
 from faunaday.read_schemas.time_off import TimeOffRead
+from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.serialisation import serialise_record
 from faunaday.scheduling.time_off import service
 from faunaday.scheduling.time_off.schemas import TimeOffCreate, TimeOffUpdate
 
@@ -32,7 +33,7 @@ def list_time_off(
 
 @router.get("/{time_off_id}")
 def get_time_off(time_off_id: UUID, context: CalendarReadContext) -> TimeOffRead:
-    return TimeOffRead.model_validate(get_record(context, TimeOff, time_off_id))
+    return serialise_record(context, get_record(context, TimeOff, time_off_id), TimeOffRead)
 
 
 @router.post("", status_code=201)

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import ManagerWriteContext, MemberReadContext
 from faunaday.models.treatment_type import TreatmentType
 from faunaday.read_schemas.treatment_type import TreatmentTypeRead
+from faunaday.resources.contexts import ManagerWriteContext, MemberReadContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.merge import merge_update
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
@@ -14,6 +14,7 @@ from faunaday.resources.records import (
     get_record,
     select_active_records,
 )
+from faunaday.resources.serialisation import serialise_record
 from faunaday.scheduling.treatment_types import service
 from faunaday.scheduling.treatment_types.schemas import TreatmentTypeCreate, TreatmentTypeUpdate
 
@@ -29,7 +30,9 @@ def list_treatment_types(context: MemberReadContext, page: PageQuery) -> Page[Tr
 
 @router.get("/{treatment_type_id}")
 def get_treatment_type(treatment_type_id: UUID, context: MemberReadContext) -> TreatmentTypeRead:
-    return TreatmentTypeRead.model_validate(get_record(context, TreatmentType, treatment_type_id))
+    return serialise_record(
+        context, get_record(context, TreatmentType, treatment_type_id), TreatmentTypeRead
+    )
 
 
 @router.post("", status_code=201)

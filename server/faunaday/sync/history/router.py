@@ -3,10 +3,10 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from faunaday.access.dependencies import CalendarReadContext
 from faunaday.core.fields import Instant
 from faunaday.core.intervals import TimeInterval
 from faunaday.models.animal import Animal
+from faunaday.resources.contexts import CalendarReadContext
 from faunaday.resources.pagination import PageQuery
 from faunaday.resources.records import get_record
 from faunaday.sync.history import service

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import MemberWriteContext
 from faunaday.models.text_conflict import TextConflict
 from faunaday.read_schemas.text_conflict import TextConflictRead
+from faunaday.resources.contexts import MemberWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.records import get_record, mark_deleted
 

@@ -1,0 +1,1 @@
+"""Deletes and restores clients and animals, cascading to their bookings."""

@@ -2,11 +2,11 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.access.dependencies import CalendarManagerWriteContext, CalendarWriteContext
 from faunaday.models.animal import Animal
 from faunaday.models.client import Client
 from faunaday.read_schemas.animal import AnimalRead
 from faunaday.read_schemas.client import ClientRead
+from faunaday.resources.contexts import CalendarManagerWriteContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.records import get_record
 from faunaday.workflows.deletion import service

@@ -1,5 +1,3 @@
-"""Soft deletion of clients and animals, with the bookings that go with them."""
-
 from collections.abc import Sequence
 from datetime import datetime
 

@@ -1,0 +1,1 @@
+"""Creates an organisation with its first location and starter data."""

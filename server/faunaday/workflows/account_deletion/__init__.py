@@ -1,0 +1,1 @@
+"""Deletes an account and each organisation that has no other member."""

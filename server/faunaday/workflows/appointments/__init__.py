@@ -1,0 +1,1 @@
+"""Updates an appointment and the records of other domains that depend on it."""

@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from faunaday.models.appointment import Appointment
+from faunaday.read_schemas.appointment import AppointmentRead
+from faunaday.resources.contexts import CalendarWriteContext
+from faunaday.resources.idempotency import complete_write
+from faunaday.resources.records import (
+    get_active_record,
+)
+from faunaday.scheduling.appointments.schemas import AppointmentUpdate
+from faunaday.workflows.appointments import service
+
+router = APIRouter(prefix="/appointments", tags=["appointments"])
+
+
+@router.patch("/{appointment_id}")
+def update_appointment(
+    appointment_id: UUID, body: AppointmentUpdate, context: CalendarWriteContext
+) -> AppointmentRead:
+    appointment = get_active_record(context, Appointment, appointment_id)
+    service.update_appointment(context, appointment=appointment, update=body)
+    return complete_write(context, appointment, AppointmentRead)

@@ -1,0 +1,1 @@
+"""Signs a visit report and completes its appointment."""

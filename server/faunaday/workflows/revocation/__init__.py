@@ -1,0 +1,1 @@
+"""Revokes a membership and reassigns its future appointments."""
