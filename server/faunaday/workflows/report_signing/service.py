@@ -3,6 +3,7 @@ from faunaday.clinical.visit_reports import service as report_service
 from faunaday.clinical.visit_reports.schemas import (
     VisitReportSignature,
 )
+from faunaday.core.time import clamp_to_now
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.visit_report import VisitReport
 from faunaday.resources.merge import merge_update
@@ -28,7 +29,8 @@ def _mark_appointment_done(context: RequestContext, report: VisitReport) -> None
         and appointment.deleted_at is None
     ):
         update = AppointmentUpdate.model_construct(
-            status=AppointmentStatus.DONE, field_timestamps={"status": report.signed_at}
+            status=AppointmentStatus.DONE,
+            field_timestamps={"status": clamp_to_now(report.signed_at)},
         )
         previous_values = merge_update(context, appointment, update)
         apply_appointment_effects(context, appointment=appointment, previous_values=previous_values)
