@@ -52,14 +52,42 @@ const importZones = [
   {
     target: [
       "apps/mobile/app",
-      ...["components", "features", "stores"].map((directory) => `${APP_SOURCE}/${directory}`),
+      ...["components", "features", "stores", "theme"].map(
+        (directory) => `${APP_SOURCE}/${directory}`,
+      ),
     ],
     from: [`${APP_SOURCE}/platform/browser`, `${APP_SOURCE}/platform/native`],
     message: "Only an entry point may import a platform implementation.",
   },
+  {
+    target: ["apps/mobile/App.tsx", "apps/mobile/index.tsx", `${APP_SOURCE}/platform/native`],
+    from: `${APP_SOURCE}/platform/browser`,
+    message: "The phone bundle must not include browser code.",
+  },
   { target: "packages", from: "apps" },
   { target: ["apps", "packages"], from: ["benchmarks", "dev", "e2e"] },
 ];
+
+const BROWSER_GLOBALS = [
+  "addEventListener",
+  "document",
+  "getComputedStyle",
+  "history",
+  "HTMLElement",
+  "indexedDB",
+  "localStorage",
+  "location",
+  "matchMedia",
+  "navigator",
+  "sessionStorage",
+  "window",
+];
+const WEB_BRANCH_SELECTORS = [
+  ":matches(BinaryExpression, SwitchCase) > Literal[value='web']",
+  "CallExpression[callee.object.name='Platform'] Property[key.name=/^(web|native)$/]",
+  "JSXOpeningElement > JSXIdentifier[name=/^[a-z]/]",
+];
+const BROWSER_CODE_MESSAGE = "Put browser code in platform/browser, behind PlatformServices.";
 
 module.exports = defineConfig([
   globalIgnores([
@@ -115,18 +143,36 @@ module.exports = defineConfig([
   {
     files: ["packages/shared/src/**"],
     rules: {
-      "no-restricted-globals": [
-        "error",
-        "document",
-        "localStorage",
-        "navigator",
-        "process",
-        "window",
-      ],
+      "no-restricted-globals": ["error", "process", ...BROWSER_GLOBALS],
       "no-restricted-imports": [
         "error",
         { patterns: ["expo", "expo-*", "node:*", "react", "react-*"] },
       ],
+    },
+  },
+  {
+    files: ["apps/mobile/*.tsx", "apps/mobile/app/**", `${APP_SOURCE}/**`],
+    ignores: [`${APP_SOURCE}/platform/browser/**`],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        {
+          globals: BROWSER_GLOBALS.map((name) => ({ name, message: BROWSER_CODE_MESSAGE })),
+          checkGlobalObject: true,
+        },
+      ],
+      "no-restricted-syntax": [
+        "error",
+        ...WEB_BRANCH_SELECTORS.map((selector) => ({ selector, message: BROWSER_CODE_MESSAGE })),
+      ],
+    },
+  },
+  {
+    // The entry point is the only module that the bundler may resolve by platform.
+    files: ["**/*.{web,native}.{js,ts,tsx}"],
+    ignores: ["apps/mobile/index.web.tsx"],
+    rules: {
+      "no-restricted-syntax": ["error", { selector: "Program", message: BROWSER_CODE_MESSAGE }],
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly", jest: "readonly" } } },

@@ -1,7 +1,6 @@
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
 
-import { useSpaceKeyActivation } from "@/components/ui/useSpaceKeyActivation";
 import { AppProviders } from "@/features/shell/AppProviders";
 import { AppStack } from "@/features/shell/AppStack";
 
@@ -10,7 +9,6 @@ export { RenderErrorScreen as ErrorBoundary } from "@/features/shell/RecoveryScr
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
-  useSpaceKeyActivation();
   return (
     <AppProviders>
       <AppStack />

@@ -6,7 +6,7 @@ import { getCalendars } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
 import { defineTask } from "expo-task-manager";
-import { AppState } from "react-native";
+import { Appearance, AppState } from "react-native";
 import { createMMKV } from "react-native-mmkv";
 
 import { defineBackgroundSync } from "@/platform/native/backgroundSync";
@@ -197,6 +197,14 @@ test.each([
   getCalendars.mockReturnValueOnce([{ firstWeekday: systemWeekday }]);
 
   expect(createNativeServices().locale.firstWeekday).toBe(expectedWeekday);
+});
+
+test("the system theme is restored without null, which crashes Android", () => {
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+
+  createNativeServices().setSystemTheme("system");
+
+  expect(setColorScheme).toHaveBeenLastCalledWith("unspecified");
 });
 
 test("a trailing slash is removed from the server address", () => {

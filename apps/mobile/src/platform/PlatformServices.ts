@@ -1,6 +1,7 @@
 import type { DeviceLocale } from "@faunaday/shared/formatters/locale";
 import type { AuthorisedRequest } from "@faunaday/shared/offline/session/Workspace";
 import type { SyncPlatform } from "@faunaday/shared/offline/storage/platform";
+import type { Theme } from "@faunaday/shared/types/api";
 import type { ComponentType, ReactNode } from "react";
 
 import type { MediaPickRequest, PickedFile } from "./mediaPicking";
@@ -13,6 +14,25 @@ export interface DateTimeTriggerProps {
   onChange: (value: string) => void;
   children: ReactNode;
 }
+
+export interface OverlayProps {
+  label: string;
+  /** False during the exit animation of children. */
+  isOpen?: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A pending navigation by the browser's Back or Forward button. */
+export interface HistoryTraversal {
+  /** A page may cancel one traversal per user interaction. */
+  isCancellable: boolean;
+  cancelTraversal(): void;
+  /** Completes a cancelled traversal. */
+  resumeTraversal(): void;
+}
+
+export type Unsubscribe = () => void;
 
 export interface DownloadRequest extends AuthorisedRequest {
   fileName: string;
@@ -32,18 +52,36 @@ export interface PickedDocument {
   appendTo(formData: FormData, fieldName: string): void;
 }
 
-/** Everything that differs between the phone and the browser. An entry point hands one in. */
+/**
+ * Everything that differs between the phone and the browser, injected by the entry point. An
+ * optional member is absent on a platform that does not need it.
+ */
 export interface PlatformServices extends SyncPlatform {
   locale: DeviceLocale;
-  /** Wraps a field's face, and opens the platform's own picker when it is pressed. */
+  /** Whether Tab moves the focus and Enter submits a form. */
+  hasHardwareKeyboard: boolean;
+  /** The factor of the user's text size setting that React Native does not apply itself. */
+  textScale: number;
+  screenPresentation: "card" | "transparentModal";
+  /** Renders children as a modal layer. Back and Escape call onDismiss. */
+  Overlay: ComponentType<OverlayProps>;
+  /** Opens the platform's date or time picker when children is pressed. */
   DateTimeTrigger: ComponentType<DateTimeTriggerProps>;
-  /** Present where a PDF can be shown inside the app. Elsewhere it goes to openFile. */
+  /** If absent, a PDF is passed to openFile. */
   PdfView?: ComponentType<{ uri: string }>;
   /** Calls listener when the app returns to the foreground or connectivity changes. */
   addResumeListener(listener: () => void): void;
+  /** Calls listener when Escape is pressed while no overlay is open. */
+  addEscapeListener?(listener: () => void): Unsubscribe;
+  /** As with Android's BackHandler, the most recently added listener has priority. */
+  addHistoryListener?(listener: (traversal: HistoryTraversal) => void): Unsubscribe;
+  /** Prevents touch scrolling, which would cancel a drag gesture, until the result is called. */
+  suspendTouchScroll?(): () => void;
+  /** Applies theme to the keyboard and the system's pickers. */
+  setSystemTheme?(theme: Theme): void;
   /** Downloads a file from the server, then offers to share or save it. */
   shareDownload(request: DownloadRequest): Promise<void>;
-  /** Resolves "copied" where there is no share sheet and the text went to the clipboard. */
+  /** Resolves "copied" if there is no share sheet and text was written to the clipboard. */
   shareText(text: string): Promise<"shared" | "copied">;
   /** Accepts any file type. Resolves undefined if the user cancels. */
   pickDocument(): Promise<PickedDocument | undefined>;
@@ -54,7 +92,7 @@ export interface PlatformServices extends SyncPlatform {
   shareFile(file: DeviceFile): Promise<void>;
   /** Shows the file outside the app. */
   openFile(file: DeviceFile): Promise<void>;
-  /** Opens a web page whose URL is still being requested. Call it while handling a press. */
+  /** Opens pendingUrl once it resolves. Must be called synchronously from a press handler. */
   openPage(pendingUrl: Promise<string>): Promise<void>;
   playSuccessHaptic(): void;
 }

@@ -3,16 +3,15 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
-import { Appearance, Platform, useColorScheme } from "react-native";
+import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
+
+import { useRuntime } from "@/stores/runtime";
 
 import { paperThemes } from "./paperTheme";
 import { ThemeVariables } from "./ThemeVariables";
 import { palettes } from "./tokens";
 import { ColorSchemeContext } from "./useColors";
-
-/** In a browser, a ripple forces a layout on every press. Buttons dim there instead. */
-const PAPER_SETTINGS = { rippleEffectEnabled: Platform.OS !== "web" };
 
 const navigationThemes = {
   light: {
@@ -26,14 +25,11 @@ export function AppThemeProvider({
   theme,
   children,
 }: PropsWithChildren<{ theme: Theme }>): ReactNode {
+  const { services } = useRuntime();
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = theme === "system" ? systemScheme : theme;
 
-  useEffect(() => {
-    // The keyboard and the system's pickers follow this. Android crashes on null.
-    if (Platform.OS !== "web")
-      Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
-  }, [theme]);
+  useEffect(() => services.setSystemTheme?.(theme), [services, theme]);
 
   useEffect(() => {
     void setBackgroundColorAsync(palettes[scheme].background);
@@ -44,9 +40,7 @@ export function AppThemeProvider({
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
       <ThemeVariables>
         <ThemeProvider value={navigationThemes[scheme]}>
-          <PaperProvider theme={paperThemes[scheme]} settings={PAPER_SETTINGS}>
-            {children}
-          </PaperProvider>
+          <PaperProvider theme={paperThemes[scheme]}>{children}</PaperProvider>
         </ThemeProvider>
       </ThemeVariables>
     </ColorSchemeContext>

@@ -10,6 +10,7 @@ import {
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
 import { NativeDateTimeTrigger } from "@/platform/native/NativeDateTimeTrigger";
+import { NativeOverlay } from "@/platform/native/NativeOverlay";
 import { useFeedback } from "@/stores/feedback";
 import { createRuntime, RuntimeContext } from "@/stores/runtime";
 
@@ -27,6 +28,10 @@ function createFakeServices() {
       firstWeekday: 0,
       timezone: "America/Los_Angeles",
     },
+    hasHardwareKeyboard: false,
+    textScale: 1,
+    screenPresentation: "card",
+    Overlay: NativeOverlay,
     DateTimeTrigger: NativeDateTimeTrigger,
     addResumeListener: jest.fn(),
     shareDownload: jest.fn(),

@@ -6,9 +6,11 @@ import Mail from "lucide-react-native/icons/mail";
 import Phone from "lucide-react-native/icons/phone";
 import { use, useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
-import { Keyboard, Platform } from "react-native";
+import { Keyboard } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import useLatestCallback from "use-latest-callback";
+
+import { useRuntime } from "@/stores/runtime";
 
 import { Field } from "./Field";
 import { SubmitFormContext } from "./SubmitFormContext";
@@ -60,6 +62,7 @@ export function TextField<Input extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const { hasHardwareKeyboard } = useRuntime().services;
   const submitForm = use(SubmitFormContext);
   const [isRevealed, setIsRevealed] = useState(false);
   const hasNextField = !isLast && !submitsForm;
@@ -72,7 +75,7 @@ export function TextField<Input extends FieldValues>({
   );
 
   const handleReturnKey = useLatestCallback(() => {
-    if (submitsForm || Platform.OS === "web") submitForm?.();
+    if (submitsForm || hasHardwareKeyboard) submitForm?.();
     else if (isLast) Keyboard.dismiss();
     else KeyboardController.setFocusTo("next");
   });

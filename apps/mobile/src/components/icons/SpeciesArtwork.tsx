@@ -1,9 +1,7 @@
 import type { Species } from "@faunaday/shared/types/api";
-import { memoize } from "es-toolkit";
-import { Asset } from "expo-asset";
 import { Image } from "expo-image";
 import { memo, type PropsWithChildren, type ReactNode } from "react";
-import { Platform, View, type ImageRequireSource } from "react-native";
+import { View, type ImageRequireSource } from "react-native";
 
 /** `npm run generate:artwork` renders these from SPECIES_SVG. */
 const SPECIES_BITMAPS: Record<Species, ImageRequireSource> = {
@@ -14,8 +12,6 @@ const SPECIES_BITMAPS: Record<Species, ImageRequireSource> = {
   horse: require("../../../assets/species/horse.png"),
   other: require("../../../assets/species/other.png"),
 };
-
-const getBitmapUri = memoize((species: Species) => Asset.fromModule(SPECIES_BITMAPS[species]).uri);
 
 export const TILE_RADIUS_RATIO = 0.28;
 
@@ -32,15 +28,14 @@ export const SpeciesArtwork = memo(function SpeciesArtwork({
   species,
   size,
 }: ArtworkProps): ReactNode {
-  const style = { width: size, height: size };
-  return Platform.OS === "web" ? (
-    <img alt="" draggable={false} src={getBitmapUri(species)} style={style} />
-  ) : (
+  return (
     <Image
       accessible={false}
+      accessibilityLabel=""
+      draggable={false}
       cachePolicy="memory"
       source={SPECIES_BITMAPS[species]}
-      style={style}
+      style={{ width: size, height: size }}
     />
   );
 });

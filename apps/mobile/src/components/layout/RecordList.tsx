@@ -1,11 +1,11 @@
 /** @jsxImportSource react */
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, View, type ViewProps } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
-import { KEYBOARD_DISMISS_MODE, SCREEN_CONTENT_STYLE } from "./Screen";
+import { SCREEN_CONTENT_STYLE } from "./Screen";
 import { usePaging, type Paging } from "./usePaging";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 
@@ -92,7 +92,7 @@ export function RecordList<Row extends { id: string }>({
       }
       ListEmptyComponent={<View style={styles.row}>{emptyState}</View>}
       contentContainerStyle={styles.content}
-      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       // It would keep the old scroll position when a search changes the rows.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,5 @@
 import { use, type PropsWithChildren, type ReactNode } from "react";
-import { Platform, ScrollView, View, type ViewStyle } from "react-native";
+import { ScrollView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActiveOrganisationContext } from "@/stores/workspace";
@@ -19,9 +19,6 @@ export const SCREEN_CONTENT_STYLE: ViewStyle = {
   paddingTop: spacing.screenTop,
   paddingBottom: 24,
 };
-
-/** On the web, "on-drag" would also blur a search input when its results return to their top. */
-export const KEYBOARD_DISMISS_MODE = Platform.OS === "web" ? "none" : "on-drag";
 
 interface ScreenProps extends PropsWithChildren {
   header: ReactNode;

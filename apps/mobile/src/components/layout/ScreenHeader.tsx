@@ -22,12 +22,17 @@ interface ScreenHeaderProps extends PropsWithChildren {
 }
 
 /** children are the buttons at the end of the header. */
-export function ScreenHeader({ title, subtitle, isForm, children }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  subtitle,
+  isForm = false,
+  children,
+}: ScreenHeaderProps): ReactNode {
   const closeScreen = useCloseScreen();
   const [buttonsWidth, setButtonsWidth] = useState(BUTTON_WIDTH);
   const isInDetailPane = useIsInDetailPane();
   const hasCloseIcon = isInDetailPane || isForm;
-  useEscapeKey(hasCloseIcon ? closeScreen : undefined);
+  useEscapeKey(hasCloseIcon, closeScreen);
 
   return (
     // On a wide window it is as high as a TabHeader, which may be beside it.

@@ -1,34 +1,15 @@
-import { useNavigation } from "expo-router";
-import { useEffect } from "react";
-import { Platform } from "react-native";
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 
-/** In a browser, calls onEscape when Escape is pressed on this screen with no overlay open. */
-export function useEscapeKey(onEscape: (() => void) | undefined): void {
-  const navigation = useNavigation();
+import { useRuntime } from "@/stores/runtime";
+
+/** While isEnabled, calls onEscape when Escape is pressed on this screen with no overlay open. */
+export function useEscapeKey(isEnabled: boolean, onEscape: () => void): void {
+  const { services } = useRuntime();
+  const isActive = useIsFocused() && isEnabled;
+  const handleEscape = useEffectEvent(onEscape);
 
   useEffect(() => {
-    if (Platform.OS !== "web" || !onEscape) return;
-    let isPressed = false;
-
-    function handleKeyDown({ key, isComposing }: KeyboardEvent): void {
-      isPressed =
-        key === "Escape" &&
-        !isComposing &&
-        navigation.isFocused() &&
-        !document.querySelector("[aria-modal]");
-    }
-
-    // An overlay closes on keyup, so one that onEscape opened on keydown would close at once.
-    function handleKeyUp(): void {
-      if (isPressed) onEscape?.();
-      isPressed = false;
-    }
-
-    // A text input stops its key events from bubbling.
-    const controller = new AbortController();
-    const options = { capture: true, signal: controller.signal };
-    document.addEventListener("keydown", handleKeyDown, options);
-    document.addEventListener("keyup", handleKeyUp, options);
-    return () => controller.abort();
-  }, [navigation, onEscape]);
+    if (isActive) return services.addEscapeListener?.(() => handleEscape());
+  }, [isActive, services]);
 }

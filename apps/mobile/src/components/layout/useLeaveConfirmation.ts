@@ -1,39 +1,31 @@
-import { noop } from "es-toolkit";
 import { useNavigation } from "expo-router";
-import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { Platform } from "react-native";
 
-import { resumeTraversal, useBrowserBack } from "./useBrowserBack";
-
-/** A swipe closes a screen natively, before "beforeRemove". The hook renders every navigator. */
-const usePreventNativeRemoval = Platform.OS === "web" ? noop : usePreventRemove;
+import type { HistoryTraversal } from "@/platform/PlatformServices";
+import { useRuntime } from "@/stores/runtime";
 
 /** While isEnabled, the screen closes only if confirmLeave resolves to true. */
 export function useLeaveConfirmation(
   isEnabled: boolean,
   confirmLeave: () => Promise<boolean>,
 ): void {
+  const { services } = useRuntime();
   const navigation = useNavigation();
   const isTraversalConfirmedRef = useRef(false);
 
-  const confirmRemoval = useEffectEvent(async (action: NavigationAction) => {
-    if (isTraversalConfirmedRef.current || (await confirmLeave())) navigation.dispatch(action);
+  usePreventRemove(isEnabled, async ({ data }) => {
+    if (isTraversalConfirmedRef.current || (await confirmLeave())) navigation.dispatch(data.action);
+  });
+
+  // The router handles a history traversal by resetting its root, which bypasses usePreventRemove.
+  const confirmTraversal = useEffectEvent(async (traversal: HistoryTraversal) => {
+    if (!traversal.isCancellable || !navigation.isFocused()) return;
+    traversal.cancelTraversal();
+    isTraversalConfirmedRef.current = await confirmLeave();
+    if (isTraversalConfirmedRef.current) traversal.resumeTraversal();
   });
   useEffect(() => {
-    if (!isEnabled) return;
-    return navigation.addListener("beforeRemove", (event) => {
-      event.preventDefault();
-      void confirmRemoval(event.data.action);
-    });
-  }, [isEnabled, navigation]);
-  usePreventNativeRemoval(isEnabled, noop);
-
-  // The router answers the browser's Back by resetting its root, which skips "beforeRemove".
-  useBrowserBack(isEnabled, async (event) => {
-    if (!event.cancelable || !navigation.isFocused()) return;
-    event.preventDefault();
-    isTraversalConfirmedRef.current = await confirmLeave();
-    if (isTraversalConfirmedRef.current) resumeTraversal(event);
-  });
+    if (isEnabled) return services.addHistoryListener?.((traversal) => confirmTraversal(traversal));
+  }, [isEnabled, services]);
 }

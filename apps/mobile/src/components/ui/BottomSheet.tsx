@@ -12,10 +12,10 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useRuntime } from "@/stores/runtime";
 import { contentWidth, fixedColors } from "@/theme/tokens";
 
 import { IconButton } from "./IconButton";
-import { Overlay } from "./Overlay";
 import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
 import { useBreakpoints } from "../layout/useBreakpoints";
@@ -38,6 +38,7 @@ interface BottomSheetProps extends PropsWithChildren<SheetProps> {
 
 /** On a wide window it is centred. children are mounted only while it is open or closing. */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
+  const { Overlay } = useRuntime().services;
   const [isMounted, setIsMounted] = useState(props.isOpen);
   if (props.isOpen && !isMounted) setIsMounted(true);
 

@@ -51,7 +51,7 @@ export function Button({
   const backgroundColor = useColors()[background];
 
   return (
-    <View className={`web:active:opacity-60 ${className}`}>
+    <View className={className}>
       <TouchableRipple
         borderless
         role="button"

@@ -9,7 +9,6 @@ import { contentWidth, fixedColors, radius } from "@/theme/tokens";
 
 import { Button } from "./Button";
 import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
-import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 import { useBreakpoints } from "../layout/useBreakpoints";
@@ -19,6 +18,7 @@ const SNACKBAR_WITH_ACTION_DURATION_MS = 5000;
 const BOTTOM_BAR_CLEARANCE = 80;
 
 function ActiveDialog(): ReactNode {
+  const { Overlay } = useRuntime().services;
   const dialog = useFeedback((state) => state.dialogs[0]);
   if (!dialog) return null;
 

@@ -23,10 +23,7 @@ export const FloatingButton = memo(function FloatingButton({
   onPress: () => void;
 }): ReactNode {
   return (
-    <View
-      className="absolute bottom-4 right-5 rounded-2xl web:active:opacity-60"
-      style={{ boxShadow: shadow.floating }}
-    >
+    <View className="absolute bottom-4 right-5 rounded-2xl" style={{ boxShadow: shadow.floating }}>
       <FAB
         mode="flat"
         animated={false}

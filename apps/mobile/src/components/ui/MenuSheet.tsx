@@ -3,7 +3,8 @@ import { compact } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import { useState, type ReactNode } from "react";
-import { Platform } from "react-native";
+
+import { useRuntime } from "@/stores/runtime";
 
 import { BottomSheet, type SheetProps } from "./BottomSheet";
 import { ListCard } from "./Card";
@@ -26,11 +27,12 @@ interface MenuProps {
 }
 
 export function MenuSheet({ actions, ...sheetProps }: MenuProps & SheetProps): ReactNode {
+  const { hasHardwareKeyboard } = useRuntime().services;
   const [sheetKey, setSheetKey] = useState(0);
 
   function closeMenu(): void {
-    // Remounting skips the exit. A browser then restores focus before the next overlay takes it.
-    if (Platform.OS === "web") setSheetKey(sheetKey + 1);
+    // Remounting skips the exit animation, which restores focus before the next overlay opens.
+    if (hasHardwareKeyboard) setSheetKey(sheetKey + 1);
     sheetProps.onClose();
   }
 

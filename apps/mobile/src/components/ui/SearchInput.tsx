@@ -5,7 +5,7 @@ import { memo, useState, type ReactNode } from "react";
 import { Platform, TextInput, View } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
-import { MAX_FONT_SCALE, scaleBrowserText, useFontScale } from "@/theme/fontScale";
+import { MAX_FONT_SCALE, useFontScale, useScaledTextStyle } from "@/theme/fontScale";
 import { fonts, fontSize, radius } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
@@ -31,7 +31,6 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: fontSize.body,
-    ...scaleBrowserText({ fontSize: fontSize.body }),
   },
   focused: {
     outlineStyle: "solid",
@@ -63,6 +62,7 @@ export function SearchInput({ placeholder, ...props }: SearchInputProps): ReactN
   const styles = useStyles();
   const colors = useColors();
   const fontScale = useFontScale();
+  const scaledStyle = useScaledTextStyle({ fontSize: fontSize.body });
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View className="justify-center">
@@ -78,7 +78,7 @@ export function SearchInput({ placeholder, ...props }: SearchInputProps): ReactN
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
         selectionColor={colors.accent + SELECTION_ALPHA}
-        style={[styles.input, isFocused && styles.focused]}
+        style={[styles.input, scaledStyle, isFocused && styles.focused]}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...props}

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
-import { MAX_FONT_SCALE, scaleBrowserText } from "@/theme/fontScale";
+import { MAX_FONT_SCALE, useScaledTextStyle } from "@/theme/fontScale";
 import type { ColorName } from "@/theme/tokens";
 import { TEXT_VARIANTS, type TextVariant } from "@/theme/typography";
 
@@ -26,16 +26,12 @@ export function Text({ variant = "body", color, style, ...props }: TextProps): R
   const colorStyle = useColorStyles()[color ?? definition.color];
   const maxScale =
     props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  const scaledStyle = useScaledTextStyle(definition.style, maxScale);
   const Component = props.className === undefined ? NativeText : TextWithClasses;
   return (
     <Component
       maxFontSizeMultiplier={maxScale}
-      style={[
-        VARIANT_STYLES[variant],
-        scaleBrowserText(definition.style, maxScale),
-        colorStyle,
-        style,
-      ]}
+      style={[VARIANT_STYLES[variant], scaledStyle, colorStyle, style]}
       {...props}
     />
   );

@@ -6,7 +6,7 @@ import {
   type TextInputProps as PaperTextInputProps,
 } from "react-native-paper";
 
-import { MAX_FONT_SCALE, scaleBrowserText } from "@/theme/fontScale";
+import { MAX_FONT_SCALE, useScaledTextStyle } from "@/theme/fontScale";
 import { fontSize, radius } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
@@ -30,6 +30,7 @@ export const TextInput = memo(function TextInput({
   ...props
 }: TextInputProps): ReactNode {
   const colors = useColors();
+  const scaledStyle = useScaledTextStyle({ fontSize: fontSize.body });
   return (
     <View className="justify-center">
       <PaperTextInput
@@ -42,7 +43,7 @@ export const TextInput = memo(function TextInput({
         style={{
           backgroundColor: colors.surface,
           fontSize: fontSize.body,
-          ...scaleBrowserText({ fontSize: fontSize.body }),
+          ...scaledStyle,
           height: multiline ? undefined : INPUT_HEIGHT,
         }}
         contentStyle={[

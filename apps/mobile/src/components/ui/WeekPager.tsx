@@ -4,11 +4,12 @@ import { addDays, listWeekDates } from "@faunaday/shared/time/time";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, useMemo, type ReactNode } from "react";
-import { Platform, View, type AccessibilityActionEvent } from "react-native";
+import { View, type AccessibilityActionEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import useLatestCallback from "use-latest-callback";
 
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { useRuntime } from "@/stores/runtime";
 
 import { IconButton } from "./IconButton";
 import { WeekStrip, type WeekStripDay } from "./WeekStrip";
@@ -22,10 +23,11 @@ interface WeekButtonProps {
   onPress: (direction: string) => void;
 }
 
-/** A narrow browser window has no room for it, and shows it only while it has keyboard focus. */
+/** In a narrow window it is visible only while it has keyboard focus. */
 const WeekButton = memo(function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
   const { hasSideRail } = useBreakpoints();
-  if (!hasSideRail && Platform.OS !== "web") return null;
+  const { hasHardwareKeyboard } = useRuntime().services;
+  if (!hasSideRail && !hasHardwareKeyboard) return null;
   const isNext = direction === "nextWeek";
   const overlayClassName = `absolute z-10 max-w-px overflow-hidden rounded-tile bg-surface focus-within:max-w-none ${isNext ? "right-0" : "left-0"}`;
 

@@ -1,9 +1,9 @@
 import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/SearchIndex";
 import { Fragment, memo, useEffect, useRef, type ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { Keyboard, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { KEYBOARD_DISMISS_MODE, SCREEN_CONTENT_STYLE } from "@/components/layout/Screen";
+import { SCREEN_CONTENT_STYLE } from "@/components/layout/Screen";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { SectionHeader } from "@/components/ui/Section";
 import { pushRecordScreen } from "@/features/clients/recordNavigation";
@@ -56,7 +56,7 @@ export function SearchOverview({
     <ScrollView
       ref={scrollViewRef}
       testID={testID}
-      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom: insets.bottom + 24 }]}
     >

@@ -1,17 +1,13 @@
 import { Stack } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
-import { Dimensions, Platform } from "react-native";
+import { Dimensions } from "react-native";
+
+import { useRuntime } from "@/stores/runtime";
 
 import type { CacheGateProps } from "./CacheGate";
 import { ScreenVisibility } from "./ScreenVisibility";
 
 const TABLET_MIN_SIDE_LENGTH = 600;
-
-/**
- * On the web, "card" sets display: none on the covered screen. That discards its layout, and makes
- * FlashList measure rows as 0 high and mount all of them.
- */
-const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
 
 /** Screens draw their own headers, and stop rendering while they are out of view. */
 export function AppStack({
@@ -19,6 +15,7 @@ export function AppStack({
 }: {
   ScreenGate?: ComponentType<CacheGateProps>;
 }): ReactNode {
+  const { screenPresentation } = useRuntime().services;
   const { width, height } = Dimensions.get("screen");
   return (
     <Stack
@@ -30,7 +27,7 @@ export function AppStack({
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,
-        presentation: PRESENTATION,
+        presentation: screenPresentation,
         // On a phone in landscape, the keyboard leaves no room for a form.
         orientation: Math.min(width, height) < TABLET_MIN_SIDE_LENGTH ? "portrait_up" : "default",
         // From iOS 26 a swipe anywhere goes back by default, which competes with sliders and pagers.

@@ -13,7 +13,7 @@ export function BrowserDateTimeTrigger({
   onChange,
   children,
 }: DateTimeTriggerProps): ReactNode {
-  // A year is typed digit by digit, so partial values stay here until they are complete.
+  // Holds an invalid intermediate value, such as a partially typed year.
   const [typedValue, setTypedValue] = useState<string>();
   const colorScheme = useActiveColorScheme();
 

@@ -30,7 +30,7 @@ function uploadBlob(
     request.upload.onprogress = ({ loaded, total }) => onProgress(total > 0 ? loaded / total : 0);
     request.onloadend = () =>
       request.status === 0
-        ? reject(new NetworkError(`The upload to url=${url} got no response`))
+        ? reject(new NetworkError(`Upload to url=${url} received no response`))
         : resolve({ status: request.status, body: request.responseText });
     signal.addEventListener("abort", () => request.abort());
     request.send(formData);
@@ -63,7 +63,7 @@ export function openIndexedDbFileStore(storeName: string): FileStore {
 
     async importFile(name, { uri, mimeType }) {
       const blob = await (await fetch(uri)).blob();
-      // The browser took the type from the file's name, and would open "scan.html" as a page.
+      // blob.type is derived from the file extension, so "scan.html" would be rendered as HTML.
       await storeBlob(name, new Blob([blob], { type: mimeType }));
       URL.revokeObjectURL(uri);
     },

@@ -15,7 +15,7 @@ function openFileDialog(request: MediaPickRequest): Promise<File[]> {
     input.accept = request.source === "camera" ? "image/*" : "video/*";
     input.setAttribute("capture", "environment");
   } else {
-    // Safari converts HEIC to JPEG when the accepted types leave it out.
+    // Safari converts HEIC to JPEG if accept excludes image/heic.
     input.accept = listMimeTypes(listPickableKinds(request)).join(",");
     input.multiple = !request.isSinglePhoto;
   }

@@ -1,7 +1,7 @@
 import type { DeviceFile } from "../PlatformServices";
 import { saveBlob } from "./downloads";
 
-/** Saves the file where the browser has no share sheet, or rejects to open it. */
+/** Falls back to a download if navigator.share is unsupported or rejects. */
 export async function shareFile({ uri, fileName, mimeType }: DeviceFile): Promise<void> {
   const file = new File([await (await fetch(uri)).blob()], fileName, { type: mimeType });
   if (!navigator.canShare?.({ files: [file] })) return saveBlob(file, fileName);

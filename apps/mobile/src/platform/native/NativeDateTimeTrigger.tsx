@@ -13,7 +13,7 @@ import { useActiveColorScheme, useColors } from "@/theme/useColors";
 
 import type { DateTimeTriggerProps } from "../PlatformServices";
 
-// Values are already the location's wall clock, so the picker works in a zone without offsets.
+// value is already in the location's local time, so the picker must apply no UTC offset.
 const PICKER_TIMEZONE = "UTC";
 
 function parsePickerValue(mode: DateTimeTriggerProps["mode"], value: string): Date {
@@ -44,7 +44,7 @@ export function NativeDateTimeTrigger({
   function openPicker(): void {
     if (Platform.OS === "android") {
       Keyboard.dismiss();
-      // The component form would reopen the dialog on every render.
+      // The declarative API would reopen the dialog on every render.
       DateTimePickerAndroid.open({
         mode,
         value: parsePickerValue(mode, value),

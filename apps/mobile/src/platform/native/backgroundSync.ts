@@ -9,6 +9,6 @@ export function defineBackgroundSync(syncQueues: () => Promise<void>): void {
     await syncQueues();
     return BackgroundTaskResult.Success;
   });
-  // Where the system rejects background work, queues are still sent on the next foreground.
+  // If registration fails, the queues are still flushed when the app enters the foreground.
   registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(console.warn);
 }

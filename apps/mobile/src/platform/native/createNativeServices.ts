@@ -5,7 +5,7 @@ import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { openBrowserAsync } from "expo-web-browser";
-import { AppState, Platform, Share } from "react-native";
+import { Appearance, AppState, Platform, Share } from "react-native";
 
 import type { PickedDocument, PlatformServices } from "../PlatformServices";
 import { createSecureCredentialStore } from "./credentialStore";
@@ -14,6 +14,7 @@ import { IosPdfView } from "./IosPdfView";
 import { pickMedia, recoverPickedMedia } from "./mediaPicker";
 import { openMmkvStore } from "./mmkvStore";
 import { NativeDateTimeTrigger } from "./NativeDateTimeTrigger";
+import { NativeOverlay } from "./NativeOverlay";
 import { eraseSharedFiles, openFile, shareDownload, shareFile } from "./sharing";
 
 function readDeviceLocale(): DeviceLocale {
@@ -21,7 +22,7 @@ function readDeviceLocale(): DeviceLocale {
   return {
     languageTag: getLocales()[0].languageTag,
     uses24HourClock: calendar.uses24hourClock ?? true,
-    // expo-localization counts from Sunday as 1.
+    // In expo-localization, firstWeekday=1 is Sunday.
     firstWeekday: ((calendar.firstWeekday ?? 2) + 5) % 7,
     timezone: calendar.timeZone ?? "UTC",
   };
@@ -56,6 +57,10 @@ export function createNativeServices(): PlatformServices {
     openSocket: (url) => new WebSocket(url),
     // The screens and the background task share one JavaScript runtime.
     runExclusive: (_lockName, task) => task(),
+    hasHardwareKeyboard: false,
+    textScale: 1,
+    screenPresentation: "card",
+    Overlay: NativeOverlay,
     DateTimeTrigger: NativeDateTimeTrigger,
     PdfView: Platform.OS === "ios" ? IosPdfView : undefined,
     shareDownload,
@@ -71,6 +76,11 @@ export function createNativeServices(): PlatformServices {
       AppState.addEventListener("change", (state) => {
         if (state === "active") listener();
       });
+    },
+
+    setSystemTheme(theme) {
+      // setColorScheme(null) crashes Android.
+      Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
     },
 
     async shareText(message) {

@@ -8,7 +8,7 @@ import {
 } from "expo-secure-store";
 
 const STORAGE_KEY = "credentials";
-// The background task runs while the phone is locked, and a backup must not sign another phone in.
+// The background task runs while the phone is locked, and tokens must be excluded from backups.
 const STORAGE_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createSecureCredentialStore(): CredentialStore {

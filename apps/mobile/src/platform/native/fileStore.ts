@@ -21,13 +21,13 @@ export function openNativeFileStore(namespace: string, retention: FileRetention)
       directory.create({ intermediates: true, idempotent: true });
       const source = new File(uri);
       await source.copy(new File(directory, name));
-      // The picker's own copy would outlive a sign-out.
+      // Sign-out does not erase the picker's temporary file.
       if (source.uri.startsWith(Paths.cache.uri)) source.delete();
     },
 
     async downloadFile(name, request, onProgress) {
       directory.create({ intermediates: true, idempotent: true });
-      // The system can kill the app in the middle of the download.
+      // The final move is atomic, so a process kill cannot leave a truncated file at name.
       const partialFile = new File(directory, `${name}.partial`);
       await downloadFile(request, partialFile, onProgress);
       await partialFile.move(new File(directory, name), { overwrite: true });

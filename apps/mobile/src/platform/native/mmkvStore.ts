@@ -2,7 +2,7 @@ import type { KeyValueStore } from "@faunaday/shared/offline/storage/platform";
 import { Platform } from "react-native";
 import { createMMKV } from "react-native-mmkv";
 
-/** Android pauses timers in the background. On iOS, a series of idle callbacks starves the timers. */
+/** Android pauses timers in the background. On iOS, consecutive idle callbacks block timers. */
 function waitForNextTask(): Promise<unknown> {
   return new Promise((resolve) =>
     Platform.OS === "ios" ? setTimeout(resolve) : requestIdleCallback(resolve),

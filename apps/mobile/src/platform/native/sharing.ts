@@ -8,7 +8,7 @@ import { downloadFile } from "./downloads";
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
-/** Another app may read a shared file after the share sheet has closed, so the file stays here. */
+/** Another app may read a shared file after the share sheet has closed, so it is not deleted then. */
 function getSharedDirectory(): Directory {
   return new Directory(Paths.cache, "shared");
 }
@@ -25,7 +25,7 @@ export async function shareDownload(request: DownloadRequest): Promise<void> {
   await shareAsync(file.uri, { mimeType: request.mimeType });
 }
 
-/** The other app shows the file's name, so it gets a copy that is named fileName. */
+/** The receiving app displays the file name, so uri is copied to a file named fileName. */
 async function copyForSharing({ uri, fileName }: DeviceFile): Promise<File> {
   const copy = prepareSharedFile(fileName);
   await new File(uri).copy(copy, { overwrite: true });
@@ -37,7 +37,7 @@ export async function shareFile(file: DeviceFile): Promise<void> {
   await shareAsync(copy.uri, { mimeType: file.mimeType });
 }
 
-/** Android's share sheet lists no viewers, so the file goes to a VIEW intent there. */
+/** Android's share sheet lists no viewers, so a VIEW intent is used instead. */
 export async function openFile(file: DeviceFile): Promise<void> {
   if (Platform.OS !== "android") return shareFile(file);
   const copy = await copyForSharing(file);
@@ -48,7 +48,7 @@ export async function openFile(file: DeviceFile): Promise<void> {
       flags: FLAG_GRANT_READ_URI_PERMISSION,
     });
   } catch {
-    // No installed app can view this type.
+    // No activity handles a VIEW intent for mimeType.
     await shareAsync(copy.uri, { mimeType: file.mimeType });
   }
 }

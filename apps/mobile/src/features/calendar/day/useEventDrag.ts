@@ -1,13 +1,14 @@
 import { SLOT_STEP_MINUTES } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { Platform } from "react-native";
 import {
   Gesture,
   type PanGesture,
   type PanGestureHandlerEventPayload,
 } from "react-native-gesture-handler";
 import useLatestCallback from "use-latest-callback";
+
+import { useRuntime } from "@/stores/runtime";
 
 import { containsPoint, MINUTE_HEIGHT, type EventFrame } from "./geometry";
 import type { GridScroll, ScrollOffset } from "./useGridScroll";
@@ -46,16 +47,6 @@ interface EventDragOptions extends DragHandlers {
   columnWidth: number;
 }
 
-/** A browser would otherwise turn the drag of a finger into a scroll, and cancel the gesture. */
-function usePreventBrowserScroll(isDragging: boolean): void {
-  useEffect(() => {
-    if (!isDragging || Platform.OS !== "web") return;
-    const preventScroll = (event: TouchEvent): void => event.preventDefault();
-    document.addEventListener("touchmove", preventScroll, { passive: false });
-    return () => document.removeEventListener("touchmove", preventScroll);
-  }, [isDragging]);
-}
-
 function snapDrag(
   { pointer, startScrollOffset, scrollOffset }: Drag,
   columnWidth: number,
@@ -79,11 +70,15 @@ export function useEventDrag({
   gesture: PanGesture;
   drag?: Drag & { offset: DragOffset };
 } {
+  const { services } = useRuntime();
   // After a stall of the JavaScript thread, onBegin and onStart arrive with no render between them.
   const pressedAppointmentIdRef = useRef<string>(undefined);
   const [drag, setDrag] = useState<Drag>();
   const isDragging = drag !== undefined;
-  usePreventBrowserScroll(isDragging);
+
+  useEffect(() => {
+    if (isDragging) return services.suspendTouchScroll?.();
+  }, [isDragging, services]);
 
   function updateDrag(changes: Partial<Drag>): void {
     setDrag((currentDrag) => currentDrag && { ...currentDrag, ...changes });

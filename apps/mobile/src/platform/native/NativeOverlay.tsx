@@ -1,25 +1,13 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  type PropsWithChildren,
-  type ReactNode,
-} from "react";
-import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { useEffect, useEffectEvent, useLayoutEffect, type ReactNode } from "react";
+import { BackHandler, Keyboard, View } from "react-native";
 import { Portal } from "react-native-paper";
 
-import { BrowserOverlay } from "./BrowserOverlay";
-import { useOverlayRegistration } from "./OverlayHost";
+import { useOverlayRegistration } from "@/components/ui/OverlayHost";
 
-export interface OverlayProps extends PropsWithChildren {
-  label: string;
-  /** False while the content animates out. */
-  isOpen?: boolean;
-  onDismiss: () => void;
-}
+import type { OverlayProps } from "../PlatformServices";
 
 /** A portal, not a native modal: iOS cannot open a picker or a second modal while one is closing. */
-function PhoneOverlay({ isOpen = true, onDismiss, children }: OverlayProps): ReactNode {
+export function NativeOverlay({ isOpen = true, onDismiss, children }: OverlayProps): ReactNode {
   useOverlayRegistration(isOpen);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -48,5 +36,3 @@ function PhoneOverlay({ isOpen = true, onDismiss, children }: OverlayProps): Rea
     </Portal>
   );
 }
-
-export const Overlay = Platform.OS === "web" ? BrowserOverlay : PhoneOverlay;

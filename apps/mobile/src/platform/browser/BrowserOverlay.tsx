@@ -1,11 +1,11 @@
-import { useEffect, useId, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useId, type ReactNode } from "react";
 import { Modal } from "react-native";
 import { create } from "zustand";
 
 import { ThemeVariables } from "@/theme/ThemeVariables";
 
-import type { OverlayProps } from "./Overlay";
-import { useBrowserBack } from "../layout/useBrowserBack";
+import type { HistoryTraversal, OverlayProps } from "../PlatformServices";
+import { addHistoryListener } from "./history";
 
 /** The ids of the mounted overlays, from the lowest to the topmost. */
 const useOverlayStack = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -28,10 +28,14 @@ export function BrowserOverlay({
   children,
 }: OverlayProps): ReactNode {
   const isCovered = useIsCovered();
-  useBrowserBack(isOpen, (event) => {
-    event.preventDefault();
+
+  const handleTraversal = useEffectEvent((traversal: HistoryTraversal) => {
+    traversal.cancelTraversal();
     onDismiss();
   });
+  useEffect(() => {
+    if (isOpen) return addHistoryListener((traversal) => handleTraversal(traversal));
+  }, [isOpen]);
 
   return (
     <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onDismiss}>
