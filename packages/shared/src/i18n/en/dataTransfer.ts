@@ -165,7 +165,7 @@ export const dataTransfer = {
     ambiguous_date_order: "Say whether the day or the month comes first.",
     ambiguous_weight_unit: "Say whether the weights are in kilograms or pounds.",
     damaged_workbook:
-      "This Excel file is damaged. Open it, save it again, and choose the new copy.",
+      "We can’t open this Excel file. Open it in your spreadsheet program, choose Save As, pick Excel Workbook (.xlsx) or CSV UTF-8, and import the new copy.",
     empty_spreadsheet: "This file has no rows to import.",
     malformed_row:
       "A quotation mark is out of place. Open the file in a spreadsheet, check the row, and save it again.",
@@ -176,6 +176,6 @@ export const dataTransfer = {
     too_many_rows: "This file has more than 50,000 rows. Split it, and import each part.",
     unsupported_spreadsheet:
       "We can’t read this kind of file. Unzip it if it’s a ZIP, or save it as Excel (.xlsx) or CSV UTF-8, without a password.",
-    workbook_too_large: "This Excel file unpacks to more than 100 MB. Save the sheet as CSV.",
+    workbook_too_large: "This Excel file is too large once unpacked. Save the sheet as CSV.",
   },
 };

@@ -3,6 +3,8 @@ from faunaday.core.errors import ContentTooLargeError, InvalidInputError
 
 MAX_FILE_BYTES = 20 * MEGABYTE
 MAX_UNPACKED_BYTES = 100 * MEGABYTE
+MAX_XML_ELEMENT_COUNT = 5_000_000
+MAX_XML_MEMORY_BYTES = 180 * MEGABYTE
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 100
 MAX_HEADER_LENGTH = 80
@@ -24,6 +26,15 @@ def check_unpacked_size(byte_count: int) -> None:
         raise ContentTooLargeError(
             "workbook_too_large",
             f"The workbook exceeds max_unpacked_bytes={MAX_UNPACKED_BYTES} (100 MB)",
+        )
+
+
+def check_xml_size(element_count: int, memory_bytes: int) -> None:
+    if element_count > MAX_XML_ELEMENT_COUNT or memory_bytes > MAX_XML_MEMORY_BYTES:
+        raise ContentTooLargeError(
+            "workbook_too_large",
+            f"The workbook exceeds max_element_count={MAX_XML_ELEMENT_COUNT} "
+            f"or max_memory_bytes={MAX_XML_MEMORY_BYTES}",
         )
 
 

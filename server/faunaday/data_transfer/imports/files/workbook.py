@@ -1,62 +1,44 @@
-"""Reads the values of one sheet of an XLSX file.
-
-openpyxl's reader is not used: on MAX_ROW_COUNT rows, it alone takes most of the request timeout.
-"""
-
 import io
-import posixpath
-import zlib
+import warnings
 from collections.abc import Iterable, Iterator
-from xml.etree.ElementTree import Element, ParseError
-from zipfile import BadZipFile, ZipFile
+from datetime import date
 
-from openpyxl.utils.cell import column_index_from_string, range_boundaries
-from openpyxl.utils.datetime import MAC_EPOCH, WINDOWS_EPOCH
+from openpyxl.cell.read_only import ReadOnlyCell
+from openpyxl.reader.excel import ExcelReader
+from openpyxl.utils.cell import range_boundaries
+from openpyxl.utils.escape import unescape
 
-from faunaday.core.errors import InvalidInputError, UnsupportedMediaTypeError
+from faunaday.core.errors import ApiError, InvalidInputError, UnsupportedMediaTypeError
 from faunaday.data_transfer.imports.files.limits import (
     MAX_LEADING_ROW_COUNT,
     check_column_count,
     check_row_count,
     check_unpacked_size,
 )
-from faunaday.data_transfer.imports.files.rows import Row
+from faunaday.data_transfer.imports.files.rows import NumericText, Row, clean_cell
 from faunaday.data_transfer.imports.files.workbook_archive import WorkbookArchive
-from faunaday.data_transfer.imports.files.workbook_cells import (
-    CellDecoder,
-    read_number_formats,
-    read_string,
-)
 from faunaday.data_transfer.imports.headers import count_known_headers
 
 _MAX_SHEET_COUNT = 10
+_MAX_ROW_NUMBER = 1_048_576
 _WORKBOOK_PATH = "xl/workbook.xml"
-_RELATIONSHIPS_PATH = "xl/_rels/workbook.xml.rels"
-_CORRUPTION_ERRORS = (
-    ArithmeticError,
-    BadZipFile,
-    EOFError,
-    LookupError,
-    ParseError,
-    RuntimeError,
-    TypeError,
-    ValueError,
-    zlib.error,
-)
+
+# openpyxl warns about each feature of an uploaded file that it could not save again.
+warnings.filterwarnings("ignore", category=UserWarning, module="openpyxl")
 
 
 def read_workbook_rows(content: bytes) -> list[Row]:
     """Return the non-empty rows, all of one length. Date cells become ISO dates."""
     try:
-        with ZipFile(io.BytesIO(content)) as zip_file:
-            if _WORKBOOK_PATH not in zip_file.namelist():
-                raise UnsupportedMediaTypeError(
-                    "unsupported_spreadsheet", f"The ZIP file has no entry path={_WORKBOOK_PATH}"
-                )
-            rows = _select_sheet(_read_visible_sheets(WorkbookArchive(zip_file)))
-    except _CORRUPTION_ERRORS as error:
+        rows = _select_sheet(_read_visible_sheets(content))
+    except ApiError:
+        raise
+    # openpyxl has no error class of its own for invalid content.
+    except Exception as error:
         raise InvalidInputError(
-            "damaged_workbook", f"The XLSX file is corrupt: {type(error).__name__}"
+            "damaged_workbook",
+            f"The XLSX file is unreadable ({type(error).__name__}); "
+            "open it in a spreadsheet program and save it again as XLSX or CSV",
         ) from error
     # Shared strings and merged cells let a small sheet repeat a long text.
     check_unpacked_size(sum(sum(map(len, row.cells)) for row in rows))
@@ -73,65 +55,57 @@ def _select_sheet(sheets: Iterable[list[Row]]) -> list[Row]:
     return longest_sheet
 
 
-def _read_visible_sheets(archive: WorkbookArchive) -> Iterator[list[Row]]:
-    paths_by_id, paths_by_type = {}, {}
-    for relationship in archive.open_part(_RELATIONSHIPS_PATH, "Relationship"):
-        path = posixpath.join("xl", relationship.attrib["Target"]).lstrip("/")
-        paths_by_id[relationship.attrib["Id"]] = path
-        paths_by_type[posixpath.basename(relationship.attrib["Type"])] = path
-
-    epoch = WINDOWS_EPOCH
-    sheet_ids: list[str] = []
-    for element in archive.open_part(_WORKBOOK_PATH, "workbookPr", "sheet"):
-        if element.get("date1904") in ("1", "true"):
-            epoch = MAC_EPOCH
-        if element.get("state", "visible") == "visible":
-            sheet_ids += [value for name, value in element.items() if name.endswith("}id")]
-
-    shared_strings, number_formats = [], {}
-    if strings_path := paths_by_type.get("sharedStrings"):
-        shared_strings = [read_string(item) for item in archive.open_part(strings_path, "si")]
-    if styles_path := paths_by_type.get("styles"):
-        number_formats = read_number_formats(archive.open_part(styles_path, "numFmts", "cellXfs"))
-    decoder = CellDecoder(shared_strings, number_formats, epoch)
-    for sheet_id in sheet_ids[:_MAX_SHEET_COUNT]:
-        yield _read_sheet(archive.open_part(paths_by_id[sheet_id], "row", "mergeCell"), decoder)
+def _read_visible_sheets(content: bytes) -> Iterator[list[Row]]:
+    # This is load_workbook, with an archive that enforces the limits.
+    reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+    archive = reader.archive = WorkbookArchive(content)
+    if _WORKBOOK_PATH not in archive.namelist():
+        raise UnsupportedMediaTypeError(
+            "unsupported_spreadsheet", f"The ZIP file has no entry path={_WORKBOOK_PATH}"
+        )
+    reader.read()
+    paths_by_title = {sheet.name: link.target for sheet, link in reader.parser.find_sheets()}
+    for sheet in reader.wb.worksheets[:_MAX_SHEET_COUNT]:
+        if sheet.sheet_state == "visible":
+            archive.selected_sheet_path = paths_by_title[sheet.title]
+            # Some programs state dimensions that omit rows.
+            sheet.reset_dimensions()
+            rows = _read_rows(sheet.iter_rows())
+            _fill_merged_cells(rows, archive.merged_ranges)
+            yield rows
 
 
-def _read_sheet(elements: Iterable[Element], decoder: CellDecoder) -> list[Row]:
-    rows: list[Row] = []
-    merged_ranges = []
-    row_number = 0
-    for element in elements:
-        if element.tag.endswith("}mergeCell"):
-            merged_ranges.append(element.attrib["ref"])
-            continue
-        row_number = int(element.get("r", row_number + 1))
-        if cells := _read_cells(element, decoder):
-            rows.append(Row(row_number, cells))
+def _read_rows(sheet_rows: Iterable[Iterable[ReadOnlyCell]]) -> list[Row]:
+    rows = []
+    for row_number, cells in zip(range(1, _MAX_ROW_NUMBER + 1), sheet_rows, strict=False):
+        texts = {cell.column: text for cell in cells if (text := _format_cell(cell))}
+        if texts:
+            check_column_count(max(texts))
+            rows.append(Row(row_number, [texts.get(index + 1, "") for index in range(max(texts))]))
             check_row_count(len(rows) - MAX_LEADING_ROW_COUNT)
 
     column_count = max((len(row.cells) for row in rows), default=0)
     for row in rows:
         row.cells.extend([""] * (column_count - len(row.cells)))
-    _fill_merged_cells(rows, merged_ranges)
     return rows
 
 
-def _read_cells(row_element: Element, decoder: CellDecoder) -> list[str]:
-    cells: list[str] = []
-    column_number = 0
-    for cell in row_element:
-        column_letters = cell.get("r", "").rstrip("0123456789")
-        column_number = (
-            column_index_from_string(column_letters) if column_letters else column_number + 1
-        )
-        if text := decoder.decode_cell(cell):
-            if column_number > len(cells) + 1:
-                cells += [""] * (column_number - len(cells) - 1)
-            cells.append(text)
-    check_column_count(len(cells))
-    return cells
+def _format_cell(cell: ReadOnlyCell) -> str:
+    """Return the cell's text. For a formula, that is its stored result."""
+    value = cell.value
+    if value is None:
+        return ""
+    if isinstance(value, bool):
+        return str(value).upper()
+    if isinstance(value, date):
+        return value.isoformat()[:10]
+    if isinstance(value, int | float):
+        # A format such as 00000000000 shows a phone number's leading zero, which is not stored.
+        number_format = cell.number_format[:255]
+        padded_length = 0 if number_format.strip("0\\ -") else number_format.count("0")
+        # A spreadsheet keeps 15 significant digits, so a longer number shows as 1.2e+15.
+        return NumericText(f"{value:.15g}".zfill(padded_length))
+    return clean_cell(unescape(str(value)))
 
 
 def _fill_merged_cells(rows: list[Row], merged_ranges: list[str]) -> None:

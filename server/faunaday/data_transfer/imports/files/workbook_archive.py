@@ -1,66 +1,84 @@
-from collections.abc import Iterator
-from xml.etree.ElementTree import Element, TreeBuilder, XMLParser
+import io
+import re
+from typing import IO, Any
+from xml.parsers import expat
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
-from defusedxml.ElementTree import iterparse
+from openpyxl.xml.constants import SHEET_MAIN_NS
 
 from faunaday.core.body_limit import MEGABYTE
-from faunaday.data_transfer.imports.files.limits import check_unpacked_size
+from faunaday.data_transfer.imports.files.limits import check_unpacked_size, check_xml_size
 
-_CHUNK_BYTES = 16 * 1024
-# These two bound the memory and the time that one part can take.
-_MAX_ELEMENT_BYTES = 8 * MEGABYTE
-_MAX_ELEMENT_COUNT = 2_000_000
+_MAX_DEPTH = 32
+_MAX_REWRITTEN_BYTES = 16 * MEGABYTE
+# Estimates of openpyxl's memory for an attribute or a data element, and for any other element.
+_DATA_NODE_BYTES = 100
+_OBJECT_BYTES = 1000
+_DATA_TAGS = {f"{SHEET_MAIN_NS} {name}" for name in ("row", "c", "v", "f", "is", "si", "r", "t")}
+_ROW_TAG = f"{SHEET_MAIN_NS} row"
+_MERGED_RANGE_TAG = f"{SHEET_MAIN_NS} mergeCell"
+_SHEET_PATH = re.compile(r"xl/worksheets/[^/]+")
+# The standard allows a boolean to be spelt "true", but openpyxl reads only 0 and 1.
+_SPELT_BOOLEAN_TYPE = re.compile(rb't="b"(?=[^<>]{0,80}>\s*<(?:\w+:)?v>[tf])')
 
 
-class WorkbookArchive:
-    """Streams the XML parts of an XLSX file. Only the parts that are read count as unpacked."""
+class WorkbookArchive(ZipFile):
+    """An XLSX file that checks each part that openpyxl opens, because openpyxl has no limits."""
 
-    def __init__(self, zip_file: ZipFile) -> None:
-        self._zip_file = zip_file
-        self._unpacked_bytes = 0
+    def __init__(self, content: bytes) -> None:
+        super().__init__(io.BytesIO(content))
+        self.selected_sheet_path = ""
+        # Those of the last part opened. openpyxl's read-only mode omits them.
+        self.merged_ranges: list[str] = []
+        self._unpacked_bytes = self._retained_bytes = self._element_count = 0
+        self._retained_bytes_by_depth: list[int] = []
 
-    def open_part(self, path: str, *element_names: str) -> Iterator[Element]:
-        """Check the part now, and return an iterator over its named elements."""
-        entry = self._zip_file.getinfo(path)
+    def open(self, name: Any, *_arguments: Any, **_options: Any) -> IO[bytes]:
+        is_selected_sheet = name == self.selected_sheet_path
+        if _SHEET_PATH.fullmatch(name) and not is_selected_sheet:
+            # Loading would otherwise parse every sheet that states no dimensions.
+            return io.BytesIO(b"<worksheet/>")
+        entry = self.getinfo(name)
         if entry.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
-            raise ValueError(f"path={path} has compress_type={entry.compress_type}")
+            raise ValueError(f"path={name} has compress_type={entry.compress_type}")
         self._unpacked_bytes += entry.file_size
         check_unpacked_size(self._unpacked_bytes)
-        # A DTD precedes the root element, so the slower defused parser can stop there.
-        with self._zip_file.open(path) as part:
-            _, root = next(iterparse(part, events=["start"], forbid_dtd=True))
-        namespace = root.tag[: root.tag.find("}") + 1]
-        return self._iterate_elements(path, [namespace + name for name in element_names])
+        with super().open(entry) as part:
+            self._scan_part(part, releases_rows=is_selected_sheet)
+        if entry.file_size > _MAX_REWRITTEN_BYTES:
+            return super().open(entry)
+        with super().open(entry) as part:
+            return io.BytesIO(_SPELT_BOOLEAN_TYPE.sub(b't="str"', part.read()))
 
-    def _iterate_elements(self, path: str, tags: list[str]) -> Iterator[Element]:
-        # Pruning the growing tree is much faster than handling a parser event for every cell.
-        builder = TreeBuilder()
-        document = builder.start("document", {})
-        parser = XMLParser(target=builder)
-        element_count = pending_bytes = 0
-        with self._zip_file.open(path) as part:
-            while chunk := part.read(_CHUNK_BYTES):
-                parser.feed(chunk)
-                elements = _remove_closed_elements(document, tags)
-                element_count += len(elements)
-                pending_bytes = 0 if elements else pending_bytes + len(chunk)
-                if pending_bytes > _MAX_ELEMENT_BYTES or element_count > _MAX_ELEMENT_COUNT:
-                    raise ValueError(f"path={path} has an oversized element or too many elements")
-                yield from elements
-        parser.close()
-        yield from _find_elements(document, tags)
+    def _scan_part(self, part: IO[bytes], *, releases_rows: bool) -> None:
+        self.merged_ranges = []
+        parser = expat.ParserCreate(namespace_separator=" ")
+        parser.StartDoctypeDeclHandler = _reject_doctype
+        parser.StartElementHandler = self._start_element
+        parser.EndElementHandler = lambda tag: self._end_element(tag, releases_rows)
+        while chunk := part.read(MEGABYTE):
+            previous_element_count = self._element_count
+            parser.Parse(chunk)
+            if len(chunk) == MEGABYTE and self._element_count == previous_element_count:
+                raise ValueError(f"An element exceeds max_bytes={MEGABYTE}")
+            self._retained_bytes += 0 if releases_rows else 3 * len(chunk)
+            check_xml_size(self._element_count, self._retained_bytes)
+
+    def _start_element(self, tag: str, attributes: dict[str, str]) -> None:
+        if tag == _MERGED_RANGE_TAG:
+            self.merged_ranges.append(attributes["ref"])
+        self._element_count += 1
+        self._retained_bytes += _DATA_NODE_BYTES if tag in _DATA_TAGS else _OBJECT_BYTES
+        self._retained_bytes += _DATA_NODE_BYTES * len(attributes)
+        self._retained_bytes_by_depth.append(self._retained_bytes)
+        if len(self._retained_bytes_by_depth) > _MAX_DEPTH:
+            raise ValueError(f"Element nesting exceeds max_depth={_MAX_DEPTH}")
+
+    def _end_element(self, tag: str, releases_rows: bool) -> None:
+        retained_bytes_at_start = self._retained_bytes_by_depth.pop()
+        if releases_rows and tag == _ROW_TAG:
+            self._retained_bytes = retained_bytes_at_start
 
 
-def _find_elements(document: Element, tags: list[str]) -> list[Element]:
-    return [element for tag in tags for element in document.iter(tag)]
-
-
-def _remove_closed_elements(document: Element, tags: list[str]) -> list[Element]:
-    """Prune all but the last children, which may still be open. Return those with one of tags."""
-    elements = _find_elements(document, tags)
-    last_element = document
-    while len(last_element) > 0 and last_element.tag not in tags:
-        del last_element[:-1]
-        last_element = last_element[0]
-    return [element for element in elements if element is not last_element]
+def _reject_doctype(name: str, *_identifiers: object) -> None:
+    raise ValueError(f"The part declares doctype={name}")
