@@ -2,6 +2,11 @@ import os
 import time
 from pathlib import Path
 
+import pytest
+
+# The fixture modules import each other before pytest loads them as plugins.
+pytest.register_assert_rewrite("tests.fixtures")
+
 pytest_plugins = [
     f"tests.fixtures.{path.stem}"
     for path in sorted(Path(__file__).parent.glob("fixtures/[a-z]*.py"))

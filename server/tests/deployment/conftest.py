@@ -8,6 +8,14 @@ from tests.deployment.processes import (
     build_environment,
     wait_until,
 )
+from tests.fixtures.databases import copy_database
+
+
+@pytest.fixture
+def app_settings(tmp_path, template_settings):
+    """These tests kill processes and replace database files, so each has its own database."""
+    with copy_database(template_settings, tmp_path / "data") as settings:
+        yield settings
 
 
 @pytest.fixture
