@@ -7,10 +7,10 @@ process.env.TZ = "America/Los_Angeles";
 
 const lucideDirectory = path.dirname(require.resolve("lucide-react-native"));
 
-const createProject = (platform) => ({
+const createProject = (platform, filePattern) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+  testMatch: [`<rootDir>/tests/**/${filePattern}.test.ts?(x)`],
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/setup/nativeModules.js"],
   setupFilesAfterEnv: ["<rootDir>/tests/setup/injectStyles.js"],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
@@ -32,5 +32,10 @@ module.exports = {
   globalSetup: "<rootDir>/tests/setup/compileStyles.js",
   testTimeout: 120_000,
   maxWorkers: "100%",
-  projects: [createProject("ios"), createProject("android"), configProject],
+  projects: [
+    createProject("ios", "*"),
+    // These files cover the code that branches on Platform.OS.
+    createProject("android", "{native*,phoneInteraction}"),
+    configProject,
+  ],
 };

@@ -3,6 +3,7 @@ import { readdirSync } from "node:fs";
 import { expect, test } from "@playwright/test";
 
 import { SCENE_GROUPS } from "./catalogue";
+import { CORE_SCENE_IDS } from "./coreScenes";
 
 /** "(tabs)/clients/[clientId]/index.tsx" becomes "/clients/*". */
 function toRoutePattern(filePath) {
@@ -22,4 +23,12 @@ test("every route has a scene", () => {
   );
 
   expect(routePatterns.filter((pattern) => !scenePatterns.includes(pattern))).toEqual([]);
+});
+
+test("every core scene is in the catalogue", () => {
+  const sceneIds = SCENE_GROUPS.flatMap((group) =>
+    group.scenes.map(({ name }) => `${group.name}/${name}`),
+  );
+
+  expect(CORE_SCENE_IDS.filter((sceneId) => !sceneIds.includes(sceneId))).toEqual([]);
 });

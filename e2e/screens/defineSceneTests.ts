@@ -1,5 +1,6 @@
 import { test as baseTest, type Page } from "@playwright/test";
 
+import { CORE_SCENE_IDS } from "./coreScenes";
 import type { SceneGroup } from "./scene";
 import { SceneLoader } from "./SceneLoader";
 
@@ -22,7 +23,8 @@ export function defineSceneTests(
   for (const group of groups) {
     for (const scene of group.scenes) {
       const sceneId = `${group.name}/${scene.name}`;
-      test(sceneId, async ({ sceneLoader }) => {
+      const tag = CORE_SCENE_IDS.includes(sceneId) ? [] : ["@extended"];
+      test(sceneId, { tag }, async ({ sceneLoader }) => {
         await inspectScene(await sceneLoader.openScene(group, scene), sceneId);
       });
     }

@@ -1,10 +1,10 @@
 /** Behaviour that a browser cannot show: Android Back, screen readers and the system's pickers. */
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildAnimal, buildClient } from "@faunaday/shared/testing/records";
+import { buildAnimal, buildAppointment, buildClient } from "@faunaday/shared/testing/records";
 import { noop } from "es-toolkit";
 import { act, render, screen } from "expo-router/testing-library";
 import { Suspense, use } from "react";
-import { AccessibilityInfo, BackHandler } from "react-native";
+import { AccessibilityInfo, BackHandler, Linking, Platform } from "react-native";
 
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import { NativeOverlay } from "@/platform/native/NativeOverlay";
@@ -47,7 +47,7 @@ describe("Android Back", () => {
     expect(screen.getByLabelText(t("onboarding.locationName"))).toHaveDisplayValue("Mill Lane");
   });
 
-  test("asks before discarding the form once its sheet is closed", async () => {
+  test("prompts before discarding the form once its sheet is closed", async () => {
     await openSheetOverEditedForm();
 
     await pressHardwareBack();
@@ -103,4 +103,16 @@ test("a picked date does not shift with the device's time zone", async () => {
   await pressControl("Save");
 
   expect(listQueuedRequests()[0].body).toMatchObject({ measuredOn: "2027-05-02" });
+});
+
+test("a home visit opens directions in the phone's maps app", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(undefined);
+  const appointments = [buildAppointment({ place: "home", address: "Oak Farm" })];
+  await renderApp("/", { records: { ...records, appointments } });
+
+  await pressControl("Directions to Biscuit");
+
+  expect(openUrl).toHaveBeenCalledWith(
+    Platform.select({ ios: "maps://?daddr=Oak%20Farm", android: "geo:0,0?q=Oak%20Farm" }),
+  );
 });
