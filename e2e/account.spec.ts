@@ -31,7 +31,7 @@ async function submitDeletion(page) {
   await expect(getText(page, "Your account has been deleted")).toBeVisible();
 }
 
-test("a theme chosen offline survives a restart and then reaches the account", async ({
+test("a theme selected offline persists across a restart and syncs to the account", async ({
   page,
   owner,
 }) => {
@@ -89,7 +89,7 @@ test("a signed-in user can reset a forgotten password", async ({ page, owner }) 
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
 });
 
-test("a sole owner is told that the business is deleted with the account", async ({
+test("account deletion warns a sole owner that it deletes the organisation", async ({
   page,
   owner,
 }) => {
@@ -113,7 +113,7 @@ test("a deletion from a nested screen opens one sign-in form", async ({ page, ow
   await expect(page.getByLabel("Email", { exact: true })).toHaveCount(1);
 });
 
-test("the only owner of a team is sent to Staff instead of deleting", async ({ page, owner }) => {
+test("account deletion redirects the only owner of a team to Staff", async ({ page, owner }) => {
   await owner.addMember();
   await openApp(page, owner, "/settings/account");
   await getButton(page, "Delete account").click();
@@ -124,7 +124,7 @@ test("the only owner of a team is sent to Staff instead of deleting", async ({ p
   await expect(getButton(page, /^Tom Baker/)).toBeVisible();
 });
 
-test("a user without a business can delete their account", async ({ page, request }) => {
+test("a user without an organisation can delete their account", async ({ page, request }) => {
   const user = new ApiUser(request);
   await user.signUp("Ana Rossi");
   await page.goto("/app/sign-in");

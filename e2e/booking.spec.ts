@@ -50,7 +50,7 @@ test.describe("an owner who books over another appointment", () => {
     await expect.poll(() => listStarts(owner)).toContain(buildInstant(WORKDAY, "10:30"));
   });
 
-  test("can take the next free time", async ({ page, owner }) => {
+  test("can select the next free time", async ({ page, owner }) => {
     await getButton(page, "11:00").click();
     await getButton(page, "Save").click();
 
@@ -73,7 +73,7 @@ test("a time outside bookable hours shows a warning", async ({ page, owner }) =>
   await expect(getText(page, "This time is outside bookable hours")).toBeVisible();
 });
 
-test("a weekly series keeps its local time across a clock change and names the clash", async ({
+test("a weekly series keeps its local time across a DST transition and reports the conflict", async ({
   page,
   owner,
 }) => {
@@ -99,7 +99,7 @@ test("a weekly series keeps its local time across a clock change and names the c
     ]);
 });
 
-test("a home visit takes the client's address", async ({ page, owner }) => {
+test("a home visit defaults to the client's address", async ({ page, owner }) => {
   await owner.createAnimal({ clientId: (await owner.createClient({ address: "4 Mill Lane" })).id });
   await openApp(page, owner, "/calendar/appointments/new");
   await selectAnimal(page, "Biscuit");

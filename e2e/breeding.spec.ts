@@ -37,10 +37,7 @@ async function chooseDam(page, childName, damName) {
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
-test("a mating with someone else's sire shows on Home with its due date", async ({
-  page,
-  owner,
-}) => {
+test("a mating with an external sire shows on Home with its due date", async ({ page, owner }) => {
   await createOwnAnimal(owner, "Willow");
   await openApp(page, owner);
 
@@ -59,7 +56,7 @@ test("a mating with someone else's sire shows on Home with its due date", async 
   await expect(getButton(page, /Willow × Jasper Due in 43 days/)).toBeVisible();
 });
 
-test("young that are added and weighed offline reach a second device's growth chart", async ({
+test("young that are added and weighed offline sync to a second device's growth chart", async ({
   page,
   secondPage,
   owner,
@@ -88,7 +85,7 @@ test("young that are added and weighed offline reach a second device's growth ch
   ).toBeVisible();
 });
 
-test("young that were typed but not saved survive a restart", async ({ page, owner }) => {
+test("a draft of unsaved young persists across a restart", async ({ page, owner }) => {
   const litter = await createLitter(owner, []);
   await openApp(page, owner, `/litters/${litter.id}/young`);
   await getButton(page, "Add another").click();

@@ -43,7 +43,7 @@ test.describe("in a form with unsaved input", () => {
     await expect(page).toHaveURL("/app/settings/locations");
   });
 
-  test("Back after a reload asks only once", async ({ page }) => {
+  test("Back after a reload prompts only once", async ({ page }) => {
     await page.reload();
     await getField(page, "Address").fill("4 Mill Lane");
 

@@ -5,13 +5,13 @@ import { getButton, getField, getText, openApp, openTab } from "./support/app";
 import { fillBooking, selectAnimal } from "./support/booking";
 import { expect, test } from "./support/fixtures";
 
-/** Returns the bounding box of event, which is held 20 points inside its top left corner. */
+/** Returns the bounding box of event, which is pressed 20 points inside its top left corner. */
 async function startEventDrag(page, event) {
   await event.hover();
   const box = await event.boundingBox();
   await page.mouse.move(box.x + 20, box.y + 20);
   await page.mouse.down();
-  // The event lifts once the long press is recognised.
+  // The drag starts once the long press is recognised.
   await expect(event).not.toHaveCSS("transform", "none");
   return box;
 }
@@ -61,7 +61,10 @@ test("a drag moves only the block under the pointer", async ({ page, owner }) =>
   await expect(getButton(page, /^(Biscuit|Miso),/)).toHaveText([/10:00–11:00/, /12:00–13:00/]);
 });
 
-test("dragging a block to another column gives it to that person", async ({ page, owner }) => {
+test("dragging a block to another column reassigns it to that staff member", async ({
+  page,
+  owner,
+}) => {
   await owner.addMember();
   await owner.createAppointment();
   await openApp(page, owner, `/calendar?date=${WORKDAY}`);
@@ -72,7 +75,7 @@ test("dragging a block to another column gives it to that person", async ({ page
   await expect(getButton(page, "Biscuit, 11:00–12:00, Bath, with Tom")).toBeVisible();
 });
 
-test("a block held at the bottom edge scrolls the day to later hours", async ({ page, owner }) => {
+test("dragging a block to the bottom edge scrolls to later hours", async ({ page, owner }) => {
   await owner.createAppointment();
   await openApp(page, owner, `/calendar?date=${WORKDAY}`);
   const { x } = await startEventDrag(page, getButton(page, /^Biscuit/));
@@ -82,7 +85,7 @@ test("a block held at the bottom edge scrolls the day to later hours", async ({ 
   await expect(getButton(page, /^Biscuit, 23:/)).toBeInViewport();
 });
 
-test("a block held at the right edge reaches a column that was out of view", async ({
+test("dragging a block to the right edge scrolls to a column outside the viewport", async ({
   page,
   owner,
 }) => {
@@ -122,7 +125,7 @@ test("dragging a block onto another opens the editor's warning", async ({ page, 
   await expect(getText(page, "Miso, 11:00–12:00")).toBeVisible();
 });
 
-test("the month counts an appointment that arrived while the day was shown", async ({
+test("the month view counts an appointment that synced during the day view", async ({
   page,
   owner,
 }) => {
@@ -136,7 +139,7 @@ test("the month counts an appointment that arrived while the day was shown", asy
   await expect(page.getByRole("radio", { name: /, 1 appointment$/ })).toBeChecked();
 });
 
-test("the month lists the day that was chosen after it was last shown", async ({ page, owner }) => {
+test("the month view lists a date that was selected in the day view", async ({ page, owner }) => {
   await owner.createAppointment({ start: buildInstant("2027-05-05", "10:00") });
   await openApp(page, owner, "/calendar?view=month&date=2027-05-05");
   await getButton(page, "Open day").click();
@@ -163,7 +166,7 @@ test("a day tapped in the month view opens on a device west of the location", as
   await expect(getButton(page, "Biscuit, 0:30–1:30, Bath")).toBeInViewport();
 });
 
-test("an appointment that passes midnight shows on both days", async ({ page, owner }) => {
+test("an appointment that spans midnight shows on both days", async ({ page, owner }) => {
   await owner.createAppointment({ start: buildInstant("2027-05-07", "23:30"), minutes: 75 });
   await openApp(page, owner, "/calendar?date=2027-05-07");
   await expect(getButton(page, /^Biscuit, 23:30–0:45/)).toBeVisible();
@@ -187,7 +190,7 @@ test("time off shows in the day view and warns in the editor", async ({ page, ow
   await expect(getText(page, "Maya has time off")).toBeVisible();
 });
 
-test("Home rolls over at the location's midnight", async ({ page, owner }) => {
+test("Home changes date at the location's midnight", async ({ page, owner }) => {
   const tomorrow = addDays(getToday(), 1);
   await owner.createAppointment({ start: buildInstant(tomorrow, "10:00") });
   await page.clock.setFixedTime(buildInstant(addDays(tomorrow, -1), "23:59"));
@@ -199,10 +202,7 @@ test("Home rolls over at the location's midnight", async ({ page, owner }) => {
   await expect(getText(page, /^1 booked/)).toBeVisible();
 });
 
-test("a link from Home replaces the day that was chosen in the calendar", async ({
-  page,
-  owner,
-}) => {
+test("a link from Home replaces the calendar's selected date", async ({ page, owner }) => {
   await openApp(page, owner, `/calendar?date=${WORKDAY}`);
   await page.getByRole("radio", { name: /^Friday/ }).click();
   await openTab(page, "Home");

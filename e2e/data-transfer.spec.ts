@@ -25,7 +25,7 @@ test("imported clients appear in the client list", async ({ page, owner }) => {
   await expect(page.getByRole("button", { name: /Zoë Brändli.*Fufù/ })).toBeVisible();
 });
 
-test("the chosen date order is applied", async ({ page, owner }) => {
+test("the selected date order is applied", async ({ page, owner }) => {
   await openApp(page, owner, "/settings/import");
   await chooseFile(page, `${SAMPLE_DIRECTORY}/ambiguous.csv`);
   await getButton(page, "Continue").click();
@@ -49,7 +49,7 @@ test("an unrecognised column can be mapped", async ({ page, owner }) => {
   expect(await owner.listRecords("/clients")).toMatchObject([{ lastName: "Rossi" }]);
 });
 
-test("a file that was already imported has nothing new", async ({ page, owner }) => {
+test("a repeated import creates no records", async ({ page, owner }) => {
   await openApp(page, owner, "/settings/import");
   await chooseFile(page, `${SAMPLE_DIRECTORY}/clean.csv`);
   await finishImport(page);
@@ -61,7 +61,7 @@ test("a file that was already imported has nothing new", async ({ page, owner })
   await expect(getText(page, "Nothing new to import")).toBeVisible();
 });
 
-test("the owner downloads everything as a ZIP file", async ({ page, owner }) => {
+test("the owner downloads the full export as a ZIP file", async ({ page, owner }) => {
   await owner.createAppointment();
   await openApp(page, owner, "/settings/export");
 

@@ -4,7 +4,7 @@ import { buildInstant } from "./support/api";
 import { getButton, getText, goOffline, openApp, restartOffline } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
-/** More past appointments than the first sync carries under playwright.config.ts. */
+/** More past appointments than the first sync includes under playwright.config.ts. */
 const VISIT_COUNT = 30;
 
 async function openAnimalRecord(page) {
@@ -23,9 +23,7 @@ test.beforeEach(async ({ page, owner }) => {
   await openApp(page, owner);
 });
 
-test("history older than the cache shows online, and still does offline after a restart", async ({
-  page,
-}) => {
+test("history fetched online stays cached across an offline restart", async ({ page }) => {
   await openAnimalRecord(page);
   await expect(getButton(page, `History: See all ${VISIT_COUNT}`)).toBeVisible();
 
@@ -35,7 +33,7 @@ test("history older than the cache shows online, and still does offline after a 
   await expect(getText(page, "Older history needs a connection.")).toBeHidden();
 });
 
-test("a record first opened offline says that older history needs a connection", async ({
+test("a record first opened offline reports that older history requires a connection", async ({
   page,
 }) => {
   await goOffline(page);

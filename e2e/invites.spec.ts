@@ -64,7 +64,7 @@ test("the link creates an account for a new user", async ({ page, owner }) => {
   await expectInvitingBusiness(page);
 });
 
-test("the link asks an existing user for their password", async ({ page, owner, request }) => {
+test("the link prompts an existing user for their password", async ({ page, owner, request }) => {
   const { url } = await owner.createInvite((await createOtherOwner(request)).email);
 
   await page.goto(url);
@@ -85,7 +85,11 @@ test("the link needs one tap from a signed-in user", async ({ page, owner, reque
   await expectInvitingBusiness(page);
 });
 
-test("the link survives signing out of another account", async ({ page, owner, request }) => {
+test("the invite stays open after signing out of another account", async ({
+  page,
+  owner,
+  request,
+}) => {
   await openApp(page, await createOtherOwner(request));
 
   await page.goto((await owner.createInvite()).url);
@@ -96,7 +100,7 @@ test("the link survives signing out of another account", async ({ page, owner, r
   await expectInvitingBusiness(page);
 });
 
-test("a user joins another business from the switcher", async ({ page, owner, request }) => {
+test("a user joins another organisation from the switcher", async ({ page, owner, request }) => {
   const user = await createOtherOwner(request);
   const { code } = await owner.createInvite(user.email);
   await openApp(page, user);
@@ -120,11 +124,7 @@ test("resending shows the owner the code that was mailed", async ({ page, owner,
   await expect.poll(async () => (await waitForMail(request, email)).text).toContain(code);
 });
 
-test("the link of a cancelled invite says that it is not valid", async ({
-  page,
-  secondPage,
-  owner,
-}) => {
+test("the link of a cancelled invite renders an error", async ({ page, secondPage, owner }) => {
   const { email, url } = await owner.createInvite();
   await openApp(page, owner, "/settings/staff");
 

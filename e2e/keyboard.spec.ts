@@ -82,7 +82,7 @@ test("Enter in the email field signs in", async ({ page, owner }) => {
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
 });
 
-test("Escape in an edited form asks before discarding", async ({ page, owner }) => {
+test("Escape in an edited form prompts before discarding", async ({ page, owner }) => {
   await openApp(page, owner, "/clients/new");
   await getField(page, "First name").fill("Hannah");
 
@@ -102,7 +102,7 @@ test("Escape in a form's sheet leaves the form open", async ({ page, owner }) =>
   await expect(getField(page, "Location name")).toBeVisible();
 });
 
-test("focus returns to a menu's button after the dialog that it led to", async ({
+test("focus returns to a menu's button after its action's dialog closes", async ({
   page,
   owner,
 }) => {

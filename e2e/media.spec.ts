@@ -103,7 +103,7 @@ test("before and after photos from two offline devices form one pair", async ({
   await expect(getButton(page, "Compare")).toBeVisible();
 });
 
-test("dragging the slider uncovers the after photo", async ({ page, owner }) => {
+test("dragging the slider reveals the after photo", async ({ page, owner }) => {
   const { id: animalId } = await owner.createAnimal();
   const pairId = crypto.randomUUID();
   for (const tag of ["before", "after"]) await uploadMedia(owner, PHOTO, { animalId, tag, pairId });

@@ -19,7 +19,7 @@ async function addClient(page, firstName) {
   await expect(page.getByRole("heading", { name: firstName })).toBeVisible();
 }
 
-test("offline work survives a restart and reaches a second device without a reload", async ({
+test("offline mutations persist across a restart and sync to a second device without a reload", async ({
   page,
   secondPage,
   owner,
@@ -48,7 +48,7 @@ test("offline work survives a restart and reaches a second device without a relo
   await expect(getButton(secondPage, /10:00 10:30 Biscuit Hannah Clarke Bath/)).toBeVisible();
 });
 
-test("a booking rejected on sync needs attention, and Edit reopens what was typed", async ({
+test("a booking rejected on sync is listed, and Edit restores its input", async ({
   page,
   owner,
 }) => {
@@ -87,7 +87,7 @@ test("unsaved input is restored after a restart", async ({ page, owner }) => {
   await expect(getField(page, "First name")).toHaveValue("Hannah");
 });
 
-test("closing a form with unsaved input asks first", async ({ page, owner }) => {
+test("closing a form with unsaved input requires confirmation", async ({ page, owner }) => {
   await openApp(page, owner);
   await getButton(page, "New client").click();
   await getField(page, "First name").fill("Hannah");
@@ -116,7 +116,7 @@ test("two offline tabs both keep their changes", async ({ page, owner }) => {
     .toEqual(["Hannah", "Kenji"]);
 });
 
-test("text that lost to a concurrent edit is shown beside the field", async ({ page, owner }) => {
+test("text overwritten by a concurrent edit is shown beside the field", async ({ page, owner }) => {
   const client = await owner.createClient();
   await openApp(page, owner, `/clients/${client.id}`);
   await getButton(page, "Edit client").click();

@@ -62,7 +62,7 @@ test("a registered email is reported beside its field", async ({ page, owner }) 
   await expect(page.getByRole("alert")).toHaveText(/already an account/);
 });
 
-test("a wrong password is explained", async ({ page, owner }) => {
+test("a wrong password shows an error", async ({ page, owner }) => {
   await page.goto("/app/");
 
   await submitSignIn(page, owner.email, "wrong password");

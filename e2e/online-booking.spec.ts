@@ -11,7 +11,7 @@ const getHeading = (page, name) => page.getByRole("heading", { name });
 const listStatuses = async (user, path) =>
   (await user.listRecords(path)).map(({ status }) => status);
 
-/** Asks for Bath and Cut at 10:00 on WORKDAY. inspectStep runs on each page along the way. */
+/** Requests Bath and Cut at 10:00 on WORKDAY. inspectStep runs on each page of the flow. */
 async function requestBooking(page, owner, inspectStep = async () => {}) {
   const [{ bookingSlug }] = await owner.listRecords("/organisations");
   const email = createEmail();

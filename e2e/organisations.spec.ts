@@ -16,7 +16,7 @@ test.beforeEach(async ({ page, owner }) => {
 
   await page.goto("/app/sign-in");
   await submitSignIn(page, owner.email);
-  // A location is listed once its organisation has reached the device.
+  // A location is listed once its organisation has synced to the device.
   await expect(getButton(page, "Meadow Kennels Harbour Street")).toBeVisible();
   await getButton(page, "Suds & Snips").click();
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
@@ -42,7 +42,9 @@ test("switching works offline", async ({ page }) => {
   await expect(getText(page, "Kenji Clarke")).toBeVisible();
 });
 
-test("the switcher ticks the location that was last used in the organisation", async ({ page }) => {
+test("the switcher selects the location that was last used in the organisation", async ({
+  page,
+}) => {
   await selectInSwitcher(page, "Mill Lane");
   await selectInSwitcher(page, "Meadow Kennels");
   await selectInSwitcher(page, "Suds & Snips");

@@ -120,10 +120,7 @@ test("deleting an animal counts its future appointments and keeps its past ones"
   await expect(getButton(page, /Biscuit/)).toHaveText([/2020/]);
 });
 
-test("restoring a client from Recently deleted brings back their animal", async ({
-  page,
-  owner,
-}) => {
+test("restoring a client from Recently deleted restores their animal", async ({ page, owner }) => {
   const animal = await owner.createAnimal();
   await owner.sendRequest("DELETE", `/clients/${animal.clientId}`);
   await openApp(page, owner, "/settings/recently-deleted");
@@ -144,7 +141,7 @@ test("the record downloads as a PDF", async ({ page, owner }) => {
   expect((await download).suggestedFilename()).toBe("Biscuit.pdf");
 });
 
-test("a wide window opens a client, then their animal, beside the list", async ({
+test("a wide viewport opens a client, then their animal, beside the list", async ({
   page,
   owner,
 }) => {

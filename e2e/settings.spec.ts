@@ -1,7 +1,10 @@
 import { getButton, getField, getText, goOffline, goOnline, openApp } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
-test("hours edited offline, with a break and a copy, reach the server", async ({ page, owner }) => {
+test("hours edited offline, with a break and a copy, sync to the server", async ({
+  page,
+  owner,
+}) => {
   await openApp(page, owner, "/settings/hours");
   await goOffline(page);
 
@@ -24,7 +27,7 @@ test("hours edited offline, with a break and a copy, reach the server", async ({
   ]);
 });
 
-test("a location added offline reaches the server with the current location's hours", async ({
+test("a location added offline syncs to the server with the current location's hours", async ({
   page,
   owner,
 }) => {
@@ -43,7 +46,7 @@ test("a location added offline reaches the server with the current location's ho
     .toContainEqual(expect.objectContaining({ name: "Mill Lane", hoursRules }));
 });
 
-test("a new treatment reaches the server", async ({ page, owner }) => {
+test("a new treatment syncs to the server", async ({ page, owner }) => {
   await openApp(page, owner, "/settings/treatments");
 
   await getButton(page, "Add treatment").click();
@@ -59,11 +62,7 @@ test("a new treatment reaches the server", async ({ page, owner }) => {
     );
 });
 
-test("a module that is turned on appears on a manager's device", async ({
-  page,
-  secondPage,
-  owner,
-}) => {
+test("an enabled module appears on a manager's device", async ({ page, secondPage, owner }) => {
   await openApp(secondPage, await owner.addMember({ role: "manager" }));
   await openApp(page, owner, "/settings/modules");
 

@@ -59,7 +59,7 @@ test("revoking counts the future appointments and reassigns them", async ({ page
   expect(await owner.listRecords("/appointments")).toMatchObject([{ staffUserId: owner.userId }]);
 });
 
-test("a revoked member's open app leaves the business and says why", async ({
+test("revocation closes the organisation in the member's app and shows the reason", async ({
   page,
   secondPage,
   owner,

@@ -16,7 +16,7 @@ async function sendMessage(page, text) {
   await getButton(page, "Send").click();
 }
 
-/** Passes the chat's socket through. While isBlocked, the server's frames close it instead. */
+/** Proxies the chat's WebSocket. While isBlocked, the server's frames close it instead. */
 async function interceptSocket(page) {
   const connection = { isBlocked: false };
   await page.routeWebSocket(/support/, (socket) => {
@@ -27,7 +27,7 @@ async function interceptSocket(page) {
   return connection;
 }
 
-test("an agent's answer appears in the user's chat without a reload", async ({
+test("an agent's reply appears in the user's chat without a reload", async ({
   page,
   secondPage: agentPage,
   owner,

@@ -56,7 +56,7 @@ test("a follow-up and its report link to each other", async ({ page, owner }) =>
   await expect(getButton(page, /^Kennel cough.*Signed Follow-up/)).toBeVisible();
 });
 
-test("a home visit made offline reaches a second device signed, with its photo", async ({
+test("a home visit made offline syncs to a second device signed, with its photo", async ({
   page,
   secondPage,
   owner,
@@ -83,10 +83,7 @@ test("a home visit made offline reaches a second device signed, with its photo",
   await expect(getButton(secondPage, /walk\.jpg/).locator("img")).toHaveAttribute("src", /^blob:/);
 });
 
-test("a draft started from Home survives a restart without a connection", async ({
-  page,
-  owner,
-}) => {
+test("a draft started from Home persists across an offline restart", async ({ page, owner }) => {
   await owner.createAnimal();
   await openApp(page, owner);
   await goOffline(page);

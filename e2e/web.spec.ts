@@ -26,7 +26,7 @@ test("a click outside a sheet closes it", async ({ page, owner }) => {
   await expect(page.getByRole("dialog")).toBeHidden();
 });
 
-test.describe("on a wide window", () => {
+test.describe("on a wide viewport", () => {
   test.use({ viewport: { width: 1194, height: 844 } });
 
   test("an appointment opens beside the calendar, and a reload keeps it there", async ({
@@ -53,7 +53,7 @@ test.describe("on a wide window", () => {
     await expect(getButton(page, "Edit client")).toBeHidden();
   });
 
-  test("the side rail leads from a detail screen to another tab", async ({ page, owner }) => {
+  test("the side rail navigates from a detail screen to another tab", async ({ page, owner }) => {
     await openApp(page, owner, `/animals/${(await owner.createAnimal()).id}`);
 
     await openTab(page, "Settings");

@@ -128,7 +128,7 @@ export class SceneLoader {
     if (scene.expectedText !== RECOVERY_TITLE)
       await expect(getText(page, RECOVERY_TITLE)).toBeHidden();
 
-    // Escape undoes a button that opened a dialog. Any other button's effect needs a reload.
+    // Escape undoes a button that opened a dialog. Any other button's effect requires a reload.
     const hasChangedScreen = Boolean(scene.buttons) && !(await page.getByRole("dialog").count());
     this.needsReload = hasNetworkFault || hasChangedScreen || Boolean(scene.interact);
     return page;

@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 
 import { FAULTS, test } from "./device";
 
-test("an edit replaces the value it saw, although the clock was corrected before the sync", async ({
+test("an edit replaces its base value, although the clock was corrected before the sync", async ({
   createDevice,
   owner,
 }) => {
@@ -36,7 +36,7 @@ test("a device's edits keep their order across a restart and a clock change", as
   expect(await owner.listRecords("/clients")).toMatchObject([{ phone: "222" }]);
 });
 
-test("a clock that was set forward since the last sync does not make an older edit win", async ({
+test("a clock set forward since the last sync gives an older edit no precedence", async ({
   createDevice,
   owner,
 }) => {

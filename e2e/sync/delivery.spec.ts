@@ -14,10 +14,7 @@ import { buildInstant, WORKDAY } from "../support/api";
 const queueClient = (device) =>
   device.queueMutations(buildClientCreation({ id: generateId(), firstName: "Ana" }));
 
-test("the last edit wins although the devices' clocks are a day apart", async ({
-  createDevice,
-  owner,
-}) => {
+test("the last write wins despite a clock skew of one day", async ({ createDevice, owner }) => {
   const animal = await owner.createAnimal();
   const devices = [];
   for (const [clockSkewMs, weightKg] of [
@@ -80,7 +77,7 @@ test("an offline edit of a deleted client is rejected with its reason", async ({
   ]);
 });
 
-test("deleting a record that a colleague has deleted needs no attention", async ({
+test("deleting a record that a colleague has deleted leaves no rejected mutation", async ({
   createDevice,
   owner,
 }) => {
@@ -95,7 +92,7 @@ test("deleting a record that a colleague has deleted needs no attention", async 
 });
 
 // The connectivity listener calls resumeSync whatever state it reports.
-test("the offline state clears as soon as the server answers", async ({ createDevice, owner }) => {
+test("the offline state clears as soon as the server responds", async ({ createDevice, owner }) => {
   const device = await createDevice(owner);
   await queueClient(device);
   device.faults = { "/clients": FAULTS.dropRequest };
@@ -117,7 +114,7 @@ for (const [description, status, body] of [
   ["a rate limit", 429, { code: "rate_limited", message: "" }],
   ["a busy database", 503, { code: "database_unavailable", message: "" }],
 ]) {
-  test(`a mutation is sent again after ${description}`, async ({ createDevice, owner }) => {
+  test(`a mutation is retried after ${description}`, async ({ createDevice, owner }) => {
     const device = await createDevice(owner);
     await queueClient(device);
     device.faults = { "/clients": FAULTS.answerWith(status, body) };
@@ -130,7 +127,7 @@ for (const [description, status, body] of [
   });
 }
 
-test("a mutation needs attention after five server errors", async ({ createDevice, owner }) => {
+test("a mutation is marked rejected after five server errors", async ({ createDevice, owner }) => {
   const device = await createDevice(owner);
   await queueClient(device);
   device.faults = { "/clients": FAULTS.answerWith(500, { code: "internal_error", message: "" }) };

@@ -9,7 +9,7 @@ import { test as baseTest } from "../support/fixtures";
 
 export const sendOverHttp = (request) => getAdapter("http")({ ...request, proxy: false });
 
-/** Each fault takes a request and stands between the device and the server. */
+/** Each fault intercepts a request from the device to the server. */
 export const FAULTS = {
   dropRequest: () => Promise.reject(new AxiosError("timeout", AxiosError.ETIMEDOUT)),
   loseResponse: (request) => sendOverHttp(request).then(FAULTS.dropRequest, FAULTS.dropRequest),
@@ -22,7 +22,7 @@ export const FAULTS = {
 
 /** The app's real sync code without its screens, on memory storage and a network that can fail. */
 export class Device {
-  /** Maps a request path to the fault that its requests meet. */
+  /** Maps a request path to the fault injected into its requests. */
   faults = {};
   requestPaths = [];
   clockSkewMs = 0;
@@ -57,7 +57,7 @@ export class Device {
     await this.syncChanges();
   }
 
-  /** Drops everything that is not in storage, as when the system kills the app. */
+  /** Discards all in-memory state, as when the system kills the app. */
   async restartApp() {
     this.sessions.session?.stopSync();
     this.sessions = new SessionManager(this.platform);

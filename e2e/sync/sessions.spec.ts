@@ -11,7 +11,7 @@ async function revokeMember(owner, member) {
 const readStoredText = (device) =>
   [...device.platform.stores.values()].flatMap((store) => [...store.values.values()]).join();
 
-test("a queued change goes to the organisation that it was made in", async ({
+test("a queued mutation is sent to the organisation that it was created in", async ({
   owner,
   createDevice,
 }) => {
@@ -42,7 +42,10 @@ test("revocation erases the organisation from the device's storage", async ({
   expect(readStoredText(device)).not.toMatch(/Hannah|Suds/);
 });
 
-test("a revoked member is told how many changes were unsent", async ({ owner, createDevice }) => {
+test("revocation reports the count of unacknowledged mutations", async ({
+  owner,
+  createDevice,
+}) => {
   const client = await owner.createClient();
   const member = await owner.addMember();
   const device = await createDevice(member);
@@ -57,7 +60,7 @@ test("a revoked member is told how many changes were unsent", async ({ owner, cr
   });
 });
 
-test("a theme reaches another device at its next sync", async ({ owner, createDevice }) => {
+test("a theme propagates to another device at its next sync", async ({ owner, createDevice }) => {
   const [firstDevice, secondDevice] = [await createDevice(owner), await createDevice(owner)];
 
   await firstDevice.sessions.session.profile.setTheme("dark");
@@ -82,7 +85,7 @@ test("an unsent theme is not replaced by the account's older one", async ({
   expect(device.sessions.session.profile.theme).toBe("dark");
 });
 
-test("a theme chosen while the previous one is being sent wins", async ({
+test("a theme selected during the previous theme's request takes precedence", async ({
   owner,
   createDevice,
 }) => {

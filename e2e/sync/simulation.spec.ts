@@ -14,7 +14,7 @@ function parseSeeds(seedRange) {
 test.use({ businessTypes: [["grooming", "boarding", "clinic"], { scope: "test" }] });
 
 for (const seed of parseSeeds(process.env.FAUNADAY_SIMULATION_SEEDS ?? "1-10")) {
-  test(`three devices converge and lose nothing with seed=${seed}`, async ({ baseURL, owner }) => {
+  test(`three devices converge without data loss with seed=${seed}`, async ({ baseURL, owner }) => {
     const { violations, trace } = await runSimulation({ seed, apiUrl: baseURL, owner });
 
     expect(violations, trace).toEqual([]);

@@ -29,7 +29,7 @@ test("a device whose feed is reset keeps and sends its queue", async ({ createDe
   expect(listFirstNames(await owner.listRecords("/clients"))).toEqual(["Ana"]);
 });
 
-test("a damaged cache is rebuilt", async ({ createDevice, owner }) => {
+test("a corrupt cache is rebuilt", async ({ createDevice, owner }) => {
   const client = await owner.createClient();
   const device = await createDevice(owner);
   truncateValues(device.getStore("cache"));
@@ -41,7 +41,7 @@ test("a damaged cache is rebuilt", async ({ createDevice, owner }) => {
   expect(device.workspace.cache.listRecords("clients")).toEqual([client]);
 });
 
-test("a damaged cache leaves the queue alone", async ({ createDevice, owner }) => {
+test("a corrupt cache does not modify the queue", async ({ createDevice, owner }) => {
   const device = await createDevice(owner);
   await queueClients(device, "Ana");
   truncateValues(device.getStore("cache"));
@@ -52,7 +52,7 @@ test("a damaged cache leaves the queue alone", async ({ createDevice, owner }) =
   expect(listFirstNames(await owner.listRecords("/clients"))).toEqual(["Ana"]);
 });
 
-test("a damaged queue entry does not block the others", async ({ createDevice, owner }) => {
+test("a corrupt queue entry does not block the others", async ({ createDevice, owner }) => {
   const device = await createDevice(owner);
   await queueClients(device, "Ana", "Ben");
   truncateValues(device.getStore("queue"), [device.workspace.queue.mutations[0].id]);
@@ -63,7 +63,7 @@ test("a damaged queue entry does not block the others", async ({ createDevice, o
   expect(listFirstNames(await owner.listRecords("/clients"))).toEqual(["Ben"]);
 });
 
-test("a damaged upload entry does not block start-up", async ({ createDevice, owner }) => {
+test("a corrupt upload entry does not block start-up", async ({ createDevice, owner }) => {
   const device = await createDevice(owner);
   device.getStore("uploads").values.set(generateId(), '{"formatVer');
 
@@ -72,7 +72,7 @@ test("a damaged upload entry does not block start-up", async ({ createDevice, ow
   expect(device.status).toBe("signedIn");
 });
 
-test("the queue is sent although the account state is damaged", async ({ createDevice, owner }) => {
+test("the queue is sent although the account state is corrupt", async ({ createDevice, owner }) => {
   const device = await createDevice(owner);
   await queueClients(device, "Ana");
   truncateValues(device.platform.stores.get(`${owner.userId}.account`));

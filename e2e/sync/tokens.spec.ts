@@ -19,7 +19,10 @@ async function endSignInOnServer(device, user) {
   await device.syncChanges();
 }
 
-test("one refresh serves three requests that get 401 together", async ({ createDevice, owner }) => {
+test("one refresh serves three requests that receive 401 concurrently", async ({
+  createDevice,
+  owner,
+}) => {
   const device = await createDevice(owner);
   await device.expireAccessToken();
 
@@ -31,7 +34,10 @@ test("one refresh serves three requests that get 401 together", async ({ createD
 });
 
 for (const faultName of ["dropRequest", "loseResponse"]) {
-  test(`a refresh that meets ${faultName} signs nobody out`, async ({ createDevice, owner }) => {
+  test(`a refresh that fails with ${faultName} keeps the session`, async ({
+    createDevice,
+    owner,
+  }) => {
     const device = await createDevice(owner);
     await queueThreeClients(device);
     await device.expireAccessToken();
@@ -92,7 +98,7 @@ test("a credential store that fails on a locked phone is read again later", asyn
   expect(device.status).toBe("signedIn");
 });
 
-test("tokens that survive a reinstall fill an empty cache", async ({ createDevice, owner }) => {
+test("tokens retained across a reinstall repopulate the cache", async ({ createDevice, owner }) => {
   await owner.createClient();
   const device = await createDevice(owner);
   device.platform.stores.clear();

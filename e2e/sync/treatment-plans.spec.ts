@@ -6,7 +6,7 @@ import { expect } from "../support/fixtures";
 
 test.use({ businessTypes: ["physio"] });
 
-test("two devices that each mark a different last session done agree on a completed plan", async ({
+test("two devices that each mark a different last session done converge on a completed plan", async ({
   owner,
   createDevice,
 }) => {

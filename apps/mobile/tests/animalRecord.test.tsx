@@ -37,7 +37,7 @@ test("a birth date in the future is rejected beside its field", async () => {
   expect(screen.getByText("Choose today or an earlier date.")).toBeVisible();
 });
 
-test("a weight typed in the animal's editor joins the weight log", async () => {
+test("a weight typed in the animal's editor creates a weight entry", async () => {
   const { listQueuedRequests } = await renderAnimal("/edit");
   await fillField("Weight (kg)", "4.5");
 
@@ -49,7 +49,7 @@ test("a weight typed in the animal's editor joins the weight log", async () => {
   ]);
 });
 
-test("a screen reader hears the weight chart's trend", async () => {
+test("the weight chart's accessibility label states its trend", async () => {
   await renderAnimal("", {
     weightEntries: [
       buildWeightEntry(),
@@ -86,7 +86,7 @@ test("a deceased animal cannot be booked from its record", async () => {
   expect(screen.queryByRole("button", { name: "Book" })).toBeNull();
 });
 
-test("a deceased animal's record asks for no vaccination or weight", async () => {
+test("a deceased animal's record prompts for no vaccination or weight", async () => {
   await renderAnimal("", { animals: [buildAnimal({ deceasedOn: "2027-04-02" })] });
 
   expect(await screen.findByText("Media")).toBeVisible();
@@ -103,7 +103,7 @@ test("an operator can read a deleted animal but neither edit nor restore it", as
   expect(screen.queryByRole("button", { name: /^(Edit|Restore|Add|Record)/ })).toBeNull();
 });
 
-test("sharing the record offline says that it needs a connection", async () => {
+test("sharing the record offline reports that it requires a connection", async () => {
   const { services } = await renderAnimal("");
   await pressControl("More actions");
 

@@ -47,7 +47,7 @@ describe("when a colleague moves the open appointment from 10:00 to 14:00", () =
     return app;
   }
 
-  test("the form says so and shows the new time", async () => {
+  test("the form reports the change and shows the new time", async () => {
     await renderMovedAppointment();
 
     expect(screen.getByText("This was just changed on another device")).toBeVisible();
@@ -84,7 +84,7 @@ describe("when a colleague moves the open appointment from 10:00 to 14:00", () =
   });
 });
 
-test("a client without an address gets that of their latest home visit", async () => {
+test("a missing client address defaults to that of the latest home visit", async () => {
   await renderApp("/calendar/appointments/new?animalId=animal-1", {
     records: {
       ...records,
@@ -97,7 +97,7 @@ test("a client without an address gets that of their latest home visit", async (
   expect(screen.getByLabelText("Address")).toHaveDisplayValue("Oak Farm");
 });
 
-test("booking again leaves out a deactivated treatment", async () => {
+test("booking again omits a deactivated treatment", async () => {
   await renderApp("/calendar/appointments/new?copyOfId=appointment-1&date=2027-05-18", {
     records: { ...records, treatmentTypes: [buildTreatmentType({ active: false })] },
   });

@@ -27,7 +27,7 @@ test("one tap on Home queues a check-in with the time of the tap", async () => {
   ]);
 });
 
-test("checking in before the reserved date asks first", async () => {
+test("checking in before the reserved date requires confirmation", async () => {
   await renderKennel("/stays/stay-1", [buildStay({ plannedIn: buildMayInstant(6, "09:00") })]);
 
   await pressControl("Check in");
@@ -44,7 +44,7 @@ test("a declined check-out queues nothing", async () => {
   expect(listQueuedRequests()).toEqual([]);
 });
 
-test("a screen reader hears an occupant's kind and status", async () => {
+test("an occupant's accessibility label states its kind and status", async () => {
   await renderKennel("/boxes", [buildStay({ status: "in", ...EARLIER_DATES })]);
 
   expect(await screen.findByRole("button", { name: "Biscuit, Boarding, Overdue" })).toBeVisible();
@@ -107,7 +107,7 @@ test("a rejection mentions same-day changeover when it would help", async () => 
   expect(await screen.findByText(/Same-day changeover/)).toBeVisible();
 });
 
-test("turning on same-day changeover from the rejection lets the stay be saved", async () => {
+test("enabling same-day changeover from the rejection lets the stay be saved", async () => {
   const leavingStay = buildStay({ plannedOut: buildMayInstant(8, "08:00") });
   await renderKennel("/stays/new?animalId=animal-2&boxId=box-1&date=2027-05-08", [leavingStay]);
 
@@ -138,7 +138,7 @@ test.each([
   expect(listQueuedRequests()[0].body).toEqual({ ...expectedFields, baseValues: {} });
 });
 
-test("a capacity cannot go below the box's stays", async () => {
+test("a capacity below the box's occupancy is rejected", async () => {
   const stays = [buildStay(), buildStay({ id: "stay-2", animalId: "animal-2" })];
   await renderKennel("/settings/boxes/box-1/edit", stays, [buildBox({ capacity: 2 })]);
 

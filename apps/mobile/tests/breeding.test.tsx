@@ -39,7 +39,7 @@ test("a litter is not shown without the breeding permission", async () => {
   expect(await screen.findByText("You don’t have access")).toBeVisible();
 });
 
-test("a sire added in the pedigree is someone else's animal", async () => {
+test("a sire added in the pedigree is an external animal", async () => {
   const { listQueuedRequests } = await renderApp("/animals/clove/pedigree", { records });
   await pressControl("Add the sire of Willow");
   await fillField("Search", "Admiral");
@@ -98,7 +98,7 @@ test("typed weights are kept in a draft", async () => {
   });
 });
 
-test("weighing needs at least one weight", async () => {
+test("weighing requires at least one weight", async () => {
   await renderApp("/litters/litter-1/weights", { records });
 
   await pressControl("Save");
@@ -133,7 +133,7 @@ test("Undo removes a treatment from every animal", async () => {
   expect(workspace.cache.listRecords("healthRecords")).toEqual([]);
 });
 
-test("taking an animal back makes it the breeder's own again", async () => {
+test("reverting a hand-over clears the animal's client", async () => {
   const { listQueuedRequests } = await renderApp("/animals/clove/buyer", {
     records: recordsAfterHandOver,
   });
@@ -145,7 +145,7 @@ test("taking an animal back makes it the breeder's own again", async () => {
   expect(listQueuedRequests()).toMatchObject([{ body: { clientId: null, handedOverOn: null } }]);
 });
 
-test("a hand-over needs a buyer", async () => {
+test("a hand-over requires a buyer", async () => {
   const { listQueuedRequests } = await renderApp("/animals/clove/hand-over", { records });
 
   await pressControl("Hand over");
@@ -163,7 +163,7 @@ test("a hand-over is saved offline", async () => {
   expect(await screen.findByText("With Hannah Clarke since 4 May 2027")).toBeVisible();
 });
 
-test("the buyer's PDF needs a connection", async () => {
+test("the buyer's PDF requires a connection", async () => {
   await renderApp("/animals/clove/buyer", { records: recordsAfterHandOver });
 
   expect(await screen.findByRole("button", { name: "Share record (PDF)" })).toBeDisabled();

@@ -14,7 +14,7 @@ const records = {
   litters: [buildLitter()],
 };
 
-test("a buyer's visit is booked for the chosen animal, with the buyer in its notes", async () => {
+test("a buyer's visit is booked for the selected animal, with the buyer in its notes", async () => {
   const { listQueuedRequests } = await renderApp("/buyer-visits/new?clientId=client-1", {
     records,
   });
@@ -53,7 +53,7 @@ test("without a litter, the breeder's own animals are offered", async () => {
   expect(await screen.findByRole("radio", { name: "Willow" })).toBeVisible();
 });
 
-test("a visit needs an animal", async () => {
+test("a visit requires an animal", async () => {
   await renderApp("/buyer-visits/new?clientId=client-1", { records });
 
   await pressControl("Choose a time");

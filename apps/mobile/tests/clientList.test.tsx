@@ -19,7 +19,7 @@ test("the empty list does not offer an operator the import", async () => {
   expect(screen.queryByRole("button", { name: "Import clients" })).toBeNull();
 });
 
-test("the Animals list leaves out external ancestors", async () => {
+test("the Animals list omits external ancestors", async () => {
   const ancestor = buildAnimal({ id: "animal-2", name: "Rex", clientId: null, isExternal: true });
   await renderApp("/clients", {
     records: { clients: [buildClient()], animals: [buildAnimal(), ancestor] },

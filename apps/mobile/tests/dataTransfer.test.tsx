@@ -40,7 +40,7 @@ async function renderOnline(url) {
   return app;
 }
 
-/** Returns the mock that answers the wizard's requests. */
+/** Returns the mock that responds to the wizard's requests. */
 async function renderWizard({ preview = {}, sizeBytes = 100 } = {}) {
   const { services, workspace } = await renderOnline("/settings/import");
   services.pickDocument.mockResolvedValue({ name: "clients.csv", sizeBytes, appendTo: jest.fn() });
@@ -117,7 +117,7 @@ test("a malformed file is rejected with its row number", async () => {
 test.each([
   ["/settings/import", "Choose a file"],
   ["/settings/export", "Download everything"],
-])("%s says that it needs a connection", async (url, buttonName) => {
+])("%s reports that it requires a connection", async (url, buttonName) => {
   await renderApp(url);
 
   expect(await screen.findByText("This needs a connection.")).toBeVisible();

@@ -14,7 +14,7 @@ test("invalid input is reported beside its field and not queued", async () => {
   expect(listQueuedRequests()).toEqual([]);
 });
 
-test("a full disk fails the save visibly and keeps the form", async () => {
+test("a full disk shows a save error and keeps the form open", async () => {
   const { services } = await renderApp("/clients/new");
   services.stores.forEach((store) => (store.isFull = true));
   await fillField("First name", "Hannah");

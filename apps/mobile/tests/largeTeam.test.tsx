@@ -27,7 +27,7 @@ test("See all shows the rest of the team's day", async () => {
   expect(screen.getByText("Colleague12")).toBeVisible();
 });
 
-test("the editor shows the chosen person even if they are not among the first eight", async () => {
+test("the editor shows the selected staff member even if they are not among the first eight", async () => {
   await renderApp("/calendar/appointments/new?staffUserId=user-12", { records });
 
   expect(screen.getByRole("radio", { name: "Colleague12" })).toBeChecked();

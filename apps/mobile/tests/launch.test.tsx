@@ -58,7 +58,7 @@ describe("when the credentials cannot be read", () => {
   });
 });
 
-test("Back from a screen that a link opened leads to Home", async () => {
+test("Back from a screen that a link opened navigates to Home", async () => {
   await renderApp("/settings/treatments");
 
   await pressControl("Back");

@@ -44,7 +44,7 @@ test("files added offline show as pending", async () => {
   );
 });
 
-test("an oversized photo is left out, and the other files are queued", async () => {
+test("an oversized photo is skipped, and the other files are queued", async () => {
   const { services, listQueuedRequests } = await renderWithAnimal(GRID_URL);
   const oversizedPhoto = { ...services.addPickedFile("huge.jpg"), sizeBytes: 26 * 1024 * 1024 };
 
@@ -63,7 +63,7 @@ test("HEIC bytes with a JPEG name are not queued", async () => {
   expect(listQueuedRequests()).toEqual([]);
 });
 
-test("a denied camera permission leads to the system settings", async () => {
+test("a denied camera permission links to the system settings", async () => {
   const { services } = await renderWithAnimal(GRID_URL);
   services.pickMedia.mockRejectedValueOnce(new PermissionDeniedError());
   await pressControl("Add media");
@@ -74,7 +74,7 @@ test("a denied camera permission leads to the system settings", async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
-test("a photo is added at launch if the system killed the app behind the camera", async () => {
+test("a photo is added at launch if the system killed the app while the camera was open", async () => {
   const platform = createMemoryPlatform();
   const target = { animalId: "animal-1", tag: "before", pairId: "pair-1" };
   await platform
@@ -149,7 +149,7 @@ describe("the viewer", () => {
     ]);
   });
 
-  test("moves to a neighbour after a deletion", async () => {
+  test("shows an adjacent file after a deletion", async () => {
     await renderWithAnimal("/media/media-1", {
       media: [buildMedia(), buildMedia({ id: "media-2", fileName: "bath.jpg" })],
     });
@@ -172,7 +172,7 @@ describe("the viewer", () => {
     expect(screen.queryByRole("button", { name: "Delete" })).toBeNull();
   });
 
-  test("says that a file from another device needs a connection", async () => {
+  test("reports that an uncached file requires a connection", async () => {
     await renderWithAnimal("/media/media-1", { media: [buildMedia()] });
 
     expect(await screen.findByText(/isn’t on this device yet/)).toBeVisible();

@@ -31,7 +31,7 @@ beforeEach(async () => {
   pickedFile.write(JPEG_BYTES);
 });
 
-test("an imported file leaves the picker's cache for the documents directory", async () => {
+test("an imported file moves from the picker's cache to the documents directory", async () => {
   await store.importFile("media-1.jpg", source);
 
   const storedFile = new File(await store.findUri("media-1.jpg"));
@@ -101,7 +101,7 @@ test("the copy made for the share sheet can be erased", async () => {
   expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
 });
 
-test("a file that no app can view goes to the share sheet", async () => {
+test("a file that no app can view falls back to the share sheet", async () => {
   startActivityAsync.mockRejectedValueOnce(new Error("No Activity found to handle Intent"));
 
   await openFile({ ...source, fileName: "scan.pdf" });
@@ -116,7 +116,7 @@ test("the camera stays closed without permission", async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
-test("the library is asked for a representation other than HEIC", async () => {
+test("the picker requests a representation other than HEIC", async () => {
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
 
   await pickMedia({ source: "library" });

@@ -69,7 +69,7 @@ test("an expired request cannot be answered", async () => {
   expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
 });
 
-test("Share hands the booking link to the share sheet", async () => {
+test("Share passes the booking link to the share sheet", async () => {
   const { services } = await renderApp("/settings/online-booking");
 
   await pressControl("Share");
@@ -96,7 +96,7 @@ test("settings warn when no staff member is bookable", async () => {
   expect(screen.getByText("Turn on at least one staff member.")).toBeVisible();
 });
 
-test("turning reminders on updates the organisation", async () => {
+test("enabling reminders updates the organisation", async () => {
   const { listQueuedRequests } = await renderApp("/settings/reminders");
 
   await pressControl("Email reminders to clients", "switch");

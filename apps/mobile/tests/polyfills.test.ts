@@ -7,7 +7,7 @@ beforeAll(() => {
   jest.requireActual("@/platform/native/polyfills");
 });
 
-test("ids take their random bytes from expo-crypto", () => {
+test("ids get their random bytes from expo-crypto", () => {
   const { generateId } = jest.requireActual("@faunaday/shared/offline/storage/ids");
 
   expect(generateId()).toMatch(/abababab$/);

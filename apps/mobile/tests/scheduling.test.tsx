@@ -22,7 +22,7 @@ test("an empty Home offers to add an appointment", async () => {
   expect(screen.getByRole("button", { name: "Add appointment" })).toBeVisible();
 });
 
-test("a screen reader hears a calendar block's time, treatments and alert", async () => {
+test("a calendar block's accessibility label states its time, treatments and alert", async () => {
   await renderApp("/calendar", { records });
 
   expect(

@@ -56,7 +56,7 @@ test("the theme switches without a connection", async () => {
   expect(setColorScheme).toHaveBeenLastCalledWith("dark");
 });
 
-test("an added business type turns its module on without a connection", async () => {
+test("an added business type enables its module offline", async () => {
   const { workspace } = await renderApp("/settings/business", {
     records: { organisations: [buildOrganisation({ modules: ["calendar", "grooming"] })] },
   });
@@ -90,7 +90,7 @@ describe("a treatment that is in use", () => {
   });
 });
 
-test("deleting an edited treatment closes the form without a second question", async () => {
+test("deleting an edited treatment closes the form without a second confirmation", async () => {
   await renderApp("/settings/treatments");
   await pressControl("Bath");
   await fillField("Name", "Long bath");

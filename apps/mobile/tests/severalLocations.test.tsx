@@ -9,7 +9,7 @@ import { screen } from "expo-router/testing-library";
 
 import { NOW, pressControl, renderApp } from "./support/renderApp";
 
-/** The active location is in Rome. The appointment is in London, 08:00–09:00 there, and under way. */
+/** The active location is in Rome. The appointment is in London, 08:00–09:00 there, and in progress. */
 const records = {
   locations: [
     buildLocation(),

@@ -27,7 +27,7 @@ const EMPTY_FEED_PAGE = {
   publicUrl: "https://faunaday.example.com",
 };
 
-/** Answers the change feed and the listed requests. Any other request finds no connection. */
+/** Stubs the change feed and the listed requests. Any other request fails with a network error. */
 function createHttpAdapter(bodiesByRequest = {}) {
   return async (config) => {
     const data = { "get /sync/changes": EMPTY_FEED_PAGE, ...bodiesByRequest }[

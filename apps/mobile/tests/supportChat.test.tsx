@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { renderApp } from "./support/renderApp";
 
-test("Support says that it needs a connection while offline", async () => {
+test("Support reports that it requires a connection while offline", async () => {
   await renderApp("/settings");
 
   expect(await screen.findByText("This needs a connection.")).toBeVisible();

@@ -27,7 +27,7 @@ test("marking the last session done completes the plan offline", async () => {
   expect(screen.getByText("Completed")).toBeVisible();
 });
 
-test("marking a future session done asks first", async () => {
+test("marking a future session done requires confirmation", async () => {
   await renderApp("/treatment-plans/plan-1", {
     records: { ...records, sessions: [buildSession({ date: "2027-05-11" })] },
   });

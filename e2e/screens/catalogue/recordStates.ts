@@ -48,7 +48,7 @@ async function createAnimals(owner: ApiUser) {
   };
 }
 
-/** The home visit has taken the cancelled appointment's time. */
+/** The home visit overlaps the cancelled appointment. */
 async function createSchedule(owner: ApiUser, animalId) {
   const cancelled = await owner.createAppointment({ animalId, status: "cancelled" });
   const homeVisit = await owner.createAppointment({

@@ -49,7 +49,7 @@ export class EditLog {
     });
   }
 
-  /** No device can tell the true time of an edit that was queued before its clock was set. */
+  /** No device can determine the true time of an edit that was queued before its clock was set. */
   recordClockChange(queuedMutations) {
     for (const { id } of queuedMutations) this.editsById.get(id).isTimeReliable = false;
   }

@@ -24,7 +24,7 @@ export class SimulatedDevice extends Device {
     super(apiUrl);
   }
 
-  /** networkFault is {name, requestIndex}: the fault, and which request of the step meets it. */
+  /** networkFault is {name, requestIndex}: the fault, and the index of the request that it affects. */
   runStep(action, networkFault = undefined) {
     Object.assign(this, { isStepRunning: true, requestCount: 0, networkFault });
     return this.runOnDeviceClock(async () => {

@@ -1,4 +1,4 @@
-/** Checks that what the server holds follows from the edits that it committed. */
+/** Checks that the server's state follows from the edits that it committed. */
 import { groupBy, isEqual, pick } from "es-toolkit";
 
 /** The fields that only an explicit edit changes. */

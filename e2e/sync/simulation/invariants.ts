@@ -12,7 +12,7 @@ async function fetchServerRecords(user) {
   return (await user.sendRequest("GET", "/sync/changes")).changes;
 }
 
-/** Apart from its own waiting changes, a device shows exactly what the server lets its user see. */
+/** Apart from pending mutations, a device's cache equals the records that its user may read. */
 function listDivergences({ name, workspace: { cache, queue } }, serverRecords) {
   const patchedIds = queue.mutations
     .filter((mutation) => !mutation.rejection)
@@ -37,7 +37,7 @@ function listDivergences({ name, workspace: { cache, queue } }, serverRecords) {
   });
 }
 
-/** A mutation may remain only if it is rejected, or names the record of an earlier one that remains. */
+/** A mutation may remain only if it is rejected, or references the record of an earlier one that remains. */
 function listStuckMutations({ name, workspace: { queue } }) {
   const isHeldBack = ({ request }, index) =>
     queue.mutations

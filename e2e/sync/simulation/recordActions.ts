@@ -30,7 +30,7 @@ import { buildInstant, WORKDAY } from "../../support/api";
 
 const NO_OVERLAP = { allowOverlap: false };
 
-/** Each form has one free-text field. The few times and dates on offer make bookings collide. */
+/** Each form has one free-text field. The small set of times and dates causes booking conflicts. */
 const FORMS = {
   clients: {
     textField: "notes",
@@ -78,7 +78,7 @@ export function pickRecord({ device, random }, collection) {
   return random.pickItem(device.workspace.cache.listRecords(collection));
 }
 
-/** Returns the fields that a new record's form does not ask for, or undefined if one is missing. */
+/** Returns the fields that a new record's form omits, or undefined if one is missing. */
 function drawLinks(context, collection) {
   const { userId, locationId } = context.owner;
   const [client, animal, box, treatmentType] = [

@@ -62,7 +62,7 @@ async function runRandomStep(context) {
   await device.runStep(() => action(context), networkFault);
 }
 
-/** Returns the broken invariants, and the steps that led to them. */
+/** Returns the violated invariants and the step log. */
 export async function runSimulation({ seed, apiUrl, owner }) {
   await createSharedRecords(owner);
   const usersByRole = {
