@@ -4,6 +4,15 @@ const LIGHT_BACKGROUND = "#F4F6FA";
 const DARK_BACKGROUND = "#0C1624";
 const ICON_BACKGROUND = "#223D69";
 
+const webBasePath = process.env.FAUNADAY_WEB_BASE_PATH;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
+// Expo sets NODE_ENV=production when it bundles a release. The web app defaults to its own origin.
+const isPhoneRelease = process.env.NODE_ENV === "production" && webBasePath === undefined;
+if (isPhoneRelease && !apiUrl?.startsWith("https://")) {
+  throw new Error(`A phone release requires an https:// URL, but EXPO_PUBLIC_API_URL=${apiUrl}`);
+}
+
 const config: ExpoConfig = {
   name: "Faunaday",
   slug: "faunaday",
@@ -13,6 +22,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   ios: {
     bundleIdentifier: "app.faunaday",
+    appleTeamId: process.env.FAUNADAY_APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -40,11 +50,13 @@ const config: ExpoConfig = {
   experiments: {
     reactCompiler: true,
     typedRoutes: true,
-    baseUrl: process.env.FAUNADAY_WEB_BASE_PATH,
+    baseUrl: webBasePath,
   },
   plugins: [
     ["expo-router", { sitemap: false }],
     "expo-background-task",
+    // iOS 27 terminates an app at launch unless it adopts the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "expo-font",
     "expo-localization",
     "expo-video",
