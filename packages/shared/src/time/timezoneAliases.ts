@@ -1,22 +1,33 @@
+import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 import { memoize } from "es-toolkit";
 
-/** Some iOS versions know these zones only by their former names. */
-const FORMER_NAMES: Record<string, string> = {
-  "America/Argentina/Buenos_Aires": "America/Buenos_Aires",
-  "America/Nuuk": "America/Godthab",
-  "Asia/Ho_Chi_Minh": "Asia/Saigon",
-  "Asia/Kathmandu": "Asia/Katmandu",
-  "Asia/Kolkata": "Asia/Calcutta",
-  "Asia/Yangon": "Asia/Rangoon",
-  "Europe/Kyiv": "Europe/Kiev",
-  "Pacific/Kanton": "Pacific/Enderbury",
-};
+/** Accepts any IANA name. A zone's group lists its aliases and the zones that share its rules. */
+export function findTimezone(timezone: string): RawTimeZone | undefined {
+  return (
+    rawTimeZones.find(({ name }) => name === timezone) ??
+    rawTimeZones.find(({ group }) => group.includes(timezone))
+  );
+}
 
-export const getSupportedTimezoneName = memoize((timezone: string): string => {
+function isTimezoneSupported(timezone: string): boolean {
   try {
     new Intl.DateTimeFormat("en", { timeZone: timezone });
-    return timezone;
+    return true;
   } catch {
-    return FORMER_NAMES[timezone] ?? timezone;
+    return false;
   }
+}
+
+/** A name outside every group is an alias of UTC, or has an inverted sign: Etc/GMT+5 is -05:00. */
+function formatFixedOffset(timezone: string): string {
+  const hours = -Number(/GMT([+-]\d+)$/.exec(timezone)?.[1] ?? 0);
+  return `${hours < 0 ? "-" : "+"}${String(Math.abs(hours)).padStart(2, "0")}:00`;
+}
+
+/** Hermes on iOS accepts one name for each zone: for some the current one, for others an alias. */
+export const getSupportedTimezoneName = memoize((timezone: string): string => {
+  if (isTimezoneSupported(timezone)) return timezone;
+  const zone = findTimezone(timezone);
+  if (!zone) return formatFixedOffset(timezone);
+  return [zone.name, ...zone.group].find(isTimezoneSupported) ?? timezone;
 });

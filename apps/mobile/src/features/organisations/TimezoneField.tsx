@@ -1,4 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { findTimezone } from "@faunaday/shared/time/timezoneAliases";
 import Check from "lucide-react-native/icons/check";
 import Globe from "lucide-react-native/icons/globe";
 import { useState, type ReactNode } from "react";
@@ -16,7 +17,7 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 
-import { findTimezone, formatTimezone, searchTimezones } from "./timezones";
+import { formatTimezone, searchTimezones } from "./timezones";
 
 function TimezoneSearch({
   timezone,

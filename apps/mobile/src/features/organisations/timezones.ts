@@ -1,15 +1,9 @@
 import { createTextMatcher, foldText } from "@faunaday/shared/domains/records/rules/textSearch";
+import { findTimezone } from "@faunaday/shared/time/timezoneAliases";
 import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 import { compact, sortBy, uniq } from "es-toolkit";
 
 const MAX_RESULT_COUNT = 30;
-
-export function findTimezone(timezone: string): RawTimeZone | undefined {
-  return (
-    rawTimeZones.find(({ name }) => name === timezone) ??
-    rawTimeZones.find(({ group }) => group.includes(timezone))
-  );
-}
 
 export function formatTimezone(timezone: string): string {
   const city = timezone.split("/").at(-1)?.replaceAll("_", " ");
