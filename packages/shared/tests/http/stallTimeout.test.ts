@@ -29,3 +29,14 @@ test("the server may take a minute to answer a completed upload", () => {
 
   expect(signal.aborted).toBe(false);
 });
+
+test("the overdue timer of a resumed app does not abort the transfer", () => {
+  const { signal, reportProgress } = createStallTimeout();
+  reportProgress();
+
+  // React Native fires each overdue timer once, however long the suspension was.
+  jest.setSystemTime(Date.now() + 10 * REQUEST_TIMEOUT_MS);
+  jest.runOnlyPendingTimers();
+
+  expect(signal.aborted).toBe(false);
+});
