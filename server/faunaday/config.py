@@ -29,6 +29,7 @@ class Settings(BaseSettings):
     smtp_url: SecretStr | None = None
     mail_from: str | None = None
     web_app_directory: DirectoryPath | None = None
+    privacy_policy_url: str | None = Field(default=None, pattern=r"^https?://")
     cors_origins: CommaSeparatedList = []
     # Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are believed.
     trusted_proxies: CommaSeparatedList = ["127.0.0.1", "::1"]

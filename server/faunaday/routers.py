@@ -15,6 +15,7 @@ from faunaday.identity.locations.router import router as locations_router
 from faunaday.identity.memberships.router import router as memberships_router
 from faunaday.identity.organisations.router import router as organisations_router
 from faunaday.infrastructure.monitoring.router import router as monitoring_router
+from faunaday.infrastructure.pages.privacy_policy import router as privacy_policy_router
 from faunaday.infrastructure.pages.static_files import router as static_files_router
 from faunaday.online_booking.router import router as booking_router
 from faunaday.records.animal_documents.router import router as animal_documents_router
@@ -49,6 +50,7 @@ ROUTERS = (
     history_router,
     booking_router,
     static_files_router,
+    privacy_policy_router,
     auth_router,
     diary_router,
     visit_reports_router,

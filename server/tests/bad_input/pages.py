@@ -11,6 +11,7 @@ PAGE_OPERATIONS = [
     "POST /bookings/{token}/cancel",
     "GET /unsubscribe/{token}",
     "POST /unsubscribe/{token}",
+    "GET /privacy",
     "GET /support",
     "GET /support/inbox",
     "GET /support/inbox/sign-in",

@@ -2,6 +2,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import LogOut from "lucide-react-native/icons/log-out";
+import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 
 import { TabHeader } from "@/components/layout/ScreenHeader";
@@ -14,6 +15,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { PersonSummary } from "@/components/ui/PersonSummary";
 import { Section, SectionHeader } from "@/components/ui/Section";
 import { ThemeCard } from "@/features/account/ThemeCard";
+import { useOpenPrivacyPolicy } from "@/features/auth/useOpenPrivacyPolicy";
 import { useSignOut } from "@/features/auth/useSignOut";
 import { RoleBadge } from "@/features/staff/RoleBadge";
 import { SupportListItem } from "@/features/support/SupportListItem";
@@ -62,6 +64,7 @@ function renderSection(section: SettingsSection): ReactNode {
 export function SettingsScreen(): ReactNode {
   const sections = listVisibleSettings(useAccess());
   const firstColumnCount = Math.ceil(sections.length / 2);
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const signOut = useSignOut();
 
   return (
@@ -79,6 +82,11 @@ export function SettingsScreen(): ReactNode {
       <ThemeCard />
       <ListCard>
         <SupportListItem />
+        <ListItem
+          title={t("auth.privacyPolicy")}
+          leading={<IconBadge icon={ShieldCheck} />}
+          onPress={openPrivacyPolicy}
+        />
         <ListItem
           title={t("auth.signOut")}
           titleColor="dangerText"

@@ -17,6 +17,7 @@ export const auth = {
     title: "Please sign in again",
     message: "Your unsent changes are safe, and will sync once you do.",
   },
+  privacyPolicy: "Privacy policy",
   signOut: "Sign out",
   signOutTitle: "Sign out?",
   signOutMessage_zero: "Everything is synced. Your data will be removed from this device.",
