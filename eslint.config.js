@@ -89,6 +89,22 @@ const WEB_BRANCH_SELECTORS = [
 ];
 const BROWSER_CODE_MESSAGE = "Put browser code in platform/browser, behind PlatformServices.";
 
+/** Metro does no tree shaking. These are the imports that babel.config.js cannot narrow. */
+const WHOLE_PACKAGE_IMPORTS = [
+  { name: "date-fns-tz", message: "Import date-fns-tz/<function>." },
+  { name: "libphonenumber-js", message: "Import libphonenumber-js/core." },
+  {
+    name: "lucide-react-native",
+    allowTypeImports: true,
+    message: "Import lucide-react-native/icons/<name>.",
+  },
+  {
+    name: "react-native-paper",
+    importNames: ["MD3DarkTheme", "MD3LightTheme"],
+    message: "Paper's Babel plugin resolves this name to the whole package.",
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores([
     "**/.expo",
@@ -161,6 +177,7 @@ module.exports = defineConfig([
           checkGlobalObject: true,
         },
       ],
+      "no-restricted-imports": ["error", { paths: WHOLE_PACKAGE_IMPORTS }],
       "no-restricted-syntax": [
         "error",
         ...WEB_BRANCH_SELECTORS.map((selector) => ({ selector, message: BROWSER_CODE_MESSAGE })),

@@ -1,19 +1,28 @@
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
-import { rawTimeZones } from "@vvo/tzdb";
-import { findPhoneNumbersInText, isSupportedCountry, type CountryCode } from "libphonenumber-js";
+import { findTimezone } from "@faunaday/shared/time/timezoneAliases";
+import {
+  findPhoneNumbersInText,
+  isSupportedCountry,
+  type CountryCode,
+} from "libphonenumber-js/core";
+import metadata from "libphonenumber-js/min/metadata";
 
 /** The time zone says where the device is. Its language's region often does not. */
 function getDeviceCountry(): CountryCode | undefined {
-  const { timezone } = getDeviceLocale();
-  const countryCode = rawTimeZones.find(({ group }) => group.includes(timezone))?.countryCode;
-  return countryCode && isSupportedCountry(countryCode) ? countryCode : undefined;
+  const countryCode = findTimezone(getDeviceLocale().timezone)?.countryCode as
+    CountryCode | undefined;
+  return countryCode && isSupportedCountry(countryCode, metadata) ? countryCode : undefined;
 }
 
 /** The first phone number in free text such as "Dr Lee 020 7946 0123 (24h)", as it was typed. */
 export function findPhoneNumber(text: string): string | undefined {
-  const [match] = findPhoneNumbersInText(text, {
-    defaultCountry: getDeviceCountry(),
-    extended: true,
-  });
+  const [match] = findPhoneNumbersInText(
+    text,
+    {
+      defaultCountry: getDeviceCountry(),
+      extended: true,
+    },
+    metadata,
+  );
   return match && text.slice(match.startsAt, match.endsAt);
 }
