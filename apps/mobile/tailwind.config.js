@@ -2,20 +2,6 @@ const { mapValues } = require("es-toolkit");
 
 const { createCssVariables, palettes, radius, spacing } = require("./src/theme/tokens.ts");
 
-const UNUSED_PLUGIN_NAMES = [
-  "backdropFilter",
-  "borderSpacing",
-  "boxShadow",
-  "contain",
-  "filter",
-  "fontVariantNumeric",
-  "gradientColorStops",
-  "ringWidth",
-  "scrollSnapType",
-  "touchAction",
-  "transform",
-];
-
 const convertToPixels = (sizes) => mapValues(sizes, (size) => `${size}px`);
 
 module.exports = {
@@ -23,8 +9,6 @@ module.exports = {
   presets: [require("nativewind/preset")],
   future: { hoverOnlyWhenSupported: true },
   darkMode: "class",
-  // Each of these sets CSS variables on every element, which slows the browser's style pass.
-  corePlugins: Object.fromEntries(UNUSED_PLUGIN_NAMES.map((name) => [name, false])),
   theme: {
     extend: {
       colors: mapValues(

@@ -8,7 +8,6 @@ import { use, useState, type ReactNode } from "react";
 import { useController, type FieldValues } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
-import useLatestCallback from "use-latest-callback";
 
 import { useRuntime } from "@/stores/runtime";
 
@@ -74,11 +73,11 @@ export function TextField<Input extends FieldValues>({
     />
   );
 
-  const handleReturnKey = useLatestCallback(() => {
+  function handleReturnKey(): void {
     if (submitsForm || hasHardwareKeyboard) submitForm?.();
     else if (isLast) Keyboard.dismiss();
     else KeyboardController.setFocusTo("next");
-  });
+  }
 
   return (
     <Field

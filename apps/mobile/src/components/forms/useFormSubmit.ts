@@ -2,11 +2,10 @@ import { formatError } from "@faunaday/shared/formatters/errors";
 import { ApiError } from "@faunaday/shared/http/errors";
 import { useEffect, useRef, useState } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
-import useLatestCallback from "use-latest-callback";
 
 import type { SchemaForm } from "./useSchemaForm";
 
-/** A save to the device ends sooner, so it neither flashes a spinner nor renders the form again. */
+/** A local save completes within this delay, so it shows no spinner. */
 const SPINNER_DELAY_MS = 200;
 
 export interface FormSubmission {
@@ -48,7 +47,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     if (fieldNames.length === 0) setErrorMessage(formatError(error));
   }
 
-  function runSubmission(): void {
+  function submitForm(): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setErrorMessage(undefined);
@@ -63,13 +62,5 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       });
   }
 
-  // Every text field reads submitForm from a context, so a new identity would re-render them all.
-  const submitForm = useLatestCallback(runSubmission);
-
-  return {
-    submitForm,
-    isSubmitting,
-    hasInvalidFields,
-    errorMessage,
-  };
+  return { submitForm, isSubmitting, hasInvalidFields, errorMessage };
 }

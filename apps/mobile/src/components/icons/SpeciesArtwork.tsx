@@ -1,6 +1,6 @@
 import type { Species } from "@faunaday/shared/types/api";
 import { Image } from "expo-image";
-import { memo, type PropsWithChildren, type ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { View, type ImageRequireSource } from "react-native";
 
 /** `npm run generate:artwork` renders these from SPECIES_SVG. */
@@ -24,10 +24,7 @@ interface ArtworkProps {
  * One image, because a drawing would add a dozen views to every list row. The artwork of "other" is
  * the paw, which is also the app's mark.
  */
-export const SpeciesArtwork = memo(function SpeciesArtwork({
-  species,
-  size,
-}: ArtworkProps): ReactNode {
+export function SpeciesArtwork({ species, size }: ArtworkProps): ReactNode {
   return (
     <Image
       accessible={false}
@@ -38,9 +35,9 @@ export const SpeciesArtwork = memo(function SpeciesArtwork({
       style={{ width: size, height: size }}
     />
   );
-});
+}
 
-export const SpeciesTile = memo(function SpeciesTile({
+export function SpeciesTile({
   species,
   size,
   children,
@@ -54,4 +51,4 @@ export const SpeciesTile = memo(function SpeciesTile({
       {children}
     </View>
   );
-});
+}

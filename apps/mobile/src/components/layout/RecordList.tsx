@@ -1,34 +1,29 @@
-/** @jsxImportSource react */
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, ScrollView, StyleSheet, View, type ViewProps } from "react-native";
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from "react";
+import { Keyboard, ScrollView, View, type ViewStyle } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
 import { SCREEN_CONTENT_STYLE } from "./Screen";
-import { usePaging, type Paging } from "./usePaging";
+import type { Paging } from "./usePaging";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 
-/** FlashList's default on phones. On the web it is twice that. */
-const DRAW_DISTANCE = 250;
-/** Until the first scroll. Each row beyond the viewport slows the opening and every keystroke. */
-const INITIAL_DRAW_DISTANCE = 40;
+const CONTENT_STYLE: ViewStyle = {
+  width: "100%",
+  maxWidth: contentWidth.page,
+  alignSelf: "center",
+  paddingTop: spacing.screenTop,
+  paddingBottom: FLOATING_BUTTON_CLEARANCE,
+};
 
-const styles = StyleSheet.create({
-  content: {
-    width: "100%",
-    maxWidth: contentWidth.page,
-    alignSelf: "center",
-    paddingTop: spacing.screenTop,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE,
-  },
-  row: { paddingHorizontal: spacing.screenHorizontal, paddingBottom: spacing.cardGap },
-  header: { gap: spacing.cardGap },
-});
-
-/** Replaces FlashList's own cell, so that a row needs no further view for its padding. */
-function RowCell({ style, ...props }: ViewProps): ReactNode {
-  return <View {...props} style={[styles.row, style]} />;
+function ListCell({ children }: PropsWithChildren): ReactNode {
+  return <View className="gap-cardGap px-screenHorizontal pb-cardGap">{children}</View>;
 }
 
 interface RecordListProps<Row> {
@@ -55,14 +50,8 @@ export function RecordList<Row extends { id: string }>({
   testID,
 }: RecordListProps<Row>): ReactNode {
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [hasScrolled, setHasScrolled] = useState(false);
-  // FlashList computes a layout for every row of its data, so it gets a long list in pages.
-  const ownPaging = usePaging(scrollResetKey);
-  const { rowLimit, raiseRowLimit } = paging ?? ownPaging;
   useEffect(() => {
-    // Scrolling forces a layout in a browser, even when the offset is unchanged.
-    if (listRef.current?.getAbsoluteLastScrollOffset())
-      listRef.current.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   if (records.length === 0 && !header) {
@@ -76,22 +65,17 @@ export function RecordList<Row extends { id: string }>({
   return (
     <FlashList
       ref={listRef}
-      data={records.slice(0, rowLimit)}
+      data={records}
       testID={testID}
-      drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
-      onScroll={() => setHasScrolled(true)}
       onEndReached={() => {
-        if (records.length > rowLimit) raiseRowLimit();
+        if (paging && records.length > paging.rowLimit) paging.raiseRowLimit();
       }}
       onEndReachedThreshold={3}
       keyExtractor={(record) => record.id}
-      renderItem={({ item }) => renderRecord(item)}
-      CellRendererComponent={RowCell}
-      ListHeaderComponent={
-        header ? <View style={[styles.row, styles.header]}>{header}</View> : undefined
-      }
-      ListEmptyComponent={<View style={styles.row}>{emptyState}</View>}
-      contentContainerStyle={styles.content}
+      renderItem={({ item }) => <ListCell>{renderRecord(item)}</ListCell>}
+      ListHeaderComponent={header ? <ListCell>{header}</ListCell> : undefined}
+      ListEmptyComponent={<ListCell>{emptyState}</ListCell>}
+      contentContainerStyle={CONTENT_STYLE}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       // It would keep the old scroll position when a search changes the rows.

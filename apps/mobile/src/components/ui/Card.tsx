@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { palettes, shadow } from "@/theme/tokens";
 import { useActiveColorScheme } from "@/theme/useColors";
@@ -7,10 +7,10 @@ import { useActiveColorScheme } from "@/theme/useColors";
 import { Touchable } from "./Touchable";
 
 // Style objects, because toggling NativeWind's shadow classes can crash on a phone.
-const CARD_EDGES = StyleSheet.create({
+const CARD_EDGES = {
   light: { boxShadow: shadow.card },
   dark: { borderWidth: 1, borderColor: palettes.dark.border },
-});
+};
 
 export function useCardEdge(): ViewStyle {
   return CARD_EDGES[useActiveColorScheme()];

@@ -1,9 +1,9 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { memo, useDeferredValue, useEffect, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Snackbar } from "react-native-paper";
 
-import { useFeedback, type FeedbackState } from "@/stores/feedback";
+import { useFeedback } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 import { contentWidth, fixedColors, radius } from "@/theme/tokens";
 
@@ -59,9 +59,8 @@ function ActiveDialog(): ReactNode {
   );
 }
 
-const ActiveSnackbar = memo(function ActiveSnackbar({
-  snackbar,
-}: Pick<FeedbackState, "snackbar">): ReactNode {
+function ActiveSnackbar(): ReactNode {
+  const snackbar = useFeedback((state) => state.snackbar);
   const { services } = useRuntime();
   const { hasSideRail } = useBreakpoints();
   useAnnouncement(snackbar?.message);
@@ -92,14 +91,12 @@ const ActiveSnackbar = memo(function ActiveSnackbar({
       </Snackbar>
     </View>
   );
-});
+}
 
 export function FeedbackPresenter(): ReactNode {
-  // A snackbar fades in, so it need not delay the frame that shows the result of the action.
-  const snackbar = useDeferredValue(useFeedback((state) => state.snackbar));
   return (
     <>
-      <ActiveSnackbar snackbar={snackbar} />
+      <ActiveSnackbar />
       <ActiveDialog />
     </>
   );

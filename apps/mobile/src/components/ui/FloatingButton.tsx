@@ -1,5 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { FAB } from "react-native-paper";
 
@@ -15,7 +15,7 @@ function PlusIcon(): ReactNode {
   return <Icon icon={Plus} color="onPrimary" size={24} />;
 }
 
-export const FloatingButton = memo(function FloatingButton({
+export function FloatingButton({
   label,
   onPress,
 }: {
@@ -34,4 +34,4 @@ export const FloatingButton = memo(function FloatingButton({
       />
     </View>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import type { ColorName } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
@@ -10,10 +10,6 @@ interface IconProps {
   size?: number;
 }
 
-export const Icon = memo(function Icon({
-  icon: Glyph,
-  color = "heading",
-  size = 20,
-}: IconProps): ReactNode {
+export function Icon({ icon: Glyph, color = "heading", size = 20 }: IconProps): ReactNode {
   return <Glyph aria-hidden color={useColors()[color]} size={size} />;
-});
+}

@@ -1,38 +1,29 @@
-/** @jsxImportSource react */
 import { formatInitials } from "@faunaday/shared/formatters/names";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { createThemedStyles } from "@/theme/createThemedStyles";
-import { radius } from "@/theme/tokens";
-
 import { Text } from "./Text";
 
-const TEXT_VARIANTS_BY_SIZE = { small: "tab", regular: "title", large: "metric" } as const;
-
-const useStyles = createThemedStyles((colors) => ({
-  circle: {
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.badge,
-    backgroundColor: colors.accentSoft,
-  },
-  small: { width: 28, height: 28 },
-  regular: { width: 44, height: 44 },
-  large: { width: 68, height: 68 },
-}));
+const SIZES = {
+  small: { className: "h-7 w-7", textVariant: "tab" },
+  regular: { className: "h-11 w-11", textVariant: "title" },
+  large: { className: "h-[68px] w-[68px]", textVariant: "metric" },
+} as const;
 
 export function InitialsAvatar({
   name,
   size = "regular",
 }: {
   name: string;
-  size?: keyof typeof TEXT_VARIANTS_BY_SIZE;
+  size?: keyof typeof SIZES;
 }): ReactNode {
-  const styles = useStyles();
+  const { className, textVariant } = SIZES[size];
   return (
-    <View aria-hidden style={[styles.circle, styles[size]]}>
-      <Text variant={TEXT_VARIANTS_BY_SIZE[size]} color="accentText" allowFontScaling={false}>
+    <View
+      aria-hidden
+      className={`items-center justify-center rounded-badge bg-accentSoft ${className}`}
+    >
+      <Text variant={textVariant} color="accentText" allowFontScaling={false}>
         {formatInitials(name)}
       </Text>
     </View>

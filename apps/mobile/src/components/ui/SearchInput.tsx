@@ -1,12 +1,11 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
-import { memo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Platform, TextInput, View } from "react-native";
 
-import { createThemedStyles } from "@/theme/createThemedStyles";
 import { MAX_FONT_SCALE, useFontScale, useScaledTextStyle } from "@/theme/fontScale";
-import { fonts, fontSize, radius } from "@/theme/tokens";
+import { fonts, fontSize } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
 import { IconButton } from "./IconButton";
@@ -18,28 +17,6 @@ const MAX_PLACEHOLDER_FONT_SCALE = 1.2;
 /** Android draws the selection in exactly the given colour, so an opaque one would hide the text. */
 const SELECTION_ALPHA = Platform.OS === "android" ? "8A" : "";
 
-const useStyles = createThemedStyles((colors) => ({
-  input: {
-    height: INPUT_HEIGHT,
-    paddingLeft: INPUT_PADDING.icon,
-    paddingRight: INPUT_PADDING.action,
-    paddingVertical: 0,
-    borderRadius: radius.input,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-    color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: fontSize.body,
-  },
-  focused: {
-    outlineStyle: "solid",
-    outlineWidth: 2,
-    outlineOffset: -2,
-    outlineColor: colors.accent,
-  },
-}));
-
 interface SearchInputProps {
   placeholder: string;
   value: string;
@@ -47,19 +24,8 @@ interface SearchInputProps {
   autoFocus?: boolean;
 }
 
-const ClearButton = memo(function ClearButton({
-  onChangeText,
-}: Pick<SearchInputProps, "onChangeText">): ReactNode {
-  return (
-    <InputAction>
-      <IconButton icon={X} label={t("common.clearSearch")} onPress={() => onChangeText("")} />
-    </InputAction>
-  );
-});
-
 /** Uses React Native's TextInput, because Paper's starts a label animation on every keystroke. */
 export function SearchInput({ placeholder, ...props }: SearchInputProps): ReactNode {
-  const styles = useStyles();
   const colors = useColors();
   const fontScale = useFontScale();
   const scaledStyle = useScaledTextStyle({ fontSize: fontSize.body });
@@ -78,13 +44,33 @@ export function SearchInput({ placeholder, ...props }: SearchInputProps): ReactN
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
         selectionColor={colors.accent + SELECTION_ALPHA}
-        style={[styles.input, scaledStyle, isFocused && styles.focused]}
+        className="rounded-input border border-outline bg-surface py-0 text-text"
+        style={{
+          height: INPUT_HEIGHT,
+          paddingLeft: INPUT_PADDING.icon,
+          paddingRight: INPUT_PADDING.action,
+          fontFamily: fonts.regular,
+          fontSize: fontSize.body,
+          ...scaledStyle,
+          outlineStyle: "solid",
+          outlineWidth: isFocused ? 2 : 0,
+          outlineOffset: -2,
+          outlineColor: colors.accent,
+        }}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         {...props}
       />
       <InputIcon icon={Search} />
-      {props.value !== "" && <ClearButton onChangeText={props.onChangeText} />}
+      {props.value !== "" && (
+        <InputAction>
+          <IconButton
+            icon={X}
+            label={t("common.clearSearch")}
+            onPress={() => props.onChangeText("")}
+          />
+        </InputAction>
+      )}
     </View>
   );
 }

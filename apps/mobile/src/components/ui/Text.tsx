@@ -1,20 +1,10 @@
-/** @jsxImportSource react */
-import { mapValues } from "es-toolkit";
-import { cssInterop } from "nativewind";
 import type { ReactNode } from "react";
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
-import { createThemedStyles } from "@/theme/createThemedStyles";
 import { MAX_FONT_SCALE, useScaledTextStyle } from "@/theme/fontScale";
 import type { ColorName } from "@/theme/tokens";
 import { TEXT_VARIANTS, type TextVariant } from "@/theme/typography";
-
-// react-native-web compiles a style sheet once, and an inline style on every render.
-const VARIANT_STYLES = StyleSheet.create(mapValues(TEXT_VARIANTS, ({ style }) => style));
-const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
-
-/** Most text has no className, and is rendered without this wrapper. */
-const TextWithClasses = cssInterop(NativeText, { className: "style" });
+import { useColors } from "@/theme/useColors";
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,15 +13,18 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = "body", color, style, ...props }: TextProps): ReactNode {
   const definition = TEXT_VARIANTS[variant];
-  const colorStyle = useColorStyles()[color ?? definition.color];
+  const colors = useColors();
   const maxScale =
     props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
-  const scaledStyle = useScaledTextStyle(definition.style, maxScale);
-  const Component = props.className === undefined ? NativeText : TextWithClasses;
   return (
-    <Component
+    <NativeText
       maxFontSizeMultiplier={maxScale}
-      style={[VARIANT_STYLES[variant], scaledStyle, colorStyle, style]}
+      style={[
+        definition.style,
+        useScaledTextStyle(definition.style, maxScale),
+        { color: colors[color ?? definition.color] },
+        style,
+      ]}
       {...props}
     />
   );

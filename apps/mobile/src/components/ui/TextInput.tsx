@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { memo, type ReactNode, type RefCallback } from "react";
+import type { ReactNode, RefCallback } from "react";
 import { View, type TextInput as NativeTextInput } from "react-native";
 import {
   TextInput as PaperTextInput,
@@ -21,14 +21,7 @@ export interface TextInputProps extends Omit<PaperTextInputProps, "label" | "ref
   ref?: RefCallback<Pick<NativeTextInput, "focus">>;
 }
 
-/** Memoised, because a form renders its fields again as it opens, changes and saves. */
-export const TextInput = memo(function TextInput({
-  label,
-  icon,
-  action,
-  multiline,
-  ...props
-}: TextInputProps): ReactNode {
+export function TextInput({ label, icon, action, multiline, ...props }: TextInputProps): ReactNode {
   const colors = useColors();
   const scaledStyle = useScaledTextStyle({ fontSize: fontSize.body });
   return (
@@ -59,4 +52,4 @@ export const TextInput = memo(function TextInput({
       {action ? <InputAction>{action}</InputAction> : null}
     </View>
   );
-});
+}

@@ -3,10 +3,9 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { addDays, listWeekDates } from "@faunaday/shared/time/time";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { memo, useMemo, type ReactNode } from "react";
-import { View, type AccessibilityActionEvent } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import useLatestCallback from "use-latest-callback";
 
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { useRuntime } from "@/stores/runtime";
@@ -24,7 +23,7 @@ interface WeekButtonProps {
 }
 
 /** In a narrow window it is visible only while it has keyboard focus. */
-const WeekButton = memo(function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
+function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
   const { hasSideRail } = useBreakpoints();
   const { hasHardwareKeyboard } = useRuntime().services;
   if (!hasSideRail && !hasHardwareKeyboard) return null;
@@ -40,7 +39,7 @@ const WeekButton = memo(function WeekButton({ direction, onPress }: WeekButtonPr
       />
     </View>
   );
-});
+}
 
 interface WeekPagerProps {
   selectedDate: string;
@@ -59,20 +58,14 @@ export function WeekPager({
 }: WeekPagerProps): ReactNode {
   const { selectedDate, onSelect } = stripProps;
 
-  const changeWeek = useLatestCallback((direction: string) =>
-    onSelect(addDays(selectedDate, direction === "nextWeek" ? 7 : -7)),
-  );
-  const runWeekAction = useLatestCallback(({ nativeEvent }: AccessibilityActionEvent) =>
-    changeWeek(nativeEvent.actionName),
-  );
-  const swipe = useMemo(
-    () =>
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-        .onEnd(({ translationX }) => changeWeek(translationX < 0 ? "nextWeek" : "previousWeek")),
-    [changeWeek],
-  );
+  function changeWeek(direction: string): void {
+    onSelect(addDays(selectedDate, direction === "nextWeek" ? 7 : -7));
+  }
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX }) => changeWeek(translationX < 0 ? "nextWeek" : "previousWeek"));
 
   return (
     <View className="flex-row items-center">
@@ -82,7 +75,7 @@ export function WeekPager({
           <WeekStrip
             days={listWeekDates(selectedDate, getDeviceLocale().firstWeekday).map(describeDay)}
             accessibilityActions={WEEK_ACTIONS}
-            onAccessibilityAction={runWeekAction}
+            onAccessibilityAction={({ nativeEvent }) => changeWeek(nativeEvent.actionName)}
             {...stripProps}
           />
         </View>

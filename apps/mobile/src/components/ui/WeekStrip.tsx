@@ -1,9 +1,8 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { compact } from "es-toolkit";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View, type AccessibilityProps } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -31,7 +30,7 @@ interface DayButtonProps extends WeekStripDay, DayActions {
   isToday: boolean;
 }
 
-const DayButton = memo(function DayButton({
+function DayButton({
   date,
   caption,
   description = caption,
@@ -68,7 +67,7 @@ const DayButton = memo(function DayButton({
       ) : null}
     </Touchable>
   );
-});
+}
 
 interface WeekStripProps extends DayActions {
   days: readonly WeekStripDay[];
@@ -80,10 +79,8 @@ export function WeekStrip({
   days,
   selectedDate,
   today,
-  onSelect,
   ...actionProps
 }: WeekStripProps): ReactNode {
-  const selectDate = useLatestCallback(onSelect);
   return (
     <View role="radiogroup" aria-label={t("common.date")} className="flex-row gap-0.5">
       {days.map((day, index) => (
@@ -93,7 +90,6 @@ export function WeekStrip({
           {...day}
           isSelected={day.date === selectedDate}
           isToday={day.date === today}
-          onSelect={selectDate}
           {...actionProps}
         />
       ))}

@@ -8,7 +8,7 @@ import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import House from "lucide-react-native/icons/house";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { memo, type PropsWithChildren, type ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
@@ -62,7 +62,7 @@ interface AppointmentCardProps extends PropsWithChildren {
 }
 
 /** A row in one day's list: it leads with the time and the animal. children describe the place. */
-export const AppointmentCard = memo(function AppointmentCard({
+export function AppointmentCard({
   appointment,
   isHighlighted,
   onPress = openAppointment,
@@ -102,7 +102,7 @@ export const AppointmentCard = memo(function AppointmentCard({
       {children}
     </ListCard>
   );
-});
+}
 
 /** A row in an animal's or a client's list: it leads with the date. */
 export function DatedAppointmentItem({

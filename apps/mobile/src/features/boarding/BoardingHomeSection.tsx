@@ -11,7 +11,7 @@ import type { LucideIcon } from "lucide-react-native";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
 import Moon from "lucide-react-native/icons/moon";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
@@ -41,12 +41,7 @@ interface HomeFigureProps {
   label: string;
 }
 
-const HomeFigure = memo(function HomeFigure({
-  icon,
-  tone,
-  figure,
-  label,
-}: HomeFigureProps): ReactNode {
+function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
   return (
     <View accessible role="group" aria-label={`${label}: ${figure}`} className="grow basis-[30%]">
       <Card>
@@ -72,7 +67,7 @@ const HomeFigure = memo(function HomeFigure({
       </Card>
     </View>
   );
-});
+}
 
 function OverCapacityNotice({
   occupancy: { box, occupiedCount },

@@ -7,7 +7,7 @@ import { toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import Check from "lucide-react-native/icons/check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { memo, useCallback, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { LongListCard } from "@/components/layout/LongListCard";
@@ -58,8 +58,7 @@ function MovementAction({ stay, direction }: MovementProps): ReactNode {
   );
 }
 
-// Home lists every movement, so one check-in must not render the other rows again.
-const MovementRow = memo(function MovementRow({ stay, direction }: MovementProps): ReactNode {
+function MovementRow({ stay, direction }: MovementProps): ReactNode {
   const { timezone } = useActiveLocation();
   const today = useToday();
   const animal = useRecord("animals", stay.animalId);
@@ -92,7 +91,7 @@ const MovementRow = memo(function MovementRow({ stay, direction }: MovementProps
       </BadgeRow>
     </ListItem>
   );
-});
+}
 
 export function MovementList({
   stays,
@@ -104,9 +103,8 @@ export function MovementList({
   /** The other rows render after the first frame. */
   initialRowCount: number;
 }): ReactNode {
-  const renderRow = useCallback(
-    (stay: StayRead) => <MovementRow stay={stay} direction={direction} />,
-    [direction],
+  const renderRow = (stay: StayRead): ReactNode => (
+    <MovementRow stay={stay} direction={direction} />
   );
   if (stays.length === 0) {
     return (

@@ -1,11 +1,9 @@
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
-import { Prerendered } from "@/components/layout/Prerendered";
 import { Screen } from "@/components/layout/Screen";
 import { TabHeader } from "@/components/layout/ScreenHeader";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
@@ -35,29 +33,7 @@ interface CalendarScreenProps {
   onOpenAppointment: (appointmentId: string) => void;
 }
 
-const ViewControls = memo(function ViewControls({
-  view,
-  onNavigate,
-}: Pick<CalendarScreenProps, "view" | "onNavigate">): ReactNode {
-  return (
-    <>
-      <TextButton
-        label={t("common.today")}
-        className="mr-0"
-        onPress={() => onNavigate({ date: undefined })}
-      />
-      <SegmentedControl
-        isCompact
-        label={t("calendar.view")}
-        options={VIEW_OPTIONS}
-        value={view}
-        onChange={(selectedView) => onNavigate({ view: selectedView })}
-      />
-    </>
-  );
-});
-
-export const CalendarScreen = memo(function CalendarScreen({
+export function CalendarScreen({
   date: requestedDate,
   view,
   onNavigate,
@@ -69,17 +45,29 @@ export const CalendarScreen = memo(function CalendarScreen({
   const { hasSideRail } = useBreakpoints();
   const monthName = formatDate(date, hasSideRail ? "monthYear" : "shortMonthYear");
 
-  const selectDate = useLatestCallback((selectedDate: string) =>
-    onNavigate({ date: selectedDate }),
-  );
-  const addAppointment = useLatestCallback(() =>
-    router.push({ pathname: "/calendar/appointments/new", params: { date } }),
-  );
+  function selectDate(selectedDate: string): void {
+    onNavigate({ date: selectedDate });
+  }
+
+  function addAppointment(): void {
+    router.push({ pathname: "/calendar/appointments/new", params: { date } });
+  }
 
   const header = (
     <>
       <TabHeader title={view === "month" ? t("common.tabs.calendar") : monthName}>
-        <ViewControls view={view} onNavigate={onNavigate} />
+        <TextButton
+          label={t("common.today")}
+          className="mr-0"
+          onPress={() => onNavigate({ date: undefined })}
+        />
+        <SegmentedControl
+          isCompact
+          label={t("calendar.view")}
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={(selectedView) => onNavigate({ view: selectedView })}
+        />
       </TabHeader>
       {view === "day" && (
         <View className="px-3 pb-2">
@@ -98,7 +86,7 @@ export const CalendarScreen = memo(function CalendarScreen({
         </View>
       )}
       {view === "day" && <DayView date={date} onOpenAppointment={onOpenAppointment} />}
-      <Prerendered isVisible={view === "month"}>
+      {view === "month" && (
         <MonthView
           date={date}
           historyStatus={historyStatus}
@@ -106,7 +94,7 @@ export const CalendarScreen = memo(function CalendarScreen({
           onOpenDay={() => onNavigate({ view: "day" })}
           onOpenAppointment={onOpenAppointment}
         />
-      </Prerendered>
+      )}
     </Screen>
   );
-});
+}

@@ -8,7 +8,6 @@ import { router } from "expo-router";
 import FileUp from "lucide-react-native/icons/file-up";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
-import useLatestCallback from "use-latest-callback";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
@@ -74,10 +73,10 @@ export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenPr
   const addLabel = t(`${listKind}.add`);
   const selectedId = selection.animalId ?? selection.clientId;
 
-  const addRecord = useLatestCallback(() => {
+  function addRecord(): void {
     if (listKind === "animals") router.push("/animals/choose-client");
     else router.push({ pathname: "/clients/new", params: records.length === 0 ? { query } : {} });
-  });
+  }
 
   const header = (
     <TabHeader title={t("common.tabs.clients")}>

@@ -1,5 +1,5 @@
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useCardEdge } from "@/components/ui/Card";
@@ -14,11 +14,7 @@ interface RecordCardProps {
   onOpen: (selection: RecordSelection) => void;
 }
 
-export const RecordCard = memo(function RecordCard({
-  record,
-  isSelected = false,
-  onOpen,
-}: RecordCardProps): ReactNode {
+export function RecordCard({ record, isSelected = false, onOpen }: RecordCardProps): ReactNode {
   return (
     <View className="overflow-hidden rounded-card bg-surface" style={useCardEdge()}>
       {"species" in record ? (
@@ -34,4 +30,4 @@ export const RecordCard = memo(function RecordCard({
       )}
     </View>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/SearchIndex";
-import { Fragment, memo, useEffect, useRef, type ReactNode } from "react";
+import { Fragment, useEffect, useRef, type ReactNode } from "react";
 import { Keyboard, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,23 +11,6 @@ import { pushRecordScreen } from "@/features/clients/recordNavigation";
 import { RecordCard } from "./RecordCard";
 import { OVERVIEW_RECORD_COUNT, type SearchGroup } from "./searchGroups";
 
-interface GroupHeaderProps extends Omit<SearchGroup, "records"> {
-  /** Undefined when there are too many matches to count. */
-  matchCount?: number;
-  /** Undefined when every match is shown. */
-  onSeeAll?: (collection: SearchableCollection) => void;
-}
-
-const GroupHeader = memo(function GroupHeader({
-  collection,
-  title,
-  matchCount,
-  onSeeAll,
-}: GroupHeaderProps): ReactNode {
-  const action = onSeeAll && createSeeAllAction(title, matchCount, () => onSeeAll(collection));
-  return <SectionHeader title={title} action={action} />;
-});
-
 interface SearchOverviewProps {
   query: string;
   groups: readonly SearchGroup[];
@@ -37,7 +20,7 @@ interface SearchOverviewProps {
   testID: string;
 }
 
-/** The first records of each group. A ScrollView updates these few rows faster than FlashList. */
+/** The first records of each group. */
 export function SearchOverview({
   query,
   groups,
@@ -62,15 +45,20 @@ export function SearchOverview({
     >
       {groups.map(({ collection, title, records }) => (
         <Fragment key={collection}>
-          <GroupHeader
-            collection={collection}
+          <SectionHeader
             title={title}
-            matchCount={records.length > maxMatchCount ? undefined : records.length}
-            onSeeAll={records.length > rowCount ? onSeeAll : undefined}
+            action={
+              records.length > rowCount
+                ? createSeeAllAction(
+                    title,
+                    records.length > maxMatchCount ? undefined : records.length,
+                    () => onSeeAll(collection),
+                  )
+                : undefined
+            }
           />
-          {records.slice(0, rowCount).map((record, index) => (
-            // Keyed by position, so that a keystroke reuses the rows instead of mounting its own.
-            <RecordCard key={index} record={record} onOpen={pushRecordScreen} />
+          {records.slice(0, rowCount).map((record) => (
+            <RecordCard key={record.id} record={record} onOpen={pushRecordScreen} />
           ))}
         </Fragment>
       ))}

@@ -2,7 +2,6 @@ import type { SearchableCollection } from "@faunaday/shared/domains/records/sele
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
-import useLatestCallback from "use-latest-callback";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
@@ -43,9 +42,6 @@ function EmptySearchState({ query }: { query: string }): ReactNode {
 function SearchResults({ query }: { query: string }): ReactNode {
   const [expansion, setExpansion] = useState<{ query: string; collection: SearchableCollection }>();
   if (expansion && expansion.query !== query) setExpansion(undefined);
-  const expandGroup = useLatestCallback((collection: SearchableCollection) =>
-    setExpansion({ query, collection }),
-  );
   const paging = usePaging(query);
   const nowMs = useNowMs();
   const groups = useCacheSelector((cache) =>
@@ -63,7 +59,7 @@ function SearchResults({ query }: { query: string }): ReactNode {
         query={query}
         groups={groups}
         maxMatchCount={paging.rowLimit}
-        onSeeAll={expandGroup}
+        onSeeAll={(collection) => setExpansion({ query, collection })}
       />
     );
   }
@@ -85,20 +81,12 @@ function SearchResults({ query }: { query: string }): ReactNode {
   );
 }
 
-function SearchPanel(): ReactNode {
+export function SearchScreen(): ReactNode {
   const [query, setQuery] = useState("");
   return (
-    <>
+    <Screen header={<ScreenHeader title={t("common.search")} />} isScrollable={false}>
       <PinnedSearchInput value={query} onChangeText={setQuery} autoFocus />
       <SearchResults query={query.trim()} />
-    </>
-  );
-}
-
-export function SearchScreen(): ReactNode {
-  return (
-    <Screen header={<ScreenHeader title={t("common.search")} />} isScrollable={false}>
-      <SearchPanel />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
-import { useActiveOrganisation } from "@/stores/workspace";
+import { useActiveLocation } from "@/stores/workspace";
 
 import { ExpandableList } from "./ExpandableList";
 import { openSessionScheduler } from "./plans/navigation";
@@ -34,11 +34,12 @@ function UnfinishedReportItem({ reportId }: { reportId: string }): ReactNode {
     getReportEditState(workspace, reportId),
   );
   const animal = useRecord("animals", editedReport?.animalId);
-  const { workspace, location } = useActiveOrganisation();
+  const visitTime = useCacheSelector((cache) => editedReport && getVisitTime(cache, editedReport));
+  const { timezone } = useActiveLocation();
   const today = useToday();
-  if (!editedReport) return null;
+  if (!editedReport || !visitTime) return null;
 
-  const visitDate = toLocalDate(getVisitTime(workspace.cache, editedReport), location.timezone);
+  const visitDate = toLocalDate(visitTime, timezone);
   return (
     <ListItem
       title={animal?.name ?? t("visitReports.title")}

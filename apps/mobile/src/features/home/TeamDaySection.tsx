@@ -12,9 +12,9 @@ import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { parseInterval } from "@faunaday/shared/time/intervals";
 import type { AppointmentRead, MembershipRead } from "@faunaday/shared/types/api";
-import { isEqual, sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 import { router } from "expo-router";
-import { memo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { ListCard } from "@/components/ui/Card";
@@ -36,11 +36,7 @@ interface StaffDayRowProps {
   workingRange: MinuteRange;
 }
 
-const StaffDayRow = memo(function StaffDayRow({
-  member,
-  appointments,
-  workingRange,
-}: StaffDayRowProps): ReactNode {
+function StaffDayRow({ member, appointments, workingRange }: StaffDayRowProps): ReactNode {
   const location = useActiveLocation();
   const today = useToday();
   const nowMs = useNowMs();
@@ -79,7 +75,7 @@ const StaffDayRow = memo(function StaffDayRow({
       </View>
     </View>
   );
-}, isEqual);
+}
 
 export function TeamDaySection(): ReactNode {
   const { workspace, location } = useActiveOrganisation();

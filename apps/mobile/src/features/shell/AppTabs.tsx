@@ -1,6 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
-import { useMemo, type PropsWithChildren, type ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -52,10 +52,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
 function TabScreenInsets({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   const { hasSideRail } = useBreakpoints();
-  const screenInsets = useMemo(
-    () => (hasSideRail ? insets : { ...insets, bottom: 0 }),
-    [hasSideRail, insets],
-  );
+  const screenInsets = hasSideRail ? insets : { ...insets, bottom: 0 };
   return <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>;
 }
 

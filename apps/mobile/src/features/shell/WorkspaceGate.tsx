@@ -2,7 +2,7 @@ import { listLocations } from "@faunaday/shared/domains/identity/selectors/organ
 import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import { noop } from "es-toolkit";
 import { Redirect } from "expo-router";
-import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, type PropsWithChildren, type ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { OverlayHost } from "@/components/ui/OverlayHost";
@@ -28,10 +28,7 @@ function ActiveOrganisationProvider({
     const location = locations.find(({ id }) => id === activeLocationId) ?? locations[0];
     return organisation && membership && location && { organisation, membership, location };
   });
-  const activeOrganisation = useMemo(
-    () => records && { workspace, ...records },
-    [workspace, records],
-  );
+  const activeOrganisation = records && { workspace, ...records };
 
   // After a failure, every sync attempt repeats the load.
   useEffect(() => void workspace.loadFromStorage().catch(noop), [workspace]);

@@ -1,12 +1,10 @@
 import { dateField } from "@faunaday/shared/forms/fields";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import useLatestCallback from "use-latest-callback";
 
 import { RequireAccess } from "@/components/layout/RequireAccess";
 import { SplitView } from "@/components/layout/SplitView";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
-import { useOptimisticParams } from "@/components/layout/useOptimisticParams";
 import { BoxBoardScreen } from "@/features/boarding/board/BoxBoardScreen";
 import { StayDetailScreen } from "@/features/boarding/detail/StayDetailScreen";
 import { openStay } from "@/features/boarding/navigation";
@@ -16,11 +14,8 @@ function showInPane(stayId: string | undefined): void {
 }
 
 export default function BoxesRoute(): ReactNode {
-  const [{ date, stayId }, setParams] = useOptimisticParams();
+  const { date, stayId } = useLocalSearchParams<{ date?: string; stayId?: string }>();
   const { hasDetailPane } = useBreakpoints();
-  const selectDate = useLatestCallback((selectedDate?: string) =>
-    setParams({ date: selectedDate }),
-  );
   return (
     <RequireAccess requirements={["boarding"]}>
       <SplitView
@@ -29,7 +24,7 @@ export default function BoxesRoute(): ReactNode {
       >
         <BoxBoardScreen
           date={dateField.safeParse(date).data}
-          onSelectDate={selectDate}
+          onSelectDate={(selectedDate) => router.setParams({ date: selectedDate })}
           selectedStayId={hasDetailPane ? stayId : undefined}
           onOpenStay={hasDetailPane ? showInPane : openStay}
         />

@@ -1,11 +1,10 @@
 import { dateField } from "@faunaday/shared/forms/fields";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RequireAccess } from "@/components/layout/RequireAccess";
 import { SplitView } from "@/components/layout/SplitView";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
-import { useOptimisticParams } from "@/components/layout/useOptimisticParams";
 import { AppointmentDetailScreen } from "@/features/appointment-detail/AppointmentDetailScreen";
 import { openAppointment } from "@/features/appointments/AppointmentCard";
 import { CalendarScreen } from "@/features/calendar/CalendarScreen";
@@ -15,7 +14,11 @@ function showInPane(appointmentId: string | undefined): void {
 }
 
 export default function CalendarRoute(): ReactNode {
-  const [{ date, view, appointmentId }, setParams] = useOptimisticParams();
+  const { date, view, appointmentId } = useLocalSearchParams<{
+    date?: string;
+    view?: string;
+    appointmentId?: string;
+  }>();
   const { hasDetailPane } = useBreakpoints();
   return (
     <RequireAccess requirements={["calendar"]}>
@@ -26,7 +29,7 @@ export default function CalendarRoute(): ReactNode {
         <CalendarScreen
           date={dateField.safeParse(date).data}
           view={view === "month" ? "month" : "day"}
-          onNavigate={setParams}
+          onNavigate={(params) => router.setParams(params)}
           onOpenAppointment={hasDetailPane ? showInPane : openAppointment}
         />
       </SplitView>

@@ -6,10 +6,10 @@ import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
+import { useFormState } from "react-hook-form";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useFieldError } from "@/components/forms/useFieldError";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Section } from "@/components/ui/Section";
@@ -45,8 +45,9 @@ export function AppointmentEditorScreen({
   const formState = useAppointmentForm(editor, prefill);
   const { form, location, values, firstAppointment, schedule, changeValues } = formState;
   const { timezone } = location;
-  const animalError = useFieldError(form, "animalId");
-  const itemsError = useFieldError(form, "items");
+  const { errors } = useFormState({ control: form.control });
+  const animalError = errors.animalId?.message;
+  const itemsError = errors.items?.message;
   const nowMs = useNowMs();
   const startMs = firstAppointment ? Date.parse(firstAppointment.start) : nowMs;
   const previousVisit = useCacheSelector((cache) =>

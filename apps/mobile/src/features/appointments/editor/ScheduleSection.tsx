@@ -3,12 +3,12 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { toClockTime, toLocalDate } from "@faunaday/shared/time/time";
 import MapPin from "lucide-react-native/icons/map-pin";
 import type { ReactNode } from "react";
+import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 
 import { DateTimeInput } from "@/components/forms/DateTimeField";
 import { FieldError } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
-import { useFieldError } from "@/components/forms/useFieldError";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
@@ -21,7 +21,7 @@ import type { AppointmentFormState } from "./useAppointmentForm";
 
 export function ScheduleSection({ formState }: { formState: AppointmentFormState }): ReactNode {
   const { form, location, values, firstAppointment, schedule, changeValues } = formState;
-  const dateError = useFieldError(form, "date");
+  const dateError = useFormState({ control: form.control }).errors.date?.message;
   const hasSeveralLocations = useRecords("locations").length > 1;
   const { timezone } = location;
 

@@ -19,7 +19,6 @@ import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
-import { useWorkspace } from "@/stores/workspace";
 
 const SUGGESTION_COUNT = 3;
 
@@ -111,14 +110,16 @@ export function ScheduleWarning({
   timezone,
   onSelectStart,
 }: ScheduleWarningProps): ReactNode {
-  const { cache } = useWorkspace();
   const failedChecks = checks.filter(hasScheduleWarning);
+  const problemsByCheck = useCacheSelector((cache) =>
+    failedChecks.map((check) => listProblems(cache, check, timezone)),
+  );
   const [firstCheck] = failedChecks;
   if (!firstCheck) return null;
 
   if (checks.length > 1) {
-    const lines = failedChecks.map((check) => {
-      const [problem] = listProblems(cache, check, timezone);
+    const lines = failedChecks.map((check, index) => {
+      const problem = problemsByCheck[index]?.[0];
       return `${formatDate(toLocalDate(check.slot.start, timezone), "long")}: ${joinDetails(problem?.title, problem?.detail)}`;
     });
     return (
@@ -133,12 +134,7 @@ export function ScheduleWarning({
   }
 
   const [title = "", ...lines] = uniq(
-    compact(
-      listProblems(cache, firstCheck, timezone).flatMap((problem) => [
-        problem.title,
-        problem.detail,
-      ]),
-    ),
+    compact(problemsByCheck.flat().flatMap((problem) => [problem.title, problem.detail])),
   );
   return (
     <Notice title={title} message={lines.join("\n")}>

@@ -1,7 +1,7 @@
 import { listBoxOccupancy } from "@faunaday/shared/domains/boarding/selectors/boxes";
 import { t } from "@faunaday/shared/i18n/translate";
 import { chunk, clamp, range } from "es-toolkit";
-import { memo, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { RecordList } from "@/components/layout/RecordList";
@@ -34,7 +34,7 @@ interface BoxBoardScreenProps {
   onOpenStay: (stayId: string) => void;
 }
 
-export const BoxBoardScreen = memo(function BoxBoardScreen({
+export function BoxBoardScreen({
   date: requestedDate,
   selectedStayId,
   onSelectDate,
@@ -118,4 +118,4 @@ export const BoxBoardScreen = memo(function BoxBoardScreen({
       </View>
     </Screen>
   );
-});
+}

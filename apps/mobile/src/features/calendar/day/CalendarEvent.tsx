@@ -2,8 +2,8 @@ import { formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { parseInterval } from "@faunaday/shared/time/intervals";
 import { MINUTE_MS, toInstantMs } from "@faunaday/shared/time/time";
-import { compact, isEqual, noop } from "es-toolkit";
-import { memo, type ReactNode } from "react";
+import { compact, noop } from "es-toolkit";
+import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
@@ -21,7 +21,7 @@ interface CalendarEventProps extends EventBlock {
   onOpen: (appointmentId: string) => void;
 }
 
-export const CalendarEvent = memo(function CalendarEvent({
+export function CalendarEvent({
   appointment,
   frame,
   date,
@@ -83,4 +83,4 @@ export const CalendarEvent = memo(function CalendarEvent({
       </Pressable>
     </>
   );
-}, isEqual);
+}

@@ -1,4 +1,3 @@
-/** @jsxImportSource react */
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
@@ -9,7 +8,7 @@ import House from "lucide-react-native/icons/house";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import UserX from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -27,20 +26,6 @@ const MARK_WIDTH = 17;
 const TIME_CHARACTER_WIDTH = 6.5;
 /** Appended to a treatment's colour as its alpha channel. */
 const TINT_ALPHA = { light: "2B", dark: "4D" };
-
-const styles = StyleSheet.create({
-  segment: { position: "absolute", left: 0, right: 0, borderLeftWidth: 4, paddingHorizontal: 8 },
-  titleRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 4,
-    paddingLeft: 12,
-    paddingRight: 6,
-    paddingTop: 3,
-  },
-  name: { flexShrink: 1 },
-  time: { flexGrow: 1, flexShrink: 0, textAlign: "right" },
-});
 
 interface EventMark {
   icon: LucideIcon;
@@ -111,16 +96,14 @@ export function CalendarEventBody({
           <View
             key={index}
             testID="treatment-segment"
-            style={[
-              styles.segment,
-              {
-                top,
-                ...extent,
-                borderLeftColor: colorHex,
-                backgroundColor:
-                  appointment.status === "noshow" ? colors.surfaceMuted : colorHex + tintAlpha,
-              },
-            ]}
+            className="absolute inset-x-0 border-l-4 px-2"
+            style={{
+              top,
+              ...extent,
+              borderLeftColor: colorHex,
+              backgroundColor:
+                appointment.status === "noshow" ? colors.surfaceMuted : colorHex + tintAlpha,
+            }}
           >
             {paddingTop + LABEL_HEIGHT <= height && (
               <Text
@@ -136,12 +119,12 @@ export function CalendarEventBody({
           </View>
         );
       })}
-      <View style={styles.titleRow}>
+      <View className="flex-row items-center gap-1 pl-3 pr-1.5 pt-[3px]">
         <Text
           variant="smallTitle"
           numberOfLines={1}
           maxFontSizeMultiplier={GRID_FONT_SCALE}
-          style={styles.name}
+          className="shrink"
         >
           {animal?.name}
         </Text>
@@ -154,7 +137,7 @@ export function CalendarEventBody({
             color="text"
             numberOfLines={1}
             allowFontScaling={false}
-            style={styles.time}
+            className="shrink-0 grow text-right"
           >
             {timeLabel}
           </Text>

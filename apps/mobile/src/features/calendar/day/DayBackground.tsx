@@ -7,7 +7,7 @@ import { formatHour } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import { range } from "es-toolkit";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -26,7 +26,7 @@ const HOURS = range(24);
 /** A long shaded range repeats its label, so that one is always in view. */
 const LABEL_INTERVAL_MINUTES = 180;
 
-export const HourLabels = memo(function HourLabels(): ReactNode {
+export function HourLabels(): ReactNode {
   return (
     <View aria-hidden className="-mt-2 pr-2" style={{ width: GUTTER_WIDTH }}>
       {HOURS.map((hour) => (
@@ -42,16 +42,9 @@ export const HourLabels = memo(function HourLabels(): ReactNode {
       ))}
     </View>
   );
-});
+}
 
-const HOUR_LINES = HOURS.map((hour) => (
-  <View key={hour} className="border-t border-border" style={{ height: HOUR_HEIGHT }} />
-));
-
-const ShadedRange = memo(function ShadedRange({
-  label,
-  ...minutes
-}: MinuteRange & { label: string }): ReactNode {
+function ShadedRange({ label, ...minutes }: MinuteRange & { label: string }): ReactNode {
   return (
     <View
       className="absolute inset-x-0 overflow-hidden bg-background px-2.5 pt-1.5"
@@ -70,10 +63,10 @@ const ShadedRange = memo(function ShadedRange({
       ))}
     </View>
   );
-});
+}
 
 /** The hour lines, over shading for the hours that are closed or not bookable. */
-export const DayBackground = memo(function DayBackground({ date }: { date: string }): ReactNode {
+export function DayBackground({ date }: { date: string }): ReactNode {
   const { closed, notBookable } = listUnavailableRanges(useActiveLocation(), date);
   return (
     <View pointerEvents="none" className="absolute inset-0">
@@ -83,10 +76,12 @@ export const DayBackground = memo(function DayBackground({ date }: { date: strin
       {notBookable.map((minutes) => (
         <ShadedRange key={minutes.startMinute} {...minutes} label={t("calendar.notBookable")} />
       ))}
-      {HOUR_LINES}
+      {HOURS.map((hour) => (
+        <View key={hour} className="border-t border-border" style={{ height: HOUR_HEIGHT }} />
+      ))}
     </View>
   );
-});
+}
 
 export function CurrentTimeLine({ date }: { date: string }): ReactNode {
   const { timezone } = useActiveLocation();

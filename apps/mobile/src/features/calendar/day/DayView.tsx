@@ -5,9 +5,7 @@ import { parseInterval } from "@faunaday/shared/time/intervals";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
-import useLatestCallback from "use-latest-callback";
 
-import { DeferredUpdates } from "@/components/layout/DeferredChildren";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 
@@ -16,7 +14,6 @@ import { GUTTER_WIDTH, HOUR_HEIGHT, MIN_COLUMN_WIDTH, MINUTE_HEIGHT } from "./ge
 import { StaffColumn } from "./StaffColumn";
 import { StaffHeadingRow } from "./StaffHeadingRow";
 import { useAppointmentDrop } from "./useAppointmentDrop";
-import { useColumnWindow } from "./useColumnWindow";
 import { useGridScroll } from "./useGridScroll";
 
 export function DayView({
@@ -30,7 +27,7 @@ export function DayView({
   const columns = useCacheSelector((cache) =>
     listStaffColumns(cache, location, date, workspace.userId),
   );
-  const dropAppointment = useAppointmentDrop(date);
+  const dropAppointment = useAppointmentDrop(columns);
   const [viewWidth, setViewWidth] = useState(useWindowDimensions().width);
   const [draggedUserId, setDraggedUserId] = useState<string>();
   const [isLaidOut, setIsLaidOut] = useState(false);
@@ -40,17 +37,8 @@ export function DayView({
   const namesRef = useRef<ScrollView>(null);
   const viewportWidth = viewWidth - GUTTER_WIDTH;
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / Math.max(1, columns.length));
-  const { startIndex, endIndex, isOverscanColumn, setScrollOffset } = useColumnWindow({
-    columnWidth,
-    viewportWidth,
-    pinnedIndex: columns.findIndex(({ staffUserId }) => staffUserId === draggedUserId),
-  });
-  const renderedColumns = columns.slice(startIndex, endIndex);
   const contentWidth = columns.length * columnWidth;
   const gridScroll = useGridScroll({ viewportRef, hoursRef, columnsRef, contentWidth });
-  const addTimeOff = useLatestCallback(() =>
-    router.push({ pathname: "/time-off/new", params: { date } }),
-  );
 
   function scrollToWorkingHours(): void {
     const bookedRanges = columns
@@ -72,11 +60,9 @@ export function DayView({
     >
       <StaffHeadingRow
         scrollViewRef={namesRef}
-        staffUserIds={renderedColumns.map(({ staffUserId }) => staffUserId)}
-        startIndex={startIndex}
+        staffUserIds={columns.map(({ staffUserId }) => staffUserId)}
         columnWidth={columnWidth}
-        contentWidth={contentWidth}
-        onAddTimeOff={addTimeOff}
+        onAddTimeOff={() => router.push({ pathname: "/time-off/new", params: { date } })}
       />
 
       <View ref={viewportRef} collapsable={false} className="flex-1">
@@ -101,28 +87,23 @@ export function DayView({
             onScroll={({ nativeEvent: { contentOffset } }) => {
               namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
               gridScroll.recordOffset({ x: contentOffset.x });
-              setScrollOffset(contentOffset.x);
             }}
           >
             <View style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
               <DayBackground date={date} />
-              {renderedColumns.map((column, index) => (
-                <DeferredUpdates
+              {columns.map((column, index) => (
+                <StaffColumn
                   key={column.staffUserId}
-                  isDeferred={isOverscanColumn(startIndex + index)}
-                >
-                  <StaffColumn
-                    column={column}
-                    date={date}
-                    left={(startIndex + index) * columnWidth}
-                    width={columnWidth}
-                    isRaised={column.staffUserId === draggedUserId}
-                    onOpenAppointment={onOpenAppointment}
-                    gridScroll={gridScroll}
-                    onDragChange={setDraggedUserId}
-                    onDrop={dropAppointment}
-                  />
-                </DeferredUpdates>
+                  column={column}
+                  date={date}
+                  left={index * columnWidth}
+                  width={columnWidth}
+                  isRaised={column.staffUserId === draggedUserId}
+                  onOpenAppointment={onOpenAppointment}
+                  gridScroll={gridScroll}
+                  onDragChange={setDraggedUserId}
+                  onDrop={dropAppointment}
+                />
               ))}
               <CurrentTimeLine date={date} />
             </View>

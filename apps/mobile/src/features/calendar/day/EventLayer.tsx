@@ -38,10 +38,9 @@ export function EventLayer({
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View collapsable={false} pointerEvents="box-none" className="absolute inset-0">
-        {(drag?.blocks ?? blocks).map((block, index) => (
+        {(drag?.blocks ?? blocks).map((block) => (
           <CalendarEvent
-            // Keyed by position, so that another day reuses the blocks instead of mounting its own.
-            key={index}
+            key={block.appointment.id}
             {...block}
             date={date}
             columnWidth={columnWidth}

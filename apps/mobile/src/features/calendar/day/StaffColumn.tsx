@@ -8,10 +8,9 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { getDateInterval, parseInterval } from "@faunaday/shared/time/intervals";
 import { buildClockTime } from "@faunaday/shared/time/time";
 import type { TimeOffRead } from "@faunaday/shared/types/api";
-import { isEqual } from "es-toolkit";
 import { router } from "expo-router";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -63,7 +62,7 @@ interface StaffColumnProps extends EventHandlers {
   isRaised: boolean;
 }
 
-export const StaffColumn = memo(function StaffColumn({
+export function StaffColumn({
   column,
   date,
   left,
@@ -111,4 +110,4 @@ export const StaffColumn = memo(function StaffColumn({
       <EventLayer appointments={appointments} date={date} columnWidth={width} {...handlers} />
     </View>
   );
-}, isEqual);
+}

@@ -1,8 +1,7 @@
 import { getStaffName, getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isEqual } from "es-toolkit";
 import CalendarOff from "lucide-react-native/icons/calendar-off";
-import { memo, type ReactNode, type RefObject } from "react";
+import type { ReactNode, RefObject } from "react";
 import { ScrollView, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -12,13 +11,7 @@ import { useCacheSelector } from "@/stores/records";
 
 import { GRID_FONT_SCALE, GUTTER_WIDTH } from "./geometry";
 
-const StaffHeading = memo(function StaffHeading({
-  staffUserId,
-  width,
-}: {
-  staffUserId: string;
-  width: number;
-}): ReactNode {
+function StaffHeading({ staffUserId, width }: { staffUserId: string; width: number }): ReactNode {
   const { fullName, shortName } = useCacheSelector((cache) => ({
     fullName: getStaffName(cache, staffUserId),
     shortName: getStaffShortName(cache, staffUserId),
@@ -36,25 +29,20 @@ const StaffHeading = memo(function StaffHeading({
       </Text>
     </View>
   );
-});
+}
 
 interface StaffHeadingRowProps {
   /** The grid scrolls the row together with its columns. */
   scrollViewRef: RefObject<ScrollView | null>;
-  /** Of the rendered columns, the first of which is at startIndex. */
   staffUserIds: readonly string[];
-  startIndex: number;
   columnWidth: number;
-  contentWidth: number;
   onAddTimeOff: () => void;
 }
 
-export const StaffHeadingRow = memo(function StaffHeadingRow({
+export function StaffHeadingRow({
   scrollViewRef,
   staffUserIds,
-  startIndex,
   columnWidth,
-  contentWidth,
   onAddTimeOff,
 }: StaffHeadingRowProps): ReactNode {
   return (
@@ -67,7 +55,6 @@ export const StaffHeadingRow = memo(function StaffHeadingRow({
         horizontal
         scrollEnabled={false}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ width: contentWidth, paddingLeft: startIndex * columnWidth }}
       >
         {staffUserIds.map((staffUserId) => (
           <StaffHeading key={staffUserId} staffUserId={staffUserId} width={columnWidth} />
@@ -75,4 +62,4 @@ export const StaffHeadingRow = memo(function StaffHeadingRow({
       </ScrollView>
     </View>
   );
-}, isEqual);
+}

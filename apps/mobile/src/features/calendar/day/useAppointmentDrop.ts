@@ -7,14 +7,13 @@ import {
   checkSchedule,
   hasScheduleWarning,
 } from "@faunaday/shared/domains/scheduling/selectors/schedule";
-import { listStaffColumns } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
+import type { StaffColumnData } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import { formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { formatInstant, MINUTE_MS, toClockTime, toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { clamp } from "es-toolkit";
 import { router } from "expo-router";
-import { useCallback } from "react";
 
 import { reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation, type ActiveOrganisation } from "@/stores/workspace";
@@ -66,17 +65,11 @@ async function moveAppointment(
   );
 }
 
-export function useAppointmentDrop(date: string): DragHandlers["onDrop"] {
+export function useAppointmentDrop(columns: readonly StaffColumnData[]): DragHandlers["onDrop"] {
   const activeOrganisation = useActiveOrganisation();
-  return useCallback(
-    (appointment, { columnDelta, minutes }) => {
-      const { workspace, location } = activeOrganisation;
-      const columns = listStaffColumns(workspace.cache, location, date, workspace.userId);
-      const index = columns.findIndex(({ staffUserId }) => staffUserId === appointment.staffUserId);
-      const target = columns[clamp(index + columnDelta, 0, columns.length - 1)];
-      if (target)
-        void moveAppointment(activeOrganisation, appointment, target.staffUserId, minutes);
-    },
-    [activeOrganisation, date],
-  );
+  return (appointment, { columnDelta, minutes }) => {
+    const index = columns.findIndex(({ staffUserId }) => staffUserId === appointment.staffUserId);
+    const target = columns[clamp(index + columnDelta, 0, columns.length - 1)];
+    if (target) void moveAppointment(activeOrganisation, appointment, target.staffUserId, minutes);
+  };
 }

@@ -1,12 +1,11 @@
 import { SLOT_STEP_MINUTES } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import {
   Gesture,
   type PanGesture,
   type PanGestureHandlerEventPayload,
 } from "react-native-gesture-handler";
-import useLatestCallback from "use-latest-callback";
 
 import { useRuntime } from "@/stores/runtime";
 
@@ -34,9 +33,8 @@ export interface DragHandlers {
 }
 
 interface Drag {
-  /** As at the start of the drag, so that a colleague's change cannot reorder them under the finger. */
+  /** A snapshot from the start of the drag, so that a remote change cannot move them during it. */
   blocks: readonly EventBlock[];
-  draggedBlock: EventBlock;
   pointer: PanGestureHandlerEventPayload;
   startScrollOffset: ScrollOffset;
   scrollOffset: ScrollOffset;
@@ -59,7 +57,7 @@ function snapDrag(
   };
 }
 
-/** A long press and drag of one of blocks, snapped to columns and slots. */
+/** A long press and drag of one of a column's blocks, snapped to columns and slots. */
 export function useEventDrag({
   blocks,
   columnWidth,
@@ -68,12 +66,14 @@ export function useEventDrag({
   onDrop,
 }: EventDragOptions): {
   gesture: PanGesture;
-  drag?: Drag & { offset: DragOffset };
+  drag?: Drag & { draggedBlock?: EventBlock; offset: DragOffset };
 } {
   const { services } = useRuntime();
-  // After a stall of the JavaScript thread, onBegin and onStart arrive with no render between them.
-  const pressedAppointmentIdRef = useRef<string>(undefined);
+  const [pressedAppointmentId, setPressedAppointmentId] = useState<string>();
   const [drag, setDrag] = useState<Drag>();
+  const draggedBlock = drag?.blocks.find(
+    ({ appointment }) => appointment.id === pressedAppointmentId,
+  );
   const isDragging = drag !== undefined;
 
   useEffect(() => {
@@ -96,20 +96,17 @@ export function useEventDrag({
     return () => clearInterval(timer);
   }, [isDragging]);
 
-  // The block is chosen on touch, because the finger may drift off it during the long press.
-  const recordPress = useLatestCallback((pointer: PanGestureHandlerEventPayload) => {
+  // Hit-tests on pointer down, because the pointer can leave the block during the long press.
+  function recordPress(pointer: PanGestureHandlerEventPayload): void {
     const pressedBlock = blocks.find(({ frame }) => containsPoint(frame, pointer));
-    pressedAppointmentIdRef.current = pressedBlock?.appointment.id;
-  });
-  const startDrag = useLatestCallback((pointer: PanGestureHandlerEventPayload) => {
-    const draggedBlock = blocks.find(
-      ({ appointment }) => appointment.id === pressedAppointmentIdRef.current,
-    );
-    if (!draggedBlock) return;
+    setPressedAppointmentId(pressedBlock?.appointment.id);
+  }
+
+  function startDrag(pointer: PanGestureHandlerEventPayload): void {
     const scrollOffset = gridScroll.getOffset();
-    setDrag({ blocks, draggedBlock, pointer, startScrollOffset: scrollOffset, scrollOffset });
-    onDragChange(draggedBlock.appointment.staffUserId);
-  });
+    setDrag({ blocks, pointer, startScrollOffset: scrollOffset, scrollOffset });
+    onDragChange(blocks[0]?.appointment.staffUserId);
+  }
 
   const gesture = Gesture.Pan()
     .runOnJS(true)
@@ -120,9 +117,9 @@ export function useEventDrag({
     .onEnd((pointer, isCompleted) => {
       setDrag(undefined);
       onDragChange(undefined);
-      if (drag && isCompleted)
-        onDrop(drag.draggedBlock.appointment, snapDrag({ ...drag, pointer }, columnWidth));
+      if (drag && draggedBlock && isCompleted)
+        onDrop(draggedBlock.appointment, snapDrag({ ...drag, pointer }, columnWidth));
     });
 
-  return { gesture, drag: drag && { ...drag, offset: snapDrag(drag, columnWidth) } };
+  return { gesture, drag: drag && { ...drag, draggedBlock, offset: snapDrag(drag, columnWidth) } };
 }

@@ -1,5 +1,5 @@
 import { clamp } from "es-toolkit";
-import { useMemo, useRef, type RefObject } from "react";
+import { useRef, type RefObject } from "react";
 import type { ScrollView, View } from "react-native";
 import type { PanGestureHandlerEventPayload } from "react-native-gesture-handler";
 
@@ -43,27 +43,23 @@ export function useGridScroll({
 }: GridScrollOptions): GridScroll {
   const offsetRef = useRef<ScrollOffset>({ x: 0, y: 0 });
 
-  return useMemo(
-    () => ({
-      getOffset: () => offsetRef.current,
+  return {
+    getOffset: () => offsetRef.current,
 
-      recordOffset(offset) {
-        offsetRef.current = { ...offsetRef.current, ...offset };
-      },
+    recordOffset(offset) {
+      offsetRef.current = { ...offsetRef.current, ...offset };
+    },
 
-      scrollTowardPointer({ absoluteX, absoluteY, translationX, translationY }) {
-        viewportRef.current?.measure((_x, _y, width, height, left, top) => {
-          const { x, y } = offsetRef.current;
-          const stepX = getScrollStep(absoluteX, translationX, left + GUTTER_WIDTH, left + width);
-          const stepY = getScrollStep(absoluteY, translationY, top, top + height);
-          const maxX = Math.max(0, GUTTER_WIDTH + contentWidth - width);
-          const maxY = Math.max(y, 24 * HOUR_HEIGHT - height);
-          if (stepX)
-            columnsRef.current?.scrollTo({ x: clamp(x + stepX, 0, maxX), animated: false });
-          if (stepY) hoursRef.current?.scrollTo({ y: clamp(y + stepY, 0, maxY), animated: false });
-        });
-      },
-    }),
-    [viewportRef, hoursRef, columnsRef, contentWidth],
-  );
+    scrollTowardPointer({ absoluteX, absoluteY, translationX, translationY }) {
+      viewportRef.current?.measure((_x, _y, width, height, left, top) => {
+        const { x, y } = offsetRef.current;
+        const stepX = getScrollStep(absoluteX, translationX, left + GUTTER_WIDTH, left + width);
+        const stepY = getScrollStep(absoluteY, translationY, top, top + height);
+        const maxX = Math.max(0, GUTTER_WIDTH + contentWidth - width);
+        const maxY = Math.max(y, 24 * HOUR_HEIGHT - height);
+        if (stepX) columnsRef.current?.scrollTo({ x: clamp(x + stepX, 0, maxX), animated: false });
+        if (stepY) hoursRef.current?.scrollTo({ y: clamp(y + stepY, 0, maxY), animated: false });
+      });
+    },
+  };
 }

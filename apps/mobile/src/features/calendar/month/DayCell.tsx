@@ -3,9 +3,8 @@ import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
-import { memoize } from "es-toolkit";
 import type { ReactNode } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { listTreatments } from "@/features/appointments/useAppointmentSummary";
@@ -25,12 +24,6 @@ function listDotColors(cache: RecordCache, appointments: readonly AppointmentRea
   }
   return [...colors].slice(0, MAX_DOT_COUNT);
 }
-
-/** A month has up to 93 dots, and react-native-web compiles an inline style on every render. */
-const getDotStyle = memoize(
-  (backgroundColor: string) =>
-    StyleSheet.create({ dot: { width: 5, height: 5, borderRadius: 3, backgroundColor } }).dot,
-);
 
 interface DayCellProps {
   date: string;
@@ -68,7 +61,11 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
       </Text>
       <View className="absolute bottom-1 flex-row gap-[3px]">
         {dotColors.map((color) => (
-          <View key={color} style={getDotStyle(color)} />
+          <View
+            key={color}
+            className="h-[5px] w-[5px] rounded-badge"
+            style={{ backgroundColor: color }}
+          />
         ))}
       </View>
     </Pressable>

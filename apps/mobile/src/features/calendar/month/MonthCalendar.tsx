@@ -7,7 +7,6 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
-import useLatestCallback from "use-latest-callback";
 
 import { useCardEdge } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
@@ -84,8 +83,11 @@ export function MonthCalendar({
   onSelectDate: (date: string) => void;
 }): ReactNode {
   const monthStart = getMonthStart(date);
-  // With a new identity, the library would render every day again.
-  const selectDay = useLatestCallback(({ dateString }: DateData) => onSelectDate(dateString));
+
+  function selectDay({ dateString }: DateData): void {
+    onSelectDate(dateString);
+  }
+
   return (
     <View className="rounded-card bg-surface p-1.5" style={useCardEdge()}>
       <Calendar

@@ -4,7 +4,6 @@ import { t } from "@faunaday/shared/i18n/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactNode } from "react";
 
-import { useDeferredItems } from "@/components/layout/DeferredChildren";
 import { RecordList } from "@/components/layout/RecordList";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
@@ -17,9 +16,6 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 import { MonthCalendar } from "./MonthCalendar";
-
-/** The number of cards that fit under the month grid on a phone. */
-const INITIAL_CARD_COUNT = 3;
 
 interface MonthViewProps {
   date: string;
@@ -63,7 +59,7 @@ export function MonthView({
 
   return (
     <RecordList
-      records={useDeferredItems(appointments, INITIAL_CARD_COUNT)}
+      records={appointments}
       header={header}
       emptyState={emptyState}
       renderRecord={(appointment) => (
