@@ -64,10 +64,11 @@ test("Home lists all of 60 arrivals", async ({ page, owner }) => {
   await openApp(page, owner);
   const guestNames = page.getByText(/^Guest \d+$/);
   const seenNames = new Set();
+  await guestNames.first().hover();
 
   await expect(async () => {
-    await guestNames.last().scrollIntoViewIfNeeded();
     for (const name of await guestNames.allTextContents()) seenNames.add(name);
+    await page.mouse.wheel(0, 400);
     expect(seenNames.size).toBe(60);
   }).toPass({ intervals: [0] });
 });

@@ -14,6 +14,8 @@ export function useSelectionFromCache<Selection>(
   cache: RecordCache,
   selector: (cache: RecordCache) => Selection,
 ): Selection {
+  // selector may read another store that the caller subscribes to, so it runs on every render.
+  "use no memo";
   return useSyncExternalStoreWithSelector(
     useFocusedSubscription(cache.subscribe),
     cache.getRevision,

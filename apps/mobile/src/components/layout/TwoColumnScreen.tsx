@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import { ScrollView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentWidth, spacing } from "@/theme/tokens";
@@ -7,7 +7,6 @@ import { contentWidth, spacing } from "@/theme/tokens";
 import { Screen, SCREEN_CONTENT_STYLE } from "./Screen";
 import { useIsInDetailPane } from "./SplitView";
 import { useBreakpoints } from "./useBreakpoints";
-import { WindowingScrollView } from "./WindowedContent";
 
 const SIDE_BY_SIDE_STYLE: ViewStyle = {
   flexDirection: "row",
@@ -16,9 +15,10 @@ const SIDE_BY_SIDE_STYLE: ViewStyle = {
   maxWidth: 2 * contentWidth.form,
 };
 
-/** A browser skips the column while it is far below the viewport. The padding keeps shadows unclipped. */
-const SKIPPABLE_CLASS_NAME =
-  "web:-mx-5 web:-my-3 web:px-5 web:py-3 web:[contain-intrinsic-height:auto_800px] web:[content-visibility:auto]";
+export function useHasColumns(): boolean {
+  const isInDetailPane = useIsInDetailPane();
+  return useBreakpoints().hasDetailPane && !isInDetailPane;
+}
 
 interface TwoColumnScreenProps extends PropsWithChildren {
   header: ReactNode;
@@ -33,25 +33,20 @@ export function TwoColumnScreen({
   ...screenProps
 }: TwoColumnScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const isInDetailPane = useIsInDetailPane();
-  const isSideBySide = useBreakpoints().hasDetailPane && !isInDetailPane;
+  const isSideBySide = useHasColumns();
   const columnClassName = isSideBySide ? "flex-1 gap-cardGap" : "gap-cardGap";
 
   return (
     <Screen {...screenProps} isScrollable={false}>
-      <WindowingScrollView
+      <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: screenProps.footer ? 0 : insets.bottom }}
       >
         <View style={[SCREEN_CONTENT_STYLE, isSideBySide && SIDE_BY_SIDE_STYLE]}>
           <View className={columnClassName}>{firstColumn}</View>
-          <View
-            className={`web:empty:hidden ${columnClassName} ${isSideBySide ? "" : SKIPPABLE_CLASS_NAME}`}
-          >
-            {children}
-          </View>
+          <View className={`web:empty:hidden ${columnClassName}`}>{children}</View>
         </View>
-      </WindowingScrollView>
+      </ScrollView>
     </Screen>
   );
 }

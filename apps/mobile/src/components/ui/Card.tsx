@@ -34,8 +34,6 @@ export function Divider({ className = "" }: { className?: string }): ReactNode {
   return <View className={`h-px bg-border ${className}`} />;
 }
 
-export const ROW_DIVIDER = <Divider className="mx-cardPadding" />;
-
 /** A card of ListItem rows, with a divider between them. */
 export function ListCard({ children }: PropsWithChildren): ReactNode {
   return (
@@ -44,7 +42,7 @@ export function ListCard({ children }: PropsWithChildren): ReactNode {
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && ROW_DIVIDER}
+            {index > 0 && <Divider className="mx-cardPadding" />}
             {row}
           </Fragment>
         ))}

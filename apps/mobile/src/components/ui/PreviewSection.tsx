@@ -1,18 +1,27 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { Fragment, type ReactNode } from "react";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { Fragment, useState, type ReactNode } from "react";
 
 import { ListCard } from "./Card";
+import { Icon } from "./Icon";
+import { ListItem } from "./ListItem";
 import { Section } from "./Section";
 import type { TextButtonProps } from "./TextButton";
+
+const DEFAULT_ROW_COUNT = 4;
+const PAGE_SIZE = 20;
 
 interface PreviewSectionProps<Row> {
   title: string;
   rows: readonly Row[];
   /** Whether rows is only the start of the list, whose length is then not shown. */
   hasMoreRows?: boolean;
-  maxRowCount: number;
+  maxRowCount?: number;
   renderRow: (row: Row) => ReactNode;
-  onSeeAll: () => void;
+  /** Opens the whole list. Without it, the section expands by PAGE_SIZE rows at a time. */
+  onSeeAll?: () => void;
+  /** Shown in the header unless "See all" is. */
+  action?: TextButtonProps;
 }
 
 /** The action of a section that shows only some of its count rows. */
@@ -25,30 +34,42 @@ export function createSeeAllAction(
   return { label, accessibilityLabel: `${title}: ${label}`, onPress };
 }
 
-/** The first rows of a list, with a link to the rest. Renders nothing without rows. */
+/** The first rows of a list, with a control for the rest. Renders nothing without rows. */
 export function PreviewSection<Row extends { id: string }>({
   title,
   rows,
   hasMoreRows,
-  maxRowCount,
+  maxRowCount = DEFAULT_ROW_COUNT,
   renderRow,
   onSeeAll,
+  action,
 }: PreviewSectionProps<Row>): ReactNode {
+  const [extraRowCount, setExtraRowCount] = useState(0);
   if (rows.length === 0) return null;
-  const isTruncated = rows.length > maxRowCount;
+
+  const visibleRows = rows.slice(0, maxRowCount + extraRowCount);
+  const hiddenRowCount = rows.length - visibleRows.length;
   return (
     <Section
       title={title}
       action={
-        isTruncated
+        hiddenRowCount > 0 && onSeeAll
           ? createSeeAllAction(title, hasMoreRows ? undefined : rows.length, onSeeAll)
-          : undefined
+          : action
       }
     >
       <ListCard>
-        {rows.slice(0, maxRowCount).map((row) => (
+        {visibleRows.map((row) => (
           <Fragment key={row.id}>{renderRow(row)}</Fragment>
         ))}
+        {hiddenRowCount > 0 && !onSeeAll && (
+          <ListItem
+            title={t("common.showMore", { count: Math.min(PAGE_SIZE, hiddenRowCount) })}
+            titleColor="accentText"
+            trailing={<Icon icon={ChevronDown} color="accentText" size={18} />}
+            onPress={() => setExtraRowCount(extraRowCount + PAGE_SIZE)}
+          />
+        )}
       </ListCard>
     </Section>
   );

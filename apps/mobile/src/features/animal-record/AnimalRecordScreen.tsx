@@ -2,10 +2,9 @@ import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
-import { DeferredChildren } from "@/components/layout/DeferredChildren";
+import { ColumnListScreen } from "@/components/layout/ColumnListScreen";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { DeletedRecordNotice } from "@/features/animals/DeletedRecordNotice";
 import { AnimalStaysSection } from "@/features/boarding/AnimalStaysSection";
@@ -31,51 +30,42 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
   const bookingAction = useBookingAction();
   const isEditable = !animal.deletedAt;
 
-  const firstColumn = (
-    <>
-      <DeletedRecordNotice record={animal} />
-      <AnimalIdentityCard animal={animal} />
-      {isEditable && !animal.deceasedOn && (
-        <ShortcutRow>
-          {isBookable(animal) && (
-            <Shortcut
-              icon={bookingAction.icon}
-              label={bookingAction.shortLabel}
-              isPrimary
-              onPress={() => bookingAction.openEditor(animal.id)}
-            />
-          )}
-          <AnimalMediaShortcuts animal={animal} />
-        </ShortcutRow>
-      )}
-      <DeferredChildren initialCount={1}>
-        <NotesCard record={animal} />
-        {access.boarding && <AnimalStaysSection animal={animal} />}
-        {access.clinical && <AnimalPlansSection animal={animal} />}
-        <AnimalUpcomingSection animalId={animal.id} />
-        <AnimalHistorySection animal={animal} />
-      </DeferredChildren>
-    </>
+  const header = (
+    <ScreenHeader title={animal.name}>
+      {isEditable && <AnimalHeaderActions animal={animal} />}
+    </ScreenHeader>
   );
+  const firstColumn = [
+    <DeletedRecordNotice key="deleted" record={animal} />,
+    <AnimalIdentityCard key="identity" animal={animal} />,
+    isEditable && !animal.deceasedOn && (
+      <ShortcutRow key="shortcuts">
+        {isBookable(animal) && (
+          <Shortcut
+            icon={bookingAction.icon}
+            label={bookingAction.shortLabel}
+            isPrimary
+            onPress={() => bookingAction.openEditor(animal.id)}
+          />
+        )}
+        <AnimalMediaShortcuts animal={animal} />
+      </ShortcutRow>
+    ),
+    <NotesCard key="notes" record={animal} />,
+    access.boarding && <AnimalStaysSection key="stays" animal={animal} />,
+    access.clinical && <AnimalPlansSection key="plans" animal={animal} />,
+    <AnimalUpcomingSection key="upcoming" animalId={animal.id} />,
+    <AnimalHistorySection key="history" animal={animal} />,
+  ];
+  const secondColumn = [
+    access.clinical && <AnimalReportsSection key="reports" animal={animal} />,
+    access.breeding && <AnimalBreedingSection key="breeding" animal={animal} />,
+    <AnimalMediaSection key="media" animal={animal} />,
+    <AnimalHealthSection key="health" animal={animal} />,
+    <AnimalWeightSection key="weight" animal={animal} />,
+  ];
 
-  return (
-    <TwoColumnScreen
-      header={
-        <ScreenHeader title={animal.name}>
-          {isEditable && <AnimalHeaderActions animal={animal} />}
-        </ScreenHeader>
-      }
-      firstColumn={firstColumn}
-    >
-      <DeferredChildren initialCount={0}>
-        {access.clinical && <AnimalReportsSection animal={animal} />}
-        {access.breeding && <AnimalBreedingSection animal={animal} />}
-        <AnimalMediaSection animal={animal} />
-        <AnimalHealthSection animal={animal} />
-        <AnimalWeightSection animal={animal} />
-      </DeferredChildren>
-    </TwoColumnScreen>
-  );
+  return <ColumnListScreen header={header} columns={[firstColumn, secondColumn]} />;
 }
 
 export function AnimalRecordScreen({ animalId }: { animalId: string }): ReactNode {

@@ -6,10 +6,10 @@ import type { ReactNode } from "react";
 
 import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
+import { PreviewSection } from "@/components/ui/PreviewSection";
 import { Section } from "@/components/ui/Section";
 import { useCacheSelector } from "@/stores/records";
 
-import { ExpandableList } from "./ExpandableList";
 import { PlanListItem } from "./plans/PlanListItem";
 
 export function AnimalPlansSection({ animal }: { animal: AnimalRead }): ReactNode {
@@ -22,12 +22,12 @@ export function AnimalPlansSection({ animal }: { animal: AnimalRead }): ReactNod
 
   if (plans.length > 0) {
     return (
-      <Section
+      <PreviewSection
         title={t("treatmentPlans.sectionTitle")}
         action={canAdd ? { label: t("treatmentPlans.new"), onPress: openNewPlan } : undefined}
-      >
-        <ExpandableList records={plans} renderRecord={(plan) => <PlanListItem plan={plan} />} />
-      </Section>
+        rows={plans}
+        renderRow={(plan) => <PlanListItem plan={plan} />}
+      />
     );
   }
   return (

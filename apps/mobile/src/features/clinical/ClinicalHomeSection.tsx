@@ -20,12 +20,11 @@ import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { ListItem } from "@/components/ui/ListItem";
-import { Section } from "@/components/ui/Section";
+import { PreviewSection } from "@/components/ui/PreviewSection";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
-import { ExpandableList } from "./ExpandableList";
 import { openSessionScheduler } from "./plans/navigation";
 import { useDraftSelector } from "./reports/useDraftSelector";
 
@@ -90,22 +89,16 @@ export function ClinicalHomeSection(): ReactNode {
 
   return (
     <>
-      {reports.length > 0 && (
-        <Section title={t("visitReports.unsignedDrafts")}>
-          <ExpandableList
-            records={reports}
-            renderRecord={({ id }) => <UnfinishedReportItem reportId={id} />}
-          />
-        </Section>
-      )}
-      {plans.length > 0 && (
-        <Section title={t("treatmentPlans.withoutNextSession")}>
-          <ExpandableList
-            records={plans}
-            renderRecord={(plan) => <UnscheduledPlanItem plan={plan} />}
-          />
-        </Section>
-      )}
+      <PreviewSection
+        title={t("visitReports.unsignedDrafts")}
+        rows={reports}
+        renderRow={({ id }) => <UnfinishedReportItem reportId={id} />}
+      />
+      <PreviewSection
+        title={t("treatmentPlans.withoutNextSession")}
+        rows={plans}
+        renderRow={(plan) => <UnscheduledPlanItem plan={plan} />}
+      />
     </>
   );
 }

@@ -32,6 +32,7 @@ export const common = {
   search: "Search",
   seeAll: "See all",
   seeAllCount: "See all {{count}}",
+  showMore: "Show {{count}} more",
   share: "Share",
   showPassword: "Show password",
   undo: "Undo",

@@ -20,7 +20,6 @@ export const visitReports = {
   saveDraft: "Save draft",
   draftSaved: "Draft saved",
   unsignedDrafts: "Reports to finish",
-  showMore: "Show {{count}} more",
   actionFor: "{{action}} for {{name}}",
   fields: { reason: "Reason", findings: "Findings", diagnosis: "Diagnosis", therapy: "Therapy" },
   placeholders: {

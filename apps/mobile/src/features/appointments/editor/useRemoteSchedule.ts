@@ -37,6 +37,8 @@ export function useRemoteSchedule(
   savedRecord: AppointmentRead | undefined,
   timezone: string,
 ): RemoteSchedule {
+  // react-hook-form mutates touchedFields in place, so its identity does not signal a change.
+  "use no memo";
   const currentRecord = useRecord("appointments", savedRecord?.id);
   const { touchedFields } = useFormState({ control });
   const input = useWatch({ control, compute: (values) => pick(values, SCHEDULE_INPUT_NAMES) });

@@ -83,6 +83,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
     timezone,
   });
   const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const animalsError = errors.animalIds?.message;
   const savedAnimal = useRecord("animals", savedStay?.animalId);
   const nowMs = useNowMs();
   const currentPlans = useCacheSelector((cache) =>
@@ -136,11 +137,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
         </ListCard>
       )}
       {!savedStay && (
-        <GuestPicker
-          animalIds={schedule.animalIds}
-          error={errors.animalIds?.message}
-          onChange={selectGuests}
-        />
+        <GuestPicker animalIds={schedule.animalIds} error={animalsError} onChange={selectGuests} />
       )}
       {isOpen ? (
         <StayDateFields schedule={schedule} isNewStay={!initialStay} onChange={changeValues} />

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 
 import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
+import { PreviewSection } from "@/components/ui/PreviewSection";
 import { Section } from "@/components/ui/Section";
 import { useRecord } from "@/stores/records";
 
 import { openNewReport, type NewReportParameters } from "./navigation";
 import { ReportListItem } from "./ReportListItem";
-import { ExpandableList } from "../ExpandableList";
 
 interface ReportsSectionProps {
   title: string;
@@ -24,12 +24,12 @@ export function ReportsSection({ title, reports, parameters }: ReportsSectionPro
 
   if (reports.length > 0) {
     return (
-      <Section title={title} action={canAdd ? addAction : undefined}>
-        <ExpandableList
-          records={reports}
-          renderRecord={(report) => <ReportListItem report={report} />}
-        />
-      </Section>
+      <PreviewSection
+        title={title}
+        action={canAdd ? addAction : undefined}
+        rows={reports}
+        renderRow={(report) => <ReportListItem report={report} />}
+      />
     );
   }
   return (

@@ -11,22 +11,20 @@ import {
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 
-import { LongListCard } from "@/components/layout/LongListCard";
 import { AddListItem } from "@/components/ui/AddListItem";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
+import { createCardRows } from "@/components/ui/CardRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { Section } from "@/components/ui/Section";
+import { Section, SectionHeader } from "@/components/ui/Section";
+import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
 import { LitterListItem } from "./litters/LitterListItem";
 import { openNewLitter } from "./navigation";
-
-/** The rows that fit on a phone. */
-const VISIBLE_ROW_COUNT = 6;
 
 function WeighButton({ summary }: { summary: LitterSummary }): ReactNode {
   const today = useToday();
@@ -66,26 +64,21 @@ function renderLitterRow(summary: LitterSummary): ReactNode {
   );
 }
 
-export function BreedingHomeSection(): ReactNode {
+/** Items for Home's ColumnListScreen. Empty without access to breeding. */
+export function useBreedingHomeItems(): ReactElement[] {
   const today = useToday();
   const litters = useCacheSelector((cache) => listActiveLitters(cache, today));
+  if (!useAccess().breeding) return [];
 
-  return (
-    <Section
-      title={t("breeding.litters")}
-      action={{
-        label: t("common.seeAll"),
-        accessibilityLabel: t("breeding.allLitters"),
-        onPress: () => router.push("/breeding"),
-      }}
-    >
-      {litters.length > 0 ? (
-        <LongListCard
-          rows={litters}
-          renderRow={renderLitterRow}
-          initialRowCount={VISIBLE_ROW_COUNT}
-        />
-      ) : (
+  const title = t("breeding.litters");
+  const action = {
+    label: t("common.seeAll"),
+    accessibilityLabel: t("breeding.allLitters"),
+    onPress: () => router.push("/breeding"),
+  };
+  if (litters.length === 0) {
+    return [
+      <Section key="litters" title={title} action={action}>
         <ListCard>
           <AddListItem
             title={t("breeding.litter.add")}
@@ -94,7 +87,11 @@ export function BreedingHomeSection(): ReactNode {
             onPress={openNewLitter}
           />
         </ListCard>
-      )}
-    </Section>
-  );
+      </Section>,
+    ];
+  }
+  return [
+    <SectionHeader key="litters" title={title} action={action} />,
+    ...createCardRows("litters", litters, renderLitterRow),
+  ];
 }

@@ -10,12 +10,9 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
-import { LongListCard } from "@/components/layout/LongListCard";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { ListItem } from "@/components/ui/ListItem";
-import { Text } from "@/components/ui/Text";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useRecord } from "@/stores/records";
@@ -26,11 +23,11 @@ import { StayKindBadge, StayStatusBadge } from "./StayBadges";
 import { useGuestName } from "./stayHooks";
 import { useStayTransition } from "./useStayTransition";
 
-type Direction = "in" | "out";
+export type MovementDirection = "in" | "out";
 
 interface MovementProps {
   stay: StayRead;
-  direction: Direction;
+  direction: MovementDirection;
 }
 
 /** The recorded time, or the button that records it. */
@@ -58,7 +55,7 @@ function MovementAction({ stay, direction }: MovementProps): ReactNode {
   );
 }
 
-function MovementRow({ stay, direction }: MovementProps): ReactNode {
+export function MovementRow({ stay, direction }: MovementProps): ReactNode {
   const { timezone } = useActiveLocation();
   const today = useToday();
   const animal = useRecord("animals", stay.animalId);
@@ -91,29 +88,4 @@ function MovementRow({ stay, direction }: MovementProps): ReactNode {
       </BadgeRow>
     </ListItem>
   );
-}
-
-export function MovementList({
-  stays,
-  direction,
-  initialRowCount,
-}: {
-  stays: readonly StayRead[];
-  direction: Direction;
-  /** The other rows render after the first frame. */
-  initialRowCount: number;
-}): ReactNode {
-  const renderRow = (stay: StayRead): ReactNode => (
-    <MovementRow stay={stay} direction={direction} />
-  );
-  if (stays.length === 0) {
-    return (
-      <Card>
-        <Text color="textMuted">
-          {t(direction === "in" ? "boarding.home.noArrivals" : "boarding.home.noDepartures")}
-        </Text>
-      </Card>
-    );
-  }
-  return <LongListCard rows={stays} renderRow={renderRow} initialRowCount={initialRowCount} />;
 }

@@ -1,7 +1,6 @@
 import {
   isOverCapacity,
   listBoxOccupancy,
-  listLocationBoxes,
   type BoxOccupancy,
 } from "@faunaday/shared/domains/boarding/selectors/boxes";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -17,7 +16,6 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Notice } from "@/components/ui/Notice";
-import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 import { useNowMs, useToday } from "@/stores/clock";
@@ -25,25 +23,21 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 import type { Tone } from "@/theme/tones";
 
-import { MovementList } from "./MovementList";
-import { NoBoxesCard } from "./NoBoxes";
 import { useTodayMovements } from "./stayHooks";
 
-/** The rows that fit under the figures on a phone. */
-const VISIBLE_ROW_COUNT = 4;
-/** Three figures share a row. */
-const MAX_FIGURE_FONT_SCALE = 1.15;
+/** Three statistics share a row. */
+const MAX_STATISTIC_FONT_SCALE = 1.15;
 
-interface HomeFigureProps {
+interface StatisticCardProps {
   icon: LucideIcon;
   tone: Tone;
-  figure: string | number;
+  value: string | number;
   label: string;
 }
 
-function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
+function StatisticCard({ icon, tone, value, label }: StatisticCardProps): ReactNode {
   return (
-    <View accessible role="group" aria-label={`${label}: ${figure}`} className="grow basis-[30%]">
+    <View accessible role="group" aria-label={`${label}: ${value}`} className="grow basis-[30%]">
       <Card>
         <IconBadge icon={icon} tone={tone} size={36} />
         <View className="-mt-1.5">
@@ -51,15 +45,15 @@ function HomeFigure({ icon, tone, figure, label }: HomeFigureProps): ReactNode {
             variant="metric"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_STATISTIC_FONT_SCALE}
           >
-            {figure}
+            {value}
           </Text>
           <Text
             variant="meta"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_STATISTIC_FONT_SCALE}
           >
             {label}
           </Text>
@@ -92,7 +86,8 @@ function OverCapacityNotice({
   );
 }
 
-export function BoardingHomeSection(): ReactNode {
+/** Today's counts, and a notice for each box that is over capacity. */
+export function BoardingOverview(): ReactNode {
   const location = useActiveLocation();
   const today = useToday();
   const nowMs = useNowMs();
@@ -104,55 +99,32 @@ export function BoardingHomeSection(): ReactNode {
     };
   });
   const { arrivals, departures, overnightCount } = useTodayMovements();
-  if (totalCapacity === 0) return <NoBoxesCard />;
 
   return (
     <>
       <View className="flex-row flex-wrap gap-2.5">
-        <HomeFigure
+        <StatisticCard
           icon={LogIn}
           tone="success"
-          figure={arrivals.length}
+          value={arrivals.length}
           label={t("boarding.home.arrivals")}
         />
-        <HomeFigure
+        <StatisticCard
           icon={LogOut}
           tone="accent"
-          figure={departures.length}
+          value={departures.length}
           label={t("boarding.home.departures")}
         />
-        <HomeFigure
+        <StatisticCard
           icon={Moon}
           tone="boarding"
-          figure={`${overnightCount}/${totalCapacity}`}
+          value={`${overnightCount}/${totalCapacity}`}
           label={t("boarding.home.tonight")}
         />
       </View>
       {overCapacityBoxes.map((occupancy) => (
         <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
       ))}
-      <Section title={t("boarding.home.arrivals")}>
-        <MovementList stays={arrivals} direction="in" initialRowCount={VISIBLE_ROW_COUNT} />
-      </Section>
     </>
-  );
-}
-
-/** Apart from BoardingHomeSection, so that a wide window can show it beside the arrivals. */
-export function DeparturesSection(): ReactNode {
-  const location = useActiveLocation();
-  const { arrivals, departures } = useTodayMovements();
-  const hasBoxes = useCacheSelector((cache) =>
-    listLocationBoxes(cache, location.id).some((box) => box.active),
-  );
-  if (!hasBoxes && departures.length === 0) return null;
-  return (
-    <Section title={t("boarding.home.departures")}>
-      <MovementList
-        stays={departures}
-        direction="out"
-        initialRowCount={Math.max(1, VISIBLE_ROW_COUNT - arrivals.length)}
-      />
-    </Section>
   );
 }

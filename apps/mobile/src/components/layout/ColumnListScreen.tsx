@@ -1,0 +1,81 @@
+import { FlashList } from "@shopify/flash-list";
+import { compact } from "es-toolkit";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { contentWidth, spacing } from "@/theme/tokens";
+
+import { Screen } from "./Screen";
+import { useHasColumns } from "./TwoColumnScreen";
+import { CardRow } from "../ui/CardRow";
+
+/** An item can be a whole section, which is several times as tall as FlashList's default distance. */
+const DRAW_DISTANCE = 1200;
+
+function getItemKey({ key }: ReactElement): string {
+  if (key === null) throw new Error("Every element in columns requires a key");
+  return key;
+}
+
+/** FlashList recycles a cell within one type, so a section with its own type keeps its state. */
+function getItemType(item: ReactElement): string {
+  return item.type === CardRow ? "cardRow" : getItemKey(item);
+}
+
+function renderItem({ item }: { item: ReactElement }): ReactElement {
+  if (item.type === CardRow) return item;
+  return (
+    <View className="gap-cardGap">
+      {item}
+      {/* Adds a gap after a section, and none after one that renders nothing. */}
+      <View />
+    </View>
+  );
+}
+
+interface ColumnListScreenProps {
+  header: ReactNode;
+  /** Keyed elements: a section of bounded length is one, and createCardRows makes one per record. */
+  columns: readonly (readonly (ReactElement | false)[])[];
+}
+
+/** Virtualised columns, side by side on a wide window and concatenated on a narrow one. */
+export function ColumnListScreen({ header, columns }: ColumnListScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const filledColumns = columns.map(compact).filter((items) => items.length > 0);
+  const lists = useHasColumns() ? filledColumns : [filledColumns.flat()];
+  const listPadding = spacing.screenHorizontal / (lists.length > 1 ? 2 : 1);
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <View
+        className="w-full flex-1 flex-row self-center"
+        style={{
+          maxWidth: Math.max(contentWidth.page, lists.length * contentWidth.form),
+          paddingHorizontal: spacing.screenHorizontal - listPadding,
+        }}
+      >
+        {lists.map((items, columnIndex) => (
+          <View key={columnIndex} className="flex-1">
+            <FlashList
+              data={items}
+              keyExtractor={getItemKey}
+              getItemType={getItemType}
+              renderItem={renderItem}
+              drawDistance={DRAW_DISTANCE}
+              contentContainerStyle={{
+                paddingHorizontal: listPadding,
+                paddingTop: spacing.screenTop,
+                paddingBottom: insets.bottom + spacing.cardGap,
+              }}
+              keyboardShouldPersistTaps="handled"
+              // It would scroll a section that appears at the top out of view.
+              maintainVisibleContentPosition={{ disabled: true }}
+            />
+          </View>
+        ))}
+      </View>
+    </Screen>
+  );
+}
