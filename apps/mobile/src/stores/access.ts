@@ -8,7 +8,7 @@ export type AccessRequirement = Permission | "clinical" | "manager" | "owner";
 
 export type Access = Record<AccessRequirement, boolean>;
 
-/** What the member may use. This only hides controls; the server enforces the same rules. */
+/** The member's permissions. They only hide controls; the server enforces the same rules. */
 export function useAccess(): Access {
   const { organisation, membership } = useActiveOrganisation();
   const permissions = new Set(getEffectivePermissions(membership, organisation.modules));

@@ -10,7 +10,7 @@ export interface RecordEditor<C extends CollectionName> {
   recordId: string;
   /** The record as it was when the form opened. Undefined when saving has to create it. */
   savedRecord?: RecordOf<C>;
-  /** What the form starts with: savedRecord, plus any input that the server rejected. */
+  /** The form's initial values: savedRecord, plus any input that the server rejected. */
   initialRecord?: RecordOf<C>;
   isNotFound: boolean;
   /** Queues mutation, in place of the record's rejected change if there is one, then the others. */

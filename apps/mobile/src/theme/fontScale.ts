@@ -5,7 +5,7 @@ import { useRuntime } from "@/stores/runtime";
 export const MAX_FONT_SCALE = 2;
 /** For buttons, which share a row and would otherwise break inside a word. */
 export const MAX_BUTTON_FONT_SCALE = 1.5;
-/** For pinned headers, which must leave room for the content. */
+/** For pinned headers, whose height reduces the content area. */
 export const MAX_HEADER_FONT_SCALE = 1.3;
 
 /** The user's text size setting. */

@@ -11,10 +11,10 @@ import { goBack } from "../layout/navigation";
 import { IconButton } from "../ui/IconButton";
 
 interface DeletionProps {
-  /** The question, and its consequences. */
+  /** The options of the confirmation dialog. */
   title: string;
   message: string;
-  /** Its input is dropped, so that leaving does not ask about unsaved changes. */
+  /** Reset on deletion, so that closing shows no discard confirmation. */
   form: { reset: () => void };
 }
 

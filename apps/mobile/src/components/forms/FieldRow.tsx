@@ -8,7 +8,7 @@ interface FieldRowProps extends PropsWithChildren {
   minFieldWidth?: number;
 }
 
-/** Fields of equal width, side by side. They stack when large text leaves too little room. */
+/** Fields of equal width in a row. They wrap at a large font scale. */
 export function FieldRow({ minFieldWidth = 130, children }: FieldRowProps): ReactNode {
   const flexBasis = minFieldWidth * useFontScale();
   return (

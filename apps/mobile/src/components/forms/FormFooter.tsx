@@ -14,13 +14,13 @@ export interface FormFooterProps {
   submission: FormSubmission;
   submitLabel?: string;
   isDestructive?: boolean;
-  /** Disables the submit button, and says why. */
+  /** Disables the submit button, and is shown as the reason. */
   disabledReason?: string;
   /** Shown beside the submit button. */
   summary?: ReactNode;
 }
 
-/** The submit button, under whatever keeps the form from saving. It stays above the keyboard. */
+/** The submit button, under any validation or submission error. It stays above the keyboard. */
 export function FormFooter({
   submission: { submitForm, isSubmitting, hasInvalidFields, errorMessage },
   submitLabel = t("common.save"),

@@ -28,7 +28,7 @@ interface FormScreenProps<Input extends FieldValues, Output>
   headerAction?: ReactNode;
 }
 
-/** A full-screen form: keyboard handling, drafts, failures, and a question before discarding. */
+/** A full-screen form with keyboard handling, drafts, errors and a discard confirmation. */
 export function FormScreen<Input extends FieldValues, Output>({
   title,
   subtitle,

@@ -4,7 +4,7 @@ import { useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { Button } from "../ui/Button";
 
-/** Keeps rarely used fields behind one button, unless hasValues says that they are in use. */
+/** Collapses rarely used fields behind a button, unless hasValues is true. */
 export function OptionalFields({
   hasValues,
   children,

@@ -9,7 +9,7 @@ interface PickerValueDisplayProps {
   icon: LucideIcon;
   text: string;
   isPlaceholder?: boolean;
-  /** Leaves room for a button that is drawn over its end. */
+  /** Adds end padding for an overlaid button. */
   hasAction?: boolean;
 }
 

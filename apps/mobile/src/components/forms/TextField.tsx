@@ -17,7 +17,7 @@ import type { ControlledFieldProps } from "./useSchemaForm";
 import { IconButton } from "../ui/IconButton";
 import { TextInput, type TextInputProps } from "../ui/TextInput";
 
-const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
+const NO_AUTOCORRECT_PROPS = { autoCapitalize: "none", autoCorrect: false } as const;
 
 const INPUT_KINDS = {
   text: {},
@@ -28,12 +28,12 @@ const INPUT_KINDS = {
     submitBehavior: "newline",
     onSubmitEditing: undefined,
   },
-  email: { ...VERBATIM, icon: Mail, inputMode: "email" },
+  email: { ...NO_AUTOCORRECT_PROPS, icon: Mail, inputMode: "email" },
   phone: { icon: Phone, inputMode: "tel" },
   decimal: { inputMode: "decimal" },
   integer: { inputMode: "numeric" },
   code: { autoCapitalize: "characters", autoCorrect: false },
-  password: { ...VERBATIM, icon: Lock },
+  password: { ...NO_AUTOCORRECT_PROPS, icon: Lock },
 } satisfies Record<string, Partial<TextInputProps>>;
 
 export interface TextFieldProps<Input extends FieldValues>

@@ -13,7 +13,7 @@ export interface FormSubmission {
   /** True once a submission has run for SPINNER_DELAY_MS. */
   isSubmitting: boolean;
   hasInvalidFields: boolean;
-  /** A failure that belongs to no single field. */
+  /** An error that is not specific to a field. */
   errorMessage?: string;
 }
 

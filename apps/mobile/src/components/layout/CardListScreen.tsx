@@ -18,7 +18,7 @@ interface CardListScreenProps<Row> {
   getGroupTitle?: (row: Row) => string;
   emptyState: ReactNode;
   paging?: Paging;
-  /** Scrolls away with the rows. */
+  /** Rendered above the rows, inside the scroll view. */
   listHeader?: ReactNode;
   floatingButton?: ReactNode;
 }

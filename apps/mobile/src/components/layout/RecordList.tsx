@@ -30,9 +30,9 @@ interface RecordListProps<Row> {
   records: readonly Row[];
   renderRecord: (record: Row) => ReactElement;
   emptyState: ReactNode;
-  /** Scrolls away with the rows. */
+  /** Rendered above the rows, inside the scroll view. */
   header?: ReactNode;
-  /** The list returns to its top when this changes, as a search query does. */
+  /** The scroll offset resets to 0 when this value changes. */
   scrollResetKey?: string;
   /** For a caller that selects its records page by page. It passes at least rowLimit + 1 of them. */
   paging?: Paging;
@@ -78,7 +78,7 @@ export function RecordList<Row extends { id: string }>({
       contentContainerStyle={CONTENT_STYLE}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
-      // It would keep the old scroll position when a search changes the rows.
+      // When enabled, it keeps the scroll offset after a search replaces the rows.
       maintainVisibleContentPosition={{ disabled: true }}
     />
   );

@@ -17,7 +17,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
   title: string;
   /** Names the record that the screen belongs to. */
   subtitle?: string;
-  /** Forms close with a cross or Escape; other screens go back with an arrow. */
+  /** Shows a close icon and handles Escape, instead of showing a back arrow. */
   isForm?: boolean;
 }
 

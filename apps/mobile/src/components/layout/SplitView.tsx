@@ -10,7 +10,7 @@ export function useIsInDetailPane(): boolean {
   return use(ClosePaneContext) !== undefined;
 }
 
-/** Returns what closes the calling screen, whether it fills the window or a detail pane. */
+/** Returns the function that closes the calling screen, in the stack or in a detail pane. */
 export function useCloseScreen(): () => void {
   return use(ClosePaneContext) ?? goBack;
 }

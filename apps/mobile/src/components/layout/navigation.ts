@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-/** A screen that was opened by a link has nothing behind it, so it leaves for Home. */
+/** Falls back to Home when the stack is empty, as after a deep link. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");

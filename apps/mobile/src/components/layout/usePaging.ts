@@ -4,11 +4,11 @@ const INITIAL_ROW_LIMIT = 60;
 
 export interface Paging {
   rowLimit: number;
-  /** Doubles the limit, so that a scroll through thousands of rows takes few steps. */
+  /** Doubles rowLimit. */
   raiseRowLimit: () => void;
 }
 
-/** How many rows of a long list to load. The limit starts again when resetKey changes. */
+/** The row limit of a paginated list. It resets when resetKey changes. */
 export function usePaging(resetKey?: string): Paging {
   const [state, setState] = useState({ resetKey, rowLimit: INITIAL_ROW_LIMIT });
   const rowLimit = state.resetKey === resetKey ? state.rowLimit : INITIAL_ROW_LIMIT;

@@ -12,7 +12,7 @@ const LAYOUT_CLASS_NAMES = {
   content: "px-3.5",
   /** A third of the row, so that three or six chips line up. */
   third: "min-w-[31.4%] md:min-w-[32.1%] justify-center px-1.5",
-  /** A seventh of the row, with no room for a tick. */
+  /** A seventh of the row, without the check icon. */
   compact: "min-w-[13.6%] justify-center px-1",
 };
 

@@ -1,4 +1,4 @@
-/** What TextInput and SearchInput have in common. */
+/** Constants and parts that TextInput and SearchInput share. */
 import type { LucideIcon } from "lucide-react-native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";

@@ -6,11 +6,11 @@ import { Text } from "./Text";
 interface LabelledValueProps {
   label: string;
   value: string | null | undefined;
-  /** For sentences, where the default suits a short figure. */
+  /** Selects body text for a multi-line value. */
   isParagraph?: boolean;
 }
 
-/** Renders nothing without a value, so optional fields stay out of the way. */
+/** Renders nothing when value is empty. */
 export function LabelledValue({ label, value, isParagraph }: LabelledValueProps): ReactNode {
   if (!value) return null;
   return (

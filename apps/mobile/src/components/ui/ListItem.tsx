@@ -15,7 +15,7 @@ export interface ListItemProps extends PropsWithChildren {
   leading?: ReactNode;
   /** Decoration at the end of the row. A row that can be pressed defaults to a chevron. */
   trailing?: ReactNode;
-  /** A control of its own, drawn beside the row so that one button never contains another. */
+  /** Rendered as a sibling of the row, so that buttons are never nested. */
   action?: ReactNode;
   onPress?: () => void;
 }

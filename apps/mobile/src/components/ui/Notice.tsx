@@ -17,7 +17,7 @@ interface NoticeProps extends PropsWithChildren {
   message?: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** Beside the text, or under it when large text leaves no room. */
+  /** Rendered beside the text. It wraps at a large font scale. */
   trailing?: ReactNode;
 }
 

@@ -14,7 +14,7 @@ const PAGE_SIZE = 20;
 interface PreviewSectionProps<Row> {
   title: string;
   rows: readonly Row[];
-  /** Whether rows is only the start of the list, whose length is then not shown. */
+  /** True when rows is truncated. The total count is then omitted. */
   hasMoreRows?: boolean;
   maxRowCount?: number;
   renderRow: (row: Row) => ReactNode;

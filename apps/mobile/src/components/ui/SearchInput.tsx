@@ -11,7 +11,7 @@ import { useColors } from "@/theme/useColors";
 import { IconButton } from "./IconButton";
 import { INPUT_HEIGHT, INPUT_PADDING, InputAction, InputIcon } from "./InputParts";
 
-/** In larger text, a descriptive placeholder would be cut. */
+/** Above this font scale, the full placeholder would be truncated. */
 const MAX_PLACEHOLDER_FONT_SCALE = 1.2;
 
 /** Android draws the selection in exactly the given colour, so an opaque one would hide the text. */

@@ -46,7 +46,7 @@ export function Shortcut({ icon, label, onPress, isPrimary }: ShortcutProps): Re
   );
 }
 
-/** More than four shortcuts form rows of three, so that the fifth is not alone on its row. */
+/** A larger count wraps into rows of three. */
 export function ShortcutRow({ children }: PropsWithChildren): ReactNode {
   const shortcuts = Children.toArray(children);
   const rows =

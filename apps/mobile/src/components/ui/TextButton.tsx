@@ -12,7 +12,7 @@ export interface TextButtonProps {
   className?: string;
 }
 
-/** Looks like a link. Negative margins give it a 44-point target without taking up that space. */
+/** A link-styled button. Negative margins enlarge its touch target to 44 points. */
 export function TextButton({
   label,
   onPress,

@@ -7,7 +7,7 @@ import { View, type AccessibilityProps } from "react-native";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-// Seven columns leave no room for larger text.
+// Larger text would overflow the seven columns.
 const MAX_FONT_SCALE = 1.25;
 
 export interface WeekStripDay {
@@ -85,7 +85,7 @@ export function WeekStrip({
     <View role="radiogroup" aria-label={t("common.date")} className="flex-row gap-0.5">
       {days.map((day, index) => (
         <DayButton
-          // Keyed by position, so that a screen reader keeps its focus when the week changes.
+          // Keyed by index, so that a screen reader keeps its focus when the week changes.
           key={index}
           {...day}
           isSelected={day.date === selectedDate}

@@ -3,7 +3,7 @@ import { setStringAsync } from "expo-clipboard";
 
 import { reportOutcome } from "@/stores/feedback";
 
-/** Puts text on the clipboard, and says so. */
+/** Copies text to the clipboard and shows a snackbar. */
 export function copyText(text: string): void {
   void reportOutcome(setStringAsync(text), t("common.copied"));
 }

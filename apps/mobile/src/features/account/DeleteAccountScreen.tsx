@@ -48,7 +48,7 @@ function DeleteAccountForm({ effects }: { effects: readonly DeletionEffect[] }):
 
   async function submitDeletion(values: AccountDeletion): Promise<false | void> {
     if (!(await confirmAccountDeletion(effects))) return false;
-    // The teams that remain must still receive this device's queued changes.
+    // The remaining organisations must first receive this device's queued mutations.
     for (const { orgId, outcome } of effects) {
       if (outcome === "leave") await session.getWorkspace(orgId).syncWorkspace();
     }

@@ -36,7 +36,7 @@ const OUTCOME_PRESENTATIONS: Record<DeletionOutcome, OutcomePresentation> = {
   },
 };
 
-/** What deleting the account does to one organisation, with a link to what should come first. */
+/** The effect of account deletion on one organisation, with a link to any prerequisite. */
 export function DeletionEffectCard({ effect }: { effect: DeletionEffect }): ReactNode {
   const session = useSession();
   const { icon, tone, link } = OUTCOME_PRESENTATIONS[effect.outcome];

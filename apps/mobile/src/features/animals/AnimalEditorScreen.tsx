@@ -33,7 +33,7 @@ import { AnimalDetailFields } from "./AnimalDetailFields";
 import { SEX_OPTIONS, SPECIES_OPTIONS } from "./animalOptions";
 import { DuplicateMicrochipNotice } from "./DuplicateMicrochipNotice";
 
-/** The form has no controls for these, but a rejected creation that is reopened must keep them. */
+/** The form has no inputs for these fields, but must preserve them from a rejected creation. */
 const RELATIONSHIP_FIELDS = ["clientId", "damId", "sireId", "litterId", "isExternal"] as const;
 
 interface AnimalEditorScreenProps {
@@ -61,7 +61,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
     });
   }
 
-  /** A weight typed here joins the weight log, so that the record and its chart agree. */
+  /** Also creates a weight entry, so that the animal's weight matches its chart. */
   function buildWeightLogging({ weightKg }: AnimalValues): Mutation | undefined {
     if (weightKg === null || weightKg === initialRecord?.weightKg) return undefined;
     return buildDailyWeightRecording(cache, { animalId: recordId, measuredOn: today, weightKg });

@@ -16,7 +16,7 @@ export function formatDeletionDate(deletedAt: string, timezone: string): string 
   return t("animals.deleted.notice", { date });
 }
 
-/** Heads a deleted client or animal, which history still links to. Renders nothing otherwise. */
+/** The notice on a soft-deleted client or animal. Renders nothing for an active record. */
 export function DeletedRecordNotice({ record }: { record: ClientRead | AnimalRead }): ReactNode {
   const { timezone } = useActiveLocation();
   const canRestore = useAccess().manager;

@@ -13,7 +13,7 @@ export interface HistoryEntry {
   icon: LucideIcon;
   tone: Tone;
   href: Href;
-  /** The record's short list shows what did happen before what was cancelled. */
+  /** The preview sorts cancelled entries last. */
   isCancelled?: boolean;
 }
 

@@ -5,7 +5,7 @@ import { compact } from "es-toolkit";
 
 import { confirmAction, showMessage } from "@/stores/feedback";
 
-/** Asks before deleting a client or an animal, and counts the bookings that go with them. */
+/** Confirms the deletion of a client or an animal, with the count of affected bookings. */
 export async function confirmDeletion(
   cache: RecordCache,
   name: string,

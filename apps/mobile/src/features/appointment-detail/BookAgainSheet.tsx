@@ -21,7 +21,7 @@ export function BookAgainSheet({
   const { timezone } = useAppointmentSummary(appointment);
   const today = useToday();
   const appointmentDate = toLocalDate(appointment.start, timezone);
-  // An old appointment counts from its weekday in the past seven days, so every choice is ahead.
+  // For a past appointment, the base date is its latest weekday, so every option is future.
   const elapsedWeeks = Math.max(0, Math.floor(countDaysBetween(appointmentDate, today) / 7));
 
   function openEditor(date: string): void {

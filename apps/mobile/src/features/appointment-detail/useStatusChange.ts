@@ -10,7 +10,7 @@ import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome, showMessage } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
 
-/** Returns the action that moves an appointment to a status, after any question that it needs. */
+/** Returns the function that sets an appointment's status, after any required confirmation. */
 export function useStatusChange(
   appointment: AppointmentRead,
 ): (status: AppointmentStatus) => Promise<void> {

@@ -61,7 +61,7 @@ interface AppointmentCardProps extends PropsWithChildren {
   onPress?: (appointmentId: string) => void;
 }
 
-/** A row in one day's list: it leads with the time and the animal. children describe the place. */
+/** A row in one day's list, titled by time and animal. children describe the place. */
 export function AppointmentCard({
   appointment,
   isHighlighted,
@@ -104,7 +104,7 @@ export function AppointmentCard({
   );
 }
 
-/** A row in an animal's or a client's list: it leads with the date. */
+/** A row in an animal's or a client's list, with the date first. */
 export function DatedAppointmentItem({
   appointment,
   showsAnimal,

@@ -21,7 +21,7 @@ export function EmailField<Input extends FieldValues>(props: AccountFieldProps<I
   return <TextField kind="email" label={t("auth.email")} autoComplete="email" {...props} />;
 }
 
-/** isNew says that the user is choosing the password, as opposed to recalling it. */
+/** isNew is true for a new password, and false for the current one. */
 export function PasswordField<Input extends FieldValues>({
   isNew,
   ...props

@@ -11,7 +11,7 @@ interface AuthFormProps extends PropsWithChildren {
   submitLabel: string;
 }
 
-/** The fields of an AuthScreen, then any failure that belongs to no field, then the button. */
+/** The fields of an AuthScreen, any form-level error, and the submit button. */
 export function AuthForm({ submission, submitLabel, children }: AuthFormProps): ReactNode {
   const { submitForm, isSubmitting, errorMessage } = submission;
   useAnnouncement(errorMessage);

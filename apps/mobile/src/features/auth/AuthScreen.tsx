@@ -31,11 +31,11 @@ interface AuthScreenProps extends PropsWithChildren {
   title: string;
   subtitle: string;
   hasBackButton?: boolean;
-  /** A question under the card, and the link that answers it. */
+  /** A prompt and its link, rendered under the card. */
   alternative?: TextButtonProps & { question: string };
 }
 
-/** The frame of the screens that come before sign-in. children go inside its card. */
+/** The layout of the unauthenticated screens. children render inside its card. */
 export function AuthScreen({
   title,
   subtitle,

@@ -99,7 +99,7 @@ function ConfirmationStep({
 }
 
 interface ResetPasswordScreenProps {
-  /** From the link in the mail. */
+  /** From the URL in the reset email. */
   code?: string;
   email?: string;
 }

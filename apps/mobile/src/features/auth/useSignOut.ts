@@ -4,7 +4,7 @@ import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 import { useSession } from "@/stores/session";
 
-/** Returns the action that confirms, warning of unsent changes, and then signs out. */
+/** Returns the function that signs out after a confirmation, which reports unsent changes. */
 export function useSignOut(): () => Promise<void> {
   const { sessions } = useRuntime();
   const session = useSession();

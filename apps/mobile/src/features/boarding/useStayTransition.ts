@@ -14,7 +14,7 @@ import { useWorkspace } from "@/stores/workspace";
 
 import { useBoxLocation, useGuestName } from "./stayHooks";
 
-/** No transition can be undone, so each asks first, except a check-in during the reserved dates. */
+/** Transitions are irreversible, so each is confirmed, except a check-in within the planned dates. */
 export function useStayTransition(stay: StayRead): (status: StayCommandStatus) => Promise<void> {
   const workspace = useWorkspace();
   const { timezone } = useBoxLocation(stay.boxId);
@@ -40,7 +40,7 @@ export function useStayTransition(stay: StayRead): (status: StayCommandStatus) =
   }
 
   async function saveTransition(status: StayCommandStatus): Promise<void> {
-    // A colleague may have changed the stay while the question was open.
+    // Another device may have changed the stay while the dialog was open.
     const currentStay = workspace.cache.getRecord("stays", stay.id) ?? stay;
     if (!isTransitionAllowed(currentStay.status, status))
       return showMessage(t("common.failures.title"), t("boarding.errors.invalid_stay_transition"));

@@ -10,7 +10,7 @@ import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { formatBreed } from "@/features/animals/animalOptions";
 import { useBookingAction } from "@/features/boarding/useBookingAction";
 
-/** Asks which animal the booking is for only when there are several. */
+/** Opens an animal picker only when there are several animals. */
 export function BookingBar({ animals }: { animals: readonly AnimalRead[] }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { icon, label, openEditor } = useBookingAction();

@@ -32,9 +32,9 @@ import { DuplicateClientNotice } from "./DuplicateClientNotice";
 
 export interface ClientEditorScreenProps {
   clientId?: string;
-  /** A search that found nobody. It prefills a new client. */
+  /** A search query without results. It prefills a new client. */
   query?: string;
-  /** What follows a new client's save. The default is the client's own screen. */
+  /** Called after a client is created. Defaults to opening that client's screen. */
   next?: "newAnimal" | "back";
 }
 

@@ -34,7 +34,7 @@ export function ClientListItem({
         <BadgeRow>
           {animals.slice(0, MAX_ANIMAL_BADGE_COUNT).map((animal, index) => (
             <Badge
-              // Keyed by position, so that a recycled row reuses its badges.
+              // Keyed by index, so that a recycled row reuses its badges.
               key={index}
               label={animal.name}
               leading={<SpeciesArtwork species={animal.species} size={16} />}

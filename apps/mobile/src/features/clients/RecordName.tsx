@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Text, type TextProps } from "@/components/ui/Text";
 import { useFontScale } from "@/theme/fontScale";
 
-/** A longer name in the large type would wrap after every word beside its avatar. */
+/** A longer name would wrap after every word in the large text variant. */
 const MAX_LARGE_NAME_LENGTH = 20;
 
 /** The name on a client's or an animal's identity card. */

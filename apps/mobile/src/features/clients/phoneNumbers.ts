@@ -7,7 +7,7 @@ import {
 } from "libphonenumber-js/core";
 import metadata from "libphonenumber-js/min/metadata";
 
-/** The time zone says where the device is. Its language's region often does not. */
+/** Derived from the time zone, because the locale's region is often not the device's country. */
 function getDeviceCountry(): CountryCode | undefined {
   const countryCode = findTimezone(getDeviceLocale().timezone)?.countryCode as
     CountryCode | undefined;

@@ -7,7 +7,7 @@ import { contentWidth, spacing } from "@/theme/tokens";
 
 interface TransferLayoutProps extends PropsWithChildren {
   header: ReactNode;
-  /** Pinned above the buttons, where the outcome of pressing one cannot scroll out of view. */
+  /** Pinned above the buttons, so that a result or an error is always visible. */
   notice?: ReactNode;
   buttons?: ReactNode;
 }

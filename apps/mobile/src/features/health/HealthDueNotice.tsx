@@ -17,7 +17,7 @@ import { useCacheSelector } from "@/stores/records";
 
 const DUE_STATUSES = ["overdue", "dueSoon"] as const;
 
-/** Names what is overdue or due soon, and leads to the animal's health records. */
+/** Lists the overdue and due records, and links to the animal's health records. */
 export function HealthDueNotice({ animal }: { animal: AnimalRead }): ReactNode {
   const today = useToday();
   const records = useCacheSelector((cache) => listAnimalDueRecords(cache, animal.id, today));

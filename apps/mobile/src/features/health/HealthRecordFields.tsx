@@ -33,7 +33,7 @@ interface HealthRecordFieldsProps {
   animal: AnimalRead | undefined;
 }
 
-/** Reusing a name is what makes a new dose supersede the previous one. */
+/** A new dose supersedes the previous dose with the same name. */
 function NameSuggestions({ form, animal }: HealthRecordFieldsProps): ReactNode {
   const [kind, typedName] = useWatch({ control: form.control, name: ["kind", "name"] });
   const records = useCacheSelector((cache) =>

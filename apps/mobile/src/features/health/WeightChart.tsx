@@ -19,7 +19,7 @@ import { treatmentColors } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
 const PLOT_INSET = 8;
-/** Beyond this many points, markers would merge into a thick line. */
+/** Above this point count, the markers would overlap. */
 const MAX_MARKER_COUNT = 24;
 
 interface WeightSeries {
@@ -38,7 +38,7 @@ function getSeriesColor(index: number): string {
   return treatmentColors[index % treatmentColors.length] ?? treatmentColors[0];
 }
 
-/** Dashes tell a series from an earlier one of the same colour. */
+/** A dash pattern distinguishes a series from an earlier one of the same colour. */
 function getSeriesDashes(index: number): string | undefined {
   return index < treatmentColors.length ? undefined : "3 5";
 }

@@ -14,7 +14,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 
-/** A larger badge would leave the weight beside it one word of width. */
+/** Above this font scale, the badge would make the weight beside it wrap. */
 const MAX_BADGE_FONT_SCALE = 1.2;
 
 interface WeightEntryItemProps {

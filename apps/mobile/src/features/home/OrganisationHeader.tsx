@@ -16,7 +16,7 @@ import { useToday } from "@/stores/clock";
 import { useActiveOrganisation } from "@/stores/workspace";
 import { useFontScale } from "@/theme/fontScale";
 
-/** In a narrower window, or when it is longer, the business's name needs the icon's width. */
+/** The icon is hidden in a narrow window, or beside a long business name. */
 const MIN_WIDTH_FOR_ICON = 380;
 const MAX_NAME_LENGTH_WITH_ICON = 16;
 

@@ -16,7 +16,7 @@ export interface SetupStep {
   name: keyof typeof home.setup.steps;
   icon: LucideIcon;
   href: Href;
-  /** A first record here completes the step. Without it, opening the step completes it. */
+  /** The step is complete once this collection has a record. If unset, once it is opened. */
   collection?: CollectionName;
 }
 

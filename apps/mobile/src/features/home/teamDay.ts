@@ -21,7 +21,7 @@ export function describeAvailability(
   if (listTimeOff(cache, { locationId: location.id, staffUserId }, currentMinute).length > 0)
     return t("home.team.timeOff");
 
-  // A person who is booked at another location is not free at this one.
+  // Availability includes appointments at other locations.
   const appointments = listAppointmentsInInterval(cache, { startMs: nowMs, endMs: nowMs + DAY_MS });
   const busyIntervals = mergeIntervals(
     appointments

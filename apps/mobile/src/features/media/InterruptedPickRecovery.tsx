@@ -21,12 +21,12 @@ async function recoverInterruptedPick(
   await workspace.preferences.removeValue(PICK_TARGET_KEY);
 
   const files = await importPickedFiles(workspace, await services.recoverPickedMedia());
-  // The report may never have been saved. The file then goes on the animal's record alone.
+  // If the report was never saved, the file is attached only to the animal.
   const visitReportId = workspace.cache.getRecord("visitReports", target.visitReportId)?.id;
   await addFilesToRecord(workspace, files, { ...target, visitReportId });
 }
 
-/** Android may kill the app behind the camera. This adds the photo when the app starts again. */
+/** Android may kill the app while the camera is open. This adds the photo on the next launch. */
 export function InterruptedPickRecovery(): ReactNode {
   const { services } = useRuntime();
   const workspace = useWorkspace();

@@ -7,7 +7,7 @@ import { MediaTile } from "./MediaTile";
 
 const MIN_LABELLED_SIZE = 96;
 
-/** A button of its own. Renders nothing for media that is deleted or not on this device. */
+/** A pressable thumbnail. Renders nothing for media that is deleted or not cached. */
 export function MediaThumbnail({
   mediaId,
   size = 56,

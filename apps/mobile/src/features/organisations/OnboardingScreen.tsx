@@ -49,7 +49,7 @@ interface FirstOrganisationScreenProps {
   onSubmit: (values: OnboardingValues) => Promise<void>;
 }
 
-/** Unlike a FormScreen it cannot be closed, because no screen is behind it. */
+/** Unlike a FormScreen it cannot be closed, because it is the root of the stack. */
 function FirstOrganisationScreen({ form, onSubmit }: FirstOrganisationScreenProps): ReactNode {
   const submission = useFormSubmit(form, onSubmit);
   return (
@@ -82,7 +82,7 @@ function FirstOrganisationScreen({ form, onSubmit }: FirstOrganisationScreenProp
 export function OnboardingScreen(): ReactNode {
   const session = useSession();
   const [isFirstOrganisation] = useState(() => !session.state.getState().organisations?.length);
-  // Fixed for the life of the form, so that a retry after a lost response creates no duplicate.
+  // Constant while the form is mounted, so that a retry after a lost response is idempotent.
   const [orgId] = useState(generateId);
   const form = useSchemaForm(onboardingSchema, {
     name: "",

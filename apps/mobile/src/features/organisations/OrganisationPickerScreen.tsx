@@ -15,7 +15,7 @@ import { OrganisationList } from "./OrganisationList";
 
 export function OrganisationPickerScreen(): ReactNode {
   const session = useSession();
-  const isListKnown = useSessionState((state) => state.organisations !== undefined);
+  const isListLoaded = useSessionState((state) => state.organisations !== undefined);
   const email = useSessionState((state) => state.user.email);
   const signOut = useSignOut();
   const refresh = useMutation({ mutationFn: () => session.refreshOrganisations() });
@@ -28,7 +28,7 @@ export function OrganisationPickerScreen(): ReactNode {
         </TabHeader>
       }
     >
-      {isListKnown ? (
+      {isListLoaded ? (
         <OrganisationList />
       ) : (
         <EmptyState

@@ -12,7 +12,7 @@ import type { ErrorResponse } from "@faunaday/shared/types/api";
 import type { AnyRecord, CollectionName } from "@faunaday/shared/types/records";
 import type { Href } from "expo-router";
 
-/** The form that reopens a rejected change. It reads what was typed through useRecordEditor. */
+/** The editor route for a rejected mutation. useRecordEditor restores its input. */
 const EDITOR_ROUTES: Partial<Record<CollectionName, (id: string) => Href>> = {
   clients: (id) => `/clients/${id}/edit`,
   animals: (id) => `/animals/${id}/edit`,
@@ -70,7 +70,7 @@ export function describeChange(cache: RecordCache, mutation: QueuedMutation): st
   );
 }
 
-/** The reason, followed by the bookings that the change collided with. */
+/** The reason, followed by the conflicting bookings. */
 export function describeRejection(
   cache: RecordCache,
   rejection: ErrorResponse,

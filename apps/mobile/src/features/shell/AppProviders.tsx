@@ -15,7 +15,7 @@ import { RecoveryScreen } from "./RecoveryScreen";
 import { RevocationNotice } from "./RevocationNotice";
 
 function createQueryClient(): QueryClient {
-  // Real requests decide whether the device is online, and screens offer their own Retry.
+  // Connectivity is derived from request results, and screens provide their own Retry.
   const options = { networkMode: "always", retry: false } as const;
   return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
 }
@@ -31,7 +31,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
-  // One user's responses must not be shown to the next.
+  // Cached responses must not leak between users.
   useEffect(() => () => queryClient.getQueryCache().clear(), [queryClient, session]);
 
   if (!isReady) return null;

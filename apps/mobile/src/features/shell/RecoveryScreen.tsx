@@ -20,7 +20,7 @@ export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactNode 
   );
 }
 
-/** Shown in place of the whole app after a render error, so it brings its own theme. */
+/** Replaces the whole app after a render error, so it has its own theme provider. */
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <AppThemeProvider theme={useThemePreference()}>

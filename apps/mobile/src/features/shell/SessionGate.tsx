@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 
 import { SessionContext, useAuthentication } from "@/stores/session";
 
-/** The screens underneath close too, or Back would lead from the sign-in form to one of them. */
+/** Dismisses the stack, or Back would navigate from sign-in to a protected screen. */
 function returnToSignIn(): void {
   if (router.canDismiss()) router.dismissAll();
   router.replace("/sign-in");

@@ -21,7 +21,7 @@ import { InviteCodeCard } from "./InviteCodeCard";
 import { MemberAccessField } from "./MemberAccessField";
 import { useInvalidateInvites } from "./useInvites";
 
-// Ownership goes only to someone who has joined, so a mistyped email cannot receive it.
+// An invite cannot grant ownership, so a mistyped email cannot receive it.
 const INVITE_ROLES = ["operator", "manager"] as const;
 
 export function InviteEditorScreen({ email = "" }: { email?: string }): ReactNode {

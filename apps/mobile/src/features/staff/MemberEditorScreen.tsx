@@ -28,7 +28,7 @@ import { useIsOffline, useWorkspace } from "@/stores/workspace";
 import { MemberAccessField } from "./MemberAccessField";
 import { RevokeAccessButton } from "./RevokeAccessButton";
 
-/** Asks before ownership is given to someone, and before the user gives up their own. */
+/** Confirms granting the owner role, and removing it from the current user. */
 async function confirmRoleChange(
   member: MembershipRead,
   role: Role,
@@ -53,7 +53,7 @@ function MemberForm({ member }: { member: MembershipRead }): ReactNode {
   async function saveAccess({ access }: MemberValues): Promise<false | void> {
     const changes = pickChangedFields(initialAccess, access);
     if (changes.role && !(await confirmRoleChange(member, changes.role, isSelf))) return false;
-    // A role sent alone would bring its default permissions instead of those on the screen.
+    // A request with only a role would reset the permissions to that role's defaults.
     await updateMembership(workspace.http, member.id, changes.role ? access : changes);
     void workspace.syncRecords();
     showSnackbar(t("staff.member.saved"));

@@ -13,7 +13,7 @@ import { useIsOffline, useWorkspace } from "@/stores/workspace";
 export function usePendingInvites(): UseQueryResult<InviteRead[]> {
   const { orgId, http } = useWorkspace();
   const isOffline = useIsOffline();
-  // Invites are not synced, but accepting one changes a membership, which is.
+  // Invites are not synced, so the query refetches when a membership changes.
   const membershipVersions = useRecords("memberships").map(({ syncVersion }) => syncVersion);
   return useQuery({
     queryKey: ["invites", orgId, membershipVersions],

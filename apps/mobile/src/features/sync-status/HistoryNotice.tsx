@@ -8,7 +8,7 @@ import { SkeletonRows } from "@/components/ui/SkeletonRows";
 import { TextButton } from "@/components/ui/TextButton";
 import { HISTORY_QUERY_KEY, type HistoryStatus } from "@/stores/history";
 
-/** Says why a list may be missing records from before the device's history cutoff. */
+/** Explains why a list may lack records from before the history cutoff. */
 export function HistoryNotice({ status }: { status: HistoryStatus }): ReactNode {
   const queryClient = useQueryClient();
   if (status === "complete") return null;

@@ -6,7 +6,7 @@ import { LabelledValue } from "@/components/ui/LabelledValue";
 
 import { TextConflictNotice } from "./TextConflictNotice";
 
-/** A record's notes, with any text that lost to a concurrent edit. Renders nothing without either. */
+/** A record's notes and their text conflicts. Renders nothing without either. */
 export function NotesCard({ record }: { record: { id: string; notes: string } }): ReactNode {
   return (
     <>

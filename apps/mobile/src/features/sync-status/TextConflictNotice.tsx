@@ -10,7 +10,7 @@ import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
-/** Shows the text that lost when two people edited this field at the same time. */
+/** Shows the text that a concurrent edit of this field overwrote. */
 export function TextConflictNotice({
   recordId,
   field,

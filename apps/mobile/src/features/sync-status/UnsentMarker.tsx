@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { useHasUnsentChanges } from "@/stores/records";
 import { useIsOffline } from "@/stores/workspace";
 
-/** Marks a record whose changes are waiting for a connection. */
+/** Marks a record that has queued mutations. */
 export function UnsentMarker({ recordId }: { recordId: string }): ReactNode {
   const hasUnsentChanges = useHasUnsentChanges(recordId);
   const isOffline = useIsOffline();

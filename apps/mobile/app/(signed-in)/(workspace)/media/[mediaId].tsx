@@ -8,7 +8,7 @@ export default function MediaViewerRoute(): ReactNode {
   const { mediaId } = useLocalSearchParams<{ mediaId: string }>();
   return (
     <RequireAccess requirements={["calendar"]}>
-      {/* From iOS 26 a swipe anywhere goes back, which would take over the viewer's own swipe. */}
+      {/* The full-screen back gesture of iOS 26 would conflict with the viewer's swipe. */}
       <Stack.Screen options={{ animation: "fade", gestureEnabled: false }} />
       <MediaViewerScreen mediaId={mediaId} />
     </RequireAccess>

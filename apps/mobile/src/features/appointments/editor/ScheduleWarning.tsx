@@ -27,7 +27,7 @@ interface ScheduleProblem {
   detail?: string;
 }
 
-/** The most serious problem comes first. */
+/** Sorted by descending severity. */
 function listProblems(
   cache: RecordCache,
   check: ScheduleCheck,

@@ -19,7 +19,7 @@ interface StaffPickerProps {
   onChange: (staffUserId: string) => void;
 }
 
-/** Renders nothing for a person who works alone. */
+/** Renders nothing when there is only one staff member. */
 export function StaffPicker({ staffUserId, onChange }: StaffPickerProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const userIds = useCacheSelector(listActiveStaff).map((member) => member.userId);

@@ -50,7 +50,7 @@ interface TreatmentPickerProps {
 export function TreatmentPicker({ items, onChange, error }: TreatmentPickerProps): ReactNode {
   const selectedIds = items.map((item) => item.treatmentTypeId);
   const treatments = useCacheSelector((cache) => listTreatments(cache, items));
-  // A deactivated type stays on offer while it is selected, so that it can be removed.
+  // An inactive type is listed while it is selected, so that it can be deselected.
   const treatmentTypes = useCacheSelector((cache) =>
     uniq([
       ...listActiveTreatmentTypes(cache),

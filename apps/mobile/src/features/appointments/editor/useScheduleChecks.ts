@@ -16,7 +16,7 @@ export interface ScheduleCheckResult {
   submitLabel: string;
   /** Set when an operator may not save these slots. */
   disabledReason?: string;
-  /** Whether the user has seen, and so accepts, an overlap of the slot at start. */
+  /** Whether the overlap warning for the slot at start has been displayed. */
   allowsOverlap(start: string): boolean;
 }
 

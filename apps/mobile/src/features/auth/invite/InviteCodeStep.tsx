@@ -20,7 +20,7 @@ import { AuthScreen } from "../AuthScreen";
 
 interface InviteCodeStepProps {
   initialValues: InviteCodeValues;
-  /** Why the link that opened the screen did not work. */
+  /** The verification error of the invite URL that opened the screen. */
   linkError: Error | null;
   onSubmit: (values: InviteCodeValues) => Promise<void>;
 }

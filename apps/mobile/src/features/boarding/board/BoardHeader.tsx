@@ -30,7 +30,7 @@ interface BoardHeaderProps {
   onSelectDate: (date: string) => void;
 }
 
-/** isCompact shows only the count, since seven columns have no room for large words. */
+/** isCompact shows only the count, because large labels would overflow the seven columns. */
 function describeFreePlaces(
   date: string,
   count: number | undefined,

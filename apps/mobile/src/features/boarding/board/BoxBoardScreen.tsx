@@ -51,7 +51,7 @@ export function BoxBoardScreen({
   const { width: windowWidth } = useWindowDimensions();
   const fontScale = useFontScale();
   const [measuredWidth, setMeasuredWidth] = useState(0);
-  // A hidden tab measures zero.
+  // An unfocused tab reports width=0.
   const gridWidth = Math.min(measuredWidth || windowWidth, contentWidth.page);
   const columnCount = clamp(
     Math.min(boxes.length, Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale))),

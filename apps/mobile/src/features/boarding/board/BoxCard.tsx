@@ -23,15 +23,15 @@ interface BoxCardProps {
 
 function BoxHeading({ occupancy }: { occupancy: BoxOccupancy }): ReactNode {
   const { box, occupiedCount } = occupancy;
-  const isFlagged = isOverCapacity(occupancy);
+  const exceedsCapacity = isOverCapacity(occupancy);
   return (
     <View className="flex-row items-baseline gap-2">
       <Text variant="title" numberOfLines={2} className="flex-1">
         {box.name}
       </Text>
       <Text
-        variant={isFlagged ? "smallTitle" : "secondary"}
-        color={isFlagged ? "dangerText" : undefined}
+        variant={exceedsCapacity ? "smallTitle" : "secondary"}
+        color={exceedsCapacity ? "dangerText" : undefined}
         role="img"
         aria-label={t("boarding.board.occupancy", { count: occupiedCount, capacity: box.capacity })}
       >
@@ -41,7 +41,7 @@ function BoxHeading({ occupancy }: { occupancy: BoxOccupancy }): ReactNode {
   );
 }
 
-function FreePlaceLabel({ label }: { label: string }): ReactNode {
+function FreeCapacityLabel({ label }: { label: string }): ReactNode {
   return (
     <Text
       variant="label"
@@ -67,7 +67,7 @@ export function BoxCard({ occupancy, date, selectedStayId, onOpenStay }: BoxCard
         className="min-h-[100px] grow rounded-card border border-dashed border-outline p-3"
       >
         <BoxHeading occupancy={occupancy} />
-        <FreePlaceLabel label={t("boarding.board.free")} />
+        <FreeCapacityLabel label={t("boarding.board.free")} />
       </Touchable>
     );
   }
@@ -81,7 +81,7 @@ export function BoxCard({ occupancy, date, selectedStayId, onOpenStay }: BoxCard
       <BoxHeading occupancy={occupancy} />
       {stays.map((stay, index) => (
         <OccupantTile
-          // Keyed by position, so that a recycled card reuses its tiles.
+          // Keyed by index, so that a recycled card reuses its tiles.
           key={index}
           stay={stay}
           date={date}
@@ -94,7 +94,7 @@ export function BoxCard({ occupancy, date, selectedStayId, onOpenStay }: BoxCard
           {...newStayProps}
           className="grow rounded-input border border-dashed border-outline"
         >
-          <FreePlaceLabel label={t("boarding.board.freeCount", { count: freeCount })} />
+          <FreeCapacityLabel label={t("boarding.board.freeCount", { count: freeCount })} />
         </Touchable>
       )}
     </View>

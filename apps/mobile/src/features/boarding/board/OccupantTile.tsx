@@ -46,7 +46,7 @@ interface OccupantStatus {
   tone: Tone;
 }
 
-/** What happens next to the guest on date. */
+/** The stay's next transition on date. */
 function describeOccupant(
   stay: StayRead,
   date: string,

@@ -24,7 +24,7 @@ const DEFAULT_SERIES_LENGTH = 10;
 
 export function BoxSeriesScreen(): ReactNode {
   const { workspace, location } = useActiveOrganisation();
-  // Read once, or the saved names would be reported as taken while the screen closes.
+  // Read once, or the saved names would be reported as duplicates while the screen closes.
   const [boxes] = useState(() => listLocationBoxes(workspace.cache, location.id));
   const highestNumber = Math.max(
     0,

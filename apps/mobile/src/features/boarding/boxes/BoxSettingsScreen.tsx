@@ -45,7 +45,7 @@ function BoxListItem({ box }: { box: BoxRead }): ReactNode {
 export function BoxSettingsScreen(): ReactNode {
   const { workspace, location } = useActiveOrganisation();
   const boxes = useCacheSelector((cache) => listLocationBoxes(cache, location.id));
-  const placeCount = sumBy(boxes, (box) => (box.active ? box.capacity : 0));
+  const totalCapacity = sumBy(boxes, (box) => (box.active ? box.capacity : 0));
 
   const listHeader = (
     <>
@@ -61,7 +61,7 @@ export function BoxSettingsScreen(): ReactNode {
         {joinDetails(
           location.name,
           t("boarding.boxes.count", { count: boxes.length }),
-          t("boarding.boxes.places", { count: placeCount }),
+          t("boarding.boxes.places", { count: totalCapacity }),
         )}
       </Text>
     </>

@@ -44,7 +44,7 @@ function useRescheduling({ stay, isOpen, onClose }: StaySheetProps): Reschedulin
   const nowMs = useNowMs();
   const [changes, setChanges] = useState<Partial<StaySchedule>>({});
   const schedule = { ...getStayInput(stay, location.timezone), ...changes };
-  // Planning checks every box, which would slow the opening of the stay's screen.
+  // planGuestStays checks every box, so it runs only after the sheet has been opened.
   const [hasOpened, setHasOpened] = useState(isOpen);
   if (isOpen && !hasOpened) setHasOpened(true);
   const [plan] = useCacheSelector((cache) =>

@@ -22,7 +22,7 @@ function buildOptions(boxes: readonly BoxAvailability[]): ChoiceOption<string>[]
   return boxes.map(({ box }) => ({ value: box.id, label: box.name }));
 }
 
-/** Offers the free boxes. A full one can be chosen too, which shows the dates that it is full on. */
+/** Lists the available boxes. Selecting a full box shows the dates on which it is full. */
 export function BoxPicker({
   availability: { boxes, selectedBox },
   onChange,

@@ -15,20 +15,22 @@ import type { StayForm } from "./useStayForm";
 interface GuestFieldProps {
   plan: GuestPlan;
   /** With several animals, each label names its animal. */
-  hasCompanions: boolean;
+  hasMultipleGuests: boolean;
 }
 
 export function GuestBoxSection({
   plan,
-  hasCompanions,
+  hasMultipleGuests,
   timezone,
   onChange,
 }: GuestFieldProps & { timezone: string; onChange: (boxId: string) => void }): ReactNode {
   const animal = useRecord("animals", plan.animalId);
   const name = useGuestName(plan.animalId);
   return (
-    <Section title={t(hasCompanions ? "boarding.editor.boxFor" : "boarding.editor.box", { name })}>
-      {hasCompanions && animal && <AnimalAlert animal={animal} />}
+    <Section
+      title={t(hasMultipleGuests ? "boarding.editor.boxFor" : "boarding.editor.box", { name })}
+    >
+      {hasMultipleGuests && animal && <AnimalAlert animal={animal} />}
       <BoxPicker availability={plan.availability} onChange={onChange} />
       <GuestNotices plan={plan} timezone={timezone} />
     </Section>
@@ -37,7 +39,7 @@ export function GuestBoxSection({
 
 export function CareNotesField({
   plan: { animalId },
-  hasCompanions,
+  hasMultipleGuests,
   form,
 }: GuestFieldProps & { form: StayForm }): ReactNode {
   const name = useGuestName(animalId);
@@ -46,7 +48,7 @@ export function CareNotesField({
       control={form.control}
       name={`careNotes.${animalId}`}
       kind="paragraph"
-      label={t(hasCompanions ? "boarding.editor.careNotesFor" : "boarding.careNotes", { name })}
+      label={t(hasMultipleGuests ? "boarding.editor.careNotesFor" : "boarding.careNotes", { name })}
       placeholder={t("boarding.editor.careNotesPlaceholder")}
     />
   );

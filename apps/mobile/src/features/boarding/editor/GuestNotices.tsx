@@ -67,7 +67,7 @@ function RejectionNotice({ plan, timezone }: GuestNoticesProps): ReactNode {
   );
 }
 
-/** What blocks one animal's planned stays, and what only deserves a warning. */
+/** The blocking errors and the warnings for one animal's planned stays. */
 export function GuestNotices({ plan, timezone }: GuestNoticesProps): ReactNode {
   const lastStay = plan.stays.at(-1);
   return (

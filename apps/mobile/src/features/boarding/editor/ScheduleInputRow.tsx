@@ -22,7 +22,7 @@ const INPUT_MODES = {
   repeatUntil: "date",
 } as const;
 
-/** A row of a stay's date and time inputs. An impossible value is flagged as soon as it is picked. */
+/** A row of a stay's date and time inputs, validated on every change. */
 export function ScheduleInputRow({
   names,
   schedule,

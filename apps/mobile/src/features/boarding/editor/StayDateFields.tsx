@@ -15,7 +15,7 @@ import { WeekdayPicker } from "@/components/ui/WeekdayPicker";
 import { ScheduleInputRow, type ScheduleProps } from "./ScheduleInputRow";
 import { StayKindPicker } from "./StayKindPicker";
 
-/** The other dates follow the arrival, so the stay keeps its length. */
+/** Shifts the other dates with the arrival, which preserves the stay's duration. */
 function moveArrival(schedule: StaySchedule, arrivalDate: string): Partial<StaySchedule> {
   const dayCount = countDaysBetween(schedule.arrivalDate, arrivalDate);
   return {

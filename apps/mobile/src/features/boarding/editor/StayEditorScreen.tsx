@@ -99,7 +99,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       savedStay !== undefined ||
       cache.listByField("boxes", "locationId", location.id).some(({ active }) => active),
   );
-  const hasCompanions = plans.length > 1;
+  const hasMultipleGuests = plans.length > 1;
   const [rejection] = compact(plans.map((plan) => formatAvailabilityRejection(plan.availability)));
 
   async function saveStays({ careNotes }: StayFormValues): Promise<void> {
@@ -149,14 +149,14 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
           {isOpen && hasBox && (
             <GuestBoxSection
               plan={plan}
-              hasCompanions={hasCompanions}
+              hasMultipleGuests={hasMultipleGuests}
               timezone={timezone}
               onChange={(boxId) =>
                 changeValues({ boxIds: { ...schedule.boxIds, [plan.animalId]: boxId } })
               }
             />
           )}
-          <CareNotesField plan={plan} hasCompanions={hasCompanions} form={form} />
+          <CareNotesField plan={plan} hasMultipleGuests={hasMultipleGuests} form={form} />
         </Fragment>
       ))}
       <TextConflictNotice recordId={editor.recordId} field="careNotes" />

@@ -64,7 +64,7 @@ export function useStayForm(options: StayFormOptions): StayFormState {
   const [initialValues] = useState(() => buildInitialValues(cache, options));
   const form = useSchemaForm(staySchema, initialValues);
   const { isSubmitted } = useFormState({ control: form.control });
-  // Without the care notes, so that typing them does not check the boxes again.
+  // Omits the care notes, so that editing them does not recompute availability.
   const schedule = useWatch({
     control: form.control,
     compute: (values) => omit(values, ["careNotes"]),
@@ -82,7 +82,7 @@ export function useStayForm(options: StayFormOptions): StayFormState {
     changeValues(buildGuestValues(cache, form.getValues(), animalIds, options.prefill.boxId));
   }
 
-  // The last stay may be older than the history on the device, and arrive after the animal is picked.
+  // The last stay may predate the history cutoff, and load after the animal is selected.
   const isHistoryLoading =
     useAnimalHistory(options.initialStay ? [] : schedule.animalIds) === "loading";
   const wasHistoryLoadingRef = useRef(false);

@@ -63,7 +63,7 @@ function listAnimalGroups(cache: RecordCache, today: string): AnimalGroup[] {
 }
 
 interface VisitedAnimalPickerProps {
-  /** Empty while nothing is chosen. */
+  /** An empty string when nothing is selected. */
   animalId: string;
   error?: string;
   onChange: (animalId: string) => void;
@@ -74,8 +74,8 @@ export function VisitedAnimalPicker(props: VisitedAnimalPickerProps): ReactNode 
   const today = useToday();
   const groups = useCacheSelector((cache) => listAnimalGroups(cache, today));
   const [isSearching, setIsSearching] = useState(false);
-  const isOffered = groups.some(({ options }) => options.some(({ value }) => value === animalId));
-  const showsSearch = isSearching || groups.length === 0 || (animalId !== "" && !isOffered);
+  const isInOptions = groups.some(({ options }) => options.some(({ value }) => value === animalId));
+  const showsSearch = isSearching || groups.length === 0 || (animalId !== "" && !isInOptions);
 
   function toggleSearch(): void {
     onChange("");

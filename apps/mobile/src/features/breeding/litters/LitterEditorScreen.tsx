@@ -67,7 +67,7 @@ export function LitterEditorScreen({ litterId, parentId }: LitterEditorScreenPro
     return (species && isDateValid && estimateDueDate(input.matedOn, species)) || "";
   }
 
-  /** The due date follows the mating date and the dam's species, unless the user chose it. */
+  /** The due date derives from the mating date and the dam's species, unless it was edited. */
   function updateDueDate(): void {
     const input = form.getValues();
     if (input.dueOn === "" || input.dueOn === getEstimate({ damId, matedOn }))

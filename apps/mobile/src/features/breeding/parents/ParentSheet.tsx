@@ -52,7 +52,7 @@ export function ParentSheet({
   const { isDirty } = useFormState({ control: form.control });
   const [isAdding, setIsAdding] = useState(false);
 
-  // The sheet keeps its content while it slides out, and starts with the search when it reopens.
+  // The content persists during the exit animation, and resets to the search on reopening.
   const [wasOpen, setWasOpen] = useState(isOpen);
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);

@@ -45,7 +45,7 @@ function GrandparentRow({ child, role, onAdd }: AncestorProps): ReactNode {
   );
 }
 
-/** The sire's or the dam's side. The parent heads the card, which leaves two readable columns. */
+/** The sire's or the dam's branch: the parent as the card's header, above two columns. */
 export function PedigreeBranch({ child, role, onAdd }: AncestorProps): ReactNode {
   const parent = child?.[role];
   if (!parent) {

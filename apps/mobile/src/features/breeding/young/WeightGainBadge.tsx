@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/Badge";
 
-/** Young that do not gain weight need attention, so anything but a gain is highlighted. */
+/** Highlights a weight change of zero or less. */
 export function WeightGainBadge({ gainGrams }: { gainGrams: number }): ReactNode {
   const amount = t("units.grams", { grams: Math.abs(gainGrams) });
   if (gainGrams === 0) return <Badge tone="warning" label={t("breeding.weights.noChange")} />;

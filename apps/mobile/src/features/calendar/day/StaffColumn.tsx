@@ -58,7 +58,7 @@ interface StaffColumnProps extends EventHandlers {
   date: string;
   left: number;
   width: number;
-  /** Draws the column above its neighbours while one of its events is dragged over them. */
+  /** Raises the column's zIndex while one of its events is dragged. */
   isRaised: boolean;
 }
 

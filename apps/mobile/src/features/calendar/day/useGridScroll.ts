@@ -5,7 +5,7 @@ import type { PanGestureHandlerEventPayload } from "react-native-gesture-handler
 
 import { GUTTER_WIDTH, HOUR_HEIGHT } from "./geometry";
 
-/** A drag that comes this close to an edge of the grid scrolls it. */
+/** The distance from an edge of the grid at which a drag starts auto-scrolling. */
 const EDGE_ZONE_SIZE = 28;
 const SCROLL_STEP = 12;
 
@@ -28,13 +28,13 @@ interface GridScrollOptions {
   contentWidth: number;
 }
 
-/** A block that is picked up beside an edge scrolls nothing until it moves toward that edge. */
+/** Returns 0 unless position is in an edge zone and translation points toward that edge. */
 function getScrollStep(position: number, translation: number, min: number, max: number): number {
   if (position < min + EDGE_ZONE_SIZE && translation < -SCROLL_STEP) return -SCROLL_STEP;
   return position > max - EDGE_ZONE_SIZE && translation > SCROLL_STEP ? SCROLL_STEP : 0;
 }
 
-/** Lets a drag reach the hours and columns that are out of view. */
+/** Auto-scrolls the grid during a drag. */
 export function useGridScroll({
   viewportRef,
   hoursRef,

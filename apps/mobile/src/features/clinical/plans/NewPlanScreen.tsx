@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { AnimalChoiceScreen } from "../AnimalChoiceScreen";
 import { PlanEditorScreen } from "./PlanEditorScreen";
 
-/** Asks for the animal, unless animalId is given, and then shows the editor. */
+/** Shows the animal picker unless animalId is set, then the editor. */
 export function NewPlanScreen({ animalId }: { animalId?: string }): ReactNode {
   if (animalId) return <PlanEditorScreen animalId={animalId} />;
   return (

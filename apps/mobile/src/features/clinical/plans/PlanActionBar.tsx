@@ -33,7 +33,7 @@ export function PlanActionBar({
     (entry) => entry.state === "done" && entry.date === today,
   );
 
-  /** Returns why marking the session now may be a mistake, such as a second tap. */
+  /** Returns the warning to confirm before marking the session done, if there is one. */
   function getWarning(): string | undefined {
     if (dueEntry && dueEntry.date > today)
       return t("treatmentPlans.sessions.earlyMessage", {

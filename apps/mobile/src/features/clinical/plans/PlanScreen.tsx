@@ -32,7 +32,7 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
   const animal = useRecord("animals", plan.animalId);
   const progress = useCacheSelector(() => getPlanProgress(cache, plan));
   const { entries, doneCount, unscheduledCount } = progress;
-  // An old appointment may show that its session was missed.
+  // A session's status can depend on an appointment from before the history cutoff.
   useAnimalHistory([plan.animalId]);
   const isActive = plan.status === "active";
   const canSchedule = useAccess().calendar && isActive && !animal?.deletedAt;

@@ -14,7 +14,7 @@ import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 
 import { PlanStatusBadge } from "./PlanListItem";
 
-/** Above this, the segments would be too narrow to tell apart on a phone. */
+/** Above this count, the segments would be too narrow to distinguish on a phone. */
 const MAX_SEGMENT_COUNT = 20;
 
 function SessionProgressBar({

@@ -19,7 +19,7 @@ interface Removal {
   onConfirm?: () => void;
 }
 
-/** Asks, then stops or deletes. Resolves to whether the change was saved. */
+/** Confirms, then saves the mutation. Resolves to whether it was saved. */
 export async function confirmRemoval(
   workspace: Workspace,
   { kind, entries, mutation, onConfirm }: Removal,

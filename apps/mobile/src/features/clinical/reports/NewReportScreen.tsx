@@ -7,7 +7,7 @@ import { useRecord } from "@/stores/records";
 import { AnimalChoiceScreen } from "../AnimalChoiceScreen";
 import { buildNewReportHref, type NewReportParameters } from "./navigation";
 
-/** Asks for the animal, unless parameters name one, and then opens the editor. */
+/** Shows the animal picker unless parameters.animalId is set, then the editor. */
 export function NewReportScreen({ parameters }: { parameters: NewReportParameters }): ReactNode {
   const appointment = useRecord("appointments", parameters.appointmentId);
   const animalId = parameters.animalId ?? appointment?.animalId;

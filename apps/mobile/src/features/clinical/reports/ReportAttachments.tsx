@@ -24,7 +24,7 @@ export function ReportAttachments({
   const target = { animalId, visitReportId: draft.reportId };
 
   async function openPicker(): Promise<void> {
-    // Android may kill the app behind the camera, and the photo then needs a report to return to.
+    // Android may kill the app while the camera is open, so the report must exist beforehand.
     if (await reportOutcome(draft.ensureCreated())) setIsPicking(true);
   }
 

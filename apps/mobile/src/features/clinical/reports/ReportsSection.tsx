@@ -14,7 +14,7 @@ import { ReportListItem } from "./ReportListItem";
 interface ReportsSectionProps {
   title: string;
   reports: readonly VisitReportRead[];
-  /** What a report that is started here is linked to. */
+  /** The links of a report that is created from this section. */
   parameters: NewReportParameters;
 }
 

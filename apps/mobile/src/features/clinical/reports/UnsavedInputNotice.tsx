@@ -11,7 +11,7 @@ import { useCacheSelector } from "@/stores/records";
 
 import { getReportHref } from "./navigation";
 
-/** Says why the editor's input is not part of the report, and what can be done with it. */
+/** Explains why the draft is not part of the report, and lists the available actions. */
 export function UnsavedInputNotice({
   editState: { savedReport, rejectedMutations },
 }: {

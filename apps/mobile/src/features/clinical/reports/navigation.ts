@@ -5,7 +5,7 @@ import { router, type Href } from "expo-router";
 
 export type NewReportParameters = Partial<Record<keyof ReportLinks, string>>;
 
-/** The id is in the address from the start, so that reloading a browser reopens the same draft. */
+/** reportId is in the URL from the start, so that a reload reopens the same draft. */
 export function buildNewReportHref(parameters: NewReportParameters): Href {
   return {
     pathname: "/visit-reports/[reportId]/edit",

@@ -42,7 +42,7 @@ export function ImportColumnsStep({
   preview,
 }: PreviewedFile & { wizard: ImportWizard }): ReactNode {
   const [columnMapping, setColumnMapping] = useState(preview.options.columnMapping ?? {});
-  // It outlives isSheetOpen, so that the sheet keeps its content while it closes.
+  // Independent of isSheetOpen, so that the content persists during the exit animation.
   const [editedColumn, setEditedColumn] = useState<ImportColumn>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const getField = (column: ImportColumn): ImportField =>

@@ -44,7 +44,7 @@ const QUESTIONS: Record<ImportQuestionCode, QuestionDefinition> = {
   missing_species: { answerName: "defaultSpecies", icon: PawPrint, choices: SPECIES_OPTIONS },
 };
 
-/** No answer is preselected: a default that is accepted unread is a guess. */
+/** No option is preselected, so that an ambiguous value requires an explicit choice. */
 export function ImportQuestionsStep({
   wizard,
   preview,

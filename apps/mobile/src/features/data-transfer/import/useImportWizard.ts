@@ -33,7 +33,7 @@ export interface ImportWizard {
   showPreviousStep: () => void;
 }
 
-/** The server keeps nothing between requests, so each one sends the file with all options so far. */
+/** The import endpoints are stateless, so each request sends the file and all options. */
 export function useImportWizard(): ImportWizard {
   const { services } = useRuntime();
   const { http, coordinator } = useWorkspace();

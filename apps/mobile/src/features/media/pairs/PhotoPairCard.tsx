@@ -24,7 +24,7 @@ export function PhotoPairCard({ pair }: { pair: PhotoPair }): ReactNode {
   const today = useToday();
   const sliderAspectRatio = useBreakpoints().hasSideRail ? 4 / 3 : 1;
   const { timezone } = useActiveLocation();
-  // An id, not a flag, because a list reuses this component for other pairs.
+  // An id, not a boolean, because FlashList recycles this component for other pairs.
   const [comparedPairId, setComparedPairId] = useState<string>();
   const isComparing = comparedPairId === pair.id;
   const takenAt = (before ?? after)?.createdAt;

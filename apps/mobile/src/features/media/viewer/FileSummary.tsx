@@ -12,7 +12,7 @@ import type { MediaFile } from "@/stores/media";
 
 import { MEDIA_KIND_ICONS } from "../MediaPreview";
 
-/** Stands in for a file that is not being shown. children say why, or offer to show it. */
+/** The placeholder of a file that is not displayed. children hold the reason or an action. */
 export function FileSummary({
   media,
   children,

@@ -27,7 +27,7 @@ function MediaViewer({ mediaList, initialMediaId }: MediaViewerProps): ReactNode
   const [selection, setSelection] = useState({ id: initialMediaId, index: 0 });
   const [lockingMediaId, setLockingMediaId] = useState<string>();
 
-  // The selection follows its file when the list changes. After a deletion, a neighbour takes over.
+  // The selection tracks its media id. After a deletion, the adjacent item is selected.
   const foundIndex = mediaList.findIndex(({ id }) => id === selection.id);
   const index = foundIndex >= 0 ? foundIndex : Math.min(selection.index, mediaList.length - 1);
   const media = mediaList[index];

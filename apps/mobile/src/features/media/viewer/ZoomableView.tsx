@@ -20,7 +20,7 @@ interface Size {
   height: number;
 }
 
-/** Keeps the content over the whole viewport. */
+/** Clamps the transform so that the content covers the viewport. */
 function clampTransform({ scale, x, y }: Transform, size: Size): Transform {
   "worklet";
   const maxX = (size.width * (scale - 1)) / 2;
@@ -28,7 +28,7 @@ function clampTransform({ scale, x, y }: Transform, size: Size): Transform {
   return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
 }
 
-/** Multiplies the scale by factor, while the content under focus stays where it is. */
+/** Multiplies the scale by factor, with focus as the fixed point. */
 function scaleTransform(
   transform: Transform,
   factor: number,

@@ -33,7 +33,7 @@ function HoursForm({ location }: { location: LocationRead }): ReactNode {
   const [expandedWeekday, setExpandedWeekday] = useState<number>();
 
   async function saveHours({ days }: HoursValues): Promise<void> {
-    // The hours are replaced as a whole, so an untouched form must not undo a colleague's edit.
+    // A save replaces all hours, so an unedited form must not overwrite a concurrent edit.
     if (!isEqual(days, initialValues.days))
       await workspace.saveMutations(buildHoursReplacement(location.id, days.flat()));
     showSnackbar(t("settings.saved"));

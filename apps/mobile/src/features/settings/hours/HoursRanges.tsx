@@ -42,7 +42,7 @@ function RangeInputs({ rule, onChange, onRemove }: RangeInputsProps): ReactNode 
           <DateTimeInput
             mode="time"
             label={t(`settings.hours.${rule.kind}.to`)}
-            // Pickers have no 24:00, so an end at 00:00 stands for it.
+            // Pickers have no 24:00, so an end of 00:00 represents it.
             value={rule.to === "24:00" ? "00:00" : rule.to}
             text={formatClockTime(rule.to)}
             onChange={(to) => onChange({ ...rule, to: to === "00:00" ? "24:00" : to })}

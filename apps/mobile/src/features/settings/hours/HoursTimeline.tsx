@@ -13,7 +13,7 @@ function toDayPercentage(minuteCount: number): `${number}%` {
   return `${(minuteCount / minutesInDay) * 100}%`;
 }
 
-/** A weekday's hours on a bar from midnight to midnight. It repeats what the text beside it says. */
+/** A decorative 24-hour bar that shows a weekday's hours. */
 export function HoursTimeline({ dayRules }: { dayRules: readonly HoursRule[] }): ReactNode {
   return (
     <View aria-hidden className="h-2 rounded-badge bg-surfaceMuted">
