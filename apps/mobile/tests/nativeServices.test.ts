@@ -34,7 +34,6 @@ jest.mock("react-native-mmkv", () => ({ createMMKV: jest.fn() }));
 jest.mock("@/platform/native/IosPdfView", () => ({}));
 jest.mock("@/platform/native/NativeDateTimeTrigger", () => ({}));
 jest.useFakeTimers({ advanceTimers: true });
-global.requestIdleCallback = (callback) => callback();
 
 const CREDENTIALS = { accessToken: "access", refreshToken: "refresh", user: { id: "user-1" } };
 const ORG_IDS = ["org-1", "org-2"];

@@ -1,5 +1,3 @@
-import { expect } from "@playwright/test";
-
 import { createBusiness } from "./createBusiness";
 import { WORKDAY } from "../../support/api";
 import { getField } from "../../support/app";
@@ -62,43 +60,11 @@ async function fillFormOnFullDisk(page) {
   });
 }
 
-async function countHomeSnapshots() {
-  const { name } = (await indexedDB.databases()).find((database) =>
-    database.name.endsWith(".cache"),
-  );
-  const openRequest = indexedDB.open(name);
-  await new Promise((resolve) => (openRequest.onsuccess = resolve));
-  const countRequest = openRequest.result
-    .transaction("entries")
-    .objectStore("entries")
-    .count("homeSnapshot");
-  await new Promise((resolve) => (countRequest.onsuccess = resolve));
-  return countRequest.result;
-}
-
-/** Home's snapshot loads, but the read of the other records never ends. */
-async function restartWithStalledCache(page) {
-  await expect.poll(() => page.evaluate(countHomeSnapshots)).toBe(1);
-  await page.addInitScript(() => {
-    const { get } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.get = function (key) {
-      return String(key).startsWith("batch:") ? {} : get.call(this, key);
-    };
-  });
-  await page.reload();
-}
-
 /** The empty, ended and conflicting states that the demo businesses lack. */
 export const moduleStates: SceneGroup = {
   name: "module-states",
   prepareAccount,
   scenes: [
-    {
-      name: "cache-loading",
-      path: "/clients",
-      interact: restartWithStalledCache,
-      expectedText: "Loading",
-    },
     { name: "home-over-capacity", path: "/", expectedText: "Box 3 is over capacity" },
     {
       name: "storage-full",

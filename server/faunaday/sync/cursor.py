@@ -6,6 +6,7 @@ from pydantic import BaseModel, Field
 from faunaday.access.context import RequestContext
 from faunaday.core.fields import LocalDate
 from faunaday.core.tokens import hash_token
+from faunaday.sync.schemas import RECORD_SCHEMA_HASH
 
 SyncVersion = Annotated[int, Field(ge=0, lt=2**63)]
 
@@ -22,6 +23,7 @@ class FeedCursor(BaseModel):
 def calculate_fingerprint(context: RequestContext) -> str:
     """Digest everything that, when it changes, invalidates a device's cache."""
     parts = [
+        RECORD_SCHEMA_HASH,
         str(context.organisation.sync_epoch),
         context.membership.role,
         ",".join(sorted(context.permissions)),

@@ -1,7 +1,11 @@
+import json
 from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from faunaday.core.schemas import ApiModel
+from faunaday.core.tokens import hash_token
 from faunaday.read_schemas.animal import AnimalRead
 from faunaday.read_schemas.appointment import AppointmentRead
 from faunaday.read_schemas.booking_request import BookingRequestRead
@@ -47,6 +51,9 @@ class Changes(ApiModel):
     litters: list[LitterRead]
 
 
+RECORD_SCHEMA_HASH = hash_token(json.dumps(Changes.model_json_schema(), sort_keys=True))[:16]
+
+
 class ChangeFeedPage(ApiModel):
     changes: Changes
     cursor: str
@@ -58,6 +65,10 @@ class ChangeFeedPage(ApiModel):
     history_cutoff_date: date | None
     server_time: datetime
     public_url: str
+    # The app's generated types take this default from the OpenAPI document.
+    schema_hash: str = Field(
+        default=RECORD_SCHEMA_HASH, description="Changes whenever the schema of a record changes."
+    )
 
 
 class SubscriptionRequest(ApiModel):

@@ -32,6 +32,13 @@ def test_feed_excludes_other_organisations(other_owner_client, create_client):
     assert fetch_changes(other_owner_client)["clients"] == []
 
 
+def test_record_schema_change_restarts_the_feed(owner_client, monkeypatch):
+    cursor = fetch_feed_page(owner_client)["cursor"]
+    monkeypatch.setattr("faunaday.sync.cursor.RECORD_SCHEMA_HASH", "changed")
+
+    assert fetch_feed_page(owner_client, cursor=cursor)["resetRequired"] is True
+
+
 def test_module_change_restarts_the_feed(owner_client, create_client):
     client = create_client()
     cursor = fetch_feed_page(owner_client)["cursor"]

@@ -4,7 +4,8 @@ import { addDays, formatInstant, getMonthStart } from "@faunaday/shared/time/tim
 import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import { useActiveLocation, useIsCacheLoaded, useIsOffline, useWorkspace } from "./workspace";
+import { useCacheSelector } from "./records";
+import { useActiveLocation, useIsOffline, useWorkspace } from "./workspace";
 
 export type HistoryStatus = "complete" | "loading" | "offline" | "failed";
 
@@ -21,14 +22,13 @@ function useHistoryPaths(paths: readonly string[]): HistoryStatus {
     paths.every((path) => historyPaths.includes(path)),
   );
   const isOffline = useIsOffline();
-  const isCacheLoaded = useIsCacheLoaded();
   const { isError, isFetching } = useQuery({
     queryKey: [...HISTORY_QUERY_KEY, orgId, resetCount, paths],
     queryFn: async () => {
       for (const path of paths) await feed.loadHistory(path);
       return true;
     },
-    enabled: isCacheLoaded && !isComplete && !isOffline,
+    enabled: !isComplete && !isOffline,
   });
 
   if (isComplete) return "complete";
@@ -37,8 +37,9 @@ function useHistoryPaths(paths: readonly string[]): HistoryStatus {
 }
 
 export function useAnimalHistory(animalIds: readonly string[]): HistoryStatus {
-  const { cache } = useWorkspace();
-  const syncedIds = animalIds.filter((id) => cache.getRecord("animals", id)?.syncVersion);
+  const syncedIds = useCacheSelector((cache) =>
+    animalIds.filter((id) => cache.getRecord("animals", id)?.syncVersion),
+  );
   return useHistoryPaths(
     useHistoryCutoffDate() ? syncedIds.map((id) => `/animals/${id}/history`) : [],
   );

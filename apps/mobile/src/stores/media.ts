@@ -5,8 +5,7 @@ import type { MediaRead } from "@faunaday/shared/types/api";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useFocusedStore } from "./focusedSubscriptions";
-import { useCacheSelector } from "./records";
+import { useWorkspaceSelector } from "./records";
 import { useIsOffline, useWorkspace } from "./workspace";
 
 export interface MediaFile {
@@ -54,9 +53,5 @@ export function useMediaFile(
 }
 
 export function useUnsentUploads(): MediaUpload[] {
-  const workspace = useWorkspace();
-  // The selector reads both queues, so a change in either has to run it again.
-  useFocusedStore(workspace.uploadQueue.state);
-  useFocusedStore(workspace.queue.state);
-  return useCacheSelector(() => listUnsentUploads(workspace));
+  return useWorkspaceSelector(listUnsentUploads);
 }

@@ -1,4 +1,4 @@
-import { memoiseRead } from "@faunaday/shared/offline/cache/memoiseSelector";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { getTargetPatch, isPending } from "@faunaday/shared/offline/queue/mutation";
 import type { CollectionName, RecordOf } from "@faunaday/shared/types/records";
@@ -14,25 +14,37 @@ export function useSelectionFromCache<Selection>(
   cache: RecordCache,
   selector: (cache: RecordCache) => Selection,
 ): Selection {
-  // selector may read another store that the caller subscribes to, so it runs on every render.
-  "use no memo";
   return useSyncExternalStoreWithSelector(
     useFocusedSubscription(cache.subscribe),
     cache.getRevision,
     null,
-    memoiseRead(cache, () => selector(cache)),
+    () => selector(cache),
     isEqual,
   );
 }
 
 /**
- * Re-renders only when the selection changes. selector runs when a collection that it read changes,
- * and on every render, so it uses indexes. Any other input needs its own subscription.
+ * Re-renders only when the selection changes. selector runs after every change to the cache, and must
+ * read no other mutable state.
  */
 export function useCacheSelector<Selection>(
   selector: (cache: RecordCache) => Selection,
 ): Selection {
   return useSelectionFromCache(useWorkspace().cache, selector);
+}
+
+/** Like useCacheSelector, for a selector that also reads the queues or the drafts. */
+export function useWorkspaceSelector<Selection>(
+  selector: (workspace: Workspace) => Selection,
+): Selection {
+  const workspace = useWorkspace();
+  return useSyncExternalStoreWithSelector(
+    useFocusedSubscription(workspace.state.subscribe),
+    workspace.state.getState,
+    null,
+    () => selector(workspace),
+    isEqual,
+  );
 }
 
 /** Also returns a deleted record. */

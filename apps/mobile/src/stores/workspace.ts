@@ -30,8 +30,3 @@ export function useActiveLocation(): LocationRead {
 export function useIsOffline(): boolean {
   return useStore(useWorkspace().coordinator.state, (state) => state.isOffline);
 }
-
-/** False while Home shows from its snapshot and the other records are still being read. */
-export function useIsCacheLoaded(): boolean {
-  return useStore(useWorkspace().feed.state, (state) => state.isCacheLoaded);
-}

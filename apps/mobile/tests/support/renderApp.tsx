@@ -1,4 +1,4 @@
-import { writeCacheUpdate } from "@faunaday/shared/offline/cache/cacheStorage";
+import { serialiseCacheUpdate } from "@faunaday/shared/offline/cache/cacheStorage";
 import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import { createMemoryPlatform } from "@faunaday/shared/testing/memoryPlatform";
 import {
@@ -72,7 +72,7 @@ async function storeSignedInState(services, records) {
     user,
   });
   await services.openStore("user-1.account").writeEntries([["state", JSON.stringify(state)]]);
-  await writeCacheUpdate(services.openStore("user-1.org-1.cache"), {
+  const cacheEntries = serialiseCacheUpdate({
     entries: listCacheEntries(changes),
     cacheId: "cache-1",
     position: {
@@ -84,6 +84,7 @@ async function storeSignedInState(services, records) {
       isFirstSyncComplete: true,
     },
   });
+  await services.openStore("user-1.org-1.cache").writeEntries(cacheEntries);
 }
 
 /** Renders the whole app at url, offline, on a device whose cache holds records. */

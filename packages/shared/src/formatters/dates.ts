@@ -38,15 +38,14 @@ const getEnglishLanguageTag = once((): string => {
   return sample.indexOf("11") < sample.indexOf("22") ? "en-US" : "en-GB";
 });
 
-/** Intl is slow on Hermes, so each date is formatted once per style. */
+/** Constructing an Intl object is slow on Hermes. */
 const getDateFormatter = memoize((style: DateStyle) => {
   const options = { ...DATE_STYLES[style], timeZone: "UTC" };
-  const dateFormat = new Intl.DateTimeFormat(getEnglishLanguageTag(), options);
-  return memoize((date: string) => dateFormat.format(Date.parse(date)));
+  return new Intl.DateTimeFormat(getEnglishLanguageTag(), options);
 });
 
 export function formatDate(date: string, style: DateStyle): string {
-  return getDateFormatter(style)(date);
+  return getDateFormatter(style).format(Date.parse(date));
 }
 
 /** weekday 0 is Monday. */

@@ -23,19 +23,8 @@ void i18next.init({
   interpolation: { escapeValue: false },
 });
 
-/** Lists repeat the same texts, and i18next takes longer over one than React takes to render it. */
-const textCache = new Map<string, string>();
-const MAX_CACHED_TEXT_COUNT = 5000;
-
 export function t(key: TranslationKey, values?: Record<string, string | number>): string {
-  const cacheKey = values ? key + JSON.stringify(values) : key;
-  const cachedText = textCache.get(cacheKey);
-  if (cachedText !== undefined) return cachedText;
-
-  if (textCache.size >= MAX_CACHED_TEXT_COUNT) textCache.clear();
-  const text = i18next.t(key, { ...values });
-  textCache.set(cacheKey, text);
-  return text;
+  return i18next.t(key, { ...values });
 }
 
 /** Each catalogue section lists its feature's API error codes under "errors". */

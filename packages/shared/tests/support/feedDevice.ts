@@ -24,11 +24,11 @@ export class FeedDevice {
     await this.workspace.syncRecords();
   }
 
-  /** Returns the new workspace, at the moment when Home can be shown. */
+  /** Returns a new workspace that is loaded from the same storage. */
   async restartApp() {
     this.workspace.stopSync();
     this.workspace = this.createWorkspace();
-    await this.workspace.loadHomeRecords();
+    await this.workspace.loadFromStorage();
     return this.workspace;
   }
 

@@ -11,12 +11,8 @@ export class MemoryStore implements KeyValueStore {
     return new Map(this.values);
   }
 
-  async listKeys() {
-    return [...this.values.keys()];
-  }
-
-  async readValues(keys: readonly string[]) {
-    return keys.map((key) => this.values.get(key));
+  async readValue(key: string) {
+    return this.values.get(key);
   }
 
   async writeEntries(entries: Parameters<KeyValueStore["writeEntries"]>[0]) {

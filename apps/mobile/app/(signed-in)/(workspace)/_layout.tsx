@@ -4,7 +4,6 @@ import { InterruptedPickRecovery } from "@/features/media/InterruptedPickRecover
 import { OrganisationSwitcher } from "@/features/organisations/OrganisationSwitcher";
 import { PendingChangesSheet } from "@/features/pending-changes/PendingChangesSheet";
 import { AppStack } from "@/features/shell/AppStack";
-import { CacheGate } from "@/features/shell/CacheGate";
 import { SessionGate } from "@/features/shell/SessionGate";
 import { SideRailLayout } from "@/features/shell/SideRailLayout";
 import { WorkspaceGate } from "@/features/shell/WorkspaceGate";
@@ -17,7 +16,7 @@ export default function WorkspaceLayout(): ReactNode {
     <SessionGate>
       <WorkspaceGate>
         <SideRailLayout>
-          <AppStack ScreenGate={CacheGate} />
+          <AppStack />
         </SideRailLayout>
         <OrganisationSwitcher />
         <PendingChangesSheet />

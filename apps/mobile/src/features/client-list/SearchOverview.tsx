@@ -1,4 +1,4 @@
-import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/SearchIndex";
+import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/search";
 import { Fragment, useEffect, useRef, type ReactNode } from "react";
 import { Keyboard, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

@@ -1,4 +1,4 @@
-import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/SearchIndex";
+import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/search";
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";

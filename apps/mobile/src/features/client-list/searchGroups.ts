@@ -3,8 +3,8 @@ import {
   matchesAnimalItself,
   searchClients,
   searchNonExternalAnimals,
+  type SearchableCollection,
 } from "@faunaday/shared/domains/records/selectors/search";
-import type { SearchableCollection } from "@faunaday/shared/domains/records/selectors/SearchIndex";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";

@@ -5,8 +5,6 @@ import { View } from "react-native";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { contentWidth } from "@/theme/tokens";
 
-import { useSearchIndexPreload } from "./useSearchIndexPreload";
-
 interface PinnedSearchInputProps {
   value: string;
   onChangeText: (query: string) => void;
@@ -15,7 +13,6 @@ interface PinnedSearchInputProps {
 
 /** Stays above a RecordList of clients or animals while its rows scroll. */
 export function PinnedSearchInput(props: PinnedSearchInputProps): ReactNode {
-  useSearchIndexPreload();
   return (
     <View className="w-full self-center px-5 pt-4" style={{ maxWidth: contentWidth.page }}>
       <SearchInput placeholder={t("clients.searchPlaceholder")} {...props} />

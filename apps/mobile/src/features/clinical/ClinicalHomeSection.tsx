@@ -22,14 +22,13 @@ import { Button } from "@/components/ui/Button";
 import { ListItem } from "@/components/ui/ListItem";
 import { PreviewSection } from "@/components/ui/PreviewSection";
 import { useToday } from "@/stores/clock";
-import { useCacheSelector, useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord, useWorkspaceSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 import { openSessionScheduler } from "./plans/navigation";
-import { useDraftSelector } from "./reports/useDraftSelector";
 
 function UnfinishedReportItem({ reportId }: { reportId: string }): ReactNode {
-  const { editedReport, needsNewReport } = useDraftSelector((workspace) =>
+  const { editedReport, needsNewReport } = useWorkspaceSelector((workspace) =>
     getReportEditState(workspace, reportId),
   );
   const animal = useRecord("animals", editedReport?.animalId);
@@ -84,7 +83,7 @@ function UnscheduledPlanItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
 
 export function ClinicalHomeSection(): ReactNode {
   const today = useToday();
-  const reports = useDraftSelector(listUnfinishedReports);
+  const reports = useWorkspaceSelector(listUnfinishedReports);
   const plans = useCacheSelector((cache) => listPlansWithoutNextSession(cache, today));
 
   return (

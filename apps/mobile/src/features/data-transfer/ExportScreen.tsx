@@ -8,7 +8,6 @@ import Images from "lucide-react-native/icons/images";
 import Table2 from "lucide-react-native/icons/table-2";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
@@ -17,6 +16,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { useWorkspaceSelector } from "@/stores/records";
 import { useDownload } from "@/stores/useDownload";
 import { useActiveOrganisation, useIsOffline } from "@/stores/workspace";
 
@@ -24,8 +24,8 @@ import { TransferIntroduction } from "./TransferIntroduction";
 import { TransferLayout } from "./TransferLayout";
 
 export function ExportScreen(): ReactNode {
-  const { organisation, location, workspace } = useActiveOrganisation();
-  const unsentCount = useStore(workspace.queue.state, () => workspace.countUnsentChanges());
+  const { organisation, location } = useActiveOrganisation();
+  const unsentCount = useWorkspaceSelector((workspace) => workspace.countUnsentChanges());
   const isOffline = useIsOffline();
   const download = useDownload();
 

@@ -6,7 +6,6 @@ import type { ReactNode } from "react";
 import { ColumnListScreen } from "@/components/layout/ColumnListScreen";
 import { useBoardingHomeItems } from "@/features/boarding/useBoardingHomeItems";
 import { useBreedingHomeItems } from "@/features/breeding/useBreedingHomeItems";
-import { useSearchIndexPreload } from "@/features/clients/useSearchIndexPreload";
 import { ClinicalHomeSection } from "@/features/clinical/ClinicalHomeSection";
 import { HomeVisitsSection } from "@/features/clinical/HomeVisitsSection";
 import { HealthDueSection } from "@/features/health/HealthDueSection";
@@ -25,9 +24,6 @@ import { OrganisationHeader } from "./OrganisationHeader";
 import { SetupChecklist } from "./SetupChecklist";
 import { TeamDaySection } from "./TeamDaySection";
 import { WeekOverview } from "./WeekOverview";
-
-/** Lets Home finish rendering first. */
-const SEARCH_PRELOAD_DELAY_MS = 300;
 
 /** Fetches ahead the older history of the animals that the user will see today and tomorrow. */
 function useHistoryPrefetch(): void {
@@ -52,7 +48,6 @@ export function HomeScreen(): ReactNode {
   const litterItems = useBreedingHomeItems();
   const showsHealth = access.boarding || access.clinic || access.breeding;
   useHistoryPrefetch();
-  useSearchIndexPreload({ delayMs: SEARCH_PRELOAD_DELAY_MS });
 
   const itemGroups = [
     [

@@ -25,7 +25,7 @@ import { useAccess } from "@/stores/access";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useMainActivity } from "@/stores/useMainActivity";
-import { useActiveOrganisation, useIsCacheLoaded } from "@/stores/workspace";
+import { useActiveOrganisation } from "@/stores/workspace";
 
 const MAX_APPOINTMENT_COUNT = 5;
 const SEARCH_DAY_COUNT = 62;
@@ -109,8 +109,6 @@ export function NextAppointmentsSection(): ReactNode {
   );
   const hasOtherContent =
     appointments.length > 0 || access.grooming || access.boarding || access.breeding;
-  // The next appointment may be later than the last day of Home's snapshot.
-  if (!useIsCacheLoaded() && appointments.length === 0) return null;
 
   return (
     <>

@@ -1,7 +1,8 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import { logError } from "@faunaday/shared/logging/logger";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { DAY_MS } from "@faunaday/shared/time/time";
-import { noop, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import { useState, type ReactNode } from "react";
@@ -14,7 +15,7 @@ import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useMainActivity } from "@/stores/useMainActivity";
-import { useActiveOrganisation, useIsCacheLoaded } from "@/stores/workspace";
+import { useActiveOrganisation } from "@/stores/workspace";
 
 import { SETUP_STEPS, type SetupStep } from "./setupSteps";
 
@@ -43,10 +44,9 @@ export function SetupChecklist(): ReactNode {
   );
   const isNewOrganisation =
     useNowMs() - Date.parse(organisation.createdAt) < VISIBLE_DAY_COUNT * DAY_MS;
-  const isCacheLoaded = useIsCacheLoaded();
   const steps = SETUP_STEPS[useMainActivity()];
   const remainingNames = useCacheSelector((cache) =>
-    isCacheLoaded && isNewOrganisation && !progress.isDismissed
+    isNewOrganisation && !progress.isDismissed
       ? steps.filter((step) => !isStepDone(cache, step, progress)).map(({ name }) => name)
       : [],
   );
@@ -54,7 +54,9 @@ export function SetupChecklist(): ReactNode {
   function saveProgress(changes: Partial<ChecklistProgress>): void {
     const nextProgress = { ...progress, ...changes };
     setProgress(nextProgress);
-    workspace.preferences.setValue(PREFERENCE_KEY, nextProgress).catch(noop);
+    workspace.preferences
+      .setValue(PREFERENCE_KEY, nextProgress)
+      .catch((error: unknown) => logError("Storing the checklist progress failed", error));
   }
 
   if (remainingNames.length === 0) return null;

@@ -1,7 +1,7 @@
 import { listLocations } from "@faunaday/shared/domains/identity/selectors/organisation";
 import { t } from "@faunaday/shared/i18n/translate";
+import { logError } from "@faunaday/shared/logging/logger";
 import type { OrganisationRead } from "@faunaday/shared/types/api";
-import { noop } from "es-toolkit";
 import { router, type Href } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -49,7 +49,11 @@ function OrganisationCard({
   const inactiveMark = activeLocationId ? null : undefined;
 
   useEffect(() => {
-    workspace.loadFromStorage().catch(noop);
+    workspace
+      .loadFromStorage()
+      .catch((error: unknown) =>
+        logError(`Loading orgId=${workspace.orgId} from storage failed`, error),
+      );
   }, [workspace]);
 
   return (

@@ -1,6 +1,10 @@
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { isUnacknowledged, isPending } from "@faunaday/shared/offline/queue/mutation";
+import {
+  isPending,
+  isUnacknowledged,
+  type QueuedMutation,
+} from "@faunaday/shared/offline/queue/mutation";
 import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
 import { useMutation } from "@tanstack/react-query";
 import { partition } from "es-toolkit";
@@ -25,16 +29,28 @@ import {
 } from "@/features/sync-status/pendingChangesVisibility";
 import { showSnackbar } from "@/stores/feedback";
 import { useUnsentUploads } from "@/stores/media";
+import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation, useIsOffline, useWorkspace } from "@/stores/workspace";
 
 import { describeChange } from "./describeChange";
 import { RejectedChangeCard } from "./RejectedChangeCard";
 
+function PendingChangeItem({ mutation }: { mutation: QueuedMutation }): ReactNode {
+  const { timezone } = useActiveLocation();
+  const title = useCacheSelector((cache) => describeChange(cache, mutation));
+  return (
+    <ListItem
+      title={title}
+      subtitle={formatDateTime(mutation.editedAtMs, timezone)}
+      leading={<IconBadge icon={CloudUpload} tone="warning" />}
+    />
+  );
+}
+
 function PendingChanges(): ReactNode {
   const workspace = useWorkspace();
-  const { timezone } = useActiveLocation();
   const { mutations, unreadableCount } = useStore(workspace.queue.state);
-  const waitingMutations = mutations.filter(isPending);
+  const pendingMutations = mutations.filter(isPending);
   const uploads = useUnsentUploads();
   const [failedUploads, waitingUploads] = partition(uploads, ({ upload }) =>
     hasUploadFailed(upload),
@@ -67,16 +83,11 @@ function PendingChanges(): ReactNode {
           ))}
         </Section>
       )}
-      {waitingMutations.length > 0 && (
+      {pendingMutations.length > 0 && (
         <Section title={t("sync.waiting")}>
           <ListCard>
-            {waitingMutations.map((mutation) => (
-              <ListItem
-                key={mutation.id}
-                title={describeChange(workspace.cache, mutation)}
-                subtitle={formatDateTime(mutation.editedAtMs, timezone)}
-                leading={<IconBadge icon={CloudUpload} tone="warning" />}
-              />
+            {pendingMutations.map((mutation) => (
+              <PendingChangeItem key={mutation.id} mutation={mutation} />
             ))}
           </ListCard>
         </Section>

@@ -25,6 +25,7 @@ export function RejectedChangeCard({
 }): ReactNode {
   const { cache, queue, coordinator } = useWorkspace();
   const { timezone } = useActiveLocation();
+  const title = useCacheSelector(() => describeChange(cache, mutation));
   const reason = useCacheSelector(() => describeRejection(cache, rejection, timezone));
   const editorRoute = getEditorRoute(mutation);
 
@@ -56,7 +57,7 @@ export function RejectedChangeCard({
 
   return (
     <Card>
-      <Text variant="title">{describeChange(cache, mutation)}</Text>
+      <Text variant="title">{title}</Text>
       <Notice tone="danger" title={reason} />
       <View className="flex-row flex-wrap gap-2">
         <Button

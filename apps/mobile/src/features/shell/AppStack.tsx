@@ -1,29 +1,20 @@
 import { Stack } from "expo-router";
-import type { ComponentType, ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Dimensions } from "react-native";
 
 import { useRuntime } from "@/stores/runtime";
 
-import type { CacheGateProps } from "./CacheGate";
 import { ScreenVisibility } from "./ScreenVisibility";
 
 const TABLET_MIN_SIDE_LENGTH = 600;
 
 /** Screens draw their own headers, and stop rendering while they are out of view. */
-export function AppStack({
-  ScreenGate,
-}: {
-  ScreenGate?: ComponentType<CacheGateProps>;
-}): ReactNode {
+export function AppStack(): ReactNode {
   const { screenPresentation } = useRuntime().services;
   const { width, height } = Dimensions.get("screen");
   return (
     <Stack
-      screenLayout={({ route, children }) => (
-        <ScreenVisibility>
-          {ScreenGate ? <ScreenGate routeName={route.name}>{children}</ScreenGate> : children}
-        </ScreenVisibility>
-      )}
+      screenLayout={({ children }) => <ScreenVisibility>{children}</ScreenVisibility>}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

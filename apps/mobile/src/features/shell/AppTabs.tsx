@@ -8,7 +8,6 @@ import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 
-import { CacheGate } from "./CacheGate";
 import { useDestinations } from "./destinations";
 import { ScreenVisibility } from "./ScreenVisibility";
 
@@ -61,11 +60,9 @@ export function AppTabs(): ReactNode {
   return (
     <Tabs
       tabBar={(props) => !hasSideRail && <TabBar {...props} />}
-      screenLayout={({ route, children }) => (
+      screenLayout={({ children }) => (
         <ScreenVisibility>
-          <TabScreenInsets>
-            <CacheGate routeName={route.name}>{children}</CacheGate>
-          </TabScreenInsets>
+          <TabScreenInsets>{children}</TabScreenInsets>
         </ScreenVisibility>
       )}
       screenOptions={{ headerShown: false, freezeOnBlur: true }}

@@ -1,6 +1,5 @@
 import { listLocations } from "@faunaday/shared/domains/identity/selectors/organisation";
 import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
-import { noop } from "es-toolkit";
 import { Redirect } from "expo-router";
 import { useEffect, type PropsWithChildren, type ReactNode } from "react";
 import { useStore } from "zustand";
@@ -30,8 +29,6 @@ function ActiveOrganisationProvider({
   });
   const activeOrganisation = records && { workspace, ...records };
 
-  // After a failure, every sync attempt repeats the load.
-  useEffect(() => void workspace.loadFromStorage().catch(noop), [workspace]);
   useEffect(() => workspace.startLiveUpdates(), [workspace]);
 
   if (!isFirstSyncComplete || !activeOrganisation) return <FirstSyncScreen workspace={workspace} />;

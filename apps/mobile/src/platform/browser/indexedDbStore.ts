@@ -16,11 +16,7 @@ export function openIndexedDbStore(name: string): KeyValueStore {
       return new Map((await table.toArray()).map(({ key, value }) => [key, value]));
     },
 
-    listKeys: () => table.toCollection().primaryKeys(),
-
-    async readValues(keys) {
-      return (await table.bulkGet([...keys])).map((entry) => entry?.value);
-    },
+    readValue: async (key) => (await table.get(key))?.value,
 
     async writeEntries(entries) {
       await database.transaction("rw", table, () =>

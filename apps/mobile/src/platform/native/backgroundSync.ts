@@ -1,3 +1,4 @@
+import { logError } from "@faunaday/shared/logging/logger";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
@@ -10,5 +11,7 @@ export function defineBackgroundSync(syncQueues: () => Promise<void>): void {
     return BackgroundTaskResult.Success;
   });
   // If registration fails, the queues are still flushed when the app enters the foreground.
-  registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(console.warn);
+  registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES }).catch(
+    (error: unknown) => logError(`Registering taskName=${TASK_NAME} failed`, error),
+  );
 }

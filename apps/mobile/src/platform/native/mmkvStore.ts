@@ -1,13 +1,5 @@
 import type { KeyValueStore } from "@faunaday/shared/offline/storage/platform";
-import { Platform } from "react-native";
 import { createMMKV } from "react-native-mmkv";
-
-/** Android pauses timers in the background. On iOS, consecutive idle callbacks block timers. */
-function waitForNextTask(): Promise<unknown> {
-  return new Promise((resolve) =>
-    Platform.OS === "ios" ? setTimeout(resolve) : requestIdleCallback(resolve),
-  );
-}
 
 export function openMmkvStore(name: string): KeyValueStore {
   // By default MMKV discards a whole file whose checksum fails, which would lose a queue.
@@ -18,13 +10,8 @@ export function openMmkvStore(name: string): KeyValueStore {
       return new Map(storage.getAllKeys().map((key) => [key, storage.getString(key) ?? ""]));
     },
 
-    async listKeys() {
-      return storage.getAllKeys();
-    },
-
-    async readValues(keys) {
-      await waitForNextTask();
-      return keys.map((key) => storage.getString(key));
+    async readValue(key) {
+      return storage.getString(key);
     },
 
     async writeEntries(entries) {

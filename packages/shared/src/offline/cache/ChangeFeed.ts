@@ -1,9 +1,8 @@
-import { clamp, noop } from "es-toolkit";
+import { clamp, omit } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { CachePersister } from "./CachePersister";
 import type { FeedPosition } from "./cacheStorage";
-import { addReferencedEntries } from "./homeSnapshot";
 import { listCacheEntries, type RecordCache } from "./RecordCache";
 import { fetchChanges, fetchHistoryPage } from "../../api/sync";
 import type { HttpClient } from "../../http/httpClient";
@@ -12,31 +11,18 @@ import type { KeyValueStore } from "../storage/platform";
 
 interface FeedState {
   position?: FeedPosition;
-  /** Until this is true, the cache may hold only the records at the top of Home. */
-  isCacheLoaded: boolean;
   /** The history routes whose records are all in the cache. */
   historyPaths: readonly string[];
   resetCount: number;
 }
 
 function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): FeedPosition {
-  const { cursor, syncVersion, latestSyncVersion, historyCutoffDate, publicUrl, serverTime } = page;
-  return {
-    cursor,
-    syncVersion,
-    latestSyncVersion,
-    historyCutoffDate,
-    publicUrl,
-    serverTime,
-    isFirstSyncComplete,
-  };
+  return { ...omit(page, ["changes", "hasMore", "resetRequired"]), isFirstSyncComplete };
 }
 
 /** Brings the server's records into the cache and its storage. */
 export class ChangeFeed {
-  readonly state = createStore<FeedState>(() => ({
-    isCacheLoaded: false,
-    historyPaths: [],
+  readonly state = createStore<FeedState>(() => ({    historyPaths: [],
     resetCount: 0,
   }));
   /** What to add to the device's clock to get the server's. */
@@ -51,17 +37,10 @@ export class ChangeFeed {
     this.persister = new CachePersister(cache, store);
   }
 
-  /** Resolves to whether Home's records could be loaded without the others. */
-  async loadHomeRecords(): Promise<boolean> {
-    const manifest = await this.persister.loadHomeRecords();
-    if (manifest) this.state.setState({ position: manifest.position });
-    return manifest !== undefined;
-  }
-
   /** It must have finished before anything is fetched. */
   async loadFromStorage(): Promise<void> {
-    const { position, historyPaths = [] } = (await this.persister.loadAllRecords()) ?? {};
-    this.state.setState({ position, historyPaths, isCacheLoaded: true });
+    const { position, historyPaths = [] } = (await this.persister.loadRecords()) ?? {};
+    this.state.setState({ position, historyPaths });
   }
 
   async pullChanges(): Promise<void> {
@@ -75,7 +54,6 @@ export class ChangeFeed {
         createPosition(page, position?.isFirstSyncComplete || !page.hasMore),
       );
     } while (page.hasMore);
-    await this.persister.optimiseStore(page.syncVersion).catch(noop);
   }
 
   /** Fetches a history route into the cache. The feed keeps the result current, so once is enough. */
@@ -112,11 +90,7 @@ export class ChangeFeed {
     const hasCursorChanged = position && position.cursor !== previousPosition?.cursor;
     if (!hasCursorChanged && entries.length === 0) return;
 
-    const isIncrementalUpdate = position && previousPosition?.isFirstSyncComplete;
-    await this.persister.saveUpdate({
-      entries: isIncrementalUpdate ? addReferencedEntries(this.cache, entries) : entries,
-      position,
-    });
+    await this.persister.saveUpdate({ entries, position });
     // After the write, so that a first sync ends on screen only once it would survive a restart.
     if (hasCursorChanged) this.state.setState({ position });
   }

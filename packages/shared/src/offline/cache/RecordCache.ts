@@ -9,12 +9,6 @@ export interface CacheEntry {
   record: AnyRecord;
 }
 
-export interface TrackedRead<Result> {
-  result: Result;
-  /** The collections that result was derived from. */
-  versionsByCollection: ReadonlyMap<CollectionName, symbol>;
-}
-
 export function listCacheEntries(recordsByCollection: {
   [C in CollectionName]?: readonly RecordOf<C>[];
 }): CacheEntry[] {
@@ -34,8 +28,6 @@ export class RecordCache {
   private tables = new Map<CollectionName, unknown>();
   private readonly listeners = new Set<() => void>();
   private revision = 0;
-  /** One map for each trackRead call that is running, since those can be nested. */
-  private readonly trackedVersions: Map<CollectionName, symbol>[] = [];
 
   constructor(readonly orgId: string) {}
 
@@ -79,15 +71,11 @@ export class RecordCache {
     return this.getTable(collection).listKeys(getKeys) as Key[];
   }
 
-  /** The record as the server last sent it. trackRead misses a change that a patch conceals. */
+  /** The record as the server last sent it, without the queued patches. */
   getServerRecord<C extends CollectionName>(collection: C, id: string): RecordOf<C> | undefined {
     return this.unpatchedRecordsById.has(id)
       ? (this.unpatchedRecordsById.get(id) as RecordOf<C> | undefined)
       : this.getTable(collection).getRecord(id);
-  }
-
-  get hasPatches(): boolean {
-    return this.patchesById.size > 0;
   }
 
   readonly getRevision = (): number => this.revision;
@@ -97,45 +85,8 @@ export class RecordCache {
     return () => this.listeners.delete(listener);
   };
 
-  /** Runs read, which must be synchronous, and records which collections it uses. */
-  trackRead<Result>(read: () => Result): TrackedRead<Result> {
-    const versionsByCollection = new Map<CollectionName, symbol>();
-    this.trackedVersions.push(versionsByCollection);
-    try {
-      return { result: read(), versionsByCollection };
-    } finally {
-      this.trackedVersions.pop();
-    }
-  }
-
-  /** For an enclosing trackRead, this counts as a use of the same collections. */
-  isReadCurrent({ versionsByCollection }: TrackedRead<unknown>): boolean {
-    return [...versionsByCollection].every(
-      ([collection, version]) => this.getTable(collection).getVersion() === version,
-    );
-  }
-
   isNewerThanCached({ collection, record }: CacheEntry): boolean {
     return record.syncVersion > (this.getServerRecord(collection, record.id)?.syncVersion ?? 0);
-  }
-
-  notifyListeners(): void {
-    this.revision += 1;
-    this.listeners.forEach((listener) => listener());
-  }
-
-  /** Merges without notifying, for a load in several steps that ends in notifyListeners. */
-  storeServerRecords(entries: readonly CacheEntry[]): void {
-    for (const entry of entries) {
-      if (!this.isNewerThanCached(entry)) continue;
-      const { collection, record } = entry;
-      if (this.patchesById.has(record.id)) {
-        this.unpatchedRecordsById.set(record.id, record);
-        this.rebuildRecord(collection, record.id);
-      } else {
-        this.getTable(collection).setRecord(record.id, record);
-      }
-    }
   }
 
   mergeServerRecords(entries: readonly CacheEntry[]): void {
@@ -167,6 +118,24 @@ export class RecordCache {
       this.getServerRecord(collection, id),
     ).find(Boolean);
     return this.patchRecord(serverRecord, recordPatches);
+  }
+
+  private notifyListeners(): void {
+    this.revision += 1;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  private storeServerRecords(entries: readonly CacheEntry[]): void {
+    for (const entry of entries) {
+      if (!this.isNewerThanCached(entry)) continue;
+      const { collection, record } = entry;
+      if (this.patchesById.has(record.id)) {
+        this.unpatchedRecordsById.set(record.id, record);
+        this.rebuildRecord(collection, record.id);
+      } else {
+        this.getTable(collection).setRecord(record.id, record);
+      }
+    }
   }
 
   private listPatches(): RecordPatch[] {
@@ -214,7 +183,6 @@ export class RecordCache {
       table = new RecordTable();
       this.tables.set(collection, table);
     }
-    for (const versions of this.trackedVersions) versions.set(collection, table.getVersion());
     return table;
   }
 }

@@ -26,13 +26,6 @@ export class RecordTable<R extends TableRecord> {
   private readonly fieldKeyFunctions = new Map<keyof R, IndexKeyFunction<R>>();
   private activeSnapshot?: readonly R[];
   private deletedSnapshot?: readonly R[];
-  private version?: symbol;
-
-  /** A token that no other table has, and that is replaced whenever a record changes. */
-  getVersion(): symbol {
-    this.version ??= Symbol();
-    return this.version;
-  }
 
   getRecord(id: string): R | undefined {
     return this.recordsById.get(id);
@@ -43,7 +36,6 @@ export class RecordTable<R extends TableRecord> {
     if (record) this.recordsById.set(id, record);
     else this.recordsById.delete(id);
 
-    this.version = undefined;
     this.activeSnapshot = undefined;
     if (previousRecord?.deletedAt || record?.deletedAt) this.deletedSnapshot = undefined;
     this.indexes.forEach((index, getKeys) => {

@@ -3,47 +3,49 @@
  * unique key. The highest syncVersion of a record wins, so their order is irrelevant and two browser
  * tabs cannot overwrite each other's records.
  */
-import { chunk, groupBy, mapValues, sortBy } from "es-toolkit";
+import { chunk, groupBy, mapValues } from "es-toolkit";
 
 import { listCacheEntries, type CacheEntry } from "./RecordCache";
-import type { ChangeFeedPage, Changes } from "../../types/api";
+import { RECORD_SCHEMA_HASH, type ChangeFeedPage, type Changes } from "../../types/api";
 import { generateId } from "../storage/ids";
-import type { KeyValueStore, StorageEntry } from "../storage/platform";
+import type { StorageEntry } from "../storage/platform";
 
-/** Raise it when a record gains a field: devices then rebuild their cache from the server. */
-const CACHE_FORMAT_VERSION = 3;
-const POSITION_KEY = `position.v${CACHE_FORMAT_VERSION}`;
-const CACHE_ID_KEY = "cacheId";
+export const CACHE_ID_KEY = "cacheId";
+export const MAX_BATCH_RECORD_COUNT = 2000;
+const POSITION_KEY = "position";
 const BATCH_KEY_PREFIX = "batch:";
 const HISTORY_KEY_PREFIX = "history:";
-/** Limits how long the parsing of one batch blocks the screen. */
-const MAX_BATCH_RECORD_COUNT = 2000;
 
-export interface FeedPosition extends Pick<
+export interface FeedPosition extends Omit<
   ChangeFeedPage,
-  "cursor" | "syncVersion" | "latestSyncVersion" | "historyCutoffDate" | "publicUrl" | "serverTime"
+  "changes" | "hasMore" | "resetRequired"
 > {
   isFirstSyncComplete: boolean;
 }
 
-export interface Batch {
-  key: string;
-  /** The highest one among the records that were written together with the batch. */
-  syncVersion: number;
-  recordCount: number;
+interface StoredPosition extends FeedPosition {
+  /** RECORD_SCHEMA_HASH of the app that wrote the cache. schemaHash is the server's. */
+  appSchemaHash: string;
 }
 
-/** What a store holds, without its records. */
-export interface CacheManifest {
+export interface Batch {
+  key: string;
+  entries: readonly CacheEntry[];
+}
+
+export interface CacheMetadata {
   /** Written once, with the first batch, so it changes whenever the store is cleared. */
   cacheId: string;
   position: FeedPosition;
-  /** History routes that have been fetched whole. Each is stored as a key. */
+  /** History routes whose pages have all been fetched. Each is stored as a key. */
   historyPaths: readonly string[];
+}
+
+export interface StoredCache extends CacheMetadata {
   batches: readonly Batch[];
 }
 
-export interface CacheUpdate extends Partial<Omit<CacheManifest, "batches">> {
+export interface CacheUpdate extends Partial<CacheMetadata> {
   entries: readonly CacheEntry[];
 }
 
@@ -54,81 +56,52 @@ export function groupByCollection(entries: readonly CacheEntry[]): Partial<Chang
   ) as Partial<Changes>;
 }
 
-export function buildBatchWrites(entries: readonly CacheEntry[]): StorageEntry[] {
-  const syncVersion = entries.reduce((max, { record }) => Math.max(max, record.syncVersion), 0);
-  return chunk(entries, MAX_BATCH_RECORD_COUNT).map((batchEntries) => [
-    `${BATCH_KEY_PREFIX}${syncVersion}:${batchEntries.length}:${generateId()}`,
-    JSON.stringify(groupByCollection(batchEntries)),
-  ]);
+/** The position is the last entry, so an interrupted write never advances it past the records. */
+export function serialiseCacheUpdate({
+  entries,
+  cacheId,
+  position,
+  historyPaths = [],
+}: CacheUpdate): StorageEntry[] {
+  const storageEntries = chunk(entries, MAX_BATCH_RECORD_COUNT).map(
+    (batchEntries): StorageEntry => [
+      BATCH_KEY_PREFIX + generateId(),
+      JSON.stringify(groupByCollection(batchEntries)),
+    ],
+  );
+  for (const path of historyPaths) storageEntries.push([HISTORY_KEY_PREFIX + path, "true"]);
+  if (cacheId) storageEntries.push([CACHE_ID_KEY, cacheId]);
+  if (position) {
+    const storedPosition: StoredPosition = { ...position, appSchemaHash: RECORD_SCHEMA_HASH };
+    storageEntries.push([POSITION_KEY, JSON.stringify(storedPosition)]);
+  }
+  return storageEntries;
 }
 
-function parseBatchKey(key: string): Batch {
-  const [, syncVersion, recordCount] = key.split(":");
-  return { key, syncVersion: Number(syncVersion), recordCount: Number(recordCount) };
+/**
+ * False after an app update that changed a record schema, unless the server was updated first and
+ * has already sent the records in that schema.
+ */
+function isSchemaCompatible({ appSchemaHash, schemaHash }: StoredPosition): boolean {
+  return appSchemaHash === RECORD_SCHEMA_HASH || schemaHash === RECORD_SCHEMA_HASH;
 }
 
-/** Rejects if a value is missing or damaged. */
-export async function readJsonValues<Value>(
-  store: KeyValueStore,
-  keys: readonly string[],
-): Promise<Value[]> {
-  return (await store.readValues(keys)).map((json) => JSON.parse(json ?? "") as Value);
-}
+/** Returns undefined if the cache is empty, incomplete or incompatible. Throws on invalid JSON. */
+export function parseStoredCache(values: ReadonlyMap<string, string>): StoredCache | undefined {
+  const cacheId = values.get(CACHE_ID_KEY);
+  const positionJson = values.get(POSITION_KEY);
+  if (!cacheId || !positionJson) return undefined;
+  const position = JSON.parse(positionJson) as StoredPosition;
+  if (!isSchemaCompatible(position)) return undefined;
 
-export async function readCacheId(store: KeyValueStore): Promise<string | undefined> {
-  const [json] = await store.readValues([CACHE_ID_KEY]);
-  return json && (JSON.parse(json) as string);
-}
-
-/** Rejects if the cache is empty, half written or of another format. */
-export async function readManifest(store: KeyValueStore): Promise<CacheManifest> {
-  // The position is read first, so the batches cover it even while another tab writes.
-  const [cacheId, position] = (await readJsonValues(store, [CACHE_ID_KEY, POSITION_KEY])) as [
-    string,
-    FeedPosition,
-  ];
-  const keys = await store.listKeys();
   return {
     cacheId,
     position,
-    historyPaths: keys
+    historyPaths: [...values.keys()]
       .filter((key) => key.startsWith(HISTORY_KEY_PREFIX))
       .map((key) => key.slice(HISTORY_KEY_PREFIX.length)),
-    batches: keys.filter((key) => key.startsWith(BATCH_KEY_PREFIX)).map(parseBatchKey),
+    batches: [...values]
+      .filter(([key]) => key.startsWith(BATCH_KEY_PREFIX))
+      .map(([key, json]) => ({ key, entries: listCacheEntries(JSON.parse(json) as Changes) })),
   };
-}
-
-/** Packs batches, oldest first, into groups that hold no more records than one batch may. */
-export function groupBatches(batches: readonly Batch[]): Batch[][] {
-  const groups: Batch[][] = [];
-  let groupRecordCount = Infinity;
-  for (const batch of sortBy(batches, ["syncVersion"])) {
-    if (groupRecordCount + batch.recordCount > MAX_BATCH_RECORD_COUNT) {
-      groups.push([]);
-      groupRecordCount = 0;
-    }
-    groups.at(-1)?.push(batch);
-    groupRecordCount += batch.recordCount;
-  }
-  return groups;
-}
-
-export async function readBatches(
-  store: KeyValueStore,
-  batches: readonly Batch[],
-): Promise<CacheEntry[]> {
-  const keys = batches.map(({ key }) => key);
-  return (await readJsonValues<Partial<Changes>>(store, keys)).flatMap(listCacheEntries);
-}
-
-/** The position is written last, so it never claims records that were not stored. */
-export function writeCacheUpdate(
-  store: KeyValueStore,
-  { entries, cacheId, position, historyPaths = [] }: CacheUpdate,
-): Promise<void> {
-  const storageEntries = buildBatchWrites(entries);
-  for (const path of historyPaths) storageEntries.push([HISTORY_KEY_PREFIX + path, "true"]);
-  if (cacheId) storageEntries.push([CACHE_ID_KEY, JSON.stringify(cacheId)]);
-  if (position) storageEntries.push([POSITION_KEY, JSON.stringify(position)]);
-  return store.writeEntries(storageEntries);
 }

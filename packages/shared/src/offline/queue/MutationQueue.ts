@@ -1,6 +1,7 @@
 import { compact, isEqual, Mutex, sortBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { logError } from "../../logging/logger";
 import { assignCorrectedTimes } from "./editTimes";
 import {
   isUnacknowledged,
@@ -171,7 +172,10 @@ export class MutationQueue {
    * is lost, the requests are repeated under the same Idempotency-Key.
    */
   private saveSendState(mutations: readonly QueuedMutation[]): Promise<void> {
-    return this.commitChanges(mutations).catch(() => this.publishChanges(mutations, []));
+    return this.commitChanges(mutations).catch((error: unknown) => {
+logError(`Storing the send state of mutationCount=${mutations.length} failed`, error);
+this.publishChanges(mutations, []);
+});
   }
 
   private async commitChanges(

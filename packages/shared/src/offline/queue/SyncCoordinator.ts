@@ -5,6 +5,7 @@ import { isPending } from "./mutation";
 import type { MutationQueue } from "./MutationQueue";
 import type { MutationSender } from "./MutationSender";
 import { ApiError } from "../../http/errors";
+import { logError, logLocalError } from "../../logging/logger";
 import type { ChangeFeed } from "../cache/ChangeFeed";
 
 const CLOCK_CHANGE_TOLERANCE_MS = 1_000;
@@ -58,7 +59,9 @@ export class SyncCoordinator {
         this.failureCount = 0;
         this.state.setState({ isOffline: false });
       } catch (error) {
-        await this.handleFailure(error).catch(console.error);
+        await this.handleFailure(error).catch((handlerError: unknown) =>
+          logError("onAccessDenied failed", handlerError),
+        );
       }
     }
     this.runningCycles = undefined;
@@ -85,6 +88,7 @@ export class SyncCoordinator {
 
   private async handleFailure(error: unknown): Promise<void> {
     if (this.isStopped) return;
+    logLocalError("Sync cycle failed", error);
     this.clockOriginMs = undefined;
     this.failureCount += 1;
     this.state.setState({ isOffline: true });

@@ -1,7 +1,8 @@
-import { Mutex, noop } from "es-toolkit";
+import { Mutex } from "es-toolkit";
 
 import { fetchProfile, updateProfile } from "../../api/account";
 import type { HttpClient } from "../../http/httpClient";
+import { logLocalError } from "../../logging/logger";
 import type { Theme, UserRead } from "../../types/api";
 
 export interface ProfileState {
@@ -32,7 +33,7 @@ export class ProfileSync {
   /** Resolves once the theme is stored on the device, without waiting for the network. */
   async setTheme(theme: Theme): Promise<void> {
     await this.options.saveState({ unsentTheme: theme });
-    this.syncProfile().catch(noop);
+    void this.syncProfile();
   }
 
   /** Needs a connection. */
@@ -43,7 +44,7 @@ export class ProfileSync {
     );
   }
 
-  /** Sends unsentTheme if there is one, and takes over what other devices have changed. */
+  /** Sends unsentTheme if there is one, and stores the server's profile. Never rejects. */
   syncProfile(): Promise<void> {
     const { http, getState, saveState } = this.options;
     return this.runExclusive(async () => {
@@ -51,7 +52,7 @@ export class ProfileSync {
       const user = await (theme ? updateProfile(http, { theme }) : fetchProfile(http));
       const latestTheme = getState().unsentTheme;
       await saveState({ user, unsentTheme: latestTheme === theme ? undefined : latestTheme });
-    });
+    }).catch((error: unknown) => logLocalError("Profile sync failed", error));
   }
 
   private async runExclusive(task: () => Promise<void>): Promise<void> {

@@ -1,6 +1,7 @@
 import { noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { logError } from "../../logging/logger";
 import { UserSession } from "./UserSession";
 import { logOutUser } from "../../api/auth";
 import { createHttpClient, type HttpClient } from "../../http/httpClient";
@@ -38,7 +39,10 @@ export class SessionManager {
     const { status } = this.state.getState();
     if (status !== "loading" && status !== "unavailable") return;
     this.pendingRestore ??= this.openStoredSession()
-      .catch(() => this.state.setState({ status: "unavailable" }))
+      .catch((error: unknown) => {
+logError("Restoring the stored session failed", error);
+this.state.setState({ status: "unavailable" });
+})
       .finally(() => (this.pendingRestore = undefined));
     await this.pendingRestore;
   }
@@ -49,7 +53,7 @@ export class SessionManager {
     await this.platform.credentialStore.writeCredentials(credentials);
     const session = await this.createSession(credentials.user);
     // On failure the organisation picker offers a retry.
-    await session.refreshOrganisations().catch(noop);
+    await session.tryRefreshOrganisations();
     if (joinedOrgId) await session.selectOrganisation(joinedOrgId);
     this.state.setState({ status: "signedIn", session });
     void session.syncAllOrganisations();

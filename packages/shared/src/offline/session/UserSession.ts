@@ -1,6 +1,7 @@
-import { noop, omit, sum, union } from "es-toolkit";
+import { omit, sum, union } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { logLocalError } from "../../logging/logger";
 import { ProfileSync, type ProfileState } from "./ProfileSync";
 import { Workspace } from "./Workspace";
 import { fetchOrganisations } from "../../api/organisations";
@@ -62,7 +63,7 @@ export class UserSession {
     await this.jsonStore.loadFromStorage();
     const storedState = this.jsonStore.getValue<StoredState>(STATE_KEY);
     if (storedState?.activeOrgId)
-      await this.getWorkspace(storedState.activeOrgId).loadHomeRecords();
+      await this.getWorkspace(storedState.activeOrgId).loadFromStorage();
     this.state.setState({ ...storedState });
   }
 
@@ -75,7 +76,7 @@ export class UserSession {
   /** Without locationId, the organisation opens at the location that was last used in it. */
   async selectOrganisation(orgId: string, locationId?: string): Promise<void> {
     const workspace = this.getWorkspace(orgId);
-    await workspace.loadHomeRecords();
+    await workspace.loadFromStorage();
     if (locationId) await workspace.preferences.setValue(LAST_LOCATION_KEY, locationId);
     await this.saveState({
       activeOrgId: orgId,
@@ -87,8 +88,8 @@ export class UserSession {
 
   /** Selects an organisation that the user has just created or joined. */
   async openNewOrganisation(orgId: string): Promise<void> {
-    // The membership exists even if this request fails, and the next sync repeats the request.
-    await this.refreshOrganisations().catch(noop);
+    // The membership exists even if this request fails.
+    await this.tryRefreshOrganisations();
     await this.selectOrganisation(orgId);
   }
 
@@ -97,7 +98,7 @@ export class UserSession {
     const organisations = await fetchOrganisations(this.http);
     const orgIds = organisations.map(({ id }) => id);
     const onlyOrgId = orgIds.length === 1 ? orgIds[0] : undefined;
-    if (onlyOrgId) await this.getWorkspace(onlyOrgId).loadHomeRecords();
+    if (onlyOrgId) await this.getWorkspace(onlyOrgId).loadFromStorage();
 
     const { activeOrgId, storedOrgIds } = this.state.getState();
     await this.saveState({
@@ -107,21 +108,28 @@ export class UserSession {
     });
   }
 
+  /** Never rejects. The next syncAllOrganisations repeats a failed request. */
+  tryRefreshOrganisations(): Promise<void> {
+    return this.refreshOrganisations().catch((error: unknown) =>
+      logLocalError("Refreshing the organisation list failed", error),
+    );
+  }
+
   /** Syncs every organisation, the active one first, so that switching also works offline. */
   async syncAllOrganisations(): Promise<void> {
     const { activeOrgId } = this.state.getState();
-    await Promise.allSettled([
+    await Promise.all([
       activeOrgId && this.getWorkspace(activeOrgId).syncRecords(),
-      this.refreshOrganisations(),
+      this.tryRefreshOrganisations(),
       this.profile.syncProfile(),
     ]);
     if (this.isStopped) return;
     const otherWorkspaces = this.listStoredWorkspaces().filter(
       ({ orgId }) => orgId !== activeOrgId,
     );
-    await Promise.allSettled(otherWorkspaces.map((workspace) => workspace.syncRecords()));
+    await Promise.all(otherWorkspaces.map((workspace) => workspace.syncRecords()));
     // Files go last, so that a video delays no organisation's records.
-    await Promise.allSettled(
+    await Promise.all(
       this.listStoredWorkspaces().map((workspace) => workspace.sendUploads()),
     );
   }
@@ -152,7 +160,7 @@ export class UserSession {
       onAccessDenied: (error) => this.handleAccessDenied(orgId, error),
     });
     workspace.coordinator.state.subscribe(({ isOffline }, previousState) => {
-      if (previousState.isOffline && !isOffline) this.profile.syncProfile().catch(noop);
+      if (previousState.isOffline && !isOffline) void this.profile.syncProfile();
     });
     return workspace;
   }
@@ -163,7 +171,7 @@ export class UserSession {
 
   /** Only a revocation erases data. Any other rejection may be undone, as by a restore from backup. */
   private async handleAccessDenied(orgId: string, error: ApiError): Promise<void> {
-    if (!hasErrorCode(error, "membership_revoked")) return this.refreshOrganisations().catch(noop);
+    if (!hasErrorCode(error, "membership_revoked")) return this.tryRefreshOrganisations();
 
     const workspace = this.getWorkspace(orgId);
     const { organisations, storedOrgIds, activeOrgId } = this.state.getState();

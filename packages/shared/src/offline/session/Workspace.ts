@@ -1,3 +1,6 @@
+import { createStore } from "zustand/vanilla";
+
+import { logError } from "../../logging/logger";
 import { subscribeToNotifications } from "./notifications";
 import { WorkspaceStorage } from "./WorkspaceStorage";
 import { listTypedReportIds } from "../../domains/clinical/drafts/unsavedReportInput";
@@ -9,7 +12,6 @@ import {
 import type { ApiError } from "../../http/errors";
 import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
 import { ChangeFeed } from "../cache/ChangeFeed";
-import { coversQueues } from "../cache/homeSnapshot";
 import { RecordCache } from "../cache/RecordCache";
 import { isUnacknowledged, type Mutation } from "../queue/mutation";
 import { MutationQueue } from "../queue/MutationQueue";
@@ -54,6 +56,8 @@ function memoiseSuccess(task: () => Promise<void>): () => Promise<void> {
 
 /** Everything that one user holds on this device for one organisation. */
 export class Workspace {
+  /** revision increases whenever the cache, either queue or the drafts change. */
+  readonly state = createStore(() => ({ revision: 0 }));
   readonly userId: string;
   readonly orgId: string;
   readonly http: HttpClient;
@@ -119,28 +123,20 @@ export class Workspace {
 
     // The coordinator publishes its state at the end of every cycle.
     this.coordinator.state.subscribe(({ isOffline }) => {
-      if (!isOffline) this.processFiles().catch(console.error);
+      if (!isOffline) this.processFiles().catch((error: unknown) => logError(`File cleanup for orgId=${orgId} failed`, error));
     });
     this.queue.state.subscribe(({ mutations }) => {
       this.cache.setPatches(
         mutations.flatMap((mutation) => (mutation.rejection ? [] : mutation.recordPatches)),
       );
     });
+    for (const source of [this.cache, this.queue.state, this.uploadQueue.state, this.drafts.state])
+      source.subscribe(() => this.state.setState(({ revision }) => ({ revision: revision + 1 })));
   }
 
-  /** Resolves once Home can be shown, which may be before the whole cache has been read. */
-  readonly loadHomeRecords = memoiseSuccess(async () => {
-    const stores = [this.queue, this.uploadQueue, this.drafts, this.preferences];
-    const [hasHomeRecords] = await Promise.all([
-      this.feed.loadHomeRecords(),
-      ...stores.map((store) => store.loadFromStorage()),
-    ]);
-    if (!hasHomeRecords || !coversQueues(this)) await this.feed.loadFromStorage();
-  });
-
   readonly loadFromStorage = memoiseSuccess(async () => {
-    await this.loadHomeRecords();
-    if (!this.feed.state.getState().isCacheLoaded) await this.feed.loadFromStorage();
+    const stores = [this.feed, this.queue, this.uploadQueue, this.drafts, this.preferences];
+    await Promise.all(stores.map((store) => store.loadFromStorage()));
   });
 
   /** Picks up what another browser tab has queued or sent. */
@@ -154,7 +150,7 @@ export class Workspace {
     await this.queue.enqueueMutations(mutations);
     void this.coordinator.requestSync();
     // The mutations are stored, so this failure must not be reported as a failed save.
-    await cancelDeletedUploads(this).catch(console.error);
+    await cancelDeletedUploads(this).catch((error: unknown) => logError("Cancelling the uploads of deleted media failed", error));
   }
 
   /** Queues a pending record for each file that has not expired, and returns the records' ids. */

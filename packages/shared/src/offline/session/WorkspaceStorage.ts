@@ -20,8 +20,7 @@ export class WorkspaceStorage {
     const store = this.platform.openStore(`${this.namespace}.${name}`);
     return {
       readEntries: () => store.readEntries(),
-      listKeys: () => store.listKeys(),
-      readValues: (keys) => store.readValues(keys),
+      readValue: (key) => store.readValue(key),
       clearEntries: () => store.clearEntries(),
       writeEntries: (entries) =>
         this.isErased ? Promise.reject(this.createErasedError()) : store.writeEntries(entries),

@@ -7,9 +7,7 @@ export type StorageEntry = readonly [key: string, value: string | null];
 
 export interface KeyValueStore {
   readEntries(): Promise<Map<string, string>>;
-  listKeys(): Promise<string[]>;
-  /** Resolves in a later task, so that a series of reads leaves the screen responsive. */
-  readValues(keys: readonly string[]): Promise<(string | undefined)[]>;
+  readValue(key: string): Promise<string | undefined>;
   /** Writes in order, and rejects if any entry could not be stored. */
   writeEntries(entries: readonly StorageEntry[]): Promise<void>;
   clearEntries(): Promise<void>;

@@ -1,11 +1,16 @@
-import { attempt, isPlainObject } from "es-toolkit";
+import { isPlainObject } from "es-toolkit";
 
+import { logError } from "../../logging/logger";
 import type { KeyValueStore } from "./platform";
 
 /** Returns undefined if json is damaged. */
 export function parseStoredJson(json: string): unknown {
-  const [error, value] = attempt((): unknown => JSON.parse(json));
-  return error ? undefined : value;
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    logError(`Parsing a stored value of length=${json.length} failed`, error);
+    return undefined;
+  }
 }
 
 /**

@@ -1,6 +1,7 @@
 import { minBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { logError } from "../../logging/logger";
 import { MAX_FAILURE_COUNT, type QueuedUpload, type UploadQueue } from "./UploadQueue";
 import { transferUpload } from "./uploadTransfer";
 import { ApiError } from "../../http/errors";
@@ -65,7 +66,7 @@ export class UploadSender {
   private async runRequestedUploads(): Promise<void> {
     while (this.isRunRequested) {
       this.isRunRequested = false;
-      await this.options.runExclusive(() => this.sendDueUploads()).catch(console.error);
+      await this.options.runExclusive(() => this.sendDueUploads()).catch((error: unknown) => logError("Processing the upload queue failed", error));
     }
     this.runningLoop = undefined;
   }

@@ -1,67 +1,84 @@
-import { range } from "es-toolkit";
+import { noop, range } from "es-toolkit";
 
-import {
-  COMPACTION_THRESHOLD,
-  compactStoredCache,
-} from "../../../src/offline/cache/cacheCompaction";
-import { CachePersister } from "../../../src/offline/cache/CachePersister";
-import {
-  readBatches,
-  readManifest,
-  writeCacheUpdate,
-} from "../../../src/offline/cache/cacheStorage";
+import { CachePersister, COMPACTION_THRESHOLD } from "../../../src/offline/cache/CachePersister";
+import { parseStoredCache, serialiseCacheUpdate } from "../../../src/offline/cache/cacheStorage";
+import { buildPatch } from "../../../src/offline/queue/mutationBuilders";
+import { RECORD_SCHEMA_HASH } from "../../../src/types/api";
 import { MemoryStore } from "../../support/memoryPlatform";
 import { buildCache, buildClient } from "../../support/records";
 
-const LATEST_VERSION = COMPACTION_THRESHOLD + 1;
+const LATEST_VERSION = COMPACTION_THRESHOLD;
 
 async function createStore(syncVersions) {
   const store = new MemoryStore();
   for (const syncVersion of syncVersions) {
-    await writeCacheUpdate(store, {
-      entries: [{ collection: "clients", record: buildClient({ syncVersion }) }],
-      cacheId: "cache-1",
-      position: { cursor: "cursor-1" },
-    });
+    const entries = [{ collection: "clients", record: buildClient({ syncVersion }) }];
+    await store.writeEntries(
+      serialiseCacheUpdate({ entries, cacheId: "cache-1", position: { cursor: "cursor-1" } }),
+    );
   }
   return store;
 }
 
 const createFragmentedStore = () => createStore(range(1, LATEST_VERSION + 1));
 
-async function loadCache(store) {
-  const cache = buildCache();
-  await new CachePersister(cache, store).loadAllRecords();
-  return cache;
+async function loadClient(store, cache = buildCache()) {
+  await new CachePersister(cache, store).loadRecords();
+  return cache.getRecord("clients", "client-1");
 }
 
-async function readClientVersion(store) {
-  return (await loadCache(store)).getRecord("clients", "client-1").syncVersion;
+function listStoredRecords(store) {
+  const { batches } = parseStoredCache(store.values);
+  return batches.flatMap(({ entries }) => entries).map(({ record }) => record);
 }
 
-async function listStoredVersions(store) {
-  const entries = await readBatches(store, (await readManifest(store)).batches);
-  return entries.map(({ record }) => record.syncVersion);
-}
+afterEach(() => jest.restoreAllMocks());
 
-test("a stored cache with a damaged batch is cleared", async () => {
+test("a load clears a store with a corrupt batch", async () => {
+  jest.spyOn(console, "error").mockImplementation(noop);
   const store = await createStore([1]);
   const [batchKey] = store.values.keys();
-  store.values.set(batchKey, "[{damaged");
+  store.values.set(batchKey, "[{corrupt");
 
-  await loadCache(store);
+  await loadClient(store);
 
   expect(store.values.size).toBe(0);
 });
 
+test("a changed record schema invalidates the stored cache", async () => {
+  const store = await createStore([1]);
+  store.values.set("position", JSON.stringify({ appSchemaHash: "old", schemaHash: "old" }));
+
+  expect(await loadClient(store)).toBeUndefined();
+});
+
+test.each([
+  ["the server sent the app's schema", { appSchemaHash: "old", schemaHash: RECORD_SCHEMA_HASH }],
+  ["only the server's schema differs", { appSchemaHash: RECORD_SCHEMA_HASH, schemaHash: "new" }],
+])("the stored cache stays valid if %s", async (_condition, position) => {
+  const store = await createStore([1]);
+  store.values.set("position", JSON.stringify(position));
+
+  expect(await loadClient(store)).toBeDefined();
+});
+
+test("a failed write is logged", async () => {
+  const consoleError = jest.spyOn(console, "error").mockImplementation(noop);
+  const store = Object.assign(new MemoryStore(), { isFull: true });
+
+  await new CachePersister(buildCache(), store).saveUpdate({ entries: [] });
+
+  expect(consoleError).toHaveBeenCalledWith(expect.stringContaining("cache"), expect.any(Error));
+});
+
 test("a stale record written by a second tab does not replace a newer one", async () => {
-  expect(await readClientVersion(await createStore([5, 4]))).toBe(5);
+  expect(await loadClient(await createStore([5, 4]))).toMatchObject({ syncVersion: 5 });
 });
 
 test("a tab writes nothing to a store that another tab has cleared", async () => {
   const store = await createStore([1]);
   const persister = new CachePersister(buildCache(), store);
-  await persister.loadAllRecords();
+  await persister.loadRecords();
   await store.clearEntries();
 
   await persister.saveUpdate({ entries: [], position: { cursor: "cursor-2" } });
@@ -72,17 +89,27 @@ test("a tab writes nothing to a store that another tab has cleared", async () =>
 test("compaction keeps only the latest version of a record", async () => {
   const store = await createFragmentedStore();
 
-  await compactStoredCache(store, await loadCache(store));
+  await loadClient(store);
 
-  expect(await listStoredVersions(store)).toEqual([LATEST_VERSION]);
+  expect(listStoredRecords(store)).toMatchObject([{ syncVersion: LATEST_VERSION }]);
 });
 
-test("compaction keeps one copy of a record that was stored repeatedly", async () => {
-  const store = await createStore(range(LATEST_VERSION).map(() => 7));
+test("compaction removes duplicates of one record version", async () => {
+  const store = await createStore(range(COMPACTION_THRESHOLD).map(() => 7));
 
-  await compactStoredCache(store, await loadCache(store));
+  await loadClient(store);
 
-  expect(await listStoredVersions(store)).toEqual([7]);
+  expect(listStoredRecords(store)).toMatchObject([{ syncVersion: 7 }]);
+});
+
+test("compaction stores the server's version of a patched record", async () => {
+  const store = await createFragmentedStore();
+  const cache = buildCache();
+  cache.setPatches([buildPatch("clients", "client-1", { notes: "Queued" })]);
+
+  await loadClient(store, cache);
+
+  expect(listStoredRecords(store)).toMatchObject([{ notes: "" }]);
 });
 
 test("an interrupted compaction loses no record", async () => {
@@ -90,16 +117,7 @@ test("an interrupted compaction loses no record", async () => {
   const writeEntries = store.writeEntries.bind(store);
   store.writeEntries = (entries) => writeEntries(entries.slice(0, -1));
 
-  await compactStoredCache(store, await loadCache(store));
+  await loadClient(store);
 
-  expect(await readClientVersion(store)).toBe(LATEST_VERSION);
-});
-
-test("a load survives another tab's compaction", async () => {
-  const store = await createFragmentedStore();
-  const keysBeforeCompaction = await store.listKeys();
-  await compactStoredCache(store, await loadCache(store));
-  jest.spyOn(store, "listKeys").mockResolvedValueOnce(keysBeforeCompaction);
-
-  expect(await readClientVersion(store)).toBe(LATEST_VERSION);
+  expect(await loadClient(store)).toMatchObject({ syncVersion: LATEST_VERSION });
 });

@@ -10,7 +10,6 @@ import { ListCard } from "@/components/ui/Card";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
-import { useSearchIndexPreload } from "@/features/clients/useSearchIndexPreload";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
@@ -24,7 +23,6 @@ function AnimalSearch({ onSelect }: { onSelect: (animalId: string) => void }): R
   const [query, setQuery] = useState("");
   const [isAdding, setIsAdding] = useState(false);
   const nowMs = useNowMs();
-  useSearchIndexPreload();
   const isSearching = query.trim() !== "";
   const animals = useCacheSelector((cache) =>
     isSearching

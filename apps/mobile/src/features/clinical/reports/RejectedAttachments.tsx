@@ -4,16 +4,17 @@ import { t } from "@faunaday/shared/i18n/translate";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactNode } from "react";
 
+import { useWorkspaceSelector } from "@/stores/records";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { LocalFileThumbnail } from "@/features/media/LocalFileThumbnail";
 
-import { useDraftSelector } from "./useDraftSelector";
-
 export function RejectedAttachments({ reportId }: { reportId: string }): ReactNode {
-  const attachments = useDraftSelector((workspace) => listRejectedAttachments(workspace, reportId));
+  const attachments = useWorkspaceSelector((workspace) =>
+    listRejectedAttachments(workspace, reportId),
+  );
   if (attachments.length === 0) return null;
   return (
     <Section title={t("visitReports.unsaved.attachments")}>

@@ -25,7 +25,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
-import { useCacheSelector, useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord, useWorkspaceSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
 import type { NewReportParameters } from "./navigation";
@@ -37,7 +37,6 @@ import { ReportFields } from "./ReportFields";
 import { SignedReport } from "./ReportScreen";
 import { ReportSubjectCard } from "./ReportSubjectCard";
 import { UnsavedInputNotice } from "./UnsavedInputNotice";
-import { useDraftSelector } from "./useDraftSelector";
 import { useReportAutosave } from "./useReportAutosave";
 
 interface ReportEditorProps {
@@ -137,7 +136,7 @@ interface ReportEditorScreenProps {
 
 /** A signed report opens read-only, unless this device holds input that missed the signature. */
 export function ReportEditorScreen({ reportId, parameters }: ReportEditorScreenProps): ReactNode {
-  const editState = useDraftSelector((workspace) => getReportEditState(workspace, reportId));
+  const editState = useWorkspaceSelector((workspace) => getReportEditState(workspace, reportId));
   const newLinks = useCacheSelector((cache) => resolveLinks(cache, parameters));
   const { savedReport, editedReport, needsNewReport } = editState;
   const links = editedReport

@@ -26,14 +26,13 @@ import { TextButton } from "@/components/ui/TextButton";
 import { AttachmentList } from "@/features/media/AttachmentList";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useToday } from "@/stores/clock";
-import { useCacheSelector, useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord, useWorkspaceSelector } from "@/stores/records";
 import { useSyncedDownload } from "@/stores/useSyncedDownload";
 
 import { openNewReport } from "./navigation";
 import { OriginalReportSection } from "./OriginalReportSection";
 import { ReportListItem } from "./ReportListItem";
 import { ReportSubjectCard } from "./ReportSubjectCard";
-import { useDraftSelector } from "./useDraftSelector";
 import { useVisitTimezone } from "./useVisitTimezone";
 
 function ReportTextCard({ report }: { report: VisitReportRead }): ReactNode {
@@ -67,7 +66,7 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
     cache.listByField("media", "visitReportId", report.id),
   );
   const followUps = useCacheSelector((cache) => listReports(cache, "followUpOfId", report.id));
-  const needsNewReport = useDraftSelector(
+  const needsNewReport = useWorkspaceSelector(
     (workspace) => getReportEditState(workspace, report.id).needsNewReport,
   );
   const signedAt = report.signedAt ?? report.createdAt;

@@ -1,8 +1,6 @@
 import { groupBy, range, sortBy, sumBy } from "es-toolkit";
 
 import { getArrivalTime, getDepartureTime, listStaysOnDate } from "./stays";
-import { memoiseByList } from "../../../offline/cache/memoiseByList";
-import { memoiseSelector } from "../../../offline/cache/memoiseSelector";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { getDateInterval, type TimeInterval } from "../../../time/intervals";
 import { addDays } from "../../../time/time";
@@ -23,14 +21,10 @@ function getNaturalSortKey(name: string): string {
   return foldText(name).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, "0"));
 }
 
-const sortBoxes = memoiseByList((boxes: readonly BoxRead[]): readonly BoxRead[] => {
-  const entries = boxes.map((box) => ({ box, sortKey: getNaturalSortKey(box.name) }));
-  return sortBy(entries, ["sortKey"]).map(({ box }) => box);
-});
-
 /** Active or not, in natural order. */
 export function listLocationBoxes(cache: RecordCache, locationId: string): readonly BoxRead[] {
-  return sortBoxes(cache.listByField("boxes", "locationId", locationId));
+  const entries = cache.listByField("boxes", "locationId", locationId).map((box) => ({ box, sortKey: getNaturalSortKey(box.name) }));
+  return sortBy(entries, ["sortKey"]).map(({ box }) => box);
 }
 
 function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {
@@ -42,8 +36,7 @@ function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {
  * The active boxes, and the inactive ones that have a guest on date. A check-out frees its place,
  * except on a past date, which counts the guests who were there.
  */
-export const listBoxOccupancy = memoiseSelector(
-  (cache: RecordCache, location: LocationRead, date: string, nowMs: number): BoxOccupancy[] => {
+export function listBoxOccupancy(cache: RecordCache, location: LocationRead, date: string, nowMs: number): BoxOccupancy[] {
     const day = getDateInterval(date, location.timezone);
     const options = { ...location, nowMs };
     const staysByBoxId = groupBy(
@@ -60,16 +53,14 @@ export const listBoxOccupancy = memoiseSelector(
             : stays.filter(isOpenStay).map((stay) => getOccupiedInterval(stay, options));
         return { box, stays, occupiedCount: countSimultaneous(intervals, day) };
       });
-  },
-);
+}
 
 export function countFreePlaces({ box, occupiedCount }: BoxOccupancy): number {
   return box.active ? Math.max(0, box.capacity - occupiedCount) : 0;
 }
 
 /** The free places on seven dates from weekStart. A date on which there is no box is left out. */
-export const countWeekFreePlaces = memoiseSelector(
-  (cache: RecordCache, location: LocationRead, weekStart: string, nowMs: number) => {
+export function countWeekFreePlaces(cache: RecordCache, location: LocationRead, weekStart: string, nowMs: number): Map<string, number> {
     const countsByDate = new Map<string, number>();
     for (const dayIndex of range(7)) {
       const date = addDays(weekStart, dayIndex);
@@ -77,8 +68,7 @@ export const countWeekFreePlaces = memoiseSelector(
       if (boxes.length > 0) countsByDate.set(date, sumBy(boxes, countFreePlaces));
     }
     return countsByDate;
-  },
-);
+}
 
 export function isOverCapacity({ box, occupiedCount }: BoxOccupancy): boolean {
   return occupiedCount > box.capacity;

@@ -1,6 +1,5 @@
 import { sortBy, uniq } from "es-toolkit";
 
-import { memoiseSelector } from "../../../offline/cache/memoiseSelector";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import {
   getDateInterval,
@@ -73,8 +72,7 @@ export function listStaysOnDate(
 }
 
 /** Today's arrivals and departures, with the completed ones and those still due from earlier days. */
-export const getTodayMovements = memoiseSelector(
-  (cache: RecordCache, location: LocationRead, nowMs: number): DayMovements => {
+export function getTodayMovements(cache: RecordCache, location: LocationRead, nowMs: number): DayMovements {
     const getDate = (instant: InstantInput): string => toLocalDate(instant, location.timezone);
     const today = getDate(nowMs);
     const stays = listStaysOnDate(cache, location, today, nowMs);
@@ -85,8 +83,7 @@ export const getTodayMovements = memoiseSelector(
       overnightCount: stays.filter((stay) => isOpenStay(stay) && getDate(stay.plannedOut) !== today)
         .length,
     };
-  },
-);
+}
 
 /** In order of planned arrival. */
 export function listAnimalStays(cache: RecordCache, animalId: string): StayRead[] {

@@ -1,10 +1,6 @@
 /** One search over clients and their animals, by name, phone, email or microchip. */
-import {
-  SearchIndex,
-  type SearchableCollection,
-  type SearchOptions,
-  type SearchSource,
-} from "./SearchIndex";
+import { partition } from "es-toolkit";
+
 import { formatClientName } from "../../../formatters/names";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "../../../types/api";
@@ -15,54 +11,102 @@ import {
   normaliseMicrochip,
 } from "../rules/textSearch";
 
+export type SearchableCollection = "clients" | "animals";
+
+interface SearchOptions<R> {
+  limit?: number;
+  isIncluded?: (record: R) => boolean;
+}
+
+interface SearchEntry<R> {
+  record: R;
+  /** Starts with the record's folded name, so it is also the sort key. */
+  text: string;
+}
+
+interface SearchEntries {
+  /** The lists that the entries were built from. Each keeps its identity until a record changes. */
+  clients: readonly ClientRead[];
+  animals: readonly AnimalRead[];
+  clientEntries: SearchEntry<ClientRead>[];
+  animalEntries: SearchEntry<AnimalRead>[];
+}
+
+const entriesByCache = new WeakMap<RecordCache, SearchEntries>();
+
 function buildAnimalText({ name, microchip }: AnimalRead): string {
   return `${foldText(name)}\n${normaliseMicrochip(microchip ?? "")}\n`;
 }
 
-function buildClientText(client: ClientRead | undefined): string {
-  if (!client) return "";
-  return `${foldText(`${formatClientName(client)}\n${client.email ?? ""}`)}\n${extractDigits(client.phone ?? "")}\n`;
+function buildClientText(client: ClientRead): string {
+  return `${foldText(formatClientName(client))}\n${foldText(client.email ?? "")}\n${extractDigits(client.phone ?? "")}\n`;
 }
 
-function createIndexGetter<C extends SearchableCollection, Related>(
-  source: SearchSource<C, Related>,
-): (cache: RecordCache) => SearchIndex<C, Related> {
-  const indexes = new WeakMap<RecordCache, SearchIndex<C, Related>>();
-  return (cache) => {
-    const index = indexes.get(cache) ?? new SearchIndex(cache, source);
-    indexes.set(cache, index);
-    return index;
+function compareEntries({ text }: SearchEntry<unknown>, other: SearchEntry<unknown>): number {
+  return text < other.text ? -1 : Number(text > other.text);
+}
+
+/** A client's text includes its animals', and an animal's text includes its client's. */
+function buildEntries(
+  clients: readonly ClientRead[],
+  animals: readonly AnimalRead[],
+): SearchEntries {
+  const clientTexts = new Map<string | null, string>(
+    clients.map((client) => [client.id, buildClientText(client)]),
+  );
+  const animalTextsByClientId = new Map<string | null, string>();
+  const animalEntries: SearchEntry<AnimalRead>[] = [];
+  for (const animal of animals) {
+    const { clientId } = animal;
+    const animalText = buildAnimalText(animal);
+    animalTextsByClientId.set(clientId, (animalTextsByClientId.get(clientId) ?? "") + animalText);
+    animalEntries.push({ record: animal, text: [animalText, clientTexts.get(clientId)].join("") });
+  }
+  const clientEntries = clients.map((client) => ({
+    record: client,
+    text: [clientTexts.get(client.id), animalTextsByClientId.get(client.id)].join(""),
+  }));
+  return {
+    clients,
+    animals,
+    clientEntries: clientEntries.sort(compareEntries),
+    animalEntries: animalEntries.sort(compareEntries),
   };
 }
 
-const getClientIndex = createIndexGetter({
-  collection: "clients",
-  getName: formatClientName,
-  getRelated: (cache, client) => cache.listByField("animals", "clientId", client.id),
-  buildText: (client, animals) =>
-    [buildClientText(client), ...animals.map(buildAnimalText)].join(""),
-});
-
-const getAnimalIndex = createIndexGetter({
-  collection: "animals",
-  getName: (animal) => animal.name,
-  getRelated: (cache, animal) => cache.getRecord("clients", animal.clientId),
-  buildText: (animal, client) => [buildAnimalText(animal), buildClientText(client)].join(""),
-});
-
-/** Each step is short, so that a caller can run them between frames. */
-export function* updateSearchIndexes(cache: RecordCache): Generator<void> {
-  yield* getAnimalIndex(cache).updateInSteps();
-  yield* getClientIndex(cache).updateInSteps();
+function getEntries(cache: RecordCache): SearchEntries {
+  const clients = cache.listRecords("clients");
+  const animals = cache.listRecords("animals");
+  let entries = entriesByCache.get(cache);
+  if (entries?.clients !== clients || entries.animals !== animals) {
+    entries = buildEntries(clients, animals);
+    entriesByCache.set(cache, entries);
+  }
+  return entries;
 }
 
-/** Sorted by name, with names that start with the query first. An empty query lists everyone. */
+function filterEntries<R>(
+  entries: readonly SearchEntry<R>[],
+  query: string,
+  { limit, isIncluded = () => true }: SearchOptions<R> = {},
+): R[] {
+  const matchesText = createTextMatcher(query);
+  const prefix = foldText(query.trim());
+  const matches = entries.filter(({ record, text }) => matchesText(text) && isIncluded(record));
+  const [prefixMatches, otherMatches] = partition(matches, ({ text }) => text.startsWith(prefix));
+  return prefixMatches
+    .concat(otherMatches)
+    .slice(0, limit)
+    .map(({ record }) => record);
+}
+
+/** Sorted by name, with names that start with query first. An empty query matches every record. */
 export function searchClients(
   cache: RecordCache,
   query: string,
   options?: SearchOptions<ClientRead>,
 ): ClientRead[] {
-  return getClientIndex(cache).findRecords(query, options);
+  return filterEntries(getEntries(cache).clientEntries, query, options);
 }
 
 export function searchAnimals(
@@ -70,10 +114,10 @@ export function searchAnimals(
   query: string,
   options?: SearchOptions<AnimalRead>,
 ): AnimalRead[] {
-  return getAnimalIndex(cache).findRecords(query, options);
+  return filterEntries(getEntries(cache).animalEntries, query, options);
 }
 
-/** Leaves out the external animals, which are only ancestors in a pedigree. */
+/** Excludes the external animals, which are only ancestors in a pedigree. */
 export function searchNonExternalAnimals(
   cache: RecordCache,
   query: string,

@@ -1,6 +1,5 @@
-import { sortBy } from "es-toolkit";
+import { sortBy, uniq } from "es-toolkit";
 
-import { memoiseByList } from "../../../offline/cache/memoiseByList";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import {
   getDateInterval,
@@ -9,7 +8,6 @@ import {
   parseInterval,
   type TimeInterval,
 } from "../../../time/intervals";
-import { DAY_MS } from "../../../time/time";
 import type { AppointmentRead, LocationRead } from "../../../types/api";
 
 function getDayKeys(appointment: AppointmentRead): number[] {
@@ -20,36 +18,18 @@ function sortByStart(appointments: readonly AppointmentRead[]): AppointmentRead[
   return sortBy(appointments, ["start", "id"]);
 }
 
-interface DayEntry extends TimeInterval {
-  appointment: AppointmentRead;
-}
-
-const buildDayEntries = memoiseByList((appointments: readonly AppointmentRead[]): DayEntry[] =>
-  sortByStart(appointments).map((appointment) => ({ appointment, ...parseInterval(appointment) })),
-);
-
-/** In order of start. */
-function listDayEntries(cache: RecordCache, dayNumber: number): DayEntry[] {
-  return buildDayEntries(cache.listByKey("appointments", getDayKeys, dayNumber));
-}
-
 /** At every location, cancelled ones included, in order of start. */
 export function listAppointmentsInInterval(
   cache: RecordCache,
   interval: TimeInterval,
 ): AppointmentRead[] {
-  const appointments: AppointmentRead[] = [];
-  // An appointment that spans midnight is indexed under both days, and is taken from the first.
-  let minStartMs = -Infinity;
-  for (const dayNumber of listDayNumbers(interval)) {
-    for (const entry of listDayEntries(cache, dayNumber)) {
-      if (entry.startMs >= interval.endMs) break;
-      if (entry.startMs >= minStartMs && hasOverlap(interval, entry))
-        appointments.push(entry.appointment);
-    }
-    minStartMs = (dayNumber + 1) * DAY_MS;
-  }
-  return appointments;
+  // An appointment that spans midnight is indexed under both days.
+  const candidates = uniq(
+    listDayNumbers(interval).flatMap((day) => cache.listByKey("appointments", getDayKeys, day)),
+  );
+  return sortByStart(
+    candidates.filter((appointment) => hasOverlap(interval, parseInterval(appointment))),
+  );
 }
 
 /** A location's appointments from firstDate through lastDate, without the cancelled ones. */
