@@ -1,5 +1,5 @@
+import { listUnsentUploads } from "@faunaday/shared/offline/session/uploadLifecycle";
 import type { MediaVariant } from "@faunaday/shared/offline/uploads/MediaFiles";
-import { listUnsentUploads } from "@faunaday/shared/offline/uploads/uploadLifecycle";
 import type { MediaUpload } from "@faunaday/shared/offline/uploads/UploadSender";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { useQuery } from "@tanstack/react-query";

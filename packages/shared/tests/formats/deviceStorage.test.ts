@@ -1,7 +1,7 @@
 /** The fixture is storage as the first release wrote it. Never edit it: add a migration instead. */
 import storage from "./deviceStorage.v1.json";
 import { getReportEditState } from "../../src/domains/clinical/drafts/unsavedReportInput";
-import { restoreFormDraft } from "../../src/offline/session/formDraft";
+import { restoreFormDraft } from "../../src/offline/drafts/draft";
 import { SessionManager } from "../../src/offline/session/SessionManager";
 import { createMemoryPlatform } from "../support/memoryPlatform";
 

@@ -2,7 +2,7 @@ import {
   buildFormDraft,
   restoreFormDraft,
   type StoredFormDraft,
-} from "@faunaday/shared/offline/session/formDraft";
+} from "@faunaday/shared/offline/drafts/draft";
 import { cloneDeep, noop } from "es-toolkit";
 import { use, useEffect, useState } from "react";
 import type { FieldValues } from "react-hook-form";

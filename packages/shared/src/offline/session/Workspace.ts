@@ -25,7 +25,7 @@ import {
   isMediaObsolete,
   listUnsentUploads,
   reconcileUploads,
-} from "../uploads/uploadLifecycle";
+} from "./uploadLifecycle";
 import { UploadQueue } from "../uploads/UploadQueue";
 import { UploadSender } from "../uploads/UploadSender";
 

@@ -3,7 +3,7 @@ import {
   moveRejectedAttachments,
 } from "../../../src/domains/clinical/drafts/rejectedAttachments";
 import { MAX_DOWNLOADED_BYTES } from "../../../src/offline/uploads/MediaFiles";
-import { UNUSED_FILE_LIFETIME_MS } from "../../../src/offline/uploads/uploadLifecycle";
+import { UNUSED_FILE_LIFETIME_MS } from "../../../src/offline/session/uploadLifecycle";
 import { flushTasks, launchMediaDevice } from "../../support/mediaDevice";
 import { buildMedia, JPEG_BYTES } from "../../support/mediaFiles";
 

@@ -1,7 +1,7 @@
 /** Attachments that arrived after their report was signed or deleted. */
 import { getTargetPatch } from "../../../offline/queue/mutation";
 import type { Workspace } from "../../../offline/session/Workspace";
-import { listUnsentUploads } from "../../../offline/uploads/uploadLifecycle";
+import { listUnsentUploads } from "../../../offline/session/uploadLifecycle";
 import type { MediaRead } from "../../../types/api";
 
 export function listRejectedAttachments(workspace: Workspace, visitReportId: string): MediaRead[] {

@@ -1,4 +1,4 @@
-import { buildFormDraft, restoreFormDraft } from "../../../src/offline/session/formDraft";
+import { buildFormDraft, restoreFormDraft } from "../../../src/offline/drafts/draft";
 
 test("an unchanged form has no draft", () => {
   expect(buildFormDraft({ notes: "Shy" }, { notes: "Shy" })).toBeUndefined();

@@ -1,9 +1,9 @@
 /** Keeps the UploadQueue and the stored files in step with the media records. */
-import type { QueuedUpload } from "./UploadQueue";
-import type { MediaUpload } from "./UploadSender";
+import type { QueuedUpload } from "../uploads/UploadQueue";
+import type { MediaUpload } from "../uploads/UploadSender";
 import { DAY_MS } from "../../time/time";
 import { isUnacknowledged, type QueuedMutation, type RecordPatch } from "../queue/mutation";
-import type { Workspace } from "../session/Workspace";
+import type { Workspace } from "./Workspace";
 
 /** How long a picked file may wait in a draft for its record. */
 export const UNUSED_FILE_LIFETIME_MS = 30 * DAY_MS;
