@@ -1,7 +1,7 @@
 /** The fixture is storage as the first release wrote it. Never edit it: add a migration instead. */
 import storage from "./deviceStorage.v1.json";
 import { getReportEditState } from "../../src/domains/clinical/drafts/unsavedReportInput";
-import { restoreFormDraft } from "../../src/offline/drafts/draft";
+import { restoreDraft } from "../../src/offline/drafts/draft";
 import { SessionManager } from "../../src/offline/session/SessionManager";
 import { createMemoryPlatform } from "../support/memoryPlatform";
 
@@ -135,7 +135,7 @@ test("a report keeps its typed text", () => {
 test("a form keeps its draft", () => {
   const draft = workspace.drafts.getValue("client:client-2");
 
-  expect(restoreFormDraft(draft, { notes: "" })).toEqual({ notes: "Pays by card" });
+  expect(restoreDraft(draft, { notes: "" })).toEqual({ notes: "Pays by card" });
 });
 
 test("six unsent mutations and the typed report count as unsent changes", async () => {

@@ -1,9 +1,6 @@
-import {
-  buildFormDraft,
-  restoreFormDraft,
-  type StoredFormDraft,
-} from "@faunaday/shared/offline/drafts/draft";
-import { cloneDeep, noop } from "es-toolkit";
+import { logError } from "@faunaday/shared/logging/logger";
+import { restoreDraft } from "@faunaday/shared/offline/drafts/draft";
+import { cloneDeep } from "es-toolkit";
 import { use, useEffect, useState } from "react";
 import type { FieldValues } from "react-hook-form";
 
@@ -25,8 +22,8 @@ export function useFormDraft<Input extends FieldValues, Output>(
   // react-hook-form mutates nested values in place.
   const [initialValues] = useState(() => cloneDeep(form.getValues()));
   const [restoredValues, setRestoredValues] = useState(() => {
-    const storedDraft = draftKey ? drafts?.getValue<StoredFormDraft>(draftKey) : undefined;
-    return storedDraft && restoreFormDraft(storedDraft, initialValues);
+    const storedDraft = draftKey ? drafts?.getDraft<Input>(draftKey) : undefined;
+    return storedDraft && restoreDraft(storedDraft, initialValues);
   });
   const { reset, subscribe } = form;
 
@@ -39,17 +36,20 @@ export function useFormDraft<Input extends FieldValues, Output>(
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => {
-        const draft = buildFormDraft(initialValues, values);
-        const write = draft ? drafts.setValue(draftKey, draft) : drafts.removeValue(draftKey);
         // The form still holds the input, and saving it reports a full disk.
-        write.catch(noop);
+        drafts
+          .saveDraft(draftKey, initialValues, values)
+          .catch((error: unknown) => logError("Storing a form draft failed", error));
       },
     });
   }, [subscribe, drafts, draftKey, initialValues]);
 
   function clearDraft(): void {
     setRestoredValues(undefined);
-    if (draftKey) drafts?.removeValue(draftKey).catch(noop);
+    if (draftKey)
+      drafts
+        ?.removeValue(draftKey)
+        .catch((error: unknown) => logError("Removing a form draft failed", error));
   }
 
   return { isRestored: restoredValues !== undefined, clearDraft };

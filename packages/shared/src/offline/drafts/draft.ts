@@ -1,31 +1,35 @@
-import { isPlainObject, mapValues, pickBy } from "es-toolkit";
+import { isPlainObject, mapValues, omitBy, pickBy } from "es-toolkit";
 
 import { FREE_TEXT_FIELDS, pickChangedFields } from "../queue/mutationBuilders";
 
-type FormValues = Record<string, unknown>;
+export type FormValues = Record<string, unknown>;
 
-/** A form's input that has been typed but not saved. It is stored in workspace.drafts. */
-export interface StoredFormDraft {
-  changes: FormValues;
-  /** What each changed free-text field held when the form opened. */
-  baseValues: FormValues;
+export interface Draft<Values extends FormValues> {
+  changes: Partial<Values>;
+  /** The value of each changed free-text field when the edit began. */
+  baseValues: Partial<Values>;
 }
 
-/** Returns undefined when nothing differs from initialValues. */
-export function buildFormDraft(
-  initialValues: FormValues,
-  values: FormValues,
-): StoredFormDraft | undefined {
-  const changes = pickChangedFields(initialValues, values);
-  if (Object.keys(changes).length === 0) return undefined;
-  const baseValues = pickBy(
-    initialValues,
-    (_value, name) => name in changes && FREE_TEXT_FIELDS.has(name),
+/** Returns undefined if no field differs from baseValues by more than added outer whitespace. */
+export function buildDraft<Values extends FormValues>(
+  baseValues: Values,
+  values: Values,
+): Draft<Values> | undefined {
+  const changes = omitBy(
+    pickChangedFields(baseValues, values),
+    (value, name) => typeof value === "string" && value.trim() === baseValues[name],
   );
-  return { changes, baseValues };
+  if (Object.keys(changes).length === 0) return undefined;
+  return {
+    changes,
+    baseValues: pickBy(
+      baseValues,
+      (_value, name) => name in changes && FREE_TEXT_FIELDS.has(String(name)),
+    ),
+  };
 }
 
-/** A field is one text, or an object with one text for each animal. */
+/** Each parameter is a string, or an object that maps animal ids to strings. */
 function mergeText(typedText: unknown, baseText: unknown, currentText: unknown): unknown {
   if (isPlainObject(typedText) && isPlainObject(baseText) && isPlainObject(currentText))
     return mapValues(typedText, (text, key) => mergeText(text, baseText[key], currentText[key]));
@@ -35,11 +39,11 @@ function mergeText(typedText: unknown, baseText: unknown, currentText: unknown):
 }
 
 /**
- * Returns the changes to show in a reopened form. Text that a colleague has saved since is put in
- * front of the draft's, because saving the form would otherwise overwrite it unseen.
+ * Returns the changes to show in a reopened form. Where initialValues differs from baseValues, its
+ * text is prepended to the draft's, so that saving does not overwrite a concurrent edit.
  */
-export function restoreFormDraft<Values extends FormValues>(
-  { changes, baseValues }: StoredFormDraft,
+export function restoreDraft<Values extends FormValues>(
+  { changes, baseValues }: Draft<Values>,
   initialValues: Values,
 ): Partial<Values> {
   return mapValues(changes, (value, name) =>

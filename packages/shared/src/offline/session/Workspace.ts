@@ -1,9 +1,9 @@
 import { createStore } from "zustand/vanilla";
 
+import { DraftStore } from "../drafts/DraftStore";
 import { logError } from "../../logging/logger";
 import { subscribeToNotifications } from "./notifications";
 import { WorkspaceStorage } from "./WorkspaceStorage";
-import { listTypedReportIds } from "../../domains/clinical/drafts/unsavedReportInput";
 import {
   buildMediaCreation,
   type LocalFile,
@@ -68,8 +68,7 @@ export class Workspace {
   readonly uploadQueue: UploadQueue;
   readonly uploadSender: UploadSender;
   readonly mediaFiles: MediaFiles;
-  /** Input that has been typed but not saved yet. */
-  readonly drafts: JsonStore;
+  readonly drafts: DraftStore;
   /** Choices that stay on this device, such as a dismissed hint. */
   readonly preferences: JsonStore;
   private readonly storage: WorkspaceStorage;
@@ -91,7 +90,7 @@ export class Workspace {
       },
       runExclusive: (task) => platform.runExclusive(`${this.storage.namespace}.queue`, task),
     });
-    this.drafts = new JsonStore(this.storage.openStore("drafts"));
+    this.drafts = new DraftStore(this.storage.openStore("drafts"));
     this.preferences = new JsonStore(this.storage.openStore("preferences"));
     this.coordinator = new SyncCoordinator({
       feed: this.feed,
@@ -186,7 +185,7 @@ export class Workspace {
       this.queue.mutations.filter(isUnacknowledged).length +
       this.queue.state.getState().unreadableCount +
       listUnsentUploads(this).length +
-      listTypedReportIds(this).length
+      this.drafts.listAutosavedRecordIds().length
     );
   }
 

@@ -1,33 +1,37 @@
-import { buildFormDraft, restoreFormDraft } from "../../../src/offline/drafts/draft";
+import { buildDraft, restoreDraft } from "../../../src/offline/drafts/draft";
 
 test("an unchanged form has no draft", () => {
-  expect(buildFormDraft({ notes: "Shy" }, { notes: "Shy" })).toBeUndefined();
+  expect(buildDraft({ notes: "Shy" }, { notes: "Shy" })).toBeUndefined();
+});
+
+test("added outer whitespace creates no draft", () => {
+  expect(buildDraft({ notes: "Shy" }, { notes: "Shy " })).toBeUndefined();
 });
 
 test("a draft replaces the text that its author saw", () => {
-  const draft = buildFormDraft({ notes: "Shy" }, { notes: "Likes treats" });
+  const draft = buildDraft({ notes: "Shy" }, { notes: "Likes treats" });
 
-  expect(restoreFormDraft(draft, { notes: "Shy" })).toEqual({ notes: "Likes treats" });
+  expect(restoreDraft(draft, { notes: "Shy" })).toEqual({ notes: "Likes treats" });
 });
 
 test("a draft does not hide text that a colleague has saved since", () => {
-  const draft = buildFormDraft({ notes: "" }, { notes: "Likes treats" });
+  const draft = buildDraft({ notes: "" }, { notes: "Likes treats" });
 
-  expect(restoreFormDraft(draft, { notes: "Insulin at 18:00" })).toEqual({
+  expect(restoreDraft(draft, { notes: "Insulin at 18:00" })).toEqual({
     notes: "Insulin at 18:00\nLikes treats",
   });
 });
 
 test("care notes are merged for each animal", () => {
-  const draft = buildFormDraft({ careNotes: { rex: "" } }, { careNotes: { rex: "Likes treats" } });
+  const draft = buildDraft({ careNotes: { rex: "" } }, { careNotes: { rex: "Likes treats" } });
 
-  expect(restoreFormDraft(draft, { careNotes: { rex: "Insulin at 18:00" } })).toEqual({
+  expect(restoreDraft(draft, { careNotes: { rex: "Insulin at 18:00" } })).toEqual({
     careNotes: { rex: "Insulin at 18:00\nLikes treats" },
   });
 });
 
 test("a field that is not free text takes the draft's value", () => {
-  const draft = buildFormDraft({ phone: "111" }, { phone: "222" });
+  const draft = buildDraft({ phone: "111" }, { phone: "222" });
 
-  expect(restoreFormDraft(draft, { phone: "333" })).toEqual({ phone: "222" });
+  expect(restoreDraft(draft, { phone: "333" })).toEqual({ phone: "222" });
 });

@@ -1,11 +1,11 @@
-import { Mutex, pick, pickBy } from "es-toolkit";
+import { Mutex, pick } from "es-toolkit";
 
+import type { Draft } from "../../../offline/drafts/draft";
 import { discardRejectedAttachments, moveRejectedAttachments } from "./rejectedAttachments";
 import {
   getReportDraftKey,
   getReportEditState,
   type ReportEditState,
-  type TypedReportText,
 } from "./unsavedReportInput";
 import type { Mutation } from "../../../offline/queue/mutation";
 import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
@@ -50,8 +50,8 @@ export class ReportDraft {
     return getReportDraftKey(this.reportId);
   }
 
-  private get typedText(): TypedReportText | undefined {
-    return this.workspace.drafts.getValue(this.draftKey);
+  private get storedDraft(): Draft<ReportText> | undefined {
+    return this.workspace.drafts.getDraft(this.draftKey);
   }
 
   /** Returns what the form starts with, including input that was rejected or never queued. */
@@ -59,11 +59,11 @@ export class ReportDraft {
     const { savedReport, editedReport } = this.editState;
     this.baseText = {
       ...pick(savedReport ?? EMPTY_REPORT_TEXT, REPORT_TEXT_FIELDS),
-      ...this.typedText?.baseValues,
+      ...this.storedDraft?.baseValues,
     };
     this.text = {
       ...pick(editedReport ?? EMPTY_REPORT_TEXT, REPORT_TEXT_FIELDS),
-      ...this.typedText?.changes,
+      ...this.storedDraft?.changes,
     };
     return this.text;
   }
@@ -71,7 +71,7 @@ export class ReportDraft {
   /** The first text also creates the report, so that it can be found if the app is killed. */
   async setText(text: ReportText): Promise<void> {
     this.text = { ...text };
-    await this.storeTypedText();
+    await this.storeDraft();
     if (hasReportText(text)) await this.ensureCreated();
   }
 
@@ -95,7 +95,7 @@ export class ReportDraft {
 
   /** Unlike saveText, leaves a rejected change as it is when the user has only looked at it. */
   async saveTypedText(): Promise<void> {
-    if (this.typedText) await this.saveText();
+    if (this.storedDraft) await this.saveText();
   }
 
   /** Resolves to false, and keeps the text, if the report was signed or deleted meanwhile. */
@@ -175,7 +175,7 @@ export class ReportDraft {
     if (!rejectedMutation) return this.workspace.saveMutations(mutation);
 
     // The blocked mutations may hold the only stored copy of the text.
-    await this.storeTypedText();
+    await this.storeDraft();
     for (const blockedMutation of blockedMutations) await queue.discardRejected(blockedMutation);
     await queue.replaceRejected(rejectedMutation, mutation);
     void coordinator.requestSync();
@@ -189,16 +189,11 @@ export class ReportDraft {
 
   private markQueued(text: ReportText): Promise<void> {
     this.baseText = text;
-    return this.storeTypedText();
+    return this.storeDraft();
   }
 
-  private storeTypedText(): Promise<void> {
-    const { drafts } = this.workspace;
-    const changes = pickBy(this.text, (value, name) => value.trim() !== this.baseText[name]);
-    const baseValues = pickBy(this.baseText, (_value, name) => name in changes);
-    return Object.keys(changes).length > 0
-      ? drafts.setValue(this.draftKey, { changes, baseValues } satisfies TypedReportText)
-      : drafts.removeValue(this.draftKey);
+  private storeDraft(): Promise<void> {
+    return this.workspace.drafts.saveDraft(this.draftKey, this.baseText, this.text);
   }
 
   private async runSerially<Result>(task: () => Promise<Result>): Promise<Result> {

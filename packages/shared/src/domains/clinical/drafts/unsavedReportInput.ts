@@ -1,5 +1,6 @@
 import { compact, dropWhile, sortBy, uniqBy } from "es-toolkit";
 
+import { AUTOSAVE_KEY_PREFIX } from "../../../offline/drafts/DraftStore";
 import { listRejectedAttachments } from "./rejectedAttachments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import {
@@ -17,15 +18,6 @@ import {
   listAuthoredDrafts,
 } from "../selectors/visitReports";
 
-const DRAFT_KEY_PREFIX = "visitReport:";
-
-/** Text that has been typed but not queued yet. It is stored in workspace.drafts. */
-export interface TypedReportText {
-  changes: Partial<ReportText>;
-  /** What each changed field held when the edit began. */
-  baseValues: Partial<ReportText>;
-}
-
 export interface ReportEditState {
   /** The report without its rejected changes. Undefined until it has been created. */
   savedReport?: VisitReportRead;
@@ -38,14 +30,7 @@ export interface ReportEditState {
 }
 
 export function getReportDraftKey(reportId: string): string {
-  return `${DRAFT_KEY_PREFIX}${reportId}`;
-}
-
-export function listTypedReportIds({ drafts }: Workspace): string[] {
-  return drafts
-    .listKeys()
-    .filter((key) => key.startsWith(DRAFT_KEY_PREFIX))
-    .map((key) => key.slice(DRAFT_KEY_PREFIX.length));
+  return AUTOSAVE_KEY_PREFIX + reportId;
 }
 
 function listRejectedMutations({ cache, queue }: Workspace, reportId: string): QueuedMutation[] {
@@ -82,8 +67,8 @@ export function getReportEditState(workspace: Workspace, reportId: string): Repo
     ...acceptedMutations,
     ...rejectedMutations,
   ]);
-  const typedText = drafts.getValue<TypedReportText>(getReportDraftKey(reportId));
-  const editedReport = queuedReport && { ...queuedReport, ...typedText?.changes };
+  const draft = drafts.getDraft<ReportText>(getReportDraftKey(reportId));
+  const editedReport = queuedReport && { ...queuedReport, ...draft?.changes };
 
   const hasUnsavedInput =
     REPORT_TEXT_FIELDS.some((name) => editedReport?.[name].trim() !== savedReport?.[name]) ||
@@ -99,8 +84,8 @@ export function getReportEditState(workspace: Workspace, reportId: string): Repo
 
 /** The user's unsigned drafts, and any other report with text that was typed on this device. */
 export function listUnfinishedReports(workspace: Workspace): VisitReportRead[] {
-  const { cache, userId } = workspace;
-  const typedReports = listTypedReportIds(workspace)
+  const { cache, drafts, userId } = workspace;
+  const typedReports = drafts.listAutosavedRecordIds()
     .map((reportId) => getReportEditState(workspace, reportId))
     .filter(({ savedReport, needsNewReport }) => needsNewReport || !isReportLocked(savedReport))
     .map(({ editedReport }) => editedReport);
