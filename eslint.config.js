@@ -2,6 +2,7 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
 const APP_SOURCE = "apps/mobile/src";
+const SHARED_SOURCE = "packages/shared/src";
 
 /** A feature may import features of earlier layers only. A link upward is a navigation. */
 const FEATURE_LAYERS = [
@@ -33,16 +34,39 @@ const FEATURE_LAYERS = [
   ],
 ];
 
-const featureZones = FEATURE_LAYERS.flatMap((layer, layerIndex) =>
-  layer.map((feature) => ({
-    target: `${APP_SOURCE}/features/${feature}`,
-    from: `${APP_SOURCE}/features`,
-    except: [feature, ...FEATURE_LAYERS.slice(0, layerIndex).flat()],
-  })),
-);
+/** A directory of the shared package may import directories of earlier layers only. */
+const SHARED_LAYERS = [
+  ["types"],
+  ["http", "i18n", "time"],
+  ["api", "formatters", "logging"],
+  ["forms"],
+  ["offline/storage"],
+  ["offline/cache"],
+  ["offline/queue"],
+  ["offline/drafts", "offline/uploads"],
+  ["offline/session"],
+  ["domains/identity"],
+  ["domains/records"],
+  ["domains/scheduling"],
+  ["domains/boarding", "domains/breeding", "domains/clinical"],
+  ["domains/online-booking"],
+  ["domains/workflows"],
+];
+
+function createLayerZones(rootDirectory, layers) {
+  return layers.flatMap((layer, layerIndex) =>
+    layer.map((directory) => ({
+      target: `${rootDirectory}/${directory}`,
+      from: rootDirectory,
+      except: [directory, ...layers.slice(0, layerIndex).flat()],
+      message: "Import from earlier layers only. eslint.config.js lists the layers.",
+    })),
+  );
+}
 
 const importZones = [
-  ...featureZones,
+  ...createLayerZones(`${APP_SOURCE}/features`, FEATURE_LAYERS),
+  ...createLayerZones(SHARED_SOURCE, SHARED_LAYERS),
   {
     target: ["components", "platform", "stores", "theme"].map(
       (directory) => `${APP_SOURCE}/${directory}`,

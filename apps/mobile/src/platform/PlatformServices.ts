@@ -1,5 +1,5 @@
 import type { DeviceLocale } from "@faunaday/shared/formatters/locale";
-import type { AuthorisedRequest } from "@faunaday/shared/offline/session/Workspace";
+import type { AuthorisedRequest } from "@faunaday/shared/offline/storage/FileStore";
 import type { SyncPlatform } from "@faunaday/shared/offline/storage/platform";
 import type { Theme } from "@faunaday/shared/types/api";
 import type { ComponentType, ReactNode } from "react";

@@ -1,6 +1,6 @@
+import { StorageError } from "../types/StorageError";
 import { ApiError, NetworkError } from "../http/errors";
 import { findErrorText, t } from "../i18n/translate";
-import { StorageError } from "../offline/storage/platform";
 
 export function formatErrorCode(code: string): string {
   return findErrorText(code) ?? t("common.failures.unknown");

@@ -1,6 +1,5 @@
 import { ApiError, NetworkError } from "./errors";
-import type { AccessTokenSource, HttpClient } from "./httpClient";
-import { refreshTokens } from "../api/auth";
+import type { AccessTokenSource } from "./httpClient";
 import type { AuthResponse } from "../types/api";
 
 const FRESH_TOKEN_MAX_AGE_MS = 5 * 60_000;
@@ -14,7 +13,7 @@ export interface CredentialStore {
 interface TokenManagerOptions {
   userId: string;
   credentialStore: CredentialStore;
-  anonymousHttp: HttpClient;
+  refreshTokens: (refreshToken: string) => Promise<AuthResponse>;
   onSessionEnded: () => void;
 }
 
@@ -46,11 +45,11 @@ export class TokenManager implements AccessTokenSource {
     const { accessToken, refreshToken } = await this.readOwnCredentials();
     if (accessToken !== rejectedToken) return accessToken;
 
-    const credentials = await refreshTokens(this.options.anonymousHttp, { refreshToken }).catch(
+    const credentials = await this.options.refreshTokens(refreshToken).catch(
       (error: unknown) => {
         if (error instanceof ApiError && error.status === 401) return null;
         // The caller must not mistake this failure for a rejection of its own request.
-        throw new NetworkError("Token refresh failed", { cause: error });
+        throw new NetworkError(`Token refresh for userId=${this.options.userId} failed`, { cause: error });
       },
     );
     // A sign-out, or another browser tab's refresh, may have happened during the request.

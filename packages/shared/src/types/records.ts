@@ -10,6 +10,13 @@ export type RecordFields<C extends CollectionName> = Omit<
   "orgId" | "syncVersion" | "createdAt" | "deletedAt"
 >;
 
+export interface RecordPatch<C extends CollectionName = CollectionName> {
+  collection: C;
+  id: string;
+  fields: Partial<RecordOf<C>>;
+  isCreation?: boolean;
+}
+
 /** The JSON body that the OpenAPI document declares for a route. */
 export type RequestBody<Path extends string, Method extends string> =
   paths extends Record<

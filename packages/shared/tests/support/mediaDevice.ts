@@ -1,5 +1,6 @@
 import { AxiosError } from "axios";
 
+import { addMedia } from "../../src/domains/records/actions/media";
 import { buildMedia, JPEG_BYTES } from "./mediaFiles";
 import { createMemoryPlatform } from "./memoryPlatform";
 import { Workspace } from "../../src/offline/session/Workspace";
@@ -48,7 +49,7 @@ export class MediaDevice {
       ...pickedFile,
       mimeType: detectMimeType(bytes),
     });
-    await this.workspace.addMedia([file], { animalId: "animal-1", ...target });
+    await addMedia(this.workspace, [file], { animalId: "animal-1", ...target });
     await flushTasks();
     return file;
   }

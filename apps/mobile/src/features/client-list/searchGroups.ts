@@ -1,4 +1,4 @@
-import { listRecentAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { listRecentAnimals } from "@faunaday/shared/domains/scheduling/selectors/recentAnimals";
 import {
   matchesAnimalItself,
   searchClients,

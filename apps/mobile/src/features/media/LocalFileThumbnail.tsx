@@ -1,5 +1,5 @@
-import type { LocalFile } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 

@@ -1,7 +1,8 @@
-import type { LocalFile, MediaTarget } from "@faunaday/shared/domains/records/actions/media";
+import type { MediaTarget } from "@faunaday/shared/domains/records/actions/media";
 import { formatFileSize } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import { MAX_BYTES_BY_KIND } from "@faunaday/shared/offline/uploads/mediaLimits";
+import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import Camera from "lucide-react-native/icons/camera";
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import Images from "lucide-react-native/icons/images";

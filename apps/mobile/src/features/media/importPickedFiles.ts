@@ -1,4 +1,3 @@
-import type { LocalFile } from "@faunaday/shared/domains/records/actions/media";
 import { formatFileName, formatFileSize } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
@@ -7,6 +6,7 @@ import {
   getMediaKind,
   MAX_BYTES_BY_KIND,
 } from "@faunaday/shared/offline/uploads/mediaLimits";
+import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import { compact } from "es-toolkit";
 
 import type { PickedFile } from "@/platform/mediaPicking";

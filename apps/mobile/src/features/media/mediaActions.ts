@@ -1,12 +1,13 @@
 import {
+  addMedia,
   buildMediaDeletion,
-  type LocalFile,
   type MediaTarget,
 } from "@faunaday/shared/domains/records/actions/media";
 import { formatFileName, formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
+import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import type { MediaRead } from "@faunaday/shared/types/api";
 
 import type { DeviceFile } from "@/platform/PlatformServices";
@@ -20,7 +21,7 @@ export async function addFilesToRecord(
   if (files.length === 0) return;
   const name = workspace.cache.getRecord("animals", target.animalId)?.name ?? "";
   await reportOutcome(
-    workspace.addMedia(files, target),
+    addMedia(workspace, files, target),
     t("media.added", { count: files.length, name }),
   );
 }

@@ -1,7 +1,7 @@
-import { logError } from "@faunaday/shared/logging/logger";
-import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import type { MediaTarget } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
+import { logError } from "@faunaday/shared/logging/logger";
+import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import { Linking } from "react-native";
 
 import {
@@ -52,7 +52,9 @@ export function usePickFiles(): (options: PickOptions) => Promise<LocalFile[]> {
       else void showError(error);
       return [];
     } finally {
-      workspace.preferences.removeValue(PICK_TARGET_KEY).catch((error: unknown) => logError("Removing the stored pick target failed", error));
+      workspace.preferences
+        .removeValue(PICK_TARGET_KEY)
+        .catch((error: unknown) => logError("Removing the stored pick target failed", error));
     }
   };
 }

@@ -1,7 +1,9 @@
 import { ApiError, createResponseError, NetworkError } from "@faunaday/shared/http/errors";
 import { createStallTimeout } from "@faunaday/shared/http/stallTimeout";
-import type { AuthorisedRequest } from "@faunaday/shared/offline/session/Workspace";
-import type { ProgressListener } from "@faunaday/shared/offline/storage/FileStore";
+import type {
+  ProgressListener,
+  AuthorisedRequest,
+} from "@faunaday/shared/offline/storage/FileStore";
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
 

@@ -1,7 +1,9 @@
 import { NetworkError } from "@faunaday/shared/http/errors";
 import { createStallTimeout } from "@faunaday/shared/http/stallTimeout";
-import type { AuthorisedRequest } from "@faunaday/shared/offline/session/Workspace";
-import type { ProgressListener } from "@faunaday/shared/offline/storage/FileStore";
+import type {
+  ProgressListener,
+  AuthorisedRequest,
+} from "@faunaday/shared/offline/storage/FileStore";
 import { File } from "expo-file-system";
 
 /** Streams to disk, so that a large file is never held in memory. */

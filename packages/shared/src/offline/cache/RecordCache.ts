@@ -1,8 +1,7 @@
 import { groupBy, isEqual } from "es-toolkit";
 
 import { RecordTable, type IndexKeyFunction } from "./RecordTable";
-import type { AnyRecord, CollectionName, RecordOf } from "../../types/records";
-import type { RecordPatch } from "../queue/mutation";
+import type { AnyRecord, CollectionName, RecordOf, RecordPatch } from "../../types/records";
 
 export interface CacheEntry {
   collection: CollectionName;

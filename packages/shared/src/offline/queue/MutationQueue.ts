@@ -1,6 +1,7 @@
 import { compact, isEqual, Mutex, sortBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { StorageError } from "../../types/StorageError";
 import { logError } from "../../logging/logger";
 import { assignCorrectedTimes } from "./editTimes";
 import {
@@ -17,7 +18,7 @@ import {
   type DiscardPlan,
 } from "./mutationDependencies";
 import { generateId } from "../storage/ids";
-import { StorageError, type KeyValueStore, type StorageEntry } from "../storage/platform";
+import type { KeyValueStore, StorageEntry } from "../storage/platform";
 import { readVersionedEntries } from "../storage/storedEntries";
 
 type SendOutcome = Partial<

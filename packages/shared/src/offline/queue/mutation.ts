@@ -1,12 +1,5 @@
 import type { ErrorResponse } from "../../types/api";
-import type { CollectionName, RecordOf } from "../../types/records";
-
-export interface RecordPatch<C extends CollectionName = CollectionName> {
-  collection: C;
-  id: string;
-  fields: Partial<RecordOf<C>>;
-  isCreation?: boolean;
-}
+import type { RecordPatch } from "../../types/records";
 
 export interface MutationRequest {
   method: "POST" | "PUT" | "PATCH" | "DELETE";

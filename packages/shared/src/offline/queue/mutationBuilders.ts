@@ -1,8 +1,8 @@
 import { isEqual, kebabCase, pickBy } from "es-toolkit";
 
-import type { Mutation, RecordPatch } from "./mutation";
+import type { Mutation } from "./mutation";
 import { getCurrentInstant } from "../../time/time";
-import type { CollectionName, RecordFields, RecordOf, RequestBody } from "../../types/records";
+import type { CollectionName, RecordFields, RecordOf, RequestBody, RecordPatch } from "../../types/records";
 
 type KebabCase<Name extends string> = Name extends `${infer First}${infer Rest}`
   ? `${First extends Lowercase<First> ? First : `-${Lowercase<First>}`}${KebabCase<Rest>}`

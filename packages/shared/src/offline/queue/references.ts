@@ -1,8 +1,8 @@
 import { isString } from "es-toolkit";
 
-import type { Mutation, RecordPatch } from "./mutation";
+import type { Mutation } from "./mutation";
 import type { AppointmentRead } from "../../types/api";
-import type { CollectionName, RecordOf } from "../../types/records";
+import type { CollectionName, RecordOf, RecordPatch } from "../../types/records";
 
 /**
  * The effect of discarding the referenced record's creation: "required" also discards the mutation

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { logError } from "../../logging/logger";
 import { UserSession } from "./UserSession";
-import { logOutUser } from "../../api/auth";
+import { logOutUser, refreshTokens } from "../../api/auth";
 import { createHttpClient, type HttpClient } from "../../http/httpClient";
 import { TokenManager } from "../../http/TokenManager";
 import type { AuthResponse, UserRead } from "../../types/api";
@@ -84,7 +84,7 @@ this.state.setState({ status: "unavailable" });
     const tokens = new TokenManager({
       userId: user.id,
       credentialStore: this.platform.credentialStore,
-      anonymousHttp: this.anonymousHttp,
+      refreshTokens: (refreshToken) => refreshTokens(this.anonymousHttp, { refreshToken }),
       // The queues stay on the device, and are sent when the same user signs in again.
       onSessionEnded: () => {
         session.stopSync();

@@ -1,14 +1,10 @@
 import { createStore } from "zustand/vanilla";
 
+import type { AuthorisedRequest } from "../storage/FileStore";
 import { DraftStore } from "../drafts/DraftStore";
 import { logError } from "../../logging/logger";
 import { subscribeToNotifications } from "./notifications";
 import { WorkspaceStorage } from "./WorkspaceStorage";
-import {
-  buildMediaCreation,
-  type LocalFile,
-  type MediaTarget,
-} from "../../domains/records/actions/media";
 import type { ApiError } from "../../http/errors";
 import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
 import { ChangeFeed } from "../cache/ChangeFeed";
@@ -35,11 +31,6 @@ interface WorkspaceOptions {
   userId: string;
   orgId: string;
   onAccessDenied: (error: ApiError) => Promise<void>;
-}
-
-export interface AuthorisedRequest {
-  url: string;
-  headers: Record<string, string>;
 }
 
 /** Every caller shares one run of task. After a failure, the next call runs it again. */
@@ -150,13 +141,6 @@ export class Workspace {
     void this.coordinator.requestSync();
     // The mutations are stored, so this failure must not be reported as a failed save.
     await cancelDeletedUploads(this).catch((error: unknown) => logError("Cancelling the uploads of deleted media failed", error));
-  }
-
-  /** Queues a pending record for each file that has not expired, and returns the records' ids. */
-  async addMedia(files: readonly LocalFile[], target: MediaTarget): Promise<string[]> {
-    const storedFiles = files.filter((file) => this.uploadQueue.findUpload(file.id));
-    await this.saveMutations(...storedFiles.map((file) => buildMediaCreation(file, target)));
-    return storedFiles.map((file) => file.id);
   }
 
   async retryUpload(mediaId: string): Promise<void> {

@@ -1,5 +1,6 @@
+import { StorageError } from "../../types/StorageError";
 import type { FileRetention, FileStore } from "../storage/FileStore";
-import { StorageError, type KeyValueStore, type SyncPlatform } from "../storage/platform";
+import type { KeyValueStore, SyncPlatform } from "../storage/platform";
 
 const STORE_NAMES = ["cache", "queue", "uploads", "drafts", "preferences"] as const;
 const FILE_RETENTIONS: readonly FileRetention[] = ["durable", "purgeable"];

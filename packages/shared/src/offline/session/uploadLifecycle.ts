@@ -1,8 +1,9 @@
 /** Keeps the UploadQueue and the stored files in step with the media records. */
+import type { RecordPatch } from "../../types/records";
 import type { QueuedUpload } from "../uploads/UploadQueue";
 import type { MediaUpload } from "../uploads/UploadSender";
 import { DAY_MS } from "../../time/time";
-import { isUnacknowledged, type QueuedMutation, type RecordPatch } from "../queue/mutation";
+import { isUnacknowledged, type QueuedMutation } from "../queue/mutation";
 import type { Workspace } from "./Workspace";
 
 /** How long a picked file may wait in a draft for its record. */

@@ -1,5 +1,3 @@
-import type { AuthorisedRequest } from "../session/Workspace";
-
 /** progress runs from 0 to 1. */
 export type ProgressListener = (progress: number) => void;
 
@@ -10,6 +8,11 @@ export interface StoredFile {
   name: string;
   sizeBytes: number;
   modifiedAtMs: number;
+}
+
+export interface AuthorisedRequest {
+  url: string;
+  headers: Record<string, string>;
 }
 
 export interface UploadRequest extends AuthorisedRequest {

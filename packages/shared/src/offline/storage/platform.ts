@@ -31,6 +31,3 @@ export interface SyncPlatform extends ServerConnection {
   /** Runs task while no other instance of the app, such as a browser tab, holds lockName. */
   runExclusive(lockName: string, task: () => Promise<void>): Promise<void>;
 }
-
-/** The device could not store a change, usually because its disk is full. */
-export class StorageError extends Error {}

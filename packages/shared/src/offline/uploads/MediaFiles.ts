@@ -2,8 +2,7 @@ import { orderBy, Semaphore } from "es-toolkit";
 
 import { getFileExtension, MEGABYTE } from "./mediaLimits";
 import type { MediaRead } from "../../types/api";
-import type { AuthorisedRequest } from "../session/Workspace";
-import type { FileStore, ProgressListener } from "../storage/FileStore";
+import type { FileStore, ProgressListener, AuthorisedRequest } from "../storage/FileStore";
 
 export const MAX_DOWNLOADED_BYTES = 500 * MEGABYTE;
 // A browser has six connections to a server, and sync needs some of them.

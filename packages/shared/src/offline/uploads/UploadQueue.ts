@@ -1,15 +1,19 @@
 import { isEqual, Mutex } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import type { MediaRead } from "../../types/api";
+import { StorageError } from "../../types/StorageError";
 import { getStoredFileName } from "./MediaFiles";
-import type { LocalFile } from "../../domains/records/actions/media";
 import type { FileStore } from "../storage/FileStore";
 import { generateId } from "../storage/ids";
-import { StorageError, type KeyValueStore } from "../storage/platform";
+import type { KeyValueStore } from "../storage/platform";
 import { readVersionedEntries } from "../storage/storedEntries";
 
 const UPLOAD_FORMAT_VERSION = 1;
 export const MAX_FAILURE_COUNT = 5;
+
+/** A file that importFile has copied to durable storage. Its id becomes the media record's id. */
+export type LocalFile = Pick<MediaRead, "id" | "fileName" | "mimeType" | "sizeBytes">;
 
 export interface QueuedUpload extends LocalFile {
   formatVersion: typeof UPLOAD_FORMAT_VERSION;

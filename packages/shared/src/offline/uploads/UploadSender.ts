@@ -10,8 +10,7 @@ import type { RecordCache } from "../cache/RecordCache";
 import { calculateRetryDelayMs } from "../queue/backoff";
 import { isRejection } from "../queue/MutationSender";
 import type { SyncCoordinator } from "../queue/SyncCoordinator";
-import type { AuthorisedRequest } from "../session/Workspace";
-import type { FileStore } from "../storage/FileStore";
+import type { FileStore, AuthorisedRequest } from "../storage/FileStore";
 
 interface UploadSenderOptions {
   uploadQueue: UploadQueue;

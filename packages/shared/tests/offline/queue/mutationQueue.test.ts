@@ -1,3 +1,4 @@
+import { StorageError } from "../../../src/types/StorageError";
 import { buildAnimalCreation } from "../../../src/domains/records/actions/animals";
 import { buildClientCreation } from "../../../src/domains/records/actions/clients";
 import { buildAppointmentCreation } from "../../../src/domains/scheduling/actions/appointments";
@@ -8,7 +9,6 @@ import {
   buildUpdateMutation,
 } from "../../../src/offline/queue/mutationBuilders";
 import { findNextSendable } from "../../../src/offline/queue/mutationDependencies";
-import { StorageError } from "../../../src/offline/storage/platform";
 import { MemoryStore } from "../../support/memoryPlatform";
 import { createQueue, createQueueWithRejection } from "../../support/mutationQueues";
 import { buildAnimal, buildAppointment, buildClient } from "../../support/records";

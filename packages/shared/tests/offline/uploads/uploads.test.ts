@@ -1,6 +1,6 @@
+import { StorageError } from "../../../src/types/StorageError";
 import { buildMediaDeletion } from "../../../src/domains/records/actions/media";
 import { buildUpdateMutation } from "../../../src/offline/queue/mutationBuilders";
-import { StorageError } from "../../../src/offline/storage/platform";
 import { hasUploadFailed, MAX_FAILURE_COUNT } from "../../../src/offline/uploads/UploadQueue";
 import { flushTasks, launchMediaDevice } from "../../support/mediaDevice";
 import { JPEG_BYTES, MP4_BYTES } from "../../support/mediaFiles";

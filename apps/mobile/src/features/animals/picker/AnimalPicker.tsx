@@ -1,5 +1,6 @@
-import { isBookable, listRecentAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { searchAnimals } from "@faunaday/shared/domains/records/selectors/search";
+import { listRecentAnimals } from "@faunaday/shared/domains/scheduling/selectors/recentAnimals";
 import { t } from "@faunaday/shared/i18n/translate";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";

@@ -3,6 +3,7 @@ import {
   diaryEntrySchema,
   type DiaryEntryValues,
 } from "@faunaday/shared/domains/boarding/schemas/diaryEntry";
+import { addMedia } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
   buildCreateMutation,
@@ -72,7 +73,7 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
       form.setError("clockTime", { message: t("boarding.diary.futureTime") });
       return false;
     }
-    if (pickedPhoto) await workspace.addMedia([pickedPhoto], mediaTarget);
+    if (pickedPhoto) await addMedia(workspace, [pickedPhoto], mediaTarget);
     const fields = { ...values, at, mediaId: pickedPhoto?.id ?? values.mediaId };
     const mutation = savedRecord
       ? buildUpdateMutation("diaryEntries", savedRecord, fields)

@@ -1,6 +1,7 @@
 import type { DiaryEntryValues } from "@faunaday/shared/domains/boarding/schemas/diaryEntry";
-import type { LocalFile, MediaTarget } from "@faunaday/shared/domains/records/actions/media";
+import type { MediaTarget } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import Camera from "lucide-react-native/icons/camera";
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactNode } from "react";

@@ -1,7 +1,8 @@
-import type { LocalFile } from "@faunaday/shared/domains/records/actions/media";
+import { addMedia } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildCreateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
+import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import { getCurrentInstant } from "@faunaday/shared/time/time";
 import type { DiaryEntryRead, StayRead } from "@faunaday/shared/types/api";
 import Camera from "lucide-react-native/icons/camera";
@@ -56,7 +57,7 @@ export function DiaryShortcuts({ stay }: { stay: StayRead }): ReactNode {
   }
 
   async function savePhotos(files: LocalFile[]): Promise<void> {
-    for (const mediaId of await workspace.addMedia(files, mediaTarget))
+    for (const mediaId of await addMedia(workspace, files, mediaTarget))
       await saveEntry({ category: "note", text: "", mediaId });
   }
 

@@ -1,16 +1,11 @@
 import { buildPlanStatusPatches } from "./treatmentPlans";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
-import {
-  buildCreateMutation,
-  buildDeleteMutation,
-  buildUpdateMutation,
-  pickChangedFields,
-} from "../../../offline/queue/mutationBuilders";
+import { buildCreateMutation, buildDeleteMutation, buildPatch, buildUpdateMutation, pickChangedFields } from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
 import { toLocalDate } from "../../../time/time";
-import type { PlanSessionRead } from "../../../types/api";
-import type { RecordFields } from "../../../types/records";
+import type { PlanSessionRead, AppointmentRead, AppointmentStatus } from "../../../types/api";
+import type { RecordFields, RecordPatch } from "../../../types/records";
 import {
   buildAppointmentCreation,
   type AppointmentFields,
@@ -50,6 +45,24 @@ export function buildSessionUpdate(
       ? buildUpdateMutation("appointments", appointment, { status: isDone ? "done" : "booked" })
       : undefined,
   ];
+}
+
+/** Shows what the server does to an appointment's plan sessions, and their plans, on a new status. */
+export function buildLinkedSessionPatches(
+  cache: RecordCache,
+  appointment: AppointmentRead,
+  status: AppointmentStatus,
+): RecordPatch[] {
+  const isDone = status === "done";
+  const wasDone = appointment.status === "done";
+  if (isDone === wasDone) return [];
+  return cache
+    .listByField("sessions", "appointmentId", appointment.id)
+    .filter((session) => session.done !== isDone)
+    .flatMap((session) => [
+      buildPatch("sessions", session.id, { done: isDone }),
+      ...buildPlanStatusPatches(cache, session.planId, isDone ? 1 : -1),
+    ]);
 }
 
 export function buildSessionDeletion(cache: RecordCache, session: PlanSessionRead): Mutation {

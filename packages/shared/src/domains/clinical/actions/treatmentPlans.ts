@@ -1,5 +1,6 @@
+import type { RecordPatch } from "../../../types/records";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { Mutation, RecordPatch } from "../../../offline/queue/mutation";
+import type { Mutation } from "../../../offline/queue/mutation";
 import {
   buildCreateMutation,
   buildDeleteMutation,

@@ -1,7 +1,9 @@
 import { pick } from "es-toolkit";
 
+import { buildLinkedSessionPatches } from "./planSessions";
+import type { RecordPatch } from "../../../types/records";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { Mutation, RecordPatch } from "../../../offline/queue/mutation";
+import type { Mutation } from "../../../offline/queue/mutation";
 import {
   buildCommandMutation,
   buildCreateMutation,
@@ -10,7 +12,6 @@ import {
   buildPatch,
 } from "../../../offline/queue/mutationBuilders";
 import { getCurrentInstant } from "../../../time/time";
-import { buildLinkedSessionPatches } from "../../workflows/actions/appointmentStatus";
 import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
 import type { ReportLinks } from "../selectors/visitReports";
 

@@ -1,8 +1,9 @@
 /** Attachments that arrived after their report was signed or deleted. */
 import { getTargetPatch } from "../../../offline/queue/mutation";
-import type { Workspace } from "../../../offline/session/Workspace";
 import { listUnsentUploads } from "../../../offline/session/uploadLifecycle";
+import type { Workspace } from "../../../offline/session/Workspace";
 import type { MediaRead } from "../../../types/api";
+import { addMedia } from "../../records/actions/media";
 
 export function listRejectedAttachments(workspace: Workspace, visitReportId: string): MediaRead[] {
   const rejectedMedia = workspace.queue.rejectedMutations
@@ -28,7 +29,7 @@ export async function moveRejectedAttachments(
     const uri = await mediaFiles.findUri(media, "original");
     if (!uri) continue;
     const file = await uploadQueue.importFile(uri, media);
-    await workspace.addMedia([file], { animalId: media.animalId, visitReportId: toReportId });
+    await addMedia(workspace, [file], { animalId: media.animalId, visitReportId: toReportId });
     await discardRejectedMedia(workspace, media);
   }
 }

@@ -1,5 +1,5 @@
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { Mutation, RecordPatch } from "../../../offline/queue/mutation";
+import type { Mutation } from "../../../offline/queue/mutation";
 import {
   buildCreateMutation,
   buildDeleteMutation,
@@ -9,7 +9,7 @@ import {
 import { generateId } from "../../../offline/storage/ids";
 import { getCurrentInstant } from "../../../time/time";
 import type { WeightEntryRead } from "../../../types/api";
-import type { RecordFields } from "../../../types/records";
+import type { RecordFields, RecordPatch } from "../../../types/records";
 import { listWeightEntries, sortWeightEntries } from "../selectors/health";
 
 type HealthFields = RecordFields<"healthRecords">;

@@ -1,5 +1,3 @@
-import type { z } from "zod";
-
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import {
@@ -7,14 +5,12 @@ import {
   buildDeleteMutation,
   buildPatch,
 } from "../../../offline/queue/mutationBuilders";
+import type { Workspace } from "../../../offline/session/Workspace";
 import { getMediaKind } from "../../../offline/uploads/mediaLimits";
+import type { LocalFile } from "../../../offline/uploads/UploadQueue";
 import { getCurrentInstant } from "../../../time/time";
 import type { MediaRead } from "../../../types/api";
 import type { RequestBody } from "../../../types/records";
-import type { localFileSchema } from "../schemas/media";
-
-/** A file that the UploadQueue has copied to durable storage. Its id becomes the media's id. */
-export type LocalFile = z.infer<typeof localFileSchema>;
 
 export type MediaTarget = Pick<MediaRead, "animalId"> &
   Partial<Pick<MediaRead, "appointmentId" | "stayId" | "visitReportId" | "tag" | "pairId">>;
@@ -44,6 +40,17 @@ export function buildMediaCreation(file: LocalFile, target: MediaTarget): Mutati
       }),
     ],
   };
+}
+
+/** Queues a pending record for each file that has not expired, and returns the records' ids. */
+export async function addMedia(
+  workspace: Workspace,
+  files: readonly LocalFile[],
+  target: MediaTarget,
+): Promise<string[]> {
+  const storedFiles = files.filter((file) => workspace.uploadQueue.findUpload(file.id));
+  await workspace.saveMutations(...storedFiles.map((file) => buildMediaCreation(file, target)));
+  return storedFiles.map((file) => file.id);
 }
 
 /** Queueing it also cancels the file's upload. */

@@ -1,12 +1,7 @@
-import { compact, sortBy, uniq } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import { listDayNumbers } from "../../../time/intervals";
-import { DAY_MS } from "../../../time/time";
 import type { AnimalRead } from "../../../types/api";
-import { listAppointmentsInInterval } from "../../scheduling/selectors/appointments";
-
-const RECENT_DAY_COUNT = 7;
 
 /** An external animal is only an ancestor in a pedigree. */
 export function isBookable(animal: AnimalRead): boolean {
@@ -19,32 +14,4 @@ export function listClientAnimals(cache: RecordCache, clientId: string): AnimalR
     (animal) => Number(animal.deceasedOn !== null),
     "name",
   ]);
-}
-
-function getCreationDayKeys(animal: AnimalRead): number[] {
-  return [Math.floor(Date.parse(animal.createdAt) / DAY_MS)];
-}
-
-/** The living animals that were seen or added in the last week, latest first. */
-export function listRecentAnimals(cache: RecordCache, nowMs: number, count: number): AnimalRead[] {
-  const interval = { startMs: nowMs - RECENT_DAY_COUNT * DAY_MS, endMs: nowMs };
-  const visits = listAppointmentsInInterval(cache, interval);
-  const newestAnimals = listDayNumbers(interval).flatMap((dayNumber) =>
-    cache.listByKey("animals", getCreationDayKeys, dayNumber).slice(-count),
-  );
-  const events = [
-    ...visits.map(({ animalId, start }) => ({
-      animal: cache.getRecord("animals", animalId),
-      occurredAt: start,
-    })),
-    ...newestAnimals.map((animal) => ({ animal, occurredAt: animal.createdAt })),
-  ];
-  const animals = uniq(
-    compact(
-      sortBy(events, ["occurredAt"])
-        .reverse()
-        .map(({ animal }) => animal),
-    ),
-  );
-  return animals.filter(isBookable).slice(0, count);
 }
