@@ -5,7 +5,7 @@ import type { AuthResponse } from "../types/api";
 const FRESH_TOKEN_MAX_AGE_MS = 5 * 60_000;
 
 export interface CredentialStore {
-  /** Resolves null when nobody is signed in. A rejection (a locked phone) means "retry later". */
+  /** Resolves to null if no credentials are stored. A rejection (a locked phone) is retryable. */
   readCredentials(): Promise<AuthResponse | null>;
   writeCredentials(credentials: AuthResponse | null): Promise<void>;
 }
@@ -45,13 +45,13 @@ export class TokenManager implements AccessTokenSource {
     const { accessToken, refreshToken } = await this.readOwnCredentials();
     if (accessToken !== rejectedToken) return accessToken;
 
-    const credentials = await this.options.refreshTokens(refreshToken).catch(
-      (error: unknown) => {
-        if (error instanceof ApiError && error.status === 401) return null;
-        // The caller must not mistake this failure for a rejection of its own request.
-        throw new NetworkError(`Token refresh for userId=${this.options.userId} failed`, { cause: error });
-      },
-    );
+    const credentials = await this.options.refreshTokens(refreshToken).catch((error: unknown) => {
+      if (error instanceof ApiError && error.status === 401) return null;
+      // The caller would treat an ApiError as a rejection of its own request.
+      throw new NetworkError(`Token refresh for userId=${this.options.userId} failed`, {
+        cause: error,
+      });
+    });
     // A sign-out, or another browser tab's refresh, may have happened during the request.
     const storedCredentials = await this.readOwnCredentials();
     if (storedCredentials.refreshToken !== refreshToken) return storedCredentials.accessToken;

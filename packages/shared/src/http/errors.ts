@@ -2,7 +2,7 @@ import { isAxiosError } from "axios";
 
 import type { ErrorResponse } from "../types/api";
 
-/** The server answered with its error envelope. */
+/** The response has the API's error envelope. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -12,7 +12,7 @@ export class ApiError extends Error {
   }
 }
 
-/** There was no answer, or it did not come from our server (a proxy, a captive portal). */
+/** There is no response, or it did not originate from the API (a proxy, a captive portal). */
 export class NetworkError extends Error {}
 
 export function hasErrorCode(error: unknown, code: string): boolean {

@@ -56,7 +56,7 @@ export function subtractIntervals(
   return remainders.filter((remainder) => remainder.startMs < remainder.endMs);
 }
 
-/** The UTC days that an interval touches: index keys that hold for every time zone. */
+/** The UTC days that an interval overlaps: index keys that are valid in every time zone. */
 export function listDayNumbers({ startMs, endMs }: TimeInterval): number[] {
   return range(Math.floor(startMs / DAY_MS), Math.floor(endMs / DAY_MS) + 1);
 }

@@ -1,6 +1,6 @@
 import { formatInstant, toClockTime, toInstantMs, toLocalDate } from "./time";
 
-/** Converts a form's date and time. Pickers drop seconds, so the minute of exactInstant means it. */
+/** Converts a form's date and time. Returns exactInstant if they equal it to the minute. */
 export function resolveInstant(
   date: string,
   clockTime: string,

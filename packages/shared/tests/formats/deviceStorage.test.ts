@@ -41,7 +41,7 @@ beforeEach(async () => {
 
 afterEach(() => session.stopSync());
 
-test("the account opens where it was left", () => {
+test("the session state is restored", () => {
   expect(session.state.getState()).toMatchObject({
     user: { displayName: "Inès Moreau" },
     organisations: [{ name: "Orchard Animal Care" }],
@@ -52,7 +52,7 @@ test("the account opens where it was left", () => {
   });
 });
 
-test("acknowledged and waiting mutations show in their record", () => {
+test("acknowledged and pending mutations are applied to their record", () => {
   expect(workspace.cache.getRecord("clients", "client-1")).toMatchObject({
     firstName: "Zoë",
     notes: "Call first 📞",
@@ -68,8 +68,8 @@ test("a rejected mutation keeps its input and its reason", () => {
   ]);
 });
 
-test("waiting mutations are sent whole, in order and under their original keys", async () => {
-  const waitingMutations = Object.values(storage.stores["user-1.org-1.queue"]).filter(
+test("pending mutations are sent unchanged, in order and with their original keys", async () => {
+  const pendingMutations = Object.values(storage.stores["user-1.org-1.queue"]).filter(
     (mutation) => !mutation.isAcknowledged && !mutation.rejection,
   );
 
@@ -80,7 +80,7 @@ test("waiting mutations are sent whole, in order and under their original keys",
       id: headers["Idempotency-Key"],
       request: { method: method.toUpperCase(), path: url, body: data && JSON.parse(data) },
     })),
-  ).toMatchObject(waitingMutations.map(({ id, request }) => ({ id, request })));
+  ).toMatchObject(pendingMutations.map(({ id, request }) => ({ id, request })));
 });
 
 describe("a format 1 entry that references the rejected creation", () => {

@@ -3,7 +3,7 @@ import { createStallTimeout } from "../../src/http/stallTimeout";
 
 beforeEach(() => jest.useFakeTimers());
 
-test("a document may take a minute to start", () => {
+test("a 60-second delay before the first byte does not time out", () => {
   const { signal } = createStallTimeout();
 
   jest.advanceTimersByTime(60_000);
@@ -20,7 +20,7 @@ test("a transfer that stalls after its start is aborted", () => {
   expect(signal.aborted).toBe(true);
 });
 
-test("the server may take a minute to answer a completed upload", () => {
+test("a 60-second delay after a completed upload does not time out", () => {
   const { signal, reportProgress, waitForResponse } = createStallTimeout();
   reportProgress();
   waitForResponse();

@@ -1,8 +1,8 @@
 import { AxiosError } from "axios";
 
-import { addMedia } from "../../src/domains/records/actions/media";
 import { buildMedia, JPEG_BYTES } from "./mediaFiles";
 import { createMemoryPlatform } from "./memoryPlatform";
+import { addMedia } from "../../src/domains/records/actions/media";
 import { Workspace } from "../../src/offline/session/Workspace";
 import { detectMimeType } from "../../src/offline/uploads/mediaLimits";
 
@@ -94,7 +94,7 @@ export class MediaDevice {
   }
 }
 
-/** Runs everything that is not waiting for a timer. Needs fake timers. */
+/** Flushes the pending promises without advancing the clock. Requires fake timers. */
 export function flushTasks() {
   return jest.advanceTimersByTimeAsync(0);
 }

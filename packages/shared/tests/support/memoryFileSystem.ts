@@ -12,7 +12,7 @@ export class MemoryFileSystem {
   sendUpload = failTransfer;
   fetchDownload = failTransfer;
 
-  /** Puts a file in the picker's cache, and returns what the picker would. */
+  /** Adds a file to the picker's cache, and returns the picker's result for it. */
   addPickedFile = (fileName, bytes = JPEG_BYTES) => {
     const uri = PICKER_DIRECTORY + fileName;
     this.bytesByUri.set(uri, bytes);

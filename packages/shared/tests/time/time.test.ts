@@ -3,7 +3,7 @@ import { getDeviceLocale, setDeviceLocale } from "../../src/formatters/locale";
 import { formatAge } from "../../src/formatters/quantities";
 import { formatInstant, listWeekDates, toClockTime, toInstantMs } from "../../src/time/time";
 
-test("shows an hour that does not exist in the device's zone", () => {
+test("formats an hour that does not exist in the device's zone", () => {
   expect(toClockTime("2027-03-14T01:30:00Z", "Europe/Rome")).toBe("02:30");
 });
 
@@ -32,7 +32,7 @@ test.each([
 test.each([
   ["09:15", "10:00–11:15am"],
   ["10:15", "10:00am–12:15pm"],
-])("a 12-hour range that ends at %s UTC reads %s", (endTime, expected) => {
+])("a 12-hour range that ends at %s UTC is formatted as %s", (endTime, expected) => {
   setDeviceLocale({ ...getDeviceLocale(), uses24HourClock: false });
 
   expect(

@@ -22,10 +22,8 @@ function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): Fee
 
 /** Brings the server's records into the cache and its storage. */
 export class ChangeFeed {
-  readonly state = createStore<FeedState>(() => ({    historyPaths: [],
-    resetCount: 0,
-  }));
-  /** What to add to the device's clock to get the server's. */
+  readonly state = createStore<FeedState>(() => ({ historyPaths: [], resetCount: 0 }));
+  /** The server's time minus the device's time. */
   clockOffsetMs = 0;
   private readonly persister: CachePersister;
 
@@ -56,7 +54,7 @@ export class ChangeFeed {
     } while (page.hasMore);
   }
 
-  /** Fetches a history route into the cache. The feed keeps the result current, so once is enough. */
+  /** Fetches a history route into the cache. It runs once per path, as the feed updates the result. */
   async loadHistory(path: string): Promise<void> {
     if (this.state.getState().historyPaths.includes(path)) return;
     const { resetCount } = this.state.getState();

@@ -17,7 +17,7 @@ export function listCacheEntries(recordsByCollection: {
 }
 
 /**
- * What screens read: the server's records with the queued patches applied on top. Lists exclude
+ * The server's records with the queued patches applied, which is what screens read. Lists exclude
  * deleted records; getRecord returns them, because history shows their names.
  */
 export class RecordCache {

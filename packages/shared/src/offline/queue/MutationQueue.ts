@@ -1,8 +1,6 @@
 import { compact, isEqual, Mutex, sortBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import { StorageError } from "../../types/StorageError";
-import { logError } from "../../logging/logger";
 import { assignCorrectedTimes } from "./editTimes";
 import {
   isUnacknowledged,
@@ -17,6 +15,8 @@ import {
   restoreBaseValues,
   type DiscardPlan,
 } from "./mutationDependencies";
+import { logError } from "../../logging/logger";
+import { StorageError } from "../../types/StorageError";
 import { generateId } from "../storage/ids";
 import type { KeyValueStore, StorageEntry } from "../storage/platform";
 import { readVersionedEntries } from "../storage/storedEntries";
@@ -27,7 +27,7 @@ type SendOutcome = Partial<
 
 interface QueueState {
   mutations: readonly QueuedMutation[];
-  /** Stored entries that are damaged, or that a newer version of the app wrote. */
+  /** Stored entries that are corrupt, or that a newer version of the app wrote. */
   unreadableCount: number;
 }
 
@@ -53,7 +53,7 @@ export class MutationQueue {
     return this.mutations.filter((mutation) => mutation.rejection);
   }
 
-  /** Also picks up what another browser tab has queued or sent. */
+  /** Also loads the changes that another browser tab has made. */
   loadFromStorage(): Promise<void> {
     return this.runOnStoredQueue(() => Promise.resolve());
   }
@@ -64,7 +64,7 @@ export class MutationQueue {
   }
 
   /**
-   * Puts correction in the rejected mutation's position, which releases those that waited for it.
+   * Gives correction the rejected mutation's sequence, which unblocks its dependents.
    * If the rejection has been resolved meanwhile, correction is queued like any other edit.
    */
   replaceRejected({ id }: QueuedMutation, correction: Mutation | undefined): Promise<void> {
@@ -174,9 +174,9 @@ export class MutationQueue {
    */
   private saveSendState(mutations: readonly QueuedMutation[]): Promise<void> {
     return this.commitChanges(mutations).catch((error: unknown) => {
-logError(`Storing the send state of mutationCount=${mutations.length} failed`, error);
-this.publishChanges(mutations, []);
-});
+      logError(`Storing the send state of mutationCount=${mutations.length} failed`, error);
+      this.publishChanges(mutations, []);
+    });
   }
 
   private async commitChanges(

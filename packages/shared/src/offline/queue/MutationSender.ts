@@ -9,10 +9,10 @@ import { formatInstant } from "../../time/time";
 
 const MAX_SERVER_ERROR_COUNT = 5;
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
-/** These concern every request to the organisation, so the queue waits as a whole. */
+/** These apply to every request to the organisation, so they suspend the whole queue. */
 const MEMBERSHIP_ERROR_CODES = ["membership_revoked", "not_a_member"];
 
-/** Whether the server has rejected this request itself, so that repeating it is pointless. */
+/** Whether the error is specific to this request and non-retryable. */
 export function isRejection({ status, body }: ApiError): boolean {
   return (
     status < 500 &&
@@ -42,7 +42,7 @@ export class MutationSender {
     private readonly http: HttpClient,
   ) {}
 
-  /** Sends the queue in order. Rejects at the first failure that is worth retrying later. */
+  /** Sends the queue in order. Rejects at the first retryable failure. */
   async sendMutations(clockOffsetMs: number): Promise<void> {
     let mutation = findNextSendable(this.queue.mutations);
     while (mutation) {

@@ -9,7 +9,7 @@ export interface MutationRequest {
 
 export interface Mutation {
   request: MutationRequest;
-  /** What the screen shows until the server's result arrives. The first is the request's own record. */
+  /** The optimistic update, applied until the server's result is pulled. The first is the target. */
   recordPatches: [RecordPatch, ...RecordPatch[]];
   /** Ids in the request that are not reference fields of a patch, such as a command's arguments. */
   otherReferencedIds?: readonly string[];
@@ -29,7 +29,7 @@ export interface QueuedMutation extends Mutation {
   /** The edit time by the server's clock. It is set before the first attempt, and never changes. */
   correctedTimeMs?: number;
   serverErrorCount: number;
-  /** Set once the server has committed it. It stays applied until the feed brings its result. */
+  /** Set once the server has committed it. It stays applied until its result is pulled. */
   isAcknowledged?: boolean;
   /** Set once the server has rejected it. It then shows under "Needs attention". */
   rejection?: ErrorResponse;

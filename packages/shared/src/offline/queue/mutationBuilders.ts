@@ -2,7 +2,13 @@ import { isEqual, kebabCase, pickBy } from "es-toolkit";
 
 import type { Mutation } from "./mutation";
 import { getCurrentInstant } from "../../time/time";
-import type { CollectionName, RecordFields, RecordOf, RequestBody, RecordPatch } from "../../types/records";
+import type {
+  CollectionName,
+  RecordFields,
+  RecordOf,
+  RequestBody,
+  RecordPatch,
+} from "../../types/records";
 
 type KebabCase<Name extends string> = Name extends `${infer First}${infer Rest}`
   ? `${First extends Lowercase<First> ? First : `-${Lowercase<First>}`}${KebabCase<Rest>}`
@@ -13,7 +19,7 @@ export type CreateBody<C extends CollectionName> = RequestBody<`/${KebabCase<C>}
 };
 export type UpdateBody<C extends CollectionName> = Partial<RecordOf<C>>;
 
-/** When two people edit one of these at once, the server keeps the text that loses. */
+/** On a concurrent edit of one of these, the server stores the overwritten text as a conflict. */
 export const FREE_TEXT_FIELDS = new Set([
   "notes",
   "careNotes",

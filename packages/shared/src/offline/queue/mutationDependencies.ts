@@ -8,7 +8,7 @@ function refersToAny(mutation: Mutation, recordIds: readonly string[]): boolean 
 }
 
 /**
- * Returns the first mutation that can be sent. A rejected mutation holds back later ones for the
+ * Returns the first mutation that can be sent. A rejected mutation blocks later ones for the
  * same record and, if it creates that record, every later one that refers to it.
  */
 export function findNextSendable(mutations: readonly QueuedMutation[]): QueuedMutation | undefined {
@@ -62,9 +62,9 @@ function clearOptionalReferences(
 }
 
 export interface DiscardPlan {
-  /** Later mutations that cannot exist without the discarded one. */
+  /** Later mutations with a required reference to a discarded creation. */
   dependentMutations: QueuedMutation[];
-  /** Later mutations that survive, with their optional references cleared. */
+  /** Later mutations that are retained, with their optional references cleared. */
   updatedMutations: QueuedMutation[];
 }
 
@@ -107,7 +107,7 @@ function getBaseValues({ request }: Mutation): Fields | undefined {
   return request.body?.baseValues as Fields | undefined;
 }
 
-/** Returns what each free-text field held before the first of mutations that changed it. */
+/** Returns each free-text field's value before the first of mutations that changed it. */
 export function getOriginalBaseValues(mutations: readonly Mutation[]): Fields {
   return mutations.reduce<Fields>(
     (values, mutation) => ({ ...getBaseValues(mutation), ...values }),
@@ -116,8 +116,8 @@ export function getOriginalBaseValues(mutations: readonly Mutation[]): Fields {
 }
 
 /**
- * The correction's form showed the rejected text in place of the record's, so its author has not seen
- * what a colleague wrote since. The original baseValues make the server keep that text.
+ * The correction's form showed the rejected text, not the record's current text. With the original
+ * baseValues, the server still detects a concurrent edit.
  */
 export function restoreBaseValues(
   correction: Mutation,
@@ -135,7 +135,7 @@ export function restoreBaseValues(
   return { ...correction, request: { ...request, body: { ...request.body, baseValues } } };
 }
 
-/** Returns the waiting deletions of the correction's record, which would erase the newer input. */
+/** Returns the queued deletions of the correction's record, which would erase the newer input. */
 export function listDeletions(
   correction: Mutation,
   laterMutations: readonly QueuedMutation[],

@@ -1,11 +1,11 @@
 import { noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import { logError } from "../../logging/logger";
 import { UserSession } from "./UserSession";
 import { logOutUser, refreshTokens } from "../../api/auth";
 import { createHttpClient, type HttpClient } from "../../http/httpClient";
 import { TokenManager } from "../../http/TokenManager";
+import { logError } from "../../logging/logger";
 import type { AuthResponse, UserRead } from "../../types/api";
 import type { SyncPlatform } from "../storage/platform";
 
@@ -15,7 +15,7 @@ export interface SessionManagerState {
   session?: UserSession;
 }
 
-/** Who is signed in on this device. It has no dependency on React, so a background launch can use it. */
+/** The device's authentication state. It is independent of React, so a background task can use it. */
 export class SessionManager {
   readonly state = createStore<SessionManagerState>(() => ({ status: "loading" }));
   readonly anonymousHttp: HttpClient;
@@ -40,9 +40,9 @@ export class SessionManager {
     if (status !== "loading" && status !== "unavailable") return;
     this.pendingRestore ??= this.openStoredSession()
       .catch((error: unknown) => {
-logError("Restoring the stored session failed", error);
-this.state.setState({ status: "unavailable" });
-})
+        logError("Restoring the stored session failed", error);
+        this.state.setState({ status: "unavailable" });
+      })
       .finally(() => (this.pendingRestore = undefined));
     await this.pendingRestore;
   }

@@ -1,12 +1,12 @@
 import { omit, sum, union } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { logLocalError } from "../../logging/logger";
 import { ProfileSync, type ProfileState } from "./ProfileSync";
 import { Workspace } from "./Workspace";
 import { fetchOrganisations } from "../../api/organisations";
 import { hasErrorCode, type ApiError } from "../../http/errors";
 import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
+import { logLocalError } from "../../logging/logger";
 import type { OrganisationRead, UserRead } from "../../types/api";
 import { JsonStore } from "../storage/JsonStore";
 import type { KeyValueStore, SyncPlatform } from "../storage/platform";
@@ -15,7 +15,7 @@ const STATE_KEY = "state";
 const LAST_LOCATION_KEY = "lastLocationId";
 
 interface StoredState extends ProfileState {
-  /** Undefined until the server has been asked once. */
+  /** Undefined until the first successful refreshOrganisations. */
   organisations?: readonly OrganisationRead[];
   /** Every organisation with data on this device, including those the server no longer lists. */
   storedOrgIds: readonly string[];
@@ -32,7 +32,7 @@ export interface UserSessionState extends StoredState {
   revocationNotice?: RevocationNotice;
 }
 
-/** A signed-in user, their organisations, and which of them is on screen. */
+/** A signed-in user, their organisations, and which of them is active. */
 export class UserSession {
   readonly state: StoreApi<UserSessionState>;
   /** For routes that need no organisation. */
@@ -128,10 +128,8 @@ export class UserSession {
       ({ orgId }) => orgId !== activeOrgId,
     );
     await Promise.all(otherWorkspaces.map((workspace) => workspace.syncRecords()));
-    // Files go last, so that a video delays no organisation's records.
-    await Promise.all(
-      this.listStoredWorkspaces().map((workspace) => workspace.sendUploads()),
-    );
+    // Uploads run last, so that a video delays no organisation's records.
+    await Promise.all(this.listStoredWorkspaces().map((workspace) => workspace.sendUploads()));
   }
 
   async countUnsentChanges(): Promise<number> {

@@ -1,27 +1,27 @@
 import { createStore } from "zustand/vanilla";
 
-import type { AuthorisedRequest } from "../storage/FileStore";
-import { DraftStore } from "../drafts/DraftStore";
-import { logError } from "../../logging/logger";
 import { subscribeToNotifications } from "./notifications";
-import { WorkspaceStorage } from "./WorkspaceStorage";
-import type { ApiError } from "../../http/errors";
-import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
-import { ChangeFeed } from "../cache/ChangeFeed";
-import { RecordCache } from "../cache/RecordCache";
-import { isUnacknowledged, type Mutation } from "../queue/mutation";
-import { MutationQueue } from "../queue/MutationQueue";
-import { MutationSender } from "../queue/MutationSender";
-import { SyncCoordinator } from "../queue/SyncCoordinator";
-import { JsonStore } from "../storage/JsonStore";
-import type { SyncPlatform } from "../storage/platform";
-import { MediaFiles } from "../uploads/MediaFiles";
 import {
   cancelDeletedUploads,
   isMediaObsolete,
   listUnsentUploads,
   reconcileUploads,
 } from "./uploadLifecycle";
+import { WorkspaceStorage } from "./WorkspaceStorage";
+import type { ApiError } from "../../http/errors";
+import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
+import { logError } from "../../logging/logger";
+import { ChangeFeed } from "../cache/ChangeFeed";
+import { RecordCache } from "../cache/RecordCache";
+import { DraftStore } from "../drafts/DraftStore";
+import { isUnacknowledged, type Mutation } from "../queue/mutation";
+import { MutationQueue } from "../queue/MutationQueue";
+import { MutationSender } from "../queue/MutationSender";
+import { SyncCoordinator } from "../queue/SyncCoordinator";
+import type { AuthorisedRequest } from "../storage/FileStore";
+import { JsonStore } from "../storage/JsonStore";
+import type { SyncPlatform } from "../storage/platform";
+import { MediaFiles } from "../uploads/MediaFiles";
 import { UploadQueue } from "../uploads/UploadQueue";
 import { UploadSender } from "../uploads/UploadSender";
 
@@ -45,7 +45,7 @@ function memoiseSuccess(task: () => Promise<void>): () => Promise<void> {
   };
 }
 
-/** Everything that one user holds on this device for one organisation. */
+/** The cache, queues and drafts of one user in one organisation. */
 export class Workspace {
   /** revision increases whenever the cache, either queue or the drafts change. */
   readonly state = createStore(() => ({ revision: 0 }));
@@ -60,7 +60,7 @@ export class Workspace {
   readonly uploadSender: UploadSender;
   readonly mediaFiles: MediaFiles;
   readonly drafts: DraftStore;
-  /** Choices that stay on this device, such as a dismissed hint. */
+  /** Device-local settings, such as a dismissed hint. */
   readonly preferences: JsonStore;
   private readonly storage: WorkspaceStorage;
   private fileCleanup?: Promise<void>;
@@ -113,7 +113,10 @@ export class Workspace {
 
     // The coordinator publishes its state at the end of every cycle.
     this.coordinator.state.subscribe(({ isOffline }) => {
-      if (!isOffline) this.processFiles().catch((error: unknown) => logError(`File cleanup for orgId=${orgId} failed`, error));
+      if (!isOffline)
+        this.processFiles().catch((error: unknown) =>
+          logError(`File cleanup for orgId=${orgId} failed`, error),
+        );
     });
     this.queue.state.subscribe(({ mutations }) => {
       this.cache.setPatches(
@@ -129,7 +132,7 @@ export class Workspace {
     await Promise.all(stores.map((store) => store.loadFromStorage()));
   });
 
-  /** Picks up what another browser tab has queued or sent. */
+  /** Loads the changes that another browser tab has made to either queue. */
   async reloadQueues(): Promise<void> {
     await this.loadFromStorage();
     await Promise.all([this.queue.loadFromStorage(), this.uploadQueue.loadFromStorage()]);
@@ -140,7 +143,9 @@ export class Workspace {
     await this.queue.enqueueMutations(mutations);
     void this.coordinator.requestSync();
     // The mutations are stored, so this failure must not be reported as a failed save.
-    await cancelDeletedUploads(this).catch((error: unknown) => logError("Cancelling the uploads of deleted media failed", error));
+    await cancelDeletedUploads(this).catch((error: unknown) =>
+      logError("Cancelling the uploads of deleted media failed", error),
+    );
   }
 
   async retryUpload(mediaId: string): Promise<void> {

@@ -6,8 +6,8 @@ const STORE_NAMES = ["cache", "queue", "uploads", "drafts", "preferences"] as co
 const FILE_RETENTIONS: readonly FileRetention[] = ["durable", "purgeable"];
 
 /**
- * The stores of one user in one organisation. Writes fail after eraseStores, so a response that
- * arrives late leaves no data behind.
+ * The stores of one user in one organisation. Writes fail after eraseStores, so a late response
+ * cannot store data again.
  */
 export class WorkspaceStorage {
   private isErased = false;

@@ -2,7 +2,7 @@ import type { AccessTokenSource } from "../../http/httpClient";
 import { calculateRetryDelayMs } from "../queue/backoff";
 import type { Socket, SyncPlatform } from "../storage/platform";
 
-/** A half-open socket emits no event, so one that is silent for this long is replaced. */
+/** A half-open socket emits no event, so one that is idle for this long is replaced. */
 export const SOCKET_IDLE_TIMEOUT_MS = 60_000;
 
 interface NotificationOptions {

@@ -1,19 +1,19 @@
-/** Keeps the UploadQueue and the stored files in step with the media records. */
+/** Keeps the UploadQueue and the stored files consistent with the media records. */
+import type { Workspace } from "./Workspace";
+import { DAY_MS } from "../../time/time";
 import type { RecordPatch } from "../../types/records";
+import { isUnacknowledged, type QueuedMutation } from "../queue/mutation";
 import type { QueuedUpload } from "../uploads/UploadQueue";
 import type { MediaUpload } from "../uploads/UploadSender";
-import { DAY_MS } from "../../time/time";
-import { isUnacknowledged, type QueuedMutation } from "../queue/mutation";
-import type { Workspace } from "./Workspace";
 
-/** How long a picked file may wait in a draft for its record. */
+/** The retention period of an imported file that has no media record. */
 export const UNUSED_FILE_LIFETIME_MS = 30 * DAY_MS;
 
 function listPatches(mutations: readonly QueuedMutation[], mediaId: string): RecordPatch[] {
   return mutations.flatMap(({ recordPatches }) => recordPatches.filter(({ id }) => id === mediaId));
 }
 
-/** Omits a file whose record is unsent, because that mutation already stands for it. */
+/** Omits a file whose creation mutation is unacknowledged, so that it is not counted twice. */
 export function listUnsentUploads({ uploadQueue, cache, queue }: Workspace): MediaUpload[] {
   const unacknowledgedMutations = queue.mutations.filter(isUnacknowledged);
   return uploadQueue.uploads.flatMap((upload) => {
@@ -39,7 +39,7 @@ export async function cancelDeletedUploads({
   }
 }
 
-/** Call it after a successful sync, when a record that the cache lacks really does not exist. */
+/** Call it after a successful sync, when a cache miss means that the record does not exist. */
 export async function reconcileUploads(workspace: Workspace): Promise<void> {
   for (const upload of workspace.uploadQueue.uploads) {
     if (listPatches(workspace.queue.mutations, upload.id).length === 0)
@@ -58,12 +58,12 @@ async function reconcileUpload(
   } else if (media.uploadState === "uploaded") {
     await uploadQueue.removeUpload(upload.id);
   } else if (media.deletedAt && !upload.rejectionCode) {
-    // Someone else deleted the record. This device has the only copy, so its user decides.
+    // Another device deleted the record. This is the file's only copy, so it is retained.
     await uploadQueue.recordOutcome(upload.id, { rejectionCode: "record_deleted" });
   }
 }
 
-/** Whether the server has confirmed the media's deletion, and no upload holds on to its file. */
+/** Whether the server has confirmed the media's deletion, and no upload references its file. */
 export function isMediaObsolete(
   { uploadQueue, cache, queue }: Workspace,
   mediaId: string,

@@ -14,7 +14,7 @@ export class JsonStore {
     this.values = await this.store.readEntries();
   }
 
-  /** A damaged value counts as missing. */
+  /** Returns undefined for a missing or corrupt value. */
   getValue<Value>(key: string): Value | undefined {
     const json = this.values.get(key);
     return json === undefined ? undefined : (parseStoredJson(json) as Value | undefined);

@@ -1,9 +1,9 @@
 import { isPlainObject } from "es-toolkit";
 
-import { logError } from "../../logging/logger";
 import type { KeyValueStore } from "./platform";
+import { logError } from "../../logging/logger";
 
-/** Returns undefined if json is damaged. */
+/** Returns undefined if json is invalid. */
 export function parseStoredJson(json: string): unknown {
   try {
     return JSON.parse(json);
@@ -14,7 +14,7 @@ export function parseStoredJson(json: string): unknown {
 }
 
 /**
- * Skips an entry that is damaged or has another formatVersion, so that it cannot block the others.
+ * Skips an entry that is corrupt or has another formatVersion, so that it cannot block the others.
  * It stays in the store, because a newer version of the app may have written it.
  */
 export async function readVersionedEntries<Entry extends { formatVersion: number }>(

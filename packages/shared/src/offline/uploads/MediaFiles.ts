@@ -18,7 +18,7 @@ interface MediaFilesOptions {
   authoriseRequest: (path: string) => Promise<AuthorisedRequest>;
 }
 
-/** The extension matters: iOS chooses a video's decoder by it. */
+/** The name needs an extension, because iOS selects a video's decoder by it. */
 export function getStoredFileName(
   { id, mimeType }: MediaReference,
   variant: MediaVariant = "original",

@@ -1,9 +1,9 @@
 import { isEqual, Mutex } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { getStoredFileName } from "./MediaFiles";
 import type { MediaRead } from "../../types/api";
 import { StorageError } from "../../types/StorageError";
-import { getStoredFileName } from "./MediaFiles";
 import type { FileStore } from "../storage/FileStore";
 import { generateId } from "../storage/ids";
 import type { KeyValueStore } from "../storage/platform";
@@ -19,7 +19,7 @@ export interface QueuedUpload extends LocalFile {
   formatVersion: typeof UPLOAD_FORMAT_VERSION;
   importedAtMs: number;
   failureCount: number;
-  /** Set once the server has the file. The entry stays until the feed says so too. */
+  /** Set once the server has the file. The entry stays until uploadState is "uploaded". */
   isAcknowledged?: boolean;
   /** The error code of a rejection. Only the user's retry sends the file again. */
   rejectionCode?: string;
@@ -35,7 +35,7 @@ export function hasUploadFailed(upload: QueuedUpload): boolean {
 
 /**
  * Files that the server does not have yet. A file enters as soon as it is picked; UploadSender
- * sends it once the media record with the same id has come back from the server.
+ * sends it once the media record with the same id has been pulled.
  */
 export class UploadQueue {
   readonly state = createStore<{ uploads: readonly QueuedUpload[] }>(() => ({ uploads: [] }));
@@ -54,7 +54,7 @@ export class UploadQueue {
     return this.uploads.find((upload) => upload.id === id);
   }
 
-  /** Also picks up what another browser tab has added or sent. */
+  /** Also loads the changes that another browser tab has made. */
   loadFromStorage(): Promise<void> {
     return this.updateStorage(() => Promise.resolve());
   }

@@ -1,10 +1,10 @@
 import { minBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import { logError } from "../../logging/logger";
 import { MAX_FAILURE_COUNT, type QueuedUpload, type UploadQueue } from "./UploadQueue";
 import { transferUpload } from "./uploadTransfer";
 import { ApiError } from "../../http/errors";
+import { logError } from "../../logging/logger";
 import type { MediaRead } from "../../types/api";
 import type { RecordCache } from "../cache/RecordCache";
 import { calculateRetryDelayMs } from "../queue/backoff";
@@ -65,7 +65,9 @@ export class UploadSender {
   private async runRequestedUploads(): Promise<void> {
     while (this.isRunRequested) {
       this.isRunRequested = false;
-      await this.options.runExclusive(() => this.sendDueUploads()).catch((error: unknown) => logError("Processing the upload queue failed", error));
+      await this.options
+        .runExclusive(() => this.sendDueUploads())
+        .catch((error: unknown) => logError("Processing the upload queue failed", error));
     }
     this.runningLoop = undefined;
   }
@@ -74,7 +76,7 @@ export class UploadSender {
     await this.options.uploadQueue.loadFromStorage();
     for (let next = this.findNextDue(); next; next = this.findNextDue()) {
       await this.sendUpload(next);
-      // Fetches the uploaded record or, after a failure, finds out whether the device is offline.
+      // Fetches the uploaded record or, after a failure, updates isOffline.
       await this.options.coordinator.requestSync();
     }
   }

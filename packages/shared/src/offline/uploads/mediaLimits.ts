@@ -2,7 +2,7 @@
 import type { MediaKind } from "../../types/api";
 
 export const MEGABYTE = 1024 * 1024;
-/** How much of the start of a file detectMimeType needs. */
+/** The number of leading bytes that detectMimeType reads. */
 export const HEADER_BYTES = 256;
 
 export const MAX_BYTES_BY_KIND: Record<MediaKind, number> = {
@@ -47,14 +47,14 @@ export function getFileExtension(mimeType: string): string {
   return EXTENSIONS[mimeType] ?? "bin";
 }
 
-/** Returns undefined for a type that is not accepted. Pickers mislabel files, so bytes decide. */
+/** Returns undefined for a type that is not accepted. A picker's MIME type is unreliable. */
 export function detectMimeType(header: Uint8Array): string | undefined {
   const text = String.fromCharCode(...header.subarray(0, HEADER_BYTES));
   if (text.slice(4, 8) === "ftyp") return detectContainerType(text);
   return SIGNATURES.find(([, pattern]) => pattern.test(text))?.[0];
 }
 
-/** MP4, MOV, AVIF and HEIC share a container. The brands in its first box tell them apart. */
+/** MP4, MOV, AVIF and HEIC share a container. The brands in its first box distinguish them. */
 function detectContainerType(header: string): string | undefined {
   const boxLength = header.charCodeAt(3);
   const brands: string[] = header.slice(8, boxLength).match(/[^]{4}/g) ?? [];

@@ -14,7 +14,7 @@ interface Transfer extends Omit<UploadRequest, "fields" | "signal"> {
   controller: AbortController;
 }
 
-/** Resolves only when our own server confirms the file: a captive portal also answers 200. */
+/** Resolves only if the response body has upload.id, because a captive portal also returns 200. */
 export async function transferUpload(
   files: FileStore,
   { upload, animalId, controller, onProgress, ...request }: Transfer,

@@ -53,7 +53,7 @@ test("today's movements omit another location's stays", () => {
   expect(getTodayMovements(cache, buildLocation(), getNoonMs(4)).arrivals).toEqual([]);
 });
 
-test("a guest who left today is listed but takes no place", () => {
+test("a stay checked out today is listed but excluded from occupiedCount", () => {
   const stays = [buildStay({ status: "out" })];
 
   expect(getOccupancy({ stays, date: "2027-05-08", day: 8 })).toMatchObject({
@@ -62,19 +62,19 @@ test("a guest who left today is listed but takes no place", () => {
   });
 });
 
-test("a past date counts the guests who were there", () => {
+test("occupiedCount of a past date includes checked-out stays", () => {
   const stays = [buildStay({ status: "out" })];
 
   expect(getOccupancy({ stays, date: "2027-05-06", day: 20 }).occupiedCount).toBe(1);
 });
 
-test("an overdue guest takes no place tomorrow", () => {
+test("tomorrow's occupiedCount excludes an overdue stay", () => {
   const stays = [buildStay({ status: "in" })];
 
   expect(getOccupancy({ stays, date: "2027-05-11", day: 10 }).stays).toEqual([]);
 });
 
-test("an inactive box is shown only while it has a guest", () => {
+test("an inactive box is listed only while it has a stay", () => {
   const query = { stays: [buildStay()], day: 4, box: buildBox({ active: false }) };
 
   expect(getOccupancy({ ...query, date: "2027-05-08" })).toBeDefined();

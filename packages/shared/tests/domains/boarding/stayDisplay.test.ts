@@ -25,7 +25,7 @@ test.each([
   ["2027-05-04", "2027-05-08", "4 May – 8 May"],
   ["2026-11-30", "2026-12-07", "30 Nov – 7 Dec 2026"],
   ["2026-12-28", "2027-01-03", "28 Dec 2026 – 3 Jan"],
-])("a stay from %s to %s reads %s in 2027", (firstDate, lastDate, expectedText) => {
+])("a stay from %s to %s is formatted as %s in 2027", (firstDate, lastDate, expectedText) => {
   const stay = buildStay({
     plannedIn: `${firstDate}T09:00:00Z`,
     plannedOut: `${lastDate}T17:00:00Z`,

@@ -100,7 +100,7 @@ test.each([
   [{ kind: "daycare", departureTime: "09:00" }, "departureTime"],
   [{ kind: "daycare", isRepeating: true, repeatWeekdays: [] }, "repeatWeekdays"],
   [{ kind: "daycare", isRepeating: true, repeatUntil: "2028-01-01" }, "repeatUntil"],
-])("%j is an error beside %s", (fields, expectedField) => {
+])("%j is a validation error on field %s", (fields, expectedField) => {
   expect(findStayDateError(buildSchedule(fields)).field).toBe(expectedField);
 });
 
@@ -127,7 +127,7 @@ test("a renewed vaccination gives no warning", () => {
   );
 });
 
-test("consecutive full dates are named as a range", () => {
+test("consecutive full dates are formatted as a range", () => {
   expect(
     formatDateRuns(["2027-05-05", "2027-05-06", "2027-05-07", "2027-05-12"], "2027-05-01"),
   ).toBe("5 May – 7 May, 12 May");

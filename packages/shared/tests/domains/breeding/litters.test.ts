@@ -50,7 +50,7 @@ test.each([
   [{ bornOn: null, dueOn: "2027-05-13" }, "Due in 9 days"],
   [{ bornOn: null, dueOn: "2027-05-02" }, "2 days overdue"],
   [{ bornOn: "2027-05-01" }, "3 days old"],
-])("the timing of %j reads %s", (fields, expected) => {
+])("the timing of %j is formatted as %s", (fields, expected) => {
   const summary = getLitterSummary(buildCache(), buildLitter(fields), TODAY);
 
   expect(formatLitterTiming(summary, TODAY)).toBe(expected);
@@ -103,7 +103,7 @@ test("a default name skips a number that is in use", () => {
   expect(getYoungRowInput("cat", [{ name: "Kitten 2" }]).name).toBe("Kitten 3");
 });
 
-test("recording a birth dates the litter and creates the young with their weights", () => {
+test("recording a birth sets bornOn and creates the young with their weights", () => {
   const cache = buildCache({ animals: [buildOwnAnimal("Willow")] });
   const summary = getLitterSummary(cache, buildLitter({ sireId: "oak", bornOn: null }), TODAY);
   const young = [{ name: "Clove", sex: "m", coatColor: null, grams: 265 }];
@@ -138,7 +138,7 @@ test("a corrected sire skips young whose sire was set individually", () => {
   ]);
 });
 
-test("weighing again on the same date replaces that date's entry", () => {
+test("a second weight for the same date updates that date's entry", () => {
   const weightEntries = [
     buildRecord({ id: "entry-1", animalId: "clove", measuredOn: TODAY, weightKg: 0.031 }),
   ];
@@ -170,7 +170,7 @@ test("a litter with young keeps its birth date", () => {
   expect(error.issues).toMatchObject([{ path: ["bornOn"] }]);
 });
 
-test("a litter's doses show that one of the young missed the latest", () => {
+test("a litter's dose list separates an animal without the latest dose", () => {
   const young = ["Clove", "Sumac", "Ginger"].map((name) => buildPuppy(name));
   const healthRecords = [
     ["clove", TODAY],

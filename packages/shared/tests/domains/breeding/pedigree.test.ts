@@ -61,7 +61,7 @@ test("a sire that is also the dam's sire is a common ancestor", () => {
   expect(listNames(listCommonAncestors(pedigree))).toEqual(["Oak"]);
 });
 
-describe("choosing Willow's dam", () => {
+describe("dam candidates", () => {
   const criteria = { role: "dam", species: "dog", childIds: ["willow"] };
   const options = { today: "2027-05-04", maxCount: 10 };
   const cache = buildCache({
@@ -75,13 +75,13 @@ describe("choosing Willow's dam", () => {
     ],
   });
 
-  test("suggestions omit Willow, descendants, younger animals, males and other species", () => {
+  test("suggestions omit the animal itself, descendants, younger animals, males and other species", () => {
     const candidates = listParentCandidates(cache, criteria, { ...options, query: "" });
 
     expect(candidates.map(({ animal }) => animal.name)).toEqual(["Hazel"]);
   });
 
-  test("a search marks a descendant", () => {
+  test("a search flags a descendant", () => {
     expect(listParentCandidates(cache, criteria, { ...options, query: "ginger" })).toMatchObject([
       { isDescendant: true },
     ]);

@@ -65,7 +65,7 @@ describe("a new report", () => {
     expect(listUnfinishedReports(workspace)).toEqual([]);
   });
 
-  test("is created once by rapid keystrokes", async () => {
+  test("is created once by concurrent setText calls", async () => {
     const draft = openDraft();
 
     await Promise.all(["L", "La", "Lam"].map((reason) => typeText({ reason }, draft)));
@@ -73,7 +73,7 @@ describe("a new report", () => {
     expect(listRequests()).toHaveLength(1);
   });
 
-  test("is listed with its text after the app is killed", async () => {
+  test("is listed with its text after a restart", async () => {
     await typeText({ findings: "Warm hoof" });
 
     await launchApp();
@@ -163,7 +163,7 @@ describe("a synced draft", () => {
     expect(getReport(workspace.cache, "report-1")).toEqual(signedReport);
   });
 
-  test("stays listed when typed text misses a colleague's signature", async () => {
+  test("stays listed if it has a stored draft when another member signs it", async () => {
     const draft = await typeText({ therapy: "Rest" });
     receiveReport(buildSignedReport());
 
@@ -173,7 +173,7 @@ describe("a synced draft", () => {
     expect(listUnfinishedReports(workspace)).toMatchObject([{ id: "report-1" }]);
   });
 
-  test("turns a rejected edit and the signature behind it into one follow-up", async () => {
+  test("converts a rejected edit and the blocked signature into one follow-up", async () => {
     const draft = await typeText({ findings: "Warm hoof" });
     await draft.saveText();
     await (await typeText({ therapy: "Rest" }, draft)).signReport();
@@ -199,7 +199,7 @@ describe("a synced draft", () => {
     expect(listRequests()).toMatchObject([{ body: { ...LINKS, therapy: "Rest" } }]);
   });
 
-  test("does not bring back discarded text when the editor closes", async () => {
+  test("does not restore discarded text when the editor closes", async () => {
     const draft = await typeText({ therapy: "Rest" });
     receiveReport(buildSignedReport());
     await draft.discardInput();
@@ -227,7 +227,7 @@ describe("a rejected edit of an unsigned report", () => {
     await draft.saveText();
   });
 
-  test("is part of the next save of the editor that stayed open", async () => {
+  test("is included in the open editor's next save", async () => {
     await typeText({ therapy: "Rest" }, draft);
     await rejectFirstMutation("internal_error");
 
@@ -236,7 +236,7 @@ describe("a rejected edit of an unsigned report", () => {
     expect(listRequests()).toMatchObject([{ body: { findings: "Warm hoof", therapy: "Rest" } }]);
   });
 
-  test("is not based on a colleague's text that it hides", async () => {
+  test("keeps its original baseValues after a concurrent edit", async () => {
     await (await typeText({ therapy: "Rest" })).saveText();
     await rejectFirstMutation("permission_denied");
     receiveReport(buildReport({ therapy: "Insulin at 18:00", syncVersion: 99 }));

@@ -9,7 +9,7 @@ const buildOpening = (from, to) => ({ kind: "opening", weekday: 0, from, to });
 const buildBookable = (from, to) => ({ kind: "bookable", weekday: 0, from, to });
 const LUNCH_BREAK = { from: "13:00", to: "14:00" };
 
-test("a break is suggested at lunchtime when it fits", () => {
+test("the default break is suggested if a range contains it", () => {
   expect(suggestBreak([buildOpening("08:00", "19:00")])).toEqual(LUNCH_BREAK);
 });
 
@@ -60,7 +60,7 @@ test("fitting a day without bookable hours copies its opening hours", () => {
   );
 });
 
-test("a newly opened day copies an open day", () => {
+test("a weekday's default rules are copied from a weekday with rules", () => {
   expect(buildOpenDay([[buildOpening("10:00", "12:00")], []], 1)).toEqual([
     { kind: "opening", weekday: 1, from: "10:00", to: "12:00" },
   ]);

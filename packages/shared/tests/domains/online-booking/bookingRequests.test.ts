@@ -36,7 +36,7 @@ test("a deceased animal of the requested name is not suggested", () => {
   expect(findSuggestedAnimal(cache, buildBookingRequest(), "client-1")).toBeUndefined();
 });
 
-test("the request that starts soonest is listed first", () => {
+test("pending requests are sorted by start", () => {
   const soonestRequest = buildBookingRequest({ id: "request-2", start: "2027-05-01T08:00:00Z" });
   const cache = buildCache({ bookingRequests: [buildBookingRequest(), soonestRequest] });
 

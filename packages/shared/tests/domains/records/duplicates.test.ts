@@ -34,11 +34,11 @@ test.each([
   expect(duplicates.map(({ reason }) => reason)).toEqual(expectedReasons);
 });
 
-test("a client is not their own duplicate", () => {
+test("duplicate detection excludes the client's own id", () => {
   expect(listDuplicateClients(cache, cache.getRecord("clients", "client-1"))).toEqual([]);
 });
 
-test("a microchip matches whatever its spacing", () => {
+test("microchip matching ignores whitespace", () => {
   const duplicate = findDuplicateAnimal(cache, { id: "new", microchip: "999 000 012 345 678" });
 
   expect(duplicate.id).toBe("animal-1");

@@ -93,7 +93,7 @@ describe("the due list", () => {
       buildPatch("animals", "animal-1", { deletedAt: `${TODAY}T08:00:00Z` }),
     ],
     ["its date is cleared", buildPatch("healthRecords", "health-record-1", { nextDueOn: null })],
-  ])("drops a record when %s", (_description, patch) => {
+  ])("excludes a record when %s", (_description, patch) => {
     const cache = createCache();
     listDueHealthRecords(cache, TODAY);
 
@@ -102,7 +102,7 @@ describe("the due list", () => {
     expect(listDueHealthRecords(cache, TODAY)).toEqual([]);
   });
 
-  test("gains a record when only the date has changed", () => {
+  test("includes a new record after a date change without a cache change", () => {
     const cache = createCache();
     listDueHealthRecords(cache, "2027-01-01");
 

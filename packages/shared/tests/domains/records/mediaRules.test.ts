@@ -34,7 +34,7 @@ test("two devices derive the same pair id for an appointment", () => {
   expect(pair.id).toBe(otherDevicePair.id);
 });
 
-test("a photo taken from the record joins the pair of that day's appointment", () => {
+test("a photo without appointmentId uses the pair of that date's appointment", () => {
   const cache = buildCache({ appointments: [buildAppointment()] });
 
   expect(getPairForDate(cache, "animal-1", "2027-05-04", "Europe/Rome")).toEqual(
@@ -42,7 +42,7 @@ test("a photo taken from the record joins the pair of that day's appointment", (
   );
 });
 
-test("walk-ins on different days get different pairs", () => {
+test("photos without an appointment get one pair id per date", () => {
   const [pair, nextDayPair] = ["2027-05-04", "2027-05-05"].map((date) =>
     getPairForDate(buildCache(), "animal-1", date, "Europe/Rome"),
   );

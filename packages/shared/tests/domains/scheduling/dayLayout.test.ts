@@ -12,7 +12,7 @@ function describeLanes(...ranges) {
   );
 }
 
-test("touching ranges each take the full width", () => {
+test("adjacent ranges each take the full width", () => {
   expect(describeLanes([0, 30], [30, 60])).toEqual(["0/1", "0/1"]);
 });
 

@@ -20,7 +20,7 @@ test.each([
 test.each([
   ["Tom Reed", "Maya"],
   ["Maya Reed", "Maya Ortiz"],
-])("beside a colleague named %s, Maya Ortiz is %s", (displayName, expectedName) => {
+])("given a member named %s, the short name of Maya Ortiz is %s", (displayName, expectedName) => {
   const colleague = buildMembership({ id: "membership-2", userId: "user-2", displayName });
   const cache = buildCache({ memberships: [buildMembership(), colleague] });
 

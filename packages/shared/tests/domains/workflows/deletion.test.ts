@@ -46,7 +46,7 @@ test("restoring an animal restores its client", () => {
   expect(listIds(cache.listRecords("clients"))).toEqual(["client-1"]);
 });
 
-test("a client's history covers their deleted animals", () => {
+test("a client's history includes their deleted animals", () => {
   const cache = buildCache({ animals: [buildAnimal(), earlierDeletedAnimal] });
 
   expect(listAllClientAnimalIds(cache, "client-1")).toEqual(["animal-1", "animal-2"]);

@@ -13,7 +13,7 @@ test("a record is replaced only by a higher version", () => {
   expect(cache.getRecord("clients", "client-1").firstName).toBe("Hannah");
 });
 
-test("a queued patch stays on top of a newer server record", () => {
+test("a queued patch is reapplied to a newer server record", () => {
   const cache = buildCache({ clients: [buildClient()] });
   cache.setPatches([buildPatch("clients", "client-1", { phone: "111" })]);
 
@@ -31,7 +31,7 @@ test("removing a creation patch removes the record", () => {
   expect(cache.listRecords("clients")).toEqual([]);
 });
 
-test("a deleted record leaves lists but can still be read", () => {
+test("a deleted record is excluded from lists but returned by getRecord", () => {
   const cache = buildCache({ clients: [buildClient()] });
 
   cache.setPatches([buildDeletionPatch("clients", "client-1")]);
@@ -40,7 +40,7 @@ test("a deleted record leaves lists but can still be read", () => {
   expect(cache.getRecord("clients", "client-1").firstName).toBe("Hannah");
 });
 
-test("an index follows a changed field", () => {
+test("an index is updated when its field changes", () => {
   const cache = buildCache({ animals: [buildAnimal()] });
   cache.listByField("animals", "clientId", "client-1");
 
@@ -59,7 +59,7 @@ test("a list that was returned earlier is not changed by a later record", () => 
   expect(clients).toHaveLength(1);
 });
 
-test("removing a patch reveals the server record that arrived under it", () => {
+test("removing a patch restores the latest server record", () => {
   const cache = buildCache({ clients: [buildClient()] });
   cache.setPatches([buildPatch("clients", "client-1", { firstName: "Local" })]);
   mergeClient(cache, { syncVersion: 9, firstName: "Remote" });

@@ -8,13 +8,13 @@ test("added outer whitespace creates no draft", () => {
   expect(buildDraft({ notes: "Shy" }, { notes: "Shy " })).toBeUndefined();
 });
 
-test("a draft replaces the text that its author saw", () => {
+test("a draft replaces text that equals its base value", () => {
   const draft = buildDraft({ notes: "Shy" }, { notes: "Likes treats" });
 
   expect(restoreDraft(draft, { notes: "Shy" })).toEqual({ notes: "Likes treats" });
 });
 
-test("a draft does not hide text that a colleague has saved since", () => {
+test("a restored draft includes concurrently saved text", () => {
   const draft = buildDraft({ notes: "" }, { notes: "Likes treats" });
 
   expect(restoreDraft(draft, { notes: "Insulin at 18:00" })).toEqual({

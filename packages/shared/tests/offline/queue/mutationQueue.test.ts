@@ -1,4 +1,3 @@
-import { StorageError } from "../../../src/types/StorageError";
 import { buildAnimalCreation } from "../../../src/domains/records/actions/animals";
 import { buildClientCreation } from "../../../src/domains/records/actions/clients";
 import { buildAppointmentCreation } from "../../../src/domains/scheduling/actions/appointments";
@@ -9,6 +8,7 @@ import {
   buildUpdateMutation,
 } from "../../../src/offline/queue/mutationBuilders";
 import { findNextSendable } from "../../../src/offline/queue/mutationDependencies";
+import { StorageError } from "../../../src/types/StorageError";
 import { MemoryStore } from "../../support/memoryPlatform";
 import { createQueue, createQueueWithRejection } from "../../support/mutationQueues";
 import { buildAnimal, buildAppointment, buildClient } from "../../support/records";
@@ -17,7 +17,7 @@ const clientCreation = buildClientCreation(buildClient());
 const animalCreation = buildAnimalCreation(buildAnimal());
 const appointmentCreation = buildAppointmentCreation(buildAppointment(), { allowOverlap: false });
 
-test("an update sends only changed fields, with the base of free text", () => {
+test("an update sends only changed fields, with baseValues for free text", () => {
   const mutation = buildUpdateMutation("clients", buildClient({ notes: "Old" }), {
     firstName: "Hannah",
     notes: "New",
@@ -33,7 +33,7 @@ test("a mutation that cannot be stored fails and is not queued", async () => {
   expect(queue.mutations).toEqual([]);
 });
 
-test("a rejected creation holds back its dependents but not other mutations", async () => {
+test("a rejected creation blocks its dependents but not other mutations", async () => {
   const otherCreation = buildClientCreation({ id: "client-2", firstName: "Kenji" });
 
   const queue = await createQueueWithRejection(
@@ -46,7 +46,7 @@ test("a rejected creation holds back its dependents but not other mutations", as
   expect(findNextSendable(queue.mutations)).toMatchObject(otherCreation);
 });
 
-test("a rejected update does not hold back records that refer to its record", async () => {
+test("a rejected update does not block records that refer to its record", async () => {
   const queue = await createQueueWithRejection(
     buildUpdateMutation("clients", buildClient(), { phone: "111" }),
     animalCreation,
@@ -55,7 +55,7 @@ test("a rejected update does not hold back records that refer to its record", as
   expect(findNextSendable(queue.mutations)).toMatchObject(animalCreation);
 });
 
-test("a correction goes first, under a new idempotency key", async () => {
+test("a correction is sent first, with a new idempotency key", async () => {
   const queue = await createQueueWithRejection(clientCreation, animalCreation);
   const [rejectedMutation] = queue.mutations;
 
@@ -65,7 +65,7 @@ test("a correction goes first, under a new idempotency key", async () => {
   expect(queue.mutations.map(({ id }) => id)).not.toContain(rejectedMutation.id);
 });
 
-test("a waiting edit does not overwrite the correction that followed it", async () => {
+test("a pending edit does not overwrite the correction that followed it", async () => {
   const buildEdit = (fields) => buildUpdateMutation("clients", buildClient(), fields);
   const queue = await createQueueWithRejection(
     buildEdit({ phone: "111" }),
@@ -77,7 +77,7 @@ test("a waiting edit does not overwrite the correction that followed it", async 
   expect(queue.mutations[1].request.body).toEqual({ address: "4 Mill Lane", baseValues: {} });
 });
 
-test("a correction does not claim to have seen a colleague's newer text", async () => {
+test("a correction keeps the rejected mutation's baseValues", async () => {
   const buildEdit = (savedNotes) =>
     buildUpdateMutation("clients", buildClient({ notes: savedNotes }), { notes: "Likes treats" });
   const queue = await createQueueWithRejection(buildEdit("Shy"));
@@ -87,7 +87,7 @@ test("a correction does not claim to have seen a colleague's newer text", async 
   expect(queue.mutations[0].request.body.baseValues).toEqual({ notes: "Shy" });
 });
 
-test("a waiting deletion does not erase the correction that followed it", async () => {
+test("a pending deletion does not erase the correction that followed it", async () => {
   const queue = await createQueueWithRejection(
     appointmentCreation,
     buildDeleteMutation("appointments", "appointment-1"),
@@ -98,7 +98,7 @@ test("a waiting deletion does not erase the correction that followed it", async 
   expect(queue.mutations).toMatchObject([appointmentCreation]);
 });
 
-test("discarding a creation discards what cannot exist without it", async () => {
+test("discarding a creation discards the mutations that require it", async () => {
   const queue = await createQueueWithRejection(clientCreation, animalCreation, appointmentCreation);
 
   await queue.discardRejected(queue.mutations[0]);
@@ -106,7 +106,7 @@ test("discarding a creation discards what cannot exist without it", async () => 
   expect(queue.mutations).toEqual([]);
 });
 
-test("a report outlives its discarded appointment", async () => {
+test("discarding an appointment clears a queued report's appointmentId", async () => {
   const reportCreation = buildCreateMutation(
     "visitReports",
     { id: "report-1", appointmentId: "appointment-1", findings: "Warm hoof" },
@@ -123,7 +123,7 @@ test("a report outlives its discarded appointment", async () => {
   });
 });
 
-test("discarding a new photo leaves the animal's current profile photo alone", async () => {
+test("discarding a new photo removes profileMediaId from a queued update", async () => {
   const queue = await createQueueWithRejection(
     buildCreateMutation("media", { id: "media-2" }, {}),
     buildUpdateMutation("animals", buildAnimal({ profileMediaId: "media-1" }), {
@@ -137,7 +137,7 @@ test("discarding a new photo leaves the animal's current profile photo alone", a
   expect(queue.mutations[0].request.body).toEqual({ name: "Pepper", baseValues: {} });
 });
 
-test("a response does not bring back a mutation that was discarded in flight", async () => {
+test("a response does not restore a mutation that was discarded in flight", async () => {
   const queue = createQueue();
   await queue.enqueueMutations([clientCreation]);
   const [sentMutation] = queue.mutations;

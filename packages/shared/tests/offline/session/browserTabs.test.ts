@@ -31,7 +31,7 @@ test("an edit is queued after those of another tab", async () => {
   expect(listPhones(firstTab)).toEqual(["111", "222", "333"]);
 });
 
-test("a retry does not bring back a change that another tab has corrected", async () => {
+test("a retry does not restore a change that another tab has corrected", async () => {
   const rejectedMutation = await showRejectionInBothTabs();
   await firstTab.replaceRejected(rejectedMutation, buildPhoneEdit("222"));
 

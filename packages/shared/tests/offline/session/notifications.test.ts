@@ -32,7 +32,7 @@ beforeEach(() => {
 
 afterEach(() => unsubscribe());
 
-test("a silent socket is replaced", () => {
+test("an idle socket is replaced", () => {
   jest.advanceTimersByTime(SOCKET_IDLE_TIMEOUT_MS + MAX_FIRST_RETRY_DELAY_MS);
 
   expect(sockets).toHaveLength(2);

@@ -2,8 +2,8 @@ import {
   discardRejectedAttachments,
   moveRejectedAttachments,
 } from "../../../src/domains/clinical/drafts/rejectedAttachments";
-import { MAX_DOWNLOADED_BYTES } from "../../../src/offline/uploads/MediaFiles";
 import { UNUSED_FILE_LIFETIME_MS } from "../../../src/offline/session/uploadLifecycle";
+import { MAX_DOWNLOADED_BYTES } from "../../../src/offline/uploads/MediaFiles";
 import { flushTasks, launchMediaDevice } from "../../support/mediaDevice";
 import { buildMedia, JPEG_BYTES } from "../../support/mediaFiles";
 
@@ -50,7 +50,7 @@ test("the file of deleted media is removed at the next launch", async () => {
   expect(await findOriginal(file)).toBeUndefined();
 });
 
-test("the only copy of a file is kept when someone else deletes its record", async () => {
+test("the only copy of a file is kept when another device deletes its record", async () => {
   device.sendUpload.mockRejectedValueOnce(new Error("Connection reset"));
   const file = await device.addFile();
   device.saveServerMedia({ id: file.id, deletedAt: "2027-05-04T08:00:00Z" });

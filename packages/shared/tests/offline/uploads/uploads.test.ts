@@ -1,7 +1,7 @@
-import { StorageError } from "../../../src/types/StorageError";
 import { buildMediaDeletion } from "../../../src/domains/records/actions/media";
 import { buildUpdateMutation } from "../../../src/offline/queue/mutationBuilders";
 import { hasUploadFailed, MAX_FAILURE_COUNT } from "../../../src/offline/uploads/UploadQueue";
+import { StorageError } from "../../../src/types/StorageError";
 import { flushTasks, launchMediaDevice } from "../../support/mediaDevice";
 import { JPEG_BYTES, MP4_BYTES } from "../../support/mediaFiles";
 import { buildAppointment } from "../../support/records";
@@ -44,7 +44,7 @@ test("a photo added offline uploads intact after a cache purge and a restart", a
   expect(getUploadState(file)).toBe("uploaded");
 });
 
-test("an appointment does not wait for a video that is uploading", async () => {
+test("a running video upload does not block a mutation", async () => {
   device.sendUpload.mockImplementation(sendInThirtySeconds);
   const video = await device.addFile(MP4_BYTES);
 
@@ -151,7 +151,7 @@ describe("a rejected file", () => {
     expect(device.sendUpload).toHaveBeenCalledTimes(1);
   });
 
-  test("does not hold back the next file", async () => {
+  test("does not block the next file", async () => {
     expect(getUploadState(await device.addFile(MP4_BYTES))).toBe("uploaded");
   });
 

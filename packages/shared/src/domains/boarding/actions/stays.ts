@@ -23,7 +23,7 @@ export function buildStayUpdate(
   return buildUpdateMutation("stays", savedStay, { boxId, kind, plannedIn, plannedOut, careNotes });
 }
 
-/** Carries the time of the tap, which the register shows however late the device syncs. */
+/** Sends occurredAt, so that the register's time is independent of the sync time. */
 export function buildStayTransition(stayId: string, status: StayCommandStatus): Mutation {
   const occurredAt = getCurrentInstant();
   const { command, fields } = {

@@ -66,7 +66,7 @@ export function formatDueTime(instant: string, timezone: string, today: string):
     : t("boarding.dueOn", { date: formatNearbyDate(date, today, "dayMonth"), time });
 }
 
-/** Why the stays cannot be saved, or undefined if they can. */
+/** Returns the validation message for the stays, or undefined if they are valid. */
 export function formatAvailabilityRejection({
   selectedBox,
   overlappingStays,

@@ -51,7 +51,7 @@ export function listDatesThrough(firstDate: string, lastDate: string): string[] 
   return Array.from({ length }, (_, index) => addDays(firstDate, index));
 }
 
-/** When an open stay holds its box. An overdue guest holds it until today ends. */
+/** The interval in which an open stay occupies its box. An overdue stay's ends with today. */
 export function getOccupiedInterval(stay: StayFields, options: OccupancyOptions): TimeInterval {
   const { timezone, allowSameDayChangeover, nowMs } = options;
   const getDay = (instantMs: number): TimeInterval =>
@@ -109,7 +109,7 @@ function splitByDate({ startMs, endMs }: TimeInterval, timezone: string): TimeIn
     .map((day) => ({ startMs: Math.max(startMs, day.startMs), endMs: Math.min(endMs, day.endMs) }));
 }
 
-/** The dates that stay adds to savedStay and on which otherStays leave its box no room. */
+/** The dates that stay adds to savedStay and on which otherStays fill its box's capacity. */
 export function listFullDates(
   stay: StayFields,
   { savedStay, otherStays, capacity, options }: StayChange & { capacity: number },
@@ -121,7 +121,7 @@ export function listFullDates(
   let addedIntervals = listAddedIntervals(stay, savedStay, options);
   if (savedStay && savedStay.boxId !== stay.boxId) {
     const { startMs, endMs } = getOccupiedInterval(stay, options);
-    // A guest who is already in needs the new box only from now on.
+    // A checked-in stay occupies the new box only from the current time.
     addedIntervals = [{ startMs: stay.status === "in" ? options.nowMs : startMs, endMs }];
   }
   return uniq(
@@ -146,7 +146,7 @@ export function findOverlappingStays(
   );
 }
 
-/** The lowest capacity that holds a box's stays from now on. */
+/** The minimum box capacity that stays require from the current time onward. */
 export function calculateRequiredCapacity(
   openStays: readonly StayFields[],
   options: OccupancyOptions,

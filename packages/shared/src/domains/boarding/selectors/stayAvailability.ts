@@ -33,7 +33,7 @@ interface AvailabilityQuery {
   savedStay?: StayFields;
   /** Unsaved stays of the client's other animals. */
   companionStays?: readonly StayFields[];
-  /** Without it, a free box is suggested. */
+  /** If undefined, a free box is suggested. */
   boxId?: string;
   location: LocationRead;
   nowMs: number;
@@ -63,7 +63,7 @@ function checkBoxes(
   }));
 }
 
-/** Among the least full boxes: a companion's, then the animal's usual one, then a large one for daycare. */
+/** Priority among the least occupied boxes: a companion's, the usual one, then capacity for daycare. */
 function suggestBox(
   boxes: readonly BoxAvailability[],
   animalStays: readonly StayFields[],

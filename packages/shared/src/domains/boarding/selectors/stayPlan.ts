@@ -25,7 +25,7 @@ const RESERVATION_DEFAULTS = {
   careNotes: "",
 } as const;
 
-/** Gives each animal a box in turn, so that later animals see the places that earlier ones took. */
+/** Assigns boxes sequentially, so that each capacity check includes the earlier assignments. */
 export function planGuestStays(
   cache: RecordCache,
   schedule: StaySchedule,

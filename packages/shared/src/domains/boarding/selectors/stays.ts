@@ -44,7 +44,7 @@ function getDayKeys(stay: StayRead): number[] {
   );
 }
 
-/** Every stay that may touch interval, at any location. It can include some that do not. */
+/** A superset of the stays that overlap interval, at any location. */
 export function listCandidateStays(cache: RecordCache, interval: TimeInterval): StayRead[] {
   return uniq([
     ...cache.listByField("stays", "status", "in"),
@@ -52,7 +52,7 @@ export function listCandidateStays(cache: RecordCache, interval: TimeInterval): 
   ]);
 }
 
-/** The stays whose guests are, were or will be at location on date, in order of planned arrival. */
+/** The stays at location that overlap date, sorted by plannedIn. */
 export function listStaysOnDate(
   cache: RecordCache,
   location: LocationRead,
@@ -72,17 +72,21 @@ export function listStaysOnDate(
 }
 
 /** Today's arrivals and departures, with the completed ones and those still due from earlier days. */
-export function getTodayMovements(cache: RecordCache, location: LocationRead, nowMs: number): DayMovements {
-    const getDate = (instant: InstantInput): string => toLocalDate(instant, location.timezone);
-    const today = getDate(nowMs);
-    const stays = listStaysOnDate(cache, location, today, nowMs);
-    const departures = stays.filter((stay) => getDate(getDepartureTime(stay)) <= today);
-    return {
-      arrivals: stays.filter(({ checkedInAt }) => !checkedInAt || getDate(checkedInAt) === today),
-      departures: sortBy(departures, ["plannedOut"]),
-      overnightCount: stays.filter((stay) => isOpenStay(stay) && getDate(stay.plannedOut) !== today)
-        .length,
-    };
+export function getTodayMovements(
+  cache: RecordCache,
+  location: LocationRead,
+  nowMs: number,
+): DayMovements {
+  const getDate = (instant: InstantInput): string => toLocalDate(instant, location.timezone);
+  const today = getDate(nowMs);
+  const stays = listStaysOnDate(cache, location, today, nowMs);
+  const departures = stays.filter((stay) => getDate(getDepartureTime(stay)) <= today);
+  return {
+    arrivals: stays.filter(({ checkedInAt }) => !checkedInAt || getDate(checkedInAt) === today),
+    departures: sortBy(departures, ["plannedOut"]),
+    overnightCount: stays.filter((stay) => isOpenStay(stay) && getDate(stay.plannedOut) !== today)
+      .length,
+  };
 }
 
 /** In order of planned arrival. */

@@ -17,7 +17,7 @@ function getInheritedFields({ damId, sireId, bornOn }: LitterRead): InheritedFie
   return { damId, sireId, birthDate: bornOn };
 }
 
-/** Passes a litter's new dam, sire or birth date on to the young that still have the old value. */
+/** Propagates a litter's new dam, sire or birth date to the young that still have the old value. */
 export function buildYoungUpdates(
   cache: RecordCache,
   litter: LitterRead,

@@ -28,8 +28,8 @@ export function isLivingOwnAnimal(animal: AnimalRead): boolean {
 }
 
 /**
- * A litter is past once all of its young have left. The day limits end a mating without a birth,
- * and a litter from which the breeder keeps an animal.
+ * A litter is past once none of its young remains. The day limits cover a mating without a birth,
+ * and a litter with an animal that is never handed over.
  */
 export function getLitterStatus(
   { dueOn, bornOn }: Pick<LitterRead, "dueOn" | "bornOn">,

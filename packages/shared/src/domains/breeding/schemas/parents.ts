@@ -44,7 +44,7 @@ export function createParentsSchema(cache: RecordCache, animalId: string): typeo
   return parentsFields.superRefine(createParentsCheck(cache, [animalId]));
 }
 
-/** The short form that adds a dam or a sire where it is needed. */
+/** The inline form that creates a dam or a sire. */
 export const newParentSchema = z.object({
   name: nameField,
   species: z.enum(SPECIES),

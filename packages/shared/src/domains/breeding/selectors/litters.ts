@@ -14,7 +14,7 @@ export interface LitterSummary {
   dam?: AnimalRead;
   sire?: AnimalRead;
   species: Species;
-  /** In the order in which they were added. */
+  /** Sorted by creation time. */
   young: AnimalRead[];
   status: LitterStatus;
 }

@@ -103,7 +103,7 @@ function listLikelyParents(
   );
 }
 
-/** An empty query suggests likely parents. A search also lists descendants, to say why they are rejected. */
+/** An empty query suggests likely parents. Any other query also returns descendants, flagged. */
 export function listParentCandidates(
   cache: RecordCache,
   criteria: ParentCriteria,

@@ -1,7 +1,13 @@
 import { buildPlanStatusPatches } from "./treatmentPlans";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
-import { buildCreateMutation, buildDeleteMutation, buildPatch, buildUpdateMutation, pickChangedFields } from "../../../offline/queue/mutationBuilders";
+import {
+  buildCreateMutation,
+  buildDeleteMutation,
+  buildPatch,
+  buildUpdateMutation,
+  pickChangedFields,
+} from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
 import { toLocalDate } from "../../../time/time";
 import type { PlanSessionRead, AppointmentRead, AppointmentStatus } from "../../../types/api";
@@ -20,13 +26,13 @@ export function buildSessionCreation(cache: RecordCache, fields: SessionFields):
   return { request, recordPatches: [...recordPatches, ...planPatches] };
 }
 
-/** Marking a session done, or undoing that, does the same to its appointment. */
+/** A change of done also updates the status of the session's appointment. */
 export function buildSessionUpdate(
   cache: RecordCache,
   session: PlanSessionRead,
   fields: Partial<PlanSessionValues>,
 ): [Mutation | undefined, Mutation | undefined] {
-  // session is what the user saw when the form opened, and may have been marked since.
+  // session is the form's initial value, so session.done may be stale.
   const wasDone = (cache.getRecord("sessions", session.id) ?? session).done;
   const isDone = pickChangedFields(session, fields).done ?? wasDone;
   const otherPatches = buildPlanStatusPatches(
@@ -47,7 +53,7 @@ export function buildSessionUpdate(
   ];
 }
 
-/** Shows what the server does to an appointment's plan sessions, and their plans, on a new status. */
+/** Predicts the server's updates to the linked sessions and plans when appointment gets status. */
 export function buildLinkedSessionPatches(
   cache: RecordCache,
   appointment: AppointmentRead,

@@ -1,4 +1,3 @@
-import type { RecordPatch } from "../../../types/records";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import {
@@ -11,6 +10,7 @@ import {
   type UpdateBody,
 } from "../../../offline/queue/mutationBuilders";
 import type { TreatmentPlanRead } from "../../../types/api";
+import type { RecordPatch } from "../../../types/records";
 import { calculatePlanStatus } from "../rules/treatmentPlans";
 import type { TreatmentPlanValues } from "../schemas/treatmentPlan";
 import { countDoneSessions } from "../selectors/treatmentPlans";
@@ -41,7 +41,7 @@ export function buildPlanDeletion(cache: RecordCache, planId: string): Mutation 
   );
 }
 
-/** Shows the status that the server will derive once doneCountChange has reached it. */
+/** Predicts the plan status that the server derives after doneCountChange. */
 export function buildPlanStatusPatches(
   cache: RecordCache,
   planId: string,

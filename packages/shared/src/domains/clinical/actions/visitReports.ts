@@ -1,7 +1,6 @@
 import { pick } from "es-toolkit";
 
 import { buildLinkedSessionPatches } from "./planSessions";
-import type { RecordPatch } from "../../../types/records";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import {
@@ -12,6 +11,7 @@ import {
   buildPatch,
 } from "../../../offline/queue/mutationBuilders";
 import { getCurrentInstant } from "../../../time/time";
+import type { RecordPatch } from "../../../types/records";
 import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
 import type { ReportLinks } from "../selectors/visitReports";
 
@@ -34,7 +34,7 @@ function buildAppointmentDonePatches(cache: RecordCache, report: ReportLinks): R
   ];
 }
 
-/** report must hold the text that the signer started from, so the server can keep any other. */
+/** report's text is sent as baseValues, from which the server detects a concurrent edit. */
 export function buildReportSignature(
   cache: RecordCache,
   report: ReportInput,

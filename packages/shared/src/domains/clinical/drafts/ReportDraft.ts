@@ -1,12 +1,8 @@
 import { Mutex, pick } from "es-toolkit";
 
-import type { Draft } from "../../../offline/drafts/draft";
 import { discardRejectedAttachments, moveRejectedAttachments } from "./rejectedAttachments";
-import {
-  getReportDraftKey,
-  getReportEditState,
-  type ReportEditState,
-} from "./unsavedReportInput";
+import { getReportDraftKey, getReportEditState, type ReportEditState } from "./unsavedReportInput";
+import type { Draft } from "../../../offline/drafts/draft";
 import type { Mutation } from "../../../offline/queue/mutation";
 import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
 import { getOriginalBaseValues } from "../../../offline/queue/mutationDependencies";
@@ -68,7 +64,7 @@ export class ReportDraft {
     return this.text;
   }
 
-  /** The first text also creates the report, so that it can be found if the app is killed. */
+  /** The first text also creates the report, so that it is listed after a process termination. */
   async setText(text: ReportText): Promise<void> {
     this.text = { ...text };
     await this.storeDraft();
@@ -82,7 +78,7 @@ export class ReportDraft {
     });
   }
 
-  /** Text that is too long, or that the report can no longer take, stays stored on the device. */
+  /** Invalid text, and text for a locked report, is not queued and remains in the stored draft. */
   saveText(): Promise<void> {
     return this.runSerially(async () => {
       const text = reportTextSchema.safeParse(this.text).data;
@@ -93,7 +89,7 @@ export class ReportDraft {
     });
   }
 
-  /** Unlike saveText, leaves a rejected change as it is when the user has only looked at it. */
+  /** Unlike saveText, does not replace a rejected mutation unless a stored draft exists. */
   async saveTypedText(): Promise<void> {
     if (this.storedDraft) await this.saveText();
   }
@@ -157,7 +153,7 @@ export class ReportDraft {
   private buildCreation(id: string, text: ReportText, links = this.links): Mutation {
     const { cache, userId } = this.workspace;
     const appointment = cache.getRecord("appointments", links.appointmentId);
-    // A colleague may have given the appointment to another animal since the editor opened.
+    // appointment.animalId may have changed since the editor opened.
     const appointmentId = appointment?.animalId === links.animalId ? appointment.id : null;
     return buildReportCreation({ id, ...links, appointmentId, ...text }, userId);
   }
@@ -167,7 +163,7 @@ export class ReportDraft {
     const { queue, coordinator } = this.workspace;
     const { savedReport, rejectedMutations } = this.editState;
     const [rejectedMutation, ...blockedMutations] = rejectedMutations;
-    // Rejected text never reached the server, so the replacement starts from where that text did.
+    // The server never applied rejectedMutations, so the replacement uses their baseValues.
     this.baseText = { ...this.baseText, ...getOriginalBaseValues(rejectedMutations) };
     const mutation = savedReport
       ? buildUpdateMutation("visitReports", { ...savedReport, ...this.baseText }, text)

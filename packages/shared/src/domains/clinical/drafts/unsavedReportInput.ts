@@ -1,8 +1,8 @@
 import { compact, dropWhile, sortBy, uniqBy } from "es-toolkit";
 
-import { AUTOSAVE_KEY_PREFIX } from "../../../offline/drafts/DraftStore";
 import { listRejectedAttachments } from "./rejectedAttachments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
+import { AUTOSAVE_KEY_PREFIX } from "../../../offline/drafts/DraftStore";
 import {
   getTargetPatch,
   isUnacknowledged,
@@ -23,9 +23,9 @@ export interface ReportEditState {
   savedReport?: VisitReportRead;
   /** savedReport, plus the text that was rejected or has only been typed. */
   editedReport?: VisitReportRead;
-  /** In queue order: those that the server rejected, will reject, or that wait behind a rejection. */
+  /** In queue order: those that the server rejected, will reject, or that a rejection blocks. */
   rejectedMutations: QueuedMutation[];
-  /** Whether this device holds input that a signed or deleted report can no longer take. */
+  /** Whether the report is signed or deleted, and this device has unsaved input for it. */
   needsNewReport: boolean;
 }
 
@@ -85,7 +85,8 @@ export function getReportEditState(workspace: Workspace, reportId: string): Repo
 /** The user's unsigned drafts, and any other report with text that was typed on this device. */
 export function listUnfinishedReports(workspace: Workspace): VisitReportRead[] {
   const { cache, drafts, userId } = workspace;
-  const typedReports = drafts.listAutosavedRecordIds()
+  const typedReports = drafts
+    .listAutosavedRecordIds()
     .map((reportId) => getReportEditState(workspace, reportId))
     .filter(({ savedReport, needsNewReport }) => needsNewReport || !isReportLocked(savedReport))
     .map(({ editedReport }) => editedReport);

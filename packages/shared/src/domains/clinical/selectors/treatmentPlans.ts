@@ -91,7 +91,7 @@ function hasNextSession(cache: RecordCache, planId: string, today: string): bool
     .some(({ state, date }) => state === "open" && date >= today);
 }
 
-/** The bookings that lose their purpose when the sessions of entries are stopped or deleted. */
+/** The appointments that become obsolete when the sessions of entries are stopped or deleted. */
 export function listUpcomingBookings(
   entries: readonly SessionEntry[],
   nowMs: number,

@@ -11,7 +11,7 @@ import type { HoursRule, Module, OrganisationRead } from "../../../types/api";
 import { getDefaultModules, normaliseModules } from "../rules/modules";
 import type { BusinessValues, LocationValues } from "../schemas/settings";
 
-/** A newly added business type turns its module on. */
+/** A newly added business type enables its module. */
 export function buildBusinessUpdate(
   organisation: OrganisationRead,
   values: BusinessValues,

@@ -23,7 +23,7 @@ export function copyToWeekday(dayRules: readonly HoursRule[], weekday: number): 
   return dayRules.map((rule) => ({ ...rule, weekday }));
 }
 
-/** A newly opened day copies the first day that is open already. */
+/** The default rules of a weekday are copied from the first weekday that has rules. */
 export function buildOpenDay(days: readonly HoursRule[][], weekday: number): HoursRule[] {
   const openDayRules = days.find((dayRules) => dayRules.length > 0);
   return openDayRules
@@ -35,7 +35,7 @@ function countMinutes({ from, to }: ClockRange): number {
   return parseClockTime(to) - parseClockTime(from);
 }
 
-/** Lunchtime if it fits, else the middle of the longest range. Undefined if there is no room. */
+/** The default break, else the centre of the longest range. Undefined if every range is too short. */
 export function suggestBreak(ranges: readonly ClockRange[]): ClockRange | undefined {
   const longestRange = maxBy(ranges, countMinutes);
   if (!longestRange || ranges.length >= MAX_RANGE_COUNT) return undefined;
@@ -58,7 +58,7 @@ function clipRule(rule: HoursRule, range: ClockRange): HoursRule[] {
   return from < to ? [{ ...rule, from, to }] : [];
 }
 
-/** A break in the opening hours is also cut out of the bookable hours. */
+/** A break in the opening hours is also subtracted from the bookable hours. */
 export function insertBreak(
   dayRules: readonly HoursRule[],
   kind: HoursKind,
@@ -74,7 +74,7 @@ export function insertBreak(
   );
 }
 
-/** Trims the bookable hours to the opening hours. If nothing is left, they become equal to them. */
+/** Intersects the bookable hours with the opening hours, which replace an empty intersection. */
 export function fitBookableHours(dayRules: readonly HoursRule[]): HoursRule[] {
   const openingRules = filterByKind(dayRules, "opening");
   const trimmedRules = filterByKind(dayRules, "bookable").flatMap((rule) =>

@@ -1,6 +1,6 @@
 import type { BusinessType, Module } from "../../../types/api";
 
-/** Every organisation also has the calendar, which cannot be turned off. */
+/** Every organisation also has the calendar, which cannot be disabled. */
 export const OPTIONAL_MODULES = ["grooming", "boarding", "clinic", "physio", "breeding"] as const;
 
 const MODULE_BY_BUSINESS_TYPE: Record<BusinessType, Module> = {

@@ -37,7 +37,7 @@ export function togglePermission(
     : without(permissions, permission);
 }
 
-/** Returns the granted permissions whose module is on. An owner is granted all of them. */
+/** Returns the granted permissions whose module is enabled. An owner is granted all of them. */
 export function getEffectivePermissions(
   { role, permissions }: Pick<MembershipRead, "role" | "permissions">,
   modules: readonly Module[],

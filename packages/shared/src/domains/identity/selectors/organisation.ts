@@ -3,7 +3,7 @@ import { sortBy } from "es-toolkit";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { LocationRead, TreatmentTypeRead } from "../../../types/api";
 
-/** In the order they were added. */
+/** Sorted by creation time. */
 export function listLocations(cache: RecordCache): LocationRead[] {
   return sortBy(cache.listRecords("locations"), ["createdAt"]);
 }

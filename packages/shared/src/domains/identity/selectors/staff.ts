@@ -3,12 +3,12 @@ import { sortBy } from "es-toolkit";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { MembershipRead } from "../../../types/api";
 
-/** Active members, in the order they joined. */
+/** Active members, sorted by createdAt. */
 export function listActiveStaff(cache: RecordCache): readonly MembershipRead[] {
   return sortBy(cache.listByField("memberships", "status", "active"), ["createdAt"]);
 }
 
-/** Also resolves people who have left, whose names stay in history. */
+/** Also resolves revoked memberships, because past records reference their userId. */
 export function getStaffName(cache: RecordCache, userId: string | null): string {
   return cache.listByField("memberships", "userId", userId ?? undefined)[0]?.displayName ?? "";
 }
@@ -21,6 +21,8 @@ function getFirstName(displayName: string): string {
 export function getStaffShortName(cache: RecordCache, userId: string | null): string {
   const displayName = getStaffName(cache, userId);
   const firstName = getFirstName(displayName);
-  const matchingMembers = cache.listRecords("memberships").filter((member) => getFirstName(member.displayName) === firstName);
+  const matchingMembers = cache
+    .listRecords("memberships")
+    .filter((member) => getFirstName(member.displayName) === firstName);
   return matchingMembers.length > 1 ? displayName : firstName;
 }

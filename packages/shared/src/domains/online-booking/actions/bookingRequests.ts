@@ -47,7 +47,7 @@ export function buildRequestedAppointment(
   });
 }
 
-/** One command creates every record, so a rejected booking leaves no client behind. */
+/** One command creates every record, so a rejection leaves no orphaned client. */
 export function buildRequestAcceptance(
   cache: RecordCache,
   request: BookingRequestRead,
@@ -106,7 +106,7 @@ export function getNewRecordId(
   return patches?.find((patch) => patch.collection === collection)?.id ?? generateId();
 }
 
-/** Replaces a rejected answer to the same request, which would otherwise hold this one back. */
+/** Replaces a rejected answer to the same request, which would otherwise block answer. */
 export async function saveRequestAnswer(workspace: Workspace, answer: Mutation): Promise<void> {
   const rejectedAnswer = findRejectedAnswer(workspace.queue, getTargetPatch(answer).id);
   if (!rejectedAnswer) return workspace.saveMutations(answer);

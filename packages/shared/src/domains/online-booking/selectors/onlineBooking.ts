@@ -13,20 +13,20 @@ import { foldText } from "../../records/rules/textSearch";
 import { isBookable, listClientAnimals } from "../../records/selectors/animals";
 import { listDuplicateClients } from "../../records/selectors/duplicates";
 
-/** A request that is past its expiry counts as expired before the server has said so. */
+/** A request is expired after expiresAt, even before the server has updated its status. */
 export function getRequestStatus(request: BookingRequestRead, nowMs: number): BookingRequestStatus {
   const isOverdue = request.status === "pending" && Date.parse(request.expiresAt) <= nowMs;
   return isOverdue ? "expired" : request.status;
 }
 
-/** At every location, soonest first. */
+/** At every location, sorted by start. */
 export function listPendingRequests(cache: RecordCache, nowMs: number): BookingRequestRead[] {
   return sortBy(cache.listByField("bookingRequests", "status", "pending"), ["start"]).filter(
     (request) => getRequestStatus(request, nowMs) === "pending",
   );
 }
 
-/** A name alone is too weak a match to select a client without the user. */
+/** Matches by email or phone only, because a name is not unique. */
 export function findSuggestedClient(
   cache: RecordCache,
   request: BookingRequestRead,
@@ -48,7 +48,7 @@ export function findSuggestedAnimal(
   );
 }
 
-/** Names what the booking page lacks in order to offer any time. */
+/** Identifies the missing configuration that prevents the booking page from listing slots. */
 export function findBookingSetupGap(
   cache: RecordCache,
 ): "treatments" | "staff" | "hours" | undefined {

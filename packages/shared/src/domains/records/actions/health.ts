@@ -25,7 +25,7 @@ export function buildHealthRecordCreation(
   );
 }
 
-/** The server copies the newest entry to the animal; this shows the same until it has. */
+/** Predicts the server's copy of the newest entry's weightKg to the animal. */
 function buildAnimalWeightPatch(animalId: string, weightKg: number | undefined): RecordPatch {
   return buildPatch("animals", animalId, { weightKg: weightKg ?? null });
 }

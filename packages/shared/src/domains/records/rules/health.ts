@@ -4,7 +4,7 @@ import type { HealthRecordRead } from "../../../types/api";
 const AVERAGE_MONTH_DAYS = 365.25 / 12;
 const MAX_DUE_NOTICE_DAYS = 30;
 
-/** A monthly treatment would always be due with the notice that suits a yearly vaccination. */
+/** Limits the notice period, because a fixed one would cover a monthly dose's whole interval. */
 const DUE_NOTICE_SHARE_OF_INTERVAL = 0.25;
 
 export type DueStatus = "overdue" | "dueSoon" | "upToDate";

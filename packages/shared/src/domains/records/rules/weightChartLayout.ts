@@ -3,7 +3,7 @@ import { sortBy } from "es-toolkit";
 import { countDaysBetween } from "../../../time/time";
 import type { WeightEntryRead } from "../../../types/api";
 
-/** The axis spans at least this share of the highest weight, so a tiny change looks tiny. */
+/** The axis spans at least this share of the highest weight, so a small change is not exaggerated. */
 const MIN_AXIS_SHARE = 0.1;
 const ROUND_STEP_FACTORS = [1, 2, 5];
 const TARGET_STEP_COUNT = 3;

@@ -43,7 +43,7 @@ export function splitFullName(fullName: string): Pick<ClientRead, "firstName" | 
   return { firstName, lastName: otherNames.join(" ") };
 }
 
-/** Reads a search that found nobody as a new client's email, phone or name. */
+/** Parses a search query without results as a new client's email, phone or name. */
 export function parseClientQuery(query: string): Partial<ClientRead> {
   if (query.includes("@")) return { email: query.trim() };
   return isNumberQuery(query) ? { phone: query.trim() } : splitFullName(query);

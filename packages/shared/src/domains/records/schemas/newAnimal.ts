@@ -7,7 +7,7 @@ import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { searchClients } from "../selectors/search";
 
-/** The short form that adds an animal, and if need be its client, in the middle of a booking. */
+/** The inline form that creates an animal, and optionally its client, during a booking. */
 export const newAnimalSchema = z
   .object({
     name: nameField,
@@ -24,7 +24,7 @@ export const newAnimalSchema = z
 export type NewAnimalInput = z.input<typeof newAnimalSchema>;
 export type NewAnimalValues = z.output<typeof newAnimalSchema>;
 
-/** Puts the search text where it most likely belongs: one unknown word is the animal's name. */
+/** Prefills a field from the search query. A single unmatched word becomes the animal's name. */
 export function getNewAnimalInput(cache: RecordCache, query: string): NewAnimalInput {
   const { phone, firstName, lastName } = parseClientQuery(query);
   const isAnimalName =

@@ -5,7 +5,7 @@ import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "../../../types/api";
 import { extractDigits, foldText, normaliseMicrochip } from "../rules/textSearch";
 
-/** The end of a phone number is the same with or without its country code and trunk zero. */
+/** The suffix of a phone number is the same with or without its country code and trunk zero. */
 const PHONE_SUFFIX_LENGTH = 8;
 const MIN_PHONE_DIGIT_COUNT = 6;
 
@@ -37,7 +37,7 @@ const DUPLICATE_CRITERIA = [
   { reason: "name", getKeys: getNameKeys },
 ] as const;
 
-/** Other clients with the same phone, email or name, each with the strongest of its reasons. */
+/** Other clients with the same phone, email or name, each with its highest-priority reason. */
 export function listDuplicateClients(
   cache: RecordCache,
   identity: ClientIdentity,

@@ -33,8 +33,8 @@ function isDue(cache: RecordCache, record: HealthRecordRead, today: string): boo
 }
 
 /**
- * Every living animal's overdue and soon due records, nearest to today first, so that clients who
- * left years ago do not hide this week's.
+ * Every bookable animal's overdue and soon due records, sorted by the distance of nextDueOn from
+ * today, so that long overdue records do not exhaust limit.
  */
 export function listDueHealthRecords(
   cache: RecordCache,

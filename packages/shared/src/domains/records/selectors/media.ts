@@ -37,7 +37,7 @@ export function listPhotoPairs(cache: RecordCache, animalId: string): PhotoPair[
   return [...pairsById.values()];
 }
 
-/** Returns a pair without photos until one is taken. */
+/** Returns an empty pair if it has no photos. */
 export function getAppointmentPair(
   cache: RecordCache,
   { id, animalId }: AppointmentRead,

@@ -30,7 +30,7 @@ export function clipToDate(interval: TimeInterval, date: string, timezone: strin
   };
 }
 
-/** Puts overlapping ranges side by side. Ranges that are linked by overlaps share one lane count. */
+/** Assigns overlapping ranges to separate lanes. Transitively overlapping ranges share a lane count. */
 export function assignLanes<Range extends MinuteRange>(
   ranges: readonly Range[],
 ): (Range & LanePosition)[] {

@@ -13,7 +13,7 @@ function getCreationDayKeys(animal: AnimalRead): number[] {
   return [Math.floor(Date.parse(animal.createdAt) / DAY_MS)];
 }
 
-/** The living animals that were seen or added in the last week, latest first. */
+/** Bookable animals created or with an appointment in the last RECENT_DAY_COUNT days, latest first. */
 export function listRecentAnimals(cache: RecordCache, nowMs: number, count: number): AnimalRead[] {
   const interval = { startMs: nowMs - RECENT_DAY_COUNT * DAY_MS, endMs: nowMs };
   const visits = listAppointmentsInInterval(cache, interval);

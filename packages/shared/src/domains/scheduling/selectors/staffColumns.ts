@@ -7,7 +7,7 @@ import type { AppointmentRead, LocationRead } from "../../../types/api";
 import { listActiveStaff } from "../../identity/selectors/staff";
 import { assignLanes, clipToDate, type LanePosition, type MinuteRange } from "../rules/dayLayout";
 
-/** A shorter appointment is drawn this long, so that its name fits. */
+/** The minimum rendered duration, so that an appointment's label fits. */
 const MIN_EVENT_MINUTES = 15;
 
 export interface StaffColumnData {
@@ -15,7 +15,7 @@ export interface StaffColumnData {
   appointments: AppointmentRead[];
 }
 
-/** ownUserId, the other active staff, then anyone who has left but has an appointment on date. */
+/** ownUserId, the other active staff, then revoked members with an appointment on date. */
 export function listStaffColumns(
   cache: RecordCache,
   location: LocationRead,
@@ -37,7 +37,7 @@ export function listStaffColumns(
   }));
 }
 
-/** Lays out one column's appointments, with those that overlap side by side. */
+/** Lays out one column's appointments, with overlapping ones in separate lanes. */
 export function positionAppointments(
   appointments: readonly AppointmentRead[],
   date: string,

@@ -14,7 +14,7 @@ function isFutureBooking(appointment: AppointmentRead, nowMs: number): boolean {
   return appointment.status === "booked" && Date.parse(appointment.start) > nowMs;
 }
 
-/** Only the server knows older history. It deactivates such a type when asked to delete it. */
+/** Checks cached appointments only. On DELETE, the server deactivates a type that older ones use. */
 export function isTreatmentTypeInUse(cache: RecordCache, treatmentTypeId: string): boolean {
   return cache.listByKey("appointments", getTreatmentTypeIds, treatmentTypeId).length > 0;
 }

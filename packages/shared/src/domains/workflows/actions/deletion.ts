@@ -1,4 +1,3 @@
-import type { RecordPatch } from "../../../types/records";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import {
@@ -9,10 +8,11 @@ import {
 } from "../../../offline/queue/mutationBuilders";
 import { getCurrentInstant } from "../../../time/time";
 import type { AnimalRead, AppointmentRead, ClientRead, StayRead } from "../../../types/api";
+import type { RecordPatch } from "../../../types/records";
 import { listAnimalsDeletedWithClient } from "../../records/selectors/deletedRecords";
 import { listAnimalAppointments } from "../../scheduling/selectors/appointments";
 
-/** What the server removes together with some animals. */
+/** The records that the server's deletion cascade affects. */
 interface DeletionImpact {
   futureAppointments: AppointmentRead[];
   reservedStays: StayRead[];
@@ -48,7 +48,7 @@ export function buildAnimalDeletion(cache: RecordCache, animalId: string): Mutat
 
 export function buildClientDeletion(cache: RecordCache, clientId: string): Mutation {
   const animalIds = cache.listByField("animals", "clientId", clientId).map(({ id }) => id);
-  // The same instant is what marks an animal as deleted together with its client.
+  // An equal deletedAt identifies an animal that was deleted together with its client.
   const deletedAt = getCurrentInstant();
   return {
     request: { method: "DELETE", path: `/clients/${clientId}` },
