@@ -1,6 +1,6 @@
-import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { getTargetPatch, isPending } from "@faunaday/shared/offline/queue/mutation";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { CollectionName, RecordOf } from "@faunaday/shared/types/records";
 import { isEqual } from "es-toolkit";
 import { useSyncExternalStore } from "react";

@@ -1,10 +1,10 @@
-import { listRecentAnimals } from "@faunaday/shared/domains/scheduling/selectors/recentAnimals";
 import {
   matchesAnimalItself,
   searchClients,
   searchNonExternalAnimals,
   type SearchableCollection,
 } from "@faunaday/shared/domains/records/selectors/search";
+import { listRecentAnimals } from "@faunaday/shared/domains/scheduling/selectors/recentAnimals";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";

@@ -4,12 +4,12 @@ import { t } from "@faunaday/shared/i18n/translate";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactNode } from "react";
 
-import { useWorkspaceSelector } from "@/stores/records";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { LocalFileThumbnail } from "@/features/media/LocalFileThumbnail";
+import { useWorkspaceSelector } from "@/stores/records";
 
 export function RejectedAttachments({ reportId }: { reportId: string }): ReactNode {
   const attachments = useWorkspaceSelector((workspace) =>
