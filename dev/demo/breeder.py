@@ -126,14 +126,14 @@ def _add_weaned_litter(breeder: DemoOrganisation, adults: dict[str, Animal], own
     young[0].client_id = buyer.id
     young[0].handed_over_on = breeder.get_date(-1)
     young[0].microchip = "999000045678201"
-    breeder.add_client("Daniel Osei", "07700 900518", notes="Has reserved Gala.")
+    visitor = breeder.add_client("Daniel Osei", "07700 900518", notes="Has reserved Gala.")
     breeder.add_client("Freya Lindqvist", "07700 900627", notes="Waiting for a golden girl.")
     breeder.add_appointment(
         young[1],
         owner,
         breeder.get_instant(0, "15:00"),
         ["Buyer visit"],
-        notes="Daniel Osei\n07700 900518",
+        client_id=visitor.id,
     )
 
 

@@ -130,6 +130,7 @@ class DemoOrganisation:
         fields.setdefault(
             "status", AppointmentStatus.DONE if is_before_today else AppointmentStatus.BOOKED
         )
+        fields.setdefault("client_id", animal.client_id)
         return self.add_record(
             Appointment(
                 location_id=self.location.id,

@@ -1,13 +1,14 @@
 from sqlalchemy.orm import Session
 
 from dev.demo.builder import DemoOrganisation, get_or_create_user
+from faunaday.boarding.register.entries import add_register_entry
 from faunaday.core.enums import Permission, Role
 from faunaday.core.time import get_current_time
 from faunaday.models.animal import Animal, Sex, Species
 from faunaday.models.box import Box
 from faunaday.models.diary_entry import DiaryCategory, DiaryEntry
 from faunaday.models.organisation import BusinessType
-from faunaday.models.stay import Stay, StayKind, StayStatus
+from faunaday.models.stay import RegisterEvent, Stay, StayKind, StayStatus
 from faunaday.models.user import User
 
 BOX_CAPACITIES = {
@@ -91,6 +92,7 @@ def create_kennel(db_session: Session) -> None:
     for name, box_name, in_day, in_time, out_day, out_time in STAY_PLAN:
         stay = Stay(
             animal_id=guests[name].id,
+            client_id=guests[name].client_id,
             box_id=boxes[box_name].id,
             kind=StayKind.DAYCARE if in_day == out_day else StayKind.BOARDING,
             planned_in=kennel.get_instant(in_day, in_time),
@@ -100,8 +102,10 @@ def create_kennel(db_session: Session) -> None:
         kennel.add_record(stay)
         if stay.planned_in < min(get_current_time(), kennel.get_instant(0, PENDING_ARRIVALS_FROM)):
             stay.status, stay.checked_in_at = StayStatus.IN, stay.planned_in
+            add_register_entry(db_session, stay=stay, event=RegisterEvent.IN)
         if stay.checked_in_at and stay.planned_out < get_current_time() and name != OVERDUE_GUEST:
             stay.status, stay.checked_out_at = StayStatus.OUT, stay.planned_out
+            add_register_entry(db_session, stay=stay, event=RegisterEvent.OUT)
         if stay.checked_in_at and guests[name].species == Species.DOG:
             _add_diary(kennel, stay, range(in_day, out_day + 1), authors=[owner, operator])
 

@@ -2,10 +2,15 @@ from sqlalchemy.orm import Session
 
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from dev.demo.patients import Patient, add_patients
+from faunaday.clinical.patient_facts import build_patient_details
 from faunaday.clinical.visit_reports.schemas import ReportText
+from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentPlace
+from faunaday.models.client import Client
 from faunaday.models.organisation import BusinessType
+from faunaday.models.user import User
 from faunaday.models.visit_report import VisitReport
+from faunaday.read_schemas.visit_report import ReportDetails
 
 PATIENTS = [
     Patient("Comet", "horse", "Welsh Cob", "m", 480, "Lena Dvořák", "Oak Farm, Chilham"),
@@ -100,14 +105,33 @@ def _add_report(
     *,
     is_signed: bool = True,
 ) -> VisitReport:
-    return practice.add_record(
-        VisitReport(
-            **text.model_dump(),
-            animal_id=appointment.animal_id,
-            appointment_id=appointment.id,
-            author_id=appointment.staff_user_id,
-            created_at=appointment.start,
-            signed_at=appointment.end if is_signed else None,
-            signed_by_id=appointment.staff_user_id if is_signed else None,
-        )
+    report = VisitReport(
+        **text.model_dump(),
+        animal_id=appointment.animal_id,
+        client_id=appointment.client_id,
+        appointment_id=appointment.id,
+        author_id=appointment.staff_user_id,
+        created_at=appointment.start,
+    )
+    if is_signed:
+        report.signed_at = appointment.end
+        report.signed_by_id = appointment.staff_user_id
+        report.signed_details = _build_details(practice, appointment).model_dump(mode="json")
+    return practice.add_record(report)
+
+
+def _build_details(practice: DemoOrganisation, appointment: Appointment) -> ReportDetails:
+    db_session = practice.db_session
+    patient = build_patient_details(
+        db_session.get_one(Animal, appointment.animal_id),
+        client_name=db_session.get_one(Client, appointment.client_id).full_name,
+    )
+    return ReportDetails(
+        **patient.model_dump(),
+        visited_at=appointment.start,
+        is_home_visit=appointment.place == AppointmentPlace.HOME,
+        signer_name=db_session.get_one(User, appointment.staff_user_id).display_name,
+        organisation_name=practice.organisation.name,
+        address=practice.location.address,
+        timezone=practice.location.timezone,
     )

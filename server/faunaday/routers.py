@@ -32,6 +32,7 @@ from faunaday.sync.history.router import router as history_router
 from faunaday.sync.router import router as sync_router
 from faunaday.sync.text_conflicts.router import router as text_conflicts_router
 from faunaday.workflows.account_deletion.router import router as account_deletion_router
+from faunaday.workflows.animals.router import router as animal_update_router
 from faunaday.workflows.appointments.router import router as appointment_update_router
 from faunaday.workflows.deletion.router import router as deletion_router
 from faunaday.workflows.onboarding.router import router as onboarding_router
@@ -46,6 +47,7 @@ ROUTERS = (
     appointment_update_router,
     stays_router,
     animals_router,
+    animal_update_router,
     clients_router,
     history_router,
     booking_router,

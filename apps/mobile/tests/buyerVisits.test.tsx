@@ -14,7 +14,7 @@ const records = {
   litters: [buildLitter()],
 };
 
-test("a buyer's visit is booked for the selected animal, with the buyer in its notes", async () => {
+test("a buyer's visit is booked for the selected animal, with the buyer as its client", async () => {
   const { listQueuedRequests } = await renderApp("/buyer-visits/new?clientId=client-1", {
     records,
   });

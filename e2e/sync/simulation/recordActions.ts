@@ -101,7 +101,13 @@ function drawLinks(context, collection) {
         items: [{ treatmentTypeId: treatmentType.id, minutes: 60 }],
       },
     stays: animal &&
-      box && { animalId: animal.id, boxId: box.id, kind: "boarding", status: "reserved" },
+      box && {
+        animalId: animal.id,
+        boxId: box.id,
+        kind: "boarding",
+        status: "reserved",
+        boxMoves: [],
+      },
   }[collection];
 }
 

@@ -1,16 +1,28 @@
-from faunaday.access.context import RequestContext
 from faunaday.infrastructure.documents.formatting import format_date
 from faunaday.models.animal import Animal
-from faunaday.records.animals.labels import fetch_client_name, get_sex_label, get_species_label
+from faunaday.read_schemas.visit_report import PatientDetails
+from faunaday.records.animals.labels import get_sex_label, get_species_label
 
 
-def list_patient_facts(context: RequestContext, animal: Animal) -> list[tuple[str, str | None]]:
+def build_patient_details(animal: Animal, *, client_name: str | None) -> PatientDetails:
+    return PatientDetails(
+        animal_name=animal.name,
+        client_name=client_name,
+        species=animal.species,
+        breed=animal.breed,
+        sex=animal.sex,
+        birth_date=animal.birth_date,
+        microchip=animal.microchip,
+    )
+
+
+def list_patient_facts(patient: PatientDetails) -> list[tuple[str, str | None]]:
     """Identify the animal at the top of a clinical document."""
     return [
-        ("Owner", fetch_client_name(context, animal)),
-        ("Species", get_species_label(animal.species)),
-        ("Breed", animal.breed),
-        ("Sex", get_sex_label(animal.sex)),
-        ("Born", format_date(animal.birth_date) if animal.birth_date else None),
-        ("Microchip", animal.microchip),
+        ("Owner", patient.client_name),
+        ("Species", get_species_label(patient.species)),
+        ("Breed", patient.breed),
+        ("Sex", get_sex_label(patient.sex)),
+        ("Born", format_date(patient.birth_date) if patient.birth_date else None),
+        ("Microchip", patient.microchip),
     ]

@@ -1,4 +1,6 @@
 import sqlite3
+from collections.abc import Iterator
+from contextlib import contextmanager
 
 from sqlalchemy import URL, Connection, Engine, StaticPool, create_engine, event
 
@@ -30,6 +32,25 @@ def create_database_engine(url: URL) -> Engine:
     event.listen(engine, "connect", _configure_sqlite_connection)
     event.listen(engine, "begin", _begin_sqlite_transaction)
     return engine
+
+
+@contextmanager
+def begin_schema_change(engine: Engine) -> Iterator[Connection]:
+    """SQLite alters a table by copying and dropping it, which foreign keys would cascade."""
+    with engine.execution_options(is_write=True).connect() as connection:
+        _set_sqlite_foreign_keys(connection, is_enabled=False)
+        try:
+            with connection.begin():
+                yield connection
+        finally:
+            _set_sqlite_foreign_keys(connection, is_enabled=True)
+
+
+def _set_sqlite_foreign_keys(connection: Connection, *, is_enabled: bool) -> None:
+    """Bypass SQLAlchemy's automatic BEGIN: the pragma has no effect inside a transaction."""
+    driver_connection = connection.connection.driver_connection
+    if isinstance(driver_connection, sqlite3.Connection):
+        driver_connection.execute(f"PRAGMA foreign_keys = {is_enabled}")
 
 
 def _configure_sqlite_connection(connection: sqlite3.Connection, _record: object) -> None:

@@ -2,6 +2,7 @@
 
 from datetime import UTC, date, datetime
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import (
     AfterValidator,
@@ -83,3 +84,4 @@ Instant = Annotated[
 ]
 LocalDate = Annotated[date, WithinYearRange]
 WeightKg = Annotated[float, Field(gt=0, le=5000, allow_inf_nan=False)]
+EventClientId = Annotated[UUID | None, Field(description="Null means the animal's client.")]

@@ -74,6 +74,10 @@ class SyncedRecord(Base):
     # Maps a field name to the ISO instant of its last edit. Empty until the first edit.
     field_timestamps: Mapped[dict[str, str]] = mapped_column(JSON, default=dict)
     deleted_at: Mapped[datetime | None]
+    # The AuthSession, and so the device, that wrote sync_version. Null for a job or a public page.
+    writer_id: Mapped[UUID | None]
+    # The last version that anyone other than writer_id wrote.
+    previous_writer_version: Mapped[int | None] = mapped_column(BigInteger)
 
 
 def create_reference(table_name: str, **options: Any) -> ForeignKey:

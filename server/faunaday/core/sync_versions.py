@@ -42,6 +42,11 @@ def get_allocated_sync_version(db_session: Session) -> int | None:
     return version
 
 
+def set_writer_id(db_session: Session, writer_id: UUID) -> None:
+    """Attribute the rows that db_session changes to writer_id."""
+    db_session.info["writer_id"] = writer_id
+
+
 @event.listens_for(Session, "before_flush")
 def _assign_sync_versions(db_session: Session, *_flush_arguments: object) -> None:
     modified_rows = [row for row in db_session.dirty if db_session.is_modified(row)]
@@ -50,8 +55,11 @@ def _assign_sync_versions(db_session: Session, *_flush_arguments: object) -> Non
         if isinstance(row, SyncedRecord):
             records_by_org_id[row.org_id].append(row)
 
+    writer_id = db_session.info.get("writer_id")
     # A fixed order keeps transactions that span organisations from deadlocking.
     for org_id, records in sorted(records_by_org_id.items()):
         versions = allocate_sync_versions(db_session, org_id=org_id, row_count=len(records))
         for record, version in zip(records, versions, strict=True):
+            if record.writer_id != writer_id:
+                record.writer_id, record.previous_writer_version = writer_id, record.sync_version
             record.sync_version = version

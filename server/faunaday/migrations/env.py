@@ -6,7 +6,7 @@ from alembic import context
 
 from faunaday import models
 from faunaday.config import Settings
-from faunaday.core.engine import create_database_engine
+from faunaday.core.engine import begin_schema_change, create_database_engine
 from faunaday.core.models import Base, UtcDateTime
 
 
@@ -23,7 +23,7 @@ engine = context.config.attributes.get("engine") or create_database_engine(
     Settings().get_database_url()
 )
 
-with engine.execution_options(is_write=True).begin() as connection:
+with begin_schema_change(engine) as connection:
     context.configure(
         connection=connection,
         target_metadata=Base.metadata,

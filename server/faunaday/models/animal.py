@@ -54,6 +54,8 @@ class Animal(SyncedRecord):
     handed_over_on: Mapped[date | None]
     dam_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
     sire_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
+    # A merged animal is also deleted, and cannot be restored.
+    merged_into_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
     # These two have no foreign key, because their tables refer back to this one.
     profile_media_id: Mapped[UUID | None]
     litter_id: Mapped[UUID | None]

@@ -54,6 +54,10 @@ class Appointment(SyncedRecord):
 
     location_id: Mapped[UUID] = mapped_column(create_reference("locations"))
     animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
+    # Who the appointment is for: usually the animal's client at the time, or a visiting buyer.
+    client_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))
+    # Shared by the appointments of one repeat.
+    series_id: Mapped[UUID | None]
     # Refers to Membership.user_id, which outlives a deleted account.
     staff_user_id: Mapped[UUID]
     start: Mapped[datetime]

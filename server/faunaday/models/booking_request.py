@@ -52,3 +52,5 @@ class BookingRequest(SyncedRecord):
     status: Mapped[BookingRequestStatus] = mapped_column(default=BookingRequestStatus.PENDING)
     expires_at: Mapped[datetime]
     appointment_id: Mapped[UUID | None] = mapped_column(create_reference("appointments"))
+    # The client that staff identified the visitor as, when they accepted the request.
+    client_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))

@@ -1,6 +1,9 @@
+from datetime import datetime
+from uuid import UUID
+
 from sqlalchemy.orm import Mapped, mapped_column
 
-from faunaday.core.models import SyncedRecord, create_scoped_index
+from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
 
 
 class Client(SyncedRecord):
@@ -15,3 +18,10 @@ class Client(SyncedRecord):
     emergency_contact: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
     accepts_reminders: Mapped[bool] = mapped_column(default=True)
+    # A merged or erased client is also deleted, and cannot be restored.
+    merged_into_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))
+    erased_at: Mapped[datetime | None]
+
+    @property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name}".strip()

@@ -1,8 +1,9 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import event
+from sqlalchemy import JSON, event
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -20,6 +21,26 @@ class StayStatus(StrEnum):
     CANCELLED = auto()
 
 
+class RegisterEvent(StrEnum):
+    IN = auto()
+    OUT = auto()
+
+
+class StoredBoxMove(TypedDict):
+    from_box_id: str
+    moved_at: str
+
+
+class StoredStayCorrection(TypedDict):
+    event: str
+    previous_time: str
+    corrected_time: str
+    reason: str
+    author_id: str
+    author_name: str
+    created_at: str
+
+
 class Stay(SyncedRecord):
     __tablename__ = "stays"
     __table_args__ = (
@@ -35,14 +56,24 @@ class Stay(SyncedRecord):
     )
 
     animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
+    # The animal's client at the time of the stay.
+    client_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))
+    # Shared by the stays of one repeat.
+    series_id: Mapped[UUID | None]
+    # The current box. box_moves has the earlier ones.
     box_id: Mapped[UUID] = mapped_column(create_reference("boxes"))
     kind: Mapped[StayKind]
     planned_in: Mapped[datetime]
     planned_out: Mapped[datetime]
     checked_in_at: Mapped[datetime | None]
     checked_out_at: Mapped[datetime | None]
+    # Set while the stay is cancelled only because its animal was deleted, at that instant.
+    animal_deleted_at: Mapped[datetime | None]
     status: Mapped[StayStatus] = mapped_column(default=StayStatus.RESERVED)
     care_notes: Mapped[str] = mapped_column(default="")
+    # Both lists are in order of time.
+    box_moves: Mapped[list[StoredBoxMove]] = mapped_column(JSON, default=list)
+    corrections: Mapped[list[StoredStayCorrection]] = mapped_column(JSON, default=list)
     # Exceeds both the planned and the actual duration. Range queries bound their scan with it.
     duration_days: Mapped[int]
 

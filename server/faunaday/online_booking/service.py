@@ -35,6 +35,7 @@ def accept_request(
         create_animal(context, values=acceptance.animal)
     appointment = create_appointment(context, values=acceptance.appointment)
     request.appointment_id = appointment.id
+    request.client_id = appointment.client_id
     request.status = BookingRequestStatus.ACCEPTED
     summary = build_summary(context.db_session, request, appointment)
     notifications.enqueue_acceptance_mail(context.db_session, settings, summary)

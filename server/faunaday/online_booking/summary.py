@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from faunaday.core.time import get_current_time
 from faunaday.models.appointment import Appointment, AppointmentStatus
-from faunaday.models.booking_request import BookingRequest
+from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.location import Location
 from faunaday.models.organisation import Organisation
 from faunaday.models.treatment_type import TreatmentType
@@ -44,7 +44,8 @@ class BookingSummary:
     @property
     def state(self) -> BookingState:
         if self.appointment is None:
-            return BookingState(self.request.status)
+            is_reassigned = self.request.status == BookingRequestStatus.ACCEPTED
+            return BookingState.CANCELLED if is_reassigned else BookingState(self.request.status)
         if self.appointment.deleted_at or self.appointment.status == AppointmentStatus.CANCELLED:
             return BookingState.CANCELLED
         if self.appointment.status == AppointmentStatus.BOOKED and self.start > get_current_time():
@@ -61,8 +62,11 @@ class BookingSummary:
 
 
 def load_summary(db_session: Session, request: BookingRequest) -> BookingSummary:
+    """An appointment that staff have given to another client is no longer the visitor's."""
     appointment_id = request.appointment_id
     appointment = db_session.get_one(Appointment, appointment_id) if appointment_id else None
+    if appointment is not None and appointment.client_id != request.client_id:
+        appointment = None
     return build_summary(db_session, request, appointment)
 
 

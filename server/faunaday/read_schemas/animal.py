@@ -27,3 +27,4 @@ class AnimalRead(RecordRead):
     sire_id: UUID | None
     profile_media_id: UUID | None
     litter_id: UUID | None
+    merged_into_id: UUID | None

@@ -14,6 +14,8 @@ class AppointmentItemRead(ApiModel):
 class AppointmentRead(RecordRead):
     location_id: UUID
     animal_id: UUID
+    client_id: UUID | None
+    series_id: UUID | None
     staff_user_id: UUID
     start: datetime
     end: datetime

@@ -1,3 +1,6 @@
+from datetime import datetime
+from uuid import UUID
+
 from faunaday.core.schemas import RecordRead
 
 
@@ -10,3 +13,5 @@ class ClientRead(RecordRead):
     emergency_contact: str | None
     notes: str
     accepts_reminders: bool
+    merged_into_id: UUID | None
+    erased_at: datetime | None

@@ -1,17 +1,39 @@
 from datetime import datetime
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
-from faunaday.models.stay import StayKind, StayStatus
+from faunaday.core.schemas import ApiModel, RecordRead
+from faunaday.models.stay import RegisterEvent, StayKind, StayStatus
+
+
+class BoxMove(ApiModel):
+    """A checked-in guest was in fromBoxId until movedAt."""
+
+    from_box_id: UUID
+    moved_at: datetime
+
+
+class StayCorrection(ApiModel):
+    event: RegisterEvent
+    previous_time: datetime
+    corrected_time: datetime
+    reason: str
+    author_id: UUID
+    author_name: str
+    created_at: datetime
 
 
 class StayRead(RecordRead):
     animal_id: UUID
+    client_id: UUID | None
+    series_id: UUID | None
     box_id: UUID
     kind: StayKind
     planned_in: datetime
     planned_out: datetime
     checked_in_at: datetime | None
     checked_out_at: datetime | None
+    animal_deleted_at: datetime | None
     status: StayStatus
     care_notes: str
+    box_moves: list[BoxMove]
+    corrections: list[StayCorrection]

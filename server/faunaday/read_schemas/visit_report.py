@@ -1,11 +1,36 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from faunaday.core.schemas import ApiModel, RecordRead
+from faunaday.models.animal import Sex, Species
+
+
+class PatientDetails(ApiModel):
+    """What identifies the animal on a clinical document."""
+
+    animal_name: str
+    client_name: str | None
+    species: Species
+    breed: str | None
+    sex: Sex
+    birth_date: date | None
+    microchip: str | None
+
+
+class ReportDetails(PatientDetails):
+    """Everything that a report's PDF prints from other records."""
+
+    visited_at: datetime
+    is_home_visit: bool
+    signer_name: str
+    organisation_name: str
+    address: str | None
+    timezone: str
 
 
 class VisitReportRead(RecordRead):
     animal_id: UUID
+    client_id: UUID | None
     appointment_id: UUID | None
     follow_up_of_id: UUID | None
     author_id: UUID
@@ -15,3 +40,4 @@ class VisitReportRead(RecordRead):
     therapy: str
     signed_at: datetime | None
     signed_by_id: UUID | None
+    signed_details: ReportDetails | None

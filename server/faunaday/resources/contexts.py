@@ -13,7 +13,7 @@ from faunaday.core import access_rules
 from faunaday.core.access_rules import AccessRule
 from faunaday.core.database import Database
 from faunaday.core.dependencies import ReadDatabase, WriteDatabase
-from faunaday.core.sync_versions import lock_organisation
+from faunaday.core.sync_versions import lock_organisation, set_writer_id
 from faunaday.resources.idempotency import raise_if_replayed
 
 
@@ -34,6 +34,7 @@ def open_write_context(
         lock_organisation(db_session, caller.org_id)
         context = authorise_caller(db_session, caller, rule)
         raise_if_replayed(context)
+        set_writer_id(db_session, caller.claims.auth_session_id)
         yield context
 
 

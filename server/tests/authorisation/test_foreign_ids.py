@@ -13,11 +13,11 @@ ID_INPUTS = [
     api_input for api_input in list_all_inputs() if api_input.schema.get("format") == "uuid"
 ]
 NEW_RECORD_IDS = [api_input for api_input in ID_INPUTS if api_input.name == "id"]
-# pairId is a label that two photos share. It refers to no record.
+# pairId and seriesId are labels that records share. They refer to no record.
 BODY_REFERENCES = [
     api_input
     for api_input in ID_INPUTS
-    if api_input.key_path[0] in ("json", "form") and api_input.name not in ("id", "pairId")
+    if api_input.key_path[0] in ("json", "form") and api_input.name not in ("id", "pairId", "seriesId")
 ]
 QUERY_REFERENCES = [api_input for api_input in ID_INPUTS if api_input.key_path[0] == "query"]
 # In the query of any other operation, an id filters a list.

@@ -2,7 +2,7 @@ from datetime import datetime
 
 import pytest
 
-from tests.boarding.support import build_instant
+from tests.boarding.support import build_instant, send_command
 from tests.requests import post_record
 
 
@@ -64,3 +64,14 @@ def post_stay(owner_client, build_stay_body):
 @pytest.fixture
 def boarding_operator_client(create_member_client):
     return create_member_client("operator", permissions=["calendar", "boarding"])
+
+
+@pytest.fixture
+def create_finished_stay(owner_client, create_stay):
+    def finish_stay(checked_in_at=None, **fields):
+        stay = create_stay(**fields)
+        send_command(owner_client, stay, "check-in", checked_in_at or build_instant(2, "09:00"))
+        send_command(owner_client, stay, "check-out", build_instant(4, "10:00"))
+        return stay
+
+    return finish_stay

@@ -16,6 +16,7 @@ def parse_stay(fields):
         planned_in=datetime.fromisoformat(fields["plannedIn"]),
         planned_out=datetime.fromisoformat(fields["plannedOut"]),
         checked_in_at=checked_in_at and datetime.fromisoformat(checked_in_at),
+        box_moves=[{"moved_at": move["movedAt"]} for move in fields.get("boxMoves", [])],
     )
 
 

@@ -2,32 +2,11 @@ from datetime import date, time
 
 import pytest
 
-from tests.boarding.support import build_instant, send_command
+from tests.boarding.support import build_instant, fetch_rows, request_register, send_command
 from tests.infrastructure.documents.readers import read_first_sheet, read_pdf_text
 from tests.requests import get_error, post_record
 
 STANDARD_HEADER = ("Date", "Time", "In/Out", "Animal", "Client", "Box", "Kind")
-
-
-def request_register(http_client, first_date="2027-05-01", last_date="2027-05-31", **parameters):
-    defaults = {"from": first_date, "to": last_date, "format": "xlsx"}
-    return http_client.get("/register", params={**defaults, **parameters})
-
-
-def fetch_rows(http_client, **parameters):
-    header, *rows = read_first_sheet(request_register(http_client, **parameters).content).values
-    return [dict(zip(header, row, strict=True)) for row in rows]
-
-
-@pytest.fixture
-def create_finished_stay(owner_client, create_stay):
-    def finish_stay(checked_in_at=None, **fields):
-        stay = create_stay(**fields)
-        send_command(owner_client, stay, "check-in", checked_in_at or build_instant(2, "09:00"))
-        send_command(owner_client, stay, "check-out", build_instant(4, "10:00"))
-        return stay
-
-    return finish_stay
 
 
 @pytest.fixture
@@ -139,6 +118,32 @@ def test_deleted_client_keeps_their_name(owner_client, create_animal, create_fin
     owner_client.delete(f"/clients/{animal['clientId']}")
 
     assert fetch_rows(owner_client)[0]["Client"] == "Hannah Clarke"
+
+
+def test_moving_the_animal_changes_no_row(owner_client, create_client, create_finished_stay):
+    stay = create_finished_stay()
+    new_client = create_client(firstName="Freya", lastName="Lind")
+
+    owner_client.patch(f"/animals/{stay['animalId']}", json={"clientId": new_client["id"]})
+
+    assert [row["Client"] for row in fetch_rows(owner_client)] == ["Hannah Clarke"] * 2
+
+
+@pytest.mark.parametrize(
+    ("path", "fields"),
+    [
+        ("/animals/{animalId}", {"name": "Crumble", "microchip": "0123"}),
+        ("/clients/{clientId}", {"lastName": "Lind", "phone": "07700 900999"}),
+        ("/boxes/{boxId}", {"name": "Suite"}),
+    ],
+)
+def test_later_edit_changes_no_row(owner_client, create_finished_stay, path, fields):
+    stay = create_finished_stay()
+    expected_rows = fetch_rows(owner_client, includeDetails=True)
+
+    owner_client.patch(path.format(**stay), json=fields).raise_for_status()
+
+    assert fetch_rows(owner_client, includeDetails=True) == expected_rows
 
 
 def test_animal_without_a_client_is_listed(owner_client, create_animal, create_finished_stay):

@@ -42,6 +42,15 @@ def test_appointment_reminder_names_the_local_time(appointment, deliver_reminder
     assert "Biscuit has an appointment on Tuesday, 4 May 2027 at 10:00" in get_mail_text(message)
 
 
+def test_visit_reminder_goes_to_the_visitor(
+    create_client, create_appointment, animal, deliver_reminders
+):
+    visitor = create_client(email="freya@example.com")
+    create_appointment(animalId=animal["id"], clientId=visitor["id"])
+
+    assert [message["To"] for message in deliver_reminders()] == ["freya@example.com"]
+
+
 def test_reply_goes_to_the_owner(owner_client, appointment, deliver_reminders):
     assert deliver_reminders()[0]["Reply-To"] == owner_client.email
 

@@ -12,8 +12,11 @@ def fetch_pdf(owner_client):
     )
 
 
-def test_report_names_the_practice_and_its_address(owner_client, signed_report, fetch_pdf):
+def test_report_names_the_practice_and_its_address(
+    owner_client, create_report, sign_report, fetch_pdf
+):
     owner_client.patch(f"/locations/{owner_client.location_id}", json={"address": "12 Via Roma"})
+    signed_report = sign_report(create_report()).json()
 
     text = read_pdf_text(fetch_pdf("/visit-reports", signed_report))
 
@@ -26,6 +29,28 @@ def test_report_states_the_signature_in_local_time(create_report, sign_report, f
     text = read_pdf_text(fetch_pdf("/visit-reports", report))
 
     assert "Signed by Maya Ortiz 3 May 2026, 14:52" in text
+
+
+@pytest.mark.parametrize(
+    ("path", "fields"),
+    [
+        ("/animals/{animalId}", {"name": "Crumble", "microchip": "0123"}),
+        ("/animals/{animalId}", {"clientId": None}),
+        ("/clients/{clientId}", {"lastName": "Lind"}),
+        ("/appointments/{appointmentId}", {"start": "2027-06-01T08:00:00Z", "place": "home"}),
+        ("/organisations/{orgId}", {"name": "Harbour Vets"}),
+        ("/me", {"displayName": "Maya Lind"}),
+    ],
+)
+def test_later_edit_does_not_change_a_signed_report(
+    owner_client, appointment, create_report, sign_report, fetch_pdf, path, fields
+):
+    report = sign_report(create_report(appointmentId=appointment["id"])).json()
+    expected_text = read_pdf_text(fetch_pdf("/visit-reports", report))
+
+    owner_client.patch(path.format(**report), json=fields).raise_for_status()
+
+    assert read_pdf_text(fetch_pdf("/visit-reports", report)) == expected_text
 
 
 def test_draft_is_labelled(create_report, fetch_pdf):

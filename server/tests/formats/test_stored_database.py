@@ -20,6 +20,7 @@ from faunaday.core.models import Base
 from faunaday.core.tokens import AccessClaims, create_access_token
 from faunaday.migrations.runner import upgrade_database
 from faunaday.models.auth_session import AuthSession
+from tests.boarding.support import fetch_rows
 from tests.fixtures.databases import build_settings
 from tests.requests import fetch_changes
 
@@ -67,6 +68,31 @@ def test_every_record_keeps_every_field(owner_client, expected_records):
         for expected_record in records:
             actual_record = actual_records[expected_record["id"]]
             assert {name: actual_record[name] for name in expected_record} == expected_record
+
+
+@pytest.mark.parametrize("collection_name", ["appointments", "stays", "visitReports"])
+def test_event_has_its_animals_client(owner_client, collection_name):
+    changes = fetch_changes(owner_client)
+
+    client_ids = {animal["id"]: animal["clientId"] for animal in changes["animals"]}
+    [event, *_other_events] = changes[collection_name]
+    assert event["clientId"] == client_ids[event["animalId"]] is not None
+
+
+def test_signed_report_has_its_details(owner_client, expected_records):
+    [report] = [row for row in fetch_changes(owner_client)["visitReports"] if row["signedAt"]]
+
+    [client] = expected_records["clients"]
+    assert report["signedDetails"]["clientName"] == f"{client['firstName']} {client['lastName']}"
+
+
+def test_register_lists_a_stored_check_in(owner_client, expected_records):
+    [stay] = [row for row in expected_records["stays"] if row["checkedInAt"]]
+    check_in_date = stay["checkedInAt"][:10]
+
+    rows = fetch_rows(owner_client, first_date=check_in_date, last_date=check_in_date)
+
+    assert (rows[0]["In/Out"], rows[0]["Box"]) == ("In", expected_records["boxes"][0]["name"])
 
 
 def test_upgraded_schema_matches_the_models(app_database):

@@ -19,6 +19,46 @@ def test_link_cancels_the_appointment(anonymous_client, cancel_path, get_appoint
     assert get_appointment_status() == "cancelled"
 
 
+@pytest.fixture
+def reassigned_appointment(owner_client, confirmed_booking, create_animal):
+    fields = {"animalId": create_animal()["id"], "start": "2027-05-06T12:00:00Z"}
+    return owner_client.patch(confirmed_booking["appointment_path"], json=fields).json()
+
+
+@pytest.mark.usefixtures("reassigned_appointment")
+def test_link_does_not_cancel_another_clients_appointment(
+    anonymous_client, cancel_path, get_appointment_status
+):
+    anonymous_client.post(cancel_path)
+
+    assert get_appointment_status() == "booked"
+
+
+@pytest.mark.usefixtures("reassigned_appointment")
+def test_link_does_not_show_another_clients_appointment(anonymous_client, confirmed_booking):
+    page_text = anonymous_client.get(confirmed_booking["link_path"]).text
+
+    assert "4 May" in page_text
+    assert "6 May" not in page_text
+
+
+def test_link_still_cancels_after_a_change_to_the_clients_other_animal(
+    anonymous_client,
+    owner_client,
+    confirmed_booking,
+    create_animal,
+    cancel_path,
+    get_appointment_status,
+):
+    path = confirmed_booking["appointment_path"]
+    animal = create_animal(clientId=owner_client.get(path).json()["clientId"])
+    owner_client.patch(path, json={"animalId": animal["id"]})
+
+    anonymous_client.post(cancel_path)
+
+    assert get_appointment_status() == "cancelled"
+
+
 def test_opening_the_link_cancels_nothing(anonymous_client, cancel_path, get_appointment_status):
     anonymous_client.get(cancel_path).raise_for_status()
 

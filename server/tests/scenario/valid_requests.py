@@ -69,6 +69,7 @@ JSON_BODIES = {
         "plannedOut": _END,
     },
     "PATCH /stays/{stay_id}": {"careNotes": "Two meals a day"},
+    "POST /stays/{stay_id}/corrections": {"checkedInAt": "2027-05-03T06:00:00Z", "reason": "Late"},
     "POST /diary-entries": {"stayId": "$stay_id", "text": "Ate well"},
     "PATCH /diary-entries/{entry_id}": {"category": "meal"},
     "POST /visit-reports": {"animalId": "$animal_id"},
@@ -128,6 +129,7 @@ FILES = {
 PATH_PARAMETERS = {
     "DELETE /locations/{location_id}": {"location_id": "$unused_location_id"},
     "POST /stays/{stay_id}/check-out": {"stay_id": "$checked_in_stay_id"},
+    "POST /stays/{stay_id}/corrections": {"stay_id": "$checked_in_stay_id"},
     "GET /bookings/{token}": {"token": "$booking_token"},
     "GET /bookings/{token}/appointment.ics": {"token": "$booking_token"},
     "GET /bookings/{token}/cancel": {"token": "$booking_token"},

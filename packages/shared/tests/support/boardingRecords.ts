@@ -26,6 +26,8 @@ export function buildStay({
   return buildRecord({
     id: "stay-1",
     animalId: "animal-1",
+    clientId: "client-1",
+    seriesId: null,
     boxId: "box-1",
     kind: "boarding",
     status,
@@ -34,6 +36,9 @@ export function buildStay({
     checkedInAt: ["in", "out"].includes(status) ? plannedIn : null,
     checkedOutAt: status === "out" ? plannedOut : null,
     careNotes: "",
+    animalDeletedAt: null,
+    boxMoves: [],
+    corrections: [],
     ...fields,
   });
 }

@@ -13,6 +13,8 @@ export const buildReport = (fields = {}) =>
     therapy: "",
     signedAt: null,
     signedById: null,
+    signedDetails: null,
+    clientId: "client-1",
     ...fields,
   });
 

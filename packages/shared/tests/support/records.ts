@@ -85,6 +85,8 @@ export const buildAppointment = (fields = {}) =>
     id: "appointment-1",
     locationId: "location-1",
     animalId: "animal-1",
+    clientId: "client-1",
+    seriesId: null,
     staffUserId: "user-1",
     start: "2027-05-04T08:00:00Z",
     end: "2027-05-04T09:00:00Z",

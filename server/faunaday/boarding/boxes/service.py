@@ -1,3 +1,5 @@
+from sqlalchemy import Text
+
 from faunaday.access.context import RequestContext
 from faunaday.boarding.boxes.schemas import BoxCreate, BoxUpdate
 from faunaday.boarding.stays.queries import get_occupancy_options, select_open_stays
@@ -37,8 +39,10 @@ def update_box(context: RequestContext, *, box: Box, update: BoxUpdate) -> None:
 
 
 def delete_box(context: RequestContext, *, box: Box) -> None:
-    """A box that any stay uses is deactivated instead."""
-    stays = select_active_records(context, Stay).where(Stay.box_id == box.id)
+    """A box that any stay uses, or used before a move, is deactivated instead."""
+    stays = select_active_records(context, Stay).where(
+        (Stay.box_id == box.id) | Stay.box_moves.cast(Text).contains(str(box.id))
+    )
     if context.db_session.scalar(stays.limit(1)) is None:
         mark_deleted(box)
     else:

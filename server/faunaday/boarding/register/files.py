@@ -3,11 +3,11 @@ from dataclasses import dataclass
 from datetime import date, time
 
 from faunaday.boarding.register.service import Movement, Register
-from faunaday.infrastructure.documents.formatting import format_date
+from faunaday.infrastructure.documents.formatting import format_date, format_date_time
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.pdf_table import Column
 from faunaday.infrastructure.documents.spreadsheet import Sheet, SheetColumn, render_spreadsheet
-from faunaday.models.stay import StayStatus
+from faunaday.models.stay import RegisterEvent
 from faunaday.records.animals.labels import get_sex_label
 
 RegisterValue = str | date | time | None
@@ -26,22 +26,28 @@ class RegisterColumn:
 STANDARD_COLUMNS = (
     RegisterColumn("Date", 13, lambda row: row.local_time.date()),
     RegisterColumn("Time", 7, lambda row: row.local_time.time().replace(second=0, microsecond=0)),
-    RegisterColumn("In/Out", 8, lambda row: row.direction.capitalize()),
-    RegisterColumn("Animal", 13, lambda row: row.animal_name),
-    RegisterColumn("Client", 17, lambda row: row.client_name),
-    RegisterColumn("Box", 12, lambda row: row.box_name),
-    RegisterColumn("Kind", 10, lambda row: row.kind.capitalize()),
+    RegisterColumn("In/Out", 8, lambda row: row.entry.event.capitalize()),
+    RegisterColumn("Animal", 13, lambda row: row.entry.animal_name),
+    RegisterColumn("Client", 17, lambda row: row.entry.client_name),
+    RegisterColumn("Box", 12, lambda row: row.entry.box_name),
+    RegisterColumn("Kind", 10, lambda row: row.entry.kind.capitalize()),
 )
 DETAILED_COLUMNS = (
     *STANDARD_COLUMNS,
-    RegisterColumn("Species", 9, lambda row: row.species.capitalize()),
-    RegisterColumn("Breed", 14, lambda row: row.breed),
-    RegisterColumn("Sex", 8, lambda row: get_sex_label(row.sex)),
-    RegisterColumn("Birth date", 13, lambda row: row.birth_date),
-    RegisterColumn("Microchip", 18, lambda row: row.microchip),
-    RegisterColumn("Address", 19, lambda row: row.client_address),
-    RegisterColumn("Phone", 16, lambda row: row.client_phone),
+    RegisterColumn("Species", 9, lambda row: row.entry.species.capitalize()),
+    RegisterColumn("Breed", 14, lambda row: row.entry.breed),
+    RegisterColumn("Sex", 8, lambda row: get_sex_label(row.entry.sex)),
+    RegisterColumn("Birth date", 13, lambda row: row.entry.birth_date),
+    RegisterColumn("Microchip", 18, lambda row: row.entry.microchip),
+    RegisterColumn("Address", 19, lambda row: row.entry.client_address),
+    RegisterColumn("Phone", 16, lambda row: row.entry.client_phone),
 )
+
+
+def list_detailed_columns(register: Register) -> Sequence[RegisterColumn]:
+    if not any(row.corrections for row in register.movements):
+        return DETAILED_COLUMNS
+    return (*DETAILED_COLUMNS, RegisterColumn("Corrections", 32, _describe_corrections))
 
 
 def render_register_spreadsheet(register: Register, columns: Sequence[RegisterColumn]) -> bytes:
@@ -74,8 +80,18 @@ def render_register_pdf(register: Register, columns: Sequence[RegisterColumn]) -
     return document.render_pdf()
 
 
+def _describe_corrections(row: Movement) -> str | None:
+    descriptions = [
+        f"Was {format_date_time(correction.previous_time, row.timezone)}. "
+        f"Corrected by {correction.author_name} on "
+        f"{format_date_time(correction.created_at, row.timezone)}: {correction.reason}"
+        for correction in row.corrections
+    ]
+    return "\n".join(descriptions) or None
+
+
 def _build_subtitle(register: Register) -> str:
-    check_in_count = sum(row.direction == StayStatus.IN for row in register.movements)
+    check_in_count = sum(row.entry.event == RegisterEvent.IN for row in register.movements)
     parts = [
         f"{format_date(register.first_date)} – {format_date(register.last_date)}",
         register.location_name or "All locations",

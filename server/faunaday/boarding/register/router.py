@@ -37,7 +37,7 @@ def download_register(
         register = service.fetch_register(
             context, first_date=first_date, last_date=last_date, location_id=location_id
         )
-    columns = files.DETAILED_COLUMNS if include_details else files.STANDARD_COLUMNS
+    columns = files.list_detailed_columns(register) if include_details else files.STANDARD_COLUMNS
     return create_download_response(
         _RENDERERS[file_format](register, columns),
         file_stem=f"Register {first_date} to {last_date}",

@@ -1,45 +1,34 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime
-from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
 from faunaday.core.errors import InvalidFieldError
 from faunaday.core.time import get_date_interval, to_local_datetime
 from faunaday.identity.organisations.letterhead import get_letterhead
 from faunaday.infrastructure.documents.letterhead import Letterhead
-from faunaday.models.animal import Animal, Sex, Species
-from faunaday.models.box import Box
-from faunaday.models.client import Client
 from faunaday.models.location import Location
-from faunaday.models.stay import Stay, StayKind, StayStatus
+from faunaday.models.register_entry import RegisterEntry
+from faunaday.models.stay import RegisterEvent, Stay
+from faunaday.read_schemas.stay import StayCorrection
 from faunaday.resources.records import get_record, select_records
 
 MAX_DAY_COUNT = 366
 
-_TIME_COLUMNS = {StayStatus.IN: Stay.checked_in_at, StayStatus.OUT: Stay.checked_out_at}
+_TIME_COLUMNS = {RegisterEvent.IN: Stay.checked_in_at, RegisterEvent.OUT: Stay.checked_out_at}
 
 
-class Movement(NamedTuple):
+@dataclass(frozen=True)
+class Movement:
     """One check-in or check-out."""
 
     occurred_at: datetime
     timezone: str
-    direction: StayStatus
-    animal_name: str
-    client_name: str | None
-    box_name: str
-    kind: StayKind
-    species: Species
-    breed: str | None
-    sex: Sex
-    birth_date: date | None
-    microchip: str | None
-    client_address: str | None
-    client_phone: str | None
+    entry: RegisterEntry
+    corrections: list[StayCorrection]
 
     @property
     def local_time(self) -> datetime:
@@ -96,28 +85,19 @@ def _fetch_movements(
 ) -> Iterator[Movement]:
     start = get_date_interval(first_date, location.timezone).start
     end = get_date_interval(last_date, location.timezone).end
-    for direction, time_column in _TIME_COLUMNS.items():
+    for event, time_column in _TIME_COLUMNS.items():
         # Not select_records: the register permission is enough, without boarding or calendar.
         statement = (
-            select(
-                time_column.label("occurred_at"),
-                Animal.name.label("animal_name"),
-                func.trim(Client.first_name + " " + Client.last_name).label("client_name"),
-                Box.name.label("box_name"),
-                Stay.kind,
-                Animal.species,
-                Animal.breed,
-                Animal.sex,
-                Animal.birth_date,
-                Animal.microchip,
-                Client.address.label("client_address"),
-                Client.phone.label("client_phone"),
-            )
-            .join_from(Stay, Box, Box.id == Stay.box_id)
-            .join(Animal, Animal.id == Stay.animal_id)
-            .outerjoin(Client, Client.id == Animal.client_id)
-            .where(Stay.org_id == context.org_id, Box.location_id == location.id)
-            .where(time_column >= start, time_column < end)
+            select(RegisterEntry)
+            .add_columns(time_column, Stay.corrections)
+            .join(Stay)
+            .where(Stay.org_id == context.org_id, time_column >= start, time_column < end)
+            .where(RegisterEntry.event == event, RegisterEntry.location_id == location.id)
         )
-        for row in context.db_session.execute(statement):
-            yield Movement(timezone=location.timezone, direction=direction, **row._asdict())
+        for entry, occurred_at, stay_corrections in context.db_session.execute(statement):
+            corrections = [
+                StayCorrection.model_validate(correction)
+                for correction in stay_corrections
+                if correction["event"] == event
+            ]
+            yield Movement(occurred_at, location.timezone, entry, corrections)

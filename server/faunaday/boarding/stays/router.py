@@ -3,13 +3,22 @@ from uuid import UUID
 
 from fastapi import APIRouter, Body, Query
 
-from faunaday.boarding.stays import service
+from faunaday.boarding.stays import corrections, service, transitions
 from faunaday.boarding.stays.queries import fetch_max_stay_duration
-from faunaday.boarding.stays.schemas import StayCreate, StayTransition, StayUpdate
+from faunaday.boarding.stays.schemas import (
+    StayCorrectionCreate,
+    StayCreate,
+    StayTransition,
+    StayUpdate,
+)
 from faunaday.core.query_filters import AnimalIdFilter, RangeEndFilter, RangeStartFilter
 from faunaday.models.stay import Stay
 from faunaday.read_schemas.stay import StayRead
-from faunaday.resources.contexts import BoardingReadContext, BoardingWriteContext
+from faunaday.resources.contexts import (
+    BoardingManagerWriteContext,
+    BoardingReadContext,
+    BoardingWriteContext,
+)
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
@@ -72,19 +81,28 @@ def delete_stay(stay_id: UUID, context: BoardingWriteContext) -> StayRead:
 @router.post("/{stay_id}/check-in")
 def check_in_stay(stay_id: UUID, body: TransitionBody, context: BoardingWriteContext) -> StayRead:
     stay = get_active_record(context, Stay, stay_id)
-    service.check_in_stay(stay=stay, occurred_at=body.occurred_at)
+    transitions.check_in_stay(context.db_session, stay=stay, occurred_at=body.occurred_at)
     return complete_write(context, stay, StayRead)
 
 
 @router.post("/{stay_id}/check-out")
 def check_out_stay(stay_id: UUID, body: TransitionBody, context: BoardingWriteContext) -> StayRead:
     stay = get_active_record(context, Stay, stay_id)
-    service.check_out_stay(stay=stay, occurred_at=body.occurred_at)
+    transitions.check_out_stay(context.db_session, stay=stay, occurred_at=body.occurred_at)
     return complete_write(context, stay, StayRead)
 
 
 @router.post("/{stay_id}/cancel")
 def cancel_stay(stay_id: UUID, context: BoardingWriteContext) -> StayRead:
     stay = get_active_record(context, Stay, stay_id)
-    service.cancel_stay(stay=stay)
+    transitions.cancel_stay(stay=stay)
+    return complete_write(context, stay, StayRead)
+
+
+@router.post("/{stay_id}/corrections")
+def correct_stay(
+    stay_id: UUID, body: StayCorrectionCreate, context: BoardingManagerWriteContext
+) -> StayRead:
+    stay = get_active_record(context, Stay, stay_id)
+    corrections.correct_stay(context, stay=stay, values=body)
     return complete_write(context, stay, StayRead)

@@ -27,8 +27,8 @@ def is_transition_allowed(status: StayStatus, next_status: StayStatus) -> bool:
     return (status, next_status) in _TRANSITIONS
 
 
-def get_occupied_interval(stay: Stay, options: OccupancyOptions) -> TimeInterval:
-    """Return when an open stay holds its box. An overdue guest holds it until today ends."""
+def get_stay_interval(stay: Stay, options: OccupancyOptions) -> TimeInterval:
+    """Return when an open stay holds any box. An overdue guest holds one until today ends."""
 
     def get_day(instant: datetime) -> TimeInterval:
         return get_date_interval(to_local_date(instant, options.timezone), options.timezone)
@@ -39,6 +39,14 @@ def get_occupied_interval(stay: Stay, options: OccupancyOptions) -> TimeInterval
         start, end = get_day(start).start, get_day(end).end
     if stay.status == StayStatus.IN and stay.planned_out < options.now:
         end = get_day(options.now).end
+    return TimeInterval(start, end)
+
+
+def get_occupied_interval(stay: Stay, options: OccupancyOptions) -> TimeInterval:
+    """Return when an open stay holds its current box: for a moved guest, from the last move."""
+    start, end = get_stay_interval(stay, options)
+    if stay.box_moves:
+        start = datetime.fromisoformat(stay.box_moves[-1]["moved_at"])
     return TimeInterval(start, end)
 
 
@@ -65,7 +73,10 @@ def list_full_dates(
     other_intervals = [
         get_occupied_interval(other, options) for other in _list_other_open_stays(stay, box_stays)
     ]
-    added_intervals = _list_added_intervals(stay, saved_stay, options)
+    added_intervals = _subtract_interval(
+        get_occupied_interval(stay, options),
+        get_occupied_interval(saved_stay, options) if saved_stay else None,
+    )
     if saved_stay is not None and saved_stay.box_id != stay.box_id:
         start, end = get_occupied_interval(stay, options)
         # A guest who is already in needs the new box only from now on.
@@ -87,12 +98,15 @@ def find_overlapping_stays(
 ) -> list[Stay]:
     """Return the animal's stays that overlap the exact times that stay adds to saved_stay."""
     exact_options = replace(options, allow_same_day_changeover=True)
-    added_intervals = _list_added_intervals(stay, saved_stay, exact_options)
+    added_intervals = _subtract_interval(
+        get_stay_interval(stay, exact_options),
+        get_stay_interval(saved_stay, exact_options) if saved_stay else None,
+    )
     return [
         other
         for other in _list_other_open_stays(stay, animal_stays)
         if any(
-            has_overlap(interval, get_occupied_interval(other, exact_options))
+            has_overlap(interval, get_stay_interval(other, exact_options))
             for interval in added_intervals
         )
     ]
@@ -109,13 +123,11 @@ def _list_other_open_stays(stay: Stay, stays: Iterable[Stay]) -> list[Stay]:
     return [other for other in stays if other.id != stay.id and other.status in OPEN_STATUSES]
 
 
-def _list_added_intervals(
-    stay: Stay, saved_stay: Stay | None, options: OccupancyOptions
+def _subtract_interval(
+    interval: TimeInterval, saved_interval: TimeInterval | None
 ) -> list[TimeInterval]:
-    interval = get_occupied_interval(stay, options)
-    if saved_stay is None:
+    if saved_interval is None:
         return [interval]
-    saved_interval = get_occupied_interval(saved_stay, options)
     parts = [
         TimeInterval(interval.start, min(interval.end, saved_interval.start)),
         TimeInterval(max(interval.start, saved_interval.end), interval.end),

@@ -1,12 +1,16 @@
 from uuid import UUID
 
-from faunaday.core.fields import Instant, LongText
+from pydantic import Field
+
+from faunaday.core.fields import EventClientId, Instant, LineText, LongText
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdate
 from faunaday.models.stay import StayKind, StayStatus
 
 
 class StayCreate(RecordCreate):
     animal_id: UUID
+    client_id: EventClientId = None
+    series_id: UUID | None = None
     box_id: UUID
     kind: StayKind = StayKind.BOARDING
     planned_in: Instant
@@ -28,3 +32,11 @@ class StayTransition(ApiModel):
     """occurredAt is when the button was pressed. A missing or future time means now."""
 
     occurred_at: Instant | None = None
+
+
+class StayCorrectionCreate(ApiModel):
+    """At least one time is required, and its event must have been recorded."""
+
+    checked_in_at: Instant | None = None
+    checked_out_at: Instant | None = None
+    reason: LineText = Field(min_length=1)

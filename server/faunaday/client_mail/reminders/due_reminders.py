@@ -28,7 +28,6 @@ VACCINATION_LEAD_TIME = timedelta(days=14)
 _ONE_DAY = timedelta(days=1)
 
 _IS_RECIPIENT = and_(
-    Client.id == Animal.client_id,
     Client.deleted_at.is_(None),
     Client.email.is_not(None),
     Client.accepts_reminders,
@@ -88,7 +87,7 @@ def _find_appointments(
     statement = (
         select(Appointment, Animal.name, Client)
         .join(Animal, Animal.id == Appointment.animal_id)
-        .join(Client, _IS_RECIPIENT)
+        .join(Client, and_(Client.id == Appointment.client_id, _IS_RECIPIENT))
         .where(
             Appointment.org_id == location.org_id,
             Appointment.location_id == location.id,
@@ -113,7 +112,7 @@ def _find_arrivals(db_session: Session, location: Location, due_on: date) -> Ite
         select(Stay, Animal.name, Client)
         .join(Box, Box.id == Stay.box_id)
         .join(Animal, Animal.id == Stay.animal_id)
-        .join(Client, _IS_RECIPIENT)
+        .join(Client, and_(Client.id == Stay.client_id, _IS_RECIPIENT))
         .where(
             Stay.org_id == location.org_id,
             Box.location_id == location.id,
@@ -140,7 +139,7 @@ def _find_vaccinations(
     statement = (
         select_current_health_records(location.org_id)
         .add_columns(Animal.name, Client)
-        .join(Client, _IS_RECIPIENT)
+        .join(Client, and_(Client.id == Animal.client_id, _IS_RECIPIENT))
         .where(
             HealthRecord.kind == HealthRecordKind.VACCINATION,
             HealthRecord.next_due_on.between(today, today + VACCINATION_LEAD_TIME),

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
-from faunaday.clinical.patient_facts import list_patient_facts
+from faunaday.clinical.patient_facts import build_patient_details, list_patient_facts
 from faunaday.clinical.treatment_plans.progress import list_plan_sessions
 from faunaday.core.time import get_current_time, to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead
@@ -14,6 +14,7 @@ from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.plan_session import PlanSession
 from faunaday.models.treatment_plan import PlanStatus, TreatmentPlan
+from faunaday.records.animals.labels import fetch_client_name
 
 _SESSION_COLUMNS = (
     Column("Session", weight=2),
@@ -32,7 +33,8 @@ def render_plan_pdf(context: RequestContext, *, plan: TreatmentPlan, animal: Ani
     document = PdfDocument(
         letterhead, title="Treatment plan", subtitle=f"{animal.name} · As of {format_date(today)}"
     )
-    document.add_facts(list_patient_facts(context, animal))
+    client_name = fetch_client_name(context, animal.client_id)
+    document.add_facts(list_patient_facts(build_patient_details(animal, client_name=client_name)))
     document.add_heading("Goal")
     document.add_text(plan.goal)
     document.add_facts(

@@ -1,56 +1,39 @@
-from datetime import datetime
-
 from faunaday.access.context import RequestContext
 from faunaday.clinical.patient_facts import list_patient_facts
 from faunaday.config import Settings
 from faunaday.core.time import to_local_date
-from faunaday.identity.organisations.letterhead import get_letterhead
 from faunaday.infrastructure.documents.formatting import format_date, format_date_time
+from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.pdf_photos import Photo
 from faunaday.infrastructure.file_storage import get_thumbnail_path, has_file
-from faunaday.models.animal import Animal
-from faunaday.models.appointment import Appointment, AppointmentPlace
-from faunaday.models.location import Location
 from faunaday.models.media import Media, MediaKind
-from faunaday.models.membership import Membership
 from faunaday.models.visit_report import VisitReport
-from faunaday.resources.records import get_record, select_active_records, select_records
+from faunaday.read_schemas.visit_report import ReportDetails
+from faunaday.resources.records import select_active_records
 
 # Further photos are listed by name, which keeps the file small enough for email.
 MAX_PHOTO_COUNT = 12
 
 
 def render_report_pdf(
-    context: RequestContext, settings: Settings, *, report: VisitReport, animal: Animal
+    context: RequestContext, settings: Settings, *, report: VisitReport, details: ReportDetails
 ) -> bytes:
-    appointment = (
-        get_record(context, Appointment, report.appointment_id) if report.appointment_id else None
-    )
-    location = get_record(context, Location, appointment.location_id) if appointment else None
-    letterhead = get_letterhead(context, location)
-    visit_date = to_local_date(_get_visit_time(report, appointment), letterhead.timezone)
-    is_home_visit = appointment is not None and appointment.place == AppointmentPlace.HOME
-    visit_label = "Home visit" if is_home_visit else "Visit"
+    letterhead = Letterhead(details.organisation_name, details.address, details.timezone)
+    visit_date = to_local_date(details.visited_at, details.timezone)
+    visit_label = "Home visit" if details.is_home_visit else "Visit"
     title = "Follow-up report" if report.follow_up_of_id else "Visit report"
 
     document = PdfDocument(
         letterhead,
         title=title if report.signed_at else f"{title} (draft, not signed)",
-        subtitle=f"{animal.name} · {visit_label} on {format_date(visit_date)}",
+        subtitle=f"{details.animal_name} · {visit_label} on {format_date(visit_date)}",
     )
-    document.add_facts(list_patient_facts(context, animal))
+    document.add_facts(list_patient_facts(details))
     _add_text_sections(document, report)
-    _add_signature(document, context, report, letterhead.timezone)
+    _add_signature(document, context, report, details)
     _add_attachments(document, context, settings, report)
     return document.render_pdf()
-
-
-def _get_visit_time(report: VisitReport, appointment: Appointment | None) -> datetime:
-    if appointment is not None:
-        return appointment.start
-    # created_at is the time of the sync, so it is later than a signature made offline.
-    return min(report.created_at, report.signed_at or report.created_at)
 
 
 def _add_text_sections(document: PdfDocument, report: VisitReport) -> None:
@@ -67,15 +50,12 @@ def _add_text_sections(document: PdfDocument, report: VisitReport) -> None:
 
 
 def _add_signature(
-    document: PdfDocument, context: RequestContext, report: VisitReport, timezone: str
+    document: PdfDocument, context: RequestContext, report: VisitReport, details: ReportDetails
 ) -> None:
     if report.signed_at is None:
         return
-    signer = context.db_session.scalars(
-        select_records(context, Membership).where(Membership.user_id == report.signed_by_id)
-    ).one()
-    document.add_heading(f"Signed by {signer.display_name}")
-    document.add_text(format_date_time(report.signed_at, timezone))
+    document.add_heading(f"Signed by {details.signer_name}")
+    document.add_text(format_date_time(report.signed_at, details.timezone))
 
     animal_reports = select_active_records(context, VisitReport).filter_by(
         animal_id=report.animal_id
@@ -83,7 +63,7 @@ def _add_signature(
     for other_report in context.db_session.scalars(animal_reports.order_by(VisitReport.signed_at)):
         if other_report.signed_at is None:
             continue
-        signature_time = format_date_time(other_report.signed_at, timezone)
+        signature_time = format_date_time(other_report.signed_at, details.timezone)
         if other_report.id == report.follow_up_of_id:
             document.add_note(f"This is a follow-up to the report signed on {signature_time}.")
         elif other_report.follow_up_of_id == report.id:

@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from faunaday.clinical.visit_reports import service
+from faunaday.clinical.visit_reports.details import fetch_report_details
 from faunaday.clinical.visit_reports.pdf import render_report_pdf
 from faunaday.clinical.visit_reports.schemas import (
     VisitReportCreate,
@@ -15,7 +16,6 @@ from faunaday.infrastructure.documents.responses import (
     create_download_response,
     describe_download,
 )
-from faunaday.models.animal import Animal
 from faunaday.models.visit_report import VisitReport
 from faunaday.read_schemas.visit_report import VisitReportRead
 from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
@@ -49,10 +49,10 @@ def download_visit_report(
     report_id: UUID, context: ClinicalReadContext, settings: AppSettings
 ) -> Response:
     report = get_active_record(context, VisitReport, report_id)
-    animal = get_record(context, Animal, report.animal_id)
-    content = render_report_pdf(context, settings, report=report, animal=animal)
+    details = fetch_report_details(context, report)
+    content = render_report_pdf(context, settings, report=report, details=details)
     return create_download_response(
-        content, file_stem=f"{animal.name} visit report", file_format=FileFormat.PDF
+        content, file_stem=f"{details.animal_name} visit report", file_format=FileFormat.PDF
     )
 
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from faunaday.core.fields import Instant, LongText, ShortText
+from faunaday.core.fields import EventClientId, Instant, LongText, ShortText
 from faunaday.core.schemas import ApiModel, RecordCreate, RecordUpdate
 
 
@@ -15,6 +15,7 @@ class ReportText(ApiModel):
 
 class VisitReportCreate(ReportText, RecordCreate):
     animal_id: UUID
+    client_id: EventClientId = None
     appointment_id: UUID | None = None
     follow_up_of_id: UUID | None = None
 

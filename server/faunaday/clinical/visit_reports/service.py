@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
+from faunaday.clinical.visit_reports.details import fetch_report_details
 from faunaday.clinical.visit_reports.schemas import (
     ReportText,
     VisitReportCreate,
@@ -13,25 +14,27 @@ from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.media import Media
 from faunaday.models.visit_report import VisitReport
+from faunaday.records.animals.event_links import link_animal_and_client
 from faunaday.records.animals.link_checks import check_same_animal
 from faunaday.records.media.deletion import mark_media_deleted
 from faunaday.records.report_lock import check_unsigned
 from faunaday.resources.merge import create_text_conflict, merge_update
-from faunaday.resources.records import add_record, get_active_record, get_record, mark_deleted
+from faunaday.resources.records import add_record, get_record, mark_deleted
 
 TEXT_FIELDS = frozenset(ReportText.model_fields)
 
 
 def create_report(context: RequestContext, *, values: VisitReportCreate) -> VisitReport:
-    animal = get_active_record(context, Animal, values.animal_id)
+    report = VisitReport(**values.model_dump(), author_id=context.user_id)
+    link_animal_and_client(context, report)
     # Deleted links are accepted: a device may have written the report while offline.
     if values.appointment_id is not None:
         appointment = get_record(context, Appointment, values.appointment_id)
-        check_same_animal(appointment, animal_id=animal.id, field_name="appointmentId")
+        check_same_animal(appointment, animal_id=report.animal_id, field_name="appointmentId")
     if values.follow_up_of_id is not None:
         original_report = get_record(context, VisitReport, values.follow_up_of_id)
-        check_same_animal(original_report, animal_id=animal.id, field_name="followUpOfId")
-    return add_record(context, VisitReport(**values.model_dump(), author_id=context.user_id))
+        check_same_animal(original_report, animal_id=report.animal_id, field_name="followUpOfId")
+    return add_record(context, report)
 
 
 def update_report(
@@ -61,6 +64,7 @@ def sign_report(
         raise ConflictError("report_empty", f"VisitReport id={report.id} has no text to sign")
     report.signed_at = clamp_to_now(signature.occurred_at)
     report.signed_by_id = context.user_id
+    report.signed_details = fetch_report_details(context, report).model_dump(mode="json")
 
 
 def _apply_signed_text(

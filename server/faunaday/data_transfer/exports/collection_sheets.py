@@ -8,10 +8,11 @@ from itertools import islice
 from typing import Any
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from faunaday.core.schemas import ApiModel, RecordRead
 from faunaday.core.time import to_local_datetime
 from faunaday.data_transfer.exports.lookups import Lookups
 from faunaday.data_transfer.exports.source import ExportSource
+from faunaday.infrastructure.documents.formatting import format_date_time
 from faunaday.infrastructure.documents.sheet_rows import CellValue
 from faunaday.infrastructure.documents.spreadsheet import Sheet, SheetColumn
 from faunaday.models.media import Media
@@ -103,14 +104,23 @@ def _convert_value(value: Any, timezone: str, lookups: Lookups) -> CellValue:
     if value is None or isinstance(value, (int, float, date)):
         return value
     if isinstance(value, list):
-        return ", ".join(_format_list_item(item, lookups) for item in value)
-    return str(value)
+        return ", ".join(_format_item(item, timezone, lookups) for item in value)
+    return _format_item(value, timezone, lookups) if isinstance(value, ApiModel) else str(value)
 
 
-def _format_list_item(item: object, lookups: Lookups) -> str:
+def _format_item(item: object, timezone: str, lookups: Lookups) -> str:
+    """Describe a list item or a nested object as text."""
     if isinstance(item, AppointmentItemRead):
         name = lookups.names_by_id.get(item.treatment_type_id, item.treatment_type_id)
         return f"{name} ({item.minutes} min)"
     if isinstance(item, HoursRule):
         return f"{calendar.day_name[item.weekday]} {item.from_time}–{item.to_time} ({item.kind})"
-    return str(item)
+    if isinstance(item, ApiModel):
+        return "; ".join(
+            f"{_format_title(name.removesuffix('_id'))}: {_format_item(value, timezone, lookups)}"
+            for name, value in item
+            if value is not None
+        )
+    if isinstance(item, datetime):
+        return format_date_time(item, timezone)
+    return lookups.names_by_id.get(item, str(item)) if isinstance(item, UUID) else str(item)

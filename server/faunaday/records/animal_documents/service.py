@@ -60,7 +60,7 @@ def _add_details(document: PdfDocument, context: RequestContext, animal: Animal)
             ("Weight", _format_weight(animal.weight_kg) if animal.weight_kg else None),
             ("Microchip", animal.microchip),
             ("Registration number", animal.registration_number),
-            ("Owner", fetch_client_name(context, animal)),
+            ("Owner", fetch_client_name(context, animal.client_id)),
             ("Handed over", _format_optional_date(handed_over_on)),
         ],
         column_count=4,

@@ -1,7 +1,9 @@
 """How documents describe an animal. None means that there is nothing to print."""
 
+from uuid import UUID
+
 from faunaday.access.context import RequestContext
-from faunaday.models.animal import Animal, Sex, Species
+from faunaday.models.animal import Sex, Species
 from faunaday.models.client import Client
 from faunaday.resources.records import get_record
 
@@ -16,8 +18,5 @@ def get_species_label(species: Species) -> str | None:
     return None if species == Species.OTHER else species.capitalize()
 
 
-def fetch_client_name(context: RequestContext, animal: Animal) -> str | None:
-    if animal.client_id is None:
-        return None
-    client = get_record(context, Client, animal.client_id)
-    return f"{client.first_name} {client.last_name}".strip()
+def fetch_client_name(context: RequestContext, client_id: UUID | None) -> str | None:
+    return get_record(context, Client, client_id).full_name if client_id else None

@@ -8,11 +8,11 @@ from faunaday.core.access_rules import BREEDING_ACCESS
 from faunaday.models.animal import Animal
 from faunaday.read_schemas.animal import AnimalRead
 from faunaday.records.animals import service
-from faunaday.records.animals.schemas import AnimalCreate, AnimalUpdate
+from faunaday.records.animals.schemas import AnimalCreate
 from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
-from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.records import get_record, select_active_records
 from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/animals", tags=["animals"])
@@ -42,11 +42,4 @@ def get_animal(animal_id: UUID, context: CalendarReadContext) -> AnimalRead:
 @router.post("", status_code=201)
 def create_animal(body: AnimalCreate, context: CalendarWriteContext) -> AnimalRead:
     animal = service.create_animal(context, values=body)
-    return complete_write(context, animal, AnimalRead)
-
-
-@router.patch("/{animal_id}")
-def update_animal(animal_id: UUID, body: AnimalUpdate, context: CalendarWriteContext) -> AnimalRead:
-    animal = get_active_record(context, Animal, animal_id)
-    service.update_animal(context, animal=animal, update=body)
     return complete_write(context, animal, AnimalRead)

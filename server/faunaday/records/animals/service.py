@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from typing import Any
 
 from faunaday.access.authorisation import check_access
 from faunaday.access.context import RequestContext
@@ -31,11 +32,15 @@ def create_animal(context: RequestContext, *, values: AnimalCreate) -> Animal:
     return add_record(context, animal)
 
 
-def update_animal(context: RequestContext, *, animal: Animal, update: AnimalUpdate) -> None:
+def update_animal(
+    context: RequestContext, *, animal: Animal, update: AnimalUpdate
+) -> dict[str, Any]:
+    """Return the previous value of each field that changed."""
     # A field that is sent unchanged still gets a timestamp, and its answer would confirm a guess.
     _check_field_access(context, update.model_fields_set)
     previous_values = merge_update(context, animal, update)
     _check_values(context, animal, changed_fields=previous_values)
+    return previous_values
 
 
 def _check_values(

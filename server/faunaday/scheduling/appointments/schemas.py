@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from faunaday.core.fields import Instant, LongText, OptionalLineText
+from faunaday.core.fields import EventClientId, Instant, LongText, OptionalLineText
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdate
 from faunaday.models.appointment import AppointmentPlace, AppointmentStatus
 from faunaday.scheduling.treatment_types.schemas import TreatmentMinutes
@@ -18,6 +18,8 @@ AppointmentItems = Annotated[list[AppointmentItemInput], Field(min_length=1, max
 
 
 class OptionalAppointmentFields(ApiModel):
+    client_id: EventClientId = None
+    series_id: UUID | None = None
     place: AppointmentPlace = AppointmentPlace.ONSITE
     address: OptionalLineText = None
     status: AppointmentStatus = AppointmentStatus.BOOKED

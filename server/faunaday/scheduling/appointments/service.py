@@ -1,5 +1,6 @@
 from collections.abc import Collection
 from typing import Any
+from uuid import UUID
 
 from faunaday.access.context import RequestContext
 from faunaday.core.errors import InvalidFieldError
@@ -13,6 +14,7 @@ from faunaday.models.appointment import (
 )
 from faunaday.models.location import Location
 from faunaday.models.treatment_type import TreatmentType
+from faunaday.records.animals.event_links import link_animal_and_client
 from faunaday.resources.merge import merge_update, update_timestamp_if_newer
 from faunaday.resources.records import add_record, get_active_record, get_record
 from faunaday.scheduling.appointments.rules import calculate_end
@@ -44,6 +46,8 @@ def update_appointment(
     # A flush would write the edit, and allocate a sync version, before it has been validated.
     with context.db_session.no_autoflush:
         previous_values = _merge_appointment(context, appointment, update)
+        if "animal_id" in previous_values and "client_id" not in update.model_fields_set:
+            _reset_client(context, appointment, previous_animal_id=previous_values["animal_id"])
         _check_references(context, appointment, changed_fields=previous_values)
         if "status" in previous_values and appointment.status == AppointmentStatus.BOOKED:
             get_active_record(context, Animal, appointment.animal_id)
@@ -70,6 +74,15 @@ def _merge_appointment(
     return previous_values
 
 
+def _reset_client(
+    context: RequestContext, appointment: Appointment, *, previous_animal_id: UUID
+) -> None:
+    """A buyer's visit keeps its client when it changes between two of a breeder's own animals."""
+    animal_ids = (previous_animal_id, appointment.animal_id)
+    if any(get_record(context, Animal, animal_id).client_id for animal_id in animal_ids):
+        appointment.client_id = None
+
+
 def _build_items(
     context: RequestContext, items: list[AppointmentItemInput]
 ) -> list[AppointmentItem]:
@@ -91,7 +104,7 @@ def _check_references(
 ) -> None:
     if "location_id" in changed_fields:
         get_active_record(context, Location, appointment.location_id)
-    if "animal_id" in changed_fields:
-        get_active_record(context, Animal, appointment.animal_id)
+    if "animal_id" in changed_fields or "client_id" in changed_fields:
+        link_animal_and_client(context, appointment)
     if "staff_user_id" in changed_fields:
         get_active_membership(context, user_id=appointment.staff_user_id)

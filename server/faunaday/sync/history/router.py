@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from faunaday.core.fields import Instant
 from faunaday.core.intervals import TimeInterval
 from faunaday.models.animal import Animal
+from faunaday.models.client import Client
 from faunaday.resources.contexts import CalendarReadContext
 from faunaday.resources.pagination import PageQuery
 from faunaday.resources.records import get_record
@@ -21,6 +22,14 @@ def get_animal_history(
 ) -> HistoryPage:
     animal = get_record(context, Animal, animal_id)
     return service.fetch_animal_history(context, animal_id=animal.id, page=page)
+
+
+@router.get("/clients/{client_id}/history")
+def get_client_history(
+    client_id: UUID, context: CalendarReadContext, page: PageQuery
+) -> HistoryPage:
+    client = get_record(context, Client, client_id)
+    return service.fetch_client_history(context, client_id=client.id, page=page)
 
 
 @router.get("/history")

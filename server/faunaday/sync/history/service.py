@@ -45,6 +45,13 @@ def fetch_animal_history(
     return _fetch_history_page(context, statements, {"animal_id": animal_id}, page)
 
 
+def fetch_client_history(
+    context: RequestContext, *, client_id: UUID, page: PageRequest
+) -> HistoryPage:
+    statements = _build_client_statements(context.permissions)
+    return _fetch_history_page(context, statements, {"client_id": client_id}, page)
+
+
 def fetch_interval_history(
     context: RequestContext, *, interval: TimeInterval, page: PageRequest
 ) -> HistoryPage:
@@ -71,6 +78,16 @@ def _build_animal_statements(permissions: frozenset[Permission]) -> PageStatemen
         (VisitReport, VisitReport.animal_id == animal_id),
         (TreatmentPlan, TreatmentPlan.animal_id == animal_id),
         (PlanSession, PlanSession.plan_id.in_(plan_ids)),
+    ]
+    return _build_statements(conditions, permissions)
+
+
+@cache
+def _build_client_statements(permissions: frozenset[Permission]) -> PageStatements:
+    client_id = bindparam("client_id", type_=Uuid)
+    conditions: ModelConditions = [
+        (Appointment, Appointment.client_id == client_id),
+        (Stay, Stay.client_id == client_id),
     ]
     return _build_statements(conditions, permissions)
 

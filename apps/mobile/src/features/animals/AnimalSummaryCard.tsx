@@ -17,6 +17,8 @@ import { formatBreed } from "./animalOptions";
 
 interface AnimalSummaryCardProps extends PropsWithChildren {
   animalId: string;
+  /** The client of the appointment or stay that is shown. Defaults to the animal's. */
+  clientId?: string | null;
   /** Follows the client's name. Defaults to the breed. */
   detail?: string;
   badges?: ReactNode;
@@ -25,12 +27,13 @@ interface AnimalSummaryCardProps extends PropsWithChildren {
 /** Heads a detail screen: who the animal is, how to reach the client, and any alert. */
 export function AnimalSummaryCard({
   animalId,
+  clientId,
   detail,
   badges,
   children,
 }: AnimalSummaryCardProps): ReactNode {
   const animal = useRecord("animals", animalId);
-  const client = useRecord("clients", animal?.clientId);
+  const client = useRecord("clients", clientId === undefined ? animal?.clientId : clientId);
   if (!animal) return null;
 
   return (

@@ -1,6 +1,6 @@
+import { buildAnimalMove } from "@faunaday/shared/domains/workflows/actions/animalMove";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -24,7 +24,7 @@ function MoveAnimal({ animal }: { animal: AnimalRead }): ReactNode {
     });
     if (!isConfirmed) return;
     const isMoved = await reportOutcome(
-      workspace.saveMutations(buildUpdateMutation("animals", animal, { clientId: client.id })),
+      workspace.saveMutations(buildAnimalMove(workspace.cache, animal, { clientId: client.id })),
       t("animals.move.done", names),
     );
     if (isMoved) goBack();

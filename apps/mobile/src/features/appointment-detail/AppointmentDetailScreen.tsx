@@ -96,6 +96,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
     <>
       <AnimalSummaryCard
         animalId={appointment.animalId}
+        clientId={appointment.clientId}
         badges={
           <>
             <AppointmentStatusBadge status={status} />

@@ -75,10 +75,8 @@ export function AppointmentCard({
       <ListItem
         title={animal?.name ?? ""}
         subtitle={joinDetails(
-          // The visitor of an animal without a client is named in the first line of the notes.
-          animal?.clientId === null
-            ? appointment.notes.split("\n", 1)[0]
-            : formatClientName(client),
+          // Without a client, the first line of the notes may name a visitor.
+          client ? formatClientName(client) : appointment.notes.split("\n", 1)[0],
           staffName && t("appointments.withStaff", { staffName }),
         )}
         leading={

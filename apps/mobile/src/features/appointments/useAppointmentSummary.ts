@@ -47,7 +47,7 @@ function summariseAppointment(
   const animal = cache.getRecord("animals", appointment.animalId);
   return {
     animal,
-    client: cache.getRecord("clients", animal?.clientId),
+    client: cache.getRecord("clients", appointment.clientId),
     staffName:
       cache.listRecords("memberships").length > 1
         ? getStaffShortName(cache, appointment.staffUserId)

@@ -61,7 +61,8 @@ export const animals = {
     action: "Move to another client",
     title: "Move {{name}} to…",
     confirmTitle: "Move {{name}} to {{clientName}}?",
-    confirmMessage: "Their history and future bookings will move too.",
+    confirmMessage:
+      "Their record and future bookings move too. Past visits, stays and signed reports keep naming the client they were for.",
     confirm: "Move",
     done: "{{name}} moved to {{clientName}}",
   },
@@ -92,7 +93,8 @@ export const animals = {
     notice: "Deleted on {{date}}",
     readOnly: "This record is kept for its history and can’t be changed.",
     askManager: "This record is kept for its history. A manager can restore it.",
-    explanation: "Restoring brings a record back, but not the bookings that were removed with it.",
+    explanation:
+      "Restoring also brings back upcoming bookings, if their time or box is still free.",
     restore: "Restore",
     restoreName: "Restore {{name}}",
     restored: "{{name}} restored",

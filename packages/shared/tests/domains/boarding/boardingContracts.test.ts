@@ -12,9 +12,11 @@ const getOptions = ({ now, allowSameDayChangeover = false }) => ({
   nowMs: Date.parse(now),
 });
 
+const parseStay = (fields) => ({ boxMoves: [], ...fields });
+
 const getChange = (vector) => ({
-  savedStay: vector.saved && { ...vector.stay, ...vector.saved },
-  otherStays: vector.others,
+  savedStay: vector.saved && parseStay({ ...vector.stay, ...vector.saved }),
+  otherStays: vector.others.map(parseStay),
   capacity: vector.capacity,
   options: getOptions(vector),
 });
@@ -28,15 +30,17 @@ test.each(loadVectors("stay-transitions.json"))("transitions: $name", ({ status,
 });
 
 test.each(loadVectors("box-capacity.json"))("capacity: $name", (vector) => {
-  expect(listFullDates(vector.stay, getChange(vector))).toEqual(vector.expected);
+  expect(listFullDates(parseStay(vector.stay), getChange(vector))).toEqual(vector.expected);
 });
 
 test.each(loadVectors("stay-overlap.json"))("overlap: $name", (vector) => {
-  expect(findOverlappingStays(vector.stay, getChange(vector)).map(({ id }) => id)).toEqual(
-    vector.expected,
-  );
+  expect(
+    findOverlappingStays(parseStay(vector.stay), getChange(vector)).map(({ id }) => id),
+  ).toEqual(vector.expected);
 });
 
 test.each(loadVectors("box-required-capacity.json"))("required capacity: $name", (vector) => {
-  expect(calculateRequiredCapacity(vector.stays, getOptions(vector))).toBe(vector.expected);
+  expect(calculateRequiredCapacity(vector.stays.map(parseStay), getOptions(vector))).toBe(
+    vector.expected,
+  );
 });

@@ -17,7 +17,6 @@ import type {
 } from "@faunaday/shared/domains/scheduling/schemas/appointment";
 import { listAnimalAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { findNextFreeStarts } from "@faunaday/shared/domains/scheduling/selectors/schedule";
-import { formatClientName } from "@faunaday/shared/formatters/names";
 import { clockTimeField, dateField } from "@faunaday/shared/forms/fields";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
@@ -34,7 +33,6 @@ import type {
   AppointmentRead,
   LocationRead,
 } from "@faunaday/shared/types/api";
-import { compact } from "es-toolkit";
 
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import type { RecordEditor } from "@/stores/useRecordEditor";
@@ -130,8 +128,6 @@ export function buildInitialInput(
     userId;
   const date = dateField.safeParse(prefill.date).data;
   const start = source?.start ?? suggestStartMs(cache, location, staffUserId, date);
-  // A buyer does not own the animal that they visit, so only the notes can name them.
-  const visitor = cache.getRecord("clients", prefill.visitorId);
 
   return {
     animalId,
@@ -142,7 +138,7 @@ export function buildInitialInput(
     staffUserId,
     place: source?.place ?? getDefaultPlace(organisation),
     address: source?.address ?? suggestAddress(cache, animalId),
-    notes: record?.notes ?? compact([formatClientName(visitor), visitor?.phone]).join("\n"),
+    notes: record?.notes ?? "",
     isRepeating: false,
     repeatIntervalWeeks: 4,
     repeatCount: 3,
@@ -153,7 +149,7 @@ export function buildInitialInput(
 export function buildAppointments(
   values: AppointmentFormValues,
   { recordId, initialRecord }: RecordEditor<"appointments">,
-  location: LocationRead,
+  { location, clientId }: { location: LocationRead; clientId: string | null },
 ): AppointmentFields[] {
   const { date, clockTime } = values;
   const { timezone } = location;
@@ -165,6 +161,8 @@ export function buildAppointments(
   const first = buildAppointmentFields({
     ...values,
     id: recordId,
+    clientId,
+    seriesId: initialRecord?.seriesId ?? null,
     locationId: location.id,
     start: isStartUnchanged
       ? initialRecord.start

@@ -1,6 +1,8 @@
+import { getAnimalClientId } from "@faunaday/shared/domains/records/selectors/animals";
 import {
   buildAppointmentCreation,
   buildAppointmentUpdate,
+  getAppointmentClientId,
   needsScheduleCheck,
   type AppointmentFields,
 } from "@faunaday/shared/domains/scheduling/actions/appointments";
@@ -15,7 +17,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
-import { useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord } from "@/stores/records";
 import type { RecordEditor } from "@/stores/useRecordEditor";
 import { useActiveOrganisation } from "@/stores/workspace";
 
@@ -65,7 +67,16 @@ export function useAppointmentForm(
   );
   const values = { ...input, ...remoteInput };
 
-  const appointments = buildAppointments(values, editor, location);
+  const ownerId = useCacheSelector((cache) => getAnimalClientId(cache, values.animalId));
+  const sourceClientId = useCacheSelector((cache) =>
+    getAppointmentClientId(cache, values.animalId, sourceRecord),
+  );
+  // Only a breeder's own animal, which has no owner, is newly booked for a visitor.
+  const clientId = editor.initialRecord
+    ? sourceClientId
+    : (ownerId ?? prefill.visitorId ?? sourceClientId);
+
+  const appointments = buildAppointments(values, editor, { location, clientId });
   const firstAppointment = values.items.length > 0 ? appointments[0] : undefined;
   const schedule = useScheduleChecks(
     firstAppointment && needsScheduleCheck(baseRecord, firstAppointment) ? appointments : [],
@@ -81,14 +92,18 @@ export function useAppointmentForm(
   }
 
   function buildMutations(submittedValues: AppointmentFormValues): (Mutation | undefined)[] {
-    return buildAppointments({ ...submittedValues, ...remoteInput }, editor, location).map(
-      (fields) => {
-        const options = { allowOverlap: schedule.allowsOverlap(fields.start) };
-        return baseRecord
-          ? buildAppointmentUpdate(baseRecord, fields, options)
-          : buildAppointmentCreation(fields, options);
-      },
-    );
+    return buildAppointments({ ...submittedValues, ...remoteInput }, editor, {
+      location,
+      clientId,
+    }).map((fields) => {
+      const options = {
+        allowOverlap: schedule.allowsOverlap(fields.start),
+        sendsClient: clientId !== ownerId,
+      };
+      return baseRecord
+        ? buildAppointmentUpdate(baseRecord, fields, options)
+        : buildAppointmentCreation(fields, options);
+    });
   }
 
   return { form, location, values, firstAppointment, schedule, changeValues, buildMutations };

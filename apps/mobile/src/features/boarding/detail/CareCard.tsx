@@ -62,7 +62,7 @@ function ContactRow({
 
 export function CareCard({ stay }: { stay: StayRead }): ReactNode {
   const animal = useRecord("animals", stay.animalId);
-  const client = useRecord("clients", animal?.clientId);
+  const client = useRecord("clients", stay.clientId);
   const hasContacts = animal !== undefined && isOpenStay(stay);
   const hasConflict = useCacheSelector(
     (cache) => cache.listByField("textConflicts", "recordId", stay.id).length > 0,

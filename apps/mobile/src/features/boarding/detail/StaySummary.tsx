@@ -30,7 +30,12 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
   return (
     <>
       {canSeeAnimals ? (
-        <AnimalSummaryCard animalId={stay.animalId} detail={box?.name} badges={badges}>
+        <AnimalSummaryCard
+          animalId={stay.animalId}
+          clientId={stay.clientId}
+          detail={box?.name}
+          badges={badges}
+        >
           <Divider />
           <StayTimes stay={stay} timezone={timezone} />
         </AnimalSummaryCard>

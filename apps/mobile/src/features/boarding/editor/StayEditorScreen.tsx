@@ -12,6 +12,7 @@ import {
   planGuestStays,
   type GuestPlan,
 } from "@faunaday/shared/domains/boarding/selectors/stayPlan";
+import { assignSeriesId } from "@faunaday/shared/domains/scheduling/actions/series";
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
 import { compact } from "es-toolkit";
@@ -105,7 +106,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
   async function saveStays({ careNotes }: StayFormValues): Promise<void> {
     setSubmittedPlans(currentPlans);
     const mutations = currentPlans
-      .flatMap((plan) => plan.stays)
+      .flatMap((plan) => assignSeriesId(plan.stays))
       .map((stay) => ({ ...stay, careNotes: careNotes[stay.animalId] ?? "" }))
       .map((stay, index) =>
         savedStay

@@ -1,10 +1,10 @@
-import { buildHandOver } from "@faunaday/shared/domains/breeding/actions/handOver";
 import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
 import {
   createHandOverSchema,
   getHandOverInput,
   type HandOverValues,
 } from "@faunaday/shared/domains/breeding/schemas/handOver";
+import { buildHandOver } from "@faunaday/shared/domains/workflows/actions/handOver";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -41,7 +41,7 @@ function HandOverForm({
 
   async function saveHandOver(values: HandOverValues): Promise<void> {
     // Nothing takes a rejected hand-over's queue position, because a new buyer must be sent first.
-    await editor.saveMutation(undefined, ...buildHandOver(animal, values));
+    await editor.saveMutation(undefined, ...buildHandOver(cache, animal, values));
     router.replace(`/animals/${animal.id}/buyer`);
   }
 

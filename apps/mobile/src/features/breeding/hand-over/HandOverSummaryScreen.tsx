@@ -1,4 +1,4 @@
-import { buildHandOverReversal } from "@faunaday/shared/domains/breeding/actions/handOver";
+import { buildHandOverReversal } from "@faunaday/shared/domains/workflows/actions/handOver";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -54,7 +54,7 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
     if (!isConfirmed) return;
     goBack();
     await reportOutcome(
-      workspace.saveMutations(buildHandOverReversal(animal)),
+      workspace.saveMutations(buildHandOverReversal(workspace.cache, animal)),
       t("breeding.handOver.reversed", names),
     );
   }

@@ -56,7 +56,7 @@ function SessionScheduler({
   const staff = useController({ control, name: "staffUserId" });
   const place = useController({ control, name: "place" });
   const schedule = useScheduleChecks(
-    values.items.length > 0 ? buildSeriesAppointments(values, animal.id, location) : [],
+    values.items.length > 0 ? buildSeriesAppointments(values, animal, location) : [],
   );
   const hasColleagues = useCacheSelector((cache) => listActiveStaff(cache).length > 1);
   const hasWarning = schedule.checks.some(hasScheduleWarning);
@@ -69,7 +69,7 @@ function SessionScheduler({
   }
 
   async function bookSessions(submittedValues: SessionSeriesValues): Promise<void> {
-    const appointments = buildSeriesAppointments(submittedValues, animal.id, location);
+    const appointments = buildSeriesAppointments(submittedValues, animal, location);
     await workspace.saveMutations(
       ...appointments.flatMap((appointment) =>
         buildSessionBooking(workspace.cache, appointment, {

@@ -8,6 +8,7 @@ import {
   buildAppointmentFields,
   type AppointmentFields,
 } from "@faunaday/shared/domains/scheduling/actions/appointments";
+import { assignSeriesId } from "@faunaday/shared/domains/scheduling/actions/series";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
 import {
   addDays,
@@ -16,7 +17,7 @@ import {
   getWeekday,
   toInstantMs,
 } from "@faunaday/shared/time/time";
-import type { LocationRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
+import type { AnimalRead, LocationRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
 
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { buildInitialInput } from "@/features/appointments/editor/editorValues";
@@ -64,14 +65,16 @@ function getNextWeeklyDate(date: string, today: string): string {
 
 export function buildSeriesAppointments(
   values: SessionSeriesValues,
-  animalId: string,
+  animal: AnimalRead,
   location: LocationRead,
 ): AppointmentFields[] {
-  return listSessionDates(values).map((date) =>
+  const appointments = listSessionDates(values).map((date) =>
     buildAppointmentFields({
       ...values,
+      animalId: animal.id,
+      clientId: animal.clientId,
       id: generateId(),
-      animalId,
+      seriesId: null,
       locationId: location.id,
       start: formatInstant(toInstantMs(date, values.clockTime, location.timezone)),
       address: values.place === "home" ? values.address : null,
@@ -79,4 +82,5 @@ export function buildSeriesAppointments(
       notes: "",
     }),
   );
+  return assignSeriesId(appointments);
 }

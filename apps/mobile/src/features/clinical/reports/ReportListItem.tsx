@@ -33,8 +33,9 @@ export function ReportListItem({ report }: { report: VisitReportRead }): ReactNo
   const timezone = useVisitTimezone(report);
   const today = useToday();
   const visitDate = useCacheSelector((cache) => toLocalDate(getVisitTime(cache, report), timezone));
-  const name = useCacheSelector((cache) =>
-    getStaffName(cache, report.signedById ?? report.authorId),
+  const name = useCacheSelector(
+    (cache) =>
+      report.signedDetails?.signerName ?? getStaffName(cache, report.signedById ?? report.authorId),
   );
 
   return (

@@ -61,7 +61,9 @@ function ReportTextCard({ report }: { report: VisitReportRead }): ReactNode {
 export function SignedReport({ report }: { report: VisitReportRead }): ReactNode {
   const animal = useRecord("animals", report.animalId);
   const timezone = useVisitTimezone(report);
-  const signerName = useCacheSelector((cache) => getStaffName(cache, report.signedById));
+  const signerName = useCacheSelector(
+    (cache) => report.signedDetails?.signerName ?? getStaffName(cache, report.signedById),
+  );
   const attachments = useCacheSelector((cache) =>
     cache.listByField("media", "visitReportId", report.id),
   );

@@ -28,27 +28,29 @@ interface ReportSubjectCardProps extends PropsWithChildren {
 /** The animal that a report is about, and the visit that it describes. */
 export function ReportSubjectCard({ links, report, children }: ReportSubjectCardProps): ReactNode {
   const animal = useRecord("animals", links.animalId);
-  const client = useRecord("clients", animal?.clientId);
+  const client = useRecord("clients", (report ?? animal)?.clientId);
   const appointment = useRecord("appointments", links.appointmentId);
   const nowMs = useNowMs();
   const visitTime = useCacheSelector((cache) =>
     report ? getVisitTime(cache, report) : appointment?.start,
   );
-  const timezone = useVisitTimezone(links);
+  const timezone = useVisitTimezone(report ?? links);
   const today = useToday();
   if (!animal) return null;
 
+  const { animalName, clientName, isHomeVisit } = report?.signedDetails ?? {
+    animalName: animal.name,
+    clientName: formatClientName(client),
+    isHomeVisit: appointment?.place === "home",
+  };
   const date = formatNearbyDate(toLocalDate(visitTime ?? nowMs, timezone), today, "dayMonth");
-  const visit = compact([
-    appointment?.place === "home" && t("appointments.places.home"),
-    date,
-  ]).join(", ");
+  const visit = compact([isHomeVisit && t("appointments.places.home"), date]).join(", ");
   return (
     <ListCard>
       <ListItem
-        title={animal.name}
+        title={animalName}
         leading={<AnimalAvatar animal={animal} size={52} />}
-        subtitle={joinDetails(formatClientName(client), visit)}
+        subtitle={joinDetails(clientName, visit)}
         onPress={() => router.push(`/animals/${animal.id}`)}
       >
         {children}

@@ -1,11 +1,16 @@
 import type { ReportLinks } from "@faunaday/shared/domains/clinical/selectors/visitReports";
+import type { VisitReportRead } from "@faunaday/shared/types/api";
 
 import { useRecord } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
-/** The time zone of the appointment's location or, without an appointment, of the active one. */
-export function useVisitTimezone({ appointmentId }: ReportLinks): string {
+/** The time zone stored at signing, else that of the appointment's location or the active one. */
+export function useVisitTimezone({
+  appointmentId,
+  signedDetails,
+}: ReportLinks & Partial<Pick<VisitReportRead, "signedDetails">>): string {
   const activeLocation = useActiveLocation();
   const appointment = useRecord("appointments", appointmentId);
-  return (useRecord("locations", appointment?.locationId) ?? activeLocation).timezone;
+  const location = useRecord("locations", appointment?.locationId);
+  return (signedDetails ?? location ?? activeLocation).timezone;
 }

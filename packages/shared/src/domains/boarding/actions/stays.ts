@@ -12,15 +12,23 @@ import type { StayFields } from "../rules/stays";
 export type StayCommandStatus = Exclude<StayStatus, "reserved">;
 
 export function buildStayCreation(stay: StayFields): Mutation {
-  const { checkedInAt, checkedOutAt, ...body } = stay;
-  return buildCreateMutation("stays", body, { checkedInAt, checkedOutAt });
+  const { id, animalId, seriesId, boxId, kind, plannedIn, plannedOut, careNotes } = stay;
+  const body = { id, animalId, seriesId, boxId, kind, plannedIn, plannedOut, careNotes };
+  return buildCreateMutation("stays", body, stay);
 }
 
 export function buildStayUpdate(
   savedStay: StayRead,
   { boxId, kind, plannedIn, plannedOut, careNotes }: StayFields,
 ): Mutation | undefined {
-  return buildUpdateMutation("stays", savedStay, { boxId, kind, plannedIn, plannedOut, careNotes });
+  const isMove = savedStay.status === "in" && boxId !== savedStay.boxId;
+  const move = { fromBoxId: savedStay.boxId, movedAt: getCurrentInstant() };
+  return buildUpdateMutation(
+    "stays",
+    savedStay,
+    { boxId, kind, plannedIn, plannedOut, careNotes },
+    { derivedFields: isMove ? { boxMoves: [...savedStay.boxMoves, move] } : {} },
+  );
 }
 
 /** Sends occurredAt, so that the register's time is independent of the sync time. */

@@ -51,8 +51,8 @@ export function listDatesThrough(firstDate: string, lastDate: string): string[] 
   return Array.from({ length }, (_, index) => addDays(firstDate, index));
 }
 
-/** The interval in which an open stay occupies its box. An overdue stay's ends with today. */
-export function getOccupiedInterval(stay: StayFields, options: OccupancyOptions): TimeInterval {
+/** The interval in which an open stay occupies any box. An overdue stay's ends with today. */
+function getStayInterval(stay: StayFields, options: OccupancyOptions): TimeInterval {
   const { timezone, allowSameDayChangeover, nowMs } = options;
   const getDay = (instantMs: number): TimeInterval =>
     getDateInterval(toLocalDate(instantMs, timezone), timezone);
@@ -67,6 +67,21 @@ export function getOccupiedInterval(stay: StayFields, options: OccupancyOptions)
     endMs = getDay(endMs).endMs;
   }
   return { startMs, endMs: isStayOverdue(stay, nowMs) ? getDay(nowMs).endMs : endMs };
+}
+
+/** When an open stay holds its current box: for a moved guest, from the last move. */
+export function getOccupiedInterval(stay: StayFields, options: OccupancyOptions): TimeInterval {
+  const interval = getStayInterval(stay, options);
+  const lastMove = stay.boxMoves.at(-1);
+  return lastMove ? { ...interval, startMs: Date.parse(lastMove.movedAt) } : interval;
+}
+
+/** The stay with the box, and the moves, that it had just before instantMs. */
+export function getStayBefore<Stay extends StayFields>(stay: Stay, instantMs: number): Stay {
+  const moveIndex = stay.boxMoves.findIndex(({ movedAt }) => Date.parse(movedAt) >= instantMs);
+  const nextMove = stay.boxMoves[moveIndex];
+  if (!nextMove) return stay;
+  return { ...stay, boxId: nextMove.fromBoxId, boxMoves: stay.boxMoves.slice(0, moveIndex) };
 }
 
 /** The largest number of intervals that share one instant of period. */
@@ -94,15 +109,6 @@ function listOtherOpenStays(stay: StayFields, stays: readonly StayFields[]): Sta
   return stays.filter((other) => other.id !== stay.id && isOpenStay(other));
 }
 
-function listAddedIntervals(
-  stay: StayFields,
-  savedStay: StayFields | undefined,
-  options: OccupancyOptions,
-): TimeInterval[] {
-  const savedIntervals = savedStay ? [getOccupiedInterval(savedStay, options)] : [];
-  return subtractIntervals(getOccupiedInterval(stay, options), savedIntervals);
-}
-
 function splitByDate({ startMs, endMs }: TimeInterval, timezone: string): TimeInterval[] {
   return listDatesThrough(toLocalDate(startMs, timezone), toLocalDate(endMs - 1, timezone))
     .map((date) => getDateInterval(date, timezone))
@@ -118,7 +124,10 @@ export function listFullDates(
   if (otherOpenStays.length < capacity) return [];
 
   const otherIntervals = otherOpenStays.map((other) => getOccupiedInterval(other, options));
-  let addedIntervals = listAddedIntervals(stay, savedStay, options);
+  let addedIntervals = subtractIntervals(
+    getOccupiedInterval(stay, options),
+    savedStay ? [getOccupiedInterval(savedStay, options)] : [],
+  );
   if (savedStay && savedStay.boxId !== stay.boxId) {
     const { startMs, endMs } = getOccupiedInterval(stay, options);
     // A checked-in stay occupies the new box only from the current time.
@@ -138,11 +147,12 @@ export function findOverlappingStays(
   { savedStay, otherStays, options }: StayChange,
 ): StayFields[] {
   const exactOptions = { ...options, allowSameDayChangeover: true };
-  const addedIntervals = listAddedIntervals(stay, savedStay, exactOptions);
+  const addedIntervals = subtractIntervals(
+    getStayInterval(stay, exactOptions),
+    savedStay ? [getStayInterval(savedStay, exactOptions)] : [],
+  );
   return listOtherOpenStays(stay, otherStays).filter((other) =>
-    addedIntervals.some((interval) =>
-      hasOverlap(interval, getOccupiedInterval(other, exactOptions)),
-    ),
+    addedIntervals.some((interval) => hasOverlap(interval, getStayInterval(other, exactOptions))),
   );
 }
 

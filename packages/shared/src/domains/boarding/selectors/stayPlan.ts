@@ -1,6 +1,7 @@
 import { checkStayAvailability, type StayAvailability } from "./stayAvailability";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { LocationRead } from "../../../types/api";
+import { getAnimalClientId } from "../../records/selectors/animals";
 import type { StayFields } from "../rules/stays";
 import { listStayPeriods, type StaySchedule } from "../schemas/stay";
 
@@ -19,11 +20,15 @@ interface PlanContext {
 
 const RESERVATION_DEFAULTS = {
   status: "reserved",
+  seriesId: null,
   checkedInAt: null,
   checkedOutAt: null,
+  animalDeletedAt: null,
   boxId: "",
   careNotes: "",
-} as const;
+  boxMoves: [],
+  corrections: [],
+} satisfies Partial<StayFields>;
 
 /** Assigns boxes sequentially, so that each capacity check includes the earlier assignments. */
 export function planGuestStays(
@@ -38,6 +43,7 @@ export function planGuestStays(
       ...RESERVATION_DEFAULTS,
       id: `${animalId}:${index}`,
       animalId,
+      clientId: getAnimalClientId(cache, animalId),
       ...context.savedStay,
       ...period,
       kind: schedule.kind,

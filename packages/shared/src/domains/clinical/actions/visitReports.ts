@@ -12,16 +12,24 @@ import {
 } from "../../../offline/queue/mutationBuilders";
 import { getCurrentInstant } from "../../../time/time";
 import type { RecordPatch } from "../../../types/records";
+import { getAnimalClientId } from "../../records/selectors/animals";
 import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
+import { buildSignedDetails } from "../selectors/reportDetails";
 import type { ReportLinks } from "../selectors/visitReports";
 
 type ReportInput = ReportLinks & ReportText & { id: string };
 
-export function buildReportCreation(fields: ReportInput, authorId: string): Mutation {
+export function buildReportCreation(
+  cache: RecordCache,
+  fields: ReportInput,
+  authorId: string,
+): Mutation {
   return buildCreateMutation("visitReports", fields, {
     authorId,
     signedAt: null,
     signedById: null,
+    signedDetails: null,
+    clientId: getAnimalClientId(cache, fields.animalId),
   });
 }
 
@@ -42,11 +50,12 @@ export function buildReportSignature(
   signedById: string,
 ): Mutation {
   const signedAt = getCurrentInstant();
+  const signedDetails = buildSignedDetails(cache, report, { signedAt, signedById });
   return buildCommandMutation(
     "sign",
     { ...text, baseValues: pick(report, REPORT_TEXT_FIELDS), occurredAt: signedAt },
     [
-      buildPatch("visitReports", report.id, { ...text, signedAt, signedById }),
+      buildPatch("visitReports", report.id, { ...text, signedAt, signedById, signedDetails }),
       ...buildAppointmentDonePatches(cache, report),
     ],
   );

@@ -155,7 +155,11 @@ export class ReportDraft {
     const appointment = cache.getRecord("appointments", links.appointmentId);
     // appointment.animalId may have changed since the editor opened.
     const appointmentId = appointment?.animalId === links.animalId ? appointment.id : null;
-    return buildReportCreation({ id, ...links, appointmentId, ...text }, userId);
+    return buildReportCreation(
+      this.workspace.cache,
+      { id, ...links, appointmentId, ...text },
+      userId,
+    );
   }
 
   /** Queues text as one mutation, which replaces any rejected ones. */

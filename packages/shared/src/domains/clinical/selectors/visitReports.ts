@@ -22,8 +22,14 @@ export function isReportLocked(report: VisitReportRead | undefined): boolean {
 
 export function getVisitTime(
   cache: RecordCache,
-  { appointmentId, createdAt, signedAt }: VisitReportRead,
+  {
+    appointmentId,
+    createdAt,
+    signedAt,
+    signedDetails,
+  }: Pick<VisitReportRead, "appointmentId" | "createdAt" | "signedAt" | "signedDetails">,
 ): string {
+  if (signedDetails) return signedDetails.visitedAt;
   const appointment = cache.getRecord("appointments", appointmentId);
   if (appointment) return appointment.start;
   // createdAt is the time of the sync, so it is later than a signature made offline.

@@ -34,12 +34,14 @@ export interface AcceptanceChoices {
 
 export function buildRequestedAppointment(
   request: BookingRequestRead,
-  { appointmentId, animalId, staffUserId, start }: AcceptanceChoices,
+  { appointmentId, animalId, clientId, staffUserId, start }: AcceptanceChoices,
 ): AppointmentFields {
   return buildAppointmentFields({
     ...request,
     id: appointmentId,
     animalId,
+    clientId,
+    seriesId: null,
     staffUserId,
     start,
     place: request.address ? "home" : "onsite",

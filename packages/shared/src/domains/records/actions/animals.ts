@@ -24,6 +24,7 @@ export const ANIMAL_DEFAULTS: Omit<AnimalFields, RequiredField> = {
   sireId: null,
   profileMediaId: null,
   litterId: null,
+  mergedIntoId: null,
 };
 
 export function buildAnimalCreation(

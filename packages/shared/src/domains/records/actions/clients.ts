@@ -13,6 +13,8 @@ export const CLIENT_DEFAULTS: Omit<ClientFields, RequiredField> = {
   emergencyContact: null,
   notes: "",
   acceptsReminders: true,
+  mergedIntoId: null,
+  erasedAt: null,
 };
 
 export function buildClientCreation(

@@ -1,3 +1,7 @@
+import { pick } from "es-toolkit";
+
+import { assignSeriesId } from "./series";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import {
   buildCreateMutation,
@@ -13,6 +17,7 @@ import type {
   OrganisationRead,
 } from "../../../types/api";
 import type { RecordFields } from "../../../types/records";
+import { getAnimalClientId } from "../../records/selectors/animals";
 import { calculateEnd } from "../rules/appointments";
 
 export type AppointmentFields = RecordFields<"appointments">;
@@ -23,35 +28,54 @@ export interface AppointmentInput extends Omit<AppointmentFields, "end" | "items
 
 interface SaveOptions {
   allowOverlap: boolean;
+  /** Otherwise the server names the animal's client, even if a colleague has just changed it. */
+  sendsClient?: boolean;
 }
 
 const SCHEDULE_FIELDS = ["start", "items", "staffUserId", "animalId", "locationId"];
+const INPUT_FIELDS = [
+  "id",
+  "locationId",
+  "animalId",
+  "clientId",
+  "seriesId",
+  "staffUserId",
+  "start",
+  "place",
+  "address",
+  "status",
+  "notes",
+] as const;
 
 /** Adds what the server derives: the end, and the order of the items. */
 export function buildAppointmentFields(input: AppointmentInput): AppointmentFields {
-  const { id, locationId, animalId, staffUserId, start, place, address, status, notes } = input;
   const items = input.items.map(({ treatmentTypeId, minutes }, order) => ({
     treatmentTypeId,
     minutes,
     order,
   }));
   const end = calculateEnd(
-    start,
+    input.start,
     items.map((item) => item.minutes),
   );
-  return {
-    id,
-    locationId,
-    animalId,
-    staffUserId,
-    start,
-    end,
-    place,
-    address,
-    status,
-    notes,
-    items,
-  };
+  return { ...pick(input, INPUT_FIELDS), end, items };
+}
+
+/**
+ * The client of an appointment that is set to animalId, as the server derives it. A buyer's visit
+ * keeps its client when it changes between two of a breeder's own animals.
+ */
+export function getAppointmentClientId(
+  cache: RecordCache,
+  animalId: string,
+  previousLinks: Pick<AppointmentFields, "animalId" | "clientId"> | undefined,
+): string | null {
+  const ownerId = getAnimalClientId(cache, animalId);
+  if (!previousLinks) return ownerId;
+  const keepsClient =
+    previousLinks.animalId === animalId ||
+    (ownerId === null && getAnimalClientId(cache, previousLinks.animalId) === null);
+  return keepsClient ? previousLinks.clientId : ownerId;
 }
 
 /** A new booking like appointment, dayCount days later at the same wall-clock time. */
@@ -72,8 +96,10 @@ export function buildAppointmentSeries(
   { intervalWeeks, count }: { intervalWeeks: number; count: number },
   timezone: string,
 ): AppointmentFields[] {
-  return Array.from({ length: count }, (_, index) =>
-    index === 0 ? first : copyAppointment(first, index * intervalWeeks * 7, timezone),
+  return assignSeriesId(
+    Array.from({ length: count }, (_, index) =>
+      index === 0 ? first : copyAppointment(first, index * intervalWeeks * 7, timezone),
+    ),
   );
 }
 
@@ -89,20 +115,21 @@ export function needsScheduleCheck(
 }
 
 export function buildAppointmentCreation(
-  { end, ...fields }: AppointmentFields,
-  { allowOverlap }: SaveOptions,
+  { end, clientId, ...fields }: AppointmentFields,
+  { allowOverlap, sendsClient }: SaveOptions,
 ): Mutation {
-  const mutation = buildCreateMutation("appointments", fields, { end });
-  return { ...mutation, request: { ...mutation.request, body: { ...fields, allowOverlap } } };
+  const mutation = buildCreateMutation("appointments", fields, { end, clientId });
+  const body = { ...fields, clientId: sendsClient ? clientId : null, allowOverlap };
+  return { ...mutation, request: { ...mutation.request, body } };
 }
 
 export function buildAppointmentUpdate(
   appointment: AppointmentRead,
-  { end, ...fields }: AppointmentFields,
+  { end, clientId, ...fields }: AppointmentFields,
   { allowOverlap }: SaveOptions,
 ): Mutation | undefined {
   return buildUpdateMutation("appointments", appointment, fields, {
-    derivedFields: pickChangedFields(appointment, { end }),
+    derivedFields: pickChangedFields(appointment, { end, clientId }),
     requestOptions: { allowOverlap },
   });
 }
