@@ -35,6 +35,7 @@ from faunaday.workflows.account_deletion.router import router as account_deletio
 from faunaday.workflows.animals.router import router as animal_update_router
 from faunaday.workflows.appointments.router import router as appointment_update_router
 from faunaday.workflows.deletion.router import router as deletion_router
+from faunaday.workflows.merging.router import router as merging_router
 from faunaday.workflows.onboarding.router import router as onboarding_router
 from faunaday.workflows.report_signing.router import router as report_signing_router
 from faunaday.workflows.revocation.router import router as revocation_router
@@ -62,6 +63,7 @@ ROUTERS = (
     weight_entries_router,
     time_off_router,
     deletion_router,
+    merging_router,
     litters_router,
     text_conflicts_router,
     animal_documents_router,

@@ -12,6 +12,7 @@ from faunaday.core.schemas import RecordUpdate
 from faunaday.core.time import clamp_to_now
 from faunaday.models.text_conflict import TextConflict
 from faunaday.read_schemas.collections import COLLECTIONS_BY_MODEL
+from faunaday.resources.references import follow_merged_references
 
 
 def merge_update(
@@ -44,6 +45,7 @@ def merge_update(
             create_text_conflict(context, record, field_name=field_name, text=value)
         elif (update.base_values[api_name] or "") != (stored_value or ""):
             create_text_conflict(context, record, field_name=field_name, text=stored_value)
+    follow_merged_references(context.db_session, record, field_names=previous_values)
     return previous_values
 
 

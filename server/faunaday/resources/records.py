@@ -12,6 +12,17 @@ from faunaday.core.enums import Permission
 from faunaday.core.errors import ConflictError, NotFoundError
 from faunaday.core.models import SyncedRecord
 from faunaday.core.time import get_current_time
+from faunaday.models.animal import Animal
+from faunaday.models.client import Client
+from faunaday.models.diary_entry import DiaryEntry
+from faunaday.models.health_record import HealthRecord
+from faunaday.models.media import Media
+from faunaday.models.plan_session import PlanSession
+from faunaday.models.stay import Stay
+from faunaday.models.treatment_plan import TreatmentPlan
+from faunaday.models.visit_report import VisitReport
+from faunaday.models.weight_entry import WeightEntry
+from faunaday.resources.references import follow_merged_references
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
@@ -36,12 +47,41 @@ def get_record(context: RequestContext, model: type[RecordT], record_id: UUID) -
     return record
 
 
+def get_undeleted_record(context: RequestContext, model: type[RecordT], record_id: UUID) -> RecordT:
+    """Return the record or, if it was merged, the one that it was merged into."""
+    record = get_record(context, model, record_id)
+    if isinstance(record, Animal | Client) and record.merged_into_id is not None:
+        return get_undeleted_record(context, model, record.merged_into_id)
+    check_restorable(record)
+    _check_undeleted(record)
+    return record
+
+
 def get_active_record(context: RequestContext, model: type[RecordT], record_id: UUID) -> RecordT:
     """Return a record that is about to be edited or referred to."""
-    record = get_record(context, model, record_id)
-    if record.deleted_at is not None:
-        raise ConflictError("record_deleted", f"{model.__name__} id={record_id} is deleted")
+    record = get_undeleted_record(context, model, record_id)
+    check_animal_undeleted(context, record)
     return record
+
+
+def check_restorable(record: SyncedRecord) -> None:
+    """Reject a record that has been merged or erased."""
+    if isinstance(record, Client) and record.erased_at is not None:
+        raise ConflictError("record_erased", f"Client id={record.id} is erased")
+    if isinstance(record, Animal | Client) and record.merged_into_id is not None:
+        raise ConflictError(
+            "record_merged", f"id={record.id} has merged_into_id={record.merged_into_id}"
+        )
+
+
+def check_animal_undeleted(context: RequestContext, record: SyncedRecord) -> None:
+    """A deleted animal's records are read-only. Its appointments remain the calendar's."""
+    if isinstance(record, DiaryEntry):
+        record = context.db_session.get_one(Stay, record.stay_id)
+    elif isinstance(record, PlanSession):
+        record = context.db_session.get_one(TreatmentPlan, record.plan_id)
+    if isinstance(record, HealthRecord | Media | Stay | TreatmentPlan | VisitReport | WeightEntry):
+        _check_undeleted(context.db_session.get_one(Animal, record.animal_id))
 
 
 def add_record(context: RequestContext, record: RecordT) -> RecordT:
@@ -50,6 +90,7 @@ def add_record(context: RequestContext, record: RecordT) -> RecordT:
     if record.id and context.db_session.scalar(_select_id(model), {"id": record.id}):
         raise ConflictError("duplicate_id", f"{model.__name__} id={record.id} is already in use")
     record.org_id = context.org_id
+    follow_merged_references(context.db_session, record, field_names=model.__table__.columns.keys())
     context.db_session.add(record)
     return record
 
@@ -57,6 +98,11 @@ def add_record(context: RequestContext, record: RecordT) -> RecordT:
 def mark_deleted(record: SyncedRecord) -> None:
     if record.deleted_at is None:
         record.deleted_at = get_current_time()
+
+
+def _check_undeleted(record: SyncedRecord) -> None:
+    if record.deleted_at is not None:
+        raise ConflictError("record_deleted", f"{type(record).__name__} id={record.id} is deleted")
 
 
 @cache

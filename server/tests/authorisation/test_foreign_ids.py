@@ -17,7 +17,8 @@ NEW_RECORD_IDS = [api_input for api_input in ID_INPUTS if api_input.name == "id"
 BODY_REFERENCES = [
     api_input
     for api_input in ID_INPUTS
-    if api_input.key_path[0] in ("json", "form") and api_input.name not in ("id", "pairId", "seriesId")
+    if api_input.key_path[0] in ("json", "form")
+    and api_input.name not in ("id", "pairId", "seriesId")
 ]
 QUERY_REFERENCES = [api_input for api_input in ID_INPUTS if api_input.key_path[0] == "query"]
 # In the query of any other operation, an id filters a list.
@@ -38,6 +39,8 @@ SATISFIABLE_REFERENCES = [
 
 
 def get_record_id(team, reference):
+    if reference.name == "intoId":
+        return build_request(reference.operation, team.values)["json"]["intoId"]
     return team.values[to_snake(reference.name)]
 
 

@@ -108,3 +108,16 @@ def test_other_fields_need_no_breeding_permission(operator_client, create_own_an
     animal = create_own_animal(damId=create_own_animal()["id"])
 
     assert patch_animal(operator_client, animal, name="Fern").status_code == 200
+
+
+def test_dam_of_a_litter_cannot_be_made_male(owner_client, create_litter):
+    response = patch_animal(owner_client, {"id": create_litter()["damId"]}, sex="m")
+
+    assert get_error(response) == (409, "parent_sex_mismatch")
+
+
+def test_sire_in_a_pedigree_cannot_be_made_female(owner_client, create_own_animal):
+    sire = create_own_animal()
+    create_own_animal(sireId=sire["id"])
+
+    assert get_error(patch_animal(owner_client, sire, sex="f")) == (409, "parent_sex_mismatch")

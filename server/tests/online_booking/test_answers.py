@@ -4,7 +4,7 @@ import pytest
 
 from faunaday.online_booking.jobs import expire_booking_requests
 from tests.mail_content import get_link_path
-from tests.requests import get_error
+from tests.requests import get_error, post_record
 
 TEN_O_CLOCK = "2027-05-04T08:00:00Z"
 
@@ -162,3 +162,12 @@ def test_visitor_is_told_of_expiry_once(create_booking_request, run_expiry_job, 
 
     [message] = deliver_mail()
     assert message["Subject"] == "Your booking request to Suds & Snips has expired"
+
+
+def test_location_with_a_waiting_request_cannot_be_deleted(owner_client, create_booking_request):
+    create_booking_request()
+    post_record(owner_client, "/locations", name="Yard", timezone="Europe/Rome")
+
+    response = owner_client.delete(f"/locations/{owner_client.location_id}")
+
+    assert get_error(response) == (409, "location_in_use")

@@ -12,6 +12,7 @@ from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(prefix="/boxes", tags=["boxes"])
 
@@ -47,7 +48,9 @@ def update_box(box_id: UUID, body: BoxUpdate, context: BoardingManagerWriteConte
 
 
 @router.delete("/{box_id}")
-def delete_box(box_id: UUID, context: BoardingManagerWriteContext) -> BoxRead:
-    box = get_record(context, Box, box_id)
+def delete_box(
+    box_id: UUID, context: BoardingManagerWriteContext, seen_version: SeenVersion = None
+) -> BoxRead:
+    box = get_deletable_record(context, Box, box_id, seen_version)
     service.delete_box(context, box=box)
     return complete_write(context, box, BoxRead)

@@ -21,6 +21,7 @@ from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(tags=["diary"])
 
@@ -58,8 +59,10 @@ def update_diary_entry(
 
 
 @router.delete("/diary-entries/{entry_id}")
-def delete_diary_entry(entry_id: UUID, context: BoardingWriteContext) -> DiaryEntryRead:
-    entry = get_record(context, DiaryEntry, entry_id)
+def delete_diary_entry(
+    entry_id: UUID, context: BoardingWriteContext, seen_version: SeenVersion = None
+) -> DiaryEntryRead:
+    entry = get_deletable_record(context, DiaryEntry, entry_id, seen_version)
     service.delete_diary_entry(context, entry=entry)
     return complete_write(context, entry, DiaryEntryRead)
 

@@ -18,6 +18,7 @@ from faunaday.resources.records import (
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(prefix="/litters", tags=["litters"])
 
@@ -52,8 +53,10 @@ def update_litter(litter_id: UUID, body: LitterUpdate, context: BreedingWriteCon
 
 
 @router.delete("/{litter_id}")
-def delete_litter(litter_id: UUID, context: BreedingWriteContext) -> LitterRead:
+def delete_litter(
+    litter_id: UUID, context: BreedingWriteContext, seen_version: SeenVersion = None
+) -> LitterRead:
     """The young keep their records and their parents."""
-    litter = get_record(context, Litter, litter_id)
+    litter = get_deletable_record(context, Litter, litter_id, seen_version)
     mark_deleted(litter)
     return complete_write(context, litter, LitterRead)

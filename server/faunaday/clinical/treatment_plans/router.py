@@ -26,8 +26,14 @@ from faunaday.read_schemas.treatment_plan import TreatmentPlanRead
 from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
-from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.records import (
+    get_active_record,
+    get_record,
+    get_undeleted_record,
+    select_active_records,
+)
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(tags=["treatment plans"])
 
@@ -53,7 +59,7 @@ def get_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> Treatment
     responses=describe_download(FileFormat.PDF),
 )
 def download_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> Response:
-    plan = get_active_record(context, TreatmentPlan, plan_id)
+    plan = get_undeleted_record(context, TreatmentPlan, plan_id)
     animal = get_record(context, Animal, plan.animal_id)
     content = render_plan_pdf(context, plan=plan, animal=animal)
     return create_download_response(
@@ -79,8 +85,10 @@ def update_treatment_plan(
 
 
 @router.delete("/treatment-plans/{plan_id}")
-def delete_treatment_plan(plan_id: UUID, context: ClinicalWriteContext) -> TreatmentPlanRead:
-    plan = get_record(context, TreatmentPlan, plan_id)
+def delete_treatment_plan(
+    plan_id: UUID, context: ClinicalWriteContext, seen_version: SeenVersion = None
+) -> TreatmentPlanRead:
+    plan = get_deletable_record(context, TreatmentPlan, plan_id, seen_version)
     service.delete_plan(context, plan=plan)
     return complete_write(context, plan, TreatmentPlanRead)
 
@@ -122,7 +130,9 @@ def update_plan_session(
 
 
 @router.delete("/sessions/{session_id}")
-def delete_plan_session(session_id: UUID, context: ClinicalWriteContext) -> PlanSessionRead:
-    session = get_record(context, PlanSession, session_id)
+def delete_plan_session(
+    session_id: UUID, context: ClinicalWriteContext, seen_version: SeenVersion = None
+) -> PlanSessionRead:
+    session = get_deletable_record(context, PlanSession, session_id, seen_version)
     service.delete_session(context, session=session)
     return complete_write(context, session, PlanSessionRead)

@@ -21,7 +21,12 @@ from faunaday.read_schemas.visit_report import VisitReportRead
 from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
-from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.records import (
+    get_active_record,
+    get_record,
+    get_undeleted_record,
+    select_active_records,
+)
 from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/visit-reports", tags=["visit reports"])
@@ -48,7 +53,7 @@ def get_visit_report(report_id: UUID, context: ClinicalReadContext) -> VisitRepo
 def download_visit_report(
     report_id: UUID, context: ClinicalReadContext, settings: AppSettings
 ) -> Response:
-    report = get_active_record(context, VisitReport, report_id)
+    report = get_undeleted_record(context, VisitReport, report_id)
     details = fetch_report_details(context, report)
     content = render_report_pdf(context, settings, report=report, details=details)
     return create_download_response(

@@ -19,7 +19,7 @@ from faunaday.records.animals.link_checks import check_same_animal
 from faunaday.records.media.deletion import mark_media_deleted
 from faunaday.records.report_lock import check_unsigned
 from faunaday.resources.merge import create_text_conflict, merge_update
-from faunaday.resources.records import add_record, get_record, mark_deleted
+from faunaday.resources.records import add_record, check_animal_undeleted, get_record, mark_deleted
 
 TEXT_FIELDS = frozenset(ReportText.model_fields)
 
@@ -46,6 +46,7 @@ def update_report(
 
 def delete_report(context: RequestContext, *, report: VisitReport) -> None:
     check_unsigned(report)
+    check_animal_undeleted(context, report)
     attachments = select(Media).filter_by(
         org_id=context.org_id, animal_id=report.animal_id, visit_report_id=report.id
     )

@@ -22,6 +22,7 @@ from faunaday.resources.records import (
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(prefix="/locations", tags=["locations"])
 
@@ -52,8 +53,10 @@ def update_location(
 
 
 @router.delete("/{location_id}")
-def delete_location(location_id: UUID, context: ManagerWriteContext) -> LocationRead:
-    location = get_record(context, Location, location_id)
+def delete_location(
+    location_id: UUID, context: ManagerWriteContext, seen_version: SeenVersion = None
+) -> LocationRead:
+    location = get_deletable_record(context, Location, location_id, seen_version)
     service.delete_location(context, location=location)
     return complete_write(context, location, LocationRead)
 

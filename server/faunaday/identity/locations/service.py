@@ -6,7 +6,8 @@ from faunaday.access.context import RequestContext
 from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.core.time import get_current_time
 from faunaday.identity.locations.rules import find_hours_error
-from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.models.appointment import MAX_APPOINTMENT_DURATION, Appointment, AppointmentStatus
+from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.box import Box
 from faunaday.models.location import Location, StoredHoursRule
 from faunaday.models.stay import OPEN_STATUSES, Stay
@@ -33,17 +34,19 @@ def delete_location(context: RequestContext, *, location: Location) -> None:
         raise ConflictError("last_location", f"location_id={location.id} is the only location")
     if _has_open_bookings(context, location):
         raise ConflictError(
-            "location_in_use", f"location_id={location.id} has future appointments or open stays"
+            "location_in_use", f"location_id={location.id} has open bookings or requests"
         )
     mark_deleted(location)
 
 
 def _has_open_bookings(context: RequestContext, location: Location) -> bool:
     """Bookings that the caller has no permission to see count too."""
+    now = get_current_time()
     # With a condition on org_id, SQLite could scan the appointments of every location.
     appointments = select(Appointment.id).where(
         Appointment.location_id == location.id,
-        Appointment.start > get_current_time(),
+        Appointment.start > now - MAX_APPOINTMENT_DURATION,
+        Appointment.end > now,
         Appointment.status == AppointmentStatus.BOOKED,
         Appointment.deleted_at.is_(None),
     )
@@ -54,4 +57,8 @@ def _has_open_bookings(context: RequestContext, location: Location) -> bool:
         Stay.status.in_(OPEN_STATUSES),
         Stay.deleted_at.is_(None),
     )
-    return bool(context.db_session.scalar(select(appointments.exists() | stays.exists())))
+    requests = select(BookingRequest.id).filter_by(
+        location_id=location.id, status=BookingRequestStatus.PENDING
+    )
+    has_bookings = appointments.exists() | stays.exists() | requests.exists()
+    return bool(context.db_session.scalar(select(has_bookings)))

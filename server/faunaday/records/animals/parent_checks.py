@@ -4,7 +4,7 @@ from faunaday.access.context import RequestContext
 from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.models.animal import Animal
 from faunaday.models.litter import Litter
-from faunaday.records.animals.queries import fetch_ancestry
+from faunaday.records.animals.queries import fetch_ancestry, list_parent_roles
 from faunaday.records.animals.rules import ParentRole, is_own_ancestor, is_sex_eligible
 
 
@@ -13,6 +13,11 @@ def check_parent_sex(role: ParentRole, parent: Animal) -> None:
         raise ConflictError(
             "parent_sex_mismatch", f"animal_id={parent.id} with sex={parent.sex} cannot be a {role}"
         )
+
+
+def check_existing_roles(context: RequestContext, animal: Animal) -> None:
+    for role in list_parent_roles(context, animal):
+        check_parent_sex(role, animal)
 
 
 def check_distinct_parents(record: Animal | Litter) -> None:

@@ -5,6 +5,8 @@ from sqlalchemy import bindparam, select
 
 from faunaday.access.context import RequestContext
 from faunaday.models.animal import Animal
+from faunaday.models.litter import Litter
+from faunaday.records.animals.rules import ParentRole
 
 _SELECT_PARENT_IDS = select(Animal.id, Animal.dam_id, Animal.sire_id)
 _ancestry = _SELECT_PARENT_IDS.where(
@@ -25,3 +27,15 @@ def fetch_ancestry(context: RequestContext, animal_ids: Collection[UUID]) -> dic
         animal_id: [parent_id for parent_id in parent_ids if parent_id]
         for animal_id, *parent_ids in context.db_session.execute(_SELECT_ANCESTRY, parameters)
     }
+
+
+def list_parent_roles(context: RequestContext, animal: Animal) -> list[ParentRole]:
+    """List the roles in which a litter or another animal names animal, visible or not."""
+    roles = []
+    for role in ParentRole:
+        filters = {f"{role}_id": animal.id, "deleted_at": None}
+        has_young = select(Animal.id).filter_by(**filters).exists()
+        has_litter = select(Litter.id).filter_by(**filters).exists()
+        if context.db_session.scalar(select(has_young | has_litter)):
+            roles.append(role)
+    return roles

@@ -13,6 +13,7 @@ from faunaday.models.media import Media, MediaKind
 from faunaday.records.animals.parent_checks import (
     check_ancestry,
     check_distinct_parents,
+    check_existing_roles,
     check_parent_sex,
 )
 from faunaday.records.animals.rules import ParentRole
@@ -40,6 +41,8 @@ def update_animal(
     _check_field_access(context, update.model_fields_set)
     previous_values = merge_update(context, animal, update)
     _check_values(context, animal, changed_fields=previous_values)
+    if "sex" in previous_values:
+        check_existing_roles(context, animal)
     return previous_values
 
 

@@ -17,6 +17,7 @@ from faunaday.resources.records import (
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(prefix="/health-records", tags=["health records"])
 
@@ -56,7 +57,9 @@ def update_health_record(
 
 
 @router.delete("/{health_record_id}")
-def delete_health_record(health_record_id: UUID, context: CalendarWriteContext) -> HealthRecordRead:
-    health_record = get_record(context, HealthRecord, health_record_id)
+def delete_health_record(
+    health_record_id: UUID, context: CalendarWriteContext, seen_version: SeenVersion = None
+) -> HealthRecordRead:
+    health_record = get_deletable_record(context, HealthRecord, health_record_id, seen_version)
     mark_deleted(health_record)
     return complete_write(context, health_record, HealthRecordRead)

@@ -21,6 +21,7 @@ from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContex
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 logger = logging.getLogger(__name__)
 
@@ -92,8 +93,10 @@ def update_media(media_id: UUID, body: MediaUpdate, context: CalendarWriteContex
 
 
 @router.delete("/{media_id}")
-def delete_media(media_id: UUID, context: CalendarWriteContext) -> MediaRead:
-    media = get_record(context, Media, media_id)
+def delete_media(
+    media_id: UUID, context: CalendarWriteContext, seen_version: SeenVersion = None
+) -> MediaRead:
+    media = get_deletable_record(context, Media, media_id, seen_version)
     service.delete_media(context, media=media)
     return complete_write(context, media, MediaRead)
 

@@ -19,6 +19,7 @@ from faunaday.resources.records import (
     add_record,
     get_active_record,
     get_record,
+    get_undeleted_record,
     select_records,
 )
 
@@ -35,7 +36,7 @@ def create_pending_media(
         size_bytes=size_bytes,
         created_at=clamp_to_now(values.occurred_at),
     )
-    get_active_record(context, Animal, media.animal_id)
+    media.animal_id = get_active_record(context, Animal, media.animal_id).id
     _check_tag(media)
     _check_appointment(context, media)
     _check_stay(context, media)
@@ -101,8 +102,9 @@ def _get_or_create_media(
             mime_type=stored_file.file_type.mime_type,
             size_bytes=stored_file.size_bytes,
         )
-    media = get_active_record(context, Media, values.id)
-    if media.animal_id != values.animal_id:
+    media = get_undeleted_record(context, Media, values.id)
+    animal = get_record(context, Animal, values.animal_id)
+    if media.animal_id != (animal.merged_into_id or animal.id):
         raise InvalidFieldError(
             "animalId", f"media_id={media.id} belongs to animal_id={media.animal_id}"
         )

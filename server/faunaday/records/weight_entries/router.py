@@ -12,6 +12,7 @@ from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(prefix="/weight-entries", tags=["weight entries"])
 
@@ -49,7 +50,9 @@ def update_weight_entry(
 
 
 @router.delete("/{weight_entry_id}")
-def delete_weight_entry(weight_entry_id: UUID, context: CalendarWriteContext) -> WeightEntryRead:
-    entry = get_record(context, WeightEntry, weight_entry_id)
+def delete_weight_entry(
+    weight_entry_id: UUID, context: CalendarWriteContext, seen_version: SeenVersion = None
+) -> WeightEntryRead:
+    entry = get_deletable_record(context, WeightEntry, weight_entry_id, seen_version)
     service.delete_weight_entry(context, entry=entry)
     return complete_write(context, entry, WeightEntryRead)

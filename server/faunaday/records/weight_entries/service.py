@@ -21,7 +21,7 @@ from faunaday.resources.records import (
 def create_weight_entry(context: RequestContext, *, values: WeightEntryCreate) -> WeightEntry:
     animal = get_active_record(context, Animal, values.animal_id)
     entry = add_record(context, WeightEntry(**values.model_dump(exclude={"occurred_at"})))
-    if _find_newest_entry(context, animal) is entry:
+    if find_newest_entry(context, animal) is entry:
         _set_animal_weight(context, animal, entry.weight_kg, edited_at=values.occurred_at)
     return entry
 
@@ -30,9 +30,9 @@ def update_weight_entry(
     context: RequestContext, *, entry: WeightEntry, update: WeightEntryUpdate
 ) -> None:
     animal = get_active_record(context, Animal, entry.animal_id)
-    was_newest = _find_newest_entry(context, animal) is entry
+    was_newest = find_newest_entry(context, animal) is entry
     previous_values = merge_update(context, entry, update)
-    newest_entry = _find_newest_entry(context, animal)
+    newest_entry = find_newest_entry(context, animal)
     if previous_values and newest_entry is not None and (was_newest or newest_entry is entry):
         edited_at = max(update.field_timestamps.values(), default=None)
         _set_animal_weight(context, animal, newest_entry.weight_kg, edited_at=edited_at)
@@ -40,15 +40,15 @@ def update_weight_entry(
 
 def delete_weight_entry(context: RequestContext, *, entry: WeightEntry) -> None:
     animal = get_record(context, Animal, entry.animal_id)
-    was_newest = _find_newest_entry(context, animal) is entry
+    was_newest = find_newest_entry(context, animal) is entry
     mark_deleted(entry)
     # A different weight_kg was set on the animal after this entry, so it stays.
     if was_newest and animal.weight_kg == entry.weight_kg:
-        newest_entry = _find_newest_entry(context, animal)
+        newest_entry = find_newest_entry(context, animal)
         _set_animal_weight(context, animal, newest_entry.weight_kg if newest_entry else None)
 
 
-def _find_newest_entry(context: RequestContext, animal: Animal) -> WeightEntry | None:
+def find_newest_entry(context: RequestContext, animal: Animal) -> WeightEntry | None:
     context.db_session.flush()
     return context.db_session.scalar(
         select_active_records(context, WeightEntry)

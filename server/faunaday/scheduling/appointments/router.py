@@ -14,6 +14,7 @@ from faunaday.resources.records import (
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 from faunaday.scheduling.appointments import service
 from faunaday.scheduling.appointments.schemas import AppointmentCreate
 
@@ -55,7 +56,9 @@ def create_appointment(body: AppointmentCreate, context: CalendarWriteContext) -
 
 
 @router.delete("/{appointment_id}")
-def delete_appointment(appointment_id: UUID, context: CalendarWriteContext) -> AppointmentRead:
-    appointment = get_record(context, Appointment, appointment_id)
+def delete_appointment(
+    appointment_id: UUID, context: CalendarWriteContext, seen_version: SeenVersion = None
+) -> AppointmentRead:
+    appointment = get_deletable_record(context, Appointment, appointment_id, seen_version)
     mark_deleted(appointment)
     return complete_write(context, appointment, AppointmentRead)

@@ -34,9 +34,15 @@ def create_appointment(context: RequestContext, *, values: AppointmentCreate) ->
         items=_build_items(context, values.items),
     )
     _set_end(appointment)
-    _check_references(context, appointment, changed_fields=SCHEDULE_FIELDS)
-    check_schedule(context, appointment, allow_overlap=values.allow_overlap)
+    check_new_appointment(context, appointment, allow_overlap=values.allow_overlap)
     return add_record(context, appointment)
+
+
+def check_new_appointment(
+    context: RequestContext, appointment: Appointment, *, allow_overlap: bool
+) -> None:
+    _check_references(context, appointment, changed_fields=SCHEDULE_FIELDS)
+    check_schedule(context, appointment, allow_overlap=allow_overlap)
 
 
 def update_appointment(

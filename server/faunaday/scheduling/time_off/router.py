@@ -10,6 +10,7 @@ from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 from faunaday.scheduling.time_off import service
 from faunaday.scheduling.time_off.schemas import TimeOffCreate, TimeOffUpdate
 
@@ -52,7 +53,9 @@ def update_time_off(
 
 
 @router.delete("/{time_off_id}")
-def delete_time_off(time_off_id: UUID, context: CalendarWriteContext) -> TimeOffRead:
-    time_off = get_record(context, TimeOff, time_off_id)
+def delete_time_off(
+    time_off_id: UUID, context: CalendarWriteContext, seen_version: SeenVersion = None
+) -> TimeOffRead:
+    time_off = get_deletable_record(context, TimeOff, time_off_id, seen_version)
     service.delete_time_off(context, time_off=time_off)
     return complete_write(context, time_off, TimeOffRead)

@@ -15,6 +15,7 @@ from faunaday.resources.records import (
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 from faunaday.scheduling.treatment_types import service
 from faunaday.scheduling.treatment_types.schemas import TreatmentTypeCreate, TreatmentTypeUpdate
 
@@ -54,8 +55,8 @@ def update_treatment_type(
 
 @router.delete("/{treatment_type_id}")
 def delete_treatment_type(
-    treatment_type_id: UUID, context: ManagerWriteContext
+    treatment_type_id: UUID, context: ManagerWriteContext, seen_version: SeenVersion = None
 ) -> TreatmentTypeRead:
-    treatment_type = get_record(context, TreatmentType, treatment_type_id)
+    treatment_type = get_deletable_record(context, TreatmentType, treatment_type_id, seen_version)
     service.delete_treatment_type(context, treatment_type=treatment_type)
     return complete_write(context, treatment_type, TreatmentTypeRead)

@@ -1,3 +1,5 @@
+from datetime import UTC, datetime, timedelta
+
 import pytest
 
 from tests.requests import get_error, post_record
@@ -45,3 +47,14 @@ def test_location_with_a_future_appointment_cannot_be_deleted(owner_client, crea
         409,
         "location_in_use",
     )
+
+
+def test_location_with_an_appointment_in_progress_cannot_be_deleted(
+    owner_client, create_appointment
+):
+    post_record(owner_client, "/locations", name="Yard", timezone="Europe/Rome")
+    create_appointment(start=(datetime.now(UTC) - timedelta(minutes=10)).isoformat())
+
+    response = owner_client.delete(f"/locations/{owner_client.location_id}")
+
+    assert get_error(response) == (409, "location_in_use")

@@ -1,0 +1,1 @@
+"""Merges a duplicate client or animal into the one that is kept."""
