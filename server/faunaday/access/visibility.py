@@ -1,4 +1,3 @@
-from functools import cache
 
 from sqlalchemy import ColumnElement, and_, false, true
 
@@ -13,7 +12,6 @@ from faunaday.read_schemas.animal import AnimalRead
 from faunaday.read_schemas.collections import COLLECTIONS, COLLECTIONS_BY_MODEL
 
 
-@cache
 def build_visibility_condition(
     model: type[SyncedRecord], permissions: frozenset[Permission]
 ) -> ColumnElement[bool]:

@@ -5,8 +5,7 @@ from contextlib import contextmanager
 from sqlalchemy import URL, Connection, Engine, StaticPool, create_engine, event
 
 LOCK_TIMEOUT_SECONDS = 10
-# The most recently used connection has the highest page and statement cache hit rates.
-_POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12, "pool_use_lifo": True}
+_POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12}
 
 
 def is_in_memory(url: URL) -> bool:

@@ -1,20 +1,13 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Uuid, bindparam, column, event, select, table, update
+from sqlalchemy import BigInteger, Uuid, column, event, select, table, update
 from sqlalchemy.orm import Session
 
 from faunaday.core.models import SyncedRecord
 
 _organisations = table(
     "organisations", column("id", Uuid), column("latest_sync_version", BigInteger)
-)
-
-_ADVANCE_VERSION = (
-    update(_organisations)
-    .where(_organisations.c.id == bindparam("org_id"))
-    .values(latest_sync_version=_organisations.c.latest_sync_version + bindparam("row_count"))
-    .returning(_organisations.c.latest_sync_version)
 )
 
 
@@ -30,8 +23,12 @@ def lock_organisation(db_session: Session, org_id: UUID) -> None:
 
 def allocate_sync_versions(db_session: Session, *, org_id: UUID, row_count: int) -> range:
     """Reserve one version per row. Only bulk inserts, which skip the flush, call this directly."""
-    parameters = {"org_id": org_id, "row_count": row_count}
-    latest_version: int = db_session.connection().execute(_ADVANCE_VERSION, parameters).scalar_one()
+    latest_version: int = db_session.scalars(
+        update(_organisations)
+        .where(_organisations.c.id == org_id)
+        .values(latest_sync_version=_organisations.c.latest_sync_version + row_count)
+        .returning(_organisations.c.latest_sync_version)
+    ).one()
     db_session.info["allocated_sync_version"] = latest_version
     return range(latest_version - row_count + 1, latest_version + 1)
 

@@ -67,5 +67,5 @@ class Appointment(SyncedRecord):
     status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.BOOKED)
     notes: Mapped[str] = mapped_column(default="")
     items: Mapped[list[AppointmentItem]] = relationship(
-        order_by=AppointmentItem.order, cascade="all, delete-orphan"
+        order_by=AppointmentItem.order, cascade="all, delete-orphan", lazy="selectin"
     )

@@ -1,29 +1,16 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, union_all
+from sqlalchemy import select, union_all
 from sqlalchemy.orm import Session
 
 from faunaday.core.intervals import TimeInterval
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.location import Location
-from faunaday.scheduling.appointments.queries import (
-    IS_OVERLAPPING_APPOINTMENT,
-    build_interval_parameters,
-)
+from faunaday.scheduling.appointments.queries import build_overlap_condition
 from faunaday.scheduling.time_off.queries import list_overlapping_time_off
 from faunaday.scheduling.time_off.rules import is_time_off_applicable
-
-_SELECT_BOOKED_TIMES = union_all(
-    select(Appointment.staff_user_id, Appointment.start, Appointment.end)
-    .filter_by(org_id=bindparam("org_id"), deleted_at=None)
-    .where(Appointment.staff_user_id.in_(bindparam("staff_user_ids")))
-    .where(Appointment.status != AppointmentStatus.CANCELLED, IS_OVERLAPPING_APPOINTMENT),
-    select(BookingRequest.staff_user_id, BookingRequest.start, BookingRequest.end)
-    .filter_by(org_id=bindparam("org_id"), deleted_at=None, status=BookingRequestStatus.PENDING)
-    .where(BookingRequest.staff_user_id.in_(bindparam("staff_user_ids"))),
-)
 
 
 def load_busy_intervals(
@@ -37,12 +24,17 @@ def load_busy_intervals(
     intervals_by_user_id: dict[UUID, list[TimeInterval]] = {
         user_id: [] for user_id in staff_user_ids
     }
-    parameters = {
-        "org_id": location.org_id,
-        "staff_user_ids": staff_user_ids,
-        **build_interval_parameters(interval),
-    }
-    for user_id, start, end in db_session.execute(_SELECT_BOOKED_TIMES, parameters).all():
+    booked_times = union_all(
+        select(Appointment.staff_user_id, Appointment.start, Appointment.end)
+        .filter_by(org_id=location.org_id, deleted_at=None)
+        .where(Appointment.staff_user_id.in_(staff_user_ids))
+        .where(Appointment.status != AppointmentStatus.CANCELLED)
+        .where(build_overlap_condition(interval)),
+        select(BookingRequest.staff_user_id, BookingRequest.start, BookingRequest.end)
+        .filter_by(org_id=location.org_id, deleted_at=None, status=BookingRequestStatus.PENDING)
+        .where(BookingRequest.staff_user_id.in_(staff_user_ids)),
+    )
+    for user_id, start, end in db_session.execute(booked_times):
         intervals_by_user_id[user_id].append(TimeInterval(start, end))
 
     for time_off in list_overlapping_time_off(

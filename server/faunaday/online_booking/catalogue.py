@@ -6,7 +6,7 @@ from datetime import timedelta
 from urllib.parse import urlencode
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from faunaday.core.errors import InvalidFieldError, NotFoundError
@@ -16,23 +16,6 @@ from faunaday.models.organisation import BusinessType, Organisation
 from faunaday.models.treatment_type import TreatmentType
 
 MAX_TREATMENT_COUNT = 10
-
-_SELECT_ORGANISATION = select(Organisation).filter_by(booking_slug=bindparam("slug"))
-_SELECT_LOCATIONS = (
-    select(Location)
-    .filter_by(org_id=bindparam("org_id"), deleted_at=None)
-    .order_by(Location.created_at)
-)
-_SELECT_TREATMENT_TYPES = (
-    select(TreatmentType)
-    .filter_by(org_id=bindparam("org_id"), deleted_at=None, active=True, is_bookable_online=True)
-    .order_by(TreatmentType.created_at, TreatmentType.name)
-)
-_SELECT_STAFF_USER_IDS = (
-    select(Membership.user_id)
-    .filter_by(org_id=bindparam("org_id"), status=MembershipStatus.ACTIVE, is_bookable_online=True)
-    .order_by(Membership.created_at)
-)
 
 
 @dataclass(frozen=True)
@@ -85,15 +68,26 @@ def build_booking_path(organisation: Organisation) -> str:
 
 
 def load_catalogue(db_session: Session, *, slug: str) -> Catalogue:
-    organisation = db_session.scalar(_SELECT_ORGANISATION, {"slug": slug})
+    organisation = db_session.scalar(select(Organisation).filter_by(booking_slug=slug))
     if organisation is None:
         raise NotFoundError("not_found", f"No organisation has slug={slug}")
 
-    parameters = {"org_id": organisation.id}
-    all_locations = db_session.scalars(_SELECT_LOCATIONS, parameters)
+    all_locations = db_session.scalars(
+        select(Location)
+        .filter_by(org_id=organisation.id, deleted_at=None)
+        .order_by(Location.created_at)
+    )
     locations = [location for location in all_locations if _has_bookable_hours(location)]
-    treatment_types = db_session.scalars(_SELECT_TREATMENT_TYPES, parameters).all()
-    staff_user_ids = db_session.scalars(_SELECT_STAFF_USER_IDS, parameters).all()
+    treatment_types = db_session.scalars(
+        select(TreatmentType)
+        .filter_by(org_id=organisation.id, deleted_at=None, active=True, is_bookable_online=True)
+        .order_by(TreatmentType.created_at, TreatmentType.name)
+    ).all()
+    staff_user_ids = db_session.scalars(
+        select(Membership.user_id)
+        .filter_by(org_id=organisation.id, status=MembershipStatus.ACTIVE, is_bookable_online=True)
+        .order_by(Membership.created_at)
+    ).all()
 
     if not all(
         [organisation.is_online_booking_enabled, locations, treatment_types, staff_user_ids]

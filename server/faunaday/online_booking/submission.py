@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID, uuid5
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from faunaday.config import Settings
@@ -21,15 +21,6 @@ from faunaday.online_booking.visitor_form import VisitorDetails
 REQUEST_LIFETIME = timedelta(days=3)
 MAX_PENDING_REQUESTS_PER_EMAIL = 4
 SUBMISSION_LIMIT = RateLimit("booking_submission", max_attempts=10, window=timedelta(hours=1))
-
-_SELECT_REQUEST = select(BookingRequest).filter_by(id=bindparam("id"))
-_COUNT_PENDING_REQUESTS = (
-    select(func.count())
-    .select_from(BookingRequest)
-    .filter_by(
-        org_id=bindparam("org_id"), status=BookingRequestStatus.PENDING, email=bindparam("email")
-    )
-)
 
 
 def submit_request(
@@ -50,7 +41,7 @@ def submit_request(
     org_id = selection.location.org_id
     lock_organisation(db_session, org_id)
     request_id = uuid5(org_id, f"{form_key} {start.isoformat()} {details.model_dump_json()}")
-    if (existing_request := db_session.scalar(_SELECT_REQUEST, {"id": request_id})) is not None:
+    if (existing_request := db_session.get(BookingRequest, request_id)) is not None:
         return existing_request
 
     consume_attempt(db_session, SUBMISSION_LIMIT, f"{org_id}:{client_address}")
@@ -99,8 +90,11 @@ def create_request(
 
 
 def _check_pending_request_count(db_session: Session, *, org_id: UUID, email: str) -> None:
-    parameters = {"org_id": org_id, "email": email}
-    pending_count = db_session.scalars(_COUNT_PENDING_REQUESTS, parameters).one()
+    pending_count = db_session.scalars(
+        select(func.count())
+        .select_from(BookingRequest)
+        .filter_by(org_id=org_id, status=BookingRequestStatus.PENDING, email=email)
+    ).one()
     if pending_count >= MAX_PENDING_REQUESTS_PER_EMAIL:
         raise RateLimitError(
             "rate_limited",

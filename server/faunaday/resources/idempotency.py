@@ -1,5 +1,5 @@
 from fastapi import Request, Response
-from sqlalchemy import bindparam, insert, select
+from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
 from faunaday.core.models import SyncedRecord
@@ -11,14 +11,6 @@ from faunaday.resources.records import get_record
 from faunaday.resources.serialisation import ReadT, serialise_record
 
 SYNC_VERSION_HEADER = "X-Sync-Version"
-
-
-_INSERT_KEY = insert(IdempotencyRecord)
-_SELECT_BY_KEY = select(IdempotencyRecord).where(
-    IdempotencyRecord.org_id == bindparam("org_id"),
-    IdempotencyRecord.user_id == bindparam("user_id"),
-    IdempotencyRecord.key == bindparam("key"),
-)
 
 
 class ReplayedWriteError(Exception):
@@ -34,16 +26,18 @@ def complete_write(
     context: RequestContext, record: SyncedRecord, read_schema: type[ReadT]
 ) -> ReadT:
     """End a write endpoint: store its Idempotency-Key, set X-Sync-Version, build the body."""
-    if context.caller.idempotency_key is not None:
-        values = {
-            "org_id": context.org_id,
-            "user_id": context.user_id,
-            "key": context.caller.idempotency_key,
-            "collection_name": COLLECTIONS_BY_MODEL[type(record)].name,
-            "record_id": record.id,
-        }
-        context.db_session.connection().execute(_INSERT_KEY, values)
+    # Assigns the id of a new record and the sync versions.
     context.db_session.flush()
+    if context.caller.idempotency_key is not None:
+        context.db_session.add(
+            IdempotencyRecord(
+                org_id=context.org_id,
+                user_id=context.user_id,
+                key=context.caller.idempotency_key,
+                collection_name=COLLECTIONS_BY_MODEL[type(record)].name,
+                record_id=record.id,
+            )
+        )
     sync_version = (
         get_allocated_sync_version(context.db_session) or context.organisation.latest_sync_version
     )
@@ -56,7 +50,7 @@ def raise_if_replayed(context: RequestContext) -> None:
     if key is None:
         return
     earlier_write = context.db_session.scalar(
-        _SELECT_BY_KEY, {"org_id": context.org_id, "user_id": context.user_id, "key": key}
+        select(IdempotencyRecord).filter_by(org_id=context.org_id, user_id=context.user_id, key=key)
     )
     if earlier_write is not None:
         collection = COLLECTIONS_BY_NAME[earlier_write.collection_name]

@@ -1,48 +1,63 @@
-"""The change feed's statements. They are cached: building one costs more than running it."""
+from collections import defaultdict
+from collections.abc import Iterable, Iterator
 
-from functools import cache
+from sqlalchemy import Row, bindparam, literal, union_all
 
-from sqlalchemy import CompoundSelect, Integer, bindparam, literal, select, union_all
+from faunaday.access.context import RequestContext
+from faunaday.core.schemas import RecordRead
+from faunaday.read_schemas.collections import COLLECTIONS, COLLECTIONS_BY_NAME
+from faunaday.resources.records import select_records
+from faunaday.resources.serialisation import serialise_record
+from faunaday.sync.cursor import FeedCursor
+from faunaday.sync.history_cutoff import build_old_history_conditions
 
-from faunaday.access.visibility import build_visibility_condition
-from faunaday.core.enums import Permission
-from faunaday.read_schemas.collections import COLLECTIONS, Collection
-from faunaday.resources.serialisation import RowSelect, list_schema_columns
-from faunaday.sync.history_cutoff import OLD_HISTORY_CONDITIONS
+VERSION_WINDOW_SIZE = 2500
 
 
-@cache
-def select_changed_versions(
-    permissions: frozenset[Permission], *, omits_history: bool
-) -> CompoundSelect[str, int]:
-    """Select (collection name, sync_version) of the next changed rows.
+def iterate_changed_versions(
+    context: RequestContext, cursor: FeedCursor, limit: int
+) -> Iterator[Row[str, int]]:
+    """Yield (collection name, sync_version) after cursor. Only the first limit rows have no gaps.
 
-    Bind parameters: org_id, after_version, max_version, limit, and with omits_history also
-    starting_version and history_cutoff.
+    Each query reads one window of versions. Without that upper bound, each page of a first sync
+    would scan all the omitted history after it.
     """
+    old_history_conditions = {}
+    if cursor.history_cutoff_date and cursor.after_version < cursor.starting_version:
+        old_history_conditions = build_old_history_conditions(cursor.history_cutoff_date)
+
     statements = []
     for collection in COLLECTIONS:
         model = collection.model
-        statement = select(literal(collection.name), model.sync_version).where(
-            model.org_id == bindparam("org_id"),
-            model.sync_version > bindparam("after_version"),
-            model.sync_version <= bindparam("max_version"),
-            build_visibility_condition(model, permissions),
+        statement = (
+            select_records(context, model)
+            .with_only_columns(literal(collection.name), model.sync_version)
+            .where(model.sync_version > bindparam("start"), model.sync_version <= bindparam("end"))
         )
-        if omits_history and model in OLD_HISTORY_CONDITIONS:
-            is_changed_since_start = model.sync_version > bindparam("starting_version")
-            statement = statement.where(is_changed_since_start | ~OLD_HISTORY_CONDITIONS[model])
+        if model in old_history_conditions:
+            is_changed_since_start = model.sync_version > cursor.starting_version
+            statement = statement.where(is_changed_since_start | ~old_history_conditions[model])
         statements.append(statement)
-    return union_all(*statements).order_by("sync_version").limit(bindparam("limit", type_=Integer))
+    window_statement = union_all(*statements).order_by("sync_version").limit(limit)
+
+    latest_version = context.organisation.latest_sync_version
+    for start in range(cursor.after_version, latest_version, VERSION_WINDOW_SIZE):
+        window = {"start": start, "end": start + VERSION_WINDOW_SIZE}
+        yield from context.db_session.execute(window_statement, window).all()
 
 
-@cache
-def select_by_versions(collection: Collection) -> RowSelect:
-    """Bind parameters: org_id, and sync_versions from select_changed_versions."""
-    model = collection.model
-    return (
-        select(*list_schema_columns(model, collection.read_schema))
-        .where(model.org_id == bindparam("org_id"))
-        .where(model.sync_version.in_(bindparam("sync_versions")))
-        .order_by(model.sync_version)
-    )
+def fetch_changed_records(
+    context: RequestContext, versions: Iterable[Row[str, int]]
+) -> Iterator[RecordRead]:
+    """versions are rows of iterate_changed_versions."""
+    versions_by_name: dict[str, list[int]] = defaultdict(list)
+    for name, sync_version in versions:
+        versions_by_name[name].append(sync_version)
+
+    for name, sync_versions in versions_by_name.items():
+        collection = COLLECTIONS_BY_NAME[name]
+        statement = select_records(context, collection.model).where(
+            collection.model.sync_version.in_(sync_versions)
+        )
+        for record in context.db_session.scalars(statement.order_by(collection.model.sync_version)):
+            yield serialise_record(context, record, collection.read_schema)

@@ -2,12 +2,12 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, select, union_all
+from sqlalchemy import ColumnElement, and_, exists, select, union_all
 from sqlalchemy.orm import aliased
 
 from faunaday.access.context import RequestContext
-from faunaday.core.models import SyncedRecord, UtcDateTime
-from faunaday.core.time import get_current_time
+from faunaday.core.models import SyncedRecord
+from faunaday.core.time import get_current_time, to_instant
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
@@ -18,40 +18,43 @@ from faunaday.models.visit_report import VisitReport
 
 MIN_HISTORY_DURATION = timedelta(days=30)
 
-_cutoff = bindparam("history_cutoff", type_=UtcDateTime)
-_later_appointment = aliased(Appointment)
 
-_IS_OLD_STAY = and_(
-    Stay.status.in_([StayStatus.OUT, StayStatus.CANCELLED]),
-    Stay.planned_out < _cutoff,
-    Stay.checked_out_at.is_(None) | (Stay.checked_out_at < _cutoff),
-)
-
-# Each condition takes the bind parameter "history_cutoff".
-OLD_HISTORY_CONDITIONS: dict[type[SyncedRecord], ColumnElement[bool]] = {
-    Appointment: and_(
-        Appointment.end < _cutoff,
-        # An animal's last visit before the cutoff always syncs, for rebooking offline.
-        exists().where(
-            _later_appointment.org_id == Appointment.org_id,
-            _later_appointment.animal_id == Appointment.animal_id,
-            _later_appointment.start > Appointment.start,
-            _later_appointment.start < _cutoff,
-            _later_appointment.status.in_([AppointmentStatus.BOOKED, AppointmentStatus.DONE]),
-            _later_appointment.deleted_at.is_(None),
+def build_old_history_conditions(
+    cutoff_date: date,
+) -> dict[type[SyncedRecord], ColumnElement[bool]]:
+    """Map each model that has history to a condition that matches its rows before cutoff_date."""
+    # One day earlier in UTC, so that cutoff_date is complete in every time zone.
+    cutoff = to_instant(cutoff_date - timedelta(days=1), 0, "UTC")
+    later_appointment = aliased(Appointment)
+    is_old_stay = and_(
+        Stay.status.in_([StayStatus.OUT, StayStatus.CANCELLED]),
+        Stay.planned_out < cutoff,
+        Stay.checked_out_at.is_(None) | (Stay.checked_out_at < cutoff),
+    )
+    return {
+        Appointment: and_(
+            Appointment.end < cutoff,
+            # An animal's last visit before the cutoff always syncs, for rebooking offline.
+            exists().where(
+                later_appointment.org_id == Appointment.org_id,
+                later_appointment.animal_id == Appointment.animal_id,
+                later_appointment.start > Appointment.start,
+                later_appointment.start < cutoff,
+                later_appointment.status.in_([AppointmentStatus.BOOKED, AppointmentStatus.DONE]),
+                later_appointment.deleted_at.is_(None),
+            ),
         ),
-    ),
-    BookingRequest: and_(
-        BookingRequest.status != BookingRequestStatus.PENDING, BookingRequest.end < _cutoff
-    ),
-    Stay: _IS_OLD_STAY,
-    DiaryEntry: exists().where(Stay.id == DiaryEntry.stay_id, _IS_OLD_STAY),
-    VisitReport: and_(VisitReport.signed_at.is_not(None), VisitReport.signed_at < _cutoff),
-    Media: and_(
-        Media.created_at < _cutoff,
-        ~exists().where(Animal.id == Media.animal_id, Animal.profile_media_id == Media.id),
-    ),
-}
+        BookingRequest: and_(
+            BookingRequest.status != BookingRequestStatus.PENDING, BookingRequest.end < cutoff
+        ),
+        Stay: is_old_stay,
+        DiaryEntry: exists().where(Stay.id == DiaryEntry.stay_id, is_old_stay),
+        VisitReport: and_(VisitReport.signed_at.is_not(None), VisitReport.signed_at < cutoff),
+        Media: and_(
+            Media.created_at < cutoff,
+            ~exists().where(Animal.id == Media.animal_id, Animal.profile_media_id == Media.id),
+        ),
+    }
 
 
 def calculate_history_cutoff_date(context: RequestContext, *, record_count: int) -> date | None:

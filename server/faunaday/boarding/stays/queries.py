@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import Select, func, select
 
 from faunaday.access.context import RequestContext
 from faunaday.boarding.stays.rules import OccupancyOptions
@@ -9,10 +9,6 @@ from faunaday.models.box import Box
 from faunaday.models.location import Location
 from faunaday.models.stay import OPEN_STATUSES, Stay
 from faunaday.resources.records import get_active_record, select_active_records
-
-_SELECT_MAX_DURATION = select(func.max(Stay.duration_days)).where(
-    Stay.org_id == bindparam("org_id")
-)
 
 
 def select_open_stays(context: RequestContext) -> Select[Stay]:
@@ -28,5 +24,7 @@ def get_occupancy_options(context: RequestContext, box: Box) -> OccupancyOptions
 
 def fetch_max_stay_duration(context: RequestContext) -> timedelta:
     """A stay that begins before an instant ends before that instant plus this duration."""
-    day_count = context.db_session.scalar(_SELECT_MAX_DURATION, {"org_id": context.org_id})
+    day_count = context.db_session.scalar(
+        select(func.max(Stay.duration_days)).where(Stay.org_id == context.org_id)
+    )
     return timedelta(days=day_count or 0)

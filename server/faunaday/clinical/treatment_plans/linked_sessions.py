@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from datetime import date, datetime
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from faunaday.clinical.treatment_plans.progress import update_plan_status
@@ -15,25 +15,23 @@ from faunaday.models.plan_session import PlanSession
 from faunaday.models.treatment_plan import TreatmentPlan
 from faunaday.resources.merge import update_timestamp_if_newer
 
-_SELECT_LINKED_SESSIONS = select(PlanSession).filter_by(
-    org_id=bindparam("org_id"), appointment_id=bindparam("appointment_id"), deleted_at=None
-)
-
 
 def update_linked_sessions(
     db_session: Session, *, appointment: Appointment, previous_values: Mapping[str, object]
 ) -> None:
     """previous_values is the result of merge_update. The caller needs no clinical permission."""
-    parameters = {"org_id": appointment.org_id, "appointment_id": appointment.id}
+    linked_sessions = select(PlanSession).filter_by(
+        org_id=appointment.org_id, appointment_id=appointment.id, deleted_at=None
+    )
     is_done = appointment.status == AppointmentStatus.DONE
     was_done = previous_values.get("status", appointment.status) == AppointmentStatus.DONE
 
-    for session in db_session.scalars(_SELECT_LINKED_SESSIONS, parameters).all():
+    for session in db_session.scalars(linked_sessions).all():
         if "animal_id" in previous_values:
             session.appointment_id = None
             continue
         session.date = get_appointment_date(db_session, appointment)
-        if is_done != was_done and _claim_done_field(session, appointment):
+        if is_done != was_done and _update_done_timestamp_if_newer(session, appointment):
             session.done = is_done
             update_plan_status(db_session, db_session.get_one(TreatmentPlan, session.plan_id))
 
@@ -43,7 +41,7 @@ def get_appointment_date(db_session: Session, appointment: Appointment) -> date:
     return to_local_date(appointment.start, location.timezone)
 
 
-def _claim_done_field(session: PlanSession, appointment: Appointment) -> bool:
+def _update_done_timestamp_if_newer(session: PlanSession, appointment: Appointment) -> bool:
     """A status change counts as an edit of session.done that was made at the same time."""
     edited_at = datetime.fromisoformat(appointment.field_timestamps["status"])
     return update_timestamp_if_newer(

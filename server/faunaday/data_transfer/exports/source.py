@@ -1,16 +1,17 @@
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, func, select
+from sqlalchemy import Row, Select, func, select
 
 from faunaday.access.context import Caller
 from faunaday.core.access_rules import OWNER_ACCESS
 from faunaday.core.database import Database
+from faunaday.core.enums import Permission
 from faunaday.core.models import SyncedRecord
 from faunaday.resources.contexts import open_read_context
-from faunaday.resources.serialisation import ReadT, fetch_unrestricted_records, list_schema_columns
+from faunaday.resources.serialisation import ReadT, serialise_record
 
 PAGE_SIZE = 500
 
@@ -40,14 +41,15 @@ class ExportSource:
     ) -> dict[UUID, ReadT]:
         """record_ids come from this source, and number at most PAGE_SIZE."""
         # With a condition on org_id, SQLite would scan that index instead of using the primary key.
-        statement = select(*list_schema_columns(model, read_schema)).where(
-            model.id.in_(bindparam("ids"))
-        )
+        statement = select(model).where(model.id.in_(record_ids))
         with open_read_context(self.database, self.caller, OWNER_ACCESS) as context:
-            records = fetch_unrestricted_records(
-                context.db_session, read_schema, statement, {"ids": record_ids}
-            )
-        return {record.id: record for record in records if record.org_id == self.caller.org_id}
+            # The export includes the fields of modules that are turned off.
+            export_context = replace(context, permissions=frozenset(Permission))
+            return {
+                record.id: serialise_record(export_context, record, read_schema)
+                for record in context.db_session.scalars(statement)
+                if record.org_id == context.org_id
+            }
 
     def iterate_records(
         self, model: type[SyncedRecord], read_schema: type[ReadT]

@@ -1,22 +1,20 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from faunaday.core.enums import Role
 from faunaday.models.membership import Membership, MembershipStatus
 
-_SELECT_OWNER_EMAILS = (
-    select(Membership.email)
-    .filter_by(org_id=bindparam("org_id"), role=Role.OWNER, status=MembershipStatus.ACTIVE)
-    .order_by(Membership.created_at)
-)
-
 
 def list_owner_emails(db_session: Session, *, org_id: UUID) -> Sequence[str]:
     """List the active owners' addresses, in order of joining."""
-    return db_session.scalars(_SELECT_OWNER_EMAILS, {"org_id": org_id}).all()
+    return db_session.scalars(
+        select(Membership.email)
+        .filter_by(org_id=org_id, role=Role.OWNER, status=MembershipStatus.ACTIVE)
+        .order_by(Membership.created_at)
+    ).all()
 
 
 def build_reply_headers(db_session: Session, *, org_id: UUID) -> dict[str, str]:

@@ -13,6 +13,7 @@ from faunaday.resources.contexts import ManagerWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page
 from faunaday.resources.records import get_active_record
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/organisations", tags=["organisations"])
 
@@ -23,7 +24,9 @@ def list_organisations(claims: CurrentClaims, database: ReadDatabase) -> Page[Or
         user = get_current_user(db_session, claims)
         organisations = queries.list_organisations(db_session, user_id=user.id)
     return Page(
-        items=[OrganisationRead.model_validate(organisation) for organisation in organisations],
+        items=[
+            serialise_record(None, organisation, OrganisationRead) for organisation in organisations
+        ],
         next_cursor=None,
     )
 

@@ -2,7 +2,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from faunaday.models.outbox_message import OutboxMessage
@@ -14,8 +13,6 @@ _templates = Environment(
     trim_blocks=True,
     auto_reload=False,
 )
-
-_INSERT_MESSAGE = insert(OutboxMessage)
 
 
 @dataclass(frozen=True)
@@ -40,15 +37,15 @@ class Mail:
 
 def enqueue_mail(db_session: Session, mail: Mail) -> None:
     """Add mail to the outbox. It is sent only if db_session commits."""
-    values = {
-        "recipient": mail.recipient,
-        "subject": _sanitise_subject(mail.subject),
-        "text_body": _templates.get_template("message.txt").render(mail=mail),
-        "html_body": _templates.get_template("message.html").render(mail=mail),
-        "calendar_body": mail.calendar_body,
-        "headers": mail.headers,
-    }
-    db_session.connection().execute(_INSERT_MESSAGE, values)
+    message = OutboxMessage(
+        recipient=mail.recipient,
+        subject=_sanitise_subject(mail.subject),
+        text_body=_templates.get_template("message.txt").render(mail=mail),
+        html_body=_templates.get_template("message.html").render(mail=mail),
+        calendar_body=mail.calendar_body,
+        headers=mail.headers,
+    )
+    db_session.add(message)
 
 
 def _sanitise_subject(subject: str) -> str:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, delete, func, insert, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.orm import Session
 
 from faunaday.core.database import Database
@@ -13,12 +13,6 @@ from faunaday.core.errors import RateLimitError
 from faunaday.core.time import get_current_time
 from faunaday.core.tokens import hash_token
 from faunaday.models.rate_limit_attempt import RateLimitAttempt
-
-_SELECT_EXPIRY_TIMES = select(RateLimitAttempt.expires_at).where(
-    RateLimitAttempt.key_hash == bindparam("key_hash"),
-    RateLimitAttempt.expires_at > bindparam("now"),
-)
-_INSERT_ATTEMPT = insert(RateLimitAttempt)
 
 
 @dataclass(frozen=True)
@@ -40,7 +34,9 @@ def consume_attempt(db_session: Session, limit: RateLimit, subject: str) -> UUID
 
     now = get_current_time()
     expiry_times = db_session.scalars(
-        _SELECT_EXPIRY_TIMES, {"key_hash": key_hash, "now": now}
+        select(RateLimitAttempt.expires_at).where(
+            RateLimitAttempt.key_hash == key_hash, RateLimitAttempt.expires_at > now
+        )
     ).all()
     if len(expiry_times) >= limit.max_attempts:
         retry_seconds = math.ceil((min(expiry_times) - now).total_seconds())
@@ -50,10 +46,9 @@ def consume_attempt(db_session: Session, limit: RateLimit, subject: str) -> UUID
             headers={"Retry-After": str(retry_seconds)},
         )
 
-    attempt_id = uuid4()
-    values = {"id": attempt_id, "key_hash": key_hash, "expires_at": now + limit.window}
-    db_session.connection().execute(_INSERT_ATTEMPT, values)
-    return attempt_id
+    attempt = RateLimitAttempt(id=uuid4(), key_hash=key_hash, expires_at=now + limit.window)
+    db_session.add(attempt)
+    return attempt.id
 
 
 def delete_expired_attempts(database: Database) -> None:

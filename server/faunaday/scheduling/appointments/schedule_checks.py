@@ -1,4 +1,4 @@
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
 from faunaday.core.errors import ConflictError, ForbiddenError
@@ -8,24 +8,10 @@ from faunaday.identity.locations.rules import is_within_hours
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.location import HoursKind, Location
 from faunaday.resources.records import get_record
-from faunaday.scheduling.appointments.queries import (
-    IS_OVERLAPPING_APPOINTMENT,
-    build_interval_parameters,
-)
+from faunaday.scheduling.appointments.queries import build_overlap_condition
 from faunaday.scheduling.appointments.rules import find_conflicts
 from faunaday.scheduling.time_off.queries import list_overlapping_time_off
 from faunaday.scheduling.time_off.rules import is_time_off_applicable
-
-_SELECT_CONFLICT_CANDIDATES = (
-    select(Appointment)
-    .filter_by(org_id=bindparam("org_id"), deleted_at=None)
-    .where(
-        IS_OVERLAPPING_APPOINTMENT,
-        (Appointment.staff_user_id == bindparam("staff_user_id"))
-        | (Appointment.animal_id == bindparam("animal_id")),
-    )
-    .order_by(Appointment.start)
-)
 
 
 def check_schedule(
@@ -42,13 +28,16 @@ def check_schedule(
 
 
 def _check_overlap(context: RequestContext, appointment: Appointment) -> None:
-    parameters = {
-        "org_id": context.org_id,
-        "staff_user_id": appointment.staff_user_id,
-        "animal_id": appointment.animal_id,
-        **build_interval_parameters(TimeInterval(appointment.start, appointment.end)),
-    }
-    candidates = context.db_session.scalars(_SELECT_CONFLICT_CANDIDATES, parameters)
+    candidates = context.db_session.scalars(
+        select(Appointment)
+        .filter_by(org_id=context.org_id, deleted_at=None)
+        .where(
+            build_overlap_condition(TimeInterval(appointment.start, appointment.end)),
+            (Appointment.staff_user_id == appointment.staff_user_id)
+            | (Appointment.animal_id == appointment.animal_id),
+        )
+        .order_by(Appointment.start)
+    )
     conflicts = find_conflicts(appointment, candidates)
     if conflicts:
         raise ConflictError(

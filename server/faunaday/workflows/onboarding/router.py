@@ -4,6 +4,7 @@ from faunaday.access.authorisation import get_current_user
 from faunaday.access.dependencies import CurrentClaims
 from faunaday.core.dependencies import WriteDatabase
 from faunaday.read_schemas.organisation import OrganisationRead
+from faunaday.resources.serialisation import serialise_record
 from faunaday.workflows.onboarding import service
 from faunaday.workflows.onboarding.schemas import OrganisationCreate
 
@@ -17,4 +18,4 @@ def create_organisation(
     with database.begin_write() as db_session:
         owner = get_current_user(db_session, claims)
         organisation = service.create_organisation(db_session, owner=owner, values=body)
-    return OrganisationRead.model_validate(organisation)
+    return serialise_record(None, organisation, OrganisationRead)
