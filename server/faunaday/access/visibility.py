@@ -1,4 +1,3 @@
-
 from sqlalchemy import ColumnElement, and_, false, true
 
 from faunaday.core.access_rules import BOARDING_ACCESS, BREEDING_ACCESS, CLINICAL_ACCESS

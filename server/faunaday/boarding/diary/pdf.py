@@ -15,7 +15,7 @@ from faunaday.infrastructure.documents.formatting import format_date, format_dat
 from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.pdf_photos import Photo
-from faunaday.infrastructure.documents.pdf_table import Column
+from faunaday.infrastructure.documents.tables import Column
 from faunaday.infrastructure.file_storage import get_thumbnail_path, has_file
 from faunaday.models.animal import Animal
 from faunaday.models.box import Box

@@ -5,8 +5,8 @@ from datetime import date, time
 from faunaday.boarding.register.service import Movement, Register
 from faunaday.infrastructure.documents.formatting import format_date, format_date_time
 from faunaday.infrastructure.documents.pdf import PdfDocument
-from faunaday.infrastructure.documents.pdf_table import Column
 from faunaday.infrastructure.documents.spreadsheet import Sheet, SheetColumn, render_spreadsheet
+from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.stay import RegisterEvent
 from faunaday.records.animals.labels import get_sex_label
 

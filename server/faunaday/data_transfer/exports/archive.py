@@ -1,9 +1,4 @@
-import shutil
-from collections.abc import Iterator, Sequence
 from contextlib import suppress
-from dataclasses import replace
-from itertools import islice
-from tempfile import TemporaryFile
 from typing import IO
 from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, ZipInfo
 
@@ -15,9 +10,12 @@ from faunaday.data_transfer.exports.client_sheet import build_client_sheet
 from faunaday.data_transfer.exports.collection_sheets import build_collection_sheets
 from faunaday.data_transfer.exports.lookups import load_lookups
 from faunaday.data_transfer.exports.media_files import list_media_files
-from faunaday.data_transfer.exports.source import PAGE_SIZE, ExportSource
-from faunaday.infrastructure.documents.sheet_rows import CellValue
-from faunaday.infrastructure.documents.spreadsheet import Sheet, write_spreadsheet
+from faunaday.data_transfer.exports.source import ExportSource
+from faunaday.infrastructure.documents.spreadsheet import (
+    Sheet,
+    SpreadsheetWriter,
+    open_spreadsheet_writer,
+)
 
 WORKBOOK_PATH = "Records.xlsx"
 
@@ -29,13 +27,12 @@ def write_archive(source: ExportSource, settings: Settings, output: IO[bytes]) -
     media_paths = {media_file.media_id: media_file.archive_path for media_file in media_files}
     sheets = [build_client_sheet(source), *build_collection_sheets(source, lookups, media_paths)]
 
-    with ZipFile(output, "w", strict_timestamps=False) as archive, TemporaryFile() as workbook:
-        write_spreadsheet(
-            [replace(sheet, rows=_copy_rows_as_json(sheet, archive)) for sheet in sheets], workbook
-        )
-        workbook.seek(0)
-        with _open_entry(archive, WORKBOOK_PATH, ZIP_STORED) as entry:
-            shutil.copyfileobj(workbook, entry)
+    with ZipFile(output, "w", strict_timestamps=False) as archive:
+        with open_spreadsheet_writer() as writer:
+            for sheet in sheets:
+                _write_sheet(sheet, writer, archive)
+            with _open_entry(archive, WORKBOOK_PATH, ZIP_STORED) as entry:
+                writer.save_workbook(entry)
 
         for media_file in media_files:
             # A member may have deleted the file since it was listed.
@@ -43,20 +40,18 @@ def write_archive(source: ExportSource, settings: Settings, output: IO[bytes]) -
                 archive.write(media_file.source_path, media_file.archive_path)
 
 
-def _copy_rows_as_json(sheet: Sheet, archive: ZipFile) -> Iterator[Sequence[CellValue]]:
-    """Yield the sheet's rows, and also write each to a JSON Lines entry for other software.
+def _write_sheet(sheet: Sheet, writer: SpreadsheetWriter, archive: ZipFile) -> None:
+    """Write each row to the workbook and to a JSON Lines entry.
 
-    A workbook can be sent only when it is complete. Until then these entries keep bytes flowing,
-    so the app's stall timeout does not abort a large export.
+    The workbook is sent only when it is complete. Streaming the entry in the same pass prevents
+    the client's idle timeout.
     """
     titles = [column.title for column in sheet.columns]
-    rows = iter(sheet.rows)
+    writer.start_sheet(sheet.title, sheet.columns)
     with _open_entry(archive, f"JSON/{sheet.title}.jsonl", ZIP_DEFLATED) as entry:
-        # Each write calls the compressor, so it gets a page of rows at a time.
-        while page := list(islice(rows, PAGE_SIZE)):
-            lines = [to_json(dict(zip(titles, row, strict=True))) + b"\n" for row in page]
-            entry.write(b"".join(lines))
-            yield from page
+        for row in sheet.rows:
+            writer.append_row(row)
+            entry.write(to_json(dict(zip(titles, row, strict=True))) + b"\n")
 
 
 def _open_entry(archive: ZipFile, path: str, compress_type: int) -> IO[bytes]:

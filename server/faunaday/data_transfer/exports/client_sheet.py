@@ -6,8 +6,7 @@ from uuid import UUID
 from sqlalchemy import and_, null, select
 
 from faunaday.data_transfer.exports.source import PAGE_SIZE, ExportSource
-from faunaday.infrastructure.documents.sheet_rows import CellValue
-from faunaday.infrastructure.documents.spreadsheet import Sheet, SheetColumn
+from faunaday.infrastructure.documents.spreadsheet import CellValue, Sheet, SheetColumn
 from faunaday.models.animal import Animal
 from faunaday.models.client import Client
 from faunaday.read_schemas.animal import AnimalRead

@@ -13,8 +13,7 @@ from faunaday.core.time import to_local_datetime
 from faunaday.data_transfer.exports.lookups import Lookups
 from faunaday.data_transfer.exports.source import ExportSource
 from faunaday.infrastructure.documents.formatting import format_date_time
-from faunaday.infrastructure.documents.sheet_rows import CellValue
-from faunaday.infrastructure.documents.spreadsheet import Sheet, SheetColumn
+from faunaday.infrastructure.documents.spreadsheet import CellValue, Sheet, SheetColumn
 from faunaday.models.media import Media
 from faunaday.read_schemas.appointment import AppointmentItemRead
 from faunaday.read_schemas.collections import COLLECTIONS, Collection

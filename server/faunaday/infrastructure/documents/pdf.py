@@ -11,7 +11,7 @@ from faunaday.infrastructure.documents.font_selection import REGULAR_FONT
 from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.infrastructure.documents.pdf_canvas import PAGE_MARGIN, FooterCanvas
 from faunaday.infrastructure.documents.pdf_photos import Photo, load_photo
-from faunaday.infrastructure.documents.pdf_table import Column, create_table
+from faunaday.infrastructure.documents.tables import Column, create_table
 from faunaday.infrastructure.documents.typography import create_paragraph
 
 _BOTTOM_MARGIN = 50
@@ -102,8 +102,9 @@ class PdfDocument:
         font_size: float = 9,
     ) -> None:
         """Add a table whose header repeats on every page. A row may be longer than a page."""
-        table = create_table(columns, rows, width=self._content_width, font_size=font_size)
-        self._add_block([table])
+        self._flowables += create_table(
+            columns, rows, width=self._content_width, font_size=font_size
+        )
 
     def add_photos(self, photos: Iterable[Photo], *, column_count: int = 2) -> None:
         """Add a grid of photos. A note replaces a file that is missing or cannot be decoded."""

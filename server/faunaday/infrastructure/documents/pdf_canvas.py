@@ -6,11 +6,13 @@ from reportlab.pdfgen.canvas import Canvas
 
 from faunaday.infrastructure.documents import typography
 from faunaday.infrastructure.documents.font_selection import REGULAR_FONT
-from faunaday.infrastructure.documents.line_wrapping import wrap_text
 
 PAGE_MARGIN = 42
 _FOOTER_BASELINE = 26
 _FOOTER_FONT_SIZE = 8
+_FOOTER_STYLE = typography.NOTE_STYLE.clone(
+    "footer", fontSize=_FOOTER_FONT_SIZE, leading=_FOOTER_FONT_SIZE
+)
 _PAGE_NUMBER_WIDTH = 100
 # Embedding a font moves a read position that all documents share.
 _FONT_LOCK = threading.Lock()
@@ -30,11 +32,11 @@ class FooterCanvas(Canvas):  # type: ignore[misc]  # reportlab has no type annot
     ) -> None:
         super().__init__(*arguments, **options)
         self._footer_right = page_width - PAGE_MARGIN
-        self._footer_lines = wrap_text(
-            footer_text,
-            max_width=self._footer_right - PAGE_MARGIN - _PAGE_NUMBER_WIDTH,
-            measure=lambda line: typography.measure_text(line, REGULAR_FONT, _FOOTER_FONT_SIZE),
-        )
+        max_width = self._footer_right - PAGE_MARGIN - _PAGE_NUMBER_WIDTH
+        while typography.measure_text(footer_text, REGULAR_FONT, _FOOTER_FONT_SIZE) > max_width:
+            footer_text = footer_text[:-2] + "…"
+        self._footer = typography.create_paragraph(footer_text, _FOOTER_STYLE)
+        self._footer.wrap(page_width, _FOOTER_FONT_SIZE)
 
     def showPage(self) -> None:  # noqa: N802 (overrides reportlab's method)
         self.doForm(f"footer{self.getPageNumber()}")
@@ -51,10 +53,6 @@ class FooterCanvas(Canvas):  # type: ignore[misc]  # reportlab has no type annot
 
     def _draw_footer(self, page_label: str) -> None:
         self.setFillColor(typography.MUTED_COLOR)
-        line = self._footer_lines[0] + ("…" if len(self._footer_lines) > 1 else "")
-        text_object = self.beginText(PAGE_MARGIN, _FOOTER_BASELINE)
-        text_object.setFont(REGULAR_FONT, _FOOTER_FONT_SIZE)
-        typography.write_line(text_object, line, REGULAR_FONT, _FOOTER_FONT_SIZE)
-        self.drawText(text_object)
+        self._footer.drawOn(self, PAGE_MARGIN, _FOOTER_BASELINE)
         self.setFont(REGULAR_FONT, _FOOTER_FONT_SIZE)
         self.drawRightString(self._footer_right, _FOOTER_BASELINE, page_label)

@@ -1,27 +1,21 @@
-"""Writes XLSX files.
+"""Writes XLSX files."""
 
-openpyxl builds the workbook with its headers and styles. The data rows are then inserted as XML,
-because openpyxl's object for each cell makes a large sheet several times slower.
-"""
-
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import date, datetime, time
-from io import BytesIO, TextIOWrapper
-from typing import IO, Any
-from zipfile import ZIP_DEFLATED, ZipFile
+from io import BytesIO
+from tempfile import TemporaryDirectory
+from typing import IO
 
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.styles import Font, PatternFill
-from openpyxl.utils import get_column_letter
+from xlsxwriter import Workbook
 
-from faunaday.infrastructure.documents.sheet_rows import CellValue, format_rows
+# A datetime is written as its wall-clock time, because a spreadsheet has no time zones.
+CellValue = str | int | float | bool | date | time | datetime | None
 
-_HEADER_FONT = Font(name="Calibri", size=11, bold=True, color="FFFFFF")
-_HEADER_FILL = PatternFill("solid", start_color="223D69")
+_HEADER_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#223D69"}
 _NUMBER_FORMATS: dict[type, str] = {date: "yyyy-mm-dd", time: "hh:mm", datetime: "yyyy-mm-dd hh:mm"}
-_END_OF_ROWS = "</sheetData>"
+_WORKBOOK_OPTIONS = {"constant_memory": True, "remove_timezone": True, "use_zip64": True}
 
 
 @dataclass(frozen=True)
@@ -38,59 +32,63 @@ class Sheet:
     rows: Iterable[Sequence[CellValue]]
 
 
-def write_spreadsheet(sheets: Sequence[Sheet], output: IO[bytes]) -> None:
-    """Rows are streamed sheet by sheet, so a generator keeps memory use constant."""
-    # In this mode a sheet states no size, which would exclude the inserted rows.
-    workbook = Workbook(write_only=True)
-    worksheets = [_add_worksheet(workbook, sheet) for sheet in sheets]
-    style_ids = {
-        value_type: _register_number_format(worksheets[0], number_format)
-        for value_type, number_format in _NUMBER_FORMATS.items()
-    }
-    parts = _render_parts(workbook)
+class SpreadsheetWriter:
+    """Buffers rows in temporary files, so memory use is constant."""
 
-    with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=1) as archive:
-        for sheet, worksheet in zip(sheets, worksheets, strict=True):
-            path = worksheet.path.removeprefix("/")
-            xml_before, xml_after = parts.pop(path).decode().split(_END_OF_ROWS)
-            with TextIOWrapper(archive.open(path, "w"), encoding="utf-8") as part:
-                part.write(xml_before)
-                part.writelines(format_rows(sheet.rows, first_row_number=2, style_ids=style_ids))
-                part.write(_END_OF_ROWS + xml_after)
-        for path, content in parts.items():
-            archive.writestr(path, content)
+    def __init__(self, workbook: Workbook) -> None:
+        self._workbook = workbook
+        self._header_format = workbook.add_format(_HEADER_FORMAT)
+        self._formats_by_type = {
+            value_type: workbook.add_format({"num_format": number_format})
+            for value_type, number_format in _NUMBER_FORMATS.items()
+        }
+
+    def start_sheet(self, title: str, columns: Sequence[SheetColumn]) -> None:
+        self._worksheet = self._workbook.add_worksheet(title)
+        self._worksheet.freeze_panes(1, 0)
+        self._worksheet.repeat_rows(0)
+        self._row_index = 0
+        for column_index, column in enumerate(columns):
+            self._worksheet.set_column(column_index, column_index, column.width)
+            self._worksheet.write_string(0, column_index, column.title, self._header_format)
+
+    def append_row(self, row: Sequence[CellValue]) -> None:
+        self._row_index += 1
+        for column_index, value in enumerate(row):
+            if value is not None and value != "":
+                self._write_cell(column_index, value)
+
+    def save_workbook(self, output: IO[bytes]) -> None:
+        """output need not be seekable."""
+        self._workbook.filename = output
+        self._workbook.close()
+
+    def _write_cell(self, column_index: int, value: CellValue) -> None:
+        position = self._row_index, column_index
+        if not isinstance(value, str):
+            self._worksheet.write(*position, value, self._formats_by_type.get(type(value)))
+        elif value.startswith("<r>") and value.endswith("</r>"):
+            # write_string would emit this as unescaped rich text XML. Fragments are escaped.
+            self._worksheet.write_rich_string(*position, value[0], value[1], value[2:])
+        else:
+            # Unlike write, write_string never converts text to a formula or a link.
+            self._worksheet.write_string(*position, value)
+
+
+@contextmanager
+def open_spreadsheet_writer() -> Iterator[SpreadsheetWriter]:
+    with TemporaryDirectory(ignore_cleanup_errors=True) as temporary_directory:
+        yield SpreadsheetWriter(
+            Workbook(options={**_WORKBOOK_OPTIONS, "tmpdir": temporary_directory})
+        )
 
 
 def render_spreadsheet(sheets: Sequence[Sheet]) -> bytes:
     output = BytesIO()
-    write_spreadsheet(sheets, output)
+    with open_spreadsheet_writer() as writer:
+        for sheet in sheets:
+            writer.start_sheet(sheet.title, sheet.columns)
+            for row in sheet.rows:
+                writer.append_row(row)
+        writer.save_workbook(output)
     return output.getvalue()
-
-
-def _add_worksheet(workbook: Workbook, sheet: Sheet) -> Any:
-    worksheet = workbook.create_sheet(sheet.title)
-    worksheet.freeze_panes = "A2"
-    worksheet.print_title_rows = "1:1"
-    header_cells = []
-    for column_number, column in enumerate(sheet.columns, start=1):
-        worksheet.column_dimensions[get_column_letter(column_number)].width = column.width
-        cell = WriteOnlyCell(worksheet, column.title)
-        cell.font = _HEADER_FONT
-        cell.fill = _HEADER_FILL
-        header_cells.append(cell)
-    worksheet.append(header_cells)
-    return worksheet
-
-
-def _register_number_format(worksheet: Any, number_format: str) -> int:
-    """Return the id of a style that every sheet of the workbook can use."""
-    cell = WriteOnlyCell(worksheet)
-    cell.number_format = number_format
-    return int(cell.style_id)
-
-
-def _render_parts(workbook: Workbook) -> dict[str, bytes]:
-    output = BytesIO()
-    workbook.save(output)
-    with ZipFile(output) as archive:
-        return {path: archive.read(path) for path in archive.namelist()}

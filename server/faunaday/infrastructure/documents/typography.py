@@ -5,18 +5,13 @@ from xml.sax.saxutils import escape
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
 from reportlab.pdfbase import pdfmetrics
-from reportlab.pdfgen.textobject import PDFTextObject
 from reportlab.platypus import Paragraph
 
 from faunaday.infrastructure.documents.font_selection import (
     BOLD_FONT,
     REGULAR_FONT,
-    needs_fallback_font,
     split_into_runs,
 )
-
-# The distance between baselines in a table, as a multiple of the font size.
-LINE_SPACING = 1.35
 
 HEADING_COLOR = HexColor("#223D69")
 TEXT_COLOR = HexColor("#2A3B52")
@@ -40,19 +35,6 @@ TITLE_STYLE = HEADING_STYLE.clone("title", fontSize=22, leading=29)
 def measure_text(line: str, font_name: str, font_size: float) -> float:
     runs = split_into_runs(line, font_name)
     return sum(float(pdfmetrics.stringWidth(run.text, run.font_name, font_size)) for run in runs)
-
-
-def write_line(text_object: PDFTextObject, line: str, font_name: str, font_size: float) -> None:
-    """Write line and move to the next one. text_object must already have font_name set."""
-    if not needs_fallback_font(line):
-        text_object.textLine(line)
-        return
-    for run in split_into_runs(line, font_name):
-        text_object.setFont(run.font_name, font_size)
-        text_object.textOut(run.text)
-    text_object.setFont(font_name, font_size, font_size * LINE_SPACING)
-    # reportlab applies a font's line spacing only when it writes a character in that font.
-    text_object.textLine(" ")
 
 
 def create_paragraph(text: str, style: ParagraphStyle) -> Paragraph:

@@ -9,7 +9,7 @@ from faunaday.core.time import get_current_time, to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead
 from faunaday.infrastructure.documents.formatting import format_date
 from faunaday.infrastructure.documents.pdf import PdfDocument
-from faunaday.infrastructure.documents.pdf_table import Column
+from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.animal import Animal
 from faunaday.models.health_record import HealthRecord, HealthRecordKind
 from faunaday.models.weight_entry import WeightEntry

@@ -7,7 +7,7 @@ from faunaday.core.fields import LINE_MAX_LENGTH
 from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.pdf_photos import Photo
-from faunaday.infrastructure.documents.pdf_table import Column
+from faunaday.infrastructure.documents.tables import Column
 from tests.infrastructure.documents.readers import read_pdf_images, read_pdf_pages, read_pdf_text
 
 LETTERHEAD = Letterhead("Meadow Kennels", "4 Mill Lane", "Europe/Rome")
@@ -71,6 +71,20 @@ def test_table_header_repeats_once_on_every_page(document):
     document.add_table([Column("Animal")], [["Biscuit"]] * 80)
 
     assert [page.count("Animal") for page in read_pdf_pages(document.render_pdf())] == [1, 1, 1]
+
+
+@pytest.mark.parametrize("line_count", [2, 4, 11, 40])
+def test_table_header_repeats_for_any_row_height(document, line_count):
+    document.add_table([Column("Animal")], [["Biscuit\n" * line_count]] * 30)
+
+    assert {page.count("Animal") for page in read_pdf_pages(document.render_pdf())} == {1}
+
+
+@pytest.mark.parametrize("line_count", [59, 61, 122])
+def test_row_of_about_a_page_height_keeps_all_its_lines(document, line_count):
+    document.add_table([Column("Date"), Column("Notes")], [["5 May", "walked\n" * line_count]] * 3)
+
+    assert read_pdf_text(document.render_pdf()).count("walked") == 3 * line_count
 
 
 def test_row_longer_than_a_page_keeps_all_its_text(document):
