@@ -73,7 +73,7 @@ test("Home lists all of 60 arrivals", async ({ page, owner }) => {
   }).toPass({ intervals: [0] });
 });
 
-test("a guest checks in while an overdue one holds the box", async ({ page, owner }) => {
+test("a guest checks in while an overdue stay occupies the box", async ({ page, owner }) => {
   const stay = await createStayInOverdueBox(owner);
   await openApp(page, owner);
 
@@ -84,7 +84,7 @@ test("a guest checks in while an overdue one holds the box", async ({ page, owne
     .toMatchObject({ status: "in" });
 });
 
-test("Home flags a box that an overdue guest puts over capacity", async ({ page, owner }) => {
+test("Home flags a box whose capacity an overdue stay exceeds", async ({ page, owner }) => {
   await checkInAsPlanned(owner, await createStayInOverdueBox(owner));
 
   await openApp(page, owner);
@@ -93,7 +93,7 @@ test("Home flags a box that an overdue guest puts over capacity", async ({ page,
   await expect(getText(page, "Box 1 is over capacity")).toBeVisible();
 });
 
-test("an offline reservation that lost its box can be moved to another", async ({
+test("an offline reservation rejected for capacity can be moved to another box", async ({
   page,
   owner,
 }) => {

@@ -13,8 +13,8 @@ test("search from Home finds an animal by microchip while offline", async ({ pag
   await getButton(page, "Search").click();
   await page.getByRole("searchbox").fill("012 345 678");
 
-  await expect(getButton(page, /^Miso/)).toBeHidden();
   await expect(getButton(page, /^Biscuit/)).toBeVisible();
+  await expect(getButton(page, /^Miso/)).toBeHidden();
 });
 
 test("a new client with a known phone warns, and can still be saved", async ({ page, owner }) => {

@@ -2,7 +2,7 @@ import { toInstantMs, toLocalDate } from "@faunaday/shared/time/time";
 import { expect, type Browser, type Page, type Request } from "@playwright/test";
 
 import type { Scene, SceneAccount, SceneGroup } from "./scene";
-import { getButton, getText, goOffline, submitSignIn } from "../support/app";
+import { getButton, getText, goOffline, replaceRoute, submitSignIn } from "../support/app";
 
 export const DEMO_TIMEZONE = "Europe/London";
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -72,13 +72,9 @@ function waitForClosingSheets(page: Page) {
   );
 }
 
-/** Changes the route without reloading the app, as the browser's Back and Forward do. */
-async function navigateInApp(page: Page, url: string) {
+async function navigateInApp(page: Page, path: string) {
   if (await page.getByRole("dialog").count()) await page.keyboard.press("Escape");
-  await page.evaluate((targetUrl) => {
-    history.replaceState(null, "", targetUrl);
-    dispatchEvent(new PopStateEvent("popstate"));
-  }, url);
+  await replaceRoute(page, path);
   await waitForStableDocument(page);
 }
 
@@ -107,7 +103,7 @@ export class SceneLoader {
     this.pendingRequests.clear();
     if (group.isServerRendered) await page.goto(path);
     else if (this.needsReload || hasNetworkFault) await page.goto(`/app${path}`);
-    else await navigateInApp(page, `/app${path}`);
+    else await navigateInApp(page, path);
 
     await expect(
       page

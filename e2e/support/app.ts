@@ -16,12 +16,20 @@ export async function submitSignIn(page: Page, email, password = PASSWORD) {
   await getButton(page, "Sign in").click();
 }
 
+/** Changes the route without reloading the app, as the browser's Back and Forward do. */
+export function replaceRoute(page: Page, path) {
+  return page.evaluate((url) => {
+    history.replaceState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+  }, `/app${path}`);
+}
+
 /** Signs in, waits for the first sync, then opens path. */
 export async function openApp(page: Page, user: ApiUser, path = "/") {
   await page.goto("/app/sign-in");
   await submitSignIn(page, user.email);
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
-  if (path !== "/") await page.goto(`/app${path}`);
+  if (path !== "/") await replaceRoute(page, path);
 }
 
 export async function selectMenuAction(page: Page, name) {
@@ -51,7 +59,8 @@ export async function restartOffline(page: Page) {
 }
 
 export async function goOnline(page: Page) {
-  await page.context().unrouteAll();
+  // A route handler that is still awaiting its response would otherwise fail the test.
+  await page.context().unrouteAll({ behavior: "ignoreErrors" });
   await page.context().setOffline(false);
   await expect(getText(page, "Offline – changes will sync")).toBeHidden();
 }
