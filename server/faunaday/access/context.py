@@ -12,7 +12,7 @@ from faunaday.models.organisation import Organisation
 
 @dataclass(frozen=True)
 class Caller:
-    """What a request's headers state, before the database has confirmed it."""
+    """The identity in a request's headers, not yet verified against the database."""
 
     claims: AccessClaims
     org_id: UUID

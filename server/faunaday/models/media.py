@@ -32,7 +32,7 @@ class Media(SyncedRecord):
     kind: Mapped[MediaKind]
     # Relative to Settings.media_directory. Empty until the file is uploaded.
     path: Mapped[str] = mapped_column(default="")
-    # Tells a repeated upload from an attempt to replace the file.
+    # Distinguishes a repeated upload from an attempt to replace the file.
     sha256: Mapped[str | None]
     file_name: Mapped[str | None]
     mime_type: Mapped[str]

@@ -6,7 +6,7 @@ from faunaday.core.models import Base, create_reference
 
 
 class SupportConversation(Base):
-    """Everything that one user and the agents have written to each other."""
+    """The message thread between one user and the support agents."""
 
     __tablename__ = "support_conversations"
 

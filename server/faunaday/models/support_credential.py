@@ -20,7 +20,7 @@ class SupportCredential(Base):
 
 
 class SupportTicket(SupportCredential):
-    """Carries the app's sign-in to the browser, once."""
+    """A single-use token that a browser exchanges for a support session."""
 
     __tablename__ = "support_tickets"
 

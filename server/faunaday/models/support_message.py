@@ -13,10 +13,10 @@ class SupportRole(StrEnum):
 
 
 class MessageStatus(StrEnum):
-    """How far a message has got with its recipient."""
+    """The delivery state of a message."""
 
     UNREAD = auto()
-    # Still unread, and the recipient has been told by email.
+    # Unread, and a notification mail has been enqueued.
     NOTIFIED = auto()
     READ = auto()
 

@@ -1,4 +1,4 @@
-"""What an organisation offers on its booking page, and what a visitor has selected from it."""
+"""An organisation's bookable locations, treatment types and staff, and a selection of them."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

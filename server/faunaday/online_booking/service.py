@@ -58,7 +58,7 @@ def expire_request(db_session: Session, settings: Settings, *, request: BookingR
 
 
 def cancel_booking(db_session: Session, settings: Settings, *, request: BookingRequest) -> None:
-    """Withdraw the request, or cancel its appointment. Does nothing once it is too late."""
+    """Withdraw the request, or cancel its appointment. A no-op if it is not cancellable."""
     _lock_request(db_session, request)
     summary = load_summary(db_session, request)
     if not summary.is_cancellable:

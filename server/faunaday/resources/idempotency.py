@@ -62,7 +62,7 @@ def raise_if_replayed(context: RequestContext) -> None:
 
 
 async def handle_replayed_write(request: Request, replay: ReplayedWriteError) -> Response:
-    """Answer with the route's usual status and the record's current state."""
+    """Respond with the route's success status and the record's current state."""
     return Response(
         replay.record.model_dump_json(by_alias=True),
         status_code=request.scope["route"].status_code or 200,

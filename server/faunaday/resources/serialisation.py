@@ -1,4 +1,4 @@
-"""The only place where a synced record is converted to its Read schema for a response."""
+"""Converts synced records to their Read schemas. No other module does."""
 
 from typing import TypeVar
 

@@ -18,7 +18,7 @@ router = create_page_router(CHAT_PATH)
 def show_chat(
     request: Request, database: TaskDatabase, settings: AppSettings, ticket: str | None = None
 ) -> Response:
-    """A ticket is exchanged for a cookie, and the redirect removes it from the address bar."""
+    """A ticket is exchanged for a cookie, and the redirect removes it from the URL."""
     if ticket is not None:
         with database.begin_write() as db_session:
             token = redeem_ticket(db_session, ticket=ticket)

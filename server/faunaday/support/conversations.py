@@ -30,7 +30,7 @@ def get_user_conversation(db_session: Session, *, user_id: UUID) -> SupportConve
 def get_conversation(
     db_session: Session, participant: Participant, conversation_id: UUID
 ) -> SupportConversation:
-    """An agent reaches every conversation. For a user, only their own exists."""
+    """An agent can access every conversation, and a user only their own."""
     conversation = db_session.get(SupportConversation, conversation_id)
     is_agent = participant.role == SupportRole.AGENT
     if conversation is None or not (is_agent or conversation.user_id == participant.user.id):
@@ -82,7 +82,7 @@ def add_message(
 def mark_messages_read(
     db_session: Session, conversation: SupportConversation, *, reader: Participant, sequence: int
 ) -> None:
-    """Mark the other side's messages, up to and including sequence."""
+    """Mark the messages from the other role, up to and including sequence."""
     db_session.execute(
         update(SupportMessage)
         .where(

@@ -11,7 +11,7 @@ from faunaday.sync.notifier import Subscription, VersionNotifier
 from faunaday.sync.schemas import SubscriptionRequest
 
 FIRST_MESSAGE_TIMEOUT_SECONDS = 10
-# A device replaces a connection that is silent for 60 seconds.
+# A device replaces a connection that is idle for 60 seconds.
 HEARTBEAT_INTERVAL_SECONDS = 25
 FORBIDDEN_CLOSE_CODE = 4403
 

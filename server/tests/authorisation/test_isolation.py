@@ -33,7 +33,7 @@ UNIQUE_NAME = "Zebedee"
 
 @pytest.fixture
 def identifier_pattern(scenario):
-    """Matches the ids of the first organisation's records, and the name of one of its guests."""
+    """Matches the ids of the first organisation's records, and the name of one of its animals."""
     owner, values = scenario.team.owner, scenario.team.values
     animal = post_record(
         owner, "/animals", name=UNIQUE_NAME, species="dog", clientId=values["client_id"]

@@ -53,7 +53,7 @@ def test_bad_file_name_is_handled(send_modified_request, file_name):
 
 @pytest.mark.parametrize("operation", UPLOAD_OPERATIONS)
 @pytest.mark.parametrize("content", [b"", b"\x00", b"\xff\xd8\xff\xe0", b"PK\x03\x04"])
-def test_damaged_file_is_rejected(send_modified_request, content):
+def test_corrupt_file_is_rejected(send_modified_request, content):
     response = send_modified_request({("file", "content"): content})
 
     assert response.status_code in (415, 422)

@@ -28,13 +28,13 @@ def test_unused_box_is_deleted(owner_client, box):
     assert owner_client.get("/boxes").json()["items"] == []
 
 
-def test_used_box_is_deactivated_instead_of_deleted(owner_client, create_stay):
+def test_referenced_box_is_deactivated_instead_of_deleted(owner_client, create_stay):
     box = owner_client.delete(f"/boxes/{create_stay()['boxId']}").json()
 
     assert (box["active"], box["deletedAt"]) == (False, None)
 
 
-def test_inactive_box_takes_no_new_stay(create_box, post_stay):
+def test_inactive_box_rejects_a_new_stay(create_box, post_stay):
     assert get_error(post_stay(boxId=create_box(active=False)["id"])) == (409, "box_inactive")
 
 

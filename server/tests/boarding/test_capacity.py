@@ -32,7 +32,7 @@ def test_location_can_allow_same_day_changeover(owner_client, create_stay, post_
     assert post_stay(**CHANGEOVER_DATES).status_code == 201
 
 
-def test_exactly_one_of_fifty_simultaneous_reservations_is_saved(owner_client, build_stay_body):
+def test_exactly_one_of_fifty_concurrent_reservations_is_saved(owner_client, build_stay_body):
     requests = [(owner_client, build_stay_body()) for _ in range(50)]
 
     responses = post_concurrently("/stays", requests)
@@ -66,14 +66,16 @@ def test_move_to_a_full_box_is_rejected(owner_client, create_stay, create_box, b
     assert get_error(response) == (409, "box_capacity_exceeded")
 
 
-def test_overdue_guest_holds_the_box_today(owner_client, create_stay, post_stay, set_clock):
+def test_overdue_stay_occupies_the_box_on_the_current_date(
+    owner_client, create_stay, post_stay, set_clock
+):
     send_command(owner_client, create_stay(), "check-in")
     set_clock(10, "08:00")
 
     assert get_error(post_stay(**LATER_DATES)) == (409, "box_capacity_exceeded")
 
 
-def test_reserved_guest_checks_in_while_an_overdue_guest_holds_the_box(
+def test_check_in_succeeds_while_an_overdue_stay_occupies_the_box(
     owner_client, create_stay, set_clock
 ):
     send_command(owner_client, create_stay(), "check-in")

@@ -28,17 +28,19 @@ def test_entry_records_its_author_and_time(boarding_operator_client, create_entr
     assert entry["at"] == "2027-05-05T09:00:00Z"
 
 
-def test_future_entry_time_becomes_now(create_entry):
+def test_future_entry_time_is_clamped(create_entry):
     assert create_entry(at=build_instant(6, "11:00"))["at"] == "2027-05-05T09:00:00Z"
 
 
-def test_entry_needs_text_or_a_photo(owner_client, stay):
+def test_entry_requires_text_or_a_photo(owner_client, stay):
     response = owner_client.post("/diary-entries", json={"stayId": stay["id"], "text": " "})
 
     assert get_error(response) == (422, "diary_entry_empty")
 
 
-def test_photo_must_show_the_guest(owner_client, stay, create_animal, upload_media):
+def test_photo_must_belong_to_the_animal_of_the_stay(
+    owner_client, stay, create_animal, upload_media
+):
     media_id = upload_media(animalId=create_animal()["id"])["id"]
 
     response = owner_client.post("/diary-entries", json={"stayId": stay["id"], "mediaId": media_id})
@@ -53,7 +55,9 @@ def test_operator_edits_their_own_entry(boarding_operator_client, create_entry):
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-def test_operator_cannot_change_a_colleagues_entry(boarding_operator_client, create_entry, method):
+def test_operator_cannot_update_the_entry_of_another_author(
+    boarding_operator_client, create_entry, method
+):
     path = f"/diary-entries/{create_entry()['id']}"
 
     response = boarding_operator_client.request(method, path, json={"text": "Slept"})

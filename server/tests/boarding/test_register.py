@@ -182,7 +182,7 @@ def test_boarding_permission_does_not_include_the_register(boarding_operator_cli
     assert get_error(request_register(boarding_operator_client)) == (403, "permission_denied")
 
 
-def test_register_permission_alone_is_enough(create_member_client, create_finished_stay):
+def test_register_requires_only_the_register_permission(create_member_client, create_finished_stay):
     create_finished_stay()
 
     assert len(fetch_rows(create_member_client("operator", permissions=["register"]))) == 2

@@ -32,7 +32,7 @@ def test_list_has_a_stay_that_was_extended(owner_client, stay):
     assert owner_client.get("/stays", params=FIRST_WEEK).json()["items"] == [response.json()]
 
 
-def test_history_has_a_guest_who_left_long_after_the_planned_time(owner_client, stay):
+def test_history_includes_a_stay_checked_out_long_after_planned_out(owner_client, stay):
     path = f"/stays/{stay['id']}"
     owner_client.post(f"{path}/check-in", json={"occurredAt": stay["plannedIn"]})
     response = owner_client.post(f"{path}/check-out", json={"occurredAt": "2025-09-01T08:00:00Z"})

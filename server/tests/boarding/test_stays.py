@@ -10,7 +10,7 @@ def test_check_in_without_a_body_records_the_current_time(boarding_operator_clie
     assert (stay["status"], stay["checkedInAt"]) == ("in", "2027-05-05T09:00:00Z")
 
 
-def test_check_out_records_when_the_button_was_pressed(owner_client, create_stay):
+def test_check_out_stores_occurred_at(owner_client, create_stay):
     stay = create_stay()
     send_command(owner_client, stay, "check-in", build_instant(5, "08:00"))
 
@@ -19,7 +19,7 @@ def test_check_out_records_when_the_button_was_pressed(owner_client, create_stay
     assert (stay["status"], stay["checkedOutAt"]) == ("out", "2027-05-05T08:30:00Z")
 
 
-def test_future_check_in_time_becomes_now(owner_client, create_stay):
+def test_future_check_in_time_is_clamped(owner_client, create_stay):
     response = send_command(owner_client, create_stay(), "check-in", build_instant(6, "11:00"))
 
     assert response.json()["checkedInAt"] == "2027-05-05T09:00:00Z"
@@ -115,7 +115,7 @@ def test_list_is_filtered_by_range(owner_client, create_stay):
     assert response.json()["items"] == [stay]
 
 
-def test_operator_needs_the_boarding_permission(operator_client, create_stay):
+def test_operator_requires_the_boarding_permission(operator_client, create_stay):
     response = send_command(operator_client, create_stay(), "check-in")
 
     assert get_error(response) == (403, "permission_denied")

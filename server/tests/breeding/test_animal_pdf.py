@@ -74,7 +74,7 @@ def test_pedigree_ends_after_three_generations(owner_client, create_own_animal):
     assert "Rowan" not in text
 
 
-def test_pedigree_needs_the_breeding_permission(operator_client, create_own_animal):
+def test_pedigree_requires_the_breeding_permission(operator_client, create_own_animal):
     animal = create_own_animal(damId=create_own_animal(name="Willow")["id"])
 
     assert "Willow" not in fetch_pdf_text(operator_client, animal)
@@ -102,7 +102,7 @@ def test_pedigree_with_the_longest_texts_renders(owner_client, create_own_animal
     assert text.count("Great-grand") == 8
 
 
-def test_pdf_needs_the_calendar_permission(create_member_client, create_animal):
+def test_pdf_requires_the_calendar_permission(create_member_client, create_animal):
     member_client = create_member_client("operator", permissions=["breeding"])
 
     response = member_client.get(f"/animals/{create_animal()['id']}/pdf")

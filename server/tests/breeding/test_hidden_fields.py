@@ -66,13 +66,13 @@ def test_edit_without_the_permission_keeps_the_fields(owner_client, operator_cli
     )
 
 
-def test_sending_an_unchanged_field_needs_the_permission(operator_client, create_own_animal):
+def test_sending_an_unchanged_field_requires_the_permission(operator_client, create_own_animal):
     response = operator_client.patch(f"/animals/{create_own_animal()['id']}", json={"damId": None})
 
     assert response.status_code == 403
 
 
-def test_litter_filter_needs_the_permission(operator_client, young_animal):
+def test_litter_filter_requires_the_permission(operator_client, young_animal):
     response = operator_client.get("/animals", params={"litterId": young_animal["litterId"]})
 
     assert get_error(response) == (403, "permission_denied")

@@ -45,7 +45,9 @@ def test_litters_are_filtered_by_parent(owner_client, create_litter, create_own_
     assert list_ids(owner_client, "/litters", animalId=sire["id"]) == [litter["id"]]
 
 
-def test_deleting_a_litter_keeps_its_young(owner_client, create_litter, create_own_animal):
+def test_deleting_a_litter_does_not_delete_its_animals(
+    owner_client, create_litter, create_own_animal
+):
     litter = create_litter()
     animal = create_own_animal(litterId=litter["id"])
 
@@ -67,14 +69,14 @@ def test_dam_from_another_organisation_is_not_found(other_owner_client, create_o
     assert get_error(response) == (404, "not_found")
 
 
-def test_litters_need_the_breeding_module(create_owner_client):
+def test_litters_require_the_breeding_module(create_owner_client):
     response = create_owner_client(business_types=["grooming"]).get("/litters")
 
     assert get_error(response) == (403, "module_disabled")
 
 
 @pytest.mark.parametrize("method", ["GET", "PATCH", "DELETE"])
-def test_litters_need_the_breeding_permission(operator_client, create_litter, method):
+def test_litters_require_the_breeding_permission(operator_client, create_litter, method):
     response = operator_client.request(method, f"/litters/{create_litter()['id']}", json={})
 
     assert get_error(response) == (403, "permission_denied")

@@ -1,7 +1,7 @@
 from tests.requests import get_error
 
 
-def test_animal_without_a_client_needs_the_breeding_module(create_owner_client):
+def test_animal_without_a_client_requires_the_breeding_module(create_owner_client):
     groomer_client = create_owner_client(business_types=["grooming"])
 
     response = groomer_client.post("/animals", json={"name": "Willow", "species": "dog"})
@@ -9,7 +9,7 @@ def test_animal_without_a_client_needs_the_breeding_module(create_owner_client):
     assert list(response.json()["fieldErrors"]) == ["clientId"]
 
 
-def test_hand_over_lists_the_animal_under_its_buyer(owner_client, create_own_animal, create_client):
+def test_hand_over_assigns_the_animal_to_the_client(owner_client, create_own_animal, create_client):
     animal, buyer = create_own_animal(), create_client()
 
     owner_client.patch(

@@ -79,7 +79,7 @@ def test_dam_cannot_also_be_the_sire(owner_client, create_own_animal):
     assert get_error(response) == (422, "identical_parents")
 
 
-def test_young_can_be_added_after_their_sire_was_deleted(owner_client, create_own_animal):
+def test_deleted_sire_is_accepted_for_a_new_animal(owner_client, create_own_animal):
     sire = create_own_animal(isExternal=True)
     owner_client.delete(f"/animals/{sire['id']}")
 
@@ -96,7 +96,7 @@ def test_parent_from_another_organisation_is_not_found(
     assert get_error(response) == (404, "not_found")
 
 
-def test_changing_a_parent_needs_the_breeding_permission(operator_client, create_own_animal):
+def test_changing_a_parent_requires_the_breeding_permission(operator_client, create_own_animal):
     animal = create_own_animal(damId=create_own_animal()["id"])
 
     response = patch_animal(operator_client, animal, damId=None)
@@ -104,7 +104,7 @@ def test_changing_a_parent_needs_the_breeding_permission(operator_client, create
     assert get_error(response) == (403, "permission_denied")
 
 
-def test_other_fields_need_no_breeding_permission(operator_client, create_own_animal):
+def test_other_fields_require_no_breeding_permission(operator_client, create_own_animal):
     animal = create_own_animal(damId=create_own_animal()["id"])
 
     assert patch_animal(operator_client, animal, name="Fern").status_code == 200

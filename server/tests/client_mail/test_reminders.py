@@ -51,7 +51,7 @@ def test_visit_reminder_goes_to_the_visitor(
     assert [message["To"] for message in deliver_reminders()] == ["freya@example.com"]
 
 
-def test_reply_goes_to_the_owner(owner_client, appointment, deliver_reminders):
+def test_reply_to_header_is_the_owner_email(owner_client, appointment, deliver_reminders):
     assert deliver_reminders()[0]["Reply-To"] == owner_client.email
 
 
@@ -59,7 +59,7 @@ def test_reply_goes_to_the_owner(owner_client, appointment, deliver_reminders):
     ("utc_time", "expected_count"),
     [("02T10:00", 0), ("03T05:50", 0), ("03T06:00", 1), ("03T21:50", 1), ("04T06:30", 0)],
 )
-def test_reminder_is_sent_from_eight_on_the_day_before(
+def test_reminder_is_due_from_08_00_on_the_previous_date(
     appointment, deliver_reminders, time_machine, utc_time, expected_count
 ):
     time_machine.move_to(datetime.fromisoformat(f"2027-05-{utc_time}Z"))

@@ -18,9 +18,7 @@ def test_unsubscribed_client_gets_no_further_reminder(
     assert deliver_reminders() == []
 
 
-def test_opening_the_link_unsubscribes_nobody(
-    anonymous_client, owner_client, reminder_message, animal
-):
+def test_get_request_does_not_unsubscribe(anonymous_client, owner_client, reminder_message, animal):
     anonymous_client.get(get_link_path(reminder_message)).raise_for_status()
 
     assert owner_client.get(f"/clients/{animal['clientId']}").json()["acceptsReminders"] is True

@@ -12,12 +12,12 @@ def records_by_path(create_report, create_plan, create_session):
 
 
 @pytest.mark.parametrize("path", COLLECTION_PATHS)
-def test_member_needs_a_clinical_permission(operator_client, path):
+def test_member_requires_a_clinical_permission(operator_client, path):
     assert get_error(operator_client.get(path)) == (403, "permission_denied")
 
 
 @pytest.mark.parametrize("path", COLLECTION_PATHS)
-def test_organisation_needs_a_clinical_module(create_owner_client, path):
+def test_organisation_requires_a_clinical_module(create_owner_client, path):
     response = create_owner_client(business_types=["grooming"]).get(path)
 
     assert get_error(response) == (403, "module_disabled")

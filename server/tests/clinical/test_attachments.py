@@ -61,7 +61,7 @@ def test_signed_report_accepts_no_pending_record(
     assert get_error(owner_client.post("/media/pending", json=body)) == (409, "report_signed")
 
 
-def test_file_attached_before_signing_may_arrive_later(
+def test_pending_attachment_can_be_uploaded_after_signing(
     draft_report, media_target, create_pending_media, upload_media, sign_report
 ):
     media = create_pending_media(**media_target)
@@ -70,7 +70,7 @@ def test_file_attached_before_signing_may_arrive_later(
     assert upload_media(id=media["id"], **media_target)["uploadState"] == "uploaded"
 
 
-def test_attachment_needs_a_clinical_permission(operator_client, media_target, upload_media):
+def test_attachment_requires_a_clinical_permission(operator_client, media_target, upload_media):
     media = upload_media(**media_target)
 
     assert get_error(operator_client.get(f"/media/{media['id']}")) == (404, "not_found")

@@ -15,7 +15,7 @@ def linked_session(active_plan, create_session, appointment):
 
 @pytest.fixture
 def patch_appointment(operator_client, appointment):
-    """Acts as a receptionist, who has no clinical permission."""
+    """Sends the request with role=operator, which has no clinical permission."""
     return lambda **body: operator_client.patch(
         f"/appointments/{appointment['id']}", json=body
     ).raise_for_status()

@@ -111,7 +111,7 @@ def test_plan_omits_cancelled_sessions(create_plan, create_session, create_appoi
     assert "Planned" not in read_pdf_text(fetch_pdf("/treatment-plans", plan))
 
 
-def test_report_pdf_needs_a_clinical_permission(operator_client, signed_report):
+def test_report_pdf_requires_a_clinical_permission(operator_client, signed_report):
     response = operator_client.get(f"/visit-reports/{signed_report['id']}/pdf")
 
     assert get_error(response) == (403, "permission_denied")

@@ -26,7 +26,7 @@ def test_invalid_plan_is_rejected(owner_client, create_plan, fields):
     assert get_error(response) == (422, "invalid_input")
 
 
-def test_caller_cannot_declare_a_plan_completed(create_plan):
+def test_caller_cannot_set_status_completed(create_plan):
     assert create_plan(status="completed")["status"] == "active"
 
 

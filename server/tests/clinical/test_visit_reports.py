@@ -32,7 +32,7 @@ def test_list_filters_by_animal(owner_client, create_report, create_animal):
     assert response.json()["items"] == [report]
 
 
-def test_deleted_draft_leaves_the_list(owner_client, create_report):
+def test_list_omits_a_deleted_draft(owner_client, create_report):
     owner_client.delete(f"/visit-reports/{create_report()['id']}")
 
     assert owner_client.get("/visit-reports").json()["items"] == []
@@ -107,7 +107,9 @@ def test_creation_cannot_overwrite_a_signed_report(owner_client, signed_report):
     assert get_error(response) == (409, "duplicate_id")
 
 
-def test_signed_report_outlives_its_client(owner_client, animal, signed_report, fetch_record):
+def test_client_deletion_retains_the_signed_report(
+    owner_client, animal, signed_report, fetch_record
+):
     owner_client.delete(f"/clients/{animal['clientId']}")
 
     assert fetch_record("/visit-reports", signed_report) == signed_report
@@ -123,7 +125,7 @@ def test_replayed_signature_succeeds(owner_client, create_report):
     assert (replay_response.status_code, replay_response.json()) == (200, first_response.json())
 
 
-def test_concurrent_signatures_have_one_winner(owner_client, manager_client, create_report):
+def test_exactly_one_concurrent_signature_succeeds(owner_client, manager_client, create_report):
     path = f"/visit-reports/{create_report()['id']}/sign"
 
     responses = post_concurrently(path, [(owner_client, {}), (manager_client, {})])

@@ -71,7 +71,7 @@ def test_write_to_one_process_reaches_a_websocket_on_the_other(start_two_servers
         assert json.loads(websocket.recv(TIMEOUT_SECONDS)) == {"syncVersion": client["syncVersion"]}
 
 
-def test_race_across_processes_has_one_winner(start_two_servers):
+def test_exactly_one_concurrent_write_across_processes_succeeds(start_two_servers):
     first, second, booking_body = start_two_servers()
 
     responses = post_concurrently(

@@ -99,7 +99,7 @@ def test_another_organisation_cannot_accept(
     assert get_error(response) == (404, "not_found")
 
 
-def test_acceptance_needs_the_calendar_permission(
+def test_acceptance_requires_the_calendar_permission(
     create_booking_request, accept_request, create_member_client
 ):
     http_client = create_member_client("operator", permissions=["boarding"])
@@ -154,7 +154,7 @@ def test_request_expires_after_three_days_or_at_its_start(
     assert list_requests()[0]["status"] == expected_status
 
 
-def test_visitor_is_told_of_expiry_once(create_booking_request, run_expiry_job, deliver_mail):
+def test_expiry_notifies_the_visitor_once(create_booking_request, run_expiry_job, deliver_mail):
     create_booking_request()
 
     run_expiry_job(days=4)

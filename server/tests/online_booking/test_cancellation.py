@@ -59,13 +59,13 @@ def test_link_still_cancels_after_a_change_to_the_clients_other_animal(
     assert get_appointment_status() == "cancelled"
 
 
-def test_opening_the_link_cancels_nothing(anonymous_client, cancel_path, get_appointment_status):
+def test_get_request_does_not_cancel(anonymous_client, cancel_path, get_appointment_status):
     anonymous_client.get(cancel_path).raise_for_status()
 
     assert get_appointment_status() == "booked"
 
 
-def test_owner_is_told_of_a_cancellation_once(anonymous_client, cancel_path, deliver_mail):
+def test_cancellation_notifies_the_owner_once(anonymous_client, cancel_path, deliver_mail):
     anonymous_client.post(cancel_path)
     anonymous_client.post(cancel_path)
 

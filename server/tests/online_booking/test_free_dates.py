@@ -23,7 +23,7 @@ def fetch_free_dates(app_database, treatment_type_ids, set_bookable_hours):
     return fetch_dates
 
 
-def test_date_is_free_while_a_later_member_has_time(
+def test_date_is_free_if_a_later_member_has_a_free_slot(
     operator_client, create_appointment, fetch_free_dates
 ):
     create_appointment()

@@ -25,7 +25,7 @@ def test_several_locations_are_offered_first(anonymous_client, owner_client):
     assert "Mill Lane" in page
 
 
-def test_continuing_without_a_treatment_asks_for_one(fetch_step):
+def test_missing_treatment_renders_a_validation_error(fetch_step):
     assert "Choose a treatment" in fetch_step("/times", treatment_names=[]).text
 
 
@@ -58,7 +58,7 @@ def test_calendar_stays_within_the_bookable_dates(fetch_step, date, expected_mon
     assert f">{expected_month}</h2>" in fetch_step("/times", date=date).text
 
 
-def test_times_use_the_clock_of_the_local_country(owner_client, fetch_step):
+def test_time_format_follows_the_locale_of_the_time_zone(owner_client, fetch_step):
     owner_client.patch(
         f"/locations/{owner_client.location_id}", json={"timezone": "America/Chicago"}
     )
@@ -69,7 +69,7 @@ def test_times_use_the_clock_of_the_local_country(owner_client, fetch_step):
 @pytest.mark.parametrize(
     "path", ["/book/nobody", "/book/%00", "/book/suds-and-snips?locationId=1", "/bookings/invalid"]
 )
-def test_broken_link_has_a_designed_page(owner_client, path):
+def test_invalid_url_renders_error_page(owner_client, path):
     response = owner_client.get(path)
 
     assert response.is_client_error
@@ -99,7 +99,7 @@ def test_markup_in_the_business_name_stays_text(owner_client, fetch_step):
     assert "&lt;/title&gt;&lt;b&gt;Suds" in page
 
 
-def test_freelance_vet_asks_for_an_address(owner_client, fetch_step):
+def test_form_has_an_address_field_for_a_freelance_vet(owner_client, fetch_step):
     owner_client.patch(
         f"/organisations/{owner_client.org_id}", json={"businessTypes": ["freelance_vet"]}
     )

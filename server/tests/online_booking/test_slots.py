@@ -21,7 +21,7 @@ def test_the_whole_duration_fits_in_bookable_hours(set_bookable_hours, list_slot
     ("date", "expected_start"),
     [("2027-03-28", "2027-03-28T11:00:00Z"), ("2027-10-31", "2027-10-31T12:00:00Z")],
 )
-def test_slots_follow_local_time_on_a_clock_change(
+def test_slots_follow_local_time_across_a_dst_transition(
     set_bookable_hours, list_slots, time_machine, date, expected_start
 ):
     set_bookable_hours("13:00", "15:00")
@@ -86,7 +86,7 @@ def test_pending_request_holds_the_slot(create_booking_request, list_slots):
     assert TEN_O_CLOCK not in list_slots()
 
 
-def test_request_goes_to_a_free_colleague(
+def test_request_is_assigned_to_an_available_member(
     operator_client, create_appointment, create_booking_request
 ):
     create_appointment()

@@ -42,7 +42,7 @@ def test_start_that_is_not_listed_is_rejected(
     assert (response.status_code, list_requests()) == (409, [])
 
 
-def test_one_of_two_concurrent_visitors_gets_the_last_slot(submit_form, list_requests):
+def test_exactly_one_concurrent_request_for_the_last_slot_succeeds(submit_form, list_requests):
     with ThreadPoolExecutor(2) as executor:
         futures = [executor.submit(submit_form, email=f"{name}@example.com") for name in "ab"]
 
@@ -50,7 +50,7 @@ def test_one_of_two_concurrent_visitors_gets_the_last_slot(submit_form, list_req
     assert len(list_requests()) == 1
 
 
-def test_visitor_who_loses_the_slot_keeps_their_input(submit_form):
+def test_slot_conflict_preserves_the_form_input(submit_form):
     submit_form()
 
     page = submit_form(animalName="Pixel", notes="Shy with strangers").text
@@ -59,7 +59,7 @@ def test_visitor_who_loses_the_slot_keeps_their_input(submit_form):
     assert ">Shy with strangers</textarea>" in page
 
 
-def test_visitor_who_loses_the_slot_sees_the_nearest_times(submit_form):
+def test_slot_conflict_lists_the_nearest_free_starts(submit_form):
     submit_form()
 
     page = submit_form().text
@@ -68,7 +68,7 @@ def test_visitor_who_loses_the_slot_sees_the_nearest_times(submit_form):
     assert 'type="radio" name="start" value="2027-05-04T08:30:00+00:00"' in page
 
 
-def test_double_tap_creates_one_request(submit_form, list_requests):
+def test_duplicate_submission_creates_one_request(submit_form, list_requests):
     responses = [submit_form(formKey="same") for _ in range(2)]
 
     assert responses[0].url == responses[1].url
@@ -104,7 +104,9 @@ def test_page_reveals_nothing_about_a_client_with_the_same_email(
         ({"notes": "\x00"}, "Check this and try again."),
     ],
 )
-def test_invalid_field_is_explained_and_loses_no_input(submit_form, fields, expected_error):
+def test_invalid_field_renders_its_error_and_preserves_the_input(
+    submit_form, fields, expected_error
+):
     response = submit_form(**fields)
 
     assert response.status_code == 422
@@ -112,7 +114,7 @@ def test_invalid_field_is_explained_and_loses_no_input(submit_form, fields, expe
     assert 'value="Lind"' in response.text
 
 
-def test_closed_page_takes_no_request(owner_client, submit_form, list_requests):
+def test_closed_page_rejects_a_submission(owner_client, submit_form, list_requests):
     owner_client.patch(
         f"/organisations/{owner_client.org_id}", json={"isOnlineBookingEnabled": False}
     )

@@ -13,7 +13,7 @@ def test_resent_booking_does_not_conflict_with_itself(operator_client, build_app
     assert operator_client.get("/appointments").json()["items"] == [appointment]
 
 
-def test_replay_answers_with_current_state(owner_client):
+def test_replay_returns_the_current_state(owner_client):
     client = owner_client.post("/clients", json={"firstName": "Ana"}, headers=KEY_HEADER).json()
     update_response = owner_client.patch(f"/clients/{client['id']}", json={"firstName": "Anna"})
 

@@ -127,7 +127,7 @@ def test_staff_member_of_another_organisation_is_not_found(
     assert get_error(response) == (404, "not_found")
 
 
-def test_one_of_twenty_simultaneous_bookings_is_saved(create_member_client, build_appointment_body):
+def test_one_of_twenty_concurrent_bookings_is_saved(create_member_client, build_appointment_body):
     requests = [(create_member_client("operator"), build_appointment_body()) for _ in range(20)]
 
     responses = post_concurrently("/appointments", requests)

@@ -4,7 +4,7 @@ from tests.requests import get_error
 
 
 @pytest.mark.parametrize("status", ["cancelled", "done"])
-def test_deleted_animal_is_not_booked_again(owner_client, create_appointment, status):
+def test_reinstatement_is_rejected_for_a_deleted_animal(owner_client, create_appointment, status):
     appointment = create_appointment(status=status)
     owner_client.delete(f"/animals/{appointment['animalId']}")
 

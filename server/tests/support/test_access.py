@@ -13,7 +13,7 @@ from tests.support.browser import receive_close_code
 SIGN_IN_PATH = "/support/inbox/sign-in"
 
 
-def test_ticket_needs_a_signed_in_user(anonymous_client):
+def test_ticket_requires_a_signed_in_user(anonymous_client):
     assert get_error(anonymous_client.post("/support/tickets")) == (401, "invalid_token")
 
 
@@ -23,11 +23,11 @@ def test_ticket_sets_a_protected_cookie(create_browser, ticket_url):
     assert {"HttpOnly", "SameSite=lax", "Secure"} <= set(cookie.split("; "))
 
 
-def test_ticket_works_once(create_browser, ticket_url):
+def test_ticket_is_single_use(create_browser, ticket_url):
     assert [create_browser().get(ticket_url).status_code for _ in range(2)] == [200, 401]
 
 
-def test_expired_ticket_explains_how_to_open_support(create_browser, ticket_url, time_machine):
+def test_expired_ticket_renders_instructions(create_browser, ticket_url, time_machine):
     time_machine.move_to(datetime.now(UTC) + timedelta(minutes=3))
 
     assert "Open Support from the app" in create_browser().get(ticket_url).text
@@ -89,7 +89,7 @@ def test_user_session_does_not_open_the_inbox(user_browser):
     assert user_browser.get("/support/inbox").url.path == SIGN_IN_PATH
 
 
-def test_user_who_is_no_agent_cannot_sign_in(create_browser, user_client):
+def test_non_agent_cannot_sign_in(create_browser, user_client):
     assert create_browser().submit_sign_in(user_client.email).status_code == 403
 
 

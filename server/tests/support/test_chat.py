@@ -38,7 +38,7 @@ def test_message_reaches_the_agent(user_socket, agent_socket):
     assert receive_texts(agent_socket) == ["How do I add a box?"]
 
 
-def test_answer_names_the_agent(user_socket, agent_socket):
+def test_reply_includes_the_agent_name(user_socket, agent_socket):
     send_message(agent_socket, "In Settings.")
 
     [message] = user_socket.receive_json()["messages"]
@@ -101,7 +101,7 @@ def test_agent_is_emailed_about_an_unread_message(
     assert get_link_path(message) == f"/support/inbox/{conversation_id}"
 
 
-def test_user_is_emailed_about_an_unread_answer(agent_socket, user_client, deliver_notifications):
+def test_user_is_emailed_about_an_unread_reply(agent_socket, user_client, deliver_notifications):
     store_message(agent_socket, "In Settings.")
 
     [message] = deliver_notifications()
@@ -110,7 +110,7 @@ def test_user_is_emailed_about_an_unread_answer(agent_socket, user_client, deliv
     assert "In Settings." in get_mail_text(message)
 
 
-def test_new_message_is_not_emailed_at_once(agent_socket, deliver_notifications):
+def test_new_message_is_not_emailed_before_the_delay(agent_socket, deliver_notifications):
     store_message(agent_socket, "Hello")
 
     assert deliver_notifications(elapsed_minutes=0) == []

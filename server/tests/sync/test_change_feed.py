@@ -50,7 +50,7 @@ def test_module_change_restarts_the_feed(owner_client, create_client):
     assert page["changes"]["clients"] == [client]
 
 
-def test_damaged_cursor_restarts_the_feed(owner_client):
+def test_malformed_cursor_restarts_the_feed(owner_client):
     assert fetch_feed_page(owner_client, cursor="damaged")["resetRequired"] is True
 
 

@@ -69,7 +69,7 @@ def list_full_dates(
     capacity: int,
     options: OccupancyOptions,
 ) -> list[date]:
-    """Return the dates that stay adds to saved_stay and on which its box has no room."""
+    """Return the dates that stay adds to saved_stay and on which its box is at capacity."""
     other_intervals = [
         get_occupied_interval(other, options) for other in _list_other_open_stays(stay, box_stays)
     ]
@@ -79,7 +79,7 @@ def list_full_dates(
     )
     if saved_stay is not None and saved_stay.box_id != stay.box_id:
         start, end = get_occupied_interval(stay, options)
-        # A guest who is already in needs the new box only from now on.
+        # A stay with status=in occupies the new box only from the current time.
         added_intervals = [
             TimeInterval(options.now if stay.status == StayStatus.IN else start, end)
         ]

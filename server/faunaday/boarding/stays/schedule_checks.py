@@ -75,7 +75,7 @@ def _check_dates(stay: Stay, timezone: str) -> None:
 def _list_capacity_conflicts(
     other_stays: Sequence[Stay], full_dates: Sequence[date], options: rules.OccupancyOptions
 ) -> list[Conflict]:
-    """Name each stay that fills the box once, with the first full date that it occupies."""
+    """Return one conflict per stay in the box, with its first date at capacity."""
     intervals = {other: rules.get_occupied_interval(other, options) for other in other_stays}
     first_full_dates: dict[Stay, date] = {}
     for full_date in full_dates:

@@ -29,7 +29,7 @@ class StayUpdate(RecordUpdate):
 
 
 class StayTransition(ApiModel):
-    """occurredAt is when the button was pressed. A missing or future time means now."""
+    """occurredAt is the device's time of the event. A missing or future time means now."""
 
     occurred_at: Instant | None = None
 

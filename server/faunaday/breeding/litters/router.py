@@ -56,7 +56,7 @@ def update_litter(litter_id: UUID, body: LitterUpdate, context: BreedingWriteCon
 def delete_litter(
     litter_id: UUID, context: BreedingWriteContext, seen_version: SeenVersion = None
 ) -> LitterRead:
-    """The young keep their records and their parents."""
+    """The litter's animals are not deleted, and keep damId and sireId."""
     litter = get_deletable_record(context, Litter, litter_id, seen_version)
     mark_deleted(litter)
     return complete_write(context, litter, LitterRead)

@@ -67,7 +67,7 @@ def list_due_reminders(db_session: Session, organisation: Organisation) -> list[
         reminders.extend(_find_appointments(db_session, location, today + _ONE_DAY))
         if Module.BOARDING in organisation.modules:
             reminders.extend(_find_arrivals(db_session, location, today + _ONE_DAY))
-        # A vaccination belongs to no location, so it follows the first location's clock.
+        # A vaccination belongs to no location, so it uses the first location's time zone.
         if location is locations[0]:
             reminders.extend(_find_vaccinations(db_session, location, today))
 
@@ -135,7 +135,7 @@ def _find_arrivals(db_session: Session, location: Location, due_on: date) -> Ite
 def _find_vaccinations(
     db_session: Session, location: Location, today: date
 ) -> Iterator[DueReminder]:
-    """Overdue records are skipped, so that turning reminders on does not mail about old history."""
+    """Overdue records are skipped, so that enabling reminders sends no mail for past dates."""
     statement = (
         select_current_health_records(location.org_id)
         .add_columns(Animal.name, Client)

@@ -71,7 +71,7 @@ def sign_report(
 def _apply_signed_text(
     context: RequestContext, report: VisitReport, signature: VisitReportSignature
 ) -> None:
-    """The signer's text wins whatever its age, so nobody signs text that they have not seen."""
+    """The text in signature overwrites the stored text, regardless of field timestamps."""
     for field_name in TEXT_FIELDS & signature.model_fields_set:
         stored_text = getattr(report, field_name)
         signed_text = getattr(signature, field_name)

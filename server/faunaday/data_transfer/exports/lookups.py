@@ -16,7 +16,7 @@ from faunaday.models.treatment_type import TreatmentType
 
 @dataclass(frozen=True)
 class Lookups:
-    """What a sheet shows beside an id, and the time zone that it shows instants in."""
+    """The display name and the time zone for each record id."""
 
     names_by_id: dict[UUID, str]
     # Keyed by location and by box. The first entry is the organisation's first location.

@@ -31,7 +31,7 @@ def list_media_files(source: ExportSource, settings: Settings, lookups: Lookups)
         source_path = get_media_path(settings, media)
         if not has_file(media) or not source_path.is_file():
             continue
-        # The id separates namesakes, and keeps "Con" from being a name that Windows reserves.
+        # The id disambiguates equal names, and avoids reserved Windows names such as "Con".
         short_id = media.animal_id.hex[-8:]
         animal_name = _sanitise_name(lookups.names_by_id.get(media.animal_id, "")) or "Animal"
         file_counts[short_id] += 1

@@ -1,4 +1,4 @@
-"""Single-use codes that a person reads in a mail and may have to type."""
+"""Single-use codes, sent by mail and suitable for manual entry."""
 
 import secrets
 

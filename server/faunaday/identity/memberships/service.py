@@ -18,7 +18,7 @@ from faunaday.resources.merge import merge_update
 def update_membership(
     context: RequestContext, *, membership: Membership, update: MembershipUpdate
 ) -> None:
-    """A new role brings its default permissions, unless the update lists the permissions."""
+    """A role change resets permissions to the role's defaults, unless update sets them."""
     field_names = update.model_fields_set - set(RecordUpdate.model_fields)
     # is_bookable_online is an online booking setting, which managers edit too.
     if field_names != {"is_bookable_online"}:

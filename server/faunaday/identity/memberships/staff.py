@@ -7,7 +7,7 @@ from faunaday.resources.records import select_active_records
 
 
 def get_active_membership(context: RequestContext, *, user_id: UUID) -> Membership:
-    """Resolve a user id from a request body to a member who can be given work."""
+    """Resolve a user id from a request body to a membership with status=active."""
     if user_id == context.user_id:
         return context.membership
     membership = context.db_session.scalar(

@@ -1,4 +1,4 @@
-"""Dates in documents spell the month, so that no reader mistakes the day for it."""
+"""Document dates use month names, which avoids day/month ambiguity."""
 
 from datetime import date, datetime
 

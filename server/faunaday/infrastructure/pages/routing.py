@@ -12,7 +12,7 @@ from faunaday.infrastructure.pages.rendering import render_page
 
 
 class PageRoute(APIRoute):
-    """Answers a rejection with a page instead of the API's error envelope."""
+    """Renders a rejection as an HTML page instead of the API's error envelope."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()

@@ -1,4 +1,4 @@
-"""How documents describe an animal. None means that there is nothing to print."""
+"""Labels for an animal's fields in documents. None means that the label is omitted."""
 
 from uuid import UUID
 

@@ -37,7 +37,7 @@ def update_animal(
     context: RequestContext, *, animal: Animal, update: AnimalUpdate
 ) -> dict[str, Any]:
     """Return the previous value of each field that changed."""
-    # A field that is sent unchanged still gets a timestamp, and its answer would confirm a guess.
+    # A field that is sent unchanged still gets a timestamp, and the response would reveal it.
     _check_field_access(context, update.model_fields_set)
     previous_values = merge_update(context, animal, update)
     _check_values(context, animal, changed_fields=previous_values)
@@ -77,7 +77,7 @@ def _check_client(context: RequestContext, animal: Animal) -> None:
 def _check_parents(
     context: RequestContext, animal: Animal, *, changed_fields: Collection[str]
 ) -> None:
-    # Not get_active_record: a deleted animal remains the parent of its young.
+    # Not get_active_record: a deleted animal remains a valid dam_id or sire_id.
     new_parents = {}
     if "dam_id" in changed_fields and animal.dam_id:
         new_parents[ParentRole.DAM] = get_record(context, Animal, animal.dam_id)

@@ -22,7 +22,7 @@ def clean_up_media(database: Database, settings: Settings) -> None:
     _fail_stale_media(database)
     with database.begin_read() as db_session:
         org_ids = db_session.scalars(select(Organisation.id)).all()
-    # Any other directory is left alone: the server may be connected to the wrong database.
+    # Any other directory is skipped: the server may be connected to the wrong database.
     for org_id in org_ids:
         directory = settings.media_directory / str(org_id)
         if directory.is_dir():

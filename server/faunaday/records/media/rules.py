@@ -1,4 +1,4 @@
-"""Which files are accepted. Devices apply the same rules before they queue a file."""
+"""File type and size validation. Devices apply the same rules before they queue a file."""
 
 from typing import NamedTuple
 
@@ -8,7 +8,7 @@ from faunaday.core.body_limit import MEGABYTE
 from faunaday.core.errors import ContentTooLargeError, UnsupportedMediaTypeError
 from faunaday.models.media import MediaKind
 
-# How much of the start of a file detect_file_type needs.
+# The number of leading bytes that detect_file_type requires.
 HEADER_BYTES = 4096
 
 MAX_BYTES_BY_KIND = {

@@ -69,7 +69,7 @@ def _translate_image_errors() -> Iterator[None]:
     # Pillow's decoders and its EXIF parser report damaged input with many exception types.
     except Exception as error:
         raise UnsupportedMediaTypeError(
-            "unsupported_media_type", "The image cannot be decoded"
+            "unsupported_media_type", "file cannot be decoded as an image"
         ) from error
 
 

@@ -19,7 +19,7 @@ def sign_report(
 
 
 def _mark_appointment_done(context: RequestContext, report: VisitReport) -> None:
-    """status=cancelled and status=no_show are kept: the interval may have been rebooked."""
+    """status=cancelled and status=noshow are kept: the interval may have been rebooked."""
     if report.appointment_id is None:
         return
     appointment = context.db_session.get_one(Appointment, report.appointment_id)

@@ -16,7 +16,7 @@ from faunaday.scheduling.appointments.schemas import AppointmentUpdate
 def revoke_membership(
     context: RequestContext, *, membership: Membership, reassign_to_user_id: UUID | None
 ) -> None:
-    """The row stays, so that history keeps the member's name."""
+    """The row is retained, because historical records refer to its display_name."""
     if membership.role == Role.OWNER:
         end_ownership(context, membership)
     if reassign_to_user_id is not None:

@@ -99,7 +99,7 @@ def test_media_sheet_points_to_the_original_file(owner_client, upload_media):
     assert archive.read(read_sheet(archive, "Media")[0]["Path"]) == PDF_BYTES
 
 
-def test_namesakes_get_their_own_directories_and_files(owner_client, create_animal, upload_media):
+def test_equal_names_get_distinct_media_paths(owner_client, create_animal, upload_media):
     animal_ids = [create_animal()["id"], create_animal()["id"]]
     for animal_id in animal_ids * 2:
         upload_media(animalId=animal_id)

@@ -17,7 +17,7 @@ def test_omitted_field_is_unchanged(owner_client):
     assert owner_client.patch("/me", json={"displayName": "Maya Reid"}).json()["theme"] == "dark"
 
 
-def test_new_name_reaches_colleagues_through_the_feed(owner_client, operator_client):
+def test_display_name_change_appears_in_the_feed_of_other_members(owner_client, operator_client):
     cursor = fetch_feed_page(owner_client)["cursor"]
 
     operator_client.patch("/me", json={"displayName": "Tom Reid"})

@@ -14,7 +14,9 @@ def test_login_ignores_case_and_spaces_in_email(anonymous_client, create_user_cl
     assert response.json()["user"]["id"] == user_client.user_id
 
 
-def test_wrong_password_and_unknown_email_get_the_same_answer(anonymous_client, create_user_client):
+def test_wrong_password_and_unknown_email_get_the_same_response(
+    anonymous_client, create_user_client
+):
     wrong_password_response, unknown_email_response = (
         anonymous_client.post("/auth/login", json={"email": email, "password": "wrong"})
         for email in (create_user_client().email, "unknown@example.com")

@@ -60,7 +60,7 @@ def test_code_expires_after_seven_days(create_invite, accept_invite, time_machin
     assert get_error(accept_invite(invite)) == (409, "invite_expired")
 
 
-def test_code_works_only_for_the_invited_email(create_invite, accept_invite):
+def test_code_is_valid_only_for_the_invited_email(create_invite, accept_invite):
     response = accept_invite(create_invite(), email="other@example.com")
 
     assert get_error(response) == (422, "invite_email_mismatch")

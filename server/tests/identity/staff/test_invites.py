@@ -16,7 +16,7 @@ def list_invited_emails(http_client):
 
 
 @pytest.mark.parametrize("subtype", ["plain", "html"])
-def test_mail_holds_the_code_and_a_link(create_invite, deliver_mail, subtype):
+def test_mail_contains_the_code_and_a_link(create_invite, deliver_mail, subtype):
     code = create_invite()["code"]
 
     [message] = deliver_mail()
@@ -26,7 +26,7 @@ def test_mail_holds_the_code_and_a_link(create_invite, deliver_mail, subtype):
     assert body.count(code) == 2
 
 
-def test_mail_goes_to_the_invited_email(create_invite, deliver_mail):
+def test_mail_recipient_is_the_invited_email(create_invite, deliver_mail):
     create_invite()
 
     assert [message["To"] for message in deliver_mail()] == ["tom@example.com"]
@@ -85,9 +85,7 @@ def test_resending_invalidates_the_previous_code(owner_client, create_invite, ac
     assert get_error(accept_invite(invite)) == (422, "invalid_invite_code")
 
 
-def test_resending_restarts_the_seven_days(
-    owner_client, create_invite, accept_invite, time_machine
-):
+def test_resending_resets_the_expiry_time(owner_client, create_invite, accept_invite, time_machine):
     invite = create_invite()
     time_machine.move_to(get_current_time() + timedelta(days=6))
     resent_invite = owner_client.post(f"/invites/{invite['id']}/resend").json()

@@ -32,7 +32,7 @@ def test_module_permission_without_calendar_is_rejected(owner_client, operator_c
     assert get_error(response) == (422, "invalid_input")
 
 
-def test_register_permission_needs_no_calendar(owner_client, operator_client):
+def test_register_permission_requires_no_calendar(owner_client, operator_client):
     response = patch_membership(owner_client, operator_client, permissions=["register"])
 
     assert response.json()["permissions"] == ["register"]
@@ -46,7 +46,7 @@ def test_changed_permissions_restart_the_feed(owner_client, operator_client):
     assert fetch_feed_page(operator_client, cursor=cursor)["resetRequired"]
 
 
-def test_new_role_brings_its_default_permissions(owner_client, manager_client):
+def test_role_change_applies_the_default_permissions(owner_client, manager_client):
     response = patch_membership(owner_client, manager_client, role="operator")
 
     assert response.json()["permissions"] == ["calendar"]

@@ -59,7 +59,7 @@ def test_list_continues_from_the_cursor(owner_client, create_client):
     assert second_page["nextCursor"] is None
 
 
-def test_animal_needs_a_client_without_the_breeding_module(create_owner_client):
+def test_animal_requires_a_client_without_the_breeding_module(create_owner_client):
     response = create_owner_client(["grooming"]).post(
         "/animals", json={"name": "Pip", "species": "dog"}
     )

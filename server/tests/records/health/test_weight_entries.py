@@ -60,7 +60,7 @@ def test_invalid_weight_is_rejected(weight_kg, owner_client, weight_entry_body):
     assert get_error(response) == (422, "invalid_input")
 
 
-def test_deleted_animal_cannot_be_weighed(owner_client, animal, weight_entry_body):
+def test_weight_entry_for_a_deleted_animal_is_rejected(owner_client, animal, weight_entry_body):
     owner_client.delete(f"/animals/{animal['id']}")
 
     response = owner_client.post("/weight-entries", json=weight_entry_body)

@@ -59,14 +59,14 @@ def test_linked_record_must_have_same_animal(request, owner_client, create_anima
 
 
 @pytest.mark.parametrize("fixture_name", ["report_links", "stay_links"])
-def test_attaching_needs_permission_of_linked_record(request, operator_client, fixture_name):
+def test_attaching_requires_permission_of_linked_record(request, operator_client, fixture_name):
     response = post_file(operator_client, create_photo(), **request.getfixturevalue(fixture_name))
 
     assert get_error(response) == (403, "permission_denied")
 
 
 @pytest.mark.parametrize("fixture_name", ["report_links", "stay_links"])
-def test_download_needs_permission_of_linked_record(
+def test_download_requires_permission_of_linked_record(
     request, operator_client, upload_media, fixture_name
 ):
     media = upload_media(**request.getfixturevalue(fixture_name))
@@ -113,7 +113,7 @@ def test_signed_attachment_cannot_be_replaced(owner_client, signed_attachment_id
     assert get_error(response) == REPORT_SIGNED
 
 
-def test_bytes_may_arrive_after_signing(
+def test_pending_record_can_be_completed_after_signing(
     create_pending_media, upload_media, report_links, sign_linked_report
 ):
     media = create_pending_media(**report_links)

@@ -24,7 +24,7 @@ def create_sideways_photo():
 
 
 @pytest.mark.parametrize("suffix", ["/thumbnail", ""], ids=["thumbnail", "original"])
-def test_sideways_photo_is_rotated_once(upload_media, fetch_image, suffix):
+def test_exif_orientation_is_applied_once(upload_media, fetch_image, suffix):
     media = upload_media(create_sideways_photo())
 
     displayed_image = ImageOps.exif_transpose(fetch_image(media, suffix))

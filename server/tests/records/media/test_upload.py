@@ -110,7 +110,7 @@ def test_full_disk_is_retryable(owner_client, animal_id, list_stored_files, monk
     assert list_stored_files() == []
 
 
-def test_file_name_loses_its_directory(upload_media):
+def test_directory_is_stripped_from_the_file_name(upload_media):
     assert upload_media(PDF_BYTES, file_name="scans/Łucja.pdf")["fileName"] == "Łucja.pdf"
 
 
