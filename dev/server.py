@@ -49,6 +49,8 @@ def run_dev_server(
             web_app_directory=web_app_directory,
             cors_origins=["*"],
             password_hash_rounds=4,
+            # The end-to-end tests create all their accounts from one address.
+            sign_ups_per_day=100_000,
         )
         app = create_dev_app(settings)
         typer.echo(f"API: {settings.public_url}")

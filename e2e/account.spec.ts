@@ -17,7 +17,7 @@ const NEW_PASSWORD = "a brand new password";
 async function resetPassword(page, { request, email }) {
   await getButton(page, "Forgot password?").click();
   await getButton(page, "Email me a code").click();
-  const [, code] = /Your code: (\S+)/.exec((await waitForMail(request, email)).text);
+  const [, code] = /Your code: (\S+)/.exec((await waitForMail(request, email, "Reset")).text);
 
   await getField(page, "Code").fill(code);
   await getField(page, "New password").fill(NEW_PASSWORD);

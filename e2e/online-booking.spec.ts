@@ -79,6 +79,7 @@ test("the link in a confirmation mail removes the appointment from the calendar"
   request,
 }) => {
   const calendarEvent = getButton(page, "Tofu, 10:00–11:15, Bath, Cut");
+  await owner.confirmEmail();
   await openApp(page, owner);
   const visitorEmail = await requestBooking(visitorPage, owner);
 
@@ -97,6 +98,7 @@ test("the link in a confirmation mail removes the appointment from the calendar"
 });
 
 test("a visitor is emailed when staff decline", async ({ page, owner, request }) => {
+  await owner.confirmEmail();
   const visitorEmail = await requestBooking(page, owner);
   await openApp(page, owner);
   await getButton(page, /Tofu · Freya/).click();

@@ -20,13 +20,11 @@ for (const { name, scheme, query } of [
 
     await expect
       .poll(() => mailSystem.messages)
-      .toEqual([
-        {
-          recipient: "tom@example.com",
-          isEncrypted: true,
-          source: expect.stringContaining(`Your code: ${code}`),
-        },
-      ]);
+      .toContainEqual({
+        recipient: "tom@example.com",
+        isEncrypted: true,
+        source: expect.stringContaining(`Your code: ${code}`),
+      });
   });
 }
 

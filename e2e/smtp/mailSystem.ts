@@ -1,9 +1,10 @@
-import { execFileSync, spawn } from "node:child_process";
+import { execFile, execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, readFileSync } from "node:fs";
 import { createServer, type AddressInfo } from "node:net";
 import path from "node:path";
 import { text as readText } from "node:stream/consumers";
+import { promisify } from "node:util";
 
 import { test as baseTest, expect, type APIRequest } from "@playwright/test";
 import { SMTPServer } from "smtp-server";
@@ -28,6 +29,9 @@ class MailSystem {
   apiLog = "";
   smtpServer;
   apiProcess;
+  processOptions;
+  /** Answers RCPT TO. A test replaces it to reject a recipient or to answer late. */
+  answerRecipient = (callback) => callback();
 
   constructor(
     readonly directory,
@@ -54,6 +58,7 @@ class MailSystem {
         this.logins.push({ username, password });
         callback(null, { user: username });
       },
+      onRcptTo: (_address, _session, callback) => this.answerRecipient(callback),
       onData: async (stream, session, callback) => {
         const [{ address: recipient }] = session.envelope.rcptTo;
         this.messages.push({
@@ -71,31 +76,67 @@ class MailSystem {
     return `${HOST}:${listener.address().port}`;
   }
 
+  /** Starts both servers. Returns a confirmed owner, and leaves messages empty. */
+  async startWithOwner() {
+    const address = await this.startSmtpServer();
+    const owner = await this.startApi({ smtpUrl: `smtp://maya:secret@${address}?starttls=true` });
+    await expect.poll(() => this.messages).toHaveLength(1);
+    // Quoted-printable breaks a long line with a trailing "=".
+    const [confirmationUrl] = this.messages
+      .pop()
+      .source.replaceAll("=\r\n", "")
+      .match(/http:\S+/);
+    await owner.request.post(confirmationUrl);
+    return owner;
+  }
+
   /** Returns the owner of a new organisation. */
   async startApi({ smtpUrl, isCertificateTrusted = true }) {
+    const port = await findFreePort();
     const env = {
+      FAUNADAY_PUBLIC_URL: `http://${HOST}:${port}`,
+      PYTHONPATH: ".",
       FAUNADAY_SECRET_KEY: "test-secret-key-with-32-characters",
       FAUNADAY_DATA_DIRECTORY: this.directory,
       FAUNADAY_SMTP_URL: smtpUrl,
       FAUNADAY_MAIL_FROM: "hello@example.com",
       ...(isCertificateTrusted && { SSL_CERT_FILE: path.join(this.directory, "certificate.pem") }),
     };
-    const options = { cwd: "server", env };
-    execFileSync(PYTHON_PATH, ["-m", "faunaday", "migrate"], options);
-    const port = await findFreePort();
-    this.apiProcess = spawn(PYTHON_PATH, ["-m", "faunaday", "serve", `--port=${port}`], options);
+    this.processOptions = { cwd: "server", env };
+    await this.runCommand("migrate");
+    this.apiProcess = spawn(
+      PYTHON_PATH,
+      ["-m", "faunaday", "serve", `--port=${port}`],
+      this.processOptions,
+    );
     this.apiProcess.stderr.on("data", (chunk) => (this.apiLog += chunk));
 
     const request = await this.apiRequest.newContext({ baseURL: `http://${HOST}:${port}` });
     await expect(() => request.get("/health")).toPass({ intervals: [200] });
     const owner = new ApiUser(request);
     await owner.signUp("Maya Ortiz");
-    await owner.createOrganisation();
+    await owner.createOrganisation({ businessTypes: ["grooming", "boarding"] });
     return owner;
   }
 
+  runCommand(...commandArguments) {
+    return this.runPython("-m", "faunaday", ...commandArguments);
+  }
+
+  runJobsAt(instant) {
+    return this.runPython(path.resolve("e2e/smtp/run_jobs.py"), new Date(instant).toISOString());
+  }
+
+  runPython(...pythonArguments) {
+    return promisify(execFile)(PYTHON_PATH, pythonArguments, this.processOptions);
+  }
+
+  listSubjects() {
+    return this.messages.map(({ source }) => source.match(/^Subject: (.*)/m)[1]).sort();
+  }
+
   stopServers() {
-    this.apiProcess?.kill();
+    this.apiProcess?.kill("SIGKILL");
     this.smtpServer?.close();
   }
 }

@@ -59,6 +59,11 @@ export class ApiUser {
     });
   }
 
+  async confirmEmail() {
+    const mail = await waitForMail(this.request, this.email, "Confirm");
+    await this.request.post(mail.text.match(/\/confirm-email\/\S+/)[0]);
+  }
+
   async createOrganisation({ name = "Suds & Snips", businessTypes = ["grooming"] } = {}) {
     const organisation = await this.sendRequest("POST", "/organisations", {
       name,

@@ -4,15 +4,16 @@ import shutil
 import sqlite3
 import tempfile
 from contextlib import closing, suppress
+from datetime import datetime
 from pathlib import Path
-from uuid import uuid4
-
-from sqlalchemy import Engine, update
 
 from faunaday.config import Settings
-from faunaday.core.engine import create_database_engine
+from faunaday.core.database import Database
+from faunaday.core.time import get_current_time
 from faunaday.migrations.runner import upgrade_database
-from faunaday.models.organisation import Organisation
+from faunaday.workflows.restore.service import record_restore
+
+TIME_FILE_NAME = "backup-time.txt"
 
 
 class BackupError(Exception):
@@ -31,6 +32,7 @@ def create_backup(settings: Settings, *, output_directory: Path) -> None:
         # Files are immutable. The first pass has those deleted soon after the snapshot, and the
         # second has those uploaded just before it.
         _copy_missing_files(settings.media_directory, backup.media_directory)
+        (backup.data_directory / TIME_FILE_NAME).write_text(get_current_time().isoformat())
         _copy_database(settings.sqlite_path, backup.sqlite_path)
         _copy_missing_files(settings.media_directory, backup.media_directory)
         backup.data_directory.replace(output_directory)
@@ -51,18 +53,18 @@ def restore_backup(settings: Settings, *, backup_directory: Path) -> None:
     with tempfile.TemporaryDirectory(dir=settings.data_directory) as staging_directory:
         staging = _relocate_settings(settings, Path(staging_directory))
         _copy_database(backup.sqlite_path, staging.sqlite_path)
-        engine = create_database_engine(staging.get_database_url())
-        upgrade_database(engine)
-        reset_sync_epoch(engine)
-        engine.dispose()
+        database = Database(staging.get_database_url())
+        upgrade_database(database.engine)
+        with database.begin_write() as db_session:
+            record_restore(db_session, backup_time=_read_backup_time(backup_directory))
+        database.engine.dispose()
         _copy_missing_files(backup.media_directory, settings.media_directory)
         staging.sqlite_path.replace(settings.sqlite_path)
 
 
-def reset_sync_epoch(engine: Engine) -> None:
-    """Make every device rebuild its cache, which may be ahead of a restored database."""
-    with engine.execution_options(is_write=True).begin() as connection:
-        connection.execute(update(Organisation).values(sync_epoch=uuid4()))
+def _read_backup_time(backup_directory: Path) -> datetime | None:
+    time_path = backup_directory / TIME_FILE_NAME
+    return datetime.fromisoformat(time_path.read_text().strip()) if time_path.exists() else None
 
 
 def _relocate_settings(settings: Settings, data_directory: Path) -> Settings:

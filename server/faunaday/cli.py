@@ -1,11 +1,12 @@
 import json
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime
 from pathlib import Path
 from typing import Annotated, NoReturn
+from uuid import UUID
 
 import typer
-import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
@@ -15,15 +16,13 @@ from faunaday.app import create_api
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.errors import ApiError
+from faunaday.identity.memberships.owner_emails import list_owner_emails
 from faunaday.infrastructure.mail.smtp import create_smtp_sender
 from faunaday.migrations.runner import get_database_revision, get_latest_revision, upgrade_database
+from faunaday.production import run_server
 from faunaday.support import agents
-
-MAX_WEBSOCKET_MESSAGE_BYTES = 128 * 1024
-
-# A request that is sent while the server closes its connection fails. This exceeds the 60 seconds
-# after which most proxies drop an idle connection, so they close first. uvicorn's default is 5.
-KEEP_ALIVE_TIMEOUT_SECONDS = 75
+from faunaday.workflows.restore.service import record_restore
+from faunaday.workflows.suspension import service as suspension
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -43,19 +42,7 @@ def serve_api(
     _open_migrated_database(settings).engine.dispose()
     _check_mail_settings(settings)
     typer.echo(f"Starting on http://{host}:{port}")
-    uvicorn.run(
-        "faunaday.production:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        forwarded_allow_ips=settings.trusted_proxies,
-        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
-        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
-        server_header=False,
-        # At the info level uvicorn logs client addresses and full URLs.
-        log_level="warning",
-    )
+    run_server(settings, host=host, port=port, worker_count=workers)
 
 
 @cli.command("backup")
@@ -77,9 +64,39 @@ def restore_backup(backup_directory: Path) -> None:
 
 
 @cli.command("reset-sync-epoch")
-def reset_sync_epoch() -> None:
-    """Make every device rebuild its cache. Run it after restoring PostgreSQL."""
-    backup.reset_sync_epoch(_open_migrated_database(_load_settings()).engine)
+def finish_restore(
+    backup_time: Annotated[
+        datetime | None,
+        typer.Option(
+            formats=["%Y-%m-%dT%H:%M:%S%z"],
+            help="When the backup was taken. Defaults to the time of its newest row.",
+        ),
+    ] = None,
+) -> None:
+    """Run it once after restoring PostgreSQL. It ends every sign-in and tells the owners."""
+    with _begin_transaction() as db_session:
+        record_restore(db_session, backup_time=backup_time)
+
+
+@cli.command("suspend-account")
+def suspend_account(email: str) -> None:
+    """Sign a user out everywhere and reject their sign-ins."""
+    with _begin_transaction() as db_session:
+        suspension.suspend_user(db_session, email=email)
+
+
+@cli.command("reinstate-account")
+def reinstate_account(email: str) -> None:
+    """Let a suspended user sign in again."""
+    with _begin_transaction() as db_session:
+        suspension.reinstate_user(db_session, email=email)
+
+
+@cli.command("list-owners")
+def list_owners(org_id: UUID) -> None:
+    """Print the emails of the owners of an org_id from the log."""
+    with _begin_transaction() as db_session:
+        typer.echo("\n".join(list_owner_emails(db_session, org_id=org_id)))
 
 
 @cli.command("grant-support-agent")

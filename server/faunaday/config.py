@@ -1,9 +1,11 @@
 from pathlib import Path
 from typing import Annotated
 
-from pydantic import BeforeValidator, DirectoryPath, Field, SecretStr, field_validator
+from pydantic import BeforeValidator, ByteSize, DirectoryPath, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import URL, make_url
+
+VERSION_PATTERN = r"^[0-9]{1,6}\.[0-9]{1,6}\.[0-9]{1,6}$"
 
 
 def _split_commas(value: str | list[str]) -> list[str]:
@@ -37,6 +39,17 @@ class Settings(BaseSettings):
     # How many past appointments and stays a device receives in its first sync.
     first_sync_history_count: int = Field(default=5000, ge=1)
     run_jobs: bool = True
+    # Invited staff can create their accounts either way.
+    is_sign_up_open: bool = True
+    # Counted by client IP address.
+    sign_ups_per_day: int = Field(default=20, ge=1)
+    # Counted by organisation.
+    client_mails_per_day: int = Field(default=1000, ge=1)
+    storage_quota: ByteSize = ByteSize(100 * 10**9)
+    # Free space that uploads leave for the database.
+    storage_reserve: ByteSize = ByteSize(10**9)
+    # Raise this default in a release that breaks older apps.
+    minimum_app_version: str = Field(default="0.1.0", pattern=VERSION_PATTERN)
 
     @field_validator("public_url")
     @classmethod

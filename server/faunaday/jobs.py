@@ -1,7 +1,10 @@
 """Scheduled jobs. Every worker process runs all of them, so each job claims the rows it handles."""
 
-from collections.abc import Callable
+import asyncio
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager, suppress
 from datetime import UTC, timedelta
+from threading import Event
 
 from apscheduler.schedulers.background import BackgroundScheduler
 
@@ -21,10 +24,28 @@ from faunaday.support.jobs import delete_expired_support_sessions, send_unread_m
 HOUR = timedelta(hours=1)
 # A server that restarts often still runs every job.
 MAX_FIRST_RUN_DELAY = timedelta(minutes=1)
+# A job that is still running after this ends with the process, and runs again at the next start.
+STOP_TIMEOUT_SECONDS = 5
+
+
+@asynccontextmanager
+async def run_scheduler(
+    database: Database, settings: Settings, mail_sender: MailSender | None
+) -> AsyncIterator[None]:
+    stop_event = Event()
+    scheduler = create_scheduler(database, settings, mail_sender, stop_event)
+    scheduler.start(paused=not settings.run_jobs)
+    yield
+    stop_event.set()
+    with suppress(TimeoutError):
+        await asyncio.wait_for(asyncio.to_thread(scheduler.shutdown), STOP_TIMEOUT_SECONDS)
 
 
 def create_scheduler(
-    database: Database, settings: Settings, mail_sender: MailSender | None
+    database: Database,
+    settings: Settings,
+    mail_sender: MailSender | None,
+    stop_event: Event | None = None,
 ) -> BackgroundScheduler:
     scheduler = BackgroundScheduler(
         timezone=UTC,
@@ -39,7 +60,7 @@ def create_scheduler(
         )
 
     if mail_sender is not None:
-        add_job(timedelta(seconds=2), deliver_pending_mail, database, mail_sender)
+        add_job(timedelta(seconds=2), deliver_pending_mail, database, mail_sender, stop_event)
     add_job(timedelta(seconds=30), send_unread_message_mail, database, settings)
     add_job(timedelta(minutes=1), expire_booking_requests, database, settings)
     add_job(timedelta(minutes=5), send_due_reminders, database, settings)

@@ -9,6 +9,7 @@ from faunaday.clinical.visit_reports.router import router as visit_reports_route
 from faunaday.data_transfer.exports.router import router as exports_router
 from faunaday.data_transfer.imports.router import router as imports_router
 from faunaday.identity.accounts.router import router as accounts_router
+from faunaday.identity.auth.confirmation_pages import router as confirmation_router
 from faunaday.identity.auth.router import router as auth_router
 from faunaday.identity.invites.router import router as invites_router
 from faunaday.identity.locations.router import router as locations_router
@@ -55,6 +56,7 @@ ROUTERS = (
     static_files_router,
     privacy_policy_router,
     auth_router,
+    confirmation_router,
     diary_router,
     visit_reports_router,
     report_signing_router,

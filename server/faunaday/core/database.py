@@ -1,10 +1,12 @@
 import asyncio
 import threading
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager, nullcontext
+from contextlib import ExitStack, contextmanager, nullcontext
+from pathlib import Path
 from typing import TypeVar
 
 from fastapi.concurrency import run_in_threadpool
+from filelock import FileLock, Timeout
 from sqlalchemy import URL
 from sqlalchemy.orm import Session, sessionmaker
 
@@ -29,12 +31,19 @@ class Database:
         self.is_sqlite = url.get_backend_name() == "sqlite"
         self.read_slots = asyncio.Semaphore(READ_SLOT_COUNT)
         self.write_slots = asyncio.Semaphore(1 if self.is_sqlite else 4)
-        # For requests that do slow work (hashing, files) between short transactions of their own.
+        # For requests that do slow work, such as hashing, between short transactions of their own.
         self.task_slots = asyncio.Semaphore(8)
 
         self._has_single_connection = is_in_memory(url)
         # SQLite polls for its lock; a process-wide lock wakes the next writer immediately.
         self._sqlite_lock = threading.Lock()
+        # A commit checkpoints after it has released SQLite's own lock. Before SQLite 3.51.3,
+        # another process's write at that moment can corrupt the file (the WAL-reset bug).
+        self._file_lock = (
+            FileLock(Path(str(url.database)).with_suffix(".lock"), poll_interval=0.002)
+            if self.is_sqlite and not self._has_single_connection
+            else None
+        )
         read_engine = self.engine
         if not self.is_sqlite:
             read_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
@@ -64,11 +73,19 @@ class Database:
 
     @contextmanager
     def _hold_sqlite_lock(self) -> Iterator[None]:
-        if not self._sqlite_lock.acquire(timeout=LOCK_TIMEOUT_SECONDS):
-            raise ServiceUnavailableError(
-                "database_unavailable", f"Lock not acquired within timeout={LOCK_TIMEOUT_SECONDS}s"
-            )
-        try:
+        with ExitStack() as exit_stack:
+            if not self._sqlite_lock.acquire(timeout=LOCK_TIMEOUT_SECONDS):
+                raise _create_lock_timeout_error()
+            exit_stack.callback(self._sqlite_lock.release)
+            if self._file_lock is not None:
+                try:
+                    exit_stack.enter_context(self._file_lock.acquire(LOCK_TIMEOUT_SECONDS))
+                except Timeout as error:
+                    raise _create_lock_timeout_error() from error
             yield
-        finally:
-            self._sqlite_lock.release()
+
+
+def _create_lock_timeout_error() -> ServiceUnavailableError:
+    return ServiceUnavailableError(
+        "database_unavailable", f"Lock not acquired within timeout={LOCK_TIMEOUT_SECONDS}s"
+    )

@@ -5,6 +5,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
 from faunaday.config import Settings
+from faunaday.core.client_address import normalise_client_address
 from faunaday.core.database import Database
 
 
@@ -19,7 +20,7 @@ async def get_database(connection: HTTPConnection) -> Database:
 
 
 async def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else "unknown"
+    return normalise_client_address(connection.client.host) if connection.client else "unknown"
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]

@@ -5,6 +5,7 @@ from contextlib import contextmanager
 from sqlalchemy import URL, Connection, Engine, StaticPool, create_engine, event
 
 LOCK_TIMEOUT_SECONDS = 10
+STATEMENT_TIMEOUT_SECONDS = 60
 _POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12}
 
 
@@ -18,7 +19,11 @@ def create_database_engine(url: URL) -> Engine:
             url,
             hide_parameters=True,
             pool_pre_ping=True,
-            connect_args={"options": f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s"},
+            connect_args={
+                "connect_timeout": LOCK_TIMEOUT_SECONDS,
+                "options": f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s "
+                f"-c statement_timeout={STATEMENT_TIMEOUT_SECONDS}s",
+            },
             **_POOL_OPTIONS,
         )
 
@@ -40,6 +45,8 @@ def begin_schema_change(engine: Engine) -> Iterator[Connection]:
         _set_sqlite_foreign_keys(connection, is_enabled=False)
         try:
             with connection.begin():
+                if connection.dialect.name == "postgresql":
+                    connection.exec_driver_sql("SET LOCAL statement_timeout = 0")
                 yield connection
         finally:
             _set_sqlite_foreign_keys(connection, is_enabled=True)

@@ -35,7 +35,9 @@ def add_error_handlers(app: FastAPI) -> None:
             source, *path = detail["loc"]
             field_errors[".".join(map(str, path)) or source] = detail["msg"]
         message = "; ".join(f"{name}: {reason}" for name, reason in field_errors.items())
-        body = ErrorResponse(code="invalid_input", message=message, field_errors=field_errors)
+        has_unknown_field = any(detail["type"] == "extra_forbidden" for detail in error.errors())
+        code = "unknown_field" if has_unknown_field else "invalid_input"
+        body = ErrorResponse(code=code, message=message, field_errors=field_errors)
         return create_error_response(422, body)
 
     @app.exception_handler(HTTPException)

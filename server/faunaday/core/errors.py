@@ -26,6 +26,10 @@ class ApiError(Exception):
             code=code, message=message, field_errors=field_errors, conflicts=conflicts
         )
 
+    def __reduce__(self) -> tuple[object, ...]:
+        """Lets a subprocess raise it. By default, pickle would call __init__ with message alone."""
+        return Exception.__new__, (type(self), *self.args), vars(self)
+
 
 class UnauthorisedError(ApiError):
     status_code = 401

@@ -7,6 +7,7 @@ from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 from python_multipart.multipart import parse_options_header
+from starlette.datastructures import UploadFile
 
 from faunaday.core.errors import UnsupportedMediaTypeError
 from faunaday.core.schemas import ApiModel
@@ -28,8 +29,9 @@ def check_form_charset(request: Request) -> None:
 
 def validate_form_fields(schema: type[SchemaT], fields: Mapping[str, object]) -> SchemaT:
     """Invalid fields give the same response as in a JSON body."""
+    values = {name: value for name, value in fields.items() if not isinstance(value, UploadFile)}
     try:
-        return schema.model_validate(fields)
+        return schema.model_validate(values)
     except ValidationError as error:
         details = [{**detail, "loc": ("body", *detail["loc"])} for detail in error.errors()]
         raise RequestValidationError(details) from error

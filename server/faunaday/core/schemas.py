@@ -13,7 +13,10 @@ UNCHANGED: Any = None
 
 
 class ApiModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+    # An unknown field is rejected, so the device that sent it keeps the input.
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, from_attributes=True, extra="forbid"
+    )
 
 
 class RecordCreate(ApiModel):
@@ -34,6 +37,8 @@ class RecordUpdate(ApiModel):
 
 
 class RecordRead(ApiModel):
+    model_config = ConfigDict(extra="ignore")
+
     id: UUID
     org_id: UUID
     sync_version: int

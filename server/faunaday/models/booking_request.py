@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import JSON, Index
+from sqlalchemy import JSON, Index, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -50,6 +50,8 @@ class BookingRequest(SyncedRecord):
     breed: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
     status: Mapped[BookingRequestStatus] = mapped_column(default=BookingRequestStatus.PENDING)
+    # Whether the booking page hides this time while the request is pending.
+    holds_time: Mapped[bool] = mapped_column(default=True, server_default=true())
     expires_at: Mapped[datetime]
     appointment_id: Mapped[UUID | None] = mapped_column(create_reference("appointments"))
     # The client that staff identified the visitor as, when they accepted the request.

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
 
@@ -14,6 +14,8 @@ class Client(SyncedRecord):
     last_name: Mapped[str] = mapped_column(default="")
     phone: Mapped[str | None]
     email: Mapped[str | None]
+    # Equal to email while the mail server rejects that address.
+    rejected_email: Mapped[str | None]
     address: Mapped[str | None]
     emergency_contact: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
@@ -25,3 +27,9 @@ class Client(SyncedRecord):
     @property
     def full_name(self) -> str:
         return f"{self.first_name} {self.last_name}".strip()
+
+    @validates("email")
+    def _clear_rejected_email(self, _key: str, email: str | None) -> str | None:
+        if email != self.rejected_email:
+            self.rejected_email = None
+        return email

@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import JSON, UniqueConstraint
+from sqlalchemy import JSON, UniqueConstraint, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.enums import Permission, Role
@@ -23,6 +23,7 @@ class Membership(SyncedRecord):
     user_id: Mapped[UUID] = mapped_column(index=True)
     display_name: Mapped[str]
     email: Mapped[str]
+    is_email_confirmed: Mapped[bool] = mapped_column(default=False, server_default=true())
     role: Mapped[Role]
     permissions: Mapped[list[Permission]] = mapped_column(JSON)
     status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.ACTIVE)

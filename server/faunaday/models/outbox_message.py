@@ -1,4 +1,6 @@
 from datetime import datetime
+from enum import IntEnum
+from uuid import UUID
 
 from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column
@@ -7,11 +9,24 @@ from faunaday.core.models import Base
 from faunaday.core.time import get_current_time
 
 
+class MailPriority(IntEnum):
+    """The lowest value is sent first."""
+
+    ACCOUNT = 0
+    STAFF = 1
+    CLIENT = 2
+
+
 class OutboxMessage(Base):
     """Mail waiting for delivery. The row is deleted once the SMTP server accepts it."""
 
     __tablename__ = "outbox_messages"
 
+    # The organisation on whose behalf it is sent.
+    org_id: Mapped[UUID | None]
+    # The client who is marked if the mail server rejects the recipient.
+    client_id: Mapped[UUID | None]
+    priority: Mapped[int] = mapped_column(server_default="0")
     recipient: Mapped[str]
     subject: Mapped[str]
     text_body: Mapped[str]

@@ -20,7 +20,7 @@ def load_busy_intervals(
     staff_user_ids: Sequence[UUID],
     interval: TimeInterval,
 ) -> dict[UUID, list[TimeInterval]]:
-    """Return each member's appointments, pending requests and time off, at every location."""
+    """Return each member's appointments, held requests and time off, at every location."""
     intervals_by_user_id: dict[UUID, list[TimeInterval]] = {
         user_id: [] for user_id in staff_user_ids
     }
@@ -31,7 +31,12 @@ def load_busy_intervals(
         .where(Appointment.status != AppointmentStatus.CANCELLED)
         .where(build_overlap_condition(interval)),
         select(BookingRequest.staff_user_id, BookingRequest.start, BookingRequest.end)
-        .filter_by(org_id=location.org_id, deleted_at=None, status=BookingRequestStatus.PENDING)
+        .filter_by(
+            org_id=location.org_id,
+            deleted_at=None,
+            status=BookingRequestStatus.PENDING,
+            holds_time=True,
+        )
         .where(BookingRequest.staff_user_id.in_(staff_user_ids)),
     )
     for user_id, start, end in db_session.execute(booked_times):

@@ -5,17 +5,26 @@ until staff have accepted the request.
 """
 
 from collections.abc import Sequence
+from contextlib import suppress
 
 from sqlalchemy.orm import Session
 
 from faunaday.config import Settings
-from faunaday.identity.memberships.owner_emails import build_reply_headers, list_owner_emails
+from faunaday.core.errors import RateLimitError
+from faunaday.identity.memberships.owner_emails import list_owner_emails
 from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
 from faunaday.infrastructure.pages.formatting import format_date_time
+from faunaday.infrastructure.rate_limits.limiter import DAY, RateLimit, consume_attempt
+from faunaday.models.outbox_message import MailPriority
 from faunaday.online_booking.calendar_file import build_calendar_file
 from faunaday.online_booking.catalogue import build_booking_path
 from faunaday.online_booking.links import build_status_path
 from faunaday.online_booking.summary import BookingSummary
+from faunaday.records.clients.mail import ClientMailError, enqueue_client_mail
+
+# Any visitor can cause these mails, so they must not use up the limit of mail to clients.
+OWNER_NOTICES_PER_ORGANISATION = RateLimit("booking_owner_notice", 200, DAY)
+UNBOOKED_NOTICES_PER_ORGANISATION = RateLimit("booking_unbooked_notice", 100, DAY)
 
 
 def enqueue_request_mail(db_session: Session, settings: Settings, summary: BookingSummary) -> None:
@@ -63,9 +72,12 @@ def enqueue_acceptance_mail(
         ],
         action=MailLink("View or cancel your booking", status_url),
         calendar_body=build_calendar_file(summary),
-        headers=build_reply_headers(db_session, org_id=summary.organisation.id),
     )
-    enqueue_mail(db_session, mail)
+    client_id = summary.appointment.client_id if summary.appointment else None
+    with suppress(ClientMailError):
+        enqueue_client_mail(
+            db_session, settings, mail, org_id=summary.organisation.id, client_id=client_id
+        )
 
 
 def enqueue_decline_mail(db_session: Session, settings: Settings, summary: BookingSummary) -> None:
@@ -99,7 +111,10 @@ def _enqueue_not_booked_mail(
         paragraphs=[f"{reason} for {start_time}.", "Nothing has been booked."],
         action=MailLink("Choose another time", booking_url),
     )
-    enqueue_mail(db_session, mail)
+    org_id = summary.organisation.id
+    with suppress(ClientMailError, RateLimitError):
+        consume_attempt(db_session, UNBOOKED_NOTICES_PER_ORGANISATION, str(org_id))
+        enqueue_client_mail(db_session, settings, mail, org_id=org_id)
 
 
 def _enqueue_owner_mail(
@@ -112,8 +127,12 @@ def _enqueue_owner_mail(
 ) -> None:
     has_web_app = settings.web_app_directory is not None
     action = MailLink("Open Faunaday", f"{settings.public_url}/app/") if has_web_app else None
-    for email in list_owner_emails(db_session, org_id=summary.organisation.id):
-        enqueue_mail(db_session, Mail(email, subject, paragraphs, action=action))
+    org_id = summary.organisation.id
+    with suppress(RateLimitError):
+        consume_attempt(db_session, OWNER_NOTICES_PER_ORGANISATION, str(org_id))
+        for email in list_owner_emails(db_session, org_id=org_id):
+            mail = Mail(email, subject, paragraphs, action=action)
+            enqueue_mail(db_session, mail, priority=MailPriority.STAFF, org_id=org_id)
 
 
 def _format_visitor_name(summary: BookingSummary) -> str:

@@ -5,6 +5,7 @@ from typing import Annotated
 from fastapi import Depends, Response
 
 from faunaday.core.dependencies import AppSettings, ReadDatabase, WriteDatabase
+from faunaday.identity.memberships.owner_emails import has_confirmed_owner
 from faunaday.infrastructure.pages.rendering import render_page
 from faunaday.infrastructure.pages.routing import create_page_router, redirect_to_page
 from faunaday.online_booking.calendar_file import build_calendar_file
@@ -25,10 +26,15 @@ LinkedSummary = Annotated[BookingSummary, Depends(get_linked_summary)]
 
 
 @router.get("")
-def show_booking_status(summary: LinkedSummary, settings: AppSettings) -> Response:
+def show_booking_status(
+    summary: LinkedSummary, database: ReadDatabase, settings: AppSettings
+) -> Response:
+    with database.begin_read() as db_session:
+        is_answer_mailed = has_confirmed_owner(db_session, org_id=summary.organisation.id)
     return render_page(
         "booking/status.html",
         summary=summary,
+        is_answer_mailed=is_answer_mailed,
         status_path=build_status_path(summary.request, settings),
         booking_path=build_booking_path(summary.organisation),
     )

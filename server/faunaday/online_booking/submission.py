@@ -14,6 +14,7 @@ from faunaday.infrastructure.rate_limits.limiter import RateLimit, consume_attem
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.online_booking.availability import find_free_slot
 from faunaday.online_booking.catalogue import Selection
+from faunaday.online_booking.holds import can_hold_time
 from faunaday.online_booking.notifications import enqueue_request_mail
 from faunaday.online_booking.summary import BookingSummary
 from faunaday.online_booking.visitor_form import VisitorDetails
@@ -82,6 +83,7 @@ def create_request(
             {"treatment_type_id": str(treatment_type.id), "minutes": treatment_type.default_minutes}
             for treatment_type in selection.treatment_types
         ],
+        holds_time=can_hold_time(db_session, selection, start),
         expires_at=min(start, get_current_time() + REQUEST_LIFETIME),
         **details.model_dump(),
     )

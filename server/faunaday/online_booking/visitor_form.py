@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from pydantic import BeforeValidator, StringConstraints, ValidationError
+from pydantic import BeforeValidator, ConfigDict, StringConstraints, ValidationError
 
 from faunaday.core.fields import (
     Email,
@@ -29,6 +29,9 @@ def _normalise_line_breaks(text: str) -> str:
 
 
 class VisitorDetails(ApiModel):
+    # The form also holds its key and the chosen time.
+    model_config = ConfigDict(extra="ignore")
+
     first_name: Name
     last_name: ShortText = ""
     email: Email

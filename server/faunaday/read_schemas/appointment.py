@@ -6,6 +6,8 @@ from faunaday.models.appointment import AppointmentPlace, AppointmentStatus
 
 
 class AppointmentItemRead(ApiModel):
+    model_config = RecordRead.model_config
+
     treatment_type_id: UUID
     minutes: int
     order: int

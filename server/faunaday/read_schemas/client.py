@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from faunaday.core.schemas import RecordRead
 
 
@@ -9,6 +11,9 @@ class ClientRead(RecordRead):
     last_name: str
     phone: str | None
     email: str | None
+    rejected_email: str | None = Field(
+        default=None, description="Equal to email while the mail server rejects that address."
+    )
     address: str | None
     emergency_contact: str | None
     notes: str

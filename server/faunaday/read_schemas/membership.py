@@ -9,6 +9,7 @@ class MembershipRead(RecordRead):
     user_id: UUID
     display_name: str
     email: str
+    is_email_confirmed: bool
     role: Role
     permissions: list[Permission]
     status: MembershipStatus

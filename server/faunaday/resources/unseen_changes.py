@@ -18,7 +18,7 @@ SeenVersion = Annotated[
     Query(
         alias="seenVersion",
         ge=0,
-        lt=2**53,
+        le=2**53,
         description="The feed's syncVersion when the user decided. Omitting it skips the check.",
     ),
 ]

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from faunaday.config import Settings
 from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
+from faunaday.models.outbox_message import MailPriority
 from faunaday.models.support_conversation import SupportConversation
 from faunaday.models.support_message import MessageStatus, SupportMessage, SupportRole
 from faunaday.models.user import User
@@ -55,4 +56,6 @@ def _enqueue_agent_mail(
     subject = f"Support message from {user.display_name}"
     action = MailLink("Open the conversation", conversation_url)
     for email in list_agent_emails(db_session):
-        enqueue_mail(db_session, Mail(email, subject, texts, action=action))
+        enqueue_mail(
+            db_session, Mail(email, subject, texts, action=action), priority=MailPriority.STAFF
+        )

@@ -1,5 +1,6 @@
 import base64
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import BaseModel, Field
 
@@ -18,6 +19,9 @@ class FeedCursor(BaseModel):
     # so an old row that changes later still reaches the device.
     starting_version: SyncVersion
     history_cutoff_date: LocalDate | None
+    # After a restore, these identify the versions that the device and the backup share.
+    sync_epoch: UUID | None = None
+    epoch_start_version: SyncVersion = 0
 
 
 def calculate_fingerprint(context: RequestContext) -> str:

@@ -28,6 +28,13 @@ from faunaday.read_schemas.visit_report import VisitReportRead
 from faunaday.read_schemas.weight_entry import WeightEntryRead
 
 
+class RestoredBackup(ApiModel):
+    """The server has lost every change above sync_version."""
+
+    backup_time: datetime
+    sync_version: int
+
+
 class Changes(ApiModel):
     organisations: list[OrganisationRead]
     locations: list[LocationRead]
@@ -62,6 +69,7 @@ class ChangeFeedPage(ApiModel):
     sync_version: int
     latest_sync_version: int
     reset_required: bool
+    restored_backup: RestoredBackup | None = None
     history_cutoff_date: date | None
     server_time: datetime
     public_url: str

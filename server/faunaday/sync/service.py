@@ -7,6 +7,7 @@ from faunaday.sync.changes import group_changes
 from faunaday.sync.cursor import FeedCursor, calculate_fingerprint, decode_cursor, encode_cursor
 from faunaday.sync.feed_queries import fetch_changed_records, iterate_changed_versions
 from faunaday.sync.history_cutoff import calculate_history_cutoff_date
+from faunaday.sync.restores import find_restored_backup, get_epoch_start_version
 from faunaday.sync.schemas import ChangeFeedPage, Changes
 
 
@@ -14,9 +15,13 @@ def fetch_changes(
     context: RequestContext, settings: Settings, *, encoded_cursor: str | None, limit: int
 ) -> ChangeFeedPage:
     latest_version = context.organisation.latest_sync_version
-    resumed_cursor = _resume_cursor(context, encoded_cursor) if encoded_cursor else None
+    device_cursor = decode_cursor(encoded_cursor) if encoded_cursor else None
+    is_resumable = device_cursor is not None and _is_current(context, device_cursor)
+    resumed_cursor = device_cursor if is_resumable else None
     cursor = resumed_cursor or FeedCursor(
         fingerprint=calculate_fingerprint(context),
+        sync_epoch=context.organisation.sync_epoch,
+        epoch_start_version=get_epoch_start_version(context),
         after_version=0,
         starting_version=latest_version,
         history_cutoff_date=calculate_history_cutoff_date(
@@ -31,20 +36,18 @@ def fetch_changes(
         sync_version=reached_version,
         latest_sync_version=latest_version,
         reset_required=bool(encoded_cursor) and resumed_cursor is None,
+        restored_backup=find_restored_backup(context, device_cursor) if device_cursor else None,
         history_cutoff_date=cursor.history_cutoff_date,
         server_time=get_current_time(),
         public_url=settings.public_url,
     )
 
 
-def _resume_cursor(context: RequestContext, encoded_cursor: str) -> FeedCursor | None:
-    cursor = decode_cursor(encoded_cursor)
-    is_current = (
-        cursor is not None
-        and cursor.fingerprint == calculate_fingerprint(context)
+def _is_current(context: RequestContext, cursor: FeedCursor) -> bool:
+    return (
+        cursor.fingerprint == calculate_fingerprint(context)
         and cursor.after_version <= context.organisation.latest_sync_version
     )
-    return cursor if is_current else None
 
 
 def _read_changes(context: RequestContext, cursor: FeedCursor, limit: int) -> tuple[Changes, int]:

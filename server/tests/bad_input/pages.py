@@ -12,6 +12,8 @@ PAGE_OPERATIONS = [
     "GET /unsubscribe/{token}",
     "POST /unsubscribe/{token}",
     "GET /privacy",
+    "GET /confirm-email/{token}",
+    "POST /confirm-email/{token}",
     "GET /support",
     "GET /support/inbox",
     "GET /support/inbox/sign-in",

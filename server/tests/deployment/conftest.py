@@ -22,9 +22,12 @@ def app_settings(tmp_path, template_settings):
 def start_server(app_settings, tmp_path):
     servers = []
 
-    def start_process(command=CHECKOUT_COMMAND, **variables):
+    def start_process(command=CHECKOUT_COMMAND, worker_count=1, **variables):
         server = ServerProcess(
-            build_environment(app_settings, **variables), tmp_path / "server.log", command
+            build_environment(app_settings, **variables),
+            tmp_path / "server.log",
+            command,
+            worker_count,
         )
         servers.append(server)
         wait_until(server.is_healthy)

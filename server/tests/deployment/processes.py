@@ -1,10 +1,12 @@
 """Runs the server as its operator would: a separate process, configured by the environment."""
 
 import os
+import signal
 import socket
 import subprocess
 import sys
 import time
+from contextlib import suppress
 
 import httpx2
 
@@ -40,7 +42,7 @@ def find_free_port():
 
 
 class ServerProcess:
-    def __init__(self, environment, log_path, command=CHECKOUT_COMMAND):
+    def __init__(self, environment, log_path, command=CHECKOUT_COMMAND, worker_count=1):
         self.port = find_free_port()
         self.log_path = log_path
         self.http_client = httpx2.Client(
@@ -48,10 +50,11 @@ class ServerProcess:
         )
         with log_path.open("a") as log_file:
             self.process = subprocess.Popen(
-                [*command, "serve", "--port", str(self.port)],
+                [*command, "serve", "--port", str(self.port), "--workers", str(worker_count)],
                 env=environment,
                 stdout=log_file,
                 stderr=log_file,
+                start_new_session=True,
             )
 
     def is_healthy(self):
@@ -62,7 +65,8 @@ class ServerProcess:
             return False
 
     def kill_process(self):
-        self.process.kill()
+        with suppress(ProcessLookupError):
+            os.killpg(self.process.pid, signal.SIGKILL)
         self.process.wait()
 
 

@@ -1,6 +1,11 @@
+import os
+import re
+import signal
+import socket
+
 import pytest
 
-from tests.deployment.processes import create_salon
+from tests.deployment.processes import create_salon, wait_until
 
 
 @pytest.mark.parametrize("secret_key", ["", "too-short"])
@@ -52,3 +57,33 @@ def test_no_other_origin_is_allowed_by_default(anonymous_client):
 
 def test_granting_support_access_to_an_unknown_email_fails(run_command):
     assert run_command("grant-support-agent", "unknown@example.com").exit_code == 1
+
+
+def test_request_log_holds_the_request_id_and_the_organisation_id(start_server):
+    server = start_server()
+    create_salon(server.http_client)
+
+    request_id = server.http_client.get("/clients").headers["X-Request-Id"]
+
+    org_id = server.http_client.headers["X-Organisation-Id"]
+    assert f"request_id={request_id} org_id={org_id}: GET /clients" in server.log_path.read_text()
+
+
+def test_death_of_a_worker_is_logged(start_server):
+    server = start_server(worker_count=2)
+    process_id = re.search(r"process_id=(\d+)", server.log_path.read_text())[1]
+
+    os.kill(int(process_id), signal.SIGKILL)
+
+    wait_until(lambda: f"[{process_id}] died" in server.log_path.read_text())
+
+
+def test_server_stops_during_a_request_that_never_ends(start_server):
+    server = start_server()
+    with socket.create_connection(("127.0.0.1", server.port)) as connection:
+        connection.sendall(b"POST /clients HTTP/1.1\r\nHost: test\r\nContent-Length: 9\r\n\r\n{")
+        wait_until(server.is_healthy)
+
+        server.process.terminate()
+
+        wait_until(lambda: server.process.poll() is not None)

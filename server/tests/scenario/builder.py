@@ -99,14 +99,18 @@ def _create_credentials(owner, values):
     owner.post("/auth/password-reset", json={"email": owner.email}).raise_for_status()
     mail_sender = RecordingMailSender()
     deliver_pending_mail(owner.app.state.database, mail_sender)
+    [reset_mail] = [mail for mail in mail_sender.messages if "password" in mail["Subject"]]
     request_id, client_id = UUID(values["request_id"]), UUID(values["client_id"])
     return {
         "email": owner.email,
         "refresh_token": owner.refresh_token,
-        "reset_code": get_link_path(mail_sender.messages[-1]).partition("code=")[2],
+        "reset_code": get_link_path(reset_mail).partition("code=")[2],
         "invite_id": invite["id"],
         "invite_code": invite["code"],
         "booking_token": create_link_token(request_id, settings, audience="booking"),
+        "confirmation_token": create_link_token(
+            UUID(owner.user_id), settings, audience="confirm-email"
+        ),
         "unsubscribe_token": create_link_token(client_id, settings, audience="unsubscribe"),
     }
 

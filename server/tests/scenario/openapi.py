@@ -61,6 +61,6 @@ def _walk_schema(key_path, schema):
             yield from _walk_schema((*key_path, name), property_schema)
         if "items" in schema:
             yield from _walk_schema((*key_path, 0), schema["items"])
-        if "additionalProperties" in schema:
+        if schema.get("additionalProperties"):
             # Most maps are keyed by a field name, and most records have notes.
             yield from _walk_schema((*key_path, "notes"), schema["additionalProperties"])

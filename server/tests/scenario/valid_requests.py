@@ -137,6 +137,8 @@ PATH_PARAMETERS = {
     "GET /bookings/{token}/appointment.ics": {"token": "$booking_token"},
     "GET /bookings/{token}/cancel": {"token": "$booking_token"},
     "POST /bookings/{token}/cancel": {"token": "$booking_token"},
+    "GET /confirm-email/{token}": {"token": "$confirmation_token"},
+    "POST /confirm-email/{token}": {"token": "$confirmation_token"},
     "GET /unsubscribe/{token}": {"token": "$unsubscribe_token"},
     "POST /unsubscribe/{token}": {"token": "$unsubscribe_token"},
     "GET /static/{version}/{file_path}": {"version": "1", "file_path": "base.css"},

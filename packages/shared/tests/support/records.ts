@@ -1,6 +1,12 @@
 /** Factories for records as the server would send them. Defaults refer to each other. */
-import { ANIMAL_DEFAULTS } from "../../src/domains/records/actions/animals";
-import { CLIENT_DEFAULTS } from "../../src/domains/records/actions/clients";
+import {
+  ANIMAL_DEFAULTS,
+  NEW_ANIMAL_SERVER_FIELDS,
+} from "../../src/domains/records/actions/animals";
+import {
+  CLIENT_DEFAULTS,
+  NEW_CLIENT_SERVER_FIELDS,
+} from "../../src/domains/records/actions/clients";
 import { listCacheEntries, RecordCache } from "../../src/offline/cache/RecordCache";
 
 export function buildRecord(fields) {
@@ -64,6 +70,7 @@ export const buildTreatmentType = (fields = {}) =>
 export const buildClient = (fields = {}) =>
   buildRecord({
     ...CLIENT_DEFAULTS,
+    ...NEW_CLIENT_SERVER_FIELDS,
     id: "client-1",
     firstName: "Hannah",
     lastName: "Clarke",
@@ -73,6 +80,7 @@ export const buildClient = (fields = {}) =>
 export const buildAnimal = (fields = {}) =>
   buildRecord({
     ...ANIMAL_DEFAULTS,
+    ...NEW_ANIMAL_SERVER_FIELDS,
     id: "animal-1",
     clientId: "client-1",
     name: "Biscuit",

@@ -1,12 +1,11 @@
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from faunaday.access.dependencies import CurrentCaller
 from faunaday.boarding.register import files, service
 from faunaday.core.access_rules import REGISTER_ACCESS
-from faunaday.core.dependencies import TaskDatabase
 from faunaday.core.fields import LocalDate
 from faunaday.infrastructure.documents.responses import (
     FileFormat,
@@ -14,6 +13,8 @@ from faunaday.infrastructure.documents.responses import (
     describe_download,
 )
 from faunaday.resources.contexts import open_read_context
+from faunaday.resources.heavy_work import HeavyWork
+from faunaday.resources.task_runners import TaskContext
 
 router = APIRouter(tags=["register"])
 
@@ -24,16 +25,28 @@ _RENDERERS = {
 
 
 @router.get("/register", response_class=Response, responses=describe_download(*_RENDERERS))
-def download_register(
-    caller: CurrentCaller,
-    database: TaskDatabase,
+async def download_register(
+    heavy_work: HeavyWork,
     first_date: Annotated[LocalDate, Query(alias="from")],
     last_date: Annotated[LocalDate, Query(alias="to")],
     file_format: Annotated[FileFormat, Query(alias="format")] = FileFormat.PDF,
     location_id: Annotated[UUID | None, Query(alias="locationId")] = None,
     include_details: Annotated[bool, Query(alias="includeDetails")] = False,
 ) -> Response:
-    with open_read_context(database, caller, REGISTER_ACCESS) as context:
+    return await heavy_work.run_task(
+        _build_register_response, first_date, last_date, file_format, location_id, include_details
+    )
+
+
+def _build_register_response(
+    task: TaskContext,
+    first_date: date,
+    last_date: date,
+    file_format: FileFormat,
+    location_id: UUID | None,
+    include_details: bool,
+) -> Response:
+    with open_read_context(task.database, task.caller, REGISTER_ACCESS) as context:
         register = service.fetch_register(
             context, first_date=first_date, last_date=last_date, location_id=location_id
         )

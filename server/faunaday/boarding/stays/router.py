@@ -102,8 +102,12 @@ def check_out_stay(stay_id: UUID, body: TransitionBody, context: BoardingWriteCo
 
 @router.post("/{stay_id}/cancel")
 def cancel_stay(
-    stay_id: UUID, context: BoardingWriteContext, seen_version: SeenVersion = None
+    stay_id: UUID,
+    _body: TransitionBody,
+    context: BoardingWriteContext,
+    seen_version: SeenVersion = None,
 ) -> StayRead:
+    """Takes the same body as the other transitions, but a cancellation stores no time."""
     stay = get_undeleted_record(context, Stay, stay_id)
     if stay.status == StayStatus.RESERVED:
         check_unchanged(context, Stay, [stay.id], seen_version)

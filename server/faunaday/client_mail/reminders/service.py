@@ -1,18 +1,23 @@
 from collections import defaultdict
 from collections.abc import Sequence
+from operator import attrgetter
 
 from sqlalchemy.orm import Session
 
-from faunaday.client_mail.reminders.due_reminders import ReminderKind, list_due_reminders
+from faunaday.client_mail.reminders.due_reminders import (
+    DueReminder,
+    ReminderKind,
+    list_due_reminders,
+)
 from faunaday.config import Settings
 from faunaday.core.errors import NotFoundError
 from faunaday.core.sync_versions import lock_organisation
-from faunaday.identity.memberships.owner_emails import build_reply_headers
-from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
+from faunaday.infrastructure.mail.outbox import Mail, MailLink
 from faunaday.infrastructure.pages.link_tokens import create_link_token, decode_link_token
 from faunaday.models.client import Client
 from faunaday.models.organisation import Organisation
 from faunaday.models.sent_reminder import SentReminder
+from faunaday.records.clients.mail import MAILS_PER_RECIPIENT, ClientMailError, enqueue_client_mail
 from faunaday.resources.merge import overwrite_field
 
 _AUDIENCE = "unsubscribe"
@@ -26,17 +31,30 @@ _SUBJECTS = {
 def enqueue_due_reminders(
     db_session: Session, settings: Settings, *, organisation: Organisation
 ) -> None:
-    """Enqueue one mail per client and kind. The lock makes other workers see these as sent."""
+    """Enqueue one mail per client and kind. The lock makes other workers see these as sent.
+
+    A reminder that exceeds a daily limit stays due, so a later run sends it.
+    """
     lock_organisation(db_session, organisation.id)
-    texts_by_recipient: dict[tuple[Client, ReminderKind], list[str]] = defaultdict(list)
-    for due in list_due_reminders(db_session, organisation):
-        texts_by_recipient[due.client, due.kind].append(due.text)
-        db_session.add(
-            SentReminder(org_id=organisation.id, record_id=due.record_id, due_on=due.due_on)
-        )
-    for (client, kind), texts in texts_by_recipient.items():
+    reminders_by_mail: dict[tuple[Client, ReminderKind], list[DueReminder]] = defaultdict(list)
+    for due in sorted(list_due_reminders(db_session, organisation), key=attrgetter("due_on")):
+        reminders_by_mail[due.client, due.kind].append(due)
+
+    for (client, kind), reminders in reminders_by_mail.items():
         subject = _SUBJECTS[kind].format(business_name=organisation.name)
-        _enqueue_reminder_mail(db_session, settings, client=client, subject=subject, texts=texts)
+        texts = [due.text for due in reminders]
+        try:
+            _enqueue_reminder_mail(
+                db_session, settings, client=client, subject=subject, texts=texts
+            )
+        except ClientMailError as error:
+            if error.body.code == MAILS_PER_RECIPIENT.error_code:
+                continue
+            return
+        db_session.add_all(
+            SentReminder(org_id=organisation.id, record_id=due.record_id, due_on=due.due_on)
+            for due in reminders
+        )
 
 
 def get_linked_client(db_session: Session, settings: Settings, *, token: str) -> Client:
@@ -65,10 +83,9 @@ def _enqueue_reminder_mail(
         paragraphs=[f"Hi {client.first_name},", *texts, "To reach us, reply to this email."],
         footer_link=MailLink("Unsubscribe", unsubscribe_url),
         headers={
-            **build_reply_headers(db_session, org_id=client.org_id),
             # RFC 8058: a mail app's own Unsubscribe button posts to this URL.
             "List-Unsubscribe": f"<{unsubscribe_url}>",
             "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
         },
     )
-    enqueue_mail(db_session, mail)
+    enqueue_client_mail(db_session, settings, mail, org_id=client.org_id, client_id=client.id)

@@ -12,6 +12,7 @@ from faunaday.clinical.treatment_plans.schemas import (
     TreatmentPlanCreate,
     TreatmentPlanUpdate,
 )
+from faunaday.core.access_rules import CLINICAL_ACCESS
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.infrastructure.documents.responses import (
     FileFormat,
@@ -23,7 +24,8 @@ from faunaday.models.plan_session import PlanSession
 from faunaday.models.treatment_plan import TreatmentPlan
 from faunaday.read_schemas.plan_session import PlanSessionRead
 from faunaday.read_schemas.treatment_plan import TreatmentPlanRead
-from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
+from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext, open_read_context
+from faunaday.resources.heavy_work import HeavyWork
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
@@ -33,6 +35,7 @@ from faunaday.resources.records import (
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.task_runners import TaskContext
 from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(tags=["treatment plans"])
@@ -58,10 +61,15 @@ def get_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> Treatment
     response_class=Response,
     responses=describe_download(FileFormat.PDF),
 )
-def download_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> Response:
-    plan = get_undeleted_record(context, TreatmentPlan, plan_id)
-    animal = get_record(context, Animal, plan.animal_id)
-    content = render_plan_pdf(context, plan=plan, animal=animal)
+async def download_treatment_plan(plan_id: UUID, heavy_work: HeavyWork) -> Response:
+    return await heavy_work.run_task(_build_pdf_response, plan_id)
+
+
+def _build_pdf_response(task: TaskContext, plan_id: UUID) -> Response:
+    with open_read_context(task.database, task.caller, CLINICAL_ACCESS) as context:
+        plan = get_undeleted_record(context, TreatmentPlan, plan_id)
+        animal = get_record(context, Animal, plan.animal_id)
+        content = render_plan_pdf(context, plan=plan, animal=animal)
     return create_download_response(
         content, file_stem=f"{animal.name} treatment plan", file_format=FileFormat.PDF
     )

@@ -9,7 +9,7 @@ from faunaday.clinical.visit_reports.schemas import (
     VisitReportCreate,
     VisitReportUpdate,
 )
-from faunaday.core.dependencies import AppSettings
+from faunaday.core.access_rules import CLINICAL_ACCESS
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.infrastructure.documents.responses import (
     FileFormat,
@@ -18,7 +18,8 @@ from faunaday.infrastructure.documents.responses import (
 )
 from faunaday.models.visit_report import VisitReport
 from faunaday.read_schemas.visit_report import VisitReportRead
-from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
+from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext, open_read_context
+from faunaday.resources.heavy_work import HeavyWork
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
@@ -28,6 +29,7 @@ from faunaday.resources.records import (
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
+from faunaday.resources.task_runners import TaskContext
 
 router = APIRouter(prefix="/visit-reports", tags=["visit reports"])
 
@@ -50,12 +52,15 @@ def get_visit_report(report_id: UUID, context: ClinicalReadContext) -> VisitRepo
 @router.get(
     "/{report_id}/pdf", response_class=Response, responses=describe_download(FileFormat.PDF)
 )
-def download_visit_report(
-    report_id: UUID, context: ClinicalReadContext, settings: AppSettings
-) -> Response:
-    report = get_undeleted_record(context, VisitReport, report_id)
-    details = fetch_report_details(context, report)
-    content = render_report_pdf(context, settings, report=report, details=details)
+async def download_visit_report(report_id: UUID, heavy_work: HeavyWork) -> Response:
+    return await heavy_work.run_task(_build_pdf_response, report_id)
+
+
+def _build_pdf_response(task: TaskContext, report_id: UUID) -> Response:
+    with open_read_context(task.database, task.caller, CLINICAL_ACCESS) as context:
+        report = get_undeleted_record(context, VisitReport, report_id)
+        details = fetch_report_details(context, report)
+        content = render_report_pdf(context, task.settings, report=report, details=details)
     return create_download_response(
         content, file_stem=f"{details.animal_name} visit report", file_format=FileFormat.PDF
     )

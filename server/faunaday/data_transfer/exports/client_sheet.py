@@ -1,9 +1,10 @@
 """The first sheet: a row per animal with its client, under headers that the import recognises."""
 
+from collections import defaultdict
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import and_, null, select
+from sqlalchemy import select
 
 from faunaday.data_transfer.exports.source import PAGE_SIZE, ExportSource
 from faunaday.infrastructure.documents.spreadsheet import CellValue, Sheet, SheetColumn
@@ -70,21 +71,28 @@ def _iterate_rows(source: ExportSource) -> Iterator[list[CellValue]]:
 
 
 def _list_id_pairs(source: ExportSource) -> list[tuple[UUID | None, UUID | None]]:
-    """Return (client_id, animal_id) for everything that is not deleted. Either may be null."""
-    is_animal_of_client = and_(
-        Animal.org_id == Client.org_id, Animal.client_id == Client.id, Animal.deleted_at.is_(None)
-    )
+    """Return (client_id, animal_id) for everything that is not deleted. Either may be null.
+
+    After a large import PostgreSQL's statistics are stale, and a join would take quadratic time.
+    """
     client_rows = source.fetch_rows(
         Client,
-        select(Client.id, Animal.id)
-        .outerjoin_from(Client, Animal, is_animal_of_client)
+        select(Client.id)
         .where(Client.deleted_at.is_(None))
-        .order_by(Client.last_name, Client.first_name, Client.created_at, Animal.created_at),
+        .order_by(Client.last_name, Client.first_name, Client.created_at),
     )
-    own_animal_rows = source.fetch_rows(
+    animal_rows = source.fetch_rows(
         Animal,
-        select(null(), Animal.id)
-        .where(Animal.client_id.is_(None), Animal.deleted_at.is_(None))
+        select(Animal.client_id, Animal.id)
+        .where(Animal.deleted_at.is_(None))
         .order_by(Animal.created_at),
     )
-    return [(client_id, animal_id) for client_id, animal_id in (*client_rows, *own_animal_rows)]
+    animal_ids_by_client_id: dict[UUID | None, list[UUID | None]] = defaultdict(list)
+    for client_id, animal_id in animal_rows:
+        animal_ids_by_client_id[client_id].append(animal_id)
+    id_pairs = [
+        (client_id, animal_id)
+        for (client_id,) in client_rows
+        for animal_id in animal_ids_by_client_id.get(client_id, [None])
+    ]
+    return id_pairs + [(None, animal_id) for animal_id in animal_ids_by_client_id[None]]

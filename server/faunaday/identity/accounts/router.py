@@ -16,6 +16,7 @@ from faunaday.identity.accounts.schemas import (
     ProfileUpdate,
 )
 from faunaday.identity.auth.credentials import lock_current_user
+from faunaday.identity.auth.email_confirmation import send_confirmation_link
 from faunaday.identity.auth.passwords import hash_password
 from faunaday.identity.auth.schemas import UserRead
 from faunaday.identity.auth.users import replace_password
@@ -35,6 +36,14 @@ def update_profile(body: ProfileUpdate, claims: CurrentClaims, database: WriteDa
         user = lock_current_user(db_session, claims)
         service.update_profile(db_session, user=user, update=body)
     return UserRead.model_validate(user)
+
+
+@router.post("/confirmation-mail", status_code=204)
+def resend_confirmation_link(
+    claims: CurrentClaims, database: WriteDatabase, settings: AppSettings
+) -> None:
+    with database.begin_write() as db_session:
+        send_confirmation_link(db_session, settings, user=get_current_user(db_session, claims))
 
 
 @router.post("/password", status_code=204)

@@ -7,8 +7,9 @@ from faunaday.config import Settings
 from faunaday.core.errors import InvalidFieldError
 from faunaday.core.time import get_current_time
 from faunaday.identity.auth.codes import generate_code, hash_code
+from faunaday.identity.auth.email_confirmation import confirm_email
 from faunaday.identity.auth.limits import RESET_REQUESTS_PER_ADDRESS, RESET_REQUESTS_PER_EMAIL
-from faunaday.identity.auth.users import find_user, replace_password
+from faunaday.identity.auth.users import check_not_suspended, find_user, replace_password
 from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
 from faunaday.infrastructure.rate_limits.limiter import consume_attempt
 from faunaday.models.password_reset_code import PasswordResetCode
@@ -62,6 +63,9 @@ def reset_password(db_session: Session, *, code: str, password_hash: str) -> Use
         raise InvalidFieldError(
             "code", "code is unknown, used or expired", code="invalid_reset_code"
         )
+    check_not_suspended(user)
+    # The code was sent only to the user's address.
+    confirm_email(db_session, user=user)
     replace_password(
         db_session, user=user, password_hash=password_hash, current_auth_session_id=None
     )

@@ -1,9 +1,11 @@
 from fastapi import APIRouter
 
 from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase
+from faunaday.core.errors import ForbiddenError
 from faunaday.identity.auth import password_reset, sessions, users
 from faunaday.identity.auth.credentials import authenticate_user, lock_authenticated_user
-from faunaday.identity.auth.limits import limit_code_failures
+from faunaday.identity.auth.email_confirmation import send_confirmation_link
+from faunaday.identity.auth.limits import consume_sign_up, limit_code_failures
 from faunaday.identity.auth.passwords import hash_password
 from faunaday.identity.auth.schemas import (
     AuthResponse,
@@ -19,8 +21,15 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/signup", status_code=201)
 def sign_up_user(
-    body: SignupRequest, database: TaskDatabase, settings: AppSettings
+    body: SignupRequest,
+    client_address: ClientAddress,
+    database: TaskDatabase,
+    settings: AppSettings,
 ) -> AuthResponse:
+    if not settings.is_sign_up_open:
+        raise ForbiddenError("sign_up_closed", "FAUNADAY_IS_SIGN_UP_OPEN is false")
+    with database.begin_write() as db_session:
+        consume_sign_up(db_session, settings, client_address=client_address)
     password_hash = hash_password(body.password, rounds=settings.password_hash_rounds)
     with database.begin_write() as db_session:
         user = users.create_user(
@@ -29,6 +38,7 @@ def sign_up_user(
             display_name=body.display_name,
             password_hash=password_hash,
         )
+        send_confirmation_link(db_session, settings, user=user)
         return sessions.start_auth_session(db_session, settings, user=user)
 
 

@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from faunaday.core.errors import ConflictError
+from faunaday.core.errors import ConflictError, ForbiddenError, NotFoundError
 from faunaday.models.auth_session import AuthSession
 from faunaday.models.password_reset_code import PasswordResetCode
 from faunaday.models.user import User
@@ -12,6 +12,19 @@ from faunaday.models.user import User
 
 def find_user(db_session: Session, *, email: str) -> User | None:
     return db_session.scalar(select(User).where(User.email == email))
+
+
+def get_user(db_session: Session, *, email: str) -> User:
+    """Look up an email that the server's operator typed."""
+    user = find_user(db_session, email=email.strip().lower())
+    if user is None:
+        raise NotFoundError("not_found", f"No user has email={email}")
+    return user
+
+
+def check_not_suspended(user: User) -> None:
+    if user.is_suspended:
+        raise ForbiddenError("account_suspended", f"user_id={user.id} is suspended")
 
 
 def create_user(db_session: Session, *, email: str, display_name: str, password_hash: str) -> User:

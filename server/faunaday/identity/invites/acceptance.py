@@ -41,6 +41,7 @@ def accept_invite(db_session: Session, *, code: str, user: User) -> None:
     ) or Membership(org_id=invite.org_id, user_id=user.id)
     membership.display_name = user.display_name
     membership.email = user.email
+    membership.is_email_confirmed = user.is_email_confirmed
     membership.role = invite.role
     membership.permissions = invite.permissions
     membership.status = MembershipStatus.ACTIVE

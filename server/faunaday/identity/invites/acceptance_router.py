@@ -14,13 +14,14 @@ from faunaday.identity.auth.credentials import (
     lock_authenticated_user,
     lock_current_user,
 )
-from faunaday.identity.auth.limits import limit_code_failures
+from faunaday.identity.auth.limits import consume_sign_up, limit_code_failures
 from faunaday.identity.auth.passwords import hash_password
 from faunaday.identity.auth.schemas import AuthResponse
 from faunaday.identity.auth.sessions import reissue_tokens, start_auth_session
 from faunaday.identity.auth.users import create_user, find_user
 from faunaday.identity.invites import acceptance
 from faunaday.identity.invites.schemas import InviteAcceptance, InviteLookup, InvitePreview
+from faunaday.identity.memberships.owner_emails import has_confirmed_owner
 from faunaday.models.organisation import Organisation
 
 router = APIRouter(prefix="/auth/invite")
@@ -75,6 +76,9 @@ def accept_invite(
         raise InvalidFieldError("displayName", "displayName is required for a new account")
     password_hash = hash_password(password, rounds=settings.password_hash_rounds)
     with database.begin_write() as db_session:
+        # The inviter sees the code, so an unconfirmed one could otherwise bypass the limit.
+        if not has_confirmed_owner(db_session, org_id=preview.org_id):
+            consume_sign_up(db_session, settings, client_address=client_address)
         user = create_user(
             db_session, email=email, display_name=body.display_name, password_hash=password_hash
         )

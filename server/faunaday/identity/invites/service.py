@@ -13,13 +13,16 @@ from faunaday.core.time import get_current_time
 from faunaday.identity.auth.codes import generate_code, hash_code
 from faunaday.identity.invites.schemas import InviteCreate, InviteRead, IssuedInvite
 from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
-from faunaday.infrastructure.rate_limits.limiter import RateLimit, consume_attempt
+from faunaday.infrastructure.rate_limits.limiter import DAY, RateLimit, consume_attempts
 from faunaday.models.invite import Invite
 from faunaday.models.membership import Membership, MembershipStatus
+from faunaday.models.outbox_message import MailPriority
 from faunaday.resources.records import select_active_records
 
 INVITE_LIFETIME = timedelta(days=7)
-INVITES_PER_USER = RateLimit("invite_user", 100, timedelta(hours=24))
+INVITES_PER_USER = RateLimit("invite_user", 100, DAY, "invite_limit_reached")
+INVITES_PER_UNCONFIRMED_USER = RateLimit("invite_user", 10, DAY, "invite_needs_confirmation")
+INVITES_PER_RECIPIENT = RateLimit("invite_recipient", 10, DAY, "recipient_limit_reached")
 
 _ROLE_PHRASES = {Role.OWNER: "an owner", Role.MANAGER: "a manager", Role.OPERATOR: "an operator"}
 
@@ -57,7 +60,7 @@ def create_invite(
 
 def issue_invite(context: RequestContext, *, invite: Invite, public_url: str) -> IssuedInvite:
     """Save the invite with a new code and expiry time, and mail it."""
-    consume_attempt(context.db_session, INVITES_PER_USER, str(context.user_id))
+    _consume_invite(context, email=invite.email)
     code = generate_code()
     invite.code_hash = hash_code(code)
     invite.issued_by = context.user_id
@@ -67,8 +70,18 @@ def issue_invite(context: RequestContext, *, invite: Invite, public_url: str) ->
 
     url = f"{public_url}/app/invite?{urlencode({'code': code, 'email': invite.email})}"
     issued_invite = IssuedInvite(**dict(InviteRead.model_validate(invite)), code=code, url=url)
-    enqueue_mail(context.db_session, _build_invite_mail(context, issued_invite))
+    mail = _build_invite_mail(context, issued_invite)
+    enqueue_mail(context.db_session, mail, priority=MailPriority.STAFF, org_id=context.org_id)
     return issued_invite
+
+
+def _consume_invite(context: RequestContext, *, email: str) -> None:
+    is_confirmed = context.membership.is_email_confirmed
+    user_limit = INVITES_PER_USER if is_confirmed else INVITES_PER_UNCONFIRMED_USER
+    consume_attempts(
+        context.db_session,
+        {user_limit: str(context.user_id), INVITES_PER_RECIPIENT: f"{context.user_id} {email}"},
+    )
 
 
 def _select_pending_invites(context: RequestContext) -> Select[Invite]:

@@ -1,10 +1,11 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from uuid import UUID
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 from sqlalchemy.orm import Session
 
-from faunaday.models.outbox_message import OutboxMessage
+from faunaday.models.outbox_message import MailPriority, OutboxMessage
 
 _templates = Environment(
     loader=PackageLoader("faunaday.infrastructure.mail"),
@@ -35,9 +36,22 @@ class Mail:
     headers: dict[str, str] = field(default_factory=dict)
 
 
-def enqueue_mail(db_session: Session, mail: Mail) -> None:
-    """Add mail to the outbox. It is sent only if db_session commits."""
+def enqueue_mail(
+    db_session: Session,
+    mail: Mail,
+    *,
+    priority: MailPriority = MailPriority.ACCOUNT,
+    org_id: UUID | None = None,
+    client_id: UUID | None = None,
+) -> None:
+    """Add mail to the outbox. It is sent only if db_session commits.
+
+    This applies no limit. Mail to a client or a visitor goes through enqueue_client_mail.
+    """
     message = OutboxMessage(
+        org_id=org_id,
+        client_id=client_id,
+        priority=priority.value,
         recipient=mail.recipient,
         subject=_sanitise_subject(mail.subject),
         text_body=_templates.get_template("message.txt").render(mail=mail),

@@ -2,21 +2,24 @@
 
 import smtplib
 import ssl
-from contextlib import closing, suppress
+from collections.abc import Iterator
+from contextlib import closing, contextmanager, suppress
 from dataclasses import dataclass
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import getaddresses, make_msgid
 
 from faunaday.config import Settings
+from faunaday.infrastructure.mail.replies import BadRecipientError, create_reply_error
 from faunaday.infrastructure.mail.sender import MailSender
 from faunaday.infrastructure.mail.smtp_url import Encryption, SmtpEndpoint, parse_smtp_url
 
 TIMEOUT_SECONDS = 20
-
-
-class PermanentDeliveryError(OSError):
-    """The server rejected this message or its recipient, and would reject a retry too."""
+_COMMANDS_BY_ERROR = {
+    smtplib.SMTPAuthenticationError: "AUTH",
+    smtplib.SMTPSenderRefused: "MAIL",
+    smtplib.SMTPDataError: "DATA",
+}
 
 
 @dataclass(frozen=True)
@@ -25,16 +28,13 @@ class SmtpSender:
     from_address: Address
 
     def send_message(self, message: EmailMessage) -> None:
-        """Raises PermanentDeliveryError if a retry cannot succeed, and otherwise any OSError.
-
-        A rejected login or sender is a fault of the configuration, so it counts as temporary.
-        """
+        """Raises BadRecipientError if a retry cannot succeed, and otherwise any OSError."""
         del message["From"]
         message["From"] = self.from_address
         if "Message-ID" not in message:
             message["Message-ID"] = make_msgid(domain=self.from_address.domain)
 
-        with closing(self._open_connection()) as connection:
+        with _translate_rejections(), closing(self._open_connection()) as connection:
             if self.endpoint.encryption == Encryption.STARTTLS:
                 connection.starttls(context=ssl.create_default_context())
             if self.endpoint.username:
@@ -72,22 +72,20 @@ def _parse_mail_from(mail_from: str) -> Address:
     return Address(display_name or "Faunaday", username, domain)
 
 
+@contextmanager
+def _translate_rejections() -> Iterator[None]:
+    try:
+        yield
+    except smtplib.SMTPRecipientsRefused as error:
+        [(reply_code, reply_text)] = error.recipients.values()
+        raise create_reply_error("RCPT", reply_code, reply_text) from error
+    except smtplib.SMTPResponseException as error:
+        command = _COMMANDS_BY_ERROR.get(type(error), "connect")
+        raise create_reply_error(command, error.smtp_code, error.smtp_error) from error
+
+
 def _transmit_message(connection: smtplib.SMTP, message: EmailMessage) -> None:
     try:
         connection.send_message(message)
     except smtplib.SMTPNotSupportedError as error:
-        raise PermanentDeliveryError("The recipient requires SMTPUTF8") from error
-    except smtplib.SMTPRecipientsRefused as error:
-        reply_code = min(reply_code for reply_code, _text in error.recipients.values())
-        if _is_permanent_reply(reply_code):
-            raise PermanentDeliveryError(f"RCPT TO got reply_code={reply_code}") from error
-        raise
-    except smtplib.SMTPDataError as error:
-        if _is_permanent_reply(error.smtp_code):
-            raise PermanentDeliveryError(f"DATA got reply_code={error.smtp_code}") from error
-        raise
-
-
-def _is_permanent_reply(reply_code: int) -> bool:
-    # 530 asks for authentication or STARTTLS, which a corrected configuration provides.
-    return reply_code >= 500 and reply_code != 530
+        raise BadRecipientError("The recipient requires SMTPUTF8") from error

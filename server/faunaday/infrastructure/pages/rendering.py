@@ -9,6 +9,7 @@ from faunaday.infrastructure.pages.static_files import build_static_url
 
 TEMPLATE_PACKAGES = {
     "pages": "faunaday.infrastructure.pages",
+    "auth": "faunaday.identity.auth",
     "booking": "faunaday.online_booking",
     "reminders": "faunaday.client_mail.reminders",
     "support": "faunaday.support",

@@ -88,7 +88,7 @@
     <p class="field-error">{{ field_errors.notes }}</p>
     {% endif %}
   </div>
-  <p class="secondary">Your details go to {{ organisation.name }}, who will confirm by email. You don’t need an account.</p>
+  <p class="secondary">Your details go to {{ organisation.name }}, who will confirm your booking. You don’t need an account.</p>
 </form>
 {% endblock %}
 

@@ -3,8 +3,9 @@
 {% from "booking/components.html" import render_summary_card %}
 {% set organisation = summary.organisation %}
 {% set location = summary.location %}
+{% set answer_text = "We’ll email their answer to " ~ summary.request.email ~ ", and show it on this page." if is_answer_mailed else "Keep this page’s link: their answer will show here." %}
 {% set title, message = {
-  "pending": ("Request sent", "It isn’t booked until " ~ organisation.name ~ " confirms. We’ll email their answer to " ~ summary.request.email ~ "."),
+  "pending": ("Request sent", "It isn’t booked until " ~ organisation.name ~ " confirms. " ~ answer_text),
   "confirmed": ("You’re booked in", organisation.name ~ " is expecting you."),
   "past": ("This appointment has passed", "Thank you for booking with " ~ organisation.name ~ "."),
   "declined": ("This time wasn’t possible", organisation.name ~ " has declined your request. Nothing has been booked."),

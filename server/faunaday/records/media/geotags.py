@@ -1,15 +1,14 @@
 """Removes the GPS position from a photo, because it can identify a private address."""
 
-import threading
 from io import BytesIO
 from typing import Any
 
 from PIL import ExifTags, Image
 from PIL.JpegImagePlugin import JpegImageFile, get_sampling
 
+from faunaday.records.media.image_memory import load_for_encoding
+
 _EXIF_HEADER = b"Exif\x00\x00"
-# A decoded photo takes 4 bytes per pixel, so concurrent uploads could exhaust the memory.
-_ENCODING_LOCK = threading.Lock()
 
 
 def remove_geotag(content: bytes) -> bytes:
@@ -17,14 +16,14 @@ def remove_geotag(content: bytes) -> bytes:
     with Image.open(BytesIO(content)) as image:
         if not _may_have_geotag(image, content):
             return content
+        load_for_encoding(image, content)
         output = BytesIO()
-        with _ENCODING_LOCK:
-            image.save(
-                output,
-                exif=_build_minimal_exif(image.getexif()),
-                icc_profile=image.info.get("icc_profile"),
-                **_get_encoder_options(image),
-            )
+        image.save(
+            output,
+            exif=_build_minimal_exif(image.getexif()),
+            icc_profile=image.info.get("icc_profile"),
+            **_get_encoder_options(image),
+        )
         return output.getvalue()
 
 

@@ -1,6 +1,6 @@
 """Reads the body of POST /media."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncGenerator, AsyncIterator
 from contextlib import asynccontextmanager
 from pathlib import PureWindowsPath
 from typing import Any, BinaryIO, NamedTuple
@@ -10,11 +10,13 @@ from starlette.datastructures import FormData, UploadFile
 from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect
 
+from faunaday.config import Settings
 from faunaday.core.errors import InvalidFieldError
 from faunaday.core.fields import NAME_MAX_LENGTH
 from faunaday.core.forms import check_form_charset, validate_form_fields
 from faunaday.records.media.rules import HEADER_BYTES, check_file_size, detect_file_type
 from faunaday.records.media.schemas import MediaCreate
+from faunaday.records.media.storage_limits import check_free_space
 
 MAX_FIELD_COUNT = 20
 
@@ -27,10 +29,10 @@ class Upload(NamedTuple):
 class MediaFormParser(MultiPartParser):
     """Stops reading as soon as the file's type is rejected or its kind's limit is passed."""
 
-    def __init__(self, request: Request) -> None:
+    def __init__(self, request: Request, settings: Settings) -> None:
         super().__init__(
             request.headers,
-            request.stream(),
+            _read_body(request, settings),
             max_files=1,
             max_fields=MAX_FIELD_COUNT,
             max_part_size=HEADER_BYTES,
@@ -52,9 +54,9 @@ class MediaFormParser(MultiPartParser):
 
 
 @asynccontextmanager
-async def receive_upload(request: Request) -> AsyncIterator[Upload]:
+async def receive_upload(request: Request, settings: Settings) -> AsyncIterator[Upload]:
     """Spool the file to an unnamed temporary file, which is released on exit."""
-    form = await _parse_form(request)
+    form = await _parse_form(request, settings)
     try:
         yield _validate_form(form)
     finally:
@@ -72,12 +74,19 @@ def build_request_body_schema() -> dict[str, Any]:
     return {"required": True, "content": {"multipart/form-data": {"schema": form_schema}}}
 
 
-async def _parse_form(request: Request) -> FormData:
+async def _read_body(request: Request, settings: Settings) -> AsyncGenerator[bytes, None]:
+    async for chunk in request.stream():
+        # The temporary files of unfinished uploads may be on the same disk as the database.
+        check_free_space(settings, size_bytes=len(chunk))
+        yield chunk
+
+
+async def _parse_form(request: Request, settings: Settings) -> FormData:
     if not request.headers.get("Content-Type", "").lower().startswith("multipart/form-data"):
         raise InvalidFieldError("file", "Content-Type must be multipart/form-data")
     check_form_charset(request)
     try:
-        return await MediaFormParser(request).parse()
+        return await MediaFormParser(request, settings).parse()
     except MultiPartException as error:
         raise InvalidFieldError("file", error.message) from error
     except ClientDisconnect as error:

@@ -18,6 +18,7 @@ from faunaday.records.media.responses import MediaFileResponse
 from faunaday.records.media.schemas import MediaUpdate, PendingMediaCreate
 from faunaday.records.media.uploads import authorise_upload, save_upload
 from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
+from faunaday.resources.heavy_work import HeavyWork
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
@@ -51,12 +52,19 @@ def create_pending_media(body: PendingMediaCreate, context: CalendarWriteContext
 
 @router.post("", status_code=201, openapi_extra={"requestBody": build_request_body_schema()})
 async def upload_media(
-    request: Request, caller: CurrentCaller, database: AppDatabase, settings: AppSettings
+    request: Request,
+    caller: CurrentCaller,
+    database: AppDatabase,
+    settings: AppSettings,
+    heavy_work: HeavyWork,
 ) -> MediaRead:
     """Complete the pending record `id`, or create a record. A pending record keeps its fields."""
     await database.run_task(lambda: authorise_upload(database, caller))
     try:
-        async with receive_upload(request) as upload:
+        async with (
+            receive_upload(request, settings) as upload,
+            heavy_work.slots.uploads.hold_slot(caller.org_id),
+        ):
             return await database.run_task(lambda: save_upload(database, settings, caller, upload))
     except OSError as error:
         logger.exception("Storing an upload for org_id=%s failed", caller.org_id)

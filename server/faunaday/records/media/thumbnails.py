@@ -2,16 +2,17 @@ from io import BytesIO
 
 from PIL import ExifTags, Image, ImageOps
 
-from faunaday.core.errors import ContentTooLargeError
+from faunaday.records.media.image_memory import check_decoding_memory
 
 THUMBNAIL_SIZE = (640, 640)
-MAX_DECODED_PIXELS = 50_000_000
+_INTERMEDIATE_SIZE = (2560, 2560)
 _DECODERS = ("JPEG", "PNG", "GIF", "WEBP", "AVIF", "BMP")
 
 
 def create_thumbnail(content: bytes) -> bytes:
     """Return an upright JPEG that has none of the source's metadata."""
     with Image.open(BytesIO(content), formats=_DECODERS) as image:
+        check_decoding_memory(image, content)
         scaled_image = _scale_image(image)
         orientation = image.getexif().get(ExifTags.Base.Orientation, 1)
 
@@ -28,11 +29,8 @@ def create_thumbnail(content: bytes) -> bytes:
 def _scale_image(image: Image.Image) -> Image.Image:
     # Lets a JPEG decode at a fraction of its size. Other formats ignore it.
     image.draft("RGB", THUMBNAIL_SIZE)
-    if image.width * image.height > MAX_DECODED_PIXELS:
-        raise ContentTooLargeError(
-            "image_too_large",
-            f"size={image.width}x{image.height} exceeds max_pixels={MAX_DECODED_PIXELS}",
-        )
+    # The steps below copy the image three times. This one reduces it first, in any mode.
+    image.thumbnail(_INTERMEDIATE_SIZE, Image.Resampling.NEAREST, reducing_gap=None)
     if image.mode == "I;16":
         # Converting would clip a 16-bit image, such as a radiograph, to white.
         image = image.point(lambda level: level / 256)

@@ -1,5 +1,7 @@
 """The blocking steps of POST /media. The file is written before the write lock is taken."""
 
+import os
+
 from faunaday.access.context import Caller
 from faunaday.config import Settings
 from faunaday.core.access_rules import CALENDAR_ACCESS
@@ -9,6 +11,7 @@ from faunaday.read_schemas.media import MediaRead
 from faunaday.records.media.multipart import Upload
 from faunaday.records.media.service import complete_upload
 from faunaday.records.media.storage import remove_file, store_file
+from faunaday.records.media.storage_limits import check_free_space, check_storage_quota
 from faunaday.resources.contexts import open_read_context, open_write_context
 from faunaday.resources.idempotency import ReplayedWriteError, complete_write
 
@@ -22,6 +25,10 @@ def authorise_upload(database: Database, caller: Caller) -> None:
 def save_upload(
     database: Database, settings: Settings, caller: Caller, upload: Upload
 ) -> MediaRead:
+    size_bytes = upload.file.seek(0, os.SEEK_END)
+    check_free_space(settings, size_bytes=size_bytes)
+    with open_read_context(database, caller, CALENDAR_ACCESS) as context:
+        check_storage_quota(context, settings, media_id=upload.values.id, size_bytes=size_bytes)
     stored_file = store_file(settings, org_id=caller.org_id, source=upload.file)
     try:
         with open_write_context(database, caller, CALENDAR_ACCESS) as context:

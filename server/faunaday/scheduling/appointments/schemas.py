@@ -12,6 +12,9 @@ from faunaday.scheduling.treatment_types.schemas import TreatmentMinutes
 class AppointmentItemInput(ApiModel):
     treatment_type_id: UUID
     minutes: TreatmentMinutes
+    order: int | None = Field(
+        default=None, ge=0, le=1000, exclude=True, description="The item's index replaces it."
+    )
 
 
 AppointmentItems = Annotated[list[AppointmentItemInput], Field(min_length=1, max_length=20)]

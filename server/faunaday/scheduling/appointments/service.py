@@ -73,7 +73,7 @@ def _merge_appointment(
     has_latest_items = "items" in update.model_fields_set and update_timestamp_if_newer(
         appointment, update, "items"
     )
-    if has_latest_items and update.items != stored_items:
+    if has_latest_items and _dump_items(update.items) != _dump_items(stored_items):
         previous_values["items"] = stored_items
         appointment.items = _build_items(context, update.items)
     _set_end(appointment)
@@ -87,6 +87,10 @@ def _reset_client(
     animal_ids = (previous_animal_id, appointment.animal_id)
     if any(get_record(context, Animal, animal_id).client_id for animal_id in animal_ids):
         appointment.client_id = None
+
+
+def _dump_items(items: list[AppointmentItemInput]) -> list[dict[str, Any]]:
+    return [item.model_dump() for item in items]
 
 
 def _build_items(

@@ -5,8 +5,8 @@ from faunaday.access.dependencies import CurrentClaims
 from faunaday.core.dependencies import (
     AppSettings,
     ClientAddress,
-    ReadDatabase,
     TaskDatabase,
+    WriteDatabase,
 )
 from faunaday.identity.accounts.reauthentication import check_current_password, check_recent_sign_in
 from faunaday.identity.accounts.schemas import (
@@ -21,10 +21,14 @@ router = APIRouter(prefix="/me", tags=["account"])
 
 
 @router.get("/deletion-effects")
-def list_deletion_effects(claims: CurrentClaims, database: ReadDatabase) -> Page[DeletionEffect]:
-    with database.begin_read() as db_session:
+def list_deletion_effects(claims: CurrentClaims, database: WriteDatabase) -> Page[DeletionEffect]:
+    """A deletion by this sign-in never erases an organisation that the latest answer spares."""
+    with database.begin_write() as db_session:
         user = get_current_user(db_session, claims)
-        return Page(items=service.list_deletion_effects(db_session, user=user), next_cursor=None)
+        effects = service.announce_deletion_effects(
+            db_session, user=user, auth_session_id=claims.auth_session_id
+        )
+    return Page(items=effects, next_cursor=None)
 
 
 @router.delete("", status_code=204)
@@ -49,6 +53,8 @@ def delete_account(
         )
     with database.begin_write() as db_session:
         user = lock_current_user(db_session, claims)
-        deleted_org_ids = service.delete_account(db_session, user=user)
+        deleted_org_ids = service.delete_account(
+            db_session, user=user, auth_session_id=claims.auth_session_id
+        )
     for org_id in deleted_org_ids:
         service.delete_media_directory(settings, org_id=org_id)

@@ -10,8 +10,8 @@ from faunaday.core.enums import Role
 from faunaday.core.errors import ConflictError
 from faunaday.core.models import Base
 from faunaday.identity.accounts.schemas import DeletionEffect, DeletionOutcome
-from faunaday.identity.accounts.service import lock_memberships
-from faunaday.identity.memberships.queries import list_other_members
+from faunaday.identity.memberships.queries import list_other_members, lock_memberships
+from faunaday.models.auth_session import AuthSession
 from faunaday.models.invite import Invite
 from faunaday.models.membership import Membership, MembershipStatus
 from faunaday.models.organisation import Organisation
@@ -32,7 +32,18 @@ def list_deletion_effects(db_session: Session, *, user: User) -> list[DeletionEf
     return [_build_deletion_effect(db_session, membership) for membership in memberships]
 
 
-def delete_account(db_session: Session, *, user: User) -> list[UUID]:
+def announce_deletion_effects(
+    db_session: Session, *, user: User, auth_session_id: UUID
+) -> list[DeletionEffect]:
+    """List the effects, and store them on the sign-in for delete_account to compare."""
+    effects = list_deletion_effects(db_session, user=user)
+    db_session.get_one(AuthSession, auth_session_id).surviving_org_ids = [
+        str(effect.org_id) for effect in effects if effect.outcome != DeletionOutcome.DELETE
+    ]
+    return effects
+
+
+def delete_account(db_session: Session, *, user: User, auth_session_id: UUID) -> list[UUID]:
     """Return the ids of the organisations that were deleted with the account."""
     memberships = lock_memberships(db_session, user=user)
     effects = list_deletion_effects(db_session, user=user)
@@ -47,7 +58,13 @@ def delete_account(db_session: Session, *, user: User) -> list[UUID]:
     deleted_org_ids = [
         effect.org_id for effect in effects if effect.outcome == DeletionOutcome.DELETE
     ]
+    surviving_org_ids = db_session.get_one(AuthSession, auth_session_id).surviving_org_ids or []
     for org_id in deleted_org_ids:
+        if str(org_id) in surviving_org_ids:
+            raise ConflictError(
+                "deletion_effects_changed",
+                f"org_id={org_id} would now be erased; fetch /me/deletion-effects again",
+            )
         _erase_organisation(db_session, org_id)
     for membership in memberships:
         membership.status = MembershipStatus.REVOKED

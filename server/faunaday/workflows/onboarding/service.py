@@ -1,4 +1,4 @@
-from sqlalchemy import insert
+from sqlalchemy import func, insert, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -18,6 +18,8 @@ from faunaday.workflows.onboarding.starter_data import (
     build_starter_treatment_types,
 )
 
+MAX_ORGANISATIONS_PER_USER = 10
+
 
 def create_organisation(
     db_session: Session, *, owner: User, values: OrganisationCreate
@@ -33,6 +35,7 @@ def create_organisation(
         return existing_organisation
     if db_session.get(Location, values.location.id) is not None:
         raise ConflictError("duplicate_id", f"Location id={values.location.id} is already in use")
+    _check_organisation_count(db_session, owner=owner)
 
     organisation = _insert_organisation(db_session, owner=owner, values=values)
     db_session.add(
@@ -41,6 +44,7 @@ def create_organisation(
             user_id=owner.id,
             display_name=owner.display_name,
             email=owner.email,
+            is_email_confirmed=owner.is_email_confirmed,
             role=Role.OWNER,
             permissions=get_default_permissions(Role.OWNER),
         )
@@ -54,6 +58,15 @@ def create_organisation(
     )
     db_session.add_all(build_starter_treatment_types(organisation.id, values.business_types))
     return organisation
+
+
+def _check_organisation_count(db_session: Session, *, owner: User) -> None:
+    statement = select(func.count()).select_from(Organisation).filter_by(created_by=owner.id)
+    if db_session.scalars(statement).one() >= MAX_ORGANISATIONS_PER_USER:
+        raise ConflictError(
+            "organisation_limit_reached",
+            f"user_id={owner.id} has created max_count={MAX_ORGANISATIONS_PER_USER} organisations",
+        )
 
 
 def _insert_organisation(

@@ -129,3 +129,22 @@ def test_former_member_of_a_deleted_organisation_still_gets_membership_revoked(
     assert delete_account(owner_client).status_code == 204
 
     assert get_error(operator_client.get("/sync/changes")) == (403, "membership_revoked")
+
+
+def test_owner_who_expected_to_leave_does_not_erase_the_organisation(
+    owner_client, create_member_client
+):
+    second_owner_client = create_member_client("owner")
+    fetch_deletion_outcomes(second_owner_client)
+    delete_account(owner_client)
+
+    assert get_error(delete_account(second_owner_client)) == (409, "deletion_effects_changed")
+
+
+def test_owner_who_has_seen_the_new_effects_can_delete(owner_client, create_member_client):
+    second_owner_client = create_member_client("owner")
+    fetch_deletion_outcomes(second_owner_client)
+    delete_account(owner_client)
+
+    assert fetch_deletion_outcomes(second_owner_client) == ["delete"]
+    assert delete_account(second_owner_client).status_code == 204

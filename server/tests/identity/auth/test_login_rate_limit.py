@@ -9,6 +9,7 @@ from faunaday.identity.auth.limits import (
     PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS,
 )
 from tests.fixtures.members import PASSWORD
+from tests.mail_content import get_link_path
 from tests.requests import get_error
 
 MAX_FAILURE_COUNT = PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS.max_attempts
@@ -61,11 +62,44 @@ def test_failures_from_one_address_do_not_block_another(post_login, registered_e
     assert post_login(registered_email, client_address="second-device").status_code == 200
 
 
-def test_failures_from_many_addresses_are_limited_together(post_login, registered_email):
+@pytest.mark.parametrize(("address", "expected_status"), [("device-0", 429), ("new-device", 200)])
+def test_failures_from_many_addresses_block_only_those_addresses(
+    post_login, registered_email, address, expected_status
+):
     for index in range(PASSWORD_FAILURES_PER_EMAIL.max_attempts):
         post_login(registered_email, "wrong", client_address=f"device-{index}")
 
-    assert get_error(post_login(registered_email)) == (429, "rate_limited")
+    assert post_login(registered_email, client_address=address).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    ("failed_address", "address", "expected_status"),
+    [
+        ("2001:db8:0:1::1", "2001:db8:0:1:ffff::2", 429),
+        ("2001:db8:0:1::1", "2001:db8:0:2::1", 200),
+        ("::ffff:192.0.2.1", "192.0.2.1", 429),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 200),
+    ],
+)
+def test_ipv6_addresses_are_counted_by_network(
+    post_login, registered_email, failed_address, address, expected_status
+):
+    for _ in range(MAX_FAILURE_COUNT):
+        post_login(registered_email, "wrong", client_address=failed_address)
+
+    assert post_login(registered_email, client_address=address).status_code == expected_status
+
+
+def test_password_reset_clears_the_limit(
+    anonymous_client, post_login, registered_email, deliver_mail
+):
+    exhaust_attempts(post_login, registered_email)
+    anonymous_client.post("/auth/password-reset", json={"email": registered_email})
+    code = get_link_path(deliver_mail()[0]).partition("code=")[2]
+
+    anonymous_client.post("/auth/password-reset/confirm", json={"code": code, "password": PASSWORD})
+
+    assert post_login(registered_email).status_code == 200
 
 
 def test_successful_logins_are_not_counted(post_login, registered_email):

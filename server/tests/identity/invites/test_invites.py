@@ -123,12 +123,12 @@ def test_another_organisation_cannot_change_the_invite(
     assert get_error(response) == (404, "not_found")
 
 
-def test_invite_mail_is_rate_limited(owner_client, create_invite):
-    resend_path = f"/invites/{create_invite()['id']}/resend"
-    for _ in range(INVITES_PER_USER.max_attempts - 1):
-        owner_client.post(resend_path)
+def test_invite_mail_is_rate_limited(owner_client):
+    for index in range(INVITES_PER_USER.max_attempts + 1):
+        body = {"email": f"staff-{index}@example.com", "role": "operator"}
+        response = owner_client.post("/invites", json=body)
 
-    assert get_error(owner_client.post(resend_path)) == (429, "rate_limited")
+    assert get_error(response) == (429, "invite_limit_reached")
 
 
 def test_job_deletes_only_expired_invites(app_database, create_invite, time_machine):

@@ -8,7 +8,8 @@ from socketserver import StreamRequestHandler, TCPServer
 import pytest
 
 from faunaday.infrastructure.mail import smtp
-from faunaday.infrastructure.mail.smtp import PermanentDeliveryError, SmtpSender
+from faunaday.infrastructure.mail.replies import BadRecipientError
+from faunaday.infrastructure.mail.smtp import SmtpSender
 from faunaday.infrastructure.mail.smtp_url import parse_smtp_url
 
 END_OF_DATA = "."
@@ -61,27 +62,34 @@ def test_sender_adds_from_and_message_id(smtp_server):
 
 
 @pytest.mark.parametrize(
-    ("command", "reply_code", "is_permanent"),
+    ("command", "reply", "is_permanent"),
     [
-        ("RCPT", 550, True),
-        (END_OF_DATA, 554, True),
-        ("RCPT", 450, False),
-        (END_OF_DATA, 451, False),
-        ("RCPT", 530, False),
-        ("MAIL", 550, False),
+        ("RCPT", "550 5.1.1 <tom@example.com>: Recipient address rejected", True),
+        ("RCPT", "556 5.1.10 The domain has a null MX", True),
+        ("RCPT", "550 No such user here", True),
+        (END_OF_DATA, "550 5.1.1 No mailbox", True),
+        ("RCPT", "550 5.4.5 Daily quota exceeded", False),
+        ("RCPT", "554 5.7.1 <tom@example.com>: Relay access denied", False),
+        ("RCPT", "550 relay not permitted", False),
+        ("RCPT", "550 5.1.1 Sender address rejected: User unknown", False),
+        ("RCPT", "450 4.1.1 Try again later", False),
+        ("RCPT", "530 Authentication required", False),
+        (END_OF_DATA, "550 5.4.5 Daily quota exceeded", False),
+        (END_OF_DATA, "554 Rejected", False),
+        ("MAIL", "550 5.1.1 No such user", False),
     ],
 )
-def test_rejection_is_classified(smtp_server, command, reply_code, is_permanent):
-    smtp_server.replies[command] = f"{reply_code} Rejected"
+def test_rejection_is_classified(smtp_server, command, reply, is_permanent):
+    smtp_server.replies[command] = reply
 
-    with pytest.raises(OSError, match=str(reply_code)) as error:
+    with pytest.raises(OSError, match=f"reply_code={reply[:3]}") as error:
         send_message(f"smtp://127.0.0.1:{smtp_server.port}")
 
-    assert isinstance(error.value, PermanentDeliveryError) == is_permanent
+    assert isinstance(error.value, BadRecipientError) == is_permanent
 
 
 def test_unicode_recipient_is_permanently_rejected_without_smtputf8(smtp_server):
-    with pytest.raises(PermanentDeliveryError):
+    with pytest.raises(BadRecipientError):
         send_message(f"smtp://127.0.0.1:{smtp_server.port}", recipient="łucja@example.com")
 
 

@@ -17,6 +17,10 @@ type KebabCase<Name extends string> = Name extends `${infer First}${infer Rest}`
 export type CreateBody<C extends CollectionName> = RequestBody<`/${KebabCase<C>}`, "post"> & {
   id: string;
 };
+/** The server rejects a field that its route does not declare. This makes one a type error. */
+type OnlyDeclaredFields<Body, Declared> = Body & {
+  [Name in Exclude<keyof Body, keyof Declared>]?: never;
+};
 export type UpdateBody<C extends CollectionName> = Partial<RecordOf<C>>;
 
 /** On a concurrent edit of one of these, the server stores the overwritten text as a conflict. */
@@ -59,7 +63,7 @@ export function buildCreationPatch<C extends CollectionName>(
 /** derivedFields completes the record with what the server will add to body. */
 export function buildCreateMutation<C extends CollectionName, Body extends CreateBody<C>>(
   collection: C,
-  body: Body,
+  body: OnlyDeclaredFields<Body, CreateBody<C>>,
   derivedFields: Omit<RecordFields<C>, keyof Body> & Partial<RecordFields<C>>,
 ): Mutation {
   const fields = { ...(body as object), ...derivedFields, id: body.id } as RecordFields<C> & {

@@ -16,8 +16,8 @@ import type { Workspace } from "../../../offline/session/Workspace";
 import { generateId } from "../../../offline/storage/ids";
 import type { BookingAcceptance, BookingRequestRead } from "../../../types/api";
 import type { CollectionName } from "../../../types/records";
-import { ANIMAL_DEFAULTS } from "../../records/actions/animals";
-import { CLIENT_DEFAULTS } from "../../records/actions/clients";
+import { ANIMAL_DEFAULTS, NEW_ANIMAL_SERVER_FIELDS } from "../../records/actions/animals";
+import { CLIENT_DEFAULTS, NEW_CLIENT_SERVER_FIELDS } from "../../records/actions/clients";
 import {
   buildAppointmentFields,
   type AppointmentFields,
@@ -82,8 +82,8 @@ export function buildRequestAcceptance(
 
   return buildCommandMutation("accept", body, [
     buildPatch("bookingRequests", request.id, { status: "accepted", appointmentId }),
-    ...(client ? [buildCreationPatch("clients", client)] : []),
-    ...(animal ? [buildCreationPatch("animals", animal)] : []),
+    ...(client ? [buildCreationPatch("clients", { ...client, ...NEW_CLIENT_SERVER_FIELDS })] : []),
+    ...(animal ? [buildCreationPatch("animals", { ...animal, ...NEW_ANIMAL_SERVER_FIELDS })] : []),
     buildCreationPatch("appointments", appointment),
   ]);
 }

@@ -2,7 +2,10 @@ import type { Mutation } from "../../../offline/queue/mutation";
 import { buildCreateMutation } from "../../../offline/queue/mutationBuilders";
 import type { RecordFields } from "../../../types/records";
 
-type AnimalFields = RecordFields<"animals">;
+/** Only the server writes these, so a request omits them. */
+export const NEW_ANIMAL_SERVER_FIELDS = { mergedIntoId: null };
+
+type AnimalFields = Omit<RecordFields<"animals">, keyof typeof NEW_ANIMAL_SERVER_FIELDS>;
 type RequiredField = "id" | "clientId" | "name" | "species";
 
 export const ANIMAL_DEFAULTS: Omit<AnimalFields, RequiredField> = {
@@ -24,11 +27,14 @@ export const ANIMAL_DEFAULTS: Omit<AnimalFields, RequiredField> = {
   sireId: null,
   profileMediaId: null,
   litterId: null,
-  mergedIntoId: null,
 };
 
 export function buildAnimalCreation(
   fields: Pick<AnimalFields, RequiredField> & Partial<AnimalFields>,
 ): Mutation {
-  return buildCreateMutation("animals", { ...ANIMAL_DEFAULTS, ...fields }, {});
+  return buildCreateMutation(
+    "animals",
+    { ...ANIMAL_DEFAULTS, ...fields },
+    NEW_ANIMAL_SERVER_FIELDS,
+  );
 }

@@ -2,7 +2,10 @@ import type { Mutation } from "../../../offline/queue/mutation";
 import { buildCreateMutation } from "../../../offline/queue/mutationBuilders";
 import type { RecordFields } from "../../../types/records";
 
-type ClientFields = RecordFields<"clients">;
+/** Only the server writes these, so a request omits them. */
+export const NEW_CLIENT_SERVER_FIELDS = { mergedIntoId: null, erasedAt: null, rejectedEmail: null };
+
+type ClientFields = Omit<RecordFields<"clients">, keyof typeof NEW_CLIENT_SERVER_FIELDS>;
 type RequiredField = "id" | "firstName";
 
 export const CLIENT_DEFAULTS: Omit<ClientFields, RequiredField> = {
@@ -13,12 +16,14 @@ export const CLIENT_DEFAULTS: Omit<ClientFields, RequiredField> = {
   emergencyContact: null,
   notes: "",
   acceptsReminders: true,
-  mergedIntoId: null,
-  erasedAt: null,
 };
 
 export function buildClientCreation(
   fields: Pick<ClientFields, RequiredField> & Partial<ClientFields>,
 ): Mutation {
-  return buildCreateMutation("clients", { ...CLIENT_DEFAULTS, ...fields }, {});
+  return buildCreateMutation(
+    "clients",
+    { ...CLIENT_DEFAULTS, ...fields },
+    NEW_CLIENT_SERVER_FIELDS,
+  );
 }

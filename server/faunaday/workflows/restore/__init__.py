@@ -1,0 +1,1 @@
+"""Makes a database that was restored from a backup safe to serve."""

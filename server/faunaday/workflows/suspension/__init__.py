@@ -1,0 +1,1 @@
+"""Suspends an account, on the operator's command."""
