@@ -9,7 +9,7 @@ const FEATURE_LAYERS = [
   ["auth", "sync-status"],
   ["clients", "organisations"],
   ["animals"],
-  ["health", "media"],
+  ["health", "media", "merging"],
   ["appointments"],
   [
     "account",

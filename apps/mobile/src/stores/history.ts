@@ -4,7 +4,7 @@ import { addDays, formatInstant, getMonthStart } from "@faunaday/shared/time/tim
 import { useQuery } from "@tanstack/react-query";
 import { useStore } from "zustand";
 
-import { useCacheSelector } from "./records";
+import { useRecord, useCacheSelector } from "./records";
 import { useActiveLocation, useIsOffline, useWorkspace } from "./workspace";
 
 export type HistoryStatus = "complete" | "loading" | "offline" | "failed";
@@ -42,6 +42,13 @@ export function useAnimalHistory(animalIds: readonly string[]): HistoryStatus {
   );
   return useHistoryPaths(
     useHistoryCutoffDate() ? syncedIds.map((id) => `/animals/${id}/history`) : [],
+  );
+}
+
+export function useClientHistory(clientId: string): HistoryStatus {
+  const isSynced = Boolean(useRecord("clients", clientId)?.syncVersion);
+  return useHistoryPaths(
+    useHistoryCutoffDate() && isSynced ? [`/clients/${clientId}/history`] : [],
   );
 }
 

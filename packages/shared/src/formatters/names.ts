@@ -1,10 +1,12 @@
 import { compact } from "es-toolkit";
 
+import { t } from "../i18n/translate";
 import type { ClientRead } from "../types/api";
 
 export function formatClientName(
-  client: Pick<ClientRead, "firstName" | "lastName"> | undefined,
+  client: (Pick<ClientRead, "firstName" | "lastName"> & { erasedAt?: string | null }) | undefined,
 ): string {
+  if (client?.erasedAt) return t("clients.erasure.name");
   return client ? `${client.firstName} ${client.lastName}`.trim() : "";
 }
 

@@ -2,7 +2,12 @@ import { MemoryStore } from "./memoryPlatform";
 import { MutationQueue } from "../../src/offline/queue/MutationQueue";
 
 export function createQueue(store = new MemoryStore()) {
-  return new MutationQueue({ store, getLastPullTimeMs: () => 0, runExclusive: (task) => task() });
+  return new MutationQueue({
+    store,
+    getLastPullTimeMs: () => 0,
+    getSyncVersion: () => 0,
+    runExclusive: (task) => task(),
+  });
 }
 
 export function rejectFirstMutation(queue) {

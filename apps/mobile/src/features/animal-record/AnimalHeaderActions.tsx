@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import FileText from "lucide-react-native/icons/file-text";
 import Flower2 from "lucide-react-native/icons/flower-2";
+import Merge from "lucide-react-native/icons/merge";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
@@ -17,6 +18,7 @@ import { Spinner } from "@/components/ui/Spinner";
 import { confirmDeletion } from "@/features/animals/confirmDeletion";
 import { useAccess } from "@/stores/access";
 import { reportOutcome } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
 import { useSyncedDownload } from "@/stores/useSyncedDownload";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
@@ -26,12 +28,15 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
   const isOffline = useIsOffline();
   const closeScreen = useCloseScreen();
   const { startDownload, isDownloading } = useSyncedDownload();
-  const { id, name } = animal;
+  const { id, name, clientId } = animal;
+  const hasOtherAnimal = useCacheSelector(
+    (cache) => clientId !== null && cache.listByField("animals", "clientId", clientId).length > 1,
+  );
   // A breeder's own animal goes to a client by hand-over, in the breeding section.
   const canMove = animal.clientId !== null || !access.breeding;
 
   async function deleteAnimal(): Promise<void> {
-    if (!(await confirmDeletion(workspace.cache, name, [id], { isClient: false }))) return;
+    if (!(await confirmDeletion(workspace.cache, name, [id]))) return;
     closeScreen();
     await reportOutcome(
       workspace.saveMutations(buildAnimalDeletion(workspace.cache, id)),
@@ -51,6 +56,13 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
       label: t("animals.move.action"),
       onPress: () => router.push(`/animals/${id}/move`),
     },
+    access.manager &&
+      hasOtherAnimal && {
+        icon: Merge,
+        label: t("merging.action"),
+        description: t("merging.animals.hint"),
+        onPress: () => router.push(`/animals/${id}/merge`),
+      },
     !animal.deceasedOn && {
       icon: Flower2,
       label: t("animals.deceased.mark"),

@@ -69,6 +69,7 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
 }
 
 export function AnimalRecordScreen({ animalId }: { animalId: string }): ReactNode {
-  const animal = useRecord("animals", animalId);
+  const mergedIntoId = useRecord("animals", animalId)?.mergedIntoId;
+  const animal = useRecord("animals", mergedIntoId ?? animalId);
   return animal ? <AnimalRecord animal={animal} /> : <NotFoundScreen />;
 }

@@ -1,10 +1,12 @@
 import { buildAnimalCreation } from "@faunaday/shared/domains/records/actions/animals";
 import { buildDailyWeightRecording } from "@faunaday/shared/domains/records/actions/health";
+import { isSexEligible } from "@faunaday/shared/domains/records/rules/ancestry";
 import {
   createAnimalSchema,
   getAnimalInput,
   type AnimalValues,
 } from "@faunaday/shared/domains/records/schemas/animal";
+import { listParentRoles } from "@faunaday/shared/domains/records/selectors/animals";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
@@ -67,7 +69,14 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
     return buildDailyWeightRecording(cache, { animalId: recordId, measuredOn: today, weightKg });
   }
 
-  async function saveAnimal(values: AnimalValues): Promise<void> {
+  async function saveAnimal(values: AnimalValues): Promise<false | void> {
+    const brokenRole = listParentRoles(cache, recordId).find(
+      (role) => !isSexEligible(role, values.sex),
+    );
+    if (brokenRole && values.sex !== savedRecord?.sex) {
+      form.setError("sex", { message: t(`animals.validation.parentSex.${brokenRole}`) });
+      return false;
+    }
     await editor.saveMutation(buildAnimalSave(values), buildWeightLogging(values));
     const openAction = {
       label: t("animals.open"),

@@ -1,31 +1,27 @@
-import {
-  buildAnimalRestoration,
-  buildClientRestoration,
-} from "@faunaday/shared/domains/workflows/actions/deletion";
-import { formatClientName } from "@faunaday/shared/formatters/names";
+import { planRestoration } from "@faunaday/shared/domains/workflows/actions/restoration";
+import { formatDateTime } from "@faunaday/shared/formatters/dates";
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
-import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import type { AnimalRead, AppointmentRead, ClientRead, StayRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
 import { Button, type ButtonProps } from "@/components/ui/Button";
-import { reportOutcome } from "@/stores/feedback";
+import { reportOutcome, showMessage, showSnackbar } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
 
-function restoreClient(workspace: Workspace, client: ClientRead): Promise<boolean> {
-  return reportOutcome(
-    workspace.saveMutations(buildClientRestoration(workspace.cache, client)),
-    t("animals.deleted.restored", { name: formatClientName(client) }),
-  );
-}
-
-function restoreAnimal(workspace: Workspace, animal: AnimalRead): Promise<boolean> {
-  const client = workspace.cache.getRecord("clients", animal.clientId);
-  const message = t(
-    client?.deletedAt ? "animals.deleted.restoredWithClient" : "animals.deleted.restored",
-    { name: animal.name, clientName: formatClientName(client) },
-  );
-  return reportOutcome(workspace.saveMutations(buildAnimalRestoration(animal)), message);
+function describeBooking(cache: RecordCache, booking: AppointmentRead | StayRead): string {
+  const isStay = "boxId" in booking;
+  const locationId = isStay
+    ? cache.getRecord("boxes", booking.boxId)?.locationId
+    : booking.locationId;
+  return t(isStay ? "animals.deleted.lostStay" : "animals.deleted.lostAppointment", {
+    name: cache.getRecord("animals", booking.animalId)?.name ?? "",
+    time: formatDateTime(
+      isStay ? booking.plannedIn : booking.start,
+      cache.getRecord("locations", locationId)?.timezone ?? "UTC",
+    ),
+  });
 }
 
 export function RestoreButton({
@@ -34,17 +30,37 @@ export function RestoreButton({
 }: { record: ClientRead | AnimalRead } & Pick<ButtonProps, "variant">): ReactNode {
   const workspace = useWorkspace();
   const isAnimal = "species" in record;
+  const name = isAnimal ? record.name : formatClientName(record);
+
+  async function restoreRecord(): Promise<void> {
+    const { cache } = workspace;
+    const client = isAnimal ? cache.getRecord("clients", record.clientId) : undefined;
+    const title = t(
+      client?.deletedAt ? "animals.deleted.restoredWithClient" : "animals.deleted.restored",
+      { name, clientName: formatClientName(client) },
+    );
+    const { mutations, restoredBookingCount: count, lostBookings } = planRestoration(cache, record);
+    if (!(await reportOutcome(workspace.saveMutations(...mutations)))) return;
+    if (lostBookings.length === 0) {
+      showSnackbar(
+        joinDetails(title, count > 0 && t("animals.deleted.restoredBookings", { count })),
+      );
+      return;
+    }
+    const bookings = lostBookings.map((booking) => describeBooking(cache, booking)).join("\n");
+    await showMessage(
+      title,
+      t("animals.deleted.lostBookings", { count: lostBookings.length, bookings }),
+    );
+  }
+
   return (
     <Button
       size="small"
       variant={variant}
       label={t("animals.deleted.restore")}
-      accessibilityLabel={t("animals.deleted.restoreName", {
-        name: isAnimal ? record.name : formatClientName(record),
-      })}
-      onPress={() =>
-        isAnimal ? restoreAnimal(workspace, record) : restoreClient(workspace, record)
-      }
+      accessibilityLabel={t("animals.deleted.restoreName", { name })}
+      onPress={restoreRecord}
     />
   );
 }

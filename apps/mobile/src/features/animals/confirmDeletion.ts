@@ -10,9 +10,14 @@ export async function confirmDeletion(
   cache: RecordCache,
   name: string,
   animalIds: readonly string[],
-  { isClient }: { isClient: boolean },
+  clientId?: string,
 ): Promise<boolean> {
-  const { futureAppointments, reservedStays, checkedInStay } = getDeletionImpact(cache, animalIds);
+  const isClient = clientId !== undefined;
+  const { futureAppointments, reservedStays, checkedInStay } = getDeletionImpact(
+    cache,
+    animalIds,
+    clientId,
+  );
   if (checkedInStay) {
     await showMessage(
       t("animals.deletion.blockedTitle", { name }),

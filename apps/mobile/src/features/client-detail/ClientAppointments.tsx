@@ -1,7 +1,6 @@
-import { listAllClientAnimalIds } from "@faunaday/shared/domains/records/selectors/deletedRecords";
 import {
   isUpcoming,
-  listAnimalAppointments,
+  listClientAppointments,
 } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -16,7 +15,7 @@ import { PreviewSection } from "@/components/ui/PreviewSection";
 import { DatedAppointmentItem } from "@/features/appointments/AppointmentCard";
 import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
 import { useNowMs } from "@/stores/clock";
-import { useAnimalHistory, type HistoryStatus } from "@/stores/history";
+import { useClientHistory, type HistoryStatus } from "@/stores/history";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
 const PREVIEW_ROW_COUNT = 3;
@@ -32,12 +31,11 @@ interface ClientAppointments extends Record<Period, AppointmentRead[]> {
 /** Both lists start with the appointment nearest to now. */
 function useClientAppointments(clientId: string): ClientAppointments {
   const nowMs = useNowMs();
-  const animalIds = useCacheSelector((cache) => listAllClientAnimalIds(cache, clientId));
-  const appointments = useCacheSelector((cache) => listAnimalAppointments(cache, animalIds));
+  const appointments = useCacheSelector((cache) => listClientAppointments(cache, clientId));
   return {
     upcoming: appointments.filter((appointment) => isUpcoming(appointment, nowMs)),
     past: appointments.filter((appointment) => !isUpcoming(appointment, nowMs)).reverse(),
-    historyStatus: useAnimalHistory(animalIds),
+    historyStatus: useClientHistory(clientId),
   };
 }
 

@@ -89,6 +89,7 @@ function ClientDetail({ client }: { client: ClientRead }): ReactNode {
 }
 
 export function ClientDetailScreen({ clientId }: { clientId: string }): ReactNode {
-  const client = useRecord("clients", clientId);
+  const mergedIntoId = useRecord("clients", clientId)?.mergedIntoId;
+  const client = useRecord("clients", mergedIntoId ?? clientId);
   return client ? <ClientDetail client={client} /> : <NotFoundScreen />;
 }

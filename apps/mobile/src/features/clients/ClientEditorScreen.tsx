@@ -80,7 +80,7 @@ export function ClientEditorScreen({
     <FormScreen
       title={t(savedRecord ? "clients.edit" : "clients.new")}
       form={form}
-      draftKey={`client:${clientId ?? "new"}`}
+      draftKey={`client:${clientId ?? "new"}${query && `:${query}`}`}
       submitLabel={t(hasDuplicates ? "clients.duplicates.saveAnyway" : "common.save")}
       summary={
         hasDuplicates && (

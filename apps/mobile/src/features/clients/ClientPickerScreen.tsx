@@ -1,7 +1,7 @@
 import { searchClients } from "@faunaday/shared/domains/records/selectors/search";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ClientRead } from "@faunaday/shared/types/api";
-import { useState, type PropsWithChildren, type ReactNode } from "react";
+import { Children, useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { RecordList } from "@/components/layout/RecordList";
 import { Screen } from "@/components/layout/Screen";
@@ -20,7 +20,7 @@ interface ClientPickerScreenProps extends PropsWithChildren {
   excludedClientId?: string | null;
   onSelect: (client: ClientRead) => void;
   /** Receives the search text, to prefill the new client with. */
-  onAddClient: (query: string) => void;
+  onAddClient?: (query: string) => void;
 }
 
 /** children are further choices, shown as rows under "New client". */
@@ -48,14 +48,18 @@ export function ClientPickerScreen({
         records={clients}
         paging={paging}
         header={
-          <ListCard>
-            <AddListItem
-              title={t("clients.new")}
-              iconSize={44}
-              onPress={() => onAddClient(query)}
-            />
-            {children}
-          </ListCard>
+          (onAddClient !== undefined || Children.count(children) > 0) && (
+            <ListCard>
+              {onAddClient && (
+                <AddListItem
+                  title={t("clients.new")}
+                  iconSize={44}
+                  onPress={() => onAddClient(query)}
+                />
+              )}
+              {children}
+            </ListCard>
+          )
         }
         emptyState={
           trimmedQuery !== "" && (

@@ -15,6 +15,7 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation, useWorkspace } from "@/stores/workspace";
 
 import { describeChange, describeRejection, getEditorRoute } from "./describeChange";
+import { UnseenChangeCard } from "./UnseenChangeCard";
 
 export function RejectedChangeCard({
   mutation,
@@ -55,6 +56,7 @@ export function RejectedChangeCard({
     router.push(href);
   }
 
+  if (rejection.code === "record_changed") return <UnseenChangeCard mutation={mutation} />;
   return (
     <Card>
       <Text variant="title">{title}</Text>

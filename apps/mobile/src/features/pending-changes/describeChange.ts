@@ -45,7 +45,10 @@ export function getEditorRoute(mutation: QueuedMutation): Href | undefined {
   return hasTypedInput ? EDITOR_ROUTES[collection]?.(id) : undefined;
 }
 
-function getSubjectName(cache: RecordCache, record: AnyRecord | undefined): string | undefined {
+export function getSubjectName(
+  cache: RecordCache,
+  record: AnyRecord | undefined,
+): string | undefined {
   if (!record) return undefined;
   if ("firstName" in record) return formatClientName(record);
   if ("animalId" in record) return cache.getRecord("animals", record.animalId)?.name;
@@ -55,12 +58,19 @@ function getSubjectName(cache: RecordCache, record: AnyRecord | undefined): stri
   return "name" in record ? record.name : undefined;
 }
 
+function getChangeKind(
+  mutation: QueuedMutation,
+): "creation" | "deletion" | "restoration" | "update" {
+  if (getTargetPatch(mutation).isCreation) return "creation";
+  if (mutation.request.method === "DELETE") return "deletion";
+  return mutation.request.path.endsWith("/restore") ? "restoration" : "update";
+}
+
 /** "New appointment · Biscuit" */
 export function describeChange(cache: RecordCache, mutation: QueuedMutation): string {
   const patch = getTargetPatch(mutation);
-  const editKind = mutation.request.method === "DELETE" ? "deletion" : "update";
   return joinDetails(
-    t(`sync.changeKinds.${patch.isCreation ? "creation" : editKind}`, {
+    t(`sync.changeKinds.${getChangeKind(mutation)}`, {
       record: t(`sync.records.${patch.collection}`),
     }),
     getSubjectName(

@@ -99,12 +99,24 @@ export const animals = {
     restoreName: "Restore {{name}}",
     restored: "{{name}} restored",
     restoredWithClient: "{{name}} and {{clientName}} restored",
+    restoredBookings_one: "1 booking is back",
+    restoredBookings_other: "{{count}} bookings are back",
+    lostBookings_one:
+      "This booking couldn’t come back, because its time has passed or is no longer free:\n\n{{bookings}}",
+    lostBookings_other:
+      "These bookings couldn’t come back, because their time has passed or is no longer free:\n\n{{bookings}}",
+    lostAppointment: "{{name}}’s appointment, {{time}}",
+    lostStay: "{{name}}’s stay from {{time}}",
     withAnimals: "With {{names}}",
     emptyTitle: "Nothing deleted",
     emptyMessage: "Deleted clients and animals wait here in case you need them back.",
   },
   validation: {
     futureDate: "Choose today or an earlier date.",
+    parentSex: {
+      dam: "This animal is recorded as a dam, so it can’t be male. Change the litter or pedigree first.",
+      sire: "This animal is recorded as a sire, so it can’t be female. Change the litter or pedigree first.",
+    },
     beforeBirth: "This is before the birth date.",
   },
   errors: { animal_checked_in: "An animal is still staying with you. Check them out first." },

@@ -35,6 +35,16 @@ export const clients = {
     saveAnyway: "Save anyway",
     reasons: { phone: "Same phone", email: "Same email", name: "Same name" },
   },
+  erasure: {
+    action: "Erase permanently",
+    actionName: "Erase {{name}} permanently",
+    title: "Erase {{name}} permanently?",
+    message:
+      "Kept: their animals’ history, the register, signed reports and amounts. The register and signed reports still show the details that they were made with.\n\nErased, on every device: their name, contact details, address and notes, their booking requests and any email still waiting.\n\nThis can’t be undone.",
+    done: "Client erased",
+    name: "Erased client",
+    notice: "The client’s personal details were erased. Only the history is kept.",
+  },
   contact: {
     directions: "Directions",
     call: "Call",

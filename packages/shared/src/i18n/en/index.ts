@@ -11,6 +11,7 @@ import { dataTransfer } from "./dataTransfer";
 import { health } from "./health";
 import { home } from "./home";
 import { media } from "./media";
+import { merging } from "./merging";
 import { onboarding } from "./onboarding";
 import { onlineBooking } from "./onlineBooking";
 import { organisations } from "./organisations";
@@ -39,6 +40,7 @@ export const englishCatalogue = {
   health,
   home,
   media,
+  merging,
   onboarding,
   onlineBooking,
   organisations,

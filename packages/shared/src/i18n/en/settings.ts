@@ -117,7 +117,7 @@ export const settings = {
     bookable_outside_opening: "Bookable hours must be inside the opening hours.",
     last_location: "A business needs at least one location.",
     location_in_use:
-      "To delete this location, move or cancel its upcoming appointments and stays first.",
+      "To delete this location, answer its booking requests, and finish, move or cancel its appointments and stays first.",
     reversed_hours: "The end must be after the start.",
   },
 };

@@ -49,6 +49,25 @@ export const sync = {
     creation: "New {{record}}",
     update: "Updated {{record}}",
     deletion: "Deleted {{record}}",
+    restoration: "Restoring {{record}}",
+  },
+  unseenChange: {
+    reason: "A colleague changed this, or added to it, before your device had heard about it.",
+    keep: "Keep it",
+    open: "Take a look",
+    confirmMessage: "What your colleague changed or added goes with it.",
+    deletion: {
+      title: "Not deleted: {{record}}",
+      override: "Delete anyway",
+      confirmTitle: "Delete it anyway?",
+      confirm: "Yes, delete",
+    },
+    cancellation: {
+      title: "Not cancelled: {{record}}",
+      override: "Cancel anyway",
+      confirmTitle: "Cancel it anyway?",
+      confirm: "Yes, cancel",
+    },
   },
   records: {
     animals: "animal",

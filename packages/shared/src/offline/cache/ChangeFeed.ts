@@ -47,6 +47,9 @@ export class ChangeFeed {
       const { position } = this.state.getState();
       page = await this.fetchPage(position?.cursor);
       if (page.resetRequired) return this.rebuildCache(page);
+      // The stored batches would keep the erased client's earlier versions.
+      if (this.hasNewErasure(page.changes))
+        return this.rebuildCache(await this.fetchPage(undefined));
       await this.mergeChanges(
         page.changes,
         createPosition(page, position?.isFirstSyncComplete || !page.hasMore),
@@ -68,6 +71,13 @@ export class ChangeFeed {
     } while (cursor);
     this.state.setState(({ historyPaths }) => ({ historyPaths: [...historyPaths, path] }));
     await this.persister.saveUpdate({ entries: [], historyPaths: [path] });
+  }
+
+  private hasNewErasure({ clients = [] }: Partial<Changes>): boolean {
+    return clients.some(
+      ({ id, erasedAt }) =>
+        erasedAt && this.cache.getServerRecord("clients", id)?.erasedAt === null,
+    );
   }
 
   private async fetchPage(cursor: string | undefined): Promise<ChangeFeedPage> {

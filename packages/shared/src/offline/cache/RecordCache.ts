@@ -1,5 +1,6 @@
 import { groupBy, isEqual } from "es-toolkit";
 
+import { CREATION_DEFAULTS } from "./creationDefaults";
 import { RecordTable, type IndexKeyFunction } from "./RecordTable";
 import type { AnyRecord, CollectionName, RecordOf, RecordPatch } from "../../types/records";
 
@@ -162,18 +163,28 @@ export class RecordCache {
     recordPatches: readonly RecordPatch[],
   ): AnyRecord | undefined {
     let record = serverRecord;
-    for (const { id, fields, isCreation } of recordPatches) {
+    for (const patch of recordPatches) {
+      const { id, fields, isCreation } = patch;
       if (isCreation)
         record ??= {
           id,
           orgId: this.orgId,
           syncVersion: 0,
           deletedAt: null,
+          ...this.getCreationDefaults(patch),
           ...fields,
         } as AnyRecord;
       else if (record) record = { ...record, ...fields } as AnyRecord;
     }
     return record;
+  }
+
+  /** A stored creation lacks the fields that its record has gained since it was queued. */
+  private getCreationDefaults({ collection, fields }: RecordPatch): Partial<AnyRecord> {
+    const defaults = CREATION_DEFAULTS[collection] ?? {};
+    if (!("clientId" in defaults) || "clientId" in fields || !("animalId" in fields))
+      return defaults;
+    return { ...defaults, clientId: this.getRecord("animals", fields.animalId)?.clientId ?? null };
   }
 
   private getTable<C extends CollectionName>(collection: C): RecordTable<RecordOf<C>> {

@@ -34,6 +34,7 @@ interface QueueState {
 interface MutationQueueOptions {
   store: KeyValueStore;
   getLastPullTimeMs: () => number;
+  getSyncVersion: () => number | undefined;
   /** Excludes the other browser tabs, which share store. */
   runExclusive: (task: () => Promise<void>) => Promise<void>;
 }
@@ -103,8 +104,15 @@ export class MutationQueue {
   retryRejected({ id }: QueuedMutation): Promise<void> {
     return this.runOnStoredQueue(async () => {
       const mutation = this.findMutation(id);
-      if (mutation)
-        await this.commitChanges([{ ...mutation, rejection: undefined, serverErrorCount: 0 }]);
+      if (!mutation) return;
+      // This rejection has told the user of the newer changes, so the retry overrides them.
+      const seenVersion =
+        mutation.rejection?.code === "record_changed"
+          ? this.options.getSyncVersion()
+          : mutation.seenVersion;
+      await this.commitChanges([
+        { ...mutation, seenVersion, rejection: undefined, serverErrorCount: 0 },
+      ]);
     });
   }
 
@@ -143,7 +151,7 @@ export class MutationQueue {
   }
 
   private createEntry(
-    { request, recordPatches, otherReferencedIds }: Mutation,
+    { request, recordPatches, otherReferencedIds, isDestructive }: Mutation,
     sequence: number,
   ): QueuedMutation {
     return {
@@ -152,10 +160,12 @@ export class MutationQueue {
       sequence,
       editedAtMs: Date.now(),
       lastPullTimeMs: this.options.getLastPullTimeMs(),
+      seenVersion: this.options.getSyncVersion(),
       serverErrorCount: 0,
       request,
       recordPatches,
       otherReferencedIds,
+      isDestructive,
     };
   }
 

@@ -53,10 +53,12 @@ export class MutationSender {
   }
 
   private async sendMutation(mutation: QueuedMutation, correctedTimeMs: number): Promise<void> {
+    const isDestructive = mutation.isDestructive || mutation.request.method === "DELETE";
     try {
       const response = await this.http.request({
         method: mutation.request.method,
         url: mutation.request.path,
+        params: isDestructive ? { seenVersion: mutation.seenVersion } : undefined,
         data: buildRequestBody(mutation, correctedTimeMs),
         headers: { "Idempotency-Key": mutation.id },
       });
@@ -66,6 +68,9 @@ export class MutationSender {
       await this.queue.recordOutcome(mutation, { isAcknowledged: true });
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+      // A rejected change to an erased client would keep their details on the device.
+      if (error.body.code === "record_erased" && getTargetPatch(mutation).collection === "clients")
+        return this.queue.recordOutcome(mutation, { isAcknowledged: true });
       const serverErrorCount = mutation.serverErrorCount + (error.status === 500 ? 1 : 0);
       const isRejected = isRejection(error) || serverErrorCount >= MAX_SERVER_ERROR_COUNT;
       await this.queue.recordOutcome(mutation, {

@@ -13,6 +13,8 @@ export interface Mutation {
   recordPatches: [RecordPatch, ...RecordPatch[]];
   /** Ids in the request that are not reference fields of a patch, such as a command's arguments. */
   otherReferencedIds?: readonly string[];
+  /** Marks a command that cannot be undone. Like every DELETE, it is sent with seenVersion. */
+  isDestructive?: boolean;
 }
 
 export const QUEUE_FORMAT_VERSION = 1;
@@ -26,6 +28,8 @@ export interface QueuedMutation extends Mutation {
   editedAtMs: number;
   /** By the server's clock: when the records that the user saw were pulled. 0 before any pull. */
   lastPullTimeMs: number;
+  /** The feed's syncVersion of the records that the user saw. */
+  seenVersion?: number;
   /** The edit time by the server's clock. It is set before the first attempt, and never changes. */
   correctedTimeMs?: number;
   serverErrorCount: number;

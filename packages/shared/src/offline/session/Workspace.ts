@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { discardErasedInput } from "./erasedInput";
 import { subscribeToNotifications } from "./notifications";
 import {
   cancelDeletedUploads,
@@ -75,6 +76,7 @@ export class Workspace {
     this.feed = new ChangeFeed(this.cache, this.storage.openStore("cache"), this.http);
     this.queue = new MutationQueue({
       store: this.storage.openStore("queue"),
+      getSyncVersion: () => this.feed.state.getState().position?.syncVersion,
       getLastPullTimeMs: () => {
         const serverTime = this.feed.state.getState().position?.serverTime;
         return serverTime ? Date.parse(serverTime) : 0;
@@ -116,6 +118,12 @@ export class Workspace {
       if (!isOffline)
         this.processFiles().catch((error: unknown) =>
           logError(`File cleanup for orgId=${orgId} failed`, error),
+        );
+    });
+    this.feed.state.subscribe(({ resetCount }, previousState) => {
+      if (resetCount !== previousState.resetCount)
+        discardErasedInput(this).catch((error: unknown) =>
+          logError(`Discarding input for erased clients of orgId=${orgId} failed`, error),
         );
     });
     this.queue.state.subscribe(({ mutations }) => {

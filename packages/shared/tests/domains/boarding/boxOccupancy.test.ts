@@ -100,3 +100,19 @@ test.each(["", "4", "205", "6.5", "ten"])("a series from 5 cannot end at %j", (l
 
   expect(boxSeriesSchema.safeParse(input).error.issues[0].path).toEqual(["lastNumber"]);
 });
+
+test.each([
+  ["2027-05-05", [1, 0]],
+  ["2027-05-06", [0, 1]],
+  ["2027-05-07", [0, 1]],
+])("a guest who moved on 6 May is counted on %s in the box of that day", (date, expectedCounts) => {
+  const boxMoves = [{ fromBoxId: "box-1", movedAt: buildMayInstant(6, "11:00") }];
+  const cache = buildCache({
+    boxes: [buildBox(), buildBox({ id: "box-2", name: "Box 2" })],
+    stays: [buildStay({ status: "in", boxId: "box-2", boxMoves })],
+  });
+
+  const boxes = listBoxOccupancy(cache, buildLocation(), date, getNoonMs(7));
+
+  expect(boxes.map(({ occupiedCount }) => occupiedCount)).toEqual(expectedCounts);
+});

@@ -1,3 +1,4 @@
+import { parseClientQuery } from "../../../src/domains/records/schemas/client";
 import { searchAnimals, searchClients } from "../../../src/domains/records/selectors/search";
 import { buildPatch } from "../../../src/offline/queue/mutationBuilders";
 import { buildAnimal, buildCache, buildClient } from "../../support/records";
@@ -77,4 +78,37 @@ test("a name that starts with the query comes before one that only contains it",
   });
 
   expect(searchAnimals(cache, "bel").map(({ name }) => name)).toEqual(["Bella", "Annabel"]);
+});
+
+test.each(["999*123*456", "0A1-B2C-3D4E", "985.112.000.123.456"])(
+  "microchip %s is found as the record shows it",
+  (microchip) => {
+    const cache = buildCache({ animals: [buildAnimal({ microchip })] });
+
+    expect(searchAnimals(cache, microchip)).toHaveLength(1);
+  },
+);
+
+test.each([
+  ["1-415-555-0100", { phone: "(415) 555-0100" }, 1],
+  ["1-415-555-0100", { phone: "(925) 555-0100" }, 0],
+  ["44 7700 900123", { phone: "07700 900123" }, 1],
+  ["νικος", { firstName: "Νίκος" }, 1],
+  ["ΚΩΣ", { firstName: "Κώστας" }, 1],
+  ["петр", { firstName: "Пётр" }, 1],
+  ["محمد", { firstName: "مُحَمَّد" }, 1],
+])("searching %j among %j finds %i", (query, fields, expectedCount) => {
+  const cache = buildCache({ clients: [buildClient(fields)] });
+
+  expect(searchClients(cache, query)).toHaveLength(expectedCount);
+});
+
+test.each([
+  ["999 000 012 345 678", {}],
+  ["999*123*456", {}],
+  ["0A1-B2C-3D4E", {}],
+  ["07700 900123", { phone: "07700 900123" }],
+  ["0044 7700 900123", { phone: "0044 7700 900123" }],
+])("a search for %j prefills a new client with %j", (query, expectedFields) => {
+  expect(parseClientQuery(query)).toEqual(expectedFields);
 });

@@ -1,5 +1,4 @@
 import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
-import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
 import {
   buildAppointmentFields,
   buildAppointmentSeries,
@@ -15,7 +14,7 @@ import type {
   AppointmentFormInput,
   AppointmentFormValues,
 } from "@faunaday/shared/domains/scheduling/schemas/appointment";
-import { listAnimalAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
+import { listClientAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { findNextFreeStarts } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { clockTimeField, dateField } from "@faunaday/shared/forms/fields";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -76,8 +75,7 @@ export function suggestAddress(cache: RecordCache, animalId: string): string {
   if (!client) return "";
   if (client.address) return client.address;
 
-  const animalIds = listClientAnimals(cache, client.id).map(({ id }) => id);
-  const homeVisits = listAnimalAppointments(cache, animalIds).filter(({ address }) => address);
+  const homeVisits = listClientAppointments(cache, client.id).filter(({ address }) => address);
   return homeVisits.at(-1)?.address ?? "";
 }
 

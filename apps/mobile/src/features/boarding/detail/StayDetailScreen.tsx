@@ -12,6 +12,7 @@ import { useIsInDetailPane } from "@/components/layout/SplitView";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Spinner } from "@/components/ui/Spinner";
+import { useIsAnimalDeleted } from "@/features/animals/useIsAnimalDeleted";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useSyncedDownload } from "@/stores/useSyncedDownload";
 import { contentWidth } from "@/theme/tokens";
@@ -28,6 +29,7 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
   const hasDiaryColumn =
     useBreakpoints().hasDetailPane && !isInDetailPane && stay.checkedInAt !== null;
   const name = useGuestName(stay.animalId);
+  const isReadOnly = useIsAnimalDeleted(stay.animalId);
   const changeStatus = useStayTransition(stay);
   const needsUploads = useCacheSelector((cache) =>
     cache.listByField("media", "stayId", stay.id).some((media) => media.uploadState === "pending"),
@@ -47,6 +49,11 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
     variant: "secondary",
     onPress: () => openNewDiaryEntry(stay.id),
   };
+  const shareButton: ButtonProps = {
+    label: t("boarding.diary.share"),
+    isLoading: isDownloading,
+    onPress: shareDiary,
+  };
   const buttonsByStatus: Record<StayStatus, ButtonProps[]> = {
     reserved: [
       {
@@ -60,10 +67,7 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
       addEntryButton,
       { label: t("boarding.transitions.out.action"), onPress: () => changeStatus("out") },
     ],
-    out: [
-      addEntryButton,
-      { label: t("boarding.diary.share"), isLoading: isDownloading, onPress: shareDiary },
-    ],
+    out: [addEntryButton, shareButton],
     cancelled: [
       {
         label: t("boarding.detail.bookAgain"),
@@ -75,12 +79,21 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
   const header = (
     <ScreenHeader title={t("boarding.stay")}>
       {isDownloading && stay.status === "in" && <Spinner />}
-      <StayMenu stay={stay} onCancel={() => changeStatus("cancelled")} onShareDiary={shareDiary} />
+      {!isReadOnly && (
+        <StayMenu
+          stay={stay}
+          onCancel={() => changeStatus("cancelled")}
+          onShareDiary={shareDiary}
+        />
+      )}
     </ScreenHeader>
   );
-  const footer = (
+  const buttons = buttonsByStatus[stay.status].filter(
+    (button) => !isReadOnly || button === shareButton,
+  );
+  const footer = buttons.length > 0 && (
     <ActionBar>
-      {buttonsByStatus[stay.status].map((button) => (
+      {buttons.map((button) => (
         <Button key={button.label} className="flex-1" {...button} />
       ))}
     </ActionBar>

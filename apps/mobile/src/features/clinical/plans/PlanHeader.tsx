@@ -64,28 +64,34 @@ export function PlanHeader({ plan, entries, canSchedule }: PlanHeaderProps): Rea
           })
         }
       />
-      <MenuButton
-        title={t("treatmentPlans.title")}
-        actions={[
-          { icon: Pencil, label: t("treatmentPlans.edit"), onPress: () => openPlanEditor(plan.id) },
-          canSchedule && {
-            icon: CalendarPlus,
-            label: t("treatmentPlans.series.title"),
-            onPress: () => openSessionScheduler(plan.id),
-          },
-          plan.status === "active" && {
-            icon: CircleStop,
-            label: t("treatmentPlans.stop.action"),
-            onPress: stopPlan,
-          },
-          {
-            icon: Trash,
-            label: t("treatmentPlans.deletion.action"),
-            isDestructive: true,
-            onPress: deletePlan,
-          },
-        ]}
-      />
+      {!animal?.deletedAt && (
+        <MenuButton
+          title={t("treatmentPlans.title")}
+          actions={[
+            {
+              icon: Pencil,
+              label: t("treatmentPlans.edit"),
+              onPress: () => openPlanEditor(plan.id),
+            },
+            canSchedule && {
+              icon: CalendarPlus,
+              label: t("treatmentPlans.series.title"),
+              onPress: () => openSessionScheduler(plan.id),
+            },
+            plan.status === "active" && {
+              icon: CircleStop,
+              label: t("treatmentPlans.stop.action"),
+              onPress: stopPlan,
+            },
+            {
+              icon: Trash,
+              label: t("treatmentPlans.deletion.action"),
+              isDestructive: true,
+              onPress: deletePlan,
+            },
+          ]}
+        />
+      )}
     </ScreenHeader>
   );
 }

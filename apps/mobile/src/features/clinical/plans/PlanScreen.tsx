@@ -64,13 +64,17 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
   return (
     <TwoColumnScreen
       header={<PlanHeader plan={plan} entries={entries} canSchedule={canSchedule} />}
-      footer={footer}
+      footer={!animal?.deletedAt && footer}
       firstColumn={<PlanSummaryCard plan={plan} doneCount={doneCount} />}
     >
       <Section title={t("treatmentPlans.sessions.title")}>
         <ListCard>
           {entries.map((entry) => (
-            <SessionListItem key={entry.session.id} entry={entry} />
+            <SessionListItem
+              key={entry.session.id}
+              entry={entry}
+              isReadOnly={Boolean(animal?.deletedAt)}
+            />
           ))}
           {entries.length === 0 && !canSchedule && (
             <Text color="textMuted" className="p-cardPadding">

@@ -65,7 +65,13 @@ function SessionMarker({ entry: { state, ordinal } }: { entry: SessionEntry }): 
   );
 }
 
-export function SessionListItem({ entry }: { entry: SessionEntry }): ReactNode {
+export function SessionListItem({
+  entry,
+  isReadOnly,
+}: {
+  entry: SessionEntry;
+  isReadOnly?: boolean;
+}): ReactNode {
   const today = useToday();
   const { session } = entry;
   const hasConflict = useCacheSelector(
@@ -78,7 +84,7 @@ export function SessionListItem({ entry }: { entry: SessionEntry }): ReactNode {
         titleColor={entry.state === "missed" ? "textMuted" : undefined}
         subtitle={joinDetails(describeBooking(entry, today), session.notes)}
         leading={<SessionMarker entry={entry} />}
-        onPress={() => router.push(`/sessions/${session.id}/edit`)}
+        onPress={isReadOnly ? undefined : () => router.push(`/sessions/${session.id}/edit`)}
       />
       {hasConflict && (
         <View className="gap-2 px-cardPadding pb-cardPadding">

@@ -24,6 +24,7 @@ import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
+import { useIsAnimalDeleted } from "@/features/animals/useIsAnimalDeleted";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useCacheSelector, useRecord, useWorkspaceSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
@@ -34,7 +35,7 @@ import { RejectedAttachments } from "./RejectedAttachments";
 import { ReportAttachments } from "./ReportAttachments";
 import { DraftActions, RecoveryActions } from "./ReportEditorActions";
 import { ReportFields } from "./ReportFields";
-import { SignedReport } from "./ReportScreen";
+import { ReadOnlyDraft, SignedReport } from "./ReportScreen";
 import { ReportSubjectCard } from "./ReportSubjectCard";
 import { UnsavedInputNotice } from "./UnsavedInputNotice";
 import { useReportAutosave } from "./useReportAutosave";
@@ -142,9 +143,11 @@ export function ReportEditorScreen({ reportId, parameters }: ReportEditorScreenP
   const links = editedReport
     ? pick(editedReport, ["animalId", "appointmentId", "followUpOfId"])
     : newLinks;
+  const isReadOnly = useIsAnimalDeleted(links?.animalId);
 
   if (!links || (savedReport?.deletedAt && !needsNewReport)) return <NotFoundScreen />;
   if (savedReport?.signedAt && !needsNewReport) return <SignedReport report={savedReport} />;
+  if (editedReport && isReadOnly) return <ReadOnlyDraft report={editedReport} />;
   return (
     <ReportEditor
       key={reportId}

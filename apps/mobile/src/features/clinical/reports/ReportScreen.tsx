@@ -58,6 +58,17 @@ function ReportTextCard({ report }: { report: VisitReportRead }): ReactNode {
   );
 }
 
+/** The draft of a deleted animal. */
+export function ReadOnlyDraft({ report }: { report: VisitReportRead }): ReactNode {
+  return (
+    <Screen header={<ScreenHeader title={t("visitReports.title")} />}>
+      <ReportSubjectCard links={report} report={report} />
+      <Notice title={t("visitReports.draft")} message={t("animals.deleted.readOnly")} />
+      <ReportTextCard report={report} />
+    </Screen>
+  );
+}
+
 export function SignedReport({ report }: { report: VisitReportRead }): ReactNode {
   const animal = useRecord("animals", report.animalId);
   const timezone = useVisitTimezone(report);

@@ -117,7 +117,7 @@ export function ViewerActions({ media }: { media: MediaRead }): ReactNode {
         {media.kind === "photo" && animal && !animal.deletedAt && (
           <ProfilePhotoAction media={media} animal={animal} />
         )}
-        {!isReadOnly && (
+        {!isReadOnly && !animal?.deletedAt && (
           <ViewerAction
             icon={Trash}
             label={t("common.delete")}

@@ -39,7 +39,8 @@ export function buildStayTransition(stayId: string, status: StayCommandStatus): 
     out: { command: "check-out", fields: { checkedOutAt: occurredAt } },
     cancelled: { command: "cancel", fields: {} },
   }[status];
-  return buildCommandMutation(command, { occurredAt }, [
+  const mutation = buildCommandMutation(command, { occurredAt }, [
     buildPatch("stays", stayId, { status, ...fields }),
   ]);
+  return { ...mutation, isDestructive: status === "cancelled" };
 }

@@ -31,7 +31,7 @@ export function listLocationBoxes(cache: RecordCache, locationId: string): reado
 
 function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {
   const endMs = stay.status === "in" ? nowMs : Date.parse(getDepartureTime(stay));
-  return { startMs: Date.parse(getArrivalTime(stay)), endMs };
+  return { startMs: Date.parse(stay.boxMoves.at(-1)?.movedAt ?? getArrivalTime(stay)), endMs };
 }
 
 /**

@@ -10,7 +10,7 @@ import {
 import { toLocalDate, type InstantInput } from "../../../time/time";
 import type { LocationRead, StayRead } from "../../../types/api";
 import { listCurrentHealthRecords } from "../../records/selectors/health";
-import { isOpenStay, isStayOverdue, type StayFields } from "../rules/stays";
+import { getStayBefore, isOpenStay, isStayOverdue, type StayFields } from "../rules/stays";
 
 export interface DayMovements {
   arrivals: StayRead[];
@@ -52,7 +52,7 @@ export function listCandidateStays(cache: RecordCache, interval: TimeInterval): 
   ]);
 }
 
-/** The stays at location that overlap date, sorted by plannedIn. */
+/** The stays at location on date, each in its last box of that day, in order of planned arrival. */
 export function listStaysOnDate(
   cache: RecordCache,
   location: LocationRead,
@@ -60,14 +60,16 @@ export function listStaysOnDate(
   nowMs: number,
 ): StayRead[] {
   const day = getDateInterval(date, location.timezone);
-  const stays = listCandidateStays(cache, day).filter((stay) => {
-    const departureMs = isStayOverdue(stay, nowMs) ? nowMs : Date.parse(getDepartureTime(stay));
-    return (
-      cache.getRecord("boxes", stay.boxId)?.locationId === location.id &&
-      Date.parse(getArrivalTime(stay)) < day.endMs &&
-      departureMs >= day.startMs
-    );
-  });
+  const stays = listCandidateStays(cache, day)
+    .map((stay) => getStayBefore(stay, day.endMs))
+    .filter((stay) => {
+      const departureMs = isStayOverdue(stay, nowMs) ? nowMs : Date.parse(getDepartureTime(stay));
+      return (
+        cache.getRecord("boxes", stay.boxId)?.locationId === location.id &&
+        Date.parse(getArrivalTime(stay)) < day.endMs &&
+        departureMs >= day.startMs
+      );
+    });
   return sortBy(stays, ["plannedIn", "id"]);
 }
 

@@ -53,5 +53,7 @@ function getDraftAuthorKeys(report: VisitReportRead): string[] {
 }
 
 export function listAuthoredDrafts(cache: RecordCache, userId: string): readonly VisitReportRead[] {
-  return cache.listByKey("visitReports", getDraftAuthorKeys, userId);
+  return cache
+    .listByKey("visitReports", getDraftAuthorKeys, userId)
+    .filter(({ animalId }) => !cache.getRecord("animals", animalId)?.deletedAt);
 }

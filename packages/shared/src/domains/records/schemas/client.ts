@@ -9,7 +9,7 @@ import {
   shortTextField,
 } from "../../../forms/fields";
 import type { ClientCreate, ClientRead } from "../../../types/api";
-import { isNumberQuery } from "../rules/textSearch";
+import { isPhoneQuery } from "../rules/textSearch";
 
 export const clientSchema = z.object({
   firstName: nameField,
@@ -46,5 +46,7 @@ export function splitFullName(fullName: string): Pick<ClientRead, "firstName" | 
 /** Parses a search query without results as a new client's email, phone or name. */
 export function parseClientQuery(query: string): Partial<ClientRead> {
   if (query.includes("@")) return { email: query.trim() };
-  return isNumberQuery(query) ? { phone: query.trim() } : splitFullName(query);
+  if (isPhoneQuery(query)) return { phone: query.trim() };
+  // Any other query with a digit is a microchip.
+  return /\d/.test(query) ? {} : splitFullName(query);
 }

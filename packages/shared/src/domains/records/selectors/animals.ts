@@ -2,6 +2,7 @@ import { sortBy } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead } from "../../../types/api";
+import { PARENT_FIELDS, PARENT_ROLES, type ParentRole } from "../rules/ancestry";
 
 /** An external animal is only an ancestor in a pedigree. */
 export function isBookable(animal: AnimalRead): boolean {
@@ -18,4 +19,13 @@ export function listClientAnimals(cache: RecordCache, clientId: string): AnimalR
     (animal) => Number(animal.deceasedOn !== null),
     "name",
   ]);
+}
+
+/** The roles in which a litter or another animal names it. Empty without the breeding permission. */
+export function listParentRoles(cache: RecordCache, animalId: string): ParentRole[] {
+  return PARENT_ROLES.filter(
+    (role) =>
+      cache.listByField("litters", PARENT_FIELDS[role], animalId).length > 0 ||
+      cache.listByField("animals", PARENT_FIELDS[role], animalId).length > 0,
+  );
 }

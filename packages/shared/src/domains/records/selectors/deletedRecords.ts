@@ -9,13 +9,10 @@ export function listAnimalsDeletedWithClient(cache: RecordCache, client: ClientR
     .filter(({ clientId, deletedAt }) => clientId === client.id && deletedAt === client.deletedAt);
 }
 
-/** Includes deleted animals, because their appointments stay in the client's history. */
-export function listAllClientAnimalIds(cache: RecordCache, clientId: string): string[] {
-  const animals = [
-    ...cache.listByField("animals", "clientId", clientId),
-    ...cache.listDeletedRecords("animals").filter((animal) => animal.clientId === clientId),
-  ];
-  return animals.map(({ id }) => id).sort();
+/** A merge and an erasure are final, and an erased client's animals cannot be without them. */
+export function isRestorable(cache: RecordCache, record: ClientRead | AnimalRead): boolean {
+  const client = "species" in record ? cache.getRecord("clients", record.clientId) : record;
+  return !record.mergedIntoId && !client?.erasedAt;
 }
 
 /** Latest first. An animal that was deleted with its client is covered by the client's entry. */
@@ -26,5 +23,8 @@ export function listRestorableRecords(cache: RecordCache): (ClientRead | AnimalR
       ({ clientId, deletedAt }) => cache.getRecord("clients", clientId)?.deletedAt !== deletedAt,
     );
   const records = [...cache.listDeletedRecords("clients"), ...separatelyDeletedAnimals];
-  return sortBy(records, ["deletedAt"]).reverse();
+  return sortBy(
+    records.filter((record) => isRestorable(cache, record)),
+    ["deletedAt"],
+  ).reverse();
 }

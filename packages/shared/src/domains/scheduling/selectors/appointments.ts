@@ -56,6 +56,10 @@ export function listAnimalAppointments(
   );
 }
 
+export function listClientAppointments(cache: RecordCache, clientId: string): AppointmentRead[] {
+  return sortByStart(cache.listByField("appointments", "clientId", clientId));
+}
+
 export function isUpcoming(appointment: AppointmentRead, nowMs: number): boolean {
   return appointment.status === "booked" && Date.parse(appointment.end) > nowMs;
 }

@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit";
 
-import { listAppointmentsInInterval } from "./appointments";
+import { isUpcoming, listAppointmentsInInterval } from "./appointments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { parseInterval } from "../../../time/intervals";
 import type { AppointmentRead } from "../../../types/api";
@@ -26,7 +26,10 @@ export function isLocationInUse(cache: RecordCache, locationId: string, nowMs: n
     .listByField("boxes", "locationId", locationId)
     .flatMap((box) => cache.listByField("stays", "boxId", box.id));
   return (
-    appointments.some((appointment) => isFutureBooking(appointment, nowMs)) ||
+    appointments.some((appointment) => isUpcoming(appointment, nowMs)) ||
+    cache
+      .listByField("bookingRequests", "status", "pending")
+      .some((request) => request.locationId === locationId) ||
     stays.some(({ status }) => status === "reserved" || status === "in")
   );
 }

@@ -1,0 +1,89 @@
+import type { AnimalMergeField, ClientMergeField, MergeField } from "../../../api/records";
+import { formatDate } from "../../../formatters/dates";
+import { formatMicrochip } from "../../../formatters/names";
+import { t } from "../../../i18n/translate";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type { AnimalRead, ClientRead } from "../../../types/api";
+import { isOpenStay } from "../../boarding/rules/stays";
+import { listParentRoles } from "../../records/selectors/animals";
+
+/** One field of both records, as text. An empty field is "". */
+export interface FieldComparison {
+  field: MergeField;
+  label: string;
+  sourceText: string;
+  targetText: string;
+}
+
+const CLIENT_FIELDS: readonly ClientMergeField[] = [
+  "firstName",
+  "lastName",
+  "phone",
+  "email",
+  "address",
+  "emergencyContact",
+];
+const ANIMAL_FIELDS: readonly AnimalMergeField[] = [
+  "name",
+  "species",
+  "breed",
+  "sex",
+  "birthDate",
+  "microchip",
+  "isNeutered",
+  "coatColor",
+  "vetContact",
+  "registrationNumber",
+  "deceasedOn",
+];
+
+function formatAnimalField(animal: AnimalRead, field: AnimalMergeField): string {
+  switch (field) {
+    case "species":
+      return t(`animals.species.${animal.species}`);
+    case "sex":
+      return animal.sex === "unknown" ? "" : t(`animals.sexes.${animal.sex}`);
+    case "isNeutered":
+      if (animal.isNeutered === null) return "";
+      return t(animal.isNeutered ? "animals.neutered.yes" : "animals.neutered.no");
+    case "birthDate":
+    case "deceasedOn":
+      return animal[field] ? formatDate(animal[field], "dayMonthYear") : "";
+    case "microchip":
+      return formatMicrochip(animal.microchip ?? "");
+    default:
+      return animal[field] ?? "";
+  }
+}
+
+export function compareClients(source: ClientRead, target: ClientRead): FieldComparison[] {
+  return CLIENT_FIELDS.map((field) => ({
+    field,
+    label: t(`clients.fields.${field}`),
+    sourceText: source[field] ?? "",
+    targetText: target[field] ?? "",
+  }));
+}
+
+export function compareAnimals(source: AnimalRead, target: AnimalRead): FieldComparison[] {
+  return ANIMAL_FIELDS.map((field) => ({
+    field,
+    label: t(`animals.fields.${field}`),
+    sourceText: formatAnimalField(source, field),
+    targetText: formatAnimalField(target, field),
+  }));
+}
+
+/** The server fills a field that only one record has. */
+export function needsChoice({ sourceText, targetText }: FieldComparison): boolean {
+  return sourceText !== "" && targetText !== "" && sourceText !== targetText;
+}
+
+/** The error code with which the server would reject a merge of animal. */
+export function findMergeErrorCode(cache: RecordCache, animal: AnimalRead): string | undefined {
+  const { id, damId, sireId, litterId } = animal;
+  if (damId || sireId || litterId || listParentRoles(cache, id).length > 0) return "merge_pedigree";
+  return cache.listByField("stays", "animalId", id).some(isOpenStay)
+    ? "merge_open_stay"
+    : undefined;
+}

@@ -1,0 +1,10 @@
+import type { CollectionName, RecordOf } from "../../types/records";
+
+/** The value of each field that a creation in queue format 1 may lack. */
+export const CREATION_DEFAULTS: { [C in CollectionName]?: Partial<RecordOf<C>> } = {
+  animals: { mergedIntoId: null },
+  appointments: { clientId: null, seriesId: null },
+  clients: { mergedIntoId: null, erasedAt: null },
+  stays: { clientId: null, seriesId: null, animalDeletedAt: null, boxMoves: [], corrections: [] },
+  visitReports: { clientId: null, signedDetails: null },
+};
