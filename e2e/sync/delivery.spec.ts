@@ -1,3 +1,4 @@
+import { buildStayTransition } from "@faunaday/shared/domains/boarding/actions/stays";
 import { buildClientCreation } from "@faunaday/shared/domains/records/actions/clients";
 import {
   buildAppointmentCreation,
@@ -10,6 +11,7 @@ import { expect } from "@playwright/test";
 
 import { FAULTS, test } from "./device";
 import { buildInstant, WORKDAY } from "../support/api";
+import { createBox, createStay } from "../support/boarding";
 
 const queueClient = (device) =>
   device.queueMutations(buildClientCreation({ id: generateId(), firstName: "Ana" }));
@@ -89,6 +91,25 @@ test("deleting a record that a colleague has deleted leaves no rejected mutation
   await device.syncChanges();
 
   expect(device.workspace.queue.mutations).toEqual([]);
+});
+
+test("cancelling a stay that a colleague has since changed is rejected", async ({
+  createDevice,
+  owner,
+}) => {
+  await owner.sendRequest("PATCH", `/organisations/${owner.orgId}`, {
+    modules: ["calendar", "boarding"],
+  });
+  const { id } = await createStay(owner, await createBox(owner));
+  const device = await createDevice(owner);
+  await device.queueMutations(buildStayTransition(id, "cancelled"));
+  await owner.sendRequest("PATCH", `/stays/${id}`, { careNotes: "Insulin at 18:00" });
+
+  await device.syncChanges();
+
+  expect(device.workspace.queue.rejectedMutations).toMatchObject([
+    { rejection: { code: "record_changed" } },
+  ]);
 });
 
 // The connectivity listener calls resumeSync whatever state it reports.

@@ -75,6 +75,22 @@ async function createSchedule(owner: ApiUser, animalId) {
   };
 }
 
+async function createDuplicates(owner: ApiUser, clientId) {
+  const client = await owner.createClient({
+    firstName: "Hanna",
+    email: "hannah@example.com",
+    address: "4 Mill Lane, Whitstable",
+    notes: "Pays by card.",
+  });
+  const animal = await owner.createAnimal({
+    clientId,
+    breed: "Cockerpoo",
+    microchip: "999000012345678",
+    alertText: "Nervous of dryers",
+  });
+  return { duplicateClientId: client.id, duplicateAnimalId: animal.id };
+}
+
 async function createTextConflict(owner: ApiUser, clientId) {
   for (const notes of ["Prefers mornings.", "Call before booking."])
     await owner.sendRequest("PATCH", `/clients/${clientId}`, { notes, baseValues: { notes: "" } });
@@ -89,7 +105,8 @@ async function prepareAccount(request) {
   await owner.sendRequest("POST", `/stays/${stay.id}/check-in`, {});
   await createTextConflict(owner, recordIds.clientId);
   const scheduleIds = await createSchedule(owner, recordIds.animalId);
-  const parameters = { ...recordIds, ...scheduleIds, guestId: stay.animalId };
+  const duplicateIds = await createDuplicates(owner, recordIds.clientId);
+  const parameters = { ...recordIds, ...duplicateIds, ...scheduleIds, guestId: stay.animalId };
   return { login: getLogin(owner), user: owner, parameters };
 }
 
@@ -117,6 +134,10 @@ export const recordStates: SceneGroup = {
     { name: "client-text-conflict", path: "/clients/{clientId}" },
     { name: "client-deleted", path: "/clients/{deletedClientId}" },
     { name: "client-no-appointments", path: "/clients/{deletedClientId}/appointments" },
+    { name: "client-merge-picker", path: "/clients/{clientId}/merge" },
+    { name: "client-merge", path: "/clients/{duplicateClientId}/merge?intoId={clientId}" },
+    { name: "animal-merge-picker", path: "/animals/{duplicateAnimalId}/merge" },
+    { name: "animal-merge", path: "/animals/{duplicateAnimalId}/merge?intoId={animalId}" },
     { name: "animal-deleted", path: "/animals/{deletedAnimalId}" },
     { name: "animal-deceased", path: "/animals/{deceasedAnimalId}" },
     { name: "animal-empty", path: "/animals/{newAnimalId}" },

@@ -1,3 +1,6 @@
+const getSyncVersion = (device) =>
+  device.workspace.feed.state.getState().position?.syncVersion ?? 0;
+
 /** What the users did and what the server committed, recorded outside the code under test. */
 export class EditLog {
   /** Every mutation that was ever queued, by its Idempotency-Key. */
@@ -44,7 +47,7 @@ export class EditLog {
       method: mutation.request.method,
       path: mutation.request.path,
       trueTimeMs: performance.now(),
-      seenVersion: device.workspace.feed.state.getState().position?.syncVersion ?? 0,
+      seenVersion: getSyncVersion(device),
       isTimeReliable,
     });
   }
@@ -61,9 +64,15 @@ export class EditLog {
     edit.commit ??= {
       request,
       body: JSON.parse(request.data ?? "{}"),
+      record: JSON.parse(response.data),
       syncVersion: Number(response.headers["x-sync-version"]),
       permissions: device.permissions,
     };
+  }
+
+  /** The user has been told of the newer changes, and repeats the command regardless. */
+  recordOverride(device, { id }) {
+    this.editsById.get(id).seenVersion = getSyncVersion(device);
   }
 
   recordWithdrawal(mutations) {

@@ -37,6 +37,9 @@ export function listBrokenRules({ clients, animals, appointments, stays }) {
     "Animal of a deleted client": listActive(animals).filter(
       ({ clientId }) => !activeIds.has(clientId),
     ),
+    "Reservation for a previous client": listWithStatus(stays, ["reserved"]).filter(
+      (stay) => stay.clientId !== animals.find(({ id }) => id === stay.animalId).clientId,
+    ),
     "Open booking of a deleted animal": openBookings.filter(
       ({ animalId }) => !activeIds.has(animalId),
     ),

@@ -59,6 +59,7 @@ export async function resolveRejection(context) {
   if (button === "edit" && collection === "visitReports") return openReport(context, id);
   if (button === "edit" && isFormEdit(mutation)) return submitForm(context, collection, id);
   if (button === "retry") {
+    if (mutation.rejection.code === "record_changed") editLog.recordOverride(device, mutation);
     await queue.retryRejected(mutation);
   } else {
     editLog.recordDiscard([mutation, ...queue.previewDiscard(mutation).dependentMutations]);

@@ -64,7 +64,9 @@ export function listIneffectiveCommands({ committedEdits }, serverRecordsById) {
       (edit) =>
         getCommand(edit) === "restore" &&
         edit.commit.syncVersion > commit.syncVersion &&
-        [edit.recordId, serverRecordsById[edit.recordId].clientId].includes(recordId),
+        // An animal comes back with its client and its appointments.
+        ([edit.recordId, edit.commit.record.clientId].includes(recordId) ||
+          serverRecordsById[recordId].animalId === edit.recordId),
     );
   }
 

@@ -8,7 +8,7 @@ import {
   listWrongValues,
 } from "./editOutcomes";
 
-async function fetchServerRecords(user) {
+export async function fetchServerRecords(user) {
   return (await user.sendRequest("GET", "/sync/changes")).changes;
 }
 

@@ -11,12 +11,13 @@ import {
   buildAppointmentFields,
   buildAppointmentUpdate,
 } from "@faunaday/shared/domains/scheduling/actions/appointments";
+import { buildAnimalMove } from "@faunaday/shared/domains/workflows/actions/animalMove";
 import { buildStatusChange } from "@faunaday/shared/domains/workflows/actions/appointmentStatus";
 import {
   buildAnimalDeletion,
-  buildAnimalRestoration,
   buildClientDeletion,
 } from "@faunaday/shared/domains/workflows/actions/deletion";
+import { planRestoration } from "@faunaday/shared/domains/workflows/actions/restoration";
 import { getTargetPatch, isFormEdit } from "@faunaday/shared/offline/queue/mutation";
 import {
   buildDeleteMutation,
@@ -93,6 +94,7 @@ function drawLinks(context, collection) {
     appointments: animal &&
       treatmentType && {
         animalId: animal.id,
+        clientId: animal.clientId,
         locationId,
         staffUserId: userId,
         place: "onsite",
@@ -103,6 +105,7 @@ function drawLinks(context, collection) {
     stays: animal &&
       box && {
         animalId: animal.id,
+        clientId: animal.clientId,
         boxId: box.id,
         kind: "boarding",
         status: "reserved",
@@ -168,7 +171,16 @@ export async function deleteRecord(context) {
 
 export async function restoreAnimal({ device: { workspace }, random }) {
   const animal = random.pickItem(workspace.cache.listDeletedRecords("animals"));
-  await workspace.saveMutations(animal && buildAnimalRestoration(animal));
+  if (animal) await workspace.saveMutations(...planRestoration(workspace.cache, animal).mutations);
+}
+
+export async function moveAnimal(context) {
+  const { workspace } = context.device;
+  const [animal, client] = [pickRecord(context, "animals"), pickRecord(context, "clients")];
+  if (animal && client)
+    await workspace.saveMutations(
+      buildAnimalMove(workspace.cache, animal, { clientId: client.id }),
+    );
 }
 
 export async function changeAppointmentStatus(context) {

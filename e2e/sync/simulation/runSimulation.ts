@@ -1,11 +1,13 @@
 import { addDays } from "@faunaday/shared/time/time";
+import { difference } from "es-toolkit";
 
 import * as deviceActions from "./deviceActions";
 import { EditLog } from "./EditLog";
-import { listViolations } from "./invariants";
+import { fetchServerRecords, listViolations } from "./invariants";
 import * as recordActions from "./recordActions";
 import * as reportActions from "./reportActions";
 import { SeededRandom } from "./SeededRandom";
+import { ServerHistory } from "./ServerHistory";
 import { ALL_PERMISSIONS, SimulatedDevice } from "./SimulatedDevice";
 import { buildInstant, WORKDAY } from "../../support/api";
 
@@ -14,8 +16,9 @@ const FAULT_NAMES = ["dropRequest", "loseResponse", "repeatRequest", "failServer
 const WEIGHTED_ACTIONS = [
   [26, recordActions.editRecord],
   [10, recordActions.createRecord],
-  [4, recordActions.deleteRecord],
-  [2, recordActions.restoreAnimal],
+  [6, recordActions.deleteRecord],
+  [4, recordActions.restoreAnimal],
+  [6, recordActions.moveAnimal],
   [3, recordActions.changeAppointmentStatus],
   [7, recordActions.changeStayStatus],
   [1, recordActions.dismissConflict],
@@ -45,6 +48,8 @@ async function createSharedRecords(owner) {
     plannedOut: buildInstant(addDays(WORKDAY, 2), "09:00"),
   });
   await owner.sendRequest("POST", "/visit-reports", { animalId });
+  // A client to whom the animal can be moved.
+  await owner.createClient();
 }
 
 async function runRandomStep(context) {
@@ -79,20 +84,29 @@ export async function runSimulation({ seed, apiUrl, owner }) {
     for (const device of devices)
       await device.runStep(() => device.sessions.signIn(device.user.credentials));
 
+    const history = new ServerHistory();
+    history.recordStep(await fetchServerRecords(owner));
+    async function observeStep(device, runStep) {
+      const earlierEdits = editLog.committedEdits;
+      await runStep();
+      const newEdits = difference(editLog.committedEdits, earlierEdits);
+      history.recordStep(await fetchServerRecords(owner), { deviceName: device.name, newEdits });
+    }
+
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       const random = new SeededRandom(`${seed}:${stepIndex}`);
       const device = random.pickItem(devices);
       if (stepIndex < devices.length) device.isOnline = random.drawBoolean();
-      await runRandomStep({ device, random, editLog, owner });
+      await observeStep(device, () => runRandomStep({ device, random, editLog, owner }));
     }
 
     // The first round sends every queue, and the second fetches what the first wrote.
     for (const device of [...devices, ...devices]) {
       device.isOnline = true;
-      await device.runStep(() => device.workspace.syncRecords());
+      await observeStep(device, () => device.runStep(() => device.workspace.syncRecords()));
     }
     return {
-      violations: await listViolations({ devices, editLog, owner }),
+      violations: [...history.violations, ...(await listViolations({ devices, editLog, owner }))],
       trace: editLog.traceLines.join("\n"),
     };
   } finally {

@@ -34,6 +34,7 @@ def _move_upcoming_bookings(
     )
     for appointment in context.db_session.scalars(appointments):
         appointment.client_id = animal.client_id
-    stays = select(Stay).filter_by(**filters, status=StayStatus.RESERVED)
+    can_take_place = (Stay.status == StayStatus.RESERVED) | Stay.animal_deleted_at.is_not(None)
+    stays = select(Stay).filter_by(**filters).where(can_take_place)
     for stay in context.db_session.scalars(stays):
         stay.client_id = animal.client_id
