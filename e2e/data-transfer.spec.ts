@@ -5,7 +5,8 @@ import { downloadFile } from "./support/boarding";
 import { expect, test } from "./support/fixtures";
 import { chooseFiles } from "./support/media";
 
-const SAMPLE_DIRECTORY = "server/tests/imports/samples";
+const SAMPLE_DIRECTORY = "server/tests/data_transfer/imports/samples";
+const CASE_DIRECTORY = "server/tests/data_transfer/imports/cases";
 
 const chooseFile = (page, file) => chooseFiles(getButton(page, "Choose a file"), file);
 
@@ -38,11 +39,11 @@ test("the selected date order is applied", async ({ page, owner }) => {
 });
 
 test("an unrecognised column can be mapped", async ({ page, owner }) => {
-  const buffer = Buffer.from("Klant,Phone\nAna Rossi,07700900456\n");
+  const buffer = Buffer.from("Asiakas,Phone\nAna Rossi,07700900456\n");
   await openApp(page, owner, "/settings/import");
-  await chooseFile(page, { name: "klanten.csv", mimeType: "text/csv", buffer });
+  await chooseFile(page, { name: "asiakkaat.csv", mimeType: "text/csv", buffer });
 
-  await page.getByRole("button", { name: /^Klant/ }).click();
+  await page.getByRole("button", { name: /^Asiakas/ }).click();
   await page.getByRole("radio", { name: "Full name" }).click();
   await finishImport(page);
 
@@ -59,6 +60,61 @@ test("a repeated import creates no records", async ({ page, owner }) => {
   await getButton(page, "Continue").click();
 
   await expect(getText(page, "Nothing new to import")).toBeVisible();
+});
+
+test("the chosen spelling is imported", async ({ page, owner }) => {
+  await openApp(page, owner, "/settings/import");
+  await chooseFile(page, `${CASE_DIRECTORY}/14-czech-excel-csv.csv`);
+
+  await page
+    .getByRole("radio", { name: /Dvořák Bobeš|Anežka Černá/ })
+    .first()
+    .click();
+  await finishImport(page);
+
+  const clients = await owner.listRecords("/clients");
+  expect(clients.map(({ firstName }) => firstName).sort()).toEqual(["Anežka", "Jiří"]);
+});
+
+test("the review finds the last of many clients", async ({ page, owner }) => {
+  const rows = Array.from({ length: 300 }, (_, index) => `Client ${index},Pet ${index}\n`);
+  const buffer = Buffer.from(`Owner,Dog\n${rows.join("")}Zoë Brändli,Pippo`);
+  await openApp(page, owner, "/settings/import");
+  await chooseFile(page, { name: "clients.csv", mimeType: "text/csv", buffer });
+  await getButton(page, "Continue").click();
+
+  await page.getByRole("searchbox").fill("pippo");
+
+  await expect(getText(page, "Zoë Brändli")).toBeVisible();
+});
+
+test("a double tap on Import reports what was added", async ({ page, owner }) => {
+  await openApp(page, owner, "/settings/import");
+  await chooseFile(page, `${SAMPLE_DIRECTORY}/clean.csv`);
+  await getButton(page, "Continue").click();
+
+  await getButton(page, "Import").evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+
+  await expect(getText(page, "Added 3 clients and 4 animals.")).toBeVisible();
+});
+
+test("a later undo keeps and names a client who is in use", async ({ page, owner }) => {
+  await openApp(page, owner, "/settings/import");
+  await chooseFile(page, `${SAMPLE_DIRECTORY}/clean.csv`);
+  await finishImport(page);
+  const client = (await owner.listRecords("/clients")).find(({ lastName }) => lastName === "Reid");
+  await owner.createAnimal({ clientId: client.id });
+  await page.reload();
+
+  await getButton(page, "Undo import of clean.csv").click();
+  await getButton(page, "Remove them").click();
+
+  await expect(getText(page, "Removed 2 clients and 4 animals.")).toBeVisible();
+  await expect(getText(page, "Owen Reid")).toBeVisible();
+  expect(await owner.listRecords("/clients")).toMatchObject([{ id: client.id }]);
 });
 
 test("the owner downloads the full export as a ZIP file", async ({ page, owner }) => {

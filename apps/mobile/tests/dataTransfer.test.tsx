@@ -4,8 +4,19 @@ import { act, screen, waitFor } from "expo-router/testing-library";
 
 import { pressControl, renderApp } from "./support/renderApp";
 
+const COLUMN = {
+  index: 0,
+  sheetName: "",
+  header: "Owner",
+  field: "full_name",
+  closeFields: [],
+  sampleValues: ["Priya Shah"],
+};
 const PREVIEW = {
   rowCount: 2000,
+  sheets: [{ index: 0, name: "", status: "read", rowCount: 2000 }],
+  encodingChoices: [],
+  newVaccinationCount: 0,
   newClientCount: 1500,
   newAnimalCount: 2000,
   existingClientCount: 0,
@@ -13,13 +24,23 @@ const PREVIEW = {
   problemCount: 1,
   problems: [{ rowNumber: 7, cause: "damaged_microchip", header: "Chip", value: "9.99E+14" }],
   options: { columnMapping: {} },
-  columns: [{ index: 0, header: "Owner", field: "full_name", sampleValues: ["Priya Shah"] }],
+  columns: [COLUMN],
   questions: [],
   samples: [
     {
-      client: { firstName: "Priya", lastName: "Shah", phone: null, email: null },
+      client: {
+        status: "new",
+        acceptsReminders: true,
+        firstName: "Priya",
+        lastName: "Shah",
+        phone: null,
+        email: null,
+      },
       animals: [
         {
+          status: "new",
+          deceasedOn: null,
+          vaccinations: [],
           name: "Nala",
           species: "dog",
           breed: null,
@@ -36,6 +57,7 @@ const PREVIEW = {
 async function renderOnline(url) {
   const app = await renderApp(url);
   jest.spyOn(app.workspace.coordinator, "requestSync").mockResolvedValue();
+  jest.spyOn(app.workspace.http, "get").mockResolvedValue({ data: { items: [] } });
   act(() => app.workspace.coordinator.state.setState({ isOffline: false }));
   return app;
 }
@@ -71,6 +93,26 @@ test("an unanswered question blocks the next step", async () => {
 
   expect(await screen.findByText("Row 2 has “03/04/2021”.")).toBeVisible();
   expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+test("a column with close readings is a question", async () => {
+  const columns = [{ ...COLUMN, closeFields: ["full_name", "animal_name"] }];
+  await renderWizard({ preview: { columns } });
+
+  await acceptColumns();
+
+  expect(await screen.findByText("What is in “Owner”?")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+test("an import that added nothing says so", async () => {
+  const postMock = await renderWizard();
+  await acceptColumns();
+  postMock.mockResolvedValue({ data: { ...PREVIEW, newClientCount: 0, newAnimalCount: 0 } });
+
+  await pressControl("Import");
+
+  expect(await screen.findByText("Nothing was added")).toBeVisible();
 });
 
 test("a running import shows its row count", async () => {

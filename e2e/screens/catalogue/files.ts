@@ -132,6 +132,13 @@ export const files: SceneGroup = {
       buttons: ["Continue", "Close"],
     },
     {
+      name: "import-undone",
+      path: IMPORT_PATH,
+      interact: chooseInvalidSpreadsheet,
+      buttons: ["Continue", "Import", "Undo import", "Remove them"],
+      expectedText: "Import undone",
+    },
+    {
       name: "import-running",
       stalledPath: "/imports",
       path: IMPORT_PATH,

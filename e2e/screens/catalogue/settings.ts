@@ -16,7 +16,10 @@ async function prepareAccount(request) {
 }
 
 export async function chooseImportFile(page, fileName = "clean.csv") {
-  await chooseFiles(getButton(page, "Choose a file"), `server/tests/imports/samples/${fileName}`);
+  await chooseFiles(
+    getButton(page, "Choose a file"),
+    `server/tests/data_transfer/imports/samples/${fileName}`,
+  );
   await getButton(page, "Continue").waitFor();
 }
 

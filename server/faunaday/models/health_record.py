@@ -12,6 +12,10 @@ class HealthRecordKind(StrEnum):
     PARASITE_TREATMENT = auto()
 
 
+def normalise_name(name: str) -> str:
+    return " ".join(name.lower().split())
+
+
 class HealthRecord(SyncedRecord):
     __tablename__ = "health_records"
     __table_args__ = (
@@ -32,5 +36,5 @@ class HealthRecord(SyncedRecord):
 
     @validates("name")
     def _store_normalised_name(self, _attribute_name: str, name: str) -> str:
-        self.normalised_name = " ".join(name.lower().split())
+        self.normalised_name = normalise_name(name)
         return name

@@ -12,7 +12,12 @@ from tests.scenario.requests import build_request, replace_input, send_request
 ID_INPUTS = [
     api_input for api_input in list_all_inputs() if api_input.schema.get("format") == "uuid"
 ]
-NEW_RECORD_IDS = [api_input for api_input in ID_INPUTS if api_input.name == "id"]
+# A preview takes the options of an import, but stores nothing.
+NEW_RECORD_IDS = [
+    api_input
+    for api_input in ID_INPUTS
+    if api_input.name == "id" and api_input.operation != "POST /imports/preview"
+]
 # pairId and seriesId are labels that records share. They refer to no record.
 BODY_REFERENCES = [
     api_input

@@ -45,7 +45,8 @@ def identifier_pattern(scenario):
     stay = send_request(owner, stay_request).raise_for_status().json()
     owner.post(f"/stays/{stay['id']}/check-in").raise_for_status()
     record_ids = [record["id"] for records in fetch_changes(owner).values() for record in records]
-    return re.compile("|".join([UNIQUE_NAME, values["invite_id"], *record_ids]))
+    record_ids += [values["invite_id"], values["import_id"]]
+    return re.compile("|".join([UNIQUE_NAME, *record_ids]))
 
 
 def extract_text(content):

@@ -54,6 +54,9 @@ def create_records(owner, values):
     values["plan_id"] = create_record("/treatment-plans")
     values["session_id"] = create_record("/sessions")
 
+    import_response = owner.post("/imports", files={"file": ("old.csv", b"Owner,Dog\nBo Lund,Oak")})
+    values["import_id"] = import_response.raise_for_status().json()["importId"]
+
     booking_form = build_request("POST /book/{slug}/details", values)
     booking_form["form"]["start"] = "2027-05-04T12:00:00Z"
     send_request(owner, booking_form)

@@ -1,8 +1,16 @@
 import type { HttpClient } from "../http/httpClient";
 import { createStallTimeout } from "../http/stallTimeout";
-import type { ImportOptions, ImportPreview, ImportSummary } from "../types/api";
+import type {
+  ImportOptions,
+  ImportPreview,
+  ImportResult,
+  ImportUndoResult,
+  RecentImport,
+  RecentImports,
+} from "../types/api";
 
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+const UNDO_TIMEOUT_MS = 120_000;
 
 export interface ImportRequest {
   file: { appendTo(formData: FormData, fieldName: string): void };
@@ -12,13 +20,12 @@ export interface ImportRequest {
 async function postImportForm<Result>(
   http: HttpClient,
   path: string,
-  { file, options: { columnMapping, ...answers } }: ImportRequest,
+  { file, options }: ImportRequest,
 ): Promise<Result> {
   const formData = new FormData();
-  for (const [name, answer] of Object.entries(answers)) {
-    if (answer) formData.append(name, answer);
+  for (const [name, value] of Object.entries(options)) {
+    if (value) formData.append(name, typeof value === "string" ? value : JSON.stringify(value));
   }
-  if (columnMapping) formData.append("columnMapping", JSON.stringify(columnMapping));
   file.appendTo(formData, "file");
 
   const timeout = createStallTimeout();
@@ -41,6 +48,15 @@ export function previewImport(http: HttpClient, request: ImportRequest): Promise
   return postImportForm(http, "/imports/preview", request);
 }
 
-export function createImport(http: HttpClient, request: ImportRequest): Promise<ImportSummary> {
+export function createImport(http: HttpClient, request: ImportRequest): Promise<ImportResult> {
   return postImportForm(http, "/imports", request);
+}
+
+export async function fetchRecentImports(http: HttpClient): Promise<RecentImport[]> {
+  return (await http.get<RecentImports>("/imports")).data.items;
+}
+
+export async function undoImport(http: HttpClient, importId: string): Promise<ImportUndoResult> {
+  const path = `/imports/${importId}/undo`;
+  return (await http.post<ImportUndoResult>(path, undefined, { timeout: UNDO_TIMEOUT_MS })).data;
 }

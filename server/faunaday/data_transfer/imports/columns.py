@@ -1,105 +1,111 @@
-"""Chooses each column's field and parser."""
+"""Gives each column of a sheet its field and its parser."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
-from functools import cache, lru_cache, partial
+from functools import lru_cache, partial
+from itertools import islice
 
-from faunaday.core.errors import InvalidFieldError
 from faunaday.core.fields import LINE_MAX_LENGTH
-from faunaday.data_transfer.imports.fields import LINE_FIELDS, NOTE_FIELDS
+from faunaday.data_transfer.imports.fields import DATE_FIELDS, LINE_FIELDS, REFERENCE_FIELDS
 from faunaday.data_transfer.imports.files.table import Table
-from faunaday.data_transfer.imports.headers import recognise_columns, recognise_header, split_header
-from faunaday.data_transfer.imports.report import ImportReport, create_excerpt
+from faunaday.data_transfer.imports.folding import fold_text
+from faunaday.data_transfer.imports.headers import parse_header
+from faunaday.data_transfer.imports.report import SheetReport, create_excerpt
 from faunaday.data_transfer.imports.schemas import ImportField, ImportOptions, ImportQuestionCode
-from faunaday.data_transfer.imports.values.choices import parse_boolean, parse_sex, parse_species
+from faunaday.data_transfer.imports.scoring import choose_fields
+from faunaday.data_transfer.imports.values import choices, text
 from faunaday.data_transfer.imports.values.dates import DateColumnParser
-from faunaday.data_transfer.imports.values.text import (
-    limit_text,
-    parse_email,
-    parse_microchip,
-    parse_phone,
-)
 from faunaday.data_transfer.imports.values.weights import WeightColumnParser
 
 CellParser = Callable[[str], object]
 
 _SAMPLE_VALUE_COUNT = 3
-_TEXT_PARSERS: dict[ImportField, CellParser] = {
-    ImportField.PHONE: parse_phone,
-    ImportField.EMAIL: parse_email,
-    ImportField.MICROCHIP: parse_microchip,
-    **dict.fromkeys(LINE_FIELDS, partial(limit_text, max_length=LINE_MAX_LENGTH)),
-}
-_CHOICE_PARSERS: dict[ImportField, CellParser] = {
-    ImportField.SPECIES: parse_species,
-    ImportField.SEX: parse_sex,
-    ImportField.IS_NEUTERED: parse_boolean,
-    ImportField.ACCEPTS_REMINDERS: parse_boolean,
+_PARSERS: Mapping[ImportField, CellParser] = {
+    ImportField.PHONE: text.parse_phone,
+    ImportField.EMAIL: text.parse_email,
+    ImportField.MICROCHIP: text.parse_microchip,
+    ImportField.SPECIES: choices.parse_species,
+    ImportField.SEX: choices.parse_sex,
+    **dict.fromkeys(REFERENCE_FIELDS, text.parse_reference),
+    **dict.fromkeys(LINE_FIELDS, partial(text.limit_text, max_length=LINE_MAX_LENGTH)),
 }
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True, slots=True, eq=False)
 class Column:
+    # Counted through all the sheets that are read, whereas cell_index is within its own.
     index: int
+    cell_index: int
+    sheet_name: str
     header: str
     field: ImportField
+    close_fields: list[ImportField]
     sample_values: list[str]
     # Precedes a value in the notes: "Referred by: ". Empty for a column that is headed "Notes".
     note_prefix: str
     parse_cell: CellParser
 
 
-def build_columns(table: Table, options: ImportOptions, report: ImportReport) -> list[Column]:
+def build_columns(
+    table: Table, first_index: int, options: ImportOptions, report: SheetReport
+) -> list[Column]:
     """Return the columns that have a header or a value."""
-    fields = recognise_columns(table.headers)
-    for index, field in options.column_mapping.items():
-        if not 0 <= index < len(fields):
-            raise InvalidFieldError(
-                "columnMapping", f"index={index} is outside column_count={len(fields)}"
-            )
-        fields[index] = field
-
+    chosen_fields = {index - first_index: field for index, field in options.column_mapping.items()}
     columns = []
-    for index, (header, field) in enumerate(zip(table.headers, fields, strict=True)):
-        sample_values = _list_sample_values(table, index)
-        if header or sample_values:
-            has_prefix = header and recognise_header(header) not in NOTE_FIELDS
-            note_prefix = f"{header.rstrip(':')}: " if has_prefix else ""
-            parse_cell = _create_cell_parser(table, index, field, options, report)
-            columns.append(Column(index, header, field, sample_values, note_prefix, parse_cell))
+    for index, reading in enumerate(choose_fields(table, chosen_fields)):
+        header = table.headers[index]
+        texts = dict.fromkeys(row.cells[index] for row in table.rows if row.cells[index])
+        if not (header or texts):
+            continue
+        is_uncertain = reading.value_shares and len(reading.close_fields) > 1
+        needs_prefix = "notes" not in reading.header.terms or not all(
+            word.terms & {"notes", "client", "animal"} for word in reading.header.words
+        )
+        parse_cell = _create_cell_parser(table, index, reading.field, options, report)
+        columns.append(
+            Column(
+                index=first_index + index,
+                cell_index=index,
+                sheet_name=table.name,
+                header=header,
+                field=reading.field,
+                close_fields=reading.close_fields if is_uncertain else [],
+                sample_values=list(map(create_excerpt, islice(texts, _SAMPLE_VALUE_COUNT))),
+                note_prefix=f"{header.rstrip(':')}: " if header and needs_prefix else "",
+                # typed=True keeps a NumericText apart from the equal str.
+                parse_cell=lru_cache(typed=True)(parse_cell),
+            )
+        )
     return columns
 
 
-def _list_sample_values(table: Table, index: int) -> list[str]:
-    texts: list[str] = []
-    for row in table.rows:
-        if row.cells[index] and row.cells[index] not in texts:
-            texts.append(row.cells[index])
-            if len(texts) == _SAMPLE_VALUE_COUNT:
-                break
-    return [create_excerpt(text) for text in texts]
-
-
 def _create_cell_parser(
-    table: Table, index: int, field: ImportField, options: ImportOptions, report: ImportReport
+    table: Table, index: int, field: ImportField, options: ImportOptions, report: SheetReport
 ) -> CellParser:
     """Also adds a question to report if the column's values depend on an option."""
+    header = parse_header(table.headers[index])
+    is_negated = "negation" in header.terms
     texts = (row.cells[index] for row in table.rows)
     parser: DateColumnParser | WeightColumnParser
-    if field in (ImportField.BIRTH_DATE, ImportField.DECEASED_ON):
-        parser = DateColumnParser(texts, options.date_order)
+    if field in DATE_FIELDS:
+        allows_future = field == ImportField.VACCINE_DUE_ON
+        parser = DateColumnParser(texts, options.date_order, allows_future=allows_future)
         question_code = ImportQuestionCode.AMBIGUOUS_DATE_ORDER
     elif field == ImportField.WEIGHT_KG:
-        parser = WeightColumnParser(texts, split_header(table.headers[index]), options.weight_unit)
+        words = [*fold_text(table.headers[index]).split(), *(word.text for word in header.words)]
+        parser = WeightColumnParser(texts, words, options.weight_unit)
         question_code = ImportQuestionCode.AMBIGUOUS_WEIGHT_UNIT
-    elif field in _CHOICE_PARSERS:
-        return cache(_CHOICE_PARSERS[field])
+    elif field == ImportField.IS_NEUTERED:
+        return partial(choices.parse_neutered, is_negated=is_negated)
+    elif field == ImportField.ACCEPTS_REMINDERS:
+        return partial(choices.parse_consent, is_negated=is_negated)
     else:
-        return _TEXT_PARSERS.get(field, limit_text)
+        return _PARSERS.get(field, text.limit_text)
 
     for row in table.rows:
         if parser.needs_fallback(row.cells[index]):
             report.add_question(row.number, question_code, row.cells[index])
             break
-    # typed=True keeps a NumericText apart from the equal str.
-    return lru_cache(maxsize=None, typed=True)(parser.parse_cell)
+    if field == ImportField.DECEASED_ON:
+        return partial(choices.parse_death, parse_date=parser.parse_cell, is_negated=is_negated)
+    return parser.parse_cell

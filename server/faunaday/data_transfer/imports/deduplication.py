@@ -1,121 +1,132 @@
 """Combines the rows of one file that describe the same client or the same animal."""
 
-from collections.abc import Hashable, Sequence
+from collections import defaultdict
+from collections.abc import Hashable
 
-from faunaday.data_transfer.imports.columns import Column
 from faunaday.data_transfer.imports.drafts import (
-    UNKNOWN_CLIENT_NAME,
+    DISTINGUISHING_FIELDS,
     AnimalDraft,
     ClientDraft,
     Draft,
 )
 from faunaday.data_transfer.imports.fields import NAME_FIELDS
 from faunaday.data_transfer.imports.folding import fold_text
-from faunaday.data_transfer.imports.identity import get_address_key, get_phone_key
-from faunaday.data_transfer.imports.report import ImportReport
+from faunaday.data_transfer.imports.identity import MAX_CANDIDATE_COUNT, get_phone_key
 from faunaday.data_transfer.imports.schemas import ImportField, ImportProblemCause
 
-# Two animals of one client and one name are different animals if any of these differs.
-_DISTINGUISHING_FIELDS = (
-    ImportField.ANIMAL_REFERENCE,
-    ImportField.SPECIES,
-    ImportField.BREED,
-    ImportField.SEX,
-    ImportField.BIRTH_DATE,
-    ImportField.MICROCHIP,
-    ImportField.COAT_COLOR,
-    ImportField.REGISTRATION_NUMBER,
-)
+
+def merge_clients(row_clients: list[ClientDraft]) -> list[ClientDraft]:
+    """Return one draft for each person, and move each row's animals to animal.client."""
+    clients_by_key: dict[str, list[ClientDraft]] = defaultdict(list)
+    targets_by_source: dict[ClientDraft, ClientDraft] = {}
+
+    def resolve_client(client: ClientDraft) -> ClientDraft:
+        while client in targets_by_source:
+            client = targets_by_source[client]
+        return client
+
+    def list_candidates(client: ClientDraft, *keys: str) -> list[ClientDraft]:
+        entries = (entry for key in keys for entry in clients_by_key[key][-MAX_CANDIDATE_COUNT:])
+        candidates = dict.fromkeys(map(resolve_client, entries))
+        return [other for other in candidates if _has_compatible_name_and_id(client, other)]
+
+    # A row that has only a client's id comes after the sheet that names the clients.
+    for client in sorted(row_clients, key=lambda client: client.sheet.has_row_per_animal):
+        identity = client.build_identity()
+        keys = identity.list_contact_keys()
+        if reference := client.values.get(ImportField.CLIENT_REFERENCE):
+            keys.append(f"#{reference}")
+        matches = list_candidates(client, *keys)
+        if not matches and client.name and client.sheet.has_row_per_animal:
+            namesakes = map(resolve_client, clients_by_key[identity.name][-2:])
+            matches = _match_by_name(client, list(dict.fromkeys(namesakes)))
+        target, *sources = [*matches, client]
+        for source in sources:
+            if _has_compatible_name_and_id(source, target):
+                _merge_draft(target, source)
+                targets_by_source[source] = target
+        for key in (*keys, identity.name):
+            if clients_by_key[key][-1:] != [target]:
+                clients_by_key[key].append(target)
+
+    for client in row_clients:
+        while client.animals:
+            client.animals.pop().client = resolve_client(client)
+    return [client for client in row_clients if client not in targets_by_source]
 
 
-def merge_clients(
-    clients: list[ClientDraft], columns: list[Column], report: ImportReport
-) -> dict[ClientDraft, ClientDraft]:
-    """Map each row's client to the first draft of the same person, which receives its values."""
-    has_row_per_animal = [column.field for column in columns].count(ImportField.ANIMAL_NAME) == 1
-    first_indexes = _find_first_indexes(
-        [_list_merge_keys(client, has_row_per_animal) for client in clients]
-    )
-    merged_clients = {}
-    for client, first_index in zip(clients, first_indexes, strict=True):
-        first_client = merged_clients[client] = clients[first_index]
-        if first_client is client:
-            continue
-        if _has_only_name(client):
-            name = f"{client.values[ImportField.FIRST_NAME]} {client.values[ImportField.LAST_NAME]}"
-            report.add_problem(client.row_number, ImportProblemCause.MATCHED_BY_NAME, name.strip())
-        _merge_draft(first_client, client, columns, report)
-    return merged_clients
+def _has_compatible_name_and_id(client: ClientDraft, other: ClientDraft) -> bool:
+    """A sheet of animals may shorten the name. Another name is another person, despite the id."""
+    if _has_conflict(client, other, ImportField.CLIENT_REFERENCE):
+        return False
+    words, other_words = (set(fold_text(draft.name).split()) for draft in (client, other))
+    if client.sheet is not other.sheet and words & other_words:
+        return True
+    return words <= other_words or other_words <= words
 
 
-def merge_animals(
-    animals: list[AnimalDraft], columns: list[Column], report: ImportReport
-) -> list[AnimalDraft]:
-    animals_by_key: dict[Hashable, AnimalDraft] = {}
-    for animal in animals:
-        name = fold_text(animal.values[ImportField.ANIMAL_NAME])
-        key = (animal.client, name, *map(animal.values.get, _DISTINGUISHING_FIELDS))
-        first_animal = animals_by_key.setdefault(key, animal)
-        if first_animal is not animal:
-            _merge_draft(first_animal, animal, columns, report)
-    return list(animals_by_key.values())
+def _match_by_name(client: ClientDraft, namesakes: list[ClientDraft]) -> list[ClientDraft]:
+    """Lists often give the contact details on only one of a client's rows."""
+    if not namesakes or not _has_compatible_name_and_id(client, namesakes[-1]):
+        return []
+    identity, other = client.build_identity(), namesakes[-1].build_identity()
+    if identity.has_conflict(other) or (identity.has_contact and other.has_contact):
+        return []
+    if not identity.address and (len(namesakes) > 1 or namesakes[-1].sheet is client.sheet):
+        client.add_problem(ImportProblemCause.MATCHED_BY_NAME, client.name)
+    return namesakes[-1:]
 
 
-def _list_merge_keys(client: ClientDraft, has_row_per_animal: bool) -> Sequence[Hashable]:
-    names = client.values[ImportField.FIRST_NAME], client.values[ImportField.LAST_NAME]
-    if reference := client.values.get(ImportField.CLIENT_REFERENCE):
-        # The name separates a new client whose row was copied from an exported one.
-        return [(reference, *names)]
-    if client.contact_keys or not has_row_per_animal:
-        return client.contact_keys
-    return [get_address_key(*names, client.values.get(ImportField.ADDRESS))]
+def merge_animals(row_animals: list[AnimalDraft]) -> list[AnimalDraft]:
+    animals = []
+    animals_by_key: dict[Hashable, list[AnimalDraft]] = defaultdict(list)
+    # A row that has only an animal's id, as in a sheet of vaccinations, comes last.
+    for animal in sorted(row_animals, key=lambda row: ImportField.ANIMAL_NAME not in row.values):
+        keys: list[Hashable] = []
+        if reference := animal.values.get(ImportField.ANIMAL_REFERENCE):
+            keys.append(reference)
+        if animal.has_own_name or ImportField.MICROCHIP in animal.values:
+            keys.append((animal.client, fold_text(animal.name)))
+        candidates = (other for key in keys for other in animals_by_key[key][-MAX_CANDIDATE_COUNT:])
+        if target := next((other for other in candidates if _is_same_animal(animal, other)), None):
+            _merge_draft(target, animal)
+            target.client = target.client or animal.client
+            target.is_deceased = target.is_deceased or animal.is_deceased
+            target.vaccinations += animal.vaccinations
+        else:
+            animals.append(animal)
+            for key in keys:
+                animals_by_key[key].append(animal)
+    return animals
 
 
-def _has_only_name(client: ClientDraft) -> bool:
-    return client.values[ImportField.FIRST_NAME] != UNKNOWN_CLIENT_NAME and not (
-        client.contact_keys
-        or ImportField.ADDRESS in client.values
-        or ImportField.CLIENT_REFERENCE in client.values
-    )
+def _is_same_animal(animal: AnimalDraft, other: AnimalDraft) -> bool:
+    if animal.client and other.client and animal.client is not other.client:
+        return False
+    # A living animal may bear the name of one that died.
+    if animal.sheet is other.sheet and animal.is_deceased != other.is_deceased:
+        return False
+    fields = (*DISTINGUISHING_FIELDS, ImportField.ANIMAL_NAME)
+    return not any(_has_conflict(animal, other, field) for field in fields)
 
 
-def _find_first_indexes(keys_by_index: list[Sequence[Hashable]]) -> list[int]:
-    """Return, for each item, the lowest index that shared keys connect it to (union-find)."""
-    parent_indexes = list(range(len(keys_by_index)))
-
-    def find_root(index: int) -> int:
-        while parent_indexes[index] != index:
-            parent_indexes[index] = parent_indexes[parent_indexes[index]]
-            index = parent_indexes[index]
-        return index
-
-    indexes_by_key: dict[Hashable, int] = {}
-    for index, keys in enumerate(keys_by_index):
-        for key in keys:
-            other_index = indexes_by_key.setdefault(key, index)
-            if other_index != index:
-                roots = find_root(index), find_root(other_index)
-                parent_indexes[max(roots)] = min(roots)
-    return [find_root(index) for index in range(len(keys_by_index))]
+def _has_conflict(draft: Draft, other: Draft, field: str) -> bool:
+    value, other_value = draft.values.get(field), other.values.get(field)
+    if value is None or other_value is None or value == other_value:
+        return False
+    if field == ImportField.PHONE and get_phone_key(value):
+        return get_phone_key(value) != get_phone_key(other_value)
+    return field == ImportField.EMAIL or fold_text(str(value)) != fold_text(str(other_value))
 
 
-def _merge_draft(target: Draft, source: Draft, columns: list[Column], report: ImportReport) -> None:
+def _merge_draft(target: Draft, source: Draft) -> None:
     target.notes += source.notes
     for field, value in source.values.items():
-        kept_value = target.values.setdefault(field, value)
-        if kept_value == value or _is_equivalent(field, str(kept_value), str(value)):
-            continue
-        column = next(column for column in columns if column.field == field)
-        text = f"{value} kg" if field == ImportField.WEIGHT_KG else str(value)
-        target.notes.append(column.note_prefix + text)
-        report.add_problem(
-            source.row_number, ImportProblemCause.CONFLICTING_VALUE, text, column.header
-        )
-
-
-def _is_equivalent(field: str, text: str, other_text: str) -> bool:
-    if field == ImportField.PHONE and get_phone_key(text):
-        return get_phone_key(text) == get_phone_key(other_text)
-    if field == ImportField.EMAIL:
-        return text == other_text
-    return field in NAME_FIELDS or fold_text(text) == fold_text(other_text)
+        target.values.setdefault(field, value)
+        if field == ImportField.ACCEPTS_REMINDERS:
+            target.values[field] &= value
+        elif field not in NAME_FIELDS and _has_conflict(target, source, field):
+            column = next(column for column in source.sheet.columns if column.field == field)
+            text = f"{value} kg" if field == ImportField.WEIGHT_KG else str(value)
+            target.notes.append(column.note_prefix + text)
+            source.add_problem(ImportProblemCause.CONFLICTING_VALUE, text, column.header)

@@ -1,104 +1,100 @@
-"""Column headers in English, Italian, French, German and Spanish."""
+"""The words that headers are made of, by meaning. A word may have several meanings.
 
-from faunaday.data_transfer.imports.folding import split_terms
-from faunaday.data_transfer.imports.schemas import ImportField
+The languages are English, Italian, French, German, Spanish, Dutch, Portuguese, Polish and Czech.
+Plurals and compounds, such as "Telefonnummer", need no entry.
+"""
 
-# Words that say whose column it is. "Owner phone" and "Telefono cliente" are both "phone".
-CLIENT_WORDS = split_terms(
-    "client, clients, customer, customers, owner, owners, guardian, parent, cliente, clienti, "
-    "clientes, proprietario, padrone, propriétaire, maître, Kunde, Kunden, Besitzer, Besitzers, "
-    "Halter, Halters, Tierhalter, Eigentümer, dueño, propietario, tutor"
-)
-ANIMAL_WORDS = split_terms(
-    "pet, pets, animal, animals, patient, dog, dogs, cat, cats, horse, animale, paziente, cane, "
-    "gatto, lanimal, dellanimale, chien, chat, Tier, Tieres, Haustier, Hund, Hundes, Katze, "
-    "mascota, paciente, perro, gato"
-)
-FILLER_WORDS = split_terms(
-    "of, the, s, number, no, nr, n, num, numero, nummer, primary, main, secondary, other, "
-    "alternative, alternate, home, work, line, di, del, della, de, du, d, l, la, des, der"
-)
+_PHONE = """phone telephone tel ph mob mobile cell landline whatsapp telefono cellulare recapito
+    portable fixe telefon handy mobil festnetz rufnummer móvil celular telefoon mobiel gsm telefone
+    telemóvel"""
+_EMAIL = "email mail courriel correo postaelettronica"
+_ADDRESS = """address addr street indirizzo via adresse rue anschrift straße hausnummer dirección
+    domicilio calle adres straat huisnummer morada endereço rua ulica adresa ulice"""
+_ANIMALS = """pets animals dogs cats horses animali cani animaux chiens tiere haustiere hunde dieren
+    mascotas animales perros animais"""
+_DISEASES = """rabies distemper parvo parvovirus lepto leptospirosis bordetella kennel cough dhp
+    dhpp dhppi dhlpp dapp da2pp fvrcp felv l2 l4 c3 c5 f3 flu influenza lyme tetanus myxomatosis rhd
+    rabbia antirabbica rage tollwut staupe rabia raiva"""
+_INTACT = "intact entire"
+_ALIVE = "alive living"
 
-# A first name, a last name, a full name or an animal's name, depending on the other columns.
-GENERIC_NAME_TERMS = split_terms("name, nome, nom, nombre")
-
-TERMS_BY_FIELD = {
-    ImportField.FULL_NAME: (
-        "full name, contact name, pet owner, pet parent, first and last name, name and surname, "
-        "nome e cognome, cognome e nome, nome cognome, nome completo, nominativo, nom complet, "
-        "nom et prénom, prénom et nom, nom prénom, vollständiger Name, Vor- und Nachname, "
-        "Kundenname, Besitzername, Haltername, nombre completo, nombre y apellidos"
-    ),
-    ImportField.FIRST_NAME: "first name, first, given name, forename, prénom, Vorname",
-    ImportField.LAST_NAME: (
-        "last name, last, surname, family name, cognome, nom de famille, Nachname, Familienname, "
-        "apellido, apellidos"
-    ),
-    ImportField.PHONE: (
-        "phone, telephone, tel, mobile, mobile phone, cell, cell phone, landline, contact number, "
-        "contact phone, primary contact, whatsapp, telefono, cellulare, recapito telefonico, "
-        "portable, téléphone portable, téléphone fixe, Telefon, Telefonnummer, Handy, Handynummer, "
-        "Mobil, Mobiltelefon, Mobilnummer, Rufnummer, Festnetz, móvil, teléfono móvil, celular"
-    ),
-    ImportField.EMAIL: (
-        "email, mail, email address, contact email, indirizzo email, posta elettronica, courriel, "
-        "adresse email, adresse mail, E-Mail-Adresse, correo, correo electrónico"
-    ),
-    ImportField.ADDRESS: (
-        "address, street, street address, postal address, mailing address, city, town, county, "
-        "state, country, postcode, postal code, zip, zip code, indirizzo, via, città, comune, "
-        "provincia, CAP, adresse, rue, ville, code postal, pays, Anschrift, Straße, Hausnummer, "
-        "Ort, Wohnort, Stadt, PLZ, Postleitzahl, dirección, domicilio, calle, ciudad, localidad, "
-        "población, código postal, CP"
-    ),
-    ImportField.EMERGENCY_CONTACT: (
-        "emergency contact, emergency contact name, emergency contact phone, emergency phone, "
-        "contatto di emergenza, contact d'urgence, Notfallkontakt, contacto de emergencia"
-    ),
-    ImportField.ACCEPTS_REMINDERS: "accepts reminders, send reminders",
-    ImportField.ANIMAL_NAME: "call name, Tiername, Hundename, Rufname",
-    ImportField.ANIMAL_LIST: (
-        "pets, animals, dogs, cats, pet names, animal names, pets (breed), animali, cani, animaux, "
-        "chiens, Tiere, Haustiere, Hunde, mascotas, animales, perros"
-    ),
-    ImportField.SPECIES: "species, type, kind, specie, tipo, espèce, Tierart, Art, especie",
-    ImportField.BREED: "breed, razza, race, Rasse, raza",
-    ImportField.SEX: "sex, gender, sesso, sexe, Geschlecht, sexo, género",
-    ImportField.IS_NEUTERED: (
-        "neutered, spayed, spayed/neutered, neutered/spayed, desexed, altered, fixed, sterilised, "
-        "sterilized, sterilizzato, castrato, stérilisé, castré, kastriert, esterilizado, castrado"
-    ),
-    ImportField.BIRTH_DATE: (
-        "birth date, date of birth, DOB, birthday, born, data di nascita, data nascita, nascita, "
-        "nato il, date de naissance, naissance, né le, Geburtsdatum, Geburtstag, geboren, "
-        "fecha de nacimiento, fecha nacimiento, nacimiento"
-    ),
-    ImportField.MICROCHIP: (
-        "microchip, chip, microchip ID, chip ID, transponder, puce, puce électronique, "
-        "Chipnummer, Mikrochip, Transpondernummer"
-    ),
-    ImportField.WEIGHT_KG: "weight, wt, peso, poids, Gewicht",
-    ImportField.COAT_COLOR: (
-        "colour, color, coat colour, coat color, colore, mantello, couleur, robe, Farbe, Fellfarbe"
-    ),
-    ImportField.ALERT_TEXT: "alert, alerts, warning, avviso, alerte, Warnung, alerta",
-    ImportField.VET_CONTACT: (
-        "vet, vet name, vet phone, vet contact, veterinarian, veterinario, vétérinaire, Tierarzt"
-    ),
-    ImportField.DECEASED_ON: (
-        "date of death, deceased on, data di morte, data decesso, date de décès, Todesdatum, "
-        "Sterbedatum, fecha de fallecimiento"
-    ),
-    ImportField.REGISTRATION_NUMBER: (
-        "registration number, pedigree number, ROI, LOF, Zuchtbuchnummer, LOE, número de registro"
-    ),
-    ImportField.NOTES: (
-        "notes, note, comments, comment, remarks, annotazioni, osservazioni, remarques, "
-        "commentaire, commentaires, Notiz, Notizen, Bemerkung, Bemerkungen, Anmerkungen, notas, "
-        "observaciones, comentarios"
-    ),
-    ImportField.CLIENT_REFERENCE: "Faunaday client ID",
-    ImportField.ANIMAL_REFERENCE: "Faunaday animal ID",
-    ImportField.DAM_REFERENCE: "Faunaday dam ID",
-    ImportField.SIRE_REFERENCE: "Faunaday sire ID",
+WORDS_BY_TERM = {
+    "client": """client customer cust owner guardian parent person buyer account household cliente
+        clienti proprietario padrone propriétaire maître kunde besitzer halter eigentümer dueño
+        propietario tutor klant eigenaar dono klient właściciel majitel""",
+    "animal": f"""{_ANIMALS} pet animal patient guest dog puppy pup cat kitten horse animale
+        paziente cane gatto chien chat tier haustier hund katze mascota paciente perro gato dier
+        huisdier hond zwierzę zvíře""",
+    "plural": f"{_ANIMALS} names",
+    "name": "name names nm nome nom nombre nominativo naam imię jméno",
+    "full": "full formatted display completo complet vollständiger",
+    "first": "first given christian",
+    "last": "last family latest current famille ultimo ultima dernier dernière letzte",
+    "forename": "forename fname prénom vorname vor voornaam",
+    "surname": """surname lname cognome nachname familienname apellido achternaam sobrenome apelido
+        nazwisko příjmení""",
+    "call": "call ruf",
+    "registered": "registered",
+    "contact": "contact details contatto kontakt contacto",
+    "phone": _PHONE,
+    "email": _EMAIL,
+    "address": _ADDRESS,
+    "channel": f"{_PHONE} {_EMAIL} {_ADDRESS}",
+    "locality": """city town village suburb neighborhood neighbourhood district county state
+        province region country postcode zip pobox postalcode codepostal códigopostal città comune
+        provincia cap ville pays ort wohnort stadt land plz postleitzahl ciudad localidad población
+        cp plaats woonplaats cidade cep miasto město obec psč""",
+    "primary": "primary main home physical day daytime preferred privat casa paterno",
+    "secondary": """secondary other alternative alternate alt work business office evening billing
+        postal mailing shipping previous geschäftlich lavoro materno""",
+    "label": "label type typ display",
+    "emergency": "emergency emergenza urgence notfall emergencia",
+    "consent": """consent opt opted optin optout subscribed subscription unsubscribe unsubscribed
+        accept allow allowed permission receive send can ok reminder marketing newsletter gdpr
+        consenso consentement einwilligung consentimiento acepta toestemming""",
+    "negation": f"""{_INTACT} {_ALIVE} no not dont out optout unsubscribe unsubscribed non pas
+        kein""",
+    "species": "species specie espèce tierart especie soort gatunek druh",
+    "type": "type kind tipo art",
+    "breed": "breed razza race rasse raza ras raça rasa plemeno",
+    "sex": "sex gender sesso sexe geschlecht sexo género geslacht płeć pohlaví",
+    "neutered": f"""{_INTACT} neutered neuter spayed spay desexed altered fixed castrated sterilised
+        sterilized sterilizzato castrato stérilisé castré kastriert esterilizado castrado
+        gecastreerd""",
+    "birth": """birth birthday dob born nascita nato naissance né geburt geburtstag geb geboren
+        nacimiento geboorte nascimento urodzenia narození""",
+    "chip": "microchip chip transponder puce mikrochip czip čip čipu",
+    "weight": "weight weighed wt peso poids gewicht waga váha",
+    "unit": "kg kgs kilo kilogram g gram lb lbs pound oz",
+    "colour": """colour color markings colore mantello couleur robe farbe capa kleur cor kolor
+        barva""",
+    "coat": "coat fell",
+    "alert": "alert warning caution avviso alerte warnung alerta",
+    "vet": "vet veterinarian veterinary veterinario vétérinaire tierarzt dierenarts",
+    "practice": "practice clinic surgery hospital",
+    "death": f"""{_ALIVE} death dead died deceased dod passedaway passing rip pts euthanised
+        euthanized morte morto decesso deceduto deceduta décès décédé tod verstorben gestorben
+        sterbe fallecimiento fallecido fallecida defunción overleden óbito falecido""",
+    "registration": "registration reg pedigree kc akc roi lof loe zuchtbuch registro",
+    "vaccine": f"""{_DISEASES} vaccine vaccination vaccinated vacc vax booster shot jab immunisation
+        immunization vaccino vaccinazione vaccin impfung impfstoff impf vacuna vacunación vaccinatie
+        vacina""",
+    "disease": _DISEASES,
+    "given": "given administered done last latest ultimo ultima dernier dernière letzte",
+    "due": """due next exp expire expiry expiration valid until renewal scadenza richiamo prossimo
+        prossima rappel prochain fällig nächste gültig bis próxima vencimiento""",
+    "date": "date dt data datum fecha",
+    "status": "status",
+    "id": "id ref reference key uuid code codice código",
+    "number": "number no nr n num numero nummer numer číslo",
+    "dam": "dam mother",
+    "sire": "sire father",
+    "notes": """note comment remark annotazioni osservazioni remarque commentaire notiz bemerkung
+        anmerkung nota observaciones comentario opmerking observações uwagi poznámka""",
+    "unrelated": """spouse partner assistant manager staff team employee groomer breeder supplier
+        insurance referred fax pager middle maiden phonetic cause reason batch price service product
+        stock appointment booking invoice payment setting mitarbeiter lieferant fornitori""",
+    "filler": """of the s is has and or on in at by do to for value line extended electronic
+        faunaday di del dell della e il de du d l la le et en électronique am des der und y
+        electrónico van da""",
 }

@@ -1,120 +1,110 @@
-"""Recognises what a column holds from its header."""
+"""Splits a header into words and looks up their meanings."""
 
 import re
-from collections.abc import Collection, Sequence
+from collections import defaultdict
+from collections.abc import Sequence
+from functools import lru_cache
+from typing import Literal, NamedTuple
 
-from faunaday.data_transfer.imports.fields import (
-    ANIMAL_FIELDS,
-    ANIMAL_NAME_FIELDS,
-    CLIENT_FIELDS,
-    NAME_FIELDS,
-)
 from faunaday.data_transfer.imports.files.limits import MAX_COLUMN_COUNT, MAX_HEADER_LENGTH
-from faunaday.data_transfer.imports.folding import fold_text, split_terms
-from faunaday.data_transfer.imports.header_terms import (
-    ANIMAL_WORDS,
-    CLIENT_WORDS,
-    FILLER_WORDS,
-    GENERIC_NAME_TERMS,
-    TERMS_BY_FIELD,
-)
-from faunaday.data_transfer.imports.schemas import ImportField
-from faunaday.data_transfer.imports.values.weights import is_weight_unit
+from faunaday.data_transfer.imports.folding import fold_text
+from faunaday.data_transfer.imports.header_terms import WORDS_BY_TERM
 
-# Keyed without spaces, so that "E-mail" and "email" are one term.
-_FIELDS_BY_TERM = {
-    term.replace(" ", ""): field
-    for field, terms in TERMS_BY_FIELD.items()
-    for term in split_terms(terms)
-}
-_CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z])")
+Subject = Literal["client", "animal"]
+
+_TERMS_BY_WORD: dict[str, frozenset[str]] = defaultdict(frozenset)
+for _term, _words in WORDS_BY_TERM.items():
+    for _word in fold_text(_words).split():
+        _TERMS_BY_WORD[_word] |= {_term}
+
+_WORD_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z])|['’](?!t\b)|(?i:\by(es)? ?/ ?no?\b)")
 _OPENING_BRACKET = re.compile(r"[(\[（]")
-_SUBJECT_WORDS = CLIENT_WORDS | ANIMAL_WORDS
-_ANIMAL_ONLY_FIELDS = ANIMAL_NAME_FIELDS | {ImportField.BREED, ImportField.MICROCHIP}
+_LETTERS_OR_DIGITS = re.compile(r"[0-9]+|[^0-9]+")
+_SUFFIXES = ("", "s", "e", "n", "es", "en")
+_MIN_STEM_LENGTH = 3
+_NUMBERS_BY_ORDINAL = {"primer": "1", "second": "2", "segundo": "2", "third": "3"}
+_NUMBERS_BY_ORDINAL |= {"1st": "1", "2nd": "2", "3rd": "3"}
+_POSSESSIVE_WORDS = frozenset({"of", "di", "del", "dell", "de", "du", "des", "do", "van"})
 
 
-def split_header(header: str) -> list[str]:
-    return fold_text(_CAMEL_CASE_BOUNDARY.sub(" ", header)).split()
+class Word(NamedTuple):
+    text: str
+    # The keys of WORDS_BY_TERM that list it. Empty for an unknown word.
+    terms: frozenset[str] = frozenset()
+
+
+class Header(NamedTuple):
+    words: tuple[Word, ...]
+    terms: frozenset[str]
+    subject: Subject | None
+    # The 2 of "Breed 2" or "Second pet".
+    number: int | None
+
+
+@lru_cache(maxsize=4096)
+def parse_header(text: str) -> Header:
+    label, *remarks = _OPENING_BRACKET.split(text[:MAX_HEADER_LENGTH])
+    # An unknown word in brackets, as in "Phone (after six)", does not change the meaning.
+    all_words = _split_words(label) + [
+        word for word in _split_words(" ".join(remarks)) if word.terms or word.text.isdecimal()
+    ]
+    numbers = [int(word.text) for word in all_words if word.text.isdecimal()]
+    words = [word for word in all_words if "filler" not in word.terms and not word.text.isdecimal()]
+    terms = frozenset(term for word in words for term in word.terms)
+    return Header(tuple(words), terms, _find_subject(all_words), numbers[0] if numbers else None)
 
 
 def count_known_headers(cells: Sequence[str]) -> int:
+    headers = map(parse_header, {cell[:MAX_HEADER_LENGTH] for cell in cells[:MAX_COLUMN_COUNT]})
     return sum(
-        _is_generic_name(cell) or recognise_header(cell) is not None
-        for cell in set(cells[:MAX_COLUMN_COUNT])
-        if len(cell) <= MAX_HEADER_LENGTH
+        all(word.terms for word in header.words) and not header.terms <= {"negation", "number"}
+        for header in headers
     )
 
 
-def recognise_columns(headers: Sequence[str]) -> list[ImportField]:
-    """Return one field per header. An unknown column goes into the notes."""
-    fields = [recognise_header(header) or ImportField.NOTES for header in headers]
-    for index, header in enumerate(headers):
-        if fields[index] == ImportField.NOTES and _is_generic_name(header):
-            fields[index] = _resolve_generic_name(fields)
-    if _ANIMAL_ONLY_FIELDS.isdisjoint(fields):
-        # In a list of clients alone, "Date of birth" and "Gender" describe the person.
-        return [ImportField.NOTES if field in ANIMAL_FIELDS else field for field in fields]
-    return fields
+def is_export_header(text: str) -> bool:
+    """Whether text heads one of the id columns of a Faunaday export."""
+    return text.casefold().startswith("faunaday ")
 
 
-def recognise_header(header: str) -> ImportField | None:
-    label, *remarks = _OPENING_BRACKET.split(header, maxsplit=1)
-    field = _recognise_words(split_header(header))
-    if not remarks:
-        return field
-    label_field = _recognise_words(split_header(label))
-    # "Pet (breed)" describes cells such as "Pip (Cockapoo), Nell (Beagle)".
-    if label_field in ANIMAL_NAME_FIELDS and field in (ImportField.BREED, ImportField.SPECIES):
-        return ImportField.ANIMAL_LIST
-    return field or label_field
-
-
-def _recognise_words(words: list[str]) -> ImportField | None:
-    if field := _FIELDS_BY_TERM.get("".join(words)):
-        return field
-
-    has_unit = any(map(is_weight_unit, words))
-    term = "".join(
-        word
+def _find_subject(words: list[Word]) -> Subject | None:
+    """The subject of "Pet owner" and of "Owner of pet" is the client."""
+    subjects: list[Subject] = [
+        "client" if "client" in word.terms else "animal"
         for word in words
-        if word not in _SUBJECT_WORDS
-        and word not in FILLER_WORDS
-        and not word.isdigit()
-        and not (has_unit and (is_weight_unit(word) or word in ("in", "en")))
-    )
-    field = _FIELDS_BY_TERM.get(term)
-    has_only_subject = all(word in _SUBJECT_WORDS or word.isdigit() for word in words)
-    is_name = has_only_subject or term in GENERIC_NAME_TERMS
-    if not CLIENT_WORDS.isdisjoint(words):
-        return ImportField.FULL_NAME if is_name else _restrict_to_client(field)
-    if not ANIMAL_WORDS.isdisjoint(words):
-        return ImportField.ANIMAL_NAME if is_name else _restrict_to_animal(field)
-    return ImportField.WEIGHT_KG if has_unit and not term else field
+        if word.terms & {"client", "animal"}
+    ]
+    is_first = any(word.text in _POSSESSIVE_WORDS for word in words)
+    return subjects[0 if is_first else -1] if subjects else None
 
 
-def _restrict_to_client(field: ImportField | None) -> ImportField | None:
-    if field == ImportField.NOTES:
-        return ImportField.CLIENT_NOTES
-    return field if field in CLIENT_FIELDS else None
+def _split_words(text: str) -> list[Word]:
+    tokens = fold_text(_WORD_BOUNDARY.sub(" ", text)).split()
+    words: list[Word] = []
+    while tokens:
+        # "D.O.B." and "E-mail" are each one word.
+        length = next((size for size in (3, 2) if "".join(tokens[:size]) in _TERMS_BY_WORD), 1)
+        token, tokens = "".join(tokens[:length]), tokens[length:]
+        token = _NUMBERS_BY_ORDINAL.get(token, token)
+        for part in [token] if token in _TERMS_BY_WORD else _LETTERS_OR_DIGITS.findall(token):
+            words += _split_compound(part) or [Word(part)]
+    return words
 
 
-def _restrict_to_animal(field: ImportField | None) -> ImportField | None:
-    if field == ImportField.NOTES:
-        return ImportField.ANIMAL_NOTES
-    return field if field in ANIMAL_FIELDS else None
+@lru_cache(maxsize=4096)
+def _split_compound(text: str) -> tuple[Word, ...]:
+    """Return the known words that make up text, such as "animaldob". Empty if there are none."""
+    if word := _find_word(text):
+        return (word,)
+    for length in range(len(text) - 2, 1, -1):
+        if (word := _find_word(text[:length])) and (other_words := _split_compound(text[length:])):
+            return (word, *other_words)
+    return ()
 
 
-def _is_generic_name(header: str) -> bool:
-    return fold_text(header) in GENERIC_NAME_TERMS
-
-
-def _resolve_generic_name(fields: Collection[ImportField]) -> ImportField:
-    """Give a column called "Name" the first kind of name that no other column supplies."""
-    name_fields = NAME_FIELDS.intersection(fields)
-    if ImportField.FULL_NAME not in name_fields:
-        if ImportField.FIRST_NAME not in name_fields:
-            has_last_name = ImportField.LAST_NAME in name_fields
-            return ImportField.FIRST_NAME if has_last_name else ImportField.FULL_NAME
-        if ImportField.LAST_NAME not in name_fields:
-            return ImportField.LAST_NAME
-    return ImportField.NOTES if name_fields & ANIMAL_NAME_FIELDS else ImportField.ANIMAL_NAME
+def _find_word(text: str) -> Word | None:
+    for suffix in _SUFFIXES:
+        stem = text.removesuffix(suffix)
+        if stem in _TERMS_BY_WORD and (stem == text or len(stem) >= _MIN_STEM_LENGTH):
+            return Word(text, _TERMS_BY_WORD[stem])
+    return None

@@ -2,11 +2,10 @@ from contextlib import suppress
 from graphlib import CycleError, TopologicalSorter
 
 from faunaday.data_transfer.imports.drafts import AnimalDraft
-from faunaday.data_transfer.imports.report import ImportReport
 from faunaday.data_transfer.imports.schemas import ImportField, ImportProblemCause
 
 
-def link_parents(animals: list[AnimalDraft], report: ImportReport) -> list[AnimalDraft]:
+def link_parents(animals: list[AnimalDraft]) -> list[AnimalDraft]:
     """Resolve dam and sire references, and return the animals with each parent before its young."""
     animals_by_reference = {
         reference: animal
@@ -17,7 +16,7 @@ def link_parents(animals: list[AnimalDraft], report: ImportReport) -> list[Anima
     def find_parent(animal: AnimalDraft, field: ImportField) -> AnimalDraft | None:
         reference = animal.values.get(field)
         if reference and reference not in animals_by_reference:
-            report.add_problem(animal.row_number, ImportProblemCause.INVALID_PARENT, reference)
+            animal.add_problem(ImportProblemCause.INVALID_PARENT, reference)
         return animals_by_reference.get(reference)
 
     parents_by_animal = {}
@@ -39,5 +38,5 @@ def link_parents(animals: list[AnimalDraft], report: ImportReport) -> list[Anima
     blocked_animals = [animal for animal in parents_by_animal if animal not in sorted_animals]
     for animal in blocked_animals:
         animal.dam = animal.sire = None
-        report.add_problem(animal.row_number, ImportProblemCause.INVALID_PARENT)
+        animal.add_problem(ImportProblemCause.INVALID_PARENT)
     return [*sorted_animals, *blocked_animals]

@@ -1,7 +1,20 @@
-from faunaday.access.context import Caller
+import time
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from dataclasses import fields
+from datetime import timedelta
+from typing import Any, TypeVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from faunaday.access.context import Caller, RequestContext
 from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.database import Database
-from faunaday.core.errors import InvalidFieldError
+from faunaday.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from faunaday.core.sync_versions import get_allocated_sync_version
+from faunaday.core.time import get_current_time
+from faunaday.data_transfer.imports import writer
 from faunaday.data_transfer.imports.drafts import AnimalDraft, ClientDraft
 from faunaday.data_transfer.imports.matching import RecordMatcher
 from faunaday.data_transfer.imports.parser import ParsedFile, has_name_column, parse_file
@@ -10,68 +23,129 @@ from faunaday.data_transfer.imports.schemas import (
     ImportOptions,
     ImportPreview,
     ImportQuestionCode,
+    ImportResult,
     ImportSample,
     ImportSampleAnimal,
     ImportSampleClient,
     ImportSummary,
 )
 from faunaday.data_transfer.imports.upload import ImportUpload
-from faunaday.data_transfer.imports.writer import insert_new_records
-from faunaday.models.animal import Animal
-from faunaday.models.client import Client
-from faunaday.resources.contexts import open_read_context
+from faunaday.models.import_run import ImportRun
+from faunaday.resources.contexts import open_read_context, open_write_context
 from faunaday.resources.idempotency import SYNC_VERSION_HEADER
 
-_SAMPLE_COUNT = 5
+BATCH_SIZE = 2000
+# A writer in another process polls for SQLite's lock, so the lock has to stay free for a moment.
+_BATCH_INTERVAL_SECONDS = 0.01
+_RECENT_PERIOD = timedelta(days=30)
+_MAX_RECENT_COUNT = 20
+
+ItemT = TypeVar("ItemT")
 
 
 def preview_import(database: Database, caller: Caller, *, upload: ImportUpload) -> ImportPreview:
     parsed_file = _parse_upload(upload)
-    matcher = _load_matcher(database, caller)
-    new_client_count = len(matcher.match_clients(parsed_file.clients))
-    new_animal_count = len(matcher.match_animals(parsed_file.animals))
+    matcher = RecordMatcher()
+    with open_read_context(database, caller, CALENDAR_MANAGER_ACCESS) as context:
+        matcher.load_changes(context)
+        client_count = len(matcher.match_clients(parsed_file.clients))
+        batches = _split_batches(parsed_file.animals)
+        animal_count = sum(len(matcher.match_animals(context, animals)) for animals in batches)
+    del matcher
+    vaccination_count = sum(len(animal.vaccinations) for animal in parsed_file.animals)
     return ImportPreview(
-        **dict(_build_summary(parsed_file, new_client_count, new_animal_count)),
+        **dict(_build_summary(parsed_file, client_count, animal_count, vaccination_count)),
         options=upload.options,
         columns=[ImportColumn.model_validate(column) for column in parsed_file.columns],
+        encoding_choices=parsed_file.encoding_choices,
         questions=list(parsed_file.report.questions.values()),
         samples=_list_samples(parsed_file),
     )
 
 
-def run_import(database: Database, caller: Caller, *, upload: ImportUpload) -> ImportSummary:
+def run_import(database: Database, caller: Caller, *, upload: ImportUpload) -> ImportResult:
+    """Insert the drafts that match no record, in one transaction per batch."""
     parsed_file = _parse_upload(upload)
     _check_options(parsed_file, upload.options)
-    matcher = _load_matcher(database, caller)
-    new_client_count = insert_new_records(
-        database,
-        caller,
-        matcher,
-        model=Client,
-        drafts=parsed_file.clients,
-        match_drafts=matcher.match_clients,
-    )
-    new_animal_count = insert_new_records(
-        database,
-        caller,
-        matcher,
-        model=Animal,
-        drafts=parsed_file.animals,
-        match_drafts=matcher.match_animals,
-    )
-    caller.response_headers[SYNC_VERSION_HEADER] = str(matcher.sync_version)
-    return _build_summary(parsed_file, new_client_count, new_animal_count)
-
-
-def _parse_upload(upload: ImportUpload) -> ParsedFile:
-    return parse_file(upload.content, upload.options, allows_own_animals=upload.allows_own_animals)
-
-
-def _load_matcher(database: Database, caller: Caller) -> RecordMatcher:
+    import_id = upload.options.id or uuid4()
     matcher = RecordMatcher()
     with open_read_context(database, caller, CALENDAR_MANAGER_ACCESS) as context:
         matcher.load_changes(context)
-    return matcher
+
+    @contextmanager
+    def open_batch() -> Iterator[tuple[RequestContext, ImportRun]]:
+        with open_write_context(database, caller, CALENDAR_MANAGER_ACCESS) as context:
+            # Matching under the lock is what keeps simultaneous imports from duplicating.
+            matcher.load_changes(context)
+            yield context, _get_or_create_run(context, import_id, upload.file_name)
+            # The file's drafts are already distinct, so the matcher skips their versions.
+            matcher.sync_version = set_sync_version_header(context)
+        time.sleep(_BATCH_INTERVAL_SECONDS)
+
+    for clients in _split_batches(parsed_file.clients):
+        with open_batch() as (context, run):
+            writer.insert_clients(context, run, matcher.match_clients(clients))
+    for animals in _split_batches(parsed_file.animals):
+        with open_batch() as (context, run):
+            new_animals = matcher.match_animals(context, animals)
+            writer.insert_animals(context, run, new_animals, today=upload.today)
+            writer.insert_vaccinations(context, run, animals)
+    with open_batch() as (_, run):
+        counts = run.client_count, run.animal_count, run.vaccination_count
+    return ImportResult(**dict(_build_summary(parsed_file, *counts)), import_id=import_id)
+
+
+def list_recent_imports(context: RequestContext) -> Sequence[ImportRun]:
+    return context.db_session.scalars(
+        select(ImportRun)
+        .where(
+            ImportRun.org_id == context.org_id,
+            ImportRun.created_at > get_current_time() - _RECENT_PERIOD,
+            ImportRun.undone_at.is_(None),
+            ImportRun.client_count + ImportRun.animal_count + ImportRun.vaccination_count > 0,
+        )
+        .order_by(ImportRun.created_at.desc())
+        .limit(_MAX_RECENT_COUNT)
+    ).all()
+
+
+def get_import(context: RequestContext, import_id: UUID) -> ImportRun:
+    run = context.db_session.get(ImportRun, import_id)
+    if run is None or run.org_id != context.org_id:
+        raise NotFoundError("not_found", f"ImportRun id={import_id} does not exist")
+    return run
+
+
+def set_sync_version_header(context: RequestContext) -> int:
+    version = (
+        get_allocated_sync_version(context.db_session) or context.organisation.latest_sync_version
+    )
+    context.caller.response_headers[SYNC_VERSION_HEADER] = str(version)
+    return version
+
+
+def _get_or_create_run(context: RequestContext, import_id: UUID, file_name: str) -> ImportRun:
+    run = context.db_session.get(ImportRun, import_id)
+    if run is None:
+        run = ImportRun(id=import_id, org_id=context.org_id, file_name=file_name)
+        context.db_session.add(run)
+        context.db_session.flush()
+    elif run.org_id != context.org_id or run.undone_at is not None:
+        raise ConflictError("duplicate_id", f"ImportRun id={import_id} is already in use")
+    return run
+
+
+def _parse_upload(upload: ImportUpload) -> ParsedFile:
+    return parse_file(
+        upload.content,
+        upload.options,
+        allows_own_animals=upload.allows_own_animals,
+        today=upload.today,
+    )
+
+
+def _split_batches(items: list[ItemT]) -> Iterator[list[ItemT]]:
+    return (items[index : index + BATCH_SIZE] for index in range(0, len(items), BATCH_SIZE))
 
 
 def _check_options(parsed_file: ParsedFile, options: ImportOptions) -> None:
@@ -94,33 +168,38 @@ def _check_options(parsed_file: ParsedFile, options: ImportOptions) -> None:
 
 
 def _build_summary(
-    parsed_file: ParsedFile, new_client_count: int, new_animal_count: int
+    parsed_file: ParsedFile, client_count: int, animal_count: int, vaccination_count: int
 ) -> ImportSummary:
+    problems = parsed_file.report.problems
     return ImportSummary(
         row_count=parsed_file.row_count,
-        new_client_count=new_client_count,
-        new_animal_count=new_animal_count,
-        existing_client_count=len(parsed_file.clients) - new_client_count,
-        existing_animal_count=len(parsed_file.animals) - new_animal_count,
+        sheets=parsed_file.sheets,
+        new_client_count=client_count,
+        new_animal_count=animal_count,
+        new_vaccination_count=vaccination_count,
+        existing_client_count=max(0, len(parsed_file.clients) - client_count),
+        existing_animal_count=max(0, len(parsed_file.animals) - animal_count),
         problem_count=parsed_file.report.problem_count,
-        problems=sorted(parsed_file.report.problems, key=lambda problem: problem.row_number),
+        problems=sorted(problems, key=lambda item: (item.sheet_name or "", item.row_number)),
     )
 
 
 def _list_samples(parsed_file: ParsedFile) -> list[ImportSample]:
-    animals_by_client: dict[ClientDraft | None, list[AnimalDraft]] = {
-        client: [] for client in parsed_file.clients[:_SAMPLE_COUNT]
-    }
-    for animal in parsed_file.animals:
-        if animal.client is None or animal.client in animals_by_client:
-            animals_by_client.setdefault(animal.client, []).append(animal)
-    return [
-        ImportSample(
-            client=ImportSampleClient.model_validate(client.build_attributes()) if client else None,
-            animals=[
-                ImportSampleAnimal.model_validate(animal.build_attributes())
-                for animal in animals[:_SAMPLE_COUNT]
-            ],
-        )
-        for client, animals in animals_by_client.items()
+    def describe_draft(schema: Any, draft: ClientDraft | AnimalDraft, **values: object) -> Any:
+        values |= draft.build_attributes()
+        values |= {"status": draft.status, "similar_name": draft.similar_name}
+        return schema(**{field.name: values[field.name] for field in fields(schema)})
+
+    def describe_animals(animals: list[AnimalDraft]) -> list[ImportSampleAnimal]:
+        return [
+            describe_draft(ImportSampleAnimal, animal, vaccinations=animal.vaccinations)
+            for animal in animals
+        ]
+
+    samples = [
+        ImportSample(describe_draft(ImportSampleClient, client), describe_animals(client.animals))
+        for client in parsed_file.clients
     ]
+    if own_animals := [animal for animal in parsed_file.animals if animal.client is None]:
+        samples.append(ImportSample(None, describe_animals(own_animals)))
+    return samples

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import date
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -10,10 +11,15 @@ from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.dependencies import AppDatabase
 from faunaday.core.enums import Module
 from faunaday.core.errors import InvalidFieldError
+from faunaday.core.fields import NAME_MAX_LENGTH
 from faunaday.core.forms import check_form_charset, validate_form_fields
+from faunaday.core.time import get_current_time, to_local_date
 from faunaday.data_transfer.imports.files.limits import check_file_size
+from faunaday.data_transfer.imports.files.rows import clean_cell
 from faunaday.data_transfer.imports.schemas import ImportOptions
+from faunaday.models.location import Location
 from faunaday.resources.contexts import open_read_context
+from faunaday.resources.records import select_active_records
 
 _MAX_FORM_FIELD_COUNT = 10
 _FORM_SCHEMA = {
@@ -34,9 +40,11 @@ UPLOAD_OPENAPI = {
 
 @dataclass(frozen=True)
 class ImportUpload:
+    file_name: str
     content: bytes
     options: ImportOptions
     allows_own_animals: bool
+    today: date
 
 
 async def receive_upload(
@@ -44,16 +52,19 @@ async def receive_upload(
 ) -> ImportUpload:
     """Check access, and only then read the body. An UploadFile parameter would read it first."""
 
-    def fetch_modules() -> list[Module]:
+    def fetch_settings() -> tuple[bool, date]:
         with open_read_context(database, caller, CALENDAR_MANAGER_ACCESS) as context:
-            return context.organisation.modules
+            locations = select_active_records(context, Location).order_by(Location.created_at)
+            timezone = context.db_session.scalars(locations.limit(1)).one().timezone
+            is_breeder = Module.BREEDING in context.organisation.modules
+            return is_breeder, to_local_date(get_current_time(), timezone)
 
-    modules = await database.run_task(fetch_modules)
+    allows_own_animals, today = await database.run_task(fetch_settings)
     check_form_charset(request)
     try:
         async with request.form(max_files=1, max_fields=_MAX_FORM_FIELD_COUNT) as form:
-            content = await _read_file(form)
-            return ImportUpload(content, _parse_options(form), Module.BREEDING in modules)
+            file_name, content = await _read_file(form)
+            return ImportUpload(file_name, content, _parse_options(form), allows_own_animals, today)
     except ClientDisconnect as error:
         raise InvalidFieldError("file", "The connection closed before the body ended") from error
 
@@ -61,12 +72,12 @@ async def receive_upload(
 ReceivedUpload = Annotated[ImportUpload, Depends(receive_upload)]
 
 
-async def _read_file(form: FormData) -> bytes:
+async def _read_file(form: FormData) -> tuple[str, bytes]:
     file = form.get("file")
     if not isinstance(file, UploadFile):
         raise InvalidFieldError("file", "The multipart body has no file part with name=file")
     check_file_size(file.size or 0)
-    return await file.read()
+    return clean_cell(file.filename or "")[:NAME_MAX_LENGTH], await file.read()
 
 
 def _parse_options(form: FormData) -> ImportOptions:

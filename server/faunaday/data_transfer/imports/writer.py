@@ -1,62 +1,92 @@
-import time
-from collections.abc import Callable, Sequence
-from typing import TypeVar
+"""Inserts matched drafts, and records which import added each row."""
+
+from collections.abc import Iterator, Sequence
+from datetime import date
+from itertools import islice
+from typing import Any
+from uuid import uuid4
 
 from sqlalchemy import insert
 
-from faunaday.access.context import Caller, RequestContext
-from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
-from faunaday.core.database import Database
+from faunaday.access.context import RequestContext
 from faunaday.core.models import SyncedRecord
 from faunaday.core.sync_versions import allocate_sync_versions
 from faunaday.data_transfer.imports.drafts import AnimalDraft, ClientDraft
-from faunaday.data_transfer.imports.matching import RecordMatcher
-from faunaday.resources.contexts import open_write_context
+from faunaday.data_transfer.imports.schemas import ImportField
+from faunaday.models.animal import Animal
+from faunaday.models.client import Client
+from faunaday.models.health_record import HealthRecord, HealthRecordKind, normalise_name
+from faunaday.models.import_run import ImportRun
+from faunaday.models.imported_record import ImportedRecord
+from faunaday.models.weight_entry import WeightEntry
 
-BATCH_SIZE = 2000
-# A writer in another process polls for SQLite's lock, so the lock has to stay free for a moment.
-_BATCH_INTERVAL_SECONDS = 0.01
-
-DraftT = TypeVar("DraftT", ClientDraft, AnimalDraft)
-
-
-def insert_new_records(
-    database: Database,
-    caller: Caller,
-    matcher: RecordMatcher,
-    *,
-    model: type[SyncedRecord],
-    drafts: Sequence[DraftT],
-    match_drafts: Callable[[Sequence[DraftT]], list[DraftT]],
-) -> int:
-    """Insert the drafts that match no record, one transaction per batch. Return their count."""
-    inserted_count = 0
-    for start_index in range(0, len(drafts), BATCH_SIZE):
-        with open_write_context(database, caller, CALENDAR_MANAGER_ACCESS) as context:
-            # Matching under the lock is what keeps simultaneous imports from duplicating.
-            matcher.load_changes(context)
-            new_drafts = match_drafts(drafts[start_index : start_index + BATCH_SIZE])
-            if new_drafts:
-                # The file's drafts are already distinct, so the matcher skips their versions.
-                matcher.sync_version = _insert_drafts(context, model, new_drafts)
-        inserted_count += len(new_drafts)
-        time.sleep(_BATCH_INTERVAL_SECONDS)
-    return inserted_count
+_PAGE_SIZE = 2000
+_ESTIMATE_NOTE = "The imported file had only the due date, so the date given is an estimate."
 
 
-def _insert_drafts(
-    context: RequestContext, model: type[SyncedRecord], drafts: Sequence[DraftT]
-) -> int:
-    """Return the last sync version that the rows received."""
-    versions = allocate_sync_versions(
-        context.db_session, org_id=context.org_id, row_count=len(drafts)
+def insert_clients(context: RequestContext, run: ImportRun, clients: Sequence[ClientDraft]) -> None:
+    run.client_count += _insert_rows(context, run, Client, map(_build_row, clients))
+
+
+def insert_animals(
+    context: RequestContext, run: ImportRun, animals: Sequence[AnimalDraft], *, today: date
+) -> None:
+    run.animal_count += _insert_rows(context, run, Animal, map(_build_row, animals))
+    weight_rows = (
+        {
+            "animal_id": animal.id,
+            "weight_kg": weight_kg,
+            "measured_on": animal.values.get(ImportField.WEIGHED_ON, today),
+        }
+        for animal in animals
+        if (weight_kg := animal.values.get(ImportField.WEIGHT_KG))
     )
-    rows = [draft.build_attributes() for draft in drafts]
-    # Binding a parameter is most of the cost of an insert, and most files leave many fields empty.
-    null_columns = [name for name in rows[0] if all(row[name] is None for row in rows)]
-    for row, version in zip(rows, versions, strict=True):
-        row.update(org_id=context.org_id, sync_version=version)
-        for name in null_columns:
-            del row[name]
-    context.db_session.connection().execute(insert(model), rows)
-    return versions[-1]
+    _insert_rows(context, run, WeightEntry, weight_rows)
+
+
+def insert_vaccinations(
+    context: RequestContext, run: ImportRun, animals: Sequence[AnimalDraft]
+) -> None:
+    rows = (
+        {
+            "animal_id": animal.id,
+            "kind": HealthRecordKind.VACCINATION,
+            "name": vaccination.name,
+            "normalised_name": normalise_name(vaccination.name),
+            "given_on": vaccination.given_on,
+            "next_due_on": vaccination.next_due_on,
+            "notes": _ESTIMATE_NOTE if vaccination.is_estimated else "",
+        }
+        for animal in animals
+        for vaccination in animal.vaccinations
+    )
+    run.vaccination_count += _insert_rows(context, run, HealthRecord, rows)
+
+
+def _build_row(draft: ClientDraft | AnimalDraft) -> dict[str, Any]:
+    return {**draft.build_attributes(), "source_key": draft.build_source_key()}
+
+
+def _insert_rows(
+    context: RequestContext,
+    run: ImportRun,
+    model: type[SyncedRecord],
+    rows: Iterator[dict[str, Any]],
+) -> int:
+    """Return the count of rows."""
+    row_count = 0
+    while page := list(islice(rows, _PAGE_SIZE)):
+        versions = allocate_sync_versions(
+            context.db_session, org_id=context.org_id, row_count=len(page)
+        )
+        log_rows = []
+        for row, version in zip(page, versions, strict=True):
+            keys = {"id": row.get("id") or uuid4(), "sync_version": version}
+            log_rows.append(
+                {**keys, "import_id": run.id, "source_key": row.pop("source_key", None)}
+            )
+            row.update(keys, org_id=context.org_id)
+        context.db_session.connection().execute(insert(model), page)
+        context.db_session.connection().execute(insert(ImportedRecord), log_rows)
+        row_count += len(page)
+    return row_count

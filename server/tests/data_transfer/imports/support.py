@@ -1,5 +1,6 @@
 import csv
 import io
+from datetime import date
 from pathlib import Path
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -9,6 +10,7 @@ from faunaday.data_transfer.imports.parser import parse_file
 from faunaday.data_transfer.imports.schemas import ImportOptions
 
 SAMPLE_DIRECTORY = Path(__file__).parent / "samples"
+TODAY = date(2027, 5, 3)
 SHEET_PATH = "xl/worksheets/sheet1.xml"
 
 
@@ -55,7 +57,9 @@ def edit_zip_entry(content, path, edit_bytes):
 
 
 def parse_content(content, allows_own_animals=False, **options):
-    return parse_file(content, ImportOptions(**options), allows_own_animals=allows_own_animals)
+    return parse_file(
+        content, ImportOptions(**options), allows_own_animals=allows_own_animals, today=TODAY
+    )
 
 
 def parse_rows(*rows, **options):

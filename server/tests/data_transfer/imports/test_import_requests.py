@@ -1,5 +1,6 @@
 import pytest
 
+from faunaday.data_transfer.imports.files import limits
 from faunaday.data_transfer.imports.files.limits import (
     MAX_COLUMN_COUNT,
     MAX_FILE_BYTES,
@@ -69,6 +70,23 @@ def test_preview_samples_show_each_client_with_their_animals(owner_client):
 
     assert sample["client"]["firstName"] == "Zoë"
     assert [animal["name"] for animal in sample["animals"]] == ["Pippo", "Fufù"]
+
+
+def test_preview_lists_every_client_and_animal(owner_client):
+    rows = "".join(f"\nClient {index // 10},Pet {index}" for index in range(100))
+
+    samples = fetch_preview(owner_client, f"Owner,Dog{rows}".encode())["samples"]
+
+    assert [len(sample["animals"]) for sample in samples] == [10] * 10
+
+
+def test_file_whose_notes_outgrow_the_data_limit_is_rejected(owner_client, monkeypatch):
+    monkeypatch.setattr(limits, "MAX_DATA_BYTES", 100_000)
+    headers = "Name" + "".join(f",{'Ω' * 70}{index}" for index in range(20))
+
+    response = post_import(owner_client, (headers + f"\nIda Marsh{',zz' * 20}" * 40).encode())
+
+    assert get_error(response) == (422, "too_much_data")
 
 
 def test_preview_problem_has_the_spreadsheet_row_number(owner_client):

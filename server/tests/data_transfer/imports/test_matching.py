@@ -2,10 +2,11 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from faunaday.data_transfer.imports import writer
+from faunaday.data_transfer.imports import service
 from tests.data_transfer.imports.support import (
     count_records,
     fetch_items,
+    fetch_preview,
     import_content,
     read_sample,
     write_csv,
@@ -37,7 +38,7 @@ def test_second_import_completes_an_interrupted_one(owner_client, monkeypatch):
         raise ConnectionError
 
     with monkeypatch.context() as patch:
-        patch.setattr(writer.RecordMatcher, "match_animals", raise_connection_error)
+        patch.setattr(service.RecordMatcher, "match_animals", raise_connection_error)
         with pytest.raises(ConnectionError):
             import_content(owner_client, CLEAN_SAMPLE)
 
@@ -47,7 +48,7 @@ def test_second_import_completes_an_interrupted_one(owner_client, monkeypatch):
 
 
 def test_simultaneous_imports_create_each_record_once(owner_client, manager_client, monkeypatch):
-    monkeypatch.setattr(writer, "BATCH_SIZE", 5)
+    monkeypatch.setattr(service, "BATCH_SIZE", 5)
     rows = [[f"Client {index}", f"Pet {index}", "dog"] for index in range(60)]
     content = write_csv([["Name", "Animal", "Species"], *rows])
 
@@ -99,3 +100,65 @@ def test_other_organisations_records_are_not_matched(owner_client, other_owner_c
     import_content(owner_client, CLEAN_SAMPLE)
 
     assert count_records(owner_client) == count_records(other_owner_client) == (3, 4)
+
+
+@pytest.mark.parametrize(
+    ("path", "changes"),
+    [
+        ("/clients", {"phone": "07700900111"}),
+        ("/clients", {"lastName": "Lund", "address": "9 Quay Road"}),
+        ("/animals", {"name": "Tango II", "species": "cat"}),
+    ],
+)
+def test_second_import_adds_nothing_after_an_edit(owner_client, path, changes):
+    content = b"Owner,Dog\nIda Marsh,Tango"
+    import_content(owner_client, content)
+    [record] = fetch_items(owner_client, path)
+    owner_client.patch(f"{path}/{record['id']}", json=changes).raise_for_status()
+
+    import_content(owner_client, content)
+
+    assert count_records(owner_client) == (1, 1)
+
+
+@pytest.mark.parametrize(
+    ("row", "expected"),
+    [
+        (b"Mrs Ida Marsh,+44 7700 900111,Oak", ("matched", None)),
+        (b"Ida Marsh,,Tango", ("matched", None)),
+        (b"Ida Marsh,,", ("matched", None)),
+        (b"Ida Marsh,,Oak", ("possible_duplicate", "Ida Marsh")),
+        (b"Ida Marsh,07700900222,Tango", ("possible_duplicate", "Ida Marsh")),
+        (b"I. Marsh,07700900111,Tango", ("possible_duplicate", "Ida Marsh")),
+        (b"Bo Lund,07700900222,Tango", ("new", None)),
+    ],
+)
+def test_preview_states_how_a_client_matches(
+    owner_client, create_client, create_animal, row, expected
+):
+    client = create_client(firstName="Ida", lastName="Marsh", phone="07700900111")
+    create_animal(clientId=client["id"], name="Tango", species="dog")
+
+    [sample] = fetch_preview(owner_client, b"Owner,Phone,Dog\n" + row)["samples"]
+
+    assert (sample["client"]["status"], sample["client"]["similarName"]) == expected
+
+
+def test_unnamed_puppy_of_a_later_litter_is_new(owner_client):
+    import_content(owner_client, b"Name,Species,Born\nPuppy,dog,2025-03-14")
+
+    summary = import_content(owner_client, b"Name,Species,Born\nPuppy,dog,2026-03-14")
+
+    assert summary["newAnimalCount"] == 1
+
+
+def test_second_import_adds_nothing_after_a_merge(owner_client, create_client):
+    content = b"Owner,Dog\nIda Marsh,Tango"
+    import_content(owner_client, content)
+    [client] = fetch_items(owner_client, "/clients")
+    body = {"intoId": create_client()["id"]}
+    owner_client.post(f"/clients/{client['id']}/merge", json=body).raise_for_status()
+
+    import_content(owner_client, content)
+
+    assert count_records(owner_client) == (1, 1)

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.data_transfer.imports.support import (
     list_causes,
     list_values,
@@ -80,6 +82,51 @@ def test_repeated_row_is_one_animal_and_a_namesake_is_another():
     assert len(parsed_file.animals) == 2
 
 
+def test_identical_unnamed_littermates_stay_separate():
+    parsed_file = parse_rows(["Name", "Breed", "Sex"], *[["Pup", "Pug", "F"], ["", "Pug", "F"]] * 2)
+
+    assert len(parsed_file.animals) == 4
+
+
+def test_row_without_contact_details_joins_the_nearest_namesake():
+    parsed_file = parse_rows(
+        ["Owner", "Phone", "Pet"],
+        ["Sam Reed", "", "Juno"],
+        ["Sam Reed", "07700900111", "Otis"],
+        ["Sam Reed", "07700900222", "Pip"],
+        ["Sam Reed", "", "Nell"],
+    )
+
+    assert [list_values(client.animals, "name") for client in parsed_file.clients] == [
+        ["Juno", "Otis"],
+        ["Pip", "Nell"],
+    ]
+
+
+@pytest.mark.parametrize(
+    "headers",
+    [
+        ["Pet1", "Pet2", "Breed1", "Breed2"],
+        ["Pet", "Second pet", "Breed", "Second pet breed"],
+        ["Pet", "Pet", "Breed", "Breed"],
+    ],
+)
+def test_columns_grouped_by_field_reach_their_animals(headers):
+    parsed_file = parse_rows(["Owner", *headers], ["Ana", "Pip", "Nell", "Pug", "Collie"])
+
+    assert list_values(parsed_file.animals, "breed") == ["Pug", "Collie"]
+
+
+def test_second_address_is_used_when_the_first_is_empty():
+    clients = parse_rows(
+        ["Name", "Billing address", "City", "Address 1", "Address 2", "City"],
+        ["Ana Rossi", "9 Quay Road", "Looe", "Flat 2", "4 Mill Lane", "Ely"],
+        ["Tom Baker", "9 Quay Road", "Looe", "", "", ""],
+    ).clients
+
+    assert list_values(clients, "address") == ["Flat 2, 4 Mill Lane, Ely", "9 Quay Road, Looe"]
+
+
 def test_list_beside_listed_animals_is_distributed_in_order():
     parsed_file = parse_rows(["Name", "Pets", "Species"], ["Ana", "Pip and Nell", "dog, cat"])
 
@@ -135,10 +182,13 @@ def test_title_that_is_a_known_word_is_not_the_header():
     assert [column.header for column in parsed_file.columns] == ["Klant", "Telefoon"]
 
 
-def test_totals_row_is_skipped_and_reported():
-    parsed_file = parse_rows(["Name", "Visits"], ["Ana", "4"], ["Total", "4"])
+@pytest.mark.parametrize(
+    "row", [["Total", "4"], ["Subtotal:", "1.998E+15"], ["Total clients: 1", "£40.00"]]
+)
+def test_totals_row_is_skipped_and_reported(row):
+    parsed_file = parse_rows(["Name", "Visits"], ["Ana", "4"], row, ["Total Care Ltd", "2"])
 
-    assert list_values(parsed_file.clients, "first_name") == ["Ana"]
+    assert list_values(parsed_file.clients, "first_name") == ["Ana", "Total"]
     assert list_causes(parsed_file) == ["skipped_row"]
 
 

@@ -94,6 +94,7 @@ def test_microchip_in_scientific_notation_is_kept_only_in_the_notes():
     assert list_values(parsed_file.animals, "notes") == ["Chip: 9.99E+14", ""]
 
 
+@pytest.mark.extended
 @pytest.mark.parametrize("layout_name", LAYOUT_CHANGES)
 @pytest.mark.parametrize("writer_name", FILE_WRITERS)
 @pytest.mark.parametrize("sample_name", SAMPLE_NAMES)

@@ -78,7 +78,15 @@ def test_weight_spelling_is_read(header, cells, expected):
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("FS", ("f", True)), ("Male (entire)", ("m", False)), ("Hündin", ("f", None))],
+    [
+        ("FS", ("f", True)),
+        ("Male (entire)", ("m", False)),
+        ("Hündin", ("f", None)),
+        ("D", ("m", None)),
+        ("Spayed bitch", ("f", True)),
+        ("Female dog", ("f", None)),
+        ("Entire", ("unknown", False)),
+    ],
 )
 def test_sex_includes_the_neuter_status(text, expected):
     attributes = parse_animal_column("Sex", text).animals[0].build_attributes()
@@ -108,6 +116,14 @@ def test_unreadable_value_is_reported_and_kept_in_the_notes(header, text, expect
     assert list_values(parsed_file.animals, "notes") == [f"{header}: {text}"]
 
 
+@pytest.mark.parametrize("text", ["#N/A", "#VALUE!", "#NAME?", "#DIV/0!", "#NV", "#BEZUG!"])
+def test_formula_error_is_reported_and_not_stored(text):
+    parsed_file = parse_animal_column("Breed", text)
+
+    assert list_values(parsed_file.animals, "breed") == [None]
+    assert list_causes(parsed_file) == ["formula_error"]
+
+
 def test_placeholder_is_an_empty_value():
     assert list_causes(parse_animal_column("Born", "n/a", "?", "Unknown")) == []
 
@@ -132,6 +148,12 @@ def test_unknown_species_becomes_other_instead_of_the_default():
         ("Anna van der Berg", ("Anna", "van der Berg")),
         ("van der Berg, Anna", ("Anna", "van der Berg")),
         ("Anna", ("Anna", "")),
+        ("Dr. Anna Berg", ("Anna", "Berg")),
+        ("Berg, Frau Dr. Anna", ("Anna", "Berg")),
+        ("Sig.ra Anna Berg", ("Anna", "Berg")),
+        ("Mrs Berg", ("Mrs Berg", "")),
+        ("Missy Drake", ("Missy", "Drake")),
+        ("Anna & Tom Berg", ("Anna & Tom", "Berg")),
     ],
 )
 def test_full_name_is_split(full_name, expected):

@@ -10,9 +10,11 @@ interface TransferLayoutProps extends PropsWithChildren {
   /** Pinned above the buttons, so that a result or an error is always visible. */
   notice?: ReactNode;
   buttons?: ReactNode;
+  /** Pass false when children include a RecordList. */
+  isScrollable?: boolean;
 }
 
-const NOTICE_STYLE = { maxWidth: contentWidth.form };
+const FORM_STYLE = { maxWidth: contentWidth.form };
 // Screen supplies the horizontal padding that contentWidth.form includes.
 const COLUMN_STYLE = { maxWidth: contentWidth.form - 2 * spacing.screenHorizontal };
 
@@ -20,12 +22,13 @@ export function TransferLayout({
   header,
   notice,
   buttons,
+  isScrollable = true,
   children,
 }: TransferLayoutProps): ReactNode {
   const footer = buttons ? (
     <>
       {notice ? (
-        <View className="w-full self-center px-5 py-2" style={NOTICE_STYLE}>
+        <View className="w-full self-center px-5 py-2" style={FORM_STYLE}>
           {notice}
         </View>
       ) : null}
@@ -34,8 +37,11 @@ export function TransferLayout({
   ) : undefined;
 
   return (
-    <Screen isContentFocusable header={header} footer={footer}>
-      <View className="w-full grow gap-cardGap self-center" style={COLUMN_STYLE}>
+    <Screen isContentFocusable isScrollable={isScrollable} header={header} footer={footer}>
+      <View
+        className={`w-full self-center ${isScrollable ? "grow gap-cardGap" : "flex-1"}`}
+        style={isScrollable ? COLUMN_STYLE : FORM_STYLE}
+      >
         {children}
       </View>
     </Screen>

@@ -1,12 +1,9 @@
 import csv
 import io
 from collections.abc import Iterator
-from functools import lru_cache
 from itertools import islice
 
-from charset_normalizer import from_bytes
-
-from faunaday.core.errors import InvalidFieldError, UnsupportedMediaTypeError
+from faunaday.core.errors import InvalidFieldError
 from faunaday.data_transfer.imports.files.limits import (
     MAX_COLUMN_COUNT,
     MAX_LEADING_ROW_COUNT,
@@ -17,27 +14,35 @@ from faunaday.data_transfer.imports.headers import count_known_headers
 
 _DELIMITERS = ",;\t|"
 _SAMPLE_LENGTH = 32_000
-_CELL_CACHE_SIZE = 50_000
+_MAX_ROW_LENGTH = 1_000_000
 
 
-def read_delimited_rows(content: bytes) -> Iterator[Row]:
+def read_delimited_rows(content: bytes, encoding: str) -> Iterator[Row]:
     """Yield the non-empty rows of a CSV or TSV file."""
-    text = _decode_text(content)
-    delimiter = max(_DELIMITERS, key=lambda candidate: _score_delimiter(text, candidate))
-    # StringIO would copy the text at four bytes a character.
-    lines = io.TextIOWrapper(io.BytesIO(text.encode()), encoding="utf-8")
+    file = io.TextIOWrapper(io.BytesIO(content), encoding=encoding)
+    sample = file.read(_SAMPLE_LENGTH)
+    delimiter = max(_DELIMITERS, key=lambda candidate: _score_delimiter(sample, candidate))
+    file.seek(0)
+    row_number = row_length = 0
+
+    def read_lines() -> Iterator[str]:
+        nonlocal row_length
+        while line := file.readline(_MAX_ROW_LENGTH + 1):
+            row_length += len(line)
+            if row_length > _MAX_ROW_LENGTH:
+                raise csv.Error(f"the row exceeds max_length={_MAX_ROW_LENGTH}")
+            yield line
+
     # Without strict, an unclosed quote would silently absorb every following row.
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-    # Equal cells share one string, which saves most of the memory of a wide file.
-    clean_repeated_cell = lru_cache(_CELL_CACHE_SIZE)(clean_cell)
-    row_number = 0
+    reader = csv.reader(read_lines(), delimiter=delimiter, skipinitialspace=True, strict=True)
     try:
         for row_number, raw_cells in enumerate(reader, start=1):
+            row_length = 0
             if not any(raw_cells):
                 continue
             if any(raw_cells[MAX_COLUMN_COUNT:]):
                 check_column_count(len(raw_cells))
-            cells = list(map(clean_repeated_cell, raw_cells[:MAX_COLUMN_COUNT]))
+            cells = list(map(clean_cell, raw_cells[:MAX_COLUMN_COUNT]))
             if any(cells):
                 yield Row(row_number, cells)
     except csv.Error as error:
@@ -48,19 +53,9 @@ def read_delimited_rows(content: bytes) -> Iterator[Row]:
         ) from error
 
 
-def _decode_text(content: bytes) -> str:
-    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
-    if match is None:
-        raise UnsupportedMediaTypeError(
-            "unsupported_spreadsheet", "The file is not XLSX, or UTF-8, UTF-16 or cp1252 text"
-        )
-    return str(match)
-
-
-def _score_delimiter(text: str, delimiter: str) -> tuple[int, int, int]:
+def _score_delimiter(sample: str, delimiter: str) -> tuple[int, int, int]:
     """Rank by the headers that the delimiter reveals, then by the rows and cells that it splits."""
-    sample = io.StringIO(text[:_SAMPLE_LENGTH], newline=None)
-    reader = csv.reader(sample, delimiter=delimiter, skipinitialspace=True)
+    reader = csv.reader(io.StringIO(sample), delimiter=delimiter, skipinitialspace=True)
     rows = list(islice(filter(any, reader), MAX_LEADING_ROW_COUNT))
     header_cells = max(rows, key=count_known_headers, default=[])
     # Header matching ignores punctuation, but ";Phone" shows that another delimiter is in use.

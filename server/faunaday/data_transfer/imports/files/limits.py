@@ -5,8 +5,12 @@ MAX_FILE_BYTES = 20 * MEGABYTE
 MAX_UNPACKED_BYTES = 100 * MEGABYTE
 MAX_XML_ELEMENT_COUNT = 5_000_000
 MAX_XML_MEMORY_BYTES = 180 * MEGABYTE
+# The memory of the cells that are read, and likewise that of the notes made from them.
+MAX_DATA_BYTES = 100 * MEGABYTE
+MAX_SHEET_COUNT = 100
 MAX_ROW_COUNT = 50_000
 MAX_COLUMN_COUNT = 100
+MAX_TOTAL_COLUMN_COUNT = 1000
 MAX_HEADER_LENGTH = 80
 # A row can list several animals in one cell.
 MAX_ANIMAL_COUNT = 2 * MAX_ROW_COUNT
@@ -35,6 +39,22 @@ def check_xml_size(element_count: int, memory_bytes: int) -> None:
             "workbook_too_large",
             f"The workbook exceeds max_element_count={MAX_XML_ELEMENT_COUNT} "
             f"or max_memory_bytes={MAX_XML_MEMORY_BYTES}",
+        )
+
+
+def check_data_size(byte_count: int) -> None:
+    if byte_count > MAX_DATA_BYTES:
+        raise InvalidInputError(
+            "too_much_data", f"The file exceeds max_data_bytes={MAX_DATA_BYTES}"
+        )
+
+
+def check_sheet_totals(sheet_count: int, column_count: int) -> None:
+    if sheet_count > MAX_SHEET_COUNT or column_count > MAX_TOTAL_COLUMN_COUNT:
+        raise InvalidInputError(
+            "too_much_data",
+            f"The workbook exceeds max_sheet_count={MAX_SHEET_COUNT} "
+            f"or max_total_column_count={MAX_TOTAL_COLUMN_COUNT}",
         )
 
 

@@ -1,6 +1,14 @@
 import re
+import sys
 import unicodedata
+from collections.abc import Callable, Iterable
 from typing import NamedTuple
+
+from faunaday.data_transfer.imports.files.limits import (
+    MAX_LEADING_ROW_COUNT,
+    check_data_size,
+    check_row_count,
+)
 
 _INVISIBLE_CHARACTERS = re.compile(
     r"[\x00-\x08\x0c\x0e-\x1f\x7f\u200b\u202a-\u202e\ud800-\udfff\ufeff\ufffe\uffff]"
@@ -14,6 +22,30 @@ class Row(NamedTuple):
     # One-based, as a spreadsheet program shows it.
     number: int
     cells: list[str]
+
+
+class SheetSource(NamedTuple):
+    """A text file is one sheet with an empty name."""
+
+    name: str
+    is_hidden: bool
+    read_rows: Callable[[], list[Row]]
+
+
+class RowCollector:
+    """Enforces the limits while the sheets of one file are read."""
+
+    def __init__(self) -> None:
+        self._byte_count = 0
+
+    def collect_rows(self, rows: Iterable[Row]) -> list[Row]:
+        collected_rows = []
+        for row in rows:
+            collected_rows.append(row)
+            self._byte_count += sum(map(sys.getsizeof, (row.cells, *filter(None, row.cells))))
+            check_data_size(self._byte_count)
+            check_row_count(len(collected_rows) - MAX_LEADING_ROW_COUNT)
+        return collected_rows
 
 
 class NumericText(str):

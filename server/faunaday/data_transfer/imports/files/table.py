@@ -1,65 +1,75 @@
 import re
 from dataclasses import dataclass
-from itertools import islice
 
-from faunaday.core.errors import InvalidInputError
 from faunaday.data_transfer.imports.files.delimited import read_delimited_rows
-from faunaday.data_transfer.imports.files.limits import (
-    MAX_HEADER_LENGTH,
-    MAX_LEADING_ROW_COUNT,
-    MAX_ROW_COUNT,
-    check_row_count,
-)
-from faunaday.data_transfer.imports.files.rows import Row, has_data_value
-from faunaday.data_transfer.imports.files.workbook import read_workbook_rows
+from faunaday.data_transfer.imports.files.limits import MAX_HEADER_LENGTH, MAX_LEADING_ROW_COUNT
+from faunaday.data_transfer.imports.files.rows import Row, RowCollector, SheetSource, has_data_value
+from faunaday.data_transfer.imports.files.workbook import open_workbook
 from faunaday.data_transfer.imports.folding import fold_text
 from faunaday.data_transfer.imports.headers import count_known_headers
-from faunaday.data_transfer.imports.report import ImportReport
 from faunaday.data_transfer.imports.schemas import ImportProblemCause
 from faunaday.data_transfer.imports.values.weights import is_weight_unit
 
 _ZIP_SIGNATURE = b"PK\x03\x04"
-_TOTAL_LABEL = re.compile(r"(grand )?(totals?|totale|totali|totaux|summe|gesamt|suma)( \d+)?")
+_TOTAL_LABEL = re.compile(
+    r"(grand |sub ?)?(totals?|total[ei]|totaux|totaal|sum|summe|gesamt(summe)?|suma|count|average)"
+    r"( (of )?(clients|customers|owners|pets|animals|patients|records|rows|weight))?[ \d]*"
+)
+# A sum may have an exponent, a unit or a noun: "1.998E+15", "16 kg", "2 pets".
+_TOTAL_VALUE = re.compile(r"[^\w@]{0,3}\d[\d.,' ]*(e\+?\d+)?[^\d@]{0,12}|\W*|#.*", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
 class Table:
     """Every row has one cell per header. A column without a header has an empty one."""
 
+    name: str
     headers: list[str]
     rows: list[Row]
+    # Rows that were left out, and the surplus cells of rows that are longer than the header.
+    irregular_rows: list[tuple[Row, ImportProblemCause]]
 
 
-def read_table(content: bytes, report: ImportReport) -> Table:
+def is_workbook(content: bytes) -> bool:
+    return content.startswith(_ZIP_SIGNATURE)
+
+
+def open_sheets(content: bytes, encoding: str) -> list[SheetSource]:
+    if is_workbook(content):
+        return open_workbook(content)
+    rows = read_delimited_rows(content, encoding)
+    return [SheetSource("", is_hidden=False, read_rows=lambda: RowCollector().collect_rows(rows))]
+
+
+def build_table(name: str, rows: list[Row]) -> Table | None:
+    """Separate the header from the data. Return None if there is no data."""
     # A row of dashes is as empty as a blank one.
-    rows = [row for row in _read_rows(content) if any(map(fold_text, row.cells))]
+    rows = [row for row in rows if any(map(fold_text, row.cells))]
     headers: list[str] = []
+    skipped_rows = []
     header_index = _find_header_index(rows[:MAX_LEADING_ROW_COUNT])
     if header_index is not None:
-        for row in rows[:header_index]:
-            if not _is_title(row):
-                _report_skipped_row(row, report)
+        skipped_rows = [row for row in rows[:header_index] if not _is_title(row)]
         headers = rows[header_index].cells
         # A printed report repeats its header on every page.
         rows = [row for row in rows[header_index:] if row.cells != headers]
-
     if rows and _is_unit_row(rows[0]):
         units = dict(enumerate(rows.pop(0).cells))
         headers = [f"{text} {units.get(index, '')}".strip() for index, text in enumerate(headers)]
-    if rows and _is_totals_row(rows[-1]):
-        _report_skipped_row(rows.pop(), report)
-    if not rows:
-        raise InvalidInputError("empty_spreadsheet", "The file has row_count=0")
-    check_row_count(len(rows))
-    return _pad_table(headers, rows, report)
 
-
-def _read_rows(content: bytes) -> list[Row]:
-    if content.startswith(_ZIP_SIGNATURE):
-        return read_workbook_rows(content)
-    rows = list(islice(read_delimited_rows(content), MAX_LEADING_ROW_COUNT + MAX_ROW_COUNT + 1))
-    check_row_count(len(rows) - MAX_LEADING_ROW_COUNT)
-    return rows
+    data_rows: list[Row] = []
+    for row in rows:
+        (skipped_rows if _is_totals_row(row) else data_rows).append(row)
+    if not data_rows:
+        return None
+    irregular_rows = [(row, ImportProblemCause.SKIPPED_ROW) for row in skipped_rows]
+    column_count = max(len(headers), max(len(row.cells) for row in data_rows))
+    for row in data_rows:
+        if headers and any(extra_cells := row.cells[len(headers) :]):
+            irregular_rows.append((Row(row.number, extra_cells), ImportProblemCause.EXTRA_CELLS))
+        row.cells.extend([""] * (column_count - len(row.cells)))
+    labels = [" ".join(header.split())[:MAX_HEADER_LENGTH] for header in headers]
+    return Table(name, labels + [""] * (column_count - len(labels)), data_rows, irregular_rows)
 
 
 def _find_header_index(rows: list[Row]) -> int | None:
@@ -97,20 +107,5 @@ def _is_unit_row(row: Row) -> bool:
 
 
 def _is_totals_row(row: Row) -> bool:
-    labels = [text for text in map(fold_text, row.cells) if text.strip("0123456789 ")]
-    return len(labels) == 1 and _TOTAL_LABEL.fullmatch(labels[0]) is not None
-
-
-def _report_skipped_row(row: Row, report: ImportReport) -> None:
-    text = ", ".join(filter(None, row.cells))
-    report.add_problem(row.number, ImportProblemCause.SKIPPED_ROW, text)
-
-
-def _pad_table(headers: list[str], rows: list[Row], report: ImportReport) -> Table:
-    column_count = max(len(headers), max(len(row.cells) for row in rows))
-    for row in rows:
-        if headers and any(extra_cells := row.cells[len(headers) :]):
-            report.add_problem(row.number, ImportProblemCause.EXTRA_CELLS, ", ".join(extra_cells))
-        row.cells.extend([""] * (column_count - len(row.cells)))
-    labels = [" ".join(header.split())[:MAX_HEADER_LENGTH] for header in headers]
-    return Table(labels + [""] * (column_count - len(labels)), rows)
+    labels = (cell for cell in row.cells if not _TOTAL_VALUE.fullmatch(cell[:MAX_HEADER_LENGTH]))
+    return bool(_TOTAL_LABEL.fullmatch(fold_text(next(labels, "")))) and not any(labels)

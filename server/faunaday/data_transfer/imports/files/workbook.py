@@ -1,7 +1,9 @@
 import io
 import warnings
 from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from datetime import date
+from functools import partial
 
 from openpyxl.cell.read_only import ReadOnlyCell
 from openpyxl.reader.excel import ExcelReader
@@ -9,17 +11,16 @@ from openpyxl.utils.cell import range_boundaries
 from openpyxl.utils.escape import unescape
 
 from faunaday.core.errors import ApiError, InvalidInputError, UnsupportedMediaTypeError
-from faunaday.data_transfer.imports.files.limits import (
-    MAX_LEADING_ROW_COUNT,
-    check_column_count,
-    check_row_count,
-    check_unpacked_size,
+from faunaday.data_transfer.imports.files.limits import check_column_count, check_unpacked_size
+from faunaday.data_transfer.imports.files.rows import (
+    NumericText,
+    Row,
+    RowCollector,
+    SheetSource,
+    clean_cell,
 )
-from faunaday.data_transfer.imports.files.rows import NumericText, Row, clean_cell
 from faunaday.data_transfer.imports.files.workbook_archive import WorkbookArchive
-from faunaday.data_transfer.imports.headers import count_known_headers
 
-_MAX_SHEET_COUNT = 10
 _MAX_ROW_NUMBER = 1_048_576
 _WORKBOOK_PATH = "xl/workbook.xml"
 
@@ -27,10 +28,41 @@ _WORKBOOK_PATH = "xl/workbook.xml"
 warnings.filterwarnings("ignore", category=UserWarning, module="openpyxl")
 
 
-def read_workbook_rows(content: bytes) -> list[Row]:
-    """Return the non-empty rows, all of one length. Date cells become ISO dates."""
+def open_workbook(content: bytes) -> list[SheetSource]:
+    """A sheet's rows are all of one length, and its date cells become ISO dates."""
+    with _translate_errors():
+        # This is load_workbook, with an archive that enforces the limits.
+        reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
+        archive = reader.archive = WorkbookArchive(content)
+        if _WORKBOOK_PATH not in archive.namelist():
+            raise UnsupportedMediaTypeError(
+                "unsupported_spreadsheet", f"The ZIP file has no entry path={_WORKBOOK_PATH}"
+            )
+        reader.read()
+        paths_by_title = {sheet.name: link.target for sheet, link in reader.parser.find_sheets()}
+    collector = RowCollector()
+
+    def read_rows(title: str) -> list[Row]:
+        archive.selected_sheet_path = paths_by_title[title]
+        with _translate_errors():
+            # Some programs state dimensions that omit rows.
+            reader.wb[title].reset_dimensions()
+            rows = collector.collect_rows(_format_rows(reader.wb[title].iter_rows()))
+            _fill_merged_cells(rows, archive.merged_ranges)
+        # Merged cells let a small sheet repeat a long text.
+        check_unpacked_size(sum(sum(map(len, row.cells)) for row in rows))
+        return rows
+
+    return [
+        SheetSource(sheet.title, sheet.sheet_state != "visible", partial(read_rows, sheet.title))
+        for sheet in reader.wb.worksheets
+    ]
+
+
+@contextmanager
+def _translate_errors() -> Iterator[None]:
     try:
-        rows = _select_sheet(_read_visible_sheets(content))
+        yield
     except ApiError:
         raise
     # openpyxl has no error class of its own for invalid content.
@@ -40,54 +72,13 @@ def read_workbook_rows(content: bytes) -> list[Row]:
             f"The XLSX file is unreadable ({type(error).__name__}); "
             "open it in a spreadsheet program and save it again as XLSX or CSV",
         ) from error
-    # Shared strings and merged cells let a small sheet repeat a long text.
-    check_unpacked_size(sum(sum(map(len, row.cells)) for row in rows))
-    return rows
 
 
-def _select_sheet(sheets: Iterable[list[Row]]) -> list[Row]:
-    """Return the first sheet that has known headers, or else the longest. A cover has neither."""
-    longest_sheet: list[Row] = []
-    for rows in sheets:
-        if any(count_known_headers(row.cells) > 1 for row in rows[:MAX_LEADING_ROW_COUNT]):
-            return rows
-        longest_sheet = max(longest_sheet, rows, key=len)
-    return longest_sheet
-
-
-def _read_visible_sheets(content: bytes) -> Iterator[list[Row]]:
-    # This is load_workbook, with an archive that enforces the limits.
-    reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
-    archive = reader.archive = WorkbookArchive(content)
-    if _WORKBOOK_PATH not in archive.namelist():
-        raise UnsupportedMediaTypeError(
-            "unsupported_spreadsheet", f"The ZIP file has no entry path={_WORKBOOK_PATH}"
-        )
-    reader.read()
-    paths_by_title = {sheet.name: link.target for sheet, link in reader.parser.find_sheets()}
-    for sheet in reader.wb.worksheets[:_MAX_SHEET_COUNT]:
-        if sheet.sheet_state == "visible":
-            archive.selected_sheet_path = paths_by_title[sheet.title]
-            # Some programs state dimensions that omit rows.
-            sheet.reset_dimensions()
-            rows = _read_rows(sheet.iter_rows())
-            _fill_merged_cells(rows, archive.merged_ranges)
-            yield rows
-
-
-def _read_rows(sheet_rows: Iterable[Iterable[ReadOnlyCell]]) -> list[Row]:
-    rows = []
+def _format_rows(sheet_rows: Iterable[Iterable[ReadOnlyCell]]) -> Iterator[Row]:
     for row_number, cells in zip(range(1, _MAX_ROW_NUMBER + 1), sheet_rows, strict=False):
-        texts = {cell.column: text for cell in cells if (text := _format_cell(cell))}
-        if texts:
+        if texts := {cell.column: text for cell in cells if (text := _format_cell(cell))}:
             check_column_count(max(texts))
-            rows.append(Row(row_number, [texts.get(index + 1, "") for index in range(max(texts))]))
-            check_row_count(len(rows) - MAX_LEADING_ROW_COUNT)
-
-    column_count = max((len(row.cells) for row in rows), default=0)
-    for row in rows:
-        row.cells.extend([""] * (column_count - len(row.cells)))
-    return rows
+            yield Row(row_number, [texts.get(index + 1, "") for index in range(max(texts))])
 
 
 def _format_cell(cell: ReadOnlyCell) -> str:
@@ -110,6 +101,7 @@ def _format_cell(cell: ReadOnlyCell) -> str:
 
 def _fill_merged_cells(rows: list[Row], merged_ranges: list[str]) -> None:
     """Repeat a value down its merged range, as for an owner who spans several animals' rows."""
+    column_count = max((len(row.cells) for row in rows), default=0)
     last_rows_by_first_row: dict[int, dict[int, int]] = {}
     for merged_range in merged_ranges:
         column_number, first_row, _, last_row = range_boundaries(merged_range)
@@ -117,6 +109,7 @@ def _fill_merged_cells(rows: list[Row], merged_ranges: list[str]) -> None:
 
     open_ranges: dict[int, tuple[int, str]] = {}
     for row in rows:
+        row.cells.extend([""] * (column_count - len(row.cells)))
         for column_index, last_row in last_rows_by_first_row.get(row.number, {}).items():
             if column_index < len(row.cells):
                 open_ranges[column_index] = (last_row, row.cells[column_index])

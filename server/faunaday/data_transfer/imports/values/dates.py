@@ -5,7 +5,7 @@ from datetime import date, timedelta
 from babel.dates import get_month_names
 from openpyxl.utils.datetime import from_excel
 
-from faunaday.core.fields import MIN_YEAR
+from faunaday.core.fields import MAX_YEAR, MIN_YEAR
 from faunaday.core.time import get_current_time
 from faunaday.data_transfer.imports.folding import fold_text, split_terms
 from faunaday.data_transfer.imports.schemas import DateOrder, ImportProblemCause
@@ -13,7 +13,7 @@ from faunaday.data_transfer.imports.values.errors import UnreadableValueError
 
 _MONTHS_BY_NAME = {
     fold_text(name): month
-    for locale in ("en", "it", "fr", "de", "es")
+    for locale in ("en", "it", "fr", "de", "es", "nl", "pt")
     for names in (
         get_month_names("wide", locale=locale),
         get_month_names("abbreviated", locale=locale),
@@ -26,21 +26,26 @@ _TOKEN = re.compile(r"[0-9]+|[^0-9 ]+")
 _SERIAL_NUMBER = re.compile(r"([2-5][0-9]{4})([.,][0-9]+)?")
 _COMPACT_ISO_DATE = re.compile(r"((?:19|20)[0-9]{2})([0-9]{2})([0-9]{2})")
 _MAX_DATE_LENGTH = 40
+_MAX_YEARS_AHEAD = 10
+# Databases store these in place of an empty date.
+_EMPTY_DATE = re.compile(r"(1899-12-3[01]|1900-01-01|0001-01-01|0?1[/.]0?1[/.]1900)\b")
 
 # The valid readings of one text. The key is None for a spelling that depends on no order.
 _Readings = dict[DateOrder | None, date]
 
 
 class DateColumnParser:
-    """Parses a column of past dates, in the day/month order that its values prove."""
+    """Parses a column of dates, in the day/month order that its values prove."""
 
-    def __init__(self, texts: Iterable[str], fallback_order: DateOrder | None) -> None:
+    def __init__(
+        self, texts: Iterable[str], fallback_order: DateOrder | None, *, allows_future: bool
+    ) -> None:
         # A location can be one date ahead of UTC.
-        self._latest_date = get_current_time().date() + timedelta(days=1)
-        self._readings_by_text = {text: self._list_readings(text) for text in set(texts)}
+        tomorrow = get_current_time().date() + timedelta(days=1)
+        self._latest_date = date(MAX_YEAR, 12, 31) if allows_future else tomorrow
         proven_orders = {
             order
-            for readings in self._readings_by_text.values()
+            for readings in map(list_readings, set(texts))
             for order in readings
             if order is not None and len(readings) == 1
         }
@@ -48,11 +53,13 @@ class DateColumnParser:
         self._order = proven_orders.pop() if self._is_order_proven else fallback_order
 
     def needs_fallback(self, text: str) -> bool:
-        return not self._is_order_proven and len(set(self._readings_by_text[text].values())) > 1
+        return not self._is_order_proven and len(set(list_readings(text).values())) > 1
 
     def parse_cell(self, text: str) -> date | None:
         """Return None for a text that needs a fallback_order when there is none."""
-        readings = self._readings_by_text[text]
+        if _EMPTY_DATE.match(text):
+            return None
+        readings = list_readings(text)
         dates = set(readings.values())
         if not dates:
             raise UnreadableValueError(ImportProblemCause.INVALID_DATE)
@@ -61,27 +68,29 @@ class DateColumnParser:
             raise UnreadableValueError(ImportProblemCause.FUTURE_DATE)
         return parsed_date
 
-    def _list_readings(self, text: str) -> _Readings:
-        if len(text) > _MAX_DATE_LENGTH:
-            return {}
-        if match := _SERIAL_NUMBER.fullmatch(text):
-            return {None: from_excel(int(match[1])).date()}
-        return {
-            order: reading
-            for order, (year, month, day) in _split_date(text).items()
-            if (reading := self._build_date(year, month, day))
-        }
 
-    def _build_date(self, year_text: str, month_text: str, day_text: str) -> date | None:
-        try:
-            year = int(year_text)
-            if len(year_text) == 2:
-                # The latest year with these two digits that is not in the future.
-                year = self._latest_date.year - (self._latest_date.year - year) % 100
-            reading = date(year, _MONTHS_BY_NAME.get(month_text) or int(month_text), int(day_text))
-        except (ValueError, OverflowError):
-            return None
-        return reading if year >= MIN_YEAR else None
+def list_readings(text: str) -> _Readings:
+    if not 0 < len(text) <= _MAX_DATE_LENGTH:
+        return {}
+    if match := _SERIAL_NUMBER.fullmatch(text):
+        return {None: from_excel(int(match[1])).date()}
+    return {
+        order: reading
+        for order, (year, month, day) in _split_date(text).items()
+        if (reading := _build_date(year, month, day))
+    }
+
+
+def _build_date(year_text: str, month_text: str, day_text: str) -> date | None:
+    try:
+        year = int(year_text)
+        if len(year_text) == 2:
+            latest_year = get_current_time().year + _MAX_YEARS_AHEAD
+            year = latest_year - (latest_year - year) % 100
+        reading = date(year, _MONTHS_BY_NAME.get(month_text) or int(month_text), int(day_text))
+    except (ValueError, OverflowError):
+        return None
+    return reading if year > MIN_YEAR else None
 
 
 def _split_date(text: str) -> dict[DateOrder | None, tuple[str, str, str]]:

@@ -1,5 +1,4 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ImportSummary } from "@faunaday/shared/types/api";
 import PawPrint from "lucide-react-native/icons/paw-print";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
@@ -9,7 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
 
-import { getCountValues } from "./importCounts";
+import { getCountValues, type ImportSummary } from "./importCounts";
 
 export function ImportCountTiles({ summary }: { summary: ImportSummary }): ReactNode {
   return (
@@ -23,6 +22,7 @@ export function ImportCountTiles({ summary }: { summary: ImportSummary }): React
         kind="animals"
         newCount={summary.newAnimalCount}
         existingCount={summary.existingAnimalCount}
+        vaccinationCount={summary.newVaccinationCount}
       />
     </View>
   );
@@ -32,9 +32,15 @@ interface CountTileProps {
   kind: "clients" | "animals";
   newCount: number;
   existingCount: number;
+  vaccinationCount?: number;
 }
 
-function CountTile({ kind, newCount, existingCount }: CountTileProps): ReactNode {
+function CountTile({
+  kind,
+  newCount,
+  existingCount,
+  vaccinationCount = 0,
+}: CountTileProps): ReactNode {
   const { formattedCount } = getCountValues(newCount);
   const caption = t(`dataTransfer.counts.${kind}`, { count: newCount });
   return (
@@ -47,6 +53,11 @@ function CountTile({ kind, newCount, existingCount }: CountTileProps): ReactNode
       {existingCount > 0 && (
         <Text variant="secondary">
           {t("dataTransfer.counts.existing", getCountValues(existingCount))}
+        </Text>
+      )}
+      {vaccinationCount > 0 && (
+        <Text variant="secondary">
+          {t("dataTransfer.counts.vaccinationCount", getCountValues(vaccinationCount))}
         </Text>
       )}
     </Card>

@@ -1,42 +1,70 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ImportSummary } from "@faunaday/shared/types/api";
+import type { ImportResult } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { Text } from "@/components/ui/Text";
 
 import { TransferLayout } from "../TransferLayout";
+import { countNewRecords, formatRecordCounts } from "./importCounts";
 import { ImportCountTiles } from "./ImportCountTiles";
 import { ImportProblemList } from "./ImportProblemList";
+import { SkippedSheetsNotice } from "./ImportSheetList";
+import { OutcomeHeading } from "./OutcomeHeading";
+import type { ImportUndo } from "./useImportUndo";
 
-export function ImportDoneStep({ summary }: { summary: ImportSummary }): ReactNode {
+export function ImportDoneStep({
+  result,
+  undo,
+}: {
+  result: ImportResult;
+  undo: ImportUndo;
+}): ReactNode {
+  const hasNewRecords = countNewRecords(result) > 0;
+  const addedRecords = {
+    id: result.importId,
+    clientCount: result.newClientCount,
+    animalCount: result.newAnimalCount,
+    vaccinationCount: result.newVaccinationCount,
+  };
+  const buttons = (
+    <>
+      {hasNewRecords && (
+        <Button
+          label={t("dataTransfer.undo.action")}
+          variant="secondary"
+          className="flex-1"
+          isLoading={undo.pendingImportId !== undefined}
+          onPress={() => undo.requestUndo(addedRecords)}
+        />
+      )}
+      <Button
+        label={t("dataTransfer.done.openClients")}
+        className="flex-1"
+        onPress={() => router.dismissTo("/clients")}
+      />
+    </>
+  );
+
   return (
     <TransferLayout
       header={<ScreenHeader title={t("dataTransfer.import.title")} isForm />}
-      buttons={
-        <Button
-          label={t("dataTransfer.done.openClients")}
-          className="flex-1"
-          onPress={() => router.dismissTo("/clients")}
-        />
-      }
+      buttons={buttons}
     >
-      <View className="items-center gap-1.5 py-5">
-        <IconBadge icon={Check} tone="success" size={96} />
-        <Text variant="tabHeader" role="heading" className="mt-3 text-center">
-          {t("dataTransfer.done.title")}
-        </Text>
-        <Text color="textMuted" className="text-center">
-          {t("dataTransfer.done.message")}
-        </Text>
-      </View>
-      <ImportCountTiles summary={summary} />
-      <ImportProblemList summary={summary} />
+      <OutcomeHeading
+        icon={Check}
+        title={t(hasNewRecords ? "dataTransfer.done.title" : "dataTransfer.done.nothingAdded")}
+        message={
+          hasNewRecords
+            ? t("dataTransfer.done.message", { records: formatRecordCounts(addedRecords) })
+            : t("dataTransfer.review.nothingNewMessage")
+        }
+      />
+      <ImportCountTiles summary={result} />
+      <SkippedSheetsNotice sheets={result.sheets} />
+      <ImportProblemList summary={result} />
     </TransferLayout>
   );
 }

@@ -5,6 +5,8 @@ import type { ReactNode } from "react";
 import { Field } from "@/components/forms/Field";
 import { ChipGroup, type ChoiceProps } from "@/components/ui/Chip";
 
+import { createFieldOption } from "./columnLabels";
+
 const FIELD_GROUPS: { label: string; fields: ImportField[] }[] = [
   {
     label: t("dataTransfer.columns.clientGroup"),
@@ -18,6 +20,7 @@ const FIELD_GROUPS: { label: string; fields: ImportField[] }[] = [
       "emergency_contact",
       "accepts_reminders",
       "client_notes",
+      "client_reference",
     ],
   },
   {
@@ -32,13 +35,19 @@ const FIELD_GROUPS: { label: string; fields: ImportField[] }[] = [
       "birth_date",
       "microchip",
       "weight_kg",
+      "weighed_on",
       "coat_color",
       "alert_text",
       "vet_contact",
       "deceased_on",
       "registration_number",
       "animal_notes",
+      "animal_reference",
     ],
+  },
+  {
+    label: t("dataTransfer.columns.vaccinationGroup"),
+    fields: ["vaccine_name", "vaccine_given_on", "vaccine_due_on"],
   },
   { label: t("dataTransfer.columns.otherGroup"), fields: ["notes", "ignored"] },
 ];
@@ -51,10 +60,7 @@ export function ImportFieldPicker({
     <Field key={label} label={label}>
       <ChipGroup
         label={label}
-        options={fields.map((field) => ({
-          value: field,
-          label: t(`dataTransfer.fields.${field}`),
-        }))}
+        options={fields.map(createFieldOption)}
         value={value}
         onChange={onChange}
       />

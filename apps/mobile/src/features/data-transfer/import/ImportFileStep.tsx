@@ -12,9 +12,17 @@ import { Text } from "@/components/ui/Text";
 
 import { TransferIntroduction } from "../TransferIntroduction";
 import { ImportStepLayout } from "./ImportStepLayout";
+import { RecentImportList } from "./RecentImportList";
+import type { ImportUndo } from "./useImportUndo";
 import type { ImportWizard } from "./useImportWizard";
 
-export function ImportFileStep({ wizard }: { wizard: ImportWizard }): ReactNode {
+export function ImportFileStep({
+  wizard,
+  undo,
+}: {
+  wizard: ImportWizard;
+  undo: ImportUndo;
+}): ReactNode {
   const label = t(wizard.isReading ? "dataTransfer.file.reading" : "dataTransfer.file.choose");
   return (
     <ImportStepLayout
@@ -27,6 +35,7 @@ export function ImportFileStep({ wizard }: { wizard: ImportWizard }): ReactNode 
         title={t("dataTransfer.file.title")}
         message={t("dataTransfer.file.message")}
       />
+      <RecentImportList undo={undo} />
       <ListCard>
         <ListItem
           leading={<IconBadge icon={Table2} />}

@@ -1,6 +1,5 @@
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ImportSummary } from "@faunaday/shared/types/api";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useState, type ReactNode } from "react";
 
@@ -11,7 +10,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 
-import { getCountValues } from "./importCounts";
+import { getCountValues, type ImportSummary } from "./importCounts";
 
 const INITIAL_PROBLEM_COUNT = 5;
 const PROBLEM_PAGE_SIZE = 50;
@@ -26,16 +25,18 @@ export function ImportProblemList({ summary }: { summary: ImportSummary }): Reac
   return (
     <Section title={t("dataTransfer.problems.title", getCountValues(problemCount))}>
       <ListCard>
-        {problems.slice(0, visibleCount).map(({ rowNumber, header, value, cause }, index) => (
-          <ListItem
-            key={index}
-            leading={<IconBadge icon={TriangleAlert} tone="warning" />}
-            title={joinDetails(t("dataTransfer.problems.row", { rowNumber }), header)}
-          >
-            {value ? <Text numberOfLines={2}>{value}</Text> : null}
-            <Text variant="secondary">{t(`dataTransfer.problems.causes.${cause}`)}</Text>
-          </ListItem>
-        ))}
+        {problems
+          .slice(0, visibleCount)
+          .map(({ sheetName, rowNumber, header, value, cause }, index) => (
+            <ListItem
+              key={index}
+              leading={<IconBadge icon={TriangleAlert} tone="warning" />}
+              title={joinDetails(sheetName, t("dataTransfer.problems.row", { rowNumber }), header)}
+            >
+              {value ? <Text numberOfLines={2}>{value}</Text> : null}
+              <Text variant="secondary">{t(`dataTransfer.problems.causes.${cause}`)}</Text>
+            </ListItem>
+          ))}
       </ListCard>
       {hasMore && (
         <Button

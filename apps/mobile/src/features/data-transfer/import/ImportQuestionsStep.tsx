@@ -1,50 +1,49 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ImportOptions, ImportPreview, ImportQuestionCode } from "@faunaday/shared/types/api";
+import type { ImportPreview, ImportQuestionCode } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import PawPrint from "lucide-react-native/icons/paw-print";
 import Scale from "lucide-react-native/icons/scale";
+import Table2 from "lucide-react-native/icons/table-2";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
-import { Card } from "@/components/ui/Card";
-import { ChipGroup, type ChoiceOption } from "@/components/ui/Chip";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { Text } from "@/components/ui/Text";
+import type { ChoiceOption } from "@/components/ui/Chip";
 import { SPECIES_OPTIONS } from "@/features/animals/animalOptions";
 
-import { ImportStepLayout } from "./ImportStepLayout";
+import { createFieldOption, formatColumnTitle, formatSampleValues } from "./columnLabels";
+import { ImportQuestionCard } from "./ImportQuestionCard";
+import {
+  ANSWER_NAMES,
+  countQuestions,
+  hasAllAnswers,
+  listUncertainColumns,
+} from "./importQuestions";
+import { ImportStepLayout, StepHeading } from "./ImportStepLayout";
 import type { ImportWizard } from "./useImportWizard";
 
-type AnswerName = "dateOrder" | "weightUnit" | "defaultSpecies";
-
 interface QuestionDefinition {
-  answerName: AnswerName;
   icon: LucideIcon;
-  choices: readonly ChoiceOption<ImportOptions[AnswerName]>[];
+  options: readonly ChoiceOption<string | null | undefined>[];
 }
 
 const QUESTIONS: Record<ImportQuestionCode, QuestionDefinition> = {
   ambiguous_date_order: {
-    answerName: "dateOrder",
     icon: CalendarDays,
-    choices: [
+    options: [
       { value: "dmy", label: t("dataTransfer.questions.dmy") },
       { value: "mdy", label: t("dataTransfer.questions.mdy") },
     ],
   },
   ambiguous_weight_unit: {
-    answerName: "weightUnit",
     icon: Scale,
-    choices: [
+    options: [
       { value: "kg", label: t("dataTransfer.questions.kg") },
       { value: "lb", label: t("dataTransfer.questions.lb") },
     ],
   },
-  missing_species: { answerName: "defaultSpecies", icon: PawPrint, choices: SPECIES_OPTIONS },
+  missing_species: { icon: PawPrint, options: SPECIES_OPTIONS },
 };
 
-/** No option is preselected, so that an ambiguous value requires an explicit choice. */
 export function ImportQuestionsStep({
   wizard,
   preview,
@@ -53,45 +52,45 @@ export function ImportQuestionsStep({
   preview: ImportPreview;
 }): ReactNode {
   const [options, setOptions] = useState(preview.options);
-  const isComplete = preview.questions.every(({ code }) => options[QUESTIONS[code].answerName]);
+  const { columnMapping } = options;
 
   return (
     <ImportStepLayout
       wizard={wizard}
       stepName="questions"
-      heading={{
-        title: t("dataTransfer.questions.title", { count: preview.questions.length }),
-        message: t("dataTransfer.questions.message"),
-      }}
       action={{
         label: t("dataTransfer.import.continue"),
-        isDisabled: !isComplete,
+        isDisabled: !hasAllAnswers(preview, options),
         onPress: () => wizard.submitOptions(options),
       }}
     >
-      {preview.questions.map(({ code, rowNumber, value }) => {
-        const { answerName, icon, choices } = QUESTIONS[code];
-        const label = t(`dataTransfer.questions.${code}`);
-        return (
-          <Card key={code}>
-            <View className="flex-row items-center gap-3">
-              <IconBadge icon={icon} />
-              <View className="flex-1">
-                <Text variant="title">{label}</Text>
-                <Text variant="secondary">
-                  {t("dataTransfer.questions.example", { rowNumber, value })}
-                </Text>
-              </View>
-            </View>
-            <ChipGroup
-              label={label}
-              options={choices}
-              value={options[answerName]}
-              onChange={(answer) => setOptions({ ...options, [answerName]: answer })}
-            />
-          </Card>
-        );
-      })}
+      <StepHeading
+        title={t("dataTransfer.questions.title", { count: countQuestions(preview) })}
+        message={t("dataTransfer.questions.message")}
+      />
+      {listUncertainColumns(preview).map((column) => (
+        <ImportQuestionCard
+          key={column.index}
+          icon={Table2}
+          label={t("dataTransfer.questions.column", { header: formatColumnTitle(column) })}
+          detail={formatSampleValues(column)}
+          options={column.closeFields.map(createFieldOption)}
+          value={columnMapping?.[column.index]}
+          onChange={(field = column.field) =>
+            setOptions({ ...options, columnMapping: { ...columnMapping, [column.index]: field } })
+          }
+        />
+      ))}
+      {preview.questions.map(({ code, rowNumber, value }) => (
+        <ImportQuestionCard
+          key={code}
+          {...QUESTIONS[code]}
+          label={t(`dataTransfer.questions.${code}`)}
+          detail={t("dataTransfer.questions.example", { rowNumber, value })}
+          value={options[ANSWER_NAMES[code]]}
+          onChange={(answer) => setOptions({ ...options, [ANSWER_NAMES[code]]: answer })}
+        />
+      ))}
     </ImportStepLayout>
   );
 }

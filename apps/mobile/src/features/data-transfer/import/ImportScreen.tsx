@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { useLeaveConfirmation } from "@/components/layout/useLeaveConfirmation";
 import { confirmAction } from "@/stores/feedback";
@@ -10,13 +10,21 @@ import { ImportFileStep } from "./ImportFileStep";
 import { ImportQuestionsStep } from "./ImportQuestionsStep";
 import { ImportReviewStep } from "./ImportReviewStep";
 import { ImportRunningStep } from "./ImportRunningStep";
+import { ImportUndoneStep } from "./ImportUndoneStep";
+import { useImportUndo } from "./useImportUndo";
 import { useImportWizard } from "./useImportWizard";
 
 export function ImportScreen(): ReactNode {
-  const wizard = useImportWizard();
-  const { previewedFile, summary, isImporting } = wizard;
+  const [restartCount, setRestartCount] = useState(0);
+  return <ImportSteps key={restartCount} onRestart={() => setRestartCount(restartCount + 1)} />;
+}
 
-  useLeaveConfirmation(previewedFile !== undefined && summary === undefined, () =>
+function ImportSteps({ onRestart }: { onRestart: () => void }): ReactNode {
+  const wizard = useImportWizard();
+  const undo = useImportUndo();
+  const { previewedFile, result, isImporting } = wizard;
+
+  useLeaveConfirmation(previewedFile !== undefined && result === undefined, () =>
     confirmAction({
       title: t("dataTransfer.import.leave.title"),
       message: t(`dataTransfer.import.leave.${isImporting ? "runningMessage" : "message"}`),
@@ -25,8 +33,9 @@ export function ImportScreen(): ReactNode {
     }),
   );
 
-  if (!previewedFile) return <ImportFileStep wizard={wizard} />;
-  if (summary) return <ImportDoneStep summary={summary} />;
+  if (undo.result) return <ImportUndoneStep result={undo.result} onRestart={onRestart} />;
+  if (!previewedFile) return <ImportFileStep wizard={wizard} undo={undo} />;
+  if (result) return <ImportDoneStep result={result} undo={undo} />;
   if (isImporting) return <ImportRunningStep rowCount={previewedFile.preview.rowCount} />;
 
   switch (wizard.stepName) {

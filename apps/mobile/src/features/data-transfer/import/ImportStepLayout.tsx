@@ -19,17 +19,17 @@ const STEP_NAMES = ["file", "columns", "questions", "review"] as const;
 interface ImportStepLayoutProps extends PropsWithChildren {
   wizard: ImportWizard;
   stepName: (typeof STEP_NAMES)[number];
-  heading?: { title: string; message: string };
   action: ButtonProps;
   notice?: ReactNode;
+  isScrollable?: boolean;
 }
 
 export function ImportStepLayout({
   wizard,
   stepName,
-  heading,
   action,
   notice,
+  isScrollable,
   children,
 }: ImportStepLayoutProps): ReactNode {
   const isOffline = useIsOffline();
@@ -68,17 +68,25 @@ export function ImportStepLayout({
   );
 
   return (
-    <TransferLayout header={header} notice={renderNotice()} buttons={buttons}>
-      {heading && (
-        <View className="gap-1">
-          <Text variant="tabHeader" role="heading">
-            {heading.title}
-          </Text>
-          <Text color="textMuted">{heading.message}</Text>
-        </View>
-      )}
+    <TransferLayout
+      header={header}
+      notice={renderNotice()}
+      buttons={buttons}
+      isScrollable={isScrollable}
+    >
       {children}
     </TransferLayout>
+  );
+}
+
+export function StepHeading({ title, message }: { title: string; message: string }): ReactNode {
+  return (
+    <View className="gap-1">
+      <Text variant="tabHeader" role="heading">
+        {title}
+      </Text>
+      <Text color="textMuted">{message}</Text>
+    </View>
   );
 }
 
