@@ -5,6 +5,7 @@ import {
   buildClient,
   buildMembership,
 } from "@faunaday/shared/testing/records";
+import { range } from "es-toolkit";
 import { screen } from "expo-router/testing-library";
 
 import { pressControl, renderApp } from "./support/renderApp";
@@ -87,4 +88,13 @@ test("stopping a plan cancels its upcoming appointments", async () => {
     { path: "/treatment-plans/plan-1", body: { status: "stopped" } },
     { path: "/appointments/appointment-1", body: { status: "cancelled" } },
   ]);
+});
+
+test("Show more expands an animal's plans in place", async () => {
+  const treatmentPlans = range(6).map((index) => buildPlan({ id: `plan-${index}`, goal: `Goal ${index}` }));
+  await renderApp("/animals/animal-1", { records: { ...records, treatmentPlans, sessions: [] } });
+
+  await pressControl("Show 2 more");
+
+  expect(screen.getAllByText(/^Goal \d$/)).toHaveLength(6);
 });

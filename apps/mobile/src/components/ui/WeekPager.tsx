@@ -53,7 +53,7 @@ interface WeekPagerProps {
  * weekday of the next or previous week.
  */
 export function WeekPager({
-  describeDay = (date) => ({ date }),
+  describeDay,
   ...stripProps
 }: WeekPagerProps): ReactNode {
   const { selectedDate, onSelect } = stripProps;
@@ -73,7 +73,7 @@ export function WeekPager({
       <GestureDetector gesture={swipe}>
         <View collapsable={false} className="flex-1">
           <WeekStrip
-            days={listWeekDates(selectedDate, getDeviceLocale().firstWeekday).map(describeDay)}
+            days={listWeekDates(selectedDate, getDeviceLocale().firstWeekday).map((date) => describeDay?.(date) ?? { date })}
             accessibilityActions={WEEK_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) => changeWeek(nativeEvent.actionName)}
             {...stripProps}

@@ -14,7 +14,7 @@ import { useWorkspace } from "@/stores/workspace";
 
 import { useBoxLocation, useGuestName } from "./stayHooks";
 
-/** Transitions are irreversible, so each is confirmed, except a check-in within the planned dates. */
+/** Each transition is irreversible and confirmed, except a check-in within the planned dates. */
 export function useStayTransition(stay: StayRead): (status: StayCommandStatus) => Promise<void> {
   const workspace = useWorkspace();
   const { timezone } = useBoxLocation(stay.boxId);

@@ -40,7 +40,7 @@ async function importPickedFile(
   }
 }
 
-/** Stores the acceptable files, and explains in one dialog why the others were left out. */
+/** Stores the valid files, and reports the rejected ones in one dialog. */
 export async function importPickedFiles(
   workspace: Workspace,
   pickedFiles: readonly PickedFile[],

@@ -82,7 +82,7 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
           { ...fields, id: recordId, stayId: stay.id },
           { authorId: workspace.userId },
         );
-    // A corrected entry keeps its position in the queue, unless it has to follow a new photo.
+    // A corrected entry keeps its queue position, unless it depends on a new photo.
     await (pickedPhoto ? editor.saveMutation(undefined, mutation) : editor.saveMutation(mutation));
     showSnackbar(t("boarding.diary.saved"));
     goBack();

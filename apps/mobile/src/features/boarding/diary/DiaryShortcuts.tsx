@@ -50,7 +50,7 @@ export function DiaryShortcuts({ stay }: { stay: StayRead }): ReactNode {
   }
 
   function addText(text: string): void {
-    // The rows can still be pressed while the sheet slides away.
+    // The rows remain pressable during the sheet's exit animation.
     if (openSheet !== "entries") return;
     closeSheet();
     void reportOutcome(saveEntry({ category, text, mediaId: null }), t("boarding.diary.saved"));
