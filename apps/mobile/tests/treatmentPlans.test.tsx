@@ -91,7 +91,9 @@ test("stopping a plan cancels its upcoming appointments", async () => {
 });
 
 test("Show more expands an animal's plans in place", async () => {
-  const treatmentPlans = range(6).map((index) => buildPlan({ id: `plan-${index}`, goal: `Goal ${index}` }));
+  const treatmentPlans = range(6).map((index) =>
+    buildPlan({ id: `plan-${index}`, goal: `Goal ${index}` }),
+  );
   await renderApp("/animals/animal-1", { records: { ...records, treatmentPlans, sessions: [] } });
 
   await pressControl("Show 2 more");

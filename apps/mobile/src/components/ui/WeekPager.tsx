@@ -52,10 +52,7 @@ interface WeekPagerProps {
  * The week of selectedDate. A swipe, an arrow button or a screen reader's action moves to the same
  * weekday of the next or previous week.
  */
-export function WeekPager({
-  describeDay,
-  ...stripProps
-}: WeekPagerProps): ReactNode {
+export function WeekPager({ describeDay, ...stripProps }: WeekPagerProps): ReactNode {
   const { selectedDate, onSelect } = stripProps;
 
   function changeWeek(direction: string): void {
@@ -73,7 +70,9 @@ export function WeekPager({
       <GestureDetector gesture={swipe}>
         <View collapsable={false} className="flex-1">
           <WeekStrip
-            days={listWeekDates(selectedDate, getDeviceLocale().firstWeekday).map((date) => describeDay?.(date) ?? { date })}
+            days={listWeekDates(selectedDate, getDeviceLocale().firstWeekday).map(
+              (date) => describeDay?.(date) ?? { date },
+            )}
             accessibilityActions={WEEK_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) => changeWeek(nativeEvent.actionName)}
             {...stripProps}
