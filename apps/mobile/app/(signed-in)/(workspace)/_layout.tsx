@@ -8,7 +8,7 @@ import { SessionGate } from "@/features/shell/SessionGate";
 import { SideRailLayout } from "@/features/shell/SideRailLayout";
 import { WorkspaceGate } from "@/features/shell/WorkspaceGate";
 
-// Puts the tabs behind a screen that is opened by a link, so that Back leads somewhere.
+// Mounts the tabs under a deep-linked screen, so that Back has a target.
 export const unstable_settings = { anchor: "(tabs)" };
 
 export default function WorkspaceLayout(): ReactNode {

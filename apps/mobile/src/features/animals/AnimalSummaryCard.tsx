@@ -24,7 +24,7 @@ interface AnimalSummaryCardProps extends PropsWithChildren {
   badges?: ReactNode;
 }
 
-/** Heads a detail screen: who the animal is, how to reach the client, and any alert. */
+/** The top card of a detail screen: the animal, the client's contact actions and any alert. */
 export function AnimalSummaryCard({
   animalId,
   clientId,

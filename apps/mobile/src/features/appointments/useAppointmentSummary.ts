@@ -19,7 +19,7 @@ export interface TreatmentSummary {
 export interface AppointmentSummary {
   animal?: AnimalRead;
   client?: ClientRead;
-  /** Undefined for a person who works alone. */
+  /** Undefined when there is only one staff member. */
   staffName?: string;
   treatments: TreatmentSummary[];
   /** Of the appointment's own location, which may not be the active one. */

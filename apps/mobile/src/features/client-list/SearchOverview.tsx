@@ -14,7 +14,7 @@ import { OVERVIEW_RECORD_COUNT, type SearchGroup } from "./searchGroups";
 interface SearchOverviewProps {
   query: string;
   groups: readonly SearchGroup[];
-  /** A group with more records than this was cut off by the search's limit. */
+  /** A group with more records than this was truncated by the search limit. */
   maxMatchCount: number;
   onSeeAll: (collection: SearchableCollection) => void;
   testID: string;

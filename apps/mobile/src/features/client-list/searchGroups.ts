@@ -9,7 +9,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 
-/** The records that fill a phone's screen. The groups of the overview share them equally. */
+/** The overview's total row count, divided equally between its groups. */
 export const OVERVIEW_RECORD_COUNT = 8;
 
 export interface SearchGroup {

@@ -11,7 +11,7 @@ interface PinnedSearchInputProps {
   autoFocus?: boolean;
 }
 
-/** Stays above a RecordList of clients or animals while its rows scroll. */
+/** Pinned above a RecordList of clients or animals. */
 export function PinnedSearchInput(props: PinnedSearchInputProps): ReactNode {
   return (
     <View className="w-full self-center px-5 pt-4" style={{ maxWidth: contentWidth.page }}>

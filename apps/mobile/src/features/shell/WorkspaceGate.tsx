@@ -34,7 +34,7 @@ function ActiveOrganisationProvider({
   if (!isFirstSyncComplete || !activeOrganisation) return <FirstSyncScreen workspace={workspace} />;
   return (
     <ActiveOrganisationContext value={activeOrganisation}>
-      {/* Sheets render in the nearest host, so this one gives them the context above. */}
+      {/* Sheets render in the nearest host, so this one provides the context above. */}
       <OverlayHost>{children}</OverlayHost>
     </ActiveOrganisationContext>
   );

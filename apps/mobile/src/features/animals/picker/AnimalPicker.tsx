@@ -40,10 +40,9 @@ function AnimalSearch({ onSelect }: { onSelect: (animalId: string) => void }): R
         autoFocus
       />
       <ListCard>
-        {animals.slice(0, MAX_RESULT_COUNT).map((animal, index) => (
+        {animals.slice(0, MAX_RESULT_COUNT).map((animal) => (
           <AnimalListItem
-            // Keyed by position, so that a keystroke reuses the rows instead of mounting its own.
-            key={index}
+            key={animal.id}
             animal={animal}
             trailing={null}
             onPress={() => onSelect(animal.id)}
@@ -76,7 +75,7 @@ function AnimalSearch({ onSelect }: { onSelect: (animalId: string) => void }): R
 }
 
 interface AnimalPickerProps {
-  /** Empty while nothing is chosen. */
+  /** An empty string when nothing is selected. */
   animalId: string;
   onChange: (animalId: string) => void;
   error?: string;

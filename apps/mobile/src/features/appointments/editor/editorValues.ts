@@ -37,7 +37,7 @@ import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import type { RecordEditor } from "@/stores/useRecordEditor";
 import type { ActiveOrganisation } from "@/stores/workspace";
 
-/** What a link into the editor may preselect. */
+/** The route parameters that prefill the editor. */
 export type AppointmentPrefill = Partial<
   Record<"animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId" | "visitorId", string>
 >;
@@ -151,7 +151,7 @@ export function buildAppointments(
 ): AppointmentFields[] {
   const { date, clockTime } = values;
   const { timezone } = location;
-  // An untouched start keeps its exact instant, even in the hour that a clock change repeats.
+  // An unedited start keeps its instant, even in the ambiguous hour of a DST transition.
   const isStartUnchanged =
     initialRecord &&
     toLocalDate(initialRecord.start, timezone) === date &&

@@ -32,7 +32,7 @@ import { useScheduleChecks, type ScheduleCheckResult } from "./useScheduleChecks
 
 export interface AppointmentFormState {
   form: AppointmentForm;
-  /** That of the edited or copied appointment, or else the active one. */
+  /** The location of the edited or copied appointment. Defaults to the active location. */
   location: LocationRead;
   values: AppointmentFormInput;
   /** Undefined until a treatment gives the appointment a duration. */

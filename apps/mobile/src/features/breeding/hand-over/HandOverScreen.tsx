@@ -40,7 +40,7 @@ function HandOverForm({
   );
 
   async function saveHandOver(values: HandOverValues): Promise<void> {
-    // Nothing takes a rejected hand-over's queue position, because a new buyer must be sent first.
+    // A rejected hand-over is requeued at the end, because a new buyer must be created first.
     await editor.saveMutation(undefined, ...buildHandOver(cache, animal, values));
     router.replace(`/animals/${animal.id}/buyer`);
   }

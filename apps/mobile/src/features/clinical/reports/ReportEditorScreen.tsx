@@ -131,11 +131,11 @@ function resolveLinks(
 
 interface ReportEditorScreenProps {
   reportId: string;
-  /** What to link the report to, if it does not exist yet. */
+  /** The links of the report, if it does not exist yet. */
   parameters: NewReportParameters;
 }
 
-/** A signed report opens read-only, unless this device holds input that missed the signature. */
+/** A signed report opens read-only, unless this device has a draft that the signature omits. */
 export function ReportEditorScreen({ reportId, parameters }: ReportEditorScreenProps): ReactNode {
   const editState = useWorkspaceSelector((workspace) => getReportEditState(workspace, reportId));
   const newLinks = useCacheSelector((cache) => resolveLinks(cache, parameters));
