@@ -1,6 +1,8 @@
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
+import { DEMO_TIME } from "./e2e/screens/demoTime";
+
 const port = Number(process.env.FAUNADAY_E2E_PORT ?? 8100);
 
 function findChromium(): string {
@@ -35,7 +37,12 @@ export default defineConfig({
   },
   webServer: {
     command: `server/.venv/bin/python -m dev.server --in-memory --port ${port} --web-app-directory apps/mobile/dist/web`,
-    env: { PYTHONPATH: "server", TZ: "Pacific/Auckland", FAUNADAY_FIRST_SYNC_HISTORY_COUNT: "20" },
+    env: {
+      PYTHONPATH: "server",
+      TZ: "Pacific/Auckland",
+      FAUNADAY_DEMO_TIME: DEMO_TIME,
+      FAUNADAY_FIRST_SYNC_HISTORY_COUNT: "20",
+    },
     url: `http://localhost:${port}/health`,
   },
 });

@@ -60,7 +60,7 @@ def create_breeder(db_session: Session) -> None:
     breeder = DemoOrganisation(
         db_session,
         name="Larkfield Cockers",
-        business_type=BusinessType.BREEDER,
+        business_types=[BusinessType.BREEDER],
         location_name="Larkfield Farm",
         address="Larkfield Farm, Selling, Faversham",
         owner=owner,

@@ -20,7 +20,7 @@ from faunaday.identity.locations.schemas import LocationCreate
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentItem, AppointmentStatus
 from faunaday.models.client import Client
-from faunaday.models.location import Location
+from faunaday.models.location import HoursKind, Location
 from faunaday.models.membership import Membership
 from faunaday.models.organisation import BusinessType
 from faunaday.models.treatment_type import TreatmentType
@@ -31,6 +31,7 @@ from faunaday.workflows.onboarding.service import create_organisation
 
 DEMO_PASSWORD = "faunaday-demo"
 DEMO_TIMEZONE = "Europe/London"
+DEFAULT_HOURS = [(HoursKind.OPENING, "08:00", "19:00"), (HoursKind.BOOKABLE, "09:00", "18:00")]
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
 
@@ -52,14 +53,15 @@ class DemoOrganisation:
         db_session: Session,
         *,
         name: str,
-        business_type: BusinessType,
+        business_types: list[BusinessType],
         location_name: str,
         address: str,
         owner: User,
     ) -> None:
         self.db_session = db_session
+        self.today = to_local_date(get_current_time(), DEMO_TIMEZONE)
         location = LocationCreate(name=location_name, timezone=DEMO_TIMEZONE, address=address)
-        values = OrganisationCreate(name=name, business_types=[business_type], location=location)
+        values = OrganisationCreate(name=name, business_types=business_types, location=location)
         self.organisation = create_organisation(db_session, owner=owner, values=values)
         # An established business, which no longer sees the set-up list.
         self.organisation.created_at = self.get_instant(-400, "09:00")
@@ -70,9 +72,18 @@ class DemoOrganisation:
                 select(TreatmentType).filter_by(org_id=values.id)
             )
         }
+        self.set_daily_hours(DEFAULT_HOURS)
+
+    def set_daily_hours(self, hours: Sequence[tuple[HoursKind, str, str]]) -> None:
+        """Every weekday is open, because the demo's today can be any of them."""
+        self.location.hours_rules = [
+            {"kind": kind, "weekday": weekday, "from": from_time, "to": to_time}
+            for weekday in range(7)
+            for kind, from_time, to_time in hours
+        ]
 
     def get_date(self, day_offset: int) -> date:
-        return to_local_date(get_current_time(), DEMO_TIMEZONE) + timedelta(days=day_offset)
+        return self.today + timedelta(days=day_offset)
 
     def get_instant(self, day_offset: int, clock_time: str) -> datetime:
         return to_instant(self.get_date(day_offset), parse_clock_time(clock_time), DEMO_TIMEZONE)
@@ -126,9 +137,10 @@ class DemoOrganisation:
             )
             for index, treatment_type in enumerate(treatment_types)
         ]
-        is_before_today = start < self.get_instant(0, "00:00")
+        end = calculate_end(start, (item.minutes for item in items))
         fields.setdefault(
-            "status", AppointmentStatus.DONE if is_before_today else AppointmentStatus.BOOKED
+            "status",
+            AppointmentStatus.DONE if end < get_current_time() else AppointmentStatus.BOOKED,
         )
         fields.setdefault("client_id", animal.client_id)
         return self.add_record(
@@ -137,7 +149,7 @@ class DemoOrganisation:
                 animal_id=animal.id,
                 staff_user_id=staff_user.id,
                 start=start,
-                end=calculate_end(start, (item.minutes for item in items)),
+                end=end,
                 items=items,
                 **fields,
             )

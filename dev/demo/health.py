@@ -40,8 +40,10 @@ def add_health_records(db_session: Session) -> None:
     for index, animal in enumerate(animals):
         booster_due_on = today + timedelta(days=DAYS_UNTIL_BOOSTER[index % len(DAYS_UNTIL_BOOSTER)])
         records: list[HealthRecord | WeightEntry] = [
-            _build_vaccination(animal, next_due_on=booster_due_on - YEAR),
-            _build_vaccination(animal, next_due_on=booster_due_on),
+            build_vaccination(
+                animal, VACCINE_NAMES[animal.species], next_due_on=booster_due_on - YEAR
+            ),
+            build_vaccination(animal, VACCINE_NAMES[animal.species], next_due_on=booster_due_on),
             _build_worming(given_on=today - timedelta(days=10 + index % 40)),
             *_build_weight_entries(animal, today=today),
         ]
@@ -51,11 +53,12 @@ def add_health_records(db_session: Session) -> None:
         db_session.add_all(records)
 
 
-def _build_vaccination(animal: Animal, *, next_due_on: date) -> HealthRecord:
+def build_vaccination(animal: Animal, name: str, *, next_due_on: date) -> HealthRecord:
     given_on = next_due_on - YEAR
     return HealthRecord(
+        animal_id=animal.id,
         kind=HealthRecordKind.VACCINATION,
-        name=VACCINE_NAMES[animal.species],
+        name=name,
         given_on=given_on,
         batch_number=f"A{given_on:%y%j}",
         next_due_on=next_due_on,

@@ -1,15 +1,13 @@
 from sqlalchemy.orm import Session
 
 from dev.demo.builder import DemoOrganisation, get_or_create_user
-from faunaday.boarding.register.entries import add_register_entry
+from dev.demo.stays import add_diary, add_stay
 from faunaday.core.enums import Permission, Role
-from faunaday.core.time import get_current_time
+from faunaday.core.intervals import TimeInterval
 from faunaday.models.animal import Animal, Sex, Species
 from faunaday.models.box import Box
-from faunaday.models.diary_entry import DiaryCategory, DiaryEntry
 from faunaday.models.organisation import BusinessType
-from faunaday.models.stay import RegisterEvent, Stay, StayKind, StayStatus
-from faunaday.models.user import User
+from faunaday.models.stay import StayKind
 
 BOX_CAPACITIES = {
     **{f"Box {number}": 1 for number in range(1, 9)},
@@ -52,23 +50,6 @@ STAY_PLAN = [
     *[("Hazel", "Play room", day, "09:00", day, "18:00") for day in (-7, 0, 1, 7)],
 ]
 OVERDUE_GUEST = "Bramble"
-# Arrivals from this time today are left for the user to check in.
-PENDING_ARRIVALS_FROM = "08:30"
-# (time, category, the texts that alternate from day to day)
-DIARY_PLAN = [
-    ("07:45", DiaryCategory.MEAL, ["Ate all of breakfast", "Cleared the bowl"]),
-    (
-        "10:20",
-        DiaryCategory.WALK,
-        ["Ball games in the paddock", "Orchard walk", "Long walk by the river"],
-    ),
-    ("18:00", DiaryCategory.MEAL, ["Ate all of dinner", "Left about half of dinner"]),
-    (
-        "18:05",
-        DiaryCategory.HEALTH,
-        ["Brushed, paws checked", "Settled quickly", "Bright and well"],
-    ),
-]
 
 
 def create_kennel(db_session: Session) -> None:
@@ -76,7 +57,7 @@ def create_kennel(db_session: Session) -> None:
     kennel = DemoOrganisation(
         db_session,
         name="Meadow Kennels",
-        business_type=BusinessType.BOARDING,
+        business_types=[BusinessType.BOARDING],
         location_name="Main yard",
         address="Meadow Farm, Chartham, Canterbury",
         owner=owner,
@@ -90,24 +71,19 @@ def create_kennel(db_session: Session) -> None:
     }
     guests = _add_guests(kennel)
     for name, box_name, in_day, in_time, out_day, out_time in STAY_PLAN:
-        stay = Stay(
-            animal_id=guests[name].id,
-            client_id=guests[name].client_id,
-            box_id=boxes[box_name].id,
+        stay = add_stay(
+            kennel,
+            guests[name],
+            boxes[box_name],
+            TimeInterval(
+                kennel.get_instant(in_day, in_time), kennel.get_instant(out_day, out_time)
+            ),
             kind=StayKind.DAYCARE if in_day == out_day else StayKind.BOARDING,
-            planned_in=kennel.get_instant(in_day, in_time),
-            planned_out=kennel.get_instant(out_day, out_time),
             care_notes=CARE_NOTES.get(name, ""),
+            is_overdue=name == OVERDUE_GUEST,
         )
-        kennel.add_record(stay)
-        if stay.planned_in < min(get_current_time(), kennel.get_instant(0, PENDING_ARRIVALS_FROM)):
-            stay.status, stay.checked_in_at = StayStatus.IN, stay.planned_in
-            add_register_entry(db_session, stay=stay, event=RegisterEvent.IN)
-        if stay.checked_in_at and stay.planned_out < get_current_time() and name != OVERDUE_GUEST:
-            stay.status, stay.checked_out_at = StayStatus.OUT, stay.planned_out
-            add_register_entry(db_session, stay=stay, event=RegisterEvent.OUT)
         if stay.checked_in_at and guests[name].species == Species.DOG:
-            _add_diary(kennel, stay, range(in_day, out_day + 1), authors=[owner, operator])
+            add_diary(kennel, stay, range(in_day, out_day + 1), authors=[owner, operator])
 
 
 def _add_guests(kennel: DemoOrganisation) -> dict[str, Animal]:
@@ -133,19 +109,3 @@ def _add_guests(kennel: DemoOrganisation) -> dict[str, Animal]:
             )
             guests[name] = kennel.add_record(animal)
     return guests
-
-
-def _add_diary(
-    kennel: DemoOrganisation, stay: Stay, day_offsets: range, *, authors: list[User]
-) -> None:
-    for day_offset in day_offsets:
-        for index, (clock_time, category, texts) in enumerate(DIARY_PLAN):
-            at = kennel.get_instant(day_offset, clock_time)
-            if stay.planned_in < at < min(stay.planned_out, get_current_time()):
-                author_id = authors[index % len(authors)].id
-                text = texts[day_offset % len(texts)]
-                kennel.add_record(
-                    DiaryEntry(
-                        stay_id=stay.id, author_id=author_id, at=at, category=category, text=text
-                    )
-                )

@@ -72,7 +72,7 @@ def create_mobile_vet(db_session: Session) -> None:
     practice = DemoOrganisation(
         db_session,
         name="Haddad Vet",
-        business_type=BusinessType.FREELANCE_VET,
+        business_types=[BusinessType.FREELANCE_VET],
         location_name="East Kent",
         address="5 Weavers Yard, Canterbury",
         owner=vet,

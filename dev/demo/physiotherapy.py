@@ -7,6 +7,7 @@ from dev.demo.patients import Patient, add_patients
 from faunaday.clinical.treatment_plans.progress import update_plan_status
 from faunaday.core.enums import Role
 from faunaday.models.animal import Animal
+from faunaday.models.appointment import AppointmentStatus
 from faunaday.models.organisation import BusinessType
 from faunaday.models.plan_session import PlanSession
 from faunaday.models.treatment_plan import PlanStatus, TreatmentPlan
@@ -18,7 +19,7 @@ class DemoPlan(NamedTuple):
     planned_sessions: int
     treatment_name: str
     clock_time: str
-    # One entry for each session. Those before today are done.
+    # One entry for each session. Those that have ended are done.
     notes_by_day_offset: dict[int, str]
 
 
@@ -88,7 +89,7 @@ def create_physiotherapy_centre(db_session: Session) -> None:
     centre = DemoOrganisation(
         db_session,
         name="Stride Physio",
-        business_type=BusinessType.PHYSIO,
+        business_types=[BusinessType.PHYSIO],
         location_name="Beacon Road",
         address="30 Beacon Road, Herne Bay",
         owner=physio,
@@ -119,7 +120,7 @@ def _add_plan(
                 appointment_id=appointment.id,
                 date=centre.get_date(day_offset),
                 notes=notes,
-                done=day_offset < 0,
+                done=appointment.status == AppointmentStatus.DONE,
             )
         )
     update_plan_status(centre.db_session, plan)

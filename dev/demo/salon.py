@@ -3,13 +3,20 @@ from itertools import cycle
 
 from sqlalchemy.orm import Session
 
+from dev.demo.booking_requests import DemoRequest, add_booking_requests
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from faunaday.core.enums import Role
 from faunaday.models.animal import Animal, Sex, Species
-from faunaday.models.location import HoursKind, StoredHoursRule
+from faunaday.models.location import HoursKind
 from faunaday.models.organisation import BusinessType
 from faunaday.models.user import User
+from faunaday.online_booking.visitor_form import VisitorDetails
 
+HOURS = [
+    (HoursKind.OPENING, "08:30", "18:00"),
+    (HoursKind.BOOKABLE, "09:00", "12:00"),
+    (HoursKind.BOOKABLE, "13:00", "17:30"),
+]
 # Client name -> (name, species, breed, sex, weight_kg) of each animal.
 ANIMALS_BY_CLIENT = {
     "Hannah Clarke": [
@@ -62,33 +69,44 @@ DAY_PLAN = [
     (1, "16:00", ["Bath", "Nails"], "Pepper"),
 ]
 
+RETURNING_VISITOR = VisitorDetails(
+    first_name="Marta",
+    last_name="Silva",
+    email="marta@example.com",
+    animal_name="Rocky",
+    species=Species.DOG,
+    breed="Labrador",
+    notes="He has been in the sea all week.",
+)
+NEW_VISITOR = VisitorDetails(
+    first_name="Freya",
+    last_name="Lindqvist",
+    email="freya@example.com",
+    phone="07700 900988",
+    animal_name="Tofu",
+    species=Species.CAT,
+    breed="Persian",
+)
+REQUESTS = [
+    DemoRequest(RETURNING_VISITOR, {"Bath", "Nails"}, day_offset=2, clock_time="11:00"),
+    DemoRequest(NEW_VISITOR, {"Deshed"}, day_offset=4, clock_time="15:00"),
+]
+
 
 def create_salon(db_session: Session) -> None:
     owner = get_or_create_user(db_session, "Maya Ortiz", "maya@example.com")
     salon = DemoOrganisation(
         db_session,
         name="Suds & Snips",
-        business_type=BusinessType.GROOMING,
+        business_types=[BusinessType.GROOMING],
         location_name="Harbour Street",
         address="12 Harbour Street, Whitstable",
         owner=owner,
     )
-    salon.location.hours_rules = _build_hours()
+    salon.set_daily_hours(HOURS)
     operator = salon.add_member("Tom Baker", "tom@example.com", Role.OPERATOR)
     _add_appointments(salon, staff_users=[owner, operator], animals=_add_animals(salon))
-
-
-def _build_hours() -> list[StoredHoursRule]:
-    intervals = [
-        (HoursKind.OPENING, "08:30", "18:00"),
-        (HoursKind.BOOKABLE, "09:00", "12:00"),
-        (HoursKind.BOOKABLE, "13:00", "17:30"),
-    ]
-    return [
-        {"kind": kind, "weekday": weekday, "from": from_time, "to": to_time}
-        for weekday in range(7)
-        for kind, from_time, to_time in intervals
-    ]
+    add_booking_requests(salon, REQUESTS)
 
 
 def _add_animals(salon: DemoOrganisation) -> dict[str, Animal]:

@@ -1,18 +1,17 @@
 import { toInstantMs, toLocalDate } from "@faunaday/shared/time/time";
 import { expect, type Browser, type Page, type Request } from "@playwright/test";
 
+import { DEMO_TIME, DEMO_TIMEZONE } from "./demoTime";
 import type { Scene, SceneAccount, SceneGroup } from "./scene";
 import { getButton, getText, goOffline, replaceRoute, submitSignIn } from "../support/app";
 
-export const DEMO_TIMEZONE = "Europe/London";
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const RECOVERY_TITLE = "Something went wrong";
 
-const CLOCK_TIME = "09:50";
 const DEFAULT_FONT_SIZE = 16;
 const STABLE_FRAME_COUNT = 6;
 
-export const getDemoDate = () => toLocalDate(Date.now(), DEMO_TIMEZONE);
+export const getDemoDate = () => toLocalDate(Date.parse(DEMO_TIME), DEMO_TIMEZONE);
 export const getDemoInstantMs = (clockTime) => toInstantMs(getDemoDate(), clockTime, DEMO_TIMEZONE);
 
 /** Resolves once the document has not changed for STABLE_FRAME_COUNT frames. */
@@ -142,7 +141,7 @@ export class SceneLoader {
       reducedMotion: "reduce",
     });
     // Not setFixedTime: React Native's animations end only when Date.now() advances.
-    await context.clock.setSystemTime(getDemoInstantMs(CLOCK_TIME));
+    await context.clock.setSystemTime(DEMO_TIME);
     this.page = await context.newPage();
     this.page.on("request", (request) => this.pendingRequests.add(request));
     this.page.on("response", (response) => this.pendingRequests.delete(response.request()));

@@ -7,6 +7,7 @@ import { kennel } from "./kennel";
 import { longContent } from "./longContent";
 import { moduleStates } from "./moduleStates";
 import { newBusiness, newUser, signedOut } from "./newAccount";
+import { oakfield } from "./oakfield";
 import { publicPages } from "./publicPages";
 import { recordStates } from "./recordStates";
 import { salon } from "./salon";
@@ -25,6 +26,7 @@ export const SCENE_GROUPS = [
   operator,
   colleague,
   kennel,
+  oakfield,
   breeder,
   vet,
   physio,

@@ -1,0 +1,1 @@
+"""Oakfield Pets: a salon and a 30-box kennel at full size."""

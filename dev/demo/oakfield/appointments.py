@@ -1,0 +1,90 @@
+import random
+from typing import NamedTuple
+
+from dev.demo.builder import DemoOrganisation
+from dev.demo.oakfield.boarding import BoardingStay
+from dev.demo.oakfield.day_plan import (
+    BOARDER_SLOTS,
+    Slot,
+    plan_active_bookings,
+    plan_lapsed_bookings,
+)
+from dev.demo.oakfield.households import Households
+from dev.demo.oakfield.period import DAY_OFFSETS
+from dev.demo.oakfield.staff import HOLIDAYS, Staff
+from faunaday.models.animal import Animal
+from faunaday.models.appointment import Appointment, AppointmentStatus
+
+PAST_STATUS_WEIGHTS = {
+    AppointmentStatus.DONE: 96,
+    AppointmentStatus.CANCELLED: 2,
+    AppointmentStatus.NOSHOW: 2,
+}
+NOTES_BY_TREATMENT_NAME = {
+    "Full groom": [
+        "10 mm body, round face, ears left long.",
+        "13 mm all over, teddy bear head.",
+        "Matted under the legs, so 6 mm this time.",
+    ],
+    "Cut": ["7 mm body, legs scissored.", "Same length as last time, shorter round the eyes."],
+    "Deshed": ["Heavy moult.", "Coat in good condition.", "", ""],
+    "Brush-out": ["Some knots behind the ears.", "", "", "", ""],
+}
+
+
+class Visit(NamedTuple):
+    animal: Animal
+    slot: Slot
+    day_offset: int
+
+
+def add_appointments(
+    business: DemoOrganisation,
+    staff: Staff,
+    households: Households,
+    boarding_stays: list[BoardingStay],
+) -> None:
+    bookings = plan_active_bookings(households.active) + plan_lapsed_bookings(households.lapsed)
+    visits = [
+        Visit(animal, slot, day_offset)
+        for animal, slot, day_offsets in bookings
+        for day_offset in day_offsets
+    ]
+    generator = random.Random(6)
+    for animal, slot, day_offset in visits + _plan_boarder_visits(boarding_stays, visits):
+        if day_offset in HOLIDAYS[slot.groomer_name]:
+            continue
+        appointment = business.add_appointment(
+            animal,
+            staff.groomers_by_name[slot.groomer_name],
+            business.get_instant(day_offset, slot.clock_time),
+            slot.treatment_names,
+        )
+        if day_offset < 0:
+            _set_outcome(generator, appointment, slot)
+
+
+def _plan_boarder_visits(
+    boarding_stays: list[BoardingStay], regular_visits: list[Visit]
+) -> list[Visit]:
+    """Give each boarder the latest free slot between its arrival and departure dates."""
+    booked_days = {(visit.animal, visit.day_offset) for visit in regular_visits}
+    free_slots = {day_offset: list(BOARDER_SLOTS) for day_offset in DAY_OFFSETS}
+    visits = []
+    for _stay, animal, day_offsets in sorted(
+        boarding_stays, key=lambda stay: len(stay.day_offsets)
+    ):
+        for day_offset in reversed(day_offsets[1:-1]):
+            if free_slots.get(day_offset) and (animal, day_offset) not in booked_days:
+                visits.append(Visit(animal, free_slots[day_offset].pop(), day_offset))
+                break
+    return visits
+
+
+def _set_outcome(generator: random.Random, appointment: Appointment, slot: Slot) -> None:
+    [appointment.status] = generator.choices(
+        list(PAST_STATUS_WEIGHTS), list(PAST_STATUS_WEIGHTS.values())
+    )
+    for name in slot.treatment_names:
+        if appointment.status == AppointmentStatus.DONE and name in NOTES_BY_TREATMENT_NAME:
+            appointment.notes = generator.choice(NOTES_BY_TREATMENT_NAME[name])

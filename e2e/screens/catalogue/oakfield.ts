@@ -1,0 +1,14 @@
+import { DEMO_PASSWORD } from "../accounts";
+import type { SceneGroup } from "../scene";
+
+/** The daily screens of the busy demo business. */
+export const oakfield: SceneGroup = {
+  name: "oakfield",
+  prepareAccount: async () => ({ login: { email: "anna@example.com", password: DEMO_PASSWORD } }),
+  scenes: [
+    { name: "home", path: "/" },
+    { name: "day", path: "/calendar" },
+    { name: "boxes", path: "/boxes" },
+    { name: "clients", path: "/clients" },
+  ],
+};
