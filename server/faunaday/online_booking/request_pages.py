@@ -20,7 +20,7 @@ from faunaday.online_booking.catalogue import MAX_TREATMENT_COUNT, Selection, lo
 from faunaday.online_booking.links import build_status_path
 from faunaday.online_booking.month_view import build_month_view
 from faunaday.online_booking.parameters import SelectionParameters, SelectionQuery, load_selection
-from faunaday.online_booking.submission import submit_request
+from faunaday.online_booking.submission import DuplicateRequestError, submit_request
 from faunaday.online_booking.visitor_form import (
     NOTES_MAX_LENGTH,
     VisitorDetails,
@@ -95,6 +95,9 @@ def submit_details_form(
                 form_key=form_key,
                 client_address=client_address,
             )
+    except DuplicateRequestError:
+        # Anyone can type an email address, so the page omits the earlier request's private link.
+        return render_page("booking/duplicate.html", selection=selection, details=details)
     except (ConflictError, RateLimitError) as error:
         with database.begin_read() as db_session:
             response = _render_details_form(db_session, selection, start, values, error.status_code)

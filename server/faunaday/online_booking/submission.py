@@ -16,12 +16,17 @@ from faunaday.online_booking.availability import find_free_slot
 from faunaday.online_booking.catalogue import Selection
 from faunaday.online_booking.holds import can_hold_time
 from faunaday.online_booking.notifications import enqueue_request_mail
-from faunaday.online_booking.summary import BookingSummary
+from faunaday.online_booking.summary import BookingSummary, load_summary
 from faunaday.online_booking.visitor_form import VisitorDetails
 
 REQUEST_LIFETIME = timedelta(days=3)
 MAX_PENDING_REQUESTS_PER_EMAIL = 4
 SUBMISSION_LIMIT = RateLimit("booking_submission", max_attempts=10, window=timedelta(hours=1))
+
+
+class DuplicateRequestError(ConflictError):
+    def __init__(self, request_id: UUID) -> None:
+        super().__init__("duplicate_request", f"BookingRequest id={request_id} overlaps the start")
 
 
 def submit_request(
@@ -46,6 +51,7 @@ def submit_request(
         return existing_request
 
     consume_attempt(db_session, SUBMISSION_LIMIT, f"{org_id}:{client_address}")
+    _check_not_duplicate(db_session, selection=selection, start=start, details=details)
     _check_pending_request_count(db_session, org_id=org_id, email=details.email)
     request = create_request(
         db_session, request_id=request_id, selection=selection, start=start, details=details
@@ -89,6 +95,24 @@ def create_request(
     )
     db_session.add(request)
     return request
+
+
+def _check_not_duplicate(
+    db_session: Session, *, selection: Selection, start: datetime, details: VisitorDetails
+) -> None:
+    """The browser's Back button renders the form again, so a resent form has a new form_key."""
+    overlapping_requests = select(BookingRequest).where(
+        BookingRequest.org_id == selection.location.org_id,
+        BookingRequest.email == details.email,
+        BookingRequest.start < start + selection.duration,
+        BookingRequest.end > start,
+    )
+    for request in db_session.scalars(overlapping_requests):
+        if request.animal_name.casefold() != details.animal_name.casefold():
+            continue
+        summary = load_summary(db_session, request)
+        if summary.is_cancellable and summary.start == request.start:
+            raise DuplicateRequestError(request.id)
 
 
 def _check_pending_request_count(db_session: Session, *, org_id: UUID, email: str) -> None:

@@ -62,7 +62,7 @@ def test_slot_conflict_preserves_the_form_input(submit_form):
 def test_slot_conflict_lists_the_nearest_free_starts(submit_form):
     submit_form()
 
-    page = submit_form().text
+    page = submit_form(animalName="Pixel").text
 
     assert 'type="radio" name="start" value="2027-05-04T07:30:00+00:00"' in page
     assert 'type="radio" name="start" value="2027-05-04T08:30:00+00:00"' in page
@@ -73,6 +73,35 @@ def test_duplicate_submission_creates_one_request(submit_form, list_requests):
 
     assert responses[0].url == responses[1].url
     assert len(list_requests()) == 1
+
+
+@pytest.mark.usefixtures("manager_client")
+def test_form_resent_after_back_creates_one_request(submit_form, list_requests):
+    submit_form()
+
+    page = submit_form(email="Freya@example.com", animalName="tofu ").text
+
+    assert "Already sent" in page
+    assert len(list_requests()) == 1
+
+
+@pytest.mark.usefixtures("confirmed_booking")
+def test_form_resent_after_acceptance_is_a_duplicate(submit_form):
+    assert "Already sent" in submit_form().text
+
+
+def test_resent_form_does_not_reveal_the_private_link(submit_form):
+    submit_form()
+
+    response = submit_form()
+
+    assert "/bookings/" not in f"{response.url} {response.text}"
+
+
+def test_cancelled_request_can_be_sent_again(anonymous_client, submit_form):
+    anonymous_client.post(f"{submit_form().url}/cancel")
+
+    assert "Request sent" in submit_form().text
 
 
 def test_client_with_the_same_email_is_unchanged(owner_client, create_client, submit_form):

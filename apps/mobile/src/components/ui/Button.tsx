@@ -10,6 +10,7 @@ import { useColors } from "@/theme/useColors";
 import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
+import { useSinglePress } from "./useSinglePress";
 
 const VARIANTS = {
   primary: { background: "primary", color: "onPrimary" },
@@ -24,7 +25,8 @@ const SIZES = {
 
 export interface ButtonProps {
   label: string;
-  onPress: () => void;
+  /** Further presses are ignored until a returned promise settles. */
+  onPress: () => unknown;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
   icon?: LucideIcon;
@@ -49,6 +51,7 @@ export function Button({
   const { background, color } = VARIANTS[variant];
   const { borderRadius, textVariant, className: sizeClassName } = SIZES[size];
   const backgroundColor = useColors()[background];
+  const { handlePress, pointerEvents } = useSinglePress(onPress);
 
   return (
     <View className={className}>
@@ -58,8 +61,8 @@ export function Button({
         aria-label={accessibilityLabel}
         aria-busy={isLoading}
         disabled={isDisabled || isLoading}
-        style={{ borderRadius, backgroundColor, opacity: isDisabled ? 0.4 : 1 }}
-        onPress={() => onPress()}
+        style={{ borderRadius, backgroundColor, opacity: isDisabled ? 0.4 : 1, pointerEvents }}
+        onPress={handlePress}
       >
         <View className={`flex-row items-center justify-center gap-2 py-2 ${sizeClassName}`}>
           {isLoading ? (

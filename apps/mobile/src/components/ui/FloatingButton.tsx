@@ -6,6 +6,7 @@ import { FAB } from "react-native-paper";
 import { shadow } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
+import { acceptPress } from "./doubleTap";
 import { Icon } from "./Icon";
 
 /** The bottom padding that lets content scroll clear of the button. */
@@ -30,7 +31,9 @@ export function FloatingButton({
         icon={PlusIcon}
         accessibilityLabel={label}
         style={{ backgroundColor: useColors().primary }}
-        onPress={() => onPress()}
+        onPress={(event) => {
+          if (acceptPress(event)) onPress();
+        }}
       />
     </View>
   );

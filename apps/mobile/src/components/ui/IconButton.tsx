@@ -14,14 +14,24 @@ interface IconButtonProps {
   /** Without a tone the button has no background. */
   tone?: Tone;
   isDisabled?: boolean;
+  /** Both taps of a double tap count. */
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, isDisabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  isDisabled,
+  isRepeatable,
+}: IconButtonProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       className={`h-11 w-11 items-center justify-center rounded-tile web:hover:bg-tint ${isDisabled ? "opacity-40" : ""}`}
       style={tone && { backgroundColor: colors[TONES[tone].background] }}
       onPress={() => onPress()}

@@ -43,6 +43,7 @@ export function NumberStepper({
       <View className="flex-row items-center gap-1">
         <IconButton
           icon={Minus}
+          isRepeatable
           tone="neutral"
           label={t("common.decrease", { label })}
           isDisabled={value <= minimum}
@@ -53,6 +54,7 @@ export function NumberStepper({
         </Text>
         <IconButton
           icon={Plus}
+          isRepeatable
           tone="neutral"
           label={t("common.increase", { label })}
           isDisabled={value >= maximum}

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 
 import { useColors } from "@/theme/useColors";
 
+import { acceptPress } from "./doubleTap";
 import { Text } from "./Text";
 
 const THUMB_STYLE = { width: 24, height: 24, borderRadius: 12 };
@@ -40,7 +41,9 @@ export function SwitchRow({
       accessibilityHint={description}
       disabled={isDisabled}
       className="min-h-11 flex-row items-center gap-3 active:opacity-70"
-      onPress={() => onChange(!value)}
+      onPress={(event) => {
+        if (acceptPress(event, { isRepeatable: true })) onChange(!value);
+      }}
     >
       {leading}
       <View className="flex-1">

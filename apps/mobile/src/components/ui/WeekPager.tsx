@@ -34,6 +34,7 @@ function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
     <View className={hasSideRail ? "" : overlayClassName}>
       <IconButton
         icon={isNext ? ChevronRight : ChevronLeft}
+        isRepeatable
         label={t(`calendar.${direction}`)}
         onPress={() => onPress(direction)}
       />

@@ -93,8 +93,8 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
   );
   const footer = buttons.length > 0 && (
     <ActionBar>
-      {buttons.map((button) => (
-        <Button key={button.label} className="flex-1" {...button} />
+      {buttons.map((button, index) => (
+        <Button key={index} className="flex-1" {...button} />
       ))}
     </ActionBar>
   );

@@ -6,6 +6,7 @@ import { compact, noop } from "es-toolkit";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { acceptPress } from "@/components/ui/doubleTap";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
 import { shadow } from "@/theme/tokens";
 
@@ -68,7 +69,9 @@ export function CalendarEvent({
         delayLongPress={LONG_PRESS_MS - 50}
         // A handler makes Pressable skip onPress when the long press ends.
         onLongPress={noop}
-        onPress={() => onOpen(appointment.id)}
+        onPress={(event) => {
+          if (acceptPress(event)) onOpen(appointment.id);
+        }}
       >
         <CalendarEventBody
           appointment={appointment}

@@ -14,6 +14,7 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { acceptPress } from "@/components/ui/doubleTap";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useCacheSelector } from "@/stores/records";
@@ -35,7 +36,9 @@ function TimeOffBlock({ timeOff, date }: { timeOff: TimeOffRead; date: string })
       role="button"
       className="absolute inset-x-1 overflow-hidden rounded-[10px] border border-dashed border-outline bg-surfaceMuted active:opacity-70"
       style={getRangeStyle(minutes)}
-      onPress={() => router.push(`/time-off/${timeOff.id}/edit`)}
+      onPress={(event) => {
+        if (acceptPress(event)) router.push(`/time-off/${timeOff.id}/edit`);
+      }}
     >
       <View
         className="flex-row gap-1.5 p-2"

@@ -26,6 +26,7 @@ function MonthHeader({
       <View className="flex-row items-center justify-between">
         <IconButton
           icon={ChevronLeft}
+          isRepeatable
           label={t("calendar.previousMonth")}
           onPress={() => addMonth(-1)}
         />
@@ -34,6 +35,7 @@ function MonthHeader({
         </Text>
         <IconButton
           icon={ChevronRight}
+          isRepeatable
           label={t("calendar.nextMonth")}
           onPress={() => addMonth(1)}
         />

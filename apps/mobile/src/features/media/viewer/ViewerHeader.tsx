@@ -41,12 +41,14 @@ export function ViewerHeader({ media, index, count, onSelectIndex }: ViewerHeade
         <>
           <IconButton
             icon={ChevronLeft}
+            isRepeatable
             label={t("media.viewer.previous")}
             isDisabled={index === 0}
             onPress={() => onSelectIndex(index - 1)}
           />
           <IconButton
             icon={ChevronRight}
+            isRepeatable
             label={t("media.viewer.next")}
             isDisabled={index === count - 1}
             onPress={() => onSelectIndex(index + 1)}

@@ -1,0 +1,29 @@
+import { getButton, openApp } from "./support/app";
+import { createBox, createStay } from "./support/boarding";
+import { expect, test } from "./support/fixtures";
+
+test.use({ businessTypes: ["boarding", "physio"] });
+
+test("a double tap on Check in does not open Check out", async ({ page, owner }) => {
+  const stay = await createStay(owner, await createBox(owner));
+  await openApp(page, owner, `/stays/${stay.id}`);
+
+  await getButton(page, "Check in").dblclick({ delay: 80 });
+
+  await expect(getButton(page, "Check out")).toBeVisible();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("a double tap on a plan's Mark done counts one session", async ({ page, owner }) => {
+  const plan = await owner.sendRequest("POST", "/treatment-plans", {
+    animalId: (await owner.createAnimal()).id,
+    goal: "Walk without limping",
+    plannedSessions: 6,
+  });
+  await openApp(page, owner, `/treatment-plans/${plan.id}`);
+
+  await getButton(page, /^Mark .*done/).dblclick();
+
+  await expect(getButton(page, /^Mark .*2 done/)).toBeVisible();
+  await expect.poll(() => owner.listRecords("/sessions")).toHaveLength(1);
+});
