@@ -138,19 +138,52 @@ test("text and a photo rejected because a colleague signed first become a follow
     .toMatchObject([{ visitReportId: followUp.id, uploadState: "uploaded" }]);
 });
 
-test("a colleague's text that a signature overwrote is shown on the signed report", async ({
-  page,
-  owner,
-}) => {
-  const report = await createDraft(owner);
-  await openApp(page, owner, `/visit-reports/${report.id}/edit`);
-  await getField(page, "Findings").fill("Clear lungs");
-  await owner.sendRequest("PATCH", `/visit-reports/${report.id}`, { therapy: "Insulin at 18:00" });
+test.describe("a draft that a colleague corrects", () => {
+  let correctDose;
 
-  await signReport(page);
+  test.beforeEach(async ({ page, owner }) => {
+    const path = `/visit-reports/${(await createDraft(owner)).id}`;
+    await owner.sendRequest("PATCH", path, { therapy: "Insulin 20 IU" });
+    correctDose = () => owner.sendRequest("PATCH", path, { therapy: "Insulin 2 IU" });
+    await openApp(page, owner, `${path}/edit`);
+  });
 
-  await expect(getText(page, /Two people edited this at once/)).toBeVisible();
-  await expect(getText(page, "Insulin at 18:00")).toBeVisible();
+  test("exchanges text with the server while it is open", async ({ page, owner }) => {
+    await getField(page, "Findings").fill("Thin");
+    await correctDose();
+
+    await expect(getField(page, "Therapy")).toHaveValue("Insulin 2 IU");
+    await expect(getText(page, "It said: Insulin 20 IU")).toBeVisible();
+    await expect
+      .poll(() => owner.listRecords("/visit-reports"))
+      .toMatchObject([{ findings: "Thin", therapy: "Insulin 2 IU" }]);
+  });
+
+  test("asks again if the correction arrives behind the confirmation", async ({ page }) => {
+    await getButton(page, "Sign report").click();
+    await correctDose();
+    await expect(page.getByText("It said: Insulin 20 IU")).toBeAttached();
+
+    await getButton(page, "Sign").click();
+
+    await expect(getText(page, /Therapy: Insulin 2 IU/)).toBeVisible();
+  });
+
+  test("is signed with both people's text after a stale signature", async ({ page, owner }) => {
+    await goOffline(page);
+    await getField(page, "Findings").fill("Thin");
+    await signReport(page);
+    await correctDose();
+    await goOnline(page);
+    await expect(getText(page, "Not signed yet")).toBeVisible();
+    await expect(getField(page, "Therapy")).toHaveValue("Insulin 2 IU");
+
+    await signReport(page);
+
+    await expect
+      .poll(() => owner.listRecords("/visit-reports"))
+      .toMatchObject([{ findings: "Thin", therapy: "Insulin 2 IU", signedById: owner.userId }]);
+  });
 });
 
 test("a report can be shared as a PDF as soon as it is signed", async ({ page, owner }) => {

@@ -70,6 +70,16 @@ def test_sequential_text_edits_make_no_conflict(owner_client, edit_client):
     assert get_conflict_texts(owner_client) == []
 
 
+def test_dismissed_conflict_can_be_restored(owner_client, edit_client):
+    edit_client("notes", "Likes treats", minutes_ago=1, baseValues={"notes": ""})
+    [conflict] = fetch_changes(owner_client)["textConflicts"]
+    owner_client.delete(f"/text-conflicts/{conflict['id']}")
+
+    owner_client.post(f"/text-conflicts/{conflict['id']}/restore")
+
+    assert get_conflict_texts(owner_client) == ["Original"]
+
+
 def test_dismissed_conflict_is_deleted(owner_client, edit_client):
     edit_client("notes", "Likes treats", minutes_ago=1, baseValues={"notes": ""})
     [conflict] = fetch_changes(owner_client)["textConflicts"]

@@ -30,6 +30,7 @@ from faunaday.resources.records import (
 )
 from faunaday.resources.serialisation import serialise_record
 from faunaday.resources.task_runners import TaskContext
+from faunaday.resources.unseen_changes import SeenVersion
 
 router = APIRouter(prefix="/visit-reports", tags=["visit reports"])
 
@@ -82,7 +83,9 @@ def update_visit_report(
 
 
 @router.delete("/{report_id}")
-def delete_visit_report(report_id: UUID, context: ClinicalWriteContext) -> VisitReportRead:
+def delete_visit_report(
+    report_id: UUID, context: ClinicalWriteContext, seen_version: SeenVersion = None
+) -> VisitReportRead:
     report = get_record(context, VisitReport, report_id)
-    service.delete_report(context, report=report)
+    service.delete_report(context, report=report, seen_version=seen_version)
     return complete_write(context, report, VisitReportRead)

@@ -31,5 +31,8 @@ class VisitReportSignature(ReportText):
     base_values: dict[ShortText, LongText | None] = Field(
         default_factory=dict,
         max_length=len(ReportText.model_fields),
-        description="The text that each field held before the signer's own edits.",
+        description=(
+            "The text that each field held before the signer's own edits. A stored field that"
+            " differs from both its entry and the signed text gives 409 report_changed."
+        ),
     )

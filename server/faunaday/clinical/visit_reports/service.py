@@ -13,13 +13,15 @@ from faunaday.core.time import clamp_to_now
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.media import Media
+from faunaday.models.text_conflict import TextConflict
 from faunaday.models.visit_report import VisitReport
 from faunaday.records.animals.event_links import link_animal_and_client
 from faunaday.records.animals.link_checks import check_same_animal
 from faunaday.records.media.deletion import mark_media_deleted
 from faunaday.records.report_lock import check_unsigned
-from faunaday.resources.merge import create_text_conflict, merge_update
+from faunaday.resources.merge import merge_update
 from faunaday.resources.records import add_record, check_animal_undeleted, get_record, mark_deleted
+from faunaday.resources.unseen_changes import check_unchanged
 
 TEXT_FIELDS = frozenset(ReportText.model_fields)
 
@@ -44,9 +46,15 @@ def update_report(
     merge_update(context, report, update)
 
 
-def delete_report(context: RequestContext, *, report: VisitReport) -> None:
+def delete_report(
+    context: RequestContext, *, report: VisitReport, seen_version: int | None
+) -> None:
+    if report.deleted_at is not None:
+        return
     check_unsigned(report)
     check_animal_undeleted(context, report)
+    check_unchanged(context, VisitReport, [report.id], seen_version)
+    _check_conflicts_seen(context, report, seen_version, error_code="record_changed")
     attachments = select(Media).filter_by(
         org_id=context.org_id, animal_id=report.animal_id, visit_report_id=report.id
     )
@@ -57,10 +65,17 @@ def delete_report(context: RequestContext, *, report: VisitReport) -> None:
 
 
 def sign_report(
-    context: RequestContext, *, report: VisitReport, signature: VisitReportSignature
+    context: RequestContext,
+    *,
+    report: VisitReport,
+    signature: VisitReportSignature,
+    seen_version: int | None = None,
 ) -> None:
     check_unsigned(report)
-    _apply_signed_text(context, report, signature)
+    _check_text_seen(report, signature)
+    _check_conflicts_seen(context, report, seen_version, error_code="report_changed")
+    for field_name in TEXT_FIELDS & signature.model_fields_set:
+        setattr(report, field_name, getattr(signature, field_name))
     if not any(getattr(report, field_name) for field_name in TEXT_FIELDS):
         raise ConflictError("report_empty", f"VisitReport id={report.id} has no text to sign")
     report.signed_at = clamp_to_now(signature.occurred_at)
@@ -68,14 +83,30 @@ def sign_report(
     report.signed_details = fetch_report_details(context, report).model_dump(mode="json")
 
 
-def _apply_signed_text(
-    context: RequestContext, report: VisitReport, signature: VisitReportSignature
+def _check_text_seen(report: VisitReport, signature: VisitReportSignature) -> None:
+    signed_text = signature.model_dump(exclude_unset=True)
+    for field_name in sorted(TEXT_FIELDS & signature.base_values.keys()):
+        base_text = signature.base_values[field_name] or ""
+        if getattr(report, field_name) not in (base_text, signed_text.get(field_name)):
+            raise ConflictError(
+                "report_changed",
+                f"VisitReport id={report.id} differs from baseValues in field={field_name}",
+            )
+
+
+def _check_conflicts_seen(
+    context: RequestContext, report: VisitReport, seen_version: int | None, *, error_code: str
 ) -> None:
-    """The text in signature overwrites the stored text, regardless of field timestamps."""
-    for field_name in TEXT_FIELDS & signature.model_fields_set:
-        stored_text = getattr(report, field_name)
-        signed_text = getattr(signature, field_name)
-        base_text = signature.base_values.get(field_name, stored_text)
-        if stored_text not in (signed_text, base_text):
-            create_text_conflict(context, report, field_name=field_name, text=stored_text)
-        setattr(report, field_name, signed_text)
+    """An edit queued before the command may have overwritten text that the caller never saw."""
+    if seen_version is None:
+        return
+    conflict_id = context.db_session.scalar(
+        select(TextConflict.id)
+        .filter_by(org_id=context.org_id, record_id=report.id, deleted_at=None)
+        .where(TextConflict.sync_version > seen_version)
+        .limit(1)
+    )
+    if conflict_id is not None:
+        raise ConflictError(
+            error_code, f"TextConflict id={conflict_id} is newer than seenVersion={seen_version}"
+        )

@@ -16,3 +16,12 @@ def dismiss_text_conflict(conflict_id: UUID, context: MemberWriteContext) -> Tex
     conflict = get_record(context, TextConflict, conflict_id)
     mark_deleted(conflict)
     return complete_write(context, conflict, TextConflictRead)
+
+
+@router.post("/{conflict_id}/restore")
+def restore_text_conflict(conflict_id: UUID, context: MemberWriteContext) -> TextConflictRead:
+    conflict = get_record(context, TextConflict, conflict_id)
+    # Erasing a client blanks the conflicts of their notes.
+    if conflict.text:
+        conflict.deleted_at = None
+    return complete_write(context, conflict, TextConflictRead)

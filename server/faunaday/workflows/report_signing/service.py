@@ -12,9 +12,15 @@ from faunaday.workflows.appointments.service import apply_appointment_effects
 
 
 def sign_report(
-    context: RequestContext, *, report: VisitReport, signature: VisitReportSignature
+    context: RequestContext,
+    *,
+    report: VisitReport,
+    signature: VisitReportSignature,
+    seen_version: int | None = None,
 ) -> None:
-    report_service.sign_report(context, report=report, signature=signature)
+    report_service.sign_report(
+        context, report=report, signature=signature, seen_version=seen_version
+    )
     _mark_appointment_done(context, report)
 
 

@@ -16,6 +16,7 @@ export const sync = {
   historyFailed: "Older history didn’t load.",
   historyNeedsConnection: "Older history needs a connection.",
   textConflict: "Two people edited this at once. The other version said:",
+  textConflictDismissed: "Other version dismissed",
   staleFile: {
     title: "Some changes haven’t synced",
     message: "The file would be out of date. Check Sync on Home, then try again.",

@@ -39,6 +39,15 @@ export const visitReports = {
     success: "Report signed",
     emptyTitle: "There’s nothing to sign yet",
   },
+  changed: {
+    fieldTitle: "Changed on another device",
+    previousText: "It said: {{text}}",
+    wasEmpty: "It was empty.",
+    summary: "Changed on another device:",
+    field: "{{field}}: {{text}}",
+    otherVersion: "The other version: {{text}}",
+    notSignedTitle: "Not signed yet",
+  },
   deletion: {
     action: "Delete draft",
     title: "Delete this draft?",
@@ -71,6 +80,8 @@ export const visitReports = {
   errors: {
     linked_animal_mismatch:
       "Its appointment is now for a different animal. Edit it and save again.",
+    report_changed:
+      "The report was changed on another device before your signature arrived. Your text is kept. Check the report, then sign it again.",
     report_empty: "Write something in the report before you sign it.",
     report_signed:
       "The report was signed before your change arrived. You can add it as a follow-up.",

@@ -15,6 +15,7 @@ import {
   restoreBaseValues,
   type DiscardPlan,
 } from "./mutationDependencies";
+import { isStaleSignature, splitStaleSignature } from "./staleSignature";
 import { logError } from "../../logging/logger";
 import { StorageError } from "../../types/StorageError";
 import { generateId } from "../storage/ids";
@@ -126,7 +127,16 @@ export class MutationQueue {
   recordOutcome({ id }: QueuedMutation, outcome: SendOutcome): Promise<void> {
     return this.runSerially(async () => {
       const mutation = this.findMutation(id);
-      if (mutation) await this.saveSendState([{ ...mutation, ...outcome }]);
+      if (!mutation) return;
+      const sentMutation = { ...mutation, ...outcome };
+      await this.saveSendState(
+        isStaleSignature(sentMutation)
+          ? splitStaleSignature(
+              sentMutation,
+              this.mutations.slice(this.mutations.indexOf(mutation) + 1),
+            )
+          : [sentMutation],
+      );
     });
   }
 

@@ -1,7 +1,7 @@
 import { mapValues } from "es-toolkit";
 
+import { findNextSendable } from "./blocking";
 import { getTargetPatch, type QueuedMutation } from "./mutation";
-import { findNextSendable } from "./mutationDependencies";
 import type { MutationQueue } from "./MutationQueue";
 import { ApiError, NetworkError } from "../../http/errors";
 import type { HttpClient } from "../../http/httpClient";

@@ -43,6 +43,11 @@ export function getTargetPatch(mutation: Mutation): RecordPatch {
   return mutation.recordPatches[0];
 }
 
+/** The text that each free-text field held when the edit began. */
+export function getBaseValues({ request }: Mutation): Record<string, unknown> {
+  return (request.body?.baseValues ?? {}) as Record<string, unknown>;
+}
+
 export function isUnacknowledged(mutation: QueuedMutation): boolean {
   return !mutation.isAcknowledged;
 }

@@ -36,7 +36,7 @@ export const FREE_TEXT_FIELDS = new Set([
   "text",
 ]);
 
-function getRecordPath(collection: CollectionName, id: string): string {
+export function getRecordPath(collection: CollectionName, id: string): string {
   return `/${kebabCase(collection)}/${id}`;
 }
 

@@ -1,29 +1,7 @@
 import { mapValues, omit, omitBy, pick } from "es-toolkit";
 
-import { getTargetPatch, isUnacknowledged, type Mutation, type QueuedMutation } from "./mutation";
-import { isOptionalReference, listReferencedIds } from "./references";
-
-function refersToAny(mutation: Mutation, recordIds: readonly string[]): boolean {
-  return listReferencedIds(mutation).some((referencedId) => recordIds.includes(referencedId));
-}
-
-/**
- * Returns the first mutation that can be sent. A rejected mutation blocks later ones for the
- * same record and, if it creates that record, every later one that refers to it.
- */
-export function findNextSendable(mutations: readonly QueuedMutation[]): QueuedMutation | undefined {
-  const blockedRecordIds = new Set<string>();
-  const uncreatedRecordIds: string[] = [];
-  for (const mutation of mutations.filter(isUnacknowledged)) {
-    const { id } = getTargetPatch(mutation);
-    const isBlocked =
-      mutation.rejection || blockedRecordIds.has(id) || refersToAny(mutation, uncreatedRecordIds);
-    if (!isBlocked) return mutation;
-    blockedRecordIds.add(id);
-    uncreatedRecordIds.push(...listCreatedIds(mutation));
-  }
-  return undefined;
-}
+import { getBaseValues, getTargetPatch, type Mutation, type QueuedMutation } from "./mutation";
+import { isOptionalReference, refersToAny } from "./references";
 
 function listCreatedIds(mutation: Mutation): string[] {
   return mutation.recordPatches.filter((patch) => patch.isCreation).map((patch) => patch.id);
@@ -103,14 +81,13 @@ export function removeCorrectedFields(
     );
 }
 
-function getBaseValues({ request }: Mutation): Fields | undefined {
-  return request.body?.baseValues as Fields | undefined;
-}
-
 /** Returns each free-text field's value before the first of mutations that changed it. */
 export function getOriginalBaseValues(mutations: readonly Mutation[]): Fields {
   return mutations.reduce<Fields>(
-    (values, mutation) => ({ ...getBaseValues(mutation), ...values }),
+    (values, mutation) => ({
+      ...pick(getBaseValues(mutation), Object.keys(getTargetPatch(mutation).fields)),
+      ...values,
+    }),
     {},
   );
 }
@@ -125,7 +102,7 @@ export function restoreBaseValues(
 ): Mutation {
   const { request } = correction;
   const formBaseValues = getBaseValues(correction);
-  if (!formBaseValues) return correction;
+  if (Object.keys(formBaseValues).length === 0) return correction;
 
   const { id } = getTargetPatch(correction);
   const originalValues = getOriginalBaseValues(

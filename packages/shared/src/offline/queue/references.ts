@@ -90,3 +90,7 @@ export function listReferencedIds({ recordPatches, otherReferencedIds = [] }: Mu
   const sentPatches = [targetPatch, ...otherPatches.filter((patch) => patch.isCreation)];
   return [targetPatch.id, ...sentPatches.flatMap(listPatchReferences), ...otherReferencedIds];
 }
+
+export function refersToAny(mutation: Mutation, recordIds: readonly string[]): boolean {
+  return listReferencedIds(mutation).some((referencedId) => recordIds.includes(referencedId));
+}

@@ -5,6 +5,7 @@ import {
 } from "../../../src/domains/clinical/drafts/unsavedReportInput";
 import { getReport } from "../../../src/domains/clinical/selectors/visitReports";
 import { listCacheEntries } from "../../../src/offline/cache/RecordCache";
+import { findNextSendable } from "../../../src/offline/queue/blocking";
 import { Workspace } from "../../../src/offline/session/Workspace";
 import { buildReport, buildSignedReport } from "../../support/clinicalRecords";
 import { createMemoryPlatform } from "../../support/memoryPlatform";
@@ -237,12 +238,98 @@ describe("a rejected edit of an unsigned report", () => {
   });
 
   test("keeps its original baseValues after a concurrent edit", async () => {
-    await (await typeText({ therapy: "Rest" })).saveText();
     await rejectFirstMutation("permission_denied");
-    receiveReport(buildReport({ therapy: "Insulin at 18:00", syncVersion: 99 }));
+    receiveReport(buildReport({ findings: "Abscess", syncVersion: 99 }));
 
     await (await typeText({})).saveText();
 
-    expect(listRequests()).toMatchObject([{ body: { baseValues: { findings: "", therapy: "" } } }]);
+    expect(listRequests()).toMatchObject([{ body: { baseValues: { findings: "" } } }]);
+  });
+});
+
+describe("a draft that a colleague corrects while it is open", () => {
+  let draft;
+  const receiveCorrection = () =>
+    receiveReport(buildReport({ therapy: "Insulin 2 IU", syncVersion: 2 }));
+
+  beforeEach(async () => {
+    receiveReport(buildReport({ therapy: "Insulin 20 IU" }));
+    draft = await typeText({ findings: "Thin" });
+  });
+
+  test("receives the correction in an untouched field", async () => {
+    receiveCorrection();
+
+    expect(await draft.receiveChanges()).toEqual({ therapy: "Insulin 2 IU" });
+    expect(draft.getReplacedText()).toEqual({ therapy: "Insulin 20 IU" });
+  });
+
+  test("is signed with the received correction", async () => {
+    receiveCorrection();
+    await draft.receiveChanges();
+
+    await draft.signReport();
+
+    expect(listRequests()).toMatchObject([
+      {
+        body: {
+          findings: "Thin",
+          therapy: "Insulin 2 IU",
+          baseValues: { therapy: "Insulin 2 IU" },
+        },
+      },
+    ]);
+  });
+
+  test("keeps a touched field, and lists the correction for review", async () => {
+    await typeText({ therapy: "Insulin 20 IU daily" }, draft);
+    receiveCorrection();
+
+    await draft.receiveChanges();
+
+    expect(draft.listChangedFields()).toEqual([
+      { name: "therapy", text: "Insulin 20 IU daily", conflictTexts: ["Insulin 2 IU"] },
+    ]);
+  });
+
+  test("keeps its own rejected text", async () => {
+    await draft.saveText();
+    await rejectFirstMutation("permission_denied");
+
+    expect(await draft.receiveChanges()).toEqual({});
+  });
+
+  describe("after a stale signature", () => {
+    beforeEach(async () => {
+      await draft.signReport();
+      await rejectFirstMutation("report_changed");
+      receiveCorrection();
+    });
+
+    test("sends only the signer's own changes", () => {
+      expect(findNextSendable(workspace.queue.mutations).request).toEqual({
+        method: "PATCH",
+        path: "/visit-reports/report-1",
+        body: { findings: "Thin", baseValues: { findings: "" } },
+      });
+    });
+
+    test("reopens unsigned with both people's text", () => {
+      expect(getEditState().savedReport.signedAt).toBeNull();
+      expect(openDraft().loadText()).toMatchObject({ findings: "Thin", therapy: "Insulin 2 IU" });
+    });
+
+    test("marks the field that changed", async () => {
+      expect((await typeText({})).getReplacedText()).toEqual({ therapy: "Insulin 20 IU" });
+    });
+
+    test("a new signature replaces the rejected one", async () => {
+      await (await typeText({})).signReport();
+
+      expect(listRequests()).toMatchObject([
+        { method: "PATCH" },
+        { body: { baseValues: { findings: "Thin", therapy: "Insulin 2 IU" } } },
+      ]);
+    });
   });
 });

@@ -2,12 +2,12 @@ import { buildAnimalCreation } from "../../../src/domains/records/actions/animal
 import { buildClientCreation } from "../../../src/domains/records/actions/clients";
 import { buildAppointmentCreation } from "../../../src/domains/scheduling/actions/appointments";
 import { calculateRetryDelayMs } from "../../../src/offline/queue/backoff";
+import { findNextSendable } from "../../../src/offline/queue/blocking";
 import {
   buildCreateMutation,
   buildDeleteMutation,
   buildUpdateMutation,
 } from "../../../src/offline/queue/mutationBuilders";
-import { findNextSendable } from "../../../src/offline/queue/mutationDependencies";
 import { StorageError } from "../../../src/types/StorageError";
 import { MemoryStore } from "../../support/memoryPlatform";
 import { createQueue, createQueueWithRejection } from "../../support/mutationQueues";

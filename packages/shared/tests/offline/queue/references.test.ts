@@ -2,12 +2,12 @@ import { buildRequestAcceptance } from "../../../src/domains/online-booking/acti
 import { buildAnimalCreation } from "../../../src/domains/records/actions/animals";
 import { buildClientCreation } from "../../../src/domains/records/actions/clients";
 import { buildAppointmentCreation } from "../../../src/domains/scheduling/actions/appointments";
+import { findNextSendable } from "../../../src/offline/queue/blocking";
 import {
   buildCreateMutation,
   buildDeleteMutation,
   buildDeletionPatch,
 } from "../../../src/offline/queue/mutationBuilders";
-import { findNextSendable } from "../../../src/offline/queue/mutationDependencies";
 import { buildBookingRequest } from "../../support/bookingRequests";
 import { createQueueWithRejection } from "../../support/mutationQueues";
 import {

@@ -13,9 +13,10 @@ import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { goBack } from "@/components/layout/navigation";
 import { Button } from "@/components/ui/Button";
-import { confirmAction, reportOutcome, showMessage, showSnackbar } from "@/stores/feedback";
+import { reportOutcome, showMessage, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation } from "@/stores/workspace";
 
+import { confirmCurrentText } from "./confirmCurrentText";
 import type { ReportForm } from "./useReportAutosave";
 
 interface ActionsProps {
@@ -36,7 +37,7 @@ export function DraftActions({ draft, form }: ActionsProps): ReactNode {
     Keyboard.dismiss();
     if (!hasReportText(text))
       return showMessage(t("visitReports.sign.emptyTitle"), t("visitReports.errors.report_empty"));
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmCurrentText(draft, {
       title: t("visitReports.sign.title"),
       message: t("visitReports.sign.message", { name: membership.displayName }),
       confirmLabel: t("visitReports.sign.confirm"),

@@ -25,10 +25,11 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
 import { useIsAnimalDeleted } from "@/features/animals/useIsAnimalDeleted";
-import { confirmAction, reportOutcome } from "@/stores/feedback";
+import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector, useRecord, useWorkspaceSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
+import { confirmCurrentText } from "./confirmCurrentText";
 import type { NewReportParameters } from "./navigation";
 import { OriginalReportSection } from "./OriginalReportSection";
 import { RejectedAttachments } from "./RejectedAttachments";
@@ -58,7 +59,7 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
   const { savedReport, editedReport, needsNewReport } = editState;
 
   async function deleteDraft(): Promise<void> {
-    const isConfirmed = await confirmAction({
+    const isConfirmed = await confirmCurrentText(draft, {
       title: t("visitReports.deletion.title"),
       message: t("visitReports.deletion.message"),
       confirmLabel: t("common.delete"),
@@ -105,7 +106,7 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
         <UnsavedInputNotice editState={editState} />
         <OriginalReportSection links={links} />
 
-        <ReportFields form={form} reportId={reportId} />
+        <ReportFields form={form} draft={draft} />
         {needsNewReport ? (
           <RejectedAttachments reportId={reportId} />
         ) : (

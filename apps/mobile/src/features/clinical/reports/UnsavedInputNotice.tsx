@@ -2,6 +2,7 @@ import type { ReportEditState } from "@faunaday/shared/domains/clinical/drafts/u
 import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatErrorCode } from "@faunaday/shared/formatters/errors";
 import { t } from "@faunaday/shared/i18n/translate";
+import { isStaleSignature } from "@faunaday/shared/offline/queue/staleSignature";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -21,6 +22,7 @@ export function UnsavedInputNotice({
     getStaffName(cache, savedReport?.signedById ?? null),
   );
   const rejection = rejectedMutations[0]?.rejection;
+  const isUnsigned = rejectedMutations.every(isStaleSignature);
 
   if (savedReport?.signedAt) {
     return (
@@ -47,8 +49,10 @@ export function UnsavedInputNotice({
   return (
     rejection && (
       <Notice
-        tone="danger"
-        title={t("visitReports.unsaved.rejectedTitle")}
+        tone={isUnsigned ? "warning" : "danger"}
+        title={t(
+          isUnsigned ? "visitReports.changed.notSignedTitle" : "visitReports.unsaved.rejectedTitle",
+        )}
         message={formatErrorCode(rejection.code)}
       />
     )

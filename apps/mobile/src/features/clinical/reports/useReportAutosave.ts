@@ -9,12 +9,15 @@ import { confirmDiscard } from "@/components/forms/confirmDiscard";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { useLeaveConfirmation } from "@/components/layout/useLeaveConfirmation";
 import { showError } from "@/stores/feedback";
+import { useIsOffline } from "@/stores/workspace";
+
+const AUTOSAVE_INTERVAL_MS = 2_000;
 
 export type ReportForm = SchemaForm<ReportText, ReportText>;
 
 /**
- * Stores the form's text on every change, and queues it when the screen or the app is left.
- * Returns whether the device failed to store the text. Leaving then asks first.
+ * Stores the form's text on every change, and queues it periodically and when the screen or the app
+ * is left. Returns whether the device failed to store the text. Leaving then asks first.
  */
 export function useReportAutosave(
   draft: ReportDraft,
@@ -22,6 +25,7 @@ export function useReportAutosave(
   isNewReport: boolean,
 ): boolean {
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
+  const isOffline = useIsOffline();
 
   useEffect(
     () =>
@@ -52,6 +56,18 @@ export function useReportAutosave(
         saveTypedText();
       };
     }, [draft, getValues, reset]),
+  );
+
+  // Offline, each interval would add a mutation that cannot be sent.
+  useFocusEffect(
+    useCallback(() => {
+      if (isOffline) return;
+      const timer = setInterval(
+        () => void draft.saveTypedText().catch(() => setHasStorageFailed(true)),
+        AUTOSAVE_INTERVAL_MS,
+      );
+      return () => clearInterval(timer);
+    }, [draft, isOffline]),
   );
 
   useEffect(() => {

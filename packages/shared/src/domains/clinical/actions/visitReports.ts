@@ -9,6 +9,7 @@ import {
   buildDeleteMutation,
   buildDeletionPatch,
   buildPatch,
+  pickChangedFields,
 } from "../../../offline/queue/mutationBuilders";
 import { getCurrentInstant } from "../../../time/time";
 import type { RecordPatch } from "../../../types/records";
@@ -51,14 +52,16 @@ export function buildReportSignature(
 ): Mutation {
   const signedAt = getCurrentInstant();
   const signedDetails = buildSignedDetails(cache, report, { signedAt, signedById });
-  return buildCommandMutation(
+  const ownChanges = pickChangedFields<ReportText>(report, text);
+  const signature = buildCommandMutation(
     "sign",
     { ...text, baseValues: pick(report, REPORT_TEXT_FIELDS), occurredAt: signedAt },
     [
-      buildPatch("visitReports", report.id, { ...text, signedAt, signedById, signedDetails }),
+      buildPatch("visitReports", report.id, { ...ownChanges, signedAt, signedById, signedDetails }),
       ...buildAppointmentDonePatches(cache, report),
     ],
   );
+  return { ...signature, isDestructive: true };
 }
 
 export function buildReportDeletion(cache: RecordCache, reportId: string): Mutation {

@@ -1,10 +1,15 @@
 import { Mutex, pick } from "es-toolkit";
 
 import { discardRejectedAttachments, moveRejectedAttachments } from "./rejectedAttachments";
-import { getReportDraftKey, getReportEditState, type ReportEditState } from "./unsavedReportInput";
+import {
+  getReportDraftKey,
+  getReportEditState,
+  getTextOfStaleSignature,
+  type ReportEditState,
+} from "./unsavedReportInput";
 import type { Draft } from "../../../offline/drafts/draft";
 import type { Mutation } from "../../../offline/queue/mutation";
-import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
+import { buildUpdateMutation, pickChangedFields } from "../../../offline/queue/mutationBuilders";
 import { getOriginalBaseValues } from "../../../offline/queue/mutationDependencies";
 import type { Workspace } from "../../../offline/session/Workspace";
 import { generateId } from "../../../offline/storage/ids";
@@ -22,14 +27,23 @@ import {
 } from "../schemas/visitReport";
 import { isReportLocked, type ReportLinks } from "../selectors/visitReports";
 
+/** A field that another device has written, which the user must see before signing or deleting. */
+export interface ChangedField {
+  name: keyof ReportText;
+  text: string;
+  conflictTexts: string[];
+}
+
 /**
  * An open report editor's text. Each keystroke is stored on the device; saveText and signReport
- * move the text to the mutation queue.
+ * move the text to the mutation queue, and receiveChanges adds what other devices have written.
  */
 export class ReportDraft {
   private text = EMPTY_REPORT_TEXT;
   /** The text that the user's unqueued edits started from. */
   private baseText = EMPTY_REPORT_TEXT;
+  /** What each field showed before another device's latest change to it. */
+  private replacedText: Partial<ReportText> = {};
   private readonly mutex = new Mutex();
 
   constructor(
@@ -52,7 +66,7 @@ export class ReportDraft {
 
   /** Returns what the form starts with, including input that was rejected or never queued. */
   loadText(): ReportText {
-    const { savedReport, editedReport } = this.editState;
+    const { savedReport, editedReport, rejectedMutations } = this.editState;
     this.baseText = {
       ...pick(savedReport ?? EMPTY_REPORT_TEXT, REPORT_TEXT_FIELDS),
       ...this.storedDraft?.baseValues,
@@ -61,7 +75,40 @@ export class ReportDraft {
       ...pick(editedReport ?? EMPTY_REPORT_TEXT, REPORT_TEXT_FIELDS),
       ...this.storedDraft?.changes,
     };
+    this.replacedText = {
+      ...pickChangedFields(this.text, getTextOfStaleSignature(rejectedMutations)),
+      ...this.replacedText,
+    };
     return this.text;
+  }
+
+  /** What the user last saw in each field that another device has changed since. */
+  getReplacedText(): Partial<ReportText> {
+    return this.replacedText;
+  }
+
+  /** Updates the fields that have no unqueued input, and returns the new text of those that changed. */
+  receiveChanges(): Promise<Partial<ReportText>> {
+    return this.runSerially(() => {
+      const untouchedNames = REPORT_TEXT_FIELDS.filter(
+        (name) => this.text[name].trim() === this.baseText[name],
+      );
+      const currentText = pick(this.editState.queuedReport ?? this.baseText, untouchedNames);
+      const changes = pickChangedFields(this.baseText, currentText);
+      const text = { ...this.text, ...changes };
+      this.replacedText = { ...this.replacedText, ...pickChangedFields(text, this.text) };
+      this.baseText = { ...this.baseText, ...changes };
+      this.text = text;
+      return Promise.resolve(changes);
+    });
+  }
+
+  listChangedFields(): ChangedField[] {
+    return REPORT_TEXT_FIELDS.map((name) => ({
+      name,
+      text: this.text[name].trim(),
+      conflictTexts: this.listConflictTexts(name),
+    })).filter(({ name, conflictTexts }) => name in this.replacedText || conflictTexts.length > 0);
   }
 
   /** The first text also creates the report, so that it is listed after a process termination. */
@@ -148,6 +195,17 @@ export class ReportDraft {
     const attachments = this.workspace.cache.listByField("media", "visitReportId", this.reportId);
     const isEmpty = editedReport && !hasReportText(editedReport) && attachments.length === 0;
     if (isEmpty && !isReportLocked(savedReport)) await this.deleteReport();
+  }
+
+  /** The field's stored conflicts, and another device's text that unqueued input is hiding. */
+  private listConflictTexts(name: keyof ReportText): string[] {
+    const storedTexts = this.workspace.cache
+      .listByField("textConflicts", "recordId", this.reportId)
+      .filter(({ field }) => field === name)
+      .map(({ text }) => text);
+    const savedText = this.editState.queuedReport?.[name] ?? "";
+    const isHidden = !["", this.baseText[name], this.text[name].trim()].includes(savedText);
+    return isHidden ? [...storedTexts, savedText] : storedTexts;
   }
 
   private buildCreation(id: string, text: ReportText, links = this.links): Mutation {

@@ -1,13 +1,15 @@
-import { compact, dropWhile, sortBy, uniqBy } from "es-toolkit";
+import { compact, pick, sortBy, uniqBy } from "es-toolkit";
 
 import { listRejectedAttachments } from "./rejectedAttachments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { AUTOSAVE_KEY_PREFIX } from "../../../offline/drafts/DraftStore";
+import { listBlockedMutations } from "../../../offline/queue/blocking";
 import {
   getTargetPatch,
   isUnacknowledged,
   type QueuedMutation,
 } from "../../../offline/queue/mutation";
+import { isStaleSignature } from "../../../offline/queue/staleSignature";
 import type { Workspace } from "../../../offline/session/Workspace";
 import type { VisitReportRead } from "../../../types/api";
 import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
@@ -21,7 +23,9 @@ import {
 export interface ReportEditState {
   /** The report without its rejected changes. Undefined until it has been created. */
   savedReport?: VisitReportRead;
-  /** savedReport, plus the text that was rejected or has only been typed. */
+  /** savedReport, plus the text that was rejected. */
+  queuedReport?: VisitReportRead;
+  /** queuedReport, plus the text that has only been typed. */
   editedReport?: VisitReportRead;
   /** In queue order: those that the server rejected, will reject, or that a rejection blocks. */
   rejectedMutations: QueuedMutation[];
@@ -40,9 +44,19 @@ function listRejectedMutations({ cache, queue }: Workspace, reportId: string): Q
       getTargetPatch(mutation).id === reportId &&
       mutation.request.method !== "DELETE",
   );
-  return isReportLocked(getServerReport(cache, reportId))
-    ? unacknowledgedEdits
-    : dropWhile(unacknowledgedEdits, (mutation) => !mutation.rejection);
+  if (isReportLocked(getServerReport(cache, reportId))) return unacknowledgedEdits;
+  const blockedMutations = listBlockedMutations(queue.mutations);
+  return unacknowledgedEdits.filter(
+    (mutation) => mutation.rejection ?? blockedMutations.includes(mutation),
+  );
+}
+
+/** The text that the user tried to sign, if the report had changed by then. */
+export function getTextOfStaleSignature(
+  rejectedMutations: readonly QueuedMutation[],
+): Partial<ReportText> {
+  const body: Partial<ReportText> = rejectedMutations.find(isStaleSignature)?.request.body ?? {};
+  return pick(body, REPORT_TEXT_FIELDS);
 }
 
 function applyMutations(
@@ -76,6 +90,7 @@ export function getReportEditState(workspace: Workspace, reportId: string): Repo
     listRejectedAttachments(workspace, reportId).length > 0;
   return {
     savedReport,
+    queuedReport,
     editedReport,
     rejectedMutations,
     needsNewReport: isReportLocked(savedReport) && hasUnsavedInput,

@@ -1,0 +1,58 @@
+/** A rejection blocks only the mutations that depend on it. */
+import { intersection, isSubset, union } from "es-toolkit";
+
+import {
+  getBaseValues,
+  getTargetPatch,
+  isPending,
+  type Mutation,
+  type QueuedMutation,
+} from "./mutation";
+import { refersToAny } from "./references";
+
+/** The fields that mutation writes, and those whose text it states, as a signature does. */
+function listFieldNames(mutation: Mutation): string[] {
+  return union(Object.keys(getTargetPatch(mutation).fields), Object.keys(getBaseValues(mutation)));
+}
+
+function listCreatedOrRestoredIds({ recordPatches }: Mutation): string[] {
+  return recordPatches
+    .filter(({ isCreation, fields }) => isCreation ?? fields.deletedAt === null)
+    .map(({ id }) => id);
+}
+
+/** Whether the result of mutation is the same with or without earlierMutation. */
+function supersedes(mutation: Mutation, earlierMutation: Mutation): boolean {
+  return (
+    mutation.request.method === "PATCH" &&
+    earlierMutation.request.method === "PATCH" &&
+    // An edit of free text has the earlier text as its base value.
+    Object.keys(getBaseValues(earlierMutation)).length === 0 &&
+    isSubset(listFieldNames(mutation), listFieldNames(earlierMutation))
+  );
+}
+
+function dependsOn(mutation: Mutation, earlierMutation: Mutation): boolean {
+  if (refersToAny(mutation, listCreatedOrRestoredIds(earlierMutation))) return true;
+  return (
+    getTargetPatch(mutation).id === getTargetPatch(earlierMutation).id &&
+    intersection(listFieldNames(mutation), listFieldNames(earlierMutation)).length > 0 &&
+    !supersedes(mutation, earlierMutation)
+  );
+}
+
+/** The pending mutations that depend, directly or transitively, on a rejected one. */
+export function listBlockedMutations(mutations: readonly QueuedMutation[]): QueuedMutation[] {
+  const unsendableMutations: QueuedMutation[] = [];
+  for (const mutation of mutations) {
+    const isBlocked =
+      isPending(mutation) && unsendableMutations.some((earlier) => dependsOn(mutation, earlier));
+    if (isBlocked || mutation.rejection) unsendableMutations.push(mutation);
+  }
+  return unsendableMutations.filter(isPending);
+}
+
+export function findNextSendable(mutations: readonly QueuedMutation[]): QueuedMutation | undefined {
+  const blockedMutations = new Set(listBlockedMutations(mutations));
+  return mutations.find((mutation) => isPending(mutation) && !blockedMutations.has(mutation));
+}
