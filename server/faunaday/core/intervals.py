@@ -24,3 +24,16 @@ def merge_intervals(intervals: Iterable[TimeInterval]) -> list[TimeInterval]:
         else:
             merged_intervals.append(interval)
     return merged_intervals
+
+
+def subtract_intervals(
+    interval: TimeInterval, removed_intervals: Iterable[TimeInterval]
+) -> list[TimeInterval]:
+    remainders = []
+    start = interval.start
+    for removed in merge_intervals(removed_intervals):
+        if has_overlap(interval, removed):
+            remainders.append(TimeInterval(start, removed.start))
+            start = removed.end
+    remainders.append(TimeInterval(start, interval.end))
+    return [remainder for remainder in remainders if remainder.start < remainder.end]

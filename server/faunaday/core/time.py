@@ -33,3 +33,8 @@ def to_instant(local_date: date, minute_of_day: int, timezone: str) -> datetime:
 def get_date_interval(local_date: date, timezone: str) -> TimeInterval:
     next_date = local_date + timedelta(days=1)
     return TimeInterval(to_instant(local_date, 0, timezone), to_instant(next_date, 0, timezone))
+
+
+def list_dates(first_date: date, last_date: date) -> list[date]:
+    day_count = (last_date - first_date).days + 1
+    return [first_date + timedelta(days=index) for index in range(day_count)]

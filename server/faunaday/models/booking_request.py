@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import JSON, Index, true
+from sqlalchemy import JSON, Index, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -35,7 +35,11 @@ class BookingRequest(SyncedRecord):
     )
 
     location_id: Mapped[UUID] = mapped_column(create_reference("locations"))
+    # Shared by the consecutive requests of one form, one for each animal.
+    group_id: Mapped[UUID | None] = mapped_column(index=True)
     staff_user_id: Mapped[UUID]
+    # False if the visitor accepts anyone, and staff_user_id is the first member who was free.
+    is_staff_requested: Mapped[bool] = mapped_column(default=False, server_default=false())
     start: Mapped[datetime]
     end: Mapped[datetime]
     items: Mapped[list[StoredRequestItem]] = mapped_column(JSON)

@@ -1,4 +1,5 @@
 from enum import StrEnum, auto
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import JSON, UniqueConstraint, true
@@ -12,6 +13,12 @@ class MembershipStatus(StrEnum):
     INVITED = auto()
     ACTIVE = auto()
     REVOKED = auto()
+
+
+# As StoredHoursRule. The times are on the clock of whichever location the person works at.
+StoredWorkingHoursRule = TypedDict(
+    "StoredWorkingHoursRule", {"weekday": int, "from": str, "to": str}
+)
 
 
 class Membership(SyncedRecord):
@@ -28,3 +35,8 @@ class Membership(SyncedRecord):
     permissions: Mapped[list[Permission]] = mapped_column(JSON)
     status: Mapped[MembershipStatus] = mapped_column(default=MembershipStatus.ACTIVE)
     is_bookable_online: Mapped[bool] = mapped_column(default=True)
+    takes_appointments: Mapped[bool] = mapped_column(default=True, server_default=true())
+    # Empty for a person who works whenever a location is open.
+    working_hours: Mapped[list[StoredWorkingHoursRule]] = mapped_column(
+        JSON, default=list, server_default="[]"
+    )

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.enums import Module
 from faunaday.core.models import SyncedRecord, create_scoped_index
+from faunaday.models.animal import Species
 
 
 class BusinessType(StrEnum):
@@ -28,6 +29,10 @@ class Organisation(SyncedRecord):
     modules: Mapped[list[Module]] = mapped_column(JSON)
     booking_slug: Mapped[str] = mapped_column(unique=True)
     is_online_booking_enabled: Mapped[bool] = mapped_column(default=False)
+    # The species that the booking page offers.
+    booking_species: Mapped[list[Species]] = mapped_column(
+        JSON, default=lambda: list(Species), server_default="[]"
+    )
     are_reminders_enabled: Mapped[bool] = mapped_column(default=False)
     created_by: Mapped[UUID]
     # The highest sync_version of any of the organisation's rows.

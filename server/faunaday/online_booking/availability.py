@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from faunaday.core.intervals import TimeInterval, has_overlap
-from faunaday.core.time import get_current_time, to_local_date
+from faunaday.core.time import get_current_time, list_dates, to_local_date
 from faunaday.identity.locations.rules import list_hours_intervals
 from faunaday.models.location import HoursKind
 from faunaday.online_booking.busy_intervals import load_busy_intervals
@@ -39,7 +39,7 @@ def list_free_slots(
     db_session: Session, selection: Selection, *, first_date: date, last_date: date
 ) -> list[FreeSlot]:
     """List the slots from first_date through last_date, in order of start."""
-    windows = _list_windows(selection, _list_dates(first_date, last_date))
+    windows = _list_windows(selection, list_dates(first_date, last_date))
     return _list_slots(db_session, selection, windows, selection.catalogue.staff_user_ids)
 
 
@@ -73,7 +73,7 @@ def find_next_free_date(db_session: Session, selection: Selection, from_date: da
     first_date = max(from_date, first_bookable_date)
     while first_date <= last_bookable_date:
         last_date = first_date + SEARCH_SPAN
-        if free_dates := find_free_dates(db_session, selection, _list_dates(first_date, last_date)):
+        if free_dates := find_free_dates(db_session, selection, list_dates(first_date, last_date)):
             return min(free_dates)
         first_date = last_date + timedelta(days=1)
     return None
@@ -99,11 +99,6 @@ def list_nearest_starts(
 def _get_start_limits() -> tuple[datetime, datetime]:
     now = get_current_time()
     return now + MIN_LEAD_TIME, now + MAX_LEAD_TIME
-
-
-def _list_dates(first_date: date, last_date: date) -> list[date]:
-    day_count = (last_date - first_date).days + 1
-    return [first_date + timedelta(days=index) for index in range(day_count)]
 
 
 def _list_windows(selection: Selection, dates: Iterable[date]) -> list[TimeInterval]:

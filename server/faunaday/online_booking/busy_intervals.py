@@ -9,8 +9,8 @@ from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.location import Location
 from faunaday.scheduling.appointments.queries import build_overlap_condition
-from faunaday.scheduling.time_off.queries import list_overlapping_time_off
-from faunaday.scheduling.time_off.rules import is_time_off_applicable
+from faunaday.scheduling.time_off.queries import list_overlapping_time_off, load_working_hours
+from faunaday.scheduling.time_off.rules import is_time_off_applicable, list_non_working_intervals
 
 
 def load_busy_intervals(
@@ -20,7 +20,7 @@ def load_busy_intervals(
     staff_user_ids: Sequence[UUID],
     interval: TimeInterval,
 ) -> dict[UUID, list[TimeInterval]]:
-    """Return each member's appointments, held requests and time off, at every location."""
+    """Return each member's appointments, held requests, time off and non-working hours."""
     intervals_by_user_id: dict[UUID, list[TimeInterval]] = {
         user_id: [] for user_id in staff_user_ids
     }
@@ -48,4 +48,10 @@ def load_busy_intervals(
         for user_id in staff_user_ids:
             if is_time_off_applicable(time_off, location_id=location.id, staff_user_id=user_id):
                 intervals_by_user_id[user_id].append(TimeInterval(time_off.start, time_off.end))
+
+    hours_by_user_id = load_working_hours(db_session, org_id=location.org_id)
+    for user_id in staff_user_ids:
+        intervals_by_user_id[user_id] += list_non_working_intervals(
+            hours_by_user_id[user_id], interval, location.timezone
+        )
     return intervals_by_user_id

@@ -86,6 +86,7 @@ def load_catalogue(db_session: Session, *, slug: str) -> Catalogue:
     staff_user_ids = db_session.scalars(
         select(Membership.user_id)
         .filter_by(org_id=organisation.id, status=MembershipStatus.ACTIVE, is_bookable_online=True)
+        .where(Membership.takes_appointments)
         .order_by(Membership.created_at)
     ).all()
 

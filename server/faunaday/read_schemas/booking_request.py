@@ -13,7 +13,9 @@ class BookingRequestItemRead(ApiModel):
 
 class BookingRequestRead(RecordRead):
     location_id: UUID
+    group_id: UUID | None
     staff_user_id: UUID
+    is_staff_requested: bool
     start: datetime
     end: datetime
     items: list[BookingRequestItemRead]

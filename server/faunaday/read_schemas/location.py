@@ -8,11 +8,14 @@ from faunaday.models.location import HoursKind
 ClockTime = Annotated[str, StringConstraints(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
 
 
-class HoursRule(ApiModel):
-    kind: HoursKind
+class WeekdayRange(ApiModel):
     weekday: int = Field(ge=0, le=6, description="0 is Monday.")
     from_time: ClockTime = Field(alias="from")
     to_time: ClockTime = Field(alias="to")
+
+
+class HoursRule(WeekdayRange):
+    kind: HoursKind
 
 
 class LocationRead(RecordRead):

@@ -3,6 +3,7 @@ from uuid import UUID
 from faunaday.core.enums import Permission, Role
 from faunaday.core.schemas import RecordRead
 from faunaday.models.membership import MembershipStatus
+from faunaday.read_schemas.location import WeekdayRange
 
 
 class MembershipRead(RecordRead):
@@ -14,3 +15,5 @@ class MembershipRead(RecordRead):
     permissions: list[Permission]
     status: MembershipStatus
     is_bookable_online: bool
+    takes_appointments: bool
+    working_hours: list[WeekdayRange]

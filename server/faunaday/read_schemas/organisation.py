@@ -2,6 +2,7 @@ from uuid import UUID
 
 from faunaday.core.enums import Module
 from faunaday.core.schemas import RecordRead
+from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
 
 
@@ -11,5 +12,6 @@ class OrganisationRead(RecordRead):
     modules: list[Module]
     booking_slug: str
     is_online_booking_enabled: bool
+    booking_species: list[Species]
     are_reminders_enabled: bool
     created_by: UUID

@@ -104,6 +104,28 @@ def test_member_who_is_not_bookable_offers_no_slot(manager_client, create_appoin
     assert TEN_O_CLOCK not in list_slots()
 
 
+def test_member_who_takes_no_appointments_offers_no_slot(
+    manager_client, create_appointment, list_slots
+):
+    create_appointment()
+
+    manager_client.patch(
+        f"/memberships/{manager_client.membership_id}", json={"takesAppointments": False}
+    )
+
+    assert TEN_O_CLOCK not in list_slots()
+
+
+def test_slots_stay_within_working_hours(owner_client, list_slots):
+    working_hours = [{"weekday": 1, "from": "10:00", "to": "10:30"}]
+
+    owner_client.patch(
+        f"/memberships/{owner_client.membership_id}", json={"workingHours": working_hours}
+    )
+
+    assert list_slots() == [TEN_O_CLOCK]
+
+
 def test_treatment_that_is_not_bookable_is_rejected(owner_client, treatment_type_ids, fetch_step):
     owner_client.patch(
         f"/treatment-types/{treatment_type_ids['Bath']}", json={"isBookableOnline": False}

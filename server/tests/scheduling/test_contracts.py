@@ -12,7 +12,7 @@ from faunaday.models.appointment import Appointment
 from faunaday.models.location import HoursKind, Location
 from faunaday.models.time_off import TimeOff
 from faunaday.scheduling.appointments.rules import calculate_end, find_conflicts, list_free_starts
-from faunaday.scheduling.time_off.rules import is_time_off_applicable
+from faunaday.scheduling.time_off.rules import is_time_off_applicable, list_non_working_intervals
 from tests.contracts import load_vectors
 
 
@@ -91,3 +91,12 @@ def test_time_off_matches_contract(vector):
     )
 
     assert is_applicable == vector["expected"]
+
+
+@pytest.mark.parametrize("vector", load_vectors("working-hours.json"))
+def test_non_working_intervals_match_contract(vector):
+    intervals = list_non_working_intervals(
+        vector["workingHours"], parse_interval(vector), vector["timezone"]
+    )
+
+    assert intervals == [parse_interval(fields) for fields in vector["expected"]]

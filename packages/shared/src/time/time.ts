@@ -91,6 +91,12 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+/** From firstDate through lastDate. */
+export function listDates(firstDate: string, lastDate: string): string[] {
+  const length = countDaysBetween(firstDate, lastDate) + 1;
+  return Array.from({ length }, (_, index) => addDays(firstDate, index));
+}
+
 export function getMonthStart(date: string, monthOffset = 0): string {
   const monthStart = new Date(`${date.slice(0, 7)}-01`);
   monthStart.setUTCMonth(monthStart.getUTCMonth() + monthOffset);

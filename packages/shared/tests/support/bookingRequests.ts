@@ -4,7 +4,9 @@ export const buildBookingRequest = (fields = {}) =>
   buildRecord({
     id: "request-1",
     locationId: "location-1",
+    groupId: null,
     staffUserId: "user-1",
+    isStaffRequested: false,
     start: "2027-05-04T08:00:00Z",
     end: "2027-05-04T08:30:00Z",
     items: [{ treatmentTypeId: "treatment-1", minutes: 30 }],

@@ -27,6 +27,7 @@ export const buildOrganisation = (fields = {}) =>
     modules: ["calendar", "grooming", "boarding", "clinic", "physio", "breeding"],
     bookingSlug: "suds-and-snips",
     isOnlineBookingEnabled: true,
+    bookingSpecies: ["dog", "cat"],
     areRemindersEnabled: false,
     createdBy: "user-1",
     ...fields,
@@ -53,6 +54,8 @@ export const buildMembership = (fields = {}) =>
     permissions: ["calendar"],
     status: "active",
     isBookableOnline: true,
+    takesAppointments: true,
+    workingHours: [],
     ...fields,
   });
 
@@ -103,6 +106,18 @@ export const buildAppointment = (fields = {}) =>
     status: "booked",
     notes: "",
     items: [{ treatmentTypeId: "treatment-1", minutes: 60, order: 0 }],
+    ...fields,
+  });
+
+/** The whole day of the default appointment. */
+export const buildTimeOff = (fields = {}) =>
+  buildRecord({
+    id: "time-off-1",
+    locationId: null,
+    staffUserId: "user-1",
+    start: "2027-05-03T22:00:00Z",
+    end: "2027-05-04T22:00:00Z",
+    reason: "Sick",
     ...fields,
   });
 

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from faunaday.core.enums import Permission, Role
 from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.core.sync_versions import lock_organisation
 from faunaday.core.time import get_current_time
@@ -8,6 +9,8 @@ from faunaday.identity.auth.codes import hash_code
 from faunaday.models.invite import Invite
 from faunaday.models.membership import Membership, MembershipStatus
 from faunaday.models.user import User
+
+_BOARDING_PERMISSIONS = frozenset({Permission.BOARDING, Permission.REGISTER})
 
 
 def get_valid_invite(db_session: Session, *, code: str, email: str) -> Invite:
@@ -44,5 +47,15 @@ def accept_invite(db_session: Session, *, code: str, user: User) -> None:
     membership.is_email_confirmed = user.is_email_confirmed
     membership.role = invite.role
     membership.permissions = invite.permissions
+    membership.takes_appointments = not _is_for_boarding_only(invite)
     membership.status = MembershipStatus.ACTIVE
     db_session.add(membership)
+
+
+def _is_for_boarding_only(invite: Invite) -> bool:
+    module_permissions = set(invite.permissions) - {Permission.CALENDAR}
+    return (
+        invite.role != Role.OWNER
+        and bool(module_permissions)
+        and module_permissions <= _BOARDING_PERMISSIONS
+    )

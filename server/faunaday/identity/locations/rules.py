@@ -1,11 +1,12 @@
 """Pure rules for opening and bookable hours. The app has the same functions."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date, timedelta
 
 from faunaday.core.intervals import TimeInterval, merge_intervals
 from faunaday.core.time import to_instant, to_local_date
 from faunaday.models.location import HoursKind, Location, StoredHoursRule
+from faunaday.models.membership import StoredWorkingHoursRule
 
 
 def parse_clock_time(clock_time: str) -> int:
@@ -14,17 +15,25 @@ def parse_clock_time(clock_time: str) -> int:
     return int(hour) * 60 + int(minute)
 
 
+def list_rule_intervals(
+    rules: Iterable[StoredHoursRule | StoredWorkingHoursRule], local_date: date, timezone: str
+) -> list[TimeInterval]:
+    """List the intervals that those of rules with local_date's weekday cover on that date."""
+    return merge_intervals(
+        TimeInterval(
+            to_instant(local_date, parse_clock_time(rule["from"]), timezone),
+            to_instant(local_date, parse_clock_time(rule["to"]), timezone),
+        )
+        for rule in rules
+        if rule["weekday"] == local_date.weekday()
+    )
+
+
 def list_hours_intervals(
     location: Location, kind: HoursKind, local_date: date
 ) -> list[TimeInterval]:
-    return merge_intervals(
-        TimeInterval(
-            to_instant(local_date, parse_clock_time(rule["from"]), location.timezone),
-            to_instant(local_date, parse_clock_time(rule["to"]), location.timezone),
-        )
-        for rule in location.hours_rules
-        if rule["kind"] == kind and rule["weekday"] == local_date.weekday()
-    )
+    rules = [rule for rule in location.hours_rules if rule["kind"] == kind]
+    return list_rule_intervals(rules, local_date, location.timezone)
 
 
 def is_within_hours(location: Location, kind: HoursKind, interval: TimeInterval) -> bool:

@@ -23,7 +23,7 @@ def list_memberships(context: OwnerReadContext, page: PageQuery) -> Page[Members
 def update_membership(
     membership_id: UUID, body: MembershipUpdate, context: ManagerWriteContext
 ) -> MembershipRead:
-    """A manager may change only isBookableOnline. Anything else requires an owner."""
+    """A manager may change when a member can be booked. role and permissions require an owner."""
     membership = get_active_record(context, Membership, membership_id)
     service.update_membership(context, membership=membership, update=body)
     return complete_write(context, membership, MembershipRead)

@@ -5,6 +5,7 @@ from pydantic import AfterValidator, Field
 
 from faunaday.core.enums import Permission, Role
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordUpdate
+from faunaday.read_schemas.location import WeekdayRange
 
 
 def _validate_permissions(permissions: list[Permission]) -> list[Permission]:
@@ -23,6 +24,8 @@ class MembershipUpdate(RecordUpdate):
     role: Role = UNCHANGED
     permissions: Permissions = UNCHANGED
     is_bookable_online: bool = UNCHANGED
+    takes_appointments: bool = UNCHANGED
+    working_hours: Annotated[list[WeekdayRange], Field(max_length=70)] = UNCHANGED
 
 
 class MembershipRevocation(ApiModel):

@@ -10,9 +10,12 @@ from faunaday.core.schemas import RecordUpdate
 from faunaday.identity.memberships.queries import list_other_members
 from faunaday.identity.memberships.schemas import MembershipUpdate
 from faunaday.identity.memberships.staff import get_active_membership
+from faunaday.identity.memberships.working_hours import merge_working_hours
 from faunaday.models.invite import Invite
 from faunaday.models.membership import Membership
 from faunaday.resources.merge import merge_update
+
+MANAGER_FIELD_NAMES = frozenset({"is_bookable_online", "takes_appointments", "working_hours"})
 
 
 def update_membership(
@@ -20,12 +23,13 @@ def update_membership(
 ) -> None:
     """A role change resets permissions to the role's defaults, unless update sets them."""
     field_names = update.model_fields_set - set(RecordUpdate.model_fields)
-    # is_bookable_online is an online booking setting, which managers edit too.
-    if field_names != {"is_bookable_online"}:
+    if not field_names or not field_names <= MANAGER_FIELD_NAMES:
         check_access(context, OWNER_ACCESS)
     get_active_membership(context, user_id=membership.user_id)
 
-    previous_values = merge_update(context, membership, update)
+    previous_values = merge_update(context, membership, update, exclude={"working_hours"})
+    if "working_hours" in field_names:
+        merge_working_hours(membership, update)
     if "role" in previous_values and "permissions" not in field_names:
         membership.permissions = get_default_permissions(membership.role)
     if previous_values.get("role") == Role.OWNER:

@@ -6,12 +6,18 @@ from faunaday.core.enums import Module
 from faunaday.core.fields import Name
 from faunaday.core.schemas import UNCHANGED, RecordUpdate
 from faunaday.identity.organisations.modules import normalise_modules
+from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
 
 BusinessTypes = Annotated[
     list[BusinessType],
     Field(min_length=1, max_length=20),
     AfterValidator(lambda business_types: list(dict.fromkeys(business_types))),
+]
+BookingSpecies = Annotated[
+    list[Species],
+    Field(min_length=1, max_length=20),
+    AfterValidator(lambda values: [species for species in Species if species in values]),
 ]
 Modules = Annotated[list[Module], Field(max_length=20), AfterValidator(normalise_modules)]
 
@@ -21,4 +27,5 @@ class OrganisationUpdate(RecordUpdate):
     business_types: BusinessTypes = UNCHANGED
     modules: Modules = UNCHANGED
     is_online_booking_enabled: bool = UNCHANGED
+    booking_species: BookingSpecies = UNCHANGED
     are_reminders_enabled: bool = UNCHANGED

@@ -10,8 +10,8 @@ from faunaday.models.location import HoursKind, Location
 from faunaday.resources.records import get_record
 from faunaday.scheduling.appointments.queries import build_overlap_condition
 from faunaday.scheduling.appointments.rules import find_conflicts
-from faunaday.scheduling.time_off.queries import list_overlapping_time_off
-from faunaday.scheduling.time_off.rules import is_time_off_applicable
+from faunaday.scheduling.time_off.queries import list_overlapping_time_off, load_working_hours
+from faunaday.scheduling.time_off.rules import is_time_off_applicable, list_non_working_intervals
 
 
 def check_schedule(
@@ -59,9 +59,15 @@ def _check_opening_hours(context: RequestContext, appointment: Appointment) -> N
         )
         for time_off in overlapping_time_off
     )
-    if has_time_off or not is_within_hours(location, HoursKind.OPENING, interval):
+    hours_by_user_id = load_working_hours(context.db_session, org_id=context.org_id)
+    non_working_intervals = list_non_working_intervals(
+        hours_by_user_id[appointment.staff_user_id], interval, location.timezone
+    )
+    is_open = is_within_hours(location, HoursKind.OPENING, interval)
+    if has_time_off or non_working_intervals or not is_open:
         raise ConflictError(
             "outside_opening_hours",
             f"start={interval.start.isoformat()} to end={interval.end.isoformat()} is outside "
-            f"the opening hours of location_id={location.id} or overlaps time off",
+            f"the opening hours of location_id={location.id}, or overlaps time off or "
+            f"non-working hours of staff_user_id={appointment.staff_user_id}",
         )

@@ -16,6 +16,7 @@ from faunaday.workflows.onboarding.schemas import OrganisationCreate
 from faunaday.workflows.onboarding.starter_data import (
     build_starter_hours,
     build_starter_treatment_types,
+    list_starter_booking_species,
 )
 
 MAX_ORGANISATIONS_PER_USER = 10
@@ -83,6 +84,7 @@ def _insert_organisation(
         modules=get_default_modules(values.business_types),
         booking_slug=generate_booking_slug(db_session, name=values.name),
         is_online_booking_enabled=BusinessType.GROOMING in values.business_types,
+        booking_species=list_starter_booking_species(values.business_types),
         created_by=owner.id,
     )
     try:

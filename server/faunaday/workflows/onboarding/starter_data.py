@@ -1,9 +1,10 @@
 """Editable defaults that let a new organisation book without visiting Settings."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from itertools import cycle
 from uuid import UUID
 
+from faunaday.models.animal import Species
 from faunaday.models.location import HoursKind, StoredHoursRule
 from faunaday.models.organisation import BusinessType
 from faunaday.models.treatment_type import TreatmentType
@@ -28,6 +29,15 @@ _TREATMENT_MINUTES = {
     BusinessType.FREELANCE_VET: {"Consultation": 30, "Vaccination": 15, "Check-up": 20},
 }
 
+_BOOKING_SPECIES = {
+    BusinessType.GROOMING: {Species.DOG, Species.CAT},
+    BusinessType.BOARDING: {Species.DOG, Species.CAT},
+    BusinessType.BREEDER: {Species.DOG, Species.CAT},
+    BusinessType.CLINIC: set(Species),
+    BusinessType.PHYSIO: {Species.DOG, Species.CAT, Species.HORSE},
+    BusinessType.FREELANCE_VET: set(Species),
+}
+
 _MONDAY_TO_SATURDAY = range(6)
 _MONDAY_TO_SUNDAY = range(7)
 _TYPES_OPEN_ON_SUNDAY = frozenset({BusinessType.BOARDING, BusinessType.BREEDER})
@@ -42,6 +52,14 @@ def build_starter_treatment_types(
     return [
         TreatmentType(org_id=org_id, name=name, default_minutes=minutes, color_hex=color_hex)
         for (name, minutes), color_hex in zip(minutes_by_name.items(), cycle(_TREATMENT_COLORS))
+    ]
+
+
+def list_starter_booking_species(business_types: Sequence[BusinessType]) -> list[Species]:
+    return [
+        species
+        for species in Species
+        if any(species in _BOOKING_SPECIES[business_type] for business_type in business_types)
     ]
 
 

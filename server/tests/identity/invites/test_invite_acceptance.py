@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from faunaday.core.time import get_current_time
 from faunaday.identity.auth.limits import CODE_FAILURES_PER_ADDRESS
 from tests.fixtures.members import PASSWORD
@@ -17,6 +19,24 @@ def test_new_user_becomes_an_active_member_with_the_invited_access(
     assert membership["status"] == "active"
     assert membership["role"] == "operator"
     assert membership["permissions"] == ["calendar", "boarding"]
+
+
+@pytest.mark.parametrize(
+    ("permissions", "expected"),
+    [
+        (["calendar", "boarding", "register"], False),
+        (["calendar", "boarding", "grooming"], True),
+        (["calendar"], True),
+    ],
+)
+def test_member_takes_appointments_unless_invited_for_boarding_only(
+    create_invite, accept_invite, fetch_membership, permissions, expected
+):
+    invite = create_invite(permissions=permissions)
+
+    accept_invite(invite)
+
+    assert fetch_membership(invite["email"])["takesAppointments"] is expected
 
 
 def test_acceptance_signs_the_invitee_in(anonymous_client, create_invite, accept_invite):

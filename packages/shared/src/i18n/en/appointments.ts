@@ -44,6 +44,7 @@ export const appointments = {
   warnings: {
     alreadyBooked: "{{name}} is already booked",
     timeOff: "{{name}} has time off",
+    outsideWorkingHours: "{{name}} doesn’t work at this time",
     closure: "The location is closed",
     outsideOpeningHours: "This time is outside opening hours",
     outsideBookableHours: "This time is outside bookable hours",
@@ -83,7 +84,8 @@ export const appointments = {
   },
   errors: {
     appointment_overlap: "That time overlaps another appointment.",
-    outside_opening_hours: "That time is outside opening hours. Only a manager can book it.",
+    outside_opening_hours:
+      "That time is outside opening or working hours. Only a manager can book it.",
     staff_not_active: "That staff member has left. Choose someone else.",
   },
 };

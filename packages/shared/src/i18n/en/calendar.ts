@@ -8,6 +8,12 @@ export const calendar = {
   openDay: "Open day",
   closed: "Closed",
   notBookable: "Not bookable",
+  nonWorking: {
+    allDay: "Day off",
+    until: "Starts {{time}}",
+    from: "Ends {{time}}",
+    between: "Break",
+  },
   moved: "Moved to {{time}}",
   reassigned: "Moved to {{staffName}}, {{time}}",
   emptyDay: { title: "Nothing booked", message: "Tap + to add an appointment." },

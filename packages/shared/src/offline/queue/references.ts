@@ -34,7 +34,7 @@ const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKi
     clientId: "optional",
     seriesId: "optional",
   },
-  bookingRequests: { locationId: "required", appointmentId: "required" },
+  bookingRequests: { locationId: "required", groupId: "optional", appointmentId: "required" },
   boxes: { locationId: "required" },
   clients: { mergedIntoId: "required" },
   diaryEntries: { stayId: "required", mediaId: "optional" },

@@ -10,6 +10,7 @@ import {
   isTimeOffApplicable,
   listFreeStarts,
 } from "../../../src/domains/scheduling/rules/appointments";
+import { listNonWorkingIntervals } from "../../../src/domains/scheduling/rules/workingHours";
 import { parseInterval } from "../../../src/time/intervals";
 import { formatInstant, MINUTE_MS } from "../../../src/time/time";
 import { loadVectors } from "../../support/contracts";
@@ -51,6 +52,12 @@ test.each(loadVectors("free-slots.json"))("free slots: $name", (vector) => {
 
 test.each(loadVectors("time-off.json"))("time off: $name", (vector) => {
   expect(isTimeOffApplicable(vector.timeOff, vector)).toBe(vector.expected);
+});
+
+test.each(loadVectors("working-hours.json"))("working hours: $name", (vector) => {
+  expect(
+    listNonWorkingIntervals(vector.workingHours, parseInterval(vector), vector.timezone),
+  ).toEqual(vector.expected.map(parseInterval));
 });
 
 test.each(loadVectors("permissions.json"))("permissions: $name", (vector) => {

@@ -58,6 +58,9 @@ function listProblems(
       }),
       detail: reason,
     })),
+    check.isOutsideWorkingHours && {
+      title: t("appointments.warnings.outsideWorkingHours", { name: staffName }),
+    },
     isOutsideOpeningHours && { title: t("appointments.warnings.outsideOpeningHours") },
     !isOutsideOpeningHours &&
       isOutsideBookableHours && { title: t("appointments.warnings.outsideBookableHours") },

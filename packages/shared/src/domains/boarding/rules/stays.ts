@@ -7,7 +7,7 @@ import {
   subtractIntervals,
   type TimeInterval,
 } from "../../../time/intervals";
-import { addDays, countDaysBetween, toLocalDate } from "../../../time/time";
+import { listDates, toLocalDate } from "../../../time/time";
 import type { StayStatus } from "../../../types/api";
 import type { RecordFields } from "../../../types/records";
 
@@ -44,11 +44,6 @@ export function isOpenStay({ status }: StayFields): boolean {
 
 export function isStayOverdue({ status, plannedOut }: StayFields, nowMs: number): boolean {
   return status === "in" && Date.parse(plannedOut) < nowMs;
-}
-
-export function listDatesThrough(firstDate: string, lastDate: string): string[] {
-  const length = countDaysBetween(firstDate, lastDate) + 1;
-  return Array.from({ length }, (_, index) => addDays(firstDate, index));
 }
 
 /** The interval in which an open stay occupies any box. An overdue stay's ends with today. */
@@ -110,7 +105,7 @@ function listOtherOpenStays(stay: StayFields, stays: readonly StayFields[]): Sta
 }
 
 function splitByDate({ startMs, endMs }: TimeInterval, timezone: string): TimeInterval[] {
-  return listDatesThrough(toLocalDate(startMs, timezone), toLocalDate(endMs - 1, timezone))
+  return listDates(toLocalDate(startMs, timezone), toLocalDate(endMs - 1, timezone))
     .map((date) => getDateInterval(date, timezone))
     .map((day) => ({ startMs: Math.max(startMs, day.startMs), endMs: Math.min(endMs, day.endMs) }));
 }

@@ -7,10 +7,11 @@ import {
   addDays,
   countDaysBetween,
   getWeekday,
+  listDates,
   toClockTime,
   toLocalDate,
 } from "../../../time/time";
-import { listDatesThrough, type StayFields, type StayPeriod } from "../rules/stays";
+import type { StayFields, StayPeriod } from "../rules/stays";
 
 const MAX_NIGHT_COUNT = 366;
 const MAX_REPEAT_WEEK_COUNT = 26;
@@ -44,7 +45,7 @@ interface DateError {
 function listArrivalDates(schedule: StaySchedule): string[] {
   const { kind, isRepeating, arrivalDate, repeatUntil, repeatWeekdays } = schedule;
   if (kind === "boarding" || !isRepeating) return [arrivalDate];
-  return listDatesThrough(arrivalDate, repeatUntil).filter((date) =>
+  return listDates(arrivalDate, repeatUntil).filter((date) =>
     repeatWeekdays.includes(getWeekday(date)),
   );
 }

@@ -12,9 +12,25 @@ import {
   toInstantMs,
   toLocalDate,
 } from "../../../time/time";
-import type { HoursKind, HoursRule, LocationRead } from "../../../types/api";
+import type { HoursKind, HoursRule, LocationRead, WeekdayRange } from "../../../types/api";
 
 export type LocationHours = Pick<LocationRead, "timezone" | "hoursRules">;
+
+/** The intervals that those of rules with date's weekday cover on that date. */
+export function listRuleIntervals(
+  rules: readonly WeekdayRange[],
+  date: string,
+  timezone: string,
+): TimeInterval[] {
+  return mergeIntervals(
+    rules
+      .filter((rule) => rule.weekday === getWeekday(date))
+      .map((rule) => ({
+        startMs: toInstantMs(date, rule.from, timezone),
+        endMs: toInstantMs(date, rule.to, timezone),
+      })),
+  );
+}
 
 /** A location with no hours at all is unrestricted. */
 export function listHoursIntervals(
@@ -23,14 +39,8 @@ export function listHoursIntervals(
   date: string,
 ): TimeInterval[] {
   if (hoursRules.length === 0) return [getDateInterval(date, timezone)];
-  return mergeIntervals(
-    hoursRules
-      .filter((rule) => rule.kind === kind && rule.weekday === getWeekday(date))
-      .map((rule) => ({
-        startMs: toInstantMs(date, rule.from, timezone),
-        endMs: toInstantMs(date, rule.to, timezone),
-      })),
-  );
+  const rules = hoursRules.filter((rule) => rule.kind === kind);
+  return listRuleIntervals(rules, date, timezone);
 }
 
 /** The whole interval must fit. */

@@ -8,9 +8,21 @@ export function listActiveStaff(cache: RecordCache): readonly MembershipRead[] {
   return sortBy(cache.listByField("memberships", "status", "active"), ["createdAt"]);
 }
 
+/** The active members who take appointments, sorted by createdAt. */
+export function listAppointmentStaff(cache: RecordCache): readonly MembershipRead[] {
+  return listActiveStaff(cache).filter((member) => member.takesAppointments);
+}
+
 /** Also resolves revoked memberships, because past records reference their userId. */
+export function findMembership(
+  cache: RecordCache,
+  userId: string | null,
+): MembershipRead | undefined {
+  return cache.listByField("memberships", "userId", userId ?? undefined)[0];
+}
+
 export function getStaffName(cache: RecordCache, userId: string | null): string {
-  return cache.listByField("memberships", "userId", userId ?? undefined)[0]?.displayName ?? "";
+  return findMembership(cache, userId)?.displayName ?? "";
 }
 
 function getFirstName(displayName: string): string {

@@ -9,6 +9,7 @@ import {
 import { addDays, toLocalDate } from "../../../time/time";
 import type { AppointmentRead, TimeOffRead } from "../../../types/api";
 import { isWithinHours, listHoursIntervals } from "../../identity/rules/hours";
+import { findMembership } from "../../identity/selectors/staff";
 import {
   competesWithSlot,
   findConflicts,
@@ -16,6 +17,7 @@ import {
   listFreeStarts,
   type AppointmentSlot,
 } from "../rules/appointments";
+import { listNonWorkingIntervals } from "../rules/workingHours";
 
 const FREE_TIME_SEARCH_DAYS = 14;
 
@@ -23,6 +25,7 @@ export interface ScheduleCheck {
   slot: AppointmentSlot;
   conflicts: AppointmentRead[];
   timeOff: TimeOffRead[];
+  isOutsideWorkingHours: boolean;
   isOutsideOpeningHours: boolean;
   isOutsideBookableHours: boolean;
 }
@@ -40,6 +43,18 @@ export function listTimeOff(
     );
 }
 
+export function listStaffNonWorkingIntervals(
+  cache: RecordCache,
+  { locationId, staffUserId }: Pick<AppointmentSlot, "locationId" | "staffUserId">,
+  interval: TimeInterval,
+): TimeInterval[] {
+  const location = cache.getRecord("locations", locationId);
+  const membership = findMembership(cache, staffUserId);
+  return location && membership
+    ? listNonWorkingIntervals(membership.workingHours, interval, location.timezone)
+    : [];
+}
+
 export function checkSchedule(cache: RecordCache, slot: AppointmentSlot): ScheduleCheck {
   const interval = parseInterval(slot);
   const location = cache.getRecord("locations", slot.locationId);
@@ -47,6 +62,7 @@ export function checkSchedule(cache: RecordCache, slot: AppointmentSlot): Schedu
     slot,
     conflicts: findConflicts(slot, listAppointmentsInInterval(cache, interval)),
     timeOff: listTimeOff(cache, slot, interval),
+    isOutsideWorkingHours: listStaffNonWorkingIntervals(cache, slot, interval).length > 0,
     isOutsideOpeningHours: location !== undefined && !isWithinHours(location, "opening", interval),
     isOutsideBookableHours:
       location !== undefined && !isWithinHours(location, "bookable", interval),
@@ -55,7 +71,12 @@ export function checkSchedule(cache: RecordCache, slot: AppointmentSlot): Schedu
 
 /** Whether only a manager or an owner may save the slot. */
 export function requiresManager(check: ScheduleCheck): boolean {
-  return check.conflicts.length > 0 || check.timeOff.length > 0 || check.isOutsideOpeningHours;
+  return (
+    check.conflicts.length > 0 ||
+    check.timeOff.length > 0 ||
+    check.isOutsideWorkingHours ||
+    check.isOutsideOpeningHours
+  );
 }
 
 export function hasScheduleWarning(check: ScheduleCheck): boolean {
@@ -89,7 +110,10 @@ export function findNextFreeStarts(
     ];
     const starts = listFreeStarts(
       listHoursIntervals(location, "bookable", date),
-      busyRecords.map(parseInterval),
+      [
+        ...busyRecords.map(parseInterval),
+        ...listStaffNonWorkingIntervals(cache, slot, dayInterval),
+      ],
       endMs - startMs,
     );
     freeStarts.push(...starts.filter((freeStartMs) => freeStartMs >= earliestMs));

@@ -1,10 +1,10 @@
-import { groupBy, uniq } from "es-toolkit";
+import { groupBy, partition, uniq } from "es-toolkit";
 
 import { listScheduledAppointments } from "./appointments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { parseInterval } from "../../../time/intervals";
 import type { AppointmentRead, LocationRead } from "../../../types/api";
-import { listActiveStaff } from "../../identity/selectors/staff";
+import { listAppointmentStaff } from "../../identity/selectors/staff";
 import { assignLanes, clipToDate, type LanePosition, type MinuteRange } from "../rules/dayLayout";
 
 /** The minimum rendered duration, so that an appointment's label fits. */
@@ -15,7 +15,10 @@ export interface StaffColumnData {
   appointments: AppointmentRead[];
 }
 
-/** ownUserId, the other active staff, then revoked members with an appointment on date. */
+/**
+ * Everyone who takes appointments or has one on date, with ownUserId first. If there is no such
+ * person, ownUserId has the only column.
+ */
 export function listStaffColumns(
   cache: RecordCache,
   location: LocationRead,
@@ -26,11 +29,12 @@ export function listStaffColumns(
     listScheduledAppointments(cache, location, date),
     (appointment) => appointment.staffUserId,
   );
-  const userIds = uniq([
-    ownUserId,
-    ...listActiveStaff(cache).map((member) => member.userId),
+  const staffUserIds = uniq([
+    ...listAppointmentStaff(cache).map((member) => member.userId),
     ...Object.keys(appointmentsByUserId),
   ]);
+  const [ownUserIds, otherUserIds] = partition(staffUserIds, (userId) => userId === ownUserId);
+  const userIds = staffUserIds.length > 0 ? [...ownUserIds, ...otherUserIds] : [ownUserId];
   return userIds.map((staffUserId) => ({
     staffUserId,
     appointments: appointmentsByUserId[staffUserId] ?? [],
