@@ -6,7 +6,8 @@ import { DEMO_TIME } from "./e2e/screens/demoTime";
 const port = Number(process.env.FAUNADAY_E2E_PORT ?? 8100);
 
 function findChromium(): string {
-  const commands = ["chromium", "chromium-browser", "google-chrome"];
+  // The headless shell opens a context in about half the time, because it has no browser interface.
+  const commands = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
   const executablePath = commands
     .map((command) => which.sync(command, { nothrow: true }))
     .find(Boolean);
