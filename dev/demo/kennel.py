@@ -66,7 +66,14 @@ def create_kennel(db_session: Session) -> None:
         "Tom Baker", "tom@example.com", Role.OPERATOR, [Permission.BOARDING]
     )
     boxes = {
-        name: kennel.add_record(Box(location_id=kennel.location.id, name=name, capacity=capacity))
+        name: kennel.add_record(
+            Box(
+                location_id=kennel.location.id,
+                name=name,
+                capacity=capacity,
+                is_group_area=name == "Play room",
+            )
+        )
         for name, capacity in BOX_CAPACITIES.items()
     }
     guests = _add_guests(kennel)

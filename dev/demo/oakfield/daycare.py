@@ -18,7 +18,12 @@ DEPARTURE_TIMES = ["16:00", "16:30", "17:00", "17:30", "18:00"]
 
 def add_daycare(business: DemoOrganisation, households: list[Household]) -> None:
     yard = business.add_record(
-        Box(location_id=business.location.id, name="Daycare yard", capacity=YARD_CAPACITY)
+        Box(
+            location_id=business.location.id,
+            name="Daycare yard",
+            capacity=YARD_CAPACITY,
+            is_group_area=True,
+        )
     )
     generator = random.Random(4)
     for day_index in range(7):

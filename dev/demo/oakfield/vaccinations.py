@@ -16,6 +16,11 @@ def add_vaccinations(
     business: DemoOrganisation, animals: list[Animal], boarding_stays: list[BoardingStay]
 ) -> None:
     """Of today's arrivals, one has an expired vaccination and another's expires during the stay."""
+    business.organisation.required_vaccinations = [
+        {"species": species, "name": name}
+        for species, names in VACCINE_NAMES.items()
+        for name in names
+    ]
     arrivals = [stay for stay in boarding_stays if stay.day_offsets.start == 0]
     due_offsets = {
         (arrivals[0].animal, KENNEL_COUGH): -12,

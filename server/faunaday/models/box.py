@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -13,3 +14,5 @@ class Box(SyncedRecord):
     name: Mapped[str]
     capacity: Mapped[int] = mapped_column(default=1)
     active: Mapped[bool] = mapped_column(default=True)
+    # A yard or playroom, which animals of different clients share.
+    is_group_area: Mapped[bool] = mapped_column(default=False, server_default=false())

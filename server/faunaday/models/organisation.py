@@ -1,4 +1,5 @@
 from enum import StrEnum, auto
+from typing import TypedDict
 from uuid import UUID, uuid4
 
 from sqlalchemy import JSON, BigInteger
@@ -18,6 +19,11 @@ class BusinessType(StrEnum):
     FREELANCE_VET = auto()
 
 
+class StoredRequiredVaccination(TypedDict):
+    species: Species
+    name: str
+
+
 class Organisation(SyncedRecord):
     """A business. It syncs like any other record, with org_id equal to its own id."""
 
@@ -34,6 +40,10 @@ class Organisation(SyncedRecord):
         JSON, default=lambda: list(Species), server_default="[]"
     )
     are_reminders_enabled: Mapped[bool] = mapped_column(default=False)
+    # A check-in warns when the animal has no record of one of these.
+    required_vaccinations: Mapped[list[StoredRequiredVaccination]] = mapped_column(
+        JSON, default=list, server_default="[]"
+    )
     created_by: Mapped[UUID]
     # The highest sync_version of any of the organisation's rows.
     latest_sync_version: Mapped[int] = mapped_column(BigInteger, default=0)

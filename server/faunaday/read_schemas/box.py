@@ -8,3 +8,4 @@ class BoxRead(RecordRead):
     name: str
     capacity: int
     active: bool
+    is_group_area: bool

@@ -1,9 +1,15 @@
 from uuid import UUID
 
 from faunaday.core.enums import Module
-from faunaday.core.schemas import RecordRead
+from faunaday.core.fields import Name
+from faunaday.core.schemas import ApiModel, RecordRead
 from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
+
+
+class RequiredVaccination(ApiModel):
+    species: Species
+    name: Name
 
 
 class OrganisationRead(RecordRead):
@@ -14,4 +20,5 @@ class OrganisationRead(RecordRead):
     is_online_booking_enabled: bool
     booking_species: list[Species]
     are_reminders_enabled: bool
+    required_vaccinations: list[RequiredVaccination]
     created_by: UUID

@@ -64,3 +64,10 @@ def test_grooming_only_organisation_has_no_boarding_routes(create_owner_client, 
     response = create_owner_client(business_types=["grooming"]).get(path)
 
     assert get_error(response) == (403, "module_disabled")
+
+
+def test_capacity_applies_to_a_group_area(create_box, create_stay, post_stay):
+    box_id = create_box(isGroupArea=True)["id"]
+    create_stay(boxId=box_id)
+
+    assert get_error(post_stay(boxId=box_id)) == (409, "box_capacity_exceeded")

@@ -13,6 +13,7 @@ export const buildBox = (fields = {}) =>
     name: "Box 1",
     capacity: 1,
     active: true,
+    isGroupArea: false,
     ...fields,
   });
 

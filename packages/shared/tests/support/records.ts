@@ -28,6 +28,7 @@ export const buildOrganisation = (fields = {}) =>
     bookingSlug: "suds-and-snips",
     isOnlineBookingEnabled: true,
     bookingSpecies: ["dog", "cat"],
+    requiredVaccinations: [],
     areRemindersEnabled: false,
     createdBy: "user-1",
     ...fields,

@@ -14,9 +14,11 @@ class BoxCreate(RecordCreate):
     name: Name
     capacity: Capacity = 1
     active: bool = True
+    is_group_area: bool = False
 
 
 class BoxUpdate(RecordUpdate):
     name: Name = UNCHANGED
     capacity: Capacity = UNCHANGED
     active: bool = UNCHANGED
+    is_group_area: bool = UNCHANGED

@@ -36,6 +36,9 @@ def update_stay(context: RequestContext, *, stay: Stay, update: StayUpdate) -> N
         raise ConflictError(
             "stay_closed", f"stay_id={stay.id} has status={stay.status}; only careNotes may change"
         )
+    if stay.checked_in_at is not None and stay.checked_in_at < stay.planned_out <= stay.planned_in:
+        # An early arrival may depart before its planned arrival.
+        stay.planned_in = stay.checked_in_at
     check_schedule(context, stay, saved_stay=saved_stay)
     if stay.checked_in_at is not None and stay.box_id != saved_stay.box_id:
         # An edit that was made offline may be older than the check-in.

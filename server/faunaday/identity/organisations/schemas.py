@@ -8,6 +8,7 @@ from faunaday.core.schemas import UNCHANGED, RecordUpdate
 from faunaday.identity.organisations.modules import normalise_modules
 from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
+from faunaday.read_schemas.organisation import RequiredVaccination
 
 BusinessTypes = Annotated[
     list[BusinessType],
@@ -20,6 +21,7 @@ BookingSpecies = Annotated[
     AfterValidator(lambda values: [species for species in Species if species in values]),
 ]
 Modules = Annotated[list[Module], Field(max_length=20), AfterValidator(normalise_modules)]
+RequiredVaccinations = Annotated[list[RequiredVaccination], Field(max_length=100)]
 
 
 class OrganisationUpdate(RecordUpdate):
@@ -29,3 +31,4 @@ class OrganisationUpdate(RecordUpdate):
     is_online_booking_enabled: bool = UNCHANGED
     booking_species: BookingSpecies = UNCHANGED
     are_reminders_enabled: bool = UNCHANGED
+    required_vaccinations: RequiredVaccinations = UNCHANGED

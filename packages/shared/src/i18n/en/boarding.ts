@@ -188,6 +188,8 @@ export const boarding = {
     active: "Active",
     activeHint: "An inactive box takes no new stays. Its existing stays are kept.",
     inactive: "Inactive",
+    groupArea: "Group area",
+    groupAreaHint: "A yard or playroom where different households mix. Daycare goes here first.",
     count_one: "1 box",
     count_other: "{{count}} boxes",
     places_one: "1 place",

@@ -4,6 +4,7 @@ import type { CollectionName, RecordOf } from "../../types/records";
 export const CREATION_DEFAULTS: { [C in CollectionName]?: Partial<RecordOf<C>> } = {
   animals: { mergedIntoId: null },
   appointments: { clientId: null, seriesId: null },
+  boxes: { isGroupArea: false },
   clients: { mergedIntoId: null, erasedAt: null },
   stays: { clientId: null, seriesId: null, animalDeletedAt: null, boxMoves: [], corrections: [] },
   visitReports: { clientId: null, signedDetails: null },

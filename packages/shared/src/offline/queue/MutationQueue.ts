@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { assignCorrectedTimes } from "./editTimes";
 import {
+  getRemainingDelayMs,
   isUnacknowledged,
   QUEUE_FORMAT_VERSION,
   type Mutation,
@@ -89,6 +90,21 @@ export class MutationQueue {
     });
   }
 
+  /** Removes all of mutations, or none if one may have been sent. Resolves to whether it did. */
+  async undoMutations(mutations: readonly Mutation[]): Promise<boolean> {
+    let isUndone = false;
+    await this.runOnStoredQueue(async () => {
+      const unsentEntries = this.mutations.filter(
+        (entry) =>
+          mutations.some(({ request }) => isEqual(request, entry.request)) &&
+          (getRemainingDelayMs(entry) > 0 || entry.correctedTimeMs === undefined),
+      );
+      isUndone = unsentEntries.length === mutations.length;
+      if (isUndone) await this.commitChanges([], unsentEntries);
+    });
+    return isUndone;
+  }
+
   previewDiscard(rejectedMutation: QueuedMutation): DiscardPlan {
     return planDiscard(rejectedMutation, this.listUnacknowledgedAfter(rejectedMutation));
   }
@@ -161,7 +177,7 @@ export class MutationQueue {
   }
 
   private createEntry(
-    { request, recordPatches, otherReferencedIds, isDestructive }: Mutation,
+    { request, recordPatches, otherReferencedIds, isDestructive, sendDelayMs }: Mutation,
     sequence: number,
   ): QueuedMutation {
     return {
@@ -176,6 +192,7 @@ export class MutationQueue {
       recordPatches,
       otherReferencedIds,
       isDestructive,
+      sendDelayMs,
     };
   }
 

@@ -1,7 +1,7 @@
-import { mapValues } from "es-toolkit";
+import { delay, mapValues } from "es-toolkit";
 
 import { findNextSendable } from "./blocking";
-import { getTargetPatch, type QueuedMutation } from "./mutation";
+import { getRemainingDelayMs, getTargetPatch, type QueuedMutation } from "./mutation";
 import type { MutationQueue } from "./MutationQueue";
 import { ApiError, NetworkError } from "../../http/errors";
 import type { HttpClient } from "../../http/httpClient";
@@ -46,7 +46,10 @@ export class MutationSender {
   async sendMutations(clockOffsetMs: number): Promise<void> {
     let mutation = findNextSendable(this.queue.mutations);
     while (mutation) {
-      if (mutation.correctedTimeMs === undefined) await this.queue.correctEditTimes(clockOffsetMs);
+      const delayMs = getRemainingDelayMs(mutation);
+      if (delayMs > 0) await delay(delayMs);
+      else if (mutation.correctedTimeMs === undefined)
+        await this.queue.correctEditTimes(clockOffsetMs);
       else await this.sendMutation(mutation, mutation.correctedTimeMs);
       mutation = findNextSendable(this.queue.mutations);
     }

@@ -15,6 +15,8 @@ export interface Mutation {
   otherReferencedIds?: readonly string[];
   /** Marks a command that cannot be undone. Like every DELETE, it is sent with seenVersion. */
   isDestructive?: boolean;
+  /** How long it stays stored but unsent, so that the user can undo it. Later mutations wait too. */
+  sendDelayMs?: number;
 }
 
 export const QUEUE_FORMAT_VERSION = 1;
@@ -55,6 +57,12 @@ export function isUnacknowledged(mutation: QueuedMutation): boolean {
 /** Whether the sender will still send it, possibly after an earlier rejection is resolved. */
 export function isPending(mutation: QueuedMutation): boolean {
   return isUnacknowledged(mutation) && !mutation.rejection;
+}
+
+/** The rest of sendDelayMs. It is 0 if the device's clock has been set back since the edit. */
+export function getRemainingDelayMs({ editedAtMs, sendDelayMs = 0 }: QueuedMutation): number {
+  const elapsedMs = Date.now() - editedAtMs;
+  return elapsedMs < 0 ? 0 : Math.max(0, sendDelayMs - elapsedMs);
 }
 
 /** Whether it carries a form's input, as opposed to a command or a deletion. */

@@ -42,6 +42,7 @@ export function BoxEditorScreen({ boxId }: { boxId?: string }): ReactNode {
     name: initialRecord?.name ?? "",
     capacity: String(initialRecord?.capacity ?? 1),
     active: initialRecord?.active ?? true,
+    isGroupArea: initialRecord?.isGroupArea ?? false,
   });
   const { control } = form;
 
@@ -116,16 +117,22 @@ export function BoxEditorScreen({ boxId }: { boxId?: string }): ReactNode {
         label={t("boarding.boxes.capacity")}
         hint={t("boarding.boxes.capacityHint")}
       />
-      {initialRecord && (
-        <Card>
+      <Card>
+        <SwitchField
+          control={control}
+          name="isGroupArea"
+          label={t("boarding.boxes.groupArea")}
+          description={t("boarding.boxes.groupAreaHint")}
+        />
+        {initialRecord && (
           <SwitchField
             control={control}
             name="active"
             label={t("boarding.boxes.active")}
             description={t("boarding.boxes.activeHint")}
           />
-        </Card>
-      )}
+        )}
+      </Card>
     </FormScreen>
   );
 }

@@ -45,7 +45,14 @@ export function BoxSeriesScreen(): ReactNode {
       ...names.map((name) =>
         buildCreateMutation(
           "boxes",
-          { id: generateId(), locationId: location.id, name, capacity, active: true },
+          {
+            id: generateId(),
+            locationId: location.id,
+            name,
+            capacity,
+            active: true,
+            isGroupArea: false,
+          },
           {},
         ),
       ),

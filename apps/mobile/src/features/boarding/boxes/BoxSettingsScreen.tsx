@@ -31,6 +31,7 @@ function BoxListItem({ box }: { box: BoxRead }): ReactNode {
         title={box.name}
         subtitle={joinDetails(
           t("boarding.boxes.places", { count: box.capacity }),
+          box.isGroupArea && t("boarding.boxes.groupArea"),
           !box.active && t("boarding.boxes.inactive"),
         )}
         leading={<IconBadge icon={LayoutGrid} tone={box.active ? "accent" : "neutral"} />}

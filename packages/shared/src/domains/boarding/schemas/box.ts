@@ -26,6 +26,7 @@ export const boxSchema = z.object({
   name: nameField,
   capacity: capacityField,
   active: z.boolean(),
+  isGroupArea: z.boolean(),
 });
 
 export const boxSeriesSchema = z
