@@ -1,20 +1,18 @@
-import time
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import fields
 from datetime import timedelta
-from typing import Any, TypeVar
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from faunaday.access.context import Caller, RequestContext
+from faunaday.access.context import RequestContext
 from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
-from faunaday.core.database import Database
-from faunaday.core.errors import ConflictError, InvalidFieldError, NotFoundError
-from faunaday.core.sync_versions import get_allocated_sync_version
+from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.core.time import get_current_time
 from faunaday.data_transfer.imports import writer
+from faunaday.data_transfer.imports.batches import get_sync_version, open_batch, split_batches
 from faunaday.data_transfer.imports.drafts import AnimalDraft, ClientDraft
 from faunaday.data_transfer.imports.matching import RecordMatcher
 from faunaday.data_transfer.imports.parser import ParsedFile, has_name_column, parse_file
@@ -31,25 +29,20 @@ from faunaday.data_transfer.imports.schemas import (
 )
 from faunaday.data_transfer.imports.upload import ImportUpload
 from faunaday.models.import_run import ImportRun
-from faunaday.resources.contexts import open_read_context, open_write_context
-from faunaday.resources.idempotency import SYNC_VERSION_HEADER
+from faunaday.resources.contexts import open_read_context
+from faunaday.resources.task_runners import TaskContext
 
-BATCH_SIZE = 2000
-# A writer in another process polls for SQLite's lock, so the lock has to stay free for a moment.
-_BATCH_INTERVAL_SECONDS = 0.01
 _RECENT_PERIOD = timedelta(days=30)
 _MAX_RECENT_COUNT = 20
 
-ItemT = TypeVar("ItemT")
 
-
-def preview_import(database: Database, caller: Caller, *, upload: ImportUpload) -> ImportPreview:
+def preview_import(task: TaskContext, *, upload: ImportUpload) -> ImportPreview:
     parsed_file = _parse_upload(upload)
     matcher = RecordMatcher()
-    with open_read_context(database, caller, CALENDAR_MANAGER_ACCESS) as context:
+    with open_read_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
         matcher.load_changes(context)
         client_count = len(matcher.match_clients(parsed_file.clients))
-        batches = _split_batches(parsed_file.animals)
+        batches = split_batches(parsed_file.animals)
         animal_count = sum(len(matcher.match_animals(context, animals)) for animals in batches)
     del matcher
     vaccination_count = sum(len(animal.vaccinations) for animal in parsed_file.animals)
@@ -63,34 +56,33 @@ def preview_import(database: Database, caller: Caller, *, upload: ImportUpload) 
     )
 
 
-def run_import(database: Database, caller: Caller, *, upload: ImportUpload) -> ImportResult:
+def run_import(task: TaskContext, *, upload: ImportUpload) -> ImportResult:
     """Insert the drafts that match no record, in one transaction per batch."""
     parsed_file = _parse_upload(upload)
     _check_options(parsed_file, upload.options)
     import_id = upload.options.id or uuid4()
     matcher = RecordMatcher()
-    with open_read_context(database, caller, CALENDAR_MANAGER_ACCESS) as context:
+    with open_read_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
         matcher.load_changes(context)
 
     @contextmanager
-    def open_batch() -> Iterator[tuple[RequestContext, ImportRun]]:
-        with open_write_context(database, caller, CALENDAR_MANAGER_ACCESS) as context:
+    def open_run_batch() -> Iterator[tuple[RequestContext, ImportRun]]:
+        with open_batch(task) as context:
             # Matching under the lock is what keeps simultaneous imports from duplicating.
             matcher.load_changes(context)
             yield context, _get_or_create_run(context, import_id, upload.file_name)
             # The file's drafts are already distinct, so the matcher skips their versions.
-            matcher.sync_version = set_sync_version_header(context)
-        time.sleep(_BATCH_INTERVAL_SECONDS)
+            matcher.sync_version = get_sync_version(context)
 
-    for clients in _split_batches(parsed_file.clients):
-        with open_batch() as (context, run):
+    for clients in split_batches(parsed_file.clients):
+        with open_run_batch() as (context, run):
             writer.insert_clients(context, run, matcher.match_clients(clients))
-    for animals in _split_batches(parsed_file.animals):
-        with open_batch() as (context, run):
+    for animals in split_batches(parsed_file.animals):
+        with open_run_batch() as (context, run):
             new_animals = matcher.match_animals(context, animals)
             writer.insert_animals(context, run, new_animals, today=upload.today)
             writer.insert_vaccinations(context, run, animals)
-    with open_batch() as (_, run):
+    with open_run_batch() as (_, run):
         counts = run.client_count, run.animal_count, run.vaccination_count
     return ImportResult(**dict(_build_summary(parsed_file, *counts)), import_id=import_id)
 
@@ -107,21 +99,6 @@ def list_recent_imports(context: RequestContext) -> Sequence[ImportRun]:
         .order_by(ImportRun.created_at.desc())
         .limit(_MAX_RECENT_COUNT)
     ).all()
-
-
-def get_import(context: RequestContext, import_id: UUID) -> ImportRun:
-    run = context.db_session.get(ImportRun, import_id)
-    if run is None or run.org_id != context.org_id:
-        raise NotFoundError("not_found", f"ImportRun id={import_id} does not exist")
-    return run
-
-
-def set_sync_version_header(context: RequestContext) -> int:
-    version = (
-        get_allocated_sync_version(context.db_session) or context.organisation.latest_sync_version
-    )
-    context.caller.response_headers[SYNC_VERSION_HEADER] = str(version)
-    return version
 
 
 def _get_or_create_run(context: RequestContext, import_id: UUID, file_name: str) -> ImportRun:
@@ -142,10 +119,6 @@ def _parse_upload(upload: ImportUpload) -> ParsedFile:
         allows_own_animals=upload.allows_own_animals,
         today=upload.today,
     )
-
-
-def _split_batches(items: list[ItemT]) -> Iterator[list[ItemT]]:
-    return (items[index : index + BATCH_SIZE] for index in range(0, len(items), BATCH_SIZE))
 
 
 def _check_options(parsed_file: ParsedFile, options: ImportOptions) -> None:

@@ -11,6 +11,7 @@ from sqlalchemy import insert
 from faunaday.access.context import RequestContext
 from faunaday.core.models import SyncedRecord
 from faunaday.core.sync_versions import allocate_sync_versions
+from faunaday.data_transfer.imports.batches import BATCH_SIZE
 from faunaday.data_transfer.imports.drafts import AnimalDraft, ClientDraft
 from faunaday.data_transfer.imports.schemas import ImportField
 from faunaday.models.animal import Animal
@@ -20,7 +21,6 @@ from faunaday.models.import_run import ImportRun
 from faunaday.models.imported_record import ImportedRecord
 from faunaday.models.weight_entry import WeightEntry
 
-_PAGE_SIZE = 2000
 _ESTIMATE_NOTE = "The imported file had only the due date, so the date given is an estimate."
 
 
@@ -75,7 +75,7 @@ def _insert_rows(
 ) -> int:
     """Return the count of rows."""
     row_count = 0
-    while page := list(islice(rows, _PAGE_SIZE)):
+    while page := list(islice(rows, BATCH_SIZE)):
         versions = allocate_sync_versions(
             context.db_session, org_id=context.org_id, row_count=len(page)
         )

@@ -1,7 +1,7 @@
 import pytest
 
 from faunaday.data_transfer.exports.archive import WORKBOOK_PATH
-from faunaday.data_transfer.imports import service
+from faunaday.data_transfer.imports import batches
 from tests.data_transfer.exports.support import download_archive
 from tests.data_transfer.imports.support import count_records, fetch_items, import_content
 
@@ -83,7 +83,7 @@ def test_identical_records_stay_separate(
 def test_pedigree_is_transferred_across_batches(
     other_owner_client, create_animal, transfer_workbook, monkeypatch
 ):
-    monkeypatch.setattr(service, "BATCH_SIZE", 1)
+    monkeypatch.setattr(batches, "BATCH_SIZE", 1)
     create_animal(name="Pip", damId=create_animal(name="Nell", sex="f", clientId=None)["id"])
 
     transfer_workbook(other_owner_client)

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from faunaday.data_transfer.imports import service
+from faunaday.data_transfer.imports import batches, service
 from tests.data_transfer.imports.support import (
     count_records,
     fetch_items,
@@ -48,7 +48,7 @@ def test_second_import_completes_an_interrupted_one(owner_client, monkeypatch):
 
 
 def test_simultaneous_imports_create_each_record_once(owner_client, manager_client, monkeypatch):
-    monkeypatch.setattr(service, "BATCH_SIZE", 5)
+    monkeypatch.setattr(batches, "BATCH_SIZE", 5)
     rows = [[f"Client {index}", f"Pet {index}", "dog"] for index in range(60)]
     content = write_csv([["Name", "Animal", "Species"], *rows])
 

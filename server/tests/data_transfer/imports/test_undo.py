@@ -98,6 +98,14 @@ def test_client_who_was_given_another_animal_is_kept(owner_client, import_id, cr
     assert list_kept(undo_import(owner_client, import_id)) == [("Bo Lund", False)]
 
 
+def test_undo_removes_every_generation_of_a_pedigree(owner_client):
+    content = b"Dog,Animal ID,Dam ID\nPip,a,b\nNell,b,c\nJuno,c,"
+
+    result = undo_import(owner_client, import_content(owner_client, content)["importId"])
+
+    assert (result["removedAnimalCount"], result["keptRecords"]) == (3, [])
+
+
 def test_repeated_undo_gives_the_same_result(owner_client, import_id):
     assert undo_import(owner_client, import_id) == undo_import(owner_client, import_id)
 

@@ -1,0 +1,36 @@
+"""An import or an undo is many short transactions, so that other writers are not blocked."""
+
+import time
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from typing import TypeVar
+
+from faunaday.access.context import RequestContext
+from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
+from faunaday.core.sync_versions import get_allocated_sync_version
+from faunaday.resources.contexts import open_write_context
+from faunaday.resources.idempotency import SYNC_VERSION_HEADER
+from faunaday.resources.task_runners import TaskContext
+
+BATCH_SIZE = 1000
+# A writer in another process polls for SQLite's lock, so the lock has to stay free for a moment.
+_BATCH_INTERVAL_SECONDS = 0.01
+
+ItemT = TypeVar("ItemT")
+
+
+def split_batches(items: Sequence[ItemT]) -> Iterator[Sequence[ItemT]]:
+    return (items[index : index + BATCH_SIZE] for index in range(0, len(items), BATCH_SIZE))
+
+
+@contextmanager
+def open_batch(task: TaskContext) -> Iterator[RequestContext]:
+    with open_write_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
+        yield context
+        task.caller.response_headers[SYNC_VERSION_HEADER] = str(get_sync_version(context))
+    time.sleep(_BATCH_INTERVAL_SECONDS)
+
+
+def get_sync_version(context: RequestContext) -> int:
+    allocated_version = get_allocated_sync_version(context.db_session)
+    return allocated_version or context.organisation.latest_sync_version
