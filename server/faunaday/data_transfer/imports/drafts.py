@@ -6,6 +6,7 @@ from uuid import UUID
 
 from faunaday.core.fields import LONG_TEXT_MAX_LENGTH
 from faunaday.data_transfer.imports.columns import Column
+from faunaday.data_transfer.imports.folding import fold_text, split_terms
 from faunaday.data_transfer.imports.identity import ClientIdentity, hash_values
 from faunaday.data_transfer.imports.report import SheetReport
 from faunaday.data_transfer.imports.schemas import (
@@ -31,6 +32,7 @@ DISTINGUISHING_FIELDS = (
     ImportField.REGISTRATION_NUMBER,
 )
 
+_PLACEHOLDER_NAMES = split_terms("?, unnamed, unknown, no name, not named, TBA, TBC, TBD")
 _CLIENT_ATTRIBUTES = ("phone", "email", "address", "emergency_contact")
 _ANIMAL_ATTRIBUTES = (
     "breed",
@@ -117,7 +119,7 @@ class AnimalDraft(Draft):
     @property
     def has_own_name(self) -> bool:
         """False for a name such as "Puppy", which littermates share."""
-        return self.name.capitalize() != UNKNOWN_ANIMAL_NAME and find_species(self.name) is None
+        return fold_text(self.name) not in _PLACEHOLDER_NAMES and find_species(self.name) is None
 
     def build_source_key(self) -> str:
         client_key = self.client.build_source_key() if self.client else None

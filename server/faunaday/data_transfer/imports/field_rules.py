@@ -24,6 +24,7 @@ class FieldRule(NamedTuple):
 
 _TEXT = {"boolean": -5, "date": -5, "email": -5}
 _NAME = {"boolean": -9, "date": -9, "email": -9, "number": -9}
+_ID = {"number": 4, "phone": -4, "microchip": -4}
 _DATE = {"date": 3}
 _ANIMAL_AGE = {"date": 3, "under_15_years": 2, "over_20_years": -2, "over_35_years": -3}
 _CONTACT = "contact number primary secondary"
@@ -60,7 +61,8 @@ FIELD_RULES = (
     FieldRule(Field.ACCEPTS_REMINDERS, 0, "negation contact", "", {"boolean": 7}, True),
     FieldRule(Field.CLIENT_REFERENCE, 4.5, "id", "contact number", {}, True),
     FieldRule(Field.CLIENT_REFERENCE, 4, "client number", "", {"phone": -3}, True),
-    FieldRule(Field.CLIENT_REFERENCE, -1, "client", "", {"number": 4, "phone": -4}, True),
+    FieldRule(Field.CLIENT_REFERENCE, -1, "client", "", _ID, True),
+    FieldRule(Field.CLIENT_REFERENCE, -3.5, "number", "", _ID, True),
     FieldRule(Field.ANIMAL_NAME, 4, "name", "registered", {**_NAME, "one_word": 2}, True),
     FieldRule(Field.ANIMAL_NAME, 5, "animal", "name first full", {**_NAME, "species": -3}, True),
     FieldRule(Field.ANIMAL_NAME, 8, "call name"),
@@ -99,6 +101,7 @@ FIELD_RULES = (
     FieldRule(Field.ANIMAL_REFERENCE, 6, "animal id", "number", {"microchip": -3}, True),
     FieldRule(Field.ANIMAL_REFERENCE, 4, "animal number", "", {}, True),
     FieldRule(Field.ANIMAL_REFERENCE, 6, "id", "number", {}, True, (Field.ANIMAL_NAME,)),
+    FieldRule(Field.ANIMAL_REFERENCE, -2, "number", "", _ID, True, (Field.ANIMAL_NAME,)),
     FieldRule(Field.DAM_REFERENCE, 7, "dam id"),
     FieldRule(Field.SIRE_REFERENCE, 7, "sire id"),
     FieldRule(Field.NOTES, 8, "plural number"),

@@ -6,7 +6,7 @@ Plurals and compounds, such as "Telefonnummer", need no entry.
 
 _PHONE = """phone telephone tel ph mob mobile cell landline whatsapp telefono cellulare recapito
     portable fixe telefon handy mobil festnetz rufnummer móvil celular telefoon mobiel gsm telefone
-    telemóvel"""
+    telemóvel telefonu"""
 _EMAIL = "email mail courriel correo postaelettronica"
 _ADDRESS = """address addr street indirizzo via adresse rue anschrift straße hausnummer dirección
     domicilio calle adres straat huisnummer morada endereço rua ulica adresa ulice"""
@@ -24,7 +24,7 @@ WORDS_BY_TERM = {
         propietario tutor klant eigenaar dono klient właściciel majitel""",
     "animal": f"""{_ANIMALS} pet animal patient guest dog puppy pup cat kitten horse animale
         paziente cane gatto chien chat tier haustier hund katze mascota paciente perro gato dier
-        huisdier hond zwierzę zvíře""",
+        huisdier hond zwierzę zwierzęcia zvíře zvířete psa""",
     "plural": f"{_ANIMALS} names",
     "name": "name names nm nome nom nombre nominativo naam imię jméno",
     "full": "full formatted display completo complet vollständiger",
@@ -73,8 +73,8 @@ WORDS_BY_TERM = {
     "vet": "vet veterinarian veterinary veterinario vétérinaire tierarzt dierenarts",
     "practice": "practice clinic surgery hospital",
     "death": f"""{_ALIVE} death dead died deceased dod passedaway passing rip pts euthanised
-        euthanized morte morto decesso deceduto deceduta décès décédé tod verstorben gestorben
-        sterbe fallecimiento fallecido fallecida defunción overleden óbito falecido""",
+        euthanized euthanasia morte morto decesso deceduto deceduta décès décédé tod verstorben
+        gestorben sterbe fallecimiento fallecido fallecida defunción overleden óbito falecido""",
     "registration": "registration reg pedigree kc akc roi lof loe zuchtbuch registro",
     "vaccine": f"""{_DISEASES} vaccine vaccination vaccinated vacc vax booster shot jab immunisation
         immunization vaccino vaccinazione vaccin impfung impfstoff impf vacuna vacunación vaccinatie

@@ -30,8 +30,9 @@ from faunaday.data_transfer.imports.sheets import read_lists
 from faunaday.data_transfer.imports.values.choices import split_death_mark
 from faunaday.data_transfer.imports.values.names import parse_person_name
 
-# The memory of one vaccination, with what matching and inserting it take.
-_VACCINATION_BYTES = 400
+# Estimates of the memory of a draft or a vaccination, and of each value in a draft.
+_RECORD_BYTES = 300
+_VALUE_BYTES = 50
 
 
 @dataclass(frozen=True)
@@ -106,7 +107,7 @@ def _build_contexts(
 def _list_accented_texts(table: Table, columns: list[Column]) -> list[str]:
     """Return the names that are not ASCII or, if there are none, any such cells."""
     indexes = [column.cell_index for column in columns if column.field in NAME_FIELDS]
-    names = (" ".join(filter(None, (row.cells[index] for index in indexes))) for row in table.rows)
+    names = (", ".join(filter(None, (row.cells[index] for index in indexes))) for row in table.rows)
     cells = (cell for row in table.rows for cell in row.cells)
     return [name for name in names if not name.isascii()] or [
         text for text in (*cells, *table.headers) if not text.isascii()
@@ -125,14 +126,18 @@ def _parse_rows(
             client = row_parser.parse_row(table.rows.pop())
             _combine_names(client)
             animal_count += len(client.animals)
-            byte_count += sum(map(sys.getsizeof, client.notes)) + sum(
-                sum(map(sys.getsizeof, animal.notes))
-                + len(animal.vaccinations) * _VACCINATION_BYTES
-                for animal in client.animals
-            )
+            byte_count += _estimate_bytes(client)
             check_animal_count(animal_count)
             check_data_size(byte_count)
             yield client
+
+
+def _estimate_bytes(client: ClientDraft) -> int:
+    vaccination_count = sum(len(animal.vaccinations) for animal in client.animals)
+    return vaccination_count * _RECORD_BYTES + sum(
+        _RECORD_BYTES + len(draft.values) * _VALUE_BYTES + sum(map(sys.getsizeof, draft.notes))
+        for draft in (client, *client.animals)
+    )
 
 
 def _combine_names(client: ClientDraft) -> None:

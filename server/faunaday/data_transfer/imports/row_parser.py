@@ -17,7 +17,11 @@ from faunaday.data_transfer.imports.schemas import (
     ImportVaccination,
 )
 from faunaday.data_transfer.imports.values.animal_lists import parse_listed_animal, split_list
-from faunaday.data_transfer.imports.values.choices import find_named_species, split_death_mark
+from faunaday.data_transfer.imports.values.choices import (
+    find_named_species,
+    is_death_status,
+    split_death_mark,
+)
 from faunaday.data_transfer.imports.values.text import is_unknown
 
 _MAX_LIST_LENGTH = 2000
@@ -73,7 +77,7 @@ class RowParser:
             (animals[0] if is_animal_row else client).notes.append("\n".join(notes))
         # A column such as "Status" may say "Deceased".
         texts = (row.cells[column.cell_index] for column in self._note_columns)
-        if is_animal_row and any(split_death_mark(text) == ("", True) for text in texts if text):
+        if is_animal_row and any(map(is_death_status, texts)):
             animals[0].is_deceased = True
         return client
 

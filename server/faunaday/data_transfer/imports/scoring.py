@@ -8,6 +8,7 @@ from faunaday.data_transfer.imports.field_rules import FIELD_RULES, NOTES_SCORE,
 from faunaday.data_transfer.imports.fields import (
     CLIENT_NAME_FIELDS,
     NAME_FIELDS,
+    REFERENCE_FIELDS,
     REPEATABLE_FIELDS,
     get_subject,
 )
@@ -128,9 +129,12 @@ def _score_rule(
         # "Name" belongs to the subject that surrounds it and has no name yet.
         for adjacent_subject in left_subjects[-1:] + right_subjects[:1]:
             score += 0.75 if adjacent_subject == subject else -0.75
-        score += 2.5 if subject_fields.isdisjoint(NAME_FIELDS) else 0
+        score += 2.75 if subject_fields.isdisjoint(NAME_FIELDS) else 0
     elif is_plain_name and subject == "animal" and fields.isdisjoint(CLIENT_NAME_FIELDS):
         score -= 4
+    elif rule.field in REFERENCE_FIELDS and reading.index == 0:
+        # A sheet's own id usually comes first.
+        score += 4
     elif rule.field in (ImportField.SEX, ImportField.BIRTH_DATE):
         # People have these too.
         score -= 0 if has_subject else 4

@@ -56,7 +56,7 @@ def _is_list(table: Table) -> bool:
         return False
     if title.subject or ImportField.CLIENT_REFERENCE in fields:
         return True
-    if fields & ANIMAL_FIELDS:
+    if fields & (ANIMAL_FIELDS - {ImportField.VET_CONTACT}):
         return len(fields - NOTE_FIELDS) > 1
     # One name with an address is the business's own details.
     return len(table.rows) > 1 and bool(fields & _CONTACT_FIELDS)

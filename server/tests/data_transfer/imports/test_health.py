@@ -101,6 +101,7 @@ def test_vaccination_without_valid_dates_is_reported(dates):
         ("Alive", "No", "Yes"),
         ("Status", "Deceased", "Active"),
         ("Patient status", "Euthanized", "Inactive"),
+        ("Status", "Inactive - Deceased", "Sister died"),
         ("Date of death", "Spring 2019", "0000-00-00"),
         ("Date of death", "dead", "1900-01-01"),
         ("Notes", "Died 12/2025", "Dead coat on the back"),

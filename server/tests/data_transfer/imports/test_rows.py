@@ -83,7 +83,9 @@ def test_repeated_row_is_one_animal_and_a_namesake_is_another():
 
 
 def test_identical_unnamed_littermates_stay_separate():
-    parsed_file = parse_rows(["Name", "Breed", "Sex"], *[["Pup", "Pug", "F"], ["", "Pug", "F"]] * 2)
+    parsed_file = parse_rows(
+        ["Name", "Breed", "Sex"], *[["Pup", "Pug", "F"], ["TBC", "Pug", "F"]] * 2
+    )
 
     assert len(parsed_file.animals) == 4
 

@@ -42,6 +42,15 @@ def test_sheets_are_linked_by_the_client_id(content):
     assert (len(parsed_file.clients), parsed_file.report.problems) == (2, [])
 
 
+def test_leading_number_column_is_the_client_id():
+    content = write_sheets(
+        Kunden=[["Nr", "Name", "Vorname"], [1, "Weiß", "Ida"]],
+        Tiere=[["Kundennummer", "Name", "Rasse"], [1, "Tango", "Mops"]],
+    )
+
+    assert list_owners(parse_content(content)) == [("Tango", "Ida Weiß")]
+
+
 def test_sheets_without_ids_are_linked_by_the_owners_name():
     content = write_sheets(Sheet1=OWNERS, Sheet2=[["Pet", "Owner"], ["Fig", "Lund, Bo"]])
 
@@ -92,6 +101,7 @@ def test_sheet_name_supplies_the_species():
         ),
         ("Info", [["Name", "Mill Grooming"], ["Phone", "07700900333"], ["Email", "a@example.com"]]),
         ("Sheet3", [["Name", "Price"], ["Full groom", 45], ["Nail trim", 10]]),
+        ("Practice", [["Name", "Phone", "Vet"], ["Mill Vets", "01632960001", "Dr Reed"]]),
         ("Summary", [["Clients", 2], ["Pets", 3]]),
     ],
 )

@@ -82,6 +82,7 @@ def test_weight_spelling_is_read(header, cells, expected):
         ("FS", ("f", True)),
         ("Male (entire)", ("m", False)),
         ("Hündin", ("f", None)),
+        ("Male, not neutered", ("m", False)),
         ("D", ("m", None)),
         ("Spayed bitch", ("f", True)),
         ("Female dog", ("f", None)),
@@ -122,6 +123,13 @@ def test_formula_error_is_reported_and_not_stored(text):
 
     assert list_values(parsed_file.animals, "breed") == [None]
     assert list_causes(parsed_file) == ["formula_error"]
+
+
+@pytest.mark.parametrize("text", ["999,000,012,345,678", "999 000 012 345 678"])
+def test_microchip_loses_its_thousands_separators(text):
+    animals = parse_animal_column("Chip", text).animals
+
+    assert list_values(animals, "microchip") == ["999000012345678"]
 
 
 def test_placeholder_is_an_empty_value():

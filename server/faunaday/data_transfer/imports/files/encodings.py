@@ -1,9 +1,13 @@
+import re
+
 from charset_normalizer import from_bytes
 
 from faunaday.core.errors import UnsupportedMediaTypeError
 from faunaday.data_transfer.imports.report import create_excerpt
 from faunaday.data_transfer.imports.schemas import ImportEncoding, ImportEncodingChoice
 
+# A byte that an encoding does not define becomes U+FFFD, or in ISO 8859 a control character.
+_UNDEFINED = re.compile(r"[\x80-\x9f\ufffd]")
 _MAX_TEXT_COUNT = 500
 _MAX_SAMPLE_TEXT_COUNT = 3
 
@@ -14,7 +18,9 @@ def list_encodings(content: bytes) -> list[str]:
         return ["utf_16" if match.encoding == "utf_16" else "utf_8_sig"]
     if b"\0" in content or content.startswith(b"%PDF"):
         raise UnsupportedMediaTypeError("unsupported_spreadsheet", "The file is not XLSX or text")
-    return [name for name in ImportEncoding if "\ufffd" not in content.decode(name, "replace")]
+    return [
+        name for name in ImportEncoding if not _UNDEFINED.search(content.decode(name, "replace"))
+    ]
 
 
 def build_encoding_choices(

@@ -63,6 +63,7 @@ _NEUTERED_WORDS = (
 )
 _INTACT_WORDS = (
     split_terms("intact, entire, intero, intera, entier, entière, intakt, entero, entera")
+    | split_terms("unaltered, unneutered, unspayed")
     | _INTACT_MALE_WORDS
     | _INTACT_FEMALE_WORDS
 )
@@ -117,7 +118,7 @@ def parse_species(text: str) -> Species:
 
 def find_sex(text: str) -> SexDescription:
     """Read what "F", "FS", "Male (entire)" or "Neutered" states. Other text states nothing."""
-    words = set(fold_text(text).split())
+    words = set(fold_text(text).replace("not ", "un").split())
     is_female = bool(words & _FEMALE_WORDS)
     is_male = bool((words - {"dog"} if is_female else words) & _MALE_WORDS)
     is_neutered, is_intact = bool(words & _NEUTERED_WORDS), bool(words & _INTACT_WORDS)
@@ -161,13 +162,19 @@ def parse_death(text: str, *, parse_date: Callable[[str], object], is_negated: b
     answer = find_boolean(text, is_negated=is_negated)
     if answer is not None or fold_text(text) in ("alive", "living", "active"):
         return answer or None
-    if split_death_mark(text) == ("", True) and not _YEAR.search(text):
+    if is_death_status(text) and not _YEAR.search(text):
         return True
     try:
         return parse_date(text)
     except UnreadableValueError as error:
         # "Spring 2019" is no date, but it states a death.
         raise UnreadableValueError(error.cause, bool(_YEAR.search(text)) or None) from error
+
+
+def is_death_status(text: str) -> bool:
+    """True for "Deceased" or "Inactive - deceased", and not for a remark such as "Sister died"."""
+    prefix, has_death_mark = split_death_mark(text)
+    return has_death_mark and fold_text(prefix) in ("", "inactive", "archived", "pet", "patient")
 
 
 def split_death_mark(text: str) -> tuple[str, bool]:

@@ -16,7 +16,7 @@ _MAX_PLAIN_EMAIL_LENGTH = 64
 _SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+e\+?|e\+)\d+", re.IGNORECASE)
 # Spreadsheets keep digits as text by writing '0770 or ="0770", and number columns append ".0".
 _WRAPPED_DIGITS = re.compile(r"""'([+\d][\d ]*)|="([^"]+)"|(\d{6,})[.,]0""")
-_GROUPED_MICROCHIP = re.compile(r"\d{3}([,.]\d{3}){4}")
+_GROUPED_MICROCHIP = re.compile(r"\d{3}([,. ]\d{3}){4}")
 _ROUNDED_MICROCHIP = re.compile(r"\d{6}0{9}")
 _FORMULA_ERROR = re.compile(r"#(N/?[AVD]|[¡¿]?[A-Z/0]{3,12}[!?]|#{3,})")
 _BLANK = re.compile(r"[-–—]+|[nN]/[aA]|NULL|null|\\N|0+([/.-])0+\1(0+)( 00:00:00)?")
