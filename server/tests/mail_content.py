@@ -10,6 +10,11 @@ def get_link_path(message):
     return re.search(r"https://faunaday\.example\.com(\S+)", get_mail_text(message))[1]
 
 
+def get_calendar_lines(message):
+    [attachment] = message.iter_attachments()
+    return attachment.get_content().splitlines()
+
+
 def reparse_message(message):
     """Return message as its recipient would parse it."""
     return message_from_bytes(message.as_bytes(), policy=policy.default)

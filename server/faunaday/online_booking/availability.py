@@ -40,7 +40,7 @@ def list_free_slots(
 ) -> list[FreeSlot]:
     """List the slots from first_date through last_date, in order of start."""
     windows = _list_windows(selection, list_dates(first_date, last_date))
-    return _list_slots(db_session, selection, windows, selection.catalogue.staff_user_ids)
+    return _list_slots(db_session, selection, windows, selection.staff_user_ids)
 
 
 def find_free_slot(db_session: Session, selection: Selection, start: datetime) -> FreeSlot | None:
@@ -49,7 +49,7 @@ def find_free_slot(db_session: Session, selection: Selection, start: datetime) -
     if start not in all_starts:
         return None
     window = TimeInterval(start, start + selection.duration)
-    slots = _list_slots(db_session, selection, [window], selection.catalogue.staff_user_ids)
+    slots = _list_slots(db_session, selection, [window], selection.staff_user_ids)
     return slots[0] if slots else None
 
 
@@ -58,7 +58,7 @@ def find_free_dates(db_session: Session, selection: Selection, dates: Sequence[d
 
     The other members' schedules are read only for the dates on which the first has none.
     """
-    user_ids = selection.catalogue.staff_user_ids
+    user_ids = selection.staff_user_ids
     free_dates: set[date] = set()
     for staff_user_ids in (user_ids[:1], user_ids[1:]):
         remaining_dates = [local_date for local_date in dates if local_date not in free_dates]

@@ -11,9 +11,9 @@ from sqlalchemy.orm import Session
 
 from faunaday.core.errors import InvalidFieldError, NotFoundError
 from faunaday.models.location import HoursKind, Location
-from faunaday.models.membership import Membership, MembershipStatus
 from faunaday.models.organisation import BusinessType, Organisation
 from faunaday.models.treatment_type import TreatmentType
+from faunaday.online_booking.bookable_staff import BookableMember, list_bookable_staff
 
 MAX_TREATMENT_COUNT = 10
 
@@ -23,7 +23,7 @@ class Catalogue:
     organisation: Organisation
     locations: Sequence[Location]
     treatment_types: Sequence[TreatmentType]
-    staff_user_ids: Sequence[UUID]
+    staff: Sequence[BookableMember]
 
     @property
     def path(self) -> str:
@@ -39,27 +39,54 @@ class Catalogue:
             return self.locations[0]
         return next((location for location in self.locations if location.id == location_id), None)
 
+    def get_location_name(self, location: Location) -> str:
+        """A location's own name is shown only if the visitor has a choice of locations."""
+        return location.name if len(self.locations) > 1 else self.organisation.name
+
+    def find_member(self, membership_id: UUID | None) -> BookableMember | None:
+        return next(
+            (member for member in self.staff if member.membership_id == membership_id), None
+        )
+
 
 @dataclass(frozen=True)
 class Selection:
     catalogue: Catalogue
     location: Location
     treatment_types: Sequence[TreatmentType]
+    # Those of a second animal, whose appointment follows the first with the same member.
+    second_treatment_types: Sequence[TreatmentType] = ()
+    # None if the visitor accepts anyone.
+    member: BookableMember | None = None
+
+    @property
+    def staff_user_ids(self) -> list[UUID]:
+        members = [self.member] if self.member else self.catalogue.staff
+        return [member.user_id for member in members]
+
+    @property
+    def treatment_types_per_animal(self) -> list[Sequence[TreatmentType]]:
+        return [rows for rows in (self.treatment_types, self.second_treatment_types) if rows]
 
     @property
     def total_minutes(self) -> int:
-        return sum(treatment_type.default_minutes for treatment_type in self.treatment_types)
+        treatment_types = [*self.treatment_types, *self.second_treatment_types]
+        return sum(treatment_type.default_minutes for treatment_type in treatment_types)
 
     @property
     def duration(self) -> timedelta:
         return timedelta(minutes=self.total_minutes)
 
-    def build_url(self, step_path: str = "", **parameters: str) -> str:
-        query = {
+    def build_url(self, step_path: str = "", **parameters: str | UUID | None) -> str:
+        """parameters replace those of the selection, and None removes one."""
+        values = {
             "locationId": self.location.id,
             "treatmentTypeId": [treatment_type.id for treatment_type in self.treatment_types],
+            "secondTreatmentTypeId": [row.id for row in self.second_treatment_types],
+            "staffId": self.member.membership_id if self.member else None,
             **parameters,
         }
+        query = {name: value for name, value in values.items() if value is not None}
         return f"{self.catalogue.path}{step_path}?{urlencode(query, doseq=True)}"
 
 
@@ -83,38 +110,50 @@ def load_catalogue(db_session: Session, *, slug: str) -> Catalogue:
         .filter_by(org_id=organisation.id, deleted_at=None, active=True, is_bookable_online=True)
         .order_by(TreatmentType.created_at, TreatmentType.name)
     ).all()
-    staff_user_ids = db_session.scalars(
-        select(Membership.user_id)
-        .filter_by(org_id=organisation.id, status=MembershipStatus.ACTIVE, is_bookable_online=True)
-        .where(Membership.takes_appointments)
-        .order_by(Membership.created_at)
-    ).all()
+    staff = list_bookable_staff(db_session, org_id=organisation.id)
 
-    if not all(
-        [organisation.is_online_booking_enabled, locations, treatment_types, staff_user_ids]
-    ):
+    if not all([organisation.is_online_booking_enabled, locations, treatment_types, staff]):
         raise NotFoundError(
             "online_booking_closed", f"slug={slug} has online booking off, or nothing to book"
         )
-    return Catalogue(organisation, locations, treatment_types, staff_user_ids)
+    return Catalogue(organisation, locations, treatment_types, staff)
 
 
 def resolve_selection(
-    catalogue: Catalogue, *, location_id: UUID | None, treatment_type_ids: Sequence[UUID]
+    catalogue: Catalogue,
+    *,
+    location_id: UUID | None,
+    treatment_type_ids: Sequence[UUID],
+    second_treatment_type_ids: Sequence[UUID],
+    staff_id: UUID | None,
 ) -> Selection:
     location = catalogue.find_location(location_id)
     if location is None:
         raise InvalidFieldError("locationId", f"locationId={location_id} is not bookable")
+    member = catalogue.find_member(staff_id)
+    if staff_id is not None and member is None:
+        raise InvalidFieldError("staffId", f"staffId={staff_id} is not bookable")
+    if not treatment_type_ids:
+        raise InvalidFieldError("treatmentTypeId", "treatmentTypeId is required")
+    return Selection(
+        catalogue,
+        location,
+        _resolve_treatment_types(catalogue, "treatmentTypeId", treatment_type_ids),
+        _resolve_treatment_types(catalogue, "secondTreatmentTypeId", second_treatment_type_ids),
+        member,
+    )
 
+
+def _resolve_treatment_types(
+    catalogue: Catalogue, field_name: str, treatment_type_ids: Sequence[UUID]
+) -> list[TreatmentType]:
     requested_ids = set(treatment_type_ids)
-    if not 1 <= len(requested_ids) <= MAX_TREATMENT_COUNT:
-        raise InvalidFieldError(
-            "treatmentTypeId", f"treatmentTypeId must have 1 to {MAX_TREATMENT_COUNT} values"
-        )
+    if len(requested_ids) > MAX_TREATMENT_COUNT:
+        raise InvalidFieldError(field_name, f"{field_name} exceeds max_count={MAX_TREATMENT_COUNT}")
     treatment_types = [row for row in catalogue.treatment_types if row.id in requested_ids]
     if len(treatment_types) < len(requested_ids):
-        raise InvalidFieldError("treatmentTypeId", "A treatmentTypeId is not bookable")
-    return Selection(catalogue, location, treatment_types)
+        raise InvalidFieldError(field_name, f"A {field_name} is not bookable")
+    return treatment_types
 
 
 def _has_bookable_hours(location: Location) -> bool:

@@ -36,7 +36,7 @@ def can_hold_time(db_session: Session, selection: Selection, start: datetime) ->
     held_time = sum((hold.end - hold.start for hold in holds), selection.duration)
     windows = list_hours_intervals(location, HoursKind.BOOKABLE, local_date)
     bookable_time = sum((window.end - window.start for window in windows), timedelta())
-    staff_count = len(selection.catalogue.staff_user_ids)
+    staff_count = len(selection.catalogue.staff)
     return (
         len(holds) < MAX_HOLDS_PER_STAFF_MEMBER * staff_count
         and held_time <= bookable_time * staff_count * MAX_HELD_FRACTION

@@ -12,11 +12,11 @@ from sqlalchemy.orm import Session
 from faunaday.config import Settings
 from faunaday.core.errors import RateLimitError
 from faunaday.identity.memberships.owner_emails import list_owner_emails
+from faunaday.infrastructure.documents.calendar_file import build_calendar_file
 from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
 from faunaday.infrastructure.pages.formatting import format_date_time
 from faunaday.infrastructure.rate_limits.limiter import DAY, RateLimit, consume_attempt
 from faunaday.models.outbox_message import MailPriority
-from faunaday.online_booking.calendar_file import build_calendar_file
 from faunaday.online_booking.catalogue import build_booking_path
 from faunaday.online_booking.links import build_status_path
 from faunaday.online_booking.summary import BookingSummary
@@ -27,16 +27,21 @@ OWNER_NOTICES_PER_ORGANISATION = RateLimit("booking_owner_notice", 200, DAY)
 UNBOOKED_NOTICES_PER_ORGANISATION = RateLimit("booking_unbooked_notice", 100, DAY)
 
 
-def enqueue_request_mail(db_session: Session, settings: Settings, summary: BookingSummary) -> None:
+def enqueue_request_mail(
+    db_session: Session, settings: Settings, summaries: Sequence[BookingSummary]
+) -> None:
+    """summaries are the requests of one form."""
+    summary = summaries[0]
+    animal_names = " and ".join(other.request.animal_name for other in summaries)
     expiry_time = format_date_time(summary.request.expires_at, summary.location.timezone)
     _enqueue_owner_mail(
         db_session,
         settings,
         summary,
-        subject=f"New booking request for {summary.request.animal_name}",
+        subject=f"New booking request for {animal_names}",
         paragraphs=[
             f"{_format_visitor_name(summary)} has asked for a time at {summary.organisation.name}.",
-            _describe_booking(summary),
+            *map(_describe_booking, summaries),
             f"Accept or decline it on Home in Faunaday. It expires on {expiry_time}.",
         ],
     )
@@ -71,7 +76,7 @@ def enqueue_acceptance_mail(
             "Open the attached file to add it to your calendar.",
         ],
         action=MailLink("View or cancel your booking", status_url),
-        calendar_body=build_calendar_file(summary),
+        calendar_body=build_calendar_file([summary.calendar_event]),
     )
     client_id = summary.appointment.client_id if summary.appointment else None
     with suppress(ClientMailError):

@@ -19,6 +19,8 @@ class SelectionParameters:
     slug: str
     location_id: UUID | None
     treatment_type_ids: list[UUID]
+    second_treatment_type_ids: list[UUID]
+    staff_id: UUID | None
 
 
 async def get_selection_parameters(
@@ -27,8 +29,18 @@ async def get_selection_parameters(
     treatment_type_ids: Annotated[
         list[UUID] | None, Query(alias="treatmentTypeId", max_length=MAX_QUERY_ID_COUNT)
     ] = None,
+    second_treatment_type_ids: Annotated[
+        list[UUID] | None, Query(alias="secondTreatmentTypeId", max_length=MAX_QUERY_ID_COUNT)
+    ] = None,
+    staff_id: Annotated[UUID | None, Query(alias="staffId", description="A membership id.")] = None,
 ) -> SelectionParameters:
-    return SelectionParameters(slug.lower(), location_id, treatment_type_ids or [])
+    return SelectionParameters(
+        slug.lower(),
+        location_id,
+        treatment_type_ids or [],
+        second_treatment_type_ids or [],
+        staff_id,
+    )
 
 
 SelectionQuery = Annotated[SelectionParameters, Depends(get_selection_parameters)]
@@ -39,4 +51,6 @@ def load_selection(db_session: Session, parameters: SelectionParameters) -> Sele
         load_catalogue(db_session, slug=parameters.slug),
         location_id=parameters.location_id,
         treatment_type_ids=parameters.treatment_type_ids,
+        second_treatment_type_ids=parameters.second_treatment_type_ids,
+        staff_id=parameters.staff_id,
     )

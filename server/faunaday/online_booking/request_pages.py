@@ -14,7 +14,6 @@ from faunaday.core.fields import Instant, LocalDate, Name
 from faunaday.core.tokens import generate_opaque_token
 from faunaday.infrastructure.pages.rendering import render_page
 from faunaday.infrastructure.pages.routing import FormValues, create_page_router, redirect_to_page
-from faunaday.models.animal import Species
 from faunaday.online_booking.availability import find_free_slot, list_nearest_starts
 from faunaday.online_booking.catalogue import MAX_TREATMENT_COUNT, Selection, load_catalogue
 from faunaday.online_booking.links import build_status_path
@@ -23,8 +22,8 @@ from faunaday.online_booking.parameters import SelectionParameters, SelectionQue
 from faunaday.online_booking.submission import DuplicateRequestError, submit_request
 from faunaday.online_booking.visitor_form import (
     NOTES_MAX_LENGTH,
-    VisitorDetails,
     describe_field_errors,
+    parse_visitor_form,
 )
 
 router = create_page_router("/book/{slug}")
@@ -61,7 +60,9 @@ def show_details_form(
             selection = load_selection(db_session, parameters)
         except InvalidFieldError:
             return _render_first_step(db_session, parameters, is_selection_invalid=True)
-        return _render_details_form(db_session, selection, start, {"species": Species.DOG})
+        species = selection.catalogue.organisation.booking_species[0]
+        values = {"species": species, "secondSpecies": species}
+        return _render_details_form(db_session, selection, start, values)
 
 
 @router.post("/details")
@@ -77,7 +78,11 @@ def submit_details_form(
     with database.begin_read() as db_session:
         try:
             selection = load_selection(db_session, parameters)
-            details = VisitorDetails.model_validate(values)
+            animal_details = parse_visitor_form(
+                values,
+                offered_species=selection.catalogue.organisation.booking_species,
+                has_second_animal=bool(selection.second_treatment_types),
+            )
         except InvalidFieldError:
             return _render_first_step(db_session, parameters, is_selection_invalid=True)
         except ValidationError as error:
@@ -91,13 +96,13 @@ def submit_details_form(
                 settings,
                 selection=selection,
                 start=start,
-                details=details,
+                animal_details=animal_details,
                 form_key=form_key,
                 client_address=client_address,
             )
     except DuplicateRequestError:
         # Anyone can type an email address, so the page omits the earlier request's private link.
-        return render_page("booking/duplicate.html", selection=selection, details=details)
+        return render_page("booking/duplicate.html", selection=selection, details=animal_details[0])
     except (ConflictError, RateLimitError) as error:
         with database.begin_read() as db_session:
             response = _render_details_form(db_session, selection, start, values, error.status_code)
@@ -116,7 +121,7 @@ def _render_first_step(
         status_code=422 if is_selection_invalid else 200,
         catalogue=catalogue,
         location=location,
-        selected_ids=parameters.treatment_type_ids,
+        parameters=parameters,
         is_selection_invalid=is_selection_invalid,
         max_treatment_count=MAX_TREATMENT_COUNT,
     )
@@ -143,6 +148,5 @@ def _render_details_form(
         values=values,
         field_errors=field_errors or {},
         form_key=generate_opaque_token(),
-        all_species=list(Species),
         notes_max_length=NOTES_MAX_LENGTH,
     )

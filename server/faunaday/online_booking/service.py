@@ -37,6 +37,8 @@ def accept_request(
     request.appointment_id = appointment.id
     request.client_id = appointment.client_id
     request.status = BookingRequestStatus.ACCEPTED
+    # The flush assigns the appointment's column defaults.
+    context.db_session.flush()
     summary = build_summary(context.db_session, request, appointment)
     notifications.enqueue_acceptance_mail(context.db_session, settings, summary)
 

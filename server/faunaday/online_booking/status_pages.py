@@ -6,13 +6,18 @@ from fastapi import Depends, Response
 
 from faunaday.core.dependencies import AppSettings, ReadDatabase, WriteDatabase
 from faunaday.identity.memberships.owner_emails import has_confirmed_owner
+from faunaday.infrastructure.documents.calendar_file import build_calendar_file
 from faunaday.infrastructure.pages.rendering import render_page
 from faunaday.infrastructure.pages.routing import create_page_router, redirect_to_page
-from faunaday.online_booking.calendar_file import build_calendar_file
 from faunaday.online_booking.catalogue import build_booking_path
 from faunaday.online_booking.links import build_status_path, get_linked_request
 from faunaday.online_booking.service import cancel_booking
-from faunaday.online_booking.summary import BookingState, BookingSummary, load_summary
+from faunaday.online_booking.summary import (
+    BookingState,
+    BookingSummary,
+    load_companion_summary,
+    load_summary,
+)
 
 router = create_page_router("/bookings/{token}")
 
@@ -31,9 +36,12 @@ def show_booking_status(
 ) -> Response:
     with database.begin_read() as db_session:
         is_answer_mailed = has_confirmed_owner(db_session, org_id=summary.organisation.id)
+        companion = load_companion_summary(db_session, summary.request)
     return render_page(
         "booking/status.html",
         summary=summary,
+        companion=companion,
+        companion_path=companion and build_status_path(companion.request, settings),
         is_answer_mailed=is_answer_mailed,
         status_path=build_status_path(summary.request, settings),
         booking_path=build_booking_path(summary.organisation),
@@ -44,7 +52,7 @@ def show_booking_status(
 def download_calendar_file(summary: LinkedSummary, settings: AppSettings) -> Response:
     if summary.state != BookingState.CONFIRMED:
         return redirect_to_page(build_status_path(summary.request, settings))
-    return Response(build_calendar_file(summary), media_type="text/calendar")
+    return Response(build_calendar_file([summary.calendar_event]), media_type="text/calendar")
 
 
 @router.get("/cancel")

@@ -54,7 +54,7 @@ def set_bookable_hours(owner_client):
 def submit_form(anonymous_client, build_selection_query):
     """Defaults to a Bath on Tuesday from 10:00 to 10:30 in Rome."""
 
-    def post_form(treatment_names=("Bath",), **fields):
+    def post_form(treatment_names=("Bath",), query=None, **fields):
         form = {
             "formKey": uuid4().hex,
             "start": "2027-05-04T08:00:00Z",
@@ -65,9 +65,8 @@ def submit_form(anonymous_client, build_selection_query):
             "species": "cat",
             **fields,
         }
-        return anonymous_client.post(
-            "/book/suds-and-snips/details", params=build_selection_query(treatment_names), data=form
-        )
+        parameters = build_selection_query(treatment_names, **(query or {}))
+        return anonymous_client.post("/book/suds-and-snips/details", params=parameters, data=form)
 
     return post_form
 

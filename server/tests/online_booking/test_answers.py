@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from faunaday.online_booking.jobs import expire_booking_requests
-from tests.mail_content import get_link_path
+from tests.mail_content import get_calendar_lines, get_link_path
 from tests.requests import get_error, post_record
 
 TEN_O_CLOCK = "2027-05-04T08:00:00Z"
@@ -21,11 +21,6 @@ def run_expiry_job(app_database, app_settings, time_machine):
         expire_booking_requests(app_database, app_settings)
 
     return run_job
-
-
-def get_calendar_lines(message):
-    [attachment] = message.iter_attachments()
-    return attachment.get_content().splitlines()
 
 
 def test_acceptance_books_the_appointment(operator_client, create_booking_request, accept_request):

@@ -152,8 +152,8 @@ def test_closed_page_rejects_a_submission(owner_client, submit_form, list_reques
 
 
 def test_pending_requests_are_capped_per_email(submit_form, list_slots):
-    for _ in range(MAX_PENDING_REQUESTS_PER_EMAIL):
-        submit_form(start=list_slots()[0]).raise_for_status()
+    for index in range(MAX_PENDING_REQUESTS_PER_EMAIL):
+        submit_form(start=list_slots()[0], animalName=f"Kitten {index}").raise_for_status()
 
     assert submit_form(start=list_slots()[0], email="Freya@example.com").status_code == 429
 

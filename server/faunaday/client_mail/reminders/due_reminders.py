@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from faunaday.core.enums import Module
 from faunaday.core.time import get_current_time, get_date_interval, to_local_datetime
+from faunaday.identity.locations.public_name import load_public_name
 from faunaday.infrastructure.pages.formatting import format_date, format_date_time
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentPlace, AppointmentStatus
@@ -98,10 +99,11 @@ def _find_appointments(
         )
         .order_by(Appointment.start)
     )
+    address = location.address or load_public_name(db_session, location)
     for appointment, animal_name, client in db_session.execute(statement):
         start_time = format_date_time(appointment.start, location.timezone)
         is_home_visit = appointment.place == AppointmentPlace.HOME
-        directions = "We’ll come to you." if is_home_visit else location.address or location.name
+        directions = "We’ll come to you." if is_home_visit else address
         text = f"{animal_name} has an appointment on {start_time}.\n{directions}"
         yield DueReminder(ReminderKind.APPOINTMENT, appointment.id, due_on, client, text)
 
@@ -125,9 +127,9 @@ def _find_arrivals(db_session: Session, location: Location, due_on: date) -> Ite
         )
         .order_by(Stay.planned_in)
     )
+    directions = location.address or load_public_name(db_session, location)
     for stay, animal_name, client in db_session.execute(statement):
         arrival_time = format_date_time(stay.planned_in, location.timezone)
-        directions = location.address or location.name
         text = f"We’re expecting {animal_name} for {stay.kind} on {arrival_time}.\n{directions}"
         yield DueReminder(ReminderKind.ARRIVAL, stay.id, due_on, client, text)
 

@@ -2,7 +2,7 @@
 {% from "pages/components.html" import render_action_bar %}
 {% from "booking/components.html" import render_summary_card %}
 {% set organisation = summary.organisation %}
-{% set location = summary.location %}
+{% set location_name = summary.location_name %}
 {% set back_url = status_path %}
 
 {% block title %}Cancel your booking with {{ organisation.name }}{% endblock %}

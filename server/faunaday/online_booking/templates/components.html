@@ -23,6 +23,10 @@
 {{ start | format_time(timezone) }}–{{ end | format_time(timezone) }}
 {%- endmacro %}
 
+{% macro format_treatments(selection) -%}
+{{ selection.treatment_types_per_animal | map("join", ", ", "name") | join(", then ") }}
+{%- endmacro %}
+
 {% macro render_summary_card(summary) %}
 {% set timezone = summary.location.timezone %}
 <div class="card">
@@ -34,11 +38,11 @@
   {{ render_summary_item(
     render_icon_badge("calendar"),
     summary.start | to_local_date(timezone) | format_date(timezone),
-    format_time_range(summary.start, summary.end, timezone),
+    format_time_range(summary.start, summary.end, timezone) ~ (" with " ~ summary.staff_name if summary.staff_name else ""),
   ) }}
   {{ render_summary_item(
     render_icon_badge("map-pin"),
-    "Home visit" if summary.request.address else summary.location.name,
+    "Home visit" if summary.request.address else summary.location_name,
     summary.request.address or summary.location.address,
   ) }}
 </div>

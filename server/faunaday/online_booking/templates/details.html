@@ -1,8 +1,10 @@
 {% extends "booking/layout.html" %}
 {% from "pages/components.html" import render_action_bar, render_notice, render_text_field %}
-{% from "booking/components.html" import format_time_range, render_icon_badge, render_summary_item %}
+{% from "booking/components.html" import format_time_range, format_treatments, render_icon_badge, render_summary_item %}
 {% set organisation = selection.catalogue.organisation %}
 {% set location = selection.location %}
+{% set location_name = selection.catalogue.get_location_name(location) %}
+{% set offered_species = organisation.booking_species %}
 {% set timezone = location.timezone %}
 {% set local_date = start | to_local_date(timezone) %}
 {% set back_url = selection.build_url("/times", date=local_date.isoformat()) %}
@@ -10,6 +12,31 @@
 
 {% macro render_field(name, label) %}
 {{ render_text_field(name, label, values.get(name, ""), field_errors.get(name), **kwargs) }}
+{% endmacro %}
+
+{% macro render_animal_fields(name_field, breed_field, species_field) %}
+<div class="field-pair">
+  {{ render_field(name_field, "Animal’s name", autocomplete="off", autocapitalize="words", required="") }}
+  {{ render_field(breed_field, "Breed (optional)", autocomplete="off", autocapitalize="words") }}
+</div>
+{% if offered_species | length == 1 and species_field not in field_errors %}
+<input type="hidden" name="{{ species_field }}" value="{{ offered_species[0] }}">
+{% else %}
+<fieldset>
+  <legend class="field-label">Kind of animal</legend>
+  <div class="choice-grid">
+    {% for species in offered_species %}
+    <label class="choice">
+      <input type="radio" name="{{ species_field }}" value="{{ species }}" required {{ "checked" if values.get(species_field) == species }}>
+      <span class="option"><img src="{{ build_static_url('species/' ~ species ~ '.svg') }}" alt="">{{ species | capitalize }}</span>
+    </label>
+    {% endfor %}
+  </div>
+  {% if species_field in field_errors %}
+  <p class="field-error">{{ field_errors[species_field] }}</p>
+  {% endif %}
+</fieldset>
+{% endif %}
 {% endmacro %}
 
 {% block content %}
@@ -26,7 +53,7 @@
     {{ render_summary_item(
       render_icon_badge("calendar"),
       local_date | format_short_date(timezone) ~ ", " ~ format_time_range(start, start + selection.duration, timezone),
-      selection.treatment_types | join(", ", "name"),
+      format_treatments(selection) ~ (" with " ~ selection.member.name if selection.member else ""),
       back_url,
     ) }}
   </div>
@@ -62,25 +89,15 @@
   {{ render_field("address", "Address, for a home visit", autocomplete="street-address") }}
   {% endif %}
 
-  <h2 class="section-title">About your animal</h2>
-  <div class="field-pair">
-    {{ render_field("animalName", "Animal’s name", autocomplete="off", autocapitalize="words", required="") }}
-    {{ render_field("breed", "Breed (optional)", autocomplete="off", autocapitalize="words") }}
-  </div>
-  <fieldset>
-    <legend class="field-label">Kind of animal</legend>
-    <div class="choice-grid">
-      {% for species in all_species %}
-      <label class="choice">
-        <input type="radio" name="species" value="{{ species }}" required {{ "checked" if values.get("species") == species }}>
-        <span class="option"><img src="{{ build_static_url('species/' ~ species ~ '.svg') }}" alt="">{{ species | capitalize }}</span>
-      </label>
-      {% endfor %}
-    </div>
-    {% if "species" in field_errors %}
-    <p class="field-error">{{ field_errors.species }}</p>
-    {% endif %}
-  </fieldset>
+  {% if selection.second_treatment_types %}
+  <h2 class="section-title">First animal: {{ selection.treatment_types | join(", ", "name") }}</h2>
+  {{ render_animal_fields("animalName", "breed", "species") }}
+  <h2 class="section-title">Second animal: {{ selection.second_treatment_types | join(", ", "name") }}</h2>
+  {{ render_animal_fields("secondAnimalName", "secondBreed", "secondSpecies") }}
+  {% else %}
+  <h2 class="section-title">About your {{ offered_species[0] if offered_species | length == 1 and offered_species[0] != "other" else "animal" }}</h2>
+  {{ render_animal_fields("animalName", "breed", "species") }}
+  {% endif %}
   <div class="field">
     <label for="notes">Anything we should know? (optional)</label>
     <textarea class="text-input" id="notes" name="notes" rows="3" maxlength="{{ notes_max_length }}">{{ values.get("notes", "") }}</textarea>

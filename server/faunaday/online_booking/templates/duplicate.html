@@ -1,7 +1,7 @@
 {% extends "booking/layout.html" %}
 {% from "pages/components.html" import render_action_bar, render_icon %}
 {% set organisation = selection.catalogue.organisation %}
-{% set location = selection.location %}
+{% set location_name = selection.catalogue.get_location_name(selection.location) %}
 
 {% block title %}Already sent · {{ organisation.name }}{% endblock %}
 

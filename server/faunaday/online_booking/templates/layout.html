@@ -1,4 +1,4 @@
-{# A page sets organisation, and may set location, back_url and step_number. #}
+{# A page sets organisation, and may set location_name, back_url and step_number. #}
 {% extends "pages/layout.html" %}
 {% from "pages/components.html" import render_artwork, render_back_link %}
 
@@ -14,7 +14,7 @@
 {{ render_back_link(back_url) if back_url | default(none) else render_artwork("other") }}
 <div class="grow">
   <p class="header-title truncated">{{ organisation.name }}</p>
-  <p class="secondary truncated">{{ location.name if location else "Online booking" }}</p>
+  <p class="secondary truncated">{{ location_name if location_name | default(none) and location_name != organisation.name else "Online booking" }}</p>
 </div>
 {% if step_number is defined %}
 <div class="step-progress">

@@ -1,8 +1,8 @@
 {% extends "booking/layout.html" %}
-{% from "pages/components.html" import render_action_bar, render_icon %}
-{% from "booking/components.html" import render_summary_card %}
+{% from "pages/components.html" import render_action_bar, render_artwork, render_icon %}
+{% from "booking/components.html" import format_time_range, render_summary_card %}
 {% set organisation = summary.organisation %}
-{% set location = summary.location %}
+{% set location_name = summary.location_name %}
 {% set answer_text = "We’ll email their answer to " ~ summary.request.email ~ ", and show it on this page." if is_answer_mailed else "Keep this page’s link: their answer will show here." %}
 {% set title, message = {
   "pending": ("Request sent", "It isn’t booked until " ~ organisation.name ~ " confirms. " ~ answer_text),
@@ -27,6 +27,23 @@
   <p class="muted">{{ message }}</p>
 </section>
 {{ render_summary_card(summary) }}
+{% if companion %}
+<h2 class="section-title">Your other animal</h2>
+<div class="card">
+  <a class="list-item" href="{{ companion_path }}">
+    {{ render_artwork(companion.request.species) }}
+    <span class="grow">
+      <span class="title">{{ companion.request.animal_name }}</span>
+      <span class="secondary">
+        {{ companion.start | to_local_date(companion.location.timezone) | format_short_date(companion.location.timezone) }},
+        {{ format_time_range(companion.start, companion.end, companion.location.timezone) }}
+      </span>
+    </span>
+    <span class="badge tone-neutral">{{ "Requested" if companion.state == "pending" else companion.state | capitalize }}</span>
+    {{ render_icon("chevron-right") }}
+  </a>
+</div>
+{% endif %}
 {% endblock %}
 
 {% block action_bar %}

@@ -1,7 +1,9 @@
 {% extends "booking/layout.html" %}
 {% from "pages/components.html" import render_artwork, render_icon %}
+{% from "booking/components.html" import format_treatments %}
 {% set organisation = selection.catalogue.organisation %}
 {% set location = selection.location %}
+{% set location_name = selection.catalogue.get_location_name(location) %}
 {% set timezone = location.timezone %}
 {% set back_url = selection.build_url() %}
 {% set step_number = 2 %}
@@ -23,6 +25,12 @@
 {% endfor %}
 {% endmacro %}
 
+{% macro render_staff_link(label, member) %}
+<a class="option" rel="nofollow"
+  href="{{ selection.build_url('/times', staffId=member.membership_id if member else none, date=view.selected_date.isoformat()) }}"
+  {%- if member == selection.member %} aria-current="true"{% endif %}>{{ label }}</a>
+{% endmacro %}
+
 {% macro build_date_url(date) -%}
 {{ selection.build_url("/times", date=date.isoformat()) }}#calendar
 {%- endmacro %}
@@ -32,8 +40,17 @@
 {% block content %}
 <div class="page-title">
   <h1>Choose a day and time</h1>
-  <p class="muted">{{ selection.treatment_types | join(", ", "name") }} · {{ selection.total_minutes | format_duration }}</p>
+  <p class="muted">{{ format_treatments(selection) }} · {{ selection.total_minutes | format_duration }}</p>
 </div>
+
+{% if selection.catalogue.staff | length > 1 %}
+<nav class="chip-row" aria-label="Who with">
+  {{ render_staff_link("Anyone", none) }}
+  {% for member in selection.catalogue.staff %}
+  {{ render_staff_link(member.name, member) }}
+  {% endfor %}
+</nav>
+{% endif %}
 
 <nav id="calendar" class="card calendar" aria-label="Days">
   <div class="row">

@@ -70,6 +70,7 @@ export const animals = {
     add: "New client or animal",
     animalName: "Animal’s name",
     clientName: "Client’s name",
+    clientEmail: "Email for reminders (optional)",
     useClient: "Use this client",
     submit: "Add and continue",
     moreResults: "There are more matches. Add the client’s name to narrow it down.",

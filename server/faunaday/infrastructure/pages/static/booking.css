@@ -60,8 +60,17 @@
 }
 
 label.list-item,
+summary,
 .choice {
   cursor: pointer;
+}
+
+summary::-webkit-details-marker {
+  display: none;
+}
+
+details[open] > summary > .icon {
+  rotate: 90deg;
 }
 
 .calendar {
@@ -128,6 +137,17 @@ label.list-item,
   height: 40px;
 }
 
+.chip-row {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+
+.chip-row > .option {
+  padding-inline: 16px;
+  border-radius: var(--radius-badge);
+}
+
 .choice-grid {
   display: grid;
   grid-template-columns: repeat(3, 1fr);
@@ -149,6 +169,7 @@ label.list-item,
   cursor: inherit;
 }
 
+.option[aria-current],
 .choice > :checked + * {
   border-color: var(--color-primary);
   background: var(--color-primary);
@@ -188,7 +209,8 @@ label.list-item,
     column-gap: 28px;
   }
 
-  .is-wide .page-title {
+  .is-wide .page-title,
+  .is-wide .chip-row {
     grid-column: 1 / -1;
   }
 }

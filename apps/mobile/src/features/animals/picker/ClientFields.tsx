@@ -83,6 +83,12 @@ export function ClientFields({ form }: { form: NewAnimalForm }): ReactNode {
         name="phone"
         kind="phone"
         label={t("clients.fields.phone")}
+      />
+      <TextField
+        control={form.control}
+        name="email"
+        kind="email"
+        label={t("animals.picker.clientEmail")}
         isLast
       />
     </>

@@ -47,12 +47,12 @@ export function NewAnimalSheet({
 
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
     form,
-    async ({ clientId, clientName, phone, name, species }) => {
+    async ({ clientId, clientName, phone, email, name, species }) => {
       if (!isOpen) return;
       const animal = { id: generateId(), clientId: clientId || generateId(), name, species };
       const clientCreation = clientId
         ? undefined
-        : buildClientCreation({ id: animal.clientId, ...splitFullName(clientName), phone });
+        : buildClientCreation({ id: animal.clientId, ...splitFullName(clientName), phone, email });
       await workspace.saveMutations(clientCreation, buildAnimalCreation(animal));
       onClose();
       onCreate(animal.id);

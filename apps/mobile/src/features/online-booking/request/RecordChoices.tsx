@@ -6,9 +6,11 @@ import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 
+import { Card } from "@/components/ui/Card";
 import { ChipGroup } from "@/components/ui/Chip";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
 import { useCacheSelector } from "@/stores/records";
@@ -56,6 +58,16 @@ export function RecordChoices({ request, acceptance }: RecordChoicesProps): Reac
           onChange={selectClient}
         />
         <Text variant="secondary">{hint}</Text>
+        {selectedMatch && !selectedMatch.client.email && (
+          <Card>
+            <SwitchRow
+              label={t("onlineBooking.request.addEmail")}
+              description={t("onlineBooking.request.addEmailDescription", { email: request.email })}
+              value={choices.addsEmail}
+              onChange={(addsEmail) => updateChoices({ addsEmail })}
+            />
+          </Card>
+        )}
       </Section>
       {selectedMatch && (
         <Section title={t("onlineBooking.request.animal")}>

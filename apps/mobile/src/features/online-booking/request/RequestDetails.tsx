@@ -1,3 +1,5 @@
+import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
+import { findCompanionRequest } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import { formatNearbyDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { formatClientName, formatEmail, joinDetails } from "@faunaday/shared/formatters/names";
@@ -21,6 +23,7 @@ import { LabelledValue } from "@/components/ui/LabelledValue";
 import { ListItem } from "@/components/ui/ListItem";
 import { callPhone, composeEmail } from "@/features/clients/contactLinks";
 import { useToday } from "@/stores/clock";
+import { useCacheSelector, useRecords } from "@/stores/records";
 
 import { RequestedTreatments } from "./RequestedTreatments";
 import { useRequestLocation } from "./useRequestLocation";
@@ -63,6 +66,9 @@ interface RequestDetailsProps {
 export function RequestDetails({ request, slot = request }: RequestDetailsProps): ReactNode {
   const location = useRequestLocation(request);
   const today = useToday();
+  const hasSeveralLocations = useRecords("locations").length > 1;
+  const staffName = useCacheSelector((cache) => getStaffShortName(cache, request.staffUserId));
+  const companion = useCacheSelector((cache) => findCompanionRequest(cache, request));
   const date = toLocalDate(slot.start, location.timezone);
 
   return (
@@ -76,9 +82,20 @@ export function RequestDetails({ request, slot = request }: RequestDetailsProps)
       </ListItem>
       <ListItem
         title={formatNearbyDate(date, today, "long")}
-        subtitle={joinDetails(formatTimeRange(slot, location.timezone), location.name)}
+        subtitle={joinDetails(
+          formatTimeRange(slot, location.timezone),
+          hasSeveralLocations && location.name,
+          request.isStaffRequested && t("onlineBooking.request.askedFor", { staffName }),
+        )}
         leading={<IconBadge icon={Clock} size={44} />}
       />
+      {companion && (
+        <ListItem
+          title={t("onlineBooking.request.companion", { animalName: companion.animalName })}
+          subtitle={formatTimeRange(companion, location.timezone)}
+          leading={<SpeciesTile species={companion.species} size={44} />}
+        />
+      )}
       {request.address ? (
         <ListItem
           title={t("appointments.places.home")}

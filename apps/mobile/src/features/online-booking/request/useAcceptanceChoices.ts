@@ -41,6 +41,7 @@ export function useAcceptanceChoices(request: BookingRequestRead): AcceptanceSta
       animalId: suggestAnimalId(clientId),
       staffUserId: isStaffActive ? request.staffUserId : userId,
       start: request.start,
+      addsEmail: true,
     };
   });
 

@@ -1,12 +1,15 @@
 import {
+  buildMissingEmailUpdate,
   buildRequestAcceptance,
   buildRequestDecline,
   saveRequestAnswer,
   type AcceptanceChoices,
 } from "@faunaday/shared/domains/online-booking/actions/bookingRequests";
+import { findCompanionRequest } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
 import { useState } from "react";
 
 import { useCloseScreen } from "@/components/layout/SplitView";
@@ -20,7 +23,7 @@ interface RequestAnswer {
   declineRequest: () => Promise<void>;
 }
 
-/** Each answer is queued, and then the screen closes. */
+/** Each answer is queued, and then the screen closes or shows the visitor's other request. */
 export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
   const workspace = useWorkspace();
   const closeScreen = useCloseScreen();
@@ -28,16 +31,18 @@ export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
   const name = request.firstName;
 
   async function saveAnswer(
-    answer: Mutation,
+    mutations: [answer: Mutation, clientUpdate?: Mutation],
     message: string,
     action?: SnackbarAction,
   ): Promise<void> {
     setIsSaving(true);
-    const isSaved = await reportOutcome(saveRequestAnswer(workspace, answer));
+    const isSaved = await reportOutcome(saveRequestAnswer(workspace, ...mutations));
     setIsSaving(false);
     if (!isSaved) return;
     showSnackbar(message, action);
-    closeScreen();
+    const companion = findCompanionRequest(workspace.cache, request);
+    if (companion?.status === "pending") router.replace(`/booking-requests/${companion.id}`);
+    else closeScreen();
   }
 
   return {
@@ -45,7 +50,10 @@ export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
 
     acceptRequest: (choices, options) =>
       saveAnswer(
-        buildRequestAcceptance(workspace.cache, request, choices, options),
+        [
+          buildRequestAcceptance(workspace.cache, request, choices, options),
+          buildMissingEmailUpdate(workspace.cache, request, choices),
+        ],
         t("onlineBooking.request.accepted", { name }),
         {
           label: t("onlineBooking.request.open"),
@@ -62,7 +70,7 @@ export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
       });
       if (isConfirmed)
         await saveAnswer(
-          buildRequestDecline(request.id),
+          [buildRequestDecline(request.id)],
           t("onlineBooking.request.declined", { name }),
         );
     },

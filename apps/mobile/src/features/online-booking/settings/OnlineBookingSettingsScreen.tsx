@@ -1,5 +1,5 @@
 import { listActiveTreatmentTypes } from "@faunaday/shared/domains/identity/selectors/organisation";
-import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { listAppointmentStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import { findBookingSetupGap } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -23,6 +23,7 @@ import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation, useWorkspace } from "@/stores/workspace";
 
+import { BookableSpeciesSection } from "./BookableSpeciesSection";
 import { BookingShareCard } from "./BookingShareCard";
 
 function BookableTreatmentsSection(): ReactNode {
@@ -55,7 +56,8 @@ function BookableTreatmentsSection(): ReactNode {
 
 function BookableStaffSection(): ReactNode {
   const workspace = useWorkspace();
-  const members = useCacheSelector(listActiveStaff);
+  const members = useCacheSelector(listAppointmentStaff);
+  if (members.length === 0) return null;
 
   function setBookable(member: MembershipRead, isBookableOnline: boolean): void {
     const mutation = buildUpdateMutation("memberships", member, { isBookableOnline });
@@ -111,6 +113,7 @@ export function OnlineBookingSettingsScreen(): ReactNode {
         </Section>
       )}
       <BookableTreatmentsSection />
+      <BookableSpeciesSection />
       <BookableStaffSection />
       <ListCard>
         <ListItem

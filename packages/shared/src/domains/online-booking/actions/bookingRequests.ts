@@ -10,6 +10,7 @@ import {
   buildCommandMutation,
   buildCreationPatch,
   buildPatch,
+  buildUpdateMutation,
 } from "../../../offline/queue/mutationBuilders";
 import type { MutationQueue } from "../../../offline/queue/MutationQueue";
 import type { Workspace } from "../../../offline/session/Workspace";
@@ -30,6 +31,8 @@ export interface AcceptanceChoices {
   animalId: string;
   staffUserId: string;
   start: string;
+  /** Whether an existing client without an email gets that of the request. */
+  addsEmail: boolean;
 }
 
 export function buildRequestedAppointment(
@@ -88,6 +91,17 @@ export function buildRequestAcceptance(
   ]);
 }
 
+export function buildMissingEmailUpdate(
+  cache: RecordCache,
+  { email }: BookingRequestRead,
+  { clientId, addsEmail }: AcceptanceChoices,
+): Mutation | undefined {
+  const client = cache.getRecord("clients", clientId);
+  return addsEmail && client && !client.email
+    ? buildUpdateMutation("clients", client, { email })
+    : undefined;
+}
+
 export function buildRequestDecline(requestId: string): Mutation {
   return buildCommandMutation("decline", {}, [
     buildPatch("bookingRequests", requestId, { status: "declined" }),
@@ -109,9 +123,13 @@ export function getNewRecordId(
 }
 
 /** Replaces a rejected answer to the same request, which would otherwise block answer. */
-export async function saveRequestAnswer(workspace: Workspace, answer: Mutation): Promise<void> {
+export async function saveRequestAnswer(
+  workspace: Workspace,
+  answer: Mutation,
+  clientUpdate?: Mutation,
+): Promise<void> {
   const rejectedAnswer = findRejectedAnswer(workspace.queue, getTargetPatch(answer).id);
-  if (!rejectedAnswer) return workspace.saveMutations(answer);
+  if (!rejectedAnswer) return workspace.saveMutations(answer, clientUpdate);
   await workspace.queue.replaceRejected(rejectedAnswer, answer);
-  void workspace.coordinator.requestSync();
+  await workspace.saveMutations(clientUpdate);
 }

@@ -8,7 +8,7 @@ import type {
   ClientRead,
 } from "../../../types/api";
 import { listActiveTreatmentTypes } from "../../identity/selectors/organisation";
-import { listActiveStaff } from "../../identity/selectors/staff";
+import { listAppointmentStaff } from "../../identity/selectors/staff";
 import { foldText } from "../../records/rules/textSearch";
 import { isBookable, listClientAnimals } from "../../records/selectors/animals";
 import { listDuplicateClients } from "../../records/selectors/duplicates";
@@ -24,6 +24,17 @@ export function listPendingRequests(cache: RecordCache, nowMs: number): BookingR
   return sortBy(cache.listByField("bookingRequests", "status", "pending"), ["start"]).filter(
     (request) => getRequestStatus(request, nowMs) === "pending",
   );
+}
+
+/** The request for the other animal of the same form. */
+export function findCompanionRequest(
+  cache: RecordCache,
+  request: BookingRequestRead,
+): BookingRequestRead | undefined {
+  if (request.groupId === null) return undefined;
+  return cache
+    .listByField("bookingRequests", "groupId", request.groupId)
+    .find(({ id }) => id !== request.id);
 }
 
 /** Matches by email or phone only, because a name is not unique. */
@@ -53,7 +64,7 @@ export function findBookingSetupGap(
   cache: RecordCache,
 ): "treatments" | "staff" | "hours" | undefined {
   if (!listActiveTreatmentTypes(cache).some((type) => type.isBookableOnline)) return "treatments";
-  if (!listActiveStaff(cache).some((member) => member.isBookableOnline)) return "staff";
+  if (!listAppointmentStaff(cache).some((member) => member.isBookableOnline)) return "staff";
   const hoursRules = cache.listRecords("locations").flatMap((location) => location.hoursRules);
   return hoursRules.some((rule) => rule.kind === "bookable") ? undefined : "hours";
 }

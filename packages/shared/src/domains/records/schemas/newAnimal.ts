@@ -2,7 +2,12 @@ import { z } from "zod";
 
 import { SPECIES } from "./animal";
 import { parseClientQuery } from "./client";
-import { nameField, optionalShortTextField, shortTextField } from "../../../forms/fields";
+import {
+  nameField,
+  optionalEmailField,
+  optionalShortTextField,
+  shortTextField,
+} from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { searchClients } from "../selectors/search";
@@ -15,6 +20,7 @@ export const newAnimalSchema = z
     clientId: z.string(),
     clientName: shortTextField,
     phone: optionalShortTextField,
+    email: optionalEmailField,
   })
   .refine(({ clientId, clientName }) => clientId !== "" || clientName !== "", {
     path: ["clientName"],
@@ -26,7 +32,7 @@ export type NewAnimalValues = z.output<typeof newAnimalSchema>;
 
 /** Prefills a field from the search query. A single unmatched word becomes the animal's name. */
 export function getNewAnimalInput(cache: RecordCache, query: string): NewAnimalInput {
-  const { phone, firstName, lastName } = parseClientQuery(query);
+  const { phone, email, firstName, lastName } = parseClientQuery(query);
   const isAnimalName =
     firstName && !lastName && searchClients(cache, query, { limit: 1 }).length === 0;
   return {
@@ -35,5 +41,6 @@ export function getNewAnimalInput(cache: RecordCache, query: string): NewAnimalI
     clientId: "",
     clientName: firstName && !isAnimalName ? query.trim() : "",
     phone: phone ?? "",
+    email: email ?? "",
   };
 }
