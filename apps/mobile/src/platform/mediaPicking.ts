@@ -8,7 +8,7 @@ export interface MediaPickRequest {
 }
 
 export interface PickedFile {
-  /** Temporary: import the file before relying on it. */
+  /** A temporary URI, which must be imported into a FileStore. */
   uri: string;
   /** null for a file that comes from the camera. */
   fileName: string | null;
@@ -17,7 +17,16 @@ export interface PickedFile {
   header: Uint8Array;
 }
 
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
 export class PermissionDeniedError extends Error {}
+
+export const JPEG_QUALITY = 0.85;
+/** 2560 x 1920 pixels fill an A4 page at 220 dpi. */
+const MAX_PHOTO_SIDE_LENGTH = 2560;
 
 const KINDS_BY_SOURCE: Record<MediaSource, readonly MediaKind[]> = {
   camera: ["photo"],
@@ -35,4 +44,11 @@ export function listPickableKinds({
 
 export function isCameraSource(source: MediaSource): boolean {
   return source === "camera" || source === "videoCamera";
+}
+
+/** Preserves the aspect ratio. Undefined if the image is within MAX_PHOTO_SIDE_LENGTH. */
+export function calculateReducedSize({ width, height }: ImageSize): ImageSize | undefined {
+  const scale = MAX_PHOTO_SIDE_LENGTH / Math.max(width, height);
+  if (scale >= 1) return undefined;
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
 }

@@ -1,4 +1,9 @@
-import { HEADER_BYTES, listMimeTypes } from "@faunaday/shared/offline/uploads/mediaLimits";
+import {
+  detectMimeType,
+  HEADER_BYTES,
+  listMimeTypes,
+} from "@faunaday/shared/offline/uploads/mediaLimits";
+import { compact } from "es-toolkit";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, FileMode } from "expo-file-system";
 import {
@@ -12,16 +17,22 @@ import {
 
 import {
   isCameraSource,
+  JPEG_QUALITY,
   listPickableKinds,
   PermissionDeniedError,
   type MediaPickRequest,
   type PickedFile,
 } from "../mediaPicking";
+import { clearCameraLaunch, findInterruptedCameraOutput, markCameraLaunch } from "./cameraOutput";
+import { scaleDownPhoto } from "./photoScaling";
+
+/** A camera records 1080p at up to 20 Mbit/s: 150 MB a minute, against a limit of 200 MB. */
+const MAX_VIDEO_DURATION_SECONDS = 60;
 
 // The server cannot decode HEIC. iOS converts it for the compatible representation, and Android
 // re-encodes any photo when quality is below 1.
 const CONVERSION_OPTIONS: ImagePickerOptions = {
-  quality: 0.85,
+  quality: JPEG_QUALITY,
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
@@ -41,6 +52,19 @@ function inspectFile(uri: string, fileName: string | null): PickedFile {
   }
 }
 
+/** Processes one asset at a time, because a decoded photo can occupy 200 MB. */
+async function prepareAssets(
+  assets: readonly { uri: string; fileName?: string | null }[],
+): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
+  for (const { uri, fileName = null } of assets) {
+    const file = inspectFile(uri, fileName);
+    const isJpeg = detectMimeType(file.header) === "image/jpeg";
+    files.push(isJpeg ? inspectFile(await scaleDownPhoto(uri), fileName) : file);
+  }
+  return files;
+}
+
 function buildPickerOptions(request: MediaPickRequest): ImagePickerOptions {
   return {
     ...CONVERSION_OPTIONS,
@@ -51,8 +75,16 @@ function buildPickerOptions(request: MediaPickRequest): ImagePickerOptions {
 async function pickFromCamera(request: MediaPickRequest): Promise<PickedFile[]> {
   const { granted, status } = await requestCameraPermissionsAsync();
   if (!granted) throw new PermissionDeniedError(`The camera permission has status=${status}`);
-  const { assets } = await launchCameraAsync(buildPickerOptions(request));
-  return (assets ?? []).map(({ uri }) => inspectFile(uri, null));
+  markCameraLaunch();
+  try {
+    const { assets } = await launchCameraAsync({
+      ...buildPickerOptions(request),
+      videoMaxDuration: MAX_VIDEO_DURATION_SECONDS,
+    });
+    return await prepareAssets((assets ?? []).map(({ uri }) => ({ uri })));
+  } finally {
+    clearCameraLaunch();
+  }
 }
 
 /** The system's picker runs outside the app, so it needs no access to the whole library. */
@@ -61,9 +93,10 @@ async function pickFromLibrary(request: MediaPickRequest): Promise<PickedFile[]>
     ...buildPickerOptions(request),
     allowsMultipleSelection: !request.isSinglePhoto,
   });
-  return (assets ?? []).map(({ uri, fileName }) => inspectFile(uri, fileName ?? null));
+  return prepareAssets(assets ?? []);
 }
 
+/** Files are not scaled, so that an X-ray or a scan can keep its resolution. */
 async function pickFromFiles(request: MediaPickRequest): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({
     type: listMimeTypes(listPickableKinds(request)),
@@ -88,6 +121,8 @@ export async function pickMedia(request: MediaPickRequest): Promise<PickedFile[]
 
 export async function recoverPickedMedia(): Promise<PickedFile[]> {
   const result = await getPendingResultAsync();
-  const assets = result && "assets" in result ? result.assets : null;
-  return (assets ?? []).map(({ uri }) => inspectFile(uri, null));
+  const pendingAssets = result && "assets" in result ? result.assets : null;
+  const assets = pendingAssets ?? compact([findInterruptedCameraOutput()]);
+  clearCameraLaunch();
+  return prepareAssets(assets.map(({ uri }) => ({ uri })));
 }
