@@ -1,15 +1,10 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useRuntime } from "@/stores/runtime";
@@ -18,11 +13,9 @@ import { contentWidth, fixedColors } from "@/theme/tokens";
 import { IconButton } from "./IconButton";
 import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
+import { SLIDE_TIMING, useSheetMotion } from "./useSheetMotion";
 import { useBreakpoints } from "../layout/useBreakpoints";
 
-// Reanimated skips the motion when the system asks for reduced motion.
-const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
-const DISMISS_DRAG_DISTANCE = 80;
 const WINDOW_MARGIN = 24;
 
 export interface SheetProps {
@@ -34,6 +27,8 @@ interface BottomSheetProps extends PropsWithChildren<SheetProps> {
   title: string;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
+  /** Pass false if children handle vertical drags, as a picker wheel does. */
+  isContentDraggable?: boolean;
 }
 
 /** On a wide window it is centred. children are mounted only while it is open or closing. */
@@ -57,27 +52,17 @@ export function BottomSheet(props: BottomSheetProps): ReactNode {
   );
 }
 
-function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetProps): ReactNode {
-  const { height: windowHeight } = useWindowDimensions();
+function SheetPanel({
+  isOpen,
+  onClose,
+  title,
+  footer,
+  isContentDraggable = true,
+  children,
+}: BottomSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isCentered = useBreakpoints().hasSideRail;
-  const offsetY = useSharedValue(windowHeight);
-
-  useEffect(() => {
-    offsetY.set(withTiming(isOpen ? 0 : windowHeight, SLIDE_TIMING));
-  }, [isOpen, offsetY, windowHeight]);
-
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offsetY.get() / windowHeight }));
-  const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      // onClose may ask a question first, so the panel returns until isOpen changes.
-      offsetY.set(withTiming(0, SLIDE_TIMING));
-      if (translationY > DISMISS_DRAG_DISTANCE) onClose();
-    });
+  const { scrimStyle, panelStyle, createDragGesture } = useSheetMotion(isOpen, onClose);
 
   return (
     <KeyboardAvoidingView
@@ -107,7 +92,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
               : { paddingBottom: insets.bottom }
           }
         >
-          <GestureDetector gesture={drag}>
+          <GestureDetector gesture={createDragGesture()}>
             <View collapsable={false} className="px-2.5 pt-2">
               {!isCentered && (
                 <View className="h-1 w-10 self-center rounded-badge bg-outline opacity-50" />
@@ -120,8 +105,19 @@ function SheetPanel({ isOpen, onClose, title, footer, children }: BottomSheetPro
               </View>
             </View>
           </GestureDetector>
-          <SheetScrollView>{children}</SheetScrollView>
-          {footer ? <View className="gap-2.5 px-5 pb-5">{footer}</View> : null}
+          <SheetScrollView
+            isDraggable={isContentDraggable && !isCentered}
+            createDragGesture={createDragGesture}
+          >
+            {children}
+          </SheetScrollView>
+          {footer ? (
+            <GestureDetector gesture={createDragGesture().enabled(!isCentered)}>
+              <View collapsable={false} className="gap-2.5 px-5 pb-5">
+                {footer}
+              </View>
+            </GestureDetector>
+          ) : null}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>

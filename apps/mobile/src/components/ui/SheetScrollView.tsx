@@ -1,14 +1,26 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from "react";
 import { ScrollView, TextInput, View } from "react-native";
+import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { KeyboardEvents } from "react-native-keyboard-controller";
 
 const LABEL_CLEARANCE = 40;
 
-/** The keyboard shrinks a sheet, so this scrolls the focused input back into view. */
-export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
+interface SheetScrollViewProps extends PropsWithChildren {
+  isDraggable: boolean;
+  createDragGesture: () => PanGesture;
+}
+
+/** At scroll offset 0, a downward drag moves the sheet. Any other drag scrolls children. */
+export function SheetScrollView({
+  isDraggable,
+  createDragGesture,
+  children,
+}: SheetScrollViewProps): ReactNode {
+  const [isAtTop, setIsAtTop] = useState(true);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 
+  // The keyboard shrinks the sheet, so the focused input is scrolled back into view.
   useEffect(() => {
     const subscription = KeyboardEvents.addListener("keyboardDidShow", () => {
       if (!contentRef.current) return;
@@ -19,15 +31,27 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
     return () => subscription.remove();
   }, []);
 
+  const scrollGesture = Gesture.Native();
+  const dragGesture = createDragGesture()
+    .enabled(isDraggable && isAtTop)
+    .simultaneousWithExternalGesture(scrollGesture);
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      keyboardShouldPersistTaps="handled"
-      alwaysBounceVertical={false}
-    >
-      <View ref={contentRef} className="gap-cardGap px-5 pb-5 pt-2">
-        {children}
-      </View>
-    </ScrollView>
+    <GestureDetector gesture={scrollGesture} userSelect="auto">
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        overScrollMode="never"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= 0)}
+      >
+        <GestureDetector gesture={dragGesture} touchAction="pan-down" userSelect="auto">
+          <View ref={contentRef} collapsable={false} className="gap-cardGap px-5 pb-5 pt-2">
+            {children}
+          </View>
+        </GestureDetector>
+      </ScrollView>
+    </GestureDetector>
   );
 }

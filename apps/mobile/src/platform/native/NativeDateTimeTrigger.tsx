@@ -73,7 +73,12 @@ export function NativeDateTimeTrigger({
       >
         {children}
       </Touchable>
-      <BottomSheet isOpen={isSheetOpen} title={label} onClose={() => setIsSheetOpen(false)}>
+      <BottomSheet
+        isOpen={isSheetOpen}
+        title={label}
+        isContentDraggable={false}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <View className="items-center">
           <DateTimePicker
             mode={mode}
