@@ -65,3 +65,14 @@ test("Back from a screen that a link opened navigates to Home", async () => {
 
   expect(screen).toHavePathname("/");
 });
+
+test.each([
+  { url: "/sign-up", isSignedIn: false },
+  { url: "/settings", isSignedIn: true },
+])("$url links to the privacy policy", async ({ url, isSignedIn }) => {
+  const { services } = await renderApp(url, { isSignedIn });
+
+  await pressControl("Privacy policy");
+
+  expect(await services.openPage.mock.lastCall[0]).toBe("http://localhost/privacy");
+});

@@ -32,6 +32,8 @@ export interface HistoryTraversal {
   resumeTraversal(): void;
 }
 
+export type HapticKind = "success" | "error" | "dragStart" | "selection";
+
 export type Unsubscribe = () => void;
 
 export interface DownloadRequest extends AuthorisedRequest {
@@ -60,6 +62,7 @@ export interface PlatformServices extends SyncPlatform {
   locale: DeviceLocale;
   /** Whether Tab moves the focus and Enter submits a form. */
   hasHardwareKeyboard: boolean;
+  hasPullToRefresh: boolean;
   /** The factor of the user's text size setting that React Native does not apply itself. */
   textScale: number;
   screenPresentation: "card" | "transparentModal";
@@ -94,5 +97,5 @@ export interface PlatformServices extends SyncPlatform {
   openFile(file: DeviceFile): Promise<void>;
   /** Opens pendingUrl once it resolves. Must be called synchronously from a press handler. */
   openPage(pendingUrl: Promise<string>): Promise<void>;
-  playSuccessHaptic(): void;
+  playHaptic(kind: HapticKind): void;
 }

@@ -10,6 +10,7 @@ export interface DialogOptions {
   /** null shows no cancel button. */
   cancelLabel?: string | null;
   isDestructive?: boolean;
+  isError?: boolean;
 }
 
 export interface SnackbarAction {
@@ -37,8 +38,15 @@ export function confirmAction(options: DialogOptions): Promise<boolean> {
   });
 }
 
+/** Reports an action that failed or is not possible. */
 export async function showMessage(title: string, message: string): Promise<void> {
-  await confirmAction({ title, message, confirmLabel: t("common.ok"), cancelLabel: null });
+  await confirmAction({
+    title,
+    message,
+    confirmLabel: t("common.ok"),
+    cancelLabel: null,
+    isError: true,
+  });
 }
 
 export function showError(error: unknown): Promise<void> {

@@ -29,6 +29,7 @@ function createFakeServices() {
       timezone: "America/Los_Angeles",
     },
     hasHardwareKeyboard: false,
+    hasPullToRefresh: true,
     textScale: 1,
     screenPresentation: "card",
     Overlay: NativeOverlay,
@@ -42,7 +43,7 @@ function createFakeServices() {
     shareFile: jest.fn(),
     openFile: jest.fn(),
     openPage: jest.fn(),
-    playSuccessHaptic: jest.fn(),
+    playHaptic: jest.fn(),
   };
 }
 

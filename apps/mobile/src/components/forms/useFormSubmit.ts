@@ -3,6 +3,8 @@ import { ApiError } from "@faunaday/shared/http/errors";
 import { useEffect, useRef, useState } from "react";
 import type { FieldPath, FieldValues } from "react-hook-form";
 
+import { useRuntime } from "@/stores/runtime";
+
 import type { SchemaForm } from "./useSchemaForm";
 
 /** A local save completes within this delay, so it shows no spinner. */
@@ -22,6 +24,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   form: SchemaForm<Input, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
 ): FormSubmission {
+  const { playHaptic } = useRuntime().services;
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [hasInvalidFields, setHasInvalidFields] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -39,6 +42,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   );
 
   function showFailure(error: unknown): void {
+    playHaptic("error");
     const invalidNames = Object.keys(
       (error instanceof ApiError && error.body.fieldErrors) || {},
     ) as FieldPath<Input>[];
@@ -53,7 +57,10 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     setErrorMessage(undefined);
     const spinnerTimer = setTimeout(() => setIsSubmitting(true), SPINNER_DELAY_MS);
     void form
-      .handleSubmit((values) => onSubmit(values))()
+      .handleSubmit(
+        (values) => onSubmit(values),
+        () => playHaptic("error"),
+      )()
       .catch(showFailure)
       .finally(() => {
         clearTimeout(spinnerTimer);

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { compact } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
+import { VirtualList } from "./VirtualList";
 import { Screen } from "./Screen";
 import { useHasColumns } from "./TwoColumnScreen";
 import { CardRow } from "../ui/CardRow";
@@ -58,7 +58,7 @@ export function ColumnListScreen({ header, columns }: ColumnListScreenProps): Re
       >
         {lists.map((items, columnIndex) => (
           <View key={columnIndex} className="flex-1">
-            <FlashList
+            <VirtualList
               data={items}
               keyExtractor={getItemKey}
               getItemType={getItemType}
@@ -69,9 +69,6 @@ export function ColumnListScreen({ header, columns }: ColumnListScreenProps): Re
                 paddingTop: spacing.screenTop,
                 paddingBottom: insets.bottom + spacing.cardGap,
               }}
-              keyboardShouldPersistTaps="handled"
-              // It would scroll a section that appears at the top out of view.
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           </View>
         ))}

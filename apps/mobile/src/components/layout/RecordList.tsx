@@ -1,15 +1,10 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import {
-  useEffect,
-  useRef,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from "react";
-import { Keyboard, ScrollView, View, type ViewStyle } from "react-native";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import { View, type ViewStyle } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
+import { ScreenScrollView } from "./ScreenScrollView";
+import { VirtualList } from "./VirtualList";
 import { SCREEN_CONTENT_STYLE } from "./Screen";
 import type { Paging } from "./usePaging";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
@@ -49,22 +44,15 @@ export function RecordList<Row extends { id: string }>({
   paging,
   testID,
 }: RecordListProps<Row>): ReactNode {
-  const listRef = useRef<FlashListRef<Row>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
-
   if (records.length === 0 && !header) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={SCREEN_CONTENT_STYLE}>
-        {emptyState}
-      </ScrollView>
+      <ScreenScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>{emptyState}</ScreenScrollView>
     );
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
+      scrollResetKey={scrollResetKey}
       data={records}
       testID={testID}
       onEndReached={() => {
@@ -76,10 +64,6 @@ export function RecordList<Row extends { id: string }>({
       ListHeaderComponent={header ? <ListCell>{header}</ListCell> : undefined}
       ListEmptyComponent={<ListCell>{emptyState}</ListCell>}
       contentContainerStyle={CONTENT_STYLE}
-      onScrollBeginDrag={Keyboard.dismiss}
-      keyboardShouldPersistTaps="handled"
-      // When enabled, it keeps the scroll offset after a search replaces the rows.
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -1,10 +1,11 @@
 import { use, type PropsWithChildren, type ReactNode } from "react";
-import { ScrollView, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ActiveOrganisationContext } from "@/stores/workspace";
 import { contentWidth, spacing } from "@/theme/tokens";
 
+import { ScreenScrollView } from "./ScreenScrollView";
 import { ConnectivityBanner } from "./ConnectivityBanner";
 import { useIsInDetailPane } from "./SplitView";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
@@ -55,13 +56,12 @@ export function Screen({
       {hasOrganisation && !isInDetailPane && <ConnectivityBanner />}
       <View className="flex-1">
         {isScrollable ? (
-          <ScrollView
+          <ScreenScrollView
             tabIndex={isContentFocusable ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom }]}
           >
             {children}
-          </ScrollView>
+          </ScreenScrollView>
         ) : (
           children
         )}

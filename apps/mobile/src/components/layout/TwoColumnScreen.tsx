@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
+import { ScreenScrollView } from "./ScreenScrollView";
 import { Screen, SCREEN_CONTENT_STYLE } from "./Screen";
 import { useIsInDetailPane } from "./SplitView";
 import { useBreakpoints } from "./useBreakpoints";
@@ -38,15 +39,14 @@ export function TwoColumnScreen({
 
   return (
     <Screen {...screenProps} isScrollable={false}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <ScreenScrollView
         contentContainerStyle={{ paddingBottom: screenProps.footer ? 0 : insets.bottom }}
       >
         <View style={[SCREEN_CONTENT_STYLE, isSideBySide && SIDE_BY_SIDE_STYLE]}>
           <View className={columnClassName}>{firstColumn}</View>
           <View className={`web:empty:hidden ${columnClassName}`}>{children}</View>
         </View>
-      </ScrollView>
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -18,8 +18,13 @@ const SNACKBAR_WITH_ACTION_DURATION_MS = 5000;
 const BOTTOM_BAR_CLEARANCE = 80;
 
 function ActiveDialog(): ReactNode {
-  const { Overlay } = useRuntime().services;
+  const { Overlay, playHaptic } = useRuntime().services;
   const dialog = useFeedback((state) => state.dialogs[0]);
+
+  useEffect(() => {
+    if (dialog?.isError) playHaptic("error");
+  }, [dialog, playHaptic]);
+
   if (!dialog) return null;
 
   const {
@@ -66,7 +71,7 @@ function ActiveSnackbar(): ReactNode {
   useAnnouncement(snackbar?.message);
 
   useEffect(() => {
-    if (snackbar) services.playSuccessHaptic();
+    if (snackbar) services.playHaptic("success");
   }, [snackbar, services]);
 
   if (!snackbar) return null;

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import type { ColorName } from "@/theme/tokens";
 
 import { Icon } from "./Icon";
+import { StatusChangeHighlight, type StatusRecord } from "./StatusChangeHighlight";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -17,6 +18,8 @@ export interface ListItemProps extends PropsWithChildren {
   trailing?: ReactNode;
   /** Rendered as a sibling of the row, so that buttons are never nested. */
   action?: ReactNode;
+  /** The row is highlighted briefly when this record's status changes. */
+  statusRecord?: StatusRecord;
   onPress?: () => void;
 }
 
@@ -28,6 +31,7 @@ export function ListItem({
   leading,
   trailing,
   action,
+  statusRecord,
   onPress,
   children,
 }: ListItemProps): ReactNode {
@@ -63,11 +67,15 @@ export function ListItem({
     <View className={className}>{content}</View>
   );
 
-  if (!action) return row;
-  return (
+  const rowWithAction = action ? (
     <View className={`flex-row items-center ${hoverClassName}`}>
       {row}
       <View className="flex-row items-center gap-2 pr-cardPadding">{action}</View>
     </View>
+  ) : (
+    row
   );
+
+  if (!statusRecord) return rowWithAction;
+  return <StatusChangeHighlight record={statusRecord}>{rowWithAction}</StatusChangeHighlight>;
 }

@@ -88,6 +88,7 @@ export function AppointmentCard({
           />
         }
         trailing={hasWidthForAvatar && <AnimalAvatar animal={animal} />}
+        statusRecord={appointment}
         onPress={() => onPress(appointment.id)}
       >
         <AppointmentBadges
@@ -130,6 +131,7 @@ export function DatedAppointmentItem({
           isHighlighted={date >= today && appointment.status === "booked"}
         />
       }
+      statusRecord={appointment}
       onPress={() => openAppointment(appointment.id)}
     >
       <AppointmentBadges appointment={appointment} treatments={treatments} />

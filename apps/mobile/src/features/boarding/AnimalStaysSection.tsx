@@ -30,6 +30,7 @@ function StayListItem({ stay }: { stay: StayRead }): ReactNode {
       title={formatStayDates(stay, timezone, today)}
       subtitle={joinDetails(t(`boarding.kinds.${stay.kind}`), box?.name)}
       leading={<IconBadge icon={STAY_KIND_ICONS[stay.kind]} tone={stay.kind} />}
+      statusRecord={stay}
       trailing={isOpenStay(stay) ? <StayStatusBadge stay={stay} /> : undefined}
       onPress={() => openStay(stay.id)}
     />

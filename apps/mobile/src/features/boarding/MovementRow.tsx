@@ -73,6 +73,7 @@ export function MovementRow({ stay, direction }: MovementProps): ReactNode {
       )}
       leading={<AnimalAvatar animal={animal} />}
       action={<MovementAction stay={stay} direction={direction} />}
+      statusRecord={stay}
       onPress={() => openStay(stay.id)}
     >
       <BadgeRow>

@@ -12,6 +12,13 @@ import { useDestinations } from "./destinations";
 import { ScreenVisibility } from "./ScreenVisibility";
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  function pressTab(routeName: string): void {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    navigation.navigate(routeName, undefined, { merge: true });
+  }
+
   return (
     <View
       role="tablist"
@@ -26,7 +33,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             role="tab"
             aria-selected={isSelected}
             className="flex-1 items-center gap-0.5 pb-2.5 pt-2 active:opacity-60"
-            onPress={() => navigation.navigate(routeName, undefined, { merge: true })}
+            onPress={() => pressTab(routeName)}
           >
             <View
               className={`h-[30px] w-14 items-center justify-center overflow-hidden rounded-badge ${isSelected ? "bg-accentSoft" : "bg-surface"}`}
@@ -65,7 +72,9 @@ export function AppTabs(): ReactNode {
           <TabScreenInsets>{children}</TabScreenInsets>
         </ScreenVisibility>
       )}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // With freezeOnBlur, a tab that is left again before react-native-screens has run its
+      // unfreeze timer freezes while it is still visible, and covers the selected tab.
+      screenOptions={{ headerShown: false, freezeOnBlur: false }}
     />
   );
 }

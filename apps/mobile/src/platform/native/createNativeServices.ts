@@ -1,7 +1,5 @@
 import type { DeviceLocale } from "@faunaday/shared/formatters/locale";
-import { noop } from "es-toolkit";
 import { getDocumentAsync } from "expo-document-picker";
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { getCalendars, getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { openBrowserAsync } from "expo-web-browser";
@@ -10,6 +8,7 @@ import { Appearance, AppState, Platform, Share } from "react-native";
 import type { PickedDocument, PlatformServices } from "../PlatformServices";
 import { createSecureCredentialStore } from "./credentialStore";
 import { openNativeFileStore } from "./fileStore";
+import { playHaptic } from "./haptics";
 import { IosPdfView } from "./IosPdfView";
 import { pickMedia, recoverPickedMedia } from "./mediaPicker";
 import { openMmkvStore } from "./mmkvStore";
@@ -58,6 +57,7 @@ export function createNativeServices(): PlatformServices {
     // The screens and the background task share one JavaScript runtime.
     runExclusive: (_lockName, task) => task(),
     hasHardwareKeyboard: false,
+    hasPullToRefresh: true,
     textScale: 1,
     screenPresentation: "card",
     Overlay: NativeOverlay,
@@ -70,6 +70,7 @@ export function createNativeServices(): PlatformServices {
     pickDocument,
     pickMedia,
     recoverPickedMedia,
+    playHaptic,
 
     addResumeListener(listener) {
       addNetworkStateListener(listener);
@@ -90,10 +91,6 @@ export function createNativeServices(): PlatformServices {
 
     async openPage(pendingUrl) {
       await openBrowserAsync(await pendingUrl);
-    },
-
-    playSuccessHaptic() {
-      impactAsync(ImpactFeedbackStyle.Light).catch(noop);
     },
   };
 }

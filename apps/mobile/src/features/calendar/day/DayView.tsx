@@ -2,7 +2,7 @@ import { clipToDate, getWorkingRange } from "@faunaday/shared/domains/scheduling
 import { listStaffColumns } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { parseInterval } from "@faunaday/shared/time/intervals";
-import { router } from "expo-router";
+import { router, useScrollToTop } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
@@ -39,6 +39,7 @@ export function DayView({
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / Math.max(1, columns.length));
   const contentWidth = columns.length * columnWidth;
   const gridScroll = useGridScroll({ viewportRef, hoursRef, columnsRef, contentWidth });
+  useScrollToTop(hoursRef);
 
   function scrollToWorkingHours(): void {
     const bookedRanges = columns

@@ -10,6 +10,7 @@ import {
 import { useRuntime } from "@/stores/runtime";
 
 import { containsPoint, MINUTE_HEIGHT, type EventFrame } from "./geometry";
+import { useDragHaptics } from "./useDragHaptics";
 import type { GridScroll, ScrollOffset } from "./useGridScroll";
 
 export const LONG_PRESS_MS = 350;
@@ -75,6 +76,8 @@ export function useEventDrag({
     ({ appointment }) => appointment.id === pressedAppointmentId,
   );
   const isDragging = drag !== undefined;
+  const offset = drag && draggedBlock && snapDrag(drag, columnWidth);
+  useDragHaptics(offset && `${offset.columnDelta}:${offset.minutes}`);
 
   useEffect(() => {
     if (isDragging) return services.suspendTouchScroll?.();

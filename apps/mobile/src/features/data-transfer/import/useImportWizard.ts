@@ -48,7 +48,7 @@ export function useImportWizard(): ImportWizard {
   const importing = useMutation({
     mutationFn: ({ file, preview }: PreviewedFile) =>
       createImport(http, { file, options: preview.options }),
-    onSuccess: () => services.playSuccessHaptic(),
+    onSuccess: () => services.playHaptic("success"),
     onSettled: () => void coordinator.requestSync(),
   });
 
