@@ -114,6 +114,17 @@ test("a later undo keeps and names a client who is in use", async ({ page, owner
   expect(await owner.listRecords("/clients")).toMatchObject([{ id: client.id }]);
 });
 
+test("a Wi-Fi login page is not saved as the export", async ({ page, owner }) => {
+  await openApp(page, owner, "/settings/export");
+  await page.route("**/export*", (route) =>
+    route.fulfill({ contentType: "text/html", body: "<h1>Log in</h1>" }),
+  );
+
+  await getButton(page, "Download everything").click();
+
+  await expect(page.getByRole("dialog")).toContainText("reach the server");
+});
+
 test("the owner downloads the full export as a ZIP file", async ({ page, owner }) => {
   await owner.createAppointment();
   await openApp(page, owner, "/settings/export");

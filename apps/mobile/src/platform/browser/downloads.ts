@@ -1,36 +1,21 @@
-import { ApiError, createResponseError, NetworkError } from "@faunaday/shared/http/errors";
-import { createStallTimeout } from "@faunaday/shared/http/stallTimeout";
-import type {
-  ProgressListener,
-  AuthorisedRequest,
-} from "@faunaday/shared/offline/storage/FileStore";
+import type { ProgressListener } from "@faunaday/shared/offline/storage/FileStore";
+
+import { streamDownload, type FileRequest } from "../streamDownload";
 
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
 export async function fetchBlob(
-  { url, headers }: AuthorisedRequest,
+  request: FileRequest,
   onProgress?: ProgressListener,
 ): Promise<Blob> {
-  const timeout = createStallTimeout();
-  try {
-    const response = await fetch(url, { headers, signal: timeout.signal });
-    if (!response.ok) throw createResponseError(response.status, await response.json());
-    const totalBytes = Number(response.headers.get("Content-Length"));
-    let receivedBytes = 0;
-    const progressStream = new TransformStream<Uint8Array, Uint8Array>({
-      transform(chunk, controller) {
-        receivedBytes += chunk.length;
-        timeout.reportProgress();
-        if (totalBytes > 0) onProgress?.(receivedBytes / totalBytes);
-        controller.enqueue(chunk);
-      },
-    });
-    return await new Response(response.body?.pipeThrough(progressStream), response).blob();
-  } catch (error) {
-    throw error instanceof ApiError ? error : new NetworkError("Download failed", { cause: error });
-  } finally {
-    timeout.clearTimer();
-  }
+  // Unlike a byte array, a Blob can be paged out to disk.
+  const parts: Blob[] = [];
+  const { contentType } = await streamDownload(
+    request,
+    (chunk) => parts.push(new Blob([chunk])),
+    onProgress,
+  );
+  return new Blob(parts, { type: contentType });
 }
 
 export function saveBlob(blob: Blob, fileName: string): void {

@@ -1,33 +1,28 @@
-import { NetworkError } from "@faunaday/shared/http/errors";
-import { createStallTimeout } from "@faunaday/shared/http/stallTimeout";
-import type {
-  ProgressListener,
-  AuthorisedRequest,
-} from "@faunaday/shared/offline/storage/FileStore";
-import { File } from "expo-file-system";
+import type { ProgressListener } from "@faunaday/shared/offline/storage/FileStore";
+import { StorageError } from "@faunaday/shared/types/StorageError";
+import type { File } from "expo-file-system";
+
+import { streamDownload, type FileRequest } from "../streamDownload";
+
+function appendChunk(file: File, chunk: Uint8Array): void {
+  try {
+    file.write(chunk, { append: true });
+  } catch (error) {
+    throw new StorageError(`Appending byteCount=${chunk.length} failed`, { cause: error });
+  }
+}
 
 /** Streams to disk, so that a large file is never held in memory. */
 export async function downloadFile(
-  { url, headers }: AuthorisedRequest,
+  request: FileRequest,
   destination: File,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  const timeout = createStallTimeout();
+  destination.create({ overwrite: true });
   try {
-    await File.downloadFileAsync(url, destination, {
-      headers,
-      idempotent: true,
-      signal: timeout.signal,
-      onProgress: ({ bytesWritten, totalBytes }) => {
-        timeout.reportProgress();
-        if (totalBytes > 0) onProgress?.(bytesWritten / totalBytes);
-      },
-    });
+    await streamDownload(request, (chunk) => appendChunk(destination, chunk), onProgress);
   } catch (error) {
-    // Android writes straight to the destination, so a failure can leave part of the file.
     if (destination.exists) destination.delete();
-    throw new NetworkError("Download failed", { cause: error });
-  } finally {
-    timeout.clearTimer();
+    throw error;
   }
 }
