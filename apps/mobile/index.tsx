@@ -11,5 +11,5 @@ import { App } from "./App";
 const runtime = createRuntime(createNativeServices());
 
 // A background launch mounts no component, so the task is defined here.
-defineBackgroundSync(() => runtime.sessions.resumeSync());
+defineBackgroundSync(() => runtime.sessions.sendQueuedChanges());
 registerRootComponent(() => <App runtime={runtime} />);

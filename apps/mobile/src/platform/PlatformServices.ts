@@ -74,6 +74,8 @@ export interface PlatformServices extends SyncPlatform {
   PdfView?: ComponentType<{ uri: string }>;
   /** Calls listener when the app returns to the foreground or connectivity changes. */
   addResumeListener(listener: () => void): void;
+  /** Also true during a launch by the background task, which renders no screen. */
+  isInBackground?(): boolean;
   /** Calls listener when Escape is pressed while no overlay is open. */
   addEscapeListener?(listener: () => void): Unsubscribe;
   /** As with Android's BackHandler, the most recently added listener has priority. */

@@ -4,6 +4,7 @@ import type { MediaUpload } from "@faunaday/shared/offline/uploads/UploadSender"
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
+import { useStore } from "zustand";
 
 import { useWorkspaceSelector } from "./records";
 import { useIsOffline, useWorkspace } from "./workspace";
@@ -26,11 +27,15 @@ export function useMediaFile(
   const { mediaFiles } = useWorkspace();
   const isOffline = useIsOffline();
   const [progress, setProgress] = useState(0);
+  const uriRevision = useStore(mediaFiles.state, (state) => state.uriRevision);
   const isUploaded = media.uploadState === "uploaded";
 
   const lookup = useQuery({
-    queryKey: ["mediaLookup", media.id, variant],
+    queryKey: ["mediaLookup", media.id, variant, uriRevision],
     queryFn: async () => (await mediaFiles.findUri(media, variant)) ?? null,
+    // The image stays on screen while its URI is resolved again.
+    placeholderData: (previousUri, previousQuery) =>
+      previousQuery?.queryKey[1] === media.id ? previousUri : undefined,
   });
   const download = useQuery({
     queryKey: ["mediaDownload", media.id, variant],

@@ -14,8 +14,13 @@ export const RuntimeContext = createContext<Runtime | undefined>(undefined);
 export function createRuntime(services: PlatformServices): Runtime {
   setDeviceLocale(services.locale);
   const sessions = new SessionManager(services);
-  services.addResumeListener(() => void sessions.resumeSync());
-  void sessions.resumeSync();
+
+  function startSync(): void {
+    void (services.isInBackground?.() ? sessions.sendQueuedChanges() : sessions.resumeSync());
+  }
+
+  services.addResumeListener(startSync);
+  startSync();
   return { services, sessions };
 }
 

@@ -11,6 +11,8 @@ const getToken = async () => "token";
 export class FeedDevice {
   serverEntries = [];
   needsReset = false;
+  /** A first sync skips the first omittedEntryCount entries. */
+  historyCutoff = { date: null, omittedEntryCount: 0 };
   platform = createMemoryPlatform({ httpAdapter: (request) => this.answerRequest(request) });
   cacheStore = this.platform.openStore("user-1.org-1.cache");
   workspace = this.createWorkspace();
@@ -43,13 +45,15 @@ export class FeedDevice {
 
   async answerRequest(config) {
     if (config.url !== "/sync/changes") throw new AxiosError("Network Error");
-    const resetRequired = this.needsReset;
+    const { cursor } = config.params;
+    const resetRequired = this.needsReset || Number(cursor) > this.serverEntries.length;
     this.needsReset = false;
-    const firstIndex = resetRequired ? 0 : Number(config.params.cursor ?? 0);
+    const firstIndex = resetRequired ? 0 : Number(cursor ?? this.historyCutoff.omittedEntryCount);
     const data = {
       changes: groupByCollection(this.serverEntries.slice(firstIndex)),
       cursor: String(this.serverEntries.length),
       syncVersion: this.serverEntries.length,
+      historyCutoffDate: cursor ? null : this.historyCutoff.date,
       hasMore: false,
       resetRequired,
       serverTime: new Date().toISOString(),

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
-import { VirtualList } from "./VirtualList";
 import { Screen } from "./Screen";
 import { useHasColumns } from "./TwoColumnScreen";
+import { VirtualList } from "./VirtualList";
 import { CardRow } from "../ui/CardRow";
 
 /** An item can be a whole section, which is several times as tall as FlashList's default distance. */

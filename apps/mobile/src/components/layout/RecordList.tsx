@@ -3,10 +3,10 @@ import { View, type ViewStyle } from "react-native";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
-import { ScreenScrollView } from "./ScreenScrollView";
-import { VirtualList } from "./VirtualList";
 import { SCREEN_CONTENT_STYLE } from "./Screen";
+import { ScreenScrollView } from "./ScreenScrollView";
 import type { Paging } from "./usePaging";
+import { VirtualList } from "./VirtualList";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 
 const CONTENT_STYLE: ViewStyle = {

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActiveOrganisationContext } from "@/stores/workspace";
 import { contentWidth, spacing } from "@/theme/tokens";
 
-import { ScreenScrollView } from "./ScreenScrollView";
 import { ConnectivityBanner } from "./ConnectivityBanner";
+import { ScreenScrollView } from "./ScreenScrollView";
 import { useIsInDetailPane } from "./SplitView";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { contentWidth, spacing } from "@/theme/tokens";
 
-import { ScreenScrollView } from "./ScreenScrollView";
 import { Screen, SCREEN_CONTENT_STYLE } from "./Screen";
+import { ScreenScrollView } from "./ScreenScrollView";
 import { useIsInDetailPane } from "./SplitView";
 import { useBreakpoints } from "./useBreakpoints";
 

@@ -22,7 +22,10 @@ function FadingBackground(): ReactNode {
   const backgroundColor = useColors().accentSoft;
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withSequence(withTiming(1, FADE_IN_TIMING), withTiming(0, FADE_OUT_TIMING))), [opacity]);
+  useEffect(
+    () => opacity.set(withSequence(withTiming(1, FADE_IN_TIMING), withTiming(0, FADE_OUT_TIMING))),
+    [opacity],
+  );
 
   return (
     <Animated.View

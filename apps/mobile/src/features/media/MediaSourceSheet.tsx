@@ -57,6 +57,7 @@ export function MediaSourceSheet({
           <ListItem
             key={source}
             title={t(`media.sources.${source}`)}
+            subtitle={source === "videoCamera" ? t("media.sources.videoDuration") : undefined}
             leading={<IconBadge icon={SOURCE_ICONS[source]} />}
             trailing={null}
             onPress={() => pickFromSource(source)}

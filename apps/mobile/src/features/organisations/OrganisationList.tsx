@@ -49,7 +49,7 @@ function OrganisationCard({
   const inactiveMark = activeLocationId ? null : undefined;
 
   useEffect(() => {
-    workspace
+    workspace.summary
       .loadFromStorage()
       .catch((error: unknown) =>
         logError(`Loading orgId=${workspace.orgId} from storage failed`, error),

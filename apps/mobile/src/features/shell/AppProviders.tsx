@@ -27,6 +27,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
   const theme = useThemePreference();
   const isReady = useBrandFonts() && status !== "loading";
 
+  // A launch in the background state does not restore the session.
+  useEffect(() => void sessions.restoreSession(), [sessions]);
+
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);

@@ -71,6 +71,7 @@ export function createNativeServices(): PlatformServices {
     pickMedia,
     recoverPickedMedia,
     playHaptic,
+    isInBackground: () => AppState.currentState === "background",
 
     addResumeListener(listener) {
       addNetworkStateListener(listener);

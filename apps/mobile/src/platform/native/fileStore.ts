@@ -20,9 +20,10 @@ export function openNativeFileStore(namespace: string, retention: FileRetention)
     async importFile(name, { uri }) {
       directory.create({ intermediates: true, idempotent: true });
       const source = new File(uri);
-      await source.copy(new File(directory, name));
-      // Sign-out does not erase the picker's temporary file.
-      if (source.uri.startsWith(Paths.cache.uri)) source.delete();
+      const destination = new File(directory, name);
+      // A file in the app's own directories is moved, because sign-out would not erase a copy.
+      const isOwnFile = [Paths.cache, Paths.document].some((root) => uri.startsWith(root.uri));
+      await (isOwnFile ? source.move(destination, { overwrite: true }) : source.copy(destination));
     },
 
     async downloadFile(name, request, onProgress) {

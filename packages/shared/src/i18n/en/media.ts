@@ -21,6 +21,7 @@ export const media = {
     photoTitle: "Add a photo",
     camera: "Take photo",
     videoCamera: "Record video",
+    videoDuration: "Up to 1 minute",
     library: "Choose from library",
     files: "Choose files",
     limits: "Photos and PDFs up to {{photoLimit}}, videos up to {{videoLimit}}.",

@@ -1,23 +1,22 @@
-import { clamp, omit } from "es-toolkit";
+import { clamp } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
 import { CachePersister } from "./CachePersister";
-import type { FeedPosition } from "./cacheStorage";
+import { createPosition, type FeedPosition } from "./cacheStorage";
 import { listCacheEntries, type RecordCache } from "./RecordCache";
 import { fetchChanges, fetchHistoryPage } from "../../api/sync";
 import type { HttpClient } from "../../http/httpClient";
+import { DAY_MS } from "../../time/time";
 import type { ChangeFeedPage, Changes } from "../../types/api";
 import type { KeyValueStore } from "../storage/platform";
+
+export const CACHE_LIFETIME_MS = 90 * DAY_MS;
 
 interface FeedState {
   position?: FeedPosition;
   /** The history routes whose records are all in the cache. */
   historyPaths: readonly string[];
   resetCount: number;
-}
-
-function createPosition(page: ChangeFeedPage, isFirstSyncComplete: boolean): FeedPosition {
-  return { ...omit(page, ["changes", "hasMore", "resetRequired"]), isFirstSyncComplete };
 }
 
 /** Brings the server's records into the cache and its storage. */
@@ -50,11 +49,19 @@ export class ChangeFeed {
       // The stored batches would keep the erased client's earlier versions.
       if (this.hasNewErasure(page.changes))
         return this.rebuildCache(await this.fetchPage(undefined));
-      await this.mergeChanges(
-        page.changes,
-        createPosition(page, position?.isFirstSyncComplete || !page.hasMore),
-      );
+      await this.mergeChanges(page.changes, createPosition(page, position));
     } while (page.hasMore);
+  }
+
+  /**
+   * Evicts old history by repeating the first sync, which also advances historyCutoffDate. Screens
+   * then fetch the evicted records on demand. If the download fails, the cache is unchanged.
+   */
+  async rebuildIfExpired(): Promise<void> {
+    const { position } = this.state.getState();
+    if (!position?.startedAt) return;
+    if (Date.parse(position.serverTime) - Date.parse(position.startedAt) > CACHE_LIFETIME_MS)
+      await this.rebuildCache(await this.fetchPage(undefined));
   }
 
   /** Fetches a history route into the cache. It runs once per path, as the feed updates the result. */
@@ -113,7 +120,7 @@ export class ChangeFeed {
     }
 
     await this.persister.clearStore();
-    const position = createPosition(page, true);
+    const position = createPosition(page);
     this.cache.replaceServerRecords(entries);
     this.state.setState(({ resetCount }) => ({
       position,

@@ -3,7 +3,7 @@
  * unique key. The highest syncVersion of a record wins, so their order is irrelevant and two browser
  * tabs cannot overwrite each other's records.
  */
-import { chunk, groupBy, mapValues } from "es-toolkit";
+import { chunk, groupBy, mapValues, omit } from "es-toolkit";
 
 import { listCacheEntries, type CacheEntry } from "./RecordCache";
 import { RECORD_SCHEMA_HASH, type ChangeFeedPage, type Changes } from "../../types/api";
@@ -12,7 +12,7 @@ import type { StorageEntry } from "../storage/platform";
 
 export const CACHE_ID_KEY = "cacheId";
 export const MAX_BATCH_RECORD_COUNT = 2000;
-const POSITION_KEY = "position";
+export const POSITION_KEY = "position";
 const BATCH_KEY_PREFIX = "batch:";
 const HISTORY_KEY_PREFIX = "history:";
 
@@ -21,6 +21,8 @@ export interface FeedPosition extends Omit<
   "changes" | "hasMore" | "resetRequired"
 > {
   isFirstSyncComplete: boolean;
+  /** The server time of the first page in the cache. */
+  startedAt?: string;
 }
 
 interface StoredPosition extends FeedPosition {
@@ -47,6 +49,18 @@ export interface StoredCache extends CacheMetadata {
 
 export interface CacheUpdate extends Partial<CacheMetadata> {
   entries: readonly CacheEntry[];
+}
+
+/** The position after page. previousPosition is undefined for the first page of a cache. */
+export function createPosition(
+  page: ChangeFeedPage,
+  previousPosition?: FeedPosition,
+): FeedPosition {
+  return {
+    ...omit(page, ["changes", "hasMore", "resetRequired"]),
+    isFirstSyncComplete: previousPosition?.isFirstSyncComplete || !page.hasMore,
+    startedAt: previousPosition?.startedAt ?? page.serverTime,
+  };
 }
 
 export function groupByCollection(entries: readonly CacheEntry[]): Partial<Changes> {
@@ -86,13 +100,17 @@ function isSchemaCompatible({ appSchemaHash, schemaHash }: StoredPosition): bool
   return appSchemaHash === RECORD_SCHEMA_HASH || schemaHash === RECORD_SCHEMA_HASH;
 }
 
+/** Returns undefined if the position is missing or incompatible. Throws on invalid JSON. */
+export function parseStoredPosition(json: string | undefined): FeedPosition | undefined {
+  const position = json ? (JSON.parse(json) as StoredPosition) : undefined;
+  return position && isSchemaCompatible(position) ? position : undefined;
+}
+
 /** Returns undefined if the cache is empty, incomplete or incompatible. Throws on invalid JSON. */
 export function parseStoredCache(values: ReadonlyMap<string, string>): StoredCache | undefined {
   const cacheId = values.get(CACHE_ID_KEY);
-  const positionJson = values.get(POSITION_KEY);
-  if (!cacheId || !positionJson) return undefined;
-  const position = JSON.parse(positionJson) as StoredPosition;
-  if (!isSchemaCompatible(position)) return undefined;
+  const position = parseStoredPosition(values.get(POSITION_KEY));
+  if (!cacheId || !position) return undefined;
 
   return {
     cacheId,

@@ -29,10 +29,24 @@ export class SessionManager {
     return this.state.getState().session;
   }
 
-  /** Call it on launch, on foreground, on a connectivity change and from the background task. */
+  /** Call it on launch, on foreground and on a connectivity change. */
   async resumeSync(): Promise<void> {
     await this.restoreSession();
     await this.session?.syncAllOrganisations();
+  }
+
+  /** For the background. With empty queues it loads no cache and sends no request. Never rejects. */
+  async sendQueuedChanges(): Promise<void> {
+    try {
+      const credentials = await this.platform.credentialStore.readCredentials();
+      if (!credentials) return;
+      const session = this.session ?? this.createSession(credentials.user);
+      if ((await session.listQueuedWorkspaces()).length === 0) return;
+      await this.restoreSession();
+      await this.session?.sendQueuedChanges();
+    } catch (error) {
+      logError("Reading the stored queues failed", error);
+    }
   }
 
   async restoreSession(): Promise<void> {
@@ -51,7 +65,8 @@ export class SessionManager {
   async signIn(credentials: AuthResponse, joinedOrgId?: string): Promise<UserSession> {
     this.session?.stopSync();
     await this.platform.credentialStore.writeCredentials(credentials);
-    const session = await this.createSession(credentials.user);
+    const session = this.createSession(credentials.user);
+    await session.loadFromStorage();
     // On failure the organisation picker offers a retry.
     await session.tryRefreshOrganisations();
     if (joinedOrgId) await session.selectOrganisation(joinedOrgId);
@@ -76,11 +91,12 @@ export class SessionManager {
 
   private async openStoredSession(): Promise<void> {
     const credentials = await this.platform.credentialStore.readCredentials();
-    const session = credentials ? await this.createSession(credentials.user) : undefined;
+    const session = credentials ? this.createSession(credentials.user) : undefined;
+    await session?.loadFromStorage();
     this.state.setState({ status: session ? "signedIn" : "signedOut", session });
   }
 
-  private async createSession(user: UserRead): Promise<UserSession> {
+  private createSession(user: UserRead): UserSession {
     const tokens = new TokenManager({
       userId: user.id,
       credentialStore: this.platform.credentialStore,
@@ -93,7 +109,6 @@ export class SessionManager {
       },
     });
     const session: UserSession = new UserSession(this.platform, tokens, user);
-    await session.loadFromStorage();
     return session;
   }
 }

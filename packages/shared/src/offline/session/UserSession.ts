@@ -78,12 +78,18 @@ export class UserSession {
     const workspace = this.getWorkspace(orgId);
     await workspace.loadFromStorage();
     if (locationId) await workspace.preferences.setValue(LAST_LOCATION_KEY, locationId);
+    const previousOrgId = this.state.getState().activeOrgId;
     await this.saveState({
       activeOrgId: orgId,
       activeLocationId: workspace.preferences.getValue<string>(LAST_LOCATION_KEY),
       storedOrgIds: union(this.state.getState().storedOrgIds, [orgId]),
     });
     void workspace.syncWorkspace();
+    if (previousOrgId && previousOrgId !== orgId) {
+      const previousWorkspace = this.getWorkspace(previousOrgId);
+      previousWorkspace.releaseRecords();
+      void previousWorkspace.syncRecords();
+    }
   }
 
   /** Selects an organisation that the user has just created or joined. */
@@ -132,6 +138,21 @@ export class UserSession {
     await Promise.all(this.listStoredWorkspaces().map((workspace) => workspace.sendUploads()));
   }
 
+  /** Does not require loadFromStorage, and loads no cache. */
+  async listQueuedWorkspaces(): Promise<Workspace[]> {
+    const stateJson = await this.store.readValue(STATE_KEY);
+    const storedOrgIds = stateJson ? (JSON.parse(stateJson) as StoredState).storedOrgIds : [];
+    const workspaces = storedOrgIds.map((orgId) => this.getWorkspace(orgId));
+    await Promise.all(workspaces.map((workspace) => workspace.loadLocalState()));
+    return workspaces.filter((workspace) => workspace.hasQueuedChanges());
+  }
+
+  async sendQueuedChanges(): Promise<void> {
+    const workspaces = await this.listQueuedWorkspaces();
+    await Promise.all(workspaces.map((workspace) => workspace.syncRecords()));
+    await Promise.all(workspaces.map((workspace) => workspace.sendUploads()));
+  }
+
   async countUnsentChanges(): Promise<number> {
     const workspaces = this.listStoredWorkspaces();
     await Promise.all(workspaces.map((workspace) => workspace.reloadQueues()));
@@ -157,6 +178,7 @@ export class UserSession {
       orgId,
       onAccessDenied: (error) => this.handleAccessDenied(orgId, error),
     });
+    workspace.releaseRecords();
     workspace.coordinator.state.subscribe(({ isOffline }, previousState) => {
       if (previousState.isOffline && !isOffline) void this.profile.syncProfile();
     });

@@ -12,6 +12,8 @@ import { WorkspaceStorage } from "./WorkspaceStorage";
 import type { ApiError } from "../../http/errors";
 import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
 import { logError } from "../../logging/logger";
+import { CacheLoader } from "../cache/CacheLoader";
+import { CacheSummary } from "../cache/CacheSummary";
 import { ChangeFeed } from "../cache/ChangeFeed";
 import { RecordCache } from "../cache/RecordCache";
 import { DraftStore } from "../drafts/DraftStore";
@@ -34,18 +36,6 @@ interface WorkspaceOptions {
   onAccessDenied: (error: ApiError) => Promise<void>;
 }
 
-/** Every caller shares one run of task. After a failure, the next call runs it again. */
-function memoiseSuccess(task: () => Promise<void>): () => Promise<void> {
-  let sharedRun: Promise<void> | undefined;
-  return () => {
-    sharedRun ??= task().catch((error: unknown) => {
-      sharedRun = undefined;
-      throw error;
-    });
-    return sharedRun;
-  };
-}
-
 /** The cache, queues and drafts of one user in one organisation. */
 export class Workspace {
   /** revision increases whenever the cache, either queue or the drafts change. */
@@ -55,6 +45,7 @@ export class Workspace {
   readonly http: HttpClient;
   readonly cache: RecordCache;
   readonly feed: ChangeFeed;
+  readonly summary: CacheSummary;
   readonly queue: MutationQueue;
   readonly coordinator: SyncCoordinator;
   readonly uploadQueue: UploadQueue;
@@ -64,6 +55,9 @@ export class Workspace {
   /** Device-local settings, such as a dismissed hint. */
   readonly preferences: JsonStore;
   private readonly storage: WorkspaceStorage;
+  private readonly cacheLoader: CacheLoader;
+  private localStateLoad?: Promise<unknown>;
+  private fileMove?: Promise<void>;
   private fileCleanup?: Promise<void>;
 
   constructor(private readonly options: WorkspaceOptions) {
@@ -73,7 +67,14 @@ export class Workspace {
     this.http = createHttpClient(platform, { tokens, orgId });
     this.storage = new WorkspaceStorage(platform, `${userId}.${orgId}`);
     this.cache = new RecordCache(orgId);
-    this.feed = new ChangeFeed(this.cache, this.storage.openStore("cache"), this.http);
+    const cacheStore = this.storage.openStore("cache");
+    this.feed = new ChangeFeed(this.cache, cacheStore, this.http);
+    this.summary = new CacheSummary(this.cache, cacheStore, this.http);
+    this.cacheLoader = new CacheLoader({
+      feed: this.feed,
+      summary: this.summary,
+      hasQueuedChanges: () => this.hasQueuedChanges(),
+    });
     this.queue = new MutationQueue({
       store: this.storage.openStore("queue"),
       getSyncVersion: () => this.feed.state.getState().position?.syncVersion,
@@ -90,9 +91,10 @@ export class Workspace {
       queue: this.queue,
       sender: new MutationSender(this.queue, this.http),
       runExclusive: async (task) => {
-        // A pull compares its records with the whole cache.
-        await this.loadFromStorage();
-        await platform.runExclusive(this.storage.namespace, task);
+        await this.loadLocalState();
+        await platform.runExclusive(this.storage.namespace, () =>
+          this.cacheLoader.runSyncCycle(task),
+        );
       },
       onAccessDenied,
     });
@@ -135,15 +137,39 @@ export class Workspace {
       source.subscribe(() => this.state.setState(({ revision }) => ({ revision: revision + 1 })));
   }
 
-  readonly loadFromStorage = memoiseSuccess(async () => {
-    const stores = [this.feed, this.queue, this.uploadQueue, this.drafts, this.preferences];
-    await Promise.all(stores.map((store) => store.loadFromStorage()));
-  });
+  /** Loads everything, and keeps the records in memory until releaseRecords is called. */
+  async loadFromStorage(): Promise<void> {
+    this.cacheLoader.isRetained = true;
+    await Promise.all([this.cacheLoader.loadRecords(), this.loadLocalState()]);
+  }
 
-  /** Loads the changes that another browser tab has made to either queue. */
+  /** Loads every store except the cache, once. After a failure, the next call repeats it. */
+  async loadLocalState(): Promise<void> {
+    const stores = [this.queue, this.uploadQueue, this.drafts, this.preferences];
+    this.localStateLoad ??= Promise.all(stores.map((store) => store.loadFromStorage()));
+    await this.localStateLoad.catch((error: unknown) => {
+      this.localStateLoad = undefined;
+      throw error;
+    });
+  }
+
+  /** From the next sync cycle that leaves the queues empty, the cache holds only its summary. */
+  releaseRecords(): void {
+    this.cacheLoader.isRetained = false;
+  }
+
+  /** Includes the changes that another browser tab has made to either queue. */
   async reloadQueues(): Promise<void> {
-    await this.loadFromStorage();
+    await this.loadLocalState();
     await Promise.all([this.queue.loadFromStorage(), this.uploadQueue.loadFromStorage()]);
+    if (this.hasQueuedChanges()) await this.cacheLoader.loadRecords();
+  }
+
+  hasQueuedChanges(): boolean {
+    return (
+      this.queue.mutations.some(({ rejection }) => !rejection) ||
+      this.uploadQueue.uploads.length > 0
+    );
   }
 
   /** The one write path for records. Resolves once they are stored, without waiting for the network. */
@@ -221,6 +247,10 @@ export class Workspace {
   private async processFiles(): Promise<void> {
     void this.uploadSender.requestUploads();
     await reconcileUploads(this);
+    this.fileMove ??= this.mediaFiles
+      .moveUploadedFiles((id) => this.uploadQueue.hasStoredUpload(id))
+      .finally(() => (this.fileMove = undefined));
+    await this.fileMove;
     // It lists every stored file, so it runs once per launch.
     this.fileCleanup ??= this.mediaFiles.removeUnusedFiles((id) => isMediaObsolete(this, id));
     await this.fileCleanup;

@@ -1,6 +1,7 @@
 import { orderBy, Semaphore } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
 
-import { getFileExtension, MEGABYTE } from "./mediaLimits";
+import { getFileExtension, getMimeType, MEGABYTE } from "./mediaLimits";
 import type { MediaRead } from "../../types/api";
 import type { FileStore, ProgressListener, AuthorisedRequest } from "../storage/FileStore";
 
@@ -26,19 +27,26 @@ export function getStoredFileName(
   return variant === "thumbnail" ? `${id}.thumbnail.jpg` : `${id}.${getFileExtension(mimeType)}`;
 }
 
+function getMediaId(storedFileName: string): string {
+  return storedFileName.slice(0, storedFileName.indexOf("."));
+}
+
 /** The files that screens show: those added on this device, and a cache of downloaded ones. */
 export class MediaFiles {
+  /** uriRevision increases when files have moved, which invalidates their URIs. */
+  readonly state = createStore(() => ({ uriRevision: 0 }));
   private readonly downloadSlots = new Semaphore(MAX_CONCURRENT_DOWNLOADS);
   private readonly runningDownloads = new Map<string, Promise<void>>();
 
   constructor(private readonly options: MediaFilesOptions) {}
 
-  /** Needs no connection. A photo that was added on this device is its own thumbnail. */
+  /** Needs no connection. A stored original substitutes for a missing thumbnail. */
   async findUri(media: MediaReference, variant: MediaVariant): Promise<string | undefined> {
     const { addedFiles, downloadedFiles } = this.options;
     return (
       (await downloadedFiles.findUri(getStoredFileName(media, variant))) ??
-      (await addedFiles.findUri(getStoredFileName(media)))
+      (await addedFiles.findUri(getStoredFileName(media))) ??
+      (await downloadedFiles.findUri(getStoredFileName(media)))
     );
   }
 
@@ -62,12 +70,24 @@ export class MediaFiles {
     return uri;
   }
 
+  /** Moves each added file that is no longer queued for upload to the purgeable store. */
+  async moveUploadedFiles(isQueued: (mediaId: string) => Promise<boolean>): Promise<void> {
+    const { addedFiles, downloadedFiles } = this.options;
+    for (const { name } of await addedFiles.listFiles()) {
+      const uri = await addedFiles.findUri(name);
+      if (!uri || (await isQueued(getMediaId(name)))) continue;
+      await downloadedFiles.importFile(name, { uri, mimeType: getMimeType(name) });
+      await addedFiles.removeFile(name);
+      this.state.setState(({ uriRevision }) => ({ uriRevision: uriRevision + 1 }));
+    }
+  }
+
   /** Removes the files of obsolete media, and the oldest downloads beyond MAX_DOWNLOADED_BYTES. */
   async removeUnusedFiles(isObsolete: (mediaId: string) => boolean): Promise<void> {
     const { addedFiles, downloadedFiles } = this.options;
     for (const store of [addedFiles, downloadedFiles]) {
       for (const { name } of await store.listFiles()) {
-        if (isObsolete(name.slice(0, name.indexOf(".")))) await store.removeFile(name);
+        if (isObsolete(getMediaId(name))) await store.removeFile(name);
       }
     }
 

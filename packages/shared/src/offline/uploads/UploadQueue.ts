@@ -54,6 +54,11 @@ export class UploadQueue {
     return this.uploads.find((upload) => upload.id === id);
   }
 
+  /** Reads the store, so it includes another browser tab's entries and unreadable ones. */
+  async hasStoredUpload(id: string): Promise<boolean> {
+    return (await this.store.readValue(id)) !== undefined;
+  }
+
   /** Also loads the changes that another browser tab has made. */
   loadFromStorage(): Promise<void> {
     return this.updateStorage(() => Promise.resolve());

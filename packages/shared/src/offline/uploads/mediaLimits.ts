@@ -47,6 +47,13 @@ export function getFileExtension(mimeType: string): string {
   return EXTENSIONS[mimeType] ?? "bin";
 }
 
+export function getMimeType(fileName: string): string {
+  const entry = Object.entries(EXTENSIONS).find(([, extension]) =>
+    fileName.endsWith(`.${extension}`),
+  );
+  return entry?.[0] ?? "application/octet-stream";
+}
+
 /** Returns undefined for a type that is not accepted. A picker's MIME type is unreliable. */
 export function detectMimeType(header: Uint8Array): string | undefined {
   const text = String.fromCharCode(...header.subarray(0, HEADER_BYTES));

@@ -24,6 +24,29 @@ test("an uploaded file stays on the device that added it", async () => {
   expect(device.fileSystem.readFile(await findOriginal(file))).toEqual(JPEG_BYTES);
 });
 
+test("an uploaded file moves to the purgeable store", async () => {
+  const file = await device.addFile();
+
+  expect(await findOriginal(file)).toContain("purgeable");
+  expect(device.fileSystem.listUris("memory://durable")).toEqual([]);
+});
+
+test("a file that has not been uploaded stays in the durable store", async () => {
+  device.sendUpload.mockRejectedValue(new Error("Connection reset"));
+
+  const file = await device.addFile();
+
+  expect(await findOriginal(file)).toContain("durable");
+});
+
+test("a durable file without an upload entry is moved at launch", async () => {
+  device.fileSystem.bytesByUri.set("memory://durable/user-1.org-1/media-1.jpg", JPEG_BYTES);
+
+  await device.launchApp();
+
+  expect(await findOriginal(buildMedia())).toContain("purgeable");
+});
+
 test("concurrent and later requests share one download", async () => {
   await Promise.all([fetchOriginal(buildMedia()), fetchOriginal(buildMedia())]);
   await fetchOriginal(buildMedia());
