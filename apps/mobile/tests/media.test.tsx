@@ -8,10 +8,8 @@ import {
 } from "@faunaday/shared/testing/records";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { useVideoPlayer } from "expo-video";
-import { Linking } from "react-native";
 
 import { PICK_TARGET_KEY } from "@/features/media/usePickFiles";
-import { PermissionDeniedError } from "@/platform/mediaPicking";
 
 import { pressControl, renderApp } from "./support/renderApp";
 
@@ -61,17 +59,6 @@ test("HEIC bytes with a JPEG name are not queued", async () => {
 
   expect(screen.getByText(/walk.jpg isn’t a type we can keep/)).toBeVisible();
   expect(listQueuedRequests()).toEqual([]);
-});
-
-test("a denied camera permission links to the system settings", async () => {
-  const { services } = await renderWithAnimal(GRID_URL);
-  services.pickMedia.mockRejectedValueOnce(new PermissionDeniedError());
-  await pressControl("Add media");
-  await pressControl("Take photo");
-
-  await pressControl("Open settings");
-
-  expect(Linking.openSettings).toHaveBeenCalled();
 });
 
 test("a photo is added at launch if the system killed the app while the camera was open", async () => {

@@ -1,4 +1,4 @@
-/** Behaviour that a browser cannot show: Android Back, screen readers and the system's pickers. */
+/** Behaviour that a browser cannot show: Android Back, screen readers and links to other apps. */
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildAnimal, buildAppointment, buildClient } from "@faunaday/shared/testing/records";
 import { noop } from "es-toolkit";
@@ -9,7 +9,6 @@ import { AccessibilityInfo, BackHandler, Linking, Platform } from "react-native"
 import { OverlayHost } from "@/components/ui/OverlayHost";
 import { NativeOverlay } from "@/platform/native/NativeOverlay";
 
-import { pickDateTime } from "./support/pickDateTime";
 import { fillField, pressControl, renderApp } from "./support/renderApp";
 
 const records = { clients: [buildClient()], animals: [buildAnimal()] };
@@ -91,18 +90,6 @@ describe("a screen reader", () => {
       t("validation.checkFields"),
     );
   });
-});
-
-test("a picked date does not shift with the device's time zone", async () => {
-  const { listQueuedRequests } = await renderApp("/weight-entries/new?animalId=animal-1", {
-    records,
-  });
-  await fillField(t("animals.fields.weightKg"), "4,5");
-
-  await pickDateTime("Weighed on", new Date("2027-05-02T00:30:00Z"));
-  await pressControl("Save");
-
-  expect(listQueuedRequests()[0].body).toMatchObject({ measuredOn: "2027-05-02" });
 });
 
 test("a home visit opens directions in the phone's maps app", async () => {

@@ -1,4 +1,5 @@
-import { buildAnimal, buildAppointment, buildClient } from "@faunaday/shared/testing/records";
+import { buildBox, buildStay } from "@faunaday/shared/testing/boardingRecords";
+import { buildAnimal, buildClient } from "@faunaday/shared/testing/records";
 import { act, fireEvent, render, renderHook, screen } from "expo-router/testing-library";
 import { RefreshControl, ScrollView } from "react-native";
 
@@ -11,7 +12,6 @@ import { pressControl, renderApp } from "./support/renderApp";
 const records = {
   clients: [buildClient()],
   animals: [buildAnimal()],
-  appointments: [buildAppointment()],
 };
 
 test.each(["/", "/clients"])("pulling the list at %s starts a sync", async (url) => {
@@ -68,10 +68,9 @@ test("a drag plays one haptic at its start and one for each new slot", () => {
 });
 
 test("a status change highlights its row", async () => {
-  const { workspace } = await renderApp("/", { records });
-  const record = buildAppointment({ status: "in_progress", syncVersion: 2 });
+  await renderApp("/", { records: { ...records, boxes: [buildBox()], stays: [buildStay()] } });
 
-  act(() => workspace.cache.mergeServerRecords([{ collection: "appointments", record }]));
+  await pressControl("Check in Biscuit");
 
   expect(screen.getAllByTestId("status-highlight")).toHaveLength(1);
 });

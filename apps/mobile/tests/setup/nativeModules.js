@@ -22,3 +22,38 @@ jest.mock("expo-video", () => {
   const player = { status: "readyToPlay", play: jest.fn(), addListener: () => ({ remove() {} }) };
   return { useVideoPlayer: jest.fn(() => player), VideoView: "VideoView" };
 });
+
+// support/nativeDevice.ts implements these.
+jest.mock("expo/fetch", () => ({ fetch: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: async () => {},
+}));
+jest.mock("expo-haptics", () => ({
+  ImpactFeedbackStyle: { Light: "light", Medium: "medium" },
+  NotificationFeedbackType: { Error: "error" },
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg" },
+}));
+jest.mock("expo-image-picker");
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
+jest.mock("expo-localization", () => ({
+  getCalendars: jest.fn(() => [{}]),
+  getLocales: () => [{ languageTag: "en-GB" }],
+}));
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock("expo-secure-store", () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "afterFirstUnlock",
+  deleteItemAsync: jest.fn(),
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+}));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("react-native-mmkv", () => ({ createMMKV: jest.fn() }));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
