@@ -6,7 +6,7 @@ const SHARED_SOURCE = "packages/shared/src";
 
 /** A feature may import features of earlier layers only. A link upward is a navigation. */
 const FEATURE_LAYERS = [
-  ["auth", "sync-status"],
+  ["auth", "restore", "sync-status"],
   ["clients", "organisations"],
   ["animals"],
   ["health", "media", "merging"],

@@ -95,28 +95,42 @@ class MailSystem {
     const port = await findFreePort();
     const env = {
       FAUNADAY_PUBLIC_URL: `http://${HOST}:${port}`,
+      FAUNADAY_WEB_APP_DIRECTORY: path.resolve("apps/mobile/dist/web"),
       PYTHONPATH: ".",
       FAUNADAY_SECRET_KEY: "test-secret-key-with-32-characters",
-      FAUNADAY_DATA_DIRECTORY: this.directory,
+      FAUNADAY_DATA_DIRECTORY: path.join(this.directory, "original"),
       FAUNADAY_SMTP_URL: smtpUrl,
       FAUNADAY_MAIL_FROM: "hello@example.com",
       ...(isCertificateTrusted && { SSL_CERT_FILE: path.join(this.directory, "certificate.pem") }),
     };
     this.processOptions = { cwd: "server", env };
     await this.runCommand("migrate");
-    this.apiProcess = spawn(
-      PYTHON_PATH,
-      ["-m", "faunaday", "serve", `--port=${port}`],
-      this.processOptions,
-    );
-    this.apiProcess.stderr.on("data", (chunk) => (this.apiLog += chunk));
-
-    const request = await this.apiRequest.newContext({ baseURL: `http://${HOST}:${port}` });
-    await expect(() => request.get("/health")).toPass({ intervals: [200] });
+    const request = await this.spawnApi();
     const owner = new ApiUser(request);
     await owner.signUp("Maya Ortiz");
     await owner.createOrganisation({ businessTypes: ["grooming", "boarding"] });
     return owner;
+  }
+
+  get apiUrl() {
+    return this.processOptions.env.FAUNADAY_PUBLIC_URL;
+  }
+
+  async spawnApi() {
+    const serveArguments = ["-m", "faunaday", "serve", `--port=${new URL(this.apiUrl).port}`];
+    this.apiProcess = spawn(PYTHON_PATH, serveArguments, this.processOptions);
+    this.apiProcess.stderr.on("data", (chunk) => (this.apiLog += chunk));
+    const request = await this.apiRequest.newContext({ baseURL: this.apiUrl });
+    await expect(() => request.get("/health")).toPass({ intervals: [200] });
+    return request;
+  }
+
+  async restoreBackup(backupDirectory) {
+    this.apiProcess.kill();
+    await once(this.apiProcess, "exit");
+    this.processOptions.env.FAUNADAY_DATA_DIRECTORY = path.join(this.directory, "restored");
+    await this.runCommand("restore", backupDirectory);
+    await this.spawnApi();
   }
 
   runCommand(...commandArguments) {

@@ -11,6 +11,7 @@ import { oakfield } from "./oakfield";
 import { publicPages } from "./publicPages";
 import { recordStates } from "./recordStates";
 import { salon } from "./salon";
+import { serverNotices } from "./serverNotices";
 import { operator, settings } from "./settings";
 import { supportChat } from "./supportChat";
 import { team } from "./team";
@@ -33,6 +34,7 @@ export const SCENE_GROUPS = [
   moduleStates,
   files,
   bookingRequests,
+  serverNotices,
   longContent,
   publicPages,
   supportChat,

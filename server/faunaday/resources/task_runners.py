@@ -16,8 +16,8 @@ from faunaday.access.context import Caller
 from faunaday.config import Settings
 from faunaday.core.database import Database
 
-# The operating system then prefers the processes that answer requests.
-SUBPROCESS_NICENESS = 10
+# Gives priority to the processes that answer requests. A higher value starves tasks on a busy host.
+SUBPROCESS_NICENESS = 5
 
 ResultT = TypeVar("ResultT")
 

@@ -99,5 +99,7 @@ export interface PlatformServices extends SyncPlatform {
   openFile(file: DeviceFile): Promise<void>;
   /** Opens pendingUrl once it resolves. Must be called synchronously from a press handler. */
   openPage(pendingUrl: Promise<string>): Promise<void>;
+  /** Opens the app store on a phone. A browser reloads with the latest build. */
+  openAppUpdate(): Promise<void>;
   playHaptic(kind: HapticKind): void;
 }

@@ -27,6 +27,10 @@ export function useActiveLocation(): LocationRead {
   return useActiveOrganisation().location;
 }
 
+export function useIsUpdateRequired(): boolean {
+  return useStore(useWorkspace().coordinator.state, (state) => state.isUpdateRequired);
+}
+
 export function useIsOffline(): boolean {
   return useStore(useWorkspace().coordinator.state, (state) => state.isOffline);
 }

@@ -20,6 +20,10 @@ export async function changePassword(http: HttpClient, body: PasswordChange): Pr
   await http.post("/me/password", body);
 }
 
+export async function resendConfirmationLink(http: HttpClient): Promise<void> {
+  await http.post("/me/confirmation-mail");
+}
+
 export async function fetchDeletionEffects(http: HttpClient): Promise<DeletionEffect[]> {
   return (await http.get<PageDeletionEffect>("/me/deletion-effects")).data.items;
 }

@@ -62,3 +62,8 @@ function createOptionalDecimalField(maximum: number): z.ZodType<number | null, s
 }
 
 export const optionalWeightField = createOptionalDecimalField(5000);
+
+/** For a picker over an API enum. A stored value that only a newer server knows stays valid. */
+export function createEnumField<Value extends string>(): z.ZodType<Value, Value> {
+  return z.custom<Value>((value) => typeof value === "string");
+}

@@ -6,6 +6,7 @@ import {
   type AxiosResponse,
 } from "axios";
 
+import { APP_VERSION } from "./appVersion";
 import { convertRequestError, NetworkError } from "./errors";
 
 export const REQUEST_TIMEOUT_MS = 20_000;
@@ -45,7 +46,7 @@ export function createHttpClient(
     baseURL: connection.apiUrl,
     adapter: connection.httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
-    headers: orgId ? { "X-Organisation-Id": orgId } : {},
+    headers: { "X-App-Version": APP_VERSION, ...(orgId && { "X-Organisation-Id": orgId }) },
   });
   if (tokens) addTokenInterceptors(client, tokens);
   client.interceptors.response.use(requireJsonBody, (error) =>

@@ -24,11 +24,17 @@ void i18next.init({
 });
 
 export function t(key: TranslationKey, values?: Record<string, string | number>): string {
-  return i18next.t(key, { ...values });
+  // The key may end with an enum value that only a newer server knows.
+  const fallbackKeys = [key.replace(/\w+$/, "other"), "common.unknownValue"];
+  return i18next.t([key, ...fallbackKeys], { ...values });
 }
 
 /** Each catalogue section lists its feature's API error codes under "errors". */
 export function findErrorText(code: string): string | undefined {
   const keys = Object.keys(englishCatalogue).map((section) => `${section}.errors.${code}`);
-  return i18next.exists(keys) ? i18next.t(keys) : undefined;
+  return findText(keys);
+}
+
+export function findText(key: string | string[]): string | undefined {
+  return i18next.exists(key) ? i18next.t(key) : undefined;
 }

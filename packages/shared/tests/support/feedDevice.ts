@@ -13,6 +13,7 @@ export class FeedDevice {
   needsReset = false;
   /** A first sync skips the first omittedEntryCount entries. */
   historyCutoff = { date: null, omittedEntryCount: 0 };
+  restoredBackup;
   platform = createMemoryPlatform({ httpAdapter: (request) => this.answerRequest(request) });
   cacheStore = this.platform.openStore("user-1.org-1.cache");
   workspace = this.createWorkspace();
@@ -56,6 +57,7 @@ export class FeedDevice {
       historyCutoffDate: cursor ? null : this.historyCutoff.date,
       hasMore: false,
       resetRequired,
+      restoredBackup: resetRequired ? this.restoredBackup : null,
       serverTime: new Date().toISOString(),
     };
     return { status: 200, data, config };

@@ -57,6 +57,7 @@ export const buildMembership = (fields = {}) =>
     isBookableOnline: true,
     takesAppointments: true,
     workingHours: [],
+    isEmailConfirmed: true,
     ...fields,
   });
 

@@ -1,17 +1,21 @@
 import type { Species } from "@faunaday/shared/types/api";
+import { createEnumLookup } from "@faunaday/shared/types/enums";
 import { Image } from "expo-image";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View, type ImageRequireSource } from "react-native";
 
 /** `npm run generate:artwork` renders these from SPECIES_SVG. */
-const SPECIES_BITMAPS: Record<Species, ImageRequireSource> = {
-  dog: require("../../../assets/species/dog.png"),
-  cat: require("../../../assets/species/cat.png"),
-  rabbit: require("../../../assets/species/rabbit.png"),
-  bird: require("../../../assets/species/bird.png"),
-  horse: require("../../../assets/species/horse.png"),
-  other: require("../../../assets/species/other.png"),
-};
+const getSpeciesBitmap = createEnumLookup<Species, ImageRequireSource>(
+  {
+    dog: require("../../../assets/species/dog.png"),
+    cat: require("../../../assets/species/cat.png"),
+    rabbit: require("../../../assets/species/rabbit.png"),
+    bird: require("../../../assets/species/bird.png"),
+    horse: require("../../../assets/species/horse.png"),
+    other: require("../../../assets/species/other.png"),
+  },
+  require("../../../assets/species/other.png"),
+);
 
 export const TILE_RADIUS_RATIO = 0.28;
 
@@ -31,7 +35,7 @@ export function SpeciesArtwork({ species, size }: ArtworkProps): ReactNode {
       accessibilityLabel=""
       draggable={false}
       cachePolicy="memory"
-      source={SPECIES_BITMAPS[species]}
+      source={getSpeciesBitmap(species)}
       style={{ width: size, height: size }}
     />
   );

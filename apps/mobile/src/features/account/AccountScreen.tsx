@@ -11,12 +11,14 @@ import { Card, ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { PersonSummary } from "@/components/ui/PersonSummary";
+import { EmailConfirmationNotice } from "@/features/auth/EmailConfirmationNotice";
 import { useSessionState } from "@/stores/session";
 
 export function AccountScreen(): ReactNode {
   const user = useSessionState((state) => state.user);
   return (
     <Screen header={<ScreenHeader title={t("account.title")} />}>
+      <EmailConfirmationNotice />
       <Card>
         <PersonSummary person={user} />
       </Card>

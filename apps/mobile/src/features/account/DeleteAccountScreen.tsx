@@ -2,6 +2,7 @@ import { deleteAccount, fetchDeletionEffects } from "@faunaday/shared/api/accoun
 import { accountDeletionSchema } from "@faunaday/shared/domains/identity/schemas/account";
 import { formatError } from "@faunaday/shared/formatters/errors";
 import { formatEmail } from "@faunaday/shared/formatters/names";
+import { hasErrorCode } from "@faunaday/shared/http/errors";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AccountDeletion, DeletionEffect } from "@faunaday/shared/types/api";
 import { useQuery } from "@tanstack/react-query";
@@ -39,7 +40,12 @@ function confirmAccountDeletion(effects: readonly DeletionEffect[]): Promise<boo
   });
 }
 
-function DeleteAccountForm({ effects }: { effects: readonly DeletionEffect[] }): ReactNode {
+interface DeleteAccountFormProps {
+  effects: readonly DeletionEffect[];
+  onEffectsChanged: () => Promise<unknown>;
+}
+
+function DeleteAccountForm({ effects, onEffectsChanged }: DeleteAccountFormProps): ReactNode {
   const { sessions } = useRuntime();
   const session = useSession();
   const email = useSessionState((state) => state.user.email);
@@ -52,7 +58,10 @@ function DeleteAccountForm({ effects }: { effects: readonly DeletionEffect[] }):
     for (const { orgId, outcome } of effects) {
       if (outcome === "leave") await session.getWorkspace(orgId).syncWorkspace();
     }
-    await deleteAccount(session.http, values);
+    await deleteAccount(session.http, values).catch(async (error: unknown) => {
+      if (hasErrorCode(error, "deletion_effects_changed")) await onEffectsChanged();
+      throw error;
+    });
     await sessions.signOut(session);
     showSnackbar(t("account.deletion.done"));
   }
@@ -96,9 +105,14 @@ export function DeleteAccountScreen(): ReactNode {
     queryKey: ["deletionEffects"],
     queryFn: () => fetchDeletionEffects(session.http),
     gcTime: 0,
+    // The server takes its latest answer as what the user saw, so nothing refetches unseen.
+    staleTime: Infinity,
   });
 
-  if (effectsQuery.data) return <DeleteAccountForm effects={effectsQuery.data} />;
+  if (effectsQuery.data)
+    return (
+      <DeleteAccountForm effects={effectsQuery.data} onEffectsChanged={effectsQuery.refetch} />
+    );
   return (
     <Screen
       header={<ScreenHeader title={t("account.deletion.title")} isForm />}

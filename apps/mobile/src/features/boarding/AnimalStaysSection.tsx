@@ -16,7 +16,7 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
 import { openNewStay, openStay } from "./navigation";
-import { STAY_KIND_ICONS, StayStatusBadge } from "./StayBadges";
+import { getStayKindIcon, getStayKindTone, StayStatusBadge } from "./StayBadges";
 import { useBoxLocation } from "./stayHooks";
 
 const PREVIEW_COUNT = 3;
@@ -29,7 +29,7 @@ function StayListItem({ stay }: { stay: StayRead }): ReactNode {
     <ListItem
       title={formatStayDates(stay, timezone, today)}
       subtitle={joinDetails(t(`boarding.kinds.${stay.kind}`), box?.name)}
-      leading={<IconBadge icon={STAY_KIND_ICONS[stay.kind]} tone={stay.kind} />}
+      leading={<IconBadge icon={getStayKindIcon(stay.kind)} tone={getStayKindTone(stay.kind)} />}
       statusRecord={stay}
       trailing={isOpenStay(stay) ? <StayStatusBadge stay={stay} /> : undefined}
       onPress={() => openStay(stay.id)}

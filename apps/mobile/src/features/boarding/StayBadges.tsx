@@ -1,7 +1,9 @@
 import { isStayOverdue } from "@faunaday/shared/domains/boarding/rules/stays";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { StayKind, StayRead, StayStatus } from "@faunaday/shared/types/api";
+import { createEnumLookup } from "@faunaday/shared/types/enums";
 import type { LucideIcon } from "lucide-react-native";
+import House from "lucide-react-native/icons/house";
 import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -12,25 +14,36 @@ import { useNowMs } from "@/stores/clock";
 import type { Tone } from "@/theme/tones";
 
 export const STAY_KINDS: readonly StayKind[] = ["boarding", "daycare"];
-export const STAY_KIND_ICONS: Record<StayKind, LucideIcon> = { boarding: Moon, daycare: Sun };
+export const getStayKindIcon = createEnumLookup<StayKind, LucideIcon>(
+  { boarding: Moon, daycare: Sun },
+  House,
+);
 
-const STATUS_TONES: Record<StayStatus, Tone> = {
-  reserved: "accent",
-  in: "success",
-  out: "neutral",
-  cancelled: "neutral",
-};
+export const getStayKindTone = createEnumLookup<StayKind, Tone>(
+  { boarding: "boarding", daycare: "daycare" },
+  "neutral",
+);
+
+const getStatusTone = createEnumLookup<StayStatus, Tone>(
+  {
+    reserved: "accent",
+    in: "success",
+    out: "neutral",
+    cancelled: "neutral",
+  },
+  "neutral",
+);
 
 export function StayKindBadge({ kind, count }: { kind: StayKind; count?: number }): ReactNode {
   const name = t(`boarding.kinds.${kind}`);
   const label = count === undefined ? name : t("boarding.board.kindCount", { kind: name, count });
-  return <Badge tone={kind} icon={STAY_KIND_ICONS[kind]} label={label} />;
+  return <Badge tone={getStayKindTone(kind)} icon={getStayKindIcon(kind)} label={label} />;
 }
 
 export function StayStatusBadge({ stay }: { stay: StayRead }): ReactNode {
   return isStayOverdue(stay, useNowMs()) ? (
     <Badge tone="danger" icon={TriangleAlert} label={t("boarding.overdue")} />
   ) : (
-    <Badge tone={STATUS_TONES[stay.status]} label={t(`boarding.statuses.${stay.status}`)} />
+    <Badge tone={getStatusTone(stay.status)} label={t(`boarding.statuses.${stay.status}`)} />
   );
 }

@@ -6,7 +6,7 @@ import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 
 import type { HistoryEntry, HistoryQuery } from "@/features/animals/HistoryEntry";
 
-import { STAY_KIND_ICONS } from "./StayBadges";
+import { getStayKindIcon, getStayKindTone } from "./StayBadges";
 
 /** Stays that have begun or were cancelled. Reservations are in the record's Stays section. */
 export function listStayHistory(
@@ -29,8 +29,8 @@ export function listStayHistory(
               formatStayLength(stay, timezone, nowMs),
               cache.getRecord("boxes", stay.boxId)?.name,
             ),
-      icon: STAY_KIND_ICONS[stay.kind],
-      tone: stay.kind,
+      icon: getStayKindIcon(stay.kind),
+      tone: getStayKindTone(stay.kind),
       href: `/stays/${stay.id}`,
       isCancelled: stay.status === "cancelled",
     }));

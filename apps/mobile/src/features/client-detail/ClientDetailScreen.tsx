@@ -16,6 +16,7 @@ import { formatBreed } from "@/features/animals/animalOptions";
 import { DeletedRecordNotice } from "@/features/animals/DeletedRecordNotice";
 import { BuyerVisitBar } from "@/features/breeding/buyers/BuyerVisitBar";
 import { useOpenRecord } from "@/features/clients/recordNavigation";
+import { RejectedEmailNotice } from "@/features/clients/RejectedEmailNotice";
 import { NotesCard } from "@/features/sync-status/NotesCard";
 import { useAccess } from "@/stores/access";
 import { useCacheSelector, useRecord } from "@/stores/records";
@@ -39,6 +40,7 @@ function ClientDetail({ client }: { client: ClientRead }): ReactNode {
     <>
       <DeletedRecordNotice record={client} />
       <ClientIdentityCard client={client} />
+      <RejectedEmailNotice client={client} />
       <ContactShortcuts client={client} />
       <NotesCard record={client} />
       {(isEditable || animals.length > 0) && (

@@ -23,7 +23,7 @@ import { Card } from "@/components/ui/Card";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { useCacheSelector } from "@/stores/records";
 
-import { DOSE_INTERVALS, HEALTH_KIND_OPTIONS, listCommonNames } from "./healthOptions";
+import { listDoseIntervals, HEALTH_KIND_OPTIONS, listCommonNames } from "./healthOptions";
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -65,7 +65,7 @@ function NameSuggestions({ form, animal }: HealthRecordFieldsProps): ReactNode {
 function DoseDateFields({ form }: Pick<HealthRecordFieldsProps, "form">): ReactNode {
   const { control } = form;
   const [kind, givenOn, nextDueOn] = useWatch({ control, name: ["kind", "givenOn", "nextDueOn"] });
-  const intervals = DOSE_INTERVALS[kind];
+  const intervals = listDoseIntervals(kind);
   const selectedInterval = intervals.find(
     (interval) => addDoseInterval(givenOn, interval) === nextDueOn,
   );

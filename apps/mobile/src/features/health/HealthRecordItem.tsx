@@ -16,7 +16,7 @@ import { useToday } from "@/stores/clock";
 
 import { DUE_TONES, DueBadge } from "./DueBadge";
 import { openNewHealthRecord } from "./healthNavigation";
-import { HEALTH_KIND_ICONS } from "./healthOptions";
+import { getHealthKindIcon } from "./healthOptions";
 
 interface HealthRecordItemProps {
   record: HealthRecordRead;
@@ -53,7 +53,7 @@ export function HealthRecordItem({
       )}
       leading={
         <IconBadge
-          icon={HEALTH_KIND_ICONS[record.kind]}
+          icon={getHealthKindIcon(record.kind)}
           tone={canBeDue ? DUE_TONES[status] : "neutral"}
         />
       }

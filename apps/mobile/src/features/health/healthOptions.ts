@@ -2,32 +2,40 @@ import type { DoseInterval } from "@faunaday/shared/domains/records/rules/health
 import { HEALTH_RECORD_KINDS } from "@faunaday/shared/domains/records/schemas/health";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { HealthRecordKind, Species } from "@faunaday/shared/types/api";
+import { createEnumLookup } from "@faunaday/shared/types/enums";
 import type { LucideIcon } from "lucide-react-native";
 import Bug from "lucide-react-native/icons/bug";
+import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import Syringe from "lucide-react-native/icons/syringe";
 
-export const HEALTH_KIND_ICONS: Record<HealthRecordKind, LucideIcon> = {
-  vaccination: Syringe,
-  parasite_treatment: Bug,
-};
+export const getHealthKindIcon = createEnumLookup<HealthRecordKind, LucideIcon>(
+  {
+    vaccination: Syringe,
+    parasite_treatment: Bug,
+  },
+  HeartPulse,
+);
 
 export const HEALTH_KIND_OPTIONS = HEALTH_RECORD_KINDS.map((kind) => ({
   value: kind,
   label: t(`health.kinds.${kind}`),
 }));
 
-export const DOSE_INTERVALS: Record<HealthRecordKind, readonly DoseInterval[]> = {
-  vaccination: [
-    { count: 4, unit: "weeks" },
-    { count: 1, unit: "years" },
-    { count: 3, unit: "years" },
-  ],
-  parasite_treatment: [
-    { count: 2, unit: "weeks" },
-    { count: 1, unit: "months" },
-    { count: 3, unit: "months" },
-  ],
-};
+export const listDoseIntervals = createEnumLookup<HealthRecordKind, readonly DoseInterval[]>(
+  {
+    vaccination: [
+      { count: 4, unit: "weeks" },
+      { count: 1, unit: "years" },
+      { count: 3, unit: "years" },
+    ],
+    parasite_treatment: [
+      { count: 2, unit: "weeks" },
+      { count: 1, unit: "months" },
+      { count: 3, unit: "months" },
+    ],
+  },
+  [],
+);
 
 const COMMON_VACCINATIONS = {
   dog: ["dhpp", "leptospirosis", "rabies", "kennelCough"],
@@ -38,9 +46,12 @@ const COMMON_VACCINATIONS = {
   other: [],
 } as const satisfies Record<Species, readonly string[]>;
 
+const listCommonVaccinations = createEnumLookup(COMMON_VACCINATIONS, []);
+
 const COMMON_PARASITE_TREATMENTS = ["fleasAndTicks", "worming"] as const;
 
 export function listCommonNames(kind: HealthRecordKind, species: Species): string[] {
-  const keys = kind === "vaccination" ? COMMON_VACCINATIONS[species] : COMMON_PARASITE_TREATMENTS;
+  const keys =
+    kind === "vaccination" ? listCommonVaccinations(species) : COMMON_PARASITE_TREATMENTS;
   return keys.map((key) => t(`health.commonNames.${key}`));
 }

@@ -23,6 +23,7 @@ import { NextAppointmentsSection } from "./NextAppointmentsSection";
 import { OrganisationHeader } from "./OrganisationHeader";
 import { SetupChecklist } from "./SetupChecklist";
 import { TeamDaySection } from "./TeamDaySection";
+import { useHomeNotices } from "./useHomeNotices";
 import { WeekOverview } from "./WeekOverview";
 
 /** Fetches ahead the older history of the animals that the user will see today and tomorrow. */
@@ -46,11 +47,13 @@ export function HomeScreen(): ReactNode {
   const isBreeder = useMainActivity() === "breeding";
   const { arrivalItems, departureItems } = useBoardingHomeItems();
   const litterItems = useBreedingHomeItems();
+  const notices = useHomeNotices();
   const showsHealth = access.boarding || access.clinic || access.breeding;
   useHistoryPrefetch();
 
   const itemGroups = [
     [
+      ...notices,
       <HomeShortcuts key="shortcuts" />,
       access.manager && <SetupChecklist key="setup" />,
       access.calendar && <BookingRequestsSection key="requests" />,

@@ -1,4 +1,5 @@
 import type { MediaRead } from "@faunaday/shared/types/api";
+import { createEnumLookup } from "@faunaday/shared/types/enums";
 import FileText from "lucide-react-native/icons/file-text";
 import ImageIcon from "lucide-react-native/icons/image";
 import Play from "lucide-react-native/icons/play";
@@ -9,7 +10,10 @@ import { Icon } from "@/components/ui/Icon";
 import { Photo } from "@/components/ui/Photo";
 import { useMediaFile } from "@/stores/media";
 
-export const MEDIA_KIND_ICONS = { photo: ImageIcon, video: Play, document: FileText };
+export const getMediaKindIcon = createEnumLookup(
+  { photo: ImageIcon, video: Play, document: FileText },
+  FileText,
+);
 
 function PhotoPreview({ media }: { media: MediaRead }): ReactNode {
   const { uri } = useMediaFile(media, "thumbnail");
@@ -18,7 +22,7 @@ function PhotoPreview({ media }: { media: MediaRead }): ReactNode {
       {uri ? (
         <Photo uri={uri} />
       ) : (
-        <Icon icon={MEDIA_KIND_ICONS.photo} color="textMuted" size={22} />
+        <Icon icon={getMediaKindIcon("photo")} color="textMuted" size={22} />
       )}
     </View>
   );
@@ -32,7 +36,7 @@ export function MediaPreview({
   if (media.kind === "photo") return <PhotoPreview media={media} />;
   return (
     <View className="flex-1 items-center justify-center gap-1 bg-accentSoft px-2">
-      <Icon icon={MEDIA_KIND_ICONS[media.kind]} color="accentText" size={22} />
+      <Icon icon={getMediaKindIcon(media.kind)} color="accentText" size={22} />
       {children}
     </View>
   );

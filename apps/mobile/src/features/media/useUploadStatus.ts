@@ -51,11 +51,9 @@ export function useUploadStatus(media: MediaRead): UploadStatus | undefined {
     return { label: t("media.status.uploading"), tone: "accent", icon: CloudUpload, progress };
   if (!hasUploadFailed(upload)) return describePending(t("media.status.pendingHere"));
 
-  const { rejectionCode } = upload;
+  const errorCode = upload.rejectionCode ?? upload.lastErrorCode;
   return {
-    ...describeFailure(
-      rejectionCode ? formatErrorCode(rejectionCode) : t("media.status.failedHere"),
-    ),
+    ...describeFailure(errorCode ? formatErrorCode(errorCode) : t("media.status.failedHere")),
     retryUpload: media.deletedAt
       ? undefined
       : () => void reportOutcome(workspace.retryUpload(media.id)),

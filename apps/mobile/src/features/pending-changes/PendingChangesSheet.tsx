@@ -27,10 +27,16 @@ import {
   openPendingChanges,
   useIsPendingChangesOpen,
 } from "@/features/sync-status/pendingChangesVisibility";
+import { UpdateNotice } from "@/features/sync-status/UpdateNotice";
 import { showSnackbar } from "@/stores/feedback";
 import { useUnsentUploads } from "@/stores/media";
 import { useCacheSelector } from "@/stores/records";
-import { useActiveLocation, useIsOffline, useWorkspace } from "@/stores/workspace";
+import {
+  useActiveLocation,
+  useIsOffline,
+  useIsUpdateRequired,
+  useWorkspace,
+} from "@/stores/workspace";
 
 import { describeChange } from "./describeChange";
 import { RejectedChangeCard } from "./RejectedChangeCard";
@@ -56,10 +62,12 @@ function PendingChanges(): ReactNode {
     hasUploadFailed(upload),
   );
   const isOffline = useIsOffline();
+  const isUpdateRequired = useIsUpdateRequired();
   const sync = useMutation({ mutationFn: () => workspace.syncWorkspace() });
 
   return (
     <>
+      {isUpdateRequired && <UpdateNotice />}
       {unreadableCount > 0 && (
         <Notice
           title={t("sync.unreadable.title", { count: unreadableCount })}
@@ -99,13 +107,16 @@ function PendingChanges(): ReactNode {
           ))}
         </Section>
       )}
-      {!mutations.some(isUnacknowledged) && uploads.length === 0 && unreadableCount === 0 && (
-        <EmptyState
-          artwork="bird"
-          title={t(isOffline ? "sync.empty.offlineTitle" : "sync.empty.title")}
-          message={t(isOffline ? "sync.empty.offlineMessage" : "sync.empty.message")}
-        />
-      )}
+      {!mutations.some(isUnacknowledged) &&
+        uploads.length === 0 &&
+        unreadableCount === 0 &&
+        !isUpdateRequired && (
+          <EmptyState
+            artwork="bird"
+            title={t(isOffline ? "sync.empty.offlineTitle" : "sync.empty.title")}
+            message={t(isOffline ? "sync.empty.offlineMessage" : "sync.empty.message")}
+          />
+        )}
       {isOffline && (
         <Button
           label={t("sync.sendChanges")}

@@ -11,11 +11,20 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { SkeletonRows } from "@/components/ui/SkeletonRows";
 import { TextButton } from "@/components/ui/TextButton";
+import { UpdateNotice } from "@/features/sync-status/UpdateNotice";
 
 export function FirstSyncScreen({ workspace }: { workspace: Workspace }): ReactNode {
   const position = useStore(workspace.feed.state, (state) => state.position);
-  const isOffline = useStore(workspace.coordinator.state, (state) => state.isOffline);
+  const { isOffline, isUpdateRequired } = useStore(workspace.coordinator.state);
   const retry = useMutation({ mutationFn: () => workspace.syncWorkspace() });
+
+  if (isUpdateRequired) {
+    return (
+      <Screen header={null}>
+        <UpdateNotice />
+      </Screen>
+    );
+  }
 
   if (isOffline) {
     return (

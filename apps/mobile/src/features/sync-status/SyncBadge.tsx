@@ -4,6 +4,7 @@ import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
 import type { MediaUpload } from "@faunaday/shared/offline/uploads/UploadSender";
 import Check from "lucide-react-native/icons/check";
 import CloudOff from "lucide-react-native/icons/cloud-off";
+import Download from "lucide-react-native/icons/download";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -12,7 +13,7 @@ import { Badge, type BadgeProps } from "@/components/ui/Badge";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFocusedStore } from "@/stores/focusedSubscriptions";
 import { useUnsentUploads } from "@/stores/media";
-import { useIsOffline, useWorkspace } from "@/stores/workspace";
+import { useIsOffline, useIsUpdateRequired, useWorkspace } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { openPendingChanges } from "./pendingChangesVisibility";
@@ -22,6 +23,7 @@ interface SyncState {
   unreadableCount: number;
   uploads: readonly MediaUpload[];
   isOffline: boolean;
+  isUpdateRequired: boolean;
 }
 
 /** A screen reader hears fullLabel, which would leave the header too little room. */
@@ -32,6 +34,7 @@ function describeSyncState({
   unreadableCount,
   uploads,
   isOffline,
+  isUpdateRequired,
 }: SyncState): SyncDescription {
   const waitingCount = mutations.filter(isPending).length + uploads.length;
   if (
@@ -45,6 +48,7 @@ function describeSyncState({
       label: t("sync.attention"),
       fullLabel: t("sync.needsAttention"),
     };
+  if (isUpdateRequired) return { tone: "warning", icon: Download, label: t("sync.update.badge") };
   if (isOffline)
     return {
       tone: "warning",
@@ -60,6 +64,7 @@ export function SyncBadge(): ReactNode {
     ...useFocusedStore(useWorkspace().queue.state),
     uploads: useUnsentUploads(),
     isOffline: useIsOffline(),
+    isUpdateRequired: useIsUpdateRequired(),
   });
   return (
     <Touchable

@@ -14,6 +14,7 @@ import { openIndexedDbStore } from "./indexedDbStore";
 import { addEscapeListener, enableSpaceKeyActivation } from "./keyboard";
 import { pickMedia } from "./mediaPicker";
 import { suppressClicksAfterDrag, suspendTouchScroll } from "./pointer";
+import { reloadLatestBuild } from "./serviceWorker";
 import { openFile, shareFile } from "./sharing";
 import { measureTextScale } from "./textScale";
 
@@ -86,6 +87,7 @@ export function createBrowserServices(): PlatformServices {
     shareFile,
     openFile,
     openPage,
+    openAppUpdate: reloadLatestBuild,
     playHaptic: noop,
 
     async runExclusive(lockName, task) {

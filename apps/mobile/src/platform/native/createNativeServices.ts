@@ -3,7 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { getCalendars, getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { openBrowserAsync } from "expo-web-browser";
-import { Appearance, AppState, Platform, Share } from "react-native";
+import { Appearance, AppState, Linking, Platform, Share } from "react-native";
 
 import type { PickedDocument, PlatformServices } from "../PlatformServices";
 import { createSecureCredentialStore } from "./credentialStore";
@@ -15,6 +15,9 @@ import { openMmkvStore } from "./mmkvStore";
 import { NativeDateTimeTrigger } from "./NativeDateTimeTrigger";
 import { NativeOverlay } from "./NativeOverlay";
 import { eraseSharedFiles, openFile, shareDownload, shareFile } from "./sharing";
+
+const STORE_HOME_URL =
+  Platform.OS === "ios" ? "https://apps.apple.com" : "https://play.google.com/store/apps";
 
 function readDeviceLocale(): DeviceLocale {
   const [calendar] = getCalendars();
@@ -92,6 +95,10 @@ export function createNativeServices(): PlatformServices {
 
     async openPage(pendingUrl) {
       await openBrowserAsync(await pendingUrl);
+    },
+
+    async openAppUpdate() {
+      await Linking.openURL(process.env.EXPO_PUBLIC_STORE_URL ?? STORE_HOME_URL);
     },
   };
 }

@@ -40,6 +40,8 @@ export const account = {
     done: "Your account has been deleted",
   },
   errors: {
+    deletion_effects_changed:
+      "You’re now the only member of a business, so it would be deleted too. Check the list, then confirm again.",
     wrong_password: "That isn’t your password.",
   },
 };

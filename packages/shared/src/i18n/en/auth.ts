@@ -61,7 +61,28 @@ export const auth = {
     otherAccount: "This invite is for\n{{email}}",
     otherAccountMessage: "To accept it, sign out of\n{{email}}",
   },
+  confirmation: {
+    title: "Confirm your email address",
+    message: "Open the link we sent to {{email}}.",
+    blockingMessage:
+      "Open the link we sent to {{email}}. Until then, clients get no reminders or booking emails.",
+    memberTitle: "Clients get no emails yet",
+    resend: "Send the link again",
+    sent: "Link sent. Check your inbox.",
+  },
   errors: {
+    account_suspended:
+      "This account has been suspended. Contact whoever runs your Faunaday server.",
+    invite_limit_reached: "You’ve sent 100 invites today. Send the rest tomorrow.",
+    invite_needs_confirmation:
+      "To send more invites today, confirm your email address in Settings, under Account.",
+    mail_limit_reached: "Your business has reached today’s email limit. Try again tomorrow.",
+    organisation_limit_reached: "One account can create up to 10 businesses.",
+    owner_unconfirmed: "Emails to clients start once the owner has confirmed their own address.",
+    recipient_limit_reached: "That address has had too many emails today. Try again tomorrow.",
+    sign_up_closed: "New accounts need an invite here. Ask the owner of your business for one.",
+    sign_up_limit_reached:
+      "Too many accounts were created on this network today. Try another network, or tomorrow.",
     invalid_invite_code: "That code isn’t valid. Check it, or ask for a new invite.",
     invalid_reset_code: "That code is wrong or has expired. Check it, or get a new one.",
     invite_email_mismatch: "This invite was sent to a different email address.",

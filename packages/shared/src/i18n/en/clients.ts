@@ -12,6 +12,11 @@ export const clients = {
   pastAppointments: "History",
   searchPlaceholder: "Name, animal, phone or microchip",
   emergencyContactPlaceholder: "Name and phone",
+  rejectedEmail: {
+    title: "Our last email didn’t arrive",
+    message: "The mail server says {{email}} can’t receive email. Check it with the client.",
+    action: "Change the address",
+  },
   fields: {
     firstName: "First name",
     lastName: "Last name",

@@ -36,6 +36,7 @@ export const common = {
   share: "Share",
   showPassword: "Show password",
   undo: "Undo",
+  unknownValue: "Other",
   startAgain: "Start again",
   today: "Today",
   tomorrow: "Tomorrow",
@@ -72,6 +73,7 @@ export const common = {
     unknown: "Something went wrong. Please try again.",
   },
   errors: {
+    app_update_required: "This version of Faunaday is too old. Update it to carry on.",
     content_too_large: "That is too large to send.",
     database_unavailable: "The server is busy. Try again in a moment.",
     duplicate_id: "This has already been saved.",
@@ -82,8 +84,11 @@ export const common = {
     module_disabled: "This part of Faunaday has been turned off for your business.",
     not_a_member: "You aren’t a member of this business.",
     not_found: "Something this refers to no longer exists.",
+    organisation_busy: "Your business has several files in progress. Try again when they’re done.",
     permission_denied: "Your role doesn’t allow this. Ask the owner or a manager.",
     rate_limited: "Too many attempts. Wait a few minutes and try again.",
     record_deleted: "Someone deleted this record before your change arrived.",
+    server_busy: "The server is busy. Try again in a minute.",
+    unknown_field: "The server is older than this app, and can’t save this until it is updated.",
   },
 };

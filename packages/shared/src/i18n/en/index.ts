@@ -16,6 +16,7 @@ import { onboarding } from "./onboarding";
 import { onlineBooking } from "./onlineBooking";
 import { organisations } from "./organisations";
 import { register } from "./register";
+import { restore } from "./restore";
 import { settings } from "./settings";
 import { staff } from "./staff";
 import { support } from "./support";
@@ -45,6 +46,7 @@ export const englishCatalogue = {
   onlineBooking,
   organisations,
   register,
+  restore,
   settings,
   staff,
   support,

@@ -111,6 +111,9 @@ export const media = {
     image_too_large: "This picture has too many pixels. Save a smaller copy and add that.",
     local_file_missing: "The file is no longer on this device. Delete it and add it again.",
     media_already_uploaded: "A different file has already been uploaded in its place.",
+    storage_full:
+      "The server is out of space. The file is safe on this device, and we’ll try again.",
+    storage_quota_exceeded: "Your business’s storage is full. Delete some videos, then try again.",
     storage_unavailable: "The server couldn’t store the file. Try again later.",
     unsupported_media_type: "This file is damaged, or isn’t a photo, video or PDF we can keep.",
   },

@@ -15,6 +15,12 @@ export const onlineBooking = {
     declined: "Declined. We’ll email {{name}}.",
     declineTitle: "Decline this request?",
     declineMessage: "The time becomes free, and {{name}} gets an email with your booking link.",
+    withoutMail: {
+      accepted: "Booked. Let {{name}} know: they get no email.",
+      declined: "Declined. Let {{name}} know: they get no email.",
+      declineMessage:
+        "The time becomes free. {{name}} gets no email, because the owner hasn’t confirmed their own address.",
+    },
     emailName: "Email {{name}}",
     message: "Their message",
     client: "Client",

@@ -27,6 +27,13 @@ export const sync = {
     message:
       "Update the app. If this message stays, check your latest work and enter what is missing.",
   },
+  update: {
+    badge: "Update",
+    action: "Update now",
+    title: "Update Faunaday to sync",
+    banner: "Not syncing – update Faunaday",
+    message: "Keep working. Your changes are safe on this device, and will sync after the update.",
+  },
   empty: {
     title: "Everything is synced",
     message: "Your changes are on every device.",

@@ -7,7 +7,7 @@ import { listCacheEntries, type RecordCache } from "./RecordCache";
 import { fetchChanges, fetchHistoryPage } from "../../api/sync";
 import type { HttpClient } from "../../http/httpClient";
 import { DAY_MS } from "../../time/time";
-import type { ChangeFeedPage, Changes } from "../../types/api";
+import type { ChangeFeedPage, Changes, RestoredBackup } from "../../types/api";
 import type { KeyValueStore } from "../storage/platform";
 
 export const CACHE_LIFETIME_MS = 90 * DAY_MS;
@@ -30,6 +30,8 @@ export class ChangeFeed {
     private readonly cache: RecordCache,
     store: KeyValueStore,
     private readonly http: HttpClient,
+    /** Called before the cache is rebuilt. If it rejects, the cache stays as it is. */
+    private readonly onRestore: (backup: RestoredBackup) => Promise<void>,
   ) {
     this.persister = new CachePersister(cache, store);
   }
@@ -111,6 +113,7 @@ export class ChangeFeed {
   }
 
   private async rebuildCache(firstPage: ChangeFeedPage): Promise<void> {
+    if (firstPage.restoredBackup) await this.onRestore(firstPage.restoredBackup);
     let page = firstPage;
     const entries = listCacheEntries(page.changes);
     while (page.hasMore) {

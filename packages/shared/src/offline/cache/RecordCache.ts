@@ -46,6 +46,16 @@ export class RecordCache {
     return this.getTable(collection).listDeleted();
   }
 
+  /** Every record of every collection, deleted ones included. */
+  listAllEntries(): CacheEntry[] {
+    return [...this.tables.keys()].flatMap((collection) =>
+      [...this.listRecords(collection), ...this.listDeletedRecords(collection)].map((record) => ({
+        collection,
+        record,
+      })),
+    );
+  }
+
   listByField<C extends CollectionName, F extends keyof RecordOf<C>>(
     collection: C,
     field: F,

@@ -8,7 +8,7 @@ import type { HttpClient } from "../../http/httpClient";
 import { formatInstant } from "../../time/time";
 
 const MAX_SERVER_ERROR_COUNT = 5;
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 426, 429];
 /** These apply to every request to the organisation, so they suspend the whole queue. */
 const MEMBERSHIP_ERROR_CODES = ["membership_revoked", "not_a_member"];
 

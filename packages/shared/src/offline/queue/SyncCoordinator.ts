@@ -4,7 +4,7 @@ import { calculateRetryDelayMs } from "./backoff";
 import { isPending } from "./mutation";
 import type { MutationQueue } from "./MutationQueue";
 import type { MutationSender } from "./MutationSender";
-import { ApiError } from "../../http/errors";
+import { ApiError, hasErrorCode } from "../../http/errors";
 import { logError, logLocalError } from "../../logging/logger";
 import type { ChangeFeed } from "../cache/ChangeFeed";
 
@@ -26,7 +26,7 @@ function getClockOriginMs(): number {
 /** Runs one organisation's sync cycles, one at a time, and retries failed ones with backoff. */
 export class SyncCoordinator {
   /** Real requests decide isOffline; the operating system's connectivity only triggers them. */
-  readonly state = createStore(() => ({ isOffline: false }));
+  readonly state = createStore(() => ({ isOffline: false, isUpdateRequired: false }));
   private runningCycles?: Promise<void>;
   private isCycleRequested = false;
   /** As of the last cycle. Undefined if that cycle failed. */
@@ -57,7 +57,7 @@ export class SyncCoordinator {
       try {
         await this.options.runExclusive(() => this.runCycle());
         this.failureCount = 0;
-        this.state.setState({ isOffline: false });
+        this.state.setState({ isOffline: false, isUpdateRequired: false });
       } catch (error) {
         await this.handleFailure(error).catch((handlerError: unknown) =>
           logError("onAccessDenied failed", handlerError),
@@ -91,7 +91,10 @@ export class SyncCoordinator {
     logLocalError("Sync cycle failed", error);
     this.clockOriginMs = undefined;
     this.failureCount += 1;
-    this.state.setState({ isOffline: true });
+    this.state.setState({
+      isOffline: true,
+      isUpdateRequired: hasErrorCode(error, "app_update_required"),
+    });
     this.retryTimer = setTimeout(
       () => void this.requestSync(),
       calculateRetryDelayMs(this.failureCount),

@@ -12,9 +12,11 @@ import { WorkspaceStorage } from "./WorkspaceStorage";
 import type { ApiError } from "../../http/errors";
 import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
 import { logError } from "../../logging/logger";
+import type { RestoredBackup } from "../../types/api";
 import { CacheLoader } from "../cache/CacheLoader";
 import { CacheSummary } from "../cache/CacheSummary";
 import { ChangeFeed } from "../cache/ChangeFeed";
+import { LostRecordStore } from "../cache/LostRecordStore";
 import { RecordCache } from "../cache/RecordCache";
 import { DraftStore } from "../drafts/DraftStore";
 import { isUnacknowledged, type Mutation } from "../queue/mutation";
@@ -46,6 +48,7 @@ export class Workspace {
   readonly cache: RecordCache;
   readonly feed: ChangeFeed;
   readonly summary: CacheSummary;
+  readonly lostRecordStore: LostRecordStore;
   readonly queue: MutationQueue;
   readonly coordinator: SyncCoordinator;
   readonly uploadQueue: UploadQueue;
@@ -68,7 +71,10 @@ export class Workspace {
     this.storage = new WorkspaceStorage(platform, `${userId}.${orgId}`);
     this.cache = new RecordCache(orgId);
     const cacheStore = this.storage.openStore("cache");
-    this.feed = new ChangeFeed(this.cache, cacheStore, this.http);
+    this.feed = new ChangeFeed(this.cache, cacheStore, this.http, (backup) =>
+      this.saveLostRecords(backup),
+    );
+    this.lostRecordStore = new LostRecordStore(this.storage.openStore("lostRecords"));
     this.summary = new CacheSummary(this.cache, cacheStore, this.http);
     this.cacheLoader = new CacheLoader({
       feed: this.feed,
@@ -145,7 +151,13 @@ export class Workspace {
 
   /** Loads every store except the cache, once. After a failure, the next call repeats it. */
   async loadLocalState(): Promise<void> {
-    const stores = [this.queue, this.uploadQueue, this.drafts, this.preferences];
+    const stores = [
+      this.queue,
+      this.uploadQueue,
+      this.drafts,
+      this.preferences,
+      this.lostRecordStore,
+    ];
     this.localStateLoad ??= Promise.all(stores.map((store) => store.loadFromStorage()));
     await this.localStateLoad.catch((error: unknown) => {
       this.localStateLoad = undefined;
@@ -242,6 +254,19 @@ export class Workspace {
   async eraseData(): Promise<void> {
     this.stopSync();
     await this.storage.eraseStores();
+  }
+
+  private saveLostRecords({ syncVersion, backupTime }: RestoredBackup): Promise<void> {
+    // The server had committed these changes too, but no pull has brought their versions.
+    const acknowledgedIds = new Set(
+      this.queue.mutations
+        .filter((mutation) => mutation.isAcknowledged)
+        .flatMap((mutation) => mutation.recordPatches.map(({ id }) => id)),
+    );
+    const lostEntries = this.cache
+      .listAllEntries()
+      .filter(({ record }) => record.syncVersion > syncVersion || acknowledgedIds.has(record.id));
+    return this.lostRecordStore.addRecords(lostEntries, backupTime);
   }
 
   private async processFiles(): Promise<void> {

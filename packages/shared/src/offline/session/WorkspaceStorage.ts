@@ -2,7 +2,7 @@ import { StorageError } from "../../types/StorageError";
 import type { FileRetention, FileStore } from "../storage/FileStore";
 import type { KeyValueStore, SyncPlatform } from "../storage/platform";
 
-const STORE_NAMES = ["cache", "queue", "uploads", "drafts", "preferences"] as const;
+const STORE_NAMES = ["cache", "queue", "uploads", "drafts", "preferences", "lostRecords"] as const;
 const FILE_RETENTIONS: readonly FileRetention[] = ["durable", "purgeable"];
 
 /**

@@ -23,10 +23,12 @@ export interface QueuedUpload extends LocalFile {
   isAcknowledged?: boolean;
   /** The error code of a rejection. Only the user's retry sends the file again. */
   rejectionCode?: string;
+  /** The error code of the last attempt, if the server answered it. */
+  lastErrorCode?: string;
 }
 
 type UploadOutcome = Partial<
-  Pick<QueuedUpload, "failureCount" | "isAcknowledged" | "rejectionCode">
+  Pick<QueuedUpload, "failureCount" | "isAcknowledged" | "rejectionCode" | "lastErrorCode">
 >;
 
 export function hasUploadFailed(upload: QueuedUpload): boolean {

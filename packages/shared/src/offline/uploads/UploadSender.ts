@@ -118,7 +118,8 @@ export class UploadSender {
   private async handleFailure({ id, failureCount }: QueuedUpload, error: unknown): Promise<void> {
     const rejectionCode =
       error instanceof ApiError && isRejection(error) ? error.body.code : undefined;
-    const outcome = { failureCount: failureCount + 1, rejectionCode };
+    const lastErrorCode = error instanceof ApiError ? error.body.code : undefined;
+    const outcome = { failureCount: failureCount + 1, rejectionCode, lastErrorCode };
     const isRetried = !rejectionCode && outcome.failureCount < MAX_FAILURE_COUNT;
     this.retryTimers.set(id, isRetried ? this.scheduleRetry(id, outcome.failureCount) : undefined);
     await this.options.uploadQueue.recordOutcome(id, outcome);

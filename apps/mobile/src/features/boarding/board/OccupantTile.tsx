@@ -27,7 +27,7 @@ import { useFontScale } from "@/theme/fontScale";
 import { TONES, type Tone } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 
-import { STAY_KIND_ICONS } from "../StayBadges";
+import { getStayKindIcon, getStayKindTone } from "../StayBadges";
 import { useGuestName } from "../stayHooks";
 
 const WEEKDAY_NAME_DAY_COUNT = 6;
@@ -58,7 +58,7 @@ function describeOccupant(
   const isDeparting = departureDate === date;
   const isArriving =
     toLocalDate(arrival, timezone) === date && (!isDeparting || stay.status === "reserved");
-  const tone = stay.kind;
+  const tone = getStayKindTone(stay.kind);
 
   if (isStayOverdue(stay, nowMs) && date >= departureDate)
     return { icon: TriangleAlert, label: t("boarding.overdue"), tone: "danger" };
@@ -77,7 +77,7 @@ function describeOccupant(
   const style =
     countDaysBetween(date, departureDate) > WEEKDAY_NAME_DAY_COUNT ? "dayMonth" : "weekday";
   const label = t("boarding.board.until", { date: formatDate(departureDate, style) });
-  return { icon: STAY_KIND_ICONS[stay.kind], label, tone };
+  return { icon: getStayKindIcon(stay.kind), label, tone };
 }
 
 export function OccupantTile({ stay, date, isSelected, onPress }: OccupantTileProps): ReactNode {
@@ -104,8 +104,8 @@ export function OccupantTile({ stay, date, isSelected, onPress }: OccupantTilePr
           <Text variant="smallTitle" color={foreground} numberOfLines={1} className="shrink">
             {name}
           </Text>
-          {icon !== STAY_KIND_ICONS[stay.kind] && (
-            <Icon icon={STAY_KIND_ICONS[stay.kind]} color={foreground} size={iconSize} />
+          {icon !== getStayKindIcon(stay.kind) && (
+            <Icon icon={getStayKindIcon(stay.kind)} color={foreground} size={iconSize} />
           )}
           <UnsentMarker recordId={stay.id} />
         </View>

@@ -1,5 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import type { StayRead, StayStatus } from "@faunaday/shared/types/api";
+import { createEnumLookup } from "@faunaday/shared/types/enums";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
@@ -88,7 +89,8 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
       )}
     </ScreenHeader>
   );
-  const buttons = buttonsByStatus[stay.status].filter(
+  const listButtons = createEnumLookup(buttonsByStatus, []);
+  const buttons = listButtons(stay.status).filter(
     (button) => !isReadOnly || button === shareButton,
   );
   const footer = buttons.length > 0 && (

@@ -18,7 +18,7 @@ import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
-import { DIARY_CATEGORY_STYLES } from "./diaryCategories";
+import { getDiaryCategoryStyle } from "./diaryCategories";
 import { useCanEditEntry } from "./useCanEditEntry";
 
 function DiaryEntryRow({
@@ -39,7 +39,7 @@ function DiaryEntryRow({
           t(`boarding.diary.categories.${entry.category}`),
           authorName,
         )}
-        leading={<IconBadge {...DIARY_CATEGORY_STYLES[entry.category]} />}
+        leading={<IconBadge {...getDiaryCategoryStyle(entry.category)} />}
         trailing={<UnsentMarker recordId={entry.id} />}
         action={entry.mediaId ? <MediaThumbnail mediaId={entry.mediaId} size={52} /> : undefined}
         onPress={canEdit ? () => router.push(`/diary-entries/${entry.id}/edit`) : undefined}

@@ -19,7 +19,7 @@ import { reportOutcome } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
 
 import { COMMON_ENTRIES } from "./commonEntries";
-import { DIARY_CATEGORY_STYLES } from "./diaryCategories";
+import { getDiaryCategoryStyle } from "./diaryCategories";
 import { openNewDiaryEntry } from "../navigation";
 
 const QUICK_CATEGORIES = ["meal", "walk", "health"] as const;
@@ -67,7 +67,7 @@ export function DiaryShortcuts({ stay }: { stay: StayRead }): ReactNode {
         {QUICK_CATEGORIES.map((name) => (
           <Shortcut
             key={name}
-            icon={DIARY_CATEGORY_STYLES[name].icon}
+            icon={getDiaryCategoryStyle(name).icon}
             label={t(`boarding.diary.categories.${name}`)}
             onPress={() => openEntries(name)}
           />
@@ -90,7 +90,7 @@ export function DiaryShortcuts({ stay }: { stay: StayRead }): ReactNode {
               <ListItem
                 key={textKey}
                 title={text}
-                leading={<IconBadge icon={icon} tone={DIARY_CATEGORY_STYLES[category].tone} />}
+                leading={<IconBadge icon={icon} tone={getDiaryCategoryStyle(category).tone} />}
                 trailing={null}
                 onPress={() => addText(text)}
               />

@@ -11,7 +11,7 @@ import { MAX_BUTTON_FONT_SCALE } from "@/theme/fontScale";
 import { TONES } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
 
-import { STAY_KIND_ICONS, STAY_KINDS } from "../StayBadges";
+import { getStayKindIcon, STAY_KINDS } from "../StayBadges";
 
 export function StayKindPicker({
   value,
@@ -35,7 +35,7 @@ export function StayKindPicker({
             }}
             onPress={() => onChange(kind)}
           >
-            <Icon icon={STAY_KIND_ICONS[kind]} color={color} size={18} />
+            <Icon icon={getStayKindIcon(kind)} color={color} size={18} />
             <Text variant="title" color={color} maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}>
               {t(`boarding.kinds.${kind}`)}
             </Text>

@@ -13,7 +13,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { DUE_TONES, DueBadge } from "@/features/health/DueBadge";
-import { HEALTH_KIND_ICONS } from "@/features/health/healthOptions";
+import { getHealthKindIcon } from "@/features/health/healthOptions";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
@@ -46,7 +46,7 @@ export function LitterHealthSection({
             )}
             leading={
               <IconBadge
-                icon={HEALTH_KIND_ICONS[record.kind]}
+                icon={getHealthKindIcon(record.kind)}
                 tone={DUE_TONES[getDueStatus(record, today)]}
                 size={44}
               />

@@ -8,7 +8,7 @@ import { BottomSheet } from "@/components/ui/BottomSheet";
 import { ListCard } from "@/components/ui/Card";
 import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
-import { HEALTH_KIND_ICONS } from "@/features/health/healthOptions";
+import { getHealthKindIcon } from "@/features/health/healthOptions";
 
 import { openLitterHealthForm } from "../navigation";
 
@@ -28,12 +28,12 @@ export function LitterShortcuts({ litterId, remainingYoung }: LitterShortcutsPro
   return (
     <ShortcutRow>
       <Shortcut
-        icon={HEALTH_KIND_ICONS.parasite_treatment}
+        icon={getHealthKindIcon("parasite_treatment")}
         label={t("breeding.health.worming")}
         onPress={() => openLitterHealthForm({ litterId, kind: "parasite_treatment" })}
       />
       <Shortcut
-        icon={HEALTH_KIND_ICONS.vaccination}
+        icon={getHealthKindIcon("vaccination")}
         label={t("health.kinds.vaccination")}
         onPress={() => openLitterHealthForm({ litterId, kind: "vaccination" })}
       />

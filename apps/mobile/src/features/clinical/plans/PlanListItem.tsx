@@ -2,6 +2,7 @@ import { countDoneSessions } from "@faunaday/shared/domains/clinical/selectors/t
 import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { PlanStatus, TreatmentPlanRead } from "@faunaday/shared/types/api";
+import { createEnumLookup } from "@faunaday/shared/types/enums";
 import { router } from "expo-router";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import type { ReactNode } from "react";
@@ -13,14 +14,17 @@ import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useCacheSelector } from "@/stores/records";
 import type { Tone } from "@/theme/tones";
 
-const STATUS_TONES: Record<PlanStatus, Tone> = {
-  active: "accent",
-  completed: "success",
-  stopped: "neutral",
-};
+const getStatusTone = createEnumLookup<PlanStatus, Tone>(
+  {
+    active: "accent",
+    completed: "success",
+    stopped: "neutral",
+  },
+  "neutral",
+);
 
 export function PlanStatusBadge({ status }: { status: PlanStatus }): ReactNode {
-  return <Badge tone={STATUS_TONES[status]} label={t(`treatmentPlans.statuses.${status}`)} />;
+  return <Badge tone={getStatusTone(status)} label={t(`treatmentPlans.statuses.${status}`)} />;
 }
 
 export function PlanListItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
@@ -28,7 +32,7 @@ export function PlanListItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
   return (
     <ListItem
       title={formatHeadline(plan.goal)}
-      leading={<IconBadge icon={ClipboardList} tone={STATUS_TONES[plan.status]} />}
+      leading={<IconBadge icon={ClipboardList} tone={getStatusTone(plan.status)} />}
       onPress={() => router.push(`/treatment-plans/${plan.id}`)}
     >
       <BadgeRow>

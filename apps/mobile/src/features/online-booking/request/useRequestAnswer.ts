@@ -1,3 +1,4 @@
+import { canMailClients } from "@faunaday/shared/domains/identity/selectors/staff";
 import {
   buildMissingEmailUpdate,
   buildRequestAcceptance,
@@ -15,6 +16,7 @@ import { useState } from "react";
 import { useCloseScreen } from "@/components/layout/SplitView";
 import { openAppointment } from "@/features/appointments/AppointmentCard";
 import { confirmAction, reportOutcome, showSnackbar, type SnackbarAction } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
 interface RequestAnswer {
@@ -29,6 +31,9 @@ export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
   const closeScreen = useCloseScreen();
   const [isSaving, setIsSaving] = useState(false);
   const name = request.firstName;
+  const textKey = useCacheSelector(canMailClients)
+    ? "onlineBooking.request"
+    : "onlineBooking.request.withoutMail";
 
   async function saveAnswer(
     mutations: [answer: Mutation, clientUpdate?: Mutation],
@@ -54,7 +59,7 @@ export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
           buildRequestAcceptance(workspace.cache, request, choices, options),
           buildMissingEmailUpdate(workspace.cache, request, choices),
         ],
-        t("onlineBooking.request.accepted", { name }),
+        t(`${textKey}.accepted`, { name }),
         {
           label: t("onlineBooking.request.open"),
           onPress: () => openAppointment(choices.appointmentId),
@@ -64,15 +69,12 @@ export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
     async declineRequest() {
       const isConfirmed = await confirmAction({
         title: t("onlineBooking.request.declineTitle"),
-        message: t("onlineBooking.request.declineMessage", { name }),
+        message: t(`${textKey}.declineMessage`, { name }),
         confirmLabel: t("onlineBooking.request.decline"),
         isDestructive: true,
       });
       if (isConfirmed)
-        await saveAnswer(
-          [buildRequestDecline(request.id)],
-          t("onlineBooking.request.declined", { name }),
-        );
+        await saveAnswer([buildRequestDecline(request.id)], t(`${textKey}.declined`, { name }));
     },
   };
 }

@@ -19,6 +19,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { EmailConfirmationNotice } from "@/features/auth/EmailConfirmationNotice";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation, useWorkspace } from "@/stores/workspace";
@@ -93,6 +94,7 @@ export function OnlineBookingSettingsScreen(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader title={t("onlineBooking.title")} />}>
+      <EmailConfirmationNotice />
       <Card>
         <SwitchRow
           label={t("onlineBooking.settings.enable")}

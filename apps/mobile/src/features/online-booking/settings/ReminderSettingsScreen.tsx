@@ -16,6 +16,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
+import { EmailConfirmationNotice } from "@/features/auth/EmailConfirmationNotice";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
@@ -36,6 +37,7 @@ export function ReminderSettingsScreen(): ReactNode {
 
   return (
     <Screen header={<ScreenHeader title={t("onlineBooking.reminders.title")} />}>
+      <EmailConfirmationNotice />
       <Card>
         <SwitchRow
           label={t("onlineBooking.reminders.enable")}

@@ -9,6 +9,7 @@ import {
 } from "../../../time/intervals";
 import { listDates, toLocalDate } from "../../../time/time";
 import type { StayStatus } from "../../../types/api";
+import { createEnumLookup } from "../../../types/enums";
 import type { RecordFields } from "../../../types/records";
 
 export type StayFields = RecordFields<"stays">;
@@ -27,15 +28,18 @@ interface StayChange {
   options: OccupancyOptions;
 }
 
-const NEXT_STATUSES: Record<StayStatus, readonly StayStatus[]> = {
-  reserved: ["in", "cancelled"],
-  in: ["out"],
-  out: [],
-  cancelled: [],
-};
+const listNextStatuses = createEnumLookup<StayStatus, readonly StayStatus[]>(
+  {
+    reserved: ["in", "cancelled"],
+    in: ["out"],
+    out: [],
+    cancelled: [],
+  },
+  [],
+);
 
 export function isTransitionAllowed(status: StayStatus, nextStatus: StayStatus): boolean {
-  return NEXT_STATUSES[status].includes(nextStatus);
+  return listNextStatuses(status).includes(nextStatus);
 }
 
 export function isOpenStay({ status }: StayFields): boolean {

@@ -1,14 +1,15 @@
 import { z } from "zod";
 
-import { clockTimeField, dateField, longTextField } from "../../../forms/fields";
+import { createEnumField, clockTimeField, dateField, longTextField } from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
+import type { DiaryCategory } from "../../../types/api";
 import { localFileSchema } from "../../records/schemas/media";
 
 export const diaryCategoryField = z.enum(["meal", "walk", "health", "note"]);
 
 export const diaryEntrySchema = z
   .object({
-    category: diaryCategoryField,
+    category: createEnumField<DiaryCategory>(),
     text: longTextField,
     date: dateField,
     clockTime: clockTimeField,

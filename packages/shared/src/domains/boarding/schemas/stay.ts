@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { clockTimeField, dateField, longTextField } from "../../../forms/fields";
+import { createEnumField, clockTimeField, dateField, longTextField } from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
 import { resolveInstant } from "../../../time/resolveInstant";
 import {
@@ -11,6 +11,7 @@ import {
   toClockTime,
   toLocalDate,
 } from "../../../time/time";
+import type { StayKind } from "../../../types/api";
 import type { StayFields, StayPeriod } from "../rules/stays";
 
 const MAX_NIGHT_COUNT = 366;
@@ -19,7 +20,7 @@ const DEFAULT_REPEAT_DAY_COUNT = 27;
 
 const stayFields = z.object({
   animalIds: z.array(z.string()).min(1, t("boarding.editor.animalRequired")),
-  kind: z.enum(["boarding", "daycare"]),
+  kind: createEnumField<StayKind>(),
   arrivalDate: dateField,
   arrivalTime: clockTimeField,
   /** Daycare ignores it and ends on arrivalDate. */

@@ -1,11 +1,10 @@
 import { z } from "zod";
 
-import { nameField, optionalShortTextField } from "../../../forms/fields";
+import { createEnumField, nameField, optionalShortTextField } from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { AnimalRead } from "../../../types/api";
+import type { Species, AnimalRead } from "../../../types/api";
 import { PARENT_FIELDS } from "../../records/rules/ancestry";
-import { SPECIES } from "../../records/schemas/animal";
 import { createsAncestryCycle } from "../selectors/pedigree";
 
 export const optionalParentField = z.string().transform((animalId) => animalId || null);
@@ -47,7 +46,7 @@ export function createParentsSchema(cache: RecordCache, animalId: string): typeo
 /** The inline form that creates a dam or a sire. */
 export const newParentSchema = z.object({
   name: nameField,
-  species: z.enum(SPECIES),
+  species: createEnumField<Species>(),
   breed: optionalShortTextField,
   coatColor: optionalShortTextField,
   registrationNumber: optionalShortTextField,

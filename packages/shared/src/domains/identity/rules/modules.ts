@@ -1,3 +1,5 @@
+import { compact, uniq } from "es-toolkit";
+
 import type { BusinessType, Module } from "../../../types/api";
 
 /** Every organisation also has the calendar, which cannot be disabled. */
@@ -12,11 +14,12 @@ const MODULE_BY_BUSINESS_TYPE: Record<BusinessType, Module> = {
   freelance_vet: "clinic",
 };
 
-/** Removes duplicates, sorts, and adds the calendar. */
+/** Removes duplicates, sorts, and adds the calendar. A module that this app does not know is kept. */
 export function normaliseModules(modules: readonly Module[]): Module[] {
-  return ["calendar", ...OPTIONAL_MODULES.filter((module) => modules.includes(module))];
+  const knownModules = OPTIONAL_MODULES.filter((module) => modules.includes(module));
+  return uniq(["calendar", ...knownModules, ...modules]);
 }
 
 export function getDefaultModules(businessTypes: readonly BusinessType[]): Module[] {
-  return normaliseModules(businessTypes.map((type) => MODULE_BY_BUSINESS_TYPE[type]));
+  return normaliseModules(compact(businessTypes.map((type) => MODULE_BY_BUSINESS_TYPE[type])));
 }

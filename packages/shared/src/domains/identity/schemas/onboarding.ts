@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-import { nameField } from "../../../forms/fields";
+import { createEnumField, nameField } from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
-import type { OrganisationCreate } from "../../../types/api";
+import type { BusinessType, OrganisationCreate } from "../../../types/api";
 
 export const BUSINESS_TYPES = [
   "grooming",
@@ -14,7 +14,7 @@ export const BUSINESS_TYPES = [
 ] as const;
 
 export const businessTypesField = z
-  .array(z.enum(BUSINESS_TYPES))
+  .array(createEnumField<BusinessType>())
   .min(1, t("onboarding.businessTypeRequired"));
 
 export const onboardingSchema = z.object({

@@ -1,14 +1,13 @@
 import { z } from "zod";
 
-import { emailField } from "../../../forms/fields";
-import type { MembershipUpdate } from "../../../types/api";
-import { ALL_PERMISSIONS } from "../rules/permissions";
+import { createEnumField, emailField } from "../../../forms/fields";
+import type { Role, Permission, MembershipUpdate } from "../../../types/api";
 
 export const ROLES = ["operator", "manager", "owner"] as const;
 
 const memberAccessField = z.object({
-  role: z.enum(ROLES),
-  permissions: z.array(z.enum(ALL_PERMISSIONS)),
+  role: createEnumField<Role>(),
+  permissions: z.array(createEnumField<Permission>()),
 }) satisfies z.ZodType<MembershipUpdate>;
 
 export type MemberAccess = z.output<typeof memberAccessField>;

@@ -38,3 +38,10 @@ export function getStaffShortName(cache: RecordCache, userId: string | null): st
     .filter((member) => getFirstName(member.displayName) === firstName);
   return matchingMembers.length > 1 ? displayName : firstName;
 }
+
+/** The server mails an organisation's clients once an owner has confirmed their address. */
+export function canMailClients(cache: RecordCache): boolean {
+  return listActiveStaff(cache).some(
+    ({ role, isEmailConfirmed }) => role === "owner" && isEmailConfirmed,
+  );
+}

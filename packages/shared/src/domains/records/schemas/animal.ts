@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import {
+  createEnumField,
   dateField,
   longTextField,
   nameField,
@@ -10,16 +11,16 @@ import {
   optionalWeightField,
 } from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
-import type { AnimalCreate, AnimalRead } from "../../../types/api";
+import type { Species, Sex, AnimalCreate, AnimalRead } from "../../../types/api";
 
 export const SPECIES = ["dog", "cat", "rabbit", "bird", "horse", "other"] as const;
 export const SEXES = ["m", "f", "unknown"] as const;
 
 const animalFields = z.object({
   name: nameField,
-  species: z.enum(SPECIES),
+  species: createEnumField<Species>(),
   breed: optionalShortTextField,
-  sex: z.enum(SEXES),
+  sex: createEnumField<Sex>(),
   birthDate: optionalDateField,
   weightKg: optionalWeightField,
   microchip: optionalShortTextField,

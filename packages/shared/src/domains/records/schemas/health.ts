@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { formatDecimal } from "../../../formatters/quantities";
 import {
+  createEnumField,
   dateField,
   longTextField,
   nameField,
@@ -10,13 +11,13 @@ import {
   optionalWeightField,
 } from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
-import type { HealthRecordRead, WeightEntryRead } from "../../../types/api";
+import type { HealthRecordKind, HealthRecordRead, WeightEntryRead } from "../../../types/api";
 import { calculateRenewalDueDate } from "../rules/health";
 
 export const HEALTH_RECORD_KINDS = ["vaccination", "parasite_treatment"] as const;
 
 const healthRecordFields = z.object({
-  kind: z.enum(HEALTH_RECORD_KINDS),
+  kind: createEnumField<HealthRecordKind>(),
   name: nameField,
   givenOn: dateField,
   nextDueOn: optionalDateField,

@@ -1,8 +1,15 @@
 import { sumBy } from "es-toolkit";
 import { z } from "zod";
 
-import { clockTimeField, dateField, longTextField, optionalLineField } from "../../../forms/fields";
+import {
+  createEnumField,
+  clockTimeField,
+  dateField,
+  longTextField,
+  optionalLineField,
+} from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
+import type { AppointmentPlace } from "../../../types/api";
 import { MINUTES_PER_DAY } from "../rules/dayLayout";
 
 export const MAX_REPEAT_COUNT = 52;
@@ -24,7 +31,7 @@ export const appointmentSchema = z
     date: dateField,
     clockTime: clockTimeField,
     staffUserId: z.string(),
-    place: z.enum(["onsite", "home"]),
+    place: createEnumField<AppointmentPlace>(),
     address: optionalLineField,
     notes: longTextField,
     isRepeating: z.boolean(),

@@ -1,0 +1,1 @@
+export { LostRecordsScreen as default } from "@/features/restore/LostRecordsScreen";
