@@ -45,3 +45,16 @@ test("merging a client keeps the chosen phone and moves their animal", async ({ 
   await expect(getButton(page, "Biscuit Dog")).toBeVisible();
   await pollClient(owner, client.id).toMatchObject({ phone: "07700 900111" });
 });
+
+test("erasing a deleted client says what is kept, then blanks them", async ({ page, owner }) => {
+  const client = await owner.createClient();
+  await owner.sendRequest("DELETE", `/clients/${client.id}`);
+  await openApp(page, owner, "/settings/recently-deleted");
+
+  await getButton(page, "Erase permanently: Hannah Clarke").click();
+  await expect(getText(page, /^Kept: their animals’ history/)).toBeVisible();
+  await getButton(page, "Erase").click();
+
+  await expect(getText(page, "Nothing deleted")).toBeVisible();
+  await pollClient(owner, client.id).toMatchObject({ lastName: "", phone: null });
+});

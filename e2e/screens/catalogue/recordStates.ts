@@ -134,6 +134,11 @@ export const recordStates: SceneGroup = {
     { name: "client-text-conflict", path: "/clients/{clientId}" },
     { name: "client-deleted", path: "/clients/{deletedClientId}" },
     { name: "client-no-appointments", path: "/clients/{deletedClientId}/appointments" },
+    {
+      name: "client-erase",
+      path: "/settings/recently-deleted",
+      buttons: ["Erase permanently: Hannah Clarke"],
+    },
     { name: "client-merge-picker", path: "/clients/{clientId}/merge" },
     { name: "client-merge", path: "/clients/{duplicateClientId}/merge?intoId={clientId}" },
     { name: "animal-merge-picker", path: "/animals/{duplicateAnimalId}/merge" },

@@ -17,6 +17,6 @@ def build_status_path(request: BookingRequest, settings: Settings) -> str:
 def get_linked_request(db_session: Session, settings: Settings, *, token: str) -> BookingRequest:
     request_id = decode_link_token(token, settings, audience=_AUDIENCE)
     request = db_session.get(BookingRequest, request_id)
-    if request is None:
+    if request is None or request.deleted_at is not None:
         raise NotFoundError("not_found", f"BookingRequest id={request_id} does not exist")
     return request

@@ -32,3 +32,14 @@ def test_unsubscribe_header_holds_the_plain_link(reminder_message):
 
 def test_invalid_token_is_rejected(anonymous_client):
     assert anonymous_client.post("/unsubscribe/invalid").status_code == 404
+
+
+def test_link_of_a_merged_client_unsubscribes_the_kept_one(
+    anonymous_client, owner_client, reminder_message, animal, create_client
+):
+    kept_id = create_client()["id"]
+    owner_client.post(f"/clients/{animal['clientId']}/merge", json={"intoId": kept_id})
+
+    anonymous_client.post(get_link_path(reminder_message))
+
+    assert owner_client.get(f"/clients/{kept_id}").json()["acceptsReminders"] is False

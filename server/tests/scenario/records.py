@@ -23,6 +23,8 @@ def create_records(owner, values):
     values["treatment_type_id"] = create_record("/treatment-types")
     values["client_id"] = create_record("/clients")
     values["other_client_id"] = create_record("/clients")
+    values["deleted_client_id"] = create_record("/clients")
+    owner.delete(f"/clients/{values['deleted_client_id']}").raise_for_status()
     values["conflict_id"] = create_text_conflict("/clients/{client_id}", "notes")
     values["animal_id"] = create_record("/animals")
     values["appointment_id"] = create_record("/appointments", start="2027-05-04T08:00:00Z")

@@ -133,6 +133,7 @@ PATH_PARAMETERS = {
     "POST /stays/{stay_id}/check-out": {"stay_id": "$checked_in_stay_id"},
     "POST /stays/{stay_id}/corrections": {"stay_id": "$checked_in_stay_id"},
     "POST /animals/{animal_id}/merge": {"animal_id": "$sire_id"},
+    "POST /clients/{client_id}/erase": {"client_id": "$deleted_client_id"},
     "GET /bookings/{token}": {"token": "$booking_token"},
     "GET /bookings/{token}/appointment.ics": {"token": "$booking_token"},
     "GET /bookings/{token}/cancel": {"token": "$booking_token"},

@@ -62,7 +62,7 @@ def get_linked_client(db_session: Session, settings: Settings, *, token: str) ->
     client = db_session.get(Client, client_id)
     if client is None:
         raise NotFoundError("not_found", f"Client id={client_id} does not exist")
-    return client
+    return db_session.get_one(Client, client.merged_into_id or client.id)
 
 
 def unsubscribe_client(db_session: Session, *, client: Client) -> None:

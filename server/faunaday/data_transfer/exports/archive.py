@@ -10,6 +10,7 @@ from faunaday.data_transfer.exports.client_sheet import build_client_sheet
 from faunaday.data_transfer.exports.collection_sheets import build_collection_sheets
 from faunaday.data_transfer.exports.lookups import load_lookups
 from faunaday.data_transfer.exports.media_files import list_media_files
+from faunaday.data_transfer.exports.register_sheet import build_register_sheet
 from faunaday.data_transfer.exports.source import ExportSource
 from faunaday.infrastructure.documents.spreadsheet import (
     Sheet,
@@ -25,7 +26,11 @@ def write_archive(source: ExportSource, settings: Settings, output: IO[bytes]) -
     lookups = load_lookups(source)
     media_files = list_media_files(source, settings, lookups)
     media_paths = {media_file.media_id: media_file.archive_path for media_file in media_files}
-    sheets = [build_client_sheet(source), *build_collection_sheets(source, lookups, media_paths)]
+    sheets = [
+        build_client_sheet(source),
+        *build_collection_sheets(source, lookups, media_paths),
+        build_register_sheet(source, lookups),
+    ]
 
     with ZipFile(output, "w", strict_timestamps=False) as archive:
         with open_spreadsheet_writer() as writer:

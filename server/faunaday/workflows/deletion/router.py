@@ -15,11 +15,12 @@ from faunaday.resources.contexts import (
     BoardingManagerWriteContext,
     CalendarManagerWriteContext,
     CalendarWriteContext,
+    OwnerWriteContext,
 )
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.records import get_active_record, get_record
 from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
-from faunaday.workflows.deletion import restoration, service
+from faunaday.workflows.deletion import erasure, restoration, service
 
 router = APIRouter(tags=["deletion"])
 
@@ -37,6 +38,13 @@ def delete_client(
 def restore_client(client_id: UUID, context: CalendarManagerWriteContext) -> ClientRead:
     client = get_record(context, Client, client_id)
     restoration.restore_client(context, client=client)
+    return complete_write(context, client, ClientRead)
+
+
+@router.post("/clients/{client_id}/erase")
+def erase_client(client_id: UUID, context: OwnerWriteContext) -> ClientRead:
+    client = get_record(context, Client, client_id)
+    erasure.erase_client(context, client=client)
     return complete_write(context, client, ClientRead)
 
 

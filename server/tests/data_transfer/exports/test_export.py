@@ -27,11 +27,23 @@ def test_repeated_exports_are_rate_limited(owner_client):
     assert get_error(owner_client.get("/export")) == (429, "rate_limited")
 
 
-def test_workbook_has_the_client_sheet_and_one_sheet_per_collection(owner_client):
-    first_title, *other_titles = read_workbook(download_archive(owner_client)).sheetnames
+def test_workbook_has_the_clients_each_collection_and_the_register(owner_client):
+    first_title, *other_titles, last_title = read_workbook(
+        download_archive(owner_client)
+    ).sheetnames
 
-    assert first_title == "Clients and animals"
+    assert (first_title, last_title) == ("Clients and animals", "Register")
     assert len(other_titles) == len(COLLECTIONS)
+
+
+def test_register_sheet_has_the_name_at_the_check_in(owner_client, create_animal, reserve_stay):
+    stay = reserve_stay(create_animal())
+    owner_client.post(f"/stays/{stay['id']}/check-in")
+    owner_client.patch(f"/animals/{stay['animalId']}", json={"name": "Crumble"})
+
+    _header, row = read_workbook(download_archive(owner_client))["Register"].values
+
+    assert row[2:] == ("In", "Biscuit", "Hannah Clarke", "Box 1", "Boarding", stay["id"])
 
 
 def test_appointment_shows_names_and_local_time(owner_client, create_appointment):

@@ -33,7 +33,7 @@ function MoveAnimal({ animal }: { animal: AnimalRead }): ReactNode {
   return (
     <ClientPickerScreen
       title={t("animals.move.title", { name: animal.name })}
-      excludedClientId={animal.clientId}
+      excludedClientIds={[animal.clientId]}
       onSelect={moveAnimal}
       onAddClient={(query) =>
         router.push({ pathname: "/clients/new", params: { query, next: "back" } })

@@ -26,8 +26,8 @@ function describeBooking(cache: RecordCache, booking: AppointmentRead | StayRead
 
 export function RestoreButton({
   record,
-  variant,
-}: { record: ClientRead | AnimalRead } & Pick<ButtonProps, "variant">): ReactNode {
+  ...buttonProps
+}: { record: ClientRead | AnimalRead } & Pick<ButtonProps, "variant" | "className">): ReactNode {
   const workspace = useWorkspace();
   const isAnimal = "species" in record;
   const name = isAnimal ? record.name : formatClientName(record);
@@ -57,7 +57,7 @@ export function RestoreButton({
   return (
     <Button
       size="small"
-      variant={variant}
+      {...buttonProps}
       label={t("animals.deleted.restore")}
       accessibilityLabel={t("animals.deleted.restoreName", { name })}
       onPress={restoreRecord}

@@ -5,6 +5,7 @@ import {
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { CardListScreen } from "@/components/layout/CardListScreen";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -13,7 +14,9 @@ import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { formatDeletionDate } from "@/features/animals/DeletedRecordNotice";
 import { RestoreButton } from "@/features/animals/RestoreButton";
 import { ClientListItem } from "@/features/clients/ClientListItem";
+import { EraseClientButton } from "@/features/clients/EraseClientButton";
 import { pushRecordScreen } from "@/features/clients/recordNavigation";
+import { useAccess } from "@/stores/access";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
@@ -23,13 +26,22 @@ function DeletedClientItem({ client }: { client: ClientRead }): ReactNode {
       .map(({ name }) => name)
       .join(", "),
   );
+  const canErase = useAccess().owner;
   return (
-    <ClientListItem
-      client={client}
-      subtitle={names ? t("animals.deleted.withAnimals", { names }) : client.phone}
-      action={<RestoreButton record={client} variant="secondary" />}
-      onPress={() => pushRecordScreen({ clientId: client.id })}
-    />
+    <>
+      <ClientListItem
+        client={client}
+        subtitle={names ? t("animals.deleted.withAnimals", { names }) : client.phone}
+        action={!canErase && <RestoreButton record={client} variant="secondary" />}
+        onPress={() => pushRecordScreen({ clientId: client.id })}
+      />
+      {canErase && (
+        <View className="flex-row flex-wrap gap-2 px-cardPadding pb-cardPadding">
+          <EraseClientButton client={client} size="small" className="grow" />
+          <RestoreButton record={client} variant="secondary" className="grow" />
+        </View>
+      )}
+    </>
   );
 }
 

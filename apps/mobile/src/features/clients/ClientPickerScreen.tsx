@@ -17,7 +17,7 @@ import { PinnedSearchInput } from "./PinnedSearchInput";
 
 interface ClientPickerScreenProps extends PropsWithChildren {
   title: string;
-  excludedClientId?: string | null;
+  excludedClientIds?: readonly (string | null)[];
   onSelect: (client: ClientRead) => void;
   /** Receives the search text, to prefill the new client with. */
   onAddClient?: (query: string) => void;
@@ -26,7 +26,7 @@ interface ClientPickerScreenProps extends PropsWithChildren {
 /** children are further choices, shown as rows under "New client". */
 export function ClientPickerScreen({
   title,
-  excludedClientId,
+  excludedClientIds = [],
   onSelect,
   onAddClient,
   children,
@@ -37,7 +37,7 @@ export function ClientPickerScreen({
   const clients = useCacheSelector((cache) =>
     searchClients(cache, trimmedQuery, {
       limit: paging.rowLimit + 1,
-      isIncluded: ({ id }) => id !== excludedClientId,
+      isIncluded: ({ id }) => !excludedClientIds.includes(id),
     }),
   );
 

@@ -21,14 +21,16 @@ function selectTarget({ id }: ClientRead): void {
 }
 
 function TargetPicker({ source }: { source: ClientRead }): ReactNode {
-  const duplicates = useCacheSelector((cache) => listDuplicateClients(cache, source));
+  const duplicates = useCacheSelector((cache) =>
+    listDuplicateClients(cache, source).slice(0, MAX_SUGGESTION_COUNT),
+  );
   return (
     <ClientPickerScreen
       title={t("merging.pickTitle", { name: formatClientName(source) })}
-      excludedClientId={source.id}
+      excludedClientIds={[source.id, ...duplicates.map(({ client }) => client.id)]}
       onSelect={selectTarget}
     >
-      {duplicates.slice(0, MAX_SUGGESTION_COUNT).map(({ client, reason }) => (
+      {duplicates.map(({ client, reason }) => (
         <ClientListItem
           key={client.id}
           client={client}

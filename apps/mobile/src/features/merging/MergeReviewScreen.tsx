@@ -111,7 +111,14 @@ export function MergeReviewScreen({
       header={<ScreenHeader title={t(`merging.${collection}.title`)} isForm />}
       footer={footer}
     >
-      {errorCode !== undefined && <Notice tone="danger" title={formatErrorCode(errorCode)} />}
+      {errorCode === undefined ? (
+        <Notice
+          title={t("merging.irreversible")}
+          message={t(`merging.${collection}.explanation`)}
+        />
+      ) : (
+        <Notice tone="danger" title={formatErrorCode(errorCode)} />
+      )}
       {isOffline && <Notice title={t("common.needsConnection")} />}
       <Section
         title={t("merging.records")}
@@ -154,7 +161,6 @@ export function MergeReviewScreen({
           </Card>
         </Section>
       )}
-      <Notice title={t("merging.irreversible")} message={t(`merging.${collection}.explanation`)} />
     </Screen>
   );
 }

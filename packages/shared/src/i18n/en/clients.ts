@@ -42,10 +42,11 @@ export const clients = {
   },
   erasure: {
     action: "Erase permanently",
-    actionName: "Erase {{name}} permanently",
+    actionName: "Erase permanently: {{name}}",
     title: "Erase {{name}} permanently?",
     message:
       "Kept: their animals’ history, the register, signed reports and amounts. The register and signed reports still show the details that they were made with.\n\nErased, on every device: their name, contact details, address and notes, their booking requests and any email still waiting.\n\nThis can’t be undone.",
+    confirm: "Erase",
     done: "Client erased",
     name: "Erased client",
     notice: "The client’s personal details were erased. Only the history is kept.",

@@ -35,6 +35,7 @@ export const merging = {
     merge_pedigree: "One of them is in a pedigree or a litter, so they can’t be merged.",
     merge_text_too_long: "Their notes or alerts are too long to keep together. Shorten one first.",
     record_changed: "A colleague has just changed this. Check it, then try again.",
+    client_not_deleted: "A colleague has restored this client, so they weren’t erased.",
     record_erased: "This client has been erased.",
     record_merged: "Someone merged this record into another, which was left as it is.",
   },

@@ -5,7 +5,7 @@ export const CREATION_DEFAULTS: { [C in CollectionName]?: Partial<RecordOf<C>> }
   animals: { mergedIntoId: null },
   appointments: { clientId: null, seriesId: null },
   boxes: { isGroupArea: false },
-  clients: { mergedIntoId: null, erasedAt: null },
+  clients: { mergedIntoId: null, erasedAt: null, rejectedEmail: null },
   stays: { clientId: null, seriesId: null, animalDeletedAt: null, boxMoves: [], corrections: [] },
   visitReports: { clientId: null, signedDetails: null },
 };

@@ -1,0 +1,83 @@
+"""Blanks a deleted client's personal details. The rows stay, so that every device receives them."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import Text, delete, select
+
+from faunaday.access.context import RequestContext
+from faunaday.core.errors import ConflictError
+from faunaday.core.time import get_current_time
+from faunaday.models.appointment import Appointment
+from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
+from faunaday.models.client import Client
+from faunaday.models.outbox_message import OutboxMessage
+from faunaday.models.text_conflict import TextConflict
+from faunaday.resources.records import check_restorable, mark_deleted, select_records
+
+
+def erase_client(context: RequestContext, *, client: Client) -> None:
+    if client.erased_at is not None:
+        return
+    check_restorable(client)
+    if client.deleted_at is None:
+        raise ConflictError("client_not_deleted", f"client_id={client.id} has deleted_at=null")
+    merged_clients = select_records(context, Client).filter_by(merged_into_id=client.id)
+    clients = [client, *context.db_session.scalars(merged_clients)]
+    requests = _list_requests(context, clients)
+
+    _delete_waiting_mail(context, [*clients, *requests])
+    _erase_copies(context, client, requests)
+    for request in requests:
+        if request.status == BookingRequestStatus.PENDING:
+            request.status = BookingRequestStatus.CANCELLED
+        _erase_record(request)
+    for erased_client in clients:
+        _erase_record(erased_client)
+        erased_client.erased_at = get_current_time()
+
+
+def _list_requests(context: RequestContext, clients: Sequence[Client]) -> Sequence[BookingRequest]:
+    """A request that was never accepted has no client_id, and is matched by its contact details."""
+    emails = [client.email for client in clients if client.email]
+    phones = [client.phone for client in clients if client.phone]
+    has_contact_details = BookingRequest.email.in_(emails) | BookingRequest.phone.in_(phones)
+    requests = select_records(context, BookingRequest).where(
+        BookingRequest.client_id.in_([client.id for client in clients])
+        | (BookingRequest.client_id.is_(None) & has_contact_details)
+    )
+    return context.db_session.scalars(requests).all()
+
+
+def _delete_waiting_mail(
+    context: RequestContext, records: Sequence[Client | BookingRequest]
+) -> None:
+    emails = [record.email for record in records if record.email]
+    context.db_session.execute(
+        delete(OutboxMessage).where(
+            OutboxMessage.org_id == context.org_id, OutboxMessage.recipient.in_(emails)
+        )
+    )
+
+
+def _erase_copies(
+    context: RequestContext, client: Client, requests: Sequence[BookingRequest]
+) -> None:
+    """Erase home-visit addresses, notes copied from a request, and the client's text conflicts."""
+    request_notes = {request.notes for request in requests}
+    appointments = select_records(context, Appointment).filter_by(client_id=client.id)
+    for appointment in context.db_session.scalars(appointments):
+        appointment.address = None
+        if appointment.notes in request_notes:
+            appointment.notes = ""
+    conflicts = select(TextConflict).filter_by(org_id=context.org_id, record_id=client.id)
+    for conflict in context.db_session.scalars(conflicts):
+        conflict.text = ""
+        mark_deleted(conflict)
+
+
+def _erase_record(record: Client | BookingRequest) -> None:
+    """Blank every text column, so that a new one needs no entry here."""
+    for column in record.__table__.columns:
+        if isinstance(column.type, Text):
+            setattr(record, column.name, None if column.nullable else "")
+    mark_deleted(record)
