@@ -46,6 +46,9 @@ def begin_schema_change(engine: Engine) -> Iterator[Connection]:
         try:
             with connection.begin():
                 if connection.dialect.name == "postgresql":
+                    # It cannot alter a table while an earlier UPDATE has deferred checks pending.
+                    connection.exec_driver_sql("SET CONSTRAINTS ALL IMMEDIATE")
+                if connection.dialect.name == "postgresql":
                     connection.exec_driver_sql("SET LOCAL statement_timeout = 0")
                 yield connection
         finally:

@@ -11,10 +11,10 @@ def _create_config() -> Config:
     return config
 
 
-def upgrade_database(engine: Engine) -> None:
+def upgrade_database(engine: Engine, *, revision: str = "head") -> None:
     config = _create_config()
     config.attributes["engine"] = engine
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)
 
 
 def get_database_revision(engine: Engine) -> str | None:

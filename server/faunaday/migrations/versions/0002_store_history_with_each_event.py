@@ -56,7 +56,6 @@ def upgrade() -> None:
         _add_reference(table_name, "client_id", "clients")
     register_entries = _create_register_entries()
 
-    # PostgreSQL cannot alter a table that has deferred checks pending, so the data comes last.
     _fill_client_ids()
     _fill_signed_details()
     op.bulk_insert(register_entries, list(_build_register_entries()))
