@@ -31,6 +31,8 @@ class Organisation(SyncedRecord):
     __table_args__ = (create_scoped_index("sync_version"),)
 
     name: Mapped[str]
+    # ISO 3166-1 alpha-2.
+    country_code: Mapped[str | None]
     business_types: Mapped[list[BusinessType]] = mapped_column(JSON)
     modules: Mapped[list[Module]] = mapped_column(JSON)
     booking_slug: Mapped[str] = mapped_column(unique=True)

@@ -14,6 +14,7 @@ class RequiredVaccination(ApiModel):
 
 class OrganisationRead(RecordRead):
     name: str
+    country_code: str | None
     business_types: list[BusinessType]
     modules: list[Module]
     booking_slug: str

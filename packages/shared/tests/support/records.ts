@@ -23,6 +23,7 @@ export const buildOrganisation = (fields = {}) =>
   buildRecord({
     id: "org-1",
     name: "Suds & Snips",
+    countryCode: "GB",
     businessTypes: ["grooming"],
     modules: ["calendar", "grooming", "boarding", "clinic", "physio", "breeding"],
     bookingSlug: "suds-and-snips",

@@ -5,6 +5,7 @@ from pydantic import AfterValidator, Field
 from faunaday.core.enums import Module
 from faunaday.core.fields import Name
 from faunaday.core.schemas import UNCHANGED, RecordUpdate
+from faunaday.identity.organisations.countries import CountryCode
 from faunaday.identity.organisations.modules import normalise_modules
 from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
@@ -26,6 +27,7 @@ RequiredVaccinations = Annotated[list[RequiredVaccination], Field(max_length=100
 
 class OrganisationUpdate(RecordUpdate):
     name: Name = UNCHANGED
+    country_code: CountryCode | None = None
     business_types: BusinessTypes = UNCHANGED
     modules: Modules = UNCHANGED
     is_online_booking_enabled: bool = UNCHANGED

@@ -80,6 +80,7 @@ def _insert_organisation(
         sync_version=1,
         latest_sync_version=1,
         name=values.name,
+        country_code=values.country_code,
         business_types=values.business_types,
         modules=get_default_modules(values.business_types),
         booking_slug=generate_booking_slug(db_session, name=values.name),

@@ -1,5 +1,4 @@
-import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
-import { findTimezone } from "@faunaday/shared/time/timezoneAliases";
+import { getDeviceCountryCode } from "@faunaday/shared/domains/identity/rules/countries";
 import {
   findPhoneNumbersInText,
   isSupportedCountry,
@@ -7,10 +6,8 @@ import {
 } from "libphonenumber-js/core";
 import metadata from "libphonenumber-js/min/metadata";
 
-/** Derived from the time zone, because the locale's region is often not the device's country. */
 function getDeviceCountry(): CountryCode | undefined {
-  const countryCode = findTimezone(getDeviceLocale().timezone)?.countryCode as
-    CountryCode | undefined;
+  const countryCode = getDeviceCountryCode() as CountryCode | null;
   return countryCode && isSupportedCountry(countryCode, metadata) ? countryCode : undefined;
 }
 

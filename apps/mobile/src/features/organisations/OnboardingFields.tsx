@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 
 import { BusinessTypeField } from "./BusinessTypeField";
+import { CountryField } from "./CountryField";
 import { TimezoneField } from "./TimezoneField";
 
 export type OnboardingForm = SchemaForm<OnboardingValues, OnboardingValues>;
@@ -21,7 +22,6 @@ export function OnboardingFields({ form: { control } }: { form: OnboardingForm }
           name="name"
           kind="name"
           label={t("onboarding.businessName")}
-
           autoComplete="organization"
         />
       </Card>
@@ -39,6 +39,7 @@ export function OnboardingFields({ form: { control } }: { form: OnboardingForm }
             label={t("onboarding.locationName")}
             isLast
           />
+          <CountryField control={control} name="countryCode" />
           <TimezoneField control={control} name="location.timezone" />
         </Card>
       </Section>

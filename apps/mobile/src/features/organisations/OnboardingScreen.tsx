@@ -1,4 +1,5 @@
 import { createOrganisation } from "@faunaday/shared/api/organisations";
+import { getDeviceCountryCode } from "@faunaday/shared/domains/identity/rules/countries";
 import {
   onboardingSchema,
   type OnboardingValues,
@@ -86,6 +87,7 @@ export function OnboardingScreen(): ReactNode {
   const [orgId] = useState(generateId);
   const form = useSchemaForm(onboardingSchema, {
     name: "",
+    countryCode: getDeviceCountryCode(),
     businessTypes: [],
     location: { name: t("onboarding.defaultLocationName"), timezone: getDeviceLocale().timezone },
   });

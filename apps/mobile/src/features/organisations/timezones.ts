@@ -3,8 +3,6 @@ import { findTimezone } from "@faunaday/shared/time/timezoneAliases";
 import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 import { compact, sortBy, uniq } from "es-toolkit";
 
-const MAX_RESULT_COUNT = 30;
-
 export function formatTimezone(timezone: string): string {
   const city = timezone.split("/").at(-1)?.replaceAll("_", " ");
   return uniq(compact([city, findTimezone(timezone)?.countryName])).join(", ");
@@ -27,5 +25,5 @@ export function searchTimezones(
     (zone) => Number(zone !== currentZone),
     (zone) => Number(zone.continentCode !== currentZone?.continentCode),
     (zone) => Math.abs(zone.rawOffsetInMinutes - (currentZone?.rawOffsetInMinutes ?? 0)),
-  ]).slice(0, MAX_RESULT_COUNT);
+  ]);
 }

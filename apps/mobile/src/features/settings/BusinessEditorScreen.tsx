@@ -12,6 +12,7 @@ import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { Card } from "@/components/ui/Card";
 import { BusinessTypeField } from "@/features/organisations/BusinessTypeField";
+import { CountryField } from "@/features/organisations/CountryField";
 import { showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation } from "@/stores/workspace";
 
@@ -20,6 +21,7 @@ export function BusinessEditorScreen(): ReactNode {
   const [initialOrganisation] = useState(organisation);
   const form = useSchemaForm(businessSchema, {
     name: organisation.name,
+    countryCode: organisation.countryCode,
     businessTypes: organisation.businessTypes,
   });
 
@@ -44,6 +46,7 @@ export function BusinessEditorScreen(): ReactNode {
           label={t("onboarding.businessName")}
           isLast
         />
+        <CountryField control={form.control} name="countryCode" />
       </Card>
       <BusinessTypeField
         control={form.control}

@@ -19,6 +19,7 @@ export const businessTypesField = z
 
 export const onboardingSchema = z.object({
   name: nameField,
+  countryCode: z.string().nullable(),
   businessTypes: businessTypesField,
   location: z.object({ name: nameField, timezone: nameField }),
 }) satisfies z.ZodType<OrganisationCreate>;

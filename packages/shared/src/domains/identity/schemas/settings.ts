@@ -8,6 +8,7 @@ export const TREATMENT_MINUTES_LIMITS = { minimum: 5, maximum: 600 };
 
 export const businessSchema = z.object({
   name: nameField,
+  countryCode: z.string().nullable(),
   businessTypes: businessTypesField,
 }) satisfies z.ZodType<OrganisationUpdate>;
 
