@@ -1,6 +1,6 @@
 from datetime import date as date_type
 from datetime import datetime
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel, ConfigDict, Field
@@ -33,6 +33,14 @@ class RecordUpdate(ApiModel):
         default_factory=dict,
         max_length=10,
         description="The text that each free-text field held when the edit began.",
+    )
+    changed_keys: dict[ShortText, Annotated[list[ShortText], Field(max_length=50)]] = Field(
+        default_factory=dict,
+        max_length=10,
+        description=(
+            "For a list field, the keys of the items that were added, edited or removed: the value"
+            " itself, a weekday or a treatmentTypeId. Without an entry the whole list is replaced."
+        ),
     )
 
 

@@ -13,7 +13,6 @@ from faunaday.models.location import Location
 from faunaday.read_schemas.location import LocationRead
 from faunaday.resources.contexts import ManagerWriteContext, MemberReadContext
 from faunaday.resources.idempotency import complete_write
-from faunaday.resources.merge import merge_update
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
     add_record,
@@ -48,7 +47,7 @@ def update_location(
     location_id: UUID, body: LocationUpdate, context: ManagerWriteContext
 ) -> LocationRead:
     location = get_active_record(context, Location, location_id)
-    merge_update(context, location, body)
+    service.update_location(context, location=location, update=body)
     return complete_write(context, location, LocationRead)
 
 
@@ -73,5 +72,5 @@ def replace_hours_rules(
     location_id: UUID, body: HoursRules, context: ManagerWriteContext
 ) -> LocationHoursRead:
     location = get_active_record(context, Location, location_id)
-    service.replace_hours_rules(location=location, rules=body.rules)
+    service.replace_hours_rules(context, location=location, rules=body.rules)
     return complete_write(context, location, LocationHoursRead)

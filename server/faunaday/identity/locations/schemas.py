@@ -22,6 +22,7 @@ def _check_timezone(timezone: str) -> str:
 
 
 Timezone = Annotated[Name, AfterValidator(_check_timezone)]
+HoursRuleList = Annotated[list[HoursRule], Field(max_length=140)]
 
 
 class LocationCreate(RecordCreate):
@@ -36,10 +37,11 @@ class LocationUpdate(RecordUpdate):
     timezone: Timezone = UNCHANGED
     address: OptionalLineText = None
     allow_same_day_changeover: bool = UNCHANGED
+    hours_rules: HoursRuleList = UNCHANGED
 
 
 class HoursRules(ApiModel):
-    rules: list[HoursRule] = Field(max_length=140)
+    rules: HoursRuleList
 
 
 class LocationHoursRead(LocationRead):

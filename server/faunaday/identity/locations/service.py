@@ -6,16 +6,32 @@ from faunaday.access.context import RequestContext
 from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.core.time import get_current_time
 from faunaday.identity.locations.rules import find_hours_error
+from faunaday.identity.locations.schemas import LocationUpdate
 from faunaday.models.appointment import MAX_APPOINTMENT_DURATION, Appointment, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.box import Box
 from faunaday.models.location import Location, StoredHoursRule
 from faunaday.models.stay import OPEN_STATUSES, Stay
 from faunaday.read_schemas.location import HoursRule
+from faunaday.resources.merge import get_weekday_key, merge_update
 from faunaday.resources.records import mark_deleted, select_active_records
 
 
-def replace_hours_rules(*, location: Location, rules: Sequence[HoursRule]) -> None:
+def update_location(context: RequestContext, *, location: Location, update: LocationUpdate) -> None:
+    if "hours_rules" in update.model_fields_set:
+        _check_hours_rules(update.hours_rules, field_name="hoursRules")
+    merge_update(context, location, update, item_keys={"hours_rules": get_weekday_key})
+
+
+def replace_hours_rules(
+    context: RequestContext, *, location: Location, rules: list[HoursRule]
+) -> None:
+    _check_hours_rules(rules, field_name="rules")
+    update_location(context, location=location, update=LocationUpdate(hours_rules=rules))
+
+
+def _check_hours_rules(rules: Sequence[HoursRule], *, field_name: str) -> None:
+    """Each check is within one weekday, so merging valid lists by weekday gives a valid list."""
     stored_rules: list[StoredHoursRule] = [
         {"kind": rule.kind, "weekday": rule.weekday, "from": rule.from_time, "to": rule.to_time}
         for rule in rules
@@ -24,8 +40,7 @@ def replace_hours_rules(*, location: Location, rules: Sequence[HoursRule]) -> No
         error_code = find_hours_error(stored_rules, rule)
         if error_code is not None:
             message = f"weekday={rule['weekday']} from={rule['from']} to={rule['to']}: {error_code}"
-            raise InvalidFieldError(f"rules.{index}", message, code=error_code)
-    location.hours_rules = stored_rules
+            raise InvalidFieldError(f"{field_name}.{index}", message, code=error_code)
 
 
 def delete_location(context: RequestContext, *, location: Location) -> None:

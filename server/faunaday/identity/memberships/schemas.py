@@ -8,9 +8,13 @@ from faunaday.core.schemas import UNCHANGED, ApiModel, RecordUpdate
 from faunaday.read_schemas.location import WeekdayRange
 
 
+def lacks_required_calendar(permissions: list[Permission]) -> bool:
+    """A module's records refer to clients and animals, which only calendar grants."""
+    return Permission.CALENDAR not in permissions and bool(set(permissions) - {Permission.REGISTER})
+
+
 def _validate_permissions(permissions: list[Permission]) -> list[Permission]:
-    # A module's records refer to clients and animals, which only calendar grants.
-    if Permission.CALENDAR not in permissions and set(permissions) - {Permission.REGISTER}:
+    if lacks_required_calendar(permissions):
         raise ValueError("every permission except register requires permission=calendar")
     return list(dict.fromkeys(permissions))
 

@@ -8,12 +8,12 @@ from faunaday.core.enums import Role
 from faunaday.core.errors import ConflictError
 from faunaday.core.schemas import RecordUpdate
 from faunaday.identity.memberships.queries import list_other_members
-from faunaday.identity.memberships.schemas import MembershipUpdate
+from faunaday.identity.memberships.schemas import MembershipUpdate, lacks_required_calendar
 from faunaday.identity.memberships.staff import get_active_membership
-from faunaday.identity.memberships.working_hours import merge_working_hours
+from faunaday.identity.memberships.working_hours import check_working_hours
 from faunaday.models.invite import Invite
 from faunaday.models.membership import Membership
-from faunaday.resources.merge import merge_update
+from faunaday.resources.merge import get_weekday_key, merge_update
 
 MANAGER_FIELD_NAMES = frozenset({"is_bookable_online", "takes_appointments", "working_hours"})
 
@@ -27,9 +27,16 @@ def update_membership(
         check_access(context, OWNER_ACCESS)
     get_active_membership(context, user_id=membership.user_id)
 
-    previous_values = merge_update(context, membership, update, exclude={"working_hours"})
     if "working_hours" in field_names:
-        merge_working_hours(membership, update)
+        check_working_hours(update.working_hours)
+    previous_values = merge_update(
+        context,
+        membership,
+        update,
+        item_keys={"permissions": str, "working_hours": get_weekday_key},
+    )
+    if lacks_required_calendar(membership.permissions):
+        raise ConflictError("record_changed", "the merged permissions lack permission=calendar")
     if "role" in previous_values and "permissions" not in field_names:
         membership.permissions = get_default_permissions(membership.role)
     if previous_values.get("role") == Role.OWNER:

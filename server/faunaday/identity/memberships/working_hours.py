@@ -1,17 +1,11 @@
+from collections.abc import Sequence
+
 from faunaday.core.errors import InvalidFieldError
-from faunaday.identity.memberships.schemas import MembershipUpdate
-from faunaday.models.membership import Membership, StoredWorkingHoursRule
-from faunaday.resources.merge import update_timestamp_if_newer
+from faunaday.read_schemas.location import WeekdayRange
 
 
-def merge_working_hours(membership: Membership, update: MembershipUpdate) -> None:
-    rules: list[StoredWorkingHoursRule] = [
-        {"weekday": rule.weekday, "from": rule.from_time, "to": rule.to_time}
-        for rule in update.working_hours
-    ]
+def check_working_hours(rules: Sequence[WeekdayRange]) -> None:
     for index, rule in enumerate(rules):
-        if rule["from"] >= rule["to"]:
-            message = f"from={rule['from']} is not before to={rule['to']}"
+        if rule.from_time >= rule.to_time:
+            message = f"from={rule.from_time} is not before to={rule.to_time}"
             raise InvalidFieldError(f"workingHours.{index}", message, code="reversed_hours")
-    if update_timestamp_if_newer(membership, update, "working_hours"):
-        membership.working_hours = rules

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from faunaday.access.authorisation import check_access
 from faunaday.access.context import RequestContext
 from faunaday.core.access_rules import BOARDING_ACCESS, CLINICAL_ACCESS
@@ -58,6 +60,12 @@ def complete_upload(
         _check_report_is_unsigned(context, media)
         raise ConflictError("media_already_uploaded", f"media_id={media.id} has a different file")
     return media
+
+
+def mark_upload_failed(context: RequestContext, *, media_id: UUID) -> None:
+    media = context.db_session.scalar(select_records(context, Media).where(Media.id == media_id))
+    if media is not None and media.upload_state == UploadState.PENDING and not media.deleted_at:
+        media.upload_state = UploadState.FAILED
 
 
 def assign_file(media: Media, stored_file: StoredFile) -> None:

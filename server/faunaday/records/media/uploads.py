@@ -6,10 +6,16 @@ from faunaday.access.context import Caller
 from faunaday.config import Settings
 from faunaday.core.access_rules import CALENDAR_ACCESS
 from faunaday.core.database import Database
-from faunaday.core.errors import ApiError
+from faunaday.core.errors import (
+    ApiError,
+    ConflictError,
+    ContentTooLargeError,
+    InvalidInputError,
+    UnsupportedMediaTypeError,
+)
 from faunaday.read_schemas.media import MediaRead
 from faunaday.records.media.multipart import Upload
-from faunaday.records.media.service import complete_upload
+from faunaday.records.media.service import complete_upload, mark_upload_failed
 from faunaday.records.media.storage import remove_file, store_file
 from faunaday.records.media.storage_limits import check_free_space, check_storage_quota
 from faunaday.resources.contexts import open_read_context, open_write_context
@@ -23,6 +29,18 @@ def authorise_upload(database: Database, caller: Caller) -> None:
 
 
 def save_upload(
+    database: Database, settings: Settings, caller: Caller, upload: Upload
+) -> MediaRead:
+    """A rejected file's pending record becomes failed, so that other devices stop waiting."""
+    try:
+        return _store_upload(database, settings, caller, upload)
+    except (ConflictError, ContentTooLargeError, InvalidInputError, UnsupportedMediaTypeError):
+        with open_write_context(database, caller, CALENDAR_ACCESS) as context:
+            mark_upload_failed(context, media_id=upload.values.id)
+        raise
+
+
+def _store_upload(
     database: Database, settings: Settings, caller: Caller, upload: Upload
 ) -> MediaRead:
     size_bytes = upload.file.seek(0, os.SEEK_END)

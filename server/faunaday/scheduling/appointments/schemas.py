@@ -8,6 +8,8 @@ from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdat
 from faunaday.models.appointment import AppointmentPlace, AppointmentStatus
 from faunaday.scheduling.treatment_types.schemas import TreatmentMinutes
 
+MAX_ITEM_COUNT = 20
+
 
 class AppointmentItemInput(ApiModel):
     treatment_type_id: UUID
@@ -17,7 +19,9 @@ class AppointmentItemInput(ApiModel):
     )
 
 
-AppointmentItems = Annotated[list[AppointmentItemInput], Field(min_length=1, max_length=20)]
+AppointmentItems = Annotated[
+    list[AppointmentItemInput], Field(min_length=1, max_length=MAX_ITEM_COUNT)
+]
 
 
 class OptionalAppointmentFields(ApiModel):

@@ -3,7 +3,7 @@ from typing import Any
 from uuid import UUID
 
 from faunaday.access.context import RequestContext
-from faunaday.core.errors import InvalidFieldError
+from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.identity.memberships.staff import get_active_membership
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import (
@@ -15,11 +15,12 @@ from faunaday.models.appointment import (
 from faunaday.models.location import Location
 from faunaday.models.treatment_type import TreatmentType
 from faunaday.records.animals.event_links import link_animal_and_client
-from faunaday.resources.merge import merge_update, update_timestamp_if_newer
+from faunaday.resources.merge import merge_list, merge_update
 from faunaday.resources.records import add_record, get_active_record, get_record
 from faunaday.scheduling.appointments.rules import calculate_end
 from faunaday.scheduling.appointments.schedule_checks import check_schedule
 from faunaday.scheduling.appointments.schemas import (
+    MAX_ITEM_COUNT,
     AppointmentCreate,
     AppointmentItemInput,
     AppointmentUpdate,
@@ -60,6 +61,7 @@ def update_appointment(
 
         is_reinstated = previous_values.get("status") == AppointmentStatus.CANCELLED
         if is_reinstated or not SCHEDULE_FIELDS.isdisjoint(previous_values):
+            _check_not_cancelled(appointment, update)
             check_schedule(context, appointment, allow_overlap=update.allow_overlap)
     return previous_values
 
@@ -67,17 +69,38 @@ def update_appointment(
 def _merge_appointment(
     context: RequestContext, appointment: Appointment, update: AppointmentUpdate
 ) -> dict[str, Any]:
-    """As merge_update, with items as one field."""
-    stored_items = [AppointmentItemInput.model_validate(item) for item in appointment.items]
     previous_values = merge_update(context, appointment, update, exclude={"items", "allow_overlap"})
-    has_latest_items = "items" in update.model_fields_set and update_timestamp_if_newer(
-        appointment, update, "items"
-    )
-    if has_latest_items and _dump_items(update.items) != _dump_items(stored_items):
-        previous_values["items"] = stored_items
-        appointment.items = _build_items(context, update.items)
+    if "items" in update.model_fields_set:
+        stored_items = [AppointmentItemInput.model_validate(item) for item in appointment.items]
+        items = _merge_items(appointment, update, stored_items)
+        if _dump_items(items) != _dump_items(stored_items):
+            previous_values["items"] = stored_items
+            appointment.items = _build_items(context, items)
     _set_end(appointment)
     return previous_values
+
+
+def _merge_items(
+    appointment: Appointment, update: AppointmentUpdate, stored_items: list[AppointmentItemInput]
+) -> list[AppointmentItemInput]:
+    merged_items = merge_list(
+        appointment,
+        update,
+        "items",
+        stored_items=_dump_items(stored_items),
+        get_key=lambda item: str(item["treatment_type_id"]),
+    )
+    if not 1 <= len(merged_items) <= MAX_ITEM_COUNT:
+        raise ConflictError("treatments_changed", f"the merge gives item_count={len(merged_items)}")
+    return [AppointmentItemInput.model_validate(item) for item in merged_items]
+
+
+def _check_not_cancelled(appointment: Appointment, update: AppointmentUpdate) -> None:
+    """An update that omits status may come from a device that has not seen the cancellation."""
+    if appointment.status == AppointmentStatus.CANCELLED and update.status != appointment.status:
+        raise ConflictError(
+            "appointment_cancelled", f"Appointment id={appointment.id} has status=cancelled"
+        )
 
 
 def _reset_client(

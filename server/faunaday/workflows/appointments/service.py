@@ -2,7 +2,8 @@ from collections.abc import Mapping
 
 from faunaday.access.context import RequestContext
 from faunaday.clinical.treatment_plans.linked_sessions import update_linked_sessions
-from faunaday.models.appointment import Appointment
+from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.resources.unseen_changes import check_unchanged
 from faunaday.scheduling.appointments import service as appointment_service
 from faunaday.scheduling.appointments.schemas import AppointmentUpdate
 
@@ -14,6 +15,17 @@ def update_appointment(
         context, appointment=appointment, update=update
     )
     apply_appointment_effects(context, appointment=appointment, previous_values=previous_values)
+
+
+def check_move_seen(
+    context: RequestContext, *, appointment: Appointment, seen_version: int | None
+) -> None:
+    """Reject the cancellation of an appointment that was moved and has changes the caller lacks."""
+    if (
+        appointment.status != AppointmentStatus.CANCELLED
+        and "start" in appointment.field_timestamps
+    ):
+        check_unchanged(context, Appointment, [appointment.id], seen_version)
 
 
 def apply_appointment_effects(

@@ -50,6 +50,14 @@ def test_unsupported_file_is_rejected(owner_client, animal_id, list_stored_files
     assert list_stored_files() == []
 
 
+def test_rejected_file_marks_its_record_failed(owner_client, create_pending_media):
+    media = create_pending_media()
+
+    post_file(owner_client, b"not a photo", "photo.jpg", id=media["id"], animalId=media["animalId"])
+
+    assert owner_client.get("/media").json()["items"][0]["uploadState"] == "failed"
+
+
 def test_upload_completes_pending_record(owner_client, create_pending_media):
     pending_media = create_pending_media(tag="before")
 
