@@ -1,4 +1,13 @@
-import { getButton, getText, goOffline, openTab, submitSignIn } from "./support/app";
+import {
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  goOnline,
+  openTab,
+  replaceRoute,
+  submitSignIn,
+} from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 async function selectInSwitcher(page, name) {
@@ -61,4 +70,23 @@ test("the switcher stays open when the side rail appears", async ({ page }) => {
 
   await expect(page.getByRole("navigation")).toBeVisible();
   await expect(page.getByRole("dialog", { name: "Switch business" })).toBeVisible();
+});
+
+test("a rejection in another organisation marks the badge and the switcher", async ({ page }) => {
+  await goOffline(page);
+  await replaceRoute(page, "/clients/new");
+  await getField(page, "First name").fill("Anna");
+  await getButton(page, "Save").click();
+  await expect(getText(page, "Client saved")).toBeVisible();
+  await replaceRoute(page, "/");
+  await selectInSwitcher(page, "Meadow Kennels");
+  await page.route("**/clients", (route) =>
+    route.fulfill({ status: 403, json: { code: "permission_denied", message: "" } }),
+  );
+
+  await goOnline(page);
+
+  await expect(getButton(page, "Sync: Needs attention")).toBeVisible();
+  await getButton(page, /Switch business$/).click();
+  await expect(getButton(page, "Suds & Snips Needs attention")).toBeVisible();
 });

@@ -1,3 +1,5 @@
+import { pick } from "es-toolkit";
+
 const getSyncVersion = (device) =>
   device.workspace.feed.state.getState().position?.syncVersion ?? 0;
 
@@ -39,6 +41,11 @@ export class EditLog {
     const isTimeReliable = device.workspace.queue.mutations
       .map(({ id }) => this.editsById.get(id))
       .every((edit) => edit?.recordId !== recordId || edit.isTimeReliable);
+    // The PATCH that is split from a stale signature holds text typed before that signature.
+    const signature = [...this.editsById.values()].find(
+      (edit) =>
+        edit.path === `${mutation.request.path}/sign` && edit.editedAtMs === mutation.editedAtMs,
+    );
     this.editsById.set(mutation.id, {
       id: mutation.id,
       deviceName: device.name,
@@ -49,7 +56,19 @@ export class EditLog {
       trueTimeMs: performance.now(),
       seenVersion: getSyncVersion(device),
       isTimeReliable,
+      editedAtMs: mutation.editedAtMs,
+      shownTexts: [...device.shownTexts],
+      ...(signature && pick(signature, ["trueTimeMs", "seenVersion", "isTimeReliable"])),
     });
+  }
+
+  /** itemValues maps each list item that the user changed to its new value. */
+  recordItemValues({ id }, itemValues) {
+    this.editsById.get(id).itemValues = itemValues;
+  }
+
+  recordShown(device, value) {
+    device.shownTexts.push(...this.listTextsIn(value));
   }
 
   /** No device can determine the true time of an edit that was queued before its clock was set. */

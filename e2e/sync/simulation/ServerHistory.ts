@@ -1,6 +1,15 @@
 import { isEqual, pick } from "es-toolkit";
 
-const COLLECTIONS = ["clients", "animals", "appointments", "stays", "visitReports"];
+const COLLECTIONS = [
+  "clients",
+  "animals",
+  "appointments",
+  "stays",
+  "visitReports",
+  "locations",
+  "organisations",
+  "textConflicts",
+];
 
 /** The fields that no later move, rename or deletion may change. */
 function listFixedFields(record) {
@@ -13,6 +22,9 @@ const isDestroyed = (record) =>
   Boolean(record.deletedAt) || ("boxId" in record && record.status === "cancelled");
 
 const isDestructive = ({ method, path }) => method === "DELETE" || path.endsWith("/cancel");
+
+const hasUnseenText = ({ shownTexts }, { findings, therapy }) =>
+  [findings, therapy].some((text) => text && !shownTexts.includes(text));
 
 /** Compares the server's records after each step. Only that step's device can have changed them. */
 export class ServerHistory {
@@ -28,7 +40,15 @@ export class ServerHistory {
       const previousRecord = versions.at(-1)?.record;
       if (previousRecord?.syncVersion === record.syncVersion) continue;
       this.versionsById.set(record.id, [...versions, { record, deviceName }]);
+      if (deviceName && newEdits.length === 0)
+        this.violations.push(`A repeated or rejected request wrote ${JSON.stringify(record)}`);
       if (!previousRecord) continue;
+
+      const signature = newEdits.find(({ path }) => path === `/visit-reports/${record.id}/sign`);
+      if (signature && hasUnseenText(signature, previousRecord))
+        this.violations.push(
+          `${deviceName} signed over unseen text: ${JSON.stringify(previousRecord)}`,
+        );
 
       const fixedFields = listFixedFields(previousRecord);
       if (!isEqual(pick(record, fixedFields), pick(previousRecord, fixedFields)))

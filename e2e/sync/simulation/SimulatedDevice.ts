@@ -10,6 +10,10 @@ export const ALL_PERMISSIONS = ["calendar", "boarding", "clinic"];
 export class SimulatedDevice extends Device {
   permissions = ALL_PERMISSIONS;
   isOnline = true;
+  /** Every text that a report editor has shown on this device. */
+  shownTexts = [];
+  /** The report editor that stays open between steps, as {workspace, draft}. */
+  openEditor;
   private isStepRunning = false;
   private networkFault;
   private requestCount = 0;

@@ -1,6 +1,8 @@
 /** Checks that the server's state follows from the edits that it committed. */
 import { groupBy, isEqual, pick } from "es-toolkit";
 
+import { getItemValues } from "./settingsActions";
+
 /** The fields that only an explicit edit changes. */
 const EDITED_FIELDS = [
   "address",
@@ -13,6 +15,7 @@ const EDITED_FIELDS = [
   "careNotes",
   "findings",
   "therapy",
+  ...Object.keys(getItemValues({})),
 ];
 const REQUIRED_PERMISSIONS = {
   clients: "calendar",
@@ -25,6 +28,8 @@ const REQUIRED_PERMISSIONS = {
 const ROUNDING_TOLERANCE_MS = 2;
 
 const getCommand = ({ path }) => path.split("/")[3];
+
+const getWrittenValues = ({ commit, itemValues }) => ({ ...commit.body, ...itemValues });
 
 export function describeEdit({ deviceName, method, path, commit }) {
   return `${deviceName} ${method} ${path} ${JSON.stringify(commit?.body) ?? ""}`;
@@ -43,12 +48,13 @@ export function listWrongValues(editLog, serverRecordsById) {
   const editsByRecordId = groupBy(editLog.committedEdits, (edit) => edit.recordId);
   return Object.entries(editsByRecordId).flatMap(([recordId, recordEdits]) =>
     EDITED_FIELDS.flatMap((fieldName) => {
-      const value = serverRecordsById[recordId][fieldName];
-      const edits = recordEdits.filter(({ commit }) => fieldName in commit.body);
+      const record = serverRecordsById[recordId];
+      const value = { ...record, ...getItemValues(record) }[fieldName];
+      const edits = recordEdits.filter((edit) => fieldName in getWrittenValues(edit));
       const options = { toleranceMs, isTimeReliable: edits.every((edit) => edit.isTimeReliable) };
       const hasLatestValue = edits.some(
         (winner) =>
-          winner.commit.body[fieldName] === value &&
+          getWrittenValues(winner)[fieldName] === value &&
           edits.every((loser) => loser === winner || maySupersede(winner, loser, options)),
       );
       return edits.length === 0 || hasLatestValue

@@ -42,7 +42,8 @@ function listStuckMutations({ name, workspace: { queue } }) {
   const isHeldBack = ({ request }, index) =>
     queue.mutations
       .slice(0, index)
-      .some(({ recordPatches }) => JSON.stringify(request).includes(recordPatches[0].id));
+      .flatMap(({ recordPatches }) => recordPatches)
+      .some(({ id }) => JSON.stringify(request).includes(id));
   return queue.mutations
     .filter(
       (mutation, index) =>

@@ -6,11 +6,35 @@ import { pick } from "es-toolkit";
 
 import { pickRecord } from "./recordActions";
 
-async function typeReportText({ random, editLog }, draft) {
+/** The user reads the confirmation, then double-taps Sign. */
+async function signReport({ device, editLog }, draft) {
+  editLog.recordShown(device, draft.listChangedFields());
+  device.openEditor = undefined;
+  await Promise.all([draft.signReport(), draft.signReport()]);
+}
+
+async function typeReportText(context, draft) {
+  const { device, random, editLog } = context;
   const text = draft.loadText();
   const fieldName = random.pickItem(["findings", "therapy"]);
-  await draft.setText({ ...text, [fieldName]: editLog.typeText(text[fieldName]) });
-  await (random.drawBoolean(30) ? draft.signReport() : draft.saveText());
+  const typedText = { ...text, [fieldName]: editLog.typeText(text[fieldName]) };
+  editLog.recordShown(device, [text, typedText]);
+  device.openEditor = { workspace: device.workspace, draft };
+  await draft.setText(typedText);
+  await (random.drawBoolean(20) ? signReport(context, draft) : draft.saveText());
+}
+
+/** Signs, without typing, in an editor that an earlier step left open. */
+export async function signOpenReport(context) {
+  const { device, random, editLog } = context;
+  const { workspace, draft } = device.openEditor ?? {};
+  if (workspace !== device.workspace) return;
+  const { savedReport, rejectedMutations } = getReportEditState(workspace, draft.reportId);
+  if (!savedReport || isReportLocked(savedReport)) return;
+  // Otherwise the signature precedes the editor's update.
+  if (random.drawBoolean()) editLog.recordShown(device, await draft.receiveChanges());
+  editLog.recordWithdrawal(rejectedMutations);
+  await signReport(context, draft);
 }
 
 export async function createReport(context) {

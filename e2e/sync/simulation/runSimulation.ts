@@ -8,10 +8,11 @@ import * as recordActions from "./recordActions";
 import * as reportActions from "./reportActions";
 import { SeededRandom } from "./SeededRandom";
 import { ServerHistory } from "./ServerHistory";
+import * as settingsActions from "./settingsActions";
 import { ALL_PERMISSIONS, SimulatedDevice } from "./SimulatedDevice";
 import { buildInstant, WORKDAY } from "../../support/api";
 
-const STEP_COUNT = 50;
+const STEP_COUNT = 60;
 const FAULT_NAMES = ["dropRequest", "loseResponse", "repeatRequest", "failServer", "crashApp"];
 const WEIGHTED_ACTIONS = [
   [26, recordActions.editRecord],
@@ -23,7 +24,10 @@ const WEIGHTED_ACTIONS = [
   [7, recordActions.changeStayStatus],
   [1, recordActions.dismissConflict],
   [2, reportActions.createReport],
-  [9, reportActions.editReport],
+  [12, reportActions.editReport],
+  [4, reportActions.signOpenReport],
+  [8, settingsActions.changeHours],
+  [6, settingsActions.toggleModule],
   [3, deviceActions.syncDevice],
   [12, deviceActions.toggleConnection],
   [4, deviceActions.restartApp],

@@ -24,12 +24,15 @@ function createRecordEditor<C extends CollectionName>(
   workspace: Workspace,
   collection: C,
   id: string | undefined,
+  fieldNames: readonly PropertyKey[] | undefined,
 ): RecordEditor<C> {
   const { cache, queue } = workspace;
   const recordId = id ?? generateId();
-  const rejectedMutation = queue.rejectedMutations.find(
-    (mutation) => getTargetPatch(mutation).id === recordId && isFormEdit(mutation),
-  );
+  const rejectedMutation = queue.rejectedMutations.find((mutation) => {
+    const patch = getTargetPatch(mutation);
+    const isInForm = fieldNames?.some((name) => name in patch.fields) ?? true;
+    return patch.id === recordId && isFormEdit(mutation) && isInForm;
+  });
   const patches = queue.mutations
     .filter((mutation) => !mutation.rejection || mutation === rejectedMutation)
     .flatMap((mutation) => mutation.recordPatches.filter((patch) => patch.id === recordId));
@@ -51,12 +54,16 @@ function createRecordEditor<C extends CollectionName>(
   };
 }
 
-/** Reads the record once, so a change from another device never resets the form. */
+/**
+ * Reads the record once, so a change from another device never resets the form. A form that edits
+ * part of a record passes fieldNames, so that it never replaces another form's rejected change.
+ */
 export function useRecordEditor<C extends CollectionName>(
   collection: C,
   id: string | undefined,
+  fieldNames?: readonly (keyof RecordOf<C>)[],
 ): RecordEditor<C> {
   const workspace = useWorkspace();
-  const [editor] = useState(() => createRecordEditor(workspace, collection, id));
+  const [editor] = useState(() => createRecordEditor(workspace, collection, id, fieldNames));
   return editor;
 }

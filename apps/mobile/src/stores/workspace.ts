@@ -31,6 +31,19 @@ export function useIsUpdateRequired(): boolean {
   return useStore(useWorkspace().coordinator.state, (state) => state.isUpdateRequired);
 }
 
-export function useIsOffline(): boolean {
+export function useHasServerError(): boolean {
+  return useStore(useWorkspace().coordinator.state, (state) => state.hasServerError);
+}
+
+/** Whether the last sync cycle failed, for any cause. */
+export function useHasSyncFailed(): boolean {
   return useStore(useWorkspace().coordinator.state, (state) => state.isOffline);
+}
+
+/** False after a 5xx response: the connection works, and other requests may succeed. */
+export function useIsOffline(): boolean {
+  return useStore(
+    useWorkspace().coordinator.state,
+    (state) => state.isOffline && !state.hasServerError,
+  );
 }

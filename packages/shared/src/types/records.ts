@@ -10,10 +10,14 @@ export type RecordFields<C extends CollectionName> = Omit<
   "orgId" | "syncVersion" | "createdAt" | "deletedAt"
 >;
 
+/** For each list field, the keys of the items that an edit added, changed or removed. */
+export type ChangedKeys = Record<string, string[]>;
+
 export interface RecordPatch<C extends CollectionName = CollectionName> {
   collection: C;
   id: string;
   fields: Partial<RecordOf<C>>;
+  changedKeys?: ChangedKeys;
   isCreation?: boolean;
 }
 

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRuntime } from "@/stores/runtime";
 import { contentWidth, fixedColors } from "@/theme/tokens";
 
+import { acceptPress } from "./doubleTap";
 import { IconButton } from "./IconButton";
 import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
@@ -80,7 +81,9 @@ function SheetPanel({
         <View
           style={styles.container}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
+          onResponderRelease={(event) => {
+            if (acceptPress(event)) onClose();
+          }}
         />
       </Animated.View>
       <Animated.View style={[styles.panel, panelStyle]}>

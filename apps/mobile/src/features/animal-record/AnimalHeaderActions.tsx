@@ -16,10 +16,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuSheet";
 import { Spinner } from "@/components/ui/Spinner";
 import { confirmDeletion } from "@/features/animals/confirmDeletion";
+import { useAnimalPdf } from "@/features/animals/useAnimalPdf";
 import { useAccess } from "@/stores/access";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
-import { useSyncedDownload } from "@/stores/useSyncedDownload";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
 export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNode {
@@ -27,7 +27,7 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
   const access = useAccess();
   const isOffline = useIsOffline();
   const closeScreen = useCloseScreen();
-  const { startDownload, isDownloading } = useSyncedDownload();
+  const { sharePdf, isDownloading } = useAnimalPdf(animal);
   const { id, name, clientId } = animal;
   const hasOtherAnimal = useCacheSelector(
     (cache) => clientId !== null && cache.listByField("animals", "clientId", clientId).length > 1,
@@ -49,7 +49,7 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
       icon: FileText,
       label: t("animals.share"),
       description: isOffline ? t("common.needsConnection") : undefined,
-      onPress: () => startDownload({ path: `/animals/${id}/pdf`, title: name, format: "pdf" }),
+      onPress: sharePdf,
     },
     canMove && {
       icon: ArrowRightLeft,

@@ -30,10 +30,10 @@ import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
 import { useToday } from "@/stores/clock";
 import { useRecords } from "@/stores/records";
-import { useSyncedDownload } from "@/stores/useSyncedDownload";
-import { useActiveLocation, useIsOffline } from "@/stores/workspace";
+import { useActiveLocation, useIsOffline, useWorkspace } from "@/stores/workspace";
 
 const FORMAT_OPTIONS = (["pdf", "xlsx"] as const).map((format) => ({
   value: format,
@@ -82,7 +82,13 @@ export function RegisterScreen(): ReactNode {
   const location = useActiveLocation();
   const hasOtherLocations = useRecords("locations").length > 1;
   const isOffline = useIsOffline();
-  const { startDownload, isDownloading } = useSyncedDownload();
+  const { cache } = useWorkspace();
+  const { startDownload, isDownloading } = useSyncedDownload({
+    stays: true,
+    boxes: true,
+    animals: ({ id }) => cache.listByField("stays", "animalId", id).length > 0,
+    clients: ({ id }) => cache.listByField("stays", "clientId", id).length > 0,
+  });
   const [range, setRange] = useState(getPresetRanges(useToday()).thisMonth);
   const [format, setFormat] = useState<FileFormat>("pdf");
   const [isDetailed, setIsDetailed] = useState(false);

@@ -16,8 +16,8 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
 import { useWorkspaceSelector } from "@/stores/records";
-import { useDownload } from "@/stores/useDownload";
 import { useActiveOrganisation, useIsOffline } from "@/stores/workspace";
 
 import { TransferIntroduction } from "./TransferIntroduction";
@@ -27,16 +27,16 @@ export function ExportScreen(): ReactNode {
   const { organisation, location } = useActiveOrganisation();
   const unsentCount = useWorkspaceSelector((workspace) => workspace.countUnsentChanges());
   const isOffline = useIsOffline();
-  const download = useDownload();
+  const download = useSyncedDownload("all");
 
   function startDownload(): void {
     const date = toLocalDate(Date.now(), location.timezone);
     const title = t("dataTransfer.export.fileTitle", { name: organisation.name, date });
-    download.mutate({ path: "/export", title, format: "zip" });
+    download.startDownload({ path: "/export", title, format: "zip" });
   }
 
   function renderNotice(): ReactNode {
-    if (download.isPending) {
+    if (download.isDownloading) {
       return (
         <Notice
           tone="accent"
@@ -51,7 +51,7 @@ export function ExportScreen(): ReactNode {
     if (unsentCount > 0)
       return <Notice title={t("dataTransfer.export.unsent", { count: unsentCount })} />;
     return (
-      download.isSuccess && (
+      download.hasDownloaded && (
         <Notice tone="success" icon={CircleCheck} title={t("dataTransfer.export.done")} />
       )
     );
@@ -66,7 +66,7 @@ export function ExportScreen(): ReactNode {
           label={t("dataTransfer.export.submit")}
           icon={Download}
           className="flex-1"
-          isLoading={download.isPending}
+          isLoading={download.isDownloading}
           isDisabled={isOffline}
           onPress={startDownload}
         />

@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useOtherBusinesses } from "@/features/sync-status/useOtherBusinesses";
 import { useActiveOrganisation } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
@@ -17,6 +18,7 @@ const MAX_SHORT_NAME_LENGTH = 13;
 /** Shows the active organisation and location, and opens the switcher. */
 export function OrganisationButton({ className }: { className: string }): ReactNode {
   const { organisation, location } = useActiveOrganisation();
+  const needsAttention = useOtherBusinesses().some((status) => status.needsAttention);
   const isNameShort = organisation.name.length <= MAX_SHORT_NAME_LENGTH;
 
   return (
@@ -42,6 +44,9 @@ export function OrganisationButton({ className }: { className: string }): ReactN
       </View>
       <View className="mt-1.5 self-start md:mt-0 md:self-center">
         <Icon icon={ChevronDown} size={16} />
+        {needsAttention && (
+          <View className="absolute -right-0.5 -top-1.5 h-2 w-2 rounded-full bg-dangerText" />
+        )}
       </View>
     </Touchable>
   );

@@ -15,6 +15,7 @@ import { ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
+import { BusinessSyncBadge } from "@/features/sync-status/BusinessSyncBadge";
 import { reportOutcome } from "@/stores/feedback";
 import { useSelectionFromCache } from "@/stores/records";
 import { useSession, useSessionState } from "@/stores/session";
@@ -64,7 +65,9 @@ function OrganisationCard({
         leading={<BusinessIcon organisation={organisation} />}
         trailing={onlyLocation && onlyLocation.id === activeLocationId ? activeMark : inactiveMark}
         onPress={() => onSelect(undefined)}
-      />
+      >
+        <BusinessSyncBadge orgId={organisation.id} />
+      </ListItem>
       {!onlyLocation &&
         locations.map(({ id, name }) => (
           <ListItem

@@ -1,10 +1,15 @@
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
+import { listBlockedMutations } from "@faunaday/shared/offline/queue/blocking";
 import {
   isPending,
   isUnacknowledged,
   type QueuedMutation,
 } from "@faunaday/shared/offline/queue/mutation";
+import {
+  groupRejections,
+  type RejectionGroup,
+} from "@faunaday/shared/offline/queue/rejectionGroups";
 import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
 import { useMutation } from "@tanstack/react-query";
 import { partition } from "es-toolkit";
@@ -22,32 +27,51 @@ import { ListItem } from "@/components/ui/ListItem";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { UploadCard } from "@/features/media/UploadCard";
+import { describeChange } from "@/features/sync-status/describeChange";
 import {
   closePendingChanges,
   openPendingChanges,
   useIsPendingChangesOpen,
 } from "@/features/sync-status/pendingChangesVisibility";
 import { UpdateNotice } from "@/features/sync-status/UpdateNotice";
+import { useOtherBusinesses } from "@/features/sync-status/useOtherBusinesses";
 import { showSnackbar } from "@/stores/feedback";
 import { useUnsentUploads } from "@/stores/media";
 import { useCacheSelector } from "@/stores/records";
 import {
   useActiveLocation,
+  useHasServerError,
   useIsOffline,
   useIsUpdateRequired,
   useWorkspace,
 } from "@/stores/workspace";
 
-import { describeChange } from "./describeChange";
+import { OtherBusinessesSection } from "./OtherBusinessesSection";
 import { RejectedChangeCard } from "./RejectedChangeCard";
+import { UnseenChangeCard } from "./UnseenChangeCard";
 
-function PendingChangeItem({ mutation }: { mutation: QueuedMutation }): ReactNode {
+function RejectionCard({ group }: { group: RejectionGroup }): ReactNode {
+  const [mutation] = group.mutations;
+  return mutation.rejection.code === "record_changed" ? (
+    <UnseenChangeCard mutation={mutation} />
+  ) : (
+    <RejectedChangeCard group={group} />
+  );
+}
+
+function PendingChangeItem({
+  mutation,
+  isBlocked,
+}: {
+  mutation: QueuedMutation;
+  isBlocked: boolean;
+}): ReactNode {
   const { timezone } = useActiveLocation();
   const title = useCacheSelector((cache) => describeChange(cache, mutation));
   return (
     <ListItem
       title={title}
-      subtitle={formatDateTime(mutation.editedAtMs, timezone)}
+      subtitle={isBlocked ? t("changes.blocked") : formatDateTime(mutation.editedAtMs, timezone)}
       leading={<IconBadge icon={CloudUpload} tone="warning" />}
     />
   );
@@ -57,35 +81,38 @@ function PendingChanges(): ReactNode {
   const workspace = useWorkspace();
   const { mutations, unreadableCount } = useStore(workspace.queue.state);
   const pendingMutations = mutations.filter(isPending);
+  const blockedMutations = listBlockedMutations(mutations);
+  const rejectionGroups = useCacheSelector((cache) => groupRejections(cache, mutations));
   const uploads = useUnsentUploads();
   const [failedUploads, waitingUploads] = partition(uploads, ({ upload }) =>
     hasUploadFailed(upload),
   );
   const isOffline = useIsOffline();
   const isUpdateRequired = useIsUpdateRequired();
+  const hasServerError = useHasServerError();
+  const otherBusinesses = useOtherBusinesses();
+  const hasUnsentChanges =
+    mutations.some(isUnacknowledged) ||
+    uploads.length + unreadableCount + otherBusinesses.length > 0;
   const sync = useMutation({ mutationFn: () => workspace.syncWorkspace() });
 
   return (
     <>
       {isUpdateRequired && <UpdateNotice />}
+      {hasServerError && (
+        <Notice title={t("sync.serverError.title")} message={t("sync.serverError.message")} />
+      )}
       {unreadableCount > 0 && (
         <Notice
           title={t("sync.unreadable.title", { count: unreadableCount })}
           message={t("sync.unreadable.message")}
         />
       )}
-      {(mutations.some((mutation) => mutation.rejection) || failedUploads.length > 0) && (
+      {(rejectionGroups.length > 0 || failedUploads.length > 0) && (
         <Section title={t("sync.needsAttention")}>
-          {mutations.map(
-            (mutation) =>
-              mutation.rejection && (
-                <RejectedChangeCard
-                  key={mutation.id}
-                  mutation={mutation}
-                  rejection={mutation.rejection}
-                />
-              ),
-          )}
+          {rejectionGroups.map((group) => (
+            <RejectionCard key={group.mutations[0].id} group={group} />
+          ))}
           {failedUploads.map((entry) => (
             <UploadCard key={entry.media.id} {...entry} />
           ))}
@@ -95,7 +122,11 @@ function PendingChanges(): ReactNode {
         <Section title={t("sync.waiting")}>
           <ListCard>
             {pendingMutations.map((mutation) => (
-              <PendingChangeItem key={mutation.id} mutation={mutation} />
+              <PendingChangeItem
+                key={mutation.id}
+                mutation={mutation}
+                isBlocked={blockedMutations.includes(mutation)}
+              />
             ))}
           </ListCard>
         </Section>
@@ -107,17 +138,15 @@ function PendingChanges(): ReactNode {
           ))}
         </Section>
       )}
-      {!mutations.some(isUnacknowledged) &&
-        uploads.length === 0 &&
-        unreadableCount === 0 &&
-        !isUpdateRequired && (
-          <EmptyState
-            artwork="bird"
-            title={t(isOffline ? "sync.empty.offlineTitle" : "sync.empty.title")}
-            message={t(isOffline ? "sync.empty.offlineMessage" : "sync.empty.message")}
-          />
-        )}
-      {isOffline && (
+      <OtherBusinessesSection statuses={otherBusinesses} />
+      {!hasUnsentChanges && !isUpdateRequired && !hasServerError && (
+        <EmptyState
+          artwork="bird"
+          title={t(isOffline ? "sync.empty.offlineTitle" : "sync.empty.title")}
+          message={t(isOffline ? "sync.empty.offlineMessage" : "sync.empty.message")}
+        />
+      )}
+      {(isOffline || hasServerError) && (
         <Button
           label={t("sync.sendChanges")}
           icon={RefreshCw}

@@ -1,41 +1,47 @@
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
-import type { ErrorResponse } from "@faunaday/shared/types/api";
-import { router, type Href } from "expo-router";
+import type { RejectionGroup } from "@faunaday/shared/offline/queue/rejectionGroups";
+import { sortBy, uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
+import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { closePendingChanges } from "@/features/sync-status/pendingChangesVisibility";
+import { describeChange } from "@/features/sync-status/describeChange";
+import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation, useWorkspace } from "@/stores/workspace";
 
-import { describeChange, describeRejection, getEditorRoute } from "./describeChange";
-import { UnseenChangeCard } from "./UnseenChangeCard";
+import { describeCause, describeConflicts } from "./describeRejection";
+import { openFromSheet } from "./navigation";
+import { getRecoverySteps } from "./recoverySteps";
+import { RejectedSeriesList } from "./RejectedSeriesList";
+import { TypedValueList } from "./TypedValueList";
+import { listTypedValues } from "./typedValues";
 
-export function RejectedChangeCard({
-  mutation,
-  rejection,
-}: {
-  mutation: QueuedMutation;
-  rejection: ErrorResponse;
-}): ReactNode {
+/** They differ between the bookings of a series, which lists its dates instead. */
+const OCCURRENCE_FIELDS = ["start", "plannedIn", "plannedOut"];
+
+function RecoveryButtons({ group: { mutations, isSeries } }: { group: RejectionGroup }): ReactNode {
   const { cache, queue, coordinator } = useWorkspace();
-  const { timezone } = useActiveLocation();
-  const title = useCacheSelector(() => describeChange(cache, mutation));
-  const reason = useCacheSelector(() => describeRejection(cache, rejection, timezone));
-  const editorRoute = getEditorRoute(mutation);
+  const access = useAccess();
+  const { canRetry, editorRoute, detailRoute } = useCacheSelector(() =>
+    getRecoverySteps(cache, mutations[0], access),
+  );
 
-  async function discardChange(): Promise<void> {
-    const dependentChanges = queue
-      .previewDiscard(mutation)
-      .dependentMutations.map((dependent) => describeChange(cache, dependent));
+  async function discardChanges(): Promise<void> {
+    const dependentChanges = uniq(
+      mutations
+        .flatMap((mutation) => queue.previewDiscard(mutation).dependentMutations)
+        .map((dependent) => describeChange(cache, dependent)),
+    );
     const isConfirmed = await confirmAction({
-      title: t("sync.discard.title"),
+      title: isSeries
+        ? t("changes.discardSeries", { count: mutations.length })
+        : t("sync.discard.title"),
       message: t("sync.discard.message", {
         count: dependentChanges.length,
         changes: dependentChanges.join("\n"),
@@ -43,48 +49,67 @@ export function RejectedChangeCard({
       confirmLabel: t("common.discard.confirm"),
       isDestructive: true,
     });
-    if (isConfirmed && (await reportOutcome(queue.discardRejected(mutation))))
-      void coordinator.requestSync();
+    if (!isConfirmed) return;
+    for (const mutation of mutations) await queue.discardRejected(mutation);
+    void coordinator.requestSync();
   }
 
-  async function retryChange(): Promise<void> {
-    if (await reportOutcome(queue.retryRejected(mutation))) void coordinator.requestSync();
+  async function retryChanges(): Promise<void> {
+    for (const mutation of mutations) await queue.retryRejected(mutation);
+    void coordinator.requestSync();
   }
 
-  function openEditor(href: Href): void {
-    closePendingChanges();
-    router.push(href);
-  }
+  const buttons: ButtonProps[] = [
+    { label: t("common.discard.confirm"), onPress: () => reportOutcome(discardChanges()) },
+  ];
+  if (canRetry)
+    buttons.push({ label: t("common.retry"), onPress: () => reportOutcome(retryChanges()) });
+  if (detailRoute && !(canRetry && editorRoute))
+    buttons.push({ label: t("changes.open"), onPress: () => openFromSheet(detailRoute) });
+  if (editorRoute && !isSeries)
+    buttons.push({ label: t("common.edit"), onPress: () => openFromSheet(editorRoute) });
 
-  if (rejection.code === "record_changed") return <UnseenChangeCard mutation={mutation} />;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {buttons.map((button, index) => (
+        <Button
+          key={button.label}
+          size="small"
+          variant={index > 0 && index === buttons.length - 1 ? "primary" : "secondary"}
+          className="grow"
+          {...button}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function RejectedChangeCard({ group }: { group: RejectionGroup }): ReactNode {
+  const { mutations, blockedMutations, isSeries } = group;
+  const [firstMutation] = mutations;
+  const { timezone } = useActiveLocation();
+  const recordMutations = sortBy(
+    [...(isSeries ? [firstMutation] : mutations), ...blockedMutations],
+    ["sequence"],
+  );
+  const { title, causes, conflicts, typedValues } = useCacheSelector((cache) => ({
+    title: describeChange(cache, firstMutation),
+    causes: uniq(mutations.map((mutation) => describeCause(cache, mutation))),
+    conflicts: isSeries ? [] : describeConflicts(cache, firstMutation, timezone),
+    typedValues: listTypedValues(cache, recordMutations, timezone),
+  }));
+
   return (
     <Card>
-      <Text variant="title">{title}</Text>
-      <Notice tone="danger" title={reason} />
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          label={t("common.discard.confirm")}
-          size="small"
-          variant="secondary"
-          className="grow"
-          onPress={discardChange}
-        />
-        <Button
-          label={t("common.retry")}
-          size="small"
-          variant="secondary"
-          className="grow"
-          onPress={retryChange}
-        />
-        {editorRoute && (
-          <Button
-            label={t("common.edit")}
-            size="small"
-            className="grow"
-            onPress={() => openEditor(editorRoute)}
-          />
-        )}
-      </View>
+      <Text variant="title">
+        {joinDetails(title, isSeries && t("changes.dateCount", { count: mutations.length }))}
+      </Text>
+      <Notice tone="danger" title={causes.join("\n")} message={conflicts.join("\n")} />
+      {isSeries && <RejectedSeriesList mutations={mutations} />}
+      <TypedValueList
+        values={typedValues.filter(({ name }) => !isSeries || !OCCURRENCE_FIELDS.includes(name))}
+      />
+      <RecoveryButtons group={group} />
     </Card>
   );
 }

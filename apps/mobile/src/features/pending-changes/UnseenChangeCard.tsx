@@ -1,8 +1,6 @@
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { getTargetPatch, type QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
-import type { CollectionName } from "@faunaday/shared/types/records";
-import { router, type Href } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -11,20 +9,12 @@ import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
-import { closePendingChanges } from "@/features/sync-status/pendingChangesVisibility";
+import { getChangeType, getSubjectName } from "@/features/sync-status/describeChange";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
-import { getSubjectName } from "./describeChange";
-
-const DETAIL_ROUTES: Partial<Record<CollectionName, (id: string) => Href>> = {
-  animals: (id) => `/animals/${id}`,
-  clients: (id) => `/clients/${id}`,
-  litters: (id) => `/litters/${id}`,
-  stays: (id) => `/stays/${id}`,
-  treatmentPlans: (id) => `/treatment-plans/${id}`,
-};
+import { openFromSheet } from "./navigation";
 
 /** A deletion or cancellation that the server rejected with record_changed. */
 export function UnseenChangeCard({ mutation }: { mutation: QueuedMutation }): ReactNode {
@@ -32,7 +22,7 @@ export function UnseenChangeCard({ mutation }: { mutation: QueuedMutation }): Re
   const { collection, id } = getTargetPatch(mutation);
   const name = useCacheSelector((cache) => getSubjectName(cache, cache.getRecord(collection, id)));
   const kind = mutation.request.method === "DELETE" ? "deletion" : "cancellation";
-  const detailRoute = DETAIL_ROUTES[collection]?.(id);
+  const detailRoute = getChangeType(mutation).getDetailRoute?.(id);
 
   async function keepRecord(): Promise<void> {
     if (await reportOutcome(queue.discardRejected(mutation))) void coordinator.requestSync();
@@ -50,11 +40,6 @@ export function UnseenChangeCard({ mutation }: { mutation: QueuedMutation }): Re
       void coordinator.requestSync();
   }
 
-  function openRecord(href: Href): void {
-    closePendingChanges();
-    router.push(href);
-  }
-
   return (
     <Card>
       <Text variant="title">
@@ -68,7 +53,7 @@ export function UnseenChangeCard({ mutation }: { mutation: QueuedMutation }): Re
           <TextButton
             label={t("sync.unseenChange.open")}
             className="self-end"
-            onPress={() => openRecord(detailRoute)}
+            onPress={() => openFromSheet(detailRoute)}
           />
         )}
       </Notice>

@@ -4,7 +4,7 @@ import {
   type BusinessValues,
 } from "@faunaday/shared/domains/identity/schemas/settings";
 import { t } from "@faunaday/shared/i18n/translate";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
@@ -14,19 +14,21 @@ import { Card } from "@/components/ui/Card";
 import { BusinessTypeField } from "@/features/organisations/BusinessTypeField";
 import { CountryField } from "@/features/organisations/CountryField";
 import { showSnackbar } from "@/stores/feedback";
+import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 export function BusinessEditorScreen(): ReactNode {
-  const { workspace, organisation } = useActiveOrganisation();
-  const [initialOrganisation] = useState(organisation);
+  const { organisation } = useActiveOrganisation();
+  const editor = useRecordEditor("organisations", organisation.id, businessSchema.keyof().options);
+  const { savedRecord = organisation, initialRecord = organisation } = editor;
   const form = useSchemaForm(businessSchema, {
-    name: organisation.name,
-    countryCode: organisation.countryCode,
-    businessTypes: organisation.businessTypes,
+    name: initialRecord.name,
+    countryCode: initialRecord.countryCode,
+    businessTypes: initialRecord.businessTypes,
   });
 
   async function saveBusiness(values: BusinessValues): Promise<void> {
-    await workspace.saveMutations(buildBusinessUpdate(initialOrganisation, values));
+    await editor.saveMutation(buildBusinessUpdate(savedRecord, values));
     showSnackbar(t("settings.saved"));
     goBack();
   }

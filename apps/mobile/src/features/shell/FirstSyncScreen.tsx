@@ -15,7 +15,7 @@ import { UpdateNotice } from "@/features/sync-status/UpdateNotice";
 
 export function FirstSyncScreen({ workspace }: { workspace: Workspace }): ReactNode {
   const position = useStore(workspace.feed.state, (state) => state.position);
-  const { isOffline, isUpdateRequired } = useStore(workspace.coordinator.state);
+  const { isOffline, isUpdateRequired, hasServerError } = useStore(workspace.coordinator.state);
   const retry = useMutation({ mutationFn: () => workspace.syncWorkspace() });
 
   if (isUpdateRequired) {
@@ -31,8 +31,10 @@ export function FirstSyncScreen({ workspace }: { workspace: Workspace }): ReactN
       <Screen header={null}>
         <EmptyState
           artwork="bird"
-          title={t("sync.firstSync.offlineTitle")}
-          message={t("sync.firstSync.offlineMessage")}
+          title={t(hasServerError ? "sync.serverError.title" : "sync.firstSync.offlineTitle")}
+          message={t(
+            hasServerError ? "sync.firstSync.serverErrorMessage" : "sync.firstSync.offlineMessage",
+          )}
           action={{ label: t("common.retry"), isLoading: retry.isPending, onPress: retry.mutate }}
         >
           <TextButton

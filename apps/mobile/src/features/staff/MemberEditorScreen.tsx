@@ -6,6 +6,7 @@ import {
 } from "@faunaday/shared/domains/identity/schemas/staff";
 import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import { t } from "@faunaday/shared/i18n/translate";
+import { getChangedKeys } from "@faunaday/shared/offline/cache/listFields";
 import { pickChangedFields } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { MembershipRead, Role } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -54,7 +55,10 @@ function MemberForm({ member }: { member: MembershipRead }): ReactNode {
     const changes = pickChangedFields(initialAccess, access);
     if (changes.role && !(await confirmRoleChange(member, changes.role, isSelf))) return false;
     // A request with only a role would reset the permissions to that role's defaults.
-    await updateMembership(workspace.http, member.id, changes.role ? access : changes);
+    const body = changes.role
+      ? access
+      : { ...changes, changedKeys: getChangedKeys(initialAccess, changes) };
+    await updateMembership(workspace.http, member.id, body);
     void workspace.syncRecords();
     showSnackbar(t("staff.member.saved"));
     if (isSelf && changes.role) router.dismissTo("/settings");

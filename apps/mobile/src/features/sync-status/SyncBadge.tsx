@@ -2,7 +2,9 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { isPending, type QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
 import { hasUploadFailed } from "@faunaday/shared/offline/uploads/UploadQueue";
 import type { MediaUpload } from "@faunaday/shared/offline/uploads/UploadSender";
+import { sumBy } from "es-toolkit";
 import Check from "lucide-react-native/icons/check";
+import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Download from "lucide-react-native/icons/download";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -13,10 +15,16 @@ import { Badge, type BadgeProps } from "@/components/ui/Badge";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFocusedStore } from "@/stores/focusedSubscriptions";
 import { useUnsentUploads } from "@/stores/media";
-import { useIsOffline, useIsUpdateRequired, useWorkspace } from "@/stores/workspace";
+import {
+  useHasServerError,
+  useIsOffline,
+  useIsUpdateRequired,
+  useWorkspace,
+} from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { openPendingChanges } from "./pendingChangesVisibility";
+import { useOtherBusinesses, type BusinessSyncStatus } from "./useOtherBusinesses";
 
 interface SyncState {
   mutations: readonly QueuedMutation[];
@@ -24,6 +32,8 @@ interface SyncState {
   uploads: readonly MediaUpload[];
   isOffline: boolean;
   isUpdateRequired: boolean;
+  hasServerError: boolean;
+  otherBusinesses: readonly BusinessSyncStatus[];
 }
 
 /** A screen reader hears fullLabel, which would leave the header too little room. */
@@ -35,10 +45,16 @@ function describeSyncState({
   uploads,
   isOffline,
   isUpdateRequired,
+  hasServerError,
+  otherBusinesses,
 }: SyncState): SyncDescription {
-  const waitingCount = mutations.filter(isPending).length + uploads.length;
+  const waitingCount =
+    mutations.filter(isPending).length +
+    uploads.length +
+    sumBy(otherBusinesses, (status) => status.waitingCount);
   if (
     unreadableCount > 0 ||
+    otherBusinesses.some((status) => status.needsAttention) ||
     mutations.some((mutation) => mutation.rejection) ||
     uploads.some(({ upload }) => hasUploadFailed(upload))
   )
@@ -49,6 +65,13 @@ function describeSyncState({
       fullLabel: t("sync.needsAttention"),
     };
   if (isUpdateRequired) return { tone: "warning", icon: Download, label: t("sync.update.badge") };
+  if (hasServerError)
+    return {
+      tone: "warning",
+      icon: CloudAlert,
+      label: t("sync.serverError.shortBadge"),
+      fullLabel: t("sync.serverError.badge"),
+    };
   if (isOffline)
     return {
       tone: "warning",
@@ -65,6 +88,8 @@ export function SyncBadge(): ReactNode {
     uploads: useUnsentUploads(),
     isOffline: useIsOffline(),
     isUpdateRequired: useIsUpdateRequired(),
+    hasServerError: useHasServerError(),
+    otherBusinesses: useOtherBusinesses(),
   });
   return (
     <Touchable

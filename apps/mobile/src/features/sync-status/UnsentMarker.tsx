@@ -5,13 +5,13 @@ import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { useHasUnsentChanges } from "@/stores/records";
-import { useIsOffline } from "@/stores/workspace";
+import { useHasSyncFailed } from "@/stores/workspace";
 
 /** Marks a record that has queued mutations. */
 export function UnsentMarker({ recordId }: { recordId: string }): ReactNode {
   const hasUnsentChanges = useHasUnsentChanges(recordId);
-  const isOffline = useIsOffline();
-  if (!hasUnsentChanges || !isOffline) return null;
+  const hasSyncFailed = useHasSyncFailed();
+  if (!hasUnsentChanges || !hasSyncFailed) return null;
   return (
     <View accessible role="img" aria-label={t("sync.notSentYet")}>
       <Icon icon={CloudUpload} color="warningText" size={16} />

@@ -25,6 +25,8 @@ export const appointments = {
     staff: "Staff member",
     place: "Place",
     ends: "Ends {{time}}",
+    cancelledTitle: "This appointment is cancelled",
+    cancelledMessage: "Saving another time, treatment, animal or person books it again.",
     changedElsewhere: "This was just changed on another device",
     saveAnyway: "Save anyway",
     managerOnly: "Choose a free time, or ask a manager to book this one.",
@@ -83,9 +85,12 @@ export const appointments = {
     blank: "Write a text",
   },
   errors: {
+    appointment_cancelled:
+      "This appointment was cancelled before your change arrived. Edit and save it to book it again.",
     appointment_overlap: "That time overlaps another appointment.",
     outside_opening_hours:
       "That time is outside opening or working hours. Only a manager can book it.",
+    treatments_changed: "A colleague changed the treatments too. Edit it and choose them again.",
     staff_not_active: "That staff member has left. Choose someone else.",
   },
 };

@@ -5,6 +5,7 @@ import { auth } from "./auth";
 import { boarding } from "./boarding";
 import { breeding } from "./breeding";
 import { calendar } from "./calendar";
+import { changes } from "./changes";
 import { clients } from "./clients";
 import { common } from "./common";
 import { dataTransfer } from "./dataTransfer";
@@ -35,6 +36,7 @@ export const englishCatalogue = {
   boarding,
   breeding,
   calendar,
+  changes,
   clients,
   common,
   dataTransfer,

@@ -115,6 +115,7 @@ export const settings = {
   },
   errors: {
     bookable_outside_opening: "Bookable hours must be inside the opening hours.",
+    last_business_type: "A colleague removed the other kinds of business. Keep at least one.",
     last_location: "A business needs at least one location.",
     location_in_use:
       "To delete this location, answer its booking requests, and finish, move or cancel its appointments and stays first.",

@@ -17,9 +17,12 @@ export const sync = {
   historyNeedsConnection: "Older history needs a connection.",
   textConflict: "Two people edited this at once. The other version said:",
   textConflictDismissed: "Other version dismissed",
-  staleFile: {
-    title: "Some changes haven’t synced",
-    message: "The file would be out of date. Check Sync on Home, then try again.",
+  serverError: {
+    badge: "Server problem",
+    shortBadge: "Not synced",
+    banner: "Server problem – changes will sync",
+    title: "The server has a problem",
+    message: "Your connection is fine. Your changes are safe on this device, and we keep trying.",
   },
   unreadable: {
     title_one: "1 change on this device can’t be read",
@@ -42,6 +45,7 @@ export const sync = {
   },
   firstSync: {
     title: "Getting your records",
+    serverErrorMessage: "Your connection is fine. Try again in a moment.",
     offlineTitle: "We need a connection once",
     offlineMessage: "After your records have reached this device, everything works without signal.",
   },

@@ -1,6 +1,7 @@
 import { groupBy, isEqual } from "es-toolkit";
 
 import { CREATION_DEFAULTS } from "./creationDefaults";
+import { mergePatchFields } from "./listFields";
 import { RecordTable, type IndexKeyFunction } from "./RecordTable";
 import type { AnyRecord, CollectionName, RecordOf, RecordPatch } from "../../types/records";
 
@@ -124,10 +125,16 @@ export class RecordCache {
 
   /** Returns the server's record with recordPatches on top, without changing the cache. */
   applyPatches(id: string, recordPatches: readonly RecordPatch[]): AnyRecord | undefined {
-    const serverRecord = Array.from(this.tables.keys(), (collection) =>
-      this.getServerRecord(collection, id),
-    ).find(Boolean);
-    return this.patchRecord(serverRecord, recordPatches);
+    return this.patchRecord(this.findServerEntry(id)?.record, recordPatches);
+  }
+
+  /** Like getServerRecord, for an id whose collection is unknown. */
+  findServerEntry(id: string): CacheEntry | undefined {
+    for (const collection of this.tables.keys()) {
+      const record = this.getServerRecord(collection, id);
+      if (record) return { collection, record };
+    }
+    return undefined;
   }
 
   private notifyListeners(): void {
@@ -184,7 +191,7 @@ export class RecordCache {
           ...this.getCreationDefaults(patch),
           ...fields,
         } as AnyRecord;
-      else if (record) record = { ...record, ...fields } as AnyRecord;
+      else if (record) record = { ...record, ...mergePatchFields(record, patch) };
     }
     return record;
   }

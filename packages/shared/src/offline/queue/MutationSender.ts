@@ -33,7 +33,8 @@ function buildRequestBody(
   if (method !== "PATCH") return body;
 
   const editedAt = formatInstant(correctedTimeMs);
-  return { ...body, fieldTimestamps: mapValues(getTargetPatch(mutation).fields, () => editedAt) };
+  const { fields, changedKeys } = getTargetPatch(mutation);
+  return { ...body, changedKeys, fieldTimestamps: mapValues(fields, () => editedAt) };
 }
 
 export class MutationSender {

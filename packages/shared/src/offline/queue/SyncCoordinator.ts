@@ -4,7 +4,7 @@ import { calculateRetryDelayMs } from "./backoff";
 import { isPending } from "./mutation";
 import type { MutationQueue } from "./MutationQueue";
 import type { MutationSender } from "./MutationSender";
-import { ApiError, hasErrorCode } from "../../http/errors";
+import { ApiError, hasErrorCode, isServerError } from "../../http/errors";
 import { logError, logLocalError } from "../../logging/logger";
 import type { ChangeFeed } from "../cache/ChangeFeed";
 
@@ -26,7 +26,11 @@ function getClockOriginMs(): number {
 /** Runs one organisation's sync cycles, one at a time, and retries failed ones with backoff. */
 export class SyncCoordinator {
   /** Real requests decide isOffline; the operating system's connectivity only triggers them. */
-  readonly state = createStore(() => ({ isOffline: false, isUpdateRequired: false }));
+  readonly state = createStore(() => ({
+    isOffline: false,
+    isUpdateRequired: false,
+    hasServerError: false,
+  }));
   private runningCycles?: Promise<void>;
   private isCycleRequested = false;
   /** As of the last cycle. Undefined if that cycle failed. */
@@ -57,7 +61,7 @@ export class SyncCoordinator {
       try {
         await this.options.runExclusive(() => this.runCycle());
         this.failureCount = 0;
-        this.state.setState({ isOffline: false, isUpdateRequired: false });
+        this.state.setState({ isOffline: false, isUpdateRequired: false, hasServerError: false });
       } catch (error) {
         await this.handleFailure(error).catch((handlerError: unknown) =>
           logError("onAccessDenied failed", handlerError),
@@ -94,6 +98,7 @@ export class SyncCoordinator {
     this.state.setState({
       isOffline: true,
       isUpdateRequired: hasErrorCode(error, "app_update_required"),
+      hasServerError: isServerError(error),
     });
     this.retryTimer = setTimeout(
       () => void this.requestSync(),

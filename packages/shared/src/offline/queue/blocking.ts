@@ -10,9 +10,13 @@ import {
 } from "./mutation";
 import { refersToAny } from "./references";
 
-/** The fields that mutation writes, and those whose text it states, as a signature does. */
+/** The fields and list items that mutation writes, and the fields whose text a signature states. */
 function listFieldNames(mutation: Mutation): string[] {
-  return union(Object.keys(getTargetPatch(mutation).fields), Object.keys(getBaseValues(mutation)));
+  const { fields, changedKeys } = getTargetPatch(mutation);
+  const writtenNames = Object.keys(fields).flatMap(
+    (name) => changedKeys?.[name]?.map((key) => `${name}.${key}`) ?? name,
+  );
+  return union(writtenNames, Object.keys(getBaseValues(mutation)));
 }
 
 function listCreatedOrRestoredIds({ recordPatches }: Mutation): string[] {

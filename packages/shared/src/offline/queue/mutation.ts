@@ -1,5 +1,6 @@
 import type { ErrorResponse } from "../../types/api";
-import type { RecordPatch } from "../../types/records";
+import type { AnyRecord, RecordPatch } from "../../types/records";
+import type { RecordCache } from "../cache/RecordCache";
 
 export interface MutationRequest {
   method: "POST" | "PUT" | "PATCH" | "DELETE";
@@ -45,6 +46,11 @@ export function getTargetPatch(mutation: Mutation): RecordPatch {
   return mutation.recordPatches[0];
 }
 
+/** Also returns the record of a rejected creation, which the cache omits. */
+export function getPatchedRecord(cache: RecordCache, patch: RecordPatch): AnyRecord | undefined {
+  return cache.getRecord(patch.collection, patch.id) ?? cache.applyPatches(patch.id, [patch]);
+}
+
 /** The text that each free-text field held when the edit began. */
 export function getBaseValues({ request }: Mutation): Record<string, unknown> {
   return (request.body?.baseValues ?? {}) as Record<string, unknown>;
@@ -67,5 +73,8 @@ export function getRemainingDelayMs({ editedAtMs, sendDelayMs = 0 }: QueuedMutat
 
 /** Whether it carries a form's input, as opposed to a command or a deletion. */
 export function isFormEdit(mutation: Mutation): boolean {
-  return Boolean(getTargetPatch(mutation).isCreation) || mutation.request.method === "PATCH";
+  return (
+    Boolean(getTargetPatch(mutation).isCreation) ||
+    ["PATCH", "PUT"].includes(mutation.request.method)
+  );
 }

@@ -9,6 +9,7 @@ import type {
   RequestBody,
   RecordPatch,
 } from "../../types/records";
+import { getChangedKeys } from "../cache/listFields";
 
 type KebabCase<Name extends string> = Name extends `${infer First}${infer Rest}`
   ? `${First extends Lowercase<First> ? First : `-${Lowercase<First>}`}${KebabCase<Rest>}`
@@ -107,6 +108,7 @@ export function buildUpdateMutation<C extends CollectionName>(
     record,
     (_value, name) => name in changes && FREE_TEXT_FIELDS.has(String(name)),
   );
+  const patch = buildPatch(collection, record.id, { ...changes, ...derivedFields });
   return {
     request: {
       method: "PATCH",
@@ -114,7 +116,7 @@ export function buildUpdateMutation<C extends CollectionName>(
       body: { ...changes, ...requestOptions, baseValues },
     },
     recordPatches: [
-      buildPatch(collection, record.id, { ...changes, ...derivedFields }),
+      { ...patch, changedKeys: getChangedKeys(record, patch.fields) },
       ...otherPatches,
     ],
   };

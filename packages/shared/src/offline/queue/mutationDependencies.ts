@@ -1,7 +1,8 @@
-import { mapValues, omit, omitBy, pick } from "es-toolkit";
+import { difference, mapValues, omit, omitBy, pick } from "es-toolkit";
 
 import { getBaseValues, getTargetPatch, type Mutation, type QueuedMutation } from "./mutation";
 import { isOptionalReference, refersToAny } from "./references";
+import type { RecordPatch } from "../../types/records";
 
 function listCreatedIds(mutation: Mutation): string[] {
   return mutation.recordPatches.filter((patch) => patch.isCreation).map((patch) => patch.id);
@@ -73,12 +74,28 @@ export function removeCorrectedFields(
   correction: Mutation,
   laterMutations: readonly QueuedMutation[],
 ): QueuedMutation[] {
-  const { id, fields: correctedFields } = getTargetPatch(correction);
+  const correctionPatch = getTargetPatch(correction);
   return laterMutations
-    .filter((mutation) => mutation.request.method === "PATCH" && getTargetPatch(mutation).id === id)
-    .map((mutation) =>
-      transformFields(mutation, (fields) => omit(fields, Object.keys(correctedFields))),
+    .filter(({ request }) => request.method === "PATCH")
+    .filter((mutation) => getTargetPatch(mutation).id === correctionPatch.id)
+    .map((mutation) => subtractPatch(mutation, correctionPatch));
+}
+
+/** A list field stays in mutation, for the keys that patch does not change. */
+function subtractPatch(mutation: QueuedMutation, patch: RecordPatch): QueuedMutation {
+  const [targetPatch, ...otherPatches] = mutation.recordPatches;
+  const changedKeys =
+    targetPatch.changedKeys &&
+    mapValues(targetPatch.changedKeys, (keys, name) =>
+      difference(keys, patch.changedKeys?.[name] ?? []),
     );
+  const removedNames = Object.keys(patch.fields).filter(
+    (name) => !(changedKeys?.[name] && patch.changedKeys?.[name]),
+  );
+  return transformFields(
+    { ...mutation, recordPatches: [{ ...targetPatch, changedKeys }, ...otherPatches] },
+    (fields) => omit(fields, removedNames),
+  );
 }
 
 /** Returns each free-text field's value before the first of mutations that changed it. */

@@ -2,7 +2,7 @@ import { isString } from "es-toolkit";
 
 import type { Mutation } from "./mutation";
 import type { AppointmentRead } from "../../types/api";
-import type { CollectionName, RecordOf, RecordPatch } from "../../types/records";
+import type { AnyRecord, CollectionName, RecordOf, RecordPatch } from "../../types/records";
 
 /**
  * The effect of discarding the referenced record's creation: "required" also discards the mutation
@@ -93,4 +93,11 @@ export function listReferencedIds({ recordPatches, otherReferencedIds = [] }: Mu
 
 export function refersToAny(mutation: Mutation, recordIds: readonly string[]): boolean {
   return listReferencedIds(mutation).some((referencedId) => recordIds.includes(referencedId));
+}
+
+export function listRequiredIds(collection: CollectionName, record: AnyRecord): string[] {
+  const kindsByField: Record<string, ReferenceKind> = REFERENCES[collection];
+  return Object.entries(record).flatMap(([fieldName, value]) =>
+    kindsByField[fieldName] === "required" && isString(value) ? value : [],
+  );
 }

@@ -12,6 +12,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { AnimalPicker } from "@/features/animals/picker/AnimalPicker";
@@ -101,6 +102,12 @@ export function AppointmentEditorScreen({
     >
       {savedRecord && (
         <RemoteChangeNotice form={form} savedRecord={savedRecord} timezone={timezone} />
+      )}
+      {savedRecord?.status === "cancelled" && (
+        <Notice
+          title={t("appointments.editor.cancelledTitle")}
+          message={t("appointments.editor.cancelledMessage")}
+        />
       )}
       <AnimalPicker animalId={values.animalId} error={animalError} onChange={selectAnimal} />
       <Section

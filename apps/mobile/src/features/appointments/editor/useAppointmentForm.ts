@@ -4,6 +4,7 @@ import {
   buildAppointmentUpdate,
   getAppointmentClientId,
   needsScheduleCheck,
+  reinstateIfRescheduled,
   type AppointmentFields,
 } from "@faunaday/shared/domains/scheduling/actions/appointments";
 import {
@@ -76,7 +77,13 @@ export function useAppointmentForm(
     ? sourceClientId
     : (ownerId ?? prefill.visitorId ?? sourceClientId);
 
-  const appointments = buildAppointments(values, editor, { location, clientId });
+  function listAppointments(formValues: AppointmentFormValues): AppointmentFields[] {
+    return buildAppointments(formValues, editor, { location, clientId }).map((fields) =>
+      reinstateIfRescheduled(baseRecord, fields),
+    );
+  }
+
+  const appointments = listAppointments(values);
   const firstAppointment = values.items.length > 0 ? appointments[0] : undefined;
   const schedule = useScheduleChecks(
     firstAppointment && needsScheduleCheck(baseRecord, firstAppointment) ? appointments : [],
@@ -92,10 +99,7 @@ export function useAppointmentForm(
   }
 
   function buildMutations(submittedValues: AppointmentFormValues): (Mutation | undefined)[] {
-    return buildAppointments({ ...submittedValues, ...remoteInput }, editor, {
-      location,
-      clientId,
-    }).map((fields) => {
+    return listAppointments({ ...submittedValues, ...remoteInput }).map((fields) => {
       const options = {
         allowOverlap: schedule.allowsOverlap(fields.start),
         sendsClient: clientId !== ownerId,

@@ -14,8 +14,8 @@ import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Spinner } from "@/components/ui/Spinner";
 import { useIsAnimalDeleted } from "@/features/animals/useIsAnimalDeleted";
-import { useCacheSelector, useRecord } from "@/stores/records";
-import { useSyncedDownload } from "@/stores/useSyncedDownload";
+import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
+import { useRecord } from "@/stores/records";
 import { contentWidth } from "@/theme/tokens";
 
 import { StayMenu } from "./StayMenu";
@@ -32,10 +32,12 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
   const name = useGuestName(stay.animalId);
   const isReadOnly = useIsAnimalDeleted(stay.animalId);
   const changeStatus = useStayTransition(stay);
-  const needsUploads = useCacheSelector((cache) =>
-    cache.listByField("media", "stayId", stay.id).some((media) => media.uploadState === "pending"),
-  );
-  const { startDownload, isDownloading } = useSyncedDownload({ needsUploads });
+  const { startDownload, isDownloading } = useSyncedDownload({
+    stays: ({ id }) => id === stay.id,
+    animals: ({ id }) => id === stay.animalId,
+    diaryEntries: ({ stayId }) => stayId === stay.id,
+    media: ({ stayId }) => stayId === stay.id,
+  });
 
   function shareDiary(): void {
     startDownload({

@@ -24,11 +24,11 @@ import { ListItem } from "@/components/ui/ListItem";
 import { MenuButton } from "@/components/ui/MenuSheet";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { useAnimalPdf } from "@/features/animals/useAnimalPdf";
 import { CallButton } from "@/features/clients/CallButton";
 import { ClientListItem } from "@/features/clients/ClientListItem";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
-import { useHasUnsentChanges, useRecord } from "@/stores/records";
-import { useDownload } from "@/stores/useDownload";
+import { useRecord } from "@/stores/records";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
 interface HandOverSummaryProps {
@@ -39,10 +39,8 @@ interface HandOverSummaryProps {
 
 function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps): ReactNode {
   const workspace = useWorkspace();
-  const download = useDownload();
+  const { sharePdf, isDownloading } = useAnimalPdf(animal);
   const isOffline = useIsOffline();
-  // The server builds the PDF, so it names the buyer only after the hand-over has been sent.
-  const hasUnsentChanges = useHasUnsentChanges(animal.id);
   const names = { name: animal.name, buyer: formatClientName(buyer) };
 
   async function reverseHandOver(): Promise<void> {
@@ -81,10 +79,8 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
         icon={Share}
         className="flex-1"
         isDisabled={isOffline}
-        isLoading={download.isPending || (hasUnsentChanges && !isOffline)}
-        onPress={() =>
-          download.mutate({ path: `/animals/${animal.id}/pdf`, title: animal.name, format: "pdf" })
-        }
+        isLoading={isDownloading}
+        onPress={sharePdf}
       />
     </ActionBar>
   );

@@ -16,8 +16,8 @@ import { goBack } from "@/components/layout/navigation";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuSheet";
+import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
 import { useRecord } from "@/stores/records";
-import { useSyncedDownload } from "@/stores/useSyncedDownload";
 import { useWorkspace } from "@/stores/workspace";
 
 import { confirmRemoval } from "./confirmRemoval";
@@ -34,7 +34,11 @@ export function PlanHeader({ plan, entries, canSchedule }: PlanHeaderProps): Rea
   const { cache } = workspace;
   const animal = useRecord("animals", plan.animalId);
   const { startDownload, isDownloading } = useSyncedDownload({
-    recordIds: [plan.id, ...entries.map(({ session }) => session.id)],
+    treatmentPlans: ({ id }) => id === plan.id,
+    sessions: ({ planId }) => planId === plan.id,
+    appointments: ({ id }) => entries.some(({ session }) => session.appointmentId === id),
+    animals: ({ id }) => id === plan.animalId,
+    clients: ({ id }) => id === animal?.clientId,
   });
 
   async function stopPlan(): Promise<void> {

@@ -25,9 +25,9 @@ import { Section } from "@/components/ui/Section";
 import { TextButton } from "@/components/ui/TextButton";
 import { AttachmentList } from "@/features/media/AttachmentList";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord, useWorkspaceSelector } from "@/stores/records";
-import { useSyncedDownload } from "@/stores/useSyncedDownload";
 
 import { openNewReport } from "./navigation";
 import { OriginalReportSection } from "./OriginalReportSection";
@@ -85,7 +85,10 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
   const signedAt = report.signedAt ?? report.createdAt;
   const signatureDate = toLocalDate(signedAt, timezone);
   const today = useToday();
-  const { startDownload, isDownloading } = useSyncedDownload({ recordIds: [report.id] });
+  const { startDownload, isDownloading } = useSyncedDownload({
+    visitReports: ({ id }) => id === report.id,
+    media: ({ visitReportId }) => visitReportId === report.id,
+  });
 
   const header = (
     <ScreenHeader title={t(report.followUpOfId ? "visitReports.followUp" : "visitReports.title")}>

@@ -9,7 +9,7 @@ import { confirmDiscard } from "@/components/forms/confirmDiscard";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { useLeaveConfirmation } from "@/components/layout/useLeaveConfirmation";
 import { showError } from "@/stores/feedback";
-import { useIsOffline } from "@/stores/workspace";
+import { useHasSyncFailed } from "@/stores/workspace";
 
 const AUTOSAVE_INTERVAL_MS = 2_000;
 
@@ -25,7 +25,7 @@ export function useReportAutosave(
   isNewReport: boolean,
 ): boolean {
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
-  const isOffline = useIsOffline();
+  const hasSyncFailed = useHasSyncFailed();
 
   useEffect(
     () =>
@@ -61,13 +61,13 @@ export function useReportAutosave(
   // Offline, each interval would add a mutation that cannot be sent.
   useFocusEffect(
     useCallback(() => {
-      if (isOffline) return;
+      if (hasSyncFailed) return;
       const timer = setInterval(
         () => void draft.saveTypedText().catch(() => setHasStorageFailed(true)),
         AUTOSAVE_INTERVAL_MS,
       );
       return () => clearInterval(timer);
-    }, [draft, isOffline]),
+    }, [draft, hasSyncFailed]),
   );
 
   useEffect(() => {

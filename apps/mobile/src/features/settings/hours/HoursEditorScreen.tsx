@@ -1,4 +1,3 @@
-import { buildHoursReplacement } from "@faunaday/shared/domains/identity/actions/settings";
 import { listDisplayWeekdays } from "@faunaday/shared/domains/identity/formatters/hours";
 import {
   getHoursInput,
@@ -6,8 +5,8 @@ import {
   type HoursValues,
 } from "@faunaday/shared/domains/identity/schemas/hours";
 import { t } from "@faunaday/shared/i18n/translate";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { LocationRead } from "@faunaday/shared/types/api";
-import { isEqual } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
@@ -21,21 +20,28 @@ import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { showSnackbar } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
-import { useActiveLocation, useWorkspace } from "@/stores/workspace";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useActiveLocation } from "@/stores/workspace";
 
 import { WeekdayHours } from "./WeekdayHours";
 
 function HoursForm({ location }: { location: LocationRead }): ReactNode {
-  const workspace = useWorkspace();
-  const [initialValues] = useState(() => getHoursInput(location.hoursRules));
-  const form = useSchemaForm(hoursSchema, initialValues);
+  const editor = useRecordEditor("locations", location.id, ["hoursRules"]);
+  const { savedRecord = location, initialRecord = location } = editor;
+  const form = useSchemaForm(hoursSchema, getHoursInput(initialRecord.hoursRules));
   const { field } = useController({ control: form.control, name: "days" });
   const [expandedWeekday, setExpandedWeekday] = useState<number>();
 
   async function saveHours({ days }: HoursValues): Promise<void> {
-    // A save replaces all hours, so an unedited form must not overwrite a concurrent edit.
-    if (!isEqual(days, initialValues.days))
-      await workspace.saveMutations(buildHoursReplacement(location.id, days.flat()));
+    // The form groups the rules by weekday, so an unedited list is compared in that order.
+    const baseRules = getHoursInput(savedRecord.hoursRules).days.flat();
+    await editor.saveMutation(
+      buildUpdateMutation(
+        "locations",
+        { ...savedRecord, hoursRules: baseRules },
+        { hoursRules: days.flat() },
+      ),
+    );
     showSnackbar(t("settings.saved"));
     goBack();
   }

@@ -30,7 +30,7 @@ import { useActiveLocation } from "@/stores/workspace";
 
 export function LocationEditorScreen({ locationId }: { locationId?: string }): ReactNode {
   const activeLocation = useActiveLocation();
-  const editor = useRecordEditor("locations", locationId);
+  const editor = useRecordEditor("locations", locationId, locationSchema.keyof().options);
   const { recordId, savedRecord, initialRecord } = editor;
   const hasOtherLocation = useRecords("locations").some(({ id }) => id !== recordId);
   const form = useSchemaForm(locationSchema, {

@@ -103,6 +103,11 @@ export function buildAppointmentSeries(
   );
 }
 
+function hasScheduleChange(savedAppointment: AppointmentRead, fields: AppointmentFields): boolean {
+  const changes = pickChangedFields(savedAppointment, fields);
+  return SCHEDULE_FIELDS.some((name) => name in changes);
+}
+
 /** Overlap and hours are checked only when the schedule changes or a cancellation is undone. */
 export function needsScheduleCheck(
   savedAppointment: AppointmentRead | undefined,
@@ -110,8 +115,17 @@ export function needsScheduleCheck(
 ): boolean {
   if (fields.status === "cancelled") return false;
   if (!savedAppointment || savedAppointment.status === "cancelled") return true;
-  const changes = pickChangedFields(savedAppointment, fields);
-  return SCHEDULE_FIELDS.some((name) => name in changes);
+  return hasScheduleChange(savedAppointment, fields);
+}
+
+/** Giving a cancelled appointment a new schedule books it again. */
+export function reinstateIfRescheduled(
+  savedAppointment: AppointmentRead | undefined,
+  fields: AppointmentFields,
+): AppointmentFields {
+  return savedAppointment?.status === "cancelled" && hasScheduleChange(savedAppointment, fields)
+    ? { ...fields, status: "booked" }
+    : fields;
 }
 
 export function buildAppointmentCreation(

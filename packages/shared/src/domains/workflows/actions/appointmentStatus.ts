@@ -1,5 +1,3 @@
-import { compact } from "es-toolkit";
-
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
@@ -13,7 +11,11 @@ export function buildStatusChange(
   requestOptions = { allowOverlap: false },
 ): Mutation[] {
   const otherPatches = buildLinkedSessionPatches(cache, appointment, status);
-  return compact([
-    buildUpdateMutation("appointments", appointment, { status }, { requestOptions, otherPatches }),
-  ]);
+  const mutation = buildUpdateMutation(
+    "appointments",
+    appointment,
+    { status },
+    { requestOptions, otherPatches },
+  );
+  return mutation ? [{ ...mutation, isDestructive: status === "cancelled" }] : [];
 }
