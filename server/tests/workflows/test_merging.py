@@ -42,12 +42,7 @@ def merge_scenario_record(scenario):
         owner.post(f"/stays/{values['stay_id']}/{command}")
 
     def post_merge(name):
-        fields = {
-            "firstName": "Freya",
-            "name": "Tofu",
-            "species": "cat",
-            "clientId": values["client_id"],
-        }
+        fields = build_request(f"POST /{name}s", values)["json"]
         source, target = {"id": values[f"{name}_id"]}, post_record(owner, f"/{name}s", **fields)
         merge_record(owner, f"/{name}s", source, target).raise_for_status()
         return source["id"], target["id"]
