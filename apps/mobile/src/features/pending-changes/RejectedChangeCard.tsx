@@ -25,7 +25,13 @@ import { listTypedValues } from "./typedValues";
 /** They differ between the bookings of a series, which lists its dates instead. */
 const OCCURRENCE_FIELDS = ["start", "plannedIn", "plannedOut"];
 
-function RecoveryButtons({ group: { mutations, isSeries } }: { group: RejectionGroup }): ReactNode {
+function RecoveryButtons({
+  group: { mutations, isSeries },
+  hasInput,
+}: {
+  group: RejectionGroup;
+  hasInput: boolean;
+}): ReactNode {
   const { cache, queue, coordinator } = useWorkspace();
   const access = useAccess();
   const { canRetry, editorRoute, detailRoute } = useCacheSelector(() =>
@@ -42,10 +48,13 @@ function RecoveryButtons({ group: { mutations, isSeries } }: { group: RejectionG
       title: isSeries
         ? t("changes.discardSeries", { count: mutations.length })
         : t("sync.discard.title"),
-      message: t("sync.discard.message", {
-        count: dependentChanges.length,
-        changes: dependentChanges.join("\n"),
-      }),
+      message:
+        !hasInput && dependentChanges.length === 0
+          ? undefined
+          : t("sync.discard.message", {
+              count: dependentChanges.length,
+              changes: dependentChanges.join("\n"),
+            }),
       confirmLabel: t("common.discard.confirm"),
       isDestructive: true,
     });
@@ -64,7 +73,7 @@ function RecoveryButtons({ group: { mutations, isSeries } }: { group: RejectionG
   ];
   if (canRetry)
     buttons.push({ label: t("common.retry"), onPress: () => reportOutcome(retryChanges()) });
-  if (detailRoute && !(canRetry && editorRoute))
+  if (detailRoute)
     buttons.push({ label: t("changes.open"), onPress: () => openFromSheet(detailRoute) });
   if (editorRoute && !isSeries)
     buttons.push({ label: t("common.edit"), onPress: () => openFromSheet(editorRoute) });
@@ -109,7 +118,7 @@ export function RejectedChangeCard({ group }: { group: RejectionGroup }): ReactN
       <TypedValueList
         values={typedValues.filter(({ name }) => !isSeries || !OCCURRENCE_FIELDS.includes(name))}
       />
-      <RecoveryButtons group={group} />
+      <RecoveryButtons group={group} hasInput={typedValues.length > 0} />
     </Card>
   );
 }

@@ -43,8 +43,8 @@ export function getRecoverySteps(
 
   const editorRoute = isLocked ? undefined : changeType.getEditorRoute?.(id, fields);
   const deletion = findDeletedReference(cache, mutation);
-  if (!deletion)
-    return { canRetry, editorRoute, detailRoute: record && changeType.getDetailRoute?.(id) };
+  if (!deletion && editorRoute) return { canRetry, editorRoute };
+  if (!deletion) return { canRetry, detailRoute: record && changeType.getDetailRoute?.(id) };
   // A deleted draft's editor saves the input as a new report.
   if (deletion.collection === "visitReports") return { canRetry: false, editorRoute };
 

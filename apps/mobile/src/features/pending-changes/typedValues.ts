@@ -145,5 +145,6 @@ export function listTypedValues(
       text: formatValue(cache, field, timezone),
       isParagraph: FREE_TEXT_FIELDS.has(field.name),
     }))
-    .filter(({ text }) => text !== "");
+    .filter(({ text }) => text !== "")
+    .sort((value, otherValue) => Number(value.isParagraph) - Number(otherValue.isParagraph));
 }

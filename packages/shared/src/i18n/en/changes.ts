@@ -53,6 +53,7 @@ export const changes = {
     businessTypes: "Kind of business",
     capacity: "Capacity",
     careNotes: "Care notes",
+    countryCode: "Country",
     damId: "Dam",
     date: "Date",
     defaultMinutes: "Minutes",

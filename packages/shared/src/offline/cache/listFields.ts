@@ -56,6 +56,16 @@ function mergeList(storedItems: unknown[], sentItems: unknown[], changedKeys: st
   );
 }
 
+/** Repeats on currentItems the edit that turned baseItems into editedItems. */
+export function applyListEdit(
+  currentItems: unknown[],
+  baseItems: unknown[],
+  editedItems: unknown[],
+): unknown[] {
+  const changedKeys = getChangedKeys({ items: baseItems }, { items: editedItems })?.items;
+  return changedKeys ? mergeList(currentItems, editedItems, changedKeys) : editedItems;
+}
+
 /** The fields of patch, with record's own items for the list keys that patch does not change. */
 export function mergePatchFields(record: object, { fields, changedKeys }: RecordPatch): object {
   if (!changedKeys) return fields;

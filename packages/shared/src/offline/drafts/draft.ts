@@ -1,12 +1,13 @@
-import { isPlainObject, mapValues, omitBy, pickBy } from "es-toolkit";
+import { isEqual, isPlainObject, mapValues, omitBy, pickBy } from "es-toolkit";
 
+import { applyListEdit } from "../cache/listFields";
 import { FREE_TEXT_FIELDS, pickChangedFields } from "../queue/mutationBuilders";
 
 export type FormValues = Record<string, unknown>;
 
 export interface Draft<Values extends FormValues> {
   changes: Partial<Values>;
-  /** The value of each changed free-text field when the edit began. */
+  /** The value of each changed free-text or list field when the edit began. */
   baseValues: Partial<Values>;
 }
 
@@ -24,7 +25,8 @@ export function buildDraft<Values extends FormValues>(
     changes,
     baseValues: pickBy(
       baseValues,
-      (_value, name) => name in changes && FREE_TEXT_FIELDS.has(String(name)),
+      (value, name) =>
+        name in changes && (Array.isArray(value) || FREE_TEXT_FIELDS.has(String(name))),
     ),
   };
 }
@@ -38,15 +40,27 @@ function mergeText(typedText: unknown, baseText: unknown, currentText: unknown):
   return isCurrentTextSeen ? typedText : `${currentText}\n${typedText}`;
 }
 
+/** A list of lists, such as the rules of each weekday, is merged by index. */
+function mergeValue(typedValue: unknown, baseValue: unknown, currentValue: unknown): unknown {
+  if (!Array.isArray(typedValue) || !Array.isArray(baseValue) || !Array.isArray(currentValue))
+    return mergeText(typedValue, baseValue, currentValue);
+  if (isEqual(baseValue, currentValue)) return typedValue;
+  if (!typedValue.some(Array.isArray)) return applyListEdit(currentValue, baseValue, typedValue);
+  return typedValue.map((items: unknown, index): unknown =>
+    isEqual(items, baseValue[index]) ? currentValue[index] : items,
+  );
+}
+
 /**
  * Returns the changes to show in a reopened form. Where initialValues differs from baseValues, its
- * text is prepended to the draft's, so that saving does not overwrite a concurrent edit.
+ * text is prepended to the draft's and its list items are kept, so that saving does not overwrite a
+ * concurrent edit.
  */
 export function restoreDraft<Values extends FormValues>(
   { changes, baseValues }: Draft<Values>,
   initialValues: Values,
 ): Partial<Values> {
   return mapValues(changes, (value, name) =>
-    name in baseValues ? mergeText(value, baseValues[name], initialValues[name]) : value,
+    name in baseValues ? mergeValue(value, baseValues[name], initialValues[name]) : value,
   ) as Partial<Values>;
 }

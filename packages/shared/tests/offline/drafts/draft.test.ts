@@ -35,3 +35,27 @@ test("a field that is not free text takes the draft's value", () => {
 
   expect(restoreDraft(draft, { phone: "333" })).toEqual({ phone: "222" });
 });
+
+test.each([
+  {
+    name: "business type",
+    base: ["grooming"],
+    typed: ["grooming", "physio"],
+    current: ["grooming", "clinic"],
+    expected: ["grooming", "physio", "clinic"],
+  },
+  {
+    name: "weekday",
+    base: [["18:00"], ["13:00"]],
+    typed: [["16:00"], ["13:00"]],
+    current: [["18:00"], []],
+    expected: [["16:00"], []],
+  },
+])(
+  "a restored list keeps a colleague's edit of another $name",
+  ({ base, typed, current, expected }) => {
+    const draft = buildDraft({ items: base }, { items: typed });
+
+    expect(restoreDraft(draft, { items: current })).toEqual({ items: expected });
+  },
+);
