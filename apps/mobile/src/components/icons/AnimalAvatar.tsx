@@ -1,4 +1,6 @@
+import { getCoat } from "@faunaday/shared/domains/records/rules/coats";
 import type { AnimalRead, MediaRead } from "@faunaday/shared/types/api";
+import Flower2 from "lucide-react-native/icons/flower-2";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,10 +9,11 @@ import { useRecord } from "@/stores/records";
 import { useColors } from "@/theme/useColors";
 
 import { SpeciesTile, TILE_RADIUS_RATIO } from "./SpeciesArtwork";
+import { Icon } from "../ui/Icon";
 import { Photo } from "../ui/Photo";
 
 interface AnimalAvatarProps {
-  animal: Pick<AnimalRead, "species" | "profileMediaId"> | undefined;
+  animal: AnimalRead | undefined;
   size?: number;
 }
 
@@ -34,12 +37,24 @@ function ProfilePhoto({ media, size }: { media: MediaRead; size: number }): Reac
   );
 }
 
-/** Shows the species' artwork unless the device has the animal's profile photo. */
+/** The profile photo if the device has it, else the species' artwork, or a muted mark if deceased. */
 export function AnimalAvatar({ animal, size = 44 }: AnimalAvatarProps): ReactNode {
   const media = useRecord("media", animal?.profileMediaId);
+  const photo = media && !media.deletedAt && <ProfilePhoto media={media} size={size} />;
+
+  if (animal?.deceasedOn)
+    return (
+      <View
+        className="items-center justify-center bg-surfaceMuted"
+        style={{ width: size, height: size, borderRadius: size * TILE_RADIUS_RATIO }}
+      >
+        <Icon icon={Flower2} color="outline" size={size / 2} />
+        {photo}
+      </View>
+    );
   return (
-    <SpeciesTile species={animal?.species ?? "other"} size={size}>
-      {media && !media.deletedAt && <ProfilePhoto media={media} size={size} />}
+    <SpeciesTile species={animal?.species ?? "other"} coat={animal && getCoat(animal)} size={size}>
+      {photo}
     </SpeciesTile>
   );
 }

@@ -1,8 +1,11 @@
+import type { Coat } from "@faunaday/shared/domains/records/rules/coats";
 import type { Species } from "@faunaday/shared/types/api";
 import { createEnumLookup } from "@faunaday/shared/types/enums";
 import { Image } from "expo-image";
 import type { PropsWithChildren, ReactNode } from "react";
 import { View, type ImageRequireSource } from "react-native";
+
+import { COAT_BITMAPS } from "./coatBitmaps";
 
 /** `npm run generate:artwork` renders these from SPECIES_SVG. */
 const getSpeciesBitmap = createEnumLookup<Species, ImageRequireSource>(
@@ -21,6 +24,7 @@ export const TILE_RADIUS_RATIO = 0.28;
 
 interface ArtworkProps {
   species: Species;
+  coat?: Coat;
   size: number;
 }
 
@@ -28,14 +32,15 @@ interface ArtworkProps {
  * One image, because a drawing would add a dozen views to every list row. The artwork of "other" is
  * the paw, which is also the app's mark.
  */
-export function SpeciesArtwork({ species, size }: ArtworkProps): ReactNode {
+export function SpeciesArtwork({ species, coat, size }: ArtworkProps): ReactNode {
+  const coatBitmap = coat && COAT_BITMAPS[species]?.[coat];
   return (
     <Image
       accessible={false}
       accessibilityLabel=""
       draggable={false}
       cachePolicy="memory"
-      source={getSpeciesBitmap(species)}
+      source={coatBitmap ?? getSpeciesBitmap(species)}
       style={{ width: size, height: size }}
     />
   );
@@ -43,6 +48,7 @@ export function SpeciesArtwork({ species, size }: ArtworkProps): ReactNode {
 
 export function SpeciesTile({
   species,
+  coat,
   size,
   children,
 }: PropsWithChildren<ArtworkProps>): ReactNode {
@@ -51,7 +57,7 @@ export function SpeciesTile({
       className="items-center justify-center bg-accentSoft"
       style={{ width: size, height: size, borderRadius: size * TILE_RADIUS_RATIO }}
     >
-      <SpeciesArtwork species={species} size={size * 0.84} />
+      <SpeciesArtwork species={species} coat={coat} size={size * 0.84} />
       {children}
     </View>
   );
