@@ -199,7 +199,7 @@ test("Home changes date at the location's midnight", async ({ page, owner }) => 
 
   await page.clock.setFixedTime(buildInstant(tomorrow, "00:00"));
 
-  await expect(getText(page, /^1 booked/)).toBeVisible();
+  await expect(getField(page, "1 booked")).toBeVisible();
 });
 
 test("a link from Home replaces the calendar's selected date", async ({ page, owner }) => {

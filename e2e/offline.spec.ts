@@ -45,7 +45,7 @@ test("offline mutations persist across a restart and sync to a second device wit
   await restartOffline(page);
   await goOnline(page);
 
-  await expect(getButton(secondPage, /10:00 10:30 Biscuit Hannah Clarke Bath/)).toBeVisible();
+  await expect(getButton(secondPage, /^Biscuit Clarke .*10:00 · Bath/)).toBeVisible();
 });
 
 test("a booking rejected on sync is listed, and Edit restores its input", async ({

@@ -47,7 +47,7 @@ test("a new user books a first appointment without visiting Settings", async ({ 
   await page.getByRole("checkbox", { name: "Bath" }).click();
   await getButton(page, "Save").click();
 
-  await expect(getButton(page, /Biscuit Hannah Clarke Bath/)).toBeVisible();
+  await expect(getButton(page, /^Biscuit Clarke .* · Bath/)).toBeVisible();
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
 });
 

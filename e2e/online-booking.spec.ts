@@ -83,7 +83,7 @@ test("the link in a confirmation mail removes the appointment from the calendar"
   await openApp(page, owner);
   const visitorEmail = await requestBooking(visitorPage, owner);
 
-  await getButton(page, /Tofu · Freya/).click();
+  await getButton(page, "1 request").click();
   await getButton(page, "Accept").click();
   const mail = await waitForMail(request, visitorEmail, "is confirmed");
   await page.goto(`/app/calendar?date=${WORKDAY}`);
@@ -101,7 +101,7 @@ test("a visitor is emailed when staff decline", async ({ page, owner, request })
   await owner.confirmEmail();
   const visitorEmail = await requestBooking(page, owner);
   await openApp(page, owner);
-  await getButton(page, /Tofu · Freya/).click();
+  await getButton(page, "1 request").click();
 
   await getButton(page, "Decline").click();
   await getButton(page.getByRole("dialog"), "Decline").click();
@@ -116,12 +116,12 @@ test("an offline acceptance that is rejected can be repeated for another time", 
   await requestBooking(page, owner);
   await openApp(page, owner);
   await goOffline(page);
-  await getButton(page, /Tofu · Freya/).click();
+  await getButton(page, "1 request").click();
   await getButton(page, "Accept").click();
   await owner.createAppointment();
   await goOnline(page);
 
-  await getButton(page, /Tofu · Freya/).click();
+  await getButton(page, "1 request").click();
   await getButton(page, "11:00").click();
   await getButton(page, "Accept").click();
 

@@ -1,3 +1,4 @@
+import { buildPlan, buildSession } from "@faunaday/shared/testing/clinicalRecords";
 import { buildHealthRecord, buildWeightEntry } from "@faunaday/shared/testing/healthRecords";
 import {
   buildAnimal,
@@ -111,4 +112,18 @@ test("sharing the record offline reports that it requires a connection", async (
 
   expect(screen.getByRole("button", { name: "OK" })).toBeVisible();
   expect(services.shareDownload).not.toHaveBeenCalled();
+});
+
+test("a session and its appointment are one row of the history", async () => {
+  await renderAnimal("/history", {
+    appointments: [buildAppointment({ status: "done" })],
+    treatmentPlans: [buildPlan()],
+    sessions: [buildSession({ appointmentId: "appointment-1", done: true })],
+  });
+
+  const titles = await screen.findAllByText(/Bath|Session/);
+
+  expect(titles.map(({ props }) => props.children)).toEqual([
+    expect.stringMatching(/^Bath · Session 1/),
+  ]);
 });

@@ -48,7 +48,8 @@ test("a kennel's operator without the boarding permission is not offered a stay"
 });
 
 test.each([
-  ["grooming", "Check your treatments"],
+  ["grooming", "Book an appointment"],
+  ["grooming", "Invite staff"],
   ["boarding", "Reserve a stay"],
   ["breeder", "Record a mating or a litter"],
 ])("the set-up list for %s includes %j", async (businessType, expectedStep) => {

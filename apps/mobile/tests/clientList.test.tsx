@@ -1,4 +1,9 @@
-import { buildAnimal, buildClient, buildMembership } from "@faunaday/shared/testing/records";
+import {
+  buildAnimal,
+  buildAppointment,
+  buildClient,
+  buildMembership,
+} from "@faunaday/shared/testing/records";
 import { screen } from "expo-router/testing-library";
 import { Linking } from "react-native";
 
@@ -43,4 +48,21 @@ test.each([
   await pressControl(label);
 
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+test("To rebook offers a text to a client who is overdue", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  const lastVisit = { start: "2027-02-02T08:00:00Z", end: "2027-02-02T09:00:00Z", status: "done" };
+  await renderApp("/clients", {
+    records: {
+      clients: [buildClient({ phone: "07700 900123" })],
+      animals: [buildAnimal()],
+      appointments: [buildAppointment(lastVisit)],
+    },
+  });
+  await pressControl("To rebook", "radio");
+
+  await pressControl("Text Hannah Clarke");
+
+  expect(openUrl).toHaveBeenLastCalledWith(expect.stringContaining("Biscuit%20is%20due"));
 });

@@ -43,7 +43,16 @@ describe("for the newest member of a team of eight", () => {
   test("the next appointments include their own", async () => {
     await renderApp("/", { records });
 
-    expect(await screen.findByText(/with Maya/)).toBeVisible();
+    expect(await screen.findByText("14:00 · Bath · Maya")).toBeVisible();
+  });
+
+  test("an operator's own appointments come first", async () => {
+    const memberships = [...colleagues, buildMembership({ role: "operator" })];
+    await renderApp("/", { records: { ...records, memberships } });
+
+    const [firstRow] = await screen.findAllByText(/ · Bath · /);
+
+    expect(firstRow).toHaveTextContent("14:00 · Bath · Maya");
   });
 });
 

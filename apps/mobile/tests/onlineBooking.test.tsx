@@ -20,12 +20,12 @@ const recordsWithOverlap = {
 
 test("a request accepted offline becomes an appointment on Home", async () => {
   await renderApp("/", { records: { bookingRequests } });
-  await pressControl(/Tofu · Freya Lind/);
+  await pressControl("1 request");
 
   await pressControl("Accept");
 
-  expect(await screen.findByText("Tofu")).toBeVisible();
-  expect(screen.queryByText("Booking requests")).toBeNull();
+  expect(await screen.findByText("Tofu Lind")).toBeVisible();
+  expect(screen.queryByText("1 request")).toBeNull();
 });
 
 test("a returning client's animal is booked without new records", async () => {

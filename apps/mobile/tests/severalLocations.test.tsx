@@ -55,7 +55,7 @@ test("a conflict at another location names that location", async () => {
 test("Home does not show a person as free while they are booked at another location", async () => {
   await renderApp("/", { records });
 
-  expect(await screen.findByText(/free at 10:00/)).toBeVisible();
+  expect(await screen.findByText("Free at 10:00")).toBeVisible();
 });
 
 describe.each(["Book", "New stay"])("the draft of %j", (shortcutLabel) => {

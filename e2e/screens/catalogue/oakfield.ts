@@ -7,6 +7,7 @@ export const oakfield: SceneGroup = {
   prepareAccount: async () => ({ login: { email: "anna@example.com", password: DEMO_PASSWORD } }),
   scenes: [
     { name: "home", path: "/" },
+    { name: "requests", path: "/booking-requests" },
     { name: "day", path: "/calendar" },
     { name: "boxes", path: "/boxes" },
     { name: "clients", path: "/clients" },

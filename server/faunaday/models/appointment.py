@@ -62,6 +62,9 @@ class Appointment(SyncedRecord):
     staff_user_id: Mapped[UUID]
     start: Mapped[datetime]
     end: Mapped[datetime]
+    # Either may be skipped. Collecting the animal sets status to DONE.
+    arrived_at: Mapped[datetime | None]
+    ready_at: Mapped[datetime | None]
     place: Mapped[AppointmentPlace] = mapped_column(default=AppointmentPlace.ONSITE)
     address: Mapped[str | None]
     status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.BOOKED)

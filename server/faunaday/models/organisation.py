@@ -46,6 +46,7 @@ class Organisation(SyncedRecord):
     required_vaccinations: Mapped[list[StoredRequiredVaccination]] = mapped_column(
         JSON, default=list, server_default="[]"
     )
+    is_setup_dismissed: Mapped[bool] = mapped_column(default=False)
     created_by: Mapped[UUID]
     # The highest sync_version of any of the organisation's rows.
     latest_sync_version: Mapped[int] = mapped_column(BigInteger, default=0)

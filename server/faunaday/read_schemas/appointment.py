@@ -24,5 +24,7 @@ class AppointmentRead(RecordRead):
     place: AppointmentPlace
     address: str | None
     status: AppointmentStatus
+    arrived_at: datetime | None
+    ready_at: datetime | None
     notes: str
     items: list[AppointmentItemRead]

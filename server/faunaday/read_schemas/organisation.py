@@ -22,4 +22,5 @@ class OrganisationRead(RecordRead):
     booking_species: list[Species]
     are_reminders_enabled: bool
     required_vaccinations: list[RequiredVaccination]
+    is_setup_dismissed: bool
     created_by: UUID

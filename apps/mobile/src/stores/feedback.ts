@@ -20,7 +20,7 @@ export interface SnackbarAction {
 
 export interface FeedbackState {
   dialogs: (DialogOptions & { resolveChoice: (isConfirmed: boolean) => void })[];
-  snackbar?: { message: string; action?: SnackbarAction };
+  snackbar?: { message: string; action?: SnackbarAction; onUndo?: () => void };
 }
 
 export const useFeedback = create<FeedbackState>(() => ({ dialogs: [] }));
@@ -53,8 +53,9 @@ export function showError(error: unknown): Promise<void> {
   return showMessage(t("common.failures.title"), formatError(error));
 }
 
-export function showSnackbar(message: string, action?: SnackbarAction): void {
-  useFeedback.setState({ snackbar: { message, action } });
+/** onUndo adds an undo icon, for a snackbar whose action is something else. */
+export function showSnackbar(message: string, action?: SnackbarAction, onUndo?: () => void): void {
+  useFeedback.setState({ snackbar: { message, action, onUndo } });
 }
 
 /** For actions outside a form: shows the outcome, and resolves to whether it succeeded. */

@@ -5,7 +5,7 @@ import { t } from "../i18n/translate";
 
 const NAME_MAX_LENGTH = 120;
 const LINE_MAX_LENGTH = 500;
-const LONG_TEXT_MAX_LENGTH = 20_000;
+export const LONG_TEXT_MAX_LENGTH = 20_000;
 const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_BYTES = 72;
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;

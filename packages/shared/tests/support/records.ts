@@ -31,6 +31,7 @@ export const buildOrganisation = (fields = {}) =>
     bookingSpecies: ["dog", "cat"],
     requiredVaccinations: [],
     areRemindersEnabled: false,
+    isSetupDismissed: false,
     createdBy: "user-1",
     ...fields,
   });
@@ -107,6 +108,8 @@ export const buildAppointment = (fields = {}) =>
     place: "onsite",
     address: null,
     status: "booked",
+    arrivedAt: null,
+    readyAt: null,
     notes: "",
     items: [{ treatmentTypeId: "treatment-1", minutes: 60, order: 0 }],
     ...fields,

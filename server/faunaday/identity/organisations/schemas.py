@@ -34,3 +34,4 @@ class OrganisationUpdate(RecordUpdate):
     booking_species: BookingSpecies = UNCHANGED
     are_reminders_enabled: bool = UNCHANGED
     required_vaccinations: RequiredVaccinations = UNCHANGED
+    is_setup_dismissed: bool = UNCHANGED

@@ -48,3 +48,5 @@ class AppointmentUpdate(OptionalAppointmentFields, RecordUpdate):
     staff_user_id: UUID = UNCHANGED
     start: Instant = UNCHANGED
     items: AppointmentItems = UNCHANGED
+    arrived_at: Instant | None = None
+    ready_at: Instant | None = None

@@ -1,9 +1,11 @@
 from collections.abc import Collection
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from faunaday.access.context import RequestContext
 from faunaday.core.errors import ConflictError, InvalidFieldError
+from faunaday.core.time import to_local_date
 from faunaday.identity.memberships.staff import get_active_membership
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import (
@@ -56,6 +58,8 @@ def update_appointment(
         if "animal_id" in previous_values and "client_id" not in update.model_fields_set:
             _reset_client(context, appointment, previous_animal_id=previous_values["animal_id"])
         _check_references(context, appointment, changed_fields=previous_values)
+        if "start" in previous_values:
+            _reset_progress(context, appointment, previous_start=previous_values["start"])
         if "status" in previous_values and appointment.status == AppointmentStatus.BOOKED:
             get_active_record(context, Animal, appointment.animal_id)
 
@@ -110,6 +114,16 @@ def _reset_client(
     animal_ids = (previous_animal_id, appointment.animal_id)
     if any(get_record(context, Animal, animal_id).client_id for animal_id in animal_ids):
         appointment.client_id = None
+
+
+def _reset_progress(
+    context: RequestContext, appointment: Appointment, *, previous_start: datetime
+) -> None:
+    """Clear arrived_at and ready_at if the appointment has moved to another local date."""
+    timezone = get_record(context, Location, appointment.location_id).timezone
+    if to_local_date(appointment.start, timezone) != to_local_date(previous_start, timezone):
+        appointment.arrived_at = None
+        appointment.ready_at = None
 
 
 def _dump_items(items: list[AppointmentItemInput]) -> list[dict[str, Any]]:

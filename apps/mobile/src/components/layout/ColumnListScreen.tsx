@@ -38,10 +38,16 @@ interface ColumnListScreenProps {
   header: ReactNode;
   /** Keyed elements: a section of bounded length is one, and createCardRows makes one per record. */
   columns: readonly (readonly (ReactElement | false)[])[];
+  /** The columns scroll to their top when this changes. */
+  scrollResetKey?: string;
 }
 
 /** Virtualised columns, side by side on a wide window and concatenated on a narrow one. */
-export function ColumnListScreen({ header, columns }: ColumnListScreenProps): ReactNode {
+export function ColumnListScreen({
+  header,
+  columns,
+  scrollResetKey,
+}: ColumnListScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const filledColumns = columns.map(compact).filter((items) => items.length > 0);
   const lists = useHasColumns() ? filledColumns : [filledColumns.flat()];
@@ -60,6 +66,7 @@ export function ColumnListScreen({ header, columns }: ColumnListScreenProps): Re
           <View key={columnIndex} className="flex-1">
             <VirtualList
               data={items}
+              scrollResetKey={scrollResetKey}
               keyExtractor={getItemKey}
               getItemType={getItemType}
               renderItem={renderItem}

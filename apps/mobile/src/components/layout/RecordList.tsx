@@ -7,6 +7,7 @@ import { SCREEN_CONTENT_STYLE } from "./Screen";
 import { ScreenScrollView } from "./ScreenScrollView";
 import type { Paging } from "./usePaging";
 import { VirtualList } from "./VirtualList";
+import { CardRow } from "../ui/CardRow";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
 
 const CONTENT_STYLE: ViewStyle = {
@@ -31,6 +32,10 @@ interface RecordListProps<Row> {
   scrollResetKey?: string;
   /** For a caller that selects its records page by page. It passes at least rowLimit + 1 of them. */
   paging?: Paging;
+  /** Shows the records as the rows of one card. Otherwise renderRecord returns a card for each. */
+  isOneCard?: boolean;
+  /** For rows that add columns on a wide window. */
+  isFullWidth?: boolean;
   testID?: string;
 }
 
@@ -42,6 +47,8 @@ export function RecordList<Row extends { id: string }>({
   header,
   scrollResetKey,
   paging,
+  isOneCard,
+  isFullWidth,
   testID,
 }: RecordListProps<Row>): ReactNode {
   if (records.length === 0 && !header) {
@@ -60,10 +67,20 @@ export function RecordList<Row extends { id: string }>({
       }}
       onEndReachedThreshold={3}
       keyExtractor={(record) => record.id}
-      renderItem={({ item }) => <ListCell>{renderRecord(item)}</ListCell>}
+      renderItem={({ item, index }) =>
+        isOneCard ? (
+          <View className="px-screenHorizontal">
+            <CardRow isFirst={index === 0} isLast={index === records.length - 1}>
+              {renderRecord(item)}
+            </CardRow>
+          </View>
+        ) : (
+          <ListCell>{renderRecord(item)}</ListCell>
+        )
+      }
       ListHeaderComponent={header ? <ListCell>{header}</ListCell> : undefined}
       ListEmptyComponent={<ListCell>{emptyState}</ListCell>}
-      contentContainerStyle={CONTENT_STYLE}
+      contentContainerStyle={isFullWidth ? { ...CONTENT_STYLE, maxWidth: "100%" } : CONTENT_STYLE}
     />
   );
 }

@@ -2,7 +2,7 @@ import { createContext, use, type PropsWithChildren, type ReactNode } from "reac
 import { View } from "react-native";
 
 import { goBack } from "./navigation";
-import { useBreakpoints } from "./useBreakpoints";
+import { DETAIL_PANE_WIDTH, useBreakpoints } from "./useBreakpoints";
 
 const ClosePaneContext = createContext<(() => void) | undefined>(undefined);
 
@@ -27,7 +27,7 @@ export function SplitView({ detail, onCloseDetail, children }: SplitViewProps): 
     <View className="flex-1 flex-row">
       <View className="flex-1">{children}</View>
       {hasDetailPane && detail ? (
-        <View className="w-[380px] border-l border-border">
+        <View className="border-l border-border" style={{ width: DETAIL_PANE_WIDTH }}>
           <ClosePaneContext value={onCloseDetail}>{detail}</ClosePaneContext>
         </View>
       ) : null}

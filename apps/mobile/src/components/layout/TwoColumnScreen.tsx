@@ -25,11 +25,13 @@ interface TwoColumnScreenProps extends PropsWithChildren {
   header: ReactNode;
   footer?: ReactNode;
   firstColumn: ReactNode;
+  hasTextInput?: boolean;
 }
 
 /** children render beside firstColumn on a wide window, and under it on a narrow one or in a pane. */
 export function TwoColumnScreen({
   firstColumn,
+  hasTextInput,
   children,
   ...screenProps
 }: TwoColumnScreenProps): ReactNode {
@@ -40,6 +42,7 @@ export function TwoColumnScreen({
   return (
     <Screen {...screenProps} isScrollable={false}>
       <ScreenScrollView
+        hasTextInput={hasTextInput}
         contentContainerStyle={{ paddingBottom: screenProps.footer ? 0 : insets.bottom }}
       >
         <View style={[SCREEN_CONTENT_STYLE, isSideBySide && SIDE_BY_SIDE_STYLE]}>

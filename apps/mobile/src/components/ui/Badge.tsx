@@ -15,6 +15,8 @@ export interface BadgeProps {
   icon?: LucideIcon;
   leading?: ReactNode;
   maxFontScale?: number;
+  /** As tall as a line of text, for the title line of a CompactRow. */
+  isCompact?: boolean;
 }
 
 export function Badge({
@@ -23,11 +25,12 @@ export function Badge({
   icon,
   leading,
   maxFontScale = MAX_FONT_SCALE,
+  isCompact,
 }: BadgeProps): ReactNode {
   const { background, foreground } = TONES[tone];
   return (
     <View
-      className="max-w-full flex-row items-center gap-1.5 rounded-input px-2.5 py-1"
+      className={`max-w-full flex-row items-center gap-1.5 rounded-input ${isCompact ? "px-2 py-0.5" : "px-2.5 py-1"}`}
       style={{ backgroundColor: useColors()[background] }}
     >
       {icon ? <Icon icon={icon} color={foreground} size={13} /> : leading}

@@ -7,7 +7,10 @@ import type { ButtonProps } from "./Button";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-interface CompactButtonProps extends Pick<ButtonProps, "label" | "onPress" | "accessibilityLabel"> {
+interface CompactButtonProps extends Pick<
+  ButtonProps,
+  "label" | "onPress" | "accessibilityLabel" | "isDisabled"
+> {
   variant?: "primary" | "secondary";
 }
 
@@ -17,11 +20,13 @@ export function CompactButton({
   onPress,
   variant = "secondary",
   accessibilityLabel = label,
+  isDisabled,
 }: CompactButtonProps): ReactNode {
   const isPrimary = variant === "primary";
   return (
     <Touchable
       aria-label={accessibilityLabel}
+      disabled={isDisabled}
       className="min-h-11 min-w-11 justify-center rounded-tile"
       onPress={() => onPress()}
     >

@@ -1,4 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { useEffect, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Snackbar } from "react-native-paper";
@@ -64,6 +65,10 @@ function ActiveDialog(): ReactNode {
   );
 }
 
+function dismissSnackbar(): void {
+  useFeedback.setState({ snackbar: undefined });
+}
+
 function ActiveSnackbar(): ReactNode {
   const snackbar = useFeedback((state) => state.snackbar);
   const { services } = useRuntime();
@@ -75,6 +80,7 @@ function ActiveSnackbar(): ReactNode {
   }, [snackbar, services]);
 
   if (!snackbar) return null;
+  const { onUndo } = snackbar;
   return (
     <View pointerEvents={snackbar.action ? "box-none" : "none"} className="absolute inset-0">
       <Snackbar
@@ -90,7 +96,16 @@ function ActiveSnackbar(): ReactNode {
           paddingLeft: 12,
           paddingRight: hasSideRail ? 12 : FLOATING_BUTTON_CLEARANCE,
         }}
-        onDismiss={() => useFeedback.setState({ snackbar: undefined })}
+        icon={({ color, size }) => <Undo2 aria-hidden color={color} size={size} />}
+        iconAccessibilityLabel={t("common.undo")}
+        onIconPress={
+          onUndo &&
+          (() => {
+            dismissSnackbar();
+            onUndo();
+          })
+        }
+        onDismiss={dismissSnackbar}
       >
         {snackbar.message}
       </Snackbar>

@@ -6,6 +6,7 @@ import { Text } from "./Text";
 
 const SIZES = {
   small: { className: "h-7 w-7", textVariant: "tab" },
+  compact: { className: "h-9 w-9", textVariant: "smallTitle" },
   regular: { className: "h-11 w-11", textVariant: "title" },
   large: { className: "h-[68px] w-[68px]", textVariant: "metric" },
 } as const;

@@ -1,21 +1,17 @@
-import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
 import { ColumnListScreen } from "@/components/layout/ColumnListScreen";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { DeletedRecordNotice } from "@/features/animals/DeletedRecordNotice";
 import { AnimalStaysSection } from "@/features/boarding/AnimalStaysSection";
-import { useBookingAction } from "@/features/boarding/useBookingAction";
 import { AnimalBreedingSection } from "@/features/breeding/AnimalBreedingSection";
 import { AnimalPlansSection } from "@/features/clinical/AnimalPlansSection";
 import { AnimalReportsSection } from "@/features/clinical/AnimalReportsSection";
 import { AnimalHealthSection } from "@/features/health/AnimalHealthSection";
 import { AnimalWeightSection } from "@/features/health/AnimalWeightSection";
 import { AnimalMediaSection } from "@/features/media/AnimalMediaSection";
-import { AnimalMediaShortcuts } from "@/features/media/AnimalMediaShortcuts";
 import { NotesCard } from "@/features/sync-status/NotesCard";
 import { useAccess } from "@/stores/access";
 import { useRecord } from "@/stores/records";
@@ -23,11 +19,11 @@ import { useRecord } from "@/stores/records";
 import { AnimalHeaderActions } from "./AnimalHeaderActions";
 import { AnimalHistorySection } from "./AnimalHistory";
 import { AnimalIdentityCard } from "./AnimalIdentityCard";
+import { AnimalShortcuts } from "./AnimalShortcuts";
 import { AnimalUpcomingSection } from "./AnimalUpcoming";
 
 function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
   const access = useAccess();
-  const bookingAction = useBookingAction();
   const isEditable = !animal.deletedAt;
 
   const header = (
@@ -38,19 +34,7 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
   const firstColumn = [
     <DeletedRecordNotice key="deleted" record={animal} />,
     <AnimalIdentityCard key="identity" animal={animal} />,
-    isEditable && !animal.deceasedOn && (
-      <ShortcutRow key="shortcuts">
-        {isBookable(animal) && (
-          <Shortcut
-            icon={bookingAction.icon}
-            label={bookingAction.shortLabel}
-            isPrimary
-            onPress={() => bookingAction.openEditor(animal.id)}
-          />
-        )}
-        <AnimalMediaShortcuts animal={animal} />
-      </ShortcutRow>
-    ),
+    isEditable && !animal.deceasedOn && <AnimalShortcuts key="shortcuts" animal={animal} />,
     <NotesCard key="notes" record={animal} />,
     access.boarding && <AnimalStaysSection key="stays" animal={animal} />,
     access.clinical && <AnimalPlansSection key="plans" animal={animal} />,

@@ -6,7 +6,7 @@ import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AppointmentStatus } from "@faunaday/shared/types/api";
-import { sortBy } from "es-toolkit";
+import { groupBy, sortBy } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import CalendarX from "lucide-react-native/icons/calendar-x";
@@ -51,6 +51,28 @@ function listAppointmentHistory(
     }));
 }
 
+/** One row a visit. A merged row opens its appointment, which links to the sessions and reports. */
+function mergeVisitEntries(
+  appointmentEntries: readonly HistoryEntry[],
+  clinicalEntries: readonly HistoryEntry[],
+): HistoryEntry[] {
+  const entriesByVisitId = groupBy(
+    [...appointmentEntries, ...clinicalEntries],
+    ({ id, appointmentId }) => appointmentId ?? id,
+  );
+  return Object.values(entriesByVisitId).flatMap((entries) => {
+    const [firstEntry, ...linkedEntries] = entries;
+    // An upcoming appointment has no entry to merge into.
+    if (!firstEntry || firstEntry.appointmentId) return entries;
+    return {
+      ...firstEntry,
+      icon: linkedEntries[0]?.icon ?? firstEntry.icon,
+      title: joinDetails(...entries.map(({ title }) => title)),
+      detail: joinDetails(...entries.map(({ detail }) => detail)),
+    };
+  });
+}
+
 /** One timeline of the appointments and of every module that the member may see, latest first. */
 export function useHistoryEntries(animalId: string): HistoryEntry[] {
   const access = useAccess();
@@ -59,9 +81,11 @@ export function useHistoryEntries(animalId: string): HistoryEntry[] {
 
   return useCacheSelector((cache) => {
     const entries = [
-      ...listAppointmentHistory(cache, query, visitIcon),
+      ...mergeVisitEntries(
+        listAppointmentHistory(cache, query, visitIcon),
+        access.clinical ? listClinicalHistory(cache, query) : [],
+      ),
       ...(access.boarding ? listStayHistory(cache, query) : []),
-      ...(access.clinical ? listClinicalHistory(cache, query) : []),
     ];
     return sortBy(entries, [({ occurredAt }) => Date.parse(occurredAt)]).reverse();
   });

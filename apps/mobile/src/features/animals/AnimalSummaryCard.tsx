@@ -22,6 +22,8 @@ interface AnimalSummaryCardProps extends PropsWithChildren {
   /** Follows the client's name. Defaults to the breed. */
   detail?: string;
   badges?: ReactNode;
+  /** An IconButton before the call button. */
+  contactAction?: ReactNode;
 }
 
 /** The top card of a detail screen: the animal, the client's contact actions and any alert. */
@@ -30,6 +32,7 @@ export function AnimalSummaryCard({
   clientId,
   detail,
   badges,
+  contactAction,
   children,
 }: AnimalSummaryCardProps): ReactNode {
   const animal = useRecord("animals", animalId);
@@ -38,7 +41,7 @@ export function AnimalSummaryCard({
 
   return (
     <Card>
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center gap-2">
         <Touchable
           className="flex-1 flex-row items-center gap-3 rounded-tile"
           onPress={() => router.push(`/animals/${animal.id}`)}
@@ -60,6 +63,7 @@ export function AnimalSummaryCard({
             ) : null}
           </View>
         </Touchable>
+        {contactAction}
         <CallButton client={client} />
       </View>
       <AnimalAlert animal={animal} />

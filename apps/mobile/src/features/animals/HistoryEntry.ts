@@ -13,6 +13,8 @@ export interface HistoryEntry {
   icon: LucideIcon;
   tone: Tone;
   href: Href;
+  /** The entry becomes part of this appointment's row. */
+  appointmentId?: string | null;
   /** The preview sorts cancelled entries last. */
   isCancelled?: boolean;
 }

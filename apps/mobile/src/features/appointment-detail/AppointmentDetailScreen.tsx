@@ -1,4 +1,6 @@
 import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
+import { isOnPremises } from "@faunaday/shared/domains/scheduling/rules/visitProgress";
+import { listVisitSteps } from "@faunaday/shared/domains/workflows/selectors/visitSteps";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -16,28 +18,44 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuSheet";
 import { AnimalSummaryCard } from "@/features/animals/AnimalSummaryCard";
 import { AppointmentStatusBadge } from "@/features/appointments/AppointmentStatusBadge";
+import { finishAppointment } from "@/features/appointments/finishAppointment";
+import { useVisitStepActions } from "@/features/appointments/useVisitStepActions";
 import { AppointmentReportSection } from "@/features/clinical/AppointmentReportSection";
 import { BeforeAfterSection } from "@/features/media/BeforeAfterSection";
-import { NotesCard } from "@/features/sync-status/NotesCard";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useAccess } from "@/stores/access";
-import { useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord } from "@/stores/records";
+import { useWorkspace } from "@/stores/workspace";
 
-import { AppointmentFacts, PreviousVisitNotes } from "./AppointmentFacts";
+import { AppointmentFacts } from "./AppointmentFacts";
 import { BookAgainSheet } from "./BookAgainSheet";
-import { TextClientSection } from "./TextClientSection";
+import { TextClientButton } from "./TextClientButton";
+import { useIsAttendedToday } from "./useIsAttendedToday";
 import { useStatusChange } from "./useStatusChange";
+import { VisitNotesCard } from "./VisitNotesCard";
+import { VisitProgress } from "./VisitProgress";
 
 function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): ReactNode {
+  const workspace = useWorkspace();
   const access = useAccess();
   const changeStatus = useStatusChange(appointment);
   const [isRebooking, setIsRebooking] = useState(false);
   const animal = useRecord("animals", appointment.animalId);
   const canBookAgain = animal !== undefined && isBookable(animal);
   const { id, status } = appointment;
+  const stepActions = useVisitStepActions();
+  const steps = useCacheSelector((cache) => listVisitSteps(cache, appointment));
+  const isAttendedToday = useIsAttendedToday(appointment);
+  const hasRecordedStep = Boolean(appointment.arrivedAt ?? appointment.readyAt);
+  const showsProgress =
+    steps.length > 0 &&
+    (status === "booked" ? isAttendedToday : status === "done" && hasRecordedStep);
+  const awaitsCollection =
+    showsProgress && steps.includes("collected") && isOnPremises(appointment);
 
   const header = (
     <ScreenHeader title={t("appointments.detail.title")}>
+      <UnsentMarker recordId={id} />
       <IconButton
         icon={Pencil}
         label={t("appointments.edit")}
@@ -84,9 +102,13 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
       )}
       {status === "booked" && (
         <Button
-          label={t("appointments.detail.markDone")}
+          label={t(awaitsCollection ? "visits.steps.collected" : "appointments.detail.markDone")}
           className="flex-1"
-          onPress={() => changeStatus("done")}
+          onPress={() =>
+            awaitsCollection
+              ? stepActions.recordStep(appointment, "collected")
+              : finishAppointment(workspace, appointment)
+          }
         />
       )}
     </ActionBar>
@@ -98,23 +120,23 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
         animalId={appointment.animalId}
         clientId={appointment.clientId}
         badges={
-          <>
-            <AppointmentStatusBadge status={status} />
-            <UnsentMarker recordId={id} />
-          </>
+          (!showsProgress || status !== "booked") && <AppointmentStatusBadge status={status} />
         }
-      />
+        contactAction={<TextClientButton appointment={appointment} />}
+      >
+        {showsProgress && (
+          <VisitProgress appointment={appointment} steps={steps} stepActions={stepActions} />
+        )}
+      </AnimalSummaryCard>
       <AppointmentFacts appointment={appointment} />
-      <NotesCard record={appointment} />
-      <PreviousVisitNotes appointment={appointment} />
+      <VisitNotesCard appointment={appointment} />
     </>
   );
 
   return (
-    <TwoColumnScreen header={header} footer={footer} firstColumn={firstColumn}>
+    <TwoColumnScreen hasTextInput header={header} footer={footer} firstColumn={firstColumn}>
       {access.clinical && <AppointmentReportSection appointment={appointment} />}
       {access.grooming && <BeforeAfterSection appointment={appointment} />}
-      <TextClientSection appointment={appointment} />
       <BookAgainSheet
         appointment={appointment}
         isOpen={isRebooking}

@@ -10,10 +10,10 @@ import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome, showMessage } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
 
-/** Returns the function that sets an appointment's status, after any required confirmation. */
+/** Returns the function that sets any status but "done", after any required confirmation. */
 export function useStatusChange(
   appointment: AppointmentRead,
-): (status: AppointmentStatus) => Promise<void> {
+): (status: Exclude<AppointmentStatus, "done">) => Promise<void> {
   const workspace = useWorkspace();
   const access = useAccess();
 

@@ -40,7 +40,7 @@ export function listTreatments(
   });
 }
 
-function summariseAppointment(
+export function summariseAppointment(
   cache: RecordCache,
   appointment: AppointmentRead,
 ): AppointmentSummary {

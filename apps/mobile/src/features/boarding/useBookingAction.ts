@@ -8,14 +8,14 @@ import { useMainActivity } from "@/stores/useMainActivity";
 
 import { openNewStay } from "./navigation";
 
-interface BookingAction {
+export interface BookingAction {
   icon: LucideIcon;
   label: string;
   shortLabel: string;
   openEditor: (animalId: string) => void;
 }
 
-const STAY_ACTION: BookingAction = {
+export const STAY_ACTION: BookingAction = {
   icon: BedDouble,
   label: t("boarding.newStay"),
   shortLabel: t("boarding.newStay"),

@@ -8,31 +8,50 @@ import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { formatBreed } from "@/features/animals/animalOptions";
-import { useBookingAction } from "@/features/boarding/useBookingAction";
+import {
+  STAY_ACTION,
+  useBookingAction,
+  type BookingAction,
+} from "@/features/boarding/useBookingAction";
+import { useAccess } from "@/stores/access";
 
 /** Opens an animal picker only when there are several animals. */
 export function BookingBar({ animals }: { animals: readonly AnimalRead[] }): ReactNode {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { icon, label, openEditor } = useBookingAction();
+  const [pendingAction, setPendingAction] = useState<BookingAction>();
+  const mainAction = useBookingAction();
+  const hasSecondAction = useAccess().boarding && mainAction !== STAY_ACTION;
   const onlyAnimal = animals.length === 1 ? animals[0] : undefined;
 
+  function startBooking(action: BookingAction): void {
+    if (onlyAnimal) action.openEditor(onlyAnimal.id);
+    else setPendingAction(action);
+  }
+
   function bookAnimal({ id }: AnimalRead): void {
-    setIsSheetOpen(false);
-    openEditor(id);
+    setPendingAction(undefined);
+    pendingAction?.openEditor(id);
   }
 
   return (
     <ActionBar>
+      {hasSecondAction && (
+        <Button
+          label={STAY_ACTION.label}
+          icon={STAY_ACTION.icon}
+          variant="secondary"
+          onPress={() => startBooking(STAY_ACTION)}
+        />
+      )}
       <Button
-        label={label}
-        icon={icon}
+        label={mainAction.label}
+        icon={mainAction.icon}
         className="flex-1"
-        onPress={() => (onlyAnimal ? bookAnimal(onlyAnimal) : setIsSheetOpen(true))}
+        onPress={() => startBooking(mainAction)}
       />
       <BottomSheet
-        isOpen={isSheetOpen}
+        isOpen={pendingAction !== undefined}
         title={t("clients.bookFor")}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={() => setPendingAction(undefined)}
       >
         <ListCard>
           {animals.map((animal) => (

@@ -25,6 +25,7 @@ import { BookingBar } from "./BookingBar";
 import { ClientAppointmentSections } from "./ClientAppointments";
 import { ClientHeaderActions } from "./ClientHeaderActions";
 import { ClientIdentityCard } from "./ClientIdentityCard";
+import { ClientStaysSection } from "./ClientStaysSection";
 import { ContactShortcuts } from "./ContactShortcuts";
 
 function ClientDetail({ client }: { client: ClientRead }): ReactNode {
@@ -85,6 +86,7 @@ function ClientDetail({ client }: { client: ClientRead }): ReactNode {
       }
       firstColumn={firstColumn}
     >
+      {access.boarding && <ClientStaysSection clientId={client.id} />}
       <ClientAppointmentSections clientId={client.id} />
     </TwoColumnScreen>
   );

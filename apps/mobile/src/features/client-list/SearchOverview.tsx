@@ -4,11 +4,12 @@ import { Keyboard, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_CONTENT_STYLE } from "@/components/layout/Screen";
+import { ListCard } from "@/components/ui/Card";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { SectionHeader } from "@/components/ui/Section";
 import { pushRecordScreen } from "@/features/clients/recordNavigation";
 
-import { RecordCard } from "./RecordCard";
+import { RecordRow } from "./RecordRow";
 import { OVERVIEW_RECORD_COUNT, type SearchGroup } from "./searchGroups";
 
 interface SearchOverviewProps {
@@ -57,9 +58,11 @@ export function SearchOverview({
                 : undefined
             }
           />
-          {records.slice(0, rowCount).map((record) => (
-            <RecordCard key={record.id} record={record} onOpen={pushRecordScreen} />
-          ))}
+          <ListCard>
+            {records.slice(0, rowCount).map((record) => (
+              <RecordRow key={record.id} record={record} onOpen={pushRecordScreen} />
+            ))}
+          </ListCard>
         </Fragment>
       ))}
     </ScrollView>

@@ -14,8 +14,9 @@ import { PinnedSearchInput } from "@/features/clients/PinnedSearchInput";
 import { pushRecordScreen } from "@/features/clients/recordNavigation";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
 
-import { RecordCard } from "./RecordCard";
+import { RecordRow } from "./RecordRow";
 import { listRecentGroups, listSearchGroups } from "./searchGroups";
 import { SearchOverview } from "./SearchOverview";
 
@@ -43,11 +44,12 @@ function SearchResults({ query }: { query: string }): ReactNode {
   const [expansion, setExpansion] = useState<{ query: string; collection: SearchableCollection }>();
   if (expansion && expansion.query !== query) setExpansion(undefined);
   const paging = usePaging(query);
+  const location = useActiveLocation();
   const nowMs = useNowMs();
   const groups = useCacheSelector((cache) =>
     query === ""
       ? listRecentGroups(cache, nowMs)
-      : listSearchGroups(cache, query, paging.rowLimit + 1),
+      : listSearchGroups(cache, query, { location, nowMs, limit: paging.rowLimit + 1 }),
   );
   const expandedGroup = groups.find(({ collection }) => collection === expansion?.collection);
   const testID = `search-results:${query}`;
@@ -69,6 +71,7 @@ function SearchResults({ query }: { query: string }): ReactNode {
   };
   return (
     <RecordList
+      isOneCard
       testID={testID}
       records={expandedGroup?.records ?? []}
       paging={paging}
@@ -76,7 +79,7 @@ function SearchResults({ query }: { query: string }): ReactNode {
         expandedGroup && <SectionHeader title={expandedGroup.title} action={collapseAction} />
       }
       emptyState={<EmptySearchState query={query} />}
-      renderRecord={(record) => <RecordCard record={record} onOpen={pushRecordScreen} />}
+      renderRecord={(record) => <RecordRow record={record} onOpen={pushRecordScreen} />}
     />
   );
 }

@@ -1,10 +1,13 @@
 import {
   matchesAnimalItself,
   searchClients,
-  searchNonExternalAnimals,
   type SearchableCollection,
 } from "@faunaday/shared/domains/records/selectors/search";
 import { listRecentAnimals } from "@faunaday/shared/domains/scheduling/selectors/recentAnimals";
+import {
+  searchAnimalsByAttendance,
+  type AttendanceQuery,
+} from "@faunaday/shared/domains/workflows/selectors/attendance";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
@@ -25,9 +28,13 @@ export function listRecentGroups(cache: RecordCache, nowMs: number): SearchGroup
 }
 
 /** The groups that have a match. Animals come first if query names one, and not only its client. */
-export function listSearchGroups(cache: RecordCache, query: string, limit: number): SearchGroup[] {
-  const animals = searchNonExternalAnimals(cache, query, { limit });
-  const clients = searchClients(cache, query, { limit });
+export function listSearchGroups(
+  cache: RecordCache,
+  query: string,
+  options: AttendanceQuery & { limit: number },
+): SearchGroup[] {
+  const animals = searchAnimalsByAttendance(cache, query, options);
+  const clients = searchClients(cache, query, { limit: options.limit });
   const groups: SearchGroup[] = [
     { collection: "clients", title: t("common.tabs.clients"), records: clients },
     { collection: "animals", title: t("animals.title"), records: animals },

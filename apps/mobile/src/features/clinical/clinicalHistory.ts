@@ -31,6 +31,7 @@ function buildReportEntry(cache: RecordCache, report: VisitReportRead): HistoryE
     detail: formatHeadline(report.diagnosis || report.reason),
     ...getReportIcon(report),
     href: getReportHref(report),
+    appointmentId: report.appointmentId,
   };
 }
 
@@ -50,6 +51,7 @@ function listSessionHistory(
       icon: ClipboardCheck,
       tone: "accent",
       href: `/treatment-plans/${plan.id}`,
+      appointmentId: entry.session.appointmentId,
     }));
 }
 

@@ -1,30 +1,36 @@
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { addDays } from "@faunaday/shared/time/time";
-import { uniq } from "es-toolkit";
+import { clamp, sortBy, sumBy, uniq } from "es-toolkit";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { ColumnListScreen } from "@/components/layout/ColumnListScreen";
-import { useBoardingHomeItems } from "@/features/boarding/useBoardingHomeItems";
-import { useBreedingHomeItems } from "@/features/breeding/useBreedingHomeItems";
-import { ClinicalHomeSection } from "@/features/clinical/ClinicalHomeSection";
-import { HomeVisitsSection } from "@/features/clinical/HomeVisitsSection";
+import { useBreakpoints, useScreenWidth } from "@/components/layout/useBreakpoints";
 import { HealthDueSection } from "@/features/health/HealthDueSection";
-import { BookingLinkCard } from "@/features/online-booking/BookingLinkCard";
-import { BookingRequestsSection } from "@/features/online-booking/BookingRequestsSection";
 import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector } from "@/stores/records";
-import { useMainActivity } from "@/stores/useMainActivity";
+import { useMainActivity, type MainActivity } from "@/stores/useMainActivity";
 import { useActiveOrganisation } from "@/stores/workspace";
+import { useFontScale } from "@/theme/fontScale";
 
+import { AttentionPills } from "./AttentionPills";
+import { arrangeColumns } from "./homeColumns";
 import { HomeShortcuts } from "./HomeShortcuts";
-import { NextAppointmentsSection } from "./NextAppointmentsSection";
 import { OrganisationHeader } from "./OrganisationHeader";
 import { SetupChecklist } from "./SetupChecklist";
-import { TeamDaySection } from "./TeamDaySection";
+import { TradeSwitch } from "./TradeSwitch";
 import { useHomeNotices } from "./useHomeNotices";
-import { WeekOverview } from "./WeekOverview";
+import { useHomeTrades } from "./useHomeTrades";
+import { usePreference } from "./usePreference";
+
+const MIN_COLUMN_WIDTH = 350;
+
+function useColumnCount(): number {
+  const fittingCount = Math.floor(useScreenWidth() / useFontScale() / MIN_COLUMN_WIDTH);
+  return useBreakpoints().hasDetailPane ? clamp(fittingCount, 2, 4) : 1;
+}
 
 /** Fetches ahead the older history of the animals that the user will see today and tomorrow. */
 function useHistoryPrefetch(): void {
@@ -43,42 +49,56 @@ function useHistoryPrefetch(): void {
 
 export function HomeScreen(): ReactNode {
   const access = useAccess();
-  const { organisation } = useActiveOrganisation();
-  const isBreeder = useMainActivity() === "breeding";
-  const { arrivalItems, departureItems } = useBoardingHomeItems();
-  const litterItems = useBreedingHomeItems();
+  const mainActivity = useMainActivity();
+  const { hasSideRail } = useBreakpoints();
+  const columnCount = useColumnCount();
   const notices = useHomeNotices();
-  const showsHealth = access.boarding || access.clinic || access.breeding;
+  const [preferredName, setPreferredName] = usePreference<MainActivity>("firstTrade");
+  const trades = useHomeTrades();
+  const orderedTrades = sortBy(trades, [
+    ({ label }) => label === undefined,
+    ({ name }) => name !== preferredName,
+  ]);
   useHistoryPrefetch();
 
-  const itemGroups = [
-    [
-      ...notices,
-      <HomeShortcuts key="shortcuts" />,
-      access.manager && <SetupChecklist key="setup" />,
-      access.calendar && <BookingRequestsSection key="requests" />,
-    ],
-    arrivalItems,
-    departureItems,
-    isBreeder ? litterItems : [],
-    access.grooming ? [<WeekOverview key="week" />, <TeamDaySection key="team" />] : [],
-    [
-      access.clinical && <HomeVisitsSection key="homeVisits" />,
-      access.calendar && <NextAppointmentsSection key="appointments" />,
-    ],
-    [access.clinical && <ClinicalHomeSection key="clinical" />],
-    isBreeder ? [] : litterItems,
+  const firstTradeName = orderedTrades[0]?.name ?? mainActivity;
+  const labelledTrades = trades.filter(({ label }) => label !== undefined);
+  const hasSwitch =
+    labelledTrades.length > 1 && sumBy(labelledTrades, ({ lists }) => lists.length) > columnCount;
+  const showsHealth = access.boarding || access.clinic || access.breeding;
+  const [firstColumn = [], ...otherColumns] = arrangeColumns(
+    orderedTrades,
     [showsHealth && <HealthDueSection key="health" />],
-    [(access.grooming || organisation.isOnlineBookingEnabled) && <BookingLinkCard key="link" />],
-  ].filter((items) => items.some(Boolean));
-  // The first column also takes the main module's group. Without a module, the second would be empty.
-  const hasModule = access.boarding || access.grooming || access.clinical || access.breeding;
-  const splitIndex = hasModule ? 2 : 1;
+    columnCount,
+  );
+
+  const header = (
+    <>
+      <OrganisationHeader>
+        <AttentionPills />
+        <HomeShortcuts firstTradeName={firstTradeName} className="ml-auto" />
+      </OrganisationHeader>
+      {hasSwitch && (
+        <TradeSwitch trades={labelledTrades} value={firstTradeName} onChange={setPreferredName} />
+      )}
+    </>
+  );
+  const topItems = [
+    ...notices,
+    !hasSideRail && (
+      <View key="attention" className="-mt-1 flex-row flex-wrap gap-x-2 gap-y-1">
+        <AttentionPills />
+        <HomeShortcuts firstTradeName={firstTradeName} className="grow" />
+      </View>
+    ),
+    access.manager && <SetupChecklist key="setup" />,
+  ];
 
   return (
     <ColumnListScreen
-      header={<OrganisationHeader />}
-      columns={[itemGroups.slice(0, splitIndex).flat(), itemGroups.slice(splitIndex).flat()]}
+      header={header}
+      columns={[[...topItems, ...firstColumn], ...otherColumns]}
+      scrollResetKey={firstTradeName}
     />
   );
 }

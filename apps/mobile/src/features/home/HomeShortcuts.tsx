@@ -1,45 +1,40 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { compact, uniq } from "es-toolkit";
 import { router } from "expo-router";
-import Activity from "lucide-react-native/icons/activity";
-import BedDouble from "lucide-react-native/icons/bed-double";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import FileText from "lucide-react-native/icons/file-text";
-import PawPrint from "lucide-react-native/icons/paw-print";
-import UserPlus from "lucide-react-native/icons/user-plus";
+import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
-import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
+import { Button } from "@/components/ui/Button";
 import { useAccess } from "@/stores/access";
-import { useMainActivity } from "@/stores/useMainActivity";
+import { useMainActivity, type MainActivity } from "@/stores/useMainActivity";
 
 const SHORTCUTS = {
-  appointments: {
-    icon: CalendarPlus,
-    label: t("home.shortcuts.book"),
-    href: "/calendar/appointments/new",
-  },
-  visits: {
-    icon: CalendarPlus,
-    label: t("home.shortcuts.bookVisit"),
-    href: "/calendar/appointments/new",
-  },
-  buyerVisits: { icon: CalendarPlus, label: t("breeding.visit.title"), href: "/buyer-visits/new" },
-  clients: { icon: UserPlus, label: t("clients.new"), href: "/clients/new" },
-  stays: { icon: BedDouble, label: t("boarding.newStay"), href: "/stays/new" },
-  plans: { icon: Activity, label: t("treatmentPlans.new"), href: "/treatment-plans/new" },
-  reports: { icon: FileText, label: t("visitReports.new"), href: "/visit-reports/new" },
-  breeding: { icon: PawPrint, label: t("breeding.title"), href: "/breeding" },
+  appointments: { label: t("home.shortcuts.book"), href: "/calendar/appointments/new" },
+  visits: { label: t("home.shortcuts.bookVisit"), href: "/calendar/appointments/new" },
+  buyerVisits: { label: t("breeding.visit.title"), href: "/buyer-visits/new" },
+  clients: { label: t("clients.new"), href: "/clients/new" },
+  stays: { label: t("boarding.newStay"), href: "/stays/new" },
+  plans: { label: t("treatmentPlans.new"), href: "/treatment-plans/new" },
+  reports: { label: t("visitReports.new"), href: "/visit-reports/new" },
+  breeding: { label: t("breeding.title"), href: "/breeding" },
 } as const;
 
-export function HomeShortcuts(): ReactNode {
+interface HomeShortcutsProps {
+  /** Its shortcut is the primary one. */
+  firstTradeName: MainActivity;
+  className?: string;
+}
+
+export function HomeShortcuts({ firstTradeName, className = "" }: HomeShortcutsProps): ReactNode {
   const access = useAccess();
   const mainActivity = useMainActivity();
   if (!access.calendar) return null;
 
   const names = compact<keyof typeof SHORTCUTS | false>([
-    mainActivity,
+    firstTradeName,
     "clients",
+    mainActivity,
     access.boarding && "stays",
     access.physio && "plans",
     access.clinic && "reports",
@@ -48,16 +43,18 @@ export function HomeShortcuts(): ReactNode {
     mainActivity === "breeding" && "buyerVisits",
   ]);
   return (
-    <ShortcutRow>
+    <View className={`max-w-full flex-row flex-wrap gap-2 ${className}`}>
       {uniq(names).map((name) => (
-        <Shortcut
+        <Button
           key={name}
-          icon={SHORTCUTS[name].icon}
+          size="small"
+          className="grow"
+          variant={name === firstTradeName ? "primary" : "secondary"}
+          icon={name === firstTradeName && name !== "breeding" ? Plus : undefined}
           label={SHORTCUTS[name].label}
-          isPrimary={name === mainActivity}
           onPress={() => router.push(SHORTCUTS[name].href)}
         />
       ))}
-    </ShortcutRow>
+    </View>
   );
 }

@@ -2,25 +2,26 @@ import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import Search from "lucide-react-native/icons/search";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
-import { TabHeader } from "@/components/layout/ScreenHeader";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
 import { BusinessIcon } from "@/features/organisations/BusinessIcon";
 import { OrganisationButton } from "@/features/organisations/OrganisationButton";
 import { SyncBadge } from "@/features/sync-status/SyncBadge";
 import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useActiveOrganisation } from "@/stores/workspace";
-import { useFontScale } from "@/theme/fontScale";
+import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 
 /** The icon is hidden in a narrow window, or beside a long business name. */
 const MIN_WIDTH_FOR_ICON = 380;
 const MAX_NAME_LENGTH_WITH_ICON = 16;
 
-export function OrganisationHeader(): ReactNode {
+/** children follow the date on a window with a side rail. */
+export function OrganisationHeader({ children }: PropsWithChildren): ReactNode {
   const { organisation } = useActiveOrganisation();
   const { hasSideRail } = useBreakpoints();
   const today = useToday();
@@ -31,7 +32,18 @@ export function OrganisationHeader(): ReactNode {
     <IconButton icon={Search} label={t("common.search")} onPress={() => router.push("/search")} />
   );
 
-  if (hasSideRail) return <TabHeader title={formatDate(today, "long")}>{searchButton}</TabHeader>;
+  if (hasSideRail)
+    return (
+      <View className="min-h-[68px] flex-row items-center gap-2.5 px-5 py-2">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+          <Text variant="tabHeader" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {formatDate(today, "long")}
+          </Text>
+          {children}
+        </View>
+        {searchButton}
+      </View>
+    );
   return (
     <View
       className={`min-h-[72px] flex-row items-center gap-1 pr-2.5 ${hasWidthForIcon ? "pl-5" : "pl-3"}`}

@@ -1,94 +1,93 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { logError } from "@faunaday/shared/logging/logger";
-import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import { DAY_MS } from "@faunaday/shared/time/time";
 import { uniq } from "es-toolkit";
 import { router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { ListCard } from "@/components/ui/Card";
+import { Chip } from "@/components/ui/Chip";
+import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
+import { useAccess } from "@/stores/access";
 import { useNowMs } from "@/stores/clock";
+import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useMainActivity } from "@/stores/useMainActivity";
 import { useActiveOrganisation } from "@/stores/workspace";
 
-import { SETUP_STEPS, type SetupStep } from "./setupSteps";
+import { FIRST_RECORD_STEPS, listSettingSteps, type SetupStep } from "./setupSteps";
+import { usePreference } from "./usePreference";
 
-const PREFERENCE_KEY = "setupChecklist";
 const VISIBLE_DAY_COUNT = 30;
 
 interface ChecklistProgress {
-  isDismissed: boolean;
   openedSteps: SetupStep["name"][];
+  /** Stored by version 0.1.0 of the app. */
+  isDismissed?: boolean;
 }
 
-function isStepDone(cache: RecordCache, step: SetupStep, progress: ChecklistProgress): boolean {
-  return step.collection
-    ? cache.listRecords(step.collection).length > 0
-    : progress.openedSteps.includes(step.name);
-}
-
-export function SetupChecklist(): ReactNode {
-  const { workspace, organisation } = useActiveOrganisation();
-  const [progress, setProgress] = useState(
-    () =>
-      workspace.preferences.getValue<ChecklistProgress>(PREFERENCE_KEY) ?? {
-        isDismissed: false,
-        openedSteps: [],
-      },
+function SetupSteps(): ReactNode {
+  const { workspace, organisation, location } = useActiveOrganisation();
+  const access = useAccess();
+  const mainActivity = useMainActivity();
+  const [progress, setProgress] = usePreference<ChecklistProgress>("setupChecklist");
+  const openedSteps = progress?.openedSteps ?? [];
+  const recordSteps = useCacheSelector((cache) =>
+    FIRST_RECORD_STEPS[mainActivity].filter(
+      ({ collection }) => cache.listRecords(collection).length === 0,
+    ),
   );
-  const isNewOrganisation =
-    useNowMs() - Date.parse(organisation.createdAt) < VISIBLE_DAY_COUNT * DAY_MS;
-  const steps = SETUP_STEPS[useMainActivity()];
-  const remainingNames = useCacheSelector((cache) =>
-    isNewOrganisation && !progress.isDismissed
-      ? steps.filter((step) => !isStepDone(cache, step, progress)).map(({ name }) => name)
-      : [],
-  );
+  const settingSteps = useCacheSelector((cache) =>
+    listSettingSteps(cache, { organisation, location, access, mainActivity }),
+  ).filter(({ name }) => !openedSteps.includes(name));
 
-  function saveProgress(changes: Partial<ChecklistProgress>): void {
-    const nextProgress = { ...progress, ...changes };
-    setProgress(nextProgress);
-    workspace.preferences
-      .setValue(PREFERENCE_KEY, nextProgress)
-      .catch((error: unknown) => logError("Storing the checklist progress failed", error));
+  function dismissChecklist(): void {
+    const mutation = buildUpdateMutation("organisations", organisation, { isSetupDismissed: true });
+    void reportOutcome(workspace.saveMutations(mutation));
   }
 
-  if (remainingNames.length === 0) return null;
+  const isComplete = settingSteps.length === 0 && recordSteps.length === 0;
+  if (isComplete || progress?.isDismissed) return null;
   return (
     <Section
       title={t("home.setup.title")}
-      action={{ label: t("common.dismiss"), onPress: () => saveProgress({ isDismissed: true }) }}
+      action={{ label: t("common.dismiss"), onPress: dismissChecklist }}
     >
       <ListCard>
-        {steps.map(({ name, icon, href }) => (
+        {recordSteps.map(({ name, icon, href }) => (
           <ListItem
             key={name}
             title={t(`home.setup.steps.${name}`)}
-            leading={
-              remainingNames.includes(name) ? (
-                <IconBadge icon={icon} />
-              ) : (
-                <IconBadge icon={Check} tone="success" />
-              )
-            }
-            trailing={
-              remainingNames.includes(name) ? undefined : (
-                <Text variant="secondary">{t("common.done")}</Text>
-              )
-            }
-            onPress={() => {
-              saveProgress({ openedSteps: uniq([...progress.openedSteps, name]) });
-              router.push(href);
-            }}
+            leading={<IconBadge icon={icon} />}
+            onPress={() => router.push(href)}
           />
         ))}
+        {settingSteps.length > 0 && (
+          <View className="flex-row flex-wrap gap-2 p-cardPadding">
+            {settingSteps.map(({ name, icon, href }) => (
+              <Chip
+                key={name}
+                label={t(`home.setup.steps.${name}`)}
+                leading={<Icon icon={icon} color="accentText" size={15} />}
+                onPress={() => {
+                  setProgress({ openedSteps: uniq([...openedSteps, name]) });
+                  router.push(href);
+                }}
+              />
+            ))}
+          </View>
+        )}
       </ListCard>
     </Section>
   );
+}
+
+export function SetupChecklist(): ReactNode {
+  const { createdAt, isSetupDismissed } = useActiveOrganisation().organisation;
+  const isNewOrganisation = useNowMs() - Date.parse(createdAt) < VISIBLE_DAY_COUNT * DAY_MS;
+  return isNewOrganisation && !isSetupDismissed && <SetupSteps />;
 }

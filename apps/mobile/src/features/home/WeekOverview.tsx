@@ -7,7 +7,6 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useCardEdge } from "@/components/ui/Card";
-import { Section } from "@/components/ui/Section";
 import { WeekStrip } from "@/components/ui/WeekStrip";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
@@ -30,22 +29,20 @@ export function WeekOverview(): ReactNode {
   );
 
   return (
-    <Section title={t("home.week")}>
-      <View
-        role="group"
-        aria-label={t("home.week")}
-        className="rounded-card bg-surface p-2"
-        style={useCardEdge()}
-      >
-        <WeekStrip
-          days={days}
-          selectedDate={today}
-          today={today}
-          onSelect={(date) =>
-            router.navigate({ pathname: "/calendar", params: { date, view: "day" } })
-          }
-        />
-      </View>
-    </Section>
+    <View
+      role="group"
+      aria-label={t("home.week")}
+      className="rounded-card bg-surface p-2"
+      style={useCardEdge()}
+    >
+      <WeekStrip
+        days={days}
+        selectedDate={today}
+        today={today}
+        onSelect={(date) =>
+          router.navigate({ pathname: "/calendar", params: { date, view: "day" } })
+        }
+      />
+    </View>
   );
 }

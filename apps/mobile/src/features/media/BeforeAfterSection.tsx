@@ -1,9 +1,7 @@
 import { getAppointmentPair } from "@faunaday/shared/domains/records/selectors/media";
-import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
-import { Section } from "@/components/ui/Section";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
 import { PhotoPairCard } from "./pairs/PhotoPairCard";
@@ -15,9 +13,5 @@ export function BeforeAfterSection({ appointment }: { appointment: AppointmentRe
     !animal?.deletedAt && (appointment.status === "booked" || appointment.status === "done");
   if (!canTakePhotos && !pair.before && !pair.after) return null;
 
-  return (
-    <Section title={t("media.pair.title")}>
-      <PhotoPairCard pair={pair} />
-    </Section>
-  );
+  return <PhotoPairCard pair={pair} />;
 }

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SpeciesArtwork } from "@/components/icons/SpeciesArtwork";
-import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { SIDE_RAIL_WIDTH, useBreakpoints } from "@/components/layout/useBreakpoints";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -26,8 +26,12 @@ function SideRail(): ReactNode {
   return (
     <View
       role="navigation"
-      className="w-[220px] gap-3 border-r border-border bg-surface px-3.5"
-      style={{ paddingTop: insets.top + 22, paddingBottom: insets.bottom + 8 }}
+      className="gap-3 border-r border-border bg-surface px-3.5"
+      style={{
+        width: SIDE_RAIL_WIDTH,
+        paddingTop: insets.top + 22,
+        paddingBottom: insets.bottom + 8,
+      }}
     >
       <View className="flex-row items-center gap-2 px-2">
         <SpeciesArtwork species="other" size={30} />

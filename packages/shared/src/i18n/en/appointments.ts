@@ -78,7 +78,7 @@ export const appointments = {
     reminder: "Reminder",
     reminderBody:
       "Hi {{clientName}}, a reminder that {{animalName}} is booked with {{businessName}} on {{date}} at {{time}}.",
-    ready: "Ready for\npick-up",
+    ready: "Ready for pick-up",
     readyBody: "Hi {{clientName}}, {{animalName}} is ready for pick-up at {{businessName}}.",
     onMyWay: "On my way",
     onMyWayBody: "Hi {{clientName}}, I’m on my way to see {{animalName}}. {{businessName}}",

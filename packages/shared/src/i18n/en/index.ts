@@ -6,6 +6,7 @@ import { boarding } from "./boarding";
 import { breeding } from "./breeding";
 import { calendar } from "./calendar";
 import { changes } from "./changes";
+import { clientList } from "./clientList";
 import { clients } from "./clients";
 import { common } from "./common";
 import { dataTransfer } from "./dataTransfer";
@@ -27,6 +28,7 @@ import { treatmentPlans } from "./treatmentPlans";
 import { units } from "./units";
 import { validation } from "./validation";
 import { visitReports } from "./visitReports";
+import { visits } from "./visits";
 
 export const englishCatalogue = {
   account,
@@ -37,6 +39,7 @@ export const englishCatalogue = {
   breeding,
   calendar,
   changes,
+  clientList,
   clients,
   common,
   dataTransfer,
@@ -58,4 +61,5 @@ export const englishCatalogue = {
   units,
   validation,
   visitReports,
+  visits,
 };

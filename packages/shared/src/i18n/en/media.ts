@@ -88,6 +88,8 @@ export const media = {
   pair: {
     title: "Before and after",
     shortcut: "Before/after",
+    tag: "Before or after",
+    noTag: "Neither",
     otherVisits: "Other visits",
     showSlider: "Compare",
     showSideBySide: "Side by side",

@@ -16,12 +16,14 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Spinner } from "@/components/ui/Spinner";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { useAccess } from "@/stores/access";
 import { reportOutcome } from "@/stores/feedback";
 import { useMediaFile } from "@/stores/media";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 import { contentWidth } from "@/theme/tokens";
 
+import { PhotoTagControl } from "./PhotoTagControl";
 import { confirmMediaDeletion } from "../mediaActions";
 import { useShareMedia } from "../useShareMedia";
 import { useUploadStatus } from "../useUploadStatus";
@@ -87,6 +89,12 @@ export function ViewerActions({ media }: { media: MediaRead }): ReactNode {
   const status = useUploadStatus(media);
   const file = useMediaFile(media, "original", { isDeferred: true });
   const share = useShareMedia(media);
+  const canRetag =
+    useAccess().grooming &&
+    media.kind === "photo" &&
+    !media.visitReportId &&
+    !media.stayId &&
+    !animal?.deletedAt;
 
   return (
     <View className="w-full gap-2 self-center px-5 py-2" style={{ maxWidth: contentWidth.form }}>
@@ -105,6 +113,7 @@ export function ViewerActions({ media }: { media: MediaRead }): ReactNode {
           )}
         </Notice>
       )}
+      {canRetag && <PhotoTagControl photo={media} />}
       <View className="flex-row justify-around">
         {file.status !== "notUploaded" && (
           <ViewerAction

@@ -23,6 +23,7 @@ import {
   buildAppointmentFields,
   type AppointmentFields,
 } from "../../scheduling/actions/appointments";
+import { NO_VISIT_PROGRESS } from "../../scheduling/rules/visitProgress";
 
 /** A clientId or an animalId that is not in the cache is created from the request. */
 export interface AcceptanceChoices {
@@ -87,7 +88,7 @@ export function buildRequestAcceptance(
     buildPatch("bookingRequests", request.id, { status: "accepted", appointmentId }),
     ...(client ? [buildCreationPatch("clients", { ...client, ...NEW_CLIENT_SERVER_FIELDS })] : []),
     ...(animal ? [buildCreationPatch("animals", { ...animal, ...NEW_ANIMAL_SERVER_FIELDS })] : []),
-    buildCreationPatch("appointments", appointment),
+    buildCreationPatch("appointments", { ...appointment, ...NO_VISIT_PROGRESS }),
   ]);
 }
 

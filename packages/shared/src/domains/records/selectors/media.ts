@@ -1,4 +1,4 @@
-import { orderBy } from "es-toolkit";
+import { orderBy, sortBy } from "es-toolkit";
 import { v5 } from "uuid";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
@@ -32,23 +32,39 @@ export function listPhotoPairs(cache: RecordCache, animalId: string): PhotoPair[
     if (!pairId || tag === "none") continue;
     const pair = pairsById.get(pairId) ?? { id: pairId, animalId, appointmentId };
     pair[tag] ??= media;
+    pair.appointmentId ??= appointmentId;
     pairsById.set(pairId, pair);
   }
   return [...pairsById.values()];
 }
 
-/** Returns an empty pair if it has no photos. */
+function findFirstAppointment(
+  cache: RecordCache,
+  animalId: string,
+  date: string,
+  timezone: string,
+): AppointmentRead | undefined {
+  return sortBy(cache.listByField("appointments", "animalId", animalId), ["start", "id"]).find(
+    ({ status, start }) => status !== "cancelled" && toLocalDate(start, timezone) === date,
+  );
+}
+
+/**
+ * Returns an empty pair if it has no photos. The animal's first appointment of a date shares that
+ * date's pair, so photos from before and after it was booked belong together.
+ */
 export function getAppointmentPair(
   cache: RecordCache,
-  { id, animalId }: AppointmentRead,
+  { id, animalId, locationId, start }: AppointmentRead,
 ): PhotoPair {
-  return (
-    listPhotoPairs(cache, animalId).find((pair) => pair.appointmentId === id) ?? {
-      id: derivePairId(id),
-      animalId,
-      appointmentId: id,
-    }
-  );
+  const timezone = cache.getRecord("locations", locationId)?.timezone ?? "UTC";
+  const date = toLocalDate(start, timezone);
+  const isFirstOfDate = findFirstAppointment(cache, animalId, date, timezone)?.id === id;
+  const pairId = derivePairId(isFirstOfDate ? `${animalId}/${date}` : id);
+  const pairs = listPhotoPairs(cache, animalId);
+  const existingPair =
+    pairs.find((pair) => pair.appointmentId === id) ?? pairs.find((pair) => pair.id === pairId);
+  return { id: pairId, animalId, ...existingPair, appointmentId: id };
 }
 
 /** The pair of the animal's appointment on date or, for a walk-in, of the date itself. */
@@ -58,9 +74,7 @@ export function getPairForDate(
   date: string,
   timezone: string,
 ): PhotoPair {
-  const appointment = cache
-    .listByField("appointments", "animalId", animalId)
-    .find(({ status, start }) => status !== "cancelled" && toLocalDate(start, timezone) === date);
+  const appointment = findFirstAppointment(cache, animalId, date, timezone);
   if (appointment) return getAppointmentPair(cache, appointment);
 
   const id = derivePairId(`${animalId}/${date}`);

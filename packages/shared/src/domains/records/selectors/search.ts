@@ -1,6 +1,4 @@
 /** One search over clients and their animals, by name, phone, email or microchip. */
-import { partition } from "es-toolkit";
-
 import { formatClientName } from "../../../formatters/names";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "../../../types/api";
@@ -20,8 +18,10 @@ interface SearchOptions<R> {
 
 interface SearchEntry<R> {
   record: R;
-  /** Starts with the record's folded name, so it is also the sort key. */
+  /** Starts with the record's folded name. */
   text: string;
+  /** Starts with an animal's name or a client's surname. */
+  sortKey: string;
 }
 
 interface SearchEntries {
@@ -42,8 +42,8 @@ function buildClientText(client: ClientRead): string {
   return `${foldText(formatClientName(client))}\n${foldText(client.email ?? "")}\n${extractDigits(client.phone ?? "")}\n`;
 }
 
-function compareEntries({ text }: SearchEntry<unknown>, other: SearchEntry<unknown>): number {
-  return text < other.text ? -1 : Number(text > other.text);
+function compareEntries({ sortKey }: SearchEntry<unknown>, other: SearchEntry<unknown>): number {
+  return sortKey < other.sortKey ? -1 : Number(sortKey > other.sortKey);
 }
 
 /** A client's text includes its animals', and an animal's text includes its client's. */
@@ -60,11 +60,13 @@ function buildEntries(
     const { clientId } = animal;
     const animalText = buildAnimalText(animal);
     animalTextsByClientId.set(clientId, (animalTextsByClientId.get(clientId) ?? "") + animalText);
-    animalEntries.push({ record: animal, text: [animalText, clientTexts.get(clientId)].join("") });
+    const text = [animalText, clientTexts.get(clientId)].join("");
+    animalEntries.push({ record: animal, text, sortKey: text });
   }
   const clientEntries = clients.map((client) => ({
     record: client,
     text: [clientTexts.get(client.id), animalTextsByClientId.get(client.id)].join(""),
+    sortKey: foldText(`${client.lastName}\n${client.firstName}`.trim()),
   }));
   return {
     clients,
@@ -92,15 +94,18 @@ function filterEntries<R>(
 ): R[] {
   const matchesText = createTextMatcher(query);
   const prefix = foldText(query.trim());
-  const matches = entries.filter(({ record, text }) => matchesText(text) && isIncluded(record));
-  const [prefixMatches, otherMatches] = partition(matches, ({ text }) => text.startsWith(prefix));
-  return prefixMatches
-    .concat(otherMatches)
-    .slice(0, limit)
-    .map(({ record }) => record);
+  const prefixMatches: R[] = [];
+  const otherMatches: R[] = [];
+  for (const { record, text, sortKey } of entries) {
+    if (prefixMatches.length === limit) break;
+    if (!matchesText(text) || !isIncluded(record)) continue;
+    if (text.startsWith(prefix) || sortKey.startsWith(prefix)) prefixMatches.push(record);
+    else otherMatches.push(record);
+  }
+  return prefixMatches.concat(otherMatches).slice(0, limit);
 }
 
-/** Sorted by name, with names that start with query first. An empty query matches every record. */
+/** Sorted by surname, with names that start with query first. An empty query matches every record. */
 export function searchClients(
   cache: RecordCache,
   query: string,

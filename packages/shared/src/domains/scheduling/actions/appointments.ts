@@ -19,8 +19,10 @@ import type {
 import type { RecordFields } from "../../../types/records";
 import { getAnimalClientId } from "../../records/selectors/animals";
 import { calculateEnd } from "../rules/appointments";
+import { NO_VISIT_PROGRESS } from "../rules/visitProgress";
 
-export type AppointmentFields = RecordFields<"appointments">;
+/** The fields that a booking sets. */
+export type AppointmentFields = Omit<RecordFields<"appointments">, keyof typeof NO_VISIT_PROGRESS>;
 
 export interface AppointmentInput extends Omit<AppointmentFields, "end" | "items"> {
   items: readonly AppointmentItemInput[];
@@ -132,7 +134,11 @@ export function buildAppointmentCreation(
   { end, clientId, ...fields }: AppointmentFields,
   { allowOverlap, sendsClient }: SaveOptions,
 ): Mutation {
-  const mutation = buildCreateMutation("appointments", fields, { end, clientId });
+  const mutation = buildCreateMutation("appointments", fields, {
+    end,
+    clientId,
+    ...NO_VISIT_PROGRESS,
+  });
   const body = { ...fields, clientId: sendsClient ? clientId : null, allowOverlap };
   return { ...mutation, request: { ...mutation.request, body } };
 }

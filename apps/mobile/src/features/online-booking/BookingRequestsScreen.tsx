@@ -5,10 +5,11 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
+import { CardListScreen } from "@/components/layout/CardListScreen";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { ListItem } from "@/components/ui/ListItem";
-import { PreviewSection } from "@/components/ui/PreviewSection";
 import { StatisticTile } from "@/components/ui/StatisticTile";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
@@ -16,8 +17,6 @@ import { useActiveLocation } from "@/stores/workspace";
 
 import { RequestedTreatments } from "./request/RequestedTreatments";
 import { useRequestLocation } from "./request/useRequestLocation";
-
-const PREVIEW_COUNT = 3;
 
 function BookingRequestItem({ request }: { request: BookingRequestRead }): ReactNode {
   const activeLocation = useActiveLocation();
@@ -45,18 +44,18 @@ function BookingRequestItem({ request }: { request: BookingRequestRead }): React
   );
 }
 
-export function BookingRequestsSection(): ReactNode {
+export function BookingRequestsScreen(): ReactNode {
   const nowMs = useNowMs();
   const requests = useCacheSelector((cache) => listPendingRequests(cache, nowMs));
-  const [isExpanded, setIsExpanded] = useState(false);
 
   return (
-    <PreviewSection
+    <CardListScreen
       title={t("onlineBooking.requests")}
       rows={requests}
-      maxRowCount={isExpanded ? requests.length : PREVIEW_COUNT}
       renderRow={(request) => <BookingRequestItem request={request} />}
-      onSeeAll={() => setIsExpanded(true)}
+      emptyState={
+        <EmptyState title={t("home.noRequests.title")} message={t("home.noRequests.message")} />
+      }
     />
   );
 }

@@ -1,0 +1,48 @@
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { AnimalRead } from "@faunaday/shared/types/api";
+import Syringe from "lucide-react-native/icons/syringe";
+import Weight from "lucide-react-native/icons/weight";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
+import { useBookingAction } from "@/features/boarding/useBookingAction";
+import { openNewHealthRecord, openNewWeightEntry } from "@/features/health/healthNavigation";
+import { AnimalMediaShortcuts } from "@/features/media/AnimalMediaShortcuts";
+
+const BUTTON_PROPS = { variant: "secondary", size: "small", className: "flex-1" } as const;
+
+export function AnimalShortcuts({ animal }: { animal: AnimalRead }): ReactNode {
+  const bookingAction = useBookingAction();
+  return (
+    <View className="gap-2.5">
+      <ShortcutRow>
+        {isBookable(animal) && (
+          <Shortcut
+            icon={bookingAction.icon}
+            label={bookingAction.shortLabel}
+            isPrimary
+            onPress={() => bookingAction.openEditor(animal.id)}
+          />
+        )}
+        <AnimalMediaShortcuts animal={animal} />
+      </ShortcutRow>
+      <View className="flex-row gap-2.5">
+        <Button
+          {...BUTTON_PROPS}
+          icon={Syringe}
+          label={t("health.shortcuts.vaccine")}
+          onPress={() => openNewHealthRecord({ animalId: animal.id })}
+        />
+        <Button
+          {...BUTTON_PROPS}
+          icon={Weight}
+          label={t("health.shortcuts.weight")}
+          onPress={() => openNewWeightEntry(animal.id)}
+        />
+      </View>
+    </View>
+  );
+}

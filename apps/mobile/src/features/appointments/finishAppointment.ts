@@ -1,0 +1,23 @@
+import { buildStatusChange } from "@faunaday/shared/domains/workflows/actions/appointmentStatus";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
+import type { AppointmentRead, AppointmentStatus } from "@faunaday/shared/types/api";
+
+import { reportOutcome, showSnackbar } from "@/stores/feedback";
+
+/** Sets the status "done" and offers to undo it. Every Collected and Mark done control calls this. */
+export async function finishAppointment(
+  workspace: Workspace,
+  appointment: AppointmentRead,
+  successMessage: string = t("appointments.statusChanged.done"),
+): Promise<void> {
+  function saveStatus(status: AppointmentStatus): Promise<boolean> {
+    const current = workspace.cache.getRecord("appointments", appointment.id) ?? appointment;
+    return reportOutcome(
+      workspace.saveMutations(...buildStatusChange(workspace.cache, current, status)),
+    );
+  }
+
+  if (await saveStatus("done"))
+    showSnackbar(successMessage, { label: t("common.undo"), onPress: () => saveStatus("booked") });
+}

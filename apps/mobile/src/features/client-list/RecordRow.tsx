@@ -1,0 +1,117 @@
+import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { formatClientName, formatMicrochip, joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { countDaysBetween, toLocalDate } from "@faunaday/shared/time/time";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { Badge } from "@/components/ui/Badge";
+import { COMPACT_AVATAR_SIZE, CompactRow } from "@/components/ui/CompactRow";
+import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
+import { formatBreed } from "@/features/animals/animalOptions";
+import type { RecordSelection } from "@/features/clients/recordNavigation";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useNowMs, useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+
+import { AttendanceLabel } from "./AttendanceLabel";
+import { findRecordRebooking, isAnimal, type ListedRecord } from "./listedRecords";
+import { RebookingActions } from "./RebookingActions";
+import { DetailCells, LastCell } from "./RecordColumns";
+
+/** The values of the detail columns, most important first. A row without columns shows the first. */
+function listDetails(cache: RecordCache, record: ListedRecord): (string | null | undefined)[] {
+  if (isAnimal(record)) {
+    const client = cache.getRecord("clients", record.clientId);
+    return [
+      joinDetails(formatClientName(client), formatBreed(record)),
+      client?.phone,
+      formatMicrochip(record.microchip ?? ""),
+    ];
+  }
+  const animals = listClientAnimals(cache, record.id).filter(({ deceasedOn }) => !deceasedOn);
+  return [animals.map(({ name }) => name).join(", "), record.phone, record.email];
+}
+
+interface RecordRowProps {
+  record: ListedRecord;
+  /** Whether the detail pane shows this record. */
+  isSelected?: boolean;
+  detailColumnCount?: number;
+  /** Shows the last visit with Text and Book, instead of the attendance. */
+  offersRebooking?: boolean;
+  onOpen: (selection: RecordSelection) => void;
+}
+
+export function RecordRow({
+  record,
+  isSelected,
+  detailColumnCount = 0,
+  offersRebooking,
+  onOpen,
+}: RecordRowProps): ReactNode {
+  const { timezone } = useActiveLocation();
+  const today = useToday();
+  const nowMs = useNowMs();
+  const details = useCacheSelector((cache) => listDetails(cache, record));
+  const rebooking = useCacheSelector((cache) =>
+    offersRebooking ? findRecordRebooking(cache, record, nowMs) : undefined,
+  );
+  const animal = isAnimal(record) ? record : undefined;
+  const name = isAnimal(record) ? record.name : formatClientName(record);
+  const hasColumns = detailColumnCount > 0;
+
+  function getSubtitle(): string | null | undefined {
+    if (!rebooking) return hasColumns ? null : details.find(Boolean);
+    const lastDate = toLocalDate(rebooking.lastVisit.start, timezone);
+    const count = Math.round(countDaysBetween(lastDate, today) / 7);
+    return joinDetails(
+      !animal && rebooking.animal.name,
+      t("clientList.rebook.weeksAgo", { count }),
+    );
+  }
+
+  return (
+    <View className={isSelected ? "bg-accentSoft" : "bg-surface/0"}>
+      <CompactRow
+        title={name}
+        subtitle={getSubtitle()}
+        warning={animal?.deceasedOn ? null : animal?.alertText}
+        leading={
+          animal ? (
+            <AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />
+          ) : (
+            <InitialsAvatar name={name} size="compact" />
+          )
+        }
+        marks={
+          <>
+            {animal?.deceasedOn ? <Badge isCompact label={t("animals.deceased.badge")} /> : null}
+            <UnsentMarker recordId={record.id} />
+          </>
+        }
+        trailing={
+          <>
+            <DetailCells values={details.slice(0, detailColumnCount)} />
+            {!rebooking && (
+              <LastCell hasFixedWidth={hasColumns}>
+                <AttendanceLabel record={record} />
+              </LastCell>
+            )}
+          </>
+        }
+        action={
+          rebooking && (
+            <LastCell hasFixedWidth={hasColumns}>
+              <RebookingActions {...rebooking} />
+            </LastCell>
+          )
+        }
+        onPress={() => onOpen(animal ? { animalId: record.id } : { clientId: record.id })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  getVisitStep,
+  listRemainingSteps,
+} from "@faunaday/shared/domains/scheduling/rules/visitProgress";
+import { listVisitSteps } from "@faunaday/shared/domains/workflows/selectors/visitSteps";
+import { formatRelativeDate, formatTime } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import { toLocalDate } from "@faunaday/shared/time/time";
+import type { AppointmentRead } from "@faunaday/shared/types/api";
+import House from "lucide-react-native/icons/house";
+import type { ReactNode } from "react";
+
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { Badge } from "@/components/ui/Badge";
+import { CompactButton } from "@/components/ui/CompactButton";
+import { COMPACT_AVATAR_SIZE, CompactRow, RowMark } from "@/components/ui/CompactRow";
+import { StatusChangeHighlight } from "@/components/ui/StatusChangeHighlight";
+import { openAppointment } from "@/features/appointments/AppointmentCard";
+import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
+import type { VisitStepActions } from "@/features/appointments/useVisitStepActions";
+import { getStayKindIcon, getStayKindTone } from "@/features/boarding/StayBadges";
+import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector, useRecord } from "@/stores/records";
+import { TONES } from "@/theme/tones";
+
+interface AppointmentRowProps {
+  appointment: AppointmentRead;
+  stepActions: VisitStepActions;
+}
+
+export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps): ReactNode {
+  const { animal, client, staffName, treatments, timezone } = useAppointmentSummary(appointment);
+  const today = useToday();
+  const date = toLocalDate(appointment.start, timezone);
+  const isToday = date <= today;
+  const steps = useCacheSelector((cache) => (isToday ? listVisitSteps(cache, appointment) : []));
+  const currentStay = useCacheSelector((cache) =>
+    cache
+      .listByField("stays", "animalId", appointment.animalId)
+      .find(({ status }) => isToday && status === "in"),
+  );
+  const box = useRecord("boxes", currentStay?.boxId);
+  const step = isToday && getVisitStep(appointment);
+  const [nextStep] = listRemainingSteps(appointment, steps);
+  const name = animal?.name ?? "";
+
+  return (
+    <StatusChangeHighlight record={{ id: appointment.id, status: step || appointment.status }}>
+      <CompactRow
+        title={name}
+        titleSuffix={client?.lastName || client?.firstName}
+        subtitle={joinDetails(
+          !isToday && formatRelativeDate(date, today),
+          formatTime(appointment.start, timezone),
+          treatments.map((treatment) => treatment.name).join(", "),
+          staffName,
+          box?.name,
+        )}
+        warning={animal?.alertText}
+        leading={<AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
+        marks={
+          <>
+            {step === "arrived" && <Badge isCompact tone="accent" label={t("visits.here")} />}
+            {step === "ready" && <Badge isCompact tone="success" label={t("visits.steps.ready")} />}
+            {appointment.place === "home" && (
+              <RowMark icon={House} color="accentText" label={t("appointments.places.home")} />
+            )}
+            {currentStay && (
+              <RowMark
+                icon={getStayKindIcon(currentStay.kind)}
+                color={TONES[getStayKindTone(currentStay.kind)].foreground}
+                label={t(`boarding.kinds.${currentStay.kind}`)}
+              />
+            )}
+            <UnsentMarker recordId={appointment.id} />
+          </>
+        }
+        action={
+          nextStep && (
+            <CompactButton
+              label={t(`visits.steps.${nextStep}`)}
+              accessibilityLabel={t(`visits.markStep.${nextStep}`, { name })}
+              variant={nextStep === "collected" ? "primary" : "secondary"}
+              isDisabled={stepActions.isThrottled}
+              onPress={() => stepActions.recordStep(appointment, nextStep)}
+            />
+          )
+        }
+        onPress={() => openAppointment(appointment.id)}
+      />
+    </StatusChangeHighlight>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from "react";
+
+import { BookingRequestsPill } from "@/features/online-booking/BookingRequestsPill";
+
+/** In order of urgency. Each pill checks its own access, and renders nothing for a count of 0. */
+export function AttentionPills(): ReactNode {
+  return (
+    <>
+      <BookingRequestsPill />
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
+import { t } from "@faunaday/shared/i18n/translate";
+import { compact } from "es-toolkit";
+
+import { useTodayMovements } from "@/features/boarding/stayHooks";
+import { useBoardingHomeItems } from "@/features/boarding/useBoardingHomeItems";
+import { useBreedingHomeItems } from "@/features/breeding/useBreedingHomeItems";
+import { ClinicalHomeSection } from "@/features/clinical/ClinicalHomeSection";
+import { HomeVisitsSection } from "@/features/clinical/HomeVisitsSection";
+import { BookingLinkCard } from "@/features/online-booking/BookingLinkCard";
+import { useAccess } from "@/stores/access";
+import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import type { MainActivity } from "@/stores/useMainActivity";
+import { useActiveOrganisation } from "@/stores/workspace";
+
+import type { TradeContent } from "./homeColumns";
+import { TeamDaySection } from "./TeamDaySection";
+import { useNextAppointmentItems } from "./useNextAppointmentItems";
+import { WeekOverview } from "./WeekOverview";
+
+const APPOINTMENT_MODULES = ["grooming", "clinic", "physio"] as const;
+
+export interface HomeTrade extends TradeContent {
+  name: MainActivity;
+  /** The trade's segment in the switch. A trade without one never comes first by choice. */
+  label?: string;
+  /** Today's workload, after label: "14" or "18 in, 16 out". */
+  count?: string;
+}
+
+function useAppointmentTrade(): HomeTrade | undefined {
+  const access = useAccess();
+  const { organisation, location } = useActiveOrganisation();
+  const today = useToday();
+  const todayCount = useCacheSelector(
+    (cache) => listScheduledAppointments(cache, location, today).length,
+  );
+  const appointmentItems = useNextAppointmentItems(todayCount);
+  if (!access.calendar) return undefined;
+
+  const [firstModule, secondModule] = APPOINTMENT_MODULES.filter((name) => access[name]);
+  return {
+    name: "appointments",
+    label: firstModule && t(`home.trades.${secondModule ? "appointments" : firstModule}`),
+    count: String(todayCount),
+    itemsAbove: [access.grooming && <TeamDaySection key="team" />],
+    lists: [[access.clinical && <HomeVisitsSection key="homeVisits" />, ...appointmentItems]],
+    itemsBelow: [
+      access.clinical && <ClinicalHomeSection key="clinical" />,
+      access.grooming && <WeekOverview key="week" />,
+      (access.grooming || organisation.isOnlineBookingEnabled) && <BookingLinkCard key="link" />,
+    ],
+  };
+}
+
+function useBoardingTrade(): HomeTrade | undefined {
+  const { arrivalItems, departureItems } = useBoardingHomeItems();
+  const { arrivals, departures } = useTodayMovements();
+  if (!useAccess().boarding) return undefined;
+  return {
+    name: "stays",
+    label: t("home.trades.boarding"),
+    count: t("home.trades.movements", {
+      arrivalCount: arrivals.length,
+      departureCount: departures.length,
+    }),
+    lists: [arrivalItems, departureItems],
+  };
+}
+
+function useBreedingTrade(): HomeTrade | undefined {
+  const litterItems = useBreedingHomeItems();
+  if (!useAccess().breeding) return undefined;
+  return { name: "breeding", label: t("breeding.title"), lists: [litterItems] };
+}
+
+/** The trades that the member may see. */
+export function useHomeTrades(): HomeTrade[] {
+  return compact([useAppointmentTrade(), useBoardingTrade(), useBreedingTrade()]);
+}

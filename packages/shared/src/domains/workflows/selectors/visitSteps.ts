@@ -1,0 +1,13 @@
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type { AppointmentRead } from "../../../types/api";
+import type { VisitStep } from "../../scheduling/rules/visitProgress";
+
+/** Only an animal that is dropped off for grooming becomes ready and is collected. */
+export function listVisitSteps(cache: RecordCache, { id, place }: AppointmentRead): VisitStep[] {
+  if (place === "home") return [];
+  const hasGrooming = cache.getRecord("organisations", cache.orgId)?.modules.includes("grooming");
+  const isClinical =
+    cache.listByField("sessions", "appointmentId", id).length > 0 ||
+    cache.listByField("visitReports", "appointmentId", id).length > 0;
+  return hasGrooming && !isClinical ? ["arrived", "ready", "collected"] : ["arrived"];
+}

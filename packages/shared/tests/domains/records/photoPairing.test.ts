@@ -1,0 +1,51 @@
+import { buildTagChange } from "../../../src/domains/records/actions/photoTags";
+import {
+  getAppointmentPair,
+  getPairForDate,
+  listPhotoPairs,
+} from "../../../src/domains/records/selectors/media";
+import { buildMedia } from "../../support/mediaFiles";
+import { buildAppointment, buildCache, buildLocation } from "../../support/records";
+
+const TIMEZONE = "Europe/Rome";
+const pairId = getPairForDate(buildCache(), "animal-1", "2027-05-04", TIMEZONE).id;
+const beforePhoto = buildMedia({ id: "first", tag: "before", pairId });
+
+function retagSecondPhoto(fields, tag) {
+  const photo = buildMedia({ id: "second", createdAt: "2027-05-04T09:00:00Z", ...fields });
+  const cache = buildCache({ media: [beforePhoto, photo] });
+  cache.setPatches(
+    buildTagChange(cache, photo, tag, TIMEZONE).flatMap(({ recordPatches }) => recordPatches),
+  );
+  return listPhotoPairs(cache, "animal-1");
+}
+
+test("an appointment that is booked after the before photo shares its pair", () => {
+  const appointment = buildAppointment();
+  const cache = buildCache({
+    locations: [buildLocation()],
+    media: [beforePhoto],
+    appointments: [appointment],
+  });
+
+  expect(getAppointmentPair(cache, appointment)).toMatchObject({ id: pairId, before: beforePhoto });
+});
+
+test("a second appointment on the same date has its own pair", () => {
+  const second = buildAppointment({ id: "appointment-2", start: "2027-05-04T13:00:00Z" });
+  const cache = buildCache({ media: [beforePhoto], appointments: [buildAppointment(), second] });
+
+  expect(getAppointmentPair(cache, second).before).toBeUndefined();
+});
+
+test("an untagged photo that is tagged joins the pair of its date", () => {
+  expect(retagSecondPhoto({}, "after")).toMatchObject([
+    { before: { id: "first" }, after: { id: "second" } },
+  ]);
+});
+
+test("retagging one photo of a complete pair swaps both", () => {
+  expect(retagSecondPhoto({ tag: "after", pairId }, "before")).toMatchObject([
+    { before: { id: "second" }, after: { id: "first" } },
+  ]);
+});
