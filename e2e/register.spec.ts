@@ -65,6 +65,7 @@ test("a check-in made offline at 08:04 and synced later is registered at 08:04",
   await page.clock.setSystemTime(Date.now());
   await goOnline(page);
   await openTab(page, "Boxes");
+  await getButton(page, "More actions").click();
   await getButton(page, "Register").click();
 
   const [, checkInRow] = await exportRegisterRows(page, yesterday, yesterday);

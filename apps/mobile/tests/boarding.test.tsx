@@ -1,53 +1,21 @@
 import { buildBox, buildMayInstant, buildStay } from "@faunaday/shared/testing/boardingRecords";
-import { buildAnimal, buildClient, buildMembership } from "@faunaday/shared/testing/records";
+import { buildMembership } from "@faunaday/shared/testing/records";
 import { screen } from "expo-router/testing-library";
 
 import { fillField, pressControl, renderApp } from "./support/renderApp";
+import { renderKennel } from "./support/renderKennel";
 
 const EARLIER_DATES = {
   plannedIn: buildMayInstant(1, "09:00"),
   plannedOut: buildMayInstant(3, "17:00"),
 };
 
-function renderKennel(url, stays, boxes = [buildBox(), buildBox({ id: "box-2", name: "Box 2" })]) {
-  const animals = [buildAnimal(), buildAnimal({ id: "animal-2", name: "Olive" })];
-  return renderApp(url, { records: { clients: [buildClient()], animals, boxes, stays } });
-}
-
-test("one tap on Home queues a check-in with the time of the tap", async () => {
-  const { listQueuedRequests } = await renderKennel("/", [buildStay()]);
-
-  await pressControl("Check in Biscuit");
-
-  expect(listQueuedRequests()).toMatchObject([
-    {
-      path: "/stays/stay-1/check-in",
-      body: { occurredAt: expect.stringContaining("2027-05-04T07:00") },
-    },
-  ]);
-});
-
-test("checking in before the reserved date requires confirmation", async () => {
-  await renderKennel("/stays/stay-1", [buildStay({ plannedIn: buildMayInstant(6, "09:00") })]);
-
-  await pressControl("Check in");
-
-  expect(screen.getByText("Check Biscuit in now?")).toBeVisible();
-});
-
-test("a declined check-out queues nothing", async () => {
-  const { listQueuedRequests } = await renderKennel("/stays/stay-1", [buildStay({ status: "in" })]);
-
-  await pressControl("Check out");
-  await pressControl("Not now");
-
-  expect(listQueuedRequests()).toEqual([]);
-});
-
 test("an occupant's accessibility label states its kind and status", async () => {
   await renderKennel("/boxes", [buildStay({ status: "in", ...EARLIER_DATES })]);
 
-  expect(await screen.findByRole("button", { name: "Biscuit, Boarding, Overdue" })).toBeVisible();
+  expect(
+    await screen.findByRole("button", { name: "Box 1, Biscuit, Boarding, Overdue" }),
+  ).toBeVisible();
 });
 
 test("a common diary entry takes two taps", async () => {
@@ -138,9 +106,81 @@ test.each([
   expect(listQueuedRequests()[0].body).toEqual({ ...expectedFields, baseValues: {} });
 });
 
+test("choosing another client's box names its guest", async () => {
+  await renderKennel("/stays/new?animalId=animal-2", [buildStay({ clientId: "client-2" })], {
+    boxes: [buildBox({ capacity: 2 })],
+  });
+
+  await pressControl("Choose a box for Olive");
+  await pressControl("Box 1", "radio");
+
+  expect(await screen.findByText("Biscuit has Box 1 for 4 May – 8 May")).toBeVisible();
+});
+
+test("an extension into a full box offers the other boxes", async () => {
+  const nextStay = buildStay({
+    id: "stay-2",
+    animalId: "animal-2",
+    plannedIn: buildMayInstant(9, "09:00"),
+    plannedOut: buildMayInstant(12, "09:00"),
+  });
+  const { listQueuedRequests } = await renderKennel("/stays/stay-1", [
+    buildStay({ status: "in" }),
+    nextStay,
+  ]);
+
+  await pressControl("More actions");
+  await pressControl("Extend stay");
+  await pressControl("+2 nights", "radio");
+  await pressControl("Box 2", "radio");
+  await pressControl("Save");
+
+  expect(listQueuedRequests()[0].body).toMatchObject({
+    boxId: "box-2",
+    plannedOut: buildMayInstant(10, "10:00"),
+  });
+});
+
+test("a gap in the planner starts a stay in that box on that date", async () => {
+  await renderKennel("/boxes?view=planner", [buildStay()]);
+
+  await pressControl("New stay in Box 2 on Thu 6 May");
+
+  expect(screen).toHaveSearchParams({ boxId: "box-2", date: "2027-05-06" });
+});
+
+test("a bar in the planner can be moved to another box", async () => {
+  const { listQueuedRequests } = await renderKennel("/boxes?view=planner", [buildStay()]);
+
+  await pressControl(/^Biscuit Clarke/);
+  await pressControl("Move box");
+  await pressControl("Box 2", "radio");
+  await pressControl("Save");
+
+  expect(listQueuedRequests()).toMatchObject([{ body: { boxId: "box-2" } }]);
+});
+
+test("Add a groom opens a booking on the departure date", async () => {
+  await renderKennel("/stays/stay-1", [buildStay()]);
+
+  await pressControl(/^Add a groom/);
+
+  expect(screen.getSearchParams()).toMatchObject({ animalId: "animal-1", date: "2027-05-08" });
+});
+
+test("a vaccination can be required for one species", async () => {
+  const { listQueuedRequests } = await renderKennel("/settings/boxes/vaccinations", []);
+
+  await pressControl("Kennel cough", "checkbox");
+
+  expect(listQueuedRequests()[0].body.requiredVaccinations).toEqual([
+    { species: "dog", name: "Kennel cough" },
+  ]);
+});
+
 test("a capacity below the box's occupancy is rejected", async () => {
   const stays = [buildStay(), buildStay({ id: "stay-2", animalId: "animal-2" })];
-  await renderKennel("/settings/boxes/box-1/edit", stays, [buildBox({ capacity: 2 })]);
+  await renderKennel("/settings/boxes/box-1/edit", stays, { boxes: [buildBox({ capacity: 2 })] });
 
   await fillField("Capacity", "1");
   await pressControl("Save");

@@ -17,6 +17,7 @@ from faunaday.core.time import get_current_time
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 
+MIN_INTERVAL_BEFORE_DEPARTURE = timedelta(minutes=90)
 PAST_STATUS_WEIGHTS = {
     AppointmentStatus.DONE: 96,
     AppointmentStatus.CANCELLED: 2,
@@ -56,7 +57,7 @@ def add_appointments(
         for day_offset in day_offsets
     ]
     generator = random.Random(6)
-    for animal, slot, day_offset in visits + _plan_boarder_visits(boarding_stays, visits):
+    for animal, slot, day_offset in visits + _plan_boarder_visits(business, boarding_stays, visits):
         if day_offset in HOLIDAYS[slot.groomer_name]:
             continue
         appointment = business.add_appointment(
@@ -72,18 +73,23 @@ def add_appointments(
 
 
 def _plan_boarder_visits(
-    boarding_stays: list[BoardingStay], regular_visits: list[Visit]
+    business: DemoOrganisation, boarding_stays: list[BoardingStay], regular_visits: list[Visit]
 ) -> list[Visit]:
-    """Give each boarder the latest free slot between its arrival and departure dates."""
+    """Give each boarder the latest free slot after its arrival date and before its departure."""
     booked_days = {(visit.animal, visit.day_offset) for visit in regular_visits}
     free_slots = {day_offset: list(BOARDER_SLOTS) for day_offset in DAY_OFFSETS}
     visits = []
-    for _stay, animal, day_offsets in sorted(
-        boarding_stays, key=lambda stay: len(stay.day_offsets)
-    ):
-        for day_offset in reversed(day_offsets[1:-1]):
-            if free_slots.get(day_offset) and (animal, day_offset) not in booked_days:
-                visits.append(Visit(animal, free_slots[day_offset].pop(), day_offset))
+    for stay, animal, day_offsets in sorted(boarding_stays, key=lambda stay: len(stay.day_offsets)):
+        latest_start = stay.planned_out - MIN_INTERVAL_BEFORE_DEPARTURE
+        for day_offset in reversed(day_offsets[1:]):
+            slots = [
+                slot
+                for slot in free_slots.get(day_offset, [])
+                if business.get_instant(day_offset, slot.clock_time) <= latest_start
+            ]
+            if slots and (animal, day_offset) not in booked_days:
+                free_slots[day_offset].remove(slots[0])
+                visits.append(Visit(animal, slots[0], day_offset))
                 break
     return visits
 

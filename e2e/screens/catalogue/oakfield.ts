@@ -10,6 +10,7 @@ export const oakfield: SceneGroup = {
     { name: "requests", path: "/booking-requests" },
     { name: "day", path: "/calendar" },
     { name: "boxes", path: "/boxes" },
+    { name: "planner", path: "/boxes?view=planner" },
     { name: "clients", path: "/clients" },
   ],
 };

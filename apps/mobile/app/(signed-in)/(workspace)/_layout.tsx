@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { CheckInSheet } from "@/features/boarding/movements/CheckInSheet";
 import { InterruptedPickRecovery } from "@/features/media/InterruptedPickRecovery";
 import { OrganisationSwitcher } from "@/features/organisations/OrganisationSwitcher";
 import { PendingChangesSheet } from "@/features/pending-changes/PendingChangesSheet";
@@ -21,6 +22,7 @@ export default function WorkspaceLayout(): ReactNode {
         <OrganisationSwitcher />
         <PendingChangesSheet />
         <InterruptedPickRecovery />
+        <CheckInSheet />
       </WorkspaceGate>
     </SessionGate>
   );

@@ -34,9 +34,15 @@ const getStatusTone = createEnumLookup<StayStatus, Tone>(
   "neutral",
 );
 
-export function StayKindBadge({ kind, count }: { kind: StayKind; count?: number }): ReactNode {
+export function StayKindBadge({
+  kind,
+  value,
+}: {
+  kind: StayKind;
+  value?: string | number;
+}): ReactNode {
   const name = t(`boarding.kinds.${kind}`);
-  const label = count === undefined ? name : t("boarding.board.kindCount", { kind: name, count });
+  const label = value === undefined ? name : t("boarding.board.kindCount", { kind: name, value });
   return <Badge tone={getStayKindTone(kind)} icon={getStayKindIcon(kind)} label={label} />;
 }
 

@@ -1,7 +1,6 @@
+import { formatVaccinationWarning } from "@faunaday/shared/domains/boarding/formatters/warnings";
 import type { StayFields } from "@faunaday/shared/domains/boarding/rules/stays";
-import { listLapsingVaccinations } from "@faunaday/shared/domains/boarding/selectors/stays";
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
-import { t } from "@faunaday/shared/i18n/translate";
+import { listVaccinationWarnings } from "@faunaday/shared/domains/boarding/selectors/vaccinations";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import Syringe from "lucide-react-native/icons/syringe";
 import type { ReactNode } from "react";
@@ -12,6 +11,7 @@ import { useCacheSelector } from "@/stores/records";
 
 import { useGuestName } from "./stayHooks";
 
+/** The vaccinations that are missing, or that expire before the stay ends. */
 export function VaccinationNotice({
   stay,
   timezone,
@@ -21,27 +21,9 @@ export function VaccinationNotice({
 }): ReactNode {
   const today = useToday();
   const guestName = useGuestName(stay.animalId);
-  const vaccinations = useCacheSelector((cache) =>
-    listLapsingVaccinations(cache, stay.animalId, toLocalDate(stay.plannedOut, timezone)),
+  const warnings = useCacheSelector((cache) =>
+    listVaccinationWarnings(cache, stay.animalId, toLocalDate(stay.plannedOut, timezone)),
   );
-  if (vaccinations.length === 0) return null;
-
-  const lines = vaccinations.map(({ name, nextDueOn }) =>
-    t(
-      nextDueOn < today
-        ? "boarding.availability.vaccinationLapsed"
-        : "boarding.availability.vaccinationLapses",
-      {
-        name,
-        date: formatNearbyDate(nextDueOn, today, "dayMonth"),
-      },
-    ),
-  );
-  return (
-    <Notice
-      icon={Syringe}
-      title={t("boarding.availability.vaccination", { name: guestName })}
-      message={lines.join("\n")}
-    />
-  );
+  const lines = warnings.map((warning) => formatVaccinationWarning(warning, guestName, today));
+  return lines.length > 0 && <Notice icon={Syringe} title={lines.join("\n")} />;
 }

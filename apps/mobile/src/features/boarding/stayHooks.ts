@@ -1,7 +1,7 @@
 import {
   getTodayMovements,
   type DayMovements,
-} from "@faunaday/shared/domains/boarding/selectors/stays";
+} from "@faunaday/shared/domains/boarding/selectors/movements";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { LocationRead } from "@faunaday/shared/types/api";
 

@@ -1,18 +1,26 @@
-import { listLocationBoxes } from "@faunaday/shared/domains/boarding/selectors/boxes";
+import {
+  isOverCapacity,
+  listBoxOccupancy,
+} from "@faunaday/shared/domains/boarding/selectors/boxes";
+import {
+  getRecordedTime,
+  groupMovements,
+  type MovementDirection,
+} from "@faunaday/shared/domains/boarding/selectors/movements";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { StayRead } from "@faunaday/shared/types/api";
 import type { ReactElement } from "react";
 
-import { Card } from "@/components/ui/Card";
 import { createCardRows } from "@/components/ui/CardRow";
 import { Section, SectionHeader } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useAccess } from "@/stores/access";
+import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
-import { BoardingOverview } from "./BoardingOverview";
-import { MovementRow, type MovementDirection } from "./MovementRow";
+import { MovementRow } from "./movements/MovementRow";
+import { OverCapacityNotice } from "./movements/OverCapacityNotice";
 import { NoBoxesCard } from "./NoBoxes";
 import { useTodayMovements } from "./stayHooks";
 
@@ -21,37 +29,47 @@ function createMovementItems(
   direction: MovementDirection,
 ): ReactElement[] {
   const key = direction === "in" ? "arrivals" : "departures";
-  const title = t(`boarding.home.${key}`);
+  const count = stays.filter((stay) => !getRecordedTime(stay, direction)).length;
+  const title = t(`stayMovements.${direction}.listTitle`, { count });
   if (stays.length === 0) {
     return [
       <Section key={key} title={title}>
-        <Card>
-          <Text color="textMuted">
-            {t(direction === "in" ? "boarding.home.noArrivals" : "boarding.home.noDepartures")}
-          </Text>
-        </Card>
+        <Text color="textMuted">{t(`stayMovements.${direction}.empty`)}</Text>
       </Section>,
     ];
   }
+  const rows = groupMovements(stays, direction).map((household) => ({
+    id: household[0].id,
+    household,
+  }));
   return [
     <SectionHeader key={key} title={title} />,
-    ...createCardRows(key, stays, (stay) => <MovementRow stay={stay} direction={direction} />),
+    ...createCardRows(key, rows, ({ household }) => (
+      <MovementRow stays={household} direction={direction} />
+    )),
   ];
 }
 
 /** Items for Home's ColumnListScreen. Both lists are empty without access to boarding. */
 export function useBoardingHomeItems(): Record<"arrivalItems" | "departureItems", ReactElement[]> {
   const location = useActiveLocation();
+  const today = useToday();
+  const nowMs = useNowMs();
   const { arrivals, departures } = useTodayMovements();
-  const hasBoxes = useCacheSelector((cache) =>
-    listLocationBoxes(cache, location.id).some((box) => box.active),
-  );
+  const { hasBoxes, overCapacityBoxes } = useCacheSelector((cache) => {
+    const boxes = listBoxOccupancy(cache, location, today, nowMs);
+    return { hasBoxes: boxes.length > 0, overCapacityBoxes: boxes.filter(isOverCapacity) };
+  });
   if (!useAccess().boarding) return { arrivalItems: [], departureItems: [] };
+  if (!hasBoxes) return { arrivalItems: [<NoBoxesCard key="noBoxes" />], departureItems: [] };
 
   return {
-    arrivalItems: hasBoxes
-      ? [<BoardingOverview key="boardingOverview" />, ...createMovementItems(arrivals, "in")]
-      : [<NoBoxesCard key="noBoxes" />],
-    departureItems: hasBoxes || departures.length > 0 ? createMovementItems(departures, "out") : [],
+    arrivalItems: [
+      ...overCapacityBoxes.map((occupancy) => (
+        <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
+      )),
+      ...createMovementItems(arrivals, "in"),
+    ],
+    departureItems: createMovementItems(departures, "out"),
   };
 }

@@ -33,12 +33,15 @@ interface HealthRecordEditorScreenProps {
   animalId?: string;
   /** The dose that a new record renews. It prefills the kind, the name and the interval. */
   previousDoseId?: string;
+  /** Prefills the name of a first dose. */
+  name?: string;
 }
 
 export function HealthRecordEditorScreen({
   healthRecordId,
   animalId,
   previousDoseId,
+  name,
 }: HealthRecordEditorScreenProps): ReactNode {
   const editor = useRecordEditor("healthRecords", healthRecordId);
   const { recordId, savedRecord, initialRecord } = editor;
@@ -49,7 +52,7 @@ export function HealthRecordEditorScreen({
     createHealthRecordSchema(today),
     previousDose
       ? getRenewalInput(today, previousDose)
-      : getHealthRecordInput(today, initialRecord),
+      : getHealthRecordInput(today, initialRecord ?? { name }),
   );
   if (!animal) return <NotFoundScreen />;
 

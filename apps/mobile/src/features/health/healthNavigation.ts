@@ -1,6 +1,10 @@
 import { router } from "expo-router";
 
-export function openNewHealthRecord(params: { animalId: string; previousDoseId?: string }): void {
+export function openNewHealthRecord(params: {
+  animalId: string;
+  previousDoseId?: string;
+  name?: string;
+}): void {
   router.push({ pathname: "/health-records/new", params });
 }
 

@@ -21,6 +21,7 @@ import { register } from "./register";
 import { restore } from "./restore";
 import { settings } from "./settings";
 import { staff } from "./staff";
+import { stayMovements } from "./stayMovements";
 import { support } from "./support";
 import { sync } from "./sync";
 import { timeOff } from "./timeOff";
@@ -54,6 +55,7 @@ export const englishCatalogue = {
   restore,
   settings,
   staff,
+  stayMovements,
   support,
   sync,
   timeOff,

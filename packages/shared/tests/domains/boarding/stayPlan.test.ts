@@ -4,14 +4,19 @@ import {
   getNewStayInput,
   getStayInput,
   listStayPeriods,
+  moveArrival,
 } from "../../../src/domains/boarding/schemas/stay";
-import { planGuestStays } from "../../../src/domains/boarding/selectors/stayPlan";
-import { listLapsingVaccinations } from "../../../src/domains/boarding/selectors/stays";
+import {
+  countScheduleVacancies,
+  planGuestStays,
+} from "../../../src/domains/boarding/selectors/stayPlan";
 import { buildBox, buildStay } from "../../support/boardingRecords";
-import { buildCache, buildLocation, buildRecord } from "../../support/records";
+import { buildAnimal, buildCache, buildLocation } from "../../support/records";
 
 const TIMEZONE = "Europe/Rome";
 const SECOND_BOX = buildBox({ id: "box-2", name: "Box 2" });
+const OTHER_CLIENT_STAY = buildStay({ animalId: "animal-3", clientId: "client-2" });
+const CONTEXT = { location: buildLocation(), nowMs: Date.parse("2027-05-01") };
 
 const buildSchedule = (fields = {}) => ({
   ...getNewStayInput("2027-05-08"),
@@ -19,19 +24,10 @@ const buildSchedule = (fields = {}) => ({
   ...fields,
 });
 const listBoxIds = (plans) => plans.map(({ stays }) => stays[0].boxId);
-const buildVaccination = (givenOn, nextDueOn) =>
-  buildRecord({
-    id: givenOn,
-    animalId: "animal-1",
-    kind: "vaccination",
-    name: "Rabies",
-    givenOn,
-    nextDueOn,
-  });
 
 function planStays(records, fields = {}) {
-  const context = { location: buildLocation(), nowMs: Date.parse("2027-05-01") };
-  return planGuestStays(buildCache(records), buildSchedule(fields), context);
+  const animals = [buildAnimal(), buildAnimal({ id: "animal-2" })];
+  return planGuestStays(buildCache({ animals, ...records }), buildSchedule(fields), CONTEXT);
 }
 
 test("the first box that is free for the whole stay is suggested", () => {
@@ -104,27 +100,69 @@ test.each([
   expect(findStayDateError(buildSchedule(fields)).field).toBe(expectedField);
 });
 
-test.each([
-  ["2027-05-07", 1],
-  ["2027-05-08", 0],
-])(
-  "a vaccination due on %s gives %i warnings for a departure on 8 May",
-  (nextDueOn, expectedCount) => {
-    const cache = buildCache({ healthRecords: [buildVaccination("2026-05-07", nextDueOn)] });
+test("a household gets one empty box instead of the spare places beside strangers", () => {
+  const plans = planStays(
+    {
+      boxes: [buildBox({ capacity: 2 }), { ...SECOND_BOX, capacity: 2 }],
+      stays: [OTHER_CLIENT_STAY],
+    },
+    { animalIds: ["animal-1", "animal-2"] },
+  );
 
-    expect(listLapsingVaccinations(cache, "animal-1", "2027-05-08")).toHaveLength(expectedCount);
+  expect(listBoxIds(plans)).toEqual(["box-2", "box-2"]);
+});
+
+test("no box is selected when only another client's box has a free place", () => {
+  const [plan] = planStays({ boxes: [buildBox({ capacity: 2 })], stays: [OTHER_CLIENT_STAY] });
+
+  expect(plan.availability.selectedBox).toBeUndefined();
+});
+
+test("a box that is shared by choice lists the other client's stay", () => {
+  const [plan] = planStays(
+    { boxes: [buildBox({ capacity: 2 })], stays: [OTHER_CLIENT_STAY] },
+    { boxIds: { "animal-2": "box-1" } },
+  );
+
+  expect(plan.availability.selectedBox.incompatibleStays).toEqual([OTHER_CLIENT_STAY]);
+});
+
+test("vacancies count empty boxes and daycare places separately", () => {
+  const yard = buildBox({ id: "yard", capacity: 20, isGroupArea: true });
+  const cache = buildCache({
+    boxes: [buildBox({ capacity: 2 }), SECOND_BOX, yard],
+    stays: [buildStay()],
+  });
+
+  expect(countScheduleVacancies(cache, buildSchedule({ animalIds: [] }), CONTEXT)).toEqual({
+    emptyBoxCount: 1,
+    daycarePlaceCount: 20,
+  });
+});
+
+test.each([
+  [[5], [1]],
+  [
+    [0, 2],
+    [0, 2],
+  ],
+])(
+  "moving a repeat on weekdays %j from a Saturday to a Tuesday gives %j",
+  (repeatWeekdays, expectedWeekdays) => {
+    const schedule = buildSchedule({ kind: "daycare", isRepeating: true, repeatWeekdays });
+
+    expect(moveArrival(schedule, "2027-05-11").repeatWeekdays).toEqual(expectedWeekdays);
   },
 );
 
-test("a renewed vaccination gives no warning", () => {
-  const healthRecords = [
-    buildVaccination("2026-05-01", "2027-05-01"),
-    buildVaccination("2027-04-20", "2028-04-20"),
-  ];
+test.each([
+  ["2027-05-03", "checkedInAt"],
+  ["2027-05-09", "plannedIn"],
+])("an early arrival that leaves on %s is planned from its %s", (departureDate, expectedField) => {
+  const stay = buildStay({ status: "in", checkedInAt: "2027-05-02T07:00:00Z" });
+  const schedule = { ...getStayInput(stay, TIMEZONE), departureDate };
 
-  expect(listLapsingVaccinations(buildCache({ healthRecords }), "animal-1", "2027-05-08")).toEqual(
-    [],
-  );
+  expect(listStayPeriods(schedule, TIMEZONE, stay)[0].plannedIn).toBe(stay[expectedField]);
 });
 
 test("consecutive full dates are formatted as a range", () => {

@@ -6,14 +6,22 @@ import { RequireAccess } from "@/components/layout/RequireAccess";
 import { StayEditorScreen } from "@/features/boarding/editor/StayEditorScreen";
 
 export default function NewStayRoute(): ReactNode {
-  const { animalId, boxId, date } = useLocalSearchParams<{
+  const { animalId, boxId, date, kind } = useLocalSearchParams<{
     animalId?: string;
     boxId?: string;
     date?: string;
+    kind?: string;
   }>();
   return (
     <RequireAccess requirements={["boarding"]}>
-      <StayEditorScreen prefill={{ animalId, boxId, date: dateField.safeParse(date).data }} />
+      <StayEditorScreen
+        prefill={{
+          animalId,
+          boxId,
+          date: dateField.safeParse(date).data,
+          kind: kind === "daycare" ? kind : undefined,
+        }}
+      />
     </RequireAccess>
   );
 }

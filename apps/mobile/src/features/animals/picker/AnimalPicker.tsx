@@ -79,10 +79,17 @@ interface AnimalPickerProps {
   animalId: string;
   onChange: (animalId: string) => void;
   error?: string;
+  /** Further rows in the selected animal's card. */
+  children?: ReactNode;
 }
 
 /** One search that picks client and animal together. It collapses to a row once one is chosen. */
-export function AnimalPicker({ animalId, onChange, error }: AnimalPickerProps): ReactNode {
+export function AnimalPicker({
+  animalId,
+  onChange,
+  error,
+  children,
+}: AnimalPickerProps): ReactNode {
   const animal = useRecord("animals", animalId);
 
   if (animal) {
@@ -92,6 +99,7 @@ export function AnimalPicker({ animalId, onChange, error }: AnimalPickerProps): 
           animal={animal}
           action={<TextButton label={t("common.change")} onPress={() => onChange("")} />}
         />
+        {children}
       </ListCard>
     );
   }

@@ -1,97 +1,115 @@
-import { countWeekFreePlaces } from "@faunaday/shared/domains/boarding/selectors/boxes";
 import { formatDate } from "@faunaday/shared/formatters/dates";
-import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { getWeekStart } from "@faunaday/shared/time/time";
 import { router } from "expo-router";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import FileDown from "lucide-react-native/icons/file-down";
+import Plus from "lucide-react-native/icons/plus";
+import Settings from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { TabHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
+import { MenuButton } from "@/components/ui/MenuSheet";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
-import { WeekPager } from "@/components/ui/WeekPager";
-import type { WeekStripDay } from "@/components/ui/WeekStrip";
+import { TextButton } from "@/components/ui/TextButton";
 import { useAccess } from "@/stores/access";
-import { useNowMs, useToday } from "@/stores/clock";
-import { useCacheSelector } from "@/stores/records";
+import { useToday } from "@/stores/clock";
 import { useRuntime } from "@/stores/runtime";
-import { useActiveLocation } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 
-const MAX_FULL_LABEL_FONT_SCALE = 1.1;
+import { BOARD_VIEWS, type BoardView, type BoardViewProps } from "./boardViews";
+import { openNewStay } from "../navigation";
 
-interface BoardHeaderProps {
-  date: string;
-  onSelectDate: (date: string) => void;
+const MIN_WIDTH_FOR_BUTTONS = 860;
+
+interface BoardHeaderProps extends Pick<BoardViewProps, "date" | "width" | "onSelectDate"> {
+  view: BoardView;
+  onSelectView: (view: BoardView) => void;
 }
 
-/** isCompact shows only the count, because large labels would overflow the seven columns. */
-function describeFreePlaces(
-  date: string,
-  count: number | undefined,
-  isCompact: boolean,
-): WeekStripDay {
-  if (count === undefined) return { date };
-  if (count === 0) return { date, caption: t("boarding.board.full") };
-  const description = t("boarding.board.freeCount", { count });
-  return { date, caption: isCompact ? String(count) : description, description };
-}
-
-export function BoardHeader({ date, onSelectDate }: BoardHeaderProps): ReactNode {
+export function BoardHeader({
+  date,
+  width,
+  view,
+  onSelectDate,
+  onSelectView,
+}: BoardHeaderProps): ReactNode {
   const { DateTimeTrigger } = useRuntime().services;
   const access = useAccess();
-  const location = useActiveLocation();
   const today = useToday();
-  const nowMs = useNowMs();
-  const isCompact = useFontScale() > MAX_FULL_LABEL_FONT_SCALE;
-  const weekStart = getWeekStart(date, getDeviceLocale().firstWeekday);
-  const freeCounts = useCacheSelector((cache) =>
-    countWeekFreePlaces(cache, location, weekStart, nowMs),
-  );
-  const registerProps = {
-    label: t("register.title"),
+  const hasButtons = width >= MIN_WIDTH_FOR_BUTTONS * useFontScale();
+  const todayAction = {
+    icon: CalendarClock,
+    label: t("common.today"),
+    onPress: () => onSelectDate(undefined),
+  };
+  const newStayAction = {
+    icon: Plus,
+    label: t("boarding.newStay"),
+    onPress: () => openNewStay({ date }),
+  };
+  const registerAction = {
     icon: FileDown,
+    label: t("register.title"),
     onPress: () => router.push("/register"),
   };
 
   return (
-    <>
-      <TabHeader title={t("boarding.boxes.title")}>
+    <View className="min-h-[68px] flex-row flex-wrap content-center items-center justify-end gap-x-1.5 py-2 pl-5 pr-2 md:gap-x-2.5">
+      <View className="grow items-start">
         <DateTimeTrigger
           mode="date"
           value={date}
           label={t("boarding.board.chooseDate")}
           onChange={onSelectDate}
         >
-          <View className="min-h-11 flex-row items-center gap-2 rounded-tile bg-surfaceMuted px-3.5">
-            <Icon icon={CalendarDays} size={18} />
-            <Text variant="smallTitle" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-              {formatDate(date, "shortMonthYear")}
+          <View className="min-h-11 justify-center">
+            <Text variant="tabHeader" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+              {t("boarding.boxes.title")}
             </Text>
+            <View className="flex-row items-center gap-0.5">
+              <Text
+                variant="label"
+                color="accentText"
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              >
+                {formatDate(date, "shortMonthYear")}
+              </Text>
+              <Icon icon={ChevronDown} color="accentText" size={14} />
+            </View>
           </View>
         </DateTimeTrigger>
-        {access.register &&
-          (isCompact ? (
-            <IconButton {...registerProps} tone="neutral" />
-          ) : (
-            <Button {...registerProps} size="small" variant="secondary" />
-          ))}
-      </TabHeader>
-      <View className="px-3 pb-2">
-        <WeekPager
-          selectedDate={date}
-          today={today}
-          onSelect={onSelectDate}
-          describeDay={(weekDate) =>
-            describeFreePlaces(weekDate, freeCounts.get(weekDate), isCompact)
-          }
-        />
       </View>
-    </>
+      {hasButtons && date !== today && <TextButton {...todayAction} className="mr-0" />}
+      <SegmentedControl
+        isCompact
+        label={t("boarding.board.view")}
+        options={BOARD_VIEWS.map((value) => ({ value, label: t(`boarding.board.views.${value}`) }))}
+        value={view}
+        onChange={onSelectView}
+      />
+      {hasButtons && access.register && (
+        <Button {...registerAction} size="small" variant="secondary" />
+      )}
+      {hasButtons && <Button {...newStayAction} size="small" />}
+      {(!hasButtons || access.manager) && (
+        <MenuButton
+          title={t("boarding.boxes.title")}
+          actions={[
+            ...(hasButtons
+              ? []
+              : [newStayAction, date !== today && todayAction, access.register && registerAction]),
+            access.manager && {
+              icon: Settings,
+              label: t("boarding.board.settings"),
+              onPress: () => router.push("/settings/boxes"),
+            },
+          ]}
+        />
+      )}
+    </View>
   );
 }

@@ -31,7 +31,7 @@ export function BoxSeriesScreen(): ReactNode {
     ...boxes.map(({ name }) => Number(/\d{1,3}$/.exec(name)?.[0] ?? 0)),
   );
   const form = useSchemaForm(boxSeriesSchema, {
-    prefix: t("boarding.editor.box"),
+    prefix: t("boarding.series.defaultPrefix"),
     firstNumber: String(highestNumber + 1),
     lastNumber: String(highestNumber + DEFAULT_SERIES_LENGTH),
     capacity: "1",

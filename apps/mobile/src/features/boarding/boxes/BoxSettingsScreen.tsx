@@ -2,9 +2,10 @@ import { listLocationBoxes } from "@faunaday/shared/domains/boarding/selectors/b
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { BoxRead } from "@faunaday/shared/types/api";
-import { sumBy } from "es-toolkit";
+import { sumBy, uniq } from "es-toolkit";
 import { router } from "expo-router";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import Syringe from "lucide-react-native/icons/syringe";
 import type { ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
@@ -44,7 +45,7 @@ function BoxListItem({ box }: { box: BoxRead }): ReactNode {
 }
 
 export function BoxSettingsScreen(): ReactNode {
-  const { workspace, location } = useActiveOrganisation();
+  const { workspace, organisation, location } = useActiveOrganisation();
   const boxes = useCacheSelector((cache) => listLocationBoxes(cache, location.id));
   const totalCapacity = sumBy(boxes, (box) => (box.active ? box.capacity : 0));
 
@@ -58,6 +59,17 @@ export function BoxSettingsScreen(): ReactNode {
           onChange={(isAllowed) => saveChangeover(workspace, location, isAllowed)}
         />
       </Card>
+      <ListCard>
+        <ListItem
+          title={t("boarding.vaccinations.title")}
+          subtitle={
+            uniq(organisation.requiredVaccinations.map(({ name }) => name)).join(", ") ||
+            t("boarding.vaccinations.none")
+          }
+          leading={<IconBadge icon={Syringe} />}
+          onPress={() => router.push("/settings/boxes/vaccinations")}
+        />
+      </ListCard>
       <Text variant="label">
         {joinDetails(
           location.name,

@@ -1,143 +1,205 @@
 import { buildStayUpdate } from "@faunaday/shared/domains/boarding/actions/stays";
+import {
+  formatBoxNames,
+  formatGuestNames,
+} from "@faunaday/shared/domains/boarding/formatters/guests";
 import { formatAvailabilityRejection } from "@faunaday/shared/domains/boarding/formatters/stays";
 import { getStayInput, type StaySchedule } from "@faunaday/shared/domains/boarding/schemas/stay";
+import type { Household } from "@faunaday/shared/domains/boarding/selectors/movements";
 import {
+  getPlannedBoxIds,
+  planBoxMoves,
   planGuestStays,
   type GuestPlan,
 } from "@faunaday/shared/domains/boarding/selectors/stayPlan";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { addDays, toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
-import { noop } from "es-toolkit";
+import { compact, uniq } from "es-toolkit";
+import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 
 import { BottomSheet, type SheetProps } from "@/components/ui/BottomSheet";
 import { Button } from "@/components/ui/Button";
+import { ListCard } from "@/components/ui/Card";
 import { ChipGroup } from "@/components/ui/Chip";
+import { Notice } from "@/components/ui/Notice";
 import { useNowMs, useToday } from "@/stores/clock";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
-import { BoxPicker } from "../editor/BoxPicker";
-import { GuestNotices } from "../editor/GuestNotices";
-import { ScheduleInputRow, type ScheduleProps } from "../editor/ScheduleInputRow";
+import { getBoxGroup } from "../editor/BoxPicker";
+import { GuestBoxPicker, SelectedBoxRow } from "../editor/BoxSelection";
+import { BoxNotices, GuestNotices } from "../editor/GuestNotices";
+import { DepartureError, StayTimeField } from "../editor/StayTimeField";
 import { useBoxLocation } from "../stayHooks";
 
 const EXTRA_NIGHT_COUNTS = [1, 2, 7];
 
-interface StaySheetProps extends SheetProps {
-  stay: StayRead;
-}
-
-interface Rescheduling extends ScheduleProps {
-  plan?: GuestPlan;
-  timezone: string;
-  /** Undefined while nothing has changed, or the change is rejected. */
-  saveChange?: () => Promise<void>;
-  closeSheet: () => void;
-}
-
-function useRescheduling({ stay, isOpen, onClose }: StaySheetProps): Rescheduling {
-  const workspace = useWorkspace();
-  const location = useBoxLocation(stay.boxId);
-  const nowMs = useNowMs();
-  const [changes, setChanges] = useState<Partial<StaySchedule>>({});
-  const schedule = { ...getStayInput(stay, location.timezone), ...changes };
-  // planGuestStays checks every box, so it runs only after the sheet has been opened.
+/** Planning checks every box, so it starts when the sheet first opens. */
+function useHasOpened(isOpen: boolean): boolean {
   const [hasOpened, setHasOpened] = useState(isOpen);
   if (isOpen && !hasOpened) setHasOpened(true);
-  const [plan] = useCacheSelector((cache) =>
-    hasOpened ? planGuestStays(cache, schedule, { savedStay: stay, location, nowMs }) : [],
-  );
-  const acceptedStay =
-    plan && !formatAvailabilityRejection(plan.availability) ? plan.stays[0] : undefined;
-  const mutation = isOpen && acceptedStay ? buildStayUpdate(stay, acceptedStay) : undefined;
+  return hasOpened;
+}
 
-  function closeSheet(): void {
-    setChanges({});
-    onClose();
-  }
-
-  async function saveChange(): Promise<void> {
-    if (await reportOutcome(workspace.saveMutations(mutation), t("boarding.saved"))) closeSheet();
-  }
-
-  return {
-    schedule,
-    plan,
-    timezone: location.timezone,
-    onChange: (nextChanges) => setChanges({ ...changes, ...nextChanges }),
-    saveChange: mutation && saveChange,
-    closeSheet,
-  };
+interface RescheduleSheetProps extends PropsWithChildren<SheetProps> {
+  title: string;
+  savedStays: Household;
+  /** In the order of savedStays. */
+  plans: readonly GuestPlan[];
 }
 
 function RescheduleSheet({
-  title,
-  isOpen,
-  rescheduling: { plan, timezone, saveChange, closeSheet },
+  savedStays,
+  plans,
   children,
-}: PropsWithChildren<{ title: string; isOpen: boolean; rescheduling: Rescheduling }>): ReactNode {
+  ...sheetProps
+}: RescheduleSheetProps): ReactNode {
+  const workspace = useWorkspace();
+  const mutations = compact(
+    savedStays.map((savedStay, index) => {
+      const stay = plans[index]?.stays[0];
+      return stay && buildStayUpdate(savedStay, stay);
+    }),
+  );
+  const isRejected = plans.some(({ availability }) => formatAvailabilityRejection(availability));
+
+  async function saveChanges(): Promise<void> {
+    if (await reportOutcome(workspace.saveMutations(...mutations), t("boarding.saved")))
+      sheetProps.onClose();
+  }
+
   const saveButton = (
-    <Button label={t("common.save")} isDisabled={!saveChange} onPress={saveChange ?? noop} />
+    <Button
+      label={t("common.save")}
+      isDisabled={isRejected || mutations.length === 0}
+      onPress={saveChanges}
+    />
   );
   return (
-    <BottomSheet title={title} isOpen={isOpen} footer={saveButton} onClose={closeSheet}>
+    <BottomSheet {...sheetProps} footer={saveButton}>
       {children}
-      {plan && <GuestNotices plan={plan} timezone={timezone} />}
     </BottomSheet>
   );
 }
 
-export function ExtendStaySheet(props: StaySheetProps): ReactNode {
-  const rescheduling = useRescheduling(props);
-  const { schedule, timezone, onChange } = rescheduling;
+export function ExtendStaySheet({
+  stay,
+  isOpen,
+  onClose,
+}: SheetProps & { stay: StayRead }): ReactNode {
+  const location = useBoxLocation(stay.boxId);
+  const { timezone } = location;
   const today = useToday();
-  const isBoarding = props.stay.kind === "boarding";
-  const plannedDate = toLocalDate(props.stay.plannedOut, timezone);
-  const options = EXTRA_NIGHT_COUNTS.map((count) => ({
+  const nowMs = useNowMs();
+  const [changes, setChanges] = useState<Partial<StaySchedule>>({});
+  const [isPickerRequested, setIsPickerRequested] = useState(false);
+  const schedule = { ...getStayInput(stay, timezone), ...changes };
+  const hasOpened = useHasOpened(isOpen);
+  const plans = useCacheSelector((cache) =>
+    hasOpened ? planGuestStays(cache, schedule, { savedStay: stay, location, nowMs }) : [],
+  );
+  const needsAnotherBox = plans.some(
+    ({ availability: { selectedBox } }) =>
+      selectedBox && ["full", "shared"].includes(getBoxGroup(selectedBox)),
+  );
+  const plannedDate = toLocalDate(stay.plannedOut, timezone);
+  const nightOptions = EXTRA_NIGHT_COUNTS.map((count) => ({
     value: addDays(plannedDate < today ? today : plannedDate, count),
     label: t("boarding.detail.addNights", { count }),
   }));
+
+  function changeSchedule(nextChanges: Partial<StaySchedule>): void {
+    setChanges({ ...changes, ...nextChanges });
+  }
+
+  function closeSheet(): void {
+    setChanges({});
+    setIsPickerRequested(false);
+    onClose();
+  }
+
   return (
     <RescheduleSheet
       title={t("boarding.detail.extend")}
-      isOpen={props.isOpen}
-      rescheduling={rescheduling}
+      savedStays={[stay]}
+      plans={plans}
+      isOpen={isOpen}
+      onClose={closeSheet}
     >
-      {isBoarding && (
+      {stay.kind === "boarding" && (
         <ChipGroup
           label={t("boarding.detail.extend")}
-          options={options}
+          options={nightOptions}
           value={schedule.departureDate}
-          onChange={(departureDate) => onChange({ departureDate })}
+          onChange={(departureDate) => changeSchedule({ departureDate })}
         />
       )}
-      <ScheduleInputRow
-        names={isBoarding ? ["departureDate", "departureTime"] : ["departureTime"]}
-        schedule={schedule}
-        onChange={onChange}
-      />
+      <StayTimeField event="departure" schedule={schedule} onChange={changeSchedule} />
+      <DepartureError schedule={schedule} />
+      <GuestNotices plans={plans} timezone={timezone} />
+      {isPickerRequested || needsAnotherBox ? (
+        <GuestBoxPicker
+          plans={plans}
+          onChange={(boxIds) => {
+            changeSchedule({ boxIds });
+            setIsPickerRequested(false);
+          }}
+        />
+      ) : (
+        <ListCard>
+          <SelectedBoxRow plans={plans} onChange={() => setIsPickerRequested(true)} />
+        </ListCard>
+      )}
     </RescheduleSheet>
   );
 }
 
-export function MoveBoxSheet(props: StaySheetProps): ReactNode {
-  const rescheduling = useRescheduling(props);
-  const { plan, onChange } = rescheduling;
+interface MoveBoxSheetProps extends SheetProps {
+  stays: Household;
+  /** The guests are about to check in, so the box must be available from now. */
+  isArriving?: boolean;
+}
+
+export function MoveBoxSheet({ stays, isArriving, isOpen, onClose }: MoveBoxSheetProps): ReactNode {
+  const location = useBoxLocation(stays[0].boxId);
+  const nowMs = useNowMs();
+  const [selectedBoxIds, setSelectedBoxIds] = useState<StaySchedule["boxIds"]>();
+  const boxIds =
+    selectedBoxIds ?? Object.fromEntries(stays.map(({ animalId, boxId }) => [animalId, boxId]));
+  const hasOpened = useHasOpened(isOpen);
+  const plans = useCacheSelector((cache) =>
+    hasOpened ? planBoxMoves(cache, stays, boxIds, { location, nowMs, isArriving }) : [],
+  );
+  const assignments = useCacheSelector((cache) =>
+    plans.map((plan) =>
+      joinDetails(
+        formatGuestNames(cache, [plan]),
+        formatBoxNames(cache, plan.stays) || t("boarding.availability.chooseBox"),
+      ),
+    ),
+  );
+  const isSplit = uniq(Object.values(getPlannedBoxIds(plans))).length > 1;
+
+  function closeSheet(): void {
+    setSelectedBoxIds(undefined);
+    onClose();
+  }
+
   return (
     <RescheduleSheet
       title={t("boarding.detail.move")}
-      isOpen={props.isOpen}
-      rescheduling={rescheduling}
+      savedStays={stays}
+      plans={plans}
+      isOpen={isOpen}
+      onClose={closeSheet}
     >
-      {plan && (
-        <BoxPicker
-          availability={plan.availability}
-          onChange={(boxId) => onChange({ boxIds: { [plan.animalId]: boxId } })}
-        />
-      )}
+      <BoxNotices plans={plans} timezone={location.timezone} />
+      {isSplit && <Notice tone="accent" icon={LayoutGrid} title={assignments.join("\n")} />}
+      <GuestBoxPicker plans={plans} onChange={setSelectedBoxIds} />
     </RescheduleSheet>
   );
 }

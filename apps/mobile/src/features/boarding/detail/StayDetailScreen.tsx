@@ -1,7 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import type { StayRead, StayStatus } from "@faunaday/shared/types/api";
 import { createEnumLookup } from "@faunaday/shared/types/enums";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
@@ -16,14 +15,16 @@ import { Spinner } from "@/components/ui/Spinner";
 import { useIsAnimalDeleted } from "@/features/animals/useIsAnimalDeleted";
 import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
 import { useRecord } from "@/stores/records";
+import { useWorkspace } from "@/stores/workspace";
 import { contentWidth } from "@/theme/tokens";
 
 import { StayMenu } from "./StayMenu";
 import { StaySummary } from "./StaySummary";
 import { StayDiary } from "../diary/StayDiary";
-import { openNewDiaryEntry, openNewStay } from "../navigation";
-import { useGuestName } from "../stayHooks";
-import { useStayTransition } from "../useStayTransition";
+import { checkInStays } from "../movements/checkIn";
+import { checkOutStays } from "../movements/stayTransitions";
+import { openNewDiaryEntry, openNewStay, openStayEditor } from "../navigation";
+import { useBoxLocation, useGuestName } from "../stayHooks";
 
 function StayDetail({ stay }: { stay: StayRead }): ReactNode {
   const isInDetailPane = useIsInDetailPane();
@@ -31,7 +32,8 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
     useBreakpoints().hasDetailPane && !isInDetailPane && stay.checkedInAt !== null;
   const name = useGuestName(stay.animalId);
   const isReadOnly = useIsAnimalDeleted(stay.animalId);
-  const changeStatus = useStayTransition(stay);
+  const workspace = useWorkspace();
+  const { timezone } = useBoxLocation(stay.boxId);
   const { startDownload, isDownloading } = useSyncedDownload({
     stays: ({ id }) => id === stay.id,
     animals: ({ id }) => id === stay.animalId,
@@ -62,13 +64,19 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
       {
         label: t("common.edit"),
         variant: "secondary",
-        onPress: () => router.push(`/stays/${stay.id}/edit`),
+        onPress: () => openStayEditor(stay.id),
       },
-      { label: t("boarding.transitions.in.action"), onPress: () => changeStatus("in") },
+      {
+        label: t("stayMovements.in.action"),
+        onPress: () => checkInStays(workspace, [stay], timezone),
+      },
     ],
     in: [
       addEntryButton,
-      { label: t("boarding.transitions.out.action"), onPress: () => changeStatus("out") },
+      {
+        label: t("stayMovements.out.action"),
+        onPress: () => checkOutStays(workspace, [stay], timezone),
+      },
     ],
     out: [addEntryButton, shareButton],
     cancelled: [
@@ -82,13 +90,7 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
   const header = (
     <ScreenHeader title={t("boarding.stay")}>
       {isDownloading && stay.status === "in" && <Spinner />}
-      {!isReadOnly && (
-        <StayMenu
-          stay={stay}
-          onCancel={() => changeStatus("cancelled")}
-          onShareDiary={shareDiary}
-        />
-      )}
+      {!isReadOnly && <StayMenu stay={stay} onShareDiary={shareDiary} />}
     </ScreenHeader>
   );
   const listButtons = createEnumLookup(buttonsByStatus, []);

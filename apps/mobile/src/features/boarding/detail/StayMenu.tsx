@@ -1,4 +1,8 @@
 import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
+import {
+  canContinueStay,
+  listRemainingSeriesStays,
+} from "@faunaday/shared/domains/boarding/selectors/stays";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { StayRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -6,27 +10,42 @@ import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CalendarX from "lucide-react-native/icons/calendar-x";
+import Clock from "lucide-react-native/icons/clock";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState, type ReactNode } from "react";
 
 import { MenuButton } from "@/components/ui/MenuSheet";
-import { useIsOffline } from "@/stores/workspace";
+import { useAccess } from "@/stores/access";
+import { useNowMs } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
-import { openNewStay } from "../navigation";
 import { ExtendStaySheet, MoveBoxSheet } from "./RescheduleSheets";
+import { continueStay } from "../movements/replacementStays";
+import { cancelSeries, cancelStay } from "../movements/stayTransitions";
+import { openNewStay, openStayEditor } from "../navigation";
+import { useBoxLocation } from "../stayHooks";
 
 interface StayMenuProps {
   stay: StayRead;
-  onCancel: () => void;
   onShareDiary: () => void;
 }
 
-export function StayMenu({ stay, onCancel, onShareDiary }: StayMenuProps): ReactNode {
+export function StayMenu({ stay, onShareDiary }: StayMenuProps): ReactNode {
   const [openSheet, setOpenSheet] = useState<"extend" | "move">();
   const isOffline = useIsOffline();
+  const workspace = useWorkspace();
+  const location = useBoxLocation(stay.boxId);
+  const isManager = useAccess().manager;
+  const nowMs = useNowMs();
+  const { seriesStayCount, canContinue } = useCacheSelector((cache) => ({
+    seriesStayCount: listRemainingSeriesStays(cache, stay).length,
+    canContinue: canContinueStay(cache, stay, nowMs),
+  }));
   const isOpen = isOpenStay(stay);
-  const sheetProps = { stay, onClose: () => setOpenSheet(undefined) };
+  const sheetProps = { onClose: () => setOpenSheet(undefined) };
   return (
     <>
       <MenuButton
@@ -45,7 +64,7 @@ export function StayMenu({ stay, onCancel, onShareDiary }: StayMenuProps): React
           {
             icon: Pencil,
             label: t("boarding.editStay"),
-            onPress: () => router.push(`/stays/${stay.id}/edit`),
+            onPress: () => openStayEditor(stay.id),
           },
           stay.status === "in" && {
             icon: Share,
@@ -58,16 +77,37 @@ export function StayMenu({ stay, onCancel, onShareDiary }: StayMenuProps): React
             label: t("boarding.detail.bookAgain"),
             onPress: () => openNewStay({ animalId: stay.animalId }),
           },
+          isManager &&
+            stay.checkedInAt !== null && {
+              icon: Clock,
+              label: t("stayMovements.correction.title"),
+              onPress: () => router.push(`/stays/${stay.id}/correction`),
+            },
+          isManager &&
+            canContinue && {
+              icon: Undo2,
+              label: t("stayMovements.continuation.action"),
+              description: t("stayMovements.continuation.hint"),
+              onPress: () => void continueStay(workspace, stay, location),
+            },
           stay.status === "reserved" && {
             icon: CalendarX,
-            label: t("boarding.transitions.cancelled.action"),
+            label: t("stayMovements.cancelled.action"),
             isDestructive: true,
-            onPress: onCancel,
+            onPress: () => void cancelStay(workspace, stay, location.timezone),
           },
+          stay.status === "reserved" &&
+            seriesStayCount > 1 && {
+              icon: CalendarX,
+              label: t("stayMovements.cancelled.seriesAction"),
+              description: t("units.days", { count: seriesStayCount }),
+              isDestructive: true,
+              onPress: () => void cancelSeries(workspace, stay, location.timezone),
+            },
         ]}
       />
-      {isOpen && <ExtendStaySheet {...sheetProps} isOpen={openSheet === "extend"} />}
-      {isOpen && <MoveBoxSheet {...sheetProps} isOpen={openSheet === "move"} />}
+      {isOpen && <ExtendStaySheet stay={stay} {...sheetProps} isOpen={openSheet === "extend"} />}
+      {isOpen && <MoveBoxSheet stays={[stay]} {...sheetProps} isOpen={openSheet === "move"} />}
     </>
   );
 }

@@ -1,20 +1,44 @@
 import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
+import { formatDateTime } from "@faunaday/shared/formatters/dates";
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
 import type { StayRead } from "@faunaday/shared/types/api";
+import Clock from "lucide-react-native/icons/clock";
+import MessageSquare from "lucide-react-native/icons/message-square";
 import type { ReactNode } from "react";
 
 import { BadgeRow } from "@/components/ui/Badge";
 import { Card, Divider } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { AnimalSummaryCard } from "@/features/animals/AnimalSummaryCard";
+import { composeText } from "@/features/clients/contactLinks";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useAccess } from "@/stores/access";
 import { useRecord } from "@/stores/records";
 
 import { CareCard } from "./CareCard";
+import { RelatedBookingsCard } from "./RelatedBookingsCard";
 import { StayTimes } from "./StayTimes";
 import { StayKindBadge, StayStatusBadge } from "../StayBadges";
 import { useBoxLocation } from "../stayHooks";
 import { VaccinationNotice } from "../VaccinationNotice";
+
+function TextOwnerButton({ stay }: { stay: StayRead }): ReactNode {
+  const client = useRecord("clients", stay.clientId);
+  const phone = client?.phone;
+  if (!phone) return null;
+  const label = t("boarding.detail.textName", { name: formatClientName(client) });
+  return (
+    <IconButton
+      icon={MessageSquare}
+      tone="accent"
+      label={label}
+      onPress={() => composeText(phone)}
+    />
+  );
+}
 
 export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
   const box = useRecord("boxes", stay.boxId);
@@ -35,6 +59,7 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
           clientId={stay.clientId}
           detail={box?.name}
           badges={badges}
+          contactAction={<TextOwnerButton stay={stay} />}
         >
           <Divider />
           <StayTimes stay={stay} timezone={timezone} />
@@ -47,7 +72,19 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
         </Card>
       )}
       {isOpenStay(stay) && <VaccinationNotice stay={stay} timezone={timezone} />}
+      {stay.corrections.map(({ event, previousTime, authorName, reason }, index) => (
+        <Notice
+          key={index}
+          tone="neutral"
+          icon={Clock}
+          title={t(`stayMovements.correction.${event}`, {
+            time: formatDateTime(previousTime, timezone),
+          })}
+          message={joinDetails(authorName, reason)}
+        />
+      ))}
       <CareCard stay={stay} />
+      {stay.status !== "cancelled" && <RelatedBookingsCard stay={stay} timezone={timezone} />}
     </>
   );
 }

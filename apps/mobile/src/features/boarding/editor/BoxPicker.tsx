@@ -4,70 +4,66 @@ import {
   type StayAvailability,
 } from "@faunaday/shared/domains/boarding/selectors/stayAvailability";
 import { t } from "@faunaday/shared/i18n/translate";
-import { partition } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Field } from "@/components/forms/Field";
-import { ChipGroup, type ChoiceOption } from "@/components/ui/Chip";
-import { Text } from "@/components/ui/Text";
+import { Chip } from "@/components/ui/Chip";
 import { TextButton } from "@/components/ui/TextButton";
+
+const BOX_GROUPS = ["household", "empty", "groupArea", "shared", "full"] as const;
+
+export function getBoxGroup(availability: BoxAvailability): (typeof BOX_GROUPS)[number] {
+  if (!isBoxFree(availability)) return "full";
+  if (availability.box.isGroupArea) return "groupArea";
+  if (availability.incompatibleStays.length > 0) return "shared";
+  return availability.occupants.length > 0 ? "household" : "empty";
+}
 
 interface BoxPickerProps {
   availability: StayAvailability;
-  onChange: (boxId: string) => void;
+  onSelect: (box: BoxAvailability) => void;
 }
 
-function buildOptions(boxes: readonly BoxAvailability[]): ChoiceOption<string>[] {
-  return boxes.map(({ box }) => ({ value: box.id, label: box.name }));
-}
-
-/** Lists the available boxes. Selecting a full box shows the dates on which it is full. */
+/** Lists the boxes by who else is in them. Selecting a full box shows the dates on which it is full. */
 export function BoxPicker({
   availability: { boxes, selectedBox },
-  onChange,
+  onSelect,
 }: BoxPickerProps): ReactNode {
   const [areFullBoxesShown, setAreFullBoxesShown] = useState(false);
-  if (!selectedBox) return null;
+  const visibleBoxes = boxes.filter(
+    (option) => areFullBoxesShown || isBoxFree(option) || option === selectedBox,
+  );
 
-  const [freeBoxes, fullBoxes] = partition(boxes, isBoxFree);
-  const visibleFullBoxes = fullBoxes.filter(
-    (option) => areFullBoxesShown || option === selectedBox,
-  );
-  const freeLabel = t(
-    freeBoxes.length > 0 ? "boarding.availability.freeBoxes" : "boarding.availability.noFreeBoxes",
-  );
-  const fullLabel = t("boarding.availability.fullBoxes");
   return (
     <>
-      <View className="z-10 flex-row items-center justify-between gap-3">
-        <Text variant="label" className="shrink">
-          {freeLabel}
-        </Text>
-        {visibleFullBoxes.length < fullBoxes.length && (
+      {BOX_GROUPS.map((group) => {
+        const label = t(`boarding.availability.groups.${group}`);
+        const options = visibleBoxes.filter((option) => getBoxGroup(option) === group);
+        if (options.length === 0) return null;
+        return (
+          <Field key={group} label={label}>
+            <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+              {options.map((option) => (
+                <Chip
+                  key={option.box.id}
+                  role="radio"
+                  label={option.box.name}
+                  isSelected={option === selectedBox}
+                  onPress={() => onSelect(option)}
+                />
+              ))}
+            </View>
+          </Field>
+        );
+      })}
+      {visibleBoxes.length < boxes.length && (
+        <View className="items-start py-1">
           <TextButton
             label={t("boarding.availability.showFullBoxes")}
             onPress={() => setAreFullBoxesShown(true)}
           />
-        )}
-      </View>
-      {freeBoxes.length > 0 && (
-        <ChipGroup
-          label={freeLabel}
-          options={buildOptions(freeBoxes)}
-          value={selectedBox.box.id}
-          onChange={onChange}
-        />
-      )}
-      {visibleFullBoxes.length > 0 && (
-        <Field label={fullLabel}>
-          <ChipGroup
-            label={fullLabel}
-            options={buildOptions(visibleFullBoxes)}
-            value={selectedBox.box.id}
-            onChange={onChange}
-          />
-        </Field>
+        </View>
       )}
     </>
   );

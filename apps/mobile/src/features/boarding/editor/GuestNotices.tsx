@@ -1,24 +1,30 @@
+import { formatGuestNames } from "@faunaday/shared/domains/boarding/formatters/guests";
 import {
   formatDateRuns,
   formatStayDates,
 } from "@faunaday/shared/domains/boarding/formatters/stays";
+import { formatOccupants } from "@faunaday/shared/domains/boarding/formatters/warnings";
 import { isBoxFree } from "@faunaday/shared/domains/boarding/selectors/stayAvailability";
 import type { GuestPlan } from "@faunaday/shared/domains/boarding/selectors/stayPlan";
 import { t } from "@faunaday/shared/i18n/translate";
+import { compact, uniqBy } from "es-toolkit";
+import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 
 import { Notice } from "@/components/ui/Notice";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAccess } from "@/stores/access";
-import { useToday } from "@/stores/clock";
+import { useNowMs, useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
+import { getBoxGroup } from "./BoxPicker";
 import { saveChangeover } from "../saveChangeover";
 import { useBoxLocation, useGuestName } from "../stayHooks";
 import { VaccinationNotice } from "../VaccinationNotice";
 
 interface GuestNoticesProps {
-  plan: GuestPlan;
+  plans: readonly GuestPlan[];
   timezone: string;
 }
 
@@ -34,7 +40,7 @@ function ChangeoverButton({ boxId }: { boxId: string }): ReactNode {
   );
 }
 
-function RejectionNotice({ plan, timezone }: GuestNoticesProps): ReactNode {
+function RejectionNotice({ plan, timezone }: { plan: GuestPlan; timezone: string }): ReactNode {
   const { selectedBox, needsChangeover, overlappingStays } = plan.availability;
   const today = useToday();
   const name = useGuestName(plan.animalId);
@@ -67,13 +73,49 @@ function RejectionNotice({ plan, timezone }: GuestNoticesProps): ReactNode {
   );
 }
 
-/** The blocking errors and the warnings for one animal's planned stays. */
-export function GuestNotices({ plan, timezone }: GuestNoticesProps): ReactNode {
-  const lastStay = plan.stays.at(-1);
+function SharingNotice({ plans, timezone }: GuestNoticesProps): ReactNode {
+  const nowMs = useNowMs();
+  const sharingPlans = plans.filter(
+    ({ availability: { selectedBox } }) => selectedBox && getBoxGroup(selectedBox) === "shared",
+  );
+  const otherStays = uniqBy(
+    sharingPlans.flatMap(({ availability }) => availability.selectedBox?.incompatibleStays ?? []),
+    ({ id }) => id,
+  );
+  const text = useCacheSelector((cache) => ({
+    title: t("boarding.availability.sharing", { name: formatGuestNames(cache, sharingPlans) }),
+    message: formatOccupants(cache, otherStays, timezone, nowMs),
+  }));
+  return otherStays.length > 0 && <Notice icon={Users} {...text} />;
+}
+
+/** The blocking errors and the sharing warning for the selected boxes. */
+export function BoxNotices({ plans, timezone }: GuestNoticesProps): ReactNode {
+  // Guests that are rejected by one full box share its notice.
+  const distinctPlans = uniqBy(
+    plans,
+    ({ animalId, availability: { selectedBox, overlappingStays } }) =>
+      selectedBox && !isBoxFree(selectedBox) && overlappingStays.length === 0
+        ? selectedBox.box.id
+        : animalId,
+  );
   return (
     <>
-      <RejectionNotice plan={plan} timezone={timezone} />
-      {lastStay && <VaccinationNotice stay={lastStay} timezone={timezone} />}
+      {distinctPlans.map((plan) => (
+        <RejectionNotice key={plan.animalId} plan={plan} timezone={timezone} />
+      ))}
+      <SharingNotice plans={plans} timezone={timezone} />
+    </>
+  );
+}
+
+export function GuestNotices({ plans, timezone }: GuestNoticesProps): ReactNode {
+  return (
+    <>
+      <BoxNotices plans={plans} timezone={timezone} />
+      {compact(plans.map(({ stays }) => stays.at(-1))).map((lastStay) => (
+        <VaccinationNotice key={lastStay.animalId} stay={lastStay} timezone={timezone} />
+      ))}
     </>
   );
 }

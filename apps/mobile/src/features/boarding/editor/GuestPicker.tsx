@@ -4,9 +4,10 @@ import { xor } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Field } from "@/components/forms/Field";
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Chip } from "@/components/ui/Chip";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
 import { AnimalPicker } from "@/features/animals/picker/AnimalPicker";
 import { useCacheSelector } from "@/stores/records";
 
@@ -30,10 +31,14 @@ export function GuestPicker({ animalIds, onChange, error }: GuestPickerProps): R
         animalId={firstAnimalId}
         error={error}
         onChange={(animalId) => onChange(animalId === "" ? [] : [animalId])}
-      />
-      {companions.length > 0 && (
-        <Field label={t("boarding.editor.companions")}>
-          <View className="flex-row flex-wrap gap-2">
+      >
+        {companions.length > 0 && (
+          <View
+            role="group"
+            aria-label={t("boarding.editor.companions")}
+            className="flex-row flex-wrap items-center gap-2 px-cardPadding py-2.5"
+          >
+            <Text variant="secondary">{t("boarding.editor.companionsShort")}</Text>
             {companions.map((animal) => (
               <Chip
                 key={animal.id}
@@ -45,7 +50,12 @@ export function GuestPicker({ animalIds, onChange, error }: GuestPickerProps): R
               />
             ))}
           </View>
-        </Field>
+        )}
+      </AnimalPicker>
+      {companions.map(({ id, name, alertText }) =>
+        alertText && animalIds.includes(id) ? (
+          <Notice key={id} tone="danger" title={`${name}: ${alertText}`} />
+        ) : null,
       )}
     </>
   );

@@ -1,53 +1,74 @@
 import {
   findStayDateError,
-  type StaySchedule,
+  listArrivalDates,
+  moveArrival,
 } from "@faunaday/shared/domains/boarding/schemas/stay";
+import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
-import { addDays, countDaysBetween, getWeekday } from "@faunaday/shared/time/time";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
+import { DateTimeInput } from "@/components/forms/DateTimeField";
 import { Field } from "@/components/forms/Field";
+import { FieldRow } from "@/components/forms/FieldRow";
+import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
-import { Section } from "@/components/ui/Section";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { WeekdayPicker } from "@/components/ui/WeekdayPicker";
+import { useToday } from "@/stores/clock";
 
-import { ScheduleInputRow, type ScheduleProps } from "./ScheduleInputRow";
-import { StayKindPicker } from "./StayKindPicker";
+import { DepartureError, StayTimeField, type ScheduleProps } from "./StayTimeField";
+import { STAY_KINDS } from "../StayBadges";
 
-/** Shifts the other dates with the arrival, which preserves the stay's duration. */
-function moveArrival(schedule: StaySchedule, arrivalDate: string): Partial<StaySchedule> {
-  const dayCount = countDaysBetween(schedule.arrivalDate, arrivalDate);
-  return {
-    arrivalDate,
-    departureDate: addDays(schedule.departureDate, dayCount),
-    repeatUntil: addDays(schedule.repeatUntil, dayCount),
-    repeatWeekdays: schedule.isRepeating ? schedule.repeatWeekdays : [getWeekday(arrivalDate)],
-  };
-}
+const KIND_OPTIONS = STAY_KINDS.map((kind) => ({
+  value: kind,
+  label: t(`boarding.kinds.${kind}`),
+}));
+const MIN_TIME_FIELD_WIDTH = 155;
 
 function DaycareRepeatFields({ schedule, onChange }: ScheduleProps): ReactNode {
-  const { isRepeating, repeatWeekdays } = schedule;
+  const today = useToday();
   const error = findStayDateError(schedule);
+  const dates = error ? [] : listArrivalDates(schedule);
   return (
-    <Card>
+    <Card className={schedule.isRepeating ? "" : "py-1.5"}>
       <SwitchRow
         label={t("boarding.editor.repeat")}
-        value={isRepeating}
-        onChange={(value) => onChange({ isRepeating: value })}
+        value={schedule.isRepeating}
+        onChange={(isRepeating) => onChange({ isRepeating })}
       />
-      {isRepeating && (
+      {schedule.isRepeating && (
         <>
           <Field
             label={t("boarding.editor.repeatWeekdays")}
             error={error?.field === "repeatWeekdays" ? error.message : undefined}
           >
             <WeekdayPicker
-              value={repeatWeekdays}
-              onChange={(weekdays) => onChange({ repeatWeekdays: weekdays })}
+              value={schedule.repeatWeekdays}
+              onChange={(repeatWeekdays) => onChange({ repeatWeekdays })}
             />
           </Field>
-          <ScheduleInputRow names={["repeatUntil"]} schedule={schedule} onChange={onChange} />
+          <Field
+            label={t("boarding.editor.repeatUntil")}
+            error={error?.field === "repeatUntil" ? error.message : undefined}
+          >
+            <DateTimeInput
+              mode="date"
+              label={t("boarding.editor.repeatUntil")}
+              value={schedule.repeatUntil}
+              onChange={(repeatUntil) => onChange({ repeatUntil })}
+            />
+          </Field>
+          {dates.length > 0 && (
+            <Field label={t("units.days", { count: dates.length })}>
+              <View className="flex-row flex-wrap gap-1.5">
+                {dates.map((date) => (
+                  <Badge key={date} tone="daycare" label={formatNearbyDate(date, today)} />
+                ))}
+              </View>
+            </Field>
+          )}
         </>
       )}
     </Card>
@@ -59,7 +80,7 @@ export function StayDateFields({
   onChange,
   isNewStay,
 }: ScheduleProps & { isNewStay: boolean }): ReactNode {
-  const rowProps: ScheduleProps = {
+  const fieldProps: ScheduleProps = {
     schedule,
     onChange: (changes) =>
       onChange(
@@ -67,20 +88,19 @@ export function StayDateFields({
       ),
   };
   return (
-    <Section title={t("boarding.editor.when")}>
-      <StayKindPicker value={schedule.kind} onChange={(kind) => onChange({ kind })} />
-      {schedule.kind === "boarding" ? (
-        <>
-          <ScheduleInputRow names={["arrivalDate", "arrivalTime"]} {...rowProps} />
-          <ScheduleInputRow names={["departureDate", "departureTime"]} {...rowProps} />
-        </>
-      ) : (
-        <>
-          <ScheduleInputRow names={["arrivalDate"]} {...rowProps} />
-          <ScheduleInputRow names={["arrivalTime", "departureTime"]} {...rowProps} />
-          {isNewStay && <DaycareRepeatFields {...rowProps} />}
-        </>
-      )}
-    </Section>
+    <>
+      <SegmentedControl
+        label={t("boarding.editor.kind")}
+        options={KIND_OPTIONS}
+        value={schedule.kind}
+        onChange={(kind) => onChange({ kind })}
+      />
+      <FieldRow minFieldWidth={MIN_TIME_FIELD_WIDTH}>
+        <StayTimeField event="arrival" {...fieldProps} />
+        <StayTimeField event="departure" {...fieldProps} />
+      </FieldRow>
+      <DepartureError schedule={schedule} />
+      {isNewStay && schedule.kind === "daycare" && <DaycareRepeatFields {...fieldProps} />}
+    </>
   );
 }

@@ -16,29 +16,38 @@ import { assignSeriesId } from "@faunaday/shared/domains/scheduling/actions/seri
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
 import { compact } from "es-toolkit";
+import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
-import { Fragment, useState, type ReactNode } from "react";
+import Scissors from "lucide-react-native/icons/scissors";
+import { useState, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";
+import { View } from "react-native";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { ListCard } from "@/components/ui/Card";
+import { IconBadge } from "@/components/ui/IconBadge";
 import { Notice } from "@/components/ui/Notice";
+import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
+import { useAccess } from "@/stores/access";
 import { useNowMs } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
-import { CareNotesField, GuestBoxSection } from "./GuestFields";
+import { BoxSelection } from "./BoxSelection";
+import { CareNotesField } from "./CareNotesField";
+import { GuestNotices } from "./GuestNotices";
 import { GuestPicker } from "./GuestPicker";
 import { StayDateFields } from "./StayDateFields";
 import { useStayForm } from "./useStayForm";
-import type { StayPrefill } from "../navigation";
+import { VacancyNotice } from "./VacancyNotice";
+import { getGroomEditorRoute, type StayPrefill } from "../navigation";
 import { NoBoxesCard } from "../NoBoxes";
 import { useBoxLocation } from "../stayHooks";
 
@@ -100,7 +109,9 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       savedStay !== undefined ||
       cache.listByField("boxes", "locationId", location.id).some(({ active }) => active),
   );
-  const hasMultipleGuests = plans.length > 1;
+  const access = useAccess();
+  const canAddGroom = !savedStay && access.grooming && access.calendar;
+  const firstStay = plans[0]?.stays[0];
   const [rejection] = compact(plans.map((plan) => formatAvailabilityRejection(plan.availability)));
 
   async function saveStays({ careNotes }: StayFormValues): Promise<void> {
@@ -117,7 +128,8 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
     showSnackbar(
       savedStay ? t("boarding.saved") : t("boarding.reserved", { count: mutations.length }),
     );
-    goBack();
+    if (schedule.addsGroom && firstStay) router.replace(getGroomEditorRoute(firstStay, timezone));
+    else goBack();
   }
 
   if (editor.isNotFound) return <NotFoundScreen />;
@@ -126,12 +138,18 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
     <FormScreen
       title={t(savedStay ? "boarding.editStay" : "boarding.newStay")}
       form={form}
-      draftKey={`stay:${stayId ?? location.id}:${Object.values(prefill).join()}`}
-      summary={plans[0]?.stays[0] && <PlanSummary plans={plans} timezone={timezone} />}
-      disabledReason={rejection}
+      draftKey={`stay:${stayId ?? location.id}:${[prefill.animalId, prefill.boxId, prefill.date].join()}`}
+      summary={firstStay && <PlanSummary plans={plans} timezone={timezone} />}
+      disabledReason={firstStay && rejection}
       onSubmit={saveStays}
     >
       {!hasBox && <NoBoxesCard />}
+      {isOpen ? (
+        <StayDateFields schedule={schedule} isNewStay={!initialStay} onChange={changeValues} />
+      ) : (
+        <Notice tone="neutral" icon={Lock} title={t("boarding.editor.closed")} />
+      )}
+      {hasBox && !savedStay && <VacancyNotice schedule={schedule} location={location} />}
       {savedAnimal && (
         <ListCard>
           <AnimalListItem animal={savedAnimal} />
@@ -140,25 +158,31 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       {!savedStay && (
         <GuestPicker animalIds={schedule.animalIds} error={animalsError} onChange={selectGuests} />
       )}
-      {isOpen ? (
-        <StayDateFields schedule={schedule} isNewStay={!initialStay} onChange={changeValues} />
-      ) : (
-        <Notice tone="neutral" icon={Lock} title={t("boarding.editor.closed")} />
+      {isOpen && hasBox && firstStay && (
+        <>
+          <BoxSelection plans={plans} onChange={(boxIds) => changeValues({ boxIds })}>
+            {canAddGroom && (
+              <View className="px-cardPadding py-3">
+                <SwitchRow
+                  label={t("boarding.detail.addGroom")}
+                  description={t("boarding.detail.addGroomHint")}
+                  leading={<IconBadge icon={Scissors} />}
+                  value={schedule.addsGroom}
+                  onChange={(addsGroom) => changeValues({ addsGroom })}
+                />
+              </View>
+            )}
+          </BoxSelection>
+          <GuestNotices plans={plans} timezone={timezone} />
+        </>
       )}
-      {plans.map((plan) => (
-        <Fragment key={plan.animalId}>
-          {isOpen && hasBox && (
-            <GuestBoxSection
-              plan={plan}
-              hasMultipleGuests={hasMultipleGuests}
-              timezone={timezone}
-              onChange={(boxId) =>
-                changeValues({ boxIds: { ...schedule.boxIds, [plan.animalId]: boxId } })
-              }
-            />
-          )}
-          <CareNotesField plan={plan} hasMultipleGuests={hasMultipleGuests} form={form} />
-        </Fragment>
+      {plans.map(({ animalId }) => (
+        <CareNotesField
+          key={animalId}
+          animalId={animalId}
+          hasMultipleGuests={plans.length > 1}
+          form={form}
+        />
       ))}
       <TextConflictNotice recordId={editor.recordId} field="careNotes" />
     </FormScreen>

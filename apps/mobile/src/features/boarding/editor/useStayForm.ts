@@ -54,6 +54,8 @@ function buildInitialValues(
 ): StayFormValues {
   if (initialStay) return getStayInput(initialStay, timezone);
   const values = getNewStayInput(prefill.date ?? toLocalDate(Date.now(), timezone));
+  if (prefill.kind === "daycare" || cache.getRecord("boxes", prefill.boxId)?.isGroupArea)
+    values.kind = "daycare";
   const animal = cache.getRecord("animals", prefill.animalId);
   const animalIds = animal && !animal.deletedAt ? [animal.id] : [];
   return { ...values, ...buildGuestValues(cache, values, animalIds, prefill.boxId) };

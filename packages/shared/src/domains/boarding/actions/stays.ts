@@ -8,8 +8,12 @@ import {
 import { getCurrentInstant } from "../../../time/time";
 import type { StayRead, StayStatus } from "../../../types/api";
 import type { StayFields } from "../rules/stays";
+import type { StayCorrectionValues } from "../schemas/stayCorrection";
 
 export type StayCommandStatus = Exclude<StayStatus, "reserved">;
+
+/** How long a transition can be undone. It equals the duration of the snackbar that offers Undo. */
+export const UNDO_TIMEOUT_MS = 5000;
 
 export function buildStayCreation(stay: StayFields): Mutation {
   const { id, animalId, seriesId, boxId, kind, plannedIn, plannedOut, careNotes } = stay;
@@ -32,8 +36,11 @@ export function buildStayUpdate(
 }
 
 /** Sends occurredAt, so that the register's time is independent of the sync time. */
-export function buildStayTransition(stayId: string, status: StayCommandStatus): Mutation {
-  const occurredAt = getCurrentInstant();
+export function buildStayTransition(
+  stayId: string,
+  status: StayCommandStatus,
+  occurredAt = getCurrentInstant(),
+): Mutation {
   const { command, fields } = {
     in: { command: "check-in", fields: { checkedInAt: occurredAt } },
     out: { command: "check-out", fields: { checkedOutAt: occurredAt } },
@@ -43,4 +50,14 @@ export function buildStayTransition(stayId: string, status: StayCommandStatus): 
     buildPatch("stays", stayId, { status, ...fields }),
   ]);
   return { ...mutation, isDestructive: status === "cancelled" };
+}
+
+/** The server adds the entry to the stay's corrections. */
+export function buildStayCorrection(
+  stayId: string,
+  { reason, ...times }: StayCorrectionValues,
+): Mutation {
+  return buildCommandMutation("corrections", { ...times, reason }, [
+    buildPatch("stays", stayId, times),
+  ]);
 }

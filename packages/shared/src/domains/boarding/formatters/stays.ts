@@ -1,13 +1,19 @@
-import { formatNearbyDate, formatTime, formatTimeRange } from "../../../formatters/dates";
+import {
+  formatDate,
+  formatNearbyDate,
+  formatTime,
+  formatTimeRange,
+} from "../../../formatters/dates";
 import { t } from "../../../i18n/translate";
 import { addDays, countDaysBetween, toLocalDate, type InstantInput } from "../../../time/time";
-import type { StayFields } from "../rules/stays";
+import { isStayOverdue, type StayFields } from "../rules/stays";
 import { isBoxFree, type StayAvailability } from "../selectors/stayAvailability";
 import { getArrivalTime, getDepartureTime } from "../selectors/stays";
 
 const MAX_LISTED_RUN_COUNT = 3;
+const WEEKDAY_NAME_DAY_COUNT = 6;
 
-function formatDateRange(firstDate: string, lastDate: string, today: string): string {
+export function formatDateRange(firstDate: string, lastDate: string, today: string): string {
   const lastText = formatNearbyDate(lastDate, today, "dayMonth");
   if (firstDate === lastDate) return lastText;
   // The first date omits a year that it shares with the last.
@@ -56,23 +62,49 @@ export function formatStayLength(stay: StayFields, timezone: string, nowMs: numb
     : formatNightCount(stay, timezone);
 }
 
-/** The time alone for today, and "Due yesterday 17:00" for an earlier date. */
+/** "Due 17:00" for today, then "Due yesterday" and "Due 2 May". */
 export function formatDueTime(instant: string, timezone: string, today: string): string {
   const date = toLocalDate(instant, timezone);
-  const time = formatTime(instant, timezone);
-  if (date === today) return time;
-  return date === addDays(today, -1)
-    ? t("boarding.dueYesterday", { time })
-    : t("boarding.dueOn", { date: formatNearbyDate(date, today, "dayMonth"), time });
+  if (date === addDays(today, -1)) return t("boarding.dueYesterday");
+  const time =
+    date === today ? formatTime(instant, timezone) : formatNearbyDate(date, today, "dayMonth");
+  return t("boarding.due", { time });
+}
+
+/** The stay's next event as of date: "Due 11:00", "Until Fri", "Out 16:00". */
+export function formatNextEvent(
+  stay: StayFields,
+  date: string,
+  timezone: string,
+  nowMs: number,
+): string {
+  const departure = getDepartureTime(stay);
+  const departureDate = toLocalDate(departure, timezone);
+  const arrivalDate = toLocalDate(getArrivalTime(stay), timezone);
+
+  if (isStayOverdue(stay, nowMs) && date >= departureDate) return t("boarding.overdue");
+  if (stay.status === "reserved" && (arrivalDate === date || date <= toLocalDate(nowMs, timezone)))
+    return formatDueTime(stay.plannedIn, timezone, date);
+  if (departureDate === date) {
+    const time = formatTime(departure, timezone);
+    return t(stay.status === "out" ? "boarding.board.leftAt" : "boarding.outAt", { time });
+  }
+  if (arrivalDate === date)
+    return t("boarding.inAt", { time: formatTime(getArrivalTime(stay), timezone) });
+  const style =
+    countDaysBetween(date, departureDate) > WEEKDAY_NAME_DAY_COUNT ? "dayMonth" : "weekday";
+  return t("boarding.board.until", { date: formatDate(departureDate, style) });
 }
 
 /** Returns the validation message for the stays, or undefined if they are valid. */
 export function formatAvailabilityRejection({
+  boxes,
   selectedBox,
   overlappingStays,
 }: StayAvailability): string | undefined {
-  if (!selectedBox) return t("boarding.availability.boxRequired");
+  if (boxes.length === 0) return t("boarding.availability.boxRequired");
   if (overlappingStays.length > 0) return t("boarding.errors.animal_stay_overlap");
+  if (!selectedBox) return t("boarding.availability.choiceRequired");
   return isBoxFree(selectedBox)
     ? undefined
     : t("boarding.availability.atCapacity", { box: selectedBox.box.name });

@@ -15,6 +15,17 @@ import type { RecordFields } from "../../../types/records";
 export type StayFields = RecordFields<"stays">;
 export type StayPeriod = Pick<StayFields, "plannedIn" | "plannedOut">;
 
+/** The fields that the server sets on a new stay. */
+export const RESERVATION_DEFAULTS = {
+  status: "reserved",
+  seriesId: null,
+  checkedInAt: null,
+  checkedOutAt: null,
+  animalDeletedAt: null,
+  boxMoves: [],
+  corrections: [],
+} satisfies Partial<StayFields>;
+
 export interface OccupancyOptions {
   timezone: string;
   allowSameDayChangeover: boolean;
@@ -48,6 +59,19 @@ export function isOpenStay({ status }: StayFields): boolean {
 
 export function isStayOverdue({ status, plannedOut }: StayFields, nowMs: number): boolean {
   return status === "in" && Date.parse(plannedOut) < nowMs;
+}
+
+/** Whether stay ended before today without a check-in or a cancellation. */
+export function isNoShow(
+  { status, plannedOut }: StayFields,
+  timezone: string,
+  nowMs: number,
+): boolean {
+  return (
+    status === "reserved" &&
+    Date.parse(plannedOut) < nowMs &&
+    toLocalDate(plannedOut, timezone) !== toLocalDate(nowMs, timezone)
+  );
 }
 
 /** The interval in which an open stay occupies any box. An overdue stay's ends with today. */

@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit";
 import { z } from "zod";
 
 import { createEnumField, clockTimeField, dateField, longTextField } from "../../../forms/fields";
@@ -31,6 +32,8 @@ const stayFields = z.object({
   repeatUntil: dateField,
   /** By animal id. An animal without an entry gets a suggested box. */
   boxIds: z.record(z.string(), z.string()),
+  /** Opens the appointment editor on the departure date after saving. */
+  addsGroom: z.boolean(),
   /** By animal id. */
   careNotes: z.record(z.string(), longTextField),
 });
@@ -43,7 +46,7 @@ interface DateError {
   message: string;
 }
 
-function listArrivalDates(schedule: StaySchedule): string[] {
+export function listArrivalDates(schedule: StaySchedule): string[] {
   const { kind, isRepeating, arrivalDate, repeatUntil, repeatWeekdays } = schedule;
   if (kind === "boarding" || !isRepeating) return [arrivalDate];
   return listDates(arrivalDate, repeatUntil).filter((date) =>
@@ -79,30 +82,57 @@ export const staySchema = stayFields.superRefine((values, context) => {
   if (error) context.addIssue({ code: "custom", path: [error.field], message: error.message });
 });
 
-/** Empty while the dates are invalid. An unchanged time keeps the seconds of savedPeriod. */
+/** An early check-in replaces the planned arrival as the lower bound of the departure. */
+function getEarliestArrival({ plannedIn, checkedInAt }: StayFields): string {
+  return checkedInAt && Date.parse(checkedInAt) < Date.parse(plannedIn) ? checkedInAt : plannedIn;
+}
+
+/** Keeps savedStay's planned arrival while the form's arrival is unedited and the period is valid. */
+function keepPlannedArrival(
+  period: StayPeriod,
+  savedStay: StayFields,
+  kind: StaySchedule["kind"],
+  timezone: string,
+): StayPeriod {
+  const { plannedIn } = savedStay;
+  const isValid =
+    Date.parse(plannedIn) < Date.parse(period.plannedOut) &&
+    (kind !== "daycare" ||
+      toLocalDate(plannedIn, timezone) === toLocalDate(period.plannedOut, timezone));
+  return isValid && period.plannedIn === getEarliestArrival(savedStay)
+    ? { ...period, plannedIn }
+    : period;
+}
+
+/** Empty while the dates are invalid. An unchanged time keeps the seconds of savedStay. */
 export function listStayPeriods(
   schedule: StaySchedule,
   timezone: string,
-  savedPeriod?: StayPeriod,
+  savedStay?: StayFields,
 ): StayPeriod[] {
   if (findStayDateError(schedule)) return [];
+  const { kind, arrivalTime, departureTime } = schedule;
   return listArrivalDates(schedule).map((arrivalDate) => {
-    const departureDate = schedule.kind === "daycare" ? arrivalDate : schedule.departureDate;
-    return {
-      plannedIn: resolveInstant(
-        arrivalDate,
-        schedule.arrivalTime,
-        timezone,
-        savedPeriod?.plannedIn,
-      ),
-      plannedOut: resolveInstant(
-        departureDate,
-        schedule.departureTime,
-        timezone,
-        savedPeriod?.plannedOut,
-      ),
+    const departureDate = kind === "daycare" ? arrivalDate : schedule.departureDate;
+    const savedArrival = savedStay && getEarliestArrival(savedStay);
+    const period = {
+      plannedIn: resolveInstant(arrivalDate, arrivalTime, timezone, savedArrival),
+      plannedOut: resolveInstant(departureDate, departureTime, timezone, savedStay?.plannedOut),
     };
+    return savedStay ? keepPlannedArrival(period, savedStay, kind, timezone) : period;
   });
+}
+
+/** Shifts the other dates with the arrival. The repeat's weekday follows unless the user changed it. */
+export function moveArrival(schedule: StaySchedule, arrivalDate: string): Partial<StaySchedule> {
+  const dayCount = countDaysBetween(schedule.arrivalDate, arrivalDate);
+  const hasDefaultWeekday = isEqual(schedule.repeatWeekdays, [getWeekday(schedule.arrivalDate)]);
+  return {
+    arrivalDate,
+    departureDate: addDays(schedule.departureDate, dayCount),
+    repeatUntil: addDays(schedule.repeatUntil, dayCount),
+    repeatWeekdays: hasDefaultWeekday ? [getWeekday(arrivalDate)] : schedule.repeatWeekdays,
+  };
 }
 
 export function getNewStayInput(arrivalDate: string): StayFormValues {
@@ -117,16 +147,18 @@ export function getNewStayInput(arrivalDate: string): StayFormValues {
     repeatWeekdays: [getWeekday(arrivalDate)],
     repeatUntil: addDays(arrivalDate, DEFAULT_REPEAT_DAY_COUNT),
     boxIds: {},
+    addsGroom: false,
     careNotes: {},
   };
 }
 
 export function getStayInput(stay: StayFields, timezone: string): StayFormValues {
+  const arrival = getEarliestArrival(stay);
   return {
-    ...getNewStayInput(toLocalDate(stay.plannedIn, timezone)),
+    ...getNewStayInput(toLocalDate(arrival, timezone)),
     animalIds: [stay.animalId],
     kind: stay.kind,
-    arrivalTime: toClockTime(stay.plannedIn, timezone),
+    arrivalTime: toClockTime(arrival, timezone),
     departureDate: toLocalDate(stay.plannedOut, timezone),
     departureTime: toClockTime(stay.plannedOut, timezone),
     boxIds: { [stay.animalId]: stay.boxId },

@@ -1,9 +1,8 @@
-import { groupBy, range, sortBy, sumBy } from "es-toolkit";
+import { groupBy, partition, sortBy, sumBy } from "es-toolkit";
 
 import { getArrivalTime, getDepartureTime, listStaysOnDate } from "./stays";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { getDateInterval, type TimeInterval } from "../../../time/intervals";
-import { addDays } from "../../../time/time";
 import type { BoxRead, LocationRead, StayRead } from "../../../types/api";
 import { foldText } from "../../records/rules/textSearch";
 import { countSimultaneous, getOccupiedInterval, isOpenStay } from "../rules/stays";
@@ -13,6 +12,8 @@ const SORT_KEY_DIGIT_COUNT = 12;
 export interface BoxOccupancy {
   box: BoxRead;
   stays: StayRead[];
+  /** Without the stays that have checked out, unless the date is in the past. */
+  occupyingStays: StayRead[];
   occupiedCount: number;
 }
 
@@ -34,10 +35,7 @@ function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {
   return { startMs: Date.parse(stay.boxMoves.at(-1)?.movedAt ?? getArrivalTime(stay)), endMs };
 }
 
-/**
- * The active boxes, and the inactive ones that have a stay on date. occupiedCount includes
- * checked-out stays only if date is in the past.
- */
+/** The active boxes, and the inactive ones that have a stay on date. */
 export function listBoxOccupancy(
   cache: RecordCache,
   location: LocationRead,
@@ -51,11 +49,12 @@ export function listBoxOccupancy(
     .filter((box) => box.active || box.id in staysByBoxId)
     .map((box) => {
       const stays = staysByBoxId[box.id] ?? [];
-      const intervals =
-        day.endMs <= nowMs
-          ? stays.map((stay) => getActualInterval(stay, nowMs))
-          : stays.filter(isOpenStay).map((stay) => getOccupiedInterval(stay, options));
-      return { box, stays, occupiedCount: countSimultaneous(intervals, day) };
+      const isPast = day.endMs <= nowMs;
+      const occupyingStays = isPast ? stays : stays.filter(isOpenStay);
+      const intervals = occupyingStays.map((stay) =>
+        isPast ? getActualInterval(stay, nowMs) : getOccupiedInterval(stay, options),
+      );
+      return { box, stays, occupyingStays, occupiedCount: countSimultaneous(intervals, day) };
     });
 }
 
@@ -63,20 +62,25 @@ export function countFreePlaces({ box, occupiedCount }: BoxOccupancy): number {
   return box.active ? Math.max(0, box.capacity - occupiedCount) : 0;
 }
 
-/** The free capacity on each of seven dates from weekStart. A date without boxes is omitted. */
-export function countWeekFreePlaces(
-  cache: RecordCache,
-  location: LocationRead,
-  weekStart: string,
-  nowMs: number,
-): Map<string, number> {
-  const countsByDate = new Map<string, number>();
-  for (const dayIndex of range(7)) {
-    const date = addDays(weekStart, dayIndex);
-    const boxes = listBoxOccupancy(cache, location, date, nowMs);
-    if (boxes.length > 0) countsByDate.set(date, sumBy(boxes, countFreePlaces));
-  }
-  return countsByDate;
+export interface OccupancySummary {
+  /** These two exclude the group areas. */
+  boxCount: number;
+  emptyBoxCount: number;
+  groupAreaCapacity: number;
+  groupAreaOccupiedCount: number;
+}
+
+export function summariseOccupancy(occupancies: readonly BoxOccupancy[]): OccupancySummary {
+  const [groupAreas, boxes] = partition(
+    occupancies.filter(({ box }) => box.active),
+    ({ box }) => box.isGroupArea,
+  );
+  return {
+    boxCount: boxes.length,
+    emptyBoxCount: boxes.filter(({ occupiedCount }) => occupiedCount === 0).length,
+    groupAreaCapacity: sumBy(groupAreas, ({ box }) => box.capacity),
+    groupAreaOccupiedCount: sumBy(groupAreas, ({ occupiedCount }) => occupiedCount),
+  };
 }
 
 export function isOverCapacity({ box, occupiedCount }: BoxOccupancy): boolean {

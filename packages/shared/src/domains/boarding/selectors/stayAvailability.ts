@@ -1,83 +1,138 @@
-import { groupBy, sortBy, uniq } from "es-toolkit";
+import { groupBy, minBy, sumBy, uniq, uniqBy } from "es-toolkit";
 
 import { listLocationBoxes } from "./boxes";
-import { listAnimalStays, listCandidateStays } from "./stays";
+import { getGuest, listAnimalStays, listCandidateStays } from "./stays";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
+import { hasOverlap } from "../../../time/intervals";
 import type { BoxRead, LocationRead } from "../../../types/api";
+import { areGuestsCompatible, suggestBox, type BoxCandidate } from "../rules/boxSuggestion";
 import {
+  countSimultaneous,
   findOverlappingStays,
   getOccupiedInterval,
+  isOpenStay,
   listFullDates,
   type StayFields,
 } from "../rules/stays";
 
-export interface BoxAvailability {
+export interface BoxAvailability extends BoxCandidate {
   box: BoxRead;
   fullDates: string[];
+  /** The overlapping stays of another client or species. Always empty for a group area. */
+  incompatibleStays: StayFields[];
 }
 
 /** The result of checking one animal's stays against the cache. */
 export interface StayAvailability {
   boxes: BoxAvailability[];
-  /** Undefined when the location has no active box. */
+  /** Undefined if the location has no active box, or if the user has to choose an unsuitable one. */
   selectedBox?: BoxAvailability;
   /** Whether selectedBox is full only because same-day changeover is off. */
   needsChangeover: boolean;
   overlappingStays: StayFields[];
 }
 
-interface AvailabilityQuery {
-  animalId: string;
-  /** One stay, or the days of a repeated daycare. Their boxId is ignored. */
+interface BoxQuery {
+  /** One animal's stay, or the days of its repeated daycare. Their boxId is ignored. */
   stays: readonly StayFields[];
   savedStay?: StayFields;
-  /** Unsaved stays of the client's other animals. */
+  /** Unsaved stays of the client's other animals. They replace their saved versions. */
   companionStays?: readonly StayFields[];
-  /** If undefined, a free box is suggested. */
-  boxId?: string;
   location: LocationRead;
   nowMs: number;
+}
+
+interface AvailabilityQuery extends BoxQuery {
+  animalId: string;
+  /** If undefined, a box is suggested. */
+  boxId?: string;
+  /** The animal, plus the companions that the suggestion should leave room for. */
+  guestCount?: number;
+}
+
+/** The result has the order of boxes. */
+function checkStayInBoxes(
+  cache: RecordCache,
+  stay: StayFields,
+  boxes: readonly BoxRead[],
+  { savedStay, companionStays = [], location, nowMs }: BoxQuery,
+): BoxAvailability[] {
+  const options = { ...location, nowMs };
+  const guest = getGuest(cache, stay);
+  const interval = getOccupiedInterval(stay, options);
+  const remainingInterval = stay.status === "in" ? { ...interval, startMs: nowMs } : interval;
+  const candidates = uniqBy(
+    [...companionStays, ...listCandidateStays(cache, interval)],
+    ({ id }) => id,
+  );
+  const staysByBoxId = groupBy(
+    candidates.filter((other) => other.id !== stay.id && isOpenStay(other)),
+    ({ boxId }) => boxId,
+  );
+
+  return boxes.map((box) => {
+    const { capacity } = box;
+    const otherStays = staysByBoxId[box.id] ?? [];
+    const fullDates = listFullDates(
+      { ...stay, boxId: box.id },
+      { savedStay, otherStays, capacity, options },
+    );
+    const concurrentStays = otherStays.filter((other) =>
+      hasOverlap(remainingInterval, getOccupiedInterval(other, options)),
+    );
+    const peakCount = countSimultaneous(
+      concurrentStays.map((other) => getOccupiedInterval(other, options)),
+      remainingInterval,
+    );
+    return {
+      box,
+      fullDates,
+      // A saved stay keeps its place in a box that an overdue guest has filled.
+      freePlaceCount: fullDates.length > 0 ? 0 : Math.max(1, capacity - peakCount),
+      occupants: concurrentStays.map((other) => getGuest(cache, other)),
+      incompatibleStays: concurrentStays.filter(
+        (other) => !box.isGroupArea && !areGuestsCompatible(guest, getGuest(cache, other)),
+      ),
+    };
+  });
 }
 
 function checkBoxes(
   cache: RecordCache,
   boxes: readonly BoxRead[],
-  { stays, savedStay, companionStays = [], location, nowMs }: AvailabilityQuery,
+  query: BoxQuery,
 ): BoxAvailability[] {
-  const options = { ...location, nowMs };
-  const checks = stays.map((stay) => {
-    const candidates = listCandidateStays(cache, getOccupiedInterval(stay, options));
+  const resultsByStay = query.stays.map((stay) => checkStayInBoxes(cache, stay, boxes, query));
+  return boxes.map((box, index) => {
+    const results = resultsByStay.flatMap((stayResults) => stayResults[index] ?? []);
     return {
-      stay,
-      staysByBoxId: groupBy([...candidates, ...companionStays], ({ boxId }) => boxId),
+      box,
+      fullDates: results.flatMap(({ fullDates }) => fullDates),
+      freePlaceCount: Math.min(
+        box.capacity,
+        ...results.map(({ freePlaceCount }) => freePlaceCount),
+      ),
+      occupants: results.flatMap(({ occupants }) => occupants),
+      incompatibleStays: uniq(results.flatMap(({ incompatibleStays }) => incompatibleStays)),
     };
   });
-  return boxes.map((box) => ({
-    box,
-    fullDates: checks.flatMap(({ stay, staysByBoxId }) =>
-      listFullDates(
-        { ...stay, boxId: box.id },
-        { savedStay, otherStays: staysByBoxId[box.id] ?? [], capacity: box.capacity, options },
-      ),
-    ),
-  }));
 }
 
-/** Priority among the least occupied boxes: a companion's, the usual one, then capacity for daycare. */
-function suggestBox(
+/** If every box is full, returns the least full one, whose dates explain the rejection. */
+function selectDefaultBox(
+  cache: RecordCache,
   boxes: readonly BoxAvailability[],
-  animalStays: readonly StayFields[],
-  { stays, companionStays }: AvailabilityQuery,
+  { animalId, stays: [firstStay], guestCount = 1 }: AvailabilityQuery,
 ): BoxAvailability | undefined {
-  const kind = stays[0]?.kind;
-  const companionBoxId = companionStays?.at(-1)?.boxId;
-  const usualBoxId = animalStays.filter((stay) => stay.kind === kind).at(-1)?.boxId;
-  return sortBy(boxes, [
-    ({ fullDates }) => fullDates.length,
-    ({ box }) => box.id !== companionBoxId,
-    ({ box }) => box.id !== usualBoxId,
-    ({ box }) => (kind === "daycare" ? -box.capacity : 0),
-  ])[0];
+  if (!firstStay) return undefined;
+  if (!boxes.some(isBoxFree)) return minBy(boxes, ({ fullDates }) => fullDates.length);
+
+  const { kind } = firstStay;
+  const previousStay = listAnimalStays(cache, animalId)
+    .filter((stay) => stay.kind === kind)
+    .at(-1);
+  const guest = getGuest(cache, firstStay);
+  return suggestBox(boxes, { guest, kind, guestCount, previousBoxId: previousStay?.boxId });
 }
 
 export function checkStayAvailability(
@@ -85,22 +140,41 @@ export function checkStayAvailability(
   query: AvailabilityQuery,
 ): StayAvailability {
   const { animalId, stays, savedStay, boxId, location, nowMs } = query;
-  const animalStays = listAnimalStays(cache, animalId);
   const usableBoxes = listLocationBoxes(cache, location.id).filter(
     (box) => box.active || box.id === savedStay?.boxId,
   );
   const boxes = checkBoxes(cache, usableBoxes, query);
   const selectedBox =
-    boxes.find(({ box }) => box.id === boxId) ?? suggestBox(boxes, animalStays, query);
+    boxes.find(({ box }) => box.id === boxId) ?? selectDefaultBox(cache, boxes, query);
 
   const fullBoxes = selectedBox?.fullDates.length ? [selectedBox.box] : [];
   const changeoverQuery = { ...query, location: { ...location, allowSameDayChangeover: true } };
-  const change = { savedStay, otherStays: animalStays, options: { ...location, nowMs } };
+  const otherStays = listAnimalStays(cache, animalId);
+  const change = { savedStay, otherStays, options: { ...location, nowMs } };
   return {
     boxes,
     selectedBox,
     needsChangeover: checkBoxes(cache, fullBoxes, changeoverQuery).some(isBoxFree),
     overlappingStays: uniq(stays.flatMap((stay) => findOverlappingStays(stay, change))),
+  };
+}
+
+export interface Vacancies {
+  emptyBoxCount: number;
+  /** The free places of the group areas. Undefined if the location has none. */
+  daycarePlaceCount?: number;
+}
+
+/** What is vacant throughout all of query.stays. */
+export function countVacancies(cache: RecordCache, query: BoxQuery): Vacancies {
+  const activeBoxes = listLocationBoxes(cache, query.location.id).filter(({ active }) => active);
+  const boxes = checkBoxes(cache, activeBoxes, query);
+  const groupAreas = boxes.filter(({ box }) => box.isGroupArea);
+  return {
+    emptyBoxCount: boxes.filter(({ box, occupants }) => !box.isGroupArea && occupants.length === 0)
+      .length,
+    daycarePlaceCount:
+      groupAreas.length > 0 ? sumBy(groupAreas, ({ freePlaceCount }) => freePlaceCount) : undefined,
   };
 }
 

@@ -7,16 +7,10 @@ import {
   parseInterval,
   type TimeInterval,
 } from "../../../time/intervals";
-import { toLocalDate, type InstantInput } from "../../../time/time";
+import { DAY_MS } from "../../../time/time";
 import type { LocationRead, StayRead } from "../../../types/api";
-import { listCurrentHealthRecords } from "../../records/selectors/health";
-import { getStayBefore, isOpenStay, isStayOverdue, type StayFields } from "../rules/stays";
-
-export interface DayMovements {
-  arrivals: StayRead[];
-  departures: StayRead[];
-  overnightCount: number;
-}
+import type { Guest } from "../rules/boxSuggestion";
+import { getStayBefore, isStayOverdue, type StayFields } from "../rules/stays";
 
 /** The recorded time, or the planned one until it is recorded. */
 export function getArrivalTime(stay: StayFields): string {
@@ -73,24 +67,6 @@ export function listStaysOnDate(
   return sortBy(stays, ["plannedIn", "id"]);
 }
 
-/** Today's arrivals and departures, with the completed ones and those still due from earlier days. */
-export function getTodayMovements(
-  cache: RecordCache,
-  location: LocationRead,
-  nowMs: number,
-): DayMovements {
-  const getDate = (instant: InstantInput): string => toLocalDate(instant, location.timezone);
-  const today = getDate(nowMs);
-  const stays = listStaysOnDate(cache, location, today, nowMs);
-  const departures = stays.filter((stay) => getDate(getDepartureTime(stay)) <= today);
-  return {
-    arrivals: stays.filter(({ checkedInAt }) => !checkedInAt || getDate(checkedInAt) === today),
-    departures: sortBy(departures, ["plannedOut"]),
-    overnightCount: stays.filter((stay) => isOpenStay(stay) && getDate(stay.plannedOut) !== today)
-      .length,
-  };
-}
-
 /** In order of planned arrival. */
 export function listAnimalStays(cache: RecordCache, animalId: string): StayRead[] {
   return sortBy(cache.listByField("stays", "animalId", animalId), ["plannedIn", "id"]);
@@ -101,12 +77,40 @@ export function getLastCareNotes(cache: RecordCache, animalId: string): string {
   return stays.at(-1)?.careNotes ?? "";
 }
 
-export function listLapsingVaccinations(
-  cache: RecordCache,
-  animalId: string,
-  departureDate: string,
-): { name: string; nextDueOn: string }[] {
-  return listCurrentHealthRecords(cache, animalId).flatMap(({ kind, name, nextDueOn }) =>
-    kind === "vaccination" && nextDueOn && nextDueOn < departureDate ? [{ name, nextDueOn }] : [],
+export function getGuest(cache: RecordCache, { clientId, animalId }: StayFields): Guest {
+  return { clientId, species: cache.getRecord("animals", animalId)?.species };
+}
+
+/** The client's other animals whose planned stays overlap stay. */
+export function listCompanionStays(cache: RecordCache, stay: StayRead): StayRead[] {
+  if (!stay.clientId) return [];
+  return cache
+    .listByField("stays", "clientId", stay.clientId)
+    .filter(
+      (other) =>
+        other.animalId !== stay.animalId &&
+        other.status !== "cancelled" &&
+        Date.parse(other.plannedIn) < Date.parse(stay.plannedOut) &&
+        Date.parse(other.plannedOut) > Date.parse(stay.plannedIn),
+    );
+}
+
+/** The reservations of stay's series, from stay onward. */
+export function listRemainingSeriesStays(cache: RecordCache, stay: StayRead): StayRead[] {
+  if (!stay.seriesId) return [];
+  return listAnimalStays(cache, stay.animalId).filter(
+    ({ seriesId, status, plannedIn }) =>
+      seriesId === stay.seriesId && status === "reserved" && plannedIn >= stay.plannedIn,
   );
+}
+
+/** Whether stay's check-out may have been a mistake: it is the guest's latest, and not long past. */
+export function canContinueStay(cache: RecordCache, stay: StayRead, nowMs: number): boolean {
+  if (!stay.checkedOutAt) return false;
+  const checkedOutMs = Date.parse(stay.checkedOutAt);
+  const hasLaterStay = listAnimalStays(cache, stay.animalId).some(
+    ({ id, checkedInAt }) =>
+      id !== stay.id && checkedInAt && Date.parse(checkedInAt) >= checkedOutMs,
+  );
+  return !hasLaterStay && nowMs < Math.max(checkedOutMs, Date.parse(stay.plannedOut)) + DAY_MS;
 }

@@ -1,0 +1,51 @@
+import {
+  listBoxOccupancy,
+  summariseOccupancy,
+  type OccupancySummary,
+} from "@faunaday/shared/domains/boarding/selectors/boxes";
+import { t } from "@faunaday/shared/i18n/translate";
+
+import type { WeekStripDay } from "@/components/ui/WeekStrip";
+import { useNowMs } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
+import { useActiveLocation } from "@/stores/workspace";
+import { useFontScale } from "@/theme/fontScale";
+
+/** A narrower day shows only the number. */
+const MIN_CAPTION_WIDTH = 45;
+
+function describeVacancies(
+  date: string,
+  summary: OccupancySummary,
+  isCompact: boolean,
+): WeekStripDay {
+  const { boxCount, emptyBoxCount, groupAreaCapacity, groupAreaOccupiedCount } = summary;
+  if (boxCount === 0 && groupAreaCapacity === 0) return { date };
+
+  // A location with only group areas counts their places.
+  const count = boxCount > 0 ? emptyBoxCount : groupAreaCapacity - groupAreaOccupiedCount;
+  if (count <= 0) return { date, caption: t("boarding.board.full") };
+  const description = t(`boarding.board.${boxCount > 0 ? "emptyCount" : "freeCount"}`, { count });
+  return { date, caption: isCompact ? String(count) : description, description };
+}
+
+export function useOccupancySummaries(
+  dates: readonly string[],
+): (OccupancySummary & { date: string })[] {
+  const location = useActiveLocation();
+  const nowMs = useNowMs();
+  return useCacheSelector((cache) =>
+    dates.map((date) => ({
+      date,
+      ...summariseOccupancy(listBoxOccupancy(cache, location, date, nowMs)),
+    })),
+  );
+}
+
+/** Captions each of dates, which share stripWidth, with its number of empty boxes. */
+export function useVacancyDays(dates: readonly string[], stripWidth: number): WeekStripDay[] {
+  const isCompact = stripWidth / dates.length < MIN_CAPTION_WIDTH * useFontScale();
+  return useOccupancySummaries(dates).map((summary) =>
+    describeVacancies(summary.date, summary, isCompact),
+  );
+}

@@ -1,0 +1,26 @@
+import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
+import { addDays, getWeekStart, listDates } from "@faunaday/shared/time/time";
+
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
+
+const LABEL_WIDTHS = { narrow: 60, wide: 100 };
+const MIN_TWO_WEEK_WIDTH = 780;
+
+interface PlannerLayout {
+  firstDate: string;
+  dates: string[];
+  /** The width of the column of box names. */
+  labelWidth: number;
+}
+
+/** The week of date, and the next one too if it fits in width. */
+export function usePlannerLayout(date: string, width: number): PlannerLayout {
+  const { hasSideRail } = useBreakpoints();
+  const dayCount = hasSideRail && width >= MIN_TWO_WEEK_WIDTH ? 14 : 7;
+  const firstDate = getWeekStart(date, getDeviceLocale().firstWeekday);
+  return {
+    firstDate,
+    dates: listDates(firstDate, addDays(firstDate, dayCount - 1)),
+    labelWidth: hasSideRail ? LABEL_WIDTHS.wide : LABEL_WIDTHS.narrow,
+  };
+}

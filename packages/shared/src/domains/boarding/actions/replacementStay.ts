@@ -1,0 +1,66 @@
+/** A stay never returns to an earlier status, so a guest of a closed stay gets a new one. */
+import { buildStayCreation, buildStayTransition } from "./stays";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type { Mutation } from "../../../offline/queue/mutation";
+import { formatInstant, toClockTime, toInstantMs, toLocalDate } from "../../../time/time";
+import type { LocationRead } from "../../../types/api";
+import { RESERVATION_DEFAULTS, type StayFields } from "../rules/stays";
+import { checkStayAvailability, isBoxFree } from "../selectors/stayAvailability";
+
+const MIN_DURATION_MS = 1000;
+
+export interface Replacement {
+  id: string;
+  checkedInAt: string;
+  checkedOutAt?: string;
+}
+
+/** The server requires a departure after the arrival and, for daycare, on the same date. */
+function getPlannedOut(
+  stay: StayFields,
+  { checkedInAt, checkedOutAt }: Replacement,
+  timezone: string,
+): string {
+  const departure = checkedOutAt ?? stay.plannedOut;
+  const departureMs =
+    stay.kind === "daycare"
+      ? toInstantMs(toLocalDate(checkedInAt, timezone), toClockTime(departure, timezone), timezone)
+      : Date.parse(departure);
+  return formatInstant(Math.max(departureMs, Date.parse(checkedInAt) + MIN_DURATION_MS));
+}
+
+/** A reservation like closedStay. It gets a suggested box if the original has been filled since. */
+export function planReplacementStay(
+  cache: RecordCache,
+  closedStay: StayFields,
+  replacement: Replacement,
+  location: LocationRead,
+): StayFields {
+  const stay = {
+    ...closedStay,
+    ...RESERVATION_DEFAULTS,
+    id: replacement.id,
+    plannedIn: replacement.checkedInAt,
+    plannedOut: getPlannedOut(closedStay, replacement, location.timezone),
+  };
+  const query = {
+    animalId: stay.animalId,
+    stays: [stay],
+    location,
+    nowMs: Date.now(),
+  };
+  const { boxes, selectedBox } = checkStayAvailability(cache, query);
+  const originalBox = boxes.filter(isBoxFree).find(({ box }) => box.id === stay.boxId);
+  return { ...stay, boxId: (originalBox ?? selectedBox)?.box.id ?? stay.boxId };
+}
+
+export function buildReplacementMutations(
+  stay: StayFields,
+  { checkedInAt, checkedOutAt }: Replacement,
+): Mutation[] {
+  return [
+    buildStayCreation(stay),
+    buildStayTransition(stay.id, "in", checkedInAt),
+    ...(checkedOutAt ? [buildStayTransition(stay.id, "out", checkedOutAt)] : []),
+  ];
+}
