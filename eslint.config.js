@@ -12,7 +12,6 @@ const FEATURE_LAYERS = [
   ["health", "media", "merging"],
   ["appointments"],
   [
-    "account",
     "boarding",
     "breeding",
     "calendar",
@@ -22,6 +21,7 @@ const FEATURE_LAYERS = [
     "staff",
     "support",
   ],
+  ["account"],
   [
     "animal-record",
     "appointment-detail",

@@ -31,14 +31,16 @@ def create_access_token(claims: AccessClaims, settings: Settings) -> str:
     return jwt.encode(payload, settings.secret_key.get_secret_value(), _ALGORITHM)
 
 
-def decode_access_token(token: str, settings: Settings) -> AccessClaims:
+def decode_access_token(
+    token: str, settings: Settings, *, allow_expired: bool = False
+) -> AccessClaims:
     try:
         payload = jwt.decode(
             token,
             settings.secret_key.get_secret_value(),
             algorithms=[_ALGORITHM],
             audience=_AUDIENCE,
-            options={"require": ["exp", "sub", "sid"]},
+            options={"require": ["exp", "sub", "sid"], "verify_exp": not allow_expired},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorisedError(

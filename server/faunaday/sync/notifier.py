@@ -1,5 +1,6 @@
 import asyncio
 import logging
+from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
@@ -25,6 +26,8 @@ class Subscription:
     org_id: UUID
     # None once the sign-in has ended or the membership is not active.
     sync_version: int | None = 0
+    # Every organisation in which the user is an active member.
+    member_org_ids: set[UUID] = field(default_factory=set)
     changed: asyncio.Event = field(default_factory=asyncio.Event)
 
 
@@ -58,13 +61,16 @@ class VersionNotifier:
         auth_session_ids = {subscription.auth_session_id for subscription in subscriptions}
         versions = await run_in_threadpool(partial(self._read_versions, auth_session_ids))
         for subscription in subscriptions:
-            sync_version = versions.get((subscription.auth_session_id, subscription.org_id))
-            if sync_version != subscription.sync_version:
+            versions_by_org_id = versions.get(subscription.auth_session_id, {})
+            sync_version = versions_by_org_id.get(subscription.org_id)
+            org_ids = set(versions_by_org_id)
+            if sync_version != subscription.sync_version or org_ids != subscription.member_org_ids:
                 subscription.sync_version = sync_version
+                subscription.member_org_ids = org_ids
                 subscription.changed.set()
 
-    def _read_versions(self, auth_session_ids: set[UUID]) -> dict[tuple[UUID, UUID], int]:
-        """Return the latest version for each (auth_session_id, org_id) that has access."""
+    def _read_versions(self, auth_session_ids: set[UUID]) -> dict[UUID, dict[UUID, int]]:
+        """Return each accessible organisation's latest version, by auth_session_id and org_id."""
         statement = (
             select(AuthSession.id, Organisation.id, Organisation.latest_sync_version)
             .join(Membership, Membership.user_id == AuthSession.user_id)
@@ -73,8 +79,8 @@ class VersionNotifier:
                 AuthSession.id.in_(auth_session_ids), Membership.status == MembershipStatus.ACTIVE
             )
         )
+        versions: dict[UUID, dict[UUID, int]] = defaultdict(dict)
         with self._database.begin_read() as db_session:
-            return {
-                (auth_session_id, org_id): version
-                for auth_session_id, org_id, version in db_session.execute(statement)
-            }
+            for auth_session_id, org_id, version in db_session.execute(statement):
+                versions[auth_session_id][org_id] = version
+        return versions

@@ -1,7 +1,8 @@
 import asyncio
 from contextlib import suppress
+from typing import Annotated
 
-from fastapi import APIRouter, WebSocket, WebSocketDisconnect
+from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
 from faunaday.core.dependencies import AppSettings
@@ -19,8 +20,15 @@ router = APIRouter()
 
 
 @router.websocket("/sync/notifications")
-async def stream_notifications(websocket: WebSocket, settings: AppSettings) -> None:
-    """Receive a SubscriptionRequest, then send {"syncVersion": n} on every change and heartbeat."""
+async def stream_notifications(
+    websocket: WebSocket,
+    settings: AppSettings,
+    include_org_ids: Annotated[bool, Query(alias="includeOrgIds")] = False,
+) -> None:
+    """Receive a SubscriptionRequest, then send {"syncVersion": n} on every change and heartbeat.
+
+    With includeOrgIds, each message also lists all of the user's organisations as "orgIds".
+    """
     await websocket.accept()
     try:
         message = await asyncio.wait_for(websocket.receive(), FIRST_MESSAGE_TIMEOUT_SECONDS)
@@ -36,7 +44,9 @@ async def stream_notifications(websocket: WebSocket, settings: AppSettings) -> N
     with notifier.add_subscription(
         auth_session_id=claims.auth_session_id, org_id=request.organisation_id
     ) as subscription:
-        sender = asyncio.create_task(_send_versions(websocket, subscription))
+        sender = asyncio.create_task(
+            _send_versions(websocket, subscription, include_org_ids=include_org_ids)
+        )
         try:
             while (await websocket.receive())["type"] != "websocket.disconnect":
                 pass
@@ -44,12 +54,17 @@ async def stream_notifications(websocket: WebSocket, settings: AppSettings) -> N
             sender.cancel()
 
 
-async def _send_versions(websocket: WebSocket, subscription: Subscription) -> None:
+async def _send_versions(
+    websocket: WebSocket, subscription: Subscription, *, include_org_ids: bool
+) -> None:
     with suppress(WebSocketDisconnect):
         await subscription.changed.wait()
         while subscription.sync_version is not None:
             subscription.changed.clear()
-            await websocket.send_json({"syncVersion": subscription.sync_version})
+            message: dict[str, object] = {"syncVersion": subscription.sync_version}
+            if include_org_ids:
+                message["orgIds"] = sorted(map(str, subscription.member_org_ids))
+            await websocket.send_json(message)
             with suppress(TimeoutError):
                 async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
                     await subscription.changed.wait()

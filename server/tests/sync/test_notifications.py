@@ -1,6 +1,8 @@
 import pytest
 from fastapi import WebSocketDisconnect
 
+from tests.requests import post_record
+
 
 def test_write_notifies_subscriber(owner_client, create_client):
     with owner_client.websocket_connect("/sync/notifications") as websocket:
@@ -23,6 +25,24 @@ def test_heartbeat_repeats_the_version_without_a_change(owner_client, monkeypatc
         first_message = websocket.receive_json()
 
         assert websocket.receive_json() == first_message
+
+
+def test_new_membership_notifies_subscriber_of_another_organisation(owner_client):
+    with owner_client.websocket_connect("/sync/notifications?includeOrgIds=true") as websocket:
+        websocket.send_json(
+            {"accessToken": owner_client.create_token(), "organisationId": owner_client.org_id}
+        )
+        websocket.receive_json()
+
+        organisation = post_record(
+            owner_client,
+            "/organisations",
+            name="Meadow Kennels",
+            businessTypes=["boarding"],
+            location={"name": "Mill Lane", "timezone": "Europe/Rome"},
+        )
+
+        assert set(websocket.receive_json()["orgIds"]) == {owner_client.org_id, organisation["id"]}
 
 
 def get_close_code(http_client, access_token, org_id):

@@ -104,3 +104,21 @@ def test_reassigning_to_the_revoked_member_is_rejected(owner_client, operator_cl
     )
 
     assert list(response.json()["fieldErrors"]) == ["reassignToUserId"]
+
+
+def test_operator_can_leave(operator_client):
+    post_revocation(operator_client, operator_client)
+
+    assert get_error(operator_client.get("/sync/changes")) == (403, "membership_revoked")
+
+
+def test_operator_cannot_revoke_a_colleague(operator_client, manager_client):
+    assert get_error(post_revocation(operator_client, manager_client)) == (403, "permission_denied")
+
+
+def test_leaving_operator_cannot_reassign_appointments(owner_client, operator_client):
+    response = post_revocation(
+        operator_client, operator_client, reassignToUserId=owner_client.user_id
+    )
+
+    assert get_error(response) == (403, "permission_denied")

@@ -16,11 +16,13 @@ export async function logInUser(http: HttpClient, body: LoginRequest): Promise<A
   return (await http.post<AuthResponse>("/auth/login", body)).data;
 }
 
+/** accessToken identifies the account, so that the server can report its deletion. */
 export async function refreshTokens(
   http: HttpClient,
-  body: RefreshTokenRequest,
+  { accessToken, refreshToken }: AuthResponse,
 ): Promise<AuthResponse> {
-  return (await http.post<AuthResponse>("/auth/refresh", body)).data;
+  const headers = { Authorization: `Bearer ${accessToken}` };
+  return (await http.post<AuthResponse>("/auth/refresh", { refreshToken }, { headers })).data;
 }
 
 export async function logOutUser(http: HttpClient, body: RefreshTokenRequest): Promise<void> {

@@ -13,7 +13,7 @@ export interface CredentialStore {
 interface TokenManagerOptions {
   userId: string;
   credentialStore: CredentialStore;
-  refreshTokens: (refreshToken: string) => Promise<AuthResponse>;
+  refreshTokens: (credentials: AuthResponse) => Promise<AuthResponse>;
   onSessionEnded: () => void;
 }
 
@@ -42,10 +42,11 @@ export class TokenManager implements AccessTokenSource {
   }
 
   private async requestNewToken(rejectedToken: string): Promise<string> {
-    const { accessToken, refreshToken } = await this.readOwnCredentials();
+    const oldCredentials = await this.readOwnCredentials();
+    const { accessToken, refreshToken } = oldCredentials;
     if (accessToken !== rejectedToken) return accessToken;
 
-    const credentials = await this.options.refreshTokens(refreshToken).catch((error: unknown) => {
+    const credentials = await this.options.refreshTokens(oldCredentials).catch((error: unknown) => {
       if (error instanceof ApiError && error.status === 401) return null;
       // The caller would treat an ApiError as a rejection of its own request.
       throw new NetworkError(`Token refresh for userId=${this.options.userId} failed`, {

@@ -1,9 +1,11 @@
 from fastapi import APIRouter
 
+from faunaday.access.dependencies import BearerCredentials
 from faunaday.core.dependencies import AppSettings, ClientAddress, TaskDatabase
 from faunaday.core.errors import ForbiddenError
 from faunaday.identity.auth import password_reset, sessions, users
 from faunaday.identity.auth.credentials import authenticate_user, lock_authenticated_user
+from faunaday.identity.auth.deleted_accounts import check_account_not_deleted
 from faunaday.identity.auth.email_confirmation import send_confirmation_link
 from faunaday.identity.auth.limits import consume_sign_up, limit_code_failures
 from faunaday.identity.auth.passwords import hash_password
@@ -56,9 +58,15 @@ def log_in_user(
 
 @router.post("/refresh")
 def refresh_tokens(
-    body: RefreshTokenRequest, database: TaskDatabase, settings: AppSettings
+    body: RefreshTokenRequest,
+    credentials: BearerCredentials,
+    database: TaskDatabase,
+    settings: AppSettings,
 ) -> AuthResponse:
+    """The bearer token is optional. That of a deleted account gives 401 account_deleted."""
     with database.begin_write() as db_session:
+        if credentials is not None:
+            check_account_not_deleted(db_session, settings, access_token=credentials.credentials)
         return sessions.rotate_refresh_token(db_session, settings, refresh_token=body.refresh_token)
 
 

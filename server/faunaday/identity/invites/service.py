@@ -85,11 +85,8 @@ def _consume_invite(context: RequestContext, *, email: str) -> None:
 
 
 def _select_pending_invites(context: RequestContext) -> Select[Invite]:
-    return select(Invite).where(
-        Invite.org_id == context.org_id,
-        Invite.accepted_at.is_(None),
-        Invite.expires_at > get_current_time(),
-    )
+    """Includes expired invites, so that an owner sees them and can resend them."""
+    return select(Invite).where(Invite.org_id == context.org_id, Invite.accepted_at.is_(None))
 
 
 def _check_not_a_member(context: RequestContext, *, email: str) -> None:

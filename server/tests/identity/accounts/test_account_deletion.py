@@ -1,9 +1,11 @@
 from datetime import timedelta
+from uuid import uuid4
 
 from sqlalchemy import select
 
 from faunaday.core.models import Base
 from faunaday.core.time import get_current_time
+from faunaday.core.tokens import AccessClaims, create_access_token
 from tests.fixtures.members import PASSWORD
 from tests.requests import fetch_changes, fetch_feed_page, get_error
 
@@ -33,6 +35,29 @@ def test_deletion_ends_the_sign_in(operator_client):
     delete_account(operator_client)
 
     assert get_error(operator_client.get("/clients")) == (401, "invalid_token")
+
+
+def post_refresh(http_client, access_token):
+    headers = {"Authorization": f"Bearer {access_token}"}
+    return http_client.post("/auth/refresh", json={"refreshToken": "ended"}, headers=headers)
+
+
+def test_refresh_reports_the_deletion_after_the_access_token_expired(
+    anonymous_client, operator_client, time_machine
+):
+    access_token = operator_client.create_token()
+    delete_account(operator_client)
+    time_machine.move_to(get_current_time() + timedelta(days=100))
+
+    assert get_error(post_refresh(anonymous_client, access_token)) == (401, "account_deleted")
+
+
+def test_account_that_a_restored_backup_lacks_is_not_reported_as_deleted(
+    anonymous_client, app_settings
+):
+    access_token = create_access_token(AccessClaims(uuid4(), uuid4()), app_settings)
+
+    assert get_error(post_refresh(anonymous_client, access_token)) == (401, "invalid_refresh_token")
 
 
 def test_deletion_frees_the_email(anonymous_client, operator_client):

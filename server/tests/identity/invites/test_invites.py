@@ -131,15 +131,32 @@ def test_invite_mail_is_rate_limited(owner_client):
     assert get_error(response) == (429, "invite_limit_reached")
 
 
-def test_job_deletes_only_expired_invites(app_database, create_invite, time_machine):
-    create_invite(email="expired@example.com")
+def test_expired_invite_stays_listed(owner_client, create_invite, time_machine):
+    invite = create_invite()
     time_machine.move_to(get_current_time() + timedelta(days=8))
-    create_invite(email="pending@example.com")
+
+    assert [row["id"] for row in owner_client.get("/invites").json()["items"]] == [invite["id"]]
+
+
+def test_expired_invite_can_be_resent(owner_client, create_invite, accept_invite, time_machine):
+    invite = create_invite()
+    time_machine.move_to(get_current_time() + timedelta(days=8))
+
+    resent_invite = owner_client.post(f"/invites/{invite['id']}/resend").json()
+
+    assert accept_invite(resent_invite).status_code == 200
+
+
+def test_job_deletes_invites_90_days_after_expiry(app_database, create_invite, time_machine):
+    create_invite(email="old@example.com")
+    time_machine.move_to(get_current_time() + timedelta(days=2))
+    create_invite(email="recent@example.com")
+    time_machine.move_to(get_current_time() + timedelta(days=96))
 
     delete_expired_invites(app_database)
 
     with app_database.begin_read() as db_session:
-        assert db_session.scalars(select(Invite.email)).all() == ["pending@example.com"]
+        assert db_session.scalars(select(Invite.email)).all() == ["recent@example.com"]
 
 
 def test_module_permission_without_calendar_is_rejected(owner_client):

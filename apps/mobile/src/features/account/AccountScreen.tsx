@@ -14,6 +14,8 @@ import { PersonSummary } from "@/components/ui/PersonSummary";
 import { EmailConfirmationNotice } from "@/features/auth/EmailConfirmationNotice";
 import { useSessionState } from "@/stores/session";
 
+import { MembershipCard } from "./MembershipCard";
+
 export function AccountScreen(): ReactNode {
   const user = useSessionState((state) => state.user);
   return (
@@ -36,6 +38,7 @@ export function AccountScreen(): ReactNode {
           onPress={() => router.push("/settings/account/password")}
         />
       </ListCard>
+      <MembershipCard />
       <ListCard>
         <ListItem
           title={t("account.deletion.title")}

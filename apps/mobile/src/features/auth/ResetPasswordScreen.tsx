@@ -11,14 +11,13 @@ import { useState, type ReactNode } from "react";
 import { TextField } from "@/components/forms/TextField";
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
-import { goHome } from "@/components/layout/navigation";
 import { Button } from "@/components/ui/Button";
-import { showSnackbar } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 
 import { EmailField, PasswordField } from "./AccountFields";
 import { AuthForm } from "./AuthForm";
 import { AuthScreen } from "./AuthScreen";
+import { useCompleteReset } from "./useCompleteReset";
 
 interface RequestStepProps {
   initialEmail: string;
@@ -57,11 +56,10 @@ function ConfirmationStep({
 }: ConfirmationStepProps): ReactNode {
   const { sessions } = useRuntime();
   const form = useSchemaForm(resetConfirmationSchema, { code: initialCode, password: "" });
-  const submission = useFormSubmit(form, async (values) => {
-    await sessions.signIn(await confirmPasswordReset(sessions.anonymousHttp, values));
-    showSnackbar(t("auth.reset.done"));
-    goHome();
-  });
+  const completeReset = useCompleteReset();
+  const submission = useFormSubmit(form, async (values) =>
+    completeReset(await confirmPasswordReset(sessions.anonymousHttp, values)),
+  );
 
   return (
     <AuthScreen

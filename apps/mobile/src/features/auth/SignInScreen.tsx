@@ -37,8 +37,8 @@ export function SignInScreen(): ReactNode {
         onPress: () => router.push("/sign-up"),
       }}
     >
-      {status === "expired" && (
-        <Notice title={t("auth.expired.title")} message={t("auth.expired.message")} />
+      {(status === "expired" || status === "accountDeleted") && (
+        <Notice title={t(`auth.${status}.title`)} message={t(`auth.${status}.message`)} />
       )}
       <AuthForm submission={submission} submitLabel={t("auth.signIn")}>
         <EmailField control={form.control} name="email" />

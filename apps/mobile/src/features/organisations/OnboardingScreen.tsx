@@ -27,9 +27,11 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { MenuButton } from "@/components/ui/MenuSheet";
 import { useSignOut } from "@/features/auth/useSignOut";
-import { useSession } from "@/stores/session";
+import { useSession, useSessionState } from "@/stores/session";
 
+import { BusinessIcon } from "./BusinessIcon";
 import { OnboardingFields, type OnboardingForm } from "./OnboardingFields";
+import { useOrganisationPolling } from "./useOrganisationPolling";
 
 /** A user without an organisation cannot reach Settings, which has these actions otherwise. */
 function AccountMenuButton(): ReactNode {
@@ -46,13 +48,24 @@ function AccountMenuButton(): ReactNode {
 }
 
 interface FirstOrganisationScreenProps {
+  /** The id of the organisation that form creates. */
+  orgId: string;
   form: OnboardingForm;
   onSubmit: (values: OnboardingValues) => Promise<void>;
 }
 
 /** Unlike a FormScreen it cannot be closed, because it is the root of the stack. */
-function FirstOrganisationScreen({ form, onSubmit }: FirstOrganisationScreenProps): ReactNode {
+function FirstOrganisationScreen({
+  orgId,
+  form,
+  onSubmit,
+}: FirstOrganisationScreenProps): ReactNode {
   const submission = useFormSubmit(form, onSubmit);
+  const otherOrganisation = useSessionState((state) =>
+    state.organisations?.find(({ id }) => id !== orgId),
+  );
+  useOrganisationPolling();
+
   return (
     <Screen
       header={
@@ -64,6 +77,16 @@ function FirstOrganisationScreen({ form, onSubmit }: FirstOrganisationScreenProp
       isScrollable={false}
     >
       <FormScrollView>
+        {otherOrganisation && (
+          <ListCard>
+            <ListItem
+              title={otherOrganisation.name}
+              subtitle={t("onboarding.addedElsewhere")}
+              leading={<BusinessIcon organisation={otherOrganisation} />}
+              onPress={goHome}
+            />
+          </ListCard>
+        )}
         <SubmitFormContext value={submission.submitForm}>
           <OnboardingFields form={form} />
         </SubmitFormContext>
@@ -99,7 +122,7 @@ export function OnboardingScreen(): ReactNode {
   }
 
   if (isFirstOrganisation)
-    return <FirstOrganisationScreen form={form} onSubmit={saveOrganisation} />;
+    return <FirstOrganisationScreen orgId={orgId} form={form} onSubmit={saveOrganisation} />;
   return (
     <FormScreen
       title={t("organisations.create")}

@@ -11,6 +11,7 @@ import { useEffect, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { goHome } from "@/components/layout/navigation";
+import { confirmLeavingScreens } from "@/components/layout/useLeaveConfirmation";
 import { ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
@@ -99,6 +100,7 @@ export function OrganisationList({ activeLocationId, onChoose }: OrganisationLis
 
   async function switchOrganisation(orgId: string, locationId: string | undefined): Promise<void> {
     onChoose?.();
+    if (!(await confirmLeavingScreens())) return;
     if (await reportOutcome(session.selectOrganisation(orgId, locationId))) goHome();
   }
 

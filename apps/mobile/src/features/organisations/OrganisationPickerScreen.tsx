@@ -12,6 +12,7 @@ import { useSignOut } from "@/features/auth/useSignOut";
 import { useSession, useSessionState } from "@/stores/session";
 
 import { OrganisationList } from "./OrganisationList";
+import { useOrganisationPolling } from "./useOrganisationPolling";
 
 export function OrganisationPickerScreen(): ReactNode {
   const session = useSession();
@@ -19,6 +20,7 @@ export function OrganisationPickerScreen(): ReactNode {
   const email = useSessionState((state) => state.user.email);
   const signOut = useSignOut();
   const refresh = useMutation({ mutationFn: () => session.refreshOrganisations() });
+  useOrganisationPolling();
 
   return (
     <Screen

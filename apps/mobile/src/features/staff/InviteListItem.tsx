@@ -5,6 +5,7 @@ import type { InviteRead } from "@faunaday/shared/types/api";
 import { useMutation } from "@tanstack/react-query";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Mail from "lucide-react-native/icons/mail";
+import MailX from "lucide-react-native/icons/mail-x";
 import Send from "lucide-react-native/icons/send";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactNode } from "react";
@@ -15,6 +16,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Spinner } from "@/components/ui/Spinner";
+import { useNowMs } from "@/stores/clock";
 import { confirmAction, showError, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation } from "@/stores/workspace";
 
@@ -36,6 +38,7 @@ export function InviteListItem({ invite }: { invite: InviteRead }): ReactNode {
     onSuccess: () => showSnackbar(t("staff.invite.cancelled")),
   });
   const email = formatEmail(invite.email);
+  const isExpired = Date.parse(invite.expiresAt) <= useNowMs();
   const isPending = resending.isPending || cancellation.isPending;
 
   async function confirmCancellation(): Promise<void> {
@@ -55,9 +58,17 @@ export function InviteListItem({ invite }: { invite: InviteRead }): ReactNode {
         title={email}
         subtitle={joinDetails(
           t(`staff.roles.${invite.role}.name`),
-          t("staff.invite.expires", { date: formatInviteExpiry(invite, location.timezone) }),
+          t(isExpired ? "organisations.inviteExpired" : "staff.invite.expires", {
+            date: formatInviteExpiry(invite, location.timezone),
+          }),
         )}
-        leading={<IconBadge icon={Mail} tone="warning" size={44} />}
+        leading={
+          <IconBadge
+            icon={isExpired ? MailX : Mail}
+            tone={isExpired ? "danger" : "warning"}
+            size={44}
+          />
+        }
         trailing={isPending ? <Spinner size={20} /> : <Icon icon={Ellipsis} color="textMuted" />}
         onPress={isPending ? undefined : () => setOpenSheet("menu")}
       />
@@ -69,7 +80,7 @@ export function InviteListItem({ invite }: { invite: InviteRead }): ReactNode {
           {
             icon: Send,
             label: t("staff.invite.resend"),
-            description: t("staff.invite.resendHint"),
+            description: isExpired ? undefined : t("staff.invite.resendHint"),
             onPress: resending.mutate,
           },
           {

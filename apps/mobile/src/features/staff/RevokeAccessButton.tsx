@@ -24,9 +24,10 @@ import { ChipGroup } from "@/components/ui/Chip";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { useAccess } from "@/stores/access";
 import { useNowMs } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
-import { useCacheSelector } from "@/stores/records";
+import { useCacheSelector, useWorkspaceSelector } from "@/stores/records";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
 interface ReassignmentCardProps {
@@ -36,6 +37,7 @@ interface ReassignmentCardProps {
 }
 
 function ReassignmentCard({ member, assigneeUserId, onChange }: ReassignmentCardProps): ReactNode {
+  const canReassign = useAccess().owner;
   const nowMs = useNowMs();
   const appointments = useCacheSelector((cache) =>
     listFutureStaffAppointments(cache, member.userId, nowMs),
@@ -58,7 +60,10 @@ function ReassignmentCard({ member, assigneeUserId, onChange }: ReassignmentCard
           {t("staff.revoke.appointments", { count: appointments.length })}
         </Text>
       </View>
-      {appointments.length > 0 && (
+      {appointments.length > 0 && !canReassign && (
+        <Text variant="secondary">{t("organisations.leaving.appointmentsStay")}</Text>
+      )}
+      {appointments.length > 0 && canReassign && (
         <Field label={label} hint={assigneeUserId ? undefined : t("staff.revoke.notReassigned")}>
           <ChipGroup
             label={label}
@@ -76,6 +81,7 @@ function ReassignmentCard({ member, assigneeUserId, onChange }: ReassignmentCard
 export function RevokeAccessButton({ member }: { member: MembershipRead }): ReactNode {
   const workspace = useWorkspace();
   const isOffline = useIsOffline();
+  const unsentCount = useWorkspaceSelector((current) => current.countUnsentChanges());
   const [isOpen, setIsOpen] = useState(false);
   const [assigneeUserId, setAssigneeUserId] = useState<string | null>(null);
   const isSelf = member.userId === workspace.userId;
@@ -84,6 +90,7 @@ export function RevokeAccessButton({ member }: { member: MembershipRead }): Reac
   async function revokeAccess(): Promise<void> {
     // Queued bookings must reach the server first, to be reassigned with the others.
     await workspace.syncRecords();
+    if (isSelf) await workspace.sendUploads();
     await revokeMembership(workspace.http, member.id, { reassignToUserId: assigneeUserId });
     await workspace.syncRecords();
     if (!isSelf) showSnackbar(t("staff.revoke.done", { name: member.displayName }));
@@ -121,6 +128,9 @@ export function RevokeAccessButton({ member }: { member: MembershipRead }): Reac
             name: member.displayName,
           })}
         </Text>
+        {isSelf && unsentCount > 0 && (
+          <Notice title={t("organisations.leaving.unsentChanges", { count: unsentCount })} />
+        )}
         <ReassignmentCard
           member={member}
           assigneeUserId={assigneeUserId}

@@ -17,6 +17,10 @@ export const auth = {
     title: "Please sign in again",
     message: "Your unsent changes are safe, and will sync once you do.",
   },
+  accountDeleted: {
+    title: "Your account was deleted",
+    message: "Its data has been removed from this device.",
+  },
   privacyPolicy: "Privacy policy",
   signOut: "Sign out",
   signOutTitle: "Sign out?",
@@ -40,6 +44,12 @@ export const auth = {
     noCode: "Code missing or expired?",
     sendAnother: "Get a new one",
     done: "Password changed. Your other devices are signed out.",
+    switchTitle: "Switch account?",
+    switchMessage:
+      "The password of {{email}} has been changed. To use that account here, sign out of {{currentEmail}}.",
+    switchAccount: "Switch account",
+    staySignedIn: "Stay signed in",
+    doneForOther: "Password changed for {{email}}",
   },
   invite: {
     title: "Join a team",

@@ -13,6 +13,7 @@ export const onboarding = {
   timezone: "Time zone",
   timezoneSearch: "City or country",
   noTimezone: "No match. Try your country or its capital.",
+  addedElsewhere: "Added on another device. Tap to open.",
   joinTitle: "Joining a team instead?",
   joinMessage: "Use your invite code",
   submit: "Get started",

@@ -15,6 +15,12 @@ export const organisations = {
     physio: "Physio",
     freelance_vet: "Freelance vet",
   },
+  inviteExpired: "Expired {{date}}",
+  leaving: {
+    appointmentsStay: "They stay on the calendar for your team to move.",
+    unsentChanges_one: "1 change hasn’t synced. It may be lost if you leave now.",
+    unsentChanges_other: "{{count}} changes haven’t synced. They may be lost if you leave now.",
+  },
   revoked: {
     title: "You no longer have access to {{name}}",
     message_zero: "Its data has been removed from this device.",

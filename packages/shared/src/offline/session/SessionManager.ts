@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { UserSession } from "./UserSession";
 import { logOutUser, refreshTokens } from "../../api/auth";
+import { hasErrorCode } from "../../http/errors";
 import { createHttpClient, type HttpClient } from "../../http/httpClient";
 import { TokenManager } from "../../http/TokenManager";
 import { logError } from "../../logging/logger";
@@ -11,7 +12,7 @@ import type { SyncPlatform } from "../storage/platform";
 
 export interface SessionManagerState {
   /** "unavailable": the credentials or the storage could not be read, as on a locked phone. */
-  status: "loading" | "unavailable" | "signedOut" | "expired" | "signedIn";
+  status: "loading" | "unavailable" | "signedOut" | "expired" | "accountDeleted" | "signedIn";
   session?: UserSession;
 }
 
@@ -96,11 +97,22 @@ export class SessionManager {
     this.state.setState({ status: session ? "signedIn" : "signedOut", session });
   }
 
+  /** Runs while the credentials are still stored, so the next launch repeats an interrupted erasure. */
+  private async eraseDeletedAccount(session: UserSession): Promise<void> {
+    await session.eraseData();
+    if (this.session === session)
+      this.state.setState({ status: "accountDeleted", session: undefined });
+  }
+
   private createSession(user: UserRead): UserSession {
     const tokens = new TokenManager({
       userId: user.id,
       credentialStore: this.platform.credentialStore,
-      refreshTokens: (refreshToken) => refreshTokens(this.anonymousHttp, { refreshToken }),
+      refreshTokens: (credentials) =>
+        refreshTokens(this.anonymousHttp, credentials).catch(async (error: unknown) => {
+          if (hasErrorCode(error, "account_deleted")) await this.eraseDeletedAccount(session);
+          throw error;
+        }),
       // The queues stay on the device, and are sent when the same user signs in again.
       onSessionEnded: () => {
         session.stopSync();

@@ -1,4 +1,4 @@
-import { omit, sum, union } from "es-toolkit";
+import { omit, sum, union, xor } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { ProfileSync, type ProfileState } from "./ProfileSync";
@@ -177,6 +177,7 @@ export class UserSession {
       userId: this.state.getState().user.id,
       orgId,
       onAccessDenied: (error) => this.handleAccessDenied(orgId, error),
+      onOrgIds: (orgIds) => this.syncChangedMemberships(orgIds),
     });
     workspace.releaseRecords();
     workspace.coordinator.state.subscribe(({ isOffline }, previousState) => {
@@ -187,6 +188,12 @@ export class UserSession {
 
   private listStoredWorkspaces(): Workspace[] {
     return this.state.getState().storedOrgIds.map((orgId) => this.getWorkspace(orgId));
+  }
+
+  /** The sync fetches an organisation that was joined elsewhere, and erases a revoked one. */
+  private syncChangedMemberships(orgIds: readonly string[]): void {
+    const listedOrgIds = this.state.getState().organisations?.map(({ id }) => id) ?? [];
+    if (xor(orgIds, listedOrgIds).length > 0) void this.syncAllOrganisations();
   }
 
   /** Only a revocation erases data. Any other rejection may be undone, as by a restore from backup. */

@@ -36,6 +36,8 @@ interface WorkspaceOptions {
   userId: string;
   orgId: string;
   onAccessDenied: (error: ApiError) => Promise<void>;
+  /** Receives the ids of all of the user's organisations with each live update. */
+  onOrgIds?: (orgIds: readonly string[]) => void;
 }
 
 /** The cache, queues and drafts of one user in one organisation. */
@@ -228,7 +230,8 @@ export class Workspace {
   startLiveUpdates(): () => void {
     return subscribeToNotifications({
       ...this.options,
-      onVersion: (syncVersion) => {
+      onNotification: ({ syncVersion, orgIds }) => {
+        if (orgIds) this.options.onOrgIds?.(orgIds);
         if (syncVersion !== this.feed.state.getState().position?.syncVersion)
           void this.coordinator.requestSync();
       },

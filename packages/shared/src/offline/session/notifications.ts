@@ -5,11 +5,17 @@ import type { Socket, SyncPlatform } from "../storage/platform";
 /** A half-open socket emits no event, so one that is idle for this long is replaced. */
 export const SOCKET_IDLE_TIMEOUT_MS = 60_000;
 
+interface SyncNotification {
+  syncVersion: number;
+  /** Every organisation in which the user is an active member. */
+  orgIds?: string[];
+}
+
 interface NotificationOptions {
   platform: SyncPlatform;
   tokens: AccessTokenSource;
   orgId: string;
-  onVersion: (syncVersion: number) => void;
+  onNotification: (notification: SyncNotification) => void;
   onDisconnect: () => void;
 }
 
@@ -18,7 +24,7 @@ export function subscribeToNotifications({
   platform,
   tokens,
   orgId,
-  onVersion,
+  onNotification,
   onDisconnect,
 }: NotificationOptions): () => void {
   let activeSocket: Socket | undefined;
@@ -53,7 +59,7 @@ export function subscribeToNotifications({
 
   function connectSocket(): void {
     const socket = platform.openSocket(
-      `${platform.apiUrl.replace(/^http/, "ws")}/sync/notifications`,
+      `${platform.apiUrl.replace(/^http/, "ws")}/sync/notifications?includeOrgIds=true`,
     );
     activeSocket = socket;
     restartTimer(scheduleReconnect, SOCKET_IDLE_TIMEOUT_MS);
@@ -65,7 +71,7 @@ export function subscribeToNotifications({
       if (socket !== activeSocket) return;
       failureCount = 0;
       restartTimer(scheduleReconnect, SOCKET_IDLE_TIMEOUT_MS);
-      onVersion((JSON.parse(String(data)) as { syncVersion: number }).syncVersion);
+      onNotification(JSON.parse(String(data)) as SyncNotification);
     });
     socket.addEventListener("close", () => {
       if (socket === activeSocket) scheduleReconnect();

@@ -25,7 +25,7 @@ beforeEach(() => {
   }
   unsubscribe = subscribeToNotifications({
     platform: { apiUrl: "http://localhost", openSocket },
-    onVersion: jest.fn(),
+    onNotification: jest.fn(),
     onDisconnect: jest.fn(),
   });
 });

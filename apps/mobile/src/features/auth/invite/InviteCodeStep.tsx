@@ -35,12 +35,12 @@ export function InviteCodeStep({
     code: initialValues.code,
     email: initialValues.email || accountEmail,
   });
-  const { isSubmitted } = useFormState({ control: form.control });
+  const { isSubmitted, isDirty } = useFormState({ control: form.control });
   const submission = useFormSubmit(form, onSubmit);
 
   return (
     <AuthScreen title={t("auth.invite.title")} subtitle={t("auth.invite.subtitle")}>
-      {linkError !== null && !isSubmitted && (
+      {linkError !== null && !isSubmitted && !isDirty && (
         <Notice tone="danger" title={formatError(linkError)} />
       )}
       <AuthForm submission={submission} submitLabel={t("auth.continue")}>

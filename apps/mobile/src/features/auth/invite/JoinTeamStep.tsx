@@ -56,7 +56,7 @@ function ExistingAccountForm({ invite }: InviteProps): ReactNode {
         message={formatEmail(invite.email)}
       />
       <PasswordField control={form.control} name="password" submitsForm />
-      <ForgotPasswordButton email={invite.email} />
+      <ForgotPasswordButton email={invite.email} inviteCode={invite.code} />
     </AuthForm>
   );
 }

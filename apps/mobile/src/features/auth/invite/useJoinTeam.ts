@@ -1,6 +1,7 @@
 import { acceptInvite } from "@faunaday/shared/api/invites";
 import type { InviteCodeValues } from "@faunaday/shared/domains/identity/schemas/auth";
 import { t } from "@faunaday/shared/i18n/translate";
+import { clearInterruptedInvite } from "@faunaday/shared/offline/session/interruptedInvite";
 import type { InviteAcceptance, InvitePreview } from "@faunaday/shared/types/api";
 
 import { goHome } from "@/components/layout/navigation";
@@ -18,7 +19,7 @@ type AccountValues = Pick<InviteAcceptance, "displayName" | "password">;
 export function useJoinTeam(
   invite: VerifiedInvite,
 ): (accountValues?: AccountValues) => Promise<void> {
-  const { sessions } = useRuntime();
+  const { sessions, services } = useRuntime();
   const { code, email, orgId, organisationName } = invite;
 
   return async (accountValues) => {
@@ -29,6 +30,7 @@ export function useJoinTeam(
       const body = { code, email, ...accountValues };
       await sessions.signIn(await acceptInvite(sessions.anonymousHttp, body), orgId);
     }
+    await clearInterruptedInvite(services);
     showSnackbar(t("auth.invite.joined", { name: organisationName }));
     goHome();
   };

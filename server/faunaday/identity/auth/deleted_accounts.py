@@ -1,0 +1,26 @@
+from sqlalchemy import exists, select
+from sqlalchemy.orm import Session
+
+from faunaday.config import Settings
+from faunaday.core.errors import UnauthorisedError
+from faunaday.core.tokens import decode_access_token
+from faunaday.models.membership import Membership
+from faunaday.models.user import User
+
+
+def check_account_not_deleted(
+    db_session: Session, settings: Settings, *, access_token: str
+) -> None:
+    """Reject with account_deleted, on which a device erases its data. access_token may be expired.
+
+    A missing user is no proof, because a restored backup may predate the account. Only a deletion
+    leaves memberships without their user.
+    """
+    try:
+        user_id = decode_access_token(access_token, settings, allow_expired=True).user_id
+    except UnauthorisedError:
+        return
+    has_user = exists().where(User.id == user_id)
+    has_membership = exists().where(Membership.user_id == user_id)
+    if db_session.scalar(select(has_membership & ~has_user)):
+        raise UnauthorisedError("account_deleted", f"user_id={user_id} has been deleted")
