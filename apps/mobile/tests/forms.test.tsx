@@ -1,4 +1,7 @@
+import { t } from "@faunaday/shared/i18n/translate";
+import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import { buildClient } from "@faunaday/shared/testing/records";
+import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { fillField, pressControl, renderApp } from "./support/renderApp";
@@ -42,4 +45,46 @@ test("saving does not undo a change that another device made while the form was 
     phone: "111",
     lastName: "Reid",
   });
+});
+
+describe("editing a change that the server rejected", () => {
+  const MESSAGE = "Something here isn’t valid. Please check it.";
+
+  beforeEach(async () => {
+    const client = buildClient();
+    const { workspace } = await renderApp("/", { records: { clients: [client] } });
+    await act(async () => {
+      await workspace.saveMutations(buildUpdateMutation("clients", client, { phone: "111" }));
+      await workspace.queue.recordOutcome(workspace.queue.mutations[0], {
+        rejection: { code: "invalid_input", message: "", fieldErrors: { phone: "" } },
+      });
+    });
+    await act(async () => router.push("/clients/client-1/edit"));
+  });
+
+  test("marks the rejected field while another field is edited", async () => {
+    await fillField("First name", "Anna");
+
+    expect(screen.getByText(MESSAGE)).toBeVisible();
+  });
+
+  test("clears the error once its field is edited", async () => {
+    await screen.findByText(MESSAGE);
+
+    await fillField("Phone", "222");
+
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
+});
+
+test("a form-level error is cleared by the next edit", async () => {
+  await renderApp("/sign-in", { isSignedIn: false });
+  await fillField("Email", "maya@example.com");
+  await fillField("Password", "wrong");
+  await pressControl("Sign in");
+  await screen.findByText(t("common.failures.network"));
+
+  await fillField("Password", "correct");
+
+  expect(screen.queryByText(t("common.failures.network"))).toBeNull();
 });

@@ -8,18 +8,18 @@ def list_ids(http_client, path, **parameters):
 
 
 def test_recording_the_birth_keeps_the_other_dates(owner_client, create_litter):
-    litter = create_litter(matedOn="2027-03-01", dueOn="2027-05-03")
+    litter = create_litter(matedOn="2026-03-01", dueOn="2026-05-03")
 
-    updated = owner_client.patch(f"/litters/{litter['id']}", json={"bornOn": "2027-05-02"}).json()
+    updated = owner_client.patch(f"/litters/{litter['id']}", json={"bornOn": "2026-05-02"}).json()
 
-    assert (updated["dueOn"], updated["bornOn"]) == ("2027-05-03", "2027-05-02")
+    assert (updated["dueOn"], updated["bornOn"]) == ("2026-05-03", "2026-05-02")
 
 
 @pytest.mark.parametrize("field_name", ["dueOn", "bornOn"])
 def test_date_before_the_mating_is_rejected(owner_client, create_litter, field_name):
-    litter = create_litter(matedOn="2027-03-01")
+    litter = create_litter(matedOn="2026-03-01")
 
-    response = owner_client.patch(f"/litters/{litter['id']}", json={field_name: "2027-02-28"})
+    response = owner_client.patch(f"/litters/{litter['id']}", json={field_name: "2026-02-28"})
 
     assert get_error(response) == (422, "date_before_mating")
     assert list(response.json()["fieldErrors"]) == [field_name]

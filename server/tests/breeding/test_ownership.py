@@ -13,11 +13,11 @@ def test_hand_over_assigns_the_animal_to_the_client(owner_client, create_own_ani
     animal, buyer = create_own_animal(), create_client()
 
     owner_client.patch(
-        f"/animals/{animal['id']}", json={"clientId": buyer["id"], "handedOverOn": "2027-05-04"}
+        f"/animals/{animal['id']}", json={"clientId": buyer["id"], "handedOverOn": "2026-05-04"}
     )
 
     animals = owner_client.get("/animals", params={"clientId": buyer["id"]}).json()["items"]
-    assert [(row["id"], row["handedOverOn"]) for row in animals] == [(animal["id"], "2027-05-04")]
+    assert [(row["id"], row["handedOverOn"]) for row in animals] == [(animal["id"], "2026-05-04")]
 
 
 def test_hand_over_to_a_deleted_client_is_rejected(owner_client, create_own_animal, create_client):

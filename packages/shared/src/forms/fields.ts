@@ -1,6 +1,7 @@
 /** Form fields. Inputs are the strings that controls hold; outputs are the API's values. */
 import { z } from "zod";
 
+import { isValidEmail, normaliseEmail } from "./email";
 import { t } from "../i18n/translate";
 
 const NAME_MAX_LENGTH = 120;
@@ -8,10 +9,13 @@ const LINE_MAX_LENGTH = 500;
 export const LONG_TEXT_MAX_LENGTH = 20_000;
 const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_BYTES = 72;
-const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
 
 function createTextField(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength, t("validation.tooLong", { maxLength }));
+  return z
+    .string()
+    .trim()
+    .max(maxLength, t("validation.tooLong", { maxLength }))
+    .refine((text) => !text.includes("\0"), t("validation.unsupportedCharacter"));
 }
 
 function convertBlankToNull(text: string): string | null {
@@ -24,9 +28,10 @@ export const longTextField = createTextField(LONG_TEXT_MAX_LENGTH);
 export const optionalShortTextField = shortTextField.transform(convertBlankToNull);
 export const optionalLineField = createTextField(LINE_MAX_LENGTH).transform(convertBlankToNull);
 
-export const emailField = createTextField(254)
-  .toLowerCase()
-  .regex(EMAIL_PATTERN, t("validation.email"));
+export const emailField = z
+  .string()
+  .overwrite(normaliseEmail)
+  .refine(isValidEmail, t("validation.email"));
 export const optionalEmailField = z
   .string()
   .trim()

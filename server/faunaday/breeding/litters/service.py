@@ -3,6 +3,7 @@ from collections.abc import Collection
 from faunaday.access.context import RequestContext
 from faunaday.breeding.litters.schemas import LitterCreate, LitterUpdate
 from faunaday.core.errors import InvalidFieldError
+from faunaday.core.past_dates import check_past_dates
 from faunaday.models.animal import Animal
 from faunaday.models.litter import Litter
 from faunaday.records.animals.parent_checks import check_distinct_parents, check_parent_sex
@@ -14,14 +15,14 @@ from faunaday.resources.records import add_record, get_active_record
 def create_litter(context: RequestContext, *, values: LitterCreate) -> Litter:
     litter = Litter(**values.model_dump())
     _check_parents(context, litter, changed_fields=LitterCreate.model_fields)
-    _check_dates(litter)
+    _check_dates(litter, changed_fields=LitterCreate.model_fields)
     return add_record(context, litter)
 
 
 def update_litter(context: RequestContext, *, litter: Litter, update: LitterUpdate) -> None:
     previous_values = merge_update(context, litter, update)
     _check_parents(context, litter, changed_fields=previous_values)
-    _check_dates(litter)
+    _check_dates(litter, changed_fields=previous_values)
 
 
 def _check_parents(
@@ -34,7 +35,8 @@ def _check_parents(
     check_distinct_parents(litter)
 
 
-def _check_dates(litter: Litter) -> None:
+def _check_dates(litter: Litter, *, changed_fields: Collection[str]) -> None:
+    check_past_dates(changed_fields, born_on=litter.born_on)
     for field_name, value in {"dueOn": litter.due_on, "bornOn": litter.born_on}.items():
         if litter.mated_on and value and value < litter.mated_on:
             raise InvalidFieldError(

@@ -1,11 +1,14 @@
 from collections.abc import Collection
 from typing import Any
 
+from pydantic.alias_generators import to_camel
+
 from faunaday.access.authorisation import check_access
 from faunaday.access.context import RequestContext
 from faunaday.core.access_rules import BREEDING_ACCESS
 from faunaday.core.enums import Module
 from faunaday.core.errors import InvalidFieldError
+from faunaday.core.past_dates import check_past_dates
 from faunaday.models.animal import BREEDING_FIELDS, Animal
 from faunaday.models.client import Client
 from faunaday.models.litter import Litter
@@ -51,6 +54,7 @@ def _check_values(
 ) -> None:
     if "client_id" in changed_fields:
         _check_client(context, animal)
+    _check_dates(animal, changed_fields=changed_fields)
     _check_parents(context, animal, changed_fields=changed_fields)
     if "litter_id" in changed_fields and animal.litter_id:
         get_active_record(context, Litter, animal.litter_id)
@@ -60,6 +64,17 @@ def _check_values(
             raise InvalidFieldError(
                 "profileMediaId", f"media_id={media.id} is not a photo of animal_id={animal.id}"
             )
+
+
+def _check_dates(animal: Animal, *, changed_fields: Collection[str]) -> None:
+    event_dates = {"deceased_on": animal.deceased_on, "handed_over_on": animal.handed_over_on}
+    birth_date = animal.birth_date
+    check_past_dates(changed_fields, birth_date=birth_date, **event_dates)
+    for field_name, value in event_dates.items():
+        if field_name in changed_fields and value and birth_date and value < birth_date:
+            api_name = to_camel(field_name)
+            message = f"{api_name}={value} is before birthDate={birth_date}"
+            raise InvalidFieldError(api_name, message, code="date_before_birth")
 
 
 def _check_field_access(context: RequestContext, field_names: Collection[str]) -> None:

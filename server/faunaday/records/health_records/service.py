@@ -1,5 +1,6 @@
 from faunaday.access.context import RequestContext
 from faunaday.core.errors import InvalidFieldError
+from faunaday.core.past_dates import check_past_dates
 from faunaday.models.animal import Animal
 from faunaday.models.health_record import HealthRecord
 from faunaday.records.health_records.schemas import HealthRecordCreate, HealthRecordUpdate
@@ -8,6 +9,7 @@ from faunaday.resources.records import add_record, get_active_record
 
 
 def create_health_record(context: RequestContext, *, values: HealthRecordCreate) -> HealthRecord:
+    check_past_dates(values.model_fields_set, given_on=values.given_on)
     health_record = HealthRecord(**values.model_dump())
     _check_values(context, health_record)
     return add_record(context, health_record)
@@ -16,7 +18,8 @@ def create_health_record(context: RequestContext, *, values: HealthRecordCreate)
 def update_health_record(
     context: RequestContext, *, health_record: HealthRecord, update: HealthRecordUpdate
 ) -> None:
-    merge_update(context, health_record, update)
+    previous_values = merge_update(context, health_record, update)
+    check_past_dates(previous_values, given_on=health_record.given_on)
     _check_values(context, health_record)
 
 

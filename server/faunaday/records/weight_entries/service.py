@@ -3,6 +3,7 @@
 from datetime import datetime
 
 from faunaday.access.context import RequestContext
+from faunaday.core.past_dates import check_past_dates
 from faunaday.core.time import clamp_to_now
 from faunaday.models.animal import Animal
 from faunaday.models.weight_entry import WeightEntry
@@ -20,6 +21,7 @@ from faunaday.resources.records import (
 
 def create_weight_entry(context: RequestContext, *, values: WeightEntryCreate) -> WeightEntry:
     animal = get_active_record(context, Animal, values.animal_id)
+    check_past_dates(values.model_fields_set, measured_on=values.measured_on)
     entry = add_record(context, WeightEntry(**values.model_dump(exclude={"occurred_at"})))
     if find_newest_entry(context, animal) is entry:
         _set_animal_weight(context, animal, entry.weight_kg, edited_at=values.occurred_at)
@@ -32,6 +34,7 @@ def update_weight_entry(
     animal = get_active_record(context, Animal, entry.animal_id)
     was_newest = find_newest_entry(context, animal) is entry
     previous_values = merge_update(context, entry, update)
+    check_past_dates(previous_values, measured_on=entry.measured_on)
     newest_entry = find_newest_entry(context, animal)
     if previous_values and newest_entry is not None and (was_newest or newest_entry is entry):
         edited_at = max(update.field_timestamps.values(), default=None)

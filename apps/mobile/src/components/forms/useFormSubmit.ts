@@ -5,7 +5,7 @@ import type { FieldPath, FieldValues } from "react-hook-form";
 
 import { useRuntime } from "@/stores/runtime";
 
-import type { SchemaForm } from "./useSchemaForm";
+import { SERVER_ERROR_TYPE, type SchemaForm } from "./useSchemaForm";
 
 /** A local save completes within this delay, so it shows no spinner. */
 const SPINNER_DELAY_MS = 200;
@@ -40,6 +40,10 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       }),
     [subscribe],
   );
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => setErrorMessage(undefined) }),
+    [subscribe],
+  );
 
   function showFailure(error: unknown): void {
     playHaptic("error");
@@ -47,7 +51,8 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       (error instanceof ApiError && error.body.fieldErrors) || {},
     ) as FieldPath<Input>[];
     const fieldNames = invalidNames.filter((name) => form.getValues(name) !== undefined);
-    for (const name of fieldNames) form.setError(name, { message: formatError(error) });
+    for (const name of fieldNames)
+      form.setError(name, { type: SERVER_ERROR_TYPE, message: formatError(error) });
     if (fieldNames.length === 0) setErrorMessage(formatError(error));
   }
 

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import {
   useForm,
   type Control,
@@ -8,6 +9,9 @@ import {
   type UseFormReturn,
 } from "react-hook-form";
 import type { z } from "zod";
+
+/** The type of a field error that the server reported. It stays until its own field changes. */
+export const SERVER_ERROR_TYPE = "server";
 
 export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output>;
 
@@ -20,8 +24,26 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<Input>,
 ): SchemaForm<Input, Output> {
-  return useForm<Input, unknown, Output>({
+  const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: defaultValues as DefaultValues<Input>,
   });
+
+  // react-hook-form revalidates only the edited field, but an edit can also fix another one.
+  const { subscribe, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name: editedName, errors }) => {
+          const invalidNames = Object.keys(errors ?? {}).filter(
+            (name) => name === editedName || errors?.[name]?.type !== SERVER_ERROR_TYPE,
+          );
+          if (invalidNames.length > 0) void trigger(invalidNames as FieldPath<Input>[]);
+        },
+      }),
+    [subscribe, trigger],
+  );
+
+  return form;
 }

@@ -20,6 +20,7 @@ import { ChipField } from "@/components/forms/ChipField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -50,7 +51,8 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
   const { cache } = useWorkspace();
   const client = useRecord("clients", initialRecord?.clientId ?? clientId);
   const today = useToday();
-  const form = useSchemaForm(createAnimalSchema(today), getAnimalInput(initialRecord));
+  const form = useSchemaForm(createAnimalSchema(today, savedRecord), getAnimalInput(initialRecord));
+  useRejectedFields(form, recordId);
   const { control } = form;
 
   function buildAnimalSave(values: AnimalValues): Mutation | undefined {

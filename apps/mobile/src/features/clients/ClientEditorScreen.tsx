@@ -17,6 +17,7 @@ import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -50,6 +51,7 @@ export function ClientEditorScreen({
     clientSchema,
     getClientInput(initialRecord ?? parseClientQuery(query)),
   );
+  useRejectedFields(form, recordId);
   const { control } = form;
   const [firstName, lastName, phone, email] = useWatch({
     control,

@@ -16,6 +16,7 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { DeleteButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -43,9 +44,10 @@ export function WeightEntryEditorScreen({
   const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
   const today = useToday();
   const form = useSchemaForm(
-    createWeightEntrySchema(today),
+    createWeightEntrySchema(today, { birthDate: animal?.birthDate, savedRecord }),
     getWeightEntryInput(today, initialRecord),
   );
+  useRejectedFields(form, recordId);
   if (!animal) return <NotFoundScreen />;
 
   const saveEntry = async (values: WeightEntryValues): Promise<void> => {

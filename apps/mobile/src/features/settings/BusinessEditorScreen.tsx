@@ -8,6 +8,7 @@ import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { Card } from "@/components/ui/Card";
@@ -26,6 +27,7 @@ export function BusinessEditorScreen(): ReactNode {
     countryCode: initialRecord.countryCode,
     businessTypes: initialRecord.businessTypes,
   });
+  useRejectedFields(form, organisation.id);
 
   async function saveBusiness(values: BusinessValues): Promise<void> {
     await editor.saveMutation(buildBusinessUpdate(savedRecord, values));

@@ -17,6 +17,7 @@ import type { LocationRead } from "@faunaday/shared/types/api";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import type { RecordEditor } from "@/stores/useRecordEditor";
@@ -60,6 +61,7 @@ export function useAppointmentForm(
     buildInitialInput({ ...activeOrganisation, location }, editor.initialRecord, prefill),
   );
   const form = useSchemaForm(appointmentSchema, initialInput);
+  useRejectedFields(form, editor.recordId, { start: "date" });
   const input = useWatch({ control: form.control, compute: (formInput) => formInput });
   const { baseRecord, remoteInput } = useRemoteSchedule(
     form,

@@ -19,6 +19,7 @@ import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -44,6 +45,7 @@ export function BoxEditorScreen({ boxId }: { boxId?: string }): ReactNode {
     active: initialRecord?.active ?? true,
     isGroupArea: initialRecord?.isGroupArea ?? false,
   });
+  useRejectedFields(form, recordId);
   const { control } = form;
 
   function findConflict({

@@ -1,6 +1,6 @@
 import {
+  createDiaryEntrySchema,
   diaryCategoryField,
-  diaryEntrySchema,
   type DiaryEntryValues,
 } from "@faunaday/shared/domains/boarding/schemas/diaryEntry";
 import { addMedia } from "@faunaday/shared/domains/records/actions/media";
@@ -20,6 +20,7 @@ import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -50,8 +51,10 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
   const { recordId, savedRecord, initialRecord } = editor;
   const animal = useRecord("animals", stay.animalId);
   const canEdit = useCanEditEntry(savedRecord);
-  const [initialTime] = useState(() => initialRecord?.at ?? getCurrentInstant());
-  const form = useSchemaForm(diaryEntrySchema, {
+  const [initialTime] = useState(
+    () => initialRecord?.at ?? stay.checkedOutAt ?? getCurrentInstant(),
+  );
+  const form = useSchemaForm(createDiaryEntrySchema(stay, timezone, savedRecord), {
     category: initialRecord?.category ?? category,
     text: initialRecord?.text ?? "",
     date: toLocalDate(initialTime, timezone),
@@ -59,6 +62,7 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
     mediaId: initialRecord?.mediaId ?? null,
     pickedPhoto: null,
   });
+  useRejectedFields(form, recordId, { at: "date" });
   const { control } = form;
   const mediaTarget = { animalId: stay.animalId, stayId: stay.id };
 

@@ -14,6 +14,7 @@ import { FormProvider } from "react-hook-form";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card, ListCard } from "@/components/ui/Card";
@@ -38,6 +39,7 @@ function HandOverForm({
     createHandOverSchema(animal, today),
     getHandOverInput(cache, editor.initialRecord ?? animal, today),
   );
+  useRejectedFields(form, animal.id);
 
   async function saveHandOver(values: HandOverValues): Promise<void> {
     // A rejected hand-over is requeued at the end, because a new buyer must be created first.

@@ -21,6 +21,7 @@ import { useWatch } from "react-hook-form";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -53,9 +54,10 @@ export function LitterEditorScreen({ litterId, parentId }: LitterEditorScreenPro
     cache.listByField("animals", "litterId", recordId).map(({ id }) => id),
   );
   const form = useSchemaForm(
-    createLitterSchema(cache, youngIds, useToday()),
+    createLitterSchema(cache, youngIds, useToday(), savedRecord),
     getLitterInput(initialRecord ?? getParentInput(cache.getRecord("animals", parentId))),
   );
+  useRejectedFields(form, recordId);
   const { control } = form;
   const [damId, sireId, matedOn] = useWatch({ control, name: ["damId", "sireId", "matedOn"] });
   const dam = useRecord("animals", damId);

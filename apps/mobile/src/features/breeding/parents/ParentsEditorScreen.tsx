@@ -8,6 +8,7 @@ import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuil
 import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -27,6 +28,7 @@ export function ParentsEditorScreen({ animalId }: { animalId: string }): ReactNo
     damId: initialRecord?.damId ?? "",
     sireId: initialRecord?.sireId ?? "",
   });
+  useRejectedFields(form, animalId);
 
   async function saveParents(values: ParentsValues): Promise<void> {
     await editor.saveMutation(animal && buildUpdateMutation("animals", animal, values));

@@ -43,11 +43,12 @@ function LitterHealthForm({
   const workspace = useWorkspace();
   const today = useToday();
   const previousDose = useRecord("healthRecords", previousDoseId);
+  const [recipientIds, setRecipientIds] = useState(() => young.map(({ id }) => id));
+  const birthDate = young.find(({ id }) => recipientIds.includes(id))?.birthDate;
   const form = useSchemaForm(
-    createHealthRecordSchema(today),
+    createHealthRecordSchema(today, { birthDate: birthDate ?? summary.dam?.birthDate }),
     previousDose ? getRenewalInput(today, previousDose) : getHealthRecordInput(today, { kind }),
   );
-  const [recipientIds, setRecipientIds] = useState(() => young.map(({ id }) => id));
   const { dam } = summary;
   const candidates = dam && isLivingOwnAnimal(dam) ? [...young, dam] : young;
 

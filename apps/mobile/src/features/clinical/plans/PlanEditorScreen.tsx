@@ -14,6 +14,7 @@ import type { ReactNode } from "react";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { StepperField } from "@/components/forms/StepperField";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -42,6 +43,7 @@ export function PlanEditorScreen({ planId, animalId }: PlanEditorScreenProps): R
     goal: initialRecord?.goal ?? "",
     plannedSessions: initialRecord?.plannedSessions ?? DEFAULT_PLANNED_SESSIONS,
   });
+  useRejectedFields(form, recordId);
   if (!animal) return <NotFoundScreen />;
 
   const savePlan = async (values: TreatmentPlanValues): Promise<void> => {

@@ -19,6 +19,7 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -26,6 +27,7 @@ import { Card, ListCard } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { DatedAppointmentItem } from "@/features/appointments/AppointmentCard";
+import { confirmLaterVisit } from "@/features/appointments/confirmVisitDate";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
@@ -59,10 +61,13 @@ export function SessionEditorScreen({ sessionId, planId }: SessionEditorScreenPr
     notes: initialRecord?.notes ?? "",
     done: initialRecord?.done ?? true,
   });
+  useRejectedFields(form, recordId);
   const { control, setValue } = form;
   if (!plan) return <NotFoundScreen />;
 
-  const saveSession = async (values: PlanSessionValues): Promise<void> => {
+  const saveSession = async (values: PlanSessionValues): Promise<false | void> => {
+    const isDoneEarly = values.done && !savedRecord?.done && values.date > today;
+    if (isDoneEarly && !(await confirmLaterVisit(values.date, "markDone"))) return false;
     const links = { planId: plan.id, appointmentId: appointment?.id ?? null };
     if (savedRecord) await editor.saveMutation(...buildSessionUpdate(cache, savedRecord, values));
     else

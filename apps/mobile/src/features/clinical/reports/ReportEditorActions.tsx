@@ -13,6 +13,7 @@ import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { goBack } from "@/components/layout/navigation";
 import { Button } from "@/components/ui/Button";
+import { confirmVisitDate } from "@/features/appointments/confirmVisitDate";
 import { reportOutcome, showMessage, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation } from "@/stores/workspace";
 
@@ -25,7 +26,7 @@ interface ActionsProps {
 }
 
 export function DraftActions({ draft, form }: ActionsProps): ReactNode {
-  const { membership } = useActiveOrganisation();
+  const { workspace, membership } = useActiveOrganisation();
 
   async function saveAndClose(text: ReportText): Promise<void> {
     await draft.saveText();
@@ -37,6 +38,7 @@ export function DraftActions({ draft, form }: ActionsProps): ReactNode {
     Keyboard.dismiss();
     if (!hasReportText(text))
       return showMessage(t("visitReports.sign.emptyTitle"), t("visitReports.errors.report_empty"));
+    if (!(await confirmVisitDate(workspace.cache, draft.links.appointmentId, "sign"))) return;
     const isConfirmed = await confirmCurrentText(draft, {
       title: t("visitReports.sign.title"),
       message: t("visitReports.sign.message", { name: membership.displayName }),

@@ -15,6 +15,7 @@ import { useWatch } from "react-hook-form";
 import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -38,6 +39,7 @@ export function LocationEditorScreen({ locationId }: { locationId?: string }): R
     address: initialRecord?.address ?? "",
     timezone: (initialRecord ?? activeLocation).timezone,
   });
+  useRejectedFields(form, recordId);
   const { control } = form;
   const timezone = useWatch({ control, name: "timezone" });
   const nowMs = useNowMs();

@@ -1,6 +1,6 @@
 import {
+  createTreatmentTypeSchema,
   TREATMENT_MINUTES_LIMITS,
-  treatmentTypeSchema,
   type TreatmentTypeValues,
 } from "@faunaday/shared/domains/identity/schemas/settings";
 import { isTreatmentTypeInUse } from "@faunaday/shared/domains/scheduling/selectors/usage";
@@ -20,6 +20,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { StepperField } from "@/components/forms/StepperField";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -59,9 +60,10 @@ export function TreatmentTypeEditorScreen({
   const { recordId, savedRecord, initialRecord } = editor;
   const isInUse = useCacheSelector((cache) => isTreatmentTypeInUse(cache, recordId));
   const form = useSchemaForm(
-    treatmentTypeSchema,
+    createTreatmentTypeSchema(workspace.cache, savedRecord),
     initialRecord ?? getNewTreatmentTypeInput(workspace.cache),
   );
+  useRejectedFields(form, recordId);
   const { control } = form;
 
   async function saveTreatmentType(values: TreatmentTypeValues): Promise<void> {

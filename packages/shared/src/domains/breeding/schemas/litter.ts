@@ -5,6 +5,7 @@ import { longTextField, optionalDateField, shortTextField } from "../../../forms
 import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { LitterCreate, LitterRead } from "../../../types/api";
+import { isPastOrSavedDate } from "../../records/rules/plausibility";
 
 const litterFields = z.object({
   name: shortTextField,
@@ -23,6 +24,7 @@ export function createLitterSchema(
   cache: RecordCache,
   youngIds: readonly string[],
   today: string,
+  savedLitter?: LitterRead,
 ): typeof litterFields {
   const beforeMatingMessage = t("breeding.litter.beforeMating");
   return litterFields
@@ -39,7 +41,7 @@ export function createLitterSchema(
       path: ["bornOn"],
       message: t("validation.date"),
     })
-    .refine(({ bornOn }) => !bornOn || bornOn <= today, {
+    .refine(({ bornOn }) => isPastOrSavedDate(bornOn, today, savedLitter?.bornOn), {
       path: ["bornOn"],
       message: t("animals.validation.futureDate"),
     });

@@ -49,7 +49,7 @@ export class ReportDraft {
   constructor(
     private readonly workspace: Workspace,
     readonly reportId: string,
-    private readonly links: ReportLinks,
+    readonly links: ReportLinks,
   ) {}
 
   private get editState(): ReportEditState {

@@ -2,7 +2,14 @@ import { z } from "zod";
 
 import { businessTypesField } from "./onboarding";
 import { nameField, optionalLineField } from "../../../forms/fields";
-import type { LocationCreate, OrganisationUpdate, TreatmentTypeCreate } from "../../../types/api";
+import { t } from "../../../i18n/translate";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type {
+  LocationCreate,
+  OrganisationUpdate,
+  TreatmentTypeCreate,
+  TreatmentTypeRead,
+} from "../../../types/api";
 
 export const TREATMENT_MINUTES_LIMITS = { minimum: 5, maximum: 600 };
 
@@ -14,7 +21,7 @@ export const businessSchema = z.object({
 
 export type BusinessValues = z.output<typeof businessSchema>;
 
-export const treatmentTypeSchema = z.object({
+const treatmentTypeFields = z.object({
   name: nameField,
   colorHex: z.string(),
   defaultMinutes: z
@@ -25,7 +32,29 @@ export const treatmentTypeSchema = z.object({
   isBookableOnline: z.boolean(),
 }) satisfies z.ZodType<TreatmentTypeCreate>;
 
-export type TreatmentTypeValues = z.output<typeof treatmentTypeSchema>;
+export type TreatmentTypeValues = z.output<typeof treatmentTypeFields>;
+
+function normaliseName(name: string): string {
+  return name.normalize().replace(/\s+/g, " ").toLowerCase();
+}
+
+export function createTreatmentTypeSchema(
+  cache: RecordCache,
+  savedType?: TreatmentTypeRead,
+): typeof treatmentTypeFields {
+  function isNameTaken(name: string): boolean {
+    return cache
+      .listRecords("treatmentTypes")
+      .some(
+        (type) => type.id !== savedType?.id && normaliseName(type.name) === normaliseName(name),
+      );
+  }
+
+  return treatmentTypeFields.refine(({ name }) => name === savedType?.name || !isNameTaken(name), {
+    path: ["name"],
+    message: t("validation.treatmentNameTaken"),
+  });
+}
 
 export const locationSchema = z.object({
   name: nameField,

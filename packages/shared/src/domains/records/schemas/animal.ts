@@ -12,6 +12,7 @@ import {
 } from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
 import type { Species, Sex, AnimalCreate, AnimalRead } from "../../../types/api";
+import { areDatesOrdered, isPastOrSavedDate, isPlausibleWeight } from "../rules/plausibility";
 
 export const SPECIES = ["dog", "cat", "rabbit", "bird", "horse", "other"] as const;
 export const SEXES = ["m", "f", "unknown"] as const;
@@ -36,23 +37,25 @@ const animalFields = z.object({
 export type AnimalInput = z.input<typeof animalFields>;
 export type AnimalValues = z.output<typeof animalFields>;
 
-function areDatesOrdered(earlierDate: string | null, laterDate: string | null): boolean {
-  return earlierDate === null || laterDate === null || earlierDate <= laterDate;
-}
-
-export function createAnimalSchema(today: string): typeof animalFields {
+export function createAnimalSchema(today: string, savedAnimal?: AnimalRead): typeof animalFields {
   return animalFields
-    .refine(({ birthDate }) => areDatesOrdered(birthDate, today), {
+    .refine(({ birthDate }) => isPastOrSavedDate(birthDate, today, savedAnimal?.birthDate), {
       path: ["birthDate"],
       message: t("animals.validation.futureDate"),
     })
-    .refine(({ deceasedOn }) => areDatesOrdered(deceasedOn, today), {
+    .refine(({ deceasedOn }) => isPastOrSavedDate(deceasedOn, today, savedAnimal?.deceasedOn), {
       path: ["deceasedOn"],
       message: t("animals.validation.futureDate"),
     })
-    .refine(({ birthDate, deceasedOn }) => areDatesOrdered(birthDate, deceasedOn), {
-      path: ["deceasedOn"],
-      message: t("animals.validation.beforeBirth"),
+    .refine(
+      ({ birthDate, deceasedOn }) =>
+        (birthDate === savedAnimal?.birthDate && deceasedOn === savedAnimal.deceasedOn) ||
+        areDatesOrdered(birthDate, deceasedOn),
+      { path: ["deceasedOn"], message: t("animals.validation.beforeBirth") },
+    )
+    .refine(({ weightKg }) => isPlausibleWeight(weightKg, savedAnimal?.weightKg), {
+      path: ["weightKg"],
+      message: t("validation.weightTooLow"),
     });
 }
 
