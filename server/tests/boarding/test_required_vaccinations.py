@@ -1,9 +1,9 @@
 import pytest
 
 
-def patch_required_vaccinations(client, vaccinations):
+def patch_required_vaccinations(client, vaccinations, **fields):
     path = f"/organisations/{client.org_id}"
-    return client.patch(path, json={"requiredVaccinations": vaccinations})
+    return client.patch(path, json={"requiredVaccinations": vaccinations, **fields})
 
 
 def test_required_vaccinations_are_stored(owner_client):
@@ -12,6 +12,18 @@ def test_required_vaccinations_are_stored(owner_client):
     response = patch_required_vaccinations(owner_client, vaccinations)
 
     assert response.json()["requiredVaccinations"] == vaccinations
+
+
+def test_edit_of_one_species_keeps_a_concurrent_edit_of_another(owner_client):
+    patch_required_vaccinations(owner_client, [{"species": "dog", "name": "DHPP"}])
+
+    response = patch_required_vaccinations(
+        owner_client,
+        [{"species": "cat", "name": "FVRCP"}],
+        changedKeys={"requiredVaccinations": ["cat"]},
+    )
+
+    assert {item["name"] for item in response.json()["requiredVaccinations"]} == {"DHPP", "FVRCP"}
 
 
 @pytest.mark.parametrize(("species", "name"), [("dragon", "Rabies"), ("dog", " ")])

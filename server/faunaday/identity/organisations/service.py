@@ -1,3 +1,5 @@
+from operator import itemgetter
+
 from faunaday.access.context import RequestContext
 from faunaday.core.errors import ConflictError
 from faunaday.identity.organisations.modules import get_default_modules, normalise_modules
@@ -11,7 +13,14 @@ def update_organisation(
 ) -> None:
     """A newly added business type turns its module on, unless the update lists the modules."""
     previous_values = merge_update(
-        context, organisation, update, item_keys={"business_types": str, "modules": str}
+        context,
+        organisation,
+        update,
+        item_keys={
+            "business_types": str,
+            "modules": str,
+            "required_vaccinations": itemgetter("species"),
+        },
     )
     if not organisation.business_types:
         raise ConflictError("last_business_type", "the merged businessTypes would be empty")

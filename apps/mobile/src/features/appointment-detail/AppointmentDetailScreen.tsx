@@ -20,6 +20,7 @@ import { AnimalSummaryCard } from "@/features/animals/AnimalSummaryCard";
 import { AppointmentStatusBadge } from "@/features/appointments/AppointmentStatusBadge";
 import { finishAppointment } from "@/features/appointments/finishAppointment";
 import { useVisitStepActions } from "@/features/appointments/useVisitStepActions";
+import { AppointmentStayCard } from "@/features/boarding/AppointmentStayCard";
 import { AppointmentReportSection } from "@/features/clinical/AppointmentReportSection";
 import { BeforeAfterSection } from "@/features/media/BeforeAfterSection";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
@@ -129,6 +130,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
         )}
       </AnimalSummaryCard>
       <AppointmentFacts appointment={appointment} />
+      <AppointmentStayCard appointment={appointment} />
       <VisitNotesCard appointment={appointment} />
     </>
   );

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
+import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
 import { useAccess } from "@/stores/access";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
@@ -14,13 +15,8 @@ import { openStay } from "./navigation";
 import { getStayKindIcon, getStayKindTone } from "./StayBadges";
 
 /** Links an appointment to the stay during which it takes place, if there is one. */
-export function AppointmentStayCard({
-  appointment,
-  timezone,
-}: {
-  appointment: AppointmentRead;
-  timezone: string;
-}): ReactNode {
+export function AppointmentStayCard({ appointment }: { appointment: AppointmentRead }): ReactNode {
+  const { timezone } = useAppointmentSummary(appointment);
   const stay = useCacheSelector((cache) => findAppointmentStay(cache, appointment, timezone));
   const box = useRecord("boxes", stay?.boxId);
   if (!useAccess().boarding || !stay || !box) return null;

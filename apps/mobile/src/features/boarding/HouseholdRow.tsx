@@ -6,22 +6,15 @@ import {
 import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
 import type { Household } from "@faunaday/shared/domains/boarding/selectors/movements";
 import { joinDetails } from "@faunaday/shared/formatters/names";
-import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
-import {
-  COMPACT_AVATAR_SIZE,
-  CompactRow,
-  RowMark,
-  type CompactRowProps,
-} from "@/components/ui/CompactRow";
+import { COMPACT_AVATAR_SIZE, CompactRow, type CompactRowProps } from "@/components/ui/CompactRow";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useCacheSelector, useRecord } from "@/stores/records";
-import { TONES } from "@/theme/tones";
 
 import { openStay } from "./navigation";
-import { getStayKindIcon, getStayKindTone } from "./StayBadges";
+import { StayKindMark } from "./StayBadges";
 
 interface HouseholdRowProps extends Pick<CompactRowProps, "subtitle" | "action" | "trailing"> {
   stays: Household;
@@ -38,7 +31,6 @@ export function HouseholdRow({
   ...rowProps
 }: HouseholdRowProps): ReactNode {
   const [firstStay] = stays;
-  const { kind } = firstStay;
   const animal = useRecord("animals", firstStay.animalId);
   const { guestNames, ownerName, alerts } = useCacheSelector((cache) => ({
     guestNames: formatGuestNames(cache, stays),
@@ -52,11 +44,7 @@ export function HouseholdRow({
       titleSuffix={ownerName}
       marks={
         <>
-          <RowMark
-            icon={getStayKindIcon(kind)}
-            color={TONES[getStayKindTone(kind)].foreground}
-            label={t(`boarding.kinds.${kind}`)}
-          />
+          <StayKindMark kind={firstStay.kind} />
           <UnsentMarker recordId={firstStay.id} />
         </>
       }

@@ -10,8 +10,9 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/Badge";
+import { RowMark } from "@/components/ui/CompactRow";
 import { useNowMs } from "@/stores/clock";
-import type { Tone } from "@/theme/tones";
+import { TONES, type Tone } from "@/theme/tones";
 
 export const STAY_KINDS: readonly StayKind[] = ["boarding", "daycare"];
 export const getStayKindIcon = createEnumLookup<StayKind, LucideIcon>(
@@ -52,4 +53,9 @@ export function StayStatusBadge({ stay }: { stay: StayRead }): ReactNode {
   ) : (
     <Badge tone={getStatusTone(stay.status)} label={t(`boarding.statuses.${stay.status}`)} />
   );
+}
+
+export function StayKindMark({ kind }: { kind: StayKind }): ReactNode {
+  const color = TONES[getStayKindTone(kind)].foreground;
+  return <RowMark icon={getStayKindIcon(kind)} color={color} label={t(`boarding.kinds.${kind}`)} />;
 }

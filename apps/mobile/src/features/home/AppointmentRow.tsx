@@ -19,11 +19,10 @@ import { StatusChangeHighlight } from "@/components/ui/StatusChangeHighlight";
 import { openAppointment } from "@/features/appointments/AppointmentCard";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
 import type { VisitStepActions } from "@/features/appointments/useVisitStepActions";
-import { getStayKindIcon, getStayKindTone } from "@/features/boarding/StayBadges";
+import { StayKindMark } from "@/features/boarding/StayBadges";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
-import { TONES } from "@/theme/tones";
 
 interface AppointmentRowProps {
   appointment: AppointmentRead;
@@ -67,13 +66,7 @@ export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps
             {appointment.place === "home" && (
               <RowMark icon={House} color="accentText" label={t("appointments.places.home")} />
             )}
-            {currentStay && (
-              <RowMark
-                icon={getStayKindIcon(currentStay.kind)}
-                color={TONES[getStayKindTone(currentStay.kind)].foreground}
-                label={t(`boarding.kinds.${currentStay.kind}`)}
-              />
-            )}
+            {currentStay && <StayKindMark kind={currentStay.kind} />}
             <UnsentMarker recordId={appointment.id} />
           </>
         }

@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 
+import { OverduePill } from "@/features/boarding/movements/OverduePill";
 import { BookingRequestsPill } from "@/features/online-booking/BookingRequestsPill";
 
 /** In order of urgency. Each pill checks its own access, and renders nothing for a count of 0. */
 export function AttentionPills(): ReactNode {
   return (
     <>
+      <OverduePill />
       <BookingRequestsPill />
     </>
   );

@@ -1,3 +1,4 @@
+import { findRejectedCheckIn } from "@faunaday/shared/domains/boarding/selectors/rejectedCheckIn";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RejectionGroup } from "@faunaday/shared/offline/queue/rejectionGroups";
@@ -9,10 +10,11 @@ import { Button, type ButtonProps } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
+import { recordRejectedCheckIn } from "@/features/boarding/movements/replacementStays";
 import { describeChange } from "@/features/sync-status/describeChange";
 import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
-import { useCacheSelector } from "@/stores/records";
+import { useCacheSelector, useWorkspaceSelector } from "@/stores/records";
 import { useActiveLocation, useWorkspace } from "@/stores/workspace";
 
 import { describeCause, describeConflicts } from "./describeRejection";
@@ -32,10 +34,14 @@ function RecoveryButtons({
   group: RejectionGroup;
   hasInput: boolean;
 }): ReactNode {
-  const { cache, queue, coordinator } = useWorkspace();
+  const workspace = useWorkspace();
+  const { cache, queue, coordinator } = workspace;
   const access = useAccess();
   const { canRetry, editorRoute, detailRoute } = useCacheSelector(() =>
     getRecoverySteps(cache, mutations[0], access),
+  );
+  const rejectedCheckIn = useWorkspaceSelector(() =>
+    findRejectedCheckIn(cache, mutations[0], queue.mutations),
   );
 
   async function discardChanges(): Promise<void> {
@@ -71,12 +77,17 @@ function RecoveryButtons({
   const buttons: ButtonProps[] = [
     { label: t("common.discard.confirm"), onPress: () => reportOutcome(discardChanges()) },
   ];
-  if (canRetry)
+  if (canRetry && !rejectedCheckIn)
     buttons.push({ label: t("common.retry"), onPress: () => reportOutcome(retryChanges()) });
   if (detailRoute)
     buttons.push({ label: t("changes.open"), onPress: () => openFromSheet(detailRoute) });
   if (editorRoute && !isSeries)
     buttons.push({ label: t("common.edit"), onPress: () => openFromSheet(editorRoute) });
+  if (rejectedCheckIn)
+    buttons.push({
+      label: t("stayMovements.replacement.action"),
+      onPress: () => reportOutcome(recordRejectedCheckIn(workspace, rejectedCheckIn)),
+    });
 
   return (
     <View className="flex-row flex-wrap gap-2">

@@ -48,6 +48,7 @@ const HIDDEN_FIELDS = new Set([
   "mimeType",
   "tag",
   "color",
+  "requiredVaccinations",
 ]);
 const ENUM_FIELDS = new Set(["kind", "sex", "species"]);
 const instantSchema = z.iso.datetime({ offset: true });

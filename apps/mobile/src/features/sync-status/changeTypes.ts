@@ -137,6 +137,11 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
         getEditorRoute: undefined,
       },
       {
+        matchesEdit: (fields) => "requiredVaccinations" in fields,
+        title: "boarding.vaccinations.title",
+        getEditorRoute: undefined,
+      },
+      {
         matchesEdit: (fields) => "modules" in fields && !("businessTypes" in fields),
         title: "changes.actions.modules",
         getEditorRoute: undefined,
@@ -154,6 +159,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
       { command: "check-in", title: "changes.actions.checkIn" },
       { command: "check-out", title: "changes.actions.checkOut" },
       { command: "cancel", title: "changes.actions.stayCancellation" },
+      { command: "corrections", title: "changes.actions.timeCorrection" },
       { matchesEdit: (fields) => "boxId" in fields, title: "changes.actions.boxMove" },
     ],
   },

@@ -17,6 +17,7 @@ export const changes = {
     rebooking: "Appointment booked again",
     signature: "Signing a report",
     stayCancellation: "Cancelled stay",
+    timeCorrection: "Corrected time",
   },
   causes: {
     deletion: "The {{record}} was deleted before your change arrived.",
@@ -66,6 +67,7 @@ export const changes = {
     goal: "Goal",
     hoursRules: "Hours",
     isBookableOnline: "Bookable online",
+    isGroupArea: "Group area",
     isOnlineBookingEnabled: "Online booking",
     items: "Treatments",
     kind: "Kind",

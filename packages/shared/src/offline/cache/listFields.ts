@@ -5,9 +5,11 @@ import type { ChangedKeys, RecordPatch } from "../../types/records";
 
 type Fields = Record<string, unknown>;
 
-/** What one control edits: a value of a set, a weekday's rules or a treatment. */
+/** What one control edits: a value of a set, a weekday's rules, a treatment or a species' list. */
 function getItemKey(item: unknown): string | undefined {
-  const key: unknown = isPlainObject(item) ? (item.weekday ?? item.treatmentTypeId) : item;
+  const key: unknown = isPlainObject(item)
+    ? (item.weekday ?? item.treatmentTypeId ?? item.species)
+    : item;
   return typeof key === "string" || typeof key === "number" ? String(key) : undefined;
 }
 

@@ -9,7 +9,7 @@ import { chunk, clamp, range } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { RecordList } from "@/components/layout/RecordList";
+import { VirtualList } from "@/components/layout/VirtualList";
 import { TextButton } from "@/components/ui/TextButton";
 import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
 import { useNowMs, useToday } from "@/stores/clock";
@@ -17,20 +17,24 @@ import { useMonthHistory } from "@/stores/history";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 import { useFontScale } from "@/theme/fontScale";
-import { contentWidth } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
 import type { BoardViewProps } from "./boardViews";
 import { BoxGuestsSheet } from "./BoxGuestsSheet";
 import { BoxTile } from "./BoxTile";
+import { EmptyBoard } from "./EmptyBoard";
 import { openNewStay } from "../navigation";
-import { NoBoxesState } from "../NoBoxes";
 import { StayKindBadge } from "../StayBadges";
 
 const MIN_COLUMN_WIDTH = 118;
-const MAX_COLUMN_COUNT = 5;
+const MAX_COLUMN_COUNT = 6;
 /** Up to this many boxes fit the screen as larger tiles with an avatar. */
 const MAX_LARGE_TILE_COUNT = 10;
 const MIN_LARGE_COLUMN_WIDTH = 180;
+const CONTENT_STYLE = {
+  paddingHorizontal: spacing.screenHorizontal,
+  paddingVertical: spacing.screenTop,
+};
 
 function OccupancyBadges({ occupancies }: { occupancies: readonly BoxOccupancy[] }): ReactNode {
   const { groupAreaCapacity: capacity, groupAreaOccupiedCount: count } =
@@ -68,11 +72,7 @@ export function BoxGrid({
 
   const isLarge = occupancies.length <= MAX_LARGE_TILE_COUNT;
   const minColumnWidth = (isLarge ? MIN_LARGE_COLUMN_WIDTH : MIN_COLUMN_WIDTH) * useFontScale();
-  const columnCount = clamp(
-    Math.floor(Math.min(width, contentWidth.page) / minColumnWidth),
-    1,
-    MAX_COLUMN_COUNT,
-  );
+  const columnCount = clamp(Math.floor(width / minColumnWidth), 1, MAX_COLUMN_COUNT);
   const rows = chunk(occupancies, columnCount).map((cells, index) => ({
     id: String(index),
     cells,
@@ -84,8 +84,10 @@ export function BoxGrid({
     else setSheet({ boxId: box.id, isOpen: true });
   }
 
+  if (occupancies.length === 0) return <EmptyBoard />;
+
   const header = (
-    <>
+    <View className="gap-cardGap pb-cardGap">
       <View className="flex-row items-center gap-3">
         <OccupancyBadges occupancies={occupancies} />
         {date !== today && (
@@ -93,16 +95,17 @@ export function BoxGrid({
         )}
       </View>
       <HistoryNotice status={historyStatus} />
-    </>
+    </View>
   );
   return (
     <>
-      <RecordList
-        records={rows}
-        header={occupancies.length > 0 && header}
-        emptyState={<NoBoxesState />}
-        renderRecord={({ cells }) => (
-          <View className="-mb-1 flex-row gap-2">
+      <VirtualList
+        data={rows}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={header}
+        contentContainerStyle={CONTENT_STYLE}
+        renderItem={({ item: { cells } }) => (
+          <View className="flex-row gap-2 pb-2">
             {range(columnCount).map((index) => (
               <View key={index} className="flex-1">
                 {cells[index] && (

@@ -9,6 +9,7 @@ import type { Household } from "@faunaday/shared/domains/boarding/selectors/move
 import { listPendingAppointments } from "@faunaday/shared/domains/boarding/selectors/stayAppointments";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import { compact, sortBy } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 import Scissors from "lucide-react-native/icons/scissors";
@@ -19,6 +20,7 @@ import { View } from "react-native";
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { COMPACT_AVATAR_SIZE } from "@/components/ui/CompactRow";
 import { Icon } from "@/components/ui/Icon";
+import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
@@ -47,9 +49,16 @@ interface BoxMark {
   label: string;
 }
 
-function listBoxMarks(cache: RecordCache, stays: Household, timezone: string): BoxMark[] {
+function listBoxMarks(
+  cache: RecordCache,
+  stays: Household,
+  date: string,
+  timezone: string,
+): BoxMark[] {
   const alerts = listGuestAlerts(cache, stays);
-  const hasAppointment = listPendingAppointments(cache, stays, timezone).length > 0;
+  const hasAppointment = listPendingAppointments(cache, stays, timezone).some(
+    ({ start }) => toLocalDate(start, timezone) === date,
+  );
   return compact<BoxMark | false>([
     hasAppointment && {
       icon: Scissors,
@@ -65,7 +74,7 @@ function EmptyBoxTile({ occupancy, isLarge, onPress }: BoxTileProps): ReactNode 
   return (
     <Touchable
       aria-label={t("boarding.board.newStayIn", { box: name })}
-      className={`${TILE_CLASS_NAME} border border-dashed border-outline ${isLarge ? "py-3" : "py-1.5"}`}
+      className={`${TILE_CLASS_NAME} border border-dashed border-outline ${isLarge ? "py-3" : "py-2"}`}
       onPress={() => onPress(occupancy)}
     >
       <Text variant="badge" color="textMuted" numberOfLines={2}>
@@ -95,7 +104,7 @@ function OccupiedBoxTile({
   const nowMs = useNowMs();
   const animal = useRecord("animals", firstStay.animalId);
   const guestName = useGuestName(firstStay.animalId);
-  const marks = useCacheSelector((cache) => listBoxMarks(cache, stays, timezone));
+  const marks = useCacheSelector((cache) => listBoxMarks(cache, stays, date, timezone));
   const { style, textColor } = useGuestColors(stays, {
     isFlagged: isOverCapacity(occupancy) || (date === today && isStayOverdue(firstStay, nowMs)),
     isSelected: stays.some(({ id }) => id === selectedStayId),
@@ -140,7 +149,10 @@ function OccupiedBoxTile({
         ))}
       </View>
       <View className="flex-row items-center gap-2">
-        {isLarge && <AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
+        {isLarge && box.isGroupArea && (
+          <IconBadge icon={getStayKindIcon("daycare")} tone="daycare" size={COMPACT_AVATAR_SIZE} />
+        )}
+        {isLarge && !box.isGroupArea && <AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
         <View className="flex-1">
           <Text variant="title" numberOfLines={2}>
             {title}

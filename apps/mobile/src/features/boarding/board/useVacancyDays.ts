@@ -12,7 +12,7 @@ import { useActiveLocation } from "@/stores/workspace";
 import { useFontScale } from "@/theme/fontScale";
 
 /** A narrower day shows only the number. */
-const MIN_CAPTION_WIDTH = 45;
+const MIN_CAPTION_WIDTH = 49;
 
 function describeVacancies(
   date: string,

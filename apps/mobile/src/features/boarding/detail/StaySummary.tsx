@@ -6,8 +6,8 @@ import type { StayRead } from "@faunaday/shared/types/api";
 import Clock from "lucide-react-native/icons/clock";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
-import { BadgeRow } from "@/components/ui/Badge";
 import { Card, Divider } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
@@ -44,12 +44,15 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
   const box = useRecord("boxes", stay.boxId);
   const { timezone } = useBoxLocation(stay.boxId);
   const canSeeAnimals = useAccess().calendar;
-  const badges = (
-    <>
+  const statusRow = (
+    <View className="flex-row flex-wrap items-center gap-1.5">
+      <Text variant="section" className="shrink grow">
+        {box?.name}
+      </Text>
       <StayKindBadge kind={stay.kind} />
       <StayStatusBadge stay={stay} />
       <UnsentMarker recordId={stay.id} />
-    </>
+    </View>
   );
   return (
     <>
@@ -57,17 +60,15 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
         <AnimalSummaryCard
           animalId={stay.animalId}
           clientId={stay.clientId}
-          detail={box?.name}
-          badges={badges}
           contactAction={<TextOwnerButton stay={stay} />}
         >
           <Divider />
+          {statusRow}
           <StayTimes stay={stay} timezone={timezone} />
         </AnimalSummaryCard>
       ) : (
         <Card>
-          <Text variant="section">{box?.name}</Text>
-          <BadgeRow>{badges}</BadgeRow>
+          {statusRow}
           <StayTimes stay={stay} timezone={timezone} />
         </Card>
       )}

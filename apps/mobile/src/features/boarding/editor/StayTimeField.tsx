@@ -56,7 +56,7 @@ export function StayTimeField({
             value={schedule[timeName]}
             onChange={(time) => onChange({ [timeName]: time })}
           >
-            <View className={`min-h-[50px] justify-center ${hasDate ? "px-2" : "px-3"}`}>
+            <View className={`min-h-[50px] min-w-11 justify-center ${hasDate ? "px-2" : "px-3"}`}>
               <Text>{formatClockTime(schedule[timeName])}</Text>
             </View>
           </DateTimeTrigger>

@@ -27,9 +27,9 @@ import { useActiveLocation } from "@/stores/workspace";
 import { PlannerBoxRow, PlannerDaycareRow } from "./PlannerRows";
 import { usePlannerLayout } from "./usePlannerLayout";
 import type { BoardViewProps } from "../board/boardViews";
+import { EmptyBoard } from "../board/EmptyBoard";
 import { MoveBoxSheet } from "../detail/RescheduleSheets";
 import { openStayEditor } from "../navigation";
-import { NoBoxesState } from "../NoBoxes";
 
 interface BarSelection {
   stayIds: string[];
@@ -107,7 +107,7 @@ export function Planner({ date, width, selectedStayId, onOpenStay }: BoardViewPr
     listLocationBoxes(cache, location.id).some(({ active }) => active),
   );
   const [selection, setSelection] = useState<BarSelection>({ stayIds: [] });
-  if (!hasBoxes && rows.length === 0) return <NoBoxesState />;
+  if (!hasBoxes && rows.length === 0) return <EmptyBoard />;
 
   const header = (
     <>

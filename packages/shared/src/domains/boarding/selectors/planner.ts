@@ -61,6 +61,16 @@ function listSegments(
   });
 }
 
+/** Half a day at the planner's edge is too narrow to tap, so it takes the other half if that is vacant. */
+function widenToFullDay(bar: PlannerBar, bars: readonly PlannerBar[]): PlannerBar {
+  if (bar.endOffset - bar.startOffset >= 1) return bar;
+  const [startOffset, endOffset] = [Math.floor(bar.startOffset), Math.ceil(bar.endOffset)];
+  const isDayShared = bars.some(
+    (other) => other !== bar && other.startOffset < endOffset && other.endOffset > startOffset,
+  );
+  return isDayShared ? bar : { ...bar, startOffset, endOffset };
+}
+
 function layOutBars(segments: readonly StaySegment[]): PlannerBar[] {
   const bars: PlannerBar[] = [];
   for (const { stay, startOffset, endOffset } of sortBy(segments, [
@@ -84,7 +94,7 @@ function layOutBars(segments: readonly StaySegment[]): PlannerBar[] {
     while (usedLaneIndexes.includes(laneIndex)) laneIndex += 1;
     bars.push({ stays: [stay], startOffset, endOffset, laneIndex });
   }
-  return bars;
+  return bars.map((bar) => widenToFullDay(bar, bars));
 }
 
 /** The active boxes, and the inactive ones that have a bar. Group areas have counts instead. */

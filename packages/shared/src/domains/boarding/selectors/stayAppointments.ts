@@ -46,5 +46,5 @@ export function listPendingAppointments(
 ): AppointmentRead[] {
   return stays
     .flatMap((stay) => listStayAppointments(cache, stay, timezone))
-    .filter(({ status }) => status === "booked");
+    .filter(({ status, readyAt }) => status === "booked" && !readyAt);
 }
