@@ -51,7 +51,7 @@ test.describe("an owner who books over another appointment", () => {
   });
 
   test("can select the next free time", async ({ page, owner }) => {
-    await getButton(page, "11:00").click();
+    await page.getByRole("radio", { name: "11:00" }).click();
     await getButton(page, "Save").click();
 
     await expect.poll(() => listStarts(owner)).toContain(buildInstant(WORKDAY, "11:00"));
@@ -104,19 +104,10 @@ test("a home visit defaults to the client's address", async ({ page, owner }) =>
   await openApp(page, owner, "/calendar/appointments/new");
   await selectAnimal(page, "Biscuit");
 
+  await getButton(page, "More details").click();
   await page.getByRole("radio", { name: "Home visit" }).click();
 
   await expect(getField(page, "Address")).toHaveValue("4 Mill Lane");
-});
-
-test("rebooking takes three taps", async ({ page, owner }) => {
-  await openApp(page, owner, `/calendar/appointments/${(await owner.createAppointment()).id}`);
-
-  await getButton(page, "Book again").click();
-  await getButton(page, /^In 4 weeks/).click();
-  await getButton(page, "Save").click();
-
-  await expect.poll(() => listStarts(owner)).toContain(buildInstant(addDays(WORKDAY, 28), "10:00"));
 });
 
 test("a cancellation can be undone", async ({ page, owner }) => {

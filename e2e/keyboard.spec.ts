@@ -21,7 +21,10 @@ test("the keyboard moves the calendar to the next week", async ({ page, owner })
 
   await page.keyboard.press("Enter");
 
-  await expect(page).toHaveURL(new RegExp(addDays(WORKDAY, 7)));
+  const dayOfMonth = Number(addDays(WORKDAY, 7).slice(8));
+  await expect(
+    page.getByRole("radio", { name: new RegExp(`^Tuesday,? ${dayOfMonth} `) }),
+  ).toBeChecked();
 });
 
 test("Space selects a day", async ({ page, owner }) => {

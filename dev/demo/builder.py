@@ -100,6 +100,7 @@ class DemoOrganisation:
         email: str,
         role: Role,
         extra_permissions: Sequence[Permission] = (),
+        **fields: Any,
     ) -> User:
         user = get_or_create_user(self.db_session, display_name, email)
         permissions = [*get_default_permissions(role), *extra_permissions]
@@ -110,6 +111,7 @@ class DemoOrganisation:
                 email=email,
                 role=role,
                 permissions=permissions,
+                **fields,
             )
         )
         return user

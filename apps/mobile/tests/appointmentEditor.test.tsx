@@ -97,6 +97,20 @@ test("a missing client address defaults to that of the latest home visit", async
   expect(screen.getByLabelText("Address")).toHaveDisplayValue("Oak Farm");
 });
 
+test("a client's repeated no-shows are shown when booking", async () => {
+  const appointments = ["appointment-1", "appointment-2"].map((id) =>
+    buildAppointment({ id, status: "noshow" }),
+  );
+
+  await renderApp("/calendar/appointments/new?animalId=animal-1", {
+    records: { ...records, appointments },
+  });
+
+  expect(
+    await screen.findByText("Hannah has missed 2 appointments in the last year"),
+  ).toBeVisible();
+});
+
 test("booking again omits a deactivated treatment", async () => {
   await renderApp("/calendar/appointments/new?copyOfId=appointment-1&date=2027-05-18", {
     records: { ...records, treatmentTypes: [buildTreatmentType({ active: false })] },

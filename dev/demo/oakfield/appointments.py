@@ -1,6 +1,7 @@
 import random
 from datetime import timedelta
 from typing import NamedTuple
+from uuid import uuid4
 
 from dev.demo.builder import DemoOrganisation
 from dev.demo.oakfield.boarding import BoardingStay
@@ -56,6 +57,7 @@ def add_appointments(
         for animal, slot, day_offsets in bookings
         for day_offset in day_offsets
     ]
+    series_ids = {(animal, slot): uuid4() for animal, slot, _day_offsets in bookings}
     generator = random.Random(6)
     for animal, slot, day_offset in visits + _plan_boarder_visits(business, boarding_stays, visits):
         if day_offset in HOLIDAYS[slot.groomer_name]:
@@ -65,6 +67,7 @@ def add_appointments(
             staff.groomers_by_name[slot.groomer_name],
             business.get_instant(day_offset, slot.clock_time),
             slot.treatment_names,
+            series_id=series_ids.get((animal, slot)),
         )
         if day_offset < 0:
             _set_outcome(generator, appointment, slot)

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import NamedTuple
 
 from dev.demo.builder import DemoOrganisation
@@ -7,6 +8,7 @@ from faunaday.models.user import User
 
 # Groomer -> the day offsets of their holiday, on which they have no appointment.
 HOLIDAYS = {"Anna": range(-38, -33), "Ben": range(-24, -19), "Cara": range(9, 13)}
+LATE_START_HOURS = [{"weekday": weekday, "from": "10:00", "to": "18:00"} for weekday in range(7)]
 
 
 class Staff(NamedTuple):
@@ -18,12 +20,17 @@ def add_staff(business: DemoOrganisation, owner: User) -> Staff:
     """Only the members with an example.com address are listed as test logins."""
     ben = business.add_member("Ben Carter", "ben@example.com", Role.OPERATOR, [Permission.GROOMING])
     cara = business.add_member(
-        "Cara Doyle", "cara@example.org", Role.OPERATOR, [Permission.GROOMING]
+        "Cara Doyle",
+        "cara@example.org",
+        Role.OPERATOR,
+        [Permission.GROOMING],
+        working_hours=LATE_START_HOURS,
     )
+    add_kennel_hand = partial(business.add_member, takes_appointments=False)
     kennel_hands = [
-        business.add_member("Dev Nair", "dev@example.com", Role.OPERATOR, [Permission.BOARDING]),
-        business.add_member("Ellie Stokes", "ellie@example.org", Role.MANAGER),
-        business.add_member("Femi Lawal", "femi@example.org", Role.OPERATOR, [Permission.BOARDING]),
+        add_kennel_hand("Dev Nair", "dev@example.com", Role.OPERATOR, [Permission.BOARDING]),
+        add_kennel_hand("Ellie Stokes", "ellie@example.org", Role.MANAGER),
+        add_kennel_hand("Femi Lawal", "femi@example.org", Role.OPERATOR, [Permission.BOARDING]),
     ]
     return Staff({"Anna": owner, "Ben": ben, "Cara": cara}, kennel_hands)
 

@@ -68,6 +68,7 @@ export const settings: SceneGroup = {
     { name: "staff-offline", path: "/settings/staff", isOffline: true },
     { name: "staff-invite", path: "/settings/staff/invite" },
     { name: "staff-member", path: "/settings/staff/{membershipId}" },
+    { name: "staff-schedule", path: "/settings/staff/schedule/{membershipId}" },
     { name: "staff-only-owner", path: "/settings/staff/{ownMembershipId}" },
     { name: "staff-revoke", path: "/settings/staff/{membershipId}", buttons: ["Revoke access"] },
     { name: "online-booking", path: "/settings/online-booking" },

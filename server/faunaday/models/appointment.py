@@ -69,7 +69,7 @@ class Appointment(SyncedRecord):
     address: Mapped[str | None]
     status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.BOOKED)
     notes: Mapped[str] = mapped_column(default="")
-    # The iCalendar SEQUENCE of the last calendar file that was mailed to the client.
+    # The iCalendar SEQUENCE. It rises with each edit of what a calendar file shows.
     calendar_sequence: Mapped[int] = mapped_column(default=0, server_default="0")
     items: Mapped[list[AppointmentItem]] = relationship(
         order_by=AppointmentItem.order, cascade="all, delete-orphan", lazy="selectin"

@@ -32,6 +32,7 @@ export const schedulingScenes: Scene[] = [
   },
   { name: "appointment-overlap", path: `${APPOINTMENT_PATH}/edit?clockTime=13:00` },
   { name: "time-off-new", path: "/time-off/new" },
+  { name: "reassign-empty", path: "/calendar/reassign" },
   { name: "appointment-outside-hours", path: `${APPOINTMENT_PATH}/edit?clockTime=20:00` },
   { name: "booking-request", path: "/booking-requests/{requestId}" },
   { name: "appointment-new-invalid", path: NEW_APPOINTMENT_PATH, buttons: ["Save"] },

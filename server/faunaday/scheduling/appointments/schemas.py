@@ -50,3 +50,13 @@ class AppointmentUpdate(OptionalAppointmentFields, RecordUpdate):
     items: AppointmentItems = UNCHANGED
     arrived_at: Instant | None = None
     ready_at: Instant | None = None
+    notify_client: bool = Field(
+        default=False,
+        exclude=True,
+        description="Mail the client if this edit moves or cancels the appointment.",
+    )
+    notify_series_from: Instant | None = Field(
+        default=None,
+        exclude=True,
+        description="That mail also lists the series' appointments from this time on.",
+    )

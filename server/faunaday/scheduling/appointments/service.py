@@ -29,6 +29,7 @@ from faunaday.scheduling.appointments.schemas import (
 )
 
 SCHEDULE_FIELDS = frozenset({"start", "items", "staff_user_id", "animal_id", "location_id"})
+CALENDAR_FIELDS = frozenset({"start", "items", "location_id", "address", "status"})
 
 
 def create_appointment(context: RequestContext, *, values: AppointmentCreate) -> Appointment:
@@ -67,6 +68,8 @@ def update_appointment(
         if is_reinstated or not SCHEDULE_FIELDS.isdisjoint(previous_values):
             _check_not_cancelled(appointment, update)
             check_schedule(context, appointment, allow_overlap=update.allow_overlap)
+    if not CALENDAR_FIELDS.isdisjoint(previous_values):
+        appointment.calendar_sequence += 1
     return previous_values
 
 

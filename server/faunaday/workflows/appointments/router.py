@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from faunaday.core.dependencies import AppSettings
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.read_schemas.appointment import AppointmentRead
 from faunaday.resources.contexts import CalendarWriteContext
@@ -21,10 +22,11 @@ def update_appointment(
     appointment_id: UUID,
     body: AppointmentUpdate,
     context: CalendarWriteContext,
+    settings: AppSettings,
     seen_version: SeenVersion = None,
 ) -> AppointmentRead:
     appointment = get_active_record(context, Appointment, appointment_id)
     if body.status == AppointmentStatus.CANCELLED:
         service.check_move_seen(context, appointment=appointment, seen_version=seen_version)
-    service.update_appointment(context, appointment=appointment, update=body)
+    service.update_appointment(context, settings, appointment=appointment, update=body)
     return complete_write(context, appointment, AppointmentRead)

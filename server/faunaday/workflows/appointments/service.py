@@ -2,19 +2,32 @@ from collections.abc import Mapping
 
 from faunaday.access.context import RequestContext
 from faunaday.clinical.treatment_plans.linked_sessions import update_linked_sessions
+from faunaday.config import Settings
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.resources.unseen_changes import check_unchanged
 from faunaday.scheduling.appointments import service as appointment_service
 from faunaday.scheduling.appointments.schemas import AppointmentUpdate
+from faunaday.workflows.appointments.change_notice import enqueue_change_notice
 
 
 def update_appointment(
-    context: RequestContext, *, appointment: Appointment, update: AppointmentUpdate
+    context: RequestContext,
+    settings: Settings,
+    *,
+    appointment: Appointment,
+    update: AppointmentUpdate,
 ) -> None:
     previous_values = appointment_service.update_appointment(
         context, appointment=appointment, update=update
     )
     apply_appointment_effects(context, appointment=appointment, previous_values=previous_values)
+    if update.notify_client and ("start" in previous_values or "status" in previous_values):
+        enqueue_change_notice(
+            context.db_session,
+            settings,
+            appointment=appointment,
+            series_from=update.notify_series_from,
+        )
 
 
 def check_move_seen(

@@ -4,11 +4,15 @@ import Svg, { Defs, Path, Pattern, Rect } from "react-native-svg";
 
 import { useColors } from "@/theme/useColors";
 
-/** Fills its parent with diagonal lines, the mark of time that cannot be booked. */
-export function Hatching(): ReactNode {
+/** Fills its parent with diagonal lines, the mark of time that cannot be booked. Text stays legible over faint lines. */
+export function Hatching({ isFaint }: { isFaint?: boolean }): ReactNode {
   const patternId = useId();
   return (
-    <View aria-hidden pointerEvents="none" className="absolute inset-0">
+    <View
+      aria-hidden
+      pointerEvents="none"
+      className={`absolute inset-0 ${isFaint ? "opacity-25" : ""}`}
+    >
       <Svg width="100%" height="100%">
         <Defs>
           <Pattern id={patternId} width={6} height={6} patternUnits="userSpaceOnUse">

@@ -4,6 +4,7 @@ import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View, type AccessibilityProps } from "react-native";
 
+import { Hatching } from "./Hatching";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -15,6 +16,7 @@ export interface WeekStripDay {
   caption?: string;
   /** The caption in full, for screen readers. */
   description?: string;
+  isUnavailable?: boolean;
 }
 
 /** Every day offers the accessibility actions. */
@@ -34,6 +36,7 @@ function DayButton({
   date,
   caption,
   description = caption,
+  isUnavailable,
   isSelected,
   isToday,
   onSelect,
@@ -50,10 +53,11 @@ function DayButton({
       role="radio"
       aria-checked={isSelected}
       aria-label={compact([formatDate(date, "long"), description]).join(", ")}
-      className={`flex-1 items-center rounded-input py-1.5 web:hover:bg-tint ${isSelected ? "bg-primary" : restingClassName}`}
+      className={`flex-1 items-center overflow-hidden rounded-input py-1.5 web:hover:bg-tint ${isSelected ? "bg-primary" : restingClassName}`}
       onPress={() => onSelect(date)}
       {...actionProps}
     >
+      {isUnavailable && !isSelected && <Hatching isFaint />}
       <Text variant="tab" {...textProps}>
         {formatDate(date, "weekday")}
       </Text>

@@ -18,6 +18,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuSheet";
 import { AnimalSummaryCard } from "@/features/animals/AnimalSummaryCard";
 import { AppointmentStatusBadge } from "@/features/appointments/AppointmentStatusBadge";
+import { CancellationSheet } from "@/features/appointments/CancellationSheet";
 import { finishAppointment } from "@/features/appointments/finishAppointment";
 import { useVisitStepActions } from "@/features/appointments/useVisitStepActions";
 import { AppointmentStayCard } from "@/features/boarding/AppointmentStayCard";
@@ -41,6 +42,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
   const access = useAccess();
   const changeStatus = useStatusChange(appointment);
   const [isRebooking, setIsRebooking] = useState(false);
+  const [isCancelling, setIsCancelling] = useState(false);
   const animal = useRecord("animals", appointment.animalId);
   const canBookAgain = animal !== undefined && isBookable(animal);
   const { id, status } = appointment;
@@ -75,7 +77,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
               icon: CalendarX,
               label: t("appointments.detail.cancel"),
               isDestructive: true,
-              onPress: () => changeStatus("cancelled"),
+              onPress: () => setIsCancelling(true),
             },
           ]}
         />
@@ -143,6 +145,11 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
         appointment={appointment}
         isOpen={isRebooking}
         onClose={() => setIsRebooking(false)}
+      />
+      <CancellationSheet
+        appointment={appointment}
+        isOpen={isCancelling}
+        onClose={() => setIsCancelling(false)}
       />
     </TwoColumnScreen>
   );

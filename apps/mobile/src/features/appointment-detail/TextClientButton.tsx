@@ -10,7 +10,7 @@ import { useState, type ReactNode } from "react";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuSheet } from "@/components/ui/MenuSheet";
-import { formatClientText, type ClientTextKind } from "@/features/appointments/clientTexts";
+import { formatClientText } from "@/features/appointments/clientTexts";
 import { composeText } from "@/features/clients/contactLinks";
 import { useNowMs } from "@/stores/clock";
 import { useRecord } from "@/stores/records";
@@ -34,7 +34,7 @@ export function TextClientButton({ appointment }: { appointment: AppointmentRead
   const { status, place, arrivedAt } = appointment;
   const hasDropOffs = DROP_OFF_MODULES.some((module) => organisation.modules.includes(module));
   const title = t("appointments.texts.title", { clientName: client.firstName });
-  const prefilledActions = compact<ClientTextKind | false>([
+  const prefilledActions = compact<keyof typeof TEXT_ICONS | false>([
     isUpcoming(appointment, nowMs) && !arrivedAt && "reminder",
     isAttendedToday && place === "home" && status === "booked" && "onMyWay",
     isAttendedToday && place === "onsite" && hasDropOffs && "ready",

@@ -10,22 +10,12 @@ import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome, showMessage } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
 
-/** Returns the function that sets any status but "done", after any required confirmation. */
+/** Returns the function that reopens an appointment or marks a no-show, after any required confirmation. */
 export function useStatusChange(
   appointment: AppointmentRead,
-): (status: Exclude<AppointmentStatus, "done">) => Promise<void> {
+): (status: Extract<AppointmentStatus, "booked" | "noshow">) => Promise<void> {
   const workspace = useWorkspace();
   const access = useAccess();
-
-  function confirmCancellation(): Promise<boolean> {
-    return confirmAction({
-      title: t("appointments.detail.cancelTitle"),
-      message: t("appointments.detail.cancelMessage"),
-      confirmLabel: t("appointments.detail.cancel"),
-      cancelLabel: t("appointments.detail.keep"),
-      isDestructive: true,
-    });
-  }
 
   async function confirmReinstatement(): Promise<boolean> {
     const title = t("appointments.detail.timeTakenTitle");
@@ -40,8 +30,6 @@ export function useStatusChange(
   }
 
   return async (status) => {
-    if (status === "cancelled" && !(await confirmCancellation())) return;
-
     const check =
       appointment.status === "cancelled" ? checkSchedule(workspace.cache, appointment) : undefined;
     if (check && requiresManager(check) && !(await confirmReinstatement())) return;

@@ -4,9 +4,19 @@ import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 
+import { composeText } from "@/features/clients/contactLinks";
+
 import { summariseAppointment } from "./useAppointmentSummary";
 
-export type ClientTextKind = "reminder" | "onMyWay" | "ready";
+type ClientTextKind =
+  | "reminder"
+  | "onMyWay"
+  | "ready"
+  | "moved"
+  | "seriesMoved"
+  | "cancelled"
+  | "seriesCancelled"
+  | "reschedule";
 
 export function formatClientText(
   cache: RecordCache,
@@ -21,4 +31,14 @@ export function formatClientText(
     date: formatDate(toLocalDate(appointment.start, timezone), "long"),
     time: formatTime(appointment.start, timezone),
   });
+}
+
+/** Opens the messaging app with the text. A no-op if the client has no phone number. */
+export function composeClientText(
+  cache: RecordCache,
+  appointment: AppointmentRead,
+  kind: ClientTextKind,
+): void {
+  const phone = cache.getRecord("clients", appointment.clientId)?.phone;
+  if (phone) composeText(phone, formatClientText(cache, appointment, kind));
 }

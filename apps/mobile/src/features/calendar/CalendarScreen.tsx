@@ -10,26 +10,22 @@ import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TextButton } from "@/components/ui/TextButton";
-import { WeekPager } from "@/components/ui/WeekPager";
 import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
 import { useToday } from "@/stores/clock";
 import { useMonthHistory } from "@/stores/history";
 
+import { CalendarWeek } from "./day/CalendarWeek";
 import { DayView } from "./day/DayView";
 import { MonthView } from "./month/MonthView";
-
-export type CalendarView = "month" | "day";
+import type { CalendarPosition } from "./useCalendarPosition";
 
 const VIEW_OPTIONS = (["month", "day"] as const).map((view) => ({
   value: view,
   label: t(`calendar.views.${view}`),
 }));
 
-interface CalendarScreenProps {
-  /** Defaults to today. */
-  date?: string;
-  view: CalendarView;
-  onNavigate: (target: { date?: string; view?: CalendarView }) => void;
+interface CalendarScreenProps extends CalendarPosition {
+  onNavigate: (changes: Partial<CalendarPosition>) => void;
   onOpenAppointment: (appointmentId: string) => void;
 }
 
@@ -71,7 +67,7 @@ export function CalendarScreen({
       </TabHeader>
       {view === "day" && (
         <View className="px-3 pb-2">
-          <WeekPager selectedDate={date} today={today} onSelect={selectDate} />
+          <CalendarWeek selectedDate={date} onSelect={selectDate} />
         </View>
       )}
     </>

@@ -10,6 +10,7 @@ import {
   WHOLE_LOCATION,
   type TimeOffValues,
 } from "@faunaday/shared/domains/scheduling/schemas/timeOff";
+import { listAppointmentsDuringTimeOff } from "@faunaday/shared/domains/scheduling/selectors/reassignment";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
   buildCreateMutation,
@@ -17,6 +18,7 @@ import {
 } from "@faunaday/shared/offline/queue/mutationBuilders";
 import { getDateInterval } from "@faunaday/shared/time/intervals";
 import { formatInstant } from "@faunaday/shared/time/time";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -33,7 +35,7 @@ import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useAccess } from "@/stores/access";
-import { useToday } from "@/stores/clock";
+import { useNowMs, useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
@@ -116,6 +118,7 @@ export function TimeOffEditorScreen({
   );
 
   const today = useToday();
+  const nowMs = useNowMs();
   const { startMs, endMs } = getDateInterval(date ?? today, timezone);
   const initialTimeOff = initialRecord ?? {
     staffUserId: workspace.userId,
@@ -143,7 +146,10 @@ export function TimeOffEditorScreen({
         : buildCreateMutation("timeOff", { id: recordId, ...fields }, {}),
     );
     showSnackbar(t("timeOff.saved"));
-    goBack();
+    const timeOff = workspace.cache.getRecord("timeOff", recordId);
+    if (timeOff && listAppointmentsDuringTimeOff(workspace.cache, timeOff, nowMs).length > 0)
+      router.replace("/calendar/reassign");
+    else goBack();
   }
 
   if (editor.isNotFound) return <NotFoundScreen />;

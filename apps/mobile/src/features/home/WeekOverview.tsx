@@ -1,3 +1,4 @@
+import { summariseAbsences } from "@faunaday/shared/domains/scheduling/selectors/absences";
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { t } from "@faunaday/shared/i18n/translate";
 import { addDays } from "@faunaday/shared/time/time";
@@ -23,6 +24,7 @@ export function WeekOverview(): ReactNode {
       return {
         date,
         caption: count > 0 ? String(count) : "–",
+        isUnavailable: summariseAbsences(cache, location, date)?.isUnavailable,
         description: t("appointments.count", { count }),
       };
     }),

@@ -28,6 +28,7 @@ import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
 import { MemberAccessField } from "./MemberAccessField";
 import { RevokeAccessButton } from "./RevokeAccessButton";
+import { MemberScheduleCard } from "./schedule/MemberScheduleCard";
 
 /** Confirms granting the owner role, and removing it from the current user. */
 async function confirmRoleChange(
@@ -75,6 +76,7 @@ function MemberForm({ member }: { member: MembershipRead }): ReactNode {
       <Card>
         <PersonSummary person={member} />
       </Card>
+      <MemberScheduleCard member={member} />
       <MemberAccessField control={form.control} name="access" roles={ROLES} />
       <RevokeAccessButton member={member} />
     </FormScreen>
@@ -100,6 +102,7 @@ export function MemberEditorScreen({ membershipId }: { membershipId: string }): 
       <Card>
         <PersonSummary person={member} />
       </Card>
+      <MemberScheduleCard member={member} />
       {!hasOtherOwner && (
         <Notice
           tone="accent"

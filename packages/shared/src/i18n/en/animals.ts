@@ -71,6 +71,7 @@ export const animals = {
     animalName: "Animal’s name",
     clientName: "Client’s name",
     clientEmail: "Email for reminders (optional)",
+    also: "Also",
     useClient: "Use this client",
     submit: "Add and continue",
     moreResults: "There are more matches. Add the client’s name to narrow it down.",

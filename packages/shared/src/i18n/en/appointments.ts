@@ -2,7 +2,8 @@ export const appointments = {
   add: "Add appointment",
   new: "New appointment",
   edit: "Edit appointment",
-  saved: "Appointment saved",
+  saved_one: "Appointment saved",
+  saved_other: "{{count}} appointments saved",
   booked_one: "Appointment booked",
   booked_other: "{{count}} appointments booked",
   count_zero: "no appointments",
@@ -15,16 +16,20 @@ export const appointments = {
   statusChanged: {
     booked: "Back to booked",
     done: "Marked as done",
-    cancelled: "Appointment cancelled",
     noshow: "Marked as a no-show",
   },
   editor: {
     sameAsLastTime: "Same as last time",
-    whenAndWhere: "When and where",
+    treatmentsFor: "Treatments for {{name}}",
+    freeTimes: "Free times",
+    laterDays: "Later days",
+    noFreeTimes:
+      "Nothing is free for this long in these {{dayCount}} days. You can still set a time below.",
+    usualStaff: "{{name}} · usual",
+    anyone: "Anyone",
     startTime: "Start time",
     staff: "Staff member",
     place: "Place",
-    ends: "Ends {{time}}",
     cancelledTitle: "This appointment is cancelled",
     cancelledMessage: "Saving another time, treatment, animal or person books it again.",
     changedElsewhere: "This was just changed on another device",
@@ -45,6 +50,11 @@ export const appointments = {
   },
   warnings: {
     alreadyBooked: "{{name}} is already booked",
+    noShow: "{{name}} has a no-show at this time",
+    noShows: "{{name}} has missed {{noShowCount}} appointments in the last year",
+    lastNoShow: "The last no-show was on {{time}}.",
+    waitingRequests_one: "A booking request is waiting for this time",
+    waitingRequests_other: "{{count}} booking requests are waiting for this time",
     timeOff: "{{name}} has time off",
     outsideWorkingHours: "{{name}} doesn’t work at this time",
     closure: "The location is closed",
@@ -73,7 +83,32 @@ export const appointments = {
     directions: "Get directions",
     lastTime: "Last time, {{date}}",
   },
+  series: {
+    title: "This one, or this and later?",
+    thisOne: "This one",
+    thisAndLater: "This and {{laterCount}} later",
+  },
+  cancellation: {
+    confirm_one: "Cancel appointment",
+    confirm_other: "Cancel {{count}} appointments",
+    done_one: "Appointment cancelled",
+    done_other: "{{count}} appointments cancelled",
+  },
+  notice: {
+    title: "Tell {{name}}",
+    channels: { text: "By text", email: "By email", none: "No message" },
+  },
   texts: {
+    movedBody:
+      "Hi {{clientName}}, {{animalName}}’s appointment with {{businessName}} has moved to {{date}} at {{time}}.",
+    seriesMovedBody:
+      "Hi {{clientName}}, {{animalName}}’s regular appointments with {{businessName}} have moved, starting on {{date}} at {{time}}.",
+    cancelledBody:
+      "Hi {{clientName}}, {{animalName}}’s appointment with {{businessName}} on {{date}} at {{time}} is cancelled.",
+    seriesCancelledBody:
+      "Hi {{clientName}}, {{animalName}}’s regular appointments with {{businessName}} are cancelled from {{date}} on.",
+    rescheduleBody:
+      "Hi {{clientName}}, sorry, we need to move {{animalName}}’s appointment on {{date}} at {{time}}. When else would suit you? {{businessName}}",
     title: "Text {{clientName}}",
     reminder: "Reminder",
     reminderBody:

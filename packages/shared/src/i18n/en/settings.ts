@@ -105,6 +105,7 @@ export const settings = {
       addBreak: "Add a break to the bookable hours",
       remove: "Remove bookable hours {{range}}",
     },
+    working: { from: "Starts at", to: "Ends at", remove: "Remove working hours {{range}}" },
     addBreak: "Add a break",
     addBookable: "Add bookable hours",
     fitBookable: "Fit to opening hours",

@@ -52,6 +52,18 @@ export const staff = {
     cancelMessage: "{{email}} will no longer be able to join with their code.",
     cancelled: "Invite cancelled",
   },
+  schedule: {
+    title: "Appointments and hours",
+    takesAppointments: "Takes appointments",
+    takesAppointmentsDescription: "Has a calendar column and free times, and can be booked online.",
+    hasWorkingHours: "Has their own working hours",
+    hasWorkingHoursDescription: "Any other time counts as time off.",
+    noAppointments: "Takes no appointments",
+    unrestricted: "Works whenever you’re open",
+    workingDays: "Works {{days}}",
+    addBreak: "Add a break on {{day}}",
+    dayRequired: "Choose at least one working day.",
+  },
   member: {
     title: "Staff member",
     saved: "Access updated",

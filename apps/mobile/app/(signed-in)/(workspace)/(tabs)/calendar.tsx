@@ -1,4 +1,3 @@
-import { dateField } from "@faunaday/shared/forms/fields";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -8,28 +7,27 @@ import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { AppointmentDetailScreen } from "@/features/appointment-detail/AppointmentDetailScreen";
 import { openAppointment } from "@/features/appointments/AppointmentCard";
 import { CalendarScreen } from "@/features/calendar/CalendarScreen";
-
-function showInPane(appointmentId: string | undefined): void {
-  router.setParams({ appointmentId });
-}
+import { useCalendarPosition } from "@/features/calendar/useCalendarPosition";
 
 export default function CalendarRoute(): ReactNode {
-  const { date, view, appointmentId } = useLocalSearchParams<{
-    date?: string;
-    view?: string;
-    appointmentId?: string;
-  }>();
+  const { appointmentId } = useLocalSearchParams<{ appointmentId?: string }>();
+  const [position, changePosition] = useCalendarPosition();
   const { hasDetailPane } = useBreakpoints();
+
+  // With the position in the URL, a browser's reload shows the appointment beside its own day.
+  function showInPane(selectedId: string): void {
+    router.setParams({ ...position, appointmentId: selectedId });
+  }
+
   return (
     <RequireAccess requirements={["calendar"]}>
       <SplitView
         detail={appointmentId && <AppointmentDetailScreen appointmentId={appointmentId} />}
-        onCloseDetail={() => showInPane(undefined)}
+        onCloseDetail={() => router.setParams({ appointmentId: undefined })}
       >
         <CalendarScreen
-          date={dateField.safeParse(date).data}
-          view={view === "month" ? "month" : "day"}
-          onNavigate={(params) => router.setParams(params)}
+          {...position}
+          onNavigate={changePosition}
           onOpenAppointment={hasDetailPane ? showInPane : openAppointment}
         />
       </SplitView>

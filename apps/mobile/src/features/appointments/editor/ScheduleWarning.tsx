@@ -1,26 +1,27 @@
 import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
 import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
+import { listFreeDays } from "@faunaday/shared/domains/scheduling/selectors/freeTimes";
 import {
-  findNextFreeStarts,
   hasScheduleWarning,
   type ScheduleCheck,
 } from "@faunaday/shared/domains/scheduling/selectors/schedule";
-import { formatDate, formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { formatDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
-import { countDaysBetween, toLocalDate } from "@faunaday/shared/time/time";
+import { toLocalDate } from "@faunaday/shared/time/time";
 import { compact, uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Chip } from "@/components/ui/Chip";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { useNowMs } from "@/stores/clock";
-import { useCacheSelector } from "@/stores/records";
+import { useCacheSelector, useRecord } from "@/stores/records";
 
-const SUGGESTION_COUNT = 3;
+import { FreeDayRow } from "./FreeDayRow";
+
+const FREE_DAY_COUNT = 2;
 
 interface ScheduleProblem {
   title: string;
@@ -43,9 +44,14 @@ function listProblems(
         conflict.locationId !== slot.locationId &&
         cache.getRecord("locations", conflict.locationId)?.name;
       return {
-        title: t("appointments.warnings.alreadyBooked", {
-          name: conflict.staffUserId === slot.staffUserId ? staffName : animalName,
-        }),
+        title: t(
+          conflict.status === "noshow"
+            ? "appointments.warnings.noShow"
+            : "appointments.warnings.alreadyBooked",
+          {
+            name: conflict.staffUserId === slot.staffUserId ? staffName : animalName,
+          },
+        ),
         detail: joinDetails(
           `${animalName}, ${formatTimeRange(conflict, timezone)}`,
           otherLocationName,
@@ -75,37 +81,42 @@ interface FreeTimesProps {
 
 function FreeTimes({ slot, timezone, onSelectStart }: FreeTimesProps): ReactNode {
   const nowMs = useNowMs();
-  const freeStarts = useCacheSelector((cache) =>
-    findNextFreeStarts(cache, slot, Math.max(nowMs, Date.parse(slot.start)), SUGGESTION_COUNT),
+  const location = useRecord("locations", slot.locationId);
+  const query = {
+    staffUserIds: [slot.staffUserId],
+    animalIds: [slot.animalId],
+    durationMs: Date.parse(slot.end) - Date.parse(slot.start),
+    firstDate: toLocalDate(slot.start, timezone),
+    nowMs,
+  };
+  const freeDays = useCacheSelector((cache) =>
+    location ? listFreeDays(cache, { ...query, location }, FREE_DAY_COUNT) : [],
   );
-  if (freeStarts.length === 0) return null;
-
-  function formatStart(startMs: number): string {
-    const date = toLocalDate(startMs, timezone);
-    const dayCount = countDaysBetween(toLocalDate(slot.start, timezone), date);
-    return compact([
-      dayCount > 0 && formatDate(date, dayCount < 7 ? "weekday" : "dayMonth"),
-      formatTime(startMs, timezone),
-    ]).join(" ");
-  }
+  if (freeDays.length === 0) return null;
 
   return (
-    <View className="gap-2 pl-[25px]">
+    <View className="gap-2 pb-1">
       <Text variant="secondary" color="warningText">
         {t("appointments.warnings.freeTimes")}
       </Text>
-      <View className="flex-row flex-wrap gap-2 pb-1">
-        {freeStarts.map((startMs) => (
-          <Chip key={startMs} label={formatStart(startMs)} onPress={() => onSelectStart(startMs)} />
-        ))}
-      </View>
+      {freeDays.map((day) => (
+        <FreeDayRow
+          key={day.date}
+          day={day}
+          timezone={timezone}
+          onSelect={({ startMs }) => onSelectStart(startMs)}
+        />
+      ))}
     </View>
   );
 }
 
-interface ScheduleWarningProps extends Omit<FreeTimesProps, "slot"> {
-  /** One check for a single appointment, or one for each date of a series. */
+interface ScheduleWarningProps {
+  /** One check for each appointment that saving would write. */
   checks: readonly ScheduleCheck[];
+  timezone: string;
+  /** If set, a warning about a single date offers free times. */
+  onSelectStart?: (startMs: number) => void;
 }
 
 export function ScheduleWarning({
@@ -120,7 +131,11 @@ export function ScheduleWarning({
   const [firstCheck] = failedChecks;
   if (!firstCheck) return null;
 
-  if (checks.length > 1) {
+  function countDates(dateChecks: readonly ScheduleCheck[]): number {
+    return uniq(dateChecks.map(({ slot }) => toLocalDate(slot.start, timezone))).length;
+  }
+
+  if (countDates(checks) > 1) {
     const lines = failedChecks.map((check, index) => {
       const problem = problemsByCheck[index]?.[0];
       return `${formatDate(toLocalDate(check.slot.start, timezone), "long")}: ${joinDetails(problem?.title, problem?.detail)}`;
@@ -128,10 +143,10 @@ export function ScheduleWarning({
     return (
       <Notice
         title={t("appointments.warnings.series", {
-          count: failedChecks.length,
-          total: checks.length,
+          count: countDates(failedChecks),
+          total: countDates(checks),
         })}
-        message={lines.join("\n")}
+        message={uniq(lines).join("\n")}
       />
     );
   }
@@ -141,7 +156,9 @@ export function ScheduleWarning({
   );
   return (
     <Notice title={title} message={lines.join("\n")}>
-      <FreeTimes slot={firstCheck.slot} timezone={timezone} onSelectStart={onSelectStart} />
+      {onSelectStart && (
+        <FreeTimes slot={firstCheck.slot} timezone={timezone} onSelectStart={onSelectStart} />
+      )}
     </Notice>
   );
 }

@@ -41,7 +41,7 @@ function NoTreatmentsNotice(): ReactNode {
   );
 }
 
-interface TreatmentPickerProps {
+export interface TreatmentPickerProps {
   items: readonly AppointmentItemInput[];
   onChange: (items: AppointmentItemInput[]) => void;
   error?: string;

@@ -5,28 +5,17 @@ import {
   getDefaultPlace,
   type AppointmentFields,
 } from "@faunaday/shared/domains/scheduling/actions/appointments";
-import {
-  calculateEnd,
-  SLOT_STEP_MINUTES,
-} from "@faunaday/shared/domains/scheduling/rules/appointments";
-import { getWorkingRange } from "@faunaday/shared/domains/scheduling/rules/dayLayout";
 import type {
   AppointmentFormInput,
   AppointmentFormValues,
 } from "@faunaday/shared/domains/scheduling/schemas/appointment";
 import { listClientAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
-import { findNextFreeStarts } from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { getDefaultNoticeChannel } from "@faunaday/shared/domains/workflows/selectors/clientNotice";
 import { clockTimeField, dateField } from "@faunaday/shared/forms/fields";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
-import {
-  buildClockTime,
-  formatInstant,
-  MINUTE_MS,
-  toClockTime,
-  toInstantMs,
-  toLocalDate,
-} from "@faunaday/shared/time/time";
+import { generateId } from "@faunaday/shared/offline/storage/ids";
+import { formatInstant, toClockTime, toInstantMs, toLocalDate } from "@faunaday/shared/time/time";
 import type {
   AppointmentItemInput,
   AppointmentRead,
@@ -36,6 +25,8 @@ import type {
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import type { RecordEditor } from "@/stores/useRecordEditor";
 import type { ActiveOrganisation } from "@/stores/workspace";
+
+import { suggestStaffUserId, suggestStartMs } from "./suggestions";
 
 /** The route parameters that prefill the editor. */
 export type AppointmentPrefill = Partial<
@@ -48,8 +39,6 @@ export const PLACE_OPTIONS = (["onsite", "home"] as const).map((place) => ({
   value: place,
   label: t(`appointments.places.${place}`),
 }));
-
-const SUGGESTED_SLOT_MINUTES = 30;
 
 export function getItemInputs(
   appointment: Pick<AppointmentRead, "items"> | undefined,
@@ -79,71 +68,41 @@ export function suggestAddress(cache: RecordCache, animalId: string): string {
   return homeVisits.at(-1)?.address ?? "";
 }
 
-/** The staff member's first free time on date or, without a date, from now on. */
-function suggestStartMs(
-  cache: RecordCache,
-  location: LocationRead,
-  staffUserId: string,
-  date: string | undefined,
-): number {
-  const { timezone } = location;
-  const today = toLocalDate(Date.now(), timezone);
-  const earliestMs = date && date !== today ? toInstantMs(date, "00:00", timezone) : Date.now();
-  const workStart = buildClockTime(getWorkingRange(location, date ?? today).startMinute);
-  const stepMs = SLOT_STEP_MINUTES * MINUTE_MS;
-  const fallbackMs = Math.max(
-    Math.ceil(earliestMs / stepMs) * stepMs,
-    toInstantMs(date ?? today, workStart, timezone),
-  );
-
-  const start = formatInstant(fallbackMs);
-  const slot = {
-    id: "",
-    animalId: "",
-    locationId: location.id,
-    staffUserId,
-    start,
-    end: calculateEnd(start, [SUGGESTED_SLOT_MINUTES]),
-  };
-  const [freeStartMs] = findNextFreeStarts(cache, slot, fallbackMs, 1);
-  return freeStartMs !== undefined && (!date || toLocalDate(freeStartMs, timezone) === date)
-    ? freeStartMs
-    : fallbackMs;
-}
-
 export function buildInitialInput(
   { workspace, organisation, location }: ActiveOrganisation,
   record: AppointmentRead | undefined,
   prefill: AppointmentPrefill,
 ): AppointmentFormInput {
-  const { cache, userId } = workspace;
+  const { cache } = workspace;
   const source = record ?? cache.getRecord("appointments", prefill.copyOfId);
   const animalId = cache.getRecord("animals", source?.animalId ?? prefill.animalId)?.id ?? "";
   const activeUserIds = listActiveStaff(cache).map((member) => member.userId);
   const staffUserId =
     [prefill.staffUserId, source?.staffUserId].find((id) => id && activeUserIds.includes(id)) ??
     record?.staffUserId ??
-    userId;
+    suggestStaffUserId(workspace, animalId);
   const date = dateField.safeParse(prefill.date).data;
-  const start = source?.start ?? suggestStartMs(cache, location, staffUserId, date);
+  const items = record ? getItemInputs(record) : copyActiveItems(cache, source);
+  const booking = { animalId, items, companions: [], staffUserId };
+  const start = source?.start ?? suggestStartMs(cache, location, booking, date);
 
   return {
-    animalId,
-    items: record ? getItemInputs(record) : copyActiveItems(cache, source),
+    ...booking,
     date: date ?? toLocalDate(start, location.timezone),
     clockTime:
       clockTimeField.safeParse(prefill.clockTime).data ?? toClockTime(start, location.timezone),
-    staffUserId,
     place: source?.place ?? getDefaultPlace(organisation),
     address: source?.address ?? suggestAddress(cache, animalId),
     notes: record?.notes ?? "",
     isRepeating: false,
     repeatIntervalWeeks: 4,
     repeatCount: 3,
+    includesLater: false,
+    noticeChannel: record ? getDefaultNoticeChannel(cache, record, Date.now()) : "none",
   };
 }
 
-/** The appointments that saving would write: one, or the whole series. */
+/** The appointments that saving would write: one for each animal, and their repeats. */
 export function buildAppointments(
   values: AppointmentFormValues,
   { recordId, initialRecord }: RecordEditor<"appointments">,
@@ -168,12 +127,18 @@ export function buildAppointments(
     address: values.place === "home" ? values.address : null,
     status: initialRecord?.status ?? "booked",
   });
-  return buildAppointmentSeries(
-    first,
-    {
-      intervalWeeks: values.repeatIntervalWeeks,
-      count: values.isRepeating ? values.repeatCount : 1,
-    },
-    timezone,
+  const appointments = [first];
+  for (const companion of values.companions.filter(({ items }) => items.length > 0)) {
+    const start = appointments.at(-1)?.end ?? first.end;
+    appointments.push(
+      buildAppointmentFields({ ...first, ...companion, id: generateId(), start, notes: "" }),
+    );
+  }
+  const repeat = {
+    intervalWeeks: values.repeatIntervalWeeks,
+    count: values.isRepeating ? values.repeatCount : 1,
+  };
+  return appointments.flatMap((appointment) =>
+    buildAppointmentSeries(appointment, repeat, timezone),
   );
 }

@@ -7,13 +7,18 @@ import {
   reinstateIfRescheduled,
   type AppointmentFields,
 } from "@faunaday/shared/domains/scheduling/actions/appointments";
+import { applySeriesEdit } from "@faunaday/shared/domains/scheduling/actions/seriesEdit";
 import {
   appointmentSchema,
   type AppointmentFormInput,
   type AppointmentFormValues,
 } from "@faunaday/shared/domains/scheduling/schemas/appointment";
+import { listLaterOccurrences } from "@faunaday/shared/domains/scheduling/selectors/series";
+import { addEmailNotice } from "@faunaday/shared/domains/workflows/actions/clientNotice";
 import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
+import { formatInstant } from "@faunaday/shared/time/time";
 import type { LocationRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -29,19 +34,30 @@ import {
   type AppointmentForm,
   type AppointmentPrefill,
 } from "./editorValues";
+import { getBookingExtent } from "./suggestions";
 import { useRemoteSchedule } from "./useRemoteSchedule";
 import { useScheduleChecks, type ScheduleCheckResult } from "./useScheduleChecks";
+import { useSuggestedSchedule } from "./useSuggestedSchedule";
+
+/** From the start of the first animal's appointment to the end of the last animal's. */
+export type BookingPeriod = Pick<AppointmentFields, "start" | "end">;
 
 export interface AppointmentFormState {
   form: AppointmentForm;
   /** The location of the edited or copied appointment. Defaults to the active location. */
   location: LocationRead;
   values: AppointmentFormInput;
+  /** What saving would write, starting with the form's own appointment. */
+  appointments: AppointmentFields[];
   /** Undefined until a treatment gives the appointment a duration. */
-  firstAppointment?: AppointmentFields;
+  period?: BookingPeriod;
+  /** The number of later appointments in the edited appointment's series. */
+  laterCount: number;
+  /** Whether saving gives a booked appointment another start. */
+  isMove: boolean;
   schedule: ScheduleCheckResult;
   changeValues: (changes: Partial<AppointmentFormInput>) => void;
-  buildMutations: (values: AppointmentFormValues) => (Mutation | undefined)[];
+  buildMutations: (values: AppointmentFormValues) => Mutation[];
 }
 
 export function useAppointmentForm(
@@ -79,17 +95,38 @@ export function useAppointmentForm(
     ? sourceClientId
     : (ownerId ?? prefill.visitorId ?? sourceClientId);
 
+  // A correction of a rejected change replaces that one mutation.
+  const isCorrection = editor.initialRecord !== editor.savedRecord;
+  const laterRecords = useCacheSelector((cache) =>
+    baseRecord && !isCorrection ? listLaterOccurrences(cache, baseRecord) : [],
+  );
+
   function listAppointments(formValues: AppointmentFormValues): AppointmentFields[] {
-    return buildAppointments(formValues, editor, { location, clientId }).map((fields) =>
-      reinstateIfRescheduled(baseRecord, fields),
-    );
+    return buildAppointments(formValues, editor, { location, clientId }).flatMap((fields) => {
+      const edited = reinstateIfRescheduled(baseRecord, fields);
+      if (!baseRecord || !formValues.includesLater) return [edited];
+      const edit = { base: baseRecord, edited };
+      return [
+        edited,
+        ...laterRecords.map((record) => applySeriesEdit(record, edit, location.timezone)),
+      ];
+    });
   }
 
   const appointments = listAppointments(values);
-  const firstAppointment = values.items.length > 0 ? appointments[0] : undefined;
+  const first = values.items.length > 0 ? appointments[0] : undefined;
+  const period = first && {
+    start: first.start,
+    end: formatInstant(Date.parse(first.start) + getBookingExtent(values).durationMs),
+  };
   const schedule = useScheduleChecks(
-    firstAppointment && needsScheduleCheck(baseRecord, firstAppointment) ? appointments : [],
+    first && needsScheduleCheck(baseRecord, first) ? appointments : [],
   );
+  const isMove =
+    first?.status === "booked" &&
+    first.clientId === baseRecord?.clientId &&
+    first.start !== baseRecord.start;
+  const updateSuggestions = useSuggestedSchedule(form, initialInput, prefill, location);
 
   function changeValues(changes: Partial<AppointmentFormInput>): void {
     for (const [name, value] of Object.entries(changes))
@@ -98,19 +135,42 @@ export function useAppointmentForm(
         shouldTouch: true,
         shouldValidate: value !== "",
       });
+    if (!sourceRecord) updateSuggestions();
   }
 
-  function buildMutations(submittedValues: AppointmentFormValues): (Mutation | undefined)[] {
-    return listAppointments({ ...submittedValues, ...remoteInput }).map((fields) => {
-      const options = {
-        allowOverlap: schedule.allowsOverlap(fields.start),
-        sendsClient: clientId !== ownerId,
-      };
-      return baseRecord
-        ? buildAppointmentUpdate(baseRecord, fields, options)
-        : buildAppointmentCreation(fields, options);
-    });
+  function buildMutation(fields: AppointmentFields): Mutation | undefined {
+    const options = {
+      allowOverlap: schedule.allowsOverlap(fields.start),
+      sendsClient: clientId !== ownerId,
+    };
+    const record = laterRecords.find(({ id }) => id === fields.id) ?? baseRecord;
+    return record
+      ? buildAppointmentUpdate(record, fields, options)
+      : buildAppointmentCreation(fields, options);
   }
 
-  return { form, location, values, firstAppointment, schedule, changeValues, buildMutations };
+  function buildMutations(submittedValues: AppointmentFormValues): Mutation[] {
+    const mutations = compact(
+      listAppointments({ ...submittedValues, ...remoteInput }).map(buildMutation),
+    );
+    if (!isMove) return mutations;
+    // A postponed series moves from its end, because each appointment may take the next one's time.
+    if (first.start > baseRecord.start) mutations.reverse();
+    return submittedValues.noticeChannel === "email"
+      ? addEmailNotice(mutations, submittedValues.includesLater ? first.start : undefined)
+      : mutations;
+  }
+
+  return {
+    form,
+    location,
+    values,
+    appointments,
+    period,
+    laterCount: laterRecords.length,
+    isMove,
+    schedule,
+    changeValues,
+    buildMutations,
+  };
 }

@@ -1,6 +1,6 @@
 import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import {
-  checkSchedule,
+  checkSchedules,
   hasScheduleWarning,
   requiresManager,
   type ScheduleCheck,
@@ -21,7 +21,7 @@ export interface ScheduleCheckResult {
 }
 
 export function useScheduleChecks(slots: readonly AppointmentSlot[]): ScheduleCheckResult {
-  const checks = useCacheSelector((cache) => slots.map((slot) => checkSchedule(cache, slot)));
+  const checks = useCacheSelector((cache) => checkSchedules(cache, slots));
   const isBlocked = !useAccess().manager && checks.some(requiresManager);
   return {
     checks,

@@ -10,13 +10,15 @@ import { acceptPress } from "@/components/ui/doubleTap";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
 import { shadow } from "@/theme/tokens";
 
-import { CalendarEventBody, listEventMarks } from "./CalendarEventBody";
+import { CalendarEventBody } from "./CalendarEventBody";
+import { listEventMarks } from "./eventMarks";
 import { MINUTE_HEIGHT } from "./geometry";
 import { LONG_PRESS_MS, type DragOffset, type EventBlock } from "./useEventDrag";
 
 interface CalendarEventProps extends EventBlock {
   date: string;
   columnWidth: number;
+  needsReassignment: boolean;
   /** Set while this block is being dragged. */
   dragOffset?: DragOffset;
   onOpen: (appointmentId: string) => void;
@@ -27,6 +29,7 @@ export function CalendarEvent({
   frame,
   date,
   columnWidth,
+  needsReassignment,
   dragOffset,
   onOpen,
 }: CalendarEventProps): ReactNode {
@@ -38,12 +41,13 @@ export function CalendarEvent({
     summary.timezone,
   );
 
+  const marks = listEventMarks(appointment, summary, needsReassignment);
   const label = compact([
     summary.animal?.name,
     timeRange,
     ...summary.treatments.map((treatment) => treatment.name),
     summary.staffName && t("appointments.withStaff", { staffName: summary.staffName }),
-    ...listEventMarks(appointment, summary).map((mark) => mark.label),
+    ...marks.map((mark) => mark.label),
   ]).join(", ");
   const dragStyle = dragOffset && {
     zIndex: 10,
@@ -78,7 +82,9 @@ export function CalendarEvent({
           summary={summary}
           timeRange={timeRange}
           startTime={formatTime(startMs + offsetMs, summary.timezone)}
-          width={frame.width}
+          marks={marks}
+          frame={frame}
+          isDragged={dragOffset !== undefined}
           hiddenMinutes={
             Math.max(0, toInstantMs(date, "00:00", summary.timezone) - startMs) / MINUTE_MS
           }

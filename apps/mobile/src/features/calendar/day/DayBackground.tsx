@@ -28,7 +28,7 @@ const LABEL_INTERVAL_MINUTES = 180;
 
 export function HourLabels(): ReactNode {
   return (
-    <View aria-hidden className="-mt-2 pr-2" style={{ width: GUTTER_WIDTH }}>
+    <View aria-hidden className="-mt-2 pr-1.5" style={{ width: GUTTER_WIDTH }}>
       {HOURS.map((hour) => (
         <Text
           key={hour}

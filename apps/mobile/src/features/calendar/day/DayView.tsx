@@ -51,8 +51,8 @@ export function DayView({
     });
   }
 
-  const handleDateChange = useEffectEvent(scrollToWorkingHours);
-  useEffect(() => handleDateChange(), [date, isLaidOut]);
+  const handleFirstLayout = useEffectEvent(scrollToWorkingHours);
+  useEffect(() => handleFirstLayout(), [isLaidOut]);
 
   return (
     <View

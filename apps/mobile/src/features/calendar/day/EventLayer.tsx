@@ -16,6 +16,8 @@ export interface EventHandlers extends DragHandlers {
 
 interface EventLayerProps extends EventHandlers {
   appointments: readonly AppointmentRead[];
+  /** The ids of the appointments that overlap time off. */
+  reassignmentIds: readonly string[];
   date: string;
   columnWidth: number;
 }
@@ -23,6 +25,7 @@ interface EventLayerProps extends EventHandlers {
 /** One column's blocks. They share one drag gesture, and a touch between them passes through. */
 export function EventLayer({
   appointments,
+  reassignmentIds,
   date,
   columnWidth,
   onOpenAppointment,
@@ -43,6 +46,7 @@ export function EventLayer({
             key={block.appointment.id}
             {...block}
             date={date}
+            needsReassignment={reassignmentIds.includes(block.appointment.id)}
             columnWidth={columnWidth}
             dragOffset={block === drag?.draggedBlock ? drag.offset : undefined}
             onOpen={onOpenAppointment}

@@ -1,60 +1,24 @@
 import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { SLOT_STEP_MINUTES } from "@faunaday/shared/domains/scheduling/rules/appointments";
-import { clipToDate, getWorkingRange } from "@faunaday/shared/domains/scheduling/rules/dayLayout";
-import { listTimeOff } from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { listUnavailablePeriods } from "@faunaday/shared/domains/scheduling/selectors/availability";
+import { needsReassignment } from "@faunaday/shared/domains/scheduling/selectors/reassignment";
 import type { StaffColumnData } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
-import { joinDetails } from "@faunaday/shared/formatters/names";
-import { t } from "@faunaday/shared/i18n/translate";
-import { getDateInterval, parseInterval } from "@faunaday/shared/time/intervals";
+import { listWaitingRequests } from "@faunaday/shared/domains/scheduling/selectors/waitingRequests";
+import { getDateInterval } from "@faunaday/shared/time/intervals";
 import { buildClockTime } from "@faunaday/shared/time/time";
-import type { TimeOffRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
-import CalendarOff from "lucide-react-native/icons/calendar-off";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { acceptPress } from "@/components/ui/doubleTap";
-import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 import { EventLayer, type EventHandlers } from "./EventLayer";
-import { getRangeStyle, GRID_FONT_SCALE, MINUTE_HEIGHT } from "./geometry";
-
-function TimeOffBlock({ timeOff, date }: { timeOff: TimeOffRead; date: string }): ReactNode {
-  const location = useActiveLocation();
-  const minutes = clipToDate(parseInterval(timeOff), date, location.timezone);
-  // A block that covers the start of the working day shows its label there, not at midnight.
-  const workStartMinute = getWorkingRange(location, date).startMinute;
-  const labelOffsetMinutes =
-    workStartMinute < minutes.endMinute ? Math.max(0, workStartMinute - minutes.startMinute) : 0;
-
-  return (
-    <Pressable
-      role="button"
-      className="absolute inset-x-1 overflow-hidden rounded-[10px] border border-dashed border-outline bg-surfaceMuted active:opacity-70"
-      style={getRangeStyle(minutes)}
-      onPress={(event) => {
-        if (acceptPress(event)) router.push(`/time-off/${timeOff.id}/edit`);
-      }}
-    >
-      <View
-        className="flex-row gap-1.5 p-2"
-        style={{ marginTop: labelOffsetMinutes * MINUTE_HEIGHT }}
-      >
-        <Icon icon={CalendarOff} color="text" size={15} />
-        <Text variant="badge" maxFontSizeMultiplier={GRID_FONT_SCALE} className="flex-1">
-          {joinDetails(
-            t(timeOff.staffUserId ? "timeOff.title" : "calendar.closed"),
-            timeOff.reason,
-          )}
-        </Text>
-      </View>
-    </Pressable>
-  );
-}
+import { MINUTE_HEIGHT } from "./geometry";
+import { RequestBlock } from "./RequestBlock";
+import { UnavailableBlock } from "./UnavailableBlock";
 
 interface StaffColumnProps extends EventHandlers {
   column: StaffColumnData;
@@ -73,15 +37,19 @@ export function StaffColumn({
   isRaised,
   ...handlers
 }: StaffColumnProps): ReactNode {
-  const { id: locationId, timezone } = useActiveLocation();
+  const location = useActiveLocation();
+  const nowMs = useNowMs();
   const { staffUserId, appointments } = column;
-  const { fullName, timeOffPeriods } = useCacheSelector((cache) => ({
+  const day = getDateInterval(date, location.timezone);
+  const { fullName, periods, requests, reassignmentIds } = useCacheSelector((cache) => ({
     fullName: getStaffName(cache, staffUserId),
-    timeOffPeriods: listTimeOff(
-      cache,
-      { locationId, staffUserId },
-      getDateInterval(date, timezone),
+    periods: listUnavailablePeriods(cache, location, staffUserId, date),
+    requests: listWaitingRequests(cache, staffUserId, day, nowMs).filter(
+      ({ locationId }) => locationId === location.id,
     ),
+    reassignmentIds: appointments
+      .filter((appointment) => needsReassignment(cache, appointment, nowMs))
+      .map(({ id }) => id),
   }));
 
   const emptySlotTap = Gesture.Tap()
@@ -107,10 +75,24 @@ export function StaffColumn({
       <GestureDetector gesture={emptySlotTap} touchAction="manipulation">
         <View collapsable={false} className="flex-1" />
       </GestureDetector>
-      {timeOffPeriods.map((timeOff) => (
-        <TimeOffBlock key={timeOff.id} timeOff={timeOff} date={date} />
+      {periods.map((period) => (
+        <UnavailableBlock
+          key={period.timeOff?.id ?? period.startMs}
+          period={period}
+          date={date}
+          appointments={appointments}
+        />
       ))}
-      <EventLayer appointments={appointments} date={date} columnWidth={width} {...handlers} />
+      {requests.map((request) => (
+        <RequestBlock key={request.id} request={request} date={date} />
+      ))}
+      <EventLayer
+        appointments={appointments}
+        reassignmentIds={reassignmentIds}
+        date={date}
+        columnWidth={width}
+        {...handlers}
+      />
     </View>
   );
 }

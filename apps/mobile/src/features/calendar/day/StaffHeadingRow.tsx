@@ -11,6 +11,8 @@ import { useCacheSelector } from "@/stores/records";
 
 import { GRID_FONT_SCALE, GUTTER_WIDTH } from "./geometry";
 
+const MIN_WIDTH_WITH_AVATAR = 148;
+
 function StaffHeading({ staffUserId, width }: { staffUserId: string; width: number }): ReactNode {
   const { fullName, shortName } = useCacheSelector((cache) => ({
     fullName: getStaffName(cache, staffUserId),
@@ -18,7 +20,7 @@ function StaffHeading({ staffUserId, width }: { staffUserId: string; width: numb
   }));
   return (
     <View className="flex-row items-center justify-center gap-2 px-2" style={{ width }}>
-      <InitialsAvatar name={fullName} size="small" />
+      {width >= MIN_WIDTH_WITH_AVATAR && <InitialsAvatar name={fullName} size="small" />}
       <Text
         variant="title"
         numberOfLines={1}

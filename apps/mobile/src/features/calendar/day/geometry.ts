@@ -5,8 +5,9 @@ import type {
 
 export const HOUR_HEIGHT = 104;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
-export const GUTTER_WIDTH = 52;
-export const MIN_COLUMN_WIDTH = 148;
+export const GUTTER_WIDTH = 44;
+/** Three columns fit in a window of 360 points. */
+export const MIN_COLUMN_WIDTH = 105;
 /** Blocks have a fixed height, so their text has a lower maximum font scale. */
 export const GRID_FONT_SCALE = 1.25;
 

@@ -8,6 +8,7 @@ import {
   hasScheduleWarning,
 } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import type { StaffColumnData } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
+import { getDefaultNoticeChannel } from "@faunaday/shared/domains/workflows/selectors/clientNotice";
 import { formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { formatInstant, MINUTE_MS, toClockTime, toLocalDate } from "@faunaday/shared/time/time";
@@ -20,7 +21,7 @@ import { useActiveOrganisation, type ActiveOrganisation } from "@/stores/workspa
 
 import type { DragHandlers } from "./useEventDrag";
 
-/** A move without warnings is saved at once. Any other opens the editor, which explains them. */
+/** A move is saved at once, unless the editor has to show a warning or offer an email. */
 async function moveAppointment(
   activeOrganisation: ActiveOrganisation,
   appointment: AppointmentRead,
@@ -34,7 +35,10 @@ async function moveAppointment(
   const mutation = buildAppointmentUpdate(appointment, fields, { allowOverlap: false });
   if (!mutation) return;
 
-  if (hasScheduleWarning(checkSchedule(workspace.cache, fields))) {
+  const isEmailExpected =
+    offsetMinutes !== 0 &&
+    getDefaultNoticeChannel(workspace.cache, appointment, Date.now()) === "email";
+  if (isEmailExpected || hasScheduleWarning(checkSchedule(workspace.cache, fields))) {
     const params = {
       appointmentId: appointment.id,
       staffUserId,

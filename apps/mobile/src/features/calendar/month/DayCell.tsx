@@ -1,11 +1,14 @@
+import { summariseAbsences } from "@faunaday/shared/domains/scheduling/selectors/absences";
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { Hatching } from "@/components/ui/Hatching";
 import { Text } from "@/components/ui/Text";
 import { listTreatments } from "@/features/appointments/useAppointmentSummary";
 import { useToday } from "@/stores/clock";
@@ -34,23 +37,36 @@ interface DayCellProps {
 export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode {
   const location = useActiveLocation();
   const isToday = useToday() === date;
-  const { count, dotColors } = useCacheSelector((cache) => {
+  const { count, dotColors, absence } = useCacheSelector((cache) => {
     const appointments = listScheduledAppointments(cache, location, date);
-    return { count: appointments.length, dotColors: listDotColors(cache, appointments) };
+    return {
+      count: appointments.length,
+      dotColors: listDotColors(cache, appointments),
+      absence: summariseAbsences(cache, location, date),
+    };
   });
 
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={`${formatDate(date, "long")}, ${t("appointments.count", { count })}`}
-      className="h-[45px] w-full items-center justify-center pb-[11px] active:opacity-60"
+      aria-label={compact([
+        formatDate(date, "long"),
+        t("appointments.count", { count }),
+        absence?.label,
+      ]).join(", ")}
+      className="h-[56px] w-full items-center justify-center pb-[22px] active:opacity-60"
       onPress={onPress}
     >
       {(isSelected || isToday) && (
         <View
           className={`absolute top-0 h-[34px] w-[34px] rounded-tile ${isSelected ? "bg-primary" : "bg-accentSoft"}`}
         />
+      )}
+      {absence?.isUnavailable && !isSelected && (
+        <View className="absolute top-0 h-[34px] w-[34px] overflow-hidden rounded-tile">
+          <Hatching isFaint />
+        </View>
       )}
       <Text
         variant="title"
@@ -59,7 +75,7 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
       >
         {Number(date.slice(8))}
       </Text>
-      <View className="absolute bottom-1 flex-row gap-[3px]">
+      <View className="absolute top-9 flex-row gap-[3px]">
         {dotColors.map((color) => (
           <View
             key={color}
@@ -68,6 +84,16 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
           />
         ))}
       </View>
+      {absence && (
+        <Text
+          variant="tab"
+          numberOfLines={1}
+          allowFontScaling={false}
+          className="absolute inset-x-0 bottom-0 text-center"
+        >
+          {absence.label}
+        </Text>
+      )}
     </Pressable>
   );
 }

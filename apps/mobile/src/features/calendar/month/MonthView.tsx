@@ -15,6 +15,7 @@ import type { HistoryStatus } from "@/stores/history";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
+import { AbsenceBadges } from "./AbsenceBadges";
 import { MonthCalendar } from "./MonthCalendar";
 
 interface MonthViewProps {
@@ -44,6 +45,7 @@ export function MonthView({
         title={formatDate(date, "long")}
         action={{ label: t("calendar.openDay"), onPress: onOpenDay }}
       />
+      <AbsenceBadges date={date} />
       <HistoryNotice status={historyStatus} />
     </>
   );

@@ -4,7 +4,7 @@ import {
   sessionSeriesSchema,
   type SessionSeriesValues,
 } from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
-import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { listAppointmentStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import { hasScheduleWarning } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -58,7 +58,7 @@ function SessionScheduler({
   const schedule = useScheduleChecks(
     values.items.length > 0 ? buildSeriesAppointments(values, animal, location) : [],
   );
-  const hasColleagues = useCacheSelector((cache) => listActiveStaff(cache).length > 1);
+  const hasColleagues = useCacheSelector((cache) => listAppointmentStaff(cache).length > 1);
   const hasWarning = schedule.checks.some(hasScheduleWarning);
 
   function selectStart(startMs: number): void {

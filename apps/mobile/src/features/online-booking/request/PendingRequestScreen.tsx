@@ -1,4 +1,4 @@
-import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { listAppointmentStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import { buildRequestedAppointment } from "@faunaday/shared/domains/online-booking/actions/bookingRequests";
 import { hasScheduleWarning } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
@@ -31,7 +31,7 @@ export function PendingRequestScreen({ request }: { request: BookingRequestRead 
   const acceptance = useAcceptanceChoices(request);
   const { choices, updateChoices } = acceptance;
   const { isSaving, acceptRequest, declineRequest } = useRequestAnswer(request);
-  const hasColleagues = useCacheSelector((cache) => listActiveStaff(cache).length > 1);
+  const hasColleagues = useCacheSelector((cache) => listAppointmentStaff(cache).length > 1);
   const appointment = buildRequestedAppointment(request, choices);
   const { checks, disabledReason, allowsOverlap } = useScheduleChecks([appointment]);
   const isOverriding = checks.some(hasScheduleWarning) && disabledReason === undefined;

@@ -2,13 +2,13 @@
 import { maxBy, sortBy } from "es-toolkit";
 
 import { buildClockTime, parseClockTime } from "../../../time/time";
-import type { HoursKind, HoursRule } from "../../../types/api";
+import type { HoursKind, HoursRule, WeekdayRange } from "../../../types/api";
 
 type ClockRange = Pick<HoursRule, "from" | "to">;
 
 export const HOURS_KINDS = ["opening", "bookable"] as const;
 
-const DEFAULT_HOURS: ClockRange = { from: "09:00", to: "18:00" };
+export const DEFAULT_HOURS: ClockRange = { from: "09:00", to: "18:00" };
 const LUNCH_BREAK: ClockRange = { from: "13:00", to: "14:00" };
 const MIN_SPLITTABLE_MINUTES = 90;
 const SHORT_BREAK_MINUTES = 30;
@@ -19,7 +19,10 @@ export function filterByKind(rules: readonly HoursRule[], kind: HoursKind): Hour
   return rules.filter((rule) => rule.kind === kind);
 }
 
-export function copyToWeekday(dayRules: readonly HoursRule[], weekday: number): HoursRule[] {
+export function copyToWeekday<Rule extends WeekdayRange>(
+  dayRules: readonly Rule[],
+  weekday: number,
+): Rule[] {
   return dayRules.map((rule) => ({ ...rule, weekday }));
 }
 
@@ -52,10 +55,17 @@ export function suggestBreak(ranges: readonly ClockRange[]): ClockRange | undefi
 }
 
 /** Returns the part of rule that lies inside range: one rule, or none. */
-function clipRule(rule: HoursRule, range: ClockRange): HoursRule[] {
+function clipRule<Rule extends ClockRange>(rule: Rule, range: ClockRange): Rule[] {
   const from = rule.from > range.from ? rule.from : range.from;
   const to = rule.to < range.to ? rule.to : range.to;
   return from < to ? [{ ...rule, from, to }] : [];
+}
+
+export function subtractBreak<Rule extends ClockRange>(rule: Rule, breakRange: ClockRange): Rule[] {
+  return [
+    ...clipRule(rule, { from: "00:00", to: breakRange.from }),
+    ...clipRule(rule, { from: breakRange.to, to: "24:00" }),
+  ];
 }
 
 /** A break in the opening hours is also subtracted from the bookable hours. */
@@ -65,12 +75,7 @@ export function insertBreak(
   breakRange: ClockRange,
 ): HoursRule[] {
   return dayRules.flatMap((rule) =>
-    kind === "opening" || rule.kind === kind
-      ? [
-          ...clipRule(rule, { from: "00:00", to: breakRange.from }),
-          ...clipRule(rule, { from: breakRange.to, to: "24:00" }),
-        ]
-      : [rule],
+    kind === "opening" || rule.kind === kind ? subtractBreak(rule, breakRange) : [rule],
   );
 }
 

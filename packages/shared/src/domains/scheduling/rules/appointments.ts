@@ -16,7 +16,7 @@ export function calculateEnd(start: string, itemMinutes: readonly number[]): str
 }
 
 /** Whether other would conflict with slot if their times overlapped. */
-export function competesWithSlot(other: AppointmentRead, slot: AppointmentSlot): boolean {
+function competesWithSlot(other: AppointmentRead, slot: AppointmentSlot): boolean {
   return (
     other.id !== slot.id &&
     other.status !== "cancelled" &&

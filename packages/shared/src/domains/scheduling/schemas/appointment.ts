@@ -24,10 +24,17 @@ export const appointmentItemsField = z
     t("appointments.editor.tooLong"),
   );
 
+const noticeChannelField = z.enum(["none", "text", "email"]);
+
+/** How the client is told of a move or a cancellation. */
+export type NoticeChannel = z.output<typeof noticeChannelField>;
+
 export const appointmentSchema = z
   .object({
     animalId: z.string().min(1, t("appointments.editor.animalRequired")),
     items: appointmentItemsField,
+    /** Other animals of the same client, each booked straight after the previous one. */
+    companions: z.array(z.object({ animalId: z.string(), items: appointmentItemsField })),
     date: dateField,
     clockTime: clockTimeField,
     staffUserId: z.string(),
@@ -37,6 +44,9 @@ export const appointmentSchema = z
     isRepeating: z.boolean(),
     repeatIntervalWeeks: z.number(),
     repeatCount: z.number(),
+    /** Whether an edit also applies to the later appointments of the series. */
+    includesLater: z.boolean(),
+    noticeChannel: noticeChannelField,
   })
   .refine(({ place, address }) => place === "onsite" || address !== null, {
     path: ["address"],

@@ -1,12 +1,23 @@
 import { sortBy, uniq } from "es-toolkit";
 
 import { isUpcoming, listAppointmentsInInterval } from "./appointments";
-import { checkSchedule, requiresManager } from "./schedule";
+import { checkSchedule, listTimeOff, requiresManager } from "./schedule";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { parseInterval } from "../../../time/intervals";
 import type { AppointmentRead, MembershipRead, TimeOffRead } from "../../../types/api";
 import { listAppointmentStaff } from "../../identity/selectors/staff";
 import { isTimeOffApplicable } from "../rules/appointments";
+
+export function needsReassignment(
+  cache: RecordCache,
+  appointment: AppointmentRead,
+  nowMs: number,
+): boolean {
+  return (
+    isUpcoming(appointment, nowMs) &&
+    listTimeOff(cache, appointment, parseInterval(appointment)).length > 0
+  );
+}
 
 /** The upcoming appointments that timeOff overlaps and applies to, in order of start. */
 export function listAppointmentsDuringTimeOff(

@@ -1,25 +1,11 @@
 import { listAppointmentsInInterval } from "./appointments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import {
-  getDateInterval,
-  hasOverlap,
-  parseInterval,
-  type TimeInterval,
-} from "../../../time/intervals";
-import { addDays, toLocalDate } from "../../../time/time";
+import { hasOverlap, parseInterval, type TimeInterval } from "../../../time/intervals";
 import type { AppointmentRead, TimeOffRead } from "../../../types/api";
-import { isWithinHours, listHoursIntervals } from "../../identity/rules/hours";
+import { isWithinHours } from "../../identity/rules/hours";
 import { findMembership } from "../../identity/selectors/staff";
-import {
-  competesWithSlot,
-  findConflicts,
-  isTimeOffApplicable,
-  listFreeStarts,
-  type AppointmentSlot,
-} from "../rules/appointments";
+import { findConflicts, isTimeOffApplicable, type AppointmentSlot } from "../rules/appointments";
 import { listNonWorkingIntervals } from "../rules/workingHours";
-
-const FREE_TIME_SEARCH_DAYS = 14;
 
 export interface ScheduleCheck {
   slot: AppointmentSlot;
@@ -69,6 +55,18 @@ export function checkSchedule(cache: RecordCache, slot: AppointmentSlot): Schedu
   };
 }
 
+/** For slots that are saved together: the times that they leave are no conflict. */
+export function checkSchedules(
+  cache: RecordCache,
+  slots: readonly AppointmentSlot[],
+): ScheduleCheck[] {
+  const movedIds = new Set(slots.map(({ id }) => id));
+  return slots.map((slot) => {
+    const check = checkSchedule(cache, slot);
+    return { ...check, conflicts: check.conflicts.filter(({ id }) => !movedIds.has(id)) };
+  });
+}
+
 /** Whether only a manager or an owner may save the slot. */
 export function requiresManager(check: ScheduleCheck): boolean {
   return (
@@ -81,42 +79,4 @@ export function requiresManager(check: ScheduleCheck): boolean {
 
 export function hasScheduleWarning(check: ScheduleCheck): boolean {
   return requiresManager(check) || check.isOutsideBookableHours;
-}
-
-/** Lists up to count starts, from earliestMs on, to which slot could move without any warning. */
-export function findNextFreeStarts(
-  cache: RecordCache,
-  slot: AppointmentSlot,
-  earliestMs: number,
-  count: number,
-): number[] {
-  const location = cache.getRecord("locations", slot.locationId);
-  if (!location) return [];
-
-  const { startMs, endMs } = parseInterval(slot);
-  const freeStarts: number[] = [];
-  for (
-    let dayIndex = 0;
-    dayIndex < FREE_TIME_SEARCH_DAYS && freeStarts.length < count;
-    dayIndex += 1
-  ) {
-    const date = addDays(toLocalDate(earliestMs, location.timezone), dayIndex);
-    const dayInterval = getDateInterval(date, location.timezone);
-    const busyRecords = [
-      ...listAppointmentsInInterval(cache, dayInterval).filter((other) =>
-        competesWithSlot(other, slot),
-      ),
-      ...listTimeOff(cache, slot, dayInterval),
-    ];
-    const starts = listFreeStarts(
-      listHoursIntervals(location, "bookable", date),
-      [
-        ...busyRecords.map(parseInterval),
-        ...listStaffNonWorkingIntervals(cache, slot, dayInterval),
-      ],
-      endMs - startMs,
-    );
-    freeStarts.push(...starts.filter((freeStartMs) => freeStartMs >= earliestMs));
-  }
-  return freeStarts.slice(0, count);
 }

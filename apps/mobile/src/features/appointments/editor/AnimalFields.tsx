@@ -1,0 +1,92 @@
+import type { AppointmentItemInput } from "@faunaday/shared/types/api";
+import type { ReactNode } from "react";
+import { useFormState } from "react-hook-form";
+
+import { AnimalPicker } from "@/features/animals/picker/AnimalPicker";
+import { CompanionChips } from "@/features/animals/picker/CompanionChips";
+import { useNowMs } from "@/stores/clock";
+import { useWorkspace } from "@/stores/workspace";
+
+import { suggestAddress } from "./editorValues";
+import { NoShowNotice } from "./NoShowNotice";
+import { TreatmentSection } from "./TreatmentSection";
+import type { AppointmentFormState } from "./useAppointmentForm";
+
+interface AnimalFieldsProps {
+  formState: AppointmentFormState;
+  isNew: boolean;
+}
+
+/** The animal and its treatments. A new booking can add the same client's other animals. */
+export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode {
+  // react-hook-form mutates errors in place, so its identity does not signal a change.
+  "use no memo";
+  const { form, values, appointments, changeValues } = formState;
+  const { companions } = values;
+  const { cache } = useWorkspace();
+  const { errors, isSubmitted } = useFormState({ control: form.control });
+  const nowMs = useNowMs();
+  const startMs = appointments[0] ? Date.parse(appointments[0].start) : nowMs;
+  const companionIds = companions.map(({ animalId }) => animalId);
+  const sectionProps = {
+    namesAnimal: companions.length > 0,
+    previousVisitBeforeMs: isNew ? Math.min(nowMs, startMs) : undefined,
+  };
+
+  function selectAnimal(animalId: string): void {
+    changeValues({ animalId, companions: [] });
+    if (values.address === suggestAddress(cache, values.animalId))
+      changeValues({ address: suggestAddress(cache, animalId) });
+  }
+
+  function toggleCompanion(animalId: string): void {
+    changeValues({
+      companions: companionIds.includes(animalId)
+        ? companions.filter((companion) => companion.animalId !== animalId)
+        : [...companions, { animalId, items: [] }],
+    });
+  }
+
+  function setCompanionItems(animalId: string, items: AppointmentItemInput[]): void {
+    changeValues({
+      companions: companions.map((companion) =>
+        companion.animalId === animalId ? { animalId, items } : companion,
+      ),
+    });
+  }
+
+  return (
+    <>
+      <AnimalPicker
+        animalId={values.animalId}
+        error={errors.animalId?.message}
+        onChange={selectAnimal}
+      />
+      {isNew && (
+        <CompanionChips
+          animalId={values.animalId}
+          selectedIds={companionIds}
+          onToggle={toggleCompanion}
+        />
+      )}
+      {isNew && <NoShowNotice animalId={values.animalId} />}
+      <TreatmentSection
+        {...sectionProps}
+        animalId={values.animalId}
+        items={values.items}
+        error={errors.items?.message}
+        onChange={(items) => changeValues({ items })}
+      />
+      {companions.map(({ animalId, items }, index) => (
+        <TreatmentSection
+          key={animalId}
+          {...sectionProps}
+          animalId={animalId}
+          items={items}
+          error={isSubmitted ? errors.companions?.[index]?.items?.message : undefined}
+          onChange={(changedItems) => setCompanionItems(animalId, changedItems)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  getStaffShortName,
+  listAppointmentStaff,
+} from "@faunaday/shared/domains/identity/selectors/staff";
+import { hasScheduleWarning } from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { formatDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { t } from "@faunaday/shared/i18n/translate";
+import type { ReactNode } from "react";
+
+import { Text } from "@/components/ui/Text";
+import { useCacheSelector } from "@/stores/records";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
+
+import type { AppointmentFormState, BookingPeriod } from "./useAppointmentForm";
+
+interface BookingSummaryProps {
+  formState: AppointmentFormState;
+  period: BookingPeriod;
+}
+
+export function BookingSummary({
+  formState: { location, values, schedule },
+  period,
+}: BookingSummaryProps): ReactNode {
+  const hasWarning = schedule.checks.some(hasScheduleWarning);
+  const staffName = useCacheSelector(
+    (cache) =>
+      listAppointmentStaff(cache).length > 1 && getStaffShortName(cache, values.staffUserId),
+  );
+  return (
+    <>
+      <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        {`${formatDate(values.date, "weekday")} ${formatTimeRange(period, location.timezone)}`}
+      </Text>
+      <Text
+        variant="secondary"
+        color={hasWarning ? "warningText" : undefined}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
+        {hasWarning
+          ? t("appointments.editor.checkTime")
+          : joinDetails(
+              formatDate(values.date, "dayMonth"),
+              staffName && t("appointments.withStaff", { staffName }),
+            )}
+      </Text>
+    </>
+  );
+}

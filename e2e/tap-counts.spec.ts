@@ -1,0 +1,80 @@
+import { addDays } from "@faunaday/shared/time/time";
+
+import { buildInstant, WORKDAY } from "./support/api";
+import { getButton, goOffline, openApp } from "./support/app";
+import { expect, test } from "./support/fixtures";
+
+const LAST_VISIT_DATE = addDays(WORKDAY, -28);
+
+/** Returns the function that reads how many presses the page has received since this call. */
+async function startTapCounter(page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    addEventListener("pointerdown", () => (state.tapCount += 1), { capture: true });
+    return state;
+  });
+  return () => counter.evaluate(({ tapCount }) => tapCount);
+}
+
+async function tapElevenOClock(page) {
+  const column = page.getByRole("group", { name: "Maya Ortiz" });
+  const hourHeight = (await column.boundingBox()).height / 24;
+  await column.click({ position: { x: 50, y: hourHeight * 11.1 } });
+}
+
+test("a known animal is booked from an empty slot in four taps", async ({ page, owner }) => {
+  await owner.createAppointment({ start: buildInstant(LAST_VISIT_DATE, "10:00"), minutes: 50 });
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+  const getTapCount = await startTapCounter(page);
+
+  await tapElevenOClock(page);
+  await getButton(page, /^Biscuit/).click();
+  await getButton(page, "Same as last time").click();
+  await getButton(page, "Save").click();
+
+  await expect(getButton(page, "Biscuit, 11:00–11:50, Bath")).toBeVisible();
+  expect(await getTapCount()).toBe(4);
+});
+
+test("rebooking takes three taps", async ({ page, owner }) => {
+  await openApp(page, owner, `/calendar/appointments/${(await owner.createAppointment()).id}`);
+  const getTapCount = await startTapCounter(page);
+
+  await getButton(page, "Book again").click();
+  await getButton(page, /^In 4 weeks/).click();
+  await getButton(page, "Save").click();
+
+  await expect
+    .poll(() => owner.listRecords("/appointments"))
+    .toContainEqual(
+      expect.objectContaining({ start: buildInstant(addDays(WORKDAY, 28), "10:00") }),
+    );
+  expect(await getTapCount()).toBe(3);
+});
+
+test("two dogs of one client are booked back to back in six taps, offline", async ({
+  page,
+  owner,
+}) => {
+  const { clientId } = await owner.createAppointment({
+    start: buildInstant(LAST_VISIT_DATE, "10:00"),
+  });
+  await owner.createAnimal({ clientId, name: "Crumble" });
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+  await goOffline(page);
+  const getTapCount = await startTapCounter(page);
+
+  await tapElevenOClock(page);
+  await getButton(page, /^Biscuit/).click();
+  await getButton(page, "Same as last time").click();
+  await page.getByRole("checkbox", { name: "Crumble" }).click();
+  await page
+    .getByRole("group", { name: "Treatments for Crumble" })
+    .getByRole("checkbox", { name: "Cut" })
+    .click();
+  await getButton(page, "Save").click();
+
+  await expect(getButton(page, "Biscuit, 11:00–12:00, Bath")).toBeVisible();
+  await expect(getButton(page, "Crumble, 12:00–12:45, Cut")).toBeVisible();
+  expect(await getTapCount()).toBe(6);
+});
