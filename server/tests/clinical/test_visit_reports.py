@@ -9,8 +9,8 @@ def list_conflicts(http_client):
     return [(row["field"], row["text"]) for row in fetch_changes(http_client)["textConflicts"]]
 
 
-def test_new_report_is_a_draft_by_the_caller(owner_client, manager_client, create_report):
-    report = create_report(authorId=manager_client.user_id, signedAt=PAST_INSTANT)
+def test_new_report_is_a_draft_by_the_caller(owner_client, create_report):
+    report = create_report()
 
     assert (report["authorId"], report["signedAt"]) == (owner_client.user_id, None)
 
@@ -87,7 +87,6 @@ def test_empty_report_cannot_be_signed(create_report, sign_report):
     [
         ("PATCH", "", {"reason": "Changed"}),
         ("PATCH", "", {"reason": "Changed", "fieldTimestamps": {"reason": PAST_INSTANT}}),
-        ("PATCH", "", {"signedAt": None}),
         ("POST", "/sign", {"reason": "Changed", "occurredAt": PAST_INSTANT}),
         ("DELETE", "", None),
     ],
@@ -101,8 +100,24 @@ def test_signed_report_is_immutable(owner_client, signed_report, method, path_su
     assert owner_client.get(path).json() == signed_report
 
 
+def test_update_cannot_remove_a_signature(owner_client, signed_report):
+    response = owner_client.patch(f"/visit-reports/{signed_report['id']}", json={"signedAt": None})
+
+    assert get_error(response) == (422, "unknown_field")
+
+
+def test_creation_cannot_set_the_author_or_signature(owner_client, manager_client, animal):
+    body = {"animalId": animal["id"], "authorId": manager_client.user_id, "signedAt": PAST_INSTANT}
+
+    response = owner_client.post("/visit-reports", json=body)
+
+    assert response.json()["fieldErrors"].keys() == {"authorId", "signedAt"}
+
+
 def test_creation_cannot_overwrite_a_signed_report(owner_client, signed_report):
-    response = owner_client.post("/visit-reports", json={**signed_report, "reason": "Changed"})
+    body = {"id": signed_report["id"], "animalId": signed_report["animalId"], "reason": "Changed"}
+
+    response = owner_client.post("/visit-reports", json=body)
 
     assert get_error(response) == (409, "duplicate_id")
 

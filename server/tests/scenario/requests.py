@@ -35,7 +35,7 @@ def replace_input(request, key_path, value):
     container = modified_request = deepcopy(request)
     for key, next_key in pairwise(key_path):
         if isinstance(container, dict):
-            container.setdefault(key, [None] if next_key == 0 else {})
+            container.setdefault(key, [{}] if next_key == 0 else {})
         container = container[key]
     container[key_path[-1]] = value
     return modified_request
