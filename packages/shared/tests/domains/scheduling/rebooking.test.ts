@@ -52,3 +52,12 @@ test.each([
 test("a deceased animal is not due", () => {
   expect(isDue(overdueVisits, { animal: buildAnimal({ deceasedOn: "2027-05-01" }) })).toBe(false);
 });
+
+test("a new booking ends the due state in the same cache", () => {
+  const cache = buildCache({ appointments: overdueVisits });
+  findDueRebooking(cache, [buildAnimal()], NOW_MS);
+
+  cache.mergeServerRecords([{ collection: "appointments", record: buildVisit(2, "booked") }]);
+
+  expect(findDueRebooking(cache, [buildAnimal()], NOW_MS)).toBeUndefined();
+});

@@ -17,6 +17,15 @@ export interface DueRebooking {
   lastVisit: AppointmentRead;
 }
 
+interface VisitPattern {
+  /** In the future if the animal has a booking. */
+  lastVisit?: AppointmentRead;
+  usualIntervalDays?: number;
+}
+
+/** Keyed by the cache's list of an animal's appointments, which is replaced when one changes. */
+const visitPatterns = new WeakMap<readonly AppointmentRead[], VisitPattern>();
+
 /** The median of the latest intervals between appointments, which must be sorted by start. */
 export function calculateUsualIntervalDays(
   appointments: readonly AppointmentRead[],
@@ -28,19 +37,28 @@ export function calculateUsualIntervalDays(
   return intervals.length > 0 ? median(intervals.slice(-RECENT_INTERVAL_COUNT)) : undefined;
 }
 
+function getVisitPattern(cache: RecordCache, animalId: string): VisitPattern {
+  const appointments = cache.listByField("appointments", "animalId", animalId);
+  let pattern = visitPatterns.get(appointments);
+  if (!pattern) {
+    const visits = listAnimalAppointments(cache, [animalId]).filter(
+      ({ status }) => status === "booked" || status === "done",
+    );
+    pattern = { lastVisit: visits.at(-1), usualIntervalDays: calculateUsualIntervalDays(visits) };
+    visitPatterns.set(appointments, pattern);
+  }
+  return pattern;
+}
+
 function getDueRebooking(
   cache: RecordCache,
   animal: AnimalRead,
   nowMs: number,
 ): DueRebooking | undefined {
-  const visits = listAnimalAppointments(cache, [animal.id]).filter(
-    ({ status }) => status === "booked" || status === "done",
-  );
-  const lastVisit = visits.at(-1);
-  if (!lastVisit || Date.parse(lastVisit.end) > nowMs) return undefined;
+  const { lastVisit, usualIntervalDays } = getVisitPattern(cache, animal.id);
+  if (!lastVisit) return undefined;
 
   const hasGrooming = cache.getRecord("organisations", cache.orgId)?.modules.includes("grooming");
-  const usualIntervalDays = calculateUsualIntervalDays(visits);
   if (usualIntervalDays === undefined && !hasGrooming) return undefined;
 
   const elapsedDays = Math.floor((nowMs - Date.parse(lastVisit.start)) / DAY_MS);
