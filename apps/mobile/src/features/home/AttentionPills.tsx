@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { OverduePill } from "@/features/boarding/movements/OverduePill";
+import { ReassignmentPill } from "@/features/calendar/reassignment/ReassignmentPill";
 import { BookingRequestsPill } from "@/features/online-booking/BookingRequestsPill";
 
 /** In order of urgency. Each pill checks its own access, and renders nothing for a count of 0. */
@@ -9,6 +10,7 @@ export function AttentionPills(): ReactNode {
     <>
       <OverduePill />
       <BookingRequestsPill />
+      <ReassignmentPill />
     </>
   );
 }

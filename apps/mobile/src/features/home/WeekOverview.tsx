@@ -1,5 +1,6 @@
 import { summariseAbsences } from "@faunaday/shared/domains/scheduling/selectors/absences";
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { addDays } from "@faunaday/shared/time/time";
 import { range } from "es-toolkit";
@@ -21,11 +22,13 @@ export function WeekOverview(): ReactNode {
     range(7).map((dayIndex) => {
       const date = addDays(today, dayIndex);
       const count = listScheduledAppointments(cache, location, date).length;
+      const absences = summariseAbsences(cache, location, date);
+      const emptyCaption = absences?.isUnavailable ? absences.label : "–";
       return {
         date,
-        caption: count > 0 ? String(count) : "–",
-        isUnavailable: summariseAbsences(cache, location, date)?.isUnavailable,
-        description: t("appointments.count", { count }),
+        caption: count > 0 ? String(count) : emptyCaption,
+        isUnavailable: absences?.isUnavailable,
+        description: joinDetails(t("appointments.count", { count }), absences?.label),
       };
     }),
   );
