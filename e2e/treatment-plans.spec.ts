@@ -41,6 +41,7 @@ test("a receptionist who marks the last appointment done completes the plan", as
   await openApp(page, await owner.addMember(), `/calendar/appointments/${appointmentId}`);
 
   await getButton(page, "Mark done").click();
+  await getButton(page, "Mark done anyway").click();
 
   await expect(getText(secondPage, "Completed")).toBeVisible();
 });

@@ -5,6 +5,8 @@ import type { AppointmentRead, AppointmentStatus } from "@faunaday/shared/types/
 
 import { reportOutcome, showSnackbar } from "@/stores/feedback";
 
+import { confirmVisitDate } from "./confirmVisitDate";
+
 /** Sets the status "done" and offers to undo it. Every Collected and Mark done control calls this. */
 export async function finishAppointment(
   workspace: Workspace,
@@ -18,6 +20,7 @@ export async function finishAppointment(
     );
   }
 
+  if (!(await confirmVisitDate(workspace.cache, appointment.id, "markDone"))) return;
   if (await saveStatus("done"))
     showSnackbar(successMessage, { label: t("common.undo"), onPress: () => saveStatus("booked") });
 }

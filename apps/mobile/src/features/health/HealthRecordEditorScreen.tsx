@@ -14,6 +14,7 @@ import type { ReactNode } from "react";
 
 import { DeleteButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -49,11 +50,12 @@ export function HealthRecordEditorScreen({
   const previousDose = useRecord("healthRecords", previousDoseId);
   const today = useToday();
   const form = useSchemaForm(
-    createHealthRecordSchema(today),
+    createHealthRecordSchema(today, { birthDate: animal?.birthDate, savedRecord }),
     previousDose
       ? getRenewalInput(today, previousDose)
       : getHealthRecordInput(today, initialRecord ?? { name }),
   );
+  useRejectedFields(form, recordId);
   if (!animal) return <NotFoundScreen />;
 
   const saveRecord = async (values: HealthRecordValues): Promise<void> => {

@@ -15,6 +15,7 @@ import {
 import { assignSeriesId } from "@faunaday/shared/domains/scheduling/actions/series";
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
+import { toInstantMs, toLocalDate } from "@faunaday/shared/time/time";
 import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
@@ -23,7 +24,11 @@ import { useState, type ReactNode } from "react";
 import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 
+import { FieldError } from "@/components/forms/Field";
 import { FormScreen } from "@/components/forms/FormScreen";
+import { PastBookingNotice } from "@/components/forms/PastBookingNotice";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
+import { SERVER_ERROR_TYPE } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { ListCard } from "@/components/ui/Card";
@@ -92,6 +97,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
     prefill,
     timezone,
   });
+  useRejectedFields(form, editor.recordId, { plannedOut: "departureDate" });
   const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const animalsError = errors.animalIds?.message;
   const savedAnimal = useRecord("animals", savedStay?.animalId);
@@ -112,6 +118,7 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
   const access = useAccess();
   const canAddGroom = !savedStay && access.grooming && access.calendar;
   const firstStay = plans[0]?.stays[0];
+  const isArrivalDateNew = !savedStay || toLocalDate(savedStay.plannedIn, timezone) !== schedule.arrivalDate;
   const [rejection] = compact(plans.map((plan) => formatAvailabilityRejection(plan.availability)));
 
   async function saveStays({ careNotes }: StayFormValues): Promise<void> {
@@ -149,6 +156,8 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       ) : (
         <Notice tone="neutral" icon={Lock} title={t("boarding.editor.closed")} />
       )}
+      {errors.departureDate?.type === SERVER_ERROR_TYPE && <FieldError message={errors.departureDate.message} />}
+      {isArrivalDateNew && <PastBookingNotice kind="stay" cutoffMs={toInstantMs(schedule.arrivalDate, "24:00", timezone)} />}
       {hasBox && !savedStay && <VacancyNotice schedule={schedule} location={location} />}
       {savedAnimal && (
         <ListCard>
