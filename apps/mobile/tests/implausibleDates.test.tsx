@@ -14,7 +14,9 @@ const records = {
 };
 
 test("marking tomorrow's appointment done asks first", async () => {
-  const { listQueuedRequests } = await renderApp("/calendar/appointments/appointment-1", { records });
+  const { listQueuedRequests } = await renderApp("/calendar/appointments/appointment-1", {
+    records,
+  });
 
   await pressControl("Mark done");
 
@@ -34,4 +36,12 @@ test("a stay that starts yesterday is pointed out", async () => {
   await renderApp("/stays/new?date=2027-05-03", { records });
 
   expect(await screen.findByText("This stay starts in the past")).toBeVisible();
+});
+
+test("an appointment in the past is pointed out", async () => {
+  await renderApp("/calendar/appointments/appointment-1/edit?date=2027-05-03&clockTime=10:00", {
+    records,
+  });
+
+  expect(await screen.findByText("This time is in the past")).toBeVisible();
 });

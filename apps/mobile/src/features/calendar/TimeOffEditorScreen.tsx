@@ -29,6 +29,7 @@ import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -127,6 +128,7 @@ export function TimeOffEditorScreen({
     reason: "",
   };
   const form = useSchemaForm(timeOffSchema, getTimeOffInput(initialTimeOff, timezone));
+  useRejectedFields(form, recordId, { end: "endDate" });
   const staffName = useCacheSelector((cache) => getStaffName(cache, initialTimeOff.staffUserId));
   const canEdit = access.manager || initialTimeOff.staffUserId === workspace.userId;
 

@@ -18,6 +18,7 @@ import { useActiveOrganisation } from "@/stores/workspace";
 import { AnimalFields } from "./AnimalFields";
 import { BookingSummary } from "./BookingSummary";
 import type { AppointmentPrefill } from "./editorValues";
+import { PastStartNotice } from "./PastStartNotice";
 import { PlaceFields } from "./PlaceFields";
 import { RemoteChangeNotice } from "./RemoteChangeNotice";
 import { RepeatFields } from "./RepeatFields";
@@ -96,6 +97,7 @@ export function AppointmentEditorScreen({
         appointmentId={editor.recordId}
         isDatePreset={Boolean(initialRecord ?? prefill.date)}
       />
+      {period && period.start !== savedRecord?.start && <PastStartNotice start={period.start} />}
       {savedRecord && isMove && (
         <ClientNoticePicker
           appointment={savedRecord}

@@ -12,6 +12,7 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -29,6 +30,7 @@ function StayCorrectionForm({ stay }: { stay: StayRead }): ReactNode {
     createStayCorrectionSchema(stay, timezone),
     getStayCorrectionInput(stay, timezone),
   );
+  useRejectedFields(form, stay.id, { checkedInAt: "arrivalTime", checkedOutAt: "departureTime" });
   const { control } = form;
   const events = stay.checkedOutAt ? (["arrival", "departure"] as const) : (["arrival"] as const);
 

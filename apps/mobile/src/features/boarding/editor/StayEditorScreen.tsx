@@ -118,7 +118,8 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
   const access = useAccess();
   const canAddGroom = !savedStay && access.grooming && access.calendar;
   const firstStay = plans[0]?.stays[0];
-  const isArrivalDateNew = !savedStay || toLocalDate(savedStay.plannedIn, timezone) !== schedule.arrivalDate;
+  const isArrivalDateNew =
+    !savedStay || toLocalDate(savedStay.plannedIn, timezone) !== schedule.arrivalDate;
   const [rejection] = compact(plans.map((plan) => formatAvailabilityRejection(plan.availability)));
 
   async function saveStays({ careNotes }: StayFormValues): Promise<void> {
@@ -156,8 +157,15 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
       ) : (
         <Notice tone="neutral" icon={Lock} title={t("boarding.editor.closed")} />
       )}
-      {errors.departureDate?.type === SERVER_ERROR_TYPE && <FieldError message={errors.departureDate.message} />}
-      {isArrivalDateNew && <PastBookingNotice kind="stay" cutoffMs={toInstantMs(schedule.arrivalDate, "24:00", timezone)} />}
+      {errors.departureDate?.type === SERVER_ERROR_TYPE && (
+        <FieldError message={errors.departureDate.message} />
+      )}
+      {isArrivalDateNew && (
+        <PastBookingNotice
+          kind="stay"
+          cutoffMs={toInstantMs(schedule.arrivalDate, "24:00", timezone)}
+        />
+      )}
       {hasBox && !savedStay && <VacancyNotice schedule={schedule} location={location} />}
       {savedAnimal && (
         <ListCard>

@@ -25,6 +25,7 @@ import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { PLACE_OPTIONS } from "@/features/appointments/editor/editorValues";
+import { PastStartNotice } from "@/features/appointments/editor/PastStartNotice";
 import { ScheduleWarning } from "@/features/appointments/editor/ScheduleWarning";
 import { StaffPicker } from "@/features/appointments/editor/StaffPicker";
 import { TreatmentPicker } from "@/features/appointments/editor/TreatmentPicker";
@@ -59,6 +60,7 @@ function SessionScheduler({
     values.items.length > 0 ? buildSeriesAppointments(values, animal, location) : [],
   );
   const hasColleagues = useCacheSelector((cache) => listAppointmentStaff(cache).length > 1);
+  const firstStart = schedule.checks[0]?.slot.start;
   const hasWarning = schedule.checks.some(hasScheduleWarning);
 
   function selectStart(startMs: number): void {
@@ -119,6 +121,7 @@ function SessionScheduler({
             ))}
           </BadgeRow>
         </RecurrenceFields>
+        {firstStart !== undefined && <PastStartNotice start={firstStart} />}
         <ScheduleWarning checks={schedule.checks} timezone={timezone} onSelectStart={selectStart} />
       </Section>
       <Section title={t("appointments.editor.place")}>

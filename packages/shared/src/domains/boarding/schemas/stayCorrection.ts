@@ -48,9 +48,9 @@ export function createStayCorrectionSchema(
 
     if (Object.keys(changes).length === 0)
       addError("arrivalTime", t("stayMovements.correction.unchanged"));
-    if (Date.parse(checkedInAt) > Date.now())
+    if (changes.checkedInAt && Date.parse(changes.checkedInAt) > Date.now())
       addError("arrivalTime", t("boarding.errors.stay_time_in_future"));
-    if (checkedOutAt && Date.parse(checkedOutAt) > Date.now())
+    if (changes.checkedOutAt && Date.parse(changes.checkedOutAt) > Date.now())
       addError("departureTime", t("boarding.errors.stay_time_in_future"));
     if (checkedOutAt && Date.parse(checkedOutAt) < Date.parse(checkedInAt))
       addError("departureTime", t("boarding.errors.departure_before_arrival"));
