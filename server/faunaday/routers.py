@@ -4,6 +4,8 @@ from faunaday.boarding.register.router import router as register_router
 from faunaday.boarding.stays.router import router as stays_router
 from faunaday.breeding.litters.router import router as litters_router
 from faunaday.client_mail.reminders.router import router as reminders_router
+from faunaday.clinical.medicines.router import router as medicines_router
+from faunaday.clinical.report_templates.router import router as report_templates_router
 from faunaday.clinical.treatment_plans.router import router as treatment_plans_router
 from faunaday.clinical.visit_reports.router import router as visit_reports_router
 from faunaday.data_transfer.exports.router import router as exports_router
@@ -60,6 +62,8 @@ ROUTERS = (
     diary_router,
     visit_reports_router,
     report_signing_router,
+    report_templates_router,
+    medicines_router,
     treatment_plans_router,
     health_records_router,
     weight_entries_router,

@@ -47,6 +47,8 @@ class Animal(SyncedRecord):
     is_neutered: Mapped[bool | None]
     coat_color: Mapped[str | None]
     vet_contact: Mapped[str | None]
+    # Where the animal lives, if not at its client's address.
+    kept_at_address: Mapped[str | None]
     deceased_on: Mapped[date | None]
     registration_number: Mapped[str | None]
     # True for someone else's animal that is recorded only as an ancestor, without a client.

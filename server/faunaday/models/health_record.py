@@ -1,10 +1,10 @@
 from datetime import date
 from enum import StrEnum, auto
-from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+from faunaday.core.models import create_scoped_index
+from faunaday.models.report_line import ReportLine
 
 
 class HealthRecordKind(StrEnum):
@@ -16,7 +16,7 @@ def normalise_name(name: str) -> str:
     return " ".join(name.lower().split())
 
 
-class HealthRecord(SyncedRecord):
+class HealthRecord(ReportLine):
     __tablename__ = "health_records"
     __table_args__ = (
         create_scoped_index("sync_version"),
@@ -24,7 +24,6 @@ class HealthRecord(SyncedRecord):
         create_scoped_index("next_due_on"),
     )
 
-    animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
     kind: Mapped[HealthRecordKind]
     name: Mapped[str]
     # Stored, because SQLite's lower() converts only ASCII letters.

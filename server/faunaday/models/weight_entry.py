@@ -1,15 +1,14 @@
 from datetime import date
-from uuid import UUID
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped
 
-from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+from faunaday.core.models import create_scoped_index
+from faunaday.models.report_line import ReportLine
 
 
-class WeightEntry(SyncedRecord):
+class WeightEntry(ReportLine):
     __tablename__ = "weight_entries"
     __table_args__ = (create_scoped_index("sync_version"), create_scoped_index("animal_id"))
 
-    animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
     measured_on: Mapped[date]
     weight_kg: Mapped[float]

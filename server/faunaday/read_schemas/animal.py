@@ -19,6 +19,7 @@ class AnimalRead(RecordRead):
     is_neutered: bool | None
     coat_color: str | None
     vet_contact: str | None
+    kept_at_address: str | None
     deceased_on: date | None
     registration_number: str | None
     is_external: bool

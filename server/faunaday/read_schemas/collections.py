@@ -15,9 +15,11 @@ from faunaday.models.health_record import HealthRecord
 from faunaday.models.litter import Litter
 from faunaday.models.location import Location
 from faunaday.models.media import Media
+from faunaday.models.medicine import Medicine
 from faunaday.models.membership import Membership
 from faunaday.models.organisation import Organisation
 from faunaday.models.plan_session import PlanSession
+from faunaday.models.report_template import ReportTemplate
 from faunaday.models.stay import Stay
 from faunaday.models.text_conflict import TextConflict
 from faunaday.models.time_off import TimeOff
@@ -35,9 +37,11 @@ from faunaday.read_schemas.health_record import HealthRecordRead
 from faunaday.read_schemas.litter import LitterRead
 from faunaday.read_schemas.location import LocationRead
 from faunaday.read_schemas.media import MediaRead
+from faunaday.read_schemas.medicine import MedicineRead
 from faunaday.read_schemas.membership import MembershipRead
 from faunaday.read_schemas.organisation import OrganisationRead
 from faunaday.read_schemas.plan_session import PlanSessionRead
+from faunaday.read_schemas.report_template import ReportTemplateRead
 from faunaday.read_schemas.stay import StayRead
 from faunaday.read_schemas.text_conflict import TextConflictRead
 from faunaday.read_schemas.time_off import TimeOffRead
@@ -72,10 +76,14 @@ COLLECTIONS = (
     Collection("media", Media, MediaRead, access_rules.CALENDAR_ACCESS),
     Collection("health_records", HealthRecord, HealthRecordRead, access_rules.CALENDAR_ACCESS),
     Collection("weight_entries", WeightEntry, WeightEntryRead, access_rules.CALENDAR_ACCESS),
+    Collection("medicines", Medicine, MedicineRead, access_rules.CALENDAR_ACCESS),
     Collection("boxes", Box, BoxRead, access_rules.BOARDING_ACCESS),
     Collection("stays", Stay, StayRead, access_rules.BOARDING_ACCESS),
     Collection("diary_entries", DiaryEntry, DiaryEntryRead, access_rules.BOARDING_ACCESS),
     Collection("visit_reports", VisitReport, VisitReportRead, access_rules.CLINICAL_ACCESS),
+    Collection(
+        "report_templates", ReportTemplate, ReportTemplateRead, access_rules.CLINICAL_ACCESS
+    ),
     Collection("treatment_plans", TreatmentPlan, TreatmentPlanRead, access_rules.CLINICAL_ACCESS),
     Collection("sessions", PlanSession, PlanSessionRead, access_rules.CLINICAL_ACCESS),
     Collection("litters", Litter, LitterRead, access_rules.BREEDING_ACCESS),

@@ -1,12 +1,10 @@
 from datetime import date
-from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
 from faunaday.models.health_record import HealthRecordKind
+from faunaday.read_schemas.report_line import ReportLineRead
 
 
-class HealthRecordRead(RecordRead):
-    animal_id: UUID
+class HealthRecordRead(ReportLineRead):
     kind: HealthRecordKind
     name: str
     given_on: date

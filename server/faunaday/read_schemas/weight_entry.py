@@ -1,10 +1,8 @@
 from datetime import date
-from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from faunaday.read_schemas.report_line import ReportLineRead
 
 
-class WeightEntryRead(RecordRead):
-    animal_id: UUID
+class WeightEntryRead(ReportLineRead):
     measured_on: date
     weight_kg: float

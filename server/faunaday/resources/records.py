@@ -13,13 +13,12 @@ from faunaday.core.time import get_current_time
 from faunaday.models.animal import Animal
 from faunaday.models.client import Client
 from faunaday.models.diary_entry import DiaryEntry
-from faunaday.models.health_record import HealthRecord
 from faunaday.models.media import Media
 from faunaday.models.plan_session import PlanSession
+from faunaday.models.report_line import ReportLine
 from faunaday.models.stay import Stay
 from faunaday.models.treatment_plan import TreatmentPlan
 from faunaday.models.visit_report import VisitReport
-from faunaday.models.weight_entry import WeightEntry
 from faunaday.resources.references import follow_merged_references
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
@@ -77,7 +76,7 @@ def check_animal_undeleted(context: RequestContext, record: SyncedRecord) -> Non
         record = context.db_session.get_one(Stay, record.stay_id)
     elif isinstance(record, PlanSession):
         record = context.db_session.get_one(TreatmentPlan, record.plan_id)
-    if isinstance(record, HealthRecord | Media | Stay | TreatmentPlan | VisitReport | WeightEntry):
+    if isinstance(record, Media | ReportLine | Stay | TreatmentPlan | VisitReport):
         _check_undeleted(context.db_session.get_one(Animal, record.animal_id))
 
 

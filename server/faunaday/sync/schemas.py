@@ -16,9 +16,11 @@ from faunaday.read_schemas.health_record import HealthRecordRead
 from faunaday.read_schemas.litter import LitterRead
 from faunaday.read_schemas.location import LocationRead
 from faunaday.read_schemas.media import MediaRead
+from faunaday.read_schemas.medicine import MedicineRead
 from faunaday.read_schemas.membership import MembershipRead
 from faunaday.read_schemas.organisation import OrganisationRead
 from faunaday.read_schemas.plan_session import PlanSessionRead
+from faunaday.read_schemas.report_template import ReportTemplateRead
 from faunaday.read_schemas.stay import StayRead
 from faunaday.read_schemas.text_conflict import TextConflictRead
 from faunaday.read_schemas.time_off import TimeOffRead
@@ -49,10 +51,12 @@ class Changes(ApiModel):
     media: list[MediaRead]
     health_records: list[HealthRecordRead]
     weight_entries: list[WeightEntryRead]
+    medicines: list[MedicineRead]
     boxes: list[BoxRead]
     stays: list[StayRead]
     diary_entries: list[DiaryEntryRead]
     visit_reports: list[VisitReportRead]
+    report_templates: list[ReportTemplateRead]
     treatment_plans: list[TreatmentPlanRead]
     sessions: list[PlanSessionRead]
     litters: list[LitterRead]

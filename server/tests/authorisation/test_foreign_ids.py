@@ -19,11 +19,13 @@ NEW_RECORD_IDS = [
     if api_input.name == "id" and api_input.operation != "POST /imports/preview"
 ]
 # pairId and seriesId are labels that records share. They refer to no record.
+# seenAttachmentIds is only compared with the report's own attachments.
 BODY_REFERENCES = [
     api_input
     for api_input in ID_INPUTS
     if api_input.key_path[0] in ("json", "form")
     and api_input.name not in ("id", "pairId", "seriesId")
+    and "seenAttachmentIds" not in api_input.key_path
 ]
 QUERY_REFERENCES = [api_input for api_input in ID_INPUTS if api_input.key_path[0] == "query"]
 # In the query of any other operation, an id filters a list.

@@ -53,6 +53,8 @@ def create_records(owner, values):
     values["report_id"] = values["visit_report_id"] = values["follow_up_of_id"] = report_id
     values["report_media_id"] = create_record("/media", visitReportId=report_id)
     values["report_conflict_id"] = create_text_conflict("/visit-reports/{report_id}", "therapy")
+    values["medicine_id"] = create_record("/medicines")
+    values["template_id"] = create_record("/report-templates")
     values["plan_id"] = create_record("/treatment-plans")
     values["session_id"] = create_record("/sessions")
 

@@ -10,6 +10,8 @@ export const buildHealthRecord = (fields = {}) =>
     batchNumber: null,
     nextDueOn: "2027-05-01",
     notes: "",
+    visitReportId: null,
+    signedAt: null,
     ...fields,
   });
 
@@ -19,5 +21,22 @@ export const buildWeightEntry = (fields = {}) =>
     animalId: "animal-1",
     measuredOn: "2027-03-01",
     weightKg: 9,
+    visitReportId: null,
+    signedAt: null,
+    ...fields,
+  });
+
+export const buildMedicine = (fields = {}) =>
+  buildRecord({
+    id: "medicine-1",
+    animalId: "animal-1",
+    visitReportId: "report-1",
+    signedAt: null,
+    name: "Meloxicam",
+    directions: "Once a day with food",
+    quantity: "32 ml",
+    startsOn: "2027-05-01",
+    endsOn: "2027-05-07",
+    stoppedOn: null,
     ...fields,
   });

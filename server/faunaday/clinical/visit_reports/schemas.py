@@ -1,9 +1,12 @@
+from datetime import date
 from uuid import UUID
 
 from pydantic import Field
 
 from faunaday.core.fields import EventClientId, Instant, LongText, ShortText
 from faunaday.core.schemas import ApiModel, RecordCreate, RecordUpdate
+
+MAX_LINE_COUNT = 500
 
 
 class ReportText(ApiModel):
@@ -24,8 +27,21 @@ class VisitReportUpdate(ReportText, RecordUpdate):
     pass
 
 
+class SeenLine(ApiModel):
+    """What a report shows of a weight entry, a health record or a medicine."""
+
+    weight_kg: float | None = None
+    name: ShortText | None = None
+    given_on: date | None = None
+    batch_number: ShortText | None = None
+    next_due_on: date | None = None
+    directions: LongText | None = None
+    quantity: ShortText | None = None
+    ends_on: date | None = None
+
+
 class VisitReportSignature(ReportText):
-    """The text that the signer saw. An omitted field keeps its stored text."""
+    """What the signer saw. An omitted text field keeps its stored text."""
 
     occurred_at: Instant | None = None
     base_values: dict[ShortText, LongText | None] = Field(
@@ -34,5 +50,18 @@ class VisitReportSignature(ReportText):
         description=(
             "The text that each field held before the signer's own edits. A stored field that"
             " differs from both its entry and the signed text gives 409 report_changed."
+        ),
+    )
+    seen_lines: dict[UUID, SeenLine] | None = Field(
+        default=None,
+        max_length=MAX_LINE_COUNT,
+        description="By record id. A difference gives 409 report_changed. Null skips the check.",
+    )
+    seen_attachment_ids: list[UUID] | None = Field(
+        default=None,
+        max_length=MAX_LINE_COUNT,
+        description=(
+            "An attachment that was added or deleted since gives 409 report_changed."
+            " Null skips the check."
         ),
     )

@@ -1,9 +1,13 @@
+from collections.abc import Sequence
+
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
 from faunaday.clinical.visit_reports.details import fetch_report_details
+from faunaday.clinical.visit_reports.lines import delete_lines, list_all_lines
 from faunaday.clinical.visit_reports.schemas import (
     ReportText,
+    SeenLine,
     VisitReportCreate,
     VisitReportSignature,
     VisitReportUpdate,
@@ -13,6 +17,7 @@ from faunaday.core.time import clamp_to_now
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.media import Media
+from faunaday.models.report_line import ReportLine
 from faunaday.models.text_conflict import TextConflict
 from faunaday.models.visit_report import VisitReport
 from faunaday.records.animals.event_links import link_animal_and_client
@@ -55,12 +60,10 @@ def delete_report(
     check_animal_undeleted(context, report)
     check_unchanged(context, VisitReport, [report.id], seen_version)
     _check_conflicts_seen(context, report, seen_version, error_code="record_changed")
-    attachments = select(Media).filter_by(
-        org_id=context.org_id, animal_id=report.animal_id, visit_report_id=report.id
-    )
     animal = context.db_session.get_one(Animal, report.animal_id)
-    for media in context.db_session.scalars(attachments):
+    for media in _list_attachments(context, report):
         mark_media_deleted(media, animal=animal)
+    delete_lines(context, report)
     mark_deleted(report)
 
 
@@ -72,7 +75,10 @@ def sign_report(
     seen_version: int | None = None,
 ) -> None:
     check_unsigned(report)
+    lines = list_all_lines(context, report)
     _check_text_seen(report, signature)
+    _check_lines_seen(lines, signature)
+    _check_attachments_seen(_list_attachments(context, report), signature)
     _check_conflicts_seen(context, report, seen_version, error_code="report_changed")
     for field_name in TEXT_FIELDS & signature.model_fields_set:
         setattr(report, field_name, getattr(signature, field_name))
@@ -81,6 +87,16 @@ def sign_report(
     report.signed_at = clamp_to_now(signature.occurred_at)
     report.signed_by_id = context.user_id
     report.signed_details = fetch_report_details(context, report).model_dump(mode="json")
+    for line in lines:
+        line.signed_at = report.signed_at
+
+
+def _list_attachments(context: RequestContext, report: VisitReport) -> Sequence[Media]:
+    """Deleted attachments are included."""
+    attachments = select(Media).filter_by(
+        org_id=context.org_id, animal_id=report.animal_id, visit_report_id=report.id
+    )
+    return context.db_session.scalars(attachments).all()
 
 
 def _check_text_seen(report: VisitReport, signature: VisitReportSignature) -> None:
@@ -91,6 +107,23 @@ def _check_text_seen(report: VisitReport, signature: VisitReportSignature) -> No
             raise ConflictError(
                 "report_changed",
                 f"VisitReport id={report.id} differs from baseValues in field={field_name}",
+            )
+
+
+def _check_lines_seen(lines: Sequence[ReportLine], signature: VisitReportSignature) -> None:
+    stored_lines = {line.id: SeenLine.model_validate(line) for line in lines}
+    if signature.seen_lines is not None and signature.seen_lines != stored_lines:
+        raise ConflictError("report_changed", "seenLines differs from the stored lines")
+
+
+def _check_attachments_seen(attachments: Sequence[Media], signature: VisitReportSignature) -> None:
+    """An id without a row is ignored, so that a rejected file does not prevent signing."""
+    if signature.seen_attachment_ids is None:
+        return
+    for media in attachments:
+        if (media.id in signature.seen_attachment_ids) != (media.deleted_at is None):
+            raise ConflictError(
+                "report_changed", f"Media id={media.id} differs from seenAttachmentIds"
             )
 
 

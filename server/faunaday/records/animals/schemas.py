@@ -24,6 +24,7 @@ class OptionalAnimalFields(ApiModel):
     is_neutered: bool | None = None
     coat_color: OptionalShortText = None
     vet_contact: OptionalLineText = None
+    kept_at_address: OptionalLineText = None
     deceased_on: LocalDate | None = None
     registration_number: OptionalShortText = None
     is_external: bool = False

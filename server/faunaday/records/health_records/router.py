@@ -7,6 +7,7 @@ from faunaday.models.health_record import HealthRecord
 from faunaday.read_schemas.health_record import HealthRecordRead
 from faunaday.records.health_records import service
 from faunaday.records.health_records.schemas import HealthRecordCreate, HealthRecordUpdate
+from faunaday.records.report_lock import check_unsigned
 from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
@@ -61,5 +62,6 @@ def delete_health_record(
     health_record_id: UUID, context: CalendarWriteContext, seen_version: SeenVersion = None
 ) -> HealthRecordRead:
     health_record = get_deletable_record(context, HealthRecord, health_record_id, seen_version)
+    check_unsigned(health_record)
     mark_deleted(health_record)
     return complete_write(context, health_record, HealthRecordRead)

@@ -14,6 +14,7 @@ class OptionalHealthRecordFields(ApiModel):
 
 class HealthRecordCreate(OptionalHealthRecordFields, RecordCreate):
     animal_id: UUID
+    visit_report_id: UUID | None = None
     name: Name
     given_on: LocalDate
 

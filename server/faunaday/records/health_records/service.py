@@ -4,6 +4,7 @@ from faunaday.core.past_dates import check_past_dates
 from faunaday.models.animal import Animal
 from faunaday.models.health_record import HealthRecord
 from faunaday.records.health_records.schemas import HealthRecordCreate, HealthRecordUpdate
+from faunaday.records.report_lock import check_report_accepts_line, check_unsigned
 from faunaday.resources.merge import merge_update
 from faunaday.resources.records import add_record, get_active_record
 
@@ -12,12 +13,15 @@ def create_health_record(context: RequestContext, *, values: HealthRecordCreate)
     check_past_dates(values.model_fields_set, given_on=values.given_on)
     health_record = HealthRecord(**values.model_dump())
     _check_values(context, health_record)
-    return add_record(context, health_record)
+    add_record(context, health_record)
+    check_report_accepts_line(context, health_record)
+    return health_record
 
 
 def update_health_record(
     context: RequestContext, *, health_record: HealthRecord, update: HealthRecordUpdate
 ) -> None:
+    check_unsigned(health_record)
     previous_values = merge_update(context, health_record, update)
     check_past_dates(previous_values, given_on=health_record.given_on)
     _check_values(context, health_record)

@@ -8,6 +8,7 @@ from faunaday.core.schemas import UNCHANGED, RecordCreate, RecordUpdate
 
 class WeightEntryCreate(RecordCreate):
     animal_id: UUID
+    visit_report_id: UUID | None = None
     measured_on: LocalDate
     weight_kg: WeightKg
     occurred_at: Instant | None = Field(

@@ -8,6 +8,7 @@ from faunaday.core.time import clamp_to_now
 from faunaday.models.animal import Animal
 from faunaday.models.weight_entry import WeightEntry
 from faunaday.records.animals.schemas import AnimalUpdate
+from faunaday.records.report_lock import check_report_accepts_line, check_unsigned
 from faunaday.records.weight_entries.schemas import WeightEntryCreate, WeightEntryUpdate
 from faunaday.resources.merge import merge_update
 from faunaday.resources.records import (
@@ -23,6 +24,7 @@ def create_weight_entry(context: RequestContext, *, values: WeightEntryCreate) -
     animal = get_active_record(context, Animal, values.animal_id)
     check_past_dates(values.model_fields_set, measured_on=values.measured_on)
     entry = add_record(context, WeightEntry(**values.model_dump(exclude={"occurred_at"})))
+    check_report_accepts_line(context, entry)
     if find_newest_entry(context, animal) is entry:
         _set_animal_weight(context, animal, entry.weight_kg, edited_at=values.occurred_at)
     return entry
@@ -31,6 +33,7 @@ def create_weight_entry(context: RequestContext, *, values: WeightEntryCreate) -
 def update_weight_entry(
     context: RequestContext, *, entry: WeightEntry, update: WeightEntryUpdate
 ) -> None:
+    check_unsigned(entry)
     animal = get_active_record(context, Animal, entry.animal_id)
     was_newest = find_newest_entry(context, animal) is entry
     previous_values = merge_update(context, entry, update)
@@ -42,6 +45,7 @@ def update_weight_entry(
 
 
 def delete_weight_entry(context: RequestContext, *, entry: WeightEntry) -> None:
+    check_unsigned(entry)
     animal = get_record(context, Animal, entry.animal_id)
     was_newest = find_newest_entry(context, animal) is entry
     mark_deleted(entry)

@@ -14,6 +14,7 @@ from faunaday.models.appointment import Appointment
 from faunaday.models.diary_entry import DiaryEntry
 from faunaday.models.health_record import HealthRecord
 from faunaday.models.media import Media
+from faunaday.models.medicine import Medicine
 from faunaday.models.plan_session import PlanSession
 from faunaday.models.stay import Stay
 from faunaday.models.treatment_plan import TreatmentPlan
@@ -40,6 +41,7 @@ def fetch_animal_history(
         (Media, Media.animal_id == animal_id),
         (HealthRecord, HealthRecord.animal_id == animal_id),
         (WeightEntry, WeightEntry.animal_id == animal_id),
+        (Medicine, Medicine.animal_id == animal_id),
         (Stay, Stay.animal_id == animal_id),
         (DiaryEntry, DiaryEntry.stay_id.in_(stay_ids)),
         (VisitReport, VisitReport.animal_id == animal_id),

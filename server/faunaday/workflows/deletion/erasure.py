@@ -7,6 +7,7 @@ from sqlalchemy import Text, delete, select
 from faunaday.access.context import RequestContext
 from faunaday.core.errors import ConflictError
 from faunaday.core.time import get_current_time
+from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.client import Client
@@ -69,6 +70,9 @@ def _erase_copies(
         appointment.address = None
         if appointment.notes in request_notes:
             appointment.notes = ""
+    animals = select_records(context, Animal).filter_by(client_id=client.id)
+    for animal in context.db_session.scalars(animals):
+        animal.kept_at_address = None
     conflicts = select(TextConflict).filter_by(org_id=context.org_id, record_id=client.id)
     for conflict in context.db_session.scalars(conflicts):
         conflict.text = ""

@@ -16,6 +16,7 @@ AnimalField = Literal[
     "isNeutered",
     "coatColor",
     "vetContact",
+    "keptAtAddress",
     "deceasedOn",
     "registrationNumber",
 ]

@@ -2,10 +2,12 @@ import type { CollectionName, RecordOf } from "../../types/records";
 
 /** The value of each field that a creation in queue format 1 may lack. */
 export const CREATION_DEFAULTS: { [C in CollectionName]?: Partial<RecordOf<C>> } = {
-  animals: { mergedIntoId: null },
+  animals: { keptAtAddress: null, mergedIntoId: null },
   boxes: { isGroupArea: false },
   clients: { mergedIntoId: null, erasedAt: null, rejectedEmail: null },
   appointments: { clientId: null, seriesId: null, arrivedAt: null, readyAt: null },
   stays: { clientId: null, seriesId: null, animalDeletedAt: null, boxMoves: [], corrections: [] },
+  healthRecords: { visitReportId: null, signedAt: null },
+  weightEntries: { visitReportId: null, signedAt: null },
   visitReports: { clientId: null, signedDetails: null },
 };

@@ -38,7 +38,7 @@ const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKi
   boxes: { locationId: "required" },
   clients: { mergedIntoId: "required" },
   diaryEntries: { stayId: "required", mediaId: "optional" },
-  healthRecords: { animalId: "required" },
+  healthRecords: { animalId: "required", visitReportId: "required" },
   litters: { damId: "required", sireId: "optional" },
   locations: {},
   media: {
@@ -48,8 +48,10 @@ const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKi
     visitReportId: "required",
     stayId: "required",
   },
+  medicines: { animalId: "required", visitReportId: "required" },
   memberships: {},
   organisations: {},
+  reportTemplates: {},
   sessions: { planId: "required", appointmentId: "optional" },
   stays: { animalId: "required", boxId: "required", clientId: "optional", seriesId: "optional" },
   textConflicts: { recordId: "required" },
@@ -62,7 +64,7 @@ const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKi
     appointmentId: "optional",
     followUpOfId: "optional",
   },
-  weightEntries: { animalId: "required" },
+  weightEntries: { animalId: "required", visitReportId: "required" },
 };
 
 export function isOptionalReference(collection: CollectionName, fieldName: string): boolean {

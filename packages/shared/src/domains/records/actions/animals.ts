@@ -19,6 +19,7 @@ export const ANIMAL_DEFAULTS: Omit<AnimalFields, RequiredField> = {
   isNeutered: null,
   coatColor: null,
   vetContact: null,
+  keptAtAddress: null,
   deceasedOn: null,
   registrationNumber: null,
   isExternal: false,

@@ -12,7 +12,8 @@ import type { WeightEntryRead } from "../../../types/api";
 import type { RecordFields, RecordPatch } from "../../../types/records";
 import { listWeightEntries, sortWeightEntries } from "../selectors/health";
 
-type HealthFields = RecordFields<"healthRecords">;
+type HealthFields = Omit<RecordFields<"healthRecords">, "signedAt">;
+type WeightFields = Omit<RecordFields<"weightEntries">, "signedAt" | "visitReportId">;
 type RequiredHealthField = "id" | "animalId" | "kind" | "name" | "givenOn";
 
 export function buildHealthRecordCreation(
@@ -20,8 +21,8 @@ export function buildHealthRecordCreation(
 ): Mutation {
   return buildCreateMutation(
     "healthRecords",
-    { batchNumber: null, nextDueOn: null, notes: "", ...fields },
-    {},
+    { batchNumber: null, nextDueOn: null, notes: "", visitReportId: null, ...fields },
+    { signedAt: null },
   );
 }
 
@@ -32,10 +33,14 @@ function buildAnimalWeightPatch(animalId: string, weightKg: number | undefined):
 
 export function buildWeightRecording(
   cache: RecordCache,
-  fields: RecordFields<"weightEntries">,
+  fields: WeightFields & { visitReportId?: string },
 ): Mutation {
   const { animalId, measuredOn, weightKg } = fields;
-  const { request, recordPatches } = buildCreateMutation("weightEntries", fields, {});
+  const { request, recordPatches } = buildCreateMutation(
+    "weightEntries",
+    { visitReportId: null, ...fields },
+    { signedAt: null },
+  );
   const isNewest = listWeightEntries(cache, animalId).every(
     (entry) => entry.measuredOn <= measuredOn,
   );
@@ -64,13 +69,13 @@ export function buildWeightEntryUpdate(
   });
 }
 
-/** Corrects the animal's entry of that date if there is one, and adds an entry otherwise. */
+/** Corrects the animal's entry of that date, unless it is a report's line. Adds an entry otherwise. */
 export function buildDailyWeightRecording(
   cache: RecordCache,
-  fields: Omit<RecordFields<"weightEntries">, "id">,
+  fields: Omit<WeightFields, "id">,
 ): Mutation | undefined {
   const entry = listWeightEntries(cache, fields.animalId)
-    .filter(({ measuredOn }) => measuredOn === fields.measuredOn)
+    .filter(({ measuredOn, visitReportId }) => measuredOn === fields.measuredOn && !visitReportId)
     .at(-1);
   return entry
     ? buildWeightEntryUpdate(cache, entry, { weightKg: fields.weightKg })

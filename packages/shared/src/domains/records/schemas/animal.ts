@@ -30,6 +30,7 @@ const animalFields = z.object({
   isNeutered: z.boolean().nullable(),
   coatColor: optionalShortTextField,
   vetContact: optionalLineField,
+  keptAtAddress: optionalLineField,
   registrationNumber: optionalShortTextField,
   deceasedOn: optionalDateField,
 }) satisfies z.ZodType<AnimalCreate>;
@@ -83,6 +84,7 @@ export function getAnimalInput(animal?: Partial<AnimalRead>): AnimalInput {
     notes: animal?.notes ?? "",
     isNeutered: animal?.isNeutered ?? null,
     coatColor: animal?.coatColor ?? "",
+    keptAtAddress: animal?.keptAtAddress ?? "",
     vetContact: animal?.vetContact ?? "",
     registrationNumber: animal?.registrationNumber ?? "",
     deceasedOn: animal?.deceasedOn ?? "",

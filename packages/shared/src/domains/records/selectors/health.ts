@@ -2,10 +2,11 @@ import { sortBy, uniqBy } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { HealthRecordRead, WeightEntryRead } from "../../../types/api";
+import type { AnyRecord } from "../../../types/records";
 import { normaliseHealthRecordName } from "../rules/health";
 
 /** An unsent record sorts last, because the server sets its createdAt only when it arrives. */
-function getCreationTimeMs(record: HealthRecordRead | WeightEntryRead): number {
+export function getCreationTimeMs(record: AnyRecord): number {
   return record.syncVersion === 0 ? Number.MAX_SAFE_INTEGER : Date.parse(record.createdAt);
 }
 

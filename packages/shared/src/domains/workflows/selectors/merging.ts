@@ -33,6 +33,7 @@ const ANIMAL_FIELDS: readonly AnimalMergeField[] = [
   "isNeutered",
   "coatColor",
   "vetContact",
+  "keptAtAddress",
   "registrationNumber",
   "deceasedOn",
 ];

@@ -1,0 +1,10 @@
+from datetime import datetime
+from uuid import UUID
+
+from faunaday.core.schemas import RecordRead
+
+
+class ReportLineRead(RecordRead):
+    animal_id: UUID
+    visit_report_id: UUID | None
+    signed_at: datetime | None
