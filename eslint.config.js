@@ -7,7 +7,7 @@ const SHARED_SOURCE = "packages/shared/src";
 /** A feature may import features of earlier layers only. A link upward is a navigation. */
 const FEATURE_LAYERS = [
   ["auth", "restore", "sync-status"],
-  ["clients", "organisations"],
+  ["billing", "clients", "organisations"],
   ["animals"],
   ["health", "media", "merging"],
   ["appointments"],
@@ -49,7 +49,7 @@ const SHARED_LAYERS = [
   ["domains/records"],
   ["domains/scheduling"],
   ["domains/boarding", "domains/breeding", "domains/clinical"],
-  ["domains/online-booking"],
+  ["domains/billing", "domains/online-booking"],
   ["domains/workflows"],
 ];
 

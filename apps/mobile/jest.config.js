@@ -14,7 +14,7 @@ const createProject = (platform, filePattern) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/setup/nativeModules.js"],
   setupFilesAfterEnv: ["<rootDir>/tests/setup/injectStyles.js"],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace("(.pnpm|", "(.pnpm|uuid|"),
+    pattern.replace("(.pnpm|", "(.pnpm|uuid|country-to-currency|"),
   ),
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",

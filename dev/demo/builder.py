@@ -61,7 +61,9 @@ class DemoOrganisation:
         self.db_session = db_session
         self.today = to_local_date(get_current_time(), DEMO_TIMEZONE)
         location = LocationCreate(name=location_name, timezone=DEMO_TIMEZONE, address=address)
-        values = OrganisationCreate(name=name, business_types=business_types, location=location)
+        values = OrganisationCreate(
+            name=name, country_code="GB", business_types=business_types, location=location
+        )
         self.organisation = create_organisation(db_session, owner=owner, values=values)
         # An established business, which no longer sees the set-up list.
         self.organisation.created_at = self.get_instant(-400, "09:00")
@@ -103,7 +105,10 @@ class DemoOrganisation:
         **fields: Any,
     ) -> User:
         user = get_or_create_user(self.db_session, display_name, email)
-        permissions = [*get_default_permissions(role), *extra_permissions]
+        permissions = [
+            *get_default_permissions(role, self.organisation.modules),
+            *extra_permissions,
+        ]
         self.add_record(
             Membership(
                 user_id=user.id,
@@ -136,6 +141,7 @@ class DemoOrganisation:
                 treatment_type_id=treatment_type.id,
                 minutes=treatment_type.default_minutes,
                 order=index,
+                price_minor=treatment_type.price_minor,
             )
             for index, treatment_type in enumerate(treatment_types)
         ]

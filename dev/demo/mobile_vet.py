@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session
 
+from dev.demo.billing import DemoPrices, add_ledger, enable_billing
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from dev.demo.patients import Patient, add_patients
 from faunaday.clinical.patient_facts import build_patient_details
@@ -77,6 +78,9 @@ def create_mobile_vet(db_session: Session) -> None:
         address="5 Weavers Yard, Canterbury",
         owner=vet,
     )
+    enable_billing(
+        practice, DemoPrices({"Consultation": 6500, "Vaccination": 4850, "Check-up": 4200})
+    )
     animals = add_patients(practice, PATIENTS)
     addresses = {patient.name: patient.address for patient in PATIENTS}
     appointments = {
@@ -96,6 +100,7 @@ def create_mobile_vet(db_session: Session) -> None:
     follow_up = _add_report(practice, appointments["Comet", -3], ABSCESS_FOLLOW_UP)
     follow_up.follow_up_of_id = abscess_report.id
     _add_report(practice, appointments["Thistle", -1], DENTAL_DRAFT, is_signed=False)
+    add_ledger(practice, unpaid_indexes={2})
 
 
 def _add_report(

@@ -2,6 +2,7 @@ from typing import NamedTuple
 
 from sqlalchemy.orm import Session
 
+from dev.demo.billing import DemoPrices, add_ledger, enable_billing
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from dev.demo.patients import Patient, add_patients
 from faunaday.clinical.treatment_plans.progress import update_plan_status
@@ -95,9 +96,13 @@ def create_physiotherapy_centre(db_session: Session) -> None:
         owner=physio,
     )
     centre.add_member("Callum Price", "callum@example.com", Role.OPERATOR)
+    enable_billing(
+        centre, DemoPrices({"Assessment": 7000, "Physio session": 4500, "Hydrotherapy": 3800})
+    )
     animals = add_patients(centre, PATIENTS)
     for animal_name, demo_plan in PLANS_BY_ANIMAL.items():
         _add_plan(centre, demo_plan, animal=animals[animal_name], physio=physio)
+    add_ledger(centre, unpaid_indexes={1})
 
 
 def _add_plan(

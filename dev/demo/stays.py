@@ -48,6 +48,7 @@ def add_stay(
             client_id=animal.client_id,
             box_id=box.id,
             kind=kind,
+            rate_minor=kennel.organisation.get_stay_rate(kind),
             planned_in=interval.start,
             planned_out=interval.end,
             care_notes=care_notes,

@@ -4,5 +4,5 @@ process.env.TZ = "America/New_York";
 module.exports = {
   roots: ["<rootDir>/tests"],
   transform: { "\\.[jt]s$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
-  transformIgnorePatterns: ["/node_modules/(?!uuid/)"],
+  transformIgnorePatterns: ["/node_modules/(?!(uuid|country-to-currency)/)"],
 };

@@ -1,3 +1,6 @@
+from faunaday.billing.charges.router import router as charges_router
+from faunaday.billing.documents.router import router as billing_documents_router
+from faunaday.billing.payments.router import router as payments_router
 from faunaday.boarding.boxes.router import router as boxes_router
 from faunaday.boarding.diary.router import router as diary_router
 from faunaday.boarding.register.router import router as register_router
@@ -40,8 +43,10 @@ from faunaday.workflows.appointments.router import router as appointment_update_
 from faunaday.workflows.deletion.router import router as deletion_router
 from faunaday.workflows.merging.router import router as merging_router
 from faunaday.workflows.onboarding.router import router as onboarding_router
+from faunaday.workflows.organisations.router import router as organisation_update_router
 from faunaday.workflows.report_signing.router import router as report_signing_router
 from faunaday.workflows.revocation.router import router as revocation_router
+from faunaday.workflows.stays.router import router as stay_update_router
 
 ROUTERS = (
     monitoring_router,
@@ -50,6 +55,8 @@ ROUTERS = (
     appointments_router,
     appointment_update_router,
     stays_router,
+    stay_update_router,
+    payments_router,
     animals_router,
     animal_update_router,
     clients_router,
@@ -74,7 +81,10 @@ ROUTERS = (
     text_conflicts_router,
     animal_documents_router,
     register_router,
+    charges_router,
+    billing_documents_router,
     organisations_router,
+    organisation_update_router,
     accounts_router,
     account_deletion_router,
     locations_router,

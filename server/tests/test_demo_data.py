@@ -16,9 +16,12 @@ from faunaday.core.time import to_local_date
 from faunaday.identity.locations.rules import list_hours_intervals
 from faunaday.models.appointment import Appointment
 from faunaday.models.booking_request import BookingRequest
+from faunaday.models.charge import Charge
+from faunaday.models.client import Client
 from faunaday.models.health_record import HealthRecord
 from faunaday.models.location import HoursKind, Location
 from faunaday.models.organisation import Organisation
+from faunaday.models.payment import Payment
 from faunaday.models.stay import Stay
 from tests.fixtures.databases import copy_database, requires_sqlite
 
@@ -128,3 +131,13 @@ def test_appointments_are_inside_opening_hours(db_session):
         assert any(
             start <= appointment.start and appointment.end <= end for start, end in intervals
         )
+
+
+def test_balances_equal_charges_minus_payments(db_session):
+    balances = Counter()
+    for model, sign in ((Charge, 1), (Payment, -1)):
+        for entry in db_session.scalars(select(model)):
+            balances[entry.client_id] += sign * entry.amount_minor
+
+    debtors = db_session.scalars(select(Client).where(Client.balance_minor != 0))
+    assert {client.id: client.balance_minor for client in debtors} == dict(+balances) != {}

@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session
 
+from dev.demo.billing import DemoPrices, add_ledger, enable_billing
 from dev.demo.booking_requests import DemoRequest, add_booking_requests
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from dev.demo.oakfield.appointments import add_appointments
@@ -32,6 +33,19 @@ NEW_VISITOR = VisitorDetails(
     species=Species.DOG,
     breed="German Shepherd",
 )
+PRICES = DemoPrices(
+    {
+        "Bath": 2000,
+        "Cut": 3200,
+        "Nails": 800,
+        "Deshed": 3500,
+        "Full groom": 4800,
+        "Tidy-up": 2200,
+        "Brush-out": 1800,
+    },
+    night=2500,
+    daycare=2000,
+)
 REQUESTS = [
     DemoRequest(RETURNING_VISITOR, {"Bath", "Nails"}, day_offset=1, clock_time="12:00"),
     DemoRequest(NEW_VISITOR, {"Deshed"}, day_offset=3, clock_time="16:45"),
@@ -49,6 +63,7 @@ def create_oakfield(db_session: Session) -> None:
         owner=owner,
     )
     add_treatment_types(business)
+    enable_billing(business, PRICES)
     staff = add_staff(business, owner)
     households = add_households(business)
     boarding_stays = add_boarding(business, households.boarders)
@@ -58,3 +73,4 @@ def create_oakfield(db_session: Session) -> None:
     add_time_off(business, staff)
     add_appointments(business, staff, households, boarding_stays)
     add_booking_requests(business, REQUESTS)
+    add_ledger(business, unpaid_indexes={24, 47, 66, 90})

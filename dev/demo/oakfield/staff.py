@@ -18,7 +18,9 @@ class Staff(NamedTuple):
 
 def add_staff(business: DemoOrganisation, owner: User) -> Staff:
     """Only the members with an example.com address are listed as test logins."""
-    ben = business.add_member("Ben Carter", "ben@example.com", Role.OPERATOR, [Permission.GROOMING])
+    ben = business.add_member(
+        "Ben Carter", "ben@example.com", Role.OPERATOR, [Permission.GROOMING, Permission.BILLING]
+    )
     cara = business.add_member(
         "Cara Doyle",
         "cara@example.org",

@@ -7,8 +7,15 @@ def get_permission_module(permission: Permission) -> Module:
     return Module.BOARDING if permission == Permission.REGISTER else Module(permission)
 
 
-def get_default_permissions(role: Role) -> list[Permission]:
-    return [Permission.CALENDAR] if role == Role.OPERATOR else list(Permission)
+def get_default_permissions(role: Role, modules: Collection[Module] = ()) -> list[Permission]:
+    """billing requires its module, because app 0.1.0 cannot edit a member who has it."""
+    if role == Role.OPERATOR:
+        return [Permission.CALENDAR]
+    return [
+        permission
+        for permission in Permission
+        if permission != Permission.BILLING or Module.BILLING in modules
+    ]
 
 
 def get_effective_permissions(

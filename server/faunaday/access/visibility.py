@@ -1,9 +1,16 @@
+from functools import cache
+
 from sqlalchemy import ColumnElement, and_, false, true
 
-from faunaday.core.access_rules import BOARDING_ACCESS, BREEDING_ACCESS, CLINICAL_ACCESS
+from faunaday.core.access_rules import (
+    BILLING_ACCESS,
+    BOARDING_ACCESS,
+    BREEDING_ACCESS,
+    CLINICAL_ACCESS,
+)
 from faunaday.core.enums import Permission
 from faunaday.core.models import SyncedRecord
-from faunaday.core.schemas import RecordRead
+from faunaday.core.schemas import ApiModel
 from faunaday.models.animal import BREEDING_FIELDS
 from faunaday.models.media import Media
 from faunaday.models.text_conflict import TextConflict
@@ -36,9 +43,16 @@ def build_visibility_condition(
 
 
 def list_hidden_fields(
-    read_schema: type[RecordRead], permissions: frozenset[Permission]
+    read_schema: type[ApiModel], permissions: frozenset[Permission]
 ) -> frozenset[str]:
     """Return the fields that a member receives as null, in a record that is otherwise visible."""
     if read_schema is AnimalRead and not BREEDING_ACCESS.accepts_permissions(permissions):
         return BREEDING_FIELDS
-    return frozenset()
+    if BILLING_ACCESS.accepts_permissions(permissions):
+        return frozenset()
+    return _list_amount_fields(read_schema)
+
+
+@cache
+def _list_amount_fields(read_schema: type[ApiModel]) -> frozenset[str]:
+    return frozenset(name for name in read_schema.model_fields if name.endswith("_minor"))

@@ -24,3 +24,5 @@ BOARDING_MANAGER_ACCESS = AccessRule(BOARDING_ACCESS.permissions, MANAGER_ACCESS
 REGISTER_ACCESS = AccessRule(frozenset({Permission.REGISTER}))
 CLINICAL_ACCESS = AccessRule(frozenset({Permission.CLINIC, Permission.PHYSIO}))
 BREEDING_ACCESS = AccessRule(frozenset({Permission.BREEDING}))
+BILLING_ACCESS = AccessRule(frozenset({Permission.BILLING}))
+BILLING_MANAGER_ACCESS = AccessRule(BILLING_ACCESS.permissions, MANAGER_ACCESS.roles)

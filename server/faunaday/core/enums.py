@@ -14,6 +14,7 @@ class Module(StrEnum):
     CLINIC = auto()
     PHYSIO = auto()
     BREEDING = auto()
+    BILLING = auto()
 
 
 class Permission(StrEnum):
@@ -26,3 +27,4 @@ class Permission(StrEnum):
     CLINIC = Module.CLINIC.value
     PHYSIO = Module.PHYSIO.value
     BREEDING = Module.BREEDING.value
+    BILLING = Module.BILLING.value

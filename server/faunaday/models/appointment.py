@@ -2,8 +2,9 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import BigInteger, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm.attributes import flag_modified
 
 from faunaday.core.models import Base, SyncedRecord, create_reference, create_scoped_index
 
@@ -32,6 +33,9 @@ class AppointmentItem(Base):
     treatment_type_id: Mapped[UUID] = mapped_column(create_reference("treatment_types"), index=True)
     minutes: Mapped[int]
     order: Mapped[int]
+    price_minor: Mapped[int | None] = mapped_column(BigInteger)
+    # Whether the price was set by hand. A rebooking copies only such a price.
+    is_custom_price: Mapped[bool | None]
 
 
 class Appointment(SyncedRecord):
@@ -74,3 +78,11 @@ class Appointment(SyncedRecord):
     items: Mapped[list[AppointmentItem]] = relationship(
         order_by=AppointmentItem.order, cascade="all, delete-orphan", lazy="selectin"
     )
+
+    @property
+    def total_minor(self) -> int:
+        return sum(item.price_minor or 0 for item in self.items)
+
+    def mark_items_changed(self) -> None:
+        """Call it after editing an item in place, so that the appointment gets a new version."""
+        flag_modified(self, "sync_version")

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -20,6 +21,8 @@ class Client(SyncedRecord):
     emergency_contact: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
     accepts_reminders: Mapped[bool] = mapped_column(default=True)
+    # Unvoided charges minus unvoided payments.
+    balance_minor: Mapped[int] = mapped_column(BigInteger, default=0, server_default="0")
     # A merged or erased client is also deleted, and cannot be restored.
     merged_into_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))
     erased_at: Mapped[datetime | None]

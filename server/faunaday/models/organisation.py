@@ -1,13 +1,16 @@
+from datetime import datetime
 from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID, uuid4
 
-from sqlalchemy import JSON, BigInteger
+from sqlalchemy import JSON, BigInteger, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.enums import Module
 from faunaday.core.models import SyncedRecord, create_scoped_index
+from faunaday.core.money import FALLBACK_CURRENCY, format_amount
 from faunaday.models.animal import Species
+from faunaday.models.stay import StayKind
 
 
 class BusinessType(StrEnum):
@@ -47,8 +50,23 @@ class Organisation(SyncedRecord):
         JSON, default=list, server_default="[]"
     )
     is_setup_dismissed: Mapped[bool] = mapped_column(default=False)
+    # ISO 4217. It is set at the latest when the billing module is first enabled.
+    currency: Mapped[str | None]
+    billing_started_at: Mapped[datetime | None]
+    night_price_minor: Mapped[int | None] = mapped_column(BigInteger)
+    daycare_price_minor: Mapped[int | None] = mapped_column(BigInteger)
+    are_prices_shown_online: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_by: Mapped[UUID]
     # The highest sync_version of any of the organisation's rows.
     latest_sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
     # Replacing it makes every device rebuild its cache.
     sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
+
+    def get_currency(self) -> str:
+        return self.currency or FALLBACK_CURRENCY
+
+    def get_stay_rate(self, kind: StayKind) -> int | None:
+        return self.daycare_price_minor if kind == StayKind.DAYCARE else self.night_price_minor
+
+    def format_amount(self, amount_minor: int) -> str:
+        return format_amount(amount_minor, self.get_currency(), self.country_code)

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import JSON, event
+from sqlalchemy import JSON, BigInteger, event
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -71,6 +71,10 @@ class Stay(SyncedRecord):
     animal_deleted_at: Mapped[datetime | None]
     status: Mapped[StayStatus] = mapped_column(default=StayStatus.RESERVED)
     care_notes: Mapped[str] = mapped_column(default="")
+    # The price of a night or of the daycare day when the stay was booked.
+    rate_minor: Mapped[int | None] = mapped_column(BigInteger)
+    # A total that was set by hand. It replaces the one that rate_minor gives.
+    price_minor: Mapped[int | None] = mapped_column(BigInteger)
     # Both lists are in order of time.
     box_moves: Mapped[list[StoredBoxMove]] = mapped_column(JSON, default=list)
     corrections: Mapped[list[StoredStayCorrection]] = mapped_column(JSON, default=list)

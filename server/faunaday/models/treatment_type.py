@@ -1,3 +1,4 @@
+from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_scoped_index
@@ -12,3 +13,4 @@ class TreatmentType(SyncedRecord):
     default_minutes: Mapped[int]
     active: Mapped[bool] = mapped_column(default=True)
     is_bookable_online: Mapped[bool] = mapped_column(default=True)
+    price_minor: Mapped[int | None] = mapped_column(BigInteger)

@@ -11,6 +11,8 @@ class AppointmentItemRead(ApiModel):
     treatment_type_id: UUID
     minutes: int
     order: int
+    price_minor: int | None = None
+    is_custom_price: bool | None = None
 
 
 class AppointmentRead(RecordRead):

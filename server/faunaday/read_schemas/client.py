@@ -18,5 +18,6 @@ class ClientRead(RecordRead):
     emergency_contact: str | None
     notes: str
     accepts_reminders: bool
+    balance_minor: int | None = Field(default=None, description="Positive is owed.")
     merged_into_id: UUID | None
     erased_at: datetime | None

@@ -9,6 +9,7 @@ from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.booking_request import BookingRequest
 from faunaday.models.box import Box
+from faunaday.models.charge import Charge
 from faunaday.models.client import Client
 from faunaday.models.diary_entry import DiaryEntry
 from faunaday.models.health_record import HealthRecord
@@ -18,6 +19,7 @@ from faunaday.models.media import Media
 from faunaday.models.medicine import Medicine
 from faunaday.models.membership import Membership
 from faunaday.models.organisation import Organisation
+from faunaday.models.payment import Payment
 from faunaday.models.plan_session import PlanSession
 from faunaday.models.report_template import ReportTemplate
 from faunaday.models.stay import Stay
@@ -34,6 +36,7 @@ from faunaday.read_schemas.box import BoxRead
 from faunaday.read_schemas.client import ClientRead
 from faunaday.read_schemas.diary_entry import DiaryEntryRead
 from faunaday.read_schemas.health_record import HealthRecordRead
+from faunaday.read_schemas.ledger import ChargeRead, PaymentRead
 from faunaday.read_schemas.litter import LitterRead
 from faunaday.read_schemas.location import LocationRead
 from faunaday.read_schemas.media import MediaRead
@@ -87,6 +90,8 @@ COLLECTIONS = (
     Collection("treatment_plans", TreatmentPlan, TreatmentPlanRead, access_rules.CLINICAL_ACCESS),
     Collection("sessions", PlanSession, PlanSessionRead, access_rules.CLINICAL_ACCESS),
     Collection("litters", Litter, LitterRead, access_rules.BREEDING_ACCESS),
+    Collection("charges", Charge, ChargeRead, access_rules.BILLING_ACCESS),
+    Collection("payments", Payment, PaymentRead, access_rules.BILLING_ACCESS),
 )
 
 COLLECTIONS_BY_NAME = {collection.name: collection for collection in COLLECTIONS}

@@ -23,4 +23,8 @@ class OrganisationRead(RecordRead):
     are_reminders_enabled: bool
     required_vaccinations: list[RequiredVaccination]
     is_setup_dismissed: bool
+    currency: str | None
+    night_price_minor: int | None = None
+    daycare_price_minor: int | None = None
+    are_prices_shown_online: bool
     created_by: UUID

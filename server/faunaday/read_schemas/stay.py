@@ -35,5 +35,7 @@ class StayRead(RecordRead):
     animal_deleted_at: datetime | None
     status: StayStatus
     care_notes: str
+    rate_minor: int | None = None
+    price_minor: int | None = None
     box_moves: list[BoxMove]
     corrections: list[StayCorrection]

@@ -7,3 +7,4 @@ class TreatmentTypeRead(RecordRead):
     default_minutes: int
     active: bool
     is_bookable_online: bool
+    price_minor: int | None = None

@@ -74,3 +74,5 @@ ClinicalReadContext = Annotated[RequestContext, require_read_access(access_rules
 ClinicalWriteContext = Annotated[RequestContext, require_write_access(access_rules.CLINICAL_ACCESS)]
 BreedingReadContext = Annotated[RequestContext, require_read_access(access_rules.BREEDING_ACCESS)]
 BreedingWriteContext = Annotated[RequestContext, require_write_access(access_rules.BREEDING_ACCESS)]
+BillingReadContext = Annotated[RequestContext, require_read_access(access_rules.BILLING_ACCESS)]
+BillingWriteContext = Annotated[RequestContext, require_write_access(access_rules.BILLING_ACCESS)]

@@ -5,7 +5,8 @@ from typing import TypeVar
 from faunaday.access.context import RequestContext
 from faunaday.access.visibility import list_hidden_fields
 from faunaday.core.models import SyncedRecord
-from faunaday.core.schemas import RecordRead
+from faunaday.core.schemas import ApiModel, RecordRead
+from faunaday.read_schemas.appointment import AppointmentRead
 
 ReadT = TypeVar("ReadT", bound=RecordRead)
 
@@ -19,6 +20,10 @@ def serialise_record(
     """
     result = read_schema.model_validate(record)
     permissions = context.permissions if context else frozenset()
-    for field_name in list_hidden_fields(read_schema, permissions):
-        setattr(result, field_name, None)
+    models: list[ApiModel] = [result]
+    if isinstance(result, AppointmentRead):
+        models += result.items
+    for model in models:
+        for field_name in list_hidden_fields(type(model), permissions):
+            setattr(model, field_name, None)
     return result

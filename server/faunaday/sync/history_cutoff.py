@@ -11,8 +11,10 @@ from faunaday.core.time import get_current_time, to_instant
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
+from faunaday.models.charge import Charge
 from faunaday.models.diary_entry import DiaryEntry
 from faunaday.models.media import Media
+from faunaday.models.payment import Payment
 from faunaday.models.stay import Stay, StayStatus
 from faunaday.models.visit_report import VisitReport
 
@@ -31,18 +33,28 @@ def build_old_history_conditions(
         Stay.planned_out < cutoff,
         Stay.checked_out_at.is_(None) | (Stay.checked_out_at < cutoff),
     )
+    is_old_appointment = and_(
+        Appointment.end < cutoff,
+        # An animal's last visit before the cutoff always syncs, for rebooking offline.
+        exists().where(
+            later_appointment.org_id == Appointment.org_id,
+            later_appointment.animal_id == Appointment.animal_id,
+            later_appointment.start > Appointment.start,
+            later_appointment.start < cutoff,
+            later_appointment.status.in_([AppointmentStatus.BOOKED, AppointmentStatus.DONE]),
+            later_appointment.deleted_at.is_(None),
+        ),
+    )
     return {
-        Appointment: and_(
-            Appointment.end < cutoff,
-            # An animal's last visit before the cutoff always syncs, for rebooking offline.
-            exists().where(
-                later_appointment.org_id == Appointment.org_id,
-                later_appointment.animal_id == Appointment.animal_id,
-                later_appointment.start > Appointment.start,
-                later_appointment.start < cutoff,
-                later_appointment.status.in_([AppointmentStatus.BOOKED, AppointmentStatus.DONE]),
-                later_appointment.deleted_at.is_(None),
-            ),
+        Appointment: is_old_appointment,
+        # A device needs the charge of each appointment that it can reopen or reprice.
+        Charge: and_(
+            Charge.charged_at < cutoff,
+            ~exists().where(Appointment.id == Charge.appointment_id, ~is_old_appointment),
+        ),
+        Payment: and_(
+            Payment.paid_at < cutoff,
+            ~exists().where(Stay.id == Payment.stay_id, ~is_old_stay),
         ),
         BookingRequest: and_(
             BookingRequest.status != BookingRequestStatus.PENDING, BookingRequest.end < cutoff

@@ -13,6 +13,7 @@ from faunaday.read_schemas.box import BoxRead
 from faunaday.read_schemas.client import ClientRead
 from faunaday.read_schemas.diary_entry import DiaryEntryRead
 from faunaday.read_schemas.health_record import HealthRecordRead
+from faunaday.read_schemas.ledger import ChargeRead, PaymentRead
 from faunaday.read_schemas.litter import LitterRead
 from faunaday.read_schemas.location import LocationRead
 from faunaday.read_schemas.media import MediaRead
@@ -60,6 +61,8 @@ class Changes(ApiModel):
     treatment_plans: list[TreatmentPlanRead]
     sessions: list[PlanSessionRead]
     litters: list[LitterRead]
+    charges: list[ChargeRead]
+    payments: list[PaymentRead]
 
 
 RECORD_SCHEMA_HASH = hash_token(json.dumps(Changes.model_json_schema(), sort_keys=True))[:16]

@@ -30,6 +30,7 @@ BODY_REFERENCES = [
 QUERY_REFERENCES = [api_input for api_input in ID_INPUTS if api_input.key_path[0] == "query"]
 # In the query of any other operation, an id filters a list.
 QUERY_ERRORS = {
+    "GET /takings": (404, "not_found"),
     "GET /register": (404, "not_found"),
     "GET /book/{slug}/slots": (422, "invalid_input"),
 }

@@ -14,6 +14,7 @@ MODULES_BY_FEATURE = {
     "boarding": {"boarding"},
     "clinical": {"clinic", "physio"},
     "breeding": {"breeding"},
+    "billing": {"billing"},
 }
 # The operation, the feature, and those of its records that the operation returns to an owner.
 RECORD_SOURCES = [
@@ -24,6 +25,9 @@ RECORD_SOURCES = [
     ("GET /animals/{animal_id}/history", "boarding", "stay_id entry_id stay_media_id"),
     ("GET /animals/{animal_id}/history", "clinical", "report_id report_media_id"),
     ("GET /animals/{animal_id}/history", "clinical", "plan_id session_id"),
+    ("GET /sync/changes", "billing", "charge_id payment_id"),
+    ("GET /clients/{client_id}/history", "billing", "charge_id payment_id"),
+    ("GET /history", "billing", "charge_id payment_id"),
     ("GET /history", "boarding", "stay_id"),
     ("GET /media", "boarding", "stay_media_id"),
     ("GET /media", "clinical", "report_media_id"),

@@ -63,6 +63,7 @@ def _create_team(anonymous_client, name):
         "/organisations",
         name=name,
         businessTypes=ALL_BUSINESS_TYPES,
+        isBillingEnabled=True,
         location={"name": "Harbour Street", "timezone": "Europe/Rome"},
     )
     owner.select_organisation(organisation["id"])

@@ -58,6 +58,9 @@ def create_records(owner, values):
     values["plan_id"] = create_record("/treatment-plans")
     values["session_id"] = create_record("/sessions")
 
+    values["charge_id"] = create_record("/charges")
+    values["payment_id"] = create_record("/payments")
+
     import_response = owner.post("/imports", files={"file": ("old.csv", b"Owner,Dog\nBo Lund,Oak")})
     values["import_id"] = import_response.raise_for_status().json()["importId"]
 

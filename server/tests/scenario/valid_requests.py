@@ -91,6 +91,10 @@ JSON_BODIES = {
     "PATCH /sessions/{session_id}": {"done": True},
     "POST /litters": {"damId": "$dam_id"},
     "PATCH /litters/{litter_id}": {"notes": "Scan booked"},
+    "POST /charges": {"clientId": "$client_id", "description": "Shampoo", "amountMinor": 900},
+    "POST /charges/{charge_id}/void": {"reason": "Entered twice"},
+    "POST /payments": {"clientId": "$client_id", "amountMinor": 900, "method": "cash"},
+    "POST /payments/{payment_id}/void": {"reason": "Entered twice"},
     "POST /booking-requests/{request_id}/accept": {
         "client": _CLIENT,
         "animal": _ANIMAL,
@@ -100,6 +104,7 @@ JSON_BODIES = {
 
 QUERIES = {
     "GET /history": {"from": "2027-05-01T00:00:00Z", "to": "2027-06-01T00:00:00Z"},
+    "GET /takings": {"from": "2027-05-01", "to": "2027-05-31"},
     "GET /register": {"from": "2027-05-01", "to": "2027-05-31"},
     "GET /book/{slug}/slots": {**_SELECTION, "date": "2027-05-06"},
     "GET /book/{slug}": _SELECTION,

@@ -21,6 +21,7 @@ export function useAccess(): Access {
     physio: permissions.has("physio"),
     clinical: permissions.has("clinic") || permissions.has("physio"),
     breeding: permissions.has("breeding"),
+    billing: permissions.has("billing"),
     manager: membership.role !== "operator",
     owner: membership.role === "owner",
   };

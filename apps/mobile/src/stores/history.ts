@@ -52,15 +52,15 @@ export function useClientHistory(clientId: string): HistoryStatus {
   );
 }
 
-/** Covers the month of date, and the weeks that overlap it. */
-export function useMonthHistory(date: string): HistoryStatus {
+/** Both dates are inclusive, and local to the active location. */
+export function useDateRangeHistory(firstDate: string, lastDate: string): HistoryStatus {
   const cutoffDate = useHistoryCutoffDate();
-  const firstDate = addDays(getMonthStart(date), -7);
-  const { startMs, endMs } = getDateInterval(
-    firstDate,
-    useActiveLocation().timezone,
-    addDays(getMonthStart(date, 1), 7),
-  );
+  const { startMs, endMs } = getDateInterval(firstDate, useActiveLocation().timezone, lastDate);
   const path = `/history?from=${formatInstant(startMs)}&to=${formatInstant(endMs)}`;
   return useHistoryPaths(cutoffDate && firstDate < cutoffDate ? [path] : []);
+}
+
+/** Covers the month of date, and the weeks that overlap it. */
+export function useMonthHistory(date: string): HistoryStatus {
+  return useDateRangeHistory(addDays(getMonthStart(date), -7), addDays(getMonthStart(date, 1), 7));
 }

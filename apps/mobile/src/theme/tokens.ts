@@ -91,6 +91,7 @@ export const fontSize = {
   tabHeader: 20,
   metric: 22,
   display: 28,
+  amount: 40,
 };
 
 export const fonts = {

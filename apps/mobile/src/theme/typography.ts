@@ -12,6 +12,7 @@ function defineVariant(size: number, fontFamily: string, color: ColorName): Text
 }
 
 export const TEXT_VARIANTS = {
+  amount: defineVariant(fontSize.amount, fonts.extraBold, "heading"),
   display: defineVariant(fontSize.display, fonts.extraBold, "heading"),
   metric: defineVariant(fontSize.metric, fonts.extraBold, "heading"),
   tabHeader: defineVariant(fontSize.tabHeader, fonts.extraBold, "heading"),

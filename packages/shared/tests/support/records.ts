@@ -24,6 +24,8 @@ export const buildOrganisation = (fields = {}) =>
     id: "org-1",
     name: "Suds & Snips",
     countryCode: "GB",
+    currency: "GBP",
+    arePricesShownOnline: false,
     businessTypes: ["grooming"],
     modules: ["calendar", "grooming", "boarding", "clinic", "physio", "breeding"],
     bookingSlug: "suds-and-snips",

@@ -1,28 +1,24 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body, Query
+from fastapi import APIRouter, Query
 
-from faunaday.boarding.stays import corrections, service, transitions
+from faunaday.boarding.stays import service, transitions
 from faunaday.boarding.stays.queries import fetch_max_stay_duration
 from faunaday.boarding.stays.schemas import (
-    StayCorrectionCreate,
     StayCreate,
-    StayTransition,
-    StayUpdate,
+    TransitionBody,
 )
 from faunaday.core.query_filters import AnimalIdFilter, RangeEndFilter, RangeStartFilter
 from faunaday.models.stay import Stay, StayStatus
 from faunaday.read_schemas.stay import StayRead
 from faunaday.resources.contexts import (
-    BoardingManagerWriteContext,
     BoardingReadContext,
     BoardingWriteContext,
 )
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
-    get_active_record,
     get_record,
     get_undeleted_record,
     select_active_records,
@@ -31,8 +27,6 @@ from faunaday.resources.serialisation import serialise_record
 from faunaday.resources.unseen_changes import SeenVersion, check_unchanged, get_deletable_record
 
 router = APIRouter(prefix="/stays", tags=["stays"])
-
-TransitionBody = Annotated[StayTransition, Body(default_factory=StayTransition)]
 
 
 @router.get("")
@@ -70,33 +64,12 @@ def create_stay(body: StayCreate, context: BoardingWriteContext) -> StayRead:
     return complete_write(context, stay, StayRead)
 
 
-@router.patch("/{stay_id}")
-def update_stay(stay_id: UUID, body: StayUpdate, context: BoardingWriteContext) -> StayRead:
-    stay = get_active_record(context, Stay, stay_id)
-    service.update_stay(context, stay=stay, update=body)
-    return complete_write(context, stay, StayRead)
-
-
 @router.delete("/{stay_id}")
 def delete_stay(
     stay_id: UUID, context: BoardingWriteContext, seen_version: SeenVersion = None
 ) -> StayRead:
     stay = get_deletable_record(context, Stay, stay_id, seen_version)
     service.delete_stay(stay=stay)
-    return complete_write(context, stay, StayRead)
-
-
-@router.post("/{stay_id}/check-in")
-def check_in_stay(stay_id: UUID, body: TransitionBody, context: BoardingWriteContext) -> StayRead:
-    stay = get_active_record(context, Stay, stay_id)
-    transitions.check_in_stay(context.db_session, stay=stay, occurred_at=body.occurred_at)
-    return complete_write(context, stay, StayRead)
-
-
-@router.post("/{stay_id}/check-out")
-def check_out_stay(stay_id: UUID, body: TransitionBody, context: BoardingWriteContext) -> StayRead:
-    stay = get_active_record(context, Stay, stay_id)
-    transitions.check_out_stay(context.db_session, stay=stay, occurred_at=body.occurred_at)
     return complete_write(context, stay, StayRead)
 
 
@@ -112,13 +85,4 @@ def cancel_stay(
     if stay.status == StayStatus.RESERVED:
         check_unchanged(context, Stay, [stay.id], seen_version)
     transitions.cancel_stay(stay=stay)
-    return complete_write(context, stay, StayRead)
-
-
-@router.post("/{stay_id}/corrections")
-def correct_stay(
-    stay_id: UUID, body: StayCorrectionCreate, context: BoardingManagerWriteContext
-) -> StayRead:
-    stay = get_active_record(context, Stay, stay_id)
-    corrections.correct_stay(context, stay=stay, values=body)
     return complete_write(context, stay, StayRead)

@@ -1,10 +1,17 @@
+from typing import Annotated
 from uuid import UUID
 
+from fastapi import Body
 from pydantic import Field
 
 from faunaday.core.fields import EventClientId, Instant, LineText, LongText
+from faunaday.core.money import PriceMinor
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdate
 from faunaday.models.stay import StayKind, StayStatus
+
+StayPrice = Annotated[
+    PriceMinor | None, Field(description="The total. Null prices the nights that were spent.")
+]
 
 
 class StayCreate(RecordCreate):
@@ -17,6 +24,7 @@ class StayCreate(RecordCreate):
     planned_out: Instant
     status: StayStatus = StayStatus.RESERVED
     care_notes: LongText = ""
+    price_minor: StayPrice = None
 
 
 class StayUpdate(RecordUpdate):
@@ -26,12 +34,16 @@ class StayUpdate(RecordUpdate):
     planned_out: Instant = UNCHANGED
     status: StayStatus = UNCHANGED
     care_notes: LongText = UNCHANGED
+    price_minor: StayPrice = None
 
 
 class StayTransition(ApiModel):
     """occurredAt is the device's time of the event. A missing or future time means now."""
 
     occurred_at: Instant | None = None
+
+
+TransitionBody = Annotated[StayTransition, Body(default_factory=StayTransition)]
 
 
 class StayCorrectionCreate(ApiModel):

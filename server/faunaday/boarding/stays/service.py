@@ -1,6 +1,7 @@
 from faunaday.access.context import RequestContext
 from faunaday.boarding.stays.schedule_checks import check_schedule
 from faunaday.boarding.stays.schemas import StayCreate, StayUpdate
+from faunaday.core.enums import Permission
 from faunaday.core.errors import ConflictError
 from faunaday.core.time import clamp_to_now
 from faunaday.models.stay import OPEN_STATUSES, Stay, StayStatus
@@ -13,7 +14,10 @@ _SCHEDULE_FIELDS = {"box_id", "kind", "planned_in", "planned_out"}
 
 def create_stay(context: RequestContext, *, values: StayCreate) -> Stay:
     _check_status_unchanged(StayStatus.RESERVED, values.status)
-    stay = Stay(**values.model_dump())
+    stay = Stay(
+        **values.model_dump(exclude=_list_ignored_fields(context)),
+        rate_minor=context.organisation.get_stay_rate(values.kind),
+    )
     link_animal_and_client(context, stay)
     check_schedule(context, stay, saved_stay=None)
     return add_record(context, stay)
@@ -29,13 +33,17 @@ def update_stay(context: RequestContext, *, stay: Stay, update: StayUpdate) -> N
         status=stay.status,
         box_moves=stay.box_moves,
     )
-    previous_values = merge_update(context, stay, update, exclude={"status"})
+    previous_values = merge_update(
+        context, stay, update, exclude={"status", *_list_ignored_fields(context)}
+    )
     if _SCHEDULE_FIELDS.isdisjoint(previous_values):
         return
     if stay.status not in OPEN_STATUSES:
         raise ConflictError(
-            "stay_closed", f"stay_id={stay.id} has status={stay.status}; only careNotes may change"
+            "stay_closed", f"stay_id={stay.id} has status={stay.status}; its schedule is fixed"
         )
+    if "kind" in previous_values:
+        stay.rate_minor = context.organisation.get_stay_rate(stay.kind)
     if stay.checked_in_at is not None and stay.checked_in_at < stay.planned_out <= stay.planned_in:
         # An early arrival may depart before its planned arrival.
         stay.planned_in = stay.checked_in_at
@@ -53,6 +61,11 @@ def delete_stay(*, stay: Stay) -> None:
     if stay.checked_in_at is not None:
         raise ConflictError("stay_in_register", f"stay_id={stay.id} has a recorded check-in")
     mark_deleted(stay)
+
+
+def _list_ignored_fields(context: RequestContext) -> set[str]:
+    """A caller without the billing permission holds null in place of the price."""
+    return set() if Permission.BILLING in context.permissions else {"price_minor"}
 
 
 def _check_status_unchanged(status: StayStatus, requested_status: StayStatus | None) -> None:

@@ -4,10 +4,12 @@ import calendar
 import math
 from collections.abc import Iterator, Mapping
 from datetime import date, datetime
+from decimal import Decimal
 from itertools import islice
 from typing import Any
 from uuid import UUID
 
+from faunaday.core.money import to_major_units
 from faunaday.core.schemas import ApiModel, RecordRead
 from faunaday.core.time import to_local_datetime
 from faunaday.data_transfer.exports.lookups import Lookups
@@ -75,7 +77,7 @@ def _list_field_names(collection: Collection) -> list[str]:
 
 
 def _format_title(name: str) -> str:
-    words = name.capitalize().split("_")
+    words = name.removesuffix("_minor").capitalize().split("_")
     return " ".join("ID" if word.lower() == "id" else word for word in words)
 
 
@@ -88,7 +90,7 @@ def _iterate_rows(
     field_names = _list_field_names(collection)
     reference_names = [name for name in field_names if name in _NAME_COLUMN_TITLES]
     for record in source.iterate_records(collection.model, collection.read_schema):
-        values = vars(record)
+        values = _convert_amounts(vars(record), lookups.currency)
         if collection.model is Media:
             values = {**values, "path": media_paths.get(record.id)}
         timezone = lookups.get_timezone(record)
@@ -97,10 +99,18 @@ def _iterate_rows(
         yield [*names, *cells, timezone]
 
 
+def _convert_amounts(values: dict[str, Any], currency: str) -> dict[str, Any]:
+    return values | {
+        name: to_major_units(value, currency)
+        for name, value in values.items()
+        if value is not None and name.endswith("_minor")
+    }
+
+
 def _convert_value(value: Any, timezone: str, lookups: Lookups) -> CellValue:
     if isinstance(value, datetime):
         return to_local_datetime(value, timezone)
-    if value is None or isinstance(value, (int, float, date)):
+    if value is None or isinstance(value, (int, float, Decimal, date)):
         return value
     if isinstance(value, list):
         return ", ".join(_format_item(item, timezone, lookups) for item in value)
@@ -111,7 +121,9 @@ def _format_item(item: object, timezone: str, lookups: Lookups) -> str:
     """Describe a list item or a nested object as text."""
     if isinstance(item, AppointmentItemRead):
         name = lookups.names_by_id.get(item.treatment_type_id, item.treatment_type_id)
-        return f"{name} ({item.minutes} min)"
+        if item.price_minor is None:
+            return f"{name} ({item.minutes} min)"
+        return f"{name} ({item.minutes} min, {to_major_units(item.price_minor, lookups.currency)})"
     if isinstance(item, HoursRule):
         return f"{calendar.day_name[item.weekday]} {item.from_time}–{item.to_time} ({item.kind})"
     if isinstance(item, ApiModel):

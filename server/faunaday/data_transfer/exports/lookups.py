@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from faunaday.core.money import FALLBACK_CURRENCY
 from faunaday.core.schemas import RecordRead
 from faunaday.data_transfer.exports.source import ExportSource
 from faunaday.models.animal import Animal
@@ -11,6 +12,7 @@ from faunaday.models.client import Client
 from faunaday.models.litter import Litter
 from faunaday.models.location import Location
 from faunaday.models.membership import Membership
+from faunaday.models.organisation import Organisation
 from faunaday.models.treatment_type import TreatmentType
 
 
@@ -21,6 +23,7 @@ class Lookups:
     names_by_id: dict[UUID, str]
     # Keyed by location and by box. The first entry is the organisation's first location.
     timezones_by_id: dict[UUID, str]
+    currency: str
 
     def get_timezone(self, record: RecordRead) -> str:
         values = vars(record)
@@ -46,4 +49,5 @@ def load_lookups(source: ExportSource) -> Lookups:
     timezones_by_id = {row.id: row.timezone for row in source.fetch_rows(Location, statement)}
     for box_id, location_id in source.fetch_rows(Box, select(Box.id, Box.location_id)):
         timezones_by_id[box_id] = timezones_by_id[location_id]
-    return Lookups(names_by_id, timezones_by_id)
+    [(currency,)] = source.fetch_rows(Organisation, select(Organisation.currency))
+    return Lookups(names_by_id, timezones_by_id, currency or FALLBACK_CURRENCY)

@@ -53,7 +53,9 @@ def create_invite(
         org_id=context.org_id,
         email=values.email,
         role=values.role,
-        permissions=get_default_permissions(values.role) if permissions is None else permissions,
+        permissions=get_default_permissions(values.role, context.organisation.modules)
+        if permissions is None
+        else permissions,
     )
     return issue_invite(context, invite=invite, public_url=public_url)
 

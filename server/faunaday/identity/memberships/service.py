@@ -38,7 +38,9 @@ def update_membership(
     if lacks_required_calendar(membership.permissions):
         raise ConflictError("record_changed", "the merged permissions lack permission=calendar")
     if "role" in previous_values and "permissions" not in field_names:
-        membership.permissions = get_default_permissions(membership.role)
+        membership.permissions = get_default_permissions(
+            membership.role, context.organisation.modules
+        )
     if previous_values.get("role") == Role.OWNER:
         end_ownership(context, membership)
 

@@ -1,18 +1,11 @@
-from uuid import UUID
-
 from fastapi import APIRouter
 
 from faunaday.access.authorisation import get_current_user
 from faunaday.access.dependencies import CurrentClaims
 from faunaday.core.dependencies import ReadDatabase
-from faunaday.identity.organisations import queries, service
-from faunaday.identity.organisations.schemas import OrganisationUpdate
-from faunaday.models.organisation import Organisation
+from faunaday.identity.organisations import queries
 from faunaday.read_schemas.organisation import OrganisationRead
-from faunaday.resources.contexts import ManagerWriteContext
-from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page
-from faunaday.resources.records import get_active_record
 from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/organisations", tags=["organisations"])
@@ -29,12 +22,3 @@ def list_organisations(claims: CurrentClaims, database: ReadDatabase) -> Page[Or
         ],
         next_cursor=None,
     )
-
-
-@router.patch("/{organisation_id}")
-def update_organisation(
-    organisation_id: UUID, body: OrganisationUpdate, context: ManagerWriteContext
-) -> OrganisationRead:
-    organisation = get_active_record(context, Organisation, organisation_id)
-    service.update_organisation(context, organisation=organisation, update=body)
-    return complete_write(context, organisation, OrganisationRead)

@@ -4,6 +4,7 @@ from pydantic import AfterValidator, Field
 
 from faunaday.core.enums import Module
 from faunaday.core.fields import Name
+from faunaday.core.money import CurrencyCode, PriceMinor
 from faunaday.core.schemas import UNCHANGED, RecordUpdate
 from faunaday.identity.organisations.countries import CountryCode
 from faunaday.identity.organisations.modules import normalise_modules
@@ -35,3 +36,7 @@ class OrganisationUpdate(RecordUpdate):
     are_reminders_enabled: bool = UNCHANGED
     required_vaccinations: RequiredVaccinations = UNCHANGED
     is_setup_dismissed: bool = UNCHANGED
+    currency: CurrencyCode = UNCHANGED
+    night_price_minor: PriceMinor | None = None
+    daycare_price_minor: PriceMinor | None = None
+    are_prices_shown_online: bool = UNCHANGED

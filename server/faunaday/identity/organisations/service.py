@@ -1,4 +1,5 @@
 from operator import itemgetter
+from typing import Any
 
 from faunaday.access.context import RequestContext
 from faunaday.core.errors import ConflictError
@@ -10,8 +11,11 @@ from faunaday.resources.merge import merge_update
 
 def update_organisation(
     context: RequestContext, *, organisation: Organisation, update: OrganisationUpdate
-) -> None:
-    """A newly added business type turns its module on, unless the update lists the modules."""
+) -> dict[str, Any]:
+    """Return the result of merge_update.
+
+    A newly added business type turns its module on, unless the update lists the modules.
+    """
     previous_values = merge_update(
         context,
         organisation,
@@ -30,3 +34,4 @@ def update_organisation(
         organisation.modules = normalise_modules(
             [*organisation.modules, *get_default_modules(added_types)]
         )
+    return previous_values

@@ -4,14 +4,16 @@ from collections.abc import Iterable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import date, datetime, time
+from decimal import Decimal
 from io import BytesIO
 from tempfile import TemporaryDirectory
 from typing import IO
 
 from xlsxwriter import Workbook
+from xlsxwriter.format import Format
 
 # A datetime is written as its wall-clock time, because a spreadsheet has no time zones.
-CellValue = str | int | float | bool | date | time | datetime | None
+CellValue = str | int | float | Decimal | bool | date | time | datetime | None
 
 _HEADER_FORMAT = {"bold": True, "font_color": "#FFFFFF", "bg_color": "#223D69"}
 _NUMBER_FORMATS: dict[type, str] = {date: "yyyy-mm-dd", time: "hh:mm", datetime: "yyyy-mm-dd hh:mm"}
@@ -42,6 +44,7 @@ class SpreadsheetWriter:
             value_type: workbook.add_format({"num_format": number_format})
             for value_type, number_format in _NUMBER_FORMATS.items()
         }
+        self._decimal_formats: dict[str, Format] = {}
 
     def start_sheet(self, title: str, columns: Sequence[SheetColumn]) -> None:
         self._worksheet = self._workbook.add_worksheet(title)
@@ -63,9 +66,19 @@ class SpreadsheetWriter:
         self._workbook.filename = output
         self._workbook.close()
 
+    def _get_decimal_format(self, value: Decimal) -> Format:
+        """Show as many decimals as value has."""
+        fraction = f"{value:f}".partition(".")[2]
+        pattern = f"#,##0.{'0' * len(fraction)}".removesuffix(".")
+        if pattern not in self._decimal_formats:
+            self._decimal_formats[pattern] = self._workbook.add_format({"num_format": pattern})
+        return self._decimal_formats[pattern]
+
     def _write_cell(self, column_index: int, value: CellValue) -> None:
         position = self._row_index, column_index
-        if not isinstance(value, str):
+        if isinstance(value, Decimal):
+            self._worksheet.write_number(*position, value, self._get_decimal_format(value))
+        elif not isinstance(value, str):
             self._worksheet.write(*position, value, self._formats_by_type.get(type(value)))
         elif value.startswith("<r>") and value.endswith("</r>"):
             # write_string would emit this as unescaped rich text XML. Fragments are escaped.

@@ -25,6 +25,8 @@ class Column:
     title: str
     # The column's share of the page width, relative to the other columns.
     weight: float = 1
+    # Aligns the column to the right.
+    is_numeric: bool = False
 
 
 def create_table(
@@ -48,6 +50,13 @@ def create_table(
     for row in rows:
         body += _create_row(row, column_widths, body_style)
         body[-1].setStyle([("LINEBELOW", (0, 0), (-1, -1), 0.6, typography.BORDER_COLOR)])
+    alignments = [
+        ("ALIGN", (index, 0), (index, -1), "RIGHT")
+        for index, column in enumerate(columns)
+        if column.is_numeric
+    ]
+    for table in (*header, *body):
+        table.setStyle(alignments)
     (body or header)[-1].spaceAfter = 2 * _CELL_PADDING
 
     # A PTOContainer repeats header after a page break inside it. The empty spacer makes that

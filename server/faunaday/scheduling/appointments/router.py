@@ -15,8 +15,6 @@ from faunaday.resources.records import (
 )
 from faunaday.resources.serialisation import serialise_record
 from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
-from faunaday.scheduling.appointments import service
-from faunaday.scheduling.appointments.schemas import AppointmentCreate
 
 router = APIRouter(prefix="/appointments", tags=["appointments"])
 
@@ -47,12 +45,6 @@ def get_appointment(appointment_id: UUID, context: CalendarReadContext) -> Appoi
     return serialise_record(
         context, get_record(context, Appointment, appointment_id), AppointmentRead
     )
-
-
-@router.post("", status_code=201)
-def create_appointment(body: AppointmentCreate, context: CalendarWriteContext) -> AppointmentRead:
-    appointment = service.create_appointment(context, values=body)
-    return complete_write(context, appointment, AppointmentRead)
 
 
 @router.delete("/{appointment_id}")

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from faunaday.core.fields import EventClientId, Instant, LongText, OptionalLineText
+from faunaday.core.money import PriceMinor
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdate
 from faunaday.models.appointment import AppointmentPlace, AppointmentStatus
 from faunaday.scheduling.treatment_types.schemas import TreatmentMinutes
@@ -14,6 +15,12 @@ MAX_ITEM_COUNT = 20
 class AppointmentItemInput(ApiModel):
     treatment_type_id: UUID
     minutes: TreatmentMinutes
+    price_minor: PriceMinor | None = Field(
+        default=None, description="Null keeps the stored price. A new item takes its type's."
+    )
+    is_custom_price: bool | None = Field(
+        default=None, description="Null means whether priceMinor differs from the type's."
+    )
     order: int | None = Field(
         default=None, ge=0, le=1000, exclude=True, description="The item's index replaces it."
     )

@@ -15,10 +15,10 @@ from faunaday.models.appointment import (
     AppointmentStatus,
 )
 from faunaday.models.location import Location
-from faunaday.models.treatment_type import TreatmentType
 from faunaday.records.animals.event_links import link_animal_and_client
 from faunaday.resources.merge import merge_list, merge_update
 from faunaday.resources.records import add_record, get_active_record, get_record
+from faunaday.scheduling.appointments.item_prices import resolve_item_prices
 from faunaday.scheduling.appointments.rules import calculate_end
 from faunaday.scheduling.appointments.schedule_checks import check_schedule
 from faunaday.scheduling.appointments.schemas import (
@@ -35,7 +35,7 @@ CALENDAR_FIELDS = frozenset({"start", "items", "location_id", "address", "status
 def create_appointment(context: RequestContext, *, values: AppointmentCreate) -> Appointment:
     appointment = Appointment(
         **values.model_dump(exclude={"items", "allow_overlap"}),
-        items=_build_items(context, values.items),
+        items=_build_items(resolve_item_prices(context, values.items)),
     )
     _set_end(appointment)
     check_new_appointment(context, appointment, allow_overlap=values.allow_overlap)
@@ -79,10 +79,16 @@ def _merge_appointment(
     previous_values = merge_update(context, appointment, update, exclude={"items", "allow_overlap"})
     if "items" in update.model_fields_set:
         stored_items = [AppointmentItemInput.model_validate(item) for item in appointment.items]
-        items = _merge_items(appointment, update, stored_items)
+        merged_items = _merge_items(appointment, update, stored_items)
+        items = resolve_item_prices(context, merged_items, stored_items=stored_items)
+        previous_total_minor = appointment.total_minor
         if _dump_items(items) != _dump_items(stored_items):
+            appointment.items = _build_items(items)
+        # A change of price alone is not a change of schedule.
+        if _list_durations(items) != _list_durations(stored_items):
             previous_values["items"] = stored_items
-            appointment.items = _build_items(context, items)
+        if appointment.total_minor != previous_total_minor:
+            previous_values["total_minor"] = previous_total_minor
     _set_end(appointment)
     return previous_values
 
@@ -133,12 +139,11 @@ def _dump_items(items: list[AppointmentItemInput]) -> list[dict[str, Any]]:
     return [item.model_dump() for item in items]
 
 
-def _build_items(
-    context: RequestContext, items: list[AppointmentItemInput]
-) -> list[AppointmentItem]:
-    # A deactivated or deleted type is accepted: a device may have booked it while offline.
-    for treatment_type_id in {item.treatment_type_id for item in items}:
-        get_record(context, TreatmentType, treatment_type_id)
+def _list_durations(items: list[AppointmentItemInput]) -> list[tuple[UUID, int]]:
+    return [(item.treatment_type_id, item.minutes) for item in items]
+
+
+def _build_items(items: list[AppointmentItemInput]) -> list[AppointmentItem]:
     return [AppointmentItem(order=index, **item.model_dump()) for index, item in enumerate(items)]
 
 

@@ -6,10 +6,8 @@ from faunaday.models.treatment_type import TreatmentType
 from faunaday.read_schemas.treatment_type import TreatmentTypeRead
 from faunaday.resources.contexts import ManagerWriteContext, MemberReadContext
 from faunaday.resources.idempotency import complete_write
-from faunaday.resources.merge import merge_update
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
-    add_record,
     get_active_record,
     get_record,
     select_active_records,
@@ -40,7 +38,7 @@ def get_treatment_type(treatment_type_id: UUID, context: MemberReadContext) -> T
 def create_treatment_type(
     body: TreatmentTypeCreate, context: ManagerWriteContext
 ) -> TreatmentTypeRead:
-    treatment_type = add_record(context, TreatmentType(**body.model_dump()))
+    treatment_type = service.create_treatment_type(context, values=body)
     return complete_write(context, treatment_type, TreatmentTypeRead)
 
 
@@ -49,7 +47,7 @@ def update_treatment_type(
     treatment_type_id: UUID, body: TreatmentTypeUpdate, context: ManagerWriteContext
 ) -> TreatmentTypeRead:
     treatment_type = get_active_record(context, TreatmentType, treatment_type_id)
-    merge_update(context, treatment_type, body)
+    service.update_treatment_type(context, treatment_type=treatment_type, update=body)
     return complete_write(context, treatment_type, TreatmentTypeRead)
 
 

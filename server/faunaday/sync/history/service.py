@@ -11,10 +11,12 @@ from faunaday.core.intervals import TimeInterval
 from faunaday.core.models import SyncedRecord
 from faunaday.core.schemas import RecordRead
 from faunaday.models.appointment import Appointment
+from faunaday.models.charge import Charge
 from faunaday.models.diary_entry import DiaryEntry
 from faunaday.models.health_record import HealthRecord
 from faunaday.models.media import Media
 from faunaday.models.medicine import Medicine
+from faunaday.models.payment import Payment
 from faunaday.models.plan_session import PlanSession
 from faunaday.models.stay import Stay
 from faunaday.models.treatment_plan import TreatmentPlan
@@ -46,6 +48,8 @@ def fetch_animal_history(
         (DiaryEntry, DiaryEntry.stay_id.in_(stay_ids)),
         (VisitReport, VisitReport.animal_id == animal_id),
         (TreatmentPlan, TreatmentPlan.animal_id == animal_id),
+        (Charge, Charge.animal_id == animal_id),
+        (Payment, Payment.animal_id == animal_id),
         (PlanSession, PlanSession.plan_id.in_(plan_ids)),
     ]
     return _fetch_history_page(context, conditions, page)
@@ -57,6 +61,8 @@ def fetch_client_history(
     conditions: ModelConditions = [
         (Appointment, Appointment.client_id == client_id),
         (Stay, Stay.client_id == client_id),
+        (Charge, Charge.client_id == client_id),
+        (Payment, Payment.client_id == client_id),
     ]
     return _fetch_history_page(context, conditions, page)
 
@@ -81,6 +87,8 @@ def fetch_interval_history(
         # Each of these two is one range of an index.
         (Stay, is_overlapping_past_stay),
         (Stay, is_overlapping_open_stay),
+        (Charge, and_(Charge.charged_at >= interval.start, Charge.charged_at < interval.end)),
+        (Payment, and_(Payment.paid_at >= interval.start, Payment.paid_at < interval.end)),
     ]
     return _fetch_history_page(context, conditions, page)
 

@@ -11,10 +11,16 @@ from faunaday.resources.records import (
     get_active_record,
 )
 from faunaday.resources.unseen_changes import SeenVersion
-from faunaday.scheduling.appointments.schemas import AppointmentUpdate
+from faunaday.scheduling.appointments.schemas import AppointmentCreate, AppointmentUpdate
 from faunaday.workflows.appointments import service
 
 router = APIRouter(prefix="/appointments", tags=["appointments"])
+
+
+@router.post("", status_code=201)
+def create_appointment(body: AppointmentCreate, context: CalendarWriteContext) -> AppointmentRead:
+    appointment = service.create_appointment(context, values=body)
+    return complete_write(context, appointment, AppointmentRead)
 
 
 @router.patch("/{appointment_id}")

@@ -1,13 +1,23 @@
 from collections.abc import Mapping
 
 from faunaday.access.context import RequestContext
+from faunaday.billing.charges.automatic import update_appointment_charge
 from faunaday.clinical.treatment_plans.linked_sessions import update_linked_sessions
 from faunaday.config import Settings
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.resources.unseen_changes import check_unchanged
 from faunaday.scheduling.appointments import service as appointment_service
-from faunaday.scheduling.appointments.schemas import AppointmentUpdate
+from faunaday.scheduling.appointments.schemas import AppointmentCreate, AppointmentUpdate
 from faunaday.workflows.appointments.change_notice import enqueue_change_notice
+
+
+def create_appointment(context: RequestContext, *, values: AppointmentCreate) -> Appointment:
+    appointment = appointment_service.create_appointment(context, values=values)
+    if appointment.status == AppointmentStatus.DONE:
+        update_appointment_charge(
+            context, appointment=appointment, previous_values={"status": None}
+        )
+    return appointment
 
 
 def update_appointment(
@@ -48,3 +58,4 @@ def apply_appointment_effects(
     update_linked_sessions(
         context.db_session, appointment=appointment, previous_values=previous_values
     )
+    update_appointment_charge(context, appointment=appointment, previous_values=previous_values)

@@ -7,6 +7,7 @@ from pydantic.alias_generators import to_snake
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
+from faunaday.billing.ledger.service import update_balance
 from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.core.fields import LINE_MAX_LENGTH, LONG_TEXT_MAX_LENGTH
 from faunaday.models.animal import Animal, Sex
@@ -32,6 +33,8 @@ def merge_client(
     target.notes = _join_texts(target.notes, source.notes, "\n\n", LONG_TEXT_MAX_LENGTH)
     target.accepts_reminders = target.accepts_reminders and source.accepts_reminders
     _move_references(context, source, target)
+    for client in (source, target):
+        update_balance(context.db_session, client_id=client.id)
 
 
 def merge_animal(

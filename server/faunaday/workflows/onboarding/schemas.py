@@ -10,3 +10,4 @@ class OrganisationCreate(RecordCreate):
     country_code: CountryCode | None = None
     business_types: BusinessTypes
     location: LocationCreate
+    is_billing_enabled: bool = False

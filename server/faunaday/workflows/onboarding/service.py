@@ -3,8 +3,10 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
 from faunaday.access.permissions import get_default_permissions
-from faunaday.core.enums import Role
+from faunaday.billing.settings.service import start_billing
+from faunaday.core.enums import Module, Role
 from faunaday.core.errors import ConflictError, ServiceUnavailableError
+from faunaday.core.money import find_country_currency
 from faunaday.identity.organisations.modules import get_default_modules
 from faunaday.identity.organisations.queries import list_organisations
 from faunaday.models.location import Location
@@ -39,6 +41,9 @@ def create_organisation(
     _check_organisation_count(db_session, owner=owner)
 
     organisation = _insert_organisation(db_session, owner=owner, values=values)
+    if values.is_billing_enabled:
+        organisation.modules = [*organisation.modules, Module.BILLING]
+        start_billing(organisation, timezone=values.location.timezone)
     db_session.add(
         Membership(
             org_id=organisation.id,
@@ -81,6 +86,7 @@ def _insert_organisation(
         latest_sync_version=1,
         name=values.name,
         country_code=values.country_code,
+        currency=find_country_currency(values.country_code),
         business_types=values.business_types,
         modules=get_default_modules(values.business_types),
         booking_slug=generate_booking_slug(db_session, name=values.name),

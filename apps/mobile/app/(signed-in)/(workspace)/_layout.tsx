@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { PaymentSheetHost } from "@/features/billing/payment/PaymentSheet";
 import { CheckInSheet } from "@/features/boarding/movements/CheckInSheet";
 import { InterruptedPickRecovery } from "@/features/media/InterruptedPickRecovery";
 import { OrganisationSwitcher } from "@/features/organisations/OrganisationSwitcher";
@@ -21,6 +22,7 @@ export default function WorkspaceLayout(): ReactNode {
         </SideRailLayout>
         <OrganisationSwitcher />
         <PendingChangesSheet />
+        <PaymentSheetHost />
         <InterruptedPickRecovery />
         <CheckInSheet />
       </WorkspaceGate>

@@ -1,3 +1,5 @@
+import { formatCachedAmount } from "@faunaday/shared/domains/billing/formatters/ledger";
+import { getBalance } from "@faunaday/shared/domains/billing/selectors/balances";
 import { getDeletionImpact } from "@faunaday/shared/domains/workflows/actions/deletion";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
@@ -28,7 +30,12 @@ export async function confirmDeletion(
     return false;
   }
 
+  const balanceMinor = getBalance(cache, clientId);
   const consequences = compact([
+    balanceMinor !== 0 &&
+      t(balanceMinor > 0 ? "billing.balance.deletionOwes" : "billing.balance.deletionCredit", {
+        amount: formatCachedAmount(cache, Math.abs(balanceMinor)),
+      }),
     isClient && animalIds.length > 0 && t("animals.deletion.animals", { count: animalIds.length }),
     futureAppointments.length > 0 &&
       t("animals.deletion.appointments", { count: futureAppointments.length }),

@@ -1,6 +1,8 @@
+import { getAppointmentTotal } from "@faunaday/shared/domains/billing/selectors/prices";
 import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { isOnPremises } from "@faunaday/shared/domains/scheduling/rules/visitProgress";
 import { listVisitSteps } from "@faunaday/shared/domains/workflows/selectors/visitSteps";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -21,6 +23,7 @@ import { AppointmentStatusBadge } from "@/features/appointments/AppointmentStatu
 import { CancellationSheet } from "@/features/appointments/CancellationSheet";
 import { finishAppointment } from "@/features/appointments/finishAppointment";
 import { useVisitStepActions } from "@/features/appointments/useVisitStepActions";
+import { useAmountLabel } from "@/features/billing/useCurrency";
 import { AppointmentStayCard } from "@/features/boarding/AppointmentStayCard";
 import { AppointmentReportSection } from "@/features/clinical/AppointmentReportSection";
 import { BeforeAfterSection } from "@/features/media/BeforeAfterSection";
@@ -55,6 +58,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
     (status === "booked" ? isAttendedToday : status === "done" && hasRecordedStep);
   const awaitsCollection =
     showsProgress && steps.includes("collected") && isOnPremises(appointment);
+  const total = useAmountLabel((cache) => getAppointmentTotal(cache, appointment));
 
   const header = (
     <ScreenHeader title={t("appointments.detail.title")}>
@@ -105,7 +109,10 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
       )}
       {status === "booked" && (
         <Button
-          label={t(awaitsCollection ? "visits.steps.collected" : "appointments.detail.markDone")}
+          label={joinDetails(
+            t(awaitsCollection ? "visits.steps.collected" : "appointments.detail.markDone"),
+            total,
+          )}
           className="flex-1"
           onPress={() =>
             awaitsCollection

@@ -19,7 +19,9 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Text } from "@/components/ui/Text";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
+import { SavedItemPriceButton } from "@/features/billing/prices/SavedItemPriceButton";
 import { openDirections } from "@/features/clients/contactLinks";
+import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord, useRecords } from "@/stores/records";
 
@@ -38,6 +40,7 @@ export function AppointmentFacts({ appointment }: { appointment: AppointmentRead
   const hasSeveralLocations = useRecords("locations").length > 1;
   const repeatWeekCount = useCacheSelector((cache) => getRepeatWeekCount(cache, appointment));
   const date = formatRelativeDate(toLocalDate(appointment.start, timezone), useToday());
+  const hasPrices = useAccess().billing;
   const { address } = appointment;
 
   return (
@@ -68,6 +71,7 @@ export function AppointmentFacts({ appointment }: { appointment: AppointmentRead
           title={name}
           leading={<ColorDot color={colorHex} size={12} />}
           trailing={<Text variant="secondary">{formatDuration(minutes)}</Text>}
+          action={hasPrices && <SavedItemPriceButton appointment={appointment} itemIndex={index} />}
         />
       ))}
     </ListCard>

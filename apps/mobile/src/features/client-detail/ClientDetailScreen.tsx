@@ -14,6 +14,7 @@ import { Section } from "@/components/ui/Section";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { formatBreed } from "@/features/animals/animalOptions";
 import { DeletedRecordNotice } from "@/features/animals/DeletedRecordNotice";
+import { ClientLedgerSection } from "@/features/billing/ledger/ClientLedgerSection";
 import { BuyerVisitBar } from "@/features/breeding/buyers/BuyerVisitBar";
 import { useOpenRecord } from "@/features/clients/recordNavigation";
 import { RejectedEmailNotice } from "@/features/clients/RejectedEmailNotice";
@@ -86,6 +87,7 @@ function ClientDetail({ client }: { client: ClientRead }): ReactNode {
       }
       firstColumn={firstColumn}
     >
+      {access.billing && <ClientLedgerSection client={client} />}
       {access.boarding && <ClientStaysSection clientId={client.id} />}
       <ClientAppointmentSections clientId={client.id} />
     </TwoColumnScreen>

@@ -7,6 +7,7 @@ import { TabHeader } from "@/components/layout/ScreenHeader";
 import { ChipGroup, type ChoiceOption } from "@/components/ui/Chip";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useAccess } from "@/stores/access";
 import { useMainActivity } from "@/stores/useMainActivity";
 
 import type { ListCriteria, ListFilter, ListKind } from "./listedRecords";
@@ -28,10 +29,12 @@ export function ClientListHeader({
   onChange,
 }: ClientListHeaderProps): ReactNode {
   const mainActivity = useMainActivity();
+  const access = useAccess();
   const filters = compact<ListFilter | false>([
     "all",
     mainActivity !== "breeding" && "here",
     mainActivity === "appointments" && "rebook",
+    access.billing && "owes",
   ]);
 
   return (

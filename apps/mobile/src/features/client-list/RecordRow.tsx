@@ -11,6 +11,7 @@ import { Badge } from "@/components/ui/Badge";
 import { COMPACT_AVATAR_SIZE, CompactRow } from "@/components/ui/CompactRow";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { formatBreed } from "@/features/animals/animalOptions";
+import { DebtBadge } from "@/features/billing/DebtBadge";
 import type { RecordSelection } from "@/features/clients/recordNavigation";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useNowMs, useToday } from "@/stores/clock";
@@ -98,7 +99,10 @@ export function RecordRow({
             <DetailCells values={details.slice(0, detailColumnCount)} />
             {!rebooking && (
               <LastCell hasFixedWidth={hasColumns}>
-                <AttendanceLabel record={record} />
+                <DebtBadge
+                  clientId={animal ? null : record.id}
+                  fallback={<AttendanceLabel record={record} />}
+                />
               </LastCell>
             )}
           </>

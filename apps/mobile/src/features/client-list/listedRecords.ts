@@ -1,3 +1,4 @@
+import { listDebtors } from "@faunaday/shared/domains/billing/selectors/balances";
 import { searchAnimals, searchClients } from "@faunaday/shared/domains/records/selectors/search";
 import {
   findDueRebooking,
@@ -13,7 +14,7 @@ import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 
 export type ListedRecord = ClientRead | AnimalRead;
 export type ListKind = "clients" | "animals";
-export type ListFilter = "all" | "here" | "rebook";
+export type ListFilter = "all" | "here" | "rebook" | "owes";
 
 export interface ListCriteria {
   listKind: ListKind;
@@ -42,6 +43,10 @@ function createPredicate(
   if (filter === "all") return undefined;
   if (filter === "rebook")
     return (record) => findRecordRebooking(cache, record, attendanceQuery.nowMs) !== undefined;
+  if (filter === "owes") {
+    const debtorIds = new Set<string | null>(listDebtors(cache).map(({ id }) => id));
+    return (record) => debtorIds.has(isAnimal(record) ? record.clientId : record.id);
+  }
   const presentIds = getPresentIds(cache, attendanceQuery);
   return ({ id }) => presentIds.has(id);
 }

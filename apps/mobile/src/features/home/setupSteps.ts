@@ -13,6 +13,7 @@ import Heart from "lucide-react-native/icons/heart";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Palette from "lucide-react-native/icons/palette";
 import PawPrint from "lucide-react-native/icons/paw-print";
+import Tag from "lucide-react-native/icons/tag";
 import Upload from "lucide-react-native/icons/upload";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
@@ -72,6 +73,7 @@ export function listSettingSteps(
   return compact<SetupStep | false>([
     access.calendar && { name: "import", icon: Upload, href: "/settings/import" },
     takesAppointments && { name: "treatments", icon: Palette, href: "/settings/treatments" },
+    access.billing && access.owner && { name: "prices", icon: Tag, href: "/settings/prices" },
     takesAppointments && { name: "hours", icon: Clock, href: "/settings/hours" },
     access.owner &&
       !hasColleagues && { name: "staff", icon: Users, href: "/settings/staff/invite" },

@@ -2,6 +2,7 @@ import type { OnboardingValues } from "@faunaday/shared/domains/identity/schemas
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 
+import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { Card } from "@/components/ui/Card";
@@ -30,6 +31,14 @@ export function OnboardingFields({ form: { control } }: { form: OnboardingForm }
         name="businessTypes"
         hint={t("onboarding.businessTypesHint")}
       />
+      <Card>
+        <SwitchField
+          control={control}
+          name="isBillingEnabled"
+          label={t("onboarding.billing")}
+          description={t("onboarding.billingHint")}
+        />
+      </Card>
       <Section title={t("onboarding.location")}>
         <Card>
           <TextField

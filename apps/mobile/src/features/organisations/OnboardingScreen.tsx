@@ -112,6 +112,7 @@ export function OnboardingScreen(): ReactNode {
     name: "",
     countryCode: getDeviceCountryCode(),
     businessTypes: [],
+    isBillingEnabled: false,
     location: { name: t("onboarding.defaultLocationName"), timezone: getDeviceLocale().timezone },
   });
 

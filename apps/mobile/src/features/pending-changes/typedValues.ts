@@ -1,4 +1,5 @@
 /** The input that a mutation carries, as text. It is read from the queue, so it needs no permission. */
+import { formatCachedAmount } from "@faunaday/shared/domains/billing/formatters/ledger";
 import { formatHoursRanges } from "@faunaday/shared/domains/identity/formatters/hours";
 import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatDate, formatDateTime, formatWeekday } from "@faunaday/shared/formatters/dates";
@@ -50,7 +51,7 @@ const HIDDEN_FIELDS = new Set([
   "color",
   "requiredVaccinations",
 ]);
-const ENUM_FIELDS = new Set(["kind", "sex", "species"]);
+const ENUM_FIELDS = new Set(["kind", "method", "sex", "species"]);
 const instantSchema = z.iso.datetime({ offset: true });
 const dateSchema = z.iso.date();
 
@@ -111,6 +112,7 @@ function formatValue(cache: RecordCache, field: FieldInput, timezone: string): s
   if (value === null || value === "") return t("changes.values.cleared");
   if (typeof value === "string") return formatString(cache, name, value, timezone);
   if (Array.isArray(value)) return formatList(cache, field, value);
+  if (typeof value === "number" && name.endsWith("Minor")) return formatCachedAmount(cache, value);
   if (!hasLabel(name)) return "";
   if (typeof value === "number")
     return name === "weightKg" ? formatWeight(value) : formatDecimal(value);
@@ -142,7 +144,7 @@ export function listTypedValues(
       name: field.name,
       label: hasLabel(field.name)
         ? t(`changes.fields.${field.name}`)
-        : formatIdentifier(field.name.replace(/Id$/, "")),
+        : formatIdentifier(field.name.replace(/(Id|Minor)$/, "")),
       text: formatValue(cache, field, timezone),
       isParagraph: FREE_TEXT_FIELDS.has(field.name),
     }))

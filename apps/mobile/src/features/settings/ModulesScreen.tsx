@@ -1,8 +1,10 @@
+import { buildBillingActivation } from "@faunaday/shared/domains/billing/actions/settings";
 import { buildModuleUpdate } from "@faunaday/shared/domains/identity/actions/settings";
 import { OPTIONAL_MODULES } from "@faunaday/shared/domains/identity/rules/modules";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Module } from "@faunaday/shared/types/api";
 import { noop } from "es-toolkit";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
@@ -11,7 +13,8 @@ import { ListCard } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { PermissionSwitch } from "@/features/staff/PermissionSwitch";
-import { confirmAction, reportOutcome } from "@/stores/feedback";
+import { useAccess } from "@/stores/access";
+import { confirmAction, reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 function confirmModuleDisabling(module: Module): Promise<boolean> {
@@ -24,8 +27,18 @@ function confirmModuleDisabling(module: Module): Promise<boolean> {
 
 export function ModulesScreen(): ReactNode {
   const { workspace, organisation } = useActiveOrganisation();
+  const isOwner = useAccess().owner;
+
+  async function enableBilling(): Promise<void> {
+    if (await reportOutcome(workspace.saveMutations(buildBillingActivation(organisation))))
+      showSnackbar(t("billing.prices.turnedOn"), {
+        label: t("billing.prices.set"),
+        onPress: () => router.push("/settings/prices"),
+      });
+  }
 
   async function setModuleEnabled(module: Module, isEnabled: boolean): Promise<void> {
+    if (module === "billing" && isEnabled) return enableBilling();
     if (!isEnabled && !(await confirmModuleDisabling(module))) return;
     await reportOutcome(
       workspace.saveMutations(buildModuleUpdate(organisation, module, isEnabled)),
@@ -36,7 +49,7 @@ export function ModulesScreen(): ReactNode {
     <Screen header={<ScreenHeader title={t("settings.menu.modules.title")} />}>
       <Text variant="secondary">{t("settings.modules.hint")}</Text>
       <ListCard>
-        {OPTIONAL_MODULES.map((module) => (
+        {OPTIONAL_MODULES.filter((module) => module !== "billing" || isOwner).map((module) => (
           <PermissionSwitch
             key={module}
             permission={module}

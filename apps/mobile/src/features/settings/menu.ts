@@ -4,6 +4,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ArchiveRestore from "lucide-react-native/icons/archive-restore";
 import Bell from "lucide-react-native/icons/bell";
 import Blocks from "lucide-react-native/icons/blocks";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Clock from "lucide-react-native/icons/clock";
 import Download from "lucide-react-native/icons/download";
@@ -12,6 +13,7 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Palette from "lucide-react-native/icons/palette";
 import Store from "lucide-react-native/icons/store";
+import Tag from "lucide-react-native/icons/tag";
 import Upload from "lucide-react-native/icons/upload";
 import Users from "lucide-react-native/icons/users";
 
@@ -48,6 +50,18 @@ const SETTINGS_MENU: readonly SettingsSection[] = [
         requirements: ["manager"],
       },
       { name: "reminders", icon: Bell, href: "/settings/reminders", requirements: ["manager"] },
+    ],
+  },
+  {
+    name: "billing",
+    links: [
+      {
+        name: "takings",
+        icon: ChartColumn,
+        href: "/takings",
+        requirements: ["billing", "manager"],
+      },
+      { name: "prices", icon: Tag, href: "/settings/prices", requirements: ["billing", "owner"] },
     ],
   },
   {

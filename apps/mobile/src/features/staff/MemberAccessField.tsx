@@ -77,7 +77,7 @@ export function MemberAccessField<Input extends FieldValues>({
     field.onChange(
       role === initialAccess.role
         ? initialAccess
-        : { role, permissions: getDefaultPermissions(role) },
+        : { role, permissions: getDefaultPermissions(role, modules) },
     );
   }
 

@@ -2,6 +2,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { Permission } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
 import Activity from "lucide-react-native/icons/activity";
+import Banknote from "lucide-react-native/icons/banknote";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import House from "lucide-react-native/icons/house";
@@ -22,6 +23,7 @@ const PERMISSION_ICONS: Record<Permission, LucideIcon> = {
   clinic: Stethoscope,
   physio: Activity,
   breeding: PawPrint,
+  billing: Banknote,
 };
 
 interface PermissionSwitchProps extends Pick<SwitchRowProps, "value" | "onChange" | "isDisabled"> {

@@ -37,6 +37,12 @@ export interface CollectionChangeTypes<Fields> extends Omit<ChangeType<Fields>, 
 
 const getReportEditorRoute = (id: string): Href => `/visit-reports/${id}/edit`;
 
+const PRICE_LIST_EDIT: ActionType<object> = {
+  matchesEdit: (fields) => Object.keys(fields).some((name) => /price|currency/i.test(name)),
+  title: "changes.actions.prices",
+  getEditorRoute: undefined,
+};
+
 export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<RecordOf<C>> } = {
   animals: {
     requirements: ["calendar"],
@@ -90,6 +96,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     requirements: ["boarding", "manager"],
     getEditorRoute: (id) => `/settings/boxes/${id}/edit`,
   },
+  charges: { actions: [{ command: "void", title: "changes.actions.void" }] },
   clients: {
     requirements: ["calendar"],
     getEditorRoute: (id) => `/clients/${id}/edit`,
@@ -146,8 +153,10 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
         title: "changes.actions.modules",
         getEditorRoute: undefined,
       },
+      PRICE_LIST_EDIT,
     ],
   },
+  payments: { actions: [{ command: "void", title: "changes.actions.void" }] },
   sessions: { requirements: ["clinical"], getEditorRoute: (id) => `/sessions/${id}/edit` },
   stays: {
     requirements: ["boarding"],
@@ -172,6 +181,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
   treatmentTypes: {
     requirements: ["manager"],
     getEditorRoute: (id) => `/settings/treatments/${id}/edit`,
+    actions: [PRICE_LIST_EDIT],
   },
   visitReports: {
     requirements: ["clinical"],

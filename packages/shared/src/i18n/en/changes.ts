@@ -14,10 +14,12 @@ export const changes = {
     noShow: "No-show",
     ownerChange: "Change of owner",
     parents: "Parents",
+    prices: "Prices",
     rebooking: "Appointment booked again",
     signature: "Signing a report",
     stayCancellation: "Cancelled stay",
     timeCorrection: "Corrected time",
+    void: "Voided {{record}}",
   },
   causes: {
     deletion: "The {{record}} was deleted before your change arrived.",

@@ -1,9 +1,10 @@
 export const clientList = {
   filter: "Filter",
-  filters: { all: "All", here: "Here now", rebook: "To rebook" },
+  filters: { all: "All", here: "Here now", rebook: "To rebook", owes: "Owes" },
   showAll: "Show everyone",
   noMatch: "Nobody under “{{filter}}” matches “{{query}}”.",
   empty: {
+    owes: { title: "Nobody owes you", message: "Clients who pay later show up here." },
     here: { title: "Nobody is here now", message: "Animals show up here once they have arrived." },
     rebook: {
       title: "Nobody to rebook",

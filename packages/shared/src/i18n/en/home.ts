@@ -43,6 +43,7 @@ export const home = {
       client: "Add your first client",
       appointment: "Book an appointment",
       treatments: "Treatments",
+      prices: "Prices",
       hours: "Opening hours",
       import: "Import",
       staff: "Invite staff",

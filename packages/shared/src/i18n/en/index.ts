@@ -2,6 +2,7 @@ import { account } from "./account";
 import { animals } from "./animals";
 import { appointments } from "./appointments";
 import { auth } from "./auth";
+import { billing } from "./billing";
 import { boarding } from "./boarding";
 import { breeding } from "./breeding";
 import { calendar } from "./calendar";
@@ -36,6 +37,7 @@ export const englishCatalogue = {
   animals,
   appointments,
   auth,
+  billing,
   boarding,
   breeding,
   calendar,

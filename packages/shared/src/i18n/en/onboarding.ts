@@ -4,6 +4,8 @@ export const onboarding = {
   businessTypes: "What do you do?",
   businessTypesHint: "Choose all that apply. You’ll see only the tools you need.",
   businessTypeRequired: "Choose at least one.",
+  billing: "Record prices and payments",
+  billingHint: "See who has paid, and the day’s takings.",
   location: "Where do you work?",
   locationName: "Location name",
   defaultLocationName: "Main location",

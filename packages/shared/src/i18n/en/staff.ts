@@ -30,6 +30,7 @@ export const staff = {
     clinic: { name: "Clinic", description: "Visit reports and plans" },
     physio: { name: "Physio", description: "Plans, sessions and reports" },
     breeding: { name: "Breeding", description: "Litters and pedigrees" },
+    billing: { name: "Payments", description: "Prices, who has paid and who owes" },
   },
   invite: {
     action: "Invite someone",

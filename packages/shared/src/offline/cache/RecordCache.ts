@@ -89,6 +89,11 @@ export class RecordCache {
       : this.getTable(collection).getRecord(id);
   }
 
+  /** The records that a queued mutation creates or changes. */
+  listPatchedRecords<C extends CollectionName>(collection: C): RecordOf<C>[] {
+    return [...this.patchesById.keys()].flatMap((id) => this.getRecord(collection, id) ?? []);
+  }
+
   readonly getRevision = (): number => this.revision;
 
   readonly subscribe = (listener: () => void): (() => void) => {

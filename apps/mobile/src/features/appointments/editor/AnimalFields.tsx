@@ -4,6 +4,7 @@ import { useFormState } from "react-hook-form";
 
 import { AnimalPicker } from "@/features/animals/picker/AnimalPicker";
 import { CompanionChips } from "@/features/animals/picker/CompanionChips";
+import { DebtNotice } from "@/features/billing/DebtNotice";
 import { useNowMs } from "@/stores/clock";
 import { useWorkspace } from "@/stores/workspace";
 
@@ -70,9 +71,11 @@ export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode
         />
       )}
       {isNew && <NoShowNotice animalId={values.animalId} />}
+      {isNew && <DebtNotice clientId={appointments[0]?.clientId} />}
       <TreatmentSection
         {...sectionProps}
         animalId={values.animalId}
+        appointmentId={appointments[0]?.id}
         items={values.items}
         error={errors.items?.message}
         onChange={(items) => changeValues({ items })}

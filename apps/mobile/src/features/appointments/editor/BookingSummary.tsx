@@ -1,3 +1,4 @@
+import { getAppointmentTotal } from "@faunaday/shared/domains/billing/selectors/prices";
 import {
   getStaffShortName,
   listAppointmentStaff,
@@ -9,6 +10,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 
 import { Text } from "@/components/ui/Text";
+import { useAmountLabel } from "@/features/billing/useCurrency";
 import { useCacheSelector } from "@/stores/records";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
@@ -20,13 +22,17 @@ interface BookingSummaryProps {
 }
 
 export function BookingSummary({
-  formState: { location, values, schedule },
+  formState: { location, values, schedule, appointments },
   period,
 }: BookingSummaryProps): ReactNode {
   const hasWarning = schedule.checks.some(hasScheduleWarning);
   const staffName = useCacheSelector(
     (cache) =>
       listAppointmentStaff(cache).length > 1 && getStaffShortName(cache, values.staffUserId),
+  );
+  const items = [values, ...values.companions].flatMap((animal) => animal.items);
+  const total = useAmountLabel((cache) =>
+    getAppointmentTotal(cache, { id: appointments[0]?.id ?? "", items }),
   );
   return (
     <>
@@ -42,6 +48,7 @@ export function BookingSummary({
           ? t("appointments.editor.checkTime")
           : joinDetails(
               formatDate(values.date, "dayMonth"),
+              total,
               staffName && t("appointments.withStaff", { staffName }),
             )}
       </Text>

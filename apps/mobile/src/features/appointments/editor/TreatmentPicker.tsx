@@ -14,6 +14,7 @@ import { ColorDot } from "@/components/ui/ColorDot";
 import { Notice } from "@/components/ui/Notice";
 import { NumberStepper } from "@/components/ui/NumberStepper";
 import { TextButton } from "@/components/ui/TextButton";
+import { ItemPriceButton } from "@/features/billing/prices/ItemPriceButton";
 import { useAccess } from "@/stores/access";
 import { useCacheSelector } from "@/stores/records";
 
@@ -45,9 +46,16 @@ export interface TreatmentPickerProps {
   items: readonly AppointmentItemInput[];
   onChange: (items: AppointmentItemInput[]) => void;
   error?: string;
+  /** A saved appointment's items keep the prices that they were booked at. */
+  appointmentId?: string;
 }
 
-export function TreatmentPicker({ items, onChange, error }: TreatmentPickerProps): ReactNode {
+export function TreatmentPicker({
+  items,
+  onChange,
+  error,
+  appointmentId = "",
+}: TreatmentPickerProps): ReactNode {
   const selectedIds = items.map((item) => item.treatmentTypeId);
   const treatments = useCacheSelector((cache) => listTreatments(cache, items));
   // An inactive type is listed while it is selected, so that it can be deselected.
@@ -66,8 +74,8 @@ export function TreatmentPicker({ items, onChange, error }: TreatmentPickerProps
     );
   }
 
-  function setMinutes(changedIndex: number, minutes: number): void {
-    onChange(items.map((item, index) => (index === changedIndex ? { ...item, minutes } : item)));
+  function changeItem(changedIndex: number, changes: Partial<AppointmentItemInput>): void {
+    onChange(items.map((item, index) => (index === changedIndex ? { ...item, ...changes } : item)));
   }
 
   return (
@@ -88,16 +96,26 @@ export function TreatmentPicker({ items, onChange, error }: TreatmentPickerProps
       {treatments.length > 0 && (
         <ListCard>
           {treatments.map(({ name, colorHex, minutes }, index) => (
-            <View key={index} className="px-cardPadding py-2.5">
-              <NumberStepper
-                label={name}
-                leading={<ColorDot color={colorHex} size={12} />}
-                value={minutes}
-                {...TREATMENT_MINUTES_LIMITS}
-                step={DURATION_STEP_MINUTES}
-                formatValue={(value) => t("units.minutes", { minutes: value })}
-                onChange={(value) => setMinutes(index, value)}
-              />
+            <View key={index} className="flex-row items-center gap-1.5 px-cardPadding py-2.5">
+              <View className="flex-1">
+                <NumberStepper
+                  label={name}
+                  leading={<ColorDot color={colorHex} size={12} />}
+                  value={minutes}
+                  {...TREATMENT_MINUTES_LIMITS}
+                  step={DURATION_STEP_MINUTES}
+                  formatValue={(value) => t("units.minutes", { minutes: value })}
+                  onChange={(value) => changeItem(index, { minutes: value })}
+                />
+              </View>
+              {items[index] && (
+                <ItemPriceButton
+                  appointmentId={appointmentId}
+                  item={items[index]}
+                  isShort
+                  onChange={(price) => changeItem(index, price)}
+                />
+              )}
             </View>
           ))}
         </ListCard>

@@ -5,6 +5,7 @@ import {
   getDefaultPlace,
   type AppointmentFields,
 } from "@faunaday/shared/domains/scheduling/actions/appointments";
+import { toItemInput } from "@faunaday/shared/domains/scheduling/rules/itemPrices";
 import type {
   AppointmentFormInput,
   AppointmentFormValues,
@@ -43,9 +44,7 @@ export const PLACE_OPTIONS = (["onsite", "home"] as const).map((place) => ({
 export function getItemInputs(
   appointment: Pick<AppointmentRead, "items"> | undefined,
 ): AppointmentItemInput[] {
-  return (
-    appointment?.items.map(({ treatmentTypeId, minutes }) => ({ treatmentTypeId, minutes })) ?? []
-  );
+  return appointment?.items.map(toItemInput) ?? [];
 }
 
 /** The items of appointment for a new booking, without treatments that were since deactivated. */

@@ -26,6 +26,7 @@ import { toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 
+import { offerPayment } from "@/features/billing/payment/paymentRequests";
 import { confirmAction, reportOutcome, showMessage, showSnackbar } from "@/stores/feedback";
 
 async function undoTransitions(
@@ -61,6 +62,7 @@ export async function saveTransitions(
     label: t("common.undo"),
     onPress: () => void reportOutcome(undoTransitions(workspace, mutations)),
   });
+  if (status === "out") offerPayment(cache, validStays[0]?.clientId);
 }
 
 function listCheckOutWarnings(cache: RecordCache, stays: Household, timezone: string): string[] {

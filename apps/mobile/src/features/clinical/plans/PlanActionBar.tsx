@@ -12,6 +12,7 @@ import type { ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Button } from "@/components/ui/Button";
+import { offerVisitPayment } from "@/features/billing/payment/paymentRequests";
 import { useToday } from "@/stores/clock";
 import { confirmAction, reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
@@ -70,6 +71,7 @@ export function PlanActionBar({
       label: t("treatmentPlans.sessions.addNotes"),
       onPress: () => router.push(`/sessions/${id}/edit`),
     });
+    offerVisitPayment(cache, dueEntry?.session.appointmentId);
   }
 
   return (

@@ -28,6 +28,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { DatedAppointmentItem } from "@/features/appointments/AppointmentCard";
 import { confirmLaterVisit } from "@/features/appointments/confirmVisitDate";
+import { offerVisitPayment } from "@/features/billing/payment/paymentRequests";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
@@ -74,6 +75,7 @@ export function SessionEditorScreen({ sessionId, planId }: SessionEditorScreenPr
       await editor.saveMutation(buildSessionCreation(cache, { id: recordId, ...links, ...values }));
     showSnackbar(t("treatmentPlans.sessions.saved"));
     goBack();
+    if (values.done && !savedRecord?.done) offerVisitPayment(cache, links.appointmentId);
   };
 
   async function deleteSession(deletedEntry: SessionEntry): Promise<void> {

@@ -14,6 +14,7 @@ import { ActionBar } from "@/components/layout/ActionBar";
 import { goBack } from "@/components/layout/navigation";
 import { Button } from "@/components/ui/Button";
 import { confirmVisitDate } from "@/features/appointments/confirmVisitDate";
+import { offerVisitPayment } from "@/features/billing/payment/paymentRequests";
 import { reportOutcome, showMessage, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation } from "@/stores/workspace";
 
@@ -44,7 +45,9 @@ export function DraftActions({ draft, form }: ActionsProps): ReactNode {
       message: t("visitReports.sign.message", { name: membership.displayName }),
       confirmLabel: t("visitReports.sign.confirm"),
     });
-    if (isConfirmed && (await draft.signReport())) showSnackbar(t("visitReports.sign.success"));
+    if (!isConfirmed || !(await draft.signReport())) return;
+    showSnackbar(t("visitReports.sign.success"));
+    offerVisitPayment(workspace.cache, draft.links.appointmentId);
   }
 
   const saving = useFormSubmit(form, (text) => reportOutcome(saveAndClose(text)));

@@ -3,7 +3,14 @@ import { compact, uniq } from "es-toolkit";
 import type { BusinessType, Module } from "../../../types/api";
 
 /** Every organisation also has the calendar, which cannot be disabled. */
-export const OPTIONAL_MODULES = ["grooming", "boarding", "clinic", "physio", "breeding"] as const;
+export const OPTIONAL_MODULES = [
+  "grooming",
+  "boarding",
+  "clinic",
+  "physio",
+  "breeding",
+  "billing",
+] as const;
 
 const MODULE_BY_BUSINESS_TYPE: Record<BusinessType, Module> = {
   grooming: "grooming",

@@ -10,14 +10,19 @@ export const ALL_PERMISSIONS: readonly Permission[] = [
   "clinic",
   "physio",
   "breeding",
+  "billing",
 ];
 
 export function getPermissionModule(permission: Permission): Module {
   return permission === "register" ? "boarding" : permission;
 }
 
-export function getDefaultPermissions(role: Role): Permission[] {
-  return role === "operator" ? ["calendar"] : [...ALL_PERMISSIONS];
+/** "billing" requires its module, because app 0.1.0 cannot edit a member who has it. */
+export function getDefaultPermissions(role: Role, modules: readonly Module[] = []): Permission[] {
+  if (role === "operator") return ["calendar"];
+  return ALL_PERMISSIONS.filter(
+    (permission) => permission !== "billing" || modules.includes("billing"),
+  );
 }
 
 /** A module's screens show clients and animals, which only "calendar" grants. The register does not. */

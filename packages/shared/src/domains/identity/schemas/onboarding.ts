@@ -21,6 +21,7 @@ export const onboardingSchema = z.object({
   name: nameField,
   countryCode: z.string().nullable(),
   businessTypes: businessTypesField,
+  isBillingEnabled: z.boolean(),
   location: z.object({ name: nameField, timezone: nameField }),
 }) satisfies z.ZodType<OrganisationCreate>;
 

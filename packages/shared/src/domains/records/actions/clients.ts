@@ -5,7 +5,10 @@ import type { RecordFields } from "../../../types/records";
 /** Only the server writes these, so a request omits them. */
 export const NEW_CLIENT_SERVER_FIELDS = { mergedIntoId: null, erasedAt: null, rejectedEmail: null };
 
-type ClientFields = Omit<RecordFields<"clients">, keyof typeof NEW_CLIENT_SERVER_FIELDS>;
+type ClientFields = Omit<
+  RecordFields<"clients">,
+  keyof typeof NEW_CLIENT_SERVER_FIELDS | "balanceMinor"
+>;
 type RequiredField = "id" | "firstName";
 
 export const CLIENT_DEFAULTS: Omit<ClientFields, RequiredField> = {

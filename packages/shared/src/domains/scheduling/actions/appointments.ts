@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 
 import { assignSeriesId } from "./series";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
@@ -19,6 +19,7 @@ import type {
 import type { RecordFields } from "../../../types/records";
 import { getAnimalClientId } from "../../records/selectors/animals";
 import { calculateEnd } from "../rules/appointments";
+import { omitPrices, omitUnchangedPrices, PRICE_FIELDS, retainPrices } from "../rules/itemPrices";
 import { NO_VISIT_PROGRESS } from "../rules/visitProgress";
 
 /** The fields that a booking sets. */
@@ -51,9 +52,8 @@ const INPUT_FIELDS = [
 
 /** Adds what the server derives: the end, and the order of the items. */
 export function buildAppointmentFields(input: AppointmentInput): AppointmentFields {
-  const items = input.items.map(({ treatmentTypeId, minutes }, order) => ({
-    treatmentTypeId,
-    minutes,
+  const items = input.items.map((item, order) => ({
+    ...pick(item, ["treatmentTypeId", "minutes", ...PRICE_FIELDS]),
     order,
   }));
   const end = calculateEnd(
@@ -106,7 +106,10 @@ export function buildAppointmentSeries(
 }
 
 function hasScheduleChange(savedAppointment: AppointmentRead, fields: AppointmentFields): boolean {
-  const changes = pickChangedFields(savedAppointment, fields);
+  const changes = pickChangedFields(
+    { ...savedAppointment, items: omitPrices(savedAppointment.items) },
+    { ...fields, items: omitPrices(fields.items) },
+  );
   return SCHEDULE_FIELDS.some((name) => name in changes);
 }
 
@@ -148,10 +151,21 @@ export function buildAppointmentUpdate(
   { end, clientId, ...fields }: AppointmentFields,
   { allowOverlap }: SaveOptions,
 ): Mutation | undefined {
-  return buildUpdateMutation("appointments", appointment, fields, {
-    derivedFields: pickChangedFields(appointment, { end, clientId }),
-    requestOptions: { allowOverlap },
-  });
+  const items = retainPrices(fields.items, appointment.items);
+  return buildUpdateMutation(
+    "appointments",
+    appointment,
+    { ...fields, items },
+    {
+      derivedFields: pickChangedFields(appointment, { end, clientId }),
+      requestOptions: {
+        allowOverlap,
+        ...(!isEqual(items, appointment.items) && {
+          items: omitUnchangedPrices(items, appointment.items),
+        }),
+      },
+    },
+  );
 }
 
 /** Any business type other than a freelance vet implies premises. */

@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit";
+import { isEqual, pick } from "es-toolkit";
 
 import { buildAppointmentFields, type AppointmentFields } from "./appointments";
 import { pickChangedFields } from "../../../offline/queue/mutationBuilders";
@@ -11,9 +11,10 @@ import {
   toLocalDate,
 } from "../../../time/time";
 import type { AppointmentRead } from "../../../types/api";
+import { retainPrices } from "../rules/itemPrices";
 
 /** Notes belong to one visit. */
-const SERIES_FIELDS = ["animalId", "clientId", "staffUserId", "items", "place", "address"] as const;
+const SERIES_FIELDS = ["animalId", "clientId", "staffUserId", "place", "address"] as const;
 
 interface AppointmentEdit {
   base: AppointmentRead;
@@ -40,9 +41,11 @@ export function applySeriesEdit(
     toClockTime(isClockTimeChanged ? edited.start : occurrence.start, timezone),
     timezone,
   );
+  const hasItemChange = !isEqual(retainPrices(edited.items, base.items), base.items);
   return buildAppointmentFields({
     ...occurrence,
     ...pickChangedFields(base, pick(edited, SERIES_FIELDS)),
+    items: hasItemChange ? edited.items : occurrence.items,
     start: formatInstant(startMs),
   });
 }

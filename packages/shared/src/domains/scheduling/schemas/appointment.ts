@@ -16,7 +16,14 @@ export const MAX_REPEAT_COUNT = 52;
 const MAX_ITEM_COUNT = 20;
 
 export const appointmentItemsField = z
-  .array(z.object({ treatmentTypeId: z.string(), minutes: z.number() }))
+  .array(
+    z.object({
+      treatmentTypeId: z.string(),
+      minutes: z.number(),
+      priceMinor: z.int().nullish(),
+      isCustomPrice: z.boolean().nullish(),
+    }),
+  )
   .min(1, t("appointments.editor.treatmentRequired"))
   .max(MAX_ITEM_COUNT, t("appointments.editor.tooManyTreatments", { maximum: MAX_ITEM_COUNT }))
   .refine(

@@ -5,6 +5,7 @@ import { formatClientName, joinDetails } from "../../../formatters/names";
 import { findText, t } from "../../../i18n/translate";
 import type { CacheEntry, RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnyRecord } from "../../../types/records";
+import { formatCachedAmount } from "../../billing/formatters/ledger";
 import { getStaffName } from "../../identity/selectors/staff";
 import { getRemovalKind } from "../actions/lostRemovals";
 
@@ -13,6 +14,8 @@ const INTERNAL_FIELDS = [
   "orgId",
   "syncVersion",
   "order",
+  "balanceMinor",
+  "isCustomPrice",
   "path",
   "mimeType",
   "sizeBytes",
@@ -50,6 +53,7 @@ function findName(context: DescriptionContext, id: string): string {
 function getRecordName(context: DescriptionContext, record: AnyRecord): string {
   if ("firstName" in record) return formatClientName(record);
   if ("displayName" in record) return record.displayName;
+  if ("amountMinor" in record) return findName(context, record.clientId);
   if ("animalId" in record) return findName(context, record.animalId);
   if ("stayId" in record) return findName(context, record.stayId);
   if ("planId" in record) return findName(context, record.planId);
@@ -61,6 +65,8 @@ function formatValue(context: DescriptionContext, fieldName: string, value: unkn
     return compact(value.map((item) => formatValue(context, fieldName, item))).join("\n");
   if (isPlainObject(value)) return formatFields(listFields(context, value)).join(", ");
   if (typeof value === "boolean") return t(value ? "restore.yes" : "restore.no");
+  if (typeof value === "number" && fieldName.endsWith("Minor"))
+    return formatCachedAmount(context.cache, value);
   if (typeof value !== "string") return typeof value === "number" ? String(value) : "";
   if (REFERENCE_FIELD_PATTERN.test(fieldName)) return findName(context, value);
   if (DATE_FIELD_PATTERN.test(fieldName)) return formatDate(value, "dayMonthYear");
@@ -76,7 +82,7 @@ function listFields(context: DescriptionContext, values: object): LostRecordDesc
     .map(([fieldName, value]) => ({
       label:
         findText(`restore.fields.${fieldName}`) ??
-        capitalize(lowerCase(fieldName.replace(/Id$/, ""))),
+        capitalize(lowerCase(fieldName.replace(/(Id|Minor)$/, ""))),
       value: formatValue(context, fieldName, value),
     }))
     .filter(({ value }) => value !== "");
