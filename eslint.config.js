@@ -7,7 +7,7 @@ const SHARED_SOURCE = "packages/shared/src";
 /** A feature may import features of earlier layers only. A link upward is a navigation. */
 const FEATURE_LAYERS = [
   ["auth", "restore", "sync-status"],
-  ["billing", "clients", "organisations"],
+  ["billing", "clients", "documents", "organisations"],
   ["animals"],
   ["health", "media", "merging"],
   ["appointments"],

@@ -28,6 +28,7 @@ from faunaday.records.animal_documents.router import router as animal_documents_
 from faunaday.records.animals.router import router as animals_router
 from faunaday.records.clients.router import router as clients_router
 from faunaday.records.health_records.router import router as health_records_router
+from faunaday.records.logos.router import router as logos_router
 from faunaday.records.media.router import router as media_router
 from faunaday.records.weight_entries.router import router as weight_entries_router
 from faunaday.scheduling.appointments.router import router as appointments_router
@@ -41,6 +42,7 @@ from faunaday.workflows.account_deletion.router import router as account_deletio
 from faunaday.workflows.animals.router import router as animal_update_router
 from faunaday.workflows.appointments.router import router as appointment_update_router
 from faunaday.workflows.deletion.router import router as deletion_router
+from faunaday.workflows.document_mail.router import router as document_mail_router
 from faunaday.workflows.merging.router import router as merging_router
 from faunaday.workflows.onboarding.router import router as onboarding_router
 from faunaday.workflows.organisations.router import router as organisation_update_router
@@ -80,6 +82,8 @@ ROUTERS = (
     litters_router,
     text_conflicts_router,
     animal_documents_router,
+    document_mail_router,
+    logos_router,
     register_router,
     charges_router,
     billing_documents_router,

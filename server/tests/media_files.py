@@ -1,5 +1,6 @@
 """The bytes of small files of each accepted kind."""
 
+from base64 import b64encode
 from io import BytesIO
 
 from PIL import Image
@@ -20,3 +21,6 @@ def create_photo(color="teal", image_format="JPEG", **options):
 
 def post_file(http_client, content, file_name="photo.jpg", **fields):
     return http_client.post("/media", data=fields, files={"file": (file_name, content)})
+
+
+LOGO_BODY = {"content": b64encode(create_photo(image_format="PNG")).decode()}

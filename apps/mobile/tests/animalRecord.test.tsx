@@ -107,8 +107,9 @@ test("an operator can read a deleted animal but neither edit nor restore it", as
 test("sharing the record offline reports that it requires a connection", async () => {
   const { services } = await renderAnimal("");
   await pressControl("More actions");
+  await pressControl("Send a document");
 
-  await pressControl(/^Share record as PDF/);
+  await pressControl(/^Share PDF/);
 
   expect(screen.getByRole("button", { name: "OK" })).toBeVisible();
   expect(services.shareDownload).not.toHaveBeenCalled();

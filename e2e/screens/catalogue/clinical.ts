@@ -34,6 +34,7 @@ export const vet: SceneGroup = {
   scenes: [
     { name: "home", path: "/" },
     { name: "animal", path: "/animals/{animalId}" },
+    { name: "credentials", path: "/settings/account/credentials" },
     { name: "home-visit", path: "/calendar/appointments/{appointmentId}" },
     { name: "report", path: "/visit-reports/{reportId}" },
     { name: "report-edit", path: "/visit-reports/{draftId}/edit" },

@@ -52,6 +52,7 @@ export const settings: SceneGroup = {
     { name: "account-delete-error", failingPath: "/me/deletion-effects", path: "/delete-account" },
     { name: "account-password-offline", path: "/settings/account/password", isOffline: true },
     { name: "business", path: "/settings/business" },
+    { name: "letterhead", path: "/settings/letterhead" },
     { name: "modules", path: "/settings/modules" },
     { name: "hours", path: "/settings/hours" },
     { name: "hours-day", path: "/settings/hours", buttons: [/^Tuesday/] },

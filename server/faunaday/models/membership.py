@@ -29,6 +29,8 @@ class Membership(SyncedRecord):
 
     user_id: Mapped[UUID] = mapped_column(index=True)
     display_name: Mapped[str]
+    # Printed after the name in a signature, such as a degree or a licence number.
+    credentials: Mapped[str | None]
     email: Mapped[str]
     is_email_confirmed: Mapped[bool] = mapped_column(default=False, server_default=true())
     role: Mapped[Role]

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from faunaday.core.enums import Module
 from faunaday.core.models import SyncedRecord, create_scoped_index
 from faunaday.core.money import FALLBACK_CURRENCY, format_amount
+from faunaday.core.weights import WeightUnit, get_default_weight_unit
 from faunaday.models.animal import Species
 from faunaday.models.stay import StayKind
 
@@ -36,6 +37,12 @@ class Organisation(SyncedRecord):
     name: Mapped[str]
     # ISO 3166-1 alpha-2.
     country_code: Mapped[str | None]
+    # Null follows the country.
+    weight_unit: Mapped[WeightUnit | None]
+    phone: Mapped[str | None]
+    email: Mapped[str | None]
+    document_footer: Mapped[str | None]
+    logo_id: Mapped[UUID | None]
     business_types: Mapped[list[BusinessType]] = mapped_column(JSON)
     modules: Mapped[list[Module]] = mapped_column(JSON)
     booking_slug: Mapped[str] = mapped_column(unique=True)
@@ -70,3 +77,6 @@ class Organisation(SyncedRecord):
 
     def format_amount(self, amount_minor: int) -> str:
         return format_amount(amount_minor, self.get_currency(), self.country_code)
+
+    def get_weight_unit(self) -> WeightUnit:
+        return self.weight_unit or get_default_weight_unit(self.country_code)

@@ -32,6 +32,8 @@ class OutboxMessage(Base):
     text_body: Mapped[str]
     html_body: Mapped[str]
     calendar_body: Mapped[str | None]
+    pdf_name: Mapped[str | None]
+    pdf_content: Mapped[bytes | None]
     headers: Mapped[dict[str, str]] = mapped_column(JSON, default=dict)
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)

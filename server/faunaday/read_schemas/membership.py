@@ -9,6 +9,7 @@ from faunaday.read_schemas.location import WeekdayRange
 class MembershipRead(RecordRead):
     user_id: UUID
     display_name: str
+    credentials: str | None
     email: str
     is_email_confirmed: bool
     role: Role

@@ -3,6 +3,7 @@ from uuid import UUID
 from faunaday.core.enums import Module
 from faunaday.core.fields import Name
 from faunaday.core.schemas import ApiModel, RecordRead
+from faunaday.core.weights import WeightUnit
 from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
 
@@ -15,6 +16,11 @@ class RequiredVaccination(ApiModel):
 class OrganisationRead(RecordRead):
     name: str
     country_code: str | None
+    weight_unit: WeightUnit | None
+    phone: str | None
+    email: str | None
+    document_footer: str | None
+    logo_id: UUID | None
     business_types: list[BusinessType]
     modules: list[Module]
     booking_slug: str

@@ -21,6 +21,10 @@ class ReplayedWriteError(Exception):
         self.record = record
         self.sync_version = sync_version
 
+    def __reduce__(self) -> tuple[type["ReplayedWriteError"], tuple[RecordRead, int]]:
+        """A heavy task raises it in a subprocess, from which it is pickled."""
+        return type(self), (self.record, self.sync_version)
+
 
 def complete_write(
     context: RequestContext, record: SyncedRecord, read_schema: type[ReadT]

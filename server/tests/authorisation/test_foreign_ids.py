@@ -47,8 +47,8 @@ SATISFIABLE_REFERENCES = [
 
 
 def get_record_id(team, reference):
-    if reference.name == "intoId":
-        return build_request(reference.operation, team.values)["json"]["intoId"]
+    if reference.name in ("intoId", "recordId"):
+        return build_request(reference.operation, team.values)["json"][reference.name]
     return team.values[to_snake(reference.name)]
 
 

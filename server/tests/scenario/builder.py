@@ -12,6 +12,7 @@ from faunaday.support.agents import grant_support_agent
 from tests.fixtures.application import RecordingMailSender
 from tests.fixtures.members import ALL_BUSINESS_TYPES, UserClient
 from tests.mail_content import get_link_path
+from tests.media_files import LOGO_BODY
 from tests.requests import post_record
 from tests.scenario.records import create_records
 from tests.scenario.snapshot import DatabaseSnapshot
@@ -67,6 +68,7 @@ def _create_team(anonymous_client, name):
         location={"name": "Harbour Street", "timezone": "Europe/Rome"},
     )
     owner.select_organisation(organisation["id"])
+    owner.put(f"/organisations/{owner.org_id}/logo", json=LOGO_BODY).raise_for_status()
     second_owner = _add_member(owner, "owner")
     revoked_owner = _add_member(owner, "owner")
     owner.post(f"/memberships/{revoked_owner.membership_id}/revoke").raise_for_status()

@@ -5,7 +5,7 @@ its own name, so an operation with no other required input needs no entry.
 """
 
 from tests.fixtures.members import PASSWORD
-from tests.media_files import create_photo
+from tests.media_files import LOGO_BODY, create_photo
 from tests.support.browser import ORIGIN
 
 _NEW_ACCOUNT = {"email": "invitee@example.com", "password": PASSWORD, "displayName": "Ana Rossi"}
@@ -37,6 +37,7 @@ JSON_BODIES = {
     "POST /me/password": {"currentPassword": PASSWORD, "newPassword": "another password"},
     "POST /organisations": {"name": "Paws", "businessTypes": ["grooming"], "location": _LOCATION},
     "PATCH /organisations/{organisation_id}": {"areRemindersEnabled": True},
+    "PUT /organisations/{organisation_id}/logo": LOGO_BODY,
     "POST /locations": _LOCATION,
     "PATCH /locations/{location_id}": {"allowSameDayChangeover": True},
     "PUT /locations/{location_id}/hours-rules": {
@@ -49,6 +50,11 @@ JSON_BODIES = {
     "POST /clients/{client_id}/merge": {"intoId": "$other_client_id"},
     "POST /animals/{animal_id}/merge": {"intoId": "$dam_id"},
     "POST /animals": _ANIMAL,
+    "POST /animals/{animal_id}/email-document": {
+        "kind": "animal_record",
+        "recordId": "$animal_id",
+        "clientId": "$client_id",
+    },
     "PATCH /animals/{animal_id}": {"isNeutered": True},
     "POST /treatment-types": {"name": "Trim", "colorHex": "#1A8FA1", "defaultMinutes": 30},
     "PATCH /treatment-types/{treatment_type_id}": {"colorHex": "#7C6BD6"},

@@ -94,6 +94,8 @@ export interface PlatformServices extends SyncPlatform {
   pickMedia(request: MediaPickRequest): Promise<PickedFile[]>;
   /** Returns the result of a picker that was open when the system killed the app. */
   recoverPickedMedia(): Promise<PickedFile[]>;
+  /** Scales a picked image down to maxSideLength pixels, and resolves to its PNG in Base64. */
+  encodePng(uri: string, maxSideLength: number): Promise<string>;
   shareFile(file: DeviceFile): Promise<void>;
   /** Shows the file outside the app. */
   openFile(file: DeviceFile): Promise<void>;

@@ -46,9 +46,12 @@ export function isCameraSource(source: MediaSource): boolean {
   return source === "camera" || source === "videoCamera";
 }
 
-/** Preserves the aspect ratio. Undefined if the image is within MAX_PHOTO_SIDE_LENGTH. */
-export function calculateReducedSize({ width, height }: ImageSize): ImageSize | undefined {
-  const scale = MAX_PHOTO_SIDE_LENGTH / Math.max(width, height);
+/** Preserves the aspect ratio. Undefined if the image is within maxSideLength. */
+export function calculateReducedSize(
+  { width, height }: ImageSize,
+  maxSideLength = MAX_PHOTO_SIDE_LENGTH,
+): ImageSize | undefined {
+  const scale = maxSideLength / Math.max(width, height);
   if (scale >= 1) return undefined;
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
 }

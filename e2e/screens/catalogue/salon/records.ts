@@ -57,7 +57,7 @@ export const recordScenes: Scene[] = [
     name: "animal-share-offline",
     path: ANIMAL_PATH,
     isOffline: true,
-    buttons: ["More actions", /^Share record/],
+    buttons: ["More actions", "Send a document"],
   },
   createSearchScene("search-results", "/search", "ma"),
   {

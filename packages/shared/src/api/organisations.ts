@@ -1,5 +1,10 @@
 import type { HttpClient } from "../http/httpClient";
-import type { OrganisationCreate, OrganisationRead, PageOrganisationRead } from "../types/api";
+import type {
+  LogoReplacement,
+  OrganisationCreate,
+  OrganisationRead,
+  PageOrganisationRead,
+} from "../types/api";
 
 export async function fetchOrganisations(http: HttpClient): Promise<OrganisationRead[]> {
   return (await http.get<PageOrganisationRead>("/organisations")).data.items;
@@ -10,4 +15,12 @@ export async function createOrganisation(
   body: OrganisationCreate,
 ): Promise<OrganisationRead> {
   return (await http.post<OrganisationRead>("/organisations", body)).data;
+}
+
+export async function replaceLogo(
+  http: HttpClient,
+  orgId: string,
+  body: LogoReplacement,
+): Promise<void> {
+  await http.put(`/organisations/${orgId}/logo`, body);
 }

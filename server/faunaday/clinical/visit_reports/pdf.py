@@ -1,6 +1,7 @@
 from faunaday.access.context import RequestContext
 from faunaday.clinical.patient_facts import list_patient_facts
 from faunaday.config import Settings
+from faunaday.core.formats import Formats
 from faunaday.core.time import to_local_date
 from faunaday.infrastructure.documents.formatting import format_date, format_date_time
 from faunaday.infrastructure.documents.letterhead import Letterhead
@@ -19,7 +20,7 @@ MAX_PHOTO_COUNT = 12
 def render_report_pdf(
     context: RequestContext, settings: Settings, *, report: VisitReport, details: ReportDetails
 ) -> bytes:
-    letterhead = Letterhead(details.organisation_name, details.address, details.timezone)
+    letterhead = Letterhead(details.organisation_name, details.address, Formats(details.timezone))
     visit_date = to_local_date(details.visited_at, details.timezone)
     visit_label = "Home visit" if details.is_home_visit else "Visit"
     title = "Follow-up report" if report.follow_up_of_id else "Visit report"

@@ -3,33 +3,29 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from faunaday.clinical.visit_reports import service
-from faunaday.clinical.visit_reports.details import fetch_report_details
-from faunaday.clinical.visit_reports.pdf import render_report_pdf
+from faunaday.clinical.visit_reports.document import VISIT_REPORT
 from faunaday.clinical.visit_reports.schemas import (
     VisitReportCreate,
     VisitReportUpdate,
 )
-from faunaday.core.access_rules import CLINICAL_ACCESS
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.infrastructure.documents.responses import (
     FileFormat,
-    create_download_response,
     describe_download,
 )
 from faunaday.models.visit_report import VisitReport
 from faunaday.read_schemas.visit_report import VisitReportRead
-from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext, open_read_context
+from faunaday.records.animal_documents.document_types import build_document_response
+from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
 from faunaday.resources.heavy_work import HeavyWork
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
     get_active_record,
     get_record,
-    get_undeleted_record,
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
-from faunaday.resources.task_runners import TaskContext
 from faunaday.resources.unseen_changes import SeenVersion
 
 router = APIRouter(prefix="/visit-reports", tags=["visit reports"])
@@ -54,17 +50,7 @@ def get_visit_report(report_id: UUID, context: ClinicalReadContext) -> VisitRepo
     "/{report_id}/pdf", response_class=Response, responses=describe_download(FileFormat.PDF)
 )
 async def download_visit_report(report_id: UUID, heavy_work: HeavyWork) -> Response:
-    return await heavy_work.run_task(_build_pdf_response, report_id)
-
-
-def _build_pdf_response(task: TaskContext, report_id: UUID) -> Response:
-    with open_read_context(task.database, task.caller, CLINICAL_ACCESS) as context:
-        report = get_undeleted_record(context, VisitReport, report_id)
-        details = fetch_report_details(context, report)
-        content = render_report_pdf(context, task.settings, report=report, details=details)
-    return create_download_response(
-        content, file_stem=f"{details.animal_name} visit report", file_format=FileFormat.PDF
-    )
+    return await heavy_work.run_task(build_document_response, VISIT_REPORT, report_id)
 
 
 @router.post("", status_code=201)

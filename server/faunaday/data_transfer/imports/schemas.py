@@ -8,6 +8,7 @@ from pydantic import BeforeValidator, Field
 from pydantic_core import from_json
 
 from faunaday.core.schemas import ApiModel
+from faunaday.core.weights import WeightUnit
 from faunaday.data_transfer.imports.files.limits import MAX_SHEET_COUNT, MAX_TOTAL_COLUMN_COUNT
 from faunaday.models.animal import Sex, Species
 
@@ -57,11 +58,6 @@ class ImportField(StrEnum):
 class DateOrder(StrEnum):
     DMY = auto()
     MDY = auto()
-
-
-class WeightUnit(StrEnum):
-    KG = auto()
-    LB = auto()
 
 
 class ImportEncoding(StrEnum):

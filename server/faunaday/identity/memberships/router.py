@@ -6,7 +6,7 @@ from faunaday.identity.memberships import service
 from faunaday.identity.memberships.schemas import MembershipUpdate
 from faunaday.models.membership import Membership
 from faunaday.read_schemas.membership import MembershipRead
-from faunaday.resources.contexts import ManagerWriteContext, OwnerReadContext
+from faunaday.resources.contexts import MemberWriteContext, OwnerReadContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, select_active_records
@@ -21,9 +21,12 @@ def list_memberships(context: OwnerReadContext, page: PageQuery) -> Page[Members
 
 @router.patch("/{membership_id}")
 def update_membership(
-    membership_id: UUID, body: MembershipUpdate, context: ManagerWriteContext
+    membership_id: UUID, body: MembershipUpdate, context: MemberWriteContext
 ) -> MembershipRead:
-    """A manager may change when a member can be booked. role and permissions require an owner."""
+    """A member may change their own credentials, and a manager when a member can be booked.
+
+    Anything else requires an owner.
+    """
     membership = get_active_record(context, Membership, membership_id)
     service.update_membership(context, membership=membership, update=body)
     return complete_write(context, membership, MembershipRead)

@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from faunaday.core.enums import Permission, Role
+from faunaday.core.fields import OptionalShortText
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordUpdate
 from faunaday.read_schemas.location import WeekdayRange
 
@@ -27,6 +28,7 @@ Permissions = Annotated[
 class MembershipUpdate(RecordUpdate):
     role: Role = UNCHANGED
     permissions: Permissions = UNCHANGED
+    credentials: OptionalShortText = None
     is_bookable_online: bool = UNCHANGED
     takes_appointments: bool = UNCHANGED
     working_hours: Annotated[list[WeekdayRange], Field(max_length=70)] = UNCHANGED

@@ -3,7 +3,7 @@ from sqlalchemy import delete
 from faunaday.access.authorisation import check_access
 from faunaday.access.context import RequestContext
 from faunaday.access.permissions import get_default_permissions
-from faunaday.core.access_rules import OWNER_ACCESS
+from faunaday.core.access_rules import MANAGER_ACCESS, MEMBER_ACCESS, OWNER_ACCESS, AccessRule
 from faunaday.core.enums import Role
 from faunaday.core.errors import ConflictError
 from faunaday.core.schemas import RecordUpdate
@@ -23,8 +23,7 @@ def update_membership(
 ) -> None:
     """A role change resets permissions to the role's defaults, unless update sets them."""
     field_names = update.model_fields_set - set(RecordUpdate.model_fields)
-    if not field_names or not field_names <= MANAGER_FIELD_NAMES:
-        check_access(context, OWNER_ACCESS)
+    check_access(context, _get_access_rule(field_names, is_own=membership is context.membership))
     get_active_membership(context, user_id=membership.user_id)
 
     if "working_hours" in field_names:
@@ -56,3 +55,9 @@ def end_ownership(context: RequestContext, membership: Membership) -> None:
             Invite.org_id == context.org_id, Invite.issued_by == membership.user_id
         )
     )
+
+
+def _get_access_rule(field_names: set[str], *, is_own: bool) -> AccessRule:
+    if is_own and field_names == {"credentials"}:
+        return MEMBER_ACCESS
+    return MANAGER_ACCESS if field_names and field_names <= MANAGER_FIELD_NAMES else OWNER_ACCESS

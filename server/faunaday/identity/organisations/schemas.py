@@ -3,9 +3,10 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 
 from faunaday.core.enums import Module
-from faunaday.core.fields import Name
+from faunaday.core.fields import Name, OptionalEmail, OptionalShortText
 from faunaday.core.money import CurrencyCode, PriceMinor
 from faunaday.core.schemas import UNCHANGED, RecordUpdate
+from faunaday.core.weights import WeightUnit
 from faunaday.identity.organisations.countries import CountryCode
 from faunaday.identity.organisations.modules import normalise_modules
 from faunaday.models.animal import Species
@@ -29,6 +30,10 @@ RequiredVaccinations = Annotated[list[RequiredVaccination], Field(max_length=100
 class OrganisationUpdate(RecordUpdate):
     name: Name = UNCHANGED
     country_code: CountryCode | None = None
+    weight_unit: WeightUnit | None = Field(default=None, description="Null follows the country.")
+    phone: OptionalShortText = None
+    email: OptionalEmail = None
+    document_footer: OptionalShortText = None
     business_types: BusinessTypes = UNCHANGED
     modules: Modules = UNCHANGED
     is_online_booking_enabled: bool = UNCHANGED

@@ -26,10 +26,18 @@ def describe_download(*file_formats: FileFormat) -> dict[int | str, dict[str, An
     return {200: {"content": {_MEDIA_TYPES[file_format]: schema for file_format in file_formats}}}
 
 
+def sanitise_file_stem(text: str) -> str:
+    """Keep only the letters, combining marks and digits of text, with hyphens between words."""
+    characters = (
+        character if unicodedata.category(character)[0] in "LMN" else " "
+        for character in unicodedata.normalize("NFKC", text)
+    )
+    return "-".join("".join(characters).split())[:_MAX_STEM_LENGTH]
+
+
 def build_content_disposition(file_stem: str, extension: str) -> str:
-    """Name an attachment. file_stem may be any user text: only its letters and digits are kept."""
-    words = re.findall(r"[^\W_]+", unicodedata.normalize("NFKC", file_stem))
-    stem = "-".join(words)[:_MAX_STEM_LENGTH]
+    """Name an attachment. file_stem may be any user text."""
+    stem = sanitise_file_stem(file_stem)
     ascii_stem = re.sub(r"[^A-Za-z0-9-]", "", unicodedata.normalize("NFKD", stem)).strip("-")
     return (
         f'attachment; filename="{ascii_stem or "download"}.{extension}"; '

@@ -101,4 +101,11 @@ def _build_email_message(outbox_message: OutboxMessage) -> EmailMessage:
         message.add_attachment(
             outbox_message.calendar_body, subtype="calendar", filename="appointment.ics"
         )
+    if outbox_message.pdf_content is not None:
+        message.add_attachment(
+            outbox_message.pdf_content,
+            maintype="application",
+            subtype="pdf",
+            filename=outbox_message.pdf_name,
+        )
     return message

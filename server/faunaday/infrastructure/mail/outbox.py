@@ -5,6 +5,7 @@ from uuid import UUID
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 from sqlalchemy.orm import Session
 
+from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.models.outbox_message import MailPriority, OutboxMessage
 
 _templates = Environment(
@@ -23,6 +24,12 @@ class MailLink:
 
 
 @dataclass(frozen=True)
+class PdfAttachment:
+    file_name: str
+    content: bytes
+
+
+@dataclass(frozen=True)
 class Mail:
     """Every string is plain text. The templates lay it out as text and as HTML."""
 
@@ -33,7 +40,11 @@ class Mail:
     action: MailLink | None = None
     footer_link: MailLink | None = None
     calendar_body: str | None = None
+    pdf: PdfAttachment | None = None
     headers: dict[str, str] = field(default_factory=dict)
+    # enqueue_client_mail sets both.
+    letterhead: Letterhead | None = None
+    logo_url: str | None = None
 
 
 def enqueue_mail(
@@ -57,6 +68,8 @@ def enqueue_mail(
         text_body=_templates.get_template("message.txt").render(mail=mail),
         html_body=_templates.get_template("message.html").render(mail=mail),
         calendar_body=mail.calendar_body,
+        pdf_name=mail.pdf.file_name if mail.pdf else None,
+        pdf_content=mail.pdf.content if mail.pdf else None,
         headers=mail.headers,
     )
     db_session.add(message)

@@ -2,8 +2,11 @@
 
 from datetime import date
 from functools import partial
+from uuid import UUID
 
 from faunaday.access.context import RequestContext
+from faunaday.config import Settings
+from faunaday.core.access_rules import CALENDAR_ACCESS
 from faunaday.core.enums import Permission
 from faunaday.core.time import get_current_time, to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead
@@ -13,9 +16,10 @@ from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.animal import Animal
 from faunaday.models.health_record import HealthRecord, HealthRecordKind
 from faunaday.models.weight_entry import WeightEntry
+from faunaday.records.animal_documents.document_types import AnimalDocument, DocumentType
 from faunaday.records.animal_documents.pedigree import create_pedigree_chart, list_generations
 from faunaday.records.animals.labels import fetch_client_name, get_sex_label, get_species_label
-from faunaday.resources.records import select_active_records
+from faunaday.resources.records import get_record, select_active_records
 
 _HEALTH_KIND_LABELS = {
     HealthRecordKind.VACCINATION: "Vaccination",
@@ -29,6 +33,20 @@ _HEALTH_COLUMNS = [
     Column("Next due", weight=3),
 ]
 _WEIGHT_COLUMN_COUNT = 6
+
+
+def _render_record(context: RequestContext, _settings: Settings, animal_id: UUID) -> AnimalDocument:
+    animal = get_record(context, Animal, animal_id)
+    return AnimalDocument(
+        content=render_animal_pdf(context, animal=animal),
+        title="record",
+        animal_id=animal.id,
+        animal_name=animal.name,
+        client_id=animal.client_id,
+    )
+
+
+ANIMAL_RECORD = DocumentType(CALENDAR_ACCESS, _render_record)
 
 
 def render_animal_pdf(context: RequestContext, *, animal: Animal) -> bytes:

@@ -8,8 +8,10 @@ from sqlalchemy.orm import Session
 from faunaday.config import Settings
 from faunaday.core.errors import ConflictError, RateLimitError
 from faunaday.identity.memberships.owner_emails import build_reply_headers, has_confirmed_owner
+from faunaday.identity.organisations.letterhead import build_letterhead
 from faunaday.infrastructure.mail.outbox import Mail, enqueue_mail
 from faunaday.infrastructure.rate_limits.limiter import DAY, RateLimit, consume_attempts
+from faunaday.models.organisation import Organisation
 from faunaday.models.outbox_message import MailPriority
 
 MAILS_PER_RECIPIENT = RateLimit("client_mail_recipient", 20, DAY, "recipient_limit_reached")
@@ -27,7 +29,7 @@ def enqueue_client_mail(
     org_id: UUID,
     client_id: UUID | None = None,
 ) -> None:
-    """Add mail to the outbox. A client's reply goes to the organisation's first owner.
+    """Add mail to the outbox, with the letterhead. Replies go to its email, or the first owner's.
 
     Raises ClientMailError, and writes nothing, if no owner has confirmed their address or a daily
     limit is reached. A caller whose own work must succeed regardless suppresses it.
@@ -44,11 +46,20 @@ def enqueue_client_mail(
         )
     except RateLimitError as error:
         raise ClientMailError(error.body.code, error.body.message) from error
-    # A visitor whom the staff have not accepted does not learn the owner's address.
-    reply_headers = build_reply_headers(db_session, org_id=org_id) if client_id else {}
+    letterhead = build_letterhead(db_session.get_one(Organisation, org_id))
+    if letterhead.email:
+        reply_headers = {"Reply-To": letterhead.email}
+    else:
+        # A visitor whom the staff have not accepted does not learn the owner's address.
+        reply_headers = build_reply_headers(db_session, org_id=org_id) if client_id else {}
     enqueue_mail(
         db_session,
-        replace(mail, headers={**reply_headers, **mail.headers}),
+        replace(
+            mail,
+            headers={**reply_headers, **mail.headers},
+            letterhead=letterhead,
+            logo_url=letterhead.logo_path and f"{settings.public_url}{letterhead.logo_path}",
+        ),
         priority=MailPriority.CLIENT,
         org_id=org_id,
         client_id=client_id,

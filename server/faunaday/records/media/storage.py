@@ -37,7 +37,7 @@ def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredF
     if file_type.kind == MediaKind.PHOTO:
         source.seek(0)
         content = source.read()
-        with _translate_image_errors():
+        with translate_image_errors():
             thumbnail = create_thumbnail(content)
             source = BytesIO(remove_geotag(content))
 
@@ -59,7 +59,7 @@ def remove_file(settings: Settings, stored_file: StoredFile) -> None:
 
 
 @contextmanager
-def _translate_image_errors() -> Iterator[None]:
+def translate_image_errors() -> Iterator[None]:
     try:
         yield
     except ContentTooLargeError:

@@ -4,13 +4,14 @@ import pytest
 from PIL import ExifTags, Image
 
 from faunaday.core.fields import LINE_MAX_LENGTH
+from faunaday.core.formats import Formats
 from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.pdf_photos import Photo
 from faunaday.infrastructure.documents.tables import Column
 from tests.infrastructure.documents.readers import read_pdf_images, read_pdf_pages, read_pdf_text
 
-LETTERHEAD = Letterhead("Meadow Kennels", "4 Mill Lane", "Europe/Rome")
+LETTERHEAD = Letterhead("Meadow Kennels", "4 Mill Lane", Formats("Europe/Rome"))
 LITERAL_TEXTS = [
     "Łucja Żmuda",
     "Мурка",

@@ -8,26 +8,23 @@ import Flower2 from "lucide-react-native/icons/flower-2";
 import Merge from "lucide-react-native/icons/merge";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useState, type ReactNode } from "react";
 
 import { useCloseScreen } from "@/components/layout/SplitView";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuSheet";
-import { Spinner } from "@/components/ui/Spinner";
 import { confirmDeletion } from "@/features/animals/confirmDeletion";
-import { useAnimalPdf } from "@/features/animals/useAnimalPdf";
+import { SendDocumentSheet } from "@/features/documents/SendDocumentSheet";
 import { useAccess } from "@/stores/access";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
-import { useIsOffline, useWorkspace } from "@/stores/workspace";
+import { useWorkspace } from "@/stores/workspace";
 
 export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNode {
   const workspace = useWorkspace();
   const access = useAccess();
-  const isOffline = useIsOffline();
   const closeScreen = useCloseScreen();
-  const { sharePdf, isDownloading } = useAnimalPdf(animal);
+  const [isSendOpen, setIsSendOpen] = useState(false);
   const { id, name, clientId } = animal;
   const hasOtherAnimal = useCacheSelector(
     (cache) => clientId !== null && cache.listByField("animals", "clientId", clientId).length > 1,
@@ -47,9 +44,8 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
   const actions = [
     {
       icon: FileText,
-      label: t("animals.share"),
-      description: isOffline ? t("common.needsConnection") : undefined,
-      onPress: sharePdf,
+      label: t("documents.sendDocument"),
+      onPress: () => setIsSendOpen(true),
     },
     canMove && {
       icon: ArrowRightLeft,
@@ -78,13 +74,13 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
         label={t("animals.edit")}
         onPress={() => router.push(`/animals/${id}/edit`)}
       />
-      {isDownloading ? (
-        <View className="h-11 w-11 items-center justify-center">
-          <Spinner size={20} />
-        </View>
-      ) : (
-        <MenuButton title={name} actions={actions} />
-      )}
+      <MenuButton title={name} actions={actions} />
+      <SendDocumentSheet
+        animal={animal}
+        kinds={["animal_record"]}
+        isOpen={isSendOpen}
+        onClose={() => setIsSendOpen(false)}
+      />
     </>
   );
 }

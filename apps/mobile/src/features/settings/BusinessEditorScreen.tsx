@@ -12,11 +12,14 @@ import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
 import { BusinessTypeField } from "@/features/organisations/BusinessTypeField";
 import { CountryField } from "@/features/organisations/CountryField";
 import { showSnackbar } from "@/stores/feedback";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useActiveOrganisation } from "@/stores/workspace";
+
+import { WeightUnitField } from "./WeightUnitField";
 
 export function BusinessEditorScreen(): ReactNode {
   const { organisation } = useActiveOrganisation();
@@ -25,6 +28,7 @@ export function BusinessEditorScreen(): ReactNode {
   const form = useSchemaForm(businessSchema, {
     name: initialRecord.name,
     countryCode: initialRecord.countryCode,
+    weightUnit: initialRecord.weightUnit,
     businessTypes: initialRecord.businessTypes,
   });
   useRejectedFields(form, organisation.id);
@@ -51,6 +55,8 @@ export function BusinessEditorScreen(): ReactNode {
           isLast
         />
         <CountryField control={form.control} name="countryCode" />
+        <Text variant="secondary">{t("settings.business.countryHint")}</Text>
+        <WeightUnitField control={form.control} />
       </Card>
       <BusinessTypeField
         control={form.control}

@@ -8,6 +8,7 @@ import ChartColumn from "lucide-react-native/icons/chart-column";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Clock from "lucide-react-native/icons/clock";
 import Download from "lucide-react-native/icons/download";
+import FileText from "lucide-react-native/icons/file-text";
 import Globe from "lucide-react-native/icons/globe";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -83,6 +84,12 @@ const SETTINGS_MENU: readonly SettingsSection[] = [
       { name: "locations", icon: MapPin, href: "/settings/locations", requirements: ["manager"] },
       { name: "modules", icon: Blocks, href: "/settings/modules", requirements: ["manager"] },
       { name: "business", icon: Store, href: "/settings/business", requirements: ["manager"] },
+      {
+        name: "letterhead",
+        icon: FileText,
+        href: "/settings/letterhead",
+        requirements: ["manager"],
+      },
     ],
   },
   {

@@ -49,6 +49,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     getEditorRoute: (id) => `/animals/${id}/edit`,
     getDetailRoute: (id) => `/animals/${id}`,
     actions: [
+      { command: "email-document", title: "documents.email.action" },
       {
         matchesEdit: (fields) => "damId" in fields || "sireId" in fields,
         title: "changes.actions.parents",
@@ -134,10 +135,25 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
       },
     ],
   },
+  memberships: {
+    actions: [
+      {
+        matchesEdit: (fields) => "credentials" in fields,
+        title: "documents.credentials.title",
+        getEditorRoute: () => "/settings/account/credentials",
+      },
+    ],
+  },
   organisations: {
     requirements: ["manager"],
     getEditorRoute: () => "/settings/business",
     actions: [
+      {
+        matchesEdit: (fields) =>
+          "phone" in fields || "email" in fields || "documentFooter" in fields,
+        title: "settings.menu.letterhead.title",
+        getEditorRoute: () => "/settings/letterhead",
+      },
       {
         matchesEdit: (fields) =>
           "isOnlineBookingEnabled" in fields || "areRemindersEnabled" in fields,

@@ -4,6 +4,7 @@ import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
 
 import type { PickedDocument, PlatformServices } from "../PlatformServices";
+import { encodePng } from "../pngEncoding";
 import { BrowserDateTimeTrigger } from "./BrowserDateTimeTrigger";
 import { BrowserOverlay } from "./BrowserOverlay";
 import { browserCredentialStore } from "./credentialStore";
@@ -81,6 +82,7 @@ export function createBrowserServices(): PlatformServices {
     addHistoryListener,
     suspendTouchScroll,
     pickDocument,
+    encodePng,
     pickMedia,
     // A reload discards the file dialog's result.
     recoverPickedMedia: () => Promise.resolve([]),

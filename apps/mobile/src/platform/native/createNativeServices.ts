@@ -6,6 +6,7 @@ import { openBrowserAsync } from "expo-web-browser";
 import { Appearance, AppState, Linking, Platform, Share } from "react-native";
 
 import type { PickedDocument, PlatformServices } from "../PlatformServices";
+import { encodePng } from "../pngEncoding";
 import { createSecureCredentialStore } from "./credentialStore";
 import { openNativeFileStore } from "./fileStore";
 import { playHaptic } from "./haptics";
@@ -71,6 +72,7 @@ export function createNativeServices(): PlatformServices {
     openFile,
     eraseSharedFiles,
     pickDocument,
+    encodePng,
     pickMedia,
     recoverPickedMedia,
     playHaptic,

@@ -8,7 +8,6 @@ export const animals = {
   weight: "Weight",
   open: "Open",
   delete: "Delete animal",
-  share: "Share record as PDF",
   ownAnimal: "Our own animal",
   upcoming: "Upcoming",
   fewerDetails: "Fewer details",

@@ -62,6 +62,7 @@ export const changes = {
     date: "Date",
     defaultMinutes: "Minutes",
     diagnosis: "Diagnosis",
+    documentFooter: "Footer line",
     done: "Done",
     email: "Email",
     end: "End",

@@ -11,6 +11,7 @@ import { clientList } from "./clientList";
 import { clients } from "./clients";
 import { common } from "./common";
 import { dataTransfer } from "./dataTransfer";
+import { documents } from "./documents";
 import { health } from "./health";
 import { home } from "./home";
 import { media } from "./media";
@@ -46,6 +47,7 @@ export const englishCatalogue = {
   clients,
   common,
   dataTransfer,
+  documents,
   health,
   home,
   media,

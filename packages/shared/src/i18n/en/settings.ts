@@ -9,7 +9,8 @@ export const settings = {
     app: "App",
   },
   menu: {
-    business: { title: "Business details", description: "Name and what you do" },
+    business: { title: "Business details", description: "Name, country and what you do" },
+    letterhead: { title: "Letterhead", description: "Logo and contact details" },
     staff: { title: "Staff", description: "Invites, roles and permissions" },
     locations: { title: "Locations", description: "Addresses and time zones" },
     modules: { title: "Modules", description: "Show only the tools you need" },
@@ -26,6 +27,9 @@ export const settings = {
     recentlyDeleted: { title: "Recently deleted", description: "Restore clients and animals" },
   },
   business: {
+    weightUnit: "Weights",
+    weightUnits: { kg: "Kilograms", lb: "Pounds and ounces" },
+    countryHint: "Your country sets the paper size, dates and times in documents and emails.",
     typesHint: "Each one turns on its tools. Hide them in Modules.",
   },
   modules: {

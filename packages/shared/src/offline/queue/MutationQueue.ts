@@ -177,7 +177,14 @@ export class MutationQueue {
   }
 
   private createEntry(
-    { request, recordPatches, otherReferencedIds, isDestructive, sendDelayMs }: Mutation,
+    {
+      request,
+      recordPatches,
+      otherReferencedIds,
+      awaitedRecordIds,
+      isDestructive,
+      sendDelayMs,
+    }: Mutation,
     sequence: number,
   ): QueuedMutation {
     return {
@@ -191,6 +198,7 @@ export class MutationQueue {
       request,
       recordPatches,
       otherReferencedIds,
+      awaitedRecordIds,
       isDestructive,
       sendDelayMs,
     };

@@ -41,18 +41,19 @@ export class MutationSender {
   constructor(
     private readonly queue: MutationQueue,
     private readonly http: HttpClient,
+    private readonly listUnsentFileIds: () => readonly string[],
   ) {}
 
   /** Sends the queue in order. Rejects at the first retryable failure. */
   async sendMutations(clockOffsetMs: number): Promise<void> {
-    let mutation = findNextSendable(this.queue.mutations);
+    let mutation = findNextSendable(this.queue.mutations, this.listUnsentFileIds());
     while (mutation) {
       const delayMs = getRemainingDelayMs(mutation);
       if (delayMs > 0) await delay(delayMs);
       else if (mutation.correctedTimeMs === undefined)
         await this.queue.correctEditTimes(clockOffsetMs);
       else await this.sendMutation(mutation, mutation.correctedTimeMs);
-      mutation = findNextSendable(this.queue.mutations);
+      mutation = findNextSendable(this.queue.mutations, this.listUnsentFileIds());
     }
   }
 

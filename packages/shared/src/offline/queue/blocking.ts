@@ -2,6 +2,7 @@
 import { intersection, isSubset, union } from "es-toolkit";
 
 import {
+  changesRecord,
   getBaseValues,
   getTargetPatch,
   isPending,
@@ -36,8 +37,20 @@ function supersedes(mutation: Mutation, earlierMutation: Mutation): boolean {
   );
 }
 
+export function awaitsAny(
+  { awaitedRecordIds = [] }: Mutation,
+  recordIds: readonly string[],
+): boolean {
+  return awaitedRecordIds.some((id) => recordIds.includes(id));
+}
+
+function listChangedIds({ recordPatches }: Mutation): string[] {
+  return recordPatches.filter(changesRecord).map(({ id }) => id);
+}
+
 function dependsOn(mutation: Mutation, earlierMutation: Mutation): boolean {
   if (refersToAny(mutation, listCreatedOrRestoredIds(earlierMutation))) return true;
+  if (awaitsAny(mutation, listChangedIds(earlierMutation))) return true;
   return (
     getTargetPatch(mutation).id === getTargetPatch(earlierMutation).id &&
     intersection(listFieldNames(mutation), listFieldNames(earlierMutation)).length > 0 &&
@@ -56,7 +69,13 @@ export function listBlockedMutations(mutations: readonly QueuedMutation[]): Queu
   return unsendableMutations.filter(isPending);
 }
 
-export function findNextSendable(mutations: readonly QueuedMutation[]): QueuedMutation | undefined {
+export function findNextSendable(
+  mutations: readonly QueuedMutation[],
+  unsentFileIds: readonly string[] = [],
+): QueuedMutation | undefined {
   const blockedMutations = new Set(listBlockedMutations(mutations));
-  return mutations.find((mutation) => isPending(mutation) && !blockedMutations.has(mutation));
+  return mutations.find(
+    (mutation) =>
+      isPending(mutation) && !blockedMutations.has(mutation) && !awaitsAny(mutation, unsentFileIds),
+  );
 }

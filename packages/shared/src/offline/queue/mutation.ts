@@ -14,6 +14,8 @@ export interface Mutation {
   recordPatches: [RecordPatch, ...RecordPatch[]];
   /** Ids in the request that are not reference fields of a patch, such as a command's arguments. */
   otherReferencedIds?: readonly string[];
+  /** It is sent only after the earlier changes to these records, and after their files. */
+  awaitedRecordIds?: readonly string[];
   /** Marks a command that cannot be undone. Like every DELETE, it is sent with seenVersion. */
   isDestructive?: boolean;
   /** How long it stays stored but unsent, so that the user can undo it. Later mutations wait too. */
@@ -44,6 +46,11 @@ export interface QueuedMutation extends Mutation {
 
 export function getTargetPatch(mutation: Mutation): RecordPatch {
   return mutation.recordPatches[0];
+}
+
+/** False for the patch of a command that only names its record, such as an email. */
+export function changesRecord({ fields }: RecordPatch): boolean {
+  return Object.keys(fields).length > 0;
 }
 
 /** Also returns the record of a rejected creation, which the cache omits. */

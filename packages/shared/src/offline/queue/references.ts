@@ -57,7 +57,7 @@ const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKi
   },
   medicines: { animalId: "required", visitReportId: "required" },
   memberships: {},
-  organisations: {},
+  organisations: { logoId: "optional" },
   payments: {
     clientId: "required",
     locationId: "required",

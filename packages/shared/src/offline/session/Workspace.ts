@@ -97,7 +97,9 @@ export class Workspace {
     this.coordinator = new SyncCoordinator({
       feed: this.feed,
       queue: this.queue,
-      sender: new MutationSender(this.queue, this.http),
+      sender: new MutationSender(this.queue, this.http, () =>
+        listUnsentUploads(this).map(({ upload }) => upload.id),
+      ),
       runExclusive: async (task) => {
         await this.loadLocalState();
         await platform.runExclusive(this.storage.namespace, () =>

@@ -1,8 +1,11 @@
+import { uniq } from "es-toolkit";
+
 import { listUnsentUploads } from "./uploadLifecycle";
 import type { Workspace } from "./Workspace";
 import type { MediaRead } from "../../types/api";
 import type { AnyRecord, CollectionName, RecordOf } from "../../types/records";
 import {
+  changesRecord,
   getPatchedRecord,
   getTargetPatch,
   isUnacknowledged,
@@ -17,6 +20,8 @@ export interface MissingContents {
   mutations: QueuedMutation[];
   /** Files that this or another device has not uploaded. */
   media: MediaRead[];
+  /** The shown records that either list concerns. */
+  recordIds: string[];
 }
 
 function isShown(
@@ -33,18 +38,20 @@ export function listMissingContents(
   { cache, queue }: Workspace,
   contents: DocumentContents,
 ): MissingContents {
+  const listShownIds = ({ recordPatches }: QueuedMutation): string[] =>
+    recordPatches
+      .filter(changesRecord)
+      .filter((patch) => isShown(contents, patch.collection, getPatchedRecord(cache, patch)))
+      .map(({ id }) => id);
   const mutations = queue.mutations
     .filter(isUnacknowledged)
-    .filter(({ recordPatches }) =>
-      recordPatches.some((patch) =>
-        isShown(contents, patch.collection, getPatchedRecord(cache, patch)),
-      ),
-    );
+    .filter((mutation) => listShownIds(mutation).length > 0);
   const media = (["pending", "failed"] as const)
     .flatMap((uploadState) => cache.listByField("media", "uploadState", uploadState))
     .filter((record) => isShown(contents, "media", record))
     .filter(({ id }) => !mutations.some((mutation) => getTargetPatch(mutation).id === id));
-  return { mutations, media };
+  const recordIds = uniq([...mutations.flatMap(listShownIds), ...media.map(({ id }) => id)]);
+  return { mutations, media, recordIds };
 }
 
 /** Resolves once this device has sent all of contents that it can. Other files are not awaited. */

@@ -14,7 +14,7 @@ async function startSending(...laterMutations) {
   const checkIn = { ...buildStayTransition("stay-1", "in"), sendDelayMs: SEND_DELAY_MS };
   const request = jest.fn().mockResolvedValue({ headers: { "x-sync-version": "1" } });
   await queue.enqueueMutations([checkIn, ...laterMutations]);
-  void new MutationSender(queue, { request }).sendMutations(0);
+  void new MutationSender(queue, { request }, () => []).sendMutations(0);
   return { store, queue, checkIn, request };
 }
 

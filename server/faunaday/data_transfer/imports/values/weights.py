@@ -5,9 +5,10 @@ from collections.abc import Iterable
 from pydantic import TypeAdapter
 
 from faunaday.core.fields import WeightKg
+from faunaday.core.weights import WeightUnit
 from faunaday.data_transfer.imports.files.rows import NumericText
 from faunaday.data_transfer.imports.folding import fold_text, split_terms
-from faunaday.data_transfer.imports.schemas import ImportProblemCause, WeightUnit
+from faunaday.data_transfer.imports.schemas import ImportProblemCause
 from faunaday.data_transfer.imports.values.errors import UnreadableValueError
 
 _KILOGRAMS_PER_POUND = 0.45359237

@@ -1,14 +1,22 @@
 import { z } from "zod";
 
 import { businessTypesField } from "./onboarding";
-import { nameField, optionalLineField } from "../../../forms/fields";
+import {
+  createEnumField,
+  nameField,
+  optionalEmailField,
+  optionalLineField,
+  optionalShortTextField,
+} from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type {
   LocationCreate,
+  MembershipUpdate,
   OrganisationUpdate,
   TreatmentTypeCreate,
   TreatmentTypeRead,
+  WeightUnit,
 } from "../../../types/api";
 
 export const TREATMENT_MINUTES_LIMITS = { minimum: 5, maximum: 600 };
@@ -16,10 +24,25 @@ export const TREATMENT_MINUTES_LIMITS = { minimum: 5, maximum: 600 };
 export const businessSchema = z.object({
   name: nameField,
   countryCode: z.string().nullable(),
+  weightUnit: createEnumField<WeightUnit>().nullable(),
   businessTypes: businessTypesField,
 }) satisfies z.ZodType<OrganisationUpdate>;
 
 export type BusinessValues = z.output<typeof businessSchema>;
+
+export const letterheadSchema = z.object({
+  phone: optionalShortTextField,
+  email: optionalEmailField,
+  documentFooter: optionalShortTextField,
+}) satisfies z.ZodType<OrganisationUpdate>;
+
+export type LetterheadValues = z.output<typeof letterheadSchema>;
+
+export const credentialsSchema = z.object({
+  credentials: optionalShortTextField,
+}) satisfies z.ZodType<MembershipUpdate>;
+
+export type CredentialsValues = z.output<typeof credentialsSchema>;
 
 const treatmentTypeFields = z.object({
   name: nameField,

@@ -1,0 +1,69 @@
+/** The PDFs about an animal. Each kind also has an entry in the server's DOCUMENT_TYPES. */
+import type { TranslationKey } from "../../../i18n/translate";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type { DocumentContents } from "../../../offline/session/documentContents";
+import type { AnimalRead, ClientRead, DocumentKind } from "../../../types/api";
+import { getPedigree, listAncestors } from "../../breeding/selectors/pedigree";
+
+export interface AnimalDocument {
+  kind: DocumentKind;
+  animal: AnimalRead;
+  /** What it is about: the animal itself, or a record of it, such as a report. */
+  recordId: string;
+}
+
+type RecordFilters = Exclude<DocumentContents, "all">;
+
+interface DocumentType {
+  title: TranslationKey;
+  /** Tells the sender what is included. */
+  description: TranslationKey;
+  getPath: (recordId: string) => string;
+  getContents: (cache: RecordCache, document: AnimalDocument) => RecordFilters;
+  /** Defaults to the animal's current client. */
+  getClientId?: (cache: RecordCache, recordId: string) => string | null | undefined;
+}
+
+function getRecordContents(cache: RecordCache, { animal }: AnimalDocument): RecordFilters {
+  return {
+    animals: ({ id }) =>
+      [animal, ...listAncestors(getPedigree(cache, animal))].some((shown) => shown.id === id),
+    healthRecords: ({ animalId }) => animalId === animal.id,
+    weightEntries: ({ animalId }) => animalId === animal.id,
+  };
+}
+
+export const DOCUMENT_TYPES: Record<DocumentKind, DocumentType> = {
+  animal_record: {
+    title: "documents.record.title",
+    description: "documents.record.description",
+    getPath: (animalId) => `/animals/${animalId}/pdf`,
+    getContents: getRecordContents,
+  },
+  visit_report: {
+    title: "visitReports.title",
+    description: "documents.reportDescription",
+    getPath: (reportId) => `/visit-reports/${reportId}/pdf`,
+    getContents: (_cache, { recordId }) => ({
+      visitReports: ({ id }) => id === recordId,
+      media: ({ visitReportId }) => visitReportId === recordId,
+    }),
+    getClientId: (cache, reportId) => cache.getRecord("visitReports", reportId)?.clientId,
+  },
+};
+
+export function findRecipient(
+  cache: RecordCache,
+  { kind, animal, recordId }: AnimalDocument,
+): ClientRead | undefined {
+  const clientId = DOCUMENT_TYPES[kind].getClientId?.(cache, recordId) ?? animal.clientId;
+  const client = cache.getRecord("clients", clientId);
+  return client?.deletedAt || animal.deletedAt ? undefined : client;
+}
+
+export function getDocumentContents(cache: RecordCache, document: AnimalDocument): RecordFilters {
+  return {
+    clients: ({ id }) => id === findRecipient(cache, document)?.id,
+    ...DOCUMENT_TYPES[document.kind].getContents(cache, document),
+  };
+}
