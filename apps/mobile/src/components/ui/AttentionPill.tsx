@@ -28,7 +28,7 @@ export function AttentionPill({ label, icon, tone, onPress }: AttentionPillProps
       onPress={() => onPress()}
     >
       <View
-        className="min-h-9 flex-row items-center gap-1.5 rounded-badge px-3"
+        className="min-h-9 flex-row items-center gap-1.5 rounded-badge px-2.5"
         style={{ backgroundColor }}
       >
         <Icon icon={icon} color={foreground} size={15} />

@@ -72,15 +72,17 @@ export function HomeScreen(): ReactNode {
     columnCount,
   );
 
+  const tradeSwitch = hasSwitch && (
+    <TradeSwitch trades={labelledTrades} value={firstTradeName} onChange={setPreferredName} />
+  );
   const header = (
     <>
       <OrganisationHeader>
         <AttentionPills />
+        {tradeSwitch}
         <HomeShortcuts firstTradeName={firstTradeName} className="ml-auto" />
       </OrganisationHeader>
-      {hasSwitch && (
-        <TradeSwitch trades={labelledTrades} value={firstTradeName} onChange={setPreferredName} />
-      )}
+      {!hasSideRail && tradeSwitch}
     </>
   );
   const topItems = [

@@ -35,7 +35,7 @@ export function OrganisationHeader({ children }: PropsWithChildren): ReactNode {
   if (hasSideRail)
     return (
       <View className="min-h-[68px] flex-row items-center gap-2.5 px-5 py-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5">
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
           <Text variant="tabHeader" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {formatDate(today, "long")}
           </Text>

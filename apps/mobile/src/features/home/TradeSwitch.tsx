@@ -27,7 +27,7 @@ export function TradeSwitch({ trades, ...choiceProps }: TradeSwitchProps): React
   }));
 
   return (
-    <View className={`px-5 pb-2.5 ${hasSideRail ? "items-start" : ""}`}>
+    <View className={hasSideRail ? "" : "px-5 pb-2.5"}>
       <SegmentedControl
         label={t("home.tradeSwitch")}
         options={options}

@@ -20,6 +20,7 @@ export interface DueRebooking {
 interface VisitPattern {
   /** In the future if the animal has a booking. */
   lastVisit?: AppointmentRead;
+  lastStartMs: number;
   usualIntervalDays?: number;
 }
 
@@ -44,7 +45,12 @@ function getVisitPattern(cache: RecordCache, animalId: string): VisitPattern {
     const visits = listAnimalAppointments(cache, [animalId]).filter(
       ({ status }) => status === "booked" || status === "done",
     );
-    pattern = { lastVisit: visits.at(-1), usualIntervalDays: calculateUsualIntervalDays(visits) };
+    const lastVisit = visits.at(-1);
+    pattern = {
+      lastVisit,
+      lastStartMs: lastVisit ? Date.parse(lastVisit.start) : 0,
+      usualIntervalDays: calculateUsualIntervalDays(visits),
+    };
     visitPatterns.set(appointments, pattern);
   }
   return pattern;
@@ -55,13 +61,13 @@ function getDueRebooking(
   animal: AnimalRead,
   nowMs: number,
 ): DueRebooking | undefined {
-  const { lastVisit, usualIntervalDays } = getVisitPattern(cache, animal.id);
+  const { lastVisit, lastStartMs, usualIntervalDays } = getVisitPattern(cache, animal.id);
   if (!lastVisit) return undefined;
 
   const hasGrooming = cache.getRecord("organisations", cache.orgId)?.modules.includes("grooming");
   if (usualIntervalDays === undefined && !hasGrooming) return undefined;
 
-  const elapsedDays = Math.floor((nowMs - Date.parse(lastVisit.start)) / DAY_MS);
+  const elapsedDays = Math.floor((nowMs - lastStartMs) / DAY_MS);
   const overdueDays = elapsedDays - (usualIntervalDays ?? DEFAULT_GROOMING_INTERVAL_DAYS);
   return overdueDays > 0 && overdueDays <= MAX_OVERDUE_DAYS ? { animal, lastVisit } : undefined;
 }
