@@ -1,5 +1,11 @@
+import { resolveWeightUnit } from "@faunaday/shared/domains/identity/rules/countries";
 import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
-import type { LocationRead, MembershipRead, OrganisationRead } from "@faunaday/shared/types/api";
+import type {
+  LocationRead,
+  MembershipRead,
+  OrganisationRead,
+  WeightUnit,
+} from "@faunaday/shared/types/api";
 import { createContext, use } from "react";
 import { useStore } from "zustand";
 
@@ -25,6 +31,10 @@ export function useWorkspace(): Workspace {
 
 export function useActiveLocation(): LocationRead {
   return useActiveOrganisation().location;
+}
+
+export function useWeightUnit(): WeightUnit {
+  return resolveWeightUnit(useActiveOrganisation().organisation);
 }
 
 export function useIsUpdateRequired(): boolean {

@@ -3,6 +3,11 @@ import { compact, once } from "es-toolkit";
 import { getDeviceLocale } from "./locale";
 import { t } from "../i18n/translate";
 import { countDaysBetween } from "../time/time";
+import type { WeightUnit } from "../types/api";
+
+export const KILOGRAMS_PER_POUND = 0.45359237;
+export const OUNCES_PER_POUND = 16;
+const MIN_DECIMAL_POUNDS = 5;
 
 const getNumberFormat = once(
   () =>
@@ -26,10 +31,29 @@ export function formatDuration(totalMinutes: number): string {
   ]).join(" ");
 }
 
-export function formatWeight(weightKg: number): string {
-  return weightKg < 1
-    ? t("units.grams", { grams: Math.round(weightKg * 1000) })
-    : t("units.kilograms", { kilograms: formatDecimal(weightKg) });
+/** Rounded for display. From MIN_DECIMAL_POUNDS up, pounds has decimals and ounces is 0. */
+export function convertToPounds(weightKg: number): { pounds: number; ounces: number } {
+  const exactPounds = weightKg / KILOGRAMS_PER_POUND;
+  const tenthsPerPound = OUNCES_PER_POUND * 10;
+  const ounceTenths = Math.round(exactPounds * tenthsPerPound);
+  const pounds = Math.floor(ounceTenths / tenthsPerPound);
+  return pounds >= MIN_DECIMAL_POUNDS
+    ? { pounds: Math.round(exactPounds * 100) / 100, ounces: 0 }
+    : { pounds, ounces: (ounceTenths % tenthsPerPound) / 10 };
+}
+
+export function formatWeight(weightKg: number, unit: WeightUnit): string {
+  if (unit === "lb") {
+    const { pounds, ounces } = convertToPounds(weightKg);
+    return compact([
+      pounds > 0 && t("units.pounds", { pounds: formatDecimal(pounds) }),
+      (ounces > 0 || pounds === 0) && t("units.ounces", { ounces: formatDecimal(ounces) }),
+    ]).join(" ");
+  }
+  const grams = Math.round(weightKg * 1000);
+  return grams < 1000
+    ? t("units.grams", { grams })
+    : t("units.kilograms", { kilograms: formatDecimal(grams / 1000) });
 }
 
 function countMonthsBetween(startDate: string, endDate: string): number {

@@ -55,19 +55,6 @@ export const optionalDateField = z
   .pipe(dateField.nullable());
 export const clockTimeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, t("validation.time"));
 
-/** Accepts a decimal comma, which is the only separator on some keypads. */
-function createOptionalDecimalField(maximum: number): z.ZodType<number | null, string> {
-  const message = t("validation.positiveNumber", { maximum });
-  return z
-    .string()
-    .trim()
-    .regex(/^(\d+[.,]?\d*|[.,]\d+)?$/, message)
-    .transform((text) => (text === "" ? null : Number(text.replace(",", "."))))
-    .pipe(z.number().positive(message).max(maximum, message).nullable());
-}
-
-export const optionalWeightField = createOptionalDecimalField(5000);
-
 /** For a picker over an API enum. A stored value that only a newer server knows stays valid. */
 export function createEnumField<Value extends string>(): z.ZodType<Value, Value> {
   return z.custom<Value>((value) => typeof value === "string");

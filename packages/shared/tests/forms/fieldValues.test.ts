@@ -30,7 +30,7 @@ const FORMS = [
   {
     fields: ["microchip", "weightKg", "birthDate", "deceasedOn"],
     schema: createAnimalSchema(TODAY),
-    input: getAnimalInput(animal),
+    input: getAnimalInput(animal, "kg"),
   },
   {
     fields: ["handedOverOn"],

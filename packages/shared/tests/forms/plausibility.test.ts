@@ -34,7 +34,7 @@ test("a weight entry's implausible saved values are accepted", () => {
   const savedRecord = { weightKg: 0.0001, measuredOn: "2027-02-28" };
   const schema = createWeightEntrySchema(TODAY, { birthDate, savedRecord });
 
-  expect(listInvalidFields(schema, getWeightEntryInput(TODAY, savedRecord))).toEqual([]);
+  expect(listInvalidFields(schema, getWeightEntryInput(TODAY, savedRecord, "kg"))).toEqual([]);
 });
 
 test("an animal's implausible saved values are accepted", () => {
@@ -44,7 +44,9 @@ test("an animal's implausible saved values are accepted", () => {
     weightKg: 0.0001,
   });
 
-  expect(listInvalidFields(createAnimalSchema(TODAY, animal), getAnimalInput(animal))).toEqual([]);
+  expect(
+    listInvalidFields(createAnimalSchema(TODAY, animal), getAnimalInput(animal, "kg")),
+  ).toEqual([]);
 });
 
 describe("a diary entry", () => {

@@ -2,24 +2,28 @@ import { formatDate } from "@faunaday/shared/formatters/dates";
 import { formatMicrochip } from "@faunaday/shared/formatters/names";
 import { formatAge, formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AnimalRead } from "@faunaday/shared/types/api";
+import type { AnimalRead, WeightUnit } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { LabelledValue } from "@/components/ui/LabelledValue";
 import { TextButton } from "@/components/ui/TextButton";
 import { useToday } from "@/stores/clock";
+import { useWeightUnit } from "@/stores/workspace";
 
 interface Fact {
   label: string;
   value: string | null;
 }
 
-function listKeyFacts(animal: AnimalRead, today: string): Fact[] {
+function listKeyFacts(animal: AnimalRead, today: string, weightUnit: WeightUnit): Fact[] {
   const { birthDate, deceasedOn, weightKg, microchip } = animal;
   return [
     { label: t("animals.age"), value: birthDate && formatAge(birthDate, deceasedOn ?? today) },
-    { label: t("animals.weight"), value: weightKg === null ? null : formatWeight(weightKg) },
+    {
+      label: t("animals.weight"),
+      value: weightKg === null ? null : formatWeight(weightKg, weightUnit),
+    },
     { label: t("animals.fields.microchip"), value: microchip && formatMicrochip(microchip) },
   ];
 }
@@ -62,10 +66,11 @@ function FactGrid({
 }
 
 export function AnimalFacts({ animal }: { animal: AnimalRead }): ReactNode {
+  const weightUnit = useWeightUnit();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      <FactGrid facts={listKeyFacts(animal, useToday())} />
+      <FactGrid facts={listKeyFacts(animal, useToday(), weightUnit)} />
       {isExpanded && <FactGrid facts={listOtherFacts(animal)} cellClassName="basis-[45%]" />}
       <TextButton
         label={t(isExpanded ? "animals.fewerDetails" : "common.moreDetails")}

@@ -22,6 +22,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
 import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { WeightField } from "@/components/forms/WeightField";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
@@ -30,7 +31,7 @@ import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
-import { useWorkspace } from "@/stores/workspace";
+import { useWorkspace, useWeightUnit } from "@/stores/workspace";
 
 import { AnimalDetailFields } from "./AnimalDetailFields";
 import { SEX_OPTIONS, SPECIES_OPTIONS } from "./animalOptions";
@@ -51,7 +52,11 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
   const { cache } = useWorkspace();
   const client = useRecord("clients", initialRecord?.clientId ?? clientId);
   const today = useToday();
-  const form = useSchemaForm(createAnimalSchema(today, savedRecord), getAnimalInput(initialRecord));
+  const weightUnit = useWeightUnit();
+  const form = useSchemaForm(
+    createAnimalSchema(today, savedRecord),
+    getAnimalInput(initialRecord, weightUnit),
+  );
   useRejectedFields(form, recordId);
   const { control } = form;
 
@@ -129,12 +134,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
           label={t("animals.fields.birthDate")}
           isClearable
         />
-        <TextField
-          control={control}
-          name="weightKg"
-          kind="decimal"
-          label={t("animals.fields.weightKg")}
-        />
+        <WeightField control={control} name="weightKg" />
         <TextField
           control={control}
           name="microchip"

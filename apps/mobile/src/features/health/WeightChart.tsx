@@ -7,6 +7,7 @@ import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { WeightUnit } from "@faunaday/shared/types/api";
 import { uniq } from "es-toolkit";
 import { Fragment, useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -15,6 +16,7 @@ import Svg, { Circle, Line, Polyline } from "react-native-svg";
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/stores/clock";
+import { useWeightUnit } from "@/stores/workspace";
 import { treatmentColors } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
@@ -43,13 +45,16 @@ function getSeriesDashes(index: number): string | undefined {
   return index < treatmentColors.length ? undefined : "3 5";
 }
 
-function describeSeries({ label, entries }: WeightSeries): string | undefined {
+function describeSeries(
+  { label, entries }: WeightSeries,
+  weightUnit: WeightUnit,
+): string | undefined {
   const [firstEntry, lastEntry] = [entries[0], entries.at(-1)];
   if (!firstEntry || !lastEntry) return undefined;
   return t("health.weight.seriesSummary", {
     name: label,
-    firstWeight: formatWeight(firstEntry.weightKg),
-    lastWeight: formatWeight(lastEntry.weightKg),
+    firstWeight: formatWeight(firstEntry.weightKg, weightUnit),
+    lastWeight: formatWeight(lastEntry.weightKg, weightUnit),
   });
 }
 
@@ -117,6 +122,7 @@ function WeightPlot({
 }
 
 function WeightLegend({ series }: WeightChartProps): ReactNode {
+  const weightUnit = useWeightUnit();
   return (
     <BadgeRow>
       {series.map(({ id, label, entries }, index) => {
@@ -124,7 +130,7 @@ function WeightLegend({ series }: WeightChartProps): ReactNode {
         return (
           <Badge
             key={id}
-            label={joinDetails(label, lastEntry && formatWeight(lastEntry.weightKg))}
+            label={joinDetails(label, lastEntry && formatWeight(lastEntry.weightKg, weightUnit))}
             leading={
               <Svg width={16} height={4}>
                 <SeriesLine index={index} points="2,2 14,2" />
@@ -140,11 +146,15 @@ function WeightLegend({ series }: WeightChartProps): ReactNode {
 /** Weight over time, with a legend when there are several series. Renders nothing without entries. */
 export function WeightChart({ series, height = 120 }: WeightChartProps): ReactNode {
   const today = useToday();
+  const weightUnit = useWeightUnit();
   const drawnSeries = series.filter(({ entries }) => entries.length > 0);
-  const layout = calculateWeightChartLayout(drawnSeries.flatMap(({ entries }) => entries));
+  const layout = calculateWeightChartLayout(
+    drawnSeries.flatMap(({ entries }) => entries),
+    weightUnit,
+  );
   if (!layout) return null;
   const axisDates = uniq([layout.firstDate, layout.lastDate]);
-  const summary = drawnSeries.map(describeSeries).join(" ");
+  const summary = drawnSeries.map((line) => describeSeries(line, weightUnit)).join(" ");
 
   return (
     <View accessible role="img" aria-label={t("health.weight.chartLabel", { summary })}>
@@ -152,7 +162,7 @@ export function WeightChart({ series, height = 120 }: WeightChartProps): ReactNo
         <View className="items-end justify-between" style={{ height }}>
           {layout.gridWeightsKg.map((weightKg) => (
             <Text key={weightKg} variant="meta" maxFontSizeMultiplier={1.2}>
-              {formatWeight(weightKg)}
+              {formatWeight(weightKg, weightUnit)}
             </Text>
           ))}
         </View>

@@ -15,9 +15,9 @@ import type { ReactNode } from "react";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { DeleteButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { TextField } from "@/components/forms/TextField";
 import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { WeightField } from "@/components/forms/WeightField";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card, ListCard } from "@/components/ui/Card";
@@ -26,7 +26,7 @@ import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
-import { useWorkspace } from "@/stores/workspace";
+import { useWorkspace, useWeightUnit } from "@/stores/workspace";
 
 interface WeightEntryEditorScreenProps {
   weightEntryId?: string;
@@ -43,9 +43,10 @@ export function WeightEntryEditorScreen({
   const { cache } = useWorkspace();
   const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
   const today = useToday();
+  const weightUnit = useWeightUnit();
   const form = useSchemaForm(
     createWeightEntrySchema(today, { birthDate: animal?.birthDate, savedRecord }),
-    getWeightEntryInput(today, initialRecord),
+    getWeightEntryInput(today, initialRecord, weightUnit),
   );
   useRejectedFields(form, recordId);
   if (!animal) return <NotFoundScreen />;
@@ -81,14 +82,12 @@ export function WeightEntryEditorScreen({
         <AnimalListItem animal={animal} />
       </ListCard>
       <Card>
-        <TextField
+        <WeightField
           control={form.control}
           name="weightKg"
-          kind="decimal"
-          label={t("animals.fields.weightKg")}
           hint={
             !savedRecord && animal.weightKg !== null
-              ? t("health.weight.lastWeight", { weight: formatWeight(animal.weightKg) })
+              ? t("health.weight.lastWeight", { weight: formatWeight(animal.weightKg, weightUnit) })
               : undefined
           }
           autoFocus={!initialRecord}

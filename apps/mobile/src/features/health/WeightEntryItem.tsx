@@ -1,7 +1,7 @@
 import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { WeightEntryRead } from "@faunaday/shared/types/api";
+import type { WeightEntryRead, WeightUnit } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
@@ -13,6 +13,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
+import { useWeightUnit } from "@/stores/workspace";
 
 /** Above this font scale, the badge would make the weight beside it wrap. */
 const MAX_BADGE_FONT_SCALE = 1.2;
@@ -23,10 +24,10 @@ interface WeightEntryItemProps {
   isEditable: boolean;
 }
 
-function getChangeBadgeProps(changeKg: number): BadgeProps {
+function getChangeBadgeProps(changeKg: number, weightUnit: WeightUnit): BadgeProps {
   const changeGrams = Math.round(changeKg * 1000);
   if (changeGrams === 0) return { label: t("health.weight.noChange") };
-  const weight = formatWeight(Math.abs(changeGrams) / 1000);
+  const weight = formatWeight(Math.abs(changeKg), weightUnit);
   return changeGrams > 0
     ? { icon: TrendingUp, label: t("health.weight.gain", { weight }) }
     : { icon: TrendingDown, label: t("health.weight.loss", { weight }) };
@@ -37,9 +38,10 @@ export function WeightEntryItem({
   previousEntry,
   isEditable,
 }: WeightEntryItemProps): ReactNode {
+  const weightUnit = useWeightUnit();
   return (
     <ListItem
-      title={formatWeight(entry.weightKg)}
+      title={formatWeight(entry.weightKg, weightUnit)}
       subtitle={formatRelativeDate(entry.measuredOn, useToday())}
       leading={<IconBadge icon={Weight} />}
       trailing={
@@ -47,7 +49,7 @@ export function WeightEntryItem({
           <UnsentMarker recordId={entry.id} />
           {previousEntry && (
             <Badge
-              {...getChangeBadgeProps(entry.weightKg - previousEntry.weightKg)}
+              {...getChangeBadgeProps(entry.weightKg - previousEntry.weightKg, weightUnit)}
               maxFontScale={MAX_BADGE_FONT_SCALE}
             />
           )}

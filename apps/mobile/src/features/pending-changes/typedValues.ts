@@ -1,6 +1,7 @@
 /** The input that a mutation carries, as text. It is read from the queue, so it needs no permission. */
 import { formatCachedAmount } from "@faunaday/shared/domains/billing/formatters/ledger";
 import { formatHoursRanges } from "@faunaday/shared/domains/identity/formatters/hours";
+import { getWeightUnit } from "@faunaday/shared/domains/identity/selectors/organisation";
 import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatDate, formatDateTime, formatWeekday } from "@faunaday/shared/formatters/dates";
 import {
@@ -115,7 +116,7 @@ function formatValue(cache: RecordCache, field: FieldInput, timezone: string): s
   if (typeof value === "number" && name.endsWith("Minor")) return formatCachedAmount(cache, value);
   if (!hasLabel(name)) return "";
   if (typeof value === "number")
-    return name === "weightKg" ? formatWeight(value) : formatDecimal(value);
+    return name === "weightKg" ? formatWeight(value, getWeightUnit(cache)) : formatDecimal(value);
   return t(value ? "changes.values.yes" : "changes.values.no");
 }
 

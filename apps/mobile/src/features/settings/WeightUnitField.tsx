@@ -1,14 +1,12 @@
 import { resolveWeightUnit } from "@faunaday/shared/domains/identity/rules/countries";
 import type { BusinessValues } from "@faunaday/shared/domains/identity/schemas/settings";
+import { WEIGHT_UNITS } from "@faunaday/shared/forms/weights";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { WeightUnit } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { useController, useWatch, type Control } from "react-hook-form";
 
 import { Field } from "@/components/forms/Field";
 import { ChipGroup } from "@/components/ui/Chip";
-
-const WEIGHT_UNITS: readonly WeightUnit[] = ["kg", "lb"];
 
 /** Follows the form's country until the user chooses a unit. */
 export function WeightUnitField({ control }: { control: Control<BusinessValues> }): ReactNode {

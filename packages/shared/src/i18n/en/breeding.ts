@@ -96,6 +96,7 @@ export const breeding = {
     submit: "Save {{young}}",
     remove: "Remove {{name}}",
     birthWeight: "Birth weight (g)",
+    birthWeightInPounds: "Birth weight",
     added: "{{young}} added",
     titles: {
       dog: "Puppies",

@@ -12,4 +12,8 @@ export const units = {
   yearsAndMonths: "{{years}} y {{months}} m",
   grams: "{{grams}} g",
   kilograms: "{{kilograms}} kg",
+  pounds: "{{pounds}} lb",
+  ounces: "{{ounces}} oz",
+  poundsInput: { label: "{{label}}, pounds", symbol: "lb" },
+  ouncesInput: { label: "{{label}}, ounces", symbol: "oz" },
 };

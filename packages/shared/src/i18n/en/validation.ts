@@ -25,6 +25,7 @@ export const validation = {
   tooLong: "Use at most {{maxLength}} characters.",
   treatmentNameTaken: "You already have a treatment with this name.",
   unsupportedCharacter: "This text has a character that can’t be saved. Type it in again.",
+  poundsAndOunces: "Enter a weight from 0.1 oz to {{maximum}} lb.",
   weightTooLow: "Enter at least 0.001 kg, which is 1 g.",
   errors: {
     date_before_birth: "This date is before the birth date.",

@@ -74,11 +74,11 @@ test.each([
 ])("a chart of the weights %j has the grid lines %j", (weightsKg, expected) => {
   const entries = weightsKg.map((weightKg) => buildWeightEntry({ weightKg }));
 
-  expect(calculateWeightChartLayout(entries).gridWeightsKg).toEqual(expected);
+  expect(calculateWeightChartLayout(entries, "kg").gridWeightsKg).toEqual(expected);
 });
 
 test("a single weight is drawn in the centre", () => {
   const entry = buildWeightEntry({ weightKg: 30 });
 
-  expect(calculateWeightChartLayout([entry]).getPosition(entry)).toEqual({ x: 0.5, y: 0.5 });
+  expect(calculateWeightChartLayout([entry], "kg").getPosition(entry)).toEqual({ x: 0.5, y: 0.5 });
 });

@@ -5,18 +5,17 @@ from collections.abc import Iterable
 from pydantic import TypeAdapter
 
 from faunaday.core.fields import WeightKg
-from faunaday.core.weights import WeightUnit
+from faunaday.core.weights import KILOGRAMS_PER_POUND, WeightUnit
 from faunaday.data_transfer.imports.files.rows import NumericText
 from faunaday.data_transfer.imports.folding import fold_text, split_terms
 from faunaday.data_transfer.imports.schemas import ImportProblemCause
 from faunaday.data_transfer.imports.values.errors import UnreadableValueError
 
-_KILOGRAMS_PER_POUND = 0.45359237
 _KILOGRAMS_BY_UNIT = {
     **dict.fromkeys(split_terms("kg, kgs, kilo, kilos, kilogram, kilograms, Kilogramm, chili"), 1),
     **dict.fromkeys(split_terms("g, gr, gram, grams, grammi, grammes, Gramm, gramos"), 0.001),
-    **dict.fromkeys(split_terms("lb, lbs, pound, pounds, libbre, libras"), _KILOGRAMS_PER_POUND),
-    **dict.fromkeys(split_terms("oz, ounce, ounces"), _KILOGRAMS_PER_POUND / 16),
+    **dict.fromkeys(split_terms("lb, lbs, pound, pounds, libbre, libras"), KILOGRAMS_PER_POUND),
+    **dict.fromkeys(split_terms("oz, ounce, ounces"), KILOGRAMS_PER_POUND / 16),
 }
 _WEIGHT_ADAPTER: TypeAdapter[float] = TypeAdapter(WeightKg)
 _WEIGHT = re.compile(r"(?P<number>[0-9.,]{1,24}(e[+-]?[0-9]{1,2})?) ?(?P<unit>[a-z]*)\.?")

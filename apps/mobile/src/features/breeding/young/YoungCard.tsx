@@ -8,9 +8,11 @@ import { ChipField } from "@/components/forms/ChipField";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { TextField } from "@/components/forms/TextField";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { WeightField } from "@/components/forms/WeightField";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { SEX_OPTIONS } from "@/features/animals/animalOptions";
+import { useWeightUnit } from "@/stores/workspace";
 
 interface YoungCardProps {
   form: SchemaForm<YoungInput, YoungValues>;
@@ -20,6 +22,7 @@ interface YoungCardProps {
 
 export function YoungCard({ form: { control }, index, onRemove }: YoungCardProps): ReactNode {
   const name = useWatch({ control, name: `young.${index}.name` });
+  const weightUnit = useWeightUnit();
   return (
     <Card>
       <TextField
@@ -45,17 +48,18 @@ export function YoungCard({ form: { control }, index, onRemove }: YoungCardProps
         options={SEX_OPTIONS}
         isGrid
       />
-      <FieldRow>
+      <FieldRow minFieldWidth={weightUnit === "lb" ? 200 : undefined}>
         <TextField
           control={control}
           name={`young.${index}.coatColor`}
           label={t("breeding.colour")}
         />
-        <TextField
+        <WeightField
           control={control}
           name={`young.${index}.grams`}
           kind="integer"
-          label={t("breeding.young.birthWeight")}
+          metricLabel={t("breeding.young.birthWeight")}
+          poundsLabel={t("breeding.young.birthWeightInPounds")}
         />
       </FieldRow>
     </Card>

@@ -11,16 +11,18 @@ import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { useCacheSelector, useRecord } from "@/stores/records";
+import { useWeightUnit } from "@/stores/workspace";
 
 import { WeightGainBadge } from "./WeightGainBadge";
 
 export function YoungListItem({ animal }: { animal: AnimalRead }): ReactNode {
   const buyer = useRecord("clients", animal.clientId);
+  const weightUnit = useWeightUnit();
   const gainGrams = useCacheSelector((cache) => getLatestGainGrams(cache, animal.id));
   const weight =
     animal.weightKg !== null && isLivingOwnAnimal(animal) ? (
       <View className="items-end gap-0.5">
-        <Text variant="title">{formatWeight(animal.weightKg)}</Text>
+        <Text variant="title">{formatWeight(animal.weightKg, weightUnit)}</Text>
         {gainGrams !== undefined && <WeightGainBadge gainGrams={gainGrams} />}
       </View>
     ) : undefined;

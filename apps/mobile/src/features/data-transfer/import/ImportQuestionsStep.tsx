@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import type { ImportPreview, ImportQuestionCode } from "@faunaday/shared/types/api";
+import type { ImportOptions, ImportPreview, ImportQuestionCode } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import PawPrint from "lucide-react-native/icons/paw-print";
@@ -9,6 +9,7 @@ import { useState, type ReactNode } from "react";
 
 import type { ChoiceOption } from "@/components/ui/Chip";
 import { SPECIES_OPTIONS } from "@/features/animals/animalOptions";
+import { useWeightUnit } from "@/stores/workspace";
 
 import { createFieldOption, formatColumnTitle, formatSampleValues } from "./columnLabels";
 import { ImportQuestionCard } from "./ImportQuestionCard";
@@ -51,7 +52,12 @@ export function ImportQuestionsStep({
   wizard: ImportWizard;
   preview: ImportPreview;
 }): ReactNode {
-  const [options, setOptions] = useState(preview.options);
+  const weightUnit = useWeightUnit();
+  const asksWeightUnit = preview.questions.some(({ code }) => code === "ambiguous_weight_unit");
+  const [options, setOptions] = useState<ImportOptions>({
+    ...preview.options,
+    weightUnit: preview.options.weightUnit ?? (asksWeightUnit ? weightUnit : null),
+  });
   const { columnMapping } = options;
 
   return (

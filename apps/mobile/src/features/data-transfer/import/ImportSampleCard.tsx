@@ -8,6 +8,7 @@ import type {
   ImportSampleClient,
   ImportVaccination,
   MatchStatus,
+  WeightUnit,
 } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
@@ -18,6 +19,7 @@ import { ListCard } from "@/components/ui/Card";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { ListItem } from "@/components/ui/ListItem";
 import { Text } from "@/components/ui/Text";
+import { useWeightUnit } from "@/stores/workspace";
 import type { Tone } from "@/theme/tones";
 
 const STATUS_TONES: Record<MatchStatus, Tone> = {
@@ -31,7 +33,7 @@ function formatVaccination({ name, givenOn, nextDueOn }: ImportVaccination): str
   return t(`dataTransfer.review.${nextDueOn ? "vaccineDue" : "vaccineGiven"}`, { name, date });
 }
 
-function formatAnimalDetails(animal: ImportSampleAnimal): string {
+function formatAnimalDetails(animal: ImportSampleAnimal, weightUnit: WeightUnit): string {
   const description = joinDetails(
     t(`animals.species.${animal.species}`),
     animal.breed,
@@ -39,7 +41,7 @@ function formatAnimalDetails(animal: ImportSampleAnimal): string {
   );
   const measurements = joinDetails(
     animal.birthDate && formatDate(animal.birthDate, "dayMonthYear"),
-    animal.weightKg !== null && formatWeight(animal.weightKg),
+    animal.weightKg !== null && formatWeight(animal.weightKg, weightUnit),
   );
   const microchip = formatMicrochip(animal.microchip ?? "");
   const vaccinations = animal.vaccinations.map(formatVaccination);
@@ -48,6 +50,7 @@ function formatAnimalDetails(animal: ImportSampleAnimal): string {
 
 export function ImportSampleCard({ sample }: { sample: ImportSample }): ReactNode {
   const { client, animals } = sample;
+  const weightUnit = useWeightUnit();
   return (
     <ListCard>
       {client ? (
@@ -70,7 +73,7 @@ export function ImportSampleCard({ sample }: { sample: ImportSample }): ReactNod
           title={animal.name}
           leading={<SpeciesTile species={animal.species} size={44} />}
         >
-          <Text variant="secondary">{formatAnimalDetails(animal)}</Text>
+          <Text variant="secondary">{formatAnimalDetails(animal, weightUnit)}</Text>
           <StatusBadges
             record={animal}
             remark={animal.deceasedOn !== null && t("dataTransfer.review.deceased")}

@@ -1,24 +1,26 @@
 import { z } from "zod";
 
 import { dateField } from "../../../forms/fields";
+import { parsePoundsInput, splitPoundsInput } from "../../../forms/weights";
 import { t } from "../../../i18n/translate";
 import type { LitterRead } from "../../../types/api";
 
 const MAX_GRAMS = 999_999;
 
 /** Whole grams only, so that "1,250" or a weight in kilograms is not read as about one gram. */
-export const optionalGramsField = z
-  .string()
-  .trim()
-  .regex(/^\d*$/, t("breeding.weights.invalidGrams"))
-  .transform((text) => (text === "" ? null : Number(text)))
-  .pipe(
-    z
-      .number(t("breeding.weights.invalidGrams"))
-      .min(1, t("breeding.weights.invalidGrams"))
-      .max(MAX_GRAMS, t("breeding.weights.invalidGrams"))
-      .nullable(),
-  );
+function parseGrams(text: string, context: z.RefinementCtx): number {
+  const grams = /^\d+$/.test(text.trim()) ? Number(text) : 0;
+  if (grams >= 1 && grams <= MAX_GRAMS) return grams;
+  context.addIssue(t("breeding.weights.invalidGrams"));
+  return z.NEVER;
+}
+
+/** Outputs grams, also for a text in pounds and ounces. */
+export const optionalGramsField = z.string().transform((text, context) => {
+  if (text.trim() === "") return null;
+  const poundsInput = splitPoundsInput(text);
+  return poundsInput ? parsePoundsInput(poundsInput, context) * 1000 : parseGrams(text, context);
+});
 
 const litterWeightsFields = z.object({
   measuredOn: dateField,

@@ -1,12 +1,16 @@
 import { sortBy } from "es-toolkit";
 
+import { KILOGRAMS_PER_POUND } from "../../../formatters/quantities";
 import { countDaysBetween } from "../../../time/time";
-import type { WeightEntryRead } from "../../../types/api";
+import type { WeightEntryRead, WeightUnit } from "../../../types/api";
 
 /** The axis spans at least this share of the highest weight, so a small change is not exaggerated. */
 const MIN_AXIS_SHARE = 0.1;
 const ROUND_STEP_FACTORS = [1, 2, 5];
 const TARGET_STEP_COUNT = 3;
+const GRAMS_PER_POUND = KILOGRAMS_PER_POUND * 1000;
+/** Half an ounce to 8 ounces. */
+const POUND_FRACTIONS = [1 / 32, 1 / 16, 1 / 8, 1 / 4, 1 / 2];
 
 export type WeightMeasurement = Pick<WeightEntryRead, "measuredOn" | "weightKg">;
 
@@ -19,14 +23,22 @@ export interface WeightChartLayout {
   getPosition(measurement: WeightMeasurement): { x: number; y: number };
 }
 
-function roundUpStep(grams: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(Math.max(grams, 1)));
-  return (ROUND_STEP_FACTORS.find((factor) => factor * magnitude >= grams) ?? 10) * magnitude;
+function roundUpStep(step: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10(Math.max(step, 1)));
+  return (ROUND_STEP_FACTORS.find((factor) => factor * magnitude >= step) ?? 10) * magnitude;
+}
+
+function calculateStepGrams(minStepGrams: number, unit: WeightUnit): number {
+  if (unit !== "lb") return roundUpStep(minStepGrams);
+  const pounds = minStepGrams / GRAMS_PER_POUND;
+  const stepPounds = POUND_FRACTIONS.find((fraction) => fraction >= pounds) ?? roundUpStep(pounds);
+  return stepPounds * GRAMS_PER_POUND;
 }
 
 /** Returns undefined when there is nothing to draw. */
 export function calculateWeightChartLayout(
   measurements: readonly WeightMeasurement[],
+  unit: WeightUnit,
 ): WeightChartLayout | undefined {
   const dates = sortBy(measurements, ["measuredOn"]).map(({ measuredOn }) => measuredOn);
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
@@ -37,7 +49,7 @@ export function calculateWeightChartLayout(
   const [minGrams, maxGrams] = [Math.min(...grams), Math.max(...grams)];
   const spanGrams = Math.max(maxGrams - minGrams, maxGrams * MIN_AXIS_SHARE, 1);
   const paddingGrams = (spanGrams - (maxGrams - minGrams)) / 2;
-  const stepGrams = roundUpStep(spanGrams / TARGET_STEP_COUNT);
+  const stepGrams = calculateStepGrams(spanGrams / TARGET_STEP_COUNT, unit);
   const topStep = Math.ceil((maxGrams + paddingGrams) / stepGrams);
   const stepCount = topStep - Math.max(0, Math.floor((minGrams - paddingGrams) / stepGrams));
 

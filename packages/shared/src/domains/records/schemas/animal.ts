@@ -8,10 +8,10 @@ import {
   optionalDateField,
   optionalLineField,
   optionalShortTextField,
-  optionalWeightField,
 } from "../../../forms/fields";
+import { createWeightField, formatWeightInput } from "../../../forms/weights";
 import { t } from "../../../i18n/translate";
-import type { Species, Sex, AnimalCreate, AnimalRead } from "../../../types/api";
+import type { Species, Sex, AnimalCreate, AnimalRead, WeightUnit } from "../../../types/api";
 import { areDatesOrdered, isPastOrSavedDate, isPlausibleWeight } from "../rules/plausibility";
 
 export const SPECIES = ["dog", "cat", "rabbit", "bird", "horse", "other"] as const;
@@ -23,7 +23,7 @@ const animalFields = z.object({
   breed: optionalShortTextField,
   sex: createEnumField<Sex>(),
   birthDate: optionalDateField,
-  weightKg: optionalWeightField,
+  weightKg: createWeightField(),
   microchip: optionalShortTextField,
   alertText: optionalLineField,
   notes: longTextField,
@@ -40,6 +40,7 @@ export type AnimalValues = z.output<typeof animalFields>;
 
 export function createAnimalSchema(today: string, savedAnimal?: AnimalRead): typeof animalFields {
   return animalFields
+    .extend({ weightKg: createWeightField(savedAnimal?.weightKg) })
     .refine(({ birthDate }) => isPastOrSavedDate(birthDate, today, savedAnimal?.birthDate), {
       path: ["birthDate"],
       message: t("animals.validation.futureDate"),
@@ -71,14 +72,17 @@ export function createDeathSchema(
   });
 }
 
-export function getAnimalInput(animal?: Partial<AnimalRead>): AnimalInput {
+export function getAnimalInput(
+  animal: Partial<AnimalRead> | undefined,
+  weightUnit: WeightUnit,
+): AnimalInput {
   return {
     name: animal?.name ?? "",
     species: animal?.species ?? "dog",
     breed: animal?.breed ?? "",
     sex: animal?.sex ?? "unknown",
     birthDate: animal?.birthDate ?? "",
-    weightKg: String(animal?.weightKg ?? ""),
+    weightKg: formatWeightInput(animal?.weightKg, weightUnit),
     microchip: animal?.microchip ?? "",
     alertText: animal?.alertText ?? "",
     notes: animal?.notes ?? "",

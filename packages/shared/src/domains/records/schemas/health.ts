@@ -1,6 +1,5 @@
 import { z } from "zod";
 
-import { formatDecimal } from "../../../formatters/quantities";
 import {
   createEnumField,
   dateField,
@@ -8,17 +7,17 @@ import {
   nameField,
   optionalDateField,
   optionalShortTextField,
-  optionalWeightField,
 } from "../../../forms/fields";
+import { createWeightField, formatWeightInput } from "../../../forms/weights";
 import { t } from "../../../i18n/translate";
-import type { HealthRecordKind, HealthRecordRead, WeightEntryRead } from "../../../types/api";
+import type {
+  HealthRecordKind,
+  HealthRecordRead,
+  WeightEntryRead,
+  WeightUnit,
+} from "../../../types/api";
 import { calculateRenewalDueDate } from "../rules/health";
-import {
-  areDatesOrdered,
-  isPastOrSavedDate,
-  isPlausibleWeight,
-  MIN_WEIGHT_KG,
-} from "../rules/plausibility";
+import { areDatesOrdered, isPastOrSavedDate, isPlausibleWeight } from "../rules/plausibility";
 
 export const HEALTH_RECORD_KINDS = ["vaccination", "parasite_treatment"] as const;
 
@@ -80,19 +79,18 @@ export function getRenewalInput(today: string, previousDose: HealthRecordRead): 
   });
 }
 
-const weightEntryFields = z.object({
-  weightKg: optionalWeightField.pipe(z.number(t("validation.required"))),
-  measuredOn: dateField,
-});
-
-type WeightEntryInput = z.input<typeof weightEntryFields>;
-export type WeightEntryValues = z.output<typeof weightEntryFields>;
+export type WeightEntryValues = Pick<WeightEntryRead, "weightKg" | "measuredOn">;
+type WeightEntryInput = Record<keyof WeightEntryValues, string>;
 
 export function createWeightEntrySchema(
   today: string,
   { birthDate, savedRecord }: SchemaOptions<WeightEntryRead> = {},
-): typeof weightEntryFields {
-  return weightEntryFields
+): z.ZodType<WeightEntryValues, WeightEntryInput> {
+  return z
+    .object({
+      weightKg: createWeightField(savedRecord?.weightKg).pipe(z.number(t("validation.required"))),
+      measuredOn: dateField,
+    })
     .refine(({ weightKg }) => isPlausibleWeight(weightKg, savedRecord?.weightKg), {
       path: ["weightKg"],
       message: t("validation.weightTooLow"),
@@ -108,14 +106,13 @@ export function createWeightEntrySchema(
     );
 }
 
-/** formatDecimal rounds a weight below MIN_WEIGHT_KG to 0, which the form rejects. */
-function formatWeightInput(weightKg: number): string {
-  return weightKg < MIN_WEIGHT_KG ? String(weightKg) : formatDecimal(weightKg);
-}
-
-export function getWeightEntryInput(today: string, entry?: WeightEntryRead): WeightEntryInput {
+export function getWeightEntryInput(
+  today: string,
+  entry: WeightEntryRead | undefined,
+  weightUnit: WeightUnit,
+): WeightEntryInput {
   return {
-    weightKg: entry ? formatWeightInput(entry.weightKg) : "",
+    weightKg: formatWeightInput(entry?.weightKg, weightUnit),
     measuredOn: entry?.measuredOn ?? today,
   };
 }
