@@ -11,16 +11,8 @@ const FEATURE_LAYERS = [
   ["animals"],
   ["health", "media", "merging"],
   ["appointments"],
-  [
-    "boarding",
-    "breeding",
-    "calendar",
-    "clinical",
-    "data-transfer",
-    "online-booking",
-    "staff",
-    "support",
-  ],
+  ["boarding", "breeding", "calendar", "clinical", "data-transfer", "staff", "support"],
+  ["online-booking"],
   ["account"],
   [
     "animal-record",

@@ -1,20 +1,10 @@
 import { addDays } from "@faunaday/shared/time/time";
 
 import { buildInstant, WORKDAY } from "./support/api";
-import { getButton, goOffline, openApp } from "./support/app";
+import { getButton, goOffline, openApp, startTapCounter } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 const LAST_VISIT_DATE = addDays(WORKDAY, -28);
-
-/** Returns the function that reads how many presses the page has received since this call. */
-async function startTapCounter(page) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    addEventListener("pointerdown", () => (state.tapCount += 1), { capture: true });
-    return state;
-  });
-  return () => counter.evaluate(({ tapCount }) => tapCount);
-}
 
 async function tapElevenOClock(page) {
   const column = page.getByRole("group", { name: "Maya Ortiz" });

@@ -4,7 +4,7 @@ from uuid import uuid4
 from dev.demo.builder import DemoOrganisation
 from faunaday.online_booking.availability import list_nearest_starts
 from faunaday.online_booking.catalogue import Selection, load_catalogue
-from faunaday.online_booking.submission import create_requests
+from faunaday.online_booking.creation import create_appointment_requests
 from faunaday.online_booking.visitor_form import VisitorDetails
 
 
@@ -25,7 +25,7 @@ def add_booking_requests(business: DemoOrganisation, requests: list[DemoRequest]
         preferred_start = business.get_instant(day_offset, clock_time)
         starts = list_nearest_starts(db_session, selection, preferred_start)
         start = min(starts, key=lambda free_start: abs(free_start - preferred_start))
-        create_requests(
+        create_appointment_requests(
             db_session,
             request_id=uuid4(),
             selection=selection,

@@ -64,3 +64,13 @@ export async function goOnline(page: Page) {
   await page.context().setOffline(false);
   await expect(getText(page, "Offline – changes will sync")).toBeHidden();
 }
+
+/** Returns the function that reads how many presses the page has received since this call. */
+export async function startTapCounter(page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    addEventListener("pointerdown", () => (state.tapCount += 1), { capture: true });
+    return state;
+  });
+  return () => counter.evaluate(({ tapCount }) => tapCount);
+}

@@ -3,6 +3,7 @@ from faunaday.billing.documents.router import router as billing_documents_router
 from faunaday.billing.payments.router import router as payments_router
 from faunaday.boarding.boxes.router import router as boxes_router
 from faunaday.boarding.diary.router import router as diary_router
+from faunaday.boarding.on_site.router import router as on_site_router
 from faunaday.boarding.register.router import router as register_router
 from faunaday.boarding.stays.router import router as stays_router
 from faunaday.breeding.litters.router import router as litters_router
@@ -87,6 +88,7 @@ ROUTERS = (
     register_router,
     charges_router,
     billing_documents_router,
+    on_site_router,
     organisations_router,
     organisation_update_router,
     accounts_router,

@@ -90,8 +90,13 @@ def test_oakfield_has_one_overdue_guest(list_oakfield_records, now):
     assert sum(to_date(stay.planned_out) < now.date() for stay in guests) == 1
 
 
-def test_oakfield_has_two_pending_requests(list_oakfield_records):
-    assert [row.status for row in list_oakfield_records(BookingRequest)] == ["pending"] * 2
+def test_oakfield_has_pending_appointment_and_stay_requests(list_oakfield_records):
+    requests = list_oakfield_records(BookingRequest)
+
+    assert {(row.status, row.stay_kind) for row in requests} == {
+        ("pending", None),
+        ("pending", "boarding"),
+    }
 
 
 def test_oakfield_has_one_expired_vaccination(list_oakfield_records, now):

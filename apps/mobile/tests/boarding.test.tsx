@@ -1,4 +1,9 @@
-import { buildBox, buildMayInstant, buildStay } from "@faunaday/shared/testing/boardingRecords";
+import {
+  buildBox,
+  buildMayInstant,
+  buildMedicineLine,
+  buildStay,
+} from "@faunaday/shared/testing/boardingRecords";
 import { buildMembership } from "@faunaday/shared/testing/records";
 import { screen } from "expo-router/testing-library";
 
@@ -202,4 +207,47 @@ test("a member who may not see animals still sees the stay's dates", async () =>
   });
 
   expect(await screen.findByText("Sat 8 May")).toBeVisible();
+});
+
+test("a diary entry is shared with its photo", async () => {
+  const { services } = await renderKennel("/stays/stay-1", [buildStay({ status: "in" })]);
+  services.pickMedia.mockResolvedValueOnce([services.addPickedFile("walk.jpg")]);
+  await pressControl("Add entry");
+  await fillField("What happened", "Found a puddle");
+  await pressControl("Add photo");
+  await pressControl("Take photo");
+  await pressControl("Save");
+
+  await pressControl("Share entry");
+
+  expect(services.shareFile.mock.lastCall).toMatchObject([
+    { mimeType: "image/jpeg" },
+    expect.stringContaining("Found a puddle"),
+  ]);
+});
+
+test("the last stay's medicine is saved unconfirmed by default", async () => {
+  const { listQueuedRequests } = await renderKennel("/stays/new?animalId=animal-1", [
+    buildStay({ status: "out", careLines: [buildMedicineLine()], ...EARLIER_DATES }),
+  ]);
+
+  await pressControl("Save");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { body: { careLines: [{ name: "Insulin", confirmedAt: null }] } },
+  ]);
+});
+
+test("a medicine is added to a stay", async () => {
+  const { listQueuedRequests } = await renderKennel("/stays/stay-1/care", [buildStay()]);
+
+  await pressControl("Add medicine");
+  await fillField("Medicine", "Insulin");
+  await fillField("Dose", "4 IU");
+  await pressControl("Evening", "checkbox");
+  await pressControl("Save");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { body: { careLines: [{ name: "Insulin", directions: "4 IU", rounds: ["evening"] }] } },
+  ]);
 });

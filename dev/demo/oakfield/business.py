@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from sqlalchemy.orm import Session
 
 from dev.demo.billing import DemoPrices, add_ledger, enable_billing
@@ -11,8 +13,12 @@ from dev.demo.oakfield.households import add_households
 from dev.demo.oakfield.staff import add_staff, add_time_off
 from dev.demo.oakfield.treatments import add_treatment_types
 from dev.demo.oakfield.vaccinations import add_vaccinations
+from faunaday.core.intervals import TimeInterval
 from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
+from faunaday.models.stay import StayKind
+from faunaday.online_booking.creation import create_stay_requests
+from faunaday.online_booking.stay_form import RequestedStay
 from faunaday.online_booking.visitor_form import VisitorDetails
 
 RETURNING_VISITOR = VisitorDetails(
@@ -50,6 +56,16 @@ REQUESTS = [
     DemoRequest(RETURNING_VISITOR, {"Bath", "Nails"}, day_offset=1, clock_time="12:00"),
     DemoRequest(NEW_VISITOR, {"Deshed"}, day_offset=3, clock_time="16:45"),
 ]
+BOARDING_VISITOR = VisitorDetails(
+    first_name="Imogen",
+    last_name="Hartley",
+    email="imogen@example.org",
+    phone="07700 900992",
+    animal_name="Fern",
+    species=Species.DOG,
+    breed="Whippet",
+    notes="They sleep in one bed, and we’ll bring their food.",
+)
 
 
 def create_oakfield(db_session: Session) -> None:
@@ -74,3 +90,14 @@ def create_oakfield(db_session: Session) -> None:
     add_appointments(business, staff, households, boarding_stays)
     add_booking_requests(business, REQUESTS)
     add_ledger(business, unpaid_indexes={24, 47, 66, 90})
+    _add_stay_request(business)
+
+
+def _add_stay_request(business: DemoOrganisation) -> None:
+    stay = RequestedStay(
+        StayKind.BOARDING,
+        business.location,
+        TimeInterval(business.get_instant(20, "09:00"), business.get_instant(23, "17:00")),
+        [BOARDING_VISITOR, BOARDING_VISITOR.model_copy(update={"animal_name": "Moss"})],
+    )
+    create_stay_requests(business.db_session, request_id=uuid4(), stay=stay)

@@ -1,38 +1,59 @@
-"""What the boarders eat and take, and the diary of those who are here now."""
+"""What the boarders eat and take."""
 
 import random
+from datetime import timedelta
+from uuid import uuid5
 
 from dev.demo.builder import DemoOrganisation
 from dev.demo.oakfield.boarding import BoardingStay
-from dev.demo.stays import add_diary
+from dev.demo.oakfield.rounds import add_rounds
+from faunaday.core.time import get_current_time
 from faunaday.models.animal import Animal
-from faunaday.models.stay import StayStatus
+from faunaday.models.stay import CareKind, Round, Stay, StayStatus, StoredCareLine
 from faunaday.models.user import User
 
+TWICE_A_DAY = [Round.MORNING, Round.EVENING]
 FOODS = ["Own kibble", "Own kibble", "House food", "Own wet food"]
+THREE_MEALS_PROBABILITY = 0.2
 MEDICINES = [
-    "Joint tablet, one with dinner",
-    "Insulin 4 IU, after food",
-    "Ear drops, morning and evening",
+    ("Insulin", "4 IU, after food", TWICE_A_DAY),
+    ("Joint tablet", "one with food", TWICE_A_DAY),
+    ("Ear drops", "two in each ear", list(Round)),
 ]
-MEDICINE_PROBABILITY = 0.15
-DIARY_DAY_OFFSETS = range(-2, 1)
+MEDICINE_PROBABILITY = 0.2
+CARE_NOTES = ["", "", "", "Brings a blanket from home", "Walk on a long lead"]
 
 
 def add_care_records(
     business: DemoOrganisation, boarding_stays: list[BoardingStay], *, authors: list[User]
 ) -> None:
     for stay, animal, _day_offsets in boarding_stays:
-        stay.care_notes = _build_care_notes(animal)
-        if stay.status == StayStatus.IN:
-            add_diary(business, stay, DIARY_DAY_OFFSETS, authors=authors)
+        _set_care(stay, animal)
+    guest_stays = [row.stay for row in boarding_stays if row.stay.status == StayStatus.IN]
+    add_rounds(business, guest_stays, authors=authors)
 
 
-def _build_care_notes(animal: Animal) -> str:
-    # Seeded per animal, so that all of its stays have the same notes.
+def _set_care(stay: Stay, animal: Animal) -> None:
+    confirmed_at = min(stay.planned_in, get_current_time()) - timedelta(days=1)
+
+    def build_line(
+        kind: CareKind, name: str, directions: str, rounds: list[Round]
+    ) -> StoredCareLine:
+        return {
+            "id": str(uuid5(animal.id, name)),
+            "kind": kind,
+            "name": name,
+            "directions": directions,
+            "rounds": rounds,
+            "confirmed_at": confirmed_at.isoformat(),
+        }
+
+    # Seeded per animal, so that all of its stays have the same care.
     generator = random.Random(animal.microchip)
     portion_grams = 30 + 10 * round((animal.weight_kg or 0) / 2)
-    lines = [f"{generator.choice(FOODS)}, {portion_grams} g twice a day"]
+    meal_rounds = list(Round) if generator.random() < THREE_MEALS_PROBABILITY else TWICE_A_DAY
+    lines = [build_line(CareKind.FOOD, generator.choice(FOODS), f"{portion_grams} g", meal_rounds)]
     if generator.random() < MEDICINE_PROBABILITY:
-        lines.append(generator.choice(MEDICINES))
-    return "\n".join(lines)
+        lines.append(build_line(CareKind.MEDICINE, *generator.choice(MEDICINES)))
+    stay.care_lines = lines
+    stay.care_notes = generator.choice(CARE_NOTES)

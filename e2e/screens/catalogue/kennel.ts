@@ -76,6 +76,7 @@ export const kennel: SceneGroup = {
     { name: "stay-finished-edit", path: "/stays/{finishedStayId}/edit" },
     { name: "stay-correction", path: "/stays/{finishedStayId}/correction" },
     { name: "stay-edit", path: "/stays/{stayId}/edit" },
+    { name: "stay-care", path: "/stays/{stayId}/care", buttons: ["Add food", "Add medicine"] },
     { name: "stay-new", path: "/stays/new" },
     { name: "stay-box-picker", path: NEW_STAY_PATH, buttons: ["Change box for Alfie"] },
     { name: "stay-box-full", path: `${NEW_STAY_PATH}&boxId={fullBoxId}` },

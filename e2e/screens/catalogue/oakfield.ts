@@ -11,6 +11,10 @@ export const oakfield: SceneGroup = {
     { name: "day", path: "/calendar" },
     { name: "boxes", path: "/boxes" },
     { name: "planner", path: "/boxes?view=planner" },
+    { name: "round", path: "/boxes?view=round" },
+    { name: "round-offline", path: "/boxes?view=round", isOffline: true },
+    { name: "on-site", path: "/stays/on-site" },
+    { name: "stay-request", path: "/booking-requests", buttons: [/Fern/] },
     { name: "clients", path: "/clients" },
   ],
 };

@@ -39,7 +39,8 @@ class RecordUpdate(ApiModel):
         max_length=10,
         description=(
             "For a list field, the keys of the items that were added, edited or removed: the value"
-            " itself, a weekday or a treatmentTypeId. Without an entry the whole list is replaced."
+            " itself, a weekday, a treatmentTypeId or an id. Without an entry the whole list is"
+            " replaced."
         ),
     )
 

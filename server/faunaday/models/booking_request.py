@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
 from faunaday.models.animal import Species
+from faunaday.models.stay import StayKind
 
 
 class BookingRequestStatus(StrEnum):
@@ -15,7 +16,7 @@ class BookingRequestStatus(StrEnum):
     ACCEPTED = auto()
     DECLINED = auto()
     EXPIRED = auto()
-    # Withdrawn before an answer. After acceptance, the appointment holds the status.
+    # Withdrawn before an answer. After acceptance, the appointment or the stay holds the status.
     CANCELLED = auto()
 
 
@@ -25,7 +26,7 @@ class StoredRequestItem(TypedDict):
 
 
 class BookingRequest(SyncedRecord):
-    """A time that a visitor asked for on the booking page."""
+    """An appointment or a stay that a visitor asked for on the booking page."""
 
     __tablename__ = "booking_requests"
     __table_args__ = (
@@ -35,9 +36,11 @@ class BookingRequest(SyncedRecord):
     )
 
     location_id: Mapped[UUID] = mapped_column(create_reference("locations"))
-    # Shared by the consecutive requests of one form, one for each animal.
+    # Shared by the requests of one form, one for each animal.
     group_id: Mapped[UUID | None] = mapped_column(index=True)
-    staff_user_id: Mapped[UUID]
+    # Set for a stay, which has no staff_user_id and no items.
+    stay_kind: Mapped[StayKind | None]
+    staff_user_id: Mapped[UUID | None]
     # False if the visitor accepts anyone, and staff_user_id is the first member who was free.
     is_staff_requested: Mapped[bool] = mapped_column(default=False, server_default=false())
     start: Mapped[datetime]
@@ -58,5 +61,6 @@ class BookingRequest(SyncedRecord):
     holds_time: Mapped[bool] = mapped_column(default=True, server_default=true())
     expires_at: Mapped[datetime]
     appointment_id: Mapped[UUID | None] = mapped_column(create_reference("appointments"))
+    stay_id: Mapped[UUID | None] = mapped_column(create_reference("stays"))
     # The client that staff identified the visitor as, when they accepted the request.
     client_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))

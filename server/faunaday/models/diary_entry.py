@@ -1,10 +1,13 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import TypedDict
 from uuid import UUID
 
+from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+from faunaday.models.stay import Round
 
 
 class DiaryCategory(StrEnum):
@@ -12,6 +15,20 @@ class DiaryCategory(StrEnum):
     WALK = auto()
     HEALTH = auto()
     NOTE = auto()
+
+
+class RoundOutcome(StrEnum):
+    ALL = auto()
+    HALF = auto()
+    NONE = auto()
+    GIVEN = auto()
+
+
+class StoredRoundResult(TypedDict):
+    date: str
+    round: Round
+    outcome: RoundOutcome
+    care_line_id: str | None
 
 
 class DiaryEntry(SyncedRecord):
@@ -24,3 +41,4 @@ class DiaryEntry(SyncedRecord):
     category: Mapped[DiaryCategory] = mapped_column(default=DiaryCategory.NOTE)
     text: Mapped[str]
     media_id: Mapped[UUID | None] = mapped_column(create_reference("media"))
+    round_result: Mapped[StoredRoundResult | None] = mapped_column(JSON(none_as_null=True))

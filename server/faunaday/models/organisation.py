@@ -51,6 +51,10 @@ class Organisation(SyncedRecord):
     booking_species: Mapped[list[Species]] = mapped_column(
         JSON, default=lambda: list(Species), server_default="[]"
     )
+    # The stays that the booking page offers, at each location that has boxes.
+    booking_stay_kinds: Mapped[list[StayKind]] = mapped_column(
+        JSON, default=lambda: list(StayKind), server_default="[]"
+    )
     are_reminders_enabled: Mapped[bool] = mapped_column(default=False)
     # A check-in warns when the animal has no record of one of these.
     required_vaccinations: Mapped[list[StoredRequiredVaccination]] = mapped_column(

@@ -26,6 +26,26 @@ class RegisterEvent(StrEnum):
     OUT = auto()
 
 
+class CareKind(StrEnum):
+    FOOD = auto()
+    MEDICINE = auto()
+
+
+class Round(StrEnum):
+    MORNING = auto()
+    MIDDAY = auto()
+    EVENING = auto()
+
+
+class StoredCareLine(TypedDict):
+    id: str
+    kind: CareKind
+    name: str
+    directions: str
+    rounds: list[Round]
+    confirmed_at: str | None
+
+
 class StoredBoxMove(TypedDict):
     from_box_id: str
     moved_at: str
@@ -75,6 +95,9 @@ class Stay(SyncedRecord):
     rate_minor: Mapped[int | None] = mapped_column(BigInteger)
     # A total that was set by hand. It replaces the one that rate_minor gives.
     price_minor: Mapped[int | None] = mapped_column(BigInteger)
+    care_lines: Mapped[list[StoredCareLine]] = mapped_column(
+        JSON, default=list, server_default="[]"
+    )
     # Both lists are in order of time.
     box_moves: Mapped[list[StoredBoxMove]] = mapped_column(JSON, default=list)
     corrections: Mapped[list[StoredStayCorrection]] = mapped_column(JSON, default=list)

@@ -1,7 +1,9 @@
 from collections.abc import Sequence
+from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import CompoundSelect, select, union_all
 from sqlalchemy.orm import Session
 
 from faunaday.core.intervals import TimeInterval
@@ -24,7 +26,7 @@ def load_busy_intervals(
     intervals_by_user_id: dict[UUID, list[TimeInterval]] = {
         user_id: [] for user_id in staff_user_ids
     }
-    booked_times = union_all(
+    booked_times: CompoundSelect[Any, datetime, datetime] = union_all(
         select(Appointment.staff_user_id, Appointment.start, Appointment.end)
         .filter_by(org_id=location.org_id, deleted_at=None)
         .where(Appointment.staff_user_id.in_(staff_user_ids))

@@ -9,9 +9,12 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from faunaday.core.enums import Module
 from faunaday.core.errors import InvalidFieldError, NotFoundError
+from faunaday.models.box import Box
 from faunaday.models.location import HoursKind, Location
 from faunaday.models.organisation import BusinessType, Organisation
+from faunaday.models.stay import StayKind
 from faunaday.models.treatment_type import TreatmentType
 from faunaday.online_booking.bookable_staff import BookableMember, list_bookable_staff
 
@@ -21,13 +24,20 @@ MAX_TREATMENT_COUNT = 10
 @dataclass(frozen=True)
 class Catalogue:
     organisation: Organisation
+    # The locations that take appointments. Empty if no treatment type or no member is bookable.
     locations: Sequence[Location]
     treatment_types: Sequence[TreatmentType]
     staff: Sequence[BookableMember]
+    stay_locations: Sequence[Location]
 
     @property
     def path(self) -> str:
         return build_booking_path(self.organisation)
+
+    @property
+    def stay_kinds(self) -> list[StayKind]:
+        offered_kinds = self.organisation.booking_stay_kinds if self.stay_locations else []
+        return [kind for kind in StayKind if kind in offered_kinds]
 
     @property
     def offers_home_visits(self) -> bool:
@@ -103,20 +113,27 @@ def load_catalogue(db_session: Session, *, slug: str) -> Catalogue:
         select(Location)
         .filter_by(org_id=organisation.id, deleted_at=None)
         .order_by(Location.created_at)
-    )
-    locations = [location for location in all_locations if _has_bookable_hours(location)]
+    ).all()
     treatment_types = db_session.scalars(
         select(TreatmentType)
         .filter_by(org_id=organisation.id, deleted_at=None, active=True, is_bookable_online=True)
         .order_by(TreatmentType.created_at, TreatmentType.name)
     ).all()
     staff = list_bookable_staff(db_session, org_id=organisation.id)
-
-    if not all([organisation.is_online_booking_enabled, locations, treatment_types, staff]):
+    locations = [location for location in all_locations if _has_bookable_hours(location)]
+    catalogue = Catalogue(
+        organisation,
+        locations if treatment_types and staff else [],
+        treatment_types,
+        staff,
+        _list_stay_locations(db_session, organisation, all_locations),
+    )
+    has_offer = catalogue.locations or catalogue.stay_kinds
+    if not (organisation.is_online_booking_enabled and has_offer):
         raise NotFoundError(
             "online_booking_closed", f"slug={slug} has online booking off, or nothing to book"
         )
-    return Catalogue(organisation, locations, treatment_types, staff)
+    return catalogue
 
 
 def resolve_selection(
@@ -154,6 +171,16 @@ def _resolve_treatment_types(
     if len(treatment_types) < len(requested_ids):
         raise InvalidFieldError(field_name, f"A {field_name} is not bookable")
     return treatment_types
+
+
+def _list_stay_locations(
+    db_session: Session, organisation: Organisation, locations: Sequence[Location]
+) -> list[Location]:
+    if Module.BOARDING not in organisation.modules:
+        return []
+    boxes = select(Box.location_id).filter_by(org_id=organisation.id, deleted_at=None, active=True)
+    location_ids = set(db_session.scalars(boxes))
+    return [location for location in locations if location.id in location_ids]
 
 
 def _has_bookable_hours(location: Location) -> bool:

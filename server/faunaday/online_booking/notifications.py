@@ -11,10 +11,11 @@ from sqlalchemy.orm import Session
 
 from faunaday.config import Settings
 from faunaday.core.errors import RateLimitError
+from faunaday.core.time import to_local_date
 from faunaday.identity.memberships.owner_emails import list_owner_emails
 from faunaday.infrastructure.documents.calendar_file import build_calendar_file
 from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
-from faunaday.infrastructure.pages.formatting import format_date_time
+from faunaday.infrastructure.pages.formatting import format_date, format_date_time
 from faunaday.infrastructure.rate_limits.limiter import DAY, RateLimit, consume_attempt
 from faunaday.models.outbox_message import MailPriority
 from faunaday.online_booking.catalogue import build_booking_path
@@ -34,13 +35,15 @@ def enqueue_request_mail(
     summary = summaries[0]
     animal_names = " and ".join(other.request.animal_name for other in summaries)
     expiry_time = format_date_time(summary.request.expires_at, summary.location.timezone)
+    request_text = "a stay" if summary.request.stay_kind else "a time"
     _enqueue_owner_mail(
         db_session,
         settings,
         summary,
         subject=f"New booking request for {animal_names}",
         paragraphs=[
-            f"{_format_visitor_name(summary)} has asked for a time at {summary.organisation.name}.",
+            f"{_format_visitor_name(summary)} has asked for {request_text} "
+            f"at {summary.organisation.name}.",
             *map(_describe_booking, summaries),
             f"Accept or decline it on Home in Faunaday. It expires on {expiry_time}.",
         ],
@@ -78,7 +81,7 @@ def enqueue_acceptance_mail(
         action=MailLink("View or cancel your booking", status_url),
         calendar_body=build_calendar_file([summary.calendar_event]),
     )
-    client_id = summary.appointment.client_id if summary.appointment else None
+    client_id = summary.request.client_id
     with suppress(ClientMailError):
         enqueue_client_mail(
             db_session, settings, mail, org_id=summary.organisation.id, client_id=client_id
@@ -108,12 +111,11 @@ def enqueue_expiry_mail(db_session: Session, settings: Settings, summary: Bookin
 def _enqueue_not_booked_mail(
     db_session: Session, settings: Settings, summary: BookingSummary, *, subject: str, reason: str
 ) -> None:
-    start_time = format_date_time(summary.start, summary.location.timezone)
     booking_url = settings.public_url + build_booking_path(summary.organisation)
     mail = Mail(
         recipient=summary.request.email,
         subject=subject,
-        paragraphs=[f"{reason} for {start_time}.", "Nothing has been booked."],
+        paragraphs=[f"{reason} for {_describe_period(summary)}.", "Nothing has been booked."],
         action=MailLink("Choose another time", booking_url),
     )
     org_id = summary.organisation.id
@@ -145,6 +147,17 @@ def _format_visitor_name(summary: BookingSummary) -> str:
 
 
 def _describe_booking(summary: BookingSummary) -> str:
-    start_time = format_date_time(summary.start, summary.location.timezone)
-    treatment_names = ", ".join(summary.treatment_names)
-    return f"{summary.request.animal_name}: {treatment_names}\n{start_time}\n{summary.address}"
+    heading = f"{summary.request.animal_name}: {', '.join(summary.service_names)}"
+    return f"{heading}\n{_describe_period(summary)}\n{summary.address}"
+
+
+def _describe_period(summary: BookingSummary) -> str:
+    """A visitor asks for a stay by its dates. Its times are known once staff have accepted it."""
+    timezone = summary.location.timezone
+    if summary.request.stay_kind is None:
+        return format_date_time(summary.start, timezone)
+    instants = [summary.start, summary.end]
+    if summary.stay is not None:
+        return " to ".join(format_date_time(instant, timezone) for instant in instants)
+    local_dates = sorted({to_local_date(instant, timezone) for instant in instants})
+    return " to ".join(format_date(local_date, timezone) for local_date in local_dates)

@@ -11,15 +11,17 @@ from sqlalchemy.orm import Session
 from faunaday.core.dependencies import AppSettings, ClientAddress, ReadDatabase, TaskDatabase
 from faunaday.core.errors import ConflictError, InvalidFieldError, RateLimitError
 from faunaday.core.fields import Instant, LocalDate, Name
+from faunaday.core.intervals import TimeInterval
 from faunaday.core.tokens import generate_opaque_token
 from faunaday.infrastructure.pages.rendering import render_page
 from faunaday.infrastructure.pages.routing import FormValues, create_page_router, redirect_to_page
 from faunaday.online_booking.availability import find_free_slot, list_nearest_starts
 from faunaday.online_booking.catalogue import MAX_TREATMENT_COUNT, Selection, load_catalogue
+from faunaday.online_booking.creation import create_appointment_requests
 from faunaday.online_booking.links import build_status_path
 from faunaday.online_booking.month_view import build_month_view
 from faunaday.online_booking.parameters import SelectionParameters, SelectionQuery, load_selection
-from faunaday.online_booking.submission import DuplicateRequestError, submit_request
+from faunaday.online_booking.submission import DuplicateRequestError, Submission, submit_request
 from faunaday.online_booking.visitor_form import (
     NOTES_MAX_LENGTH,
     describe_field_errors,
@@ -89,20 +91,36 @@ def submit_details_form(
             field_errors = describe_field_errors(error)
             return _render_details_form(db_session, selection, start, values, 422, field_errors)
 
+    submission = Submission(
+        org_id=selection.location.org_id,
+        stay_kind=None,
+        interval=TimeInterval(start, start + selection.duration),
+        animal_details=animal_details,
+        form_key=form_key,
+        client_address=client_address,
+    )
     try:
         with database.begin_write() as db_session:
             request = submit_request(
                 db_session,
                 settings,
-                selection=selection,
-                start=start,
-                animal_details=animal_details,
-                form_key=form_key,
-                client_address=client_address,
+                submission,
+                lambda request_id: create_appointment_requests(
+                    db_session,
+                    request_id=request_id,
+                    selection=selection,
+                    start=start,
+                    animal_details=animal_details,
+                ),
             )
     except DuplicateRequestError:
         # Anyone can type an email address, so the page omits the earlier request's private link.
-        return render_page("booking/duplicate.html", selection=selection, details=animal_details[0])
+        return render_page(
+            "booking/duplicate.html",
+            organisation=selection.catalogue.organisation,
+            booking_url=selection.build_url(),
+            details=animal_details[0],
+        )
     except (ConflictError, RateLimitError) as error:
         with database.begin_read() as db_session:
             response = _render_details_form(db_session, selection, start, values, error.status_code)
@@ -115,6 +133,8 @@ def _render_first_step(
     db_session: Session, parameters: SelectionParameters, *, is_selection_invalid: bool = False
 ) -> Response:
     catalogue = load_catalogue(db_session, slug=parameters.slug)
+    if not catalogue.locations:
+        return render_page("booking/stay_kinds.html", catalogue=catalogue)
     location = catalogue.find_location(parameters.location_id)
     return render_page(
         "booking/locations.html" if location is None else "booking/treatments.html",

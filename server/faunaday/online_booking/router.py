@@ -6,10 +6,10 @@ from fastapi import APIRouter, Query
 from faunaday.core.dependencies import AppSettings, ReadDatabase
 from faunaday.core.fields import LocalDate
 from faunaday.models.booking_request import BookingRequest
-from faunaday.online_booking import request_pages, service, status_pages
+from faunaday.online_booking import request_pages, service, status_pages, stay_pages
 from faunaday.online_booking.availability import list_free_slots
 from faunaday.online_booking.parameters import SelectionQuery, load_selection
-from faunaday.online_booking.schemas import BookingAcceptance, FreeSlots
+from faunaday.online_booking.schemas import BookingAcceptance, FreeSlots, StayAcceptance
 from faunaday.read_schemas.booking_request import BookingRequestRead
 from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
@@ -18,6 +18,7 @@ from faunaday.resources.records import get_active_record, select_active_records
 
 router = APIRouter(tags=["online booking"])
 router.include_router(request_pages.router)
+router.include_router(stay_pages.router)
 router.include_router(status_pages.router)
 
 
@@ -47,6 +48,15 @@ def accept_booking_request(
 ) -> BookingRequestRead:
     request = get_active_record(context, BookingRequest, request_id)
     service.accept_request(context, settings, request=request, acceptance=body)
+    return complete_write(context, request, BookingRequestRead)
+
+
+@router.post("/booking-requests/{request_id}/accept-stay")
+def accept_stay_request(
+    request_id: UUID, body: StayAcceptance, context: CalendarWriteContext, settings: AppSettings
+) -> BookingRequestRead:
+    request = get_active_record(context, BookingRequest, request_id)
+    service.accept_stay_request(context, settings, request=request, acceptance=body)
     return complete_write(context, request, BookingRequestRead)
 
 

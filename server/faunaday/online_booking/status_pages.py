@@ -15,7 +15,7 @@ from faunaday.online_booking.service import cancel_booking
 from faunaday.online_booking.summary import (
     BookingState,
     BookingSummary,
-    load_companion_summary,
+    list_companion_summaries,
     load_summary,
 )
 
@@ -36,12 +36,13 @@ def show_booking_status(
 ) -> Response:
     with database.begin_read() as db_session:
         is_answer_mailed = has_confirmed_owner(db_session, org_id=summary.organisation.id)
-        companion = load_companion_summary(db_session, summary.request)
+        companions = list_companion_summaries(db_session, summary.request)
     return render_page(
         "booking/status.html",
         summary=summary,
-        companion=companion,
-        companion_path=companion and build_status_path(companion.request, settings),
+        companions_by_path={
+            build_status_path(companion.request, settings): companion for companion in companions
+        },
         is_answer_mailed=is_answer_mailed,
         status_path=build_status_path(summary.request, settings),
         booking_path=build_booking_path(summary.organisation),

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,10 +15,17 @@ from faunaday.identity.locations.public_name import load_public_name
 from faunaday.infrastructure.documents.calendar_file import CalendarEvent
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
+from faunaday.models.box import Box
 from faunaday.models.location import Location
 from faunaday.models.organisation import Organisation
+from faunaday.models.stay import Stay, StayStatus
 from faunaday.models.treatment_type import TreatmentType
 from faunaday.online_booking.bookable_staff import list_bookable_staff
+
+BookingT = TypeVar("BookingT", Appointment, Stay)
+
+_CANCELLED_STATUSES = (AppointmentStatus.CANCELLED, StayStatus.CANCELLED)
+_UPCOMING_STATUSES = (AppointmentStatus.BOOKED, StayStatus.RESERVED)
 
 
 class BookingState(StrEnum):
@@ -33,29 +41,32 @@ class BookingState(StrEnum):
 class BookingSummary:
     request: BookingRequest
     appointment: Appointment | None
+    stay: Stay | None
     organisation: Organisation
     location: Location
     location_name: str
-    treatment_names: Sequence[str]
+    # The treatments, or the kind of stay.
+    service_names: Sequence[str]
     # Set if the visitor asked for a person.
     staff_name: str | None
 
     @property
     def start(self) -> datetime:
-        return (self.appointment or self.request).start
+        return self.stay.planned_in if self.stay else (self.appointment or self.request).start
 
     @property
     def end(self) -> datetime:
-        return (self.appointment or self.request).end
+        return self.stay.planned_out if self.stay else (self.appointment or self.request).end
 
     @property
     def state(self) -> BookingState:
-        if self.appointment is None:
+        booking = self.appointment or self.stay
+        if booking is None:
             is_reassigned = self.request.status == BookingRequestStatus.ACCEPTED
             return BookingState.CANCELLED if is_reassigned else BookingState(self.request.status)
-        if self.appointment.deleted_at or self.appointment.status == AppointmentStatus.CANCELLED:
+        if booking.deleted_at or booking.status in _CANCELLED_STATUSES:
             return BookingState.CANCELLED
-        if self.appointment.status == AppointmentStatus.BOOKED and self.start > get_current_time():
+        if booking.status in _UPCOMING_STATUSES and self.start > get_current_time():
             return BookingState.CONFIRMED
         return BookingState.PAST
 
@@ -75,53 +86,65 @@ class BookingSummary:
             start=self.start,
             end=self.end,
             title=f"{self.request.animal_name} at {self.organisation.name}",
-            description=", ".join(self.treatment_names),
+            description=", ".join(self.service_names),
             address=self.address,
         )
 
 
 def load_summary(db_session: Session, request: BookingRequest) -> BookingSummary:
-    """An appointment that staff have given to another client is no longer the visitor's."""
-    appointment_id = request.appointment_id
-    appointment = db_session.get_one(Appointment, appointment_id) if appointment_id else None
-    if appointment is not None and appointment.client_id != request.client_id:
-        appointment = None
-    return build_summary(db_session, request, appointment)
+    """After acceptance the summary follows the appointment or the stay, which staff may change."""
+    appointment = _find_booking(db_session, request, Appointment, request.appointment_id)
+    stay = _find_booking(db_session, request, Stay, request.stay_id)
+    box = db_session.get_one(Box, stay.box_id) if stay else None
+    location = db_session.get_one(Location, (appointment or box or request).location_id)
+    stay_kind = stay.kind if stay else request.stay_kind
+    return BookingSummary(
+        request=request,
+        appointment=appointment,
+        stay=stay,
+        organisation=db_session.get_one(Organisation, request.org_id),
+        location=location,
+        location_name=load_public_name(db_session, location),
+        service_names=(
+            [stay_kind.capitalize()]
+            if stay_kind
+            else _list_treatment_names(db_session, request, appointment)
+        ),
+        staff_name=_find_staff_name(db_session, request, appointment),
+    )
 
 
-def load_companion_summary(db_session: Session, request: BookingRequest) -> BookingSummary | None:
-    """Return the booking of the other animal that was requested in the same form."""
+def list_companion_summaries(db_session: Session, request: BookingRequest) -> list[BookingSummary]:
+    """Return the bookings of the other animals that were requested in the same form."""
     if request.group_id is None:
-        return None
-    companion_request = db_session.scalar(
+        return []
+    companion_requests = db_session.scalars(
         select(BookingRequest)
         .filter_by(group_id=request.group_id, deleted_at=None)
         .where(BookingRequest.id != request.id)
-    )
-    return load_summary(db_session, companion_request) if companion_request else None
+        .order_by(BookingRequest.created_at)
+    ).all()
+    return [load_summary(db_session, companion) for companion in companion_requests]
 
 
-def build_summary(
+def _find_booking(
+    db_session: Session, request: BookingRequest, model: type[BookingT], booking_id: UUID | None
+) -> BookingT | None:
+    """A booking that staff have given to another client is no longer the visitor's."""
+    if booking_id is None:
+        return None
+    booking = db_session.get_one(model, booking_id)
+    return booking if booking.client_id == request.client_id else None
+
+
+def _list_treatment_names(
     db_session: Session, request: BookingRequest, appointment: Appointment | None
-) -> BookingSummary:
-    """After acceptance the summary follows the appointment, which staff may have changed."""
+) -> list[str]:
     if appointment is None:
         treatment_type_ids = [UUID(item["treatment_type_id"]) for item in request.items]
     else:
         treatment_type_ids = [item.treatment_type_id for item in appointment.items]
-    location = db_session.get_one(Location, (appointment or request).location_id)
-    return BookingSummary(
-        request=request,
-        appointment=appointment,
-        organisation=db_session.get_one(Organisation, request.org_id),
-        location=location,
-        location_name=load_public_name(db_session, location),
-        treatment_names=[
-            db_session.get_one(TreatmentType, treatment_type_id).name
-            for treatment_type_id in treatment_type_ids
-        ],
-        staff_name=_find_staff_name(db_session, request, appointment),
-    )
+    return [db_session.get_one(TreatmentType, type_id).name for type_id in treatment_type_ids]
 
 
 def _find_staff_name(

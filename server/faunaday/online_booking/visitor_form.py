@@ -26,6 +26,9 @@ NOTES_MAX_LENGTH = 1000
 _ERROR_TEXTS = {
     "firstName": "Enter your first name.",
     "email": "Enter an email address such as name@example.com.",
+    "phone": "Enter a number that we can call.",
+    "arrivalDate": "Choose a date.",
+    "departureDate": "Choose a date.",
     "animalName": "Enter your animal’s name.",
     "species": "Choose the kind of animal.",
     "secondAnimalName": "Enter your second animal’s name.",

@@ -4,6 +4,7 @@ from uuid import UUID
 from faunaday.core.schemas import ApiModel, RecordRead
 from faunaday.models.animal import Species
 from faunaday.models.booking_request import BookingRequestStatus
+from faunaday.models.stay import StayKind
 
 
 class BookingRequestItemRead(ApiModel):
@@ -14,7 +15,8 @@ class BookingRequestItemRead(ApiModel):
 class BookingRequestRead(RecordRead):
     location_id: UUID
     group_id: UUID | None
-    staff_user_id: UUID
+    stay_kind: StayKind | None
+    staff_user_id: UUID | None
     is_staff_requested: bool
     start: datetime
     end: datetime
@@ -31,3 +33,4 @@ class BookingRequestRead(RecordRead):
     status: BookingRequestStatus
     expires_at: datetime
     appointment_id: UUID | None
+    stay_id: UUID | None

@@ -6,6 +6,7 @@ from faunaday.core.schemas import ApiModel, RecordRead
 from faunaday.core.weights import WeightUnit
 from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
+from faunaday.models.stay import StayKind
 
 
 class RequiredVaccination(ApiModel):
@@ -26,6 +27,7 @@ class OrganisationRead(RecordRead):
     booking_slug: str
     is_online_booking_enabled: bool
     booking_species: list[Species]
+    booking_stay_kinds: list[StayKind]
     are_reminders_enabled: bool
     required_vaccinations: list[RequiredVaccination]
     is_setup_dismissed: bool

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from faunaday.core.schemas import ApiModel, RecordRead
-from faunaday.models.stay import RegisterEvent, StayKind, StayStatus
+from faunaday.models.stay import CareKind, RegisterEvent, Round, StayKind, StayStatus
 
 
 class BoxMove(ApiModel):
@@ -10,6 +10,17 @@ class BoxMove(ApiModel):
 
     from_box_id: UUID
     moved_at: datetime
+
+
+class CareLine(ApiModel):
+    """A food or a medicine. confirmedAt is null while it is only offered from an earlier record."""
+
+    id: UUID
+    kind: CareKind
+    name: str
+    directions: str
+    rounds: list[Round]
+    confirmed_at: datetime | None
 
 
 class StayCorrection(ApiModel):
@@ -37,5 +48,6 @@ class StayRead(RecordRead):
     care_notes: str
     rate_minor: int | None = None
     price_minor: int | None = None
+    care_lines: list[CareLine]
     box_moves: list[BoxMove]
     corrections: list[StayCorrection]

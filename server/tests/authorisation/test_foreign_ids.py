@@ -9,8 +9,12 @@ from tests.requests import get_error
 from tests.scenario.openapi import list_all_inputs
 from tests.scenario.requests import build_request, replace_input, send_request
 
+# A care line's id is the key of a list item, not of a record.
 ID_INPUTS = [
-    api_input for api_input in list_all_inputs() if api_input.schema.get("format") == "uuid"
+    api_input
+    for api_input in list_all_inputs()
+    if api_input.schema.get("format") == "uuid"
+    and {"careLines", "careLineId"}.isdisjoint(api_input.key_path)
 ]
 # A preview takes the options of an import, but stores nothing.
 NEW_RECORD_IDS = [

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from tests.infrastructure.documents.readers import read_first_sheet
 
 
@@ -22,3 +24,15 @@ def request_register(http_client, first_date="2027-05-01", last_date="2027-05-31
 def fetch_rows(http_client, **parameters):
     header, *rows = read_first_sheet(request_register(http_client, **parameters).content).values
     return [dict(zip(header, row, strict=True)) for row in rows]
+
+
+def build_care_line(**fields):
+    return {
+        "id": str(uuid4()),
+        "kind": "medicine",
+        "name": "Insulin",
+        "directions": "4 IU",
+        "rounds": ["morning"],
+        "confirmedAt": "2027-05-01T08:00:00Z",
+        **fields,
+    }

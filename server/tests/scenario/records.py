@@ -68,3 +68,8 @@ def create_records(owner, values):
     booking_form["form"]["start"] = "2027-05-04T12:00:00Z"
     send_request(owner, booking_form)
     values["request_id"] = fetch_changes(owner)["bookingRequests"][0]["id"]
+
+    stay_form = build_request("POST /book/{slug}/stay", values)
+    stay_form["form"]["email"] = "imogen@example.com"
+    send_request(owner, stay_form)
+    values["stay_request_id"] = fetch_changes(owner)["bookingRequests"][-1]["id"]

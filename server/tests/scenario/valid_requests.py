@@ -22,6 +22,12 @@ _APPOINTMENT = {
 _START, _END = "2027-05-20T08:00:00Z", "2027-05-22T08:00:00Z"
 _SELECTION = {"locationId": "$location_id", "treatmentTypeId": ["$treatment_type_id"]}
 _SPREADSHEET = {"name": "clients.csv", "content": b"Owner,Pet,Species\nFreya Lind,Tofu,cat\n"}
+_STAY = {
+    "animalId": "$animal_id",
+    "boxId": "$box_id",
+    "plannedIn": _START,
+    "plannedOut": _END,
+}
 
 JSON_BODIES = {
     "POST /auth/signup": _NEW_ACCOUNT,
@@ -70,12 +76,7 @@ JSON_BODIES = {
     "PATCH /weight-entries/{weight_entry_id}": {"weightKg": 9.8},
     "POST /boxes": {"locationId": "$location_id", "name": "Box 1"},
     "PATCH /boxes/{box_id}": {"capacity": 3},
-    "POST /stays": {
-        "animalId": "$animal_id",
-        "boxId": "$box_id",
-        "plannedIn": _START,
-        "plannedOut": _END,
-    },
+    "POST /stays": _STAY,
     "PATCH /stays/{stay_id}": {"careNotes": "Two meals a day"},
     "POST /stays/{stay_id}/corrections": {"checkedInAt": "2027-05-03T06:00:00Z", "reason": "Late"},
     "POST /diary-entries": {"stayId": "$stay_id", "text": "Ate well"},
@@ -101,6 +102,11 @@ JSON_BODIES = {
     "POST /charges/{charge_id}/void": {"reason": "Entered twice"},
     "POST /payments": {"clientId": "$client_id", "amountMinor": 900, "method": "cash"},
     "POST /payments/{payment_id}/void": {"reason": "Entered twice"},
+    "POST /booking-requests/{request_id}/accept-stay": {
+        "client": _CLIENT,
+        "animal": _ANIMAL,
+        "stay": _STAY,
+    },
     "POST /booking-requests/{request_id}/accept": {
         "client": _CLIENT,
         "animal": _ANIMAL,
@@ -117,6 +123,8 @@ QUERIES = {
     "GET /book/{slug}/times": {**_SELECTION, "date": "2027-05-06", "month": "2027-05-01"},
     "GET /book/{slug}/details": {**_SELECTION, "start": "2027-05-06T08:00:00Z"},
     "POST /book/{slug}/details": _SELECTION,
+    "GET /book/{slug}/stay": {"kind": "boarding"},
+    "POST /book/{slug}/stay": {"kind": "boarding"},
     "GET /support": {"ticket": "$ticket"},
     "GET /support/inbox": {"page": 1},
 }
@@ -139,6 +147,19 @@ FORMS = {
         "breed": "Siamese",
         "notes": "Shy at first",
     },
+    "POST /book/{slug}/stay": {
+        "formKey": "form-key",
+        "locationId": "$location_id",
+        "arrivalDate": "2027-06-10",
+        "departureDate": "2027-06-12",
+        "firstName": "Freya",
+        "email": "freya@example.com",
+        "phone": "07700 900123",
+        "animalName": "Tofu",
+        "species": "cat",
+        "animalName2": "Miso",
+        "species2": "cat",
+    },
 }
 
 FILES = {
@@ -153,6 +174,7 @@ PATH_PARAMETERS = {
     "POST /stays/{stay_id}/corrections": {"stay_id": "$checked_in_stay_id"},
     "POST /animals/{animal_id}/merge": {"animal_id": "$sire_id"},
     "POST /clients/{client_id}/erase": {"client_id": "$deleted_client_id"},
+    "POST /booking-requests/{request_id}/accept-stay": {"request_id": "$stay_request_id"},
     "GET /bookings/{token}": {"token": "$booking_token"},
     "GET /bookings/{token}/appointment.ics": {"token": "$booking_token"},
     "GET /bookings/{token}/cancel": {"token": "$booking_token"},

@@ -63,6 +63,8 @@ export interface PlatformServices extends SyncPlatform {
   /** Whether Tab moves the focus and Enter submits a form. */
   hasHardwareKeyboard: boolean;
   hasPullToRefresh: boolean;
+  /** Whether the share sheet accepts text together with a file. */
+  canShareCaption: boolean;
   /** The factor of the user's text size setting that React Native does not apply itself. */
   textScale: number;
   screenPresentation: "card" | "transparentModal";
@@ -96,7 +98,8 @@ export interface PlatformServices extends SyncPlatform {
   recoverPickedMedia(): Promise<PickedFile[]>;
   /** Scales a picked image down to maxSideLength pixels, and resolves to its PNG in Base64. */
   encodePng(uri: string, maxSideLength: number): Promise<string>;
-  shareFile(file: DeviceFile): Promise<void>;
+  /** caption is omitted unless canShareCaption is true. */
+  shareFile(file: DeviceFile, caption?: string): Promise<void>;
   /** Shows the file outside the app. */
   openFile(file: DeviceFile): Promise<void>;
   /** Opens pendingUrl once it resolves. Must be called synchronously from a press handler. */

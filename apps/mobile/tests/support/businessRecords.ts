@@ -1,5 +1,11 @@
 /** One business that uses every module, as its cache is on the morning of NOW. */
-import { buildBox, buildMayInstant, buildStay } from "@faunaday/shared/testing/boardingRecords";
+import {
+  buildBox,
+  buildFoodLine,
+  buildMayInstant,
+  buildMedicineLine,
+  buildStay,
+} from "@faunaday/shared/testing/boardingRecords";
 import { buildBookingRequest } from "@faunaday/shared/testing/bookingRequests";
 import { buildLitter, buildOwnAnimal, buildPuppy } from "@faunaday/shared/testing/breeding";
 import {
@@ -104,7 +110,12 @@ export const BUSINESS_RECORDS = {
   ],
   boxes: [buildBox(), buildBox({ id: "box-2", name: "Box 2" })],
   stays: [
-    buildStay({ status: "in", plannedIn: buildMayInstant(2, "09:00"), careNotes: "Own food" }),
+    buildStay({
+      status: "in",
+      plannedIn: buildMayInstant(2, "09:00"),
+      careNotes: "Own food",
+      careLines: [buildFoodLine(), buildMedicineLine()],
+    }),
     buildStay({ id: "stay-2", animalId: "animal-2", boxId: "box-2" }),
   ],
   diaryEntries: [
@@ -116,6 +127,7 @@ export const BUSINESS_RECORDS = {
       category: "walk",
       text: "Long walk",
       mediaId: null,
+      roundResult: null,
     }),
   ],
   visitReports: [

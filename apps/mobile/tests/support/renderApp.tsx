@@ -40,6 +40,7 @@ function createFakeServices() {
     pickDocument: jest.fn(),
     pickMedia: jest.fn().mockResolvedValue([]),
     recoverPickedMedia: jest.fn().mockResolvedValue([]),
+    canShareCaption: true,
     shareFile: jest.fn(),
     openFile: jest.fn(),
     openPage: jest.fn(),

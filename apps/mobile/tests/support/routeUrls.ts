@@ -29,6 +29,7 @@ const URLS_BY_PATTERN = {
   "/animals/[animalId]/buyer": ["/animals/fern/buyer"],
   "/animals/[animalId]/hand-over": ["/animals/pip/hand-over"],
   "/animals/[animalId]/pedigree": ["/animals/pip/pedigree"],
+  "/boxes": ["/boxes", "/boxes?view=planner", "/boxes?view=round"],
   "/calendar": ["/calendar", "/calendar?view=month"],
   "/diary-entries/new": ["/diary-entries/new?stayId=stay-1"],
   "/health-records/new": ["/health-records/new?animalId=animal-1"],

@@ -26,7 +26,8 @@ export const shortTextField = createTextField(NAME_MAX_LENGTH);
 export const nameField = shortTextField.min(1, t("validation.required"));
 export const longTextField = createTextField(LONG_TEXT_MAX_LENGTH);
 export const optionalShortTextField = shortTextField.transform(convertBlankToNull);
-export const optionalLineField = createTextField(LINE_MAX_LENGTH).transform(convertBlankToNull);
+export const lineField = createTextField(LINE_MAX_LENGTH);
+export const optionalLineField = lineField.transform(convertBlankToNull);
 
 export const emailField = z
   .string()

@@ -37,9 +37,23 @@ export function buildStay({
     checkedInAt: ["in", "out"].includes(status) ? plannedIn : null,
     checkedOutAt: status === "out" ? plannedOut : null,
     careNotes: "",
+    careLines: [],
     animalDeletedAt: null,
     boxMoves: [],
     corrections: [],
     ...fields,
   });
 }
+
+export const buildMedicineLine = (fields = {}) => ({
+  id: "medicine-1",
+  kind: "medicine",
+  name: "Insulin",
+  directions: "4 IU",
+  rounds: ["morning"],
+  confirmedAt: buildMayInstant(1, "09:00"),
+  ...fields,
+});
+
+export const buildFoodLine = (fields = {}) =>
+  buildMedicineLine({ id: "food-1", kind: "food", name: "Kibble", directions: "150 g", ...fields });

@@ -5,6 +5,7 @@ export const buildBookingRequest = (fields = {}) =>
     id: "request-1",
     locationId: "location-1",
     groupId: null,
+    stayKind: null,
     staffUserId: "user-1",
     isStaffRequested: false,
     start: "2027-05-04T08:00:00Z",
@@ -22,5 +23,6 @@ export const buildBookingRequest = (fields = {}) =>
     status: "pending",
     expiresAt: "2027-05-04T08:00:00Z",
     appointmentId: null,
+    stayId: null,
     ...fields,
   });

@@ -36,6 +36,7 @@ export const buildOrganisation = (fields = {}) =>
     bookingSlug: "suds-and-snips",
     isOnlineBookingEnabled: true,
     bookingSpecies: ["dog", "cat"],
+    bookingStayKinds: ["boarding", "daycare"],
     requiredVaccinations: [],
     areRemindersEnabled: false,
     isSetupDismissed: false,

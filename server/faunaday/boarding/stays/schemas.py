@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import Body
 from pydantic import Field
 
+from faunaday.boarding.stays.care_lines import CareLines
 from faunaday.core.fields import EventClientId, Instant, LineText, LongText
 from faunaday.core.money import PriceMinor
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdate
@@ -25,6 +26,7 @@ class StayCreate(RecordCreate):
     status: StayStatus = StayStatus.RESERVED
     care_notes: LongText = ""
     price_minor: StayPrice = None
+    care_lines: CareLines = Field(default_factory=list)
 
 
 class StayUpdate(RecordUpdate):
@@ -35,6 +37,7 @@ class StayUpdate(RecordUpdate):
     status: StayStatus = UNCHANGED
     care_notes: LongText = UNCHANGED
     price_minor: StayPrice = None
+    care_lines: CareLines = UNCHANGED
 
 
 class StayTransition(ApiModel):

@@ -1,3 +1,5 @@
+from operator import itemgetter
+
 from faunaday.access.context import RequestContext
 from faunaday.boarding.stays.schedule_checks import check_schedule
 from faunaday.boarding.stays.schemas import StayCreate, StayUpdate
@@ -34,7 +36,11 @@ def update_stay(context: RequestContext, *, stay: Stay, update: StayUpdate) -> N
         box_moves=stay.box_moves,
     )
     previous_values = merge_update(
-        context, stay, update, exclude={"status", *_list_ignored_fields(context)}
+        context,
+        stay,
+        update,
+        exclude={"status", *_list_ignored_fields(context)},
+        item_keys={"care_lines": itemgetter("id")},
     )
     if _SCHEDULE_FIELDS.isdisjoint(previous_values):
         return

@@ -11,6 +11,7 @@ from faunaday.identity.organisations.countries import CountryCode
 from faunaday.identity.organisations.modules import normalise_modules
 from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
+from faunaday.models.stay import StayKind
 from faunaday.read_schemas.organisation import RequiredVaccination
 
 BusinessTypes = Annotated[
@@ -22,6 +23,11 @@ BookingSpecies = Annotated[
     list[Species],
     Field(min_length=1, max_length=20),
     AfterValidator(lambda values: [species for species in Species if species in values]),
+]
+BookingStayKinds = Annotated[
+    list[StayKind],
+    Field(max_length=20),
+    AfterValidator(lambda values: [kind for kind in StayKind if kind in values]),
 ]
 Modules = Annotated[list[Module], Field(max_length=20), AfterValidator(normalise_modules)]
 RequiredVaccinations = Annotated[list[RequiredVaccination], Field(max_length=100)]
@@ -38,6 +44,7 @@ class OrganisationUpdate(RecordUpdate):
     modules: Modules = UNCHANGED
     is_online_booking_enabled: bool = UNCHANGED
     booking_species: BookingSpecies = UNCHANGED
+    booking_stay_kinds: BookingStayKinds = UNCHANGED
     are_reminders_enabled: bool = UNCHANGED
     required_vaccinations: RequiredVaccinations = UNCHANGED
     is_setup_dismissed: bool = UNCHANGED

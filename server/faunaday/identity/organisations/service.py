@@ -23,6 +23,7 @@ def update_organisation(
         item_keys={
             "business_types": str,
             "modules": str,
+            "booking_stay_kinds": str,
             "required_vaccinations": itemgetter("species"),
         },
     )

@@ -23,6 +23,27 @@
 {{ start | format_time(timezone) }}–{{ end | format_time(timezone) }}
 {%- endmacro %}
 
+{% macro format_date_range(start, end, timezone) -%}
+{{ [start, end] | map("to_local_date", timezone) | unique | map("format_short_date", timezone) | join(" to ") }}
+{%- endmacro %}
+
+{% macro render_stay_links(catalogue) %}
+{% if catalogue.stay_kinds %}
+<div class="card">
+  {% for kind in catalogue.stay_kinds %}
+  <a class="list-item" href="{{ catalogue.path }}/stay?kind={{ kind }}">
+    {{ render_icon_badge("sun" if kind == "daycare" else "moon") }}
+    <span class="grow">
+      <span class="title">{{ kind | capitalize }}</span>
+      <span class="secondary">{{ "A day with us" if kind == "daycare" else "One night or more" }}</span>
+    </span>
+    {{ render_icon("chevron-right") }}
+  </a>
+  {% endfor %}
+</div>
+{% endif %}
+{% endmacro %}
+
 {% macro format_treatments(selection) -%}
 {{ selection.treatment_types_per_animal | map("join", ", ", "name") | join(", then ") }}
 {%- endmacro %}
@@ -33,13 +54,21 @@
   {{ render_summary_item(
     render_artwork(summary.request.species),
     summary.request.animal_name,
-    summary.treatment_names | join(", "),
+    summary.service_names | join(", "),
   ) }}
+  {% if summary.request.stay_kind %}
+  {{ render_summary_item(
+    render_icon_badge("calendar"),
+    format_date_range(summary.start, summary.end, timezone),
+    summary.stay and "Arrives " ~ summary.start | format_time(timezone) ~ ", leaves " ~ summary.end | format_time(timezone),
+  ) }}
+  {% else %}
   {{ render_summary_item(
     render_icon_badge("calendar"),
     summary.start | to_local_date(timezone) | format_date(timezone),
     format_time_range(summary.start, summary.end, timezone) ~ (" with " ~ summary.staff_name if summary.staff_name else ""),
   ) }}
+  {% endif %}
   {{ render_summary_item(
     render_icon_badge("map-pin"),
     "Home visit" if summary.request.address else summary.location_name,

@@ -1,7 +1,5 @@
 {% extends "booking/layout.html" %}
 {% from "pages/components.html" import render_action_bar, render_icon %}
-{% set organisation = selection.catalogue.organisation %}
-{% set location_name = selection.catalogue.get_location_name(selection.location) %}
 
 {% block title %}Already sent · {{ organisation.name }}{% endblock %}
 
@@ -21,6 +19,6 @@
 
 {% block action_bar %}
 {% call render_action_bar() %}
-<a class="button grow tone-neutral" href="{{ selection.build_url('') }}">Book another</a>
+<a class="button grow tone-neutral" href="{{ booking_url }}">Book another</a>
 {% endcall %}
 {% endblock %}

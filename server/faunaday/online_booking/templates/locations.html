@@ -1,6 +1,6 @@
 {% extends "booking/layout.html" %}
 {% from "pages/components.html" import render_icon %}
-{% from "booking/components.html" import render_icon_badge %}
+{% from "booking/components.html" import render_icon_badge, render_stay_links %}
 {% set organisation = catalogue.organisation %}
 
 {% block content %}
@@ -20,4 +20,8 @@
   </a>
   {% endfor %}
 </div>
+{% if catalogue.stay_kinds %}
+<h2 class="section-title">Or ask for a stay</h2>
+{{ render_stay_links(catalogue) }}
+{% endif %}
 {% endblock %}

@@ -1,10 +1,11 @@
 {% extends "booking/layout.html" %}
 {% from "pages/components.html" import render_action_bar, render_artwork, render_icon, render_notice %}
-{% from "booking/components.html" import render_icon_badge, render_summary_item %}
+{% from "booking/components.html" import render_icon_badge, render_stay_links, render_summary_item %}
 {% set organisation = catalogue.organisation %}
 {% set location_name = catalogue.get_location_name(location) %}
 {% set member = catalogue.find_member(parameters.staff_id) %}
 {% set back_url = catalogue.path if catalogue.locations | length > 1 else none %}
+{% set offers_stays = catalogue.stay_kinds and catalogue.locations | length == 1 %}
 {% set step_number = 1 %}
 
 {% macro render_treatment_list(field_name, selected_ids) %}
@@ -26,8 +27,9 @@
 {% block content %}
 <div class="page-title">
   <h1>What would you like to book?</h1>
-  <p class="muted">Choose one or more treatments.</p>
+  <p class="muted">Choose {{ "a stay, or " if offers_stays }}one or more treatments.</p>
 </div>
+{{ render_stay_links(catalogue) if offers_stays }}
 {% if is_selection_invalid and parameters.staff_id and not member %}
 {{ render_notice("That person can’t be booked now", "Continue to see who else is free.") }}
 {% elif is_selection_invalid and not parameters.treatment_type_ids %}

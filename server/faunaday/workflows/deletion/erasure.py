@@ -12,6 +12,7 @@ from faunaday.models.appointment import Appointment
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.client import Client
 from faunaday.models.outbox_message import OutboxMessage
+from faunaday.models.stay import Stay
 from faunaday.models.text_conflict import TextConflict
 from faunaday.resources.records import check_restorable, mark_deleted, select_records
 
@@ -73,6 +74,12 @@ def _erase_copies(
     animals = select_records(context, Animal).filter_by(client_id=client.id)
     for animal in context.db_session.scalars(animals):
         animal.kept_at_address = None
+    request_lines = {line for notes in request_notes for line in notes.splitlines() if line}
+    stays = select(Stay).filter_by(org_id=context.org_id, client_id=client.id)
+    for stay in context.db_session.scalars(stays):
+        stay.care_notes = "\n".join(
+            line for line in stay.care_notes.splitlines() if line not in request_lines
+        )
     conflicts = select(TextConflict).filter_by(org_id=context.org_id, record_id=client.id)
     for conflict in context.db_session.scalars(conflicts):
         conflict.text = ""

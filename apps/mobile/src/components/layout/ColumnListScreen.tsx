@@ -34,8 +34,7 @@ function renderItem({ item }: { item: ReactElement }): ReactElement {
   );
 }
 
-interface ColumnListScreenProps {
-  header: ReactNode;
+interface ColumnListProps {
   /** Keyed elements: a section of bounded length is one, and createCardRows makes one per record. */
   columns: readonly (readonly (ReactElement | false)[])[];
   /** The columns scroll to their top when this changes. */
@@ -43,43 +42,48 @@ interface ColumnListScreenProps {
 }
 
 /** Virtualised columns, side by side on a wide window and concatenated on a narrow one. */
-export function ColumnListScreen({
-  header,
-  columns,
-  scrollResetKey,
-}: ColumnListScreenProps): ReactNode {
+export function ColumnList({ columns, scrollResetKey }: ColumnListProps): ReactNode {
   const insets = useSafeAreaInsets();
   const filledColumns = columns.map(compact).filter((items) => items.length > 0);
   const lists = useHasColumns() ? filledColumns : [filledColumns.flat()];
   const listPadding = spacing.screenHorizontal / (lists.length > 1 ? 2 : 1);
 
   return (
+    <View
+      className="w-full flex-1 flex-row self-center"
+      style={{
+        maxWidth: Math.max(contentWidth.page, lists.length * contentWidth.form),
+        paddingHorizontal: spacing.screenHorizontal - listPadding,
+      }}
+    >
+      {lists.map((items, columnIndex) => (
+        <View key={columnIndex} className="flex-1">
+          <VirtualList
+            data={items}
+            scrollResetKey={scrollResetKey}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            renderItem={renderItem}
+            drawDistance={DRAW_DISTANCE}
+            contentContainerStyle={{
+              paddingHorizontal: listPadding,
+              paddingTop: spacing.screenTop,
+              paddingBottom: insets.bottom + spacing.cardGap,
+            }}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ColumnListScreen({
+  header,
+  ...listProps
+}: ColumnListProps & { header: ReactNode }): ReactNode {
+  return (
     <Screen header={header} isScrollable={false}>
-      <View
-        className="w-full flex-1 flex-row self-center"
-        style={{
-          maxWidth: Math.max(contentWidth.page, lists.length * contentWidth.form),
-          paddingHorizontal: spacing.screenHorizontal - listPadding,
-        }}
-      >
-        {lists.map((items, columnIndex) => (
-          <View key={columnIndex} className="flex-1">
-            <VirtualList
-              data={items}
-              scrollResetKey={scrollResetKey}
-              keyExtractor={getItemKey}
-              getItemType={getItemType}
-              renderItem={renderItem}
-              drawDistance={DRAW_DISTANCE}
-              contentContainerStyle={{
-                paddingHorizontal: listPadding,
-                paddingTop: spacing.screenTop,
-                paddingBottom: insets.bottom + spacing.cardGap,
-              }}
-            />
-          </View>
-        ))}
-      </View>
+      <ColumnList {...listProps} />
     </Screen>
   );
 }

@@ -17,6 +17,10 @@ export function openStayEditor(stayId: string): void {
   router.push(`/stays/${stayId}/edit`);
 }
 
+export function openCareEditor(stayId: string): void {
+  router.push(`/stays/${stayId}/care`);
+}
+
 /** The editor of a new appointment on the stay's departure date. */
 export function getGroomEditorRoute({ animalId, plannedOut }: StayFields, timezone: string): Href {
   const date = toLocalDate(Math.max(Date.parse(plannedOut), Date.now()), timezone);

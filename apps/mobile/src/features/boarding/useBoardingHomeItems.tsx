@@ -21,7 +21,9 @@ import { useActiveLocation } from "@/stores/workspace";
 
 import { MovementRow } from "./movements/MovementRow";
 import { OverCapacityNotice } from "./movements/OverCapacityNotice";
+import { openStay } from "./navigation";
 import { NoBoxesCard } from "./NoBoxes";
+import { ShiftNotes } from "./round/ShiftNotes";
 import { useTodayMovements } from "./stayHooks";
 
 function createMovementItems(
@@ -68,6 +70,7 @@ export function useBoardingHomeItems(): Record<"arrivalItems" | "departureItems"
       ...overCapacityBoxes.map((occupancy) => (
         <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
       )),
+      <ShiftNotes key="shiftNotes" onOpenStay={openStay} />,
       ...createMovementItems(arrivals, "in"),
     ],
     departureItems: createMovementItems(departures, "out"),

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { OverduePill } from "@/features/boarding/movements/OverduePill";
+import { RoundPill } from "@/features/boarding/round/RoundPill";
 import { ReassignmentPill } from "@/features/calendar/reassignment/ReassignmentPill";
 import { BookingRequestsPill } from "@/features/online-booking/BookingRequestsPill";
 
@@ -9,6 +10,7 @@ export function AttentionPills(): ReactNode {
   return (
     <>
       <OverduePill />
+      <RoundPill />
       <BookingRequestsPill />
       <ReassignmentPill />
     </>

@@ -1,5 +1,6 @@
+import { formatRequestedPeriod } from "@faunaday/shared/domains/online-booking/formatters/requests";
 import { listPendingRequests } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
-import { formatDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { formatDate } from "@faunaday/shared/formatters/dates";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
@@ -11,23 +12,24 @@ import { CardListScreen } from "@/components/layout/CardListScreen";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListItem } from "@/components/ui/ListItem";
 import { StatisticTile } from "@/components/ui/StatisticTile";
-import { useNowMs } from "@/stores/clock";
+import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
-import { RequestedTreatments } from "./request/RequestedTreatments";
+import { RequestedServices } from "./request/RequestedServices";
 import { useRequestLocation } from "./request/useRequestLocation";
 
 function BookingRequestItem({ request }: { request: BookingRequestRead }): ReactNode {
   const activeLocation = useActiveLocation();
   const location = useRequestLocation(request);
+  const today = useToday();
   const date = toLocalDate(request.start, location.timezone);
 
   return (
     <ListItem
       title={joinDetails(request.animalName, formatClientName(request))}
       subtitle={joinDetails(
-        `${formatDate(date, "weekday")} ${formatTimeRange(request, location.timezone)}`,
+        `${formatDate(date, "weekday")} ${formatRequestedPeriod(request, location.timezone, today)}`,
         location.id !== activeLocation.id && location.name,
       )}
       leading={
@@ -39,7 +41,7 @@ function BookingRequestItem({ request }: { request: BookingRequestRead }): React
       }
       onPress={() => router.push(`/booking-requests/${request.id}`)}
     >
-      <RequestedTreatments request={request} />
+      <RequestedServices request={request} />
     </ListItem>
   );
 }

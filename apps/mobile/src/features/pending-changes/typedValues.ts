@@ -1,5 +1,9 @@
 /** The input that a mutation carries, as text. It is read from the queue, so it needs no permission. */
 import { formatCachedAmount } from "@faunaday/shared/domains/billing/formatters/ledger";
+import {
+  formatCareLine,
+  formatCareSchedule,
+} from "@faunaday/shared/domains/boarding/formatters/careLines";
 import { formatHoursRanges } from "@faunaday/shared/domains/identity/formatters/hours";
 import { getWeightUnit } from "@faunaday/shared/domains/identity/selectors/organisation";
 import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
@@ -14,7 +18,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { getTargetPatch, type QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
 import { FREE_TEXT_FIELDS } from "@faunaday/shared/offline/queue/mutationBuilders";
-import type { AppointmentItemInput, HoursRule } from "@faunaday/shared/types/api";
+import type { AppointmentItemInput, CareLine, HoursRule } from "@faunaday/shared/types/api";
 import { capitalize, lowerCase } from "es-toolkit";
 import { z } from "zod";
 
@@ -82,12 +86,17 @@ function formatItems(cache: RecordCache, items: readonly AppointmentItemInput[])
     .join(", ");
 }
 
+function formatCareLines(lines: readonly CareLine[]): string {
+  return lines.map((line) => `${formatCareLine(line)} (${formatCareSchedule(line)})`).join("\n");
+}
+
 function formatList(
   cache: RecordCache,
   { name, changedKeys }: FieldInput,
   items: unknown[],
 ): string {
   if (name === "items") return formatItems(cache, items as AppointmentItemInput[]);
+  if (name === "careLines") return formatCareLines(items as CareLine[]);
   if (/hours/i.test(name)) return formatHours(items as HoursRule[], changedKeys);
   return (changedKeys ?? [])
     .map((key) =>

@@ -90,6 +90,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     getDetailRoute: (id) => `/booking-requests/${id}`,
     actions: [
       { command: "accept", title: "changes.actions.acceptance" },
+      { command: "accept-stay", title: "changes.actions.acceptance" },
       { command: "decline", title: "changes.actions.decline" },
     ],
   },
@@ -156,7 +157,9 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
       },
       {
         matchesEdit: (fields) =>
-          "isOnlineBookingEnabled" in fields || "areRemindersEnabled" in fields,
+          "isOnlineBookingEnabled" in fields ||
+          "bookingStayKinds" in fields ||
+          "areRemindersEnabled" in fields,
         getEditorRoute: undefined,
       },
       {
@@ -179,13 +182,18 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     getEditorRoute: (id) => `/stays/${id}/edit`,
     getDetailRoute: (id) => `/stays/${id}`,
     replaceableReferences: ["animals", "boxes", "clients"],
-    isLocked: (stay, fields) => !isOpenStay(stay) && !("careNotes" in fields),
+    isLocked: (stay, fields) =>
+      !isOpenStay(stay) && !("careNotes" in fields || "careLines" in fields),
     actions: [
       { command: "check-in", title: "changes.actions.checkIn" },
       { command: "check-out", title: "changes.actions.checkOut" },
       { command: "cancel", title: "changes.actions.stayCancellation" },
       { command: "corrections", title: "changes.actions.timeCorrection" },
       { matchesEdit: (fields) => "boxId" in fields, title: "changes.actions.boxMove" },
+      {
+        matchesEdit: (fields) => "careLines" in fields,
+        getEditorRoute: (id) => `/stays/${id}/care`,
+      },
     ],
   },
   timeOff: { requirements: ["calendar"], getEditorRoute: (id) => `/time-off/${id}/edit` },

@@ -86,6 +86,7 @@ export function createBrowserServices(): PlatformServices {
     pickMedia,
     // A reload discards the file dialog's result.
     recoverPickedMedia: () => Promise.resolve([]),
+    canShareCaption: "canShare" in navigator,
     shareFile,
     openFile,
     openPage,

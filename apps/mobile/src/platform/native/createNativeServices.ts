@@ -68,6 +68,7 @@ export function createNativeServices(): PlatformServices {
     DateTimeTrigger: NativeDateTimeTrigger,
     PdfView: Platform.OS === "ios" ? IosPdfView : undefined,
     shareDownload,
+    canShareCaption: Platform.OS === "ios",
     shareFile,
     openFile,
     eraseSharedFiles,

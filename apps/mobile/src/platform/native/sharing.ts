@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
-import { Platform } from "react-native";
+import { Platform, Share } from "react-native";
 
 import type { DeviceFile, DownloadRequest } from "../PlatformServices";
 import { downloadFile } from "./downloads";
@@ -32,9 +32,11 @@ async function copyForSharing({ uri, fileName }: DeviceFile): Promise<File> {
   return copy;
 }
 
-export async function shareFile(file: DeviceFile): Promise<void> {
+/** expo-sharing accepts no text, and React Native's Share accepts a file on iOS only. */
+export async function shareFile(file: DeviceFile, caption?: string): Promise<void> {
   const copy = await copyForSharing(file);
-  await shareAsync(copy.uri, { mimeType: file.mimeType });
+  if (caption && Platform.OS === "ios") await Share.share({ url: copy.uri, message: caption });
+  else await shareAsync(copy.uri, { mimeType: file.mimeType });
 }
 
 /** Android's share sheet lists no viewers, so a VIEW intent is used instead. */

@@ -56,6 +56,7 @@ export const changes = {
     breed: "Breed",
     businessTypes: "Kind of business",
     capacity: "Capacity",
+    careLines: "Food and medicine",
     careNotes: "Care notes",
     countryCode: "Country",
     damId: "Dam",

@@ -21,6 +21,7 @@ import { onlineBooking } from "./onlineBooking";
 import { organisations } from "./organisations";
 import { register } from "./register";
 import { restore } from "./restore";
+import { round } from "./round";
 import { settings } from "./settings";
 import { staff } from "./staff";
 import { stayMovements } from "./stayMovements";
@@ -57,6 +58,7 @@ export const englishCatalogue = {
   organisations,
   register,
   restore,
+  round,
   settings,
   staff,
   stayMovements,

@@ -43,6 +43,7 @@ export const stayMovements = {
   namedResolve: "Resolve {{name}}’s stay",
   overdueCount: "{{count}} overdue",
   labels: {
+    medicine: "Confirm medicine",
     vaccinationExpired: "Vaccine expired",
     vaccinationMissing: "Vaccine missing",
     alreadyIn: "Already checked in",
@@ -64,6 +65,7 @@ export const stayMovements = {
     moreOccupants: "And {{count}} more",
   },
   fixes: {
+    checkMedicine: "Check medicine",
     addVaccination: "Add vaccination",
     changeBox: "Change box",
     changeDates: "Change dates",

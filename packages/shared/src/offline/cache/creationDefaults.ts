@@ -6,8 +6,16 @@ export const CREATION_DEFAULTS: { [C in CollectionName]?: Partial<RecordOf<C>> }
   boxes: { isGroupArea: false },
   clients: { mergedIntoId: null, erasedAt: null, rejectedEmail: null },
   appointments: { clientId: null, seriesId: null, arrivedAt: null, readyAt: null },
-  stays: { clientId: null, seriesId: null, animalDeletedAt: null, boxMoves: [], corrections: [] },
   healthRecords: { visitReportId: null, signedAt: null },
   weightEntries: { visitReportId: null, signedAt: null },
+  diaryEntries: { roundResult: null },
+  stays: {
+    clientId: null,
+    seriesId: null,
+    animalDeletedAt: null,
+    careLines: [],
+    boxMoves: [],
+    corrections: [],
+  },
   visitReports: { clientId: null, signedDetails: null },
 };

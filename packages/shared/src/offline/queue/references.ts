@@ -34,7 +34,12 @@ const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKi
     clientId: "optional",
     seriesId: "optional",
   },
-  bookingRequests: { locationId: "required", groupId: "optional", appointmentId: "required" },
+  bookingRequests: {
+    locationId: "required",
+    groupId: "optional",
+    appointmentId: "required",
+    stayId: "required",
+  },
   boxes: { locationId: "required" },
   charges: {
     clientId: "required",

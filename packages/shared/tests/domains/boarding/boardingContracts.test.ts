@@ -4,6 +4,7 @@ import {
   isTransitionAllowed,
   listFullDates,
 } from "../../../src/domains/boarding/rules/stays";
+import { careLineSchema } from "../../../src/domains/boarding/schemas/careLines";
 import { loadVectors } from "../../support/contracts";
 
 const getOptions = ({ now, allowSameDayChangeover = false }) => ({
@@ -43,4 +44,8 @@ test.each(loadVectors("box-required-capacity.json"))("required capacity: $name",
   expect(calculateRequiredCapacity(vector.stays.map(parseStay), getOptions(vector))).toBe(
     vector.expected,
   );
+});
+
+test.each(loadVectors("care-lines.json"))("care line: $name", ({ line, expected }) => {
+  expect(careLineSchema.safeParse(line).success).toBe(expected);
 });

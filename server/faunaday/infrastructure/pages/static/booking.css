@@ -73,6 +73,19 @@ details[open] > summary > .icon {
   rotate: 90deg;
 }
 
+.add-summary {
+  display: flex;
+  align-items: center;
+  gap: 6px;
+  min-height: 44px;
+  color: var(--color-accent-text);
+  font-weight: 800;
+}
+
+details:not([open]) > .add-summary::before {
+  content: "+";
+}
+
 .calendar {
   padding: 4px 6px 10px;
   text-align: center;
@@ -178,8 +191,13 @@ details[open] > summary > .icon {
 
 .field-pair {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: var(--spacing-card-gap);
+}
+
+/* Otherwise iOS ignores the width of a date input. */
+.text-input[type="date"] {
+  appearance: none;
 }
 
 .section-title {

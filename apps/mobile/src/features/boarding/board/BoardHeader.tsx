@@ -3,6 +3,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import FileDown from "lucide-react-native/icons/file-down";
 import Plus from "lucide-react-native/icons/plus";
 import Settings from "lucide-react-native/icons/settings";
@@ -56,32 +57,44 @@ export function BoardHeader({
     label: t("register.title"),
     onPress: () => router.push("/register"),
   };
+  const onSiteAction = {
+    icon: ClipboardList,
+    label: t("round.onSite.title"),
+    onPress: () => router.push("/stays/on-site"),
+  };
+  const title = (
+    <Text variant="tabHeader" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+      {t("boarding.boxes.title")}
+    </Text>
+  );
 
   return (
     <View className="min-h-[68px] flex-row flex-wrap content-center items-center justify-end gap-x-1.5 py-2 pl-5 pr-2 md:gap-x-2.5">
       <View className="grow items-start">
-        <DateTimeTrigger
-          mode="date"
-          value={date}
-          label={t("boarding.board.chooseDate")}
-          onChange={onSelectDate}
-        >
-          <View className="min-h-11 justify-center">
-            <Text variant="tabHeader" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-              {t("boarding.boxes.title")}
-            </Text>
-            <View className="flex-row items-center gap-0.5">
-              <Text
-                variant="label"
-                color="accentText"
-                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              >
-                {formatDate(date, "shortMonthYear")}
-              </Text>
-              <Icon icon={ChevronDown} color="accentText" size={14} />
+        {view === "round" ? (
+          title
+        ) : (
+          <DateTimeTrigger
+            mode="date"
+            value={date}
+            label={t("boarding.board.chooseDate")}
+            onChange={onSelectDate}
+          >
+            <View className="min-h-11 justify-center">
+              {title}
+              <View className="flex-row items-center gap-0.5">
+                <Text
+                  variant="label"
+                  color="accentText"
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
+                  {formatDate(date, "shortMonthYear")}
+                </Text>
+                <Icon icon={ChevronDown} color="accentText" size={14} />
+              </View>
             </View>
-          </View>
-        </DateTimeTrigger>
+          </DateTimeTrigger>
+        )}
       </View>
       {hasButtons && date !== today && <TextButton {...todayAction} className="mr-0" />}
       <SegmentedControl
@@ -95,13 +108,14 @@ export function BoardHeader({
         <Button {...registerAction} size="small" variant="secondary" />
       )}
       {hasButtons && <Button {...newStayAction} size="small" />}
-      {(!hasButtons || access.manager) && (
+      {(!hasButtons || access.calendar || access.manager) && (
         <MenuButton
           title={t("boarding.boxes.title")}
           actions={[
             ...(hasButtons
               ? []
               : [newStayAction, date !== today && todayAction, access.register && registerAction]),
+            access.calendar && onSiteAction,
             access.manager && {
               icon: Settings,
               label: t("boarding.board.settings"),

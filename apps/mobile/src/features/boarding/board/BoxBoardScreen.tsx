@@ -10,6 +10,7 @@ import { BoxGrid } from "./BoxGrid";
 import { DayStrip } from "./DayStrip";
 import { Planner } from "../planner/Planner";
 import { PlannerStrip } from "../planner/PlannerStrip";
+import { RoundStrip, RoundView } from "../round/RoundView";
 
 interface BoxBoardScreenProps extends Omit<BoardViewProps, "date" | "width"> {
   /** Defaults to today. */
@@ -35,6 +36,7 @@ export function BoxBoardScreen({
       <BoardHeader {...viewProps} view={view} onSelectView={onSelectView} />
       {view === "day" && <DayStrip {...viewProps} />}
       {view === "planner" && <PlannerStrip {...viewProps} />}
+      {view === "round" && <RoundStrip />}
     </>
   );
   return (
@@ -45,6 +47,7 @@ export function BoxBoardScreen({
       >
         {view === "day" && <BoxGrid {...viewProps} />}
         {view === "planner" && <Planner {...viewProps} />}
+        {view === "round" && <RoundView {...viewProps} />}
       </View>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { listGuestAlerts } from "@faunaday/shared/domains/boarding/formatters/guests";
 import { formatNextEvent } from "@faunaday/shared/domains/boarding/formatters/stays";
+import { isMedicine } from "@faunaday/shared/domains/boarding/rules/rounds";
 import { isStayOverdue } from "@faunaday/shared/domains/boarding/rules/stays";
 import {
   isOverCapacity,
@@ -12,6 +13,7 @@ import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import { compact, sortBy } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
+import Pill from "lucide-react-native/icons/pill";
 import Scissors from "lucide-react-native/icons/scissors";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -64,6 +66,11 @@ function listBoxMarks(
       icon: Scissors,
       color: "accentText",
       label: t("boarding.detail.appointmentBooked"),
+    },
+    stays.some(({ careLines }) => careLines.some(isMedicine)) && {
+      icon: Pill,
+      color: "dangerText",
+      label: t("round.care.medicine.name"),
     },
     alerts.length > 0 && { icon: TriangleAlert, color: "dangerText", label: alerts.join(", ") },
   ]);

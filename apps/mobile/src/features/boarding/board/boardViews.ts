@@ -1,4 +1,4 @@
-export const BOARD_VIEWS = ["day", "planner"] as const;
+export const BOARD_VIEWS = ["day", "planner", "round"] as const;
 
 export type BoardView = (typeof BOARD_VIEWS)[number];
 

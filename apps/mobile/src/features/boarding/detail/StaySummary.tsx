@@ -21,6 +21,7 @@ import { useRecord } from "@/stores/records";
 import { CareCard } from "./CareCard";
 import { RelatedBookingsCard } from "./RelatedBookingsCard";
 import { StayTimes } from "./StayTimes";
+import { CareLinesCard } from "../care/CareLinesCard";
 import { StayKindBadge, StayStatusBadge } from "../StayBadges";
 import { useBoxLocation } from "../stayHooks";
 import { VaccinationNotice } from "../VaccinationNotice";
@@ -84,6 +85,7 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
           message={joinDetails(authorName, reason)}
         />
       ))}
+      <CareLinesCard stay={stay} />
       <CareCard stay={stay} />
       {stay.status !== "cancelled" && <RelatedBookingsCard stay={stay} timezone={timezone} />}
     </>

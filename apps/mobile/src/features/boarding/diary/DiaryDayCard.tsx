@@ -19,6 +19,7 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
 import { getDiaryCategoryStyle } from "./diaryCategories";
+import { ShareEntryButton } from "./ShareEntryButton";
 import { useCanEditEntry } from "./useCanEditEntry";
 
 function DiaryEntryRow({
@@ -41,7 +42,12 @@ function DiaryEntryRow({
         )}
         leading={<IconBadge {...getDiaryCategoryStyle(entry.category)} />}
         trailing={<UnsentMarker recordId={entry.id} />}
-        action={entry.mediaId ? <MediaThumbnail mediaId={entry.mediaId} size={52} /> : undefined}
+        action={
+          <>
+            {entry.mediaId ? <MediaThumbnail mediaId={entry.mediaId} size={52} /> : null}
+            <ShareEntryButton entry={entry} timezone={timezone} />
+          </>
+        }
         onPress={canEdit ? () => router.push(`/diary-entries/${entry.id}/edit`) : undefined}
       />
       <TextConflictNotice recordId={entry.id} field="text" />

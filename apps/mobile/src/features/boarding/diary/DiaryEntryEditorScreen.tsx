@@ -83,7 +83,12 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
       ? buildUpdateMutation("diaryEntries", savedRecord, fields)
       : buildCreateMutation(
           "diaryEntries",
-          { ...fields, id: recordId, stayId: stay.id },
+          {
+            ...fields,
+            id: recordId,
+            stayId: stay.id,
+            roundResult: initialRecord?.roundResult ?? null,
+          },
           { authorId: workspace.userId },
         );
     // A corrected entry keeps its queue position, unless it depends on a new photo.

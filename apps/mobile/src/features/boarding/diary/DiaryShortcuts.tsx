@@ -1,10 +1,13 @@
+import {
+  buildDiaryEntryCreation,
+  findMealContent,
+  type DiaryEntryContent,
+} from "@faunaday/shared/domains/boarding/actions/diary";
+import { isMedicine } from "@faunaday/shared/domains/boarding/rules/rounds";
 import { addMedia } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildCreateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
-import { generateId } from "@faunaday/shared/offline/storage/ids";
 import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
-import { getCurrentInstant } from "@faunaday/shared/time/time";
-import type { DiaryEntryRead, StayRead } from "@faunaday/shared/types/api";
+import type { StayRead } from "@faunaday/shared/types/api";
 import Camera from "lucide-react-native/icons/camera";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState, type ReactNode } from "react";
@@ -21,6 +24,7 @@ import { useWorkspace } from "@/stores/workspace";
 import { COMMON_ENTRIES } from "./commonEntries";
 import { getDiaryCategoryStyle } from "./diaryCategories";
 import { openNewDiaryEntry } from "../navigation";
+import { useBoxLocation } from "../stayHooks";
 
 const QUICK_CATEGORIES = ["meal", "walk", "health"] as const;
 
@@ -29,9 +33,14 @@ type QuickCategory = (typeof QUICK_CATEGORIES)[number];
 /** Each shortcut opens a sheet whose rows save an entry at once. */
 export function DiaryShortcuts({ stay }: { stay: StayRead }): ReactNode {
   const workspace = useWorkspace();
+  const { timezone } = useBoxLocation(stay.boxId);
   const [openSheet, setOpenSheet] = useState<"entries" | "photo">();
   const [category, setCategory] = useState<QuickCategory>("meal");
   const mediaTarget = { animalId: stay.animalId, stayId: stay.id };
+  // The round would not count a dose that is recorded without its line.
+  const commonEntries = COMMON_ENTRIES[category].filter(
+    ({ textKey }) => textKey !== "medication" || !stay.careLines.some(isMedicine),
+  );
 
   function closeSheet(): void {
     setOpenSheet(undefined);
@@ -42,18 +51,16 @@ export function DiaryShortcuts({ stay }: { stay: StayRead }): ReactNode {
     setOpenSheet("entries");
   }
 
-  function saveEntry(fields: Pick<DiaryEntryRead, "category" | "text" | "mediaId">): Promise<void> {
-    const body = { ...fields, id: generateId(), stayId: stay.id, at: getCurrentInstant() };
-    return workspace.saveMutations(
-      buildCreateMutation("diaryEntries", body, { authorId: workspace.userId }),
-    );
+  function saveEntry(content: DiaryEntryContent): Promise<void> {
+    return workspace.saveMutations(buildDiaryEntryCreation(stay.id, workspace.userId, content));
   }
 
   function addText(text: string): void {
     // The rows remain pressable during the sheet's exit animation.
     if (openSheet !== "entries") return;
     closeSheet();
-    void reportOutcome(saveEntry({ category, text, mediaId: null }), t("boarding.diary.saved"));
+    const content = findMealContent(workspace.cache, stay, text, timezone) ?? { category, text };
+    void reportOutcome(saveEntry(content), t("boarding.diary.saved"));
   }
 
   async function savePhotos(files: LocalFile[]): Promise<void> {
@@ -84,7 +91,7 @@ export function DiaryShortcuts({ stay }: { stay: StayRead }): ReactNode {
         onClose={closeSheet}
       >
         <ListCard>
-          {COMMON_ENTRIES[category].map(({ textKey, icon }) => {
+          {commonEntries.map(({ textKey, icon }) => {
             const text = t(`boarding.diary.commonEntries.${textKey}`);
             return (
               <ListItem

@@ -47,6 +47,7 @@ import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { BoxSelection } from "./BoxSelection";
 import { CareNotesField } from "./CareNotesField";
+import { GuestCareFields } from "./GuestCareFields";
 import { GuestNotices } from "./GuestNotices";
 import { GuestPicker } from "./GuestPicker";
 import { StayDateFields } from "./StayDateFields";
@@ -122,11 +123,15 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
     !savedStay || toLocalDate(savedStay.plannedIn, timezone) !== schedule.arrivalDate;
   const [rejection] = compact(plans.map((plan) => formatAvailabilityRejection(plan.availability)));
 
-  async function saveStays({ careNotes }: StayFormValues): Promise<void> {
+  async function saveStays({ careNotes, careLines }: StayFormValues): Promise<void> {
     setSubmittedPlans(currentPlans);
     const mutations = currentPlans
       .flatMap((plan) => assignSeriesId(plan.stays))
-      .map((stay) => ({ ...stay, careNotes: careNotes[stay.animalId] ?? "" }))
+      .map((stay) => ({
+        ...stay,
+        careNotes: careNotes[stay.animalId] ?? "",
+        careLines: careLines[stay.animalId] ?? stay.careLines,
+      }))
       .map((stay, index) =>
         savedStay
           ? buildStayUpdate(savedStay, stay)
@@ -193,6 +198,16 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
           <GuestNotices plans={plans} timezone={timezone} />
         </>
       )}
+      {!savedStay &&
+        plans.map(({ animalId }) => (
+          <GuestCareFields
+            key={animalId}
+            animalId={animalId}
+            schedule={schedule}
+            hasMultipleGuests={plans.length > 1}
+            form={form}
+          />
+        ))}
       {plans.map(({ animalId }) => (
         <CareNotesField
           key={animalId}

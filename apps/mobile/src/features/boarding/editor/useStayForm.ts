@@ -66,10 +66,10 @@ export function useStayForm(options: StayFormOptions): StayFormState {
   const [initialValues] = useState(() => buildInitialValues(cache, options));
   const form = useSchemaForm(staySchema, initialValues);
   const { isSubmitted } = useFormState({ control: form.control });
-  // Omits the care notes, so that editing them does not recompute availability.
+  // Omits the care notes and lines, so that editing them does not recompute availability.
   const schedule = useWatch({
     control: form.control,
-    compute: (values) => omit(values, ["careNotes"]),
+    compute: (values) => omit(values, ["careNotes", "careLines"]),
   });
 
   function changeValues(changes: Partial<StayFormValues>): void {

@@ -14,6 +14,7 @@ import { compact, uniqBy } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import LogIn from "lucide-react-native/icons/log-in";
+import Pill from "lucide-react-native/icons/pill";
 import Syringe from "lucide-react-native/icons/syringe";
 import Users from "lucide-react-native/icons/users";
 import { useEffect, useState, type ReactNode } from "react";
@@ -33,11 +34,12 @@ import type { Tone } from "@/theme/tones";
 import { closeCheckInPrompt, useCheckInPrompt } from "./checkIn";
 import { saveTransitions } from "./stayTransitions";
 import { MoveBoxSheet } from "../detail/RescheduleSheets";
-import { openStay, openStayEditor } from "../navigation";
+import { openCareEditor, openStay, openStayEditor } from "../navigation";
 import { useBoxLocation } from "../stayHooks";
 
 const WARNING_STYLES: Record<CheckInWarning["kind"], { icon: LucideIcon; tone: Tone }> = {
   vaccination: { icon: Syringe, tone: "danger" },
+  medicine: { icon: Pill, tone: "warning" },
   alreadyIn: { icon: LogIn, tone: "danger" },
   boxOccupied: { icon: Users, tone: "warning" },
   early: { icon: CalendarClock, tone: "warning" },
@@ -76,6 +78,8 @@ function FixButtons({ stays, warnings, onChangeBox }: FixButtonsProps): ReactNod
             }),
           ),
         ];
+      case "medicine":
+        return [createClosingFix(t("stayMovements.fixes.checkMedicine"), () => openCareEditor(id))];
       case "alreadyIn":
         return [
           createClosingFix(t("stayMovements.fixes.openOtherStay"), () =>

@@ -8,10 +8,8 @@ import type { BookingRequestRead } from "@faunaday/shared/types/api";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
 
-import { ActionBar } from "@/components/layout/ActionBar";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { TextButton } from "@/components/ui/TextButton";
@@ -20,6 +18,7 @@ import { StaffPicker } from "@/features/appointments/editor/StaffPicker";
 import { useScheduleChecks } from "@/features/appointments/editor/useScheduleChecks";
 import { useCacheSelector } from "@/stores/records";
 
+import { AnswerBar } from "./AnswerBar";
 import { RecordChoices } from "./RecordChoices";
 import { RequestDetails } from "./RequestDetails";
 import { useAcceptanceChoices } from "./useAcceptanceChoices";
@@ -37,23 +36,13 @@ export function PendingRequestScreen({ request }: { request: BookingRequestRead 
   const isOverriding = checks.some(hasScheduleWarning) && disabledReason === undefined;
 
   const footer = (
-    <ActionBar>
-      <Button
-        label={t("onlineBooking.request.decline")}
-        variant="destructive"
-        className="flex-[2]"
-        isDisabled={isSaving}
-        onPress={declineRequest}
-      />
-      <Button
-        label={t(
-          isOverriding ? "onlineBooking.request.acceptAnyway" : "onlineBooking.request.accept",
-        )}
-        className="flex-[3]"
-        isDisabled={isSaving || disabledReason !== undefined}
-        onPress={() => acceptRequest(choices, { allowOverlap: allowsOverlap(choices.start) })}
-      />
-    </ActionBar>
+    <AnswerBar
+      isSaving={isSaving}
+      canAccept={disabledReason === undefined}
+      isOverriding={isOverriding}
+      onAccept={() => acceptRequest(choices, { allowOverlap: allowsOverlap(choices.start) })}
+      onDecline={declineRequest}
+    />
   );
 
   return (

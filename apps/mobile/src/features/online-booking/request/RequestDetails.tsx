@@ -1,7 +1,8 @@
 import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
-import { findCompanionRequest } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
+import { formatRequestedPeriod } from "@faunaday/shared/domains/online-booking/formatters/requests";
+import { listCompanionRequests } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
-import { formatNearbyDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { formatClientName, formatEmail, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
@@ -25,7 +26,7 @@ import { callPhone, composeEmail } from "@/features/clients/contactLinks";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecords } from "@/stores/records";
 
-import { RequestedTreatments } from "./RequestedTreatments";
+import { RequestedServices } from "./RequestedServices";
 import { useRequestLocation } from "./useRequestLocation";
 
 function VisitorItem({ request }: { request: BookingRequestRead }): ReactNode {
@@ -68,7 +69,7 @@ export function RequestDetails({ request, slot = request }: RequestDetailsProps)
   const today = useToday();
   const hasSeveralLocations = useRecords("locations").length > 1;
   const staffName = useCacheSelector((cache) => getStaffShortName(cache, request.staffUserId));
-  const companion = useCacheSelector((cache) => findCompanionRequest(cache, request));
+  const companions = useCacheSelector((cache) => listCompanionRequests(cache, request));
   const date = toLocalDate(slot.start, location.timezone);
 
   return (
@@ -78,24 +79,25 @@ export function RequestDetails({ request, slot = request }: RequestDetailsProps)
         subtitle={joinDetails(t(`animals.species.${request.species}`), request.breed)}
         leading={<SpeciesTile species={request.species} size={44} />}
       >
-        <RequestedTreatments request={request} />
+        <RequestedServices request={request} />
       </ListItem>
       <ListItem
         title={formatNearbyDate(date, today, "long")}
         subtitle={joinDetails(
-          formatTimeRange(slot, location.timezone),
+          formatRequestedPeriod({ ...slot, stayKind: request.stayKind }, location.timezone, today),
           hasSeveralLocations && location.name,
           request.isStaffRequested && t("onlineBooking.request.askedFor", { staffName }),
         )}
         leading={<IconBadge icon={Clock} size={44} />}
       />
-      {companion && (
+      {companions.map((companion) => (
         <ListItem
+          key={companion.id}
           title={t("onlineBooking.request.companion", { animalName: companion.animalName })}
-          subtitle={formatTimeRange(companion, location.timezone)}
+          subtitle={formatRequestedPeriod(companion, location.timezone, today)}
           leading={<SpeciesTile species={companion.species} size={44} />}
         />
-      )}
+      ))}
       {request.address ? (
         <ListItem
           title={t("appointments.places.home")}

@@ -32,14 +32,14 @@ export function useAcceptanceChoices(request: BookingRequestRead): AcceptanceSta
 
   const [choices, setChoices] = useState((): AcceptanceChoices => {
     const clientId = findSuggestedClient(cache, request)?.id ?? newClientId;
-    const isStaffActive = listActiveStaff(cache).some(
+    const requestedMember = listActiveStaff(cache).find(
       (member) => member.userId === request.staffUserId,
     );
     return {
       appointmentId: getNewRecordId(queue, request.id, "appointments"),
       clientId,
       animalId: suggestAnimalId(clientId),
-      staffUserId: isStaffActive ? request.staffUserId : userId,
+      staffUserId: requestedMember?.userId ?? userId,
       start: request.start,
       addsEmail: true,
     };

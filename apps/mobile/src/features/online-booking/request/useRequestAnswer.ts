@@ -1,12 +1,14 @@
+import type { StayFields } from "@faunaday/shared/domains/boarding/rules/stays";
 import { canMailClients } from "@faunaday/shared/domains/identity/selectors/staff";
 import {
   buildMissingEmailUpdate,
   buildRequestAcceptance,
   buildRequestDecline,
+  buildStayAcceptance,
   saveRequestAnswer,
   type AcceptanceChoices,
 } from "@faunaday/shared/domains/online-booking/actions/bookingRequests";
-import { findCompanionRequest } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
+import { listCompanionRequests } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
 import type { BookingRequestRead } from "@faunaday/shared/types/api";
@@ -15,6 +17,7 @@ import { useState } from "react";
 
 import { useCloseScreen } from "@/components/layout/SplitView";
 import { openAppointment } from "@/features/appointments/AppointmentCard";
+import { openStay } from "@/features/boarding/navigation";
 import { confirmAction, reportOutcome, showSnackbar, type SnackbarAction } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
@@ -22,10 +25,11 @@ import { useWorkspace } from "@/stores/workspace";
 interface RequestAnswer {
   isSaving: boolean;
   acceptRequest: (choices: AcceptanceChoices, options: { allowOverlap: boolean }) => Promise<void>;
+  acceptStay: (choices: AcceptanceChoices, stay: StayFields) => Promise<void>;
   declineRequest: () => Promise<void>;
 }
 
-/** Each answer is queued, and then the screen closes or shows the visitor's other request. */
+/** Each answer is queued, and then the screen closes or shows the visitor's next request. */
 export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
   const workspace = useWorkspace();
   const closeScreen = useCloseScreen();
@@ -45,25 +49,38 @@ export function useRequestAnswer(request: BookingRequestRead): RequestAnswer {
     setIsSaving(false);
     if (!isSaved) return;
     showSnackbar(message, action);
-    const companion = findCompanionRequest(workspace.cache, request);
-    if (companion?.status === "pending") router.replace(`/booking-requests/${companion.id}`);
+    const companion = listCompanionRequests(workspace.cache, request).find(
+      ({ status }) => status === "pending",
+    );
+    if (companion) router.replace(`/booking-requests/${companion.id}`);
     else closeScreen();
+  }
+
+  function saveAcceptance(
+    acceptance: Mutation,
+    choices: AcceptanceChoices,
+    openBooking: () => void,
+  ): Promise<void> {
+    return saveAnswer(
+      [acceptance, buildMissingEmailUpdate(workspace.cache, request, choices)],
+      t(`${textKey}.accepted`, { name }),
+      { label: t("onlineBooking.request.open"), onPress: openBooking },
+    );
   }
 
   return {
     isSaving,
 
     acceptRequest: (choices, options) =>
-      saveAnswer(
-        [
-          buildRequestAcceptance(workspace.cache, request, choices, options),
-          buildMissingEmailUpdate(workspace.cache, request, choices),
-        ],
-        t(`${textKey}.accepted`, { name }),
-        {
-          label: t("onlineBooking.request.open"),
-          onPress: () => openAppointment(choices.appointmentId),
-        },
+      saveAcceptance(
+        buildRequestAcceptance(workspace.cache, request, choices, options),
+        choices,
+        () => openAppointment(choices.appointmentId),
+      ),
+
+    acceptStay: (choices, stay) =>
+      saveAcceptance(buildStayAcceptance(workspace.cache, request, choices, stay), choices, () =>
+        openStay(stay.id),
       ),
 
     async declineRequest() {

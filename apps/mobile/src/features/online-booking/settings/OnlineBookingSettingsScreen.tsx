@@ -25,6 +25,7 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation, useWorkspace } from "@/stores/workspace";
 
 import { BookableSpeciesSection } from "./BookableSpeciesSection";
+import { BookableStaysSection } from "./BookableStaysSection";
 import { BookingShareCard } from "./BookingShareCard";
 
 function BookableTreatmentsSection(): ReactNode {
@@ -114,6 +115,7 @@ export function OnlineBookingSettingsScreen(): ReactNode {
           <BookingShareCard />
         </Section>
       )}
+      <BookableStaysSection />
       <BookableTreatmentsSection />
       <BookableSpeciesSection />
       <BookableStaffSection />

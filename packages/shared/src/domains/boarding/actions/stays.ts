@@ -1,9 +1,12 @@
+import { pick } from "es-toolkit";
+
 import type { Mutation } from "../../../offline/queue/mutation";
 import {
   buildCommandMutation,
   buildCreateMutation,
   buildPatch,
   buildUpdateMutation,
+  type CreateBody,
 } from "../../../offline/queue/mutationBuilders";
 import { getCurrentInstant } from "../../../time/time";
 import type { StayRead, StayStatus } from "../../../types/api";
@@ -15,10 +18,22 @@ export type StayCommandStatus = Exclude<StayStatus, "reserved">;
 /** How long a transition can be undone. It equals the duration of the snackbar that offers Undo. */
 export const UNDO_TIMEOUT_MS = 5000;
 
+export function buildStayCreationBody(stay: StayFields): CreateBody<"stays"> {
+  return pick(stay, [
+    "id",
+    "animalId",
+    "seriesId",
+    "boxId",
+    "kind",
+    "plannedIn",
+    "plannedOut",
+    "careNotes",
+    "careLines",
+  ]);
+}
+
 export function buildStayCreation(stay: StayFields): Mutation {
-  const { id, animalId, seriesId, boxId, kind, plannedIn, plannedOut, careNotes } = stay;
-  const body = { id, animalId, seriesId, boxId, kind, plannedIn, plannedOut, careNotes };
-  return buildCreateMutation("stays", body, stay);
+  return buildCreateMutation("stays", buildStayCreationBody(stay), stay);
 }
 
 export function buildStayUpdate(

@@ -87,6 +87,8 @@ export function formatCheckInWarning(
       return formatVaccinationWarning(warning.vaccination, name, today);
     case "boxOccupied":
       return formatOccupants(cache, warning.otherStays, timezone, nowMs);
+    case "medicine":
+      return t("round.care.confirmTitle", { name, medicine: warning.medicineName });
     case "alreadyIn":
       return t("stayMovements.warnings.alreadyIn", {
         name,

@@ -1,6 +1,7 @@
 import { isEqual } from "es-toolkit";
 import { z } from "zod";
 
+import { careLinesField } from "./careLines";
 import { createEnumField, clockTimeField, dateField, longTextField } from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
 import { resolveInstant } from "../../../time/resolveInstant";
@@ -36,10 +37,12 @@ const stayFields = z.object({
   addsGroom: z.boolean(),
   /** By animal id. */
   careNotes: z.record(z.string(), longTextField),
+  /** By animal id, for a new stay. An animal without an entry gets the offered lines. */
+  careLines: z.record(z.string(), careLinesField),
 });
 
 export type StayFormValues = z.output<typeof stayFields>;
-export type StaySchedule = Omit<StayFormValues, "careNotes">;
+export type StaySchedule = Omit<StayFormValues, "careNotes" | "careLines">;
 
 interface DateError {
   field: keyof StaySchedule;
@@ -149,6 +152,7 @@ export function getNewStayInput(arrivalDate: string): StayFormValues {
     boxIds: {},
     addsGroom: false,
     careNotes: {},
+    careLines: {},
   };
 }
 
@@ -163,5 +167,6 @@ export function getStayInput(stay: StayFields, timezone: string): StayFormValues
     departureTime: toClockTime(stay.plannedOut, timezone),
     boxIds: { [stay.animalId]: stay.boxId },
     careNotes: { [stay.animalId]: stay.careNotes },
+    careLines: { [stay.animalId]: stay.careLines },
   };
 }

@@ -12,6 +12,7 @@ import { countSimultaneous, isNoShow, isOpenStay } from "../rules/stays";
 
 export type CheckInWarning = { stay: StayRead } & (
   | { kind: "vaccination"; vaccination: VaccinationWarning }
+  | { kind: "medicine"; medicineName: string }
   | { kind: "alreadyIn"; otherStay: StayRead }
   | { kind: "boxOccupied"; otherStays: StayRead[]; isFull: boolean }
   | { kind: "early" | "noShow" }
@@ -69,6 +70,9 @@ export function listCheckInWarnings(
       ...listVaccinationWarnings(cache, stay.animalId, today).map(
         (vaccination) => ({ kind: "vaccination", stay, vaccination }) as const,
       ),
+      ...stay.careLines
+        .filter(({ confirmedAt }) => !confirmedAt)
+        .map(({ name }) => ({ kind: "medicine", stay, medicineName: name }) as const),
       isFirstInBox && findBoxWarning(cache, stay, stays, nowMs),
     ]);
   });

@@ -5,7 +5,12 @@ import { getGuest, listAnimalStays, listCandidateStays } from "./stays";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { hasOverlap } from "../../../time/intervals";
 import type { BoxRead, LocationRead } from "../../../types/api";
-import { areGuestsCompatible, suggestBox, type BoxCandidate } from "../rules/boxSuggestion";
+import {
+  areGuestsCompatible,
+  suggestBox,
+  type BoxCandidate,
+  type Guest,
+} from "../rules/boxSuggestion";
 import {
   countSimultaneous,
   findOverlappingStays,
@@ -38,6 +43,8 @@ interface BoxQuery {
   savedStay?: StayFields;
   /** Unsaved stays of the client's other animals. They replace their saved versions. */
   companionStays?: readonly StayFields[];
+  /** For an animal that is not in the cache yet. */
+  newGuest?: Guest;
   location: LocationRead;
   nowMs: number;
 }
@@ -55,10 +62,10 @@ function checkStayInBoxes(
   cache: RecordCache,
   stay: StayFields,
   boxes: readonly BoxRead[],
-  { savedStay, companionStays = [], location, nowMs }: BoxQuery,
+  { savedStay, companionStays = [], newGuest, location, nowMs }: BoxQuery,
 ): BoxAvailability[] {
   const options = { ...location, nowMs };
-  const guest = getGuest(cache, stay);
+  const guest = newGuest ?? getGuest(cache, stay);
   const interval = getOccupiedInterval(stay, options);
   const remainingInterval = stay.status === "in" ? { ...interval, startMs: nowMs } : interval;
   const candidates = uniqBy(
@@ -122,7 +129,7 @@ function checkBoxes(
 function selectDefaultBox(
   cache: RecordCache,
   boxes: readonly BoxAvailability[],
-  { animalId, stays: [firstStay], guestCount = 1 }: AvailabilityQuery,
+  { animalId, stays: [firstStay], newGuest, guestCount = 1 }: AvailabilityQuery,
 ): BoxAvailability | undefined {
   if (!firstStay) return undefined;
   if (!boxes.some(isBoxFree)) return minBy(boxes, ({ fullDates }) => fullDates.length);
@@ -131,7 +138,7 @@ function selectDefaultBox(
   const previousStay = listAnimalStays(cache, animalId)
     .filter((stay) => stay.kind === kind)
     .at(-1);
-  const guest = getGuest(cache, firstStay);
+  const guest = newGuest ?? getGuest(cache, firstStay);
   return suggestBox(boxes, { guest, kind, guestCount, previousBoxId: previousStay?.boxId });
 }
 

@@ -1,3 +1,4 @@
+import { listOfferedCareLines } from "./careLines";
 import {
   checkStayAvailability,
   countVacancies,
@@ -64,6 +65,7 @@ function buildScheduledStays(
   animalId: string,
   { location, savedStay }: PlanContext & { savedStay?: StayFields },
 ): StayFields[] {
+  const careLines = listOfferedCareLines(cache, animalId, schedule);
   return listStayPeriods(schedule, location.timezone, savedStay).map((period, index) => ({
     ...RESERVATION_DEFAULTS,
     id: `${animalId}:${index}`,
@@ -71,6 +73,7 @@ function buildScheduledStays(
     clientId: getAnimalClientId(cache, animalId),
     boxId: "",
     careNotes: "",
+    careLines,
     ...savedStay,
     ...period,
     kind: schedule.kind,

@@ -1,4 +1,4 @@
-import { omit, pick } from "es-toolkit";
+import { compact, omit, pick } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import {
@@ -15,8 +15,10 @@ import {
 import type { MutationQueue } from "../../../offline/queue/MutationQueue";
 import type { Workspace } from "../../../offline/session/Workspace";
 import { generateId } from "../../../offline/storage/ids";
-import type { BookingAcceptance, BookingRequestRead } from "../../../types/api";
-import type { CollectionName } from "../../../types/records";
+import type { BookingAcceptance, BookingRequestRead, StayAcceptance } from "../../../types/api";
+import type { CollectionName, RecordPatch } from "../../../types/records";
+import { buildStayCreationBody } from "../../boarding/actions/stays";
+import type { StayFields } from "../../boarding/rules/stays";
 import { ANIMAL_DEFAULTS, NEW_ANIMAL_SERVER_FIELDS } from "../../records/actions/animals";
 import { CLIENT_DEFAULTS, NEW_CLIENT_SERVER_FIELDS } from "../../records/actions/clients";
 import {
@@ -53,14 +55,12 @@ export function buildRequestedAppointment(
   });
 }
 
-/** One command creates every record, so a rejection leaves no orphaned client. */
-export function buildRequestAcceptance(
+/** The client and the animal that an acceptance has to create. */
+function buildNewRecords(
   cache: RecordCache,
   request: BookingRequestRead,
-  choices: AcceptanceChoices,
-  { allowOverlap }: { allowOverlap: boolean },
-): Mutation {
-  const { clientId, animalId, appointmentId } = choices;
+  { clientId, animalId }: AcceptanceChoices,
+): { body: Pick<BookingAcceptance, "client" | "animal">; patches: RecordPatch[] } {
   const client = cache.getRecord("clients", clientId)
     ? undefined
     : {
@@ -77,18 +77,50 @@ export function buildRequestAcceptance(
         clientId,
         name: request.animalName,
       };
+  return {
+    body: { client, animal },
+    patches: compact([
+      client && buildCreationPatch("clients", { ...client, ...NEW_CLIENT_SERVER_FIELDS }),
+      animal && buildCreationPatch("animals", { ...animal, ...NEW_ANIMAL_SERVER_FIELDS }),
+    ]),
+  };
+}
+
+/** One command creates every record, so a rejection leaves no orphaned client. */
+export function buildRequestAcceptance(
+  cache: RecordCache,
+  request: BookingRequestRead,
+  choices: AcceptanceChoices,
+  { allowOverlap }: { allowOverlap: boolean },
+): Mutation {
+  const newRecords = buildNewRecords(cache, request, choices);
   const appointment = buildRequestedAppointment(request, choices);
   const body: BookingAcceptance = {
-    client,
-    animal,
+    ...newRecords.body,
     appointment: { ...omit(appointment, ["end"]), allowOverlap },
   };
-
   return buildCommandMutation("accept", body, [
-    buildPatch("bookingRequests", request.id, { status: "accepted", appointmentId }),
-    ...(client ? [buildCreationPatch("clients", { ...client, ...NEW_CLIENT_SERVER_FIELDS })] : []),
-    ...(animal ? [buildCreationPatch("animals", { ...animal, ...NEW_ANIMAL_SERVER_FIELDS })] : []),
+    buildPatch("bookingRequests", request.id, {
+      status: "accepted",
+      appointmentId: appointment.id,
+    }),
+    ...newRecords.patches,
     buildCreationPatch("appointments", { ...appointment, ...NO_VISIT_PROGRESS }),
+  ]);
+}
+
+export function buildStayAcceptance(
+  cache: RecordCache,
+  request: BookingRequestRead,
+  choices: AcceptanceChoices,
+  stay: StayFields,
+): Mutation {
+  const newRecords = buildNewRecords(cache, request, choices);
+  const body: StayAcceptance = { ...newRecords.body, stay: buildStayCreationBody(stay) };
+  return buildCommandMutation("accept-stay", body, [
+    buildPatch("bookingRequests", request.id, { status: "accepted", stayId: stay.id }),
+    ...newRecords.patches,
+    buildCreationPatch("stays", stay),
   ]);
 }
 

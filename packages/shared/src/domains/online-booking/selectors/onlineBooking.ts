@@ -26,15 +26,15 @@ export function listPendingRequests(cache: RecordCache, nowMs: number): BookingR
   );
 }
 
-/** The request for the other animal of the same form. */
-export function findCompanionRequest(
+/** The requests for the other animals of the same form. */
+export function listCompanionRequests(
   cache: RecordCache,
   request: BookingRequestRead,
-): BookingRequestRead | undefined {
-  if (request.groupId === null) return undefined;
+): BookingRequestRead[] {
+  if (request.groupId === null) return [];
   return cache
     .listByField("bookingRequests", "groupId", request.groupId)
-    .find(({ id }) => id !== request.id);
+    .filter(({ id }) => id !== request.id);
 }
 
 /** Matches by email or phone only, because a name is not unique. */
@@ -59,10 +59,21 @@ export function findSuggestedAnimal(
   );
 }
 
-/** Identifies the missing configuration that prevents the booking page from listing slots. */
+function offersStays(cache: RecordCache): boolean {
+  const [organisation] = cache.listRecords("organisations");
+  return (
+    organisation !== undefined &&
+    organisation.modules.includes("boarding") &&
+    organisation.bookingStayKinds.length > 0 &&
+    cache.listRecords("boxes").some(({ active }) => active)
+  );
+}
+
+/** Identifies the missing configuration that keeps the booking page closed. */
 export function findBookingSetupGap(
   cache: RecordCache,
 ): "treatments" | "staff" | "hours" | undefined {
+  if (offersStays(cache)) return undefined;
   if (!listActiveTreatmentTypes(cache).some((type) => type.isBookableOnline)) return "treatments";
   if (!listAppointmentStaff(cache).some((member) => member.isBookableOnline)) return "staff";
   const hoursRules = cache.listRecords("locations").flatMap((location) => location.hoursRules);

@@ -4,14 +4,16 @@ import type { ReactNode } from "react";
 
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 import { ColorDot } from "@/components/ui/ColorDot";
+import { StayKindBadge } from "@/features/boarding/StayBadges";
 import { useCacheSelector } from "@/stores/records";
 
-export function RequestedTreatments({ request }: { request: BookingRequestRead }): ReactNode {
+export function RequestedServices({ request }: { request: BookingRequestRead }): ReactNode {
   const treatmentTypes = useCacheSelector((cache) =>
     compact(request.items.map((item) => cache.getRecord("treatmentTypes", item.treatmentTypeId))),
   );
   return (
     <BadgeRow>
+      {request.stayKind ? <StayKindBadge kind={request.stayKind} /> : null}
       {treatmentTypes.map(({ id, name, colorHex }) => (
         <Badge key={id} label={name} leading={<ColorDot color={colorHex} />} />
       ))}

@@ -1,0 +1,29 @@
+import { getRoundProgress } from "@faunaday/shared/domains/boarding/selectors/round";
+import { t } from "@faunaday/shared/i18n/translate";
+import Utensils from "lucide-react-native/icons/utensils";
+import type { ReactNode } from "react";
+
+import { AttentionPill } from "@/components/ui/AttentionPill";
+import { useAccess } from "@/stores/access";
+
+import { openRound, useCurrentRound, useRoundGuests } from "./roundSelection";
+
+/** Renders nothing for a finished round, or for a business that does not use the round. */
+export function RoundPill(): ReactNode {
+  const datedRound = useCurrentRound();
+  const guests = useRoundGuests(datedRound);
+  const { guestCount, doneCount } = getRoundProgress(guests);
+  const isInUse = guests.some(({ stay, meal }) => stay.careLines.length > 0 || meal?.entry);
+  if (!useAccess().boarding || !isInUse || doneCount === guestCount) return null;
+  return (
+    <AttentionPill
+      icon={Utensils}
+      tone="accent"
+      label={t("round.pill", {
+        round: t(`round.names.${datedRound.round}`),
+        count: guestCount - doneCount,
+      })}
+      onPress={() => openRound(datedRound)}
+    />
+  );
+}

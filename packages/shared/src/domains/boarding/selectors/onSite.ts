@@ -1,0 +1,15 @@
+import { groupBy, sortBy } from "es-toolkit";
+
+import { listLocationBoxes } from "./boxes";
+import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type { StayRead } from "../../../types/api";
+
+/** The checked-in stays of a location, in box order. */
+export function listOnSiteStays(cache: RecordCache, locationId: string): StayRead[] {
+  const stays = sortBy(cache.listByField("stays", "status", "in"), [
+    ({ animalId }) => cache.getRecord("animals", animalId)?.name,
+    "id",
+  ]);
+  const staysByBoxId = groupBy(stays, ({ boxId }) => boxId);
+  return listLocationBoxes(cache, locationId).flatMap(({ id }) => staysByBoxId[id] ?? []);
+}
