@@ -116,7 +116,7 @@ test("a new kennel adds 30 boxes at once", async ({ page, owner }) => {
   await getField(page, "Last number").fill("30");
   await getButton(page, "Add 30 boxes").click();
 
-  await expect(page.getByRole("radio", { checked: true })).toContainText("30 empty");
+  await expect(page.getByRole("radio", { checked: true, name: "30 empty" })).toBeVisible();
   await expect.poll(() => owner.listRecords("/boxes")).toHaveLength(30);
 });
 

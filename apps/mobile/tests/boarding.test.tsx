@@ -4,7 +4,7 @@ import {
   buildMedicineLine,
   buildStay,
 } from "@faunaday/shared/testing/boardingRecords";
-import { buildMembership } from "@faunaday/shared/testing/records";
+import { buildAppointment, buildMembership } from "@faunaday/shared/testing/records";
 import { screen } from "expo-router/testing-library";
 
 import { fillField, pressControl, renderApp } from "./support/renderApp";
@@ -171,6 +171,24 @@ test("Add a groom opens a booking on the departure date", async () => {
   await pressControl(/^Add a groom/);
 
   expect(screen.getSearchParams()).toMatchObject({ animalId: "animal-1", date: "2027-05-08" });
+});
+
+test("a new stay with Add a groom continues to a booking on its departure date", async () => {
+  await renderKennel("/stays/new?animalId=animal-1", []);
+
+  await pressControl("Add a groom", "switch");
+  await pressControl("Save");
+
+  expect(screen).toHavePathname("/calendar/appointments/new");
+  expect(screen.getSearchParams()).toMatchObject({ date: "2027-05-05" });
+});
+
+test("the calendar marks a boarder's appointment", async () => {
+  await renderKennel("/calendar", [buildStay({ status: "in" })], {
+    appointments: [buildAppointment()],
+  });
+
+  expect(await screen.findByRole("button", { name: /^Biscuit, .*Boarding/ })).toBeVisible();
 });
 
 test("a vaccination can be required for one species", async () => {

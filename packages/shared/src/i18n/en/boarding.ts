@@ -84,7 +84,6 @@ export const boarding = {
     animalRequired: "Choose who is staying.",
     companions: "Also staying",
     kind: "Kind of stay",
-    companionsShort: "Also",
     arrivalDate: "Arrival date",
     arrivalTime: "Arrival time",
     departureDate: "Departure date",

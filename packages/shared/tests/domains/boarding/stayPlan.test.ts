@@ -165,6 +165,18 @@ test.each([
   expect(listStayPeriods(schedule, TIMEZONE, stay)[0].plannedIn).toBe(stay[expectedField]);
 });
 
+test("the form keeps the planned dates of a finished stay that arrived early", () => {
+  const period = { plannedIn: "2027-05-04T07:00:00Z", plannedOut: "2027-05-04T15:00:00Z" };
+  const stay = buildStay({
+    ...period,
+    kind: "daycare",
+    status: "out",
+    checkedInAt: "2027-05-02T07:00:00Z",
+  });
+
+  expect(listStayPeriods(getStayInput(stay, TIMEZONE), TIMEZONE, stay)).toEqual([period]);
+});
+
 test("consecutive full dates are formatted as a range", () => {
   expect(
     formatDateRuns(["2027-05-05", "2027-05-06", "2027-05-07", "2027-05-12"], "2027-05-01"),

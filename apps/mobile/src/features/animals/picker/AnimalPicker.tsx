@@ -79,7 +79,7 @@ interface AnimalPickerProps {
   animalId: string;
   onChange: (animalId: string) => void;
   error?: string;
-  /** Further rows in the selected animal's card. */
+  /** Shown in the card, under the selected animal. */
   children?: ReactNode;
 }
 
@@ -95,11 +95,13 @@ export function AnimalPicker({
   if (animal) {
     return (
       <ListCard>
-        <AnimalListItem
-          animal={animal}
-          action={<TextButton label={t("common.change")} onPress={() => onChange("")} />}
-        />
-        {children}
+        <View>
+          <AnimalListItem
+            animal={animal}
+            action={<TextButton label={t("common.change")} onPress={() => onChange("")} />}
+          />
+          {children}
+        </View>
       </ListCard>
     );
   }

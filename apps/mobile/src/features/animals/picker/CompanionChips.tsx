@@ -29,7 +29,7 @@ export function CompanionChips({
   if (companions.length === 0) return null;
 
   return (
-    <View className="flex-row flex-wrap items-center gap-2">
+    <View className="mx-cardPadding flex-row flex-wrap items-center gap-2 border-t border-border py-2.5">
       <Text variant="label" className="mr-1">
         {t("animals.picker.also")}
       </Text>

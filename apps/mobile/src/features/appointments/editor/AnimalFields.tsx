@@ -62,14 +62,15 @@ export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode
         animalId={values.animalId}
         error={errors.animalId?.message}
         onChange={selectAnimal}
-      />
-      {isNew && (
-        <CompanionChips
-          animalId={values.animalId}
-          selectedIds={companionIds}
-          onToggle={toggleCompanion}
-        />
-      )}
+      >
+        {isNew && (
+          <CompanionChips
+            animalId={values.animalId}
+            selectedIds={companionIds}
+            onToggle={toggleCompanion}
+          />
+        )}
+      </AnimalPicker>
       {isNew && <NoShowNotice animalId={values.animalId} />}
       {isNew && <DebtNotice clientId={appointments[0]?.clientId} />}
       <TreatmentSection

@@ -1,14 +1,9 @@
-import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
-import { t } from "@faunaday/shared/i18n/translate";
-import { xor } from "es-toolkit";
+import { compact, xor } from "es-toolkit";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
-import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
-import { Chip } from "@/components/ui/Chip";
 import { Notice } from "@/components/ui/Notice";
-import { Text } from "@/components/ui/Text";
 import { AnimalPicker } from "@/features/animals/picker/AnimalPicker";
+import { CompanionChips } from "@/features/animals/picker/CompanionChips";
 import { useCacheSelector } from "@/stores/records";
 
 interface GuestPickerProps {
@@ -19,12 +14,10 @@ interface GuestPickerProps {
 
 /** Picks one animal, then offers the same client's other animals. */
 export function GuestPicker({ animalIds, onChange, error }: GuestPickerProps): ReactNode {
-  const [firstAnimalId = ""] = animalIds;
-  const companions = useCacheSelector((cache) => {
-    const clientId = cache.getRecord("animals", firstAnimalId)?.clientId;
-    const animals = clientId ? listClientAnimals(cache, clientId) : [];
-    return animals.filter((animal) => animal.id !== firstAnimalId && !animal.deceasedOn);
-  });
+  const [firstAnimalId = "", ...companionIds] = animalIds;
+  const companions = useCacheSelector((cache) =>
+    compact(companionIds.map((id) => cache.getRecord("animals", id))),
+  );
   return (
     <>
       <AnimalPicker
@@ -32,30 +25,14 @@ export function GuestPicker({ animalIds, onChange, error }: GuestPickerProps): R
         error={error}
         onChange={(animalId) => onChange(animalId === "" ? [] : [animalId])}
       >
-        {companions.length > 0 && (
-          <View
-            role="group"
-            aria-label={t("boarding.editor.companions")}
-            className="flex-row flex-wrap items-center gap-2 px-cardPadding py-2.5"
-          >
-            <Text variant="secondary">{t("boarding.editor.companionsShort")}</Text>
-            {companions.map((animal) => (
-              <Chip
-                key={animal.id}
-                role="checkbox"
-                label={animal.name}
-                leading={<AnimalAvatar animal={animal} size={24} />}
-                isSelected={animalIds.includes(animal.id)}
-                onPress={() => onChange(xor(animalIds, [animal.id]))}
-              />
-            ))}
-          </View>
-        )}
+        <CompanionChips
+          animalId={firstAnimalId}
+          selectedIds={companionIds}
+          onToggle={(animalId) => onChange(xor(animalIds, [animalId]))}
+        />
       </AnimalPicker>
       {companions.map(({ id, name, alertText }) =>
-        alertText && animalIds.includes(id) ? (
-          <Notice key={id} tone="danger" title={`${name}: ${alertText}`} />
-        ) : null,
+        alertText ? <Notice key={id} tone="danger" title={`${name}: ${alertText}`} /> : null,
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { findAppointmentStay } from "@faunaday/shared/domains/boarding/selectors/stayAppointments";
 import { formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { parseInterval } from "@faunaday/shared/time/intervals";
@@ -8,6 +9,7 @@ import { Pressable, View } from "react-native";
 
 import { acceptPress } from "@/components/ui/doubleTap";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
+import { useCacheSelector } from "@/stores/records";
 import { shadow } from "@/theme/tokens";
 
 import { CalendarEventBody } from "./CalendarEventBody";
@@ -41,7 +43,10 @@ export function CalendarEvent({
     summary.timezone,
   );
 
-  const marks = listEventMarks(appointment, summary, needsReassignment);
+  const stayKind = useCacheSelector(
+    (cache) => findAppointmentStay(cache, appointment, summary.timezone)?.kind,
+  );
+  const marks = listEventMarks(appointment, summary, { needsReassignment, stayKind });
   const label = compact([
     summary.animal?.name,
     timeRange,

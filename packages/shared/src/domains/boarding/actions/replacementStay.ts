@@ -2,12 +2,16 @@
 import { buildStayCreation, buildStayTransition } from "./stays";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
-import { formatInstant, toClockTime, toInstantMs, toLocalDate } from "../../../time/time";
+import {
+  formatInstant,
+  MINUTE_MS,
+  toClockTime,
+  toInstantMs,
+  toLocalDate,
+} from "../../../time/time";
 import type { LocationRead } from "../../../types/api";
 import { RESERVATION_DEFAULTS, type StayFields } from "../rules/stays";
 import { checkStayAvailability, isBoxFree } from "../selectors/stayAvailability";
-
-const MIN_DURATION_MS = 1000;
 
 export interface Replacement {
   id: string;
@@ -26,7 +30,7 @@ function getPlannedOut(
     stay.kind === "daycare"
       ? toInstantMs(toLocalDate(checkedInAt, timezone), toClockTime(departure, timezone), timezone)
       : Date.parse(departure);
-  return formatInstant(Math.max(departureMs, Date.parse(checkedInAt) + MIN_DURATION_MS));
+  return formatInstant(Math.max(departureMs, Date.parse(checkedInAt) + MINUTE_MS));
 }
 
 /** A reservation like closedStay. It gets a suggested box if the original has been filled since. */

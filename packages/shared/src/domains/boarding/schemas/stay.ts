@@ -85,9 +85,10 @@ export const staySchema = stayFields.superRefine((values, context) => {
   if (error) context.addIssue({ code: "custom", path: [error.field], message: error.message });
 });
 
-/** An early check-in replaces the planned arrival as the lower bound of the departure. */
-function getEarliestArrival({ plannedIn, checkedInAt }: StayFields): string {
-  return checkedInAt && Date.parse(checkedInAt) < Date.parse(plannedIn) ? checkedInAt : plannedIn;
+/** While the guest is in, an early check-in replaces the planned arrival as the departure's lower bound. */
+function getEarliestArrival({ status, plannedIn, checkedInAt }: StayFields): string {
+  if (status !== "in" || !checkedInAt) return plannedIn;
+  return Date.parse(checkedInAt) < Date.parse(plannedIn) ? checkedInAt : plannedIn;
 }
 
 /** Keeps savedStay's planned arrival while the form's arrival is unedited and the period is valid. */
