@@ -1,3 +1,4 @@
+import { billing } from "./billing";
 import { bookingRequests } from "./bookingRequests";
 import { breeder } from "./breeder";
 import { physio, vet } from "./clinical";
@@ -28,6 +29,7 @@ export const SCENE_GROUPS = [
   colleague,
   kennel,
   oakfield,
+  billing,
   breeder,
   vet,
   physio,

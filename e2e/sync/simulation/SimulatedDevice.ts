@@ -4,7 +4,7 @@ import { noop } from "es-toolkit";
 
 import { Device, FAULTS, sendOverHttp } from "../device";
 
-export const ALL_PERMISSIONS = ["calendar", "boarding", "clinic"];
+export const ALL_PERMISSIONS = ["calendar", "boarding", "clinic", "billing"];
 
 /** A device that reaches the server only during its own step, so that a seed fixes the order. */
 export class SimulatedDevice extends Device {

@@ -23,6 +23,8 @@ const REQUIRED_PERMISSIONS = {
   appointments: "calendar",
   stays: "boarding",
   visitReports: "clinic",
+  charges: "billing",
+  payments: "billing",
 };
 /** Edit times are whole milliseconds. */
 const ROUNDING_TOLERANCE_MS = 2;

@@ -1,5 +1,6 @@
 import { isEqual, keyBy, xor } from "es-toolkit";
 
+import { listDivergentBalances, listWrongCharges } from "./billingInvariants";
 import { listBrokenRules } from "./businessRules";
 import {
   describeEdit,
@@ -74,6 +75,7 @@ export async function listViolations({ devices, editLog, owner }) {
   const queuedMutations = devices.flatMap((device) => device.workspace.queue.mutations);
   const violations = [
     ...listBrokenRules(serverRecords),
+    ...listWrongCharges(serverRecords),
     ...listUnauthorisedEdits(editLog),
     ...listWrongValues(editLog, serverRecordsById),
     ...listIneffectiveCommands(editLog, serverRecordsById),
@@ -86,6 +88,7 @@ export async function listViolations({ devices, editLog, owner }) {
     const visibleRecords =
       device.user === owner ? serverRecords : await fetchServerRecords(device.user);
     violations.push(...listDivergences(device, visibleRecords));
+    violations.push(...listDivergentBalances(device, visibleRecords));
     // The stored cache must agree as well as the one in memory.
     await device.restartApp();
     violations.push(...listDivergences(device, visibleRecords));

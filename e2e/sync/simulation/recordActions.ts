@@ -32,7 +32,7 @@ import { buildInstant, WORKDAY } from "../../support/api";
 const NO_OVERLAP = { allowOverlap: false };
 
 /** Each form has one free-text field. The small set of times and dates causes booking conflicts. */
-const FORMS = {
+export const FORMS = {
   clients: {
     textField: "notes",
     drawFields: (random) => ({ address: `${random.drawInteger(1e6)} Mill Lane` }),

@@ -1,6 +1,8 @@
 import { addDays } from "@faunaday/shared/time/time";
 import { difference } from "es-toolkit";
 
+import * as billingActions from "./billingActions";
+import { listInconsistentBalances } from "./billingInvariants";
 import * as deviceActions from "./deviceActions";
 import { EditLog } from "./EditLog";
 import { fetchServerRecords, listViolations } from "./invariants";
@@ -11,8 +13,9 @@ import { ServerHistory } from "./ServerHistory";
 import * as settingsActions from "./settingsActions";
 import { ALL_PERMISSIONS, SimulatedDevice } from "./SimulatedDevice";
 import { buildInstant, WORKDAY } from "../../support/api";
+import { enableBilling } from "../../support/billing";
 
-const STEP_COUNT = 60;
+const STEP_COUNT = 70;
 const FAULT_NAMES = ["dropRequest", "loseResponse", "repeatRequest", "failServer", "crashApp"];
 const WEIGHTED_ACTIONS = [
   [26, recordActions.editRecord],
@@ -28,6 +31,10 @@ const WEIGHTED_ACTIONS = [
   [4, reportActions.signOpenReport],
   [8, settingsActions.changeHours],
   [6, settingsActions.toggleModule],
+  [10, billingActions.finishAppointment],
+  [4, billingActions.repriceAppointment],
+  [8, billingActions.addLedgerEntry],
+  [3, billingActions.voidLedgerEntry],
   [3, deviceActions.syncDevice],
   [12, deviceActions.toggleConnection],
   [4, deviceActions.restartApp],
@@ -73,6 +80,7 @@ async function runRandomStep(context) {
 
 /** Returns the violated invariants and the step log. */
 export async function runSimulation({ seed, apiUrl, owner }) {
+  await enableBilling(owner);
   await createSharedRecords(owner);
   const usersByRole = {
     owner,
@@ -93,6 +101,7 @@ export async function runSimulation({ seed, apiUrl, owner }) {
     async function observeStep(device, runStep) {
       const earlierEdits = editLog.committedEdits;
       await runStep();
+      history.violations.push(...listInconsistentBalances(device));
       const newEdits = difference(editLog.committedEdits, earlierEdits);
       history.recordStep(await fetchServerRecords(owner), { deviceName: device.name, newEdits });
     }

@@ -3,6 +3,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { AppointmentRead, AppointmentStatus } from "@faunaday/shared/types/api";
 
+import { offerPayment } from "@/features/billing/payment/paymentRequests";
 import { reportOutcome, showSnackbar } from "@/stores/feedback";
 
 import { confirmVisitDate } from "./confirmVisitDate";
@@ -21,6 +22,7 @@ export async function finishAppointment(
   }
 
   if (!(await confirmVisitDate(workspace.cache, appointment.id, "markDone"))) return;
-  if (await saveStatus("done"))
-    showSnackbar(successMessage, { label: t("common.undo"), onPress: () => saveStatus("booked") });
+  if (!(await saveStatus("done"))) return;
+  showSnackbar(successMessage, { label: t("common.undo"), onPress: () => saveStatus("booked") });
+  offerPayment(workspace.cache, appointment.clientId);
 }
