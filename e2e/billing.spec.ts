@@ -1,20 +1,35 @@
-import { buildRelativeInstant, checkInAsPlanned, createBox, createStay } from "./support/boarding";
-import { getButton, getField, getText, goOffline, goOnline, openApp, replaceRoute } from "./support/app";
+import {
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  goOnline,
+  openApp,
+  replaceRoute,
+} from "./support/app";
 import { enableBilling } from "./support/billing";
+import { buildRelativeInstant, checkInAsPlanned, createBox, createStay } from "./support/boarding";
 import { expect, test } from "./support/fixtures";
 
 test.use({ businessTypes: [["grooming", "boarding", "clinic"], { scope: "test" }] });
 
 /** The timeout covers the five seconds for which a check-out can be undone. */
-const pollRecords = (owner, path) => expect.poll(() => owner.listRecords(path), { timeout: 20_000 });
+const pollRecords = (owner, path) =>
+  expect.poll(() => owner.listRecords(path), { timeout: 20_000 });
 
 /** Costs £20, and began ten minutes ago. */
 async function createPricedAppointment(owner, fields = {}) {
   await enableBilling(owner);
-  return owner.createAppointment({ start: new Date(Date.now() - 600_000).toISOString(), ...fields });
+  return owner.createAppointment({
+    start: new Date(Date.now() - 600_000).toISOString(),
+    ...fields,
+  });
 }
 
-test("the owner turns Payments on and sets a price with a decimal comma", async ({ page, owner }) => {
+test("the owner turns Payments on and sets a price with a decimal comma", async ({
+  page,
+  owner,
+}) => {
   await openApp(page, owner, "/settings/modules");
 
   await page.getByRole("switch", { name: "Payments" }).click();
@@ -22,7 +37,9 @@ test("the owner turns Payments on and sets a price with a decimal comma", async 
   await getField(page, "Bath").fill("12,50");
   await getButton(page, "Save").click();
 
-  await pollRecords(owner, "/treatment-types").toContainEqual(expect.objectContaining({ name: "Bath", priceMinor: 1250 }));
+  await pollRecords(owner, "/treatment-types").toContainEqual(
+    expect.objectContaining({ name: "Bath", priceMinor: 1250 }),
+  );
 });
 
 test("a part payment with an extra line is taken offline", async ({ page, owner }) => {
@@ -59,11 +76,20 @@ test("a deposit comes off the bill at check-out", async ({ page, owner }) => {
   await getButton(page, "Check out").click();
   await getButton(page, "Card").click();
 
-  await pollRecords(owner, "/payments").toMatchObject([{ amountMinor: 1500 }, { amountMinor: 3500 }]);
+  await pollRecords(owner, "/payments").toMatchObject([
+    { amountMinor: 1500 },
+    { amountMinor: 3500 },
+  ]);
 });
 
-test("Same as last time brings a price that was changed for the animal", async ({ page, owner }) => {
-  const { id, animalId } = await createPricedAppointment(owner, { start: buildRelativeInstant(-7, "10:00"), status: "done" });
+test("Same as last time brings a price that was changed for the animal", async ({
+  page,
+  owner,
+}) => {
+  const { id, animalId } = await createPricedAppointment(owner, {
+    start: buildRelativeInstant(-7, "10:00"),
+    status: "done",
+  });
   await openApp(page, owner, `/calendar/appointments/${id}`);
   await page.getByRole("button", { name: /^Price of/ }).click();
   await getField(page, "Amount (GBP)").fill("26");

@@ -1,5 +1,12 @@
-import { buildChargeCreation, buildEntryVoid, buildPaymentCreation } from "@faunaday/shared/domains/billing/actions/ledger";
-import { buildAppointmentFields, buildAppointmentUpdate } from "@faunaday/shared/domains/scheduling/actions/appointments";
+import {
+  buildChargeCreation,
+  buildEntryVoid,
+  buildPaymentCreation,
+} from "@faunaday/shared/domains/billing/actions/ledger";
+import {
+  buildAppointmentFields,
+  buildAppointmentUpdate,
+} from "@faunaday/shared/domains/scheduling/actions/appointments";
 import { buildStatusChange } from "@faunaday/shared/domains/workflows/actions/appointmentStatus";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
 
@@ -17,7 +24,9 @@ export async function repriceAppointment(context) {
   if (!appointment) return;
   const items = [{ ...appointment.items[0], priceMinor: 1000 * context.random.drawInteger(5) }];
   const fields = buildAppointmentFields({ ...appointment, items });
-  await context.device.workspace.saveMutations(buildAppointmentUpdate(appointment, fields, { allowOverlap: false }));
+  await context.device.workspace.saveMutations(
+    buildAppointmentUpdate(appointment, fields, { allowOverlap: false }),
+  );
 }
 
 export async function addLedgerEntry(context) {
@@ -42,5 +51,6 @@ export async function voidLedgerEntry(context) {
   const { device, random } = context;
   const entry = pickRecord(context, random.pickItem(["charges", "payments"]));
   // listWrongCharges expects the server's own charges to be voided only by the server.
-  if (entry && !entry.appointmentId && !entry.stayId) await device.workspace.saveMutations(buildEntryVoid(entry, "Mistake", device.user.userId));
+  if (entry && !entry.appointmentId && !entry.stayId)
+    await device.workspace.saveMutations(buildEntryVoid(entry, "Mistake", device.user.userId));
 }

@@ -10,15 +10,21 @@ function calculateBalance(entries, clientId) {
 }
 
 function listWrongBalances({ name, workspace: { cache } }, listEntries) {
-  return [...cache.listRecords("clients"), ...cache.listDeletedRecords("clients")].flatMap(({ id }) => {
-    const [actual, expected] = [getBalance(cache, id), calculateBalance(listEntries(id), id)];
-    return actual === expected ? [] : `${name} has balance=${actual} instead of ${expected} for clientId=${id}`;
-  });
+  return [...cache.listRecords("clients"), ...cache.listDeletedRecords("clients")].flatMap(
+    ({ id }) => {
+      const [actual, expected] = [getBalance(cache, id), calculateBalance(listEntries(id), id)];
+      return actual === expected
+        ? []
+        : `${name} has balance=${actual} instead of ${expected} for clientId=${id}`;
+    },
+  );
 }
 
 /** At any time, each balance on a device equals the charges minus the payments that it lists. */
 export function listInconsistentBalances(device) {
-  return listWrongBalances(device, (clientId) => listClientEntries(device.workspace.cache, clientId));
+  return listWrongBalances(device, (clientId) =>
+    listClientEntries(device.workspace.cache, clientId),
+  );
 }
 
 /** With nothing left to send, each balance equals the server's charges minus its payments. */
@@ -36,7 +42,9 @@ export function listWrongCharges({ appointments, stays, charges }) {
 
   return [...appointments, ...stays].flatMap((source) => {
     const amounts = charges
-      .filter((charge) => !charge.voidedAt && [charge.appointmentId, charge.stayId].includes(source.id))
+      .filter(
+        (charge) => !charge.voidedAt && [charge.appointmentId, charge.stayId].includes(source.id),
+      )
       .map((charge) => charge.amountMinor);
     return isEqual(amounts, [getExpectedAmount(source)].filter(Boolean))
       ? []

@@ -57,7 +57,8 @@ export async function resolveRejection(context) {
   const button = random.pickItem(["retry", "discard", "edit", "edit"]);
 
   if (button === "edit" && collection === "visitReports") return openReport(context, id);
-  if (button === "edit" && isFormEdit(mutation) && collection in FORMS) return submitForm(context, collection, id);
+  if (button === "edit" && isFormEdit(mutation) && collection in FORMS)
+    return submitForm(context, collection, id);
   if (button === "retry") {
     if (mutation.rejection.code === "record_changed") editLog.recordOverride(device, mutation);
     await queue.retryRejected(mutation);

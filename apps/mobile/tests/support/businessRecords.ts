@@ -1,5 +1,10 @@
 /** One business that uses every module, as its cache is on the morning of NOW. */
 import {
+  buildBillingOrganisation,
+  buildCharge,
+  buildPayment,
+} from "@faunaday/shared/testing/billingRecords";
+import {
   buildBox,
   buildFoodLine,
   buildMayInstant,
@@ -34,6 +39,9 @@ const hoursRules = range(5).map((weekday) => ({
 }));
 
 export const BUSINESS_RECORDS = {
+  organisations: [buildBillingOrganisation()],
+  charges: [buildCharge()],
+  payments: [buildPayment()],
   locations: [buildLocation({ address: "12 Harbour Street", hoursRules })],
   memberships: [
     buildMembership(),

@@ -9,7 +9,7 @@
 <section class="card padded stack">
   <h2>What is stored</h2>
   <p><strong>Your account.</strong> Your name, your email address, a hash of your password, the businesses you belong to and your messages to Support.</p>
-  <p><strong>A business’s records.</strong> What its team enters about clients, animals and visits, with their photos, videos and documents, and who made each change.</p>
+  <p><strong>A business’s records.</strong> What its team enters about clients, animals, visits and payments, with their photos, videos and documents, and who made each change.</p>
   <p><strong>Booking requests.</strong> The contact and animal details that a client types on a business’s booking page.</p>
 </section>
 
