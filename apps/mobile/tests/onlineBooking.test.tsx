@@ -44,6 +44,20 @@ test("a returning client's animal is booked without new records", async () => {
   });
 });
 
+test("accepting adds the request's email to a client who has none", async () => {
+  const phone = "07700 900142";
+  const { workspace } = await renderApp(REQUEST_URL, {
+    records: {
+      bookingRequests: [buildBookingRequest({ phone })],
+      clients: [buildClient({ phone })],
+    },
+  });
+
+  await pressControl("Accept");
+
+  expect(workspace.cache.getRecord("clients", "client-1").email).toBe("freya@example.com");
+});
+
 test("an operator cannot accept a request that overlaps an appointment", async () => {
   await renderApp(REQUEST_URL, {
     records: { ...recordsWithOverlap, memberships: [buildMembership({ role: "operator" })] },

@@ -9,6 +9,8 @@ export const oakfield: SceneGroup = {
     { name: "home", path: "/" },
     { name: "requests", path: "/booking-requests" },
     { name: "day", path: "/calendar" },
+    { name: "month", path: "/calendar?view=month" },
+    { name: "reassign", path: "/calendar/reassign" },
     { name: "boxes", path: "/boxes" },
     { name: "planner", path: "/boxes?view=planner" },
     { name: "round", path: "/boxes?view=round" },

@@ -28,7 +28,7 @@ function WeekButton({ direction, onPress }: WeekButtonProps): ReactNode {
   const { hasHardwareKeyboard } = useRuntime().services;
   if (!hasSideRail && !hasHardwareKeyboard) return null;
   const isNext = direction === "nextWeek";
-  const overlayClassName = `absolute z-10 max-w-px overflow-hidden rounded-tile bg-surface focus-within:max-w-none ${isNext ? "right-0" : "left-0"}`;
+  const overlayClassName = `absolute z-10 max-w-px overflow-hidden rounded-tile focus-within:max-w-none focus-within:bg-surface ${isNext ? "right-0" : "left-0"}`;
 
   return (
     <View className={hasSideRail ? "" : overlayClassName}>

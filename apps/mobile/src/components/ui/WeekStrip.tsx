@@ -17,6 +17,8 @@ export interface WeekStripDay {
   /** The caption in full, for screen readers. */
   description?: string;
   isUnavailable?: boolean;
+  /** Hatches only the caption. */
+  isPartlyUnavailable?: boolean;
 }
 
 /** Every day offers the accessibility actions. */
@@ -37,6 +39,7 @@ function DayButton({
   caption,
   description = caption,
   isUnavailable,
+  isPartlyUnavailable,
   isSelected,
   isToday,
   onSelect,
@@ -58,6 +61,11 @@ function DayButton({
       {...actionProps}
     >
       {isUnavailable && !isSelected && <Hatching isFaint />}
+      {isPartlyUnavailable && !isSelected && (
+        <View className="absolute inset-x-0 bottom-0 h-1/3">
+          <Hatching isFaint />
+        </View>
+      )}
       <Text variant="tab" {...textProps}>
         {formatDate(date, "weekday")}
       </Text>

@@ -20,5 +20,6 @@ export const calendar = {
   toReassign: "To reassign",
   moved: "Moved to {{time}}",
   reassigned: "Moved to {{staffName}}, {{time}}",
+  textClient: "Text",
   emptyDay: { title: "Nothing booked", message: "Tap + to add an appointment." },
 };

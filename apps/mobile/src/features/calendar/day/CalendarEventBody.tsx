@@ -41,7 +41,9 @@ function formatDetails(
     formatClientName(client),
     animal?.breed,
   ]);
-  return isWide && lineCount < details.length ? joinDetails(...details) : details.join("\n");
+  return isWide && lineCount < details.length
+    ? joinDetails(...details)
+    : details.slice(0, lineCount).join("\n");
 }
 
 interface CalendarEventBodyProps {

@@ -25,7 +25,9 @@ export function CalendarWeek({ selectedDate, onSelect }: CalendarWeekProps): Rea
 
   function describeDay(date: string): WeekStripDay {
     const summary = summaries[dates.indexOf(date)];
-    return { date, caption: summary?.label, isUnavailable: summary?.isUnavailable };
+    if (!summary) return { date };
+    const { label, isUnavailable } = summary;
+    return { date, caption: label, isUnavailable, isPartlyUnavailable: !isUnavailable };
   }
 
   return (

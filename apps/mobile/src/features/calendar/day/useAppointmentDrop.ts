@@ -16,6 +16,7 @@ import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { clamp } from "es-toolkit";
 import { router } from "expo-router";
 
+import { composeClientText } from "@/features/appointments/clientTexts";
 import { reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation, type ActiveOrganisation } from "@/stores/workspace";
 
@@ -51,22 +52,30 @@ async function moveAppointment(
 
   if (!(await reportOutcome(workspace.saveMutations(mutation)))) return;
   const movedAppointment = { ...appointment, ...fields };
-  showSnackbar(
-    t(staffUserId === appointment.staffUserId ? "calendar.moved" : "calendar.reassigned", {
+  const message = t(
+    staffUserId === appointment.staffUserId ? "calendar.moved" : "calendar.reassigned",
+    {
       time: formatTimeRange(fields, timezone),
       staffName: getStaffShortName(workspace.cache, staffUserId),
-    }),
-    {
-      label: t("common.undo"),
-      onPress: () =>
-        void moveAppointment(
-          activeOrganisation,
-          movedAppointment,
-          appointment.staffUserId,
-          -offsetMinutes,
-        ),
     },
   );
+
+  function undoMove(): void {
+    void moveAppointment(
+      activeOrganisation,
+      movedAppointment,
+      appointment.staffUserId,
+      -offsetMinutes,
+    );
+  }
+
+  function textClient(): void {
+    composeClientText(workspace.cache, movedAppointment, "moved");
+  }
+
+  if (offsetMinutes !== 0 && workspace.cache.getRecord("clients", appointment.clientId)?.phone)
+    showSnackbar(message, { label: t("calendar.textClient"), onPress: textClient }, undoMove);
+  else showSnackbar(message, { label: t("common.undo"), onPress: undoMove });
 }
 
 export function useAppointmentDrop(columns: readonly StaffColumnData[]): DragHandlers["onDrop"] {

@@ -55,7 +55,7 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
         t("appointments.count", { count }),
         absence?.label,
       ]).join(", ")}
-      className="h-[56px] w-full items-center justify-center pb-[22px] active:opacity-60"
+      className="h-[58px] w-full items-center justify-center pb-[24px] active:opacity-60"
       onPress={onPress}
     >
       {(isSelected || isToday) && (
@@ -85,14 +85,12 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
         ))}
       </View>
       {absence && (
-        <Text
-          variant="tab"
-          numberOfLines={1}
-          allowFontScaling={false}
-          className="absolute inset-x-0 bottom-0 text-center"
-        >
-          {absence.label}
-        </Text>
+        <View className="absolute inset-x-px bottom-0 overflow-hidden rounded">
+          {!absence.isUnavailable && <Hatching isFaint />}
+          <Text variant="tab" numberOfLines={1} allowFontScaling={false} className="text-center">
+            {absence.label}
+          </Text>
+        </View>
       )}
     </Pressable>
   );
