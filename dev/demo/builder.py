@@ -42,9 +42,11 @@ def _get_password_hash() -> str:
 
 
 def get_or_create_user(db_session: Session, display_name: str, email: str) -> User:
-    return find_user(db_session, email=email) or create_user(
+    user = find_user(db_session, email=email) or create_user(
         db_session, email=email, display_name=display_name, password_hash=_get_password_hash()
     )
+    user.is_email_confirmed = True
+    return user
 
 
 class DemoOrganisation:
@@ -114,6 +116,7 @@ class DemoOrganisation:
                 user_id=user.id,
                 display_name=display_name,
                 email=email,
+                is_email_confirmed=True,
                 role=role,
                 permissions=permissions,
                 **fields,

@@ -58,6 +58,30 @@ test("accepting adds the request's email to a client who has none", async () => 
   expect(workspace.cache.getRecord("clients", "client-1").email).toBe("freya@example.com");
 });
 
+test("accepting the first of two animals opens the second for the same client", async () => {
+  const { workspace } = await renderApp(REQUEST_URL, {
+    records: {
+      bookingRequests: [
+        buildBookingRequest({ groupId: "request-1" }),
+        buildBookingRequest({
+          id: "request-2",
+          groupId: "request-1",
+          animalName: "Pip",
+          start: "2027-05-04T09:00:00Z",
+          end: "2027-05-04T09:30:00Z",
+        }),
+      ],
+    },
+  });
+  await pressControl("Accept");
+
+  await screen.findByText("Coming with Tofu");
+  await pressControl("Accept");
+
+  expect(workspace.cache.listRecords("appointments")).toHaveLength(2);
+  expect(workspace.cache.listRecords("clients")).toHaveLength(1);
+});
+
 test("an operator cannot accept a request that overlaps an appointment", async () => {
   await renderApp(REQUEST_URL, {
     records: { ...recordsWithOverlap, memberships: [buildMembership({ role: "operator" })] },
@@ -107,7 +131,9 @@ test("settings warn when no staff member is bookable", async () => {
 
   await pressControl("Maya Ortiz", "switch");
 
-  expect(screen.getByText("Turn on at least one staff member.")).toBeVisible();
+  expect(
+    screen.getByText("Turn on at least one staff member who takes appointments."),
+  ).toBeVisible();
 });
 
 test("enabling reminders updates the organisation", async () => {

@@ -78,10 +78,12 @@ def _create_team(anonymous_client, name):
         "slug": organisation["bookingSlug"],
         "location_id": owner.location_id,
         "staff_user_id": owner.user_id,
+        "staff_id": owner.membership_id,
         "reassign_to_user_id": owner.user_id,
         "membership_id": second_owner.membership_id,
     }
     create_records(owner, values)
+    values["second_treatment_type_id"] = values["treatment_type_id"]
     values |= _create_credentials(owner, values) | _create_support_sessions(owner)
     return Team(
         owner, _add_member(owner, "manager"), _add_member(owner, "operator"), revoked_owner, values
