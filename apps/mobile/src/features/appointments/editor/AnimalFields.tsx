@@ -86,6 +86,7 @@ export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode
           key={animalId}
           {...sectionProps}
           animalId={animalId}
+          showsAlert
           items={items}
           error={isSubmitted ? errors.companions?.[index]?.items?.message : undefined}
           onChange={(changedItems) => setCompanionItems(animalId, changedItems)}

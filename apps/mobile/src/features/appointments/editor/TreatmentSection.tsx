@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Section } from "@/components/ui/Section";
+import { AnimalAlert } from "@/features/animals/AnimalAlert";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
@@ -13,6 +14,8 @@ import { TreatmentPicker, type TreatmentPickerProps } from "./TreatmentPicker";
 interface TreatmentSectionProps extends TreatmentPickerProps {
   animalId: string;
   namesAnimal: boolean;
+  /** For an animal that has no row of its own in the form. */
+  showsAlert?: boolean;
   /** Offers to copy the animal's last visit before this time. Undefined offers nothing. */
   previousVisitBeforeMs?: number;
 }
@@ -20,11 +23,13 @@ interface TreatmentSectionProps extends TreatmentPickerProps {
 export function TreatmentSection({
   animalId,
   namesAnimal,
+  showsAlert,
   previousVisitBeforeMs,
   ...pickerProps
 }: TreatmentSectionProps): ReactNode {
   const workspace = useWorkspace();
-  const name = useRecord("animals", animalId)?.name ?? "";
+  const animal = useRecord("animals", animalId);
+  const name = animal?.name ?? "";
   const previousVisit = useCacheSelector((cache) =>
     previousVisitBeforeMs === undefined
       ? undefined
@@ -45,6 +50,7 @@ export function TreatmentSection({
           }
         }
       >
+        {showsAlert && animal && <AnimalAlert animal={animal} />}
         <TreatmentPicker {...pickerProps} />
       </Section>
     </View>
