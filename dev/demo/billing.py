@@ -11,15 +11,13 @@ from faunaday.billing.charges.automatic import describe_stay
 from faunaday.billing.pricing.rules import count_billable_units
 from faunaday.billing.settings.service import start_billing
 from faunaday.core.enums import Module
-from faunaday.core.time import get_current_time
+from faunaday.core.time import get_current_time, to_instant
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.charge import Charge, ChargeKind
 from faunaday.models.client import Client
 from faunaday.models.payment import Payment, PaymentMethod
 from faunaday.models.stay import Stay
 
-# Earlier work has no charges, which keeps seeding fast.
-LEDGER_DAY_COUNT = 35
 _CARD, _CASH, _TRANSFER = PaymentMethod.CARD, PaymentMethod.CASH, PaymentMethod.TRANSFER
 _METHODS = (_CARD, _CASH, _CARD, _TRANSFER, _CARD, _CARD, _CASH, _CARD, _CARD, _CARD, _CARD)
 
@@ -47,7 +45,9 @@ def enable_billing(business: DemoOrganisation, prices: DemoPrices) -> None:
 def add_ledger(business: DemoOrganisation, *, unpaid_indexes: set[int]) -> None:
     """unpaid_indexes count the clients' latest charges, from the newest."""
     clients_by_id = {client.id: client for client in _list_records(business, Client)}
-    start = business.get_instant(-LEDGER_DAY_COUNT, "00:00")
+    # Work before last month has no charges, which keeps seeding fast.
+    last_month_end = business.get_date(-business.today.day)
+    start = to_instant(last_month_end.replace(day=1), 0, DEMO_TIMEZONE)
     charges = [
         charge
         for charge in (*_build_appointment_charges(business), *_build_stay_charges(business))
@@ -57,8 +57,9 @@ def add_ledger(business: DemoOrganisation, *, unpaid_indexes: set[int]) -> None:
     latest_charges = {charge.client_id: charge for charge in charges}.values()
     newest_first = sorted(latest_charges, key=lambda charge: charge.charged_at, reverse=True)
     unpaid_charges = [row for index, row in enumerate(newest_first) if index in unpaid_indexes]
+    methods_by_client_id = dict(zip((row.client_id for row in newest_first), cycle(_METHODS)))
 
-    for charge, method in zip(charges, cycle(_METHODS)):
+    for charge in charges:
         charge.location_id = business.location.id
         business.add_record(charge)
         if charge in unpaid_charges:
@@ -70,7 +71,7 @@ def add_ledger(business: DemoOrganisation, *, unpaid_indexes: set[int]) -> None:
                 location_id=business.location.id,
                 staff_user_id=business.organisation.created_by,
                 amount_minor=charge.amount_minor,
-                method=method,
+                method=methods_by_client_id[charge.client_id],
                 paid_at=charge.charged_at,
             )
         )

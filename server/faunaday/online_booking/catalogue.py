@@ -43,6 +43,14 @@ class Catalogue:
     def offers_home_visits(self) -> bool:
         return BusinessType.FREELANCE_VET in self.organisation.business_types
 
+    def describe_price(self, price_minor: int | None) -> str:
+        """Return a suffix for a list item's subtitle. Empty unless the owner shows prices."""
+        organisation = self.organisation
+        is_shown = organisation.are_prices_shown_online and Module.BILLING in organisation.modules
+        if not (is_shown and price_minor):
+            return ""
+        return f" · from {organisation.format_amount(price_minor)}"
+
     def find_location(self, location_id: UUID | None) -> Location | None:
         """location_id may be omitted when there is only one location."""
         if location_id is None and len(self.locations) == 1:

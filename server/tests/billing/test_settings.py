@@ -87,3 +87,18 @@ def test_currency_change_keeps_figures_of_prices(billing, owner_client, create_a
         25000,
         20000,
     )
+
+
+@pytest.mark.parametrize(
+    ("is_module_enabled", "are_prices_shown", "expected"),
+    [(True, True, True), (True, False, False), (False, True, False)],
+)
+def test_booking_page_shows_prices_only_on_request(
+    billing, owner_client, anonymous_client, is_module_enabled, are_prices_shown, expected
+):
+    patch_organisation(owner_client, arePricesShownOnline=are_prices_shown)
+    set_billing_enabled(owner_client, is_module_enabled)
+
+    page = anonymous_client.get("/book/suds-and-snips").raise_for_status().text
+
+    assert ("from €20.00" in page) == expected

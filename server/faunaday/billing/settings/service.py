@@ -3,7 +3,6 @@
 from collections.abc import Mapping
 from typing import Any
 
-from babel.core import get_global
 from sqlalchemy import select
 
 from faunaday.access.authorisation import check_access
@@ -13,6 +12,7 @@ from faunaday.billing.settings.rescaling import rescale_prices
 from faunaday.core.access_rules import OWNER_ACCESS
 from faunaday.core.enums import Module, Permission, Role
 from faunaday.core.errors import ConflictError
+from faunaday.core.formats import get_timezone_country
 from faunaday.core.money import FALLBACK_CURRENCY, find_country_currency
 from faunaday.core.time import get_current_time
 from faunaday.identity.locations.queries import get_oldest_location
@@ -61,7 +61,7 @@ def apply_update(
 
 def start_billing(organisation: Organisation, *, timezone: str) -> None:
     """Call it when the module is first enabled."""
-    country_code = organisation.country_code or get_global("zone_territories").get(timezone)
+    country_code = organisation.country_code or get_timezone_country(timezone)
     organisation.currency = (
         organisation.currency or find_country_currency(country_code) or FALLBACK_CURRENCY
     )

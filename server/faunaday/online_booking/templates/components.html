@@ -35,7 +35,7 @@
     {{ render_icon_badge("sun" if kind == "daycare" else "moon") }}
     <span class="grow">
       <span class="title">{{ kind | capitalize }}</span>
-      <span class="secondary">{{ "A day with us" if kind == "daycare" else "One night or more" }}</span>
+      <span class="secondary">{{ "A day with us" if kind == "daycare" else "One night or more" }}{{ catalogue.describe_price(catalogue.organisation.get_stay_rate(kind)) }}</span>
     </span>
     {{ render_icon("chevron-right") }}
   </a>

@@ -14,7 +14,7 @@
   <svg class="color-dot" viewBox="0 0 2 2" aria-hidden="true"><circle cx="1" cy="1" r="1" fill="{{ treatment_type.color_hex }}"/></svg>
   <span class="grow">
     <span class="title">{{ treatment_type.name }}</span>
-    <span class="secondary">{{ treatment_type.default_minutes | format_duration }}</span>
+    <span class="secondary">{{ treatment_type.default_minutes | format_duration }}{{ catalogue.describe_price(treatment_type.price_minor) }}</span>
   </span>
   <span class="choice">
     <input type="checkbox" name="{{ field_name }}" value="{{ treatment_type.id }}" {{ "checked" if treatment_type.id in selected_ids }}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { TakingsPill } from "@/features/billing/takings/TakingsPill";
 import { OverduePill } from "@/features/boarding/movements/OverduePill";
 import { RoundPill } from "@/features/boarding/round/RoundPill";
 import { ReassignmentPill } from "@/features/calendar/reassignment/ReassignmentPill";
@@ -13,6 +14,7 @@ export function AttentionPills(): ReactNode {
       <RoundPill />
       <BookingRequestsPill />
       <ReassignmentPill />
+      <TakingsPill />
     </>
   );
 }

@@ -92,7 +92,7 @@ export const billing = {
     useStandard: "Use the usual price, {{amount}}",
     setByHand: "Set by hand",
     stayTitle: "Total for the stay",
-    perGuest: "For each guest",
+    each: { boarding: "For each guest", daycare: "For each guest and day" },
     rates: {
       boarding_one: "{{count}} night at {{amount}}",
       boarding_other: "{{count}} nights at {{amount}}",

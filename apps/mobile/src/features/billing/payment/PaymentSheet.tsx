@@ -95,7 +95,7 @@ function PaymentSheet({ request, paymentId, client, isOpen }: PaymentSheetProps)
       {(isAmountTyped || dueMinor > 0) && <MethodButtons onPress={selectMethod} />}
       {kind === "payment" && (
         <DeferralButtons
-          repeatsSnackbarAction={request.coversSnackbar}
+          repeatsSnackbarAction={request.coversSnackbar && !isAmountTyped}
           isSettled={dueMinor === 0}
           onClose={closeSheet}
         />

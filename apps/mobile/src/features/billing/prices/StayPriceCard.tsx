@@ -1,11 +1,9 @@
-import { getStayPrice } from "@faunaday/shared/domains/billing/selectors/prices";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { StayRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
 import { ListCard } from "@/components/ui/Card";
 import { useAccess } from "@/stores/access";
-import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
 import { StayPriceListItem } from "./StayPriceListItem";
@@ -14,16 +12,12 @@ import { DepositListItem } from "../DepositListItem";
 /** A stay's total and deposit. Renders nothing without the billing permission. */
 export function StayPriceCard({ stay }: { stay: StayRead }): ReactNode {
   const workspace = useWorkspace();
-  const { unitCount, rateMinor } = useCacheSelector((cache) => getStayPrice(cache, stay));
   if (!useAccess().billing || !stay.clientId || stay.status === "cancelled") return null;
 
   return (
     <ListCard>
       <StayPriceListItem
-        kind={stay.kind}
-        unitCount={unitCount}
-        rateMinor={rateMinor}
-        priceMinor={stay.priceMinor ?? null}
+        stay={stay}
         onChange={(priceMinor) =>
           workspace.saveMutations(buildUpdateMutation("stays", stay, { priceMinor }))
         }

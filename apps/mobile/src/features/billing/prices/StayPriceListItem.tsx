@@ -1,12 +1,14 @@
+import { getStayPrice } from "@faunaday/shared/domains/billing/selectors/prices";
+import type { StayFields } from "@faunaday/shared/domains/boarding/rules/stays";
 import { formatShortAmount } from "@faunaday/shared/formatters/money";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { StayKind } from "@faunaday/shared/types/api";
 import Banknote from "lucide-react-native/icons/banknote";
 import type { ReactNode } from "react";
 
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
+import { useCacheSelector } from "@/stores/records";
 
 import { PriceSheet } from "./PriceSheet";
 import { AmountText } from "../AmountText";
@@ -14,28 +16,20 @@ import { useCurrency } from "../useCurrency";
 import { useSheet } from "../useSheet";
 
 interface StayPriceListItemProps {
-  kind: StayKind;
-  unitCount: number;
-  rateMinor: number | null;
-  /** The total that was set by hand. */
-  priceMinor: number | null;
+  stay: StayFields;
   hint?: string;
+  /** Receives the total that was set by hand, or null to price the nights again. */
   onChange: (priceMinor: number | null) => Promise<void> | void;
 }
 
 /** A ListCard row that shows and changes the total of one stay. */
-export function StayPriceListItem({
-  kind,
-  unitCount,
-  rateMinor,
-  priceMinor,
-  hint,
-  onChange,
-}: StayPriceListItemProps): ReactNode {
+export function StayPriceListItem({ stay, hint, onChange }: StayPriceListItemProps): ReactNode {
+  const { kind, priceMinor = null } = stay;
+  const { unitCount, rateMinor, standardTotalMinor, totalMinor } = useCacheSelector((cache) =>
+    getStayPrice(cache, stay),
+  );
   const currency = useCurrency();
   const sheet = useSheet();
-  const standardPriceMinor = rateMinor === null ? null : rateMinor * unitCount;
-  const totalMinor = priceMinor ?? standardPriceMinor;
   const rateLabel =
     rateMinor !== null &&
     t(`billing.price.rates.${kind}`, {
@@ -62,7 +56,7 @@ export function StayPriceListItem({
         title={t("billing.price.stayTitle")}
         hint={hint}
         priceMinor={totalMinor}
-        standardPriceMinor={standardPriceMinor}
+        standardPriceMinor={standardTotalMinor}
         isCustom={priceMinor !== null}
         onChange={onChange}
       />

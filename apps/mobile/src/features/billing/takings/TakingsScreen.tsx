@@ -33,7 +33,8 @@ export function TakingsScreen({ initialUnit }: { initialUnit: PeriodUnit }): Rea
   const hasOtherLocations = useRecords("locations").length > 1;
   const today = useToday();
   const [{ unit, date }, setSelection] = useState({ unit: initialUnit, date: today });
-  const period = getPeriod(unit, date, getDeviceLocale().firstWeekday);
+  const { firstWeekday } = getDeviceLocale();
+  const period = getPeriod(unit, date, firstWeekday);
   const historyStatus = useDateRangeHistory(period.firstDate, period.lastDate);
   const takings = useCacheSelector((cache) =>
     historyStatus === "complete" ? getTakings(cache, location, period) : undefined,
@@ -45,6 +46,12 @@ export function TakingsScreen({ initialUnit }: { initialUnit: PeriodUnit }): Rea
     stays: ({ status }) => status === "out",
   });
   const entryMenu = useSheet<LedgerEntry>();
+
+  /** The current period selects today, so that switching to a shorter unit stays current. */
+  function selectPeriod(nextUnit: PeriodUnit, nextDate: string): void {
+    const isCurrent = getPeriod(nextUnit, nextDate, firstWeekday).lastDate >= today;
+    setSelection({ unit: nextUnit, date: isCurrent ? today : nextDate });
+  }
 
   function shareSpreadsheet(): void {
     const { firstDate, lastDate } = period;
@@ -83,7 +90,7 @@ export function TakingsScreen({ initialUnit }: { initialUnit: PeriodUnit }): Rea
         period={period}
         takings={takings}
         historyStatus={historyStatus}
-        onSelect={(nextUnit, nextDate) => setSelection({ unit: nextUnit, date: nextDate })}
+        onSelect={selectPeriod}
       />
       {takings && <ChargedByKindSection takings={takings} />}
     </>

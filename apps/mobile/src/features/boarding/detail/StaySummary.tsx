@@ -13,6 +13,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { AnimalSummaryCard } from "@/features/animals/AnimalSummaryCard";
+import { StayPriceCard } from "@/features/billing/prices/StayPriceCard";
 import { composeText } from "@/features/clients/contactLinks";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useAccess } from "@/stores/access";
@@ -87,6 +88,7 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
       ))}
       <CareLinesCard stay={stay} />
       <CareCard stay={stay} />
+      <StayPriceCard stay={stay} />
       {stay.status !== "cancelled" && <RelatedBookingsCard stay={stay} timezone={timezone} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { getStayPrice, sumPrices } from "@faunaday/shared/domains/billing/selectors/prices";
 import {
   buildStayCreation,
   buildStayUpdate,
@@ -13,6 +14,7 @@ import {
   type GuestPlan,
 } from "@faunaday/shared/domains/boarding/selectors/stayPlan";
 import { assignSeriesId } from "@faunaday/shared/domains/scheduling/actions/series";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
 import { toInstantMs, toLocalDate } from "@faunaday/shared/time/time";
@@ -37,6 +39,9 @@ import { Notice } from "@/components/ui/Notice";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { DebtNotice } from "@/features/billing/DebtNotice";
+import { PlannedStayPriceCard } from "@/features/billing/prices/PlannedStayPriceCard";
+import { useAmountLabel } from "@/features/billing/useCurrency";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useAccess } from "@/stores/access";
 import { useNowMs } from "@/stores/clock";
@@ -71,13 +76,21 @@ function PlanSummary({
 }): ReactNode {
   const [plan] = plans;
   const firstStay = plan?.stays[0];
+  const total = useAmountLabel((cache) =>
+    sumPrices(
+      plans.flatMap(({ stays }) => stays.map((stay) => getStayPrice(cache, stay).totalMinor)),
+    ),
+  );
   if (!plan || !firstStay) return null;
   return (
     <>
       <Text variant="title" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-        {firstStay.kind === "daycare"
-          ? t("units.days", { count: plan.stays.length })
-          : formatNightCount(firstStay, timezone)}
+        {joinDetails(
+          total,
+          firstStay.kind === "daycare"
+            ? t("units.days", { count: plan.stays.length })
+            : formatNightCount(firstStay, timezone),
+        )}
       </Text>
       <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {plans.length > 1
@@ -196,6 +209,11 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
             )}
           </BoxSelection>
           <GuestNotices plans={plans} timezone={timezone} />
+          <PlannedStayPriceCard
+            stays={plans.flatMap(({ stays }) => stays)}
+            onChange={(priceMinor) => changeValues({ priceMinor })}
+          />
+          {!savedStay && <DebtNotice clientId={firstStay.clientId} />}
         </>
       )}
       {!savedStay &&

@@ -2,7 +2,8 @@
 import { isNotNil, sum } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { AppointmentItemInput, StayKind, StayRead } from "../../../types/api";
+import type { AppointmentItemInput, StayKind } from "../../../types/api";
+import type { StayFields } from "../../boarding/rules/stays";
 import { countBillableUnits } from "../rules/stayUnits";
 
 type PricedItem = Pick<AppointmentItemInput, "treatmentTypeId" | "priceMinor">;
@@ -59,13 +60,15 @@ export interface StayPrice {
 }
 
 /** Uses the recorded times, and the planned ones until there are any. */
-export function getStayPrice(cache: RecordCache, stay: StayRead): StayPrice {
+export function getStayPrice(cache: RecordCache, stay: StayFields): StayPrice {
   const locationId = cache.getRecord("boxes", stay.boxId)?.locationId;
+  // A stay that is being planned may have no box yet.
+  const location = cache.getRecord("locations", locationId) ?? cache.listRecords("locations")[0];
   const unitCount = countBillableUnits(
     stay.kind,
     stay.checkedInAt ?? stay.plannedIn,
     stay.checkedOutAt ?? stay.plannedOut,
-    cache.getRecord("locations", locationId)?.timezone ?? "UTC",
+    location?.timezone ?? "UTC",
   );
   const rateMinor = getStayRate(cache, stay.id, stay.kind);
   const standardTotalMinor = rateMinor === null ? null : rateMinor * unitCount;

@@ -27,6 +27,7 @@ export function buildStayCreationBody(stay: StayFields): CreateBody<"stays"> {
     "kind",
     "plannedIn",
     "plannedOut",
+    "priceMinor",
     "careNotes",
     "careLines",
   ]);
@@ -38,14 +39,14 @@ export function buildStayCreation(stay: StayFields): Mutation {
 
 export function buildStayUpdate(
   savedStay: StayRead,
-  { boxId, kind, plannedIn, plannedOut, careNotes }: StayFields,
+  { boxId, kind, plannedIn, plannedOut, careNotes, priceMinor }: StayFields,
 ): Mutation | undefined {
   const isMove = savedStay.status === "in" && boxId !== savedStay.boxId;
   const move = { fromBoxId: savedStay.boxId, movedAt: getCurrentInstant() };
   return buildUpdateMutation(
     "stays",
     savedStay,
-    { boxId, kind, plannedIn, plannedOut, careNotes },
+    { boxId, kind, plannedIn, plannedOut, careNotes, priceMinor },
     { derivedFields: isMove ? { boxMoves: [...savedStay.boxMoves, move] } : {} },
   );
 }

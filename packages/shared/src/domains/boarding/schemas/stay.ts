@@ -35,6 +35,8 @@ const stayFields = z.object({
   boxIds: z.record(z.string(), z.string()),
   /** Opens the appointment editor on the departure date after saving. */
   addsGroom: z.boolean(),
+  /** The total of each stay, if it was set by hand. */
+  priceMinor: z.int().nullish(),
   /** By animal id. */
   careNotes: z.record(z.string(), longTextField),
   /** By animal id, for a new stay. An animal without an entry gets the offered lines. */
@@ -167,6 +169,7 @@ export function getStayInput(stay: StayFields, timezone: string): StayFormValues
     departureDate: toLocalDate(stay.plannedOut, timezone),
     departureTime: toClockTime(stay.plannedOut, timezone),
     boxIds: { [stay.animalId]: stay.boxId },
+    priceMinor: stay.priceMinor,
     careNotes: { [stay.animalId]: stay.careNotes },
     careLines: { [stay.animalId]: stay.careLines },
   };

@@ -77,6 +77,7 @@ function buildScheduledStays(
     ...savedStay,
     ...period,
     kind: schedule.kind,
+    priceMinor: schedule.priceMinor,
   }));
 }
 
