@@ -23,7 +23,7 @@ async function createDraft(owner) {
 async function attachPhoto(page) {
   await getButton(page, "Add photo or file").click();
   await chooseFiles(getButton(page, "Choose from library"), PHOTO);
-  await expect(getButton(page, /^Delete (?!draft)/)).toBeVisible();
+  await expect(getButton(page, /^Delete /)).toBeVisible();
 }
 
 async function signReport(page) {
@@ -90,7 +90,7 @@ test("a draft started from Home persists across an offline restart", async ({ pa
   await getButton(page, "New report").click();
   await selectAnimal(page, "Biscuit");
   await getField(page, "Findings").fill("Warm hoof");
-  await expect(getButton(page, "Delete draft")).toBeVisible();
+  await expect(getText(page, "Saved")).toBeVisible();
 
   await restartOffline(page);
 
@@ -128,7 +128,8 @@ test("text and a photo rejected because a colleague signed first become a follow
   await getButton(page, "Edit").last().click();
   await expect(getText(page, "Tom Baker has already signed this report")).toBeVisible();
   await getButton(page, "Save as follow-up").click();
-  await getButton(page, "Save draft").click();
+  await expect(getText(page, "Saved")).toBeVisible();
+  await getButton(page, "Back").click();
 
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
   const followUp = (await owner.listRecords("/visit-reports")).at(-1);
@@ -191,7 +192,29 @@ test("a report can be shared as a PDF as soon as it is signed", async ({ page, o
   await signReport(page);
 
   const download = page.waitForEvent("download");
-  await getButton(page, "Share PDF").click();
+  await getButton(page, "Send").click();
+  await getButton(page, /^Share/).click();
 
   expect((await download).suggestedFilename()).toBe(`Biscuit visit report ${getToday()}.pdf`);
+});
+
+test("an offline signature is rejected if a colleague has added a medicine", async ({
+  page,
+  owner,
+}) => {
+  const { id: visitReportId, animalId } = await createDraft(owner);
+  await openApp(page, owner, `/visit-reports/${visitReportId}/edit`);
+  await goOffline(page);
+  await signReport(page);
+  await owner.sendRequest("POST", "/medicines", {
+    animalId,
+    visitReportId,
+    name: "Meloxicam",
+    startsOn: getToday(),
+  });
+
+  await goOnline(page);
+
+  await expect(getText(page, "Not signed yet")).toBeVisible();
+  await expect(getButton(page, /^Meloxicam/)).toBeVisible();
 });

@@ -1,16 +1,24 @@
 from sqlalchemy.orm import Session
 
+from dev.demo import vet_reports
 from dev.demo.billing import DemoPrices, add_ledger, enable_billing
 from dev.demo.builder import DemoOrganisation, get_or_create_user
+from dev.demo.health import YEAR, build_vaccination
 from dev.demo.patients import Patient, add_patients
 from faunaday.clinical.patient_facts import build_patient_details
 from faunaday.clinical.visit_reports.schemas import ReportText
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentPlace
 from faunaday.models.client import Client
+from faunaday.models.health_record import HealthRecord, HealthRecordKind
+from faunaday.models.medicine import Medicine
 from faunaday.models.organisation import BusinessType
+from faunaday.models.report_line import ReportLine
+from faunaday.models.report_template import ReportTemplate
 from faunaday.models.user import User
 from faunaday.models.visit_report import VisitReport
+from faunaday.models.weight_entry import WeightEntry
+from faunaday.read_schemas.report_template import TemplateVaccine
 from faunaday.read_schemas.visit_report import ReportDetails
 
 PATIENTS = [
@@ -33,7 +41,9 @@ PATIENTS = [
 
 # (day offset, start, animal, treatment)
 VISITS = [
+    (-48, "10:00", "Fern", "Consultation"),
     (-21, "11:00", "Saffron", "Consultation"),
+    (-12, "15:30", "Monty", "Vaccination"),
     (-6, "14:15", "Comet", "Consultation"),
     (-3, "09:30", "Comet", "Check-up"),
     (-1, "16:00", "Thistle", "Consultation"),
@@ -43,29 +53,6 @@ VISITS = [
     (1, "10:00", "Pip", "Check-up"),
     (4, "15:00", "Thistle", "Check-up"),
 ]
-
-THYROID_REPORT = ReportText(
-    reason="Losing weight despite a good appetite.",
-    findings="Down 600 g since spring. Heart rate 228. Small nodule on the left thyroid lobe.",
-    diagnosis="Suspected hyperthyroidism.",
-    therapy="Blood taken for T4 and kidney values. Recheck in three weeks.",
-)
-ABSCESS_REPORT = ReportText(
-    reason="Lame on the left fore for two days.",
-    findings="Warm hoof, strong digital pulse, sore at the inner heel.",
-    diagnosis="Hoof abscess.",
-    therapy="Drained. Poultice daily for 3 days, box rest, then recheck.",
-)
-ABSCESS_FOLLOW_UP = ReportText(
-    reason="Recheck of the left fore.",
-    findings="Sound at walk and trot. The tract is dry.",
-    diagnosis="Abscess resolved.",
-    therapy="Dry dressing for two more days. The farrier can refit the shoe.",
-)
-DENTAL_DRAFT = ReportText(
-    reason="Eating less hay, wet chin.",
-    findings="Spurs on the lower left molars. Gut sounds normal.",
-)
 
 
 def create_mobile_vet(db_session: Session) -> None:
@@ -82,6 +69,7 @@ def create_mobile_vet(db_session: Session) -> None:
         practice, DemoPrices({"Consultation": 6500, "Vaccination": 4850, "Check-up": 4200})
     )
     animals = add_patients(practice, PATIENTS)
+    animals["Comet"].kept_at_address = "Stour Valley Livery, Godmersham"
     addresses = {patient.name: patient.address for patient in PATIENTS}
     appointments = {
         (animal_name, day_offset): practice.add_appointment(
@@ -90,17 +78,82 @@ def create_mobile_vet(db_session: Session) -> None:
             practice.get_instant(day_offset, clock_time),
             [treatment_name],
             place=AppointmentPlace.HOME,
-            address=addresses[animal_name],
+            address=animals[animal_name].kept_at_address or addresses[animal_name],
         )
         for day_offset, clock_time, animal_name, treatment_name in VISITS
     }
 
-    _add_report(practice, appointments["Saffron", -21], THYROID_REPORT)
-    abscess_report = _add_report(practice, appointments["Comet", -6], ABSCESS_REPORT)
-    follow_up = _add_report(practice, appointments["Comet", -3], ABSCESS_FOLLOW_UP)
+    otitis_report = _add_report(practice, appointments["Fern", -48], vet_reports.OTITIS_REPORT)
+    booster_report = _add_report(practice, appointments["Monty", -12], vet_reports.BOOSTER_REPORT)
+    thyroid_report = _add_report(practice, appointments["Saffron", -21], vet_reports.THYROID_REPORT)
+    abscess_report = _add_report(practice, appointments["Comet", -6], vet_reports.ABSCESS_REPORT)
+    follow_up = _add_report(practice, appointments["Comet", -3], vet_reports.ABSCESS_FOLLOW_UP)
     follow_up.follow_up_of_id = abscess_report.id
-    _add_report(practice, appointments["Thistle", -1], DENTAL_DRAFT, is_signed=False)
+
+    _add_report(practice, appointments["Thistle", -1], vet_reports.DENTAL_DRAFT, is_signed=False)
+
+    ear_drops = Medicine(
+        name="Ear drops",
+        directions="Into the left ear twice a day",
+        quantity="15 ml",
+        starts_on=practice.get_date(-48),
+        ends_on=practice.get_date(-42),
+    )
+    thiamazole = Medicine(
+        name="Thiamazole",
+        directions="One tablet morning and evening",
+        quantity="60 tablets",
+        starts_on=practice.get_date(-21),
+    )
+    painkiller = Medicine(
+        name="Phenylbutazone",
+        directions="One sachet in the morning feed",
+        quantity="10 sachets",
+        starts_on=practice.get_date(-6),
+        ends_on=practice.get_date(3),
+    )
+    booster = TemplateVaccine(
+        kind=HealthRecordKind.VACCINATION,
+        name="DHPP",
+        given_on=practice.get_date(-12),
+        next_due_on=practice.get_date(-12) + YEAR,
+    )
+    _add_lines(practice, otitis_report, ear_drops)
+    _add_lines(practice, thyroid_report, thiamazole)
+    _add_lines(practice, abscess_report, painkiller)
+    _add_lines(
+        practice,
+        booster_report,
+        HealthRecord(**booster.model_dump(), batch_number="A4471"),
+        WeightEntry(measured_on=booster.given_on, weight_kg=animals["Monty"].weight_kg),
+    )
+    _add_templates(practice, booster)
+    practice.add_record(
+        build_vaccination(animals["Comet"], "Equine influenza", next_due_on=practice.get_date(9))
+    )
     add_ledger(practice, unpaid_indexes={2})
+
+
+def _add_lines(practice: DemoOrganisation, report: VisitReport, *lines: ReportLine) -> None:
+    for line in lines:
+        line.animal_id = report.animal_id
+        line.visit_report_id = report.id
+        line.signed_at = report.signed_at
+        practice.add_record(line)
+
+
+def _add_templates(practice: DemoOrganisation, booster: TemplateVaccine) -> None:
+    templates = [
+        ReportTemplate(
+            **vet_reports.BOOSTER_REPORT.model_dump(),
+            name="Annual booster",
+            vaccines=[booster.model_dump(mode="json")],
+        ),
+        ReportTemplate(name="Ear check", reason="Scratching an ear.", medicine_names=["Ear drops"]),
+        ReportTemplate(name="Lameness", reason="Lameness.", therapy="Rest, then recheck."),
+    ]
+    for template in templates:
+        practice.add_record(template)
 
 
 def _add_report(

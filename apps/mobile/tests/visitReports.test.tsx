@@ -1,10 +1,13 @@
 import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import { buildReport, buildSignedReport } from "@faunaday/shared/testing/clinicalRecords";
+import { buildHealthRecord, buildMedicine } from "@faunaday/shared/testing/healthRecords";
 import {
   buildAnimal,
   buildAppointment,
   buildClient,
   buildMembership,
+  buildOrganisation,
+  buildTreatmentType,
 } from "@faunaday/shared/testing/records";
 import { act, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
@@ -109,4 +112,98 @@ test("a member without a clinical permission cannot open the editor", async () =
   });
 
   expect(await screen.findByText("You don’t have access")).toBeVisible();
+});
+
+test("a physiotherapist's report has an assessment", async () => {
+  const organisations = [buildOrganisation({ modules: ["calendar", "physio"] })];
+
+  await renderApp("/visit-reports/report-1/edit", {
+    records: { ...recordsWithDraft, organisations },
+  });
+
+  expect(await screen.findByLabelText("Assessment")).toBeVisible();
+});
+
+test("choosing a vaccine in a report fills the last batch", async () => {
+  const healthRecords = [buildHealthRecord({ visitReportId: "report-0", batchNumber: "A4471" })];
+  const { listQueuedRequests } = await renderApp("/visit-reports/report-1/edit", {
+    records: { ...recordsWithDraft, healthRecords },
+  });
+  await pressControl("Add vaccine");
+
+  await pressControl("Rabies");
+  await pressControl("Save");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { body: { visitReportId: "report-1", batchNumber: "A4471" } },
+  ]);
+});
+
+test("a medicine requires a last day unless it is ongoing", async () => {
+  await renderApp("/medicines/new?visitReportId=report-1&name=Wormer", {
+    records: recordsWithDraft,
+  });
+
+  await pressControl("Save");
+
+  expect(await screen.findByText("Choose the last day, or turn on Ongoing.")).toBeVisible();
+});
+
+test("a signed vaccine opens read-only", async () => {
+  const healthRecords = [
+    buildHealthRecord({ visitReportId: "report-1", signedAt: "2027-05-03T12:52:00Z" }),
+  ];
+
+  await renderApp("/health-records/health-record-1/edit", {
+    records: { ...records, healthRecords },
+  });
+
+  expect(await screen.findByText("Part of a signed report")).toBeVisible();
+});
+
+test("the animal's record lists its current medicines", async () => {
+  await renderApp("/animals/animal-1", {
+    records: { ...records, medicines: [buildMedicine({ endsOn: null })] },
+  });
+
+  expect(await screen.findByText("Once a day with food · Qty 32 ml · Ongoing")).toBeVisible();
+});
+
+test("a home visit defaults to the address at which the animal is kept", async () => {
+  const animals = [buildAnimal({ keptAtAddress: "Stour Livery" })];
+
+  await renderApp("/calendar/appointments/new?copyOfId=appointment-1", {
+    records: { ...records, animals },
+  });
+
+  expect(await screen.findByLabelText("Address")).toHaveDisplayValue("Stour Livery");
+});
+
+test("Health due shows an animal's booking instead of Book", async () => {
+  await renderApp("/health-records/due", {
+    records: {
+      ...records,
+      healthRecords: [buildHealthRecord()],
+      appointments: [
+        buildAppointment({ start: "2027-05-20T08:00:00Z", end: "2027-05-20T09:00:00Z" }),
+      ],
+    },
+  });
+
+  expect(await screen.findByText("Booked 20 May")).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Book Biscuit for Rabies" })).toBeNull();
+});
+
+test("a recheck keeps the visit's address but not its treatments", async () => {
+  const visitReports = [buildSignedReport({ appointmentId: "appointment-1" })];
+  const treatmentTypes = [buildTreatmentType({ name: "Vaccination" })];
+  await renderApp("/visit-reports/report-1", {
+    records: { ...records, visitReports, treatmentTypes },
+  });
+  await pressControl("Book recheck");
+
+  await pressControl(/^In 7 days/);
+
+  expect(await screen.findByLabelText("Address")).toHaveDisplayValue("Oak Farm");
+  expect(screen.getByRole("checkbox", { name: "Vaccination" })).not.toBeChecked();
 });

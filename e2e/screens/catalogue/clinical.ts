@@ -8,6 +8,7 @@ async function prepareVetAccount(request) {
     appointmentId: await findRecordId("/appointments", ({ status }) => status === "booked"),
     reportId: await findRecordId("/visit-reports", ({ followUpOfId }) => followUpOfId),
     draftId: await findRecordId("/visit-reports", ({ signedAt }) => !signedAt),
+    medicineId: await findRecordId("/medicines", ({ endsOn }) => endsOn),
   };
   return { login, parameters };
 }
@@ -39,13 +40,27 @@ export const vet: SceneGroup = {
     { name: "report", path: "/visit-reports/{reportId}" },
     { name: "report-edit", path: "/visit-reports/{draftId}/edit" },
     { name: "report-sign", path: "/visit-reports/{draftId}/edit", buttons: ["Sign report"] },
-    { name: "report-delete", path: "/visit-reports/{draftId}/edit", buttons: ["Delete draft"] },
+    {
+      name: "report-delete",
+      path: "/visit-reports/{draftId}/edit",
+      buttons: ["More actions", "Delete draft"],
+    },
+    { name: "report-recheck", path: "/visit-reports/{reportId}", buttons: ["Book recheck"] },
+    { name: "template-new", path: "/visit-reports/{reportId}/template" },
+    {
+      name: "templates",
+      path: "/visit-reports/{reportId}",
+      buttons: ["More actions", "Templates"],
+    },
+    { name: "medicine-new", path: "/medicines/new?visitReportId={draftId}" },
+    { name: "medicine-signed", path: "/medicines/{medicineId}/edit" },
+    { name: "health-due", path: "/health-records/due" },
     { name: "report-new", path: "/visit-reports/new" },
     {
       name: "report-share-offline",
       path: "/visit-reports/{reportId}",
       isOffline: true,
-      buttons: ["Share PDF"],
+      buttons: ["Send"],
     },
     { name: "follow-up-new", path: "/visit-reports/{reportId}", buttons: ["Add follow-up"] },
     {

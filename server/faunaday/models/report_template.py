@@ -1,3 +1,5 @@
+from typing import Any
+
 from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -5,7 +7,7 @@ from faunaday.core.models import SyncedRecord, create_scoped_index
 
 
 class ReportTemplate(SyncedRecord):
-    """Holds only the names of a report's lines, because a dose is specific to one animal."""
+    """Holds only the name of a medicine, because its dose is specific to one animal."""
 
     __tablename__ = "report_templates"
     __table_args__ = (create_scoped_index("sync_version"),)
@@ -15,5 +17,6 @@ class ReportTemplate(SyncedRecord):
     findings: Mapped[str] = mapped_column(default="")
     diagnosis: Mapped[str] = mapped_column(default="")
     therapy: Mapped[str] = mapped_column(default="")
-    vaccine_names: Mapped[list[str]] = mapped_column(JSON, default=list)
+    # Each is a TemplateVaccine.
+    vaccines: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list)
     medicine_names: Mapped[list[str]] = mapped_column(JSON, default=list)

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.media_files import create_photo, post_file
@@ -96,3 +98,26 @@ def test_deleting_a_draft_clears_a_profile_photo_taken_from_it(
     owner_client.delete(f"/visit-reports/{draft_report['id']}")
 
     assert fetch_record("/animals", animal)["profileMediaId"] is None
+
+
+def test_signature_rejects_an_unseen_attachment(
+    draft_report, media_target, upload_media, sign_report
+):
+    upload_media(**media_target)
+
+    assert get_error(sign_report(draft_report, seenAttachmentIds=[])) == (409, "report_changed")
+
+
+def test_signature_rejects_a_deleted_attachment(
+    owner_client, draft_report, media_target, upload_media, sign_report
+):
+    media = upload_media(**media_target)
+    owner_client.delete(f"/media/{media['id']}")
+
+    response = sign_report(draft_report, seenAttachmentIds=[media["id"]])
+
+    assert get_error(response) == (409, "report_changed")
+
+
+def test_signature_ignores_an_attachment_that_was_never_created(draft_report, sign_report):
+    assert sign_report(draft_report, seenAttachmentIds=[str(uuid4())]).status_code == 200

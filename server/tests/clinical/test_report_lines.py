@@ -136,3 +136,9 @@ def test_medicine_cannot_end_before_it_starts(post_line):
     response = post_line("/medicines", endsOn="2026-05-03")
 
     assert get_error(response) == (422, "invalid_medicine_end")
+
+
+def test_report_with_only_a_line_can_be_signed(post_line, report, sign_report):
+    post_line("/health-records")
+
+    assert sign_report(report, reason="").status_code == 200

@@ -88,7 +88,13 @@ JSON_BODIES = {
         "startsOn": "2027-05-01",
     },
     "PATCH /medicines/{medicine_id}": {"quantity": "10 ml"},
-    "POST /report-templates": {"name": "Annual booster"},
+    "POST /report-templates": {
+        "name": "Annual booster",
+        "vaccines": [
+            {"kind": "vaccination", "name": "DHPPi", "givenOn": "2027-05-01", "nextDueOn": None}
+        ],
+        "medicineNames": ["Wormer"],
+    },
     "POST /visit-reports": {"animalId": "$animal_id"},
     "PATCH /visit-reports/{report_id}": {"therapy": "Rest"},
     "POST /visit-reports/{report_id}/sign": {"reason": "Limping"},

@@ -19,7 +19,11 @@ import {
   buildSession,
   buildSignedReport,
 } from "@faunaday/shared/testing/clinicalRecords";
-import { buildHealthRecord, buildWeightEntry } from "@faunaday/shared/testing/healthRecords";
+import {
+  buildHealthRecord,
+  buildMedicine,
+  buildWeightEntry,
+} from "@faunaday/shared/testing/healthRecords";
 import { buildMedia } from "@faunaday/shared/testing/mediaFiles";
 import {
   buildAnimal,
@@ -106,6 +110,7 @@ export const BUSINESS_RECORDS = {
     }),
   ],
   healthRecords: [buildHealthRecord()],
+  medicines: [buildMedicine({ visitReportId: "draft-report" })],
   weightEntries: [
     buildWeightEntry(),
     buildWeightEntry({ id: "weight-entry-2", measuredOn: "2027-05-01", weightKg: 9.4 }),

@@ -28,7 +28,8 @@ def list_report_templates(
 def create_report_template(
     body: ReportTemplateCreate, context: ClinicalWriteContext
 ) -> ReportTemplateRead:
-    template = add_record(context, ReportTemplate(**body.model_dump()))
+    values = body.model_dump(mode="json", exclude={"id"})
+    template = add_record(context, ReportTemplate(id=body.id, **values))
     return complete_write(context, template, ReportTemplateRead)
 
 

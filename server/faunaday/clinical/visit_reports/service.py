@@ -82,8 +82,8 @@ def sign_report(
     _check_conflicts_seen(context, report, seen_version, error_code="report_changed")
     for field_name in TEXT_FIELDS & signature.model_fields_set:
         setattr(report, field_name, getattr(signature, field_name))
-    if not any(getattr(report, field_name) for field_name in TEXT_FIELDS):
-        raise ConflictError("report_empty", f"VisitReport id={report.id} has no text to sign")
+    if not lines and not any(getattr(report, field_name) for field_name in TEXT_FIELDS):
+        raise ConflictError("report_empty", f"VisitReport id={report.id} has no text and no lines")
     report.signed_at = clamp_to_now(signature.occurred_at)
     report.signed_by_id = context.user_id
     report.signed_details = fetch_report_details(context, report).model_dump(mode="json")

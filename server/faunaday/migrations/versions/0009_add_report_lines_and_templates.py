@@ -34,7 +34,7 @@ def upgrade() -> None:
             sa.Column(name, sa.Text(), nullable=False)
             for name in ("name", "reason", "findings", "diagnosis", "therapy")
         ),
-        sa.Column("vaccine_names", sa.JSON(), nullable=False),
+        sa.Column("vaccines", sa.JSON(), nullable=False),
         sa.Column("medicine_names", sa.JSON(), nullable=False),
     )
     for table_name in ("health_records", "medicines", "weight_entries"):

@@ -19,6 +19,7 @@ const LAYOUT_CLASS_NAMES = {
 interface ChipProps {
   label: string;
   onPress: () => void;
+  accessibilityLabel?: string;
   role?: "button" | "radio" | "checkbox";
   isSelected?: boolean;
   leading?: ReactNode;
@@ -28,6 +29,7 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
+  accessibilityLabel = label,
   role = "button",
   isSelected = false,
   leading,
@@ -36,7 +38,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === "button" ? undefined : isSelected}
       className={`min-h-11 max-w-full flex-row items-center gap-1.5 rounded-badge border ${LAYOUT_CLASS_NAMES[layout]} ${isSelected ? "border-primary bg-primary" : "border-outline/40 bg-surface"}`}
       onPress={() => onPress()}

@@ -25,6 +25,7 @@ function listKeyFacts(animal: AnimalRead, today: string, weightUnit: WeightUnit)
       value: weightKg === null ? null : formatWeight(weightKg, weightUnit),
     },
     { label: t("animals.fields.microchip"), value: microchip && formatMicrochip(microchip) },
+    { label: t("animals.fields.keptAtAddress"), value: animal.keptAtAddress },
   ];
 }
 

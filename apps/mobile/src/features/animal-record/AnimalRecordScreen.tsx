@@ -10,6 +10,7 @@ import { AnimalBreedingSection } from "@/features/breeding/AnimalBreedingSection
 import { AnimalPlansSection } from "@/features/clinical/AnimalPlansSection";
 import { AnimalReportsSection } from "@/features/clinical/AnimalReportsSection";
 import { AnimalHealthSection } from "@/features/health/AnimalHealthSection";
+import { AnimalMedicinesSection } from "@/features/health/AnimalMedicinesSection";
 import { AnimalWeightSection } from "@/features/health/AnimalWeightSection";
 import { AnimalMediaSection } from "@/features/media/AnimalMediaSection";
 import { NotesCard } from "@/features/sync-status/NotesCard";
@@ -36,6 +37,7 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
     <AnimalIdentityCard key="identity" animal={animal} />,
     isEditable && !animal.deceasedOn && <AnimalShortcuts key="shortcuts" animal={animal} />,
     <NotesCard key="notes" record={animal} />,
+    <AnimalMedicinesSection key="medicines" animal={animal} />,
     access.boarding && <AnimalStaysSection key="stays" animal={animal} />,
     access.clinical && <AnimalPlansSection key="plans" animal={animal} />,
     <AnimalUpcomingSection key="upcoming" animalId={animal.id} />,

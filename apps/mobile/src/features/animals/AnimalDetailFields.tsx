@@ -23,7 +23,14 @@ export function AnimalDetailFields({ form, isDeceased }: AnimalDetailFieldsProps
   const { control } = form;
   const values = useWatch({
     control,
-    name: ["isNeutered", "coatColor", "vetContact", "registrationNumber", "deceasedOn"],
+    name: [
+      "isNeutered",
+      "coatColor",
+      "keptAtAddress",
+      "vetContact",
+      "registrationNumber",
+      "deceasedOn",
+    ],
   });
 
   return (
@@ -37,6 +44,13 @@ export function AnimalDetailFields({ form, isDeceased }: AnimalDetailFieldsProps
           isGrid
         />
         <TextField control={control} name="coatColor" label={t("animals.fields.coatColor")} />
+        <TextField
+          control={control}
+          name="keptAtAddress"
+          kind="name"
+          label={t("animals.fields.keptAtAddress")}
+          placeholder={t("animals.keptAtAddressPlaceholder")}
+        />
         <TextField
           control={control}
           name="vetContact"

@@ -34,7 +34,7 @@ export function HomeVisitCard({ appointment, isNext }: HomeVisitCardProps): Reac
   const { id: appointmentId, animalId } = appointment;
   const { animal, client } = useAppointmentSummary(appointment);
   const report = useCacheSelector((cache) => listReports(cache, "appointmentId", appointmentId)[0]);
-  const address = appointment.address ?? client?.address;
+  const address = appointment.address ?? animal?.keptAtAddress ?? client?.address;
   const name = animal?.name ?? "";
   const reportActionLabel = getReportActionLabel(report);
 

@@ -27,6 +27,7 @@ import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 
 import { HealthRecordFields } from "./HealthRecordFields";
+import { useNewLineParameters } from "./useNewLineParameters";
 
 interface HealthRecordEditorScreenProps {
   healthRecordId?: string;
@@ -49,11 +50,12 @@ export function HealthRecordEditorScreen({
   const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
   const previousDose = useRecord("healthRecords", previousDoseId);
   const today = useToday();
+  const { visitReportId, date } = useNewLineParameters();
   const form = useSchemaForm(
     createHealthRecordSchema(today, { birthDate: animal?.birthDate, savedRecord }),
     previousDose
       ? getRenewalInput(today, previousDose)
-      : getHealthRecordInput(today, initialRecord ?? { name }),
+      : getHealthRecordInput(date, initialRecord ?? { name }),
   );
   useRejectedFields(form, recordId);
   if (!animal) return <NotFoundScreen />;
@@ -62,9 +64,14 @@ export function HealthRecordEditorScreen({
     await editor.saveMutation(
       savedRecord
         ? buildUpdateMutation("healthRecords", savedRecord, values)
-        : buildHealthRecordCreation({ id: recordId, animalId: animal.id, ...values }),
+        : buildHealthRecordCreation({
+            id: recordId,
+            animalId: animal.id,
+            visitReportId,
+            ...values,
+          }),
     );
-    showSnackbar(t("health.saved", { name: values.name }));
+    if (!visitReportId) showSnackbar(t("health.saved", { name: values.name }));
     goBack();
   };
 
@@ -72,7 +79,7 @@ export function HealthRecordEditorScreen({
     <FormScreen
       title={t(savedRecord ? "health.edit" : "health.new")}
       form={form}
-      draftKey={`healthRecord:${healthRecordId ?? `${animal.id}:${previousDoseId ?? "new"}`}`}
+      draftKey={`healthRecord:${healthRecordId ?? `${animal.id}:${previousDoseId ?? visitReportId ?? "new"}`}`}
       headerAction={
         savedRecord && (
           <DeleteButton
@@ -88,7 +95,7 @@ export function HealthRecordEditorScreen({
       <ListCard>
         <AnimalListItem animal={animal} />
       </ListCard>
-      <HealthRecordFields form={form} animal={animal} />
+      <HealthRecordFields form={form} animal={animal} isReportLine={visitReportId !== null} />
       <TextConflictNotice recordId={recordId} field="notes" />
     </FormScreen>
   );

@@ -1,64 +1,77 @@
-import {
-  addDoseInterval,
-  normaliseHealthRecordName,
-} from "@faunaday/shared/domains/records/rules/health";
-import { createTextMatcher, foldText } from "@faunaday/shared/domains/records/rules/textSearch";
+import { addDoseInterval } from "@faunaday/shared/domains/records/rules/health";
 import type {
   HealthRecordInput,
   HealthRecordValues,
 } from "@faunaday/shared/domains/records/schemas/health";
 import { listCurrentHealthRecords } from "@faunaday/shared/domains/records/selectors/health";
+import {
+  listUsedNames,
+  suggestBatchNumber,
+  suggestNextDueDate,
+} from "@faunaday/shared/domains/records/selectors/healthSuggestions";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
-import { uniqBy } from "es-toolkit";
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
 
 import { ChipField } from "@/components/forms/ChipField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { TextField } from "@/components/forms/TextField";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { Card } from "@/components/ui/Card";
-import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { ChipGroup } from "@/components/ui/Chip";
 import { useCacheSelector } from "@/stores/records";
+import { useWorkspace } from "@/stores/workspace";
 
 import { listDoseIntervals, HEALTH_KIND_OPTIONS, listCommonNames } from "./healthOptions";
-
-const MAX_SUGGESTION_COUNT = 6;
+import { NameSuggestions } from "./NameSuggestions";
 
 interface HealthRecordFieldsProps {
   form: SchemaForm<HealthRecordInput, HealthRecordValues>;
   /** Names are suggested from this animal's records and species. */
   animal: AnimalRead | undefined;
+  /** The business gives this dose itself, so its own batch and interval apply. */
+  isReportLine?: boolean;
 }
 
-/** A new dose supersedes the previous dose with the same name. */
-function NameSuggestions({ form, animal }: HealthRecordFieldsProps): ReactNode {
+/** Choosing a name also fills the next due date and the batch, unless the user has set them. */
+function DoseSuggestions({ form, animal, isReportLine }: HealthRecordFieldsProps): ReactNode {
+  const workspace = useWorkspace();
   const [kind, typedName] = useWatch({ control: form.control, name: ["kind", "name"] });
-  const records = useCacheSelector((cache) =>
-    animal ? listCurrentHealthRecords(cache, animal.id) : [],
-  );
-  const names = [
-    ...records.filter((record) => record.kind === kind).map(({ name }) => name),
-    ...listCommonNames(kind, animal?.species ?? "other"),
-  ];
-  const matchesText = createTextMatcher(typedName);
-  const suggestions = uniqBy(names, normaliseHealthRecordName)
-    .filter((name) => name !== typedName && matchesText(foldText(name)))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const suggestedValuesRef = useRef({ nextDueOn: "", batchNumber: "" });
+  const usedNames = useCacheSelector((cache) => [
+    ...(animal ? listCurrentHealthRecords(cache, animal.id) : [])
+      .filter((record) => record.kind === kind)
+      .map(({ name }) => name),
+    ...listUsedNames(
+      cache,
+      "healthRecords",
+      (record) =>
+        record.kind === kind &&
+        cache.getRecord("animals", record.animalId)?.species === animal?.species,
+    ),
+  ]);
 
-  if (suggestions.length === 0) return null;
+  function suggestValue(fieldName: "nextDueOn" | "batchNumber", value: string | null): void {
+    if (!["", suggestedValuesRef.current[fieldName]].includes(form.getValues(fieldName))) return;
+    suggestedValuesRef.current[fieldName] = value ?? "";
+    form.setValue(fieldName, value ?? "", { shouldDirty: true });
+  }
+
+  function selectName(name: string): void {
+    form.setValue("name", name, { shouldDirty: true, shouldValidate: true });
+    if (!animal || !isReportLine) return;
+    const dose = { animalId: animal.id, name, givenOn: form.getValues("givenOn") };
+    suggestValue("nextDueOn", suggestNextDueDate(workspace.cache, dose));
+    suggestValue("batchNumber", suggestBatchNumber(workspace.cache, name));
+  }
+
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {suggestions.map((name) => (
-        <Chip
-          key={name}
-          label={name}
-          onPress={() => form.setValue("name", name, { shouldDirty: true, shouldValidate: true })}
-        />
-      ))}
-    </View>
+    <NameSuggestions
+      names={[...usedNames, ...listCommonNames(kind, animal?.species ?? "other")]}
+      typedName={typedName}
+      onSelect={selectName}
+    />
   );
 }
 
@@ -109,7 +122,11 @@ function DoseDateFields({ form }: Pick<HealthRecordFieldsProps, "form">): ReactN
 }
 
 /** The cards of a vaccination or parasite treatment form, for a FormScreen. */
-export function HealthRecordFields({ form, animal }: HealthRecordFieldsProps): ReactNode {
+export function HealthRecordFields({
+  form,
+  animal,
+  isReportLine,
+}: HealthRecordFieldsProps): ReactNode {
   const { control } = form;
   return (
     <>
@@ -126,7 +143,7 @@ export function HealthRecordFields({ form, animal }: HealthRecordFieldsProps): R
           label={t("health.fields.name")}
           autoCorrect={false}
         />
-        <NameSuggestions form={form} animal={animal} />
+        <DoseSuggestions form={form} animal={animal} isReportLine={isReportLine} />
       </Card>
       <DoseDateFields form={form} />
       <Card>

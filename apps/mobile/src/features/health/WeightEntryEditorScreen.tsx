@@ -28,6 +28,8 @@ import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace, useWeightUnit } from "@/stores/workspace";
 
+import { useNewLineParameters } from "./useNewLineParameters";
+
 interface WeightEntryEditorScreenProps {
   weightEntryId?: string;
   /** The animal of a new entry. */
@@ -44,9 +46,10 @@ export function WeightEntryEditorScreen({
   const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
   const today = useToday();
   const weightUnit = useWeightUnit();
+  const { visitReportId, date } = useNewLineParameters();
   const form = useSchemaForm(
     createWeightEntrySchema(today, { birthDate: animal?.birthDate, savedRecord }),
-    getWeightEntryInput(today, initialRecord, weightUnit),
+    getWeightEntryInput(date, initialRecord, weightUnit),
   );
   useRejectedFields(form, recordId);
   if (!animal) return <NotFoundScreen />;
@@ -55,9 +58,14 @@ export function WeightEntryEditorScreen({
     await editor.saveMutation(
       savedRecord
         ? buildWeightEntryUpdate(cache, savedRecord, values)
-        : buildWeightRecording(cache, { id: recordId, animalId: animal.id, ...values }),
+        : buildWeightRecording(cache, {
+            id: recordId,
+            animalId: animal.id,
+            visitReportId,
+            ...values,
+          }),
     );
-    showSnackbar(t("health.weight.saved"));
+    if (!visitReportId) showSnackbar(t("health.weight.saved"));
     goBack();
   };
 
@@ -65,7 +73,7 @@ export function WeightEntryEditorScreen({
     <FormScreen
       title={t(savedRecord ? "health.weight.edit" : "health.weight.record")}
       form={form}
-      draftKey={`weightEntry:${weightEntryId ?? animal.id}`}
+      draftKey={`weightEntry:${weightEntryId ?? visitReportId ?? animal.id}`}
       headerAction={
         savedRecord && (
           <DeleteButton

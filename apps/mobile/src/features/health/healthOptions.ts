@@ -24,14 +24,20 @@ export const HEALTH_KIND_OPTIONS = HEALTH_RECORD_KINDS.map((kind) => ({
 export const listDoseIntervals = createEnumLookup<HealthRecordKind, readonly DoseInterval[]>(
   {
     vaccination: [
+      { count: 2, unit: "weeks" },
       { count: 4, unit: "weeks" },
+      { count: 6, unit: "months" },
       { count: 1, unit: "years" },
+      { count: 2, unit: "years" },
       { count: 3, unit: "years" },
     ],
     parasite_treatment: [
       { count: 2, unit: "weeks" },
       { count: 1, unit: "months" },
+      { count: 2, unit: "months" },
       { count: 3, unit: "months" },
+      { count: 6, unit: "months" },
+      { count: 1, unit: "years" },
     ],
   },
   [],

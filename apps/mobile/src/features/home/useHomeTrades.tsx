@@ -7,6 +7,7 @@ import { useBoardingHomeItems } from "@/features/boarding/useBoardingHomeItems";
 import { useBreedingHomeItems } from "@/features/breeding/useBreedingHomeItems";
 import { ClinicalHomeSection } from "@/features/clinical/ClinicalHomeSection";
 import { HomeVisitsSection } from "@/features/clinical/HomeVisitsSection";
+import { UnfinishedReportsSection } from "@/features/clinical/reports/UnfinishedReportsSection";
 import { BookingLinkCard } from "@/features/online-booking/BookingLinkCard";
 import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
@@ -44,7 +45,10 @@ function useAppointmentTrade(): HomeTrade | undefined {
     name: "appointments",
     label: firstModule && t(`home.trades.${secondModule ? "appointments" : firstModule}`),
     count: String(todayCount),
-    itemsAbove: [access.grooming && <TeamDaySection key="team" />],
+    itemsAbove: [
+      access.clinical && <UnfinishedReportsSection key="reports" />,
+      access.grooming && <TeamDaySection key="team" />,
+    ],
     lists: [[access.clinical && <HomeVisitsSection key="homeVisits" />, ...appointmentItems]],
     itemsBelow: [
       access.clinical && <ClinicalHomeSection key="clinical" />,

@@ -50,6 +50,7 @@ const DESTINATIONS: readonly Destination[] = [
     relatedPaths: [
       "/animals",
       "/health-records",
+      "/medicines",
       "/sessions",
       "/treatment-plans",
       "/visit-reports",

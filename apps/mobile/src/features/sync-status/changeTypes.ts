@@ -43,6 +43,8 @@ const PRICE_LIST_EDIT: ActionType<object> = {
   getEditorRoute: undefined,
 };
 
+const isSigned = ({ signedAt }: { signedAt: string | null }): boolean => signedAt !== null;
+
 export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<RecordOf<C>> } = {
   animals: {
     requirements: ["calendar"],
@@ -108,6 +110,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
   healthRecords: {
     requirements: ["calendar"],
     getEditorRoute: (id) => `/health-records/${id}/edit`,
+    isLocked: isSigned,
   },
   litters: {
     requirements: ["calendar", "breeding"],
@@ -145,6 +148,18 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
       },
     ],
   },
+  medicines: {
+    requirements: ["clinical"],
+    getEditorRoute: (id) => `/medicines/${id}/edit`,
+    isLocked: (medicine, fields) => isSigned(medicine) && !("stoppedOn" in fields),
+    actions: [
+      {
+        matchesEdit: (fields) => "stoppedOn" in fields,
+        title: "changes.actions.medicineStop",
+        getEditorRoute: undefined,
+      },
+    ],
+  },
   organisations: {
     requirements: ["manager"],
     getEditorRoute: () => "/settings/business",
@@ -176,6 +191,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     ],
   },
   payments: { actions: [{ command: "void", title: "changes.actions.void" }] },
+  reportTemplates: { requirements: ["clinical"] },
   sessions: { requirements: ["clinical"], getEditorRoute: (id) => `/sessions/${id}/edit` },
   stays: {
     requirements: ["boarding"],
@@ -218,5 +234,6 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
   weightEntries: {
     requirements: ["calendar"],
     getEditorRoute: (id) => `/weight-entries/${id}/edit`,
+    isLocked: isSigned,
   },
 };

@@ -8,6 +8,7 @@ export const health = {
   saved: "{{name}} saved",
   givenOn: "Given {{date}}",
   batch: "Batch {{batchNumber}}",
+  noBatch: "No batch",
   nextDueOn: "Next due {{date}}",
   renew: "Renew",
   renewName: "Renew {{name}}",
@@ -42,6 +43,13 @@ export const health = {
     today: "Due today",
     soon: "Due {{date}}",
     names: { overdue: "Overdue: {{names}}", dueSoon: "Due soon: {{names}}" },
+    booked: "Booked {{date}}",
+    book: "Book {{animalName}} for {{name}}",
+    text: "Text about {{name}} for {{animalName}}",
+    reminderText:
+      "Hello {{clientName}}, {{animalName}} is due for {{name}} ({{date}}). Please let us know once it’s done. {{businessName}}",
+    bookingText:
+      "Hello {{clientName}}, {{animalName}} is due for {{name}} ({{date}}). Would you like to book a visit? {{businessName}}",
     filters: { all: "All", overdue: "Overdue", dueSoon: "Due soon" },
     emptyTitles: {
       all: "Nothing is due",
@@ -73,5 +81,35 @@ export const health = {
     seriesSummary: "{{name}}: from {{firstWeight}} to {{lastWeight}}.",
     empty: { title: "No weights yet", message: "Record weights regularly to see the trend." },
   },
-  errors: { invalid_next_due_date: "The next due date must be after the date it was given." },
+  medicines: {
+    title: "Current medicines",
+    new: "Add medicine",
+    edit: "Edit medicine",
+    fields: {
+      name: "Medicine",
+      directions: "Directions",
+      quantity: "Quantity",
+      endsOn: "Until",
+      isOngoing: "Ongoing",
+    },
+    courseLength: "Length of the course",
+    quantity: "Qty {{quantity}}",
+    until: "Until {{date}}",
+    endRequired: "Choose the last day, or turn on Ongoing.",
+    deleteTitle: "Delete this medicine?",
+    deleteMessage: "It will be removed from the report and from the animal’s record.",
+    stop: "Stop",
+    stopName: "Stop {{name}}",
+    stopTitle: "Stop {{name}}?",
+    stopMessage: "It will no longer be a current medicine. Its report stays as it is.",
+    stopped: "{{name}} stopped",
+  },
+  signedLine: {
+    title: "Part of a signed report",
+    message: "It can’t be changed. Corrections go in a follow-up to the report.",
+  },
+  errors: {
+    invalid_medicine_end: "The last day can’t be before the visit.",
+    invalid_next_due_date: "The next due date must be after the date it was given.",
+  },
 };

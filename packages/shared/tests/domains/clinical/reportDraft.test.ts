@@ -4,6 +4,7 @@ import {
   listUnfinishedReports,
 } from "../../../src/domains/clinical/drafts/unsavedReportInput";
 import { getReport } from "../../../src/domains/clinical/selectors/visitReports";
+import { buildHealthRecordCreation } from "../../../src/domains/records/actions/health";
 import { listCacheEntries } from "../../../src/offline/cache/RecordCache";
 import { findNextSendable } from "../../../src/offline/queue/blocking";
 import { Workspace } from "../../../src/offline/session/Workspace";
@@ -331,5 +332,53 @@ describe("a draft that a colleague corrects while it is open", () => {
         { body: { baseValues: { findings: "Thin", therapy: "Insulin 2 IU" } } },
       ]);
     });
+  });
+});
+
+describe("a draft with a vaccine", () => {
+  const vaccine = { name: "DHPPi", givenOn: "2027-05-04", batchNumber: "A4471", nextDueOn: null };
+
+  beforeEach(() => {
+    receiveReport(buildReport({ ...LINKS, reason: "" }));
+    const links = { id: "dose-1", animalId: "animal-1", visitReportId: "report-1" };
+    return workspace.saveMutations(
+      buildHealthRecordCreation({ ...links, kind: "vaccination", ...vaccine }),
+    );
+  });
+
+  test("is not empty", async () => {
+    await openDraft().deleteIfEmpty();
+
+    expect(listUnfinishedReports(workspace)).toHaveLength(1);
+  });
+
+  test("states the vaccine in its signature", async () => {
+    await openDraft().signReport();
+
+    expect(listRequests().at(-1).body.seenLines).toEqual({ "dose-1": vaccine });
+  });
+
+  test("locks the vaccine before the signature is sent", async () => {
+    await openDraft().signReport();
+
+    expect(workspace.cache.getRecord("healthRecords", "dose-1").signedAt).not.toBeNull();
+  });
+
+  test("removes the vaccine from the animal's record when it is deleted", async () => {
+    await openDraft().deleteReport();
+
+    expect(workspace.cache.listRecords("healthRecords")).toEqual([]);
+  });
+
+  test("moves the vaccine to a follow-up if a colleague signed first", async () => {
+    await rejectFirstMutation("report_signed");
+    receiveReport(buildSignedReport(LINKS));
+
+    const visitReportId = await openDraft().moveToNewReport();
+
+    expect(listRequests()).toMatchObject([
+      { path: "/visit-reports", body: { followUpOfId: "report-1" } },
+      { path: "/health-records", body: { ...vaccine, visitReportId } },
+    ]);
   });
 });

@@ -29,9 +29,12 @@ import type { ActiveOrganisation } from "@/stores/workspace";
 
 import { suggestStaffUserId, suggestStartMs } from "./suggestions";
 
-/** The route parameters that prefill the editor. */
+/** The route parameters that prefill the editor. recheckOfId copies everything but the items. */
 export type AppointmentPrefill = Partial<
-  Record<"animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId" | "visitorId", string>
+  Record<
+    "animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId" | "recheckOfId" | "visitorId",
+    string
+  >
 >;
 
 export type AppointmentForm = SchemaForm<AppointmentFormInput, AppointmentFormValues>;
@@ -57,13 +60,17 @@ export function copyActiveItems(
   );
 }
 
-/** The address of the animal's client or, if they have none, of their latest home visit. */
+/** Where the animal is kept, else its client's address, else that of their latest home visit. */
 export function suggestAddress(cache: RecordCache, animalId: string): string {
-  const client = cache.getRecord("clients", cache.getRecord("animals", animalId)?.clientId);
+  const animal = cache.getRecord("animals", animalId);
+  if (animal?.keptAtAddress) return animal.keptAtAddress;
+  const client = cache.getRecord("clients", animal?.clientId);
   if (!client) return "";
   if (client.address) return client.address;
 
-  const homeVisits = listClientAppointments(cache, client.id).filter(({ address }) => address);
+  const homeVisits = listClientAppointments(cache, client.id).filter(
+    (visit) => visit.address && !cache.getRecord("animals", visit.animalId)?.keptAtAddress,
+  );
   return homeVisits.at(-1)?.address ?? "";
 }
 
@@ -73,7 +80,7 @@ export function buildInitialInput(
   prefill: AppointmentPrefill,
 ): AppointmentFormInput {
   const { cache } = workspace;
-  const source = record ?? cache.getRecord("appointments", prefill.copyOfId);
+  const source = record ?? cache.getRecord("appointments", prefill.copyOfId ?? prefill.recheckOfId);
   const animalId = cache.getRecord("animals", source?.animalId ?? prefill.animalId)?.id ?? "";
   const activeUserIds = listActiveStaff(cache).map((member) => member.userId);
   const staffUserId =
@@ -81,7 +88,8 @@ export function buildInitialInput(
     record?.staffUserId ??
     suggestStaffUserId(workspace, animalId);
   const date = dateField.safeParse(prefill.date).data;
-  const items = record ? getItemInputs(record) : copyActiveItems(cache, source);
+  const copiedItems = prefill.recheckOfId ? [] : copyActiveItems(cache, source);
+  const items = record ? getItemInputs(record) : copiedItems;
   const booking = { animalId, items, companions: [], staffUserId };
   const start = source?.start ?? suggestStartMs(cache, location, booking, date);
 
@@ -91,7 +99,11 @@ export function buildInitialInput(
     clockTime:
       clockTimeField.safeParse(prefill.clockTime).data ?? toClockTime(start, location.timezone),
     place: source?.place ?? getDefaultPlace(organisation),
-    address: source?.address ?? suggestAddress(cache, animalId),
+    address:
+      record?.address ??
+      cache.getRecord("animals", animalId)?.keptAtAddress ??
+      source?.address ??
+      suggestAddress(cache, animalId),
     notes: record?.notes ?? "",
     isRepeating: false,
     repeatIntervalWeeks: 4,

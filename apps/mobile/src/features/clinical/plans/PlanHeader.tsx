@@ -58,7 +58,7 @@ export function PlanHeader({ plan, entries, canSchedule }: PlanHeaderProps): Rea
     <ScreenHeader title={t("treatmentPlans.title")}>
       <IconButton
         icon={Share}
-        label={t("visitReports.pdf.share")}
+        label={t("documents.share")}
         isDisabled={isDownloading}
         onPress={() =>
           startDownload({

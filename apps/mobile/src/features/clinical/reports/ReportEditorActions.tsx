@@ -3,22 +3,26 @@ import {
   hasReportText,
   type ReportText,
 } from "@faunaday/shared/domains/clinical/schemas/visitReport";
+import { hasReportLines } from "@faunaday/shared/domains/clinical/selectors/reportLines";
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
+import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { confirmDiscard } from "@/components/forms/confirmDiscard";
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { ActionBar } from "@/components/layout/ActionBar";
 import { goBack } from "@/components/layout/navigation";
 import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
 import { confirmVisitDate } from "@/features/appointments/confirmVisitDate";
 import { offerVisitPayment } from "@/features/billing/payment/paymentRequests";
 import { reportOutcome, showMessage, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation } from "@/stores/workspace";
 
-import { confirmCurrentText } from "./confirmCurrentText";
+import { useConfirmCurrentText } from "./useConfirmCurrentText";
 import type { ReportForm } from "./useReportAutosave";
 
 interface ActionsProps {
@@ -26,21 +30,20 @@ interface ActionsProps {
   form: ReportForm;
 }
 
-export function DraftActions({ draft, form }: ActionsProps): ReactNode {
+export function DraftActions({
+  draft,
+  form,
+  isSaved,
+}: ActionsProps & { isSaved: boolean }): ReactNode {
   const { workspace, membership } = useActiveOrganisation();
-
-  async function saveAndClose(text: ReportText): Promise<void> {
-    await draft.saveText();
-    if (hasReportText(text)) showSnackbar(t("visitReports.draftSaved"));
-    goBack();
-  }
+  const confirmCurrentText = useConfirmCurrentText(draft);
 
   async function confirmAndSign(text: ReportText): Promise<void> {
     Keyboard.dismiss();
-    if (!hasReportText(text))
+    if (!hasReportText(text) && !hasReportLines(draft.getContents()))
       return showMessage(t("visitReports.sign.emptyTitle"), t("visitReports.errors.report_empty"));
     if (!(await confirmVisitDate(workspace.cache, draft.links.appointmentId, "sign"))) return;
-    const isConfirmed = await confirmCurrentText(draft, {
+    const isConfirmed = await confirmCurrentText({
       title: t("visitReports.sign.title"),
       message: t("visitReports.sign.message", { name: membership.displayName }),
       confirmLabel: t("visitReports.sign.confirm"),
@@ -50,16 +53,17 @@ export function DraftActions({ draft, form }: ActionsProps): ReactNode {
     offerVisitPayment(workspace.cache, draft.links.appointmentId);
   }
 
-  const saving = useFormSubmit(form, (text) => reportOutcome(saveAndClose(text)));
   const signing = useFormSubmit(form, (text) => reportOutcome(confirmAndSign(text)));
   return (
     <ActionBar>
-      <Button
-        label={t("visitReports.saveDraft")}
-        variant="secondary"
-        className="flex-1"
-        onPress={saving.submitForm}
-      />
+      <View className="min-w-[30%] flex-row items-center gap-1.5">
+        {isSaved && (
+          <>
+            <Icon icon={Check} color="textMuted" size={16} />
+            <Text variant="secondary">{t("visitReports.saved")}</Text>
+          </>
+        )}
+      </View>
       <Button
         label={t("visitReports.sign.action")}
         className="flex-1"

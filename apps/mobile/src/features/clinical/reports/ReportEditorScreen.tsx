@@ -7,39 +7,38 @@ import { reportTextSchema } from "@faunaday/shared/domains/clinical/schemas/visi
 import type { ReportLinks } from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
-import { pick } from "es-toolkit";
-import Trash from "lucide-react-native/icons/trash";
+import { pick, uniq } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { FormScrollView } from "@/components/forms/FormScrollView";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { Badge, BadgeRow } from "@/components/ui/Badge";
-import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
 import { useIsAnimalDeleted } from "@/features/animals/useIsAnimalDeleted";
+import { useToday } from "@/stores/clock";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector, useRecord, useWorkspaceSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
-import { confirmCurrentText } from "./confirmCurrentText";
 import type { NewReportParameters } from "./navigation";
 import { OriginalReportSection } from "./OriginalReportSection";
-import { RejectedAttachments } from "./RejectedAttachments";
-import { ReportAttachments } from "./ReportAttachments";
+import { RejectedContents } from "./RejectedContents";
+import { ReportAdditions } from "./ReportAdditions";
 import { DraftActions, RecoveryActions } from "./ReportEditorActions";
 import { ReportFields } from "./ReportFields";
+import { ReportLayout } from "./ReportLayout";
+import { ReportMenu } from "./ReportMenu";
 import { ReadOnlyDraft, SignedReport } from "./ReportScreen";
-import { ReportSubjectCard } from "./ReportSubjectCard";
+import { TemplateChips } from "./templates/TemplateChips";
+import { useAppliedTemplates } from "./templates/useAppliedTemplates";
 import { UnsavedInputNotice } from "./UnsavedInputNotice";
+import { useConfirmCurrentText } from "./useConfirmCurrentText";
 import { useReportAutosave } from "./useReportAutosave";
+import { useVisit } from "./useVisit";
 
 interface ReportEditorProps {
   reportId: string;
@@ -55,11 +54,23 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
   const [draft] = useState(() => new ReportDraft(workspace, reportId, links));
   const [initialText] = useState(() => draft.loadText());
   const form = useSchemaForm(reportTextSchema, initialText);
+  const confirmCurrentText = useConfirmCurrentText(draft);
   const hasStorageFailed = useReportAutosave(draft, form, isNewReport);
   const { savedReport, editedReport, needsNewReport } = editState;
+  const isSaved =
+    savedReport !== undefined && editState.rejectedMutations.length === 0 && !hasStorageFailed;
+  const today = useToday();
+  const visitDate = useVisit(links, savedReport).date;
+  const lineTarget = {
+    animalId: links.animalId,
+    visitReportId: reportId,
+    // The server rejects a dose or a weight with a future date.
+    date: visitDate < today ? visitDate : today,
+  };
+  const templates = useAppliedTemplates(draft, form, lineTarget);
 
   async function deleteDraft(): Promise<void> {
-    const isConfirmed = await confirmCurrentText(draft, {
+    const isConfirmed = await confirmCurrentText({
       title: t("visitReports.deletion.title"),
       message: t("visitReports.deletion.message"),
       confirmLabel: t("common.delete"),
@@ -70,12 +81,8 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
     await reportOutcome(draft.deleteReport(), t("visitReports.deletion.success"));
   }
 
-  const header = (
-    <ScreenHeader title={t(links.followUpOfId ? "visitReports.followUp" : "visitReports.title")}>
-      {editedReport && !needsNewReport && (
-        <IconButton icon={Trash} label={t("visitReports.deletion.action")} onPress={deleteDraft} />
-      )}
-    </ScreenHeader>
+  const menu = editedReport && !needsNewReport && (
+    <ReportMenu reportId={reportId} onDelete={() => void deleteDraft()} />
   );
   const footer = (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -87,33 +94,36 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
       {needsNewReport ? (
         <RecoveryActions draft={draft} form={form} isSigned={Boolean(savedReport?.signedAt)} />
       ) : (
-        <DraftActions draft={draft} form={form} />
+        <DraftActions draft={draft} form={form} isSaved={isSaved} />
       )}
     </KeyboardStickyView>
   );
 
   return (
-    <Screen header={header} footer={footer} isScrollable={false}>
-      <FormScrollView>
-        <ReportSubjectCard links={links} report={savedReport}>
-          {!needsNewReport && (
-            <BadgeRow>
-              <Badge tone="warning" label={t("visitReports.autosave")} />
-            </BadgeRow>
+    <ReportLayout
+      reportId={reportId}
+      links={links}
+      report={savedReport}
+      menu={menu}
+      footer={footer}
+    >
+      {animal && <AnimalAlert animal={animal} />}
+      <UnsavedInputNotice editState={editState} />
+      {!needsNewReport && <TemplateChips {...templates} />}
+      <ReportFields form={form} draft={draft} />
+      {needsNewReport ? (
+        <RejectedContents reportId={reportId} />
+      ) : (
+        <ReportAdditions
+          draft={draft}
+          target={lineTarget}
+          medicineNames={uniq(
+            templates.appliedTemplates.flatMap(({ medicineNames }) => medicineNames),
           )}
-        </ReportSubjectCard>
-        {animal && <AnimalAlert animal={animal} />}
-        <UnsavedInputNotice editState={editState} />
-        <OriginalReportSection links={links} />
-
-        <ReportFields form={form} draft={draft} />
-        {needsNewReport ? (
-          <RejectedAttachments reportId={reportId} />
-        ) : (
-          <ReportAttachments draft={draft} animalId={links.animalId} />
-        )}
-      </FormScrollView>
-    </Screen>
+        />
+      )}
+      <OriginalReportSection links={links} />
+    </ReportLayout>
   );
 }
 

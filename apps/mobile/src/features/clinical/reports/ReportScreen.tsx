@@ -1,41 +1,43 @@
 import { getReportEditState } from "@faunaday/shared/domains/clinical/drafts/unsavedReportInput";
 import { REPORT_TEXT_FIELDS } from "@faunaday/shared/domains/clinical/schemas/visitReport";
+import { getReportContents } from "@faunaday/shared/domains/clinical/selectors/reportLines";
 import { getReport, listReports } from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { formatNearbyDate, formatTime } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import type { VisitReportRead } from "@faunaday/shared/types/api";
 import { Redirect, router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
-import Plus from "lucide-react-native/icons/plus";
-import Share from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { ActionBar } from "@/components/layout/ActionBar";
-import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
-import { IconButton } from "@/components/ui/IconButton";
 import { LabelledValue } from "@/components/ui/LabelledValue";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { TextButton } from "@/components/ui/TextButton";
 import { AttachmentList } from "@/features/media/AttachmentList";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
-import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord, useWorkspaceSelector } from "@/stores/records";
 
 import { openNewReport } from "./navigation";
 import { OriginalReportSection } from "./OriginalReportSection";
+import { RecheckButton } from "./RecheckButton";
+import { ReportLayout } from "./ReportLayout";
+import { ReportLines } from "./ReportLines";
 import { ReportListItem } from "./ReportListItem";
-import { ReportSubjectCard } from "./ReportSubjectCard";
+import { ReportMenu } from "./ReportMenu";
+import { SendReportButton } from "./SendReportButton";
+import { useReportFieldLabels } from "./useReportFieldLabels";
 import { useVisitTimezone } from "./useVisitTimezone";
 
-function ReportTextCard({ report }: { report: VisitReportRead }): ReactNode {
+function ReportBody({ report }: { report: VisitReportRead }): ReactNode {
+  const labels = useReportFieldLabels();
+  const contents = useCacheSelector((cache) => getReportContents(cache, report.id));
   const conflicts = useCacheSelector((cache) =>
     cache.listByField("textConflicts", "recordId", report.id),
   );
@@ -43,29 +45,34 @@ function ReportTextCard({ report }: { report: VisitReportRead }): ReactNode {
     (name) => report[name] !== "" || conflicts.some((conflict) => conflict.field === name),
   );
   return (
-    <ListCard>
-      {fieldNames.map((name) => (
-        <View key={name} className="gap-2.5 p-cardPadding">
-          <LabelledValue
-            label={t(`visitReports.fields.${name}`)}
-            value={report[name] || t("visitReports.emptyField")}
-            isParagraph
-          />
-          <TextConflictNotice recordId={report.id} field={name} />
-        </View>
-      ))}
-    </ListCard>
+    <>
+      {fieldNames.length > 0 && (
+        <ListCard>
+          {fieldNames.map((name) => (
+            <View key={name} className="gap-2.5 px-cardPadding py-2.5">
+              <LabelledValue
+                label={labels[name]}
+                value={report[name] || t("visitReports.emptyField")}
+                isParagraph
+              />
+              <TextConflictNotice recordId={report.id} field={name} />
+            </View>
+          ))}
+        </ListCard>
+      )}
+      <ReportLines contents={contents} isReadOnly />
+      <AttachmentList media={contents.media} isReadOnly />
+    </>
   );
 }
 
 /** The draft of a deleted animal. */
 export function ReadOnlyDraft({ report }: { report: VisitReportRead }): ReactNode {
   return (
-    <Screen header={<ScreenHeader title={t("visitReports.title")} />}>
-      <ReportSubjectCard links={report} report={report} />
+    <ReportLayout reportId={report.id} links={report} report={report}>
       <Notice title={t("visitReports.draft")} message={t("animals.deleted.readOnly")} />
-      <ReportTextCard report={report} />
-    </Screen>
+      <ReportBody report={report} />
+    </ReportLayout>
   );
 }
 
@@ -75,9 +82,6 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
   const signerName = useCacheSelector(
     (cache) => report.signedDetails?.signerName ?? getStaffName(cache, report.signedById),
   );
-  const attachments = useCacheSelector((cache) =>
-    cache.listByField("media", "visitReportId", report.id),
-  );
   const followUps = useCacheSelector((cache) => listReports(cache, "followUpOfId", report.id));
   const needsNewReport = useWorkspaceSelector(
     (workspace) => getReportEditState(workspace, report.id).needsNewReport,
@@ -85,44 +89,22 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
   const signedAt = report.signedAt ?? report.createdAt;
   const signatureDate = toLocalDate(signedAt, timezone);
   const today = useToday();
-  const { startDownload, isDownloading } = useSyncedDownload({
-    visitReports: ({ id }) => id === report.id,
-    media: ({ visitReportId }) => visitReportId === report.id,
-  });
 
-  const header = (
-    <ScreenHeader title={t(report.followUpOfId ? "visitReports.followUp" : "visitReports.title")}>
-      <IconButton
-        icon={Share}
-        label={t("visitReports.pdf.share")}
-        isDisabled={isDownloading}
-        onPress={() =>
-          startDownload({
-            path: `/visit-reports/${report.id}/pdf`,
-            title: t("visitReports.pdf.fileTitle", {
-              name: animal?.name ?? "",
-              date: signatureDate,
-            }),
-            format: "pdf",
-          })
-        }
-      />
-    </ScreenHeader>
-  );
-  const footer = !animal?.deletedAt && (
+  const footer = (
     <ActionBar>
-      <Button
-        label={t("visitReports.addFollowUp")}
-        icon={Plus}
-        className="flex-1"
-        onPress={() => openNewReport({ animalId: report.animalId, followUpOfId: report.id })}
-      />
+      {animal && isBookable(animal) && <RecheckButton report={report} />}
+      {animal && <SendReportButton reportId={report.id} animal={animal} />}
     </ActionBar>
   );
 
   return (
-    <Screen header={header} footer={footer}>
-      <ReportSubjectCard links={report} report={report} />
+    <ReportLayout
+      reportId={report.id}
+      links={report}
+      report={report}
+      menu={<ReportMenu reportId={report.id} />}
+      footer={footer}
+    >
       <Notice
         tone="success"
         icon={Lock}
@@ -131,7 +113,15 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
           date: formatNearbyDate(signatureDate, today, "dayMonth"),
           time: formatTime(signedAt, timezone),
         })}
-      />
+      >
+        {!animal?.deletedAt && (
+          <TextButton
+            label={t("visitReports.addFollowUp")}
+            className="self-end"
+            onPress={() => openNewReport({ animalId: report.animalId, followUpOfId: report.id })}
+          />
+        )}
+      </Notice>
       {needsNewReport && (
         <Notice title={t("visitReports.unsaved.reminder")}>
           <TextButton
@@ -141,8 +131,7 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
           />
         </Notice>
       )}
-      <ReportTextCard report={report} />
-      <AttachmentList media={attachments} isReadOnly />
+      <ReportBody report={report} />
       <OriginalReportSection links={report} />
       {followUps.length > 0 && (
         <Section title={t("visitReports.followUps")}>
@@ -153,7 +142,7 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
           </ListCard>
         </Section>
       )}
-    </Screen>
+    </ReportLayout>
   );
 }
 

@@ -13,9 +13,16 @@ import {
 } from "../../../offline/queue/mutationBuilders";
 import { getCurrentInstant } from "../../../time/time";
 import type { RecordPatch } from "../../../types/records";
+import { buildWeightEntryDeletion } from "../../records/actions/health";
 import { getAnimalClientId } from "../../records/selectors/animals";
 import { REPORT_TEXT_FIELDS, type ReportText } from "../schemas/visitReport";
 import { buildSignedDetails } from "../selectors/reportDetails";
+import {
+  buildSeenContents,
+  getReportContents,
+  LINE_COLLECTIONS,
+  type ReportContents,
+} from "../selectors/reportLines";
 import type { ReportLinks } from "../selectors/visitReports";
 
 type ReportInput = ReportLinks & ReportText & { id: string };
@@ -49,26 +56,36 @@ export function buildReportSignature(
   report: ReportInput,
   text: ReportText,
   signedById: string,
+  contents: ReportContents = getReportContents(cache, report.id),
 ): Mutation {
   const signedAt = getCurrentInstant();
   const signedDetails = buildSignedDetails(cache, report, { signedAt, signedById });
   const ownChanges = pickChangedFields<ReportText>(report, text);
   const signature = buildCommandMutation(
     "sign",
-    { ...text, baseValues: pick(report, REPORT_TEXT_FIELDS), occurredAt: signedAt },
+    {
+      ...text,
+      ...buildSeenContents(contents),
+      baseValues: pick(report, REPORT_TEXT_FIELDS),
+      occurredAt: signedAt,
+    },
     [
       buildPatch("visitReports", report.id, { ...ownChanges, signedAt, signedById, signedDetails }),
       ...buildAppointmentDonePatches(cache, report),
+      ...LINE_COLLECTIONS.flatMap((collection) =>
+        contents[collection].map(({ id }) => buildPatch(collection, id, { signedAt })),
+      ),
     ],
   );
   return { ...signature, isDestructive: true };
 }
 
 export function buildReportDeletion(cache: RecordCache, reportId: string): Mutation {
-  const attachments = cache.listByField("media", "visitReportId", reportId);
-  return buildDeleteMutation(
-    "visitReports",
-    reportId,
-    attachments.map(({ id }) => buildDeletionPatch("media", id)),
-  );
+  const { healthRecords, medicines, weightEntries, media } = getReportContents(cache, reportId);
+  return buildDeleteMutation("visitReports", reportId, [
+    ...media.map(({ id }) => buildDeletionPatch("media", id)),
+    ...healthRecords.map(({ id }) => buildDeletionPatch("healthRecords", id)),
+    ...medicines.map(({ id }) => buildDeletionPatch("medicines", id)),
+    ...weightEntries.flatMap((entry) => buildWeightEntryDeletion(cache, entry).recordPatches),
+  ]);
 }

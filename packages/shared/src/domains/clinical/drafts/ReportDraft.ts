@@ -1,6 +1,7 @@
 import { Mutex, pick } from "es-toolkit";
 
 import { discardRejectedAttachments, moveRejectedAttachments } from "./rejectedAttachments";
+import { discardRejectedLines, moveRejectedLines } from "./rejectedLines";
 import {
   getReportDraftKey,
   getReportEditState,
@@ -25,6 +26,7 @@ import {
   reportTextSchema,
   type ReportText,
 } from "../schemas/visitReport";
+import { getReportContents, hasReportLines, type ReportContents } from "../selectors/reportLines";
 import { isReportLocked, type ReportLinks } from "../selectors/visitReports";
 
 /** A field that another device has written, which the user must see before signing or deleting. */
@@ -103,6 +105,10 @@ export class ReportDraft {
     });
   }
 
+  getContents(): ReportContents {
+    return getReportContents(this.workspace.cache, this.reportId);
+  }
+
   listChangedFields(): ChangedField[] {
     return REPORT_TEXT_FIELDS.map((name) => ({
       name,
@@ -143,6 +149,8 @@ export class ReportDraft {
 
   /** Resolves to false, and keeps the text, if the report was signed or deleted meanwhile. */
   signReport(): Promise<boolean> {
+    // Read at once, because a line that arrives during the awaits below has not been seen.
+    const contents = this.getContents();
     return this.runSerially(async () => {
       const text = reportTextSchema.parse(this.text);
       if (isReportLocked(this.editState.savedReport)) return false;
@@ -151,15 +159,17 @@ export class ReportDraft {
 
       const { cache, userId } = this.workspace;
       const baseReport = { id: this.reportId, ...this.links, ...this.baseText };
-      await this.workspace.saveMutations(buildReportSignature(cache, baseReport, text, userId));
+      await this.workspace.saveMutations(
+        buildReportSignature(cache, baseReport, text, userId, contents),
+      );
       await this.markQueued(text);
       return true;
     });
   }
 
   /**
-   * Moves the text and the rejected attachments to a new draft, and returns its id. The draft is a
-   * follow-up of a signed report, or takes the links of a deleted one.
+   * Moves the text and the rejected lines and attachments to a new draft, and returns its id. The
+   * draft is a follow-up of a signed report, or takes the links of a deleted one.
    */
   async moveToNewReport(): Promise<string> {
     const newReportId = generateId();
@@ -169,6 +179,7 @@ export class ReportDraft {
     await this.workspace.saveMutations(
       this.buildCreation(newReportId, reportTextSchema.parse(this.text), links),
     );
+    await moveRejectedLines(this.workspace, this.reportId, newReportId);
     await moveRejectedAttachments(this.workspace, this.reportId, newReportId);
     await this.discardText();
     return newReportId;
@@ -176,6 +187,7 @@ export class ReportDraft {
 
   /** Removes everything that moveToNewReport would keep. */
   async discardInput(): Promise<void> {
+    await discardRejectedLines(this.workspace, this.reportId);
     await discardRejectedAttachments(this.workspace, this.reportId);
     await this.discardText();
   }
@@ -192,8 +204,9 @@ export class ReportDraft {
 
   async deleteIfEmpty(): Promise<void> {
     const { savedReport, editedReport } = this.editState;
-    const attachments = this.workspace.cache.listByField("media", "visitReportId", this.reportId);
-    const isEmpty = editedReport && !hasReportText(editedReport) && attachments.length === 0;
+    const contents = this.getContents();
+    const hasContents = hasReportLines(contents) || contents.media.length > 0;
+    const isEmpty = editedReport && !hasReportText(editedReport) && !hasContents;
     if (isEmpty && !isReportLocked(savedReport)) await this.deleteReport();
   }
 

@@ -1,6 +1,7 @@
 import { compact, pick, sortBy, uniqBy } from "es-toolkit";
 
 import { listRejectedAttachments } from "./rejectedAttachments";
+import { listRejectedLines } from "./rejectedLines";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { AUTOSAVE_KEY_PREFIX } from "../../../offline/drafts/DraftStore";
 import { listBlockedMutations } from "../../../offline/queue/blocking";
@@ -87,6 +88,7 @@ export function getReportEditState(workspace: Workspace, reportId: string): Repo
   const hasUnsavedInput =
     REPORT_TEXT_FIELDS.some((name) => editedReport?.[name].trim() !== savedReport?.[name]) ||
     rejectedMutations.some((mutation) => mutation.rejection) ||
+    listRejectedLines(workspace, reportId).length > 0 ||
     listRejectedAttachments(workspace, reportId).length > 0;
   return {
     savedReport,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { longTextField } from "../../../forms/fields";
+import { longTextField, nameField } from "../../../forms/fields";
 
 export const reportTextSchema = z.object({
   reason: longTextField,
@@ -10,6 +10,10 @@ export const reportTextSchema = z.object({
 });
 
 export type ReportText = z.output<typeof reportTextSchema>;
+
+export const reportTemplateSchema = reportTextSchema.extend({ name: nameField });
+
+export type ReportTemplateValues = z.output<typeof reportTemplateSchema>;
 
 export const REPORT_TEXT_FIELDS = reportTextSchema.keyof().options;
 export const EMPTY_REPORT_TEXT: ReportText = {

@@ -57,3 +57,16 @@ export function listAuthoredDrafts(cache: RecordCache, userId: string): readonly
     .listByKey("visitReports", getDraftAuthorKeys, userId)
     .filter(({ animalId }) => !cache.getRecord("animals", animalId)?.deletedAt);
 }
+
+/** The animal's signed reports, except reportId, up to visitTime. Latest visit first. */
+export function listEarlierReports(
+  cache: RecordCache,
+  { reportId, animalId, visitTime }: { reportId: string; animalId: string; visitTime: string },
+): VisitReportRead[] {
+  return listReports(cache, "animalId", animalId).filter(
+    (report) =>
+      report.id !== reportId &&
+      report.signedAt !== null &&
+      Date.parse(getVisitTime(cache, report)) <= Date.parse(visitTime),
+  );
+}

@@ -33,7 +33,7 @@ function buildAnimalWeightPatch(animalId: string, weightKg: number | undefined):
 
 export function buildWeightRecording(
   cache: RecordCache,
-  fields: WeightFields & { visitReportId?: string },
+  fields: WeightFields & { visitReportId?: string | null },
 ): Mutation {
   const { animalId, measuredOn, weightKg } = fields;
   const { request, recordPatches } = buildCreateMutation(

@@ -19,6 +19,10 @@ export function normaliseHealthRecordName(name: string): string {
   return name.trim().toLowerCase().replace(/\s+/g, " ");
 }
 
+export function haveSameName(record: { name: string }, otherRecord: { name: string }): boolean {
+  return normaliseHealthRecordName(record.name) === normaliseHealthRecordName(otherRecord.name);
+}
+
 /** A record without a next due date stays up to date. */
 export function getDueStatus(
   { givenOn, nextDueOn }: Pick<HealthRecordRead, "givenOn" | "nextDueOn">,

@@ -3,13 +3,12 @@ import { sortBy } from "es-toolkit";
 import { getCreationTimeMs } from "./health";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { MedicineRead } from "../../../types/api";
-import { normaliseHealthRecordName } from "../rules/health";
+import { haveSameName } from "../rules/health";
 
 /** Lines of one report never replace each other, because they may be the steps of a tapering dose. */
 function replacesMedicine(laterMedicine: MedicineRead, medicine: MedicineRead): boolean {
   return (
-    laterMedicine.visitReportId !== medicine.visitReportId &&
-    normaliseHealthRecordName(laterMedicine.name) === normaliseHealthRecordName(medicine.name)
+    laterMedicine.visitReportId !== medicine.visitReportId && haveSameName(laterMedicine, medicine)
   );
 }
 

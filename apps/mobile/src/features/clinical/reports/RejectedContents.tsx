@@ -1,4 +1,6 @@
 import { listRejectedAttachments } from "@faunaday/shared/domains/clinical/drafts/rejectedAttachments";
+import { listRejectedLines } from "@faunaday/shared/domains/clinical/drafts/rejectedLines";
+import { formatReportLine } from "@faunaday/shared/domains/clinical/formatters/reportLines";
 import { formatFileSize, formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import Paperclip from "lucide-react-native/icons/paperclip";
@@ -10,15 +12,25 @@ import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { LocalFileThumbnail } from "@/features/media/LocalFileThumbnail";
 import { useWorkspaceSelector } from "@/stores/records";
+import { useWeightUnit } from "@/stores/workspace";
 
-export function RejectedAttachments({ reportId }: { reportId: string }): ReactNode {
+export function RejectedContents({ reportId }: { reportId: string }): ReactNode {
+  const weightUnit = useWeightUnit();
   const attachments = useWorkspaceSelector((workspace) =>
     listRejectedAttachments(workspace, reportId),
   );
-  if (attachments.length === 0) return null;
+  const lines = useWorkspaceSelector((workspace) =>
+    listRejectedLines(workspace, reportId)
+      .map(({ line }) => line)
+      .filter(({ deletedAt }) => !deletedAt),
+  );
+  if (lines.length + attachments.length === 0) return null;
   return (
-    <Section title={t("visitReports.unsaved.attachments")}>
+    <Section title={t("visitReports.unsaved.contents")}>
       <ListCard>
+        {lines.map((line) => (
+          <ListItem key={line.id} title={formatReportLine(line, weightUnit)} />
+        ))}
         {attachments.map((attachment) => (
           <ListItem
             key={attachment.id}

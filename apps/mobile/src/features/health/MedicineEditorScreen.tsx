@@ -1,0 +1,83 @@
+import {
+  createMedicineSchema,
+  getMedicineInput,
+  type MedicineValues,
+} from "@faunaday/shared/domains/records/schemas/medicine";
+import { t } from "@faunaday/shared/i18n/translate";
+import {
+  buildCreateMutation,
+  buildDeleteMutation,
+  buildUpdateMutation,
+} from "@faunaday/shared/offline/queue/mutationBuilders";
+import type { ReactNode } from "react";
+
+import { DeleteButton } from "@/components/forms/DeleteRecordButton";
+import { FormScreen } from "@/components/forms/FormScreen";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
+import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { goBack } from "@/components/layout/navigation";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { AnimalAlert } from "@/features/animals/AnimalAlert";
+import { useRecord } from "@/stores/records";
+import { useRecordEditor } from "@/stores/useRecordEditor";
+
+import { MedicineFields } from "./MedicineFields";
+import { useNewLineParameters } from "./useNewLineParameters";
+
+interface MedicineEditorScreenProps {
+  medicineId?: string;
+  /** Prefills the name of a new medicine. */
+  name?: string;
+}
+
+export function MedicineEditorScreen({ medicineId, name }: MedicineEditorScreenProps): ReactNode {
+  const editor = useRecordEditor("medicines", medicineId);
+  const { recordId, savedRecord, initialRecord } = editor;
+  const parameters = useNewLineParameters();
+  const report = useRecord("visitReports", (initialRecord ?? parameters).visitReportId);
+  const animal = useRecord("animals", report?.animalId);
+  const startsOn = initialRecord?.startsOn ?? parameters.date;
+  const form = useSchemaForm(
+    createMedicineSchema(startsOn),
+    getMedicineInput(initialRecord ?? { name }),
+  );
+  useRejectedFields(form, recordId);
+  if (!report || !animal) return <NotFoundScreen />;
+
+  const saveMedicine = async ({ isOngoing, ...values }: MedicineValues): Promise<void> => {
+    const fields = { ...values, endsOn: isOngoing ? null : values.endsOn };
+    await editor.saveMutation(
+      savedRecord
+        ? buildUpdateMutation("medicines", savedRecord, fields)
+        : buildCreateMutation(
+            "medicines",
+            { id: recordId, animalId: animal.id, visitReportId: report.id, startsOn, ...fields },
+            { signedAt: null, stoppedOn: null },
+          ),
+    );
+    goBack();
+  };
+
+  return (
+    <FormScreen
+      title={t(savedRecord ? "health.medicines.edit" : "health.medicines.new")}
+      subtitle={animal.name}
+      form={form}
+      draftKey={`medicine:${medicineId ?? `${report.id}:${name ?? ""}`}`}
+      headerAction={
+        savedRecord && (
+          <DeleteButton
+            title={t("health.medicines.deleteTitle")}
+            message={t("health.medicines.deleteMessage")}
+            form={form}
+            onDelete={() => editor.saveMutation(buildDeleteMutation("medicines", recordId))}
+          />
+        )
+      }
+      onSubmit={saveMedicine}
+    >
+      <AnimalAlert animal={animal} />
+      <MedicineFields form={form} animal={animal} startsOn={startsOn} />
+    </FormScreen>
+  );
+}
