@@ -9,6 +9,7 @@ from faunaday.boarding.stays.router import router as stays_router
 from faunaday.breeding.litters.router import router as litters_router
 from faunaday.client_mail.reminders.router import router as reminders_router
 from faunaday.clinical.medicines.router import router as medicines_router
+from faunaday.clinical.patient_documents.router import router as patient_documents_router
 from faunaday.clinical.report_templates.router import router as report_templates_router
 from faunaday.clinical.treatment_plans.router import router as treatment_plans_router
 from faunaday.clinical.visit_reports.router import router as visit_reports_router
@@ -83,6 +84,7 @@ ROUTERS = (
     litters_router,
     text_conflicts_router,
     animal_documents_router,
+    patient_documents_router,
     document_mail_router,
     logos_router,
     register_router,

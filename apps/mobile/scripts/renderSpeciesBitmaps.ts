@@ -1,4 +1,5 @@
-/** Renders the species artwork to the bitmaps that phones show. Run it after changing the artwork. */
+/** Renders the species artwork to the bitmaps that phones and PDFs show. Run it after changing it. */
+import { copyFileSync } from "node:fs";
 import path from "node:path";
 
 import { COATS } from "@faunaday/shared/domains/records/rules/coats";
@@ -9,6 +10,8 @@ import playwrightConfig from "../../../playwright.config";
 import { SPECIES_SVG } from "../src/components/icons/speciesSvg";
 
 const SIDE_PIXELS = 320;
+const APP_DIRECTORY = path.join(__dirname, "../assets/species");
+const PDF_DIRECTORY = path.join(__dirname, "../../../server/faunaday/infrastructure/documents/species");
 
 const DRAWINGS = [
   ...Object.entries(SPECIES_SVG).map(([name, svg]) => ({ name, svg })),
@@ -23,11 +26,13 @@ async function renderSpeciesBitmaps(): Promise<void> {
   for (const { name, svg } of DRAWINGS) {
     await page.goto(`data:image/svg+xml,${encodeURIComponent(svg)}`);
     await page.screenshot({
-      path: path.join(__dirname, `../assets/species/${name}.png`),
+      path: path.join(APP_DIRECTORY, `${name}.png`),
       omitBackground: true,
     });
   }
   await browser.close();
+  for (const name of Object.keys(SPECIES_SVG))
+    copyFileSync(path.join(APP_DIRECTORY, `${name}.png`), path.join(PDF_DIRECTORY, `${name}.png`));
 }
 
 void renderSpeciesBitmaps();

@@ -15,6 +15,8 @@ class PatientDetails(ApiModel):
     sex: Sex
     birth_date: date | None
     microchip: str | None
+    client_address: str | None = None
+    client_phone: str | None = None
 
 
 class ReportDetails(PatientDetails):
@@ -23,9 +25,15 @@ class ReportDetails(PatientDetails):
     visited_at: datetime
     is_home_visit: bool
     signer_name: str
+    signer_credentials: str | None = None
+    # A physiotherapist's report labels its diagnosis field as an assessment.
+    is_assessment: bool = False
     organisation_name: str
     address: str | None
     timezone: str
+
+    def describe_signer(self) -> str:
+        return ", ".join(filter(None, [self.signer_name, self.signer_credentials]))
 
 
 class VisitReportRead(RecordRead):

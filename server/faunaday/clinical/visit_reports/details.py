@@ -1,12 +1,12 @@
 from faunaday.access.context import RequestContext
-from faunaday.clinical.patient_facts import build_patient_details
+from faunaday.clinical.patient_card import fetch_patient_details
+from faunaday.core.enums import Permission
 from faunaday.identity.organisations.letterhead import get_letterhead
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentPlace
 from faunaday.models.location import Location
 from faunaday.models.visit_report import VisitReport
 from faunaday.read_schemas.visit_report import ReportDetails
-from faunaday.records.animals.labels import fetch_client_name
 from faunaday.resources.records import get_record
 
 
@@ -15,9 +15,8 @@ def fetch_report_details(context: RequestContext, report: VisitReport) -> Report
     if report.signed_details is not None:
         return ReportDetails.model_validate(report.signed_details)
 
-    patient = build_patient_details(
-        get_record(context, Animal, report.animal_id),
-        client_name=fetch_client_name(context, report.client_id),
+    patient = fetch_patient_details(
+        context, get_record(context, Animal, report.animal_id), report.client_id
     )
     appointment = (
         get_record(context, Appointment, report.appointment_id) if report.appointment_id else None
@@ -31,6 +30,8 @@ def fetch_report_details(context: RequestContext, report: VisitReport) -> Report
         visited_at=appointment.start if appointment else written_at,
         is_home_visit=appointment is not None and appointment.place == AppointmentPlace.HOME,
         signer_name=context.membership.display_name,
+        signer_credentials=context.membership.credentials,
+        is_assessment=Permission.CLINIC not in context.permissions,
         organisation_name=letterhead.organisation_name,
         address=letterhead.address,
         timezone=letterhead.timezone,

@@ -3,21 +3,29 @@ from functools import partial
 from io import BytesIO
 
 from reportlab import platypus
-from reportlab.lib.pagesizes import A4, landscape
+from reportlab.lib.pagesizes import A4, LETTER, landscape
 from reportlab.lib.styles import ParagraphStyle
 
 from faunaday.infrastructure.documents import typography
-from faunaday.infrastructure.documents.font_selection import REGULAR_FONT
+from faunaday.infrastructure.documents.font_selection import BOLD_FONT, REGULAR_FONT
 from faunaday.infrastructure.documents.letterhead import Letterhead
-from faunaday.infrastructure.documents.pdf_canvas import PAGE_MARGIN, FooterCanvas
+from faunaday.infrastructure.documents.pdf_blocks import create_letterhead, create_title
+from faunaday.infrastructure.documents.pdf_canvas import FOOTER_TOP, PAGE_MARGIN, PageCanvas
 from faunaday.infrastructure.documents.pdf_photos import Photo, load_photo
 from faunaday.infrastructure.documents.tables import Column, create_table
 from faunaday.infrastructure.documents.typography import create_paragraph
 
-_BOTTOM_MARGIN = 50
 _BLOCK_GAP = 10
+_BOTTOM_MARGIN = FOOTER_TOP + _BLOCK_GAP
 _PHOTO_MAX_HEIGHT = 200
 _MAX_GRID_VALUE_LENGTH = 150
+_SECTION_STYLE = typography.BODY_STYLE.clone(
+    "section",
+    leftIndent=96,
+    bulletFontName=BOLD_FONT,
+    bulletFontSize=typography.BODY_STYLE.fontSize,
+    bulletColor=typography.ACCENT_TEXT_COLOR,
+)
 _GRID_STYLE = [
     ("VALIGN", (0, 0), (-1, -1), "TOP"),
     ("LEFTPADDING", (0, 0), (-1, -1), 0),
@@ -28,7 +36,7 @@ _GRID_STYLE = [
 
 
 class PdfDocument:
-    """An A4 document with a letterhead, a title and page numbers. All text is set literally."""
+    """A document with a letterhead, a title and page numbers. All text is set literally."""
 
     def __init__(
         self,
@@ -36,37 +44,44 @@ class PdfDocument:
         *,
         title: str,
         subtitle: str | None = None,
+        subject: str | None = None,
         is_landscape: bool = False,
     ) -> None:
+        """subject, such as the animal's name, follows title at the top of each later page."""
         self._letterhead = letterhead
         self._title = title
-        self._page_width, self._page_height = landscape(A4) if is_landscape else A4
+        self.formats = letterhead.formats
+        self._header_text = " · ".join(filter(None, [title, subject]))
+        paper_size = LETTER if self.formats.uses_letter_paper else A4
+        self._page_width, self._page_height = landscape(paper_size) if is_landscape else paper_size
         self._content_width = self._page_width - 2 * PAGE_MARGIN
         self._flowables = [
-            create_paragraph(letterhead.organisation_name, typography.HEADING_STYLE),
-            create_paragraph(letterhead.address or "", typography.NOTE_STYLE),
+            create_letterhead(letterhead, self._content_width),
             platypus.HRFlowable(
-                width="100%", color=typography.ACCENT_COLOR, spaceBefore=8, spaceAfter=14
+                width="100%",
+                thickness=2,
+                color=typography.ACCENT_COLOR,
+                spaceBefore=12,
+                spaceAfter=14,
             ),
-            create_paragraph(title, typography.TITLE_STYLE),
-            create_paragraph(subtitle or "", typography.SUBTITLE_STYLE),
-            platypus.Spacer(0, 16),
+            *create_title(title, subtitle or "", self._content_width),
+            platypus.Spacer(0, 14),
         ]
 
-    def add_heading(self, text: str) -> None:
+    def add_heading(self, text: str, *, precedes_photos: bool = False) -> None:
         self._flowables += [
-            platypus.CondPageBreak(90),
+            platypus.CondPageBreak(90 + (_PHOTO_MAX_HEIGHT if precedes_photos else 0)),
             platypus.Spacer(0, 6),
             create_paragraph(text, typography.HEADING_STYLE),
             platypus.Spacer(0, 6),
         ]
 
     def add_text(self, text: str) -> None:
-        self._add_lines(text, typography.BODY_STYLE)
+        self._add_block(_create_lines(text.splitlines(), typography.BODY_STYLE))
 
     def add_note(self, text: str) -> None:
         """Add small, muted text."""
-        self._add_lines(text, typography.NOTE_STYLE)
+        self._add_block(_create_lines(text.splitlines(), typography.NOTE_STYLE))
 
     def add_labelled_text(self, label: str, text: str | None) -> None:
         """Add text of any length under its label. Empty text adds nothing."""
@@ -74,6 +89,18 @@ class PdfDocument:
             self._flowables.append(platypus.CondPageBreak(48))
             self._flowables.append(create_paragraph(label, typography.LABEL_STYLE))
             self.add_text(text)
+
+    def add_section(self, label: str, text: str | None) -> None:
+        """Add text of any length beside its label. Empty text adds nothing."""
+        if text:
+            first_line, *other_lines = text.splitlines()
+            label_style = _SECTION_STYLE.clone("section_start", bulletText=label, spaceBefore=14)
+            self._add_block(
+                [
+                    create_paragraph(first_line, label_style),
+                    *_create_lines(other_lines, _SECTION_STYLE),
+                ]
+            )
 
     def add_facts(self, facts: Iterable[tuple[str, str | None]], *, column_count: int = 3) -> None:
         """Add a grid of (label, value) pairs, omitting those without a value.
@@ -141,19 +168,13 @@ class PdfDocument:
             creator="Faunaday",
             lang="en",
         )
-        footer_text = f"{self._letterhead.organisation_name} · {self._title}"
-        create_canvas = partial(FooterCanvas, footer_text=footer_text, page_width=self._page_width)
+        create_canvas = partial(
+            PageCanvas,
+            header_text=self._header_text,
+            footer_text=self._letterhead.footer or self._letterhead.organisation_name,
+        )
         template.build(self._flowables, canvasmaker=create_canvas)
         return output.getvalue()
-
-    def _add_lines(self, text: str, style: ParagraphStyle) -> None:
-        # One paragraph per line: reportlab wraps the rest of a paragraph again at each page break.
-        self._add_block(
-            [
-                create_paragraph(line, style) if line.strip() else platypus.Spacer(0, _BLOCK_GAP)
-                for line in text.splitlines()
-            ]
-        )
 
     def _add_block(self, flowables: list[platypus.Flowable]) -> None:
         if flowables:
@@ -168,3 +189,11 @@ class PdfDocument:
             self._flowables.append(
                 platypus.Table([row], column_width, style=_GRID_STYLE, hAlign="LEFT")
             )
+
+
+def _create_lines(lines: Iterable[str], style: ParagraphStyle) -> list[platypus.Flowable]:
+    # One paragraph per line: reportlab wraps the rest of a paragraph again at each page break.
+    return [
+        create_paragraph(line, style) if line.strip() else platypus.Spacer(0, _BLOCK_GAP)
+        for line in lines
+    ]

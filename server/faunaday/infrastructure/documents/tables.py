@@ -18,6 +18,7 @@ _CELL_PADDING = 5
 # A taller row is split into parts, so that it can continue on the next page.
 _MAX_ROW_PART_HEIGHT = 150
 _MIN_TABLE_HEIGHT = 60
+_ROW_LINE_STYLE = [("LINEBELOW", (0, 0), (-1, -1), 0.6, typography.BORDER_COLOR)]
 
 
 @dataclass(frozen=True)
@@ -39,17 +40,15 @@ def create_table(
     total_weight = sum(column.weight for column in columns)
     column_widths = [width * column.weight / total_weight for column in columns]
     metrics = {"fontSize": font_size, "leading": font_size * 1.35}
-    header_style = typography.HEADING_STYLE.clone("table_header", **metrics)
+    header_style = typography.LABEL_STYLE.clone("table_header", **metrics)
     body_style = typography.BODY_STYLE.clone("table_body", **metrics)
 
     header = _create_row([column.title for column in columns], column_widths, header_style)
-    header[0].setStyle(
-        [("BACKGROUND", (0, 0), (-1, -1), typography.SHADE_COLOR), ("ROUNDEDCORNERS", [4] * 4)]
-    )
+    header[0].setStyle(_ROW_LINE_STYLE)
     body = []
     for row in rows:
         body += _create_row(row, column_widths, body_style)
-        body[-1].setStyle([("LINEBELOW", (0, 0), (-1, -1), 0.6, typography.BORDER_COLOR)])
+        body[-1].setStyle(_ROW_LINE_STYLE)
     alignments = [
         ("ALIGN", (index, 0), (index, -1), "RIGHT")
         for index, column in enumerate(columns)
@@ -90,6 +89,8 @@ def _create_row(
                 ("VALIGN", *all_cells, "TOP"),
                 ("LEFTPADDING", *all_cells, _CELL_PADDING),
                 ("RIGHTPADDING", *all_cells, _CELL_PADDING),
+                ("LEFTPADDING", (0, 0), (0, 0), 0),
+                ("RIGHTPADDING", (-1, 0), (-1, 0), 0),
                 ("TOPPADDING", *all_cells, _CELL_PADDING if index == 0 else 0),
                 ("BOTTOMPADDING", *all_cells, _CELL_PADDING if index == len(row_parts) - 1 else 0),
             ],

@@ -10,6 +10,8 @@ from reportlab.platypus import Paragraph
 from faunaday.infrastructure.documents.font_selection import (
     BOLD_FONT,
     REGULAR_FONT,
+    REPLACEMENT_CHARACTER,
+    TextRun,
     split_into_runs,
 )
 
@@ -17,8 +19,9 @@ HEADING_COLOR = HexColor("#223D69")
 TEXT_COLOR = HexColor("#2A3B52")
 MUTED_COLOR = HexColor("#5A6981")
 ACCENT_COLOR = HexColor("#1A8FA1")
+ACCENT_TEXT_COLOR = HexColor("#0B6573")
 BORDER_COLOR = HexColor("#E1E7EF")
-SHADE_COLOR = HexColor("#EBEFF5")
+SHADE_COLOR = HexColor("#F4F6FA")
 
 BODY_STYLE = ParagraphStyle(
     "body", fontName=REGULAR_FONT, fontSize=10.5, leading=15, textColor=TEXT_COLOR
@@ -31,19 +34,40 @@ HEADING_STYLE = BODY_STYLE.clone(
 )
 TITLE_STYLE = HEADING_STYLE.clone("title", fontSize=22, leading=29)
 
+# As a share of the font size.
+_STACKED_MARK_RISE = 0.22
+
+
+class IncompleteParagraph(Paragraph):  # type: ignore[misc]  # reportlab has no type annotations
+    """Has a letter that no font can draw, which the page's footer then explains."""
+
+    def draw(self) -> None:
+        self.canv.mark_page_incomplete()
+        super().draw()
+
 
 def measure_text(line: str, font_name: str, font_size: float) -> float:
     runs = split_into_runs(line, font_name)
     return sum(float(pdfmetrics.stringWidth(run.text, run.font_name, font_size)) for run in runs)
 
 
-def create_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
-    """Set text literally: markup is escaped and line breaks are kept."""
-    return Paragraph("<br/>".join(_build_markup(line, style) for line in text.splitlines()), style)
+def create_paragraph(text: str, style: ParagraphStyle, *, suffix: str | None = None) -> Paragraph:
+    """Set text literally: markup is escaped and line breaks are kept. suffix is small and muted."""
+    markup = "<br/>".join(_build_markup(line, style) for line in text.splitlines())
+    if suffix:
+        attributes = f'size="{NOTE_STYLE.fontSize}" color="{MUTED_COLOR.hexval()}"'
+        markup += f" <font {attributes}>{_build_markup(suffix, NOTE_STYLE)}</font>"
+    paragraph_class = IncompleteParagraph if REPLACEMENT_CHARACTER in markup else Paragraph
+    return paragraph_class(markup, style)
 
 
 def _build_markup(line: str, style: ParagraphStyle) -> str:
-    return "".join(
-        f'<font name="{run.font_name}">{escape(run.text)}</font>'
-        for run in split_into_runs(line, style.fontName)
-    )
+    runs = split_into_runs(line, style.fontName)
+    return "".join(_build_run_markup(run, style.fontSize) for run in runs)
+
+
+def _build_run_markup(run: TextRun, font_size: float) -> str:
+    markup = f'<font name="{run.font_name}">{escape(run.text)}</font>'
+    if run.is_raised:
+        return f'<super rise="{font_size * _STACKED_MARK_RISE}" size="{font_size}">{markup}</super>'
+    return markup

@@ -9,7 +9,9 @@ from fastapi import Response
 from faunaday.access.context import RequestContext
 from faunaday.config import Settings
 from faunaday.core.access_rules import AccessRule
+from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.responses import FileFormat, create_download_response
+from faunaday.models.animal import Animal
 from faunaday.resources.contexts import open_read_context
 from faunaday.resources.task_runners import TaskContext
 
@@ -36,6 +38,17 @@ class DocumentType:
     access_rule: AccessRule
     # A module-level function. It receives the id of the record that the document is about.
     render_document: Callable[[RequestContext, Settings, UUID], AnimalDocument]
+
+
+def build_animal_document(document: PdfDocument, animal: Animal, *, title: str) -> AnimalDocument:
+    """Render document for the current client of animal."""
+    return AnimalDocument(
+        content=document.render_pdf(),
+        title=title,
+        animal_id=animal.id,
+        animal_name=animal.name,
+        client_id=animal.client_id,
+    )
 
 
 def build_document_response(

@@ -1,6 +1,5 @@
 """The animal's record for its client. It omits notes and alerts, which are written for staff."""
 
-from datetime import date
 from functools import partial
 from uuid import UUID
 
@@ -8,15 +7,17 @@ from faunaday.access.context import RequestContext
 from faunaday.config import Settings
 from faunaday.core.access_rules import CALENDAR_ACCESS
 from faunaday.core.enums import Permission
-from faunaday.core.time import get_current_time, to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead
-from faunaday.infrastructure.documents.formatting import format_date
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.animal import Animal
 from faunaday.models.health_record import HealthRecord, HealthRecordKind
 from faunaday.models.weight_entry import WeightEntry
-from faunaday.records.animal_documents.document_types import AnimalDocument, DocumentType
+from faunaday.records.animal_documents.document_types import (
+    AnimalDocument,
+    DocumentType,
+    build_animal_document,
+)
 from faunaday.records.animal_documents.pedigree import create_pedigree_chart, list_generations
 from faunaday.records.animals.labels import fetch_client_name, get_sex_label, get_species_label
 from faunaday.resources.records import get_record, select_active_records
@@ -37,34 +38,27 @@ _WEIGHT_COLUMN_COUNT = 6
 
 def _render_record(context: RequestContext, _settings: Settings, animal_id: UUID) -> AnimalDocument:
     animal = get_record(context, Animal, animal_id)
-    return AnimalDocument(
-        content=render_animal_pdf(context, animal=animal),
-        title="record",
-        animal_id=animal.id,
-        animal_name=animal.name,
-        client_id=animal.client_id,
-    )
+    letterhead = get_letterhead(context)
+    today = letterhead.formats.format_date(letterhead.formats.get_today())
+    document = PdfDocument(letterhead, title=animal.name, subtitle=f"Animal record, issued {today}")
+    add_record_sections(document, context, animal)
+    return build_animal_document(document, animal, title="record")
 
 
 ANIMAL_RECORD = DocumentType(CALENDAR_ACCESS, _render_record)
 
 
-def render_animal_pdf(context: RequestContext, *, animal: Animal) -> bytes:
-    letterhead = get_letterhead(context)
-    today = to_local_date(get_current_time(), letterhead.timezone)
-    document = PdfDocument(
-        letterhead, title=animal.name, subtitle=f"Animal record, issued {format_date(today)}"
-    )
+def add_record_sections(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
     _add_details(document, context, animal)
     if Permission.BREEDING in context.permissions and (animal.dam_id or animal.sire_id):
         document.add_heading("Pedigree")
         document.add_figure(partial(create_pedigree_chart, list_generations(context, animal)))
     _add_health_records(document, context, animal)
     _add_weights(document, context, animal)
-    return document.render_pdf()
 
 
 def _add_details(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
+    formats = document.formats
     handed_over_on = animal.handed_over_on if Permission.BREEDING in context.permissions else None
     document.add_facts(
         [
@@ -73,19 +67,20 @@ def _add_details(document: PdfDocument, context: RequestContext, animal: Animal)
             ("Sex", get_sex_label(animal.sex)),
             ("Neutered", "Yes" if animal.is_neutered else None),
             ("Colour", animal.coat_color),
-            ("Born", _format_optional_date(animal.birth_date)),
-            ("Died", _format_optional_date(animal.deceased_on)),
-            ("Weight", _format_weight(animal.weight_kg) if animal.weight_kg else None),
+            ("Born", formats.format_optional_date(animal.birth_date)),
+            ("Died", formats.format_optional_date(animal.deceased_on)),
+            ("Weight", formats.format_weight(animal.weight_kg) if animal.weight_kg else None),
             ("Microchip", animal.microchip),
             ("Registration number", animal.registration_number),
             ("Owner", fetch_client_name(context, animal.client_id)),
-            ("Handed over", _format_optional_date(handed_over_on)),
+            ("Handed over", formats.format_optional_date(handed_over_on)),
         ],
         column_count=4,
     )
 
 
 def _add_health_records(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
+    formats = document.formats
     records = context.db_session.scalars(
         select_active_records(context, HealthRecord)
         .where(HealthRecord.animal_id == animal.id)
@@ -100,11 +95,11 @@ def _add_health_records(document: PdfDocument, context: RequestContext, animal: 
     latest_records = {record.normalised_name: record for record in records}
     rows = [
         (
-            format_date(record.given_on),
+            formats.format_date(record.given_on),
             record.name,
             _HEALTH_KIND_LABELS[record.kind],
             record.batch_number,
-            _format_optional_date(record.next_due_on)
+            formats.format_optional_date(record.next_due_on)
             if record is latest_records[record.normalised_name]
             else None,
         )
@@ -114,6 +109,7 @@ def _add_health_records(document: PdfDocument, context: RequestContext, animal: 
 
 
 def _add_weights(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
+    formats = document.formats
     entries = context.db_session.scalars(
         select_active_records(context, WeightEntry)
         .where(WeightEntry.animal_id == animal.id)
@@ -123,16 +119,8 @@ def _add_weights(document: PdfDocument, context: RequestContext, animal: Animal)
         document.add_heading("Weights")
         document.add_facts(
             [
-                (format_date(entry.measured_on), _format_weight(entry.weight_kg))
+                (formats.format_date(entry.measured_on), formats.format_weight(entry.weight_kg))
                 for entry in entries
             ],
             column_count=_WEIGHT_COLUMN_COUNT,
         )
-
-
-def _format_optional_date(local_date: date | None) -> str | None:
-    return format_date(local_date) if local_date else None
-
-
-def _format_weight(weight_kg: float) -> str:
-    return f"{round(weight_kg * 1000)} g" if weight_kg < 1 else f"{round(weight_kg, 3):g} kg"

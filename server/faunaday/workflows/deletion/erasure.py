@@ -14,6 +14,7 @@ from faunaday.models.client import Client
 from faunaday.models.outbox_message import OutboxMessage
 from faunaday.models.stay import Stay
 from faunaday.models.text_conflict import TextConflict
+from faunaday.models.visit_report import VisitReport
 from faunaday.resources.records import check_restorable, mark_deleted, select_records
 
 
@@ -27,6 +28,7 @@ def erase_client(context: RequestContext, *, client: Client) -> None:
     clients = [client, *context.db_session.scalars(merged_clients)]
     requests = _list_requests(context, clients)
 
+    _erase_report_contacts(context, client)
     _delete_waiting_mail(context, [*clients, *requests])
     _erase_copies(context, client, requests)
     for request in requests:
@@ -48,6 +50,18 @@ def _list_requests(context: RequestContext, clients: Sequence[Client]) -> Sequen
         | (BookingRequest.client_id.is_(None) & has_contact_details)
     )
     return context.db_session.scalars(requests).all()
+
+
+def _erase_report_contacts(context: RequestContext, client: Client) -> None:
+    """A signed report is a medical record, so it retains the client's name."""
+    reports = select_records(context, VisitReport).filter_by(client_id=client.id)
+    for report in context.db_session.scalars(reports):
+        if report.signed_details is not None:
+            report.signed_details = {
+                **report.signed_details,
+                "client_address": None,
+                "client_phone": None,
+            }
 
 
 def _delete_waiting_mail(

@@ -2,16 +2,22 @@
 
 from enum import StrEnum, auto
 
+from faunaday.clinical.patient_documents.certificate import VACCINATION_CERTIFICATE
+from faunaday.clinical.patient_documents.history import FULL_HISTORY
 from faunaday.clinical.visit_reports.document import VISIT_REPORT
 from faunaday.records.animal_documents.service import ANIMAL_RECORD
 
 
 class DocumentKind(StrEnum):
     ANIMAL_RECORD = auto()
+    FULL_HISTORY = auto()
+    VACCINATION_CERTIFICATE = auto()
     VISIT_REPORT = auto()
 
 
 DOCUMENT_TYPES = {
     DocumentKind.ANIMAL_RECORD: ANIMAL_RECORD,
+    DocumentKind.FULL_HISTORY: FULL_HISTORY,
+    DocumentKind.VACCINATION_CERTIFICATE: VACCINATION_CERTIFICATE,
     DocumentKind.VISIT_REPORT: VISIT_REPORT,
 }

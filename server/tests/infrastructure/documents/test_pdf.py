@@ -21,6 +21,8 @@ LITERAL_TEXTS = [
     "张伟 and 陳美麗",
     "山田さくら（柴犬）",
     "김민준",
+    "สมชาย",
+    "राहुल",
 ]
 
 
@@ -54,9 +56,23 @@ def test_line_breaks_are_kept(document):
 
 
 def test_unsupported_letter_is_marked(document):
-    document.add_text("aकb")
+    document.add_text("aகb")
 
     assert "a\N{REPLACEMENT CHARACTER}b" in read_pdf_text(document.render_pdf())
+
+
+def test_footer_explains_an_unsupported_letter(document):
+    document.add_table([Column("Name")], [["aகb"]])
+
+    assert "a letter that could not be printed" in read_pdf_text(document.render_pdf())
+
+
+def test_section_longer_than_a_page_keeps_its_text_and_one_label(document):
+    document.add_section("Findings", "walked " * 2000)
+
+    text = read_pdf_text(document.render_pdf())
+
+    assert (text.count("Findings"), text.count("walked")) == (1, 2000)
 
 
 def test_every_page_is_numbered(document):

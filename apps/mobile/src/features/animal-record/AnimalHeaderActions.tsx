@@ -1,6 +1,6 @@
 import { buildAnimalDeletion } from "@faunaday/shared/domains/workflows/actions/deletion";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AnimalRead } from "@faunaday/shared/types/api";
+import type { AnimalRead, DocumentKind } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
 import FileText from "lucide-react-native/icons/file-text";
@@ -15,10 +15,15 @@ import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuSheet";
 import { confirmDeletion } from "@/features/animals/confirmDeletion";
 import { SendDocumentSheet } from "@/features/documents/SendDocumentSheet";
-import { useAccess } from "@/stores/access";
+import { useAccess, type Access } from "@/stores/access";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
+
+function listDocumentKinds(access: Access): [DocumentKind, ...DocumentKind[]] {
+  if (access.clinic) return ["full_history", "vaccination_certificate", "animal_record"];
+  return access.clinical ? ["full_history", "animal_record"] : ["animal_record"];
+}
 
 export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNode {
   const workspace = useWorkspace();
@@ -77,7 +82,7 @@ export function AnimalHeaderActions({ animal }: { animal: AnimalRead }): ReactNo
       <MenuButton title={name} actions={actions} />
       <SendDocumentSheet
         animal={animal}
-        kinds={["animal_record"]}
+        kinds={listDocumentKinds(access)}
         isOpen={isSendOpen}
         onClose={() => setIsSendOpen(false)}
       />

@@ -14,7 +14,16 @@ export const documents = {
     title: "Record",
     description: "Details, vaccinations, parasite treatments and weights. No notes or alerts.",
   },
-  reportDescription: "The signed report, with its photos.",
+  history: {
+    title: "Full history",
+    description:
+      "The record with its medicines, signed visit reports and session dates. No session notes, drafts or alerts.",
+  },
+  certificate: {
+    title: "Vaccination certificate",
+    description: "Each vaccination with its batch and due date, issued in your name.",
+  },
+  reportDescription: "The signed report, with its weight, vaccines, medicines and photos.",
   letterhead: {
     hint: "Shown on your PDFs, emails and booking page.",
     phone: "Phone",

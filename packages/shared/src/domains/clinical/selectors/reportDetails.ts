@@ -31,6 +31,7 @@ export function buildSignedDetails(
     visitedAt: getVisitTime(cache, { appointmentId, createdAt, signedAt, signedDetails: null }),
     isHomeVisit: appointment?.place === "home",
     signerName: getStaffName(cache, signedById),
+    isAssessment: !organisation.modules.includes("clinic"),
     organisationName: organisation.name,
   };
 }

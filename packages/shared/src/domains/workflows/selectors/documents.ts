@@ -40,12 +40,38 @@ export const DOCUMENT_TYPES: Record<DocumentKind, DocumentType> = {
     getPath: (animalId) => `/animals/${animalId}/pdf`,
     getContents: getRecordContents,
   },
+  full_history: {
+    title: "documents.history.title",
+    description: "documents.history.description",
+    getPath: (animalId) => `/animals/${animalId}/history/pdf`,
+    getContents: (cache, document) => ({
+      ...getRecordContents(cache, document),
+      medicines: ({ animalId }) => animalId === document.recordId,
+      visitReports: ({ animalId }) => animalId === document.recordId,
+      treatmentPlans: ({ animalId }) => animalId === document.recordId,
+      sessions: ({ planId }) =>
+        cache.getRecord("treatmentPlans", planId)?.animalId === document.recordId,
+    }),
+  },
+  vaccination_certificate: {
+    title: "documents.certificate.title",
+    description: "documents.certificate.description",
+    getPath: (animalId) => `/animals/${animalId}/certificate/pdf`,
+    getContents: (_cache, { recordId }) => ({
+      animals: ({ id }) => id === recordId,
+      healthRecords: ({ animalId }) => animalId === recordId,
+      visitReports: ({ animalId }) => animalId === recordId,
+    }),
+  },
   visit_report: {
     title: "visitReports.title",
     description: "documents.reportDescription",
     getPath: (reportId) => `/visit-reports/${reportId}/pdf`,
     getContents: (_cache, { recordId }) => ({
       visitReports: ({ id }) => id === recordId,
+      healthRecords: ({ visitReportId }) => visitReportId === recordId,
+      medicines: ({ visitReportId }) => visitReportId === recordId,
+      weightEntries: ({ visitReportId }) => visitReportId === recordId,
       media: ({ visitReportId }) => visitReportId === recordId,
     }),
     getClientId: (cache, reportId) => cache.getRecord("visitReports", reportId)?.clientId,
