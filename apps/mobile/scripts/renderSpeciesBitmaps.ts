@@ -11,7 +11,10 @@ import { SPECIES_SVG } from "../src/components/icons/speciesSvg";
 
 const SIDE_PIXELS = 320;
 const APP_DIRECTORY = path.join(__dirname, "../assets/species");
-const PDF_DIRECTORY = path.join(__dirname, "../../../server/faunaday/infrastructure/documents/species");
+const PDF_DIRECTORY = path.join(
+  __dirname,
+  "../../../server/faunaday/infrastructure/documents/species",
+);
 
 const DRAWINGS = [
   ...Object.entries(SPECIES_SVG).map(([name, svg]) => ({ name, svg })),

@@ -1,7 +1,7 @@
 """How a business writes dates, times and weights: in English, by its country's conventions."""
 
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date, datetime, time
 from functools import cache
 
 from babel import Locale, dates, localedata
@@ -54,6 +54,9 @@ class Formats:
             return f"{local_date:%b} {local_date.day}, {local_date.year}"
         return f"{local_date.day} {local_date:%b %Y}"
 
+    def format_today(self) -> str:
+        return self.format_date(self.get_today())
+
     def format_optional_date(self, local_date: date | None) -> str | None:
         return self.format_date(local_date) if local_date else None
 
@@ -66,9 +69,11 @@ class Formats:
         pattern = self.locale.datetime_skeletons["MMMEd"].pattern
         return dates.format_date(local_date, pattern, self.locale)
 
+    def format_clock_time(self, clock_time: time) -> str:
+        return dates.format_time(clock_time, "short", locale=self.locale)
+
     def format_time(self, instant: datetime) -> str:
-        local_time = to_local_datetime(instant, self.timezone).time()
-        return dates.format_time(local_time, "short", locale=self.locale)
+        return self.format_clock_time(to_local_datetime(instant, self.timezone).time())
 
     def format_date_time(self, instant: datetime) -> str:
         local_date = to_local_date(instant, self.timezone)

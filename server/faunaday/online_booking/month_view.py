@@ -4,7 +4,7 @@ from datetime import date, datetime, timedelta
 
 from sqlalchemy.orm import Session
 
-from faunaday.infrastructure.pages.formatting import get_locale
+from faunaday.infrastructure.documents.letterhead import build_formats
 from faunaday.online_booking.availability import (
     find_free_dates,
     find_next_free_date,
@@ -39,7 +39,8 @@ def build_month_view(
     target_date = requested_date or month or find_next_free_date(db_session, selection, first_date)
     anchor_date = min(max(target_date or first_date, first_date), last_date)
 
-    calendar = Calendar(get_locale(timezone).first_week_day)
+    formats = build_formats(selection.catalogue.organisation, timezone)
+    calendar = Calendar(formats.locale.first_week_day)
     grid_dates = list(calendar.itermonthdates(anchor_date.year, anchor_date.month))
     bookable_dates = [
         grid_date

@@ -15,7 +15,6 @@ from faunaday.core.time import to_local_date
 from faunaday.identity.memberships.owner_emails import list_owner_emails
 from faunaday.infrastructure.documents.calendar_file import build_calendar_file
 from faunaday.infrastructure.mail.outbox import Mail, MailLink, enqueue_mail
-from faunaday.infrastructure.pages.formatting import format_date, format_date_time
 from faunaday.infrastructure.rate_limits.limiter import DAY, RateLimit, consume_attempt
 from faunaday.models.outbox_message import MailPriority
 from faunaday.online_booking.catalogue import build_booking_path
@@ -34,7 +33,7 @@ def enqueue_request_mail(
     """summaries are the requests of one form."""
     summary = summaries[0]
     animal_names = " and ".join(other.request.animal_name for other in summaries)
-    expiry_time = format_date_time(summary.request.expires_at, summary.location.timezone)
+    expiry_time = summary.formats.format_full_date_time(summary.request.expires_at)
     request_text = "a stay" if summary.request.stay_kind else "a time"
     _enqueue_owner_mail(
         db_session,
@@ -155,9 +154,9 @@ def _describe_period(summary: BookingSummary) -> str:
     """A visitor asks for a stay by its dates. Its times are known once staff have accepted it."""
     timezone = summary.location.timezone
     if summary.request.stay_kind is None:
-        return format_date_time(summary.start, timezone)
+        return summary.formats.format_full_date_time(summary.start)
     instants = [summary.start, summary.end]
     if summary.stay is not None:
-        return " to ".join(format_date_time(instant, timezone) for instant in instants)
+        return " to ".join(summary.formats.format_full_date_time(instant) for instant in instants)
     local_dates = sorted({to_local_date(instant, timezone) for instant in instants})
-    return " to ".join(format_date(local_date, timezone) for local_date in local_dates)
+    return " to ".join(summary.formats.format_full_date(local_date) for local_date in local_dates)

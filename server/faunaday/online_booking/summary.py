@@ -10,9 +10,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from faunaday.core.formats import Formats
 from faunaday.core.time import get_current_time
 from faunaday.identity.locations.public_name import load_public_name
 from faunaday.infrastructure.documents.calendar_file import CalendarEvent
+from faunaday.infrastructure.documents.letterhead import build_formats
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.box import Box
@@ -49,6 +51,10 @@ class BookingSummary:
     service_names: Sequence[str]
     # Set if the visitor asked for a person.
     staff_name: str | None
+
+    @property
+    def formats(self) -> Formats:
+        return build_formats(self.organisation, self.location.timezone)
 
     @property
     def start(self) -> datetime:

@@ -4,9 +4,7 @@ from itertools import accumulate
 from faunaday.access.context import RequestContext
 from faunaday.billing.documents.queries import LedgerLine, fetch_client_lines, get_client_name
 from faunaday.core.errors import ConflictError
-from faunaday.core.time import get_current_time, to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead
-from faunaday.infrastructure.documents.formatting import format_date
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.charge import Charge
@@ -27,9 +25,9 @@ _COLUMNS = (
 
 def build_statement(context: RequestContext, client: Client) -> PdfDocument:
     letterhead = get_letterhead(context)
-    today = to_local_date(get_current_time(), letterhead.timezone)
+    today = letterhead.formats.format_today()
     document = PdfDocument(
-        letterhead, title="Statement", subtitle=f"{get_client_name(client)} · {format_date(today)}"
+        letterhead, title="Statement", subtitle=f"{get_client_name(client)} · {today}"
     )
     document.add_heading(_describe_balance(context.organisation, client.balance_minor))
     if lines := fetch_client_lines(context, client.id):
@@ -52,10 +50,11 @@ def build_receipt(context: RequestContext, payment: Payment) -> PdfDocument:
         line.balance_change_minor for line in lines if line.local_time.date() <= paid_on
     )
 
+    letterhead = get_letterhead(context, get_record(context, Location, payment.location_id))
     document = PdfDocument(
-        get_letterhead(context, get_record(context, Location, payment.location_id)),
+        letterhead,
         title="Receipt",
-        subtitle=f"{payment_line.client_name} · {format_date(paid_on)}",
+        subtitle=f"{payment_line.client_name} · {letterhead.formats.format_date(paid_on)}",
     )
     document.add_facts(
         [
@@ -99,7 +98,7 @@ def _add_lines(
         details = [line.animal_name, line.description, None if is_charge else line.category]
         rows.append(
             [
-                format_date(line.local_time),
+                document.formats.format_date(line.local_time),
                 " · ".join(filter(None, details)),
                 *((amount, "") if is_charge else ("", amount)),
                 balance,

@@ -9,9 +9,10 @@ from uuid import UUID
 from faunaday.access.context import RequestContext
 from faunaday.access.visibility import build_visibility_condition
 from faunaday.config import Settings
-from faunaday.core.time import to_local_date, to_local_datetime
+from faunaday.core.access_rules import BOARDING_ACCESS
+from faunaday.core.formats import Formats
+from faunaday.core.time import to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead
-from faunaday.infrastructure.documents.formatting import format_date, format_date_time
 from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.pdf_photos import Photo
@@ -24,9 +25,15 @@ from faunaday.models.location import Location
 from faunaday.models.media import Media
 from faunaday.models.membership import Membership
 from faunaday.models.stay import Stay
+from faunaday.records.animal_documents.document_types import AnimalDocument, DocumentType
 from faunaday.resources.records import get_record, select_active_records, select_records
 
-_COLUMNS = [Column("Time"), Column("Entry", 1.1), Column("What happened", 7), Column("By", 2.2)]
+_COLUMNS = [
+    Column("Time", 1.3),
+    Column("Entry", 1.3),
+    Column("What happened", 7),
+    Column("By", 2.2),
+]
 
 
 @dataclass(frozen=True)
@@ -66,20 +73,34 @@ def fetch_stay_diary(context: RequestContext, *, stay_id: UUID, settings: Settin
 def render_diary_pdf(diary: StayDiary) -> bytes:
     timezone = diary.letterhead.timezone
     document = PdfDocument(diary.letterhead, title=f"{diary.animal_name}’s diary")
-    document.add_facts(_list_stay_facts(diary.stay, timezone))
+    document.add_facts(_list_stay_facts(diary.stay, document.formats))
     if not diary.entries:
         document.add_note("Nothing has been written in this diary yet.")
     for local_date, entries in groupby(
         diary.entries, lambda entry: to_local_date(entry.at, timezone)
     ):
-        document.add_heading(f"{local_date:%A} {format_date(local_date)}")
+        document.add_heading(f"{local_date:%A} {document.formats.format_date(local_date)}")
         _add_entries(document, diary, list(entries))
     return document.render_pdf()
 
 
-def _list_stay_facts(stay: Stay, timezone: str) -> list[tuple[str, str]]:
-    arrival = format_date_time(stay.checked_in_at or stay.planned_in, timezone)
-    departure = format_date_time(stay.checked_out_at or stay.planned_out, timezone)
+def _render_document(context: RequestContext, settings: Settings, stay_id: UUID) -> AnimalDocument:
+    diary = fetch_stay_diary(context, stay_id=stay_id, settings=settings)
+    return AnimalDocument(
+        content=render_diary_pdf(diary),
+        title="diary",
+        animal_id=diary.stay.animal_id,
+        animal_name=diary.animal_name,
+        client_id=diary.stay.client_id,
+    )
+
+
+STAY_DIARY = DocumentType(BOARDING_ACCESS, _render_document)
+
+
+def _list_stay_facts(stay: Stay, formats: Formats) -> list[tuple[str, str]]:
+    arrival = formats.format_date_time(stay.checked_in_at or stay.planned_in)
+    departure = formats.format_date_time(stay.checked_out_at or stay.planned_out)
     return [
         ("Arrived" if stay.checked_in_at else "Arrives", arrival),
         ("Left" if stay.checked_out_at else "Leaves", departure),
@@ -90,7 +111,7 @@ def _list_stay_facts(stay: Stay, timezone: str) -> list[tuple[str, str]]:
 def _add_entries(document: PdfDocument, diary: StayDiary, entries: Sequence[DiaryEntry]) -> None:
     rows, photos = [], []
     for entry in entries:
-        clock_time = f"{to_local_datetime(entry.at, diary.letterhead.timezone):%H:%M}"
+        clock_time = document.formats.format_time(entry.at)
         category = entry.category.capitalize()
         author_name = diary.author_names.get(entry.author_id)
         rows.append([clock_time, category, entry.text or "Photo", author_name])

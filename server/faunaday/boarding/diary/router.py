@@ -4,23 +4,21 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from faunaday.boarding.diary import service
-from faunaday.boarding.diary.pdf import fetch_stay_diary, render_diary_pdf
+from faunaday.boarding.diary.pdf import STAY_DIARY
 from faunaday.boarding.diary.schemas import DiaryEntryCreate, DiaryEntryUpdate
-from faunaday.core.access_rules import BOARDING_ACCESS
 from faunaday.infrastructure.documents.responses import (
     FileFormat,
-    create_download_response,
     describe_download,
 )
 from faunaday.models.diary_entry import DiaryEntry
 from faunaday.read_schemas.diary_entry import DiaryEntryRead
-from faunaday.resources.contexts import BoardingReadContext, BoardingWriteContext, open_read_context
+from faunaday.records.animal_documents.document_types import build_document_response
+from faunaday.resources.contexts import BoardingReadContext, BoardingWriteContext
 from faunaday.resources.heavy_work import HeavyWork
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import get_active_record, get_record, select_active_records
 from faunaday.resources.serialisation import serialise_record
-from faunaday.resources.task_runners import TaskContext
 from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(tags=["diary"])
@@ -71,12 +69,4 @@ def delete_diary_entry(
     "/stays/{stay_id}/pdf", response_class=Response, responses=describe_download(FileFormat.PDF)
 )
 async def download_stay_diary(stay_id: UUID, heavy_work: HeavyWork) -> Response:
-    return await heavy_work.run_task(_build_pdf_response, stay_id)
-
-
-def _build_pdf_response(task: TaskContext, stay_id: UUID) -> Response:
-    with open_read_context(task.database, task.caller, BOARDING_ACCESS) as context:
-        diary = fetch_stay_diary(context, stay_id=stay_id, settings=task.settings)
-    return create_download_response(
-        render_diary_pdf(diary), file_stem=f"{diary.animal_name} diary", file_format=FileFormat.PDF
-    )
+    return await heavy_work.run_task(build_document_response, STAY_DIARY, stay_id)

@@ -1,9 +1,8 @@
 from collections.abc import Iterable
-from datetime import date
 
 from faunaday.boarding.on_site.service import Guest, GuestList
-from faunaday.core.time import get_current_time, to_local_date
-from faunaday.infrastructure.documents.formatting import format_date, format_date_time
+from faunaday.core.formats import Formats
+from faunaday.core.time import get_current_time
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.client import Client
@@ -22,11 +21,11 @@ _COLUMNS = [
 
 
 def render_guest_list_pdf(guest_list: GuestList) -> bytes:
-    timezone = guest_list.letterhead.timezone
+    formats = guest_list.letterhead.formats
     now = get_current_time()
     guest_count = len(guest_list.guests)
     subtitle_parts = [
-        format_date_time(now, timezone),
+        formats.format_date_time(now),
         guest_list.location_name,
         "1 guest" if guest_count == 1 else f"{guest_count} guests",
     ]
@@ -36,16 +35,15 @@ def render_guest_list_pdf(guest_list: GuestList) -> bytes:
         subtitle=" · ".join(subtitle_parts),
         is_landscape=True,
     )
-    today = to_local_date(now, timezone)
     document.add_table(
-        _COLUMNS, (_build_row(guest, today) for guest in guest_list.guests), font_size=8
+        _COLUMNS, (_build_row(guest, formats) for guest in guest_list.guests), font_size=8
     )
     if guest_count == 0:
         document.add_note("No guest is checked in.")
     return document.render_pdf()
 
 
-def _build_row(guest: Guest, today: date) -> list[str | None]:
+def _build_row(guest: Guest, formats: Formats) -> list[str | None]:
     animal = guest.animal
     medicines = [line for line in guest.stay.care_lines if line["kind"] == CareKind.MEDICINE]
     animal_lines = [
@@ -59,7 +57,7 @@ def _build_row(guest: Guest, today: date) -> list[str | None]:
         _join_lines(animal_lines),
         _describe_client(guest.client) if guest.client else None,
         animal.vet_contact,
-        _join_lines(_describe_vaccination(row, today) for row in guest.vaccinations)
+        _join_lines(_describe_vaccination(row, formats) for row in guest.vaccinations)
         or "None recorded",
         _join_lines(map(_describe_medicine, medicines)),
     ]
@@ -70,11 +68,11 @@ def _describe_client(client: Client) -> str:
     return _join_lines([client.full_name, client.phone, emergency_contact])
 
 
-def _describe_vaccination(record: HealthRecord, today: date) -> str:
+def _describe_vaccination(record: HealthRecord, formats: Formats) -> str:
     if record.next_due_on is None:
-        return f"{record.name}: given {format_date(record.given_on)}"
-    validity = "EXPIRED" if record.next_due_on < today else "until"
-    return f"{record.name}: {validity} {format_date(record.next_due_on)}"
+        return f"{record.name}: given {formats.format_date(record.given_on)}"
+    validity = "EXPIRED" if record.next_due_on < formats.get_today() else "until"
+    return f"{record.name}: {validity} {formats.format_date(record.next_due_on)}"
 
 
 def _describe_medicine(line: StoredCareLine) -> str:

@@ -1,9 +1,10 @@
 from collections.abc import Callable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, time
+from functools import partial
 
 from faunaday.boarding.register.service import Movement, Register
-from faunaday.infrastructure.documents.formatting import format_date, format_date_time
+from faunaday.core.formats import Formats
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.spreadsheet import Sheet, SheetColumn, render_spreadsheet
 from faunaday.infrastructure.documents.tables import Column
@@ -25,7 +26,7 @@ class RegisterColumn:
 
 STANDARD_COLUMNS = (
     RegisterColumn("Date", 13, lambda row: row.local_time.date()),
-    RegisterColumn("Time", 7, lambda row: row.local_time.time().replace(second=0, microsecond=0)),
+    RegisterColumn("Time", 9, lambda row: row.local_time.time().replace(second=0, microsecond=0)),
     RegisterColumn("In/Out", 8, lambda row: row.entry.event.capitalize()),
     RegisterColumn("Animal", 13, lambda row: row.entry.animal_name),
     RegisterColumn("Client", 17, lambda row: row.entry.client_name),
@@ -47,7 +48,8 @@ DETAILED_COLUMNS = (
 def list_detailed_columns(register: Register) -> Sequence[RegisterColumn]:
     if not any(row.corrections for row in register.movements):
         return DETAILED_COLUMNS
-    return (*DETAILED_COLUMNS, RegisterColumn("Corrections", 32, _describe_corrections))
+    get_value = partial(_describe_corrections, register.letterhead.formats)
+    return (*DETAILED_COLUMNS, RegisterColumn("Corrections", 32, get_value))
 
 
 def render_register_spreadsheet(register: Register, columns: Sequence[RegisterColumn]) -> bytes:
@@ -70,7 +72,7 @@ def render_register_pdf(register: Register, columns: Sequence[RegisterColumn]) -
     document.add_table(
         [Column(column.title, column.width) for column in columns],
         (
-            [_format_value(column.get_value(row)) for column in columns]
+            [_format_value(document.formats, column.get_value(row)) for column in columns]
             for row in register.movements
         ),
         font_size=7 if is_wide else 9,
@@ -80,29 +82,31 @@ def render_register_pdf(register: Register, columns: Sequence[RegisterColumn]) -
     return document.render_pdf()
 
 
-def _describe_corrections(row: Movement) -> str | None:
+def _describe_corrections(register_formats: Formats, row: Movement) -> str | None:
+    formats = replace(register_formats, timezone=row.timezone)
     descriptions = [
-        f"Was {format_date_time(correction.previous_time, row.timezone)}. "
+        f"Was {formats.format_date_time(correction.previous_time)}. "
         f"Corrected by {correction.author_name} on "
-        f"{format_date_time(correction.created_at, row.timezone)}: {correction.reason}"
+        f"{formats.format_date_time(correction.created_at)}: {correction.reason}"
         for correction in row.corrections
     ]
     return "\n".join(descriptions) or None
 
 
 def _build_subtitle(register: Register) -> str:
+    formats = register.letterhead.formats
     check_in_count = sum(row.entry.event == RegisterEvent.IN for row in register.movements)
     parts = [
-        f"{format_date(register.first_date)} – {format_date(register.last_date)}",
+        f"{formats.format_date(register.first_date)} – {formats.format_date(register.last_date)}",
         register.location_name or "All locations",
         f"{check_in_count} in, {len(register.movements) - check_in_count} out",
     ]
     return " · ".join(parts)
 
 
-def _format_value(value: RegisterValue) -> str | None:
+def _format_value(formats: Formats, value: RegisterValue) -> str | None:
     if isinstance(value, date):
-        return format_date(value)
+        return formats.format_date(value)
     if isinstance(value, time):
-        return value.isoformat("minutes")
+        return formats.format_clock_time(value)
     return value

@@ -10,9 +10,10 @@ from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
 from faunaday.core.enums import Module
+from faunaday.core.formats import Formats
 from faunaday.core.time import get_current_time, get_date_interval, to_local_datetime
 from faunaday.identity.locations.public_name import load_public_name
-from faunaday.infrastructure.pages.formatting import format_date, format_date_time
+from faunaday.infrastructure.documents.letterhead import build_formats
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentPlace, AppointmentStatus
 from faunaday.models.box import Box
@@ -65,12 +66,13 @@ def list_due_reminders(db_session: Session, organisation: Organisation) -> list[
         if local_now.hour < FIRST_SENDING_HOUR:
             continue
         today = local_now.date()
-        reminders.extend(_find_appointments(db_session, location, today + _ONE_DAY))
+        formats = build_formats(organisation, location.timezone)
+        reminders.extend(_find_appointments(db_session, location, formats, today + _ONE_DAY))
         if Module.BOARDING in organisation.modules:
-            reminders.extend(_find_arrivals(db_session, location, today + _ONE_DAY))
+            reminders.extend(_find_arrivals(db_session, location, formats, today + _ONE_DAY))
         # A vaccination belongs to no location, so it uses the first location's time zone.
         if location is locations[0]:
-            reminders.extend(_find_vaccinations(db_session, location, today))
+            reminders.extend(_find_vaccinations(db_session, location, formats, today))
 
     sent_reminders = db_session.scalars(
         select(SentReminder).where(
@@ -82,7 +84,7 @@ def list_due_reminders(db_session: Session, organisation: Organisation) -> list[
 
 
 def _find_appointments(
-    db_session: Session, location: Location, due_on: date
+    db_session: Session, location: Location, formats: Formats, due_on: date
 ) -> Iterator[DueReminder]:
     day = get_date_interval(due_on, location.timezone)
     statement = (
@@ -101,14 +103,16 @@ def _find_appointments(
     )
     address = location.address or load_public_name(db_session, location)
     for appointment, animal_name, client in db_session.execute(statement):
-        start_time = format_date_time(appointment.start, location.timezone)
+        start_time = formats.format_full_date_time(appointment.start)
         is_home_visit = appointment.place == AppointmentPlace.HOME
         directions = "We’ll come to you." if is_home_visit else address
         text = f"{animal_name} has an appointment on {start_time}.\n{directions}"
         yield DueReminder(ReminderKind.APPOINTMENT, appointment.id, due_on, client, text)
 
 
-def _find_arrivals(db_session: Session, location: Location, due_on: date) -> Iterator[DueReminder]:
+def _find_arrivals(
+    db_session: Session, location: Location, formats: Formats, due_on: date
+) -> Iterator[DueReminder]:
     day = get_date_interval(due_on, location.timezone)
     statement = (
         select(Stay, Animal.name, Client)
@@ -129,13 +133,13 @@ def _find_arrivals(db_session: Session, location: Location, due_on: date) -> Ite
     )
     directions = location.address or load_public_name(db_session, location)
     for stay, animal_name, client in db_session.execute(statement):
-        arrival_time = format_date_time(stay.planned_in, location.timezone)
+        arrival_time = formats.format_full_date_time(stay.planned_in)
         text = f"We’re expecting {animal_name} for {stay.kind} on {arrival_time}.\n{directions}"
         yield DueReminder(ReminderKind.ARRIVAL, stay.id, due_on, client, text)
 
 
 def _find_vaccinations(
-    db_session: Session, location: Location, today: date
+    db_session: Session, location: Location, formats: Formats, today: date
 ) -> Iterator[DueReminder]:
     """Overdue records are skipped, so that enabling reminders sends no mail for past dates."""
     statement = (
@@ -149,6 +153,6 @@ def _find_vaccinations(
         .order_by(HealthRecord.next_due_on)
     )
     for record, animal_name, client in db_session.execute(statement):
-        due_date = format_date(record.next_due_on, location.timezone)
+        due_date = formats.format_full_date(record.next_due_on)
         text = f"{animal_name} is due for a vaccination on {due_date}: {record.name}."
         yield DueReminder(ReminderKind.VACCINATION, record.id, record.next_due_on, client, text)

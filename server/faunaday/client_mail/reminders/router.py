@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from faunaday.client_mail.reminders import service
 from faunaday.core.dependencies import AppSettings, ReadDatabase, WriteDatabase
+from faunaday.infrastructure.documents.letterhead import build_letterhead
 from faunaday.infrastructure.pages.rendering import render_page
 from faunaday.infrastructure.pages.routing import create_page_router
 from faunaday.models.client import Client
@@ -31,6 +32,6 @@ def submit_unsubscribe_form(token: str, database: WriteDatabase, settings: AppSe
 def _render_unsubscribe_page(db_session: Session, client: Client) -> Response:
     return render_page(
         "reminders/unsubscribe.html",
-        business_name=db_session.get_one(Organisation, client.org_id).name,
+        letterhead=build_letterhead(db_session.get_one(Organisation, client.org_id)),
         is_subscribed=client.accepts_reminders,
     )

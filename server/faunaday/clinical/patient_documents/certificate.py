@@ -49,7 +49,7 @@ def _render_certificate(
         document.add_text("No vaccinations are recorded.")
 
     issuer = context.membership
-    today = document.formats.format_date(document.formats.get_today())
+    today = document.formats.format_today()
     statement = f"Issued from the practice’s records on {today}"
     document.add_figure(
         partial(create_signature, issuer.display_name, issuer.credentials, statement)

@@ -38,7 +38,7 @@ def _render_history(
 ) -> AnimalDocument:
     animal = get_record(context, Animal, animal_id)
     letterhead = get_letterhead(context)
-    today = letterhead.formats.format_date(letterhead.formats.get_today())
+    today = letterhead.formats.format_today()
     document = PdfDocument(letterhead, title=animal.name, subtitle=f"Full history, issued {today}")
     document.add_note(
         "Not included: unsigned reports, attachments, session notes, and staff notes and alerts."

@@ -19,6 +19,7 @@ from faunaday.infrastructure.documents.spreadsheet import (
 )
 
 WORKBOOK_PATH = "Records.xlsx"
+LOGO_PATH = "Logo.jpg"
 
 
 def write_archive(source: ExportSource, settings: Settings, output: IO[bytes]) -> None:
@@ -39,6 +40,8 @@ def write_archive(source: ExportSource, settings: Settings, output: IO[bytes]) -
             with _open_entry(archive, WORKBOOK_PATH, ZIP_STORED) as entry:
                 writer.save_workbook(entry)
 
+        if logo_content := source.fetch_logo():
+            archive.writestr(LOGO_PATH, logo_content)
         for media_file in media_files:
             # A member may have deleted the file since it was listed.
             with suppress(FileNotFoundError):

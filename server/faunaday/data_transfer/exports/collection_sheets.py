@@ -9,12 +9,12 @@ from itertools import islice
 from typing import Any
 from uuid import UUID
 
+from faunaday.core.formats import Formats
 from faunaday.core.money import to_major_units
 from faunaday.core.schemas import ApiModel, RecordRead
 from faunaday.core.time import to_local_datetime
 from faunaday.data_transfer.exports.lookups import Lookups
 from faunaday.data_transfer.exports.source import ExportSource
-from faunaday.infrastructure.documents.formatting import format_date_time
 from faunaday.infrastructure.documents.spreadsheet import CellValue, Sheet, SheetColumn
 from faunaday.models.media import Media
 from faunaday.read_schemas.appointment import AppointmentItemRead
@@ -133,5 +133,5 @@ def _format_item(item: object, timezone: str, lookups: Lookups) -> str:
             if value is not None
         )
     if isinstance(item, datetime):
-        return format_date_time(item, timezone)
+        return Formats(timezone).format_date_time(item)
     return lookups.names_by_id.get(item, str(item)) if isinstance(item, UUID) else str(item)

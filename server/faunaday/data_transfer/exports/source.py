@@ -10,6 +10,7 @@ from faunaday.core.access_rules import OWNER_ACCESS
 from faunaday.core.database import Database
 from faunaday.core.enums import Permission
 from faunaday.core.models import SyncedRecord
+from faunaday.models.logo import Logo
 from faunaday.resources.contexts import open_read_context
 from faunaday.resources.serialisation import ReadT, serialise_record
 
@@ -31,6 +32,10 @@ class ExportSource:
     ) -> Sequence[Row[*tuple[Any, ...]]]:
         with open_read_context(self.database, self.caller, OWNER_ACCESS) as context:
             return context.db_session.execute(statement.where(model.org_id == context.org_id)).all()
+
+    def fetch_logo(self) -> bytes | None:
+        with open_read_context(self.database, self.caller, OWNER_ACCESS) as context:
+            return context.db_session.scalar(select(Logo.content).filter_by(org_id=context.org_id))
 
     def count_records(self, model: type[SyncedRecord]) -> int:
         [(record_count,)] = self.fetch_rows(model, select(func.count()).select_from(model))

@@ -4,6 +4,7 @@ from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, PrefixLoader, StrictUndefined
 
 from faunaday.core.time import to_local_date, to_local_datetime
+from faunaday.infrastructure.documents.letterhead import build_formats, build_letterhead
 from faunaday.infrastructure.pages import formatting
 from faunaday.infrastructure.pages.static_files import build_static_url
 
@@ -24,12 +25,13 @@ _templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
-_templates.globals["build_static_url"] = build_static_url
+_templates.globals.update(
+    build_formats=build_formats,
+    build_letterhead=build_letterhead,
+    build_static_url=build_static_url,
+)
 _templates.filters.update(
-    format_date=formatting.format_date,
     format_duration=formatting.format_duration,
-    format_short_date=formatting.format_short_date,
-    format_time=formatting.format_time,
     to_local_date=to_local_date,
     to_local_datetime=to_local_datetime,
 )

@@ -19,12 +19,14 @@
 <span class="icon-badge">{{ render_icon(icon_name) }}</span>
 {% endmacro %}
 
-{% macro format_time_range(start, end, timezone) -%}
-{{ start | format_time(timezone) }}–{{ end | format_time(timezone) }}
+{% macro format_time_range(start, end, formats) -%}
+{{ formats.format_time(start) }}–{{ formats.format_time(end) }}
 {%- endmacro %}
 
-{% macro format_date_range(start, end, timezone) -%}
-{{ [start, end] | map("to_local_date", timezone) | unique | map("format_short_date", timezone) | join(" to ") }}
+{% macro format_date_range(start, end, formats) -%}
+{% for local_date in [start, end] | map("to_local_date", formats.timezone) | unique -%}
+{{ " to " if not loop.first }}{{ formats.format_short_date(local_date) }}
+{%- endfor %}
 {%- endmacro %}
 
 {% macro render_stay_links(catalogue) %}
@@ -49,7 +51,7 @@
 {%- endmacro %}
 
 {% macro render_summary_card(summary) %}
-{% set timezone = summary.location.timezone %}
+{% set formats = summary.formats %}
 <div class="card">
   {{ render_summary_item(
     render_artwork(summary.request.species),
@@ -59,14 +61,14 @@
   {% if summary.request.stay_kind %}
   {{ render_summary_item(
     render_icon_badge("calendar"),
-    format_date_range(summary.start, summary.end, timezone),
-    summary.stay and "Arrives " ~ summary.start | format_time(timezone) ~ ", leaves " ~ summary.end | format_time(timezone),
+    format_date_range(summary.start, summary.end, formats),
+    summary.stay and "Arrives " ~ formats.format_time(summary.start) ~ ", leaves " ~ formats.format_time(summary.end),
   ) }}
   {% else %}
   {{ render_summary_item(
     render_icon_badge("calendar"),
-    summary.start | to_local_date(timezone) | format_date(timezone),
-    format_time_range(summary.start, summary.end, timezone) ~ (" with " ~ summary.staff_name if summary.staff_name else ""),
+    formats.format_full_date(summary.start | to_local_date(formats.timezone)),
+    format_time_range(summary.start, summary.end, formats) ~ (" with " ~ summary.staff_name if summary.staff_name else ""),
   ) }}
   {% endif %}
   {{ render_summary_item(

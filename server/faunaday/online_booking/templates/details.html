@@ -6,6 +6,7 @@
 {% set location_name = selection.catalogue.get_location_name(location) %}
 {% set offered_species = organisation.booking_species %}
 {% set timezone = location.timezone %}
+{% set formats = build_formats(organisation, timezone) %}
 {% set local_date = start | to_local_date(timezone) %}
 {% set back_url = selection.build_url("/times", date=local_date.isoformat()) %}
 {% set step_number = 3 %}
@@ -21,7 +22,7 @@
   <div class="card">
     {{ render_summary_item(
       render_icon_badge("calendar"),
-      local_date | format_short_date(timezone) ~ ", " ~ format_time_range(start, start + selection.duration, timezone),
+      formats.format_short_date(local_date) ~ ", " ~ format_time_range(start, start + selection.duration, formats),
       format_treatments(selection) ~ (" with " ~ selection.member.name if selection.member else ""),
       back_url,
     ) }}
@@ -35,8 +36,8 @@
       <label class="choice">
         <input type="radio" name="start" value="{{ nearest_start.isoformat() }}" required>
         <span class="option">
-          <span>{{ nearest_start | to_local_date(timezone) | format_short_date(timezone) }}</span>
-          <span>{{ nearest_start | format_time(timezone) }}</span>
+          <span>{{ formats.format_short_date(nearest_start | to_local_date(timezone)) }}</span>
+          <span>{{ formats.format_time(nearest_start) }}</span>
         </span>
       </label>
       {% endfor %}

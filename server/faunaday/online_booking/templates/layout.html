@@ -1,6 +1,7 @@
 {# A page sets organisation, and may set location_name, back_url and step_number. #}
 {% extends "pages/layout.html" %}
-{% from "pages/components.html" import render_artwork, render_back_link %}
+{% from "pages/components.html" import render_back_link, render_logo %}
+{% set letterhead = build_letterhead(organisation) %}
 
 {% block title %}Book with {{ organisation.name }}{% endblock %}
 
@@ -11,7 +12,7 @@
 {% block body_class %}booking{% endblock %}
 
 {% block header %}
-{{ render_back_link(back_url) if back_url | default(none) else render_artwork("other") }}
+{{ render_back_link(back_url) if back_url | default(none) else render_logo(letterhead) }}
 <div class="grow">
   <p class="header-title truncated">{{ organisation.name }}</p>
   <p class="secondary truncated">{{ location_name if location_name | default(none) and location_name != organisation.name else "Online booking" }}</p>

@@ -36,8 +36,8 @@
     <span class="grow">
       <span class="title">{{ companion.request.animal_name }}</span>
       <span class="secondary">
-        {{ format_date_range(companion.start, companion.end, companion.location.timezone) }}
-        {{- ", " ~ format_time_range(companion.start, companion.end, companion.location.timezone) if not companion.request.stay_kind }}
+        {{ format_date_range(companion.start, companion.end, companion.formats) }}
+        {{- ", " ~ format_time_range(companion.start, companion.end, companion.formats) if not companion.request.stay_kind }}
       </span>
     </span>
     <span class="badge tone-neutral">{{ "Requested" if companion.state == "pending" else companion.state | capitalize }}</span>

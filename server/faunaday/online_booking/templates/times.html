@@ -5,6 +5,7 @@
 {% set location = selection.location %}
 {% set location_name = selection.catalogue.get_location_name(location) %}
 {% set timezone = location.timezone %}
+{% set formats = build_formats(organisation, timezone) %}
 {% set back_url = selection.build_url() %}
 {% set step_number = 2 %}
 
@@ -21,7 +22,7 @@
 {% if loop.first %}
 <h3 class="field-label">{{ label }}</h3>
 {% endif %}
-<a class="option" href="{{ selection.build_url('/details', start=start.isoformat()) }}" rel="nofollow">{{ start | format_time(timezone) }}</a>
+<a class="option" href="{{ selection.build_url('/details', start=start.isoformat()) }}" rel="nofollow">{{ formats.format_time(start) }}</a>
 {% endfor %}
 {% endmacro %}
 
@@ -65,7 +66,7 @@
     {% for date in view.grid_dates %}
     {% if date in view.bookable_dates %}
     <a class="calendar-day {{ 'is-free' if date in view.free_dates }}" href="{{ build_date_url(date) }}" rel="nofollow"
-      aria-label="{{ date | format_date(timezone) }}{{ ', no free times' if date not in view.free_dates }}"
+      aria-label="{{ formats.format_full_date(date) }}{{ ', no free times' if date not in view.free_dates }}"
       {%- if date == view.selected_date %} aria-current="date"{% endif %}>{{ date.day }}</a>
     {% else %}
     <span class="calendar-day" aria-hidden="true">{{ date.day if date.month == view.selected_date.month }}</span>
@@ -75,7 +76,7 @@
 </nav>
 
 <div class="stack">
-  <h2 class="section-title">{{ view.selected_date | format_date(timezone) }}</h2>
+  <h2 class="section-title">{{ formats.format_full_date(view.selected_date) }}</h2>
   {% if view.free_starts %}
   <nav class="option-grid" aria-label="Free times">
     {{ render_time_group("Morning", range(12)) }}
@@ -94,7 +95,7 @@
       </div>
     </div>
     {% if view.next_free_date %}
-    <a class="button" href="{{ build_date_url(view.next_free_date) }}">Next free day: {{ view.next_free_date | format_short_date(timezone) }}</a>
+    <a class="button" href="{{ build_date_url(view.next_free_date) }}">Next free day: {{ formats.format_short_date(view.next_free_date) }}</a>
     {% endif %}
   </div>
   {% endif %}

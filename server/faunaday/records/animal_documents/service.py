@@ -39,7 +39,7 @@ _WEIGHT_COLUMN_COUNT = 6
 def _render_record(context: RequestContext, _settings: Settings, animal_id: UUID) -> AnimalDocument:
     animal = get_record(context, Animal, animal_id)
     letterhead = get_letterhead(context)
-    today = letterhead.formats.format_date(letterhead.formats.get_today())
+    today = letterhead.formats.format_today()
     document = PdfDocument(letterhead, title=animal.name, subtitle=f"Animal record, issued {today}")
     add_record_sections(document, context, animal)
     return build_animal_document(document, animal, title="record")

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 from faunaday.config import Settings
 from faunaday.core.errors import ConflictError, RateLimitError
 from faunaday.identity.memberships.owner_emails import build_reply_headers, has_confirmed_owner
-from faunaday.identity.organisations.letterhead import build_letterhead
+from faunaday.infrastructure.documents.letterhead import build_letterhead
 from faunaday.infrastructure.mail.outbox import Mail, enqueue_mail
 from faunaday.infrastructure.rate_limits.limiter import DAY, RateLimit, consume_attempts
 from faunaday.models.organisation import Organisation

@@ -10,8 +10,8 @@ from sqlalchemy.orm import Session
 from faunaday.config import Settings
 from faunaday.identity.locations.public_name import load_public_name
 from faunaday.infrastructure.documents.calendar_file import CalendarEvent, build_calendar_file
+from faunaday.infrastructure.documents.letterhead import build_formats
 from faunaday.infrastructure.mail.outbox import Mail, MailLink
-from faunaday.infrastructure.pages.formatting import format_date_time
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest
@@ -48,6 +48,7 @@ def enqueue_change_notice(
         for other in appointments
     ]
     timezone = db_session.get_one(Location, appointment.location_id).timezone
+    formats = build_formats(db_session.get_one(Organisation, appointment.org_id), timezone)
     noun = "Appointment" if len(events) == 1 else "Appointments"
     is_moved = appointment.status == AppointmentStatus.BOOKED
     preposition = "to" if is_moved else "on"
@@ -57,7 +58,7 @@ def enqueue_change_notice(
         paragraphs=[
             f"Hi {(request or client).first_name},",
             f"We’ve {outcome} the {noun.lower()} for {events[0].title} {preposition}:",
-            "\n".join(format_date_time(event.start, timezone) for event in events),
+            "\n".join(formats.format_full_date_time(event.start) for event in events),
             "Open the attached file to update your calendar. To reach us, reply to this email.",
         ],
         action=_build_booking_link(request, settings) if request and is_moved else None,

@@ -2,6 +2,7 @@
 
 from enum import StrEnum, auto
 
+from faunaday.boarding.diary.pdf import STAY_DIARY
 from faunaday.clinical.patient_documents.certificate import VACCINATION_CERTIFICATE
 from faunaday.clinical.patient_documents.history import FULL_HISTORY
 from faunaday.clinical.visit_reports.document import VISIT_REPORT
@@ -11,6 +12,7 @@ from faunaday.records.animal_documents.service import ANIMAL_RECORD
 class DocumentKind(StrEnum):
     ANIMAL_RECORD = auto()
     FULL_HISTORY = auto()
+    STAY_DIARY = auto()
     VACCINATION_CERTIFICATE = auto()
     VISIT_REPORT = auto()
 
@@ -18,6 +20,7 @@ class DocumentKind(StrEnum):
 DOCUMENT_TYPES = {
     DocumentKind.ANIMAL_RECORD: ANIMAL_RECORD,
     DocumentKind.FULL_HISTORY: FULL_HISTORY,
+    DocumentKind.STAY_DIARY: STAY_DIARY,
     DocumentKind.VACCINATION_CERTIFICATE: VACCINATION_CERTIFICATE,
     DocumentKind.VISIT_REPORT: VISIT_REPORT,
 }

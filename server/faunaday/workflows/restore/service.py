@@ -7,8 +7,8 @@ from sqlalchemy.orm import Session
 from faunaday.core.models import Base
 from faunaday.core.time import get_current_time
 from faunaday.identity.memberships.owner_emails import list_owner_emails
+from faunaday.infrastructure.documents.letterhead import build_formats
 from faunaday.infrastructure.mail.outbox import Mail, enqueue_mail
-from faunaday.infrastructure.pages.formatting import format_date_time
 from faunaday.models.auth_session import AuthSession
 from faunaday.models.invite import Invite
 from faunaday.models.location import Location
@@ -52,9 +52,10 @@ def _enqueue_owner_mail(
         select(Location.timezone).filter_by(org_id=organisation.id).order_by(Location.created_at)
     )
     timezone = db_session.scalar(statement) or "UTC"
+    backup_label = build_formats(organisation, timezone).format_full_date_time(backup_time)
     subject = f"{organisation.name} was restored from a backup"
     paragraphs = [
-        f"Your Faunaday records are as they were on {format_date_time(backup_time, timezone)} "
+        f"Your Faunaday records are as they were on {backup_label} "
         f"({timezone}). Anything that was saved after that is no longer on the server.",
         "Everyone has been signed out. Sign in again on each device: it lists the newer records "
         "that it still holds, so that you can enter them again.",

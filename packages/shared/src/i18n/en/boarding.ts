@@ -157,7 +157,6 @@ export const boarding = {
     shareEntry: "Share entry",
     captionCopied: "The text is copied. Paste it as the caption.",
     shareHint: "A PDF for the owner, with the photos",
-    fileTitle: "{{name}} diary",
     empty: "Meals, walks and photos from this stay will show up here.",
     deleteTitle: "Delete this entry?",
     deleteMessage: "It will be removed from the diary. Any photo stays in the animal’s record.",

@@ -23,6 +23,10 @@ export const documents = {
     title: "Vaccination certificate",
     description: "Each vaccination with its batch and due date, issued in your name.",
   },
+  diary: {
+    title: "Diary",
+    description: "Every entry of this stay, with its photos. No care notes.",
+  },
   reportDescription: "The signed report, with its weight, vaccines, medicines and photos.",
   letterhead: {
     hint: "Shown on your PDFs, emails and booking page.",

@@ -41,7 +41,7 @@ export const restore = {
     signedAt: "Signed",
     staffUserId: "Staff",
     treatmentTypeId: "Treatment",
-    weightKg: "Weight (kg)",
+    weightKg: "Weight",
   },
   values: {
     place: { onsite: "on site", home: "home visit" },

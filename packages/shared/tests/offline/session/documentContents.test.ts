@@ -35,6 +35,7 @@ test("a document waits for its photo's upload", async () => {
   expect(listMissingContents(device.workspace, { media: true })).toEqual({
     mutations: [],
     media: [],
+    recordIds: [],
   });
 });
 

@@ -1,5 +1,6 @@
 {% extends "pages/layout.html" %}
 {% from "pages/components.html" import render_empty_state %}
+{% set business_name = letterhead.organisation_name %}
 
 {% block title %}Reminders from {{ business_name }}{% endblock %}
 

@@ -198,3 +198,22 @@
   border-color: var(--color-danger-text);
   outline-color: var(--color-danger-text);
 }
+
+.logo {
+  flex: none;
+  max-width: 110px;
+  max-height: 44px;
+  border-radius: 10px;
+}
+
+.letterhead-footer {
+  padding-bottom: 20px;
+  text-align: center;
+}
+
+.letterhead-footer a {
+  display: inline-block;
+  padding: 14px 8px;
+  color: var(--color-accent-text);
+  font-weight: 700;
+}

@@ -43,3 +43,11 @@
   {% endif %}
 </div>
 {% endmacro %}
+
+{% macro render_logo(letterhead) %}
+{% if letterhead and letterhead.logo_path %}
+<img class="logo" src="{{ letterhead.logo_path }}" alt="">
+{% else %}
+{{ render_artwork("other") }}
+{% endif %}
+{% endmacro %}

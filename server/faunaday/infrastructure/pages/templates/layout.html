@@ -1,4 +1,6 @@
-{% from "pages/components.html" import render_artwork %}
+{% from "pages/components.html" import render_logo %}
+{# A business's page sets letterhead. #}
+{% set letterhead = letterhead | default(none) %}
 <!doctype html>
 <html lang="en">
   <head>
@@ -20,8 +22,8 @@
     <header class="page-header">
       <div class="container row">
         {% block header %}
-        {{ render_artwork("other") }}
-        <p class="header-title">Faunaday</p>
+        {{ render_logo(letterhead) }}
+        <p class="header-title">{{ letterhead.organisation_name if letterhead else "Faunaday" }}</p>
         {% endblock %}
       </div>
     </header>
@@ -30,6 +32,19 @@
       <div class="container content">
         {% block content %}{% endblock %}
       </div>
+      {% if letterhead and (letterhead.phone or letterhead.email or letterhead.footer) %}
+      <footer class="container letterhead-footer secondary">
+        {% if letterhead.phone %}
+        <a href="tel:{{ letterhead.phone | replace(' ', '') }}">{{ letterhead.phone }}</a>
+        {% endif %}
+        {% if letterhead.email %}
+        <a href="mailto:{{ letterhead.email }}">{{ letterhead.email }}</a>
+        {% endif %}
+        {% if letterhead.footer %}
+        <p>{{ letterhead.footer }}</p>
+        {% endif %}
+      </footer>
+      {% endif %}
       {% block action_bar %}{% endblock %}
       {% endblock %}
     </main>

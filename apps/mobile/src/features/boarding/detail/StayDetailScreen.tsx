@@ -1,7 +1,7 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import type { StayRead, StayStatus } from "@faunaday/shared/types/api";
 import { createEnumLookup } from "@faunaday/shared/types/enums";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { ActionBar } from "@/components/layout/ActionBar";
@@ -11,9 +11,8 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { useIsInDetailPane } from "@/components/layout/SplitView";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { Button, type ButtonProps } from "@/components/ui/Button";
-import { Spinner } from "@/components/ui/Spinner";
 import { useIsAnimalDeleted } from "@/features/animals/useIsAnimalDeleted";
-import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
+import { SendDocumentSheet } from "@/features/documents/SendDocumentSheet";
 import { useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 import { contentWidth } from "@/theme/tokens";
@@ -24,30 +23,18 @@ import { StayDiary } from "../diary/StayDiary";
 import { checkInStays } from "../movements/checkIn";
 import { checkOutStays } from "../movements/stayTransitions";
 import { openNewDiaryEntry, openNewStay, openStayEditor } from "../navigation";
-import { useBoxLocation, useGuestName } from "../stayHooks";
+import { useBoxLocation } from "../stayHooks";
 
 function StayDetail({ stay }: { stay: StayRead }): ReactNode {
   const isInDetailPane = useIsInDetailPane();
   const hasDiaryColumn =
     useBreakpoints().hasDetailPane && !isInDetailPane && stay.checkedInAt !== null;
-  const name = useGuestName(stay.animalId);
   const isReadOnly = useIsAnimalDeleted(stay.animalId);
   const workspace = useWorkspace();
   const { timezone } = useBoxLocation(stay.boxId);
-  const { startDownload, isDownloading } = useSyncedDownload({
-    stays: ({ id }) => id === stay.id,
-    animals: ({ id }) => id === stay.animalId,
-    diaryEntries: ({ stayId }) => stayId === stay.id,
-    media: ({ stayId }) => stayId === stay.id,
-  });
-
-  function shareDiary(): void {
-    startDownload({
-      path: `/stays/${stay.id}/pdf`,
-      title: t("boarding.diary.fileTitle", { name }),
-      format: "pdf",
-    });
-  }
+  const animal = useRecord("animals", stay.animalId);
+  const [isSendOpen, setIsSendOpen] = useState(false);
+  const shareDiary = (): void => setIsSendOpen(true);
 
   const addEntryButton: ButtonProps = {
     label: t("boarding.diary.addEntry"),
@@ -56,7 +43,6 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
   };
   const shareButton: ButtonProps = {
     label: t("boarding.diary.share"),
-    isLoading: isDownloading,
     onPress: shareDiary,
   };
   const buttonsByStatus: Record<StayStatus, ButtonProps[]> = {
@@ -89,7 +75,6 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
 
   const header = (
     <ScreenHeader title={t("boarding.stay")}>
-      {isDownloading && stay.status === "in" && <Spinner />}
       {!isReadOnly && <StayMenu stay={stay} onShareDiary={shareDiary} />}
     </ScreenHeader>
   );
@@ -123,6 +108,15 @@ function StayDetail({ stay }: { stay: StayRead }): ReactNode {
           <StayDiary stay={stay}>{!hasDiaryColumn && <StaySummary stay={stay} />}</StayDiary>
         </View>
       </View>
+      {animal && (
+        <SendDocumentSheet
+          animal={animal}
+          kinds={["stay_diary"]}
+          recordId={stay.id}
+          isOpen={isSendOpen}
+          onClose={() => setIsSendOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,10 +2,12 @@ import { capitalize, compact, isPlainObject, lowerCase, sortBy } from "es-toolki
 
 import { formatDate, formatDateTime } from "../../../formatters/dates";
 import { formatClientName, joinDetails } from "../../../formatters/names";
+import { formatWeight } from "../../../formatters/quantities";
 import { findText, t } from "../../../i18n/translate";
 import type { CacheEntry, RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnyRecord } from "../../../types/records";
 import { formatCachedAmount } from "../../billing/formatters/ledger";
+import { getWeightUnit } from "../../identity/selectors/organisation";
 import { getStaffName } from "../../identity/selectors/staff";
 import { getRemovalKind } from "../actions/lostRemovals";
 
@@ -67,6 +69,8 @@ function formatValue(context: DescriptionContext, fieldName: string, value: unkn
   if (typeof value === "boolean") return t(value ? "restore.yes" : "restore.no");
   if (typeof value === "number" && fieldName.endsWith("Minor"))
     return formatCachedAmount(context.cache, value);
+  if (typeof value === "number" && fieldName === "weightKg")
+    return formatWeight(value, getWeightUnit(context.cache));
   if (typeof value !== "string") return typeof value === "number" ? String(value) : "";
   if (REFERENCE_FIELD_PATTERN.test(fieldName)) return findName(context, value);
   if (DATE_FIELD_PATTERN.test(fieldName)) return formatDate(value, "dayMonthYear");

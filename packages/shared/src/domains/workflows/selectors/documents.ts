@@ -53,6 +53,18 @@ export const DOCUMENT_TYPES: Record<DocumentKind, DocumentType> = {
         cache.getRecord("treatmentPlans", planId)?.animalId === document.recordId,
     }),
   },
+  stay_diary: {
+    title: "documents.diary.title",
+    description: "documents.diary.description",
+    getPath: (stayId) => `/stays/${stayId}/pdf`,
+    getContents: (_cache, { animal, recordId }) => ({
+      stays: ({ id }) => id === recordId,
+      animals: ({ id }) => id === animal.id,
+      diaryEntries: ({ stayId }) => stayId === recordId,
+      media: ({ stayId }) => stayId === recordId,
+    }),
+    getClientId: (cache, stayId) => cache.getRecord("stays", stayId)?.clientId,
+  },
   vaccination_certificate: {
     title: "documents.certificate.title",
     description: "documents.certificate.description",
@@ -82,7 +94,8 @@ export function findRecipient(
   cache: RecordCache,
   { kind, animal, recordId }: AnimalDocument,
 ): ClientRead | undefined {
-  const clientId = DOCUMENT_TYPES[kind].getClientId?.(cache, recordId) ?? animal.clientId;
+  const { getClientId } = DOCUMENT_TYPES[kind];
+  const clientId = getClientId ? getClientId(cache, recordId) : animal.clientId;
   const client = cache.getRecord("clients", clientId);
   return client?.deletedAt || animal.deletedAt ? undefined : client;
 }
