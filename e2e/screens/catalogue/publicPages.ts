@@ -103,6 +103,7 @@ export const publicPages: SceneGroup = {
   isServerRendered: true,
   scenes: [
     { name: "booking-treatments", path: "/book/{bookingSlug}" },
+    { name: "booking-stay", path: "/book/oakfield-pets/stay?kind=boarding" },
     { name: "booking-not-found", path: "/book/no-such-business" },
     { name: "unsubscribe-invalid", path: "/unsubscribe/expired" },
     { name: "unsubscribe", path: "/unsubscribe/{unsubscribeToken}" },

@@ -48,12 +48,13 @@ SATISFIABLE_REFERENCES = [
     for reference in BODY_REFERENCES + QUERY_LOOKUPS
     if not (reference.name == "profileMediaId" and reference.operation.startswith("POST"))
 ]
+VALUE_NAMES = {"staffId": "membership_id", "secondTreatmentTypeId": "treatment_type_id"}
 
 
 def get_record_id(team, reference):
     if reference.name in ("intoId", "recordId"):
         return build_request(reference.operation, team.values)["json"][reference.name]
-    return team.values[to_snake(reference.name)]
+    return team.values[VALUE_NAMES.get(reference.name, to_snake(reference.name))]
 
 
 def send_id(team, api_input, record_id):

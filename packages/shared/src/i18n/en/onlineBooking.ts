@@ -59,6 +59,7 @@ export const onlineBooking = {
     hours: "Bookable hours",
     hoursDescription: "Free times are offered from 2 hours to 90 days ahead.",
     closedTitle: "Your booking page shows as closed",
+    staysOnlyTitle: "Your booking page offers stays, but no appointments",
     closedReasons: {
       treatments: "Turn on at least one treatment.",
       staff: "Turn on at least one staff member who takes appointments.",

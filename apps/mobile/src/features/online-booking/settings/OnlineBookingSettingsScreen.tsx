@@ -1,6 +1,9 @@
 import { listActiveTreatmentTypes } from "@faunaday/shared/domains/identity/selectors/organisation";
 import { listAppointmentStaff } from "@faunaday/shared/domains/identity/selectors/staff";
-import { findBookingSetupGap } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
+import {
+  findBookingSetupGap,
+  offersStays,
+} from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import { formatDuration } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
@@ -86,6 +89,7 @@ function BookableStaffSection(): ReactNode {
 export function OnlineBookingSettingsScreen(): ReactNode {
   const { workspace, organisation } = useActiveOrganisation();
   const setupGap = useCacheSelector(findBookingSetupGap);
+  const hasStayOffer = useCacheSelector(offersStays);
   const isEnabled = organisation.isOnlineBookingEnabled;
 
   function setEnabled(isOnlineBookingEnabled: boolean): void {
@@ -106,7 +110,8 @@ export function OnlineBookingSettingsScreen(): ReactNode {
       </Card>
       {isEnabled && setupGap && (
         <Notice
-          title={t("onlineBooking.settings.closedTitle")}
+          tone={hasStayOffer ? "neutral" : "warning"}
+          title={t(`onlineBooking.settings.${hasStayOffer ? "staysOnlyTitle" : "closedTitle"}`)}
           message={t(`onlineBooking.settings.closedReasons.${setupGap}`)}
         />
       )}

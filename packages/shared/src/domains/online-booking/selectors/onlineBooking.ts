@@ -59,7 +59,7 @@ export function findSuggestedAnimal(
   );
 }
 
-function offersStays(cache: RecordCache): boolean {
+export function offersStays(cache: RecordCache): boolean {
   const [organisation] = cache.listRecords("organisations");
   return (
     organisation !== undefined &&
@@ -69,11 +69,10 @@ function offersStays(cache: RecordCache): boolean {
   );
 }
 
-/** Identifies the missing configuration that keeps the booking page closed. */
+/** Identifies the missing configuration that prevents the booking page from listing slots. */
 export function findBookingSetupGap(
   cache: RecordCache,
 ): "treatments" | "staff" | "hours" | undefined {
-  if (offersStays(cache)) return undefined;
   if (!listActiveTreatmentTypes(cache).some((type) => type.isBookableOnline)) return "treatments";
   if (!listAppointmentStaff(cache).some((member) => member.isBookableOnline)) return "staff";
   const hoursRules = cache.listRecords("locations").flatMap((location) => location.hoursRules);
