@@ -72,7 +72,7 @@ export function RoundView({ width, onOpenStay }: BoardViewProps): ReactNode {
   const firstColumn = [
     <LastSyncNotice key="lastSync" />,
     guests.length > 0 && <ProgressCard key="progress" guests={guests} />,
-    <ShiftNotes key="notes" onOpenStay={onOpenStay} />,
+    <ShiftNotes key="notes" shownRound={datedRound} onOpenStay={onOpenStay} />,
     guests.length === 0 && (
       <EmptyState
         key="empty"

@@ -1,9 +1,11 @@
 import { formatShiftNote } from "@faunaday/shared/domains/boarding/formatters/round";
+import type { DatedRound } from "@faunaday/shared/domains/boarding/rules/rounds";
 import {
   listShiftNotes,
   type ShiftNote,
 } from "@faunaday/shared/domains/boarding/selectors/shiftNotes";
 import { t } from "@faunaday/shared/i18n/translate";
+import { isEqual } from "es-toolkit";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import Pill from "lucide-react-native/icons/pill";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -30,6 +32,8 @@ const NOTE_STYLES = {
 };
 
 interface ShiftNotesProps {
+  /** Its uneaten meals are omitted: a new note would move the rows between two presses. */
+  shownRound?: DatedRound;
   onOpenStay: (stayId: string) => void;
 }
 
@@ -58,10 +62,14 @@ function ShiftNoteRow({ note, onOpenStay }: ShiftNotesProps & { note: ShiftNote 
 }
 
 /** Renders nothing without notes. A note about a dose is never collapsed. */
-export function ShiftNotes({ onOpenStay }: ShiftNotesProps): ReactNode {
+export function ShiftNotes({ shownRound, onOpenStay }: ShiftNotesProps): ReactNode {
   const location = useActiveLocation();
   const nowMs = useNowMs();
-  const notes = useCacheSelector((cache) => listShiftNotes(cache, location, nowMs));
+  const notes = useCacheSelector((cache) =>
+    listShiftNotes(cache, location, nowMs).filter(
+      ({ kind, datedRound }) => kind !== "uneatenMeal" || !isEqual(datedRound, shownRound),
+    ),
+  );
   const [isExpanded, setIsExpanded] = useState(false);
   if (notes.length === 0) return null;
 
