@@ -43,3 +43,6 @@ class Media(SyncedRecord):
     appointment_id: Mapped[UUID | None] = mapped_column(create_reference("appointments"))
     visit_report_id: Mapped[UUID | None] = mapped_column(create_reference("visit_reports"))
     stay_id: Mapped[UUID | None] = mapped_column(create_reference("stays"))
+    # Set for the referring vet's consent.
+    plan_id: Mapped[UUID | None] = mapped_column(create_reference("treatment_plans"))
+    session_id: Mapped[UUID | None] = mapped_column(create_reference("plan_sessions"))

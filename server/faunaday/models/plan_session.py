@@ -1,9 +1,16 @@
 import datetime as dt
+from typing import TypedDict
 from uuid import UUID
 
+from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+
+
+class StoredMeasurement(TypedDict):
+    measure_id: str
+    value: float
 
 
 class PlanSession(SyncedRecord):
@@ -19,3 +26,6 @@ class PlanSession(SyncedRecord):
     date: Mapped[dt.date]
     notes: Mapped[str] = mapped_column(default="")
     done: Mapped[bool] = mapped_column(default=False)
+    measurements: Mapped[list[StoredMeasurement]] = mapped_column(
+        JSON, default=list, server_default="[]"
+    )

@@ -17,3 +17,5 @@ class MediaRead(RecordRead):
     appointment_id: UUID | None
     visit_report_id: UUID | None
     stay_id: UUID | None
+    plan_id: UUID | None
+    session_id: UUID | None

@@ -1,7 +1,20 @@
 import datetime as dt
+from typing import Annotated
 from uuid import UUID
 
-from faunaday.core.schemas import RecordRead
+from pydantic import AfterValidator, Field
+
+from faunaday.core.schemas import ApiModel, RecordRead
+from faunaday.read_schemas.treatment_plan import MeasureId
+
+
+class Measurement(ApiModel):
+    measure_id: MeasureId
+    value: Annotated[
+        float,
+        Field(ge=-99_999, le=99_999, allow_inf_nan=False, description="Rounded to 2 decimals."),
+        AfterValidator(lambda value: round(value, 2)),
+    ]
 
 
 class PlanSessionRead(RecordRead):
@@ -10,3 +23,4 @@ class PlanSessionRead(RecordRead):
     date: dt.date
     notes: str
     done: bool
+    measurements: list[Measurement]

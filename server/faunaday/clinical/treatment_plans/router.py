@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 from sqlalchemy import select
 
 from faunaday.clinical.treatment_plans import service
-from faunaday.clinical.treatment_plans.pdf import render_plan_pdf
+from faunaday.clinical.treatment_plans.documents import PLAN_DOCUMENTS, PlanAudience
 from faunaday.clinical.treatment_plans.schemas import (
     PlanSessionCreate,
     PlanSessionUpdate,
@@ -14,17 +14,13 @@ from faunaday.clinical.treatment_plans.schemas import (
 )
 from faunaday.core.access_rules import CLINICAL_ACCESS
 from faunaday.core.query_filters import AnimalIdFilter
-from faunaday.infrastructure.documents.responses import (
-    FileFormat,
-    create_download_response,
-    describe_download,
-)
-from faunaday.models.animal import Animal
+from faunaday.infrastructure.documents.responses import FileFormat, describe_download
 from faunaday.models.plan_session import PlanSession
 from faunaday.models.treatment_plan import TreatmentPlan
 from faunaday.read_schemas.plan_session import PlanSessionRead
 from faunaday.read_schemas.treatment_plan import TreatmentPlanRead
-from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext, open_read_context
+from faunaday.records.animal_documents.document_types import build_document_response
+from faunaday.resources.contexts import ClinicalReadContext, ClinicalWriteContext
 from faunaday.resources.heavy_work import HeavyWork
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
@@ -35,7 +31,6 @@ from faunaday.resources.records import (
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
-from faunaday.resources.task_runners import TaskContext
 from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
 
 router = APIRouter(tags=["treatment plans"])
@@ -61,18 +56,14 @@ def get_treatment_plan(plan_id: UUID, context: ClinicalReadContext) -> Treatment
     response_class=Response,
     responses=describe_download(FileFormat.PDF),
 )
-async def download_treatment_plan(plan_id: UUID, heavy_work: HeavyWork) -> Response:
-    return await heavy_work.run_task(_build_pdf_response, plan_id)
-
-
-def _build_pdf_response(task: TaskContext, plan_id: UUID) -> Response:
-    with open_read_context(task.database, task.caller, CLINICAL_ACCESS) as context:
-        plan = get_undeleted_record(context, TreatmentPlan, plan_id)
-        animal = get_record(context, Animal, plan.animal_id)
-        content = render_plan_pdf(context, plan=plan, animal=animal)
-    return create_download_response(
-        content, file_stem=f"{animal.name} treatment plan", file_format=FileFormat.PDF
-    )
+async def download_treatment_plan(
+    plan_id: UUID,
+    heavy_work: HeavyWork,
+    audience: Annotated[
+        PlanAudience, Query(description="Only `vet` includes the referral and session notes.")
+    ] = PlanAudience.OWNER,
+) -> Response:
+    return await heavy_work.run_task(build_document_response, PLAN_DOCUMENTS[audience], plan_id)
 
 
 @router.post("/treatment-plans", status_code=201)

@@ -1,11 +1,25 @@
+from collections.abc import Sequence
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
-from faunaday.core.fields import LONG_TEXT_MAX_LENGTH, LocalDate, LongText, WithoutNul
+from faunaday.core.fields import LONG_TEXT_MAX_LENGTH, LocalDate, LongText, OptionalLineText, WithoutNul
 from faunaday.core.schemas import UNCHANGED, RecordCreate, RecordUpdate
 from faunaday.models.treatment_plan import PlanStatus
+from faunaday.read_schemas.plan_session import Measurement
+from faunaday.read_schemas.treatment_plan import PlanMeasure
+
+MAX_MEASURE_COUNT = 4
+
+
+def _check_unique_ids(
+    items: Sequence[PlanMeasure | Measurement],
+) -> Sequence[PlanMeasure | Measurement]:
+    if len({item.measure_id for item in items}) < len(items):
+        raise ValueError("Each measureId may occur only once")
+    return items
+
 
 Goal = Annotated[
     str,
@@ -13,6 +27,12 @@ Goal = Annotated[
     WithoutNul,
 ]
 PlannedSessionCount = Annotated[int, Field(ge=1, le=100)]
+Measures = Annotated[
+    list[PlanMeasure], Field(max_length=MAX_MEASURE_COUNT), AfterValidator(_check_unique_ids)
+]
+Measurements = Annotated[
+    list[Measurement], Field(max_length=MAX_MEASURE_COUNT), AfterValidator(_check_unique_ids)
+]
 RequestedStatus = Annotated[
     PlanStatus,
     Field(description="Only `stopped` is stored as sent. Otherwise the done sessions decide."),
@@ -24,12 +44,20 @@ class TreatmentPlanCreate(RecordCreate):
     goal: Goal
     planned_sessions: PlannedSessionCount
     status: RequestedStatus = PlanStatus.ACTIVE
+    referring_vet: OptionalLineText = None
+    consent_on: LocalDate | None = None
+    home_exercises: LongText = ""
+    measures: Measures = Field(default_factory=list)
 
 
 class TreatmentPlanUpdate(RecordUpdate):
     goal: Goal = UNCHANGED
     planned_sessions: PlannedSessionCount = UNCHANGED
     status: RequestedStatus = UNCHANGED
+    referring_vet: OptionalLineText = None
+    consent_on: LocalDate | None = None
+    home_exercises: LongText = UNCHANGED
+    measures: Measures = UNCHANGED
 
 
 class PlanSessionCreate(RecordCreate):
@@ -40,6 +68,7 @@ class PlanSessionCreate(RecordCreate):
     date: LocalDate
     notes: LongText = ""
     done: bool = False
+    measurements: Measurements = Field(default_factory=list)
 
 
 class PlanSessionUpdate(RecordUpdate):
@@ -47,3 +76,4 @@ class PlanSessionUpdate(RecordUpdate):
     date: LocalDate = UNCHANGED
     notes: LongText = UNCHANGED
     done: bool = UNCHANGED
+    measurements: Measurements = UNCHANGED

@@ -1,13 +1,16 @@
+from operator import itemgetter
+
 from faunaday.access.context import RequestContext
 from faunaday.clinical.treatment_plans.linked_sessions import get_appointment_date
 from faunaday.clinical.treatment_plans.progress import list_plan_sessions, update_plan_status
 from faunaday.clinical.treatment_plans.schemas import (
+    MAX_MEASURE_COUNT,
     PlanSessionCreate,
     PlanSessionUpdate,
     TreatmentPlanCreate,
     TreatmentPlanUpdate,
 )
-from faunaday.core.errors import ConflictError
+from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.plan_session import PlanSession
@@ -18,6 +21,8 @@ from faunaday.resources.records import add_record, get_active_record, get_record
 
 # Twice the maximum of planned_sessions, because cancelled sessions stay in the plan.
 MAX_SESSION_COUNT = 200
+
+_get_measure_id = itemgetter("measure_id")
 
 
 def create_plan(context: RequestContext, *, values: TreatmentPlanCreate) -> TreatmentPlan:
@@ -30,7 +35,11 @@ def create_plan(context: RequestContext, *, values: TreatmentPlanCreate) -> Trea
 def update_plan(
     context: RequestContext, *, plan: TreatmentPlan, update: TreatmentPlanUpdate
 ) -> None:
-    merge_update(context, plan, update)
+    merge_update(context, plan, update, item_keys={"measures": _get_measure_id})
+    if len(plan.measures) > MAX_MEASURE_COUNT:
+        raise InvalidFieldError(
+            "measures", f"merged measure count={len(plan.measures)} exceeds {MAX_MEASURE_COUNT}"
+        )
     update_plan_status(context.db_session, plan)
 
 
@@ -56,7 +65,7 @@ def update_session(
     context: RequestContext, *, session: PlanSession, update: PlanSessionUpdate
 ) -> None:
     plan = get_record(context, TreatmentPlan, session.plan_id)
-    previous_values = merge_update(context, session, update)
+    previous_values = merge_update(context, session, update, item_keys={"measurements": _get_measure_id})
     if "appointment_id" in previous_values or "date" in previous_values:
         _resolve_appointment(context, session, plan)
     update_plan_status(context.db_session, plan)

@@ -16,6 +16,8 @@ class MediaCreate(RecordCreate):
     appointment_id: UUID | None = None
     visit_report_id: UUID | None = None
     stay_id: UUID | None = None
+    plan_id: UUID | None = Field(default=None, description="The plan that this is the consent for.")
+    session_id: UUID | None = None
     occurred_at: Instant | None = Field(
         default=None, description="When the file was added. A missing or future time means now."
     )

@@ -8,7 +8,9 @@ from faunaday.core.time import clamp_to_now
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.media import Media, MediaKind, MediaTag, UploadState
+from faunaday.models.plan_session import PlanSession
 from faunaday.models.stay import Stay
+from faunaday.models.treatment_plan import TreatmentPlan
 from faunaday.models.visit_report import VisitReport
 from faunaday.records.animals.link_checks import check_same_animal
 from faunaday.records.media.deletion import mark_media_deleted
@@ -43,6 +45,7 @@ def create_pending_media(
     _check_appointment(context, media)
     _check_stay(context, media)
     _check_report(context, media)
+    _check_plan_links(context, media)
     return add_record(context, media)
 
 
@@ -136,6 +139,19 @@ def _check_stay(context: RequestContext, media: Media) -> None:
         check_access(context, BOARDING_ACCESS)
         stay = get_active_record(context, Stay, media.stay_id)
         check_same_animal(stay, animal_id=media.animal_id, field_name="stayId")
+
+
+def _check_plan_links(context: RequestContext, media: Media) -> None:
+    """A file that was added offline outlives a plan or session that was deleted meanwhile."""
+    if media.plan_id is not None:
+        check_access(context, CLINICAL_ACCESS)
+        plan = get_record(context, TreatmentPlan, media.plan_id)
+        check_same_animal(plan, animal_id=media.animal_id, field_name="planId")
+    if media.session_id is not None:
+        check_access(context, CLINICAL_ACCESS)
+        session = get_record(context, PlanSession, media.session_id)
+        plan = get_record(context, TreatmentPlan, session.plan_id)
+        check_same_animal(plan, animal_id=media.animal_id, field_name="sessionId")
 
 
 def _check_report(context: RequestContext, media: Media) -> None:

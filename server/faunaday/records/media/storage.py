@@ -19,6 +19,7 @@ from faunaday.models.media import MediaKind
 from faunaday.records.media.geotags import remove_geotag
 from faunaday.records.media.rules import HEADER_BYTES, FileType, detect_file_type
 from faunaday.records.media.thumbnails import create_thumbnail
+from faunaday.records.media.video_stills import create_video_still
 
 
 @dataclass(frozen=True)
@@ -40,6 +41,8 @@ def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredF
         with translate_image_errors():
             thumbnail = create_thumbnail(content)
             source = BytesIO(remove_geotag(content))
+    elif file_type.kind == MediaKind.VIDEO:
+        thumbnail = create_video_still(source)
 
     stored_file = StoredFile(
         path=f"{org_id}/{uuid4().hex}.{file_type.extension}",
