@@ -14,7 +14,7 @@ test("a double tap on Check in does not open Check out", async ({ page, owner })
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
-test("a double tap on a plan's Mark done counts one session", async ({ page, owner }) => {
+test("a double tap on a plan's Finish session counts one session", async ({ page, owner }) => {
   const plan = await owner.sendRequest("POST", "/treatment-plans", {
     animalId: (await owner.createAnimal()).id,
     goal: "Walk without limping",
@@ -22,8 +22,8 @@ test("a double tap on a plan's Mark done counts one session", async ({ page, own
   });
   await openApp(page, owner, `/treatment-plans/${plan.id}`);
 
-  await getButton(page, /^Mark .*done/).dblclick();
+  await getButton(page, "Finish session 1").dblclick();
 
-  await expect(getButton(page, /^Mark .*2 done/)).toBeVisible();
+  await expect(getButton(page, "Finish session 2")).toBeVisible();
   await expect.poll(() => owner.listRecords("/sessions")).toHaveLength(1);
 });

@@ -29,7 +29,7 @@ def seed_demo_data(database: Database, settings: Settings) -> None:
             create_salon(db_session)
             create_kennel(db_session)
             create_mobile_vet(db_session)
-            create_physiotherapy_centre(db_session)
+            create_physiotherapy_centre(db_session, settings)
             create_breeder(db_session)
             add_health_records(db_session)
             add_media(db_session, settings)

@@ -8,7 +8,7 @@ import {
 import { range } from "es-toolkit";
 import { screen } from "expo-router/testing-library";
 
-import { pressControl, renderApp } from "./support/renderApp";
+import { fillField, pressControl, renderApp } from "./support/renderApp";
 
 const records = {
   clients: [buildClient()],
@@ -23,7 +23,7 @@ test("marking the last session done completes the plan offline", async () => {
     records: { ...records, treatmentPlans: [buildPlan({ plannedSessions: 1 })] },
   });
 
-  await pressControl("Mark 1 done");
+  await pressControl("Finish session 1");
 
   expect(screen.getByText("Completed")).toBeVisible();
 });
@@ -33,9 +33,9 @@ test("marking a future session done requires confirmation", async () => {
     records: { ...records, sessions: [buildSession({ date: "2027-05-11" })] },
   });
 
-  await pressControl("Mark 1 done");
+  await pressControl("Finish session 1");
 
-  expect(await screen.findByText("Mark session 1 done?")).toBeOnTheScreen();
+  expect(await screen.findByText("Mark done anyway")).toBeOnTheScreen();
 });
 
 test("a series continues the last booking for the sessions without a date", async () => {
@@ -99,4 +99,86 @@ test("Show more expands an animal's plans in place", async () => {
   await pressControl("Show 2 more");
 
   expect(screen.getAllByText(/^Goal \d$/)).toHaveLength(6);
+});
+
+test("a plan that was stopped on another device offers to cancel its bookings", async () => {
+  const { listQueuedRequests } = await renderApp("/treatment-plans/plan-1", {
+    records: { ...records, treatmentPlans: [buildPlan({ status: "stopped" })] },
+  });
+  await pressControl("Cancel the booking");
+
+  await pressControl("Cancel bookings");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { path: "/appointments/appointment-1", body: { status: "cancelled" } },
+  ]);
+});
+
+test("Share starts on the document without session notes", async () => {
+  await renderApp("/treatment-plans/plan-1", { records });
+
+  await pressControl("Share plan");
+
+  expect(await screen.findByText(/No session notes/)).toBeOnTheScreen();
+});
+
+describe("Book again", () => {
+  const url = "/calendar/appointments/new?copyOfId=appointment-1&date=2027-05-11";
+
+  test("joins the animal's active plan", async () => {
+    const { listQueuedRequests } = await renderApp(url, { records });
+
+    await pressControl("Save");
+
+    const [booking, session] = listQueuedRequests();
+    expect(session.body).toMatchObject({ planId: "plan-1", appointmentId: booking.body.id });
+  });
+
+  test("adds no session with the switch off", async () => {
+    const { listQueuedRequests } = await renderApp(url, { records });
+    await pressControl(/Part of the treatment plan/, "switch");
+
+    await pressControl("Save");
+
+    expect(listQueuedRequests()).toMatchObject([{ path: "/appointments" }]);
+  });
+});
+
+describe("a session", () => {
+  const measuredRecords = {
+    ...records,
+    treatmentPlans: [
+      buildPlan({ plannedSessions: 4, measures: [{ measureId: "knee", name: "Knee", unit: "°" }] }),
+    ],
+    sessions: [
+      ...records.sessions,
+      buildSession({
+        id: "session-0",
+        date: "2027-04-27",
+        done: true,
+        notes: "Treadmill",
+        measurements: [{ measureId: "knee", value: 132 }],
+      }),
+    ],
+  };
+
+  test("charts a measure as it is typed", async () => {
+    await renderApp("/sessions/session-1/edit", { records: measuredRecords });
+
+    await fillField("Knee", "154");
+
+    expect(screen.getByText("+22° since session 1")).toBeVisible();
+  });
+
+  test("saves its measures before its appointment is finished", async () => {
+    const { listQueuedRequests } = await renderApp("/sessions/session-1/edit", { records: measuredRecords });
+    await fillField("Knee", "154,5");
+
+    await pressControl("Finish session");
+
+    expect(listQueuedRequests()).toMatchObject([
+      { path: "/sessions/session-1", body: { measurements: [{ measureId: "knee", value: 154.5 }] } },
+      { path: "/appointments/appointment-1", body: { status: "done" } },
+    ]);
+  });
 });

@@ -79,7 +79,7 @@ export const moduleStates: SceneGroup = {
     { name: "own-animal", path: "/animals/{damId}" },
     { name: "pedigree-empty", path: "/animals/{damId}/pedigree" },
     { name: "plan-stopped", path: "/treatment-plans/{stoppedPlanId}" },
-    { name: "session-early", path: "/treatment-plans/{planId}", buttons: ["Mark 1 done"] },
+    { name: "session-early", path: "/treatment-plans/{planId}", buttons: ["Finish session 1"] },
     {
       name: "report-signed-elsewhere",
       path: "/visit-reports/{draftId}/edit",

@@ -72,6 +72,8 @@ export interface PlatformServices extends SyncPlatform {
   Overlay: ComponentType<OverlayProps>;
   /** Opens the platform's date or time picker when children is pressed. */
   DateTimeTrigger: ComponentType<DateTimeTriggerProps>;
+  /** Fills its parent with the first frame of a video on the device. */
+  VideoStill: ComponentType<{ uri: string }>;
   /** If absent, a PDF is passed to openFile. */
   PdfView?: ComponentType<{ uri: string }>;
   /** Calls listener when the app returns to the foreground or connectivity changes. */

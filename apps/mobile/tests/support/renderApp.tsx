@@ -34,6 +34,7 @@ function createFakeServices() {
     screenPresentation: "card",
     Overlay: NativeOverlay,
     DateTimeTrigger: NativeDateTimeTrigger,
+    VideoStill: () => null,
     addResumeListener: jest.fn(),
     shareDownload: jest.fn(),
     shareText: jest.fn(),

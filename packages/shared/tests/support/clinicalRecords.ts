@@ -33,6 +33,10 @@ export const buildPlan = (fields = {}) =>
     goal: "Walk without limping",
     plannedSessions: 2,
     status: "active",
+    referringVet: null,
+    consentOn: null,
+    homeExercises: "",
+    measures: [],
     ...fields,
   });
 
@@ -44,5 +48,6 @@ export const buildSession = (fields = {}) =>
     date: "2027-05-04",
     notes: "",
     done: false,
+    measurements: [],
     ...fields,
   });

@@ -21,6 +21,8 @@ export const buildMedia = (fields = {}) =>
     uploadState: "uploaded",
     appointmentId: null,
     visitReportId: null,
+    planId: null,
+    sessionId: null,
     stayId: null,
     ...fields,
   });

@@ -28,8 +28,7 @@ def _render_plan(
         title=title,
         animal_id=animal.id,
         animal_name=animal.name,
-        # Clinical notes are never emailed to the owner.
-        client_id=None if is_clinical else animal.client_id,
+        client_id=animal.client_id,
     )
 
 

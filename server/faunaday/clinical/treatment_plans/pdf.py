@@ -65,7 +65,7 @@ def _find_value(session: PlanSession, measure: StoredMeasure) -> float | None:
 
 def _format_value(value: float, measure: StoredMeasure) -> str:
     """Return "154°" or "38.5 cm"."""
-    separator = " " if measure["unit"][:1].isalnum() else ""
+    separator = "" if measure["unit"][:1] in {"", "°", "%", "/"} else " "
     return f"{value:.7g}{separator}{measure['unit']}"
 
 

@@ -16,10 +16,10 @@ import { Badge } from "@/components/ui/Badge";
 import { CompactButton } from "@/components/ui/CompactButton";
 import { COMPACT_AVATAR_SIZE, CompactRow, RowMark } from "@/components/ui/CompactRow";
 import { StatusChangeHighlight } from "@/components/ui/StatusChangeHighlight";
-import { openAppointment } from "@/features/appointments/AppointmentCard";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
 import type { VisitStepActions } from "@/features/appointments/useVisitStepActions";
 import { StayKindMark } from "@/features/boarding/StayBadges";
+import { useOpenVisit } from "@/features/clinical/plans/useOpenVisit";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
@@ -32,6 +32,7 @@ interface AppointmentRowProps {
 export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps): ReactNode {
   const { animal, client, staffName, treatments, timezone } = useAppointmentSummary(appointment);
   const today = useToday();
+  const openVisit = useOpenVisit();
   const date = toLocalDate(appointment.start, timezone);
   const isToday = date <= today;
   const steps = useCacheSelector((cache) => (isToday ? listVisitSteps(cache, appointment) : []));
@@ -81,7 +82,7 @@ export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps
             />
           )
         }
-        onPress={() => openAppointment(appointment.id)}
+        onPress={() => openVisit(appointment.id)}
       />
     </StatusChangeHighlight>
   );

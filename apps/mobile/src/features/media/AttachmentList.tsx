@@ -1,4 +1,6 @@
 import { formatFileSize, formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
+import { hasOtherVideo } from "@faunaday/shared/domains/records/selectors/media";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
@@ -11,12 +13,15 @@ import { BadgeRow } from "@/components/ui/Badge";
 import { ListCard } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListItem } from "@/components/ui/ListItem";
+import { TextButton } from "@/components/ui/TextButton";
+import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
 import { confirmMediaDeletion } from "./mediaActions";
 import { MediaPreview } from "./MediaPreview";
-import { openMediaViewer } from "./navigation";
+import { openMediaViewer, openVideoComparison } from "./navigation";
 import { UploadBadge } from "./UploadBadge";
+import { useMediaDateFormatter } from "./useMediaDateFormatter";
 import { useUploadStatus } from "./useUploadStatus";
 
 interface AttachmentItemProps {
@@ -24,12 +29,21 @@ interface AttachmentItemProps {
   isReadOnly?: boolean;
 }
 
-function AttachmentItem({ media, isReadOnly }: AttachmentItemProps): ReactNode {
+export function AttachmentItem({ media, isReadOnly }: AttachmentItemProps): ReactNode {
   const workspace = useWorkspace();
   const status = useUploadStatus(media);
   const name = formatMediaName(media);
+  const formatMediaDate = useMediaDateFormatter();
+  const isComparable = useCacheSelector((cache) => hasOtherVideo(cache, media));
   const actions = (
     <>
+      {isComparable && (
+        <TextButton
+          label={t("media.comparison.action")}
+          accessibilityLabel={t("media.comparison.actionFor", { name })}
+          onPress={() => openVideoComparison(media)}
+        />
+      )}
       {status?.retryUpload && (
         <IconButton
           icon={RefreshCw}
@@ -38,7 +52,7 @@ function AttachmentItem({ media, isReadOnly }: AttachmentItemProps): ReactNode {
           onPress={status.retryUpload}
         />
       )}
-      {!isReadOnly && (
+      {!isReadOnly && !isComparable && (
         <IconButton
           icon={Trash}
           tone="neutral"
@@ -52,13 +66,13 @@ function AttachmentItem({ media, isReadOnly }: AttachmentItemProps): ReactNode {
   return (
     <ListItem
       title={name}
-      subtitle={formatFileSize(media.sizeBytes)}
+      subtitle={joinDetails(media.kind === "video" && formatMediaDate(media), formatFileSize(media.sizeBytes))}
       leading={
         <View className="h-11 w-11 overflow-hidden rounded-tile">
           <MediaPreview media={media} />
         </View>
       }
-      action={!isReadOnly || status?.retryUpload ? actions : undefined}
+      action={!isReadOnly || isComparable || status?.retryUpload ? actions : undefined}
       onPress={() => openMediaViewer(media.id)}
     >
       {status && (

@@ -6,6 +6,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Badge } from "@/components/ui/Badge";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -13,6 +14,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { MediaPreview } from "./MediaPreview";
 import { openMediaViewer } from "./navigation";
 import { UploadBadge } from "./UploadBadge";
+import { useMediaDateFormatter } from "./useMediaDateFormatter";
 import { useUploadStatus } from "./useUploadStatus";
 
 interface MediaTileProps {
@@ -25,10 +27,12 @@ interface MediaTileProps {
 export function MediaTile({ media, isCompact }: MediaTileProps): ReactNode {
   const status = useUploadStatus(media);
   const name = formatMediaName(media);
+  const formatMediaDate = useMediaDateFormatter();
+  const videoDate = media.kind === "video" ? formatMediaDate(media) : undefined;
   return (
     <View className="flex-1">
       <Touchable
-        aria-label={joinDetails(name, status?.label)}
+        aria-label={joinDetails(name, videoDate, status?.label)}
         className="flex-1"
         onPress={() => openMediaViewer(media.id)}
       >
@@ -45,6 +49,11 @@ export function MediaTile({ media, isCompact }: MediaTileProps): ReactNode {
             </Text>
           )}
         </MediaPreview>
+        {videoDate !== undefined && !isCompact && (
+          <View className="absolute left-1.5 top-1.5">
+            <Badge label={videoDate} />
+          </View>
+        )}
         {status && (
           <View className="absolute inset-x-1.5 bottom-1.5 items-start">
             {isCompact ? (

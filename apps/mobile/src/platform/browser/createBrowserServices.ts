@@ -7,6 +7,7 @@ import type { PickedDocument, PlatformServices } from "../PlatformServices";
 import { encodePng } from "../pngEncoding";
 import { BrowserDateTimeTrigger } from "./BrowserDateTimeTrigger";
 import { BrowserOverlay } from "./BrowserOverlay";
+import { BrowserVideoStill } from "./BrowserVideoStill";
 import { browserCredentialStore } from "./credentialStore";
 import { fetchBlob, saveBlob } from "./downloads";
 import { openIndexedDbFileStore } from "./fileStore";
@@ -77,6 +78,7 @@ export function createBrowserServices(): PlatformServices {
     // as 0 and mounts every row.
     screenPresentation: "transparentModal",
     Overlay: BrowserOverlay,
+    VideoStill: BrowserVideoStill,
     DateTimeTrigger: BrowserDateTimeTrigger,
     addEscapeListener,
     addHistoryListener,

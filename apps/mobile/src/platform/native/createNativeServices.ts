@@ -15,6 +15,7 @@ import { pickMedia, recoverPickedMedia } from "./mediaPicker";
 import { openMmkvStore } from "./mmkvStore";
 import { NativeDateTimeTrigger } from "./NativeDateTimeTrigger";
 import { NativeOverlay } from "./NativeOverlay";
+import { NativeVideoStill } from "./NativeVideoStill";
 import { eraseSharedFiles, openFile, shareDownload, shareFile } from "./sharing";
 
 const STORE_HOME_URL =
@@ -65,6 +66,7 @@ export function createNativeServices(): PlatformServices {
     textScale: 1,
     screenPresentation: "card",
     Overlay: NativeOverlay,
+    VideoStill: NativeVideoStill,
     DateTimeTrigger: NativeDateTimeTrigger,
     PdfView: Platform.OS === "ios" ? IosPdfView : undefined,
     shareDownload,

@@ -17,5 +17,8 @@ export const CREATION_DEFAULTS: { [C in CollectionName]?: Partial<RecordOf<C>> }
     boxMoves: [],
     corrections: [],
   },
+  media: { planId: null, sessionId: null },
+  sessions: { measurements: [] },
+  treatmentPlans: { referringVet: null, consentOn: null, homeExercises: "", measures: [] },
   visitReports: { clientId: null, signedDetails: null },
 };

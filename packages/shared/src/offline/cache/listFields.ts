@@ -5,10 +5,10 @@ import type { ChangedKeys, RecordPatch } from "../../types/records";
 
 type Fields = Record<string, unknown>;
 
-/** What one control edits: a value of a set, a weekday's rules, a treatment, a species' list or a line. */
+/** What one control edits: a set's value, a weekday's rules, a treatment, a species' list, a measure or a line. */
 function getItemKey(item: unknown): string | undefined {
   const key: unknown = isPlainObject(item)
-    ? (item.weekday ?? item.treatmentTypeId ?? item.species ?? item.id)
+    ? (item.weekday ?? item.treatmentTypeId ?? item.species ?? item.measureId ?? item.id)
     : item;
   return typeof key === "string" || typeof key === "number" ? String(key) : undefined;
 }

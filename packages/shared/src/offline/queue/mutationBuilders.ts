@@ -34,6 +34,7 @@ export const FREE_TEXT_FIELDS = new Set([
   "diagnosis",
   "therapy",
   "goal",
+  "homeExercises",
   "text",
 ]);
 

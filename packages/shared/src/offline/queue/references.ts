@@ -58,6 +58,8 @@ const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKi
     pairId: "required",
     appointmentId: "optional",
     visitReportId: "required",
+    planId: "required",
+    sessionId: "required",
     stayId: "required",
   },
   medicines: { animalId: "required", visitReportId: "required" },

@@ -1,7 +1,7 @@
 import { orderBy, Semaphore } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
-import { getFileExtension, getMimeType, MEGABYTE } from "./mediaLimits";
+import { getFileExtension, getMediaKind, getMimeType, MEGABYTE } from "./mediaLimits";
 import type { MediaRead } from "../../types/api";
 import type { FileStore, ProgressListener, AuthorisedRequest } from "../storage/FileStore";
 
@@ -40,11 +40,13 @@ export class MediaFiles {
 
   constructor(private readonly options: MediaFilesOptions) {}
 
-  /** Needs no connection. A stored original substitutes for a missing thumbnail. */
+  /** Needs no connection. A photo's original substitutes for a missing thumbnail. */
   async findUri(media: MediaReference, variant: MediaVariant): Promise<string | undefined> {
     const { addedFiles, downloadedFiles } = this.options;
+    const downloadedUri = await downloadedFiles.findUri(getStoredFileName(media, variant));
+    if (variant === "thumbnail" && getMediaKind(media.mimeType) === "video") return downloadedUri;
     return (
-      (await downloadedFiles.findUri(getStoredFileName(media, variant))) ??
+      downloadedUri ??
       (await addedFiles.findUri(getStoredFileName(media))) ??
       (await downloadedFiles.findUri(getStoredFileName(media)))
     );

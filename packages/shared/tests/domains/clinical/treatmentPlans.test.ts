@@ -10,8 +10,10 @@ import {
   listSessionDates,
 } from "../../../src/domains/clinical/rules/treatmentPlans";
 import {
+  findPlanToJoin,
   getPlanProgress,
   listPlansWithoutNextSession,
+  listPlansWithRemainingBookings,
 } from "../../../src/domains/clinical/selectors/treatmentPlans";
 import { buildStatusChange } from "../../../src/domains/workflows/actions/appointmentStatus";
 import { buildPlan, buildSession } from "../../support/clinicalRecords";
@@ -162,4 +164,20 @@ test("two sessions on one date are numbered by their start times", () => {
   const { entries } = getPlanProgress(cache, buildPlan());
 
   expect(entries.map(({ session }) => session.id)).toEqual(["session-2", "session-1"]);
+});
+
+test.each([
+  ["active", 0],
+  ["completed", 1],
+  ["stopped", 1],
+])("a booked plan with status=%s is listed %i times for cancellation", (status, expectedCount) => {
+  const cache = buildPlanCache({ treatmentPlans: [buildPlan({ status })] });
+
+  expect(listPlansWithRemainingBookings(cache, Date.parse("2027-05-01"))).toHaveLength(expectedCount);
+});
+
+test("a booking joins no stopped plan", () => {
+  const cache = buildPlanCache({ treatmentPlans: [buildPlan({ status: "stopped" })] });
+
+  expect(findPlanToJoin(cache, "animal-1", "plan-1")).toBeUndefined();
 });

@@ -2,13 +2,13 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RequireAccess } from "@/components/layout/RequireAccess";
-import { SessionEditorScreen } from "@/features/clinical/plans/SessionEditorScreen";
+import { SessionScreen } from "@/features/clinical/plans/session/SessionScreen";
 
 export default function NewSessionRoute(): ReactNode {
   const { planId } = useLocalSearchParams<{ planId?: string }>();
   return (
     <RequireAccess requirements={["clinical"]}>
-      <SessionEditorScreen planId={planId} />
+      <SessionScreen planId={planId} />
     </RequireAccess>
   );
 }

@@ -1,13 +1,18 @@
+import { buildPlanJoins } from "@faunaday/shared/domains/clinical/actions/planSessions";
 import type { AppointmentFormValues } from "@faunaday/shared/domains/scheduling/schemas/appointment";
 import { makesHomeVisits } from "@faunaday/shared/domains/scheduling/selectors/bookingHabits";
+import { formatHeadline } from "@faunaday/shared/formatters/headline";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { OptionalFields } from "@/components/forms/OptionalFields";
+import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { showSnackbar } from "@/stores/feedback";
@@ -24,6 +29,7 @@ import { RemoteChangeNotice } from "./RemoteChangeNotice";
 import { RepeatFields } from "./RepeatFields";
 import { ScheduleSection } from "./ScheduleSection";
 import { useAppointmentForm } from "./useAppointmentForm";
+import { usePlansToJoin } from "./usePlansToJoin";
 import { ClientNoticePicker } from "../ClientNoticePicker";
 import { composeClientText } from "../clientTexts";
 import { SeriesScopePicker } from "../SeriesScopePicker";
@@ -44,10 +50,16 @@ export function AppointmentEditorScreen({
   const formState = useAppointmentForm(editor, prefill);
   const { form, location, values, period, laterCount, isMove, schedule, changeValues } = formState;
   const { timezone } = location;
+  const plans = usePlansToJoin(values, prefill);
+  const canJoinPlan = !initialRecord && plans.length > 0;
 
   async function saveAppointments(submittedValues: AppointmentFormValues): Promise<void> {
     const mutations = formState.buildMutations(submittedValues);
-    await editor.saveMutation(mutations[0], ...mutations.slice(1));
+    const sessionCreations =
+      canJoinPlan && submittedValues.joinsPlan
+        ? buildPlanJoins(workspace.cache, mutations, { plans, timezone })
+        : [];
+    await editor.saveMutation(mutations[0], ...mutations.slice(1), ...sessionCreations);
     showSnackbar(
       t(savedRecord ? "appointments.saved" : "appointments.booked", {
         count: Math.max(1, mutations.length),
@@ -92,6 +104,16 @@ export function AppointmentEditorScreen({
         onChange={(includesLater) => changeValues({ includesLater })}
       />
       <AnimalFields formState={formState} isNew={!savedRecord} />
+      {canJoinPlan && (
+        <Card>
+          <SwitchField
+            control={form.control}
+            name="joinsPlan"
+            label={t("treatmentPlans.join.label")}
+            description={joinDetails(...plans.map(({ goal }) => formatHeadline(goal)))}
+          />
+        </Card>
+      )}
       <ScheduleSection
         formState={formState}
         appointmentId={editor.recordId}

@@ -32,7 +32,7 @@ import { suggestStaffUserId, suggestStartMs } from "./suggestions";
 /** The route parameters that prefill the editor. recheckOfId copies everything but the items. */
 export type AppointmentPrefill = Partial<
   Record<
-    "animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId" | "recheckOfId" | "visitorId",
+    "animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId" | "recheckOfId" | "visitorId" | "planId",
     string
   >
 >;
@@ -109,6 +109,7 @@ export function buildInitialInput(
     repeatIntervalWeeks: 4,
     repeatCount: 3,
     includesLater: false,
+    joinsPlan: true,
     noticeChannel: record ? getDefaultNoticeChannel(cache, record, Date.now()) : "none",
   };
 }

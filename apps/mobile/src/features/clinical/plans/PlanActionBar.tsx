@@ -1,9 +1,7 @@
 import {
   buildSessionCreation,
-  buildSessionUpdate,
 } from "@faunaday/shared/domains/clinical/actions/planSessions";
 import type { PlanProgress } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
@@ -12,10 +10,12 @@ import type { ReactNode } from "react";
 
 import { ActionBar } from "@/components/layout/ActionBar";
 import { Button } from "@/components/ui/Button";
-import { offerVisitPayment } from "@/features/billing/payment/paymentRequests";
 import { useToday } from "@/stores/clock";
 import { confirmAction, reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
+
+import { finishSession } from "./finishSession";
+import { openSession } from "./navigation";
 
 /** The actions of an active plan. */
 export function PlanActionBar({
@@ -34,44 +34,33 @@ export function PlanActionBar({
     (entry) => entry.state === "done" && entry.date === today,
   );
 
-  /** Returns the warning to confirm before marking the session done, if there is one. */
-  function getWarning(): string | undefined {
-    if (dueEntry && dueEntry.date > today)
-      return t("treatmentPlans.sessions.earlyMessage", {
-        date: formatNearbyDate(dueEntry.date, today),
-      });
-    return hasSessionToday ? t("treatmentPlans.sessions.repeatMessage") : undefined;
-  }
-
-  async function markSessionDone(): Promise<void> {
-    const message = getWarning();
+  async function finishDueSession(): Promise<void> {
     const dialog = {
       title: t("treatmentPlans.sessions.confirmTitle", { ordinal }),
-      message,
-      confirmLabel: t("appointments.detail.markDone"),
+      message: t("treatmentPlans.sessions.repeatMessage"),
+      confirmLabel: t("treatmentPlans.sessions.finish"),
     };
-    if (message && !(await confirmAction(dialog))) return;
+    // finishSession asks about a session on a later date.
+    const isRepeat = hasSessionToday && (dueEntry?.date ?? today) <= today;
+    if (isRepeat && !(await confirmAction(dialog))) return;
+    if (dueEntry) return finishSession(workspace, dueEntry.session.id, today);
 
-    const { cache } = workspace;
-    const id = dueEntry?.session.id ?? generateId();
-    const mutations = dueEntry
-      ? buildSessionUpdate(cache, dueEntry.session, { done: true })
-      : [
-          buildSessionCreation(cache, {
-            id,
-            planId: plan.id,
-            appointmentId: null,
-            date: today,
-            notes: "",
-            done: true,
-          }),
-        ];
-    await workspace.saveMutations(...mutations);
-    showSnackbar(t("treatmentPlans.sessions.markedDone", { ordinal }), {
+    const id = generateId();
+    await workspace.saveMutations(
+      buildSessionCreation(workspace.cache, {
+        id,
+        planId: plan.id,
+        appointmentId: null,
+        date: today,
+        notes: "",
+        done: true,
+        measurements: [],
+      }),
+    );
+    showSnackbar(t("treatmentPlans.sessions.finished"), {
       label: t("treatmentPlans.sessions.addNotes"),
-      onPress: () => router.push(`/sessions/${id}/edit`),
+      onPress: () => openSession(id),
     });
-    offerVisitPayment(cache, dueEntry?.session.appointmentId);
   }
 
   return (
@@ -83,9 +72,9 @@ export function PlanActionBar({
         onPress={() => router.push({ pathname: "/sessions/new", params: { planId: plan.id } })}
       />
       <Button
-        label={t("treatmentPlans.sessions.markDone", { ordinal })}
+        label={t("treatmentPlans.sessions.finishNumbered", { ordinal })}
         className="flex-1"
-        onPress={() => reportOutcome(markSessionDone())}
+        onPress={() => reportOutcome(finishDueSession())}
       />
     </ActionBar>
   );

@@ -11,6 +11,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { StepperField } from "@/components/forms/StepperField";
 import { TextField } from "@/components/forms/TextField";
@@ -25,6 +26,8 @@ import { showSnackbar } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
+
+import { MeasureFields } from "./measures/MeasureFields";
 
 const DEFAULT_PLANNED_SESSIONS = 6;
 
@@ -42,6 +45,10 @@ export function PlanEditorScreen({ planId, animalId }: PlanEditorScreenProps): R
   const form = useSchemaForm(treatmentPlanSchema, {
     goal: initialRecord?.goal ?? "",
     plannedSessions: initialRecord?.plannedSessions ?? DEFAULT_PLANNED_SESSIONS,
+    referringVet: initialRecord?.referringVet ?? "",
+    consentOn: initialRecord?.consentOn ?? "",
+    homeExercises: initialRecord?.homeExercises ?? "",
+    measures: initialRecord?.measures ?? [],
   });
   useRejectedFields(form, recordId);
   if (!animal) return <NotFoundScreen />;
@@ -85,6 +92,33 @@ export function PlanEditorScreen({ planId, animalId }: PlanEditorScreenProps): R
           label={t("treatmentPlans.plannedSessions")}
           minimum={1}
           maximum={MAX_PLANNED_SESSIONS}
+        />
+      </Card>
+      <MeasureFields form={form} planId={recordId} />
+      <Card>
+        <TextField
+          control={form.control}
+          name="homeExercises"
+          kind="paragraph"
+          label={t("treatmentPlans.exercises.title")}
+          hint={t("treatmentPlans.exercises.hint")}
+        />
+        <TextConflictNotice recordId={recordId} field="homeExercises" />
+      </Card>
+      <Card>
+        <TextField
+          control={form.control}
+          name="referringVet"
+          kind="name"
+          label={t("treatmentPlans.referral.vet")}
+          isLast
+        />
+        <DateTimeField
+          control={form.control}
+          name="consentOn"
+          mode="date"
+          label={t("treatmentPlans.referral.consentOn")}
+          isClearable
         />
       </Card>
     </FormScreen>

@@ -10,13 +10,13 @@ import CircleStop from "lucide-react-native/icons/circle-stop";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 
 import { goBack } from "@/components/layout/navigation";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuSheet";
-import { useSyncedDownload } from "@/features/sync-status/useSyncedDownload";
+import { SendDocumentSheet } from "@/features/documents/SendDocumentSheet";
 import { useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
@@ -33,13 +33,7 @@ export function PlanHeader({ plan, entries, canSchedule }: PlanHeaderProps): Rea
   const workspace = useWorkspace();
   const { cache } = workspace;
   const animal = useRecord("animals", plan.animalId);
-  const { startDownload, isDownloading } = useSyncedDownload({
-    treatmentPlans: ({ id }) => id === plan.id,
-    sessions: ({ planId }) => planId === plan.id,
-    appointments: ({ id }) => entries.some(({ session }) => session.appointmentId === id),
-    animals: ({ id }) => id === plan.animalId,
-    clients: ({ id }) => id === animal?.clientId,
-  });
+  const [isSharing, setIsSharing] = useState(false);
 
   async function stopPlan(): Promise<void> {
     await confirmRemoval(workspace, {
@@ -56,18 +50,16 @@ export function PlanHeader({ plan, entries, canSchedule }: PlanHeaderProps): Rea
 
   return (
     <ScreenHeader title={t("treatmentPlans.title")}>
-      <IconButton
-        icon={Share}
-        label={t("documents.share")}
-        isDisabled={isDownloading}
-        onPress={() =>
-          startDownload({
-            path: `/treatment-plans/${plan.id}/pdf`,
-            title: t("treatmentPlans.fileTitle", { name: animal?.name ?? "" }),
-            format: "pdf",
-          })
-        }
-      />
+      <IconButton icon={Share} label={t("treatmentPlans.share.action")} onPress={() => setIsSharing(true)} />
+      {animal && (
+        <SendDocumentSheet
+          isOpen={isSharing}
+          animal={animal}
+          kinds={["plan_for_owner", "plan_for_vet"]}
+          recordId={plan.id}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
       {!animal?.deletedAt && (
         <MenuButton
           title={t("treatmentPlans.title")}

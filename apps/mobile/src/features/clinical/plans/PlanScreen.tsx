@@ -1,4 +1,5 @@
 import { buildPlanUpdate } from "@faunaday/shared/domains/clinical/actions/treatmentPlans";
+import { listReadings } from "@faunaday/shared/domains/clinical/selectors/measures";
 import { getPlanProgress } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
@@ -14,16 +15,21 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
+import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useAccess } from "@/stores/access";
 import { reportOutcome } from "@/stores/feedback";
 import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
+import { HomeExercisesItem } from "./HomeExercisesItem";
+import { MeasureChart } from "./measures/MeasureChart";
 import { openPlanEditor, openSessionScheduler } from "./navigation";
 import { PlanActionBar } from "./PlanActionBar";
 import { PlanHeader } from "./PlanHeader";
 import { PlanSummaryCard } from "./PlanSummaryCard";
+import { ReferralSection } from "./ReferralSection";
+import { RemainingBookingsNotice } from "./RemainingBookingsNotice";
 import { SessionListItem } from "./SessionListItem";
 
 function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
@@ -65,7 +71,19 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
     <TwoColumnScreen
       header={<PlanHeader plan={plan} entries={entries} canSchedule={canSchedule} />}
       footer={!animal?.deletedAt && footer}
-      firstColumn={<PlanSummaryCard plan={plan} doneCount={doneCount} />}
+      firstColumn={
+        <>
+          <RemainingBookingsNotice plan={plan} />
+          <PlanSummaryCard plan={plan} doneCount={doneCount} />
+          {plan.measures.map((measure) => (
+            <MeasureChart
+              key={measure.measureId}
+              measure={measure}
+              readings={listReadings(entries, measure.measureId)}
+            />
+          ))}
+        </>
+      }
     >
       <Section title={t("treatmentPlans.sessions.title")}>
         <ListCard>
@@ -92,6 +110,11 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
           )}
         </ListCard>
       </Section>
+      <ListCard>
+        <HomeExercisesItem plan={plan} />
+      </ListCard>
+      <TextConflictNotice recordId={plan.id} field="homeExercises" />
+      <ReferralSection plan={plan} isReadOnly={Boolean(animal?.deletedAt)} />
     </TwoColumnScreen>
   );
 }

@@ -2,7 +2,6 @@ import type { SessionEntry } from "@faunaday/shared/domains/clinical/selectors/t
 import { formatClockTime, formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { router } from "expo-router";
 import Check from "lucide-react-native/icons/check";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
@@ -14,6 +13,8 @@ import { Text } from "@/components/ui/Text";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
+
+import { openSession } from "./navigation";
 
 export function formatSessionTitle({ ordinal }: SessionEntry): string {
   return ordinal
@@ -84,7 +85,7 @@ export function SessionListItem({
         titleColor={entry.state === "missed" ? "textMuted" : undefined}
         subtitle={joinDetails(describeBooking(entry, today), session.notes)}
         leading={<SessionMarker entry={entry} />}
-        onPress={isReadOnly ? undefined : () => router.push(`/sessions/${session.id}/edit`)}
+        onPress={isReadOnly ? undefined : () => openSession(session.id)}
       />
       {hasConflict && (
         <View className="gap-2 px-cardPadding pb-cardPadding">

@@ -12,10 +12,10 @@ import { confirmAction, reportOutcome } from "@/stores/feedback";
 
 interface Removal {
   /** Selects the dialog's text. */
-  kind: "stop" | "deletion" | "sessionDeletion";
+  kind: "stop" | "deletion" | "sessionDeletion" | "bookingCancellation";
   /** The sessions whose upcoming appointments are cancelled along with mutation. */
   entries: readonly SessionEntry[];
-  mutation: Mutation | undefined;
+  mutation?: Mutation;
   onConfirm?: () => void;
 }
 

@@ -3,7 +3,7 @@ import type {
   SessionSeriesInput,
   SessionSeriesValues,
 } from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
-import { getPlanProgress } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
+import { getPlanProgress, type SessionEntry } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import {
   buildAppointmentFields,
   type AppointmentFields,
@@ -20,29 +20,36 @@ import {
 import type { AnimalRead, LocationRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
 
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
-import { buildInitialInput } from "@/features/appointments/editor/editorValues";
+import { buildInitialInput, type AppointmentPrefill } from "@/features/appointments/editor/editorValues";
 import type { ActiveOrganisation } from "@/stores/workspace";
 
 export type SessionSeriesForm = SchemaForm<SessionSeriesInput, SessionSeriesValues>;
 
 /** Continues the plan's latest booking, on the same weekday, or else starts at the next free time. */
+export function buildNextBookingPrefill(
+  plan: TreatmentPlanRead,
+  entries: readonly SessionEntry[],
+  today: string,
+): AppointmentPrefill {
+  const prefill = { animalId: plan.animalId, planId: plan.id };
+  const latestEntry = entries
+    .filter((entry) => entry.appointment && entry.state !== "missed")
+    .at(-1);
+  if (!latestEntry?.appointment) return prefill;
+  const date = getNextWeeklyDate(latestEntry.date, today);
+  return { ...prefill, copyOfId: latestEntry.appointment.id, date };
+}
+
 export function buildInitialSeries(
   activeOrganisation: ActiveOrganisation,
   plan: TreatmentPlanRead,
   today: string,
 ): SessionSeriesInput {
   const { entries, unscheduledCount } = getPlanProgress(activeOrganisation.workspace.cache, plan);
-  const latestEntry = entries
-    .filter((entry) => entry.appointment && entry.state !== "missed")
-    .at(-1);
   const { items, date, clockTime, staffUserId, place, address } = buildInitialInput(
     activeOrganisation,
     undefined,
-    {
-      animalId: plan.animalId,
-      copyOfId: latestEntry?.appointment?.id,
-      date: latestEntry && getNextWeeklyDate(latestEntry.date, today),
-    },
+    buildNextBookingPrefill(plan, entries, today),
   );
   return {
     items,

@@ -10,7 +10,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import type { MediaFile } from "@/stores/media";
 
-import { getMediaKindIcon } from "../MediaPreview";
+import { getMediaKindIcon, MediaPreview } from "../MediaPreview";
 
 /** The placeholder of a file that is not displayed. children hold the reason or an action. */
 export function FileSummary({
@@ -19,7 +19,13 @@ export function FileSummary({
 }: PropsWithChildren<{ media: MediaRead }>): ReactNode {
   return (
     <View className="flex-1 items-center justify-center gap-4 px-8">
-      <IconBadge icon={getMediaKindIcon(media.kind)} size={88} />
+      {media.kind === "video" ? (
+        <View className="h-40 w-64 overflow-hidden rounded-card">
+          <MediaPreview media={media} />
+        </View>
+      ) : (
+        <IconBadge icon={getMediaKindIcon(media.kind)} size={88} />
+      )}
       <View className="max-w-full gap-1">
         <Text variant="header" numberOfLines={3} className="text-center">
           {formatMediaName(media)}

@@ -1,8 +1,9 @@
-import { isAttachedToSignedReport } from "@faunaday/shared/domains/records/selectors/media";
+import { hasOtherVideo, isAttachedToSignedReport } from "@faunaday/shared/domains/records/selectors/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead, MediaRead } from "@faunaday/shared/types/api";
 import type { LucideIcon } from "lucide-react-native";
+import Columns2 from "lucide-react-native/icons/columns-2";
 import PawPrint from "lucide-react-native/icons/paw-print";
 import ShareIcon from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
@@ -25,6 +26,7 @@ import { contentWidth } from "@/theme/tokens";
 
 import { PhotoTagControl } from "./PhotoTagControl";
 import { confirmMediaDeletion } from "../mediaActions";
+import { openVideoComparison } from "../navigation";
 import { useShareMedia } from "../useShareMedia";
 import { useUploadStatus } from "../useUploadStatus";
 
@@ -89,10 +91,13 @@ export function ViewerActions({ media }: { media: MediaRead }): ReactNode {
   const status = useUploadStatus(media);
   const file = useMediaFile(media, "original", { isDeferred: true });
   const share = useShareMedia(media);
+  const isComparable = useCacheSelector((cache) => hasOtherVideo(cache, media));
   const canRetag =
     useAccess().grooming &&
     media.kind === "photo" &&
     !media.visitReportId &&
+    !media.planId &&
+    !media.sessionId &&
     !media.stayId &&
     !animal?.deletedAt;
 
@@ -125,6 +130,9 @@ export function ViewerActions({ media }: { media: MediaRead }): ReactNode {
         )}
         {media.kind === "photo" && animal && !animal.deletedAt && (
           <ProfilePhotoAction media={media} animal={animal} />
+        )}
+        {isComparable && (
+          <ViewerAction icon={Columns2} label={t("media.comparison.action")} onPress={() => openVideoComparison(media)} />
         )}
         {!isReadOnly && !animal?.deletedAt && (
           <ViewerAction

@@ -1,6 +1,6 @@
 import { buildPlanStatusPatches } from "./treatmentPlans";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { Mutation } from "../../../offline/queue/mutation";
+import { getTargetPatch, type Mutation } from "../../../offline/queue/mutation";
 import {
   buildCreateMutation,
   buildDeleteMutation,
@@ -10,13 +10,12 @@ import {
 } from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
 import { toLocalDate } from "../../../time/time";
-import type { PlanSessionRead, AppointmentRead, AppointmentStatus } from "../../../types/api";
+import type { PlanSessionRead, AppointmentRead, AppointmentStatus, TreatmentPlanRead } from "../../../types/api";
 import type { RecordFields, RecordPatch } from "../../../types/records";
 import {
   buildAppointmentCreation,
   type AppointmentFields,
 } from "../../scheduling/actions/appointments";
-import type { PlanSessionValues } from "../schemas/treatmentPlan";
 
 type SessionFields = RecordFields<"sessions">;
 
@@ -30,7 +29,7 @@ export function buildSessionCreation(cache: RecordCache, fields: SessionFields):
 export function buildSessionUpdate(
   cache: RecordCache,
   session: PlanSessionRead,
-  fields: Partial<PlanSessionValues>,
+  fields: Partial<SessionFields>,
 ): [Mutation | undefined, Mutation | undefined] {
   // session is the form's initial value, so session.done may be stale.
   const wasDone = (cache.getRecord("sessions", session.id) ?? session).done;
@@ -76,21 +75,43 @@ export function buildSessionDeletion(cache: RecordCache, session: PlanSessionRea
   return buildDeleteMutation("sessions", session.id, planPatches);
 }
 
+function buildAppointmentSession(
+  cache: RecordCache,
+  appointment: AppointmentFields,
+  { planId, timezone }: { planId: string; timezone: string },
+): Mutation {
+  return buildSessionCreation(cache, {
+    id: generateId(),
+    planId,
+    appointmentId: appointment.id,
+    date: toLocalDate(appointment.start, timezone),
+    notes: "",
+    done: false,
+    measurements: [],
+  });
+}
+
 /** Books appointment, and adds the session that it is for. */
 export function buildSessionBooking(
   cache: RecordCache,
   appointment: AppointmentFields,
-  { planId, timezone, allowOverlap }: { planId: string; timezone: string; allowOverlap: boolean },
+  { allowOverlap, ...options }: { planId: string; timezone: string; allowOverlap: boolean },
 ): Mutation[] {
   return [
     buildAppointmentCreation(appointment, { allowOverlap }),
-    buildSessionCreation(cache, {
-      id: generateId(),
-      planId,
-      appointmentId: appointment.id,
-      date: toLocalDate(appointment.start, timezone),
-      notes: "",
-      done: false,
-    }),
+    buildAppointmentSession(cache, appointment, options),
   ];
+}
+
+/** Adds a session for each of appointmentCreations whose animal has one of plans. */
+export function buildPlanJoins(
+  cache: RecordCache,
+  appointmentCreations: readonly Mutation[],
+  { plans, timezone }: { plans: readonly TreatmentPlanRead[]; timezone: string },
+): Mutation[] {
+  return appointmentCreations.flatMap((creation) => {
+    const appointment = getTargetPatch(creation).fields as AppointmentFields;
+    const plan = plans.find(({ animalId }) => animalId === appointment.animalId);
+    return plan ? buildAppointmentSession(cache, appointment, { planId: plan.id, timezone }) : [];
+  });
 }

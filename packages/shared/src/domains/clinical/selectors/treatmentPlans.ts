@@ -1,4 +1,4 @@
-import { compact, sortBy } from "es-toolkit";
+import { compact, sortBy, uniq } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { toClockTime, toLocalDate } from "../../../time/time";
@@ -119,4 +119,34 @@ export function listPlansWithoutNextSession(
     return isBookable && !hasNextSession(cache, plan.id, today);
   });
   return sortBy(plans, ["createdAt"]).reverse();
+}
+
+/** The active plan that a new booking joins: preferredPlanId, or else the newest. */
+export function findPlanToJoin(
+  cache: RecordCache,
+  animalId: string,
+  preferredPlanId?: string,
+): TreatmentPlanRead | undefined {
+  const plans = listAnimalPlans(cache, animalId).filter(({ status }) => status === "active");
+  return plans.find(({ id }) => id === preferredPlanId) ?? plans[0];
+}
+
+/** The upcoming appointments of a plan that is completed or stopped. */
+export function listRemainingBookings(
+  cache: RecordCache,
+  plan: TreatmentPlanRead,
+  nowMs: number,
+): AppointmentRead[] {
+  if (plan.status === "active" || plan.deletedAt) return [];
+  return listUpcomingBookings(getPlanProgress(cache, plan).entries, nowMs);
+}
+
+export function listPlansWithRemainingBookings(
+  cache: RecordCache,
+  nowMs: number,
+): TreatmentPlanRead[] {
+  const planIds = uniq(cache.listByField("sessions", "done", false).map(({ planId }) => planId));
+  return compact(planIds.map((planId) => cache.getRecord("treatmentPlans", planId))).filter(
+    (plan) => listRemainingBookings(cache, plan, nowMs).length > 0,
+  );
 }

@@ -13,7 +13,7 @@ import type { MediaRead } from "../../../types/api";
 import type { RequestBody } from "../../../types/records";
 
 export type MediaTarget = Pick<MediaRead, "animalId"> &
-  Partial<Pick<MediaRead, "appointmentId" | "stayId" | "visitReportId" | "tag" | "pairId">>;
+  Partial<Pick<MediaRead, "appointmentId" | "stayId" | "visitReportId" | "planId" | "sessionId" | "tag" | "pairId">>;
 
 export function buildMediaCreation(file: LocalFile, target: MediaTarget): Mutation {
   const fields = {
@@ -22,6 +22,8 @@ export function buildMediaCreation(file: LocalFile, target: MediaTarget): Mutati
     appointmentId: target.appointmentId ?? null,
     stayId: target.stayId ?? null,
     visitReportId: target.visitReportId ?? null,
+    planId: target.planId ?? null,
+    sessionId: target.sessionId ?? null,
     tag: target.tag ?? "none",
     pairId: target.pairId ?? null,
   };

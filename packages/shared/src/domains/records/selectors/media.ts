@@ -24,6 +24,16 @@ export function listAnimalMedia(cache: RecordCache, animalId: string | undefined
   );
 }
 
+/** Newest first. */
+export function listAnimalVideos(cache: RecordCache, animalId: string): MediaRead[] {
+  return listAnimalMedia(cache, animalId).filter(({ kind }) => kind === "video");
+}
+
+/** Whether media is a video, and its animal has another one to compare it with. */
+export function hasOtherVideo(cache: RecordCache, { kind, animalId }: MediaRead): boolean {
+  return kind === "video" && listAnimalVideos(cache, animalId).length > 1;
+}
+
 /** Newest first. Of several photos for one side of a pair, the newest counts. */
 export function listPhotoPairs(cache: RecordCache, animalId: string): PhotoPair[] {
   const pairsById = new Map<string, PhotoPair>();

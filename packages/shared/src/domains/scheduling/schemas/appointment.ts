@@ -54,6 +54,8 @@ export const appointmentSchema = z
     /** Whether an edit also applies to the later appointments of the series. */
     includesLater: z.boolean(),
     noticeChannel: noticeChannelField,
+    /** Whether a new booking becomes a session of its animal's active treatment plan. */
+    joinsPlan: z.boolean(),
   })
   .refine(({ place, address }) => place === "onsite" || address !== null, {
     path: ["address"],

@@ -16,6 +16,8 @@ type RecordFilters = Exclude<DocumentContents, "all">;
 
 interface DocumentType {
   title: TranslationKey;
+  /** Its name beside other documents. Defaults to title. */
+  choiceLabel?: TranslationKey;
   /** Tells the sender what is included. */
   description: TranslationKey;
   getPath: (recordId: string) => string;
@@ -30,6 +32,16 @@ function getRecordContents(cache: RecordCache, { animal }: AnimalDocument): Reco
       [animal, ...listAncestors(getPedigree(cache, animal))].some((shown) => shown.id === id),
     healthRecords: ({ animalId }) => animalId === animal.id,
     weightEntries: ({ animalId }) => animalId === animal.id,
+  };
+}
+
+function getPlanContents(cache: RecordCache, { animal, recordId }: AnimalDocument): RecordFilters {
+  const sessions = cache.listByField("sessions", "planId", recordId);
+  return {
+    treatmentPlans: ({ id }) => id === recordId,
+    sessions: ({ planId }) => planId === recordId,
+    appointments: ({ id }) => sessions.some(({ appointmentId }) => appointmentId === id),
+    animals: ({ id }) => id === animal.id,
   };
 }
 
@@ -74,6 +86,20 @@ export const DOCUMENT_TYPES: Record<DocumentKind, DocumentType> = {
       healthRecords: ({ animalId }) => animalId === recordId,
       visitReports: ({ animalId }) => animalId === recordId,
     }),
+  },
+  plan_for_owner: {
+    title: "treatmentPlans.title",
+    choiceLabel: "treatmentPlans.share.owner",
+    description: "treatmentPlans.share.ownerDescription",
+    getPath: (planId) => `/treatment-plans/${planId}/pdf?audience=owner`,
+    getContents: getPlanContents,
+  },
+  plan_for_vet: {
+    title: "treatmentPlans.share.vetTitle",
+    choiceLabel: "treatmentPlans.share.vet",
+    description: "treatmentPlans.share.vetDescription",
+    getPath: (planId) => `/treatment-plans/${planId}/pdf?audience=vet`,
+    getContents: getPlanContents,
   },
   visit_report: {
     title: "visitReports.title",

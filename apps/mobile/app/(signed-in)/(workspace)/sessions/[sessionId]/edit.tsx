@@ -2,13 +2,13 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { RequireAccess } from "@/components/layout/RequireAccess";
-import { SessionEditorScreen } from "@/features/clinical/plans/SessionEditorScreen";
+import { SessionScreen } from "@/features/clinical/plans/session/SessionScreen";
 
 export default function EditSessionRoute(): ReactNode {
   const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
   return (
     <RequireAccess requirements={["clinical"]}>
-      <SessionEditorScreen sessionId={sessionId} />
+      <SessionScreen sessionId={sessionId} />
     </RequireAccess>
   );
 }

@@ -1,0 +1,120 @@
+import {
+  buildSessionCreation,
+  buildSessionUpdate,
+} from "@faunaday/shared/domains/clinical/actions/planSessions";
+import {
+  planSessionSchema,
+  type PlanSessionInput,
+  type PlanSessionValues,
+} from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
+import { findMeasuredValue } from "@faunaday/shared/domains/clinical/selectors/measures";
+import { formatDecimal } from "@faunaday/shared/formatters/quantities";
+import type { PlanSessionRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
+import { cloneDeep } from "es-toolkit";
+import { useEffect, useRef } from "react";
+import { useFormState } from "react-hook-form";
+
+import { confirmDiscard } from "@/components/forms/confirmDiscard";
+import { useFormDraft } from "@/components/forms/useFormDraft";
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
+import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
+import { useLeaveConfirmation } from "@/components/layout/useLeaveConfirmation";
+import { useToday } from "@/stores/clock";
+import { reportOutcome } from "@/stores/feedback";
+import { useRecord } from "@/stores/records";
+import type { RecordEditor } from "@/stores/useRecordEditor";
+import { useWorkspace } from "@/stores/workspace";
+
+export type SessionForm = SchemaForm<PlanSessionInput, PlanSessionValues>;
+
+interface SessionFormState {
+  form: SessionForm;
+  /** Creates the session if it is new. Resolves to false if the input is invalid or not stored. */
+  saveInput: () => Promise<boolean>;
+  discardInput: () => void;
+}
+
+function buildMeasurementInput(
+  session: PlanSessionRead | undefined,
+  measureId: string,
+): PlanSessionInput["measurements"][number] {
+  const value = findMeasuredValue(session, measureId);
+  return { measureId, value: value === undefined ? "" : formatDecimal(value) };
+}
+
+/** The input is kept as a draft while it is typed, and saved when the screen closes. */
+export function useSessionForm(
+  editor: RecordEditor<"sessions">,
+  plan: TreatmentPlanRead,
+): SessionFormState {
+  const workspace = useWorkspace();
+  const { cache } = workspace;
+  const today = useToday();
+  const { recordId, savedRecord, initialRecord } = editor;
+  const form = useSchemaForm(planSessionSchema, {
+    date: initialRecord?.date ?? today,
+    notes: initialRecord?.notes ?? "",
+    measurements: plan.measures.map(({ measureId }) => buildMeasurementInput(initialRecord, measureId)),
+  });
+  useRejectedFields(form, recordId);
+  const { isDirty } = useFormState({ control: form.control });
+  const isStored = useRecord("sessions", recordId) !== undefined;
+  const { clearDraft } = useFormDraft(form, `session:${initialRecord || isStored ? recordId : plan.id}`);
+  // What the form last saved. Only the fields that differ from it are sent.
+  const baseRecordRef = useRef(savedRecord);
+
+  // The plan can gain a measure while the session is open.
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    const inputs = getValues("measurements");
+    const addedInputs = plan.measures
+      .filter(({ measureId }) => !inputs.some((input) => input.measureId === measureId))
+      .map(({ measureId }) => buildMeasurementInput(undefined, measureId));
+    if (addedInputs.length > 0) setValue("measurements", [...inputs, ...addedInputs]);
+  }, [plan.measures, getValues, setValue]);
+
+  async function saveValues(input: PlanSessionInput): Promise<void> {
+    const values = planSessionSchema.parse({
+      ...input,
+      measurements: input.measurements.filter(({ measureId }) =>
+        plan.measures.some((measure) => measure.measureId === measureId),
+      ),
+    });
+    const baseRecord = baseRecordRef.current;
+    const isFirstSave = baseRecord === savedRecord;
+    // The first save replaces a rejected change, which may have finished the session.
+    const done = (isFirstSave ? initialRecord : baseRecord)?.done ?? false;
+    const appointment = cache.getRecord("appointments", initialRecord?.appointmentId);
+    const appointmentId = appointment?.animalId === plan.animalId ? appointment.id : null;
+    const fields = { ...values, done };
+    const [mutation, otherMutation] = baseRecord
+      ? buildSessionUpdate(cache, baseRecord, fields)
+      : [buildSessionCreation(cache, { id: recordId, planId: plan.id, appointmentId, ...fields })];
+    if (isFirstSave) await editor.saveMutation(mutation, otherMutation);
+    else await workspace.saveMutations(mutation, otherMutation);
+
+    const storedRecord = cache.getRecord("sessions", recordId);
+    baseRecordRef.current = storedRecord && { ...storedRecord, ...fields };
+    form.reset(input);
+    clearDraft();
+  }
+
+  async function saveInput(): Promise<boolean> {
+    const isValid = await form.trigger(undefined, { shouldFocus: true });
+    return isValid && reportOutcome(saveValues(cloneDeep(getValues())));
+  }
+
+  function discardInput(): void {
+    form.reset();
+    clearDraft();
+  }
+
+  useLeaveConfirmation(isDirty, async () => {
+    if (await saveInput()) return true;
+    const isDiscarded = await confirmDiscard();
+    if (isDiscarded) clearDraft();
+    return isDiscarded;
+  });
+
+  return { form, saveInput, discardInput };
+}
