@@ -133,7 +133,12 @@ def create_physiotherapy_centre(db_session: Session, settings: Settings) -> None
 
 
 def _add_plan(
-    centre: DemoOrganisation, settings: Settings, demo_plan: DemoPlan, *, animal: Animal, physio: User
+    centre: DemoOrganisation,
+    settings: Settings,
+    demo_plan: DemoPlan,
+    *,
+    animal: Animal,
+    physio: User,
 ) -> None:
     first_date = centre.get_date(min(demo_plan.notes_by_day_offset))
     plan = centre.add_record(
@@ -171,6 +176,8 @@ def _add_plan(
         if lameness := VIDEO_LAMENESS.get((animal.name, day_offset)):
             video = encode_gait_video(lameness=lameness)
             centre.db_session.add(
-                create_media(settings, animal, video, start, file_name="Gait.mp4", session_id=session.id)
+                create_media(
+                    settings, animal, video, start, file_name="Gait.mp4", session_id=session.id
+                )
             )
     update_plan_status(centre.db_session, plan)

@@ -171,13 +171,18 @@ describe("a session", () => {
   });
 
   test("saves its measures before its appointment is finished", async () => {
-    const { listQueuedRequests } = await renderApp("/sessions/session-1/edit", { records: measuredRecords });
+    const { listQueuedRequests } = await renderApp("/sessions/session-1/edit", {
+      records: measuredRecords,
+    });
     await fillField("Knee", "154,5");
 
     await pressControl("Finish session");
 
     expect(listQueuedRequests()).toMatchObject([
-      { path: "/sessions/session-1", body: { measurements: [{ measureId: "knee", value: 154.5 }] } },
+      {
+        path: "/sessions/session-1",
+        body: { measurements: [{ measureId: "knee", value: 154.5 }] },
+      },
       { path: "/appointments/appointment-1", body: { status: "done" } },
     ]);
   });

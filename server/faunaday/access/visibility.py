@@ -29,7 +29,9 @@ def build_visibility_condition(
             true() if BOARDING_ACCESS.accepts_permissions(permissions) else Media.stay_id.is_(None),
             true()
             if CLINICAL_ACCESS.accepts_permissions(permissions)
-            else and_(Media.visit_report_id.is_(None), Media.plan_id.is_(None), Media.session_id.is_(None)),
+            else and_(
+                Media.visit_report_id.is_(None), Media.plan_id.is_(None), Media.session_id.is_(None)
+            ),
         )
     if model is TextConflict:
         return TextConflict.collection_name.in_(

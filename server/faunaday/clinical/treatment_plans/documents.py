@@ -32,7 +32,9 @@ def _render_plan(
     )
 
 
-def _render_for_owner(context: RequestContext, _settings: Settings, plan_id: UUID) -> AnimalDocument:
+def _render_for_owner(
+    context: RequestContext, _settings: Settings, plan_id: UUID
+) -> AnimalDocument:
     return _render_plan(context, plan_id, title="treatment plan", is_clinical=False)
 
 

@@ -12,7 +12,6 @@ from faunaday.clinical.treatment_plans.schemas import (
     TreatmentPlanCreate,
     TreatmentPlanUpdate,
 )
-from faunaday.core.access_rules import CLINICAL_ACCESS
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.infrastructure.documents.responses import FileFormat, describe_download
 from faunaday.models.plan_session import PlanSession
@@ -27,7 +26,6 @@ from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
     get_active_record,
     get_record,
-    get_undeleted_record,
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record

@@ -4,7 +4,13 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
-from faunaday.core.fields import LONG_TEXT_MAX_LENGTH, LocalDate, LongText, OptionalLineText, WithoutNul
+from faunaday.core.fields import (
+    LONG_TEXT_MAX_LENGTH,
+    LocalDate,
+    LongText,
+    OptionalLineText,
+    WithoutNul,
+)
 from faunaday.core.schemas import UNCHANGED, RecordCreate, RecordUpdate
 from faunaday.models.treatment_plan import PlanStatus
 from faunaday.read_schemas.plan_session import Measurement

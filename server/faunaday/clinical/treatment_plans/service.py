@@ -65,7 +65,9 @@ def update_session(
     context: RequestContext, *, session: PlanSession, update: PlanSessionUpdate
 ) -> None:
     plan = get_record(context, TreatmentPlan, session.plan_id)
-    previous_values = merge_update(context, session, update, item_keys={"measurements": _get_measure_id})
+    previous_values = merge_update(
+        context, session, update, item_keys={"measurements": _get_measure_id}
+    )
     if "appointment_id" in previous_values or "date" in previous_values:
         _resolve_appointment(context, session, plan)
     update_plan_status(context.db_session, plan)

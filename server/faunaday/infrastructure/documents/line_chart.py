@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from reportlab.graphics.charts.lineplots import LinePlot
 from reportlab.graphics.shapes import Drawing
 from reportlab.graphics.widgets.markers import makeMarker
+from reportlab.platypus import Table
 
 from faunaday.infrastructure.documents import typography
 
@@ -13,7 +14,7 @@ _LABEL_HEIGHT = 20
 
 def draw_line_chart(
     width: float, *, points: Sequence[tuple[int, float]], labels_by_x: dict[int, str]
-) -> Drawing:
+) -> Table:
     """points are (x, y) pairs in order of x, with at least two distinct x values."""
     plot = LinePlot()
     plot.data = [list(points)]
@@ -36,4 +37,5 @@ def draw_line_chart(
     plot.yValueAxis.visibleGrid = True
     plot.yValueAxis.gridStrokeColor = typography.BORDER_COLOR
     plot.yValueAxis.gridStrokeWidth = 0.75
-    return Drawing(width, _HEIGHT, plot)
+    # A Drawing rejects the spaceAfter attribute that PdfDocument sets on each block.
+    return Table([[Drawing(width, _HEIGHT, plot)]], width)

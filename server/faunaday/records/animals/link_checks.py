@@ -8,7 +8,10 @@ from faunaday.models.visit_report import VisitReport
 
 
 def check_same_animal(
-    linked_record: Appointment | Stay | TreatmentPlan | VisitReport, *, animal_id: UUID, field_name: str
+    linked_record: Appointment | Stay | TreatmentPlan | VisitReport,
+    *,
+    animal_id: UUID,
+    field_name: str,
 ) -> None:
     if linked_record.animal_id != animal_id:
         raise InvalidFieldError(

@@ -28,7 +28,7 @@ def create_video_still(source: BinaryIO) -> bytes | None:
 
 
 def _encode_frame(frame: av.VideoFrame) -> bytes:
-    image = frame.to_image()
+    image = frame.to_image()  # type: ignore[no-untyped-call]
     image.thumbnail(THUMBNAIL_SIZE)
     output = BytesIO()
     image.rotate(frame.rotation, expand=True).save(output, "JPEG", quality=82)

@@ -56,7 +56,10 @@ function LinePlot({ height, lines, yLabels }: LineChartProps): ReactNode {
   }
 
   function renderLine(line: ChartLine): ReactNode {
-    const points = line.points.map(({ x, y }) => ({ x: scalePosition(x, width), y: scalePosition(y, height) }));
+    const points = line.points.map(({ x, y }) => ({
+      x: scalePosition(x, width),
+      y: scalePosition(y, height),
+    }));
     const markers = points.length * lines.length > MAX_MARKER_COUNT ? points.slice(-1) : points;
     return (
       <Fragment key={line.id}>
@@ -89,7 +92,13 @@ function LinePlot({ height, lines, yLabels }: LineChartProps): ReactNode {
   );
 }
 
-function AxisLabels({ labels, className }: { labels: readonly string[]; className: string }): ReactNode {
+function AxisLabels({
+  labels,
+  className,
+}: {
+  labels: readonly string[];
+  className: string;
+}): ReactNode {
   return (
     <View className={`${className} ${labels.length > 1 ? "justify-between" : "justify-center"}`}>
       {labels.map((label, index) => (

@@ -38,7 +38,10 @@ export function SendDocumentSheet({
       {hasChoice && (
         <ChipGroup
           label={t("documents.document")}
-          options={kinds.map((value) => ({ value, label: t(DOCUMENT_TYPES[value].choiceLabel ?? DOCUMENT_TYPES[value].title) }))}
+          options={kinds.map((value) => ({
+            value,
+            label: t(DOCUMENT_TYPES[value].choiceLabel ?? DOCUMENT_TYPES[value].title),
+          }))}
           value={kind}
           onChange={setSelectedKind}
         />

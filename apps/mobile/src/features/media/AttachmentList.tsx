@@ -66,7 +66,10 @@ export function AttachmentItem({ media, isReadOnly }: AttachmentItemProps): Reac
   return (
     <ListItem
       title={name}
-      subtitle={joinDetails(media.kind === "video" && formatMediaDate(media), formatFileSize(media.sizeBytes))}
+      subtitle={joinDetails(
+        media.kind === "video" && formatMediaDate(media),
+        formatFileSize(media.sizeBytes),
+      )}
       leading={
         <View className="h-11 w-11 overflow-hidden rounded-tile">
           <MediaPreview media={media} />

@@ -18,7 +18,13 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { getTargetPatch, type QueuedMutation } from "@faunaday/shared/offline/queue/mutation";
 import { FREE_TEXT_FIELDS } from "@faunaday/shared/offline/queue/mutationBuilders";
-import type { AppointmentItemInput, CareLine, HoursRule, Measurement, PlanMeasure } from "@faunaday/shared/types/api";
+import type {
+  AppointmentItemInput,
+  CareLine,
+  HoursRule,
+  Measurement,
+  PlanMeasure,
+} from "@faunaday/shared/types/api";
 import { capitalize, lowerCase } from "es-toolkit";
 import { z } from "zod";
 
@@ -99,7 +105,8 @@ function formatList(
   if (name === "items") return formatItems(cache, items as AppointmentItemInput[]);
   if (name === "careLines") return formatCareLines(items as CareLine[]);
   if (name === "measures") return (items as PlanMeasure[]).map((item) => item.name).join(", ");
-  if (name === "measurements") return (items as Measurement[]).map(({ value }) => formatDecimal(value)).join(" · ");
+  if (name === "measurements")
+    return (items as Measurement[]).map(({ value }) => formatDecimal(value)).join(" · ");
   if (/hours/i.test(name)) return formatHours(items as HoursRule[], changedKeys);
   return (changedKeys ?? [])
     .map((key) =>

@@ -10,5 +10,7 @@ const STYLE: CSSProperties = {
 
 export function BrowserVideoStill({ uri }: { uri: string }): ReactNode {
   // Safari draws no frame of a paused video unless the URL has a start time.
-  return <video aria-hidden muted playsInline preload="metadata" src={`${uri}#t=0.001`} style={STYLE} />;
+  return (
+    <video aria-hidden muted playsInline preload="metadata" src={`${uri}#t=0.001`} style={STYLE} />
+  );
 }

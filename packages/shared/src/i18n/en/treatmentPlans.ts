@@ -112,7 +112,8 @@ export const treatmentPlans = {
     ownerDescription: "The goal, home exercises, measures and session dates. No session notes.",
     vet: "For the vet",
     vetTitle: "Treatment report",
-    vetDescription: "Everything the owner gets, plus the referral and every session’s notes, word for word.",
+    vetDescription:
+      "Everything the owner gets, plus the referral and every session’s notes, word for word.",
   },
   join: { label: "Part of the treatment plan" },
   remainingBookings: {

@@ -173,7 +173,9 @@ test.each([
 ])("a booked plan with status=%s is listed %i times for cancellation", (status, expectedCount) => {
   const cache = buildPlanCache({ treatmentPlans: [buildPlan({ status })] });
 
-  expect(listPlansWithRemainingBookings(cache, Date.parse("2027-05-01"))).toHaveLength(expectedCount);
+  expect(listPlansWithRemainingBookings(cache, Date.parse("2027-05-01"))).toHaveLength(
+    expectedCount,
+  );
 });
 
 test("a booking joins no stopped plan", () => {

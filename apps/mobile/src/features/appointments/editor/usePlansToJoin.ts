@@ -15,7 +15,9 @@ export function usePlansToJoin(
   const access = useAccess();
   return useCacheSelector((cache) => {
     if (!access.clinical) return [];
-    const [copiedSession] = copyOfId ? cache.listByField("sessions", "appointmentId", copyOfId) : [];
+    const [copiedSession] = copyOfId
+      ? cache.listByField("sessions", "appointmentId", copyOfId)
+      : [];
     return [values, ...values.companions].flatMap(
       ({ animalId }) => findPlanToJoin(cache, animalId, planId ?? copiedSession?.planId) ?? [],
     );

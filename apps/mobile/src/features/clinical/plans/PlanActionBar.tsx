@@ -1,6 +1,4 @@
-import {
-  buildSessionCreation,
-} from "@faunaday/shared/domains/clinical/actions/planSessions";
+import { buildSessionCreation } from "@faunaday/shared/domains/clinical/actions/planSessions";
 import type { PlanProgress } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/storage/ids";

@@ -50,7 +50,11 @@ export function PlanHeader({ plan, entries, canSchedule }: PlanHeaderProps): Rea
 
   return (
     <ScreenHeader title={t("treatmentPlans.title")}>
-      <IconButton icon={Share} label={t("treatmentPlans.share.action")} onPress={() => setIsSharing(true)} />
+      <IconButton
+        icon={Share}
+        label={t("treatmentPlans.share.action")}
+        onPress={() => setIsSharing(true)}
+      />
       {animal && (
         <SendDocumentSheet
           isOpen={isSharing}

@@ -3,7 +3,10 @@ import type {
   SessionSeriesInput,
   SessionSeriesValues,
 } from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
-import { getPlanProgress, type SessionEntry } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
+import {
+  getPlanProgress,
+  type SessionEntry,
+} from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import {
   buildAppointmentFields,
   type AppointmentFields,
@@ -20,7 +23,10 @@ import {
 import type { AnimalRead, LocationRead, TreatmentPlanRead } from "@faunaday/shared/types/api";
 
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
-import { buildInitialInput, type AppointmentPrefill } from "@/features/appointments/editor/editorValues";
+import {
+  buildInitialInput,
+  type AppointmentPrefill,
+} from "@/features/appointments/editor/editorValues";
 import type { ActiveOrganisation } from "@/stores/workspace";
 
 export type SessionSeriesForm = SchemaForm<SessionSeriesInput, SessionSeriesValues>;

@@ -30,7 +30,14 @@ interface ComparedVideoProps {
   onSelect: (mediaId: string) => void;
 }
 
-export function ComparedVideo({ label, videos, media, file, player, onSelect }: ComparedVideoProps): ReactNode {
+export function ComparedVideo({
+  label,
+  videos,
+  media,
+  file,
+  player,
+  onSelect,
+}: ComparedVideoProps): ReactNode {
   const { timezone } = useActiveLocation();
   const formatMediaDate = useMediaDateFormatter();
   const { status } = useEvent(player, "statusChange", { status: player.status });
@@ -44,7 +51,10 @@ export function ComparedVideo({ label, videos, media, file, player, onSelect }: 
   return (
     <View className="grow basis-80 shrink gap-2">
       <ChipGroup label={label} options={options} value={media.id} onChange={onSelect} />
-      <View className="justify-center overflow-hidden rounded-card bg-surfaceMuted" style={FRAME_STYLE}>
+      <View
+        className="justify-center overflow-hidden rounded-card bg-surfaceMuted"
+        style={FRAME_STYLE}
+      >
         {file.uri && status !== "error" ? (
           <VideoView
             player={player}
@@ -57,8 +67,12 @@ export function ComparedVideo({ label, videos, media, file, player, onSelect }: 
         ) : (
           <View className="gap-3 px-8">
             <DownloadStatus file={file} />
-            {file.status === "ready" && <Text className="text-center">{t("media.viewer.playbackFailed")}</Text>}
-            {file.status === "notUploaded" && <Text className="text-center">{t("media.comparison.notUploaded")}</Text>}
+            {file.status === "ready" && (
+              <Text className="text-center">{t("media.viewer.playbackFailed")}</Text>
+            )}
+            {file.status === "notUploaded" && (
+              <Text className="text-center">{t("media.comparison.notUploaded")}</Text>
+            )}
           </View>
         )}
       </View>

@@ -56,7 +56,12 @@ export function ComparisonControls({ players, isReady }: ComparisonControlsProps
           isDisabled={!isReady}
           onPress={() => rewindPlayers(players)}
         />
-        <Chip role="checkbox" label={t("media.comparison.slowMotion")} isSelected={isSlow} onPress={() => setIsSlow(!isSlow)} />
+        <Chip
+          role="checkbox"
+          label={t("media.comparison.slowMotion")}
+          isSelected={isSlow}
+          onPress={() => setIsSlow(!isSlow)}
+        />
       </View>
       <Button
         label={t(isPlaying ? "media.comparison.pause" : "media.comparison.play")}

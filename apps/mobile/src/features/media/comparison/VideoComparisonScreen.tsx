@@ -30,7 +30,14 @@ interface VideoComparisonProps {
   onSelectSecond: (mediaId: string) => void;
 }
 
-function VideoComparison({ header, videos, first, second, onSelectFirst, onSelectSecond }: VideoComparisonProps): ReactNode {
+function VideoComparison({
+  header,
+  videos,
+  first,
+  second,
+  onSelectFirst,
+  onSelectSecond,
+}: VideoComparisonProps): ReactNode {
   const firstFile = useMediaFile(first, "original");
   const secondFile = useMediaFile(second, "original");
   const firstPlayer = useVideoPlayer(firstFile.uri ?? null, configurePlayer);
@@ -38,7 +45,10 @@ function VideoComparison({ header, videos, first, second, onSelectFirst, onSelec
   const isReady = firstFile.status === "ready" && secondFile.status === "ready";
 
   return (
-    <Screen header={header} footer={<ComparisonControls players={[firstPlayer, secondPlayer]} isReady={isReady} />}>
+    <Screen
+      header={header}
+      footer={<ComparisonControls players={[firstPlayer, secondPlayer]} isReady={isReady} />}
+    >
       <View className="flex-row flex-wrap gap-4">
         <ComparedVideo
           label={t("media.comparison.firstVideo")}
@@ -67,7 +77,10 @@ interface VideoComparisonScreenProps {
   mediaId?: string;
 }
 
-export function VideoComparisonScreen({ animalId, mediaId }: VideoComparisonScreenProps): ReactNode {
+export function VideoComparisonScreen({
+  animalId,
+  mediaId,
+}: VideoComparisonScreenProps): ReactNode {
   const animal = useRecord("animals", animalId);
   useAnimalHistory([animalId]);
   const videos = useCacheSelector((cache) => listAnimalVideos(cache, animalId).reverse());

@@ -1,4 +1,7 @@
-import { hasOtherVideo, isAttachedToSignedReport } from "@faunaday/shared/domains/records/selectors/media";
+import {
+  hasOtherVideo,
+  isAttachedToSignedReport,
+} from "@faunaday/shared/domains/records/selectors/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead, MediaRead } from "@faunaday/shared/types/api";
@@ -132,7 +135,11 @@ export function ViewerActions({ media }: { media: MediaRead }): ReactNode {
           <ProfilePhotoAction media={media} animal={animal} />
         )}
         {isComparable && (
-          <ViewerAction icon={Columns2} label={t("media.comparison.action")} onPress={() => openVideoComparison(media)} />
+          <ViewerAction
+            icon={Columns2}
+            label={t("media.comparison.action")}
+            onPress={() => openVideoComparison(media)}
+          />
         )}
         {!isReadOnly && !animal?.deletedAt && (
           <ViewerAction

@@ -10,7 +10,12 @@ import {
 } from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
 import { toLocalDate } from "../../../time/time";
-import type { PlanSessionRead, AppointmentRead, AppointmentStatus, TreatmentPlanRead } from "../../../types/api";
+import type {
+  PlanSessionRead,
+  AppointmentRead,
+  AppointmentStatus,
+  TreatmentPlanRead,
+} from "../../../types/api";
 import type { RecordFields, RecordPatch } from "../../../types/records";
 import {
   buildAppointmentCreation,

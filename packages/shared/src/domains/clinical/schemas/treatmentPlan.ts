@@ -1,6 +1,14 @@
 import { z } from "zod";
 
-import { clockTimeField, dateField, longTextField, nameField, optionalDateField, optionalLineField, shortTextField } from "../../../forms/fields";
+import {
+  clockTimeField,
+  dateField,
+  longTextField,
+  nameField,
+  optionalDateField,
+  optionalLineField,
+  shortTextField,
+} from "../../../forms/fields";
 import { t } from "../../../i18n/translate";
 import { appointmentItemsField } from "../../scheduling/schemas/appointment";
 
@@ -14,7 +22,10 @@ const sessionCountField = z.int().min(1).max(MAX_PLANNED_SESSIONS);
 const measureField = z.object({
   measureId: z.string(),
   name: nameField,
-  unit: shortTextField.max(UNIT_MAX_LENGTH, t("validation.tooLong", { maxLength: UNIT_MAX_LENGTH })),
+  unit: shortTextField.max(
+    UNIT_MAX_LENGTH,
+    t("validation.tooLong", { maxLength: UNIT_MAX_LENGTH }),
+  ),
 });
 
 /** Accepts a decimal comma. A third decimal is rejected, because "1,200" is ambiguous. */

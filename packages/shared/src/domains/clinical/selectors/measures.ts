@@ -15,7 +15,10 @@ export function findMeasuredValue(
 }
 
 /** In the order of entries. A missed session has no reading. */
-export function listReadings(entries: readonly SessionEntry[], measureId: string): MeasureReading[] {
+export function listReadings(
+  entries: readonly SessionEntry[],
+  measureId: string,
+): MeasureReading[] {
   return entries.flatMap(({ session, ordinal, date }) => {
     const value = findMeasuredValue(session, measureId);
     return value === undefined || ordinal === undefined ? [] : { ordinal, date, value };

@@ -13,7 +13,12 @@ import type { MediaRead } from "../../../types/api";
 import type { RequestBody } from "../../../types/records";
 
 export type MediaTarget = Pick<MediaRead, "animalId"> &
-  Partial<Pick<MediaRead, "appointmentId" | "stayId" | "visitReportId" | "planId" | "sessionId" | "tag" | "pairId">>;
+  Partial<
+    Pick<
+      MediaRead,
+      "appointmentId" | "stayId" | "visitReportId" | "planId" | "sessionId" | "tag" | "pairId"
+    >
+  >;
 
 export function buildMediaCreation(file: LocalFile, target: MediaTarget): Mutation {
   const fields = {

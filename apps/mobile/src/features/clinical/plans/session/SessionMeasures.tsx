@@ -29,7 +29,13 @@ interface MeasureRowProps {
   onSelect: () => void;
 }
 
-function MeasureRow({ form, inputIndex, measure, lastValue, onSelect }: MeasureRowProps): ReactNode {
+function MeasureRow({
+  form,
+  inputIndex,
+  measure,
+  lastValue,
+  onSelect,
+}: MeasureRowProps): ReactNode {
   const { name, unit } = measure;
   const {
     field: { ref, value, onChange, onBlur },
@@ -49,7 +55,9 @@ function MeasureRow({ form, inputIndex, measure, lastValue, onSelect }: MeasureR
           <Text variant="secondary">
             {lastValue === undefined
               ? joinDetails(t("treatmentPlans.measures.firstValue"), unit)
-              : t("treatmentPlans.measures.lastValue", { value: formatMeasuredValue(lastValue, unit) })}
+              : t("treatmentPlans.measures.lastValue", {
+                  value: formatMeasuredValue(lastValue, unit),
+                })}
           </Text>
         </Touchable>
         <View style={{ width: inputWidth }}>
@@ -81,7 +89,12 @@ interface SessionMeasuresProps {
 }
 
 /** An input for each measure, under the chart of the selected one, which follows what is typed. */
-export function SessionMeasures({ form, measures, earlierEntries, date }: SessionMeasuresProps): ReactNode {
+export function SessionMeasures({
+  form,
+  measures,
+  earlierEntries,
+  date,
+}: SessionMeasuresProps): ReactNode {
   const inputs = useWatch({ control: form.control, name: "measurements" });
   const [selectedId, setSelectedId] = useState<string>();
   const selectedMeasure = measures.find(({ measureId }) => measureId === selectedId) ?? measures[0];

@@ -53,8 +53,16 @@ export function SessionMenu({ entry, discardInput }: SessionMenuProps): ReactNod
             label: t("treatmentPlans.sessions.openAppointment"),
             onPress: () => openAppointment(appointment.id),
           },
-        { icon: Pencil, label: t("treatmentPlans.edit"), onPress: () => openPlanEditor(session.planId) },
-        session.done && { icon: Undo2, label: t("treatmentPlans.sessions.reopen"), onPress: reopenSession },
+        {
+          icon: Pencil,
+          label: t("treatmentPlans.edit"),
+          onPress: () => openPlanEditor(session.planId),
+        },
+        session.done && {
+          icon: Undo2,
+          label: t("treatmentPlans.sessions.reopen"),
+          onPress: reopenSession,
+        },
         {
           icon: Trash,
           label: t("treatmentPlans.sessionDeletion.action"),

@@ -24,13 +24,20 @@ interface SessionNotesCardProps {
 }
 
 /** The session's notes and attachments, and the plan's home exercises. */
-export function SessionNotesCard({ form, plan, sessionId, saveInput }: SessionNotesCardProps): ReactNode {
+export function SessionNotesCard({
+  form,
+  plan,
+  sessionId,
+  saveInput,
+}: SessionNotesCardProps): ReactNode {
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control: form.control, name: "notes" });
   const [isPicking, setIsPicking] = useState(false);
-  const attachments = useCacheSelector((cache) => cache.listByField("media", "sessionId", sessionId));
+  const attachments = useCacheSelector((cache) =>
+    cache.listByField("media", "sessionId", sessionId),
+  );
 
   async function openPicker(): Promise<void> {
     // Android may kill the app while the camera is open, so the session must exist beforehand.
@@ -40,7 +47,11 @@ export function SessionNotesCard({ form, plan, sessionId, saveInput }: SessionNo
   return (
     <>
       <ListCard>
-        <Field label={t("common.notes")} error={fieldState.error?.message} className="p-cardPadding">
+        <Field
+          label={t("common.notes")}
+          error={fieldState.error?.message}
+          className="p-cardPadding"
+        >
           <InlineTextInput
             aria-label={t("common.notes")}
             placeholder={t("treatmentPlans.sessions.notesPlaceholder")}

@@ -3,7 +3,11 @@ import {
   getPlanProgress,
   listRemainingBookings,
 } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
-import { formatClockTime, formatNearbyDate, formatRelativeDate } from "@faunaday/shared/formatters/dates";
+import {
+  formatClockTime,
+  formatNearbyDate,
+  formatRelativeDate,
+} from "@faunaday/shared/formatters/dates";
 import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -106,7 +110,11 @@ function SessionEditor({ editor, plan }: SessionEditorProps): ReactNode {
       submitLabel={t(canFinish ? "treatmentPlans.sessions.finish" : "common.save")}
       summary={
         canBook && (
-          <Button label={t("treatmentPlans.sessions.bookNext")} variant="secondary" onPress={bookNextSession} />
+          <Button
+            label={t("treatmentPlans.sessions.bookNext")}
+            variant="secondary"
+            onPress={bookNextSession}
+          />
         )
       }
     />
@@ -117,7 +125,11 @@ function SessionEditor({ editor, plan }: SessionEditorProps): ReactNode {
       <FormScrollView>
         <ListCard>
           {animal && (
-            <AnimalListItem animal={animal} subtitle={formatHeadline(plan.goal)} onPress={() => openPlan(plan.id)} />
+            <AnimalListItem
+              animal={animal}
+              subtitle={formatHeadline(plan.goal)}
+              onPress={() => openPlan(plan.id)}
+            />
           )}
           {lastNoteEntry && (
             <View className="px-cardPadding py-3">
@@ -133,7 +145,12 @@ function SessionEditor({ editor, plan }: SessionEditorProps): ReactNode {
         {!entry?.appointment && (
           <DateTimeField control={form.control} name="date" mode="date" label={t("common.date")} />
         )}
-        <SessionMeasures form={form} measures={plan.measures} earlierEntries={earlierEntries} date={date} />
+        <SessionMeasures
+          form={form}
+          measures={plan.measures}
+          earlierEntries={earlierEntries}
+          date={date}
+        />
         <SessionNotesCard form={form} plan={plan} sessionId={sessionId} saveInput={saveInput} />
       </FormScrollView>
     </Screen>

@@ -54,12 +54,17 @@ export function useSessionForm(
   const form = useSchemaForm(planSessionSchema, {
     date: initialRecord?.date ?? today,
     notes: initialRecord?.notes ?? "",
-    measurements: plan.measures.map(({ measureId }) => buildMeasurementInput(initialRecord, measureId)),
+    measurements: plan.measures.map(({ measureId }) =>
+      buildMeasurementInput(initialRecord, measureId),
+    ),
   });
   useRejectedFields(form, recordId);
   const { isDirty } = useFormState({ control: form.control });
   const isStored = useRecord("sessions", recordId) !== undefined;
-  const { clearDraft } = useFormDraft(form, `session:${initialRecord || isStored ? recordId : plan.id}`);
+  const { clearDraft } = useFormDraft(
+    form,
+    `session:${initialRecord || isStored ? recordId : plan.id}`,
+  );
   // What the form last saved. Only the fields that differ from it are sent.
   const baseRecordRef = useRef(savedRecord);
 
