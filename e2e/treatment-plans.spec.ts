@@ -45,3 +45,20 @@ test("a receptionist who marks the last appointment done completes the plan", as
 
   await expect(getText(secondPage, "Completed")).toBeVisible();
 });
+
+test("leaving a session saves its notes", async ({ page, owner }) => {
+  const plan = await owner.sendRequest("POST", "/treatment-plans", {
+    animalId: (await owner.createAnimal()).id,
+    goal: "Climb the stairs",
+    plannedSessions: 6,
+  });
+  await openApp(page, owner, `/treatment-plans/${plan.id}`);
+  await getButton(page, "Add session").click();
+  await getField(page, "Notes").fill("Treadmill");
+
+  await getButton(page, "Back").click();
+
+  await expect
+    .poll(() => owner.listRecords("/sessions"))
+    .toMatchObject([{ notes: "Treadmill", done: false }]);
+});

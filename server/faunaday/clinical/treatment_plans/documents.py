@@ -2,12 +2,16 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from faunaday.access.context import RequestContext
-from faunaday.clinical.treatment_plans.pdf import render_plan_pdf
+from faunaday.clinical.treatment_plans.pdf import build_plan_pdf
 from faunaday.config import Settings
 from faunaday.core.access_rules import CLINICAL_ACCESS
 from faunaday.models.animal import Animal
 from faunaday.models.treatment_plan import TreatmentPlan
-from faunaday.records.animal_documents.document_types import AnimalDocument, DocumentType
+from faunaday.records.animal_documents.document_types import (
+    AnimalDocument,
+    DocumentType,
+    build_animal_document,
+)
 from faunaday.resources.records import get_record, get_undeleted_record
 
 
@@ -21,15 +25,10 @@ def _render_plan(
 ) -> AnimalDocument:
     plan = get_undeleted_record(context, TreatmentPlan, plan_id)
     animal = get_record(context, Animal, plan.animal_id)
-    return AnimalDocument(
-        content=render_plan_pdf(
-            context, plan=plan, animal=animal, title=title.capitalize(), is_clinical=is_clinical
-        ),
-        title=title,
-        animal_id=animal.id,
-        animal_name=animal.name,
-        client_id=animal.client_id,
+    document = build_plan_pdf(
+        context, plan=plan, animal=animal, title=title.capitalize(), is_clinical=is_clinical
     )
+    return build_animal_document(document, animal, title=title)
 
 
 def _render_for_owner(

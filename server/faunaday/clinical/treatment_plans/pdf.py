@@ -4,7 +4,7 @@ from functools import partial
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
-from faunaday.clinical.patient_facts import build_patient_details, list_patient_facts
+from faunaday.clinical.patient_card import add_patient_card, fetch_patient_details
 from faunaday.clinical.treatment_plans.progress import list_plan_sessions
 from faunaday.core.formats import Formats
 from faunaday.identity.organisations.letterhead import get_letterhead
@@ -15,7 +15,6 @@ from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.plan_session import PlanSession
 from faunaday.models.treatment_plan import PlanStatus, StoredMeasure, TreatmentPlan
-from faunaday.records.animals.labels import fetch_client_name
 
 _SESSION_COLUMNS = (
     Column("Session", weight=2),
@@ -24,19 +23,18 @@ _SESSION_COLUMNS = (
 )
 
 
-def render_plan_pdf(
+def build_plan_pdf(
     context: RequestContext, *, plan: TreatmentPlan, animal: Animal, title: str, is_clinical: bool
-) -> bytes:
+) -> PdfDocument:
     """is_clinical adds the referral and the sessions' notes."""
     letterhead = get_letterhead(context)
     formats = letterhead.formats
     sessions = _omit_missed_sessions(context, list_plan_sessions(context.db_session, plan))
     done_count = sum(session.done for session in sessions)
 
-    subtitle = f"{animal.name} · As of {formats.format_date(formats.get_today())}"
-    document = PdfDocument(letterhead, title=title, subtitle=subtitle)
-    client_name = fetch_client_name(context, animal.client_id)
-    document.add_facts(list_patient_facts(build_patient_details(animal, client_name=client_name)))
+    subtitle = f"As of {formats.format_today()}"
+    document = PdfDocument(letterhead, title=title, subtitle=subtitle, subject=animal.name)
+    add_patient_card(document, fetch_patient_details(context, animal, animal.client_id))
     if is_clinical:
         consent_date = formats.format_optional_date(plan.consent_on)
         document.add_facts([("Referring vet", plan.referring_vet), ("Consent given", consent_date)])
@@ -55,7 +53,7 @@ def render_plan_pdf(
         _add_measure(document, formats, measure, sessions)
     if sessions:
         _add_sessions(document, formats, plan, sessions, includes_notes=is_clinical)
-    return document.render_pdf()
+    return document
 
 
 def _find_value(session: PlanSession, measure: StoredMeasure) -> float | None:

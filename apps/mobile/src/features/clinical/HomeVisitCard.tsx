@@ -17,6 +17,7 @@ import { CallButton } from "@/features/clients/CallButton";
 import { openDirections } from "@/features/clients/contactLinks";
 import { useCacheSelector } from "@/stores/records";
 
+import { useOpenVisit } from "./plans/useOpenVisit";
 import { getReportHref, openNewReport } from "./reports/navigation";
 
 interface HomeVisitCardProps {
@@ -34,6 +35,7 @@ export function HomeVisitCard({ appointment, isNext }: HomeVisitCardProps): Reac
   const { id: appointmentId, animalId } = appointment;
   const { animal, client } = useAppointmentSummary(appointment);
   const report = useCacheSelector((cache) => listReports(cache, "appointmentId", appointmentId)[0]);
+  const openVisit = useOpenVisit();
   const address = appointment.address ?? animal?.keptAtAddress ?? client?.address;
   const name = animal?.name ?? "";
   const reportActionLabel = getReportActionLabel(report);
@@ -44,7 +46,7 @@ export function HomeVisitCard({ appointment, isNext }: HomeVisitCardProps): Reac
   }
 
   return (
-    <AppointmentCard appointment={appointment} isHighlighted={isNext}>
+    <AppointmentCard appointment={appointment} isHighlighted={isNext} onPress={openVisit}>
       <View className="flex-row flex-wrap gap-3 p-cardPadding">
         <View className="shrink grow basis-64 flex-row items-center gap-2">
           <Icon icon={MapPin} color="textMuted" size={17} />

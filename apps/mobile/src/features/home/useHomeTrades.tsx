@@ -7,6 +7,7 @@ import { useBoardingHomeItems } from "@/features/boarding/useBoardingHomeItems";
 import { useBreedingHomeItems } from "@/features/breeding/useBreedingHomeItems";
 import { ClinicalHomeSection } from "@/features/clinical/ClinicalHomeSection";
 import { HomeVisitsSection } from "@/features/clinical/HomeVisitsSection";
+import { RemainingBookingsSection } from "@/features/clinical/plans/RemainingBookingsNotice";
 import { UnfinishedReportsSection } from "@/features/clinical/reports/UnfinishedReportsSection";
 import { BookingLinkCard } from "@/features/online-booking/BookingLinkCard";
 import { useAccess } from "@/stores/access";
@@ -47,6 +48,7 @@ function useAppointmentTrade(): HomeTrade | undefined {
     count: String(todayCount),
     itemsAbove: [
       access.clinical && <UnfinishedReportsSection key="reports" />,
+      access.clinical && <RemainingBookingsSection key="remainingBookings" />,
       access.grooming && <TeamDaySection key="team" />,
     ],
     lists: [[access.clinical && <HomeVisitsSection key="homeVisits" />, ...appointmentItems]],

@@ -32,7 +32,14 @@ import { suggestStaffUserId, suggestStartMs } from "./suggestions";
 /** The route parameters that prefill the editor. recheckOfId copies everything but the items. */
 export type AppointmentPrefill = Partial<
   Record<
-    "animalId" | "staffUserId" | "date" | "clockTime" | "copyOfId" | "recheckOfId" | "visitorId" | "planId",
+    | "animalId"
+    | "staffUserId"
+    | "date"
+    | "clockTime"
+    | "copyOfId"
+    | "recheckOfId"
+    | "visitorId"
+    | "planId",
     string
   >
 >;
