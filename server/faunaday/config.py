@@ -33,7 +33,7 @@ class Settings(BaseSettings):
     web_app_directory: DirectoryPath | None = None
     privacy_policy_url: str | None = Field(default=None, pattern=r"^https?://")
     cors_origins: CommaSeparatedList = []
-    # Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are believed.
+    # Addresses or networks whose X-Forwarded-For and X-Forwarded-Proto headers are trusted.
     trusted_proxies: CommaSeparatedList = ["127.0.0.1", "::1"]
     password_hash_rounds: int = Field(default=12, ge=4, le=20)
     # How many past appointments and stays a device receives in its first sync.

@@ -22,7 +22,7 @@ from faunaday.records.media.jobs import clean_up_media
 from faunaday.support.jobs import delete_expired_support_sessions, send_unread_message_mail
 
 HOUR = timedelta(hours=1)
-# A server that restarts often still runs every job.
+# Bounds the first delay, so that frequent restarts cannot starve a job.
 MAX_FIRST_RUN_DELAY = timedelta(minutes=1)
 # A job that is still running after this ends with the process, and runs again at the next start.
 STOP_TIMEOUT_SECONDS = 5

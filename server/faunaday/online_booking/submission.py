@@ -51,7 +51,7 @@ def submit_request(
     """Create the requests, tell the owners, and return the first request.
 
     create_requests receives the id of the first request. Submitting one form again with the same
-    input, as a double tap does, returns the request that it already created.
+    input, as in a duplicate submission, returns the request that it already created.
     """
     org_id = submission.org_id
     lock_organisation(db_session, org_id)

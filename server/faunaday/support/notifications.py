@@ -1,4 +1,4 @@
-"""Tells each side about unread messages: one mail, and no other until that side has read them."""
+"""Enqueues at most one notification mail per recipient until the messages are read."""
 
 from collections.abc import Sequence
 from uuid import UUID

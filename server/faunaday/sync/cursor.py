@@ -41,7 +41,7 @@ def encode_cursor(cursor: FeedCursor) -> str:
 
 
 def decode_cursor(encoded_cursor: str) -> FeedCursor | None:
-    """Return None for a damaged cursor, which restarts the feed."""
+    """Return None for a malformed cursor, which restarts the feed."""
     try:
         return FeedCursor.model_validate_json(base64.urlsafe_b64decode(encoded_cursor))
     except ValueError:

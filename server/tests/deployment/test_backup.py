@@ -32,7 +32,7 @@ def restore_as_new_server(run_command, owner_client, tmp_path):
 
 
 @requires_sqlite
-def test_restore_brings_back_records_and_files(owner_client, create_animal, restore_as_new_server):
+def test_restore_recreates_records_and_files(owner_client, create_animal, restore_as_new_server):
     media = upload_document(owner_client, create_animal()["id"], b"%PDF-1.4 scan")
 
     with restore_as_new_server() as restored_client:

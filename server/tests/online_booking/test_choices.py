@@ -65,7 +65,7 @@ def test_second_animal_follows_the_first(submit_two_animals, list_requests):
     }
 
 
-def test_two_animals_need_one_gap_for_both(submit_two_animals, create_appointment):
+def test_two_animals_require_one_gap_for_both(submit_two_animals, create_appointment):
     create_appointment(start="2027-05-04T09:00:00Z")
 
     assert submit_two_animals().status_code == 409

@@ -47,7 +47,7 @@ async def open_export_response(
     """A dependency's exit code runs when the response ends, also after a disconnection."""
     headers = {
         "Content-Disposition": build_content_disposition(f"{organisation_name} export", "zip"),
-        # nginx would otherwise hold back the stream.
+        # nginx would otherwise buffer the response.
         "X-Accel-Buffering": "no",
     }
 

@@ -7,7 +7,7 @@ from faunaday.models.user import User
 
 
 def update_profile(db_session: Session, *, user: User, update: ProfileUpdate) -> None:
-    """An organisation that revoked the user keeps the name that it knew."""
+    """A membership with status=revoked keeps its display_name."""
     if "theme" in update.model_fields_set:
         user.theme = update.theme
     if "display_name" in update.model_fields_set:

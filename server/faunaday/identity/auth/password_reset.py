@@ -21,7 +21,7 @@ RESET_CODE_LIFETIME_MINUTES = 60
 def send_reset_code(
     db_session: Session, settings: Settings, *, email: str, client_address: str
 ) -> None:
-    """Earlier codes stay valid, so a stranger's request cannot cancel the user's own."""
+    """Earlier codes stay valid, so an unauthenticated request cannot invalidate them."""
     consume_attempt(db_session, RESET_REQUESTS_PER_EMAIL, email)
     consume_attempt(db_session, RESET_REQUESTS_PER_ADDRESS, client_address)
     user = find_user(db_session, email=email)

@@ -19,7 +19,7 @@ logger = logging.getLogger(__name__)
 
 FIRST_RETRY_DELAY = timedelta(minutes=2)
 MAX_BACKOFF_EXPONENT = 7
-# By then every code in a message has expired, and a reminder is of no use.
+# After this duration, every code in a message has expired and a reminder is obsolete.
 MAX_MESSAGE_AGE = timedelta(days=7)
 # A relay without 8BITMIME may reject or damage an 8-bit body.
 _MESSAGE_POLICY = policy.default.clone(refold_source="none", cte_type="7bit")

@@ -107,7 +107,7 @@ def _erase_organisation(db_session: Session, org_id: UUID) -> None:
     """Delete the organisation's rows from every table.
 
     The organisation and its memberships remain as tombstones without names or emails: a former
-    member's device erases its copy only when it is answered with membership_revoked.
+    member's device erases its copy only when it receives code=membership_revoked.
     """
     for table in Base.metadata.tables.values():
         if "org_id" in table.columns and table.name not in _TOMBSTONE_TABLE_NAMES:

@@ -15,7 +15,7 @@ async def read_output(write_file, max_chunk_count=None):
                 break
 
 
-def test_writer_stops_when_the_reader_leaves():
+def test_writer_stops_when_the_reader_closes():
     errors = []
 
     def write_forever(path):

@@ -100,7 +100,7 @@ def test_nothing_is_sent_when_the_server_lacks_starttls(smtp_server):
     assert smtp_server.commands == ["EHLO"]
 
 
-def test_silent_server_times_out(monkeypatch):
+def test_unresponsive_server_times_out(monkeypatch):
     monkeypatch.setattr(smtp, "TIMEOUT_SECONDS", 0.01)
 
     with (

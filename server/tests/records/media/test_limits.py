@@ -29,7 +29,7 @@ def create_geotag():
     ],
     ids=["webp", "tall-png", "progressive-jpeg"],
 )
-def test_small_file_that_needs_much_memory_is_rejected(owner_client, animal_id, create_image):
+def test_small_file_that_requires_much_memory_is_rejected(owner_client, animal_id, create_image):
     response = post_file(owner_client, create_image(), animalId=animal_id)
 
     assert get_error(response) == (413, "image_too_large")

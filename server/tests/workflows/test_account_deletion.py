@@ -60,7 +60,7 @@ def test_account_that_a_restored_backup_lacks_is_not_reported_as_deleted(
     assert get_error(post_refresh(anonymous_client, access_token)) == (401, "invalid_refresh_token")
 
 
-def test_deletion_frees_the_email(anonymous_client, operator_client):
+def test_email_can_be_registered_again_after_deletion(anonymous_client, operator_client):
     delete_account(operator_client)
 
     body = {"email": operator_client.email, "password": PASSWORD, "displayName": "Tom"}
@@ -71,11 +71,11 @@ def test_wrong_password_is_rejected(owner_client):
     assert get_error(delete_account(owner_client, "wrong")) == (422, "wrong_password")
 
 
-def test_recent_sign_in_needs_no_password(owner_client):
+def test_recent_sign_in_requires_no_password(owner_client):
     assert owner_client.delete("/me").status_code == 204
 
 
-def test_older_sign_in_needs_the_password(owner_client, time_machine):
+def test_older_sign_in_requires_the_password(owner_client, time_machine):
     time_machine.move_to(get_current_time() + timedelta(minutes=6))
 
     assert list(owner_client.delete("/me").json()["fieldErrors"]) == ["password"]
@@ -91,7 +91,7 @@ def test_organisation_keeps_only_the_name_of_a_deleted_member(owner_client, oper
     assert (membership["displayName"], membership["email"]) == ("Tom Baker", "")
 
 
-def test_only_member_is_told_that_the_organisation_is_deleted(owner_client):
+def test_deletion_outcome_is_delete_for_the_only_member(owner_client):
     assert fetch_deletion_outcomes(owner_client) == ["delete"]
 
 
