@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-
-export default function NotFoundRoute(): ReactNode {
-  return <NotFoundScreen />;
-}
+export { NotFoundScreen as default } from "@/components/layout/NotFoundScreen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { SignInScreen } from "@/features/auth/SignInScreen";
-
-export default function SignInRoute(): ReactNode {
-  return <SignInScreen />;
-}
+export { SignInScreen as default } from "@/features/auth/SignInScreen";

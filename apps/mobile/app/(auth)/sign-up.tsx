@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { SignUpScreen } from "@/features/auth/SignUpScreen";
-
-export default function SignUpRoute(): ReactNode {
-  return <SignUpScreen />;
-}
+export { SignUpScreen as default } from "@/features/auth/SignUpScreen";

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { RegisterScreen } from "@/features/boarding/RegisterScreen";
 
-export default function RegisterRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["register"]}>
-      <RegisterScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(RegisterScreen, { access: ["register"] });

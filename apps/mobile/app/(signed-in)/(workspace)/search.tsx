@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { SearchScreen } from "@/features/client-list/SearchScreen";
 
-export default function SearchRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <SearchScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(SearchScreen, { access: ["calendar"] });

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { HomeScreen } from "@/features/home/HomeScreen";
-
-export default function HomeRoute(): ReactNode {
-  return <HomeScreen />;
-}
+export { HomeScreen as default } from "@/features/home/HomeScreen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { SettingsScreen } from "@/features/settings/SettingsScreen";
-
-export default function SettingsRoute(): ReactNode {
-  return <SettingsScreen />;
-}
+export { SettingsScreen as default } from "@/features/settings/SettingsScreen";

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { NewAnimalClientScreen } from "@/features/animals/NewAnimalClientScreen";
 
-export default function ChooseClientRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <NewAnimalClientScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(NewAnimalClientScreen, { access: ["calendar"] });

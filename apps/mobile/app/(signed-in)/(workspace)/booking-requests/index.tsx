@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { BookingRequestsScreen } from "@/features/online-booking/BookingRequestsScreen";
 
-export default function BookingRequestsRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <BookingRequestsScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(BookingRequestsScreen, { access: ["calendar"] });

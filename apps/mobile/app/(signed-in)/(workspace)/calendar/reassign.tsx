@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ReassignmentScreen } from "@/features/calendar/reassignment/ReassignmentScreen";
 
-export default function ReassignmentRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <ReassignmentScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(ReassignmentScreen, { access: ["calendar"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { HealthDueScreen } from "@/features/health/HealthDueScreen";
 
-export default function HealthDueRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <HealthDueScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(HealthDueScreen, { access: ["calendar"] });

@@ -1,18 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { HealthRecordEditorScreen } from "@/features/health/HealthRecordEditorScreen";
 
-export default function NewHealthRecordRoute(): ReactNode {
-  const { animalId, previousDoseId, name } = useLocalSearchParams<{
-    animalId?: string;
-    previousDoseId?: string;
-    name?: string;
-  }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <HealthRecordEditorScreen animalId={animalId} previousDoseId={previousDoseId} name={name} />
-    </RequireAccess>
-  );
-}
+export default createRoute(HealthRecordEditorScreen, {
+  access: ["calendar"],
+  params: ["animalId", "previousDoseId", "name"],
+});

@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { LitterEditorScreen } from "@/features/breeding/litters/LitterEditorScreen";
 
-export default function NewLitterRoute(): ReactNode {
-  const { parentId } = useLocalSearchParams<{ parentId?: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "breeding"]}>
-      <LitterEditorScreen parentId={parentId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(LitterEditorScreen, {
+  access: ["calendar", "breeding"],
+  params: ["parentId"],
+});

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { BusinessEditorScreen } from "@/features/settings/BusinessEditorScreen";
 
-export default function BusinessRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <BusinessEditorScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(BusinessEditorScreen, { access: ["manager"] });

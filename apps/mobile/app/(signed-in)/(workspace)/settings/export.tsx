@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ExportScreen } from "@/features/data-transfer/ExportScreen";
 
-export default function ExportRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["owner"]}>
-      <ExportScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(ExportScreen, { access: ["owner"] });

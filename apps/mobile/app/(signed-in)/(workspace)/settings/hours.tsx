@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { HoursEditorScreen } from "@/features/settings/hours/HoursEditorScreen";
 
-export default function HoursRoute(): ReactNode {
-  const { locationId } = useLocalSearchParams<{ locationId?: string }>();
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <HoursEditorScreen locationId={locationId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(HoursEditorScreen, { access: ["manager"], params: ["locationId"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ImportScreen } from "@/features/data-transfer/import/ImportScreen";
 
-export default function ImportRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager", "calendar"]}>
-      <ImportScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(ImportScreen, { access: ["manager", "calendar"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { LetterheadScreen } from "@/features/settings/letterhead/LetterheadScreen";
 
-export default function LetterheadRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <LetterheadScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(LetterheadScreen, { access: ["manager"] });

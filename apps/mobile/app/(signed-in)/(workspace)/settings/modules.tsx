@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ModulesScreen } from "@/features/settings/ModulesScreen";
 
-export default function ModulesRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <ModulesScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(ModulesScreen, { access: ["manager"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { OnlineBookingSettingsScreen } from "@/features/online-booking/settings/OnlineBookingSettingsScreen";
 
-export default function OnlineBookingSettingsRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <OnlineBookingSettingsScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(OnlineBookingSettingsScreen, { access: ["manager"] });

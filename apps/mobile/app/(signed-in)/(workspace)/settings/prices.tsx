@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { PriceListScreen } from "@/features/billing/prices/PriceListScreen";
 
-export default function PriceListRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["billing", "owner"]}>
-      <PriceListScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(PriceListScreen, { access: ["billing", "owner"] });

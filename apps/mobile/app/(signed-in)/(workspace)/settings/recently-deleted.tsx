@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { RecentlyDeletedScreen } from "@/features/client-list/RecentlyDeletedScreen";
 
-export default function RecentlyDeletedRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["calendar", "manager"]}>
-      <RecentlyDeletedScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(RecentlyDeletedScreen, { access: ["calendar", "manager"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ReminderSettingsScreen } from "@/features/online-booking/settings/ReminderSettingsScreen";
 
-export default function ReminderSettingsRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <ReminderSettingsScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(ReminderSettingsScreen, { access: ["manager"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { OnSiteScreen } from "@/features/boarding/on-site/OnSiteScreen";
 
-export default function OnSiteRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["boarding", "calendar"]}>
-      <OnSiteScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(OnSiteScreen, { access: ["boarding", "calendar"] });

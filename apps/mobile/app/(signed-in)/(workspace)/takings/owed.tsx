@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { DebtorsScreen } from "@/features/billing/takings/Debtors";
 
-export default function DebtorsRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["billing", "manager"]}>
-      <DebtorsScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(DebtorsScreen, { access: ["billing", "manager"] });

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { NewPlanScreen } from "@/features/clinical/plans/NewPlanScreen";
 
-export default function NewPlanRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId?: string }>();
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <NewPlanScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(NewPlanScreen, { access: ["clinical"], params: ["animalId"] });

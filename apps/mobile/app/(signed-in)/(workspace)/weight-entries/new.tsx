@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { WeightEntryEditorScreen } from "@/features/health/WeightEntryEditorScreen";
 
-export default function NewWeightEntryRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId?: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <WeightEntryEditorScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(WeightEntryEditorScreen, { access: ["calendar"], params: ["animalId"] });

@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { BeforeAfterScreen } from "@/features/media/pairs/BeforeAfterScreen";
 
-export default function BeforeAfterRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "grooming"]}>
-      <BeforeAfterScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(BeforeAfterScreen, {
+  access: ["calendar", "grooming"],
+  params: ["animalId"],
+});

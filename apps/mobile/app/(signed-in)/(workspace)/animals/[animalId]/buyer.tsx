@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { HandOverSummaryScreen } from "@/features/breeding/hand-over/HandOverSummaryScreen";
 
-export default function HandOverSummaryRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "breeding"]}>
-      <HandOverSummaryScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(HandOverSummaryScreen, {
+  access: ["calendar", "breeding"],
+  params: ["animalId"],
+});

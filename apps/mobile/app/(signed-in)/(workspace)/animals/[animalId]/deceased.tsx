@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { MarkDeceasedScreen } from "@/features/animals/MarkDeceasedScreen";
 
-export default function MarkDeceasedRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <MarkDeceasedScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(MarkDeceasedScreen, { access: ["calendar"], params: ["animalId"] });

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { AnimalEditorScreen } from "@/features/animals/AnimalEditorScreen";
 
-export default function EditAnimalRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <AnimalEditorScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(AnimalEditorScreen, { access: ["calendar"], params: ["animalId"] });

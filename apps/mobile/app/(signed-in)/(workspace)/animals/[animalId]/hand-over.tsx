@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { HandOverScreen } from "@/features/breeding/hand-over/HandOverScreen";
 
-export default function HandOverRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "breeding"]}>
-      <HandOverScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(HandOverScreen, {
+  access: ["calendar", "breeding"],
+  params: ["animalId"],
+});

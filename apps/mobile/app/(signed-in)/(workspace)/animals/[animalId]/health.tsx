@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { HealthRecordListScreen } from "@/features/health/HealthRecordListScreen";
 
-export default function AnimalHealthRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <HealthRecordListScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(HealthRecordListScreen, { access: ["calendar"], params: ["animalId"] });

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { AnimalHistoryScreen } from "@/features/animal-record/AnimalHistory";
 
-export default function AnimalHistoryRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <AnimalHistoryScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(AnimalHistoryScreen, { access: ["calendar"], params: ["animalId"] });

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { AnimalRecordScreen } from "@/features/animal-record/AnimalRecordScreen";
 
-export default function AnimalRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <AnimalRecordScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(AnimalRecordScreen, { access: ["calendar"], params: ["animalId"] });

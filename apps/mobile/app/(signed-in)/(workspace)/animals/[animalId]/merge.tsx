@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { MergeAnimalScreen } from "@/features/merging/MergeAnimalScreen";
 
-export default function MergeAnimalRoute(): ReactNode {
-  const { animalId, intoId } = useLocalSearchParams<{ animalId: string; intoId?: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "manager"]}>
-      <MergeAnimalScreen animalId={animalId} intoId={intoId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(MergeAnimalScreen, {
+  access: ["calendar", "manager"],
+  params: ["animalId", "intoId"],
+});

@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ParentsEditorScreen } from "@/features/breeding/parents/ParentsEditorScreen";
 
-export default function EditParentsRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "breeding"]}>
-      <ParentsEditorScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(ParentsEditorScreen, {
+  access: ["calendar", "breeding"],
+  params: ["animalId"],
+});

@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { PedigreeScreen } from "@/features/breeding/pedigree/PedigreeScreen";
 
-export default function PedigreeRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "breeding"]}>
-      <PedigreeScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(PedigreeScreen, {
+  access: ["calendar", "breeding"],
+  params: ["animalId"],
+});

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { WeightLogScreen } from "@/features/health/WeightLogScreen";
 
-export default function AnimalWeightsRoute(): ReactNode {
-  const { animalId } = useLocalSearchParams<{ animalId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <WeightLogScreen animalId={animalId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(WeightLogScreen, { access: ["calendar"], params: ["animalId"] });

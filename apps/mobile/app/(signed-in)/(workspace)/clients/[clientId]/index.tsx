@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ClientDetailScreen } from "@/features/client-detail/ClientDetailScreen";
 
-export default function ClientRoute(): ReactNode {
-  const { clientId } = useLocalSearchParams<{ clientId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <ClientDetailScreen clientId={clientId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(ClientDetailScreen, { access: ["calendar"], params: ["clientId"] });

@@ -1,18 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { LitterHealthScreen } from "@/features/breeding/young/LitterHealthScreen";
 
-export default function LitterHealthRoute(): ReactNode {
-  const { litterId, kind, previousDoseId } = useLocalSearchParams<{
-    litterId: string;
-    kind?: string;
-    previousDoseId?: string;
-  }>();
-  return (
-    <RequireAccess requirements={["calendar", "breeding"]}>
-      <LitterHealthScreen litterId={litterId} kind={kind} previousDoseId={previousDoseId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(LitterHealthScreen, {
+  access: ["calendar", "breeding"],
+  params: ["litterId", "kind", "previousDoseId"],
+});

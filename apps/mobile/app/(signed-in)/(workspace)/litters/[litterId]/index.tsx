@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { LitterScreen } from "@/features/breeding/litters/LitterScreen";
 
-export default function LitterRoute(): ReactNode {
-  const { litterId } = useLocalSearchParams<{ litterId: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "breeding"]}>
-      <LitterScreen litterId={litterId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(LitterScreen, {
+  access: ["calendar", "breeding"],
+  params: ["litterId"],
+});

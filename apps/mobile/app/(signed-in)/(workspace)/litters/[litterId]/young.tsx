@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { YoungEditorScreen } from "@/features/breeding/young/YoungEditorScreen";
 
-export default function LitterYoungRoute(): ReactNode {
-  const { litterId } = useLocalSearchParams<{ litterId: string }>();
-  return (
-    <RequireAccess requirements={["calendar", "breeding"]}>
-      <YoungEditorScreen litterId={litterId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(YoungEditorScreen, {
+  access: ["calendar", "breeding"],
+  params: ["litterId"],
+});

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { CredentialsEditorScreen } from "@/features/account/CredentialsEditorScreen";
 
-export default function EditCredentialsRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <CredentialsEditorScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(CredentialsEditorScreen, { access: ["clinical"] });

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { AccountScreen } from "@/features/account/AccountScreen";
-
-export default function AccountRoute(): ReactNode {
-  return <AccountScreen />;
-}
+export { AccountScreen as default } from "@/features/account/AccountScreen";

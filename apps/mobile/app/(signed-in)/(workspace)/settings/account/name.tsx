@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { NameEditorScreen } from "@/features/account/NameEditorScreen";
-
-export default function EditNameRoute(): ReactNode {
-  return <NameEditorScreen />;
-}
+export { NameEditorScreen as default } from "@/features/account/NameEditorScreen";

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { ChangePasswordScreen } from "@/features/account/ChangePasswordScreen";
-
-export default function ChangePasswordRoute(): ReactNode {
-  return <ChangePasswordScreen />;
-}
+export { ChangePasswordScreen as default } from "@/features/account/ChangePasswordScreen";

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { BoxSettingsScreen } from "@/features/boarding/boxes/BoxSettingsScreen";
 
-export default function BoxSettingsRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["boarding", "manager"]}>
-      <BoxSettingsScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(BoxSettingsScreen, { access: ["boarding", "manager"] });

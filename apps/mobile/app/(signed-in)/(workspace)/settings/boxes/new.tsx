@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { BoxEditorScreen } from "@/features/boarding/boxes/BoxEditorScreen";
 
-export default function NewBoxRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["boarding", "manager"]}>
-      <BoxEditorScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(BoxEditorScreen, { access: ["boarding", "manager"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { BoxSeriesScreen } from "@/features/boarding/boxes/BoxSeriesScreen";
 
-export default function BoxSeriesRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["boarding", "manager"]}>
-      <BoxSeriesScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(BoxSeriesScreen, { access: ["boarding", "manager"] });

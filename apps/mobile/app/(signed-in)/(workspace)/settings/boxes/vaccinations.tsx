@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { RequiredVaccinationsScreen } from "@/features/boarding/boxes/RequiredVaccinationsScreen";
 
-export default function RequiredVaccinationsRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["boarding", "manager"]}>
-      <RequiredVaccinationsScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(RequiredVaccinationsScreen, { access: ["boarding", "manager"] });

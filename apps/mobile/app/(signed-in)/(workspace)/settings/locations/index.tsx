@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { LocationsScreen } from "@/features/settings/locations/LocationsScreen";
 
-export default function LocationsRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <LocationsScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(LocationsScreen, { access: ["manager"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { LocationEditorScreen } from "@/features/settings/locations/LocationEditorScreen";
 
-export default function NewLocationRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <LocationEditorScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(LocationEditorScreen, { access: ["manager"] });

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { MemberEditorScreen } from "@/features/staff/MemberEditorScreen";
 
-export default function EditMemberRoute(): ReactNode {
-  const { membershipId } = useLocalSearchParams<{ membershipId: string }>();
-  return (
-    <RequireAccess requirements={["owner"]}>
-      <MemberEditorScreen membershipId={membershipId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(MemberEditorScreen, { access: ["owner"], params: ["membershipId"] });

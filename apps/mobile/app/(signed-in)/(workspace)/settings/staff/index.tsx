@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { StaffScreen } from "@/features/staff/StaffScreen";
 
-export default function StaffRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["owner"]}>
-      <StaffScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(StaffScreen, { access: ["owner"] });

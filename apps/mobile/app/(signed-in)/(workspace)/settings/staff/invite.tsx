@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { InviteEditorScreen } from "@/features/staff/InviteEditorScreen";
 
-export default function NewInviteRoute(): ReactNode {
-  const { email } = useLocalSearchParams<{ email?: string }>();
-  return (
-    <RequireAccess requirements={["owner"]}>
-      <InviteEditorScreen email={email} />
-    </RequireAccess>
-  );
-}
+export default createRoute(InviteEditorScreen, { access: ["owner"], params: ["email"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { TreatmentTypesScreen } from "@/features/settings/treatments/TreatmentTypesScreen";
 
-export default function TreatmentTypesRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <TreatmentTypesScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(TreatmentTypesScreen, { access: ["manager"] });

@@ -1,12 +1,4 @@
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { TreatmentTypeEditorScreen } from "@/features/settings/treatments/TreatmentTypeEditorScreen";
 
-export default function NewTreatmentTypeRoute(): ReactNode {
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <TreatmentTypeEditorScreen />
-    </RequireAccess>
-  );
-}
+export default createRoute(TreatmentTypeEditorScreen, { access: ["manager"] });

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { CareEditorScreen } from "@/features/boarding/care/CareEditorScreen";
 
-export default function StayCareRoute(): ReactNode {
-  const { stayId } = useLocalSearchParams<{ stayId: string }>();
-  return (
-    <RequireAccess requirements={["boarding"]}>
-      <CareEditorScreen stayId={stayId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(CareEditorScreen, { access: ["boarding"], params: ["stayId"] });

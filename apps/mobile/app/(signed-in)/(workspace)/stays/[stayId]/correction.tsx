@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { StayCorrectionScreen } from "@/features/boarding/detail/StayCorrectionScreen";
 
-export default function StayCorrectionRoute(): ReactNode {
-  const { stayId } = useLocalSearchParams<{ stayId: string }>();
-  return (
-    <RequireAccess requirements={["boarding", "manager"]}>
-      <StayCorrectionScreen stayId={stayId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(StayCorrectionScreen, {
+  access: ["boarding", "manager"],
+  params: ["stayId"],
+});

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { StayEditorScreen } from "@/features/boarding/editor/StayEditorScreen";
 
-export default function EditStayRoute(): ReactNode {
-  const { stayId } = useLocalSearchParams<{ stayId: string }>();
-  return (
-    <RequireAccess requirements={["boarding"]}>
-      <StayEditorScreen stayId={stayId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(StayEditorScreen, { access: ["boarding"], params: ["stayId"] });

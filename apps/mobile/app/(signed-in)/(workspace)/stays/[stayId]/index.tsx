@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { StayDetailScreen } from "@/features/boarding/detail/StayDetailScreen";
 
-export default function StayRoute(): ReactNode {
-  const { stayId } = useLocalSearchParams<{ stayId: string }>();
-  return (
-    <RequireAccess requirements={["boarding"]}>
-      <StayDetailScreen stayId={stayId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(StayDetailScreen, { access: ["boarding"], params: ["stayId"] });

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { TimeOffEditorScreen } from "@/features/calendar/TimeOffEditorScreen";
 
-export default function EditTimeOffRoute(): ReactNode {
-  const { timeOffId } = useLocalSearchParams<{ timeOffId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <TimeOffEditorScreen timeOffId={timeOffId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(TimeOffEditorScreen, { access: ["calendar"], params: ["timeOffId"] });

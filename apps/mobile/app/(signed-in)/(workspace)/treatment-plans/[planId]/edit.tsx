@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { PlanEditorScreen } from "@/features/clinical/plans/PlanEditorScreen";
 
-export default function EditPlanRoute(): ReactNode {
-  const { planId } = useLocalSearchParams<{ planId: string }>();
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <PlanEditorScreen planId={planId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(PlanEditorScreen, { access: ["clinical"], params: ["planId"] });

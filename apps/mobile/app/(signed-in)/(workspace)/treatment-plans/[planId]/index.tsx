@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { PlanScreen } from "@/features/clinical/plans/PlanScreen";
 
-export default function PlanRoute(): ReactNode {
-  const { planId } = useLocalSearchParams<{ planId: string }>();
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <PlanScreen planId={planId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(PlanScreen, { access: ["clinical"], params: ["planId"] });

@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ScheduleSessionsScreen } from "@/features/clinical/plans/ScheduleSessionsScreen";
 
-export default function ScheduleSessionsRoute(): ReactNode {
-  const { planId } = useLocalSearchParams<{ planId: string }>();
-  return (
-    <RequireAccess requirements={["clinical", "calendar"]}>
-      <ScheduleSessionsScreen planId={planId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(ScheduleSessionsScreen, {
+  access: ["clinical", "calendar"],
+  params: ["planId"],
+});

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { ReportScreen } from "@/features/clinical/reports/ReportScreen";
 
-export default function ReportRoute(): ReactNode {
-  const { reportId } = useLocalSearchParams<{ reportId: string }>();
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <ReportScreen reportId={reportId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(ReportScreen, { access: ["clinical"], params: ["reportId"] });

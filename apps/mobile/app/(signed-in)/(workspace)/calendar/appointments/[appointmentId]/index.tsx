@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { AppointmentDetailScreen } from "@/features/appointment-detail/AppointmentDetailScreen";
 
-export default function AppointmentRoute(): ReactNode {
-  const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <AppointmentDetailScreen appointmentId={appointmentId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(AppointmentDetailScreen, {
+  access: ["calendar"],
+  params: ["appointmentId"],
+});

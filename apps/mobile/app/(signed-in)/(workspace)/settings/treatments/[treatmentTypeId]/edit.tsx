@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { TreatmentTypeEditorScreen } from "@/features/settings/treatments/TreatmentTypeEditorScreen";
 
-export default function EditTreatmentTypeRoute(): ReactNode {
-  const { treatmentTypeId } = useLocalSearchParams<{ treatmentTypeId: string }>();
-  return (
-    <RequireAccess requirements={["manager"]}>
-      <TreatmentTypeEditorScreen treatmentTypeId={treatmentTypeId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(TreatmentTypeEditorScreen, {
+  access: ["manager"],
+  params: ["treatmentTypeId"],
+});
