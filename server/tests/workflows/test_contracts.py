@@ -26,13 +26,16 @@ def create_stay(owner_client):
 
 @pytest.mark.parametrize("vector", load_vectors("deletion-cascade.json"))
 def test_deletion_cascade_matches_contract(
-    owner_client, create_animal, create_appointment, create_stay, vector
+    owner_client, create_client, create_animal, create_appointment, create_stay, vector
 ):
-    animal = create_animal()
-    appointment = create_appointment(animalId=animal["id"], **vector["appointment"])
+    client_id = create_client()["id"]
+    animal = create_animal(clientId=None if vector.get("isAnimalUnowned") else client_id)
+    appointment = create_appointment(
+        animalId=animal["id"], clientId=client_id, **vector["appointment"]
+    )
     stay = create_stay(animal, vector["stayStatus"])
     paths = {
-        "client": f"/clients/{animal['clientId']}",
+        "client": f"/clients/{client_id}",
         "animal": f"/animals/{animal['id']}",
         "appointment": f"/appointments/{appointment['id']}",
     }

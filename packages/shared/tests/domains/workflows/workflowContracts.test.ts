@@ -17,8 +17,8 @@ afterEach(() => jest.useRealTimers());
 test.each(loadVectors("deletion-cascade.json"))("deletion cascade: $name", (vector) => {
   const cache = buildCache({
     clients: [buildClient()],
-    animals: [buildAnimal()],
-    appointments: [buildAppointment(vector.appointment)],
+    animals: [buildAnimal({ clientId: vector.isAnimalUnowned ? null : "client-1" })],
+    appointments: [buildAppointment({ clientId: "client-1", ...vector.appointment })],
     stays: [buildStay({ status: vector.stayStatus })],
   });
 
