@@ -1,3 +1,6 @@
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
+
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
@@ -45,7 +48,19 @@ const SHARED_LAYERS = [
   ["domains/workflows"],
 ];
 
+/** A file outside every layer would have no zone, and so no restriction. */
+function checkLayersComplete(rootDirectory, layers) {
+  const prefixes = layers.flat().map((directory) => path.normalize(`${directory}/`));
+  const unlistedFile = readdirSync(path.join(__dirname, rootDirectory), { recursive: true }).find(
+    (file) => /\.tsx?$/.test(file) && !prefixes.some((prefix) => file.startsWith(prefix)),
+  );
+  if (unlistedFile) {
+    throw new Error(`${rootDirectory}/${unlistedFile} is in no layer of eslint.config.js`);
+  }
+}
+
 function createLayerZones(rootDirectory, layers) {
+  checkLayersComplete(rootDirectory, layers);
   return layers.flatMap((layer, layerIndex) =>
     layer.map((directory) => ({
       target: `${rootDirectory}/${directory}`,
