@@ -1,6 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { useRef, type PropsWithChildren, type ReactNode } from "react";
+import { useRef, type PropsWithChildren, type ReactNode, type RefObject } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 
 import { confirmDiscard } from "./confirmDiscard";
@@ -28,6 +28,22 @@ interface FormScreenProps<Input extends FieldValues, Output>
   headerAction?: ReactNode;
 }
 
+/** Returns whether this call saved. isSavedRef is reset if saveValues throws or returns false. */
+async function saveOnce(
+  isSavedRef: RefObject<boolean>,
+  saveValues: () => Promise<false | void>,
+): Promise<boolean> {
+  if (isSavedRef.current) return false;
+  isSavedRef.current = true;
+  let isSaved = false;
+  try {
+    isSaved = (await saveValues()) !== false;
+  } finally {
+    isSavedRef.current = isSaved;
+  }
+  return isSaved;
+}
+
 /** A full-screen form with keyboard handling, drafts, errors and a discard confirmation. */
 export function FormScreen<Input extends FieldValues, Output>({
   title,
@@ -45,15 +61,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   const isSavedRef = useRef(false);
 
   const submission = useFormSubmit(form, async (values) => {
-    if (isSavedRef.current) return;
-    isSavedRef.current = true;
-    let isSaved = false;
-    try {
-      isSaved = (await onSubmit(values)) !== false;
-    } finally {
-      isSavedRef.current = isSaved;
-    }
-    if (isSaved) clearDraft();
+    if (await saveOnce(isSavedRef, () => onSubmit(values))) clearDraft();
   });
 
   useLeaveConfirmation(isDirty, async () => {

@@ -1,6 +1,7 @@
 import type { MediaTarget } from "@faunaday/shared/domains/records/actions/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import { logError } from "@faunaday/shared/logging/logger";
+import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { LocalFile } from "@faunaday/shared/offline/uploads/UploadQueue";
 import { Linking } from "react-native";
 
@@ -10,6 +11,7 @@ import {
   type MediaPickRequest,
   type MediaSource,
 } from "@/platform/mediaPicking";
+import type { PlatformServices } from "@/platform/PlatformServices";
 import { confirmAction, reportOutcome, showError } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 import { useWorkspace } from "@/stores/workspace";
@@ -34,27 +36,32 @@ async function explainPermission(source: MediaSource): Promise<void> {
   if (isConfirmed) await reportOutcome(Linking.openSettings());
 }
 
+async function pickFiles(
+  services: PlatformServices,
+  workspace: Workspace,
+  { target, ...request }: PickOptions,
+): Promise<LocalFile[]> {
+  try {
+    // A browser opens its picker only during the press. On a phone the write is synchronous.
+    const [, pickedFiles] = await Promise.all([
+      workspace.preferences.setValue(PICK_TARGET_KEY, target),
+      services.pickMedia(request),
+    ]);
+    return await importPickedFiles(workspace, pickedFiles);
+  } catch (error) {
+    if (error instanceof PermissionDeniedError) void explainPermission(request.source);
+    else void showError(error);
+    return [];
+  } finally {
+    workspace.preferences
+      .removeValue(PICK_TARGET_KEY)
+      .catch((error: unknown) => logError("Removing the stored pick target failed", error));
+  }
+}
+
 /** The returned function shows its own errors, and resolves to no files if the user cancels. */
 export function usePickFiles(): (options: PickOptions) => Promise<LocalFile[]> {
   const { services } = useRuntime();
   const workspace = useWorkspace();
-
-  return async ({ target, ...request }) => {
-    try {
-      // A browser opens its picker only during the press. On a phone the write is synchronous.
-      const [, pickedFiles] = await Promise.all([
-        workspace.preferences.setValue(PICK_TARGET_KEY, target),
-        services.pickMedia(request),
-      ]);
-      return await importPickedFiles(workspace, pickedFiles);
-    } catch (error) {
-      if (error instanceof PermissionDeniedError) void explainPermission(request.source);
-      else void showError(error);
-      return [];
-    } finally {
-      workspace.preferences
-        .removeValue(PICK_TARGET_KEY)
-        .catch((error: unknown) => logError("Removing the stored pick target failed", error));
-    }
-  };
+  return (options) => pickFiles(services, workspace, options);
 }
