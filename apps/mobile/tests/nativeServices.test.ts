@@ -1,4 +1,4 @@
-/** The phone's services, on fakes of the native modules that fail as the real ones can. */
+/** Tests createNativeServices against native module fakes that reproduce their failure modes. */
 import { buildClientCreation } from "@faunaday/shared/domains/records/actions/clients";
 import { getCalendars } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";

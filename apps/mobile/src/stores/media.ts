@@ -11,14 +11,14 @@ import { useIsOffline, useWorkspace } from "./workspace";
 
 export interface MediaFile {
   uri?: string;
-  /** "deferred": it could be downloaded, but the caller has not asked for that yet. */
+  /** "deferred": the file is downloadable, but isDeferred is true. */
   status: "ready" | "loading" | "deferred" | "notUploaded" | "offline" | "failed";
-  /** How much of an original has been downloaded, from 0 to 1. */
+  /** The download progress of the original variant, from 0 to 1. */
   progress: number;
   retryDownload: () => void;
 }
 
-/** Finds the file on the device, or downloads it. Android drops the headers of image requests. */
+/** Resolves a local URI, with a download if needed. Android drops the headers of image requests. */
 export function useMediaFile(
   media: Pick<MediaRead, "id" | "mimeType" | "uploadState">,
   variant: MediaVariant,
@@ -33,7 +33,7 @@ export function useMediaFile(
   const lookup = useQuery({
     queryKey: ["mediaLookup", media.id, variant, uriRevision],
     queryFn: async () => (await mediaFiles.findUri(media, variant)) ?? null,
-    // The image stays on screen while its URI is resolved again.
+    // Retains the previous URI during a refetch.
     placeholderData: (previousUri, previousQuery) =>
       previousQuery?.queryKey[1] === media.id ? previousUri : undefined,
   });

@@ -26,13 +26,13 @@ export interface SheetProps {
 
 interface BottomSheetProps extends PropsWithChildren<SheetProps> {
   title: string;
-  /** Stays in view under the scrolling content. */
+  /** Rendered below the scroll view, at a fixed position. */
   footer?: ReactNode;
   /** Pass false if children handle vertical drags, as a picker wheel does. */
   isContentDraggable?: boolean;
 }
 
-/** On a wide window it is centred. children are mounted only while it is open or closing. */
+/** Centred on a wide window. children are mounted only while isOpen or during the exit animation. */
 export function BottomSheet(props: BottomSheetProps): ReactNode {
   const { Overlay } = useRuntime().services;
   const [isMounted, setIsMounted] = useState(props.isOpen);
@@ -68,7 +68,7 @@ function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the bottom inset, which the panel already clears.
+      // The keyboard height includes the bottom inset, which the panel's padding already applies.
       keyboardVerticalOffset={-insets.bottom}
       style={[
         styles.container,

@@ -32,7 +32,7 @@ function useColumnCount(): number {
   return useBreakpoints().hasDetailPane ? clamp(fittingCount, 2, 4) : 1;
 }
 
-/** Fetches ahead the older history of the animals that the user will see today and tomorrow. */
+/** Prefetches the uncached history of the animals booked on the current and the next date. */
 function useHistoryPrefetch(): void {
   const { workspace, location } = useActiveOrganisation();
   const today = useToday();

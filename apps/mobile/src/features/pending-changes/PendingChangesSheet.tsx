@@ -159,7 +159,7 @@ function PendingChanges(): ReactNode {
   );
 }
 
-/** A rejection can arrive on any screen, so it is announced wherever the user is. */
+/** Reports each new rejection, regardless of the active route. */
 function useRejectionAnnouncement(): void {
   const { queue } = useWorkspace();
   useEffect(() => {
