@@ -1,7 +1,7 @@
 import { buildBox, buildStay } from "@faunaday/shared/testing/boardingRecords";
 import { buildAnimal, buildClient } from "@faunaday/shared/testing/records";
 import { act, fireEvent, render, renderHook, screen } from "expo-router/testing-library";
-import { RefreshControl, ScrollView } from "react-native";
+import { Dimensions, RefreshControl, ScrollView } from "react-native";
 
 import { StatusChangeHighlight } from "@/components/ui/StatusChangeHighlight";
 import { useDragHaptics } from "@/features/calendar/day/useDragHaptics";
@@ -14,7 +14,7 @@ const records = {
   animals: [buildAnimal()],
 };
 
-test.each(["/", "/clients"])("pulling the list at %s starts a sync", async (url) => {
+test.each(["/", "/boxes", "/clients"])("pulling the list at %s starts a sync", async (url) => {
   const { workspace } = await renderApp(url, { records });
   const syncRecords = jest.spyOn(workspace, "syncRecords");
 
@@ -30,6 +30,22 @@ test("pressing the active tab scrolls its list to the top", async () => {
   act(() => jest.advanceTimersByTime(100));
 
   expect(ScrollView.prototype.scrollTo.mock.lastCall).toMatchObject([{ y: 0, animated: true }]);
+});
+
+describe("with a side rail", () => {
+  const phoneWindow = Dimensions.get("window");
+  beforeAll(() => Dimensions.set({ window: { ...phoneWindow, width: 800 } }));
+  afterAll(() => Dimensions.set({ window: phoneWindow }));
+
+  test("pressing the active item scrolls its list to the top", async () => {
+    await renderApp("/clients", { records });
+    ScrollView.prototype.scrollTo.mockClear();
+
+    await pressControl("Clients", "tab");
+    act(() => jest.advanceTimersByTime(100));
+
+    expect(ScrollView.prototype.scrollTo.mock.lastCall).toMatchObject([{ y: 0, animated: true }]);
+  });
 });
 
 test("quick tab presses leave only the selected tab's native screen active", async () => {

@@ -4,6 +4,7 @@ import { Keyboard, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SCREEN_CONTENT_STYLE } from "@/components/layout/Screen";
+import { useRefreshControl } from "@/components/layout/useRefreshControl";
 import { ListCard } from "@/components/ui/Card";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { SectionHeader } from "@/components/ui/Section";
@@ -31,6 +32,7 @@ export function SearchOverview({
 }: SearchOverviewProps): ReactNode {
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
+  const refreshControl = useRefreshControl();
   const rowCount = OVERVIEW_RECORD_COUNT / groups.length;
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
@@ -40,6 +42,7 @@ export function SearchOverview({
     <ScrollView
       ref={scrollViewRef}
       testID={testID}
+      refreshControl={refreshControl}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom: insets.bottom + 24 }]}

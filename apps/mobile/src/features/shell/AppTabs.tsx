@@ -1,6 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { Tabs, type BottomTabBarProps } from "expo-router/js-tabs";
-import type { PropsWithChildren, ReactNode } from "react";
+import { use, useImperativeHandle, type PropsWithChildren, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -10,14 +10,25 @@ import { Text } from "@/components/ui/Text";
 
 import { useDestinations } from "./destinations";
 import { ScreenVisibility } from "./ScreenVisibility";
+import { TabBarContext } from "./TabBarContext";
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  function pressTab(routeName: string): void {
+  const { hasSideRail } = useBreakpoints();
+  const destinations = useDestinations();
+
+  function emitTabPress(routeName: string): void {
     const target = state.routes.find(({ name }) => name === routeName)?.key;
     // useScrollToTop listens for this event.
     navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+  }
+
+  function pressTab(routeName: string): void {
+    emitTabPress(routeName);
     navigation.navigate(routeName, undefined, { merge: true });
   }
+
+  useImperativeHandle(use(TabBarContext), () => ({ emitTabPress }));
+  if (hasSideRail) return null;
 
   return (
     <View
@@ -25,7 +36,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
       className="flex-row border-t border-border bg-surface px-2"
       style={{ paddingBottom: insets.bottom }}
     >
-      {useDestinations().map(({ routeName, labelKey, icon }) => {
+      {destinations.map(({ routeName, labelKey, icon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
         return (
           <Pressable
@@ -54,7 +65,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
-/** The tab bar already clears the home indicator, so the screens above it must not. */
+/** Sets the bottom inset to 0 while TabBar is visible, because TabBar applies that inset. */
 function TabScreenInsets({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   const { hasSideRail } = useBreakpoints();
@@ -63,10 +74,9 @@ function TabScreenInsets({ children }: PropsWithChildren): ReactNode {
 }
 
 export function AppTabs(): ReactNode {
-  const { hasSideRail } = useBreakpoints();
   return (
     <Tabs
-      tabBar={(props) => !hasSideRail && <TabBar {...props} />}
+      tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => (
         <ScreenVisibility>
           <TabScreenInsets>{children}</TabScreenInsets>

@@ -1,6 +1,6 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { router, usePathname } from "expo-router";
-import type { PropsWithChildren, ReactNode } from "react";
+import { useRef, type PropsWithChildren, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,12 +13,14 @@ import { OrganisationButton } from "@/features/organisations/OrganisationButton"
 import { SyncBadge } from "@/features/sync-status/SyncBadge";
 
 import { isWithinDestination, useDestinations, type Destination } from "./destinations";
+import { TabBarContext, type TabBarHandle } from "./TabBarContext";
 
-function SideRail(): ReactNode {
+function SideRail({ onPressTab }: { onPressTab: (routeName: string) => void }): ReactNode {
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
 
-  function openDestination({ path }: Destination): void {
+  function openDestination({ routeName, path }: Destination): void {
+    onPressTab(routeName);
     if (router.canDismiss()) router.dismissAll();
     router.navigate(path);
   }
@@ -70,14 +72,19 @@ function SideRail(): ReactNode {
 export function SideRailLayout({ children }: PropsWithChildren): ReactNode {
   const { hasSideRail } = useBreakpoints();
   const isViewerOpen = usePathname().startsWith("/media/");
+  const tabBarRef = useRef<TabBarHandle>(null);
   const insets = useSafeAreaInsets();
   return (
     <View
       className="flex-1 flex-row bg-surface"
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      {hasSideRail && !isViewerOpen && <SideRail />}
-      <View className="flex-1">{children}</View>
+      {hasSideRail && !isViewerOpen && (
+        <SideRail onPressTab={(routeName) => tabBarRef.current?.emitTabPress(routeName)} />
+      )}
+      <View className="flex-1">
+        <TabBarContext value={tabBarRef}>{children}</TabBarContext>
+      </View>
     </View>
   );
 }

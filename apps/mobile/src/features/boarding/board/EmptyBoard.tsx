@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
 
 import { SCREEN_CONTENT_STYLE } from "@/components/layout/Screen";
+import { ScreenScrollView } from "@/components/layout/ScreenScrollView";
 
 import { NoBoxesState } from "../NoBoxes";
 
 export function EmptyBoard(): ReactNode {
   return (
-    <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
+    <ScreenScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
       <NoBoxesState />
-    </ScrollView>
+    </ScreenScrollView>
   );
 }
