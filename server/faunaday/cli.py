@@ -16,6 +16,7 @@ from faunaday.app import create_api
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.errors import ApiError
+from faunaday.core.planner_statistics import update_planner_statistics
 from faunaday.identity.memberships.owner_emails import list_owner_emails
 from faunaday.infrastructure.mail.smtp import create_smtp_sender
 from faunaday.migrations.runner import get_database_revision, get_latest_revision, upgrade_database
@@ -30,7 +31,9 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 @cli.command("migrate")
 def migrate_database() -> None:
     """Create the database, or bring it up to this version's schema."""
-    upgrade_database(_connect_database(_load_settings()).engine)
+    database = _connect_database(_load_settings())
+    upgrade_database(database.engine)
+    update_planner_statistics(database)
 
 
 @cli.command("serve")

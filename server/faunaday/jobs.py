@@ -11,6 +11,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from faunaday.client_mail.reminders.jobs import delete_old_sent_reminders, send_due_reminders
 from faunaday.config import Settings
 from faunaday.core.database import Database
+from faunaday.core.planner_statistics import update_planner_statistics
 from faunaday.core.time import get_current_time
 from faunaday.identity.auth.jobs import delete_expired_credentials
 from faunaday.identity.invites.jobs import delete_expired_invites
@@ -71,4 +72,5 @@ def create_scheduler(
     add_job(HOUR, delete_expired_mail, database)
     add_job(HOUR, delete_expired_support_sessions, database)
     add_job(HOUR, delete_old_sent_reminders, database)
+    add_job(HOUR, update_planner_statistics, database)
     return scheduler

@@ -6,7 +6,8 @@ from sqlalchemy import URL, Connection, Engine, StaticPool, create_engine, event
 
 LOCK_TIMEOUT_SECONDS = 10
 STATEMENT_TIMEOUT_SECONDS = 60
-_POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12}
+# pool_recycle: an open SQLite connection does not load statistics that another one has updated.
+_POOL_OPTIONS = {"pool_size": 12, "max_overflow": 12, "pool_recycle": 3600}
 
 
 def is_in_memory(url: URL) -> bool:
@@ -48,7 +49,6 @@ def begin_schema_change(engine: Engine) -> Iterator[Connection]:
                 if connection.dialect.name == "postgresql":
                     # It cannot alter a table while an earlier UPDATE has deferred checks pending.
                     connection.exec_driver_sql("SET CONSTRAINTS ALL IMMEDIATE")
-                if connection.dialect.name == "postgresql":
                     connection.exec_driver_sql("SET LOCAL statement_timeout = 0")
                 yield connection
         finally:

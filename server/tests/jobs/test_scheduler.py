@@ -21,6 +21,7 @@ JOB_NAMES = [
     "expire_booking_requests",
     "send_due_reminders",
     "send_unread_message_mail",
+    "update_planner_statistics",
 ]
 JOB_TIMEOUT_SECONDS = 60
 
