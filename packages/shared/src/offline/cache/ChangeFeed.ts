@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { CachePersister } from "./CachePersister";
 import { createPosition, type FeedPosition } from "./cacheStorage";
-import { listCacheEntries, type RecordCache } from "./RecordCache";
+import { listCacheEntries, type CacheEntry, type RecordCache } from "./RecordCache";
 import { fetchChanges, fetchHistoryPage } from "../../api/sync";
 import type { HttpClient } from "../../http/httpClient";
 import { DAY_MS } from "../../time/time";
@@ -75,11 +75,13 @@ export class ChangeFeed {
       const page = await fetchHistoryPage(this.http, path, cursor);
       // The response may hold records that the member can no longer see.
       if (this.state.getState().resetCount !== resetCount) return;
-      await this.mergeChanges(page.changes);
       cursor = page.nextCursor;
+      const entries = this.mergeIntoCache(page.changes);
+      // One write, so that a restart never loads the last page without its path.
+      await this.persister.saveUpdate({ entries, historyPaths: cursor ? [] : [path] });
     } while (cursor);
+    if (this.state.getState().resetCount !== resetCount) return;
     this.state.setState(({ historyPaths }) => ({ historyPaths: [...historyPaths, path] }));
-    await this.persister.saveUpdate({ entries: [], historyPaths: [path] });
   }
 
   private hasNewErasure({ clients = [] }: Partial<Changes>): boolean {
@@ -98,13 +100,18 @@ export class ChangeFeed {
     return page;
   }
 
-  private async mergeChanges(changes: Changes, position?: FeedPosition): Promise<void> {
+  /** Returns the entries that were newer than the cached ones. */
+  private mergeIntoCache(changes: Changes): CacheEntry[] {
     const entries = listCacheEntries(changes).filter((entry) =>
       this.cache.isNewerThanCached(entry),
     );
     this.cache.mergeServerRecords(entries);
-    const previousPosition = this.state.getState().position;
-    const hasCursorChanged = position && position.cursor !== previousPosition?.cursor;
+    return entries;
+  }
+
+  private async mergeChanges(changes: Changes, position: FeedPosition): Promise<void> {
+    const entries = this.mergeIntoCache(changes);
+    const hasCursorChanged = position.cursor !== this.state.getState().position?.cursor;
     if (!hasCursorChanged && entries.length === 0) return;
 
     await this.persister.saveUpdate({ entries, position });
