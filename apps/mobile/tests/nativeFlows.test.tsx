@@ -117,7 +117,8 @@ test("an animal's PDF is downloaded and passed to the share sheet", async () => 
   fetch.mockResolvedValueOnce(buildFetchResponse(200, "application/pdf", "%PDF"));
 
   await pressControl(t("common.moreActions"));
-  await pressControl(/PDF/);
+  await pressControl(t("documents.sendDocument"));
+  await pressControl(/^Share PDF/);
 
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const file = new File(shareAsync.mock.lastCall[0]);
