@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { MedicineEditorScreen } from "@/features/health/MedicineEditorScreen";
 
-export default function NewMedicineRoute(): ReactNode {
-  const { name } = useLocalSearchParams<{ name?: string }>();
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <MedicineEditorScreen name={name} />
-    </RequireAccess>
-  );
-}
+export default createRoute(MedicineEditorScreen, { access: ["clinical"], params: ["name"] });

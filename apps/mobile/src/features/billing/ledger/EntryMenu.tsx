@@ -19,6 +19,7 @@ import Moon from "lucide-react-native/icons/moon";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import type { ReactNode } from "react";
 
+import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { BottomSheet, type SheetProps } from "@/components/ui/BottomSheet";
@@ -31,7 +32,6 @@ import { useCacheSelector, useRecord } from "@/stores/records";
 import { useActiveLocation, useActiveOrganisation } from "@/stores/workspace";
 
 import { useLedgerDownload } from "./useLedgerDownload";
-import { FormSheet } from "../FormSheet";
 import { useCurrency } from "../useCurrency";
 import { useSheet } from "../useSheet";
 

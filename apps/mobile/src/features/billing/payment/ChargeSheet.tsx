@@ -4,13 +4,13 @@ import { t } from "@faunaday/shared/i18n/translate";
 import { generateId } from "@faunaday/shared/offline/storage/ids";
 import type { ReactNode } from "react";
 
+import { FormSheet } from "@/components/forms/FormSheet";
 import { TextField } from "@/components/forms/TextField";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import type { SheetProps } from "@/components/ui/BottomSheet";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 import { AmountField } from "../AmountField";
-import { FormSheet } from "../FormSheet";
 import { useCurrency } from "../useCurrency";
 
 /** Adds a charge that has no appointment or stay. */

@@ -8,6 +8,7 @@ import type { ClientRead, PaymentMethod } from "@faunaday/shared/types/api";
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { useConfirmedClose } from "@/components/forms/FormSheet";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { TextButton } from "@/components/ui/TextButton";
@@ -25,7 +26,6 @@ import { MethodButtons } from "./MethodButtons";
 import { closePaymentSheet, usePaymentSheet, type PaymentRequest } from "./paymentRequests";
 import { AmountField } from "../AmountField";
 import { AmountText } from "../AmountText";
-import { useConfirmedClose } from "../FormSheet";
 import { useCurrency } from "../useCurrency";
 import { useSheet } from "../useSheet";
 

@@ -3,13 +3,13 @@ import { formatAmountInput, formatShortAmount } from "@faunaday/shared/formatter
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 
+import { FormSheet } from "@/components/forms/FormSheet";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import type { SheetProps } from "@/components/ui/BottomSheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { reportOutcome } from "@/stores/feedback";
 
 import { AmountField } from "../AmountField";
-import { FormSheet } from "../FormSheet";
 import { useCurrency } from "../useCurrency";
 
 interface PriceSheetProps extends SheetProps {

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { NewTemplateScreen } from "@/features/clinical/reports/templates/NewTemplateScreen";
 
-export default function NewTemplateRoute(): ReactNode {
-  const { reportId } = useLocalSearchParams<{ reportId: string }>();
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <NewTemplateScreen reportId={reportId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(NewTemplateScreen, { access: ["clinical"], params: ["reportId"] });

@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { useFormState, type FieldValues } from "react-hook-form";
 
-import { confirmDiscard } from "@/components/forms/confirmDiscard";
-import { FieldError } from "@/components/forms/Field";
-import { SubmitFormContext } from "@/components/forms/SubmitFormContext";
-import { useFormSubmit } from "@/components/forms/useFormSubmit";
-import type { SchemaForm } from "@/components/forms/useSchemaForm";
-import { BottomSheet, type SheetProps } from "@/components/ui/BottomSheet";
-import { Button } from "@/components/ui/Button";
+import { confirmDiscard } from "./confirmDiscard";
+import { FieldError } from "./Field";
+import { SubmitFormContext } from "./SubmitFormContext";
+import { useFormSubmit } from "./useFormSubmit";
+import type { SchemaForm } from "./useSchemaForm";
+import { BottomSheet, type SheetProps } from "../ui/BottomSheet";
+import { Button } from "../ui/Button";
 
 /** Returns a handler that closes a sheet, asking first if form has typed input. */
 export function useConfirmedClose<Input extends FieldValues, Output>(
