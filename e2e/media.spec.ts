@@ -144,14 +144,22 @@ test("a video plays in the viewer", async ({ page, owner }) => {
 
 test("a PDF opens in a new tab", async ({ page, browser, owner }) => {
   await openViewer(page, owner, DOCUMENT);
-  // Playwright can miss a popup's navigation to the PDF viewer, so the URL is read from Chromium.
-  const session = await browser.newBrowserCDPSession();
+  // Playwright can miss a popup's navigation to a PDF, and the headless shell has no PDF viewer, so
+  // its tab never commits the URL. The URL and the tab are therefore read from Chromium's events.
+  const pageSession = await page.context().newCDPSession(page);
+  const browserSession = await browser.newBrowserCDPSession();
+  const { targetInfo: opener } = await pageSession.send("Target.getTargetInfo");
+  const openedUrls = [];
+  const openerIds = [];
+  pageSession.on("Page.windowOpen", ({ url }) => openedUrls.push(url));
+  browserSession.on("Target.targetCreated", ({ targetInfo }) =>
+    openerIds.push(targetInfo.openerId),
+  );
+  await pageSession.send("Page.enable");
+  await browserSession.send("Target.setDiscoverTargets", { discover: true });
 
   await getButton(page, "Open PDF").click();
 
-  await expect
-    .poll(async () => (await session.send("Target.getTargets")).targetInfos)
-    .toContainEqual(
-      expect.objectContaining({ type: "page", url: expect.stringMatching(/^blob:/) }),
-    );
+  await expect.poll(() => openedUrls).toEqual([expect.stringMatching(/^blob:/)]);
+  await expect.poll(() => openerIds).toContain(opener.targetId);
 });
