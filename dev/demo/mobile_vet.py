@@ -1,4 +1,3 @@
-from faunaday.clinical.patient_facts import build_patient_details
 from sqlalchemy.orm import Session
 
 from dev.demo import vet_reports
@@ -6,6 +5,7 @@ from dev.demo.billing import DemoPrices, add_ledger, enable_billing
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from dev.demo.health import YEAR, build_vaccination
 from dev.demo.patients import Patient, add_patients
+from faunaday.clinical.patient_facts import build_patient_details
 from faunaday.clinical.visit_reports.schemas import ReportText
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentPlace

@@ -78,13 +78,15 @@ def _add_measure(
     if len({date for date, _ in readings}) < 2:
         return
     (first_date, first_value), (last_date, last_value) = readings[0], readings[-1]
-    document.add_heading(
+    title = (
         f"{measure['name']}: from {_format_value(first_value, measure)}"
         f" to {_format_value(last_value, measure)}"
     )
     points = [(date.toordinal(), value) for date, value in readings]
     labels_by_x = {date.toordinal(): formats.format_date(date) for date in (first_date, last_date)}
-    document.add_figure(partial(draw_line_chart, points=points, labels_by_x=labels_by_x))
+    document.add_figure(
+        partial(draw_line_chart, title=title, points=points, labels_by_x=labels_by_x)
+    )
 
 
 def _add_sessions(

@@ -13,13 +13,13 @@ _LABEL_HEIGHT = 20
 
 
 def draw_line_chart(
-    width: float, *, points: Sequence[tuple[int, float]], labels_by_x: dict[int, str]
+    width: float, *, title: str, points: Sequence[tuple[int, float]], labels_by_x: dict[int, str]
 ) -> Table:
     """points are (x, y) pairs in order of x, with at least two distinct x values."""
     plot = LinePlot()
     plot.data = [list(points)]
     plot.x, plot.y = _SIDE_MARGIN, _LABEL_HEIGHT
-    plot.width, plot.height = width - 2 * _SIDE_MARGIN, _HEIGHT - _LABEL_HEIGHT - 6
+    plot.width, plot.height = width - 2 * _SIDE_MARGIN, _HEIGHT - _LABEL_HEIGHT - 10
     plot.lines[0].strokeColor = typography.ACCENT_COLOR
     plot.lines[0].strokeWidth = 2
     plot.lines[0].symbol = makeMarker("FilledCircle", size=5, strokeColor=None)
@@ -37,5 +37,7 @@ def draw_line_chart(
     plot.yValueAxis.visibleGrid = True
     plot.yValueAxis.gridStrokeColor = typography.BORDER_COLOR
     plot.yValueAxis.gridStrokeWidth = 0.75
-    # A Drawing rejects the spaceAfter attribute that PdfDocument sets on each block.
-    return Table([[Drawing(width, _HEIGHT, plot)]], width)
+    # One cell keeps title on the same page as its chart.
+    heading = typography.create_paragraph(title, typography.HEADING_STYLE)
+    cell = [heading, Drawing(width, _HEIGHT, plot)]
+    return Table([[cell]], width, style=[("LEFTPADDING", (0, 0), (-1, -1), 0)])

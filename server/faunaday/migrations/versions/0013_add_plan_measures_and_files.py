@@ -31,3 +31,12 @@ def upgrade() -> None:
                 deferrable=True,
                 initially="DEFERRED",
             )
+    for column_name in table_names_by_column:
+        is_set = sa.text(f"{column_name} IS NOT NULL")
+        op.create_index(
+            f"ix_media_{column_name}",
+            "media",
+            [column_name],
+            postgresql_where=is_set,
+            sqlite_where=is_set,
+        )

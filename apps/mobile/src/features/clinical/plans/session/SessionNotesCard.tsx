@@ -3,6 +3,7 @@ import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
+import { View } from "react-native";
 
 import { Field } from "@/components/forms/Field";
 import { AddListItem } from "@/components/ui/AddListItem";
@@ -52,12 +53,14 @@ export function SessionNotesCard({
           error={fieldState.error?.message}
           className="p-cardPadding"
         >
-          <InlineTextInput
-            aria-label={t("common.notes")}
-            placeholder={t("treatmentPlans.sessions.notesPlaceholder")}
-            value={value}
-            onChangeText={onChange}
-          />
+          <View className="pt-1">
+            <InlineTextInput
+              aria-label={t("common.notes")}
+              placeholder={t("treatmentPlans.sessions.notesPlaceholder")}
+              value={value}
+              onChangeText={onChange}
+            />
+          </View>
           <TextConflictNotice recordId={sessionId} field="notes" />
         </Field>
         {sortBy(attachments, ["id"]).map((media) => (

@@ -27,7 +27,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
-import { LabelledValue } from "@/components/ui/LabelledValue";
+import { Text } from "@/components/ui/Text";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
@@ -133,12 +133,12 @@ function SessionEditor({ editor, plan }: SessionEditorProps): ReactNode {
           )}
           {lastNoteEntry && (
             <View className="px-cardPadding py-3">
-              <LabelledValue
-                label={t("treatmentPlans.sessions.lastNote", {
+              <Text variant="label">
+                {t("treatmentPlans.sessions.lastNote", {
                   date: formatNearbyDate(lastNoteEntry.date, today, "dayMonth"),
                 })}
-                value={lastNoteEntry.session.notes}
-              />
+              </Text>
+              <Text selectable>{lastNoteEntry.session.notes}</Text>
             </View>
           )}
         </ListCard>
