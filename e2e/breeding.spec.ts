@@ -66,7 +66,7 @@ test("young that are added and weighed offline sync to a second device's growth 
   await openApp(page, owner, `/litters/${litter.id}`);
   await goOffline(page);
 
-  await getButton(page, "Add young").click();
+  await getButton(page, "Add puppies").click();
   await getButton(page, "Add another").click();
   await getField(page, "Birth weight (g)").nth(0).fill("265");
   await getField(page, "Birth weight (g)").nth(1).fill("240");
@@ -83,6 +83,30 @@ test("young that are added and weighed offline sync to a second device's growth 
       name: "Puppy 1: from 265 g to 540 g. Puppy 2: from 240 g to 495 g.",
     }),
   ).toBeVisible();
+});
+
+test("a newborn that is lighter on the day of its birth keeps both weights and is flagged", async ({
+  page,
+  owner,
+}) => {
+  const { id: damId } = await createOwnAnimal(owner, "Willow");
+  const litter = await owner.sendRequest("POST", "/litters", { damId });
+  await openApp(page, owner, `/litters/${litter.id}`);
+  for (const grams of ["410", "390"]) {
+    await getButton(page, "Puppy born now").click();
+    await getField(page, "Birth weight (g)").fill(grams);
+    await page.getByRole("radio", { name: "Female" }).click();
+    await getButton(page, "Save").click();
+  }
+
+  await getButton(page, "Weigh the litter").click();
+  await getField(page, "Red, weight in grams").fill("372");
+  await page.keyboard.press("Enter");
+  await expect(getField(page, "Blue, weight in grams")).toBeFocused();
+  await getButton(page, "Save").click();
+
+  await expect(getText(page, "Red has lost 38 g since birth")).toBeVisible();
+  await expect.poll(() => owner.listRecords("/weight-entries")).toHaveLength(3);
 });
 
 test("a draft of unsaved young persists across a restart", async ({ page, owner }) => {
@@ -119,6 +143,7 @@ test("a new buyer becomes the animal's client", async ({ page, owner }) => {
   await page.getByRole("dialog").getByRole("button", { name: "Clove" }).click();
   await getField(page, "Buyer’s name").fill("Imogen Hart");
   await getButton(page, "Hand over").click();
+  await getButton(page, "Hand over anyway").click();
 
   await expect.poll(() => owner.listRecords("/clients")).toHaveLength(1);
   const [buyer] = await owner.listRecords("/clients");

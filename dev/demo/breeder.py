@@ -1,18 +1,14 @@
-from collections.abc import Sequence
-from datetime import date, timedelta
-
 from sqlalchemy.orm import Session
 
+from dev.demo.billing import DemoPrices, enable_billing
+from dev.demo.breeder_litters import GESTATION_DAYS, add_newborn_litter, add_weaned_litter
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from faunaday.models.animal import Animal, Sex, Species
 from faunaday.models.health_record import HealthRecord, HealthRecordKind
 from faunaday.models.litter import Litter
 from faunaday.models.organisation import BusinessType
-from faunaday.models.user import User
-from faunaday.models.weight_entry import WeightEntry
 
 BREED = "Cocker Spaniel"
-GESTATION_DAYS = 63
 
 # (name, sex, colour, age in years, sire, dam). Parents come before their offspring.
 ADULTS = [
@@ -38,21 +34,16 @@ ADULTS = [
 ]
 OWN_ADULT_WEIGHTS_KG = {"Hazel": 13.4, "Bracken": 14.6, "Willow": 12.8, "Fern": 14.9, "Tansy": 12.2}
 
-# (name, sex, colour, birth weight in grams, daily gain in grams)
-YoungRow = tuple[str, str, str, int, int]
-NEWBORN_YOUNG = [
-    ("Clove", "m", "Black", 265, 33),
-    ("Ginger", "f", "Red", 240, 29),
-    ("Nutmeg", "f", "Golden", 228, 25),
-    ("Saffron", "f", "Golden", 196, 20),
-    ("Sumac", "m", "Red", 282, 37),
-]
-WEANED_YOUNG = [
-    ("Bramley", "m", "Liver roan", 270, 52),
-    ("Gala", "f", "Blue roan", 235, 42),
-    ("Pippin", "f", "Blue roan", 220, 38),
-    ("Russet", "m", "Liver", 255, 47),
-]
+HEAT_DAY_OFFSETS = {
+    "Willow": (-472, -268, -66),
+    "Fern": (-459, -270, -77),
+    "Tansy": (-464, -296, -133),
+}
+BUYER_ADVICE = (
+    "Feed four small meals a day until 12 weeks, then three. Change food over a full week.\n"
+    "Register with a vet in the first few days, and take this pack with you.\n"
+    "Call us at any time. If you can't keep your puppy, we will always take them back."
+)
 
 
 def create_breeder(db_session: Session) -> None:
@@ -65,10 +56,14 @@ def create_breeder(db_session: Session) -> None:
         address="Larkfield Farm, Selling, Faversham",
         owner=owner,
     )
+    enable_billing(breeder, DemoPrices(treatments={}))
+    breeder.organisation.phone, breeder.organisation.email = "01632 960274", "ruth@example.com"
+    breeder.organisation.buyer_advice = BUYER_ADVICE
     adults = _add_adults(breeder)
+    _add_heats_and_tests(breeder, adults)
     _add_expected_litter(breeder, adults)
-    _add_newborn_litter(breeder, adults)
-    _add_weaned_litter(breeder, adults, owner)
+    add_newborn_litter(breeder, dam=adults["Fern"], sire=adults["Bracken"])
+    add_weaned_litter(breeder, owner, dam=adults["Tansy"], sire=adults["Bracken"])
 
 
 def _add_adults(breeder: DemoOrganisation) -> dict[str, Animal]:
@@ -94,118 +89,39 @@ def _add_adults(breeder: DemoOrganisation) -> dict[str, Animal]:
     return adults
 
 
+def _add_heats_and_tests(breeder: DemoOrganisation, adults: dict[str, Animal]) -> None:
+    for name, day_offsets in HEAT_DAY_OFFSETS.items():
+        for day_offset in day_offsets:
+            breeder.add_record(
+                HealthRecord(
+                    animal_id=adults[name].id,
+                    kind=HealthRecordKind.HEAT,
+                    name="Heat",
+                    given_on=breeder.get_date(day_offset),
+                )
+            )
+    for index, name in enumerate([*HEAT_DAY_OFFSETS, "Bracken", "Highbrook Jasper"]):
+        for test_name, result in [("Hip score", f"{3 + index}/4"), ("prcd-PRA (DNA)", "Clear")]:
+            breeder.add_record(
+                HealthRecord(
+                    animal_id=adults[name].id,
+                    kind=HealthRecordKind.HEALTH_TEST,
+                    name=test_name,
+                    result=result,
+                    given_on=breeder.get_date(-400 - 23 * index),
+                )
+            )
+
+
 def _add_expected_litter(breeder: DemoOrganisation, adults: dict[str, Animal]) -> None:
     breeder.add_record(
         Litter(
             name="",
-            dam_id=adults["Fern"].id,
-            sire_id=adults["Bracken"].id,
+            dam_id=adults["Willow"].id,
+            sire_id=adults["Highbrook Jasper"].id,
             mated_on=breeder.get_date(9 - GESTATION_DAYS),
+            later_mating_dates=[breeder.get_date(11 - GESTATION_DAYS).isoformat()],
             due_on=breeder.get_date(9),
             notes="The scan showed five, perhaps six. Set up the whelping box this weekend.",
         )
     )
-
-
-def _add_newborn_litter(breeder: DemoOrganisation, adults: dict[str, Animal]) -> None:
-    parents = adults["Willow"], adults["Highbrook Jasper"]
-    _add_born_litter(
-        breeder, "Spice litter", parents, NEWBORN_YOUNG, age_days=12, weighing_days=range(12)
-    )
-
-
-def _add_weaned_litter(breeder: DemoOrganisation, adults: dict[str, Animal], owner: User) -> None:
-    parents = adults["Tansy"], adults["Bracken"]
-    young = _add_born_litter(
-        breeder, "Orchard litter", parents, WEANED_YOUNG, age_days=59, weighing_days=range(0, 57, 7)
-    )
-    for animal in young:
-        _add_health_records(breeder, animal)
-
-    buyer = breeder.add_client("Imogen Hart", "07700 900461", email="imogen@example.com")
-    young[0].client_id = buyer.id
-    young[0].handed_over_on = breeder.get_date(-1)
-    young[0].microchip = "999000045678201"
-    visitor = breeder.add_client("Daniel Osei", "07700 900518", notes="Has reserved Gala.")
-    breeder.add_client("Freya Lindqvist", "07700 900627", notes="Waiting for a golden girl.")
-    breeder.add_appointment(
-        young[1],
-        owner,
-        breeder.get_instant(0, "15:00"),
-        ["Buyer visit"],
-        client_id=visitor.id,
-    )
-
-
-def _add_born_litter(
-    breeder: DemoOrganisation,
-    litter_name: str,
-    parents: tuple[Animal, Animal],
-    young_rows: Sequence[YoungRow],
-    *,
-    age_days: int,
-    weighing_days: range,
-) -> list[Animal]:
-    dam, sire = parents
-    born_on = breeder.get_date(-age_days)
-    litter = breeder.add_record(
-        Litter(
-            name=litter_name,
-            dam_id=dam.id,
-            sire_id=sire.id,
-            mated_on=born_on - timedelta(days=GESTATION_DAYS - 1),
-            due_on=born_on + timedelta(days=1),
-            born_on=born_on,
-        )
-    )
-    young = []
-    for name, sex, coat_color, birth_grams, daily_gain_grams in young_rows:
-        animal = breeder.add_record(
-            Animal(
-                name=name,
-                species=Species.DOG,
-                breed=BREED,
-                sex=Sex(sex),
-                coat_color=coat_color,
-                birth_date=born_on,
-                dam_id=dam.id,
-                sire_id=sire.id,
-                litter_id=litter.id,
-            )
-        )
-        for day in weighing_days:
-            # Growth starts slowly and approaches daily_gain_grams.
-            grams = round(birth_grams + daily_gain_grams * day**2 / (day + 2))
-            _add_weight(breeder, animal, measured_on=born_on + timedelta(days=day), grams=grams)
-        young.append(animal)
-    return young
-
-
-def _add_weight(
-    breeder: DemoOrganisation, animal: Animal, *, measured_on: date, grams: int
-) -> None:
-    animal.weight_kg = grams / 1000
-    breeder.add_record(
-        WeightEntry(animal_id=animal.id, measured_on=measured_on, weight_kg=animal.weight_kg)
-    )
-
-
-def _add_health_records(breeder: DemoOrganisation, animal: Animal) -> None:
-    # (kind, name, day offset of the dose, day offset of the next dose)
-    doses = [
-        (HealthRecordKind.PARASITE_TREATMENT, "Fenbendazole", -45, -24),
-        (HealthRecordKind.PARASITE_TREATMENT, "Fenbendazole", -24, -3),
-        (HealthRecordKind.PARASITE_TREATMENT, "Fenbendazole", -3, 32),
-        (HealthRecordKind.VACCINATION, "DHP", -3, 25),
-    ]
-    for index, (kind, name, given_day_offset, due_day_offset) in enumerate(doses):
-        breeder.add_record(
-            HealthRecord(
-                animal_id=animal.id,
-                kind=kind,
-                name=name,
-                given_on=breeder.get_date(given_day_offset),
-                next_due_on=breeder.get_date(due_day_offset),
-                batch_number=f"B{2041 + index * 7}",
-            )
-        )

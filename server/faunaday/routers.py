@@ -6,7 +6,9 @@ from faunaday.boarding.diary.router import router as diary_router
 from faunaday.boarding.on_site.router import router as on_site_router
 from faunaday.boarding.register.router import router as register_router
 from faunaday.boarding.stays.router import router as stays_router
+from faunaday.breeding.buyers.router import router as litter_buyers_router
 from faunaday.breeding.litters.router import router as litters_router
+from faunaday.breeding.register.router import router as litter_register_router
 from faunaday.client_mail.reminders.router import router as reminders_router
 from faunaday.clinical.medicines.router import router as medicines_router
 from faunaday.clinical.patient_documents.router import router as patient_documents_router
@@ -82,6 +84,8 @@ ROUTERS = (
     deletion_router,
     merging_router,
     litters_router,
+    litter_register_router,
+    litter_buyers_router,
     text_conflicts_router,
     animal_documents_router,
     patient_documents_router,

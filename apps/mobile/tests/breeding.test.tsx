@@ -1,4 +1,9 @@
-import { buildLitter, buildOwnAnimal, buildPuppy } from "@faunaday/shared/testing/breeding";
+import {
+  buildLitter,
+  buildLitterBuyer,
+  buildOwnAnimal,
+  buildPuppy,
+} from "@faunaday/shared/testing/breeding";
 import { buildClient, buildMembership, buildRecord } from "@faunaday/shared/testing/records";
 import { act, screen } from "expo-router/testing-library";
 
@@ -88,6 +93,54 @@ test("a weight loss is shown as it is typed", async () => {
   expect(screen.getByText("−12 g")).toBeVisible();
 });
 
+test("Home flags a weight loss", async () => {
+  const lighterEntry = buildRecord({
+    id: "entry-2",
+    animalId: "clove",
+    measuredOn: "2027-05-04",
+    weightKg: 0.282,
+  });
+
+  await renderApp("/", {
+    records: { ...records, weightEntries: [...records.weightEntries, lighterEntry] },
+  });
+
+  expect(await screen.findByText("Clove has lost 18 g")).toBeVisible();
+});
+
+test("waiting buyers carry over to another litter", async () => {
+  const litters = [buildLitter(), buildLitter({ id: "litter-2", name: "Orchard", bornOn: null })];
+  const litterBuyers = [
+    buildLitterBuyer(),
+    buildLitterBuyer({ id: "litter-buyer-2", animalId: "clove" }),
+  ];
+  const { listQueuedRequests } = await renderApp("/litters/litter-1/buyers", {
+    records: { ...records, litters, litterBuyers },
+  });
+  await pressControl(/Carry over/);
+
+  await pressControl(/Orchard/);
+
+  expect(listQueuedRequests()).toMatchObject([
+    { path: "/litter-buyers/litter-buyer-1", body: { litterId: "litter-2" } },
+  ]);
+});
+
+test("a new buyer who is already a client can be chosen instead", async () => {
+  const { listQueuedRequests } = await renderApp("/litter-buyers/new?litterId=litter-1", {
+    records,
+  });
+  await pressControl("New buyer", "radio");
+  await fillField("Buyer’s name", "Hannah Clarke");
+  await pressControl(/Hannah Clarke/);
+
+  await pressControl("Save");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { path: "/litter-buyers", body: { clientId: "client-1" } },
+  ]);
+});
+
 test("typed weights are kept in a draft", async () => {
   const { workspace } = await renderApp("/litters/litter-1/weights", { records });
 
@@ -157,8 +210,9 @@ test("a hand-over requires a buyer", async () => {
 test("a hand-over is saved offline", async () => {
   await renderApp("/animals/clove/hand-over", { records });
   await pressControl(/Hannah Clarke/);
-
   await pressControl("Hand over");
+
+  await pressControl("Hand over anyway");
 
   expect(await screen.findByText("With Hannah Clarke since 4 May 2027")).toBeVisible();
 });

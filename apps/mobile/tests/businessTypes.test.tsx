@@ -30,7 +30,7 @@ async function listShortcutLabels() {
 test.each([
   ["grooming", ["Book", "New client"]],
   ["boarding", ["New stay", "New client", "Book a visit"]],
-  ["breeder", ["Breeding", "New client", "Book a visit"]],
+  ["breeder", ["Book a visit", "New client"]],
   ["clinic", ["Book", "New client", "New report"]],
   ["physio", ["Book", "New client", "New plan"]],
 ])("Home for %s has the shortcuts %j", async (businessType, expectedLabels) => {

@@ -1,1 +1,1 @@
-"""Litters."""
+"""Litters, their buyers and the litter register."""

@@ -24,6 +24,21 @@ class Sex(StrEnum):
     UNKNOWN = auto()
 
 
+class CollarColor(StrEnum):
+    RED = auto()
+    BLUE = auto()
+    GREEN = auto()
+    YELLOW = auto()
+    PINK = auto()
+    PURPLE = auto()
+    ORANGE = auto()
+    TURQUOISE = auto()
+    BROWN = auto()
+    GREY = auto()
+    BLACK = auto()
+    WHITE = auto()
+
+
 class Animal(SyncedRecord):
     """client_id is null for a breeder's own animal and for an external ancestor."""
 
@@ -40,6 +55,11 @@ class Animal(SyncedRecord):
     breed: Mapped[str | None]
     sex: Mapped[Sex] = mapped_column(default=Sex.UNKNOWN)
     birth_date: Mapped[date | None]
+    # The local time on birth_date, as "HH:MM".
+    birth_time: Mapped[str | None]
+    # A stillborn animal's deceased_on is its birth_date.
+    is_stillborn: Mapped[bool] = mapped_column(default=False)
+    collar_color: Mapped[CollarColor | None]
     microchip: Mapped[str | None]
     weight_kg: Mapped[float | None]
     notes: Mapped[str] = mapped_column(default="")

@@ -10,6 +10,12 @@ from faunaday.models.report_line import ReportLine
 class HealthRecordKind(StrEnum):
     VACCINATION = auto()
     PARASITE_TREATMENT = auto()
+    HEAT = auto()
+    HEALTH_TEST = auto()
+
+
+# Only these have a next_due_on.
+DOSE_KINDS = (HealthRecordKind.VACCINATION, HealthRecordKind.PARASITE_TREATMENT)
 
 
 def normalise_name(name: str) -> str:
@@ -31,6 +37,8 @@ class HealthRecord(ReportLine):
     given_on: Mapped[date]
     batch_number: Mapped[str | None]
     next_due_on: Mapped[date | None]
+    # A health test's outcome. Unlike notes, it is printed for buyers.
+    result: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
 
     @validates("name")

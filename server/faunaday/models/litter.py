@@ -1,6 +1,7 @@
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -14,6 +15,9 @@ class Litter(SyncedRecord):
     dam_id: Mapped[UUID] = mapped_column(create_reference("animals"))
     sire_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
     mated_on: Mapped[date | None]
+    # ISO dates.
+    later_mating_dates: Mapped[list[str]] = mapped_column(JSON, default=list)
     due_on: Mapped[date | None]
     born_on: Mapped[date | None]
+    leaves_on: Mapped[date | None]
     notes: Mapped[str] = mapped_column(default="")

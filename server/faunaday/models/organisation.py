@@ -42,6 +42,8 @@ class Organisation(SyncedRecord):
     phone: Mapped[str | None]
     email: Mapped[str | None]
     document_footer: Mapped[str | None]
+    # Printed in the pack of every animal that the organisation bred.
+    buyer_advice: Mapped[str] = mapped_column(default="")
     logo_id: Mapped[UUID | None]
     business_types: Mapped[list[BusinessType]] = mapped_column(JSON)
     modules: Mapped[list[Module]] = mapped_column(JSON)

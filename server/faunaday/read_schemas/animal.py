@@ -2,7 +2,7 @@ from datetime import date
 from uuid import UUID
 
 from faunaday.core.schemas import RecordRead
-from faunaday.models.animal import Sex, Species
+from faunaday.models.animal import CollarColor, Sex, Species
 
 
 class AnimalRead(RecordRead):
@@ -12,6 +12,9 @@ class AnimalRead(RecordRead):
     breed: str | None
     sex: Sex
     birth_date: date | None
+    birth_time: str | None
+    is_stillborn: bool
+    collar_color: CollarColor | None
     microchip: str | None
     weight_kg: float | None
     notes: str

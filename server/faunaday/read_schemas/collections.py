@@ -14,6 +14,7 @@ from faunaday.models.client import Client
 from faunaday.models.diary_entry import DiaryEntry
 from faunaday.models.health_record import HealthRecord
 from faunaday.models.litter import Litter
+from faunaday.models.litter_buyer import LitterBuyer
 from faunaday.models.location import Location
 from faunaday.models.media import Media
 from faunaday.models.medicine import Medicine
@@ -38,6 +39,7 @@ from faunaday.read_schemas.diary_entry import DiaryEntryRead
 from faunaday.read_schemas.health_record import HealthRecordRead
 from faunaday.read_schemas.ledger import ChargeRead, PaymentRead
 from faunaday.read_schemas.litter import LitterRead
+from faunaday.read_schemas.litter_buyer import LitterBuyerRead
 from faunaday.read_schemas.location import LocationRead
 from faunaday.read_schemas.media import MediaRead
 from faunaday.read_schemas.medicine import MedicineRead
@@ -90,6 +92,7 @@ COLLECTIONS = (
     Collection("treatment_plans", TreatmentPlan, TreatmentPlanRead, access_rules.CLINICAL_ACCESS),
     Collection("sessions", PlanSession, PlanSessionRead, access_rules.CLINICAL_ACCESS),
     Collection("litters", Litter, LitterRead, access_rules.BREEDING_ACCESS),
+    Collection("litter_buyers", LitterBuyer, LitterBuyerRead, access_rules.BREEDING_ACCESS),
     Collection("charges", Charge, ChargeRead, access_rules.BILLING_ACCESS),
     Collection("payments", Payment, PaymentRead, access_rules.BILLING_ACCESS),
 )

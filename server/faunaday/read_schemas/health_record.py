@@ -10,4 +10,5 @@ class HealthRecordRead(ReportLineRead):
     given_on: date
     batch_number: str | None
     next_due_on: date | None
+    result: str | None
     notes: str

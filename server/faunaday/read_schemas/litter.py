@@ -9,6 +9,8 @@ class LitterRead(RecordRead):
     dam_id: UUID
     sire_id: UUID | None
     mated_on: date | None
+    later_mating_dates: list[date]
     due_on: date | None
     born_on: date | None
+    leaves_on: date | None
     notes: str

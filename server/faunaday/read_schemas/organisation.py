@@ -21,6 +21,7 @@ class OrganisationRead(RecordRead):
     phone: str | None
     email: str | None
     document_footer: str | None
+    buyer_advice: str
     logo_id: UUID | None
     business_types: list[BusinessType]
     modules: list[Module]

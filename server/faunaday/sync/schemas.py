@@ -15,6 +15,7 @@ from faunaday.read_schemas.diary_entry import DiaryEntryRead
 from faunaday.read_schemas.health_record import HealthRecordRead
 from faunaday.read_schemas.ledger import ChargeRead, PaymentRead
 from faunaday.read_schemas.litter import LitterRead
+from faunaday.read_schemas.litter_buyer import LitterBuyerRead
 from faunaday.read_schemas.location import LocationRead
 from faunaday.read_schemas.media import MediaRead
 from faunaday.read_schemas.medicine import MedicineRead
@@ -61,6 +62,7 @@ class Changes(ApiModel):
     treatment_plans: list[TreatmentPlanRead]
     sessions: list[PlanSessionRead]
     litters: list[LitterRead]
+    litter_buyers: list[LitterBuyerRead]
     charges: list[ChargeRead]
     payments: list[PaymentRead]
 

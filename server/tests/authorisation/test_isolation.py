@@ -46,6 +46,7 @@ def identifier_pattern(scenario):
     owner.post(f"/stays/{stay['id']}/check-in").raise_for_status()
     deposit = {"clientId": values["client_id"], "amountMinor": 900, "method": "cash"}
     post_record(owner, "/payments", animalId=animal["id"], **deposit)
+    post_record(owner, "/litters", damId=animal["id"], bornOn="2027-05-01")
     record_ids = [record["id"] for records in fetch_changes(owner).values() for record in records]
     record_ids += [values["invite_id"], values["import_id"]]
     return re.compile("|".join([UNIQUE_NAME, *record_ids]))

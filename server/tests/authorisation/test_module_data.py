@@ -21,7 +21,7 @@ RECORD_SOURCES = [
     ("GET /sync/changes", "boarding", "box_id stay_id entry_id stay_media_id stay_conflict_id"),
     ("GET /sync/changes", "clinical", "report_id report_media_id report_conflict_id"),
     ("GET /sync/changes", "clinical", "plan_id session_id"),
-    ("GET /sync/changes", "breeding", "litter_id litter_conflict_id"),
+    ("GET /sync/changes", "breeding", "litter_id litter_conflict_id litter_buyer_id"),
     ("GET /animals/{animal_id}/history", "boarding", "stay_id entry_id stay_media_id"),
     ("GET /animals/{animal_id}/history", "clinical", "report_id report_media_id"),
     ("GET /animals/{animal_id}/history", "clinical", "plan_id session_id"),

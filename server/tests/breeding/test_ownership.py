@@ -1,3 +1,5 @@
+import pytest
+
 from tests.requests import get_error
 
 
@@ -27,3 +29,17 @@ def test_hand_over_to_a_deleted_client_is_rejected(owner_client, create_own_anim
     response = owner_client.patch(f"/animals/{animal['id']}", json={"clientId": buyer["id"]})
 
     assert get_error(response) == (409, "record_deleted")
+
+
+@pytest.mark.parametrize("has_visitor", [True, False])
+def test_hand_over_does_not_move_a_visit_to_the_buyer(
+    owner_client, create_own_animal, create_client, create_appointment, has_visitor
+):
+    animal, visitor_id = create_own_animal(), create_client()["id"] if has_visitor else None
+    visit = create_appointment(
+        animalId=animal["id"], clientId=visitor_id, start="2040-05-04T10:00:00Z"
+    )
+
+    owner_client.patch(f"/animals/{animal['id']}", json={"clientId": create_client()["id"]})
+
+    assert owner_client.get(f"/appointments/{visit['id']}").json()["clientId"] == visitor_id

@@ -37,6 +37,7 @@ def create_records(owner, values):
     values["sire_id"] = create_record("/animals", sex="m")
     values["litter_id"] = create_record("/litters", damId=values["animal_id"])
     values["litter_conflict_id"] = create_text_conflict("/litters/{litter_id}", "notes")
+    values["litter_buyer_id"] = create_record("/litter-buyers")
     puppy_id = create_record("/animals", clientId=None, litterId=values["litter_id"])
 
     values["box_id"] = create_record("/boxes", capacity=2)

@@ -102,6 +102,8 @@ JSON_BODIES = {
     "PATCH /treatment-plans/{plan_id}": {"plannedSessions": 8},
     "POST /sessions": {"planId": "$plan_id", "date": "2027-05-10"},
     "PATCH /sessions/{session_id}": {"done": True},
+    "POST /litter-buyers": {"litterId": "$litter_id", "clientId": "$client_id"},
+    "PATCH /litter-buyers/{litter_buyer_id}": {"preferences": "A girl"},
     "POST /litters": {"damId": "$dam_id"},
     "PATCH /litters/{litter_id}": {"notes": "Scan booked"},
     "POST /charges": {"clientId": "$client_id", "description": "Shampoo", "amountMinor": 900},

@@ -74,6 +74,21 @@ export const treatmentColors = [
   "#7A8799",
 ] as const;
 
+export const collarColors = {
+  red: "#D6484B",
+  blue: "#4A7FD6",
+  green: "#3E9F6B",
+  yellow: "#D9AB1F",
+  pink: "#E07DB0",
+  purple: "#8A62D0",
+  orange: "#E8832E",
+  turquoise: "#27B5C2",
+  brown: "#94623C",
+  grey: "#8B95A3",
+  black: "#1C2027",
+  white: "#FFFFFF",
+};
+
 export const radius = {
   card: 22,
   input: 14,

@@ -12,7 +12,12 @@ import {
   buildStay,
 } from "@faunaday/shared/testing/boardingRecords";
 import { buildBookingRequest } from "@faunaday/shared/testing/bookingRequests";
-import { buildLitter, buildOwnAnimal, buildPuppy } from "@faunaday/shared/testing/breeding";
+import {
+  buildLitter,
+  buildLitterBuyer,
+  buildOwnAnimal,
+  buildPuppy,
+} from "@faunaday/shared/testing/breeding";
 import {
   buildPlan,
   buildReport,
@@ -76,6 +81,7 @@ export const BUSINESS_RECORDS = {
     buildPuppy("Pip", { sireId: "rex" }),
     buildPuppy("Fern", { sireId: "rex", clientId: "client-2", handedOverOn: "2027-05-03" }),
   ],
+  litterBuyers: [buildLitterBuyer()],
   litters: [buildLitter({ sireId: "rex" })],
   appointments: [
     buildAppointment({ notes: "Short on the ears" }),

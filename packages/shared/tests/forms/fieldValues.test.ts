@@ -34,7 +34,7 @@ const FORMS = [
   },
   {
     fields: ["handedOverOn"],
-    schema: createHandOverSchema(animal, TODAY),
+    schema: createHandOverSchema(cache, animal, TODAY),
     input: getHandOverInput(cache, animal, TODAY),
   },
   {

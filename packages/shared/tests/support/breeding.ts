@@ -10,6 +10,8 @@ export const buildLitter = (fields = {}) =>
     damId: "willow",
     sireId: null,
     matedOn: null,
+    laterMatingDates: [],
+    leavesOn: null,
     dueOn: null,
     bornOn: "2027-05-01",
     notes: "",
@@ -21,5 +23,15 @@ export const buildPuppy = (name, fields = {}) =>
     litterId: "litter-1",
     damId: "willow",
     birthDate: "2027-05-01",
+    ...fields,
+  });
+
+export const buildLitterBuyer = (fields = {}) =>
+  buildRecord({
+    id: "litter-buyer-1",
+    litterId: "litter-1",
+    clientId: "client-1",
+    animalId: null,
+    preferences: "",
     ...fields,
   });

@@ -20,6 +20,8 @@ export const buildWeightEntry = (fields = {}) =>
     id: "weight-entry-1",
     animalId: "animal-1",
     measuredOn: "2027-03-01",
+    measuredAt: null,
+    isBirthWeight: false,
     weightKg: 9,
     visitReportId: null,
     signedAt: null,

@@ -30,6 +30,7 @@ export const buildOrganisation = (fields = {}) =>
     phone: null,
     email: null,
     documentFooter: null,
+    buyerAdvice: "",
     logoId: null,
     businessTypes: ["grooming"],
     modules: ["calendar", "grooming", "boarding", "clinic", "physio", "breeding"],

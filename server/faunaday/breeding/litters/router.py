@@ -14,7 +14,6 @@ from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
     get_active_record,
     get_record,
-    mark_deleted,
     select_active_records,
 )
 from faunaday.resources.serialisation import serialise_record
@@ -56,7 +55,7 @@ def update_litter(litter_id: UUID, body: LitterUpdate, context: BreedingWriteCon
 def delete_litter(
     litter_id: UUID, context: BreedingWriteContext, seen_version: SeenVersion = None
 ) -> LitterRead:
-    """The litter's animals are not deleted, and keep damId and sireId."""
+    """The litter's animals are not deleted, and keep damId and sireId. Its buyer entries are."""
     litter = get_deletable_record(context, Litter, litter_id, seen_version)
-    mark_deleted(litter)
+    service.delete_litter(context, litter=litter)
     return complete_write(context, litter, LitterRead)

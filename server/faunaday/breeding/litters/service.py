@@ -6,10 +6,16 @@ from faunaday.core.errors import InvalidFieldError
 from faunaday.core.past_dates import check_past_dates
 from faunaday.models.animal import Animal
 from faunaday.models.litter import Litter
+from faunaday.models.litter_buyer import LitterBuyer
 from faunaday.records.animals.parent_checks import check_distinct_parents, check_parent_sex
 from faunaday.records.animals.rules import ParentRole
 from faunaday.resources.merge import merge_update
-from faunaday.resources.records import add_record, get_active_record
+from faunaday.resources.records import (
+    add_record,
+    get_active_record,
+    mark_deleted,
+    select_active_records,
+)
 
 
 def create_litter(context: RequestContext, *, values: LitterCreate) -> Litter:
@@ -20,9 +26,16 @@ def create_litter(context: RequestContext, *, values: LitterCreate) -> Litter:
 
 
 def update_litter(context: RequestContext, *, litter: Litter, update: LitterUpdate) -> None:
-    previous_values = merge_update(context, litter, update)
+    previous_values = merge_update(context, litter, update, item_keys={"later_mating_dates": str})
     _check_parents(context, litter, changed_fields=previous_values)
     _check_dates(litter, changed_fields=previous_values)
+
+
+def delete_litter(context: RequestContext, *, litter: Litter) -> None:
+    buyers = select_active_records(context, LitterBuyer).filter_by(litter_id=litter.id)
+    for buyer in context.db_session.scalars(buyers):
+        mark_deleted(buyer)
+    mark_deleted(litter)
 
 
 def _check_parents(

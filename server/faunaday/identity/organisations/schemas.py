@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 
 from faunaday.core.enums import Module
-from faunaday.core.fields import Name, OptionalEmail, OptionalShortText
+from faunaday.core.fields import LongText, Name, OptionalEmail, OptionalShortText
 from faunaday.core.money import CurrencyCode, PriceMinor
 from faunaday.core.schemas import UNCHANGED, RecordUpdate
 from faunaday.core.weights import WeightUnit
@@ -40,6 +40,7 @@ class OrganisationUpdate(RecordUpdate):
     phone: OptionalShortText = None
     email: OptionalEmail = None
     document_footer: OptionalShortText = None
+    buyer_advice: LongText = ""
     business_types: BusinessTypes = UNCHANGED
     modules: Modules = UNCHANGED
     is_online_booking_enabled: bool = UNCHANGED

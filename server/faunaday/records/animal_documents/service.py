@@ -11,7 +11,7 @@ from faunaday.identity.organisations.letterhead import get_letterhead
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.animal import Animal
-from faunaday.models.health_record import HealthRecord, HealthRecordKind
+from faunaday.models.health_record import DOSE_KINDS, HealthRecord, HealthRecordKind
 from faunaday.models.weight_entry import WeightEntry
 from faunaday.records.animal_documents.document_types import (
     AnimalDocument,
@@ -83,7 +83,7 @@ def _add_health_records(document: PdfDocument, context: RequestContext, animal: 
     formats = document.formats
     records = context.db_session.scalars(
         select_active_records(context, HealthRecord)
-        .where(HealthRecord.animal_id == animal.id)
+        .where(HealthRecord.animal_id == animal.id, HealthRecord.kind.in_(DOSE_KINDS))
         .order_by(HealthRecord.given_on, HealthRecord.created_at, HealthRecord.id)
     ).all()
     document.add_heading("Vaccinations and parasite treatments")

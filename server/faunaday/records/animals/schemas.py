@@ -9,7 +9,8 @@ from faunaday.core.fields import (
     WeightKg,
 )
 from faunaday.core.schemas import UNCHANGED, ApiModel, RecordCreate, RecordUpdate
-from faunaday.models.animal import Sex, Species
+from faunaday.models.animal import CollarColor, Sex, Species
+from faunaday.read_schemas.location import ClockTime
 
 
 class OptionalAnimalFields(ApiModel):
@@ -17,6 +18,9 @@ class OptionalAnimalFields(ApiModel):
     breed: OptionalShortText = None
     sex: Sex = Sex.UNKNOWN
     birth_date: LocalDate | None = None
+    birth_time: ClockTime | None = None
+    is_stillborn: bool = False
+    collar_color: CollarColor | None = None
     microchip: OptionalShortText = None
     weight_kg: WeightKg | None = None
     notes: LongText = ""

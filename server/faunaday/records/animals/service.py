@@ -13,6 +13,7 @@ from faunaday.models.animal import BREEDING_FIELDS, Animal
 from faunaday.models.client import Client
 from faunaday.models.litter import Litter
 from faunaday.models.media import Media, MediaKind
+from faunaday.models.weight_entry import WeightEntry
 from faunaday.records.animals.parent_checks import (
     check_ancestry,
     check_distinct_parents,
@@ -22,7 +23,12 @@ from faunaday.records.animals.parent_checks import (
 from faunaday.records.animals.rules import ParentRole
 from faunaday.records.animals.schemas import AnimalCreate, AnimalUpdate
 from faunaday.resources.merge import merge_update
-from faunaday.resources.records import add_record, get_active_record, get_record
+from faunaday.resources.records import (
+    add_record,
+    get_active_record,
+    get_record,
+    select_active_records,
+)
 
 # Every member reads is_external, which keeps ancestors out of the lists of animals.
 _RESTRICTED_FIELDS = BREEDING_FIELDS | {"is_external"}
@@ -43,10 +49,26 @@ def update_animal(
     # A field that is sent unchanged still gets a timestamp, and the response would reveal it.
     _check_field_access(context, update.model_fields_set)
     previous_values = merge_update(context, animal, update)
+    animal.is_stillborn = animal.is_stillborn and animal.deceased_on is not None
+    if "birth_date" in previous_values:
+        _update_birth_dependents(context, animal)
     _check_values(context, animal, changed_fields=previous_values)
     if "sex" in previous_values:
         check_existing_roles(context, animal)
     return previous_values
+
+
+def _update_birth_dependents(context: RequestContext, animal: Animal) -> None:
+    """Set the dates of the birth weight and of a stillbirth to birth_date."""
+    if animal.birth_date is None:
+        return
+    if animal.is_stillborn:
+        animal.deceased_on = animal.birth_date
+    birth_entries = select_active_records(context, WeightEntry).filter_by(
+        animal_id=animal.id, is_birth_weight=True
+    )
+    for entry in context.db_session.scalars(birth_entries):
+        entry.measured_on = animal.birth_date
 
 
 def _check_values(

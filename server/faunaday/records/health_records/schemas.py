@@ -9,6 +9,7 @@ class OptionalHealthRecordFields(ApiModel):
     kind: HealthRecordKind = HealthRecordKind.VACCINATION
     batch_number: OptionalShortText = None
     next_due_on: LocalDate | None = None
+    result: OptionalShortText = None
     notes: LongText = ""
 
 

@@ -2,7 +2,7 @@ from faunaday.access.context import RequestContext
 from faunaday.core.errors import InvalidFieldError
 from faunaday.core.past_dates import check_past_dates
 from faunaday.models.animal import Animal
-from faunaday.models.health_record import HealthRecord
+from faunaday.models.health_record import DOSE_KINDS, HealthRecord
 from faunaday.records.health_records.schemas import HealthRecordCreate, HealthRecordUpdate
 from faunaday.records.report_lock import check_report_accepts_line, check_unsigned
 from faunaday.resources.merge import merge_update
@@ -29,6 +29,8 @@ def update_health_record(
 
 def _check_values(context: RequestContext, health_record: HealthRecord) -> None:
     get_active_record(context, Animal, health_record.animal_id)
+    if health_record.kind not in DOSE_KINDS:
+        health_record.next_due_on = None
     given_on, next_due_on = health_record.given_on, health_record.next_due_on
     if next_due_on is not None and next_due_on <= given_on:
         raise InvalidFieldError(

@@ -10,6 +10,7 @@ class WeightEntryCreate(RecordCreate):
     animal_id: UUID
     visit_report_id: UUID | None = None
     measured_on: LocalDate
+    measured_at: Instant | None = Field(default=None, description="Orders the entries of one date.")
     weight_kg: WeightKg
     occurred_at: Instant | None = Field(
         default=None,
@@ -19,4 +20,5 @@ class WeightEntryCreate(RecordCreate):
 
 class WeightEntryUpdate(RecordUpdate):
     measured_on: LocalDate = UNCHANGED
+    measured_at: Instant | None = None
     weight_kg: WeightKg = UNCHANGED

@@ -31,6 +31,8 @@ def _move_upcoming_bookings(
         select(Appointment)
         .filter_by(**filters, status=AppointmentStatus.BOOKED)
         .where(Appointment.start > get_current_time())
+        # A visit to the organisation's own animal was not booked by its buyer.
+        .where(Appointment.client_id.is_not(None))
     )
     for appointment in context.db_session.scalars(appointments):
         appointment.client_id = animal.client_id

@@ -11,6 +11,7 @@ from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.client import Client
+from faunaday.models.litter_buyer import LitterBuyer
 from faunaday.models.outbox_message import OutboxMessage
 from faunaday.models.stay import Stay
 from faunaday.models.text_conflict import TextConflict
@@ -78,7 +79,7 @@ def _delete_waiting_mail(
 def _erase_copies(
     context: RequestContext, client: Client, requests: Sequence[BookingRequest]
 ) -> None:
-    """Erase home-visit addresses, notes copied from a request, and the client's text conflicts."""
+    """Erase home-visit addresses, notes copied from a request, buyer entries and text conflicts."""
     request_notes = {request.notes for request in requests}
     appointments = select_records(context, Appointment).filter_by(client_id=client.id)
     for appointment in context.db_session.scalars(appointments):
@@ -94,13 +95,22 @@ def _erase_copies(
         stay.care_notes = "\n".join(
             line for line in stay.care_notes.splitlines() if line not in request_lines
         )
-    conflicts = select(TextConflict).filter_by(org_id=context.org_id, record_id=client.id)
+    # Not select_records: the caller may lack the breeding permission.
+    buyers = context.db_session.scalars(
+        select(LitterBuyer).filter_by(org_id=context.org_id, client_id=client.id)
+    ).all()
+    for buyer in buyers:
+        _erase_record(buyer)
+    conflicts = select(TextConflict).where(
+        TextConflict.org_id == context.org_id,
+        TextConflict.record_id.in_([client.id, *(buyer.id for buyer in buyers)]),
+    )
     for conflict in context.db_session.scalars(conflicts):
         conflict.text = ""
         mark_deleted(conflict)
 
 
-def _erase_record(record: Client | BookingRequest) -> None:
+def _erase_record(record: Client | BookingRequest | LitterBuyer) -> None:
     """Blank every text column, so that a new one needs no entry here."""
     for column in record.__table__.columns:
         if isinstance(column.type, Text):

@@ -1,3 +1,4 @@
+import { getCollarColor } from "@faunaday/shared/domains/breeding/rules/collars";
 import { getCoat } from "@faunaday/shared/domains/records/rules/coats";
 import type { AnimalRead, MediaRead } from "@faunaday/shared/types/api";
 import Flower2 from "lucide-react-native/icons/flower-2";
@@ -8,6 +9,7 @@ import { useMediaFile } from "@/stores/media";
 import { useRecord } from "@/stores/records";
 import { useColors } from "@/theme/useColors";
 
+import { CollarRing } from "./CollarRing";
 import { SpeciesTile, TILE_RADIUS_RATIO } from "./SpeciesArtwork";
 import { Icon } from "../ui/Icon";
 import { Photo } from "../ui/Photo";
@@ -37,7 +39,7 @@ function ProfilePhoto({ media, size }: { media: MediaRead; size: number }): Reac
   );
 }
 
-/** The profile photo if the device has it, else the species' artwork, or a muted mark if deceased. */
+/** The profile photo if the device has it, else a collar, the species' artwork or a deceased mark. */
 export function AnimalAvatar({ animal, size = 44 }: AnimalAvatarProps): ReactNode {
   const media = useRecord("media", animal?.profileMediaId);
   const photo = media && !media.deletedAt && <ProfilePhoto media={media} size={size} />;
@@ -52,6 +54,8 @@ export function AnimalAvatar({ animal, size = 44 }: AnimalAvatarProps): ReactNod
         {photo}
       </View>
     );
+  const collarColor = animal?.litterId && animal.clientId === null && getCollarColor(animal);
+  if (collarColor && !photo) return <CollarRing color={collarColor} size={size} />;
   return (
     <SpeciesTile species={animal?.species ?? "other"} coat={animal && getCoat(animal)} size={size}>
       {photo}

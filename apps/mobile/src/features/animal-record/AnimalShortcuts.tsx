@@ -1,6 +1,8 @@
+import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
 import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
 import Syringe from "lucide-react-native/icons/syringe";
 import Weight from "lucide-react-native/icons/weight";
 import type { ReactNode } from "react";
@@ -9,6 +11,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { useBookingAction } from "@/features/boarding/useBookingAction";
+import { useLitterSummary } from "@/features/breeding/litters/useLitterSummary";
 import { openNewHealthRecord, openNewWeightEntry } from "@/features/health/healthNavigation";
 import { AnimalMediaShortcuts } from "@/features/media/AnimalMediaShortcuts";
 
@@ -16,14 +19,24 @@ const BUTTON_PROPS = { variant: "secondary", size: "small", className: "flex-1" 
 
 export function AnimalShortcuts({ animal }: { animal: AnimalRead }): ReactNode {
   const bookingAction = useBookingAction();
+  const isNewborn =
+    useLitterSummary(animal.litterId)?.status === "current" && isLivingOwnAnimal(animal);
   return (
     <View className="gap-2.5">
       <ShortcutRow>
+        {isNewborn && (
+          <Shortcut
+            icon={Weight}
+            label={t("breeding.weights.weigh")}
+            isPrimary
+            onPress={() => router.push(`/litters/${animal.litterId}/weights?animalId=${animal.id}`)}
+          />
+        )}
         {isBookable(animal) && (
           <Shortcut
             icon={bookingAction.icon}
             label={bookingAction.shortLabel}
-            isPrimary
+            isPrimary={!isNewborn}
             onPress={() => bookingAction.openEditor(animal.id)}
           />
         )}
@@ -36,12 +49,14 @@ export function AnimalShortcuts({ animal }: { animal: AnimalRead }): ReactNode {
           label={t("health.shortcuts.vaccine")}
           onPress={() => openNewHealthRecord({ animalId: animal.id })}
         />
-        <Button
-          {...BUTTON_PROPS}
-          icon={Weight}
-          label={t("health.shortcuts.weight")}
-          onPress={() => openNewWeightEntry(animal.id)}
-        />
+        {!isNewborn && (
+          <Button
+            {...BUTTON_PROPS}
+            icon={Weight}
+            label={t("health.shortcuts.weight")}
+            onPress={() => openNewWeightEntry(animal.id)}
+          />
+        )}
       </View>
     </View>
   );

@@ -1,5 +1,8 @@
 import { buildAnimalCreation } from "@faunaday/shared/domains/records/actions/animals";
-import { buildDailyWeightRecording } from "@faunaday/shared/domains/records/actions/health";
+import {
+  buildBirthDatePatches,
+  buildDailyWeightRecording,
+} from "@faunaday/shared/domains/records/actions/health";
 import { isSexEligible } from "@faunaday/shared/domains/records/rules/ancestry";
 import {
   createAnimalSchema,
@@ -31,7 +34,7 @@ import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
-import { useWorkspace, useWeightUnit } from "@/stores/workspace";
+import { useWeightUnit, useWorkspace } from "@/stores/workspace";
 
 import { AnimalDetailFields } from "./AnimalDetailFields";
 import { SEX_OPTIONS, SPECIES_OPTIONS } from "./animalOptions";
@@ -61,7 +64,10 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
   const { control } = form;
 
   function buildAnimalSave(values: AnimalValues): Mutation | undefined {
-    if (savedRecord) return buildUpdateMutation("animals", savedRecord, values);
+    if (savedRecord)
+      return buildUpdateMutation("animals", savedRecord, values, {
+        otherPatches: buildBirthDatePatches(cache, savedRecord, values.birthDate),
+      });
     return buildAnimalCreation({
       id: recordId,
       clientId: clientId ?? null,

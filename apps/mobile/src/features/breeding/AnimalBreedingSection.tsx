@@ -11,16 +11,22 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
 import { OwnershipSection } from "./hand-over/OwnershipSection";
+import { BreedingRecordSection } from "./health/BreedingRecordSection";
 import { LitterListItem } from "./litters/LitterListItem";
 import { useLitterSummary } from "./litters/useLitterSummary";
 import { openNewLitter } from "./navigation";
 import { PedigreeSection } from "./pedigree/PedigreeSection";
+import { CollarCard } from "./young/CollarPicker";
 
-function ParentLittersSection({ animal }: { animal: AnimalRead }): ReactNode {
+function ParentLittersSection({
+  animal,
+  canBreed,
+}: {
+  animal: AnimalRead;
+  canBreed: boolean;
+}): ReactNode {
   const today = useToday();
   const litters = useCacheSelector((cache) => listParentLitters(cache, animal.id, today));
-  const isInCurrentLitter = useLitterSummary(animal.litterId)?.status === "current";
-  const canBreed = isLivingOwnAnimal(animal) && !animal.isNeutered && !isInCurrentLitter;
   if (litters.length === 0 && !canBreed) return null;
 
   return (
@@ -49,10 +55,20 @@ function ParentLittersSection({ animal }: { animal: AnimalRead }): ReactNode {
 }
 
 export function AnimalBreedingSection({ animal }: { animal: AnimalRead }): ReactNode {
+  const isInCurrentLitter = useLitterSummary(animal.litterId)?.status === "current";
+  const isOwn = isLivingOwnAnimal(animal);
+  const canBreed = isOwn && !animal.isNeutered && !isInCurrentLitter;
   return (
     <>
+      {isOwn && (isInCurrentLitter || animal.collarColor) ? <CollarCard animal={animal} /> : null}
       <PedigreeSection animal={animal} />
-      <ParentLittersSection animal={animal} />
+      <ParentLittersSection animal={animal} canBreed={canBreed} />
+      <BreedingRecordSection animal={animal} kind="heat" canAdd={canBreed && animal.sex === "f"} />
+      <BreedingRecordSection
+        animal={animal}
+        kind="health_test"
+        canAdd={canBreed || (animal.isExternal && !animal.deletedAt)}
+      />
       <OwnershipSection animal={animal} />
     </>
   );

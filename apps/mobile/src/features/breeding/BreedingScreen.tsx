@@ -4,12 +4,13 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
-import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ScreenHeader, TabHeader } from "@/components/layout/ScreenHeader";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useCacheSelector } from "@/stores/records";
 import { contentWidth } from "@/theme/tokens";
 
+import { BreedingMenu } from "./BreedingMenu";
 import { LitterList, type LitterListProps } from "./litters/LitterList";
 import { openNewLitter, openNewOwnAnimal } from "./navigation";
 import { OwnAnimalList } from "./OwnAnimalList";
@@ -19,8 +20,12 @@ const LIST_OPTIONS = [
   { value: "animals", label: t("breeding.ownAnimals") },
 ] as const;
 
-export function BreedingScreen(litterListProps: LitterListProps): ReactNode {
+export function BreedingScreen({
+  isTab,
+  ...litterListProps
+}: LitterListProps & { isTab: boolean }): ReactNode {
   const [listName, setListName] = useState<"litters" | "animals">("litters");
+  const Header = isTab ? TabHeader : ScreenHeader;
   const isLitterList = listName === "litters";
   const hasRecords = useCacheSelector((cache) =>
     isLitterList
@@ -30,7 +35,11 @@ export function BreedingScreen(litterListProps: LitterListProps): ReactNode {
 
   return (
     <Screen
-      header={<ScreenHeader title={t("breeding.title")} />}
+      header={
+        <Header title={t("breeding.title")}>
+          <BreedingMenu />
+        </Header>
+      }
       floatingButton={
         hasRecords && (
           <FloatingButton

@@ -14,6 +14,7 @@ import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
 import { useToday } from "@/stores/clock";
 import { useMonthHistory } from "@/stores/history";
 
+import { BreedingEventPills } from "./BreedingEventPills";
 import { CalendarWeek } from "./day/CalendarWeek";
 import { DayView } from "./day/DayView";
 import { MonthView } from "./month/MonthView";
@@ -81,6 +82,7 @@ export function CalendarScreen({
           <HistoryNotice status={historyStatus} />
         </View>
       )}
+      {view === "day" && <BreedingEventPills date={date} className="px-5 py-1" />}
       {view === "day" && <DayView date={date} onOpenAppointment={onOpenAppointment} />}
       {view === "month" && (
         <MonthView

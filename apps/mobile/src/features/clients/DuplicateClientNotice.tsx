@@ -11,10 +11,16 @@ import { pushRecordScreen } from "./recordNavigation";
 
 const MAX_DUPLICATE_COUNT = 3;
 
+function openClient(clientId: string): void {
+  pushRecordScreen({ clientId });
+}
+
 export function DuplicateClientNotice({
   duplicates,
+  onSelect = openClient,
 }: {
   duplicates: readonly DuplicateClient[];
+  onSelect?: (clientId: string) => void;
 }): ReactNode {
   return (
     <Notice title={t("clients.duplicates.title")}>
@@ -24,7 +30,7 @@ export function DuplicateClientNotice({
             key={client.id}
             client={client}
             subtitle={joinDetails(t(`clients.duplicates.reasons.${reason}`), client.phone)}
-            onPress={() => pushRecordScreen({ clientId: client.id })}
+            onPress={() => onSelect(client.id)}
           />
         ))}
       </ListCard>

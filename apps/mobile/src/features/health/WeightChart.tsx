@@ -27,6 +27,9 @@ const MAX_MARKER_COUNT = 24;
 interface WeightSeries {
   id: string;
   label: string;
+  /** Defaults to a colour of the palette. */
+  color?: string;
+  hasOutline?: boolean;
   /** Oldest first. */
   entries: readonly WeightMeasurement[];
 }
@@ -34,15 +37,16 @@ interface WeightSeries {
 interface WeightChartProps {
   series: readonly WeightSeries[];
   height?: number;
+  hasLegend?: boolean;
 }
 
-function getSeriesColor(index: number): string {
-  return treatmentColors[index % treatmentColors.length] ?? treatmentColors[0];
+function getSeriesColor({ color }: WeightSeries, index: number): string {
+  return color ?? treatmentColors[index % treatmentColors.length] ?? treatmentColors[0];
 }
 
 /** A dash pattern distinguishes a series from an earlier one of the same colour. */
-function getSeriesDashes(index: number): string | undefined {
-  return index < treatmentColors.length ? undefined : "3 5";
+function getSeriesDashes({ color }: WeightSeries, index: number): string | undefined {
+  return color || index < treatmentColors.length ? undefined : "3 5";
 }
 
 function describeSeries(
@@ -58,17 +62,27 @@ function describeSeries(
   });
 }
 
-function SeriesLine({ index, points }: { index: number; points: string }): ReactNode {
+function SeriesLine({
+  line,
+  index,
+  points,
+}: {
+  line: WeightSeries;
+  index: number;
+  points: string;
+}): ReactNode {
+  const colors = useColors();
+  const shape = { points, fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
   return (
-    <Polyline
-      points={points}
-      fill="none"
-      stroke={getSeriesColor(index)}
-      strokeDasharray={getSeriesDashes(index)}
-      strokeWidth={2.5}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
+    <>
+      {line.hasOutline && <Polyline {...shape} stroke={colors.outline} strokeWidth={4.5} />}
+      <Polyline
+        {...shape}
+        stroke={getSeriesColor(line, index)}
+        strokeDasharray={getSeriesDashes(line, index)}
+        strokeWidth={2.5}
+      />
+    </>
   );
 }
 
@@ -76,7 +90,7 @@ function WeightPlot({
   series,
   height,
   layout,
-}: Required<WeightChartProps> & { layout: WeightChartLayout }): ReactNode {
+}: Pick<WeightChartProps, "series"> & { height: number; layout: WeightChartLayout }): ReactNode {
   const colors = useColors();
   const [width, setWidth] = useState(0);
   const gridLineCount = layout.gridWeightsKg.length;
@@ -85,22 +99,26 @@ function WeightPlot({
     return PLOT_INSET + share * (length - 2 * PLOT_INSET);
   }
 
-  function renderSeries({ id, entries }: WeightSeries, index: number): ReactNode {
-    const points = entries
+  function renderSeries(line: WeightSeries, index: number): ReactNode {
+    const points = line.entries
       .map(layout.getPosition)
       .map(({ x, y }) => ({ x: scalePosition(x, width), y: scalePosition(y, height) }));
     const markers = points.length * series.length > MAX_MARKER_COUNT ? points.slice(-1) : points;
     return (
-      <Fragment key={id}>
-        <SeriesLine index={index} points={points.map(({ x, y }) => `${x},${y}`).join(" ")} />
+      <Fragment key={line.id}>
+        <SeriesLine
+          line={line}
+          index={index}
+          points={points.map(({ x, y }) => `${x},${y}`).join(" ")}
+        />
         {markers.map(({ x, y }, markerIndex) => (
           <Circle
             key={markerIndex}
             cx={x}
             cy={y}
             r={4.5}
-            fill={getSeriesColor(index)}
-            stroke={colors.surface}
+            fill={getSeriesColor(line, index)}
+            stroke={line.hasOutline ? colors.outline : colors.surface}
             strokeWidth={2}
           />
         ))}
@@ -125,7 +143,8 @@ function WeightLegend({ series }: WeightChartProps): ReactNode {
   const weightUnit = useWeightUnit();
   return (
     <BadgeRow>
-      {series.map(({ id, label, entries }, index) => {
+      {series.map((line, index) => {
+        const { id, label, entries } = line;
         const lastEntry = entries.at(-1);
         return (
           <Badge
@@ -133,7 +152,7 @@ function WeightLegend({ series }: WeightChartProps): ReactNode {
             label={joinDetails(label, lastEntry && formatWeight(lastEntry.weightKg, weightUnit))}
             leading={
               <Svg width={16} height={4}>
-                <SeriesLine index={index} points="2,2 14,2" />
+                <SeriesLine line={line} index={index} points="2,2 14,2" />
               </Svg>
             }
           />
@@ -144,7 +163,11 @@ function WeightLegend({ series }: WeightChartProps): ReactNode {
 }
 
 /** Weight over time, with a legend when there are several series. Renders nothing without entries. */
-export function WeightChart({ series, height = 120 }: WeightChartProps): ReactNode {
+export function WeightChart({
+  series,
+  height = 120,
+  hasLegend = series.length > 1,
+}: WeightChartProps): ReactNode {
   const today = useToday();
   const weightUnit = useWeightUnit();
   const drawnSeries = series.filter(({ entries }) => entries.length > 0);
@@ -179,7 +202,7 @@ export function WeightChart({ series, height = 120 }: WeightChartProps): ReactNo
           </View>
         </View>
       </View>
-      {series.length > 1 && <WeightLegend series={drawnSeries} />}
+      {hasLegend && <WeightLegend series={drawnSeries} />}
     </View>
   );
 }

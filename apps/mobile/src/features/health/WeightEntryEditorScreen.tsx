@@ -8,8 +8,10 @@ import {
   getWeightEntryInput,
   type WeightEntryValues,
 } from "@faunaday/shared/domains/records/schemas/health";
+import { listWeightEntries } from "@faunaday/shared/domains/records/selectors/health";
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
+import { formatInstant } from "@faunaday/shared/time/time";
 import type { ReactNode } from "react";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
@@ -22,11 +24,11 @@ import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card, ListCard } from "@/components/ui/Card";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
-import { useToday } from "@/stores/clock";
+import { useNowMs, useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
-import { useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
-import { useWorkspace, useWeightUnit } from "@/stores/workspace";
+import { useWeightUnit, useWorkspace } from "@/stores/workspace";
 
 import { useNewLineParameters } from "./useNewLineParameters";
 
@@ -45,6 +47,13 @@ export function WeightEntryEditorScreen({
   const { cache } = useWorkspace();
   const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
   const today = useToday();
+  const nowMs = useNowMs();
+  // An entry without a time could not be ordered among the weighings of a litter.
+  const hasTimedWeights = useCacheSelector(
+    () =>
+      animal !== undefined &&
+      listWeightEntries(cache, animal.id).some(({ measuredAt }) => measuredAt),
+  );
   const weightUnit = useWeightUnit();
   const { visitReportId, date } = useNewLineParameters();
   const form = useSchemaForm(
@@ -62,6 +71,8 @@ export function WeightEntryEditorScreen({
             id: recordId,
             animalId: animal.id,
             visitReportId,
+            ...(hasTimedWeights &&
+              values.measuredOn === today && { measuredAt: formatInstant(nowMs) }),
             ...values,
           }),
     );

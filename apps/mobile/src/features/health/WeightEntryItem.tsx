@@ -1,4 +1,5 @@
-import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
+import { formatRelativeDate, formatTime } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { WeightEntryRead, WeightUnit } from "@faunaday/shared/types/api";
@@ -13,7 +14,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
-import { useWeightUnit } from "@/stores/workspace";
+import { useActiveLocation, useWeightUnit } from "@/stores/workspace";
 
 /** Above this font scale, the badge would make the weight beside it wrap. */
 const MAX_BADGE_FONT_SCALE = 1.2;
@@ -39,10 +40,15 @@ export function WeightEntryItem({
   isEditable,
 }: WeightEntryItemProps): ReactNode {
   const weightUnit = useWeightUnit();
+  const { timezone } = useActiveLocation();
   return (
     <ListItem
       title={formatWeight(entry.weightKg, weightUnit)}
-      subtitle={formatRelativeDate(entry.measuredOn, useToday())}
+      subtitle={joinDetails(
+        formatRelativeDate(entry.measuredOn, useToday()),
+        entry.isBirthWeight && t("whelping.atBirth"),
+        entry.measuredAt && formatTime(entry.measuredAt, timezone),
+      )}
       leading={<IconBadge icon={Weight} />}
       trailing={
         <>

@@ -5,6 +5,8 @@ import type { HealthRecordKind, Species } from "@faunaday/shared/types/api";
 import { createEnumLookup } from "@faunaday/shared/types/enums";
 import type { LucideIcon } from "lucide-react-native";
 import Bug from "lucide-react-native/icons/bug";
+import CalendarHeart from "lucide-react-native/icons/calendar-heart";
+import FlaskConical from "lucide-react-native/icons/flask-conical";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import Syringe from "lucide-react-native/icons/syringe";
 
@@ -12,6 +14,8 @@ export const getHealthKindIcon = createEnumLookup<HealthRecordKind, LucideIcon>(
   {
     vaccination: Syringe,
     parasite_treatment: Bug,
+    heat: CalendarHeart,
+    health_test: FlaskConical,
   },
   HeartPulse,
 );
@@ -39,6 +43,8 @@ export const listDoseIntervals = createEnumLookup<HealthRecordKind, readonly Dos
       { count: 6, unit: "months" },
       { count: 1, unit: "years" },
     ],
+    heat: [],
+    health_test: [],
   },
   [],
 );

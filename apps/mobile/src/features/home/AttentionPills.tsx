@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { TakingsPill } from "@/features/billing/takings/TakingsPill";
 import { OverduePill } from "@/features/boarding/movements/OverduePill";
 import { RoundPill } from "@/features/boarding/round/RoundPill";
+import { WeightLossPills } from "@/features/breeding/litters/WeightLossPills";
 import { ReassignmentPill } from "@/features/calendar/reassignment/ReassignmentPill";
 import { BookingRequestsPill } from "@/features/online-booking/BookingRequestsPill";
 
@@ -10,6 +11,7 @@ import { BookingRequestsPill } from "@/features/online-booking/BookingRequestsPi
 export function AttentionPills(): ReactNode {
   return (
     <>
+      <WeightLossPills />
       <OverduePill />
       <RoundPill />
       <BookingRequestsPill />

@@ -31,16 +31,18 @@ export function HomeShortcuts({ firstTradeName, className = "" }: HomeShortcutsP
   const mainActivity = useMainActivity();
   if (!access.calendar) return null;
 
+  // For a business that only breeds, Breeding is a tab.
+  const isBreeder = mainActivity === "breeding";
+  const firstName = isBreeder ? "buyerVisits" : firstTradeName;
   const names = compact<keyof typeof SHORTCUTS | false>([
-    firstTradeName,
+    firstName,
     "clients",
-    mainActivity,
+    !isBreeder && mainActivity,
     access.boarding && "stays",
     access.physio && "plans",
     access.clinic && "reports",
-    access.breeding && "breeding",
+    access.breeding && !isBreeder && "breeding",
     mainActivity === "stays" && "visits",
-    mainActivity === "breeding" && "buyerVisits",
   ]);
   return (
     <View className={`max-w-full flex-row flex-wrap gap-2 ${className}`}>
@@ -49,8 +51,8 @@ export function HomeShortcuts({ firstTradeName, className = "" }: HomeShortcutsP
           key={name}
           size="small"
           className="grow"
-          variant={name === firstTradeName ? "primary" : "secondary"}
-          icon={name === firstTradeName && name !== "breeding" ? Plus : undefined}
+          variant={name === firstName ? "primary" : "secondary"}
+          icon={name === firstName && name !== "breeding" ? Plus : undefined}
           label={SHORTCUTS[name].label}
           onPress={() => router.push(SHORTCUTS[name].href)}
         />

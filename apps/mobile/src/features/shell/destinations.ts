@@ -4,10 +4,12 @@ import type { LucideIcon } from "lucide-react-native";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import House from "lucide-react-native/icons/house";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
+import PawPrint from "lucide-react-native/icons/paw-print";
 import Settings from "lucide-react-native/icons/settings";
 import Users from "lucide-react-native/icons/users";
 
 import { useAccess, type AccessRequirement } from "@/stores/access";
+import { useMainActivity } from "@/stores/useMainActivity";
 
 export interface Destination {
   /** The route's file name in the (tabs) group. */
@@ -20,11 +22,13 @@ export interface Destination {
   requirement?: AccessRequirement;
 }
 
+const BREEDING_PATHS = ["/breeding", "/buyer-advice", "/litter-buyers", "/litters"];
+
 const DESTINATIONS: readonly Destination[] = [
   {
     routeName: "index",
     path: "/",
-    relatedPaths: ["/booking-requests", "/breeding", "/litters", "/search"],
+    relatedPaths: ["/booking-requests", "/search"],
     labelKey: "common.tabs.home",
     icon: House,
   },
@@ -43,6 +47,13 @@ const DESTINATIONS: readonly Destination[] = [
     labelKey: "common.tabs.boxes",
     icon: LayoutGrid,
     requirement: "boarding",
+  },
+  {
+    routeName: "litters",
+    path: "/litters",
+    labelKey: "breeding.title",
+    icon: PawPrint,
+    requirement: "calendar",
   },
   {
     routeName: "clients",
@@ -65,7 +76,17 @@ const DESTINATIONS: readonly Destination[] = [
 
 export function useDestinations(): Destination[] {
   const access = useAccess();
-  return DESTINATIONS.filter(({ requirement }) => !requirement || access[requirement]);
+  // Breeding has its own tab only where it is the main activity. Elsewhere it belongs to Home.
+  const breedingRouteName = useMainActivity() === "breeding" ? "litters" : "index";
+  return DESTINATIONS.filter(({ requirement }) => !requirement || access[requirement])
+    .filter(({ routeName }) => routeName !== "litters" || routeName === breedingRouteName)
+    .map(({ relatedPaths = [], ...destination }) => ({
+      ...destination,
+      relatedPaths:
+        destination.routeName === breedingRouteName
+          ? [...relatedPaths, ...BREEDING_PATHS]
+          : relatedPaths,
+    }));
 }
 
 export function isWithinDestination(

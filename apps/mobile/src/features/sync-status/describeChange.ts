@@ -41,7 +41,8 @@ export function getSubjectName(
 ): string | undefined {
   if (!record) return undefined;
   if ("firstName" in record) return formatClientName(record);
-  if ("amountMinor" in record) return formatClientName(cache.getRecord("clients", record.clientId));
+  if ("amountMinor" in record || "preferences" in record)
+    return formatClientName(cache.getRecord("clients", record.clientId));
   if ("animalId" in record) return cache.getRecord("animals", record.animalId)?.name;
   if ("stayId" in record) return getSubjectName(cache, cache.getRecord("stays", record.stayId));
   if ("planId" in record)

@@ -22,7 +22,12 @@ export const health = {
     batchNumber: "Batch number",
     interval: "Time until the next one",
   },
-  kinds: { vaccination: "Vaccination", parasite_treatment: "Parasite treatment" },
+  kinds: {
+    vaccination: "Vaccination",
+    parasite_treatment: "Parasite treatment",
+    heat: "Heat",
+    health_test: "Health test",
+  },
   commonNames: {
     dhpp: "DHPP",
     equineInfluenza: "Equine influenza",

@@ -5,6 +5,7 @@ import { auth } from "./auth";
 import { billing } from "./billing";
 import { boarding } from "./boarding";
 import { breeding } from "./breeding";
+import { breedingHealth } from "./breedingHealth";
 import { calendar } from "./calendar";
 import { changes } from "./changes";
 import { clientList } from "./clientList";
@@ -14,6 +15,7 @@ import { dataTransfer } from "./dataTransfer";
 import { documents } from "./documents";
 import { health } from "./health";
 import { home } from "./home";
+import { litterBuyers } from "./litterBuyers";
 import { media } from "./media";
 import { merging } from "./merging";
 import { onboarding } from "./onboarding";
@@ -33,6 +35,7 @@ import { units } from "./units";
 import { validation } from "./validation";
 import { visitReports } from "./visitReports";
 import { visits } from "./visits";
+import { whelping } from "./whelping";
 
 export const englishCatalogue = {
   account,
@@ -42,6 +45,9 @@ export const englishCatalogue = {
   billing,
   boarding,
   breeding,
+  breedingHealth,
+  litterBuyers,
+  whelping,
   calendar,
   changes,
   clientList,

@@ -90,6 +90,7 @@ export const sync = {
     clients: "client",
     diaryEntries: "diary entry",
     healthRecords: "health record",
+    litterBuyers: "buyer",
     litters: "litter",
     locations: "location",
     media: "file",

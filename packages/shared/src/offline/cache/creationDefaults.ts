@@ -2,12 +2,16 @@ import type { CollectionName, RecordOf } from "../../types/records";
 
 /** The value of each field that a creation in queue format 1 may lack. */
 export const CREATION_DEFAULTS: { [C in CollectionName]?: Partial<RecordOf<C>> } = {
-  animals: { keptAtAddress: null, mergedIntoId: null },
+  animals: {
+    keptAtAddress: null,
+    mergedIntoId: null,
+    birthTime: null,
+    isStillborn: false,
+    collarColor: null,
+  },
   boxes: { isGroupArea: false },
   clients: { mergedIntoId: null, erasedAt: null, rejectedEmail: null },
   appointments: { clientId: null, seriesId: null, arrivedAt: null, readyAt: null },
-  healthRecords: { visitReportId: null, signedAt: null },
-  weightEntries: { visitReportId: null, signedAt: null },
   diaryEntries: { roundResult: null },
   stays: {
     clientId: null,
@@ -20,5 +24,8 @@ export const CREATION_DEFAULTS: { [C in CollectionName]?: Partial<RecordOf<C>> }
   media: { planId: null, sessionId: null },
   sessions: { measurements: [] },
   treatmentPlans: { referringVet: null, consentOn: null, homeExercises: "", measures: [] },
+  healthRecords: { visitReportId: null, signedAt: null, result: null },
+  litters: { laterMatingDates: [], leavesOn: null },
+  weightEntries: { visitReportId: null, signedAt: null, measuredAt: null, isBirthWeight: false },
   visitReports: { clientId: null, signedDetails: null },
 };

@@ -35,6 +35,7 @@ export const FREE_TEXT_FIELDS = new Set([
   "therapy",
   "goal",
   "homeExercises",
+  "buyerAdvice",
   "text",
 ]);
 

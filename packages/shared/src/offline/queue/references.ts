@@ -51,6 +51,7 @@ const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKi
   clients: { mergedIntoId: "required" },
   diaryEntries: { stayId: "required", mediaId: "optional" },
   healthRecords: { animalId: "required", visitReportId: "required" },
+  litterBuyers: { litterId: "required", clientId: "required", animalId: "optional" },
   litters: { damId: "required", sireId: "optional" },
   locations: {},
   media: {

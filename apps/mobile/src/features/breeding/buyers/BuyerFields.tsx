@@ -1,9 +1,14 @@
 import type { BuyerInput } from "@faunaday/shared/domains/breeding/schemas/buyer";
-import { getClientInput, parseClientQuery } from "@faunaday/shared/domains/records/schemas/client";
+import {
+  getClientInput,
+  parseClientQuery,
+  splitFullName,
+} from "@faunaday/shared/domains/records/schemas/client";
+import { listDuplicateClients } from "@faunaday/shared/domains/records/selectors/duplicates";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
-import { useController, useFormContext } from "react-hook-form";
+import { useController, useFormContext, useWatch } from "react-hook-form";
 
 import { FieldError } from "@/components/forms/Field";
 import { TextField } from "@/components/forms/TextField";
@@ -12,7 +17,8 @@ import { Section } from "@/components/ui/Section";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TextButton } from "@/components/ui/TextButton";
 import { ClientListItem } from "@/features/clients/ClientListItem";
-import { useRecord } from "@/stores/records";
+import { DuplicateClientNotice } from "@/features/clients/DuplicateClientNotice";
+import { useCacheSelector, useRecord } from "@/stores/records";
 
 import { BuyerSearch } from "./BuyerSearch";
 
@@ -51,6 +57,29 @@ function ExistingBuyerField(): ReactNode {
         <BuyerSearch onSelect={field.onChange} onAdd={startNewBuyer} />
       )}
     </>
+  );
+}
+
+function DuplicateBuyerNotice(): ReactNode {
+  const form = useFormContext<BuyerInput>();
+  const [fullName, phone, email] = useWatch({
+    control: form.control,
+    name: ["newBuyer.fullName", "newBuyer.phone", "newBuyer.email"],
+  });
+  const duplicates = useCacheSelector((cache) =>
+    listDuplicateClients(cache, { id: "", ...splitFullName(fullName), phone, email }),
+  );
+
+  function selectClient(clientId: string): void {
+    form.setValue("clientId", clientId, { shouldDirty: true });
+    form.setValue("buyerKind", "existing", { shouldDirty: true });
+    form.clearErrors("newBuyer");
+  }
+
+  return (
+    duplicates.length > 0 && (
+      <DuplicateClientNotice duplicates={duplicates} onSelect={selectClient} />
+    )
   );
 }
 
@@ -95,6 +124,7 @@ export function BuyerFields(): ReactNode {
             kind="email"
             label={t("clients.fields.email")}
           />
+          <DuplicateBuyerNotice />
           <TextField
             control={control}
             name="newBuyer.address"

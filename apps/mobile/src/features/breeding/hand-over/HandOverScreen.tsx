@@ -4,12 +4,13 @@ import {
   getHandOverInput,
   type HandOverValues,
 } from "@faunaday/shared/domains/breeding/schemas/handOver";
+import { listHandOverWarnings } from "@faunaday/shared/domains/breeding/selectors/handOverWarnings";
 import { buildHandOver } from "@faunaday/shared/domains/workflows/actions/handOver";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { FormProvider } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -18,8 +19,11 @@ import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card, ListCard } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { useToday } from "@/stores/clock";
+import { confirmAction } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
 import { useRecordEditor, type RecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
 
@@ -36,12 +40,28 @@ function HandOverForm({
   const { cache } = useWorkspace();
   const today = useToday();
   const form = useSchemaForm(
-    createHandOverSchema(animal, today),
+    createHandOverSchema(cache, animal, today),
     getHandOverInput(cache, editor.initialRecord ?? animal, today),
   );
   useRejectedFields(form, animal.id);
+  const [buyerKind, clientId, handedOverOn, microchip] = useWatch({
+    control: form.control,
+    name: ["buyerKind", "clientId", "handedOverOn", "microchip"],
+  });
+  const warnings = useCacheSelector(() =>
+    listHandOverWarnings(cache, animal, { buyerKind, clientId, handedOverOn, microchip }),
+  );
 
-  async function saveHandOver(values: HandOverValues): Promise<void> {
+  function confirmWarnings(): Promise<boolean> {
+    return confirmAction({
+      title: t("breeding.handOver.confirmTitle", { name: animal.name }),
+      message: warnings.join("\n"),
+      confirmLabel: t("breeding.handOver.confirm"),
+    });
+  }
+
+  async function saveHandOver(values: HandOverValues): Promise<false | void> {
+    if (warnings.length > 0 && !(await confirmWarnings())) return false;
     // A rejected hand-over is requeued at the end, because a new buyer must be created first.
     await editor.saveMutation(undefined, ...buildHandOver(cache, animal, values));
     router.replace(`/animals/${animal.id}/buyer`);
@@ -58,6 +78,9 @@ function HandOverForm({
       <ListCard>
         <AnimalListItem animal={animal} />
       </ListCard>
+      {warnings.map((warning) => (
+        <Notice key={warning} title={warning} />
+      ))}
       <FormProvider {...form}>
         <BuyerFields />
       </FormProvider>

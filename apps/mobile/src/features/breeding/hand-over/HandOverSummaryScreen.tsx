@@ -5,6 +5,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import FileText from "lucide-react-native/icons/file-text";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Share from "lucide-react-native/icons/share";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import WifiOff from "lucide-react-native/icons/wifi-off";
@@ -27,9 +28,10 @@ import { Text } from "@/components/ui/Text";
 import { useAnimalPdf } from "@/features/animals/useAnimalPdf";
 import { CallButton } from "@/features/clients/CallButton";
 import { ClientListItem } from "@/features/clients/ClientListItem";
+import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
-import { useIsOffline, useWorkspace } from "@/stores/workspace";
+import { useActiveOrganisation, useIsOffline, useWorkspace } from "@/stores/workspace";
 
 interface HandOverSummaryProps {
   animal: AnimalRead;
@@ -39,6 +41,8 @@ interface HandOverSummaryProps {
 
 function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps): ReactNode {
   const workspace = useWorkspace();
+  const access = useAccess();
+  const { buyerAdvice } = useActiveOrganisation().organisation;
   const { sharePdf, isDownloading } = useAnimalPdf(animal);
   const isOffline = useIsOffline();
   const names = { name: animal.name, buyer: formatClientName(buyer) };
@@ -113,6 +117,14 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
           subtitle={t("breeding.handOver.recordHint")}
           leading={<IconBadge icon={FileText} size={44} />}
         />
+        {access.manager && (
+          <ListItem
+            title={t("breeding.advice.title")}
+            subtitle={t(buyerAdvice ? "breeding.advice.included" : "breeding.advice.empty")}
+            leading={<IconBadge icon={NotebookPen} size={44} />}
+            onPress={() => router.push("/buyer-advice")}
+          />
+        )}
       </ListCard>
     </Screen>
   );

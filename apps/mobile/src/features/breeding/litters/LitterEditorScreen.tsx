@@ -1,5 +1,5 @@
 import { buildYoungUpdates } from "@faunaday/shared/domains/breeding/actions/litters";
-import { estimateDueDate } from "@faunaday/shared/domains/breeding/rules/litters";
+import { estimateDueDate, isDogOrCat } from "@faunaday/shared/domains/breeding/rules/litters";
 import {
   createLitterSchema,
   getLitterInput,
@@ -34,7 +34,9 @@ import { useCacheSelector, useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
 
+import { LaterMatingFields } from "./LaterMatingFields";
 import { ParentField } from "../parents/ParentField";
+import { SharedAncestorsNotice } from "../parents/SharedAncestorsNotice";
 
 interface LitterEditorScreenProps {
   litterId?: string;
@@ -125,6 +127,7 @@ export function LitterEditorScreen({ litterId, parentId }: LitterEditorScreenPro
           }}
           newParentDefaults={{ breed: dam?.breed ?? null, isExternal: true }}
         />
+        {dam && sire && <SharedAncestorsNotice dam={dam} sire={sire} />}
       </Card>
       <Card>
         <DateTimeField
@@ -135,6 +138,7 @@ export function LitterEditorScreen({ litterId, parentId }: LitterEditorScreenPro
           isClearable
           onValueChange={updateDueDate}
         />
+        <LaterMatingFields form={form} />
         <DateTimeField
           control={control}
           name="dueOn"
@@ -147,6 +151,14 @@ export function LitterEditorScreen({ litterId, parentId }: LitterEditorScreenPro
           name="bornOn"
           mode="date"
           label={t("breeding.litter.bornOn")}
+          isClearable
+        />
+        <DateTimeField
+          control={control}
+          name="leavesOn"
+          mode="date"
+          label={t("breeding.litter.leavesOn")}
+          hint={dam && isDogOrCat(dam.species) ? t("breeding.litter.leavesOnHint") : undefined}
           isClearable
         />
       </Card>

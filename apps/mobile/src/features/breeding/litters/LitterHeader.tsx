@@ -1,8 +1,12 @@
+import { formatLitterName } from "@faunaday/shared/domains/breeding/formatters/litters";
+import { listLitterBuyers } from "@faunaday/shared/domains/breeding/selectors/buyers";
 import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildDeleteMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
+import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
 
@@ -13,14 +17,19 @@ import { MenuButton } from "@/components/ui/MenuSheet";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
 
-export function LitterHeader({ summary: { id, young } }: { summary: LitterSummary }): ReactNode {
+export function LitterHeader({ summary }: { summary: LitterSummary }): ReactNode {
+  const { id, young, species } = summary;
   const workspace = useWorkspace();
   const closeScreen = useCloseScreen();
 
   async function deleteLitter(): Promise<void> {
+    const buyerCount = listLitterBuyers(workspace.cache, id).length;
     const isConfirmed = await confirmAction({
       title: t("breeding.litter.deleteTitle"),
-      message: t("breeding.litter.deleteMessage", { count: young.length }),
+      message: compact([
+        t("breeding.litter.deleteMessage", { count: young.length }),
+        buyerCount > 0 && t("litterBuyers.deletedWithLitter", { count: buyerCount }),
+      ]).join(" "),
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
@@ -33,7 +42,7 @@ export function LitterHeader({ summary: { id, young } }: { summary: LitterSummar
   }
 
   return (
-    <ScreenHeader title={t("breeding.litter.title")}>
+    <ScreenHeader title={formatLitterName(summary)}>
       <IconButton
         icon={Pencil}
         label={t("breeding.litter.edit")}
@@ -42,6 +51,11 @@ export function LitterHeader({ summary: { id, young } }: { summary: LitterSummar
       <MenuButton
         title={t("breeding.litter.title")}
         actions={[
+          {
+            icon: Plus,
+            label: t(`breeding.young.add.${species}`),
+            onPress: () => router.push(`/litters/${id}/young`),
+          },
           {
             icon: Trash,
             label: t("breeding.litter.delete"),

@@ -1,12 +1,11 @@
-import {
-  formatLitterDetails,
-  formatLitterName,
-} from "@faunaday/shared/domains/breeding/formatters/litters";
+import { formatParentNames } from "@faunaday/shared/domains/breeding/formatters/litters";
+import { getLeavingDate } from "@faunaday/shared/domains/breeding/rules/litters";
 import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { countDaysBetween } from "@faunaday/shared/time/time";
 import type { LitterRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -35,21 +34,25 @@ function GestationProgress({ matedOn, dueOn }: Pick<LitterRead, "matedOn" | "due
 }
 
 export function LitterOverviewCard({ summary }: { summary: LitterSummary }): ReactNode {
-  const { litter, dam, status } = summary;
-  const subtitle = formatLitterDetails(summary);
-  const dates = (["matedOn", litter.bornOn ? "bornOn" : "dueOn"] as const).flatMap((field) =>
-    litter[field] ? [{ field, date: litter[field] }] : [],
-  );
+  const { litter, dam, species, status } = summary;
+  const datesByField = [
+    { field: "matedOn", values: [litter.matedOn, ...litter.laterMatingDates] },
+    { field: litter.bornOn ? "bornOn" : "dueOn", values: [litter.bornOn ?? litter.dueOn] },
+    { field: "leavesOn", values: [getLeavingDate(litter, species)] },
+  ] as const;
+  const dates = datesByField.flatMap(({ field, values }) => {
+    const text = compact(values)
+      .map((date) => formatDate(date, "dayMonthYear"))
+      .join("\n");
+    return text ? { field, text } : [];
+  });
 
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <AnimalAvatar animal={dam} size={60} />
+        <AnimalAvatar animal={dam} size={52} />
         <View className="flex-1">
-          <Text variant="header" role="heading">
-            {formatLitterName(summary)}
-          </Text>
-          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          <Text variant="title">{formatParentNames(summary)}</Text>
           <LitterBadges summary={summary} />
         </View>
       </View>
@@ -58,12 +61,9 @@ export function LitterOverviewCard({ summary }: { summary: LitterSummary }): Rea
         <>
           <Divider />
           <View className="flex-row flex-wrap gap-3">
-            {dates.map(({ field, date }) => (
+            {dates.map(({ field, text }) => (
               <View key={field} className="min-w-[45%] grow">
-                <LabelledValue
-                  label={t(`breeding.litter.${field}`)}
-                  value={formatDate(date, "dayMonthYear")}
-                />
+                <LabelledValue label={t(`breeding.litter.${field}`)} value={text} />
               </View>
             ))}
           </View>

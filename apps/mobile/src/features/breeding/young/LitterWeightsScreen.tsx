@@ -6,20 +6,23 @@ import {
   type LitterWeightsValues,
 } from "@faunaday/shared/domains/breeding/schemas/litterWeights";
 import { t } from "@faunaday/shared/i18n/translate";
+import { toClockTime } from "@faunaday/shared/time/time";
 import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { ListCard } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
-import { useToday } from "@/stores/clock";
+import { useNowMs, useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
-import { useWorkspace } from "@/stores/workspace";
+import { useActiveLocation, useWorkspace } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { WeightRow } from "./WeightRow";
@@ -43,20 +46,31 @@ function WeighingProgress({
   );
 }
 
-function LitterWeightsForm({ summary, young }: RemainingYoungProps): ReactNode {
+function LitterWeightsForm({
+  summary,
+  young,
+  focusedAnimalId,
+}: RemainingYoungProps & { focusedAnimalId?: string }): ReactNode {
   const workspace = useWorkspace();
   const today = useToday();
+  const { timezone } = useActiveLocation();
   const form = useSchemaForm(createLitterWeightsSchema(summary.litter, today), {
     measuredOn: today,
+    clockTime: toClockTime(useNowMs(), timezone),
     gramsByAnimalId: Object.fromEntries(young.map(({ id }) => [id, ""])),
   });
 
   async function saveWeights(values: LitterWeightsValues): Promise<void> {
-    await workspace.saveMutations(...buildLitterWeighing(workspace.cache, values));
-    showSnackbar(
-      t("breeding.weights.saved", { count: compact(Object.values(values.gramsByAnimalId)).length }),
-    );
+    const mutations = buildLitterWeighing(workspace.cache, values, timezone);
+    await workspace.saveMutations(...mutations);
+    showSnackbar(t("breeding.weights.saved", { count: mutations.length }));
     goBack();
+  }
+
+  function focusRow(index: number): void {
+    const animal = young[index];
+    if (animal) form.setFocus(`gramsByAnimalId.${animal.id}`);
+    else Keyboard.dismiss();
   }
 
   return (
@@ -67,16 +81,31 @@ function LitterWeightsForm({ summary, young }: RemainingYoungProps): ReactNode {
       summary={<WeighingProgress form={form} />}
       onSubmit={saveWeights}
     >
-      <DateTimeField
-        control={form.control}
-        name="measuredOn"
-        mode="date"
-        label={t("health.weight.measuredOn")}
-      />
+      <FieldRow>
+        {" "}
+        <DateTimeField
+          control={form.control}
+          name="measuredOn"
+          mode="date"
+          label={t("health.weight.measuredOn")}
+        />
+        <DateTimeField
+          control={form.control}
+          name="clockTime"
+          mode="time"
+          label={t("breeding.weights.time")}
+        />
+      </FieldRow>
       <Section title={formatLitterName(summary)}>
         <ListCard>
-          {young.map((animal) => (
-            <WeightRow key={animal.id} form={form} animal={animal} />
+          {young.map((animal, index) => (
+            <WeightRow
+              key={animal.id}
+              form={form}
+              animal={animal}
+              autoFocus={focusedAnimalId ? animal.id === focusedAnimalId : index === 0}
+              onSubmitEditing={() => focusRow(index + 1)}
+            />
           ))}
         </ListCard>
       </Section>
@@ -84,12 +113,18 @@ function LitterWeightsForm({ summary, young }: RemainingYoungProps): ReactNode {
   );
 }
 
-export function LitterWeightsScreen({ litterId }: { litterId: string }): ReactNode {
+export function LitterWeightsScreen({
+  litterId,
+  animalId,
+}: {
+  litterId: string;
+  animalId?: string;
+}): ReactNode {
   return (
     <WithRemainingYoung
       litterId={litterId}
       title={t("breeding.weights.title")}
-      renderForm={(props) => <LitterWeightsForm {...props} />}
+      renderForm={(props) => <LitterWeightsForm {...props} focusedAnimalId={animalId} />}
     />
   );
 }

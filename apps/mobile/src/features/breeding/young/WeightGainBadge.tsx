@@ -1,19 +1,22 @@
-import { formatWeight } from "@faunaday/shared/formatters/quantities";
+import { formatWeightChange } from "@faunaday/shared/domains/breeding/formatters/growth";
 import { t } from "@faunaday/shared/i18n/translate";
-import TrendingDown from "lucide-react-native/icons/trending-down";
-import TrendingUp from "lucide-react-native/icons/trending-up";
 import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/Badge";
 import { useWeightUnit } from "@/stores/workspace";
 
-/** Highlights a weight change of zero or less. */
-export function WeightGainBadge({ gainGrams }: { gainGrams: number }): ReactNode {
-  const amount = formatWeight(Math.abs(gainGrams) / 1000, useWeightUnit());
+interface WeightGainBadgeProps {
+  gainGrams: number;
+  /** A gain has the warning tone while the weight is below the birth weight. */
+  isBelowBirthWeight: boolean;
+}
+
+export function WeightGainBadge({
+  gainGrams,
+  isBelowBirthWeight,
+}: WeightGainBadgeProps): ReactNode {
+  const label = formatWeightChange(gainGrams, useWeightUnit());
   if (gainGrams === 0) return <Badge tone="warning" label={t("breeding.weights.noChange")} />;
-  return gainGrams > 0 ? (
-    <Badge tone="success" icon={TrendingUp} label={`+${amount}`} />
-  ) : (
-    <Badge tone="danger" icon={TrendingDown} label={`−${amount}`} />
-  );
+  if (gainGrams < 0) return <Badge tone="danger" label={label} />;
+  return <Badge tone={isBelowBirthWeight ? "warning" : "success"} label={label} />;
 }

@@ -1,31 +1,30 @@
+import { formatWeightChange } from "@faunaday/shared/domains/breeding/formatters/growth";
 import {
+  getMeasurementTime,
   optionalGramsField,
   type LitterWeightsInput,
   type LitterWeightsValues,
 } from "@faunaday/shared/domains/breeding/schemas/litterWeights";
-import {
-  convertToGrams,
-  findWeightEntries,
-} from "@faunaday/shared/domains/breeding/selectors/growth";
-import { formatRelativeDate } from "@faunaday/shared/formatters/dates";
-import { joinDetails } from "@faunaday/shared/formatters/names";
+import { convertToGrams, getGrowth } from "@faunaday/shared/domains/breeding/selectors/growth";
+import { formatRelativeDate, formatTime } from "@faunaday/shared/formatters/dates";
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { isPoundsInput } from "@faunaday/shared/forms/weights";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead, WeightEntryRead, WeightUnit } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { KeyboardController } from "react-native-keyboard-controller";
 
 import { FieldError } from "@/components/forms/Field";
 import { PoundsInputs } from "@/components/forms/PoundsInputs";
 import type { SchemaForm } from "@/components/forms/useSchemaForm";
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Text } from "@/components/ui/Text";
 import { TextInput } from "@/components/ui/TextInput";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
-import { useWeightUnit } from "@/stores/workspace";
+import { useActiveLocation, useWeightUnit } from "@/stores/workspace";
 import { useFontScale } from "@/theme/fontScale";
 
 import { WeightGainBadge } from "./WeightGainBadge";
@@ -44,32 +43,60 @@ function formatEntry({ weightKg }: WeightEntryRead, unit: WeightUnit): string {
 interface WeightRowProps {
   form: SchemaForm<LitterWeightsInput, LitterWeightsValues>;
   animal: AnimalRead;
+  autoFocus: boolean;
+  /** Called on Enter. */
+  onSubmitEditing: () => void;
 }
 
-export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactNode {
+export function WeightRow({
+  form: { control },
+  animal,
+  autoFocus,
+  onSubmitEditing,
+}: WeightRowProps): ReactNode {
   const today = useToday();
   const fontScale = useFontScale();
-  const measuredOn = useWatch({ control, name: "measuredOn" });
+  const { timezone } = useActiveLocation();
+  const [measuredOn, clockTime] = useWatch({ control, name: ["measuredOn", "clockTime"] });
   const {
     field: { ref, value = "", onChange, onBlur },
     fieldState,
   } = useController({ control, name: `gramsByAnimalId.${animal.id}` });
-  const { sameDayEntry, previousEntry } = useCacheSelector((cache) =>
-    findWeightEntries(cache, animal.id, measuredOn),
+  const { birthEntry, latestEntry } = useCacheSelector((cache) =>
+    getGrowth(cache, animal.id, getMeasurementTime({ measuredOn, clockTime }, timezone)),
   );
   const weightUnit = useWeightUnit();
   const isPounds = isPoundsInput(value, weightUnit);
-  const inputProps = { ref, value, error: fieldState.invalid, onChangeText: onChange, onBlur };
+  const inputProps = {
+    ref,
+    value,
+    error: fieldState.invalid,
+    onChangeText: onChange,
+    onBlur,
+    autoFocus,
+    onSubmitEditing,
+  };
   const grams = optionalGramsField.safeParse(value).data;
+  const gainSinceBirthGrams =
+    grams && birthEntry ? convertToGrams(grams / 1000 - birthEntry.weightKg) : undefined;
 
-  function describeEntries(): string {
-    if (sameDayEntry)
-      return t("breeding.weights.replaces", { weight: formatEntry(sameDayEntry, weightUnit) });
-    if (!previousEntry) return t("breeding.weights.notWeighed");
-    return joinDetails(
-      formatEntry(previousEntry, weightUnit),
-      formatRelativeDate(previousEntry.measuredOn, today),
-    );
+  function describeLatestEntry(): string | undefined {
+    if (!latestEntry) return t("breeding.weights.notWeighed");
+    if (latestEntry.isBirthWeight) return undefined;
+    const time =
+      latestEntry.measuredAt && latestEntry.measuredOn === today
+        ? formatTime(latestEntry.measuredAt, timezone)
+        : formatRelativeDate(latestEntry.measuredOn, today);
+    return t("breeding.weights.lastWeight", { weight: formatEntry(latestEntry, weightUnit), time });
+  }
+
+  function describeBirthEntry(): string | undefined {
+    if (!birthEntry) return undefined;
+    return gainSinceBirthGrams === undefined || latestEntry?.isBirthWeight
+      ? t("breeding.weights.birthWeight", { weight: formatEntry(birthEntry, weightUnit) })
+      : t("breeding.weights.changeSinceBirth", {
+          change: formatWeightChange(gainSinceBirthGrams, weightUnit),
+        });
   }
 
   return (
@@ -77,14 +104,20 @@ export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactN
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <View className="shrink grow-[100]" style={{ flexBasis: MIN_LABEL_WIDTH * fontScale }}>
           <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+            <AnimalAvatar animal={animal} size={20} />
             <Text variant="title" className="shrink">
               {animal.name}
             </Text>
-            {grams && previousEntry ? (
-              <WeightGainBadge gainGrams={grams - convertToGrams(previousEntry.weightKg)} />
+            {grams && latestEntry ? (
+              <WeightGainBadge
+                gainGrams={convertToGrams(grams / 1000 - latestEntry.weightKg)}
+                isBelowBirthWeight={(gainSinceBirthGrams ?? 0) < 0}
+              />
             ) : null}
           </View>
-          <Text variant="secondary">{describeEntries()}</Text>
+          <Text variant="secondary">
+            {compact([describeLatestEntry(), describeBirthEntry()]).join("\n")}
+          </Text>
         </View>
         <View
           className="grow"
@@ -105,7 +138,6 @@ export function WeightRow({ form: { control }, animal }: WeightRowProps): ReactN
               }
               returnKeyType="next"
               submitBehavior="submit"
-              onSubmitEditing={() => KeyboardController.setFocusTo("next")}
             />
           )}
         </View>

@@ -42,7 +42,7 @@ export function WithRemainingYoung({
         title={t("breeding.noYoung.title")}
         message={t("breeding.noYoung.message")}
         action={{
-          label: t("breeding.young.add"),
+          label: t(`breeding.young.add.${summary.species}`),
           onPress: () => router.replace(`/litters/${litterId}/young`),
         }}
       />

@@ -14,6 +14,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { SEX_OPTIONS } from "@/features/animals/animalOptions";
 import { useWeightUnit } from "@/stores/workspace";
 
+import { CollarField } from "./CollarPicker";
+
 interface YoungCardProps {
   form: SchemaForm<YoungInput, YoungValues>;
   index: number;
@@ -48,6 +50,7 @@ export function YoungCard({ form: { control }, index, onRemove }: YoungCardProps
         options={SEX_OPTIONS}
         isGrid
       />
+      <CollarField control={control} name={`young.${index}.collarColor`} />
       <FieldRow minFieldWidth={weightUnit === "lb" ? 200 : undefined}>
         <TextField
           control={control}

@@ -56,14 +56,14 @@ function YoungForm({ summary }: { summary: LitterSummary }): ReactNode {
   }
 
   async function saveYoung(values: YoungValues): Promise<void> {
-    await workspace.saveMutations(...buildBirthRecording(workspace.cache, summary, values));
+    await workspace.saveMutations(...buildBirthRecording(summary, values));
     showSnackbar(t("breeding.young.added", { young: youngCountText }));
     goBack();
   }
 
   return (
     <FormScreen
-      title={t(summary.litter.bornOn ? "breeding.young.add" : "breeding.young.recordBirth")}
+      title={t(`breeding.young.add.${summary.species}`)}
       subtitle={formatLitterName(summary)}
       form={form}
       draftKey={`litter-young:${summary.id}`}

@@ -1,42 +1,69 @@
-import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
-import { getLatestGainGrams } from "@faunaday/shared/domains/breeding/selectors/growth";
-import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
-import { formatWeight } from "@faunaday/shared/formatters/quantities";
+import { formatGrowth } from "@faunaday/shared/domains/breeding/formatters/growth";
+import { findReservation } from "@faunaday/shared/domains/breeding/selectors/buyers";
+import { getGrowth } from "@faunaday/shared/domains/breeding/selectors/growth";
+import { formatDate } from "@faunaday/shared/formatters/dates";
+import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AnimalRead } from "@faunaday/shared/types/api";
+import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
+import HeartHandshake from "lucide-react-native/icons/heart-handshake";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Text } from "@/components/ui/Text";
-import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
+import { COMPACT_AVATAR_SIZE, CompactRow, RowMark } from "@/components/ui/CompactRow";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWeightUnit } from "@/stores/workspace";
 
 import { WeightGainBadge } from "./WeightGainBadge";
 
+/** Undefined for an animal that is still with the breeder. */
+function describeDeparture(animal: AnimalRead, buyer: ClientRead | undefined): string | undefined {
+  if (animal.deceasedOn)
+    return animal.isStillborn
+      ? t("whelping.stillborn")
+      : t("whelping.died", { date: formatDate(animal.deceasedOn, "dayMonthYear") });
+  if (animal.clientId === null) return undefined;
+  return buyer && !buyer.deletedAt
+    ? t("breeding.handOver.withBuyer", { buyer: formatClientName(buyer) })
+    : t("breeding.handOver.summaryTitle");
+}
+
 export function YoungListItem({ animal }: { animal: AnimalRead }): ReactNode {
-  const buyer = useRecord("clients", animal.clientId);
   const weightUnit = useWeightUnit();
-  const gainGrams = useCacheSelector((cache) => getLatestGainGrams(cache, animal.id));
-  const weight =
-    animal.weightKg !== null && isLivingOwnAnimal(animal) ? (
-      <View className="items-end gap-0.5">
-        <Text variant="title">{formatWeight(animal.weightKg, weightUnit)}</Text>
-        {gainGrams !== undefined && <WeightGainBadge gainGrams={gainGrams} />}
-      </View>
-    ) : undefined;
+  const departure = describeDeparture(animal, useRecord("clients", animal.clientId));
+  const growth = useCacheSelector((cache) => getGrowth(cache, animal.id));
+  const reservingClient = useCacheSelector((cache) => findReservation(cache, animal)?.client);
+  const { gainGrams, birthEntry, latestEntry } = growth;
 
   return (
-    <AnimalListItem
-      animal={animal}
-      subtitle={joinDetails(
-        animal.sex !== "unknown" && t(`animals.sexes.${animal.sex}`),
-        buyer
-          ? t("breeding.handOver.withBuyer", { buyer: formatClientName(buyer) })
-          : animal.coatColor,
-      )}
-      trailing={weight}
+    <CompactRow
+      title={animal.name}
+      titleSuffix={animal.sex === "unknown" ? null : t(`animals.sexes.${animal.sex}`)}
+      marks={
+        reservingClient && (
+          <RowMark
+            icon={HeartHandshake}
+            color="accentText"
+            label={t("litterBuyers.reservedFor", { buyer: formatClientName(reservingClient) })}
+          />
+        )
+      }
+      subtitle={departure ?? formatGrowth(growth, weightUnit)}
+      warning={animal.alertText}
+      leading={<AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
+      trailing={
+        !departure &&
+        latestEntry &&
+        gainGrams !== undefined && (
+          <View>
+            <WeightGainBadge
+              gainGrams={gainGrams}
+              isBelowBirthWeight={latestEntry.weightKg < (birthEntry?.weightKg ?? 0)}
+            />
+          </View>
+        )
+      }
       onPress={() => router.push(`/animals/${animal.id}`)}
     />
   );

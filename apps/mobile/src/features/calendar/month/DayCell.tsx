@@ -15,6 +15,8 @@ import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
+import { useBreedingEvents } from "../BreedingEventPills";
+
 export const MAX_GRID_FONT_SCALE = 1.3;
 
 const MAX_DOT_COUNT = 3;
@@ -45,6 +47,10 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
       absence: summariseAbsences(cache, location, date),
     };
   });
+  const breedingEvents = useBreedingEvents(date);
+  const caption = breedingEvents[0]
+    ? t(`breeding.eventCaptions.${breedingEvents[0].kind}`)
+    : absence?.label;
 
   return (
     <Pressable
@@ -54,6 +60,7 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
         formatDate(date, "long"),
         t("appointments.count", { count }),
         absence?.label,
+        ...breedingEvents.map(({ kind, name }) => t(`breeding.events.${kind}`, { name })),
       ]).join(", ")}
       className="h-[58px] w-full items-center justify-center pb-[24px] active:opacity-60"
       onPress={onPress}
@@ -84,11 +91,11 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
           />
         ))}
       </View>
-      {absence && (
+      {caption !== undefined && (
         <View className="absolute inset-x-px bottom-0 overflow-hidden rounded">
-          {!absence.isUnavailable && <Hatching isFaint />}
+          {absence && !absence.isUnavailable && <Hatching isFaint />}
           <Text variant="tab" numberOfLines={1} allowFontScaling={false} className="text-center">
-            {absence.label}
+            {caption}
           </Text>
         </View>
       )}

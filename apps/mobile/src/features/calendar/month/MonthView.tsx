@@ -17,6 +17,7 @@ import { useActiveLocation } from "@/stores/workspace";
 
 import { AbsenceBadges } from "./AbsenceBadges";
 import { MonthCalendar } from "./MonthCalendar";
+import { BreedingEventPills } from "../BreedingEventPills";
 
 interface MonthViewProps {
   date: string;
@@ -46,6 +47,7 @@ export function MonthView({
         action={{ label: t("calendar.openDay"), onPress: onOpenDay }}
       />
       <AbsenceBadges date={date} />
+      <BreedingEventPills date={date} />
       <HistoryNotice status={historyStatus} />
     </>
   );

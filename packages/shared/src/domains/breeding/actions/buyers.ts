@@ -1,8 +1,12 @@
+import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
+import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
+import type { AnimalRead } from "../../../types/api";
 import { buildClientCreation } from "../../records/actions/clients";
 import { splitFullName } from "../../records/schemas/client";
 import type { BuyerValues } from "../schemas/buyer";
+import { listLitterBuyers, type BuyerSummary } from "../selectors/buyers";
 
 /** Returns the buyer's client id and, for a new buyer, the mutation that creates that client. */
 export function resolveBuyer(values: BuyerValues): { clientId: string; creation?: Mutation } {
@@ -16,4 +20,23 @@ export function resolveBuyer(values: BuyerValues): { clientId: string; creation?
     ...contactFields,
   });
   return { clientId, creation };
+}
+
+/** Points the client's open entry on the litter's list at the animal that they receive. */
+export function buildBuyerFulfilment(
+  cache: RecordCache,
+  animal: AnimalRead,
+  clientId: string,
+): Mutation | undefined {
+  const entries = listLitterBuyers(cache, animal.litterId).filter(
+    ({ client, status }) => client.id === clientId && status !== "handedOver",
+  );
+  const entry = entries.find(({ buyer }) => buyer.animalId === animal.id) ?? entries[0];
+  return entry && buildUpdateMutation("litterBuyers", entry.buyer, { animalId: animal.id });
+}
+
+export function buildBuyerCarryOver(buyers: readonly BuyerSummary[], litterId: string): Mutation[] {
+  return buyers.flatMap(
+    ({ buyer }) => buildUpdateMutation("litterBuyers", buyer, { litterId, animalId: null }) ?? [],
+  );
 }

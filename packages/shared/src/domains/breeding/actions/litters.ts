@@ -1,14 +1,24 @@
 import { compact, pickBy } from "es-toolkit";
 
+import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
 import type { AnimalRead, LitterRead } from "../../../types/api";
 import { buildAnimalCreation } from "../../records/actions/animals";
-import { buildDailyWeightRecording } from "../../records/actions/health";
-import type { LitterWeightsValues } from "../schemas/litterWeights";
-import type { YoungValues } from "../schemas/young";
+import {
+  buildBirthDatePatches,
+  buildBirthWeightRecording,
+  buildWeightRecording,
+} from "../../records/actions/health";
+import { getMeasurementTime, type LitterWeightsValues } from "../schemas/litterWeights";
+import {
+  getLitterBreed,
+  getYoungRowInput,
+  type BirthValues,
+  type YoungValues,
+} from "../schemas/young";
 import type { LitterSummary } from "../selectors/litters";
 
 type InheritedFields = Pick<AnimalRead, "damId" | "sireId" | "birthDate">;
@@ -25,32 +35,20 @@ export function buildYoungUpdates(
 ): Mutation[] {
   const previousFields = getInheritedFields(litter);
   const newFields = getInheritedFields({ ...litter, ...fields });
-  return compact(
-    cache.listByField("animals", "litterId", litter.id).map((animal) =>
-      buildUpdateMutation(
-        "animals",
-        animal,
-        pickBy(newFields, (_value, name) => animal[name] === previousFields[name]),
-      ),
-    ),
-  );
+  return cache.listByField("animals", "litterId", litter.id).flatMap((animal) => {
+    const changes = pickBy(newFields, (_value, name) => animal[name] === previousFields[name]);
+    const otherPatches = buildBirthDatePatches(cache, animal, changes.birthDate);
+    return buildUpdateMutation("animals", animal, changes, { otherPatches }) ?? [];
+  });
 }
 
-function buildGramsRecording(
-  cache: RecordCache,
-  animalId: string,
-  measuredOn: string,
-  grams: number | null,
-): Mutation | undefined {
-  if (grams === null) return undefined;
-  return buildDailyWeightRecording(cache, { animalId, measuredOn, weightKg: grams / 1000 });
-}
+type Newborn = YoungValues["young"][number] &
+  Partial<Pick<AnimalRead, "birthTime" | "isStillborn" | "deceasedOn">>;
 
-/** Sets the litter's birth date, and creates each of the young with its birth weight. */
+/** Creates each of the young with its birth weight. The litter's bornOn is that of its firstborn. */
 export function buildBirthRecording(
-  cache: RecordCache,
-  { litter, species }: LitterSummary,
-  { bornOn, breed, young }: YoungValues,
+  { litter, species, young: siblings }: LitterSummary,
+  { bornOn, breed, young }: Omit<YoungValues, "young"> & { young: Newborn[] },
 ): Mutation[] {
   const sharedFields = {
     ...getInheritedFields({ ...litter, bornOn }),
@@ -63,23 +61,60 @@ export function buildBirthRecording(
     const id = generateId();
     return [
       buildAnimalCreation({ id, ...sharedFields, ...fields }),
-      buildGramsRecording(cache, id, bornOn, grams),
+      grams !== null &&
+        buildBirthWeightRecording({
+          id: generateId(),
+          animalId: id,
+          measuredOn: bornOn,
+          weightKg: grams / 1000,
+        }),
     ];
   });
-  return compact([
-    buildUpdateMutation("litters", litter, { bornOn }),
-    ...buildYoungUpdates(cache, litter, { bornOn }),
-    ...creations,
-  ]);
+  const isFirstborn = siblings.length === 0 || !litter.bornOn || bornOn < litter.bornOn;
+  return compact([isFirstborn && buildUpdateMutation("litters", litter, { bornOn }), ...creations]);
 }
 
+/** The collar's colour, unless a sibling has that name. A stillborn animal gets a number. */
+export function getNewbornName(
+  { species, young }: LitterSummary,
+  { collarColor, isStillborn }: BirthValues,
+): string {
+  const colorName = collarColor && !isStillborn && t(`whelping.colors.${collarColor}`);
+  return colorName && young.every(({ name }) => name !== colorName)
+    ? colorName
+    : getYoungRowInput(species, young).name;
+}
+
+export function buildSingleBirthRecording(summary: LitterSummary, values: BirthValues): Mutation[] {
+  const { bornOn, ...fields } = values;
+  const newborn = {
+    ...fields,
+    name: getNewbornName(summary, values),
+    coatColor: null,
+    ...(fields.isStillborn && { collarColor: null, deceasedOn: bornOn }),
+  };
+  return buildBirthRecording(summary, {
+    bornOn,
+    breed: getLitterBreed(summary) || null,
+    young: [newborn],
+  });
+}
+
+/** Always adds entries, so that no earlier weight is lost. */
 export function buildLitterWeighing(
   cache: RecordCache,
-  { measuredOn, gramsByAnimalId }: LitterWeightsValues,
+  values: LitterWeightsValues,
+  timezone: string,
 ): Mutation[] {
-  return compact(
-    Object.entries(gramsByAnimalId).map(([animalId, grams]) =>
-      buildGramsRecording(cache, animalId, measuredOn, grams),
-    ),
+  const time = getMeasurementTime(values, timezone);
+  return Object.entries(values.gramsByAnimalId).flatMap(([animalId, grams]) =>
+    grams === null
+      ? []
+      : buildWeightRecording(cache, {
+          id: generateId(),
+          animalId,
+          ...time,
+          weightKg: grams / 1000,
+        }),
   );
 }

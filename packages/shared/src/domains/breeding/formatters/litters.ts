@@ -6,10 +6,11 @@ import { formatAge } from "../../../formatters/quantities";
 import { t } from "../../../i18n/translate";
 import { countDaysBetween } from "../../../time/time";
 import type { Species } from "../../../types/api";
+import { countYoung } from "../rules/litters";
 import type { LitterSummary } from "../selectors/litters";
 
 /** "Willow × Bracken" */
-function formatParentNames({ dam, sire }: Pick<LitterSummary, "dam" | "sire">): string {
+export function formatParentNames({ dam, sire }: Pick<LitterSummary, "dam" | "sire">): string {
   return compact([dam?.name, sire?.name]).join(" × ");
 }
 
@@ -25,12 +26,29 @@ export function formatYoungCount(species: Species, count: number): string {
   return t(`breeding.young.counts.${species}`, { count });
 }
 
+/** "1 stillborn · 1 died", or an empty string. */
+export function formatDeathCounts(young: LitterSummary["young"]): string {
+  const { stillbornCount, diedCount } = countYoung(young);
+  return joinDetails(
+    stillbornCount > 0 && t("whelping.stillbornCount", { count: stillbornCount }),
+    diedCount > 0 && t("whelping.diedCount", { count: diedCount }),
+  );
+}
+
+/** "5 puppies · 1 stillborn" */
+export function formatLitterCounts({ species, young }: LitterSummary): string {
+  const { livingCount } = countYoung(young);
+  return joinDetails(
+    livingCount > 0 && formatYoungCount(species, livingCount),
+    formatDeathCounts(young),
+  );
+}
+
 /** "5 puppies · Willow × Bracken". It omits the parents of a litter that is named after them. */
 export function formatLitterDetails(summary: LitterSummary): string {
-  const { litter, species, young } = summary;
   return joinDetails(
-    young.length > 0 && formatYoungCount(species, young.length),
-    litter.name && formatParentNames(summary),
+    formatLitterCounts(summary),
+    summary.litter.name && formatParentNames(summary),
   );
 }
 

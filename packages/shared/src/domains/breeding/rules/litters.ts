@@ -10,6 +10,7 @@ const GESTATION_DAYS: Partial<Record<Species, number>> = {
 const MAX_OVERDUE_DAYS = 45;
 const MAX_REARING_DAYS = 120;
 const MAX_FOAL_REARING_DAYS = 365;
+export const MIN_LEAVING_AGE_DAYS = 56;
 
 export type LitterStatus = "expected" | "current" | "past";
 
@@ -17,6 +18,37 @@ export type LitterStatus = "expected" | "current" | "past";
 export function estimateDueDate(matedOn: string, species: Species): string | undefined {
   const gestationDays = GESTATION_DAYS[species];
   return gestationDays === undefined ? undefined : addDays(matedOn, gestationDays);
+}
+
+export function isDogOrCat(species: Species): boolean {
+  return species === "dog" || species === "cat";
+}
+
+/** The day on which a puppy or a kitten is 8 weeks old. Undefined for any other species. */
+export function getEarliestLeavingDate(
+  birthDate: string | null,
+  species: Species,
+): string | undefined {
+  return birthDate && isDogOrCat(species) ? addDays(birthDate, MIN_LEAVING_AGE_DAYS) : undefined;
+}
+
+export function getLeavingDate(litter: LitterRead, species: Species): string | undefined {
+  return litter.leavesOn ?? getEarliestLeavingDate(litter.bornOn, species);
+}
+
+/** A birth can continue past midnight. */
+export function isBirthPossible({ bornOn }: LitterRead, today: string): boolean {
+  return !bornOn || countDaysBetween(bornOn, today) <= 1;
+}
+
+export function countYoung(
+  young: readonly AnimalRead[],
+): Record<"livingCount" | "stillbornCount" | "diedCount", number> {
+  const livingCount = young.filter(({ deceasedOn }) => !deceasedOn).length;
+  const stillbornCount = young.filter(
+    ({ deceasedOn, isStillborn }) => deceasedOn && isStillborn,
+  ).length;
+  return { livingCount, stillbornCount, diedCount: young.length - livingCount - stillbornCount };
 }
 
 export function isOwnAnimal(animal: AnimalRead): boolean {

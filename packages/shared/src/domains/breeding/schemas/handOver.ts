@@ -6,6 +6,8 @@ import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead } from "../../../types/api";
 import { areDatesOrdered, isPastOrSavedDate } from "../../records/rules/plausibility";
+import { findDuplicateAnimal } from "../../records/selectors/duplicates";
+import { findReservation } from "../selectors/buyers";
 
 const handOverFields = buyerFields.and(
   z.object({ handedOverOn: dateField, microchip: optionalShortTextField }),
@@ -15,10 +17,17 @@ export type HandOverInput = z.input<typeof handOverFields>;
 export type HandOverValues = z.output<typeof handOverFields>;
 
 export function createHandOverSchema(
-  { birthDate, handedOverOn: savedDate }: AnimalRead,
+  cache: RecordCache,
+  { id, birthDate, handedOverOn: savedDate }: AnimalRead,
   today: string,
 ): typeof handOverFields {
   return handOverFields
+    .superRefine(({ microchip }, context) => {
+      const duplicate = microchip && findDuplicateAnimal(cache, { id, microchip });
+      if (!duplicate) return;
+      const message = t("breeding.handOver.duplicateMicrochip", { name: duplicate.name });
+      context.addIssue({ code: "custom", path: ["microchip"], message });
+    })
     .refine(
       ({ handedOverOn }) => handedOverOn === savedDate || areDatesOrdered(birthDate, handedOverOn),
       {
@@ -38,7 +47,7 @@ export function getHandOverInput(
   today: string,
 ): HandOverInput {
   return {
-    ...getBuyerInput(cache, animal.clientId),
+    ...getBuyerInput(cache, animal.clientId ?? findReservation(cache, animal)?.client.id),
     handedOverOn: animal.handedOverOn ?? today,
     microchip: animal.microchip ?? "",
   };

@@ -1,3 +1,4 @@
+import { compact, uniq } from "es-toolkit";
 import { z } from "zod";
 
 import { createParentsCheck, optionalParentField } from "./parents";
@@ -7,13 +8,20 @@ import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { LitterCreate, LitterRead } from "../../../types/api";
 import { isPastOrSavedDate } from "../../records/rules/plausibility";
 
+export const MAX_LATER_MATING_COUNT = 10;
+
 const litterFields = z.object({
   name: shortTextField,
   damId: z.string().min(1, t("breeding.litter.damRequired")),
   sireId: optionalParentField,
   matedOn: optionalDateField,
+  laterMatingDates: z
+    .array(optionalDateField)
+    .max(MAX_LATER_MATING_COUNT)
+    .transform((dates) => uniq(compact(dates)).sort()),
   dueOn: optionalDateField,
   bornOn: optionalDateField,
+  leavesOn: optionalDateField,
   notes: longTextField,
 }) satisfies z.ZodType<LitterCreate>;
 
@@ -37,6 +45,18 @@ export function createLitterSchema(
       path: ["bornOn"],
       message: beforeMatingMessage,
     })
+    .refine(
+      ({ matedOn, laterMatingDates }) =>
+        laterMatingDates.every((date) => matedOn && date > matedOn),
+      {
+        path: ["matedOn"],
+        message: t("breeding.litter.firstMatingRequired"),
+      },
+    )
+    .refine(({ bornOn, leavesOn }) => !bornOn || !leavesOn || leavesOn >= bornOn, {
+      path: ["leavesOn"],
+      message: t("breeding.beforeBirth"),
+    })
     .refine(({ bornOn }) => bornOn !== null || youngIds.length === 0, {
       path: ["bornOn"],
       message: t("validation.date"),
@@ -53,8 +73,10 @@ export function getLitterInput(litter: Partial<LitterRead>): LitterInput {
     damId: litter.damId ?? "",
     sireId: litter.sireId ?? "",
     matedOn: litter.matedOn ?? "",
+    laterMatingDates: litter.laterMatingDates ?? [],
     dueOn: litter.dueOn ?? "",
     bornOn: litter.bornOn ?? "",
+    leavesOn: litter.leavesOn ?? "",
     notes: litter.notes ?? "",
   };
 }

@@ -1,9 +1,11 @@
 import { z } from "zod";
 
-import { dateField } from "../../../forms/fields";
+import { clockTimeField, dateField } from "../../../forms/fields";
 import { parsePoundsInput, splitPoundsInput } from "../../../forms/weights";
 import { t } from "../../../i18n/translate";
+import { formatInstant, toInstantMs } from "../../../time/time";
 import type { LitterRead } from "../../../types/api";
+import type { MeasurementTime } from "../../records/selectors/health";
 
 const MAX_GRAMS = 999_999;
 
@@ -24,12 +26,26 @@ export const optionalGramsField = z.string().transform((text, context) => {
 
 const litterWeightsFields = z.object({
   measuredOn: dateField,
+  clockTime: clockTimeField,
   // A restored draft has no value for an animal that was added after it was stored.
   gramsByAnimalId: z.record(z.string(), optionalGramsField.prefault("")),
 });
 
 export type LitterWeightsInput = z.input<typeof litterWeightsFields>;
 export type LitterWeightsValues = z.output<typeof litterWeightsFields>;
+
+/** measuredAt is null while the form's date or time is incomplete. */
+export function getMeasurementTime(
+  { measuredOn, clockTime }: Pick<LitterWeightsInput, "measuredOn" | "clockTime">,
+  timezone: string,
+): MeasurementTime {
+  const isValid =
+    dateField.safeParse(measuredOn).success && clockTimeField.safeParse(clockTime).success;
+  return {
+    measuredOn,
+    measuredAt: isValid ? formatInstant(toInstantMs(measuredOn, clockTime, timezone)) : null,
+  };
+}
 
 export function createLitterWeightsSchema(
   { bornOn }: LitterRead,

@@ -14,9 +14,18 @@ export interface LitterSummary {
   dam?: AnimalRead;
   sire?: AnimalRead;
   species: Species;
-  /** Sorted by creation time. */
+  /** Everyone born, sorted by creation time. */
   young: AnimalRead[];
   status: LitterStatus;
+}
+
+/** An animal that was handed over still counts after its record, or its buyer's, is deleted. */
+function listYoung(cache: RecordCache, litterId: string): AnimalRead[] {
+  const deletedYoung = cache
+    .listDeletedRecords("animals")
+    .filter((animal) => animal.litterId === litterId && animal.clientId !== null);
+  // A device generates ascending ids, and unlike createdAt they do not change on sync.
+  return sortBy([...cache.listByField("animals", "litterId", litterId), ...deletedYoung], ["id"]);
 }
 
 export function getLitterSummary(
@@ -26,8 +35,7 @@ export function getLitterSummary(
 ): LitterSummary {
   const dam = cache.getRecord("animals", litter.damId);
   const species = dam?.species ?? "other";
-  // A device generates ascending ids, and unlike createdAt they do not change on sync.
-  const young = sortBy(cache.listByField("animals", "litterId", litter.id), ["id"]);
+  const young = listYoung(cache, litter.id);
   return {
     id: litter.id,
     litter,

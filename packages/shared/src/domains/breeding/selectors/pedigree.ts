@@ -9,6 +9,7 @@ import { isLivingOwnAnimal } from "../rules/litters";
 
 const MIN_SUGGESTED_PARENT_AGE_DAYS = 120;
 const PEDIGREE_GENERATION_COUNT = 3;
+const KINSHIP_GENERATION_COUNT = 5;
 export const PEDIGREE_ANCESTOR_COUNT = 2 + 4 + 8;
 
 export interface PedigreeNode {
@@ -37,11 +38,31 @@ export function listAncestors({ sire, dam }: PedigreeNode): AnimalRead[] {
   return compact([sire, dam]).flatMap((parent) => [parent.animal, ...listAncestors(parent)]);
 }
 
-export function listCommonAncestors({ sire, dam }: PedigreeNode): AnimalRead[] {
+export function listCommonAncestors({ sire, dam }: Omit<PedigreeNode, "animal">): AnimalRead[] {
   if (!sire || !dam) return [];
   return uniq(
     intersection([sire.animal, ...listAncestors(sire)], [dam.animal, ...listAncestors(dam)]),
   );
+}
+
+/**
+ * The nearest animals in both pedigrees, over five generations. A parent counts as part of its own
+ * pedigree, so a father and his daughter share him.
+ */
+export function listSharedAncestors(
+  cache: RecordCache,
+  dam: AnimalRead,
+  sire: AnimalRead,
+): AnimalRead[] {
+  const damNode = getPedigree(cache, dam, KINSHIP_GENERATION_COUNT);
+  const sireNode = getPedigree(cache, sire, KINSHIP_GENERATION_COUNT);
+  const commonAncestors = listCommonAncestors({ dam: damNode, sire: sireNode });
+  function listNearest(node: PedigreeNode): AnimalRead[] {
+    return commonAncestors.includes(node.animal)
+      ? [node.animal]
+      : compact([node.sire, node.dam]).flatMap(listNearest);
+  }
+  return uniq([damNode, sireNode].flatMap(listNearest));
 }
 
 export function createsAncestryCycle(

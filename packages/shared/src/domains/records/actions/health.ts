@@ -8,12 +8,17 @@ import {
 } from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
 import { getCurrentInstant } from "../../../time/time";
-import type { WeightEntryRead } from "../../../types/api";
+import type { AnimalRead, WeightEntryRead } from "../../../types/api";
 import type { RecordFields, RecordPatch } from "../../../types/records";
-import { listWeightEntries, sortWeightEntries } from "../selectors/health";
+import { isMeasuredBy, listWeightEntries, sortWeightEntries } from "../selectors/health";
 
 type HealthFields = Omit<RecordFields<"healthRecords">, "signedAt">;
-type WeightFields = Omit<RecordFields<"weightEntries">, "signedAt" | "visitReportId">;
+type WeightFields = Omit<
+  RecordFields<"weightEntries">,
+  "signedAt" | "visitReportId" | "measuredAt" | "isBirthWeight"
+>;
+type NewWeightFields = WeightFields &
+  Partial<Pick<WeightEntryRead, "visitReportId" | "measuredAt">>;
 type RequiredHealthField = "id" | "animalId" | "kind" | "name" | "givenOn";
 
 export function buildHealthRecordCreation(
@@ -21,7 +26,7 @@ export function buildHealthRecordCreation(
 ): Mutation {
   return buildCreateMutation(
     "healthRecords",
-    { batchNumber: null, nextDueOn: null, notes: "", visitReportId: null, ...fields },
+    { batchNumber: null, result: null, nextDueOn: null, notes: "", visitReportId: null, ...fields },
     { signedAt: null },
   );
 }
@@ -31,25 +36,56 @@ function buildAnimalWeightPatch(animalId: string, weightKg: number | undefined):
   return buildPatch("animals", animalId, { weightKg: weightKg ?? null });
 }
 
-export function buildWeightRecording(
-  cache: RecordCache,
-  fields: WeightFields & { visitReportId?: string | null },
+function buildWeightCreation(
+  fields: NewWeightFields,
+  { isBirthWeight, isNewest }: { isBirthWeight: boolean; isNewest: boolean },
 ): Mutation {
-  const { animalId, measuredOn, weightKg } = fields;
   const { request, recordPatches } = buildCreateMutation(
     "weightEntries",
-    { visitReportId: null, ...fields },
-    { signedAt: null },
-  );
-  const isNewest = listWeightEntries(cache, animalId).every(
-    (entry) => entry.measuredOn <= measuredOn,
+    { visitReportId: null, measuredAt: null, ...fields },
+    { signedAt: null, isBirthWeight },
   );
   return {
     request: { ...request, body: { ...fields, occurredAt: getCurrentInstant() } },
     recordPatches: isNewest
-      ? [...recordPatches, buildAnimalWeightPatch(animalId, weightKg)]
+      ? [...recordPatches, buildAnimalWeightPatch(fields.animalId, fields.weightKg)]
       : recordPatches,
   };
+}
+
+/** For an animal whose creation is queued together with it. */
+export function buildBirthWeightRecording(fields: WeightFields): Mutation {
+  return buildWeightCreation(fields, { isBirthWeight: true, isNewest: true });
+}
+
+/** As on the server, the first entry on the birth date that has no time is the birth weight. */
+export function buildWeightRecording(cache: RecordCache, fields: NewWeightFields): Mutation {
+  const { animalId, measuredOn, measuredAt = null, visitReportId } = fields;
+  const entries = listWeightEntries(cache, animalId);
+  const isBirthWeight =
+    measuredOn === cache.getRecord("animals", animalId)?.birthDate &&
+    !measuredAt &&
+    !visitReportId &&
+    !entries[0]?.isBirthWeight;
+  const isNewest = entries.every(
+    (entry) => !isBirthWeight && isMeasuredBy(entry, { measuredOn, measuredAt }),
+  );
+  return buildWeightCreation(fields, { isBirthWeight, isNewest });
+}
+
+/** Predicts that the server moves the birth weight and a stillbirth to a corrected birthDate. */
+export function buildBirthDatePatches(
+  cache: RecordCache,
+  animal: AnimalRead,
+  birthDate: string | null | undefined,
+): RecordPatch[] {
+  if (!birthDate || birthDate === animal.birthDate) return [];
+  const patches = listWeightEntries(cache, animal.id)
+    .filter(({ isBirthWeight }) => isBirthWeight)
+    .map(({ id }) => buildPatch("weightEntries", id, { measuredOn: birthDate }));
+  return animal.isStillborn
+    ? [...patches, buildPatch("animals", animal.id, { deceasedOn: birthDate })]
+    : patches;
 }
 
 export function buildWeightEntryUpdate(
@@ -69,15 +105,18 @@ export function buildWeightEntryUpdate(
   });
 }
 
-/** Corrects the animal's entry of that date, unless it is a report's line. Adds an entry otherwise. */
+/**
+ * Corrects the animal's last entry of that date. It adds an entry instead if that one is a report's
+ * line, is the birth weight or has a time.
+ */
 export function buildDailyWeightRecording(
   cache: RecordCache,
   fields: Omit<WeightFields, "id">,
 ): Mutation | undefined {
   const entry = listWeightEntries(cache, fields.animalId)
-    .filter(({ measuredOn, visitReportId }) => measuredOn === fields.measuredOn && !visitReportId)
+    .filter(({ measuredOn }) => measuredOn === fields.measuredOn)
     .at(-1);
-  return entry
+  return entry && !entry.visitReportId && !entry.isBirthWeight && !entry.measuredAt
     ? buildWeightEntryUpdate(cache, entry, { weightKg: fields.weightKg })
     : buildWeightRecording(cache, { id: generateId(), ...fields });
 }

@@ -9,6 +9,13 @@ const DUE_NOTICE_SHARE_OF_INTERVAL = 0.25;
 
 export type DueStatus = "overdue" | "dueSoon" | "upToDate";
 
+/** The kinds of health record that are not doses, and are never due. */
+export type BreedingKind = "heat" | "health_test";
+
+export function isBreedingKind(kind: string | undefined): kind is BreedingKind {
+  return kind === "heat" || kind === "health_test";
+}
+
 export interface DoseInterval {
   count: number;
   unit: "weeks" | "months" | "years";

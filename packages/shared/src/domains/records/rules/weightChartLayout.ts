@@ -1,18 +1,22 @@
 import { sortBy } from "es-toolkit";
 
 import { KILOGRAMS_PER_POUND } from "../../../formatters/quantities";
-import { countDaysBetween } from "../../../time/time";
+import { countDaysBetween, parseClockTime } from "../../../time/time";
 import type { WeightEntryRead, WeightUnit } from "../../../types/api";
 
 /** The axis spans at least this share of the highest weight, so a small change is not exaggerated. */
 const MIN_AXIS_SHARE = 0.1;
 const ROUND_STEP_FACTORS = [1, 2, 5];
+const MINUTES_PER_DAY = 24 * 60;
 const TARGET_STEP_COUNT = 3;
 const GRAMS_PER_POUND = KILOGRAMS_PER_POUND * 1000;
 /** Half an ounce to 8 ounces. */
 const POUND_FRACTIONS = [1 / 32, 1 / 16, 1 / 8, 1 / 4, 1 / 2];
 
-export type WeightMeasurement = Pick<WeightEntryRead, "measuredOn" | "weightKg">;
+export interface WeightMeasurement extends Pick<WeightEntryRead, "measuredOn" | "weightKg"> {
+  /** The local time on measuredOn. */
+  clockTime?: string | null;
+}
 
 export interface WeightChartLayout {
   firstDate: string;
@@ -43,7 +47,12 @@ export function calculateWeightChartLayout(
   const dates = sortBy(measurements, ["measuredOn"]).map(({ measuredOn }) => measuredOn);
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
   if (!firstDate || !lastDate) return undefined;
-  const dayCount = countDaysBetween(firstDate, lastDate);
+  const getDayOffset = ({ measuredOn, clockTime }: WeightMeasurement): number =>
+    countDaysBetween(firstDate, measuredOn) +
+    parseClockTime(clockTime ?? "00:00") / MINUTES_PER_DAY;
+  const dayOffsets = measurements.map(getDayOffset);
+  const minDayOffset = Math.min(...dayOffsets);
+  const dayCount = Math.max(...dayOffsets) - minDayOffset;
 
   const grams = measurements.map(({ weightKg }) => Math.round(weightKg * 1000));
   const [minGrams, maxGrams] = [Math.min(...grams), Math.max(...grams)];
@@ -60,9 +69,9 @@ export function calculateWeightChartLayout(
       { length: stepCount + 1 },
       (_, index) => ((topStep - index) * stepGrams) / 1000,
     ),
-    getPosition: ({ measuredOn, weightKg }) => ({
-      x: dayCount === 0 ? 0.5 : countDaysBetween(firstDate, measuredOn) / dayCount,
-      y: (topStep - (weightKg * 1000) / stepGrams) / stepCount,
+    getPosition: (measurement) => ({
+      x: dayCount === 0 ? 0.5 : (getDayOffset(measurement) - minDayOffset) / dayCount,
+      y: (topStep - (measurement.weightKg * 1000) / stepGrams) / stepCount,
     }),
   };
 }

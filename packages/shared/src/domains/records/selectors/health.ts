@@ -3,7 +3,7 @@ import { sortBy, uniqBy } from "es-toolkit";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { HealthRecordRead, WeightEntryRead } from "../../../types/api";
 import type { AnyRecord } from "../../../types/records";
-import { normaliseHealthRecordName } from "../rules/health";
+import { isBreedingKind, normaliseHealthRecordName } from "../rules/health";
 
 /** An unsent record sorts last, because the server sets its createdAt only when it arrives. */
 export function getCreationTimeMs(record: AnyRecord): number {
@@ -12,7 +12,9 @@ export function getCreationTimeMs(record: AnyRecord): number {
 
 /** Every dose, latest first. */
 export function listHealthRecords(cache: RecordCache, animalId: string): HealthRecordRead[] {
-  const records = cache.listByField("healthRecords", "animalId", animalId);
+  const records = cache
+    .listByField("healthRecords", "animalId", animalId)
+    .filter(({ kind }) => !isBreedingKind(kind));
   return sortBy(records, ["givenOn", getCreationTimeMs, "id"]).reverse();
 }
 
@@ -21,9 +23,30 @@ export function listCurrentHealthRecords(cache: RecordCache, animalId: string): 
   return uniqBy(listHealthRecords(cache, animalId), ({ name }) => normaliseHealthRecordName(name));
 }
 
+function getMeasurementTimeMs(entry: WeightEntryRead): number {
+  return entry.measuredAt ? Date.parse(entry.measuredAt) : getCreationTimeMs(entry);
+}
+
+export type MeasurementTime = Pick<WeightEntryRead, "measuredOn" | "measuredAt">;
+
+/** True if entry sorts before a new entry with this measuredOn and measuredAt. */
+export function isMeasuredBy(
+  entry: WeightEntryRead,
+  { measuredOn, measuredAt }: MeasurementTime,
+): boolean {
+  if (entry.isBirthWeight) return true;
+  if (entry.measuredOn !== measuredOn) return entry.measuredOn < measuredOn;
+  return !measuredAt || getMeasurementTimeMs(entry) <= Date.parse(measuredAt);
+}
+
 /** Oldest first. */
 export function sortWeightEntries(entries: readonly WeightEntryRead[]): WeightEntryRead[] {
-  return sortBy(entries, ["measuredOn", getCreationTimeMs, "id"]);
+  return sortBy(entries, [
+    (entry) => !entry.isBirthWeight,
+    "measuredOn",
+    getMeasurementTimeMs,
+    "id",
+  ]);
 }
 
 /** Oldest first. */

@@ -28,6 +28,8 @@ function isDue(cache: RecordCache, record: HealthRecordRead, today: string): boo
   return (
     animal !== undefined &&
     isBookable(animal) &&
+    // The buyer is responsible for repeating a dose that was given before the hand-over.
+    !(animal.handedOverOn && record.givenOn <= animal.handedOverOn) &&
     listCurrentHealthRecords(cache, animal.id).includes(record)
   );
 }

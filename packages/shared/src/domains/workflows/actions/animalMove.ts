@@ -21,7 +21,7 @@ export function buildAnimalMove(
   return buildUpdateMutation("animals", animal, fields, {
     otherPatches: [
       ...futureAppointments
-        .filter(isForPreviousClient)
+        .filter((appointment) => appointment.clientId !== null && isForPreviousClient(appointment))
         .map(({ id }) => buildPatch("appointments", id, { clientId })),
       ...reservedStays
         .filter(isForPreviousClient)

@@ -4,7 +4,7 @@ import { buildAnimalMove } from "./animalMove";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import type { AnimalRead } from "../../../types/api";
-import { resolveBuyer } from "../../breeding/actions/buyers";
+import { buildBuyerFulfilment, resolveBuyer } from "../../breeding/actions/buyers";
 import type { HandOverValues } from "../../breeding/schemas/handOver";
 
 /** Creates the buyer if they are new, then makes them the animal's client. */
@@ -15,7 +15,11 @@ export function buildHandOver(
 ): Mutation[] {
   const { handedOverOn, microchip } = values;
   const { clientId, creation } = resolveBuyer(values);
-  return compact([creation, buildAnimalMove(cache, animal, { clientId, handedOverOn, microchip })]);
+  return compact([
+    creation,
+    buildAnimalMove(cache, animal, { clientId, handedOverOn, microchip }),
+    buildBuyerFulfilment(cache, animal, clientId),
+  ]);
 }
 
 export function buildHandOverReversal(

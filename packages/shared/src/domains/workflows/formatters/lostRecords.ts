@@ -55,7 +55,7 @@ function findName(context: DescriptionContext, id: string): string {
 function getRecordName(context: DescriptionContext, record: AnyRecord): string {
   if ("firstName" in record) return formatClientName(record);
   if ("displayName" in record) return record.displayName;
-  if ("amountMinor" in record) return findName(context, record.clientId);
+  if ("amountMinor" in record || "preferences" in record) return findName(context, record.clientId);
   if ("animalId" in record) return findName(context, record.animalId);
   if ("stayId" in record) return findName(context, record.stayId);
   if ("planId" in record) return findName(context, record.planId);

@@ -30,7 +30,11 @@ function getRecordContents(cache: RecordCache, { animal }: AnimalDocument): Reco
   return {
     animals: ({ id }) =>
       [animal, ...listAncestors(getPedigree(cache, animal))].some((shown) => shown.id === id),
-    healthRecords: ({ animalId }) => animalId === animal.id,
+    healthRecords: ({ animalId, kind }) =>
+      animalId === animal.id ||
+      (kind === "health_test" && [animal.damId, animal.sireId].includes(animalId)),
+    media: ({ id }) => animal.litterId !== null && id === animal.profileMediaId,
+    organisations: () => true,
     weightEntries: ({ animalId }) => animalId === animal.id,
   };
 }

@@ -3,5 +3,5 @@ import { LitterWeightsScreen } from "@/features/breeding/young/LitterWeightsScre
 
 export default createRoute(LitterWeightsScreen, {
   access: ["calendar", "breeding"],
-  params: ["litterId"],
+  params: ["litterId", "animalId"],
 });

@@ -1,0 +1,27 @@
+export const breedingHealth = {
+  heat: {
+    title: "Heats",
+    add: "Add heat",
+    edit: "Edit heat",
+    date: "First day",
+    empty: "After two heats, we’ll estimate the next",
+    deleteTitle: "Delete this heat?",
+    saved: "Heat saved",
+  },
+  health_test: {
+    title: "Health tests",
+    add: "Add test",
+    edit: "Edit test",
+    date: "Tested",
+    empty: "Hips, eyes, DNA. Results go into the buyer’s pack",
+    deleteTitle: "Delete this test?",
+    saved: "Test saved",
+  },
+  deleteMessage: "It will be removed from {{name}}’s record.",
+  testName: "Test",
+  result: "Result",
+  resultHint: "Buyers see the result, but not your notes.",
+  nextHeat: "Next heat around {{date}}",
+  averageInterval: "Hers come about every {{count}} days",
+  interval: "{{count}} days after the one before",
+};

@@ -1,0 +1,74 @@
+import {
+  buildLitterWeighing,
+  buildYoungUpdates,
+} from "../../../src/domains/breeding/actions/litters";
+import { getGrowth } from "../../../src/domains/breeding/selectors/growth";
+import { buildDailyWeightRecording } from "../../../src/domains/records/actions/health";
+import { buildLitter, buildPuppy } from "../../support/breeding";
+import { buildWeightEntry } from "../../support/healthRecords";
+import { buildCache } from "../../support/records";
+
+const BIRTH_DATE = "2027-05-01";
+
+function buildNewbornCache() {
+  return buildCache({
+    animals: [buildPuppy("Red")],
+    weightEntries: [
+      buildWeightEntry({
+        animalId: "red",
+        measuredOn: BIRTH_DATE,
+        weightKg: 0.41,
+        isBirthWeight: true,
+      }),
+    ],
+  });
+}
+
+function buildWeighing(cache, clockTime, grams) {
+  return buildLitterWeighing(
+    cache,
+    { measuredOn: BIRTH_DATE, clockTime, gramsByAnimalId: { red: grams } },
+    "Europe/London",
+  );
+}
+
+function applyMutations(cache, mutations) {
+  cache.setPatches(mutations.flatMap(({ recordPatches }) => recordPatches));
+}
+
+test("a weighing on the birth date keeps the birth weight and shows the loss", () => {
+  const cache = buildNewbornCache();
+
+  applyMutations(cache, buildWeighing(cache, "20:00", 372));
+
+  expect(getGrowth(cache, "red")).toMatchObject({ birthEntry: { weightKg: 0.41 }, gainGrams: -38 });
+});
+
+test("weighings of one date are ordered by their time", () => {
+  const cache = buildNewbornCache();
+
+  applyMutations(cache, [
+    ...buildWeighing(cache, "20:00", 384),
+    ...buildWeighing(cache, "08:00", 390),
+  ]);
+
+  expect(getGrowth(cache, "red").gainGrams).toBe(-6);
+});
+
+test("a corrected birth date moves the birth weight", () => {
+  const cache = buildNewbornCache();
+
+  applyMutations(cache, buildYoungUpdates(cache, buildLitter(), { bornOn: "2027-04-30" }));
+
+  expect(getGrowth(cache, "red").birthEntry.measuredOn).toBe("2027-04-30");
+});
+
+test("a weight from the animal's form does not replace the birth weight", () => {
+  const mutation = buildDailyWeightRecording(buildNewbornCache(), {
+    animalId: "red",
+    measuredOn: BIRTH_DATE,
+    weightKg: 0.372,
+  });
+
+  expect(mutation.request.method).toBe("POST");
+});
