@@ -114,3 +114,30 @@ def test_pdf_of_another_organisation_is_not_found(other_owner_client, create_ani
     response = other_owner_client.get(f"/animals/{create_animal()['id']}/pdf")
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_pack_has_the_dam_test_result_without_its_notes(
+    owner_client, create_litter, create_own_animal
+):
+    litter = create_litter()
+    puppy = create_own_animal(litterId=litter["id"], damId=litter["damId"])
+    fields = {"kind": "health_test", "name": "Hips", "result": "3/4", "notes": "Private"}
+    post_record(
+        owner_client, "/health-records", animalId=litter["damId"], givenOn="2026-03-01", **fields
+    )
+
+    assert "Willow (dam) Hips 3/4 1 Mar 2026 Your breeder" in fetch_pdf_text(owner_client, puppy)
+
+
+def test_pack_has_the_saved_advice(owner_client, create_litter, create_own_animal):
+    puppy = create_own_animal(litterId=create_litter()["id"])
+    owner_client.patch(f"/organisations/{puppy['orgId']}", json={"buyerAdvice": "Four <b>meals"})
+
+    assert "Four <b>meals" in fetch_pdf_text(owner_client, puppy)
+
+
+def test_pdf_does_not_list_a_heat_as_a_dose(owner_client, create_animal):
+    animal = create_animal()
+    post_vaccination(owner_client, animal, kind="heat", name="Heat")
+
+    assert "Heat" not in fetch_pdf_text(owner_client, animal)

@@ -12,14 +12,16 @@ from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.animal import Animal
 from faunaday.models.health_record import DOSE_KINDS, HealthRecord, HealthRecordKind
-from faunaday.models.weight_entry import WeightEntry
+from faunaday.records.animal_documents import buyer_pack
 from faunaday.records.animal_documents.document_types import (
     AnimalDocument,
     DocumentType,
     build_animal_document,
 )
+from faunaday.records.animal_documents.growth_chart import create_growth_chart
 from faunaday.records.animal_documents.pedigree import create_pedigree_chart, list_generations
 from faunaday.records.animals.labels import fetch_client_name, get_sex_label, get_species_label
+from faunaday.records.weight_entries.service import select_newest_first
 from faunaday.resources.records import get_record, select_active_records
 
 _HEALTH_KIND_LABELS = {
@@ -36,12 +38,18 @@ _HEALTH_COLUMNS = [
 _WEIGHT_COLUMN_COUNT = 6
 
 
-def _render_record(context: RequestContext, _settings: Settings, animal_id: UUID) -> AnimalDocument:
+def _render_record(context: RequestContext, settings: Settings, animal_id: UUID) -> AnimalDocument:
     animal = get_record(context, Animal, animal_id)
     letterhead = get_letterhead(context)
     today = letterhead.formats.format_today()
-    document = PdfDocument(letterhead, title=animal.name, subtitle=f"Animal record, issued {today}")
+    is_pack = buyer_pack.has_buyer_pack(context, animal)
+    kind = "Buyer's pack" if is_pack else "Animal record"
+    document = PdfDocument(letterhead, title=animal.name, subtitle=f"{kind}, issued {today}")
+    if is_pack:
+        buyer_pack.add_profile_photo(document, context, settings, animal)
     add_record_sections(document, context, animal)
+    if is_pack:
+        buyer_pack.add_breeder_sections(document, context, letterhead, animal)
     return build_animal_document(document, animal, title="record")
 
 
@@ -110,13 +118,13 @@ def _add_health_records(document: PdfDocument, context: RequestContext, animal: 
 
 def _add_weights(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
     formats = document.formats
-    entries = context.db_session.scalars(
-        select_active_records(context, WeightEntry)
-        .where(WeightEntry.animal_id == animal.id)
-        .order_by(WeightEntry.measured_on, WeightEntry.created_at, WeightEntry.id)
-    ).all()
+    entries = context.db_session.scalars(select_newest_first(context, animal)).all()[::-1]
     if entries:
         document.add_heading("Weights")
+        if len({entry.measured_on for entry in entries}) > 1 and buyer_pack.has_buyer_pack(
+            context, animal
+        ):
+            document.add_figure(partial(create_growth_chart, entries, formats))
         document.add_facts(
             [
                 (formats.format_date(entry.measured_on), formats.format_weight(entry.weight_kg))
