@@ -47,7 +47,6 @@ export const treatmentPlans = {
     empty: "No sessions were recorded.",
     unnumbered: "Session",
     numbered: "Session {{ordinal}}",
-    new: "New session",
     add: "Add session",
     addNotes: "Add notes",
     position: "Session {{ordinal}} of {{plannedCount}}",

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { SessionScreen } from "@/features/clinical/plans/session/SessionScreen";
 
-export default function NewSessionRoute(): ReactNode {
-  const { planId } = useLocalSearchParams<{ planId?: string }>();
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <SessionScreen planId={planId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(SessionScreen, { access: ["clinical"], params: ["planId"] });

@@ -1,14 +1,7 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { VideoComparisonScreen } from "@/features/media/comparison/VideoComparisonScreen";
 
-export default function VideoComparisonRoute(): ReactNode {
-  const { animalId, mediaId } = useLocalSearchParams<{ animalId: string; mediaId?: string }>();
-  return (
-    <RequireAccess requirements={["calendar"]}>
-      <VideoComparisonScreen animalId={animalId} mediaId={mediaId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(VideoComparisonScreen, {
+  access: ["calendar"],
+  params: ["animalId", "mediaId"],
+});

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
-
-import { RequireAccess } from "@/components/layout/RequireAccess";
+import { createRoute } from "@/components/layout/createRoute";
 import { SessionScreen } from "@/features/clinical/plans/session/SessionScreen";
 
-export default function EditSessionRoute(): ReactNode {
-  const { sessionId } = useLocalSearchParams<{ sessionId: string }>();
-  return (
-    <RequireAccess requirements={["clinical"]}>
-      <SessionScreen sessionId={sessionId} />
-    </RequireAccess>
-  );
-}
+export default createRoute(SessionScreen, { access: ["clinical"], params: ["sessionId"] });
