@@ -115,7 +115,7 @@ def test_death_without_a_date_is_dated_today_and_reported(header, deceased_text,
 
 
 @pytest.mark.parametrize(
-    ("header", "refusal", "consent"),
+    ("header", "opt_out", "consent"),
     [
         ("Email consent", "no", "yes"),
         ("Email consent (yes/no)", "N", ""),
@@ -127,13 +127,13 @@ def test_death_without_a_date_is_dated_today_and_reported(header, deceased_text,
         ("Email reminders", "only by post", "Yes"),
     ],
 )
-def test_refused_consent_turns_reminders_off(header, refusal, consent):
-    clients = parse_rows(["Client", header], ["Ida Marsh", refusal], ["Bo Lund", consent]).clients
+def test_opt_out_disables_reminders(header, opt_out, consent):
+    clients = parse_rows(["Client", header], ["Ida Marsh", opt_out], ["Bo Lund", consent]).clients
 
     assert list_values(clients, "accepts_reminders") == [False, True]
 
 
-def test_refusal_on_any_of_a_clients_rows_applies():
+def test_opt_out_on_any_of_a_clients_rows_applies():
     clients = parse_rows(
         ["Client", "Email", "Email consent", "Dog"],
         ["Ida Marsh", "ida@example.com", "yes", "Tango"],
