@@ -39,6 +39,7 @@ describe("with a side rail", () => {
 
   test("pressing the active item scrolls its list to the top", async () => {
     await renderApp("/clients", { records });
+    await screen.findByText("Faunaday");
     ScrollView.prototype.scrollTo.mockClear();
 
     await pressControl("Clients", "tab");

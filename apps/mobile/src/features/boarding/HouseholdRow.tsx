@@ -10,6 +10,7 @@ import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { COMPACT_AVATAR_SIZE, CompactRow, type CompactRowProps } from "@/components/ui/CompactRow";
+import { StatusChangeHighlight } from "@/components/ui/StatusChangeHighlight";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
@@ -38,19 +39,21 @@ export function HouseholdRow({
     alerts: listGuestAlerts(cache, stays.filter(isOpenStay)),
   }));
   return (
-    <CompactRow
-      {...rowProps}
-      title={guestNames}
-      titleSuffix={ownerName}
-      marks={
-        <>
-          <StayKindMark kind={firstStay.kind} />
-          <UnsentMarker recordId={firstStay.id} />
-        </>
-      }
-      warning={joinDetails(...warnings, ...alerts)}
-      leading={<AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
-      onPress={() => onOpenStay(firstStay.id)}
-    />
+    <StatusChangeHighlight record={firstStay}>
+      <CompactRow
+        {...rowProps}
+        title={guestNames}
+        titleSuffix={ownerName}
+        marks={
+          <>
+            <StayKindMark kind={firstStay.kind} />
+            <UnsentMarker recordId={firstStay.id} />
+          </>
+        }
+        warning={joinDetails(...warnings, ...alerts)}
+        leading={<AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
+        onPress={() => onOpenStay(firstStay.id)}
+      />
+    </StatusChangeHighlight>
   );
 }

@@ -29,7 +29,6 @@ import type { ReactNode } from "react";
 
 import { Badge } from "@/components/ui/Badge";
 import { CompactButton } from "@/components/ui/CompactButton";
-import { StatusChangeHighlight } from "@/components/ui/StatusChangeHighlight";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation, useActiveOrganisation } from "@/stores/workspace";
@@ -120,13 +119,11 @@ export function MovementRow({
   const nowMs = useNowMs();
   const description = useCacheSelector((cache) => describeMovement(cache, props, timezone, nowMs));
   return (
-    <StatusChangeHighlight record={props.stays[0]}>
-      <HouseholdRow
-        stays={props.stays}
-        {...description}
-        onOpenStay={onOpenStay}
-        action={<MovementAction {...props} />}
-      />
-    </StatusChangeHighlight>
+    <HouseholdRow
+      stays={props.stays}
+      {...description}
+      onOpenStay={onOpenStay}
+      action={<MovementAction {...props} />}
+    />
   );
 }
