@@ -205,7 +205,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     getDetailRoute: (id) => `/stays/${id}`,
     replaceableReferences: ["animals", "boxes", "clients"],
     isLocked: (stay, fields) =>
-      !isOpenStay(stay) && !("careNotes" in fields || "careLines" in fields),
+      !isOpenStay(stay) && !["careNotes", "careLines", "priceMinor"].some((name) => name in fields),
     actions: [
       { command: "check-in", title: "changes.actions.checkIn" },
       { command: "check-out", title: "changes.actions.checkOut" },
