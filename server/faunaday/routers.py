@@ -10,7 +10,6 @@ from faunaday.breeding.buyers.router import router as litter_buyers_router
 from faunaday.breeding.litters.router import router as litters_router
 from faunaday.breeding.register.router import router as litter_register_router
 from faunaday.client_mail.reminders.router import router as reminders_router
-from faunaday.clinical.medicines.router import router as medicines_router
 from faunaday.clinical.patient_documents.router import router as patient_documents_router
 from faunaday.clinical.report_templates.router import router as report_templates_router
 from faunaday.clinical.treatment_plans.router import router as treatment_plans_router
@@ -47,6 +46,7 @@ from faunaday.workflows.animals.router import router as animal_update_router
 from faunaday.workflows.appointments.router import router as appointment_update_router
 from faunaday.workflows.deletion.router import router as deletion_router
 from faunaday.workflows.document_mail.router import router as document_mail_router
+from faunaday.workflows.medicines.router import router as medicines_router
 from faunaday.workflows.merging.router import router as merging_router
 from faunaday.workflows.onboarding.router import router as onboarding_router
 from faunaday.workflows.organisations.router import router as organisation_update_router

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.boarding.support import build_care_line
+from tests.boarding.support import build_care_line, build_instant, send_command
 from tests.contracts import load_vectors
 
 FOOD = build_care_line(kind="food", name="Own kibble", directions="150 g")
@@ -39,6 +39,22 @@ def post_result(owner_client, stay):
 @pytest.mark.parametrize("vector", load_vectors("care-lines.json"))
 def test_care_line_validation(post_stay, vector):
     assert post_stay(careLines=[vector["line"]]).is_success == vector["expected"]
+
+
+@pytest.mark.parametrize(
+    ("reserved_lines", "expected_lines"),
+    [([], [MEDICINE | {"confirmedAt": None}]), ([MEDICINE], [MEDICINE])],
+)
+def test_check_out_offers_a_missing_medicine_to_the_next_reservation(
+    owner_client, create_stay, stay, reserved_lines, expected_lines
+):
+    period = {"plannedIn": build_instant(20, "09:00"), "plannedOut": build_instant(22, "09:00")}
+    next_stay = create_stay(animalId=stay["animalId"], careLines=reserved_lines, **period)
+    send_command(owner_client, stay, "check-in")
+
+    send_command(owner_client, stay, "check-out")
+
+    assert owner_client.get(f"/stays/{next_stay['id']}").json()["careLines"] == expected_lines
 
 
 def test_repeated_line_id_is_rejected(post_stay):

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from faunaday.boarding.register.entries import add_register_entry
+from faunaday.boarding.stays.carry_over import carry_over_medicines
 from faunaday.boarding.stays.rules import is_transition_allowed
 from faunaday.core.errors import ConflictError
 from faunaday.core.time import clamp_to_now
@@ -30,6 +31,7 @@ def check_out_stay(db_session: Session, *, stay: Stay, occurred_at: datetime | N
         _change_status(stay, StayStatus.OUT)
         stay.checked_out_at = checked_out_at
         add_register_entry(db_session, stay=stay, event=RegisterEvent.OUT)
+        carry_over_medicines(db_session, stay=stay)
     elif not _is_corrected(stay, RegisterEvent.OUT):
         stay.checked_out_at = min(stay.checked_out_at, checked_out_at)
 

@@ -1,3 +1,5 @@
+from collections.abc import Mapping
+
 from faunaday.access.context import RequestContext
 from faunaday.clinical.medicines.schemas import MedicineCreate, MedicineUpdate
 from faunaday.core.errors import InvalidFieldError
@@ -16,11 +18,15 @@ def create_medicine(context: RequestContext, *, values: MedicineCreate) -> Medic
     return medicine
 
 
-def update_medicine(context: RequestContext, *, medicine: Medicine, update: MedicineUpdate) -> None:
+def update_medicine(
+    context: RequestContext, *, medicine: Medicine, update: MedicineUpdate
+) -> Mapping[str, object]:
+    """Return the previous values of the changed fields."""
     previous_values = merge_update(context, medicine, update)
     if previous_values.keys() - {"stopped_on"}:
         check_unsigned(medicine)
     _check_dates(medicine)
+    return previous_values
 
 
 def _check_dates(medicine: Medicine) -> None:

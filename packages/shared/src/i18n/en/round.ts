@@ -32,6 +32,7 @@ export const round = {
   notes: {
     uneatenMeal: "{{name}} didn’t eat",
     missedDose: "{{name}} wasn’t given {{medicine}}",
+    unconfirmedMedicine: "Check {{name}}’s {{medicine}}: it isn’t confirmed",
     repeatedDose: "{{name}}’s {{medicine}} was recorded {{count}} times",
     today: { morning: "this morning", midday: "at midday", evening: "this evening" },
     yesterday: {

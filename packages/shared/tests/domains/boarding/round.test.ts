@@ -94,6 +94,10 @@ test.each([
   expect(listNoteKinds([buildMedicineLine(fields)])).toEqual(expectedKinds);
 });
 
+test("an unconfirmed medicine of a checked-in guest makes a note", () => {
+  expect(listNoteKinds([UNCONFIRMED_MEDICINE])).toEqual(["unconfirmedMedicine"]);
+});
+
 test("a dose that is recorded once makes no note", () => {
   expect(listNoteKinds([MEDICINE], [DOSE])).toEqual([]);
 });
@@ -124,6 +128,15 @@ test("the last stay's medicine is offered unconfirmed", () => {
   const cache = buildKennel([buildStay({ status: "out", careLines: [FOOD, MEDICINE] })]);
 
   expect(listOfferedCareLines(cache, "animal-1", SCHEDULE)).toEqual([FOOD, UNCONFIRMED_MEDICINE]);
+});
+
+test("a later reservation does not hide the last attended stay's medicine", () => {
+  const cache = buildKennel([
+    buildStay({ status: "out", careLines: [MEDICINE] }),
+    buildStay({ id: "stay-2", plannedIn: buildMayInstant(28, "09:00") }),
+  ]);
+
+  expect(listOfferedCareLines(cache, "animal-1", SCHEDULE)).toEqual([UNCONFIRMED_MEDICINE]);
 });
 
 test.each([

@@ -27,6 +27,7 @@ const PREVIEW_COUNT = 3;
 const NOTE_STYLES = {
   repeatedDose: { icon: TriangleAlert, tone: TONES.danger },
   missedDose: { icon: Pill, tone: TONES.danger },
+  unconfirmedMedicine: { icon: Pill, tone: TONES.warning },
   uneatenMeal: { icon: Utensils, tone: TONES.warning },
   health: { icon: HeartPulse, tone: TONES.warning },
 };

@@ -44,7 +44,7 @@ export function formatShiftNote(
     title: timeText ? `${title} ${timeText}` : title,
     details: joinDetails(
       formatBoxNames(cache, [stay]),
-      !datedRound && formatRelativeDate(toLocalDate(timeMs, timezone), today),
+      kind === "health" && formatRelativeDate(toLocalDate(timeMs, timezone), today),
       formatEntryAuthors(cache, entries, timezone),
     ),
   };

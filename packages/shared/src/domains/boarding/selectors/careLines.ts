@@ -40,8 +40,8 @@ function convertMedicine({ id, name, directions }: MedicineRead): CareLine {
 
 /**
  * The food of the last stay of the same kind. Then, all unconfirmed, the medicines of that stay, of the
- * very last stay and of the animal's record. A line keeps its id, so that a dose counts for two stays
- * that share a round.
+ * last attended stay, of the last reserved one and of the animal's record. A line keeps its id, so that
+ * a dose counts for two stays that share a round.
  */
 export function listOfferedCareLines(
   cache: RecordCache,
@@ -51,7 +51,10 @@ export function listOfferedCareLines(
   const stays = listAnimalStays(cache, animalId).filter(({ status }) => status !== "cancelled");
   const lastLines = stays.at(-1)?.careLines ?? [];
   const sameKindLines = stays.filter((stay) => stay.kind === kind).at(-1)?.careLines ?? [];
-  const stayMedicines = mergeByName(lastLines.filter(isMedicine), sameKindLines.filter(isMedicine));
+  const attendedLines = stays.filter(({ checkedInAt }) => checkedInAt).at(-1)?.careLines ?? [];
+  const stayMedicines = [attendedLines, lastLines, sameKindLines]
+    .map((lines) => lines.filter(isMedicine))
+    .reduce(mergeByName);
   const prescribedMedicines = listCurrentMedicines(cache, animalId, arrivalDate)
     .filter((medicine) => !stayMedicines.some((line) => isConfirmedSince(line, medicine)))
     .map(convertMedicine);

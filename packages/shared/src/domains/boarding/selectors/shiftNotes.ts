@@ -9,16 +9,22 @@ import { addDays, toInstantMs, toLocalDate } from "../../../time/time";
 import type { DiaryEntryRead, LocationRead, StayRead } from "../../../types/api";
 import { getRoundEndMs, ROUNDS, type DatedRound } from "../rules/rounds";
 
-const KINDS_BY_URGENCY = ["repeatedDose", "missedDose", "uneatenMeal", "health"] as const;
+const KINDS_BY_URGENCY = [
+  "repeatedDose",
+  "missedDose",
+  "unconfirmedMedicine",
+  "uneatenMeal",
+  "health",
+] as const;
 
 export interface ShiftNote {
   id: string;
   kind: (typeof KINDS_BY_URGENCY)[number];
   stay: StayRead;
   timeMs: number;
-  /** Empty for a missed dose. */
+  /** Empty for a missed dose or an unconfirmed medicine. */
   entries: DiaryEntryRead[];
-  /** Undefined for a health note. */
+  /** Undefined for a health note or an unconfirmed medicine. */
   datedRound?: DatedRound;
   medicineName?: string;
 }
@@ -44,6 +50,20 @@ function listDoseNotes(
     const isMissed = endMs <= nowMs && isDoseMissed(dose, stay, endMs);
     return isMissed ? [{ ...note, kind: "missedDose" }] : [];
   });
+}
+
+/** An unconfirmed medicine is never reported as missed, so it needs a note of its own. */
+function listUnconfirmedMedicineNotes(stay: StayRead): ShiftNote[] {
+  return stay.careLines
+    .filter(({ confirmedAt }) => !confirmedAt)
+    .map(({ id, name }) => ({
+      id: `${stay.id}:${id}`,
+      kind: "unconfirmedMedicine",
+      stay,
+      timeMs: Date.parse(getArrivalTime(stay)),
+      entries: [],
+      medicineName: name,
+    }));
 }
 
 function buildEntryNote(kind: ShiftNote["kind"], stay: StayRead, entry: DiaryEntryRead): ShiftNote {
@@ -76,6 +96,7 @@ export function listShiftNotes(
   const rounds = [yesterday, today].flatMap((date) => ROUNDS.map((round) => ({ date, round })));
   const notes = listOnSiteStays(cache, locationId).flatMap((stay) => [
     ...rounds.flatMap((round) => listDoseNotes(cache, stay, round, { timezone, nowMs })),
+    ...listUnconfirmedMedicineNotes(stay),
     ...rounds.flatMap((round) => listMealNotes(cache, stay, round)),
     ...listHealthNotes(cache, stay, startMs),
   ]);

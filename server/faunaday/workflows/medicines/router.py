@@ -4,17 +4,16 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from faunaday.clinical.medicines import service
 from faunaday.clinical.medicines.schemas import MedicineCreate, MedicineUpdate
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.models.medicine import Medicine
 from faunaday.read_schemas.medicine import MedicineRead
-from faunaday.records.report_lock import check_unsigned
 from faunaday.resources.contexts import CalendarReadContext, ClinicalWriteContext
 from faunaday.resources.idempotency import complete_write
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
-from faunaday.resources.records import get_active_record, mark_deleted, select_active_records
+from faunaday.resources.records import get_active_record, select_active_records
 from faunaday.resources.unseen_changes import SeenVersion, get_deletable_record
+from faunaday.workflows.medicines import service
 
 router = APIRouter(prefix="/medicines", tags=["medicines"])
 
@@ -48,6 +47,5 @@ def delete_medicine(
     medicine_id: UUID, context: ClinicalWriteContext, seen_version: SeenVersion = None
 ) -> MedicineRead:
     medicine = get_deletable_record(context, Medicine, medicine_id, seen_version)
-    check_unsigned(medicine)
-    mark_deleted(medicine)
+    service.delete_medicine(context, medicine=medicine)
     return complete_write(context, medicine, MedicineRead)

@@ -1,0 +1,1 @@
+"""Records a medicine, and offers it to the animal's open stays."""
