@@ -33,7 +33,7 @@ test("checking in before the reserved date requires confirmation", async () => {
 
   await pressControl("Check in");
 
-  expect(screen.getByText("Check Biscuit in?")).toBeVisible();
+  expect(screen.getByText("Check in Biscuit?")).toBeVisible();
 });
 
 test("a declined check-out queues nothing", async () => {

@@ -3,7 +3,7 @@ export const stayMovements = {
     action: "Check in",
     namedAction: "Check in {{name}}",
     overrideAction: "Check in anyway",
-    title: "Check {{name}} in?",
+    title: "Check in {{name}}?",
     done: "{{name}} checked in",
     listTitle_zero: "Arrivals",
     listTitle_one: "Arrivals · 1 to come",
@@ -13,7 +13,7 @@ export const stayMovements = {
   out: {
     action: "Check out",
     namedAction: "Check out {{name}}",
-    title: "Check {{name}} out?",
+    title: "Check out {{name}}?",
     done: "{{name}} checked out",
     listTitle_zero: "Departures",
     listTitle_one: "Departures · 1 to go",
@@ -34,6 +34,7 @@ export const stayMovements = {
     seriesConfirm: "Cancel {{count}} days",
   },
   decline: "Not now",
+  nameList: "{{firstNames}} and {{lastName}}",
   undone: "Undone",
   undoTooLateTitle: "Too late to undo",
   undoTooLateMessage:

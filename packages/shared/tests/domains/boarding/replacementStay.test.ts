@@ -11,10 +11,10 @@ import { buildCache, buildLocation } from "../../support/records";
 const CHECKED_IN_AT = buildMayInstant(4, "09:03");
 const CHECKED_OUT_AT = buildMayInstant(4, "16:40");
 
-async function listReplacementBodies(...otherStays) {
+async function listReplacementBodies({ otherStays = [], capacity = 1 } = {}) {
   const cache = buildCache({
     locations: [buildLocation()],
-    boxes: [buildBox(), buildBox({ id: "box-2", name: "Box 2" })],
+    boxes: [buildBox({ capacity }), buildBox({ id: "box-2", name: "Box 2" })],
     stays: [buildStay({ status: "cancelled" }), ...otherStays],
   });
   const { mutations } = await createQueueWithRejection(
@@ -35,7 +35,17 @@ test("the replacement of a cancelled stay keeps its box and the recorded times",
 });
 
 test("the replacement gets another box if the original has been reserved since", async () => {
-  const [creation] = await listReplacementBodies(buildStay({ id: "stay-2", animalId: "animal-2" }));
+  const [creation] = await listReplacementBodies({
+    otherStays: [buildStay({ id: "stay-2", animalId: "animal-2" })],
+  });
+
+  expect(creation.boxId).toBe("box-2");
+});
+
+test("the replacement does not share its original box with another client", async () => {
+  const otherStays = [buildStay({ id: "stay-2", animalId: "animal-2", clientId: "client-2" })];
+
+  const [creation] = await listReplacementBodies({ otherStays, capacity: 2 });
 
   expect(creation.boxId).toBe("box-2");
 });

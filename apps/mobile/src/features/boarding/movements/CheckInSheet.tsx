@@ -1,6 +1,6 @@
 import {
   formatBoxNames,
-  formatGuestNames,
+  formatGuestPhrase,
 } from "@faunaday/shared/domains/boarding/formatters/guests";
 import { formatCheckInWarning } from "@faunaday/shared/domains/boarding/formatters/warnings";
 import {
@@ -118,7 +118,7 @@ function CheckInPrompt({ stays, isOpen }: { stays: Household; isOpen: boolean })
   const animal = useRecord("animals", firstStay.animalId);
   const client = useRecord("clients", firstStay.clientId);
   const { name, boxNames, warnings } = useCacheSelector((cache) => ({
-    name: formatGuestNames(cache, stays),
+    name: formatGuestPhrase(cache, stays),
     boxNames: formatBoxNames(cache, stays),
     warnings: listCheckInWarnings(cache, stays, timezone, nowMs).map((warning) => ({
       ...warning,

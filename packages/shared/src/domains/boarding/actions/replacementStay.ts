@@ -33,7 +33,7 @@ function getPlannedOut(
   return formatInstant(Math.max(departureMs, Date.parse(checkedInAt) + MINUTE_MS));
 }
 
-/** A reservation like closedStay. It gets a suggested box if the original has been filled since. */
+/** A reservation like closedStay. It gets a suggested box if the original is now full or shared. */
 export function planReplacementStay(
   cache: RecordCache,
   closedStay: StayFields,
@@ -54,7 +54,9 @@ export function planReplacementStay(
     nowMs: Date.now(),
   };
   const { boxes, selectedBox } = checkStayAvailability(cache, query);
-  const originalBox = boxes.filter(isBoxFree).find(({ box }) => box.id === stay.boxId);
+  const originalBox = boxes
+    .filter(isBoxFree)
+    .find(({ box, incompatibleStays }) => box.id === stay.boxId && incompatibleStays.length === 0);
   return { ...stay, boxId: (originalBox ?? selectedBox)?.box.id ?? stay.boxId };
 }
 

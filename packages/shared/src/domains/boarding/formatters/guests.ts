@@ -14,17 +14,26 @@ export function formatGuestNames(
     .join(", ");
 }
 
+/** "Biscuit, Crumble and Nell", for a sentence. */
+export function formatGuestPhrase(cache: RecordCache, stays: readonly StayFields[]): string {
+  if (stays.length < 2) return formatGuestNames(cache, stays);
+  return t("stayMovements.nameList", {
+    firstNames: formatGuestNames(cache, stays.slice(0, -1)),
+    lastName: formatGuestNames(cache, stays.slice(-1)),
+  });
+}
+
 /** The surname, or the first name of a client who has none. */
 export function formatOwnerName(cache: RecordCache, stay: StayFields): string | undefined {
   const client = cache.getRecord("clients", stay.clientId);
   return client && (client.lastName || client.firstName);
 }
 
-/** "Biscuit, Crumble Clarke" */
+/** "Biscuit and Crumble Clarke" */
 export function formatHouseholdName(cache: RecordCache, stays: readonly StayFields[]): string {
   const [firstStay] = stays;
   return compact([
-    formatGuestNames(cache, stays),
+    formatGuestPhrase(cache, stays),
     firstStay && formatOwnerName(cache, firstStay),
   ]).join(" ");
 }
