@@ -120,6 +120,7 @@ test("a cancellation can be undone", async ({ page, owner }) => {
   ).click();
 
   await getButton(page, "Restore").click();
+  await getButton(page, "Restore appointment").click();
 
   await expect(getText(page, "Booked")).toBeVisible();
 });

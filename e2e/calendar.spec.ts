@@ -108,6 +108,26 @@ test("dragging a block onto another opens the editor's warning", async ({ page, 
   await expect(getText(page, "Miso, 11:00–12:00")).toBeVisible();
 });
 
+test("dragging one of a series asks about the later ones", async ({ page, owner }) => {
+  const seriesId = crypto.randomUUID();
+  const { animalId } = await owner.createAppointment({ seriesId });
+  await owner.createAppointment({ animalId, seriesId, start: buildInstant(WORKDAY, "15:00") });
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+
+  await dragDownOneHour(page, getButton(page, /^Biscuit, 10:00/));
+
+  await expect(page.getByRole("radio", { name: "This and 1 later" })).toBeVisible();
+});
+
+test("a narrow block shows its duration", async ({ page, owner }) => {
+  await owner.addMember();
+  await owner.createAppointment();
+
+  await openApp(page, owner, `/calendar?date=${WORKDAY}`);
+
+  await expect(getButton(page, /^Biscuit/)).toContainText("60m");
+});
+
 test("the month view counts an appointment that synced during the day view", async ({
   page,
   owner,

@@ -69,3 +69,13 @@ test("a note that is typed on the appointment is saved on leaving", async ({ pag
 
   await pollAppointment(owner).toMatchObject({ notes: "10 mm body" });
 });
+
+test("a long press on Home skips to Collected", async ({ page, owner }) => {
+  await createLateAppointment(owner);
+  await openApp(page, owner);
+
+  await getButton(page, "Mark Biscuit as arrived").click({ delay: 1000 });
+  await getButton(page, "Collected").click();
+
+  await pollAppointment(owner).toMatchObject({ arrivedAt: null, readyAt: null, status: "done" });
+});

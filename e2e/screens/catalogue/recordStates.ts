@@ -127,7 +127,7 @@ export const recordStates: SceneGroup = {
     {
       name: "appointment-time-taken",
       path: "/calendar/appointments/{cancelledId}",
-      buttons: ["Restore"],
+      buttons: ["Restore", "Restore appointment"],
     },
     { name: "day-closed", path: `/calendar?date=${addDays(WORKDAY, 5)}` },
     { name: "time-off-delete", path: "/time-off/{timeOffId}/edit", buttons: ["Delete"] },

@@ -45,6 +45,18 @@ def test_cancellation_supersedes_the_earlier_calendar_entry(
     assert expected_lines <= set(get_calendar_lines(message))
 
 
+def test_restoration_supersedes_the_cancellation(appointment, patch_appointment, deliver_mail):
+    patch_appointment(appointment, status="cancelled")
+    deliver_mail()
+
+    patch_appointment(appointment, status="booked")
+
+    [message] = deliver_mail()
+    assert message["Subject"].startswith("Appointment rebooked")
+    assert {f"UID:{appointment['id']}", "SEQUENCE:2"} <= set(get_calendar_lines(message))
+    assert "STATUS:CANCELLED" not in get_calendar_lines(message)
+
+
 def test_move_sends_no_mail_unless_requested(appointment, owner_client, deliver_mail):
     owner_client.patch(f"/appointments/{appointment['id']}", json={"start": THURSDAY})
 

@@ -1,4 +1,4 @@
-"""The mail that tells a client of a moved or cancelled appointment."""
+"""The mail that tells a client of a moved, cancelled or restored appointment."""
 
 from collections.abc import Sequence
 from contextlib import suppress
@@ -31,10 +31,12 @@ def enqueue_change_notice(
     *,
     appointment: Appointment,
     series_from: datetime | None,
+    was_cancelled: bool,
 ) -> None:
     """A no-op if the client has no email address, or mail to clients is not allowed."""
     client = db_session.get(Client, appointment.client_id) if appointment.client_id else None
-    outcome = _OUTCOME_TEXTS.get(appointment.status)
+    is_booked = appointment.status == AppointmentStatus.BOOKED
+    outcome = "rebooked" if is_booked and was_cancelled else _OUTCOME_TEXTS.get(appointment.status)
     if client is None or client.deleted_at is not None or outcome is None:
         return
     request = _find_request(db_session, appointment)
@@ -50,8 +52,7 @@ def enqueue_change_notice(
     timezone = db_session.get_one(Location, appointment.location_id).timezone
     formats = build_formats(db_session.get_one(Organisation, appointment.org_id), timezone)
     noun = "Appointment" if len(events) == 1 else "Appointments"
-    is_moved = appointment.status == AppointmentStatus.BOOKED
-    preposition = "to" if is_moved else "on"
+    preposition = "to" if outcome == "moved" else "on"
     mail = Mail(
         recipient=recipient,
         subject=f"{noun} {outcome}: {events[0].title}",
@@ -61,7 +62,7 @@ def enqueue_change_notice(
             "\n".join(formats.format_full_date_time(event.start) for event in events),
             "Open the attached file to update your calendar. To reach us, reply to this email.",
         ],
-        action=_build_booking_link(request, settings) if request and is_moved else None,
+        action=_build_booking_link(request, settings) if request and is_booked else None,
         calendar_body=build_calendar_file(events),
     )
     with suppress(ClientMailError):

@@ -37,6 +37,7 @@ def update_appointment(
             settings,
             appointment=appointment,
             series_from=update.notify_series_from,
+            was_cancelled=previous_values.get("status") == AppointmentStatus.CANCELLED,
         )
 
 

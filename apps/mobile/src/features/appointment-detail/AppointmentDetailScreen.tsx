@@ -1,6 +1,7 @@
 import { getAppointmentTotal } from "@faunaday/shared/domains/billing/selectors/prices";
 import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { isOnPremises } from "@faunaday/shared/domains/scheduling/rules/visitProgress";
+import { canNotifyOfRestoration } from "@faunaday/shared/domains/workflows/selectors/clientNotice";
 import { listVisitSteps } from "@faunaday/shared/domains/workflows/selectors/visitSteps";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -34,6 +35,7 @@ import { useWorkspace } from "@/stores/workspace";
 
 import { AppointmentFacts } from "./AppointmentFacts";
 import { BookAgainSheet } from "./BookAgainSheet";
+import { RestorationSheet } from "./RestorationSheet";
 import { TextClientButton } from "./TextClientButton";
 import { useIsAttendedToday } from "./useIsAttendedToday";
 import { useStatusChange } from "./useStatusChange";
@@ -46,6 +48,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
   const changeStatus = useStatusChange(appointment);
   const [isRebooking, setIsRebooking] = useState(false);
   const [isCancelling, setIsCancelling] = useState(false);
+  const [isRestoring, setIsRestoring] = useState(false);
   const animal = useRecord("animals", appointment.animalId);
   const canBookAgain = animal !== undefined && isBookable(animal);
   const { id, status } = appointment;
@@ -59,6 +62,11 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
   const awaitsCollection =
     showsProgress && steps.includes("collected") && isOnPremises(appointment);
   const total = useAmountLabel((cache) => getAppointmentTotal(cache, appointment));
+
+  async function reopenAppointment(): Promise<void> {
+    if (canNotifyOfRestoration(workspace.cache, appointment, Date.now())) setIsRestoring(true);
+    else await changeStatus("booked");
+  }
 
   const header = (
     <ScreenHeader title={t("appointments.detail.title")}>
@@ -96,7 +104,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
           label={t(`appointments.detail.undo.${status}`)}
           variant="secondary"
           className="flex-1"
-          onPress={() => changeStatus("booked")}
+          onPress={reopenAppointment}
         />
       )}
       {canBookAgain && (
@@ -157,6 +165,11 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
         appointment={appointment}
         isOpen={isCancelling}
         onClose={() => setIsCancelling(false)}
+      />
+      <RestorationSheet
+        appointment={appointment}
+        isOpen={isRestoring}
+        onClose={() => setIsRestoring(false)}
       />
     </TwoColumnScreen>
   );

@@ -1,11 +1,14 @@
+import type { NoticeChannel } from "@faunaday/shared/domains/scheduling/schemas/appointment";
 import {
   checkSchedule,
   requiresManager,
 } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { buildStatusChange } from "@faunaday/shared/domains/workflows/actions/appointmentStatus";
+import { addEmailNotice } from "@faunaday/shared/domains/workflows/actions/clientNotice";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentRead, AppointmentStatus } from "@faunaday/shared/types/api";
 
+import { composeClientText } from "@/features/appointments/clientTexts";
 import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome, showMessage } from "@/stores/feedback";
 import { useWorkspace } from "@/stores/workspace";
@@ -13,7 +16,10 @@ import { useWorkspace } from "@/stores/workspace";
 /** Returns the function that reopens an appointment or marks a no-show, after any required confirmation. */
 export function useStatusChange(
   appointment: AppointmentRead,
-): (status: Extract<AppointmentStatus, "booked" | "noshow">) => Promise<void> {
+): (
+  status: Extract<AppointmentStatus, "booked" | "noshow">,
+  channel?: NoticeChannel,
+) => Promise<void> {
   const workspace = useWorkspace();
   const access = useAccess();
 
@@ -29,7 +35,7 @@ export function useStatusChange(
     return false;
   }
 
-  return async (status) => {
+  return async (status, channel) => {
     const check =
       appointment.status === "cancelled" ? checkSchedule(workspace.cache, appointment) : undefined;
     if (check && requiresManager(check) && !(await confirmReinstatement())) return;
@@ -37,9 +43,10 @@ export function useStatusChange(
     const mutations = buildStatusChange(workspace.cache, appointment, status, {
       allowOverlap: Boolean(check?.conflicts.length),
     });
-    await reportOutcome(
-      workspace.saveMutations(...mutations),
+    const isSaved = await reportOutcome(
+      workspace.saveMutations(...(channel === "email" ? addEmailNotice(mutations) : mutations)),
       t(`appointments.statusChanged.${status}`),
     );
+    if (isSaved && channel === "text") composeClientText(workspace.cache, appointment, "restored");
   };
 }

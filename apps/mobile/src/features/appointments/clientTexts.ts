@@ -16,6 +16,7 @@ type ClientTextKind =
   | "seriesMoved"
   | "cancelled"
   | "seriesCancelled"
+  | "restored"
   | "reschedule";
 
 export function formatClientText(

@@ -13,7 +13,6 @@ import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Badge } from "@/components/ui/Badge";
-import { CompactButton } from "@/components/ui/CompactButton";
 import { COMPACT_AVATAR_SIZE, CompactRow, RowMark } from "@/components/ui/CompactRow";
 import { StatusChangeHighlight } from "@/components/ui/StatusChangeHighlight";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
@@ -23,6 +22,8 @@ import { useOpenVisit } from "@/features/clinical/plans/useOpenVisit";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
+
+import { VisitStepButton } from "./VisitStepButton";
 
 interface AppointmentRowProps {
   appointment: AppointmentRead;
@@ -43,7 +44,7 @@ export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps
   );
   const box = useRecord("boxes", currentStay?.boxId);
   const step = isToday && getVisitStep(appointment);
-  const [nextStep] = listRemainingSteps(appointment, steps);
+  const remainingSteps = listRemainingSteps(appointment, steps);
   const name = animal?.name ?? "";
 
   return (
@@ -72,13 +73,16 @@ export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps
           </>
         }
         action={
-          nextStep && (
-            <CompactButton
-              label={t(`visits.steps.${nextStep}`)}
-              accessibilityLabel={t(`visits.markStep.${nextStep}`, { name })}
-              variant={nextStep === "collected" ? "primary" : "secondary"}
+          remainingSteps.length > 0 && (
+            <VisitStepButton
+              // The list recycles rows, and an open menu must not pass to another appointment.
+              key={appointment.id}
+              animalName={name}
+              remainingSteps={remainingSteps}
               isDisabled={stepActions.isThrottled}
-              onPress={() => stepActions.recordStep(appointment, nextStep)}
+              onRecordStep={(selectedStep) =>
+                void stepActions.recordStep(appointment, selectedStep)
+              }
             />
           )
         }

@@ -1,8 +1,8 @@
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { addDays } from "@faunaday/shared/time/time";
 import { clamp, sortBy, sumBy, uniq } from "es-toolkit";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 
 import { ColumnListScreen } from "@/components/layout/ColumnListScreen";
 import { useBreakpoints, useScreenWidth } from "@/components/layout/useBreakpoints";
@@ -47,6 +47,21 @@ function useHistoryPrefetch(): void {
   useAnimalHistory(animalIds);
 }
 
+/** Extends to the screen's edges, so that a pill that overflows is partly visible. */
+function ScrollingRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View className="w-full">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-screenHorizontal"
+      >
+        <View className="flex-row gap-2 px-screenHorizontal">{children}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
 export function HomeScreen(): ReactNode {
   const access = useAccess();
   const mainActivity = useMainActivity();
@@ -75,10 +90,11 @@ export function HomeScreen(): ReactNode {
   const tradeSwitch = hasSwitch && (
     <TradeSwitch trades={labelledTrades} value={firstTradeName} onChange={setPreferredName} />
   );
+  const pills = <AttentionPills firstTradeName={firstTradeName} />;
   const header = (
     <>
       <OrganisationHeader>
-        <AttentionPills />
+        {pills}
         {tradeSwitch}
         <HomeShortcuts firstTradeName={firstTradeName} className="ml-auto" />
       </OrganisationHeader>
@@ -89,7 +105,7 @@ export function HomeScreen(): ReactNode {
     ...notices,
     !hasSideRail && (
       <View key="attention" className="-mt-1 flex-row flex-wrap gap-x-2 gap-y-1">
-        <AttentionPills />
+        {hasSwitch ? <ScrollingRow>{pills}</ScrollingRow> : pills}
         <HomeShortcuts firstTradeName={firstTradeName} className="grow" />
       </View>
     ),

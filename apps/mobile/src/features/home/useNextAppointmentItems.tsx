@@ -1,9 +1,11 @@
 import { listAppointmentStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { listRemainingSteps } from "@faunaday/shared/domains/scheduling/rules/visitProgress";
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import {
   listNextAppointments,
   listOpenAppointments,
 } from "@faunaday/shared/domains/scheduling/selectors/nextAppointments";
+import { listVisitSteps } from "@faunaday/shared/domains/workflows/selectors/visitSteps";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
@@ -14,6 +16,7 @@ import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { createCardRows } from "@/components/ui/CardRow";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { SectionHeader } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
 import { useVisitStepActions } from "@/features/appointments/useVisitStepActions";
 import { useTodayMovements } from "@/features/boarding/stayHooks";
 import { useAccess } from "@/stores/access";
@@ -68,6 +71,14 @@ export function useNextAppointmentItems(todayCount: number): HomeItems {
   const today = useToday();
   const { own, next, hasHomeVisits } = useHomeAppointments();
   const stepActions = useVisitStepActions();
+  const { timezone } = useActiveOrganisation().location;
+  const canSkipStep = useCacheSelector((cache) =>
+    [...own, ...next].some(
+      (appointment) =>
+        toLocalDate(appointment.start, timezone) <= today &&
+        listRemainingSteps(appointment, listVisitSteps(cache, appointment)).length > 1,
+    ),
+  );
   const { arrivals, departures } = useTodayMovements();
   const hasMovements = arrivals.length + departures.length > 0;
   const isDayListedElsewhere = (useMainActivity() === "stays" && hasMovements) || hasHomeVisits;
@@ -104,5 +115,10 @@ export function useNextAppointmentItems(todayCount: number): HomeItems {
     ),
     ...createSection("ownAppointments", own),
     ...createSection("nextAppointments", next),
+    canSkipStep && (
+      <Text key="skipHint" variant="meta" className="-mt-1 text-center">
+        {t("visits.skipHint")}
+      </Text>
+    ),
   ];
 }

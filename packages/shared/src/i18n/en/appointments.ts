@@ -76,6 +76,8 @@ export const appointments = {
     undo: { done: "Reopen", noshow: "Undo no-show", cancelled: "Restore" },
     timeTakenTitle: "This time is no longer free",
     timeTakenMessage: "It now overlaps another appointment or falls outside opening hours.",
+    restoreTitle: "Restore this appointment?",
+    restore: "Restore appointment",
     restoreAnyway: "Restore anyway",
     bookAgain: "Book again",
     inWeeks: "In {{weekCount}} weeks",
@@ -107,6 +109,8 @@ export const appointments = {
       "Hi {{clientName}}, {{animalName}}’s appointment with {{businessName}} on {{date}} at {{time}} is cancelled.",
     seriesCancelledBody:
       "Hi {{clientName}}, {{animalName}}’s regular appointments with {{businessName}} are cancelled from {{date}} on.",
+    restoredBody:
+      "Hi {{clientName}}, {{animalName}}’s appointment with {{businessName}} on {{date}} at {{time}} is booked again.",
     rescheduleBody:
       "Hi {{clientName}}, sorry, we need to move {{animalName}}’s appointment on {{date}} at {{time}}. When else would suit you? {{businessName}}",
     title: "Text {{clientName}}",

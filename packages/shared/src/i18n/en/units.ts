@@ -1,5 +1,6 @@
 export const units = {
   minutes: "{{minutes}} min",
+  shortMinutes: "{{minutes}}m",
   hours: "{{hours}} h",
   days_one: "{{count}} day",
   days_other: "{{count}} days",

@@ -12,6 +12,7 @@ export const visits = {
   },
   stepCleared: { arrived: "{{name}} hasn’t arrived yet", ready: "{{name}} isn’t ready yet" },
   nextStepHint: "Tap to record",
+  skipHint: "To skip a step, hold its button.",
   here: "Here",
   withStaff: "With {{staffName}}",
   repeats_one: "Every week",

@@ -1,8 +1,5 @@
-import { extractTown } from "@faunaday/shared/formatters/addresses";
-import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
-import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
-import { compact, sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -12,39 +9,18 @@ import type { AppointmentSummary } from "@/features/appointments/useAppointmentS
 import { useFontScale } from "@/theme/fontScale";
 import { useActiveColorScheme, useColors } from "@/theme/useColors";
 
+import { CalendarEventDetails } from "./CalendarEventDetails";
 import type { EventMark } from "./eventMarks";
 import { GRID_FONT_SCALE, MINUTE_HEIGHT, type EventFrame } from "./geometry";
 
 const TITLE_HEIGHT = 21;
 const DETAIL_LINE_HEIGHT = 16;
-/** From this width, treatments show their minutes and details can share a line. */
-const WIDE_BLOCK_WIDTH = 200;
 /** Estimates for deciding whether the time fits in the title row. */
 const MIN_NAME_WIDTH = 90;
 const MARK_WIDTH = 17;
 const TIME_CHARACTER_WIDTH = 6.5;
 /** Appended to a treatment's colour as its alpha channel. */
 const TINT_ALPHA = { light: "2B", dark: "4D" };
-
-/** In order of importance, because a short block cuts the text off. */
-function formatDetails(
-  { place, address }: AppointmentRead,
-  { treatments, client, animal }: AppointmentSummary,
-  { isWide, lineCount }: { isWide: boolean; lineCount: number },
-): string {
-  const treatmentLabels = treatments.map(({ name, minutes }) =>
-    isWide ? `${name} ${t("units.minutes", { minutes })}` : name,
-  );
-  const details = compact([
-    place === "home" && address && extractTown(address),
-    treatmentLabels.join(", "),
-    formatClientName(client),
-    animal?.breed,
-  ]);
-  return isWide && lineCount < details.length
-    ? joinDetails(...details)
-    : details.slice(0, lineCount).join("\n");
-}
 
 interface CalendarEventBodyProps {
   appointment: AppointmentRead;
@@ -126,18 +102,12 @@ export function CalendarEventBody({
         )}
       </View>
       {lineCount > 0 && (
-        <Text
-          variant="meta"
-          color="text"
-          numberOfLines={lineCount}
-          maxFontSizeMultiplier={GRID_FONT_SCALE}
-          className="pl-2.5 pr-0.5"
-        >
-          {formatDetails(appointment, summary, {
-            isWide: frame.width >= WIDE_BLOCK_WIDTH,
-            lineCount,
-          })}
-        </Text>
+        <CalendarEventDetails
+          appointment={appointment}
+          summary={summary}
+          width={frame.width / fontScale}
+          lineCount={lineCount}
+        />
       )}
     </>
   );

@@ -7,6 +7,7 @@ import {
   checkSchedule,
   hasScheduleWarning,
 } from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { listLaterOccurrences } from "@faunaday/shared/domains/scheduling/selectors/series";
 import type { StaffColumnData } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import { getDefaultNoticeChannel } from "@faunaday/shared/domains/workflows/selectors/clientNotice";
 import { formatTimeRange } from "@faunaday/shared/formatters/dates";
@@ -22,7 +23,7 @@ import { useActiveOrganisation, type ActiveOrganisation } from "@/stores/workspa
 
 import type { DragHandlers } from "./useEventDrag";
 
-/** A move is saved at once, unless the editor has to show a warning or offer an email. */
+/** A move is saved at once, unless the editor has to warn, offer an email or ask about a series. */
 async function moveAppointment(
   activeOrganisation: ActiveOrganisation,
   appointment: AppointmentRead,
@@ -39,7 +40,12 @@ async function moveAppointment(
   const isEmailExpected =
     offsetMinutes !== 0 &&
     getDefaultNoticeChannel(workspace.cache, appointment, Date.now()) === "email";
-  if (isEmailExpected || hasScheduleWarning(checkSchedule(workspace.cache, fields))) {
+  const hasLaterOccurrences = listLaterOccurrences(workspace.cache, appointment).length > 0;
+  if (
+    isEmailExpected ||
+    hasLaterOccurrences ||
+    hasScheduleWarning(checkSchedule(workspace.cache, fields))
+  ) {
     const params = {
       appointmentId: appointment.id,
       staffUserId,

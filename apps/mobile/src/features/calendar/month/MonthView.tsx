@@ -9,13 +9,13 @@ import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionHeader } from "@/components/ui/Section";
-import { AppointmentCard } from "@/features/appointments/AppointmentCard";
 import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
 import type { HistoryStatus } from "@/stores/history";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
 import { AbsenceBadges } from "./AbsenceBadges";
+import { DayListRow } from "./DayListRow";
 import { MonthCalendar } from "./MonthCalendar";
 import { BreedingEventPills } from "../BreedingEventPills";
 
@@ -63,11 +63,12 @@ export function MonthView({
 
   return (
     <RecordList
+      isOneCard
       records={appointments}
       header={header}
       emptyState={emptyState}
       renderRecord={(appointment) => (
-        <AppointmentCard appointment={appointment} onPress={onOpenAppointment} />
+        <DayListRow appointment={appointment} onPress={onOpenAppointment} />
       )}
     />
   );

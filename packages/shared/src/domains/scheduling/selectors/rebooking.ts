@@ -1,6 +1,5 @@
 import { compact, median, minBy, windowed } from "es-toolkit";
 
-import { listAnimalAppointments } from "./appointments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { DAY_MS } from "../../../time/time";
 import type { AnimalRead, AppointmentRead } from "../../../types/api";
@@ -42,9 +41,9 @@ function getVisitPattern(cache: RecordCache, animalId: string): VisitPattern {
   const appointments = cache.listByField("appointments", "animalId", animalId);
   let pattern = visitPatterns.get(appointments);
   if (!pattern) {
-    const visits = listAnimalAppointments(cache, [animalId]).filter(
-      ({ status }) => status === "booked" || status === "done",
-    );
+    const visits = appointments
+      .filter(({ status }) => status === "booked" || status === "done")
+      .sort((first, second) => (first.start < second.start ? -1 : 1));
     const lastVisit = visits.at(-1);
     pattern = {
       lastVisit,

@@ -13,7 +13,7 @@ function findOnlineRequest(
   return cache.listByField("bookingRequests", "appointmentId", id)[0];
 }
 
-/** The ways in which appointment's client can be told of a move or a cancellation. */
+/** The ways in which appointment's client can be notified of a change. */
 export function listNoticeChannels(
   cache: RecordCache,
   appointment: AppointmentRead,
@@ -27,6 +27,20 @@ export function listNoticeChannels(
   ]);
 }
 
+function isCancelledBeforeEnd({ status, end }: AppointmentRead, nowMs: number): boolean {
+  return status === "cancelled" && Date.parse(end) > nowMs;
+}
+
+export function canNotifyOfRestoration(
+  cache: RecordCache,
+  appointment: AppointmentRead,
+  nowMs: number,
+): boolean {
+  return (
+    isCancelledBeforeEnd(appointment, nowMs) && listNoticeChannels(cache, appointment).length > 0
+  );
+}
+
 /** A client who booked online has a calendar entry, which only an email updates. */
 export function getDefaultNoticeChannel(
   cache: RecordCache,
@@ -34,7 +48,7 @@ export function getDefaultNoticeChannel(
   nowMs: number,
 ): NoticeChannel {
   const isEmailExpected =
-    isUpcoming(appointment, nowMs) &&
+    (isUpcoming(appointment, nowMs) || isCancelledBeforeEnd(appointment, nowMs)) &&
     findOnlineRequest(cache, appointment) !== undefined &&
     listNoticeChannels(cache, appointment).includes("email");
   return isEmailExpected ? "email" : "none";
