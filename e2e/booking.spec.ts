@@ -1,5 +1,3 @@
-import { addDays } from "@faunaday/shared/time/time";
-
 import { buildInstant, WORKDAY } from "./support/api";
 import { getButton, getField, getText, openApp } from "./support/app";
 import { fillBooking, selectAnimal } from "./support/booking";
