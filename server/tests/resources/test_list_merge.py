@@ -79,6 +79,23 @@ def test_two_added_values_both_apply(edit_list, organisation_path, field, base_v
     assert set(response.json()[field]) == {base_value, "boarding", "physio"}
 
 
+def test_two_added_booking_species_both_apply(edit_list, organisation_path):
+    edit_list(organisation_path, "bookingSpecies", ["dog"], None)
+    edit_list(organisation_path, "bookingSpecies", ["dog", "cat"], ["cat"])
+
+    response = edit_list(organisation_path, "bookingSpecies", ["dog", "horse"], ["horse"])
+
+    assert set(response.json()["bookingSpecies"]) == {"dog", "cat", "horse"}
+
+
+def test_merge_without_a_booking_species_is_rejected(edit_list, organisation_path):
+    edit_list(organisation_path, "bookingSpecies", ["cat"], None)
+
+    response = edit_list(organisation_path, "bookingSpecies", ["dog"], ["cat"])
+
+    assert get_error(response) == (409, "last_booking_species")
+
+
 def test_merge_without_a_business_type_is_rejected(edit_list, organisation_path):
     edit_list(organisation_path, "businessTypes", ["physio"], None)
 

@@ -23,12 +23,15 @@ def update_organisation(
         item_keys={
             "business_types": str,
             "modules": str,
+            "booking_species": str,
             "booking_stay_kinds": str,
             "required_vaccinations": itemgetter("species"),
         },
     )
     if not organisation.business_types:
         raise ConflictError("last_business_type", "the merged businessTypes would be empty")
+    if not organisation.booking_species:
+        raise ConflictError("last_booking_species", "the merged bookingSpecies would be empty")
     organisation.modules = normalise_modules(organisation.modules)
     if "business_types" in previous_values and "modules" not in update.model_fields_set:
         added_types = set(organisation.business_types) - set(previous_values["business_types"])
