@@ -1,4 +1,5 @@
 import { FAULTS, test } from "./device";
+import { ApiUser } from "../support/api";
 import { expect } from "../support/fixtures";
 
 async function revokeMember(owner, member) {
@@ -69,6 +70,57 @@ test("deleting the account erases it from another device", async ({ owner, creat
 
   expect(device.status).toBe("accountDeleted");
   expect(readStoredText(device)).toBe("");
+});
+
+test("deleting the account erases it from a device whose sign-in had ended", async ({
+  owner,
+  createDevice,
+}) => {
+  await owner.createClient();
+  const device = await createDevice(owner);
+  const { refreshToken } = await device.platform.credentialStore.readCredentials();
+  await owner.sendRequest("POST", "/auth/logout", { refreshToken });
+  await device.syncChanges();
+  await device.restartApp();
+  expect(device.status).toBe("signedOut");
+
+  await owner.sendRequest("DELETE", "/me");
+  await device.syncChanges();
+
+  expect(device.status).toBe("accountDeleted");
+  expect(readStoredText(device)).toBe("");
+});
+
+test("another device is told of the deletion of an account without an organisation", async ({
+  request,
+  createDevice,
+}) => {
+  const user = new ApiUser(request);
+  await user.signUp("Maya Ortiz");
+  const device = await createDevice(user);
+
+  await user.sendRequest("DELETE", "/me");
+  await device.syncChanges();
+
+  expect(device.status).toBe("accountDeleted");
+});
+
+test("an account that a restored backup lacks keeps its records on the device", async ({
+  owner,
+  createDevice,
+}) => {
+  await owner.createClient();
+  const device = await createDevice(owner);
+  await device.expireAccessToken();
+  device.faults["/auth/refresh"] = FAULTS.answerWith(401, {
+    code: "account_not_found",
+    message: "",
+  });
+
+  await device.syncChanges();
+
+  expect(device.status).toBe("expired");
+  expect(readStoredText(device)).toContain("Hannah");
 });
 
 test("a theme propagates to another device at its next sync", async ({ owner, createDevice }) => {

@@ -57,7 +57,7 @@ def test_account_that_a_restored_backup_lacks_is_not_reported_as_deleted(
 ):
     access_token = create_access_token(AccessClaims(uuid4(), uuid4()), app_settings)
 
-    assert get_error(post_refresh(anonymous_client, access_token)) == (401, "invalid_refresh_token")
+    assert get_error(post_refresh(anonymous_client, access_token)) == (401, "account_not_found")
 
 
 def test_email_can_be_registered_again_after_deletion(anonymous_client, operator_client):

@@ -1,3 +1,4 @@
+import { hasErrorCode } from "../http/errors";
 import type { HttpClient } from "../http/httpClient";
 import type {
   AuthResponse,
@@ -19,10 +20,18 @@ export async function logInUser(http: HttpClient, body: LoginRequest): Promise<A
 /** accessToken identifies the account, so that the server can report its deletion. */
 export async function refreshTokens(
   http: HttpClient,
-  { accessToken, refreshToken }: AuthResponse,
+  { accessToken, refreshToken }: Omit<AuthResponse, "user">,
 ): Promise<AuthResponse> {
   const headers = { Authorization: `Bearer ${accessToken}` };
   return (await http.post<AuthResponse>("/auth/refresh", { refreshToken }, { headers })).data;
+}
+
+/** accessToken may be expired. The server checks its account before it reads refreshToken. */
+export function fetchIsAccountDeleted(http: HttpClient, accessToken: string): Promise<boolean> {
+  return refreshTokens(http, { accessToken, refreshToken: "expired" }).then(
+    () => false,
+    (error: unknown) => hasErrorCode(error, "account_deleted"),
+  );
 }
 
 export async function logOutUser(http: HttpClient, body: RefreshTokenRequest): Promise<void> {

@@ -1,9 +1,10 @@
 import { noop } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 
+import { ExpiredSessionStore } from "./ExpiredSessionStore";
 import { UserSession } from "./UserSession";
-import { logOutUser, refreshTokens } from "../../api/auth";
-import { hasErrorCode } from "../../http/errors";
+import { fetchIsAccountDeleted, logOutUser, refreshTokens } from "../../api/auth";
+import { ApiError, hasErrorCode } from "../../http/errors";
 import { createHttpClient, type HttpClient } from "../../http/httpClient";
 import { TokenManager } from "../../http/TokenManager";
 import { logError } from "../../logging/logger";
@@ -16,14 +17,24 @@ export interface SessionManagerState {
   session?: UserSession;
 }
 
+/** A restored backup also gives account_not_found, so that code never erases an organisation's data. */
+function isAccountDeleted(error: unknown, session: UserSession): boolean {
+  return (
+    hasErrorCode(error, "account_deleted") ||
+    (hasErrorCode(error, "account_not_found") && session.state.getState().storedOrgIds.length === 0)
+  );
+}
+
 /** The device's authentication state. It is independent of React, so a background task can use it. */
 export class SessionManager {
   readonly state = createStore<SessionManagerState>(() => ({ status: "loading" }));
   readonly anonymousHttp: HttpClient;
+  private readonly expiredSessions: ExpiredSessionStore;
   private pendingRestore?: Promise<void>;
 
   constructor(private readonly platform: SyncPlatform) {
     this.anonymousHttp = createHttpClient(platform);
+    this.expiredSessions = new ExpiredSessionStore(platform);
   }
 
   get session(): UserSession | undefined {
@@ -33,7 +44,12 @@ export class SessionManager {
   /** Call it on launch, on foreground and on a connectivity change. */
   async resumeSync(): Promise<void> {
     await this.restoreSession();
-    await this.session?.syncAllOrganisations();
+    await Promise.all([
+      this.session?.syncAllOrganisations(),
+      this.checkExpiredSessions().catch((error: unknown) =>
+        logError("Checking the expired sessions failed", error),
+      ),
+    ]);
   }
 
   /** For the background. With empty queues it loads no cache and sends no request. Never rejects. */
@@ -66,6 +82,7 @@ export class SessionManager {
   async signIn(credentials: AuthResponse, joinedOrgId?: string): Promise<UserSession> {
     this.session?.stopSync();
     await this.platform.credentialStore.writeCredentials(credentials);
+    await this.expiredSessions.removeSession(credentials.user.id);
     const session = this.createSession(credentials.user);
     await session.loadFromStorage();
     // On failure the organisation picker offers a retry.
@@ -98,10 +115,34 @@ export class SessionManager {
   }
 
   /** Runs while the credentials are still stored, so the next launch repeats an interrupted erasure. */
-  private async eraseDeletedAccount(session: UserSession): Promise<void> {
-    await session.eraseData();
-    if (this.session === session)
-      this.state.setState({ status: "accountDeleted", session: undefined });
+  private async handleRefreshError(
+    error: unknown,
+    session: UserSession,
+    credentials: AuthResponse,
+  ): Promise<void> {
+    if (isAccountDeleted(error, session)) {
+      await session.eraseData();
+      if (this.session === session)
+        this.state.setState({ status: "accountDeleted", session: undefined });
+    } else if (error instanceof ApiError && error.status === 401 && this.session === session) {
+      await this.expiredSessions
+        .addSession(credentials)
+        .catch((storageError: unknown) =>
+          logError("Storing the expired session failed", storageError),
+        );
+    }
+  }
+
+  /** Erases the data of each account that was deleted after its sign-in on this device ended. */
+  private async checkExpiredSessions(): Promise<void> {
+    for (const { user, accessToken } of await this.expiredSessions.listSessions()) {
+      if (!(await fetchIsAccountDeleted(this.anonymousHttp, accessToken))) continue;
+      const session = this.createSession(user);
+      await session.loadFromStorage();
+      await session.eraseData();
+      await this.expiredSessions.removeSession(user.id);
+      if (!this.session) this.state.setState({ status: "accountDeleted" });
+    }
   }
 
   private createSession(user: UserRead): UserSession {
@@ -110,7 +151,7 @@ export class SessionManager {
       credentialStore: this.platform.credentialStore,
       refreshTokens: (credentials) =>
         refreshTokens(this.anonymousHttp, credentials).catch(async (error: unknown) => {
-          if (hasErrorCode(error, "account_deleted")) await this.eraseDeletedAccount(session);
+          await this.handleRefreshError(error, session, credentials);
           throw error;
         }),
       // The queues stay on the device, and are sent when the same user signs in again.
