@@ -37,6 +37,7 @@ MEDIA_OPERATIONS = [
     "GET /media/{media_id}/thumbnail",
     "PATCH /media/{media_id}",
     "DELETE /media/{media_id}",
+    "POST /media/{media_id}/upload-failure",
 ]
 MEDIA_IDS = [("boarding", "stay_media_id"), ("clinical", "report_media_id")]
 

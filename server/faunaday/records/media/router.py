@@ -73,6 +73,14 @@ async def upload_media(
         ) from error
 
 
+@router.post("/{media_id}/upload-failure")
+def report_upload_failure(media_id: UUID, context: CalendarWriteContext) -> MediaRead:
+    """Mark a pending record failed. A file that is rejected mid-transfer never delivers its id."""
+    media = get_record(context, Media, media_id)
+    service.mark_upload_failed(context, media_id=media.id)
+    return complete_write(context, media, MediaRead)
+
+
 @router.get("/{media_id}", response_class=FileResponse)
 def download_media(
     media_id: UUID, context: CalendarReadContext, settings: AppSettings

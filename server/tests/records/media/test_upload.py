@@ -58,6 +58,12 @@ def test_rejected_file_marks_its_record_failed(owner_client, create_pending_medi
     assert owner_client.get("/media").json()["items"][0]["uploadState"] == "failed"
 
 
+def test_reported_failure_marks_a_pending_record_failed(owner_client, create_pending_media):
+    response = owner_client.post(f"/media/{create_pending_media()['id']}/upload-failure")
+
+    assert response.json()["uploadState"] == "failed"
+
+
 def test_upload_completes_pending_record(owner_client, create_pending_media):
     pending_media = create_pending_media(tag="before")
 

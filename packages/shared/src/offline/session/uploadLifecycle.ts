@@ -1,5 +1,7 @@
 /** Keeps the UploadQueue and the stored files consistent with the media records. */
 import type { Workspace } from "./Workspace";
+import { reportFailedUpload } from "../../api/media";
+import { logLocalError } from "../../logging/logger";
 import { DAY_MS } from "../../time/time";
 import type { RecordPatch } from "../../types/records";
 import { isUnacknowledged, type QueuedMutation } from "../queue/mutation";
@@ -48,7 +50,7 @@ export async function reconcileUploads(workspace: Workspace): Promise<void> {
 }
 
 async function reconcileUpload(
-  { uploadQueue, cache }: Workspace,
+  { uploadQueue, cache, http }: Workspace,
   upload: QueuedUpload,
 ): Promise<void> {
   const media = cache.getRecord("media", upload.id);
@@ -60,6 +62,11 @@ async function reconcileUpload(
   } else if (media.deletedAt && !upload.rejectionCode) {
     // Another device deleted the record. This is the file's only copy, so it is retained.
     await uploadQueue.recordOutcome(upload.id, { rejectionCode: "record_deleted" });
+  } else if (upload.rejectionCode && media.uploadState === "pending" && !media.deletedAt) {
+    // Other devices show the file as pending until this succeeds, so the next sync repeats it.
+    await reportFailedUpload(http, upload.id).catch((error: unknown) =>
+      logLocalError("Reporting a failed upload failed", error),
+    );
   }
 }
 

@@ -36,6 +36,12 @@ export async function transferUpload(
       },
     });
     const [, body] = attempt((): unknown => JSON.parse(response.body));
+    // A reverse proxy rejects an oversized body without the API's error envelope.
+    if (response.status === 413 && !isPlainObject(body))
+      throw new ApiError(413, {
+        code: "content_too_large",
+        message: `sizeBytes=${upload.sizeBytes} exceeds a proxy's limit`,
+      });
     if (!isPlainObject(body) || body.id !== upload.id)
       throw createResponseError(response.status, body);
   } finally {

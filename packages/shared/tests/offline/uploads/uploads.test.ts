@@ -192,3 +192,21 @@ test("a full disk rejects the file before anything is queued", async () => {
   await expect(device.addFile()).rejects.toBeInstanceOf(StorageError);
   expect(device.workspace.countUnsentChanges()).toBe(0);
 });
+
+describe("a file that a proxy rejects mid-transfer", () => {
+  beforeEach(() => device.sendUpload.mockResolvedValue({ status: 413, body: "<html></html>" }));
+
+  test("is rejected as too large", async () => {
+    await device.addFile();
+
+    expect(device.workspace.uploadQueue.uploads).toMatchObject([
+      { rejectionCode: "content_too_large" },
+    ]);
+  });
+
+  test("is reported to the server as failed", async () => {
+    const file = await device.addFile();
+
+    expect(device.requestPaths).toContain(`/media/${file.id}/upload-failure`);
+  });
+});
