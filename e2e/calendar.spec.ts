@@ -85,6 +85,16 @@ test("dragging a block to the right edge scrolls to a column outside the viewpor
   await expect(getText(page, "Moved to Cleo, 10:00–11:00")).toBeVisible();
 });
 
+test("a drag to a past time is pointed out", async ({ page, owner }) => {
+  const pastWorkday = addDays(WORKDAY, -14);
+  await owner.createAppointment({ start: buildInstant(pastWorkday, "10:00") });
+  await openApp(page, owner, `/calendar?date=${pastWorkday}`);
+
+  await dragDownOneHour(page, getButton(page, /^Biscuit/));
+
+  await expect(getText(page, "Moved to 11:00–12:00, which is in the past")).toBeVisible();
+});
+
 test("a drag can be undone", async ({ page, owner }) => {
   await owner.createAppointment();
   await openApp(page, owner, `/calendar?date=${WORKDAY}`);

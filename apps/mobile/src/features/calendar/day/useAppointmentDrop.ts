@@ -18,6 +18,7 @@ import { clamp } from "es-toolkit";
 import { router } from "expo-router";
 
 import { composeClientText } from "@/features/appointments/clientTexts";
+import { getPastCutoffMs } from "@/features/appointments/editor/PastStartNotice";
 import { reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useActiveOrganisation, type ActiveOrganisation } from "@/stores/workspace";
 
@@ -58,13 +59,15 @@ async function moveAppointment(
 
   if (!(await reportOutcome(workspace.saveMutations(mutation)))) return;
   const movedAppointment = { ...appointment, ...fields };
-  const message = t(
+  const outcome = t(
     staffUserId === appointment.staffUserId ? "calendar.moved" : "calendar.reassigned",
     {
       time: formatTimeRange(fields, timezone),
       staffName: getStaffShortName(workspace.cache, staffUserId),
     },
   );
+  const isMovedToPast = offsetMinutes !== 0 && getPastCutoffMs(start) <= Date.now();
+  const message = isMovedToPast ? t("calendar.movedToPast", { outcome }) : outcome;
 
   function undoMove(): void {
     void moveAppointment(
