@@ -47,6 +47,64 @@ test("saving does not undo a change that another device made while the form was 
   });
 });
 
+describe("another device changes the record of an open editor", () => {
+  let app;
+
+  const receiveClient = (fields) =>
+    act(() =>
+      app.workspace.cache.mergeServerRecords([
+        { collection: "clients", record: buildClient({ syncVersion: 2, ...fields }) },
+      ]),
+    );
+
+  beforeEach(async () => {
+    app = await renderApp("/clients/client-1/edit", { records: { clients: [buildClient()] } });
+  });
+
+  test("an unedited field shows each new value", async () => {
+    await fillField("Phone", "111");
+
+    receiveClient({ notes: "Call first" });
+    receiveClient({ syncVersion: 3, notes: "Text first" });
+
+    expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Text first");
+    expect(screen.getByLabelText("Phone")).toHaveDisplayValue("111");
+  });
+
+  test("edited text is saved with the base value that its user saw", async () => {
+    await fillField("Notes", "Pays by card");
+    receiveClient({ notes: "Call first", lastName: "Reid" });
+
+    await pressControl("Save");
+
+    const [{ body }] = app.listQueuedRequests();
+    expect(body).toEqual({ notes: "Pays by card", baseValues: { notes: "" } });
+  });
+
+  test("the received values are not stored as a draft", () => {
+    receiveClient({ notes: "Call first" });
+    receiveClient({ syncVersion: 3, notes: "Call first", lastName: "Reid" });
+
+    expect(app.workspace.drafts.listKeys()).toEqual([]);
+  });
+});
+
+test("rejected opening hours are marked in their editor", async () => {
+  const { workspace } = await renderApp("/");
+  const location = workspace.cache.getRecord("locations", "location-1");
+  const hoursRules = [{ ...location.hoursRules[0], to: "17:00" }];
+  await act(async () => {
+    await workspace.saveMutations(buildUpdateMutation("locations", location, { hoursRules }));
+    await workspace.queue.recordOutcome(workspace.queue.mutations[0], {
+      rejection: { code: "invalid_input", message: "", fieldErrors: { "hoursRules.0": "" } },
+    });
+  });
+
+  await act(async () => router.push("/settings/hours"));
+
+  expect(await screen.findByText("Something here isn’t valid. Please check it.")).toBeVisible();
+});
+
 describe("editing a change that the server rejected", () => {
   const MESSAGE = "Something here isn’t valid. Please check it.";
 

@@ -5,7 +5,6 @@ import {
   buildOrganisation,
 } from "@faunaday/shared/testing/records";
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { Appearance } from "react-native";
 
 import { fillField, pressControl, renderApp } from "./support/renderApp";
 
@@ -48,12 +47,12 @@ test.each(["business", "hours", "locations", "modules", "treatments/new"])(
 );
 
 test("the theme switches without a connection", async () => {
-  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
-  await renderApp("/settings");
+  const setSystemTheme = jest.fn();
+  await renderApp("/settings", { serviceOverrides: { setSystemTheme } });
 
   await pressControl("Dark", "radio");
 
-  expect(setColorScheme).toHaveBeenLastCalledWith("dark");
+  expect(setSystemTheme).toHaveBeenLastCalledWith("dark");
 });
 
 test("an added business type enables its module offline", async () => {

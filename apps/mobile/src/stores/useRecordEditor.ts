@@ -6,13 +6,16 @@ import { useState } from "react";
 
 import { useWorkspace } from "./workspace";
 
-export interface RecordEditor<C extends CollectionName> {
+interface EditorState<C extends CollectionName> {
+  collection: C;
   recordId: string;
-  /** The record as it was when the form opened. Undefined when saving has to create it. */
+  /** The version that the user is editing. Undefined when saving has to create the record. */
   savedRecord?: RecordOf<C>;
   /** The form's initial values: savedRecord, plus any input that the server rejected. */
   initialRecord?: RecordOf<C>;
   isNotFound: boolean;
+  /** Whether saving replaces a rejected change. */
+  isCorrection: boolean;
   /** Queues mutation, in place of the record's rejected change if there is one, then the others. */
   saveMutation(
     mutation: Mutation | undefined,
@@ -20,12 +23,18 @@ export interface RecordEditor<C extends CollectionName> {
   ): Promise<void>;
 }
 
-function createRecordEditor<C extends CollectionName>(
+export interface RecordEditor<C extends CollectionName> extends EditorState<C> {
+  isSaved: boolean;
+  /** Adds fields, which the form now shows, to savedRecord and initialRecord. */
+  rebaseRecord(fields: Partial<RecordOf<C>>): void;
+}
+
+function createEditorState<C extends CollectionName>(
   workspace: Workspace,
   collection: C,
   id: string | undefined,
   fieldNames: readonly PropertyKey[] | undefined,
-): RecordEditor<C> {
+): EditorState<C> {
   const { cache, queue } = workspace;
   const recordId = id ?? generateId();
   const rejectedMutation = queue.rejectedMutations.find((mutation) => {
@@ -42,10 +51,12 @@ function createRecordEditor<C extends CollectionName>(
     : savedRecord;
 
   return {
+    collection,
     recordId,
     savedRecord,
     initialRecord,
     isNotFound: id !== undefined && !initialRecord,
+    isCorrection: rejectedMutation !== undefined,
     async saveMutation(mutation, ...otherMutations) {
       if (!rejectedMutation) return workspace.saveMutations(mutation, ...otherMutations);
       await queue.replaceRejected(rejectedMutation, mutation);
@@ -64,6 +75,25 @@ export function useRecordEditor<C extends CollectionName>(
   fieldNames?: readonly (keyof RecordOf<C>)[],
 ): RecordEditor<C> {
   const workspace = useWorkspace();
-  const [editor] = useState(() => createRecordEditor(workspace, collection, id, fieldNames));
-  return editor;
+  const [state, setState] = useState(() =>
+    createEditorState(workspace, collection, id, fieldNames),
+  );
+  const [isSaved, setIsSaved] = useState(false);
+
+  return {
+    ...state,
+    isSaved,
+    async saveMutation(...mutations) {
+      await state.saveMutation(...mutations);
+      setIsSaved(true);
+    },
+    rebaseRecord(fields) {
+      const { savedRecord, initialRecord } = state;
+      setState({
+        ...state,
+        savedRecord: savedRecord && { ...savedRecord, ...fields },
+        initialRecord: initialRecord && { ...initialRecord, ...fields },
+      });
+    },
+  };
 }

@@ -35,14 +35,14 @@ export function useFormDraft<Input extends FieldValues, Output>(
     if (!drafts || !draftKey) return;
     return subscribe({
       formState: { values: true },
-      callback: ({ values }) => {
+      callback: ({ values, defaultValues }) => {
         // The form still holds the input, and saving it reports a full disk.
         drafts
-          .saveDraft(draftKey, initialValues, values)
+          .saveDraft(draftKey, defaultValues as Input, values)
           .catch((error: unknown) => logError("Storing a form draft failed", error));
       },
     });
-  }, [subscribe, drafts, draftKey, initialValues]);
+  }, [subscribe, drafts, draftKey]);
 
   function clearDraft(): void {
     setRestoredValues(undefined);

@@ -18,7 +18,9 @@ export function useRejectedFields<Input extends FieldValues, Output>(
 ): void {
   const { queue } = useWorkspace();
 
-  const markField = useEffectEvent(async (apiName: string, code: string) => {
+  const markField = useEffectEvent(async (apiPath: string, code: string) => {
+    // The error of a list item, such as hoursRules.2, marks the list.
+    const [apiName = apiPath] = apiPath.split(".");
     const name = formNamesByApiName[apiName] ?? (apiName as FieldPath<Input>);
     if (form.getValues(name) === undefined) return;
     // The schema's own message is more specific than that of the error code.
@@ -33,8 +35,8 @@ export function useRejectedFields<Input extends FieldValues, Output>(
     );
     for (const { rejection } of mutations) {
       if (!rejection?.fieldErrors) continue;
-      for (const apiName of Object.keys(rejection.fieldErrors))
-        void markField(apiName, rejection.code);
+      for (const apiPath of Object.keys(rejection.fieldErrors))
+        void markField(apiPath, rejection.code);
     }
   }, [queue, recordId]);
 }

@@ -8,8 +8,7 @@ import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { Card } from "@/components/ui/Card";
 import { showSnackbar } from "@/stores/feedback";
@@ -19,9 +18,10 @@ import { useActiveOrganisation } from "@/stores/workspace";
 export function CredentialsEditorScreen(): ReactNode {
   const { organisation, membership } = useActiveOrganisation();
   const editor = useRecordEditor("memberships", membership.id, ["credentials"]);
-  const { savedRecord = membership, initialRecord = membership } = editor;
-  const form = useSchemaForm(credentialsSchema, { credentials: initialRecord.credentials ?? "" });
-  useRejectedFields(form, membership.id);
+  const { savedRecord = membership } = editor;
+  const form = useRecordForm(editor, credentialsSchema, (record = membership) => ({
+    credentials: record.credentials ?? "",
+  }));
 
   async function saveCredentials(values: CredentialsValues): Promise<void> {
     await editor.saveMutation(buildUpdateMutation("memberships", savedRecord, values));

@@ -23,8 +23,7 @@ import { ChipField } from "@/components/forms/ChipField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { WeightField } from "@/components/forms/WeightField";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -56,11 +55,9 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
   const client = useRecord("clients", initialRecord?.clientId ?? clientId);
   const today = useToday();
   const weightUnit = useWeightUnit();
-  const form = useSchemaForm(
-    createAnimalSchema(today, savedRecord),
-    getAnimalInput(initialRecord, weightUnit),
+  const form = useRecordForm(editor, createAnimalSchema(today, savedRecord), (record) =>
+    getAnimalInput(record, weightUnit),
   );
-  useRejectedFields(form, recordId);
   const { control } = form;
 
   function buildAnimalSave(values: AnimalValues): Mutation | undefined {

@@ -29,8 +29,8 @@ import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
@@ -127,8 +127,12 @@ export function TimeOffEditorScreen({
     end: formatInstant(endMs),
     reason: "",
   };
-  const form = useSchemaForm(timeOffSchema, getTimeOffInput(initialTimeOff, timezone));
-  useRejectedFields(form, recordId, { end: "endDate" });
+  const form = useRecordForm(
+    editor,
+    timeOffSchema,
+    (record) => getTimeOffInput(record ?? initialTimeOff, timezone),
+    { end: "endDate" },
+  );
   const staffName = useCacheSelector((cache) => getStaffName(cache, initialTimeOff.staffUserId));
   const canEdit = access.manager || initialTimeOff.staffUserId === workspace.userId;
 

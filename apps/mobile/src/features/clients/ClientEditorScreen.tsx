@@ -17,8 +17,7 @@ import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
@@ -47,11 +46,9 @@ export function ClientEditorScreen({
   const editor = useRecordEditor("clients", clientId);
   const { recordId, savedRecord, initialRecord } = editor;
   const { organisation } = useActiveOrganisation();
-  const form = useSchemaForm(
-    clientSchema,
-    getClientInput(initialRecord ?? parseClientQuery(query)),
+  const form = useRecordForm(editor, clientSchema, (record) =>
+    getClientInput(record ?? parseClientQuery(query)),
   );
-  useRejectedFields(form, recordId);
   const { control } = form;
   const [firstName, lastName, phone, email] = useWatch({
     control,

@@ -8,8 +8,7 @@ import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -24,14 +23,13 @@ import { WeightUnitField } from "./WeightUnitField";
 export function BusinessEditorScreen(): ReactNode {
   const { organisation } = useActiveOrganisation();
   const editor = useRecordEditor("organisations", organisation.id, businessSchema.keyof().options);
-  const { savedRecord = organisation, initialRecord = organisation } = editor;
-  const form = useSchemaForm(businessSchema, {
-    name: initialRecord.name,
-    countryCode: initialRecord.countryCode,
-    weightUnit: initialRecord.weightUnit,
-    businessTypes: initialRecord.businessTypes,
-  });
-  useRejectedFields(form, organisation.id);
+  const { savedRecord = organisation } = editor;
+  const form = useRecordForm(editor, businessSchema, (record = organisation) => ({
+    name: record.name,
+    countryCode: record.countryCode,
+    weightUnit: record.weightUnit,
+    businessTypes: record.businessTypes,
+  }));
 
   async function saveBusiness(values: BusinessValues): Promise<void> {
     await editor.saveMutation(buildBusinessUpdate(savedRecord, values));

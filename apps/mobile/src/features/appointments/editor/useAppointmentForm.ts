@@ -23,6 +23,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import { useRejectedFields } from "@/components/forms/useRejectedFields";
+import { useRemoteChanges } from "@/components/forms/useRemoteChanges";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import type { RecordEditor } from "@/stores/useRecordEditor";
@@ -78,6 +79,11 @@ export function useAppointmentForm(
   );
   const form = useSchemaForm(appointmentSchema, initialInput);
   useRejectedFields(form, editor.recordId, { start: "date" });
+  useRemoteChanges(form, editor, ({ place, address, notes }) => ({
+    place,
+    address: address ?? "",
+    notes,
+  }));
   const input = useWatch({ control: form.control, compute: (formInput) => formInput });
   const { baseRecord, remoteInput } = useRemoteSchedule(
     form,
@@ -96,9 +102,8 @@ export function useAppointmentForm(
     : (ownerId ?? prefill.visitorId ?? sourceClientId);
 
   // A correction of a rejected change replaces that one mutation.
-  const isCorrection = editor.initialRecord !== editor.savedRecord;
   const laterRecords = useCacheSelector((cache) =>
-    baseRecord && !isCorrection ? listLaterOccurrences(cache, baseRecord) : [],
+    baseRecord && !editor.isCorrection ? listLaterOccurrences(cache, baseRecord) : [],
   );
 
   function listAppointments(formValues: AppointmentFormValues): AppointmentFields[] {

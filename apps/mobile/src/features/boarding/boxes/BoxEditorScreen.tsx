@@ -19,8 +19,7 @@ import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
@@ -39,13 +38,12 @@ export function BoxEditorScreen({ boxId }: { boxId?: string }): ReactNode {
   const location = useBoxLocation(boxId);
   const nowMs = useNowMs();
   const stays = useCacheSelector(() => cache.listByField("stays", "boxId", recordId));
-  const form = useSchemaForm(boxSchema, {
-    name: initialRecord?.name ?? "",
-    capacity: String(initialRecord?.capacity ?? 1),
-    active: initialRecord?.active ?? true,
-    isGroupArea: initialRecord?.isGroupArea ?? false,
-  });
-  useRejectedFields(form, recordId);
+  const form = useRecordForm(editor, boxSchema, (record) => ({
+    name: record?.name ?? "",
+    capacity: String(record?.capacity ?? 1),
+    active: record?.active ?? true,
+    isGroupArea: record?.isGroupArea ?? false,
+  }));
   const { control } = form;
 
   function findConflict({

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { useController, useFormState } from "react-hook-form";
 
 import { FormScreen } from "@/components/forms/FormScreen";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { LabelledValue } from "@/components/ui/LabelledValue";
@@ -18,9 +18,9 @@ import { useGuestName } from "../stayHooks";
 
 function CareForm({ editor, stay }: { editor: RecordEditor<"stays">; stay: StayRead }): ReactNode {
   const guestName = useGuestName(stay.animalId);
-  const form = useSchemaForm(careLinesSchema, {
-    careLines: (editor.initialRecord ?? stay).careLines,
-  });
+  const form = useRecordForm(editor, careLinesSchema, (record = stay) => ({
+    careLines: record.careLines,
+  }));
   const { field } = useController({ control: form.control, name: "careLines" });
   const { isSubmitted } = useFormState({ control: form.control });
 

@@ -20,8 +20,7 @@ import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
@@ -51,18 +50,21 @@ function DiaryEntryForm({ editor, stay, category }: DiaryEntryFormProps): ReactN
   const { recordId, savedRecord, initialRecord } = editor;
   const animal = useRecord("animals", stay.animalId);
   const canEdit = useCanEditEntry(savedRecord);
-  const [initialTime] = useState(
-    () => initialRecord?.at ?? stay.checkedOutAt ?? getCurrentInstant(),
+  const [defaultTime] = useState(() => stay.checkedOutAt ?? getCurrentInstant());
+  const initialTime = initialRecord?.at ?? defaultTime;
+  const form = useRecordForm(
+    editor,
+    createDiaryEntrySchema(stay, timezone, savedRecord),
+    (record) => ({
+      category: record?.category ?? category,
+      text: record?.text ?? "",
+      date: toLocalDate(record?.at ?? defaultTime, timezone),
+      clockTime: toClockTime(record?.at ?? defaultTime, timezone),
+      mediaId: record?.mediaId ?? null,
+      pickedPhoto: null,
+    }),
+    { at: "date" },
   );
-  const form = useSchemaForm(createDiaryEntrySchema(stay, timezone, savedRecord), {
-    category: initialRecord?.category ?? category,
-    text: initialRecord?.text ?? "",
-    date: toLocalDate(initialTime, timezone),
-    clockTime: toClockTime(initialTime, timezone),
-    mediaId: initialRecord?.mediaId ?? null,
-    pickedPhoto: null,
-  });
-  useRejectedFields(form, recordId, { at: "date" });
   const { control } = form;
   const mediaTarget = { animalId: stay.animalId, stayId: stay.id };
 

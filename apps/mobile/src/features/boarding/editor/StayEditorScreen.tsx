@@ -29,7 +29,6 @@ import { View } from "react-native";
 import { FieldError } from "@/components/forms/Field";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { PastBookingNotice } from "@/components/forms/PastBookingNotice";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
 import { SERVER_ERROR_TYPE } from "@/components/forms/useSchemaForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -107,11 +106,10 @@ export function StayEditorScreen({ stayId, prefill = {} }: StayEditorScreenProps
   const location = useBoxLocation(initialStay?.boxId ?? prefill.boxId);
   const { timezone } = location;
   const { form, schedule, changeValues, selectGuests } = useStayForm({
-    initialStay,
+    editor,
     prefill,
     timezone,
   });
-  useRejectedFields(form, editor.recordId, { plannedOut: "departureDate" });
   const { errors, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const animalsError = errors.animalIds?.message;
   const savedAnimal = useRecord("animals", savedStay?.animalId);

@@ -8,13 +8,15 @@ import {
 import { getLastCareNotes } from "@faunaday/shared/domains/boarding/selectors/stays";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { toLocalDate } from "@faunaday/shared/time/time";
-import type { StayRead } from "@faunaday/shared/types/api";
 import { omit } from "es-toolkit";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 
+import { useRejectedFields } from "@/components/forms/useRejectedFields";
+import { useRemoteChanges } from "@/components/forms/useRemoteChanges";
 import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
 import { useAnimalHistory } from "@/stores/history";
+import type { RecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
 
 import type { StayPrefill } from "../navigation";
@@ -22,7 +24,7 @@ import type { StayPrefill } from "../navigation";
 export type StayForm = SchemaForm<StayFormValues, StayFormValues>;
 
 interface StayFormOptions {
-  initialStay?: StayRead;
+  editor: RecordEditor<"stays">;
   prefill: StayPrefill;
   timezone: string;
 }
@@ -50,9 +52,9 @@ function buildGuestValues(
 
 function buildInitialValues(
   cache: RecordCache,
-  { initialStay, prefill, timezone }: StayFormOptions,
+  { editor, prefill, timezone }: StayFormOptions,
 ): StayFormValues {
-  if (initialStay) return getStayInput(initialStay, timezone);
+  if (editor.initialRecord) return getStayInput(editor.initialRecord, timezone);
   const values = getNewStayInput(prefill.date ?? toLocalDate(Date.now(), timezone));
   if (prefill.kind === "daycare" || cache.getRecord("boxes", prefill.boxId)?.isGroupArea)
     values.kind = "daycare";
@@ -62,9 +64,12 @@ function buildInitialValues(
 }
 
 export function useStayForm(options: StayFormOptions): StayFormState {
+  const { editor, timezone } = options;
   const { cache } = useWorkspace();
   const [initialValues] = useState(() => buildInitialValues(cache, options));
   const form = useSchemaForm(staySchema, initialValues);
+  useRejectedFields(form, editor.recordId, { plannedOut: "departureDate" });
+  useRemoteChanges(form, editor, (stay) => getStayInput(stay, timezone));
   const { isSubmitted } = useFormState({ control: form.control });
   // Omits the care notes and lines, so that editing them does not recompute availability.
   const schedule = useWatch({
@@ -86,7 +91,7 @@ export function useStayForm(options: StayFormOptions): StayFormState {
 
   // The last stay may predate the history cutoff, and load after the animal is selected.
   const isHistoryLoading =
-    useAnimalHistory(options.initialStay ? [] : schedule.animalIds) === "loading";
+    useAnimalHistory(editor.initialRecord ? [] : schedule.animalIds) === "loading";
   const wasHistoryLoadingRef = useRef(false);
   const fillCareNotes = useEffectEvent(() => selectGuests(schedule.animalIds));
   useEffect(() => {

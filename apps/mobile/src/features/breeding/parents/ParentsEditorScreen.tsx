@@ -8,8 +8,7 @@ import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuil
 import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card, ListCard } from "@/components/ui/Card";
@@ -23,12 +22,11 @@ import { ParentField } from "./ParentField";
 export function ParentsEditorScreen({ animalId }: { animalId: string }): ReactNode {
   const { cache } = useWorkspace();
   const editor = useRecordEditor("animals", animalId);
-  const { savedRecord: animal, initialRecord } = editor;
-  const form = useSchemaForm(createParentsSchema(cache, animalId), {
-    damId: initialRecord?.damId ?? "",
-    sireId: initialRecord?.sireId ?? "",
-  });
-  useRejectedFields(form, animalId);
+  const { savedRecord: animal } = editor;
+  const form = useRecordForm(editor, createParentsSchema(cache, animalId), (record) => ({
+    damId: record?.damId ?? "",
+    sireId: record?.sireId ?? "",
+  }));
 
   async function saveParents(values: ParentsValues): Promise<void> {
     await editor.saveMutation(animal && buildUpdateMutation("animals", animal, values));

@@ -11,8 +11,9 @@ import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 
+import { FieldError } from "@/components/forms/Field";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { ListCard } from "@/components/ui/Card";
@@ -27,9 +28,14 @@ import { WeekdayHours } from "./WeekdayHours";
 
 function HoursForm({ location }: { location: LocationRead }): ReactNode {
   const editor = useRecordEditor("locations", location.id, ["hoursRules"]);
-  const { savedRecord = location, initialRecord = location } = editor;
-  const form = useSchemaForm(hoursSchema, getHoursInput(initialRecord.hoursRules));
-  const { field } = useController({ control: form.control, name: "days" });
+  const { savedRecord = location } = editor;
+  const form = useRecordForm(
+    editor,
+    hoursSchema,
+    (record = location) => getHoursInput(record.hoursRules),
+    { hoursRules: "days", rules: "days" },
+  );
+  const { field, fieldState } = useController({ control: form.control, name: "days" });
   const [expandedWeekday, setExpandedWeekday] = useState<number>();
 
   async function saveHours({ days }: HoursValues): Promise<void> {
@@ -65,6 +71,7 @@ function HoursForm({ location }: { location: LocationRead }): ReactNode {
           message={t("settings.hours.unrestrictedMessage")}
         />
       )}
+      <FieldError message={fieldState.error?.message} />
       <ListCard>
         {listDisplayWeekdays().map((weekday) => (
           <WeekdayHours

@@ -8,8 +8,7 @@ import type { ReactNode } from "react";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { Card } from "@/components/ui/Card";
 import { showSnackbar } from "@/stores/feedback";
@@ -25,13 +24,12 @@ export function LetterheadScreen(): ReactNode {
     organisation.id,
     letterheadSchema.keyof().options,
   );
-  const { savedRecord = organisation, initialRecord = organisation } = editor;
-  const form = useSchemaForm(letterheadSchema, {
-    phone: initialRecord.phone ?? "",
-    email: initialRecord.email ?? "",
-    documentFooter: initialRecord.documentFooter ?? "",
-  });
-  useRejectedFields(form, organisation.id);
+  const { savedRecord = organisation } = editor;
+  const form = useRecordForm(editor, letterheadSchema, (record = organisation) => ({
+    phone: record.phone ?? "",
+    email: record.email ?? "",
+    documentFooter: record.documentFooter ?? "",
+  }));
 
   async function saveLetterhead(values: LetterheadValues): Promise<void> {
     await editor.saveMutation(buildUpdateMutation("organisations", savedRecord, values));

@@ -15,8 +15,7 @@ import { useWatch } from "react-hook-form";
 import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
@@ -34,12 +33,11 @@ export function LocationEditorScreen({ locationId }: { locationId?: string }): R
   const editor = useRecordEditor("locations", locationId, locationSchema.keyof().options);
   const { recordId, savedRecord, initialRecord } = editor;
   const hasOtherLocation = useRecords("locations").some(({ id }) => id !== recordId);
-  const form = useSchemaForm(locationSchema, {
-    name: initialRecord?.name ?? "",
-    address: initialRecord?.address ?? "",
-    timezone: (initialRecord ?? activeLocation).timezone,
-  });
-  useRejectedFields(form, recordId);
+  const form = useRecordForm(editor, locationSchema, (record) => ({
+    name: record?.name ?? "",
+    address: record?.address ?? "",
+    timezone: (record ?? activeLocation).timezone,
+  }));
   const { control } = form;
   const timezone = useWatch({ control, name: "timezone" });
   const nowMs = useNowMs();

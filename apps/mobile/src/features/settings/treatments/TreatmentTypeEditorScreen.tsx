@@ -20,8 +20,7 @@ import { FormScreen } from "@/components/forms/FormScreen";
 import { StepperField } from "@/components/forms/StepperField";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
@@ -59,11 +58,11 @@ export function TreatmentTypeEditorScreen({
   const editor = useRecordEditor("treatmentTypes", treatmentTypeId);
   const { recordId, savedRecord, initialRecord } = editor;
   const isInUse = useCacheSelector((cache) => isTreatmentTypeInUse(cache, recordId));
-  const form = useSchemaForm(
+  const form = useRecordForm(
+    editor,
     createTreatmentTypeSchema(workspace.cache, savedRecord),
-    initialRecord ?? getNewTreatmentTypeInput(workspace.cache),
+    (record) => record ?? getNewTreatmentTypeInput(workspace.cache),
   );
-  useRejectedFields(form, recordId);
   const { control } = form;
 
   async function saveTreatmentType(values: TreatmentTypeValues): Promise<void> {

@@ -13,7 +13,7 @@ import { useController, useWatch } from "react-hook-form";
 import { FieldError } from "@/components/forms/Field";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { SwitchField } from "@/components/forms/SwitchField";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card, ListCard } from "@/components/ui/Card";
@@ -30,9 +30,11 @@ interface ScheduleFormProps {
 
 function ScheduleForm({ member, editor }: ScheduleFormProps): ReactNode {
   const location = useActiveLocation();
-  const form = useSchemaForm(
+  const form = useRecordForm(
+    editor,
     memberScheduleSchema,
-    getMemberScheduleInput(editor.initialRecord ?? member, location),
+    (record = member) => getMemberScheduleInput(record, location),
+    { workingHours: "rules" },
   );
   const { control } = form;
   const hasWorkingHours = useWatch({ control, name: "hasWorkingHours" });
