@@ -1,7 +1,6 @@
 import { execFile, execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, readFileSync } from "node:fs";
-import { createServer, type AddressInfo } from "node:net";
 import path from "node:path";
 import { text as readText } from "node:stream/consumers";
 import { promisify } from "node:util";
@@ -10,17 +9,9 @@ import { test as baseTest, expect, type APIRequest } from "@playwright/test";
 import { SMTPServer } from "smtp-server";
 
 import { ApiUser } from "../support/api";
+import { findFreePort, HOST } from "../support/ports";
 
-const HOST = "127.0.0.1";
 const PYTHON_PATH = path.resolve("server/.venv/bin/python");
-
-async function findFreePort() {
-  const listener = createServer().listen(0, HOST);
-  await once(listener, "listening");
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), "close");
-  return port;
-}
 
 /** `faunaday serve` and a real SMTP server with a self-signed certificate, both on loopback. */
 class MailSystem {
