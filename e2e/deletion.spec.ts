@@ -1,5 +1,6 @@
 import { getButton, getText, goOffline, goOnline, openApp, selectMenuAction } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { PHOTO, uploadMedia } from "./support/media";
 
 const pollClient = (owner, id) => expect.poll(() => owner.sendRequest("GET", `/clients/${id}`));
 
@@ -57,4 +58,15 @@ test("erasing a deleted client says what is kept, then blanks them", async ({ pa
 
   await expect(getText(page, "Nothing deleted")).toBeVisible();
   await pollClient(owner, client.id).toMatchObject({ lastName: "", phone: null });
+});
+
+test("a deleted animal's file has no Delete action", async ({ page, owner }) => {
+  const animal = await owner.createAnimal();
+  const media = await uploadMedia(owner, PHOTO, { animalId: animal.id });
+  await owner.sendRequest("DELETE", `/clients/${animal.clientId}`);
+
+  await openApp(page, owner, `/media/${media.id}`);
+
+  await expect(getButton(page, "Share")).toBeVisible();
+  await expect(getButton(page, "Delete")).toBeHidden();
 });

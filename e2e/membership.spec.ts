@@ -38,6 +38,18 @@ test("another account's reset link asks before switching", async ({ page, owner,
   await expect(getButton(page, /^Suds & Snips, .*Switch business/)).toBeVisible();
 });
 
+test("Switch account opens the account of the reset link", async ({ page, owner, request }) => {
+  const user = await createUser(request);
+  await user.createOrganisation({ name: "Meadow Kennels" });
+  await user.sendRequest("POST", "/auth/password-reset", { email: user.email });
+  await openApp(page, owner);
+
+  await submitResetLink(page, request, user.email);
+  await getButton(page, "Switch account").click();
+
+  await expect(getButton(page, /^Meadow Kennels, .*Switch business/)).toBeVisible();
+});
+
 test("an operator leaves the business", async ({ page, owner }) => {
   await openApp(page, await owner.addMember(), "/settings/account");
 

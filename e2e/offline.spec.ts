@@ -131,3 +131,44 @@ test("text overwritten by a concurrent edit is shown beside the field", async ({
   await expect(getText(page, "Pays by card")).toBeVisible();
   await expect(getText(page, "Insulin at 18:00")).toBeVisible();
 });
+
+test("dismissing a text conflict can be undone", async ({ page, owner }) => {
+  const { id } = await owner.createClient({ notes: "Insulin at 18:00" });
+  await owner.sendRequest("PATCH", `/clients/${id}`, {
+    notes: "Pays by card",
+    baseValues: { notes: "" },
+  });
+  await openApp(page, owner, `/clients/${id}`);
+  await getButton(page, "Dismiss").click();
+  await expect(getText(page, "Insulin at 18:00")).toBeHidden();
+  const restoration = page.waitForResponse(/restore/);
+
+  await getButton(page, "Undo").click();
+
+  expect((await restoration).status()).toBe(200);
+  await expect(getText(page, "Insulin at 18:00")).toBeVisible();
+});
+
+test("an open editor shows a colleague's change beside the typed text", async ({ page, owner }) => {
+  const { id } = await owner.createClient();
+  await openApp(page, owner, `/clients/${id}/edit`);
+  await getField(page, "Notes").fill("Pays by card");
+
+  await owner.sendRequest("PATCH", `/clients/${id}`, { lastName: "Reid", notes: "Call first" });
+
+  await expect(getField(page, "Last name")).toHaveValue("Reid");
+  await expect(getField(page, "Notes")).toHaveValue("Pays by card");
+});
+
+test("a 500 response is shown as a server problem", async ({ page, owner }) => {
+  await openApp(page, owner, "/clients/new");
+  await page.route(
+    (url) => !url.pathname.startsWith("/app"),
+    (route) => route.fulfill({ status: 500, json: { code: "internal_error", message: "" } }),
+  );
+
+  await getField(page, "First name").fill("Anna");
+  await getButton(page, "Save").click();
+
+  await expect(getText(page, "Server problem – changes will sync")).toBeVisible();
+});
