@@ -65,7 +65,7 @@ test("a booking rejected on sync is listed, and Edit restores its input", async 
   await getButton(page, "Sync: Needs attention").click();
   await expect(getText(page, /overlaps another appointment/)).toBeVisible();
   await getButton(page, "Edit").click();
-  await getButton(page, "11:00").click();
+  await page.getByRole("radio", { name: "11:00" }).click();
   await getButton(page, "Save").click();
 
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
