@@ -14,8 +14,7 @@ import type { ReactNode } from "react";
 
 import { DeleteButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { ListCard } from "@/components/ui/Card";
@@ -51,13 +50,9 @@ export function HealthRecordEditorScreen({
   const previousDose = useRecord("healthRecords", previousDoseId);
   const today = useToday();
   const { visitReportId, date } = useNewLineParameters();
-  const form = useSchemaForm(
-    createHealthRecordSchema(today, { birthDate: animal?.birthDate, savedRecord }),
-    previousDose
+  const form = useRecordForm(editor, createHealthRecordSchema(today, { birthDate: animal?.birthDate, savedRecord }), (record) => previousDose
       ? getRenewalInput(today, previousDose)
-      : getHealthRecordInput(date, initialRecord ?? { name }),
-  );
-  useRejectedFields(form, recordId);
+      : getHealthRecordInput(date, record ?? { name }));
   if (!animal) return <NotFoundScreen />;
 
   const saveRecord = async (values: HealthRecordValues): Promise<void> => {

@@ -13,8 +13,7 @@ import type { ReactNode } from "react";
 
 import { DeleteButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
@@ -37,11 +36,7 @@ export function MedicineEditorScreen({ medicineId, name }: MedicineEditorScreenP
   const report = useRecord("visitReports", (initialRecord ?? parameters).visitReportId);
   const animal = useRecord("animals", report?.animalId);
   const startsOn = initialRecord?.startsOn ?? parameters.date;
-  const form = useSchemaForm(
-    createMedicineSchema(startsOn),
-    getMedicineInput(initialRecord ?? { name }),
-  );
-  useRejectedFields(form, recordId);
+  const form = useRecordForm(editor, createMedicineSchema(startsOn), (record) => getMedicineInput(record ?? { name }));
   if (!report || !animal) return <NotFoundScreen />;
 
   const saveMedicine = async ({ isOngoing, ...values }: MedicineValues): Promise<void> => {

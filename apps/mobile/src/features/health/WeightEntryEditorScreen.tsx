@@ -17,8 +17,7 @@ import type { ReactNode } from "react";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { DeleteButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { WeightField } from "@/components/forms/WeightField";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -56,11 +55,7 @@ export function WeightEntryEditorScreen({
   );
   const weightUnit = useWeightUnit();
   const { visitReportId, date } = useNewLineParameters();
-  const form = useSchemaForm(
-    createWeightEntrySchema(today, { birthDate: animal?.birthDate, savedRecord }),
-    getWeightEntryInput(date, initialRecord, weightUnit),
-  );
-  useRejectedFields(form, recordId);
+  const form = useRecordForm(editor, createWeightEntrySchema(today, { birthDate: animal?.birthDate, savedRecord }), (record) => getWeightEntryInput(date, record, weightUnit));
   if (!animal) return <NotFoundScreen />;
 
   const saveEntry = async (values: WeightEntryValues): Promise<void> => {

@@ -15,8 +15,7 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { StepperField } from "@/components/forms/StepperField";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card, ListCard } from "@/components/ui/Card";
@@ -42,15 +41,14 @@ export function PlanEditorScreen({ planId, animalId }: PlanEditorScreenProps): R
   const editor = useRecordEditor("treatmentPlans", planId);
   const { recordId, savedRecord, initialRecord } = editor;
   const animal = useRecord("animals", initialRecord?.animalId ?? animalId);
-  const form = useSchemaForm(treatmentPlanSchema, {
-    goal: initialRecord?.goal ?? "",
-    plannedSessions: initialRecord?.plannedSessions ?? DEFAULT_PLANNED_SESSIONS,
-    referringVet: initialRecord?.referringVet ?? "",
-    consentOn: initialRecord?.consentOn ?? "",
-    homeExercises: initialRecord?.homeExercises ?? "",
-    measures: initialRecord?.measures ?? [],
-  });
-  useRejectedFields(form, recordId);
+  const form = useRecordForm(editor, treatmentPlanSchema, (record) => ({
+    goal: record?.goal ?? "",
+    plannedSessions: record?.plannedSessions ?? DEFAULT_PLANNED_SESSIONS,
+    referringVet: record?.referringVet ?? "",
+    consentOn: record?.consentOn ?? "",
+    homeExercises: record?.homeExercises ?? "",
+    measures: record?.measures ?? [],
+  }));
   if (!animal) return <NotFoundScreen />;
 
   const savePlan = async (values: TreatmentPlanValues): Promise<void> => {

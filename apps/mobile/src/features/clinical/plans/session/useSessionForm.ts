@@ -16,8 +16,8 @@ import { useFormState } from "react-hook-form";
 
 import { confirmDiscard } from "@/components/forms/confirmDiscard";
 import { useFormDraft } from "@/components/forms/useFormDraft";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm, type SchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
+import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { useLeaveConfirmation } from "@/components/layout/useLeaveConfirmation";
 import { useToday } from "@/stores/clock";
 import { reportOutcome } from "@/stores/feedback";
@@ -51,14 +51,13 @@ export function useSessionForm(
   const { cache } = workspace;
   const today = useToday();
   const { recordId, savedRecord, initialRecord } = editor;
-  const form = useSchemaForm(planSessionSchema, {
-    date: initialRecord?.date ?? today,
-    notes: initialRecord?.notes ?? "",
+  const form = useRecordForm(editor, planSessionSchema, (record) => ({
+    date: record?.date ?? today,
+    notes: record?.notes ?? "",
     measurements: plan.measures.map(({ measureId }) =>
-      buildMeasurementInput(initialRecord, measureId),
+      buildMeasurementInput(record, measureId),
     ),
-  });
-  useRejectedFields(form, recordId);
+  }));
   const { isDirty } = useFormState({ control: form.control });
   const isStored = useRecord("sessions", recordId) !== undefined;
   const { clearDraft } = useFormDraft(
@@ -66,7 +65,7 @@ export function useSessionForm(
     `session:${initialRecord || isStored ? recordId : plan.id}`,
   );
   // What the form last saved. Only the fields that differ from it are sent.
-  const baseRecordRef = useRef(savedRecord);
+  const lastSavedRef = useRef<PlanSessionRead>(undefined);
 
   // The plan can gain a measure while the session is open.
   const { getValues, setValue } = form;
@@ -85,8 +84,8 @@ export function useSessionForm(
         plan.measures.some((measure) => measure.measureId === measureId),
       ),
     });
-    const baseRecord = baseRecordRef.current;
-    const isFirstSave = baseRecord === savedRecord;
+    const baseRecord = lastSavedRef.current ?? savedRecord;
+    const isFirstSave = !lastSavedRef.current;
     // The first save replaces a rejected change, which may have finished the session.
     const done = (isFirstSave ? initialRecord : baseRecord)?.done ?? false;
     const appointment = cache.getRecord("appointments", initialRecord?.appointmentId);
@@ -99,7 +98,7 @@ export function useSessionForm(
     else await workspace.saveMutations(mutation, otherMutation);
 
     const storedRecord = cache.getRecord("sessions", recordId);
-    baseRecordRef.current = storedRecord && { ...storedRecord, ...fields };
+    lastSavedRef.current = storedRecord && { ...storedRecord, ...fields };
     form.reset(input);
     clearDraft();
   }
