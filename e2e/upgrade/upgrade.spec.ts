@@ -12,7 +12,6 @@ test.describe.configure({ mode: "default" });
 let server;
 let device;
 let owner;
-let offlineAnimals;
 
 const findRecord = async (path, predicate) => (await owner.listRecords(path)).find(predicate);
 const findMedia = (name) => findRecord("/media", ({ fileName }) => fileName === name);
@@ -25,7 +24,6 @@ test.beforeAll(async ({ playwright }, testInfo) => {
   server = await startUpgradedServer(testInfo.outputPath("data"));
   await server.waitUntilReady();
   device = await launchUpgradedDevice(server.url);
-  offlineAnimals = device.workspace.cache.listRecords("animals");
   await device.syncChanges();
 
   owner = new ApiUser(await playwright.request.newContext({ baseURL: server.url }));
@@ -39,8 +37,10 @@ test.afterAll(async () => {
   await server.stopServer();
 });
 
-test("the device shows its records before it syncs", () => {
-  expect(offlineAnimals).toMatchObject([{ name: "Biscuit" }]);
+test("the device fetches its records again in the new schema", () => {
+  expect(device.workspace.cache.listRecords("animals")).toMatchObject([
+    { name: "Biscuit", mergedIntoId: null },
+  ]);
 });
 
 test("the device's queues are empty after one sync", () => {

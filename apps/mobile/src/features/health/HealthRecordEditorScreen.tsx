@@ -50,9 +50,14 @@ export function HealthRecordEditorScreen({
   const previousDose = useRecord("healthRecords", previousDoseId);
   const today = useToday();
   const { visitReportId, date } = useNewLineParameters();
-  const form = useRecordForm(editor, createHealthRecordSchema(today, { birthDate: animal?.birthDate, savedRecord }), (record) => previousDose
-      ? getRenewalInput(today, previousDose)
-      : getHealthRecordInput(date, record ?? { name }));
+  const form = useRecordForm(
+    editor,
+    createHealthRecordSchema(today, { birthDate: animal?.birthDate, savedRecord }),
+    (record) =>
+      previousDose
+        ? getRenewalInput(today, previousDose)
+        : getHealthRecordInput(date, record ?? { name }),
+  );
   if (!animal) return <NotFoundScreen />;
 
   const saveRecord = async (values: HealthRecordValues): Promise<void> => {

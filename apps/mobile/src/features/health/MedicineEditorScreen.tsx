@@ -36,7 +36,9 @@ export function MedicineEditorScreen({ medicineId, name }: MedicineEditorScreenP
   const report = useRecord("visitReports", (initialRecord ?? parameters).visitReportId);
   const animal = useRecord("animals", report?.animalId);
   const startsOn = initialRecord?.startsOn ?? parameters.date;
-  const form = useRecordForm(editor, createMedicineSchema(startsOn), (record) => getMedicineInput(record ?? { name }));
+  const form = useRecordForm(editor, createMedicineSchema(startsOn), (record) =>
+    getMedicineInput(record ?? { name }),
+  );
   if (!report || !animal) return <NotFoundScreen />;
 
   const saveMedicine = async ({ isOngoing, ...values }: MedicineValues): Promise<void> => {

@@ -55,7 +55,11 @@ export function WeightEntryEditorScreen({
   );
   const weightUnit = useWeightUnit();
   const { visitReportId, date } = useNewLineParameters();
-  const form = useRecordForm(editor, createWeightEntrySchema(today, { birthDate: animal?.birthDate, savedRecord }), (record) => getWeightEntryInput(date, record, weightUnit));
+  const form = useRecordForm(
+    editor,
+    createWeightEntrySchema(today, { birthDate: animal?.birthDate, savedRecord }),
+    (record) => getWeightEntryInput(date, record, weightUnit),
+  );
   if (!animal) return <NotFoundScreen />;
 
   const saveEntry = async (values: WeightEntryValues): Promise<void> => {

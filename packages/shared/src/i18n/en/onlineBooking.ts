@@ -82,7 +82,8 @@ export const onlineBooking = {
     replyAddress: "Replies go to",
   },
   errors: {
-    last_booking_species: "Someone else removed the other kinds of animal. Online booking needs at least one.",
+    last_booking_species:
+      "Someone else removed the other kinds of animal. Online booking needs at least one.",
     booking_request_closed: "This request was already answered or cancelled, or has expired.",
   },
 };

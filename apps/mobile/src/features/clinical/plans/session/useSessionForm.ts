@@ -54,9 +54,7 @@ export function useSessionForm(
   const form = useRecordForm(editor, planSessionSchema, (record) => ({
     date: record?.date ?? today,
     notes: record?.notes ?? "",
-    measurements: plan.measures.map(({ measureId }) =>
-      buildMeasurementInput(record, measureId),
-    ),
+    measurements: plan.measures.map(({ measureId }) => buildMeasurementInput(record, measureId)),
   }));
   const { isDirty } = useFormState({ control: form.control });
   const isStored = useRecord("sessions", recordId) !== undefined;
