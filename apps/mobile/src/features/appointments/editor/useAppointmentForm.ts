@@ -66,7 +66,7 @@ export function useAppointmentForm(
   prefill: AppointmentPrefill,
 ): AppointmentFormState {
   const activeOrganisation = useActiveOrganisation();
-  const copiedRecord = useRecord("appointments", prefill.copyOfId);
+  const copiedRecord = useRecord("appointments", prefill.copyOfId ?? prefill.recheckOfId);
   const sourceRecord = editor.initialRecord ?? copiedRecord;
   const sourceLocation = useRecord("locations", sourceRecord?.locationId);
   const location =
