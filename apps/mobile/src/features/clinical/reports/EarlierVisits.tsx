@@ -41,7 +41,7 @@ function useContentsText(reportId: string): string {
 }
 
 function VisitDetails({ report }: { report: VisitReportRead }): ReactNode {
-  const labels = useReportFieldLabels();
+  const labels = useReportFieldLabels(report);
   const contentsText = useContentsText(report.id);
   return (
     <>

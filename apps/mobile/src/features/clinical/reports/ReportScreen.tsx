@@ -36,7 +36,7 @@ import { useReportFieldLabels } from "./useReportFieldLabels";
 import { useVisitTimezone } from "./useVisitTimezone";
 
 function ReportBody({ report }: { report: VisitReportRead }): ReactNode {
-  const labels = useReportFieldLabels();
+  const labels = useReportFieldLabels(report);
   const contents = useCacheSelector((cache) => getReportContents(cache, report.id));
   const conflicts = useCacheSelector((cache) =>
     cache.listByField("textConflicts", "recordId", report.id),

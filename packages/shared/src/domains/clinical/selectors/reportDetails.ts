@@ -4,6 +4,7 @@ import { getVisitTime, type ReportLinks } from "./visitReports";
 import { formatClientName } from "../../../formatters/names";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { ReportDetails } from "../../../types/api";
+import { getEffectivePermissions } from "../../identity/rules/permissions";
 import { getStaffName } from "../../identity/selectors/staff";
 
 /** What the server will store with a signature. Null if the cache lacks a record that it needs. */
@@ -22,6 +23,8 @@ export function buildSignedDetails(
 
   const report = cache.getRecord("visitReports", id);
   const client = cache.getRecord("clients", (report ?? animal).clientId);
+  const [signer] = cache.listByField("memberships", "userId", signedById);
+  const signerPermissions = signer ? getEffectivePermissions(signer, organisation.modules) : [];
   const createdAt = report?.createdAt ?? signedAt;
   return {
     ...pick(animal, ["species", "breed", "sex", "birthDate", "microchip"]),
@@ -31,7 +34,7 @@ export function buildSignedDetails(
     visitedAt: getVisitTime(cache, { appointmentId, createdAt, signedAt, signedDetails: null }),
     isHomeVisit: appointment?.place === "home",
     signerName: getStaffName(cache, signedById),
-    isAssessment: !organisation.modules.includes("clinic"),
+    isAssessment: !signerPermissions.includes("clinic"),
     organisationName: organisation.name,
   };
 }
