@@ -60,7 +60,6 @@ export type ColorName = keyof Palette;
 export const fixedColors = {
   scrim: "rgba(6, 13, 24, 0.55)",
   viewerBackground: "#000000",
-  onViewer: "#FFFFFF",
 };
 
 export const treatmentColors = [

@@ -1,7 +1,1 @@
-import type { ReactNode } from "react";
-
-import { BreedingSplitView } from "@/features/breeding/BreedingSplitView";
-
-export default function BreedingRoute(): ReactNode {
-  return <BreedingSplitView />;
-}
+export { BreedingSplitView as default } from "@/features/breeding/BreedingSplitView";
