@@ -9,6 +9,7 @@ from uuid import uuid4
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.demo.letterheads import CREDENTIALS_BY_EMAIL, add_letterhead
 from faunaday.access.permissions import get_default_permissions
 from faunaday.core.enums import Permission, Role
 from faunaday.core.models import SyncedRecord
@@ -67,6 +68,9 @@ class DemoOrganisation:
             name=name, country_code="GB", business_types=business_types, location=location
         )
         self.organisation = create_organisation(db_session, owner=owner, values=values)
+        add_letterhead(self.organisation)
+        membership = db_session.scalars(select(Membership).filter_by(org_id=values.id)).one()
+        membership.credentials = CREDENTIALS_BY_EMAIL.get(owner.email)
         # An established business, which no longer sees the set-up list.
         self.organisation.created_at = self.get_instant(-400, "09:00")
         self.location = db_session.scalars(select(Location).filter_by(org_id=values.id)).one()

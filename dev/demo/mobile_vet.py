@@ -4,8 +4,9 @@ from dev.demo import vet_reports
 from dev.demo.billing import DemoPrices, add_ledger, enable_billing
 from dev.demo.builder import DemoOrganisation, get_or_create_user
 from dev.demo.health import YEAR, build_vaccination
+from dev.demo.letterheads import CREDENTIALS_BY_EMAIL
 from dev.demo.patients import Patient, add_patients
-from faunaday.clinical.patient_facts import build_patient_details
+from faunaday.clinical.patient_card import build_patient_details
 from faunaday.clinical.visit_reports.schemas import ReportText
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentPlace
@@ -182,13 +183,15 @@ def _build_details(practice: DemoOrganisation, appointment: Appointment) -> Repo
     db_session = practice.db_session
     patient = build_patient_details(
         db_session.get_one(Animal, appointment.animal_id),
-        client_name=db_session.get_one(Client, appointment.client_id).full_name,
+        db_session.get_one(Client, appointment.client_id),
     )
+    signer = db_session.get_one(User, appointment.staff_user_id)
     return ReportDetails(
         **patient.model_dump(),
         visited_at=appointment.start,
         is_home_visit=appointment.place == AppointmentPlace.HOME,
-        signer_name=db_session.get_one(User, appointment.staff_user_id).display_name,
+        signer_name=signer.display_name,
+        signer_credentials=CREDENTIALS_BY_EMAIL[signer.email],
         organisation_name=practice.organisation.name,
         address=practice.location.address,
         timezone=practice.location.timezone,

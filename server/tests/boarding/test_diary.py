@@ -59,8 +59,9 @@ def test_operator_cannot_update_the_entry_of_another_author(
     boarding_operator_client, create_entry, method
 ):
     path = f"/diary-entries/{create_entry()['id']}"
+    body = {"text": "Slept"} if method == "PATCH" else None
 
-    response = boarding_operator_client.request(method, path, json={"text": "Slept"})
+    response = boarding_operator_client.request(method, path, json=body)
 
     assert get_error(response) == (403, "permission_denied")
 

@@ -20,8 +20,8 @@ export const documents = {
       "The record with its medicines, signed visit reports and session dates. No session notes, drafts or alerts.",
   },
   certificate: {
-    title: "Vaccination certificate",
-    description: "Each vaccination with its batch and due date, issued in your name.",
+    title: "Vaccinations",
+    description: "A vaccination certificate in your name, with each batch and due date.",
   },
   diary: {
     title: "Diary",
