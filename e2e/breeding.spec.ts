@@ -172,7 +172,8 @@ test("the buyer's record downloads as a PDF", async ({ page, owner }) => {
   const animal = await owner.createAnimal({ handedOverOn: getToday() });
   await openApp(page, owner, `/animals/${animal.id}/buyer`);
 
-  const download = await downloadFile(page, "Share record (PDF)");
+  await getButton(page, "Send the pack").click();
+  const download = await downloadFile(page, /^Share PDF/);
 
   expect(await readFile(await download.path(), "latin1")).toMatch(/^%PDF/);
 });

@@ -1,11 +1,23 @@
 import { createEmail, waitForMail } from "./support/api";
-import { getButton, getField, getText, goOffline, goOnline, openApp, selectMenuAction } from "./support/app";
+import {
+  getButton,
+  getField,
+  getText,
+  goOffline,
+  goOnline,
+  openApp,
+  selectMenuAction,
+} from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { chooseFiles, PHOTO } from "./support/media";
 
 test.use({ businessTypes: ["freelance_vet"] });
 
-test("a certificate queued offline is emailed on reconnection", async ({ page, owner, request }) => {
+test("a certificate queued offline is emailed on reconnection", async ({
+  page,
+  owner,
+  request,
+}) => {
   await owner.confirmEmail();
   const client = await owner.createClient({ email: createEmail() });
   const animal = await owner.createAnimal({ clientId: client.id });

@@ -57,7 +57,6 @@ def create_breeder(db_session: Session) -> None:
         owner=owner,
     )
     enable_billing(breeder, DemoPrices(treatments={}))
-    breeder.organisation.phone, breeder.organisation.email = "01632 960274", "ruth@example.com"
     breeder.organisation.buyer_advice = BUYER_ADVICE
     adults = _add_adults(breeder)
     _add_heats_and_tests(breeder, adults)

@@ -217,8 +217,8 @@ test("a hand-over is saved offline", async () => {
   expect(await screen.findByText("With Hannah Clarke since 4 May 2027")).toBeVisible();
 });
 
-test("the buyer's PDF requires a connection", async () => {
+test("the buyer's pack can be sent offline", async () => {
   await renderApp("/animals/clove/buyer", { records: recordsAfterHandOver });
 
-  expect(await screen.findByRole("button", { name: "Share record (PDF)" })).toBeDisabled();
+  expect(await screen.findByRole("button", { name: "Send the pack" })).toBeEnabled();
 });

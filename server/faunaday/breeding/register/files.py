@@ -1,4 +1,5 @@
 from collections.abc import Iterator, Sequence
+from datetime import time
 
 from faunaday.breeding.register.service import RegisteredAnimal, RegisteredLitter
 from faunaday.core.formats import Formats
@@ -32,7 +33,7 @@ _ANIMAL_TITLES = (
 
 def render_register_pdf(letterhead: Letterhead, entries: Sequence[RegisteredLitter]) -> bytes:
     formats = letterhead.formats
-    subtitle = f"Issued {formats.format_date(formats.get_today())}"
+    subtitle = f"Issued {formats.format_today()}"
     document = PdfDocument(
         letterhead, title="Litter register", subtitle=subtitle, is_landscape=True
     )
@@ -101,10 +102,13 @@ def _iterate_animal_rows(entries: Sequence[RegisteredLitter]) -> Iterator[list[C
 
 def _build_pdf_row(young: RegisteredAnimal, formats: Formats) -> list[str | None]:
     animal = young.animal
+    birth_time = animal.birth_time and formats.format_clock_time(
+        time.fromisoformat(animal.birth_time)
+    )
     return [
         animal.name,
         _join_details(get_sex_label(animal.sex), animal.coat_color),
-        _join_details(formats.format_optional_date(animal.birth_date), animal.birth_time),
+        _join_details(formats.format_optional_date(animal.birth_date), birth_time),
         animal.microchip,
         _describe_outcome(animal, formats),
         _join_details(*_list_buyer_details(young.buyer)),

@@ -223,8 +223,7 @@ export const breeding = {
     record: "Pack for the buyer",
     recordHint:
       "Photo, pedigree, growth chart, doses, the parents’ tests, your advice and your contact details. Your notes are left out.",
-    share: "Share record (PDF)",
-    needsConnection: "The PDF needs a connection. The hand-over is saved.",
+    send: "Send the pack",
     reverse: "Undo the hand-over",
     reverseConfirm: "Take back",
     reverseHint: "If the animal is returned, or this was a mistake",

@@ -12,7 +12,8 @@ export const documents = {
   },
   record: {
     title: "Record",
-    description: "Details, vaccinations, parasite treatments and weights. No notes or alerts.",
+    description:
+      "Details, vaccinations, parasite treatments, weights and any pedigree. No notes or alerts.",
   },
   history: {
     title: "Full history",

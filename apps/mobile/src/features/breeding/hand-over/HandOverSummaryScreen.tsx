@@ -6,10 +6,9 @@ import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import FileText from "lucide-react-native/icons/file-text";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
-import Share from "lucide-react-native/icons/share";
+import Send from "lucide-react-native/icons/send";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import WifiOff from "lucide-react-native/icons/wifi-off";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
@@ -23,15 +22,14 @@ import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { MenuButton } from "@/components/ui/MenuSheet";
-import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { useAnimalPdf } from "@/features/animals/useAnimalPdf";
 import { CallButton } from "@/features/clients/CallButton";
 import { ClientListItem } from "@/features/clients/ClientListItem";
+import { SendDocumentSheet } from "@/features/documents/SendDocumentSheet";
 import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
-import { useActiveOrganisation, useIsOffline, useWorkspace } from "@/stores/workspace";
+import { useActiveOrganisation, useWorkspace } from "@/stores/workspace";
 
 interface HandOverSummaryProps {
   animal: AnimalRead;
@@ -43,8 +41,7 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
   const workspace = useWorkspace();
   const access = useAccess();
   const { buyerAdvice } = useActiveOrganisation().organisation;
-  const { sharePdf, isDownloading } = useAnimalPdf(animal);
-  const isOffline = useIsOffline();
+  const [isSendOpen, setIsSendOpen] = useState(false);
   const names = { name: animal.name, buyer: formatClientName(buyer) };
 
   async function reverseHandOver(): Promise<void> {
@@ -79,21 +76,22 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
   const footer = (
     <ActionBar>
       <Button
-        label={t("breeding.handOver.share")}
-        icon={Share}
+        label={t("breeding.handOver.send")}
+        icon={Send}
         className="flex-1"
-        isDisabled={isOffline}
-        isLoading={isDownloading}
-        onPress={sharePdf}
+        onPress={() => setIsSendOpen(true)}
       />
     </ActionBar>
   );
 
   return (
     <Screen header={header} footer={footer}>
-      {isOffline && (
-        <Notice tone="neutral" icon={WifiOff} title={t("breeding.handOver.needsConnection")} />
-      )}
+      <SendDocumentSheet
+        animal={animal}
+        kinds={["animal_record"]}
+        isOpen={isSendOpen}
+        onClose={() => setIsSendOpen(false)}
+      />
       <View className="items-center gap-1.5 px-4 py-4">
         <AnimalAvatar animal={animal} size={120} />
         <Text variant="tabHeader" role="heading" className="mt-2.5 text-center">
