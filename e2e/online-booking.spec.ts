@@ -97,6 +97,16 @@ test("the link in a confirmation mail removes the appointment from the calendar"
   await expect(calendarEvent).toBeHidden();
 });
 
+test("Back after sending says that the request was sent", async ({ page, owner }) => {
+  await requestBooking(page, owner);
+
+  await page.goBack();
+
+  await expect(page.getByText("You’ve already sent a request for this time")).toBeVisible();
+  await expect(page.getByText("That time is no longer free")).toBeHidden();
+  await expect(getButton(page, "Send another request")).toBeInViewport();
+});
+
 test("a visitor is emailed when staff decline", async ({ page, owner, request }) => {
   await owner.confirmEmail();
   const visitorEmail = await requestBooking(page, owner);

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Form, Query, Response
+from fastapi import Cookie, Form, Query, Response
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
@@ -29,6 +29,10 @@ from faunaday.online_booking.visitor_form import (
 )
 
 router = create_page_router("/book/{slug}")
+
+# Back reloads the form, where the visitor's own request would look like someone else's booking.
+SENT_START_COOKIE = "sent_start"
+SENT_START_MAX_AGE_SECONDS = 1800
 
 
 @router.get("")
@@ -55,7 +59,10 @@ def show_times(
 
 @router.get("/details")
 def show_details_form(
-    parameters: SelectionQuery, start: Instant, database: ReadDatabase
+    parameters: SelectionQuery,
+    start: Instant,
+    database: ReadDatabase,
+    sent_start: Annotated[str, Cookie(alias=SENT_START_COOKIE)] = "",
 ) -> Response:
     with database.begin_read() as db_session:
         try:
@@ -64,7 +71,8 @@ def show_details_form(
             return _render_first_step(db_session, parameters, is_selection_invalid=True)
         species = selection.catalogue.organisation.booking_species[0]
         values = {"species": species, "secondSpecies": species}
-        return _render_details_form(db_session, selection, start, values)
+        is_sent = sent_start == str(start.timestamp())
+        return _render_details_form(db_session, selection, start, values, is_sent=is_sent)
 
 
 @router.post("/details")
@@ -126,7 +134,16 @@ def submit_details_form(
             response = _render_details_form(db_session, selection, start, values, error.status_code)
         response.headers.update(error.headers or {})
         return response
-    return redirect_to_page(build_status_path(request, settings))
+    response = redirect_to_page(build_status_path(request, settings))
+    # Without a path, the browser limits the cookie to this organisation's booking pages.
+    response.set_cookie(
+        SENT_START_COOKIE,
+        str(start.timestamp()),
+        max_age=SENT_START_MAX_AGE_SECONDS,
+        path=None,
+        httponly=True,
+    )
+    return response
 
 
 def _render_first_step(
@@ -154,6 +171,8 @@ def _render_details_form(
     values: Mapping[str, str],
     status_code: int = 200,
     field_errors: Mapping[str, str] | None = None,
+    *,
+    is_sent: bool = False,
 ) -> Response:
     """If start is no longer free, the form offers the nearest times instead."""
     is_start_free = find_free_slot(db_session, selection, start) is not None
@@ -163,6 +182,7 @@ def _render_details_form(
         selection=selection,
         start=start,
         is_start_free=is_start_free,
+        is_sent=is_sent,
         nearest_starts=[] if is_start_free else list_nearest_starts(db_session, selection, start),
         is_rate_limited=status_code == RateLimitError.status_code,
         values=values,

@@ -17,6 +17,9 @@
 <form id="details" class="stack" method="post" action="{{ selection.build_url('/details', start=start.isoformat()) }}">
   {{ fields.render_form_start() }}
 
+  {% if is_sent %}
+  {{ render_notice("You’ve already sent a request for this time", "There’s no need to send it again. Use this form only for another booking.") }}
+  {% endif %}
   {% if is_start_free %}
   <input type="hidden" name="start" value="{{ start.isoformat() }}">
   <div class="card">
@@ -28,7 +31,9 @@
     ) }}
   </div>
   {% elif nearest_starts %}
+  {% if not is_sent %}
   {{ render_notice("That time is no longer free", "Choose one of the nearest times, then send your request.") }}
+  {% endif %}
   <fieldset>
     <legend class="field-label">Nearest free times</legend>
     <div class="choice-grid">
@@ -69,6 +74,6 @@
 
 {% block action_bar %}
 {% call render_action_bar() %}
-<button class="button grow" form="details">Send request</button>
+<button class="button grow" form="details">{{ "Send another request" if is_sent else "Send request" }}</button>
 {% endcall %}
 {% endblock %}
