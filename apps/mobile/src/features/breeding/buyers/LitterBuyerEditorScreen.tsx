@@ -24,8 +24,7 @@ import { ChipField } from "@/components/forms/ChipField";
 import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -79,11 +78,11 @@ function LitterBuyerForm({
   const otherBuyers = useCacheSelector(() =>
     listLitterBuyers(cache, summary.id).filter(({ id }) => id !== recordId),
   );
-  const form = useSchemaForm(
+  const form = useRecordForm(
+    editor,
     createLitterBuyerSchema(savedRecord ? [] : otherBuyers),
-    getLitterBuyerInput(cache, initialRecord),
+    (record) => getLitterBuyerInput(cache, record),
   );
-  useRejectedFields(form, recordId);
   const animalOptions = summary.young
     .filter((animal) => isLivingOwnAnimal(animal) || animal.id === savedRecord?.animalId)
     .filter(({ id }) => otherBuyers.every(({ animal }) => animal?.id !== id))

@@ -6,7 +6,7 @@ import { z } from "zod";
 
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { Card } from "@/components/ui/Card";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
@@ -19,9 +19,9 @@ const adviceSchema = z.object({ buyerAdvice: longTextField });
 export function BuyerAdviceScreen(): ReactNode {
   const { organisation } = useActiveOrganisation();
   const editor = useRecordEditor("organisations", organisation.id, ["buyerAdvice"]);
-  const form = useSchemaForm(adviceSchema, {
-    buyerAdvice: editor.initialRecord?.buyerAdvice ?? "",
-  });
+  const form = useRecordForm(editor, adviceSchema, (record) => ({
+    buyerAdvice: record?.buyerAdvice ?? "",
+  }));
 
   async function saveAdvice(values: z.output<typeof adviceSchema>): Promise<void> {
     await editor.saveMutation(

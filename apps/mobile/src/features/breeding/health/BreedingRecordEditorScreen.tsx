@@ -14,8 +14,7 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { DeleteRecordButton } from "@/components/forms/DeleteRecordButton";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
@@ -34,11 +33,9 @@ interface BreedingRecordFormProps {
 function BreedingRecordForm({ kind, animal, editor }: BreedingRecordFormProps): ReactNode {
   const today = useToday();
   const { recordId, savedRecord, initialRecord } = editor;
-  const form = useSchemaForm(
-    createBreedingRecordSchema(animal, today),
-    getBreedingRecordInput(kind, today, initialRecord),
+  const form = useRecordForm(editor, createBreedingRecordSchema(animal, today), (record) =>
+    getBreedingRecordInput(kind, today, record),
   );
-  useRejectedFields(form, recordId);
   const { control } = form;
 
   async function saveRecord(values: BreedingRecordValues): Promise<void> {

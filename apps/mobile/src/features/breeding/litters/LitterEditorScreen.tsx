@@ -21,8 +21,7 @@ import { useWatch } from "react-hook-form";
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
@@ -51,15 +50,15 @@ function getParentInput(parent: AnimalRead | undefined): Partial<LitterRead> {
 export function LitterEditorScreen({ litterId, parentId }: LitterEditorScreenProps): ReactNode {
   const { cache } = useWorkspace();
   const editor = useRecordEditor("litters", litterId);
-  const { recordId, savedRecord, initialRecord } = editor;
+  const { recordId, savedRecord } = editor;
   const youngIds = useCacheSelector(() =>
     cache.listByField("animals", "litterId", recordId).map(({ id }) => id),
   );
-  const form = useSchemaForm(
+  const form = useRecordForm(
+    editor,
     createLitterSchema(cache, youngIds, useToday(), savedRecord),
-    getLitterInput(initialRecord ?? getParentInput(cache.getRecord("animals", parentId))),
+    (record) => getLitterInput(record ?? getParentInput(cache.getRecord("animals", parentId))),
   );
-  useRejectedFields(form, recordId);
   const { control } = form;
   const [damId, sireId, matedOn] = useWatch({ control, name: ["damId", "sireId", "matedOn"] });
   const dam = useRecord("animals", damId);
