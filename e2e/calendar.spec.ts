@@ -92,7 +92,7 @@ test("a drag to a past time is pointed out", async ({ page, owner }) => {
 
   await dragDownOneHour(page, getButton(page, /^Biscuit/));
 
-  await expect(getText(page, "Moved to 11:00–12:00, which is in the past")).toBeVisible();
+  await expect(getText(page, "Moved to a time in the past")).toBeVisible();
 });
 
 test("a drag can be undone", async ({ page, owner }) => {

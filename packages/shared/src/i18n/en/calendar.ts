@@ -19,7 +19,7 @@ export const calendar = {
   request: "Request",
   toReassign: "To reassign",
   moved: "Moved to {{time}}",
-  movedToPast: "{{outcome}}, which is in the past",
+  movedToPast: "Moved to a time in the past",
   reassigned: "Moved to {{staffName}}, {{time}}",
   textClient: "Text",
   emptyDay: { title: "Nothing booked", message: "Tap + to add an appointment." },

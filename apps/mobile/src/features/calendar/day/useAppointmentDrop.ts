@@ -67,7 +67,7 @@ async function moveAppointment(
     },
   );
   const isMovedToPast = offsetMinutes !== 0 && getPastCutoffMs(start) <= Date.now();
-  const message = isMovedToPast ? t("calendar.movedToPast", { outcome }) : outcome;
+  const message = isMovedToPast ? t("calendar.movedToPast") : outcome;
 
   function undoMove(): void {
     void moveAppointment(
