@@ -168,7 +168,7 @@ describe("the viewer", () => {
   test("plays a video that has not been uploaded yet", async () => {
     const { services } = await renderWithAnimal(GRID_URL);
     await addFiles(services, services.addPickedFile("trot.mp4", MP4_BYTES));
-    await pressControl("trot.mp4 · Pending");
+    await pressControl("trot.mp4 · Today · Pending");
 
     await pressControl("Play video");
 

@@ -105,13 +105,13 @@ export const files: SceneGroup = {
       name: "video",
       path: MEDIA_PATH,
       interact: addVideo,
-      buttons: ["trot.mp4"],
+      buttons: [/^trot\.mp4/],
     },
     {
       name: "video-playback",
       path: MEDIA_PATH,
       interact: addVideo,
-      buttons: ["trot.mp4", "Play video"],
+      buttons: [/^trot\.mp4/, "Play video"],
     },
     {
       name: "import-empty-file",
