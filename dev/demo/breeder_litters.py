@@ -35,7 +35,7 @@ WAITING_BUYERS = [
     ("Freya Lindqvist", "A girl, any colour", True),
     ("Tomasz Wren", "A boy to work", True),
     ("Amara Bello", "The calmest one. Two young children", True),
-    ("Hugh Pemberton", "A black boy", False),
+    ("Hugh Pemberton", "A male with a solid coat", False),
     ("Niamh Costello", "A roan girl", False),
     ("Sanjay Rao", "", False),
     ("Elsie Marchant", "Not before their house move", False),

@@ -36,7 +36,9 @@ COATS_BY_COLOR_OR_BREED = {
 
 
 def add_portraits(db_session: Session, settings: Settings) -> None:
-    statement = select(Animal).filter_by(is_external=False, profile_media_id=None)
+    statement = select(Animal).filter_by(
+        is_external=False, profile_media_id=None, collar_color=None
+    )
     backdrops = cycle([PARK, BEACH, SALON])
     for animal in db_session.scalars(statement.order_by(Animal.name, Animal.breed)).all():
         coat = COATS_BY_COLOR_OR_BREED.get(animal.coat_color or animal.breed or "")

@@ -141,3 +141,12 @@ def test_pdf_does_not_list_a_heat_as_a_dose(owner_client, create_animal):
     post_vaccination(owner_client, animal, kind="heat", name="Heat")
 
     assert "Heat" not in fetch_pdf_text(owner_client, animal)
+
+
+def test_pack_has_a_growth_chart(owner_client, create_litter, create_own_animal):
+    puppy = create_own_animal(litterId=create_litter()["id"])
+    for measured_on, weight_kg in [("2026-03-01", 0.265), ("2026-04-01", 3)]:
+        body = {"measuredOn": measured_on, "weightKg": weight_kg}
+        post_record(owner_client, "/weight-entries", animalId=puppy["id"], **body)
+
+    assert "0 g 1.5 kg 3 kg" in fetch_pdf_text(owner_client, puppy)

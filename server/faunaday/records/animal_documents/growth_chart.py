@@ -43,7 +43,8 @@ def create_growth_chart(
         coordinates += [x, y]
         drawing.add(shapes.Circle(x, y, 2, fillColor=typography.ACCENT_COLOR, strokeColor=None))
     drawing.add(shapes.PolyLine(coordinates, strokeColor=typography.ACCENT_COLOR, strokeWidth=1.5))
-    return drawing
+    # A Drawing rejects the spaceAfter attribute that PdfDocument sets.
+    return platypus.KeepTogether([drawing, platypus.Spacer(0, 12)])
 
 
 def _create_label(

@@ -7,6 +7,7 @@ import { View } from "react-native";
 
 import { useMediaFile } from "@/stores/media";
 import { useRecord } from "@/stores/records";
+import { collarColors } from "@/theme/tokens";
 import { useColors } from "@/theme/useColors";
 
 import { CollarRing } from "./CollarRing";
@@ -59,6 +60,12 @@ export function AnimalAvatar({ animal, size = 44 }: AnimalAvatarProps): ReactNod
   return (
     <SpeciesTile species={animal?.species ?? "other"} coat={animal && getCoat(animal)} size={size}>
       {photo}
+      {collarColor ? (
+        <View
+          className="absolute inset-0 border-[3px]"
+          style={{ borderColor: collarColors[collarColor], borderRadius: size * TILE_RADIUS_RATIO }}
+        />
+      ) : null}
     </SpeciesTile>
   );
 }

@@ -251,7 +251,7 @@ export const breeding = {
     due: "{{name}} due",
     leaving: "{{name}} ready to leave",
   },
-  eventCaptions: { heat: "Heat", expectedHeat: "Heat?", due: "Due", leaving: "Leave" },
+  eventCaptions: { heat: "Heat", expectedHeat: "Heat?", due: "Due", leaving: "Leaving" },
   errors: {
     animal_already_reserved:
       "This animal is already reserved for another buyer. Choose a different one.",

@@ -54,7 +54,7 @@ export function GrowthCard({ summary }: { summary: LitterSummary }): ReactNode {
     t("whelping.day", { number: countDaysBetween(litter.bornOn, today) + 1 });
   // The list of young is the legend while every row shows a collar.
   const hasLegend = chartedYoung.some(
-    (animal) => !getCollarColor(animal) || !isLivingOwnAnimal(animal) || animal.profileMediaId,
+    (animal) => !getCollarColor(animal) || !isLivingOwnAnimal(animal),
   );
 
   return (

@@ -82,7 +82,6 @@ function LitterWeightsForm({
       onSubmit={saveWeights}
     >
       <FieldRow>
-        {" "}
         <DateTimeField
           control={form.control}
           name="measuredOn"
