@@ -102,9 +102,7 @@ def _iterate_animal_rows(entries: Sequence[RegisteredLitter]) -> Iterator[list[C
 
 def _build_pdf_row(young: RegisteredAnimal, formats: Formats) -> list[str | None]:
     animal = young.animal
-    birth_time = animal.birth_time and formats.format_clock_time(
-        time.fromisoformat(animal.birth_time)
-    )
+    birth_time = animal.birth_time and _format_birth_time(animal.birth_time, formats)
     return [
         animal.name,
         _join_details(get_sex_label(animal.sex), animal.coat_color),
@@ -113,6 +111,11 @@ def _build_pdf_row(young: RegisteredAnimal, formats: Formats) -> list[str | None
         _describe_outcome(animal, formats),
         _join_details(*_list_buyer_details(young.buyer)),
     ]
+
+
+def _format_birth_time(birth_time: str, formats: Formats) -> str:
+    # The API accepts "24:00", which fromisoformat rejects.
+    return formats.format_clock_time(time.fromisoformat(birth_time.replace("24:00", "00:00")))
 
 
 def _describe_outcome(animal: Animal, formats: Formats) -> str:
