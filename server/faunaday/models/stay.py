@@ -95,6 +95,8 @@ class Stay(SyncedRecord):
     rate_minor: Mapped[int | None] = mapped_column(BigInteger)
     # A total that was set by hand. It replaces the one that rate_minor gives.
     price_minor: Mapped[int | None] = mapped_column(BigInteger)
+    # The first check-in of the stays that this one continues. Its charge covers them too.
+    priced_from: Mapped[datetime | None]
     care_lines: Mapped[list[StoredCareLine]] = mapped_column(
         JSON, default=list, server_default="[]"
     )

@@ -48,6 +48,7 @@ class StayRead(RecordRead):
     care_notes: str
     rate_minor: int | None = None
     price_minor: int | None = None
+    priced_from: datetime | None = None
     care_lines: list[CareLine]
     box_moves: list[BoxMove]
     corrections: list[StayCorrection]

@@ -143,3 +143,41 @@ def test_signing_report_charges_visit(owner_client, create_appointment):
     owner_client.post(f"/visit-reports/{report['id']}/sign", json={"reason": "Limping"})
 
     assert fetch_unvoided_amounts(owner_client) == [2000]
+
+
+def test_reopening_voids_charge_while_module_is_off(owner_client, create_appointment):
+    appointment = create_appointment(status="done")
+    set_billing_enabled(owner_client, False)
+
+    patch_appointment(owner_client, appointment, status="booked")
+
+    set_billing_enabled(owner_client, True)
+    assert fetch_balance(owner_client, appointment["clientId"]) == 0
+
+
+def test_charge_follows_change_to_sibling_animal(owner_client, create_animal, create_appointment):
+    appointment = create_appointment(status="done")
+    sibling = create_animal(clientId=appointment["clientId"])
+
+    patch_appointment(owner_client, appointment, animalId=sibling["id"])
+
+    charges = fetch_charges(owner_client)
+    assert [row["animalId"] for row in charges if row["voidedAt"] is None] == [sibling["id"]]
+
+
+def test_copy_by_member_without_permission_keeps_custom_price(
+    owner_client, operator_client, create_appointment
+):
+    appointment = create_appointment()
+    patch_appointment(owner_client, appointment, items=build_items(appointment, priceMinor=2600))
+
+    post_record(
+        operator_client,
+        "/appointments",
+        **{name: appointment[name] for name in ("animalId", "locationId", "staffUserId")},
+        start="2027-05-11T08:00:00Z",
+        status="done",
+        items=build_items(appointment, priceMinor=None, isCustomPrice=True),
+    )
+
+    assert fetch_unvoided_amounts(owner_client) == [2600]

@@ -4,8 +4,11 @@ from tests.billing.support import (
     fetch_charges,
     fetch_unvoided_amounts,
     patch_organisation,
+    set_billing_enabled,
+    void_entry,
 )
 from tests.boarding.support import build_instant, patch_stay, send_command
+from tests.requests import post_record
 
 pytestmark = pytest.mark.usefixtures("billing")
 
@@ -17,6 +20,24 @@ def stay(owner_client, create_animal, reserve_stay):
     stay = reserve_stay(create_animal(), plannedIn=arrival, plannedOut=build_instant(8, "10:00"))
     send_command(owner_client, stay, "check-in", arrival).raise_for_status()
     return stay
+
+
+def correct_to_two_nights(http_client, stay):
+    body = {"checkedOutAt": build_instant(3, "10:00"), "reason": "Recorded late"}
+    http_client.post(f"/stays/{stay['id']}/corrections", json=body).raise_for_status()
+
+
+def build_replacement_body(stay, planned_in):
+    fields = {name: stay[name] for name in ("animalId", "boxId", "plannedOut")}
+    return {**fields, "plannedIn": planned_in, "replacesStayId": stay["id"]}
+
+
+def continue_stay(http_client, stay, checked_out_at):
+    """Check stay out, and return its checked-in replacement."""
+    send_command(http_client, stay, "check-out", checked_out_at).raise_for_status()
+    replacement = post_record(http_client, "/stays", **build_replacement_body(stay, checked_out_at))
+    send_command(http_client, replacement, "check-in", checked_out_at).raise_for_status()
+    return replacement
 
 
 def test_stay_is_charged_for_nights_spent(owner_client, stay):
@@ -51,10 +72,67 @@ def test_repeated_check_out_makes_one_charge(owner_client, stay):
 def test_correction_recharges_stay(owner_client, stay):
     send_command(owner_client, stay, "check-out")
 
-    body = {"checkedOutAt": build_instant(3, "10:00"), "reason": "Recorded late"}
-    owner_client.post(f"/stays/{stay['id']}/corrections", json=body)
+    correct_to_two_nights(owner_client, stay)
 
     assert fetch_unvoided_amounts(owner_client) == [5000]
+
+
+def test_correction_does_not_restore_manually_voided_charge(owner_client, stay):
+    send_command(owner_client, stay, "check-out")
+    void_entry(owner_client, "/charges", fetch_charges(owner_client)[0])
+
+    correct_to_two_nights(owner_client, stay)
+
+    assert fetch_unvoided_amounts(owner_client) == []
+
+
+def test_correction_does_not_charge_stay_that_ended_while_module_was_off(owner_client, stay):
+    set_billing_enabled(owner_client, False)
+    send_command(owner_client, stay, "check-out")
+    set_billing_enabled(owner_client, True)
+
+    correct_to_two_nights(owner_client, stay)
+
+    assert fetch_charges(owner_client) == []
+
+
+@pytest.mark.parametrize("check_out_day", [1, 2, 4])
+def test_continued_stay_is_charged_once_for_each_night(owner_client, stay, check_out_day):
+    continuation = continue_stay(owner_client, stay, build_instant(check_out_day, "10:00"))
+
+    send_command(owner_client, continuation, "check-out")
+
+    assert fetch_unvoided_amounts(owner_client) == [7500]
+
+
+def test_continued_stay_keeps_rate_of_its_booking(owner_client, stay):
+    patch_organisation(owner_client, nightPriceMinor=4000)
+    continuation = continue_stay(owner_client, stay, build_instant(2, "10:00"))
+
+    send_command(owner_client, continuation, "check-out")
+
+    assert fetch_unvoided_amounts(owner_client) == [7500]
+
+
+def test_stay_continued_without_permission_is_charged_its_manual_total_once(
+    owner_client, create_member_client, stay
+):
+    patch_stay(owner_client, stay, priceMinor=15000)
+    member_client = create_member_client("operator", permissions=["calendar", "boarding"])
+    continuation = continue_stay(member_client, stay, build_instant(2, "10:00"))
+
+    send_command(member_client, continuation, "check-out")
+
+    assert fetch_unvoided_amounts(owner_client) == [15000]
+
+
+def test_stay_of_another_animal_cannot_be_replaced(owner_client, create_animal, stay):
+    send_command(owner_client, stay, "check-out")
+    body = build_replacement_body(stay, build_instant(6, "10:00"))
+
+    response = owner_client.post("/stays", json={**body, "animalId": create_animal()["id"]})
+
+    assert "replacesStayId" in response.json()["fieldErrors"]
 
 
 def test_member_without_permission_receives_no_amount(

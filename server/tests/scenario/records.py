@@ -46,6 +46,8 @@ def create_records(owner, values):
     )
     values["checked_in_stay_id"] = create_record("/stays", animalId=puppy_id)
     owner.post(f"/stays/{values['checked_in_stay_id']}/check-in").raise_for_status()
+    values["replaces_stay_id"] = create_record("/stays")
+    owner.post(f"/stays/{values['replaces_stay_id']}/cancel").raise_for_status()
     values["entry_id"] = create_record("/diary-entries")
     values["stay_media_id"] = create_record("/media", stayId=values["stay_id"])
     values["stay_conflict_id"] = create_text_conflict("/stays/{stay_id}", "careNotes")

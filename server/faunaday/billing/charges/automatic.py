@@ -1,4 +1,8 @@
-"""Keeps at most one unvoided charge for each source. The caller needs no billing permission."""
+"""Keeps at most one unvoided charge for each source. The caller needs no billing permission.
+
+An existing charge follows its source, even while the module is off. A source without one is charged
+only when it is finished or repriced: it may predate the module, or have a manually voided charge.
+"""
 
 from collections.abc import Mapping
 from datetime import datetime
@@ -14,47 +18,73 @@ from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.models.box import Box
 from faunaday.models.charge import Charge, ChargeKind
 from faunaday.models.location import Location
-from faunaday.models.stay import Stay, StayKind
+from faunaday.models.stay import Stay, StayKind, StayStatus
 from faunaday.models.treatment_type import TreatmentType
 
-_COMPARED_FIELDS = ("amount_minor", "client_id", "staff_user_id", "location_id")
+_COMPARED_FIELDS = ("amount_minor", "client_id", "animal_id", "staff_user_id", "location_id")
 
 
 def update_appointment_charge(
     context: RequestContext, *, appointment: Appointment, previous_values: Mapping[str, object]
 ) -> None:
     """previous_values has a key for each changed field, total_minor included."""
-    if Module.BILLING not in context.organisation.modules:
-        return
     current_charge = _find_unvoided_charge(context, Charge.appointment_id == appointment.id)
+    is_billable_edit = "status" in previous_values or "total_minor" in previous_values
     if appointment.status != AppointmentStatus.DONE:
         if current_charge is not None:
             void_entry(context, current_charge, reason="No longer marked as done")
-    # Another edit must not charge work that predates the module, or undo a manual void.
-    elif current_charge or "status" in previous_values or "total_minor" in previous_values:
+    elif current_charge or (is_billable_edit and _is_billing_enabled(context)):
         _replace_charge(context, current_charge, _build_appointment_charge(context, appointment))
 
 
 def update_stay_charge(
-    context: RequestContext, *, stay: Stay, previous_charge: Charge | None
+    context: RequestContext,
+    *,
+    stay: Stay,
+    previous_status: StayStatus,
+    previous_price_minor: int | None,
 ) -> None:
-    """previous_charge is the result of build_stay_charge before the stay was changed."""
-    if Module.BILLING not in context.organisation.modules or stay.checked_out_at is None:
+    if stay.status != StayStatus.OUT:
         return
-    if previous_charge is None and stay.rate_minor is None:
-        stay.rate_minor = context.organisation.get_stay_rate(stay.kind)
-    charge = build_stay_charge(context, stay)
-    if charge and (previous_charge is None or charge.amount_minor != previous_charge.amount_minor):
-        _replace_charge(context, _find_unvoided_charge(context, Charge.stay_id == stay.id), charge)
+    is_check_out = previous_status != StayStatus.OUT
+    is_billable_edit = is_check_out or stay.price_minor != previous_price_minor
+    current_charge = _find_unvoided_charge(context, Charge.stay_id == stay.id)
+    if current_charge or (is_billable_edit and _is_billing_enabled(context)):
+        if is_check_out and stay.rate_minor is None:
+            stay.rate_minor = context.organisation.get_stay_rate(stay.kind)
+        if charge := _build_stay_charge(context, stay):
+            _replace_charge(context, current_charge, charge)
 
 
-def build_stay_charge(context: RequestContext, stay: Stay) -> Charge | None:
+def transfer_stay_price(context: RequestContext, *, source: Stay, target: Stay) -> None:
+    """Make source free and price target as the whole booking, so that it is charged once."""
+    if source.rate_minor is not None:
+        target.rate_minor = source.rate_minor
+    target.price_minor = source.price_minor
+    target.priced_from = source.priced_from or source.checked_in_at
+    source.price_minor = 0
+    if charge := _find_unvoided_charge(context, Charge.stay_id == source.id):
+        void_entry(context, charge, reason="Stay continued")
+
+
+def describe_stay(kind: StayKind, unit_count: int) -> str:
+    if kind == StayKind.DAYCARE:
+        return "Daycare"
+    return f"Boarding, {unit_count} {'night' if unit_count == 1 else 'nights'}"
+
+
+def _is_billing_enabled(context: RequestContext) -> bool:
+    return Module.BILLING in context.organisation.modules
+
+
+def _build_stay_charge(context: RequestContext, stay: Stay) -> Charge | None:
     """Return an unsaved charge, whose amount may be 0, or None before the check-out."""
     if stay.checked_in_at is None or stay.checked_out_at is None:
         return None
     box = context.db_session.get_one(Box, stay.box_id)
     timezone = context.db_session.get_one(Location, box.location_id).timezone
-    unit_count = count_billable_units(stay.kind, stay.checked_in_at, stay.checked_out_at, timezone)
+    start = stay.priced_from or stay.checked_in_at
+    unit_count = count_billable_units(stay.kind, start, stay.checked_out_at, timezone)
     standard_total = unit_count * (stay.rate_minor or 0)
     return Charge(
         kind=ChargeKind(stay.kind),
@@ -66,12 +96,6 @@ def build_stay_charge(context: RequestContext, stay: Stay) -> Charge | None:
         amount_minor=standard_total if stay.price_minor is None else stay.price_minor,
         charged_at=stay.checked_out_at,
     )
-
-
-def describe_stay(kind: StayKind, unit_count: int) -> str:
-    if kind == StayKind.DAYCARE:
-        return "Daycare"
-    return f"Boarding, {unit_count} {'night' if unit_count == 1 else 'nights'}"
 
 
 def _build_appointment_charge(context: RequestContext, appointment: Appointment) -> Charge:

@@ -5,10 +5,7 @@ from fastapi import APIRouter, Query
 
 from faunaday.boarding.stays import service, transitions
 from faunaday.boarding.stays.queries import fetch_max_stay_duration
-from faunaday.boarding.stays.schemas import (
-    StayCreate,
-    TransitionBody,
-)
+from faunaday.boarding.stays.schemas import TransitionBody
 from faunaday.core.query_filters import AnimalIdFilter, RangeEndFilter, RangeStartFilter
 from faunaday.models.stay import Stay, StayStatus
 from faunaday.read_schemas.stay import StayRead
@@ -56,12 +53,6 @@ def list_stays(
 @router.get("/{stay_id}")
 def get_stay(stay_id: UUID, context: BoardingReadContext) -> StayRead:
     return serialise_record(context, get_record(context, Stay, stay_id), StayRead)
-
-
-@router.post("", status_code=201)
-def create_stay(body: StayCreate, context: BoardingWriteContext) -> StayRead:
-    stay = service.create_stay(context, values=body)
-    return complete_write(context, stay, StayRead)
 
 
 @router.delete("/{stay_id}")

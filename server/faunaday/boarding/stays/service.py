@@ -17,7 +17,7 @@ _SCHEDULE_FIELDS = {"box_id", "kind", "planned_in", "planned_out"}
 def create_stay(context: RequestContext, *, values: StayCreate) -> Stay:
     _check_status_unchanged(StayStatus.RESERVED, values.status)
     stay = Stay(
-        **values.model_dump(exclude=_list_ignored_fields(context)),
+        **values.model_dump(include=set(StayCreate.model_fields) - _list_ignored_fields(context)),
         rate_minor=context.organisation.get_stay_rate(values.kind),
     )
     link_animal_and_client(context, stay)

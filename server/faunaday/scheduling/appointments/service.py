@@ -35,7 +35,7 @@ CALENDAR_FIELDS = frozenset({"start", "items", "location_id", "address", "status
 def create_appointment(context: RequestContext, *, values: AppointmentCreate) -> Appointment:
     appointment = Appointment(
         **values.model_dump(exclude={"items", "allow_overlap"}),
-        items=_build_items(resolve_item_prices(context, values.items)),
+        items=_build_items(resolve_item_prices(context, values.items, animal_id=values.animal_id)),
     )
     _set_end(appointment)
     check_new_appointment(context, appointment, allow_overlap=values.allow_overlap)
@@ -80,7 +80,9 @@ def _merge_appointment(
     if "items" in update.model_fields_set:
         stored_items = [AppointmentItemInput.model_validate(item) for item in appointment.items]
         merged_items = _merge_items(appointment, update, stored_items)
-        items = resolve_item_prices(context, merged_items, stored_items=stored_items)
+        items = resolve_item_prices(
+            context, merged_items, animal_id=appointment.animal_id, stored_items=stored_items
+        )
         previous_total_minor = appointment.total_minor
         if _dump_items(items) != _dump_items(stored_items):
             appointment.items = _build_items(items)

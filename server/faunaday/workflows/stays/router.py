@@ -9,9 +9,16 @@ from faunaday.boarding.stays.schemas import StayCorrectionCreate, StayUpdate, Tr
 from faunaday.read_schemas.stay import StayRead
 from faunaday.resources.contexts import BoardingManagerWriteContext, BoardingWriteContext
 from faunaday.resources.idempotency import complete_write
-from faunaday.workflows.stays.service import edit_stay
+from faunaday.workflows.stays.schemas import StayReservation
+from faunaday.workflows.stays.service import edit_stay, reserve_stay
 
 router = APIRouter(prefix="/stays", tags=["stays"])
+
+
+@router.post("", status_code=201)
+def create_stay(body: StayReservation, context: BoardingWriteContext) -> StayRead:
+    stay = reserve_stay(context, values=body)
+    return complete_write(context, stay, StayRead)
 
 
 @router.patch("/{stay_id}")

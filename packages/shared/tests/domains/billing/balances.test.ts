@@ -7,7 +7,7 @@ import {
 } from "../../../src/domains/billing/selectors/balances";
 import { getBill } from "../../../src/domains/billing/selectors/bill";
 import { getTakings } from "../../../src/domains/billing/selectors/takings";
-import { buildPatch } from "../../../src/offline/queue/mutationBuilders";
+import { buildCreationPatch, buildPatch } from "../../../src/offline/queue/mutationBuilders";
 import {
   buildBillingOrganisation,
   buildCharge,
@@ -114,6 +114,26 @@ test.each([
   ]);
 
   expect(getBalance(cache, "client-1")).toBe(expected);
+});
+
+test("a stay booked and checked out offline takes the standard rate", () => {
+  const cache = buildBillingCache(0);
+  const stay = buildStay({ status: "out", checkedOutAt: buildMayInstant(6, "10:00") });
+
+  cache.setPatches([buildCreationPatch("stays", stay)]);
+
+  expect(getBalance(cache, "client-1")).toBe(5000);
+});
+
+test("a queued time correction of an uncharged stay adds no charge", () => {
+  const checkedOutAt = buildMayInstant(6, "10:00");
+  const cache = buildBillingCache(0, {
+    stays: [buildStay({ status: "out", checkedOutAt, rateMinor: 2500 })],
+  });
+
+  cache.setPatches([buildPatch("stays", "stay-1", { checkedOutAt: buildMayInstant(5, "10:00") })]);
+
+  expect(getBalance(cache, "client-1")).toBe(0);
 });
 
 test.each([

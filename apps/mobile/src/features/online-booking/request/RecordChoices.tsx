@@ -13,6 +13,7 @@ import { Section } from "@/components/ui/Section";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Text } from "@/components/ui/Text";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
+import { DebtNotice } from "@/features/billing/DebtNotice";
 import { useCacheSelector } from "@/stores/records";
 
 import type { AcceptanceState } from "./useAcceptanceChoices";
@@ -58,6 +59,7 @@ export function RecordChoices({ request, acceptance }: RecordChoicesProps): Reac
           onChange={selectClient}
         />
         <Text variant="secondary">{hint}</Text>
+        <DebtNotice clientId={choices.clientId} />
         {selectedMatch && !selectedMatch.client.email && (
           <Card>
             <SwitchRow

@@ -48,7 +48,9 @@ export function getStayRate(cache: RecordCache, stayId: string, kind: StayKind):
     kind === "daycare" ? organisation?.daycarePriceMinor : organisation?.nightPriceMinor;
   const storedStay = cache.getServerRecord("stays", stayId);
   if (storedStay?.checkedOutAt) return storedStay.rateMinor ?? null;
-  return (storedStay?.kind === kind ? storedStay.rateMinor : null) ?? standardRate ?? null;
+  // A queued replacement has the rate of the stay that it replaces.
+  const bookedStay = storedStay ?? cache.getRecord("stays", stayId);
+  return (bookedStay?.kind === kind ? bookedStay.rateMinor : null) ?? standardRate ?? null;
 }
 
 export interface StayPrice {
@@ -66,7 +68,7 @@ export function getStayPrice(cache: RecordCache, stay: StayFields): StayPrice {
   const location = cache.getRecord("locations", locationId) ?? cache.listRecords("locations")[0];
   const unitCount = countBillableUnits(
     stay.kind,
-    stay.checkedInAt ?? stay.plannedIn,
+    stay.pricedFrom ?? stay.checkedInAt ?? stay.plannedIn,
     stay.checkedOutAt ?? stay.plannedOut,
     location?.timezone ?? "UTC",
   );

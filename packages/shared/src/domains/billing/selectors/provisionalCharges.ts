@@ -81,19 +81,41 @@ function buildStayCharge(cache: RecordCache, stay: StayRead | undefined): Charge
   });
 }
 
-/** storedCharge is built from the source as the server last sent it. */
+/** isBillableEdit is whether the queued mutations finish or reprice the source. */
 function predictReplacement(
   sourceCharges: readonly ChargeRead[],
-  storedCharge: ChargeRead | undefined,
   nextCharge: ChargeRead | undefined,
+  isBillableEdit: boolean,
 ): ChargeReplacement | undefined {
   const currentCharge = sourceCharges.find(isUnvoided);
   // A finished source without a charge predates the module, or its charge was voided by hand.
   const isUnchanged = currentCharge
     ? currentCharge.amountMinor === nextCharge?.amountMinor &&
       currentCharge.clientId === nextCharge.clientId
-    : storedCharge?.amountMinor === nextCharge?.amountMinor;
+    : !isBillableEdit;
   return isUnchanged ? undefined : { currentCharge, nextCharge };
+}
+
+function predictAppointmentReplacement(
+  cache: RecordCache,
+  appointment: AppointmentRead,
+): ChargeReplacement | undefined {
+  const storedAppointment = cache.getServerRecord("appointments", appointment.id);
+  const nextCharge = buildAppointmentCharge(cache, appointment);
+  return predictReplacement(
+    cache.listByField("charges", "appointmentId", appointment.id),
+    nextCharge,
+    buildAppointmentCharge(cache, storedAppointment)?.amountMinor !== nextCharge?.amountMinor,
+  );
+}
+
+function predictStayReplacement(cache: RecordCache, stay: StayRead): ChargeReplacement | undefined {
+  const storedStay = cache.getServerRecord("stays", stay.id);
+  return predictReplacement(
+    cache.listByField("charges", "stayId", stay.id),
+    buildStayCharge(cache, stay),
+    !storedStay?.checkedOutAt || storedStay.priceMinor !== stay.priceMinor,
+  );
 }
 
 export function predictCharges(cache: RecordCache): ChargePrediction {
@@ -101,22 +123,8 @@ export function predictCharges(cache: RecordCache): ChargePrediction {
   const replacements = compact([
     ...cache
       .listPatchedRecords("appointments")
-      .map((appointment) =>
-        predictReplacement(
-          cache.listByField("charges", "appointmentId", appointment.id),
-          buildAppointmentCharge(cache, cache.getServerRecord("appointments", appointment.id)),
-          buildAppointmentCharge(cache, appointment),
-        ),
-      ),
-    ...cache
-      .listPatchedRecords("stays")
-      .map((stay) =>
-        predictReplacement(
-          cache.listByField("charges", "stayId", stay.id),
-          buildStayCharge(cache, cache.getServerRecord("stays", stay.id)),
-          buildStayCharge(cache, stay),
-        ),
-      ),
+      .map((appointment) => predictAppointmentReplacement(cache, appointment)),
+    ...cache.listPatchedRecords("stays").map((stay) => predictStayReplacement(cache, stay)),
   ]);
   return {
     provisionalCharges: compact(replacements.map(({ nextCharge }) => nextCharge)),

@@ -2,6 +2,7 @@
 import { buildStayCreation, buildStayTransition } from "./stays";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
+import { buildPatch } from "../../../offline/queue/mutationBuilders";
 import {
   formatInstant,
   MINUTE_MS,
@@ -17,6 +18,25 @@ export interface Replacement {
   id: string;
   checkedInAt: string;
   checkedOutAt?: string;
+}
+
+export interface ReplacementStay extends StayFields {
+  /** The stay whose price and nights move to this one. */
+  replacesStayId?: string;
+}
+
+/** A guest who returns on a later date than its check-out starts a separately priced stay. */
+function getPriceFields(
+  { id, pricedFrom, checkedInAt, checkedOutAt }: StayFields,
+  replacement: Replacement,
+  timezone: string,
+): Partial<ReplacementStay> {
+  const isSeparateStay =
+    checkedOutAt !== null &&
+    toLocalDate(checkedOutAt, timezone) < toLocalDate(replacement.checkedInAt, timezone);
+  return isSeparateStay
+    ? { priceMinor: null, rateMinor: null, pricedFrom: null }
+    : { replacesStayId: id, pricedFrom: pricedFrom ?? checkedInAt };
 }
 
 /** The server requires a departure after the arrival and, for daycare, on the same date. */
@@ -39,9 +59,10 @@ export function planReplacementStay(
   closedStay: StayFields,
   replacement: Replacement,
   location: LocationRead,
-): StayFields {
+): ReplacementStay {
   const stay = {
     ...closedStay,
+    ...getPriceFields(closedStay, replacement, location.timezone),
     ...RESERVATION_DEFAULTS,
     id: replacement.id,
     plannedIn: replacement.checkedInAt,
@@ -60,12 +81,23 @@ export function planReplacementStay(
   return { ...stay, boxId: (originalBox ?? selectedBox)?.box.id ?? stay.boxId };
 }
 
+function buildReplacementCreation({ replacesStayId, ...stay }: ReplacementStay): Mutation {
+  const creation = buildStayCreation(stay);
+  if (!replacesStayId) return creation;
+  const { request, recordPatches } = creation;
+  return {
+    request: { ...request, body: { ...request.body, replacesStayId } },
+    recordPatches: [...recordPatches, buildPatch("stays", replacesStayId, { priceMinor: 0 })],
+    otherReferencedIds: [replacesStayId],
+  };
+}
+
 export function buildReplacementMutations(
-  stay: StayFields,
+  stay: ReplacementStay,
   { checkedInAt, checkedOutAt }: Replacement,
 ): Mutation[] {
   return [
-    buildStayCreation(stay),
+    buildReplacementCreation(stay),
     buildStayTransition(stay.id, "in", checkedInAt),
     ...(checkedOutAt ? [buildStayTransition(stay.id, "out", checkedOutAt)] : []),
   ];
