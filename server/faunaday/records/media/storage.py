@@ -41,8 +41,6 @@ def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredF
         with translate_image_errors():
             thumbnail = create_thumbnail(content)
             source = BytesIO(remove_geotag(content))
-    elif file_type.kind == MediaKind.VIDEO:
-        thumbnail = create_video_still(source)
 
     stored_file = StoredFile(
         path=f"{org_id}/{uuid4().hex}.{file_type.extension}",
@@ -50,9 +48,12 @@ def store_file(settings: Settings, *, org_id: UUID, source: BinaryIO) -> StoredF
         size_bytes=source.seek(0, os.SEEK_END),
         sha256=_calculate_sha256(source),
     )
+    media_path = get_media_path(settings, stored_file)
+    write_file(media_path, source)
+    if file_type.kind == MediaKind.VIDEO:
+        thumbnail = create_video_still(media_path)
     if thumbnail is not None:
         write_file(get_thumbnail_path(settings, stored_file), BytesIO(thumbnail))
-    write_file(get_media_path(settings, stored_file), source)
     return stored_file
 
 

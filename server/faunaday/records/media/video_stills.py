@@ -1,35 +1,26 @@
-from io import BytesIO
-from typing import BinaryIO
+"""A video's header does not bound the cost of decoding it, so a child process does the work."""
 
-import av
+import logging
+import subprocess
+import sys
+from pathlib import Path
 
 from faunaday.records.media.thumbnails import THUMBNAIL_SIZE
 
-# Bounds the decoder's memory. It admits 4K video.
-_DECODER_OPTIONS = {"max_pixels": str(4096 * 2304)}
+logger = logging.getLogger(__name__)
+
+DECODER_TIMEOUT_SECONDS = 10
+_DECODER_PATH = Path(__file__).with_name("video_decoder.py")
 
 
-def create_video_still(source: BinaryIO) -> bytes | None:
-    """Return the first frame as an upright JPEG, or None if it cannot be decoded."""
-    source.seek(0)
+def create_video_still(video_path: Path) -> bytes | None:
+    """Return the first frame as a JPEG, or None if the decoder fails or exceeds its limits."""
+    # -P keeps the script's directory off sys.path, where its modules would shadow packages.
+    command = [sys.executable, "-P", str(_DECODER_PATH), str(video_path), str(max(THUMBNAIL_SIZE))]
     try:
-        # The mov demuxer also reads MP4. Naming it rules out formats that refer to other files.
-        with av.open(
-            source, "r", format="mov", options=_DECODER_OPTIONS, metadata_errors="ignore"
-        ) as container:
-            stream = container.streams.best("video")
-            if not isinstance(stream, av.VideoStream) or not stream.codec_context:
-                return None
-            stream.codec_context.options = dict(_DECODER_OPTIONS)
-            frame = next(container.decode(stream), None)
-            return _encode_frame(frame) if frame else None
-    except (av.FFmpegError, OSError):
+        return subprocess.check_output(
+            command, stderr=subprocess.DEVNULL, timeout=DECODER_TIMEOUT_SECONDS
+        )
+    except subprocess.SubprocessError as error:
+        logger.warning("video_path=%s gets no still: %s", video_path, error)
         return None
-
-
-def _encode_frame(frame: av.VideoFrame) -> bytes:
-    image = frame.to_image()  # type: ignore[no-untyped-call]
-    image.thumbnail(THUMBNAIL_SIZE)
-    output = BytesIO()
-    image.rotate(frame.rotation, expand=True).save(output, "JPEG", quality=82)
-    return output.getvalue()

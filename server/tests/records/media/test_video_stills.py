@@ -4,6 +4,7 @@ import av
 import pytest
 from PIL import Image
 
+from faunaday.records.media import video_stills
 from tests.media_files import MP4_BYTES, post_file
 
 
@@ -30,3 +31,14 @@ def test_undecodable_video_is_still_stored(owner_client, create_animal):
     response = post_file(owner_client, MP4_BYTES, animalId=create_animal()["id"])
 
     assert response.json()["uploadState"] == "uploaded"
+
+
+def test_video_is_stored_without_a_still_after_the_decoder_timeout(
+    owner_client, create_animal, monkeypatch
+):
+    monkeypatch.setattr(video_stills, "DECODER_TIMEOUT_SECONDS", 0)
+
+    media = post_file(owner_client, encode_video(0), animalId=create_animal()["id"]).json()
+
+    assert owner_client.get(f"/media/{media['id']}").status_code == 200
+    assert owner_client.get(f"/media/{media['id']}/thumbnail").status_code == 404
