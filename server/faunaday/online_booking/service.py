@@ -8,6 +8,7 @@ from faunaday.access.authorisation import check_access
 from faunaday.access.context import RequestContext
 from faunaday.boarding.stays.service import create_stay
 from faunaday.boarding.stays.transitions import cancel_stay
+from faunaday.clinical.treatment_plans.automatic_sessions import join_active_plan
 from faunaday.config import Settings
 from faunaday.core.access_rules import BOARDING_ACCESS
 from faunaday.core.errors import ConflictError, InvalidFieldError
@@ -37,6 +38,7 @@ def accept_request(
         raise InvalidFieldError("appointment.status", "An acceptance requires status=booked")
     _begin_acceptance(context, request, acceptance)
     appointment = create_appointment(context, values=acceptance.appointment)
+    join_active_plan(context, appointment=appointment)
     request.appointment_id = appointment.id
     _complete_acceptance(context, settings, request, appointment.client_id)
 

@@ -4,7 +4,7 @@ import pytest
 
 from faunaday.online_booking.jobs import expire_booking_requests
 from tests.mail_content import get_calendar_lines, get_link_path
-from tests.requests import get_error, post_record
+from tests.requests import fetch_changes, get_error, post_record
 
 TEN_O_CLOCK = "2027-05-04T08:00:00Z"
 
@@ -40,6 +40,19 @@ def test_acceptance_for_an_existing_animal_leaves_its_client_unchanged(
     owner_client.post(path, json=body).raise_for_status()
 
     assert owner_client.get("/clients").json() == clients
+
+
+def test_accepted_appointment_joins_the_active_plan(
+    owner_client, create_booking_request, build_appointment_body
+):
+    appointment = build_appointment_body()
+    plan_fields = {"animalId": appointment["animalId"], "goal": "Walk", "plannedSessions": 6}
+    plan = post_record(owner_client, "/treatment-plans", **plan_fields)
+
+    path = f"/booking-requests/{create_booking_request()['id']}/accept"
+    owner_client.post(path, json={"appointment": appointment}).raise_for_status()
+
+    assert [row["planId"] for row in fetch_changes(owner_client)["sessions"]] == [plan["id"]]
 
 
 def test_acceptance_mail_has_a_calendar_file(create_booking_request, accept_request, deliver_mail):

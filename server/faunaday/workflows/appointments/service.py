@@ -2,8 +2,10 @@ from collections.abc import Mapping
 
 from faunaday.access.context import RequestContext
 from faunaday.billing.charges.automatic import update_appointment_charge
+from faunaday.clinical.treatment_plans.automatic_sessions import join_active_plan
 from faunaday.clinical.treatment_plans.linked_sessions import update_linked_sessions
 from faunaday.config import Settings
+from faunaday.core.access_rules import CLINICAL_ACCESS
 from faunaday.models.appointment import Appointment, AppointmentStatus
 from faunaday.resources.unseen_changes import check_unchanged
 from faunaday.scheduling.appointments import service as appointment_service
@@ -13,6 +15,9 @@ from faunaday.workflows.appointments.change_notice import enqueue_change_notice
 
 def create_appointment(context: RequestContext, *, values: AppointmentCreate) -> Appointment:
     appointment = appointment_service.create_appointment(context, values=values)
+    # A member with clinical access chooses in the booking form, which creates the session itself.
+    if not CLINICAL_ACCESS.accepts_permissions(context.permissions):
+        join_active_plan(context, appointment=appointment)
     if appointment.status == AppointmentStatus.DONE:
         update_appointment_charge(
             context, appointment=appointment, previous_values={"status": None}
