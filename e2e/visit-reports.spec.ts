@@ -218,3 +218,18 @@ test("an offline signature is rejected if a colleague has added a medicine", asy
   await expect(getText(page, "Not signed yet")).toBeVisible();
   await expect(getButton(page, /^Meloxicam/)).toBeVisible();
 });
+
+test("a recheck is saved without further input", async ({ page, owner }) => {
+  const report = await createDraft(owner);
+  await owner.sendRequest("PATCH", `/animals/${report.animalId}`, { keptAtAddress: "Oak Farm" });
+  await owner.sendRequest("POST", `/visit-reports/${report.id}/sign`, {});
+  await openApp(page, owner, `/visit-reports/${report.id}`);
+
+  await getButton(page, "Book recheck").click();
+  await getButton(page, /^In 7 days/).click();
+  await getButton(page, /^Save/).click();
+
+  await expect
+    .poll(() => owner.listRecords("/appointments"))
+    .toMatchObject([{ animalId: report.animalId, items: [{ minutes: 20 }] }]);
+});

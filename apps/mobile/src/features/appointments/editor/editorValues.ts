@@ -1,3 +1,4 @@
+import { findRecheckTreatment } from "@faunaday/shared/domains/clinical/selectors/recheck";
 import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import {
   buildAppointmentFields,
@@ -29,7 +30,7 @@ import type { ActiveOrganisation } from "@/stores/workspace";
 
 import { suggestStaffUserId, suggestStartMs } from "./suggestions";
 
-/** The route parameters that prefill the editor. recheckOfId copies everything but the items. */
+/** The route parameters that prefill the editor. recheckOfId copies the person and the place. */
 export type AppointmentPrefill = Partial<
   Record<
     | "animalId"
@@ -37,6 +38,7 @@ export type AppointmentPrefill = Partial<
     | "date"
     | "clockTime"
     | "copyOfId"
+    | "isRecheck"
     | "recheckOfId"
     | "visitorId"
     | "planId",
@@ -67,6 +69,11 @@ export function copyActiveItems(
   );
 }
 
+function suggestRecheckItems(cache: RecordCache): AppointmentItemInput[] {
+  const treatment = findRecheckTreatment(cache);
+  return treatment ? [{ treatmentTypeId: treatment.id, minutes: treatment.defaultMinutes }] : [];
+}
+
 /** Where the animal is kept, else its client's address, else that of their latest home visit. */
 export function suggestAddress(cache: RecordCache, animalId: string): string {
   const animal = cache.getRecord("animals", animalId);
@@ -95,10 +102,13 @@ export function buildInitialInput(
     record?.staffUserId ??
     suggestStaffUserId(workspace, animalId);
   const date = dateField.safeParse(prefill.date).data;
-  const copiedItems = prefill.recheckOfId ? [] : copyActiveItems(cache, source);
+  const copiedItems = prefill.isRecheck
+    ? suggestRecheckItems(cache)
+    : copyActiveItems(cache, source);
   const items = record ? getItemInputs(record) : copiedItems;
   const booking = { animalId, items, companions: [], staffUserId };
-  const start = source?.start ?? suggestStartMs(cache, location, booking, date);
+  const start =
+    source && !prefill.isRecheck ? source.start : suggestStartMs(cache, location, booking, date);
 
   return {
     ...booking,

@@ -19,6 +19,7 @@ export function RecheckButton({ report }: { report: VisitReportRead }): ReactNod
     const date = addDays(today, count);
     const params = {
       animalId: report.animalId,
+      isRecheck: "true",
       recheckOfId: report.appointmentId ?? undefined,
       date,
     };
