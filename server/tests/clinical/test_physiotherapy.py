@@ -43,6 +43,12 @@ def test_vet_document_has_the_referral_and_notes(plan, read_plan_pdf):
     assert "Owner overfeeds" in text
 
 
+def test_document_names_its_issuer_with_credentials(owner_client, plan, read_plan_pdf):
+    owner_client.patch(f"/memberships/{owner_client.membership_id}", json={"credentials": "ACPAT"})
+
+    assert "Maya Ortiz ACPAT" in read_plan_pdf(plan, audience="vet")
+
+
 def test_constant_measure_is_charted(create_plan, create_session, read_plan_pdf):
     plan = create_plan(measures=[KNEE])
     for date in ("2027-05-04", "2027-05-11"):

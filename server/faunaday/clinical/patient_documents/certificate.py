@@ -1,8 +1,8 @@
 from collections.abc import Sequence
-from functools import partial
 from uuid import UUID
 
 from faunaday.access.context import RequestContext
+from faunaday.clinical.issuer import add_issuer
 from faunaday.clinical.patient_card import add_patient_card, fetch_patient_details
 from faunaday.clinical.patient_documents.queries import list_signed_reports
 from faunaday.config import Settings
@@ -10,7 +10,6 @@ from faunaday.core.access_rules import CLINICAL_ACCESS
 from faunaday.core.formats import Formats
 from faunaday.identity.organisations.letterhead import get_letterhead
 from faunaday.infrastructure.documents.pdf import PdfDocument
-from faunaday.infrastructure.documents.pdf_blocks import create_signature
 from faunaday.infrastructure.documents.tables import Column
 from faunaday.models.animal import Animal
 from faunaday.models.health_record import HealthRecord, HealthRecordKind
@@ -48,12 +47,7 @@ def _render_certificate(
     else:
         document.add_text("No vaccinations are recorded.")
 
-    issuer = context.membership
-    today = document.formats.format_today()
-    statement = f"Issued from the practice’s records on {today}"
-    document.add_figure(
-        partial(create_signature, issuer.display_name, issuer.credentials, statement)
-    )
+    add_issuer(document, context.membership)
     return build_animal_document(document, animal, title="vaccination certificate")
 
 

@@ -4,6 +4,7 @@ from functools import partial
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
+from faunaday.clinical.issuer import add_issuer
 from faunaday.clinical.patient_card import add_patient_card, fetch_patient_details
 from faunaday.clinical.treatment_plans.progress import list_plan_sessions
 from faunaday.core.formats import Formats
@@ -53,6 +54,7 @@ def build_plan_pdf(
         _add_measure(document, formats, measure, sessions)
     if sessions:
         _add_sessions(document, formats, plan, sessions, includes_notes=is_clinical)
+    add_issuer(document, context.membership)
     return document
 
 
