@@ -21,7 +21,10 @@ def add_patients(practice: DemoOrganisation, patients: Sequence[Patient]) -> dic
     animals: dict[str, Animal] = {}
     for index, patient in enumerate(patients):
         client = practice.add_client(
-            patient.client_name, f"07700 900{311 + index * 53}", address=patient.address
+            patient.client_name,
+            f"07700 900{311 + index * 53}",
+            email=f"{patient.name.lower()}.owner@example.com",
+            address=patient.address,
         )
         animals[patient.name] = practice.add_record(
             Animal(
