@@ -26,7 +26,7 @@ export function InlineTextInput(props: TextInputProps): ReactNode {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
-        className="absolute inset-0 overflow-hidden rounded-tile px-2 py-3 text-text"
+        className="absolute inset-0 overflow-hidden px-2 py-3 text-text web:outline-none"
         style={{ ...style, ...scaledStyle }}
         {...props}
       />

@@ -6,7 +6,7 @@ export const documents = {
   shareHint: "Print, save or send it with another app",
   email: {
     action: "Email to owner",
-    noAddress: "{{name}} has no email address. Add one",
+    noAddress: "First add an email address for {{name}}",
     queued: "Sending to {{email}}",
     queuedOffline: "It will be emailed once you’re back online",
   },

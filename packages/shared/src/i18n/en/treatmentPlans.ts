@@ -19,6 +19,7 @@ export const treatmentPlans = {
   resume: "Resume plan",
   resumed: "Plan resumed",
   keep: "Keep it",
+  keepBookings: "Keep bookings",
   cancelsBookings_one: "Its upcoming appointment will be cancelled.",
   cancelsBookings_other: "Its {{count}} upcoming appointments will be cancelled.",
   stop: {

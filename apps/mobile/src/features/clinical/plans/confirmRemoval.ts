@@ -32,7 +32,9 @@ export async function confirmRemoval(
       bookings.length > 0 && t("treatmentPlans.cancelsBookings", { count: bookings.length }),
     ]).join(" "),
     confirmLabel: t(`treatmentPlans.${kind}.confirm`),
-    cancelLabel: t("treatmentPlans.keep"),
+    cancelLabel: t(
+      kind === "bookingCancellation" ? "treatmentPlans.keepBookings" : "treatmentPlans.keep",
+    ),
     isDestructive: true,
   });
   if (!isConfirmed) return false;

@@ -3,7 +3,7 @@ import {
   formatMeasuredValue,
 } from "@faunaday/shared/domains/clinical/formatters/measures";
 import type { MeasureReading } from "@faunaday/shared/domains/clinical/selectors/measures";
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { PlanMeasure } from "@faunaday/shared/types/api";
 import { uniq } from "es-toolkit";
@@ -58,7 +58,7 @@ export function MeasureChart({ measure: { name, unit }, readings }: MeasureChart
         lines={[{ id: name, color: colors.accent, points }]}
         yLabels={uniq([maxValue, minValue]).map((value) => formatMeasuredValue(value, unit))}
         xLabels={labelledReadings.map(({ date }) =>
-          date === today ? t("common.today") : formatNearbyDate(date, today, "dayMonth"),
+          date === today ? t("common.today") : formatDate(date, "dayMonth"),
         )}
       />
     </Card>

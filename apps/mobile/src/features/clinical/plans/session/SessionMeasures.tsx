@@ -7,7 +7,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { PlanMeasure } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
-import { View } from "react-native";
+import { View, type TextStyle } from "react-native";
 
 import { FieldError } from "@/components/forms/Field";
 import { ListCard } from "@/components/ui/Card";
@@ -15,11 +15,17 @@ import { Text } from "@/components/ui/Text";
 import { TextInput } from "@/components/ui/TextInput";
 import { Touchable } from "@/components/ui/Touchable";
 import { useFontScale } from "@/theme/fontScale";
+import { TEXT_VARIANTS } from "@/theme/typography";
 
 import type { SessionForm } from "./useSessionForm";
 import { MeasureChart } from "../measures/MeasureChart";
 
 const INPUT_WIDTH = 88;
+const INPUT_CONTENT_STYLE: TextStyle = {
+  fontFamily: TEXT_VARIANTS.title.style.fontFamily,
+  paddingHorizontal: 8,
+  textAlign: "center",
+};
 
 interface MeasureRowProps {
   form: SessionForm;
@@ -66,6 +72,7 @@ function MeasureRow({
             label={name}
             value={value}
             error={fieldState.invalid}
+            contentStyle={INPUT_CONTENT_STYLE}
             inputMode="decimal"
             autoComplete="off"
             returnKeyType="done"
