@@ -19,6 +19,7 @@ from faunaday.infrastructure.mail.delivery import delete_expired_mail, deliver_p
 from faunaday.infrastructure.mail.sender import MailSender
 from faunaday.infrastructure.rate_limits.limiter import delete_expired_attempts
 from faunaday.online_booking.jobs import expire_booking_requests
+from faunaday.records.clients.mail import release_held_mail
 from faunaday.records.media.jobs import clean_up_media
 from faunaday.support.jobs import delete_expired_support_sessions, send_unread_message_mail
 
@@ -64,6 +65,7 @@ def create_scheduler(
         add_job(timedelta(seconds=2), deliver_pending_mail, database, mail_sender, stop_event)
     add_job(timedelta(seconds=30), send_unread_message_mail, database, settings)
     add_job(timedelta(minutes=1), expire_booking_requests, database, settings)
+    add_job(timedelta(minutes=1), release_held_mail, database, settings)
     add_job(timedelta(minutes=5), send_due_reminders, database, settings)
     add_job(HOUR, clean_up_media, database, settings)
     add_job(HOUR, delete_expired_attempts, database)

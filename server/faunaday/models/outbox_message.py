@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import IntEnum
 from uuid import UUID
 
-from sqlalchemy import JSON
+from sqlalchemy import JSON, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import Base
@@ -26,6 +26,10 @@ class OutboxMessage(Base):
     org_id: Mapped[UUID | None]
     # The client who is marked if the mail server rejects the recipient.
     client_id: Mapped[UUID | None]
+    # The request whose visitor a notice to an owner names.
+    booking_request_id: Mapped[UUID | None]
+    # True for client mail that waits for a confirmed owner, or for a daily limit to allow it.
+    is_held: Mapped[bool] = mapped_column(default=False, server_default=false())
     priority: Mapped[int] = mapped_column(server_default="0")
     recipient: Mapped[str]
     subject: Mapped[str]

@@ -20,7 +20,7 @@ from faunaday.models.outbox_message import MailPriority
 from faunaday.online_booking.catalogue import build_booking_path
 from faunaday.online_booking.links import build_status_path
 from faunaday.online_booking.summary import BookingSummary
-from faunaday.records.clients.mail import ClientMailError, enqueue_client_mail
+from faunaday.records.clients.mail import ClientMailError, enqueue_or_hold_client_mail
 
 # Any visitor can cause these mails, so they must not use up the limit of mail to clients.
 OWNER_NOTICES_PER_ORGANISATION = RateLimit("booking_owner_notice", 200, DAY)
@@ -81,10 +81,9 @@ def enqueue_acceptance_mail(
         calendar_body=build_calendar_file([summary.calendar_event]),
     )
     client_id = summary.request.client_id
-    with suppress(ClientMailError):
-        enqueue_client_mail(
-            db_session, settings, mail, org_id=summary.organisation.id, client_id=client_id
-        )
+    enqueue_or_hold_client_mail(
+        db_session, settings, mail, org_id=summary.organisation.id, client_id=client_id
+    )
 
 
 def enqueue_decline_mail(db_session: Session, settings: Settings, summary: BookingSummary) -> None:
@@ -120,7 +119,7 @@ def _enqueue_not_booked_mail(
     org_id = summary.organisation.id
     with suppress(ClientMailError, RateLimitError):
         consume_attempt(db_session, UNBOOKED_NOTICES_PER_ORGANISATION, str(org_id))
-        enqueue_client_mail(db_session, settings, mail, org_id=org_id)
+        enqueue_or_hold_client_mail(db_session, settings, mail, org_id=org_id)
 
 
 def _enqueue_owner_mail(
@@ -138,7 +137,8 @@ def _enqueue_owner_mail(
         consume_attempt(db_session, OWNER_NOTICES_PER_ORGANISATION, str(org_id))
         for email in list_owner_emails(db_session, org_id=org_id):
             mail = Mail(email, subject, paragraphs, action=action)
-            enqueue_mail(db_session, mail, priority=MailPriority.STAFF, org_id=org_id)
+            message = enqueue_mail(db_session, mail, priority=MailPriority.STAFF, org_id=org_id)
+            message.booking_request_id = summary.request.id
 
 
 def _format_visitor_name(summary: BookingSummary) -> str:

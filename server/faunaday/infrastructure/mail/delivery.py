@@ -58,7 +58,7 @@ def _claim_next_message(database: Database) -> OutboxMessage | None:
     """Move the message's next attempt into the future, so that no other worker sends it."""
     statement = (
         select(OutboxMessage)
-        .where(OutboxMessage.next_attempt_at <= get_current_time())
+        .where(OutboxMessage.next_attempt_at <= get_current_time(), ~OutboxMessage.is_held)
         .order_by(OutboxMessage.priority, OutboxMessage.next_attempt_at)
         .limit(1)
     )

@@ -54,7 +54,7 @@ def enqueue_mail(
     priority: MailPriority = MailPriority.ACCOUNT,
     org_id: UUID | None = None,
     client_id: UUID | None = None,
-) -> None:
+) -> OutboxMessage:
     """Add mail to the outbox. It is sent only if db_session commits.
 
     This applies no limit. Mail to a client or a visitor goes through enqueue_client_mail.
@@ -73,6 +73,7 @@ def enqueue_mail(
         headers=mail.headers,
     )
     db_session.add(message)
+    return message
 
 
 def _sanitise_subject(subject: str) -> str:

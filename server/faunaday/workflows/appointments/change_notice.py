@@ -1,7 +1,6 @@
 """The mail that tells a client of a moved, cancelled or restored appointment."""
 
 from collections.abc import Sequence
-from contextlib import suppress
 from datetime import datetime
 
 from sqlalchemy import select
@@ -20,7 +19,7 @@ from faunaday.models.location import Location
 from faunaday.models.organisation import Organisation
 from faunaday.models.treatment_type import TreatmentType
 from faunaday.online_booking.links import build_status_path
-from faunaday.records.clients.mail import ClientMailError, enqueue_client_mail
+from faunaday.records.clients.mail import enqueue_or_hold_client_mail
 
 _OUTCOME_TEXTS = {AppointmentStatus.BOOKED: "moved", AppointmentStatus.CANCELLED: "cancelled"}
 
@@ -33,7 +32,7 @@ def enqueue_change_notice(
     series_from: datetime | None,
     was_cancelled: bool,
 ) -> None:
-    """A no-op if the client has no email address, or mail to clients is not allowed."""
+    """A no-op if the client has no email address."""
     client = db_session.get(Client, appointment.client_id) if appointment.client_id else None
     is_booked = appointment.status == AppointmentStatus.BOOKED
     outcome = "rebooked" if is_booked and was_cancelled else _OUTCOME_TEXTS.get(appointment.status)
@@ -65,8 +64,9 @@ def enqueue_change_notice(
         action=_build_booking_link(request, settings) if request and is_booked else None,
         calendar_body=build_calendar_file(events),
     )
-    with suppress(ClientMailError):
-        enqueue_client_mail(db_session, settings, mail, org_id=client.org_id, client_id=client.id)
+    enqueue_or_hold_client_mail(
+        db_session, settings, mail, org_id=client.org_id, client_id=client.id
+    )
 
 
 def _find_request(db_session: Session, appointment: Appointment) -> BookingRequest | None:

@@ -18,10 +18,10 @@ export const onlineBooking = {
     declineTitle: "Decline this request?",
     declineMessage: "Nothing is booked, and {{name}} gets an email with your booking link.",
     withoutMail: {
-      accepted: "Booked. Let {{name}} know: they get no email.",
-      declined: "Declined. Let {{name}} know: they get no email.",
+      accepted: "Booked. Let {{name}} know: emails to clients haven’t started yet.",
+      declined: "Declined. Let {{name}} know: emails to clients haven’t started yet.",
       declineMessage:
-        "Nothing is booked. {{name}} gets no email, because the owner hasn’t confirmed their own address.",
+        "Nothing is booked. {{name}} gets no email until the owner has confirmed their own address.",
     },
     emailName: "Email {{name}}",
     message: "Their message",
