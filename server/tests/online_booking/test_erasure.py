@@ -39,3 +39,13 @@ def test_waiting_mail_is_not_sent(
     erase_client(owner_client.get(f"/appointments/{appointment_id}").json()["clientId"])
 
     assert deliver_mail() == []
+
+
+def test_waiting_notice_to_the_owner_is_not_sent(
+    submit_form, create_client, erase_client, deliver_mail
+):
+    submit_form().raise_for_status()
+
+    erase_client(create_client(email="freya@example.com")["id"])
+
+    assert deliver_mail() == []

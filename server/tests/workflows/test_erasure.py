@@ -1,9 +1,14 @@
 import json
 
 import pytest
+from sqlalchemy import select
 
+from faunaday.models.imported_record import ImportedRecord
+from faunaday.models.visit_report import VisitReport
 from tests.boarding.support import fetch_rows
+from tests.data_transfer.imports.support import import_content
 from tests.requests import fetch_changes, get_error
+from tests.scenario.requests import build_request, send_request
 
 DETAILS = {
     "firstName": "Freya",
@@ -101,3 +106,28 @@ def test_later_change_is_rejected(owner_client, create_animal, erase_client, met
     response = owner_client.request(method, path.format(**animal), json={})
 
     assert get_error(response) == (409, "record_erased")
+
+
+def test_hashes_of_imported_details_are_erased(owner_client, app_database, erase_client):
+    import_content(owner_client, b"Client,Email,Pet,Species\nFreya Lind,f@example.com,Tofu,cat")
+
+    erase_client(owner_client.get("/clients").json()["items"][0]["id"])
+
+    with app_database.begin_read() as db_session:
+        assert db_session.scalars(select(ImportedRecord.source_key)).all() == [None, None]
+
+
+def test_report_contacts_are_erased_while_their_module_is_off(scenario, app_database):
+    owner, values = scenario.team.owner, scenario.team.values
+    client_path = f"/clients/{values['client_id']}"
+    owner.patch(client_path, json={"phone": DETAILS["phone"]})
+    signing = build_request("POST /visit-reports/{report_id}/sign", values)
+    send_request(owner, signing).raise_for_status()
+    owner.delete(client_path).raise_for_status()
+    owner.patch(f"/organisations/{owner.org_id}", json={"modules": ["boarding"]}).raise_for_status()
+
+    owner.post(f"{client_path}/erase").raise_for_status()
+
+    with app_database.begin_read() as db_session:
+        stored_details = db_session.scalars(select(VisitReport.signed_details)).all()
+    assert DETAILS["phone"] not in json.dumps(stored_details)
