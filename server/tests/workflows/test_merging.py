@@ -202,3 +202,36 @@ def test_animal_with_an_open_stay_is_not_merged(owner_client, animal, duplicate,
         409,
         "merge_open_stay",
     )
+
+
+@pytest.mark.parametrize(
+    ("source_notes", "edited_notes", "expected_notes"),
+    [
+        ("Pays cash", "Pays by card", "Deaf\n\nPays by card"),
+        ("Pays cash", "", "Deaf"),
+        ("", "Pays by card", "Deaf\n\nPays by card"),
+    ],
+)
+def test_queued_notes_edit_keeps_the_other_clients_notes(
+    owner_client, create_client, source_notes, edited_notes, expected_notes
+):
+    source, target = create_client(notes=source_notes), create_client(notes="Deaf")
+    merge_record(owner_client, "/clients", source, target)
+
+    response = owner_client.patch(
+        f"/clients/{source['id']}",
+        json={"notes": edited_notes, "baseValues": {"notes": source_notes}},
+    )
+
+    assert response.json()["notes"] == expected_notes
+
+
+def test_queued_alert_edit_keeps_the_other_animals_alert(owner_client, animal, duplicate):
+    merge_record(owner_client, "/animals", duplicate, animal)
+
+    response = owner_client.patch(
+        f"/animals/{animal['id']}",
+        json={"alertText": "Bites men", "baseValues": {"alertText": "Bites"}},
+    )
+
+    assert response.json()["alertText"] == "Bites men · Diabetic"

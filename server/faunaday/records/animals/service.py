@@ -22,6 +22,7 @@ from faunaday.records.animals.parent_checks import (
 )
 from faunaday.records.animals.rules import ParentRole
 from faunaday.records.animals.schemas import AnimalCreate, AnimalUpdate
+from faunaday.resources.joined_texts import rebase_joined_texts
 from faunaday.resources.merge import merge_update
 from faunaday.resources.records import (
     add_record,
@@ -48,7 +49,7 @@ def update_animal(
     """Return the previous value of each field that changed."""
     # A field that is sent unchanged still gets a timestamp, and the response would reveal it.
     _check_field_access(context, update.model_fields_set)
-    previous_values = merge_update(context, animal, update)
+    previous_values = merge_update(context, animal, rebase_joined_texts(context, animal, update))
     animal.is_stillborn = animal.is_stillborn and animal.deceased_on is not None
     if "birth_date" in previous_values:
         _update_birth_dependents(context, animal)

@@ -7,6 +7,7 @@ from faunaday.read_schemas.client import ClientRead
 from faunaday.records.clients.schemas import ClientCreate, ClientUpdate
 from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
 from faunaday.resources.idempotency import complete_write
+from faunaday.resources.joined_texts import rebase_joined_texts
 from faunaday.resources.merge import merge_update
 from faunaday.resources.pagination import Page, PageQuery, fetch_page
 from faunaday.resources.records import (
@@ -39,5 +40,5 @@ def create_client(body: ClientCreate, context: CalendarWriteContext) -> ClientRe
 @router.patch("/{client_id}")
 def update_client(client_id: UUID, body: ClientUpdate, context: CalendarWriteContext) -> ClientRead:
     client = get_active_record(context, Client, client_id)
-    merge_update(context, client, body)
+    merge_update(context, client, rebase_joined_texts(context, client, body))
     return complete_write(context, client, ClientRead)

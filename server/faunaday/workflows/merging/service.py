@@ -9,13 +9,13 @@ from sqlalchemy import select
 from faunaday.access.context import RequestContext
 from faunaday.billing.ledger.service import update_balance
 from faunaday.core.errors import ConflictError, InvalidFieldError
-from faunaday.core.fields import LINE_MAX_LENGTH, LONG_TEXT_MAX_LENGTH
 from faunaday.models.animal import Animal, Sex
 from faunaday.models.client import Client
 from faunaday.models.stay import OPEN_STATUSES, Stay
 from faunaday.models.text_conflict import TextConflict
 from faunaday.records.animals.queries import list_parent_roles
 from faunaday.records.weight_entries.service import find_newest_entry
+from faunaday.resources.joined_texts import ALERT_FIELD, NOTES_FIELD, JoinedField
 from faunaday.resources.records import check_restorable, get_active_record, mark_deleted
 from faunaday.resources.references import list_references_to
 from faunaday.resources.unseen_changes import check_unchanged
@@ -30,7 +30,7 @@ def merge_client(
         return
     _check_pair(context, source, target, seen_version)
     _copy_fields(source, target, get_args(ClientField), values.preferred_fields)
-    target.notes = _join_texts(target.notes, source.notes, "\n\n", LONG_TEXT_MAX_LENGTH)
+    target.notes = _join_texts(target.notes, source.notes, NOTES_FIELD)
     target.accepts_reminders = target.accepts_reminders and source.accepts_reminders
     _move_references(context, source, target)
     for client in (source, target):
@@ -53,10 +53,8 @@ def merge_animal(
 
     field_names = [*get_args(AnimalField), "weightKg", "profileMediaId"]
     _copy_fields(source, target, field_names, values.preferred_fields)
-    target.notes = _join_texts(target.notes, source.notes, "\n\n", LONG_TEXT_MAX_LENGTH)
-    target.alert_text = (
-        _join_texts(target.alert_text, source.alert_text, " · ", LINE_MAX_LENGTH) or None
-    )
+    target.notes = _join_texts(target.notes, source.notes, NOTES_FIELD)
+    target.alert_text = _join_texts(target.alert_text, source.alert_text, ALERT_FIELD) or None
     previous_entry = find_newest_entry(context, target)
     _move_references(context, source, target)
     newest_entry = find_newest_entry(context, target)
@@ -103,10 +101,10 @@ def _copy_fields(
             setattr(target, field_name, getattr(source, field_name))
 
 
-def _join_texts(first: str | None, second: str | None, separator: str, max_length: int) -> str:
-    text = separator.join(filter(None, [first] if first == second else [first, second]))
-    if len(text) > max_length:
-        raise ConflictError("merge_text_too_long", f"length={len(text)} exceeds {max_length}")
+def _join_texts(first: str | None, second: str | None, field: JoinedField) -> str:
+    text = field.separator.join(filter(None, [first] if first == second else [first, second]))
+    if len(text) > field.max_length:
+        raise ConflictError("merge_text_too_long", f"length={len(text)} exceeds {field.max_length}")
     return text
 
 
