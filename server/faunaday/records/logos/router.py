@@ -12,6 +12,7 @@ from faunaday.read_schemas.organisation import OrganisationRead
 from faunaday.records.logos import service
 from faunaday.records.logos.schemas import LogoReplacement
 from faunaday.records.media.storage import translate_image_errors
+from faunaday.records.media.storage_limits import check_free_space
 from faunaday.records.media.thumbnails import create_thumbnail
 from faunaday.resources.contexts import open_read_context, open_write_context
 from faunaday.resources.heavy_work import HeavyWork
@@ -46,6 +47,8 @@ def _replace_logo(
         get_active_record(context, Organisation, organisation_id)
     with translate_image_errors():
         content = None if body.content is None else create_thumbnail(body.content)
+    if content is not None:
+        check_free_space(task.settings, size_bytes=len(content))
     with open_write_context(task.database, task.caller, MANAGER_ACCESS) as context:
         service.replace_logo(context, content=content)
         return complete_write(context, context.organisation, OrganisationRead)

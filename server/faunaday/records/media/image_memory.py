@@ -1,5 +1,9 @@
-"""Bounds the memory that an uploaded image takes, from its header and before it is decoded."""
+"""Bounds the memory that an uploaded image takes, before Pillow decodes it."""
 
+import errno
+from io import BytesIO
+
+import av
 from PIL import Image
 from PIL.JpegImagePlugin import JpegImageFile, get_sampling
 
@@ -17,6 +21,8 @@ _ENCODING_BYTES_PER_PIXEL = {"WEBP": 24, "AVIF": 37}
 # Keyed by get_sampling: 4:2:2 and 4:2:0.
 _SAMPLES_PER_PIXEL_BY_SAMPLING = {1: 2, 2: 1.5}
 _BYTES_PER_COEFFICIENT = 2
+# The tiles of an AVIF grid may extend beyond the image.
+_AVIF_PADDING_PIXELS = 512
 
 
 def check_decoding_memory(image: Image.Image, content: bytes) -> None:
@@ -24,6 +30,8 @@ def check_decoding_memory(image: Image.Image, content: bytes) -> None:
         _check_memory(image, _estimate_jpeg_bytes_per_pixel(image, content, scale=8))
     else:
         _check_memory(image, _DECODING_BYTES_PER_PIXEL[str(image.format)])
+    if image.format == "AVIF":
+        _check_avif_frames(image, content)
 
 
 def load_for_encoding(image: Image.Image, content: bytes) -> None:
@@ -49,6 +57,28 @@ def _check_memory(image: Image.Image, bytes_per_pixel: float) -> None:
             "image_too_large",
             f"size={image.width}x{image.height} is too large for format={image.format}",
         )
+
+
+def _check_avif_frames(image: Image.Image, content: bytes) -> None:
+    """libavif decodes a frame of any size, then scales it to the header's. FFmpeg takes a limit."""
+    max_pixel_count = (image.width + _AVIF_PADDING_PIXELS) * (image.height + _AVIF_PADDING_PIXELS)
+    max_pixel_count = min(max_pixel_count, MAX_DECODING_BYTES // _DECODING_BYTES_PER_PIXEL["AVIF"])
+    options = {"max_pixels": str(max_pixel_count), "threads": "1"}
+    try:
+        with av.open(BytesIO(content), "r", format="mov", options=options) as container:
+            undecoded_streams = {stream.index: stream for stream in container.streams.video}
+            for packet in container.demux():
+                if stream := undecoded_streams.pop(packet.stream.index, None):
+                    # A stream's own decoder would keep its frame until the container is closed.
+                    decoder = av.CodecContext.create(stream.codec_context.name, "r")
+                    decoder.options = dict(options)
+                    decoder.decode(packet)  # type: ignore[attr-defined]
+    except av.FFmpegError as error:
+        if error.errno != errno.ERANGE:
+            raise
+        raise ContentTooLargeError(
+            "image_too_large", f"A frame exceeds max_pixel_count={max_pixel_count}"
+        ) from error
 
 
 def _estimate_jpeg_bytes_per_pixel(image: JpegImageFile, content: bytes, *, scale: int) -> float:

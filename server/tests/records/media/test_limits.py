@@ -14,6 +14,12 @@ def resize_jpeg_header(content, side_pixels):
     return content.replace(b"\x01\x2c\x01\x90", side_pixels.to_bytes(2) * 2, 1)
 
 
+def create_understated_avif():
+    """Return a 1200x1200 frame whose header declares 16x16."""
+    content = encode_image(Image.new("RGB", (1200, 1200)), "AVIF", speed=10)
+    return content.replace((1200).to_bytes(4) * 2, (16).to_bytes(4) * 2, 1)
+
+
 def create_geotag():
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 21.0, 39.0)}
@@ -26,13 +32,20 @@ def create_geotag():
         lambda: encode_image(Image.new("RGB", (4000, 4000)), "WEBP", lossless=True, method=0),
         lambda: encode_image(Image.new("1", (1, 100_000)), "PNG"),
         lambda: resize_jpeg_header(create_photo(progressive=True), 9000),
+        create_understated_avif,
     ],
-    ids=["webp", "tall-png", "progressive-jpeg"],
+    ids=["webp", "tall-png", "progressive-jpeg", "understated-avif"],
 )
 def test_small_file_that_requires_much_memory_is_rejected(owner_client, animal_id, create_image):
     response = post_file(owner_client, create_image(), animalId=animal_id)
 
     assert get_error(response) == (413, "image_too_large")
+
+
+def test_avif_with_an_alpha_frame_is_accepted(upload_media):
+    media = upload_media(encode_image(Image.new("RGBA", (64, 48), (255, 0, 0, 128)), "AVIF"))
+
+    assert media["mimeType"] == "image/avif"
 
 
 def test_geotagged_48_megapixel_photo_keeps_its_size(owner_client, upload_media):
