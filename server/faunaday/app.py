@@ -76,7 +76,7 @@ def create_app(
     app.state.database = database
     app.state.notifier = notifier
     app.state.task_runner = task_runner
-    app.state.heavy_work_slots = HeavyWorkSlots()
+    app.state.heavy_work_slots = HeavyWorkSlots(settings.data_directory / "locks")
     app.state.write_probe = WriteProbe(database)
     if settings.web_app_directory is not None:
         app.mount("/app", SinglePageApp(directory=settings.web_app_directory))

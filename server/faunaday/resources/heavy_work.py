@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
+from pathlib import Path
 from typing import Annotated, Any, Concatenate, ParamSpec
 
 from fastapi import Depends, Request
@@ -29,8 +30,10 @@ class ClientDisconnectedError(ApiError):
 class HeavyWorkSlots:
     """The slots of one worker. An export lasts as long as its download, so it has its own."""
 
-    def __init__(self) -> None:
-        self.tasks = OrganisationSlots(slot_count=2, max_requests_per_organisation=8)
+    def __init__(self, lock_directory: Path) -> None:
+        self.tasks = OrganisationSlots(
+            slot_count=2, max_requests_per_organisation=8, lock_directory=lock_directory
+        )
         self.exports = OrganisationSlots(slot_count=4, max_requests_per_organisation=2)
         self.uploads = OrganisationSlots(slot_count=2, max_requests_per_organisation=32)
 

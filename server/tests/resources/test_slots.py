@@ -36,3 +36,23 @@ def test_full_queue_rejects_only_its_own_organisation():
     _, errors = run_requests("aaaab", slot_count=1)
 
     assert [isinstance(error, RateLimitError) for error in errors[2:]] == [False, True, False]
+
+
+def test_workers_that_share_a_lock_directory_give_an_organisation_one_slot(tmp_path):
+    events = []
+
+    async def run_worker():
+        slots = OrganisationSlots(
+            slot_count=1, max_requests_per_organisation=1, lock_directory=tmp_path / "locks"
+        )
+        async with slots.hold_slot("a"):
+            events.append("start")
+            await asyncio.sleep(0.01)
+            events.append("end")
+
+    async def run_all():
+        await asyncio.gather(run_worker(), run_worker())
+
+    asyncio.run(run_all())
+
+    assert events == ["start", "end", "start", "end"]
