@@ -24,19 +24,16 @@ LOGO_PATH = "Logo.jpg"
 
 def write_archive(source: ExportSource, settings: Settings, output: IO[bytes]) -> None:
     """Write the whole export as a ZIP file. output need not be seekable."""
-    lookups = load_lookups(source)
-    media_files = list_media_files(source, settings, lookups)
-    media_paths = {media_file.media_id: media_file.archive_path for media_file in media_files}
-    sheets = [
-        build_client_sheet(source),
-        *build_collection_sheets(source, lookups, media_paths),
-        build_register_sheet(source, lookups),
-    ]
-
     with ZipFile(output, "w", strict_timestamps=False) as archive:
         with open_spreadsheet_writer() as writer:
-            for sheet in sheets:
+            # This sheet needs no lookups, so the response starts before they are loaded.
+            _write_sheet(build_client_sheet(source), writer, archive)
+            lookups = load_lookups(source)
+            media_files = list_media_files(source, settings, lookups)
+            media_paths = {file.media_id: file.archive_path for file in media_files}
+            for sheet in build_collection_sheets(source, lookups, media_paths):
                 _write_sheet(sheet, writer, archive)
+            _write_sheet(build_register_sheet(source, lookups), writer, archive)
             with _open_entry(archive, WORKBOOK_PATH, ZIP_STORED) as entry:
                 writer.save_workbook(entry)
 
