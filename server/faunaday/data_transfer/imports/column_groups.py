@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Hashable
 
 from faunaday.data_transfer.imports.columns import Column
-from faunaday.data_transfer.imports.fields import VACCINE_FIELDS
+from faunaday.data_transfer.imports.fields import VACCINE_FIELDS, get_subject
 from faunaday.data_transfer.imports.headers import parse_header
 from faunaday.data_transfer.imports.schemas import ImportField
 
@@ -28,6 +28,17 @@ def group_animal_columns(columns: list[Column]) -> list[list[Column]]:
             group_index = sum(other.index < column.index for other in name_columns[1:])
         groups[group_index].append(column)
     return groups
+
+
+def split_note_columns(columns: list[Column]) -> tuple[list[Column], list[Column]]:
+    """Return the note columns among the client's columns that precede an animal's, and the rest."""
+    subjects = [get_subject(column.field) for column in columns]
+    first_animal_index = subjects.index("animal") if "animal" in subjects else 0
+    last_client_index = max((i for i in range(first_animal_index) if subjects[i]), default=0)
+    return (
+        [column for column in columns[:last_client_index] if column.field == ImportField.NOTES],
+        [column for column in columns[last_client_index:] if column.field == ImportField.NOTES],
+    )
 
 
 def group_address_columns(columns: list[Column]) -> list[list[Column]]:

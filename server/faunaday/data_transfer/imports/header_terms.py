@@ -35,7 +35,7 @@ WORDS_BY_TERM = {
         nazwisko příjmení""",
     "call": "call ruf",
     "registered": "registered",
-    "contact": "contact details contatto kontakt contacto",
+    "contact": "contact details reach contatto kontakt contacto",
     "phone": _PHONE,
     "email": _EMAIL,
     "address": _ADDRESS,
@@ -44,7 +44,7 @@ WORDS_BY_TERM = {
         province region country postcode zip pobox postalcode codepostal códigopostal città comune
         provincia cap ville pays ort wohnort stadt land plz postleitzahl ciudad localidad población
         cp plaats woonplaats cidade cep miasto město obec psč""",
-    "primary": "primary main home physical day daytime preferred privat casa paterno",
+    "primary": "primary main home physical day daytime preferred best privat casa paterno",
     "secondary": """secondary other alternative alternate alt work business office evening billing
         postal mailing shipping previous geschäftlich lavoro materno""",
     "label": "label type typ display",
@@ -62,7 +62,7 @@ WORDS_BY_TERM = {
         sterilized sterilizzato castrato stérilisé castré kastriert esterilizado castrado
         gecastreerd""",
     "birth": """birth birthday dob born nascita nato naissance né geburt geburtstag geb geboren
-        nacimiento geboorte nascimento urodzenia narození""",
+        whelped foaled hatched nacimiento geboorte nascimento urodzenia narození""",
     "chip": "microchip chip transponder puce mikrochip czip čip čipu",
     "weight": "weight weighed wt peso poids gewicht waga váha",
     "unit": "kg kgs kilo kilogram g gram lb lbs pound oz",
@@ -96,5 +96,5 @@ WORDS_BY_TERM = {
         stock appointment booking invoice payment setting mitarbeiter lieferant fornitori""",
     "filler": """of the s is has and or on in at by do to for value line extended electronic
         faunaday di del dell della e il de du d l la le et en électronique am des der und y
-        electrónico van da""",
+        electrónico van da what which your you we may""",
 }

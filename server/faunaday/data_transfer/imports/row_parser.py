@@ -51,7 +51,9 @@ class RowParser:
             key=lambda column: "secondary" in parse_header(column.header).terms,
         )
         self._address_groups = column_groups.group_address_columns(sheet.columns)
-        self._note_columns = select_columns(ImportField.NOTES)
+        self._client_note_columns, self._note_columns = column_groups.split_note_columns(
+            sheet.columns
+        )
         self._list_columns = select_columns(ImportField.ANIMAL_LIST)
         self._animal_columns = select_columns(*ANIMAL_FIELDS - {ImportField.ANIMAL_LIST})
         self._animal_groups = [
@@ -69,6 +71,7 @@ class RowParser:
         client = ClientDraft(self._sheet, row.number)
         _read_cells(client, self._client_columns, row)
         self._read_addresses(client, row)
+        _read_cells(client, self._client_note_columns, row)
 
         listed_animals = self._read_listed_animals(client, row)
         animals = client.animals = listed_animals or self._read_animals(row)

@@ -197,3 +197,41 @@ def test_grooming_export_fills_the_client():
 
     names = "first_name", "last_name", "accepts_reminders"
     assert select_values(client, *names) == ("T", "Marsh", False)
+
+
+def test_questions_of_an_intake_form_are_read_as_headers():
+    headers = ["Your name", "Best number to reach you", "What is your pet's name?"]
+    headers += ["What breed is your pet?", "May we email you reminders?"]
+
+    parsed_file = parse_rows(headers, ["Ida Marsh", "415-555-0100", "Tango", "Pug", "No"])
+
+    fields = [column.field for column in parsed_file.columns]
+    assert fields == ["full_name", "phone", "animal_name", "breed", "accepts_reminders"]
+
+
+def test_animal_name_that_is_also_a_word_for_a_sex_stays_a_name():
+    parsed_file = parse_rows(["Customer", "Dog 1", "Dog 2"], ["Ida Marsh", "Tango", "Tom"])
+
+    assert list_values(parsed_file.animals, "name") == ["Tango", "Tom"]
+
+
+def test_foaling_date_is_the_birth_date():
+    parsed_file = parse_rows(["Horse", "Owner", "Foaled"], ["Star", "Ida Marsh", "2015-04-14"])
+
+    assert list_values(parsed_file.animals, "birth_date") == [date(2015, 4, 14)]
+
+
+def test_closing_count_is_not_an_animal():
+    parsed_file = parse_rows(["Horse", "Owner"], ["Star", "Ida Marsh"], ["Total: 12 horses", ""])
+
+    assert list_values(parsed_file.animals, "name") == ["Star"]
+
+
+def test_unknown_column_among_the_clients_goes_to_the_clients_notes():
+    parsed_file = parse_rows(
+        ["Owner", "Occupation", "Phone", "Pet", "Diet"],
+        ["Ida Marsh", "Nurse", "415-555-0100", "Tango", "Raw"],
+    )
+
+    notes = list_values([*parsed_file.clients, *parsed_file.animals], "notes")
+    assert notes == ["Occupation: Nurse", "Diet: Raw"]

@@ -13,7 +13,8 @@ from faunaday.data_transfer.imports.values.weights import is_weight_unit
 _ZIP_SIGNATURE = b"PK\x03\x04"
 _TOTAL_LABEL = re.compile(
     r"(grand |sub ?)?(totals?|total[ei]|totaux|totaal|sum|summe|gesamt(summe)?|suma|count|average)"
-    r"( (of )?(clients|customers|owners|pets|animals|patients|records|rows|weight))?[ \d]*"
+    r"([ \d]+(of )?(clients|customers|owners|pets|animals|patients|dogs|cats|horses|records|rows"
+    r"|weight))?[ \d]*"
 )
 # A sum may have an exponent, a unit or a noun: "1.998E+15", "16 kg", "2 pets".
 _TOTAL_VALUE = re.compile(r"[^\w@]{0,3}\d[\d.,' ]*(e\+?\d+)?[^\d@]{0,12}|\W*|#.*", re.IGNORECASE)
@@ -108,4 +109,6 @@ def _is_unit_row(row: Row) -> bool:
 
 def _is_totals_row(row: Row) -> bool:
     labels = (cell for cell in row.cells if not _TOTAL_VALUE.fullmatch(cell[:MAX_HEADER_LENGTH]))
-    return bool(_TOTAL_LABEL.fullmatch(fold_text(next(labels, "")))) and not any(labels)
+    return bool(
+        _TOTAL_LABEL.fullmatch(fold_text(next(labels, "")[:MAX_HEADER_LENGTH]))
+    ) and not any(labels)

@@ -12,7 +12,8 @@ from faunaday.data_transfer.imports.values.dates import list_readings
 from faunaday.models.animal import Sex
 
 _SAMPLE_SIZE = 60
-_PLACEHOLDER_NAMES = ("pup", "puppy", "kitten")
+# Words for a species or a sex that are also common as an animal's name.
+_NAME_WORDS = ("pup", "puppy", "kitten", "tom", "buck", "colt", "queen")
 _EMAIL = re.compile(r"\S@\S+\.\w")
 _PHONE = re.compile(r"'?\+?(?:[ ()./-]*\d){9,14}")
 _MICROCHIP = re.compile(r"(?:\d[ .-]?){15}")
@@ -38,6 +39,7 @@ def _list_kinds(text: str) -> list[str]:
         }
     else:
         is_species = find_species(text) is not None
+        is_name = text.lower() in _NAME_WORDS
         matches = {
             "boolean": find_boolean(text) is not None,
             "email": bool(_EMAIL.search(text)),
@@ -46,8 +48,8 @@ def _list_kinds(text: str) -> list[str]:
             "microchip": bool(_MICROCHIP.fullmatch(text)),
             "number": not any(map(str.isalpha, text)),
             "phone": bool(_PHONE.fullmatch(text)),
-            "sex": not is_species and find_sex(text).sex != Sex.UNKNOWN,
-            "species": is_species and text.lower() not in _PLACEHOLDER_NAMES,
+            "sex": not (is_species or is_name) and find_sex(text).sex != Sex.UNKNOWN,
+            "species": is_species and not is_name,
             "several_words" if " " in text else "one_word": True,
         }
     return [kind for kind, is_match in matches.items() if is_match]
