@@ -20,6 +20,9 @@ interface CardListScreenProps<Row> {
   paging?: Paging;
   /** Rendered above the rows, inside the scroll view. */
   listHeader?: ReactNode;
+  /** Rendered above the scroll view. */
+  toolbar?: ReactNode;
+  scrollResetKey?: string;
   floatingButton?: ReactNode;
 }
 
@@ -33,6 +36,8 @@ export function CardListScreen<Row extends { id: string }>({
   emptyState,
   paging,
   listHeader,
+  toolbar,
+  scrollResetKey,
   floatingButton,
 }: CardListScreenProps<Row>): ReactNode {
   const groupTitles = getGroupTitle ? rows.map(getGroupTitle) : [];
@@ -48,7 +53,9 @@ export function CardListScreen<Row extends { id: string }>({
       floatingButton={floatingButton}
       isScrollable={false}
     >
+      {toolbar && <View className="px-screenHorizontal pb-1 pt-3">{toolbar}</View>}
       <RecordList
+        scrollResetKey={scrollResetKey}
         paging={paging}
         records={items}
         header={listHeader}

@@ -1,14 +1,16 @@
 import {
   listAnimalsDeletedWithClient,
   listRestorableRecords,
+  searchDeletedRecords,
 } from "@faunaday/shared/domains/records/selectors/deletedRecords";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { CardListScreen } from "@/components/layout/CardListScreen";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { SearchInput } from "@/components/ui/SearchInput";
 import { Text } from "@/components/ui/Text";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { formatDeletionDate } from "@/features/animals/DeletedRecordNotice";
@@ -19,6 +21,8 @@ import { pushRecordScreen } from "@/features/clients/recordNavigation";
 import { useAccess } from "@/stores/access";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
+
+const MIN_SEARCHABLE_COUNT = 10;
 
 function DeletedClientItem({ client }: { client: ClientRead }): ReactNode {
   const names = useCacheSelector((cache) =>
@@ -59,10 +63,23 @@ function renderDeletedRecord(record: ClientRead | AnimalRead): ReactNode {
 export function RecentlyDeletedScreen(): ReactNode {
   const { timezone } = useActiveLocation();
   const records = useCacheSelector(listRestorableRecords);
+  const [query, setQuery] = useState("");
+  const matchingRecords = useCacheSelector((cache) => searchDeletedRecords(cache, records, query));
+  const isSearchable = records.length >= MIN_SEARCHABLE_COUNT || query !== "";
   return (
     <CardListScreen
       title={t("animals.deleted.title")}
-      rows={records}
+      toolbar={
+        isSearchable && (
+          <SearchInput
+            placeholder={t("animals.deleted.search")}
+            value={query}
+            onChangeText={setQuery}
+          />
+        )
+      }
+      scrollResetKey={query}
+      rows={matchingRecords}
       renderRow={renderDeletedRecord}
       getGroupTitle={({ deletedAt }) => (deletedAt ? formatDeletionDate(deletedAt, timezone) : "")}
       listHeader={
@@ -70,8 +87,8 @@ export function RecentlyDeletedScreen(): ReactNode {
       }
       emptyState={
         <EmptyState
-          title={t("animals.deleted.emptyTitle")}
-          message={t("animals.deleted.emptyMessage")}
+          title={t(`animals.deleted.${query ? "noMatchTitle" : "emptyTitle"}`)}
+          message={t(`animals.deleted.${query ? "noMatchMessage" : "emptyMessage"}`)}
         />
       }
     />

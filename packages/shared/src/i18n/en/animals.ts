@@ -92,6 +92,9 @@ export const animals = {
   },
   deleted: {
     title: "Recently deleted",
+    search: "Client or animal name",
+    noMatchTitle: "No match",
+    noMatchMessage: "Try part of the name.",
     badge: "Deleted animal",
     notice: "Deleted on {{date}}",
     readOnly: "This record is kept for its history and can’t be changed.",

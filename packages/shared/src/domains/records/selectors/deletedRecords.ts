@@ -1,7 +1,9 @@
 import { sortBy } from "es-toolkit";
 
+import { formatClientName } from "../../../formatters/names";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "../../../types/api";
+import { createTextMatcher, foldText } from "../rules/textSearch";
 
 export function listAnimalsDeletedWithClient(cache: RecordCache, client: ClientRead): AnimalRead[] {
   return cache
@@ -27,4 +29,24 @@ export function listRestorableRecords(cache: RecordCache): (ClientRead | AnimalR
     records.filter((record) => isRestorable(cache, record)),
     ["deletedAt"],
   ).reverse();
+}
+
+/** Matches names. A client is also found by the name of a deleted animal of theirs. */
+export function searchDeletedRecords(
+  cache: RecordCache,
+  records: readonly (ClientRead | AnimalRead)[],
+  query: string,
+): (ClientRead | AnimalRead)[] {
+  const matchesText = createTextMatcher(query);
+  const animalMatchIds = new Set(
+    cache
+      .listDeletedRecords("animals")
+      .filter(({ name }) => matchesText(foldText(name)))
+      .flatMap(({ id, clientId }) => [id, clientId]),
+  );
+  return records.filter(
+    (record) =>
+      animalMatchIds.has(record.id) ||
+      ("firstName" in record && matchesText(foldText(formatClientName(record)))),
+  );
 }
