@@ -39,8 +39,13 @@ class Database:
         self._sqlite_lock = threading.Lock()
         # A commit checkpoints after it has released SQLite's own lock. Before SQLite 3.51.3,
         # another process's write at that moment can corrupt the file (the WAL-reset bug).
+        # FastAPI may enter and exit a dependency on different threads.
         self._file_lock = (
-            FileLock(Path(str(url.database)).with_suffix(".lock"), poll_interval=0.002)
+            FileLock(
+                Path(str(url.database)).with_suffix(".lock"),
+                poll_interval=0.002,
+                thread_local=False,
+            )
             if self.is_sqlite and not self._has_single_connection
             else None
         )

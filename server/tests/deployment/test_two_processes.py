@@ -96,4 +96,5 @@ def test_each_mail_is_sent_once(start_two_servers, smtp_server, app_database):
             )
     wait_until(is_outbox_empty)
 
-    assert len(smtp_server.recipient_lines) == len(set(smtp_server.recipient_lines)) == 200
+    # The sign-up adds the owner's confirmation mail.
+    assert len(smtp_server.recipient_lines) == len(set(smtp_server.recipient_lines)) == 200 + 1
