@@ -27,11 +27,26 @@ export async function refreshTokens(
 }
 
 /** accessToken may be expired. The server checks its account before it reads refreshToken. */
-export function fetchIsAccountDeleted(http: HttpClient, accessToken: string): Promise<boolean> {
+function fetchAccountError(http: HttpClient, accessToken: string): Promise<unknown> {
   return refreshTokens(http, { accessToken, refreshToken: "expired" }).then(
-    () => false,
-    (error: unknown) => hasErrorCode(error, "account_deleted"),
+    () => undefined,
+    (error: unknown) => error,
   );
+}
+
+export async function fetchIsAccountDeleted(
+  http: HttpClient,
+  accessToken: string,
+): Promise<boolean> {
+  return hasErrorCode(await fetchAccountError(http, accessToken), "account_deleted");
+}
+
+/** True if a restored backup lacks the account. */
+export async function fetchIsAccountMissing(
+  http: HttpClient,
+  accessToken: string,
+): Promise<boolean> {
+  return hasErrorCode(await fetchAccountError(http, accessToken), "account_not_found");
 }
 
 export async function logOutUser(http: HttpClient, body: RefreshTokenRequest): Promise<void> {

@@ -19,7 +19,7 @@ import { ForgotPasswordButton } from "./ForgotPasswordButton";
 
 export function SignInScreen(): ReactNode {
   const { sessions } = useRuntime();
-  const { status } = useAuthentication();
+  const { status, isAccountMissing } = useAuthentication();
   const form = useSchemaForm(signInSchema, { email: "", password: "" });
   const email = useWatch({ control: form.control, name: "email" });
   const submission = useFormSubmit(form, async (values) =>
@@ -37,7 +37,10 @@ export function SignInScreen(): ReactNode {
         onPress: () => router.push("/sign-up"),
       }}
     >
-      {(status === "expired" || status === "accountDeleted") && (
+      {isAccountMissing && (
+        <Notice title={t("restore.noticeTitle")} message={t("restore.missingAccount")} />
+      )}
+      {!isAccountMissing && (status === "expired" || status === "accountDeleted") && (
         <Notice title={t(`auth.${status}.title`)} message={t(`auth.${status}.message`)} />
       )}
       <AuthForm submission={submission} submitLabel={t("auth.signIn")}>

@@ -27,6 +27,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { MenuButton } from "@/components/ui/MenuSheet";
 import { useSignOut } from "@/features/auth/useSignOut";
+import { MissingOrganisationNotice } from "@/features/restore/MissingOrganisationNotice";
 import { useSession, useSessionState } from "@/stores/session";
 
 import { BusinessIcon } from "./BusinessIcon";
@@ -77,6 +78,7 @@ function FirstOrganisationScreen({
       isScrollable={false}
     >
       <FormScrollView>
+        <MissingOrganisationNotice />
         {otherOrganisation && (
           <ListCard>
             <ListItem

@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 import { useSignOut } from "@/features/auth/useSignOut";
+import { MissingOrganisationNotice } from "@/features/restore/MissingOrganisationNotice";
 import { useSession, useSessionState } from "@/stores/session";
 
 import { OrganisationList } from "./OrganisationList";
@@ -30,6 +31,7 @@ export function OrganisationPickerScreen(): ReactNode {
         </TabHeader>
       }
     >
+      <MissingOrganisationNotice />
       {isListLoaded ? (
         <OrganisationList />
       ) : (

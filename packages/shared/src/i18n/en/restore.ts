@@ -4,6 +4,10 @@ export const restore = {
   noticeMessage_one: "1 record changed after {{time}}. That change is now only on this device.",
   noticeMessage_other:
     "{{count}} records changed after {{time}}. Those changes are now only on this device.",
+  missingAccount:
+    "Your account is newer than the backup. Create it again on this device with the same email, and you’ll get a list of your records.",
+  missingOrganisation:
+    "You created or joined your business after that backup. Set it up again, or ask for a new invite. Home will then list what only this device holds.",
   instructions: "These aren’t sent again. Enter what you still need.",
   dismiss: "Dismiss this list",
   dismissTitle: "Dismiss this list?",

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { CacheEntry } from "./RecordCache";
 import { generateId } from "../storage/ids";
-import type { KeyValueStore } from "../storage/platform";
+import type { KeyValueStore, StorageEntry } from "../storage/platform";
 import { parseStoredJson } from "../storage/storedEntries";
 
 /** A record that this device had synced, in a version that a restored backup lacks. */
@@ -31,6 +31,16 @@ export class LostRecordStore {
     const lostRecords = entries.map((entry): LostRecord => ({ ...entry, backupTime }));
     await this.store.writeEntries([[generateId(), JSON.stringify(lostRecords)]]);
     await this.loadFromStorage();
+  }
+
+  /** One write, so that no earlier version of a record stays in the store. */
+  async replaceRecords(lostRecords: readonly LostRecord[]): Promise<void> {
+    const keys = [...(await this.store.readEntries()).keys()];
+    await this.store.writeEntries([
+      ...keys.map((key): StorageEntry => [key, null]),
+      [generateId(), JSON.stringify(lostRecords)],
+    ]);
+    this.state.setState({ lostRecords });
   }
 
   async dismissRecords(): Promise<void> {

@@ -3,7 +3,12 @@ import { createStore } from "zustand/vanilla";
 
 import { ExpiredSessionStore } from "./ExpiredSessionStore";
 import { UserSession } from "./UserSession";
-import { fetchIsAccountDeleted, logOutUser, refreshTokens } from "../../api/auth";
+import {
+  fetchIsAccountDeleted,
+  fetchIsAccountMissing,
+  logOutUser,
+  refreshTokens,
+} from "../../api/auth";
 import { ApiError, hasErrorCode } from "../../http/errors";
 import { createHttpClient, type HttpClient } from "../../http/httpClient";
 import { TokenManager } from "../../http/TokenManager";
@@ -15,6 +20,8 @@ export interface SessionManagerState {
   /** "unavailable": the credentials or the storage could not be read, as on a locked phone. */
   status: "loading" | "unavailable" | "signedOut" | "expired" | "accountDeleted" | "signedIn";
   session?: UserSession;
+  /** True if the last sign-in ended because a restored backup lacks its account. */
+  isAccountMissing?: boolean;
 }
 
 /** A restored backup also gives account_not_found, so that code never erases an organisation's data. */
@@ -85,10 +92,11 @@ export class SessionManager {
     await this.expiredSessions.removeSession(credentials.user.id);
     const session = this.createSession(credentials.user);
     await session.loadFromStorage();
+    await this.inheritMissingOrganisations(session);
     // On failure the organisation picker offers a retry.
     await session.tryRefreshOrganisations();
     if (joinedOrgId) await session.selectOrganisation(joinedOrgId);
-    this.state.setState({ status: "signedIn", session });
+    this.state.setState({ status: "signedIn", session, isAccountMissing: false });
     void session.syncAllOrganisations();
     return session;
   }
@@ -125,6 +133,7 @@ export class SessionManager {
       if (this.session === session)
         this.state.setState({ status: "accountDeleted", session: undefined });
     } else if (error instanceof ApiError && error.status === 401 && this.session === session) {
+      this.state.setState({ isAccountMissing: hasErrorCode(error, "account_not_found") });
       await this.expiredSessions
         .addSession(credentials)
         .catch((storageError: unknown) =>
@@ -142,6 +151,19 @@ export class SessionManager {
       await session.eraseData();
       await this.expiredSessions.removeSession(user.id);
       if (!this.session) this.state.setState({ status: "accountDeleted" });
+    }
+  }
+
+  /** An account that a restored backup lacks is created again with the same email and a new id. */
+  private async inheritMissingOrganisations(session: UserSession): Promise<void> {
+    const { email } = session.state.getState().user;
+    for (const { user, accessToken } of await this.expiredSessions.listSessions()) {
+      if (user.email !== email || !(await fetchIsAccountMissing(this.anonymousHttp, accessToken)))
+        continue;
+      const previousSession = this.createSession(user);
+      await previousSession.loadFromStorage();
+      await session.addMissingOrganisations(user.id, previousSession.state.getState().storedOrgIds);
+      await this.expiredSessions.removeSession(user.id);
     }
   }
 

@@ -1,6 +1,7 @@
-import { omit, sum, union, xor } from "es-toolkit";
+import { difference, omit, sum, union, xor } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { copyLostRecords, type MissingOrganisation } from "./missingOrganisations";
 import { ProfileSync, type ProfileState } from "./ProfileSync";
 import { Workspace } from "./Workspace";
 import { fetchOrganisations } from "../../api/organisations";
@@ -13,12 +14,15 @@ import type { KeyValueStore, SyncPlatform } from "../storage/platform";
 
 const STATE_KEY = "state";
 const LAST_LOCATION_KEY = "lastLocationId";
+const IS_MISSING_KEY = "isMissingOnServer";
 
 interface StoredState extends ProfileState {
   /** Undefined until the first successful refreshOrganisations. */
   organisations?: readonly OrganisationRead[];
   /** Every organisation with data on this device, including those the server no longer lists. */
   storedOrgIds: readonly string[];
+  /** Their records are added to the lost records of the next organisation that is active. */
+  missingOrganisations?: readonly MissingOrganisation[];
   activeOrgId?: string;
   activeLocationId?: string;
 }
@@ -85,6 +89,7 @@ export class UserSession {
       storedOrgIds: union(this.state.getState().storedOrgIds, [orgId]),
     });
     void workspace.syncWorkspace();
+    await this.copyMissingRecords();
     if (previousOrgId && previousOrgId !== orgId) {
       const previousWorkspace = this.getWorkspace(previousOrgId);
       previousWorkspace.releaseRecords();
@@ -97,6 +102,16 @@ export class UserSession {
     // The membership exists even if this request fails.
     await this.tryRefreshOrganisations();
     await this.selectOrganisation(orgId);
+  }
+
+  addMissingOrganisations(userId: string, orgIds: readonly string[]): Promise<void> {
+    const { missingOrganisations = [] } = this.state.getState();
+    return this.saveState({
+      missingOrganisations: [
+        ...missingOrganisations,
+        ...orgIds.map((orgId) => ({ userId, orgId })),
+      ],
+    });
   }
 
   /** Fetches the user's organisations. If there is exactly one, it becomes the active one. */
@@ -112,6 +127,7 @@ export class UserSession {
       storedOrgIds: union(storedOrgIds, orgIds),
       activeOrgId: orgIds.find((orgId) => orgId === activeOrgId) ?? onlyOrgId,
     });
+    await this.copyMissingRecords();
   }
 
   /** Never rejects. The next syncAllOrganisations repeats a failed request. */
@@ -134,6 +150,7 @@ export class UserSession {
       ({ orgId }) => orgId !== activeOrgId,
     );
     await Promise.all(otherWorkspaces.map((workspace) => workspace.syncRecords()));
+    await this.copyMissingRecords();
     // Uploads run last, so that a video delays no organisation's records.
     await Promise.all(this.listStoredWorkspaces().map((workspace) => workspace.sendUploads()));
   }
@@ -170,11 +187,11 @@ export class UserSession {
     await this.store.clearEntries();
   }
 
-  private createWorkspace(orgId: string): Workspace {
+  private createWorkspace(orgId: string, userId = this.state.getState().user.id): Workspace {
     const workspace = new Workspace({
       platform: this.platform,
       tokens: this.tokens,
-      userId: this.state.getState().user.id,
+      userId,
       orgId,
       onAccessDenied: (error) => this.handleAccessDenied(orgId, error),
       onOrgIds: (orgIds) => this.syncChangedMemberships(orgIds),
@@ -198,6 +215,7 @@ export class UserSession {
 
   /** Only a revocation erases data. Any other rejection may be undone, as by a restore from backup. */
   private async handleAccessDenied(orgId: string, error: ApiError): Promise<void> {
+    if (hasErrorCode(error, "not_a_member")) return this.handleMissingMembership(orgId);
     if (!hasErrorCode(error, "membership_revoked")) return this.tryRefreshOrganisations();
 
     const workspace = this.getWorkspace(orgId);
@@ -217,6 +235,39 @@ export class UserSession {
       this.state.setState({
         revocationNotice: { organisationName: organisation.name, unsentChangeCount },
       });
+  }
+
+  /** The data stays stored, so that its queue is sent if the user is invited again. */
+  private async handleMissingMembership(orgId: string): Promise<void> {
+    await this.tryRefreshOrganisations();
+    const { preferences, userId } = this.getWorkspace(orgId);
+    if (this.isListed(orgId) || preferences.getValue(IS_MISSING_KEY)) return;
+    await this.addMissingOrganisations(userId, [orgId]);
+    await preferences.setValue(IS_MISSING_KEY, true);
+  }
+
+  /** Never rejects. The next syncAllOrganisations repeats a failed copy. */
+  private async copyMissingRecords(): Promise<void> {
+    const { user, activeOrgId, missingOrganisations = [] } = this.state.getState();
+    if (!activeOrgId || missingOrganisations.length === 0) return;
+    try {
+      for (const { orgId, userId } of missingOrganisations)
+        if (userId !== user.id || !this.isListed(orgId))
+          await copyLostRecords(
+            this.createWorkspace(orgId, userId),
+            this.getWorkspace(activeOrgId),
+          );
+      const latestOrganisations = this.state.getState().missingOrganisations ?? [];
+      await this.saveState({
+        missingOrganisations: difference(latestOrganisations, missingOrganisations),
+      });
+    } catch (error) {
+      logLocalError("Copying the records of a missing organisation failed", error);
+    }
+  }
+
+  private isListed(orgId: string): boolean {
+    return Boolean(this.state.getState().organisations?.some(({ id }) => id === orgId));
   }
 
   private async saveState(changes: Partial<StoredState>): Promise<void> {

@@ -1,3 +1,7 @@
+import { isEqual } from "es-toolkit";
+
+import type { AnyRecord } from "../../types/records";
+import type { LostRecord, LostRecordStore } from "../cache/LostRecordStore";
 import type { RecordCache } from "../cache/RecordCache";
 import type { DraftStore } from "../drafts/DraftStore";
 import { getTargetPatch } from "../queue/mutation";
@@ -7,10 +11,34 @@ interface InputStores {
   cache: RecordCache;
   queue: MutationQueue;
   drafts: DraftStore;
+  lostRecordStore: LostRecordStore;
 }
 
-/** Removes the rejected changes and the form drafts of erased clients, which hold their details. */
-export async function discardErasedInput({ cache, queue, drafts }: InputStores): Promise<void> {
+function getClientId(record: AnyRecord): string {
+  if ("clientId" in record) return record.clientId ?? "";
+  if ("recordId" in record) return record.recordId;
+  return ("mergedIntoId" in record && record.mergedIntoId) || record.id;
+}
+
+/** Returns what the server's erasure keeps of a record that belongs to the erased client. */
+function eraseDetails(entry: LostRecord): LostRecord[] {
+  const { collection, record } = entry;
+  if ("erasedAt" in record) return record.erasedAt ? [entry] : [];
+  if (["bookingRequests", "litterBuyers", "textConflicts"].includes(collection)) return [];
+  if ("keptAtAddress" in record) return [{ ...entry, record: { ...record, keptAtAddress: null } }];
+  if ("place" in record) return [{ ...entry, record: { ...record, address: null } }];
+  if (!("signedDetails" in record && record.signedDetails)) return [entry];
+  const signedDetails = { ...record.signedDetails, clientAddress: null, clientPhone: null };
+  return [{ ...entry, record: { ...record, signedDetails } }];
+}
+
+/** Removes erased clients' details from the form drafts, rejected changes and lost records. */
+export async function discardErasedInput({
+  cache,
+  queue,
+  drafts,
+  lostRecordStore,
+}: InputStores): Promise<void> {
   const erasedIds = cache
     .listDeletedRecords("clients")
     .filter(({ erasedAt }) => erasedAt)
@@ -19,4 +47,10 @@ export async function discardErasedInput({ cache, queue, drafts }: InputStores):
     if (erasedIds.some((id) => key.includes(id))) await drafts.removeValue(key);
   for (const mutation of queue.rejectedMutations)
     if (erasedIds.includes(getTargetPatch(mutation).id)) await queue.discardRejected(mutation);
+
+  const { lostRecords } = lostRecordStore.state.getState();
+  const retainedRecords = lostRecords.flatMap((entry) =>
+    erasedIds.includes(getClientId(entry.record)) ? eraseDetails(entry) : entry,
+  );
+  if (!isEqual(retainedRecords, lostRecords)) await lostRecordStore.replaceRecords(retainedRecords);
 }

@@ -45,3 +45,12 @@ test("an erased client's rejected edit is removed", async () => {
 
   expect(queue.mutations).toEqual([]);
 });
+
+test("an erased client leaves the stored list of lost records", async () => {
+  const entries = [{ collection: "clients", record: buildClient() }];
+  await device.workspace.lostRecordStore.addRecords(entries, erasedAt);
+
+  await receiveErasure();
+
+  expect((await device.restartApp()).lostRecordStore.state.getState().lostRecords).toEqual([]);
+});
