@@ -1,9 +1,11 @@
+import { sumStayDeposits } from "@faunaday/shared/domains/billing/selectors/balances";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { StayRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
 import { ListCard } from "@/components/ui/Card";
 import { useAccess } from "@/stores/access";
+import { useCacheSelector } from "@/stores/records";
 import { useWorkspace } from "@/stores/workspace";
 
 import { StayPriceListItem } from "./StayPriceListItem";
@@ -12,6 +14,7 @@ import { DepositListItem } from "../DepositListItem";
 /** A stay's total and deposit. Renders nothing without the billing permission. */
 export function StayPriceCard({ stay }: { stay: StayRead }): ReactNode {
   const workspace = useWorkspace();
+  const depositMinor = useCacheSelector((cache) => sumStayDeposits(cache, stay));
   if (!useAccess().billing || !stay.clientId || stay.status === "cancelled") return null;
 
   return (
@@ -23,7 +26,12 @@ export function StayPriceCard({ stay }: { stay: StayRead }): ReactNode {
         }
       />
       {stay.status !== "out" && (
-        <DepositListItem clientId={stay.clientId} animalId={stay.animalId} stayId={stay.id} />
+        <DepositListItem
+          clientId={stay.clientId}
+          animalId={stay.animalId}
+          stayId={stay.id}
+          paidMinor={depositMinor}
+        />
       )}
     </ListCard>
   );

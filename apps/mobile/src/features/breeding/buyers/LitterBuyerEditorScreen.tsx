@@ -46,7 +46,9 @@ import { useLitterSummary } from "../litters/useLitterSummary";
 function SavedBuyerCard({ buyer, damId }: { buyer: LitterBuyerRead; damId: string }): ReactNode {
   const access = useAccess();
   const client = useRecord("clients", buyer.clientId);
-  const { clientId, animalId } = useCacheSelector((cache) => getBuyerDeposit(cache, buyer, damId));
+  const { clientId, animalId, amountMinor } = useCacheSelector((cache) =>
+    getBuyerDeposit(cache, buyer, damId),
+  );
   return (
     <ListCard>
       {client && (
@@ -56,7 +58,9 @@ function SavedBuyerCard({ buyer, damId }: { buyer: LitterBuyerRead; damId: strin
           onPress={() => router.push(`/clients/${clientId}`)}
         />
       )}
-      {access.billing && <DepositListItem clientId={clientId} animalId={animalId} />}
+      {access.billing && (
+        <DepositListItem clientId={clientId} animalId={animalId} paidMinor={amountMinor} />
+      )}
       <ListItem
         title={t("breeding.visit.title")}
         leading={<IconBadge icon={CalendarPlus} />}

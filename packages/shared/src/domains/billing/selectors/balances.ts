@@ -4,7 +4,7 @@ import { compact, sortBy, union } from "es-toolkit";
 import { applyPrediction, predictCharges } from "./provisionalCharges";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { MINUTE_MS } from "../../../time/time";
-import type { ChargeRead, ClientRead, PaymentRead } from "../../../types/api";
+import type { ChargeRead, ClientRead, PaymentRead, StayRead } from "../../../types/api";
 import {
   getBalanceChange,
   getEntryTimeMs,
@@ -118,15 +118,10 @@ export interface DepositSubject {
   stayId?: string;
 }
 
-/** The deposits on a stay or, without a stayId, those on the animal itself. */
-export function sumDeposits(
-  cache: RecordCache,
-  { clientId, animalId, stayId }: DepositSubject,
-): number {
+export function sumStayDeposits(cache: RecordCache, stay: StayRead): number {
   return sumAmounts(
     cache
-      .listByField("payments", "clientId", clientId)
-      .filter(isUnvoided)
-      .filter((payment) => payment.animalId === animalId && payment.stayId === (stayId ?? null)),
+      .listByField("payments", "stayId", stay.id)
+      .filter((payment) => isUnvoided(payment) && payment.clientId === stay.clientId),
   );
 }

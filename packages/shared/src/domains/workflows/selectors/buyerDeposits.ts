@@ -1,38 +1,50 @@
+import { sortBy } from "es-toolkit";
+
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { LitterBuyerRead } from "../../../types/api";
-import { sumDeposits } from "../../billing/selectors/balances";
+import { toLocalDate } from "../../../time/time";
+import type { AnimalRead, LitterBuyerRead, PaymentRead } from "../../../types/api";
+import { isUnvoided, sumAmounts } from "../../billing/rules/ledger";
 
 export interface BuyerDeposit {
   clientId: string;
-  /** The animal that the deposit is, or would be, paid on. */
+  /** What a new deposit is paid on: the reserved animal or, before there is one, the dam. */
   animalId: string;
   amountMinor: number;
 }
 
+function isBreedingDeposit(cache: RecordCache, { animalId, stayId }: PaymentRead): boolean {
+  const animal = cache.getRecord("animals", animalId);
+  if (!animal || stayId) return false;
+  return animal.clientId === null || animal.handedOverOn !== null;
+}
+
 /**
- * A deposit is paid on the reserved animal or, before there is one, on the dam. It stays on that
- * animal when the reservation or the litter changes.
+ * The handed-over animal that a deposit went towards: the one that it was paid on, or else the
+ * first that its client received from that day on. Undefined while the client is still waiting.
  */
+function findPurchasedAnimal(cache: RecordCache, payment: PaymentRead): AnimalRead | undefined {
+  const timezone = cache.getRecord("locations", payment.locationId)?.timezone ?? "UTC";
+  const paidOn = toLocalDate(payment.paidAt, timezone);
+  const animals = sortBy(cache.listByField("animals", "clientId", payment.clientId), [
+    ({ handedOverOn }) => handedOverOn ?? "",
+  ]);
+  return (
+    animals.find(({ id }) => id === payment.animalId) ??
+    animals.find(({ handedOverOn }) => handedOverOn && handedOverOn >= paidOn)
+  );
+}
+
+/** A deposit follows its buyer between litters and reservations, until a hand-over settles it. */
 export function getBuyerDeposit(
   cache: RecordCache,
-  buyer: LitterBuyerRead,
+  { clientId, animalId }: LitterBuyerRead,
   damId: string,
 ): BuyerDeposit {
-  const { clientId } = buyer;
-  const earlierHandOverDates = cache
-    .listByField("animals", "clientId", clientId)
-    .flatMap(({ litterId, handedOverOn }) => (litterId !== buyer.litterId && handedOverOn) || []);
-  const payment = cache
+  const animal = cache.getRecord("animals", animalId);
+  const purchasedAnimalId = animal?.clientId === clientId ? animal.id : undefined;
+  const deposits = cache
     .listByField("payments", "clientId", clientId)
-    .find(({ animalId, paidAt, voidedAt }) => {
-      const animal = cache.getRecord("animals", animalId);
-      const isForBreeding = animal && (animal.clientId === null || animal.litterId !== null);
-      return (
-        isForBreeding &&
-        !voidedAt &&
-        earlierHandOverDates.every((date) => paidAt.slice(0, 10) > date)
-      );
-    });
-  const subject = { clientId, animalId: payment?.animalId ?? buyer.animalId ?? damId };
-  return { ...subject, amountMinor: payment ? sumDeposits(cache, subject) : 0 };
+    .filter((payment) => isUnvoided(payment) && isBreedingDeposit(cache, payment))
+    .filter((payment) => findPurchasedAnimal(cache, payment)?.id === purchasedAnimalId);
+  return { clientId, animalId: animalId ?? damId, amountMinor: sumAmounts(deposits) };
 }
