@@ -1,5 +1,6 @@
 import {
   calculateWeightChartLayout,
+  type WeightChartLayout,
   type WeightMeasurement,
 } from "@faunaday/shared/domains/records/rules/weightChartLayout";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
@@ -32,6 +33,8 @@ interface WeightChartProps {
   series: readonly WeightSeries[];
   height?: number;
   hasLegend?: boolean;
+  /** Without it, the x axis shows the first and the last date. */
+  formatXLabels?: (layout: WeightChartLayout) => string[];
 }
 
 function getLineStyle({ color, hasOutline }: WeightSeries, index: number): LineStyle {
@@ -84,6 +87,7 @@ export function WeightChart({
   series,
   height = 120,
   hasLegend = series.length > 1,
+  formatXLabels,
 }: WeightChartProps): ReactNode {
   const today = useToday();
   const weightUnit = useWeightUnit();
@@ -93,7 +97,11 @@ export function WeightChart({
     weightUnit,
   );
   if (!layout) return null;
-  const axisDates = uniq([layout.firstDate, layout.lastDate]);
+  const xLabels =
+    formatXLabels?.(layout) ??
+    uniq([layout.firstDate, layout.lastDate]).map((date) =>
+      formatNearbyDate(date, today, "dayMonth"),
+    );
   const summary = drawnSeries.map((line) => describeSeries(line, weightUnit)).join(" ");
 
   return (
@@ -106,7 +114,7 @@ export function WeightChart({
           id: line.id,
           points: line.entries.map(layout.getPosition),
         }))}
-        xLabels={axisDates.map((date) => formatNearbyDate(date, today, "dayMonth"))}
+        xLabels={xLabels}
         yLabels={layout.gridWeightsKg.map((weightKg) => formatWeight(weightKg, weightUnit))}
       />
       {hasLegend && <WeightLegend series={drawnSeries} />}

@@ -15,6 +15,7 @@ export const whelping = {
   bornAt: "Born {{date}} at {{time}}",
   saved: "{{name}} recorded at {{time}}",
   day: "day {{number}}",
+  axis: { birth: "Birth", day: "Day {{number}}" },
   stillbornCount: "{{count}} stillborn",
   diedCount: "{{count}} died",
   colors: {

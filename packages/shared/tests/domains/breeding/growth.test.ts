@@ -2,8 +2,10 @@ import {
   buildLitterWeighing,
   buildYoungUpdates,
 } from "../../../src/domains/breeding/actions/litters";
+import { formatAgeLabels } from "../../../src/domains/breeding/formatters/growth";
 import { getGrowth } from "../../../src/domains/breeding/selectors/growth";
 import { buildDailyWeightRecording } from "../../../src/domains/records/actions/health";
+import { calculateWeightChartLayout } from "../../../src/domains/records/rules/weightChartLayout";
 import { buildLitter, buildPuppy } from "../../support/breeding";
 import { buildWeightEntry } from "../../support/healthRecords";
 import { buildCache } from "../../support/records";
@@ -71,4 +73,21 @@ test("a weight from the animal's form does not replace the birth weight", () => 
   });
 
   expect(mutation.request.method).toBe("POST");
+});
+
+test.each([
+  [BIRTH_DATE, BIRTH_DATE, ["Birth", "Day 1"]],
+  [BIRTH_DATE, "2027-05-04", ["Birth", "Day 2", "Day 3", "Day 4"]],
+  [BIRTH_DATE, "2027-05-22", ["Birth", "Day 8", "Day 15", "Day 22"]],
+  ["2027-05-03", "2027-05-04", ["Day 3", "Day 4"]],
+])("a litter's chart from %s to %s has the labels %j", (firstDate, lastDate, expected) => {
+  const layout = calculateWeightChartLayout(
+    [
+      { measuredOn: firstDate, clockTime: "01:10", weightKg: 0.41 },
+      { measuredOn: lastDate, clockTime: "19:00", weightKg: 0.5 },
+    ],
+    "kg",
+  );
+
+  expect(formatAgeLabels(layout, BIRTH_DATE)).toEqual(expected);
 });

@@ -1,14 +1,19 @@
+import { formatAgeLabels } from "@faunaday/shared/domains/breeding/formatters/growth";
 import {
   formatDeathCounts,
   formatYoungCount,
 } from "@faunaday/shared/domains/breeding/formatters/litters";
 import { getCollarColor } from "@faunaday/shared/domains/breeding/rules/collars";
-import { countYoung, isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
+import {
+  countYoung,
+  getDayOfLife,
+  isLivingOwnAnimal,
+} from "@faunaday/shared/domains/breeding/rules/litters";
 import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
 import { listWeightEntries } from "@faunaday/shared/domains/records/selectors/health";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { countDaysBetween, toClockTime } from "@faunaday/shared/time/time";
+import { toClockTime } from "@faunaday/shared/time/time";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -27,6 +32,7 @@ export function GrowthCard({ summary }: { summary: LitterSummary }): ReactNode {
   const today = useToday();
   const { timezone } = useActiveLocation();
   const { litter, species, young, status } = summary;
+  const { bornOn } = litter;
   const chartedYoung = young.filter(({ isStillborn }) => !isStillborn);
   const series = useCacheSelector((cache) =>
     chartedYoung.map((animal) => {
@@ -49,9 +55,7 @@ export function GrowthCard({ summary }: { summary: LitterSummary }): ReactNode {
     }),
   );
   const day =
-    status === "current" &&
-    litter.bornOn &&
-    t("whelping.day", { number: countDaysBetween(litter.bornOn, today) + 1 });
+    status === "current" && bornOn && t("whelping.day", { number: getDayOfLife(bornOn, today) });
   // The list of young is the legend while every row shows a collar.
   const hasLegend = chartedYoung.some(
     (animal) => !getCollarColor(animal) || !isLivingOwnAnimal(animal),
@@ -66,7 +70,12 @@ export function GrowthCard({ summary }: { summary: LitterSummary }): ReactNode {
         <Text variant="secondary">{formatDeathCounts(young)}</Text>
       </View>
       {series.some(({ entries }) => entries.length > 1) && (
-        <WeightChart series={series} height={CHART_HEIGHT} hasLegend={hasLegend} />
+        <WeightChart
+          series={series}
+          height={CHART_HEIGHT}
+          hasLegend={hasLegend}
+          formatXLabels={bornOn ? (layout) => formatAgeLabels(layout, bornOn) : undefined}
+        />
       )}
     </Card>
   );

@@ -1,10 +1,16 @@
+import { clamp, range } from "es-toolkit";
+
 import { formatYoungCount } from "./litters";
 import { formatNearbyDate } from "../../../formatters/dates";
 import { formatWeight } from "../../../formatters/quantities";
 import { t } from "../../../i18n/translate";
-import { addDays, toClockTime } from "../../../time/time";
+import { addDays, countDaysBetween, toClockTime } from "../../../time/time";
 import type { WeightEntryRead, WeightUnit } from "../../../types/api";
+import type { WeightChartLayout } from "../../records/rules/weightChartLayout";
+import { getDayOfLife } from "../rules/litters";
 import type { Growth, WeightLoss } from "../selectors/growth";
+
+const MAX_AGE_LABEL_COUNT = 4;
 
 /** "+24 g" or "−18 g" */
 export function formatWeightChange(gainGrams: number, unit: WeightUnit): string {
@@ -60,4 +66,16 @@ export function formatTimeSince(
     });
   const isMorning = measuredAt && toClockTime(measuredAt, timezone) < "12:00";
   return t(isMorning ? "breeding.weights.since.morning" : "breeding.weights.since.today");
+}
+
+/** Evenly spaced labels for a chart's x axis: "Birth", "Day 2", "Day 3". */
+export function formatAgeLabels(layout: WeightChartLayout, bornOn: string): string[] {
+  const dateCount = countDaysBetween(layout.firstDate, layout.lastDate) + 1;
+  const labelCount = clamp(dateCount, 2, MAX_AGE_LABEL_COUNT);
+  return range(labelCount).map((index) => {
+    const number = getDayOfLife(bornOn, layout.getDate(index / (labelCount - 1)));
+    return index === 0 && number <= 1
+      ? t("whelping.axis.birth")
+      : t("whelping.axis.day", { number });
+  });
 }

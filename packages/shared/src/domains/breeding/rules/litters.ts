@@ -36,6 +36,11 @@ export function getLeavingDate(litter: LitterRead, species: Species): string | u
   return litter.leavesOn ?? getEarliestLeavingDate(litter.bornOn, species);
 }
 
+/** The day of birth is day 1. */
+export function getDayOfLife(bornOn: string, date: string): number {
+  return countDaysBetween(bornOn, date) + 1;
+}
+
 /** A birth can continue past midnight. */
 export function isBirthPossible({ bornOn }: LitterRead, today: string): boolean {
   return !bornOn || countDaysBetween(bornOn, today) <= 1;

@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 
 import { KILOGRAMS_PER_POUND } from "../../../formatters/quantities";
-import { countDaysBetween, parseClockTime } from "../../../time/time";
+import { addDays, countDaysBetween, parseClockTime } from "../../../time/time";
 import type { WeightEntryRead, WeightUnit } from "../../../types/api";
 
 /** The axis spans at least this share of the highest weight, so a small change is not exaggerated. */
@@ -25,6 +25,8 @@ export interface WeightChartLayout {
   gridWeightsKg: number[];
   /** Both coordinates run from 0 to 1, from the top left corner. */
   getPosition(measurement: WeightMeasurement): { x: number; y: number };
+  /** The date at the coordinate x. */
+  getDate(x: number): string;
 }
 
 function roundUpStep(step: number): number {
@@ -51,8 +53,8 @@ export function calculateWeightChartLayout(
     countDaysBetween(firstDate, measuredOn) +
     parseClockTime(clockTime ?? "00:00") / MINUTES_PER_DAY;
   const dayOffsets = measurements.map(getDayOffset);
-  const minDayOffset = Math.min(...dayOffsets);
-  const dayCount = Math.max(...dayOffsets) - minDayOffset;
+  const [minDayOffset, maxDayOffset] = [Math.min(...dayOffsets), Math.max(...dayOffsets)];
+  const dayCount = maxDayOffset - minDayOffset;
 
   const grams = measurements.map(({ weightKg }) => Math.round(weightKg * 1000));
   const [minGrams, maxGrams] = [Math.min(...grams), Math.max(...grams)];
@@ -73,5 +75,6 @@ export function calculateWeightChartLayout(
       x: dayCount === 0 ? 0.5 : (getDayOffset(measurement) - minDayOffset) / dayCount,
       y: (topStep - (measurement.weightKg * 1000) / stepGrams) / stepCount,
     }),
+    getDate: (x) => addDays(firstDate, Math.floor((1 - x) * minDayOffset + x * maxDayOffset)),
   };
 }
