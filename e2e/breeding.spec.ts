@@ -31,6 +31,18 @@ async function createLitter(owner, youngNames) {
   return litter;
 }
 
+async function createVisitAndHandOver(owner) {
+  const animal = await createOwnAnimal(owner, "Clove");
+  const visitor = await owner.createClient({ firstName: "Daniel", phone: "07700 900518" });
+  await owner.createAppointment({ animalId: animal.id, clientId: visitor.id });
+  const buyer = await owner.createClient();
+  await owner.sendRequest("PATCH", `/animals/${animal.id}`, {
+    clientId: buyer.id,
+    handedOverOn: getToday(),
+  });
+  return { animal, visitor };
+}
+
 async function chooseDam(page, childName, damName) {
   await getButton(page, `Add the dam of ${childName}`).click();
   await page.getByRole("dialog").getByRole("button", { name: damName }).click();
@@ -152,6 +164,31 @@ test("a new buyer becomes the animal's client", async ({ page, owner }) => {
     .toContainEqual(
       expect.objectContaining({ name: "Clove", clientId: buyer.id, handedOverOn: getToday() }),
     );
+});
+
+test("a visit stays on its visitor's record after a hand-over to another buyer", async ({
+  page,
+  owner,
+}) => {
+  const { visitor } = await createVisitAndHandOver(owner);
+  await openApp(page, owner, `/clients/${visitor.id}`);
+
+  await getButton(page, /Clove.*Buyer visit/).click();
+
+  await expect(page).toHaveURL(/appointments/);
+  await expect(getButton(page, /^Call Daniel/)).toBeVisible();
+});
+
+test("a hand-over offers to cancel another buyer's visit", async ({ page, owner }) => {
+  const { animal } = await createVisitAndHandOver(owner);
+  await openApp(page, owner, `/animals/${animal.id}/buyer`);
+
+  await getButton(page, "Cancel booking").click();
+  await getButton(page.getByRole("dialog"), "Cancel booking").click();
+
+  await expect
+    .poll(() => owner.listRecords("/appointments"))
+    .toMatchObject([{ status: "cancelled" }]);
 });
 
 test("a new buyer's visit shows on Home with their name", async ({ page, owner }) => {

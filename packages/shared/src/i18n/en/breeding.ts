@@ -220,6 +220,14 @@ export const breeding = {
     withBuyerSince: "With {{buyer}} since {{date}}",
     handedOverTo: "Handed over to {{buyer}}",
     withBuyer: "With {{buyer}}",
+    booking: {
+      title: "{{name}} still has a booking",
+      own: "Your own booking",
+      cancel: "Cancel booking",
+      cancelTitle: "Cancel this booking?",
+      keep: "Keep it",
+      cancelled: "Booking cancelled",
+    },
     record: "Pack for the buyer",
     recordHint:
       "Photo, pedigree, growth chart, doses, the parents’ tests, your advice and your contact details. Your notes are left out.",

@@ -5,9 +5,9 @@ import {
 import { listLitterBuyers } from "../../../src/domains/breeding/selectors/buyers";
 import { listHandOverWarnings } from "../../../src/domains/breeding/selectors/handOverWarnings";
 import { listDueHealthRecords } from "../../../src/domains/records/selectors/healthDue";
-import { getBuyerDeposit } from "../../../src/domains/workflows/selectors/buyerDeposits";
-import { buildLitterBuyer, buildOwnAnimal, buildPuppy } from "../../support/breeding";
-import { buildCache, buildClient, buildRecord } from "../../support/records";
+import { listNonBuyerBookings } from "../../../src/domains/workflows/selectors/handOverBookings";
+import { buildLitterBuyer, buildPuppy } from "../../support/breeding";
+import { buildAppointment, buildCache, buildClient, buildRecord } from "../../support/records";
 
 const TODAY = "2027-07-10";
 const clients = [buildClient()];
@@ -73,17 +73,17 @@ test("a buyer whose reserved puppy died is waiting again", () => {
   expect(listLitterBuyers(cache, "litter-1")).toMatchObject([{ status: "waiting" }]);
 });
 
-test("a deposit follows its buyer to another dam's litter", () => {
-  const payment = buildRecord({
-    id: "payment-1",
-    clientId: "client-1",
-    animalId: "willow",
-    stayId: null,
-    voidedAt: null,
-    amountMinor: 25000,
-    paidAt: "2027-05-01T10:00:00Z",
-  });
-  const cache = buildCache({ animals: [buildOwnAnimal("Willow")], payments: [payment] });
+test.each([
+  ["a visitor's booking", { clientId: "client-2" }, 1],
+  ["a booking without a client", { clientId: null }, 1],
+  ["the buyer's booking", { clientId: "client-1" }, 0],
+  ["a cancelled booking", { clientId: null, status: "cancelled" }, 0],
+])("the cancellations that a hand-over offers for %s", (_description, fields, expectedCount) => {
+  const clove = buildPuppy("Clove", { clientId: "client-1" });
+  const appointment = buildAppointment({ animalId: "clove", ...fields });
+  const cache = buildCache({ animals: [clove], appointments: [appointment] });
 
-  expect(getBuyerDeposit(cache, buildLitterBuyer(), "fern").amountMinor).toBe(25000);
+  const bookings = listNonBuyerBookings(cache, clove, Date.parse("2027-05-03T08:00:00Z"));
+
+  expect(bookings).toHaveLength(expectedCount);
 });

@@ -31,6 +31,8 @@ import { confirmAction, reportOutcome } from "@/stores/feedback";
 import { useRecord } from "@/stores/records";
 import { useActiveOrganisation, useWorkspace } from "@/stores/workspace";
 
+import { NonBuyerBookings } from "./NonBuyerBookings";
+
 interface HandOverSummaryProps {
   animal: AnimalRead;
   buyer: ClientRead;
@@ -104,6 +106,7 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
           })}
         </Text>
       </View>
+      <NonBuyerBookings animal={animal} />
       <ListCard>
         <ClientListItem
           client={buyer}
