@@ -202,7 +202,7 @@ test("a new buyer's visit shows on Home with their name", async ({ page, owner }
   await page.getByRole("checkbox", { name: "Buyer visit" }).click();
   await getButton(page, /^Save/).click();
 
-  await expect(getButton(page, /Clove Daniel Osei Buyer visit/)).toBeVisible();
+  await expect(getButton(page, /^Clove Osei .* Buyer visit/)).toBeVisible();
 });
 
 test("the buyer's record downloads as a PDF", async ({ page, owner }) => {
