@@ -56,7 +56,12 @@ function BookingNotice({
       message={details}
       trailing={visitor && <CallButton client={visitor} />}
     >
-      <Button label={t("breeding.handOver.booking.cancel")} size="small" onPress={cancelBooking} />
+      <Button
+        label={t("breeding.handOver.booking.cancel")}
+        variant="secondary"
+        size="small"
+        onPress={cancelBooking}
+      />
     </Notice>
   );
 }

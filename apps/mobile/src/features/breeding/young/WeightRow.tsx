@@ -7,6 +7,7 @@ import {
 } from "@faunaday/shared/domains/breeding/schemas/litterWeights";
 import { convertToGrams, getGrowth } from "@faunaday/shared/domains/breeding/selectors/growth";
 import { formatRelativeDate, formatTime } from "@faunaday/shared/formatters/dates";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { isPoundsInput } from "@faunaday/shared/forms/weights";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -99,6 +100,7 @@ export function WeightRow({
         });
   }
 
+  const comparisons = compact([describeLatestEntry(), describeBirthEntry()]);
   return (
     <View className="gap-1.5 px-cardPadding py-2.5">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
@@ -115,9 +117,7 @@ export function WeightRow({
               />
             ) : null}
           </View>
-          <Text variant="secondary">
-            {compact([describeLatestEntry(), describeBirthEntry()]).join("\n")}
-          </Text>
+          {!isPounds && <Text variant="secondary">{comparisons.join("\n")}</Text>}
         </View>
         <View
           className="grow"
@@ -142,6 +142,7 @@ export function WeightRow({
           )}
         </View>
       </View>
+      {isPounds && <Text variant="secondary">{joinDetails(...comparisons)}</Text>}
       <FieldError message={fieldState.error?.message} />
     </View>
   );

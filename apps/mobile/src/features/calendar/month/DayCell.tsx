@@ -92,9 +92,17 @@ export function DayCell({ date, isSelected, onPress }: DayCellProps): ReactNode 
         ))}
       </View>
       {caption !== undefined && (
-        <View className="absolute inset-x-px bottom-0 overflow-hidden rounded">
+        <View
+          className={`absolute inset-x-px overflow-hidden rounded ${dotColors.length > 0 ? "bottom-0" : "top-[34px]"}`}
+        >
           {absence && !absence.isUnavailable && <Hatching isFaint />}
-          <Text variant="tab" numberOfLines={1} allowFontScaling={false} className="text-center">
+          <Text
+            variant="tab"
+            color={breedingEvents.length > 0 ? "accentText" : undefined}
+            numberOfLines={1}
+            allowFontScaling={false}
+            className="text-center"
+          >
             {caption}
           </Text>
         </View>
