@@ -10,6 +10,8 @@ import { Touchable } from "./Touchable";
 interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** Sizes the control to its labels. Otherwise segments of equal width fill the parent's row. */
   isCompact?: boolean;
+  /** Reduces each segment to its minimum padding and touch target. */
+  isDense?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -18,6 +20,7 @@ export function SegmentedControl<Value>({
   value,
   onChange,
   isCompact,
+  isDense,
 }: SegmentedControlProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-input bg-surfaceMuted">
@@ -28,11 +31,11 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
-            className={`min-h-11 min-w-[72px] rounded-input p-[3px] ${isCompact ? "" : "flex-1 web:min-w-fit"}`}
+            className={`min-h-11 rounded-input p-[3px] ${isDense ? "min-w-11" : "min-w-[72px]"} ${isCompact ? "" : "flex-1 web:min-w-fit"}`}
             onPress={() => onChange(option.value)}
           >
             <View
-              className={`grow items-center justify-center rounded-[11px] ${isCompact ? "px-3.5" : "px-2"} ${isSelected ? "bg-primary" : ""}`}
+              className={`grow items-center justify-center rounded-[11px] ${isCompact && !isDense ? "px-3.5" : "px-2"} ${isSelected ? "bg-primary" : ""}`}
             >
               <Text
                 variant="label"

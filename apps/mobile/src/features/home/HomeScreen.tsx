@@ -105,7 +105,7 @@ export function HomeScreen(): ReactNode {
     ...notices,
     !hasSideRail && (
       <View key="attention" className="-mt-1 flex-row flex-wrap gap-x-2 gap-y-1">
-        {hasSwitch ? <ScrollingRow>{pills}</ScrollingRow> : pills}
+        {hasSwitch || access.boarding ? <ScrollingRow>{pills}</ScrollingRow> : pills}
         <HomeShortcuts firstTradeName={firstTradeName} className="grow" />
       </View>
     ),

@@ -138,7 +138,8 @@ export function useAppointmentForm(
       form.setValue(name as keyof AppointmentFormInput, value, {
         shouldDirty: true,
         shouldTouch: true,
-        shouldValidate: value !== "",
+        // A new companion has no items yet, which is an error only on submit.
+        shouldValidate: value !== "" && name !== "companions",
       });
     if (!sourceRecord) updateSuggestions();
   }

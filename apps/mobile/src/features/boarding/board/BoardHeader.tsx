@@ -25,6 +25,8 @@ import { BOARD_VIEWS, type BoardView, type BoardViewProps } from "./boardViews";
 import { openNewStay } from "../navigation";
 
 const MIN_WIDTH_FOR_BUTTONS = 860;
+/** Below this, the title, the view switch and the menu fit one row only with a dense switch. */
+const MIN_WIDTH_FOR_PADDED_SWITCH = 390;
 
 interface BoardHeaderProps extends Pick<BoardViewProps, "date" | "width" | "onSelectDate"> {
   view: BoardView;
@@ -41,7 +43,8 @@ export function BoardHeader({
   const { DateTimeTrigger } = useRuntime().services;
   const access = useAccess();
   const today = useToday();
-  const hasButtons = width >= MIN_WIDTH_FOR_BUTTONS * useFontScale();
+  const fontScale = useFontScale();
+  const hasButtons = width >= MIN_WIDTH_FOR_BUTTONS * fontScale;
   const todayAction = {
     icon: CalendarClock,
     label: t("common.today"),
@@ -99,6 +102,7 @@ export function BoardHeader({
       {hasButtons && date !== today && <TextButton {...todayAction} className="mr-0" />}
       <SegmentedControl
         isCompact
+        isDense={width < MIN_WIDTH_FOR_PADDED_SWITCH * fontScale}
         label={t("boarding.board.view")}
         options={BOARD_VIEWS.map((value) => ({ value, label: t(`boarding.board.views.${value}`) }))}
         value={view}

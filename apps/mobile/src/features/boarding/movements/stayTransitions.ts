@@ -6,7 +6,9 @@ import {
 import { formatTreatmentNames } from "@faunaday/shared/domains/boarding/formatters/appointments";
 import {
   formatGuestNames,
+  formatGuestPhrase,
   formatHouseholdName,
+  formatOwnerName,
 } from "@faunaday/shared/domains/boarding/formatters/guests";
 import {
   formatDateRuns,
@@ -90,11 +92,13 @@ export async function checkOutStays(
   stays: Household,
   timezone: string,
 ): Promise<void> {
-  const warnings = listCheckOutWarnings(workspace.cache, stays, timezone);
+  const { cache } = workspace;
+  const warnings = listCheckOutWarnings(cache, stays, timezone);
+  const nameParts = [formatGuestPhrase(cache, stays), formatOwnerName(cache, stays[0])];
   const isConfirmed =
     warnings.length === 0 ||
     (await confirmAction({
-      title: t("stayMovements.out.title", { name: formatHouseholdName(workspace.cache, stays) }),
+      title: t("stayMovements.out.title", { name: compact(nameParts).join(" ") }),
       message: warnings.join("\n"),
       confirmLabel: t("stayMovements.out.action"),
       cancelLabel: t("stayMovements.decline"),

@@ -2,6 +2,7 @@ import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { addDays, getWeekStart, listDates } from "@faunaday/shared/time/time";
 
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 
 const LABEL_WIDTHS = { narrow: 60, wide: 100 };
 const MIN_TWO_WEEK_WIDTH = 780;
@@ -16,11 +17,12 @@ interface PlannerLayout {
 /** The week of date, and the next one too if it fits in width. */
 export function usePlannerLayout(date: string, width: number): PlannerLayout {
   const { hasSideRail } = useBreakpoints();
+  const labelScale = Math.min(useFontScale(), MAX_HEADER_FONT_SCALE);
   const dayCount = hasSideRail && width >= MIN_TWO_WEEK_WIDTH ? 14 : 7;
   const firstDate = getWeekStart(date, getDeviceLocale().firstWeekday);
   return {
     firstDate,
     dates: listDates(firstDate, addDays(firstDate, dayCount - 1)),
-    labelWidth: hasSideRail ? LABEL_WIDTHS.wide : LABEL_WIDTHS.narrow,
+    labelWidth: (hasSideRail ? LABEL_WIDTHS.wide : LABEL_WIDTHS.narrow) * labelScale,
   };
 }

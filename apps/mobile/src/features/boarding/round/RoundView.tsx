@@ -14,9 +14,10 @@ import { createCardRows } from "@/components/ui/CardRow";
 import { ChipGroup } from "@/components/ui/Chip";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/stores/clock";
-import { useFontScale } from "@/theme/fontScale";
+import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 
 import { LastSyncNotice } from "./LastSyncNotice";
 import { RoundGuestRow } from "./RoundGuestRow";
@@ -30,9 +31,11 @@ const MIN_COLUMN_ROW_COUNT = 8;
 
 export function RoundStrip(): ReactNode {
   const today = useToday();
+  // Chips with large text would wrap, and the header is pinned.
+  const RoundPicker = useFontScale() > MAX_HEADER_FONT_SCALE ? SegmentedControl : ChipGroup;
   return (
     <View className="px-5 pb-2.5">
-      <ChipGroup
+      <RoundPicker
         label={t("round.title")}
         options={ROUNDS.map((value) => ({ value, label: t(`round.names.${value}`) }))}
         value={useSelectedRound().round}

@@ -1,3 +1,4 @@
+import { t } from "@faunaday/shared/i18n/translate";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
@@ -51,10 +52,14 @@ export function CalendarEventBody({
   const fontScale = Math.min(useFontScale(), GRID_FONT_SCALE);
   const { treatments, animal } = summary;
   const timeWidth = frame.width - MIN_NAME_WIDTH - marks.length * MARK_WIDTH;
+  const lineCount = Math.floor((frame.height / fontScale - TITLE_HEIGHT) / DETAIL_LINE_HEIGHT);
+  const durationLabel =
+    lineCount <= 0 && timeWidth >= 0
+      ? t("units.shortMinutes", { minutes: sumBy(treatments, ({ minutes }) => minutes) })
+      : undefined;
   const timeLabel =
     [timeRange, startTime].find((label) => label.length * TIME_CHARACTER_WIDTH <= timeWidth) ??
-    (isDragged ? startTime : undefined);
-  const lineCount = Math.floor((frame.height / fontScale - TITLE_HEIGHT) / DETAIL_LINE_HEIGHT);
+    (isDragged ? startTime : durationLabel);
 
   return (
     <>

@@ -11,7 +11,7 @@ import type { AppointmentSummary } from "@/features/appointments/useAppointmentS
 
 import { GRID_FONT_SCALE } from "./geometry";
 
-/** From this width, each treatment shows its own minutes, and details can share a line. */
+/** From this width, treatments and details can share a line. */
 const WIDE_BLOCK_WIDTH = 200;
 
 const LINE_PROPS = {
@@ -54,18 +54,24 @@ export function CalendarEventDetails({
     );
   }
 
-  const minutes = sumBy(treatments, (treatment) => treatment.minutes);
+  const total = {
+    name: treatments.map(({ name }) => name).join(", "),
+    minutes: sumBy(treatments, ({ minutes }) => minutes),
+  };
+  const treatmentLines = treatments.length < lineCount ? treatments : [total];
   return (
     <View className="pl-2.5 pr-0.5">
-      <View className="flex-row gap-0.5">
-        <Text {...LINE_PROPS} className="shrink">
-          {treatments.map(({ name }) => name).join(", ")}
-        </Text>
-        <Text {...LINE_PROPS} className="shrink-0">
-          {`· ${t("units.shortMinutes", { minutes })}`}
-        </Text>
-      </View>
-      {details.slice(0, lineCount - 1).map((detail, index) => (
+      {treatmentLines.map(({ name, minutes }, index) => (
+        <View key={index} className="flex-row gap-[3px]">
+          <Text {...LINE_PROPS} className="shrink">
+            {name}
+          </Text>
+          <Text {...LINE_PROPS} className="shrink-0">
+            {t("units.shortMinutes", { minutes })}
+          </Text>
+        </View>
+      ))}
+      {details.slice(0, lineCount - treatmentLines.length).map((detail, index) => (
         <Text key={index} {...LINE_PROPS}>
           {detail}
         </Text>

@@ -29,11 +29,11 @@ export function formatOwnerName(cache: RecordCache, stay: StayFields): string | 
   return client && (client.lastName || client.firstName);
 }
 
-/** "Biscuit and Crumble Clarke" */
+/** "Biscuit, Crumble Clarke" */
 export function formatHouseholdName(cache: RecordCache, stays: readonly StayFields[]): string {
   const [firstStay] = stays;
   return compact([
-    formatGuestPhrase(cache, stays),
+    formatGuestNames(cache, stays),
     firstStay && formatOwnerName(cache, firstStay),
   ]).join(" ");
 }
