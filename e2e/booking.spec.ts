@@ -108,6 +108,17 @@ test("a home visit defaults to the client's address", async ({ page, owner }) =>
   await expect(getField(page, "Address")).toHaveValue("4 Mill Lane");
 });
 
+test("adding a second animal shows no error before Save", async ({ page, owner }) => {
+  const { id, clientId } = await owner.createAnimal();
+  await owner.createAnimal({ clientId, name: "Crumble" });
+  await openApp(page, owner, `/calendar/appointments/new?animalId=${id}`);
+
+  await page.getByRole("checkbox", { name: "Crumble" }).click();
+
+  await expect(page.getByRole("group", { name: "Treatments for Crumble" })).toBeVisible();
+  await expect(getText(page, "Check the marked fields.")).toHaveCount(0);
+});
+
 test("a cancellation can be undone", async ({ page, owner }) => {
   await openApp(page, owner, `/calendar/appointments/${(await owner.createAppointment()).id}`);
   await getButton(page, "More actions").click();

@@ -132,7 +132,7 @@ test("an offline acceptance that is rejected can be repeated for another time", 
   await goOnline(page);
 
   await getButton(page, "1 request").click();
-  await getButton(page, "11:00").click();
+  await page.getByRole("radio", { name: "11:00" }).click();
   await getButton(page, "Accept").click();
 
   await expect.poll(() => listStatuses(owner, "/booking-requests")).toEqual(["accepted"]);

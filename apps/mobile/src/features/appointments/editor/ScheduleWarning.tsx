@@ -75,16 +75,18 @@ function listProblems(
 
 interface FreeTimesProps {
   slot: AppointmentSlot;
+  requestId?: string;
   timezone: string;
   onSelectStart: (startMs: number) => void;
 }
 
-function FreeTimes({ slot, timezone, onSelectStart }: FreeTimesProps): ReactNode {
+function FreeTimes({ slot, requestId, timezone, onSelectStart }: FreeTimesProps): ReactNode {
   const nowMs = useNowMs();
   const location = useRecord("locations", slot.locationId);
   const query = {
     staffUserIds: [slot.staffUserId],
     animalIds: [slot.animalId],
+    requestId,
     durationMs: Date.parse(slot.end) - Date.parse(slot.start),
     firstDate: toLocalDate(slot.start, timezone),
     nowMs,
@@ -115,6 +117,8 @@ interface ScheduleWarningProps {
   /** One check for each appointment that saving would write. */
   checks: readonly ScheduleCheck[];
   timezone: string;
+  /** The booking request that is being answered. */
+  requestId?: string;
   /** If set, a warning about a single date offers free times. */
   onSelectStart?: (startMs: number) => void;
 }
@@ -122,6 +126,7 @@ interface ScheduleWarningProps {
 export function ScheduleWarning({
   checks,
   timezone,
+  requestId,
   onSelectStart,
 }: ScheduleWarningProps): ReactNode {
   const failedChecks = checks.filter(hasScheduleWarning);
@@ -157,7 +162,12 @@ export function ScheduleWarning({
   return (
     <Notice title={title} message={lines.join("\n")}>
       {onSelectStart && (
-        <FreeTimes slot={firstCheck.slot} timezone={timezone} onSelectStart={onSelectStart} />
+        <FreeTimes
+          slot={firstCheck.slot}
+          requestId={requestId}
+          timezone={timezone}
+          onSelectStart={onSelectStart}
+        />
       )}
     </Notice>
   );

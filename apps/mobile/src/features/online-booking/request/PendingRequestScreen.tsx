@@ -50,6 +50,7 @@ export function PendingRequestScreen({ request }: { request: BookingRequestRead 
       <ScheduleWarning
         checks={checks}
         timezone={timezone}
+        requestId={request.id}
         onSelectStart={(startMs) => updateChoices({ start: formatInstant(startMs) })}
       />
       {disabledReason !== undefined && <Notice tone="danger" title={disabledReason} />}

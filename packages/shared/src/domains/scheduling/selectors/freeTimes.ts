@@ -24,6 +24,8 @@ export interface FreeTimeQuery {
   durationMs: number;
   /** The appointment that is being moved, whose present time counts as free. */
   appointmentId?: string;
+  /** The booking request that is being answered, whose time counts as free. */
+  requestId?: string;
   /** A past date means today. */
   firstDate: string;
   nowMs: number;
@@ -48,7 +50,7 @@ function listWindows(location: LocationRead, date: string): TimeInterval[] {
 
 function listBusyIntervals(
   cache: RecordCache,
-  { location, animalIds, appointmentId, nowMs }: FreeTimeQuery,
+  { location, animalIds, appointmentId, requestId, nowMs }: FreeTimeQuery,
   staffUserId: string,
   date: string,
 ): TimeInterval[] {
@@ -59,9 +61,12 @@ function listBusyIntervals(
       other.status !== "cancelled" &&
       (other.staffUserId === staffUserId || animalIds.includes(other.animalId)),
   );
+  const requests = listWaitingRequests(cache, staffUserId, day, nowMs).filter(
+    ({ id }) => id !== requestId,
+  );
   return [
     ...appointments.map(parseInterval),
-    ...listWaitingRequests(cache, staffUserId, day, nowMs).map(parseInterval),
+    ...requests.map(parseInterval),
     ...listUnavailablePeriods(cache, location, staffUserId, date),
   ];
 }
