@@ -1,11 +1,12 @@
 import {
+  addStandardPrices,
   buildAppointmentFields,
   buildAppointmentUpdate,
   needsScheduleCheck,
 } from "../../../src/domains/scheduling/actions/appointments";
 import { toItemInput } from "../../../src/domains/scheduling/rules/itemPrices";
 import { buildPricedItems } from "../../support/billingRecords";
-import { buildAppointment } from "../../support/records";
+import { buildAppointment, buildCache, buildTreatmentType } from "../../support/records";
 
 const APPOINTMENT = buildAppointment({ items: buildPricedItems(2000) });
 
@@ -38,4 +39,18 @@ test.each([
   [null, undefined],
 ])("a copy of an item with isCustomPrice=%j has priceMinor=%j", (isCustomPrice, expected) => {
   expect(toItemInput(buildPricedItems(2600, { isCustomPrice })[0]).priceMinor).toBe(expected);
+});
+
+test.each([
+  [null, 2400],
+  [0, 0],
+])("a new booking's item with priceMinor=%j is sent with %i", (priceMinor, expected) => {
+  const cache = buildCache({ treatmentTypes: [buildTreatmentType({ priceMinor: 2400 })] });
+
+  const fields = addStandardPrices(
+    cache,
+    buildAppointment({ items: buildPricedItems(priceMinor) }),
+  );
+
+  expect(fields.items[0].priceMinor).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import { getAnimalClientId } from "@faunaday/shared/domains/records/selectors/animals";
 import {
+  addStandardPrices,
   buildAppointmentCreation,
   buildAppointmentUpdate,
   getAppointmentClientId,
@@ -145,6 +146,7 @@ export function useAppointmentForm(
   }
 
   function buildMutation(fields: AppointmentFields): Mutation | undefined {
+    const { cache } = activeOrganisation.workspace;
     const options = {
       allowOverlap: schedule.allowsOverlap(fields.start),
       sendsClient: clientId !== ownerId,
@@ -152,7 +154,7 @@ export function useAppointmentForm(
     const record = laterRecords.find(({ id }) => id === fields.id) ?? baseRecord;
     return record
       ? buildAppointmentUpdate(record, fields, options)
-      : buildAppointmentCreation(fields, options);
+      : buildAppointmentCreation(addStandardPrices(cache, fields), options);
   }
 
   function buildMutations(submittedValues: AppointmentFormValues): Mutation[] {

@@ -18,6 +18,7 @@ import type {
 } from "../../../types/api";
 import type { RecordFields, RecordPatch } from "../../../types/records";
 import {
+  addStandardPrices,
   buildAppointmentCreation,
   type AppointmentFields,
 } from "../../scheduling/actions/appointments";
@@ -103,7 +104,7 @@ export function buildSessionBooking(
   { allowOverlap, ...options }: { planId: string; timezone: string; allowOverlap: boolean },
 ): Mutation[] {
   return [
-    buildAppointmentCreation(appointment, { allowOverlap }),
+    buildAppointmentCreation(addStandardPrices(cache, appointment), { allowOverlap }),
     buildAppointmentSession(cache, appointment, options),
   ];
 }

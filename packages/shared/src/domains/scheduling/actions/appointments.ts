@@ -1,4 +1,4 @@
-import { isEqual, pick } from "es-toolkit";
+import { isEqual, isNil, pick } from "es-toolkit";
 
 import { assignSeriesId } from "./series";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
@@ -131,6 +131,20 @@ export function reinstateIfRescheduled(
   return savedAppointment?.status === "cancelled" && hasScheduleChange(savedAppointment, fields)
     ? { ...fields, status: "booked" }
     : fields;
+}
+
+/** For a new booking, so that a price change before it syncs does not alter what the user saw. */
+export function addStandardPrices(
+  cache: RecordCache,
+  fields: AppointmentFields,
+): AppointmentFields {
+  const items = fields.items.map((item) => {
+    const priceMinor = cache.getRecord("treatmentTypes", item.treatmentTypeId)?.priceMinor;
+    return isNil(item.priceMinor) && !isNil(priceMinor)
+      ? { ...item, priceMinor, isCustomPrice: false }
+      : item;
+  });
+  return { ...fields, items };
 }
 
 export function buildAppointmentCreation(
