@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from faunaday.core.fields import EventClientId, Instant, LongText, ShortText
+from faunaday.core.fields import EventClientId, Instant, LongText, ShortText, WeightKg
 from faunaday.core.schemas import ApiModel, RecordCreate, RecordUpdate
 
 MAX_LINE_COUNT = 500
@@ -30,7 +30,7 @@ class VisitReportUpdate(ReportText, RecordUpdate):
 class SeenLine(ApiModel):
     """What a report shows of a weight entry, a health record or a medicine."""
 
-    weight_kg: float | None = None
+    weight_kg: WeightKg | None = None
     name: ShortText | None = None
     given_on: date | None = None
     batch_number: ShortText | None = None

@@ -18,6 +18,8 @@ _ALL_CELLS = (0, 0), (-1, -1)
 _GAP = 12
 _MAX_LOGO_SIZE = (130, 48)
 _ARTWORK_SIDE_LENGTH = 42
+# With every field at its maximum length, the card would be taller than a page.
+_MAX_CARD_HEIGHT = 500
 _BUSINESS_NAME_STYLE = typography.HEADING_STYLE.clone("business_name", fontSize=17, leading=22)
 _DETAIL_STYLE = typography.BODY_STYLE.clone("detail", fontSize=10, leading=14)
 _CONTACT_STYLE = _DETAIL_STYLE.clone("contact", alignment=TA_RIGHT, leftIndent=_GAP)
@@ -81,7 +83,7 @@ def create_animal_card(
             ("BOTTOMPADDING", *_ALL_CELLS, _GAP),
         ]
     )
-    return card
+    return platypus.KeepInFrame(width, _MAX_CARD_HEIGHT, [card], mode="shrink")
 
 
 def create_signature(
