@@ -5,6 +5,7 @@ import re
 import pytest
 
 from faunaday.core.enums import Module, Permission
+from tests.infrastructure.documents.readers import read_pdf_images
 from tests.requests import fetch_feed_page, get_error
 from tests.scenario.builder import set_modules, set_operator_permissions
 from tests.scenario.requests import build_request, send_request
@@ -117,8 +118,8 @@ def test_concurrent_rename_does_not_reveal_the_name_of_an_attachment(scenario):
     assert "biopsy.jpg" not in team.operator.get("/sync/changes").text
 
 
-@pytest.mark.parametrize(("permission", "has_photo"), [("clinic", True), ("grooming", False)])
-def test_diary_pdf_prints_a_report_photo_only_with_access(scenario, permission, has_photo):
+@pytest.mark.parametrize(("permission", "photo_count"), [("clinic", 1), ("grooming", 0)])
+def test_diary_pdf_prints_a_report_photo_only_with_access(scenario, permission, photo_count):
     team = scenario.team
     set_operator_permissions(team, ["calendar", "boarding", permission])
     body = {"mediaId": team.values["report_media_id"]}
@@ -126,4 +127,5 @@ def test_diary_pdf_prints_a_report_photo_only_with_access(scenario, permission, 
 
     response = team.operator.get(f"/stays/{team.values['stay_id']}/pdf").raise_for_status()
 
-    assert (b"/Subtype /Image" in response.content) == has_photo
+    # The letterhead's logo is the first image.
+    assert len(read_pdf_images(response.content)[1:]) == photo_count

@@ -5,6 +5,8 @@ PAGE_OPERATIONS = [
     "GET /book/{slug}/times",
     "GET /book/{slug}/details",
     "POST /book/{slug}/details",
+    "GET /book/{slug}/stay",
+    "POST /book/{slug}/stay",
     "GET /bookings/{token}",
     "GET /bookings/{token}/appointment.ics",
     "GET /bookings/{token}/cancel",

@@ -13,7 +13,13 @@ TUESDAY, WEDNESDAY = date(2027, 5, 4), date(2027, 5, 5)
 def fetch_free_dates(app_database, treatment_type_ids, set_bookable_hours):
     """The default appointment fills one member's Tuesday."""
     set_bookable_hours("10:00", "11:00")
-    parameters = SelectionParameters("suds-and-snips", None, [UUID(treatment_type_ids["Bath"])])
+    parameters = SelectionParameters(
+        slug="suds-and-snips",
+        location_id=None,
+        treatment_type_ids=[UUID(treatment_type_ids["Bath"])],
+        second_treatment_type_ids=[],
+        staff_id=None,
+    )
 
     def fetch_dates():
         with app_database.begin_read() as db_session:
