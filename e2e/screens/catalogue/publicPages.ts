@@ -11,7 +11,7 @@ const PRINT_UNSUBSCRIBE_TOKEN = `
 import sys, uuid
 from dev.server import SECRET_KEY
 from faunaday.config import Settings
-from faunaday.pages.link_tokens import create_link_token
+from faunaday.infrastructure.pages.link_tokens import create_link_token
 settings = Settings(secret_key=SECRET_KEY)
 print(create_link_token(uuid.UUID(sys.argv[1]), settings, audience="unsubscribe"), end="")
 `;
