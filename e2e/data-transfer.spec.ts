@@ -114,6 +114,21 @@ test("a later undo keeps and names a client who is in use", async ({ page, owner
   expect(await owner.listRecords("/clients")).toMatchObject([{ id: client.id }]);
 });
 
+test("Recently deleted finds one client of an undone import of 1,000", async ({ page, owner }) => {
+  const rows = Array.from({ length: 1000 }, (_, index) => `Ann Lee${index},Rex${index},dog`);
+  const buffer = Buffer.from(["Client,Pet,Species", ...rows].join("\n"));
+  const response = await owner.request.post("/imports", {
+    headers: owner.headers,
+    multipart: { file: { name: "clients.csv", mimeType: "text/csv", buffer } },
+  });
+  await owner.sendRequest("POST", `/imports/${(await response.json()).importId}/undo`);
+  await openApp(page, owner, "/settings/recently-deleted");
+
+  await page.getByRole("searchbox").fill("rex437");
+
+  await expect(getText(page, "Ann Lee437")).toBeVisible();
+});
+
 test("a Wi-Fi login page is not saved as the export", async ({ page, owner }) => {
   await openApp(page, owner, "/settings/export");
   await page.route("**/export*", (route) =>

@@ -3,6 +3,12 @@ import { ApiUser } from "./support/api";
 import { getButton, getText, submitSignIn } from "./support/app";
 import { expect } from "./support/fixtures";
 
+async function signInAndSync(page, mailSystem, owner) {
+  await page.goto(`${mailSystem.apiUrl}/app/sign-in`);
+  await submitSignIn(page, owner.email);
+  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+}
+
 test("after a restore, the owner reads the lost records and repeats a revocation", async ({
   mailSystem,
   page,
@@ -16,9 +22,7 @@ test("after a restore, the owner reads the lost records and repeats a revocation
   const memberships = await owner.listRecords("/memberships");
   const { id } = memberships.find(({ userId }) => userId === manager.userId);
   await owner.sendRequest("POST", `/memberships/${id}/revoke`);
-  await page.goto(`${mailSystem.apiUrl}/app/sign-in`);
-  await submitSignIn(page, owner.email);
-  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+  await signInAndSync(page, mailSystem, owner);
 
   await mailSystem.restoreBackup(backupDirectory);
   await page.reload();
@@ -38,9 +42,7 @@ test("after a restore, the owner repeats an erasure", async ({ mailSystem, page 
   await mailSystem.runCommand("backup", backupDirectory);
   await owner.sendRequest("DELETE", `/clients/${id}`);
   await owner.sendRequest("POST", `/clients/${id}/erase`);
-  await page.goto(`${mailSystem.apiUrl}/app/sign-in`);
-  await submitSignIn(page, owner.email);
-  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+  await signInAndSync(page, mailSystem, owner);
 
   await mailSystem.restoreBackup(backupDirectory);
   await page.reload();
@@ -63,9 +65,7 @@ test("an owner whose account is newer than the backup gets the list after signin
   await owner.signUp("Ana Rossi");
   await owner.createOrganisation();
   await owner.createClient({ notes: "Pays by card" });
-  await page.goto(`${mailSystem.apiUrl}/app/sign-in`);
-  await submitSignIn(page, owner.email);
-  await expect(getButton(page, "Sync: Synced")).toBeVisible();
+  await signInAndSync(page, mailSystem, owner);
 
   await mailSystem.restoreBackup(backupDirectory);
   await expect(page.getByText("Your account is newer than the backup")).toBeVisible({

@@ -18,6 +18,7 @@ const INTERNAL_FIELDS = [
   "order",
   "balanceMinor",
   "isCustomPrice",
+  "isSetupDismissed",
   "path",
   "mimeType",
   "sizeBytes",
