@@ -52,6 +52,30 @@ test("booking mail arrives, with a calendar file in the confirmation", async ({ 
   expect(source).toMatch(/text\/calendar.*filename="appointment.ics".*BEGIN:VEVENT/s);
 });
 
+test("a document and a change notice arrive with their attachments", async ({ mailSystem }) => {
+  const owner = await mailSystem.startWithOwner();
+  const { id: clientId } = await owner.createClient({ email: "hannah@example.org" });
+  const { id: animalId } = await owner.createAnimal({ clientId });
+  const appointment = await owner.createAppointment({ animalId });
+
+  await owner.sendRequest("POST", `/animals/${animalId}/email-document`, {
+    kind: "animal_record",
+    recordId: animalId,
+    clientId,
+  });
+  await owner.sendRequest("PATCH", `/appointments/${appointment.id}`, {
+    status: "cancelled",
+    notifyClient: true,
+  });
+
+  await expect
+    .poll(() => mailSystem.messages.map(({ source }) => source))
+    .toEqual([
+      expect.stringContaining("application/pdf"),
+      expect.stringContaining("text/calendar"),
+    ]);
+});
+
 test("each kind of reminder arrives", async ({ mailSystem }) => {
   const owner = await mailSystem.startWithOwner();
   await owner.sendRequest("PATCH", `/organisations/${owner.orgId}`, { areRemindersEnabled: true });
