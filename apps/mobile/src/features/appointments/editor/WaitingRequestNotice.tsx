@@ -1,5 +1,5 @@
-import { listWaitingRequests } from "@faunaday/shared/domains/scheduling/selectors/waitingRequests";
 import type { ScheduleCheck } from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import { listWaitingRequests } from "@faunaday/shared/domains/scheduling/selectors/waitingRequests";
 import { formatDateTime } from "@faunaday/shared/formatters/dates";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
