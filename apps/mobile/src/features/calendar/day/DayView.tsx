@@ -16,9 +16,6 @@ import { StaffHeadingRow } from "./StaffHeadingRow";
 import { useAppointmentDrop } from "./useAppointmentDrop";
 import { useGridScroll } from "./useGridScroll";
 
-/** Columns further than this from the viewport are not mounted. */
-const OVERSCAN_COLUMN_COUNT = 2;
-
 export function DayView({
   date,
   onOpenAppointment,
@@ -34,7 +31,6 @@ export function DayView({
   const [viewWidth, setViewWidth] = useState(useWindowDimensions().width);
   const [draggedUserId, setDraggedUserId] = useState<string>();
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const viewportRef = useRef<View>(null);
   const hoursRef = useRef<ScrollView>(null);
   const columnsRef = useRef<ScrollView>(null);
@@ -44,14 +40,6 @@ export function DayView({
   const contentWidth = columns.length * columnWidth;
   const gridScroll = useGridScroll({ viewportRef, hoursRef, columnsRef, contentWidth });
   useScrollToTop(hoursRef);
-
-  function isColumnMounted(staffUserId: string, index: number): boolean {
-    const visibleCount = Math.ceil(viewportWidth / columnWidth);
-    const offset = index - Math.min(firstVisibleIndex, columns.length - visibleCount);
-    const isNearViewport =
-      offset >= -OVERSCAN_COLUMN_COUNT && offset < visibleCount + OVERSCAN_COLUMN_COUNT;
-    return isNearViewport || staffUserId === draggedUserId;
-  }
 
   function scrollToWorkingHours(): void {
     const bookedRanges = columns
@@ -100,28 +88,24 @@ export function DayView({
             onScroll={({ nativeEvent: { contentOffset } }) => {
               namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
               gridScroll.recordOffset({ x: contentOffset.x });
-              setFirstVisibleIndex(Math.floor(contentOffset.x / columnWidth));
             }}
           >
             <View style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
               <DayBackground date={date} />
-              {columns.map(
-                (column, index) =>
-                  isColumnMounted(column.staffUserId, index) && (
-                    <StaffColumn
-                      key={column.staffUserId}
-                      column={column}
-                      date={date}
-                      left={index * columnWidth}
-                      width={columnWidth}
-                      isRaised={column.staffUserId === draggedUserId}
-                      onOpenAppointment={onOpenAppointment}
-                      gridScroll={gridScroll}
-                      onDragChange={setDraggedUserId}
-                      onDrop={dropAppointment}
-                    />
-                  ),
-              )}
+              {columns.map((column, index) => (
+                <StaffColumn
+                  key={column.staffUserId}
+                  column={column}
+                  date={date}
+                  left={index * columnWidth}
+                  width={columnWidth}
+                  isRaised={column.staffUserId === draggedUserId}
+                  onOpenAppointment={onOpenAppointment}
+                  gridScroll={gridScroll}
+                  onDragChange={setDraggedUserId}
+                  onDrop={dropAppointment}
+                />
+              ))}
               <CurrentTimeLine date={date} />
             </View>
           </ScrollView>
