@@ -58,5 +58,5 @@ test("a visit requires an animal", async () => {
 
   await pressControl("Choose a time");
 
-  expect(screen.getByText(/^Choose one of the young/)).toBeVisible();
+  expect(screen.getByText(/^Choose who they’re coming to see/)).toBeVisible();
 });

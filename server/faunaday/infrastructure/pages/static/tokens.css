@@ -40,6 +40,7 @@
   --font-size-tab-header: 1.25rem;
   --font-size-metric: 1.375rem;
   --font-size-display: 1.75rem;
+  --font-size-amount: 2.5rem;
 
   --spacing-screen-horizontal: 20px;
   --spacing-screen-top: 16px;
