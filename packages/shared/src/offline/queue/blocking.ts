@@ -27,7 +27,7 @@ function listCreatedOrRestoredIds({ recordPatches }: Mutation): string[] {
 }
 
 /** Whether the result of mutation is the same with or without earlierMutation. */
-function supersedes(mutation: Mutation, earlierMutation: Mutation): boolean {
+function supersedesMutation(mutation: Mutation, earlierMutation: Mutation): boolean {
   return (
     mutation.request.method === "PATCH" &&
     earlierMutation.request.method === "PATCH" &&
@@ -54,7 +54,7 @@ function dependsOn(mutation: Mutation, earlierMutation: Mutation): boolean {
   return (
     getTargetPatch(mutation).id === getTargetPatch(earlierMutation).id &&
     intersection(listFieldNames(mutation), listFieldNames(earlierMutation)).length > 0 &&
-    !supersedes(mutation, earlierMutation)
+    !supersedesMutation(mutation, earlierMutation)
   );
 }
 
