@@ -32,8 +32,9 @@ const getRowTop = async (page) => (await getRow(page).boundingBox()).y;
 test.beforeEach(async ({ page, owner }) => {
   await openApp(page, owner, "/settings/locations/new");
   await getButton(page, /^Time zone/).click();
-  // A trial waits for the end of the opening animation.
-  await getRow(page).tap({ trial: true });
+  await expect(getRow(page)).toBeInViewport();
+  // A trial waits for the end of the opening animation. On a row, it could also scroll the content.
+  await getButton(getSheet(page), "Close").tap({ trial: true });
 });
 
 test("a sheet follows a drag that starts on its content", async ({ page }) => {
