@@ -60,7 +60,10 @@ function MeasureRow({
           <Text variant="title">{name}</Text>
           <Text variant="secondary">
             {lastValue === undefined
-              ? joinDetails(t("treatmentPlans.measures.firstValue"), unit)
+              ? joinDetails(
+                  t("treatmentPlans.measures.firstValue"),
+                  unit && t("treatmentPlans.measures.inUnit", { unit }),
+                )
               : t("treatmentPlans.measures.lastValue", {
                   value: formatMeasuredValue(lastValue, unit),
                 })}
