@@ -19,6 +19,7 @@ JOB_NAMES = [
     "delete_old_sent_reminders",
     "deliver_pending_mail",
     "expire_booking_requests",
+    "release_held_mail",
     "send_due_reminders",
     "send_unread_message_mail",
     "update_planner_statistics",
