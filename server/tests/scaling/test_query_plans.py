@@ -22,6 +22,8 @@ def test_animal_history_uses_the_animal_index(
     statement, parameters = next(query for query in queries if "FROM appointments" in query[0])
 
     planner_statistics.update_planner_statistics(app_database)
+    # A pooled connection keeps the statistics that it loaded until it is replaced.
+    app_database.engine.dispose()
 
     with app_database.begin_write() as db_session:
         plan = db_session.connection().exec_driver_sql(

@@ -1,5 +1,3 @@
-from sqlalchemy import Delete, Insert, Update, event
-
 from faunaday.core.models import Base
 
 
@@ -8,30 +6,17 @@ class DatabaseSnapshot:
 
     def __init__(self, database):
         self._database = database
-        self._modified_table_names = set()
         with database.begin_read() as db_session:
             self._rows_by_table_name = {
                 name: _fetch_rows_by_id(db_session, table)
                 for name, table in Base.metadata.tables.items()
             }
-        event.listen(database.engine, "before_execute", self._track_statement)
 
     def restore_rows(self):
-        if not self._modified_table_names:
-            return
         with self._database.begin_write() as db_session:
-            for name in sorted(self._modified_table_names):
-                _restore_table(
-                    db_session, Base.metadata.tables[name], self._rows_by_table_name[name]
-                )
-        self._modified_table_names.clear()
-
-    def _track_statement(self, _connection, statement, *_arguments):
-        if isinstance(statement, Insert | Update):
-            self._modified_table_names.add(statement.table.name)
-        elif isinstance(statement, Delete):
-            # The database may cascade it to other tables.
-            self._modified_table_names.update(Base.metadata.tables)
+            # A subprocess or a cascade can change any table, so all are compared.
+            for name, table in sorted(Base.metadata.tables.items()):
+                _restore_table(db_session, table, self._rows_by_table_name[name])
 
 
 def _fetch_rows_by_id(db_session, table):
