@@ -72,7 +72,8 @@ test("dragging a block to the right edge scrolls to a column outside the viewpor
   page,
   owner,
 }) => {
-  for (const displayName of ["Ada Reid", "Ben Shah", "Cleo Mori"])
+  // With this many columns, the list recycles the column that the drag started in.
+  for (const displayName of ["Ada", "Ben", "Dev", "Eli", "Fay", "Gus", "Hal", "Ivy", "Cleo"])
     await owner.addMember({ displayName });
   await owner.createAppointment();
   await openApp(page, owner, `/calendar?date=${WORKDAY}`);

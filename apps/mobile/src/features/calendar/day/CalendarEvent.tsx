@@ -1,4 +1,3 @@
-import { findAppointmentStay } from "@faunaday/shared/domains/boarding/selectors/stayAppointments";
 import { formatTime, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { parseInterval } from "@faunaday/shared/time/intervals";
@@ -8,34 +7,28 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { acceptPress } from "@/components/ui/doubleTap";
-import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
-import { useCacheSelector } from "@/stores/records";
 import { shadow } from "@/theme/tokens";
 
 import { CalendarEventBody } from "./CalendarEventBody";
-import { listEventMarks } from "./eventMarks";
 import { MINUTE_HEIGHT } from "./geometry";
-import { LONG_PRESS_MS, type DragOffset, type EventBlock } from "./useEventDrag";
+import { LONG_PRESS_MS, type DisplayedBlock } from "./useEventDrag";
 
-interface CalendarEventProps extends EventBlock {
+interface CalendarEventProps extends DisplayedBlock {
   date: string;
   columnWidth: number;
-  needsReassignment: boolean;
-  /** Set while this block is being dragged. */
-  dragOffset?: DragOffset;
   onOpen: (appointmentId: string) => void;
 }
 
 export function CalendarEvent({
   appointment,
+  summary,
+  marks,
   frame,
   date,
   columnWidth,
-  needsReassignment,
   dragOffset,
   onOpen,
 }: CalendarEventProps): ReactNode {
-  const summary = useAppointmentSummary(appointment);
   const { startMs, endMs } = parseInterval(appointment);
   const offsetMs = (dragOffset?.minutes ?? 0) * MINUTE_MS;
   const timeRange = formatTimeRange(
@@ -43,10 +36,6 @@ export function CalendarEvent({
     summary.timezone,
   );
 
-  const stayKind = useCacheSelector(
-    (cache) => findAppointmentStay(cache, appointment, summary.timezone)?.kind,
-  );
-  const marks = listEventMarks(appointment, summary, { needsReassignment, stayKind });
   const label = compact([
     summary.animal?.name,
     timeRange,
@@ -73,7 +62,7 @@ export function CalendarEvent({
       <Pressable
         role="button"
         aria-label={label}
-        className="absolute overflow-hidden rounded-[10px] bg-surface active:opacity-80"
+        className="absolute overflow-hidden rounded-[10px] bg-surface pl-2.5 pr-0.5 pt-[3px] active:opacity-80"
         style={[frame, dragStyle]}
         delayLongPress={LONG_PRESS_MS - 50}
         // A handler makes Pressable skip onPress when the long press ends.

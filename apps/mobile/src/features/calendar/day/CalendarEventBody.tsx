@@ -82,7 +82,7 @@ export function CalendarEventBody({
           />
         );
       })}
-      <View className="flex-row items-center gap-1 pl-2.5 pr-1.5 pt-[3px]">
+      <View className="flex-row items-center gap-1 pr-1">
         <Text
           variant="smallTitle"
           numberOfLines={1}
@@ -91,8 +91,8 @@ export function CalendarEventBody({
         >
           {animal?.name}
         </Text>
-        {marks.map(({ icon, color, label }) => (
-          <Icon key={label} icon={icon} color={color} size={13} />
+        {marks.map(({ icon, color }, index) => (
+          <Icon key={index} icon={icon} color={color} size={13} />
         ))}
         {timeLabel !== undefined && (
           <Text

@@ -48,7 +48,7 @@ export function CalendarEventDetails({
     );
     const lines = [treatmentLabels.join(", "), ...details];
     return (
-      <Text {...LINE_PROPS} numberOfLines={lineCount} className="pl-2.5 pr-0.5">
+      <Text {...LINE_PROPS} numberOfLines={lineCount}>
         {lineCount < lines.length ? joinDetails(...lines) : lines.join("\n")}
       </Text>
     );
@@ -59,8 +59,9 @@ export function CalendarEventDetails({
     minutes: sumBy(treatments, ({ minutes }) => minutes),
   };
   const treatmentLines = treatments.length < lineCount ? treatments : [total];
+  const detailLineCount = lineCount - treatmentLines.length;
   return (
-    <View className="pl-2.5 pr-0.5">
+    <>
       {treatmentLines.map(({ name, minutes }, index) => (
         <View key={index} className="flex-row gap-[3px]">
           <Text {...LINE_PROPS} className="shrink">
@@ -71,11 +72,11 @@ export function CalendarEventDetails({
           </Text>
         </View>
       ))}
-      {details.slice(0, lineCount - treatmentLines.length).map((detail, index) => (
-        <Text key={index} {...LINE_PROPS}>
-          {detail}
+      {detailLineCount > 0 && (
+        <Text {...LINE_PROPS} numberOfLines={detailLineCount}>
+          {details.slice(0, detailLineCount).join("\n")}
         </Text>
-      ))}
-    </View>
+      )}
+    </>
   );
 }

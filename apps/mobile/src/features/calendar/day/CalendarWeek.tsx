@@ -1,6 +1,6 @@
 import { summariseAbsences } from "@faunaday/shared/domains/scheduling/selectors/absences";
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
-import { listWeekDates } from "@faunaday/shared/time/time";
+import { addDays, countDaysBetween, getWeekStart, listDates } from "@faunaday/shared/time/time";
 import type { ReactNode } from "react";
 
 import { WeekPager } from "@/components/ui/WeekPager";
@@ -18,13 +18,15 @@ interface CalendarWeekProps {
 export function CalendarWeek({ selectedDate, onSelect }: CalendarWeekProps): ReactNode {
   const location = useActiveLocation();
   const today = useToday();
-  const dates = listWeekDates(selectedDate, getDeviceLocale().firstWeekday);
+  const weekStart = getWeekStart(selectedDate, getDeviceLocale().firstWeekday);
   const summaries = useCacheSelector((cache) =>
-    dates.map((date) => summariseAbsences(cache, location, date)),
+    listDates(weekStart, addDays(weekStart, 6)).map((date) =>
+      summariseAbsences(cache, location, date),
+    ),
   );
 
   function describeDay(date: string): WeekStripDay {
-    const summary = summaries[dates.indexOf(date)];
+    const summary = summaries[countDaysBetween(weekStart, date)];
     if (!summary) return { date };
     const { label, isUnavailable } = summary;
     return { date, caption: label, isUnavailable, isPartlyUnavailable: !isUnavailable };

@@ -1,7 +1,9 @@
 import { clipToDate, getWorkingRange } from "@faunaday/shared/domains/scheduling/rules/dayLayout";
+import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { listStaffColumns } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { parseInterval } from "@faunaday/shared/time/intervals";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router, useScrollToTop } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
@@ -9,8 +11,9 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 
+import { ColumnCell } from "./ColumnCell";
 import { CurrentTimeLine, DayBackground, HourLabels } from "./DayBackground";
-import { GUTTER_WIDTH, HOUR_HEIGHT, MIN_COLUMN_WIDTH, MINUTE_HEIGHT } from "./geometry";
+import { GRID_HEIGHT, GUTTER_WIDTH, MIN_COLUMN_WIDTH, MINUTE_HEIGHT } from "./geometry";
 import { StaffColumn } from "./StaffColumn";
 import { StaffHeadingRow } from "./StaffHeadingRow";
 import { useAppointmentDrop } from "./useAppointmentDrop";
@@ -24,27 +27,26 @@ export function DayView({
   onOpenAppointment: (appointmentId: string) => void;
 }): ReactNode {
   const { location, workspace } = useActiveOrganisation();
-  const columns = useCacheSelector((cache) =>
-    listStaffColumns(cache, location, date, workspace.userId),
+  const staffUserIds = useCacheSelector((cache) =>
+    listStaffColumns(cache, location, date, workspace.userId).map(({ staffUserId }) => staffUserId),
   );
-  const dropAppointment = useAppointmentDrop(columns);
+  const dropAppointment = useAppointmentDrop(staffUserIds);
   const [viewWidth, setViewWidth] = useState(useWindowDimensions().width);
-  const [draggedUserId, setDraggedUserId] = useState<string>();
   const [isLaidOut, setIsLaidOut] = useState(false);
   const viewportRef = useRef<View>(null);
   const hoursRef = useRef<ScrollView>(null);
-  const columnsRef = useRef<ScrollView>(null);
+  const columnsRef = useRef<FlashListRef<string>>(null);
   const namesRef = useRef<ScrollView>(null);
   const viewportWidth = viewWidth - GUTTER_WIDTH;
-  const columnWidth = Math.max(MIN_COLUMN_WIDTH, viewportWidth / Math.max(1, columns.length));
-  const contentWidth = columns.length * columnWidth;
+  const columnWidth = Math.max(MIN_COLUMN_WIDTH, Math.floor(viewportWidth / staffUserIds.length));
+  const contentWidth = staffUserIds.length * columnWidth;
   const gridScroll = useGridScroll({ viewportRef, hoursRef, columnsRef, contentWidth });
   useScrollToTop(hoursRef);
 
   function scrollToWorkingHours(): void {
-    const bookedRanges = columns
-      .flatMap((column) => column.appointments)
-      .map((appointment) => clipToDate(parseInterval(appointment), date, location.timezone));
+    const bookedRanges = listScheduledAppointments(workspace.cache, location, date).map(
+      (appointment) => clipToDate(parseInterval(appointment), date, location.timezone),
+    );
     hoursRef.current?.scrollTo({
       y: getWorkingRange(location, date, bookedRanges).startMinute * MINUTE_HEIGHT,
       animated: false,
@@ -61,7 +63,7 @@ export function DayView({
     >
       <StaffHeadingRow
         scrollViewRef={namesRef}
-        staffUserIds={columns.map(({ staffUserId }) => staffUserId)}
+        staffUserIds={staffUserIds}
         columnWidth={columnWidth}
         onAddTimeOff={() => router.push({ pathname: "/time-off/new", params: { date } })}
       />
@@ -79,36 +81,35 @@ export function DayView({
           onContentSizeChange={() => setIsLaidOut(true)}
         >
           <HourLabels />
-          <ScrollView
-            ref={columnsRef}
-            horizontal
-            bounces={false}
-            scrollEventThrottle={16}
-            showsHorizontalScrollIndicator={false}
-            onScroll={({ nativeEvent: { contentOffset } }) => {
-              namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
-              gridScroll.recordOffset({ x: contentOffset.x });
-            }}
-          >
-            <View style={{ width: contentWidth, height: 24 * HOUR_HEIGHT }}>
-              <DayBackground date={date} />
-              {columns.map((column, index) => (
+          <View className="flex-1" style={{ height: GRID_HEIGHT }}>
+            <DayBackground date={date} />
+            <FlashList
+              ref={columnsRef}
+              horizontal
+              data={staffUserIds}
+              drawDistance={MIN_COLUMN_WIDTH}
+              CellRendererComponent={ColumnCell}
+              renderItem={({ item: staffUserId, index }) => (
                 <StaffColumn
-                  key={column.staffUserId}
-                  column={column}
+                  staffUserId={staffUserId}
                   date={date}
-                  left={index * columnWidth}
-                  width={columnWidth}
-                  isRaised={column.staffUserId === draggedUserId}
-                  onOpenAppointment={onOpenAppointment}
+                  columnIndex={index}
+                  columnWidth={columnWidth}
                   gridScroll={gridScroll}
-                  onDragChange={setDraggedUserId}
+                  onOpenAppointment={onOpenAppointment}
                   onDrop={dropAppointment}
                 />
-              ))}
-              <CurrentTimeLine date={date} />
-            </View>
-          </ScrollView>
+              )}
+              bounces={false}
+              scrollEventThrottle={16}
+              showsHorizontalScrollIndicator={false}
+              onScroll={({ nativeEvent: { contentOffset } }) => {
+                namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
+                gridScroll.recordOffset({ x: contentOffset.x });
+              }}
+            />
+            <CurrentTimeLine date={date} />
+          </View>
         </ScrollView>
       </View>
     </View>

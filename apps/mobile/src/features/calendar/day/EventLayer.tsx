@@ -1,13 +1,9 @@
-import { positionAppointments } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
-import type { AppointmentRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import { useActiveLocation } from "@/stores/workspace";
-
 import { CalendarEvent } from "./CalendarEvent";
-import { getEventFrame } from "./geometry";
+import type { EventBlock, GridColumn } from "./eventBlocks";
 import { useEventDrag, type DragHandlers } from "./useEventDrag";
 
 export interface EventHandlers extends DragHandlers {
@@ -15,40 +11,25 @@ export interface EventHandlers extends DragHandlers {
 }
 
 interface EventLayerProps extends EventHandlers {
-  appointments: readonly AppointmentRead[];
-  /** The ids of the appointments that overlap time off. */
-  reassignmentIds: readonly string[];
-  date: string;
-  columnWidth: number;
+  column: GridColumn;
+  blocks: readonly EventBlock[];
 }
 
 /** One column's blocks. They share one drag gesture, and a touch between them passes through. */
-export function EventLayer({
-  appointments,
-  reassignmentIds,
-  date,
-  columnWidth,
-  onOpenAppointment,
-  ...dragHandlers
-}: EventLayerProps): ReactNode {
-  const { timezone } = useActiveLocation();
-  const blocks = positionAppointments(appointments, date, timezone).map((position) => ({
-    appointment: position.appointment,
-    frame: getEventFrame(position, columnWidth),
-  }));
-  const { gesture, drag } = useEventDrag({ blocks, columnWidth, ...dragHandlers });
+export function EventLayer({ onOpenAppointment, ...dragOptions }: EventLayerProps): ReactNode {
+  const { date, columnWidth } = dragOptions.column;
+  const { gesture, displayedBlocks } = useEventDrag(dragOptions);
 
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
       <View collapsable={false} pointerEvents="box-none" className="absolute inset-0">
-        {(drag?.blocks ?? blocks).map((block) => (
+        {displayedBlocks.map((block, index) => (
           <CalendarEvent
-            key={block.appointment.id}
+            // FlashList requires index keys inside a cell, or it cannot recycle the cell's views.
+            key={index}
             {...block}
             date={date}
-            needsReassignment={reassignmentIds.includes(block.appointment.id)}
             columnWidth={columnWidth}
-            dragOffset={block === drag?.draggedBlock ? drag.offset : undefined}
             onOpen={onOpenAppointment}
           />
         ))}

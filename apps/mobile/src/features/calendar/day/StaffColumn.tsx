@@ -1,8 +1,6 @@
 import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { SLOT_STEP_MINUTES } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import { listUnavailablePeriods } from "@faunaday/shared/domains/scheduling/selectors/availability";
-import { needsReassignment } from "@faunaday/shared/domains/scheduling/selectors/reassignment";
-import type { StaffColumnData } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import { listWaitingRequests } from "@faunaday/shared/domains/scheduling/selectors/waitingRequests";
 import { getDateInterval } from "@faunaday/shared/time/intervals";
 import { buildClockTime } from "@faunaday/shared/time/time";
@@ -15,41 +13,30 @@ import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 
+import { listEventBlocks, type GridColumn } from "./eventBlocks";
 import { EventLayer, type EventHandlers } from "./EventLayer";
-import { MINUTE_HEIGHT } from "./geometry";
+import { GRID_HEIGHT, MINUTE_HEIGHT } from "./geometry";
 import { RequestBlock } from "./RequestBlock";
 import { UnavailableBlock } from "./UnavailableBlock";
 
-interface StaffColumnProps extends EventHandlers {
-  column: StaffColumnData;
-  date: string;
-  left: number;
-  width: number;
-  /** Raises the column's zIndex while one of its events is dragged. */
-  isRaised: boolean;
-}
-
 export function StaffColumn({
-  column,
+  staffUserId,
   date,
-  left,
-  width,
-  isRaised,
+  columnIndex,
+  columnWidth,
   ...handlers
-}: StaffColumnProps): ReactNode {
+}: GridColumn & EventHandlers): ReactNode {
   const location = useActiveLocation();
   const nowMs = useNowMs();
-  const { staffUserId, appointments } = column;
+  const column = { staffUserId, date, columnIndex, columnWidth };
   const day = getDateInterval(date, location.timezone);
-  const { fullName, periods, requests, reassignmentIds } = useCacheSelector((cache) => ({
+  const { fullName, periods, requests, blocks } = useCacheSelector((cache) => ({
     fullName: getStaffName(cache, staffUserId),
     periods: listUnavailablePeriods(cache, location, staffUserId, date),
     requests: listWaitingRequests(cache, staffUserId, day, nowMs).filter(
       ({ locationId }) => locationId === location.id,
     ),
-    reassignmentIds: appointments
-      .filter((appointment) => needsReassignment(cache, appointment, nowMs))
-      .map(({ id }) => id),
+    blocks: listEventBlocks(cache, location, column, nowMs),
   }));
 
   const emptySlotTap = Gesture.Tap()
@@ -69,8 +56,8 @@ export function StaffColumn({
     <View
       role="group"
       aria-label={fullName}
-      className="absolute inset-y-0 border-l border-border"
-      style={{ left, width, zIndex: isRaised ? 10 : 0 }}
+      className="border-l border-border"
+      style={{ width: columnWidth, height: GRID_HEIGHT }}
     >
       <GestureDetector gesture={emptySlotTap} touchAction="manipulation">
         <View collapsable={false} className="flex-1" />
@@ -80,19 +67,13 @@ export function StaffColumn({
           key={period.timeOff?.id ?? period.startMs}
           period={period}
           date={date}
-          appointments={appointments}
+          appointments={blocks.map(({ appointment }) => appointment)}
         />
       ))}
       {requests.map((request) => (
         <RequestBlock key={request.id} request={request} date={date} />
       ))}
-      <EventLayer
-        appointments={appointments}
-        reassignmentIds={reassignmentIds}
-        date={date}
-        columnWidth={width}
-        {...handlers}
-      />
+      <EventLayer column={column} blocks={blocks} {...handlers} />
     </View>
   );
 }

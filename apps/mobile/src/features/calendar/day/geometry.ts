@@ -5,6 +5,7 @@ import type {
 
 export const HOUR_HEIGHT = 104;
 export const MINUTE_HEIGHT = HOUR_HEIGHT / 60;
+export const GRID_HEIGHT = 24 * HOUR_HEIGHT;
 export const GUTTER_WIDTH = 44;
 /** Three columns fit in a window of 360 points. */
 export const MIN_COLUMN_WIDTH = 105;

@@ -8,7 +8,6 @@ import {
   hasScheduleWarning,
 } from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { listLaterOccurrences } from "@faunaday/shared/domains/scheduling/selectors/series";
-import type { StaffColumnData } from "@faunaday/shared/domains/scheduling/selectors/staffColumns";
 import { getDefaultNoticeChannel } from "@faunaday/shared/domains/workflows/selectors/clientNotice";
 import { formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -87,11 +86,12 @@ async function moveAppointment(
   else showSnackbar(message, { label: t("common.undo"), onPress: undoMove });
 }
 
-export function useAppointmentDrop(columns: readonly StaffColumnData[]): DragHandlers["onDrop"] {
+/** staffUserIds lists the grid's columns. */
+export function useAppointmentDrop(staffUserIds: readonly string[]): DragHandlers["onDrop"] {
   const activeOrganisation = useActiveOrganisation();
-  return (appointment, { columnDelta, minutes }) => {
-    const index = columns.findIndex(({ staffUserId }) => staffUserId === appointment.staffUserId);
-    const target = columns[clamp(index + columnDelta, 0, columns.length - 1)];
-    if (target) void moveAppointment(activeOrganisation, appointment, target.staffUserId, minutes);
+  return (appointment, { columnIndex, offsetMinutes }) => {
+    const staffUserId = staffUserIds[clamp(columnIndex, 0, staffUserIds.length - 1)];
+    if (staffUserId)
+      void moveAppointment(activeOrganisation, appointment, staffUserId, offsetMinutes);
   };
 }

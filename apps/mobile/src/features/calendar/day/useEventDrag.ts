@@ -9,7 +9,9 @@ import {
 
 import { useRuntime } from "@/stores/runtime";
 
-import { containsPoint, MINUTE_HEIGHT, type EventFrame } from "./geometry";
+import { useSetIsRaised } from "./ColumnCell";
+import type { EventBlock, GridColumn } from "./eventBlocks";
+import { containsPoint, MINUTE_HEIGHT } from "./geometry";
 import { useDragHaptics } from "./useDragHaptics";
 import type { GridScroll, ScrollOffset } from "./useGridScroll";
 
@@ -21,63 +23,79 @@ export interface DragOffset {
   columnDelta: number;
 }
 
-export interface EventBlock {
-  appointment: AppointmentRead;
-  frame: EventFrame;
+export interface DisplayedBlock extends EventBlock {
+  /** Set while the block is dragged. It is relative to the column that renders the block. */
+  dragOffset?: DragOffset;
+}
+
+interface DropTarget {
+  columnIndex: number;
+  offsetMinutes: number;
 }
 
 export interface DragHandlers {
   gridScroll: GridScroll;
-  /** Receives the dragged appointment's staffUserId, and undefined when the drag ends. */
-  onDragChange: (staffUserId: string | undefined) => void;
-  onDrop: (appointment: AppointmentRead, offset: DragOffset) => void;
+  onDrop: (appointment: AppointmentRead, target: DropTarget) => void;
 }
 
-interface Drag {
-  /** A snapshot from the start of the drag, so that a remote change cannot move them during it. */
-  blocks: readonly EventBlock[];
+/** A snapshot, because a remote change or FlashList's recycling can replace the column's props. */
+interface Press {
+  block: EventBlock;
+  blockIndex: number;
+  columnIndex: number;
+}
+
+interface Drag extends Press {
   pointer: PanGestureHandlerEventPayload;
   startScrollOffset: ScrollOffset;
   scrollOffset: ScrollOffset;
 }
 
 interface EventDragOptions extends DragHandlers {
+  column: GridColumn;
   blocks: readonly EventBlock[];
-  columnWidth: number;
 }
 
 function snapDrag(
-  { pointer, startScrollOffset, scrollOffset }: Drag,
+  { columnIndex, pointer, startScrollOffset, scrollOffset }: Drag,
   columnWidth: number,
-): DragOffset {
+): DropTarget {
   const distanceX = pointer.translationX + scrollOffset.x - startScrollOffset.x;
   const distanceY = pointer.translationY + scrollOffset.y - startScrollOffset.y;
   return {
-    minutes: Math.round(distanceY / MINUTE_HEIGHT / SLOT_STEP_MINUTES) * SLOT_STEP_MINUTES,
-    columnDelta: Math.round(distanceX / columnWidth),
+    columnIndex: columnIndex + Math.round(distanceX / columnWidth),
+    offsetMinutes: Math.round(distanceY / MINUTE_HEIGHT / SLOT_STEP_MINUTES) * SLOT_STEP_MINUTES,
   };
 }
 
+/** The dragged block keeps its index, so that the view under the pointer stays mounted. */
+function insertDraggedBlock(
+  blocks: readonly EventBlock[],
+  drag: Drag,
+  column: GridColumn,
+): DisplayedBlock[] {
+  const { columnIndex, offsetMinutes } = snapDrag(drag, column.columnWidth);
+  const dragOffset = { minutes: offsetMinutes, columnDelta: columnIndex - column.columnIndex };
+  const displayedBlocks: DisplayedBlock[] = blocks.filter(
+    ({ appointment }) => appointment.id !== drag.block.appointment.id,
+  );
+  displayedBlocks.splice(drag.blockIndex, 0, { ...drag.block, dragOffset });
+  return displayedBlocks;
+}
+
 /** A long press and drag of one of a column's blocks, snapped to columns and slots. */
-export function useEventDrag({
-  blocks,
-  columnWidth,
-  gridScroll,
-  onDragChange,
-  onDrop,
-}: EventDragOptions): {
+export function useEventDrag({ column, blocks, gridScroll, onDrop }: EventDragOptions): {
   gesture: PanGesture;
-  drag?: Drag & { draggedBlock?: EventBlock; offset: DragOffset };
+  displayedBlocks: readonly DisplayedBlock[];
 } {
   const { services } = useRuntime();
-  const [pressedAppointmentId, setPressedAppointmentId] = useState<string>();
+  const setIsRaised = useSetIsRaised();
+  const [press, setPress] = useState<Press>();
   const [drag, setDrag] = useState<Drag>();
-  const draggedBlock = drag?.blocks.find(
-    ({ appointment }) => appointment.id === pressedAppointmentId,
-  );
+  const { columnIndex, columnWidth } = column;
   const isDragging = drag !== undefined;
-  const offset = drag && draggedBlock && snapDrag(drag, columnWidth);
-  useDragHaptics(offset && `${offset.columnDelta}:${offset.minutes}`);
+  const target = drag && snapDrag(drag, columnWidth);
+  useDragHaptics(target && `${target.columnIndex}:${target.offsetMinutes}`);
 
   useEffect(() => {
     if (isDragging) return services.suspendTouchScroll?.();
@@ -101,14 +119,15 @@ export function useEventDrag({
 
   // Hit-tests on pointer down, because the pointer can leave the block during the long press.
   function recordPress(pointer: PanGestureHandlerEventPayload): void {
-    const pressedBlock = blocks.find(({ frame }) => containsPoint(frame, pointer));
-    setPressedAppointmentId(pressedBlock?.appointment.id);
+    const blockIndex = blocks.findIndex(({ frame }) => containsPoint(frame, pointer));
+    const block = blocks[blockIndex];
+    setPress(block && { block, blockIndex, columnIndex });
   }
 
   function startDrag(pointer: PanGestureHandlerEventPayload): void {
     const scrollOffset = gridScroll.getOffset();
-    setDrag({ blocks, pointer, startScrollOffset: scrollOffset, scrollOffset });
-    onDragChange(blocks[0]?.appointment.staffUserId);
+    setDrag(press && { ...press, pointer, startScrollOffset: scrollOffset, scrollOffset });
+    setIsRaised(true);
   }
 
   const gesture = Gesture.Pan()
@@ -119,10 +138,10 @@ export function useEventDrag({
     .onUpdate((pointer) => updateDrag({ pointer }))
     .onEnd((pointer, isCompleted) => {
       setDrag(undefined);
-      onDragChange(undefined);
-      if (drag && draggedBlock && isCompleted)
-        onDrop(draggedBlock.appointment, snapDrag({ ...drag, pointer }, columnWidth));
+      setIsRaised(false);
+      if (drag && isCompleted)
+        onDrop(drag.block.appointment, snapDrag({ ...drag, pointer }, columnWidth));
     });
 
-  return { gesture, drag: drag && { ...drag, draggedBlock, offset: snapDrag(drag, columnWidth) } };
+  return { gesture, displayedBlocks: drag ? insertDraggedBlock(blocks, drag, column) : blocks };
 }

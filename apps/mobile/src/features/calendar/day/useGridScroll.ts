@@ -1,9 +1,10 @@
+import type { FlashListRef } from "@shopify/flash-list";
 import { clamp } from "es-toolkit";
 import { useRef, type RefObject } from "react";
 import type { ScrollView, View } from "react-native";
 import type { PanGestureHandlerEventPayload } from "react-native-gesture-handler";
 
-import { GUTTER_WIDTH, HOUR_HEIGHT } from "./geometry";
+import { GRID_HEIGHT, GUTTER_WIDTH } from "./geometry";
 
 /** The distance from an edge of the grid at which a drag starts auto-scrolling. */
 const EDGE_ZONE_SIZE = 28;
@@ -24,7 +25,7 @@ export interface GridScroll {
 interface GridScrollOptions {
   viewportRef: RefObject<View | null>;
   hoursRef: RefObject<ScrollView | null>;
-  columnsRef: RefObject<ScrollView | null>;
+  columnsRef: RefObject<FlashListRef<string> | null>;
   contentWidth: number;
 }
 
@@ -56,8 +57,12 @@ export function useGridScroll({
         const stepX = getScrollStep(absoluteX, translationX, left + GUTTER_WIDTH, left + width);
         const stepY = getScrollStep(absoluteY, translationY, top, top + height);
         const maxX = Math.max(0, GUTTER_WIDTH + contentWidth - width);
-        const maxY = Math.max(y, 24 * HOUR_HEIGHT - height);
-        if (stepX) columnsRef.current?.scrollTo({ x: clamp(x + stepX, 0, maxX), animated: false });
+        const maxY = Math.max(y, GRID_HEIGHT - height);
+        if (stepX)
+          columnsRef.current?.scrollToOffset({
+            offset: clamp(x + stepX, 0, maxX),
+            animated: false,
+          });
         if (stepY) hoursRef.current?.scrollTo({ y: clamp(y + stepY, 0, maxY), animated: false });
       });
     },
