@@ -1,5 +1,5 @@
 import type { AnimalRead } from "@faunaday/shared/types/api";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 
 import { ColumnListScreen } from "@/components/layout/ColumnListScreen";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
@@ -33,10 +33,12 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
     </ScreenHeader>
   );
   const firstColumn = [
-    <DeletedRecordNotice key="deleted" record={animal} />,
-    <AnimalIdentityCard key="identity" animal={animal} />,
-    isEditable && !animal.deceasedOn && <AnimalShortcuts key="shortcuts" animal={animal} />,
-    <NotesCard key="notes" record={animal} />,
+    <Fragment key="summary">
+      <DeletedRecordNotice record={animal} />
+      <AnimalIdentityCard animal={animal} />
+      {isEditable && !animal.deceasedOn && <AnimalShortcuts animal={animal} />}
+      <NotesCard record={animal} />
+    </Fragment>,
     <AnimalMedicinesSection key="medicines" animal={animal} />,
     access.boarding && <AnimalStaysSection key="stays" animal={animal} />,
     access.clinical && <AnimalPlansSection key="plans" animal={animal} />,

@@ -62,8 +62,9 @@ export function SearchOverview({
             }
           />
           <ListCard>
-            {records.slice(0, rowCount).map((record) => (
-              <RecordRow key={record.id} record={record} onOpen={pushRecordScreen} />
+            {records.slice(0, rowCount).map((record, index) => (
+              // Keyed by index, so that a keystroke updates the rows instead of replacing them.
+              <RecordRow key={index} record={record} onOpen={pushRecordScreen} />
             ))}
           </ListCard>
         </Fragment>

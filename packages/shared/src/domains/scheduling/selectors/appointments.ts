@@ -3,6 +3,7 @@ import { sortBy, uniq } from "es-toolkit";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import {
   getDateInterval,
+  getRecordInterval,
   hasOverlap,
   listDayNumbers,
   parseInterval,
@@ -28,7 +29,7 @@ export function listAppointmentsInInterval(
     listDayNumbers(interval).flatMap((day) => cache.listByKey("appointments", getDayKeys, day)),
   );
   return sortByStart(
-    candidates.filter((appointment) => hasOverlap(interval, parseInterval(appointment))),
+    candidates.filter((appointment) => hasOverlap(interval, getRecordInterval(appointment))),
   );
 }
 

@@ -6,7 +6,7 @@ import { listWaitingRequests } from "./waitingRequests";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { getDateInterval, parseInterval, type TimeInterval } from "../../../time/intervals";
 import { addDays, getWeekday, MINUTE_MS, toLocalDate } from "../../../time/time";
-import type { LocationRead } from "../../../types/api";
+import type { AppointmentRead, LocationRead } from "../../../types/api";
 import { listHoursIntervals, listRuleIntervals } from "../../identity/rules/hours";
 import { DEFAULT_HOURS } from "../../identity/rules/hoursEditing";
 import { listFreeStarts, SLOT_STEP_MINUTES } from "../rules/appointments";
@@ -41,6 +41,14 @@ export interface FreeDay {
   times: FreeTime[];
 }
 
+/** What every person's search of one date shares. */
+interface SearchedDay {
+  date: string;
+  interval: TimeInterval;
+  windows: TimeInterval[];
+  appointments: AppointmentRead[];
+}
+
 /** A location without hours can be booked at any time, but night-time is not worth suggesting. */
 function listWindows(location: LocationRead, date: string): TimeInterval[] {
   return location.hoursRules.length > 0
@@ -52,22 +60,21 @@ function listBusyIntervals(
   cache: RecordCache,
   { location, animalIds, appointmentId, requestId, nowMs }: FreeTimeQuery,
   staffUserId: string,
-  date: string,
+  day: SearchedDay,
 ): TimeInterval[] {
-  const day = getDateInterval(date, location.timezone);
-  const appointments = listAppointmentsInInterval(cache, day).filter(
+  const appointments = day.appointments.filter(
     (other) =>
       other.id !== appointmentId &&
       other.status !== "cancelled" &&
       (other.staffUserId === staffUserId || animalIds.includes(other.animalId)),
   );
-  const requests = listWaitingRequests(cache, staffUserId, day, nowMs).filter(
+  const requests = listWaitingRequests(cache, staffUserId, day.interval, nowMs).filter(
     ({ id }) => id !== requestId,
   );
   return [
     ...appointments.map(parseInterval),
     ...requests.map(parseInterval),
-    ...listUnavailablePeriods(cache, location, staffUserId, date),
+    ...listUnavailablePeriods(cache, location, staffUserId, day.date),
   ];
 }
 
@@ -76,11 +83,11 @@ function listCandidates(
   cache: RecordCache,
   query: FreeTimeQuery,
   staffUserId: string,
-  date: string,
+  day: SearchedDay,
 ): (FreeTime & { gapOffsetMs: number })[] {
   const starts = listFreeStarts(
-    listWindows(query.location, date),
-    listBusyIntervals(cache, query, staffUserId, date),
+    day.windows,
+    listBusyIntervals(cache, query, staffUserId, day),
     query.durationMs,
   ).filter((startMs) => startMs >= query.nowMs);
 
@@ -94,8 +101,15 @@ function listCandidates(
 
 /** Prefers the starts of different gaps, which also leave no short remainder before them. */
 function listFreeTimes(cache: RecordCache, query: FreeTimeQuery, date: string): FreeTime[] {
+  const interval = getDateInterval(date, query.location.timezone);
+  const day = {
+    date,
+    interval,
+    windows: listWindows(query.location, date),
+    appointments: listAppointmentsInInterval(cache, interval),
+  };
   const candidates = query.staffUserIds.flatMap((staffUserId) =>
-    listCandidates(cache, query, staffUserId, date),
+    listCandidates(cache, query, staffUserId, day),
   );
   const preferredTimes = uniqBy(
     sortBy(candidates, ["gapOffsetMs", "startMs"]),

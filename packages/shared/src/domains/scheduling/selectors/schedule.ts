@@ -1,6 +1,11 @@
 import { listAppointmentsInInterval } from "./appointments";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import { hasOverlap, parseInterval, type TimeInterval } from "../../../time/intervals";
+import {
+  getRecordInterval,
+  hasOverlap,
+  parseInterval,
+  type TimeInterval,
+} from "../../../time/intervals";
 import type { AppointmentRead, TimeOffRead } from "../../../types/api";
 import { isWithinHours } from "../../identity/rules/hours";
 import { findMembership } from "../../identity/selectors/staff";
@@ -25,7 +30,7 @@ export function listTimeOff(
     .flatMap((staffUserId) => cache.listByField("timeOff", "staffUserId", staffUserId))
     .filter(
       (timeOff) =>
-        isTimeOffApplicable(timeOff, target) && hasOverlap(interval, parseInterval(timeOff)),
+        isTimeOffApplicable(timeOff, target) && hasOverlap(interval, getRecordInterval(timeOff)),
     );
 }
 
