@@ -70,12 +70,14 @@ test("a note that is typed on the appointment is saved on leaving", async ({ pag
   await pollAppointment(owner).toMatchObject({ notes: "10 mm body" });
 });
 
-test("a long press on Home skips to Collected", async ({ page, owner }) => {
-  await createLateAppointment(owner);
+test("a groomer without colleagues finishes an appointment with one tap on Home", async ({
+  page,
+  owner,
+}) => {
+  await owner.createAppointment({ start: new Date().toISOString() });
   await openApp(page, owner);
 
-  await getButton(page, "Mark Biscuit as arrived").click({ delay: 1000 });
-  await getButton(page, "Collected").click();
+  await getButton(page, "Mark Biscuit as done").click();
 
   await pollAppointment(owner).toMatchObject({ arrivedAt: null, readyAt: null, status: "done" });
 });

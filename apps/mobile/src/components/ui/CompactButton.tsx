@@ -12,14 +12,12 @@ interface CompactButtonProps extends Pick<
   "label" | "onPress" | "accessibilityLabel" | "isDisabled"
 > {
   variant?: "primary" | "secondary";
-  onLongPress?: () => void;
 }
 
 /** The action of a CompactRow: 36 points tall inside a 44-point touch target. */
 export function CompactButton({
   label,
   onPress,
-  onLongPress,
   variant = "secondary",
   accessibilityLabel = label,
   isDisabled,
@@ -31,7 +29,6 @@ export function CompactButton({
       disabled={isDisabled}
       className="min-h-11 min-w-11 justify-center rounded-tile"
       onPress={() => onPress()}
-      onLongPress={onLongPress}
     >
       <View
         className={`min-h-9 items-center justify-center rounded-tile px-3 ${isPrimary ? "bg-primary" : "bg-surfaceMuted"}`}

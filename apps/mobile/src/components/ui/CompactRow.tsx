@@ -14,6 +14,8 @@ export const COMPACT_AVATAR_SIZE = 36;
 
 /** Above this font scale, the text needs the avatar's width. */
 const MAX_FONT_SCALE_WITH_AVATAR = 1.5;
+/** A longer warning gets its own line, which also spans the action's width. */
+const MAX_INLINE_WARNING_LENGTH = 16;
 
 interface RowMarkProps {
   icon: LucideIcon;
@@ -26,6 +28,19 @@ export function RowMark({ icon, color, label }: RowMarkProps): ReactNode {
   return (
     <View accessible role="img" aria-label={label}>
       <Icon icon={icon} color={color} size={15} />
+    </View>
+  );
+}
+
+function WarningLine({ warning }: { warning: string }): ReactNode {
+  return (
+    <View className="-mt-1.5 w-full flex-row gap-2.5 px-cardPadding pb-2">
+      <View className="items-end pt-0.5" style={{ width: COMPACT_AVATAR_SIZE }}>
+        <Icon icon={TriangleAlert} color="dangerText" size={15} />
+      </View>
+      <Text variant="label" color="dangerText" className="flex-1">
+        {warning}
+      </Text>
     </View>
   );
 }
@@ -61,8 +76,9 @@ export function CompactRow({
   onPress,
 }: CompactRowProps): ReactNode {
   const hasWidthForAvatar = useFontScale() <= MAX_FONT_SCALE_WITH_AVATAR;
+  const inlineWarning = warning && warning.length <= MAX_INLINE_WARNING_LENGTH ? warning : null;
   return (
-    <View className="flex-row items-center web:hover:bg-tint">
+    <View className="flex-row flex-wrap items-center web:hover:bg-tint">
       <Touchable
         className={`min-h-[57px] flex-1 flex-row items-center gap-2.5 py-2 pl-cardPadding ${action ? "pr-2" : "pr-cardPadding"}`}
         onPress={() => onPress()}
@@ -75,14 +91,14 @@ export function CompactRow({
               {titleSuffix ? <Text variant="secondary">{` ${titleSuffix}`}</Text> : null}
             </Text>
             {marks}
-            {warning ? <Icon icon={TriangleAlert} color="dangerText" size={15} /> : null}
+            {inlineWarning ? <Icon icon={TriangleAlert} color="dangerText" size={15} /> : null}
           </View>
-          {subtitle || warning ? (
-            <Text variant="secondary" numberOfLines={warning ? undefined : 3}>
-              {subtitle && warning ? `${subtitle} · ` : subtitle}
-              {warning ? (
+          {subtitle || inlineWarning ? (
+            <Text variant="secondary" numberOfLines={inlineWarning ? undefined : 3}>
+              {subtitle && inlineWarning ? `${subtitle} · ` : subtitle}
+              {inlineWarning ? (
                 <Text variant="label" color="dangerText">
-                  {warning}
+                  {inlineWarning}
                 </Text>
               ) : null}
             </Text>
@@ -93,6 +109,7 @@ export function CompactRow({
       {action ? (
         <View className="flex-row items-center gap-1.5 pr-cardPadding">{action}</View>
       ) : null}
+      {warning && !inlineWarning ? <WarningLine warning={warning} /> : null}
     </View>
   );
 }

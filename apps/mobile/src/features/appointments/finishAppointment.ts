@@ -1,4 +1,5 @@
 import { buildStatusChange } from "@faunaday/shared/domains/workflows/actions/appointmentStatus";
+import { isCollectedByClient } from "@faunaday/shared/domains/workflows/selectors/visitSteps";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Workspace } from "@faunaday/shared/offline/session/Workspace";
 import type { AppointmentRead, AppointmentStatus } from "@faunaday/shared/types/api";
@@ -24,5 +25,6 @@ export async function finishAppointment(
   if (!(await confirmVisitDate(workspace.cache, appointment.id, "markDone"))) return;
   if (!(await saveStatus("done"))) return;
   showSnackbar(successMessage, { label: t("common.undo"), onPress: () => saveStatus("booked") });
-  offerPayment(workspace.cache, appointment.clientId);
+  if (isCollectedByClient(workspace.cache, appointment))
+    offerPayment(workspace.cache, appointment.clientId);
 }

@@ -2,6 +2,7 @@ import {
   VISIT_STEP_FIELDS,
   type VisitStep,
 } from "@faunaday/shared/domains/scheduling/rules/visitProgress";
+import { isCollectedByClient } from "@faunaday/shared/domains/workflows/selectors/visitSteps";
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import { getCurrentInstant } from "@faunaday/shared/time/time";
@@ -22,6 +23,7 @@ type TimedStep = keyof typeof VISIT_STEP_FIELDS;
 export interface VisitStepActions {
   recordStep: (appointment: AppointmentRead, step: VisitStep) => Promise<void>;
   clearStep: (appointment: AppointmentRead, step: TimedStep) => Promise<void>;
+  markDone: (appointment: AppointmentRead) => Promise<void>;
   /** Disables the controls briefly, because a double tap would reach the next step or the next row. */
   isThrottled: boolean;
 }
@@ -61,7 +63,7 @@ export function useVisitStepActions(): VisitStepActions {
 
     const undoStep = (): void => void saveTime(appointment, step, null);
     const phone = cache.getRecord("clients", appointment.clientId)?.phone;
-    if (step === "ready" && phone) {
+    if (step === "ready" && phone && isCollectedByClient(cache, appointment)) {
       const onPress = (): void => composeText(phone, formatClientText(cache, appointment, "ready"));
       showSnackbar(message, { label: t("clients.contact.text"), onPress }, undoStep);
     } else {
@@ -78,5 +80,10 @@ export function useVisitStepActions(): VisitStepActions {
     });
   }
 
-  return { recordStep, clearStep, isThrottled };
+  function markDone(appointment: AppointmentRead): Promise<void> {
+    setIsThrottled(true);
+    return finishAppointment(workspace, appointment);
+  }
+
+  return { recordStep, clearStep, markDone, isThrottled };
 }

@@ -9,14 +9,17 @@ import {
 } from "@faunaday/shared/domains/boarding/selectors/movements";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { StayRead } from "@faunaday/shared/types/api";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { createCardRows } from "@/components/ui/CardRow";
 import { Section, SectionHeader } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
+import type { TextButtonProps } from "@/components/ui/TextButton";
 import { useAccess } from "@/stores/access";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
+import { useMainActivity } from "@/stores/useMainActivity";
 import { useActiveLocation } from "@/stores/workspace";
 
 import { MovementRow } from "./movements/MovementRow";
@@ -26,16 +29,22 @@ import { NoBoxesCard } from "./NoBoxes";
 import { ShiftNotes } from "./round/ShiftNotes";
 import { useTodayMovements } from "./stayHooks";
 
+const NEW_STAY_ACTION: TextButtonProps = {
+  label: t("boarding.newStay"),
+  onPress: () => router.push("/stays/new"),
+};
+
 function createMovementItems(
   stays: readonly StayRead[],
   direction: MovementDirection,
+  action?: TextButtonProps,
 ): ReactElement[] {
   const key = direction === "in" ? "arrivals" : "departures";
   const count = stays.filter((stay) => !getRecordedTime(stay, direction)).length;
   const title = t(`stayMovements.${direction}.listTitle`, { count });
   if (stays.length === 0) {
     return [
-      <Section key={key} title={title}>
+      <Section key={key} title={title} action={action}>
         <Text color="textMuted">{t(`stayMovements.${direction}.empty`)}</Text>
       </Section>,
     ];
@@ -45,7 +54,7 @@ function createMovementItems(
     household,
   }));
   return [
-    <SectionHeader key={key} title={title} />,
+    <SectionHeader key={key} title={title} action={action} />,
     ...createCardRows(key, rows, ({ household }) => (
       <MovementRow stays={household} direction={direction} />
     )),
@@ -57,6 +66,7 @@ export function useBoardingHomeItems(): Record<"arrivalItems" | "departureItems"
   const location = useActiveLocation();
   const today = useToday();
   const nowMs = useNowMs();
+  const hasStayShortcut = useMainActivity() === "stays";
   const { arrivals, departures } = useTodayMovements();
   const { hasBoxes, overCapacityBoxes } = useCacheSelector((cache) => {
     const boxes = listBoxOccupancy(cache, location, today, nowMs);
@@ -71,7 +81,7 @@ export function useBoardingHomeItems(): Record<"arrivalItems" | "departureItems"
         <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
       )),
       <ShiftNotes key="shiftNotes" onOpenStay={openStay} />,
-      ...createMovementItems(arrivals, "in"),
+      ...createMovementItems(arrivals, "in", hasStayShortcut ? undefined : NEW_STAY_ACTION),
     ],
     departureItems: createMovementItems(departures, "out"),
   };

@@ -8,14 +8,19 @@ import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
+import { maxBy } from "es-toolkit";
 import House from "lucide-react-native/icons/house";
 import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { Badge } from "@/components/ui/Badge";
+import { CompactButton } from "@/components/ui/CompactButton";
 import { COMPACT_AVATAR_SIZE, CompactRow, RowMark } from "@/components/ui/CompactRow";
 import { StatusChangeHighlight } from "@/components/ui/StatusChangeHighlight";
-import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
+import {
+  useAppointmentSummary,
+  type TreatmentSummary,
+} from "@/features/appointments/useAppointmentSummary";
 import type { VisitStepActions } from "@/features/appointments/useVisitStepActions";
 import { StayKindMark } from "@/features/boarding/StayBadges";
 import { useOpenVisit } from "@/features/clinical/plans/useOpenVisit";
@@ -23,14 +28,28 @@ import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
-import { VisitStepButton } from "./VisitStepButton";
+/** What fits on one line beside a button in a narrow column. */
+const MAX_SUBTITLE_LENGTH = 28;
+
+/** The longest treatment and the number of others: "Full groom +1". */
+function abbreviateTreatments(treatments: readonly TreatmentSummary[]): string {
+  const name = maxBy(treatments, ({ minutes }) => minutes)?.name ?? "";
+  return treatments.length > 1 ? `${name} +${treatments.length - 1}` : name;
+}
 
 interface AppointmentRowProps {
   appointment: AppointmentRead;
+  isNarrow: boolean;
+  /** Adds a button that skips the remaining steps. */
+  offersDone: boolean;
   stepActions: VisitStepActions;
 }
 
-export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps): ReactNode {
+export function AppointmentRow({
+  appointment,
+  isNarrow, offersDone,
+  stepActions,
+}: AppointmentRowProps): ReactNode {
   const { animal, client, staffName, treatments, timezone } = useAppointmentSummary(appointment);
   const today = useToday();
   const openVisit = useOpenVisit();
@@ -44,21 +63,53 @@ export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps
   );
   const box = useRecord("boxes", currentStay?.boxId);
   const step = isToday && getVisitStep(appointment);
-  const remainingSteps = listRemainingSteps(appointment, steps);
+  const [nextStep] = listRemainingSteps(appointment, steps);
+  const hasDoneButton = offersDone && nextStep !== "collected";
   const name = animal?.name ?? "";
+
+  function buildSubtitle(treatmentText: string): string {
+    return joinDetails(
+      !isToday && formatRelativeDate(date, today),
+      formatTime(appointment.start, timezone),
+      treatmentText,
+      staffName,
+      box?.name,
+    );
+  }
+
+  const action = (nextStep !== undefined || hasDoneButton) && (
+    <>
+      {nextStep && (
+        <CompactButton
+          label={t(`visits.steps.${nextStep}`)}
+          accessibilityLabel={t(`visits.markStep.${nextStep}`, { name })}
+          variant={nextStep === "collected" ? "primary" : "secondary"}
+          isDisabled={stepActions.isThrottled}
+          onPress={() => stepActions.recordStep(appointment, nextStep)}
+        />
+      )}
+      {hasDoneButton && (
+        <CompactButton
+          label={t("common.done")}
+          accessibilityLabel={t("visits.markDone", { name })}
+          variant="primary"
+          isDisabled={stepActions.isThrottled}
+          onPress={() => stepActions.markDone(appointment)}
+        />
+      )}
+    </>
+  );
+  const fullSubtitle = buildSubtitle(treatments.map((treatment) => treatment.name).join(", "));
+  const isSubtitleTooLong = isNarrow && Boolean(action) && fullSubtitle.length > MAX_SUBTITLE_LENGTH;
 
   return (
     <StatusChangeHighlight record={{ id: appointment.id, status: step || appointment.status }}>
       <CompactRow
         title={name}
         titleSuffix={client?.lastName || client?.firstName}
-        subtitle={joinDetails(
-          !isToday && formatRelativeDate(date, today),
-          formatTime(appointment.start, timezone),
-          treatments.map((treatment) => treatment.name).join(", "),
-          staffName,
-          box?.name,
-        )}
+        subtitle={
+          isSubtitleTooLong ? buildSubtitle(abbreviateTreatments(treatments)) : fullSubtitle
+        }
         warning={animal?.alertText}
         leading={<AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
         marks={
@@ -72,20 +123,7 @@ export function AppointmentRow({ appointment, stepActions }: AppointmentRowProps
             <UnsentMarker recordId={appointment.id} />
           </>
         }
-        action={
-          remainingSteps.length > 0 && (
-            <VisitStepButton
-              // The list recycles rows, and an open menu must not pass to another appointment.
-              key={appointment.id}
-              animalName={name}
-              remainingSteps={remainingSteps}
-              isDisabled={stepActions.isThrottled}
-              onRecordStep={(selectedStep) =>
-                void stepActions.recordStep(appointment, selectedStep)
-              }
-            />
-          )
-        }
+        action={action}
         onPress={() => openVisit(appointment.id)}
       />
     </StatusChangeHighlight>

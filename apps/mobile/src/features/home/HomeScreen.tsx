@@ -1,11 +1,11 @@
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { addDays } from "@faunaday/shared/time/time";
-import { clamp, sortBy, sumBy, uniq } from "es-toolkit";
-import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { sortBy, sumBy, uniq } from "es-toolkit";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { ColumnListScreen } from "@/components/layout/ColumnListScreen";
-import { useBreakpoints, useScreenWidth } from "@/components/layout/useBreakpoints";
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { HealthDueSection } from "@/features/health/HealthDueSection";
 import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
@@ -13,24 +13,18 @@ import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector } from "@/stores/records";
 import { useMainActivity, type MainActivity } from "@/stores/useMainActivity";
 import { useActiveOrganisation } from "@/stores/workspace";
-import { useFontScale } from "@/theme/fontScale";
 
 import { AttentionPills } from "./AttentionPills";
 import { arrangeColumns } from "./homeColumns";
-import { HomeShortcuts } from "./HomeShortcuts";
+import { HomeShortcuts, useShortcutNames } from "./HomeShortcuts";
 import { OrganisationHeader } from "./OrganisationHeader";
+import { ScrollingRow } from "./ScrollingRow";
 import { SetupChecklist } from "./SetupChecklist";
 import { TradeSwitch } from "./TradeSwitch";
+import { useColumnLayout } from "./useColumnLayout";
 import { useHomeNotices } from "./useHomeNotices";
 import { useHomeTrades } from "./useHomeTrades";
 import { usePreference } from "./usePreference";
-
-const MIN_COLUMN_WIDTH = 350;
-
-function useColumnCount(): number {
-  const fittingCount = Math.floor(useScreenWidth() / useFontScale() / MIN_COLUMN_WIDTH);
-  return useBreakpoints().hasDetailPane ? clamp(fittingCount, 2, 4) : 1;
-}
 
 /** Prefetches the uncached history of the animals booked on the current and the next date. */
 function useHistoryPrefetch(): void {
@@ -47,26 +41,12 @@ function useHistoryPrefetch(): void {
   useAnimalHistory(animalIds);
 }
 
-/** Extends to the screen's edges, so that a pill that overflows is partly visible. */
-function ScrollingRow({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View className="w-full">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="-mx-screenHorizontal"
-      >
-        <View className="flex-row gap-2 px-screenHorizontal">{children}</View>
-      </ScrollView>
-    </View>
-  );
-}
-
 export function HomeScreen(): ReactNode {
   const access = useAccess();
   const mainActivity = useMainActivity();
   const { hasSideRail } = useBreakpoints();
-  const columnCount = useColumnCount();
+  const { columnCount } = useColumnLayout();
+  const shortcutNames = useShortcutNames();
   const notices = useHomeNotices();
   const [preferredName, setPreferredName] = usePreference<MainActivity>("firstTrade");
   const trades = useHomeTrades();
@@ -90,23 +70,39 @@ export function HomeScreen(): ReactNode {
   const tradeSwitch = hasSwitch && (
     <TradeSwitch trades={labelledTrades} value={firstTradeName} onChange={setPreferredName} />
   );
-  const pills = <AttentionPills firstTradeName={firstTradeName} />;
-  const header = (
+  const hasManyPills = hasSwitch || access.boarding;
+  const hasPillRow = hasManyPills && (shortcutNames.length > 1 || (hasSideRail && hasSwitch));
+  const pillItems = <AttentionPills firstTradeName={firstTradeName} />;
+  const pills = hasManyPills ? (
+    <ScrollingRow isFullWidth={hasPillRow && !hasSideRail}>{pillItems}</ScrollingRow>
+  ) : (
+    pillItems
+  );
+  const header = hasSideRail ? (
     <>
       <OrganisationHeader>
-        {pills}
-        {tradeSwitch}
-        <HomeShortcuts firstTradeName={firstTradeName} className="ml-auto" />
+        {!hasPillRow && pills}
+        <HomeShortcuts names={shortcutNames} className="ml-auto" />
       </OrganisationHeader>
-      {!hasSideRail && tradeSwitch}
+      {hasPillRow && (
+        <View className="-mt-2 flex-row items-center gap-2 px-5 pb-2">
+          {tradeSwitch}
+          {pills}
+        </View>
+      )}
+    </>
+  ) : (
+    <>
+      <OrganisationHeader />
+      {tradeSwitch}
     </>
   );
   const topItems = [
     ...notices,
     !hasSideRail && (
       <View key="attention" className="-mt-1 flex-row flex-wrap gap-x-2 gap-y-1">
-        {hasSwitch || access.boarding ? <ScrollingRow>{pills}</ScrollingRow> : pills}
-        <HomeShortcuts firstTradeName={firstTradeName} className="grow" />
+        {pills}
+        <HomeShortcuts names={shortcutNames} className={shortcutNames.length > 1 ? "grow" : ""} />
       </View>
     ),
     access.manager && <SetupChecklist key="setup" />,

@@ -1,5 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
-import { compact, uniq } from "es-toolkit";
+import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
@@ -7,7 +7,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { useAccess } from "@/stores/access";
-import { useMainActivity, type MainActivity } from "@/stores/useMainActivity";
+import { useMainActivity } from "@/stores/useMainActivity";
 
 const SHORTCUTS = {
   appointments: { label: t("home.shortcuts.book"), href: "/calendar/appointments/new" },
@@ -20,39 +20,43 @@ const SHORTCUTS = {
   breeding: { label: t("breeding.title"), href: "/breeding" },
 } as const;
 
-interface HomeShortcutsProps {
-  /** Its shortcut is the primary one. */
-  firstTradeName: MainActivity;
-  className?: string;
-}
+type ShortcutName = keyof typeof SHORTCUTS;
 
-export function HomeShortcuts({ firstTradeName, className = "" }: HomeShortcutsProps): ReactNode {
+/** The first one is the primary action. */
+export function useShortcutNames(): ShortcutName[] {
   const access = useAccess();
   const mainActivity = useMainActivity();
-  if (!access.calendar) return null;
+  if (!access.calendar) return [];
 
   // For a business that only breeds, Breeding is a tab.
   const isBreeder = mainActivity === "breeding";
-  const firstName = isBreeder ? "buyerVisits" : firstTradeName;
-  const names = compact<keyof typeof SHORTCUTS | false>([
-    firstName,
-    "clients",
-    !isBreeder && mainActivity,
-    access.boarding && "stays",
+  const primaryName = isBreeder ? "buyerVisits" : mainActivity;
+  const moduleNames = compact<ShortcutName | false>([
     access.physio && "plans",
     access.clinic && "reports",
     access.breeding && !isBreeder && "breeding",
     mainActivity === "stays" && "visits",
   ]);
+  // Boarding's pills leave width for one shortcut, and its form can add a client.
+  if (access.boarding && moduleNames.length === 0) return [primaryName];
+  return [primaryName, "clients", ...moduleNames];
+}
+
+interface HomeShortcutsProps {
+  names: readonly ShortcutName[];
+  className: string;
+}
+
+export function HomeShortcuts({ names, className }: HomeShortcutsProps): ReactNode {
   return (
     <View className={`max-w-full flex-row flex-wrap gap-2 ${className}`}>
-      {uniq(names).map((name) => (
+      {names.map((name, index) => (
         <Button
           key={name}
           size="small"
           className="grow"
-          variant={name === firstName ? "primary" : "secondary"}
-          icon={name === firstName && name !== "breeding" ? Plus : undefined}
+          variant={index === 0 ? "primary" : "secondary"}
+          icon={index === 0 ? Plus : undefined}
           label={SHORTCUTS[name].label}
           onPress={() => router.push(SHORTCUTS[name].href)}
         />

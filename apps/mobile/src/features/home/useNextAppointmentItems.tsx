@@ -1,11 +1,13 @@
-import { listAppointmentStaff } from "@faunaday/shared/domains/identity/selectors/staff";
-import { listRemainingSteps } from "@faunaday/shared/domains/scheduling/rules/visitProgress";
+import {
+  listActiveStaff,
+  listAppointmentStaff,
+} from "@faunaday/shared/domains/identity/selectors/staff";
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import {
   listNextAppointments,
   listOpenAppointments,
+  listStartedAppointments,
 } from "@faunaday/shared/domains/scheduling/selectors/nextAppointments";
-import { listVisitSteps } from "@faunaday/shared/domains/workflows/selectors/visitSteps";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import type { AppointmentRead } from "@faunaday/shared/types/api";
@@ -16,7 +18,6 @@ import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { createCardRows } from "@/components/ui/CardRow";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { SectionHeader } from "@/components/ui/Section";
-import { Text } from "@/components/ui/Text";
 import { useVisitStepActions } from "@/features/appointments/useVisitStepActions";
 import { useTodayMovements } from "@/features/boarding/stayHooks";
 import { useAccess } from "@/stores/access";
@@ -28,13 +29,17 @@ import { useActiveOrganisation } from "@/stores/workspace";
 import { AppointmentRow } from "./AppointmentRow";
 import type { HomeItems } from "./homeColumns";
 import { NothingScheduledCard } from "./NothingScheduledCard";
+import { useColumnLayout } from "./useColumnLayout";
 
+const MAX_NARROW_COLUMN_WIDTH = 380;
 const UPCOMING_ROW_COUNTS = { narrow: 4, wide: 8 };
 
 interface HomeAppointments {
   /** An operator's open appointments of today. Empty for a manager, who oversees the team's. */
   own: AppointmentRead[];
   next: AppointmentRead[];
+  /** Those that a groomer without colleagues can mark done without recording their steps. */
+  finishable: AppointmentRead[];
   hasHomeVisits: boolean;
 }
 
@@ -58,10 +63,17 @@ function useHomeAppointments(): HomeAppointments {
       limit: Math.max(rowCount, listAppointmentStaff(cache).length),
       isIncluded: (appointment) => !isHomeVisit(appointment) && !own.includes(appointment),
     });
+    const isSoloGroomer = access.grooming && listActiveStaff(cache).length === 1;
+    const finishable = isSoloGroomer
+      ? listStartedAppointments(cache, location, nowMs).filter((started) => !isHomeVisit(started))
+      : [];
     return {
       own,
+      finishable,
       // Colleagues' appointments alone can fill a manager's list.
-      next: access.manager ? uniq([...next, ...usersAppointments.slice(0, 1)]) : next,
+      next: access.manager
+        ? uniq([...finishable, ...next, ...usersAppointments.slice(0, 1)])
+        : next,
       hasHomeVisits: listScheduledAppointments(cache, location, today).some(isHomeVisit),
     };
   });
@@ -69,16 +81,9 @@ function useHomeAppointments(): HomeAppointments {
 
 export function useNextAppointmentItems(todayCount: number): HomeItems {
   const today = useToday();
-  const { own, next, hasHomeVisits } = useHomeAppointments();
+  const { own, next, finishable, hasHomeVisits } = useHomeAppointments();
   const stepActions = useVisitStepActions();
-  const { timezone } = useActiveOrganisation().location;
-  const canSkipStep = useCacheSelector((cache) =>
-    [...own, ...next].some(
-      (appointment) =>
-        toLocalDate(appointment.start, timezone) <= today &&
-        listRemainingSteps(appointment, listVisitSteps(cache, appointment)).length > 1,
-    ),
-  );
+  const isNarrow = useColumnLayout().columnWidth <= MAX_NARROW_COLUMN_WIDTH;
   const { arrivals, departures } = useTodayMovements();
   const hasMovements = arrivals.length + departures.length > 0;
   const isDayListedElsewhere = (useMainActivity() === "stays" && hasMovements) || hasHomeVisits;
@@ -101,7 +106,11 @@ export function useNextAppointmentItems(todayCount: number): HomeItems {
         <SectionHeader key={key} title={title} action={isLastSection ? action : undefined} />
       ),
       ...createCardRows(key, appointments, (appointment) => (
-        <AppointmentRow appointment={appointment} stepActions={stepActions} />
+        <AppointmentRow
+          appointment={appointment}
+          isNarrow={isNarrow} offersDone={finishable.includes(appointment)}
+          stepActions={stepActions}
+        />
       )),
     ];
   }
@@ -115,10 +124,5 @@ export function useNextAppointmentItems(todayCount: number): HomeItems {
     ),
     ...createSection("ownAppointments", own),
     ...createSection("nextAppointments", next),
-    canSkipStep && (
-      <Text key="skipHint" variant="meta" className="-mt-1 text-center">
-        {t("visits.skipHint")}
-      </Text>
-    ),
   ];
 }

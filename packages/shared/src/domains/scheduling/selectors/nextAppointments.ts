@@ -8,6 +8,7 @@ import { isOnPremises } from "../rules/visitProgress";
 
 const SEARCH_DAY_COUNT = 62;
 const MAX_LATENESS_MS = 45 * MINUTE_MS;
+const MAX_OVERRUN_MS = 120 * MINUTE_MS;
 
 function isExpected(appointment: AppointmentRead, nowMs: number): boolean {
   const { status, start } = appointment;
@@ -25,6 +26,19 @@ export function listOpenAppointments(
 ): AppointmentRead[] {
   return listScheduledAppointments(cache, location, toLocalDate(nowMs, location.timezone)).filter(
     (appointment) => isOnPremises(appointment) || isExpected(appointment, nowMs),
+  );
+}
+
+/** Today's booked appointments that have begun. Without a recorded step, only recent ones. */
+export function listStartedAppointments(
+  cache: RecordCache,
+  location: LocationRead,
+  nowMs: number,
+): AppointmentRead[] {
+  const isRecent = ({ status, start, end }: AppointmentRead): boolean =>
+    status === "booked" && Date.parse(start) <= nowMs && nowMs < Date.parse(end) + MAX_OVERRUN_MS;
+  return listScheduledAppointments(cache, location, toLocalDate(nowMs, location.timezone)).filter(
+    (appointment) => isOnPremises(appointment) || isRecent(appointment),
   );
 }
 
