@@ -60,7 +60,7 @@ def enqueue_cancellation_mail(
         paragraphs=[
             f"{_format_visitor_name(summary)} has cancelled at {summary.organisation.name}.",
             _describe_booking(summary),
-            "The time is free again.",
+            _describe_cancellation_effect(summary),
         ],
     )
 
@@ -139,6 +139,12 @@ def _enqueue_owner_mail(
             mail = Mail(email, subject, paragraphs, action=action)
             message = enqueue_mail(db_session, mail, priority=MailPriority.STAFF, org_id=org_id)
             message.booking_request_id = summary.request.id
+
+
+def _describe_cancellation_effect(summary: BookingSummary) -> str:
+    if summary.request.stay_kind is None:
+        return "The time is free again."
+    return "Their place is free again." if summary.stay else "Nothing had been reserved yet."
 
 
 def _format_visitor_name(summary: BookingSummary) -> str:

@@ -5,25 +5,25 @@ from datetime import datetime
 from typing import Annotated
 
 from fastapi import Cookie, Form, Query, Response
+from fastapi.responses import RedirectResponse
 from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
 from faunaday.core.dependencies import AppSettings, ClientAddress, ReadDatabase, TaskDatabase
-from faunaday.core.errors import ConflictError, InvalidFieldError, RateLimitError
+from faunaday.core.errors import InvalidFieldError
 from faunaday.core.fields import Instant, LocalDate, Name
 from faunaday.core.intervals import TimeInterval
-from faunaday.core.tokens import generate_opaque_token
 from faunaday.infrastructure.pages.rendering import render_page
-from faunaday.infrastructure.pages.routing import FormValues, create_page_router, redirect_to_page
+from faunaday.infrastructure.pages.routing import FormValues, create_page_router
 from faunaday.online_booking.availability import find_free_slot, list_nearest_starts
 from faunaday.online_booking.catalogue import MAX_TREATMENT_COUNT, Selection, load_catalogue
 from faunaday.online_booking.creation import create_appointment_requests
-from faunaday.online_booking.links import build_status_path
+from faunaday.online_booking.form_responses import handle_submission, render_visitor_form
 from faunaday.online_booking.month_view import build_month_view
 from faunaday.online_booking.parameters import SelectionParameters, SelectionQuery, load_selection
-from faunaday.online_booking.submission import DuplicateRequestError, Submission, submit_request
+from faunaday.online_booking.submission import Submission
 from faunaday.online_booking.visitor_form import (
-    NOTES_MAX_LENGTH,
+    FieldErrors,
     describe_field_errors,
     parse_visitor_form,
 )
@@ -99,50 +99,37 @@ def submit_details_form(
             field_errors = describe_field_errors(error)
             return _render_details_form(db_session, selection, start, values, 422, field_errors)
 
+    def render_form(status_code: int) -> Response:
+        with database.begin_read() as db_session:
+            return _render_details_form(db_session, selection, start, values, status_code)
+
     submission = Submission(
-        org_id=selection.location.org_id,
+        organisation=selection.catalogue.organisation,
         stay_kind=None,
         interval=TimeInterval(start, start + selection.duration),
         animal_details=animal_details,
         form_key=form_key,
         client_address=client_address,
+        create_requests=lambda db_session, request_id: create_appointment_requests(
+            db_session,
+            request_id=request_id,
+            selection=selection,
+            start=start,
+            animal_details=animal_details,
+        ),
     )
-    try:
-        with database.begin_write() as db_session:
-            request = submit_request(
-                db_session,
-                settings,
-                submission,
-                lambda request_id: create_appointment_requests(
-                    db_session,
-                    request_id=request_id,
-                    selection=selection,
-                    start=start,
-                    animal_details=animal_details,
-                ),
-            )
-    except DuplicateRequestError:
-        # Anyone can type an email address, so the page omits the earlier request's private link.
-        return render_page(
-            "booking/duplicate.html",
-            organisation=selection.catalogue.organisation,
-            booking_url=selection.build_url(),
-            details=animal_details[0],
+    response = handle_submission(
+        database, settings, submission, booking_url=selection.build_url(), render_form=render_form
+    )
+    if isinstance(response, RedirectResponse):
+        # Without a path, the browser limits the cookie to this organisation's booking pages.
+        response.set_cookie(
+            SENT_START_COOKIE,
+            str(start.timestamp()),
+            max_age=SENT_START_MAX_AGE_SECONDS,
+            path=None,
+            httponly=True,
         )
-    except (ConflictError, RateLimitError) as error:
-        with database.begin_read() as db_session:
-            response = _render_details_form(db_session, selection, start, values, error.status_code)
-        response.headers.update(error.headers or {})
-        return response
-    response = redirect_to_page(build_status_path(request, settings))
-    # Without a path, the browser limits the cookie to this organisation's booking pages.
-    response.set_cookie(
-        SENT_START_COOKIE,
-        str(start.timestamp()),
-        max_age=SENT_START_MAX_AGE_SECONDS,
-        path=None,
-        httponly=True,
-    )
     return response
 
 
@@ -170,13 +157,13 @@ def _render_details_form(
     start: datetime,
     values: Mapping[str, str],
     status_code: int = 200,
-    field_errors: Mapping[str, str] | None = None,
+    field_errors: FieldErrors | None = None,
     *,
     is_sent: bool = False,
 ) -> Response:
     """If start is no longer free, the form offers the nearest times instead."""
     is_start_free = find_free_slot(db_session, selection, start) is not None
-    return render_page(
+    return render_visitor_form(
         "booking/details.html",
         status_code=status_code,
         selection=selection,
@@ -184,9 +171,6 @@ def _render_details_form(
         is_start_free=is_start_free,
         is_sent=is_sent,
         nearest_starts=[] if is_start_free else list_nearest_starts(db_session, selection, start),
-        is_rate_limited=status_code == RateLimitError.status_code,
         values=values,
-        field_errors=field_errors or {},
-        form_key=generate_opaque_token(),
-        notes_max_length=NOTES_MAX_LENGTH,
+        field_errors=field_errors,
     )

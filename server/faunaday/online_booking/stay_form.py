@@ -14,7 +14,7 @@ from faunaday.core.time import get_current_time, to_instant, to_local_date
 from faunaday.models.location import Location
 from faunaday.models.stay import StayKind
 from faunaday.online_booking.catalogue import Catalogue
-from faunaday.online_booking.visitor_form import VisitorDetails, describe_field_errors
+from faunaday.online_booking.visitor_form import FieldErrors, VisitorDetails, describe_field_errors
 
 # The fields of the second animal are animalName2, species2 and breed2.
 ANIMAL_SUFFIXES = ("", "2", "3", "4")
@@ -25,13 +25,10 @@ _ANIMAL_FIELD_NAMES = ("animalName", "species", "breed")
 _ARRIVAL_MINUTE = 9 * 60
 _DEPARTURE_MINUTE = 17 * 60
 
-FieldErrors = dict[str, str]
-
 
 class InvalidFormError(Exception):
     def __init__(self, field_errors: FieldErrors) -> None:
         super().__init__(f"Invalid field_names={list(field_errors)}")
-        # The text that the visitor sees under each invalid field, by the field's name.
         self.field_errors = field_errors
 
 
@@ -55,17 +52,18 @@ class _StayDates(ApiModel):
 def parse_stay_form(
     values: Mapping[str, str], *, catalogue: Catalogue, kind: StayKind
 ) -> RequestedStay:
-    """Raises InvalidFormError."""
+    """Raises InvalidFormError, with the errors of the dates and of every animal."""
     locations_by_id = {str(location.id): location for location in catalogue.stay_locations}
     location = locations_by_id.get(values.get("locationId", ""))
     if location is None:
         raise InvalidFormError({"locationId": "Choose a location."})
-    interval = _parse_interval(values, kind, location.timezone)
-    animal_details = [
-        _parse_details(values, suffix, catalogue)
-        for suffix in ANIMAL_SUFFIXES
-        if not suffix or has_animal_input(values, suffix)
-    ]
+    animal_details, field_errors = _parse_animals(values, catalogue)
+    try:
+        interval = _parse_interval(values, kind, location.timezone)
+    except InvalidFormError as error:
+        raise InvalidFormError(error.field_errors | field_errors) from error
+    if field_errors:
+        raise InvalidFormError(field_errors)
     return RequestedStay(kind, location, interval, animal_details)
 
 
@@ -98,15 +96,22 @@ def _parse_interval(values: Mapping[str, str], kind: StayKind, timezone: str) ->
     )
 
 
-def _parse_details(values: Mapping[str, str], suffix: str, catalogue: Catalogue) -> VisitorDetails:
-    animal_values = {name: values.get(name + suffix, "") for name in _ANIMAL_FIELD_NAMES}
-    try:
-        return _GuestDetails.model_validate(
-            {**values, **animal_values}, context=catalogue.organisation.booking_species
-        )
-    except ValidationError as error:
-        field_errors = {
-            name + suffix if name in _ANIMAL_FIELD_NAMES else name: text
-            for name, text in describe_field_errors(error).items()
-        }
-        raise InvalidFormError(field_errors) from error
+def _parse_animals(
+    values: Mapping[str, str], catalogue: Catalogue
+) -> tuple[list[VisitorDetails], FieldErrors]:
+    animal_details: list[VisitorDetails] = []
+    field_errors: FieldErrors = {}
+    for suffix in ANIMAL_SUFFIXES:
+        if suffix and not has_animal_input(values, suffix):
+            continue
+        animal_values = {name: values.get(name + suffix, "") for name in _ANIMAL_FIELD_NAMES}
+        try:
+            animal_details.append(
+                _GuestDetails.model_validate(
+                    {**values, **animal_values}, context=catalogue.organisation.booking_species
+                )
+            )
+        except ValidationError as error:
+            for name, text in describe_field_errors(error).items():
+                field_errors[name + suffix if name in _ANIMAL_FIELD_NAMES else name] = text
+    return animal_details, field_errors

@@ -8,25 +8,22 @@ from fastapi import Form, Response
 from sqlalchemy.orm import Session
 
 from faunaday.core.dependencies import AppSettings, ClientAddress, ReadDatabase, TaskDatabase
-from faunaday.core.errors import NotFoundError, RateLimitError
+from faunaday.core.errors import NotFoundError
 from faunaday.core.fields import Name
 from faunaday.core.time import get_current_time, to_local_date
-from faunaday.core.tokens import generate_opaque_token
-from faunaday.infrastructure.pages.rendering import render_page
-from faunaday.infrastructure.pages.routing import FormValues, create_page_router, redirect_to_page
+from faunaday.infrastructure.pages.routing import FormValues, create_page_router
 from faunaday.models.stay import StayKind
 from faunaday.online_booking.catalogue import Catalogue, load_catalogue
 from faunaday.online_booking.creation import create_stay_requests
-from faunaday.online_booking.links import build_status_path
+from faunaday.online_booking.form_responses import handle_submission, render_visitor_form
 from faunaday.online_booking.stay_form import (
     ANIMAL_SUFFIXES,
-    FieldErrors,
     InvalidFormError,
     has_animal_input,
     parse_stay_form,
 )
-from faunaday.online_booking.submission import DuplicateRequestError, Submission, submit_request
-from faunaday.online_booking.visitor_form import NOTES_MAX_LENGTH
+from faunaday.online_booking.submission import Submission
+from faunaday.online_booking.visitor_form import FieldErrors
 
 router = create_page_router("/book/{slug}/stay")
 
@@ -58,35 +55,23 @@ def submit_stay_form(
         return _render_stay_form(catalogue, kind, values, 422, error.field_errors)
 
     submission = Submission(
-        org_id=catalogue.organisation.id,
+        organisation=catalogue.organisation,
         stay_kind=kind,
         interval=stay.interval,
         animal_details=stay.animal_details,
         form_key=form_key,
         client_address=client_address,
+        create_requests=lambda db_session, request_id: create_stay_requests(
+            db_session, request_id=request_id, stay=stay
+        ),
     )
-    try:
-        with database.begin_write() as db_session:
-            request = submit_request(
-                db_session,
-                settings,
-                submission,
-                lambda request_id: create_stay_requests(
-                    db_session, request_id=request_id, stay=stay
-                ),
-            )
-    except DuplicateRequestError:
-        return render_page(
-            "booking/duplicate.html",
-            organisation=catalogue.organisation,
-            booking_url=catalogue.path,
-            details=stay.animal_details[0],
-        )
-    except RateLimitError as error:
-        response = _render_stay_form(catalogue, kind, values, error.status_code)
-        response.headers.update(error.headers or {})
-        return response
-    return redirect_to_page(build_status_path(request, settings))
+    return handle_submission(
+        database,
+        settings,
+        submission,
+        booking_url=catalogue.path,
+        render_form=lambda status_code: _render_stay_form(catalogue, kind, values, status_code),
+    )
 
 
 def _load_stay_catalogue(db_session: Session, slug: str, kind: StayKind) -> Catalogue:
@@ -105,7 +90,7 @@ def _render_stay_form(
 ) -> Response:
     now = get_current_time()
     today = min(to_local_date(now, location.timezone) for location in catalogue.stay_locations)
-    return render_page(
+    return render_visitor_form(
         "booking/stay.html",
         status_code=status_code,
         catalogue=catalogue,
@@ -113,9 +98,6 @@ def _render_stay_form(
         first_date=today + timedelta(days=1),
         animal_suffixes=ANIMAL_SUFFIXES,
         filled_suffixes=[suffix for suffix in ANIMAL_SUFFIXES if has_animal_input(values, suffix)],
-        is_rate_limited=status_code == RateLimitError.status_code,
         values=values,
-        field_errors=field_errors or {},
-        form_key=generate_opaque_token(),
-        notes_max_length=NOTES_MAX_LENGTH,
+        field_errors=field_errors,
     )

@@ -15,6 +15,7 @@ from faunaday.core.sync_versions import lock_organisation
 from faunaday.core.time import get_current_time
 from faunaday.infrastructure.rate_limits.limiter import RateLimit, consume_attempt
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
+from faunaday.models.organisation import Organisation
 from faunaday.models.stay import StayKind
 from faunaday.online_booking.notifications import enqueue_request_mail
 from faunaday.online_booking.summary import load_summary
@@ -32,7 +33,7 @@ class DuplicateRequestError(ConflictError):
 
 @dataclass(frozen=True)
 class Submission:
-    org_id: UUID
+    organisation: Organisation
     # None for an appointment.
     stay_kind: StayKind | None
     interval: TimeInterval
@@ -40,20 +41,18 @@ class Submission:
     # Identifies one rendering of the form.
     form_key: str
     client_address: str
+    # Receives the id of the first request.
+    create_requests: Callable[[Session, UUID], Sequence[BookingRequest]]
 
 
 def submit_request(
-    db_session: Session,
-    settings: Settings,
-    submission: Submission,
-    create_requests: Callable[[UUID], Sequence[BookingRequest]],
+    db_session: Session, settings: Settings, submission: Submission
 ) -> BookingRequest:
-    """Create the requests, tell the owners, and return the first request.
+    """Create the requests, notify the owners, and return the first request.
 
-    create_requests receives the id of the first request. Submitting one form again with the same
-    input, as in a duplicate submission, returns the request that it already created.
+    Submitting one form again with the same input returns the request that it already created.
     """
-    org_id = submission.org_id
+    org_id = submission.organisation.id
     lock_organisation(db_session, org_id)
     form_json = " ".join(details.model_dump_json() for details in submission.animal_details)
     start, end = submission.interval
@@ -64,7 +63,7 @@ def submit_request(
     consume_attempt(db_session, SUBMISSION_LIMIT, f"{org_id}:{submission.client_address}")
     _check_not_duplicate(db_session, submission)
     _check_pending_request_count(db_session, submission)
-    requests = create_requests(request_id)
+    requests = submission.create_requests(db_session, request_id)
     summaries = [load_summary(db_session, request) for request in requests]
     enqueue_request_mail(db_session, settings, summaries)
     return requests[0]
@@ -78,7 +77,7 @@ def _check_not_duplicate(db_session: Session, submission: Submission) -> None:
     """The browser's Back button renders the form again, so a resent form has a new form_key."""
     details = submission.animal_details[0]
     overlapping_requests = select(BookingRequest).where(
-        BookingRequest.org_id == submission.org_id,
+        BookingRequest.org_id == submission.organisation.id,
         BookingRequest.stay_kind == submission.stay_kind,
         BookingRequest.email == details.email,
         BookingRequest.start < submission.interval.end,
@@ -97,7 +96,9 @@ def _check_pending_request_count(db_session: Session, submission: Submission) ->
     pending_count = db_session.scalars(
         select(func.count())
         .select_from(BookingRequest)
-        .filter_by(org_id=submission.org_id, status=BookingRequestStatus.PENDING, email=email)
+        .filter_by(
+            org_id=submission.organisation.id, status=BookingRequestStatus.PENDING, email=email
+        )
     ).one()
     if pending_count + len(submission.animal_details) > MAX_PENDING_REQUESTS_PER_EMAIL:
         raise RateLimitError(

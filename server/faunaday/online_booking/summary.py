@@ -15,7 +15,7 @@ from faunaday.core.time import get_current_time
 from faunaday.identity.locations.public_name import load_public_name
 from faunaday.infrastructure.documents.calendar_file import CalendarEvent
 from faunaday.infrastructure.documents.letterhead import build_formats
-from faunaday.models.appointment import Appointment, AppointmentStatus
+from faunaday.models.appointment import Appointment, AppointmentPlace, AppointmentStatus
 from faunaday.models.booking_request import BookingRequest, BookingRequestStatus
 from faunaday.models.box import Box
 from faunaday.models.location import Location
@@ -81,8 +81,22 @@ class BookingSummary:
         return self.state in (BookingState.PENDING, BookingState.CONFIRMED)
 
     @property
+    def is_home_visit(self) -> bool:
+        if self.appointment is None:
+            return bool(self.request.address)
+        return self.appointment.place == AppointmentPlace.HOME
+
+    @property
+    def home_address(self) -> str | None:
+        """An address that staff have entered is omitted: it may come from the client's record."""
+        address = (self.appointment or self.request).address
+        return address if address == self.request.address else None
+
+    @property
     def address(self) -> str:
-        return self.request.address or self.location.address or self.location_name
+        if self.is_home_visit:
+            return self.home_address or "Home visit"
+        return self.location.address or self.location_name
 
     @property
     def calendar_event(self) -> CalendarEvent:

@@ -23,6 +23,9 @@ from faunaday.models.animal import Species
 
 NOTES_MAX_LENGTH = 1000
 
+# The text that the visitor sees under each invalid field, by the field's name.
+FieldErrors = dict[str, str]
+
 _ERROR_TEXTS = {
     "firstName": "Enter your first name.",
     "email": "Enter an email address such as name@example.com.",
@@ -93,8 +96,7 @@ def parse_visitor_form(
     return [first_details, first_details.model_copy(update=second_animal)]
 
 
-def describe_field_errors(error: ValidationError) -> dict[str, str]:
-    """Return the text that the visitor sees under each invalid field, by the field's name."""
+def describe_field_errors(error: ValidationError) -> FieldErrors:
     error_texts = {}
     for detail in error.errors():
         field_name = str(detail["loc"][0])

@@ -121,3 +121,18 @@ def test_link_shows_a_cancellation_by_staff(anonymous_client, owner_client, conf
     owner_client.delete(confirmed_booking["appointment_path"])
 
     assert "<h1>Booking cancelled</h1>" in anonymous_client.get(confirmed_booking["link_path"]).text
+
+
+@pytest.fixture
+def home_visit_page_text(anonymous_client, owner_client, confirmed_booking):
+    fields = {"place": "home", "address": "4 Mill Lane"}
+    owner_client.patch(confirmed_booking["appointment_path"], json=fields).raise_for_status()
+    return anonymous_client.get(confirmed_booking["link_path"]).text
+
+
+def test_link_shows_a_change_to_a_home_visit(home_visit_page_text):
+    assert "Home visit" in home_visit_page_text
+
+
+def test_link_omits_an_address_that_staff_entered(home_visit_page_text):
+    assert "Mill Lane" not in home_visit_page_text

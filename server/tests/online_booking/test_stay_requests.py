@@ -106,6 +106,13 @@ def test_invalid_field_shows_its_error(submit_stay_form, fields, expected_field_
     assert f'id="{expected_field_name}-error"' in submit_stay_form(**fields).text
 
 
+def test_errors_of_dates_and_details_are_shown_together(submit_stay_form):
+    page_text = submit_stay_form(arrivalDate="soon", phone=" ").text
+
+    assert 'id="arrivalDate-error"' in page_text
+    assert 'id="phone-error"' in page_text
+
+
 @pytest.mark.parametrize("second_form_key", ["first", "second"])
 def test_resent_form_creates_one_request(submit_stay_form, list_requests, second_form_key):
     submit_stay_form(formKey="first")
@@ -154,6 +161,23 @@ def test_visitor_can_cancel_the_stay(
     anonymous_client.post(f"{get_link_path(deliver_mail()[0])}/cancel").raise_for_status()
 
     assert owner_client.get(f"/stays/{stay_id}").json()["status"] == "cancelled"
+
+
+def test_cancellation_form_of_a_group_names_its_one_animal(anonymous_client, submit_stay_form):
+    status_path = submit_stay_form(animalName2="Miso", species2="cat").url.path
+
+    assert "This is for Tofu only" in anonymous_client.get(f"{status_path}/cancel").text
+
+
+def test_withdrawal_mail_states_that_nothing_was_reserved(
+    anonymous_client, submit_stay_form, deliver_mail
+):
+    status_path = submit_stay_form().url.path
+    deliver_mail()
+
+    anonymous_client.post(f"{status_path}/cancel").raise_for_status()
+
+    assert "Nothing had been reserved yet." in get_mail_text(deliver_mail()[0])
 
 
 @pytest.mark.usefixtures("stay_request")

@@ -1,5 +1,5 @@
 {% extends "booking/layout.html" %}
-{% from "pages/components.html" import render_action_bar %}
+{% from "pages/components.html" import render_action_bar, render_notice %}
 {% from "booking/components.html" import render_summary_card %}
 {% set organisation = summary.organisation %}
 {% set location_name = summary.location_name %}
@@ -13,6 +13,9 @@
   <p class="muted">We’ll tell {{ organisation.name }}, and the time becomes free for others.</p>
 </div>
 {{ render_summary_card(summary) }}
+{% if summary.request.group_id %}
+{{ render_notice("This is for " ~ summary.request.animal_name ~ " only", "The next page links to each of your other animals, if you need to cancel for them too.") }}
+{% endif %}
 {% endblock %}
 
 {% block action_bar %}

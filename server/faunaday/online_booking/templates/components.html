@@ -73,8 +73,8 @@
   {% endif %}
   {{ render_summary_item(
     render_icon_badge("map-pin"),
-    "Home visit" if summary.request.address else summary.location_name,
-    summary.request.address or summary.location.address,
+    "Home visit" if summary.is_home_visit else summary.location_name,
+    summary.home_address if summary.is_home_visit else summary.location.address,
   ) }}
 </div>
 {% endmacro %}

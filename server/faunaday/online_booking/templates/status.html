@@ -1,6 +1,6 @@
 {% extends "booking/layout.html" %}
 {% from "pages/components.html" import render_action_bar, render_artwork, render_icon %}
-{% from "booking/components.html" import format_date_range, format_time_range, render_summary_card %}
+{% from "booking/components.html" import format_date_range, render_summary_card %}
 {% set organisation = summary.organisation %}
 {% set location_name = summary.location_name %}
 {% set answer_text = "We’ll email their answer to " ~ summary.request.email ~ ", and show it on this page." if is_answer_mailed else "Keep this page’s link: their answer will show here." %}
@@ -37,7 +37,7 @@
       <span class="title">{{ companion.request.animal_name }}</span>
       <span class="secondary">
         {{ format_date_range(companion.start, companion.end, companion.formats) }}
-        {{- ", " ~ format_time_range(companion.start, companion.end, companion.formats) if not companion.request.stay_kind }}
+        {{- ", " ~ companion.formats.format_time(companion.start) if not companion.request.stay_kind }}
       </span>
     </span>
     <span class="badge tone-neutral">{{ "Requested" if companion.state == "pending" else companion.state | capitalize }}</span>
