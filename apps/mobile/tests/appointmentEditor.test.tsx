@@ -119,3 +119,23 @@ test("booking again omits a deactivated treatment", async () => {
   expect(await screen.findByText("Treatments")).toBeVisible();
   expect(screen.queryByText("Bath")).toBeNull();
 });
+
+test("the form shows a colleague's change of animal, and does not send the earlier one", async () => {
+  const { workspace, listQueuedRequests } = await renderApp(
+    "/calendar/appointments/appointment-1/edit",
+    {
+      records: {
+        ...records,
+        animals: [buildAnimal(), buildAnimal({ id: "animal-2", name: "Olive" })],
+      },
+    },
+  );
+  await fillField("Notes", "Short on the ears");
+  const appointments = [buildAppointment({ syncVersion: 2, animalId: "animal-2" })];
+
+  act(() => workspace.cache.mergeServerRecords(listCacheEntries({ appointments })));
+  await screen.findByText("Olive");
+  await pressControl("Save");
+
+  expect(listQueuedRequests()[0].body).not.toHaveProperty("animalId");
+});

@@ -1,3 +1,4 @@
+import { isUnvoided } from "@faunaday/shared/domains/billing/rules/ledger";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
   buildBillingOrganisation,
@@ -34,6 +35,21 @@ test("one tap after finishing pays today's amount and the earlier debt", async (
     path: "/payments",
     body: { amountMinor: 7600, method: "card" },
   });
+});
+
+test("a payment by the wrong method can be undone and taken again", async () => {
+  const { workspace } = await renderApp("/clients/client-1/payments", {
+    records: buildRecords(2000),
+  });
+  await pressControl("Take payment");
+  await pressControl("Card");
+
+  await pressControl("Undo");
+  await pressControl("Cash");
+
+  expect(workspace.cache.listRecords("payments").filter(isUnvoided)).toMatchObject([
+    { amountMinor: 2000, method: "cash" },
+  ]);
 });
 
 test("no sheet opens when credit covers the work", async () => {

@@ -9,6 +9,7 @@ import { useRuntime } from "@/stores/runtime";
 import { contentWidth, fixedColors, radius } from "@/theme/tokens";
 
 import { Button } from "./Button";
+import { acceptPress } from "./doubleTap";
 import { FLOATING_BUTTON_CLEARANCE } from "./FloatingButton";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
@@ -80,14 +81,20 @@ function ActiveSnackbar(): ReactNode {
   }, [snackbar, services]);
 
   if (!snackbar) return null;
-  const { onUndo } = snackbar;
+  const { action, onUndo } = snackbar;
   return (
-    <View pointerEvents={snackbar.action ? "box-none" : "none"} className="absolute inset-0">
+    <View pointerEvents={action ? "box-none" : "none"} className="absolute inset-0">
       <Snackbar
         key={snackbar.message}
         visible
-        action={snackbar.action}
-        duration={snackbar.action ? SNACKBAR_WITH_ACTION_DURATION_MS : SNACKBAR_DURATION_MS}
+        action={
+          action && {
+            label: action.label,
+            // The snackbar can appear where the button that caused it was.
+            onPress: (event) => acceptPress(event) && action.onPress(),
+          }
+        }
+        duration={action ? SNACKBAR_WITH_ACTION_DURATION_MS : SNACKBAR_DURATION_MS}
         style={{ borderRadius: radius.input }}
         wrapperStyle={{
           bottom: BOTTOM_BAR_CLEARANCE,

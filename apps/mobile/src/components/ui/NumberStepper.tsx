@@ -19,6 +19,8 @@ export interface NumberStepperProps {
   maximum: number;
   step?: number;
   leading?: ReactNode;
+  /** Rendered under the label. */
+  detail?: ReactNode;
   formatValue?: (value: number) => string;
 }
 
@@ -31,15 +33,17 @@ export function NumberStepper({
   maximum,
   step = 1,
   leading,
+  detail,
   formatValue = String,
 }: NumberStepperProps): ReactNode {
   const minWidth = MIN_LABEL_WIDTH * useFontScale();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2.5">
       {leading}
-      <Text variant="title" className="flex-1" style={{ minWidth }}>
-        {label}
-      </Text>
+      <View className="flex-1" style={{ minWidth }}>
+        <Text variant="title">{label}</Text>
+        {detail}
+      </View>
       <View className="flex-row items-center gap-1">
         <IconButton
           icon={Minus}

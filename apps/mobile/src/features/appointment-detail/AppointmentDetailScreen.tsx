@@ -22,8 +22,8 @@ import { MenuButton } from "@/components/ui/MenuSheet";
 import { AnimalSummaryCard } from "@/features/animals/AnimalSummaryCard";
 import { AppointmentStatusBadge } from "@/features/appointments/AppointmentStatusBadge";
 import { CancellationSheet } from "@/features/appointments/CancellationSheet";
-import { finishAppointment } from "@/features/appointments/finishAppointment";
 import { useVisitStepActions } from "@/features/appointments/useVisitStepActions";
+import { DebtNotice } from "@/features/billing/DebtNotice";
 import { useAmountLabel } from "@/features/billing/useCurrency";
 import { AppointmentStayCard } from "@/features/boarding/AppointmentStayCard";
 import { AppointmentReportSection } from "@/features/clinical/AppointmentReportSection";
@@ -125,7 +125,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
           onPress={() =>
             awaitsCollection
               ? stepActions.recordStep(appointment, "collected")
-              : finishAppointment(workspace, appointment)
+              : stepActions.markDone(appointment)
           }
         />
       )}
@@ -146,6 +146,7 @@ function AppointmentDetail({ appointment }: { appointment: AppointmentRead }): R
           <VisitProgress appointment={appointment} steps={steps} stepActions={stepActions} />
         )}
       </AnimalSummaryCard>
+      {status === "done" && <DebtNotice clientId={appointment.clientId} offersPayment />}
       <AppointmentFacts appointment={appointment} />
       <AppointmentStayCard appointment={appointment} />
       <VisitNotesCard appointment={appointment} />

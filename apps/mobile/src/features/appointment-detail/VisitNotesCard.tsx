@@ -17,6 +17,7 @@ import { AppState, Keyboard } from "react-native";
 import { Card, Divider } from "@/components/ui/Card";
 import { InlineTextInput } from "@/components/ui/InlineTextInput";
 import { LabelledValue } from "@/components/ui/LabelledValue";
+import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAppointmentSummary } from "@/features/appointments/useAppointmentSummary";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
@@ -46,6 +47,7 @@ function NoteInput({ appointment }: { appointment: AppointmentRead }): ReactNode
   const workspace = useWorkspace();
   const { id } = appointment;
   const [typedNotes, setTypedNotes] = useState(() => getNoteDraft(workspace, id));
+  const displayedNotes = typedNotes ?? appointment.notes;
 
   function changeNotes(notes: string): void {
     setTypedNotes(notes);
@@ -73,11 +75,16 @@ function NoteInput({ appointment }: { appointment: AppointmentRead }): ReactNode
 
   return (
     <>
+      {displayedNotes !== "" && (
+        <Text variant="label" className="-mb-2">
+          {t("visits.note.title")}
+        </Text>
+      )}
       <InlineTextInput
         aria-label={t("visits.note.label")}
         placeholder={t("visits.note.placeholder")}
         maxLength={LONG_TEXT_MAX_LENGTH}
-        value={typedNotes ?? appointment.notes}
+        value={displayedNotes}
         onChangeText={changeNotes}
         onBlur={saveNotes}
       />

@@ -47,7 +47,8 @@ interface AppointmentRowProps {
 
 export function AppointmentRow({
   appointment,
-  isNarrow, offersDone,
+  isNarrow,
+  offersDone,
   stepActions,
 }: AppointmentRowProps): ReactNode {
   const { animal, client, staffName, treatments, timezone } = useAppointmentSummary(appointment);
@@ -100,7 +101,8 @@ export function AppointmentRow({
     </>
   );
   const fullSubtitle = buildSubtitle(treatments.map((treatment) => treatment.name).join(", "));
-  const isSubtitleTooLong = isNarrow && Boolean(action) && fullSubtitle.length > MAX_SUBTITLE_LENGTH;
+  const isSubtitleTooLong =
+    isNarrow && Boolean(action) && fullSubtitle.length > MAX_SUBTITLE_LENGTH;
 
   return (
     <StatusChangeHighlight record={{ id: appointment.id, status: step || appointment.status }}>

@@ -108,7 +108,8 @@ export function useNextAppointmentItems(todayCount: number): HomeItems {
       ...createCardRows(key, appointments, (appointment) => (
         <AppointmentRow
           appointment={appointment}
-          isNarrow={isNarrow} offersDone={finishable.includes(appointment)}
+          isNarrow={isNarrow}
+          offersDone={finishable.includes(appointment)}
           stepActions={stepActions}
         />
       )),

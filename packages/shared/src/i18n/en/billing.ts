@@ -82,6 +82,7 @@ export const billing = {
     reason: "Reason",
     placeholder: "Entered twice, wrong amount…",
     done: "Voided",
+    undoReason: "Entered by mistake",
     summary: "Voided: {{reason}}",
   },
   price: {

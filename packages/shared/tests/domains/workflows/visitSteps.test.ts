@@ -1,5 +1,8 @@
 import { listRemainingSteps } from "../../../src/domains/scheduling/rules/visitProgress";
-import { isCollectedByClient, listVisitSteps } from "../../../src/domains/workflows/selectors/visitSteps";
+import {
+  isCollectedByClient,
+  listVisitSteps,
+} from "../../../src/domains/workflows/selectors/visitSteps";
 import { buildMayInstant, buildStay } from "../../support/boardingRecords";
 import { buildAppointment, buildCache, buildOrganisation } from "../../support/records";
 
@@ -27,8 +30,13 @@ test.each([
   ["in", 8, false],
   ["in", 4, true],
   ["reserved", 8, true],
-])("with a stay that is %s until %i May, the client collects on 4 May: %s", (status, day, expected) => {
-  const cache = buildCache({ stays: [buildStay({ status, plannedOut: buildMayInstant(day, "17:00") })] });
+])(
+  "with a stay that is %s until %i May, the client collects on 4 May: %s",
+  (status, day, expected) => {
+    const cache = buildCache({
+      stays: [buildStay({ status, plannedOut: buildMayInstant(day, "17:00") })],
+    });
 
-  expect(isCollectedByClient(cache, buildAppointment())).toBe(expected);
-});
+    expect(isCollectedByClient(cache, buildAppointment())).toBe(expected);
+  },
+);

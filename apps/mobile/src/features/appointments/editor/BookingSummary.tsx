@@ -3,7 +3,10 @@ import {
   getStaffShortName,
   listAppointmentStaff,
 } from "@faunaday/shared/domains/identity/selectors/staff";
-import { hasScheduleWarning } from "@faunaday/shared/domains/scheduling/selectors/schedule";
+import {
+  hasScheduleWarning,
+  type ScheduleCheck,
+} from "@faunaday/shared/domains/scheduling/selectors/schedule";
 import { formatDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -15,6 +18,15 @@ import { useCacheSelector } from "@/stores/records";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import type { AppointmentFormState, BookingPeriod } from "./useAppointmentForm";
+
+/** The full warning may be outside the viewport, so the summary names its most severe cause. */
+function summariseWarning(checks: readonly ScheduleCheck[]): string {
+  if (checks.some(({ conflicts }) => conflicts.length > 0))
+    return t("appointments.warnings.summaries.overlap");
+  return checks.some(({ timeOff }) => timeOff.length > 0)
+    ? t("appointments.warnings.summaries.timeOff")
+    : t("appointments.warnings.summaries.outsideHours");
+}
 
 interface BookingSummaryProps {
   formState: AppointmentFormState;
@@ -45,7 +57,7 @@ export function BookingSummary({
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {hasWarning
-          ? t("appointments.editor.checkTime")
+          ? summariseWarning(schedule.checks)
           : joinDetails(
               formatDate(values.date, "dayMonth"),
               total,

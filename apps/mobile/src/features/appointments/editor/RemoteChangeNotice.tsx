@@ -12,7 +12,7 @@ import { useRecord } from "@/stores/records";
 import { useAppointmentSummary } from "../useAppointmentSummary";
 import type { AppointmentForm } from "./editorValues";
 
-const COMPARED_FIELDS = ["start", "end", "staffUserId", "status"] as const;
+const COMPARED_FIELDS = ["start", "end", "staffUserId", "animalId", "status"] as const;
 
 interface RemoteChangeNoticeProps {
   form: AppointmentForm;
@@ -27,7 +27,7 @@ export function RemoteChangeNotice({
   timezone,
 }: RemoteChangeNoticeProps): ReactNode {
   const currentRecord = useRecord("appointments", savedRecord.id) ?? savedRecord;
-  const { staffName } = useAppointmentSummary(currentRecord);
+  const { animal, staffName } = useAppointmentSummary(currentRecord);
   const { isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   // While the screen closes, the cache already holds this form's own change.
   if (isSubmitting || isSubmitSuccessful) return null;
@@ -39,6 +39,7 @@ export function RemoteChangeNotice({
       icon={RefreshCw}
       title={t("appointments.editor.changedElsewhere")}
       message={joinDetails(
+        currentRecord.animalId !== savedRecord.animalId && animal?.name,
         t(`appointments.statuses.${currentRecord.status}`),
         formatDateTime(currentRecord.start, timezone),
         staffName && t("appointments.withStaff", { staffName }),

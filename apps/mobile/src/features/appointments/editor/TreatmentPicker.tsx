@@ -96,26 +96,26 @@ export function TreatmentPicker({
       {treatments.length > 0 && (
         <ListCard>
           {treatments.map(({ name, colorHex, minutes }, index) => (
-            <View key={index} className="flex-row items-center gap-1.5 px-cardPadding py-2.5">
-              <View className="flex-1">
-                <NumberStepper
-                  label={name}
-                  leading={<ColorDot color={colorHex} size={12} />}
-                  value={minutes}
-                  {...TREATMENT_MINUTES_LIMITS}
-                  step={DURATION_STEP_MINUTES}
-                  formatValue={(value) => t("units.minutes", { minutes: value })}
-                  onChange={(value) => changeItem(index, { minutes: value })}
-                />
-              </View>
-              {items[index] && (
-                <ItemPriceButton
-                  appointmentId={appointmentId}
-                  item={items[index]}
-                  isShort
-                  onChange={(price) => changeItem(index, price)}
-                />
-              )}
+            <View key={index} className="px-cardPadding py-2.5">
+              <NumberStepper
+                label={name}
+                leading={<ColorDot color={colorHex} size={12} />}
+                detail={
+                  items[index] && (
+                    <ItemPriceButton
+                      appointmentId={appointmentId}
+                      item={items[index]}
+                      isCompact
+                      onChange={(price) => changeItem(index, price)}
+                    />
+                  )
+                }
+                value={minutes}
+                {...TREATMENT_MINUTES_LIMITS}
+                step={DURATION_STEP_MINUTES}
+                formatValue={(value) => t("units.minutes", { minutes: value })}
+                onChange={(value) => changeItem(index, { minutes: value })}
+              />
             </View>
           ))}
         </ListCard>

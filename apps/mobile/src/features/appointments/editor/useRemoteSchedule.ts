@@ -8,7 +8,7 @@ import { useRecord } from "@/stores/records";
 
 import { getItemInputs, type AppointmentForm } from "./editorValues";
 
-const SCHEDULE_INPUT_NAMES = ["date", "clockTime", "items", "staffUserId"] as const;
+const SCHEDULE_INPUT_NAMES = ["date", "clockTime", "items", "staffUserId", "animalId"] as const;
 
 type ScheduleInput = Pick<AppointmentFormInput, (typeof SCHEDULE_INPUT_NAMES)[number]>;
 
@@ -25,6 +25,7 @@ function getScheduleInput(appointment: AppointmentRead, timezone: string): Sched
     clockTime: toClockTime(appointment.start, timezone),
     items: getItemInputs(appointment),
     staffUserId: appointment.staffUserId,
+    animalId: appointment.animalId,
   };
 }
 
@@ -51,7 +52,7 @@ export function useRemoteSchedule(
   return {
     baseRecord: {
       ...savedRecord,
-      ...pick(currentRecord, ["start", "end", "items", "staffUserId"]),
+      ...pick(currentRecord, ["start", "end", "items", "staffUserId", "animalId", "clientId"]),
     },
     remoteInput: pick(getScheduleInput(currentRecord, timezone), uneditedNames),
   };

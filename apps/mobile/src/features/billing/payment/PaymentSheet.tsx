@@ -1,8 +1,11 @@
-import { buildPaymentCreation } from "@faunaday/shared/domains/billing/actions/ledger";
+import {
+  buildEntryVoid,
+  buildPaymentCreation,
+} from "@faunaday/shared/domains/billing/actions/ledger";
 import { createPaymentSchema } from "@faunaday/shared/domains/billing/schemas/amounts";
 import { getBill, type Bill } from "@faunaday/shared/domains/billing/selectors/bill";
 import { formatAmount, formatAmountInput } from "@faunaday/shared/formatters/money";
-import { formatClientName } from "@faunaday/shared/formatters/names";
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ClientRead, PaymentMethod } from "@faunaday/shared/types/api";
 import { useEffect, useRef, useState, type ReactNode } from "react";
@@ -14,7 +17,7 @@ import { BottomSheet } from "@/components/ui/BottomSheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAccess } from "@/stores/access";
 import { useNowMs } from "@/stores/clock";
-import { reportOutcome } from "@/stores/feedback";
+import { reportOutcome, showSnackbar } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
@@ -23,7 +26,12 @@ import { BillLines } from "./BillLines";
 import { ChargeSheet } from "./ChargeSheet";
 import { DeferralButtons } from "./DeferralButtons";
 import { MethodButtons } from "./MethodButtons";
-import { closePaymentSheet, usePaymentSheet, type PaymentRequest } from "./paymentRequests";
+import {
+  closePaymentSheet,
+  openPaymentSheet,
+  usePaymentSheet,
+  type PaymentRequest,
+} from "./paymentRequests";
 import { AmountField } from "../AmountField";
 import { AmountText } from "../AmountText";
 import { useCurrency } from "../useCurrency";
@@ -55,6 +63,15 @@ function PaymentSheet({ request, paymentId, client, isOpen }: PaymentSheetProps)
   const chargeSheet = useSheet();
   const isSavingRef = useRef(false);
 
+  /** Voids the payment, and opens the sheet again for the correct amount or method. */
+  async function undoPayment(): Promise<void> {
+    const payment = workspace.cache.getRecord("payments", paymentId);
+    if (!payment) return;
+    const mutation = buildEntryVoid(payment, t("billing.voiding.undoReason"), membership.userId);
+    if (await reportOutcome(workspace.saveMutations(mutation)))
+      openPaymentSheet({ ...request, coversSnackbar: false });
+  }
+
   async function savePayment(method: PaymentMethod, amountMinor: number): Promise<void> {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
@@ -71,13 +88,16 @@ function PaymentSheet({ request, paymentId, client, isOpen }: PaymentSheetProps)
       },
       membership.userId,
     );
-    const isSaved = await reportOutcome(
-      workspace.saveMutations(mutation),
-      t(`billing.sheet.saved.${kind}`, { amount: formatAmount(amountMinor, currency) }),
-    );
+    const isSaved = await reportOutcome(workspace.saveMutations(mutation));
     isSavingRef.current = isSaved;
-    if (isSaved) closePaymentSheet();
-    else setPaidBill(undefined);
+    if (!isSaved) return setPaidBill(undefined);
+
+    const message = joinDetails(
+      t(`billing.sheet.saved.${kind}`, { amount: formatAmount(amountMinor, currency) }),
+      t(`billing.methods.${method}`),
+    );
+    showSnackbar(message, { label: t("common.undo"), onPress: undoPayment });
+    closePaymentSheet();
   }
 
   function selectMethod(method: PaymentMethod): void {

@@ -19,7 +19,8 @@ export type ItemPrice = Pick<AppointmentItemInput, "priceMinor" | "isCustomPrice
 interface ItemPriceButtonProps {
   appointmentId: string;
   item: AppointmentItemInput;
-  isShort?: boolean;
+  /** One line tall and start-aligned, for a position under the treatment's name. */
+  isCompact?: boolean;
   onChange: (price: ItemPrice) => Promise<void> | void;
 }
 
@@ -27,7 +28,7 @@ interface ItemPriceButtonProps {
 export function ItemPriceButton({
   appointmentId,
   item,
-  isShort,
+  isCompact,
   onChange,
 }: ItemPriceButtonProps): ReactNode {
   const treatmentType = useRecord("treatmentTypes", item.treatmentTypeId);
@@ -42,7 +43,7 @@ export function ItemPriceButton({
     <>
       <Touchable
         aria-label={t("billing.price.label", { name, amount })}
-        className="min-h-11 min-w-11 items-end justify-center rounded-tile"
+        className={`min-h-11 min-w-11 justify-center rounded-tile ${isCompact ? "-my-3 self-start" : "items-end"}`}
         onPress={() => sheet.openSheet()}
       >
         {priceMinor === null ? (
@@ -50,7 +51,12 @@ export function ItemPriceButton({
             {t("billing.price.title")}
           </Text>
         ) : (
-          <AmountText amountMinor={priceMinor} isShort={isShort} color="accentText" />
+          <AmountText
+            amountMinor={priceMinor}
+            isShort={isCompact}
+            variant={isCompact ? "label" : "title"}
+            color="accentText"
+          />
         )}
       </Touchable>
       <PriceSheet
