@@ -20,7 +20,7 @@ const records = {
       createdAt: "2027-02-01T00:00:00Z",
     }),
   ],
-  boxes: [buildBox()],
+  boxes: [buildBox(), buildBox({ id: "box-2", locationId: "location-2" })],
   clients: [buildClient()],
   animals: [buildAnimal({ createdAt: NOW })],
   appointments: [
