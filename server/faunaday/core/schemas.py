@@ -3,7 +3,7 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from pydantic import BaseModel, ConfigDict, Field
+from pydantic import BaseModel, ConfigDict, Field, JsonValue
 from pydantic.alias_generators import to_camel
 
 from faunaday.core.fields import Instant, LongText, ShortText
@@ -53,6 +53,11 @@ class RecordRead(ApiModel):
     sync_version: int
     created_at: datetime
     deleted_at: datetime | None
+
+
+def declare_upgrade_default(value: JsonValue) -> Any:
+    """Declare what an app shows in a required field of a record from before that field existed."""
+    return Field(json_schema_extra={"default": value})
 
 
 class Conflict(ApiModel):

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from faunaday.core.enums import Module
 from faunaday.core.fields import Name
-from faunaday.core.schemas import ApiModel, RecordRead
+from faunaday.core.schemas import ApiModel, RecordRead, declare_upgrade_default
 from faunaday.core.weights import WeightUnit
 from faunaday.models.animal import Species
 from faunaday.models.organisation import BusinessType
@@ -27,8 +27,8 @@ class OrganisationRead(RecordRead):
     modules: list[Module]
     booking_slug: str
     is_online_booking_enabled: bool
-    booking_species: list[Species]
-    booking_stay_kinds: list[StayKind]
+    booking_species: list[Species] = declare_upgrade_default(list(Species))
+    booking_stay_kinds: list[StayKind] = declare_upgrade_default(list(StayKind))
     are_reminders_enabled: bool
     required_vaccinations: list[RequiredVaccination]
     is_setup_dismissed: bool

@@ -4,6 +4,7 @@ import { createMemoryPlatform } from "./memoryPlatform";
 import { groupByCollection } from "../../src/offline/cache/cacheStorage";
 import { listCacheEntries } from "../../src/offline/cache/RecordCache";
 import { Workspace } from "../../src/offline/session/Workspace";
+import { RECORD_SCHEMA_HASH } from "../../src/types/api";
 
 const getToken = async () => "token";
 
@@ -14,6 +15,7 @@ export class FeedDevice {
   /** A first sync skips the first omittedEntryCount entries. */
   historyCutoff = { date: null, omittedEntryCount: 0 };
   restoredBackup;
+  schemaHash = RECORD_SCHEMA_HASH;
   platform = createMemoryPlatform({ httpAdapter: (request) => this.answerRequest(request) });
   cacheStore = this.platform.openStore("user-1.org-1.cache");
   workspace = this.createWorkspace();
@@ -58,6 +60,7 @@ export class FeedDevice {
       hasMore: false,
       resetRequired,
       restoredBackup: resetRequired ? this.restoredBackup : null,
+      schemaHash: this.schemaHash,
       serverTime: new Date().toISOString(),
     };
     return { status: 200, data, config };

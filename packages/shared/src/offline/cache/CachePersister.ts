@@ -8,6 +8,7 @@ import {
   type CacheUpdate,
   type StoredCache,
 } from "./cacheStorage";
+import { upgradeEntries } from "./missingFields";
 import type { CacheEntry, RecordCache } from "./RecordCache";
 import { logError } from "../../logging/logger";
 import { generateId } from "../storage/ids";
@@ -35,7 +36,9 @@ export class CachePersister {
     }
     const { batches, ...metadata } = storedCache;
     this.cacheId = metadata.cacheId;
-    this.cache.replaceServerRecords(batches.flatMap(({ entries }) => entries));
+    const entries = batches.flatMap((batch) => batch.entries);
+    upgradeEntries(entries, metadata.position.schemaHash, this.cache);
+    this.cache.replaceServerRecords(entries);
     await this.compactBatches(batches);
     return metadata;
   }

@@ -1,17 +1,16 @@
-import { attempt } from "es-toolkit";
-
 import {
   createPosition,
-  parseStoredPosition,
   POSITION_KEY,
   serialiseCacheUpdate,
   type FeedPosition,
 } from "./cacheStorage";
+import { upgradeEntries } from "./missingFields";
 import { listCacheEntries, type CacheEntry, type RecordCache } from "./RecordCache";
 import { fetchChanges } from "../../api/sync";
 import type { HttpClient } from "../../http/httpClient";
 import type { CollectionName } from "../../types/records";
 import type { KeyValueStore, StorageEntry } from "../storage/platform";
+import { parseStoredJson } from "../storage/storedEntries";
 
 const SUMMARY_KEY = "summary";
 /** What the organisation switcher reads. */
@@ -43,13 +42,14 @@ export class CacheSummary {
 
   /** Resolves to the stored position, or to undefined if there is no valid summary. */
   async loadFromStorage(): Promise<FeedPosition | undefined> {
-    const [summaryJson, positionJson] = await Promise.all([
+    const [summaryJson = "null", positionJson = "null"] = await Promise.all([
       this.store.readValue(SUMMARY_KEY),
       this.store.readValue(POSITION_KEY),
     ]);
-    const [, summary] = attempt(() => JSON.parse(summaryJson ?? "null") as StoredSummary | null);
-    const [, position] = attempt(() => parseStoredPosition(positionJson));
+    const summary = parseStoredJson(summaryJson) as StoredSummary | null;
+    const position = parseStoredJson(positionJson) as FeedPosition | null;
     if (!position || summary?.cursor !== position.cursor) return undefined;
+    upgradeEntries(summary.entries, position.schemaHash, this.cache);
     this.cache.mergeServerRecords(summary.entries);
     return position;
   }
@@ -67,6 +67,7 @@ export class CacheSummary {
       if (page.cursor === position.cursor) return true;
 
       const entries = listCacheEntries(page.changes);
+      upgradeEntries(entries, page.schemaHash, this.cache);
       this.cache.mergeServerRecords(
         entries.filter(({ collection }) => SUMMARY_COLLECTIONS.includes(collection)),
       );

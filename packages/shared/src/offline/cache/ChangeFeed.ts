@@ -3,6 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { CachePersister } from "./CachePersister";
 import { createPosition, type FeedPosition } from "./cacheStorage";
+import { upgradeEntries } from "./missingFields";
 import { listCacheEntries, type CacheEntry, type RecordCache } from "./RecordCache";
 import { fetchChanges, fetchHistoryPage } from "../../api/sync";
 import type { HttpClient } from "../../http/httpClient";
@@ -69,14 +70,14 @@ export class ChangeFeed {
   /** Fetches a history route into the cache. It runs once per path, as the feed updates the result. */
   async loadHistory(path: string): Promise<void> {
     if (this.state.getState().historyPaths.includes(path)) return;
-    const { resetCount } = this.state.getState();
+    const { resetCount, position } = this.state.getState();
     let cursor: string | null = null;
     do {
       const page = await fetchHistoryPage(this.http, path, cursor);
       // The response may hold records that the member can no longer see.
       if (this.state.getState().resetCount !== resetCount) return;
       cursor = page.nextCursor;
-      const entries = this.mergeIntoCache(page.changes);
+      const entries = this.mergeIntoCache(page.changes, position?.schemaHash);
       // One write, so that a restart never loads the last page without its path.
       await this.persister.saveUpdate({ entries, historyPaths: cursor ? [] : [path] });
     } while (cursor);
@@ -101,16 +102,17 @@ export class ChangeFeed {
   }
 
   /** Returns the entries that were newer than the cached ones. */
-  private mergeIntoCache(changes: Changes): CacheEntry[] {
+  private mergeIntoCache(changes: Changes, schemaHash: string | undefined): CacheEntry[] {
     const entries = listCacheEntries(changes).filter((entry) =>
       this.cache.isNewerThanCached(entry),
     );
+    upgradeEntries(entries, schemaHash, this.cache);
     this.cache.mergeServerRecords(entries);
     return entries;
   }
 
   private async mergeChanges(changes: Changes, position: FeedPosition): Promise<void> {
-    const entries = this.mergeIntoCache(changes);
+    const entries = this.mergeIntoCache(changes, position.schemaHash);
     const hasCursorChanged = position.cursor !== this.state.getState().position?.cursor;
     if (!hasCursorChanged && entries.length === 0) return;
 
@@ -131,6 +133,7 @@ export class ChangeFeed {
 
     await this.persister.clearStore();
     const position = createPosition(page);
+    upgradeEntries(entries, page.schemaHash, this.cache);
     this.cache.replaceServerRecords(entries);
     this.state.setState(({ resetCount }) => ({
       position,

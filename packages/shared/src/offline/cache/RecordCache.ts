@@ -1,7 +1,7 @@
-import { groupBy, isEqual } from "es-toolkit";
+import { cloneDeep, groupBy, isEqual } from "es-toolkit";
 
-import { CREATION_DEFAULTS } from "./creationDefaults";
 import { mergePatchFields } from "./listFields";
+import { addMissingFields } from "./missingFields";
 import { RecordTable, type IndexKeyFunction } from "./RecordTable";
 import type { AnyRecord, CollectionName, RecordOf, RecordPatch } from "../../types/records";
 
@@ -186,27 +186,18 @@ export class RecordCache {
   ): AnyRecord | undefined {
     let record = serverRecord;
     for (const patch of recordPatches) {
-      const { id, fields, isCreation } = patch;
-      if (isCreation)
-        record ??= {
-          id,
-          orgId: this.orgId,
-          syncVersion: 0,
-          deletedAt: null,
-          ...this.getCreationDefaults(patch),
-          ...fields,
-        } as AnyRecord;
+      if (patch.isCreation) record ??= this.createRecord(patch);
       else if (record) record = { ...record, ...mergePatchFields(record, patch) };
     }
     return record;
   }
 
-  /** A stored creation lacks the fields that its record has gained since it was queued. */
-  private getCreationDefaults({ collection, fields }: RecordPatch): Partial<AnyRecord> {
-    const defaults = CREATION_DEFAULTS[collection] ?? {};
-    if (!("clientId" in defaults) || "clientId" in fields || !("animalId" in fields))
-      return defaults;
-    return { ...defaults, clientId: this.getRecord("animals", fields.animalId)?.clientId ?? null };
+  private createRecord({ collection, id, fields }: RecordPatch): AnyRecord {
+    const baseFields = { id, orgId: this.orgId, syncVersion: 0, deletedAt: null };
+    // A copy, because the queued request can share objects with fields.
+    const record = { ...baseFields, ...cloneDeep(fields) } as AnyRecord;
+    addMissingFields({ collection, record }, (animalId) => this.getRecord("animals", animalId));
+    return record;
   }
 
   private getTable<C extends CollectionName>(collection: C): RecordTable<RecordOf<C>> {

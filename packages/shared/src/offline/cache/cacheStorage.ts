@@ -6,13 +6,15 @@
 import { chunk, groupBy, mapValues, omit } from "es-toolkit";
 
 import { listCacheEntries, type CacheEntry } from "./RecordCache";
-import { RECORD_SCHEMA_HASH, type ChangeFeedPage, type Changes } from "../../types/api";
+import type { ChangeFeedPage, Changes } from "../../types/api";
 import { generateId } from "../storage/ids";
 import type { StorageEntry } from "../storage/platform";
 
 export const CACHE_ID_KEY = "cacheId";
 export const MAX_BATCH_RECORD_COUNT = 2000;
 export const POSITION_KEY = "position";
+/** Where release 0.1.0 stored the position. */
+const LEGACY_POSITION_KEY = "position.v3";
 const BATCH_KEY_PREFIX = "batch:";
 const HISTORY_KEY_PREFIX = "history:";
 
@@ -23,11 +25,6 @@ export interface FeedPosition extends Omit<
   isFirstSyncComplete: boolean;
   /** The server time of the first page in the cache. */
   startedAt?: string;
-}
-
-interface StoredPosition extends FeedPosition {
-  /** RECORD_SCHEMA_HASH of the app that wrote the cache. schemaHash is the server's. */
-  appSchemaHash: string;
 }
 
 export interface Batch {
@@ -85,36 +82,19 @@ export function serialiseCacheUpdate({
   );
   for (const path of historyPaths) storageEntries.push([HISTORY_KEY_PREFIX + path, "true"]);
   if (cacheId) storageEntries.push([CACHE_ID_KEY, cacheId]);
-  if (position) {
-    const storedPosition: StoredPosition = { ...position, appSchemaHash: RECORD_SCHEMA_HASH };
-    storageEntries.push([POSITION_KEY, JSON.stringify(storedPosition)]);
-  }
+  if (position) storageEntries.push([POSITION_KEY, JSON.stringify(position)]);
   return storageEntries;
 }
 
-/**
- * False after an app update that changed a record schema, unless the server was updated first and
- * has already sent the records in that schema.
- */
-function isSchemaCompatible({ appSchemaHash, schemaHash }: StoredPosition): boolean {
-  return appSchemaHash === RECORD_SCHEMA_HASH || schemaHash === RECORD_SCHEMA_HASH;
-}
-
-/** Returns undefined if the position is missing or incompatible. Throws on invalid JSON. */
-export function parseStoredPosition(json: string | undefined): FeedPosition | undefined {
-  const position = json ? (JSON.parse(json) as StoredPosition) : undefined;
-  return position && isSchemaCompatible(position) ? position : undefined;
-}
-
-/** Returns undefined if the cache is empty, incomplete or incompatible. Throws on invalid JSON. */
+/** Returns undefined if the cache is empty or incomplete. Throws on invalid JSON. */
 export function parseStoredCache(values: ReadonlyMap<string, string>): StoredCache | undefined {
   const cacheId = values.get(CACHE_ID_KEY);
-  const position = parseStoredPosition(values.get(POSITION_KEY));
-  if (!cacheId || !position) return undefined;
+  const positionJson = values.get(POSITION_KEY) ?? values.get(LEGACY_POSITION_KEY);
+  if (!cacheId || !positionJson) return undefined;
 
   return {
     cacheId,
-    position,
+    position: JSON.parse(positionJson) as FeedPosition,
     historyPaths: [...values.keys()]
       .filter((key) => key.startsWith(HISTORY_KEY_PREFIX))
       .map((key) => key.slice(HISTORY_KEY_PREFIX.length)),
