@@ -20,6 +20,54 @@ function retagSecondPhoto(fields, tag) {
   return listPhotoPairs(cache, "animal-1");
 }
 
+test("two devices derive the same pair id for an appointment", () => {
+  const [pair, otherDevicePair] = [buildCache(), buildCache()].map((cache) =>
+    getAppointmentPair(cache, buildAppointment()),
+  );
+
+  expect(pair.id).toBe(otherDevicePair.id);
+});
+
+test("a photo without appointmentId uses the pair of that date's appointment", () => {
+  const cache = buildCache({ appointments: [buildAppointment()] });
+
+  expect(getPairForDate(cache, "animal-1", "2027-05-04", TIMEZONE)).toEqual(
+    getAppointmentPair(cache, buildAppointment()),
+  );
+});
+
+test("photos without an appointment get one pair id per date", () => {
+  const [pair, nextDayPair] = ["2027-05-04", "2027-05-05"].map((date) =>
+    getPairForDate(buildCache(), "animal-1", date, TIMEZONE),
+  );
+
+  expect(pair.id).not.toBe(nextDayPair.id);
+});
+
+test("a pair shows the newest photo of each side", () => {
+  const cache = buildCache({
+    media: [
+      buildMedia({
+        id: "retake",
+        pairId: "pair-1",
+        tag: "before",
+        createdAt: "2027-05-04T08:01:00Z",
+      }),
+      buildMedia({
+        id: "first",
+        pairId: "pair-1",
+        tag: "before",
+        createdAt: "2027-05-04T08:00:00Z",
+      }),
+      buildMedia({ id: "result", pairId: "pair-1", tag: "after" }),
+    ],
+  });
+
+  expect(listPhotoPairs(cache, "animal-1")).toMatchObject([
+    { before: { id: "retake" }, after: { id: "result" } },
+  ]);
+});
+
 test("an appointment that is booked after the before photo shares its pair", () => {
   const appointment = buildAppointment();
   const cache = buildCache({

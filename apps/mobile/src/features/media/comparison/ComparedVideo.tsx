@@ -1,11 +1,10 @@
-import { formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { formatTime } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { countBy } from "es-toolkit";
 import { useEvent } from "expo";
-import { VideoView, type VideoPlayer } from "expo-video";
+import type { VideoPlayer } from "expo-video";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -14,11 +13,11 @@ import { Text } from "@/components/ui/Text";
 import type { MediaFile } from "@/stores/media";
 import { useActiveLocation } from "@/stores/workspace";
 
+import { MediaVideoView } from "../MediaVideoView";
 import { useMediaDateFormatter } from "../useMediaDateFormatter";
 import { DownloadStatus } from "../viewer/FileSummary";
 
 const FRAME_STYLE = { aspectRatio: 16 / 10 };
-const VIDEO_STYLE = { width: "100%", height: "100%" } as const;
 
 interface ComparedVideoProps {
   label: string;
@@ -56,14 +55,7 @@ export function ComparedVideo({
         style={FRAME_STYLE}
       >
         {file.uri && status !== "error" ? (
-          <VideoView
-            player={player}
-            aria-label={formatMediaName(media)}
-            contentFit="contain"
-            surfaceType="textureView"
-            playsInline
-            style={VIDEO_STYLE}
-          />
+          <MediaVideoView media={media} player={player} />
         ) : (
           <View className="gap-3 px-8">
             <DownloadStatus file={file} />

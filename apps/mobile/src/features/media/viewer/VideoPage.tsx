@@ -1,8 +1,7 @@
-import { formatMediaName } from "@faunaday/shared/domains/records/formatters/media";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { useEvent } from "expo";
-import { useVideoPlayer, VideoView } from "expo-video";
+import { useVideoPlayer } from "expo-video";
 import Play from "lucide-react-native/icons/play";
 import { useEffect, useState, type ReactNode } from "react";
 
@@ -12,8 +11,7 @@ import { useMediaFile } from "@/stores/media";
 
 import { DownloadStatus, FileSummary } from "./FileSummary";
 import type { ViewerPageProps } from "./ViewerPage";
-
-const VIDEO_STYLE = { width: "100%", height: "100%" } as const;
+import { MediaVideoView } from "../MediaVideoView";
 
 function VideoPlayback({ media, uri }: { media: MediaRead; uri: string }): ReactNode {
   const player = useVideoPlayer(uri);
@@ -29,17 +27,7 @@ function VideoPlayback({ media, uri }: { media: MediaRead; uri: string }): React
       </FileSummary>
     );
   }
-  // Android's default SurfaceView does not follow the pager's transform.
-  return (
-    <VideoView
-      player={player}
-      aria-label={formatMediaName(media)}
-      contentFit="contain"
-      surfaceType="textureView"
-      playsInline
-      style={VIDEO_STYLE}
-    />
-  );
+  return <MediaVideoView media={media} player={player} />;
 }
 
 /** A video can be 200 MB, so it is downloaded only when the user presses Play. */
