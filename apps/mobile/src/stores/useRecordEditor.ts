@@ -27,6 +27,8 @@ export interface RecordEditor<C extends CollectionName> extends EditorState<C> {
   isSaved: boolean;
   /** Adds fields, which the form now shows, to savedRecord and initialRecord. */
   rebaseRecord(fields: Partial<RecordOf<C>>): void;
+  /** Starts the next edit of a form that stays open after it has saved fields. */
+  restartEditing(fields: Partial<RecordOf<C>>): void;
 }
 
 function createEditorState<C extends CollectionName>(
@@ -65,6 +67,18 @@ function createEditorState<C extends CollectionName>(
   };
 }
 
+function rebaseState<C extends CollectionName>(
+  state: EditorState<C>,
+  fields: Partial<RecordOf<C>>,
+): EditorState<C> {
+  const { savedRecord, initialRecord } = state;
+  return {
+    ...state,
+    savedRecord: savedRecord && { ...savedRecord, ...fields },
+    initialRecord: initialRecord && { ...initialRecord, ...fields },
+  };
+}
+
 /**
  * Reads the record once, so a change from another device never resets the form. A form that edits
  * part of a record passes fieldNames, so that it never replaces another form's rejected change.
@@ -88,12 +102,12 @@ export function useRecordEditor<C extends CollectionName>(
       setIsSaved(true);
     },
     rebaseRecord(fields) {
-      const { savedRecord, initialRecord } = state;
-      setState({
-        ...state,
-        savedRecord: savedRecord && { ...savedRecord, ...fields },
-        initialRecord: initialRecord && { ...initialRecord, ...fields },
-      });
+      setState(rebaseState(state, fields));
+    },
+    restartEditing(fields) {
+      const currentState = createEditorState(workspace, collection, state.recordId, fieldNames);
+      setState(rebaseState(currentState, fields));
+      setIsSaved(false);
     },
   };
 }

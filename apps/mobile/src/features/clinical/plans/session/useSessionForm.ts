@@ -21,7 +21,6 @@ import type { SchemaForm } from "@/components/forms/useSchemaForm";
 import { useLeaveConfirmation } from "@/components/layout/useLeaveConfirmation";
 import { useToday } from "@/stores/clock";
 import { reportOutcome } from "@/stores/feedback";
-import { useRecord } from "@/stores/records";
 import type { RecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
 
@@ -47,8 +46,7 @@ export function useSessionForm(
   editor: RecordEditor<"sessions">,
   plan: TreatmentPlanRead,
 ): SessionFormState {
-  const workspace = useWorkspace();
-  const { cache } = workspace;
+  const { cache } = useWorkspace();
   const today = useToday();
   const { recordId, savedRecord, initialRecord } = editor;
   const form = useRecordForm(editor, planSessionSchema, (record) => ({
@@ -57,13 +55,12 @@ export function useSessionForm(
     measurements: plan.measures.map(({ measureId }) => buildMeasurementInput(record, measureId)),
   }));
   const { isDirty } = useFormState({ control: form.control });
-  const isStored = useRecord("sessions", recordId) !== undefined;
-  const { clearDraft } = useFormDraft(
-    form,
-    `session:${initialRecord || isStored ? recordId : plan.id}`,
-  );
-  // What the form last saved. Only the fields that differ from it are sent.
-  const lastSavedRef = useRef<PlanSessionRead>(undefined);
+  const { clearDraft } = useFormDraft(form, `session:${initialRecord ? recordId : plan.id}`);
+  // The screen can close between a save and the next render, while isDirty is still true.
+  const isEditorStaleRef = useRef(false);
+  useEffect(() => {
+    isEditorStaleRef.current = false;
+  }, [savedRecord]);
 
   // The plan can gain a measure while the session is open.
   const { getValues, setValue } = form;
@@ -82,21 +79,17 @@ export function useSessionForm(
         plan.measures.some((measure) => measure.measureId === measureId),
       ),
     });
-    const baseRecord = lastSavedRef.current ?? savedRecord;
-    const isFirstSave = !lastSavedRef.current;
-    // The first save replaces a rejected change, which may have finished the session.
-    const done = (isFirstSave ? initialRecord : baseRecord)?.done ?? false;
     const appointment = cache.getRecord("appointments", initialRecord?.appointmentId);
     const appointmentId = appointment?.animalId === plan.animalId ? appointment.id : null;
-    const fields = { ...values, done };
-    const [mutation, otherMutation] = baseRecord
-      ? buildSessionUpdate(cache, baseRecord, fields)
+    // Saving replaces a rejected change, which may have finished the session.
+    const fields = { ...values, done: initialRecord?.done ?? false };
+    const [mutation, otherMutation] = savedRecord
+      ? buildSessionUpdate(cache, savedRecord, fields)
       : [buildSessionCreation(cache, { id: recordId, planId: plan.id, appointmentId, ...fields })];
-    if (isFirstSave) await editor.saveMutation(mutation, otherMutation);
-    else await workspace.saveMutations(mutation, otherMutation);
+    await editor.saveMutation(mutation, otherMutation);
 
-    const storedRecord = cache.getRecord("sessions", recordId);
-    lastSavedRef.current = storedRecord && { ...storedRecord, ...fields };
+    editor.restartEditing(fields);
+    isEditorStaleRef.current = true;
     form.reset(input);
     clearDraft();
   }
@@ -112,7 +105,7 @@ export function useSessionForm(
   }
 
   useLeaveConfirmation(isDirty, async () => {
-    if (await saveInput()) return true;
+    if (isEditorStaleRef.current || (await saveInput())) return true;
     const isDiscarded = await confirmDiscard();
     if (isDiscarded) clearDraft();
     return isDiscarded;
