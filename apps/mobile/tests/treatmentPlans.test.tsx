@@ -1,3 +1,4 @@
+import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import { buildPlan, buildSession } from "@faunaday/shared/testing/clinicalRecords";
 import {
   buildAnimal,
@@ -6,7 +7,7 @@ import {
   buildMembership,
 } from "@faunaday/shared/testing/records";
 import { range } from "es-toolkit";
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { fillField, pressControl, renderApp } from "./support/renderApp";
 
@@ -122,6 +123,30 @@ test("Share starts on the document without session notes", async () => {
   expect(await screen.findByText(/No session notes/)).toBeOnTheScreen();
 });
 
+test("emailing the session notes to the owner requires confirmation", async () => {
+  await renderApp("/treatment-plans/plan-1", {
+    records: { ...records, clients: [buildClient({ email: "hannah@example.org" })] },
+  });
+  await pressControl("Share plan");
+  await pressControl("For the vet", "radio");
+
+  await pressControl(/^Email to owner/);
+
+  expect(await screen.findByText(/This is the vet’s version/)).toBeOnTheScreen();
+});
+
+test("a booking that predates the plan can be added to it", async () => {
+  const { listQueuedRequests } = await renderApp("/treatment-plans/plan-1", {
+    records: { ...records, sessions: [] },
+  });
+
+  await pressControl(/to this plan$/);
+
+  expect(listQueuedRequests()).toMatchObject([
+    { path: "/sessions", body: { planId: "plan-1", appointmentId: "appointment-1" } },
+  ]);
+});
+
 describe("Book again", () => {
   const url = "/calendar/appointments/new?copyOfId=appointment-1&date=2027-05-11";
 
@@ -168,6 +193,26 @@ describe("a session", () => {
     await fillField("Knee", "154");
 
     expect(screen.getByText("+22° since session 1")).toBeVisible();
+  });
+
+  test("shows a colleague's notes that arrive after its first save", async () => {
+    const { workspace } = await renderApp("/sessions/session-1/edit", { records: measuredRecords });
+    await fillField("Knee", "154");
+    await pressControl("Add video or photo");
+
+    const sessions = [{ ...records.sessions[0], notes: "Laser, 5 min", syncVersion: 2 }];
+    await act(async () => workspace.cache.mergeServerRecords(listCacheEntries({ sessions })));
+
+    expect(screen.getByDisplayValue("Laser, 5 min", { includeHiddenElements: true })).toBeTruthy();
+  });
+
+  test("is created once when finishing closes its screen", async () => {
+    const { listQueuedRequests } = await renderApp("/sessions/new?planId=plan-1", { records });
+    await fillField("Notes", "Treadmill");
+
+    await pressControl("Finish session");
+
+    expect(listQueuedRequests().filter(({ method }) => method === "POST")).toHaveLength(1);
   });
 
   test("saves its measures before its appointment is finished", async () => {

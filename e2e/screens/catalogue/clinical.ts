@@ -45,6 +45,7 @@ export const vet: SceneGroup = {
       path: "/visit-reports/{draftId}/edit",
       buttons: ["More actions", "Delete draft"],
     },
+    { name: "report-change-animal", path: "/visit-reports/{draftId}/animal" },
     { name: "report-recheck", path: "/visit-reports/{reportId}", buttons: ["Book recheck"] },
     { name: "template-new", path: "/visit-reports/{reportId}/template" },
     {

@@ -59,17 +59,18 @@ function parseDecimal(text: string): number {
 
 /** A zod transform to kilograms. */
 export function parsePoundsInput(input: PoundsInput, context: z.RefinementCtx): number {
-  const hasThousands = THOUSANDS_PATTERN.test(input.pounds.trim());
+  const poundsText = input.pounds.replace(/lbs?\s*$/i, "").trim();
+  const hasThousands = THOUSANDS_PATTERN.test(poundsText);
   const pounds =
-    parseDecimal(hasThousands ? input.pounds.replace(",", "") : input.pounds) +
-    parseDecimal(input.ounces) / OUNCES_PER_POUND;
+    parseDecimal(hasThousands ? poundsText.replace(",", "") : poundsText) +
+    parseDecimal(input.ounces.replace(/oz\s*$/i, "")) / OUNCES_PER_POUND;
   if (pounds >= MIN_POUNDS && pounds <= MAX_POUNDS) return round(pounds * KILOGRAMS_PER_POUND, 6);
   context.addIssue(t("validation.poundsAndOunces", { maximum: MAX_POUNDS }));
   return z.NEVER;
 }
 
 function parseKilograms(text: string, context: z.RefinementCtx): number {
-  const weightKg = parseDecimal(text);
+  const weightKg = parseDecimal(text.replace(/kgs?\s*$/i, ""));
   if (weightKg > 0 && weightKg <= MAX_WEIGHT_KG) return weightKg;
   context.addIssue(t("validation.positiveNumber", { maximum: MAX_WEIGHT_KG }));
   return z.NEVER;

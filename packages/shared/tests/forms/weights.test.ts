@@ -19,6 +19,7 @@ test.each([
   ["1,100", "", "1100 lb"],
   ["12,5", "", "12.5 lb"],
   ["12", "4", "12.25 lb"],
+  ["12 lbs", "4 oz", "12.25 lb"],
   ["1", "3.2", "1 lb 3.2 oz"],
   ["", "13.4", "13.4 oz"],
   ["", "20", "1 lb 4 oz"],
@@ -34,6 +35,10 @@ test.each(["0", "-3", "heavy", "11024"])(
     );
   },
 );
+
+test.each(["31.8 kg", "31,8KG"])("text=%j is read without its unit", (text) => {
+  expect(createWeightField().parse(text)).toBe(31.8);
+});
 
 test.each(WEIGHT_UNITS)("a weight shown in %s and saved again is unchanged", (unit) => {
   const animal = buildAnimal({ weightKg: 31.812345 });

@@ -10,6 +10,7 @@ from faunaday.infrastructure.documents import typography
 _HEIGHT = 96
 _SIDE_MARGIN = 36
 _LABEL_HEIGHT = 20
+_LABEL_GAP = 9
 
 
 def draw_line_chart(
@@ -32,6 +33,7 @@ def draw_line_chart(
     plot.xValueAxis.valueMin, plot.xValueAxis.valueMax = points[0][0], points[-1][0]
     plot.xValueAxis.valueSteps = list(labels_by_x)
     plot.xValueAxis.labelTextFormat = list(labels_by_x.values())
+    plot.xValueAxis.labels.dy = -_LABEL_GAP
     plot.yValueAxis.maximumTicks = 4
     plot.yValueAxis.rangeRound = "both"
     plot.yValueAxis.visibleGrid = True

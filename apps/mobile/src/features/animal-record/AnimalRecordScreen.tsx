@@ -32,6 +32,8 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
       {isEditable && <AnimalHeaderActions animal={animal} />}
     </ScreenHeader>
   );
+  const plansSection = access.clinical && <AnimalPlansSection key="plans" animal={animal} />;
+  const reportsSection = access.clinical && <AnimalReportsSection key="reports" animal={animal} />;
   const firstColumn = [
     <Fragment key="summary">
       <DeletedRecordNotice record={animal} />
@@ -41,12 +43,12 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
     </Fragment>,
     <AnimalMedicinesSection key="medicines" animal={animal} />,
     access.boarding && <AnimalStaysSection key="stays" animal={animal} />,
-    access.clinical && <AnimalPlansSection key="plans" animal={animal} />,
+    access.physio ? plansSection : reportsSection,
     <AnimalUpcomingSection key="upcoming" animalId={animal.id} />,
     <AnimalHistorySection key="history" animal={animal} />,
   ];
   const secondColumn = [
-    access.clinical && <AnimalReportsSection key="reports" animal={animal} />,
+    access.physio ? reportsSection : plansSection,
     access.breeding && <AnimalBreedingSection key="breeding" animal={animal} />,
     <AnimalMediaSection key="media" animal={animal} />,
     <AnimalHealthSection key="health" animal={animal} />,

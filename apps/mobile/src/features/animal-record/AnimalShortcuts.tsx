@@ -14,6 +14,7 @@ import { useBookingAction } from "@/features/boarding/useBookingAction";
 import { useLitterSummary } from "@/features/breeding/litters/useLitterSummary";
 import { openNewHealthRecord, openNewWeightEntry } from "@/features/health/healthNavigation";
 import { AnimalMediaShortcuts } from "@/features/media/AnimalMediaShortcuts";
+import { useActiveOrganisation } from "@/stores/workspace";
 
 const BUTTON_PROPS = { variant: "secondary", size: "small", className: "flex-1" } as const;
 
@@ -21,6 +22,8 @@ export function AnimalShortcuts({ animal }: { animal: AnimalRead }): ReactNode {
   const bookingAction = useBookingAction();
   const isNewborn =
     useLitterSummary(animal.litterId)?.status === "current" && isLivingOwnAnimal(animal);
+  const { businessTypes } = useActiveOrganisation().organisation;
+  const hasHealthShortcuts = businessTypes.some((businessType) => businessType !== "physio");
   return (
     <View className="gap-2.5">
       <ShortcutRow>
@@ -42,22 +45,24 @@ export function AnimalShortcuts({ animal }: { animal: AnimalRead }): ReactNode {
         )}
         <AnimalMediaShortcuts animal={animal} />
       </ShortcutRow>
-      <View className="flex-row gap-2.5">
-        <Button
-          {...BUTTON_PROPS}
-          icon={Syringe}
-          label={t("health.shortcuts.vaccine")}
-          onPress={() => openNewHealthRecord({ animalId: animal.id })}
-        />
-        {!isNewborn && (
+      {hasHealthShortcuts && (
+        <View className="flex-row gap-2.5">
           <Button
             {...BUTTON_PROPS}
-            icon={Weight}
-            label={t("health.shortcuts.weight")}
-            onPress={() => openNewWeightEntry(animal.id)}
+            icon={Syringe}
+            label={t("health.shortcuts.vaccine")}
+            onPress={() => openNewHealthRecord({ animalId: animal.id })}
           />
-        )}
-      </View>
+          {!isNewborn && (
+            <Button
+              {...BUTTON_PROPS}
+              icon={Weight}
+              label={t("health.shortcuts.weight")}
+              onPress={() => openNewWeightEntry(animal.id)}
+            />
+          )}
+        </View>
+      )}
     </View>
   );
 }

@@ -38,6 +38,7 @@ import { useWeightUnit, useWorkspace } from "@/stores/workspace";
 import { AnimalDetailFields } from "./AnimalDetailFields";
 import { SEX_OPTIONS, SPECIES_OPTIONS } from "./animalOptions";
 import { DuplicateMicrochipNotice } from "./DuplicateMicrochipNotice";
+import { useConfirmWeight } from "./useConfirmWeight";
 
 /** The form has no inputs for these fields, but must preserve them from a rejected creation. */
 const RELATIONSHIP_FIELDS = ["clientId", "damId", "sireId", "litterId", "isExternal"] as const;
@@ -55,6 +56,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
   const client = useRecord("clients", initialRecord?.clientId ?? clientId);
   const today = useToday();
   const weightUnit = useWeightUnit();
+  const confirmWeight = useConfirmWeight();
   const form = useRecordForm(editor, createAnimalSchema(today, savedRecord), (record) =>
     getAnimalInput(record, weightUnit),
   );
@@ -86,6 +88,11 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
     if (brokenRole && values.sex !== savedRecord?.sex) {
       form.setError("sex", { message: t(`animals.validation.parentSex.${brokenRole}`) });
       return false;
+    }
+    const { weightKg } = values;
+    if (weightKg !== null && weightKg !== initialRecord?.weightKg) {
+      const animal = { id: recordId, ...values };
+      if (!(await confirmWeight(animal, { weightKg, measuredOn: today }))) return false;
     }
     await editor.saveMutation(buildAnimalSave(values), buildWeightLogging(values));
     const openAction = {

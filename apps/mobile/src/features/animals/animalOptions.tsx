@@ -18,6 +18,6 @@ export const NEUTERED_OPTIONS = [
   { value: null, label: t("animals.neutered.unknown") },
 ];
 
-export function formatBreed(animal: AnimalRead): string {
+export function formatBreed(animal: Pick<AnimalRead, "breed" | "species">): string {
   return animal.breed ?? t(`animals.species.${animal.species}`);
 }

@@ -1,4 +1,5 @@
 import { listAnimalPlans } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
+import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -14,7 +15,7 @@ import { PlanListItem } from "./plans/PlanListItem";
 
 export function AnimalPlansSection({ animal }: { animal: AnimalRead }): ReactNode {
   const plans = useCacheSelector((cache) => listAnimalPlans(cache, animal.id));
-  const canAdd = !animal.deletedAt && !animal.deceasedOn;
+  const canAdd = isBookable(animal);
 
   function openNewPlan(): void {
     router.push({ pathname: "/treatment-plans/new", params: { animalId: animal.id } });

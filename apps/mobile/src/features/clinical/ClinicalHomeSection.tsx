@@ -5,7 +5,6 @@ import {
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
@@ -15,7 +14,7 @@ import { PreviewSection } from "@/components/ui/PreviewSection";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
 
-import { openSessionScheduler } from "./plans/navigation";
+import { openPlan, openSessionScheduler } from "./plans/navigation";
 
 function UnscheduledPlanItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
   const animal = useRecord("animals", plan.animalId);
@@ -39,7 +38,7 @@ function UnscheduledPlanItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
           onPress={() => openSessionScheduler(plan.id)}
         />
       }
-      onPress={() => router.push(`/treatment-plans/${plan.id}`)}
+      onPress={() => openPlan(plan.id)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { t } from "@faunaday/shared/i18n/translate";
+import { partition } from "es-toolkit";
 import type { ReactNode } from "react";
 
 import { Section } from "@/components/ui/Section";
@@ -17,11 +18,11 @@ export function HomeVisitsSection(): ReactNode {
   );
   if (visits.length === 0) return null;
 
-  const nextVisit = visits.find(({ status }) => status === "booked");
+  const [bookedVisits, endedVisits] = partition(visits, ({ status }) => status === "booked");
   return (
     <Section title={t("visitReports.homeVisits.title")}>
-      {visits.map((visit) => (
-        <HomeVisitCard key={visit.id} appointment={visit} isNext={visit === nextVisit} />
+      {[...bookedVisits, ...endedVisits].map((visit) => (
+        <HomeVisitCard key={visit.id} appointment={visit} isNext={visit === bookedVisits[0]} />
       ))}
     </Section>
   );

@@ -13,7 +13,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
-import { Badge, BadgeRow } from "@/components/ui/Badge";
+import { Badge } from "@/components/ui/Badge";
 import { CompactButton } from "@/components/ui/CompactButton";
 import { ListItem } from "@/components/ui/ListItem";
 import { CallButton } from "@/features/clients/CallButton";
@@ -66,18 +66,18 @@ export function HealthDueItem({ record }: { record: HealthRecordRead }): ReactNo
         onPress={() => router.push(`/animals/${animalId}/health`)}
       />
       <View className="-mt-2.5 min-h-11 flex-row flex-wrap items-center gap-x-1.5 px-cardPadding pb-2">
-        <DueBadge record={record} />
+        <View className="mb-1.5">
+          <DueBadge record={record} />
+        </View>
         <View className="ml-auto flex-row items-center gap-1.5">
           {booking && (
-            <BadgeRow>
-              <Badge
-                tone="success"
-                icon={CalendarCheck}
-                label={t("health.due.booked", {
-                  date: formatDay(toLocalDate(booking.start, location.timezone)),
-                })}
-              />
-            </BadgeRow>
+            <Badge
+              tone="success"
+              icon={CalendarCheck}
+              label={t("health.due.booked", {
+                date: formatDay(toLocalDate(booking.start, location.timezone)),
+              })}
+            />
           )}
           {client?.phone && !booking ? (
             <CompactButton

@@ -1,11 +1,13 @@
+import { buildMedicineCreation } from "@faunaday/shared/domains/records/actions/health";
 import {
   createMedicineSchema,
   getMedicineInput,
   type MedicineValues,
 } from "@faunaday/shared/domains/records/schemas/medicine";
+import { joinDetails } from "@faunaday/shared/formatters/names";
+import { formatWeight } from "@faunaday/shared/formatters/quantities";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
-  buildCreateMutation,
   buildDeleteMutation,
   buildUpdateMutation,
 } from "@faunaday/shared/offline/queue/mutationBuilders";
@@ -19,6 +21,7 @@ import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { AnimalAlert } from "@/features/animals/AnimalAlert";
 import { useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useWeightUnit } from "@/stores/workspace";
 
 import { MedicineFields } from "./MedicineFields";
 import { useNewLineParameters } from "./useNewLineParameters";
@@ -35,6 +38,7 @@ export function MedicineEditorScreen({ medicineId, name }: MedicineEditorScreenP
   const parameters = useNewLineParameters();
   const report = useRecord("visitReports", (initialRecord ?? parameters).visitReportId);
   const animal = useRecord("animals", report?.animalId);
+  const weightUnit = useWeightUnit();
   const startsOn = initialRecord?.startsOn ?? parameters.date;
   const form = useRecordForm(editor, createMedicineSchema(startsOn), (record) =>
     getMedicineInput(record ?? { name }),
@@ -46,11 +50,13 @@ export function MedicineEditorScreen({ medicineId, name }: MedicineEditorScreenP
     await editor.saveMutation(
       savedRecord
         ? buildUpdateMutation("medicines", savedRecord, fields)
-        : buildCreateMutation(
-            "medicines",
-            { id: recordId, animalId: animal.id, visitReportId: report.id, startsOn, ...fields },
-            { signedAt: null, stoppedOn: null },
-          ),
+        : buildMedicineCreation({
+            id: recordId,
+            animalId: animal.id,
+            visitReportId: report.id,
+            startsOn,
+            ...fields,
+          }),
     );
     goBack();
   };
@@ -58,7 +64,10 @@ export function MedicineEditorScreen({ medicineId, name }: MedicineEditorScreenP
   return (
     <FormScreen
       title={t(savedRecord ? "health.medicines.edit" : "health.medicines.new")}
-      subtitle={animal.name}
+      subtitle={joinDetails(
+        animal.name,
+        animal.weightKg !== null && formatWeight(animal.weightKg, weightUnit),
+      )}
       form={form}
       draftKey={`medicine:${medicineId ?? `${report.id}:${name ?? ""}`}`}
       headerAction={

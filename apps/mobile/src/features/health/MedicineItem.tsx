@@ -1,4 +1,4 @@
-import { formatMedicineDetails } from "@faunaday/shared/domains/records/formatters/health";
+import { formatMedicineCourse } from "@faunaday/shared/domains/records/formatters/health";
 import type { MedicineRead } from "@faunaday/shared/types/api";
 import Pill from "lucide-react-native/icons/pill";
 import type { ReactNode } from "react";
@@ -15,7 +15,8 @@ export function MedicineItem({ medicine, ...itemProps }: MedicineItemProps): Rea
   return (
     <ListItem {...itemProps} title={medicine.name} leading={<IconBadge icon={Pill} />}>
       {/* Not the subtitle, which would truncate long directions. */}
-      <Text variant="secondary">{formatMedicineDetails(medicine)}</Text>
+      {medicine.directions ? <Text variant="secondary">{medicine.directions}</Text> : null}
+      <Text variant="secondary">{formatMedicineCourse(medicine)}</Text>
     </ListItem>
   );
 }

@@ -1,4 +1,4 @@
-import { formatReportLine } from "@faunaday/shared/domains/clinical/formatters/reportLines";
+import { describeReportLine } from "@faunaday/shared/domains/clinical/formatters/reportLines";
 import type { LineCollection } from "@faunaday/shared/domains/clinical/selectors/reportLines";
 import {
   getServerReport,
@@ -23,7 +23,7 @@ import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useWeightUnit } from "@/stores/workspace";
 
 function SignedLineScreen({ line }: { line: RecordOf<LineCollection> }): ReactNode {
-  const weightUnit = useWeightUnit();
+  const { title, details } = describeReportLine(line, useWeightUnit());
   const animal = useRecord("animals", line.animalId);
   // Undefined for a member without clinical access, and for an old report until it is fetched.
   const report = useRecord("visitReports", line.visitReportId);
@@ -46,8 +46,9 @@ function SignedLineScreen({ line }: { line: RecordOf<LineCollection> }): ReactNo
     >
       <Card>
         <Text variant="title" selectable>
-          {formatReportLine(line, weightUnit)}
+          {title}
         </Text>
+        {details !== undefined && <Text selectable>{details}</Text>}
         {"notes" in line && line.notes !== "" && <Text selectable>{line.notes}</Text>}
       </Card>
       <Notice

@@ -23,6 +23,7 @@ import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card, ListCard } from "@/components/ui/Card";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
+import { useConfirmWeight } from "@/features/animals/useConfirmWeight";
 import { useNowMs, useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
@@ -54,6 +55,7 @@ export function WeightEntryEditorScreen({
       listWeightEntries(cache, animal.id).some(({ measuredAt }) => measuredAt),
   );
   const weightUnit = useWeightUnit();
+  const confirmWeight = useConfirmWeight();
   const { visitReportId, date } = useNewLineParameters();
   const form = useRecordForm(
     editor,
@@ -62,7 +64,10 @@ export function WeightEntryEditorScreen({
   );
   if (!animal) return <NotFoundScreen />;
 
-  const saveEntry = async (values: WeightEntryValues): Promise<void> => {
+  const saveEntry = async (values: WeightEntryValues): Promise<false | void> => {
+    const isWeightChanged = values.weightKg !== savedRecord?.weightKg;
+    if (isWeightChanged && !(await confirmWeight(animal, { id: recordId, ...values })))
+      return false;
     await editor.saveMutation(
       savedRecord
         ? buildWeightEntryUpdate(cache, savedRecord, values)

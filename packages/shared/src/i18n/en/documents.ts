@@ -6,6 +6,7 @@ export const documents = {
   shareHint: "Print, save or send it with another app",
   email: {
     action: "Email to owner",
+    confirmTitle: "Email it to {{name}}?",
     noAddress: "First add an email address for {{name}}",
     queued: "Sending to {{email}}",
     queuedOffline: "It will be emailed once you’re back online",
@@ -28,7 +29,7 @@ export const documents = {
     title: "Diary",
     description: "Every entry of this stay, with its photos. No care notes.",
   },
-  reportDescription: "The signed report, with its weight, vaccines, medicines and photos.",
+  reportDescription: "The report as it was signed, with its photos.",
   letterhead: {
     hint: "Shown on your PDFs, emails and booking page.",
     phone: "Phone",

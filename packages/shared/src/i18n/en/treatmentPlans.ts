@@ -115,8 +115,14 @@ export const treatmentPlans = {
     vetTitle: "Treatment report",
     vetDescription:
       "Everything the owner gets, plus the referral and every session’s notes, word for word.",
+    vetEmailWarning: "This is the vet’s version. It has every session’s notes, word for word.",
   },
-  join: { label: "Part of the treatment plan" },
+  join: {
+    label: "Part of the treatment plan",
+    unlinked: "Not in this plan",
+    add: "Add",
+    addBooking: "Add {{time}} to this plan",
+  },
   remainingBookings: {
     title: "Ended plans with bookings",
     completed: "{{name}}’s plan is completed",

@@ -7,7 +7,7 @@ export const visitReports = {
   addFollowUp: "Add follow-up",
   new: "New report",
   write: "Write report",
-  writeHint: "Reason, findings, diagnosis and therapy",
+  writeHint: "What you found, and what you did",
   continue: "Finish report",
   open: "Open report",
   chooseAnimal: "Who is this report about?",
@@ -31,7 +31,7 @@ export const visitReports = {
     reason: "Why the animal was seen",
     findings: "What you saw and measured",
     diagnosis: "What you concluded",
-    therapy: "Treatment, medication and advice",
+    therapy: "Treatment and advice",
   },
   history: { title: "Earlier visits", lastVisit: "Last visit, {{date}}: {{summary}}" },
   add: {
@@ -66,7 +66,7 @@ export const visitReports = {
   recheck: { action: "Book recheck", inDays: "In {{count}} days" },
   sign: {
     action: "Sign report",
-    title: "Sign this report?",
+    title: "Sign {{name}}’s report?",
     message:
       "It will be signed as {{name}} and can’t be changed afterwards. Corrections go in a follow-up.",
     confirm: "Sign",
@@ -81,6 +81,11 @@ export const visitReports = {
     field: "{{field}}: {{text}}",
     otherVersion: "The other version: {{text}}",
     notSignedTitle: "Not signed yet",
+  },
+  reassignment: {
+    action: "Change animal",
+    hint: "Move everything in this draft",
+    success: "Draft moved to {{name}}",
   },
   deletion: {
     action: "Delete draft",

@@ -3,7 +3,6 @@ import { formatHeadline } from "@faunaday/shared/formatters/headline";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { PlanStatus, TreatmentPlanRead } from "@faunaday/shared/types/api";
 import { createEnumLookup } from "@faunaday/shared/types/enums";
-import { router } from "expo-router";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import type { ReactNode } from "react";
 
@@ -13,6 +12,8 @@ import { ListItem } from "@/components/ui/ListItem";
 import { UnsentMarker } from "@/features/sync-status/UnsentMarker";
 import { useCacheSelector } from "@/stores/records";
 import type { Tone } from "@/theme/tones";
+
+import { openPlan } from "./navigation";
 
 const getStatusTone = createEnumLookup<PlanStatus, Tone>(
   {
@@ -33,7 +34,7 @@ export function PlanListItem({ plan }: { plan: TreatmentPlanRead }): ReactNode {
     <ListItem
       title={formatHeadline(plan.goal)}
       leading={<IconBadge icon={ClipboardList} tone={getStatusTone(plan.status)} />}
-      onPress={() => router.push(`/treatment-plans/${plan.id}`)}
+      onPress={() => openPlan(plan.id)}
     >
       <BadgeRow>
         <PlanStatusBadge status={plan.status} />

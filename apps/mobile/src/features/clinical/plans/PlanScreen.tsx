@@ -1,7 +1,11 @@
 import { buildPlanUpdate } from "@faunaday/shared/domains/clinical/actions/treatmentPlans";
 import { listReadings } from "@faunaday/shared/domains/clinical/selectors/measures";
-import { getPlanProgress } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
+import {
+  getPlanProgress,
+  listUnlinkedBookings,
+} from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
 import { t } from "@faunaday/shared/i18n/translate";
+import { toInstantMs } from "@faunaday/shared/time/time";
 import type { TreatmentPlanRead } from "@faunaday/shared/types/api";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import type { ReactNode } from "react";
@@ -17,10 +21,11 @@ import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useAccess } from "@/stores/access";
+import { useToday } from "@/stores/clock";
 import { reportOutcome } from "@/stores/feedback";
 import { useAnimalHistory } from "@/stores/history";
 import { useCacheSelector, useRecord } from "@/stores/records";
-import { useWorkspace } from "@/stores/workspace";
+import { useActiveOrganisation } from "@/stores/workspace";
 
 import { HomeExercisesItem } from "./HomeExercisesItem";
 import { MeasureChart } from "./measures/MeasureChart";
@@ -31,9 +36,12 @@ import { PlanSummaryCard } from "./PlanSummaryCard";
 import { ReferralSection } from "./ReferralSection";
 import { RemainingBookingsNotice } from "./RemainingBookingsNotice";
 import { SessionListItem } from "./SessionListItem";
+import { UnlinkedBookingItem } from "./UnlinkedBookingItem";
+
+const MAX_UNLINKED_BOOKING_COUNT = 2;
 
 function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
-  const workspace = useWorkspace();
+  const { workspace, location } = useActiveOrganisation();
   const { cache } = workspace;
   const animal = useRecord("animals", plan.animalId);
   const progress = useCacheSelector(() => getPlanProgress(cache, plan));
@@ -42,6 +50,15 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
   useAnimalHistory([plan.animalId]);
   const isActive = plan.status === "active";
   const canSchedule = useAccess().calendar && isActive && !animal?.deletedAt;
+  const todayStartMs = toInstantMs(useToday(), "00:00", location.timezone);
+  const unlinkedBookings = useCacheSelector(() =>
+    canSchedule && unscheduledCount > 0
+      ? listUnlinkedBookings(cache, plan.animalId, todayStartMs).slice(
+          0,
+          MAX_UNLINKED_BOOKING_COUNT,
+        )
+      : [],
+  );
 
   async function resumePlan(): Promise<void> {
     await reportOutcome(
@@ -93,6 +110,9 @@ function PlanDetail({ plan }: { plan: TreatmentPlanRead }): ReactNode {
               entry={entry}
               isReadOnly={Boolean(animal?.deletedAt)}
             />
+          ))}
+          {unlinkedBookings.map((appointment) => (
+            <UnlinkedBookingItem key={appointment.id} planId={plan.id} appointment={appointment} />
           ))}
           {entries.length === 0 && !canSchedule && (
             <Text color="textMuted" className="p-cardPadding">

@@ -2,9 +2,10 @@ import { formatReportContents } from "@faunaday/shared/domains/clinical/formatte
 import { REPORT_TEXT_FIELDS } from "@faunaday/shared/domains/clinical/schemas/visitReport";
 import { getReportContents } from "@faunaday/shared/domains/clinical/selectors/reportLines";
 import { formatDate, formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { formatHeadline } from "@faunaday/shared/formatters/headline";
+import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { VisitReportRead } from "@faunaday/shared/types/api";
-import { compact } from "es-toolkit";
 import { router } from "expo-router";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
@@ -63,9 +64,8 @@ export function LastVisitRow({ report }: { report: VisitReportRead }): ReactNode
   const [isExpanded, setIsExpanded] = useState(false);
   const date = formatNearbyDate(useVisit(report, report).date, useToday(), "dayMonth");
   const contentsText = useContentsText(report.id);
-  const summary =
-    compact([report.diagnosis || report.reason || report.findings, report.therapy]).join(" ") ||
-    contentsText;
+  const headline = formatHeadline(report.diagnosis || report.reason || report.findings);
+  const summary = joinDetails(headline, report.therapy) || contentsText;
 
   return (
     <View>

@@ -43,8 +43,9 @@ export function DraftActions({
     if (!hasReportText(text) && !hasReportLines(draft.getContents()))
       return showMessage(t("visitReports.sign.emptyTitle"), t("visitReports.errors.report_empty"));
     if (!(await confirmVisitDate(workspace.cache, draft.links.appointmentId, "sign"))) return;
+    const animalName = workspace.cache.getRecord("animals", draft.links.animalId)?.name ?? "";
     const isConfirmed = await confirmCurrentText({
-      title: t("visitReports.sign.title"),
+      title: t("visitReports.sign.title", { name: animalName }),
       message: t("visitReports.sign.message", { name: membership.displayName }),
       confirmLabel: t("visitReports.sign.confirm"),
     });

@@ -82,7 +82,7 @@ function ReportEditor({ reportId, links, editState, isNewReport }: ReportEditorP
   }
 
   const menu = editedReport && !needsNewReport && (
-    <ReportMenu reportId={reportId} onDelete={() => void deleteDraft()} />
+    <ReportMenu report={editedReport} onDelete={() => void deleteDraft()} />
   );
   const footer = (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>

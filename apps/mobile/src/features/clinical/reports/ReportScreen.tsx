@@ -102,7 +102,7 @@ export function SignedReport({ report }: { report: VisitReportRead }): ReactNode
       reportId={report.id}
       links={report}
       report={report}
-      menu={<ReportMenu reportId={report.id} />}
+      menu={<ReportMenu report={report} />}
       footer={footer}
     >
       <Notice

@@ -8,6 +8,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { ListCard } from "@/components/ui/Card";
 import { ListItem } from "@/components/ui/ListItem";
+import { formatBreed } from "@/features/animals/animalOptions";
 import { useCacheSelector, useRecord } from "@/stores/records";
 import { useWeightUnit } from "@/stores/workspace";
 
@@ -35,7 +36,7 @@ export function ReportSubjectCard({
   );
   if (!animal) return null;
 
-  const { animalName, clientName, breed, birthDate } = report?.signedDetails ?? {
+  const { animalName, clientName, species, breed, birthDate } = report?.signedDetails ?? {
     ...animal,
     animalName: animal.name,
     clientName: formatClientName(client),
@@ -48,7 +49,7 @@ export function ReportSubjectCard({
         leading={<AnimalAvatar animal={animal} size={48} />}
         subtitle={joinDetails(
           clientName,
-          breed,
+          formatBreed({ species, breed }),
           birthDate && formatAge(birthDate, visitDate),
           weightKg !== null && formatWeight(weightKg, weightUnit),
         )}

@@ -36,9 +36,9 @@ async function confirmCurrentText(
   const changedFields = draft.listChangedFields();
   const contents = draft.getContents();
   const paragraphs = compact([
+    formatReportContents(contents, formats.weightUnit),
     changedFields.length > 0 && t("visitReports.changed.summary"),
     ...changedFields.map((field) => describeChangedField(field, formats.labels)),
-    formatReportContents(contents, formats.weightUnit),
     options.message,
   ]);
   if (!(await confirmAction({ ...options, message: paragraphs.join("\n\n") }))) return false;

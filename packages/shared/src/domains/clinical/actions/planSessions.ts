@@ -81,9 +81,9 @@ export function buildSessionDeletion(cache: RecordCache, session: PlanSessionRea
   return buildDeleteMutation("sessions", session.id, planPatches);
 }
 
-function buildAppointmentSession(
+export function buildAppointmentSession(
   cache: RecordCache,
-  appointment: AppointmentFields,
+  appointment: Pick<AppointmentRead, "id" | "start">,
   { planId, timezone }: { planId: string; timezone: string },
 ): Mutation {
   return buildSessionCreation(cache, {

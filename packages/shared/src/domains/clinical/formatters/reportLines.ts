@@ -3,13 +3,21 @@ import { formatWeight } from "../../../formatters/quantities";
 import { t } from "../../../i18n/translate";
 import type { WeightUnit } from "../../../types/api";
 import type { RecordOf } from "../../../types/records";
-import { formatMedicineDetails, formatVaccineDetails } from "../../records/formatters/health";
+import { formatMedicineCourse, formatVaccineDetails } from "../../records/formatters/health";
 import type { LineCollection, ReportContents } from "../selectors/reportLines";
 
+export function describeReportLine(
+  line: RecordOf<LineCollection>,
+  weightUnit: WeightUnit,
+): { title: string; details?: string } {
+  if ("weightKg" in line) return { title: formatWeight(line.weightKg, weightUnit) };
+  if ("givenOn" in line) return { title: line.name, details: formatVaccineDetails(line) };
+  return { title: line.name, details: joinDetails(line.directions, formatMedicineCourse(line)) };
+}
+
 export function formatReportLine(line: RecordOf<LineCollection>, weightUnit: WeightUnit): string {
-  if ("weightKg" in line) return formatWeight(line.weightKg, weightUnit);
-  const details = "givenOn" in line ? formatVaccineDetails(line) : formatMedicineDetails(line);
-  return joinDetails(line.name, details);
+  const { title, details } = describeReportLine(line, weightUnit);
+  return joinDetails(title, details);
 }
 
 /** A bullet for each vaccine, medicine and weight, and one for all attachments. */

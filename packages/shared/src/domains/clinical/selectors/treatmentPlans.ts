@@ -3,7 +3,8 @@ import { compact, sortBy, uniq } from "es-toolkit";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { toClockTime, toLocalDate } from "../../../time/time";
 import type { AppointmentRead, PlanSessionRead, TreatmentPlanRead } from "../../../types/api";
-import { isUpcoming } from "../../scheduling/selectors/appointments";
+import { isBookable } from "../../records/selectors/animals";
+import { isUpcoming, listAnimalAppointments } from "../../scheduling/selectors/appointments";
 
 /** A session is missed when its appointment was cancelled, deleted or a no-show. */
 export type SessionState = "done" | "open" | "missed";
@@ -115,8 +116,7 @@ export function listPlansWithoutNextSession(
 ): TreatmentPlanRead[] {
   const plans = cache.listByField("treatmentPlans", "status", "active").filter((plan) => {
     const animal = cache.getRecord("animals", plan.animalId);
-    const isBookable = animal && !animal.deletedAt && !animal.deceasedOn;
-    return isBookable && !hasNextSession(cache, plan.id, today);
+    return animal && isBookable(animal) && !hasNextSession(cache, plan.id, today);
   });
   return sortBy(plans, ["createdAt"]).reverse();
 }
@@ -148,5 +148,19 @@ export function listPlansWithRemainingBookings(
   const planIds = uniq(cache.listByField("sessions", "done", false).map(({ planId }) => planId));
   return compact(planIds.map((planId) => cache.getRecord("treatmentPlans", planId))).filter(
     (plan) => listRemainingBookings(cache, plan, nowMs).length > 0,
+  );
+}
+
+/** The animal's booked appointments that start at fromMs or later, and are a session of no plan. */
+export function listUnlinkedBookings(
+  cache: RecordCache,
+  animalId: string,
+  fromMs: number,
+): AppointmentRead[] {
+  return listAnimalAppointments(cache, [animalId]).filter(
+    ({ id, status, start }) =>
+      status === "booked" &&
+      Date.parse(start) >= fromMs &&
+      cache.listByField("sessions", "appointmentId", id).length === 0,
   );
 }

@@ -31,6 +31,12 @@ export function buildHealthRecordCreation(
   );
 }
 
+export function buildMedicineCreation(
+  fields: Omit<RecordFields<"medicines">, "signedAt" | "stoppedOn"> & { visitReportId: string },
+): Mutation {
+  return buildCreateMutation("medicines", fields, { signedAt: null, stoppedOn: null });
+}
+
 /** Predicts the server's copy of the newest entry's weightKg to the animal. */
 function buildAnimalWeightPatch(animalId: string, weightKg: number | undefined): RecordPatch {
   return buildPatch("animals", animalId, { weightKg: weightKg ?? null });

@@ -6,13 +6,14 @@ import type { HealthRecordRead, MedicineRead } from "../../../types/api";
 export function formatVaccineDetails({ batchNumber, nextDueOn }: HealthRecordRead): string {
   return joinDetails(
     batchNumber ? t("health.batch", { batchNumber }) : t("health.noBatch"),
-    nextDueOn && t("health.nextDueOn", { date: formatDate(nextDueOn, "dayMonthYear") }),
+    nextDueOn
+      ? t("health.nextDueOn", { date: formatDate(nextDueOn, "dayMonthYear") })
+      : t("health.noDueDate"),
   );
 }
 
-export function formatMedicineDetails({ directions, quantity, endsOn }: MedicineRead): string {
+export function formatMedicineCourse({ quantity, endsOn }: MedicineRead): string {
   return joinDetails(
-    directions,
     quantity && t("health.medicines.quantity", { quantity }),
     endsOn
       ? t("health.medicines.until", { date: formatDate(endsOn, "dayMonthYear") })

@@ -20,6 +20,8 @@ interface DocumentType {
   choiceLabel?: TranslationKey;
   /** Tells the sender what is included. */
   description: TranslationKey;
+  /** Confirmed before emailing a document that is not written for the owner. */
+  emailWarning?: TranslationKey;
   getPath: (recordId: string) => string;
   getContents: (cache: RecordCache, document: AnimalDocument) => RecordFilters;
   /** Defaults to the animal's current client. */
@@ -102,6 +104,7 @@ export const DOCUMENT_TYPES: Record<DocumentKind, DocumentType> = {
     title: "treatmentPlans.share.vetTitle",
     choiceLabel: "treatmentPlans.share.vet",
     description: "treatmentPlans.share.vetDescription",
+    emailWarning: "treatmentPlans.share.vetEmailWarning",
     getPath: (planId) => `/treatment-plans/${planId}/pdf?audience=vet`,
     getContents: getPlanContents,
   },
