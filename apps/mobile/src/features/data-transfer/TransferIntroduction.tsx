@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { SpeciesTile } from "@/components/icons/SpeciesArtwork";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
-import { Text } from "@/components/ui/Text";
+import { IllustratedHeading } from "@/components/ui/IllustratedHeading";
 
 interface TransferIntroductionProps {
   direction: "import" | "export";
@@ -28,7 +28,7 @@ export function TransferIntroduction({
   );
 
   return (
-    <View className="items-center gap-4 py-3">
+    <IllustratedHeading title={title} message={message}>
       <View className="flex-row items-center gap-3">
         {direction === "import" ? (
           <IconBadge icon={FileSpreadsheet} tone="success" size={64} />
@@ -42,14 +42,6 @@ export function TransferIntroduction({
           <IconBadge icon={FolderArchive} tone="success" size={64} />
         )}
       </View>
-      <View className="max-w-96 gap-1.5">
-        <Text variant="tabHeader" role="heading" className="text-center">
-          {title}
-        </Text>
-        <Text color="textMuted" className="text-center">
-          {message}
-        </Text>
-      </View>
-    </View>
+    </IllustratedHeading>
   );
 }

@@ -1,11 +1,13 @@
 import { mergeRecord, type MergeField } from "@faunaday/shared/api/records";
 import {
+  compareRecords,
+  findMergeErrorCode,
   needsChoice,
   type FieldComparison,
+  type MergeableRecord,
 } from "@faunaday/shared/domains/workflows/selectors/merging";
 import { formatErrorCode } from "@faunaday/shared/formatters/errors";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { useMutation } from "@tanstack/react-query";
 import { compact, union, uniq, without } from "es-toolkit";
 import { router } from "expo-router";
@@ -24,11 +26,10 @@ import { Section } from "@/components/ui/Section";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { ClientListItem } from "@/features/clients/ClientListItem";
 import { reportOutcome, showSnackbar } from "@/stores/feedback";
+import { useCacheSelector } from "@/stores/records";
 import { useIsOffline, useWorkspace } from "@/stores/workspace";
 
 import { FieldChoice } from "./FieldChoice";
-
-type MergeableRecord = ClientRead | AnimalRead;
 
 function RecordRow({ record, badge }: { record: MergeableRecord; badge: ReactNode }): ReactNode {
   return "species" in record ? (
@@ -58,21 +59,17 @@ interface MergeReviewScreenProps {
   /** The duplicate, which is merged into target. */
   source: MergeableRecord;
   target: MergeableRecord;
-  comparisons: readonly FieldComparison[];
-  /** Why the server would reject the merge. */
-  errorCode?: string;
 }
 
-export function MergeReviewScreen({
-  source,
-  target,
-  comparisons,
-  errorCode,
-}: MergeReviewScreenProps): ReactNode {
+export function MergeReviewScreen({ source, target }: MergeReviewScreenProps): ReactNode {
   const workspace = useWorkspace();
   const isOffline = useIsOffline();
   const [preferredFields, setPreferredFields] = useState<MergeField[]>([]);
   const collection = "species" in source ? "animals" : "clients";
+  const errorCode = useCacheSelector(
+    (cache) => findMergeErrorCode(cache, source) ?? findMergeErrorCode(cache, target),
+  );
+  const comparisons = compareRecords(source, target);
   const choices = comparisons.filter(needsChoice);
   const combinedValues = listCombinedValues([target, source], comparisons);
 
@@ -123,7 +120,7 @@ export function MergeReviewScreen({
       <Section
         title={t("merging.records")}
         action={{
-          label: t("merging.change"),
+          label: t("common.change"),
           onPress: () => router.setParams({ intoId: undefined }),
         }}
       >

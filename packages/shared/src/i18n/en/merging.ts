@@ -3,7 +3,6 @@ export const merging = {
   pickTitle: "Merge {{name}} into…",
   duplicate: "Duplicate",
   kept: "Kept",
-  change: "Change",
   records: "Two records become one",
   choices: "Which is right?",
   combined: "Also kept",

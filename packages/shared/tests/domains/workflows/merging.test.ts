@@ -1,5 +1,5 @@
 import {
-  compareAnimals,
+  compareRecords,
   findMergeErrorCode,
   needsChoice,
 } from "../../../src/domains/workflows/selectors/merging";
@@ -10,7 +10,7 @@ test("only a field with two different values needs a choice", () => {
   const source = buildAnimal({ breed: "Pug", sex: "f", isNeutered: false });
   const target = buildAnimal({ breed: "Pug", isNeutered: true });
 
-  expect(compareAnimals(source, target).filter(needsChoice)).toMatchObject([
+  expect(compareRecords(source, target).filter(needsChoice)).toMatchObject([
     { field: "isNeutered", sourceText: "No", targetText: "Yes" },
   ]);
 });

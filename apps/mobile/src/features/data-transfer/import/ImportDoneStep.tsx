@@ -6,13 +6,14 @@ import type { ReactNode } from "react";
 
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
+import { IconBadge } from "@/components/ui/IconBadge";
+import { IllustratedHeading } from "@/components/ui/IllustratedHeading";
 
 import { TransferLayout } from "../TransferLayout";
 import { countNewRecords, formatRecordCounts } from "./importCounts";
 import { ImportCountTiles } from "./ImportCountTiles";
 import { ImportProblemList } from "./ImportProblemList";
 import { SkippedSheetsNotice } from "./ImportSheetList";
-import { OutcomeHeading } from "./OutcomeHeading";
 import type { ImportUndo } from "./useImportUndo";
 
 export function ImportDoneStep({
@@ -53,15 +54,16 @@ export function ImportDoneStep({
       header={<ScreenHeader title={t("dataTransfer.import.title")} isForm />}
       buttons={buttons}
     >
-      <OutcomeHeading
-        icon={Check}
+      <IllustratedHeading
         title={t(hasNewRecords ? "dataTransfer.done.title" : "dataTransfer.done.nothingAdded")}
         message={
           hasNewRecords
             ? t("dataTransfer.done.message", { records: formatRecordCounts(addedRecords) })
             : t("dataTransfer.review.nothingNewMessage")
         }
-      />
+      >
+        <IconBadge icon={Check} tone="success" size={96} />
+      </IllustratedHeading>
       <ImportCountTiles summary={result} />
       <SkippedSheetsNotice sheets={result.sheets} />
       <ImportProblemList summary={result} />

@@ -13,12 +13,12 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
+import { IllustratedHeading } from "@/components/ui/IllustratedHeading";
 import { ListItem } from "@/components/ui/ListItem";
 import { SectionHeader } from "@/components/ui/Section";
 
 import { TransferLayout } from "../TransferLayout";
 import { formatRecordCounts } from "./importCounts";
-import { OutcomeHeading } from "./OutcomeHeading";
 
 const KIND_ICONS = { client: User, animal: PawPrint, vaccination: Syringe };
 
@@ -36,15 +36,16 @@ export function ImportUndoneStep({
   });
   const listHeader = (
     <>
-      <OutcomeHeading
-        icon={Undo2}
+      <IllustratedHeading
         title={t(records ? "dataTransfer.undo.title" : "dataTransfer.undo.nothingRemovedTitle")}
         message={
           records
             ? t("dataTransfer.undo.message", { records })
             : t("dataTransfer.undo.nothingRemovedMessage")
         }
-      />
+      >
+        <IconBadge icon={Undo2} tone="success" size={96} />
+      </IllustratedHeading>
       {result.keptRecords.length > 0 && <SectionHeader title={t("dataTransfer.undo.kept")} />}
     </>
   );

@@ -1,3 +1,5 @@
+import { zip } from "es-toolkit";
+
 import type { AnimalMergeField, ClientMergeField, MergeField } from "../../../api/records";
 import { formatDate } from "../../../formatters/dates";
 import { formatMicrochip } from "../../../formatters/names";
@@ -6,6 +8,8 @@ import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "../../../types/api";
 import { isOpenStay } from "../../boarding/rules/stays";
 import { listParentRoles } from "../../records/selectors/animals";
+
+export type MergeableRecord = ClientRead | AnimalRead;
 
 /** One field of both records, as text. An empty field is "". */
 export interface FieldComparison {
@@ -57,22 +61,35 @@ function formatAnimalField(animal: AnimalRead, field: AnimalMergeField): string 
   }
 }
 
-export function compareClients(source: ClientRead, target: ClientRead): FieldComparison[] {
+function listFieldTexts(
+  record: MergeableRecord,
+): { field: MergeField; label: string; text: string }[] {
+  if ("species" in record)
+    return ANIMAL_FIELDS.map((field) => ({
+      field,
+      label: t(`animals.fields.${field}`),
+      text: formatAnimalField(record, field),
+    }));
   return CLIENT_FIELDS.map((field) => ({
     field,
     label: t(`clients.fields.${field}`),
-    sourceText: source[field] ?? "",
-    targetText: target[field] ?? "",
+    text: record[field] ?? "",
   }));
 }
 
-export function compareAnimals(source: AnimalRead, target: AnimalRead): FieldComparison[] {
-  return ANIMAL_FIELDS.map((field) => ({
-    field,
-    label: t(`animals.fields.${field}`),
-    sourceText: formatAnimalField(source, field),
-    targetText: formatAnimalField(target, field),
-  }));
+/** source and target are two clients or two animals. */
+export function compareRecords(
+  source: MergeableRecord,
+  target: MergeableRecord,
+): FieldComparison[] {
+  return zip(listFieldTexts(source), listFieldTexts(target)).map(
+    ([{ field, label, text }, targetField]) => ({
+      field,
+      label,
+      sourceText: text,
+      targetText: targetField.text,
+    }),
+  );
 }
 
 /** The server fills a field that only one record has. */
@@ -80,9 +97,13 @@ export function needsChoice({ sourceText, targetText }: FieldComparison): boolea
   return sourceText !== "" && targetText !== "" && sourceText !== targetText;
 }
 
-/** The error code with which the server would reject a merge of animal. */
-export function findMergeErrorCode(cache: RecordCache, animal: AnimalRead): string | undefined {
-  const { id, damId, sireId, litterId } = animal;
+/** The error code with which the server would reject a merge of record. */
+export function findMergeErrorCode(
+  cache: RecordCache,
+  record: MergeableRecord,
+): string | undefined {
+  if (!("species" in record)) return undefined;
+  const { id, damId, sireId, litterId } = record;
   if (damId || sireId || litterId || listParentRoles(cache, id).length > 0) return "merge_pedigree";
   return cache.listByField("stays", "animalId", id).some(isOpenStay)
     ? "merge_open_stay"

@@ -1,7 +1,7 @@
 import { createRoute } from "@/components/layout/createRoute";
-import { MergeAnimalScreen } from "@/features/merging/MergeAnimalScreen";
+import { MergeScreen } from "@/features/merging/MergeScreen";
 
-export default createRoute(MergeAnimalScreen, {
+export default createRoute(MergeScreen, {
   access: ["calendar", "manager"],
   params: ["animalId", "intoId"],
 });

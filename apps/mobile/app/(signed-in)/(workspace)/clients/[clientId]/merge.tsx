@@ -1,7 +1,7 @@
 import { createRoute } from "@/components/layout/createRoute";
-import { MergeClientScreen } from "@/features/merging/MergeClientScreen";
+import { MergeScreen } from "@/features/merging/MergeScreen";
 
-export default createRoute(MergeClientScreen, {
+export default createRoute(MergeScreen, {
   access: ["calendar", "manager"],
   params: ["clientId", "intoId"],
 });

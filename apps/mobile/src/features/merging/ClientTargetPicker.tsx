@@ -1,18 +1,14 @@
 import { listDuplicateClients } from "@faunaday/shared/domains/records/selectors/duplicates";
-import { compareClients } from "@faunaday/shared/domains/workflows/selectors/merging";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Badge } from "@/components/ui/Badge";
 import { ClientListItem } from "@/features/clients/ClientListItem";
 import { ClientPickerScreen } from "@/features/clients/ClientPickerScreen";
-import { useCacheSelector, useRecord } from "@/stores/records";
-
-import { MergeReviewScreen } from "./MergeReviewScreen";
+import { useCacheSelector } from "@/stores/records";
 
 const MAX_SUGGESTION_COUNT = 3;
 
@@ -20,7 +16,7 @@ function selectTarget({ id }: ClientRead): void {
   router.setParams({ intoId: id });
 }
 
-function TargetPicker({ source }: { source: ClientRead }): ReactNode {
+export function ClientTargetPicker({ source }: { source: ClientRead }): ReactNode {
   const duplicates = useCacheSelector((cache) =>
     listDuplicateClients(cache, source).slice(0, MAX_SUGGESTION_COUNT),
   );
@@ -39,25 +35,5 @@ function TargetPicker({ source }: { source: ClientRead }): ReactNode {
         />
       ))}
     </ClientPickerScreen>
-  );
-}
-
-export function MergeClientScreen({
-  clientId,
-  intoId,
-}: {
-  clientId: string;
-  intoId?: string;
-}): ReactNode {
-  const source = useRecord("clients", clientId);
-  const target = useRecord("clients", intoId);
-  if (!source) return <NotFoundScreen />;
-  if (!target) return <TargetPicker source={source} />;
-  return (
-    <MergeReviewScreen
-      source={source}
-      target={target}
-      comparisons={compareClients(source, target)}
-    />
   );
 }
