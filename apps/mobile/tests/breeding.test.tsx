@@ -217,6 +217,26 @@ test("a hand-over is saved offline", async () => {
   expect(await screen.findByText("With Hannah Clarke since 4 May 2027")).toBeVisible();
 });
 
+async function changePuppyDuringHandOver(fields) {
+  const { workspace } = await renderApp("/animals/clove/hand-over", { records });
+  await screen.findByLabelText("Microchip");
+  const record = buildPuppy("Clove", { ...fields, syncVersion: 2 });
+  await act(() => workspace.cache.mergeServerRecords([{ collection: "animals", record }]));
+}
+
+test("an open hand-over shows a microchip from another device", async () => {
+  await changePuppyDuringHandOver({ microchip: "999000" });
+
+  expect(screen.getByDisplayValue("999000")).toBeVisible();
+});
+
+test("an open hand-over is disabled by a hand-over on another device", async () => {
+  await changePuppyDuringHandOver({ clientId: "client-1", handedOverOn: "2027-05-04" });
+
+  expect(screen.getByText("Clove has just been handed over to Hannah Clarke.")).toBeVisible();
+  expect(screen.getByRole("button", { name: "Hand over" })).toBeDisabled();
+});
+
 test("the buyer's pack can be sent offline", async () => {
   await renderApp("/animals/clove/buyer", { records: recordsAfterHandOver });
 

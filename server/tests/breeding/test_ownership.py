@@ -31,6 +31,31 @@ def test_hand_over_to_a_deleted_client_is_rejected(owner_client, create_own_anim
     assert get_error(response) == (409, "record_deleted")
 
 
+def test_second_hand_over_to_another_buyer_is_rejected(
+    owner_client, create_own_animal, create_client
+):
+    path = f"/animals/{create_own_animal()['id']}"
+    owner_client.patch(path, json={"clientId": create_client()["id"], "handedOverOn": "2026-05-04"})
+
+    response = owner_client.patch(
+        path, json={"clientId": create_client()["id"], "handedOverOn": "2026-05-04"}
+    )
+
+    assert get_error(response) == (409, "animal_already_handed_over")
+
+
+def test_second_hand_over_to_the_same_buyer_is_accepted(
+    owner_client, create_own_animal, create_client
+):
+    path = f"/animals/{create_own_animal()['id']}"
+    body = {"clientId": create_client()["id"], "handedOverOn": "2026-05-04"}
+    owner_client.patch(path, json=body)
+
+    response = owner_client.patch(path, json=body)
+
+    assert response.status_code == 200
+
+
 @pytest.mark.parametrize("has_visitor", [True, False])
 def test_hand_over_does_not_move_a_visit_to_the_buyer(
     owner_client, create_own_animal, create_client, create_appointment, has_visitor

@@ -35,3 +35,6 @@ export const buildLitterBuyer = (fields = {}) =>
     preferences: "",
     ...fields,
   });
+
+export const buildHeat = (givenOn) =>
+  buildRecord({ id: givenOn, animalId: "willow", kind: "heat", name: "Heat", givenOn });

@@ -16,6 +16,7 @@ import { formatBreed } from "@/features/animals/animalOptions";
 import { DeletedRecordNotice } from "@/features/animals/DeletedRecordNotice";
 import { ClientLedgerSection } from "@/features/billing/ledger/ClientLedgerSection";
 import { BuyerVisitBar } from "@/features/breeding/buyers/BuyerVisitBar";
+import { ClientWaitingListsSection } from "@/features/breeding/buyers/ClientWaitingListsSection";
 import { useOpenRecord } from "@/features/clients/recordNavigation";
 import { RejectedEmailNotice } from "@/features/clients/RejectedEmailNotice";
 import { NotesCard } from "@/features/sync-status/NotesCard";
@@ -45,6 +46,7 @@ function ClientDetail({ client }: { client: ClientRead }): ReactNode {
       <RejectedEmailNotice client={client} />
       <ContactShortcuts client={client} />
       <NotesCard record={client} />
+      {access.breeding && <ClientWaitingListsSection clientId={client.id} />}
       {(isEditable || animals.length > 0) && (
         <Section title={t("animals.title")}>
           <ListCard>

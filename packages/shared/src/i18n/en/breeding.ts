@@ -167,6 +167,13 @@ export const breeding = {
     noChange: "No gain",
     progressCaption: "weighed",
     invalidGrams: "Enter whole grams, like 420.",
+    implausible: {
+      title_one: "Is this weight right?",
+      title_other: "Are these weights right?",
+      line: "{{name}}: {{weight}} (last time {{previousWeight}})",
+      confirm: "Save anyway",
+      cancel: "Correct",
+    },
     required: "Enter at least one weight.",
     saved_one: "1 weight saved",
     saved_other: "{{count}} weights saved",
@@ -213,6 +220,8 @@ export const breeding = {
     noMicrochip: "{{name}} has no microchip.",
     reservedForOther: "{{name}} is reserved for {{buyer}}.",
     duplicateMicrochip: "This is {{name}}’s microchip. Check the number.",
+    alreadyDone: "{{name}} has just been handed over to {{buyer}}.",
+    unavailable: "{{name}} is no longer one of your animals.",
     confirmTitle: "Hand over {{name}} anyway?",
     confirm: "Hand over anyway",
     summaryTitle: "Handed over",
@@ -261,6 +270,8 @@ export const breeding = {
   },
   eventCaptions: { heat: "Heat", expectedHeat: "Heat?", due: "Due", leaving: "Leaving" },
   errors: {
+    animal_already_handed_over:
+      "This animal was already handed over to another buyer. If that was a mistake, discard this change and undo that hand-over.",
     animal_already_reserved:
       "This animal is already reserved for another buyer. Choose a different one.",
     ancestry_cycle: "An animal can’t be its own ancestor. Choose a different parent.",

@@ -22,6 +22,9 @@ export const breedingHealth = {
   result: "Result",
   resultHint: "Buyers see the result, but not your notes.",
   nextHeat: "Next heat around {{date}}",
+  overdueHeat: "A heat was expected around {{date}}",
   averageInterval: "Hers come about every {{count}} days",
-  interval: "{{count}} days after the one before",
+  interval_zero: "The same day as the one before",
+  interval_one: "1 day after the one before",
+  interval_other: "{{count}} days after the one before",
 };

@@ -14,6 +14,7 @@ export const litterBuyers = {
   depositCount_one: "1 deposit",
   depositCount_other: "{{count}} deposits",
   deposit: "{{amount}} deposit",
+  waitingFor: "Waiting for",
   preferences: "What they would like",
   reservation: "Reserved for them",
   noReservation: "None yet",

@@ -9,6 +9,10 @@ export const whelping = {
   },
   collar: "Collar",
   noCollar: "None",
+  duplicateCollar: {
+    title: "Two have the same collar: {{color}}",
+    message: "If a birth was recorded twice, delete one. Otherwise change a collar.",
+  },
   stillborn: "Stillborn",
   atBirth: "At birth",
   died: "Died {{date}}",

@@ -3,7 +3,9 @@ import {
   buildYoungUpdates,
 } from "../../../src/domains/breeding/actions/litters";
 import { formatAgeLabels } from "../../../src/domains/breeding/formatters/growth";
+import { optionalGramsField } from "../../../src/domains/breeding/schemas/litterWeights";
 import { getGrowth } from "../../../src/domains/breeding/selectors/growth";
+import { listWeighingWarnings } from "../../../src/domains/breeding/selectors/weighingWarnings";
 import { buildDailyWeightRecording } from "../../../src/domains/records/actions/health";
 import { calculateWeightChartLayout } from "../../../src/domains/records/rules/weightChartLayout";
 import { buildLitter, buildPuppy } from "../../support/breeding";
@@ -90,4 +92,28 @@ test.each([
   );
 
   expect(formatAgeLabels(layout, BIRTH_DATE)).toEqual(expected);
+});
+
+test.each(["0", "1,250", "1.25", "-5", "heavy", "1000000"])(
+  "%s is not a weight in grams",
+  (text) => {
+    expect(optionalGramsField.safeParse(text).success).toBe(false);
+  },
+);
+
+test.each(["380", " 380 g", "380G"])("%j is 380 grams", (text) => {
+  expect(optionalGramsField.parse(text)).toBe(380);
+});
+
+test.each([
+  [4150, "2027-05-02", ["Red: 4.15 kg (last time 410 g)"]],
+  [41, "2027-05-02", ["Red: 41 g (last time 410 g)"]],
+  [370, "2027-05-02", []],
+  [6500, "2027-06-26", []],
+])("the warnings for %i g on %s are %j", (grams, measuredOn, expected) => {
+  const values = { measuredOn, clockTime: "08:00", gramsByAnimalId: { red: grams } };
+
+  expect(
+    listWeighingWarnings(buildNewbornCache(), values, { timezone: "UTC", weightUnit: "kg" }),
+  ).toEqual(expected);
 });

@@ -4,6 +4,7 @@ import {
   listAncestors,
   listCommonAncestors,
   listParentCandidates,
+  listSharedAncestors,
 } from "../../../src/domains/breeding/selectors/pedigree";
 import { isOwnAncestor, isSexEligible } from "../../../src/domains/records/rules/ancestry";
 import { buildOwnAnimal } from "../../support/breeding";
@@ -95,4 +96,26 @@ describe("dam candidates", () => {
 
     expect(error.issues).toMatchObject([{ path: ["damId"] }]);
   });
+});
+
+test.each([
+  ["a father and his daughter", "oak", ["Oak"]],
+  ["half-siblings", "elm", ["Elm"]],
+  ["unrelated animals", null, []],
+])("the shared ancestors of %s are the nearest ones", (_description, sireId, expectedNames) => {
+  const cache = buildCache({
+    animals: [
+      buildOwnAnimal("Elm"),
+      buildOwnAnimal("Oak", { sireId: "elm" }),
+      buildOwnAnimal("Fern", { sireId }),
+    ],
+  });
+
+  const ancestors = listSharedAncestors(
+    cache,
+    cache.getRecord("animals", "fern"),
+    cache.getRecord("animals", "oak"),
+  );
+
+  expect(ancestors.map(({ name }) => name)).toEqual(expectedNames);
 });

@@ -7,6 +7,7 @@ import {
 import { listDuplicateClients } from "@faunaday/shared/domains/records/selectors/duplicates";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { ClientRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 
@@ -27,7 +28,11 @@ const BUYER_KIND_OPTIONS = [
   { value: "new", label: t("breeding.buyer.new") },
 ] as const;
 
-function ExistingBuyerField(): ReactNode {
+interface BuyerFieldsProps {
+  suggestedClients?: readonly ClientRead[];
+}
+
+function ExistingBuyerField(props: BuyerFieldsProps): ReactNode {
   const form = useFormContext<BuyerInput>();
   const { field, fieldState } = useController({ control: form.control, name: "clientId" });
   const buyer = useRecord("clients", field.value);
@@ -54,7 +59,7 @@ function ExistingBuyerField(): ReactNode {
           />
         </ListCard>
       ) : (
-        <BuyerSearch onSelect={field.onChange} onAdd={startNewBuyer} />
+        <BuyerSearch {...props} onSelect={field.onChange} onAdd={startNewBuyer} />
       )}
     </>
   );
@@ -84,7 +89,7 @@ function DuplicateBuyerNotice(): ReactNode {
 }
 
 /** Needs a FormProvider whose form includes buyerFields. */
-export function BuyerFields(): ReactNode {
+export function BuyerFields(props: BuyerFieldsProps): ReactNode {
   const form = useFormContext<BuyerInput>();
   const { control } = form;
   const { field: buyerKind } = useController({ control, name: "buyerKind" });
@@ -103,7 +108,7 @@ export function BuyerFields(): ReactNode {
         onChange={changeBuyerKind}
       />
       {buyerKind.value === "existing" ? (
-        <ExistingBuyerField />
+        <ExistingBuyerField {...props} />
       ) : (
         <Card>
           <TextField

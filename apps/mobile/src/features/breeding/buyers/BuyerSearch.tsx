@@ -1,5 +1,6 @@
 import { searchClients } from "@faunaday/shared/domains/records/selectors/search";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { ClientRead } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 
 import { AddListItem } from "@/components/ui/AddListItem";
@@ -11,16 +12,19 @@ import { useCacheSelector } from "@/stores/records";
 
 const MAX_RESULT_COUNT = 4;
 
-export function BuyerSearch({
-  onSelect,
-  onAdd,
-}: {
+interface BuyerSearchProps {
+  /** Listed instead of all clients while the query is empty. */
+  suggestedClients?: readonly ClientRead[];
   onSelect: (clientId: string) => void;
   onAdd: (query: string) => void;
-}): ReactNode {
+}
+
+export function BuyerSearch({ suggestedClients, onSelect, onAdd }: BuyerSearchProps): ReactNode {
   const [query, setQuery] = useState("");
   const clients = useCacheSelector((cache) =>
-    searchClients(cache, query, { limit: MAX_RESULT_COUNT + 1 }),
+    query.trim() === "" && suggestedClients?.length
+      ? suggestedClients
+      : searchClients(cache, query, { limit: MAX_RESULT_COUNT + 1 }),
   );
 
   return (

@@ -38,7 +38,7 @@ export function CarryOverCard({ litterId, waitingBuyers }: CarryOverCardProps): 
   async function moveBuyers(target: LitterSummary): Promise<void> {
     setIsSheetOpen(false);
     await reportOutcome(
-      workspace.saveMutations(...buildBuyerCarryOver(waitingBuyers, target.id)),
+      workspace.saveMutations(...buildBuyerCarryOver(workspace.cache, waitingBuyers, target.id)),
       t("litterBuyers.carriedOver", { name: formatLitterName(target) }),
     );
   }

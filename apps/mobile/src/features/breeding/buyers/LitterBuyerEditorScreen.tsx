@@ -6,9 +6,12 @@ import {
   getLitterBuyerInput,
   type LitterBuyerValues,
 } from "@faunaday/shared/domains/breeding/schemas/litterBuyer";
-import { listLitterBuyers } from "@faunaday/shared/domains/breeding/selectors/buyers";
+import {
+  listLitterBuyers,
+  summariseBuyer,
+} from "@faunaday/shared/domains/breeding/selectors/buyers";
 import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
-import { getBuyerDeposit } from "@faunaday/shared/domains/workflows/selectors/buyerDeposits";
+import { sumBuyerDeposits } from "@faunaday/shared/domains/workflows/selectors/buyerDeposits";
 import { t } from "@faunaday/shared/i18n/translate";
 import {
   buildCreateMutation,
@@ -45,10 +48,10 @@ import { useLitterSummary } from "../litters/useLitterSummary";
 
 function SavedBuyerCard({ buyer, damId }: { buyer: LitterBuyerRead; damId: string }): ReactNode {
   const access = useAccess();
-  const client = useRecord("clients", buyer.clientId);
-  const { clientId, animalId, amountMinor } = useCacheSelector((cache) =>
-    getBuyerDeposit(cache, buyer, damId),
-  );
+  const { clientId } = buyer;
+  const client = useRecord("clients", clientId);
+  const reservedAnimal = useCacheSelector((cache) => summariseBuyer(cache, buyer)?.animal);
+  const paidMinor = useCacheSelector((cache) => sumBuyerDeposits(cache, buyer));
   return (
     <ListCard>
       {client && (
@@ -59,7 +62,11 @@ function SavedBuyerCard({ buyer, damId }: { buyer: LitterBuyerRead; damId: strin
         />
       )}
       {access.billing && (
-        <DepositListItem clientId={clientId} animalId={animalId} paidMinor={amountMinor} />
+        <DepositListItem
+          clientId={clientId}
+          animalId={reservedAnimal?.id ?? damId}
+          paidMinor={paidMinor}
+        />
       )}
       <ListItem
         title={t("breeding.visit.title")}

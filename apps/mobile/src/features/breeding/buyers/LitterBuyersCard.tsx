@@ -2,7 +2,7 @@ import {
   BUYER_STATUSES,
   listLitterBuyers,
 } from "@faunaday/shared/domains/breeding/selectors/buyers";
-import { getBuyerDeposit } from "@faunaday/shared/domains/workflows/selectors/buyerDeposits";
+import { sumBuyerDeposits } from "@faunaday/shared/domains/workflows/selectors/buyerDeposits";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { LitterRead } from "@faunaday/shared/types/api";
@@ -20,9 +20,7 @@ export function LitterBuyersCard({ litter }: { litter: LitterRead }): ReactNode 
   const hasBilling = useAccess().billing;
   const buyers = useCacheSelector((cache) => listLitterBuyers(cache, litter.id));
   const depositCount = useCacheSelector(
-    (cache) =>
-      buyers.filter(({ buyer }) => getBuyerDeposit(cache, buyer, litter.damId).amountMinor > 0)
-        .length,
+    (cache) => buyers.filter(({ buyer }) => sumBuyerDeposits(cache, buyer) > 0).length,
   );
   const statusCounts = BUYER_STATUSES.map((status) => {
     const count = buyers.filter((buyer) => buyer.status === status).length;

@@ -9,7 +9,6 @@ import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Send from "lucide-react-native/icons/send";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { ActionBar } from "@/components/layout/ActionBar";
@@ -20,9 +19,10 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
+import { IllustratedHeading } from "@/components/ui/IllustratedHeading";
 import { ListItem } from "@/components/ui/ListItem";
 import { MenuButton } from "@/components/ui/MenuSheet";
-import { Text } from "@/components/ui/Text";
+import { BalanceCard } from "@/features/billing/ledger/BalanceCard";
 import { CallButton } from "@/features/clients/CallButton";
 import { ClientListItem } from "@/features/clients/ClientListItem";
 import { SendDocumentSheet } from "@/features/documents/SendDocumentSheet";
@@ -94,19 +94,17 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
         isOpen={isSendOpen}
         onClose={() => setIsSendOpen(false)}
       />
-      <View className="items-center gap-1.5 px-4 py-4">
+      <IllustratedHeading
+        title={t("breeding.handOver.summary", names)}
+        message={t("breeding.handOver.withBuyerSince", {
+          buyer: names.buyer,
+          date: formatDate(handedOverOn, "dayMonthYear"),
+        })}
+      >
         <AnimalAvatar animal={animal} size={120} />
-        <Text variant="tabHeader" role="heading" className="mt-2.5 text-center">
-          {t("breeding.handOver.summary", names)}
-        </Text>
-        <Text color="textMuted" className="text-center">
-          {t("breeding.handOver.withBuyerSince", {
-            buyer: names.buyer,
-            date: formatDate(handedOverOn, "dayMonthYear"),
-          })}
-        </Text>
-      </View>
+      </IllustratedHeading>
       <NonBuyerBookings animal={animal} />
+      {access.billing && <BalanceCard client={buyer} />}
       <ListCard>
         <ClientListItem
           client={buyer}

@@ -19,6 +19,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { getHealthKindIcon } from "@/features/health/healthOptions";
+import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
 const ROUTE_NAMES = { heat: "heat", health_test: "health-test" } as const;
@@ -50,6 +51,7 @@ export function BreedingRecordSection({
   kind,
   canAdd,
 }: BreedingRecordSectionProps): ReactNode {
+  const today = useToday();
   const records = useCacheSelector((cache) => listBreedingRecords(cache, animal.id, kind));
   const nextHeat = useCacheSelector((cache) =>
     kind === "heat" ? estimateNextHeat(cache, animal) : undefined,
@@ -68,7 +70,10 @@ export function BreedingRecordSection({
         <Notice
           tone="accent"
           icon={CalendarHeart}
-          title={t("breedingHealth.nextHeat", { date: formatDate(nextHeat.date, "dayMonthYear") })}
+          title={t(
+            nextHeat.date < today ? "breedingHealth.overdueHeat" : "breedingHealth.nextHeat",
+            { date: formatDate(nextHeat.date, "dayMonthYear") },
+          )}
           message={t("breedingHealth.averageInterval", { count: nextHeat.intervalDays })}
         />
       )}

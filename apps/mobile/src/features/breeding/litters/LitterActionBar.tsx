@@ -17,12 +17,14 @@ function listActions(
   { id, litter, species, young }: LitterSummary,
   today: string,
 ): { label: string; href: Href }[] {
+  const canRecordBirth = isBirthPossible(litter, today);
+  if (!litter.bornOn && !canRecordBirth) return [];
   return compact([
     young.length === 0 && {
       label: t(`breeding.young.add.${species}`),
       href: `/litters/${id}/young` as const,
     },
-    isBirthPossible(litter, today) && {
+    canRecordBirth && {
       label: t(`whelping.bornNow.${species}`),
       href: `/litters/${id}/birth` as const,
     },

@@ -20,6 +20,7 @@ import { useWatch } from "react-hook-form";
 
 import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FormScreen } from "@/components/forms/FormScreen";
+import { OptionalFields } from "@/components/forms/OptionalFields";
 import { TextField } from "@/components/forms/TextField";
 import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
@@ -61,6 +62,7 @@ export function LitterEditorScreen({ litterId, parentId }: LitterEditorScreenPro
   );
   const { control } = form;
   const [damId, sireId, matedOn] = useWatch({ control, name: ["damId", "sireId", "matedOn"] });
+  const optionalValues = useWatch({ control, name: ["leavesOn", "name", "notes"] });
   const dam = useRecord("animals", damId);
   const sire = useRecord("animals", sireId);
 
@@ -152,25 +154,27 @@ export function LitterEditorScreen({ litterId, parentId }: LitterEditorScreenPro
           label={t("breeding.litter.bornOn")}
           isClearable
         />
-        <DateTimeField
-          control={control}
-          name="leavesOn"
-          mode="date"
-          label={t("breeding.litter.leavesOn")}
-          hint={dam && isDogOrCat(dam.species) ? t("breeding.litter.leavesOnHint") : undefined}
-          isClearable
-        />
       </Card>
-      <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t("breeding.litter.name")}
-          hint={t("breeding.litter.nameHint")}
-        />
-        <TextField control={control} name="notes" kind="paragraph" label={t("common.notes")} />
-        <TextConflictNotice recordId={recordId} field="notes" />
-      </Card>
+      <OptionalFields hasValues={optionalValues.some(Boolean)}>
+        <Card>
+          <DateTimeField
+            control={control}
+            name="leavesOn"
+            mode="date"
+            label={t("breeding.litter.leavesOn")}
+            hint={dam && isDogOrCat(dam.species) ? t("breeding.litter.leavesOnHint") : undefined}
+            isClearable
+          />
+          <TextField
+            control={control}
+            name="name"
+            label={t("breeding.litter.name")}
+            hint={t("breeding.litter.nameHint")}
+          />
+          <TextField control={control} name="notes" kind="paragraph" label={t("common.notes")} />
+          <TextConflictNotice recordId={recordId} field="notes" />
+        </Card>
+      </OptionalFields>
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { findDuplicateCollarColor } from "@faunaday/shared/domains/breeding/rules/collars";
 import { isLivingOwnAnimal } from "@faunaday/shared/domains/breeding/rules/litters";
 import { listWeightLosses } from "@faunaday/shared/domains/breeding/selectors/growth";
 import type { LitterSummary } from "@faunaday/shared/domains/breeding/selectors/litters";
@@ -8,6 +9,7 @@ import type { ReactNode } from "react";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { ListCard } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { NotesCard } from "@/features/sync-status/NotesCard";
 import { useCacheSelector } from "@/stores/records";
@@ -33,6 +35,7 @@ function LitterDetail({ summary }: { summary: LitterSummary }): ReactNode {
     ({ deceasedOn }) => deceasedOn !== null,
   ]);
   const hasYoung = young.length > 0;
+  const duplicateColor = findDuplicateCollarColor(remainingYoung);
 
   return (
     <TwoColumnScreen
@@ -42,6 +45,14 @@ function LitterDetail({ summary }: { summary: LitterSummary }): ReactNode {
         hasYoung ? (
           <>
             <WeightLossNotices losses={losses} />
+            {duplicateColor && (
+              <Notice
+                title={t("whelping.duplicateCollar.title", {
+                  color: t(`whelping.colors.${duplicateColor}`),
+                })}
+                message={t("whelping.duplicateCollar.message")}
+              />
+            )}
             <GrowthCard summary={summary} />
             <ListCard>
               {sortedYoung.map((animal) => (

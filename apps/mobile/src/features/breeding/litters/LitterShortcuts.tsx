@@ -1,3 +1,5 @@
+import { findReservation } from "@faunaday/shared/domains/breeding/selectors/buyers";
+import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
@@ -9,8 +11,23 @@ import { ListCard } from "@/components/ui/Card";
 import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
 import { getHealthKindIcon } from "@/features/health/healthOptions";
+import { useCacheSelector } from "@/stores/records";
 
 import { openLitterHealthForm } from "../navigation";
+
+function HandOverOption({
+  animal,
+  onPress,
+}: {
+  animal: AnimalRead;
+  onPress: () => void;
+}): ReactNode {
+  const client = useCacheSelector((cache) => findReservation(cache, animal)?.client);
+  const subtitle = client
+    ? t("litterBuyers.reservedFor", { buyer: formatClientName(client) })
+    : animal.coatColor;
+  return <AnimalListItem animal={animal} subtitle={subtitle} onPress={onPress} />;
+}
 
 interface LitterShortcutsProps {
   litterId: string;
@@ -49,10 +66,9 @@ export function LitterShortcuts({ litterId, remainingYoung }: LitterShortcutsPro
       >
         <ListCard>
           {remainingYoung.map((animal) => (
-            <AnimalListItem
+            <HandOverOption
               key={animal.id}
               animal={animal}
-              subtitle={animal.coatColor}
               onPress={() => openHandOver(animal.id)}
             />
           ))}

@@ -1,8 +1,8 @@
+import { buildCollarChange } from "@faunaday/shared/domains/breeding/actions/litters";
 import { COLLAR_COLORS } from "@faunaday/shared/domains/breeding/rules/collars";
 import { formatClockTime, formatDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { AnimalRead, CollarColor } from "@faunaday/shared/types/api";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
@@ -96,9 +96,7 @@ export function CollarCard({ animal }: { animal: AnimalRead }): ReactNode {
       <CollarPicker
         value={animal.collarColor}
         onChange={(collarColor) =>
-          reportOutcome(
-            workspace.saveMutations(buildUpdateMutation("animals", animal, { collarColor })),
-          )
+          reportOutcome(workspace.saveMutations(buildCollarChange(animal, collarColor)))
         }
       />
     </Card>

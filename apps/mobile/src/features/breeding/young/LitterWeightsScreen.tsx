@@ -5,6 +5,7 @@ import {
   type LitterWeightsInput,
   type LitterWeightsValues,
 } from "@faunaday/shared/domains/breeding/schemas/litterWeights";
+import { listWeighingWarnings } from "@faunaday/shared/domains/breeding/selectors/weighingWarnings";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toClockTime } from "@faunaday/shared/time/time";
 import { compact } from "es-toolkit";
@@ -21,8 +22,8 @@ import { ListCard } from "@/components/ui/Card";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useNowMs, useToday } from "@/stores/clock";
-import { showSnackbar } from "@/stores/feedback";
-import { useActiveLocation, useWorkspace } from "@/stores/workspace";
+import { confirmAction, showSnackbar } from "@/stores/feedback";
+import { useActiveLocation, useWeightUnit, useWorkspace } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { WeightRow } from "./WeightRow";
@@ -46,6 +47,15 @@ function WeighingProgress({
   );
 }
 
+function confirmWarnings(warnings: readonly string[]): Promise<boolean> {
+  return confirmAction({
+    title: t("breeding.weights.implausible.title", { count: warnings.length }),
+    message: warnings.join("\n"),
+    confirmLabel: t("breeding.weights.implausible.confirm"),
+    cancelLabel: t("breeding.weights.implausible.cancel"),
+  });
+}
+
 function LitterWeightsForm({
   summary,
   young,
@@ -54,13 +64,17 @@ function LitterWeightsForm({
   const workspace = useWorkspace();
   const today = useToday();
   const { timezone } = useActiveLocation();
+  const weightUnit = useWeightUnit();
   const form = useSchemaForm(createLitterWeightsSchema(summary.litter, today), {
     measuredOn: today,
     clockTime: toClockTime(useNowMs(), timezone),
     gramsByAnimalId: Object.fromEntries(young.map(({ id }) => [id, ""])),
   });
 
-  async function saveWeights(values: LitterWeightsValues): Promise<void> {
+  async function saveWeights(values: LitterWeightsValues): Promise<false | void> {
+    const warnings = listWeighingWarnings(workspace.cache, values, { timezone, weightUnit });
+    if (warnings.length > 0 && !(await confirmWarnings(warnings))) return false;
+
     const mutations = buildLitterWeighing(workspace.cache, values, timezone);
     await workspace.saveMutations(...mutations);
     showSnackbar(t("breeding.weights.saved", { count: mutations.length }));

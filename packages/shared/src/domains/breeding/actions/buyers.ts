@@ -1,6 +1,9 @@
+import { compact, uniq } from "es-toolkit";
+
+import { joinDetails } from "../../../formatters/names";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
-import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
+import { buildDeleteMutation, buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
 import type { AnimalRead } from "../../../types/api";
 import { buildClientCreation } from "../../records/actions/clients";
@@ -35,8 +38,24 @@ export function buildBuyerFulfilment(
   return entry && buildUpdateMutation("litterBuyers", entry.buyer, { animalId: animal.id });
 }
 
-export function buildBuyerCarryOver(buyers: readonly BuyerSummary[], litterId: string): Mutation[] {
-  return buyers.flatMap(
-    ({ buyer }) => buildUpdateMutation("litterBuyers", buyer, { litterId, animalId: null }) ?? [],
-  );
+/** A buyer who is already waiting for litterId keeps that entry, with the preferences of both. */
+export function buildBuyerCarryOver(
+  cache: RecordCache,
+  buyers: readonly BuyerSummary[],
+  litterId: string,
+): Mutation[] {
+  const targetEntries = listLitterBuyers(cache, litterId);
+  return buyers.flatMap(({ buyer }) => {
+    const existingBuyer = targetEntries.find(
+      ({ client, status }) => client.id === buyer.clientId && status === "waiting",
+    )?.buyer;
+    if (!existingBuyer)
+      return buildUpdateMutation("litterBuyers", buyer, { litterId, animalId: null }) ?? [];
+
+    const preferences = joinDetails(...uniq([existingBuyer.preferences, buyer.preferences]));
+    return compact([
+      buildUpdateMutation("litterBuyers", existingBuyer, { preferences }),
+      buildDeleteMutation("litterBuyers", buyer.id),
+    ]);
+  });
 }

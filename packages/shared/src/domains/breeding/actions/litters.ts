@@ -5,13 +5,14 @@ import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { Mutation } from "../../../offline/queue/mutation";
 import { buildUpdateMutation } from "../../../offline/queue/mutationBuilders";
 import { generateId } from "../../../offline/storage/ids";
-import type { AnimalRead, LitterRead } from "../../../types/api";
+import type { AnimalRead, CollarColor, LitterRead } from "../../../types/api";
 import { buildAnimalCreation } from "../../records/actions/animals";
 import {
   buildBirthDatePatches,
   buildBirthWeightRecording,
   buildWeightRecording,
 } from "../../records/actions/health";
+import { getCollarColor } from "../rules/collars";
 import { getMeasurementTime, type LitterWeightsValues } from "../schemas/litterWeights";
 import {
   getLitterBreed,
@@ -98,6 +99,18 @@ export function buildSingleBirthRecording(summary: LitterSummary, values: BirthV
     breed: getLitterBreed(summary) || null,
     young: [newborn],
   });
+}
+
+/** An animal that is named after its collar is renamed after the new one. */
+export function buildCollarChange(
+  animal: AnimalRead,
+  collarColor: CollarColor | null,
+): Mutation | undefined {
+  const previousColor = getCollarColor(animal);
+  const isNamedAfterCollar = previousColor && animal.name === t(`whelping.colors.${previousColor}`);
+  const name =
+    isNamedAfterCollar && collarColor ? t(`whelping.colors.${collarColor}`) : animal.name;
+  return buildUpdateMutation("animals", animal, { collarColor, name });
 }
 
 /** Always adds entries, so that no earlier weight is lost. */

@@ -29,3 +29,11 @@ export function findUnusedCollarColor(siblings: readonly AnimalRead[]): CollarCo
   const usedColors = siblings.map(getCollarColor);
   return COLLAR_COLORS.find((color) => !usedColors.includes(color));
 }
+
+/** A colour that two siblings wear. Undefined in a litter that has used up the colours. */
+export function findDuplicateCollarColor(siblings: readonly AnimalRead[]): CollarColor | undefined {
+  if (!findUnusedCollarColor(siblings)) return undefined;
+  return COLLAR_COLORS.find(
+    (color) => siblings.filter(({ collarColor }) => collarColor === color).length > 1,
+  );
+}

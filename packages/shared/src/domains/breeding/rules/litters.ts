@@ -7,6 +7,7 @@ const GESTATION_DAYS: Partial<Record<Species, number>> = {
   rabbit: 31,
   horse: 340,
 };
+const MAX_PREMATURE_DAYS = 30;
 const MAX_OVERDUE_DAYS = 45;
 const MAX_REARING_DAYS = 120;
 const MAX_FOAL_REARING_DAYS = 365;
@@ -41,9 +42,10 @@ export function getDayOfLife(bornOn: string, date: string): number {
   return countDaysBetween(bornOn, date) + 1;
 }
 
-/** A birth can continue past midnight. */
-export function isBirthPossible({ bornOn }: LitterRead, today: string): boolean {
-  return !bornOn || countDaysBetween(bornOn, today) <= 1;
+/** From shortly before the due date. A birth can continue past midnight. */
+export function isBirthPossible({ dueOn, bornOn }: LitterRead, today: string): boolean {
+  if (bornOn) return countDaysBetween(bornOn, today) <= 1;
+  return !dueOn || countDaysBetween(today, dueOn) <= MAX_PREMATURE_DAYS;
 }
 
 export function countYoung(

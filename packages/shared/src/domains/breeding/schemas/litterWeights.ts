@@ -11,7 +11,7 @@ const MAX_GRAMS = 999_999;
 
 /** Whole grams only, so that "1,250" or a weight in kilograms is not read as about one gram. */
 function parseGrams(text: string, context: z.RefinementCtx): number {
-  const grams = /^\d+$/.test(text.trim()) ? Number(text) : 0;
+  const grams = /^\d+\s*g?$/i.test(text.trim()) ? parseInt(text, 10) : 0;
   if (grams >= 1 && grams <= MAX_GRAMS) return grams;
   context.addIssue(t("breeding.weights.invalidGrams"));
   return z.NEVER;

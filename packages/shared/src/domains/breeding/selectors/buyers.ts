@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit";
+import { compact, sortBy, uniq } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead, ClientRead, LitterBuyerRead } from "../../../types/api";
@@ -16,7 +16,10 @@ export interface BuyerSummary {
 }
 
 /** A buyer waits again if their animal has died or has gone to someone else. */
-function summariseBuyer(cache: RecordCache, buyer: LitterBuyerRead): BuyerSummary | undefined {
+export function summariseBuyer(
+  cache: RecordCache,
+  buyer: LitterBuyerRead,
+): BuyerSummary | undefined {
   const client = cache.getRecord("clients", buyer.clientId);
   if (!client || client.deletedAt) return undefined;
   const summary = { id: buyer.id, buyer, client };
@@ -35,11 +38,28 @@ export function listLitterBuyers(cache: RecordCache, litterId: string | null): B
   return sortBy(summaries, [({ status }) => BUYER_STATUSES.indexOf(status), "id"]);
 }
 
+/** A client's entries on all lists, in the order in which they joined. */
+export function listClientBuyerEntries(cache: RecordCache, clientId: string): BuyerSummary[] {
+  return sortBy(cache.listByField("litterBuyers", "clientId", clientId), ["id"]).flatMap(
+    (buyer) => summariseBuyer(cache, buyer) ?? [],
+  );
+}
+
 export function findReservation(
   cache: RecordCache,
   { id, litterId }: AnimalRead,
 ): BuyerSummary | undefined {
   return listLitterBuyers(cache, litterId).find(
     ({ status, animal }) => status === "reserved" && animal?.id === id,
+  );
+}
+
+/** The client who has reserved the animal, then those who are waiting for its litter. */
+export function listLikelyBuyers(cache: RecordCache, animal: AnimalRead): ClientRead[] {
+  const waitingBuyers = listLitterBuyers(cache, animal.litterId).filter(
+    ({ status }) => status === "waiting",
+  );
+  return uniq(
+    compact([findReservation(cache, animal), ...waitingBuyers]).map(({ client }) => client),
   );
 }

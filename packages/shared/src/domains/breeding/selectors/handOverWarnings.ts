@@ -6,7 +6,7 @@ import { formatClientName } from "../../../formatters/names";
 import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead } from "../../../types/api";
-import { getEarliestLeavingDate, isDogOrCat } from "../rules/litters";
+import { getEarliestLeavingDate, isDogOrCat, isLivingOwnAnimal } from "../rules/litters";
 import type { HandOverValues } from "../schemas/handOver";
 
 export function listHandOverWarnings(
@@ -29,4 +29,14 @@ export function listHandOverWarnings(
       isOtherBuyer &&
       t("breeding.handOver.reservedForOther", { name, buyer: formatClientName(reservingClient) }),
   ]);
+}
+
+/** Why the animal can no longer be handed over. Undefined if it can. */
+export function findHandOverError(cache: RecordCache, animal: AnimalRead): string | undefined {
+  if (isLivingOwnAnimal(animal)) return undefined;
+  const buyer = cache.getRecord("clients", animal.clientId);
+  return t(buyer ? "breeding.handOver.alreadyDone" : "breeding.handOver.unavailable", {
+    name: animal.name,
+    buyer: formatClientName(buyer),
+  });
 }

@@ -1,50 +1,55 @@
+/** A buyer's deposit is a payment on an animal, without a stay. It counts for one list entry. */
 import { sortBy } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { toLocalDate } from "../../../time/time";
 import type { AnimalRead, LitterBuyerRead, PaymentRead } from "../../../types/api";
 import { isUnvoided, sumAmounts } from "../../billing/rules/ledger";
+import { listClientBuyerEntries, type BuyerSummary } from "../../breeding/selectors/buyers";
 
-export interface BuyerDeposit {
-  clientId: string;
-  /** What a new deposit is paid on: the reserved animal or, before there is one, the dam. */
-  animalId: string;
-  amountMinor: number;
-}
-
-function isBreedingDeposit(cache: RecordCache, { animalId, stayId }: PaymentRead): boolean {
-  const animal = cache.getRecord("animals", animalId);
-  if (!animal || stayId) return false;
-  return animal.clientId === null || animal.handedOverOn !== null;
-}
-
-/**
- * The handed-over animal that a deposit went towards: the one that it was paid on, or else the
- * first that its client received from that day on. Undefined while the client is still waiting.
- */
-function findPurchasedAnimal(cache: RecordCache, payment: PaymentRead): AnimalRead | undefined {
+/** The animals that were handed over to the payment's client from its date on, earliest first. */
+function listPurchasedAnimals(cache: RecordCache, payment: PaymentRead): AnimalRead[] {
   const timezone = cache.getRecord("locations", payment.locationId)?.timezone ?? "UTC";
   const paidOn = toLocalDate(payment.paidAt, timezone);
-  const animals = sortBy(cache.listByField("animals", "clientId", payment.clientId), [
-    ({ handedOverOn }) => handedOverOn ?? "",
-  ]);
+  const animals = cache
+    .listByField("animals", "clientId", payment.clientId)
+    .filter(({ handedOverOn }) => handedOverOn && handedOverOn >= paidOn);
+  return sortBy(animals, ["handedOverOn"]);
+}
+
+/** Whether the entry predates the payment, which is on its litter's dam or one of its young. */
+function isPaidOnLitter(cache: RecordCache, payment: PaymentRead, buyer: LitterBuyerRead): boolean {
   return (
-    animals.find(({ id }) => id === payment.animalId) ??
-    animals.find(({ handedOverOn }) => handedOverOn && handedOverOn >= paidOn)
+    buyer.createdAt <= payment.createdAt &&
+    (cache.getRecord("litters", buyer.litterId)?.damId === payment.animalId ||
+      cache.getRecord("animals", payment.animalId)?.litterId === buyer.litterId)
   );
 }
 
-/** A deposit follows its buyer between litters and reservations, until a hand-over settles it. */
-export function getBuyerDeposit(
-  cache: RecordCache,
-  { clientId, animalId }: LitterBuyerRead,
-  damId: string,
-): BuyerDeposit {
-  const animal = cache.getRecord("animals", animalId);
-  const purchasedAnimalId = animal?.clientId === clientId ? animal.id : undefined;
-  const deposits = cache
-    .listByField("payments", "clientId", clientId)
-    .filter((payment) => isUnvoided(payment) && isBreedingDeposit(cache, payment))
-    .filter((payment) => findPurchasedAnimal(cache, payment)?.id === purchasedAnimalId);
-  return { clientId, animalId: animalId ?? damId, amountMinor: sumAmounts(deposits) };
+/**
+ * The entry that the deposit was paid on. If that one has been carried over or removed, the deposit
+ * goes towards the client's next purchase or, until then, their earliest open entry.
+ */
+function findDepositEntry(cache: RecordCache, payment: PaymentRead): BuyerSummary | undefined {
+  const entries = listClientBuyerEntries(cache, payment.clientId);
+  const purchasedAnimals = listPurchasedAnimals(cache, payment);
+  const unsettledEntries = entries.filter(
+    ({ status, animal }) =>
+      status !== "handedOver" || (animal && purchasedAnimals.includes(animal)),
+  );
+  const [firstPurchase] = purchasedAnimals;
+  return (
+    entries.find(({ animal }) => animal?.id === payment.animalId) ??
+    unsettledEntries.filter(({ buyer }) => isPaidOnLitter(cache, payment, buyer)).at(-1) ??
+    unsettledEntries.find(({ animal }) => !firstPurchase || animal === firstPurchase)
+  );
+}
+
+export function sumBuyerDeposits(cache: RecordCache, { id, clientId }: LitterBuyerRead): number {
+  return sumAmounts(
+    cache
+      .listByField("payments", "clientId", clientId)
+      .filter((payment) => isUnvoided(payment) && payment.animalId && !payment.stayId)
+      .filter((payment) => findDepositEntry(cache, payment)?.id === id),
+  );
 }
