@@ -1,4 +1,5 @@
 import { listDebtors } from "@faunaday/shared/domains/billing/selectors/balances";
+import { listClientsBySurname } from "@faunaday/shared/domains/records/selectors/clients";
 import { searchAnimals, searchClients } from "@faunaday/shared/domains/records/selectors/search";
 import {
   findDueRebooking,
@@ -60,7 +61,10 @@ export function listMatchingRecords(
     limit: options.limit,
     isIncluded: createPredicate(cache, filter, options),
   };
-  if (listKind === "clients") return searchClients(cache, query, searchOptions);
+  if (listKind === "clients")
+    return query === ""
+      ? listClientsBySurname(cache, searchOptions)
+      : searchClients(cache, query, searchOptions);
   return filter === "all"
     ? searchAnimalsByAttendance(cache, query, options)
     : searchAnimals(cache, query, searchOptions);

@@ -16,16 +16,6 @@ export interface DueRebooking {
   lastVisit: AppointmentRead;
 }
 
-interface VisitPattern {
-  /** In the future if the animal has a booking. */
-  lastVisit?: AppointmentRead;
-  lastStartMs: number;
-  usualIntervalDays?: number;
-}
-
-/** Keyed by the cache's list of an animal's appointments, which is replaced when one changes. */
-const visitPatterns = new WeakMap<readonly AppointmentRead[], VisitPattern>();
-
 /** The median of the latest intervals between appointments, which must be sorted by start. */
 export function calculateUsualIntervalDays(
   appointments: readonly AppointmentRead[],
@@ -37,36 +27,23 @@ export function calculateUsualIntervalDays(
   return intervals.length > 0 ? median(intervals.slice(-RECENT_INTERVAL_COUNT)) : undefined;
 }
 
-function getVisitPattern(cache: RecordCache, animalId: string): VisitPattern {
-  const appointments = cache.listByField("appointments", "animalId", animalId);
-  let pattern = visitPatterns.get(appointments);
-  if (!pattern) {
-    const visits = appointments
-      .filter(({ status }) => status === "booked" || status === "done")
-      .sort((first, second) => (first.start < second.start ? -1 : 1));
-    const lastVisit = visits.at(-1);
-    pattern = {
-      lastVisit,
-      lastStartMs: lastVisit ? Date.parse(lastVisit.start) : 0,
-      usualIntervalDays: calculateUsualIntervalDays(visits),
-    };
-    visitPatterns.set(appointments, pattern);
-  }
-  return pattern;
-}
-
 function getDueRebooking(
   cache: RecordCache,
   animal: AnimalRead,
   nowMs: number,
 ): DueRebooking | undefined {
-  const { lastVisit, lastStartMs, usualIntervalDays } = getVisitPattern(cache, animal.id);
+  const visits = cache
+    .listByField("appointments", "animalId", animal.id)
+    .filter(({ status }) => status === "booked" || status === "done")
+    .sort((first, second) => (first.start < second.start ? -1 : 1));
+  const lastVisit = visits.at(-1);
   if (!lastVisit) return undefined;
+  const elapsedDays = Math.floor((nowMs - Date.parse(lastVisit.start)) / DAY_MS);
+  if (elapsedDays <= 0) return undefined;
 
+  const usualIntervalDays = calculateUsualIntervalDays(visits);
   const hasGrooming = cache.getRecord("organisations", cache.orgId)?.modules.includes("grooming");
   if (usualIntervalDays === undefined && !hasGrooming) return undefined;
-
-  const elapsedDays = Math.floor((nowMs - lastStartMs) / DAY_MS);
   const overdueDays = elapsedDays - (usualIntervalDays ?? DEFAULT_GROOMING_INTERVAL_DAYS);
   return overdueDays > 0 && overdueDays <= MAX_OVERDUE_DAYS ? { animal, lastVisit } : undefined;
 }
