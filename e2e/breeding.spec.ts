@@ -125,12 +125,12 @@ test("a draft of unsaved young persists across a restart", async ({ page, owner 
   const litter = await createLitter(owner, []);
   await openApp(page, owner, `/litters/${litter.id}/young`);
   await getButton(page, "Add another").click();
-  await getField(page, "Name or collar").nth(1).fill("Green");
+  await getField(page, "Name").nth(1).fill("Green");
   await goOffline(page);
 
   await restartOffline(page);
 
-  await expect(getField(page, "Name or collar").nth(1)).toHaveValue("Green");
+  await expect(getField(page, "Name").nth(1)).toHaveValue("Green");
 });
 
 test("a worming is recorded for the whole litter", async ({ page, owner }) => {

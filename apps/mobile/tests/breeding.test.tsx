@@ -117,6 +117,7 @@ test("waiting buyers carry over to another litter", async () => {
   const { listQueuedRequests } = await renderApp("/litters/litter-1/buyers", {
     records: { ...records, litters, litterBuyers },
   });
+  await pressControl("More actions");
   await pressControl(/Carry over/);
 
   await pressControl(/Orchard/);

@@ -11,6 +11,7 @@ import { SectionHeader } from "../ui/Section";
 interface CardListScreenProps<Row> {
   title: string;
   subtitle?: string;
+  headerAction?: ReactNode;
   rows: readonly Row[];
   /** Returns a ListItem. Each one gets its own card. */
   renderRow: (row: Row) => ReactNode;
@@ -30,6 +31,7 @@ interface CardListScreenProps<Row> {
 export function CardListScreen<Row extends { id: string }>({
   title,
   subtitle,
+  headerAction,
   rows,
   renderRow,
   getGroupTitle,
@@ -49,7 +51,11 @@ export function CardListScreen<Row extends { id: string }>({
 
   return (
     <Screen
-      header={<ScreenHeader title={title} subtitle={subtitle} />}
+      header={
+        <ScreenHeader title={title} subtitle={subtitle}>
+          {headerAction}
+        </ScreenHeader>
+      }
       floatingButton={floatingButton}
       isScrollable={false}
     >

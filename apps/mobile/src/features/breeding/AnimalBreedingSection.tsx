@@ -61,7 +61,6 @@ export function AnimalBreedingSection({ animal }: { animal: AnimalRead }): React
   return (
     <>
       {isOwn && (isInCurrentLitter || animal.collarColor) ? <CollarCard animal={animal} /> : null}
-      <PedigreeSection animal={animal} />
       <ParentLittersSection animal={animal} canBreed={canBreed} />
       <BreedingRecordSection animal={animal} kind="heat" canAdd={canBreed && animal.sex === "f"} />
       <BreedingRecordSection
@@ -69,6 +68,7 @@ export function AnimalBreedingSection({ animal }: { animal: AnimalRead }): React
         kind="health_test"
         canAdd={canBreed || (animal.isExternal && !animal.deletedAt)}
       />
+      <PedigreeSection animal={animal} />
       <OwnershipSection animal={animal} />
     </>
   );

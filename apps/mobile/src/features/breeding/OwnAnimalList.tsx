@@ -10,7 +10,6 @@ import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { RecordList } from "@/components/layout/RecordList";
-import { ListCard } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { AnimalListItem } from "@/features/animals/AnimalListItem";
@@ -22,23 +21,21 @@ import { contentWidth } from "@/theme/tokens";
 import { useLitterSummary } from "./litters/useLitterSummary";
 import { openNewOwnAnimal } from "./navigation";
 
-function OwnAnimalCard({ animal }: { animal: AnimalRead }): ReactNode {
+function OwnAnimalRow({ animal }: { animal: AnimalRead }): ReactNode {
   const today = useToday();
   const birthLitter = useLitterSummary(animal.litterId);
   const age = animal.birthDate && formatAge(animal.birthDate, today);
 
   return (
-    <ListCard>
-      <AnimalListItem
-        animal={animal}
-        subtitle={joinDetails(
-          animal.sex !== "unknown" && t(`animals.sexes.${animal.sex}`),
-          !animal.deceasedOn && age,
-          birthLitter?.status === "current" ? formatLitterName(birthLitter) : formatBreed(animal),
-        )}
-        onPress={() => router.push(`/animals/${animal.id}`)}
-      />
-    </ListCard>
+    <AnimalListItem
+      animal={animal}
+      subtitle={joinDetails(
+        animal.sex !== "unknown" && t(`animals.sexes.${animal.sex}`),
+        !animal.deceasedOn && age,
+        birthLitter?.status === "current" ? formatLitterName(birthLitter) : formatBreed(animal),
+      )}
+      onPress={() => router.push(`/animals/${animal.id}`)}
+    />
   );
 }
 
@@ -71,9 +68,10 @@ export function OwnAnimalList(): ReactNode {
         </View>
       )}
       <RecordList
+        isOneCard
         records={animals}
         emptyState={emptyState}
-        renderRecord={(animal) => <OwnAnimalCard animal={animal} />}
+        renderRecord={(animal) => <OwnAnimalRow animal={animal} />}
       />
     </>
   );

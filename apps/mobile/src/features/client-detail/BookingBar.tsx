@@ -37,14 +37,14 @@ export function BookingBar({ animals }: { animals: readonly AnimalRead[] }): Rea
       {hasSecondAction && (
         <Button
           label={STAY_ACTION.label}
-          icon={STAY_ACTION.icon}
+
           variant="secondary"
           onPress={() => startBooking(STAY_ACTION)}
         />
       )}
       <Button
         label={mainAction.label}
-        icon={mainAction.icon}
+        icon={hasSecondAction ? undefined : mainAction.icon}
         className="flex-1"
         onPress={() => startBooking(mainAction)}
       />

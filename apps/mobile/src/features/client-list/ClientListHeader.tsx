@@ -50,7 +50,7 @@ export function ClientListHeader({
       </TabHeader>
       {hasSearch && (
         <View className="-mt-1 flex-row flex-wrap items-center gap-x-4 gap-y-2 px-5 pb-2.5">
-          <View className="shrink grow basis-72">
+          <View className="shrink grow basis-80">
             <SearchInput
               placeholder={t("clients.searchPlaceholder")}
               value={criteria.query}

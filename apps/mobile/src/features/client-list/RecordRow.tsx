@@ -1,4 +1,4 @@
-import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { listLivingClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
 import { formatClientName, formatMicrochip, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
@@ -33,7 +33,7 @@ function listDetails(cache: RecordCache, record: ListedRecord): (string | null |
       formatMicrochip(record.microchip ?? ""),
     ];
   }
-  const animals = listClientAnimals(cache, record.id).filter(({ deceasedOn }) => !deceasedOn);
+  const animals = listLivingClientAnimals(cache, record.id);
   return [animals.map(({ name }) => name).join(", "), record.phone, record.email];
 }
 

@@ -1,4 +1,4 @@
-import { listClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { listLivingClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
 import { formatClientName, formatEmail } from "@faunaday/shared/formatters/names";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
@@ -16,9 +16,7 @@ export function ClientListItem({
   client,
   ...itemProps
 }: { client: ClientRead } & Partial<ListItemProps>): ReactNode {
-  const animals = useCacheSelector((cache) =>
-    listClientAnimals(cache, client.id).filter((animal) => !animal.deceasedOn),
-  );
+  const animals = useCacheSelector((cache) => listLivingClientAnimals(cache, client.id));
   const hasUnsentChanges = useHasUnsentChanges(client.id);
   const name = formatClientName(client);
   const hiddenAnimalCount = animals.length - MAX_ANIMAL_BADGE_COUNT;
@@ -32,10 +30,9 @@ export function ClientListItem({
     >
       {(animals.length > 0 || hasUnsentChanges) && (
         <BadgeRow>
-          {animals.slice(0, MAX_ANIMAL_BADGE_COUNT).map((animal, index) => (
+          {animals.slice(0, MAX_ANIMAL_BADGE_COUNT).map((animal) => (
             <Badge
-              // Keyed by index, so that a recycled row reuses its badges.
-              key={index}
+              key={animal.id}
               label={animal.name}
               leading={<SpeciesArtwork species={animal.species} size={16} />}
             />

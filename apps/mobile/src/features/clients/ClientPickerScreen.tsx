@@ -1,4 +1,6 @@
+import { listLivingClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
 import { searchClients } from "@faunaday/shared/domains/records/selectors/search";
+import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ClientRead } from "@faunaday/shared/types/api";
 import { Children, useState, type PropsWithChildren, type ReactNode } from "react";
@@ -9,14 +11,29 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { usePaging } from "@/components/layout/usePaging";
 import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
+import { CompactRow } from "@/components/ui/CompactRow";
+import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { Text } from "@/components/ui/Text";
 import { useCacheSelector } from "@/stores/records";
 
-import { ClientListItem } from "./ClientListItem";
 import { PinnedSearchInput } from "./PinnedSearchInput";
+
+function ClientOption({ client, onPress }: { client: ClientRead; onPress: () => void }): ReactNode {
+  const animals = useCacheSelector((cache) => listLivingClientAnimals(cache, client.id));
+  const name = formatClientName(client);
+  return (
+    <CompactRow
+      title={name}
+      subtitle={joinDetails(animals.map((animal) => animal.name).join(", "), client.phone)}
+      leading={<InitialsAvatar name={name} size="compact" />}
+      onPress={onPress}
+    />
+  );
+}
 
 interface ClientPickerScreenProps extends PropsWithChildren {
   title: string;
+  subtitle?: string;
   excludedClientIds?: readonly (string | null)[];
   onSelect: (client: ClientRead) => void;
   /** Receives the search text, to prefill the new client with. */
@@ -26,6 +43,7 @@ interface ClientPickerScreenProps extends PropsWithChildren {
 /** children are further choices, shown as rows under "New client". */
 export function ClientPickerScreen({
   title,
+  subtitle,
   excludedClientIds = [],
   onSelect,
   onAddClient,
@@ -42,9 +60,10 @@ export function ClientPickerScreen({
   );
 
   return (
-    <Screen header={<ScreenHeader title={title} isForm />} isScrollable={false}>
+    <Screen header={<ScreenHeader title={title} subtitle={subtitle} isForm />} isScrollable={false}>
       <PinnedSearchInput value={query} onChangeText={setQuery} />
       <RecordList
+        isOneCard
         records={clients}
         paging={paging}
         header={
@@ -69,11 +88,7 @@ export function ClientPickerScreen({
           )
         }
         scrollResetKey={trimmedQuery}
-        renderRecord={(client) => (
-          <ListCard>
-            <ClientListItem client={client} trailing={null} onPress={() => onSelect(client)} />
-          </ListCard>
-        )}
+        renderRecord={(client) => <ClientOption client={client} onPress={() => onSelect(client)} />}
       />
     </Screen>
   );

@@ -21,7 +21,8 @@ export function AnimalTargetPicker({
   const animals = useCacheSelector((cache) => (clientId ? listClientAnimals(cache, clientId) : []));
   return (
     <CardListScreen
-      title={t("merging.pickTitle", { name })}
+      title={t("merging.action")}
+      subtitle={name}
       rows={animals.filter((animal) => animal.id !== id)}
       renderRow={renderTarget}
       emptyState={

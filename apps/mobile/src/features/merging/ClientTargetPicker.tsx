@@ -22,7 +22,8 @@ export function ClientTargetPicker({ source }: { source: ClientRead }): ReactNod
   );
   return (
     <ClientPickerScreen
-      title={t("merging.pickTitle", { name: formatClientName(source) })}
+      title={t("merging.action")}
+      subtitle={formatClientName(source)}
       excludedClientIds={[source.id, ...duplicates.map(({ client }) => client.id)]}
       onSelect={selectTarget}
     >

@@ -63,7 +63,7 @@ export const animals = {
     title: "Move {{name}} to…",
     confirmTitle: "Move {{name}} to {{clientName}}?",
     confirmMessage:
-      "Their record and future bookings move too. Past visits, stays and signed reports keep naming the client they were for.",
+      "Their record and future bookings move too. Past visits keep the client they were for.",
     confirm: "Move",
     done: "{{name}} moved to {{clientName}}",
   },

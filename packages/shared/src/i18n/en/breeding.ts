@@ -104,7 +104,6 @@ export const breeding = {
       horse: "Add foals",
       other: "Add babies",
     },
-    name: "Name or collar",
     submit: "Save {{young}}",
     remove: "Remove {{name}}",
     birthWeight: "Birth weight (g)",

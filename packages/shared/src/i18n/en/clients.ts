@@ -45,7 +45,7 @@ export const clients = {
     actionName: "Erase permanently: {{name}}",
     title: "Erase {{name}} permanently?",
     message:
-      "Kept: their animals’ history, the register, signed reports and amounts. The register and signed reports still show the details that they were made with.\n\nErased, on every device: their name, contact details, address and notes, their booking requests and any email still waiting.\n\nThis can’t be undone.",
+      "Kept: their animals’ history and any amounts. A signed report or a boarding register still names them.\n\nErased, on every device: their name, contact details, address and notes, their booking requests and any email still waiting.\n\nThis can’t be undone.",
     confirm: "Erase",
     done: "Client erased",
     name: "Erased client",

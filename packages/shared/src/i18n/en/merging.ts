@@ -1,6 +1,5 @@
 export const merging = {
   action: "Merge into…",
-  pickTitle: "Merge {{name}} into…",
   duplicate: "Duplicate",
   kept: "Kept",
   records: "Two records become one",
@@ -11,15 +10,13 @@ export const merging = {
   clients: {
     title: "Merge clients",
     hint: "For a client who was entered twice",
-    explanation:
-      "Animals, bookings, history and files move to the kept client. Signed reports and the register read as before.",
+    explanation: "Animals, bookings, history and files move to the kept client.",
     done: "Clients merged",
   },
   animals: {
     title: "Merge animals",
     hint: "For an animal that was entered twice",
-    explanation:
-      "Bookings, history, health records and files move to the kept animal. Signed reports and the register read as before.",
+    explanation: "Bookings, history, health records and files move to the kept animal.",
     done: "Animals merged",
   },
   noOtherAnimal: {

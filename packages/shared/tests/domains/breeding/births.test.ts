@@ -65,6 +65,15 @@ test("a birth after midnight changes neither the litter nor the siblings", () =>
   ]);
 });
 
+test("a birth that is recorded late is listed by its time", () => {
+  const { young } = getSummary([
+    buildPuppy("Clove", { birthTime: "02:10" }),
+    buildPuppy("Sumac", { birthTime: "01:30" }),
+  ]);
+
+  expect(young).toMatchObject([{ name: "Sumac" }, { name: "Clove" }]);
+});
+
 test("a stillborn puppy is deceased on its birth date, and has no collar", () => {
   const [creation] = buildSingleBirthRecording(getSummary([buildPuppy("Clove")]), {
     ...BIRTH,

@@ -18,7 +18,7 @@ import { CallButton } from "@/features/clients/CallButton";
 import { useCacheSelector } from "@/stores/records";
 
 import { BuyerListItem } from "./BuyerListItem";
-import { CarryOverCard } from "./CarryOverCard";
+import { CarryOverMenu } from "./CarryOverMenu";
 import { useLitterSummary } from "../litters/useLitterSummary";
 
 function renderBuyer(summary: BuyerSummary): ReactNode {
@@ -51,8 +51,8 @@ export function LitterBuyersScreen({ litterId }: { litterId: string }): ReactNod
       rows={buyers}
       renderRow={renderBuyer}
       getGroupTitle={({ status }) => t(`litterBuyers.groups.${status}`)}
-      listHeader={
-        <CarryOverCard
+      headerAction={
+        <CarryOverMenu
           litterId={litterId}
           waitingBuyers={buyers.filter(({ status }) => status === "waiting")}
         />

@@ -33,6 +33,7 @@ function LitterDetail({ summary }: { summary: LitterSummary }): ReactNode {
   const sortedYoung = sortBy(young, [
     (animal) => !losses.some((loss) => loss.animal.id === animal.id),
     ({ deceasedOn }) => deceasedOn !== null,
+    ({ clientId }) => clientId !== null,
   ]);
   const hasYoung = young.length > 0;
   const duplicateColor = findDuplicateCollarColor(remainingYoung);

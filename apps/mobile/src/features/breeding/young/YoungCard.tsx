@@ -31,7 +31,7 @@ export function YoungCard({ form: { control }, index, onRemove }: YoungCardProps
         control={control}
         name={`young.${index}.name`}
         kind="name"
-        label={t("breeding.young.name")}
+        label={t("animals.fields.name")}
         selectTextOnFocus
         action={
           onRemove && (

@@ -14,7 +14,7 @@ export interface LitterSummary {
   dam?: AnimalRead;
   sire?: AnimalRead;
   species: Species;
-  /** Everyone born, sorted by creation time. */
+  /** Everyone born, in order of birth. */
   young: AnimalRead[];
   status: LitterStatus;
 }
@@ -25,7 +25,10 @@ function listYoung(cache: RecordCache, litterId: string): AnimalRead[] {
     .listDeletedRecords("animals")
     .filter((animal) => animal.litterId === litterId && animal.clientId !== null);
   // A device generates ascending ids, and unlike createdAt they do not change on sync.
-  return sortBy([...cache.listByField("animals", "litterId", litterId), ...deletedYoung], ["id"]);
+  return sortBy(
+    [...cache.listByField("animals", "litterId", litterId), ...deletedYoung],
+    [({ birthDate }) => birthDate ?? "", ({ birthTime }) => birthTime ?? "24:00", "id"],
+  );
 }
 
 export function getLitterSummary(
@@ -53,14 +56,17 @@ function summariseLitters(
   litters: readonly LitterRead[],
   today: string,
 ): LitterSummary[] {
-  function countDaysFromBirth({ litter }: LitterSummary): number {
+  const rows = litters.map((litter) => {
+    const summary = getLitterSummary(cache, litter, today);
     const birthDate = litter.bornOn ?? litter.dueOn;
-    return birthDate ? Math.abs(countDaysBetween(birthDate, today)) : Infinity;
-  }
-  return sortBy(
-    litters.map((litter) => getLitterSummary(cache, litter, today)),
-    [({ status }) => STATUS_ORDER.indexOf(status), countDaysFromBirth, "id"],
-  );
+    return {
+      summary,
+      statusIndex: STATUS_ORDER.indexOf(summary.status),
+      distanceDays: birthDate ? Math.abs(countDaysBetween(birthDate, today)) : Infinity,
+      id: litter.id,
+    };
+  });
+  return sortBy(rows, ["statusIndex", "distanceDays", "id"]).map(({ summary }) => summary);
 }
 
 export function listLitters(cache: RecordCache, today: string): LitterSummary[] {

@@ -21,6 +21,10 @@ export function listClientAnimals(cache: RecordCache, clientId: string): AnimalR
   ]);
 }
 
+export function listLivingClientAnimals(cache: RecordCache, clientId: string): AnimalRead[] {
+  return listClientAnimals(cache, clientId).filter(({ deceasedOn }) => !deceasedOn);
+}
+
 /** The roles in which a litter or another animal names it. Empty without the breeding permission. */
 export function listParentRoles(cache: RecordCache, animalId: string): ParentRole[] {
   return PARENT_ROLES.filter(

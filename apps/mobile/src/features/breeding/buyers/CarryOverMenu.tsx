@@ -12,8 +12,7 @@ import { useState, type ReactNode } from "react";
 import { AddListItem } from "@/components/ui/AddListItem";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { ListCard } from "@/components/ui/Card";
-import { IconBadge } from "@/components/ui/IconBadge";
-import { ListItem } from "@/components/ui/ListItem";
+import { MenuButton } from "@/components/ui/MenuSheet";
 import { useToday } from "@/stores/clock";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
@@ -22,12 +21,12 @@ import { useWorkspace } from "@/stores/workspace";
 import { LitterListItem } from "../litters/LitterListItem";
 import { openNewLitter } from "../navigation";
 
-interface CarryOverCardProps {
+interface CarryOverMenuProps {
   litterId: string;
   waitingBuyers: readonly BuyerSummary[];
 }
 
-export function CarryOverCard({ litterId, waitingBuyers }: CarryOverCardProps): ReactNode {
+export function CarryOverMenu({ litterId, waitingBuyers }: CarryOverMenuProps): ReactNode {
   const workspace = useWorkspace();
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -51,14 +50,17 @@ export function CarryOverCard({ litterId, waitingBuyers }: CarryOverCardProps): 
   return (
     <>
       {waitingBuyers.length > 0 && (
-        <ListCard>
-          <ListItem
-            title={t("litterBuyers.carryOver")}
-            subtitle={t("litterBuyers.carryOverHint", { count: waitingBuyers.length })}
-            leading={<IconBadge icon={ArrowRightLeft} size={44} />}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </ListCard>
+        <MenuButton
+          title={t("litterBuyers.title")}
+          actions={[
+            {
+              icon: ArrowRightLeft,
+              label: t("litterBuyers.carryOver"),
+              description: t("litterBuyers.carryOverHint", { count: waitingBuyers.length }),
+              onPress: () => setIsSheetOpen(true),
+            },
+          ]}
+        />
       )}
       <BottomSheet
         isOpen={isSheetOpen}
