@@ -2,10 +2,13 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
-from itertools import zip_longest
+from itertools import product, zip_longest
 
 from reportlab import platypus
 from reportlab.lib.styles import ParagraphStyle
+from reportlab.lib.utils import simpleSplit
+from reportlab.pdfbase.pdfmetrics import stringWidth
+from reportlab.platypus.tables import CellStyle
 
 from faunaday.infrastructure.documents import typography
 from faunaday.infrastructure.documents.font_selection import needs_fallback_font
@@ -37,25 +40,12 @@ def create_table(
     width: float,
     font_size: float,
 ) -> list[platypus.Flowable]:
-    total_weight = sum(column.weight for column in columns)
-    column_widths = [width * column.weight / total_weight for column in columns]
     metrics = {"fontSize": font_size, "leading": font_size * 1.35}
-    header_style = typography.LABEL_STYLE.clone("table_header", **metrics)
-    body_style = typography.BODY_STYLE.clone("table_body", **metrics)
+    header_layout = _RowLayout(columns, width, typography.LABEL_STYLE.clone("header", **metrics))
+    body_layout = _RowLayout(columns, width, typography.BODY_STYLE.clone("cell", **metrics))
 
-    header = _create_row([column.title for column in columns], column_widths, header_style)
-    header[0].setStyle(_ROW_LINE_STYLE)
-    body = []
-    for row in rows:
-        body += _create_row(row, column_widths, body_style)
-        body[-1].setStyle(_ROW_LINE_STYLE)
-    alignments = [
-        ("ALIGN", (index, 0), (index, -1), "RIGHT")
-        for index, column in enumerate(columns)
-        if column.is_numeric
-    ]
-    for table in (*header, *body):
-        table.setStyle(alignments)
+    header = header_layout.create_row([column.title for column in columns])
+    body = [table for row in rows for table in body_layout.create_row(row)]
     (body or header)[-1].spaceAfter = 2 * _CELL_PADDING
 
     # A PTOContainer repeats header after a page break inside it. The empty spacer makes that
@@ -69,41 +59,70 @@ def create_table(
     return [platypus.CondPageBreak(_MIN_TABLE_HEIGHT), *header, *chunks]
 
 
-def _create_row(
-    texts: Sequence[str | None], column_widths: list[float], style: ParagraphStyle
-) -> list[platypus.Table]:
-    """Return one Table for each part of the row."""
-    cell_parts = [
-        _create_cell_parts(text or "", column_width - 2 * _CELL_PADDING, style)
-        for text, column_width in zip(texts, column_widths, strict=True)
-    ]
-    row_parts = list(zip_longest(*cell_parts, fillvalue=""))
-    all_cells = (0, 0), (-1, -1)
-    return [
-        platypus.Table(
-            [cells],
-            column_widths,
-            style=[
-                ("FONT", *all_cells, style.fontName, style.fontSize, style.leading),
-                ("TEXTCOLOR", *all_cells, style.textColor),
-                ("VALIGN", *all_cells, "TOP"),
-                ("LEFTPADDING", *all_cells, _CELL_PADDING),
-                ("RIGHTPADDING", *all_cells, _CELL_PADDING),
-                ("LEFTPADDING", (0, 0), (0, 0), 0),
-                ("RIGHTPADDING", (-1, 0), (-1, 0), 0),
-                ("TOPPADDING", *all_cells, _CELL_PADDING if index == 0 else 0),
-                ("BOTTOMPADDING", *all_cells, _CELL_PADDING if index == len(row_parts) - 1 else 0),
-            ],
-        )
-        for index, cells in enumerate(row_parts)
-    ]
+class _RowLayout:
+    """Creates rows that share their cell styles. By default reportlab builds one for each cell."""
+
+    def __init__(self, columns: Sequence[Column], width: float, text_style: ParagraphStyle) -> None:
+        total_weight = sum(column.weight for column in columns)
+        self._column_widths = [width * column.weight / total_weight for column in columns]
+        self._text_style = text_style
+        self._cell_styles_by_paddings = {
+            paddings: _create_cell_styles(columns, text_style, *paddings)
+            for paddings in product((0, _CELL_PADDING), repeat=2)
+        }
+
+    def create_row(self, texts: Sequence[str | None]) -> list[platypus.Table]:
+        """Return one Table for each part of the row."""
+        cell_parts = [
+            _create_cell_parts(text or "", column_width - 2 * _CELL_PADDING, self._text_style)
+            for text, column_width in zip(texts, self._column_widths, strict=True)
+        ]
+        row_parts = list(zip_longest(*cell_parts, fillvalue=""))
+        tables = []
+        for index, cells in enumerate(row_parts):
+            top_padding = _CELL_PADDING if index == 0 else 0
+            bottom_padding = _CELL_PADDING if index == len(row_parts) - 1 else 0
+            cell_styles = self._cell_styles_by_paddings[top_padding, bottom_padding]
+            tables.append(platypus.Table([cells], self._column_widths, cellStyles=[cell_styles]))
+        tables[-1].setStyle(_ROW_LINE_STYLE)
+        return tables
+
+
+def _create_cell_styles(
+    columns: Sequence[Column], text_style: ParagraphStyle, top_padding: int, bottom_padding: int
+) -> list[CellStyle]:
+    cell_styles = []
+    for column in columns:
+        style = CellStyle(column.title)
+        style.fontname, style.fontsize = text_style.fontName, text_style.fontSize
+        style.leading, style.color = text_style.leading, text_style.textColor
+        style.alignment, style.valign = "RIGHT" if column.is_numeric else "LEFT", "TOP"
+        style.leftPadding = style.rightPadding = _CELL_PADDING
+        style.topPadding, style.bottomPadding = top_padding, bottom_padding
+        cell_styles.append(style)
+    cell_styles[0].leftPadding = cell_styles[-1].rightPadding = 0
+    return cell_styles
+
+
+def _wrap_plain_text(text: str, width: float, style: ParagraphStyle) -> str | None:
+    """Return text as a string that a Table can draw, which is far cheaper than a paragraph.
+
+    Return None if it needs a second font, a break inside a word, or more than one row part.
+    """
+    if needs_fallback_font(text):
+        return None
+    font = style.fontName, style.fontSize
+    if stringWidth(text, *font) <= width:
+        return text
+    lines = simpleSplit(text, *font, width)
+    fits_width = all(stringWidth(line, *font) <= width for line in lines)
+    fits_height = len(lines) * style.leading <= _MAX_ROW_PART_HEIGHT
+    return "\n".join(lines) if fits_width and fits_height else None
 
 
 def _create_cell_parts(text: str, width: float, style: ParagraphStyle) -> Sequence[Cell]:
-    # A Table draws a string on one line in one font. Any other text requires paragraphs.
-    text_width = typography.measure_text(text, style.fontName, style.fontSize)
-    if text_width <= width and not needs_fallback_font(text):
-        return [text]
+    if (plain_text := _wrap_plain_text(text, width, style)) is not None:
+        return [plain_text]
 
     parts: list[list[platypus.Flowable]] = [[]]
     part_height = 0
