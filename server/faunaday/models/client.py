@@ -5,6 +5,7 @@ from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
+from faunaday.core.text import join_names
 
 
 class Client(SyncedRecord):
@@ -29,7 +30,7 @@ class Client(SyncedRecord):
 
     @property
     def full_name(self) -> str:
-        return f"{self.first_name} {self.last_name}".strip()
+        return join_names(self.first_name, self.last_name)
 
     @validates("email")
     def _clear_rejected_email(self, _key: str, email: str | None) -> str | None:

@@ -2,12 +2,11 @@ from collections.abc import Sequence
 from itertools import accumulate
 
 from faunaday.access.context import RequestContext
-from faunaday.billing.documents.queries import LedgerLine, fetch_client_lines, get_client_name
+from faunaday.billing.documents.queries import LedgerLine, fetch_client_lines, format_client_name
 from faunaday.core.errors import ConflictError
 from faunaday.identity.organisations.letterhead import get_letterhead
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.tables import Column
-from faunaday.models.charge import Charge
 from faunaday.models.client import Client
 from faunaday.models.location import Location
 from faunaday.models.organisation import Organisation
@@ -26,9 +25,8 @@ _COLUMNS = (
 def build_statement(context: RequestContext, client: Client) -> PdfDocument:
     letterhead = get_letterhead(context)
     today = letterhead.formats.format_today()
-    document = PdfDocument(
-        letterhead, title="Statement", subtitle=f"{get_client_name(client)} · {today}"
-    )
+    client_name = format_client_name(client.first_name, client.last_name)
+    document = PdfDocument(letterhead, title="Statement", subtitle=f"{client_name} · {today}")
     document.add_heading(_describe_balance(context.organisation, client.balance_minor))
     if lines := fetch_client_lines(context, client.id):
         _add_lines(document, context.organisation, lines, opening_balance_minor=0)
@@ -43,7 +41,7 @@ def build_receipt(context: RequestContext, payment: Payment) -> PdfDocument:
         raise ConflictError("payment_voided", f"payment_id={payment.id} is voided")
     organisation = context.organisation
     lines = fetch_client_lines(context, payment.client_id)
-    payment_line = next(line for line in lines if line.entry is payment)
+    payment_line = next(line for line in lines if line.id == payment.id)
     paid_on = payment_line.local_time.date()
     day_lines = [line for line in lines if line.local_time.date() == paid_on]
     balance_minor = sum(
@@ -93,14 +91,13 @@ def _add_lines(
     )
     rows = [["", "Brought forward", "", "", opening_balance]] if opening_balance_minor else []
     for line, balance in zip(lines, balances, strict=True):
-        amount = organisation.format_amount(line.entry.amount_minor)
-        is_charge = isinstance(line.entry, Charge)
-        details = [line.animal_name, line.description, None if is_charge else line.category]
+        amount = organisation.format_amount(line.amount_minor)
+        details = [line.animal_name, line.description, None if line.is_charge else line.category]
         rows.append(
             [
                 document.formats.format_date(line.local_time),
                 " · ".join(filter(None, details)),
-                *((amount, "") if is_charge else ("", amount)),
+                *((amount, "") if line.is_charge else ("", amount)),
                 balance,
             ]
         )

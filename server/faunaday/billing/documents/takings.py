@@ -1,6 +1,6 @@
 """The accountant's spreadsheet."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from datetime import date
 from uuid import UUID
 
@@ -39,14 +39,11 @@ def build_takings_sheets(
     charges = _fetch_period(context, Charge, locations, first_date, last_date)
     currency = context.organisation.get_currency()
 
-    def list_unvoided_rows(lines: list[LedgerLine]) -> list[list[CellValue]]:
-        return [_build_row(line, currency) for line in lines if line.entry.voided_at is None]
+    def list_unvoided_rows(lines: list[LedgerLine]) -> Iterator[list[CellValue]]:
+        return (_build_row(line, currency) for line in lines if not line.is_voided)
 
-    voided_rows = [
-        [*_build_row(line, currency), line.entry.void_reason]
-        for line in sort_lines(payments + charges)
-        if line.entry.voided_at is not None
-    ]
+    voided_lines = sort_lines(line for line in payments + charges if line.is_voided)
+    voided_rows = [[*_build_row(line, currency), line.void_reason] for line in voided_lines]
     return [
         Sheet("Payments", _list_columns("Method"), list_unvoided_rows(payments)),
         Sheet("Charges", _list_columns("Kind"), list_unvoided_rows(charges)),
@@ -96,7 +93,7 @@ def _build_row(line: LedgerLine, currency: str) -> list[CellValue]:
         line.animal_name,
         line.description,
         line.category,
-        to_major_units(line.entry.amount_minor, currency),
+        to_major_units(line.amount_minor, currency),
         currency,
         line.staff_name,
         line.location_name,
