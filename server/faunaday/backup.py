@@ -10,6 +10,7 @@ from pathlib import Path
 from faunaday.config import Settings
 from faunaday.core.database import Database
 from faunaday.core.time import get_current_time
+from faunaday.infrastructure.file_storage import PARTIAL_FILE_SUFFIX
 from faunaday.migrations.runner import upgrade_database
 from faunaday.workflows.restore.service import record_restore
 
@@ -94,7 +95,7 @@ def _copy_database(source_path: Path, target_path: Path) -> None:
 def _copy_missing_files(source_directory: Path, target_directory: Path) -> None:
     for source_path in source_directory.rglob("*"):
         target_path = target_directory / source_path.relative_to(source_directory)
-        is_complete_file = source_path.is_file() and source_path.suffix != ".partial"
+        is_complete_file = source_path.is_file() and source_path.suffix != PARTIAL_FILE_SUFFIX
         if is_complete_file and not target_path.exists():
             target_path.parent.mkdir(parents=True, exist_ok=True)
             # The running server may delete a file after it has been listed.

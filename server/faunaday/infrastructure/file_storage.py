@@ -10,6 +10,7 @@ from faunaday.core.body_limit import MEGABYTE
 from faunaday.models.media import Media, UploadState
 from faunaday.read_schemas.media import MediaRead
 
+PARTIAL_FILE_SUFFIX = ".partial"
 _THUMBNAIL_SUFFIX = ".thumbnail.jpg"
 
 
@@ -25,7 +26,7 @@ def has_file(media: Media | MediaRead) -> bool:
 
 
 def get_media_path(settings: Settings, media: MediaFile) -> Path:
-    """Return the file as it was uploaded, except that a photo has lost its GPS position."""
+    """Return the file as it was uploaded, without the GPS position of a photo."""
     return settings.media_directory / media.path
 
 
@@ -42,7 +43,7 @@ def get_storage_key(path: Path) -> str:
 def write_file(path: Path, source: BinaryIO) -> None:
     """Write source to path atomically and durably."""
     _create_directory(path.parent)
-    partial_path = path.with_name(f"{path.name}.partial")
+    partial_path = path.with_name(path.name + PARTIAL_FILE_SUFFIX)
     source.seek(0)
     try:
         with partial_path.open("wb") as output:

@@ -4,6 +4,7 @@ from enum import StrEnum, auto
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from faunaday.core.models import create_scoped_index
+from faunaday.core.text import collapse_whitespace
 from faunaday.models.report_line import ReportLine
 
 
@@ -19,7 +20,7 @@ DOSE_KINDS = (HealthRecordKind.VACCINATION, HealthRecordKind.PARASITE_TREATMENT)
 
 
 def normalise_name(name: str) -> str:
-    return " ".join(name.lower().split())
+    return collapse_whitespace(name.lower())
 
 
 class HealthRecord(ReportLine):

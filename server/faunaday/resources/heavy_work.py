@@ -51,7 +51,7 @@ class HeavyWorkContext:
         *args: Parameters.args,
         **kwargs: Parameters.kwargs,
     ) -> ResultT:
-        """Wait for the organisation's turn, then call function, which checks its own access rule.
+        """Acquire the organisation's slot, then call function, which checks its own access rule.
 
         function must be defined at module level. Its arguments and result must be picklable.
         """

@@ -33,7 +33,7 @@ def list_references_to(target_model: type[Base]) -> list[Reference]:
 def follow_merged_references(
     db_session: Session, record: SyncedRecord, *, field_names: Collection[str]
 ) -> None:
-    """Repoint those of field_names that a device set before it learnt of a merge."""
+    """Repoint those of field_names that a device set before it synced a merge."""
     for target_model in (Animal, Client):
         for reference in list_references_to(target_model):
             name = reference.column.name

@@ -1,4 +1,4 @@
-"""Where a heavy task runs. An entry point hands one of the two runners to the application."""
+"""The executors of heavy tasks. An entry point passes one of them to create_app."""
 
 import os
 import pickle

@@ -6,6 +6,7 @@ from reportlab import platypus
 from reportlab.lib.pagesizes import A4, LETTER, landscape
 from reportlab.lib.styles import ParagraphStyle
 
+from faunaday.core.text import collapse_whitespace
 from faunaday.infrastructure.documents import typography
 from faunaday.infrastructure.documents.font_selection import BOLD_FONT, REGULAR_FONT
 from faunaday.infrastructure.documents.letterhead import Letterhead
@@ -107,7 +108,7 @@ class PdfDocument:
 
         A grid cell cannot continue on the next page, so long values follow at full width.
         """
-        values = [(label, " ".join(value.split())) for label, value in facts if value]
+        values = [(label, collapse_whitespace(value)) for label, value in facts if value]
         cells = [
             [
                 create_paragraph(label, typography.LABEL_STYLE),
@@ -141,7 +142,7 @@ class PdfDocument:
                 load_photo(photo.path, max_width=max_width, max_height=_PHOTO_MAX_HEIGHT)
                 or create_paragraph("This photo could not be included.", typography.NOTE_STYLE),
                 platypus.Spacer(0, 3),
-                create_paragraph(" ".join((photo.caption or "").split()), typography.NOTE_STYLE),
+                create_paragraph(collapse_whitespace(photo.caption or ""), typography.NOTE_STYLE),
             ]
             for photo in photos
         ]

@@ -9,6 +9,7 @@ from reportlab import platypus
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
 
+from faunaday.core.text import collapse_whitespace
 from faunaday.infrastructure.documents import typography
 from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.infrastructure.documents.typography import create_paragraph
@@ -50,7 +51,7 @@ def create_letterhead(letterhead: Letterhead, width: float) -> platypus.Flowable
 
 
 def create_title(title: str, subtitle: str, width: float) -> list[platypus.Flowable]:
-    """subtitle stands at the end of the title's line if it fits there, and otherwise under it."""
+    """subtitle is right-aligned on the title's line if it fits, and is otherwise below it."""
     title_paragraph = create_paragraph(title, typography.TITLE_STYLE)
     title_width = _measure_text(title, typography.TITLE_STYLE) + _GAP
     if title_width + _GAP + _measure_text(subtitle, _CONTACT_STYLE) > width:
@@ -90,7 +91,7 @@ def create_signature(
     name: str, credentials: str | None, statement: str, width: float
 ) -> platypus.Flowable:
     cell = [
-        create_paragraph(" ".join(name.split()), typography.HEADING_STYLE, suffix=credentials),
+        create_paragraph(collapse_whitespace(name), typography.HEADING_STYLE, suffix=credentials),
         create_paragraph(statement, _DETAIL_STYLE),
     ]
     signature = _create_row([cell], [width])
@@ -110,7 +111,7 @@ def _measure_text(text: str, style: ParagraphStyle) -> float:
 
 def _create_lines(texts: Sequence[str | None], style: ParagraphStyle) -> list[platypus.Flowable]:
     """Line breaks become spaces, which bounds the height."""
-    return [create_paragraph(" ".join(text.split()), style) for text in texts if text]
+    return [create_paragraph(collapse_whitespace(text), style) for text in texts if text]
 
 
 def _create_row(cells: list[list[platypus.Flowable]], widths: list[float]) -> platypus.Table:

@@ -4,6 +4,7 @@ from typing import Any
 from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
 
+from faunaday.core.text import collapse_whitespace
 from faunaday.infrastructure.documents import typography
 from faunaday.infrastructure.documents.font_selection import REGULAR_FONT, REPLACEMENT_CHARACTER
 
@@ -68,6 +69,6 @@ class PageCanvas(Canvas):  # type: ignore[misc]  # reportlab has no type annotat
         self.drawRightString(self._right_edge, _FOOTER_TEXT_TOP - _FONT_SIZE, page_label)
 
     def _draw_text(self, text: str, *, top: float) -> None:
-        paragraph = typography.create_paragraph(" ".join(text.split()), _STYLE)
+        paragraph = typography.create_paragraph(collapse_whitespace(text), _STYLE)
         _, height = paragraph.wrap(self._right_edge - PAGE_MARGIN - _PAGE_NUMBER_WIDTH, top)
         paragraph.drawOn(self, PAGE_MARGIN, top - height)

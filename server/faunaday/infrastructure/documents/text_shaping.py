@@ -6,7 +6,7 @@ It forms no ligatures, so a Devanagari conjunct is drawn with a visible virama.
 import re
 import unicodedata
 
-# The vowel sign I follows its consonant in text, and stands to its left on paper.
+# The vowel sign I follows its consonant in text, and is drawn to its left.
 _DEVANAGARI_SIGN_I = re.compile("([\u0915-\u0939]\u093c?)(\u093f)")
 # Hebrew and Arabic, without the Arabic digits, which run from left to right.
 _RIGHT_TO_LEFT_WORD = "[\u0590-\u065f\u066e-\u06ef\u06fa-\u06ff]+"

@@ -5,6 +5,7 @@ from uuid import UUID
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 from sqlalchemy.orm import Session
 
+from faunaday.core.text import collapse_whitespace
 from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.models.outbox_message import MailPriority, OutboxMessage
 
@@ -78,4 +79,4 @@ def enqueue_mail(
 
 def _sanitise_subject(subject: str) -> str:
     """Remove what a name could use to add a header: line breaks, and RFC 2047 encoded words."""
-    return " ".join(subject.split()).replace("=?", "= ?")
+    return collapse_whitespace(subject).replace("=?", "= ?")

@@ -25,13 +25,13 @@ def create_reply_error(command: str, reply_code: int, reply_text: bytes | str) -
     code_match = _ENHANCED_CODE.match(text)
     enhanced_code = code_match[0] if code_match else None
     if enhanced_code is None:
-        names_bad_address = reply_code >= 500 and _BAD_RECIPIENT_TEXT.search(text) is not None
+        is_bad_address = reply_code >= 500 and _BAD_RECIPIENT_TEXT.search(text) is not None
     else:
-        names_bad_address = enhanced_code in _BAD_RECIPIENT_CODES
+        is_bad_address = enhanced_code in _BAD_RECIPIENT_CODES
     # Some servers delay their rejection of the sender until RCPT TO.
     is_about_sender = re.search(r"sender (address|verify)", text, re.IGNORECASE) is not None
 
     message = f"command={command} got reply_code={reply_code} enhanced_code={enhanced_code}"
-    if command in ("RCPT", "DATA") and names_bad_address and not is_about_sender:
+    if command in ("RCPT", "DATA") and is_bad_address and not is_about_sender:
         return BadRecipientError(message)
     return DeliveryError(message)
