@@ -108,6 +108,12 @@ def test_row_longer_than_a_page_keeps_all_its_text(document):
     assert read_pdf_text(document.render_pdf()).count("walked") == 2000
 
 
+def test_text_wider_than_its_column_wraps_between_words(document):
+    document.add_table([Column("Breed"), Column("Notes", 7)], [["Labrador Retriever", ""]])
+
+    assert "Labrador\nRetriever" in read_pdf_pages(document.render_pdf())[0]
+
+
 def test_word_wider_than_its_column_is_broken(document):
     document.add_table([Column("Notes")], [["W" * 300]])
 
