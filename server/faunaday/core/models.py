@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import (
     JSON,
     BigInteger,
+    ColumnElement,
     DateTime,
     Dialect,
     Double,
@@ -84,9 +85,11 @@ def create_reference(table_name: str, **options: Any) -> ForeignKey:
     return ForeignKey(f"{table_name}.id", deferrable=True, initially="DEFERRED", **options)
 
 
-def create_scoped_index(*column_names: str, name: str | None = None) -> Index:
+def create_scoped_index(
+    *column_names: str, name: str | None = None, where: ColumnElement[bool] | None = None
+) -> Index:
     """Create an index for queries that are limited to one organisation."""
-    return Index(name, "org_id", *column_names)
+    return Index(name, "org_id", *column_names, sqlite_where=where, postgresql_where=where)
 
 
 @event.listens_for(Base, "instrument_class", propagate=True)

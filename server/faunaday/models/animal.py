@@ -2,6 +2,7 @@ from datetime import date
 from enum import StrEnum, auto
 from uuid import UUID
 
+from sqlalchemy import column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
@@ -46,7 +47,8 @@ class Animal(SyncedRecord):
     __table_args__ = (
         create_scoped_index("sync_version"),
         create_scoped_index("client_id"),
-        create_scoped_index("litter_id"),
+        # With the nulls included, SQLite's statistics would rate this index as unselective.
+        create_scoped_index("litter_id", where=column("litter_id").is_not(None)),
     )
 
     client_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))

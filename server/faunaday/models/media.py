@@ -26,7 +26,14 @@ class UploadState(StrEnum):
 
 class Media(SyncedRecord):
     __tablename__ = "media"
-    __table_args__ = (create_scoped_index("sync_version"), create_scoped_index("animal_id"))
+    __table_args__ = (
+        create_scoped_index("sync_version"),
+        create_scoped_index("animal_id"),
+        # Each upload sums the organisation's file sizes without reading the table's rows.
+        create_scoped_index(
+            "upload_state", "deleted_at", "kind", "size_bytes", "id", name="ix_media_storage_use"
+        ),
+    )
 
     animal_id: Mapped[UUID] = mapped_column(create_reference("animals"))
     kind: Mapped[MediaKind]

@@ -2,10 +2,10 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
-from sqlalchemy import select
 
 from faunaday.clinical.treatment_plans import service
 from faunaday.clinical.treatment_plans.documents import PLAN_DOCUMENTS, PlanAudience
+from faunaday.clinical.treatment_plans.queries import build_animal_session_condition
 from faunaday.clinical.treatment_plans.schemas import (
     PlanSessionCreate,
     PlanSessionUpdate,
@@ -101,8 +101,7 @@ def list_plan_sessions(
     if plan_id is not None:
         statement = statement.where(PlanSession.plan_id == plan_id)
     if animal_id is not None:
-        plan_ids = select(TreatmentPlan.id).filter_by(org_id=context.org_id, animal_id=animal_id)
-        statement = statement.where(PlanSession.plan_id.in_(plan_ids))
+        statement = statement.where(build_animal_session_condition(animal_id))
     return fetch_page(context, statement, page, PlanSessionRead)
 
 

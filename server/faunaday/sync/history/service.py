@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 
 from faunaday.access.context import RequestContext
 from faunaday.boarding.stays.queries import fetch_max_stay_duration
+from faunaday.clinical.treatment_plans.queries import build_animal_session_condition
 from faunaday.core.intervals import TimeInterval
 from faunaday.core.models import SyncedRecord
 from faunaday.core.schemas import RecordRead
@@ -37,7 +38,6 @@ def fetch_animal_history(
     context: RequestContext, *, animal_id: UUID, page: PageRequest
 ) -> HistoryPage:
     stay_ids = select(Stay.id).filter_by(org_id=context.org_id, animal_id=animal_id)
-    plan_ids = select(TreatmentPlan.id).filter_by(org_id=context.org_id, animal_id=animal_id)
     conditions: ModelConditions = [
         (Appointment, Appointment.animal_id == animal_id),
         (Media, Media.animal_id == animal_id),
@@ -50,7 +50,7 @@ def fetch_animal_history(
         (TreatmentPlan, TreatmentPlan.animal_id == animal_id),
         (Charge, Charge.animal_id == animal_id),
         (Payment, Payment.animal_id == animal_id),
-        (PlanSession, PlanSession.plan_id.in_(plan_ids)),
+        (PlanSession, build_animal_session_condition(animal_id)),
     ]
     return _fetch_history_page(context, conditions, page)
 
