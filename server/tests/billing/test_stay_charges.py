@@ -54,6 +54,33 @@ def test_stay_keeps_rate_of_its_booking(owner_client, stay):
     assert fetch_unvoided_amounts(owner_client) == [7500]
 
 
+def test_new_stay_keeps_sent_rate(create_animal, reserve_stay):
+    assert reserve_stay(create_animal(), rateMinor=2000)["rateMinor"] == 2000
+
+
+def test_rate_sent_without_permission_is_ignored(owner_client, create_member_client, stay):
+    member_client = create_member_client("operator", permissions=["calendar", "boarding"])
+
+    new_stay = post_record(
+        member_client,
+        "/stays",
+        animalId=stay["animalId"],
+        boxId=stay["boxId"],
+        plannedIn=build_instant(20, "09:00"),
+        plannedOut=build_instant(21, "09:00"),
+        rateMinor=1,
+    )
+
+    assert owner_client.get(f"/stays/{new_stay['id']}").json()["rateMinor"] == 2500
+
+
+@pytest.mark.parametrize(("kind", "expected_rate"), [("daycare", 1500), ("boarding", 2500)])
+def test_update_applies_sent_rate_only_with_change_of_kind(owner_client, stay, kind, expected_rate):
+    patch_stay(owner_client, stay, kind=kind, plannedOut=build_instant(1, "17:00"), rateMinor=1500)
+
+    assert owner_client.get(f"/stays/{stay['id']}").json()["rateMinor"] == expected_rate
+
+
 def test_manual_total_replaces_nightly_total(owner_client, stay):
     patch_stay(owner_client, stay, priceMinor=15000)
 

@@ -28,6 +28,12 @@ def test_each_register_row_names_the_box_of_its_event(owner_client, moved_stay):
     assert [row["Box"] for row in fetch_rows(owner_client)] == ["Box 1", "Box 2"]
 
 
+def test_check_out_from_before_a_move_names_the_earlier_box(owner_client, moved_stay):
+    send_command(owner_client, moved_stay, "check-out", build_instant(4, "11:00"))
+
+    assert [row["Box"] for row in fetch_rows(owner_client)] == ["Box 1", "Box 1"]
+
+
 @pytest.mark.usefixtures("moved_stay")
 def test_earlier_box_is_deactivated_instead_of_deleted(owner_client, box):
     box = owner_client.delete(f"/boxes/{box['id']}").json()

@@ -1,3 +1,6 @@
+from datetime import datetime
+from uuid import UUID
+
 from sqlalchemy.orm import Session
 
 from faunaday.models.animal import Animal
@@ -9,7 +12,7 @@ from faunaday.models.stay import RegisterEvent, Stay
 
 def add_register_entry(db_session: Session, *, stay: Stay, event: RegisterEvent) -> None:
     animal = db_session.get_one(Animal, stay.animal_id)
-    box = db_session.get_one(Box, stay.box_id)
+    box = db_session.get_one(Box, _get_last_occupied_box_id(stay))
     entry = RegisterEntry(
         stay_id=stay.id,
         event=event,
@@ -29,3 +32,11 @@ def add_register_entry(db_session: Session, *, stay: Stay, event: RegisterEvent)
         entry.client_address = client.address
         entry.client_phone = client.phone
     db_session.add(entry)
+
+
+def _get_last_occupied_box_id(stay: Stay) -> UUID:
+    """A check-out that was recorded offline may be older than another device's move."""
+    for move in stay.box_moves:
+        if stay.checked_out_at and stay.checked_out_at < datetime.fromisoformat(move["moved_at"]):
+            return UUID(move["from_box_id"])
+    return stay.box_id

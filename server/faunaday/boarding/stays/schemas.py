@@ -13,6 +13,13 @@ from faunaday.models.stay import StayKind, StayStatus
 StayPrice = Annotated[
     PriceMinor | None, Field(description="The total. Null prices the nights that were spent.")
 ]
+StayRate = Annotated[
+    PriceMinor | None,
+    Field(
+        description="The price of a night or a daycare day that the user saw. Null takes the "
+        "current one. An update applies it only with a change of kind."
+    ),
+]
 
 
 class StayCreate(RecordCreate):
@@ -25,6 +32,7 @@ class StayCreate(RecordCreate):
     planned_out: Instant
     status: StayStatus = StayStatus.RESERVED
     care_notes: LongText = ""
+    rate_minor: StayRate = None
     price_minor: StayPrice = None
     care_lines: CareLines = Field(default_factory=list)
 
@@ -36,6 +44,7 @@ class StayUpdate(RecordUpdate):
     planned_out: Instant = UNCHANGED
     status: StayStatus = UNCHANGED
     care_notes: LongText = UNCHANGED
+    rate_minor: StayRate = None
     price_minor: StayPrice = None
     care_lines: CareLines = UNCHANGED
 

@@ -17,9 +17,9 @@ _SCHEDULE_FIELDS = {"box_id", "kind", "planned_in", "planned_out"}
 def create_stay(context: RequestContext, *, values: StayCreate) -> Stay:
     _check_status_unchanged(StayStatus.RESERVED, values.status)
     stay = Stay(
-        **values.model_dump(include=set(StayCreate.model_fields) - _list_ignored_fields(context)),
-        rate_minor=context.organisation.get_stay_rate(values.kind),
+        **values.model_dump(include=set(StayCreate.model_fields) - _list_ignored_fields(context))
     )
+    _set_rate(context, stay, values.rate_minor)
     link_animal_and_client(context, stay)
     check_schedule(context, stay, saved_stay=None)
     return add_record(context, stay)
@@ -39,7 +39,7 @@ def update_stay(context: RequestContext, *, stay: Stay, update: StayUpdate) -> N
         context,
         stay,
         update,
-        exclude={"status", *_list_ignored_fields(context)},
+        exclude={"status", "rate_minor", *_list_ignored_fields(context)},
         item_keys={"care_lines": itemgetter("id")},
     )
     if _SCHEDULE_FIELDS.isdisjoint(previous_values):
@@ -49,7 +49,7 @@ def update_stay(context: RequestContext, *, stay: Stay, update: StayUpdate) -> N
             "stay_closed", f"stay_id={stay.id} has status={stay.status}; its schedule is fixed"
         )
     if "kind" in previous_values:
-        stay.rate_minor = context.organisation.get_stay_rate(stay.kind)
+        _set_rate(context, stay, update.rate_minor)
     if stay.checked_in_at is not None and stay.checked_in_at < stay.planned_out <= stay.planned_in:
         # An early arrival may depart before its planned arrival.
         stay.planned_in = stay.checked_in_at
@@ -67,6 +67,13 @@ def delete_stay(*, stay: Stay) -> None:
     if stay.checked_in_at is not None:
         raise ConflictError("stay_in_register", f"stay_id={stay.id} has a recorded check-in")
     mark_deleted(stay)
+
+
+def _set_rate(context: RequestContext, stay: Stay, sent_rate_minor: int | None) -> None:
+    if sent_rate_minor is not None and Permission.BILLING in context.permissions:
+        stay.rate_minor = sent_rate_minor
+    else:
+        stay.rate_minor = context.organisation.get_stay_rate(stay.kind)
 
 
 def _list_ignored_fields(context: RequestContext) -> set[str]:

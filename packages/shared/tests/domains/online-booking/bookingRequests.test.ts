@@ -8,7 +8,7 @@ import {
   listPendingRequests,
 } from "../../../src/domains/online-booking/selectors/onlineBooking";
 import { buildBookingRequest } from "../../support/bookingRequests";
-import { buildAnimal, buildCache, buildClient } from "../../support/records";
+import { buildAnimal, buildCache, buildClient, buildTreatmentType } from "../../support/records";
 
 const CHOICES = {
   appointmentId: "appointment-1",
@@ -73,4 +73,12 @@ test("a request with an address becomes a home visit", () => {
     place: "home",
     address: "4 Mill Lane",
   });
+});
+
+test("an acceptance sends the current price", () => {
+  const cache = buildCache({ treatmentTypes: [buildTreatmentType({ priceMinor: 2000 })] });
+
+  const { request } = buildRequestAcceptance(cache, buildBookingRequest(), CHOICES, {});
+
+  expect(request.body.appointment.items).toMatchObject([{ priceMinor: 2000 }]);
 });

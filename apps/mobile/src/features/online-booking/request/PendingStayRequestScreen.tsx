@@ -13,6 +13,7 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Notice } from "@/components/ui/Notice";
 import { SectionHeader } from "@/components/ui/Section";
+import { PlannedStayPriceCard } from "@/features/billing/prices/PlannedStayPriceCard";
 import { BoxSelection } from "@/features/boarding/editor/BoxSelection";
 import { GuestNotices } from "@/features/boarding/editor/GuestNotices";
 import { StayDateFields } from "@/features/boarding/editor/StayDateFields";
@@ -77,6 +78,10 @@ export function PendingStayRequestScreen({ request }: { request: BookingRequestR
             </>
           )}
           <StayDateFields schedule={schedule} isNewStay={false} onChange={changeSchedule} />
+          <PlannedStayPriceCard
+            stays={plan.stays}
+            onChange={(priceMinor) => changeSchedule({ priceMinor })}
+          />
         </>
       )}
     </Screen>

@@ -2,8 +2,9 @@
 import { isNotNil, sum } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { AppointmentItemInput, StayKind } from "../../../types/api";
+import type { AppointmentItemInput } from "../../../types/api";
 import type { StayFields } from "../../boarding/rules/stays";
+import { getStandardRate } from "../../boarding/selectors/rates";
 import { countBillableUnits } from "../rules/stayUnits";
 
 type PricedItem = Pick<AppointmentItemInput, "treatmentTypeId" | "priceMinor">;
@@ -42,15 +43,10 @@ export function getAppointmentTotal(
 }
 
 /** The price of one night or one daycare day. */
-export function getStayRate(cache: RecordCache, stayId: string, kind: StayKind): number | null {
-  const organisation = cache.getRecord("organisations", cache.orgId);
-  const standardRate =
-    kind === "daycare" ? organisation?.daycarePriceMinor : organisation?.nightPriceMinor;
-  const storedStay = cache.getServerRecord("stays", stayId);
+function getStayRate(cache: RecordCache, { id, kind, rateMinor }: StayFields): number | null {
+  const storedStay = cache.getServerRecord("stays", id);
   if (storedStay?.checkedOutAt) return storedStay.rateMinor ?? null;
-  // A queued replacement has the rate of the stay that it replaces.
-  const bookedStay = storedStay ?? cache.getRecord("stays", stayId);
-  return (bookedStay?.kind === kind ? bookedStay.rateMinor : null) ?? standardRate ?? null;
+  return rateMinor ?? getStandardRate(cache, kind);
 }
 
 export interface StayPrice {
@@ -72,7 +68,7 @@ export function getStayPrice(cache: RecordCache, stay: StayFields): StayPrice {
     stay.checkedOutAt ?? stay.plannedOut,
     location?.timezone ?? "UTC",
   );
-  const rateMinor = getStayRate(cache, stay.id, stay.kind);
+  const rateMinor = getStayRate(cache, stay);
   const standardTotalMinor = rateMinor === null ? null : rateMinor * unitCount;
   const totalMinor = stay.priceMinor ?? standardTotalMinor;
   return { unitCount, rateMinor, standardTotalMinor, totalMinor };

@@ -12,6 +12,7 @@ import {
 } from "../../../time/time";
 import type { LocationRead } from "../../../types/api";
 import { RESERVATION_DEFAULTS, type StayFields } from "../rules/stays";
+import { getStandardRate } from "../selectors/rates";
 import { checkStayAvailability, isBoxFree } from "../selectors/stayAvailability";
 
 export interface Replacement {
@@ -27,7 +28,8 @@ export interface ReplacementStay extends StayFields {
 
 /** A guest who returns on a later date than its check-out starts a separately priced stay. */
 function getPriceFields(
-  { id, pricedFrom, checkedInAt, checkedOutAt }: StayFields,
+  cache: RecordCache,
+  { id, kind, pricedFrom, checkedInAt, checkedOutAt }: StayFields,
   replacement: Replacement,
   timezone: string,
 ): Partial<ReplacementStay> {
@@ -35,7 +37,7 @@ function getPriceFields(
     checkedOutAt !== null &&
     toLocalDate(checkedOutAt, timezone) < toLocalDate(replacement.checkedInAt, timezone);
   return isSeparateStay
-    ? { priceMinor: null, rateMinor: null, pricedFrom: null }
+    ? { priceMinor: null, rateMinor: getStandardRate(cache, kind), pricedFrom: null }
     : { replacesStayId: id, pricedFrom: pricedFrom ?? checkedInAt };
 }
 
@@ -62,7 +64,7 @@ export function planReplacementStay(
 ): ReplacementStay {
   const stay = {
     ...closedStay,
-    ...getPriceFields(closedStay, replacement, location.timezone),
+    ...getPriceFields(cache, closedStay, replacement, location.timezone),
     ...RESERVATION_DEFAULTS,
     id: replacement.id,
     plannedIn: replacement.checkedInAt,

@@ -27,6 +27,7 @@ export function buildStayCreationBody(stay: StayFields): CreateBody<"stays"> {
     "kind",
     "plannedIn",
     "plannedOut",
+    "rateMinor",
     "priceMinor",
     "careNotes",
     "careLines",
@@ -39,14 +40,14 @@ export function buildStayCreation(stay: StayFields): Mutation {
 
 export function buildStayUpdate(
   savedStay: StayRead,
-  { boxId, kind, plannedIn, plannedOut, careNotes, priceMinor }: StayFields,
+  { boxId, kind, plannedIn, plannedOut, careNotes, rateMinor, priceMinor }: StayFields,
 ): Mutation | undefined {
   const isMove = savedStay.status === "in" && boxId !== savedStay.boxId;
   const move = { fromBoxId: savedStay.boxId, movedAt: getCurrentInstant() };
   return buildUpdateMutation(
     "stays",
     savedStay,
-    { boxId, kind, plannedIn, plannedOut, careNotes, priceMinor },
+    { boxId, kind, plannedIn, plannedOut, careNotes, rateMinor, priceMinor },
     { derivedFields: isMove ? { boxMoves: [...savedStay.boxMoves, move] } : {} },
   );
 }

@@ -1,4 +1,5 @@
 import { listOfferedCareLines } from "./careLines";
+import { getStandardRate } from "./rates";
 import {
   checkStayAvailability,
   countVacancies,
@@ -59,13 +60,16 @@ function assignBoxes(
   return plans;
 }
 
-function buildScheduledStays(
+/** The stays that schedule describes for one animal. A new one has no box yet. */
+export function buildScheduledStays(
   cache: RecordCache,
   schedule: StaySchedule,
   animalId: string,
   { location, savedStay }: PlanContext & { savedStay?: StayFields },
 ): StayFields[] {
   const careLines = listOfferedCareLines(cache, animalId, schedule);
+  const rateMinor =
+    savedStay?.kind === schedule.kind ? savedStay.rateMinor : getStandardRate(cache, schedule.kind);
   return listStayPeriods(schedule, location.timezone, savedStay).map((period, index) => ({
     ...RESERVATION_DEFAULTS,
     id: `${animalId}:${index}`,
@@ -77,6 +81,7 @@ function buildScheduledStays(
     ...savedStay,
     ...period,
     kind: schedule.kind,
+    rateMinor,
     priceMinor: schedule.priceMinor,
   }));
 }

@@ -22,6 +22,7 @@ import type { StayFields } from "../../boarding/rules/stays";
 import { ANIMAL_DEFAULTS, NEW_ANIMAL_SERVER_FIELDS } from "../../records/actions/animals";
 import { CLIENT_DEFAULTS, NEW_CLIENT_SERVER_FIELDS } from "../../records/actions/clients";
 import {
+  addStandardPrices,
   buildAppointmentFields,
   type AppointmentFields,
 } from "../../scheduling/actions/appointments";
@@ -94,7 +95,7 @@ export function buildRequestAcceptance(
   { allowOverlap }: { allowOverlap: boolean },
 ): Mutation {
   const newRecords = buildNewRecords(cache, request, choices);
-  const appointment = buildRequestedAppointment(request, choices);
+  const appointment = addStandardPrices(cache, buildRequestedAppointment(request, choices));
   const body: BookingAcceptance = {
     ...newRecords.body,
     appointment: { ...omit(appointment, ["end"]), allowOverlap },

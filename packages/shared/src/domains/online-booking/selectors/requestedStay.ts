@@ -4,16 +4,9 @@ import { listCompanionRequests } from "./onlineBooking";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { toLocalDate } from "../../../time/time";
 import type { BookingRequestRead, LocationRead } from "../../../types/api";
-import { RESERVATION_DEFAULTS } from "../../boarding/rules/stays";
-import {
-  getNewStayInput,
-  getStayInput,
-  listStayPeriods,
-  type StaySchedule,
-} from "../../boarding/schemas/stay";
-import { listOfferedCareLines } from "../../boarding/selectors/careLines";
+import { getNewStayInput, getStayInput, type StaySchedule } from "../../boarding/schemas/stay";
 import { checkStayAvailability } from "../../boarding/selectors/stayAvailability";
-import type { GuestPlan } from "../../boarding/selectors/stayPlan";
+import { buildScheduledStays, type GuestPlan } from "../../boarding/selectors/stayPlan";
 import { getLastCareNotes } from "../../boarding/selectors/stays";
 
 interface StayChoices {
@@ -52,16 +45,11 @@ export function planRequestedStay(
   const pendingCompanions = listCompanionRequests(cache, request).filter(
     (companion) => companion.status === "pending" && companion.species === species,
   );
-  const stays = listStayPeriods(schedule, context.location.timezone).map((period) => ({
-    ...RESERVATION_DEFAULTS,
-    ...period,
+  const stays = buildScheduledStays(cache, schedule, animalId, context).map((stay) => ({
+    ...stay,
     id: stayId,
-    animalId,
     clientId,
-    kind: schedule.kind,
-    boxId: "",
     careNotes: uniq(compact([getLastCareNotes(cache, animalId), request.notes])).join("\n"),
-    careLines: listOfferedCareLines(cache, animalId, schedule),
   }));
   const availability = checkStayAvailability(cache, {
     ...context,
