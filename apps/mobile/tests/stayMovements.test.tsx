@@ -1,6 +1,7 @@
+import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import { buildMayInstant, buildStay } from "@faunaday/shared/testing/boardingRecords";
 import { buildAppointment } from "@faunaday/shared/testing/records";
-import { screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 
 import { pressControl } from "./support/renderApp";
 import { renderKennel } from "./support/renderKennel";
@@ -101,4 +102,20 @@ test("cancelling a series keeps its earlier days", async () => {
     "/stays/stay-11/cancel",
     "/stays/stay-18/cancel",
   ]);
+});
+
+test("an open correction form shows a check-out from another device", async () => {
+  const { workspace } = await renderKennel("/stays/stay-1/correction", [
+    buildStay({ status: "in" }),
+  ]);
+  await screen.findByLabelText("Reason");
+  const stay = buildStay({
+    status: "out",
+    checkedOutAt: buildMayInstant(4, "09:45"),
+    syncVersion: 2,
+  });
+
+  act(() => workspace.cache.mergeServerRecords(listCacheEntries({ stays: [stay] })));
+
+  expect(await screen.findByText("9:45")).toBeVisible();
 });

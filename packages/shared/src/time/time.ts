@@ -23,9 +23,9 @@ const getMidnightOffsetLookup = memoize((timezone: string) =>
   memoize((dayNumber: number) => lookUpOffsetMs(dayNumber * DAY_MS, timezone)),
 );
 
-function formatDayNumber(dayNumber: number): string {
-  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
-}
+const formatDayNumber = memoize((dayNumber: number) =>
+  new Date(dayNumber * DAY_MS).toISOString().slice(0, 10),
+);
 
 /** A look-up goes through Intl, which is slow on Hermes, so it repeats only on days of a clock change. */
 function getOffsetMs(instantMs: number, timezone: string): number {

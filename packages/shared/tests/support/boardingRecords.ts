@@ -1,4 +1,4 @@
-import { buildRecord } from "./records";
+import { buildCache, buildRecord } from "./records";
 
 /** A wall-clock time at the test location, in May 2027. */
 export const buildMayInstant = (day, clockTime) =>
@@ -57,3 +57,21 @@ export const buildMedicineLine = (fields = {}) => ({
 
 export const buildFoodLine = (fields = {}) =>
   buildMedicineLine({ id: "food-1", kind: "food", name: "Kibble", directions: "150 g", ...fields });
+
+/** Arrives on 4 May, after the morning round. */
+export const buildCheckedInStay = (fields = {}) =>
+  buildStay({ status: "in", plannedIn: buildMayInstant(4, "14:00"), ...fields });
+
+/** contents become diary entries of stay-1, on 5 May at 08:00. */
+export function buildBoardingCache(stays, contents = []) {
+  const diaryEntries = contents.map((content, index) =>
+    buildRecord({
+      id: `entry-${index}`,
+      stayId: "stay-1",
+      at: buildMayInstant(5, "08:00"),
+      ...content,
+    }),
+  );
+  const boxes = [buildBox({ name: "Box 10" }), buildBox({ id: "box-2", name: "Box 2" })];
+  return buildCache({ boxes, stays, diaryEntries });
+}

@@ -1,9 +1,12 @@
 import {
   getTodayMovements,
+  toHousehold,
   type DayMovements,
+  type Household,
 } from "@faunaday/shared/domains/boarding/selectors/movements";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { LocationRead } from "@faunaday/shared/types/api";
+import { compact } from "es-toolkit";
 
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector, useRecord } from "@/stores/records";
@@ -19,6 +22,13 @@ export function useBoxLocation(boxId: string | undefined): LocationRead {
 /** A member without the calendar permission receives stays but no animals. */
 export function useGuestName(animalId: string): string {
   return useRecord("animals", animalId)?.name ?? t("boarding.unknownGuest");
+}
+
+/** The result keeps its identity until one of its stays changes. */
+export function useHousehold(stayIds: readonly string[]): Household | undefined {
+  return useCacheSelector((cache) =>
+    toHousehold(compact(stayIds.map((id) => cache.getRecord("stays", id)))),
+  );
 }
 
 export function useTodayMovements(): DayMovements {

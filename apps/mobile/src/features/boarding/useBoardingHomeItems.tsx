@@ -51,12 +51,12 @@ function createMovementItems(
   }
   const rows = groupMovements(stays, direction).map((household) => ({
     id: household[0].id,
-    household,
+    stayIds: household.map(({ id }) => id),
   }));
   return [
     <SectionHeader key={key} title={title} action={action} />,
-    ...createCardRows(key, rows, ({ household }) => (
-      <MovementRow stays={household} direction={direction} />
+    ...createCardRows(key, rows, ({ stayIds }) => (
+      <MovementRow stayIds={stayIds} direction={direction} />
     )),
   ];
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
+import type { ViewPosition } from "@/components/layout/useViewPosition";
 import { TabHeader } from "@/components/layout/ScreenHeader";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { FloatingButton } from "@/components/ui/FloatingButton";
@@ -18,12 +19,15 @@ import { BreedingEventPills } from "./BreedingEventPills";
 import { CalendarWeek } from "./day/CalendarWeek";
 import { DayView } from "./day/DayView";
 import { MonthView } from "./month/MonthView";
-import type { CalendarPosition } from "./useCalendarPosition";
 
 const VIEW_OPTIONS = (["month", "day"] as const).map((view) => ({
   value: view,
   label: t(`calendar.views.${view}`),
 }));
+
+export const CALENDAR_VIEWS = ["day", "month"] as const;
+
+type CalendarPosition = ViewPosition<(typeof CALENDAR_VIEWS)[number]>;
 
 interface CalendarScreenProps extends CalendarPosition {
   onNavigate: (changes: Partial<CalendarPosition>) => void;

@@ -69,6 +69,7 @@ export const boarding = {
     addEmergencyContact: "Add an emergency contact",
     addVet: "Add the vet",
     extend: "Extend stay",
+    fixedPrice: "The price was set by hand, so extra nights don’t change it.",
     addNights_one: "+1 night",
     addNights_other: "+{{count}} nights",
     move: "Move box",

@@ -31,7 +31,10 @@ export const round = {
   },
   notes: {
     uneatenMeal: "{{name}} didn’t eat",
-    missedDose: "{{name}} wasn’t given {{medicine}}",
+    missedDose: "No {{medicine}} recorded for {{name}}",
+    missedDoseCount: "{{count}} doses missing",
+    showMoreWithMedicine: "Show {{count}} more ({{medicineCount}} about medicine)",
+    showFewer: "Show fewer",
     unconfirmedMedicine: "Check {{name}}’s {{medicine}}: it isn’t confirmed",
     repeatedDose: "{{name}}’s {{medicine}} was recorded {{count}} times",
     today: { morning: "this morning", midday: "at midday", evening: "this evening" },

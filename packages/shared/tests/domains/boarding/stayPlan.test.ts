@@ -100,7 +100,7 @@ test.each([
   expect(findStayDateError(buildSchedule(fields)).field).toBe(expectedField);
 });
 
-test("a household gets one empty box instead of the spare places beside strangers", () => {
+test("a household gets one empty box instead of free places in other clients' boxes", () => {
   const plans = planStays(
     {
       boxes: [buildBox({ capacity: 2 }), { ...SECOND_BOX, capacity: 2 }],

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { useToday } from "@/stores/clock";
 
 import { BoardHeader } from "./BoardHeader";
@@ -10,6 +11,7 @@ import { BoxGrid } from "./BoxGrid";
 import { DayStrip } from "./DayStrip";
 import { Planner } from "../planner/Planner";
 import { PlannerStrip } from "../planner/PlannerStrip";
+import { usePlannerLayout } from "../planner/usePlannerLayout";
 import { RoundStrip, RoundView } from "../round/RoundView";
 
 interface BoxBoardScreenProps extends Omit<BoardViewProps, "date" | "width"> {
@@ -30,13 +32,19 @@ export function BoxBoardScreen({
   const [measuredWidth, setMeasuredWidth] = useState(0);
   // An unfocused tab reports width=0.
   const viewProps = { ...props, date: date ?? today, width: measuredWidth || windowWidth };
+  const { labelWidth } = usePlannerLayout(viewProps.date, viewProps.width);
+  const { hasSideRail } = useBreakpoints();
+
+  function renderStrip(): ReactNode {
+    if (view === "round") return <RoundStrip />;
+    if (view === "planner" && hasSideRail) return <PlannerStrip {...viewProps} />;
+    return <DayStrip {...viewProps} startInset={view === "planner" ? labelWidth : undefined} />;
+  }
 
   const header = (
     <>
       <BoardHeader {...viewProps} view={view} onSelectView={onSelectView} />
-      {view === "day" && <DayStrip {...viewProps} />}
-      {view === "planner" && <PlannerStrip {...viewProps} />}
-      {view === "round" && <RoundStrip />}
+      {renderStrip()}
     </>
   );
   return (

@@ -42,15 +42,12 @@ function OccupancyBadges({ occupancies }: { occupancies: readonly BoxOccupancy[]
   const countStays = (kind: StayKind): number =>
     occupancies.flatMap(({ occupyingStays }) => occupyingStays).filter((stay) => stay.kind === kind)
       .length;
+  const daycareValue =
+    capacity > 0 ? t("boarding.board.occupancy", { count, capacity }) : countStays("daycare");
   return (
     <View className="flex-1 flex-row flex-wrap gap-1.5">
       <StayKindBadge kind="boarding" value={countStays("boarding")} />
-      <StayKindBadge
-        kind="daycare"
-        value={
-          capacity > 0 ? t("boarding.board.occupancy", { count, capacity }) : countStays("daycare")
-        }
-      />
+      {daycareValue !== 0 && <StayKindBadge kind="daycare" value={daycareValue} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import {
   isOverCapacity,
   type BoxOccupancy,
 } from "@faunaday/shared/domains/boarding/selectors/boxes";
-import type { Household } from "@faunaday/shared/domains/boarding/selectors/movements";
+import { toHousehold, type Household } from "@faunaday/shared/domains/boarding/selectors/movements";
 import { listPendingAppointments } from "@faunaday/shared/domains/boarding/selectors/stayAppointments";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
@@ -175,13 +175,8 @@ function OccupiedBoxTile({
 
 export function BoxTile(props: BoxTileProps): ReactNode {
   // The guest who is in the box and leaves first names the tile.
-  const [firstStay, ...otherStays] = sortBy(props.occupancy.occupyingStays, [
-    ({ status }) => status !== "in",
-    "plannedOut",
-  ]);
-  return firstStay ? (
-    <OccupiedBoxTile {...props} stays={[firstStay, ...otherStays]} />
-  ) : (
-    <EmptyBoxTile {...props} />
+  const stays = toHousehold(
+    sortBy(props.occupancy.occupyingStays, [({ status }) => status !== "in", "plannedOut"]),
   );
+  return stays ? <OccupiedBoxTile {...props} stays={stays} /> : <EmptyBoxTile {...props} />;
 }

@@ -1,6 +1,6 @@
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
-import { listWeekDates } from "@faunaday/shared/time/time";
+import { getWeekStart } from "@faunaday/shared/time/time";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -21,8 +21,8 @@ export function DayStrip({
   startInset = PADDING,
   onSelectDate,
 }: BoardViewProps & { startInset?: number }): ReactNode {
-  const dates = listWeekDates(date, getDeviceLocale().firstWeekday);
-  const days = useVacancyDays(dates, width - startInset - PADDING);
+  const firstDate = getWeekStart(date, getDeviceLocale().firstWeekday);
+  const days = useVacancyDays(firstDate, 7, width - startInset - PADDING);
   const hasCompactCaptions = days.some(
     ({ caption, description }) => description && caption !== description,
   );
@@ -42,7 +42,7 @@ export function DayStrip({
         selectedDate={date}
         today={useToday()}
         onSelect={onSelectDate}
-        describeDay={(weekDate) => days[dates.indexOf(weekDate)] ?? { date: weekDate }}
+        describeDay={(weekDate) => days.find((day) => day.date === weekDate) ?? { date: weekDate }}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import {
   type OccupancySummary,
 } from "@faunaday/shared/domains/boarding/selectors/boxes";
 import { t } from "@faunaday/shared/i18n/translate";
+import { addDays, listDates } from "@faunaday/shared/time/time";
 
 import type { WeekStripDay } from "@/components/ui/WeekStrip";
 import { useNowMs } from "@/stores/clock";
@@ -30,22 +31,27 @@ function describeVacancies(
 }
 
 export function useOccupancySummaries(
-  dates: readonly string[],
+  firstDate: string,
+  dayCount: number,
 ): (OccupancySummary & { date: string })[] {
   const location = useActiveLocation();
   const nowMs = useNowMs();
   return useCacheSelector((cache) =>
-    dates.map((date) => ({
+    listDates(firstDate, addDays(firstDate, dayCount - 1)).map((date) => ({
       date,
       ...summariseOccupancy(listBoxOccupancy(cache, location, date, nowMs)),
     })),
   );
 }
 
-/** Captions each of dates, which share stripWidth, with its number of empty boxes. */
-export function useVacancyDays(dates: readonly string[], stripWidth: number): WeekStripDay[] {
-  const isCompact = stripWidth / dates.length < MIN_CAPTION_WIDTH * useFontScale();
-  return useOccupancySummaries(dates).map((summary) =>
+/** Captions each date of a strip of stripWidth with its number of empty boxes. */
+export function useVacancyDays(
+  firstDate: string,
+  dayCount: number,
+  stripWidth: number,
+): WeekStripDay[] {
+  const isCompact = stripWidth / dayCount < MIN_CAPTION_WIDTH * useFontScale();
+  return useOccupancySummaries(firstDate, dayCount).map((summary) =>
     describeVacancies(summary.date, summary, isCompact),
   );
 }

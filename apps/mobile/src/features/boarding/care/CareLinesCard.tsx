@@ -2,9 +2,9 @@ import {
   formatCareLine,
   formatCareSchedule,
 } from "@faunaday/shared/domains/boarding/formatters/careLines";
-import { getCurrentRound, isMedicine } from "@faunaday/shared/domains/boarding/rules/rounds";
+import { isMedicine } from "@faunaday/shared/domains/boarding/rules/rounds";
 import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
-import { listDoses } from "@faunaday/shared/domains/boarding/selectors/round";
+import { listTodayDoses } from "@faunaday/shared/domains/boarding/selectors/round";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { CareLine, StayRead } from "@faunaday/shared/types/api";
 import Pill from "lucide-react-native/icons/pill";
@@ -39,20 +39,23 @@ function CareLineRow({ line }: { line: CareLine }): ReactNode {
   );
 }
 
-function CurrentDoses({ stay }: { stay: StayRead }): ReactNode {
+function TodayDoses({ stay }: { stay: StayRead }): ReactNode {
   const { timezone } = useBoxLocation(stay.boxId);
-  const datedRound = getCurrentRound([stay], timezone, useNowMs());
-  const doses = useCacheSelector((cache) =>
-    listDoses(cache, stay, datedRound).filter(({ line }) => line.confirmedAt),
-  );
-  if (doses.length === 0) return null;
+  const nowMs = useNowMs();
+  const rounds = useCacheSelector((cache) => listTodayDoses(cache, stay, timezone, nowMs));
+  if (rounds.length === 0) return null;
+
   return (
     <>
       <Divider />
-      <Text variant="label">{t(`round.names.${datedRound.round}`)}</Text>
       <LastSyncNotice />
-      {doses.map((dose) => (
-        <DoseRow key={dose.line.id} stay={stay} dose={dose} datedRound={datedRound} />
+      {rounds.map(({ datedRound, doses }) => (
+        <View key={datedRound.round} role="group" aria-label={t(`round.names.${datedRound.round}`)} className="gap-1.5">
+          <Text variant="label">{t(`round.names.${datedRound.round}`)}</Text>
+          {doses.map((dose) => (
+            <DoseRow key={dose.line.id} stay={stay} dose={dose} datedRound={datedRound} />
+          ))}
+        </View>
       ))}
     </>
   );
@@ -88,7 +91,7 @@ export function CareLinesCard({ stay }: { stay: StayRead }): ReactNode {
       {stay.careLines.map((line) => (
         <CareLineRow key={line.id} line={line} />
       ))}
-      {stay.status === "in" && <CurrentDoses stay={stay} />}
+      {stay.status === "in" && <TodayDoses stay={stay} />}
     </Card>
   );
 }

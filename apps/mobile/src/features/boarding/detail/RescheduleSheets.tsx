@@ -16,7 +16,8 @@ import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { addDays, toLocalDate } from "@faunaday/shared/time/time";
 import type { StayRead } from "@faunaday/shared/types/api";
-import { compact, uniq } from "es-toolkit";
+import { compact, isNotNil, uniq } from "es-toolkit";
+import Banknote from "lucide-react-native/icons/banknote";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 
@@ -141,6 +142,9 @@ export function ExtendStaySheet({
       <StayTimeField event="departure" schedule={schedule} onChange={changeSchedule} />
       <DepartureError schedule={schedule} />
       <GuestNotices plans={plans} timezone={timezone} />
+      {stay.kind === "boarding" && isNotNil(stay.priceMinor) && (
+        <Notice tone="neutral" icon={Banknote} title={t("boarding.detail.fixedPrice")} />
+      )}
       {isPickerRequested || needsAnotherBox ? (
         <GuestBoxPicker
           plans={plans}

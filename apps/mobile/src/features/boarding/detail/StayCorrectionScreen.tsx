@@ -12,25 +12,30 @@ import { DateTimeField } from "@/components/forms/DateTimeField";
 import { FieldRow } from "@/components/forms/FieldRow";
 import { FormScreen } from "@/components/forms/FormScreen";
 import { TextField } from "@/components/forms/TextField";
-import { useRejectedFields } from "@/components/forms/useRejectedFields";
-import { useSchemaForm } from "@/components/forms/useSchemaForm";
+import { useRecordForm } from "@/components/forms/useRecordForm";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { showSnackbar } from "@/stores/feedback";
-import { useRecordEditor } from "@/stores/useRecordEditor";
+import { useRecordEditor, type RecordEditor } from "@/stores/useRecordEditor";
 import { useWorkspace } from "@/stores/workspace";
 
 import { useBoxLocation, useGuestName } from "../stayHooks";
 
-function StayCorrectionForm({ stay }: { stay: StayRead }): ReactNode {
+interface StayCorrectionFormProps {
+  editor: RecordEditor<"stays">;
+  stay: StayRead;
+}
+
+function StayCorrectionForm({ editor, stay }: StayCorrectionFormProps): ReactNode {
   const workspace = useWorkspace();
   const { timezone } = useBoxLocation(stay.boxId);
   const name = useGuestName(stay.animalId);
-  const form = useSchemaForm(
+  const form = useRecordForm(
+    editor,
     createStayCorrectionSchema(stay, timezone),
-    getStayCorrectionInput(stay, timezone),
+    (record = stay) => getStayCorrectionInput(record, timezone),
+    { checkedInAt: "arrivalTime", checkedOutAt: "departureTime" },
   );
-  useRejectedFields(form, stay.id, { checkedInAt: "arrivalTime", checkedOutAt: "departureTime" });
   const { control } = form;
   const events = stay.checkedOutAt ? (["arrival", "departure"] as const) : (["arrival"] as const);
 
@@ -75,6 +80,11 @@ function StayCorrectionForm({ stay }: { stay: StayRead }): ReactNode {
 }
 
 export function StayCorrectionScreen({ stayId }: { stayId: string }): ReactNode {
-  const { savedRecord: stay } = useRecordEditor("stays", stayId);
-  return stay?.checkedInAt ? <StayCorrectionForm stay={stay} /> : <NotFoundScreen />;
+  const editor = useRecordEditor("stays", stayId, ["checkedInAt", "checkedOutAt"]);
+  const stay = editor.savedRecord;
+  return stay?.checkedInAt ? (
+    <StayCorrectionForm editor={editor} stay={stay} />
+  ) : (
+    <NotFoundScreen />
+  );
 }

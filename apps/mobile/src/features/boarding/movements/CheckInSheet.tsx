@@ -10,7 +10,7 @@ import {
 import type { Household } from "@faunaday/shared/domains/boarding/selectors/movements";
 import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import { compact, uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
 import type { LucideIcon } from "lucide-react-native";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import LogIn from "lucide-react-native/icons/log-in";
@@ -35,7 +35,7 @@ import { closeCheckInPrompt, useCheckInPrompt } from "./checkIn";
 import { saveTransitions } from "./stayTransitions";
 import { MoveBoxSheet } from "../detail/RescheduleSheets";
 import { openCareEditor, openStay, openStayEditor } from "../navigation";
-import { useBoxLocation } from "../stayHooks";
+import { useBoxLocation, useHousehold } from "../stayHooks";
 
 const WARNING_STYLES: Record<CheckInWarning["kind"], { icon: LucideIcon; tone: Tone }> = {
   vaccination: { icon: Syringe, tone: "danger" },
@@ -176,10 +176,8 @@ function CheckInPrompt({ stays, isOpen }: { stays: Household; isOpen: boolean })
 /** Shows the warnings of checkInStays, each with the step that resolves it. */
 export function CheckInSheet(): ReactNode {
   const { stayIds, isOpen } = useCheckInPrompt();
-  const [firstStay, ...otherStays] = useCacheSelector((cache) =>
-    compact(stayIds.map((id) => cache.getRecord("stays", id))),
-  );
+  const stays = useHousehold(stayIds);
   // A sign-out must not leave the sheet open for the next workspace.
   useEffect(() => closeCheckInPrompt, []);
-  return firstStay && <CheckInPrompt stays={[firstStay, ...otherStays]} isOpen={isOpen} />;
+  return stays && <CheckInPrompt stays={stays} isOpen={isOpen} />;
 }

@@ -36,6 +36,7 @@ import { useActiveLocation, useActiveOrganisation } from "@/stores/workspace";
 import { checkInStays } from "./checkIn";
 import { checkOutStays } from "./stayTransitions";
 import { HouseholdRow } from "../HouseholdRow";
+import { useHousehold } from "../stayHooks";
 
 interface MovementProps {
   stays: Household;
@@ -111,19 +112,28 @@ function describeMovement(
     : { subtitle: joinDetails(timeText, boxNames, appointmentText), warnings: [] };
 }
 
-export function MovementRow({
-  onOpenStay,
-  ...props
-}: MovementProps & { onOpenStay?: (stayId: string) => void }): ReactNode {
+interface MovementRowProps {
+  stayIds: readonly string[];
+  direction: MovementDirection;
+  onOpenStay?: (stayId: string) => void;
+}
+
+/** Selects its own stays, so that another household's check-in does not render its content again. */
+export function MovementRow({ stayIds, direction, onOpenStay }: MovementRowProps): ReactNode {
   const { timezone } = useActiveLocation();
   const nowMs = useNowMs();
-  const description = useCacheSelector((cache) => describeMovement(cache, props, timezone, nowMs));
+  const stays = useHousehold(stayIds);
+  const description = useCacheSelector(
+    (cache) => stays && describeMovement(cache, { stays, direction }, timezone, nowMs),
+  );
+  if (!stays) return null;
+
   return (
     <HouseholdRow
-      stays={props.stays}
+      stays={stays}
       {...description}
       onOpenStay={onOpenStay}
-      action={<MovementAction {...props} />}
+      action={<MovementAction stays={stays} direction={direction} />}
     />
   );
 }

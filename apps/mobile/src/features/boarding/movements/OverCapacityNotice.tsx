@@ -23,7 +23,7 @@ export function OverCapacityNotice({
       <TextButton
         label={t("boarding.home.openBoxes")}
         className="self-end"
-        onPress={() => router.navigate("/boxes")}
+        onPress={() => router.navigate({ pathname: "/boxes", params: { view: "day" } })}
       />
     </Notice>
   );

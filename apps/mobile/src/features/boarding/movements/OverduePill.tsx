@@ -43,7 +43,7 @@ function OverdueStays({ stays }: { stays: readonly StayRead[] }): ReactNode {
           {groupMovements(stays, "out").map((household) => (
             <MovementRow
               key={household[0].id}
-              stays={household}
+              stayIds={household.map(({ id }) => id)}
               direction="out"
               onOpenStay={openOverdueStay}
             />

@@ -17,16 +17,12 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
+import type { PlannerLayout } from "./usePlannerLayout";
 import { useGuestColors } from "../board/useGuestColors";
 import { useOccupancySummaries } from "../board/useVacancyDays";
 import { openNewStay } from "../navigation";
 
 const LANE_HEIGHT = 44;
-
-interface RowLayoutProps {
-  dates: readonly string[];
-  labelWidth: number;
-}
 
 function LabelledRow({
   label,
@@ -99,17 +95,19 @@ function StayBar({
   );
 }
 
-type BoxRowProps = RowLayoutProps &
-  Pick<StayBarProps, "selectedStayId" | "onPressBar"> & { row: PlannerRow };
+interface BoxRowProps extends Pick<StayBarProps, "selectedStayId" | "onPressBar"> {
+  row: PlannerRow;
+  days: readonly { date: string; label: string; isPast: boolean }[];
+  labelWidth: number;
+}
 
 /** Bars lie over the day cells. A cell that they leave open, from today on, starts a stay. */
 export function PlannerBoxRow({
   row: { box, bars },
-  dates,
+  days,
   labelWidth,
   ...barProps
 }: BoxRowProps): ReactNode {
-  const today = useToday();
   const laneCount = Math.max(0, ...bars.map(({ laneIndex }) => laneIndex)) + 1;
   const cellProps = {
     className: "flex-1 border-l border-border",
@@ -122,15 +120,15 @@ export function PlannerBoxRow({
 
   return (
     <LabelledRow label={box.name} labelWidth={labelWidth}>
-      {dates.map((date, index) =>
-        box.active && date >= today && isEveningVacant(index) ? (
+      {days.map(({ date, label, isPast }, index) =>
+        box.active && !isPast && isEveningVacant(index) ? (
           <Touchable
             key={index}
             {...cellProps}
             className={`${cellProps.className} web:hover:bg-tint`}
             aria-label={t("boarding.board.newStayOn", {
               box: box.name,
-              date: formatNearbyDate(date, today),
+              date: label,
             })}
             onPress={() => openNewStay({ boxId: box.id, date })}
           />
@@ -139,17 +137,16 @@ export function PlannerBoxRow({
         ),
       )}
       {bars.map((bar, index) => (
-        <StayBar key={index} bar={bar} dayCount={dates.length} {...barProps} />
+        <StayBar key={index} bar={bar} dayCount={days.length} {...barProps} />
       ))}
     </LabelledRow>
   );
 }
 
-/** The occupied places of all group areas. Renders nothing if the location has none. */
-export function PlannerDaycareRow({ dates, labelWidth }: RowLayoutProps): ReactNode {
+/** The occupied places of all group areas. */
+export function PlannerDaycareRow({ firstDate, dayCount, labelWidth }: PlannerLayout): ReactNode {
   const today = useToday();
-  const summaries = useOccupancySummaries(dates);
-  if (!summaries.some(({ groupAreaCapacity }) => groupAreaCapacity > 0)) return null;
+  const summaries = useOccupancySummaries(firstDate, dayCount);
 
   const label = t("boarding.kinds.daycare");
   return (

@@ -5,29 +5,18 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { IconButton } from "@/components/ui/IconButton";
 import { WeekStrip } from "@/components/ui/WeekStrip";
 import { useToday } from "@/stores/clock";
 
 import { usePlannerLayout } from "./usePlannerLayout";
 import type { BoardViewProps } from "../board/boardViews";
-import { DayStrip } from "../board/DayStrip";
 import { useVacancyDays } from "../board/useVacancyDays";
 
-/** The planner's column headings. A phone changes week by a swipe, and a wide window by buttons. */
-export function PlannerStrip(props: BoardViewProps): ReactNode {
-  const { labelWidth } = usePlannerLayout(props.date, props.width);
-  return useBreakpoints().hasSideRail ? (
-    <WidePlannerStrip {...props} />
-  ) : (
-    <DayStrip {...props} startInset={labelWidth} />
-  );
-}
-
-function WidePlannerStrip({ date, width, onSelectDate }: BoardViewProps): ReactNode {
-  const { dates, labelWidth } = usePlannerLayout(date, width);
-  const days = useVacancyDays(dates, width - labelWidth);
+/** The planner's column headings on a wide window. A phone has a DayStrip instead. */
+export function PlannerStrip({ date, width, onSelectDate }: BoardViewProps): ReactNode {
+  const { firstDate, dayCount, labelWidth } = usePlannerLayout(date, width);
+  const days = useVacancyDays(firstDate, dayCount, width - labelWidth);
   return (
     <View className="flex-row items-center pb-2 pr-2">
       <View className="flex-row justify-center" style={{ width: labelWidth }}>

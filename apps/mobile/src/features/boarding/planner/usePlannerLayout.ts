@@ -1,5 +1,5 @@
 import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
-import { addDays, getWeekStart, listDates } from "@faunaday/shared/time/time";
+import { getWeekStart } from "@faunaday/shared/time/time";
 
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
@@ -7,9 +7,9 @@ import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 const LABEL_WIDTHS = { narrow: 60, wide: 100 };
 const MIN_TWO_WEEK_WIDTH = 780;
 
-interface PlannerLayout {
+export interface PlannerLayout {
   firstDate: string;
-  dates: string[];
+  dayCount: number;
   /** The width of the column of box names. */
   labelWidth: number;
 }
@@ -22,7 +22,7 @@ export function usePlannerLayout(date: string, width: number): PlannerLayout {
   const firstDate = getWeekStart(date, getDeviceLocale().firstWeekday);
   return {
     firstDate,
-    dates: listDates(firstDate, addDays(firstDate, dayCount - 1)),
+    dayCount,
     labelWidth: (hasSideRail ? LABEL_WIDTHS.wide : LABEL_WIDTHS.narrow) * labelScale,
   };
 }

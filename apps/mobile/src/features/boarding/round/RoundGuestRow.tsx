@@ -5,9 +5,10 @@ import {
 } from "@faunaday/shared/domains/boarding/formatters/guests";
 import { abbreviateBoxName } from "@faunaday/shared/domains/boarding/formatters/round";
 import { MEAL_OUTCOMES, type DatedRound } from "@faunaday/shared/domains/boarding/rules/rounds";
-import type { RoundGuest } from "@faunaday/shared/domains/boarding/selectors/round";
+import { getRoundTasks } from "@faunaday/shared/domains/boarding/selectors/round";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { RoundOutcome, StayRead } from "@faunaday/shared/types/api";
 import { compact } from "es-toolkit";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -30,17 +31,21 @@ import { useGuestName } from "../stayHooks";
 const MAX_INLINE_FOOD_LENGTH = 36;
 
 interface RoundGuestProps {
-  guest: RoundGuest;
+  stay: StayRead;
   datedRound: DatedRound;
 }
 
-function MealButtons({ guest: { stay, meal }, datedRound }: RoundGuestProps): ReactNode {
+function MealButtons({
+  stay,
+  datedRound,
+  recordedOutcome,
+}: RoundGuestProps & { recordedOutcome?: RoundOutcome }): ReactNode {
   const name = useGuestName(stay.animalId);
   const { toggleMeal } = useRoundActions(stay.id, datedRound);
   return (
     <View className="flex-row rounded-input bg-surfaceMuted">
       {MEAL_OUTCOMES.map((outcome) => {
-        const isSelected = meal?.entry?.roundResult?.outcome === outcome;
+        const isSelected = recordedOutcome === outcome;
         const label = t(`round.meal.outcomes.${outcome}`);
         return (
           <Touchable
@@ -85,11 +90,11 @@ function InstructionRow({ text, isAlert }: { text: string; isAlert?: boolean }):
 }
 
 export function RoundGuestRow({
-  guest,
+  stay,
   datedRound,
   onOpenStay,
 }: RoundGuestProps & { onOpenStay: (stayId: string) => void }): ReactNode {
-  const { stay, meal, doses } = guest;
+  const { meal, doses } = useCacheSelector((cache) => getRoundTasks(cache, stay, datedRound));
   const animal = useRecord("animals", stay.animalId);
   const name = useGuestName(stay.animalId);
   const titleSuffix = useCacheSelector((cache) =>
@@ -109,7 +114,9 @@ export function RoundGuestRow({
         titleSuffix={titleSuffix}
         subtitle={isFoodInline ? foodText : undefined}
         leading={<AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
-        action={meal && <MealButtons guest={guest} datedRound={datedRound} />}
+        action={
+          meal && <MealButtons stay={stay} datedRound={datedRound} recordedOutcome={meal.outcome} />
+        }
         onPress={() => onOpenStay(stay.id)}
       />
       {(alertText !== "" || instructions !== "" || doses.length > 0) && (

@@ -1,9 +1,10 @@
-import { ROUNDS } from "@faunaday/shared/domains/boarding/rules/rounds";
+import { ROUNDS, type DatedRound } from "@faunaday/shared/domains/boarding/rules/rounds";
 import {
   getRoundProgress,
-  type RoundGuest,
+  hasRecordedMeal,
 } from "@faunaday/shared/domains/boarding/selectors/round";
 import { t } from "@faunaday/shared/i18n/translate";
+import type { StayRead } from "@faunaday/shared/types/api";
 import { chunk, clamp } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -17,11 +18,12 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { useToday } from "@/stores/clock";
+import { useCacheSelector } from "@/stores/records";
 import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 
 import { LastSyncNotice } from "./LastSyncNotice";
 import { RoundGuestRow } from "./RoundGuestRow";
-import { selectRound, useRoundGuests, useSelectedRound } from "./roundSelection";
+import { selectRound, useRoundStays, useSelectedRound } from "./roundSelection";
 import { ShiftNotes } from "./ShiftNotes";
 import type { BoardViewProps } from "../board/boardViews";
 
@@ -45,8 +47,26 @@ export function RoundStrip(): ReactNode {
   );
 }
 
-function ProgressCard({ guests }: { guests: readonly RoundGuest[] }): ReactNode {
-  const { guestCount, doneCount, dueDoseCount } = getRoundProgress(guests);
+interface RoundProps {
+  stays: readonly StayRead[];
+  datedRound: DatedRound;
+}
+
+function UndoHint({ stays, datedRound }: RoundProps): ReactNode {
+  const isShown = useCacheSelector((cache) => hasRecordedMeal(cache, stays, datedRound));
+  return (
+    isShown && (
+      <Text variant="meta" className="text-center">
+        {t("round.meal.undoHint")}
+      </Text>
+    )
+  );
+}
+
+function ProgressCard({ stays, datedRound }: RoundProps): ReactNode {
+  const { guestCount, doneCount, dueDoseCount } = useCacheSelector((cache) =>
+    getRoundProgress(cache, stays, datedRound),
+  );
   const label = t("round.progress", { doneCount, guestCount });
   return (
     <Card>
@@ -61,22 +81,23 @@ function ProgressCard({ guests }: { guests: readonly RoundGuest[] }): ReactNode 
   );
 }
 
+/** Each child selects its own diary entries, so that a meal does not render the whole list. */
 export function RoundView({ width, onOpenStay }: BoardViewProps): ReactNode {
   const datedRound = useSelectedRound();
-  const guests = useRoundGuests(datedRound);
+  const stays = useRoundStays(datedRound);
   const fittingCount = Math.floor(width / useFontScale() / MIN_COLUMN_WIDTH);
-  const rowCount = Math.ceil(guests.length / clamp(fittingCount, 1, MAX_COLUMN_COUNT));
-  const guestColumns = chunk(guests, Math.max(rowCount, MIN_COLUMN_ROW_COUNT));
-  const [firstRows = [], ...otherColumns] = guestColumns.map((columnGuests) =>
-    createCardRows("guests", columnGuests, (guest) => (
-      <RoundGuestRow guest={guest} datedRound={datedRound} onOpenStay={onOpenStay} />
+  const rowCount = Math.ceil(stays.length / clamp(fittingCount, 1, MAX_COLUMN_COUNT));
+  const stayColumns = chunk(stays, Math.max(rowCount, MIN_COLUMN_ROW_COUNT));
+  const [firstRows = [], ...otherColumns] = stayColumns.map((columnStays) =>
+    createCardRows("guests", columnStays, (stay) => (
+      <RoundGuestRow stay={stay} datedRound={datedRound} onOpenStay={onOpenStay} />
     )),
   );
   const firstColumn = [
     <LastSyncNotice key="lastSync" />,
-    guests.length > 0 && <ProgressCard key="progress" guests={guests} />,
+    stays.length > 0 && <ProgressCard key="progress" stays={stays} datedRound={datedRound} />,
     <ShiftNotes key="notes" shownRound={datedRound} onOpenStay={onOpenStay} />,
-    guests.length === 0 && (
+    stays.length === 0 && (
       <EmptyState
         key="empty"
         artwork="dog"
@@ -85,11 +106,7 @@ export function RoundView({ width, onOpenStay }: BoardViewProps): ReactNode {
       />
     ),
     ...firstRows,
-    guests.some(({ meal }) => meal?.entry) && (
-      <Text key="undoHint" variant="meta" className="text-center">
-        {t("round.meal.undoHint")}
-      </Text>
-    ),
+    <UndoHint key="undoHint" stays={stays} datedRound={datedRound} />,
   ];
   return <ColumnList columns={[firstColumn, ...otherColumns]} scrollResetKey={datedRound.round} />;
 }

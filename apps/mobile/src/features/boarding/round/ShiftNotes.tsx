@@ -62,7 +62,15 @@ function ShiftNoteRow({ note, onOpenStay }: ShiftNotesProps & { note: ShiftNote 
   );
 }
 
-/** Renders nothing without notes. A note about a dose is never collapsed. */
+function formatExpansionLabel(hiddenNotes: readonly ShiftNote[]): string {
+  const count = hiddenNotes.length;
+  const medicineCount = hiddenNotes.filter(({ medicineName }) => medicineName).length;
+  return medicineCount > 0
+    ? t("round.notes.showMoreWithMedicine", { count, medicineCount })
+    : t("common.showMore", { count });
+}
+
+/** Renders nothing without notes. */
 export function ShiftNotes({ shownRound, onOpenStay }: ShiftNotesProps): ReactNode {
   const location = useActiveLocation();
   const nowMs = useNowMs();
@@ -74,19 +82,24 @@ export function ShiftNotes({ shownRound, onOpenStay }: ShiftNotesProps): ReactNo
   const [isExpanded, setIsExpanded] = useState(false);
   if (notes.length === 0) return null;
 
-  const shownNotes = notes.filter(
-    ({ medicineName }, index) => isExpanded || index < PREVIEW_COUNT || medicineName,
-  );
+  // The button is as tall as one note, so it never hides only one.
+  const isCollapsible = notes.length > PREVIEW_COUNT + 1;
+  const shownNotes = isCollapsible && !isExpanded ? notes.slice(0, PREVIEW_COUNT) : notes;
+
   return (
     <View className="gap-1.5">
       {shownNotes.map((note) => (
         <ShiftNoteRow key={note.id} note={note} onOpenStay={onOpenStay} />
       ))}
-      {shownNotes.length < notes.length && (
+      {isCollapsible && (
         <View className="items-center py-3">
           <TextButton
-            label={t("common.showMore", { count: notes.length - shownNotes.length })}
-            onPress={() => setIsExpanded(true)}
+            label={
+              isExpanded
+                ? t("round.notes.showFewer")
+                : formatExpansionLabel(notes.slice(PREVIEW_COUNT))
+            }
+            onPress={() => setIsExpanded(!isExpanded)}
           />
         </View>
       )}

@@ -1,10 +1,8 @@
 import { getCurrentRound, type DatedRound } from "@faunaday/shared/domains/boarding/rules/rounds";
 import { listOnSiteStays } from "@faunaday/shared/domains/boarding/selectors/onSite";
-import {
-  listRoundGuests,
-  type RoundGuest,
-} from "@faunaday/shared/domains/boarding/selectors/round";
+import { listRoundStays } from "@faunaday/shared/domains/boarding/selectors/round";
 import { MINUTE_MS } from "@faunaday/shared/time/time";
+import type { StayRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import { create } from "zustand";
 
@@ -43,9 +41,7 @@ export function useSelectedRound(): DatedRound {
   return selectedRound ?? currentRound;
 }
 
-export function useRoundGuests(datedRound: DatedRound): RoundGuest[] {
-  const { id } = useActiveLocation();
-  return useCacheSelector((cache) =>
-    listRoundGuests(cache, listOnSiteStays(cache, id), datedRound),
-  );
+export function useRoundStays(datedRound: DatedRound): StayRead[] {
+  const location = useActiveLocation();
+  return useCacheSelector((cache) => listRoundStays(cache, location, datedRound));
 }

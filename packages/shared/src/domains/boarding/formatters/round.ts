@@ -28,7 +28,7 @@ export function abbreviateBoxName(name: string): string {
 
 export function formatShiftNote(
   cache: RecordCache,
-  { kind, stay, entries, datedRound, medicineName = "", timeMs }: ShiftNote,
+  { kind, stay, entries, datedRound, medicineName = "", missedDoseCount = 0, timeMs }: ShiftNote,
   timezone: string,
   today: string,
 ): { title: string; details: string } {
@@ -44,6 +44,7 @@ export function formatShiftNote(
     title: timeText ? `${title} ${timeText}` : title,
     details: joinDetails(
       formatBoxNames(cache, [stay]),
+      missedDoseCount > 1 && t("round.notes.missedDoseCount", { count: missedDoseCount }),
       kind === "health" && formatRelativeDate(toLocalDate(timeMs, timezone), today),
       formatEntryAuthors(cache, entries, timezone),
     ),

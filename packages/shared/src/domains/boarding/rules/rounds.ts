@@ -41,8 +41,23 @@ export function listRoundMedicines(stay: StayFields, round: Round): CareLine[] {
     .filter(({ rounds }) => rounds.length === 0 || rounds.includes(round));
 }
 
-export function isInRound(stay: StayFields, round: Round): boolean {
-  return hasMeal(stay, round) || listRoundMedicines(stay, round).length > 0;
+/** Omits a guest that arrived after the round ended, whose meal and dose were its owner's to give. */
+export function filterRoundStays<Stay extends StayFields>(
+  stays: readonly Stay[],
+  datedRound: DatedRound,
+  timezone: string,
+): Stay[] {
+  const { round } = datedRound;
+  const endMs = getRoundEndMs(datedRound, timezone);
+  return stays
+    .filter(({ checkedInAt }) => checkedInAt !== null && Date.parse(checkedInAt) < endMs)
+    .filter((stay) => hasMeal(stay, round) || listRoundMedicines(stay, round).length > 0);
+}
+
+/** Today's rounds up to the one that contains nowMs. */
+export function listStartedRounds(timezone: string, nowMs: number): DatedRound[] {
+  const [date, clockTime] = [toLocalDate(nowMs, timezone), toClockTime(nowMs, timezone)];
+  return ROUNDS.filter((round) => ROUND_HOURS[round].from <= clockTime).map((round) => ({ date, round }));
 }
 
 /** Today's latest round that has started, preferring one in which any of stays takes part. */
@@ -51,11 +66,7 @@ export function getCurrentRound(
   timezone: string,
   nowMs: number,
 ): DatedRound {
-  const clockTime = toClockTime(nowMs, timezone);
-  const startedRounds = ROUNDS.filter((round) => ROUND_HOURS[round].from <= clockTime);
-  const usedRounds = startedRounds.filter((round) => stays.some((stay) => isInRound(stay, round)));
-  return {
-    date: toLocalDate(nowMs, timezone),
-    round: usedRounds.at(-1) ?? startedRounds.at(-1) ?? "morning",
-  };
+  const rounds = listStartedRounds(timezone, nowMs);
+  const usedRounds = rounds.filter((round) => filterRoundStays(stays, round, timezone).length > 0);
+  return usedRounds.at(-1) ?? rounds.at(-1) ?? { date: toLocalDate(nowMs, timezone), round: "morning" };
 }

@@ -22,12 +22,20 @@ function getNaturalSortKey(name: string): string {
   return foldText(name).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, "0"));
 }
 
+/** The cache replaces a location's array of boxes only when one of them changes. */
+const sortedBoxLists = new WeakMap<readonly BoxRead[], readonly BoxRead[]>();
+
+function sortBoxes(boxes: readonly BoxRead[]): BoxRead[] {
+  const entries = boxes.map((box) => ({ box, sortKey: getNaturalSortKey(box.name) }));
+  return sortBy(entries, ["sortKey"]).map(({ box }) => box);
+}
+
 /** Active or not, in natural order. */
 export function listLocationBoxes(cache: RecordCache, locationId: string): readonly BoxRead[] {
-  const entries = cache
-    .listByField("boxes", "locationId", locationId)
-    .map((box) => ({ box, sortKey: getNaturalSortKey(box.name) }));
-  return sortBy(entries, ["sortKey"]).map(({ box }) => box);
+  const boxes = cache.listByField("boxes", "locationId", locationId);
+  const sortedBoxes = sortedBoxLists.get(boxes) ?? sortBoxes(boxes);
+  sortedBoxLists.set(boxes, sortedBoxes);
+  return sortedBoxes;
 }
 
 function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {

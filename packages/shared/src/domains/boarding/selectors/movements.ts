@@ -1,8 +1,8 @@
-import { groupBy, sortBy } from "es-toolkit";
+import { compact, groupBy, sortBy } from "es-toolkit";
 
 import { getDepartureTime, listStaysOnDate } from "./stays";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import { toLocalDate, type InstantInput } from "../../../time/time";
+import { DAY_MS, toLocalDate, type InstantInput } from "../../../time/time";
 import type { LocationRead, StayRead } from "../../../types/api";
 import { isNoShow } from "../rules/stays";
 
@@ -16,9 +16,15 @@ export interface DayMovements {
 /** The stays of one client that are shown and handled together. */
 export type Household = readonly [StayRead, ...StayRead[]];
 
+function getReservationEndKeys({ status, plannedOut }: StayRead): number[] {
+  return status === "reserved" ? [Math.floor(Date.parse(plannedOut) / DAY_MS)] : [];
+}
+
 function listNoShows(cache: RecordCache, location: LocationRead, nowMs: number): StayRead[] {
   const stays = cache
-    .listByField("stays", "status", "reserved")
+    .listKeys("stays", getReservationEndKeys)
+    .filter((dayNumber) => dayNumber * DAY_MS < nowMs)
+    .flatMap((dayNumber) => cache.listByKey("stays", getReservationEndKeys, dayNumber))
     .filter((stay) => isNoShow(stay, location.timezone, nowMs))
     .filter(({ boxId }) => cache.getRecord("boxes", boxId)?.locationId === location.id);
   return sortBy(stays, ["plannedIn", "id"]);
@@ -51,17 +57,10 @@ export function getRecordedTime(stay: StayRead, direction: MovementDirection): s
   return direction === "in" ? stay.checkedInAt : stay.checkedOutAt;
 }
 
-/** Groups stays by client, status and the values of listKeys, in order of each group's first stay. */
-export function groupHouseholds(
-  stays: readonly StayRead[],
-  listKeys: (stay: StayRead) => (string | number)[],
-): Household[] {
-  const groups = groupBy(stays, (stay) =>
-    [stay.clientId ?? stay.id, stay.status, ...listKeys(stay)].join(),
-  );
-  return Object.values(groups).flatMap(([firstStay, ...otherStays]) =>
-    firstStay ? [[firstStay, ...otherStays] as const] : [],
-  );
+/** Undefined if stays is empty. */
+export function toHousehold([firstStay, ...otherStays]: readonly StayRead[]):
+  Household | undefined {
+  return firstStay && [firstStay, ...otherStays];
 }
 
 /** The households that are due at one time. Those whose movement is recorded come last. */
@@ -69,6 +68,9 @@ export function groupMovements(
   stays: readonly StayRead[],
   direction: MovementDirection,
 ): Household[] {
-  const households = groupHouseholds(stays, (stay) => [stay.kind, getPlannedTime(stay, direction)]);
+  const groups = groupBy(stays, (stay) =>
+    [stay.clientId ?? stay.id, stay.status, stay.kind, getPlannedTime(stay, direction)].join(),
+  );
+  const households = compact(Object.values(groups).map(toHousehold));
   return sortBy(households, [([stay]) => getRecordedTime(stay, direction) !== null]);
 }

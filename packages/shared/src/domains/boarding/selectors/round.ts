@@ -1,8 +1,22 @@
 import { sortBy } from "es-toolkit";
 
+import { listOnSiteStays } from "./onSite";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { CareLine, DiaryEntryRead, StayRead } from "../../../types/api";
-import { hasMeal, isFood, isInRound, listRoundMedicines, type DatedRound } from "../rules/rounds";
+import type {
+  CareLine,
+  DiaryEntryRead,
+  LocationRead,
+  RoundOutcome,
+  StayRead,
+} from "../../../types/api";
+import {
+  filterRoundStays,
+  hasMeal,
+  isFood,
+  listRoundMedicines,
+  listStartedRounds,
+  type DatedRound,
+} from "../rules/rounds";
 
 export interface Dose {
   line: CareLine;
@@ -10,12 +24,10 @@ export interface Dose {
   entries: DiaryEntryRead[];
 }
 
-export interface RoundGuest {
-  /** The stay's id. */
-  id: string;
-  stay: StayRead;
+/** What one guest needs in one round. */
+export interface RoundTasks {
   /** Undefined if the guest is not fed in this round. */
-  meal?: { lines: CareLine[]; entry?: DiaryEntryRead };
+  meal?: { lines: CareLine[]; outcome?: RoundOutcome };
   doses: Dose[];
 }
 
@@ -44,45 +56,77 @@ export function listTaskEntries(
   return sortBy(entries, [({ at }) => Date.parse(at), "id"]);
 }
 
-export function listDoses(cache: RecordCache, stay: StayRead, datedRound: DatedRound): Dose[] {
+function listDoses(cache: RecordCache, stay: StayRead, datedRound: DatedRound): Dose[] {
   return listRoundMedicines(stay, datedRound.round).map((line) => ({
     line,
     entries: listTaskEntries(cache, datedRound, line.id),
   }));
 }
 
-export function listRoundGuests(
+export function getRoundTasks(
   cache: RecordCache,
-  stays: readonly StayRead[],
+  stay: StayRead,
   datedRound: DatedRound,
-): RoundGuest[] {
+): RoundTasks {
   const { round } = datedRound;
-  return stays
-    .filter((stay) => isInRound(stay, round))
-    .map((stay) => {
-      const lines = stay.careLines.filter((line) => isFood(line) && line.rounds.includes(round));
-      const entry = listTaskEntries(cache, datedRound, stay.id).at(-1);
-      return {
-        id: stay.id,
-        stay,
-        meal: hasMeal(stay, round) ? { lines, entry } : undefined,
-        doses: listDoses(cache, stay, datedRound),
-      };
-    });
+  const lines = stay.careLines.filter((line) => isFood(line) && line.rounds.includes(round));
+  const entry = listTaskEntries(cache, datedRound, stay.id).at(-1);
+  return {
+    meal: hasMeal(stay, round) ? { lines, outcome: entry?.roundResult?.outcome } : undefined,
+    doses: listDoses(cache, stay, datedRound),
+  };
 }
 
-export function isDoseDue({ entries }: Dose): boolean {
+/** The checked-in stays that have a meal or a dose in datedRound, in box order. */
+export function listRoundStays(
+  cache: RecordCache,
+  { id, timezone }: LocationRead,
+  datedRound: DatedRound,
+): StayRead[] {
+  return filterRoundStays(listOnSiteStays(cache, id), datedRound, timezone);
+}
+
+/** The stay's confirmed doses in each of today's started rounds that has any. */
+export function listTodayDoses(
+  cache: RecordCache,
+  stay: StayRead,
+  timezone: string,
+  nowMs: number,
+): { datedRound: DatedRound; doses: Dose[] }[] {
+  return listStartedRounds(timezone, nowMs)
+    .filter((datedRound) => filterRoundStays([stay], datedRound, timezone).length > 0)
+    .map((datedRound) => ({
+      datedRound,
+      doses: listDoses(cache, stay, datedRound).filter(({ line }) => line.confirmedAt),
+    }))
+    .filter(({ doses }) => doses.length > 0);
+}
+
+function isDoseDue({ entries }: Dose): boolean {
   return entries.length === 0;
 }
 
-function isGuestDone({ meal, doses }: RoundGuest): boolean {
-  return (!meal || meal.entry !== undefined) && !doses.some(isDoseDue);
+function areTasksDone({ meal, doses }: RoundTasks): boolean {
+  return (!meal || meal.outcome !== undefined) && !doses.some(isDoseDue);
 }
 
-export function getRoundProgress(guests: readonly RoundGuest[]): RoundProgress {
+export function getRoundProgress(
+  cache: RecordCache,
+  stays: readonly StayRead[],
+  datedRound: DatedRound,
+): RoundProgress {
+  const guestTasks = stays.map((stay) => getRoundTasks(cache, stay, datedRound));
   return {
-    guestCount: guests.length,
-    doneCount: guests.filter(isGuestDone).length,
-    dueDoseCount: guests.flatMap(({ doses }) => doses).filter(isDoseDue).length,
+    guestCount: stays.length,
+    doneCount: guestTasks.filter(areTasksDone).length,
+    dueDoseCount: guestTasks.flatMap(({ doses }) => doses).filter(isDoseDue).length,
   };
+}
+
+export function hasRecordedMeal(
+  cache: RecordCache,
+  stays: readonly StayRead[],
+  datedRound: DatedRound,
+): boolean {
+  return stays.some(({ id }) => listTaskEntries(cache, datedRound, id).length > 0);
 }

@@ -1,13 +1,13 @@
 /** What the next shift must know about the guests on site, from yesterday and today. */
-import { sortBy } from "es-toolkit";
+import { compact, pick, sortBy } from "es-toolkit";
 
 import { listOnSiteStays } from "./onSite";
-import { listDoses, listTaskEntries, type Dose } from "./round";
+import { listTaskEntries } from "./round";
 import { getArrivalTime } from "./stays";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import { addDays, toInstantMs, toLocalDate } from "../../../time/time";
-import type { DiaryEntryRead, LocationRead, StayRead } from "../../../types/api";
-import { getRoundEndMs, ROUNDS, type DatedRound } from "../rules/rounds";
+import { addDays, toLocalDate } from "../../../time/time";
+import type { CareLine, DiaryEntryRead, LocationRead, StayRead } from "../../../types/api";
+import { getRoundEndMs, isMedicine, ROUNDS, type DatedRound } from "../rules/rounds";
 
 const KINDS_BY_URGENCY = [
   "repeatedDose",
@@ -27,61 +27,80 @@ export interface ShiftNote {
   /** Undefined for a health note or an unconfirmed medicine. */
   datedRound?: DatedRound;
   medicineName?: string;
+  /** A medicine has one missedDose note, whose datedRound is the latest of this many. */
+  missedDoseCount?: number;
 }
 
-/** A dose is not missed in a round that ended before the arrival or the line's confirmation. */
-function isDoseMissed({ line, entries }: Dose, stay: StayRead, roundEndMs: number): boolean {
-  if (entries.length > 0 || !line.confirmedAt) return false;
-  return Math.max(Date.parse(line.confirmedAt), Date.parse(getArrivalTime(stay))) < roundEndMs;
+interface TimedRound {
+  datedRound: DatedRound;
+  endMs: number;
 }
 
-function listDoseNotes(
+function listMedicineNotes(
   cache: RecordCache,
   stay: StayRead,
-  datedRound: DatedRound,
-  { timezone, nowMs }: { timezone: string; nowMs: number },
+  line: CareLine,
+  { rounds, nowMs }: { rounds: readonly TimedRound[]; nowMs: number },
 ): ShiftNote[] {
-  const endMs = getRoundEndMs(datedRound, timezone);
-  return listDoses(cache, stay, datedRound).flatMap((dose): ShiftNote[] => {
-    const { line, entries } = dose;
-    const id = `${stay.id}:${line.id}:${endMs}`;
-    const note = { id, stay, entries, datedRound, timeMs: endMs, medicineName: line.name };
-    if (entries.length > 1) return [{ ...note, kind: "repeatedDose" }];
-    const isMissed = endMs <= nowMs && isDoseMissed(dose, stay, endMs);
-    return isMissed ? [{ ...note, kind: "missedDose" }] : [];
+  const arrivalMs = Date.parse(getArrivalTime(stay));
+  const note = { id: `${stay.id}:${line.id}`, stay, medicineName: line.name };
+  const doses = rounds.map(({ datedRound, endMs }) => ({
+    datedRound,
+    timeMs: endMs,
+    entries: listTaskEntries(cache, datedRound, line.id),
+  }));
+  // A dose is not missed in a round that ended before the arrival or the line's confirmation.
+  const dueFromMs = line.confirmedAt ? Math.max(Date.parse(line.confirmedAt), arrivalMs) : Infinity;
+  const missedDoses = doses
+    .filter(
+      ({ datedRound, entries }) => line.rounds.includes(datedRound.round) && entries.length === 0,
+    )
+    .filter(({ timeMs }) => dueFromMs < timeMs && timeMs <= nowMs);
+  const lastMissedDose = missedDoses.at(-1);
+
+  return compact<ShiftNote | false | undefined>([
+    ...doses
+      .filter(({ entries }) => entries.length > 1)
+      .map((dose): ShiftNote => ({
+        ...note,
+        ...dose,
+        id: `${note.id}:${dose.timeMs}`,
+        kind: "repeatedDose",
+      })),
+    lastMissedDose && {
+      ...note,
+      ...lastMissedDose,
+      kind: "missedDose",
+      missedDoseCount: missedDoses.length,
+    },
+    !line.confirmedAt && { ...note, kind: "unconfirmedMedicine", timeMs: arrivalMs, entries: [] },
+  ]);
+}
+
+/** Undefined for an entry that needs no note, such as an uneaten meal that was corrected. */
+function getEntryNoteKind(
+  cache: RecordCache,
+  entry: DiaryEntryRead,
+): ShiftNote["kind"] | undefined {
+  const { category, roundResult, stayId } = entry;
+  if (!roundResult) return category === "health" ? "health" : undefined;
+  const isUneaten =
+    roundResult.outcome === "none" && listTaskEntries(cache, roundResult, stayId).at(-1) === entry;
+  return isUneaten ? "uneatenMeal" : undefined;
+}
+
+function listEntryNotes(
+  cache: RecordCache,
+  stay: StayRead,
+  { firstDate, timezone }: { firstDate: string; timezone: string },
+): ShiftNote[] {
+  return cache.listByField("diaryEntries", "stayId", stay.id).flatMap((entry) => {
+    const { id, at, roundResult } = entry;
+    const kind = getEntryNoteKind(cache, entry);
+    if (!kind || (roundResult?.date ?? toLocalDate(at, timezone)) < firstDate) return [];
+    const datedRound = roundResult ? pick(roundResult, ["date", "round"]) : undefined;
+    return { id, kind, stay, timeMs: Date.parse(at), entries: [entry], datedRound };
   });
-}
-
-/** An unconfirmed medicine is never reported as missed, so it needs a note of its own. */
-function listUnconfirmedMedicineNotes(stay: StayRead): ShiftNote[] {
-  return stay.careLines
-    .filter(({ confirmedAt }) => !confirmedAt)
-    .map(({ id, name }) => ({
-      id: `${stay.id}:${id}`,
-      kind: "unconfirmedMedicine",
-      stay,
-      timeMs: Date.parse(getArrivalTime(stay)),
-      entries: [],
-      medicineName: name,
-    }));
-}
-
-function buildEntryNote(kind: ShiftNote["kind"], stay: StayRead, entry: DiaryEntryRead): ShiftNote {
-  const datedRound = entry.roundResult ?? undefined;
-  return { id: entry.id, kind, stay, timeMs: Date.parse(entry.at), entries: [entry], datedRound };
-}
-
-function listMealNotes(cache: RecordCache, stay: StayRead, datedRound: DatedRound): ShiftNote[] {
-  const entry = listTaskEntries(cache, datedRound, stay.id).at(-1);
-  return entry?.roundResult?.outcome === "none" ? [buildEntryNote("uneatenMeal", stay, entry)] : [];
-}
-
-function listHealthNotes(cache: RecordCache, stay: StayRead, startMs: number): ShiftNote[] {
-  return cache
-    .listByField("diaryEntries", "stayId", stay.id)
-    .filter(({ category, roundResult }) => category === "health" && !roundResult)
-    .filter(({ at }) => Date.parse(at) >= startMs)
-    .map((entry) => buildEntryNote("health", stay, entry));
 }
 
 /** The most urgent kind first, and within a kind the latest first. */
@@ -92,13 +111,14 @@ export function listShiftNotes(
 ): ShiftNote[] {
   const today = toLocalDate(nowMs, timezone);
   const yesterday = addDays(today, -1);
-  const startMs = toInstantMs(yesterday, "00:00", timezone);
-  const rounds = [yesterday, today].flatMap((date) => ROUNDS.map((round) => ({ date, round })));
+  const rounds = [yesterday, today]
+    .flatMap((date) => ROUNDS.map((round) => ({ date, round })))
+    .map((datedRound) => ({ datedRound, endMs: getRoundEndMs(datedRound, timezone) }));
   const notes = listOnSiteStays(cache, locationId).flatMap((stay) => [
-    ...rounds.flatMap((round) => listDoseNotes(cache, stay, round, { timezone, nowMs })),
-    ...listUnconfirmedMedicineNotes(stay),
-    ...rounds.flatMap((round) => listMealNotes(cache, stay, round)),
-    ...listHealthNotes(cache, stay, startMs),
+    ...stay.careLines
+      .filter(isMedicine)
+      .flatMap((line) => listMedicineNotes(cache, stay, line, { rounds, nowMs })),
+    ...listEntryNotes(cache, stay, { firstDate: yesterday, timezone }),
   ]);
   return sortBy(notes, [({ kind }) => KINDS_BY_URGENCY.indexOf(kind), ({ timeMs }) => -timeMs]);
 }

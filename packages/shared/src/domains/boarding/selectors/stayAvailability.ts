@@ -1,9 +1,9 @@
-import { groupBy, minBy, sumBy, uniq, uniqBy } from "es-toolkit";
+import { groupBy, minBy, partition, sumBy, uniq, uniqBy } from "es-toolkit";
 
 import { listLocationBoxes } from "./boxes";
 import { getGuest, listAnimalStays, listCandidateStays } from "./stays";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import { hasOverlap } from "../../../time/intervals";
+import { hasOverlap, type TimeInterval } from "../../../time/intervals";
 import type { BoxRead, LocationRead } from "../../../types/api";
 import {
   areGuestsCompatible,
@@ -57,25 +57,33 @@ interface AvailabilityQuery extends BoxQuery {
   guestCount?: number;
 }
 
+/** The open stays, other than excludedId, that hold a box during interval. */
+function groupConcurrentStays(
+  cache: RecordCache,
+  interval: TimeInterval,
+  excludedId: string,
+  { companionStays = [], location, nowMs }: BoxQuery,
+): Record<string, StayFields[]> {
+  const options = { ...location, nowMs };
+  const stays = uniqBy([...companionStays, ...listCandidateStays(cache, interval)], ({ id }) => id)
+    .filter((stay) => stay.id !== excludedId && isOpenStay(stay))
+    .filter((stay) => hasOverlap(interval, getOccupiedInterval(stay, options)));
+  return groupBy(stays, ({ boxId }) => boxId);
+}
+
 /** The result has the order of boxes. */
 function checkStayInBoxes(
   cache: RecordCache,
   stay: StayFields,
   boxes: readonly BoxRead[],
-  { savedStay, companionStays = [], newGuest, location, nowMs }: BoxQuery,
+  query: BoxQuery,
 ): BoxAvailability[] {
+  const { savedStay, newGuest, location, nowMs } = query;
   const options = { ...location, nowMs };
   const guest = newGuest ?? getGuest(cache, stay);
   const interval = getOccupiedInterval(stay, options);
   const remainingInterval = stay.status === "in" ? { ...interval, startMs: nowMs } : interval;
-  const candidates = uniqBy(
-    [...companionStays, ...listCandidateStays(cache, interval)],
-    ({ id }) => id,
-  );
-  const staysByBoxId = groupBy(
-    candidates.filter((other) => other.id !== stay.id && isOpenStay(other)),
-    ({ boxId }) => boxId,
-  );
+  const staysByBoxId = groupConcurrentStays(cache, interval, stay.id, query);
 
   return boxes.map((box) => {
     const { capacity } = box;
@@ -161,7 +169,8 @@ export function checkStayAvailability(
   return {
     boxes,
     selectedBox,
-    needsChangeover: checkBoxes(cache, fullBoxes, changeoverQuery).some(isBoxFree),
+    needsChangeover:
+      fullBoxes.length > 0 && checkBoxes(cache, fullBoxes, changeoverQuery).some(isBoxFree),
     overlappingStays: uniq(stays.flatMap((stay) => findOverlappingStays(stay, change))),
   };
 }
@@ -175,13 +184,19 @@ export interface Vacancies {
 /** What is vacant throughout all of query.stays. */
 export function countVacancies(cache: RecordCache, query: BoxQuery): Vacancies {
   const activeBoxes = listLocationBoxes(cache, query.location.id).filter(({ active }) => active);
-  const boxes = checkBoxes(cache, activeBoxes, query);
-  const groupAreas = boxes.filter(({ box }) => box.isGroupArea);
+  const [groupAreas, boxes] = partition(activeBoxes, ({ isGroupArea }) => isGroupArea);
+  const options = { ...query.location, nowMs: query.nowMs };
+  const occupiedBoxIds = new Set(
+    query.stays.flatMap((stay) =>
+      Object.keys(groupConcurrentStays(cache, getOccupiedInterval(stay, options), stay.id, query)),
+    ),
+  );
   return {
-    emptyBoxCount: boxes.filter(({ box, occupants }) => !box.isGroupArea && occupants.length === 0)
-      .length,
+    emptyBoxCount: boxes.filter(({ id }) => !occupiedBoxIds.has(id)).length,
     daycarePlaceCount:
-      groupAreas.length > 0 ? sumBy(groupAreas, ({ freePlaceCount }) => freePlaceCount) : undefined,
+      groupAreas.length > 0
+        ? sumBy(checkBoxes(cache, groupAreas, query), ({ freePlaceCount }) => freePlaceCount)
+        : undefined,
   };
 }
 

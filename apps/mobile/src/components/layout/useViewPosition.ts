@@ -2,28 +2,30 @@ import { dateField } from "@faunaday/shared/forms/fields";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
-export interface CalendarPosition {
+export interface ViewPosition<View> {
   /** Undefined follows today's date. */
   date?: string;
-  view: "month" | "day";
+  view: View;
 }
 
 /**
  * The position is state, because a navigation renders every navigator. A link's parameters override
  * it until the user's next change, which removes them so that the same link works again.
  */
-export function useCalendarPosition(): [
-  CalendarPosition,
-  (changes: Partial<CalendarPosition>) => void,
-] {
+export function useViewPosition<View extends string>(
+  views: readonly [defaultView: View, ...otherViews: View[]],
+): [ViewPosition<View>, (changes: Partial<ViewPosition<View>>) => void] {
   const { date, view } = useLocalSearchParams<{ date?: string; view?: string }>();
-  const [selectedPosition, setSelectedPosition] = useState<CalendarPosition>({ view: "day" });
+  const [selectedPosition, setSelectedPosition] = useState<ViewPosition<View>>({ view: views[0] });
   const isLinked = Boolean(date ?? view);
-  const position: CalendarPosition = isLinked
-    ? { date: dateField.safeParse(date).data, view: view === "month" ? "month" : "day" }
+  const position: ViewPosition<View> = isLinked
+    ? {
+        date: dateField.safeParse(date).data,
+        view: views.find((name) => name === view) ?? views[0],
+      }
     : selectedPosition;
 
-  function changePosition(changes: Partial<CalendarPosition>): void {
+  function changePosition(changes: Partial<ViewPosition<View>>): void {
     setSelectedPosition({ ...position, ...changes });
     if (isLinked) router.setParams({ date: undefined, view: undefined });
   }
