@@ -24,11 +24,7 @@ DIARY_PLAN = [
         ["Ball games in the paddock", "Orchard walk", "Long walk by the river"],
     ),
     ("18:00", DiaryCategory.MEAL, ["Ate all of dinner", "Left about half of dinner"]),
-    (
-        "18:05",
-        DiaryCategory.HEALTH,
-        ["Brushed, paws checked", "Settled quickly", "Bright and well"],
-    ),
+    ("18:05", DiaryCategory.HEALTH, ["Bright and well"]),
 ]
 
 

@@ -15,7 +15,7 @@ interface WeekdayPickerProps {
 /** A checkbox for each weekday, in the order of the device's locale. */
 export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-0.5 md:gap-1">
+    <View className="flex-row flex-wrap gap-0.5">
       {listDisplayWeekdays().map((weekday) => (
         <Chip
           key={weekday}

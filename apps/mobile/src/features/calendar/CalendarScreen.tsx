@@ -5,9 +5,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
-import type { ViewPosition } from "@/components/layout/useViewPosition";
 import { TabHeader } from "@/components/layout/ScreenHeader";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
+import type { ViewPosition } from "@/components/layout/useViewPosition";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TextButton } from "@/components/ui/TextButton";

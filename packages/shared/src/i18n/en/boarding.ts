@@ -97,7 +97,7 @@ export const boarding = {
     careNotesFor: "Care notes for {{name}}",
     careNotesPlaceholder: "Belongings, habits, walks",
     guestCount: "{{count}} animals",
-    closed: "This stay has ended, so only its care notes can change.",
+    closed: "This stay has ended, so only its care notes can change here.",
   },
   availability: {
     emptyBoxes_zero: "No box is empty",

@@ -13,7 +13,6 @@ import {
   buildMedicineLine,
 } from "../../support/boardingRecords";
 import { buildLocation } from "../../support/records";
-import { buildMedicine } from "../../support/healthRecords";
 
 const TIMEZONE = "Europe/Rome";
 const NOON_MS = Date.parse(buildMayInstant(5, "12:00"));

@@ -73,3 +73,7 @@ test("an uneaten meal's datedRound equals the round in which it was recorded", (
 
   expect(note.datedRound).toEqual(MORNING);
 });
+
+test("the common entry for a healthy guest makes no note", () => {
+  expect(listNoteKinds([], [{ category: "health", text: "Bright and well" }])).toEqual([]);
+});

@@ -4,6 +4,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { BoxRead } from "@faunaday/shared/types/api";
 import { sumBy, uniq } from "es-toolkit";
 import { router } from "expo-router";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Syringe from "lucide-react-native/icons/syringe";
 import type { ReactNode } from "react";
@@ -14,7 +15,9 @@ import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
 import { Card, ListCard } from "@/components/ui/Card";
+import { COMPACT_AVATAR_SIZE, CompactRow } from "@/components/ui/CompactRow";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { SwitchRow } from "@/components/ui/SwitchRow";
@@ -25,22 +28,26 @@ import { useActiveOrganisation } from "@/stores/workspace";
 
 import { saveChangeover } from "../saveChangeover";
 
-function BoxListItem({ box }: { box: BoxRead }): ReactNode {
+function BoxRow({ box }: { box: BoxRead }): ReactNode {
   return (
-    <ListCard>
-      <ListItem
-        title={box.name}
-        subtitle={joinDetails(
-          t("boarding.boxes.places", { count: box.capacity }),
-          box.isGroupArea && t("boarding.boxes.groupArea"),
-          !box.active && t("boarding.boxes.inactive"),
-        )}
-        leading={<IconBadge icon={LayoutGrid} tone={box.active ? "accent" : "neutral"} />}
-        onPress={() => router.push(`/settings/boxes/${box.id}/edit`)}
-      >
-        <UnsentMarker recordId={box.id} />
-      </ListItem>
-    </ListCard>
+    <CompactRow
+      title={box.name}
+      marks={<UnsentMarker recordId={box.id} />}
+      subtitle={joinDetails(
+        t("boarding.boxes.places", { count: box.capacity }),
+        box.isGroupArea && t("boarding.boxes.groupArea"),
+        !box.active && t("boarding.boxes.inactive"),
+      )}
+      leading={
+        <IconBadge
+          icon={LayoutGrid}
+          tone={box.active ? "accent" : "neutral"}
+          size={COMPACT_AVATAR_SIZE}
+        />
+      }
+      trailing={<Icon icon={ChevronRight} color="textMuted" size={18} />}
+      onPress={() => router.push(`/settings/boxes/${box.id}/edit`)}
+    />
   );
 }
 
@@ -103,7 +110,8 @@ export function BoxSettingsScreen(): ReactNode {
     >
       <RecordList
         records={boxes}
-        renderRecord={(box) => <BoxListItem box={box} />}
+        renderRecord={(box) => <BoxRow box={box} />}
+        isOneCard
         header={boxes.length > 0 && listHeader}
         emptyState={
           <EmptyState

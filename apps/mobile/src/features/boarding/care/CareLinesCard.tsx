@@ -50,7 +50,12 @@ function TodayDoses({ stay }: { stay: StayRead }): ReactNode {
       <Divider />
       <LastSyncNotice />
       {rounds.map(({ datedRound, doses }) => (
-        <View key={datedRound.round} role="group" aria-label={t(`round.names.${datedRound.round}`)} className="gap-1.5">
+        <View
+          key={datedRound.round}
+          role="group"
+          aria-label={t(`round.names.${datedRound.round}`)}
+          className="gap-1.5"
+        >
           <Text variant="label">{t(`round.names.${datedRound.round}`)}</Text>
           {doses.map((dose) => (
             <DoseRow key={dose.line.id} stay={stay} dose={dose} datedRound={datedRound} />

@@ -31,7 +31,7 @@ function DetailRow({ label, children }: PropsWithChildren<{ label: string }>): R
       <Text variant="secondary" style={hasLargeText ? undefined : { width: LABEL_WIDTH }}>
         {label}
       </Text>
-      <View className="shrink">{children}</View>
+      <View className={hasLargeText ? "" : "flex-1"}>{children}</View>
     </View>
   );
 }

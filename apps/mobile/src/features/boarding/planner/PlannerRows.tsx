@@ -1,4 +1,7 @@
-import { formatHouseholdName } from "@faunaday/shared/domains/boarding/formatters/guests";
+import {
+  formatGuestNames,
+  formatHouseholdName,
+} from "@faunaday/shared/domains/boarding/formatters/guests";
 import { formatStayDates } from "@faunaday/shared/domains/boarding/formatters/stays";
 import { isStayOverdue } from "@faunaday/shared/domains/boarding/rules/stays";
 import type { Household } from "@faunaday/shared/domains/boarding/selectors/movements";
@@ -23,6 +26,7 @@ import { useOccupancySummaries } from "../board/useVacancyDays";
 import { openNewStay } from "../navigation";
 
 const LANE_HEIGHT = 44;
+const MIN_DAY_COUNT_FOR_SURNAME = 2.5;
 
 function LabelledRow({
   label,
@@ -58,7 +62,9 @@ function StayBar({
   const { timezone } = useActiveLocation();
   const today = useToday();
   const isOverdue = isStayOverdue(firstStay, useNowMs());
-  const name = useCacheSelector((cache) => formatHouseholdName(cache, stays));
+  const formatName =
+    endOffset - startOffset < MIN_DAY_COUNT_FOR_SURNAME ? formatGuestNames : formatHouseholdName;
+  const name = useCacheSelector((cache) => formatName(cache, stays));
   const { style, textColor } = useGuestColors(stays, {
     isFlagged: isOverdue,
     isSelected: stays.some(({ id }) => id === selectedStayId),

@@ -13,7 +13,7 @@ import { compact } from "es-toolkit";
 import StickyNote from "lucide-react-native/icons/sticky-note";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AnimalAvatar } from "@/components/icons/AnimalAvatar";
 import { COMPACT_AVATAR_SIZE, CompactRow } from "@/components/ui/CompactRow";
@@ -29,6 +29,8 @@ import { useGuestName } from "../stayHooks";
 
 /** A longer food text gets the row's full width, where it is never truncated. */
 const MAX_INLINE_FOOD_LENGTH = 36;
+/** In a narrower window, the name and the food wrap beside the meal buttons. */
+const MIN_WIDTH_FOR_AVATAR = 375;
 
 interface RoundGuestProps {
   stay: StayRead;
@@ -104,6 +106,7 @@ export function RoundGuestRow({
     ? joinDetails(...meal.lines.map(formatCareLine)) || t("round.meal.noFood")
     : "";
   const alertText = animal?.alertText ?? "";
+  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
   const isFoodInline = foodText.length * useFontScale() <= MAX_INLINE_FOOD_LENGTH;
   const instructions = compact([!isFoodInline && foodText, stay.careNotes]).join("\n");
 
@@ -113,7 +116,7 @@ export function RoundGuestRow({
         title={name}
         titleSuffix={titleSuffix}
         subtitle={isFoodInline ? foodText : undefined}
-        leading={<AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
+        leading={hasAvatar && <AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
         action={
           meal && <MealButtons stay={stay} datedRound={datedRound} recordedOutcome={meal.outcome} />
         }

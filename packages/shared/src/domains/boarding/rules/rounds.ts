@@ -57,7 +57,10 @@ export function filterRoundStays<Stay extends StayFields>(
 /** Today's rounds up to the one that contains nowMs. */
 export function listStartedRounds(timezone: string, nowMs: number): DatedRound[] {
   const [date, clockTime] = [toLocalDate(nowMs, timezone), toClockTime(nowMs, timezone)];
-  return ROUNDS.filter((round) => ROUND_HOURS[round].from <= clockTime).map((round) => ({ date, round }));
+  return ROUNDS.filter((round) => ROUND_HOURS[round].from <= clockTime).map((round) => ({
+    date,
+    round,
+  }));
 }
 
 /** Today's latest round that has started, preferring one in which any of stays takes part. */
@@ -68,5 +71,7 @@ export function getCurrentRound(
 ): DatedRound {
   const rounds = listStartedRounds(timezone, nowMs);
   const usedRounds = rounds.filter((round) => filterRoundStays(stays, round, timezone).length > 0);
-  return usedRounds.at(-1) ?? rounds.at(-1) ?? { date: toLocalDate(nowMs, timezone), round: "morning" };
+  return (
+    usedRounds.at(-1) ?? rounds.at(-1) ?? { date: toLocalDate(nowMs, timezone), round: "morning" }
+  );
 }

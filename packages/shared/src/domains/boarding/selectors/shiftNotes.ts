@@ -4,6 +4,7 @@ import { compact, pick, sortBy } from "es-toolkit";
 import { listOnSiteStays } from "./onSite";
 import { listTaskEntries } from "./round";
 import { getArrivalTime } from "./stays";
+import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { addDays, toLocalDate } from "../../../time/time";
 import type { CareLine, DiaryEntryRead, LocationRead, StayRead } from "../../../types/api";
@@ -16,6 +17,8 @@ const KINDS_BY_URGENCY = [
   "uneatenMeal",
   "health",
 ] as const;
+
+const HEALTHY_TEXT = t("boarding.diary.commonEntries.well");
 
 export interface ShiftNote {
   id: string;
@@ -82,8 +85,8 @@ function getEntryNoteKind(
   cache: RecordCache,
   entry: DiaryEntryRead,
 ): ShiftNote["kind"] | undefined {
-  const { category, roundResult, stayId } = entry;
-  if (!roundResult) return category === "health" ? "health" : undefined;
+  const { category, text, roundResult, stayId } = entry;
+  if (!roundResult) return category === "health" && text !== HEALTHY_TEXT ? "health" : undefined;
   const isUneaten =
     roundResult.outcome === "none" && listTaskEntries(cache, roundResult, stayId).at(-1) === entry;
   return isUneaten ? "uneatenMeal" : undefined;
