@@ -33,6 +33,7 @@ interface DoseRowProps {
   stay: StayRead;
   dose: Dose;
   datedRound: DatedRound;
+  onSave?: (datedRound: DatedRound) => void;
 }
 
 function getDoseStatus({ line, entries }: Dose): keyof typeof DOSE_STYLES {
@@ -40,8 +41,8 @@ function getDoseStatus({ line, entries }: Dose): keyof typeof DOSE_STYLES {
   return line.confirmedAt ? "due" : "unconfirmed";
 }
 
-function DoseAction({ stay, dose, datedRound }: DoseRowProps): ReactNode {
-  const { giveDose, undoDose } = useRoundActions(stay.id, datedRound);
+function DoseAction({ stay, dose, datedRound, onSave }: DoseRowProps): ReactNode {
+  const { giveDose, undoDose } = useRoundActions(stay.id, datedRound, onSave);
   const names = { name: useGuestName(stay.animalId), medicine: dose.line.name };
   const status = getDoseStatus(dose);
 

@@ -24,6 +24,7 @@ import { useCacheSelector, useRecord } from "@/stores/records";
 import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 
 import { DoseRow } from "./DoseRow";
+import { selectRound } from "./roundSelection";
 import { useRoundActions } from "./useRoundActions";
 import { useGuestName } from "../stayHooks";
 
@@ -43,7 +44,7 @@ function MealButtons({
   recordedOutcome,
 }: RoundGuestProps & { recordedOutcome?: RoundOutcome }): ReactNode {
   const name = useGuestName(stay.animalId);
-  const { toggleMeal } = useRoundActions(stay.id, datedRound);
+  const { toggleMeal } = useRoundActions(stay.id, datedRound, selectRound);
   return (
     <View className="flex-row rounded-input bg-surfaceMuted">
       {MEAL_OUTCOMES.map((outcome) => {
@@ -127,7 +128,13 @@ export function RoundGuestRow({
           {alertText !== "" && <InstructionRow text={alertText} isAlert />}
           {instructions !== "" && <InstructionRow text={instructions} />}
           {doses.map((dose) => (
-            <DoseRow key={dose.line.id} stay={stay} dose={dose} datedRound={datedRound} />
+            <DoseRow
+              key={dose.line.id}
+              stay={stay}
+              dose={dose}
+              onSave={selectRound}
+              datedRound={datedRound}
+            />
           ))}
         </View>
       )}

@@ -20,8 +20,6 @@ import { confirmAction, reportOutcome, showMessage } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 import { useWorkspace } from "@/stores/workspace";
 
-import { selectRound } from "./roundSelection";
-
 /** A task's entry is not in the cache until it is stored, so a press in that time is ignored. */
 const savingTaskIds = new Set<string>();
 
@@ -32,7 +30,11 @@ interface RoundActions {
   undoDose: (line: CareLine) => Promise<void>;
 }
 
-export function useRoundActions(stayId: string, datedRound: DatedRound): RoundActions {
+export function useRoundActions(
+  stayId: string,
+  datedRound: DatedRound,
+  onSave?: (datedRound: DatedRound) => void,
+): RoundActions {
   const workspace = useWorkspace();
   const { cache, userId } = workspace;
   const { playHaptic } = useRuntime().services;
@@ -41,7 +43,7 @@ export function useRoundActions(stayId: string, datedRound: DatedRound): RoundAc
   async function saveTask(taskId: string, ...mutations: (Mutation | undefined)[]): Promise<void> {
     if (savingTaskIds.has(taskId)) return;
     savingTaskIds.add(taskId);
-    selectRound(datedRound);
+    onSave?.(datedRound);
     if (await reportOutcome(workspace.saveMutations(...mutations))) playHaptic("selection");
     savingTaskIds.delete(taskId);
   }
