@@ -4,7 +4,7 @@ import math
 from enum import StrEnum, auto
 
 KILOGRAMS_PER_POUND = 0.45359237
-_OUNCES_PER_POUND = 16
+OUNCES_PER_POUND = 16
 # Below it, as for a newborn, a weight reads as pounds and ounces.
 _MIN_DECIMAL_POUNDS = 5
 _POUND_COUNTRY_CODES = frozenset({"AS", "GU", "LR", "MP", "PR", "UM", "US", "VI"})
@@ -26,7 +26,7 @@ def format_weight(weight_kg: float, unit: WeightUnit) -> str:
 
     pounds = weight_kg / KILOGRAMS_PER_POUND
     whole_pounds, ounce_tenths = divmod(
-        _round_half_up(pounds * _OUNCES_PER_POUND * 10), _OUNCES_PER_POUND * 10
+        _round_half_up(pounds * OUNCES_PER_POUND * 10), OUNCES_PER_POUND * 10
     )
     if whole_pounds >= _MIN_DECIMAL_POUNDS:
         return f"{_round_half_up(pounds * 100) / 100:.10g} lb"

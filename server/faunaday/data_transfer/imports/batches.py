@@ -2,13 +2,13 @@
 
 import time
 from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from contextlib import AbstractContextManager, contextmanager
 from typing import TypeVar
 
 from faunaday.access.context import RequestContext
 from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.sync_versions import get_allocated_sync_version
-from faunaday.resources.contexts import open_write_context
+from faunaday.resources.contexts import open_read_context, open_write_context
 from faunaday.resources.idempotency import SYNC_VERSION_HEADER
 from faunaday.resources.task_runners import TaskContext
 
@@ -21,6 +21,10 @@ ItemT = TypeVar("ItemT")
 
 def split_batches(items: Sequence[ItemT]) -> Iterator[Sequence[ItemT]]:
     return (items[index : index + BATCH_SIZE] for index in range(0, len(items), BATCH_SIZE))
+
+
+def open_read_transaction(task: TaskContext) -> AbstractContextManager[RequestContext]:
+    return open_read_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS)
 
 
 @contextmanager

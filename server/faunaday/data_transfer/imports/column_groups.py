@@ -19,11 +19,11 @@ def group_animal_columns(columns: list[Column]) -> list[list[Column]]:
     groups: list[list[Column]] = [[] for _ in name_columns] or [[]]
     for column in columns:
         number = parse_header(column.header).number
-        peers = [other for other in columns if other.field == column.field]
+        same_field_columns = [other for other in columns if other.field == column.field]
         if number and numbers.count(number) == 1:
             group_index = numbers.index(number)
-        elif len(peers) == len(groups):
-            group_index = peers.index(column)
+        elif len(same_field_columns) == len(groups):
+            group_index = same_field_columns.index(column)
         else:
             group_index = sum(other.index < column.index for other in name_columns[1:])
         groups[group_index].append(column)

@@ -38,8 +38,8 @@ def merge_clients(row_clients: list[ClientDraft]) -> list[ClientDraft]:
             keys.append(f"#{reference}")
         matches = list_candidates(client, *keys)
         if not matches and client.name and client.sheet.has_row_per_animal:
-            namesakes = map(resolve_client, clients_by_key[identity.name][-2:])
-            matches = _match_by_name(client, list(dict.fromkeys(namesakes)))
+            same_name_clients = map(resolve_client, clients_by_key[identity.name][-2:])
+            matches = _match_by_name(client, list(dict.fromkeys(same_name_clients)))
         target, *sources = [*matches, client]
         for source in sources:
             if _has_compatible_name_and_id(source, target):
@@ -65,16 +65,16 @@ def _has_compatible_name_and_id(client: ClientDraft, other: ClientDraft) -> bool
     return words <= other_words or other_words <= words
 
 
-def _match_by_name(client: ClientDraft, namesakes: list[ClientDraft]) -> list[ClientDraft]:
+def _match_by_name(client: ClientDraft, candidates: list[ClientDraft]) -> list[ClientDraft]:
     """Lists often give the contact details on only one of a client's rows."""
-    if not namesakes or not _has_compatible_name_and_id(client, namesakes[-1]):
+    if not candidates or not _has_compatible_name_and_id(client, candidates[-1]):
         return []
-    identity, other = client.build_identity(), namesakes[-1].build_identity()
+    identity, other = client.build_identity(), candidates[-1].build_identity()
     if identity.has_conflict(other) or (identity.has_contact and other.has_contact):
         return []
-    if not identity.address and (len(namesakes) > 1 or namesakes[-1].sheet is client.sheet):
+    if not identity.address and (len(candidates) > 1 or candidates[-1].sheet is client.sheet):
         client.add_problem(ImportProblemCause.MATCHED_BY_NAME, client.name)
-    return namesakes[-1:]
+    return candidates[-1:]
 
 
 def merge_animals(row_animals: list[AnimalDraft]) -> list[AnimalDraft]:

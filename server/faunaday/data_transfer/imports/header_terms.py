@@ -65,6 +65,7 @@ WORDS_BY_TERM = {
         whelped foaled hatched nacimiento geboorte nascimento urodzenia narození""",
     "chip": "microchip chip transponder puce mikrochip czip čip čipu",
     "weight": "weight weighed wt peso poids gewicht waga váha",
+    "weighed": "weighed",
     "unit": "kg kgs kilo kilogram g gram lb lbs pound oz",
     "colour": """colour color markings colore mantello couleur robe farbe capa kleur cor kolor
         barva""",

@@ -12,11 +12,16 @@ from faunaday.data_transfer.imports.header_terms import WORDS_BY_TERM
 
 Subject = Literal["client", "animal"]
 
-_TERMS_BY_WORD: dict[str, frozenset[str]] = defaultdict(frozenset)
-for _term, _words in WORDS_BY_TERM.items():
-    for _word in fold_text(_words).split():
-        _TERMS_BY_WORD[_word] |= {_term}
 
+def _index_terms_by_word() -> dict[str, frozenset[str]]:
+    terms_by_word: dict[str, frozenset[str]] = defaultdict(frozenset)
+    for term, words in WORDS_BY_TERM.items():
+        for word in fold_text(words).split():
+            terms_by_word[word] |= {term}
+    return dict(terms_by_word)
+
+
+_TERMS_BY_WORD = _index_terms_by_word()
 _WORD_BOUNDARY = re.compile(r"(?<=[a-z]{2})(?=[A-Z])|['’](?!t\b)|(?i:\by(es)? ?/ ?no?\b)")
 _OPENING_BRACKET = re.compile(r"[(\[（]")
 _LETTERS_OR_DIGITS = re.compile(r"[0-9]+|[^0-9]+")

@@ -42,6 +42,10 @@ class ClientIdentity(NamedTuple):
         details = (self.email, self.phone) if self.has_contact else (self.address,)
         return [f"{self.name}|{detail}" for detail in details if detail]
 
+    def list_duplicate_keys(self) -> list[str]:
+        """A client who shares any one of these with another is a possible duplicate."""
+        return [self.name, self.email, self.phone]
+
     def has_conflict(self, other: Self) -> bool:
         return any(all(pair) and pair[0] != pair[1] for pair in zip(self, other, strict=True))
 

@@ -20,6 +20,8 @@ from faunaday.models.imported_record import ImportedRecord
 from faunaday.resources.records import select_active_records
 
 _FETCH_SIZE = 1000
+_CLIENT_COLUMNS = Client.first_name, Client.last_name, Client.email, Client.phone, Client.address
+_ANIMAL_COLUMNS = Animal.client_id, Animal.name, Animal.species, Animal.microchip, Animal.birth_date
 
 
 class _StoredClient(NamedTuple):
@@ -44,7 +46,7 @@ class RecordMatcher:
         self.sync_version = 0
         self._indexed_ids: set[UUID] = set()
         self._deleted_ids: set[UUID] = set()
-        self._claimed_ids: set[UUID] = set()
+        self._matched_ids: set[UUID] = set()
         self._merge_targets_by_id: dict[UUID, UUID] = {}
         self._clients_by_key: dict[Hashable, list[_StoredClient]] = defaultdict(list)
         self._animals_by_key: dict[Hashable, list[_StoredAnimal]] = defaultdict(list)
@@ -55,16 +57,14 @@ class RecordMatcher:
         """Index what was written since the last call, such as a simultaneous import's rows."""
         if context.organisation.latest_sync_version == self.sync_version:
             return
-        for row in self._fetch_changes(context, Client, "first_name last_name email phone address"):
+        for row in self._fetch_changes(context, Client, _CLIENT_COLUMNS):
             name = f"{row.first_name} {row.last_name}".strip()
             identity = ClientIdentity.from_details(name, row.email, row.phone, row.address)
             client = _StoredClient(row.id, identity)
             for key in filter(None, (row.source_key, identity.name, *identity.list_contact_keys())):
                 self._clients_by_key[key].append(client)
-            self._names_by_detail |= dict.fromkeys(identity[:3], name)
-        for row in self._fetch_changes(
-            context, Animal, "client_id name species microchip birth_date"
-        ):
+            self._names_by_detail |= dict.fromkeys(identity.list_duplicate_keys(), name)
+        for row in self._fetch_changes(context, Animal, _ANIMAL_COLUMNS):
             animal = _StoredAnimal(row.id, row.species, _fold_chip(row.microchip), row.birth_date)
             for key in filter(None, (row.source_key, _get_name_key(row.client_id, row.name))):
                 self._animals_by_key[key].append(animal)
@@ -75,7 +75,9 @@ class RecordMatcher:
         """Give every draft an id and a status, and return those that are new."""
         for client in clients:
             identity = client.build_identity()
-            self._set_match(client, self._find_client(client, identity), identity[:3])
+            self._set_match(
+                client, self._find_client(client, identity), identity.list_duplicate_keys()
+            )
             if client.name:
                 self._names_by_detail.setdefault(identity.name, client.name)
         return [client for client in clients if client.status != MatchStatus.MATCHED]
@@ -94,15 +96,15 @@ class RecordMatcher:
         return [animal for animal in animals if animal.status != MatchStatus.MATCHED]
 
     def _fetch_changes(
-        self, context: RequestContext, model: type[Client | Animal], column_names: str
+        self, context: RequestContext, model: type[Client | Animal], columns: Sequence[Any]
     ) -> Iterator[Any]:
         """Yield the rows to index. A merged record stands for the one that it was merged into."""
-        names = ("id", "deleted_at", "merged_into_id", *column_names.split())
         rows = context.db_session.execute(
-            select(ImportedRecord.source_key, *(model.__table__.c[name] for name in names))
+            select(model.id, model.deleted_at, model.merged_into_id, *columns)
+            .add_columns(ImportedRecord.source_key)
             .outerjoin_from(model, ImportedRecord, ImportedRecord.id == model.id)
             .where(model.org_id == context.org_id, model.sync_version > self.sync_version)
-            # Namesakes are matched in the order in which an earlier import created them.
+            # Records with equal names are matched in the order of their creation.
             .order_by(ImportedRecord.sync_version, model.created_at, model.sync_version)
             .execution_options(yield_per=_FETCH_SIZE)
         )
@@ -123,18 +125,18 @@ class RecordMatcher:
     def _is_active(self, record_id: UUID) -> bool:
         return self._resolve_id(record_id) not in self._deleted_ids
 
-    def _list_unclaimed(self, records: list[_StoredT]) -> list[_StoredT]:
+    def _list_unmatched(self, records: list[_StoredT]) -> list[_StoredT]:
         """Return the first records that no draft has matched, and drop the others among them."""
         candidates = records[:MAX_CANDIDATE_COUNT] = [
             record
             for record in records[:MAX_CANDIDATE_COUNT]
-            if record.id not in self._claimed_ids and self._is_active(record.id)
+            if record.id not in self._matched_ids and self._is_active(record.id)
         ]
         return candidates
 
     def _set_match(self, draft: Draft, record_id: UUID | None, details: Sequence[str]) -> None:
         if record_id:
-            self._claimed_ids.add(record_id)
+            self._matched_ids.add(record_id)
             draft.id, draft.status = self._resolve_id(record_id), MatchStatus.MATCHED
             return
         names = (self._names_by_detail.get(detail) for detail in details if detail)
@@ -149,10 +151,10 @@ class RecordMatcher:
             if key in contact_keys and ImportField.CLIENT_REFERENCE not in client.values:
                 candidates = [record for record in records[:1] if self._is_active(record.id)]
             else:
-                candidates = self._list_unclaimed(records)
+                candidates = self._list_unmatched(records)
             if candidates:
                 return candidates[0].id
-        for record_id, other in self._list_unclaimed(self._clients_by_key.get(identity.name, [])):
+        for record_id, other in self._list_unmatched(self._clients_by_key.get(identity.name, [])):
             has_only_name = not (contact_keys or (client.animals and other.list_contact_keys()))
             has_same_address = identity.address and identity.address == other.address
             animal_keys = (_get_name_key(record_id, animal.name) for animal in client.animals)
@@ -163,8 +165,8 @@ class RecordMatcher:
         return None
 
     def _find_animal(self, animal: AnimalDraft, microchip: str) -> UUID | None:
-        for record in self._list_unclaimed(self._animals_by_key.get(animal.build_source_key(), [])):
-            return record.id
+        if records := self._list_unmatched(self._animals_by_key.get(animal.build_source_key(), [])):
+            return records[0].id
         species = animal.values.get(ImportField.SPECIES, Species.OTHER)
         birth_date = animal.values.get(ImportField.BIRTH_DATE)
         key = _get_name_key(animal.client.id if animal.client else None, animal.name)
@@ -174,7 +176,7 @@ class RecordMatcher:
                 other.species == species,
                 other.birth_date == birth_date,
             )
-            for other in self._list_unclaimed(self._animals_by_key.get(key, []))
+            for other in self._list_unmatched(self._animals_by_key.get(key, []))
             if len({microchip, other.microchip} - {""}) <= 1
             and species in (other.species, Species.OTHER)
             and (animal.has_own_name or other.birth_date == birth_date)

@@ -95,7 +95,7 @@ class RowParser:
             client.notes += group.notes
             if address := group.values.get(ImportField.ADDRESS):
                 first_address = client.values.setdefault(ImportField.ADDRESS, address)
-                if address != first_address and _list_words(address) != _list_words(first_address):
+                if address != first_address and _sort_words(address) != _sort_words(first_address):
                     client.notes.append(columns[0].note_prefix + address)
 
     def _read_animals(self, row: Row) -> list[AnimalDraft]:
@@ -189,5 +189,5 @@ def _is_placeholder(animal: AnimalDraft) -> bool:
     )
 
 
-def _list_words(text: str) -> list[str]:
+def _sort_words(text: str) -> list[str]:
     return sorted(fold_text(text).split())

@@ -1,4 +1,4 @@
-"""Decides what each column holds, from its header's words, its values and its neighbours."""
+"""Decides what each column holds, from its header's words, its values and the other columns."""
 
 from collections import Counter
 from collections.abc import Iterable, Mapping
@@ -32,7 +32,7 @@ class ColumnReading:
     value_shares: dict[str, float]
     # Which animal of the row it describes: the header's number, or else its occurrence.
     animal_number: int
-    # The rules that fit the header, each with the count of words that it does not explain.
+    # The rules that fit the header, each with the count of header words outside its terms.
     rules: list[tuple[FieldRule, int]]
     close_fields: list[ImportField] = field(default_factory=list)
     field: ImportField = ImportField.NOTES
@@ -50,13 +50,15 @@ def choose_fields(table: Table, chosen_fields: Mapping[int, ImportField]) -> lis
         readings[-1].field = chosen_fields.get(index, ImportField.NOTES)
     sheet_subject = parse_header(table.name).subject
 
-    def get_clarity(reading: ColumnReading) -> float:
+    def get_max_score(reading: ColumnReading) -> float:
         return max(_score_fields(reading, [], sheet_subject).values())
 
-    # The clearest column chooses first. A later pass sees the choices of all the others.
-    for reading in sorted(readings, key=get_clarity, reverse=True) * _PASS_COUNT:
-        neighbours = [other for other in readings if other is not reading and other.value_shares]
-        scores = _score_fields(reading, neighbours, sheet_subject)
+    # Columns are assigned in descending score. Each later pass uses the other columns' fields.
+    for reading in sorted(readings, key=get_max_score, reverse=True) * _PASS_COUNT:
+        other_readings = [
+            other for other in readings if other is not reading and other.value_shares
+        ]
+        scores = _score_fields(reading, other_readings, sheet_subject)
         fields = sorted(scores, key=scores.__getitem__, reverse=True)
         reading.field = chosen_fields.get(reading.index, fields[0])
         min_score = scores[fields[0]] - _CLOSE_SCORE_DIFFERENCE
@@ -79,14 +81,14 @@ def _list_rules(header: Header) -> list[tuple[FieldRule, int]]:
 
 
 def _score_fields(
-    reading: ColumnReading, neighbours: list[ColumnReading], sheet_subject: Subject | None
+    reading: ColumnReading, other_readings: list[ColumnReading], sheet_subject: Subject | None
 ) -> dict[ImportField, float]:
     is_about_client = reading.header.subject == "client"
     scores: dict[ImportField, float] = {
         ImportField.CLIENT_NOTES if is_about_client else ImportField.NOTES: NOTES_SCORE
     }
     for rule, other_word_count in reading.rules:
-        score = _score_rule(rule, other_word_count, reading, neighbours, sheet_subject)
+        score = _score_rule(rule, other_word_count, reading, other_readings, sheet_subject)
         scores[rule.field] = max(score, scores.get(rule.field, score))
     return scores
 
@@ -95,11 +97,11 @@ def _score_rule(
     rule: FieldRule,
     other_word_count: int,
     reading: ColumnReading,
-    neighbours: list[ColumnReading],
+    other_readings: list[ColumnReading],
     sheet_subject: Subject | None,
 ) -> float:
-    fields = {other.field for other in neighbours}
-    if rule.partners and fields.isdisjoint(rule.partners):
+    fields = {other.field for other in other_readings}
+    if rule.related_fields and fields.isdisjoint(rule.related_fields):
         return 0
     subject = get_subject(rule.field)
 
@@ -112,19 +114,23 @@ def _score_rule(
     for kind, value_score in rule.value_scores.items():
         score += value_score * reading.value_shares.get(kind, 0)
 
-    # The neighbours.
+    # The other columns.
     is_plain_name = rule.required_terms == "name"
     is_explicit = bool(rule.required_terms) and not is_plain_name and other_word_count == 0
     may_repeat = is_explicit and rule.field in REPEATABLE_FIELDS
-    if not may_repeat and any(_is_rival(rule, reading, other) for other in neighbours):
+    if not may_repeat and any(
+        _supplies_same_field(rule, reading, other) for other in other_readings
+    ):
         score -= 8
     if reading.header.subject:
         return score
 
     subject_fields = {field for field in fields if get_subject(field) == subject}
     has_subject = bool(subject_fields - {ImportField.CLIENT_REFERENCE}) or subject == sheet_subject
-    left_subjects = _list_subjects(other for other in neighbours if other.index < reading.index)
-    right_subjects = _list_subjects(other for other in neighbours if other.index > reading.index)
+    left_subjects = _list_subjects(other for other in other_readings if other.index < reading.index)
+    right_subjects = _list_subjects(
+        other for other in other_readings if other.index > reading.index
+    )
     if is_plain_name and has_subject:
         # "Name" belongs to the subject that surrounds it and has no name yet.
         for adjacent_subject in left_subjects[-1:] + right_subjects[:1]:
@@ -143,7 +149,7 @@ def _score_rule(
     return score
 
 
-def _is_rival(rule: FieldRule, reading: ColumnReading, other: ColumnReading) -> bool:
+def _supplies_same_field(rule: FieldRule, reading: ColumnReading, other: ColumnReading) -> bool:
     """Whether other already supplies the rule's field for the same client or animal."""
     if get_subject(rule.field) == "animal" and reading.animal_number != other.animal_number:
         return False

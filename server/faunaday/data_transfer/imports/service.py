@@ -1,35 +1,33 @@
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
-from dataclasses import fields
 from datetime import timedelta
-from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
-from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.core.time import get_current_time
 from faunaday.data_transfer.imports import writer
-from faunaday.data_transfer.imports.batches import get_sync_version, open_batch, split_batches
-from faunaday.data_transfer.imports.drafts import AnimalDraft, ClientDraft
+from faunaday.data_transfer.imports.batches import (
+    get_sync_version,
+    open_batch,
+    open_read_transaction,
+    split_batches,
+)
 from faunaday.data_transfer.imports.matching import RecordMatcher
 from faunaday.data_transfer.imports.parser import ParsedFile, has_name_column, parse_file
+from faunaday.data_transfer.imports.samples import list_samples
 from faunaday.data_transfer.imports.schemas import (
     ImportColumn,
     ImportOptions,
     ImportPreview,
     ImportQuestionCode,
     ImportResult,
-    ImportSample,
-    ImportSampleAnimal,
-    ImportSampleClient,
     ImportSummary,
 )
 from faunaday.data_transfer.imports.upload import ImportUpload
 from faunaday.models.import_run import ImportRun
-from faunaday.resources.contexts import open_read_context
 from faunaday.resources.task_runners import TaskContext
 
 _RECENT_PERIOD = timedelta(days=30)
@@ -38,13 +36,8 @@ _MAX_RECENT_COUNT = 20
 
 def preview_import(task: TaskContext, *, upload: ImportUpload) -> ImportPreview:
     parsed_file = _parse_upload(upload)
-    matcher = RecordMatcher()
-    with open_read_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
-        matcher.load_changes(context)
-        client_count = len(matcher.match_clients(parsed_file.clients))
-        batches = split_batches(parsed_file.animals)
-        animal_count = sum(len(matcher.match_animals(context, animals)) for animals in batches)
-    del matcher
+    with open_read_transaction(task) as context:
+        client_count, animal_count = _match_drafts(context, parsed_file)
     vaccination_count = sum(len(animal.vaccinations) for animal in parsed_file.animals)
     return ImportPreview(
         **dict(_build_summary(parsed_file, client_count, animal_count, vaccination_count)),
@@ -52,7 +45,7 @@ def preview_import(task: TaskContext, *, upload: ImportUpload) -> ImportPreview:
         columns=[ImportColumn.model_validate(column) for column in parsed_file.columns],
         encoding_choices=parsed_file.encoding_choices,
         questions=list(parsed_file.report.questions.values()),
-        samples=_list_samples(parsed_file),
+        samples=list_samples(parsed_file),
     )
 
 
@@ -62,7 +55,7 @@ def run_import(task: TaskContext, *, upload: ImportUpload) -> ImportResult:
     _check_options(parsed_file, upload.options)
     import_id = upload.options.id or uuid4()
     matcher = RecordMatcher()
-    with open_read_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
+    with open_read_transaction(task) as context:
         matcher.load_changes(context)
 
     @contextmanager
@@ -99,6 +92,15 @@ def list_recent_imports(context: RequestContext) -> Sequence[ImportRun]:
         .order_by(ImportRun.created_at.desc())
         .limit(_MAX_RECENT_COUNT)
     ).all()
+
+
+def _match_drafts(context: RequestContext, parsed_file: ParsedFile) -> tuple[int, int]:
+    """Return the counts of new clients and new animals."""
+    matcher = RecordMatcher()
+    matcher.load_changes(context)
+    client_count = len(matcher.match_clients(parsed_file.clients))
+    batches = split_batches(parsed_file.animals)
+    return client_count, sum(len(matcher.match_animals(context, animals)) for animals in batches)
 
 
 def _get_or_create_run(context: RequestContext, import_id: UUID, file_name: str) -> ImportRun:
@@ -155,24 +157,3 @@ def _build_summary(
         problem_count=parsed_file.report.problem_count,
         problems=sorted(problems, key=lambda item: (item.sheet_name or "", item.row_number)),
     )
-
-
-def _list_samples(parsed_file: ParsedFile) -> list[ImportSample]:
-    def describe_draft(schema: Any, draft: ClientDraft | AnimalDraft, **values: object) -> Any:
-        values |= draft.build_attributes()
-        values |= {"status": draft.status, "similar_name": draft.similar_name}
-        return schema(**{field.name: values[field.name] for field in fields(schema)})
-
-    def describe_animals(animals: list[AnimalDraft]) -> list[ImportSampleAnimal]:
-        return [
-            describe_draft(ImportSampleAnimal, animal, vaccinations=animal.vaccinations)
-            for animal in animals
-        ]
-
-    samples = [
-        ImportSample(describe_draft(ImportSampleClient, client), describe_animals(client.animals))
-        for client in parsed_file.clients
-    ]
-    if own_animals := [animal for animal in parsed_file.animals if animal.client is None]:
-        samples.append(ImportSample(None, describe_animals(own_animals)))
-    return samples

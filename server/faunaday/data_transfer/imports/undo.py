@@ -9,12 +9,11 @@ from sqlalchemy import ColumnElement, Select, bindparam, exists, func, select, u
 from sqlalchemy.orm import aliased
 
 from faunaday.access.context import RequestContext
-from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
 from faunaday.core.errors import NotFoundError
 from faunaday.core.models import SyncedRecord
 from faunaday.core.sync_versions import allocate_sync_versions
 from faunaday.core.time import get_current_time
-from faunaday.data_transfer.imports.batches import open_batch, split_batches
+from faunaday.data_transfer.imports.batches import open_batch, open_read_transaction, split_batches
 from faunaday.data_transfer.imports.schemas import ImportKeptRecord, ImportUndoResult
 from faunaday.models.animal import Animal
 from faunaday.models.client import Client
@@ -23,7 +22,6 @@ from faunaday.models.import_run import ImportRun
 from faunaday.models.imported_record import ImportedRecord
 from faunaday.models.weight_entry import WeightEntry
 from faunaday.read_schemas.collections import COLLECTIONS
-from faunaday.resources.contexts import open_read_context
 from faunaday.resources.task_runners import TaskContext
 
 _MAX_GENERATION_COUNT = 100
@@ -31,7 +29,7 @@ _MAX_GENERATION_COUNT = 100
 
 def undo_import(task: TaskContext, *, import_id: UUID) -> ImportUndoResult:
     """Repeating it completes an interrupted undo, or else gives the same result again."""
-    with open_read_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
+    with open_read_transaction(task) as context:
         is_undone = _get_run(context, import_id).undone_at is not None
     if not is_undone:
         undone_at = get_current_time()
@@ -40,7 +38,7 @@ def undo_import(task: TaskContext, *, import_id: UUID) -> ImportUndoResult:
         with open_batch(task) as context:
             _get_run(context, import_id).undone_at = undone_at
 
-    with open_read_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
+    with open_read_transaction(task) as context:
         run = _get_run(context, import_id)
         return ImportUndoResult(
             removed_client_count=_count_removed(context, run, Client),
@@ -70,7 +68,7 @@ def _remove_records(
     )
     # Each pass frees the parents of the animals that it removes.
     for _ in range(_MAX_GENERATION_COUNT):
-        with open_read_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
+        with open_read_transaction(task) as context:
             statement = removable_ids.where(ImportedRecord.import_id == import_id)
             candidate_ids = context.db_session.scalars(statement).all()
         if not candidate_ids:

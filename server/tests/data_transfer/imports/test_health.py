@@ -141,3 +141,33 @@ def test_opt_out_on_any_of_a_clients_rows_applies():
     ).clients
 
     assert list_values(clients, "accepts_reminders") == [False]
+
+
+@pytest.mark.parametrize(
+    ("header", "expected_field"),
+    [
+        ("Rabies given", "vaccine_given_on"),
+        ("Last vaccination", "vaccine_given_on"),
+        ("Rabies due", "vaccine_due_on"),
+        ("Weighed on", "weighed_on"),
+        ("Weight date", "weighed_on"),
+        ("Died", "deceased_on"),
+        ("Weight (g)", "weight_kg"),
+    ],
+)
+def test_serial_number_is_a_date_under_a_date_header(header, expected_field):
+    column = parse_animal_column(header, "46095").columns[-1]
+
+    assert (column.field, column.close_fields) == (expected_field, [])
+
+
+def test_serial_number_under_a_vaccine_name_is_a_question():
+    column = parse_animal_column("Rabies", "46095").columns[-1]
+
+    assert set(column.close_fields) == {"notes", "vaccine_given_on", "vaccine_due_on"}
+
+
+def test_unknown_values_do_not_change_the_field_of_a_column():
+    column = parse_animal_column("Rabies given", "2026-03-14", "unknown", "none", "?").columns[-1]
+
+    assert (column.field, column.close_fields) == ("vaccine_given_on", [])

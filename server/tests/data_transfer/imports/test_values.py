@@ -20,6 +20,9 @@ from tests.data_transfer.imports.support import (
         "12/25/2019",
         "25-Dec-19",
         "December 25th, 2019",
+        "Wednesday, December 25, 2019",
+        "Wed 25 Dec 2019",
+        "mercredi 25 décembre 2019",
         "25 déc. 2019",
         "25. Dezember 2019",
         "25 de diciembre de 2019",
@@ -68,6 +71,7 @@ def test_question_is_asked_only_when_the_file_is_undecided(header, cells, expect
     [
         ("Weight (kg)", ["4,5"], [4.5]),
         ("Weight (kg)", ["10 lbs", "85 g"], [4.536, 0.085]),
+        ("Weight", ["12 lb 4 oz", "1lb 2.5oz"], [5.557, 0.524]),
         ("Weight (kg)", ["1,250", "4,5"], [1.25, 4.5]),
         ("Weight (kg)", ["12.500"], [12.5]),
     ],

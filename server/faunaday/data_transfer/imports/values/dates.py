@@ -2,7 +2,7 @@ import re
 from collections.abc import Iterable
 from datetime import date, timedelta
 
-from babel.dates import get_month_names
+from babel.dates import get_day_names, get_month_names
 from openpyxl.utils.datetime import from_excel
 
 from faunaday.core.fields import MAX_YEAR, MIN_YEAR
@@ -11,16 +11,23 @@ from faunaday.data_transfer.imports.folding import fold_text, split_terms
 from faunaday.data_transfer.imports.schemas import DateOrder, ImportProblemCause
 from faunaday.data_transfer.imports.values.errors import UnreadableValueError
 
+_LOCALES = ("en", "it", "fr", "de", "es", "nl", "pt")
 _MONTHS_BY_NAME = {
     fold_text(name): month
-    for locale in ("en", "it", "fr", "de", "es", "nl", "pt")
+    for locale in _LOCALES
     for names in (
         get_month_names("wide", locale=locale),
         get_month_names("abbreviated", locale=locale),
     )
     for month, name in names.items()
 }
-_FILLER_WORDS = split_terms("st, nd, rd, th, of, er, de, del")
+_WEEKDAY_WORDS = split_terms("Mon, Tue, Wed, Thu, Fri, Sat, Sun") | {
+    word
+    for locale in _LOCALES
+    for name in get_day_names(locale=locale).values()
+    for word in fold_text(name).split()
+}
+_FILLER_WORDS = split_terms("st, nd, rd, th, of, er, de, del") | _WEEKDAY_WORDS
 _TIME_SUFFIX = re.compile(r"[T ]\d\d?:\d\d[\d:.+-]* ?([AP]M|Z|UTC)?$", re.IGNORECASE)
 _TOKEN = re.compile(r"[0-9]+|[^0-9 ]+")
 _SERIAL_NUMBER = re.compile(r"([2-5][0-9]{4})([.,][0-9]+)?")

@@ -9,6 +9,7 @@ from faunaday.core.time import get_current_time
 from faunaday.data_transfer.imports.values.animal_lists import parse_listed_animal, split_list
 from faunaday.data_transfer.imports.values.choices import find_boolean, find_sex, find_species
 from faunaday.data_transfer.imports.values.dates import list_readings
+from faunaday.data_transfer.imports.values.text import is_unknown
 from faunaday.models.animal import Sex
 
 _SAMPLE_SIZE = 60
@@ -21,7 +22,7 @@ _MICROCHIP = re.compile(r"(?:\d[ .-]?){15}")
 
 def measure_value_kinds(texts: Sequence[str]) -> dict[str, float]:
     """Return the share of each kind in an evenly spaced sample. A text may have several kinds."""
-    sample = texts[:: len(texts) // _SAMPLE_SIZE + 1]
+    sample = [text for text in texts[:: len(texts) // _SAMPLE_SIZE + 1] if not is_unknown(text)]
     counts = Counter(kind for text in sample for kind in _list_kinds(text[:NAME_MAX_LENGTH]))
     return {kind: count / len(sample) for kind, count in counts.items()}
 
@@ -48,6 +49,7 @@ def _list_kinds(text: str) -> list[str]:
             "microchip": bool(_MICROCHIP.fullmatch(text)),
             "number": not any(map(str.isalpha, text)),
             "phone": bool(_PHONE.fullmatch(text)),
+            "serial_date": bool(list_readings(text)),
             "sex": not (is_species or is_name) and find_sex(text).sex != Sex.UNKNOWN,
             "species": is_species and not is_name,
             "several_words" if " " in text else "one_word": True,

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from pydantic import TypeAdapter
 
 from faunaday.core.fields import WeightKg
-from faunaday.core.weights import KILOGRAMS_PER_POUND, WeightUnit
+from faunaday.core.weights import KILOGRAMS_PER_POUND, OUNCES_PER_POUND, WeightUnit
 from faunaday.data_transfer.imports.files.rows import NumericText
 from faunaday.data_transfer.imports.folding import fold_text, split_terms
 from faunaday.data_transfer.imports.schemas import ImportProblemCause
@@ -15,10 +15,11 @@ _KILOGRAMS_BY_UNIT = {
     **dict.fromkeys(split_terms("kg, kgs, kilo, kilos, kilogram, kilograms, Kilogramm, chili"), 1),
     **dict.fromkeys(split_terms("g, gr, gram, grams, grammi, grammes, Gramm, gramos"), 0.001),
     **dict.fromkeys(split_terms("lb, lbs, pound, pounds, libbre, libras"), KILOGRAMS_PER_POUND),
-    **dict.fromkeys(split_terms("oz, ounce, ounces"), KILOGRAMS_PER_POUND / 16),
+    **dict.fromkeys(split_terms("oz, ounce, ounces"), KILOGRAMS_PER_POUND / OUNCES_PER_POUND),
 }
 _WEIGHT_ADAPTER: TypeAdapter[float] = TypeAdapter(WeightKg)
 _WEIGHT = re.compile(r"(?P<number>[0-9.,]{1,24}(e[+-]?[0-9]{1,2})?) ?(?P<unit>[a-z]*)\.?")
+_POUNDS_AND_OUNCES = re.compile(r"([0-9]{1,4}) ?lbs?[., ]*([0-9]{1,2}(?:\.[0-9])?) ?oz\.?", re.I)
 _THOUSANDS_OR_DECIMAL = re.compile(r"[1-9][0-9]{0,2}([.,])[0-9]{3}")
 _THOUSANDS_AND_DECIMAL = re.compile(r"([0-9]{1,3})([.,])([0-9]{3})(?!\2)[.,]([0-9]+)")
 
@@ -71,6 +72,8 @@ class WeightColumnParser:
 
 
 def _match_weight(text: str) -> re.Match[str] | None:
+    if match := _POUNDS_AND_OUNCES.fullmatch(text):
+        text = f"{int(match[1]) * OUNCES_PER_POUND + float(match[2])} oz"
     return _WEIGHT.fullmatch(unicodedata.normalize("NFKC", text).lower())
 
 
