@@ -57,7 +57,11 @@ def group_address_columns(columns: list[Column]) -> list[list[Column]]:
             if labels or not header.terms <= {"locality", "number"}:
                 key = tuple(labels)
             groups[key].append(column)
-    return [groups[key] for key in sorted(groups, key=bool)]
+    return [sorted(groups[key], key=_is_locality) for key in sorted(groups, key=bool)]
+
+
+def _is_locality(column: Column) -> bool:
+    return "locality" in parse_header(column.header).terms
 
 
 def group_vaccine_columns(columns: list[Column]) -> list[tuple[str, list[Column]]]:

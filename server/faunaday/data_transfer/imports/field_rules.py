@@ -25,7 +25,7 @@ class FieldRule(NamedTuple):
 _TEXT = {"boolean": -5, "date": -5, "email": -5}
 _NAME = {"boolean": -9, "date": -9, "email": -9, "number": -9}
 _ID = {"number": 4, "phone": -4, "microchip": -4}
-_DATE = {"date": 3}
+_DATE = {"date": 3, "serial_date": 3}
 # Under a header such as "Rabies", a five-digit number is either a date or a tag number.
 _VACCINE_DATE = {"date": 6, "serial_date": NOTES_SCORE}
 _ANIMAL_AGE = {"date": 3, "under_15_years": 2, "over_20_years": -2, "over_35_years": -3}

@@ -171,3 +171,10 @@ def test_unknown_values_do_not_change_the_field_of_a_column():
     column = parse_animal_column("Rabies given", "2026-03-14", "unknown", "none", "?").columns[-1]
 
     assert (column.field, column.close_fields) == ("vaccine_given_on", [])
+
+
+def test_row_per_vaccination_may_have_serial_numbers_as_dates():
+    parsed_file = parse_rows(["Dog", "Vaccine", "Given", "Due"], ["Tango", "Rabies", 46095, 46460])
+
+    [vaccination] = parsed_file.animals[0].vaccinations
+    assert (vaccination.given_on, vaccination.next_due_on) == (date(2026, 3, 14), date(2027, 3, 14))

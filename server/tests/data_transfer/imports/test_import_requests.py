@@ -80,7 +80,7 @@ def test_preview_lists_every_client_and_animal(owner_client):
     assert [len(sample["animals"]) for sample in samples] == [10] * 10
 
 
-def test_file_whose_notes_outgrow_the_data_limit_is_rejected(owner_client, monkeypatch):
+def test_file_whose_notes_exceed_the_data_limit_is_rejected(owner_client, monkeypatch):
     monkeypatch.setattr(limits, "MAX_DATA_BYTES", 100_000)
     headers = "Name" + "".join(f",{'Ω' * 70}{index}" for index in range(20))
 

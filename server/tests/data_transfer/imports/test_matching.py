@@ -23,7 +23,7 @@ CLEAN_SAMPLE = read_sample("clean.csv")
         b"Name,Pets\nSam,Juno\nSam,Otis",
         b"Animal,Sex\nPuppy,m\nPuppy,f",
     ],
-    ids=["contact details", "filler phones", "client namesakes", "animal namesakes"],
+    ids=["contact details", "filler phones", "equal client names", "equal animal names"],
 )
 def test_second_import_adds_nothing(owner_client, content):
     import_content(owner_client, content, defaultSpecies="dog")
@@ -68,7 +68,7 @@ def test_existing_client_is_unchanged_and_receives_the_animals(owner_client, cre
     assert client_ids.count(client["id"]) == 2
 
 
-def test_namesake_with_other_contact_details_is_another_client(owner_client, create_client):
+def test_equal_name_with_other_contact_details_is_another_client(owner_client, create_client):
     create_client(firstName="Owen", lastName="Reid", email="other@example.com")
 
     assert import_content(owner_client, CLEAN_SAMPLE)["newClientCount"] == 3

@@ -48,7 +48,7 @@ def test_relatives_who_share_a_phone_stay_separate():
     assert len(parsed_file.clients) == 2
 
 
-def test_namesakes_with_a_filler_phone_stay_separate():
+def test_equal_names_with_a_filler_phone_stay_separate():
     parsed_file = parse_rows(
         ["Name", "Phone", "Pets"], ["Sam", "0000000000", "Juno"], ["Sam", "0000000000", "Otis"]
     )
@@ -74,7 +74,7 @@ def test_conflicting_value_of_a_repeated_client_goes_into_the_notes():
     assert list_causes(parsed_file) == ["conflicting_value"]
 
 
-def test_repeated_row_is_one_animal_and_a_namesake_is_another():
+def test_repeated_row_merges_only_with_an_identical_animal():
     parsed_file = parse_rows(
         ["Animal", "Born"], ["Max", "2005-01-01"], ["Max", "2005-01-01"], ["Max", "2020-01-01"]
     )
@@ -90,7 +90,7 @@ def test_identical_unnamed_littermates_stay_separate():
     assert len(parsed_file.animals) == 4
 
 
-def test_row_without_contact_details_joins_the_nearest_namesake():
+def test_row_without_contact_details_joins_the_nearest_client_of_that_name():
     parsed_file = parse_rows(
         ["Owner", "Phone", "Pet"],
         ["Sam Reed", "", "Juno"],
@@ -227,3 +227,9 @@ def test_circular_pedigree_is_imported_without_its_links():
 
     assert [animal.dam for animal in parsed_file.animals] == [None, None]
     assert list_causes(parsed_file) == ["invalid_parent"] * 2
+
+
+def test_street_precedes_the_town_in_any_column_order():
+    parsed_file = parse_rows(["Client", "City", "Street"], ["Ida Marsh", "Ely", "4 Mill Lane"])
+
+    assert list_values(parsed_file.clients, "address") == ["4 Mill Lane, Ely"]

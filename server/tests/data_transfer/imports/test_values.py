@@ -72,6 +72,7 @@ def test_question_is_asked_only_when_the_file_is_undecided(header, cells, expect
         ("Weight (kg)", ["4,5"], [4.5]),
         ("Weight (kg)", ["10 lbs", "85 g"], [4.536, 0.085]),
         ("Weight", ["12 lb 4 oz", "1lb 2.5oz"], [5.557, 0.524]),
+        ("Weight (lb)", ["1 100,5", "1'100"], [499.178, 498.952]),
         ("Weight (kg)", ["1,250", "4,5"], [1.25, 4.5]),
         ("Weight (kg)", ["12.500"], [12.5]),
     ],

@@ -20,6 +20,7 @@ _KILOGRAMS_BY_UNIT = {
 _WEIGHT_ADAPTER: TypeAdapter[float] = TypeAdapter(WeightKg)
 _WEIGHT = re.compile(r"(?P<number>[0-9.,]{1,24}(e[+-]?[0-9]{1,2})?) ?(?P<unit>[a-z]*)\.?")
 _POUNDS_AND_OUNCES = re.compile(r"([0-9]{1,4}) ?lbs?[., ]*([0-9]{1,2}(?:\.[0-9])?) ?oz\.?", re.I)
+_THOUSANDS_SPACE = re.compile(r"(?<=^[0-9])[ '’](?=[0-9]{3}\b)")
 _THOUSANDS_OR_DECIMAL = re.compile(r"[1-9][0-9]{0,2}([.,])[0-9]{3}")
 _THOUSANDS_AND_DECIMAL = re.compile(r"([0-9]{1,3})([.,])([0-9]{3})(?!\2)[.,]([0-9]+)")
 
@@ -74,7 +75,7 @@ class WeightColumnParser:
 def _match_weight(text: str) -> re.Match[str] | None:
     if match := _POUNDS_AND_OUNCES.fullmatch(text):
         text = f"{int(match[1]) * OUNCES_PER_POUND + float(match[2])} oz"
-    return _WEIGHT.fullmatch(unicodedata.normalize("NFKC", text).lower())
+    return _WEIGHT.fullmatch(_THOUSANDS_SPACE.sub("", unicodedata.normalize("NFKC", text).lower()))
 
 
 def _find_decimal_separator(text: str) -> str | None:
