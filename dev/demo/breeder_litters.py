@@ -106,6 +106,8 @@ def add_weaned_litter(breeder: DemoOrganisation, owner: User, *, dam: Animal, si
     breeder.add_appointment(
         young[1], owner, breeder.get_instant(0, "15:00"), ["Buyer visit"], client_id=visitor.id
     )
+    for animal, clock_time in zip(young[1:], ("10:00", "10:45", "11:30"), strict=False):
+        breeder.add_appointment(animal, owner, breeder.get_instant(1, clock_time), ["Health check"])
 
 
 def _add_litter(

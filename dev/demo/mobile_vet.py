@@ -9,7 +9,7 @@ from dev.demo.patients import Patient, add_patients
 from faunaday.clinical.patient_card import build_patient_details
 from faunaday.clinical.visit_reports.schemas import ReportText
 from faunaday.models.animal import Animal
-from faunaday.models.appointment import Appointment, AppointmentPlace
+from faunaday.models.appointment import Appointment, AppointmentPlace, AppointmentStatus
 from faunaday.models.client import Client
 from faunaday.models.health_record import HealthRecord, HealthRecordKind
 from faunaday.models.medicine import Medicine
@@ -38,6 +38,10 @@ PATIENTS = [
     Patient("Fern", "dog", "Lurcher", "f", 21.5, "George Finch", "The Old Forge, Petham"),
     Patient("Pip", "bird", "Cockatiel", "m", 0.09, "Aisha Bello", "41 Station Road, Chartham"),
     Patient("Saffron", "cat", "Burmese", "f", 3.4, "Kenji Mori", "8 Abbey Street, Faversham"),
+    Patient("Barney", "dog", "Labrador", "m", 33.8, "Helen Pryce", "6 The Street, Waltham"),
+    Patient("Tansy", "cat", "British Shorthair", "f", 4.7, "Idris Cole", "14 Mill Row, Wye"),
+    Patient("Merlin", "horse", "Connemara", "m", 410, "Kate Sutton", "Downs Farm, Crundale"),
+    Patient("Wren", "dog", "Border Collie", "f", 16.9, "Rob Ashby", "Lower Farm, Sole Street"),
 ]
 
 # (day offset, start, animal, treatment)
@@ -50,8 +54,12 @@ VISITS = [
     (-1, "16:00", "Thistle", "Consultation"),
     (0, "09:00", "Monty", "Consultation"),
     (0, "11:00", "Saffron", "Check-up"),
-    (0, "14:30", "Fern", "Vaccination"),
+    (0, "12:30", "Barney", "Consultation"),
+    (0, "14:30", "Fern", "Check-up"),
+    (0, "16:45", "Tansy", "Consultation"),
     (1, "10:00", "Pip", "Check-up"),
+    (1, "11:30", "Merlin", "Vaccination"),
+    (1, "14:00", "Wren", "Vaccination"),
     (4, "15:00", "Thistle", "Check-up"),
 ]
 
@@ -92,6 +100,9 @@ def create_mobile_vet(db_session: Session) -> None:
     follow_up.follow_up_of_id = abscess_report.id
 
     _add_report(practice, appointments["Thistle", -1], vet_reports.DENTAL_DRAFT, is_signed=False)
+    for animal_name, text in vet_reports.TODAYS_REPORTS_BY_ANIMAL.items():
+        if appointments[animal_name, 0].status == AppointmentStatus.DONE:
+            _add_report(practice, appointments[animal_name, 0], text)
 
     ear_drops = Medicine(
         name="Ear drops",

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from dev.demo.booking_requests import DemoRequest, add_booking_requests
 from dev.demo.builder import DemoOrganisation, get_or_create_user
+from dev.demo.visit_progress import set_visit_progress
 from faunaday.core.enums import Role
 from faunaday.models.animal import Animal, Sex, Species
 from faunaday.models.location import HoursKind
@@ -140,12 +141,13 @@ def _add_appointments(
     salon: DemoOrganisation, *, staff_users: list[User], animals: dict[str, Animal]
 ) -> None:
     for staff_index, clock_time, treatment_names, animal_name in DAY_PLAN:
-        salon.add_appointment(
+        appointment = salon.add_appointment(
             animals[animal_name],
             staff_users[staff_index],
             salon.get_instant(0, clock_time),
             treatment_names,
         )
+        set_visit_progress(appointment)
 
     regular_animal = animals[REGULAR_ANIMAL_NAME]
     for day_offset, notes in zip(REGULAR_DAY_OFFSETS, cycle(VISIT_NOTES)):

@@ -36,3 +36,32 @@ BOOSTER_REPORT = ReportText(
     diagnosis="Fit for vaccination.",
     therapy="Booster given.",
 )
+TODAYS_REPORTS_BY_ANIMAL = {
+    "Monty": ReportText(
+        reason="Sick twice overnight.",
+        findings="Bright and well hydrated. Abdomen soft.",
+        diagnosis="Dietary upset.",
+        therapy="Small bland meals for two days.",
+    ),
+    "Saffron": ReportText(
+        reason="Thyroid recheck.",
+        findings="Weight stable. Heart rate 184.",
+        diagnosis="Hyperthyroidism, responding.",
+        therapy="Same dose. Blood taken for T4.",
+    ),
+    "Barney": ReportText(
+        reason="Stiff after rest.",
+        findings="Reduced flexion in both elbows.",
+        diagnosis="Early arthritis.",
+        therapy="Shorter, more frequent walks. Aim for 31 kg.",
+    ),
+    "Fern": ReportText(
+        reason="Ear recheck.", findings="Both canals clean.", diagnosis="Otitis resolved."
+    ),
+    "Tansy": ReportText(
+        reason="Licking her back.",
+        findings="Flea dirt, and scabs at the base of the tail.",
+        diagnosis="Flea allergy.",
+        therapy="Treat her and the house for fleas.",
+    ),
+}

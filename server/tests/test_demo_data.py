@@ -78,6 +78,17 @@ def test_oakfield_has_15_appointments_today(list_oakfield_records, now):
     assert counts_by_date[now.date()] == 15
 
 
+@pytest.mark.parametrize("organisation_name", ["Suds & Snips", "Haddad Vet", "Stride Physio"])
+def test_small_business_has_at_least_5_appointments_today(db_session, now, organisation_name):
+    starts = db_session.scalars(
+        select(Appointment.start)
+        .join(Organisation, Organisation.id == Appointment.org_id)
+        .where(Organisation.name == organisation_name)
+    )
+
+    assert Counter(map(to_date, starts))[now.date()] >= 5
+
+
 def test_oakfield_has_18_arrivals_today(list_oakfield_records, now):
     counts_by_date = Counter(to_date(stay.planned_in) for stay in list_oakfield_records(Stay))
 

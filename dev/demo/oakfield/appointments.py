@@ -14,7 +14,7 @@ from dev.demo.oakfield.day_plan import (
 from dev.demo.oakfield.households import Households
 from dev.demo.oakfield.period import DAY_OFFSETS
 from dev.demo.oakfield.staff import HOLIDAYS, Staff
-from faunaday.core.time import get_current_time
+from dev.demo.visit_progress import set_visit_progress
 from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 
@@ -34,9 +34,6 @@ NOTES_BY_TREATMENT_NAME = {
     "Deshed": ["Heavy moult.", "Coat in good condition.", "", ""],
     "Brush-out": ["Some knots behind the ears.", "", "", "", ""],
 }
-ARRIVAL_LEAD_TIME = timedelta(minutes=4)
-READY_LEAD_TIME = timedelta(minutes=8)
-COLLECTION_DELAY = timedelta(minutes=30)
 
 
 class Visit(NamedTuple):
@@ -72,7 +69,7 @@ def add_appointments(
         if day_offset < 0:
             _set_outcome(generator, appointment, slot)
         if appointment.status in (AppointmentStatus.BOOKED, AppointmentStatus.DONE):
-            _set_progress(appointment)
+            set_visit_progress(appointment)
 
 
 def _plan_boarder_visits(
@@ -104,14 +101,3 @@ def _set_outcome(generator: random.Random, appointment: Appointment, slot: Slot)
     for name in slot.treatment_names:
         if appointment.status == AppointmentStatus.DONE and name in NOTES_BY_TREATMENT_NAME:
             appointment.notes = generator.choice(NOTES_BY_TREATMENT_NAME[name])
-
-
-def _set_progress(appointment: Appointment) -> None:
-    """Record each of arrived, ready and collected whose time has passed."""
-    now = get_current_time()
-    if appointment.start - ARRIVAL_LEAD_TIME <= now:
-        appointment.arrived_at = appointment.start - ARRIVAL_LEAD_TIME
-    if appointment.end - READY_LEAD_TIME <= now:
-        appointment.ready_at = appointment.end - READY_LEAD_TIME
-    if appointment.end + COLLECTION_DELAY <= now:
-        appointment.status = AppointmentStatus.DONE
