@@ -1,5 +1,6 @@
 import {
   buildAppointment,
+  buildClient,
   buildLocation,
   buildMembership,
   buildOrganisation,
@@ -34,6 +35,19 @@ test.each([
 
   expect(titles).toEqual(expectedTitles);
 });
+
+test.each([
+  { deletedAt: null, expectedCount: 0 },
+  { deletedAt: "2027-05-03T09:00:00Z", expectedCount: 1 },
+])(
+  "the menu lists Recently deleted $expectedCount times when deletedAt=$deletedAt",
+  async ({ deletedAt, expectedCount }) => {
+    await renderApp("/settings", { records: { clients: [buildClient({ deletedAt })] } });
+    await screen.findByText("Sign out");
+
+    expect(screen.queryAllByText("Recently deleted")).toHaveLength(expectedCount);
+  },
+);
 
 test.each(["business", "hours", "locations", "modules", "treatments/new"])(
   "a link does not open /settings/%s for an operator",

@@ -6,17 +6,15 @@ import type { ReactNode } from "react";
 
 import { useFormSubmit } from "@/components/forms/useFormSubmit";
 import { useSchemaForm } from "@/components/forms/useSchemaForm";
-import { TextButton } from "@/components/ui/TextButton";
 import { useRuntime } from "@/stores/runtime";
 
 import { DisplayNameField, EmailField, PasswordField } from "./AccountFields";
 import { AuthForm } from "./AuthForm";
 import { AuthScreen } from "./AuthScreen";
-import { useOpenPrivacyPolicy } from "./useOpenPrivacyPolicy";
+import { PrivacyPolicyButton } from "./PrivacyPolicyButton";
 
 export function SignUpScreen(): ReactNode {
   const { sessions } = useRuntime();
-  const openPrivacyPolicy = useOpenPrivacyPolicy();
   const form = useSchemaForm(signUpSchema, { displayName: "", email: "", password: "" });
   const submission = useFormSubmit(form, async (values) =>
     sessions.signIn(await signUpUser(sessions.anonymousHttp, values)),
@@ -37,11 +35,7 @@ export function SignUpScreen(): ReactNode {
         <EmailField control={form.control} name="email" />
         <PasswordField control={form.control} name="password" isNew submitsForm />
       </AuthForm>
-      <TextButton
-        label={t("auth.privacyPolicy")}
-        className="self-center"
-        onPress={openPrivacyPolicy}
-      />
+      <PrivacyPolicyButton />
     </AuthScreen>
   );
 }

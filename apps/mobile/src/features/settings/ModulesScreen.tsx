@@ -3,14 +3,12 @@ import { buildModuleUpdate } from "@faunaday/shared/domains/identity/actions/set
 import { OPTIONAL_MODULES } from "@faunaday/shared/domains/identity/rules/modules";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Module } from "@faunaday/shared/types/api";
-import { noop } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ListCard } from "@/components/ui/Card";
-import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { PermissionSwitch } from "@/features/staff/PermissionSwitch";
 import { useAccess } from "@/stores/access";
@@ -58,11 +56,6 @@ export function ModulesScreen(): ReactNode {
           />
         ))}
       </ListCard>
-      <Section title={t("settings.modules.alwaysOn")}>
-        <ListCard>
-          <PermissionSwitch permission="calendar" value isDisabled onChange={noop} />
-        </ListCard>
-      </Section>
     </Screen>
   );
 }

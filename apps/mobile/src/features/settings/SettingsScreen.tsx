@@ -1,3 +1,4 @@
+import { listRestorableRecords } from "@faunaday/shared/domains/records/selectors/deletedRecords";
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -20,6 +21,7 @@ import { useSignOut } from "@/features/auth/useSignOut";
 import { RoleBadge } from "@/features/staff/RoleBadge";
 import { SupportListItem } from "@/features/support/SupportListItem";
 import { useAccess } from "@/stores/access";
+import { useCacheSelector } from "@/stores/records";
 import { useSessionState } from "@/stores/session";
 import { useActiveOrganisation } from "@/stores/workspace";
 
@@ -62,7 +64,8 @@ function renderSection(section: SettingsSection): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
-  const sections = listVisibleSettings(useAccess());
+  const hasDeletedRecords = useCacheSelector((cache) => listRestorableRecords(cache).length > 0);
+  const sections = listVisibleSettings(useAccess(), hasDeletedRecords);
   const firstColumnCount = Math.ceil(sections.length / 2);
   const openPrivacyPolicy = useOpenPrivacyPolicy();
   const signOut = useSignOut();

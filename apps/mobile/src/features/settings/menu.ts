@@ -112,11 +112,14 @@ const SETTINGS_MENU: readonly SettingsSection[] = [
   },
 ];
 
-export function listVisibleSettings(access: Access): SettingsSection[] {
+export function listVisibleSettings(access: Access, hasDeletedRecords: boolean): SettingsSection[] {
+  function isVisible({ name, requirements }: SettingsLink): boolean {
+    if (name === "recentlyDeleted" && !hasDeletedRecords) return false;
+    return requirements.every((requirement) => access[requirement]);
+  }
+
   return SETTINGS_MENU.map(({ name, links }) => ({
     name,
-    links: links.filter(({ requirements }) =>
-      requirements.every((requirement) => access[requirement]),
-    ),
+    links: links.filter(isVisible),
   })).filter(({ links }) => links.length > 0);
 }

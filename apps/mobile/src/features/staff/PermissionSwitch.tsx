@@ -26,7 +26,7 @@ const PERMISSION_ICONS: Record<Permission, LucideIcon> = {
   billing: Banknote,
 };
 
-interface PermissionSwitchProps extends Pick<SwitchRowProps, "value" | "onChange" | "isDisabled"> {
+interface PermissionSwitchProps extends Pick<SwitchRowProps, "value" | "onChange"> {
   /** Every module name is a permission too. */
   permission: Permission;
 }

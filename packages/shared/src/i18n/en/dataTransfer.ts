@@ -24,7 +24,7 @@ export const dataTransfer = {
     layoutMessage: "A row per animal, a row per client, or clients alone.",
     reviewTitle: "You check it first",
     reviewMessage: "Nothing is saved until you’ve seen how it was read, and you can undo it.",
-    duplicatesTitle: "No duplicates",
+    duplicatesTitle: "Nothing is overwritten",
     duplicatesMessage: "Clients you already have stay as they are. Nobody is emailed.",
   },
   columns: {
@@ -228,7 +228,7 @@ export const dataTransfer = {
     recordsTitle: "Every record",
     recordsMessage: "An Excel workbook with a sheet for each kind, and a JSON copy.",
     mediaTitle: "Photos, videos and documents",
-    mediaMessage: "The originals, in a folder for each animal.",
+    mediaMessage: "Every file, in a folder for each animal.",
     portableTitle: "Ready to move",
     portableMessage: "Import the workbook into another business to move your clients and animals.",
     privacy: "The file holds your clients’ personal details. Keep it somewhere safe.",

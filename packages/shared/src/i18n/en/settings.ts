@@ -33,8 +33,7 @@ export const settings = {
     typesHint: "Each one turns on its tools. Hide them in Modules.",
   },
   modules: {
-    alwaysOn: "Always on",
-    hint: "Turning a module off hides it for the whole team. Nothing is deleted.",
+    hint: "The calendar, clients and animals are always on. Turning a module off hides it for everyone, and deletes nothing.",
     turnOffTitle: "Turn off {{name}}?",
     turnOffMessage:
       "It will be hidden for the whole team. Its records come back when you turn it on again.",
@@ -89,7 +88,9 @@ export const settings = {
       "Its hours and any boarding boxes go with it. Past visits stay in each animal’s history.",
   },
   hours: {
-    hint: "Bookable hours are the times you offer clients. Operators can’t book while you’re closed.",
+    hint: "Bookable hours are the times you offer clients.",
+    hintWithOperators:
+      "Bookable hours are the times you offer clients. Operators can’t book while you’re closed.",
     closed: "Closed",
     notSet: "Not set",
     openOn: "Open on {{day}}",

@@ -39,7 +39,7 @@ export const sync = {
   },
   empty: {
     title: "Everything is synced",
-    message: "Your changes are on every device.",
+    message: "Other devices get your changes when they’re online.",
     offlineTitle: "Nothing is waiting to sync",
     offlineMessage: "Keep working. New changes will sync when you’re back online.",
   },

@@ -20,6 +20,7 @@ import { DisplayNameField, PasswordField } from "../AccountFields";
 import { AuthForm } from "../AuthForm";
 import { AuthScreen } from "../AuthScreen";
 import { ForgotPasswordButton } from "../ForgotPasswordButton";
+import { PrivacyPolicyButton } from "../PrivacyPolicyButton";
 import { useSignOut } from "../useSignOut";
 import { useJoinTeam, type VerifiedInvite } from "./useJoinTeam";
 
@@ -106,6 +107,7 @@ export function JoinTeamStep({ invite }: InviteProps): ReactNode {
       ) : (
         <SignedOutForm invite={invite} />
       )}
+      {!session && !invite.hasAccount && <PrivacyPolicyButton />}
     </AuthScreen>
   );
 }

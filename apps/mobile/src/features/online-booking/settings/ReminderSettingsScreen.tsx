@@ -1,4 +1,4 @@
-import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
+import { getReplyAddress } from "@faunaday/shared/domains/identity/selectors/staff";
 import { formatHour } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
@@ -26,9 +26,7 @@ const FIRST_SENDING_HOUR = 8;
 
 export function ReminderSettingsScreen(): ReactNode {
   const { workspace, organisation } = useActiveOrganisation();
-  const replyAddress = useCacheSelector(
-    (cache) => listActiveStaff(cache).find((member) => member.role === "owner")?.email,
-  );
+  const replyAddress = useCacheSelector((cache) => getReplyAddress(cache, organisation));
 
   function setEnabled(areRemindersEnabled: boolean): void {
     const mutation = buildUpdateMutation("organisations", organisation, { areRemindersEnabled });

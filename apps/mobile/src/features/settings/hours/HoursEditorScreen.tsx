@@ -4,12 +4,12 @@ import {
   hoursSchema,
   type HoursValues,
 } from "@faunaday/shared/domains/identity/schemas/hours";
+import { listActiveStaff } from "@faunaday/shared/domains/identity/selectors/staff";
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
 import type { LocationRead } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
 
 import { FieldError } from "@/components/forms/Field";
 import { FormScreen } from "@/components/forms/FormScreen";
@@ -20,7 +20,7 @@ import { ListCard } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
 import { showSnackbar } from "@/stores/feedback";
-import { useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord, useRecords } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useActiveLocation } from "@/stores/workspace";
 
@@ -37,6 +37,10 @@ function HoursForm({ location }: { location: LocationRead }): ReactNode {
   );
   const { field, fieldState } = useController({ control: form.control, name: "days" });
   const [expandedWeekday, setExpandedWeekday] = useState<number>();
+  const hasSeveralLocations = useRecords("locations").length > 1;
+  const hasOperators = useCacheSelector((cache) =>
+    listActiveStaff(cache).some(({ role }) => role === "operator"),
+  );
 
   async function saveHours({ days }: HoursValues): Promise<void> {
     // The form groups the rules by weekday, so an unedited list is compared in that order.
@@ -55,16 +59,14 @@ function HoursForm({ location }: { location: LocationRead }): ReactNode {
   return (
     <FormScreen
       title={t("settings.menu.hours.title")}
+      subtitle={hasSeveralLocations ? location.name : undefined}
       form={form}
       draftKey={`hours:${location.id}`}
       onSubmit={saveHours}
     >
-      <View className="gap-1">
-        <Text variant="section" role="heading">
-          {location.name}
-        </Text>
-        <Text variant="secondary">{t("settings.hours.hint")}</Text>
-      </View>
+      <Text variant="secondary">
+        {t(hasOperators ? "settings.hours.hintWithOperators" : "settings.hours.hint")}
+      </Text>
       {field.value.flat().length === 0 && (
         <Notice
           title={t("settings.hours.unrestrictedTitle")}

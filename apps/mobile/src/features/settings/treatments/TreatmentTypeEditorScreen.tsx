@@ -122,22 +122,26 @@ export function TreatmentTypeEditorScreen({
           options={COMMON_MINUTES.map((value) => ({ value, label: formatDuration(value) }))}
         />
       </Card>
-      <Card>
-        <SwitchField
-          control={control}
-          name="active"
-          label={t("settings.treatments.active")}
-          description={t("settings.treatments.activeHint")}
-        />
-        {organisation.isOnlineBookingEnabled && (
+      {organisation.isOnlineBookingEnabled && (
+        <Card>
           <SwitchField
             control={control}
             name="isBookableOnline"
             label={t("settings.treatments.bookableOnline")}
             description={t("settings.treatments.bookableOnlineHint")}
           />
-        )}
-      </Card>
+        </Card>
+      )}
+      {initialRecord && (
+        <Card>
+          <SwitchField
+            control={control}
+            name="active"
+            label={t("settings.treatments.active")}
+            description={t("settings.treatments.activeHint")}
+          />
+        </Card>
+      )}
       {isInUse && <Text variant="secondary">{t("settings.treatments.inUse")}</Text>}
     </FormScreen>
   );

@@ -1,7 +1,7 @@
 import { sortBy } from "es-toolkit";
 
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import type { MembershipRead } from "../../../types/api";
+import type { MembershipRead, OrganisationRead } from "../../../types/api";
 
 /** Active members, sorted by createdAt. */
 export function listActiveStaff(cache: RecordCache): readonly MembershipRead[] {
@@ -11,6 +11,14 @@ export function listActiveStaff(cache: RecordCache): readonly MembershipRead[] {
 /** The active members who take appointments, sorted by createdAt. */
 export function listAppointmentStaff(cache: RecordCache): readonly MembershipRead[] {
   return listActiveStaff(cache).filter((member) => member.takesAppointments);
+}
+
+/** The Reply-To address of mail to clients. */
+export function getReplyAddress(
+  cache: RecordCache,
+  organisation: OrganisationRead,
+): string | undefined {
+  return organisation.email ?? listActiveStaff(cache).find(({ role }) => role === "owner")?.email;
 }
 
 /** Also resolves revoked memberships, because past records reference their userId. */
