@@ -118,12 +118,12 @@ test("the offline state clears as soon as the server responds", async ({ createD
   await queueClient(device);
   device.faults = { "/clients": FAULTS.dropRequest };
   await device.syncChanges();
-  expect(device.workspace.coordinator.state.getState().isOffline).toBe(true);
+  expect(device.workspace.coordinator.state.getState().hasFailed).toBe(true);
 
   device.faults = {};
   await device.syncChanges();
 
-  expect(device.workspace.coordinator.state.getState().isOffline).toBe(false);
+  expect(device.workspace.coordinator.state.getState().hasFailed).toBe(false);
   expect(await owner.listRecords("/clients")).toHaveLength(1);
 });
 

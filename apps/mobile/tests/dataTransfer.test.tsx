@@ -58,7 +58,7 @@ async function renderOnline(url) {
   const app = await renderApp(url);
   jest.spyOn(app.workspace.coordinator, "requestSync").mockResolvedValue();
   jest.spyOn(app.workspace.http, "get").mockResolvedValue({ data: { items: [] } });
-  act(() => app.workspace.coordinator.state.setState({ isOffline: false }));
+  act(() => app.workspace.coordinator.state.setState({ hasFailed: false }));
   return app;
 }
 

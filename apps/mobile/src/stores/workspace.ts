@@ -47,13 +47,13 @@ export function useHasServerError(): boolean {
 
 /** Whether the last sync cycle failed, for any cause. */
 export function useHasSyncFailed(): boolean {
-  return useStore(useWorkspace().coordinator.state, (state) => state.isOffline);
+  return useStore(useWorkspace().coordinator.state, (state) => state.hasFailed);
 }
 
 /** False after a 5xx response: the connection works, and other requests may succeed. */
 export function useIsOffline(): boolean {
   return useStore(
     useWorkspace().coordinator.state,
-    (state) => state.isOffline && !state.hasServerError,
+    (state) => state.hasFailed && !state.hasServerError,
   );
 }

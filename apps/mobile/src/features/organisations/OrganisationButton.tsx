@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { useOtherBusinesses } from "@/features/sync-status/useOtherBusinesses";
+import { useOtherOrganisations } from "@/features/sync-status/useOtherOrganisations";
 import { useActiveOrganisation } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
@@ -18,7 +18,7 @@ const MAX_SHORT_NAME_LENGTH = 13;
 /** Shows the active organisation and location, and opens the switcher. */
 export function OrganisationButton({ className }: { className: string }): ReactNode {
   const { organisation, location } = useActiveOrganisation();
-  const needsAttention = useOtherBusinesses().some((status) => status.needsAttention);
+  const needsAttention = useOtherOrganisations().some((status) => status.needsAttention);
   const isNameShort = organisation.name.length <= MAX_SHORT_NAME_LENGTH;
 
   return (

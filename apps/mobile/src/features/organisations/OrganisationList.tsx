@@ -16,7 +16,7 @@ import { ListCard } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
-import { BusinessSyncBadge } from "@/features/sync-status/BusinessSyncBadge";
+import { OrganisationSyncBadge } from "@/features/sync-status/OrganisationSyncBadge";
 import { reportOutcome } from "@/stores/feedback";
 import { useSelectionFromCache } from "@/stores/records";
 import { useSession, useSessionState } from "@/stores/session";
@@ -67,7 +67,7 @@ function OrganisationCard({
         trailing={onlyLocation && onlyLocation.id === activeLocationId ? activeMark : inactiveMark}
         onPress={() => onSelect(undefined)}
       >
-        <BusinessSyncBadge orgId={organisation.id} />
+        <OrganisationSyncBadge orgId={organisation.id} />
       </ListItem>
       {!onlyLocation &&
         locations.map(({ id, name }) => (

@@ -34,7 +34,7 @@ import {
   useIsPendingChangesOpen,
 } from "@/features/sync-status/pendingChangesVisibility";
 import { UpdateNotice } from "@/features/sync-status/UpdateNotice";
-import { useOtherBusinesses } from "@/features/sync-status/useOtherBusinesses";
+import { useOtherOrganisations } from "@/features/sync-status/useOtherOrganisations";
 import { showSnackbar } from "@/stores/feedback";
 import { useUnsentUploads } from "@/stores/media";
 import { useCacheSelector } from "@/stores/records";
@@ -46,7 +46,7 @@ import {
   useWorkspace,
 } from "@/stores/workspace";
 
-import { OtherBusinessesSection } from "./OtherBusinessesSection";
+import { OtherOrganisationsSection } from "./OtherOrganisationsSection";
 import { RejectedChangeCard } from "./RejectedChangeCard";
 import { UnseenChangeCard } from "./UnseenChangeCard";
 
@@ -90,10 +90,10 @@ function PendingChanges(): ReactNode {
   const isOffline = useIsOffline();
   const isUpdateRequired = useIsUpdateRequired();
   const hasServerError = useHasServerError();
-  const otherBusinesses = useOtherBusinesses();
+  const otherOrganisations = useOtherOrganisations();
   const hasUnsentChanges =
     mutations.some(isUnacknowledged) ||
-    uploads.length + unreadableCount + otherBusinesses.length > 0;
+    uploads.length + unreadableCount + otherOrganisations.length > 0;
   const sync = useMutation({ mutationFn: () => workspace.syncWorkspace() });
 
   return (
@@ -138,7 +138,7 @@ function PendingChanges(): ReactNode {
           ))}
         </Section>
       )}
-      <OtherBusinessesSection statuses={otherBusinesses} />
+      <OtherOrganisationsSection statuses={otherOrganisations} />
       {!hasUnsentChanges && !isUpdateRequired && !hasServerError && (
         <EmptyState
           artwork="bird"

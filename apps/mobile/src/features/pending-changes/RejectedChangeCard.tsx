@@ -18,11 +18,11 @@ import { useCacheSelector, useWorkspaceSelector } from "@/stores/records";
 import { useActiveLocation, useWorkspace } from "@/stores/workspace";
 
 import { describeCause, describeConflicts } from "./describeRejection";
+import { InputValueList } from "./InputValueList";
+import { listInputValues } from "./inputValues";
 import { openFromSheet } from "./navigation";
 import { getRecoverySteps } from "./recoverySteps";
 import { RejectedSeriesList } from "./RejectedSeriesList";
-import { TypedValueList } from "./TypedValueList";
-import { listTypedValues } from "./typedValues";
 
 /** They differ between the bookings of a series, which lists its dates instead. */
 const OCCURRENCE_FIELDS = ["start", "plannedIn", "plannedOut"];
@@ -112,11 +112,11 @@ export function RejectedChangeCard({ group }: { group: RejectionGroup }): ReactN
     [...(isSeries ? [firstMutation] : mutations), ...blockedMutations],
     ["sequence"],
   );
-  const { title, causes, conflicts, typedValues } = useCacheSelector((cache) => ({
+  const { title, causes, conflicts, inputValues } = useCacheSelector((cache) => ({
     title: describeChange(cache, firstMutation),
     causes: uniq(mutations.map((mutation) => describeCause(cache, mutation))),
     conflicts: isSeries ? [] : describeConflicts(cache, firstMutation, timezone),
-    typedValues: listTypedValues(cache, recordMutations, timezone),
+    inputValues: listInputValues(cache, recordMutations, timezone),
   }));
 
   return (
@@ -126,10 +126,10 @@ export function RejectedChangeCard({ group }: { group: RejectionGroup }): ReactN
       </Text>
       <Notice tone="danger" title={causes.join("\n")} message={conflicts.join("\n")} />
       {isSeries && <RejectedSeriesList mutations={mutations} />}
-      <TypedValueList
-        values={typedValues.filter(({ name }) => !isSeries || !OCCURRENCE_FIELDS.includes(name))}
+      <InputValueList
+        values={inputValues.filter(({ name }) => !isSeries || !OCCURRENCE_FIELDS.includes(name))}
       />
-      <RecoveryButtons group={group} hasInput={typedValues.length > 0} />
+      <RecoveryButtons group={group} hasInput={inputValues.length > 0} />
     </Card>
   );
 }

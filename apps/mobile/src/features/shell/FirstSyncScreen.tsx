@@ -15,7 +15,7 @@ import { UpdateNotice } from "@/features/sync-status/UpdateNotice";
 
 export function FirstSyncScreen({ workspace }: { workspace: Workspace }): ReactNode {
   const position = useStore(workspace.feed.state, (state) => state.position);
-  const { isOffline, isUpdateRequired, hasServerError } = useStore(workspace.coordinator.state);
+  const { hasFailed, isUpdateRequired, hasServerError } = useStore(workspace.coordinator.state);
   const retry = useMutation({ mutationFn: () => workspace.syncWorkspace() });
 
   if (isUpdateRequired) {
@@ -26,7 +26,7 @@ export function FirstSyncScreen({ workspace }: { workspace: Workspace }): ReactN
     );
   }
 
-  if (isOffline) {
+  if (hasFailed) {
     return (
       <Screen header={null}>
         <EmptyState

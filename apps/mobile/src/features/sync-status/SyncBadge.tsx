@@ -24,7 +24,7 @@ import {
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { openPendingChanges } from "./pendingChangesVisibility";
-import { useOtherBusinesses, type BusinessSyncStatus } from "./useOtherBusinesses";
+import { useOtherOrganisations, type OrganisationSyncStatus } from "./useOtherOrganisations";
 
 interface SyncState {
   mutations: readonly QueuedMutation[];
@@ -33,7 +33,7 @@ interface SyncState {
   isOffline: boolean;
   isUpdateRequired: boolean;
   hasServerError: boolean;
-  otherBusinesses: readonly BusinessSyncStatus[];
+  otherOrganisations: readonly OrganisationSyncStatus[];
 }
 
 /** A screen reader hears fullLabel, which would leave the header too little room. */
@@ -46,15 +46,15 @@ function describeSyncState({
   isOffline,
   isUpdateRequired,
   hasServerError,
-  otherBusinesses,
+  otherOrganisations,
 }: SyncState): SyncDescription {
   const waitingCount =
     mutations.filter(isPending).length +
     uploads.length +
-    sumBy(otherBusinesses, (status) => status.waitingCount);
+    sumBy(otherOrganisations, (status) => status.waitingCount);
   if (
     unreadableCount > 0 ||
-    otherBusinesses.some((status) => status.needsAttention) ||
+    otherOrganisations.some((status) => status.needsAttention) ||
     mutations.some((mutation) => mutation.rejection) ||
     uploads.some(({ upload }) => hasUploadFailed(upload))
   )
@@ -89,7 +89,7 @@ export function SyncBadge(): ReactNode {
     isOffline: useIsOffline(),
     isUpdateRequired: useIsUpdateRequired(),
     hasServerError: useHasServerError(),
-    otherBusinesses: useOtherBusinesses(),
+    otherOrganisations: useOtherOrganisations(),
   });
   return (
     <Touchable

@@ -1,14 +1,13 @@
+/**
+ * How the sync sheet names each kind of change, and where it reopens a rejected one. Without an entry,
+ * a change reads "New …", "Updated …" or "Deleted …", and offers Copy, Try again and Discard.
+ */
 import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
 import type { TranslationKey } from "@faunaday/shared/i18n/translate";
 import type { CollectionName, RecordOf } from "@faunaday/shared/types/records";
 import type { Href } from "expo-router";
 
 import type { AccessRequirement } from "@/stores/access";
-
-/**
- * How the sync sheet names each kind of change, and where it reopens a rejected one. Without an entry,
- * a change reads "New …", "Updated …" or "Deleted …", and offers Copy, Try again and Discard.
- */
 
 export interface ChangeType<Fields> {
   title?: TranslationKey;

@@ -20,6 +20,7 @@ import { isStaleSignature, splitStaleSignature } from "./staleSignature";
 import { logError } from "../../logging/logger";
 import { StorageError } from "../../types/StorageError";
 import { generateId } from "../storage/ids";
+import { runWithLock } from "../storage/locks";
 import type { KeyValueStore, StorageEntry } from "../storage/platform";
 import { readVersionedEntries } from "../storage/storedEntries";
 
@@ -141,7 +142,7 @@ export class MutationQueue {
 
   /** Does nothing if the mutation was discarded while its request was in flight. */
   recordOutcome({ id }: QueuedMutation, outcome: SendOutcome): Promise<void> {
-    return this.runSerially(async () => {
+    return runWithLock(this.mutex, async () => {
       const mutation = this.findMutation(id);
       if (!mutation) return;
       const sentMutation = { ...mutation, ...outcome };
@@ -158,7 +159,7 @@ export class MutationQueue {
 
   /** Call it after a pull that began after the last acknowledgement, so the cache has their results. */
   removeAcknowledged(): Promise<void> {
-    return this.runSerially(() =>
+    return runWithLock(this.mutex, () =>
       this.commitChanges(
         [],
         this.mutations.filter((mutation) => !isUnacknowledged(mutation)),
@@ -262,7 +263,7 @@ export class MutationQueue {
   /** Reloads the queue before task, because another browser tab may have changed it. */
   private runOnStoredQueue(task: () => Promise<void>): Promise<void> {
     const { store, runExclusive } = this.options;
-    return this.runSerially(() =>
+    return runWithLock(this.mutex, () =>
       runExclusive(async () => {
         const { entries, unreadableCount } = await readVersionedEntries<QueuedMutation>(
           store,
@@ -274,14 +275,5 @@ export class MutationQueue {
         await task();
       }),
     );
-  }
-
-  private async runSerially(task: () => Promise<void>): Promise<void> {
-    await this.mutex.acquire();
-    try {
-      await task();
-    } finally {
-      this.mutex.release();
-    }
   }
 }

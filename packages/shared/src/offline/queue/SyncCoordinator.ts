@@ -25,9 +25,9 @@ function getClockOriginMs(): number {
 
 /** Runs one organisation's sync cycles, one at a time, and retries failed ones with backoff. */
 export class SyncCoordinator {
-  /** Real requests decide isOffline; the operating system's connectivity only triggers them. */
+  /** The outcome of the last cycle. The operating system's connectivity only triggers a cycle. */
   readonly state = createStore(() => ({
-    isOffline: false,
+    hasFailed: false,
     isUpdateRequired: false,
     hasServerError: false,
   }));
@@ -61,7 +61,7 @@ export class SyncCoordinator {
       try {
         await this.options.runExclusive(() => this.runCycle());
         this.failureCount = 0;
-        this.state.setState({ isOffline: false, isUpdateRequired: false, hasServerError: false });
+        this.state.setState({ hasFailed: false, isUpdateRequired: false, hasServerError: false });
       } catch (error) {
         await this.handleFailure(error).catch((handlerError: unknown) =>
           logError("onAccessDenied failed", handlerError),
@@ -96,7 +96,7 @@ export class SyncCoordinator {
     this.clockOriginMs = undefined;
     this.failureCount += 1;
     this.state.setState({
-      isOffline: true,
+      hasFailed: true,
       isUpdateRequired: hasErrorCode(error, "app_update_required"),
       hasServerError: isServerError(error),
     });

@@ -4,6 +4,7 @@ import { fetchProfile, updateProfile } from "../../api/account";
 import type { HttpClient } from "../../http/httpClient";
 import { logLocalError } from "../../logging/logger";
 import type { Theme, UserRead } from "../../types/api";
+import { runWithLock } from "../storage/locks";
 
 export interface ProfileState {
   /** As the server last reported it. */
@@ -39,7 +40,7 @@ export class ProfileSync {
   /** Needs a connection. */
   setDisplayName(displayName: string): Promise<void> {
     const { http, saveState } = this.options;
-    return this.runExclusive(async () =>
+    return runWithLock(this.requestMutex, async () =>
       saveState({ user: await updateProfile(http, { displayName }) }),
     );
   }
@@ -47,16 +48,11 @@ export class ProfileSync {
   /** Sends unsentTheme if there is one, and stores the server's profile. Never rejects. */
   syncProfile(): Promise<void> {
     const { http, getState, saveState } = this.options;
-    return this.runExclusive(async () => {
+    return runWithLock(this.requestMutex, async () => {
       const theme = getState().unsentTheme;
       const user = await (theme ? updateProfile(http, { theme }) : fetchProfile(http));
       const latestTheme = getState().unsentTheme;
       await saveState({ user, unsentTheme: latestTheme === theme ? undefined : latestTheme });
     }).catch((error: unknown) => logLocalError("Profile sync failed", error));
-  }
-
-  private async runExclusive(task: () => Promise<void>): Promise<void> {
-    await this.requestMutex.acquire();
-    await task().finally(() => this.requestMutex.release());
   }
 }

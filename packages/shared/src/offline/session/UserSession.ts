@@ -1,7 +1,7 @@
 import { difference, omit, sum, union, xor } from "es-toolkit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { copyLostRecords, type MissingOrganisation } from "./missingOrganisations";
+import { copyLostRecords, type MissingOrganisation } from "./lostRecords";
 import { ProfileSync, type ProfileState } from "./ProfileSync";
 import { Workspace } from "./Workspace";
 import { fetchOrganisations } from "../../api/organisations";
@@ -197,8 +197,8 @@ export class UserSession {
       onOrgIds: (orgIds) => this.syncChangedMemberships(orgIds),
     });
     workspace.releaseRecords();
-    workspace.coordinator.state.subscribe(({ isOffline }, previousState) => {
-      if (previousState.isOffline && !isOffline) void this.profile.syncProfile();
+    workspace.coordinator.state.subscribe(({ hasFailed }, previousState) => {
+      if (previousState.hasFailed && !hasFailed) void this.profile.syncProfile();
     });
     return workspace;
   }

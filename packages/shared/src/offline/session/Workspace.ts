@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { discardErasedInput } from "./erasedInput";
+import { saveLostRecords } from "./lostRecords";
 import { subscribeToNotifications } from "./notifications";
 import {
   cancelDeletedUploads,
@@ -12,7 +13,6 @@ import { WorkspaceStorage } from "./WorkspaceStorage";
 import type { ApiError } from "../../http/errors";
 import { createHttpClient, type AccessTokenSource, type HttpClient } from "../../http/httpClient";
 import { logError } from "../../logging/logger";
-import type { RestoredBackup } from "../../types/api";
 import { CacheLoader } from "../cache/CacheLoader";
 import { CacheSummary } from "../cache/CacheSummary";
 import { ChangeFeed } from "../cache/ChangeFeed";
@@ -74,7 +74,7 @@ export class Workspace {
     this.cache = new RecordCache(orgId);
     const cacheStore = this.storage.openStore("cache");
     this.feed = new ChangeFeed(this.cache, cacheStore, this.http, (backup) =>
-      this.saveLostRecords(backup),
+      saveLostRecords(this, backup),
     );
     this.lostRecordStore = new LostRecordStore(this.storage.openStore("lostRecords"));
     this.summary = new CacheSummary(this.cache, cacheStore, this.http);
@@ -126,8 +126,8 @@ export class Workspace {
     });
 
     // The coordinator publishes its state at the end of every cycle.
-    this.coordinator.state.subscribe(({ isOffline }) => {
-      if (!isOffline)
+    this.coordinator.state.subscribe(({ hasFailed }) => {
+      if (!hasFailed)
         this.processFiles().catch((error: unknown) =>
           logError(`File cleanup for orgId=${orgId} failed`, error),
         );
@@ -259,19 +259,6 @@ export class Workspace {
   async eraseData(): Promise<void> {
     this.stopSync();
     await this.storage.eraseStores();
-  }
-
-  private saveLostRecords({ syncVersion, backupTime }: RestoredBackup): Promise<void> {
-    // The server had committed these changes too, but no pull has brought their versions.
-    const acknowledgedIds = new Set(
-      this.queue.mutations
-        .filter((mutation) => mutation.isAcknowledged)
-        .flatMap((mutation) => mutation.recordPatches.map(({ id }) => id)),
-    );
-    const lostEntries = this.cache
-      .listAllEntries()
-      .filter(({ record }) => record.syncVersion > syncVersion || acknowledgedIds.has(record.id));
-    return this.lostRecordStore.addRecords(lostEntries, backupTime);
   }
 
   private async processFiles(): Promise<void> {

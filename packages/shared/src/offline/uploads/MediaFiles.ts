@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 import { getFileExtension, getMediaKind, getMimeType, MEGABYTE } from "./mediaLimits";
 import type { MediaRead } from "../../types/api";
 import type { FileStore, ProgressListener, AuthorisedRequest } from "../storage/FileStore";
+import { runWithLock } from "../storage/locks";
 
 export const MAX_DOWNLOADED_BYTES = 500 * MEGABYTE;
 // A browser has six connections to a server, and sync needs some of them.
@@ -100,18 +101,10 @@ export class MediaFiles {
     }
   }
 
-  private async downloadFile(
-    name: string,
-    path: string,
-    onProgress?: ProgressListener,
-  ): Promise<void> {
-    await this.downloadSlots.acquire();
-    try {
+  private downloadFile(name: string, path: string, onProgress?: ProgressListener): Promise<void> {
+    return runWithLock(this.downloadSlots, async () => {
       const request = await this.options.authoriseRequest(path);
       await this.options.downloadedFiles.downloadFile(name, request, onProgress);
-    } finally {
-      this.runningDownloads.delete(name);
-      this.downloadSlots.release();
-    }
+    }).finally(() => this.runningDownloads.delete(name));
   }
 }

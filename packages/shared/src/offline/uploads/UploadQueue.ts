@@ -6,6 +6,7 @@ import type { MediaRead } from "../../types/api";
 import { StorageError } from "../../types/StorageError";
 import type { FileStore } from "../storage/FileStore";
 import { generateId } from "../storage/ids";
+import { runWithLock } from "../storage/locks";
 import type { KeyValueStore } from "../storage/platform";
 import { readVersionedEntries } from "../storage/storedEntries";
 
@@ -112,17 +113,14 @@ export class UploadQueue {
     return this.store.writeEntries([[upload.id, JSON.stringify(upload)]]);
   }
 
-  private async updateStorage(writeChanges: () => Promise<void>): Promise<void> {
-    await this.mutex.acquire();
-    try {
+  private updateStorage(writeChanges: () => Promise<void>): Promise<void> {
+    return runWithLock(this.mutex, async () => {
       await writeChanges();
       const { entries: uploads } = await readVersionedEntries<QueuedUpload>(
         this.store,
         UPLOAD_FORMAT_VERSION,
       );
       if (!isEqual(uploads, this.uploads)) this.state.setState({ uploads });
-    } finally {
-      this.mutex.release();
-    }
+    });
   }
 }

@@ -76,7 +76,7 @@ export class UploadSender {
     await this.options.uploadQueue.loadFromStorage();
     for (let next = this.findNextDue(); next; next = this.findNextDue()) {
       await this.sendUpload(next);
-      // Fetches the uploaded record or, after a failure, updates isOffline.
+      // Fetches the uploaded record or, after a failure, updates hasFailed.
       await this.options.coordinator.requestSync();
     }
   }
@@ -84,7 +84,7 @@ export class UploadSender {
   /** The smallest file goes first, so photos do not queue behind a video. */
   private findNextDue(): MediaUpload | undefined {
     const { uploadQueue, cache, coordinator } = this.options;
-    if (this.isStopped || coordinator.state.getState().isOffline) return undefined;
+    if (this.isStopped || coordinator.state.getState().hasFailed) return undefined;
     const dueUploads = uploadQueue.uploads.flatMap((upload) => {
       const media = cache.getRecord("media", upload.id);
       const isExpected = media?.syncVersion && !media.deletedAt && media.uploadState !== "uploaded";

@@ -14,6 +14,7 @@ import { buildUpdateMutation, pickChangedFields } from "../../../offline/queue/m
 import { getOriginalBaseValues } from "../../../offline/queue/mutationDependencies";
 import type { Workspace } from "../../../offline/session/Workspace";
 import { generateId } from "../../../offline/storage/ids";
+import { runWithLock } from "../../../offline/storage/locks";
 import {
   buildReportCreation,
   buildReportDeletion,
@@ -91,7 +92,7 @@ export class ReportDraft {
 
   /** Updates the fields that have no unqueued input, and returns the new text of those that changed. */
   receiveChanges(): Promise<Partial<ReportText>> {
-    return this.runSerially(() => {
+    return runWithLock(this.mutex, () => {
       const untouchedNames = REPORT_TEXT_FIELDS.filter(
         (name) => this.text[name].trim() === this.baseText[name],
       );
@@ -125,7 +126,7 @@ export class ReportDraft {
   }
 
   ensureCreated(): Promise<void> {
-    return this.runSerially(async () => {
+    return runWithLock(this.mutex, async () => {
       if (!this.editState.editedReport)
         await this.workspace.saveMutations(this.buildCreation(this.reportId, EMPTY_REPORT_TEXT));
     });
@@ -133,7 +134,7 @@ export class ReportDraft {
 
   /** Invalid text, and text for a locked report, is not queued and remains in the stored draft. */
   saveText(): Promise<void> {
-    return this.runSerially(async () => {
+    return runWithLock(this.mutex, async () => {
       const text = reportTextSchema.safeParse(this.text).data;
       const { savedReport, editedReport } = this.editState;
       if (!text || isReportLocked(savedReport)) return;
@@ -151,7 +152,7 @@ export class ReportDraft {
   signReport(): Promise<boolean> {
     // Read at once, because a line that arrives during the awaits below has not been seen.
     const contents = this.getContents();
-    return this.runSerially(async () => {
+    return runWithLock(this.mutex, async () => {
       const text = reportTextSchema.parse(this.text);
       if (isReportLocked(this.editState.savedReport)) return false;
       if (!this.editState.savedReport || this.editState.rejectedMutations.length > 0)
@@ -193,7 +194,7 @@ export class ReportDraft {
   }
 
   deleteReport(): Promise<void> {
-    return this.runSerially(async () => {
+    return runWithLock(this.mutex, async () => {
       await this.discardText();
       if (this.editState.savedReport)
         await this.workspace.saveMutations(
@@ -265,10 +266,5 @@ export class ReportDraft {
 
   private storeDraft(): Promise<void> {
     return this.workspace.drafts.saveDraft(this.draftKey, this.baseText, this.text);
-  }
-
-  private async runSerially<Result>(task: () => Promise<Result>): Promise<Result> {
-    await this.mutex.acquire();
-    return task().finally(() => this.mutex.release());
   }
 }

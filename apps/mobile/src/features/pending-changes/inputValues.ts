@@ -30,7 +30,7 @@ import { z } from "zod";
 
 import { getSubjectName } from "@/features/sync-status/describeChange";
 
-export interface TypedValue {
+export interface InputValue {
   name: string;
   label: string;
   text: string;
@@ -149,11 +149,11 @@ function listFieldInputs(mutation: QueuedMutation): FieldInput[] {
 }
 
 /** mutations have one target and are in queue order. A field shows its last value. */
-export function listTypedValues(
+export function listInputValues(
   cache: RecordCache,
   mutations: readonly QueuedMutation[],
   timezone: string,
-): TypedValue[] {
+): InputValue[] {
   const fieldsByName = new Map(
     mutations
       .flatMap(listFieldInputs)

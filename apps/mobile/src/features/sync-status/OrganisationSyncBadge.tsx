@@ -5,11 +5,11 @@ import type { ReactNode } from "react";
 
 import { Badge, BadgeRow } from "@/components/ui/Badge";
 
-import { useOtherBusinesses } from "./useOtherBusinesses";
+import { useOtherOrganisations } from "./useOtherOrganisations";
 
 /** Marks an inactive organisation that has unsent changes. */
-export function BusinessSyncBadge({ orgId }: { orgId: string }): ReactNode {
-  const status = useOtherBusinesses().find(({ organisation }) => organisation.id === orgId);
+export function OrganisationSyncBadge({ orgId }: { orgId: string }): ReactNode {
+  const status = useOtherOrganisations().find(({ organisation }) => organisation.id === orgId);
   if (!status) return null;
   return (
     <BadgeRow>

@@ -6,20 +6,20 @@ import { ListCard } from "@/components/ui/Card";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { BusinessIcon } from "@/features/organisations/BusinessIcon";
-import { BusinessSyncBadge } from "@/features/sync-status/BusinessSyncBadge";
+import { OrganisationSyncBadge } from "@/features/sync-status/OrganisationSyncBadge";
 import { closePendingChanges } from "@/features/sync-status/pendingChangesVisibility";
-import type { BusinessSyncStatus } from "@/features/sync-status/useOtherBusinesses";
+import type { OrganisationSyncStatus } from "@/features/sync-status/useOtherOrganisations";
 import { reportOutcome } from "@/stores/feedback";
 import { useSession } from "@/stores/session";
 
-export function OtherBusinessesSection({
+export function OtherOrganisationsSection({
   statuses,
 }: {
-  statuses: readonly BusinessSyncStatus[];
+  statuses: readonly OrganisationSyncStatus[];
 }): ReactNode {
   const session = useSession();
 
-  async function openBusiness(orgId: string): Promise<void> {
+  async function openOrganisation(orgId: string): Promise<void> {
     closePendingChanges();
     if (await reportOutcome(session.selectOrganisation(orgId))) goHome();
   }
@@ -33,9 +33,9 @@ export function OtherBusinessesSection({
             key={organisation.id}
             title={organisation.name}
             leading={<BusinessIcon organisation={organisation} />}
-            onPress={() => openBusiness(organisation.id)}
+            onPress={() => openOrganisation(organisation.id)}
           >
-            <BusinessSyncBadge orgId={organisation.id} />
+            <OrganisationSyncBadge orgId={organisation.id} />
           </ListItem>
         ))}
       </ListCard>

@@ -6,9 +6,9 @@ import { copyText } from "@/components/ui/copyText";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
 
-import type { TypedValue } from "./typedValues";
+import type { InputValue } from "./inputValues";
 
-export function TypedValueList({ values }: { values: readonly TypedValue[] }): ReactNode {
+export function InputValueList({ values }: { values: readonly InputValue[] }): ReactNode {
   if (values.length === 0) return null;
   const plainText = values.map(({ label, text }) => `${label}: ${text}`).join("\n");
   return (

@@ -7,7 +7,7 @@ import { useSyncExternalStoreWithSelector } from "use-sync-external-store/with-s
 
 import { useSession, useSessionState } from "@/stores/session";
 
-export interface BusinessSyncStatus {
+export interface OrganisationSyncStatus {
   organisation: OrganisationRead;
   needsAttention: boolean;
   waitingCount: number;
@@ -16,7 +16,7 @@ export interface BusinessSyncStatus {
 function getSyncStatus(
   organisation: OrganisationRead,
   { queue, uploadQueue }: Workspace,
-): BusinessSyncStatus {
+): OrganisationSyncStatus {
   return {
     organisation,
     needsAttention:
@@ -28,7 +28,7 @@ function getSyncStatus(
 }
 
 /** The organisations other than the active one that have unsent changes on this device. */
-export function useOtherBusinesses(): BusinessSyncStatus[] {
+export function useOtherOrganisations(): OrganisationSyncStatus[] {
   const session = useSession();
   const activeOrgId = useSessionState((state) => state.activeOrgId);
   const organisations = useSessionState((state) => state.organisations);
