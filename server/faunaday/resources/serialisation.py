@@ -1,6 +1,6 @@
 """Converts synced records to their Read schemas. No other module does."""
 
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from faunaday.access.context import RequestContext
 from faunaday.access.visibility import list_hidden_fields
@@ -9,10 +9,11 @@ from faunaday.core.schemas import ApiModel, RecordRead
 from faunaday.read_schemas.appointment import AppointmentRead
 
 ReadT = TypeVar("ReadT", bound=RecordRead)
+ColumnValues = dict[str, Any]
 
 
 def serialise_record(
-    context: RequestContext | None, record: SyncedRecord, read_schema: type[ReadT]
+    context: RequestContext | None, record: SyncedRecord | ColumnValues, read_schema: type[ReadT]
 ) -> ReadT:
     """Convert record, with null in each field that the caller has no permission to read.
 

@@ -5,7 +5,8 @@ from faunaday.config import Settings
 from faunaday.core.time import get_current_time
 from faunaday.sync.changes import group_changes
 from faunaday.sync.cursor import FeedCursor, calculate_fingerprint, decode_cursor, encode_cursor
-from faunaday.sync.feed_queries import fetch_changed_records, iterate_changed_versions
+from faunaday.sync.feed_records import fetch_changed_records
+from faunaday.sync.feed_versions import iterate_changed_versions
 from faunaday.sync.history_cutoff import calculate_history_cutoff_date
 from faunaday.sync.restores import find_restored_backup, get_epoch_start_version
 from faunaday.sync.schemas import ChangeFeedPage, Changes

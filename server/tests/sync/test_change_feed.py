@@ -56,6 +56,6 @@ def test_malformed_cursor_restarts_the_feed(owner_client):
 
 def test_page_is_filled_across_version_windows(owner_client, monkeypatch):
     expected_changes = fetch_changes(owner_client, limit=10)
-    monkeypatch.setattr("faunaday.sync.feed_queries.VERSION_WINDOW_SIZE", 3)
+    monkeypatch.setattr("faunaday.sync.feed_versions.VERSION_WINDOW_SIZE", 3)
 
     assert fetch_changes(owner_client, limit=10) == expected_changes

@@ -1,13 +1,10 @@
-from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterator
 
 from sqlalchemy import Row, bindparam, literal, union_all
 
 from faunaday.access.context import RequestContext
-from faunaday.core.schemas import RecordRead
-from faunaday.read_schemas.collections import COLLECTIONS, COLLECTIONS_BY_NAME
+from faunaday.read_schemas.collections import COLLECTIONS
 from faunaday.resources.records import select_records
-from faunaday.resources.serialisation import serialise_record
 from faunaday.sync.cursor import FeedCursor
 from faunaday.sync.history_cutoff import build_old_history_conditions
 
@@ -44,20 +41,3 @@ def iterate_changed_versions(
     for start in range(cursor.after_version, latest_version, VERSION_WINDOW_SIZE):
         window = {"start": start, "end": start + VERSION_WINDOW_SIZE}
         yield from context.db_session.execute(window_statement, window).all()
-
-
-def fetch_changed_records(
-    context: RequestContext, versions: Iterable[Row[str, int]]
-) -> Iterator[RecordRead]:
-    """versions are rows of iterate_changed_versions."""
-    versions_by_name: dict[str, list[int]] = defaultdict(list)
-    for name, sync_version in versions:
-        versions_by_name[name].append(sync_version)
-
-    for name, sync_versions in versions_by_name.items():
-        collection = COLLECTIONS_BY_NAME[name]
-        statement = select_records(context, collection.model).where(
-            collection.model.sync_version.in_(sync_versions)
-        )
-        for record in context.db_session.scalars(statement.order_by(collection.model.sync_version)):
-            yield serialise_record(context, record, collection.read_schema)
