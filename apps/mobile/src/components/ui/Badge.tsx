@@ -37,7 +37,7 @@ export function Badge({
       <Text
         variant="badge"
         color={foreground}
-        numberOfLines={4}
+        numberOfLines={tone === "danger" ? undefined : 4}
         maxFontSizeMultiplier={maxFontScale}
         className="shrink"
       >
