@@ -1,3 +1,5 @@
+import pytest
+
 from tests.infrastructure.documents.readers import read_pdf_text
 from tests.requests import get_error, post_record
 
@@ -143,10 +145,16 @@ def test_pdf_does_not_list_a_heat_as_a_dose(owner_client, create_animal):
     assert "Heat" not in fetch_pdf_text(owner_client, animal)
 
 
-def test_pack_has_a_growth_chart(owner_client, create_litter, create_own_animal):
+@pytest.mark.parametrize(
+    ("weight_unit", "expected_labels"), [("kg", "0 kg 1 kg 2 kg 3 kg"), ("lb", "0 lb 5 lb 10 lb")]
+)
+def test_pack_has_a_growth_chart(
+    owner_client, create_litter, create_own_animal, weight_unit, expected_labels
+):
     puppy = create_own_animal(litterId=create_litter()["id"])
+    owner_client.patch(f"/organisations/{puppy['orgId']}", json={"weightUnit": weight_unit})
     for measured_on, weight_kg in [("2026-03-01", 0.265), ("2026-04-01", 3)]:
         body = {"measuredOn": measured_on, "weightKg": weight_kg}
         post_record(owner_client, "/weight-entries", animalId=puppy["id"], **body)
 
-    assert "0 g 1.5 kg 3 kg" in fetch_pdf_text(owner_client, puppy)
+    assert expected_labels in fetch_pdf_text(owner_client, puppy)

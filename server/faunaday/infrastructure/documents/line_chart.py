@@ -14,7 +14,12 @@ _LABEL_GAP = 9
 
 
 def draw_line_chart(
-    width: float, *, title: str, points: Sequence[tuple[int, float]], labels_by_x: dict[int, str]
+    width: float,
+    *,
+    title: str,
+    points: Sequence[tuple[int, float]],
+    labels_by_x: dict[int, str],
+    y_label_format: str | None = None,
 ) -> Table:
     """points are (x, y) pairs in order of x, with at least two distinct x values."""
     plot = LinePlot()
@@ -34,6 +39,7 @@ def draw_line_chart(
     plot.xValueAxis.valueSteps = list(labels_by_x)
     plot.xValueAxis.labelTextFormat = list(labels_by_x.values())
     plot.xValueAxis.labels.dy = -_LABEL_GAP
+    plot.yValueAxis.labelTextFormat = y_label_format
     plot.yValueAxis.maximumTicks = 4
     plot.yValueAxis.rangeRound = "both"
     plot.yValueAxis.visibleGrid = True

@@ -1,12 +1,15 @@
 """The sections that turn the record of an animal that the organisation bred into a buyer's pack."""
 
 from collections.abc import Sequence
+from functools import partial
 from uuid import UUID
 
 from faunaday.access.context import RequestContext
 from faunaday.config import Settings
 from faunaday.core.enums import Permission
+from faunaday.core.weights import KILOGRAMS_PER_POUND, WeightUnit
 from faunaday.infrastructure.documents.letterhead import Letterhead
+from faunaday.infrastructure.documents.line_chart import draw_line_chart
 from faunaday.infrastructure.documents.pdf import PdfDocument
 from faunaday.infrastructure.documents.pdf_photos import Photo
 from faunaday.infrastructure.documents.tables import Column
@@ -14,6 +17,7 @@ from faunaday.infrastructure.file_storage import get_thumbnail_path
 from faunaday.models.animal import Animal
 from faunaday.models.health_record import HealthRecord, HealthRecordKind
 from faunaday.models.media import Media
+from faunaday.models.weight_entry import WeightEntry
 from faunaday.resources.records import get_record, select_active_records
 
 _TEST_COLUMNS = [
@@ -37,6 +41,23 @@ def add_profile_photo(
     )
     document.add_photos(
         (Photo(get_thumbnail_path(settings, media)) for media in photos), column_count=3
+    )
+
+
+def add_growth_chart(document: PdfDocument, entries: Sequence[WeightEntry]) -> None:
+    """Plot the last weight of each date. entries are oldest first, and span at least two dates."""
+    formats = document.formats
+    kilograms_per_unit = KILOGRAMS_PER_POUND if formats.weight_unit == WeightUnit.LB else 1
+    weights_by_date = {entry.measured_on: entry.weight_kg / kilograms_per_unit for entry in entries}
+    end_dates = min(weights_by_date), max(weights_by_date)
+    document.add_figure(
+        partial(
+            draw_line_chart,
+            title="Weights",
+            points=sorted((date.toordinal(), weight) for date, weight in weights_by_date.items()),
+            labels_by_x={date.toordinal(): formats.format_date(date) for date in end_dates},
+            y_label_format=f"%g {formats.weight_unit}",
+        )
     )
 
 

@@ -18,7 +18,6 @@ from faunaday.records.animal_documents.document_types import (
     DocumentType,
     build_animal_document,
 )
-from faunaday.records.animal_documents.growth_chart import create_growth_chart
 from faunaday.records.animal_documents.pedigree import create_pedigree_chart, list_generations
 from faunaday.records.animals.labels import fetch_client_name, get_sex_label, get_species_label
 from faunaday.records.weight_entries.service import select_newest_first
@@ -119,16 +118,17 @@ def _add_health_records(document: PdfDocument, context: RequestContext, animal: 
 def _add_weights(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
     formats = document.formats
     entries = context.db_session.scalars(select_newest_first(context, animal)).all()[::-1]
-    if entries:
+    if not entries:
+        return
+    date_count = len({entry.measured_on for entry in entries})
+    if date_count > 1 and buyer_pack.has_buyer_pack(context, animal):
+        buyer_pack.add_growth_chart(document, entries)
+    else:
         document.add_heading("Weights")
-        if len({entry.measured_on for entry in entries}) > 1 and buyer_pack.has_buyer_pack(
-            context, animal
-        ):
-            document.add_figure(partial(create_growth_chart, entries, formats))
-        document.add_facts(
-            [
-                (formats.format_date(entry.measured_on), formats.format_weight(entry.weight_kg))
-                for entry in entries
-            ],
-            column_count=_WEIGHT_COLUMN_COUNT,
-        )
+    document.add_facts(
+        [
+            (formats.format_date(entry.measured_on), formats.format_weight(entry.weight_kg))
+            for entry in entries
+        ],
+        column_count=_WEIGHT_COLUMN_COUNT,
+    )
