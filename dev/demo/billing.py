@@ -1,8 +1,11 @@
 """Enables the billing module, with a ledger for the recent finished work."""
 
+from collections import Counter
 from collections.abc import Iterator, Mapping
 from dataclasses import dataclass
+from datetime import datetime
 from itertools import cycle
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -59,20 +62,24 @@ def add_ledger(business: DemoOrganisation, *, unpaid_indexes: set[int]) -> None:
     unpaid_charges = [row for index, row in enumerate(newest_first) if index in unpaid_indexes]
     methods_by_client_id = dict(zip((row.client_id for row in newest_first), cycle(_METHODS)))
 
+    # A household pays once for animals that leave together.
+    paid_amounts: Counter[tuple[UUID, datetime]] = Counter()
     for charge in charges:
         charge.location_id = business.location.id
         business.add_record(charge)
         if charge in unpaid_charges:
             clients_by_id[charge.client_id].balance_minor += charge.amount_minor
-            continue
+        else:
+            paid_amounts[charge.client_id, charge.charged_at] += charge.amount_minor
+    for (client_id, paid_at), amount_minor in paid_amounts.items():
         business.add_record(
             Payment(
-                client_id=charge.client_id,
+                client_id=client_id,
                 location_id=business.location.id,
                 staff_user_id=business.organisation.created_by,
-                amount_minor=charge.amount_minor,
-                method=methods_by_client_id[charge.client_id],
-                paid_at=charge.charged_at,
+                amount_minor=amount_minor,
+                method=methods_by_client_id[client_id],
+                paid_at=paid_at,
             )
         )
 

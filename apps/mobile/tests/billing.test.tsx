@@ -74,6 +74,20 @@ test("an ambiguous amount shows an error and records no payment", async () => {
   expect(listQueuedRequests()).toEqual([]);
 });
 
+test("an amount above the bill is not recorded without confirmation", async () => {
+  const { listQueuedRequests } = await renderApp("/clients/client-1/payments", {
+    records: buildRecords(2000),
+  });
+  await pressControl("Take payment");
+  await pressControl("Change amount");
+
+  await fillField("Amount (GBP)", "2000");
+  await pressControl("Cash");
+
+  expect(await screen.findByText("Record £2,000.00?")).toBeOnTheScreen();
+  expect(listQueuedRequests()).toEqual([]);
+});
+
 test("signing a visit's report opens the sheet", async () => {
   const visitReports = [buildReport({ appointmentId: "appointment-1" })];
   await renderApp("/visit-reports/report-1/edit", { records: { ...buildRecords(), visitReports } });

@@ -46,7 +46,7 @@ export function OrganisationHeader({ children }: PropsWithChildren): ReactNode {
     );
   return (
     <View
-      className={`min-h-[72px] flex-row items-center gap-1 pr-2.5 ${hasWidthForIcon ? "pl-5" : "pl-3"}`}
+      className={`min-h-[72px] flex-row items-center gap-1 py-1.5 pr-2.5 ${hasWidthForIcon ? "pl-5" : "pl-3"}`}
     >
       {hasWidthForIcon && <BusinessIcon organisation={organisation} />}
       <OrganisationButton className="min-w-24 flex-1 px-2" />

@@ -35,7 +35,7 @@ export const billing = {
   sheet: {
     titles: { payment: "{{name}}", deposit: "Deposit from {{name}}", refund: "Refund to {{name}}" },
     hints: {
-      payment: "Anything left stays on their balance.",
+      payment: "{{due}} is due. Anything left stays on their balance.",
       deposit: "It stays as credit, and comes off what they pay later.",
       refund: "Choose how you gave the money back.",
     },
@@ -47,6 +47,11 @@ export const billing = {
     changeAmount: "Change amount",
     addLine: "Add a line",
     payLater: "Pay later",
+  },
+  overpayment: {
+    title: "Record {{amount}}?",
+    message: "{{due}} is due. The other {{credit}} would stay as their credit.",
+    confirm: "Keep the rest as credit",
   },
   charge: {
     description: "What for?",
@@ -101,7 +106,7 @@ export const billing = {
     },
   },
   prices: {
-    hint: "Leave a price empty to charge nothing. A booking keeps the price it was made at, and one without a price takes the first you set.",
+    hint: "Leave a price empty to charge nothing. Changing a price doesn’t change what is already booked.",
     currency: "Currency",
     currencySearch: "Country or currency code",
     noCurrency: "No match. Try your country’s name.",

@@ -1,11 +1,7 @@
-import {
-  buildEntryVoid,
-  buildPaymentCreation,
-} from "@faunaday/shared/domains/billing/actions/ledger";
 import { createPaymentSchema } from "@faunaday/shared/domains/billing/schemas/amounts";
 import { getBill, type Bill } from "@faunaday/shared/domains/billing/selectors/bill";
 import { formatAmount, formatAmountInput } from "@faunaday/shared/formatters/money";
-import { formatClientName, joinDetails } from "@faunaday/shared/formatters/names";
+import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ClientRead, PaymentMethod } from "@faunaday/shared/types/api";
 import { useEffect, useRef, useState, type ReactNode } from "react";
@@ -17,25 +13,37 @@ import { BottomSheet } from "@/components/ui/BottomSheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAccess } from "@/stores/access";
 import { useNowMs } from "@/stores/clock";
-import { reportOutcome, showSnackbar } from "@/stores/feedback";
+import { confirmAction } from "@/stores/feedback";
 import { useCacheSelector, useRecord } from "@/stores/records";
-import { useActiveOrganisation } from "@/stores/workspace";
+import { useActiveLocation } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE } from "@/theme/fontScale";
 
 import { BillLines } from "./BillLines";
 import { ChargeSheet } from "./ChargeSheet";
 import { DeferralButtons } from "./DeferralButtons";
 import { MethodButtons } from "./MethodButtons";
-import {
-  closePaymentSheet,
-  openPaymentSheet,
-  usePaymentSheet,
-  type PaymentRequest,
-} from "./paymentRequests";
+import { closePaymentSheet, usePaymentSheet, type PaymentRequest } from "./paymentRequests";
+import { useRecordPayment } from "./useRecordPayment";
 import { AmountField } from "../AmountField";
 import { AmountText } from "../AmountText";
 import { useCurrency } from "../useCurrency";
 import { useSheet } from "../useSheet";
+
+/** Catches a missing decimal separator, and cash that was typed before giving change. */
+function confirmOverpayment(
+  amountMinor: number,
+  dueMinor: number,
+  currency: string,
+): Promise<boolean> {
+  return confirmAction({
+    title: t("billing.overpayment.title", { amount: formatAmount(amountMinor, currency) }),
+    message: t("billing.overpayment.message", {
+      due: formatAmount(dueMinor, currency),
+      credit: formatAmount(amountMinor - dueMinor, currency),
+    }),
+    confirmLabel: t("billing.overpayment.confirm"),
+  });
+}
 
 interface PaymentSheetProps {
   request: PaymentRequest;
@@ -45,10 +53,10 @@ interface PaymentSheetProps {
 }
 
 function PaymentSheet({ request, paymentId, client, isOpen }: PaymentSheetProps): ReactNode {
-  const { kind, animalId = null, stayId = null } = request;
-  const { workspace, location, membership } = useActiveOrganisation();
+  const { kind } = request;
+  const recordPayment = useRecordPayment(request, paymentId);
   const currency = useCurrency();
-  const clock = { nowMs: useNowMs(), timezone: location.timezone };
+  const clock = { nowMs: useNowMs(), timezone: useActiveLocation().timezone };
   const currentBill = useCacheSelector((cache) => getBill(cache, client.id, clock));
   // The bill that was paid, which stays on screen during the exit animation.
   const [paidBill, setPaidBill] = useState<Bill>();
@@ -63,45 +71,24 @@ function PaymentSheet({ request, paymentId, client, isOpen }: PaymentSheetProps)
   const chargeSheet = useSheet();
   const isSavingRef = useRef(false);
 
-  /** Voids the payment, and opens the sheet again for the correct amount or method. */
-  async function undoPayment(): Promise<void> {
-    const payment = workspace.cache.getRecord("payments", paymentId);
-    if (!payment) return;
-    const mutation = buildEntryVoid(payment, t("billing.voiding.undoReason"), membership.userId);
-    if (await reportOutcome(workspace.saveMutations(mutation)))
-      openPaymentSheet({ ...request, coversSnackbar: false });
-  }
-
   async function savePayment(method: PaymentMethod, amountMinor: number): Promise<void> {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     setPaidBill(bill);
-    const mutation = buildPaymentCreation(
-      {
-        id: paymentId,
-        clientId: client.id,
-        locationId: location.id,
-        animalId,
-        stayId,
-        method,
-        amountMinor: kind === "refund" ? -amountMinor : amountMinor,
-      },
-      membership.userId,
-    );
-    const isSaved = await reportOutcome(workspace.saveMutations(mutation));
+    const isSaved = await recordPayment(method, amountMinor);
     isSavingRef.current = isSaved;
-    if (!isSaved) return setPaidBill(undefined);
+    if (isSaved) closePaymentSheet();
+    else setPaidBill(undefined);
+  }
 
-    const message = joinDetails(
-      t(`billing.sheet.saved.${kind}`, { amount: formatAmount(amountMinor, currency) }),
-      t(`billing.methods.${method}`),
-    );
-    showSnackbar(message, { label: t("common.undo"), onPress: undoPayment });
-    closePaymentSheet();
+  async function saveTypedPayment(method: PaymentMethod, amountMinor: number): Promise<void> {
+    const isOverpayment = kind === "payment" && amountMinor > dueMinor;
+    if (isOverpayment && !(await confirmOverpayment(amountMinor, dueMinor, currency))) return;
+    await savePayment(method, amountMinor);
   }
 
   function selectMethod(method: PaymentMethod): void {
-    if (isAmountTyped) void form.handleSubmit(({ amount }) => savePayment(method, amount))();
+    if (isAmountTyped) void form.handleSubmit(({ amount }) => saveTypedPayment(method, amount))();
     else void savePayment(method, dueMinor);
   }
 
@@ -135,7 +122,7 @@ function PaymentSheet({ request, paymentId, client, isOpen }: PaymentSheetProps)
           <AmountField
             control={form.control}
             name="amount"
-            hint={t(`billing.sheet.hints.${kind}`)}
+            hint={t(`billing.sheet.hints.${kind}`, { due: formatAmount(dueMinor, currency) })}
             autoFocus
           />
         ) : (

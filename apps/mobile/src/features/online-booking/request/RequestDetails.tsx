@@ -2,7 +2,7 @@ import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/s
 import { formatRequestedPeriod } from "@faunaday/shared/domains/online-booking/formatters/requests";
 import { listCompanionRequests } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { formatNearbyDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
 import { formatClientName, formatEmail, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
@@ -94,7 +94,7 @@ export function RequestDetails({ request, slot = request }: RequestDetailsProps)
         <ListItem
           key={companion.id}
           title={t("onlineBooking.request.companion", { animalName: companion.animalName })}
-          subtitle={formatRequestedPeriod(companion, location.timezone, today)}
+          subtitle={companion.stayKind ? undefined : formatTimeRange(companion, location.timezone)}
           leading={<SpeciesTile species={companion.species} size={44} />}
         />
       ))}
