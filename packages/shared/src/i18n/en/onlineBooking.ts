@@ -21,7 +21,7 @@ export const onlineBooking = {
       accepted: "Booked. Let {{name}} know: emails to clients haven’t started yet.",
       declined: "Declined. Let {{name}} know: emails to clients haven’t started yet.",
       declineMessage:
-        "Nothing is booked. {{name}} gets no email until the owner has confirmed their own address.",
+        "Nothing is booked. Let {{name}} know: emails to clients haven’t started yet.",
     },
     emailName: "Email {{name}}",
     message: "Their message",
