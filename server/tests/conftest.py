@@ -1,3 +1,4 @@
+import gc
 import os
 import time
 from pathlib import Path
@@ -17,3 +18,5 @@ def pytest_configure():
     # A zone that no test location uses exposes any dependence on the server's local time.
     os.environ["TZ"] = "Pacific/Auckland"
     time.tzset()
+    # At the default of 700 allocations, scanning the collected tests takes a tenth of the run.
+    gc.set_threshold(50_000)

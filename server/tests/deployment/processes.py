@@ -32,6 +32,8 @@ def build_environment(settings, **variables):
         "FAUNADAY_DATA_DIRECTORY": str(settings.data_directory),
         "FAUNADAY_DATABASE_URL": settings.database_url or "",
         "FAUNADAY_PASSWORD_HASH_ROUNDS": "4",
+        # Without cached bytecode, each process would compile the whole server.
+        "PYTHONDONTWRITEBYTECODE": "",
         **variables,
     }
 

@@ -3,7 +3,6 @@ from contextlib import contextmanager
 import pytest
 from fastapi.testclient import TestClient
 
-from faunaday.app import create_app
 from tests.deployment.processes import upload_document
 from tests.fixtures.databases import build_settings, requires_sqlite
 from tests.fixtures.members import PASSWORD
@@ -11,7 +10,7 @@ from tests.requests import fetch_feed_page
 
 
 @pytest.fixture
-def restore_as_new_server(run_command, owner_client, tmp_path):
+def restore_as_new_server(run_command, owner_client, create_test_app, tmp_path):
     """Back up the running server, restore it elsewhere, and return the owner's client there."""
 
     @contextmanager
@@ -21,7 +20,7 @@ def restore_as_new_server(run_command, owner_client, tmp_path):
         run_command(
             "restore", tmp_path / "backup", FAUNADAY_DATA_DIRECTORY=str(tmp_path / "restored")
         )
-        app = create_app(build_settings(tmp_path / "restored", None), mail_sender=None)
+        app = create_test_app(build_settings(tmp_path / "restored", None))
         with TestClient(app, headers={"X-Organisation-Id": owner_client.org_id}) as http_client:
             login = {"email": owner_client.email, "password": PASSWORD}
             access_token = http_client.post("/auth/login", json=login).json()["accessToken"]

@@ -27,7 +27,7 @@ from tests.requests import fetch_changes
 REVISION_DIRECTORIES = sorted(Path(__file__).parent.glob("revision_*"))
 
 
-@pytest.fixture(params=REVISION_DIRECTORIES, ids=lambda directory: directory.name)
+@pytest.fixture(scope="module", params=REVISION_DIRECTORIES, ids=lambda directory: directory.name)
 def revision_directory(request):
     return request.param
 
@@ -37,16 +37,21 @@ def expected_records(revision_directory):
     return json.loads((revision_directory / "records.json").read_text(encoding="utf-8"))
 
 
-@pytest.fixture
-def app_settings(tmp_path, revision_directory):
-    settings = build_settings(tmp_path, None)
+@pytest.fixture(scope="module")
+def upgraded_directory(tmp_path_factory, revision_directory):
+    settings = build_settings(tmp_path_factory.mktemp("upgraded"), None)
     shutil.copytree(revision_directory / "media", settings.media_directory)
     with closing(sqlite3.connect(settings.sqlite_path)) as connection:
         connection.executescript((revision_directory / "database.sql").read_text(encoding="utf-8"))
     engine = create_database_engine(settings.get_database_url())
     upgrade_database(engine)
     engine.dispose()
-    return settings
+    return settings.data_directory
+
+
+@pytest.fixture
+def app_settings(tmp_path, upgraded_directory):
+    return build_settings(shutil.copytree(upgraded_directory, tmp_path / "data"), None)
 
 
 @pytest.fixture

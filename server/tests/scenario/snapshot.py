@@ -11,12 +11,24 @@ class DatabaseSnapshot:
                 name: _fetch_rows_by_id(db_session, table)
                 for name, table in Base.metadata.tables.items()
             }
+            self._raw_rows_by_table_name = _fetch_raw_rows(db_session)
 
     def restore_rows(self):
         with self._database.begin_write() as db_session:
             # A subprocess or a cascade can change any table, so all are compared.
-            for name, table in sorted(Base.metadata.tables.items()):
-                _restore_table(db_session, table, self._rows_by_table_name[name])
+            for name, raw_rows in _fetch_raw_rows(db_session).items():
+                if raw_rows != self._raw_rows_by_table_name[name]:
+                    table = Base.metadata.tables[name]
+                    _restore_table(db_session, table, self._rows_by_table_name[name])
+
+
+def _fetch_raw_rows(db_session):
+    """Return the driver's tuples by table name, which is far faster than SQLAlchemy's rows."""
+    connection = db_session.connection().connection.driver_connection
+    return {
+        name: connection.execute(f'SELECT * FROM "{name}" ORDER BY id').fetchall()
+        for name in sorted(Base.metadata.tables)
+    }
 
 
 def _fetch_rows_by_id(db_session, table):
