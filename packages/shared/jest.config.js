@@ -3,6 +3,6 @@ process.env.TZ = "America/New_York";
 
 module.exports = {
   roots: ["<rootDir>/tests"],
-  transform: { "\\.[jt]s$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+  transform: { "\\.[jt]s$": "@sucrase/jest-plugin" },
   transformIgnorePatterns: ["/node_modules/(?!(uuid|country-to-currency)/)"],
 };

@@ -1,10 +1,10 @@
 import { useIsFocused } from "expo-router";
 
-import HomeRoute from "../../app/(signed-in)/(workspace)/(tabs)/index";
-
-/** Home is mounted under every other screen, where it would take most of a test's time. */
+/** Home is mounted under every other screen, where loading and rendering it would dominate a test. */
 function FocusedHomeRoute() {
-  return useIsFocused() && <HomeRoute />;
+  if (!useIsFocused()) return null;
+  const HomeRoute = jest.requireActual("../../app/(signed-in)/(workspace)/(tabs)/index").default;
+  return <HomeRoute />;
 }
 
 export const TEST_ROUTES = {
