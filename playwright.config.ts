@@ -18,7 +18,8 @@ function findChromium(): string {
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
-  workers: "100%",
+  // A test spends part of its time waiting for a frame or a poll.
+  workers: "150%",
   forbidOnly: Boolean(process.env.CI),
   // The report lists a test that passes on its retry as flaky, and such a test must be fixed.
   retries: process.env.CI ? 1 : 0,
@@ -33,6 +34,13 @@ export default defineConfig({
     timezoneId: "America/Los_Angeles",
     // Every test starts with an empty profile, and would download the whole build twice.
     serviceWorkers: "block",
+    // A click waits for its target to stop moving. A spec about motion overrides this.
+    reducedMotion: "reduce",
+    // Compiling the bundle in a new browser process would take most of a test's time.
+    // Playwright clears the storage between tests, and support/fixtures.ts resets the rest.
+    reuseContext: true,
+    // The server would otherwise compress the bundle again for each test.
+    extraHTTPHeaders: { "Accept-Encoding": "identity" },
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium() },

@@ -2,7 +2,7 @@ import { getButton, openApp } from "./support/app";
 import { createBox, createStay } from "./support/boarding";
 import { expect, test } from "./support/fixtures";
 
-test.use({ businessTypes: ["boarding", "physio"] });
+test.use({ businessTypes: ["boarding", "physio"], reducedMotion: "no-preference" });
 
 test("a double tap on Check in does not open Check out", async ({ page, owner }) => {
   const stay = await createStay(owner, await createBox(owner));

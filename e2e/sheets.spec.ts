@@ -3,7 +3,7 @@ import { expect, test } from "./support/fixtures";
 
 const STEP_COUNT = 10;
 
-test.use({ hasTouch: true });
+test.use({ hasTouch: true, reducedMotion: "no-preference" });
 
 /** Leaves the touch in progress, and returns a function that ends it. */
 async function startDrag(locator, { distance, durationSeconds }) {

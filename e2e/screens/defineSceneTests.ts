@@ -21,12 +21,17 @@ export function defineSceneTests(
   inspectScene: (page: Page, sceneId: string) => Promise<void>,
 ) {
   for (const group of groups) {
-    for (const scene of group.scenes) {
-      const sceneId = `${group.name}/${scene.name}`;
-      const tag = CORE_SCENE_IDS.includes(sceneId) ? [] : ["@extended"];
-      test(sceneId, { tag }, async ({ sceneLoader }) => {
-        await inspectScene(await sceneLoader.openScene(group, scene), sceneId);
-      });
-    }
+    test.describe(() => {
+      // One worker opens all the group's scenes, so it prepares the account and signs in once.
+      test.describe.configure({ mode: "default" });
+
+      for (const scene of group.scenes) {
+        const sceneId = `${group.name}/${scene.name}`;
+        const tag = CORE_SCENE_IDS.includes(sceneId) ? [] : ["@extended"];
+        test(sceneId, { tag }, async ({ sceneLoader }) => {
+          await inspectScene(await sceneLoader.openScene(group, scene), sceneId);
+        });
+      }
+    });
   }
 }

@@ -1,17 +1,23 @@
 import { execFile, execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdirSync, readFileSync } from "node:fs";
+import { cpSync, mkdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { text as readText } from "node:stream/consumers";
 import { promisify } from "node:util";
 
-import { test as baseTest, expect, type APIRequest } from "@playwright/test";
+import type { APIRequest } from "@playwright/test";
 import { SMTPServer } from "smtp-server";
 
 import { ApiUser } from "../support/api";
+import { test as baseTest, expect } from "../support/fixtures";
 import { findFreePort, HOST } from "../support/ports";
 
 const PYTHON_PATH = path.resolve("server/.venv/bin/python");
+const BASE_VARIABLES = {
+  PYTHONPATH: ".",
+  FAUNADAY_SECRET_KEY: "test-secret-key-with-32-characters",
+  FAUNADAY_PASSWORD_HASH_ROUNDS: "4",
+};
 
 /** `faunaday serve` and a real SMTP server with a self-signed certificate, both on loopback. */
 class MailSystem {
@@ -26,6 +32,7 @@ class MailSystem {
 
   constructor(
     readonly directory,
+    readonly templateDirectory,
     readonly apiRequest: APIRequest,
   ) {}
 
@@ -85,17 +92,16 @@ class MailSystem {
   async startApi({ smtpUrl, isCertificateTrusted = true }) {
     const port = await findFreePort();
     const env = {
+      ...BASE_VARIABLES,
       FAUNADAY_PUBLIC_URL: `http://${HOST}:${port}`,
       FAUNADAY_WEB_APP_DIRECTORY: path.resolve("apps/mobile/dist/web"),
-      PYTHONPATH: ".",
-      FAUNADAY_SECRET_KEY: "test-secret-key-with-32-characters",
       FAUNADAY_DATA_DIRECTORY: path.join(this.directory, "original"),
       FAUNADAY_SMTP_URL: smtpUrl,
       FAUNADAY_MAIL_FROM: "hello@example.com",
       ...(isCertificateTrusted && { SSL_CERT_FILE: path.join(this.directory, "certificate.pem") }),
     };
     this.processOptions = { cwd: "server", env };
-    await this.runCommand("migrate");
+    cpSync(this.templateDirectory, env.FAUNADAY_DATA_DIRECTORY, { recursive: true });
     const request = await this.spawnApi();
     const owner = new ApiUser(request);
     await owner.signUp("Maya Ortiz");
@@ -146,9 +152,22 @@ class MailSystem {
   }
 }
 
-export const test = baseTest.extend<{ mailSystem: MailSystem }>({
-  mailSystem: async ({ playwright }, provideFixture, testInfo) => {
-    const mailSystem = new MailSystem(testInfo.outputPath("data"), playwright.request);
+export const test = baseTest.extend<{ mailSystem: MailSystem }, { templateDirectory: string }>({
+  /** A data directory with a migrated, empty database. */
+  templateDirectory: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from it.
+    async ({}, provideFixture, { project, workerIndex }) => {
+      const directory = path.join(project.outputDir, `template-${workerIndex}`);
+      const env = { ...BASE_VARIABLES, FAUNADAY_DATA_DIRECTORY: directory };
+      execFileSync(PYTHON_PATH, ["-m", "faunaday", "migrate"], { cwd: "server", env });
+      await provideFixture(directory);
+    },
+    { scope: "worker" },
+  ],
+
+  mailSystem: async ({ playwright, templateDirectory }, provideFixture, testInfo) => {
+    const directory = testInfo.outputPath("data");
+    const mailSystem = new MailSystem(directory, templateDirectory, playwright.request);
     await provideFixture(mailSystem);
     mailSystem.stopServers();
   },

@@ -7,6 +7,9 @@ import { ApiUser, buildInstant, getToday } from "./api";
 
 export { expect } from "@playwright/test";
 
+/** A page lives for seconds, so optimising its code costs more time than it saves. */
+const V8_FLAGS = "--js-flags=--no-turbofan --no-maglev --min-semi-space-size=64";
+
 /** Delays a test that could span the location's midnight, so that getToday() is constant in it. */
 async function waitPastImminentMidnight(testInfo) {
   const remainingMs = Date.parse(buildInstant(addDays(getToday(), 1), "00:00")) - Date.now();
@@ -17,6 +20,20 @@ async function waitPastImminentMidnight(testInfo) {
 
 export const test = baseTest.extend<{ businessTypes: string[]; owner: ApiUser; secondPage: Page }>({
   businessTypes: [["grooming"], { option: true }],
+
+  launchOptions: [
+    ({ launchOptions }, provideFixture) => provideFixture({ ...launchOptions, args: [V8_FLAGS] }),
+    { scope: "worker" },
+  ],
+
+  /** Resets the state that the reuseContext option keeps. */
+  context: async ({ context }, provideFixture) => {
+    await provideFixture(context);
+    // The app would otherwise keep running during a following test that has no page.
+    await context.pages()[0]?.goto("about:blank");
+    await context.setOffline(false);
+    await context.clearPermissions();
+  },
 
   /** The owner of a new organisation, which no other test shares. */
   owner: async ({ request, businessTypes }, provideFixture, testInfo) => {
