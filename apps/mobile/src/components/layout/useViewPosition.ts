@@ -17,18 +17,18 @@ export function useViewPosition<View extends string>(
 ): [ViewPosition<View>, (changes: Partial<ViewPosition<View>>) => void] {
   const { date, view } = useLocalSearchParams<{ date?: string; view?: string }>();
   const [selectedPosition, setSelectedPosition] = useState<ViewPosition<View>>({ view: views[0] });
-  const isLinked = Boolean(date ?? view);
-  const position: ViewPosition<View> = isLinked
-    ? {
-        date: dateField.safeParse(date).data,
-        view: views.find((name) => name === view) ?? views[0],
-      }
-    : selectedPosition;
+  const linkedPosition: ViewPosition<View> | undefined =
+    (date ?? view)
+      ? {
+          date: dateField.safeParse(date).data,
+          view: views.find((name) => name === view) ?? views[0],
+        }
+      : undefined;
 
   function changePosition(changes: Partial<ViewPosition<View>>): void {
-    setSelectedPosition({ ...position, ...changes });
-    if (isLinked) router.setParams({ date: undefined, view: undefined });
+    setSelectedPosition((position) => ({ ...(linkedPosition ?? position), ...changes }));
+    if (linkedPosition) router.setParams({ date: undefined, view: undefined });
   }
 
-  return [position, changePosition];
+  return [linkedPosition ?? selectedPosition, changePosition];
 }

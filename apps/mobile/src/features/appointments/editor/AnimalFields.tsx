@@ -18,14 +18,31 @@ interface AnimalFieldsProps {
   isNew: boolean;
 }
 
-/** The animal and its treatments. A new booking can add the same client's other animals. */
-export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode {
+interface AnimalErrors {
+  animalError?: string;
+  itemsError?: string;
+  companionErrors?: (string | undefined)[];
+}
+
+function useAnimalErrors({ form, values }: AppointmentFormState): AnimalErrors {
   // react-hook-form mutates errors in place, so its identity does not signal a change.
   "use no memo";
-  const { form, values, appointments, changeValues } = formState;
+  const { errors, isSubmitted } = useFormState({ control: form.control });
+  return {
+    animalError: errors.animalId?.message,
+    itemsError: errors.items?.message,
+    companionErrors: isSubmitted
+      ? values.companions.map((_, index) => errors.companions?.[index]?.items?.message)
+      : undefined,
+  };
+}
+
+/** The animal and its treatments. A new booking can add the same client's other animals. */
+export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode {
+  const { values, appointments, changeValues } = formState;
   const { companions } = values;
   const { cache } = useWorkspace();
-  const { errors, isSubmitted } = useFormState({ control: form.control });
+  const { animalError, itemsError, companionErrors } = useAnimalErrors(formState);
   const nowMs = useNowMs();
   const startMs = appointments[0] ? Date.parse(appointments[0].start) : nowMs;
   const companionIds = companions.map(({ animalId }) => animalId);
@@ -58,11 +75,7 @@ export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode
 
   return (
     <>
-      <AnimalPicker
-        animalId={values.animalId}
-        error={errors.animalId?.message}
-        onChange={selectAnimal}
-      >
+      <AnimalPicker animalId={values.animalId} error={animalError} onChange={selectAnimal}>
         {isNew && (
           <CompanionChips
             animalId={values.animalId}
@@ -78,7 +91,7 @@ export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode
         animalId={values.animalId}
         appointmentId={appointments[0]?.id}
         items={values.items}
-        error={errors.items?.message}
+        error={itemsError}
         onChange={(items) => changeValues({ items })}
       />
       {companions.map(({ animalId, items }, index) => (
@@ -88,7 +101,7 @@ export function AnimalFields({ formState, isNew }: AnimalFieldsProps): ReactNode
           animalId={animalId}
           showsAlert
           items={items}
-          error={isSubmitted ? errors.companions?.[index]?.items?.message : undefined}
+          error={companionErrors?.[index]}
           onChange={(changedItems) => setCompanionItems(animalId, changedItems)}
         />
       ))}

@@ -134,7 +134,7 @@ export function buildInitialInput(
 /** The appointments that saving would write: one for each animal, and their repeats. */
 export function buildAppointments(
   values: AppointmentFormValues,
-  { recordId, initialRecord }: RecordEditor<"appointments">,
+  { recordId, initialRecord }: Pick<RecordEditor<"appointments">, "recordId" | "initialRecord">,
   { location, clientId }: { location: LocationRead; clientId: string | null },
 ): AppointmentFields[] {
   const { date, clockTime } = values;

@@ -107,8 +107,14 @@ export function useAppointmentForm(
     baseRecord && !editor.isCorrection ? listLaterOccurrences(cache, baseRecord) : [],
   );
 
+  const { recordId, initialRecord } = editor;
+
   function listAppointments(formValues: AppointmentFormValues): AppointmentFields[] {
-    return buildAppointments(formValues, editor, { location, clientId }).flatMap((fields) => {
+    return buildAppointments(
+      formValues,
+      { recordId, initialRecord },
+      { location, clientId },
+    ).flatMap((fields) => {
       const edited = reinstateIfRescheduled(baseRecord, fields);
       if (!baseRecord || !formValues.includesLater) return [edited];
       const edit = { base: baseRecord, edited };

@@ -19,6 +19,8 @@ interface RemoteSchedule {
   remoteInput: Partial<ScheduleInput>;
 }
 
+const NO_REMOTE_SCHEDULE: RemoteSchedule = { remoteInput: {} };
+
 function getScheduleInput(appointment: AppointmentRead, timezone: string): ScheduleInput {
   return {
     date: toLocalDate(appointment.start, timezone),
@@ -43,7 +45,7 @@ export function useRemoteSchedule(
   const currentRecord = useRecord("appointments", savedRecord?.id);
   const { touchedFields } = useFormState({ control });
   const input = useWatch({ control, compute: (values) => pick(values, SCHEDULE_INPUT_NAMES) });
-  if (!savedRecord || !currentRecord) return { remoteInput: {} };
+  if (!savedRecord || !currentRecord) return NO_REMOTE_SCHEDULE;
 
   const savedInput = getScheduleInput(savedRecord, timezone);
   const uneditedNames = SCHEDULE_INPUT_NAMES.filter(
