@@ -102,7 +102,7 @@ export function AppointmentRow({
   );
   const fullSubtitle = buildSubtitle(treatments.map((treatment) => treatment.name).join(", "));
   const isSubtitleTooLong =
-    isNarrow && Boolean(action) && fullSubtitle.length > MAX_SUBTITLE_LENGTH;
+    isNarrow && Boolean(action) && (hasDoneButton || fullSubtitle.length > MAX_SUBTITLE_LENGTH);
 
   return (
     <StatusChangeHighlight record={{ id: appointment.id, status: step || appointment.status }}>
@@ -116,7 +116,9 @@ export function AppointmentRow({
         leading={<AnimalAvatar animal={animal} size={COMPACT_AVATAR_SIZE} />}
         marks={
           <>
-            {step === "arrived" && <Badge isCompact tone="accent" label={t("visits.here")} />}
+            {step === "arrived" && !hasDoneButton && (
+              <Badge isCompact tone="accent" label={t("visits.here")} />
+            )}
             {step === "ready" && <Badge isCompact tone="success" label={t("visits.steps.ready")} />}
             {appointment.place === "home" && (
               <RowMark icon={House} color="accentText" label={t("appointments.places.home")} />

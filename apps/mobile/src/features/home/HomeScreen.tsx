@@ -72,9 +72,10 @@ export function HomeScreen(): ReactNode {
   );
   const hasManyPills = hasSwitch || access.boarding;
   const hasPillRow = hasManyPills && (shortcutNames.length > 1 || (hasSideRail && hasSwitch));
+  const phonePillWidth = hasPillRow ? "screen" : "content";
   const pillItems = <AttentionPills firstTradeName={firstTradeName} />;
   const pills = hasManyPills ? (
-    <ScrollingRow isFullWidth={hasPillRow && !hasSideRail}>{pillItems}</ScrollingRow>
+    <ScrollingRow width={hasSideRail ? "remaining" : phonePillWidth}>{pillItems}</ScrollingRow>
   ) : (
     pillItems
   );
@@ -100,9 +101,12 @@ export function HomeScreen(): ReactNode {
   const topItems = [
     ...notices,
     !hasSideRail && (
-      <View key="attention" className="-mt-1 flex-row flex-wrap gap-x-2 gap-y-1">
+      <View
+        key="attention"
+        className={`-mt-1 flex-row ${hasManyPills && !hasPillRow ? "" : "flex-wrap gap-x-2 gap-y-1"}`}
+      >
         {pills}
-        <HomeShortcuts names={shortcutNames} className={shortcutNames.length > 1 ? "grow" : ""} />
+        <HomeShortcuts names={shortcutNames} className="grow" />
       </View>
     ),
     access.manager && <SetupChecklist key="setup" />,
