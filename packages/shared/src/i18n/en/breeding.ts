@@ -166,12 +166,11 @@ export const breeding = {
     noChange: "No gain",
     progressCaption: "weighed",
     invalidGrams: "Enter whole grams, like 420.",
-    implausible: {
+    anomaly: {
       title_one: "Is this weight right?",
       title_other: "Are these weights right?",
-      line: "{{name}}: {{weight}} (last time {{previousWeight}})",
-      confirm: "Save anyway",
-      cancel: "Correct",
+      change: "{{name}}: {{weight}} (last time {{previousWeight}})",
+      species: "{{name}}: {{weight}} (very heavy)",
     },
     required: "Enter at least one weight.",
     saved_one: "1 weight saved",

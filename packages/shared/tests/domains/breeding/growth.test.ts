@@ -111,9 +111,7 @@ test.each([
   [370, "2027-05-02", []],
   [6500, "2027-06-26", []],
 ])("the warnings for %i g on %s are %j", (grams, measuredOn, expected) => {
-  const values = { measuredOn, clockTime: "08:00", gramsByAnimalId: { red: grams } };
+  const values = { measuredOn, gramsByAnimalId: { red: grams } };
 
-  expect(
-    listWeighingWarnings(buildNewbornCache(), values, { timezone: "UTC", weightUnit: "kg" }),
-  ).toEqual(expected);
+  expect(listWeighingWarnings(buildNewbornCache(), values, "kg")).toEqual(expected);
 });

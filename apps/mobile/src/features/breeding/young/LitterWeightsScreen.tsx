@@ -49,10 +49,10 @@ function WeighingProgress({
 
 function confirmWarnings(warnings: readonly string[]): Promise<boolean> {
   return confirmAction({
-    title: t("breeding.weights.implausible.title", { count: warnings.length }),
+    title: t("breeding.weights.anomaly.title", { count: warnings.length }),
     message: warnings.join("\n"),
-    confirmLabel: t("breeding.weights.implausible.confirm"),
-    cancelLabel: t("breeding.weights.implausible.cancel"),
+    confirmLabel: t("health.weight.anomaly.confirm"),
+    cancelLabel: t("health.weight.anomaly.cancel"),
   });
 }
 
@@ -72,7 +72,7 @@ function LitterWeightsForm({
   });
 
   async function saveWeights(values: LitterWeightsValues): Promise<false | void> {
-    const warnings = listWeighingWarnings(workspace.cache, values, { timezone, weightUnit });
+    const warnings = listWeighingWarnings(workspace.cache, values, weightUnit);
     if (warnings.length > 0 && !(await confirmWarnings(warnings))) return false;
 
     const mutations = buildLitterWeighing(workspace.cache, values, timezone);

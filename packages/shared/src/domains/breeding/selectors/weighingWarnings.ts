@@ -1,40 +1,26 @@
-import { getGrowth } from "./growth";
 import { formatWeight } from "../../../formatters/quantities";
 import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import { countDaysBetween } from "../../../time/time";
 import type { WeightUnit } from "../../../types/api";
-import { getMeasurementTime, type LitterWeightsValues } from "../schemas/litterWeights";
+import { findWeightAnomaly } from "../../records/selectors/weightAnomaly";
+import type { LitterWeightsValues } from "../schemas/litterWeights";
 
-const MAX_WEIGHT_RATIO = 2;
-const MAX_RATIO_INCREASE_PER_DAY = 0.4;
-
-/** The bounds are wide enough for any real growth, and catch a missing or an extra digit. */
-function isPlausibleRatio(weightRatio: number, elapsedDays: number): boolean {
-  return (
-    weightRatio >= 1 / MAX_WEIGHT_RATIO &&
-    weightRatio <= MAX_WEIGHT_RATIO + elapsedDays * MAX_RATIO_INCREASE_PER_DAY
-  );
-}
-
-/** One line for each weight that is implausible after the animal's previous one. */
+/** One line for each weight that is probably mistyped. */
 export function listWeighingWarnings(
   cache: RecordCache,
-  values: LitterWeightsValues,
-  { timezone, weightUnit }: { timezone: string; weightUnit: WeightUnit },
+  { measuredOn, gramsByAnimalId }: LitterWeightsValues,
+  weightUnit: WeightUnit,
 ): string[] {
-  const time = getMeasurementTime(values, timezone);
-  return Object.entries(values.gramsByAnimalId).flatMap(([animalId, grams]) => {
-    const { latestEntry } = getGrowth(cache, animalId, time);
-    if (grams === null || !latestEntry) return [];
-
+  return Object.entries(gramsByAnimalId).flatMap(([animalId, grams]) => {
+    const animal = cache.getRecord("animals", animalId);
+    if (!animal || grams === null) return [];
     const weightKg = grams / 1000;
-    const elapsedDays = countDaysBetween(latestEntry.measuredOn, values.measuredOn);
-    if (isPlausibleRatio(weightKg / latestEntry.weightKg, elapsedDays)) return [];
-    return t("breeding.weights.implausible.line", {
-      name: cache.getRecord("animals", animalId)?.name ?? "",
-      previousWeight: formatWeight(latestEntry.weightKg, weightUnit),
-      weight: formatWeight(weightKg, weightUnit),
-    });
+    const anomaly = findWeightAnomaly(cache, animal, { measuredOn, weightKg });
+    if (!anomaly) return [];
+
+    const texts = { name: animal.name, weight: formatWeight(weightKg, weightUnit) };
+    if (anomaly.kind === "species") return t("breeding.weights.anomaly.species", texts);
+    const previousWeight = formatWeight(anomaly.previousEntry.weightKg, weightUnit);
+    return t("breeding.weights.anomaly.change", { ...texts, previousWeight });
   });
 }
