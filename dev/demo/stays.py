@@ -43,6 +43,7 @@ def add_stay(
             animal_id=animal.id,
             client_id=animal.client_id,
             box_id=box.id,
+            box_moves=[],
             kind=kind,
             rate_minor=kennel.organisation.get_stay_rate(kind),
             planned_in=interval.start,
