@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 from starlette.datastructures import MutableHeaders
 
 from faunaday.core.enums import Permission, Role
+from faunaday.core.sync_versions import get_allocated_sync_version
 from faunaday.core.tokens import AccessClaims
 from faunaday.models.membership import Membership
 from faunaday.models.organisation import Organisation
@@ -41,3 +42,8 @@ class RequestContext:
     @property
     def is_operator(self) -> bool:
         return self.membership.role == Role.OPERATOR
+
+    @property
+    def sync_version(self) -> int:
+        """The organisation's latest version, including this transaction's flushed writes."""
+        return get_allocated_sync_version(self.db_session) or self.organisation.latest_sync_version

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from faunaday.config import Settings
 from faunaday.core.errors import RateLimitError
+from faunaday.core.text import join_names
 from faunaday.core.time import to_local_date
 from faunaday.identity.memberships.owner_emails import list_owner_emails
 from faunaday.infrastructure.documents.calendar_file import build_calendar_file
@@ -148,7 +149,7 @@ def _describe_cancellation_effect(summary: BookingSummary) -> str:
 
 
 def _format_visitor_name(summary: BookingSummary) -> str:
-    return f"{summary.request.first_name} {summary.request.last_name}".strip()
+    return join_names(summary.request.first_name, summary.request.last_name)
 
 
 def _describe_booking(summary: BookingSummary) -> str:

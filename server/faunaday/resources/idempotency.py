@@ -4,7 +4,6 @@ from sqlalchemy import select
 from faunaday.access.context import RequestContext
 from faunaday.core.models import SyncedRecord
 from faunaday.core.schemas import RecordRead
-from faunaday.core.sync_versions import get_allocated_sync_version
 from faunaday.models.idempotency_record import IdempotencyRecord
 from faunaday.read_schemas.collections import COLLECTIONS_BY_MODEL, COLLECTIONS_BY_NAME
 from faunaday.resources.records import get_record
@@ -42,10 +41,7 @@ def complete_write(
                 record_id=record.id,
             )
         )
-    sync_version = (
-        get_allocated_sync_version(context.db_session) or context.organisation.latest_sync_version
-    )
-    context.caller.response_headers[SYNC_VERSION_HEADER] = str(sync_version)
+    context.caller.response_headers[SYNC_VERSION_HEADER] = str(context.sync_version)
     return serialise_record(context, record, read_schema)
 
 

@@ -7,7 +7,6 @@ from typing import TypeVar
 
 from faunaday.access.context import RequestContext
 from faunaday.core.access_rules import CALENDAR_MANAGER_ACCESS
-from faunaday.core.sync_versions import get_allocated_sync_version
 from faunaday.resources.contexts import open_read_context, open_write_context
 from faunaday.resources.idempotency import SYNC_VERSION_HEADER
 from faunaday.resources.task_runners import TaskContext
@@ -31,10 +30,5 @@ def open_read_transaction(task: TaskContext) -> AbstractContextManager[RequestCo
 def open_batch(task: TaskContext) -> Iterator[RequestContext]:
     with open_write_context(task.database, task.caller, CALENDAR_MANAGER_ACCESS) as context:
         yield context
-        task.caller.response_headers[SYNC_VERSION_HEADER] = str(get_sync_version(context))
+        task.caller.response_headers[SYNC_VERSION_HEADER] = str(context.sync_version)
     time.sleep(_BATCH_INTERVAL_SECONDS)
-
-
-def get_sync_version(context: RequestContext) -> int:
-    allocated_version = get_allocated_sync_version(context.db_session)
-    return allocated_version or context.organisation.latest_sync_version

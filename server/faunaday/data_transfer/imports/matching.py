@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from faunaday.access.context import RequestContext
+from faunaday.core.text import join_names
 from faunaday.data_transfer.imports.drafts import AnimalDraft, ClientDraft, Draft
 from faunaday.data_transfer.imports.folding import fold_text
 from faunaday.data_transfer.imports.identity import MAX_CANDIDATE_COUNT, ClientIdentity
@@ -58,7 +59,7 @@ class RecordMatcher:
         if context.organisation.latest_sync_version == self.sync_version:
             return
         for row in self._fetch_changes(context, Client, _CLIENT_COLUMNS):
-            name = f"{row.first_name} {row.last_name}".strip()
+            name = join_names(row.first_name, row.last_name)
             identity = ClientIdentity.from_details(name, row.email, row.phone, row.address)
             client = _StoredClient(row.id, identity)
             for key in filter(None, (row.source_key, identity.name, *identity.list_contact_keys())):

@@ -10,7 +10,6 @@ from faunaday.core.errors import ConflictError, InvalidFieldError
 from faunaday.core.time import get_current_time
 from faunaday.data_transfer.imports import writer
 from faunaday.data_transfer.imports.batches import (
-    get_sync_version,
     open_batch,
     open_read_transaction,
     split_batches,
@@ -65,7 +64,7 @@ def run_import(task: TaskContext, *, upload: ImportUpload) -> ImportResult:
             matcher.load_changes(context)
             yield context, _get_or_create_run(context, import_id, upload.file_name)
             # The file's drafts are already distinct, so the matcher skips their versions.
-            matcher.sync_version = get_sync_version(context)
+            matcher.sync_version = context.sync_version
 
     for clients in split_batches(parsed_file.clients):
         with open_run_batch() as (context, run):

@@ -1,6 +1,7 @@
 import re
 from dataclasses import dataclass
 
+from faunaday.core.text import collapse_whitespace
 from faunaday.data_transfer.imports.files.delimited import read_delimited_rows
 from faunaday.data_transfer.imports.files.limits import MAX_HEADER_LENGTH, MAX_LEADING_ROW_COUNT
 from faunaday.data_transfer.imports.files.rows import Row, RowCollector, SheetSource, has_data_value
@@ -69,7 +70,7 @@ def build_table(name: str, rows: list[Row]) -> Table | None:
         if headers and any(extra_cells := row.cells[len(headers) :]):
             irregular_rows.append((Row(row.number, extra_cells), ImportProblemCause.EXTRA_CELLS))
         row.cells.extend([""] * (column_count - len(row.cells)))
-    labels = [" ".join(header.split())[:MAX_HEADER_LENGTH] for header in headers]
+    labels = [collapse_whitespace(header)[:MAX_HEADER_LENGTH] for header in headers]
     return Table(name, labels + [""] * (column_count - len(labels)), data_rows, irregular_rows)
 
 

@@ -1,6 +1,8 @@
 import re
 from typing import NamedTuple
 
+from faunaday.core.text import collapse_whitespace, join_names
+
 _TITLE_WORD = (
     r"(?:mrs?|ms|mx|miss|dr|prof|rev|sir|herrn?|frau|mme|mlle|madame|monsieur|sig(?:\.ra|nora?)?"
     r"|dott(?:\.ssa)?|sra?|srta|dra|dhr|mevr)\b\.?"
@@ -31,7 +33,7 @@ def parse_person_name(full_name: str, first_name: str, last_name: str) -> Person
     title, given_name = split_title(first_name)
     if not (given_name and last_name):
         # "Mrs Marsh" stays whole, because mail greets a client by the first name.
-        return PersonName(f"{first_name} {last_name}".strip(), "", notes)
+        return PersonName(join_names(first_name, last_name), "", notes)
     return PersonName(given_name, last_name, [f"Title: {title}", *notes] if title else notes)
 
 
@@ -41,7 +43,7 @@ def _split_full_name(full_name: str) -> tuple[str, str]:
         last_name, first_name = (part.strip() for part in full_name.split(","))
         if first_name and last_name:
             return first_name, last_name
-    title, name = split_title(" ".join(full_name.split()))
+    title, name = split_title(collapse_whitespace(full_name))
     first_name = _FIRST_NAME.findall(name)[0]
     return f"{title} {first_name}".strip(), name.removeprefix(first_name).strip()
 
