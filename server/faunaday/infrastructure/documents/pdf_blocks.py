@@ -84,6 +84,8 @@ def create_animal_card(
             ("BOTTOMPADDING", *_ALL_CELLS, _GAP),
         ]
     )
+    # KeepInFrame ignores its own spaceAfter, and uses that of its content.
+    card.spaceAfter = _GAP
     return platypus.KeepInFrame(width, _MAX_CARD_HEIGHT, [card], mode="shrink")
 
 
