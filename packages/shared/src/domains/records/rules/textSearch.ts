@@ -22,7 +22,7 @@ export function foldText(text: string): string {
     .replace(/['’‘`ʼ]/g, "");
 }
 
-function isNumberQuery(query: string): boolean {
+export function isNumberQuery(query: string): boolean {
   return NUMBER_QUERY_PATTERN.test(query);
 }
 

@@ -1,4 +1,5 @@
 /** One search over clients and their animals, by name, phone, email or microchip. */
+import { getClientSortKey } from "./clients";
 import { formatClientName } from "../../../formatters/names";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "../../../types/api";
@@ -6,6 +7,7 @@ import {
   createTextMatcher,
   extractDigits,
   foldText,
+  isNumberQuery,
   normaliseMicrochip,
 } from "../rules/textSearch";
 
@@ -66,7 +68,7 @@ function buildEntries(
   const clientEntries = clients.map((client) => ({
     record: client,
     text: [clientTexts.get(client.id), animalTextsByClientId.get(client.id)].join(""),
-    sortKey: foldText(`${client.lastName}\n${client.firstName}`.trim()),
+    sortKey: getClientSortKey(client),
   }));
   return {
     clients,
@@ -93,7 +95,8 @@ function filterEntries<R>(
   { limit, isIncluded = () => true }: SearchOptions<R> = {},
 ): R[] {
   const matchesText = createTextMatcher(query);
-  const prefix = foldText(query.trim());
+  // A number has no prefix ranking, so its scan can stop at limit.
+  const prefix = isNumberQuery(query) ? "" : foldText(query.trim());
   const prefixMatches: R[] = [];
   const otherMatches: R[] = [];
   for (const { record, text, sortKey } of entries) {
