@@ -39,10 +39,16 @@ interface ColumnListProps {
   columns: readonly (readonly (ReactElement | false)[])[];
   /** The columns scroll to their top when this changes. */
   scrollResetKey?: string;
+  /** How far beyond the viewport items are mounted. */
+  drawDistance?: number;
 }
 
 /** Virtualised columns, side by side on a wide window and concatenated on a narrow one. */
-export function ColumnList({ columns, scrollResetKey }: ColumnListProps): ReactNode {
+export function ColumnList({
+  columns,
+  scrollResetKey,
+  drawDistance = DRAW_DISTANCE,
+}: ColumnListProps): ReactNode {
   const insets = useSafeAreaInsets();
   const filledColumns = columns.map(compact).filter((items) => items.length > 0);
   const lists = useHasColumns() ? filledColumns : [filledColumns.flat()];
@@ -64,7 +70,7 @@ export function ColumnList({ columns, scrollResetKey }: ColumnListProps): ReactN
             keyExtractor={getItemKey}
             getItemType={getItemType}
             renderItem={renderItem}
-            drawDistance={DRAW_DISTANCE}
+            drawDistance={drawDistance}
             contentContainerStyle={{
               paddingHorizontal: listPadding,
               paddingTop: spacing.screenTop,

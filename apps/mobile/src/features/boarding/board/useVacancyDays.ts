@@ -10,7 +10,7 @@ import type { WeekStripDay } from "@/components/ui/WeekStrip";
 import { useNowMs } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveLocation } from "@/stores/workspace";
-import { useFontScale } from "@/theme/fontScale";
+import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 
 /** A narrower day shows only the number. */
 const MIN_CAPTION_WIDTH = 49;
@@ -50,7 +50,8 @@ export function useVacancyDays(
   dayCount: number,
   stripWidth: number,
 ): WeekStripDay[] {
-  const isCompact = stripWidth / dayCount < MIN_CAPTION_WIDTH * useFontScale();
+  const fontScale = Math.min(useFontScale(), MAX_HEADER_FONT_SCALE);
+  const isCompact = stripWidth / dayCount < MIN_CAPTION_WIDTH * fontScale;
   return useOccupancySummaries(firstDate, dayCount).map((summary) =>
     describeVacancies(summary.date, summary, isCompact),
   );

@@ -30,6 +30,7 @@ import type { BoardViewProps } from "../board/boardViews";
 const MIN_COLUMN_WIDTH = 460;
 const MAX_COLUMN_COUNT = 3;
 const MIN_COLUMN_ROW_COUNT = 8;
+const DRAW_DISTANCE = 400;
 
 export function RoundStrip(): ReactNode {
   const today = useToday();
@@ -108,5 +109,11 @@ export function RoundView({ width, onOpenStay }: BoardViewProps): ReactNode {
     ...firstRows,
     <UndoHint key="undoHint" stays={stays} datedRound={datedRound} />,
   ];
-  return <ColumnList columns={[firstColumn, ...otherColumns]} scrollResetKey={datedRound.round} />;
+  return (
+    <ColumnList
+      columns={[firstColumn, ...otherColumns]}
+      scrollResetKey={datedRound.round}
+      drawDistance={DRAW_DISTANCE}
+    />
+  );
 }
