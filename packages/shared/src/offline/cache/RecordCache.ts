@@ -3,6 +3,7 @@ import { cloneDeep, groupBy, isEqual } from "es-toolkit";
 import { mergePatchFields } from "./listFields";
 import { addMissingFields } from "./missingFields";
 import { RecordTable, type IndexKeyFunction } from "./RecordTable";
+import { internSharedIds } from "./sharedIds";
 import type { AnyRecord, CollectionName, RecordOf, RecordPatch } from "../../types/records";
 
 export interface CacheEntry {
@@ -10,11 +11,15 @@ export interface CacheEntry {
   record: AnyRecord;
 }
 
+/** Every fetched or stored record passes through this, so it also interns their ids. */
 export function listCacheEntries(recordsByCollection: {
   [C in CollectionName]?: readonly RecordOf<C>[];
 }): CacheEntry[] {
   return (Object.entries(recordsByCollection) as [CollectionName, AnyRecord[]][]).flatMap(
-    ([collection, records]) => records.map((record) => ({ collection, record })),
+    ([collection, records]) => {
+      records.forEach(internSharedIds);
+      return records.map((record) => ({ collection, record }));
+    },
   );
 }
 

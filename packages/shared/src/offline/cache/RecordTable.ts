@@ -6,15 +6,11 @@ interface TableRecord {
   deletedAt: string | null;
 }
 
-interface Bucket<R> {
-  records: R[];
-  /** Set once records has been returned to a caller. The next change then copies the array. */
-  isShared: boolean;
-}
-
-type Index<R> = Map<unknown, Bucket<R>>;
+type Index<R> = Map<unknown, R[]>;
 
 const NO_RECORDS: readonly never[] = [];
+/** The lists of an index that a caller holds. A change copies such a list first. */
+const returnedLists = new WeakSet<unknown[]>();
 
 /**
  * One collection's records. An index is built on first use and then kept current. A returned array
@@ -56,10 +52,10 @@ export class RecordTable<R extends TableRecord> {
   }
 
   listByKey(getKeys: IndexKeyFunction<R>, key: unknown): readonly R[] {
-    const bucket = this.getIndex(getKeys).get(key);
-    if (!bucket) return NO_RECORDS;
-    bucket.isShared = true;
-    return bucket.records;
+    const records = this.getIndex(getKeys).get(key);
+    if (!records) return NO_RECORDS;
+    returnedLists.add(records);
+    return records;
   }
 
   listKeys(getKeys: IndexKeyFunction<R>): unknown[] {
@@ -83,25 +79,26 @@ export class RecordTable<R extends TableRecord> {
   }
 }
 
-function getWritableRecords<R>(bucket: Bucket<R>): R[] {
-  if (bucket.isShared) bucket.records = [...bucket.records];
-  bucket.isShared = false;
-  return bucket.records;
+function getWritableList<R>(index: Index<R>, key: unknown, records: R[]): R[] {
+  if (!returnedLists.has(records)) return records;
+  const copy = [...records];
+  index.set(key, copy);
+  return copy;
 }
 
 function addToIndex<R>(index: Index<R>, getKeys: IndexKeyFunction<R>, record: R): void {
   for (const key of getKeys(record)) {
-    const bucket = index.get(key);
-    if (!bucket) index.set(key, { records: [record], isShared: false });
+    const records = index.get(key);
+    if (!records) index.set(key, [record]);
     // getKeys may return the same key twice.
-    else if (bucket.records.at(-1) !== record) getWritableRecords(bucket).push(record);
+    else if (records.at(-1) !== record) getWritableList(index, key, records).push(record);
   }
 }
 
 function removeFromIndex<R>(index: Index<R>, getKeys: IndexKeyFunction<R>, record: R): void {
   for (const key of getKeys(record)) {
-    const bucket = index.get(key);
-    const recordIndex = bucket?.records.indexOf(record) ?? -1;
-    if (bucket && recordIndex >= 0) getWritableRecords(bucket).splice(recordIndex, 1);
+    const records = index.get(key) ?? [];
+    const recordIndex = records.indexOf(record);
+    if (recordIndex >= 0) getWritableList(index, key, records).splice(recordIndex, 1);
   }
 }
