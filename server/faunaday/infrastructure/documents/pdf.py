@@ -1,6 +1,7 @@
 from collections.abc import Callable, Iterable, Sequence
 from functools import partial
 from io import BytesIO
+from pathlib import Path
 
 from reportlab import platypus
 from reportlab.lib.pagesizes import A4, LETTER, landscape
@@ -103,9 +104,16 @@ class PdfDocument:
                 ]
             )
 
-    def add_facts(self, facts: Iterable[tuple[str, str | None]], *, column_count: int = 3) -> None:
+    def add_facts(
+        self,
+        facts: Iterable[tuple[str, str | None]],
+        *,
+        column_count: int = 3,
+        photo_path: Path | None = None,
+    ) -> None:
         """Add a grid of (label, value) pairs, omitting those without a value.
 
+        The photo at photo_path, if it can be decoded, fills the first column.
         A grid cell cannot continue on the next page, so long values follow at full width.
         """
         values = [(label, collapse_whitespace(value)) for label, value in facts if value]
@@ -117,7 +125,18 @@ class PdfDocument:
             for label, value in values
             if len(value) <= _MAX_GRID_VALUE_LENGTH
         ]
-        self._add_grid(cells, column_count)
+        column_width = self._content_width / column_count
+        photo = photo_path and load_photo(
+            photo_path, max_width=column_width - 2 * _BLOCK_GAP, max_height=column_width
+        )
+        if photo:
+            row = [photo, _create_grid(cells, column_count - 1, column_width)]
+            widths = [column_width, self._content_width - column_width]
+            self._flowables.append(
+                platypus.Table([row], widths, style=_GRID_STYLE, splitInRow=True)
+            )
+        else:
+            self._flowables += _create_grid(cells, column_count, column_width)
         for label, value in values:
             if len(value) > _MAX_GRID_VALUE_LENGTH:
                 self.add_labelled_text(label, value)
@@ -136,7 +155,8 @@ class PdfDocument:
 
     def add_photos(self, photos: Iterable[Photo], *, column_count: int = 2) -> None:
         """Add a grid of photos. A note replaces a file that is missing or cannot be decoded."""
-        max_width = self._content_width / column_count - _BLOCK_GAP
+        column_width = self._content_width / column_count
+        max_width = column_width - _BLOCK_GAP
         cells = [
             [
                 load_photo(photo.path, max_width=max_width, max_height=_PHOTO_MAX_HEIGHT)
@@ -146,7 +166,7 @@ class PdfDocument:
             ]
             for photo in photos
         ]
-        self._add_grid(cells, column_count)
+        self._flowables += _create_grid(cells, column_count, column_width)
 
     def add_figure(self, create_figure: Callable[[float], platypus.Flowable]) -> None:
         """Add a custom drawing. create_figure receives the available width in points."""
@@ -183,13 +203,12 @@ class PdfDocument:
             flowables[-1].spaceAfter = _BLOCK_GAP
             self._flowables += flowables
 
-    def _add_grid(self, cells: list[list[platypus.Flowable]], column_count: int) -> None:
-        column_width = self._content_width / column_count
-        for index in range(0, len(cells), column_count):
-            row = cells[index : index + column_count]
-            self._flowables.append(
-                platypus.Table([row], column_width, style=_GRID_STYLE, hAlign="LEFT")
-            )
+
+def _create_grid(
+    cells: list[list[platypus.Flowable]], column_count: int, column_width: float
+) -> list[platypus.Flowable]:
+    rows = [cells[index : index + column_count] for index in range(0, len(cells), column_count)]
+    return [platypus.Table([row], column_width, style=_GRID_STYLE, hAlign="LEFT") for row in rows]
 
 
 def _create_lines(lines: Iterable[str], style: ParagraphStyle) -> list[platypus.Flowable]:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from functools import partial
+from pathlib import Path
 from uuid import UUID
 
 from faunaday.access.context import RequestContext
@@ -11,7 +12,6 @@ from faunaday.core.weights import KILOGRAMS_PER_POUND, WeightUnit
 from faunaday.infrastructure.documents.letterhead import Letterhead
 from faunaday.infrastructure.documents.line_chart import draw_line_chart
 from faunaday.infrastructure.documents.pdf import PdfDocument
-from faunaday.infrastructure.documents.pdf_photos import Photo
 from faunaday.infrastructure.documents.tables import Column
 from faunaday.infrastructure.file_storage import get_thumbnail_path
 from faunaday.models.animal import Animal
@@ -33,15 +33,11 @@ def has_buyer_pack(context: RequestContext, animal: Animal) -> bool:
     return is_bred_here and Permission.BREEDING in context.permissions
 
 
-def add_profile_photo(
-    document: PdfDocument, context: RequestContext, settings: Settings, animal: Animal
-) -> None:
-    photos = context.db_session.scalars(
+def find_photo_path(context: RequestContext, settings: Settings, animal: Animal) -> Path | None:
+    media = context.db_session.scalar(
         select_active_records(context, Media).where(Media.id == animal.profile_media_id)
     )
-    document.add_photos(
-        (Photo(get_thumbnail_path(settings, media)) for media in photos), column_count=3
-    )
+    return get_thumbnail_path(settings, media) if media else None
 
 
 def add_growth_chart(document: PdfDocument, entries: Sequence[WeightEntry]) -> None:

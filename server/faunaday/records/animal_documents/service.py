@@ -1,6 +1,7 @@
 """The animal's record for its client. It omits notes and alerts, which are written for staff."""
 
 from functools import partial
+from pathlib import Path
 from uuid import UUID
 
 from faunaday.access.context import RequestContext
@@ -44,9 +45,8 @@ def _render_record(context: RequestContext, settings: Settings, animal_id: UUID)
     is_pack = buyer_pack.has_buyer_pack(context, animal)
     kind = "Buyer's pack" if is_pack else "Animal record"
     document = PdfDocument(letterhead, title=animal.name, subtitle=f"{kind}, issued {today}")
-    if is_pack:
-        buyer_pack.add_profile_photo(document, context, settings, animal)
-    add_record_sections(document, context, animal)
+    photo_path = buyer_pack.find_photo_path(context, settings, animal) if is_pack else None
+    add_record_sections(document, context, animal, photo_path=photo_path)
     if is_pack:
         buyer_pack.add_breeder_sections(document, context, letterhead, animal)
     return build_animal_document(document, animal, title="record")
@@ -55,8 +55,14 @@ def _render_record(context: RequestContext, settings: Settings, animal_id: UUID)
 ANIMAL_RECORD = DocumentType(CALENDAR_ACCESS, _render_record)
 
 
-def add_record_sections(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
-    _add_details(document, context, animal)
+def add_record_sections(
+    document: PdfDocument,
+    context: RequestContext,
+    animal: Animal,
+    *,
+    photo_path: Path | None = None,
+) -> None:
+    _add_details(document, context, animal, photo_path)
     if Permission.BREEDING in context.permissions and (animal.dam_id or animal.sire_id):
         document.add_heading("Pedigree")
         document.add_figure(partial(create_pedigree_chart, list_generations(context, animal)))
@@ -64,7 +70,9 @@ def add_record_sections(document: PdfDocument, context: RequestContext, animal: 
     _add_weights(document, context, animal)
 
 
-def _add_details(document: PdfDocument, context: RequestContext, animal: Animal) -> None:
+def _add_details(
+    document: PdfDocument, context: RequestContext, animal: Animal, photo_path: Path | None
+) -> None:
     formats = document.formats
     handed_over_on = animal.handed_over_on if Permission.BREEDING in context.permissions else None
     document.add_facts(
@@ -83,6 +91,7 @@ def _add_details(document: PdfDocument, context: RequestContext, animal: Animal)
             ("Handed over", formats.format_optional_date(handed_over_on)),
         ],
         column_count=4,
+        photo_path=photo_path,
     )
 
 
