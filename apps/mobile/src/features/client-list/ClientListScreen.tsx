@@ -84,6 +84,7 @@ export function ClientListScreen({ selection, onOpenRecord }: ClientListScreenPr
         renderRecord={(record) => (
           <RecordRow
             record={record}
+            query={query}
             isSelected={record.id === selectedId}
             detailColumnCount={detailColumnCount}
             offersRebooking={filter === "rebook"}

@@ -1,4 +1,5 @@
 import { listLivingClientAnimals } from "@faunaday/shared/domains/records/selectors/animals";
+import { findHiddenMatch } from "@faunaday/shared/domains/records/selectors/searchMatch";
 import { formatClientName, formatMicrochip, joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
@@ -39,6 +40,8 @@ function listDetails(cache: RecordCache, record: ListedRecord): (string | null |
 
 interface RecordRowProps {
   record: ListedRecord;
+  /** The search text. The row adds the value that matches it, unless that is already shown. */
+  query: string;
   /** Whether the detail pane shows this record. */
   isSelected?: boolean;
   detailColumnCount?: number;
@@ -49,6 +52,7 @@ interface RecordRowProps {
 
 export function RecordRow({
   record,
+  query,
   isSelected,
   detailColumnCount = 0,
   offersRebooking,
@@ -64,9 +68,16 @@ export function RecordRow({
   const animal = isAnimal(record) ? record : undefined;
   const name = isAnimal(record) ? record.name : formatClientName(record);
   const hasColumns = detailColumnCount > 0;
+  const columnDetails = details.slice(0, detailColumnCount);
+  const inlineDetail = hasColumns ? null : details.find(Boolean);
+  const visibleText = joinDetails(name, inlineDetail, ...columnDetails);
+  const hiddenMatch = useCacheSelector((cache) =>
+    findHiddenMatch(cache, record, { query, visibleText }),
+  );
 
-  function getSubtitle(): string | null | undefined {
-    if (!rebooking) return hasColumns ? null : details.find(Boolean);
+  function getSubtitle(): string {
+    if (!rebooking)
+      return joinDetails(inlineDetail, !columnDetails.includes(hiddenMatch) && hiddenMatch);
     const lastDate = toLocalDate(rebooking.lastVisit.start, timezone);
     const count = Math.round(countDaysBetween(lastDate, today) / 7);
     return joinDetails(
@@ -96,7 +107,7 @@ export function RecordRow({
         }
         trailing={
           <>
-            <DetailCells values={details.slice(0, detailColumnCount)} />
+            <DetailCells values={columnDetails} />
             {!rebooking && (
               <LastCell hasFixedWidth={hasColumns}>
                 <DebtBadge

@@ -64,7 +64,7 @@ export function SearchOverview({
           <ListCard>
             {records.slice(0, rowCount).map((record, index) => (
               // Keyed by index, so that a keystroke updates the rows instead of replacing them.
-              <RecordRow key={index} record={record} onOpen={pushRecordScreen} />
+              <RecordRow key={index} record={record} query={query} onOpen={pushRecordScreen} />
             ))}
           </ListCard>
         </Fragment>

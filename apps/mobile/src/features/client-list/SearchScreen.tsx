@@ -79,7 +79,9 @@ function SearchResults({ query }: { query: string }): ReactNode {
         expandedGroup && <SectionHeader title={expandedGroup.title} action={collapseAction} />
       }
       emptyState={<EmptySearchState query={query} />}
-      renderRecord={(record) => <RecordRow record={record} onOpen={pushRecordScreen} />}
+      renderRecord={(record) => (
+        <RecordRow record={record} query={query} onOpen={pushRecordScreen} />
+      )}
     />
   );
 }

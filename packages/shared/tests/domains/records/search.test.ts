@@ -1,5 +1,6 @@
 import { parseClientQuery } from "../../../src/domains/records/schemas/client";
 import { searchAnimals, searchClients } from "../../../src/domains/records/selectors/search";
+import { findHiddenMatch } from "../../../src/domains/records/selectors/searchMatch";
 import { buildPatch } from "../../../src/offline/queue/mutationBuilders";
 import { buildAnimal, buildCache, buildClient } from "../../support/records";
 
@@ -35,9 +36,23 @@ test.each([
   ["мурка", ["lucja"]],
   ["999 000 012 345 678", ["lucja"]],
   ["zzz", []],
+  ["amp", []],
+  ["example.com", ["lucja"]],
   ["", ["niccolo", "lucja"]],
 ])("searching %j finds %j", (query, expectedIds) => {
   expect(searchClients(createCache(), query).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+test.each([
+  ["sorby", undefined],
+  ["900456", "07700 900456"],
+  ["lucja ls@", "ls@example.com"],
+  ["012345678", "999 000 012 345 678"],
+])("the hidden match of %j is %j", (query, expectedValue) => {
+  const cache = createCache();
+  const client = cache.getRecord("clients", "lucja");
+
+  expect(findHiddenMatch(cache, client, { query, visibleText: "Łucja Sørby" })).toBe(expectedValue);
 });
 
 test("an animal is found by its client's name", () => {

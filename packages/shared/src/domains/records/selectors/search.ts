@@ -34,6 +34,9 @@ interface SearchEntries {
   animalEntries: SearchEntry<AnimalRead>[];
 }
 
+const EMAIL_DOMAIN_PATTERN = /@.*/;
+const EMAIL_QUERY_PATTERN = /[@.]/;
+
 const entriesByCache = new WeakMap<RecordCache, SearchEntries>();
 
 function buildAnimalText({ name, microchip }: AnimalRead): string {
@@ -89,12 +92,19 @@ function getEntries(cache: RecordCache): SearchEntries {
   return entries;
 }
 
+/** Most clients share a few email domains, so only a query with "@" or "." can match a domain. */
+function createEntryMatcher(query: string): (text: string) => boolean {
+  const matchesText = createTextMatcher(query);
+  if (query === "" || EMAIL_QUERY_PATTERN.test(query)) return matchesText;
+  return (text) => matchesText(text) && matchesText(text.replace(EMAIL_DOMAIN_PATTERN, ""));
+}
+
 function filterEntries<R>(
   entries: readonly SearchEntry<R>[],
   query: string,
   { limit, isIncluded = () => true }: SearchOptions<R> = {},
 ): R[] {
-  const matchesText = createTextMatcher(query);
+  const matchesText = createEntryMatcher(query);
   // A number has no prefix ranking, so its scan can stop at limit.
   const prefix = isNumberQuery(query) ? "" : foldText(query.trim());
   const prefixMatches: R[] = [];
