@@ -5,17 +5,15 @@ import { RecordList } from "./RecordList";
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
 import type { Paging } from "./usePaging";
-import { ListCard } from "../ui/Card";
-import { SectionHeader } from "../ui/Section";
 
 interface CardListScreenProps<Row> {
   title: string;
   subtitle?: string;
   headerAction?: ReactNode;
   rows: readonly Row[];
-  /** Returns a ListItem. Each one gets its own card. */
+  /** Returns a ListItem. */
   renderRow: (row: Row) => ReactNode;
-  /** Consecutive rows with the same title form a group under that heading. */
+  /** Consecutive rows with the same title form one card under that heading. */
   getGroupTitle?: (row: Row) => string;
   emptyState: ReactNode;
   paging?: Paging;
@@ -42,13 +40,6 @@ export function CardListScreen<Row extends { id: string }>({
   scrollResetKey,
   floatingButton,
 }: CardListScreenProps<Row>): ReactNode {
-  const groupTitles = getGroupTitle ? rows.map(getGroupTitle) : [];
-  const items = rows.map((row, index) => ({
-    id: row.id,
-    row,
-    heading: groupTitles[index] === groupTitles[index - 1] ? undefined : groupTitles[index],
-  }));
-
   return (
     <Screen
       header={
@@ -61,17 +52,14 @@ export function CardListScreen<Row extends { id: string }>({
     >
       {toolbar && <View className="px-screenHorizontal pb-1 pt-3">{toolbar}</View>}
       <RecordList
+        isOneCard
         scrollResetKey={scrollResetKey}
         paging={paging}
-        records={items}
+        records={rows}
         header={listHeader}
         emptyState={emptyState}
-        renderRecord={({ row, heading }) => (
-          <View className="gap-2.5">
-            {heading !== undefined && <SectionHeader title={heading} />}
-            <ListCard>{renderRow(row)}</ListCard>
-          </View>
-        )}
+        renderRecord={renderRow}
+        getGroupTitle={getGroupTitle}
       />
     </Screen>
   );

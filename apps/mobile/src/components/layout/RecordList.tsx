@@ -9,6 +9,7 @@ import type { Paging } from "./usePaging";
 import { VirtualList } from "./VirtualList";
 import { CardRow } from "../ui/CardRow";
 import { FLOATING_BUTTON_CLEARANCE } from "../ui/FloatingButton";
+import { SectionHeader } from "../ui/Section";
 
 const CONTENT_STYLE: ViewStyle = {
   width: "100%",
@@ -24,7 +25,7 @@ function ListCell({ children }: PropsWithChildren): ReactNode {
 
 interface RecordListProps<Row> {
   records: readonly Row[];
-  renderRecord: (record: Row) => ReactElement;
+  renderRecord: (record: Row) => ReactNode;
   emptyState: ReactNode;
   /** Rendered above the rows, inside the scroll view. */
   header?: ReactNode;
@@ -34,6 +35,8 @@ interface RecordListProps<Row> {
   paging?: Paging;
   /** Shows the records as the rows of one card. Otherwise renderRecord returns a card for each. */
   isOneCard?: boolean;
+  /** With isOneCard, consecutive records with the same title form one card under that heading. */
+  getGroupTitle?: (record: Row) => string;
   /** For rows that add columns on a wide window. */
   isFullWidth?: boolean;
   testID?: string;
@@ -48,12 +51,29 @@ export function RecordList<Row extends { id: string }>({
   scrollResetKey,
   paging,
   isOneCard,
+  getGroupTitle,
   isFullWidth,
   testID,
 }: RecordListProps<Row>): ReactNode {
   if (records.length === 0 && !header) {
     return (
       <ScreenScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>{emptyState}</ScreenScrollView>
+    );
+  }
+
+  const groupTitles = getGroupTitle ? records.map(getGroupTitle) : [];
+
+  function renderCardRow(record: Row, index: number): ReactElement {
+    const title = groupTitles[index];
+    const isFirst = index === 0 || title !== groupTitles[index - 1];
+    const isLast = index === records.length - 1 || title !== groupTitles[index + 1];
+    return (
+      <View className="gap-2.5 px-screenHorizontal">
+        {isFirst && title !== undefined && <SectionHeader title={title} />}
+        <CardRow isFirst={isFirst} isLast={isLast}>
+          {renderRecord(record)}
+        </CardRow>
+      </View>
     );
   }
 
@@ -68,15 +88,7 @@ export function RecordList<Row extends { id: string }>({
       onEndReachedThreshold={3}
       keyExtractor={(record) => record.id}
       renderItem={({ item, index }) =>
-        isOneCard ? (
-          <View className="px-screenHorizontal">
-            <CardRow isFirst={index === 0} isLast={index === records.length - 1}>
-              {renderRecord(item)}
-            </CardRow>
-          </View>
-        ) : (
-          <ListCell>{renderRecord(item)}</ListCell>
-        )
+        isOneCard ? renderCardRow(item, index) : <ListCell>{renderRecord(item)}</ListCell>
       }
       ListHeaderComponent={header ? <ListCell>{header}</ListCell> : undefined}
       ListEmptyComponent={<ListCell>{emptyState}</ListCell>}

@@ -1,22 +1,17 @@
-import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import { toLocalDate } from "@faunaday/shared/time/time";
-import type { AnimalRead } from "@faunaday/shared/types/api";
 import { sortBy } from "es-toolkit";
 import { router } from "expo-router";
-import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import type { ReactNode } from "react";
 
 import { CardListScreen } from "@/components/layout/CardListScreen";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
-import { ListCard } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { PreviewSection } from "@/components/ui/PreviewSection";
-import { Section } from "@/components/ui/Section";
 import type { HistoryEntry } from "@/features/animals/HistoryEntry";
 import { HistoryNotice } from "@/features/sync-status/HistoryNotice";
 import { useToday } from "@/stores/clock";
@@ -40,25 +35,10 @@ function HistoryItem({ entry }: { entry: HistoryEntry }): ReactNode {
   );
 }
 
-export function AnimalHistorySection({ animal }: { animal: AnimalRead }): ReactNode {
-  const animalId = animal.id;
+export function AnimalHistorySection({ animalId }: { animalId: string }): ReactNode {
   const entries = useHistoryEntries(animalId);
   const status = useAnimalHistory([animalId]);
 
-  if (entries.length === 0 && status === "complete") {
-    if (!isBookable(animal)) return null;
-    return (
-      <Section title={t("animals.history")}>
-        <ListCard>
-          <ListItem
-            title={t("animals.noAppointments.past.title")}
-            subtitle={t("animals.noAppointments.past.message")}
-            leading={<IconBadge icon={CalendarClock} tone="neutral" />}
-          />
-        </ListCard>
-      </Section>
-    );
-  }
   return (
     <>
       <PreviewSection

@@ -45,7 +45,7 @@ function AnimalRecord({ animal }: { animal: AnimalRead }): ReactNode {
     access.boarding && <AnimalStaysSection key="stays" animal={animal} />,
     access.physio ? plansSection : reportsSection,
     <AnimalUpcomingSection key="upcoming" animalId={animal.id} />,
-    <AnimalHistorySection key="history" animal={animal} />,
+    <AnimalHistorySection key="history" animalId={animal.id} />,
   ];
   const secondColumn = [
     access.physio ? reportsSection : plansSection,
