@@ -86,7 +86,7 @@ function WeightLegend({ series }: WeightChartProps): ReactNode {
 export function WeightChart({
   series,
   height = 120,
-  hasLegend = series.length > 1,
+  hasLegend,
   formatXLabels,
 }: WeightChartProps): ReactNode {
   const today = useToday();
@@ -117,7 +117,7 @@ export function WeightChart({
         xLabels={xLabels}
         yLabels={layout.gridWeightsKg.map((weightKg) => formatWeight(weightKg, weightUnit))}
       />
-      {hasLegend && <WeightLegend series={drawnSeries} />}
+      {(hasLegend ?? series.length > 1) && <WeightLegend series={drawnSeries} />}
     </View>
   );
 }

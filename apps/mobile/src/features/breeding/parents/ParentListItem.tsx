@@ -11,7 +11,7 @@ import { ListItem } from "@/components/ui/ListItem";
 export function ParentListItem({
   role,
   parent,
-  onPress = () => router.push(`/animals/${parent.id}`),
+  onPress,
 }: {
   role: ParentRole;
   parent: AnimalRead;
@@ -26,7 +26,7 @@ export function ParentListItem({
         parent.registrationNumber,
       )}
       leading={<AnimalAvatar animal={parent} />}
-      onPress={onPress}
+      onPress={onPress ?? (() => router.push(`/animals/${parent.id}`))}
     />
   );
 }

@@ -82,8 +82,11 @@ export function ImportQuestionsStep({
           detail={formatSampleValues(column)}
           options={column.closeFields.map(createFieldOption)}
           value={columnMapping?.[column.index]}
-          onChange={(field = column.field) =>
-            setOptions({ ...options, columnMapping: { ...columnMapping, [column.index]: field } })
+          onChange={(field) =>
+            setOptions({
+              ...options,
+              columnMapping: { ...columnMapping, [column.index]: field ?? column.field },
+            })
           }
         />
       ))}
