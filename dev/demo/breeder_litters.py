@@ -94,7 +94,7 @@ def add_weaned_litter(breeder: DemoOrganisation, owner: User, *, dam: Animal, si
         young.append(animal)
 
     buyer = breeder.add_client("Imogen Hart", "07700 900461", email="imogen@example.com")
-    young[0].client_id = buyer.id
+    young[0].client_id = young[0].buyer_id = buyer.id
     young[0].handed_over_on = breeder.get_date(-1)
     young[0].microchip = "999000045678201"
     visitor = breeder.add_client("Daniel Osei", "07700 900518")

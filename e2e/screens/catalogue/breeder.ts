@@ -66,6 +66,7 @@ export const breeder: SceneGroup = {
       path: "/animals/{soldAnimalId}/buyer",
       buttons: ["More actions", /^Undo the hand-over/],
     },
+    { name: "buyer-correction", path: "/animals/{soldAnimalId}/buyer-correction" },
     { name: "waiting-buyer", path: "/clients/{buyerId}" },
     { name: "visit", path: "/buyer-visits/new?clientId={buyerId}" },
     { name: "buyer-offline", path: "/animals/{soldAnimalId}/buyer", isOffline: true },

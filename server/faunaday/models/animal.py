@@ -7,7 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from faunaday.core.models import SyncedRecord, create_reference, create_scoped_index
 
-BREEDING_FIELDS = frozenset({"dam_id", "sire_id", "litter_id", "handed_over_on"})
+BUYER_FIELDS = ("buyer_id", "buyer_correction_reason", "buyer_corrected_by_id")
+BREEDING_FIELDS = frozenset({"dam_id", "sire_id", "litter_id", "handed_over_on", *BUYER_FIELDS})
 
 
 class Species(StrEnum):
@@ -76,6 +77,11 @@ class Animal(SyncedRecord):
     # True for someone else's animal that is recorded only as an ancestor, without a client.
     is_external: Mapped[bool] = mapped_column(default=False)
     handed_over_on: Mapped[date | None]
+    # The client at the hand-over. A later change of client_id does not change it.
+    buyer_id: Mapped[UUID | None] = mapped_column(create_reference("clients"))
+    # The reason for the latest correction of buyer_id, and the id of the user who made it.
+    buyer_correction_reason: Mapped[str | None]
+    buyer_corrected_by_id: Mapped[UUID | None]
     dam_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
     sire_id: Mapped[UUID | None] = mapped_column(create_reference("animals"))
     # A merged animal is also deleted, and cannot be restored.

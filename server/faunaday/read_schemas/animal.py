@@ -27,6 +27,9 @@ class AnimalRead(RecordRead):
     registration_number: str | None
     is_external: bool
     handed_over_on: date | None
+    buyer_id: UUID | None
+    buyer_correction_reason: str | None
+    buyer_corrected_by_id: UUID | None
     dam_id: UUID | None
     sire_id: UUID | None
     profile_media_id: UUID | None

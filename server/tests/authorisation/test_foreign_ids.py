@@ -43,12 +43,18 @@ LIST_FILTERS = [
 ]
 QUERY_LOOKUPS = [reference for reference in QUERY_REFERENCES if reference not in LIST_FILTERS]
 # An animal that is being created has no photo yet, so no profileMediaId is valid for it.
+# buyerId is valid only for a handed-over animal, which tests/breeding/test_stored_buyer.py covers.
 SATISFIABLE_REFERENCES = [
     reference
     for reference in BODY_REFERENCES + QUERY_LOOKUPS
     if not (reference.name == "profileMediaId" and reference.operation.startswith("POST"))
+    and reference.name != "buyerId"
 ]
-VALUE_NAMES = {"staffId": "membership_id", "secondTreatmentTypeId": "treatment_type_id"}
+VALUE_NAMES = {
+    "buyerId": "client_id",
+    "secondTreatmentTypeId": "treatment_type_id",
+    "staffId": "membership_id",
+}
 
 
 def get_record_id(team, reference):

@@ -20,6 +20,26 @@ def test_pdf_has_the_microchip_and_the_buyer(owner_client, buyer):
     assert "099000012 Handed over 1 May 2026 Hannah Clarke" in fetch_register_text(owner_client)
 
 
+@pytest.fixture
+def former_owner(owner_client, buyer, create_client):
+    [animal] = owner_client.get("/animals", params={"clientId": buyer["id"]}).json()["items"]
+    body = {"clientId": create_client(firstName="Daniel")["id"]}
+    owner_client.patch(f"/animals/{animal['id']}", json=body).raise_for_status()
+    return buyer
+
+
+def test_pdf_names_the_buyer_after_a_move(owner_client, former_owner):
+    assert "1 May 2026 Hannah Clarke" in fetch_register_text(owner_client)
+
+
+def test_pdf_omits_an_erased_buyer_after_a_move(owner_client, former_owner):
+    owner_client.delete(f"/clients/{former_owner['id']}")
+
+    owner_client.post(f"/clients/{former_owner['id']}/erase", json={})
+
+    assert "1 May 2026 Details erased" in fetch_register_text(owner_client)
+
+
 def test_counts_include_the_animal_of_a_deleted_buyer(owner_client, buyer):
     owner_client.delete(f"/clients/{buyer['id']}")
 

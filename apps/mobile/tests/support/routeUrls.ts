@@ -29,6 +29,7 @@ const IDS_BY_PARAMETER = {
 const URLS_BY_PATTERN = {
   "/animals/[animalId]": ["/animals/animal-1", "/animals/pip"],
   "/animals/[animalId]/buyer": ["/animals/fern/buyer"],
+  "/animals/[animalId]/buyer-correction": ["/animals/fern/buyer-correction"],
   "/animals/[animalId]/hand-over": ["/animals/pip/hand-over"],
   "/animals/[animalId]/pedigree": ["/animals/pip/pedigree"],
   "/boxes": ["/boxes", "/boxes?view=planner", "/boxes?view=round"],

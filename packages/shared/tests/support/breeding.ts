@@ -23,6 +23,7 @@ export const buildPuppy = (name, fields = {}) =>
     litterId: "litter-1",
     damId: "willow",
     birthDate: "2027-05-01",
+    buyerId: fields.clientId ?? null,
     ...fields,
   });
 

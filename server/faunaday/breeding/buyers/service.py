@@ -32,7 +32,7 @@ def _check_references(
         get_active_record(context, Litter, buyer.litter_id)
     if "animal_id" in changed_fields and buyer.animal_id:
         animal = get_active_record(context, Animal, buyer.animal_id)
-        if animal.client_id != buyer.client_id:
+        if animal.buyer_id != buyer.client_id:
             _check_unreserved(context, buyer)
         # A reservation takes precedence over a concurrent move to another litter.
         buyer.litter_id = animal.litter_id or buyer.litter_id

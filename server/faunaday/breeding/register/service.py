@@ -44,7 +44,7 @@ def _group_young(context: RequestContext) -> dict[UUID | None, list[RegisteredAn
     animals = (
         select_records(context, Animal)
         .add_columns(Client)
-        .outerjoin(Client, Client.id == Animal.client_id)
+        .outerjoin(Client, Client.id == Animal.buyer_id)
         .where(
             Animal.litter_id.is_not(None),
             Animal.deleted_at.is_(None) | Animal.client_id.is_not(None),

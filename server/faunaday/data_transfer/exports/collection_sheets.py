@@ -30,6 +30,7 @@ _NAME_COLUMN_TITLES = {
     "animal_id": "Animal",
     "author_id": "Author",
     "box_id": "Box",
+    "buyer_id": "Buyer",
     "client_id": "Client",
     "dam_id": "Dam",
     "litter_id": "Litter",

@@ -47,3 +47,6 @@ class AnimalCreate(OptionalAnimalFields, RecordCreate):
 class AnimalUpdate(OptionalAnimalFields, RecordUpdate):
     name: Name = UNCHANGED
     species: Species = UNCHANGED
+    # A hand-over sets buyer_id from client_id. These two only correct it.
+    buyer_id: UUID = UNCHANGED
+    buyer_correction_reason: OptionalLineText = None

@@ -7,13 +7,14 @@ from faunaday.access.authorisation import check_access
 from faunaday.access.context import RequestContext
 from faunaday.core.access_rules import BREEDING_ACCESS
 from faunaday.core.enums import Module
-from faunaday.core.errors import ConflictError, InvalidFieldError
+from faunaday.core.errors import InvalidFieldError
 from faunaday.core.past_dates import check_past_dates
 from faunaday.models.animal import BREEDING_FIELDS, Animal
 from faunaday.models.client import Client
 from faunaday.models.litter import Litter
 from faunaday.models.media import Media, MediaKind
 from faunaday.models.weight_entry import WeightEntry
+from faunaday.records.animals.hand_over import check_buyer_correction, check_hand_over, update_buyer
 from faunaday.records.animals.parent_checks import (
     check_ancestry,
     check_distinct_parents,
@@ -40,6 +41,7 @@ def create_animal(context: RequestContext, *, values: AnimalCreate) -> Animal:
     changed_fields = {"client_id", *values.model_dump(exclude_defaults=True)}
     _check_field_access(context, changed_fields)
     _check_values(context, animal, changed_fields=changed_fields)
+    update_buyer(animal)
     return add_record(context, animal)
 
 
@@ -49,7 +51,8 @@ def update_animal(
     """Return the previous value of each field that changed."""
     # A field that is sent unchanged still gets a timestamp, and the response would reveal it.
     _check_field_access(context, update.model_fields_set)
-    _check_hand_over(context, animal, update)
+    check_hand_over(context, animal, update)
+    check_buyer_correction(context, animal, update)
     previous_values = merge_update(context, animal, rebase_joined_texts(context, animal, update))
     animal.is_stillborn = animal.is_stillborn and animal.deceased_on is not None
     if "birth_date" in previous_values:
@@ -57,19 +60,10 @@ def update_animal(
     _check_values(context, animal, changed_fields=previous_values)
     if "sex" in previous_values:
         check_existing_roles(context, animal)
+    if "buyer_id" in previous_values:
+        animal.buyer_corrected_by_id = context.user_id
+    update_buyer(animal)
     return previous_values
-
-
-def _check_hand_over(context: RequestContext, animal: Animal, update: AnimalUpdate) -> None:
-    """Reject a second hand-over to another buyer, which last-write-wins would apply silently."""
-    is_handed_over = animal.client_id is not None and animal.handed_over_on is not None
-    if not is_handed_over or update.client_id is None or update.handed_over_on is None:
-        return
-    if get_active_record(context, Client, update.client_id).id != animal.client_id:
-        raise ConflictError(
-            "animal_already_handed_over",
-            f"animal_id={animal.id} was handed over to client_id={animal.client_id}",
-        )
 
 
 def _update_birth_dependents(context: RequestContext, animal: Animal) -> None:

@@ -115,6 +115,8 @@ def _erase_copies(
         appointment.notes = _remove_lines(appointment.notes, request_lines)
     for animal in _list_records(context, Animal, client_id=client.id):
         animal.kept_at_address = None
+    for animal in _list_records(context, Animal, buyer_id=client.id):
+        animal.buyer_correction_reason = None
     stays = _list_records(context, Stay, client_id=client.id)
     for stay in stays:
         stay.care_notes = _remove_lines(stay.care_notes, request_lines)

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from faunaday.access.context import RequestContext
 from faunaday.billing.ledger.service import update_balance
 from faunaday.core.errors import ConflictError, InvalidFieldError
-from faunaday.models.animal import Animal, Sex
+from faunaday.models.animal import BUYER_FIELDS, Animal, Sex
 from faunaday.models.client import Client
 from faunaday.models.stay import OPEN_STATUSES, Stay
 from faunaday.models.text_conflict import TextConflict
@@ -53,6 +53,9 @@ def merge_animal(
 
     field_names = [*get_args(AnimalField), "weightKg", "profileMediaId"]
     _copy_fields(source, target, field_names, values.preferred_fields)
+    if target.buyer_id is None:
+        for field_name in ("handed_over_on", *BUYER_FIELDS):
+            setattr(target, field_name, getattr(source, field_name))
     target.notes = _join_texts(target.notes, source.notes, NOTES_FIELD)
     target.alert_text = _join_texts(target.alert_text, source.alert_text, ALERT_FIELD) or None
     previous_entry = find_newest_entry(context, target)

@@ -65,6 +65,12 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
         getEditorRoute: (id) => `/animals/${id}/hand-over`,
       },
       {
+        matchesEdit: (fields) => Boolean(fields.buyerId),
+        title: "changes.actions.buyerCorrection",
+        requirements: ["calendar", "breeding"],
+        getEditorRoute: (id) => `/animals/${id}/buyer-correction`,
+      },
+      {
         matchesEdit: (fields) => "clientId" in fields,
         title: "changes.actions.ownerChange",
         getEditorRoute: undefined,

@@ -227,6 +227,18 @@ export const breeding = {
     withBuyerSince: "With {{buyer}} since {{date}}",
     handedOverTo: "Handed over to {{buyer}}",
     withBuyer: "With {{buyer}}",
+    movedSince: "Handed over to {{buyer}} on {{date}}. Now with {{owner}}.",
+    correction: {
+      title: "Correct the buyer",
+      hint: "If the wrong person was recorded",
+      reason: "Reason",
+      reasonHint: "It is kept with the hand-over, along with your name.",
+      unchanged: "This person is already the buyer. Choose the right one.",
+      movesAnimal: "{{name}} moves to the buyer that you choose. Charges and payments don’t move.",
+      keepsOwner: "{{name}} stays with their current owner. Charges and payments don’t move.",
+      saved: "Buyer corrected",
+      summary: "Buyer corrected by {{author}}",
+    },
     booking: {
       title: "{{name}} still has a booking",
       own: "Your own booking",
@@ -269,7 +281,8 @@ export const breeding = {
   eventCaptions: { heat: "Heat", expectedHeat: "Heat?", due: "Due", leaving: "Leaving" },
   errors: {
     animal_already_handed_over:
-      "This animal was already handed over to another buyer. If that was a mistake, discard this change and undo that hand-over.",
+      "This animal was already handed over to another buyer. If that was a mistake, discard this change and correct the buyer of that hand-over.",
+    animal_not_handed_over: "This animal has been taken back, so it has no buyer to correct.",
     animal_already_reserved:
       "This animal is already reserved for another buyer. Choose a different one.",
     ancestry_cycle: "An animal can’t be its own ancestor. Choose a different parent.",

@@ -9,6 +9,7 @@ export const changes = {
     decline: "Declined request",
     done: "Appointment marked done",
     handOver: "Hand-over",
+    buyerCorrection: "Corrected buyer",
     hours: "Opening hours",
     medicineStop: "Stopped medicine",
     modules: "Modules",

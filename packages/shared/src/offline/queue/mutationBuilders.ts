@@ -85,7 +85,7 @@ export function pickChangedFields<R extends object>(record: R, fields: Partial<R
   );
 }
 
-interface UpdateOptions<C extends CollectionName> {
+export interface UpdateOptions<C extends CollectionName> {
   /** Fields that the server will recompute. They are shown but not sent. */
   derivedFields?: Partial<RecordOf<C>>;
   /** Body values that are not fields of the record, such as allowOverlap. */

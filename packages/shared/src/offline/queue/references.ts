@@ -22,6 +22,7 @@ type ReferenceField<C extends CollectionName> = Exclude<
 const REFERENCES: { [C in CollectionName]: Record<ReferenceField<C>, ReferenceKind> } = {
   animals: {
     clientId: "required",
+    buyerId: "required",
     damId: "optional",
     sireId: "optional",
     profileMediaId: "optional",

@@ -15,6 +15,16 @@ test("a buyer whose reserved puppy died is waiting again", () => {
   expect(listLitterBuyers(cache, "litter-1")).toMatchObject([{ status: "waiting" }]);
 });
 
+test("a buyer's entry stays handed over after the puppy moves to another client", () => {
+  const cache = buildCache({
+    clients,
+    animals: [buildPuppy("Clove", { clientId: "client-2", buyerId: "client-1" })],
+    litterBuyers: [buildLitterBuyer({ animalId: "clove" })],
+  });
+
+  expect(listLitterBuyers(cache, "litter-1")).toMatchObject([{ status: "handedOver" }]);
+});
+
 test("the likely buyers are the animal's own, then those who are waiting", () => {
   const clove = buildPuppy("Clove");
   const cache = buildCache({

@@ -4,6 +4,7 @@ import {
 } from "../../../src/domains/breeding/schemas/handOver";
 import { listHandOverWarnings } from "../../../src/domains/breeding/selectors/handOverWarnings";
 import { listDueHealthRecords } from "../../../src/domains/records/selectors/healthDue";
+import { buildBuyerCorrection } from "../../../src/domains/workflows/actions/handOver";
 import { listNonBuyerBookings } from "../../../src/domains/workflows/selectors/handOverBookings";
 import { buildPuppy } from "../../support/breeding";
 import { buildAppointment, buildCache, buildClient, buildRecord } from "../../support/records";
@@ -43,6 +44,19 @@ test("a littermate's microchip is rejected", () => {
   });
 
   expect(error.issues).toMatchObject([{ path: ["microchip"] }]);
+});
+
+test.each([
+  ["moves an animal that is with the wrong buyer", "client-1", "client-3"],
+  ["does not move an animal that has a later owner", "client-2", undefined],
+])("a buyer correction %s", (_description, clientId, expectedClientId) => {
+  const clove = buildPuppy("Clove", { clientId, buyerId: "client-1" });
+  const values = { buyerKind: "existing", clientId: "client-3", buyerCorrectionReason: "Typo" };
+
+  const [{ request }] = buildBuyerCorrection(buildCache({ animals: [clove] }), clove, values);
+
+  expect(request.body.buyerId).toBe("client-3");
+  expect(request.body.clientId).toBe(expectedClientId);
 });
 
 test("a dose from before the hand-over is not due", () => {

@@ -1,3 +1,4 @@
+import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { buildHandOverReversal } from "@faunaday/shared/domains/workflows/actions/handOver";
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { formatClientName } from "@faunaday/shared/formatters/names";
@@ -6,6 +7,7 @@ import type { AnimalRead, ClientRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import FileText from "lucide-react-native/icons/file-text";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Pencil from "lucide-react-native/icons/pencil";
 import Send from "lucide-react-native/icons/send";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { useState, type ReactNode } from "react";
@@ -28,7 +30,7 @@ import { ClientListItem } from "@/features/clients/ClientListItem";
 import { SendDocumentSheet } from "@/features/documents/SendDocumentSheet";
 import { useAccess } from "@/stores/access";
 import { confirmAction, reportOutcome } from "@/stores/feedback";
-import { useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord } from "@/stores/records";
 import { useActiveOrganisation, useWorkspace } from "@/stores/workspace";
 
 import { NonBuyerBookings } from "./NonBuyerBookings";
@@ -45,6 +47,11 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
   const { buyerAdvice } = useActiveOrganisation().organisation;
   const [isSendOpen, setIsSendOpen] = useState(false);
   const names = { name: animal.name, buyer: formatClientName(buyer) };
+  const owner = useRecord("clients", animal.clientId);
+  const correctionAuthor = useCacheSelector((cache) =>
+    getStaffName(cache, animal.buyerCorrectedById),
+  );
+  const isWithBuyer = animal.clientId === buyer.id;
 
   async function reverseHandOver(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -65,6 +72,12 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
       <MenuButton
         title={animal.name}
         actions={[
+          {
+            icon: Pencil,
+            label: t("breeding.handOver.correction.title"),
+            description: t("breeding.handOver.correction.hint"),
+            onPress: () => router.push(`/animals/${animal.id}/buyer-correction`),
+          },
           {
             icon: Undo2,
             label: t("breeding.handOver.reverse"),
@@ -96,10 +109,14 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
       />
       <IllustratedHeading
         title={t("breeding.handOver.summary", names)}
-        message={t("breeding.handOver.withBuyerSince", {
-          buyer: names.buyer,
-          date: formatDate(handedOverOn, "dayMonthYear"),
-        })}
+        message={t(
+          isWithBuyer ? "breeding.handOver.withBuyerSince" : "breeding.handOver.movedSince",
+          {
+            buyer: names.buyer,
+            owner: formatClientName(owner),
+            date: formatDate(handedOverOn, "dayMonthYear"),
+          },
+        )}
       >
         <AnimalAvatar animal={animal} size={120} />
       </IllustratedHeading>
@@ -111,6 +128,13 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
           action={<CallButton client={buyer} />}
           onPress={() => router.push(`/clients/${buyer.id}`)}
         />
+        {animal.buyerCorrectionReason !== null && (
+          <ListItem
+            title={t("breeding.handOver.correction.summary", { author: correctionAuthor })}
+            subtitle={animal.buyerCorrectionReason}
+            leading={<IconBadge icon={Pencil} tone="neutral" size={44} />}
+          />
+        )}
         <ListItem
           title={t("breeding.handOver.record")}
           subtitle={t("breeding.handOver.recordHint")}
@@ -131,7 +155,7 @@ function HandOverSummary({ animal, buyer, handedOverOn }: HandOverSummaryProps):
 
 export function HandOverSummaryScreen({ animalId }: { animalId: string }): ReactNode {
   const animal = useRecord("animals", animalId);
-  const buyer = useRecord("clients", animal?.clientId);
+  const buyer = useRecord("clients", animal?.buyerId);
   if (!animal?.handedOverOn || !buyer) return <NotFoundScreen />;
   return <HandOverSummary animal={animal} buyer={buyer} handedOverOn={animal.handedOverOn} />;
 }

@@ -38,7 +38,7 @@ function ExternalSwitch({ animal }: { animal: AnimalRead }): ReactNode {
 
 /** Renders nothing for a client's animal that the organisation did not hand over. */
 export function OwnershipSection({ animal }: { animal: AnimalRead }): ReactNode {
-  const buyer = useRecord("clients", animal.clientId);
+  const buyer = useRecord("clients", animal.buyerId);
   const handedOverOn = buyer && animal.handedOverOn;
   const canHandOver = isLivingOwnAnimal(animal);
   const canBeExternal = animal.clientId === null && animal.litterId === null;

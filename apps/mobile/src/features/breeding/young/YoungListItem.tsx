@@ -24,14 +24,16 @@ function describeDeparture(animal: AnimalRead, buyer: ClientRead | undefined): s
       ? t("whelping.stillborn")
       : t("whelping.died", { date: formatDate(animal.deceasedOn, "dayMonthYear") });
   if (animal.clientId === null) return undefined;
-  return buyer && !buyer.deletedAt
-    ? t("breeding.handOver.withBuyer", { buyer: formatClientName(buyer) })
-    : t("breeding.handOver.summaryTitle");
+  if (!buyer || buyer.deletedAt) return t("breeding.handOver.summaryTitle");
+  const isWithBuyer = animal.clientId === buyer.id;
+  return t(isWithBuyer ? "breeding.handOver.withBuyer" : "breeding.handOver.handedOverTo", {
+    buyer: formatClientName(buyer),
+  });
 }
 
 export function YoungListItem({ animal }: { animal: AnimalRead }): ReactNode {
   const weightUnit = useWeightUnit();
-  const departure = describeDeparture(animal, useRecord("clients", animal.clientId));
+  const departure = describeDeparture(animal, useRecord("clients", animal.buyerId));
   const growth = useCacheSelector((cache) => getGrowth(cache, animal.id));
   const reservingClient = useCacheSelector((cache) => findReservation(cache, animal)?.client);
   const { gainGrams, birthEntry, latestEntry } = growth;

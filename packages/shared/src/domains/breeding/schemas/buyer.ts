@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import {
+  lineField,
   nameField,
   optionalEmailField,
   optionalLineField,
@@ -37,8 +38,20 @@ export const buyerVisitSchema = buyerFields.and(
   z.object({ animalId: z.string().min(1, t("breeding.visit.animalRequired")) }),
 );
 
+const buyerCorrectionFields = buyerFields.and(
+  z.object({ buyerCorrectionReason: lineField.min(1, t("validation.required")) }),
+);
+
+export function createBuyerCorrectionSchema(buyerId: string | null): typeof buyerCorrectionFields {
+  return buyerCorrectionFields.refine(
+    ({ buyerKind, clientId }) => buyerKind === "new" || clientId !== buyerId,
+    { path: ["clientId"], message: t("breeding.handOver.correction.unchanged") },
+  );
+}
+
 export type BuyerInput = z.input<typeof buyerFields>;
 export type BuyerValues = z.output<typeof buyerFields>;
+export type BuyerCorrectionValues = z.output<typeof buyerCorrectionFields>;
 export type BuyerVisitValues = z.output<typeof buyerVisitSchema>;
 
 export function getBuyerInput(cache: RecordCache, clientId: string | null | undefined): BuyerInput {

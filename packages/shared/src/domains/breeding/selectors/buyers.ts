@@ -24,7 +24,7 @@ export function summariseBuyer(
   if (!client || client.deletedAt) return undefined;
   const summary = { id: buyer.id, buyer, client };
   const animal = cache.getRecord("animals", buyer.animalId);
-  if (animal?.clientId === client.id) return { ...summary, animal, status: "handedOver" };
+  if (animal?.buyerId === client.id) return { ...summary, animal, status: "handedOver" };
   if (animal && isLivingOwnAnimal(animal)) return { ...summary, animal, status: "reserved" };
   return { ...summary, status: "waiting" };
 }

@@ -34,7 +34,7 @@ export function listHandOverWarnings(
 /** Why the animal can no longer be handed over. Undefined if it can. */
 export function findHandOverError(cache: RecordCache, animal: AnimalRead): string | undefined {
   if (isLivingOwnAnimal(animal)) return undefined;
-  const buyer = cache.getRecord("clients", animal.clientId);
+  const buyer = cache.getRecord("clients", animal.buyerId);
   return t(buyer ? "breeding.handOver.alreadyDone" : "breeding.handOver.unavailable", {
     name: animal.name,
     buyer: formatClientName(buyer),

@@ -2,8 +2,13 @@ import type { Mutation } from "../../../offline/queue/mutation";
 import { buildCreateMutation } from "../../../offline/queue/mutationBuilders";
 import type { RecordFields } from "../../../types/records";
 
-/** Only the server writes these, so a request omits them. */
-export const NEW_ANIMAL_SERVER_FIELDS = { mergedIntoId: null };
+/** The server sets these on a new animal, so the request omits them. */
+export const NEW_ANIMAL_SERVER_FIELDS = {
+  buyerId: null,
+  buyerCorrectionReason: null,
+  buyerCorrectedById: null,
+  mergedIntoId: null,
+};
 
 type AnimalFields = Omit<RecordFields<"animals">, keyof typeof NEW_ANIMAL_SERVER_FIELDS>;
 type RequiredField = "id" | "clientId" | "name" | "species";

@@ -5,6 +5,7 @@ import {
   buildPatch,
   buildUpdateMutation,
   type UpdateBody,
+  type UpdateOptions,
 } from "../../../offline/queue/mutationBuilders";
 import type { AnimalRead } from "../../../types/api";
 
@@ -13,12 +14,14 @@ export function buildAnimalMove(
   cache: RecordCache,
   animal: AnimalRead,
   fields: UpdateBody<"animals"> & Pick<AnimalRead, "clientId">,
+  options: Omit<UpdateOptions<"animals">, "otherPatches"> = {},
 ): Mutation | undefined {
   const { futureAppointments, reservedStays } = getDeletionImpact(cache, [animal.id]);
   const { clientId } = fields;
   const isForPreviousClient = (booking: Pick<AnimalRead, "clientId">): boolean =>
     booking.clientId === animal.clientId;
   return buildUpdateMutation("animals", animal, fields, {
+    ...options,
     otherPatches: [
       ...futureAppointments
         .filter((appointment) => appointment.clientId !== null && isForPreviousClient(appointment))

@@ -12,7 +12,7 @@ function listPurchasedAnimals(cache: RecordCache, payment: PaymentRead): AnimalR
   const timezone = cache.getRecord("locations", payment.locationId)?.timezone ?? "UTC";
   const paidOn = toLocalDate(payment.paidAt, timezone);
   const animals = cache
-    .listByField("animals", "clientId", payment.clientId)
+    .listByField("animals", "buyerId", payment.clientId)
     .filter(({ handedOverOn }) => handedOverOn && handedOverOn >= paidOn);
   return sortBy(animals, ["handedOverOn"]);
 }
