@@ -24,11 +24,21 @@ _PDF_COLUMNS = [
     Column("Outcome", weight=5),
     Column("Buyer", weight=8),
 ]
-_LITTER_TITLES = ("Litter", "Date", "Dam", "Sire", "Born", "Stillborn", "Died", "Living")
-_ANIMAL_TITLES = (
-    *("Litter", "Dam", "Sire", "Name", "Sex", "Colour", "Born", "Time", "Microchip"),
-    *("Stillborn", "Died", "Handed over", "Buyer", "Address", "Phone", "Email"),
-)
+_LITTER_COLUMNS = [
+    SheetColumn("Litter", width=30),
+    SheetColumn("Date"),
+    SheetColumn("Dam", width=50),
+    SheetColumn("Sire", width=50),
+    *map(SheetColumn, ("Born", "Stillborn", "Died", "Living")),
+]
+_ANIMAL_COLUMNS = [
+    SheetColumn("Litter", width=30),
+    *map(SheetColumn, ("Dam", "Sire", "Name", "Sex", "Colour", "Born", "Time", "Microchip")),
+    *map(SheetColumn, ("Stillborn", "Died", "Handed over", "Buyer")),
+    SheetColumn("Address", width=40),
+    SheetColumn("Phone"),
+    SheetColumn("Email", width=30),
+]
 
 
 def render_register_pdf(letterhead: Letterhead, entries: Sequence[RegisteredLitter]) -> bytes:
@@ -73,8 +83,8 @@ def render_register_spreadsheet(entries: Sequence[RegisteredLitter]) -> bytes:
     ]
     return render_spreadsheet(
         [
-            Sheet("Animals", list(map(SheetColumn, _ANIMAL_TITLES)), _iterate_animal_rows(entries)),
-            Sheet("Litters", list(map(SheetColumn, _LITTER_TITLES)), litter_rows),
+            Sheet("Animals", _ANIMAL_COLUMNS, _iterate_animal_rows(entries)),
+            Sheet("Litters", _LITTER_COLUMNS, litter_rows),
         ]
     )
 

@@ -37,7 +37,6 @@ export function BookingBar({ animals }: { animals: readonly AnimalRead[] }): Rea
       {hasSecondAction && (
         <Button
           label={STAY_ACTION.label}
-
           variant="secondary"
           onPress={() => startBooking(STAY_ACTION)}
         />

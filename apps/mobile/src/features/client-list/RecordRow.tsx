@@ -4,6 +4,7 @@ import { formatClientName, formatMicrochip, joinDetails } from "@faunaday/shared
 import { t } from "@faunaday/shared/i18n/translate";
 import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { countDaysBetween, toLocalDate } from "@faunaday/shared/time/time";
+import { compact } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -76,8 +77,7 @@ export function RecordRow({
   );
 
   function getSubtitle(): string {
-    if (!rebooking)
-      return joinDetails(inlineDetail, !columnDetails.includes(hiddenMatch) && hiddenMatch);
+    if (!rebooking) return compact([inlineDetail, hiddenMatch]).join("\n");
     const lastDate = toLocalDate(rebooking.lastVisit.start, timezone);
     const count = Math.round(countDaysBetween(lastDate, today) / 7);
     return joinDetails(

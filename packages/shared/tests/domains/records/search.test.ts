@@ -55,6 +55,13 @@ test.each([
   expect(findHiddenMatch(cache, client, { query, visibleText: "Łucja Sørby" })).toBe(expectedValue);
 });
 
+test("a visible phone number with other spacing is not a hidden match", () => {
+  const cache = createCache();
+  const options = { query: "07700900456", visibleText: "Łucja Sørby · 07700 900456" };
+
+  expect(findHiddenMatch(cache, cache.getRecord("clients", "lucja"), options)).toBeUndefined();
+});
+
 test("an animal is found by its client's name", () => {
   expect(searchAnimals(createCache(), "sorby")).toMatchObject([{ name: "Мурка" }]);
 });

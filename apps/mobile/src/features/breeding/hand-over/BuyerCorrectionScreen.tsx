@@ -8,6 +8,7 @@ import { buildBuyerCorrection } from "@faunaday/shared/domains/workflows/actions
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
+import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
 
@@ -26,7 +27,7 @@ import { useWorkspace } from "@/stores/workspace";
 import { BuyerFields } from "../buyers/BuyerFields";
 
 function BuyerCorrectionForm({ animal }: { animal: AnimalRead }): ReactNode {
-  const { cache } = useWorkspace();
+  const { cache, userId } = useWorkspace();
   const editor = useRecordEditor("animals", animal.id, ["buyerId"]);
   const rejectedRecord = editor.isCorrection ? editor.initialRecord : undefined;
   const form = useSchemaForm(createBuyerCorrectionSchema(animal.buyerId), {
@@ -39,7 +40,7 @@ function BuyerCorrectionForm({ animal }: { animal: AnimalRead }): ReactNode {
 
   async function saveCorrection(values: BuyerCorrectionValues): Promise<void> {
     // A rejected correction is requeued at the end, because a new buyer must be created first.
-    await editor.saveMutation(undefined, ...buildBuyerCorrection(cache, animal, values));
+    await editor.saveMutation(undefined, ...buildBuyerCorrection(cache, animal, values, userId));
     showSnackbar(t("breeding.handOver.correction.saved"));
     goBack();
   }
@@ -53,6 +54,7 @@ function BuyerCorrectionForm({ animal }: { animal: AnimalRead }): ReactNode {
       onSubmit={saveCorrection}
     >
       <Notice
+        icon={Info}
         tone="accent"
         title={t("breeding.handOver.handedOverTo", { buyer: formatClientName(buyer) })}
         message={t(`breeding.handOver.correction.${effect}`, { name: animal.name })}

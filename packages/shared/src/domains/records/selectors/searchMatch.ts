@@ -14,7 +14,7 @@ function listSearchedValues(cache: RecordCache, record: ClientRead | AnimalRead)
   ];
 }
 
-/** The value through which query finds record. Undefined if visibleText already matches query. */
+/** The value through which query finds record. Undefined if visibleText already shows it. */
 export function findHiddenMatch(
   cache: RecordCache,
   record: ClientRead | AnimalRead,
@@ -24,7 +24,8 @@ export function findHiddenMatch(
   const foldedText = foldText(visibleText);
   if (matchesText(foldedText)) return undefined;
   // normaliseMicrochip also removes a phone number's punctuation.
-  return listSearchedValues(cache, record).find((value) =>
+  const match = listSearchedValues(cache, record).find((value) =>
     matchesText([foldedText, foldText(value), normaliseMicrochip(value)].join("\n")),
   );
+  return match && !visibleText.includes(match) ? match : undefined;
 }

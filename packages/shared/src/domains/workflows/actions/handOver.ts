@@ -45,6 +45,7 @@ export function buildBuyerCorrection(
   cache: RecordCache,
   animal: AnimalRead,
   values: BuyerCorrectionValues,
+  userId: string,
 ): Mutation[] {
   const { clientId: buyerId, creation } = resolveBuyer(values);
   const { buyerCorrectionReason } = values;
@@ -55,8 +56,11 @@ export function buildBuyerCorrection(
       cache,
       animal,
       { clientId, buyerId, buyerCorrectionReason },
-      // The server requires the reason even if it equals that of the previous correction.
-      { requestOptions: { buyerCorrectionReason } },
+      {
+        derivedFields: { buyerCorrectedById: userId },
+        // The server requires the reason even if it equals that of the previous correction.
+        requestOptions: { buyerCorrectionReason },
+      },
     ),
     buildBuyerFulfilment(cache, animal, buyerId),
   ]);
