@@ -11,15 +11,11 @@ export interface CacheEntry {
   record: AnyRecord;
 }
 
-/** Every fetched or stored record passes through this, so it also interns their ids. */
 export function listCacheEntries(recordsByCollection: {
   [C in CollectionName]?: readonly RecordOf<C>[];
 }): CacheEntry[] {
   return (Object.entries(recordsByCollection) as [CollectionName, AnyRecord[]][]).flatMap(
-    ([collection, records]) => {
-      records.forEach(internSharedIds);
-      return records.map((record) => ({ collection, record }));
-    },
+    ([collection, records]) => records.map((record) => ({ collection, record })),
   );
 }
 
@@ -119,6 +115,7 @@ export class RecordCache {
   replaceServerRecords(entries: readonly CacheEntry[]): void {
     this.unpatchedRecordsById = new Map();
     this.tables = new Map();
+    internSharedIds(entries);
     this.storeServerRecords(entries);
     for (const { collection, id } of this.listPatches()) this.rebuildRecord(collection, id);
     this.notifyListeners();
