@@ -1,7 +1,11 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: "./global.css",
-  inlineRem: 16,
+const config = getDefaultConfig(__dirname);
+
+// inlineRequires evaluates a module at the first use of an export, instead of at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+module.exports = withNativeWind(config, { input: "./global.css", inlineRem: 16 });
