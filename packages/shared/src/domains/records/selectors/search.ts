@@ -37,7 +37,8 @@ interface SearchEntries {
 const EMAIL_DOMAIN_PATTERN = /@.*/;
 const EMAIL_QUERY_PATTERN = /[@.]/;
 
-const entriesByCache = new WeakMap<RecordCache, SearchEntries>();
+/** Keyed by the list, so that the entries are freed when an organisation's records are released. */
+const entriesByClients = new WeakMap<readonly ClientRead[], SearchEntries>();
 
 function buildAnimalText({ name, microchip }: AnimalRead): string {
   return `${foldText(name)}\n${normaliseMicrochip(microchip ?? "")}\n`;
@@ -84,10 +85,10 @@ function buildEntries(
 function getEntries(cache: RecordCache): SearchEntries {
   const clients = cache.listRecords("clients");
   const animals = cache.listRecords("animals");
-  let entries = entriesByCache.get(cache);
+  let entries = entriesByClients.get(clients);
   if (entries?.clients !== clients || entries.animals !== animals) {
     entries = buildEntries(clients, animals);
-    entriesByCache.set(cache, entries);
+    entriesByClients.set(clients, entries);
   }
   return entries;
 }
