@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   name: "Faunaday",
   slug: "faunaday",
   scheme: "faunaday",
-  version: "0.1.0",
+  version: "0.2.0",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   ios: {

@@ -40,7 +40,7 @@ def create_api() -> FastAPI:
     """Create the routes and error handlers, which is all that the OpenAPI document needs."""
     app = FastAPI(
         title="Faunaday API",
-        version="0.1.0",
+        version="0.2.0",
         # The interactive pages load their scripts from a CDN.
         docs_url=None,
         redoc_url=None,

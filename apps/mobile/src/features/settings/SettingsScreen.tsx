@@ -1,4 +1,5 @@
 import { listRestorableRecords } from "@faunaday/shared/domains/records/selectors/deletedRecords";
+import { APP_VERSION } from "@faunaday/shared/http/appVersion";
 import { t } from "@faunaday/shared/i18n/translate";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -15,6 +16,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { PersonSummary } from "@/components/ui/PersonSummary";
 import { Section, SectionHeader } from "@/components/ui/Section";
+import { Text } from "@/components/ui/Text";
 import { ThemeCard } from "@/features/account/ThemeCard";
 import { useOpenPrivacyPolicy } from "@/features/auth/useOpenPrivacyPolicy";
 import { useSignOut } from "@/features/auth/useSignOut";
@@ -98,6 +100,7 @@ export function SettingsScreen(): ReactNode {
           onPress={signOut}
         />
       </ListCard>
+      <Text variant="meta" className="text-center">{`${t("common.appName")} ${APP_VERSION}`}</Text>
     </TwoColumnScreen>
   );
 }
