@@ -6,7 +6,7 @@ from io import BytesIO
 import av
 from PIL import Image, ImageDraw
 
-from dev.demo.pictures import INK, SALON, SUPERSAMPLING, Coat
+from dev.demo.pictures import EYE_AND_NOSE_COLOR, SALON, SUPERSAMPLING, Coat
 
 CANVAS_SIZE = (1280, 800)
 FRAME_RATE = 16
@@ -52,6 +52,6 @@ def _draw_frame(phase: float, lameness: float) -> Image.Image:
     draw.ellipse((770, 150, 960, 330), COAT.base)
     draw.rounded_rectangle((890, 235, 1030, 320), 42, COAT.muzzle)
     draw.ellipse((780, 180, 855, 330), COAT.ears)
-    draw.ellipse((1000, 232, 1040, 268), INK)
-    draw.ellipse((890, 200, 912, 224), INK)
+    draw.ellipse((1000, 232, 1040, 268), EYE_AND_NOSE_COLOR)
+    draw.ellipse((890, 200, 912, 224), EYE_AND_NOSE_COLOR)
     return image.reduce(SUPERSAMPLING)

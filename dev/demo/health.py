@@ -20,9 +20,9 @@ VACCINE_NAMES = {
     Species.RABBIT: "Myxomatosis",
     Species.HORSE: "Equine influenza",
 }
-# Animals take these in turn, so most are up to date, some due soon and a few overdue.
+# Assigned cyclically, so most are up to date, some due soon and a few overdue.
 DAYS_UNTIL_BOOSTER = [140, 12, 230, 75, -9, 310, 190, 98]
-# (days ago, share of the current weight)
+# (days ago, ratio to the current weight)
 WEIGHT_CURVE = [(330, 0.92), (250, 0.95), (170, 1.01), (95, 1.04), (50, 1.02), (6, 1.0)]
 
 
@@ -80,7 +80,7 @@ def _build_weight_entries(animal: Animal, *, today: date) -> list[WeightEntry]:
     return [
         WeightEntry(
             measured_on=today - timedelta(days=days_ago),
-            weight_kg=round(animal.weight_kg * share, 1),
+            weight_kg=round(animal.weight_kg * ratio, 1),
         )
-        for days_ago, share in WEIGHT_CURVE
+        for days_ago, ratio in WEIGHT_CURVE
     ]

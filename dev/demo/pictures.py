@@ -10,7 +10,7 @@ from PIL import Image, ImageDraw
 CANVAS_SIZE = 1000
 # Pillow does not antialias shapes, so they are drawn larger and then reduced.
 SUPERSAMPLING = 2
-INK = "#2B2220"
+EYE_AND_NOSE_COLOR = "#2B2220"
 
 
 class Coat(NamedTuple):
@@ -100,14 +100,14 @@ def _draw_backdrop(canvas: Canvas, backdrop: Backdrop) -> None:
 def _draw_face(canvas: Canvas, coat: Coat, *, is_groomed: bool) -> None:
     canvas.draw_fur(Oval(500, 565, 112, 85), coat.muzzle)
     for eye_x in (415, 585):
-        canvas.draw_oval(Oval(eye_x, 435, 25, 28), INK)
+        canvas.draw_oval(Oval(eye_x, 435, 25, 28), EYE_AND_NOSE_COLOR)
         canvas.draw_oval(Oval(eye_x + 8, 425, 8, 8), "white")
     if is_groomed:
-        canvas.draw_oval(Oval(500, 590, 52, 36), INK)
+        canvas.draw_oval(Oval(500, 590, 52, 36), EYE_AND_NOSE_COLOR)
         canvas.draw_oval(Oval(500, 622, 30, 38), "#EE8A96")
         for lip_x in (458, 542):
             canvas.draw_oval(Oval(lip_x, 562, 50, 38), coat.muzzle)
     else:
-        canvas.draw_oval(Oval(500, 600, 30, 6), INK)
+        canvas.draw_oval(Oval(500, 600, 30, 6), EYE_AND_NOSE_COLOR)
         canvas.draw_fur(Oval(500, 310, 150, 55), coat.ears)
-    canvas.draw_oval(Oval(500, 525, 44, 32), INK)
+    canvas.draw_oval(Oval(500, 525, 44, 32), EYE_AND_NOSE_COLOR)

@@ -13,6 +13,7 @@ from faunaday.models.organisation import BusinessType
 from faunaday.models.user import User
 from faunaday.online_booking.visitor_form import VisitorDetails
 
+SALON_NAME = "Suds & Snips"
 HOURS = [
     (HoursKind.OPENING, "08:30", "18:00"),
     (HoursKind.BOOKABLE, "09:00", "12:00"),
@@ -69,6 +70,7 @@ DAY_PLAN = [
     (0, "14:30", ["Bath", "Cut"], "Ziggy"),
     (1, "16:00", ["Bath", "Nails"], "Pepper"),
 ]
+TODAYS_ANIMAL_NAMES = {animal_name for *_, animal_name in DAY_PLAN}
 
 RETURNING_VISITOR = VisitorDetails(
     first_name="Marta",
@@ -98,7 +100,7 @@ def create_salon(db_session: Session) -> None:
     owner = get_or_create_user(db_session, "Maya Ortiz", "maya@example.com")
     salon = DemoOrganisation(
         db_session,
-        name="Suds & Snips",
+        name=SALON_NAME,
         business_types=[BusinessType.GROOMING],
         location_name="Harbour Street",
         address="12 Harbour Street, Whitstable",
@@ -113,11 +115,11 @@ def create_salon(db_session: Session) -> None:
 def _add_animals(salon: DemoOrganisation) -> dict[str, Animal]:
     animals: dict[str, Animal] = {}
     for index, (full_name, animal_rows) in enumerate(ANIMALS_BY_CLIENT.items()):
-        mailbox = full_name.split()[0].lower()
+        local_part = full_name.split()[0].lower()
         client = salon.add_client(
             full_name,
             f"07700 900{142 + index * 35}",
-            email=f"{mailbox}@example.com" if mailbox.isascii() else None,
+            email=f"{local_part}@example.com" if local_part.isascii() else None,
             address=f"{4 + index * 3} Mill Lane, Whitstable",
         )
         for name, species, breed, sex, weight_kg in animal_rows:
@@ -167,9 +169,12 @@ def _add_appointments(
     ]
     animal_rotation = cycle(generator.sample(dogs_and_cats, len(dogs_and_cats)))
     for day_offset in [*range(-28, 0), *range(1, 15)]:
-        slot_count = generator.randint(2, 6) if abs(day_offset) < 7 else generator.randint(0, 2)
+        is_near_today = abs(day_offset) < 7
+        slot_count = generator.randint(2, 6) if is_near_today else generator.randint(0, 2)
         slots = generator.sample(DAY_PLAN, slot_count)
-        for slot, animal in zip(slots, animal_rotation, strict=False):
+        excluded_names = TODAYS_ANIMAL_NAMES if is_near_today else set()
+        candidates = (animal for animal in animal_rotation if animal.name not in excluded_names)
+        for slot, animal in zip(slots, candidates, strict=False):
             staff_index, clock_time, treatment_names, _animal_name = slot
             salon.add_appointment(
                 animal,

@@ -7,12 +7,12 @@ from time_machine import travel
 from dev.demo.breeder import create_breeder
 from dev.demo.health import add_health_records
 from dev.demo.kennel import create_kennel
-from dev.demo.media import add_media
 from dev.demo.mobile_vet import create_mobile_vet
 from dev.demo.oakfield.business import create_oakfield
 from dev.demo.physiotherapy import create_physiotherapy_centre
 from dev.demo.portraits import add_portraits
 from dev.demo.salon import create_salon
+from dev.demo.salon_media import add_salon_media
 from dev.demo.support import SUPPORT_AGENT_EMAIL, add_support_agent
 from faunaday.config import Settings
 from faunaday.core.database import Database
@@ -32,7 +32,7 @@ def seed_demo_data(database: Database, settings: Settings) -> None:
             create_physiotherapy_centre(db_session, settings)
             create_breeder(db_session)
             add_health_records(db_session)
-            add_media(db_session, settings)
+            add_salon_media(db_session, settings)
             add_portraits(db_session, settings)
             # Follows the three calls above, which would take seconds for its 200 animals.
             create_oakfield(db_session)

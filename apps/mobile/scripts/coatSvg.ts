@@ -1,6 +1,6 @@
 import type { Coat } from "@faunaday/shared/domains/records/rules/coats";
 
-import { SPECIES_SVG } from "../src/components/icons/speciesSvg";
+import { SPECIES_SVG } from "./speciesSvg";
 
 const COAT_COLORS: Record<Coat, { fur: string; shade: string }> = {
   golden: { fur: "#E3B079", shade: "#A96F40" },

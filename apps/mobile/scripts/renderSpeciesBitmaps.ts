@@ -6,8 +6,8 @@ import { COATS } from "@faunaday/shared/domains/records/rules/coats";
 import { chromium } from "@playwright/test";
 
 import { COATED_SPECIES, createCoatSvg } from "./coatSvg";
+import { SPECIES_SVG } from "./speciesSvg";
 import playwrightConfig from "../../../playwright.config";
-import { SPECIES_SVG } from "../src/components/icons/speciesSvg";
 
 const SIDE_PIXELS = 320;
 const APP_DIRECTORY = path.join(__dirname, "../assets/species");

@@ -4,8 +4,9 @@ import path from "node:path";
 
 import { kebabCase } from "es-toolkit";
 
-import { SPECIES_SVG } from "@/components/icons/speciesSvg";
 import { contentWidth, fontSize, palettes, radius, shadow, spacing } from "@/theme/tokens";
+
+import { SPECIES_SVG } from "../scripts/speciesSvg";
 
 const readStaticFile = (fileName) =>
   readFileSync(

@@ -1,4 +1,4 @@
-"""What the boarders eat and take."""
+"""The boarders' food and medicine lines."""
 
 import random
 from datetime import timedelta

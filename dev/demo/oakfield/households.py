@@ -83,15 +83,15 @@ def _add_clients(business: DemoOrganisation) -> list[Client]:
     generator = random.Random(1)
     clients = []
     for index, full_name in enumerate([*full_names, DUPLICATE_NAME]):
-        mailbox = full_name.lower().replace(" ", ".")
-        has_email = mailbox.isascii() and index % 6 != 5
+        local_part = full_name.lower().replace(" ", ".")
+        has_email = local_part.isascii() and index % 6 != 5
         street, town = generator.choice(vocabulary.STREETS), generator.choice(vocabulary.TOWNS)
         contact_name = f"{generator.choice(vocabulary.FIRST_NAMES)} {full_name.split()[-1]}"
         clients.append(
             business.add_client(
                 full_name,
                 f"07700 900{100 + index * 5}",
-                email=f"{mailbox}@example.org" if has_email else None,
+                email=f"{local_part}@example.org" if has_email else None,
                 address=f"{generator.randint(1, 90)} {street}, {town}",
                 emergency_contact=f"{contact_name}, 07700 900{102 + index * 5}",
                 created_at=business.get_instant(index - 390, "10:00"),

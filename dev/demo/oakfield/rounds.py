@@ -11,7 +11,7 @@ from faunaday.models.diary_entry import DiaryCategory, DiaryEntry, RoundOutcome
 from faunaday.models.stay import CareKind, Round, Stay, StoredCareLine
 from faunaday.models.user import User
 
-DAY_OFFSETS = range(-1, 1)
+DIARY_DAY_OFFSETS = range(-1, 1)
 # (round, its start, its usual time, its last minute)
 ROUND_TIMES = [
     (Round.MORNING, "00:00", "07:45", "10:59"),
@@ -49,7 +49,7 @@ def add_rounds(business: DemoOrganisation, stays: list[Stay], *, authors: Sequen
             for line in stay.care_lines:
                 if demo_round.round in line["rounds"] and stay.planned_in <= demo_round.end:
                     outcome = _get_outcome(line, demo_round, guest_index)
-                    _add_result(business, stay, line, demo_round, outcome, author)
+                    _add_round_entry(business, stay, line, demo_round, outcome, author)
 
     business.add_record(
         DiaryEntry(
@@ -65,7 +65,7 @@ def add_rounds(business: DemoOrganisation, stays: list[Stay], *, authors: Sequen
 def _list_started_rounds(business: DemoOrganisation) -> list[DemoRound]:
     now = get_current_time()
     rounds = []
-    for day_offset in DAY_OFFSETS:
+    for day_offset in DIARY_DAY_OFFSETS:
         for round_name, *clock_times in ROUND_TIMES:
             start, usual_time, end = (
                 business.get_instant(day_offset, time) for time in clock_times
@@ -85,7 +85,7 @@ def _get_outcome(line: StoredCareLine, demo_round: DemoRound, guest_index: int) 
     return RoundOutcome.HALF if guest_index in HALF_MEAL_GUEST_INDEXES else RoundOutcome.ALL
 
 
-def _add_result(
+def _add_round_entry(
     business: DemoOrganisation,
     stay: Stay,
     line: StoredCareLine,

@@ -7,7 +7,7 @@ import { View, type ImageRequireSource } from "react-native";
 
 import { COAT_BITMAPS } from "./coatBitmaps";
 
-/** `npm run generate:artwork` renders these from SPECIES_SVG. */
+/** `npm run generate:artwork` renders these from scripts/speciesSvg.ts. */
 const getSpeciesBitmap = createEnumLookup<Species, ImageRequireSource>(
   {
     dog: require("../../../assets/species/dog.png"),
