@@ -68,6 +68,7 @@ test("changing the password signs out the other device", async ({ page, secondPa
   await getButton(page, "Save").click();
 
   await expect(getText(secondPage, "Please sign in again")).toBeVisible();
+  await expect(getField(secondPage, "Email")).toHaveValue(owner.email);
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
 });
 

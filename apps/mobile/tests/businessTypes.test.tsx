@@ -2,6 +2,7 @@ import { getDefaultModules } from "@faunaday/shared/domains/identity/rules/modul
 import { buildBox } from "@faunaday/shared/testing/boardingRecords";
 import {
   buildAnimal,
+  buildAppointment,
   buildClient,
   buildMembership,
   buildOrganisation,
@@ -56,6 +57,15 @@ test.each([
   await renderNewBusiness("/", [businessType]);
 
   expect(await screen.findByText(expectedStep)).toBeVisible();
+});
+
+test("the set-up list follows the day's work once there is an appointment", async () => {
+  await renderNewBusiness("/", ["grooming"], { appointments: [buildAppointment()] });
+  await screen.findByText("Get set up");
+
+  const [firstTitle] = screen.getAllByText(/^(Get set up|Next appointments)$/);
+
+  expect(firstTitle).toHaveTextContent("Next appointments");
 });
 
 test("a kennel books a stay from a client's record", async () => {

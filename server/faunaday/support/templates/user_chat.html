@@ -12,5 +12,5 @@
 {% endblock %}
 
 {% block introduction %}
-{{ render_empty_state("dog", "How can we help?", "A person answers every message. You can close this page: we’ll email you when there’s a reply.") }}
+{{ render_empty_state("dog", "How can we help?", "A person answers every message. Once yours is sent, you can close this page: we’ll email you when there’s a reply.") }}
 {% endblock %}

@@ -6,6 +6,8 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useFontScale } from "@/theme/fontScale";
+
 import { DateTimeInput } from "./DateTimeField";
 import { FieldRow } from "./FieldRow";
 import { IconButton } from "../ui/IconButton";
@@ -24,8 +26,10 @@ export function RangeInputs<Rule extends WeekdayRange>({
   onChange,
   onRemove,
 }: RangeInputsProps<Rule>): ReactNode {
+  // Large text stacks the two inputs, so padding separates one range from the next.
+  const paddingClassName = useFontScale() > 1 ? "py-2" : "";
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={`flex-row items-center gap-2 ${paddingClassName}`}>
       <View className="flex-1">
         <FieldRow minFieldWidth={110}>
           <DateTimeInput

@@ -59,10 +59,19 @@ export function AuthScreen({
           )}
           <WelcomeArtwork />
           <View>
-            <Text variant="display" role="heading" className="text-center">
+            <Text
+              variant="display"
+              role="heading"
+              textBreakStrategy="balanced"
+              className="text-center web:text-balance"
+            >
               {title}
             </Text>
-            <Text color="textMuted" className="text-center">
+            <Text
+              color="textMuted"
+              textBreakStrategy="balanced"
+              className="text-center web:text-balance"
+            >
               {subtitle}
             </Text>
           </View>

@@ -19,8 +19,11 @@ import { ForgotPasswordButton } from "./ForgotPasswordButton";
 
 export function SignInScreen(): ReactNode {
   const { sessions } = useRuntime();
-  const { status, isAccountMissing } = useAuthentication();
-  const form = useSchemaForm(signInSchema, { email: "", password: "" });
+  const { status, expiredEmail = "", isAccountMissing } = useAuthentication();
+  const form = useSchemaForm(signInSchema, {
+    email: status === "expired" ? expiredEmail : "",
+    password: "",
+  });
   const email = useWatch({ control: form.control, name: "email" });
   const submission = useFormSubmit(form, async (values) =>
     sessions.signIn(await logInUser(sessions.anonymousHttp, values)),

@@ -1,5 +1,4 @@
 import {
-  getStaffName,
   getStaffShortName,
   listActiveStaff,
 } from "@faunaday/shared/domains/identity/selectors/staff";
@@ -41,6 +40,8 @@ import { showSnackbar } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useActiveOrganisation } from "@/stores/workspace";
+
+import { TimeOffSummaryScreen } from "./TimeOffSummaryScreen";
 
 function TimeOffPeriodFields({
   form,
@@ -133,7 +134,6 @@ export function TimeOffEditorScreen({
     (record) => getTimeOffInput(record ?? initialTimeOff, timezone),
     { end: "endDate" },
   );
-  const staffName = useCacheSelector((cache) => getStaffName(cache, initialTimeOff.staffUserId));
   const canEdit = access.manager || initialTimeOff.staffUserId === workspace.userId;
 
   async function saveTimeOff(values: TimeOffValues): Promise<void> {
@@ -159,16 +159,14 @@ export function TimeOffEditorScreen({
   }
 
   if (editor.isNotFound) return <NotFoundScreen />;
+  if (!canEdit) return <TimeOffSummaryScreen timeOffId={recordId} />;
   return (
     <FormScreen
       title={t("timeOff.title")}
-      subtitle={canEdit ? undefined : staffName || location.name}
       form={form}
       draftKey={`time-off:${timeOffId ?? date}`}
-      disabledReason={canEdit ? undefined : t("timeOff.managerOnly")}
       headerAction={
-        savedRecord &&
-        canEdit && (
+        savedRecord && (
           <DeleteRecordButton
             collection="timeOff"
             recordId={recordId}

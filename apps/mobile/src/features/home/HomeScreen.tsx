@@ -25,6 +25,7 @@ import { useColumnLayout } from "./useColumnLayout";
 import { useHomeNotices } from "./useHomeNotices";
 import { useHomeTrades } from "./useHomeTrades";
 import { usePreference } from "./usePreference";
+import { useSetupPosition } from "./useSetupPosition";
 
 /** Prefetches the uncached history of the animals booked on the current and the next date. */
 function useHistoryPrefetch(): void {
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactNode {
   const { columnCount } = useColumnLayout();
   const shortcutNames = useShortcutNames();
   const notices = useHomeNotices();
+  const setupPosition = useSetupPosition();
   const [preferredName, setPreferredName] = usePreference<MainActivity>("firstTrade");
   const trades = useHomeTrades();
   const orderedTrades = sortBy(trades, [
@@ -61,9 +63,10 @@ export function HomeScreen(): ReactNode {
   const hasSwitch =
     labelledTrades.length > 1 && sumBy(labelledTrades, ({ lists }) => lists.length) > columnCount;
   const showsHealth = access.boarding || access.clinic || access.breeding;
+  const setupChecklist = <SetupChecklist key="setup" />;
   const [firstColumn = [], ...otherColumns] = arrangeColumns(
     orderedTrades,
-    [showsHealth && <HealthDueSection key="health" />],
+    [showsHealth && <HealthDueSection key="health" />, setupPosition === "last" && setupChecklist],
     columnCount,
   );
 
@@ -109,7 +112,7 @@ export function HomeScreen(): ReactNode {
         <HomeShortcuts names={shortcutNames} className="grow" />
       </View>
     ),
-    access.manager && <SetupChecklist key="setup" />,
+    setupPosition === "first" && setupChecklist,
   ];
 
   return (

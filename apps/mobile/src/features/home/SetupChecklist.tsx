@@ -1,6 +1,5 @@
 import { t } from "@faunaday/shared/i18n/translate";
 import { buildUpdateMutation } from "@faunaday/shared/offline/queue/mutationBuilders";
-import { DAY_MS } from "@faunaday/shared/time/time";
 import { uniq } from "es-toolkit";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -13,7 +12,6 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Section } from "@/components/ui/Section";
 import { useAccess } from "@/stores/access";
-import { useNowMs } from "@/stores/clock";
 import { reportOutcome } from "@/stores/feedback";
 import { useCacheSelector } from "@/stores/records";
 import { useMainActivity } from "@/stores/useMainActivity";
@@ -22,15 +20,13 @@ import { useActiveOrganisation } from "@/stores/workspace";
 import { FIRST_RECORD_STEPS, listSettingSteps, type SetupStep } from "./setupSteps";
 import { usePreference } from "./usePreference";
 
-const VISIBLE_DAY_COUNT = 30;
-
 interface ChecklistProgress {
   openedSteps: SetupStep["name"][];
   /** Stored by version 0.1.0 of the app. */
   isDismissed?: boolean;
 }
 
-function SetupSteps(): ReactNode {
+export function SetupChecklist(): ReactNode {
   const { workspace, organisation, location } = useActiveOrganisation();
   const access = useAccess();
   const mainActivity = useMainActivity();
@@ -84,10 +80,4 @@ function SetupSteps(): ReactNode {
       </ListCard>
     </Section>
   );
-}
-
-export function SetupChecklist(): ReactNode {
-  const { createdAt, isSetupDismissed } = useActiveOrganisation().organisation;
-  const isNewOrganisation = useNowMs() - Date.parse(createdAt) < VISIBLE_DAY_COUNT * DAY_MS;
-  return isNewOrganisation && !isSetupDismissed && <SetupSteps />;
 }

@@ -12,6 +12,7 @@ import type { CacheEntry } from "@faunaday/shared/offline/cache/RecordCache";
 import { useMutation } from "@tanstack/react-query";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -68,9 +69,15 @@ export function LostRecordCard({ entry, context }: LostRecordCardProps): ReactNo
         {title}
       </Text>
       <RemovalStatus entry={entry} />
-      {fields.map(({ label, value }) => (
-        <LabelledValue key={label} label={label} value={value} />
-      ))}
+      {fields.length > 0 && (
+        <View className="flex-row flex-wrap gap-y-cardGap">
+          {fields.map(({ label, value }) => (
+            <View key={label} className="w-full md:w-1/2 md:pr-3">
+              <LabelledValue label={label} value={value} />
+            </View>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

@@ -60,7 +60,7 @@ export const common = {
   },
   noAccess: {
     title: "You don’t have access",
-    message: "This part is turned off, or isn’t part of your role. The owner can change that.",
+    message: "This is turned off, or your role doesn’t include it. The owner can change that.",
   },
   recovery: {
     title: "Something went wrong",

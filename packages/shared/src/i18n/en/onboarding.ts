@@ -2,7 +2,7 @@ export const onboarding = {
   title: "Set up your business",
   businessName: "Business name",
   businessTypes: "What do you do?",
-  businessTypesHint: "Choose all that apply. You’ll see only the tools you need.",
+  businessTypesHint: "Choose all that apply. You’ll see only their tools.",
   businessTypeRequired: "Choose at least one.",
   billing: "Record prices and payments",
   billingHint: "See who has paid, and the day’s takings.",

@@ -20,6 +20,8 @@ export interface SessionManagerState {
   /** "unavailable": the credentials or the storage could not be read, as on a locked phone. */
   status: "loading" | "unavailable" | "signedOut" | "expired" | "accountDeleted" | "signedIn";
   session?: UserSession;
+  /** The email address of the last session that expired. */
+  expiredEmail?: string;
   /** True if the last sign-in ended because a restored backup lacks its account. */
   isAccountMissing?: boolean;
 }
@@ -180,7 +182,7 @@ export class SessionManager {
       onSessionEnded: () => {
         session.stopSync();
         if (this.session === session)
-          this.state.setState({ status: "expired", session: undefined });
+          this.state.setState({ status: "expired", session: undefined, expiredEmail: user.email });
       },
     });
     const session: UserSession = new UserSession(this.platform, tokens, user);

@@ -89,6 +89,13 @@ test("the text of a lost report names its lost animal", async () => {
   );
 });
 
+test.each([true, false])("isStillborn=%s is listed only when true", (isStillborn) => {
+  const context = { cache: device.workspace.cache, lostRecordsById: new Map(), timezone: "UTC" };
+  const entry = { collection: "animals", record: buildAnimal({ isStillborn }) };
+
+  expect(formatLostRecords(context, [entry]).includes("Stillborn")).toBe(isStillborn);
+});
+
 test("a lost erasure is listed first", async () => {
   await device.receiveChanges({ clients: [NEW_CLIENT, ERASED_CLIENT] });
 

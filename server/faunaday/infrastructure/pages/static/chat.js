@@ -1,7 +1,7 @@
 import { ChatClient } from "./chatClient.js";
 
 const TEXTS = {
-  disconnected: "Reconnecting. Your messages will be sent when you’re back online.",
+  disconnected: "Reconnecting. Keep this page open until your messages are sent.",
   rateLimited: "That’s a lot of messages. Wait a few minutes, then send this one again.",
   rejected: "That message couldn’t be sent. Check it and try again.",
   sending: "Sending…",

@@ -1,14 +1,13 @@
-import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
+import { listScheduleProblems } from "@faunaday/shared/domains/scheduling/formatters/scheduleProblems";
 import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import { listFreeDays } from "@faunaday/shared/domains/scheduling/selectors/freeTimes";
 import {
   hasScheduleWarning,
   type ScheduleCheck,
 } from "@faunaday/shared/domains/scheduling/selectors/schedule";
-import { formatDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
+import { formatDate } from "@faunaday/shared/formatters/dates";
 import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
-import type { RecordCache } from "@faunaday/shared/offline/cache/RecordCache";
 import { toLocalDate } from "@faunaday/shared/time/time";
 import { compact, uniq } from "es-toolkit";
 import type { ReactNode } from "react";
@@ -22,56 +21,6 @@ import { useCacheSelector, useRecord } from "@/stores/records";
 import { FreeDayRow } from "./FreeDayRow";
 
 const FREE_DAY_COUNT = 2;
-
-interface ScheduleProblem {
-  title: string;
-  detail?: string;
-}
-
-/** Sorted by descending severity. */
-function listProblems(
-  cache: RecordCache,
-  check: ScheduleCheck,
-  timezone: string,
-): ScheduleProblem[] {
-  const { slot, conflicts, timeOff, isOutsideOpeningHours, isOutsideBookableHours } = check;
-  const staffName = getStaffShortName(cache, slot.staffUserId);
-
-  return compact([
-    ...conflicts.map((conflict) => {
-      const animalName = cache.getRecord("animals", conflict.animalId)?.name ?? "";
-      const otherLocationName =
-        conflict.locationId !== slot.locationId &&
-        cache.getRecord("locations", conflict.locationId)?.name;
-      return {
-        title: t(
-          conflict.status === "noshow"
-            ? "appointments.warnings.noShow"
-            : "appointments.warnings.alreadyBooked",
-          {
-            name: conflict.staffUserId === slot.staffUserId ? staffName : animalName,
-          },
-        ),
-        detail: joinDetails(
-          `${animalName}, ${formatTimeRange(conflict, timezone)}`,
-          otherLocationName,
-        ),
-      };
-    }),
-    ...timeOff.map(({ staffUserId, reason }) => ({
-      title: t(staffUserId ? "appointments.warnings.timeOff" : "appointments.warnings.closure", {
-        name: staffName,
-      }),
-      detail: reason,
-    })),
-    check.isOutsideWorkingHours && {
-      title: t("appointments.warnings.outsideWorkingHours", { name: staffName }),
-    },
-    isOutsideOpeningHours && { title: t("appointments.warnings.outsideOpeningHours") },
-    !isOutsideOpeningHours &&
-      isOutsideBookableHours && { title: t("appointments.warnings.outsideBookableHours") },
-  ]);
-}
 
 interface FreeTimesProps {
   slot: AppointmentSlot;
@@ -131,7 +80,7 @@ export function ScheduleWarning({
 }: ScheduleWarningProps): ReactNode {
   const failedChecks = checks.filter(hasScheduleWarning);
   const problemsByCheck = useCacheSelector((cache) =>
-    failedChecks.map((check) => listProblems(cache, check, timezone)),
+    failedChecks.map((check) => listScheduleProblems(cache, check, timezone)),
   );
   const [firstCheck] = failedChecks;
   if (!firstCheck) return null;

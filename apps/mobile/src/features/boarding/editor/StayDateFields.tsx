@@ -4,6 +4,7 @@ import {
   moveArrival,
 } from "@faunaday/shared/domains/boarding/schemas/stay";
 import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { getDeviceLocale } from "@faunaday/shared/formatters/locale";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -25,7 +26,11 @@ const KIND_OPTIONS = STAY_KINDS.map((kind) => ({
   value: kind,
   label: t(`boarding.kinds.${kind}`),
 }));
-const MIN_TIME_FIELD_WIDTH = 155;
+
+/** Fits the longest date and time on one line: "Wed 30 Sept 10:00", or "Wed, May 20 10:00am". */
+function getMinTimeFieldWidth(): number {
+  return getDeviceLocale().uses24HourClock ? 162 : 192;
+}
 
 function DaycareRepeatFields({ schedule, onChange }: ScheduleProps): ReactNode {
   const today = useToday();
@@ -95,7 +100,7 @@ export function StayDateFields({
         value={schedule.kind}
         onChange={(kind) => onChange({ kind })}
       />
-      <FieldRow minFieldWidth={MIN_TIME_FIELD_WIDTH}>
+      <FieldRow minFieldWidth={getMinTimeFieldWidth()}>
         <StayTimeField event="arrival" {...fieldProps} />
         <StayTimeField event="departure" {...fieldProps} />
       </FieldRow>

@@ -118,7 +118,9 @@ function ReviewList({
 
 function ReviewSummary({ preview }: { preview: ImportPreview }): ReactNode {
   const { samples, sheets, rowCount } = preview;
-  const duplicateCount = samples.filter((sample) => hasStatus(sample, "possible_duplicate")).length;
+  const duplicateCount = samples
+    .flatMap(({ client, animals }) => [client, ...animals])
+    .filter((record) => record?.status === "possible_duplicate").length;
   const hasEstimate = samples.some(({ animals }) =>
     animals.some(({ vaccinations }) => vaccinations.some(({ isEstimated }) => isEstimated)),
   );

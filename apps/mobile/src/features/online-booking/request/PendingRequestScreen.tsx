@@ -53,7 +53,9 @@ export function PendingRequestScreen({ request }: { request: BookingRequestRead 
         requestId={request.id}
         onSelectStart={(startMs) => updateChoices({ start: formatInstant(startMs) })}
       />
-      {disabledReason !== undefined && <Notice tone="danger" title={disabledReason} />}
+      {disabledReason !== undefined && (
+        <Notice tone="danger" title={t("appointments.editor.managerOnly")} />
+      )}
       {choices.start !== request.start && (
         <Notice
           tone="accent"

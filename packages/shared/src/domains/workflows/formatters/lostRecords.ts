@@ -24,6 +24,8 @@ const INTERNAL_FIELDS = [
   "sizeBytes",
   "uploadState",
 ];
+/** These are false on most records, so they are listed only when true. */
+const RARE_FLAG_FIELDS = ["isBirthWeight", "isExternal", "isStillborn"];
 const INSTANT_PATTERN = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const DATE_FIELD_PATTERN = /(^date|Date|On)$/;
 const REFERENCE_FIELD_PATTERN = /(Id|^createdBy)$/;
@@ -84,6 +86,7 @@ function formatValue(context: DescriptionContext, fieldName: string, value: unkn
 function listFields(context: DescriptionContext, values: object): LostRecordDescription["fields"] {
   return Object.entries(values)
     .filter(([fieldName]) => !INTERNAL_FIELDS.includes(fieldName))
+    .filter(([fieldName, value]) => value !== false || !RARE_FLAG_FIELDS.includes(fieldName))
     .map(([fieldName, value]) => ({
       label:
         findText(`restore.fields.${fieldName}`) ??
