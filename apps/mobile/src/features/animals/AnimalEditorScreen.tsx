@@ -10,6 +10,7 @@ import {
   type AnimalValues,
 } from "@faunaday/shared/domains/records/schemas/animal";
 import { listParentRoles } from "@faunaday/shared/domains/records/selectors/animals";
+import { findDuplicateAnimal } from "@faunaday/shared/domains/records/selectors/duplicates";
 import { formatClientName } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { Mutation } from "@faunaday/shared/offline/queue/mutation";
@@ -18,6 +19,7 @@ import { pick } from "es-toolkit";
 import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 
 import { ChipField } from "@/components/forms/ChipField";
 import { DateTimeField } from "@/components/forms/DateTimeField";
@@ -28,10 +30,11 @@ import { WeightField } from "@/components/forms/WeightField";
 import { goBack } from "@/components/layout/navigation";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useToday } from "@/stores/clock";
 import { showSnackbar } from "@/stores/feedback";
-import { useRecord } from "@/stores/records";
+import { useCacheSelector, useRecord } from "@/stores/records";
 import { useRecordEditor } from "@/stores/useRecordEditor";
 import { useWeightUnit, useWorkspace } from "@/stores/workspace";
 
@@ -61,6 +64,10 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
     getAnimalInput(record, weightUnit),
   );
   const { control } = form;
+  const microchip = useWatch({ control, name: "microchip" });
+  const duplicate = useCacheSelector((cache) =>
+    findDuplicateAnimal(cache, { id: recordId, microchip }),
+  );
 
   function buildAnimalSave(values: AnimalValues): Mutation | undefined {
     if (savedRecord)
@@ -110,6 +117,14 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
       subtitle={formatClientName(client)}
       form={form}
       draftKey={`animal:${animalId ?? clientId ?? "new"}`}
+      submitLabel={t(duplicate ? "clients.duplicates.saveAnyway" : "common.save")}
+      summary={
+        duplicate && (
+          <Text variant="label" color="warningText">
+            {t("animals.microchipInUse")}
+          </Text>
+        )
+      }
       onSubmit={saveAnimal}
     >
       <Card>
@@ -151,7 +166,7 @@ export function AnimalEditorScreen({ animalId, clientId }: AnimalEditorScreenPro
           kind="code"
           label={t("animals.fields.microchip")}
         />
-        <DuplicateMicrochipNotice form={form} animalId={recordId} />
+        {duplicate && <DuplicateMicrochipNotice duplicate={duplicate} />}
       </Card>
       <Card>
         <TextField

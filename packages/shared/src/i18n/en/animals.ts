@@ -13,6 +13,7 @@ export const animals = {
   fewerDetails: "Fewer details",
   keptAtAddressPlaceholder: "A yard or another address",
   vetContactPlaceholder: "Practice and phone",
+  microchipInUse: "Microchip in use",
   duplicateMicrochip: "{{name}} already has this microchip.",
   alertHint: "Shown wherever this animal is booked, like “bites” or “diabetic”.",
   fields: {
