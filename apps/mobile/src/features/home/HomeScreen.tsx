@@ -45,7 +45,7 @@ function useHistoryPrefetch(): void {
 export function HomeScreen(): ReactNode {
   const access = useAccess();
   const mainActivity = useMainActivity();
-  const { hasSideRail } = useBreakpoints();
+  const { hasDetailPane } = useBreakpoints();
   const { columnCount } = useColumnLayout();
   const shortcutNames = useShortcutNames();
   const notices = useHomeNotices();
@@ -74,15 +74,15 @@ export function HomeScreen(): ReactNode {
     <TradeSwitch trades={labelledTrades} value={firstTradeName} onChange={setPreferredName} />
   );
   const hasManyPills = hasSwitch || access.boarding;
-  const hasPillRow = hasManyPills && (shortcutNames.length > 1 || (hasSideRail && hasSwitch));
+  const hasPillRow = hasManyPills && (shortcutNames.length > 1 || (hasDetailPane && hasSwitch));
   const phonePillWidth = hasPillRow ? "screen" : "content";
   const pillItems = <AttentionPills firstTradeName={firstTradeName} />;
   const pills = hasManyPills ? (
-    <ScrollingRow width={hasSideRail ? "remaining" : phonePillWidth}>{pillItems}</ScrollingRow>
+    <ScrollingRow width={hasDetailPane ? "remaining" : phonePillWidth}>{pillItems}</ScrollingRow>
   ) : (
     pillItems
   );
-  const header = hasSideRail ? (
+  const header = hasDetailPane ? (
     <>
       <OrganisationHeader>
         {!hasPillRow && pills}
@@ -103,7 +103,7 @@ export function HomeScreen(): ReactNode {
   );
   const topItems = [
     ...notices,
-    !hasSideRail && (
+    !hasDetailPane && (
       <View
         key="attention"
         className={`-mt-1 flex-row ${hasManyPills && !hasPillRow ? "" : "flex-wrap gap-x-2 gap-y-1"}`}

@@ -19,7 +19,7 @@ interface TradeSwitchProps {
 }
 
 export function TradeSwitch({ trades, ...choiceProps }: TradeSwitchProps): ReactNode {
-  const { hasSideRail } = useBreakpoints();
+  const { hasDetailPane } = useBreakpoints();
   const widthPerTrade = useWindowDimensions().width / useFontScale() / trades.length;
   const options = trades.map(({ name, label, count }) => ({
     value: name,
@@ -27,11 +27,11 @@ export function TradeSwitch({ trades, ...choiceProps }: TradeSwitchProps): React
   }));
 
   return (
-    <View className={hasSideRail ? "" : "px-5 pb-2.5"}>
+    <View className={hasDetailPane ? "" : "px-5 pb-2.5"}>
       <SegmentedControl
         label={t("home.tradeSwitch")}
         options={options}
-        isCompact={hasSideRail}
+        isCompact={hasDetailPane}
         {...choiceProps}
       />
     </View>
