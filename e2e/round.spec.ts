@@ -87,6 +87,17 @@ test("a dose that two people record is flagged", async ({ page, secondPage, owne
   await expect(getText(page, /Insulin was recorded 2 times/)).toBeVisible();
 });
 
+test("a failed save scrolls to an error outside the viewport", async ({ page, owner }) => {
+  const { id } = await createGuest(owner, 1, [buildMedicine(), ...range(5).map(buildFood)]);
+  await openApp(page, owner, `/stays/${id}/care`);
+  await getField(page, "Dose").clear();
+  await getButton(page, "Add food").scrollIntoViewIfNeeded();
+
+  await getButton(page, "Save").click();
+
+  await expect(getText(page, "Enter the dose.")).toBeInViewport({ ratio: 1 });
+});
+
 test("a new stay takes the last stay's medicine once it is confirmed", async ({ page, owner }) => {
   const { id, animalId } = await createGuest(owner, 1, [buildMedicine()]);
   await owner.sendRequest("POST", `/stays/${id}/check-out`, {});

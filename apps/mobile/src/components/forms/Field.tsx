@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useErrorViewRef } from "../layout/errorScroll";
 import { Text } from "../ui/Text";
 
 interface FieldProps extends PropsWithChildren {
@@ -10,12 +11,17 @@ interface FieldProps extends PropsWithChildren {
   className?: string;
 }
 
-export function FieldError({ message }: { message?: string }): ReactNode {
-  return message ? (
-    <Text role="alert" variant="label" color="dangerText">
-      {message}
+function ErrorText({ children }: PropsWithChildren): ReactNode {
+  const viewRef = useErrorViewRef();
+  return (
+    <Text ref={viewRef} role="alert" variant="label" color="dangerText">
+      {children}
     </Text>
-  ) : null;
+  );
+}
+
+export function FieldError({ message }: { message?: string }): ReactNode {
+  return message ? <ErrorText>{message}</ErrorText> : null;
 }
 
 export function Field({ label, error, hint, className = "", children }: FieldProps): ReactNode {

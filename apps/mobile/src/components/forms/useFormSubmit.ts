@@ -6,6 +6,7 @@ import type { FieldPath, FieldValues } from "react-hook-form";
 import { useRuntime } from "@/stores/runtime";
 
 import { SERVER_ERROR_TYPE, type SchemaForm } from "./useSchemaForm";
+import { scrollToFirstError } from "../layout/errorScroll";
 
 /** A local save completes within this delay, so it shows no spinner. */
 const SPINNER_DELAY_MS = 200;
@@ -28,6 +29,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [hasInvalidFields, setHasInvalidFields] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [failureCount, setFailureCount] = useState(0);
   // A second tap can arrive before the button renders as disabled.
   const isRunningRef = useRef(false);
 
@@ -44,6 +46,10 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     () => subscribe({ formState: { values: true }, callback: () => setErrorMessage(undefined) }),
     [subscribe],
   );
+  // In an effect, because the errors must be mounted before they are measured.
+  useEffect(() => {
+    if (failureCount > 0) scrollToFirstError();
+  }, [failureCount]);
 
   function showFailure(error: unknown): void {
     playHaptic("error");
@@ -61,9 +67,13 @@ export function useFormSubmit<Input extends FieldValues, Output>(
     isRunningRef.current = true;
     setErrorMessage(undefined);
     const spinnerTimer = setTimeout(() => setIsSubmitting(true), SPINNER_DELAY_MS);
+    let hasSucceeded = false;
     void form
       .handleSubmit(
-        (values) => onSubmit(values),
+        async (values) => {
+          await onSubmit(values);
+          hasSucceeded = true;
+        },
         () => playHaptic("error"),
       )()
       .catch(showFailure)
@@ -71,6 +81,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
         clearTimeout(spinnerTimer);
         setIsSubmitting(false);
         isRunningRef.current = false;
+        if (!hasSucceeded) setFailureCount((count) => count + 1);
       });
   }
 

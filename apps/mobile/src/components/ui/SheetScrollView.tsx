@@ -3,6 +3,8 @@ import { ScrollView, TextInput, View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { KeyboardEvents } from "react-native-keyboard-controller";
 
+import { ErrorViewsContext, useErrorScroll } from "../layout/errorScroll";
+
 const LABEL_CLEARANCE = 40;
 
 interface SheetScrollViewProps extends PropsWithChildren {
@@ -19,6 +21,7 @@ export function SheetScrollView({
   const [isAtTop, setIsAtTop] = useState(true);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const errorViews = useErrorScroll(scrollViewRef, contentRef);
 
   // The keyboard shrinks the sheet, so the focused input is scrolled back into view.
   useEffect(() => {
@@ -48,7 +51,7 @@ export function SheetScrollView({
       >
         <GestureDetector gesture={dragGesture} touchAction="pan-down" userSelect="auto">
           <View ref={contentRef} collapsable={false} className="gap-cardGap px-5 pb-5 pt-2">
-            {children}
+            <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
           </View>
         </GestureDetector>
       </ScrollView>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 
 import { MAX_FONT_SCALE, useScaledTextStyle } from "@/theme/fontScale";
@@ -7,6 +7,7 @@ import { TEXT_VARIANTS, type TextVariant } from "@/theme/typography";
 import { useColors } from "@/theme/useColors";
 
 export interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   color?: ColorName;
 }
