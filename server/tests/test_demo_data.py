@@ -95,6 +95,13 @@ def test_oakfield_has_18_arrivals_today(list_oakfield_records, now):
     assert counts_by_date[now.date()] == 18
 
 
+def test_oakfield_daycare_count_differs_by_weekday(list_oakfield_records):
+    stays = [stay for stay in list_oakfield_records(Stay) if stay.kind == "daycare"]
+    counts_by_date = Counter(to_date(stay.planned_in) for stay in stays)
+
+    assert len(set(counts_by_date.values())) == 7
+
+
 def test_oakfield_has_one_overdue_guest(list_oakfield_records, now):
     guests = [stay for stay in list_oakfield_records(Stay) if stay.status == "in"]
 

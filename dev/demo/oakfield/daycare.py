@@ -11,7 +11,8 @@ from faunaday.models.box import Box
 from faunaday.models.stay import StayKind
 
 YARD_CAPACITY = 20
-DAILY_DOG_COUNT = 12
+# For each weekday, starting with today's.
+DAILY_DOG_COUNTS = [12, 9, 14, 11, 16, 8, 13]
 ARRIVAL_TIMES = ["08:00", "08:00", "08:15", "08:30", "08:45", "09:00", "09:15"]
 DEPARTURE_TIMES = ["16:00", "16:30", "17:00", "17:30", "18:00"]
 
@@ -26,9 +27,9 @@ def add_daycare(business: DemoOrganisation, households: list[Household]) -> None
         )
     )
     generator = random.Random(4)
-    for day_index in range(7):
+    for day_index, dog_count in enumerate(DAILY_DOG_COUNTS):
         candidates = generator.sample(households, len(households))
-        for household in select_households(candidates, animal_count=DAILY_DOG_COUNT):
+        for household in select_households(candidates, animal_count=dog_count):
             arrival_time = generator.choice(ARRIVAL_TIMES)
             departure_time = generator.choice(DEPARTURE_TIMES)
             for day_offset in DAY_OFFSETS[day_index::7]:
