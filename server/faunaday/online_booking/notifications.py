@@ -111,10 +111,14 @@ def _enqueue_not_booked_mail(
     db_session: Session, settings: Settings, summary: BookingSummary, *, subject: str, reason: str
 ) -> None:
     booking_url = settings.public_url + build_booking_path(summary.organisation)
+    if summary.request.group_id is None:
+        effect = "Nothing has been booked."
+    else:
+        effect = "This is about one of your animals only. Each of them gets its own answer."
     mail = Mail(
         recipient=summary.request.email,
         subject=subject,
-        paragraphs=[f"{reason} for {_describe_period(summary)}.", "Nothing has been booked."],
+        paragraphs=[f"{reason} for {_describe_period(summary)}.", effect],
         action=MailLink("Choose another time", booking_url),
     )
     org_id = summary.organisation.id

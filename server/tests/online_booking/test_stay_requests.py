@@ -169,6 +169,17 @@ def test_cancellation_form_of_a_group_names_its_one_animal(anonymous_client, sub
     assert "This is for Tofu only" in anonymous_client.get(f"{status_path}/cancel").text
 
 
+def test_decline_mail_of_a_group_applies_to_one_animal(
+    owner_client, submit_stay_form, list_requests, deliver_mail
+):
+    submit_stay_form(animalName2="Miso", species2="cat")
+    deliver_mail()
+
+    owner_client.post(f"/booking-requests/{list_requests()[0]['id']}/decline")
+
+    assert "one of your animals only" in get_mail_text(deliver_mail()[0])
+
+
 def test_withdrawal_mail_states_that_nothing_was_reserved(
     anonymous_client, submit_stay_form, deliver_mail
 ):
