@@ -27,6 +27,8 @@ import { openNewStay } from "../navigation";
 const MIN_WIDTH_FOR_BUTTONS = 860;
 /** Below this, the title, the view switch and the menu fit one row only with a dense switch. */
 const MIN_WIDTH_FOR_PADDED_SWITCH = 390;
+/** That row's width with a dense switch: its padding and icons, and its text at font scale 1. */
+const DENSE_ROW_WIDTH = { fixed: 150, text: 183 };
 
 interface BoardHeaderProps extends Pick<BoardViewProps, "date" | "width" | "onSelectDate"> {
   view: BoardView;
@@ -45,6 +47,8 @@ export function BoardHeader({
   const today = useToday();
   const fontScale = useFontScale();
   const hasButtons = width >= MIN_WIDTH_FOR_BUTTONS * fontScale;
+  const headerScale = Math.min(fontScale, MAX_HEADER_FONT_SCALE);
+  const isSwitchInline = width >= DENSE_ROW_WIDTH.fixed + DENSE_ROW_WIDTH.text * headerScale;
   const todayAction = {
     icon: CalendarClock,
     label: t("common.today"),
@@ -69,6 +73,16 @@ export function BoardHeader({
     <Text variant="tabHeader" role="heading" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
       {t("boarding.boxes.title")}
     </Text>
+  );
+  const viewSwitch = (
+    <SegmentedControl
+      isCompact={isSwitchInline}
+      isDense={width < MIN_WIDTH_FOR_PADDED_SWITCH * fontScale}
+      label={t("boarding.board.view")}
+      options={BOARD_VIEWS.map((value) => ({ value, label: t(`boarding.board.views.${value}`) }))}
+      value={view}
+      onChange={onSelectView}
+    />
   );
 
   return (
@@ -100,14 +114,7 @@ export function BoardHeader({
         )}
       </View>
       {hasButtons && date !== today && <TextButton {...todayAction} className="mr-0" />}
-      <SegmentedControl
-        isCompact
-        isDense={width < MIN_WIDTH_FOR_PADDED_SWITCH * fontScale}
-        label={t("boarding.board.view")}
-        options={BOARD_VIEWS.map((value) => ({ value, label: t(`boarding.board.views.${value}`) }))}
-        value={view}
-        onChange={onSelectView}
-      />
+      {isSwitchInline && viewSwitch}
       {hasButtons && access.register && (
         <Button {...registerAction} size="small" variant="secondary" />
       )}
@@ -128,6 +135,7 @@ export function BoardHeader({
           ]}
         />
       )}
+      {!isSwitchInline && <View className="w-full pr-3 pt-1">{viewSwitch}</View>}
     </View>
   );
 }

@@ -51,8 +51,10 @@ export function StaySummary({ stay }: { stay: StayRead }): ReactNode {
       <Text variant="section" className="shrink grow">
         {box?.name}
       </Text>
-      <StayKindBadge kind={stay.kind} />
-      <StayStatusBadge stay={stay} />
+      <View className="shrink flex-row flex-wrap gap-1.5">
+        <StayKindBadge kind={stay.kind} />
+        <StayStatusBadge stay={stay} />
+      </View>
       <UnsentMarker recordId={stay.id} />
     </View>
   );

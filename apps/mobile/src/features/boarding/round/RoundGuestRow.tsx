@@ -38,6 +38,10 @@ interface RoundGuestProps {
   datedRound: DatedRound;
 }
 
+function useHasAvatar(): boolean {
+  return useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+}
+
 function MealButtons({
   stay,
   datedRound,
@@ -80,9 +84,10 @@ function MealButtons({
 
 function InstructionRow({ text, isAlert }: { text: string; isAlert?: boolean }): ReactNode {
   const color = isAlert ? "dangerText" : "textMuted";
+  const iconWidth = useHasAvatar() ? COMPACT_AVATAR_SIZE : undefined;
   return (
     <View className="-mt-1 flex-row gap-2.5">
-      <View className="items-center pt-0.5" style={{ width: COMPACT_AVATAR_SIZE }}>
+      <View className="items-center pt-0.5" style={{ width: iconWidth }}>
         <Icon icon={isAlert ? TriangleAlert : StickyNote} color={color} size={15} />
       </View>
       <Text variant={isAlert ? "label" : "secondary"} color={color} className="flex-1">
@@ -107,7 +112,7 @@ export function RoundGuestRow({
     ? joinDetails(...meal.lines.map(formatCareLine)) || t("round.meal.noFood")
     : "";
   const alertText = animal?.alertText ?? "";
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR;
+  const hasAvatar = useHasAvatar();
   const isFoodInline = foodText.length * useFontScale() <= MAX_INLINE_FOOD_LENGTH;
   const instructions = compact([!isFoodInline && foodText, stay.careNotes]).join("\n");
 
