@@ -269,3 +269,25 @@ test("a medicine is added to a stay", async () => {
     { body: { careLines: [{ name: "Insulin", directions: "4 IU", rounds: ["evening"] }] } },
   ]);
 });
+
+test("a dose from yesterday is recorded for its own round", async () => {
+  const careLines = [buildMedicineLine({ rounds: ["evening"] })];
+  const { listQueuedRequests } = await renderKennel("/stays/stay-1", [
+    buildStay({ status: "in", plannedIn: buildMayInstant(2, "09:00"), careLines }),
+  ]);
+
+  await pressControl("Was given: Insulin to Biscuit");
+
+  expect(listQueuedRequests()).toMatchObject([
+    { body: { roundResult: { date: "2027-05-03", round: "evening", outcome: "given" } } },
+  ]);
+});
+
+test("a medicine without a dose is rejected", async () => {
+  await renderKennel("/stays/stay-1/care", [buildStay({ careLines: [buildMedicineLine()] })]);
+
+  await fillField("Dose", "");
+  await pressControl("Save");
+
+  expect(await screen.findByText("Enter the dose.")).toBeVisible();
+});

@@ -33,9 +33,7 @@ def test_three_stays_give_six_rows_in_time_order(owner_client, create_finished_s
     assert movements == [(1, "In"), (2, "In"), (3, "In"), (4, "Out"), (4, "Out"), (4, "Out")]
 
 
-def test_check_in_synced_later_is_listed_at_its_own_time(owner_client, create_stay, set_clock):
-    set_clock(5, "11:00")
-
+def test_check_in_synced_later_is_listed_at_its_own_time(owner_client, create_stay):
     send_command(owner_client, create_stay(), "check-in", build_instant(5, "08:04"))
 
     assert [row["Time"] for row in fetch_rows(owner_client)] == [time(8, 4)]
@@ -115,16 +113,16 @@ def test_deleted_client_keeps_their_name(owner_client, create_animal, create_fin
     animal = create_animal()
     create_finished_stay(animalId=animal["id"])
 
-    owner_client.delete(f"/clients/{animal['clientId']}")
+    owner_client.delete(f"/clients/{animal['clientId']}").raise_for_status()
 
     assert fetch_rows(owner_client)[0]["Client"] == "Hannah Clarke"
 
 
 def test_moving_the_animal_changes_no_row(owner_client, create_client, create_finished_stay):
     stay = create_finished_stay()
-    new_client = create_client(firstName="Freya", lastName="Lind")
+    body = {"clientId": create_client(firstName="Freya", lastName="Lind")["id"]}
 
-    owner_client.patch(f"/animals/{stay['animalId']}", json={"clientId": new_client["id"]})
+    owner_client.patch(f"/animals/{stay['animalId']}", json=body).raise_for_status()
 
     assert [row["Client"] for row in fetch_rows(owner_client)] == ["Hannah Clarke"] * 2
 

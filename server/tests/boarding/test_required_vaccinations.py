@@ -1,9 +1,9 @@
 import pytest
 
 
-def patch_required_vaccinations(client, vaccinations, **fields):
-    path = f"/organisations/{client.org_id}"
-    return client.patch(path, json={"requiredVaccinations": vaccinations, **fields})
+def patch_required_vaccinations(http_client, vaccinations, **fields):
+    path = f"/organisations/{http_client.org_id}"
+    return http_client.patch(path, json={"requiredVaccinations": vaccinations, **fields})
 
 
 def test_required_vaccinations_are_stored(owner_client):

@@ -2,22 +2,12 @@
 
 import pytest
 
-from tests.requests import post_record
-
 FIRST_WEEK = {"from": "2025-03-01T00:00:00Z", "to": "2025-03-08T00:00:00Z"}
 
 
 @pytest.fixture
-def stay(owner_client, create_animal):
-    box = post_record(owner_client, "/boxes", locationId=owner_client.location_id, name="Box 1")
-    return post_record(
-        owner_client,
-        "/stays",
-        animalId=create_animal()["id"],
-        boxId=box["id"],
-        plannedIn="2025-03-07T23:00:00Z",
-        plannedOut="2025-03-09T22:00:00Z",
-    )
+def stay(create_stay):
+    return create_stay(plannedIn="2025-03-07T23:00:00Z", plannedOut="2025-03-09T22:00:00Z")
 
 
 def test_list_has_a_stay_that_begins_at_the_end_of_the_range(owner_client, stay):

@@ -6,6 +6,8 @@ export const buildMayInstant = (day, clockTime) =>
     .toISOString()
     .replace(".000Z", "Z");
 
+export const getMayNoonMs = (day) => Date.parse(buildMayInstant(day, "12:00"));
+
 export const buildBox = (fields = {}) =>
   buildRecord({
     id: "box-1",

@@ -1,6 +1,11 @@
 export const round = {
   title: "Round",
   names: { morning: "Morning", midday: "Midday", evening: "Evening" },
+  yesterdayNames: {
+    morning: "Yesterday morning",
+    midday: "Yesterday midday",
+    evening: "Last night",
+  },
   progress: "{{doneCount}} of {{guestCount}} done",
   dosesLeft_one: "1 medicine to give",
   dosesLeft_other: "{{count}} medicines to give",
@@ -22,8 +27,12 @@ export const round = {
   dose: {
     give: "Given",
     giveNamed: "Given: {{medicine}} to {{name}}",
+    giveLate: "Was given",
+    giveLateNamed: "Was given: {{medicine}} to {{name}}",
     undoNamed: "Undo {{medicine}} for {{name}}",
     entryText: "Given: {{medicine}}",
+    lateEntryText: "Given {{round}}: {{medicine}}",
+    lateRecord: "Recorded today · {{records}}",
     record_one: "Given · {{records}}",
     record_other: "Recorded {{count}} times · {{records}}",
     check: "Check",

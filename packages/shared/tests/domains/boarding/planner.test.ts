@@ -1,5 +1,5 @@
 import { listPlannerRows } from "../../../src/domains/boarding/selectors/planner";
-import { buildBox, buildMayInstant, buildStay } from "../../support/boardingRecords";
+import { buildBox, buildMayInstant, buildStay, getMayNoonMs } from "../../support/boardingRecords";
 import { buildCache, buildLocation } from "../../support/records";
 
 /** The bars of each of two boxes in the week from 3 May, as of 7 May. */
@@ -8,7 +8,7 @@ function listBars(...stays) {
     boxes: [buildBox(), buildBox({ id: "box-2", name: "Box 2" })],
     stays,
   });
-  const nowMs = Date.parse(buildMayInstant(7, "12:00"));
+  const nowMs = getMayNoonMs(7);
   const query = { location: buildLocation(), firstDate: "2027-05-03", dayCount: 7, nowMs };
   return listPlannerRows(cache, query).map(({ bars }) => bars);
 }

@@ -2,6 +2,7 @@ import { buildDoseContent, buildMealContent } from "../../../src/domains/boardin
 import { getCurrentRound } from "../../../src/domains/boarding/rules/rounds";
 import {
   getRoundProgress,
+  listLateDoses,
   listRoundStays,
   listTodayDoses,
 } from "../../../src/domains/boarding/selectors/round";
@@ -11,21 +12,32 @@ import {
   buildFoodLine,
   buildMayInstant,
   buildMedicineLine,
+  getMayNoonMs,
 } from "../../support/boardingRecords";
 import { buildLocation } from "../../support/records";
 
 const TIMEZONE = "Europe/Rome";
-const NOON_MS = Date.parse(buildMayInstant(5, "12:00"));
-const MORNING = { date: "2027-05-05", round: "morning" };
+const NOON_MS = getMayNoonMs(5);
+const TODAY = "2027-05-05";
+const MORNING = { date: TODAY, round: "morning" };
+const LAST_EVENING = { date: "2027-05-04", round: "evening" };
 const FOOD = buildFoodLine();
 const MEDICINE = buildMedicineLine();
-const DOSE = buildDoseContent(MORNING, MEDICINE);
+const DOSE = buildDoseContent(MORNING, MEDICINE, TODAY);
+const EVENING_MEDICINE = buildMedicineLine({ rounds: ["evening"] });
+const LATE_DOSE = buildDoseContent(LAST_EVENING, EVENING_MEDICINE, TODAY);
 
 const listMorningStays = (stays) =>
   listRoundStays(buildBoardingCache(stays), buildLocation(), MORNING);
 
 const getMorningProgress = (stay, contents) =>
   getRoundProgress(buildBoardingCache([stay], contents), [stay], MORNING);
+
+function listLateRounds(line, contents) {
+  const stay = buildCheckedInStay({ careLines: [line] });
+  const rounds = listLateDoses(buildBoardingCache([stay], contents), stay, TIMEZONE, NOON_MS);
+  return rounds.map(({ datedRound }) => datedRound);
+}
 
 test("the round is in box order", () => {
   const stays = listMorningStays([
@@ -59,6 +71,28 @@ test.each([
   const doses = listTodayDoses(buildBoardingCache([stay]), stay, TIMEZONE, NOON_MS);
 
   expect(doses.map(({ datedRound }) => datedRound.round)).toEqual(expectedRounds);
+});
+
+test.each([
+  ["unrecorded", [], [LAST_EVENING]],
+  ["recorded today", [LATE_DOSE], [LAST_EVENING]],
+  ["recorded yesterday", [{ ...LATE_DOSE, at: buildMayInstant(4, "18:00") }], []],
+])(
+  "the late rounds for a dose of yesterday that is %s",
+  (_description, contents, expectedRounds) => {
+    expect(listLateRounds(EVENING_MEDICINE, contents)).toEqual(expectedRounds);
+  },
+);
+
+test.each([
+  ["check-in", MEDICINE],
+  ["confirmation", { ...EVENING_MEDICINE, confirmedAt: buildMayInstant(5, "09:00") }],
+])("a round that ended before the %s has no late dose", (_event, line) => {
+  expect(listLateRounds(line)).toEqual([]);
+});
+
+test("the diary text of a late dose names its round", () => {
+  expect(LATE_DOSE.text).toBe("Given last night: Insulin, 4 IU");
 });
 
 test("a fed guest is not done while a dose is due", () => {

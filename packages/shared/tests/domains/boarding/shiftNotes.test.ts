@@ -5,13 +5,14 @@ import {
   buildCheckedInStay,
   buildMayInstant,
   buildMedicineLine,
+  getMayNoonMs,
 } from "../../support/boardingRecords";
 import { buildLocation } from "../../support/records";
 
-const NOON_MS = Date.parse(buildMayInstant(5, "12:00"));
+const NOON_MS = getMayNoonMs(5);
 const MORNING = { date: "2027-05-05", round: "morning" };
 const MEDICINE = buildMedicineLine();
-const DOSE = buildDoseContent(MORNING, MEDICINE);
+const DOSE = buildDoseContent(MORNING, MEDICINE, MORNING.date);
 
 function listNotes(careLines, contents) {
   const cache = buildBoardingCache([buildCheckedInStay({ careLines })], contents);

@@ -2,9 +2,9 @@ import {
   createStayCorrectionSchema,
   getStayCorrectionInput,
 } from "../../../src/domains/boarding/schemas/stayCorrection";
-import { buildMayInstant, buildStay } from "../../support/boardingRecords";
+import { buildMayInstant, buildStay, getMayNoonMs } from "../../support/boardingRecords";
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse(buildMayInstant(9, "12:00")) }));
+beforeEach(() => jest.useFakeTimers({ now: getMayNoonMs(9) }));
 afterEach(() => jest.useRealTimers());
 
 function parseCorrection(fields) {

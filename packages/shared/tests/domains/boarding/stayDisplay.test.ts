@@ -1,6 +1,6 @@
-import { formatStayDates } from "../../../src/domains/boarding/formatters/stays";
+import { formatDateRuns, formatStayDates } from "../../../src/domains/boarding/formatters/stays";
 import { calculateStayProgress } from "../../../src/domains/boarding/selectors/stays";
-import { buildMayInstant, buildStay } from "../../support/boardingRecords";
+import { buildMayInstant, buildStay, getMayNoonMs } from "../../support/boardingRecords";
 
 const TWO_NIGHTS = {
   plannedIn: buildMayInstant(4, "12:00"),
@@ -15,9 +15,7 @@ test.each([
 ])("a stay with status %s on %i May has progress %d", (status, day, expectedProgress) => {
   const stay = buildStay({ status, ...TWO_NIGHTS });
 
-  expect(calculateStayProgress(stay, Date.parse(buildMayInstant(day, "12:00")))).toBe(
-    expectedProgress,
-  );
+  expect(calculateStayProgress(stay, getMayNoonMs(day))).toBe(expectedProgress);
 });
 
 test.each([
@@ -32,4 +30,10 @@ test.each([
   });
 
   expect(formatStayDates(stay, "UTC", "2027-05-04")).toBe(expectedText);
+});
+
+test("consecutive full dates are formatted as a range", () => {
+  expect(
+    formatDateRuns(["2027-05-05", "2027-05-06", "2027-05-07", "2027-05-12"], "2027-05-01"),
+  ).toBe("5 May – 7 May, 12 May");
 });

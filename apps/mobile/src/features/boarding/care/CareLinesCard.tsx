@@ -4,7 +4,11 @@ import {
 } from "@faunaday/shared/domains/boarding/formatters/careLines";
 import { isMedicine } from "@faunaday/shared/domains/boarding/rules/rounds";
 import { isOpenStay } from "@faunaday/shared/domains/boarding/rules/stays";
-import { listTodayDoses } from "@faunaday/shared/domains/boarding/selectors/round";
+import {
+  listLateDoses,
+  listTodayDoses,
+  type RoundDoses,
+} from "@faunaday/shared/domains/boarding/selectors/round";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { CareLine, StayRead } from "@faunaday/shared/types/api";
 import Pill from "lucide-react-native/icons/pill";
@@ -17,7 +21,7 @@ import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
-import { useNowMs } from "@/stores/clock";
+import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 
 import { openCareEditor } from "../navigation";
@@ -39,10 +43,26 @@ function CareLineRow({ line }: { line: CareLine }): ReactNode {
   );
 }
 
-function TodayDoses({ stay }: { stay: StayRead }): ReactNode {
+function DoseGroup({ stay, datedRound, doses }: RoundDoses & { stay: StayRead }): ReactNode {
+  const { date, round } = datedRound;
+  const label = t(date < useToday() ? `round.yesterdayNames.${round}` : `round.names.${round}`);
+  return (
+    <View role="group" aria-label={label} className="gap-1.5">
+      <Text variant="label">{label}</Text>
+      {doses.map((dose) => (
+        <DoseRow key={dose.line.id} stay={stay} dose={dose} datedRound={datedRound} />
+      ))}
+    </View>
+  );
+}
+
+function RecentDoses({ stay }: { stay: StayRead }): ReactNode {
   const { timezone } = useBoxLocation(stay.boxId);
   const nowMs = useNowMs();
-  const rounds = useCacheSelector((cache) => listTodayDoses(cache, stay, timezone, nowMs));
+  const rounds = useCacheSelector((cache) => [
+    ...listLateDoses(cache, stay, timezone, nowMs),
+    ...listTodayDoses(cache, stay, timezone, nowMs),
+  ]);
   if (rounds.length === 0) return null;
 
   return (
@@ -50,17 +70,12 @@ function TodayDoses({ stay }: { stay: StayRead }): ReactNode {
       <Divider />
       <LastSyncNotice />
       {rounds.map(({ datedRound, doses }) => (
-        <View
-          key={datedRound.round}
-          role="group"
-          aria-label={t(`round.names.${datedRound.round}`)}
-          className="gap-1.5"
-        >
-          <Text variant="label">{t(`round.names.${datedRound.round}`)}</Text>
-          {doses.map((dose) => (
-            <DoseRow key={dose.line.id} stay={stay} dose={dose} datedRound={datedRound} />
-          ))}
-        </View>
+        <DoseGroup
+          key={`${datedRound.date} ${datedRound.round}`}
+          stay={stay}
+          datedRound={datedRound}
+          doses={doses}
+        />
       ))}
     </>
   );
@@ -96,7 +111,7 @@ export function CareLinesCard({ stay }: { stay: StayRead }): ReactNode {
       {stay.careLines.map((line) => (
         <CareLineRow key={line.id} line={line} />
       ))}
-      {stay.status === "in" && <TodayDoses stay={stay} />}
+      {stay.status === "in" && <RecentDoses stay={stay} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { formatCareLine } from "@faunaday/shared/domains/boarding/formatters/careLines";
 import { formatEntryAuthors } from "@faunaday/shared/domains/boarding/formatters/round";
 import type { DatedRound } from "@faunaday/shared/domains/boarding/rules/rounds";
-import type { Dose } from "@faunaday/shared/domains/boarding/selectors/round";
+import { isRecordedLate, type Dose } from "@faunaday/shared/domains/boarding/selectors/round";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { StayRead } from "@faunaday/shared/types/api";
 import Check from "lucide-react-native/icons/check";
@@ -14,6 +14,7 @@ import { CompactButton } from "@/components/ui/CompactButton";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { TextButton } from "@/components/ui/TextButton";
+import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
 import { TONES } from "@/theme/tones";
 import { useColors } from "@/theme/useColors";
@@ -45,6 +46,7 @@ function DoseAction({ stay, dose, datedRound, onSave }: DoseRowProps): ReactNode
   const { giveDose, undoDose } = useRoundActions(stay.id, datedRound, onSave);
   const names = { name: useGuestName(stay.animalId), medicine: dose.line.name };
   const status = getDoseStatus(dose);
+  const isLate = datedRound.date < useToday();
 
   if (status === "unconfirmed")
     return (
@@ -59,8 +61,8 @@ function DoseAction({ stay, dose, datedRound, onSave }: DoseRowProps): ReactNode
     return (
       <CompactButton
         variant="primary"
-        label={t("round.dose.give")}
-        accessibilityLabel={t("round.dose.giveNamed", names)}
+        label={t(isLate ? "round.dose.giveLate" : "round.dose.give")}
+        accessibilityLabel={t(isLate ? "round.dose.giveLateNamed" : "round.dose.giveNamed", names)}
         onPress={() => giveDose(dose.line)}
       />
     );
@@ -81,6 +83,14 @@ export function DoseRow(props: DoseRowProps): ReactNode {
   const records = useCacheSelector((cache) => formatEntryAuthors(cache, entries, timezone));
   const status = getDoseStatus(props.dose);
   const { icon, tone } = DOSE_STYLES[status];
+
+  function formatStatus(): string {
+    if (status === "unconfirmed") return t("round.care.unconfirmed");
+    if (status === "given" && isRecordedLate(props.dose, props.datedRound, timezone))
+      return t("round.dose.lateRecord", { records });
+    return t("round.dose.record", { count: entries.length, records });
+  }
+
   return (
     <View
       className="min-h-12 flex-row items-center gap-2 rounded-input pl-3 pr-1.5"
@@ -93,9 +103,7 @@ export function DoseRow(props: DoseRowProps): ReactNode {
         </Text>
         {status !== "due" && (
           <Text variant="meta" color={tone.foreground}>
-            {status === "unconfirmed"
-              ? t("round.care.unconfirmed")
-              : t("round.dose.record", { count: entries.length, records })}
+            {formatStatus()}
           </Text>
         )}
       </View>

@@ -16,6 +16,7 @@ import { buildDeleteMutation } from "@faunaday/shared/offline/queue/mutationBuil
 import type { CareLine, DiaryEntryRead } from "@faunaday/shared/types/api";
 
 import { useAccess } from "@/stores/access";
+import { useToday } from "@/stores/clock";
 import { confirmAction, reportOutcome, showMessage } from "@/stores/feedback";
 import { useRuntime } from "@/stores/runtime";
 import { useWorkspace } from "@/stores/workspace";
@@ -39,6 +40,7 @@ export function useRoundActions(
   const { cache, userId } = workspace;
   const { playHaptic } = useRuntime().services;
   const isManager = useAccess().manager;
+  const today = useToday();
 
   async function saveTask(taskId: string, ...mutations: (Mutation | undefined)[]): Promise<void> {
     if (savingTaskIds.has(taskId)) return;
@@ -82,7 +84,7 @@ export function useRoundActions(
 
   /** It is recorded even if a colleague's entry has just arrived, because both may have given it. */
   function giveDose(line: CareLine): Promise<void> {
-    const content = buildDoseContent(datedRound, line);
+    const content = buildDoseContent(datedRound, line, today);
     return saveTask(line.id, buildDiaryEntryCreation(stayId, userId, content));
   }
 
@@ -90,7 +92,10 @@ export function useRoundActions(
     const entries = listTaskEntries(cache, datedRound, line.id);
     const entry = entries.filter(({ authorId }) => authorId === userId).at(-1) ?? entries.at(-1);
     if (!entry) return;
-    if (isDisposable(entry, [buildDoseContent(datedRound, line)]) || (await confirmDeletion(entry)))
+    if (
+      isDisposable(entry, [buildDoseContent(datedRound, line, today)]) ||
+      (await confirmDeletion(entry))
+    )
       await saveTask(line.id, buildDeleteMutation("diaryEntries", entry.id));
   }
 

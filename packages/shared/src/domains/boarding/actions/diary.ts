@@ -39,11 +39,23 @@ export function findMealContent(
     .find((content) => content.text === text);
 }
 
-/** The text holds the drug and the dose, so a later edit of line leaves the entry unchanged. */
-export function buildDoseContent(datedRound: DatedRound, line: CareLine): DiaryEntryContent {
+/**
+ * The text holds the drug and the dose, so a later edit of line leaves the entry unchanged. It names
+ * a round of yesterday, so that the diary does not show an additional dose for today.
+ */
+export function buildDoseContent(
+  datedRound: DatedRound,
+  line: CareLine,
+  today: string,
+): DiaryEntryContent {
+  const medicine = formatCareLine(line);
+  const round = t(`round.notes.yesterday.${datedRound.round}`);
   return {
     category: "health",
-    text: t("round.dose.entryText", { medicine: formatCareLine(line) }),
+    text:
+      datedRound.date < today
+        ? t("round.dose.lateEntryText", { medicine, round })
+        : t("round.dose.entryText", { medicine }),
     roundResult: { ...datedRound, outcome: "given", careLineId: line.id },
   };
 }

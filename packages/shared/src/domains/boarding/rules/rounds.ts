@@ -41,6 +41,19 @@ export function listRoundMedicines(stay: StayFields, round: Round): CareLine[] {
     .filter(({ rounds }) => rounds.length === 0 || rounds.includes(round));
 }
 
+/** Whether line had a dose in a round that ends at endMs, after the check-in and its confirmation. */
+export function isDoseExpected(
+  { checkedInAt }: StayFields,
+  { rounds, confirmedAt }: CareLine,
+  round: Round,
+  endMs: number,
+): boolean {
+  return (
+    rounds.includes(round) &&
+    [checkedInAt, confirmedAt].every((instant) => instant && Date.parse(instant) < endMs)
+  );
+}
+
 /** Omits a guest that arrived after the round ended, whose meal and dose were its owner's to give. */
 export function filterRoundStays<Stay extends StayFields>(
   stays: readonly Stay[],

@@ -2,6 +2,7 @@ import { sortBy } from "es-toolkit";
 
 import { listOnSiteStays } from "./onSite";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
+import { addDays, toLocalDate } from "../../../time/time";
 import type {
   CareLine,
   DiaryEntryRead,
@@ -11,10 +12,13 @@ import type {
 } from "../../../types/api";
 import {
   filterRoundStays,
+  getRoundEndMs,
   hasMeal,
+  isDoseExpected,
   isFood,
   listRoundMedicines,
   listStartedRounds,
+  ROUNDS,
   type DatedRound,
 } from "../rules/rounds";
 
@@ -22,6 +26,11 @@ export interface Dose {
   line: CareLine;
   /** More than one means that the dose may have been given twice. */
   entries: DiaryEntryRead[];
+}
+
+export interface RoundDoses {
+  datedRound: DatedRound;
+  doses: Dose[];
 }
 
 /** What one guest needs in one round. */
@@ -92,7 +101,7 @@ export function listTodayDoses(
   stay: StayRead,
   timezone: string,
   nowMs: number,
-): { datedRound: DatedRound; doses: Dose[] }[] {
+): RoundDoses[] {
   return listStartedRounds(timezone, nowMs)
     .filter((datedRound) => filterRoundStays([stay], datedRound, timezone).length > 0)
     .map((datedRound) => ({
@@ -104,6 +113,29 @@ export function listTodayDoses(
 
 function isDoseDue({ entries }: Dose): boolean {
   return entries.length === 0;
+}
+
+/** Whether dose was recorded on a later date than that of its round. */
+export function isRecordedLate({ entries }: Dose, { date }: DatedRound, timezone: string): boolean {
+  return entries.some(({ at }) => toLocalDate(at, timezone) > date);
+}
+
+/** Yesterday's doses that are unrecorded, and those recorded today, which can still be undone. */
+export function listLateDoses(
+  cache: RecordCache,
+  stay: StayRead,
+  timezone: string,
+  nowMs: number,
+): RoundDoses[] {
+  const date = addDays(toLocalDate(nowMs, timezone), -1);
+  return ROUNDS.map((round) => {
+    const datedRound = { date, round };
+    const endMs = getRoundEndMs(datedRound, timezone);
+    const doses = listDoses(cache, stay, datedRound)
+      .filter(({ line }) => isDoseExpected(stay, line, round, endMs))
+      .filter((dose) => isDoseDue(dose) || isRecordedLate(dose, datedRound, timezone));
+    return { datedRound, doses };
+  }).filter(({ doses }) => doses.length > 0);
 }
 
 function areTasksDone({ meal, doses }: RoundTasks): boolean {

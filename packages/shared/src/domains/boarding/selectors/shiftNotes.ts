@@ -8,7 +8,13 @@ import { t } from "../../../i18n/translate";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { addDays, toLocalDate } from "../../../time/time";
 import type { CareLine, DiaryEntryRead, LocationRead, StayRead } from "../../../types/api";
-import { getRoundEndMs, isMedicine, ROUNDS, type DatedRound } from "../rules/rounds";
+import {
+  getRoundEndMs,
+  isDoseExpected,
+  isMedicine,
+  ROUNDS,
+  type DatedRound,
+} from "../rules/rounds";
 
 const KINDS_BY_URGENCY = [
   "repeatedDose",
@@ -52,13 +58,9 @@ function listMedicineNotes(
     timeMs: endMs,
     entries: listTaskEntries(cache, datedRound, line.id),
   }));
-  // A dose is not missed in a round that ended before the arrival or the line's confirmation.
-  const dueFromMs = line.confirmedAt ? Math.max(Date.parse(line.confirmedAt), arrivalMs) : Infinity;
   const missedDoses = doses
-    .filter(
-      ({ datedRound, entries }) => line.rounds.includes(datedRound.round) && entries.length === 0,
-    )
-    .filter(({ timeMs }) => dueFromMs < timeMs && timeMs <= nowMs);
+    .filter(({ timeMs, entries }) => timeMs <= nowMs && entries.length === 0)
+    .filter(({ datedRound, timeMs }) => isDoseExpected(stay, line, datedRound.round, timeMs));
   const lastMissedDose = missedDoses.at(-1);
 
   return compact<ShiftNote | false | undefined>([
