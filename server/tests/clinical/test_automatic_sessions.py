@@ -1,5 +1,6 @@
 import pytest
 
+from faunaday.clinical.treatment_plans.rules import derive_session_id
 from tests.requests import fetch_changes, post_record
 
 
@@ -71,3 +72,14 @@ def test_booking_with_clinical_permission_leaves_the_choice_to_the_app(
     active_plan, create_appointment, animal, list_joined_plan_ids
 ):
     assert list_joined_plan_ids(create_appointment(animalId=animal["id"])) == []
+
+
+def test_linking_a_joined_booking_adds_no_session(
+    active_plan, book_as_operator, create_session, list_joined_plan_ids
+):
+    booking = book_as_operator()
+    session_id = derive_session_id(plan_id=active_plan["id"], appointment_id=booking["id"])
+
+    create_session(active_plan, id=str(session_id), appointmentId=booking["id"])
+
+    assert list_joined_plan_ids(booking) == [active_plan["id"]]

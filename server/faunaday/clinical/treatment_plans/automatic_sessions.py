@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from faunaday.access.context import RequestContext
 from faunaday.clinical.treatment_plans.linked_sessions import get_appointment_date
 from faunaday.clinical.treatment_plans.progress import list_plan_sessions, update_plan_status
+from faunaday.clinical.treatment_plans.rules import derive_session_id
 from faunaday.clinical.treatment_plans.service import MAX_SESSION_COUNT
 from faunaday.core.enums import Module
 from faunaday.models.appointment import Appointment, AppointmentItem, AppointmentStatus
@@ -33,6 +34,7 @@ def join_active_plan(context: RequestContext, *, appointment: Appointment) -> No
             db_session, appointment, sessions
         ):
             session = PlanSession(
+                id=derive_session_id(plan_id=plan.id, appointment_id=appointment.id),
                 plan_id=plan.id,
                 appointment_id=appointment.id,
                 date=get_appointment_date(db_session, appointment),

@@ -50,7 +50,11 @@ def delete_plan(context: RequestContext, *, plan: TreatmentPlan) -> None:
 
 def create_session(context: RequestContext, *, values: PlanSessionCreate) -> PlanSession:
     plan = get_active_record(context, TreatmentPlan, values.plan_id)
-    if len(list_plan_sessions(context.db_session, plan)) >= MAX_SESSION_COUNT:
+    sessions = list_plan_sessions(context.db_session, plan)
+    for session in sessions:
+        if _is_repeated_link(values, session):
+            return session
+    if len(sessions) >= MAX_SESSION_COUNT:
         raise ConflictError(
             "too_many_sessions", f"plan_id={plan.id} already has {MAX_SESSION_COUNT} sessions"
         )
@@ -59,6 +63,17 @@ def create_session(context: RequestContext, *, values: PlanSessionCreate) -> Pla
     add_record(context, session)
     update_plan_status(context.db_session, plan)
     return session
+
+
+def _is_repeated_link(values: PlanSessionCreate, session: PlanSession) -> bool:
+    """Every device derives the same id when it links an appointment to a plan."""
+    has_input = values.notes or values.done or values.measurements
+    return (
+        values.id == session.id
+        and values.appointment_id is not None
+        and values.appointment_id == session.appointment_id
+        and not has_input
+    )
 
 
 def update_session(

@@ -1,3 +1,5 @@
+import { v5 } from "uuid";
+
 import { buildPlanStatusPatches } from "./treatmentPlans";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { getTargetPatch, type Mutation } from "../../../offline/queue/mutation";
@@ -8,7 +10,6 @@ import {
   buildUpdateMutation,
   pickChangedFields,
 } from "../../../offline/queue/mutationBuilders";
-import { generateId } from "../../../offline/storage/ids";
 import { toLocalDate } from "../../../time/time";
 import type {
   PlanSessionRead,
@@ -22,6 +23,8 @@ import {
   buildAppointmentCreation,
   type AppointmentFields,
 } from "../../scheduling/actions/appointments";
+
+const SESSION_ID_NAMESPACE = "b3d1f6a4-52c7-4e08-8a9d-7c41e0f25b63";
 
 type SessionFields = RecordFields<"sessions">;
 
@@ -81,13 +84,28 @@ export function buildSessionDeletion(cache: RecordCache, session: PlanSessionRea
   return buildDeleteMutation("sessions", session.id, planPatches);
 }
 
+/** Every device and the server derive the same id, so two links to one plan make one session. */
+function deriveSessionId(cache: RecordCache, planId: string, appointmentId: string): string {
+  let id = v5(`${planId} ${appointmentId}`, SESSION_ID_NAMESPACE);
+  // A session that was deleted or unlinked still has its id.
+  while (cache.getRecord("sessions", id) && !isLinked(cache, id, appointmentId))
+    id = v5(id, SESSION_ID_NAMESPACE);
+  return id;
+}
+
+function isLinked(cache: RecordCache, sessionId: string, appointmentId: string): boolean {
+  return cache
+    .listByField("sessions", "appointmentId", appointmentId)
+    .some(({ id }) => id === sessionId);
+}
+
 export function buildAppointmentSession(
   cache: RecordCache,
   appointment: Pick<AppointmentRead, "id" | "start">,
   { planId, timezone }: { planId: string; timezone: string },
 ): Mutation {
   return buildSessionCreation(cache, {
-    id: generateId(),
+    id: deriveSessionId(cache, planId, appointment.id),
     planId,
     appointmentId: appointment.id,
     date: toLocalDate(appointment.start, timezone),
