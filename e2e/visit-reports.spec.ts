@@ -26,6 +26,18 @@ async function attachPhoto(page) {
   await expect(getButton(page, /^Delete /)).toBeVisible();
 }
 
+/** Keeps a transaction open until the page unloads, so that later ones cannot start. */
+function blockDraftWrites(page) {
+  return page.evaluate(async () => {
+    const databases = await indexedDB.databases();
+    const request = indexedDB.open(databases.find(({ name }) => name.endsWith(".drafts")).name);
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const table = request.result.transaction("entries", "readwrite").objectStore("entries");
+    const repeatRead = () => (table.count().onsuccess = repeatRead);
+    repeatRead();
+  });
+}
+
 async function signReport(page) {
   await getButton(page, "Sign report").click();
   await getButton(page, "Sign").click();
@@ -93,6 +105,18 @@ test("a draft started from Home persists across an offline restart", async ({ pa
   await expect(getText(page, "Saved")).toBeVisible();
 
   await restartOffline(page);
+
+  await expect(getField(page, "Findings")).toHaveValue("Warm hoof");
+});
+
+test("text whose write is pending persists across a reload", async ({ page, owner }) => {
+  const report = await createDraft(owner);
+  await openApp(page, owner, `/visit-reports/${report.id}/edit`);
+  await getField(page, "Findings").click();
+  await blockDraftWrites(page);
+  await page.keyboard.type("Warm hoof");
+
+  await page.reload();
 
   await expect(getField(page, "Findings")).toHaveValue("Warm hoof");
 });

@@ -13,6 +13,7 @@ import { fetchBlob, saveBlob } from "./downloads";
 import { openIndexedDbFileStore } from "./fileStore";
 import { addHistoryListener } from "./history";
 import { openIndexedDbStore } from "./indexedDbStore";
+import { addJournal } from "./journaledStore";
 import { addEscapeListener, enableSpaceKeyActivation } from "./keyboard";
 import { pickMedia } from "./mediaPicker";
 import { suppressClicksAfterDrag, suspendTouchScroll } from "./pointer";
@@ -62,13 +63,15 @@ export function createBrowserServices(): PlatformServices {
   void navigator.storage?.persist();
   enableSpaceKeyActivation();
   suppressClicksAfterDrag();
+  const openStore = memoize(openIndexedDbStore);
   const openFileStore = memoize(openIndexedDbFileStore);
 
   return {
     apiUrl: (process.env.EXPO_PUBLIC_API_URL || location.origin).replace(/\/$/, ""),
     locale: readBrowserLocale(),
     credentialStore: browserCredentialStore,
-    openStore: memoize(openIndexedDbStore),
+    openStore,
+    openJournaledStore: (name) => addJournal(openStore(name), name),
     openFileStore: (namespace, retention) => openFileStore(`${namespace}.files.${retention}`),
     openSocket: (url) => new WebSocket(url),
     hasHardwareKeyboard: true,

@@ -18,7 +18,11 @@ export class WorkspaceStorage {
   ) {}
 
   openStore(name: (typeof STORE_NAMES)[number]): KeyValueStore {
-    const store = this.platform.openStore(`${this.namespace}.${name}`);
+    const storeName = `${this.namespace}.${name}`;
+    // Nothing awaits a keystroke's write, so the app can be closed while it is pending.
+    const journaledStore =
+      name === "drafts" ? this.platform.openJournaledStore?.(storeName) : undefined;
+    const store = journaledStore ?? this.platform.openStore(storeName);
     return {
       readEntries: () => store.readEntries(),
       readValue: (key) => store.readValue(key),

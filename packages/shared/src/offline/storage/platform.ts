@@ -24,6 +24,8 @@ export interface Socket {
 export interface SyncPlatform extends ServerConnection {
   credentialStore: CredentialStore;
   openStore(name: string): KeyValueStore;
+  /** For a platform whose openStore loses the pending writes when the app is closed. */
+  openJournaledStore?(name: string): KeyValueStore;
   openFileStore(namespace: string, retention: FileRetention): FileStore;
   /** Removes the copies that were made for other apps, on a platform that makes any. */
   eraseSharedFiles?(): Promise<void>;

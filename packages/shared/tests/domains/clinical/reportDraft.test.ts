@@ -149,3 +149,26 @@ describe("a rejected edit of an unsigned report", () => {
     expect(device.listRequests()).toMatchObject([{ body: { baseValues: { findings: "" } } }]);
   });
 });
+
+describe("a stored draft that is older than the saved text", () => {
+  async function getQueuedBaseText({ baseText, savedText, typedText }) {
+    device.receiveReport(buildReport({ ...REPORT_LINKS, findings: baseText }));
+    await device.typeText({ findings: typedText });
+    device.receiveReport(buildReport({ ...REPORT_LINKS, findings: savedText, syncVersion: 2 }));
+    await (await device.typeText({ findings: `${typedText}.` })).saveText();
+    return device.listRequests()[0].body.baseValues.findings;
+  }
+
+  test.each([
+    ["part", { baseText: "Warm", savedText: "Warm ho", typedText: "Warm hoof" }],
+    ["all", { baseText: "Cold hoof", savedText: "Warm hoof", typedText: "Warm hoof" }],
+  ])("continues from the saved text if that is %s of its own", async (_extent, texts) => {
+    expect(await getQueuedBaseText(texts)).toBe(texts.savedText);
+  });
+
+  test("keeps its base if a colleague has shortened the text", async () => {
+    const texts = { baseText: "Warm hoof", savedText: "Warm", typedText: "Warm hoof, left" };
+
+    expect(await getQueuedBaseText(texts)).toBe(texts.baseText);
+  });
+});

@@ -3,6 +3,7 @@ import { Mutex, pick } from "es-toolkit";
 import { discardRejectedAttachments, moveRejectedAttachments } from "./rejectedAttachments";
 import { discardRejectedLines, moveRejectedLines } from "./rejectedLines";
 import {
+  getBaseText,
   getReportDraftKey,
   getReportEditState,
   getTextOfStaleSignature,
@@ -70,10 +71,7 @@ export class ReportDraft {
   /** Returns what the form starts with, including input that was rejected or never queued. */
   loadText(): ReportText {
     const { savedReport, editedReport, rejectedMutations } = this.editState;
-    this.baseText = {
-      ...pick(savedReport ?? EMPTY_REPORT_TEXT, REPORT_TEXT_FIELDS),
-      ...this.storedDraft?.baseValues,
-    };
+    this.baseText = getBaseText(savedReport ?? EMPTY_REPORT_TEXT, this.storedDraft);
     this.text = {
       ...pick(editedReport ?? EMPTY_REPORT_TEXT, REPORT_TEXT_FIELDS),
       ...this.storedDraft?.changes,

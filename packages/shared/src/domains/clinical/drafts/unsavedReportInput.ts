@@ -1,8 +1,9 @@
-import { compact, pick, sortBy, uniqBy } from "es-toolkit";
+import { compact, mapValues, pick, sortBy, uniqBy } from "es-toolkit";
 
 import { listRejectedAttachments } from "./rejectedAttachments";
 import { listRejectedLines } from "./rejectedLines";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
+import type { Draft } from "../../../offline/drafts/draft";
 import { AUTOSAVE_KEY_PREFIX } from "../../../offline/drafts/DraftStore";
 import { listBlockedMutations } from "../../../offline/queue/blocking";
 import {
@@ -58,6 +59,22 @@ export function getTextOfStaleSignature(
 ): Partial<ReportText> {
   const body: Partial<ReportText> = rejectedMutations.find(isStaleSignature)?.request.body ?? {};
   return pick(body, REPORT_TEXT_FIELDS);
+}
+
+/**
+ * The text that draft's edits started from. If the app was terminated after it had queued part of
+ * the typed text, draft.baseValues is stale and that part is the base.
+ */
+export function getBaseText(
+  savedReport: ReportText,
+  draft: Draft<ReportText> | undefined,
+): ReportText {
+  return mapValues(pick(savedReport, REPORT_TEXT_FIELDS), (savedText, name) => {
+    const baseText = draft?.baseValues[name] ?? savedText;
+    const typedText = draft?.changes[name]?.trim() ?? savedText;
+    const isPartlySaved = savedText.startsWith(baseText) && typedText.startsWith(savedText);
+    return savedText === typedText || isPartlySaved ? savedText : baseText;
+  });
 }
 
 function applyMutations(
