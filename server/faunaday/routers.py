@@ -46,6 +46,7 @@ from faunaday.workflows.animals.router import router as animal_update_router
 from faunaday.workflows.appointments.router import router as appointment_update_router
 from faunaday.workflows.deletion.router import router as deletion_router
 from faunaday.workflows.document_mail.router import router as document_mail_router
+from faunaday.workflows.line_withdrawal.router import router as line_withdrawal_router
 from faunaday.workflows.medicines.router import router as medicines_router
 from faunaday.workflows.merging.router import router as merging_router
 from faunaday.workflows.onboarding.router import router as onboarding_router
@@ -75,6 +76,7 @@ ROUTERS = (
     diary_router,
     visit_reports_router,
     report_signing_router,
+    line_withdrawal_router,
     report_templates_router,
     medicines_router,
     treatment_plans_router,

@@ -55,6 +55,7 @@ export const vet: SceneGroup = {
     },
     { name: "medicine-new", path: "/medicines/new?visitReportId={draftId}" },
     { name: "medicine-signed", path: "/medicines/{medicineId}/edit" },
+    { name: "medicine-withdraw", path: "/medicines/{medicineId}/edit", buttons: ["Withdraw"] },
     { name: "health-due", path: "/health-records/due" },
     { name: "report-new", path: "/visit-reports/new" },
     {

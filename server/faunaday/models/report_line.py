@@ -15,3 +15,6 @@ class ReportLine(SyncedRecord):
     visit_report_id: Mapped[UUID | None] = mapped_column(create_reference("visit_reports"))
     # The report's signed_at, for a device that may not read the report or has not fetched it.
     signed_at: Mapped[datetime | None]
+    # A signed line is deleted only by a withdrawal, and stays in its report.
+    withdrawn_by_name: Mapped[str | None]
+    withdrawal_reason: Mapped[str | None]

@@ -1,43 +1,5 @@
 import pytest
 
-from tests.infrastructure.documents.readers import read_pdf_text
-from tests.requests import post_record
-
-
-@pytest.fixture
-def fetch_text(owner_client):
-    return lambda path: read_pdf_text(owner_client.get(f"{path}/pdf").raise_for_status().content)
-
-
-@pytest.fixture
-def set_credentials(owner_client):
-    path = f"/memberships/{owner_client.membership_id}"
-    return lambda text: owner_client.patch(path, json={"credentials": text}).raise_for_status()
-
-
-@pytest.fixture
-def create_dose(owner_client, animal):
-    defaults = {"animalId": animal["id"], "name": "DHPPi", "givenOn": "2026-05-04"}
-    return lambda **fields: post_record(owner_client, "/health-records", **defaults | fields)
-
-
-@pytest.fixture
-def booster_report(owner_client, create_report, create_dose, sign_report, set_credentials):
-    set_credentials("MRCVS 123")
-    report = create_report(reason="Annual booster")
-    links = {"animalId": report["animalId"], "visitReportId": report["id"]}
-    create_dose(**links, batchNumber="A4471", nextDueOn="2099-05-04")
-    post_record(owner_client, "/weight-entries", **links, weightKg=31.8, measuredOn="2026-05-04")
-    post_record(
-        owner_client,
-        "/medicines",
-        **links,
-        name="Wormer",
-        directions="With food",
-        startsOn="2026-05-04",
-    )
-    return sign_report(report).raise_for_status().json()
-
 
 @pytest.mark.parametrize(
     "expected", ["31.8 kg", "DHPPi A4471 4 May 2026 4 May 2099", "Wormer With food Ongoing"]

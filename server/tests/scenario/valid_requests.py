@@ -88,6 +88,9 @@ JSON_BODIES = {
         "startsOn": "2027-05-01",
     },
     "PATCH /medicines/{medicine_id}": {"quantity": "10 ml"},
+    "POST /medicines/{medicine_id}/withdraw": {"reason": "Wrong animal"},
+    "POST /health-records/{health_record_id}/withdraw": {"reason": "Wrong animal"},
+    "POST /weight-entries/{weight_entry_id}/withdraw": {"reason": "Wrong animal"},
     "POST /report-templates": {
         "name": "Annual booster",
         "vaccines": [

@@ -12,6 +12,8 @@ export const buildHealthRecord = (fields = {}) =>
     notes: "",
     visitReportId: null,
     signedAt: null,
+    withdrawnByName: null,
+    withdrawalReason: null,
     ...fields,
   });
 
@@ -25,6 +27,8 @@ export const buildWeightEntry = (fields = {}) =>
     weightKg: 9,
     visitReportId: null,
     signedAt: null,
+    withdrawnByName: null,
+    withdrawalReason: null,
     ...fields,
   });
 
@@ -34,6 +38,8 @@ export const buildMedicine = (fields = {}) =>
     animalId: "animal-1",
     visitReportId: "report-1",
     signedAt: null,
+    withdrawnByName: null,
+    withdrawalReason: null,
     name: "Meloxicam",
     directions: "Once a day with food",
     quantity: "32 ml",

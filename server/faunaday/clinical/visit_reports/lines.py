@@ -10,17 +10,24 @@ from faunaday.models.report_line import ReportLine
 from faunaday.models.visit_report import VisitReport
 from faunaday.models.weight_entry import WeightEntry
 from faunaday.records.weight_entries.service import delete_weight_entry
-from faunaday.resources.records import mark_deleted, select_active_records
+from faunaday.resources.records import mark_deleted, select_records
 
 LineT = TypeVar("LineT", bound=ReportLine)
 
 
 def list_lines(context: RequestContext, report: VisitReport, model: type[LineT]) -> Sequence[LineT]:
-    statement = select_active_records(context, model).filter_by(visit_report_id=report.id)
+    """Includes the withdrawn lines, because a signed report never changes."""
+    statement = select_records(context, model).where(
+        model.animal_id == report.animal_id,
+        model.visit_report_id == report.id,
+        model.deleted_at.is_(None) | model.withdrawal_reason.is_not(None),
+    )
     return context.db_session.scalars(statement.order_by(model.created_at, model.id)).all()
 
 
-def list_all_lines(context: RequestContext, report: VisitReport) -> list[ReportLine]:
+def list_all_lines(
+    context: RequestContext, report: VisitReport
+) -> list[WeightEntry | HealthRecord | Medicine]:
     return [
         *list_lines(context, report, WeightEntry),
         *list_lines(context, report, HealthRecord),
@@ -30,7 +37,11 @@ def list_all_lines(context: RequestContext, report: VisitReport) -> list[ReportL
 
 def delete_lines(context: RequestContext, report: VisitReport) -> None:
     for line in list_all_lines(context, report):
-        if isinstance(line, WeightEntry):
-            delete_weight_entry(context, entry=line)
-        else:
-            mark_deleted(line)
+        delete_line(context, line)
+
+
+def delete_line(context: RequestContext, line: ReportLine) -> None:
+    if isinstance(line, WeightEntry):
+        delete_weight_entry(context, entry=line)
+    else:
+        mark_deleted(line)

@@ -4,7 +4,7 @@ from functools import partial
 
 from faunaday.access.context import RequestContext
 from faunaday.clinical.patient_card import add_patient_card
-from faunaday.clinical.visit_reports.lines import list_lines
+from faunaday.clinical.visit_reports.lines import list_all_lines, list_lines
 from faunaday.config import Settings
 from faunaday.core.time import to_local_date
 from faunaday.identity.organisations.letterhead import get_letterhead
@@ -53,6 +53,7 @@ def render_report_pdf(
     _add_doses(document, list_lines(context, report, HealthRecord))
     _add_medicines(document, list_lines(context, report, Medicine))
     _add_signature(document, context, report, details)
+    _add_withdrawals(document, context, report)
     _add_attachments(document, context, settings, report)
     return document.render_pdf()
 
@@ -134,6 +135,19 @@ def _add_signature(
             document.add_note(f"This is a follow-up to the report signed on {signature_time}.")
         elif other_report.follow_up_of_id == report.id:
             document.add_note(f"Read this together with the follow-up signed on {signature_time}.")
+
+
+def _add_withdrawals(document: PdfDocument, context: RequestContext, report: VisitReport) -> None:
+    formats = document.formats
+    for line in list_all_lines(context, report):
+        if line.deleted_at is None:
+            continue
+        name = formats.format_weight(line.weight_kg) if isinstance(line, WeightEntry) else line.name
+        document.add_section(
+            "Correction",
+            f"{name} was withdrawn by {line.withdrawn_by_name} on "
+            f"{formats.format_date_time(line.deleted_at)}.\nReason: {line.withdrawal_reason}",
+        )
 
 
 def _add_attachments(

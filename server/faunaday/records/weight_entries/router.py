@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from faunaday.core.query_filters import AnimalIdFilter
 from faunaday.models.weight_entry import WeightEntry
 from faunaday.read_schemas.weight_entry import WeightEntryRead
+from faunaday.records.report_lock import check_unsigned
 from faunaday.records.weight_entries import service
 from faunaday.records.weight_entries.schemas import WeightEntryCreate, WeightEntryUpdate
 from faunaday.resources.contexts import CalendarReadContext, CalendarWriteContext
@@ -54,5 +55,6 @@ def delete_weight_entry(
     weight_entry_id: UUID, context: CalendarWriteContext, seen_version: SeenVersion = None
 ) -> WeightEntryRead:
     entry = get_deletable_record(context, WeightEntry, weight_entry_id, seen_version)
+    check_unsigned(entry)
     service.delete_weight_entry(context, entry=entry)
     return complete_write(context, entry, WeightEntryRead)

@@ -64,7 +64,6 @@ def update_weight_entry(
 
 
 def delete_weight_entry(context: RequestContext, *, entry: WeightEntry) -> None:
-    check_unsigned(entry)
     animal = get_record(context, Animal, entry.animal_id)
     was_newest = find_newest_entry(context, animal) is entry
     mark_deleted(entry)

@@ -43,6 +43,8 @@ const PRICE_LIST_EDIT: ActionType<object> = {
   getEditorRoute: undefined,
 };
 
+const WITHDRAWAL: ActionType<object> = { command: "withdraw", title: "changes.actions.withdrawal" };
+
 const isSigned = ({ signedAt }: { signedAt: string | null }): boolean => signedAt !== null;
 
 export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<RecordOf<C>> } = {
@@ -117,6 +119,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     requirements: ["calendar"],
     getEditorRoute: (id) => `/health-records/${id}/edit`,
     isLocked: isSigned,
+    actions: [WITHDRAWAL],
   },
   litterBuyers: {
     requirements: ["calendar", "breeding"],
@@ -164,6 +167,7 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     getEditorRoute: (id) => `/medicines/${id}/edit`,
     isLocked: (medicine, fields) => isSigned(medicine) && !("stoppedOn" in fields),
     actions: [
+      WITHDRAWAL,
       {
         matchesEdit: (fields) => "stoppedOn" in fields,
         title: "changes.actions.medicineStop",
@@ -246,5 +250,6 @@ export const CHANGE_TYPES: { [C in CollectionName]?: CollectionChangeTypes<Recor
     requirements: ["calendar"],
     getEditorRoute: (id) => `/weight-entries/${id}/edit`,
     isLocked: isSigned,
+    actions: [WITHDRAWAL],
   },
 };

@@ -22,6 +22,7 @@ export const changes = {
     stayCancellation: "Cancelled stay",
     timeCorrection: "Corrected time",
     void: "Voided {{record}}",
+    withdrawal: "Withdrawn {{record}}",
   },
   causes: {
     deletion: "The {{record}} was deleted before your change arrived.",

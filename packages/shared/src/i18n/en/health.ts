@@ -105,6 +105,7 @@ export const health = {
       endsOn: "Until",
       isOngoing: "Ongoing",
     },
+    placeholders: { directions: "How much, and how often", quantity: "How much you dispensed" },
     courseLength: "Length of the course",
     quantity: "Qty {{quantity}}",
     until: "Until {{date}}",
@@ -119,7 +120,16 @@ export const health = {
   },
   signedLine: {
     title: "Part of a signed report",
-    message: "It can’t be changed. Corrections go in a follow-up to the report.",
+    message: "It can’t be edited. If it was a mistake, anyone who writes reports can withdraw it.",
+  },
+  withdrawal: {
+    action: "Withdraw",
+    title: "Withdraw {{name}}?",
+    message:
+      "It will no longer count in the animal’s record. The report and its PDF keep it, with your name and reason. This can’t be undone.",
+    reason: "Reason",
+    placeholder: "Entered for the wrong animal",
+    summary: "Withdrawn by {{name}} on {{date}}: {{reason}}",
   },
   errors: {
     invalid_medicine_end: "The last day can’t be before the visit.",

@@ -1,6 +1,9 @@
 import { getReportEditState } from "@faunaday/shared/domains/clinical/drafts/unsavedReportInput";
 import { REPORT_TEXT_FIELDS } from "@faunaday/shared/domains/clinical/schemas/visitReport";
-import { getReportContents } from "@faunaday/shared/domains/clinical/selectors/reportLines";
+import {
+  getReportContents,
+  listWithdrawnLines,
+} from "@faunaday/shared/domains/clinical/selectors/reportLines";
 import { getReport, listReports } from "@faunaday/shared/domains/clinical/selectors/visitReports";
 import { getStaffName } from "@faunaday/shared/domains/identity/selectors/staff";
 import { isBookable } from "@faunaday/shared/domains/records/selectors/animals";
@@ -19,6 +22,7 @@ import { LabelledValue } from "@/components/ui/LabelledValue";
 import { Notice } from "@/components/ui/Notice";
 import { Section } from "@/components/ui/Section";
 import { TextButton } from "@/components/ui/TextButton";
+import { WithdrawnLineItem } from "@/features/health/WithdrawnLineItem";
 import { AttachmentList } from "@/features/media/AttachmentList";
 import { TextConflictNotice } from "@/features/sync-status/TextConflictNotice";
 import { useToday } from "@/stores/clock";
@@ -38,6 +42,7 @@ import { useVisitTimezone } from "./useVisitTimezone";
 function ReportBody({ report }: { report: VisitReportRead }): ReactNode {
   const labels = useReportFieldLabels(report);
   const contents = useCacheSelector((cache) => getReportContents(cache, report.id));
+  const withdrawnLines = useCacheSelector((cache) => listWithdrawnLines(cache, report.id));
   const conflicts = useCacheSelector((cache) =>
     cache.listByField("textConflicts", "recordId", report.id),
   );
@@ -60,7 +65,15 @@ function ReportBody({ report }: { report: VisitReportRead }): ReactNode {
           ))}
         </ListCard>
       )}
-      <ReportLines contents={contents} isReadOnly />
+      {/* A signed line opens the screen on which it can be withdrawn. */}
+      <ReportLines contents={contents} isReadOnly={!report.signedAt} />
+      {withdrawnLines.length > 0 && (
+        <ListCard>
+          {withdrawnLines.map((line) => (
+            <WithdrawnLineItem key={line.id} line={line} />
+          ))}
+        </ListCard>
+      )}
       <AttachmentList media={contents.media} isReadOnly />
     </>
   );

@@ -2,12 +2,11 @@ import { joinDetails } from "../../../formatters/names";
 import { formatWeight } from "../../../formatters/quantities";
 import { t } from "../../../i18n/translate";
 import type { WeightUnit } from "../../../types/api";
-import type { RecordOf } from "../../../types/records";
 import { formatMedicineCourse, formatVaccineDetails } from "../../records/formatters/health";
-import type { LineCollection, ReportContents } from "../selectors/reportLines";
+import type { ReportContents, ReportLine } from "../selectors/reportLines";
 
 export function describeReportLine(
-  line: RecordOf<LineCollection>,
+  line: ReportLine,
   weightUnit: WeightUnit,
 ): { title: string; details?: string } {
   if ("weightKg" in line) return { title: formatWeight(line.weightKg, weightUnit) };
@@ -15,7 +14,7 @@ export function describeReportLine(
   return { title: line.name, details: joinDetails(line.directions, formatMedicineCourse(line)) };
 }
 
-export function formatReportLine(line: RecordOf<LineCollection>, weightUnit: WeightUnit): string {
+export function formatReportLine(line: ReportLine, weightUnit: WeightUnit): string {
   const { title, details } = describeReportLine(line, weightUnit);
   return joinDetails(title, details);
 }

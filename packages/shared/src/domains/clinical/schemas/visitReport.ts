@@ -15,6 +15,8 @@ export const reportTemplateSchema = reportTextSchema.extend({ name: nameField })
 
 export type ReportTemplateValues = z.output<typeof reportTemplateSchema>;
 
+export const lineWithdrawalSchema = z.object({ reason: nameField });
+
 export const REPORT_TEXT_FIELDS = reportTextSchema.keyof().options;
 export const EMPTY_REPORT_TEXT: ReportText = {
   reason: "",

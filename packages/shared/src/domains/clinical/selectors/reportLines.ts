@@ -7,6 +7,7 @@ import type { RecordOf } from "../../../types/records";
 export const LINE_COLLECTIONS = ["healthRecords", "medicines", "weightEntries"] as const;
 
 export type LineCollection = (typeof LINE_COLLECTIONS)[number];
+export type ReportLine = RecordOf<LineCollection>;
 
 /** Everything in a report besides its text. */
 export type ReportContents = { [C in LineCollection | "media"]: RecordOf<C>[] };
@@ -18,6 +19,12 @@ export function getReportContents(cache: RecordCache, reportId: string): ReportC
     weightEntries: sortBy(cache.listByField("weightEntries", "visitReportId", reportId), ["id"]),
     media: sortBy(cache.listByField("media", "visitReportId", reportId), ["id"]),
   };
+}
+
+export function listWithdrawnLines(cache: RecordCache, reportId: string): ReportLine[] {
+  return LINE_COLLECTIONS.flatMap((collection) => cache.listDeletedRecords(collection)).filter(
+    (line) => line.visitReportId === reportId && line.withdrawalReason !== null,
+  );
 }
 
 export function hasReportLines(contents: ReportContents): boolean {

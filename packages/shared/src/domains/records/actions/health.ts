@@ -12,10 +12,13 @@ import type { AnimalRead, WeightEntryRead } from "../../../types/api";
 import type { RecordFields, RecordPatch } from "../../../types/records";
 import { isMeasuredBy, listWeightEntries, sortWeightEntries } from "../selectors/health";
 
-type HealthFields = Omit<RecordFields<"healthRecords">, "signedAt">;
+const UNSIGNED_FIELDS = { signedAt: null, withdrawnByName: null, withdrawalReason: null };
+
+type SignatureField = keyof typeof UNSIGNED_FIELDS;
+type HealthFields = Omit<RecordFields<"healthRecords">, SignatureField>;
 type WeightFields = Omit<
   RecordFields<"weightEntries">,
-  "signedAt" | "visitReportId" | "measuredAt" | "isBirthWeight"
+  SignatureField | "visitReportId" | "measuredAt" | "isBirthWeight"
 >;
 type NewWeightFields = WeightFields &
   Partial<Pick<WeightEntryRead, "visitReportId" | "measuredAt">>;
@@ -27,14 +30,14 @@ export function buildHealthRecordCreation(
   return buildCreateMutation(
     "healthRecords",
     { batchNumber: null, result: null, nextDueOn: null, notes: "", visitReportId: null, ...fields },
-    { signedAt: null },
+    UNSIGNED_FIELDS,
   );
 }
 
 export function buildMedicineCreation(
-  fields: Omit<RecordFields<"medicines">, "signedAt" | "stoppedOn"> & { visitReportId: string },
+  fields: Omit<RecordFields<"medicines">, SignatureField | "stoppedOn"> & { visitReportId: string },
 ): Mutation {
-  return buildCreateMutation("medicines", fields, { signedAt: null, stoppedOn: null });
+  return buildCreateMutation("medicines", fields, { ...UNSIGNED_FIELDS, stoppedOn: null });
 }
 
 /** Predicts the server's copy of the newest entry's weightKg to the animal. */
@@ -49,7 +52,7 @@ function buildWeightCreation(
   const { request, recordPatches } = buildCreateMutation(
     "weightEntries",
     { visitReportId: null, measuredAt: null, ...fields },
-    { signedAt: null, isBirthWeight },
+    { ...UNSIGNED_FIELDS, isBirthWeight },
   );
   return {
     request: { ...request, body: { ...fields, occurredAt: getCurrentInstant() } },
@@ -127,14 +130,18 @@ export function buildDailyWeightRecording(
     : buildWeightRecording(cache, { id: generateId(), ...fields });
 }
 
-export function buildWeightEntryDeletion(cache: RecordCache, entry: WeightEntryRead): Mutation {
+/** Predicts the animal's weightKg after entry has been deleted or withdrawn. */
+export function buildWeightRemovalPatches(
+  cache: RecordCache,
+  entry: WeightEntryRead,
+): RecordPatch[] {
   const entries = listWeightEntries(cache, entry.animalId);
   const isAnimalWeight =
     entries.at(-1)?.id === entry.id &&
     cache.getRecord("animals", entry.animalId)?.weightKg === entry.weightKg;
-  return buildDeleteMutation(
-    "weightEntries",
-    entry.id,
-    isAnimalWeight ? [buildAnimalWeightPatch(entry.animalId, entries.at(-2)?.weightKg)] : [],
-  );
+  return isAnimalWeight ? [buildAnimalWeightPatch(entry.animalId, entries.at(-2)?.weightKg)] : [];
+}
+
+export function buildWeightEntryDeletion(cache: RecordCache, entry: WeightEntryRead): Mutation {
+  return buildDeleteMutation("weightEntries", entry.id, buildWeightRemovalPatches(cache, entry));
 }

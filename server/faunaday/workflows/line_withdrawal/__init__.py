@@ -1,0 +1,1 @@
+"""Removes a line that was signed by mistake from the animal's record, but not from its report."""
