@@ -10,6 +10,8 @@ import { Touchable } from "./Touchable";
 
 const LAYOUT_CLASS_NAMES = {
   content: "px-3.5",
+  /** Shares the row, so that four short chips fit on a phone. */
+  fill: "grow justify-center px-1",
   /** A third of the row, so that three or six chips line up. */
   third: "min-w-[31.4%] md:min-w-[32.1%] justify-center px-1.5",
   /** A seventh of the row, without the check icon. */

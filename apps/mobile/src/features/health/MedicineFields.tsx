@@ -61,12 +61,14 @@ export function MedicineFields({ form, animal, startsOn }: MedicineFieldsProps):
           control={control}
           name="directions"
           label={t("health.medicines.fields.directions")}
+          placeholder={t("health.medicines.placeholders.directions")}
           autoCorrect={false}
         />
         <TextField
           control={control}
           name="quantity"
           label={t("health.medicines.fields.quantity")}
+          placeholder={t("health.medicines.placeholders.quantity")}
           autoCorrect={false}
           isLast
         />

@@ -46,12 +46,14 @@ function AnimalMedia({ animal }: { animal: AnimalRead }): ReactNode {
   );
   const listHeader = (
     <>
-      <SegmentedControl
-        label={t("media.filters.label")}
-        options={FILTERS.map((value) => ({ value, label: t(`media.filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      {(filter !== "all" || mediaList.length > 0) && (
+        <SegmentedControl
+          label={t("media.filters.label")}
+          options={FILTERS.map((value) => ({ value, label: t(`media.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
       <HistoryNotice status={historyStatus} />
     </>
   );

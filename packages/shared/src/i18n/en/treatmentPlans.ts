@@ -101,7 +101,7 @@ export const treatmentPlans = {
     valueTooLarge: "Enter a number up to {{maximum}}.",
     lastValue: "Last time {{value}}",
     firstValue: "First measurement",
-    inUnit: "in {{unit}}",
+    firstValueInUnit: "First measurement ({{unit}})",
     change: "{{change}} since session {{ordinal}}",
     unchanged: "Same as session {{ordinal}}",
     showChart: "Show the chart of {{name}}",

@@ -60,7 +60,7 @@ export function PlanSummaryCard({
       <Divider />
       <LabelledValue label={t("treatmentPlans.goal")} value={plan.goal} />
       <TextConflictNotice recordId={plan.id} field="goal" />
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
         <Text variant="metric">{t("treatmentPlans.progress", { doneCount, plannedCount })}</Text>
         <Text variant="secondary">{t("treatmentPlans.progressCaption")}</Text>
       </View>

@@ -58,6 +58,7 @@ export function ReportAdditions({ draft, target, medicineNames }: ReportAddition
         accessibilityLabel={
           name ? t("visitReports.add.named", { name }) : t(`visitReports.add.${kind}.action`)
         }
+        layout="fill"
         leading={<Icon icon={Plus} color="heading" size={15} />}
         onPress={() => void startAddition(kind, name)}
       />
@@ -68,7 +69,7 @@ export function ReportAdditions({ draft, target, medicineNames }: ReportAddition
     <>
       <ReportLines contents={contents} />
       <AttachmentList media={contents.media} />
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-x-1 gap-y-2">
         {access.clinic && missingNames.map((name) => renderChip("medicine", name))}
         {contents.weightEntries.length === 0 && renderChip("weight")}
         {access.clinic && renderChip("vaccine")}

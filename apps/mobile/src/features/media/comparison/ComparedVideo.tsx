@@ -48,7 +48,7 @@ export function ComparedVideo({
   });
 
   return (
-    <View className="grow basis-80 shrink gap-2">
+    <View className="gap-2">
       <ChipGroup label={label} options={options} value={media.id} onChange={onSelect} />
       <View
         className="justify-center overflow-hidden rounded-card bg-surfaceMuted"

@@ -3,11 +3,11 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import { useVideoPlayer, type VideoPlayer } from "expo-video";
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
 
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { TwoColumnScreen } from "@/components/layout/TwoColumnScreen";
 import { Notice } from "@/components/ui/Notice";
 import { useAnimalHistory } from "@/stores/history";
 import { useMediaFile } from "@/stores/media";
@@ -45,11 +45,10 @@ function VideoComparison({
   const isReady = firstFile.status === "ready" && secondFile.status === "ready";
 
   return (
-    <Screen
+    <TwoColumnScreen
       header={header}
       footer={<ComparisonControls players={[firstPlayer, secondPlayer]} isReady={isReady} />}
-    >
-      <View className="flex-row flex-wrap gap-4">
+      firstColumn={
         <ComparedVideo
           label={t("media.comparison.firstVideo")}
           videos={videos}
@@ -58,16 +57,17 @@ function VideoComparison({
           player={firstPlayer}
           onSelect={onSelectFirst}
         />
-        <ComparedVideo
-          label={t("media.comparison.secondVideo")}
-          videos={videos}
-          media={second}
-          file={secondFile}
-          player={secondPlayer}
-          onSelect={onSelectSecond}
-        />
-      </View>
-    </Screen>
+      }
+    >
+      <ComparedVideo
+        label={t("media.comparison.secondVideo")}
+        videos={videos}
+        media={second}
+        file={secondFile}
+        player={secondPlayer}
+        onSelect={onSelectSecond}
+      />
+    </TwoColumnScreen>
   );
 }
 

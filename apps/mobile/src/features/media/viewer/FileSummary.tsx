@@ -2,7 +2,7 @@ import { formatFileSize, formatMediaName } from "@faunaday/shared/domains/record
 import { t } from "@faunaday/shared/i18n/translate";
 import type { MediaRead } from "@faunaday/shared/types/api";
 import type { PropsWithChildren, ReactNode } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { IconBadge } from "@/components/ui/IconBadge";
@@ -15,14 +15,21 @@ import { getMediaKindIcon, MediaPreview } from "../MediaPreview";
 /** The placeholder of a file that is not displayed. children hold the reason or an action. */
 export function FileSummary({
   media,
+  onPressStill,
   children,
-}: PropsWithChildren<{ media: MediaRead }>): ReactNode {
+}: PropsWithChildren<{ media: MediaRead; onPressStill?: () => void }>): ReactNode {
   return (
     <View className="flex-1 items-center justify-center gap-4 px-8">
       {media.kind === "video" ? (
-        <View className="h-40 w-64 overflow-hidden rounded-card">
+        // Not focusable, because children hold a button with the same action.
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          className="h-40 w-64 overflow-hidden rounded-card"
+          onPress={onPressStill}
+        >
           <MediaPreview media={media} />
-        </View>
+        </Pressable>
       ) : (
         <IconBadge icon={getMediaKindIcon(media.kind)} size={88} />
       )}

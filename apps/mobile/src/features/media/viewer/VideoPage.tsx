@@ -41,9 +41,10 @@ export function VideoPage({ media, onSwipeLockChange }: ViewerPageProps): ReactN
   }
 
   if (isRequested && file.uri) return <VideoPlayback media={media} uri={file.uri} />;
+  const canPlay = file.status === "ready" || file.status === "deferred";
   return (
-    <FileSummary media={media}>
-      {file.status === "ready" || file.status === "deferred" ? (
+    <FileSummary media={media} onPressStill={canPlay ? startPlayback : undefined}>
+      {canPlay ? (
         <Button label={t("media.viewer.play")} icon={Play} onPress={startPlayback} />
       ) : (
         <DownloadStatus file={file} />

@@ -2,7 +2,6 @@ import { formatMeasuredValue } from "@faunaday/shared/domains/clinical/formatter
 import { measuredValueField } from "@faunaday/shared/domains/clinical/schemas/treatmentPlan";
 import { listReadings } from "@faunaday/shared/domains/clinical/selectors/measures";
 import type { SessionEntry } from "@faunaday/shared/domains/clinical/selectors/treatmentPlans";
-import { joinDetails } from "@faunaday/shared/formatters/names";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { PlanMeasure } from "@faunaday/shared/types/api";
 import { useState, type ReactNode } from "react";
@@ -60,10 +59,7 @@ function MeasureRow({
           <Text variant="title">{name}</Text>
           <Text variant="secondary">
             {lastValue === undefined
-              ? joinDetails(
-                  t("treatmentPlans.measures.firstValue"),
-                  unit && t("treatmentPlans.measures.inUnit", { unit }),
-                )
+              ? t(`treatmentPlans.measures.${unit ? "firstValueInUnit" : "firstValue"}`, { unit })
               : t("treatmentPlans.measures.lastValue", {
                   value: formatMeasuredValue(lastValue, unit),
                 })}
