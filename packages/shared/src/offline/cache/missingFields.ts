@@ -30,9 +30,13 @@ export function addMissingFields(
   // A newer server can send a collection that this app lacks.
   if (!defaults) return;
   const fields: JsonObject = record;
-  // The server's migration also gives an older visit, stay or report the client of its animal.
+  // These predict the server's migrations, which mark only one birth weight for each animal.
   if ("clientId" in defaults.values && fields.clientId === undefined)
     fields.clientId = getAnimal(String(fields.animalId))?.clientId ?? null;
+  if (collection === "animals" && fields.buyerId === undefined)
+    fields.buyerId = fields.handedOverOn || fields.litterId ? fields.clientId : null;
+  if (collection === "weightEntries" && fields.isBirthWeight === undefined)
+    fields.isBirthWeight = fields.measuredOn === getAnimal(String(fields.animalId))?.birthDate;
   addDefaults(fields, defaults);
 }
 

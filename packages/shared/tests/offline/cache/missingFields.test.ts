@@ -42,6 +42,29 @@ describe("a cache in an older schema", () => {
     expect(cache.getRecord(collection, "record-1")).toMatchObject(expectedFields);
   });
 
+  test.each([
+    ["2027-03-01", "client-1"],
+    [null, null],
+  ])("gives an animal with handedOverOn=%s buyerId=%s", async (handedOverOn, expectedBuyerId) => {
+    const animal = buildAnimal({ handedOverOn, buyerId: undefined });
+
+    const cache = await startWithRecords({ animals: [animal] });
+
+    expect(cache.getRecord("animals", animal.id).buyerId).toBe(expectedBuyerId);
+  });
+
+  test.each([
+    ["2027-03-01", true],
+    ["2027-03-02", false],
+  ])("gives a weight with measuredOn=%s isBirthWeight=%s", async (measuredOn, isBirthWeight) => {
+    const cache = await startWithRecords({
+      animals: [buildAnimal({ birthDate: "2027-03-01" })],
+      weightEntries: [buildRecord({ id: "weight-1", animalId: "animal-1", measuredOn })],
+    });
+
+    expect(cache.listRecords("weightEntries")).toMatchObject([{ isBirthWeight }]);
+  });
+
   test("keeps a stored value that differs from the default", async () => {
     const membership = buildRecord({ id: "membership-1", takesAppointments: false });
 
