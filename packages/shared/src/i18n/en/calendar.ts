@@ -16,6 +16,8 @@ export const calendar = {
   },
   staffOff_one: "{{name}} off",
   staffOff_other: "{{count}} off",
+  staffOut_one: "{{name}} out",
+  staffOut_other: "{{count}} out",
   request: "Request",
   toReassign: "To reassign",
   moved: "Moved to {{time}}",

@@ -19,6 +19,12 @@ test.each([
     [buildTimeOff()],
     { label: "Maya off", isUnavailable: false },
   ],
+  [
+    "a colleague's time off for part of the day",
+    [owner, colleague],
+    [buildTimeOff({ end: "2027-05-04T10:00:00Z" })],
+    { label: "Maya out", isUnavailable: false },
+  ],
   ["a closure", [owner, colleague], [closure], { label: "Closed", isUnavailable: true }],
   [
     "time off and a day off",

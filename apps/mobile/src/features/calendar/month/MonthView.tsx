@@ -2,9 +2,11 @@ import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/s
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 
 import { RecordList } from "@/components/layout/RecordList";
+import { useScreenWidth } from "@/components/layout/useBreakpoints";
 import { ListCard } from "@/components/ui/Card";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
@@ -18,6 +20,9 @@ import { AbsenceBadges } from "./AbsenceBadges";
 import { DayListRow } from "./DayListRow";
 import { MonthCalendar } from "./MonthCalendar";
 import { BreedingEventPills } from "../BreedingEventPills";
+
+/** From this width, the month stands beside the day's list. An open detail pane narrows the view. */
+const MIN_TWO_COLUMN_WIDTH = 800;
 
 interface MonthViewProps {
   date: string;
@@ -38,10 +43,13 @@ export function MonthView({
   const appointments = useCacheSelector((cache) =>
     listScheduledAppointments(cache, location, date),
   );
+  const [viewWidth, setViewWidth] = useState(useScreenWidth());
+  const hasColumns = viewWidth >= MIN_TWO_COLUMN_WIDTH;
 
+  const month = <MonthCalendar date={date} onSelectDate={onSelectDate} />;
   const header = (
     <>
-      <MonthCalendar date={date} onSelectDate={onSelectDate} />
+      {!hasColumns && month}
       <SectionHeader
         title={formatDate(date, "long")}
         action={{ label: t("calendar.openDay"), onPress: onOpenDay }}
@@ -62,14 +70,26 @@ export function MonthView({
   );
 
   return (
-    <RecordList
-      isOneCard
-      records={appointments}
-      header={header}
-      emptyState={emptyState}
-      renderRecord={(appointment) => (
-        <DayListRow appointment={appointment} onPress={onOpenAppointment} />
+    <View
+      className="flex-1 flex-row"
+      onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width || viewWidth)}
+    >
+      {hasColumns && (
+        <ScrollView className="flex-1" contentContainerClassName="px-screenHorizontal py-screenTop">
+          {month}
+        </ScrollView>
       )}
-    />
+      <View className="flex-1">
+        <RecordList
+          isOneCard
+          records={appointments}
+          header={header}
+          emptyState={emptyState}
+          renderRecord={(appointment) => (
+            <DayListRow appointment={appointment} onPress={onOpenAppointment} />
+          )}
+        />
+      </View>
+    </View>
   );
 }

@@ -16,7 +16,7 @@ export interface Absence extends UnavailablePeriod {
 }
 
 export interface AbsenceSummary {
-  /** Short enough for a day's cell: "Closed", "Holiday", "Ben off" or "2 off". */
+  /** Short enough for a day's cell: "Closed", "Holiday", "2 off" or, for part of the day, "Ben out". */
   label: string;
   /** Whether nobody can be booked on the date. */
   isUnavailable: boolean;
@@ -66,7 +66,7 @@ export function summariseAbsences(
   return {
     label:
       staff.length > 1 && firstMember
-        ? t("calendar.staffOff", {
+        ? t(allDayUserIds.length > 0 ? "calendar.staffOff" : "calendar.staffOut", {
             count: absentStaff.length,
             name: getStaffShortName(cache, firstMember.userId),
           })
