@@ -19,6 +19,8 @@ from faunaday.models.animal import Animal
 from faunaday.models.appointment import Appointment, AppointmentStatus
 
 MIN_INTERVAL_BEFORE_DEPARTURE = timedelta(minutes=90)
+# For each weekday, starting with today's: the share of a full day's slots that is booked.
+BOOKED_SHARES = [1, 0.75, 0.9, 0.65, 0.85, 0.95, 0.8]
 PAST_STATUS_WEIGHTS = {
     AppointmentStatus.DONE: 96,
     AppointmentStatus.CANCELLED: 2,
@@ -57,7 +59,8 @@ def add_appointments(
     series_ids = {(animal, slot): uuid4() for animal, slot, _day_offsets in bookings}
     generator = random.Random(6)
     for animal, slot, day_offset in visits + _plan_boarder_visits(business, boarding_stays, visits):
-        if day_offset in HOLIDAYS[slot.groomer_name]:
+        is_booked = generator.random() < BOOKED_SHARES[day_offset % 7]
+        if not is_booked or day_offset in HOLIDAYS[slot.groomer_name]:
             continue
         appointment = business.add_appointment(
             animal,
