@@ -10,6 +10,10 @@ def get_link_path(message):
     return re.search(r"https://faunaday\.example\.com(\S+)", get_mail_text(message))[1]
 
 
+def get_reset_code(message):
+    return get_link_path(message).removeprefix("/app/reset-password?code=")
+
+
 def get_calendar_lines(message):
     [attachment] = message.iter_attachments()
     return attachment.get_content().splitlines()

@@ -7,6 +7,10 @@ def post_record(http_client, path, **body):
     return response.json()
 
 
+def patch_organisation(http_client, **fields):
+    return http_client.patch(f"/organisations/{http_client.org_id}", json=fields)
+
+
 def fetch_feed_page(http_client, **parameters):
     response = http_client.get("/sync/changes", params=parameters)
     assert response.status_code == 200, response.text

@@ -2,7 +2,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.billing.support import patch_organisation, set_billing_enabled
+from tests.billing.support import set_billing_enabled
+from tests.requests import patch_organisation
 
 
 @pytest.fixture(autouse=True)

@@ -1,8 +1,4 @@
-from tests.requests import post_record
-
-
-def patch_organisation(http_client, **fields):
-    return http_client.patch(f"/organisations/{http_client.org_id}", json=fields)
+from tests.requests import patch_organisation, post_record
 
 
 def set_billing_enabled(http_client, is_enabled):

@@ -41,7 +41,9 @@ def test_edit_without_price_keeps_custom_price(owner_client, create_appointment)
     assert (result["items"][0]["priceMinor"], result["items"][0]["isCustomPrice"]) == (2600, True)
 
 
-def test_first_price_reaches_open_booking_on_request(owner_client, create_appointment, set_price):
+def test_first_price_is_applied_to_open_booking_on_request(
+    owner_client, create_appointment, set_price
+):
     set_price("Bath", None)
     appointment = create_appointment()
 

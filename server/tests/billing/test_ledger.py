@@ -20,7 +20,7 @@ def test_balance_is_charges_minus_payments(owner_client, client_id):
     assert fetch_balance(owner_client, client_id) == -2000
 
 
-def test_voided_payment_leaves_balance(owner_client, client_id):
+def test_balance_excludes_voided_payment(owner_client, client_id):
     void_entry(owner_client, "/payments", post_payment(owner_client, client_id, 8000))
 
     assert fetch_balance(owner_client, client_id) == 0
@@ -58,11 +58,10 @@ def test_merge_moves_balance_and_later_payments(owner_client, client_id, create_
     assert [fetch_balance(owner_client, row_id) for row_id in (client_id, target_id)] == [0, 4000]
 
 
-def test_erasure_keeps_amounts(owner_client, client_id):
+def test_erasure_keeps_amounts(owner_client, client_id, erase_client):
     post_charge(owner_client, client_id, 5000)
-    owner_client.delete(f"/clients/{client_id}")
 
-    owner_client.post(f"/clients/{client_id}/erase").raise_for_status()
+    erase_client(client_id)
 
     assert fetch_unvoided_amounts(owner_client) == [5000]
 

@@ -1,11 +1,10 @@
 import pytest
 
 from tests.billing.support import (
-    patch_organisation,
     post_payment,
     set_billing_enabled,
 )
-from tests.requests import fetch_changes, get_error, post_record
+from tests.requests import fetch_changes, get_error, patch_organisation, post_record
 
 
 def test_onboarding_takes_currency_from_country(create_user_client):
@@ -77,7 +76,7 @@ def test_currency_is_locked_by_first_entry(billing, owner_client, client_id):
     assert get_error(patch_organisation(owner_client, currency="USD")) == (409, "currency_locked")
 
 
-def test_currency_change_keeps_figures_of_prices(billing, owner_client, create_appointment):
+def test_currency_change_keeps_prices_in_major_units(billing, owner_client, create_appointment):
     create_appointment()
 
     organisation = patch_organisation(owner_client, currency="KWD").json()

@@ -3,12 +3,11 @@ import pytest
 from tests.billing.support import (
     fetch_charges,
     fetch_unvoided_amounts,
-    patch_organisation,
     set_billing_enabled,
     void_entry,
 )
 from tests.boarding.support import build_instant, patch_stay, send_command
-from tests.requests import post_record
+from tests.requests import patch_organisation, post_record
 
 pytestmark = pytest.mark.usefixtures("billing")
 

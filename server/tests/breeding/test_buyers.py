@@ -43,9 +43,7 @@ def test_move_to_another_litter_releases_the_reservation(owner_client, reservati
     assert (buyer["litterId"], buyer["animalId"]) == (body["litterId"], None)
 
 
-def test_erasing_a_client_blanks_the_buyer_entry(owner_client, reservation):
-    owner_client.delete(f"/clients/{reservation['clientId']}")
-
-    owner_client.post(f"/clients/{reservation['clientId']}/erase")
+def test_erasing_a_client_blanks_the_buyer_entry(owner_client, reservation, erase_client):
+    erase_client(reservation["clientId"])
 
     assert owner_client.get(f"/litter-buyers/{reservation['id']}").json()["preferences"] == ""

@@ -32,10 +32,8 @@ def test_pdf_names_the_buyer_after_a_move(owner_client, former_owner):
     assert "1 May 2026 Hannah Clarke" in fetch_register_text(owner_client)
 
 
-def test_pdf_omits_an_erased_buyer_after_a_move(owner_client, former_owner):
-    owner_client.delete(f"/clients/{former_owner['id']}")
-
-    owner_client.post(f"/clients/{former_owner['id']}/erase", json={})
+def test_pdf_omits_an_erased_buyer_after_a_move(owner_client, former_owner, erase_client):
+    erase_client(former_owner["id"])
 
     assert "1 May 2026 Details erased" in fetch_register_text(owner_client)
 

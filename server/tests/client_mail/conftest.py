@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from faunaday.client_mail.reminders.jobs import send_due_reminders
+from tests.requests import patch_organisation
 
 
 @pytest.fixture(autouse=True)
@@ -24,7 +25,7 @@ def appointment(create_appointment, animal):
 @pytest.fixture
 def deliver_reminders(owner_client, app_database, app_settings, deliver_mail):
     """Turns reminders on. Each call runs the job and returns the mail that it sent."""
-    owner_client.patch(f"/organisations/{owner_client.org_id}", json={"areRemindersEnabled": True})
+    patch_organisation(owner_client, areRemindersEnabled=True)
 
     def run_job():
         send_due_reminders(app_database, app_settings)

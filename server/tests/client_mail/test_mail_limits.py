@@ -64,7 +64,7 @@ def test_mail_to_one_recipient_is_limited(other_owner_client, enqueue_as):
         enqueue_as(other_owner_client)
 
 
-def test_organisation_cannot_use_up_the_recipient_limit_of_another(
+def test_organisation_cannot_exhaust_the_recipient_limit_of_another(
     owner_client, other_owner_client, enqueue_as, deliver_mail
 ):
     owner_client.confirm_email()

@@ -5,11 +5,6 @@ from tests.requests import post_record
 
 
 @pytest.fixture
-def animal(create_animal):
-    return create_animal()
-
-
-@pytest.fixture
 def appointment(create_appointment, animal):
     return create_appointment(animalId=animal["id"])
 

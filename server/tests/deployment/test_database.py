@@ -6,7 +6,7 @@ from sqlalchemy import text
 
 from faunaday.core import database
 from faunaday.core.errors import ServiceUnavailableError
-from tests.fixtures.databases import POSTGRESQL_URL, requires_sqlite
+from tests.fixtures.databases import requires_postgresql, requires_sqlite
 
 
 @requires_sqlite
@@ -23,7 +23,7 @@ def test_write_lock_is_shared_through_the_file_system(app_settings, app_database
         pass
 
 
-@pytest.mark.skipif(not POSTGRESQL_URL, reason="Applies to PostgreSQL only")
+@requires_postgresql
 def test_statements_have_a_timeout(app_database):
     with app_database.begin_read() as db_session:
         assert db_session.scalar(text("SHOW statement_timeout")) == "1min"

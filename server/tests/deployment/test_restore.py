@@ -4,7 +4,7 @@ import pytest
 
 from tests.fixtures.members import PASSWORD
 from tests.mail_content import get_mail_text
-from tests.requests import fetch_feed_page, get_error, post_record
+from tests.requests import fetch_feed_page, get_error, patch_organisation, post_record
 
 
 @pytest.fixture
@@ -48,7 +48,7 @@ def test_backup_time_defaults_to_the_newest_row(
     assert "3 May 2027 at 12:00" in get_mail_text(deliver_mail()[0])
 
 
-def test_device_that_missed_two_restores_is_told_the_first(
+def test_cursor_older_than_two_restores_returns_the_first_backup(
     owner_client, create_client, finish_restore
 ):
     page = fetch_feed_page(owner_client)
@@ -69,7 +69,7 @@ def test_other_reset_after_a_restore_names_no_backup(owner_client, finish_restor
     owner_client.sign_in()
     cursor = fetch_feed_page(owner_client)["cursor"]
 
-    owner_client.patch(f"/organisations/{owner_client.org_id}", json={"modules": ["calendar"]})
+    patch_organisation(owner_client, modules=["calendar"])
 
     page = fetch_feed_page(owner_client, cursor=cursor)
     assert (page["resetRequired"], page["restoredBackup"]) == (True, None)

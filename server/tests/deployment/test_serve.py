@@ -69,7 +69,7 @@ def test_request_log_holds_the_request_id_and_the_organisation_id(start_server):
     assert f"request_id={request_id} org_id={org_id}: GET /clients" in server.log_path.read_text()
 
 
-def test_death_of_a_worker_is_logged(start_server):
+def test_worker_termination_is_logged(start_server):
     server = start_server(worker_count=2)
     process_id = re.search(r"process_id=(\d+)", server.log_path.read_text())[1]
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.fixtures.members import PASSWORD
-from tests.mail_content import get_link_path
+from tests.mail_content import get_reset_code
 from tests.requests import get_error
 
 
@@ -24,7 +24,7 @@ def test_suspended_user_cannot_sign_in(owner_client):
 
 def test_password_reset_does_not_sign_a_suspended_user_in(owner_client, deliver_mail):
     owner_client.post("/auth/password-reset", json={"email": owner_client.email})
-    body = {"code": get_link_path(deliver_mail()[0]).partition("code=")[2], "password": PASSWORD}
+    body = {"code": get_reset_code(deliver_mail()[0]), "password": PASSWORD}
 
     response = owner_client.post("/auth/password-reset/confirm", json=body)
 

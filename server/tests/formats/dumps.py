@@ -2,6 +2,7 @@
 
 import sqlite3
 from contextlib import closing, contextmanager
+from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import MetaData, NullPool, Uuid, create_engine
@@ -9,6 +10,8 @@ from sqlalchemy import MetaData, NullPool, Uuid, create_engine
 from faunaday.core.engine import create_database_engine
 from faunaday.migrations.runner import upgrade_database
 from tests.fixtures.databases import POSTGRESQL_URL, provide_database
+
+DUMP_PATH = Path(__file__).parent / "revision_0001" / "database.sql"
 
 
 def parse_row(table, row):
@@ -42,3 +45,13 @@ def provide_dumped_database(dump_path, data_directory):
             copy_rows(source_engine, target_engine)
             target_engine.dispose()
         yield settings
+
+
+@contextmanager
+def connect_to_upgraded_dump(dump_path, data_directory):
+    with provide_dumped_database(dump_path, data_directory) as settings:
+        engine = create_database_engine(settings.get_database_url())
+        upgrade_database(engine)
+        with engine.connect() as connection:
+            yield connection
+        engine.dispose()

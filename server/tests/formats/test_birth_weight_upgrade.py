@@ -1,16 +1,12 @@
 import sqlite3
 from contextlib import closing
-from pathlib import Path
 from uuid import uuid4
 
 from sqlalchemy import select
 
-from faunaday.core.engine import create_database_engine
-from faunaday.migrations.runner import upgrade_database
 from faunaday.models.weight_entry import WeightEntry
-from tests.formats.dumps import provide_dumped_database
+from tests.formats.dumps import DUMP_PATH, connect_to_upgraded_dump
 
-DUMP_PATH = Path(__file__).parent / "revision_0001" / "database.sql"
 INSERT_BIRTH_DATE_ENTRY = """
     INSERT INTO weight_entries
         (id, org_id, animal_id, measured_on, weight_kg, sync_version, field_timestamps,
@@ -39,12 +35,8 @@ def test_first_active_entry_on_the_birth_date_becomes_the_birth_weight(tmp_path)
         ],
     )
 
-    with provide_dumped_database(dump_path, tmp_path) as settings:
-        engine = create_database_engine(settings.get_database_url())
-        upgrade_database(engine)
-        with engine.connect() as connection:
-            query = select(WeightEntry.weight_kg).where(WeightEntry.is_birth_weight)
-            birth_weights_kg = connection.scalars(query).all()
-        engine.dispose()
+    with connect_to_upgraded_dump(dump_path, tmp_path) as connection:
+        query = select(WeightEntry.weight_kg).where(WeightEntry.is_birth_weight)
+        birth_weights_kg = connection.scalars(query).all()
 
     assert birth_weights_kg == [0.41]

@@ -1,13 +1,8 @@
-from pathlib import Path
-
 from sqlalchemy import select
 
-from faunaday.core.engine import create_database_engine
-from faunaday.migrations.runner import upgrade_database
 from faunaday.models.animal import Animal
-from tests.formats.dumps import provide_dumped_database
+from tests.formats.dumps import DUMP_PATH, connect_to_upgraded_dump
 
-DUMP_PATH = Path(__file__).parent / "revision_0001" / "database.sql"
 SET_HAND_OVER_DATE = "UPDATE animals SET handed_over_on = '2026-05-04' WHERE client_id IS NOT NULL;"
 
 
@@ -16,12 +11,8 @@ def test_client_of_a_handed_over_animal_becomes_its_buyer(tmp_path):
     dump = DUMP_PATH.read_text(encoding="utf-8")
     dump_path.write_text(dump + SET_HAND_OVER_DATE, encoding="utf-8")
 
-    with provide_dumped_database(dump_path, tmp_path) as settings:
-        engine = create_database_engine(settings.get_database_url())
-        upgrade_database(engine)
-        with engine.connect() as connection:
-            query = select(Animal.buyer_id, Animal.client_id).where(Animal.client_id.is_not(None))
-            buyer_id, client_id = connection.execute(query).first()
-        engine.dispose()
+    with connect_to_upgraded_dump(dump_path, tmp_path) as connection:
+        query = select(Animal.buyer_id, Animal.client_id).where(Animal.client_id.is_not(None))
+        buyer_id, client_id = connection.execute(query).first()
 
     assert buyer_id == client_id

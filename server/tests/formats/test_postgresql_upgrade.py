@@ -1,13 +1,9 @@
-from pathlib import Path
-
 import pytest
 
 from faunaday.core.engine import create_database_engine
 from faunaday.migrations.runner import get_database_revision, get_latest_revision, upgrade_database
-from tests.fixtures.databases import POSTGRESQL_URL
-from tests.formats.dumps import provide_dumped_database
-
-DUMP_PATH = Path(__file__).parent / "revision_0001" / "database.sql"
+from tests.fixtures.databases import requires_postgresql
+from tests.formats.dumps import DUMP_PATH, provide_dumped_database
 
 
 @pytest.fixture
@@ -18,7 +14,7 @@ def first_release_engine(tmp_path):
         engine.dispose()
 
 
-@pytest.mark.skipif(not POSTGRESQL_URL, reason="Applies to PostgreSQL only")
+@requires_postgresql
 def test_database_with_rows_upgrades_through_every_revision(first_release_engine):
     upgrade_database(first_release_engine)
 

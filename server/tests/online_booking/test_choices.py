@@ -16,13 +16,6 @@ def submit_two_animals(submit_form, treatment_type_ids):
     )
 
 
-@pytest.fixture
-def offer_species(owner_client):
-    return lambda *species: owner_client.patch(
-        f"/organisations/{owner_client.org_id}", json={"bookingSpecies": species}
-    )
-
-
 @pytest.mark.usefixtures("operator_client")
 def test_times_page_offers_each_person_by_first_name(fetch_step):
     page = fetch_step("/times").text
@@ -94,8 +87,8 @@ def test_missing_second_name_renders_a_validation_error(submit_two_animals):
     assert "Enter your second animal’s name." in submit_two_animals(secondAnimalName="").text
 
 
-def test_form_offers_only_the_chosen_species(offer_species, fetch_step):
-    offer_species("dog", "rabbit")
+def test_form_offers_only_the_chosen_species(update_organisation, fetch_step):
+    update_organisation(bookingSpecies=["dog", "rabbit"])
 
     page = fetch_step("/details", start=TEN_O_CLOCK).text
 
@@ -103,8 +96,8 @@ def test_form_offers_only_the_chosen_species(offer_species, fetch_step):
     assert 'value="cat"' not in page
 
 
-def test_species_that_is_not_offered_is_rejected(offer_species, submit_form):
-    offer_species("dog")
+def test_species_that_is_not_offered_is_rejected(update_organisation, submit_form):
+    update_organisation(bookingSpecies=["dog"])
 
     assert "Choose the kind of animal." in submit_form(species="cat").text
 
@@ -114,4 +107,4 @@ def test_only_location_is_not_named(owner_client, fetch_step, submit_form):
 
     pages = [fetch_step(""), fetch_step("/times"), submit_form()]
 
-    assert not any("Main location" in page.text for page in pages)
+    assert not any("Main location" in page.raise_for_status().text for page in pages)

@@ -20,7 +20,7 @@ def test_link_of_an_erased_request_is_not_found(anonymous_client, erased_booking
     assert anonymous_client.get(erased_booking["link_path"]).status_code == 404
 
 
-def test_waiting_request_with_the_clients_email_is_removed(
+def test_pending_request_with_the_clients_email_is_removed(
     create_booking_request, create_client, erase_client, list_requests
 ):
     create_booking_request()
@@ -31,7 +31,7 @@ def test_waiting_request_with_the_clients_email_is_removed(
     assert list_requests() == [other_request]
 
 
-def test_waiting_mail_is_not_sent(
+def test_pending_mail_is_not_sent(
     owner_client, create_booking_request, accept_request, erase_client, deliver_mail
 ):
     appointment_id = accept_request(create_booking_request()).json()["appointmentId"]
@@ -41,7 +41,7 @@ def test_waiting_mail_is_not_sent(
     assert deliver_mail() == []
 
 
-def test_waiting_notice_to_the_owner_is_not_sent(
+def test_pending_notice_to_the_owner_is_not_sent(
     submit_form, create_client, erase_client, deliver_mail
 ):
     submit_form().raise_for_status()

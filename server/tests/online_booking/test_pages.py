@@ -1,6 +1,6 @@
 import pytest
 
-from tests.requests import post_record
+from tests.requests import patch_organisation, post_record
 
 
 def test_first_page_lists_only_bookable_treatments(owner_client, treatment_type_ids, fetch_step):
@@ -77,9 +77,7 @@ def test_invalid_url_renders_error_page(owner_client, path):
 
 
 def test_page_is_closed_when_online_booking_is_off(owner_client, fetch_step):
-    owner_client.patch(
-        f"/organisations/{owner_client.org_id}", json={"isOnlineBookingEnabled": False}
-    )
+    patch_organisation(owner_client, isOnlineBookingEnabled=False)
 
     assert "<h1>Online booking is closed</h1>" in fetch_step("").text
 
@@ -91,7 +89,7 @@ def test_page_is_closed_without_bookable_hours(set_bookable_hours, fetch_step):
 
 
 def test_markup_in_the_business_name_stays_text(owner_client, fetch_step):
-    owner_client.patch(f"/organisations/{owner_client.org_id}", json={"name": "</title><b>Suds"})
+    patch_organisation(owner_client, name="</title><b>Suds")
 
     page = fetch_step("").text
 
@@ -100,9 +98,7 @@ def test_markup_in_the_business_name_stays_text(owner_client, fetch_step):
 
 
 def test_form_has_an_address_field_for_a_freelance_vet(owner_client, fetch_step):
-    owner_client.patch(
-        f"/organisations/{owner_client.org_id}", json={"businessTypes": ["freelance_vet"]}
-    )
+    patch_organisation(owner_client, businessTypes=["freelance_vet"])
 
     assert 'name="address"' in fetch_step("/details", start="2027-05-04T08:00:00Z").text
 

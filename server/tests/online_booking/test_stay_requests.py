@@ -11,12 +11,6 @@ from tests.requests import fetch_changes, get_error, post_record
 BOOKING_PATH = "/book/suds-and-snips"
 
 
-@pytest.fixture
-def update_organisation(owner_client):
-    path = f"/organisations/{owner_client.org_id}"
-    return lambda **fields: owner_client.patch(path, json=fields).raise_for_status()
-
-
 @pytest.fixture(autouse=True)
 def box(owner_client, update_organisation):
     update_organisation(modules=["calendar", "grooming", "boarding"])

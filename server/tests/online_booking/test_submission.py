@@ -4,7 +4,7 @@ import pytest
 
 from faunaday.online_booking.submission import MAX_PENDING_REQUESTS_PER_EMAIL, SUBMISSION_LIMIT
 from tests.mail_content import get_mail_text, reparse_message
-from tests.requests import fetch_changes
+from tests.requests import fetch_changes, patch_organisation
 
 
 def test_request_reaches_the_change_feed(operator_client, submit_form):
@@ -144,9 +144,7 @@ def test_invalid_field_renders_its_error_and_preserves_the_input(
 
 
 def test_closed_page_rejects_a_submission(owner_client, submit_form, list_requests):
-    owner_client.patch(
-        f"/organisations/{owner_client.org_id}", json={"isOnlineBookingEnabled": False}
-    )
+    patch_organisation(owner_client, isOnlineBookingEnabled=False)
 
     assert (submit_form().status_code, list_requests()) == (404, [])
 

@@ -9,17 +9,12 @@ UNCHECKED_DELETIONS = {
     "DELETE /invites/{invite_id}",
     "DELETE /text-conflicts/{conflict_id}",
 }
-DESTROYING_OPERATIONS = [
+DESTRUCTIVE_OPERATIONS = [
     *(name for name in OPERATIONS if name.startswith("DELETE") and name not in UNCHECKED_DELETIONS),
     "POST /stays/{stay_id}/cancel",
     "POST /clients/{client_id}/merge",
     "POST /animals/{animal_id}/merge",
 ]
-
-
-@pytest.fixture
-def animal(create_animal):
-    return create_animal()
 
 
 @pytest.fixture
@@ -29,7 +24,7 @@ def send_queued_deletion(operator_client, animal):
     return lambda: operator_client.delete(f"/clients/{animal['clientId']}", params=parameters)
 
 
-@pytest.mark.parametrize("operation", DESTROYING_OPERATIONS)
+@pytest.mark.parametrize("operation", DESTRUCTIVE_OPERATIONS)
 def test_unseen_record_is_not_destroyed(scenario, operation):
     request = build_request(operation, scenario.team.values)
 

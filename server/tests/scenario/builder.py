@@ -11,7 +11,7 @@ from faunaday.infrastructure.pages.link_tokens import create_link_token
 from faunaday.support.agents import grant_support_agent
 from tests.fixtures.application import RecordingMailSender
 from tests.fixtures.members import ALL_BUSINESS_TYPES, UserClient
-from tests.mail_content import get_link_path
+from tests.mail_content import get_reset_code
 from tests.media_files import LOGO_BODY
 from tests.requests import post_record
 from tests.scenario.records import create_records
@@ -109,7 +109,7 @@ def _create_credentials(owner, values):
     return {
         "email": owner.email,
         "refresh_token": owner.refresh_token,
-        "reset_code": get_link_path(reset_mail).partition("code=")[2],
+        "reset_code": get_reset_code(reset_mail),
         "invite_id": invite["id"],
         "invite_code": invite["code"],
         "booking_token": create_link_token(request_id, settings, audience="booking"),

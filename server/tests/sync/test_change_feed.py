@@ -1,4 +1,4 @@
-from tests.requests import fetch_changes, fetch_feed_page
+from tests.requests import fetch_changes, fetch_feed_page, patch_organisation
 
 
 def test_feed_returns_only_rows_changed_after_cursor(owner_client, create_client):
@@ -42,7 +42,7 @@ def test_record_schema_change_restarts_the_feed(owner_client, monkeypatch):
 def test_module_change_restarts_the_feed(owner_client, create_client):
     client = create_client()
     cursor = fetch_feed_page(owner_client)["cursor"]
-    owner_client.patch(f"/organisations/{owner_client.org_id}", json={"modules": ["grooming"]})
+    patch_organisation(owner_client, modules=["grooming"])
 
     page = fetch_feed_page(owner_client, cursor=cursor)
 

@@ -4,11 +4,6 @@ FUTURE_START, PAST_START = "2099-05-04T08:00:00Z", "2020-05-04T08:00:00Z"
 
 
 @pytest.fixture
-def animal(create_animal):
-    return create_animal()
-
-
-@pytest.fixture
 def move_animal(owner_client, create_client):
     def patch_animal(animal):
         fields = {"clientId": create_client(firstName="Freya")["id"]}

@@ -58,7 +58,9 @@ def test_restoration_supersedes_the_cancellation(appointment, patch_appointment,
 
 
 def test_move_sends_no_mail_unless_requested(appointment, owner_client, deliver_mail):
-    owner_client.patch(f"/appointments/{appointment['id']}", json={"start": THURSDAY})
+    owner_client.patch(
+        f"/appointments/{appointment['id']}", json={"start": THURSDAY}
+    ).raise_for_status()
 
     assert deliver_mail() == []
 

@@ -6,7 +6,7 @@ from faunaday.read_schemas.animal import AnimalRead
 from faunaday.resources.idempotency import ReplayedWriteError
 from faunaday.workflows.document_mail import service
 from tests.infrastructure.documents.readers import read_pdf_text
-from tests.requests import get_error, post_record
+from tests.requests import get_error, patch_organisation, post_record
 
 
 @pytest.fixture
@@ -40,7 +40,7 @@ def test_client_receives_the_pdf(email_document, deliver_mail):
 
 
 def test_reply_goes_to_the_business_email(owner_client, email_document, deliver_mail):
-    owner_client.patch(f"/organisations/{owner_client.org_id}", json={"email": "desk@example.com"})
+    patch_organisation(owner_client, email="desk@example.com")
 
     email_document()
 

@@ -7,7 +7,7 @@ from faunaday.models.imported_record import ImportedRecord
 from faunaday.models.visit_report import VisitReport
 from tests.boarding.support import fetch_rows
 from tests.data_transfer.imports.support import import_content
-from tests.requests import fetch_changes, get_error
+from tests.requests import fetch_changes, get_error, patch_organisation
 from tests.scenario.requests import build_request, send_request
 
 DETAILS = {
@@ -35,7 +35,7 @@ def list_remaining_details(owner_client):
     return search_feed
 
 
-def test_details_leave_the_feed(client, erase_client, list_remaining_details):
+def test_feed_omits_erased_details(client, erase_client, list_remaining_details):
     erase_client(client["id"])
 
     assert list_remaining_details() == []
@@ -124,7 +124,7 @@ def test_report_contacts_are_erased_while_their_module_is_off(scenario, app_data
     signing = build_request("POST /visit-reports/{report_id}/sign", values)
     send_request(owner, signing).raise_for_status()
     owner.delete(client_path).raise_for_status()
-    owner.patch(f"/organisations/{owner.org_id}", json={"modules": ["boarding"]}).raise_for_status()
+    patch_organisation(owner, modules=["boarding"]).raise_for_status()
 
     owner.post(f"{client_path}/erase").raise_for_status()
 

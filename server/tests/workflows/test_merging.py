@@ -67,7 +67,7 @@ def test_no_record_refers_to_the_merged_one(scenario, merge_scenario_record, nam
 
 
 @pytest.mark.parametrize("name", ["client", "animal"])
-def test_register_reads_as_before(scenario, merge_scenario_record, name):
+def test_register_is_unchanged(scenario, merge_scenario_record, name):
     expected_rows = fetch_rows(scenario.team.owner, includeDetails=True)
 
     merge_scenario_record(name)
@@ -76,7 +76,7 @@ def test_register_reads_as_before(scenario, merge_scenario_record, name):
 
 
 @pytest.mark.parametrize("name", ["client", "animal"])
-def test_signed_report_reads_as_before(scenario, merge_scenario_record, name):
+def test_signed_report_is_unchanged(scenario, merge_scenario_record, name):
     owner, path = scenario.team.owner, f"/visit-reports/{scenario.team.values['report_id']}"
     owner.post(f"{path}/sign", json={}).raise_for_status()
     expected_text = read_pdf_text(owner.get(f"{path}/pdf").content)
@@ -121,7 +121,9 @@ def test_merged_record_is_neither_deleted_nor_restored(
 
 
 def test_repeated_merge_changes_nothing(owner_client, animal, duplicate):
-    merged_animal = merge_record(owner_client, "/animals", duplicate, animal).json()
+    merged_animal = (
+        merge_record(owner_client, "/animals", duplicate, animal).raise_for_status().json()
+    )
 
     assert merge_record(owner_client, "/animals", duplicate, animal).json() == merged_animal
 

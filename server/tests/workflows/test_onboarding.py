@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.requests import fetch_changes, post_record
+from tests.requests import fetch_changes, patch_organisation, post_record
 
 
 def get_organisation(http_client):
@@ -73,8 +73,6 @@ def test_repeated_request_creates_one_organisation(create_user_client):
 def test_adding_a_business_type_turns_on_its_module(create_owner_client):
     http_client = create_owner_client(["grooming"])
 
-    response = http_client.patch(
-        f"/organisations/{http_client.org_id}", json={"businessTypes": ["grooming", "boarding"]}
-    )
+    response = patch_organisation(http_client, businessTypes=["grooming", "boarding"])
 
     assert response.json()["modules"] == ["calendar", "grooming", "boarding"]

@@ -5,11 +5,6 @@ from tests.requests import get_error
 START = "2099-05-04T08:00:00Z"
 
 
-@pytest.fixture
-def animal(create_animal):
-    return create_animal()
-
-
 @pytest.fixture(params=["/animals/{id}", "/clients/{clientId}"])
 def record_path(request, animal):
     return request.param.format(**animal)
@@ -20,18 +15,18 @@ def appointment_path(create_appointment, animal):
     return f"/appointments/{create_appointment(animalId=animal['id'], start=START)['id']}"
 
 
-def test_appointment_comes_back(owner_client, record_path, appointment_path):
-    owner_client.delete(record_path)
+def test_appointment_is_restored(owner_client, record_path, appointment_path):
+    owner_client.delete(record_path).raise_for_status()
 
-    owner_client.post(f"{record_path}/restore")
+    owner_client.post(f"{record_path}/restore").raise_for_status()
 
     assert owner_client.get(appointment_path).json()["deletedAt"] is None
 
 
-def test_appointment_whose_time_is_taken_reports_why(
+def test_restoration_of_an_overlapping_appointment_is_rejected(
     owner_client, record_path, appointment_path, create_appointment
 ):
-    owner_client.delete(record_path)
+    owner_client.delete(record_path).raise_for_status()
     create_appointment(start=START)
 
     owner_client.post(f"{record_path}/restore").raise_for_status()
@@ -44,27 +39,27 @@ def test_appointment_whose_time_is_taken_reports_why(
 
 def test_separately_deleted_appointment_stays_deleted(owner_client, record_path, appointment_path):
     owner_client.delete(appointment_path)
-    owner_client.delete(record_path)
+    owner_client.delete(record_path).raise_for_status()
 
-    owner_client.post(f"{record_path}/restore")
+    owner_client.post(f"{record_path}/restore").raise_for_status()
 
     assert owner_client.get(appointment_path).json()["deletedAt"] is not None
 
 
-def test_stay_comes_back(owner_client, record_path, animal, reserve_stay):
+def test_stay_is_restored(owner_client, record_path, animal, reserve_stay):
     stay = reserve_stay(animal)
-    owner_client.delete(record_path)
+    owner_client.delete(record_path).raise_for_status()
 
-    owner_client.post(f"{record_path}/restore")
+    owner_client.post(f"{record_path}/restore").raise_for_status()
 
     assert owner_client.get(f"/stays/{stay['id']}").json()["status"] == "reserved"
 
 
-def test_stay_whose_box_is_full_reports_why(
+def test_restoration_of_a_stay_into_a_full_box_is_rejected(
     owner_client, record_path, animal, create_animal, reserve_stay
 ):
     stay = reserve_stay(animal)
-    owner_client.delete(record_path)
+    owner_client.delete(record_path).raise_for_status()
     reserve_stay(create_animal(), boxId=stay["boxId"])
 
     owner_client.post(f"{record_path}/restore").raise_for_status()

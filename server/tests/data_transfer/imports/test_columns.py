@@ -139,11 +139,11 @@ def test_values_identify_columns_in_an_unknown_language():
         (b"Rabies,Pet\n2020-03-14,Tango", {"vaccine_given_on", "vaccine_due_on"}),
     ],
 )
-def test_close_readings_are_offered(content, expected):
+def test_ambiguous_column_lists_its_close_fields(content, expected):
     assert set(parse_content(content).columns[0].close_fields) == expected
 
 
-def test_changing_one_column_reconsiders_the_others():
+def test_changing_one_column_reclassifies_the_others():
     content = b"Name,Phone,Kto\nTango,07700900111,Ida Marsh"
 
     assert list_fields(content)[0] == "full_name"

@@ -50,7 +50,7 @@ def test_undo_sends_a_deletion_of_every_added_record(owner_client, import_id):
     }
 
 
-def test_undo_leaves_matched_records_as_they_were(owner_client, create_client, create_animal):
+def test_undo_keeps_matched_records_unchanged(owner_client, create_client, create_animal):
     client = create_client(firstName="Ida", lastName="Marsh", phone="07700900111")
     create_animal(clientId=client["id"], name="Tango", species="dog")
 

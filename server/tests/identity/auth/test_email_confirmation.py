@@ -2,7 +2,7 @@ import pytest
 
 from faunaday.identity.auth.email_confirmation import CONFIRMATION_MAILS_PER_EMAIL
 from tests.fixtures.members import PASSWORD
-from tests.mail_content import get_link_path, get_mail_text
+from tests.mail_content import get_link_path, get_mail_text, get_reset_code
 from tests.requests import fetch_changes, get_error
 
 
@@ -33,7 +33,7 @@ def test_confirmation_mail_omits_the_typed_name(owner_client, deliver_mail):
 def test_password_reset_confirms(anonymous_client, owner_client, deliver_mail):
     anonymous_client.post("/auth/password-reset", json={"email": owner_client.email})
     confirmation_mail, reset_mail = deliver_mail()
-    code = get_link_path(reset_mail).partition("code=")[2]
+    code = get_reset_code(reset_mail)
 
     anonymous_client.post("/auth/password-reset/confirm", json={"code": code, "password": PASSWORD})
 

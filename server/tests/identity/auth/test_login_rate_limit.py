@@ -9,7 +9,7 @@ from faunaday.identity.auth.limits import (
     PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS,
 )
 from tests.fixtures.members import PASSWORD
-from tests.mail_content import get_link_path
+from tests.mail_content import get_reset_code
 from tests.requests import get_error
 
 MAX_FAILURE_COUNT = PASSWORD_FAILURES_PER_EMAIL_AND_ADDRESS.max_attempts
@@ -95,7 +95,7 @@ def test_password_reset_clears_the_limit(
 ):
     exhaust_attempts(post_login, registered_email)
     anonymous_client.post("/auth/password-reset", json={"email": registered_email})
-    code = get_link_path(deliver_mail()[0]).partition("code=")[2]
+    code = get_reset_code(deliver_mail()[0])
 
     anonymous_client.post("/auth/password-reset/confirm", json={"code": code, "password": PASSWORD})
 

@@ -8,7 +8,7 @@ from faunaday.core.time import get_current_time
 from faunaday.identity.invites.jobs import delete_expired_invites
 from faunaday.identity.invites.service import INVITES_PER_USER
 from faunaday.models.invite import Invite
-from tests.requests import get_error
+from tests.requests import get_error, patch_organisation
 
 
 def list_invited_emails(http_client):
@@ -39,7 +39,7 @@ def test_link_preserves_a_plus_sign_in_the_email(create_invite):
 
 
 def test_organisation_name_is_escaped_in_the_html_mail(owner_client, create_invite, deliver_mail):
-    owner_client.patch(f"/organisations/{owner_client.org_id}", json={"name": "Sun <b>& Moon"})
+    patch_organisation(owner_client, name="Sun <b>& Moon")
     create_invite()
 
     [message] = deliver_mail()

@@ -2,12 +2,6 @@ import pytest
 
 
 @pytest.fixture
-def update_business(owner_client):
-    path = f"/organisations/{owner_client.org_id}"
-    return lambda **fields: owner_client.patch(path, json=fields).raise_for_status().json()
-
-
-@pytest.fixture
 def animal(create_animal, create_client):
     client = create_client(email="hannah@example.com")
     return create_animal(clientId=client["id"], birthDate="2020-05-04", weightKg=498.951607)
@@ -19,8 +13,8 @@ def fetch_pdf(owner_client, animal):
 
 
 @pytest.fixture
-def fetch_times_page(owner_client, anonymous_client, update_business, treatment_type_ids):
-    slug = update_business(isOnlineBookingEnabled=True)["bookingSlug"]
+def fetch_times_page(owner_client, anonymous_client, update_organisation, treatment_type_ids):
+    slug = update_organisation(isOnlineBookingEnabled=True)["bookingSlug"]
     parameters = {
         "locationId": owner_client.location_id,
         "treatmentTypeId": treatment_type_ids["Bath"],

@@ -1,11 +1,4 @@
-from tests.requests import fetch_changes
-
-
-def update_country(http_client, country_code):
-    organisation = fetch_changes(http_client)["organisations"][0]
-    return http_client.patch(
-        f"/organisations/{organisation['id']}", json={"countryCode": country_code}
-    )
+from tests.requests import fetch_changes, patch_organisation
 
 
 def test_country_is_null_when_onboarding_sends_none(owner_client):
@@ -13,8 +6,8 @@ def test_country_is_null_when_onboarding_sends_none(owner_client):
 
 
 def test_update_stores_country(owner_client):
-    assert update_country(owner_client, "NZ").json()["countryCode"] == "NZ"
+    assert patch_organisation(owner_client, countryCode="NZ").json()["countryCode"] == "NZ"
 
 
 def test_update_rejects_unassigned_country_code(owner_client):
-    assert "countryCode" in update_country(owner_client, "UK").json()["fieldErrors"]
+    assert "countryCode" in patch_organisation(owner_client, countryCode="UK").json()["fieldErrors"]

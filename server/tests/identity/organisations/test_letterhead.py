@@ -21,22 +21,22 @@ def list_missing_details(text):
     return [value for value in CONTACT_DETAILS.values() if value not in text]
 
 
-def test_pdf_prints_the_contact_details(update_business, fetch_pdf):
-    update_business(**CONTACT_DETAILS)
+def test_pdf_prints_the_contact_details(update_organisation, fetch_pdf):
+    update_organisation(**CONTACT_DETAILS)
 
     assert list_missing_details(read_pdf_text(fetch_pdf())) == []
 
 
-def test_booking_page_shows_the_contact_details(update_business, fetch_times_page):
-    update_business(**CONTACT_DETAILS)
+def test_booking_page_shows_the_contact_details(update_organisation, fetch_times_page):
+    update_organisation(**CONTACT_DETAILS)
 
     assert list_missing_details(fetch_times_page()) == []
 
 
 def test_client_mail_states_the_contact_details(
-    owner_client, update_business, animal, deliver_mail
+    owner_client, update_organisation, animal, deliver_mail
 ):
-    update_business(**CONTACT_DETAILS)
+    update_organisation(**CONTACT_DETAILS)
     body = {"kind": "animal_record", "recordId": animal["id"], "clientId": animal["clientId"]}
 
     owner_client.post(f"/animals/{animal['id']}/email-document", json=body)

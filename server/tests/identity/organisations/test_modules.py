@@ -2,11 +2,7 @@ import pytest
 
 from faunaday.identity.organisations.modules import get_default_modules
 from tests.contracts import load_vectors
-from tests.requests import get_error
-
-
-def patch_organisation(http_client, **fields):
-    return http_client.patch(f"/organisations/{http_client.org_id}", json=fields)
+from tests.requests import get_error, patch_organisation
 
 
 @pytest.mark.parametrize("vector", load_vectors("default-modules.json"))

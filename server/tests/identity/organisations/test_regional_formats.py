@@ -11,8 +11,8 @@ from tests.infrastructure.documents.readers import read_pdf_text
 
 
 @pytest.mark.parametrize(("country_code", "expected_width"), [(None, 595), ("US", 612)])
-def test_country_sets_the_paper_size(update_business, fetch_pdf, country_code, expected_width):
-    update_business(countryCode=country_code)
+def test_country_sets_the_paper_size(update_organisation, fetch_pdf, country_code, expected_width):
+    update_organisation(countryCode=country_code)
 
     assert round(PdfReader(BytesIO(fetch_pdf())).pages[0].mediabox.width) == expected_width
 
@@ -22,19 +22,19 @@ def test_country_sets_the_paper_size(update_business, fetch_pdf, country_code, e
     [(None, "Born 4 May 2020 Weight 498.952 kg"), ("US", "Born May 4, 2020 Weight 1100 lb")],
 )
 def test_pdf_follows_the_country_and_not_the_time_zone(
-    owner_client, update_business, fetch_pdf, country_code, expected
+    owner_client, update_organisation, fetch_pdf, country_code, expected
 ):
     owner_client.patch(
         f"/locations/{owner_client.location_id}", json={"timezone": "America/Chicago"}
     )
 
-    update_business(countryCode=country_code)
+    update_organisation(countryCode=country_code)
 
     assert expected in read_pdf_text(fetch_pdf())
 
 
-def test_country_sets_the_clock_of_the_booking_page(update_business, fetch_times_page):
-    update_business(countryCode="US")
+def test_country_sets_the_clock_of_the_booking_page(update_organisation, fetch_times_page):
+    update_organisation(countryCode="US")
 
     assert "PM</a>" in fetch_times_page()
 

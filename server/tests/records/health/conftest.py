@@ -4,11 +4,6 @@ from tests.requests import post_record
 
 
 @pytest.fixture
-def animal(create_animal):
-    return create_animal()
-
-
-@pytest.fixture
 def health_record_body(animal):
     return {"animalId": animal["id"], "name": "Rabies", "givenOn": "2026-03-01"}
 

@@ -8,7 +8,9 @@ from tests.media_files import PDF_BYTES, create_photo, post_file
 from tests.requests import get_error
 
 
-def test_upload_cannot_take_the_reserve(owner_client, app_settings, animal_id, list_stored_files):
+def test_upload_into_the_storage_reserve_is_rejected(
+    owner_client, app_settings, animal_id, list_stored_files
+):
     app_settings.storage_reserve = shutil.disk_usage(app_settings.data_directory).total
 
     response = post_file(owner_client, PDF_BYTES, animalId=animal_id)
