@@ -3,7 +3,7 @@ import { memoize } from "es-toolkit";
 import type { CacheEntry } from "./RecordCache";
 
 /** Interning slows a start by about 15%, which is not worth the few megabytes of a smaller cache. */
-const MIN_INTERNED_RECORD_COUNT = 100_000;
+export const MIN_INTERNED_RECORD_COUNT = 100_000;
 
 /**
  * JSON.parse gives each record its own copy of the few ids that most records hold. Replacing the

@@ -27,8 +27,7 @@ interface SearchEntry<R> {
 }
 
 interface SearchEntries {
-  /** The lists that the entries were built from. Each keeps its identity until a record changes. */
-  clients: readonly ClientRead[];
+  /** The list that the entries were built from. It keeps its identity until an animal changes. */
   animals: readonly AnimalRead[];
   clientEntries: SearchEntry<ClientRead>[];
   animalEntries: SearchEntry<AnimalRead>[];
@@ -75,7 +74,6 @@ function buildEntries(
     sortKey: getClientSortKey(client),
   }));
   return {
-    clients,
     animals,
     clientEntries: clientEntries.sort(compareEntries),
     animalEntries: animalEntries.sort(compareEntries),
@@ -86,7 +84,7 @@ function getEntries(cache: RecordCache): SearchEntries {
   const clients = cache.listRecords("clients");
   const animals = cache.listRecords("animals");
   let entries = entriesByClients.get(clients);
-  if (entries?.clients !== clients || entries.animals !== animals) {
+  if (entries?.animals !== animals) {
     entries = buildEntries(clients, animals);
     entriesByClients.set(clients, entries);
   }
