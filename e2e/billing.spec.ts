@@ -13,10 +13,6 @@ import { expect, test } from "./support/fixtures";
 
 test.use({ businessTypes: [["grooming", "boarding", "clinic"], { scope: "test" }] });
 
-/** The timeout covers the five seconds for which a check-out can be undone. */
-const pollRecords = (owner, path) =>
-  expect.poll(() => owner.listRecords(path), { timeout: 20_000 });
-
 /** Costs £20, and began ten minutes ago. */
 async function createPricedAppointment(owner, fields = {}) {
   await enableBilling(owner);
@@ -37,9 +33,9 @@ test("the owner turns Payments on and sets a price with a decimal comma", async 
   await getField(page, "Bath").fill("12,50");
   await getButton(page, "Save").click();
 
-  await pollRecords(owner, "/treatment-types").toContainEqual(
-    expect.objectContaining({ name: "Bath", priceMinor: 1250 }),
-  );
+  await owner
+    .pollRecords("/treatment-types")
+    .toContainEqual(expect.objectContaining({ name: "Bath", priceMinor: 1250 }));
 });
 
 test("a part payment with an extra line is taken offline", async ({ page, owner }) => {
@@ -58,10 +54,10 @@ test("a part payment with an extra line is taken offline", async ({ page, owner 
   await getButton(page, "Cash").click();
   await goOnline(page);
 
-  await pollRecords(owner, "/clients").toMatchObject([{ balanceMinor: 1750 }]);
+  await owner.pollRecords("/clients").toMatchObject([{ balanceMinor: 1750 }]);
 });
 
-test("a deposit comes off the bill at check-out", async ({ page, owner }) => {
+test("a deposit is deducted from the bill at check-out", async ({ page, owner }) => {
   await enableBilling(owner);
   const stay = await createStay(owner, await createBox(owner), {
     plannedIn: buildRelativeInstant(-2, "09:00"),
@@ -76,13 +72,12 @@ test("a deposit comes off the bill at check-out", async ({ page, owner }) => {
   await getButton(page, "Check out").click();
   await getButton(page, "Card").click();
 
-  await pollRecords(owner, "/payments").toMatchObject([
-    { amountMinor: 1500 },
-    { amountMinor: 3500 },
-  ]);
+  await owner
+    .pollRecords("/payments")
+    .toMatchObject([{ amountMinor: 1500 }, { amountMinor: 3500 }]);
 });
 
-test("Same as last time brings a price that was changed for the animal", async ({
+test("Same as last time copies a price that was changed for the animal", async ({
   page,
   owner,
 }) => {
@@ -100,13 +95,13 @@ test("Same as last time brings a price that was changed for the animal", async (
   await getButton(page, "Same as last time").click();
   await getButton(page, "Save").click();
 
-  await pollRecords(owner, "/appointments").toMatchObject([
+  await owner.pollRecords("/appointments").toMatchObject([
     { status: "done", items: [{ priceMinor: 2600 }] },
     { status: "booked", items: [{ priceMinor: 2600 }] },
   ]);
 });
 
-test("a payment that was recorded twice is pointed out and voided", async ({ page, owner }) => {
+test("a payment that was recorded twice is flagged and can be voided", async ({ page, owner }) => {
   const { clientId } = await createPricedAppointment(owner, { status: "done" });
   for (const method of ["card", "cash"])
     await owner.sendRequest("POST", "/payments", { clientId, method, amountMinor: 2000 });
@@ -119,5 +114,5 @@ test("a payment that was recorded twice is pointed out and voided", async ({ pag
   await getButton(page, "Void").click();
 
   await expect(getText(page, "Nothing to pay")).toBeVisible();
-  await pollRecords(owner, "/clients").toMatchObject([{ balanceMinor: 0 }]);
+  await owner.pollRecords("/clients").toMatchObject([{ balanceMinor: 0 }]);
 });

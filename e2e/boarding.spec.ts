@@ -46,8 +46,8 @@ test("a stay records its check-in, diary entry and check-out", async ({ page, ow
   await getButton(page.getByRole("dialog"), "Check out").click();
 
   await expect(getButton(page, /^Settled in quickly/)).toBeVisible();
-  await expect
-    .poll(() => owner.listRecords("/stays"), { timeout: 20_000 })
+  await owner
+    .pollRecords("/stays")
     .toMatchObject([
       { status: "out", checkedInAt: expect.any(String), checkedOutAt: expect.any(String) },
     ]);
@@ -104,8 +104,8 @@ test("an offline reservation rejected for capacity can be moved to another box",
   await page.getByRole("radio", { name: "Box 2" }).click();
   await getButton(page, "Save").click();
 
-  await expect
-    .poll(() => owner.listRecords("/stays"))
+  await owner
+    .pollRecords("/stays")
     .toMatchObject([{ boxId: box.id }, { boxId: otherBox.id, careNotes: "Wet food only" }]);
 });
 
@@ -117,7 +117,7 @@ test("a new kennel adds 30 boxes at once", async ({ page, owner }) => {
   await getButton(page, "Add 30 boxes").click();
 
   await expect(page.getByRole("radio", { checked: true, name: "30 empty" })).toBeVisible();
-  await expect.poll(() => owner.listRecords("/boxes")).toHaveLength(30);
+  await owner.pollRecords("/boxes").toHaveLength(30);
 });
 
 test("repeated daycare reserves one stay for each week", async ({ page, owner }) => {
@@ -129,14 +129,12 @@ test("repeated daycare reserves one stay for each week", async ({ page, owner })
   await getField(page, "Until").fill(addDays(getToday(), 14));
   await getButton(page, "Save").click();
 
-  await expect
-    .poll(() => owner.listRecords("/stays"))
-    .toMatchObject(
-      [0, 7, 14].map((dayOffset) => ({
-        kind: "daycare",
-        plannedOut: buildRelativeInstant(dayOffset, "17:00"),
-      })),
-    );
+  await owner.pollRecords("/stays").toMatchObject(
+    [0, 7, 14].map((dayOffset) => ({
+      kind: "daycare",
+      plannedOut: buildRelativeInstant(dayOffset, "17:00"),
+    })),
+  );
 });
 
 test("the diary downloads as a PDF", async ({ page, owner }) => {

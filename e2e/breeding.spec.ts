@@ -118,7 +118,7 @@ test("a newborn that is lighter on the day of its birth keeps both weights and i
   await getButton(page, "Save").click();
 
   await expect(getText(page, "Red has lost 38 g since birth")).toBeVisible();
-  await expect.poll(() => owner.listRecords("/weight-entries")).toHaveLength(3);
+  await owner.pollRecords("/weight-entries").toHaveLength(3);
 });
 
 test("a draft of unsaved young persists across a restart", async ({ page, owner }) => {
@@ -142,9 +142,7 @@ test("a worming is recorded for the whole litter", async ({ page, owner }) => {
   await getButton(page, "Save for 2 animals").click();
 
   const expectedRecord = { kind: "parasite_treatment", name: "Fenbendazole" };
-  await expect
-    .poll(() => owner.listRecords("/health-records"))
-    .toMatchObject([expectedRecord, expectedRecord]);
+  await owner.pollRecords("/health-records").toMatchObject([expectedRecord, expectedRecord]);
 });
 
 test("a new buyer becomes the animal's client", async ({ page, owner }) => {
@@ -157,10 +155,10 @@ test("a new buyer becomes the animal's client", async ({ page, owner }) => {
   await getButton(page, "Hand over").click();
   await getButton(page, "Hand over anyway").click();
 
-  await expect.poll(() => owner.listRecords("/clients")).toHaveLength(1);
+  await owner.pollRecords("/clients").toHaveLength(1);
   const [buyer] = await owner.listRecords("/clients");
-  await expect
-    .poll(() => owner.listRecords("/animals"))
+  await owner
+    .pollRecords("/animals")
     .toContainEqual(
       expect.objectContaining({ name: "Clove", clientId: buyer.id, handedOverOn: getToday() }),
     );
@@ -186,9 +184,7 @@ test("a hand-over offers to cancel another buyer's visit", async ({ page, owner 
   await getButton(page, "Cancel booking").click();
   await getButton(page.getByRole("dialog"), "Cancel booking").click();
 
-  await expect
-    .poll(() => owner.listRecords("/appointments"))
-    .toMatchObject([{ status: "cancelled" }]);
+  await owner.pollRecords("/appointments").toMatchObject([{ status: "cancelled" }]);
 });
 
 test("a new buyer's visit shows on Home with their name", async ({ page, owner }) => {

@@ -10,9 +10,6 @@ import { expect, test } from "./support/fixtures";
 
 test.use({ businessTypes: ["boarding"] });
 
-/** The timeout covers the five seconds for which a transition can be undone. */
-const pollStays = (owner) => expect.poll(() => owner.listRecords("/stays"), { timeout: 20_000 });
-
 async function createCheckedInStay(owner) {
   const plannedIn = buildRelativeInstant(-1, "09:00");
   return checkInAsPlanned(owner, await createStay(owner, await createBox(owner), { plannedIn }));
@@ -27,7 +24,7 @@ test("an undone check-in never reaches the server", async ({ page, owner }) => {
   await getButton(page, "Undo").click();
   await getButton(page, "Check in Olive").click();
 
-  await pollStays(owner).toMatchObject([{ status: "reserved" }, { status: "in" }]);
+  await owner.pollRecords("/stays").toMatchObject([{ status: "reserved" }, { status: "in" }]);
 });
 
 test("a guest can be checked in anyway while an overdue stay occupies the box", async ({
@@ -40,7 +37,7 @@ test("a guest can be checked in anyway while an overdue stay occupies the box", 
   await getButton(page, "Check in Biscuit").click();
   await getButton(page, "Check in anyway").click();
 
-  await pollStays(owner).toMatchObject([{ status: "in" }, { status: "in" }]);
+  await owner.pollRecords("/stays").toMatchObject([{ status: "in" }, { status: "in" }]);
 });
 
 test("the warning about a full box offers another one", async ({ page, owner }) => {
@@ -54,7 +51,7 @@ test("the warning about a full box offers another one", async ({ page, owner }) 
   await getButton(page, "Save").click();
   await getButton(page, "Check in").click();
 
-  await pollStays(owner).toMatchObject([{}, { status: "in", boxId: emptyBox.id }]);
+  await owner.pollRecords("/stays").toMatchObject([{}, { status: "in", boxId: emptyBox.id }]);
 });
 
 test("an offline visit whose stay was cancelled meanwhile becomes a new stay", async ({
@@ -74,7 +71,7 @@ test("an offline visit whose stay was cancelled meanwhile becomes a new stay", a
   await getButton(page, "Record as a new stay").click();
   await getButton(page, "Record stay").click();
 
-  await pollStays(owner).toMatchObject([{ status: "cancelled" }, { status: "out" }]);
+  await owner.pollRecords("/stays").toMatchObject([{ status: "cancelled" }, { status: "out" }]);
 });
 
 test("a manager corrects a check-in time", async ({ page, owner }) => {
@@ -98,5 +95,7 @@ test("a stay continues from a mistaken check-out", async ({ page, owner }) => {
   await getButton(page, /^Continue stay/).click();
   await getButton(page, "Continue stay").click();
 
-  await pollStays(owner).toMatchObject([{ status: "out" }, { status: "in", plannedOut }]);
+  await owner
+    .pollRecords("/stays")
+    .toMatchObject([{ status: "out" }, { status: "in", plannedOut }]);
 });

@@ -25,5 +25,5 @@ test("a double tap on a plan's Finish session counts one session", async ({ page
   await getButton(page, "Finish session 1").dblclick();
 
   await expect(getButton(page, "Finish session 2")).toBeVisible();
-  await expect.poll(() => owner.listRecords("/sessions")).toHaveLength(1);
+  await owner.pollRecords("/sessions").toHaveLength(1);
 });

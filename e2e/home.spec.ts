@@ -4,9 +4,7 @@ import { expect, test } from "./support/fixtures";
 test("Get set up stays dismissed on another device", async ({ page, secondPage, owner }) => {
   await openApp(page, owner);
   await getButton(page, "Dismiss").click();
-  await expect
-    .poll(() => owner.listRecords("/organisations"))
-    .toMatchObject([{ isSetupDismissed: true }]);
+  await owner.pollRecords("/organisations").toMatchObject([{ isSetupDismissed: true }]);
 
   await openApp(secondPage, owner);
 

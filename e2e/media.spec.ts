@@ -79,7 +79,7 @@ test("a failed upload can be retried from its tile", async ({ page, owner }) => 
 
   await getButton(page, "Retry walk.jpg").click();
 
-  await expect.poll(() => owner.listRecords("/media")).toMatchObject([{ uploadState: "uploaded" }]);
+  await owner.pollRecords("/media").toMatchObject([{ uploadState: "uploaded" }]);
 });
 
 test("before and after photos from two offline devices form one pair", async ({

@@ -61,15 +61,13 @@ test("an operator leaves the business", async ({ page, owner }) => {
 
 test("a revoked business is erased while another one is open", async ({ page, owner }) => {
   const member = await owner.addMember();
-  const memberships = await owner.listRecords("/memberships");
-  const membership = memberships.find(({ userId }) => userId === member.userId);
   await openApp(page, member);
   await member.createOrganisation({ name: "Meadow Kennels" });
   await getButton(page, /Switch business/).click();
   await getButton(page, /^Meadow Kennels/).click();
   await expect(getButton(page, /^Meadow Kennels, .*Switch business/)).toBeVisible();
 
-  await owner.sendRequest("POST", `/memberships/${membership.id}/revoke`);
+  await owner.revokeMember(member);
 
   await expect(getText(page, "You no longer have access to Suds & Snips")).toBeVisible();
 });

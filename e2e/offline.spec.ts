@@ -69,14 +69,12 @@ test("a booking rejected on sync is listed, and Edit restores its input", async 
   await getButton(page, "Save").click();
 
   await expect(getButton(page, "Sync: Synced")).toBeVisible();
-  await expect
-    .poll(() => owner.listRecords("/appointments"))
-    .toContainEqual(
-      expect.objectContaining({
-        start: buildInstant(WORKDAY, "11:00"),
-        notes: "Bring the blue carrier",
-      }),
-    );
+  await owner.pollRecords("/appointments").toContainEqual(
+    expect.objectContaining({
+      start: buildInstant(WORKDAY, "11:00"),
+      notes: "Bring the blue carrier",
+    }),
+  );
 });
 
 test("unsaved input is restored after a restart", async ({ page, owner }) => {

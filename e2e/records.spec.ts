@@ -26,7 +26,7 @@ test("a new client with a known phone warns, and can still be saved", async ({ p
   await expect(getButton(page, /^Hannah Clarke Same phone/)).toBeVisible();
   await getButton(page, "Save anyway").click();
 
-  await expect.poll(() => owner.listRecords("/clients")).toHaveLength(2);
+  await owner.pollRecords("/clients").toHaveLength(2);
 });
 
 test("an animal and its new client are added from the Animals list", async ({ page, owner }) => {

@@ -19,9 +19,7 @@ test("after a restore, the owner reads the lost records and repeats a revocation
   const manager = await owner.addMember({ role: "manager" });
   await mailSystem.runCommand("backup", backupDirectory);
   await owner.createClient({ notes: "Pays by card" });
-  const memberships = await owner.listRecords("/memberships");
-  const { id } = memberships.find(({ userId }) => userId === manager.userId);
-  await owner.sendRequest("POST", `/memberships/${id}/revoke`);
+  await owner.revokeMember(manager);
   await signInAndSync(page, mailSystem, owner);
 
   await mailSystem.restoreBackup(backupDirectory);

@@ -26,8 +26,6 @@ const buildLine = (kind, name, directions) => ({
 const buildFood = () => buildLine("food", "Own kibble", "150 g");
 const buildMedicine = () => buildLine("medicine", "Insulin", "4 IU");
 const getMealChoice = (page, name) => page.getByRole("checkbox", { name, exact: true });
-const pollRecords = (owner, path) =>
-  expect.poll(() => owner.listRecords(path), { timeout: 20_000 });
 
 async function createGuest(owner, number, careLines) {
   const box = await createBox(owner, { name: `Box ${number}` });
@@ -56,7 +54,7 @@ test("22 meals and 3 doses take 25 taps, offline", async ({ page, owner }) => {
   const tapCount = await getTapCount();
   await goOnline(page);
 
-  await pollRecords(owner, "/diary-entries").toHaveLength(25);
+  await owner.pollRecords("/diary-entries").toHaveLength(25);
   expect(tapCount).toBe(25);
 });
 
@@ -65,12 +63,12 @@ test("a meal and a dose can be undone", async ({ page, owner }) => {
   await openApp(page, owner, "/boxes?view=round");
   await getMealChoice(page, "Half eaten by Dog 1").click();
   await getButton(page, "Given: Insulin to Dog 1").click();
-  await pollRecords(owner, "/diary-entries").toHaveLength(2);
+  await owner.pollRecords("/diary-entries").toHaveLength(2);
 
   await getMealChoice(page, "Half eaten by Dog 1").click();
   await getButton(page, "Undo Insulin for Dog 1").click();
 
-  await pollRecords(owner, "/diary-entries").toEqual([]);
+  await owner.pollRecords("/diary-entries").toEqual([]);
 });
 
 test("a dose that two people record is flagged", async ({ page, secondPage, owner }) => {
@@ -108,7 +106,7 @@ test("a new stay takes the last stay's medicine once it is confirmed", async ({ 
   await getField(page, "Dose").fill("5 IU");
   await getButton(page, "Save").click();
 
-  await pollRecords(owner, "/stays").toContainEqual(
+  await owner.pollRecords("/stays").toContainEqual(
     expect.objectContaining({
       careLines: [expect.objectContaining({ directions: "5 IU", confirmedAt: expect.any(String) })],
     }),

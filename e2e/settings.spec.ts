@@ -41,8 +41,8 @@ test("a location added offline syncs to the server with the current location's h
   await expect(getText(page, "Mill Lane")).toBeVisible();
   await goOnline(page);
 
-  await expect
-    .poll(() => owner.listRecords("/locations"))
+  await owner
+    .pollRecords("/locations")
     .toContainEqual(expect.objectContaining({ name: "Mill Lane", hoursRules }));
 });
 
@@ -55,8 +55,8 @@ test("a new treatment syncs to the server", async ({ page, owner }) => {
   await page.getByRole("radio", { name: "1 h 30 min" }).click();
   await getButton(page, "Save").click();
 
-  await expect
-    .poll(() => owner.listRecords("/treatment-types"))
+  await owner
+    .pollRecords("/treatment-types")
     .toContainEqual(
       expect.objectContaining({ name: "Hand strip", colorHex: "#4A7FD6", defaultMinutes: 90 }),
     );

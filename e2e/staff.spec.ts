@@ -56,9 +56,7 @@ test("revoking counts the future appointments and reassigns them", async ({ page
   await getButton(page, "Revoke").click();
 
   await expect(getButton(page, "Invite Tom Baker again")).toBeVisible();
-  await expect
-    .poll(() => owner.listRecords("/appointments"))
-    .toMatchObject([{ staffUserId: owner.userId }]);
+  await owner.pollRecords("/appointments").toMatchObject([{ staffUserId: owner.userId }]);
 });
 
 test("revocation closes the organisation in the member's app and shows the reason", async ({

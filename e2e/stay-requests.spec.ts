@@ -37,5 +37,5 @@ test("two dogs from the booking page are accepted into one box", async ({ page, 
   await expect(page.getByText("Coming with Fern")).toBeVisible();
   await getButton(page, "Accept").click();
 
-  await expect.poll(() => owner.listRecords("/stays")).toMatchObject([{ boxId }, { boxId }]);
+  await owner.pollRecords("/stays").toMatchObject([{ boxId }, { boxId }]);
 });

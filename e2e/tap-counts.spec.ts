@@ -43,8 +43,8 @@ test("rebooking takes three taps", async ({ page, owner }) => {
   await getButton(page, /^In 4 weeks/).click();
   await getButton(page, "Save").click();
 
-  await expect
-    .poll(() => owner.listRecords("/appointments"))
+  await owner
+    .pollRecords("/appointments")
     .toContainEqual(
       expect.objectContaining({ start: buildInstant(addDays(WORKDAY, 28), "10:00") }),
     );
@@ -123,14 +123,12 @@ test.describe("a mobile vet", () => {
     await expect(getText(page, "Signed by Maya Ortiz")).toBeVisible();
     expect(await getTapCount()).toBeLessThanOrEqual(7);
     await goOnline(page);
-    await expect
-      .poll(() => owner.listRecords("/health-records"))
-      .toContainEqual(
-        expect.objectContaining({
-          givenOn: getToday(),
-          batchNumber: "A4471",
-          signedAt: expect.any(String),
-        }),
-      );
+    await owner.pollRecords("/health-records").toContainEqual(
+      expect.objectContaining({
+        givenOn: getToday(),
+        batchNumber: "A4471",
+        signedAt: expect.any(String),
+      }),
+    );
   });
 });

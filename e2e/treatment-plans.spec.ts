@@ -58,7 +58,5 @@ test("leaving a session saves its notes", async ({ page, owner }) => {
 
   await getButton(page, "Back").click();
 
-  await expect
-    .poll(() => owner.listRecords("/sessions"))
-    .toMatchObject([{ notes: "Treadmill", done: false }]);
+  await owner.pollRecords("/sessions").toMatchObject([{ notes: "Treadmill", done: false }]);
 });

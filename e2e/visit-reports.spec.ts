@@ -184,7 +184,7 @@ test.describe("a draft that a colleague corrects", () => {
       .toMatchObject([{ findings: "Thin", therapy: "Insulin 2 IU" }]);
   });
 
-  test("asks again if the correction arrives behind the confirmation", async ({ page }) => {
+  test("asks again if the correction arrives during the confirmation", async ({ page }) => {
     await getButton(page, "Sign report").click();
     await correctDose();
     await expect(page.getByText("It said: Insulin 20 IU")).toBeAttached();

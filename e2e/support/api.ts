@@ -92,8 +92,20 @@ export class ApiUser {
     return Object.assign(member, { orgId: this.orgId, locationId: this.locationId });
   }
 
+  async fetchMembershipId({ userId }: ApiUser) {
+    return (await this.listRecords("/memberships")).find((member) => member.userId === userId).id;
+  }
+
+  async revokeMember(member: ApiUser) {
+    await this.sendRequest("POST", `/memberships/${await this.fetchMembershipId(member)}/revoke`);
+  }
+
   async listRecords(path) {
     return (await this.sendRequest("GET", `${path}?limit=500`)).items;
+  }
+
+  pollRecords(path) {
+    return expect.poll(() => this.listRecords(path));
   }
 
   createClient(fields = {}) {

@@ -2,13 +2,6 @@ import { FAULTS, test } from "./device";
 import { ApiUser } from "../support/api";
 import { expect } from "../support/fixtures";
 
-async function revokeMember(owner, member) {
-  const membership = (await owner.listRecords("/memberships")).find(
-    ({ userId }) => userId === member.userId,
-  );
-  await owner.sendRequest("POST", `/memberships/${membership.id}/revoke`);
-}
-
 const readStoredText = (device) =>
   [...device.platform.stores.values()].flatMap((store) => [...store.values.values()]).join();
 
@@ -37,7 +30,7 @@ test("revocation erases the organisation from the device's storage", async ({
   const device = await createDevice(member);
   expect(readStoredText(device)).toContain("Hannah");
 
-  await revokeMember(owner, member);
+  await owner.revokeMember(member);
   await device.syncChanges();
 
   expect(readStoredText(device)).not.toMatch(/Hannah|Suds/);
@@ -50,7 +43,7 @@ test("revocation reports the count of unacknowledged mutations", async ({
   const client = await owner.createClient();
   const member = await owner.addMember();
   const device = await createDevice(member);
-  await revokeMember(owner, member);
+  await owner.revokeMember(member);
 
   await device.queueEdit("clients", client.id, { phone: "111" });
   await device.syncChanges();

@@ -1,14 +1,13 @@
-import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import {
   buildAnimal,
   buildAppointment,
   buildClient,
   buildTreatmentType,
 } from "@faunaday/shared/testing/records";
-import { act, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
 import { pickDateTime } from "./support/pickDateTime";
-import { fillField, pressControl, renderApp } from "./support/renderApp";
+import { fillField, pressControl, receiveRecords, renderApp } from "./support/renderApp";
 
 const records = {
   clients: [buildClient()],
@@ -39,11 +38,7 @@ describe("when a colleague moves the open appointment from 10:00 to 14:00", () =
       end: "2027-05-04T13:00:00Z",
     });
     await screen.findByText("10:00–11:00");
-    act(() =>
-      app.workspace.cache.mergeServerRecords(
-        listCacheEntries({ appointments: [movedAppointment] }),
-      ),
-    );
+    receiveRecords(app.workspace, { appointments: [movedAppointment] });
     return app;
   }
 
@@ -133,7 +128,7 @@ test("the form shows a colleague's change of animal, and does not send the earli
   await fillField("Notes", "Short on the ears");
   const appointments = [buildAppointment({ syncVersion: 2, animalId: "animal-2" })];
 
-  act(() => workspace.cache.mergeServerRecords(listCacheEntries({ appointments })));
+  receiveRecords(workspace, { appointments });
   await screen.findByText("Olive");
   await pressControl("Save");
 

@@ -5,9 +5,9 @@ import {
   buildPuppy,
 } from "@faunaday/shared/testing/breeding";
 import { buildClient, buildMembership, buildRecord } from "@faunaday/shared/testing/records";
-import { act, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
-import { fillField, pressControl, renderApp } from "./support/renderApp";
+import { fillField, pressControl, receiveRecords, renderApp } from "./support/renderApp";
 
 const willow = buildOwnAnimal("Willow", { sex: "f" });
 const records = {
@@ -64,11 +64,7 @@ test("a parent that became a descendant on another device is not saved", async (
   });
   await pressControl("Dam: Choose");
   await pressControl(/Hazel/);
-  act(() =>
-    workspace.cache.mergeServerRecords([
-      { collection: "animals", record: { ...hazel, syncVersion: 2, damId: "willow" } },
-    ]),
-  );
+  receiveRecords(workspace, { animals: [{ ...hazel, syncVersion: 2, damId: "willow" }] });
 
   await pressControl("Save");
 
@@ -222,7 +218,7 @@ async function changePuppyDuringHandOver(fields) {
   const { workspace } = await renderApp("/animals/clove/hand-over", { records });
   await screen.findByLabelText("Microchip");
   const record = buildPuppy("Clove", { ...fields, syncVersion: 2 });
-  await act(() => workspace.cache.mergeServerRecords([{ collection: "animals", record }]));
+  await receiveRecords(workspace, { animals: [record] });
 }
 
 test("an open hand-over shows a microchip from another device", async () => {

@@ -4,7 +4,7 @@ import { buildClient } from "@faunaday/shared/testing/records";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
-import { fillField, pressControl, renderApp } from "./support/renderApp";
+import { fillField, pressControl, receiveRecords, renderApp } from "./support/renderApp";
 
 test("invalid input is reported beside its field and not queued", async () => {
   const { listQueuedRequests } = await renderApp("/clients/new");
@@ -33,11 +33,7 @@ test("saving does not undo a change that another device made while the form was 
     records: { clients: [buildClient()] },
   });
   await fillField("Phone", "111");
-  act(() =>
-    workspace.cache.mergeServerRecords([
-      { collection: "clients", record: buildClient({ syncVersion: 2, lastName: "Reid" }) },
-    ]),
-  );
+  receiveRecords(workspace, { clients: [buildClient({ syncVersion: 2, lastName: "Reid" })] });
 
   await pressControl("Save");
 
@@ -51,11 +47,7 @@ describe("another device changes the record of an open editor", () => {
   let app;
 
   const receiveClient = (fields) =>
-    act(() =>
-      app.workspace.cache.mergeServerRecords([
-        { collection: "clients", record: buildClient({ syncVersion: 2, ...fields }) },
-      ]),
-    );
+    receiveRecords(app.workspace, { clients: [buildClient({ syncVersion: 2, ...fields })] });
 
   beforeEach(async () => {
     app = await renderApp("/clients/client-1/edit", { records: { clients: [buildClient()] } });

@@ -13,7 +13,7 @@ const records = {
   visitReports: [buildReport({ appointmentId: "appointment-1", reason: "Coughing" })],
 };
 
-test("marking tomorrow's appointment done asks first", async () => {
+test("marking tomorrow's appointment done requires confirmation", async () => {
   const { listQueuedRequests } = await renderApp("/calendar/appointments/appointment-1", {
     records,
   });
@@ -24,7 +24,7 @@ test("marking tomorrow's appointment done asks first", async () => {
   expect(listQueuedRequests()).toEqual([]);
 });
 
-test("signing the report of tomorrow's visit asks first", async () => {
+test("signing the report of tomorrow's visit requires confirmation", async () => {
   await renderApp("/visit-reports/report-1/edit", { records });
 
   await pressControl("Sign report");
@@ -32,13 +32,13 @@ test("signing the report of tomorrow's visit asks first", async () => {
   expect(screen.getByText("This visit is on 5 May")).toBeOnTheScreen();
 });
 
-test("a stay that starts yesterday is pointed out", async () => {
+test("a stay that starts yesterday shows a warning", async () => {
   await renderApp("/stays/new?date=2027-05-03", { records });
 
   expect(await screen.findByText("This stay starts in the past")).toBeVisible();
 });
 
-test("an appointment in the past is pointed out", async () => {
+test("an appointment in the past shows a warning", async () => {
   await renderApp("/calendar/appointments/appointment-1/edit?date=2027-05-03&clockTime=10:00", {
     records,
   });

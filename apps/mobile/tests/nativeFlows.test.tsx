@@ -57,7 +57,7 @@ async function queuePhotoAndKillApp() {
   killApp(app);
 }
 
-test("a photo is uploaded after a low-memory kill behind the camera", async () => {
+test("a photo is uploaded after a low-memory kill while the camera is open", async () => {
   const app = await launchOffline(MEDIA_URL);
   void interruptNextCameraLaunch();
   await openCamera();

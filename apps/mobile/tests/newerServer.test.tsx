@@ -84,6 +84,6 @@ describe("a server that needs a newer app", () => {
   });
 });
 
-test("requests state the version of the build", () => {
+test("APP_VERSION equals the app configuration's version", () => {
   expect(APP_VERSION).toBe(appConfig.version);
 });

@@ -1,9 +1,8 @@
-import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import { buildMayInstant, buildStay } from "@faunaday/shared/testing/boardingRecords";
 import { buildAppointment } from "@faunaday/shared/testing/records";
-import { act, screen } from "expo-router/testing-library";
+import { screen } from "expo-router/testing-library";
 
-import { pressControl } from "./support/renderApp";
+import { pressControl, receiveRecords } from "./support/renderApp";
 import { renderKennel } from "./support/renderKennel";
 
 const buildDaycare = (day, fields = {}) =>
@@ -115,7 +114,7 @@ test("an open correction form shows a check-out from another device", async () =
     syncVersion: 2,
   });
 
-  act(() => workspace.cache.mergeServerRecords(listCacheEntries({ stays: [stay] })));
+  receiveRecords(workspace, { stays: [stay] });
 
   expect(await screen.findByText("9:45")).toBeVisible();
 });

@@ -1,4 +1,3 @@
-import { listCacheEntries } from "@faunaday/shared/offline/cache/RecordCache";
 import { buildReport, buildSignedReport } from "@faunaday/shared/testing/clinicalRecords";
 import { buildHealthRecord } from "@faunaday/shared/testing/healthRecords";
 import {
@@ -12,7 +11,7 @@ import {
 import { act, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 
-import { fillField, pressControl, renderApp } from "./support/renderApp";
+import { fillField, pressControl, receiveRecords, renderApp } from "./support/renderApp";
 
 const records = {
   clients: [buildClient({ phone: "07700 900142" })],
@@ -76,9 +75,7 @@ test("typed text stays on screen when a colleague's signature syncs", async () =
   });
   await fillField("Therapy", "Insulin at 18:00");
 
-  act(() =>
-    workspace.cache.mergeServerRecords(listCacheEntries({ visitReports: [buildSignedReport()] })),
-  );
+  receiveRecords(workspace, { visitReports: [buildSignedReport()] });
 
   expect(screen.getByLabelText("Therapy")).toHaveDisplayValue("Insulin at 18:00");
   expect(screen.getByRole("button", { name: "Save as follow-up" })).toBeVisible();

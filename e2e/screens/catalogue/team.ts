@@ -6,18 +6,6 @@ import type { SceneGroup } from "../scene";
 const INVITED_EMAIL = "noor@example.org";
 const MEMBER_PATH = "/settings/staff/{membershipId}";
 
-async function findMembershipId(owner: ApiUser, { userId }: ApiUser) {
-  return (await owner.listRecords("/memberships")).find((member) => member.userId === userId).id;
-}
-
-async function revokeMember(owner: ApiUser, member: ApiUser) {
-  await owner.sendRequest(
-    "POST",
-    `/memberships/${await findMembershipId(owner, member)}/revoke`,
-    {},
-  );
-}
-
 /** Returns the id of one of the treatment types. */
 async function deactivateTreatmentTypes(owner: ApiUser) {
   const treatmentTypes = await owner.listRecords("/treatment-types");
@@ -32,7 +20,7 @@ async function prepareAccount(request) {
   await owner.createOrganisation();
   const secondOwner = await owner.addMember({ role: "owner" });
   await secondOwner.createOrganisation({ name: "Tom’s Trims" });
-  await revokeMember(owner, await owner.addMember({ displayName: "Ana Rossi" }));
+  await owner.revokeMember(await owner.addMember({ displayName: "Ana Rossi" }));
   const location = await owner.sendRequest("POST", "/locations", {
     name: "Mill Lane",
     timezone: TIMEZONE,
@@ -43,7 +31,7 @@ async function prepareAccount(request) {
     ownCode: (await secondOwner.createInvite(owner.email)).code,
     otherCode: (await secondOwner.createInvite(INVITED_EMAIL)).code,
     locationId: location.id,
-    membershipId: await findMembershipId(owner, owner),
+    membershipId: await owner.fetchMembershipId(owner),
     treatmentTypeId: await deactivateTreatmentTypes(owner),
   };
   await owner.createInvite(INVITED_EMAIL);
@@ -96,7 +84,7 @@ export const team: SceneGroup = {
     {
       name: "access-revoked",
       path: "/",
-      interact: (_page, { user }) => revokeMember(user, user),
+      interact: (_page, { user }) => user.revokeMember(user),
       expectedText: /^You no longer have access/,
     },
   ],

@@ -40,8 +40,7 @@ export async function replayRequest({ random, editLog }) {
 
 export async function changePermissions({ device, random, owner }) {
   if (device.user === owner) return;
-  const memberships = await owner.listRecords("/memberships");
-  const { id } = memberships.find(({ userId }) => userId === device.user.userId);
+  const id = await owner.fetchMembershipId(device.user);
   const permissions = ALL_PERMISSIONS.filter(() => random.drawBoolean(70));
   // The server rejects a module without "calendar".
   device.permissions = permissions.includes("calendar") ? permissions : [];

@@ -115,6 +115,11 @@ export async function renderApp(
   };
 }
 
+/** Merges changes into the cache, as a pull of another device's edit does. */
+export function receiveRecords(workspace, changes) {
+  return act(() => workspace.cache.mergeServerRecords(listCacheEntries(changes)));
+}
+
 export async function pressControl(name, role = "button") {
   const control = await screen.findByRole(role, { name });
   await act(async () => void fireEvent.press(control));

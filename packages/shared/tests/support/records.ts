@@ -143,3 +143,10 @@ export function buildCache(changes = {}) {
   cache.mergeServerRecords(listCacheEntries(changes));
   return cache;
 }
+
+/** Shows the predicted results of mutations, as the queue does. An undefined one is skipped. */
+export function applyMutations(cache, mutations) {
+  cache.setPatches(mutations.flatMap((mutation) => mutation?.recordPatches ?? []));
+}
+
+export const listIds = (records) => records.map(({ id }) => id);

@@ -5,7 +5,7 @@ import {
 } from "../../../src/domains/boarding/actions/replacementStay";
 import { buildBillingOrganisation, buildCharge } from "../../support/billingRecords";
 import { buildBox, buildMayInstant, buildStay } from "../../support/boardingRecords";
-import { buildCache, buildClient, buildLocation } from "../../support/records";
+import { applyMutations, buildCache, buildClient, buildLocation } from "../../support/records";
 
 const CHECKED_OUT_AT = buildMayInstant(4, "10:00");
 
@@ -30,7 +30,7 @@ function getBalanceAfterReplacement(stayFields, times) {
   const replacement = { id: "stay-2", checkedInAt: CHECKED_OUT_AT, ...times };
   const stay = planReplacementStay(cache, closedStay, replacement, buildLocation());
   const mutations = buildReplacementMutations(stay, replacement);
-  cache.setPatches(mutations.flatMap((mutation) => mutation.recordPatches));
+  applyMutations(cache, mutations);
   return getBalance(cache, "client-1");
 }
 

@@ -5,7 +5,7 @@ import {
   listPhotoPairs,
 } from "../../../src/domains/records/selectors/media";
 import { buildMedia } from "../../support/mediaFiles";
-import { buildAppointment, buildCache, buildLocation } from "../../support/records";
+import { applyMutations, buildAppointment, buildCache, buildLocation } from "../../support/records";
 
 const TIMEZONE = "Europe/Rome";
 const pairId = getPairForDate(buildCache(), "animal-1", "2027-05-04", TIMEZONE).id;
@@ -14,9 +14,7 @@ const beforePhoto = buildMedia({ id: "first", tag: "before", pairId });
 function retagSecondPhoto(fields, tag) {
   const photo = buildMedia({ id: "second", createdAt: "2027-05-04T09:00:00Z", ...fields });
   const cache = buildCache({ media: [beforePhoto, photo] });
-  cache.setPatches(
-    buildTagChange(cache, photo, tag, TIMEZONE).flatMap(({ recordPatches }) => recordPatches),
-  );
+  applyMutations(cache, buildTagChange(cache, photo, tag, TIMEZONE));
   return listPhotoPairs(cache, "animal-1");
 }
 

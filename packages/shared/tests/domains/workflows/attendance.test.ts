@@ -66,7 +66,7 @@ test("a collected animal is not present", () => {
   expect(getPresentIds(cache, query).size).toBe(0);
 });
 
-test("the namesake that attends today comes first, even from beyond the limit", () => {
+test("an animal with an appointment today ranks first, even if its index exceeds limit", () => {
   const cache = buildCache({
     animals: range(9).map((index) => buildAnimal({ id: `animal-${index}`, name: "Bella" })),
     appointments: [buildVisit(4, { animalId: "animal-8" })],

@@ -1,6 +1,6 @@
 import { listRestorableRecords } from "../../../src/domains/records/selectors/deletedRecords";
 import { buildClientDeletion } from "../../../src/domains/workflows/actions/deletion";
-import { buildAnimal, buildCache, buildClient } from "../../support/records";
+import { buildAnimal, buildCache, buildClient, listIds } from "../../support/records";
 
 const deletedAt = "2020-05-04T08:00:00Z";
 const deletedClient = buildClient({ deletedAt });
@@ -9,7 +9,6 @@ const earlierDeletedAnimal = buildAnimal({ id: "animal-2", deletedAt: "2020-01-0
 
 const createCache = () =>
   buildCache({ clients: [deletedClient], animals: [deletedAnimal, earlierDeletedAnimal] });
-const listIds = (records) => records.map(({ id }) => id);
 
 test("an animal deleted with its client is not listed separately", () => {
   expect(listIds(listRestorableRecords(createCache()))).toEqual(["client-1", "animal-2"]);

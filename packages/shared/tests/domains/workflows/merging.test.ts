@@ -19,6 +19,6 @@ test.each([
   ["merge_pedigree", { animals: [buildAnimal({ id: "animal-2", damId: "animal-1" })] }],
   ["merge_open_stay", { stays: [buildStay()] }],
   [undefined, { stays: [buildStay({ status: "out" })] }],
-])("the error code is %s", (expectedCode, records) => {
+])("findMergeErrorCode returns %s", (expectedCode, records) => {
   expect(findMergeErrorCode(buildCache(records), buildAnimal())).toBe(expectedCode);
 });

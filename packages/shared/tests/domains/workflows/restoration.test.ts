@@ -2,16 +2,17 @@ import { buildClientDeletion } from "../../../src/domains/workflows/actions/dele
 import { planRestoration } from "../../../src/domains/workflows/actions/restoration";
 import { buildBox, buildStay } from "../../support/boardingRecords";
 import {
+  applyMutations,
   buildAnimal,
   buildAppointment,
   buildCache,
   buildClient,
   buildLocation,
   buildMembership,
+  listIds,
 } from "../../support/records";
 
 const earlierDeletedAnimal = buildAnimal({ id: "animal-2", deletedAt: "2020-01-01T08:00:00Z" });
-const listIds = (records) => records.map(({ id }) => id);
 
 /** Queues the deletion of a client with an appointment and a stay, then a restoration. */
 function deleteAndRestore({
@@ -32,7 +33,7 @@ function deleteAndRestore({
   const deletion = buildClientDeletion(cache, "client-1");
   cache.setPatches(deletion.recordPatches);
   const { mutations, lostBookings } = planRestoration(cache, cache.getRecord(collection, id));
-  cache.setPatches([deletion, ...mutations].flatMap(({ recordPatches }) => recordPatches));
+  applyMutations(cache, [deletion, ...mutations]);
   return { cache, lostBookings };
 }
 
@@ -55,7 +56,7 @@ test("restoring an animal leaves the appointment of a deleted sibling", () => {
   expect(cache.listRecords("appointments")).toEqual([]);
 });
 
-test("bookings whose time and box are free come back", () => {
+test("bookings whose time and box are free are restored", () => {
   const { cache } = deleteAndRestore();
 
   expect(cache.getRecord("appointments", "appointment-1").deletedAt).toBeNull();

@@ -7,7 +7,13 @@ import {
 import { buildStay } from "../../support/boardingRecords";
 import { buildPlan, buildSession } from "../../support/clinicalRecords";
 import { loadVectors } from "../../support/contracts";
-import { buildAnimal, buildAppointment, buildCache, buildClient } from "../../support/records";
+import {
+  applyMutations,
+  buildAnimal,
+  buildAppointment,
+  buildCache,
+  buildClient,
+} from "../../support/records";
 
 const DELETION_BUILDERS = { client: buildClientDeletion, animal: buildAnimalDeletion };
 
@@ -47,7 +53,7 @@ test.each(loadVectors("linked-sessions.json"))("linked session: $name", (vector)
   });
 
   const mutations = buildStatusChange(cache, appointment, vector.toStatus);
-  cache.setPatches(mutations.flatMap((mutation) => mutation.recordPatches));
+  applyMutations(cache, mutations);
 
   expect({
     sessionDone: cache.getRecord("sessions", "session-1").done,
