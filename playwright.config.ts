@@ -36,9 +36,6 @@ export default defineConfig({
     serviceWorkers: "block",
     // A click waits for its target to stop moving. A spec about motion overrides this.
     reducedMotion: "reduce",
-    // Compiling the bundle in a new browser process would take most of a test's time.
-    // Playwright clears the storage between tests, and support/fixtures.ts resets the rest.
-    reuseContext: true,
     // The server would otherwise compress the bundle again for each test.
     extraHTTPHeaders: { "Accept-Encoding": "identity" },
     actionTimeout: 20_000,

@@ -26,15 +26,6 @@ export const test = baseTest.extend<{ businessTypes: string[]; owner: ApiUser; s
     { scope: "worker" },
   ],
 
-  /** Resets the state that the reuseContext option keeps. */
-  context: async ({ context }, provideFixture) => {
-    await provideFixture(context);
-    // The app would otherwise keep running during a following test that has no page.
-    await context.pages()[0]?.goto("about:blank");
-    await context.setOffline(false);
-    await context.clearPermissions();
-  },
-
   /** The owner of a new organisation, which no other test shares. */
   owner: async ({ request, businessTypes }, provideFixture, testInfo) => {
     await waitPastImminentMidnight(testInfo);
