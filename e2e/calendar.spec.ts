@@ -86,7 +86,7 @@ test("dragging a block to the right edge scrolls to a column outside the viewpor
   await expect(getText(page, "Moved to Cleo, 10:00–11:00")).toBeVisible();
 });
 
-test("a drag to a past time is pointed out", async ({ page, owner }) => {
+test("a drag to a past time shows a warning", async ({ page, owner }) => {
   const pastWorkday = addDays(WORKDAY, -14);
   await owner.createAppointment({ start: buildInstant(pastWorkday, "10:00") });
   await openApp(page, owner, `/calendar?date=${pastWorkday}`);

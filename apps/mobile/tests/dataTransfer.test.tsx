@@ -95,7 +95,7 @@ test("an unanswered question blocks the next step", async () => {
   expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
-test("a column with close readings is a question", async () => {
+test("a column with several closeFields requires a selection", async () => {
   const columns = [{ ...COLUMN, closeFields: ["full_name", "animal_name"] }];
   await renderWizard({ preview: { columns } });
 
@@ -105,7 +105,7 @@ test("a column with close readings is a question", async () => {
   expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
-test("an import that added nothing says so", async () => {
+test("an import without new records reports that result", async () => {
   const postMock = await renderWizard();
   await acceptColumns();
   postMock.mockResolvedValue({ data: { ...PREVIEW, newClientCount: 0, newAnimalCount: 0 } });

@@ -72,7 +72,7 @@ export function listIneffectiveCommands({ committedEdits }, serverRecordsById) {
       (edit) =>
         getCommand(edit) === "restore" &&
         edit.commit.syncVersion > commit.syncVersion &&
-        // An animal comes back with its client and its appointments.
+        // An animal is restored with its client and its appointments.
         ([edit.recordId, edit.commit.record.clientId].includes(recordId) ||
           serverRecordsById[recordId].animalId === edit.recordId),
     );

@@ -28,7 +28,7 @@ def test_withdrawal_stores_its_author_and_reason(withdraw_line, path):
 
 
 def test_second_withdrawal_changes_nothing(withdraw_line):
-    line = withdraw_line("/health-records").json()
+    line = withdraw_line("/health-records").raise_for_status().json()
 
     assert withdraw_line("/health-records", "Not given").json() == line
 
@@ -69,9 +69,7 @@ def test_report_prints_the_signed_line_and_its_withdrawal(
     assert expected in fetch_text(f"/visit-reports/{booster_report['id']}")
 
 
-def test_withdrawn_line_of_a_draft_leaves_the_draft(
-    owner_client, create_report, create_dose, fetch_text
-):
+def test_draft_omits_a_withdrawn_line(owner_client, create_report, create_dose, fetch_text):
     report = create_report()
     dose = create_dose(visitReportId=report["id"])
 

@@ -23,7 +23,7 @@ def test_session_id_matches_contract(vector):
 
 
 def test_repeated_link_returns_the_session_unchanged(post_link):
-    session = post_link(notes="Stiff at first").json()
+    session = post_link(notes="Stiff at first").raise_for_status().json()
 
     assert post_link().json() == session
 
