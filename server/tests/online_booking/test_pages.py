@@ -29,6 +29,12 @@ def test_missing_treatment_renders_a_validation_error(fetch_step):
     assert "Choose a treatment" in fetch_step("/times", treatment_names=[]).text
 
 
+def test_missing_treatment_error_names_the_first_of_two_animals(fetch_step, treatment_type_ids):
+    page = fetch_step("/times", treatment_names=[], secondTreatmentTypeId=treatment_type_ids["Cut"])
+
+    assert "for the first animal too" in page.text
+
+
 def test_calendar_opens_on_the_first_free_day(set_bookable_hours, fetch_step):
     set_bookable_hours("09:00", "12:00", weekdays=[3])
 

@@ -33,7 +33,7 @@
 {% if is_selection_invalid and parameters.staff_id and not member %}
 {{ render_notice("That person can’t be booked now", "Continue to see who else is free.") }}
 {% elif is_selection_invalid and not parameters.treatment_type_ids %}
-{{ render_notice("Choose a treatment", "Tick at least one in the first list to see the free times.") }}
+{{ render_notice("Choose a treatment", "Tick at least one for the first animal too." if parameters.second_treatment_type_ids else "Tick at least one to see the free times.") }}
 {% elif is_selection_invalid %}
 {{ render_notice("Those treatments can’t be booked", "Choose up to " ~ max_treatment_count ~ " from this list.") }}
 {% endif %}

@@ -25,6 +25,8 @@ interface ScreenProps extends PropsWithChildren {
   header: ReactNode;
   footer?: ReactNode;
   floatingButton?: ReactNode;
+  /** The maximum width of scrollable content. "form" aligns it with an ActionBar. */
+  width?: "page" | "form";
   /** Pass false when children do their own scrolling and padding, as a RecordList does. */
   isScrollable?: boolean;
   /** Lets a keyboard scroll content that holds no control. */
@@ -35,6 +37,7 @@ export function Screen({
   header,
   footer,
   floatingButton,
+  width = "page",
   isScrollable = true,
   isContentFocusable,
   children,
@@ -58,7 +61,10 @@ export function Screen({
         {isScrollable ? (
           <ScreenScrollView
             tabIndex={isContentFocusable ? 0 : undefined}
-            contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom }]}
+            contentContainerStyle={[
+              SCREEN_CONTENT_STYLE,
+              { maxWidth: contentWidth[width], paddingBottom },
+            ]}
           >
             {children}
           </ScreenScrollView>

@@ -95,7 +95,7 @@ export function StaffDayRow({ name, isStacked, ...props }: StaffDayRowProps): Re
 
   if (isStacked)
     return (
-      <View className="gap-1.5 px-cardPadding py-2.5">
+      <View className="gap-1.5 px-cardPadding pb-3.5 pt-2.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Text variant="title">{name}</Text>
           <Text variant="secondary">{status}</Text>

@@ -62,7 +62,7 @@ export const appointments = {
     summaries: {
       overlap: "Overlaps a booking",
       timeOff: "During time off",
-      outsideHours: "Outside the hours",
+      outsideHours: "Out of hours",
     },
     freeTimes: "Next free times:",
     series_one: "1 of {{total}} dates needs a look",

@@ -32,6 +32,7 @@ export const onlineBooking = {
     addEmail: "Add their email",
     addEmailDescription: "They have none yet. Reminders will go to {{email}}.",
     askedFor: "asked for {{staffName}}",
+    until: "Until {{date}}",
     companion: "Coming with {{animalName}}",
     animal: "Animal",
     newAnimal: "New animal",

@@ -212,8 +212,10 @@ details:not([open]) > .add-summary::before {
 
   /* The buttons follow the content, since the bottom of a large window is far from it. */
   .booking .action-bar {
+    position: static;
+    padding-bottom: 32px;
     border-top-width: 0;
-    background: var(--color-background);
+    background: none;
   }
 
   .is-wide .container {

@@ -4,6 +4,7 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { ReactNode } from "react";
 
 import { ListCard } from "@/components/ui/Card";
+import { COMPACT_AVATAR_SIZE } from "@/components/ui/CompactRow";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { ListItem } from "@/components/ui/ListItem";
@@ -19,7 +20,7 @@ function StaffSubtotalItem({ subtotal }: { subtotal: Subtotal<string> }): ReactN
     <ListItem
       title={name}
       subtitle={t("billing.takings.counts.appointment", { count: subtotal.entryCount })}
-      leading={<InitialsAvatar name={name} />}
+      leading={<InitialsAvatar name={name} size="compact" />}
       trailing={<AmountText amountMinor={subtotal.amountMinor} isShort />}
     />
   );
@@ -35,7 +36,7 @@ export function ChargedByKindSection({ takings }: { takings: Takings }): ReactNo
             key={key}
             title={t(`billing.takings.kinds.${key}`)}
             subtitle={t(`billing.takings.counts.${key}`, { count: entryCount })}
-            leading={<IconBadge {...getChargeBadge(key)} />}
+            leading={<IconBadge {...getChargeBadge(key)} size={COMPACT_AVATAR_SIZE} />}
             trailing={<AmountText amountMinor={amountMinor} isShort />}
           />
         ))}

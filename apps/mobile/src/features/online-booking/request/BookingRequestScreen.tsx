@@ -51,7 +51,11 @@ export function BookingRequestScreen({ requestId }: { requestId: string }): Reac
   );
 
   return (
-    <Screen header={<ScreenHeader title={t("onlineBooking.request.title")} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={t("onlineBooking.request.title")} />}
+      footer={footer}
+      width="form"
+    >
       <Notice
         tone={openButton ? "success" : "neutral"}
         icon={openButton ? CircleCheck : Info}

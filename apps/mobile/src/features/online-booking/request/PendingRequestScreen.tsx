@@ -46,7 +46,11 @@ export function PendingRequestScreen({ request }: { request: BookingRequestRead 
   );
 
   return (
-    <Screen header={<ScreenHeader title={t("onlineBooking.request.title")} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={t("onlineBooking.request.title")} />}
+      footer={footer}
+      width="form"
+    >
       <ScheduleWarning
         checks={checks}
         timezone={timezone}

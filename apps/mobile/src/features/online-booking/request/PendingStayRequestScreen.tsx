@@ -60,7 +60,11 @@ export function PendingStayRequestScreen({ request }: { request: BookingRequestR
     />
   );
   return (
-    <Screen header={<ScreenHeader title={t("onlineBooking.request.title")} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={t("onlineBooking.request.title")} />}
+      footer={footer}
+      width="form"
+    >
       {hasBoardingAccess ? (
         <VacancyNotice schedule={schedule} location={location} />
       ) : (

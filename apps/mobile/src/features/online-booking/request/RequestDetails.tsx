@@ -1,5 +1,4 @@
 import { getStaffShortName } from "@faunaday/shared/domains/identity/selectors/staff";
-import { formatRequestedPeriod } from "@faunaday/shared/domains/online-booking/formatters/requests";
 import { listCompanionRequests } from "@faunaday/shared/domains/online-booking/selectors/onlineBooking";
 import type { AppointmentSlot } from "@faunaday/shared/domains/scheduling/rules/appointments";
 import { formatNearbyDate, formatTimeRange } from "@faunaday/shared/formatters/dates";
@@ -71,6 +70,10 @@ export function RequestDetails({ request, slot = request }: RequestDetailsProps)
   const staffName = useCacheSelector((cache) => getStaffShortName(cache, request.staffUserId));
   const companions = useCacheSelector((cache) => listCompanionRequests(cache, request));
   const date = toLocalDate(slot.start, location.timezone);
+  const endDate = toLocalDate(slot.end, location.timezone);
+  const departureText =
+    endDate > date &&
+    t("onlineBooking.request.until", { date: formatNearbyDate(endDate, today, "long") });
 
   return (
     <ListCard>
@@ -84,7 +87,7 @@ export function RequestDetails({ request, slot = request }: RequestDetailsProps)
       <ListItem
         title={formatNearbyDate(date, today, "long")}
         subtitle={joinDetails(
-          formatRequestedPeriod({ ...slot, stayKind: request.stayKind }, location.timezone, today),
+          request.stayKind ? departureText : formatTimeRange(slot, location.timezone),
           hasSeveralLocations && location.name,
           request.isStaffRequested && t("onlineBooking.request.askedFor", { staffName }),
         )}
