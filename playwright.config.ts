@@ -51,5 +51,7 @@ export default defineConfig({
       FAUNADAY_FIRST_SYNC_HISTORY_COUNT: "20",
     },
     url: `http://localhost:${port}/health`,
+    // It seeds the demo data first.
+    timeout: 180_000,
   },
 });

@@ -74,7 +74,8 @@ test("a groomer without colleagues finishes an appointment with one tap on Home"
   page,
   owner,
 }) => {
-  await owner.createAppointment({ start: new Date().toISOString() });
+  // The app rounds the current time down to the minute.
+  await owner.createAppointment({ start: new Date(Date.now() - 60_000).toISOString() });
   await openApp(page, owner);
 
   await getButton(page, "Mark Biscuit as done").click();

@@ -56,7 +56,7 @@ module.exports = {
   // With an empty cache, the first test compiles most of the app.
   testTimeout: 300_000,
   testSequencer: "<rootDir>/tests/setup/sequencer.js",
-  // `npm test` runs the other suites at the same time.
+  // `npm test` runs the browser tests at the same time.
   maxWorkers: "50%",
   projects: [
     createProject("ios", "*"),
