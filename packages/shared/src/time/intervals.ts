@@ -12,18 +12,6 @@ export function parseInterval({ start, end }: { start: string; end: string }): T
   return { startMs: Date.parse(start), endMs: Date.parse(end) };
 }
 
-const intervalsByRecord = new WeakMap<object, TimeInterval>();
-
-/** parseInterval for a record of the cache, which is immutable and so is parsed only once. */
-export function getRecordInterval(record: { start: string; end: string }): TimeInterval {
-  let interval = intervalsByRecord.get(record);
-  if (!interval) {
-    interval = parseInterval(record);
-    intervalsByRecord.set(record, interval);
-  }
-  return interval;
-}
-
 /** From the start of firstDate to the end of lastDate. */
 export function getDateInterval(
   firstDate: string,

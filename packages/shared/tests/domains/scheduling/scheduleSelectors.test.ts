@@ -17,6 +17,25 @@ test.each([
   expect(listAppointmentsInInterval(cache, parseInterval({ start, end }))).toHaveLength(1);
 });
 
+test("the appointments of several days are in order of start", () => {
+  const cache = buildCache({
+    appointments: [
+      buildAppointment({ id: "third", start: "2027-05-05T00:00:00Z", end: "2027-05-05T01:00:00Z" }),
+      buildAppointment({
+        id: "second",
+        start: "2027-05-04T23:00:00Z",
+        end: "2027-05-04T23:30:00Z",
+      }),
+      buildAppointment({ id: "first", start: "2027-05-04T22:00:00Z", end: "2027-05-05T02:00:00Z" }),
+    ],
+  });
+  const interval = parseInterval({ start: "2027-05-04T00:00:00Z", end: "2027-05-06T00:00:00Z" });
+
+  const ids = listAppointmentsInInterval(cache, interval).map(({ id }) => id);
+
+  expect(ids).toEqual(["first", "second", "third"]);
+});
+
 test.each([
   ["Tom Reed", "Maya"],
   ["Maya Reed", "Maya Ortiz"],

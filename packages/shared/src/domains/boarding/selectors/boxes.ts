@@ -1,6 +1,7 @@
 import { groupBy, partition, sortBy, sumBy } from "es-toolkit";
 
 import { getArrivalTime, getDepartureTime, listStaysOnDate } from "./stays";
+import { memoiseByIdentity } from "../../../offline/cache/memoiseByIdentity";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import { getDateInterval, type TimeInterval } from "../../../time/intervals";
 import type { BoxRead, LocationRead, StayRead } from "../../../types/api";
@@ -22,20 +23,14 @@ function getNaturalSortKey(name: string): string {
   return foldText(name).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, "0"));
 }
 
-/** The cache replaces a location's array of boxes only when one of them changes. */
-const sortedBoxLists = new WeakMap<readonly BoxRead[], readonly BoxRead[]>();
-
-function sortBoxes(boxes: readonly BoxRead[]): BoxRead[] {
+const sortBoxes = memoiseByIdentity((boxes: readonly BoxRead[]) => {
   const entries = boxes.map((box) => ({ box, sortKey: getNaturalSortKey(box.name) }));
   return sortBy(entries, ["sortKey"]).map(({ box }) => box);
-}
+});
 
 /** Active or not, in natural order. */
 export function listLocationBoxes(cache: RecordCache, locationId: string): readonly BoxRead[] {
-  const boxes = cache.listByField("boxes", "locationId", locationId);
-  const sortedBoxes = sortedBoxLists.get(boxes) ?? sortBoxes(boxes);
-  sortedBoxLists.set(boxes, sortedBoxes);
-  return sortedBoxes;
+  return sortBoxes(cache.listByField("boxes", "locationId", locationId));
 }
 
 function getActualInterval(stay: StayRead, nowMs: number): TimeInterval {

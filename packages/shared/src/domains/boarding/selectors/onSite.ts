@@ -6,10 +6,11 @@ import type { StayRead } from "../../../types/api";
 
 /** The checked-in stays of a location, in box order. */
 export function listOnSiteStays(cache: RecordCache, locationId: string): StayRead[] {
-  const stays = sortBy(cache.listByField("stays", "status", "in"), [
-    ({ animalId }) => cache.getRecord("animals", animalId)?.name,
-    "id",
-  ]);
-  const staysByBoxId = groupBy(stays, ({ boxId }) => boxId);
-  return listLocationBoxes(cache, locationId).flatMap(({ id }) => staysByBoxId[id] ?? []);
+  const staysByBoxId = groupBy(cache.listByField("stays", "status", "in"), ({ boxId }) => boxId);
+  return listLocationBoxes(cache, locationId).flatMap(({ id }) =>
+    sortBy(staysByBoxId[id] ?? [], [
+      ({ animalId }) => cache.getRecord("animals", animalId)?.name,
+      "id",
+    ]),
+  );
 }

@@ -22,9 +22,10 @@ export function listRuleIntervals(
   date: string,
   timezone: string,
 ): TimeInterval[] {
+  const weekday = getWeekday(date);
   return mergeIntervals(
     rules
-      .filter((rule) => rule.weekday === getWeekday(date))
+      .filter((rule) => rule.weekday === weekday)
       .map((rule) => ({
         startMs: toInstantMs(date, rule.from, timezone),
         endMs: toInstantMs(date, rule.to, timezone),

@@ -1,9 +1,9 @@
 import { sortBy, uniq } from "es-toolkit";
 
+import { memoiseByIdentity } from "../../../offline/cache/memoiseByIdentity";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import {
   getDateInterval,
-  getRecordInterval,
   hasOverlap,
   listDayNumbers,
   parseInterval,
@@ -19,18 +19,22 @@ function sortByStart(appointments: readonly AppointmentRead[]): AppointmentRead[
   return sortBy(appointments, ["start", "id"]);
 }
 
+const sortDayAppointments = memoiseByIdentity((appointments: readonly AppointmentRead[]) =>
+  sortByStart(appointments).map((appointment) => ({ appointment, ...parseInterval(appointment) })),
+);
+
 /** At every location, cancelled ones included, in order of start. */
 export function listAppointmentsInInterval(
   cache: RecordCache,
   interval: TimeInterval,
 ): AppointmentRead[] {
+  const appointments = listDayNumbers(interval).flatMap((dayNumber) =>
+    sortDayAppointments(cache.listByKey("appointments", getDayKeys, dayNumber))
+      .filter((entry) => hasOverlap(interval, entry))
+      .map(({ appointment }) => appointment),
+  );
   // An appointment that spans midnight is indexed under both days.
-  const candidates = uniq(
-    listDayNumbers(interval).flatMap((day) => cache.listByKey("appointments", getDayKeys, day)),
-  );
-  return sortByStart(
-    candidates.filter((appointment) => hasOverlap(interval, getRecordInterval(appointment))),
-  );
+  return uniq(appointments);
 }
 
 /** A location's appointments from firstDate through lastDate, without the cancelled ones. */

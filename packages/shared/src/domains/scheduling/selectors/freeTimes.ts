@@ -1,4 +1,4 @@
-import { range, sortBy, uniqBy } from "es-toolkit";
+import { groupBy, range, sortBy, uniqBy } from "es-toolkit";
 
 import { listAppointmentsInInterval } from "./appointments";
 import { listUnavailablePeriods } from "./availability";
@@ -46,7 +46,9 @@ interface SearchedDay {
   date: string;
   interval: TimeInterval;
   windows: TimeInterval[];
-  appointments: AppointmentRead[];
+  appointmentsByUserId: Record<string, AppointmentRead[]>;
+  /** Those of the query's animals, with any person. */
+  animalAppointments: AppointmentRead[];
 }
 
 /** A location without hours can be booked at any time, but night-time is not worth suggesting. */
@@ -58,16 +60,14 @@ function listWindows(location: LocationRead, date: string): TimeInterval[] {
 
 function listBusyIntervals(
   cache: RecordCache,
-  { location, animalIds, appointmentId, requestId, nowMs }: FreeTimeQuery,
+  { location, requestId, nowMs }: FreeTimeQuery,
   staffUserId: string,
   day: SearchedDay,
 ): TimeInterval[] {
-  const appointments = day.appointments.filter(
-    (other) =>
-      other.id !== appointmentId &&
-      other.status !== "cancelled" &&
-      (other.staffUserId === staffUserId || animalIds.includes(other.animalId)),
-  );
+  const appointments = [
+    ...(day.appointmentsByUserId[staffUserId] ?? []),
+    ...day.animalAppointments,
+  ];
   const requests = listWaitingRequests(cache, staffUserId, day.interval, nowMs).filter(
     ({ id }) => id !== requestId,
   );
@@ -102,11 +102,15 @@ function listCandidates(
 /** Prefers the starts of different gaps, which also leave no short remainder before them. */
 function listFreeTimes(cache: RecordCache, query: FreeTimeQuery, date: string): FreeTime[] {
   const interval = getDateInterval(date, query.location.timezone);
+  const appointments = listAppointmentsInInterval(cache, interval).filter(
+    ({ id, status }) => id !== query.appointmentId && status !== "cancelled",
+  );
   const day = {
     date,
     interval,
     windows: listWindows(query.location, date),
-    appointments: listAppointmentsInInterval(cache, interval),
+    appointmentsByUserId: groupBy(appointments, ({ staffUserId }) => staffUserId),
+    animalAppointments: appointments.filter(({ animalId }) => query.animalIds.includes(animalId)),
   };
   const candidates = query.staffUserIds.flatMap((staffUserId) =>
     listCandidates(cache, query, staffUserId, day),

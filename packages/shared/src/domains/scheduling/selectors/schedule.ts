@@ -1,11 +1,7 @@
 import { listAppointmentsInInterval } from "./appointments";
+import { memoiseByIdentity } from "../../../offline/cache/memoiseByIdentity";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
-import {
-  getRecordInterval,
-  hasOverlap,
-  parseInterval,
-  type TimeInterval,
-} from "../../../time/intervals";
+import { hasOverlap, parseInterval, type TimeInterval } from "../../../time/intervals";
 import type { AppointmentRead, TimeOffRead } from "../../../types/api";
 import { isWithinHours } from "../../identity/rules/hours";
 import { findMembership } from "../../identity/selectors/staff";
@@ -21,17 +17,20 @@ export interface ScheduleCheck {
   isOutsideBookableHours: boolean;
 }
 
+const parseTimeOff = memoiseByIdentity((records: readonly TimeOffRead[]) =>
+  records.map((timeOff) => ({ timeOff, ...parseInterval(timeOff) })),
+);
+
 export function listTimeOff(
   cache: RecordCache,
   target: Pick<AppointmentSlot, "locationId" | "staffUserId">,
   interval: TimeInterval,
 ): TimeOffRead[] {
-  return [null, target.staffUserId]
-    .flatMap((staffUserId) => cache.listByField("timeOff", "staffUserId", staffUserId))
-    .filter(
-      (timeOff) =>
-        isTimeOffApplicable(timeOff, target) && hasOverlap(interval, getRecordInterval(timeOff)),
-    );
+  return [null, target.staffUserId].flatMap((staffUserId) =>
+    parseTimeOff(cache.listByField("timeOff", "staffUserId", staffUserId))
+      .filter((entry) => hasOverlap(interval, entry) && isTimeOffApplicable(entry.timeOff, target))
+      .map(({ timeOff }) => timeOff),
+  );
 }
 
 export function listStaffNonWorkingIntervals(
