@@ -8,11 +8,14 @@ import { COMPACT_AVATAR_SIZE } from "@/components/ui/CompactRow";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { InitialsAvatar } from "@/components/ui/InitialsAvatar";
 import { ListItem } from "@/components/ui/ListItem";
+import { PreviewSection } from "@/components/ui/PreviewSection";
 import { Section } from "@/components/ui/Section";
 import { useCacheSelector, useRecords } from "@/stores/records";
 
 import { AmountText } from "../AmountText";
 import { getChargeBadge } from "../ledger/entryIcons";
+
+const STAFF_PREVIEW_COUNT = 8;
 
 function StaffSubtotalItem({ subtotal }: { subtotal: Subtotal<string> }): ReactNode {
   const name = useCacheSelector((cache) => getStaffName(cache, subtotal.key));
@@ -47,14 +50,13 @@ export function ChargedByKindSection({ takings }: { takings: Takings }): ReactNo
 
 export function ChargedByStaffSection({ takings }: { takings: Takings }): ReactNode {
   const hasTeam = useRecords("memberships").length > 1;
-  if (!hasTeam || takings.chargedByStaffUserId.length === 0) return null;
+  if (!hasTeam) return null;
   return (
-    <Section title={t("billing.takings.chargedByPerson")}>
-      <ListCard>
-        {takings.chargedByStaffUserId.map((subtotal) => (
-          <StaffSubtotalItem key={subtotal.key} subtotal={subtotal} />
-        ))}
-      </ListCard>
-    </Section>
+    <PreviewSection
+      title={t("billing.takings.chargedByPerson")}
+      rows={takings.chargedByStaffUserId.map((subtotal) => ({ ...subtotal, id: subtotal.key }))}
+      maxRowCount={STAFF_PREVIEW_COUNT}
+      renderRow={(subtotal) => <StaffSubtotalItem subtotal={subtotal} />}
+    />
   );
 }

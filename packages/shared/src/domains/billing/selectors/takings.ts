@@ -1,4 +1,4 @@
-import { groupBy, range, sortBy } from "es-toolkit";
+import { groupBy, orderBy, range, sortBy } from "es-toolkit";
 
 import { applyPrediction } from "./provisionalCharges";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
@@ -36,11 +36,12 @@ function createEntryFilter(
   period: Period,
 ): (entry: LedgerEntry) => boolean {
   const { startMs, endMs } = getDateInterval(period.firstDate, location.timezone, period.lastDate);
-  return (entry) =>
-    isUnvoided(entry) &&
-    entry.locationId === location.id &&
-    getEntryTimeMs(entry) >= startMs &&
-    getEntryTimeMs(entry) < endMs;
+  return (entry) => {
+    const timeMs = getEntryTimeMs(entry);
+    return (
+      isUnvoided(entry) && entry.locationId === location.id && timeMs >= startMs && timeMs < endMs
+    );
+  };
 }
 
 /** The unvoided entries of location within period, by its time zone. */
@@ -68,6 +69,12 @@ function listSubtotals<Entry extends LedgerEntry, Key extends string>(
   return sortBy(subtotals, [(subtotal) => -subtotal.amountMinor]);
 }
 
+/** Parses each time once. sortBy would call a key function in every comparison. */
+function sortNewestFirst(payments: readonly PaymentRead[]): PaymentRead[] {
+  const entries = payments.map((payment) => ({ payment, timeMs: getEntryTimeMs(payment) }));
+  return orderBy(entries, ["timeMs"], ["desc"]).map(({ payment }) => payment);
+}
+
 export function getTakings(cache: RecordCache, location: LocationRead, period: Period): Takings {
   const payments = listPeriodEntries(cache, "payments", location, period);
   const charges = applyPrediction(
@@ -76,7 +83,7 @@ export function getTakings(cache: RecordCache, location: LocationRead, period: P
     createEntryFilter(location, period),
   );
   return {
-    payments: sortBy(payments, [(payment) => -getEntryTimeMs(payment)]),
+    payments: sortNewestFirst(payments),
     paidByMethod: listSubtotals(payments, (payment) => payment.method),
     chargedByKind: listSubtotals(charges, (charge) => charge.kind),
     chargedByStaffUserId: listSubtotals(
