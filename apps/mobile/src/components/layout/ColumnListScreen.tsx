@@ -11,7 +11,9 @@ import { VirtualList } from "./VirtualList";
 import { CardRow } from "../ui/CardRow";
 
 /** An item can be a whole section, which is several times as tall as FlashList's default distance. */
-const DRAW_DISTANCE = 1200;
+const SECTION_DRAW_DISTANCE = 1200;
+/** For columns that are mostly rows. Each mounted row selects its data after every change. */
+export const ROW_DRAW_DISTANCE = 400;
 
 function getItemKey({ key }: ReactElement): string {
   if (key === null) throw new Error("Every element in columns requires a key");
@@ -47,7 +49,7 @@ interface ColumnListProps {
 export function ColumnList({
   columns,
   scrollResetKey,
-  drawDistance = DRAW_DISTANCE,
+  drawDistance = SECTION_DRAW_DISTANCE,
 }: ColumnListProps): ReactNode {
   const insets = useSafeAreaInsets();
   const filledColumns = columns.map(compact).filter((items) => items.length > 0);

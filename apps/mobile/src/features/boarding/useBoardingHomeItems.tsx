@@ -5,6 +5,7 @@ import {
 import {
   getRecordedTime,
   groupMovements,
+  type DayMovements,
   type MovementDirection,
 } from "@faunaday/shared/domains/boarding/selectors/movements";
 import { t } from "@faunaday/shared/i18n/translate";
@@ -27,7 +28,6 @@ import { OverCapacityNotice } from "./movements/OverCapacityNotice";
 import { openStay } from "./navigation";
 import { NoBoxesCard } from "./NoBoxes";
 import { ShiftNotes } from "./round/ShiftNotes";
-import { useTodayMovements } from "./stayHooks";
 
 const NEW_STAY_ACTION: TextButtonProps = {
   label: t("boarding.newStay"),
@@ -62,12 +62,14 @@ function createMovementItems(
 }
 
 /** Items for Home's ColumnListScreen. Both lists are empty without access to boarding. */
-export function useBoardingHomeItems(): Record<"arrivalItems" | "departureItems", ReactElement[]> {
+export function useBoardingHomeItems({
+  arrivals,
+  departures,
+}: DayMovements): Record<"arrivalItems" | "departureItems", ReactElement[]> {
   const location = useActiveLocation();
   const today = useToday();
   const nowMs = useNowMs();
   const hasStayShortcut = useMainActivity() === "stays";
-  const { arrivals, departures } = useTodayMovements();
   const { hasBoxes, overCapacityBoxes } = useCacheSelector((cache) => {
     const boxes = listBoxOccupancy(cache, location, today, nowMs);
     return { hasBoxes: boxes.length > 0, overCapacityBoxes: boxes.filter(isOverCapacity) };

@@ -4,7 +4,7 @@ import { sortBy, sumBy, uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ColumnListScreen } from "@/components/layout/ColumnListScreen";
+import { ColumnListScreen, ROW_DRAW_DISTANCE } from "@/components/layout/ColumnListScreen";
 import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { HealthDueSection } from "@/features/health/HealthDueSection";
 import { useAccess } from "@/stores/access";
@@ -120,6 +120,7 @@ export function HomeScreen(): ReactNode {
       header={header}
       columns={[[...topItems, ...firstColumn], ...otherColumns]}
       scrollResetKey={firstTradeName}
+      drawDistance={ROW_DRAW_DISTANCE}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { DayMovements } from "@faunaday/shared/domains/boarding/selectors/movements";
 import { listScheduledAppointments } from "@faunaday/shared/domains/scheduling/selectors/appointments";
 import { t } from "@faunaday/shared/i18n/translate";
 import { compact } from "es-toolkit";
@@ -31,14 +32,14 @@ export interface HomeTrade extends TradeContent {
   count?: string;
 }
 
-function useAppointmentTrade(): HomeTrade | undefined {
+function useAppointmentTrade(movements: DayMovements): HomeTrade | undefined {
   const access = useAccess();
   const { organisation, location } = useActiveOrganisation();
   const today = useToday();
   const todayCount = useCacheSelector(
     (cache) => listScheduledAppointments(cache, location, today).length,
   );
-  const appointmentItems = useNextAppointmentItems(todayCount);
+  const appointmentItems = useNextAppointmentItems(todayCount, movements);
   if (!access.calendar) return undefined;
 
   const [firstModule, secondModule] = APPOINTMENT_MODULES.filter((name) => access[name]);
@@ -60,16 +61,15 @@ function useAppointmentTrade(): HomeTrade | undefined {
   };
 }
 
-function useBoardingTrade(): HomeTrade | undefined {
-  const { arrivalItems, departureItems } = useBoardingHomeItems();
-  const { arrivals, departures } = useTodayMovements();
+function useBoardingTrade(movements: DayMovements): HomeTrade | undefined {
+  const { arrivalItems, departureItems } = useBoardingHomeItems(movements);
   if (!useAccess().boarding) return undefined;
   return {
     name: "stays",
     label: t("home.trades.boarding"),
     count: t("home.trades.movements", {
-      arrivalCount: arrivals.length,
-      departureCount: departures.length,
+      arrivalCount: movements.arrivals.length,
+      departureCount: movements.departures.length,
     }),
     lists: [arrivalItems, departureItems],
   };
@@ -83,5 +83,6 @@ function useBreedingTrade(): HomeTrade | undefined {
 
 /** The trades that the member may see. */
 export function useHomeTrades(): HomeTrade[] {
-  return compact([useAppointmentTrade(), useBoardingTrade(), useBreedingTrade()]);
+  const movements = useTodayMovements();
+  return compact([useAppointmentTrade(movements), useBoardingTrade(movements), useBreedingTrade()]);
 }

@@ -1,3 +1,4 @@
+import type { DayMovements } from "@faunaday/shared/domains/boarding/selectors/movements";
 import {
   listActiveStaff,
   listAppointmentStaff,
@@ -19,7 +20,6 @@ import { createCardRows } from "@/components/ui/CardRow";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { SectionHeader } from "@/components/ui/Section";
 import { useVisitStepActions } from "@/features/appointments/useVisitStepActions";
-import { useTodayMovements } from "@/features/boarding/stayHooks";
 import { useAccess } from "@/stores/access";
 import { useNowMs, useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
@@ -79,12 +79,14 @@ function useHomeAppointments(): HomeAppointments {
   });
 }
 
-export function useNextAppointmentItems(todayCount: number): HomeItems {
+export function useNextAppointmentItems(
+  todayCount: number,
+  { arrivals, departures }: DayMovements,
+): HomeItems {
   const today = useToday();
   const { own, next, finishable, hasHomeVisits } = useHomeAppointments();
   const stepActions = useVisitStepActions();
   const isNarrow = useColumnLayout().columnWidth <= MAX_NARROW_COLUMN_WIDTH;
-  const { arrivals, departures } = useTodayMovements();
   const hasMovements = arrivals.length + departures.length > 0;
   const isDayListedElsewhere = (useMainActivity() === "stays" && hasMovements) || hasHomeVisits;
   // "Nothing scheduled" would contradict the arrivals and departures.

@@ -9,7 +9,7 @@ import { chunk, clamp } from "es-toolkit";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { ColumnList } from "@/components/layout/ColumnListScreen";
+import { ColumnList, ROW_DRAW_DISTANCE } from "@/components/layout/ColumnListScreen";
 import { Card } from "@/components/ui/Card";
 import { createCardRows } from "@/components/ui/CardRow";
 import { ChipGroup } from "@/components/ui/Chip";
@@ -30,7 +30,6 @@ import type { BoardViewProps } from "../board/boardViews";
 const MIN_COLUMN_WIDTH = 460;
 const MAX_COLUMN_COUNT = 3;
 const MIN_COLUMN_ROW_COUNT = 8;
-const DRAW_DISTANCE = 400;
 
 export function RoundStrip(): ReactNode {
   const today = useToday();
@@ -113,7 +112,7 @@ export function RoundView({ width, onOpenStay }: BoardViewProps): ReactNode {
     <ColumnList
       columns={[firstColumn, ...otherColumns]}
       scrollResetKey={datedRound.round}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={ROW_DRAW_DISTANCE}
     />
   );
 }
