@@ -86,6 +86,21 @@ test("dragging a block to the right edge scrolls to a column outside the viewpor
   await expect(getText(page, "Moved to Cleo, 10:00–11:00")).toBeVisible();
 });
 
+test("on a wide window, a button scrolls to the columns outside the viewport", async ({
+  page,
+  owner,
+}) => {
+  for (const displayName of ["Ada", "Ben", "Dev", "Eli", "Fay", "Gus", "Hal", "Ivy", "Cleo"])
+    await owner.addMember({ displayName });
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openApp(page, owner, "/calendar");
+
+  await getButton(page, "More staff").click();
+
+  await expect(getText(page, "Cleo")).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, "More staff")).toBeHidden();
+});
+
 test("a drag to a past time shows a warning", async ({ page, owner }) => {
   const pastWorkday = addDays(WORKDAY, -14);
   await owner.createAppointment({ start: buildInstant(pastWorkday, "10:00") });

@@ -1,6 +1,7 @@
 export const calendar = {
   view: "Calendar view",
   views: { month: "Month", day: "Day" },
+  staffColumns: { previous: "Previous staff", next: "More staff" },
   previousWeek: "Previous week",
   nextWeek: "Next week",
   previousMonth: "Previous month",

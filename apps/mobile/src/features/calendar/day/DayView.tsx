@@ -4,14 +4,17 @@ import { listStaffColumns } from "@faunaday/shared/domains/scheduling/selectors/
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { parseInterval } from "@faunaday/shared/time/intervals";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { clamp } from "es-toolkit";
 import { router, useScrollToTop } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
+import { useBreakpoints } from "@/components/layout/useBreakpoints";
 import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 import { ColumnCell } from "./ColumnCell";
+import { ColumnScrollButton } from "./ColumnScrollButton";
 import { CurrentTimeLine, DayBackground, HourLabels } from "./DayBackground";
 import { GRID_HEIGHT, GUTTER_WIDTH, MIN_COLUMN_WIDTH, MINUTE_HEIGHT } from "./geometry";
 import { StaffColumn } from "./StaffColumn";
@@ -33,6 +36,8 @@ export function DayView({
   const dropAppointment = useAppointmentDrop(staffUserIds);
   const [viewWidth, setViewWidth] = useState(useWindowDimensions().width);
   const [isLaidOut, setIsLaidOut] = useState(false);
+  const { hasSideRail } = useBreakpoints();
+  const [scrollX, setScrollX] = useState(0);
   const viewportRef = useRef<View>(null);
   const hoursRef = useRef<ScrollView>(null);
   const columnsRef = useRef<FlashListRef<string>>(null);
@@ -40,6 +45,7 @@ export function DayView({
   const viewportWidth = viewWidth - GUTTER_WIDTH;
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, Math.floor(viewportWidth / staffUserIds.length));
   const contentWidth = staffUserIds.length * columnWidth;
+  const maxScrollX = contentWidth - viewportWidth;
   const gridScroll = useGridScroll({ viewportRef, hoursRef, columnsRef, contentWidth });
   useScrollToTop(hoursRef);
 
@@ -51,6 +57,12 @@ export function DayView({
       y: getWorkingRange(location, date, bookedRanges).startMinute * MINUTE_HEIGHT,
       animated: false,
     });
+  }
+
+  /** Keeps one column of the present view visible. */
+  function scrollColumns(direction: -1 | 1): void {
+    const offset = scrollX + direction * (viewportWidth - columnWidth);
+    columnsRef.current?.scrollToOffset({ offset: clamp(offset, 0, maxScrollX), animated: true });
   }
 
   const handleFirstLayout = useEffectEvent(scrollToWorkingHours);
@@ -106,11 +118,18 @@ export function DayView({
               onScroll={({ nativeEvent: { contentOffset } }) => {
                 namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
                 gridScroll.recordOffset({ x: contentOffset.x });
+                if (hasSideRail) setScrollX(Math.ceil(contentOffset.x));
               }}
             />
             <CurrentTimeLine date={date} />
           </View>
         </ScrollView>
+        {hasSideRail && scrollX > 0 && (
+          <ColumnScrollButton direction="previous" onPress={() => scrollColumns(-1)} />
+        )}
+        {hasSideRail && scrollX < maxScrollX && (
+          <ColumnScrollButton direction="next" onPress={() => scrollColumns(1)} />
+        )}
       </View>
     </View>
   );
