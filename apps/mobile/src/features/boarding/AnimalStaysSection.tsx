@@ -8,6 +8,7 @@ import { useState, type ReactNode } from "react";
 
 import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
+import { EmptySection } from "@/components/ui/EmptySection";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
@@ -43,7 +44,9 @@ export function AnimalStaysSection({ animal }: { animal: AnimalRead }): ReactNod
   const allStays = useCacheSelector((cache) => listAnimalStays(cache, animal.id));
   const stays = allStays.filter(isOpenStay);
   const canReserve = !animal.deletedAt && !animal.deceasedOn;
-  if (stays.length === 0 && !canReserve) return null;
+  const addStay = (): void => openNewStay({ animalId: animal.id });
+  if (stays.length === 0)
+    return canReserve && <EmptySection label={t("boarding.newStay")} onPress={addStay} />;
 
   const title = t("boarding.stays");
   const visibleStays = isExpanded ? stays : stays.slice(0, PREVIEW_COUNT);
@@ -54,12 +57,7 @@ export function AnimalStaysSection({ animal }: { animal: AnimalRead }): ReactNod
         {visibleStays.map((stay) => (
           <StayListItem key={stay.id} stay={stay} />
         ))}
-        {canReserve && (
-          <AddListItem
-            title={t("boarding.newStay")}
-            onPress={() => openNewStay({ animalId: animal.id })}
-          />
-        )}
+        {canReserve && <AddListItem title={t("boarding.newStay")} onPress={addStay} />}
       </ListCard>
     </Section>
   );

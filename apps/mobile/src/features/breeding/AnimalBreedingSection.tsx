@@ -4,8 +4,8 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { AnimalRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
-import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
+import { EmptySection } from "@/components/ui/EmptySection";
 import { Section } from "@/components/ui/Section";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
@@ -27,28 +27,15 @@ function ParentLittersSection({
 }): ReactNode {
   const today = useToday();
   const litters = useCacheSelector((cache) => listParentLitters(cache, animal.id, today));
-  if (litters.length === 0 && !canBreed) return null;
+  const addAction = { label: t("breeding.litter.add"), onPress: () => openNewLitter(animal.id) };
+  if (litters.length === 0) return canBreed && <EmptySection {...addAction} />;
 
   return (
-    <Section
-      title={t("breeding.litters")}
-      action={
-        canBreed && litters.length > 0
-          ? { label: t("breeding.litter.add"), onPress: () => openNewLitter(animal.id) }
-          : undefined
-      }
-    >
+    <Section title={t("breeding.litters")} action={canBreed ? addAction : undefined}>
       <ListCard>
         {litters.map((summary) => (
           <LitterListItem key={summary.id} summary={summary} />
         ))}
-        {litters.length === 0 && (
-          <AddListItem
-            title={t("breeding.litter.add")}
-            iconSize={44}
-            onPress={() => openNewLitter(animal.id)}
-          />
-        )}
       </ListCard>
     </Section>
   );

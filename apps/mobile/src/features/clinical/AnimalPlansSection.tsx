@@ -5,10 +5,8 @@ import type { AnimalRead } from "@faunaday/shared/types/api";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { AddListItem } from "@/components/ui/AddListItem";
-import { ListCard } from "@/components/ui/Card";
+import { EmptySection } from "@/components/ui/EmptySection";
 import { PreviewSection } from "@/components/ui/PreviewSection";
-import { Section } from "@/components/ui/Section";
 import { useCacheSelector } from "@/stores/records";
 
 import { PlanListItem } from "./plans/PlanListItem";
@@ -21,27 +19,14 @@ export function AnimalPlansSection({ animal }: { animal: AnimalRead }): ReactNod
     router.push({ pathname: "/treatment-plans/new", params: { animalId: animal.id } });
   }
 
-  if (plans.length > 0) {
-    return (
-      <PreviewSection
-        title={t("treatmentPlans.sectionTitle")}
-        action={canAdd ? { label: t("treatmentPlans.new"), onPress: openNewPlan } : undefined}
-        rows={plans}
-        renderRow={(plan) => <PlanListItem plan={plan} />}
-      />
-    );
-  }
+  if (plans.length === 0)
+    return canAdd && <EmptySection label={t("treatmentPlans.start")} onPress={openNewPlan} />;
   return (
-    canAdd && (
-      <Section title={t("treatmentPlans.sectionTitle")}>
-        <ListCard>
-          <AddListItem
-            title={t("treatmentPlans.start")}
-            subtitle={t("treatmentPlans.startHint")}
-            onPress={openNewPlan}
-          />
-        </ListCard>
-      </Section>
-    )
+    <PreviewSection
+      title={t("treatmentPlans.sectionTitle")}
+      action={canAdd ? { label: t("treatmentPlans.new"), onPress: openNewPlan } : undefined}
+      rows={plans}
+      renderRow={(plan) => <PlanListItem plan={plan} />}
+    />
   );
 }

@@ -12,6 +12,7 @@ import type { ReactNode } from "react";
 
 import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
+import { EmptySection } from "@/components/ui/EmptySection";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { Section } from "@/components/ui/Section";
 import { useToday } from "@/stores/clock";
@@ -33,7 +34,9 @@ export function AnimalHealthSection({ animal }: { animal: AnimalRead }): ReactNo
     ]).slice(0, PREVIEW_ROW_COUNT),
   );
   const canAdd = isBookable(animal);
-  if (!canAdd && recordCount === 0) return null;
+  const addRecord = (): void => openNewHealthRecord({ animalId: animal.id });
+  if (recordCount === 0)
+    return canAdd && <EmptySection label={t("health.addRecord")} onPress={addRecord} />;
 
   const title = t("health.title");
   const seeAllAction = createSeeAllAction(title, recordCount, () =>
@@ -45,13 +48,7 @@ export function AnimalHealthSection({ animal }: { animal: AnimalRead }): ReactNo
         {shownRecords.map((record) => (
           <HealthRecordItem key={record.id} record={record} animal={animal} />
         ))}
-        {canAdd && (
-          <AddListItem
-            title={t("health.addRecord")}
-            subtitle={recordCount === 0 ? t("health.addRecordHint") : undefined}
-            onPress={() => openNewHealthRecord({ animalId: animal.id })}
-          />
-        )}
+        {canAdd && <AddListItem title={t("health.addRecord")} onPress={addRecord} />}
       </ListCard>
     </Section>
   );

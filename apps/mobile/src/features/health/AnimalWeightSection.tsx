@@ -8,6 +8,7 @@ import { View } from "react-native";
 
 import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
+import { EmptySection } from "@/components/ui/EmptySection";
 import { createSeeAllAction } from "@/components/ui/PreviewSection";
 import { Section } from "@/components/ui/Section";
 import { useCacheSelector } from "@/stores/records";
@@ -20,7 +21,9 @@ export function AnimalWeightSection({ animal }: { animal: AnimalRead }): ReactNo
   const entries = useCacheSelector((cache) => listWeightEntries(cache, animal.id));
   const newestEntry = entries.at(-1);
   const canAdd = isBookable(animal);
-  if (!canAdd && !newestEntry) return null;
+  const addEntry = (): void => openNewWeightEntry(animal.id);
+  if (!newestEntry)
+    return canAdd && <EmptySection label={t("health.weight.record")} onPress={addEntry} />;
 
   const title = t("health.weight.title");
   const hasTrend = entries.length > 1;
@@ -30,13 +33,11 @@ export function AnimalWeightSection({ animal }: { animal: AnimalRead }): ReactNo
   return (
     <Section title={title} action={hasTrend ? seeAllAction : undefined}>
       <ListCard>
-        {newestEntry && (
-          <WeightEntryItem
-            entry={newestEntry}
-            previousEntry={entries.at(-2)}
-            isEditable={!animal.deletedAt}
-          />
-        )}
+        <WeightEntryItem
+          entry={newestEntry}
+          previousEntry={entries.at(-2)}
+          isEditable={!animal.deletedAt}
+        />
         {hasTrend && (
           <View className="p-cardPadding">
             <WeightChart series={[{ id: animal.id, label: animal.name, entries }]} />
@@ -46,7 +47,7 @@ export function AnimalWeightSection({ animal }: { animal: AnimalRead }): ReactNo
           <AddListItem
             title={t("health.weight.record")}
             subtitle={hasTrend ? undefined : t("health.weight.recordHint")}
-            onPress={() => openNewWeightEntry(animal.id)}
+            onPress={addEntry}
           />
         )}
       </ListCard>

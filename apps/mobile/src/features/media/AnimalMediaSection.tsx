@@ -4,10 +4,10 @@ import type { AnimalRead } from "@faunaday/shared/types/api";
 import { chunk } from "es-toolkit";
 import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 
-import { AddListItem } from "@/components/ui/AddListItem";
 import { Button } from "@/components/ui/Button";
-import { ListCard } from "@/components/ui/Card";
+import { EmptySection } from "@/components/ui/EmptySection";
 import { Section } from "@/components/ui/Section";
 import { useCacheSelector } from "@/stores/records";
 
@@ -29,19 +29,26 @@ export function AnimalMediaSection({ animal }: { animal: AnimalRead }): ReactNod
   const addAction = animal.deletedAt
     ? undefined
     : { label: t("media.add"), onPress: () => setIsAdding(true) };
-  if (!addAction && mediaList.length === 0) return null;
+  const sourceSheet = (
+    <MediaSourceSheet
+      isOpen={isAdding}
+      target={{ animalId: animal.id }}
+      onClose={() => setIsAdding(false)}
+    />
+  );
+
+  if (mediaList.length === 0)
+    return (
+      addAction && (
+        <View>
+          <EmptySection label={t("media.addFirst")} onPress={addAction.onPress} />
+          {sourceSheet}
+        </View>
+      )
+    );
 
   return (
-    <Section title={t("media.title")} action={mediaList.length > 0 ? addAction : undefined}>
-      {mediaList.length === 0 && (
-        <ListCard>
-          <AddListItem
-            title={t("media.addFirst")}
-            subtitle={t("media.addFirstHint")}
-            onPress={() => setIsAdding(true)}
-          />
-        </ListCard>
-      )}
+    <Section title={t("media.title")} action={addAction}>
       {latestPair && <PhotoPairCard pair={latestPair} />}
       {rows.slice(0, PREVIEW_ROW_COUNT).map((row, rowIndex) => (
         <MediaGridRow key={rowIndex} mediaList={row} />
@@ -54,11 +61,7 @@ export function AnimalMediaSection({ animal }: { animal: AnimalRead }): ReactNod
           onPress={() => router.push(`/animals/${animal.id}/media`)}
         />
       )}
-      <MediaSourceSheet
-        isOpen={isAdding}
-        target={{ animalId: animal.id }}
-        onClose={() => setIsAdding(false)}
-      />
+      {sourceSheet}
     </Section>
   );
 }

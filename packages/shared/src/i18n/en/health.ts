@@ -2,7 +2,6 @@ export const health = {
   title: "Health",
   addRecord: "Add vaccination or treatment",
   shortcuts: { vaccine: "Add vaccine", weight: "Add weight" },
-  addRecordHint: "We’ll show when the next one is due.",
   new: "New health record",
   edit: "Edit health record",
   saved: "{{name}} saved",

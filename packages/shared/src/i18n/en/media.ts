@@ -2,7 +2,6 @@ export const media = {
   title: "Media",
   add: "Add media",
   addFirst: "Add a photo, video or PDF",
-  addFirstHint: "From the camera or your files",
   seeAll: "See all {{count}} files",
   kilobytes: "{{size}} KB",
   megabytes: "{{size}} MB",

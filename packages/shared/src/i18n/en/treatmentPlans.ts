@@ -4,7 +4,6 @@ export const treatmentPlans = {
   new: "New plan",
   chooseAnimal: "Who is this plan for?",
   start: "Start a plan",
-  startHint: "A goal and a course of sessions",
   edit: "Edit plan",
   saved: "Plan saved",
   goal: "Goal",

@@ -7,7 +7,6 @@ export const visitReports = {
   addFollowUp: "Add follow-up",
   new: "New report",
   write: "Write report",
-  writeHint: "What you found, and what you did",
   continue: "Finish report",
   open: "Open report",
   chooseAnimal: "Who is this report about?",

@@ -12,8 +12,8 @@ import { router } from "expo-router";
 import CalendarHeart from "lucide-react-native/icons/calendar-heart";
 import type { ReactNode } from "react";
 
-import { AddListItem } from "@/components/ui/AddListItem";
 import { ListCard } from "@/components/ui/Card";
+import { EmptySection } from "@/components/ui/EmptySection";
 import { IconBadge } from "@/components/ui/IconBadge";
 import { ListItem } from "@/components/ui/ListItem";
 import { Notice } from "@/components/ui/Notice";
@@ -56,16 +56,13 @@ export function BreedingRecordSection({
   const nextHeat = useCacheSelector((cache) =>
     kind === "heat" ? estimateNextHeat(cache, animal) : undefined,
   );
-  if (records.length === 0 && !canAdd) return null;
+  const addRecord = (): void => router.push(`/animals/${animal.id}/${ROUTE_NAMES[kind]}`);
+  const addAction = { label: t(`breedingHealth.${kind}.add`), onPress: addRecord };
+  if (records.length === 0) return canAdd && <EmptySection {...addAction} />;
 
   const icon = getHealthKindIcon(kind);
-  const addLabel = t(`breedingHealth.${kind}.add`);
-  const addRecord = (): void => router.push(`/animals/${animal.id}/${ROUTE_NAMES[kind]}`);
   return (
-    <Section
-      title={t(`breedingHealth.${kind}.title`)}
-      action={canAdd && records.length > 0 ? { label: addLabel, onPress: addRecord } : undefined}
-    >
+    <Section title={t(`breedingHealth.${kind}.title`)} action={canAdd ? addAction : undefined}>
       {nextHeat && (
         <Notice
           tone="accent"
@@ -88,14 +85,6 @@ export function BreedingRecordSection({
             }
           />
         ))}
-        {records.length === 0 && (
-          <AddListItem
-            title={addLabel}
-            subtitle={t(`breedingHealth.${kind}.empty`)}
-            iconSize={44}
-            onPress={addRecord}
-          />
-        )}
       </ListCard>
     </Section>
   );

@@ -2,10 +2,8 @@ import { t } from "@faunaday/shared/i18n/translate";
 import type { VisitReportRead } from "@faunaday/shared/types/api";
 import type { ReactNode } from "react";
 
-import { AddListItem } from "@/components/ui/AddListItem";
-import { ListCard } from "@/components/ui/Card";
+import { EmptySection } from "@/components/ui/EmptySection";
 import { PreviewSection } from "@/components/ui/PreviewSection";
-import { Section } from "@/components/ui/Section";
 import { useRecord } from "@/stores/records";
 
 import { openNewReport, type NewReportParameters } from "./navigation";
@@ -22,27 +20,14 @@ export function ReportsSection({ title, reports, parameters }: ReportsSectionPro
   const canAdd = !useRecord("animals", parameters.animalId)?.deletedAt;
   const addAction = { label: t("visitReports.new"), onPress: () => openNewReport(parameters) };
 
-  if (reports.length > 0) {
-    return (
-      <PreviewSection
-        title={title}
-        action={canAdd ? addAction : undefined}
-        rows={reports}
-        renderRow={(report) => <ReportListItem report={report} />}
-      />
-    );
-  }
+  if (reports.length === 0)
+    return canAdd && <EmptySection label={t("visitReports.write")} onPress={addAction.onPress} />;
   return (
-    canAdd && (
-      <Section title={title}>
-        <ListCard>
-          <AddListItem
-            title={t("visitReports.write")}
-            subtitle={t("visitReports.writeHint")}
-            onPress={addAction.onPress}
-          />
-        </ListCard>
-      </Section>
-    )
+    <PreviewSection
+      title={title}
+      action={canAdd ? addAction : undefined}
+      rows={reports}
+      renderRow={(report) => <ReportListItem report={report} />}
+    />
   );
 }
