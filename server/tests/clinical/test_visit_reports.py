@@ -15,6 +15,16 @@ def test_new_report_is_a_draft_by_the_caller(owner_client, create_report):
     assert (report["authorId"], report["signedAt"]) == (owner_client.user_id, None)
 
 
+def test_report_without_an_appointment_is_dated_when_it_was_started(create_report, sign_report):
+    report = sign_report(create_report(appointmentId=None, occurredAt=PAST_INSTANT)).json()
+
+    assert report["signedDetails"]["visitedAt"] == PAST_INSTANT
+
+
+def test_future_start_time_is_clamped(create_report):
+    assert create_report(occurredAt="2199-01-01T00:00:00Z")["createdAt"] < "2199"
+
+
 def test_patch_changes_only_its_fields(owner_client, create_report):
     report = create_report()
 

@@ -23,7 +23,7 @@ def fetch_report_details(context: RequestContext, report: VisitReport) -> Report
     )
     location = get_record(context, Location, appointment.location_id) if appointment else None
     letterhead = get_letterhead(context, location)
-    # created_at is the time of the sync, so it is later than a signature made offline.
+    # Without occurredAt, created_at is the time of the sync, which follows an offline signature.
     written_at = min(report.created_at, report.signed_at or report.created_at)
     return ReportDetails(
         **patient.model_dump(),

@@ -21,6 +21,10 @@ class VisitReportCreate(ReportText, RecordCreate):
     client_id: EventClientId = None
     appointment_id: UUID | None = None
     follow_up_of_id: UUID | None = None
+    occurred_at: Instant | None = Field(
+        default=None,
+        description="Becomes createdAt, which dates a report that has no appointment.",
+    )
 
 
 class VisitReportUpdate(ReportText, RecordUpdate):

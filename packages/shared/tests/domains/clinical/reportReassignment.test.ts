@@ -78,6 +78,17 @@ test("the copy is linked to its animal's appointment of the same date", async ()
   expect(copy.appointmentId).toBe("appointment-2");
 });
 
+test("a copy without an appointment is sent with the time of the original's visit", async () => {
+  const { start } = device.workspace.cache.getRecord("appointments", report.appointmentId);
+
+  await moveReport();
+
+  expect(device.workspace.queue.mutations[0].request.body).toMatchObject({
+    appointmentId: null,
+    occurredAt: start,
+  });
+});
+
 test("nothing is queued if an attachment cannot be downloaded", async () => {
   device.receiveRecords({ media: [buildMedia(lineLinks)] });
 

@@ -18,6 +18,7 @@ import { buildMediaCreation } from "../../records/actions/media";
 import { buildReportCreation } from "../actions/visitReports";
 import { reportTextSchema } from "../schemas/visitReport";
 import type { ReportContents } from "../selectors/reportLines";
+import { getVisitTime } from "../selectors/visitReports";
 
 /** The booked appointment of animalId on the date of report's appointment. */
 function findAppointmentId(
@@ -100,6 +101,7 @@ export async function reassignReport(
       cache,
       { id, animalId, appointmentId, followUpOfId: null, ...text },
       userId,
+      getVisitTime(cache, report),
     ),
     ...buildLineCopies(cache, contents, links),
     ...files.map((file) => buildMediaCreation(file, links)),

@@ -32,7 +32,7 @@ export function getVisitTime(
   if (signedDetails) return signedDetails.visitedAt;
   const appointment = cache.getRecord("appointments", appointmentId);
   if (appointment) return appointment.start;
-  // createdAt is the time of the sync, so it is later than a signature made offline.
+  // Without occurredAt, createdAt is the time of the sync, which follows an offline signature.
   return signedAt && signedAt < createdAt ? signedAt : createdAt;
 }
 
