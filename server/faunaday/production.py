@@ -19,8 +19,8 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 128 * 1024
 # A request that is sent while the server closes its connection fails. This exceeds the 60 seconds
 # after which most proxies drop an idle connection, so they close first. uvicorn's default is 5.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
-# A worker cannot answer until it has imported the application, which exceeds uvicorn's default of
-# 5 seconds on a loaded host. A worker that dies during a check is replaced only after this timeout.
+# On a loaded host, a healthy worker can exceed uvicorn's default of 5 seconds. A worker that dies
+# during a check is replaced only after this timeout.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 30
 # Requests that are still running after this are cancelled. A device sends them again.
 SHUTDOWN_TIMEOUT_SECONDS = 10
