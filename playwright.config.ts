@@ -18,8 +18,8 @@ function findChromium(): string {
 export default defineConfig({
   testDir: "e2e",
   fullyParallel: true,
-  // A test spends part of its time waiting for a frame or a poll.
-  workers: "150%",
+  // While a test waits for a frame or a poll, `npm test` runs the other suites on its core.
+  workers: "100%",
   forbidOnly: Boolean(process.env.CI),
   // The report lists a test that passes on its retry as flaky, and such a test must be fixed.
   retries: process.env.CI ? 1 : 0,
