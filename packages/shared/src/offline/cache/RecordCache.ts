@@ -95,6 +95,11 @@ export class RecordCache {
     return [...this.patchesById.keys()].flatMap((id) => this.getRecord(collection, id) ?? []);
   }
 
+  /** A WeakMap key for derived data, which is freed when the records are replaced or released. */
+  getLoadKey(): object {
+    return this.tables;
+  }
+
   readonly getRevision = (): number => this.revision;
 
   readonly subscribe = (listener: () => void): (() => void) => {

@@ -4,6 +4,8 @@ import { findHiddenMatch } from "../../../src/domains/records/selectors/searchMa
 import { buildPatch } from "../../../src/offline/queue/mutationBuilders";
 import { buildAnimal, buildCache, buildClient } from "../../support/records";
 
+const DELETED_AT = "2027-05-04T08:00:00Z";
+
 const createCache = () =>
   buildCache({
     clients: [
@@ -82,6 +84,27 @@ test("a client is found by the new name of a renamed animal", () => {
   cache.setPatches([buildPatch("animals", "animal-1", { name: "Pepper" })]);
 
   expect(searchClients(cache, "pepper")).toMatchObject([{ id: "lucja" }]);
+});
+
+test.each([
+  ["a client's rename", buildPatch("clients", "lucja", { lastName: "Adler" })],
+  ["a client's deletion", buildPatch("clients", "lucja", { deletedAt: DELETED_AT })],
+  ["an animal's move", buildPatch("animals", "animal-1", { clientId: "niccolo" })],
+  ["an animal's move to no client", buildPatch("animals", "animal-1", { clientId: null })],
+  ["an animal's deletion", buildPatch("animals", "animal-1", { deletedAt: DELETED_AT })],
+])("an earlier search does not affect the results after %s", (_name, patch) => {
+  const listResults = (cache) =>
+    ["", "мурка", "sorby", "niccolo"].map((query) => [
+      searchClients(cache, query),
+      searchAnimals(cache, query),
+    ]);
+  const [searchedCache, newCache] = [createCache(), createCache()];
+  listResults(searchedCache);
+
+  searchedCache.setPatches([patch]);
+  newCache.setPatches([patch]);
+
+  expect(listResults(searchedCache)).toEqual(listResults(newCache));
 });
 
 test("a search stops at its limit", () => {

@@ -1,15 +1,8 @@
 /** One search over clients and their animals, by name, phone, email or microchip. */
-import { getClientSortKey } from "./clients";
-import { formatClientName } from "../../../formatters/names";
+import { buildAnimalText, getSearchEntries, type SearchEntry } from "./searchEntries";
 import type { RecordCache } from "../../../offline/cache/RecordCache";
 import type { AnimalRead, ClientRead } from "../../../types/api";
-import {
-  createTextMatcher,
-  extractDigits,
-  foldText,
-  isNumberQuery,
-  normaliseMicrochip,
-} from "../rules/textSearch";
+import { createTextMatcher, foldText, isNumberQuery } from "../rules/textSearch";
 
 export type SearchableCollection = "clients" | "animals";
 
@@ -18,78 +11,8 @@ interface SearchOptions<R> {
   isIncluded?: (record: R) => boolean;
 }
 
-interface SearchEntry<R> {
-  record: R;
-  /** Starts with the record's folded name. */
-  text: string;
-  /** Starts with an animal's name or a client's surname. */
-  sortKey: string;
-}
-
-interface SearchEntries {
-  /** The list that the entries were built from. It keeps its identity until an animal changes. */
-  animals: readonly AnimalRead[];
-  clientEntries: SearchEntry<ClientRead>[];
-  animalEntries: SearchEntry<AnimalRead>[];
-}
-
 const EMAIL_DOMAIN_PATTERN = /@.*/;
 const EMAIL_QUERY_PATTERN = /[@.]/;
-
-/** Keyed by the list, so that the entries are freed when an organisation's records are released. */
-const entriesByClients = new WeakMap<readonly ClientRead[], SearchEntries>();
-
-function buildAnimalText({ name, microchip }: AnimalRead): string {
-  return `${foldText(name)}\n${normaliseMicrochip(microchip ?? "")}\n`;
-}
-
-function buildClientText(client: ClientRead): string {
-  return `${foldText(formatClientName(client))}\n${foldText(client.email ?? "")}\n${extractDigits(client.phone ?? "")}\n`;
-}
-
-function compareEntries({ sortKey }: SearchEntry<unknown>, other: SearchEntry<unknown>): number {
-  return sortKey < other.sortKey ? -1 : Number(sortKey > other.sortKey);
-}
-
-/** A client's text includes its animals', and an animal's text includes its client's. */
-function buildEntries(
-  clients: readonly ClientRead[],
-  animals: readonly AnimalRead[],
-): SearchEntries {
-  const clientTexts = new Map<string | null, string>(
-    clients.map((client) => [client.id, buildClientText(client)]),
-  );
-  const animalTextsByClientId = new Map<string | null, string>();
-  const animalEntries: SearchEntry<AnimalRead>[] = [];
-  for (const animal of animals) {
-    const { clientId } = animal;
-    const animalText = buildAnimalText(animal);
-    animalTextsByClientId.set(clientId, (animalTextsByClientId.get(clientId) ?? "") + animalText);
-    const text = [animalText, clientTexts.get(clientId)].join("");
-    animalEntries.push({ record: animal, text, sortKey: text });
-  }
-  const clientEntries = clients.map((client) => ({
-    record: client,
-    text: [clientTexts.get(client.id), animalTextsByClientId.get(client.id)].join(""),
-    sortKey: getClientSortKey(client),
-  }));
-  return {
-    animals,
-    clientEntries: clientEntries.sort(compareEntries),
-    animalEntries: animalEntries.sort(compareEntries),
-  };
-}
-
-function getEntries(cache: RecordCache): SearchEntries {
-  const clients = cache.listRecords("clients");
-  const animals = cache.listRecords("animals");
-  let entries = entriesByClients.get(clients);
-  if (entries?.animals !== animals) {
-    entries = buildEntries(clients, animals);
-    entriesByClients.set(clients, entries);
-  }
-  return entries;
-}
 
 /** Most clients share a few email domains, so only a query with "@" or "." can match a domain. */
 function createEntryMatcher(query: string): (text: string) => boolean {
@@ -123,7 +46,7 @@ export function searchClients(
   query: string,
   options?: SearchOptions<ClientRead>,
 ): ClientRead[] {
-  return filterEntries(getEntries(cache).clientEntries, query, options);
+  return filterEntries(getSearchEntries(cache).clientEntries, query, options);
 }
 
 export function searchAnimals(
@@ -131,7 +54,7 @@ export function searchAnimals(
   query: string,
   options?: SearchOptions<AnimalRead>,
 ): AnimalRead[] {
-  return filterEntries(getEntries(cache).animalEntries, query, options);
+  return filterEntries(getSearchEntries(cache).animalEntries, query, options);
 }
 
 /** Excludes the external animals, which are only ancestors in a pedigree. */
