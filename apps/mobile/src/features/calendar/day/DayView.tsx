@@ -4,7 +4,6 @@ import { listStaffColumns } from "@faunaday/shared/domains/scheduling/selectors/
 import { formatDate } from "@faunaday/shared/formatters/dates";
 import { parseInterval } from "@faunaday/shared/time/intervals";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { clamp } from "es-toolkit";
 import { router, useScrollToTop } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
@@ -14,7 +13,7 @@ import { useCacheSelector } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 
 import { ColumnCell } from "./ColumnCell";
-import { ColumnScrollButton } from "./ColumnScrollButton";
+import { ColumnScrollButtons } from "./ColumnScrollButtons";
 import { CurrentTimeLine, DayBackground, HourLabels } from "./DayBackground";
 import { GRID_HEIGHT, GUTTER_WIDTH, MIN_COLUMN_WIDTH, MINUTE_HEIGHT } from "./geometry";
 import { StaffColumn } from "./StaffColumn";
@@ -34,10 +33,9 @@ export function DayView({
     listStaffColumns(cache, location, date, workspace.userId).map(({ staffUserId }) => staffUserId),
   );
   const dropAppointment = useAppointmentDrop(staffUserIds);
+  const { hasSideRail } = useBreakpoints();
   const [viewWidth, setViewWidth] = useState(useWindowDimensions().width);
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const { hasSideRail } = useBreakpoints();
-  const [scrollX, setScrollX] = useState(0);
   const viewportRef = useRef<View>(null);
   const hoursRef = useRef<ScrollView>(null);
   const columnsRef = useRef<FlashListRef<string>>(null);
@@ -45,7 +43,6 @@ export function DayView({
   const viewportWidth = viewWidth - GUTTER_WIDTH;
   const columnWidth = Math.max(MIN_COLUMN_WIDTH, Math.floor(viewportWidth / staffUserIds.length));
   const contentWidth = staffUserIds.length * columnWidth;
-  const maxScrollX = contentWidth - viewportWidth;
   const gridScroll = useGridScroll({ viewportRef, hoursRef, columnsRef, contentWidth });
   useScrollToTop(hoursRef);
 
@@ -57,12 +54,6 @@ export function DayView({
       y: getWorkingRange(location, date, bookedRanges).startMinute * MINUTE_HEIGHT,
       animated: false,
     });
-  }
-
-  /** Keeps one column of the present view visible. */
-  function scrollColumns(direction: -1 | 1): void {
-    const offset = scrollX + direction * (viewportWidth - columnWidth);
-    columnsRef.current?.scrollToOffset({ offset: clamp(offset, 0, maxScrollX), animated: true });
   }
 
   const handleFirstLayout = useEffectEvent(scrollToWorkingHours);
@@ -88,7 +79,7 @@ export function DayView({
           contentContainerClassName="flex-row pb-24 pt-3.5"
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) =>
-            gridScroll.recordOffset({ y: nativeEvent.contentOffset.y })
+            gridScroll.offsetStore.setState({ y: nativeEvent.contentOffset.y })
           }
           onContentSizeChange={() => setIsLaidOut(true)}
         >
@@ -117,18 +108,19 @@ export function DayView({
               showsHorizontalScrollIndicator={false}
               onScroll={({ nativeEvent: { contentOffset } }) => {
                 namesRef.current?.scrollTo({ x: contentOffset.x, animated: false });
-                gridScroll.recordOffset({ x: contentOffset.x });
-                if (hasSideRail) setScrollX(Math.ceil(contentOffset.x));
+                gridScroll.offsetStore.setState({ x: contentOffset.x });
               }}
             />
             <CurrentTimeLine date={date} />
           </View>
         </ScrollView>
-        {hasSideRail && scrollX > 0 && (
-          <ColumnScrollButton direction="previous" onPress={() => scrollColumns(-1)} />
-        )}
-        {hasSideRail && scrollX < maxScrollX && (
-          <ColumnScrollButton direction="next" onPress={() => scrollColumns(1)} />
+        {hasSideRail && (
+          <ColumnScrollButtons
+            gridScroll={gridScroll}
+            contentWidth={contentWidth}
+            viewportWidth={viewportWidth}
+            onScrollTo={(offset) => columnsRef.current?.scrollToOffset({ offset, animated: true })}
+          />
         )}
       </View>
     </View>

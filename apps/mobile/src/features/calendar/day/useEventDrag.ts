@@ -108,7 +108,7 @@ export function useEventDrag({ column, blocks, gridScroll, onDrop }: EventDragOp
   const scrollGrid = useEffectEvent(() => {
     if (!drag) return;
     gridScroll.scrollTowardPointer(drag.pointer);
-    const scrollOffset = gridScroll.getOffset();
+    const scrollOffset = gridScroll.offsetStore.getState();
     if (scrollOffset !== drag.scrollOffset) updateDrag({ scrollOffset });
   });
   useEffect(() => {
@@ -125,7 +125,7 @@ export function useEventDrag({ column, blocks, gridScroll, onDrop }: EventDragOp
   }
 
   function startDrag(pointer: PanGestureHandlerEventPayload): void {
-    const scrollOffset = gridScroll.getOffset();
+    const scrollOffset = gridScroll.offsetStore.getState();
     setDrag(press && { ...press, pointer, startScrollOffset: scrollOffset, scrollOffset });
     setIsRaised(true);
   }

@@ -1,8 +1,9 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { clamp } from "es-toolkit";
-import { useRef, type RefObject } from "react";
+import { useState, type RefObject } from "react";
 import type { ScrollView, View } from "react-native";
 import type { PanGestureHandlerEventPayload } from "react-native-gesture-handler";
+import { createStore, type StoreApi } from "zustand";
 
 import { GRID_HEIGHT, GUTTER_WIDTH } from "./geometry";
 
@@ -16,8 +17,8 @@ export interface ScrollOffset {
 }
 
 export interface GridScroll {
-  getOffset: () => ScrollOffset;
-  recordOffset: (offset: Partial<ScrollOffset>) => void;
+  /** A store, so that scrolling does not render the grid. */
+  offsetStore: StoreApi<ScrollOffset>;
   /** Scrolls one step if the pointer has been dragged to an edge. */
   scrollTowardPointer: (pointer: PanGestureHandlerEventPayload) => void;
 }
@@ -42,18 +43,14 @@ export function useGridScroll({
   columnsRef,
   contentWidth,
 }: GridScrollOptions): GridScroll {
-  const offsetRef = useRef<ScrollOffset>({ x: 0, y: 0 });
+  const [offsetStore] = useState(() => createStore<ScrollOffset>(() => ({ x: 0, y: 0 })));
 
   return {
-    getOffset: () => offsetRef.current,
-
-    recordOffset(offset) {
-      offsetRef.current = { ...offsetRef.current, ...offset };
-    },
+    offsetStore,
 
     scrollTowardPointer({ absoluteX, absoluteY, translationX, translationY }) {
       viewportRef.current?.measure((_x, _y, width, height, left, top) => {
-        const { x, y } = offsetRef.current;
+        const { x, y } = offsetStore.getState();
         const stepX = getScrollStep(absoluteX, translationX, left + GUTTER_WIDTH, left + width);
         const stepY = getScrollStep(absoluteY, translationY, top, top + height);
         const maxX = Math.max(0, GUTTER_WIDTH + contentWidth - width);

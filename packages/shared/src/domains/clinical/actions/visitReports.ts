@@ -27,22 +27,18 @@ import type { ReportLinks } from "../selectors/visitReports";
 
 type ReportInput = ReportLinks & ReportText & { id: string };
 
-/** occurredAt dates a report that has no appointment, however late it syncs. */
 export function buildReportCreation(
   cache: RecordCache,
   fields: ReportInput,
   authorId: string,
-  occurredAt = getCurrentInstant(),
 ): Mutation {
-  const creation = buildCreateMutation("visitReports", fields, {
-    createdAt: occurredAt,
+  return buildCreateMutation("visitReports", fields, {
     authorId,
     signedAt: null,
     signedById: null,
     signedDetails: null,
     clientId: getAnimalClientId(cache, fields.animalId),
   });
-  return { ...creation, request: { ...creation.request, body: { ...fields, occurredAt } } };
 }
 
 function buildAppointmentDonePatches(cache: RecordCache, report: ReportLinks): RecordPatch[] {
