@@ -63,7 +63,7 @@ test("a weight typed with a decimal comma becomes the animal's weight", async ({
   const animal = await owner.createAnimal();
   await openApp(page, owner, `/animals/${animal.id}`);
 
-  await getButton(page, /^Record weight/).click();
+  await getButton(page, "Add weight").click();
   await getField(page, "Weight (kg)").fill("4,5");
   await getButton(page, "Save").click();
 

@@ -90,8 +90,15 @@ test("a deceased animal cannot be booked from its record", async () => {
 test("a deceased animal's record prompts for no vaccination or weight", async () => {
   await renderAnimal("", { animals: [buildAnimal({ deceasedOn: "2027-04-02" })] });
 
-  expect(await screen.findByText("Media")).toBeVisible();
-  expect(screen.queryByText(/^(Add vaccination|Record weight)/)).toBeNull();
+  expect(await screen.findByText("Add a photo, video or PDF")).toBeVisible();
+  expect(screen.queryByText(/^(Add vaccin|Add weight|Record weight)/)).toBeNull();
+});
+
+test("an empty section does not repeat a shortcut", async () => {
+  await renderAnimal("", { animals: [buildAnimal()] });
+
+  expect(await screen.findByText("Add weight")).toBeVisible();
+  expect(screen.queryByText(/^(Add a photo|Add vaccination|Record weight)/)).toBeNull();
 });
 
 test("an operator can read a deleted animal but neither edit nor restore it", async () => {

@@ -13,8 +13,8 @@ import { Shortcut, ShortcutRow } from "@/components/ui/Shortcut";
 import { useBookingAction } from "@/features/boarding/useBookingAction";
 import { useLitterSummary } from "@/features/breeding/litters/useLitterSummary";
 import { openNewHealthRecord, openNewWeightEntry } from "@/features/health/healthNavigation";
+import { useHasHealthShortcuts } from "@/features/health/useHasHealthShortcuts";
 import { AnimalMediaShortcuts } from "@/features/media/AnimalMediaShortcuts";
-import { useActiveOrganisation } from "@/stores/workspace";
 
 const BUTTON_PROPS = { variant: "secondary", size: "small", className: "flex-1" } as const;
 
@@ -22,8 +22,7 @@ export function AnimalShortcuts({ animal }: { animal: AnimalRead }): ReactNode {
   const bookingAction = useBookingAction();
   const isNewborn =
     useLitterSummary(animal.litterId)?.status === "current" && isLivingOwnAnimal(animal);
-  const { businessTypes } = useActiveOrganisation().organisation;
-  const hasHealthShortcuts = businessTypes.some((businessType) => businessType !== "physio");
+  const hasHealthShortcuts = useHasHealthShortcuts();
   return (
     <View className="gap-2.5">
       <ShortcutRow>

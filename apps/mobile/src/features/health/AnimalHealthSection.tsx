@@ -20,6 +20,7 @@ import { useCacheSelector } from "@/stores/records";
 
 import { openNewHealthRecord } from "./healthNavigation";
 import { HealthRecordItem } from "./HealthRecordItem";
+import { useHasHealthShortcuts } from "./useHasHealthShortcuts";
 
 const PREVIEW_ROW_COUNT = 5;
 
@@ -33,10 +34,13 @@ export function AnimalHealthSection({ animal }: { animal: AnimalRead }): ReactNo
       ...listCurrentHealthRecords(cache, animal.id),
     ]).slice(0, PREVIEW_ROW_COUNT),
   );
+  const hasShortcut = useHasHealthShortcuts();
   const canAdd = isBookable(animal);
   const addRecord = (): void => openNewHealthRecord({ animalId: animal.id });
   if (recordCount === 0)
-    return canAdd && <EmptySection label={t("health.addRecord")} onPress={addRecord} />;
+    return (
+      canAdd && !hasShortcut && <EmptySection label={t("health.addRecord")} onPress={addRecord} />
+    );
 
   const title = t("health.title");
   const seeAllAction = createSeeAllAction(title, recordCount, () =>

@@ -14,16 +14,21 @@ import { Section } from "@/components/ui/Section";
 import { useCacheSelector } from "@/stores/records";
 
 import { openNewWeightEntry } from "./healthNavigation";
+import { useHasHealthShortcuts } from "./useHasHealthShortcuts";
 import { WeightChart } from "./WeightChart";
 import { WeightEntryItem } from "./WeightEntryItem";
 
 export function AnimalWeightSection({ animal }: { animal: AnimalRead }): ReactNode {
   const entries = useCacheSelector((cache) => listWeightEntries(cache, animal.id));
   const newestEntry = entries.at(-1);
+  const hasShortcut = useHasHealthShortcuts();
   const canAdd = isBookable(animal);
   const addEntry = (): void => openNewWeightEntry(animal.id);
   if (!newestEntry)
-    return canAdd && <EmptySection label={t("health.weight.record")} onPress={addEntry} />;
+    return (
+      canAdd &&
+      !hasShortcut && <EmptySection label={t("health.weight.record")} onPress={addEntry} />
+    );
 
   const title = t("health.weight.title");
   const hasTrend = entries.length > 1;

@@ -37,9 +37,11 @@ export function AnimalMediaSection({ animal }: { animal: AnimalRead }): ReactNod
     />
   );
 
+  // The record of a living animal has a shortcut that adds the first file.
   if (mediaList.length === 0)
     return (
-      addAction && (
+      addAction &&
+      animal.deceasedOn !== null && (
         <View>
           <EmptySection label={t("media.addFirst")} onPress={addAction.onPress} />
           {sourceSheet}
