@@ -21,6 +21,12 @@ def test_report_without_an_appointment_is_dated_when_it_was_started(create_repor
     assert report["signedDetails"]["visitedAt"] == PAST_INSTANT
 
 
+def test_copy_keeps_the_creation_time_of_the_earlier_draft(create_report):
+    report = create_report(createdAt=PAST_INSTANT, occurredAt="2199-01-01T00:00:00Z")
+
+    assert report["createdAt"] == PAST_INSTANT
+
+
 def test_future_start_time_is_clamped(create_report):
     assert create_report(occurredAt="2199-01-01T00:00:00Z")["createdAt"] < "2199"
 

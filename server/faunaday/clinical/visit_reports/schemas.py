@@ -23,7 +23,10 @@ class VisitReportCreate(ReportText, RecordCreate):
     follow_up_of_id: UUID | None = None
     occurred_at: Instant | None = Field(
         default=None,
-        description="Becomes createdAt, which dates a report that has no appointment.",
+        description="When the report was started, which dates one that has no appointment.",
+    )
+    created_at: Instant | None = Field(
+        default=None, description="Replaces occurredAt for a copy of an earlier draft."
     )
 
 

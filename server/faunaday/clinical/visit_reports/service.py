@@ -33,9 +33,9 @@ TEXT_FIELDS = frozenset(ReportText.model_fields)
 
 def create_report(context: RequestContext, *, values: VisitReportCreate) -> VisitReport:
     report = VisitReport(
-        **values.model_dump(exclude={"occurred_at"}),
+        **values.model_dump(exclude={"occurred_at", "created_at"}),
         author_id=context.user_id,
-        created_at=clamp_to_now(values.occurred_at),
+        created_at=clamp_to_now(values.created_at or values.occurred_at),
     )
     link_animal_and_client(context, report)
     # Deleted links are accepted: a device may have written the report while offline.

@@ -148,6 +148,15 @@ describe("a draft that a colleague signs or deletes", () => {
     expect(device.listRequests()).toMatchObject([{ body: { ...REPORT_LINKS, therapy: "Rest" } }]);
   });
 
+  test("does not give a follow-up the signed report's date", async () => {
+    const draft = await device.typeText({ therapy: "Rest" });
+    device.receiveReport(buildSignedReport());
+
+    await draft.moveToNewReport();
+
+    expect(device.listRequests()[0].body).not.toHaveProperty("createdAt");
+  });
+
   test("does not restore discarded text when the editor closes", async () => {
     const draft = await device.typeText({ therapy: "Rest" });
     device.receiveReport(buildSignedReport());

@@ -54,6 +54,16 @@ describe("a new report", () => {
     expect(device.openDraft().loadText().findings).toBe("Warm hoof");
   });
 
+  test("keeps the time of its rejected creation", async () => {
+    await (await device.typeText({ findings: "Warm hoof" })).signReport();
+    const { createdAt } = device.getEditState().savedReport;
+    await device.rejectFirstMutation("linked_animal_mismatch");
+
+    await (await device.typeText({ therapy: "Rest" })).saveText();
+
+    expect(device.listRequests()).toMatchObject([{ body: { createdAt } }]);
+  });
+
   test("replaces its rejected mutations with one creation", async () => {
     await (await device.typeText({ findings: "Warm hoof" })).saveText();
     await device.rejectFirstMutation("linked_animal_mismatch");

@@ -85,7 +85,7 @@ test("a copy without an appointment is sent with the time of the original's visi
 
   expect(device.workspace.queue.mutations[0].request.body).toMatchObject({
     appointmentId: null,
-    occurredAt: start,
+    createdAt: start,
   });
 });
 

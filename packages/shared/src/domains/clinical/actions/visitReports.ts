@@ -27,18 +27,21 @@ import type { ReportLinks } from "../selectors/visitReports";
 
 type ReportInput = ReportLinks & ReportText & { id: string };
 
+/** A copy of an earlier draft passes createdAt, which unlike occurredAt gets no clock correction. */
 export function buildReportCreation(
   cache: RecordCache,
-  fields: ReportInput,
+  fields: ReportInput & { createdAt?: string },
   authorId: string,
 ): Mutation {
-  return buildCreateMutation("visitReports", fields, {
+  const body = { ...fields, occurredAt: getCurrentInstant() };
+  const creation = buildCreateMutation("visitReports", fields, {
     authorId,
     signedAt: null,
     signedById: null,
     signedDetails: null,
     clientId: getAnimalClientId(cache, fields.animalId),
   });
+  return { ...creation, request: { ...creation.request, body } };
 }
 
 function buildAppointmentDonePatches(cache: RecordCache, report: ReportLinks): RecordPatch[] {

@@ -225,9 +225,12 @@ export class ReportDraft {
     const appointment = cache.getRecord("appointments", links.appointmentId);
     // appointment.animalId may have changed since the editor opened.
     const appointmentId = appointment?.animalId === links.animalId ? appointment.id : null;
+    // A draft that was rejected or deleted keeps its date. A follow-up is new.
+    const { savedReport, queuedReport } = this.editState;
+    const earlierDate = queuedReport && !savedReport?.signedAt && pick(queuedReport, ["createdAt"]);
     return buildReportCreation(
-      this.workspace.cache,
-      { id, ...links, appointmentId, ...text },
+      cache,
+      { id, ...links, appointmentId, ...earlierDate, ...text },
       userId,
     );
   }

@@ -95,13 +95,13 @@ export async function reassignReport(
 
   const id = generateId();
   const appointmentId = findAppointmentId(cache, report, animalId);
+  const createdAt = getVisitTime(cache, report);
   const links = { animalId, visitReportId: id };
   await workspace.saveMutations(
     buildReportCreation(
       cache,
-      { id, animalId, appointmentId, followUpOfId: null, ...text },
+      { id, animalId, appointmentId, followUpOfId: null, createdAt, ...text },
       userId,
-      getVisitTime(cache, report),
     ),
     ...buildLineCopies(cache, contents, links),
     ...files.map((file) => buildMediaCreation(file, links)),
