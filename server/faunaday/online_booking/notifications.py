@@ -110,16 +110,17 @@ def enqueue_expiry_mail(db_session: Session, settings: Settings, summary: Bookin
 def _enqueue_not_booked_mail(
     db_session: Session, settings: Settings, summary: BookingSummary, *, subject: str, reason: str
 ) -> None:
-    booking_url = settings.public_url + build_booking_path(summary.organisation)
     if summary.request.group_id is None:
         effect = "Nothing has been booked."
+        link_label, link_path = "Choose another time", build_booking_path(summary.organisation)
     else:
         effect = "This is about one of your animals only. Each of them gets its own answer."
+        link_label, link_path = "See which animal", build_status_path(summary.request, settings)
     mail = Mail(
         recipient=summary.request.email,
         subject=subject,
         paragraphs=[f"{reason} for {_describe_period(summary)}.", effect],
-        action=MailLink("Choose another time", booking_url),
+        action=MailLink(link_label, settings.public_url + link_path),
     )
     org_id = summary.organisation.id
     with suppress(ClientMailError, RateLimitError):

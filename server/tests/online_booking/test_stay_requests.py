@@ -163,7 +163,7 @@ def test_cancellation_form_of_a_group_names_its_one_animal(anonymous_client, sub
     assert "This is for Tofu only" in anonymous_client.get(f"{status_path}/cancel").text
 
 
-def test_decline_mail_of_a_group_applies_to_one_animal(
+def test_decline_mail_of_a_group_links_to_the_animal_that_it_applies_to(
     owner_client, submit_stay_form, list_requests, deliver_mail
 ):
     submit_stay_form(animalName2="Miso", species2="cat")
@@ -171,7 +171,9 @@ def test_decline_mail_of_a_group_applies_to_one_animal(
 
     owner_client.post(f"/booking-requests/{list_requests()[0]['id']}/decline")
 
-    assert "one of your animals only" in get_mail_text(deliver_mail()[0])
+    mail_text = get_mail_text(deliver_mail()[0])
+    assert "one of your animals only" in mail_text
+    assert "See which animal" in mail_text
 
 
 def test_withdrawal_mail_states_that_nothing_was_reserved(
