@@ -21,6 +21,7 @@ from faunaday.core.errors import (
     UnauthorisedError,
 )
 from faunaday.models.support_message import SupportRole
+from faunaday.resources.serialisation import serialise_record
 from faunaday.support import conversations
 from faunaday.support.cookies import check_origin, get_session_token
 from faunaday.support.schemas import (
@@ -59,7 +60,7 @@ class ChatConnection:
         if messages:
             self.last_sequence = messages[-1].sequence
         return MessageListFrame(
-            messages=[SupportMessageRead.model_validate(row) for row in messages]
+            messages=[serialise_record(None, row, SupportMessageRead) for row in messages]
         )
 
     def apply_frame(self, frame: MessageFrame | ReadFrame) -> None:

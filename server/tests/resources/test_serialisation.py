@@ -2,15 +2,13 @@ import re
 from pathlib import Path
 
 import faunaday
-from faunaday.read_schemas.collections import COLLECTIONS
 
 SOURCE_DIRECTORY = Path(faunaday.__file__).parent
 
 
-def test_only_serialise_record_converts_a_synced_record():
-    schema_names = "|".join(collection.read_schema.__name__ for collection in COLLECTIONS)
+def test_only_serialise_record_converts_a_record():
     conversion = re.compile(
-        rf"(?<!class )\b(read_schema|{schema_names})(\(|\.model_validate|\.model_construct)"
+        r"(?<!class )\b(read_schema|\w+Read)(\(|\.model_validate|\.model_construct)"
     )
 
     paths = [

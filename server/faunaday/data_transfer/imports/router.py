@@ -16,6 +16,7 @@ from faunaday.data_transfer.imports.schemas import (
 from faunaday.data_transfer.imports.upload import UPLOAD_OPENAPI, ImportUpload, ReceivedUpload
 from faunaday.resources.contexts import require_read_access
 from faunaday.resources.heavy_work import HeavyWork
+from faunaday.resources.serialisation import serialise_record
 from faunaday.resources.task_runners import TaskContext
 
 router = APIRouter(prefix="/imports", tags=["imports"])
@@ -44,7 +45,7 @@ def list_recent_imports(
     context: Annotated[RequestContext, require_read_access(CALENDAR_MANAGER_ACCESS)],
 ) -> RecentImports:
     """List the last 30 days' imports that added something and have not been undone."""
-    return RecentImports.model_validate({"items": service.list_recent_imports(context)})
+    return serialise_record(context, {"items": service.list_recent_imports(context)}, RecentImports)
 
 
 @router.post("/{import_id}/undo")

@@ -20,6 +20,7 @@ from faunaday.identity.auth.email_confirmation import send_confirmation_link
 from faunaday.identity.auth.passwords import hash_password
 from faunaday.identity.auth.schemas import UserRead
 from faunaday.identity.auth.users import replace_password
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(prefix="/me", tags=["account"])
 
@@ -27,7 +28,7 @@ router = APIRouter(prefix="/me", tags=["account"])
 @router.get("")
 def get_profile(claims: CurrentClaims, database: ReadDatabase) -> UserRead:
     with database.begin_read() as db_session:
-        return UserRead.model_validate(get_current_user(db_session, claims))
+        return serialise_record(None, get_current_user(db_session, claims), UserRead)
 
 
 @router.patch("")
@@ -35,7 +36,7 @@ def update_profile(body: ProfileUpdate, claims: CurrentClaims, database: WriteDa
     with database.begin_write() as db_session:
         user = lock_current_user(db_session, claims)
         service.update_profile(db_session, user=user, update=body)
-    return UserRead.model_validate(user)
+    return serialise_record(None, user, UserRead)
 
 
 @router.post("/confirmation-mail", status_code=204)

@@ -19,6 +19,7 @@ from faunaday.identity.auth.schemas import AuthResponse, UserRead
 from faunaday.models.auth_session import AuthSession
 from faunaday.models.refresh_token import RefreshToken
 from faunaday.models.user import User
+from faunaday.resources.serialisation import serialise_record
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=60)
 
@@ -94,5 +95,5 @@ def _issue_tokens(
     return AuthResponse(
         access_token=create_access_token(claims, settings),
         refresh_token=refresh_token,
-        user=UserRead.model_validate(db_session.get_one(User, auth_session.user_id)),
+        user=serialise_record(None, db_session.get_one(User, auth_session.user_id), UserRead),
     )

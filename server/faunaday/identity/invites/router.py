@@ -7,6 +7,7 @@ from faunaday.identity.invites import acceptance_router, service
 from faunaday.identity.invites.schemas import InviteCreate, InviteRead, IssuedInvite
 from faunaday.resources.contexts import OwnerReadContext, OwnerWriteContext
 from faunaday.resources.pagination import Page
+from faunaday.resources.serialisation import serialise_record
 
 router = APIRouter(tags=["invites"])
 router.include_router(acceptance_router.router)
@@ -15,7 +16,8 @@ router.include_router(acceptance_router.router)
 @router.get("/invites")
 def list_invites(context: OwnerReadContext) -> Page[InviteRead]:
     invites = service.list_pending_invites(context)
-    return Page(items=[InviteRead.model_validate(invite) for invite in invites], next_cursor=None)
+    items = [serialise_record(context, invite, InviteRead) for invite in invites]
+    return Page(items=items, next_cursor=None)
 
 
 @router.post("/invites", status_code=201)
@@ -37,4 +39,4 @@ def resend_invite(
 def cancel_invite(invite_id: UUID, context: OwnerWriteContext) -> InviteRead:
     invite = service.get_pending_invite(context, invite_id=invite_id)
     context.db_session.delete(invite)
-    return InviteRead.model_validate(invite)
+    return serialise_record(context, invite, InviteRead)

@@ -18,6 +18,7 @@ from faunaday.models.invite import Invite
 from faunaday.models.membership import Membership, MembershipStatus
 from faunaday.models.outbox_message import MailPriority
 from faunaday.resources.records import select_active_records
+from faunaday.resources.serialisation import serialise_record
 
 INVITE_LIFETIME = timedelta(days=7)
 INVITES_PER_USER = RateLimit("invite_user", 100, DAY, "invite_limit_reached")
@@ -71,7 +72,9 @@ def issue_invite(context: RequestContext, *, invite: Invite, public_url: str) ->
     context.db_session.flush()
 
     url = f"{public_url}/app/invite?{urlencode({'code': code, 'email': invite.email})}"
-    issued_invite = IssuedInvite(**dict(InviteRead.model_validate(invite)), code=code, url=url)
+    issued_invite = IssuedInvite(
+        **dict(serialise_record(context, invite, InviteRead)), code=code, url=url
+    )
     mail = _build_invite_mail(context, issued_invite)
     enqueue_mail(context.db_session, mail, priority=MailPriority.STAFF, org_id=context.org_id)
     return issued_invite

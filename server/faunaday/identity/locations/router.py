@@ -62,9 +62,8 @@ def delete_location(
 
 @router.get("/{location_id}/hours-rules")
 def get_hours_rules(location_id: UUID, context: MemberReadContext) -> HoursRules:
-    return HoursRules.model_validate(
-        {"rules": get_record(context, Location, location_id).hours_rules}
-    )
+    location = get_record(context, Location, location_id)
+    return serialise_record(context, {"rules": location.hours_rules}, HoursRules)
 
 
 @router.put("/{location_id}/hours-rules")
