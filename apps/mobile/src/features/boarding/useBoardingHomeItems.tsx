@@ -61,11 +61,11 @@ function createMovementItems(
   ];
 }
 
-/** Items for Home's ColumnListScreen. Both lists are empty without access to boarding. */
+/** Items for Home's ColumnListScreen. The lists are empty without access to boarding. */
 export function useBoardingHomeItems({
   arrivals,
   departures,
-}: DayMovements): Record<"arrivalItems" | "departureItems", ReactElement[]> {
+}: DayMovements): Record<"notices" | "arrivalItems" | "departureItems", ReactElement[]> {
   const location = useActiveLocation();
   const today = useToday();
   const nowMs = useNowMs();
@@ -74,14 +74,15 @@ export function useBoardingHomeItems({
     const boxes = listBoxOccupancy(cache, location, today, nowMs);
     return { hasBoxes: boxes.length > 0, overCapacityBoxes: boxes.filter(isOverCapacity) };
   });
-  if (!useAccess().boarding) return { arrivalItems: [], departureItems: [] };
-  if (!hasBoxes) return { arrivalItems: [<NoBoxesCard key="noBoxes" />], departureItems: [] };
+  if (!useAccess().boarding) return { notices: [], arrivalItems: [], departureItems: [] };
+  if (!hasBoxes)
+    return { notices: [], arrivalItems: [<NoBoxesCard key="noBoxes" />], departureItems: [] };
 
   return {
+    notices: overCapacityBoxes.map((occupancy) => (
+      <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
+    )),
     arrivalItems: [
-      ...overCapacityBoxes.map((occupancy) => (
-        <OverCapacityNotice key={occupancy.box.id} occupancy={occupancy} />
-      )),
       <ShiftNotes key="shiftNotes" onOpenStay={openStay} />,
       ...createMovementItems(arrivals, "in", hasStayShortcut ? undefined : NEW_STAY_ACTION),
     ],

@@ -103,6 +103,7 @@ export function HomeScreen(): ReactNode {
   );
   const topItems = [
     ...notices,
+    ...trades.flatMap((trade) => trade.notices ?? []),
     !hasDetailPane && (
       <View
         key="attention"

@@ -13,6 +13,7 @@ import { OrganisationButton } from "@/features/organisations/OrganisationButton"
 import { SyncBadge } from "@/features/sync-status/SyncBadge";
 import { useAccess } from "@/stores/access";
 import { useToday } from "@/stores/clock";
+import { useRecords } from "@/stores/records";
 import { useActiveOrganisation } from "@/stores/workspace";
 import { MAX_HEADER_FONT_SCALE, useFontScale } from "@/theme/fontScale";
 
@@ -25,6 +26,7 @@ export function OrganisationHeader({ children }: PropsWithChildren): ReactNode {
   const { organisation } = useActiveOrganisation();
   const { hasSideRail } = useBreakpoints();
   const today = useToday();
+  const hasSeveralLocations = useRecords("locations").length > 1;
   const hasWidthForIcon =
     useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_ICON &&
     organisation.name.length <= MAX_NAME_LENGTH_WITH_ICON;
@@ -49,7 +51,10 @@ export function OrganisationHeader({ children }: PropsWithChildren): ReactNode {
       className={`min-h-[72px] flex-row items-center gap-1 py-1.5 pr-2.5 ${hasWidthForIcon ? "pl-5" : "pl-3"}`}
     >
       {hasWidthForIcon && <BusinessIcon organisation={organisation} />}
-      <OrganisationButton className="min-w-24 flex-1 px-2" />
+      <OrganisationButton
+        className="min-w-24 flex-1 px-2"
+        subtitle={hasSeveralLocations ? undefined : formatDate(today, "weekdayDayMonth")}
+      />
       <SyncBadge />
       {searchButton}
     </View>

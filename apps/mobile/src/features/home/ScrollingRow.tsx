@@ -1,12 +1,14 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useId, useState, type PropsWithChildren, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
+import { Icon } from "@/components/ui/Icon";
 import { useColors } from "@/theme/useColors";
 
 const WIDTH_CLASS_NAMES = { screen: "w-full", remaining: "flex-1", content: "shrink" };
 
-/** Separates a clipped child from the row's next sibling. */
+/** Separates a clipped child from the row's next sibling, and shows that the row scrolls. */
 function EdgeFade(): ReactNode {
   const gradientId = useId();
   const { background } = useColors();
@@ -21,6 +23,9 @@ function EdgeFade(): ReactNode {
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
+      <View className="absolute inset-y-0 right-0.5 justify-center">
+        <Icon icon={ChevronRight} color="textMuted" size={16} />
+      </View>
     </View>
   );
 }

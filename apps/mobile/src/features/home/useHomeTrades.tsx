@@ -17,7 +17,7 @@ import { useCacheSelector } from "@/stores/records";
 import type { MainActivity } from "@/stores/useMainActivity";
 import { useActiveOrganisation } from "@/stores/workspace";
 
-import type { TradeContent } from "./homeColumns";
+import type { HomeItems, TradeContent } from "./homeColumns";
 import { TeamDaySection } from "./TeamDaySection";
 import { useNextAppointmentItems } from "./useNextAppointmentItems";
 import { WeekOverview } from "./WeekOverview";
@@ -30,6 +30,8 @@ export interface HomeTrade extends TradeContent {
   label?: string;
   /** Today's workload, after label: "14" or "18 in, 16 out". */
   count?: string;
+  /** Shown at the top of Home, whichever trade comes first. */
+  notices?: HomeItems;
 }
 
 function useAppointmentTrade(movements: DayMovements): HomeTrade | undefined {
@@ -62,7 +64,7 @@ function useAppointmentTrade(movements: DayMovements): HomeTrade | undefined {
 }
 
 function useBoardingTrade(movements: DayMovements): HomeTrade | undefined {
-  const { arrivalItems, departureItems } = useBoardingHomeItems(movements);
+  const { notices, arrivalItems, departureItems } = useBoardingHomeItems(movements);
   if (!useAccess().boarding) return undefined;
   return {
     name: "stays",
@@ -71,6 +73,7 @@ function useBoardingTrade(movements: DayMovements): HomeTrade | undefined {
       arrivalCount: movements.arrivals.length,
       departureCount: movements.departures.length,
     }),
+    notices,
     lists: [arrivalItems, departureItems],
   };
 }

@@ -15,8 +15,14 @@ import { openOrganisationSwitcher } from "./OrganisationSwitcher";
 /** A longer name gets smaller type and a second line. */
 const MAX_SHORT_NAME_LENGTH = 13;
 
+interface OrganisationButtonProps {
+  className: string;
+  /** Replaces the location's name. */
+  subtitle?: string;
+}
+
 /** Shows the active organisation and location, and opens the switcher. */
-export function OrganisationButton({ className }: { className: string }): ReactNode {
+export function OrganisationButton({ className, subtitle }: OrganisationButtonProps): ReactNode {
   const { organisation, location } = useActiveOrganisation();
   const needsAttention = useOtherOrganisations().some((status) => status.needsAttention);
   const isNameShort = organisation.name.length <= MAX_SHORT_NAME_LENGTH;
@@ -39,7 +45,7 @@ export function OrganisationButton({ className }: { className: string }): ReactN
           {organisation.name}
         </Text>
         <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {location.name}
+          {subtitle ?? location.name}
         </Text>
       </View>
       <View className="mt-1.5 self-start md:mt-0 md:self-center">

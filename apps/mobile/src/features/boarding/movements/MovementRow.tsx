@@ -98,9 +98,7 @@ function describeMovement(
     toLocalDate(plannedTime, timezone) === today ? formatTime(plannedTime, timezone) : dueText;
   if (direction === "in") {
     const warnings = listCheckInWarnings(cache, stays, timezone, nowMs).map(formatWarningLabel);
-    // A warning replaces boxNames, which CheckInSheet shows, so that the subtitle fits one line.
-    const subtitle = joinDetails(timeText, warnings.length === 0 && boxNames);
-    return { subtitle, warnings: uniq(warnings) };
+    return { subtitle: joinDetails(timeText, boxNames), warnings: uniq(warnings) };
   }
 
   const [appointment] = listPendingAppointments(cache, stays, timezone);
