@@ -56,7 +56,8 @@ export function SendActions({ document, onDone }: SendActionsProps): ReactNode {
         <ListItem
           title={t("documents.share")}
           subtitle={t(isOffline ? "common.needsConnection" : "documents.shareHint")}
-          leading={<IconBadge icon={Share} />}
+          titleColor={isOffline ? "textMuted" : undefined}
+          leading={<IconBadge icon={Share} tone={isOffline ? "neutral" : "accent"} />}
           trailing={isDownloading ? <Spinner size={20} /> : null}
           onPress={sharePdf}
         />

@@ -1,5 +1,5 @@
 import { getDueStatus, type DueStatus } from "@faunaday/shared/domains/records/rules/health";
-import { formatNearbyDate } from "@faunaday/shared/formatters/dates";
+import { formatDate, formatNearbyDate } from "@faunaday/shared/formatters/dates";
 import { t } from "@faunaday/shared/i18n/translate";
 import type { HealthRecordRead } from "@faunaday/shared/types/api";
 import Clock from "lucide-react-native/icons/clock";
@@ -17,8 +17,10 @@ export const DUE_TONES: Record<DueStatus, Tone> = {
 };
 
 function getBadgeProps(status: DueStatus, nextDueOn: string, today: string): BadgeProps {
+  // Without its year, a yearly dose would seem due on the day that it was given.
+  if (status === "upToDate")
+    return { label: t("health.nextDueOn", { date: formatDate(nextDueOn, "dayMonthYear") }) };
   const date = formatNearbyDate(nextDueOn, today, "dayMonth");
-  if (status === "upToDate") return { label: t("health.nextDueOn", { date }) };
   if (status === "overdue")
     return { tone: "danger", icon: TriangleAlert, label: t("health.due.overdue", { date }) };
   const label = nextDueOn === today ? t("health.due.today") : t("health.due.soon", { date });

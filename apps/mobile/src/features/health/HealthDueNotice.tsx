@@ -14,6 +14,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Touchable } from "@/components/ui/Touchable";
 import { useToday } from "@/stores/clock";
 import { useCacheSelector } from "@/stores/records";
+import { TONES } from "@/theme/tones";
 
 const DUE_STATUSES = ["overdue", "dueSoon"] as const;
 
@@ -31,6 +32,8 @@ export function HealthDueNotice({ animal }: { animal: AnimalRead }): ReactNode {
     return names && t(`health.due.names.${status}`, { names });
   });
   const summary = compact(lines).join("\n");
+  const isOverdue = records.some((record) => getDueStatus(record, today) === "overdue");
+  const tone = isOverdue ? "danger" : "warning";
   return (
     <Touchable
       aria-label={summary}
@@ -39,8 +42,9 @@ export function HealthDueNotice({ animal }: { animal: AnimalRead }): ReactNode {
     >
       <Notice
         icon={Syringe}
+        tone={tone}
         title={summary}
-        trailing={<Icon icon={ChevronRight} color="warningText" size={18} />}
+        trailing={<Icon icon={ChevronRight} color={TONES[tone].foreground} size={18} />}
       />
     </Touchable>
   );

@@ -22,7 +22,7 @@ export function AnimalTargetPicker({
   return (
     <CardListScreen
       title={t("merging.action")}
-      subtitle={name}
+      subtitle={t("merging.source", { name })}
       rows={animals.filter((animal) => animal.id !== id)}
       renderRow={renderTarget}
       emptyState={

@@ -23,7 +23,7 @@ export function ClientTargetPicker({ source }: { source: ClientRead }): ReactNod
   return (
     <ClientPickerScreen
       title={t("merging.action")}
-      subtitle={formatClientName(source)}
+      subtitle={t("merging.source", { name: formatClientName(source) })}
       excludedClientIds={[source.id, ...duplicates.map(({ client }) => client.id)]}
       onSelect={selectTarget}
     >

@@ -19,6 +19,7 @@ export const merging = {
     explanation: "Bookings, history, health records and files move to the kept animal.",
     done: "Animals merged",
   },
+  source: "Duplicate: {{name}}",
   noOtherAnimal: {
     title: "No other animal",
     message:

@@ -58,12 +58,8 @@ export function DraftActions({
   return (
     <ActionBar>
       <View className="min-w-[30%] flex-row items-center gap-1.5">
-        {isSaved && (
-          <>
-            <Icon icon={Check} color="textMuted" size={16} />
-            <Text variant="secondary">{t("visitReports.saved")}</Text>
-          </>
-        )}
+        {isSaved && <Icon icon={Check} color="textMuted" size={16} />}
+        <Text variant="secondary">{t(isSaved ? "visitReports.saved" : "visitReports.draft")}</Text>
       </View>
       <Button
         label={t("visitReports.sign.action")}
